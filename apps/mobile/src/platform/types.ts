@@ -1,0 +1,169 @@
+import type { ReactNode, Ref } from "react";
+import type { StyleProp, ViewStyle } from "react-native";
+
+export type Unsubscribe = () => void;
+
+export type PermissionStatus = "granted" | "denied" | "undetermined";
+
+export interface PagerProps {
+  index: number;
+  /** Called when the user swipes to another page, never for a change of `index`. */
+  onIndexChange: (index: number) => void;
+  scrollEnabled?: boolean;
+  /** One keyed element per page. Every page stays mounted. */
+  children: ReactNode;
+}
+
+export interface DateTimeOptions {
+  /** In "date" mode the result keeps the time of day of `value`. */
+  mode: "date" | "datetime";
+  value: Date;
+}
+
+export interface InlinePickerProps extends DateTimeOptions {
+  label: string;
+  onChange: (value: Date) => void;
+}
+
+/** An inline picker needs a container such as a sheet; a dialog picker brings its own. */
+export type DateTimePicker =
+  | { presentation: "inline"; Picker: (props: InlinePickerProps) => ReactNode }
+  | { presentation: "dialog"; pickDate: (options: DateTimeOptions) => Promise<Date | null> };
+
+export interface LocalFile {
+  uri: string;
+  name: string;
+  mime: string;
+  sizeBytes: number;
+}
+
+export interface LocalImage extends LocalFile {
+  width: number;
+  height: number;
+}
+
+export interface CameraHandle {
+  takePhoto: () => Promise<LocalFile>;
+}
+
+export interface CameraProps {
+  ref: Ref<CameraHandle>;
+  facing: "back" | "front";
+  flash?: "off" | "on" | "auto";
+  /** `takePhoto` is valid only after this call. */
+  onReady: () => void;
+  onError?: (message: string) => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+export type PhotoPickResult = { status: "picked"; files: LocalFile[] } | { status: "denied" };
+
+export interface Media {
+  /** Resolves to an empty array on cancellation. */
+  pickDocuments: () => Promise<LocalFile[]>;
+  /** `files` is empty on cancellation. */
+  pickPhotos: (options: { limit: number }) => Promise<PhotoPickResult>;
+  requestCameraPermission: () => Promise<PermissionStatus>;
+  /**
+   * Returns an upright copy of at most 2048 px without location data; a GIF is unchanged.
+   * Rejects if the image cannot be decoded.
+   */
+  prepareImage: (file: LocalFile) => Promise<LocalImage>;
+}
+
+export interface UploadRequest {
+  /** The id that was passed to `Uploads.saveFile`. */
+  id: string;
+  url: string;
+  method?: "POST" | "PUT";
+  token: string;
+  mime: string;
+  /** Text fields sent beside the multipart field `file`. */
+  fields?: Record<string, string>;
+  /** Receives a value from 0 to 1. */
+  onProgress?: (fraction: number) => void;
+  signal?: AbortSignal;
+}
+
+export interface UploadResponse {
+  status: number;
+  body: string;
+}
+
+/** Files are addressed by id because a stored URI does not survive an iOS app update. */
+export interface Uploads {
+  /** Copies `file` to storage that survives a restart. */
+  saveFile: (id: string, file: LocalFile) => Promise<void>;
+  /** Resolves to a URI for previews, or to null if no file has this id. */
+  getFileUri: (id: string) => Promise<string | null>;
+  /** Resolves for any HTTP status. Rejects on a network error, a missing file or an abort. */
+  sendFile: (request: UploadRequest) => Promise<UploadResponse>;
+  removeFile: (id: string) => Promise<void>;
+  removeAllFiles: () => Promise<void>;
+}
+
+export interface SessionScope {
+  userId: string;
+  sessionId: string;
+}
+
+export interface DownloadRequest extends SessionScope {
+  fileId: string;
+  url: string;
+  token: string;
+  name: string;
+  mime: string;
+  /** Receives a value from 0 to 1. */
+  onProgress?: (fraction: number) => void;
+  signal?: AbortSignal;
+}
+
+export interface Downloads {
+  /** Resolves to the cached copy if one exists. Rejects on a status other than 2xx. */
+  downloadFile: (request: DownloadRequest) => Promise<LocalFile>;
+  /** Shows the system sheet that opens, saves or shares the file. */
+  shareFile: (file: LocalFile) => Promise<void>;
+  /** Removes the session's downloads and every cached image. */
+  clearSessionCache: (scope: SessionScope) => Promise<void>;
+  clearAllCaches: () => Promise<void>;
+}
+
+export interface Push {
+  id: string;
+  title: string;
+  body: string;
+  /** The `threadwork://` link that a tap opens. */
+  url: string;
+}
+
+export interface PushGateway {
+  getPermission: () => Promise<PermissionStatus>;
+  /** Requests permission if it is undetermined and, once granted, schedules background polling. */
+  register: () => Promise<PermissionStatus>;
+  /** Stops background polling, and clears the presented pushes and the badge. */
+  unregister: () => Promise<void>;
+  /** Does nothing without permission. A push replaces an earlier one with the same id. */
+  present: (push: Push) => Promise<void>;
+  /** `handler` runs for each push that is presented while the app is in the foreground. */
+  onReceive: (handler: (push: Push) => void) => Unsubscribe;
+  /** `handler` runs exactly once per tap, including a tap that preceded the subscription. */
+  onOpen: (handler: (push: Push) => void) => Unsubscribe;
+  setBadgeCount: (count: number) => Promise<void>;
+  dismissAll: () => Promise<void>;
+  /** Call while the entry module loads: a background launch mounts no component. */
+  setPollHandler: (handler: () => Promise<void>) => void;
+}
+
+export interface Links {
+  /** Resolves to the link that launched the app on the first call, and to null afterwards. */
+  getInitialUrl: () => Promise<string | null>;
+  subscribe: (listener: (url: string) => void) => Unsubscribe;
+  openUrl: (url: string) => Promise<void>;
+  openSettings: () => Promise<void>;
+  shareText: (text: string) => Promise<void>;
+}
+
+export interface Connectivity {
+  /** `listener` receives the current state and each change. One subscription at a time. */
+  subscribe: (serverUrl: string, listener: (isOnline: boolean) => void) => Unsubscribe;
+}

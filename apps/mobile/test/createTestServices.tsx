@@ -1,0 +1,81 @@
+import { useEffect, useImperativeHandle } from "react";
+
+import { FakePager } from "../dev/fakes/FakePager";
+import type { Services } from "../src/platform/services";
+import type { CameraProps, LocalFile } from "../src/platform/types";
+
+export function buildLocalFile(overrides: Partial<LocalFile> = {}): LocalFile {
+  return {
+    uri: "file:///cache/photo.jpg",
+    name: "photo.jpg",
+    mime: "image/jpeg",
+    sizeBytes: 2048,
+    ...overrides,
+  };
+}
+
+function TestCamera({ ref, onReady }: CameraProps) {
+  useImperativeHandle(ref, () => ({ takePhoto: async () => buildLocalFile() }));
+  useEffect(() => {
+    onReady();
+  }, [onReady]);
+  return null;
+}
+
+const mockAsyncCommand = () => jest.fn().mockResolvedValue(undefined);
+const mockSubscription = () => jest.fn().mockReturnValue(() => undefined);
+
+/** Every function is a jest mock. By default permissions are granted and pickers are cancelled. */
+export function createTestServices(overrides: Partial<Services> = {}): Services {
+  return {
+    defaultServerUrl: "https://threadwork.test",
+    Pager: FakePager,
+    Camera: TestCamera,
+    dateTimePicker: { presentation: "dialog", pickDate: jest.fn().mockResolvedValue(null) },
+    media: {
+      pickDocuments: jest.fn().mockResolvedValue([]),
+      pickPhotos: jest.fn().mockResolvedValue({ status: "picked", files: [] }),
+      requestCameraPermission: jest.fn().mockResolvedValue("granted"),
+      prepareImage: jest.fn(async (file) => ({ ...file, width: 2048, height: 1536 })),
+    },
+    uploads: {
+      saveFile: mockAsyncCommand(),
+      getFileUri: jest.fn(async (id) => `file:///uploads/${id}`),
+      sendFile: jest.fn().mockRejectedValue(new Error("The test set no result for sendFile")),
+      removeFile: mockAsyncCommand(),
+      removeAllFiles: mockAsyncCommand(),
+    },
+    downloads: {
+      downloadFile: jest.fn(async ({ name, mime }) => buildLocalFile({ name, mime })),
+      shareFile: mockAsyncCommand(),
+      clearSessionCache: mockAsyncCommand(),
+      clearAllCaches: mockAsyncCommand(),
+    },
+    push: {
+      getPermission: jest.fn().mockResolvedValue("granted"),
+      register: jest.fn().mockResolvedValue("granted"),
+      unregister: mockAsyncCommand(),
+      present: mockAsyncCommand(),
+      onReceive: mockSubscription(),
+      onOpen: mockSubscription(),
+      setBadgeCount: mockAsyncCommand(),
+      dismissAll: mockAsyncCommand(),
+      setPollHandler: jest.fn(),
+    },
+    links: {
+      getInitialUrl: jest.fn().mockResolvedValue(null),
+      subscribe: mockSubscription(),
+      openUrl: mockAsyncCommand(),
+      openSettings: mockAsyncCommand(),
+      shareText: mockAsyncCommand(),
+    },
+    connectivity: {
+      subscribe: jest.fn((_serverUrl, listener) => {
+        listener(true);
+        return () => undefined;
+      }),
+    },
+    hideSplashScreen: jest.fn(),
+    ...overrides,
+  };
+}
