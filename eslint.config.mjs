@@ -1,0 +1,168 @@
+import js from "@eslint/js";
+import { defineConfig, globalIgnores } from "eslint/config";
+import { createTypeScriptImportResolver } from "eslint-import-resolver-typescript";
+import importX from "eslint-plugin-import-x";
+import reactHooks from "eslint-plugin-react-hooks";
+import reactNative from "eslint-plugin-react-native";
+import reactNativeA11y from "eslint-plugin-react-native-a11y";
+import globals from "globals";
+import typescript from "typescript-eslint";
+
+const TEST_FILES = [
+  "**/*.test.{ts,tsx,mjs}",
+  "**/test/**",
+  "apps/e2e/tests/**",
+  "apps/e2e/screenshots/**",
+];
+
+/** The directories of apps/mobile/src, highest first. A layer never imports a higher one. */
+const LAYERS = [
+  ["navigation"],
+  ["features"],
+  ["client", "ui", "platform"],
+  ["api", "theme", "lib"],
+];
+
+const toSourcePath = (directory) => `./apps/mobile/src/${directory}`;
+
+const LAYER_ZONES = LAYERS.slice(1).map((layer, index) => ({
+  target: layer.map(toSourcePath),
+  from: LAYERS.slice(0, index + 1)
+    .flat()
+    .map(toSourcePath),
+  message: `Imports run one way: ${LAYERS.map((names) => names.join(", ")).join(" → ")}.`,
+}));
+
+const LUCIDE_INDEX = {
+  name: "lucide-react-native",
+  message: "The index bundles every icon. Import lucide-react-native/icons/<name>.",
+  allowTypeImports: true,
+};
+
+export default defineConfig(
+  globalIgnores([
+    "**/dist/",
+    "**/.expo/",
+    "**/test-results/",
+    "**/playwright-report/",
+    "apps/api/",
+    "apps/mobile/{ios,android}/",
+    "apps/mobile/src/api/generated/",
+  ]),
+  {
+    name: "all code",
+    extends: [js.configs.recommended, typescript.configs.recommended],
+    linterOptions: { reportUnusedDisableDirectives: "error" },
+    plugins: { "import-x": importX },
+    settings: {
+      "import-x/extensions": [".ts", ".tsx", ".mjs"],
+      "import-x/parsers": { "@typescript-eslint/parser": [".ts", ".tsx"] },
+      "import-x/ignore": ["node_modules"],
+      "import-x/resolver-next": [createTypeScriptImportResolver()],
+    },
+    rules: {
+      eqeqeq: ["error", "smart"],
+      "@typescript-eslint/no-unused-vars": [
+        "error",
+        { argsIgnorePattern: "^_", ignoreRestSiblings: true },
+      ],
+      "import-x/no-cycle": ["error", { ignoreExternal: true }],
+      "import-x/no-duplicates": "error",
+    },
+  },
+  {
+    name: "Node scripts and configuration",
+    files: ["**/*.{js,cjs,mjs}"],
+    languageOptions: { globals: globals.node },
+  },
+  {
+    name: "CommonJS",
+    files: ["**/*.{js,cjs}"],
+    rules: { "@typescript-eslint/no-require-imports": "off" },
+  },
+  {
+    name: "type-checked source",
+    files: [
+      "apps/mobile/index.ts",
+      "apps/mobile/{src,dev}/**/*.{ts,tsx}",
+      "apps/e2e/**/*.ts",
+      "scripts/**/*.mjs",
+    ],
+    ignores: TEST_FILES,
+    languageOptions: {
+      parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname },
+    },
+    rules: {
+      "@typescript-eslint/await-thenable": "error",
+      "@typescript-eslint/no-floating-promises": "error",
+      "@typescript-eslint/no-misused-promises": "error",
+    },
+  },
+  {
+    name: "app",
+    files: ["apps/mobile/**/*.{ts,tsx}"],
+    plugins: {
+      "react-hooks": reactHooks,
+      "react-native": reactNative,
+      "react-native-a11y": reactNativeA11y,
+    },
+    rules: {
+      ...reactNativeA11y.configs.all.rules,
+      // A hint is for the few controls whose label does not tell the result.
+      "react-native-a11y/has-accessibility-hint": "off",
+      "react-hooks/exhaustive-deps": "error",
+      "react-hooks/rules-of-hooks": "error",
+      "react-native/no-color-literals": "error",
+      "react-native/no-inline-styles": "error",
+      "react-native/no-raw-text": ["error", { skip: ["Animated.Text"] }],
+      "@typescript-eslint/no-restricted-imports": ["error", { paths: [LUCIDE_INDEX] }],
+    },
+  },
+  {
+    name: "app layers",
+    files: ["apps/mobile/index.ts", "apps/mobile/src/**/*.{ts,tsx}"],
+    ignores: TEST_FILES,
+    rules: {
+      "import-x/no-restricted-paths": [
+        "error",
+        {
+          basePath: import.meta.dirname,
+          zones: [
+            ...LAYER_ZONES,
+            {
+              target: "./apps/mobile",
+              from: ["./apps/mobile/dev", "./apps/mobile/test", toSourcePath("test")],
+              message: "Release code must not import dev or test code.",
+            },
+          ],
+        },
+      ],
+    },
+  },
+  {
+    name: "data layer",
+    files: ["apps/mobile/src/{api,client}/**/*.{ts,tsx}"],
+    ignores: TEST_FILES,
+    rules: {
+      "@typescript-eslint/no-restricted-imports": [
+        "error",
+        {
+          patterns: [
+            {
+              regex: "react-native|^expo|^@react-navigation/|^\\.\\./(\\.\\./)*(ui|platform)(/|$)",
+              message: "src/api and src/client also run in Node, so they cannot load React Native.",
+              allowTypeImports: true,
+            },
+          ],
+        },
+      ],
+    },
+  },
+  {
+    name: "tests",
+    files: TEST_FILES,
+    languageOptions: { globals: globals.jest },
+    // jest.mock factories are hoisted above imports, so they load modules with require().
+    rules: { "@typescript-eslint/no-require-imports": "off" },
+  },
+);
