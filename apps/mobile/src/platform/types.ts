@@ -22,6 +22,8 @@ export interface DateTimeOptions {
 
 export interface InlinePickerProps extends DateTimeOptions {
   label: string;
+  colorScheme: "light" | "dark";
+  accentColor: string;
   onChange: (value: Date) => void;
 }
 
@@ -78,7 +80,10 @@ export interface UploadRequest {
   method?: "POST" | "PUT";
   token: string;
   mime: string;
-  /** Text fields sent beside the multipart field `file`. */
+  /**
+   * Text fields sent beside the multipart field `file`. That part's file name is restricted to
+   * what a file system accepts, so send the exact name as a field.
+   */
   fields?: Record<string, string>;
   /** Receives a value from 0 to 1. */
   onProgress?: (fraction: number) => void;

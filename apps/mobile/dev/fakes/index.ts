@@ -1,0 +1,30 @@
+import type { Services } from "../../src/platform/services";
+import { FakeCamera } from "./FakeCamera";
+import { fakeConnectivity } from "./fakeConnectivity";
+import { FakeDateTimePicker } from "./FakeDateTimePicker";
+import { fakeDownloads } from "./fakeDownloads";
+import { emitLink, fakeLinks, linkRecords } from "./fakeLinks";
+import { fakeMedia } from "./fakeMedia";
+import { FakePager } from "./FakePager";
+import { emitPush, fakePushGateway, pushRecords, runPoll } from "./fakePushGateway";
+import { fakeUploads } from "./fakeUploads";
+
+/** Browser stand-ins for the device modules. */
+export const fakeServices: Services = {
+  defaultServerUrl: undefined,
+  Pager: FakePager,
+  Camera: FakeCamera,
+  dateTimePicker: { presentation: "inline", Picker: FakeDateTimePicker },
+  media: fakeMedia,
+  uploads: fakeUploads,
+  downloads: fakeDownloads,
+  push: fakePushGateway,
+  links: fakeLinks,
+  connectivity: fakeConnectivity,
+  hideSplashScreen: () => undefined,
+};
+
+// For the browser console and end-to-end tests.
+Object.assign(window, {
+  threadworkFakes: { emitPush, runPoll, pushRecords, emitLink, linkRecords },
+});

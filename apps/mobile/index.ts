@@ -1,0 +1,4 @@
+import { nativeServices } from "./src/platform/native/nativeServices";
+import { registerApp } from "./src/registerApp";
+
+registerApp(nativeServices);

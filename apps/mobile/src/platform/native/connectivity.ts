@@ -1,0 +1,20 @@
+import NetInfo from "@react-native-community/netinfo";
+
+import type { Connectivity } from "../types";
+
+export const connectivity: Connectivity = {
+  subscribe(serverUrl, listener) {
+    // Configured before subscribing, because the default probe goes to a third party.
+    NetInfo.configure({
+      reachabilityUrl: `${serverUrl}/health`,
+      reachabilityMethod: "GET",
+      reachabilityTest: async (response) => response.ok,
+      // Android's own check fails on a network that reaches the server but not the internet.
+      useNativeReachability: false,
+    });
+    // Both fields are null until they are known, which must not count as offline.
+    return NetInfo.addEventListener(({ isConnected, isInternetReachable }) =>
+      listener(isConnected !== false && isInternetReachable !== false),
+    );
+  },
+};

@@ -1,0 +1,50 @@
+import { randomUUID } from "expo-crypto";
+import { Directory, File, Paths } from "expo-file-system";
+import { Image } from "expo-image";
+import * as Sharing from "expo-sharing";
+
+import type { DownloadRequest, Downloads, LocalFile } from "../types";
+import { deleteIfExists, resolveFile } from "./fileSystem";
+
+function getCacheDirectory(...segments: string[]): Directory {
+  return new Directory(Paths.cache, "downloads", ...segments);
+}
+
+// Android leaves a partial file after a failure, so only a complete one takes the final name.
+async function downloadAtomically(request: DownloadRequest, directory: Directory): Promise<void> {
+  directory.create({ intermediates: true, idempotent: true });
+  const partialUri = Paths.join(directory, `${randomUUID()}.partial`);
+  try {
+    const file = await File.downloadFileAsync(request.url, new File(partialUri), {
+      headers: { Authorization: `Bearer ${request.token}` },
+      signal: request.signal,
+      onProgress: ({ bytesWritten, totalBytes }) => {
+        if (totalBytes > 0) request.onProgress?.(bytesWritten / totalBytes);
+      },
+    });
+    await file.move(resolveFile(directory, request.name), { overwrite: true });
+  } finally {
+    deleteIfExists(new File(partialUri));
+  }
+}
+
+async function downloadFile(request: DownloadRequest): Promise<LocalFile> {
+  const directory = getCacheDirectory(request.userId, request.sessionId, request.fileId);
+  const file = resolveFile(directory, request.name);
+  if (!file.exists) await downloadAtomically(request, directory);
+  return { uri: file.uri, name: request.name, mime: request.mime, sizeBytes: file.size };
+}
+
+async function clearCache(directory: Directory): Promise<void> {
+  deleteIfExists(directory);
+  // expo-image cannot evict individual entries.
+  await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
+}
+
+export const downloads: Downloads = {
+  downloadFile,
+  shareFile: ({ uri, name, mime }) =>
+    Sharing.shareAsync(uri, { mimeType: mime, dialogTitle: name }),
+  clearSessionCache: ({ userId, sessionId }) => clearCache(getCacheDirectory(userId, sessionId)),
+  clearAllCaches: () => clearCache(getCacheDirectory()),
+};

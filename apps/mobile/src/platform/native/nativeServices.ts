@@ -1,0 +1,29 @@
+import * as SplashScreen from "expo-splash-screen";
+
+import type { Services } from "../services";
+import { Camera } from "./Camera";
+import { connectivity } from "./connectivity";
+import { dateTimePicker } from "./dateTimePicker";
+import { downloads } from "./downloads";
+import { createLinks } from "./links";
+import { media } from "./media";
+import { Pager } from "./Pager";
+import { createPushGateway } from "./pushGateway";
+import { uploads } from "./uploads";
+
+// Must run at module scope, before the first frame hides the splash screen.
+void SplashScreen.preventAutoHideAsync();
+
+export const nativeServices: Services = {
+  defaultServerUrl: process.env.EXPO_PUBLIC_SERVER_URL,
+  Pager,
+  Camera,
+  dateTimePicker,
+  media,
+  uploads,
+  downloads,
+  push: createPushGateway(),
+  links: createLinks(),
+  connectivity,
+  hideSplashScreen: SplashScreen.hide,
+};

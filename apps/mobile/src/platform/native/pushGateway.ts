@@ -1,0 +1,128 @@
+import * as BackgroundTask from "expo-background-task";
+import * as Notifications from "expo-notifications";
+import * as TaskManager from "expo-task-manager";
+import { Platform } from "react-native";
+
+import type { PermissionStatus, Push, PushGateway, Unsubscribe } from "../types";
+
+const CHANNEL_ID = "activity";
+const POLL_TASK_NAME = "poll-notifications";
+const POLL_INTERVAL_MINUTES = 15;
+
+function toPush({ request: { identifier, content } }: Notifications.Notification): Push {
+  return {
+    id: identifier,
+    title: content.title ?? "",
+    body: content.body ?? "",
+    url: String(content.data?.url ?? ""),
+  };
+}
+
+async function getPermission(): Promise<PermissionStatus> {
+  // `status` is unusable here: Android 13 reports "denied" before the first request.
+  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  if (granted) return "granted";
+  return canAskAgain ? "undetermined" : "denied";
+}
+
+async function createAndroidChannel(): Promise<void> {
+  if (Platform.OS !== "android") return;
+  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+    name: "Mentions, tasks and requests",
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+}
+
+async function register(): Promise<PermissionStatus> {
+  // Android 13 shows the permission prompt only once a channel exists.
+  await createAndroidChannel();
+  const { granted } = await Notifications.requestPermissionsAsync();
+  if (!granted) return "denied";
+  await BackgroundTask.registerTaskAsync(POLL_TASK_NAME, {
+    minimumInterval: POLL_INTERVAL_MINUTES,
+  });
+  return "granted";
+}
+
+async function setBadgeCount(count: number): Promise<void> {
+  await Notifications.setBadgeCountAsync(count);
+}
+
+async function unregister(): Promise<void> {
+  Notifications.clearLastNotificationResponse();
+  await Promise.all([
+    BackgroundTask.unregisterTaskAsync(POLL_TASK_NAME),
+    Notifications.dismissAllNotificationsAsync(),
+    setBadgeCount(0),
+  ]);
+}
+
+async function present({ id, title, body, url }: Push): Promise<void> {
+  if ((await getPermission()) !== "granted") return;
+  // The permission may have been granted in Settings, without a call to `register`.
+  await createAndroidChannel();
+  await Notifications.scheduleNotificationAsync({
+    identifier: id,
+    content: { title, body, data: { url }, sound: true },
+    trigger: Platform.OS === "android" ? { channelId: CHANNEL_ID } : null,
+  });
+}
+
+function onReceive(handler: (push: Push) => void): Unsubscribe {
+  const subscription = Notifications.addNotificationReceivedListener((notification) =>
+    handler(toPush(notification)),
+  );
+  return () => subscription.remove();
+}
+
+function setPollHandler(handler: () => Promise<void>): void {
+  TaskManager.defineTask(POLL_TASK_NAME, () =>
+    handler().then(
+      () => BackgroundTask.BackgroundTaskResult.Success,
+      () => BackgroundTask.BackgroundTaskResult.Failed,
+    ),
+  );
+}
+
+/** Presents pushes as local notifications; it requests no remote push token. */
+export function createPushGateway(): PushGateway {
+  Notifications.setNotificationHandler({
+    handleNotification: async () => ({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      // Android shows no heads-up banner for a silent notification.
+      shouldPlaySound: true,
+      shouldSetBadge: false,
+    }),
+  });
+
+  // A tap that launches the app can arrive both as the last response and as an event.
+  let lastOpenedKey: string | undefined;
+
+  function onOpen(handler: (push: Push) => void): Unsubscribe {
+    function consumeResponse({ notification }: Notifications.NotificationResponse): void {
+      Notifications.clearLastNotificationResponse();
+      const key = `${notification.request.identifier}:${notification.date}`;
+      if (key === lastOpenedKey) return;
+      lastOpenedKey = key;
+      handler(toPush(notification));
+    }
+
+    const subscription = Notifications.addNotificationResponseReceivedListener(consumeResponse);
+    const pendingResponse = Notifications.getLastNotificationResponse();
+    if (pendingResponse) consumeResponse(pendingResponse);
+    return () => subscription.remove();
+  }
+
+  return {
+    getPermission,
+    register,
+    unregister,
+    present,
+    onReceive,
+    onOpen,
+    setBadgeCount,
+    dismissAll: Notifications.dismissAllNotificationsAsync,
+    setPollHandler,
+  };
+}
