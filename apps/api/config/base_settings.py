@@ -1,0 +1,157 @@
+"""Settings that production and development share."""
+
+from datetime import timedelta
+from pathlib import Path
+
+import environ
+
+from threadwork.core import limits
+
+env = environ.Env()
+
+BASE_DIR = Path(__file__).resolve().parent.parent
+
+SECRET_KEY = env.str("SECRET_KEY")
+# The origin at which phones reach this server.
+PUBLIC_URL = env.str("PUBLIC_URL").rstrip("/")
+
+INSTALLED_APPS = [
+    "django.contrib.auth",
+    "django.contrib.contenttypes",
+    "django.contrib.postgres",
+    "rest_framework",
+    "django_filters",
+    "drf_spectacular",
+    "knox",
+    "threadwork.core",
+    "threadwork.accounts",
+    "threadwork.sessions",
+    "threadwork.notifications",
+    "threadwork.chat",
+    "threadwork.tasks",
+    "threadwork.events",
+    "threadwork.checklists",
+    "threadwork.files",
+    "threadwork.sync",
+    "threadwork.overview",
+    "threadwork.search",
+    "threadwork.sharing",
+    "threadwork.lifecycle",
+]
+MIDDLEWARE = ["django.middleware.security.SecurityMiddleware"]
+ROOT_URLCONF = "config.urls"
+TEMPLATES = [{"BACKEND": "django.template.backends.django.DjangoTemplates", "APP_DIRS": True}]
+
+AUTH_USER_MODEL = "accounts.User"
+DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
+TIME_ZONE = "UTC"
+USE_I18N = False
+
+DATABASE_POOL_SIZE = env.int("DATABASE_POOL_SIZE", default=16)
+DATABASES = {"default": env.db("DATABASE_URL")}
+DATABASES["default"]["CONN_HEALTH_CHECKS"] = True
+DATABASES["default"].setdefault("OPTIONS", {}).update(
+    pool={"min_size": 1, "max_size": DATABASE_POOL_SIZE, "timeout": 10, "max_idle": 60},
+    # JIT compilation takes longer than any query of this application.
+    options="-c jit=off",
+)
+
+MEDIA_ROOT = env.str("MEDIA_ROOT", default=str(BASE_DIR / "var" / "media"))
+
+DEFAULT_FROM_EMAIL = env.str("DEFAULT_FROM_EMAIL", default="Threadwork <threadwork@localhost>")
+EMAIL_TIMEOUT = 10
+globals().update(env.email("EMAIL_URL", default="smtp://localhost:25"))
+
+REDIS_URL = env.str("REDIS_URL", default="")
+# Short timeouts keep a Redis outage from stalling requests.
+REDIS_OPTIONS = {"socket_connect_timeout": 0.5, "socket_timeout": 0.5}
+CACHES = {
+    "default": {
+        "BACKEND": "django.core.cache.backends.redis.RedisCache",
+        "LOCATION": REDIS_URL,
+        "OPTIONS": REDIS_OPTIONS,
+    }
+}
+REALTIME_BROKER = "threadwork.core.brokers.RedisBroker"
+CELERY_BROKER_URL = REDIS_URL
+CELERY_TASK_IGNORE_RESULT = True
+CELERY_TASK_ACKS_LATE = True
+
+# scope: (request count, window in seconds), per user, or per client address when signed out.
+RATE_LIMITS = {
+    "write": (1800, 60),
+    "upload": (300, 60),
+    "typing": (300, 60),
+    "sign_in_code": (60, 3600),
+    "sign_in": (120, 3600),
+    "join_account": (20, 3600),
+}
+
+# path pattern: body size in bytes. Every other path takes limits.JSON_BODY_BYTES.
+UPLOAD_BODY_LIMITS = {
+    r"/sessions/[^/]+/files": limits.FILE_BYTES,
+    r"/me/avatar": limits.AVATAR_BYTES,
+}
+
+REST_FRAMEWORK = {
+    "DEFAULT_AUTHENTICATION_CLASSES": ["threadwork.accounts.authentication.BearerAuthentication"],
+    "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
+    "DEFAULT_PARSER_CLASSES": ["threadwork.core.json.JsonParser"],
+    "DEFAULT_RENDERER_CLASSES": ["threadwork.core.json.JsonRenderer"],
+    "DEFAULT_CONTENT_NEGOTIATION_CLASS": "threadwork.core.json.JsonNegotiation",
+    "DEFAULT_THROTTLE_CLASSES": ["threadwork.core.throttling.WriteThrottle"],
+    "DEFAULT_SCHEMA_CLASS": "drf_spectacular.openapi.AutoSchema",
+    "DEFAULT_METADATA_CLASS": None,
+    "EXCEPTION_HANDLER": "threadwork.core.error_handling.handle_exception",
+    "URL_FORMAT_OVERRIDE": None,
+    # uvicorn resolves the client address from the headers of trusted proxies only.
+    "NUM_PROXIES": 0,
+}
+
+KNOX_TOKEN_MODEL = "knox.AuthToken"  # noqa: S105
+REST_KNOX = {
+    "AUTH_HEADER_PREFIX": "Bearer",
+    "TOKEN_TTL": timedelta(days=90),
+    "MIN_REFRESH_INTERVAL": 3600,
+}
+
+SPECTACULAR_SETTINGS = {
+    "TITLE": "Threadwork API",
+    "VERSION": "1.0.0",
+    "COMPONENT_SPLIT_REQUEST": True,
+    "CAMELIZE_NAMES": True,
+    "SCHEMA_PATH_PREFIX": "/",
+    "ENUM_SUFFIX": "",
+    "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
+    "ENUM_ADD_EXPLICIT_BLANK_NULL_CHOICE": False,
+    "ENUM_NAME_OVERRIDES": {
+        "AccessRequestState": "threadwork.sessions.models.AccessRequestState",
+        "Approval": "threadwork.tasks.models.Approval",
+        "GrantLevel": "threadwork.sessions.serializers.GRANT_LEVEL_NAMES",
+        "ItemKind": "threadwork.sessions.models.ItemKind",
+        "Level": "threadwork.sessions.serializers.LEVEL_NAMES",
+        "MessageKind": "threadwork.chat.models.MessageKind",
+        "NotificationKind": "threadwork.notifications.models.NotificationKind",
+        "Priority": "threadwork.tasks.models.Priority",
+        "RefKind": "threadwork.notifications.models.RefKind",
+        "Role": "threadwork.accounts.models.Role",
+        "SessionDeletionReason": "threadwork.sessions.serializers.SessionDeletionReason",
+        "SessionStatus": "threadwork.sessions.models.SessionStatus",
+        "SessionType": "threadwork.sessions.models.SessionType",
+        "TargetType": "threadwork.sessions.models.TargetType",
+        "TaskStatus": "threadwork.tasks.models.TaskStatus",
+    },
+    "POSTPROCESSING_HOOKS": [
+        "config.schema.add_shared_definitions",
+        "drf_spectacular.hooks.postprocess_schema_enums",
+    ],
+}
+
+LOGGING = {
+    "version": 1,
+    "disable_existing_loggers": False,
+    "formatters": {"plain": {"format": "%(asctime)s %(levelname)s %(name)s %(message)s"}},
+    "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "plain"}},
+    "root": {"handlers": ["console"], "level": "WARNING"},
+    "loggers": {"django": {"handlers": [], "level": "ERROR"}},
+}

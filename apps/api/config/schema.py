@@ -1,0 +1,113 @@
+"""The parts of openapi.yaml that no single view declares: errors, limits and socket events."""
+
+from typing import Any
+
+from drf_spectacular.generators import SchemaGenerator
+from drf_spectacular.openapi import AutoSchema
+from drf_spectacular.utils import Direction
+from rest_framework.generics import GenericAPIView
+from rest_framework.serializers import Serializer
+
+from threadwork.accounts.serializers import AccountUpdateSerializer, UserSerializer
+from threadwork.chat.serializers import MessageSerializer, SessionReadSerializer
+from threadwork.checklists.serializers import ChecklistSerializer
+from threadwork.core import limits
+from threadwork.core.serializers import ErrorSerializer, camelize
+from threadwork.events.serializers import EventSerializer
+from threadwork.files.serializers import FileItemSerializer, FolderSerializer
+from threadwork.notifications.serializers import NotificationSerializer
+from threadwork.sessions.models import ItemKind
+from threadwork.sessions.serializers import (
+    AccessRequestUpdateSerializer,
+    DeletionSerializer,
+    SessionDeleteSerializer,
+    SessionUpdateSerializer,
+)
+from threadwork.sync.serializers import (
+    MessageAckSerializer,
+    OutgoingMessageSerializer,
+    SessionRoomSerializer,
+    TypingSerializer,
+)
+from threadwork.tasks.serializers import SectionSerializer, TaskSerializer
+
+SerializerClass = type[Serializer[Any]]
+
+SERVER_EVENTS: dict[str, SerializerClass] = {
+    "message:new": MessageSerializer,
+    "message:update": MessageSerializer,
+    "task:update": TaskSerializer,
+    "section:update": SectionSerializer,
+    "event:update": EventSerializer,
+    "checklist:update": ChecklistSerializer,
+    "folder:update": FolderSerializer,
+    "file:update": FileItemSerializer,
+    **{f"{kind}:delete": DeletionSerializer for kind in ItemKind if kind != ItemKind.MESSAGE},
+    "session:update": SessionUpdateSerializer,
+    "session:delete": SessionDeleteSerializer,
+    "session:read": SessionReadSerializer,
+    "notification:new": NotificationSerializer,
+    "account:update": AccountUpdateSerializer,
+    "access-request:update": AccessRequestUpdateSerializer,
+    "user:update": UserSerializer,
+    "typing": TypingSerializer,
+}
+CLIENT_EVENTS: dict[str, SerializerClass] = {
+    "message:send": OutgoingMessageSerializer,
+    "session:join": SessionRoomSerializer,
+    "session:leave": SessionRoomSerializer,
+    "typing": SessionRoomSerializer,
+}
+
+
+def add_shared_definitions(
+    result: dict[str, Any], generator: SchemaGenerator, **_: Any
+) -> dict[str, Any]:
+    inspector = AutoSchema()
+    inspector.registry = generator.registry
+    inspector.view = GenericAPIView(request=None, format_kwarg=None)
+    inspector.method = "GET"
+
+    def get_reference(serializer: SerializerClass, direction: Direction = "response") -> Any:
+        return inspector.resolve_serializer(serializer(), direction).ref
+
+    error_response = {
+        "description": "A refusal: 401, 403, 404, 413, 422 or 429.",
+        "content": {"application/json": {"schema": get_reference(ErrorSerializer)}},
+    }
+    for operations in result["paths"].values():
+        for operation in operations.values():
+            operation["responses"]["4XX"] = error_response
+
+    result["x-socket-events"] = {
+        "serverToClient": {
+            **{name: get_reference(payload) for name, payload in SERVER_EVENTS.items()},
+            "notification:update": {"type": "object"},
+        },
+        "clientToServer": {
+            name: get_reference(payload, "request") for name, payload in CLIENT_EVENTS.items()
+        },
+        "acknowledgements": {"message:send": get_reference(MessageAckSerializer)},
+    }
+    from threadwork.accounts import serializers as accounts
+    from threadwork.overview import serializers as overview
+    from threadwork.sessions import serializers as sessions
+    from threadwork.sync import serializers as sync
+
+    for payload in (
+        accounts.SignInResultSerializer,
+        accounts.AccountPageSerializer,
+        overview.SessionPageSerializer,
+        sessions.PersonSerializer,
+        sessions.GrantSerializer,
+        sync.MessagePageSerializer,
+        sync.ChangesSerializer,
+    ):
+        get_reference(payload)
+    for body in (sessions.SessionCreateSerializer, accounts.SignInSerializer):
+        get_reference(body, "request")
+    result["x-limits"] = {
+        camelize(name.lower()): value for name, value in vars(limits).items() if name.isupper()
+    }
+    result["components"] = generator.registry.build({})
+    return result

@@ -1,0 +1,22 @@
+from django.urls import include, path
+
+urlpatterns = [
+    path("", include("threadwork.sync.urls")),
+    path("", include("threadwork.overview.urls")),
+    path("", include("threadwork.core.urls")),
+    path("", include("threadwork.accounts.urls")),
+    path("", include("threadwork.sessions.urls")),
+    path("", include("threadwork.notifications.urls")),
+    path("", include("threadwork.chat.urls")),
+    path("", include("threadwork.tasks.urls")),
+    path("", include("threadwork.events.urls")),
+    path("", include("threadwork.checklists.urls")),
+    path("", include("threadwork.files.urls")),
+    path("", include("threadwork.search.urls")),
+    path("", include("threadwork.sharing.urls")),
+    path("", include("threadwork.lifecycle.urls")),
+]
+
+handler400 = "threadwork.core.error_handling.handle_bad_request"
+handler404 = "threadwork.core.error_handling.handle_unknown_route"
+handler500 = "threadwork.core.error_handling.handle_server_error"

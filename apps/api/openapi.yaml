@@ -1,0 +1,1342 @@
+openapi: 3.0.3
+info:
+  title: Threadwork API
+  version: 1.0.0
+paths: {}
+components:
+  schemas:
+    AccessRequestUpdate:
+      type: object
+      description: |-
+        Serializes an object or a dict to JSON primitives.
+
+        DRF copies and binds every field per serializer instance; this class does so once per class.
+        Hence there is no `context`, and a `source` is an attribute path, never a method.
+      properties:
+        sessionId:
+          type: string
+          format: uuid
+      required:
+      - sessionId
+    Account:
+      type: object
+      description: An account as one of its members sees it.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        ownerId:
+          type: string
+          format: uuid
+        role:
+          $ref: '#/components/schemas/Role'
+        isPersonal:
+          type: boolean
+          description: Whether it is the caller's own account.
+        inviteCode:
+          type: string
+          nullable: true
+          description: Null unless role is admin.
+        memberCount:
+          type: integer
+      required:
+      - id
+      - inviteCode
+      - isPersonal
+      - memberCount
+      - name
+      - ownerId
+      - role
+    AccountPage:
+      type: object
+      description: Base of paginated lists. A subclass declares `results`.
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Account'
+      required:
+      - nextCursor
+      - results
+    AccountUpdate:
+      type: object
+      description: |-
+        Serializes an object or a dict to JSON primitives.
+
+        DRF copies and binds every field per serializer instance; this class does so once per class.
+        Hence there is no `context`, and a `source` is an attribute path, never a method.
+      properties:
+        accountId:
+          type: string
+          format: uuid
+      required:
+      - accountId
+    Approval:
+      enum:
+      - none
+      - requested
+      - approved
+      - rejected
+      type: string
+    Changes:
+      type: object
+      description: |-
+        Serializes an object or a dict to JSON primitives.
+
+        DRF copies and binds every field per serializer instance; this class does so once per class.
+        Hence there is no `context`, and a `source` is an attribute path, never a method.
+      properties:
+        revision:
+          type: integer
+        isComplete:
+          type: boolean
+          description: 'False when too much changed: the lists are empty and the client
+            must reload.'
+        messages:
+          type: array
+          items:
+            $ref: '#/components/schemas/Message'
+        tasks:
+          type: array
+          items:
+            $ref: '#/components/schemas/Task'
+        sections:
+          type: array
+          items:
+            $ref: '#/components/schemas/Section'
+        events:
+          type: array
+          items:
+            $ref: '#/components/schemas/Event'
+        checklists:
+          type: array
+          items:
+            $ref: '#/components/schemas/Checklist'
+        folders:
+          type: array
+          items:
+            $ref: '#/components/schemas/Folder'
+        files:
+          type: array
+          items:
+            $ref: '#/components/schemas/FileItem'
+        deletions:
+          type: array
+          items:
+            $ref: '#/components/schemas/Deletion'
+      required:
+      - checklists
+      - deletions
+      - events
+      - files
+      - folders
+      - isComplete
+      - messages
+      - revision
+      - sections
+      - tasks
+    Checklist:
+      type: object
+      description: |-
+        Serializes an object or a dict to JSON primitives.
+
+        DRF copies and binds every field per serializer instance; this class does so once per class.
+        Hence there is no `context`, and a `source` is an attribute path, never a method.
+      properties:
+        id:
+          type: string
+          format: uuid
+        sessionId:
+          type: string
+          format: uuid
+        revision:
+          type: integer
+        title:
+          type: string
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChecklistItem'
+        creatorId:
+          type: string
+          format: uuid
+        messageId:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - createdAt
+      - creatorId
+      - id
+      - items
+      - messageId
+      - revision
+      - sessionId
+      - title
+    ChecklistItem:
+      type: object
+      description: |-
+        Serializes an object or a dict to JSON primitives.
+
+        DRF copies and binds every field per serializer instance; this class does so once per class.
+        Hence there is no `context`, and a `source` is an attribute path, never a method.
+      properties:
+        id:
+          type: string
+          format: uuid
+        text:
+          type: string
+        done:
+          type: boolean
+        order:
+          type: integer
+      required:
+      - done
+      - id
+      - order
+      - text
+    Deletion:
+      type: object
+      description: |-
+        Serializes an object or a dict to JSON primitives.
+
+        DRF copies and binds every field per serializer instance; this class does so once per class.
+        Hence there is no `context`, and a `source` is an attribute path, never a method.
+      properties:
+        id:
+          type: string
+          format: uuid
+        sessionId:
+          type: string
+          format: uuid
+        revision:
+          type: integer
+        kind:
+          $ref: '#/components/schemas/ItemKind'
+      required:
+      - id
+      - kind
+      - revision
+      - sessionId
+    Error:
+      type: object
+      description: |-
+        Serializes an object or a dict to JSON primitives.
+
+        DRF copies and binds every field per serializer instance; this class does so once per class.
+        Hence there is no `context`, and a `source` is an attribute path, never a method.
+      properties:
+        code:
+          type: string
+        message:
+          type: string
+        fieldErrors:
+          type: object
+          additionalProperties:
+            type: array
+            items:
+              type: string
+      required:
+      - code
+      - fieldErrors
+      - message
+    Event:
+      type: object
+      description: |-
+        Serializes an object or a dict to JSON primitives.
+
+        DRF copies and binds every field per serializer instance; this class does so once per class.
+        Hence there is no `context`, and a `source` is an attribute path, never a method.
+      properties:
+        id:
+          type: string
+          format: uuid
+        sessionId:
+          type: string
+          format: uuid
+        revision:
+          type: integer
+        title:
+          type: string
+        startAt:
+          type: string
+          format: date-time
+        endAt:
+          type: string
+          format: date-time
+        allDay:
+          type: boolean
+        notes:
+          type: string
+        creatorId:
+          type: string
+          format: uuid
+        messageId:
+          type: string
+          format: uuid
+      required:
+      - allDay
+      - creatorId
+      - endAt
+      - id
+      - messageId
+      - notes
+      - revision
+      - sessionId
+      - startAt
+      - title
+    FileItem:
+      type: object
+      description: |-
+        Serializes an object or a dict to JSON primitives.
+
+        DRF copies and binds every field per serializer instance; this class does so once per class.
+        Hence there is no `context`, and a `source` is an attribute path, never a method.
+      properties:
+        id:
+          type: string
+          format: uuid
+        sessionId:
+          type: string
+          format: uuid
+        revision:
+          type: integer
+        folderId:
+          type: string
+          format: uuid
+          nullable: true
+        name:
+          type: string
+        mime:
+          type: string
+        sizeBytes:
+          type: integer
+        isImage:
+          type: boolean
+        width:
+          type: integer
+          nullable: true
+        height:
+          type: integer
+          nullable: true
+        hasThumbnail:
+          type: boolean
+        uploaderId:
+          type: string
+          format: uuid
+        messageId:
+          type: string
+          format: uuid
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - createdAt
+      - folderId
+      - hasThumbnail
+      - height
+      - id
+      - isImage
+      - messageId
+      - mime
+      - name
+      - revision
+      - sessionId
+      - sizeBytes
+      - uploaderId
+      - width
+    Folder:
+      type: object
+      description: |-
+        Serializes an object or a dict to JSON primitives.
+
+        DRF copies and binds every field per serializer instance; this class does so once per class.
+        Hence there is no `context`, and a `source` is an attribute path, never a method.
+      properties:
+        id:
+          type: string
+          format: uuid
+        sessionId:
+          type: string
+          format: uuid
+        revision:
+          type: integer
+        parentId:
+          type: string
+          format: uuid
+          nullable: true
+        name:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - createdAt
+      - id
+      - name
+      - parentId
+      - revision
+      - sessionId
+    Grant:
+      type: object
+      description: |-
+        Serializes an object or a dict to JSON primitives.
+
+        DRF copies and binds every field per serializer instance; this class does so once per class.
+        Hence there is no `context`, and a `source` is an attribute path, never a method.
+      properties:
+        id:
+          type: string
+          format: uuid
+        sessionId:
+          type: string
+          format: uuid
+        targetType:
+          $ref: '#/components/schemas/TargetType'
+        targetId:
+          type: string
+          format: uuid
+        level:
+          $ref: '#/components/schemas/GrantLevel'
+      required:
+      - id
+      - level
+      - sessionId
+      - targetId
+      - targetType
+    GrantLevel:
+      enum:
+      - read
+      - comment
+      - edit
+      type: string
+    ItemKind:
+      enum:
+      - message
+      - task
+      - section
+      - event
+      - checklist
+      - folder
+      - file
+      type: string
+    Label:
+      type: object
+      description: |-
+        Serializes an object or a dict to JSON primitives.
+
+        DRF copies and binds every field per serializer instance; this class does so once per class.
+        Hence there is no `context`, and a `source` is an attribute path, never a method.
+      properties:
+        id:
+          type: string
+          format: uuid
+        accountId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        color:
+          type: string
+      required:
+      - accountId
+      - color
+      - id
+      - name
+    Level:
+      enum:
+      - read
+      - comment
+      - edit
+      - owner
+      type: string
+    Me:
+      type: object
+      description: |-
+        Serializes an object or a dict to JSON primitives.
+
+        DRF copies and binds every field per serializer instance; this class does so once per class.
+        Hence there is no `context`, and a `source` is an attribute path, never a method.
+      properties:
+        id:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+        avatarUrl:
+          type: string
+          nullable: true
+        email:
+          type: string
+          format: email
+        accountId:
+          type: string
+          format: uuid
+        timeZone:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - accountId
+      - avatarUrl
+      - createdAt
+      - displayName
+      - email
+      - id
+      - timeZone
+    Message:
+      type: object
+      description: |-
+        Serializes an object or a dict to JSON primitives.
+
+        DRF copies and binds every field per serializer instance; this class does so once per class.
+        Hence there is no `context`, and a `source` is an attribute path, never a method.
+      properties:
+        id:
+          type: string
+          format: uuid
+        sessionId:
+          type: string
+          format: uuid
+        revision:
+          type: integer
+        sequence:
+          type: integer
+        authorId:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/MessageKind'
+        body:
+          type: string
+          description: A mention appears as <@userId>.
+        mentions:
+          type: array
+          items:
+            type: string
+            format: uuid
+        refId:
+          type: string
+          format: uuid
+          nullable: true
+        replyTo:
+          allOf:
+          - $ref: '#/components/schemas/Quote'
+          nullable: true
+        reactions:
+          type: array
+          items:
+            $ref: '#/components/schemas/Reaction'
+        pinnedAt:
+          type: string
+          format: date-time
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+        editedAt:
+          type: string
+          format: date-time
+          nullable: true
+        deleted:
+          type: boolean
+      required:
+      - authorId
+      - body
+      - createdAt
+      - deleted
+      - editedAt
+      - id
+      - kind
+      - mentions
+      - pinnedAt
+      - reactions
+      - refId
+      - replyTo
+      - revision
+      - sequence
+      - sessionId
+    MessageAck:
+      type: object
+      description: Has either `message` or `error`.
+      properties:
+        message:
+          $ref: '#/components/schemas/Message'
+        error:
+          $ref: '#/components/schemas/SocketError'
+    MessageKind:
+      enum:
+      - text
+      - task_card
+      - event_card
+      - checklist_card
+      - file
+      - system
+      type: string
+    MessagePage:
+      type: object
+      description: Messages, newest first, with the items of their cards.
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Message'
+        tasks:
+          type: array
+          items:
+            $ref: '#/components/schemas/Task'
+        events:
+          type: array
+          items:
+            $ref: '#/components/schemas/Event'
+        checklists:
+          type: array
+          items:
+            $ref: '#/components/schemas/Checklist'
+        files:
+          type: array
+          items:
+            $ref: '#/components/schemas/FileItem'
+      required:
+      - checklists
+      - events
+      - files
+      - nextCursor
+      - results
+      - tasks
+    Notification:
+      type: object
+      description: |-
+        Serializes an object or a dict to JSON primitives.
+
+        DRF copies and binds every field per serializer instance; this class does so once per class.
+        Hence there is no `context`, and a `source` is an attribute path, never a method.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/NotificationKind'
+        sessionId:
+          type: string
+          format: uuid
+        sessionName:
+          type: string
+        actorId:
+          type: string
+          format: uuid
+          nullable: true
+        refId:
+          type: string
+          format: uuid
+          nullable: true
+        refKind:
+          allOf:
+          - $ref: '#/components/schemas/RefKind'
+          nullable: true
+        preview:
+          type: string
+        read:
+          type: boolean
+        createdAt:
+          type: string
+          format: date-time
+        shouldPush:
+          type: boolean
+      required:
+      - actorId
+      - createdAt
+      - id
+      - kind
+      - preview
+      - read
+      - refId
+      - refKind
+      - sessionId
+      - sessionName
+      - shouldPush
+    NotificationKind:
+      enum:
+      - shared
+      - status_changed
+      - assigned
+      - mentioned
+      - access_request
+      - approval_requested
+      - approval_decided
+      - due_soon
+      type: string
+    OutgoingMessageRequest:
+      type: object
+      properties:
+        body:
+          type: string
+          minLength: 1
+          maxLength: 4000
+        mentions:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 200
+        id:
+          type: string
+          format: uuid
+        replyToId:
+          type: string
+          format: uuid
+          nullable: true
+        sessionId:
+          type: string
+          format: uuid
+      required:
+      - body
+      - id
+      - sessionId
+    Person:
+      type: object
+      description: |-
+        Serializes an object or a dict to JSON primitives.
+
+        DRF copies and binds every field per serializer instance; this class does so once per class.
+        Hence there is no `context`, and a `source` is an attribute path, never a method.
+      properties:
+        id:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+        avatarUrl:
+          type: string
+          nullable: true
+        level:
+          $ref: '#/components/schemas/Level'
+      required:
+      - avatarUrl
+      - displayName
+      - id
+      - level
+    Priority:
+      enum:
+      - low
+      - medium
+      - high
+      - critical
+      type: string
+    Quote:
+      type: object
+      description: |-
+        Serializes an object or a dict to JSON primitives.
+
+        DRF copies and binds every field per serializer instance; this class does so once per class.
+        Hence there is no `context`, and a `source` is an attribute path, never a method.
+      properties:
+        id:
+          type: string
+          format: uuid
+        sequence:
+          type: integer
+        authorId:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/MessageKind'
+        body:
+          type: string
+        deleted:
+          type: boolean
+        refId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - authorId
+      - body
+      - deleted
+      - id
+      - kind
+      - refId
+      - sequence
+    Reaction:
+      type: object
+      description: |-
+        Serializes an object or a dict to JSON primitives.
+
+        DRF copies and binds every field per serializer instance; this class does so once per class.
+        Hence there is no `context`, and a `source` is an attribute path, never a method.
+      properties:
+        emoji:
+          type: string
+        userIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+      required:
+      - emoji
+      - userIds
+    RefKind:
+      enum:
+      - message
+      - task
+      - access_request
+      type: string
+    Role:
+      enum:
+      - admin
+      - member
+      type: string
+    Section:
+      type: object
+      description: |-
+        Serializes an object or a dict to JSON primitives.
+
+        DRF copies and binds every field per serializer instance; this class does so once per class.
+        Hence there is no `context`, and a `source` is an attribute path, never a method.
+      properties:
+        id:
+          type: string
+          format: uuid
+        sessionId:
+          type: string
+          format: uuid
+        revision:
+          type: integer
+        name:
+          type: string
+        order:
+          type: integer
+      required:
+      - id
+      - name
+      - order
+      - revision
+      - sessionId
+    Session:
+      type: object
+      description: A session as one user sees it.
+      properties:
+        accountId:
+          type: string
+          format: uuid
+        ownerId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        description:
+          type: string
+        type:
+          $ref: '#/components/schemas/SessionType'
+        status:
+          $ref: '#/components/schemas/SessionStatus'
+        archived:
+          type: boolean
+        revision:
+          type: integer
+        updatedAt:
+          type: string
+          format: date-time
+        createdAt:
+          type: string
+          format: date-time
+        id:
+          type: string
+          format: uuid
+        labels:
+          type: array
+          items:
+            $ref: '#/components/schemas/Label'
+        level:
+          $ref: '#/components/schemas/Level'
+        peopleCount:
+          type: integer
+        unreadCount:
+          type: integer
+          description: Capped at 100.
+        readSequence:
+          type: integer
+        lastMessage:
+          allOf:
+          - $ref: '#/components/schemas/Message'
+          nullable: true
+        taskCount:
+          type: integer
+        completedTaskCount:
+          type: integer
+      required:
+      - accountId
+      - archived
+      - completedTaskCount
+      - createdAt
+      - description
+      - id
+      - labels
+      - lastMessage
+      - level
+      - name
+      - ownerId
+      - peopleCount
+      - readSequence
+      - revision
+      - status
+      - taskCount
+      - type
+      - unreadCount
+      - updatedAt
+    SessionCreateRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 80
+        type:
+          $ref: '#/components/schemas/SessionType'
+        description:
+          type: string
+          maxLength: 2000
+        labelIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 20
+      required:
+      - name
+      - type
+    SessionDelete:
+      type: object
+      description: |-
+        Serializes an object or a dict to JSON primitives.
+
+        DRF copies and binds every field per serializer instance; this class does so once per class.
+        Hence there is no `context`, and a `source` is an attribute path, never a method.
+      properties:
+        sessionId:
+          type: string
+          format: uuid
+        reason:
+          $ref: '#/components/schemas/SessionDeletionReason'
+      required:
+      - reason
+      - sessionId
+    SessionDeletionReason:
+      enum:
+      - deleted
+      - access_lost
+      type: string
+    SessionPage:
+      type: object
+      description: Base of paginated lists. A subclass declares `results`.
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Session'
+        users:
+          type: array
+          items:
+            $ref: '#/components/schemas/User'
+          description: The last messages' authors and mentions.
+      required:
+      - nextCursor
+      - results
+      - users
+    SessionRead:
+      type: object
+      description: |-
+        Serializes an object or a dict to JSON primitives.
+
+        DRF copies and binds every field per serializer instance; this class does so once per class.
+        Hence there is no `context`, and a `source` is an attribute path, never a method.
+      properties:
+        sessionId:
+          type: string
+          format: uuid
+        readSequence:
+          type: integer
+      required:
+      - readSequence
+      - sessionId
+    SessionRoomRequest:
+      type: object
+      properties:
+        sessionId:
+          type: string
+          format: uuid
+      required:
+      - sessionId
+    SessionStatus:
+      enum:
+      - active
+      - on_hold
+      - done
+      type: string
+    SessionType:
+      enum:
+      - chat
+      - full
+      type: string
+    SessionUpdate:
+      type: object
+      description: The session's own fields or its access changed.
+      properties:
+        accountId:
+          type: string
+          format: uuid
+        ownerId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        description:
+          type: string
+        type:
+          $ref: '#/components/schemas/SessionType'
+        status:
+          $ref: '#/components/schemas/SessionStatus'
+        archived:
+          type: boolean
+        revision:
+          type: integer
+        updatedAt:
+          type: string
+          format: date-time
+        createdAt:
+          type: string
+          format: date-time
+        sessionId:
+          type: string
+          format: uuid
+      required:
+      - accountId
+      - archived
+      - createdAt
+      - description
+      - name
+      - ownerId
+      - revision
+      - sessionId
+      - status
+      - type
+      - updatedAt
+    SignInRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          minLength: 1
+          maxLength: 254
+          format: email
+        code:
+          type: string
+          minLength: 1
+          maxLength: 32
+      required:
+      - code
+      - email
+    SignInResult:
+      type: object
+      description: |-
+        Serializes an object or a dict to JSON primitives.
+
+        DRF copies and binds every field per serializer instance; this class does so once per class.
+        Hence there is no `context`, and a `source` is an attribute path, never a method.
+      properties:
+        token:
+          type: string
+        user:
+          $ref: '#/components/schemas/Me'
+      required:
+      - token
+      - user
+    SocketError:
+      type: object
+      description: |-
+        Serializes an object or a dict to JSON primitives.
+
+        DRF copies and binds every field per serializer instance; this class does so once per class.
+        Hence there is no `context`, and a `source` is an attribute path, never a method.
+      properties:
+        code:
+          type: string
+        message:
+          type: string
+        fieldErrors:
+          type: object
+          additionalProperties:
+            type: array
+            items:
+              type: string
+        status:
+          type: integer
+      required:
+      - code
+      - fieldErrors
+      - message
+      - status
+    TargetType:
+      enum:
+      - user
+      - team
+      - account
+      type: string
+    Task:
+      type: object
+      description: |-
+        Serializes an object or a dict to JSON primitives.
+
+        DRF copies and binds every field per serializer instance; this class does so once per class.
+        Hence there is no `context`, and a `source` is an attribute path, never a method.
+      properties:
+        id:
+          type: string
+          format: uuid
+        sessionId:
+          type: string
+          format: uuid
+        revision:
+          type: integer
+        sectionId:
+          type: string
+          format: uuid
+          nullable: true
+        title:
+          type: string
+        description:
+          type: string
+        assigneeId:
+          type: string
+          format: uuid
+          nullable: true
+        priority:
+          $ref: '#/components/schemas/Priority'
+        dueAt:
+          type: string
+          format: date-time
+          nullable: true
+        dueAllDay:
+          type: boolean
+        status:
+          $ref: '#/components/schemas/TaskStatus'
+        color:
+          type: string
+        boardOrder:
+          type: number
+          format: double
+        needsApproval:
+          type: boolean
+        approverId:
+          type: string
+          format: uuid
+          nullable: true
+        approval:
+          $ref: '#/components/schemas/Approval'
+        approvalRequesterId:
+          type: string
+          format: uuid
+          nullable: true
+        creatorId:
+          type: string
+          format: uuid
+        messageId:
+          type: string
+          format: uuid
+        sourceMessageId:
+          type: string
+          format: uuid
+          nullable: true
+        replyCount:
+          type: integer
+        completedAt:
+          type: string
+          format: date-time
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - approval
+      - approvalRequesterId
+      - approverId
+      - assigneeId
+      - boardOrder
+      - color
+      - completedAt
+      - createdAt
+      - creatorId
+      - description
+      - dueAllDay
+      - dueAt
+      - id
+      - messageId
+      - needsApproval
+      - priority
+      - replyCount
+      - revision
+      - sectionId
+      - sessionId
+      - sourceMessageId
+      - status
+      - title
+    TaskStatus:
+      enum:
+      - created
+      - wip
+      - pending
+      - blocked
+      - completed
+      type: string
+    Typing:
+      type: object
+      description: |-
+        Serializes an object or a dict to JSON primitives.
+
+        DRF copies and binds every field per serializer instance; this class does so once per class.
+        Hence there is no `context`, and a `source` is an attribute path, never a method.
+      properties:
+        sessionId:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+      required:
+      - sessionId
+      - userId
+    User:
+      type: object
+      description: |-
+        Serializes an object or a dict to JSON primitives.
+
+        DRF copies and binds every field per serializer instance; this class does so once per class.
+        Hence there is no `context`, and a `source` is an attribute path, never a method.
+      properties:
+        id:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+        avatarUrl:
+          type: string
+          nullable: true
+      required:
+      - avatarUrl
+      - displayName
+      - id
+x-socket-events:
+  serverToClient:
+    message:new:
+      $ref: '#/components/schemas/Message'
+    message:update:
+      $ref: '#/components/schemas/Message'
+    task:update:
+      $ref: '#/components/schemas/Task'
+    section:update:
+      $ref: '#/components/schemas/Section'
+    event:update:
+      $ref: '#/components/schemas/Event'
+    checklist:update:
+      $ref: '#/components/schemas/Checklist'
+    folder:update:
+      $ref: '#/components/schemas/Folder'
+    file:update:
+      $ref: '#/components/schemas/FileItem'
+    task:delete:
+      $ref: '#/components/schemas/Deletion'
+    section:delete:
+      $ref: '#/components/schemas/Deletion'
+    event:delete:
+      $ref: '#/components/schemas/Deletion'
+    checklist:delete:
+      $ref: '#/components/schemas/Deletion'
+    folder:delete:
+      $ref: '#/components/schemas/Deletion'
+    file:delete:
+      $ref: '#/components/schemas/Deletion'
+    session:update:
+      $ref: '#/components/schemas/SessionUpdate'
+    session:delete:
+      $ref: '#/components/schemas/SessionDelete'
+    session:read:
+      $ref: '#/components/schemas/SessionRead'
+    notification:new:
+      $ref: '#/components/schemas/Notification'
+    account:update:
+      $ref: '#/components/schemas/AccountUpdate'
+    access-request:update:
+      $ref: '#/components/schemas/AccessRequestUpdate'
+    user:update:
+      $ref: '#/components/schemas/User'
+    typing:
+      $ref: '#/components/schemas/Typing'
+    notification:update:
+      type: object
+  clientToServer:
+    message:send:
+      $ref: '#/components/schemas/OutgoingMessageRequest'
+    session:join:
+      $ref: '#/components/schemas/SessionRoomRequest'
+    session:leave:
+      $ref: '#/components/schemas/SessionRoomRequest'
+    typing:
+      $ref: '#/components/schemas/SessionRoomRequest'
+  acknowledgements:
+    message:send:
+      $ref: '#/components/schemas/MessageAck'
+x-limits:
+  email: 254
+  displayName: 80
+  timeZone: 64
+  accountName: 80
+  teamName: 80
+  labelName: 40
+  sessionName: 80
+  sessionDescription: 2000
+  accessRequestNote: 500
+  messageBody: 4000
+  messagePreview: 200
+  emoji: 32
+  sectionName: 80
+  taskTitle: 200
+  taskDescription: 10000
+  eventTitle: 200
+  eventNotes: 10000
+  checklistTitle: 200
+  checklistItemText: 500
+  folderName: 255
+  fileName: 255
+  searchQuery: 200
+  signInCode: 6
+  inviteCode: 8
+  sessionLabels: 20
+  messageMentions: 200
+  messageReactions: 50
+  checklistItems: 200
+  userIds: 100
+  messagePage: 200
+  sessionPage: 500
+  changedItems: 1000
+  unreadCount: 100
+  fileBytes: 52428800
+  avatarBytes: 10485760
+  jsonBodyBytes: 1048576

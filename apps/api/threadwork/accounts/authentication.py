@@ -1,0 +1,28 @@
+from django.utils import timezone
+from drf_spectacular.contrib.knox_auth_token import KnoxTokenScheme
+from knox.auth import TokenAuthentication
+from knox.crypto import hash_token
+from knox.models import AuthToken
+from rest_framework.exceptions import AuthenticationFailed
+
+from threadwork.accounts.models import User
+
+
+class BearerAuthentication(TokenAuthentication):  # type: ignore[misc]
+    """Knox authentication in one statement. A periodic job deletes the expired tokens."""
+
+    def authenticate_credentials(self, token: bytes) -> tuple[User, AuthToken]:
+        digest = hash_token(token.decode(errors="replace"))
+        try:
+            auth_token = AuthToken.objects.select_related("user").get(digest=digest)
+        except AuthToken.DoesNotExist:
+            raise AuthenticationFailed from None
+        if auth_token.expiry <= timezone.now() or not auth_token.user.is_active:
+            raise AuthenticationFailed
+        self.renew_token(auth_token)
+        return auth_token.user, auth_token
+
+
+class BearerScheme(KnoxTokenScheme):  # type: ignore[no-untyped-call]
+    target_class = "threadwork.accounts.authentication.BearerAuthentication"
+    name = "bearerToken"

@@ -1,0 +1,101 @@
+import unicodedata
+from functools import cache
+from typing import Any
+from zoneinfo import available_timezones
+
+from django.core.validators import EmailValidator
+from rest_framework import serializers
+
+from threadwork.accounts.models import Role
+from threadwork.core import limits
+from threadwork.core.fields import LineField, TextField
+from threadwork.core.serializers import InputSerializer, OutputSerializer, PageSerializer
+
+_get_time_zones = cache(available_timezones)
+
+
+class UserSerializer(OutputSerializer):
+    id = serializers.UUIDField()
+    display_name = serializers.CharField()
+    avatar_url = serializers.CharField(allow_null=True)
+
+
+class MeSerializer(UserSerializer):
+    email = serializers.EmailField()
+    account_id = serializers.UUIDField()
+    time_zone = serializers.CharField()
+    created_at = serializers.DateTimeField()
+
+
+class SignInResultSerializer(OutputSerializer):
+    token = serializers.CharField()
+    user = MeSerializer()
+
+
+class AccountSerializer(OutputSerializer):
+    """An account as one of its members sees it."""
+
+    # The instance is that user's AccountMember, loaded by `list_memberships`.
+    id = serializers.UUIDField(source="account_id")
+    name = serializers.CharField(source="account.name")
+    owner_id = serializers.UUIDField(source="account.owner_id")
+    role = serializers.ChoiceField(Role.choices)
+    is_personal = serializers.BooleanField(help_text="Whether it is the caller's own account.")
+    invite_code = serializers.CharField(allow_null=True, help_text="Null unless role is admin.")
+    member_count = serializers.IntegerField()
+
+
+class AccountPageSerializer(PageSerializer):
+    results = AccountSerializer(many=True)
+
+
+class AccountUpdateSerializer(OutputSerializer):
+    account_id = serializers.UUIDField()
+
+
+class EmailField(TextField):
+    def __init__(self) -> None:
+        super().__init__(max_length=limits.EMAIL)
+        self.validators.append(EmailValidator("Enter an email address such as ana@example.com."))
+
+    def to_internal_value(self, data: Any) -> str:
+        return super().to_internal_value(data).lower()
+
+
+class CodeField(TextField):
+    """A typed or pasted code. Spaces, dashes and letter case are ignored."""
+
+    def __init__(self) -> None:
+        super().__init__(max_length=32)
+
+    def to_internal_value(self, data: Any) -> str:
+        text = unicodedata.normalize("NFKC", super().to_internal_value(data))
+        # Keyboards for Arabic and other scripts type their own digits.
+        return "".join(
+            str(unicodedata.decimal(character, character.upper()))
+            for character in text
+            if character.isalnum()
+        )
+
+
+class SignInCodeSerializer(InputSerializer):
+    email = EmailField()
+
+
+class SignInSerializer(SignInCodeSerializer):
+    code = CodeField()
+
+
+class AccountJoinSerializer(InputSerializer):
+    invite_code = CodeField()
+
+
+def validate_time_zone(name: str) -> None:
+    if name not in _get_time_zones():
+        raise serializers.ValidationError("This time zone isn't recognized.")
+
+
+class MeUpdateSerializer(InputSerializer):
+    display_name = LineField(max_length=limits.DISPLAY_NAME)
+    time_zone = LineField(max_length=limits.TIME_ZONE, validators=[validate_time_zone])
+    account_id = serializers.UUIDField()

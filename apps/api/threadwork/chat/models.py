@@ -1,0 +1,100 @@
+import re
+
+from django.contrib.postgres.fields import ArrayField
+from django.contrib.postgres.indexes import GinIndex
+from django.db import models
+from django.db.models import Q
+
+from threadwork.accounts.models import User
+from threadwork.core import limits
+from threadwork.core.models import SearchTextField, create_choice_constraint
+from threadwork.sessions.models import ItemKind, Session, SyncedItem
+
+MENTION_TOKEN = re.compile(r"<@([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})>")
+
+
+class MessageKind(models.TextChoices):
+    TEXT = "text"
+    TASK_CARD = "task_card"
+    EVENT_CARD = "event_card"
+    CHECKLIST_CARD = "checklist_card"
+    FILE = "file"
+    SYSTEM = "system"
+
+
+class Message(SyncedItem):
+    """Deletion blanks a message, so `sequence` runs 1, 2, 3... in each session without gaps.
+
+    Rows are removed only with their whole session. Foreign keys to Message therefore use
+    DO_NOTHING, which lets Django delete a session's messages without loading them.
+    """
+
+    item_kind = ItemKind.MESSAGE
+    creator_field = "author"
+
+    sequence = models.PositiveIntegerField()
+    author = models.ForeignKey(User, models.PROTECT, related_name="+", db_index=False)
+    kind = models.CharField(max_length=16, choices=MessageKind, default=MessageKind.TEXT)
+    body = models.CharField(max_length=limits.MESSAGE_BODY)
+    search_text = SearchTextField()
+    mentions = ArrayField(models.UUIDField(), default=list)
+    # A card's item. Null once the item or the card is deleted.
+    ref_id = models.UUIDField(null=True)
+    reply_to = models.ForeignKey(
+        "self", models.DO_NOTHING, null=True, related_name="replies", db_index=False
+    )
+    # [{"emoji": str, "user_ids": [str]}], in order of first use. The session lock serializes
+    # updates, and a page of messages needs no further query.
+    reactions = models.JSONField(default=list)
+    pinned_at = models.DateTimeField(null=True)
+    edited_at = models.DateTimeField(null=True)
+    deleted = models.BooleanField(default=False)
+
+    class Meta(SyncedItem.Meta):
+        indexes = [
+            *SyncedItem.Meta.indexes,
+            models.Index(name="message_author", fields=["author", "session"]),
+            models.Index(
+                name="message_replies", fields=["reply_to"], condition=Q(reply_to__isnull=False)
+            ),
+            models.Index(
+                name="message_pinned",
+                fields=["session", "pinned_at"],
+                condition=Q(pinned_at__isnull=False),
+            ),
+            GinIndex(name="message_mentions", fields=["mentions"]),
+        ]
+        constraints = [
+            create_choice_constraint("kind", MessageKind),
+            models.UniqueConstraint(name="message_sequence", fields=["session", "sequence"]),
+            models.CheckConstraint(
+                name="message_deleted_has_no_text",
+                condition=Q(deleted=False) | Q(body="", search_text=""),
+            ),
+        ]
+
+    @property
+    def searchable_text(self) -> str:
+        return MENTION_TOKEN.sub(" ", self.body) if self.kind == MessageKind.TEXT else ""
+
+    @property
+    def preview(self) -> str:
+        """The first MESSAGE_PREVIEW code points of `body`, without a partial mention token."""
+        end = limits.MESSAGE_PREVIEW
+        for token in MENTION_TOKEN.finditer(self.body):
+            if token.start() < end < token.end():
+                end = token.start()
+        return self.body[:end]
+
+
+class ReadMarker(models.Model):
+    session = models.ForeignKey(
+        Session, models.CASCADE, related_name="read_markers", db_index=False
+    )
+    user = models.ForeignKey(User, models.CASCADE, related_name="read_markers")
+    sequence = models.PositiveIntegerField(default=0)
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(name="readmarker_unique", fields=["session", "user"])
+        ]

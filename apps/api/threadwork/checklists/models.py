@@ -1,0 +1,38 @@
+from django.db import models
+
+from threadwork.accounts.models import User
+from threadwork.chat.models import Message
+from threadwork.core import limits
+from threadwork.core.models import BaseModel, create_not_empty_constraint
+from threadwork.sessions.models import ItemKind, SyncedItem
+
+
+class Checklist(SyncedItem):
+    """Items sync as part of their checklist: a change to one stamps the checklist."""
+
+    item_kind = ItemKind.CHECKLIST
+
+    title = models.CharField(max_length=limits.CHECKLIST_TITLE)
+    creator = models.ForeignKey(User, models.PROTECT, related_name="+")
+    message = models.OneToOneField(Message, models.DO_NOTHING, related_name="checklist")
+
+    # Set by a query that loads the items in the same statement as the checklist.
+    loaded_items: list["ChecklistItem"] | None = None
+
+    class Meta(SyncedItem.Meta):
+        constraints = [create_not_empty_constraint("title")]
+
+    @property
+    def ordered_items(self) -> list["ChecklistItem"]:
+        return list(self.items.all()) if self.loaded_items is None else self.loaded_items
+
+
+class ChecklistItem(BaseModel):
+    checklist = models.ForeignKey(Checklist, models.CASCADE, related_name="items")
+    text = models.CharField(max_length=limits.CHECKLIST_ITEM_TEXT)
+    done = models.BooleanField(default=False)
+    order = models.IntegerField(default=0)
+
+    class Meta:
+        ordering = ["order", "id"]
+        constraints = [create_not_empty_constraint("text")]

@@ -1,0 +1,77 @@
+"""Converts every failure to the API's one error format."""
+
+from typing import Any
+
+from django.db import IntegrityError
+from django.http import Http404, HttpRequest, JsonResponse
+from psycopg.errors import UniqueViolation
+from rest_framework import exceptions
+from rest_framework.response import Response
+
+from threadwork.core.errors import ApplicationError
+
+SERVER_ERROR = ApplicationError(
+    "Something went wrong on our side. Try again.", status=500, code="server_error"
+)
+MALFORMED_REQUEST = ApplicationError("The server couldn't read this request.", code="malformed")
+
+
+def convert_exception(exception: Exception) -> ApplicationError | None:
+    """Return the refusal that `exception` represents, or None if it is a server fault."""
+    match exception:
+        case ApplicationError():
+            return exception
+        case exceptions.ValidationError():
+            return _convert_validation_error(exception)
+        case exceptions.NotAuthenticated() | exceptions.AuthenticationFailed():
+            return ApplicationError("Sign in to continue.", status=401, code="unauthorized")
+        case exceptions.ParseError() | exceptions.UnsupportedMediaType():
+            return MALFORMED_REQUEST
+        case exceptions.APIException():
+            return ApplicationError(
+                str(exception.detail), status=exception.status_code, code=exception.default_code
+            )
+        case Http404():
+            return ApplicationError.not_found()
+        # Two concurrent requests passed the same uniqueness check.
+        case IntegrityError(__cause__=UniqueViolation()):
+            return ApplicationError("This already exists.", code="conflict")
+    return None
+
+
+def handle_exception(exception: Exception, context: dict[str, Any]) -> Response | None:
+    error = convert_exception(exception)
+    if error is None:
+        return None
+    headers = {"WWW-Authenticate": "Bearer"} if error.status == 401 else None
+    return Response(error.to_payload(), status=error.status, headers=headers)
+
+
+def handle_bad_request(request: HttpRequest, exception: Exception) -> JsonResponse:
+    return JsonResponse(MALFORMED_REQUEST.to_payload(), status=MALFORMED_REQUEST.status)
+
+
+def handle_unknown_route(request: HttpRequest, exception: Exception) -> JsonResponse:
+    return JsonResponse(ApplicationError.not_found().to_payload(), status=404)
+
+
+def handle_server_error(request: HttpRequest) -> JsonResponse:
+    return JsonResponse(SERVER_ERROR.to_payload(), status=SERVER_ERROR.status)
+
+
+def _convert_validation_error(exception: exceptions.ValidationError) -> ApplicationError:
+    details = exception.detail if isinstance(exception.detail, dict) else {}
+    field_errors = {
+        field: _flatten_messages(detail)
+        for field, detail in details.items()
+        if field != "non_field_errors"
+    }
+    return ApplicationError(_flatten_messages(exception.detail)[0], field_errors=field_errors)
+
+
+def _flatten_messages(detail: object) -> list[str]:
+    if isinstance(detail, dict):
+        detail = list(detail.values())
+    if isinstance(detail, list):
+        return [message for child in detail for message in _flatten_messages(child)]
+    return [str(detail)]

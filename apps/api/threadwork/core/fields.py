@@ -1,0 +1,69 @@
+"""Input fields whose error messages are written for users."""
+
+import re
+from typing import Any
+
+from rest_framework import serializers
+
+_UNSTORABLE_CHARACTERS = re.compile("[\x00\ud800-\udfff]")
+_LINE_BREAKS = re.compile(r"[\r\n\v\f\x1c-\x1e\x85\u2028\u2029]+")
+MAX_COUNTER = 2**31 - 1
+
+
+class TextField(serializers.CharField):
+    """Trimmed text of at most `max_length` code points. Refuses NUL and lone surrogates."""
+
+    default_error_messages = {
+        "required": "This can't be empty.",
+        "null": "This can't be empty.",
+        "blank": "This can't be empty.",
+        "invalid": "Enter this as text.",
+        "max_length": "Use at most {max_length:,} characters.",
+        "unstorable": "This text has a character that can't be saved. Remove it and try again.",
+    }
+
+    def __init__(self, *, max_length: int, **kwargs: Any) -> None:
+        super().__init__(max_length=max_length, **kwargs)
+
+    def to_internal_value(self, data: Any) -> str:
+        text = super().to_internal_value(data)
+        if _UNSTORABLE_CHARACTERS.search(text):
+            self.fail("unstorable")
+        return text
+
+
+class LineField(TextField):
+    """A name or title. Pasted line breaks become spaces."""
+
+    def to_internal_value(self, data: Any) -> str:
+        return _LINE_BREAKS.sub(" ", super().to_internal_value(data))
+
+
+class ColorField(serializers.RegexField):
+    default_error_messages = {"invalid": "Choose a color such as #1264a3."}
+
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(r"^#[0-9a-fA-F]{6}$", **kwargs)
+
+    def to_internal_value(self, data: Any) -> str:
+        return super().to_internal_value(data).lower()
+
+
+class CounterField(serializers.IntegerField):
+    """A revision or sequence number."""
+
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(min_value=0, max_value=MAX_COUNTER, **kwargs)
+
+
+class IdListField(serializers.ListField):
+    """At most `max_length` UUIDs. Duplicates are dropped and the order is kept."""
+
+    child = serializers.UUIDField()
+    default_error_messages = {"max_length": "Choose at most {max_length}."}
+
+    def __init__(self, *, max_length: int, **kwargs: Any) -> None:
+        super().__init__(max_length=max_length, **kwargs)
+
+    def to_internal_value(self, data: Any) -> list[Any]:
+        return list(dict.fromkeys(super().to_internal_value(data)))

@@ -1,0 +1,48 @@
+from typing import Any
+from uuid import uuid4
+
+from django.db import models
+from django.utils import timezone
+
+from threadwork.core.text import fold_text
+
+
+class BaseModel(models.Model):
+    id = models.UUIDField(primary_key=True, default=uuid4)
+    created_at = models.DateTimeField(default=timezone.now)
+
+    class Meta:
+        abstract = True
+
+
+class RetiredId(models.Model):
+    """The id of a deleted row, kept so that a repeated create cannot restore the row."""
+
+    id = models.UUIDField(primary_key=True)
+
+
+class SearchTextField(models.TextField):  # type: ignore[type-arg]
+    """Stores the folded `searchable_text` of its model on `save()` and `bulk_create()`."""
+
+    def pre_save(self, model_instance: Any, add: bool) -> str:
+        folded_text = fold_text(model_instance.searchable_text)
+        setattr(model_instance, self.attname, folded_text)
+        return folded_text
+
+
+def create_choice_constraint(field: str, choices: type[models.Choices]) -> models.CheckConstraint:
+    return models.CheckConstraint(
+        name=f"%(class)s_{field}_valid", condition=models.Q(**{f"{field}__in": choices.values})
+    )
+
+
+def create_color_constraint() -> models.CheckConstraint:
+    return models.CheckConstraint(
+        name="%(class)s_color_valid", condition=models.Q(color__regex=r"^#[0-9a-f]{6}$")
+    )
+
+
+def create_not_empty_constraint(field: str) -> models.CheckConstraint:
+    return models.CheckConstraint(
+        name=f"%(class)s_{field}_not_empty", condition=~models.Q(**{field: ""})
+    )

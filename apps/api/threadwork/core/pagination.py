@@ -1,0 +1,59 @@
+"""Keyset pagination. A cursor encodes the ordering values of the previous page's last row."""
+
+from base64 import urlsafe_b64decode, urlsafe_b64encode
+from collections.abc import Sequence
+from dataclasses import dataclass
+from typing import Any, Generic, TypeVar
+
+import orjson
+from django.core.exceptions import ValidationError
+from django.db.models import Model, Q, QuerySet
+from rest_framework import serializers
+
+from threadwork.core.errors import ApplicationError
+from threadwork.core.fields import TextField
+from threadwork.core.serializers import InputSerializer
+
+Row = TypeVar("Row", bound=Model)
+
+
+class PageQuerySerializer(InputSerializer):
+    limit = serializers.IntegerField(min_value=1, max_value=200, required=False)
+    cursor = TextField(max_length=2000, required=False)
+
+
+@dataclass
+class Page(Generic[Row]):
+    results: list[Row]
+    next_cursor: str | None
+
+
+def paginate(
+    queryset: QuerySet[Row], *, ordering: Sequence[str], limit: int = 50, cursor: str | None = None
+) -> Page[Row]:
+    """`ordering` names non-null fields that are unique together, e.g. ["-created_at", "-id"]."""
+    if cursor is not None:
+        try:
+            values = orjson.loads(urlsafe_b64decode(cursor))
+            queryset = queryset.filter(_build_cursor_filter(ordering, values))
+        except (ValueError, TypeError, ValidationError) as error:
+            message = "This list is out of date. Reload it."
+            raise ApplicationError.for_field("cursor", message) from error
+
+    rows = list(queryset.order_by(*ordering)[: limit + 1])
+    if len(rows) <= limit:
+        return Page(rows, None)
+    values = [str(getattr(rows[limit - 1], field.removeprefix("-"))) for field in ordering]
+    return Page(rows[:limit], urlsafe_b64encode(orjson.dumps(values)).decode())
+
+
+def _build_cursor_filter(ordering: Sequence[str], values: Any) -> Q:
+    """For fields (a, b), build `a >= x AND (a > x OR b > y)`, which an index can bound by `a`."""
+    if not all(isinstance(value, str) and "\x00" not in value for value in values):
+        raise ValueError("cursor values must be strings without NUL")
+    condition = Q()
+    for field, value in reversed(list(zip(ordering, values, strict=True))):
+        lookup = f"{field[1:]}__lt" if field.startswith("-") else f"{field}__gt"
+        is_after = Q(**{lookup: value})
+        condition = Q(**{f"{lookup}e": value}) & (is_after | condition) if condition else is_after
+    return condition

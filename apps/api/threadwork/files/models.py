@@ -1,0 +1,68 @@
+from django.db import models
+from django.db.models import F, Q
+
+from threadwork.accounts.models import User
+from threadwork.chat.models import Message
+from threadwork.core import limits
+from threadwork.core.models import SearchTextField, create_not_empty_constraint
+from threadwork.sessions.models import ItemKind, SyncedItem
+
+
+class Folder(SyncedItem):
+    item_kind = ItemKind.FOLDER
+
+    parent = models.ForeignKey("self", models.CASCADE, null=True, related_name="children")
+    name = models.CharField(max_length=limits.FOLDER_NAME)
+    creator = models.ForeignKey(User, models.PROTECT, related_name="+")
+
+    class Meta(SyncedItem.Meta):
+        constraints = [
+            create_not_empty_constraint("name"),
+            models.CheckConstraint(name="folder_not_own_parent", condition=~Q(parent=F("id"))),
+        ]
+
+
+class FileItem(SyncedItem):
+    item_kind = ItemKind.FILE
+    creator_field = "uploader"
+
+    # RESTRICT: a file must be deleted explicitly, together with its stored bytes.
+    folder = models.ForeignKey(Folder, models.RESTRICT, null=True, related_name="files")
+    # True once the file has been in a folder; it then outlives its message.
+    was_in_folder = models.BooleanField(default=False)
+    name = models.CharField(max_length=limits.FILE_NAME)
+    search_text = SearchTextField()
+    mime = models.CharField(max_length=255)
+    size_bytes = models.PositiveIntegerField()
+    # Paths in the default storage. `thumbnail_path` is empty until a thumbnail exists.
+    storage_path = models.CharField(max_length=255, unique=True)
+    thumbnail_path = models.CharField(max_length=255, default="")
+    is_image = models.BooleanField(default=False)
+    width = models.PositiveIntegerField(null=True)
+    height = models.PositiveIntegerField(null=True)
+    uploader = models.ForeignKey(User, models.PROTECT, related_name="+")
+    message = models.OneToOneField(Message, models.DO_NOTHING, null=True, related_name="file")
+
+    class Meta(SyncedItem.Meta):
+        indexes = [
+            *SyncedItem.Meta.indexes,
+            models.Index(
+                name="fileitem_media",
+                fields=["session", "-created_at", "-id"],
+                condition=Q(is_image=True),
+            ),
+        ]
+        constraints = [
+            create_not_empty_constraint("name"),
+            models.CheckConstraint(
+                name="fileitem_size_within_limit", condition=Q(size_bytes__lte=limits.FILE_BYTES)
+            ),
+        ]
+
+    @property
+    def searchable_text(self) -> str:
+        return self.name
+
+    @property
+    def has_thumbnail(self) -> bool:
+        return bool(self.thumbnail_path)

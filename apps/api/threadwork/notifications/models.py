@@ -1,0 +1,69 @@
+from django.db import models
+from django.db.models import Q
+
+from threadwork.accounts.models import User
+from threadwork.core.models import BaseModel, create_choice_constraint
+from threadwork.sessions.models import Session
+
+
+class NotificationKind(models.TextChoices):
+    SHARED = "shared"
+    STATUS_CHANGED = "status_changed"
+    ASSIGNED = "assigned"
+    MENTIONED = "mentioned"
+    ACCESS_REQUEST = "access_request"
+    APPROVAL_REQUESTED = "approval_requested"
+    APPROVAL_DECIDED = "approval_decided"
+    DUE_SOON = "due_soon"
+
+
+class RefKind(models.TextChoices):
+    MESSAGE = "message"
+    TASK = "task"
+    ACCESS_REQUEST = "access_request"
+
+
+class Notification(BaseModel):
+    user = models.ForeignKey(User, models.CASCADE, related_name="notifications", db_index=False)
+    kind = models.CharField(max_length=32, choices=NotificationKind)
+    session = models.ForeignKey(Session, models.CASCADE, related_name="+")
+    actor = models.ForeignKey(User, models.PROTECT, null=True, related_name="+")
+    ref_kind = models.CharField(max_length=16, choices=RefKind, null=True)
+    ref_id = models.UUIDField(null=True)
+    # Stored empty for a message: its body can be deleted, so readers join it by `ref_id`.
+    preview = models.TextField(default="")
+    read = models.BooleanField(default=False)
+    # The decision from the user's `Device` at creation.
+    should_push = models.BooleanField(default=True)
+    emailed_at = models.DateTimeField(null=True)
+
+    class Meta:
+        indexes = [
+            models.Index(name="notification_feed", fields=["user", "-created_at", "-id"]),
+            models.Index(name="notification_unread", fields=["user"], condition=Q(read=False)),
+            models.Index(name="notification_ref", fields=["ref_id"]),
+        ]
+        constraints = [
+            create_choice_constraint("kind", NotificationKind),
+            models.CheckConstraint(
+                name="notification_ref_complete",
+                condition=Q(ref_kind=None, ref_id=None)
+                | Q(ref_kind__isnull=False, ref_id__isnull=False),
+            ),
+            models.CheckConstraint(
+                name="notification_no_message_text",
+                condition=~Q(ref_kind=RefKind.MESSAGE) | Q(preview=""),
+            ),
+        ]
+
+
+class Device(models.Model):
+    """A user's push and email preferences. A user without a row has everything enabled."""
+
+    user = models.OneToOneField(User, models.CASCADE, primary_key=True, related_name="device")
+    push_enabled = models.BooleanField(default=True)
+    # {NotificationKind: bool}. A missing kind is enabled.
+    prefs = models.JSONField(default=dict)
+
+    def allows_push(self, kind: str) -> bool:
+        return self.push_enabled and bool(self.prefs.get(kind, True))

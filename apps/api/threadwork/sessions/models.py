@@ -1,0 +1,215 @@
+from typing import ClassVar
+from uuid import UUID
+
+from django.db import models
+from django.db.models import Q
+from django.db.models.functions import Lower
+from django.utils import timezone
+
+from threadwork.accounts.models import Account, Team, User
+from threadwork.core import limits
+from threadwork.core.models import (
+    BaseModel,
+    SearchTextField,
+    create_choice_constraint,
+    create_color_constraint,
+    create_not_empty_constraint,
+)
+
+
+class Level(models.IntegerChoices):
+    """Ordered: each level includes the ones below it."""
+
+    READ = 1
+    COMMENT = 2
+    EDIT = 3
+    OWNER = 4
+
+
+class SessionType(models.TextChoices):
+    CHAT = "chat"
+    FULL = "full"
+
+
+class SessionStatus(models.TextChoices):
+    ACTIVE = "active"
+    ON_HOLD = "on_hold"
+    DONE = "done"
+
+
+class TargetType(models.TextChoices):
+    USER = "user"
+    TEAM = "team"
+    ACCOUNT = "account"
+
+
+class AccessRequestState(models.TextChoices):
+    PENDING = "pending"
+    APPROVED = "approved"
+    DENIED = "denied"
+
+
+class ItemKind(models.TextChoices):
+    MESSAGE = "message"
+    TASK = "task"
+    SECTION = "section"
+    EVENT = "event"
+    CHECKLIST = "checklist"
+    FOLDER = "folder"
+    FILE = "file"
+
+
+class Label(BaseModel):
+    account = models.ForeignKey(Account, models.CASCADE, related_name="labels")
+    name = models.CharField(max_length=limits.LABEL_NAME)
+    color = models.CharField(max_length=7)
+
+    class Meta:
+        constraints = [
+            create_not_empty_constraint("name"),
+            create_color_constraint(),
+            models.UniqueConstraint("account", Lower("name"), name="label_unique_name"),
+        ]
+
+
+class Session(BaseModel):
+    account = models.ForeignKey(Account, models.PROTECT, related_name="sessions")
+    owner = models.ForeignKey(User, models.PROTECT, related_name="owned_sessions")
+    name = models.CharField(max_length=limits.SESSION_NAME)
+    description = models.TextField(default="")
+    type = models.CharField(max_length=16, choices=SessionType)
+    status = models.CharField(max_length=16, choices=SessionStatus, default=SessionStatus.ACTIVE)
+    archived = models.BooleanField(default=False)
+    search_text = SearchTextField()
+    # Advanced once per content event; see `SessionWrite`.
+    revision = models.PositiveIntegerField(default=0)
+    last_sequence = models.PositiveIntegerField(default=0)
+    # The time of the last message, or of the last change to the session's own fields.
+    updated_at = models.DateTimeField(default=timezone.now)
+
+    class Meta:
+        constraints = [
+            create_not_empty_constraint("name"),
+            create_choice_constraint("type", SessionType),
+            create_choice_constraint("status", SessionStatus),
+        ]
+
+    @property
+    def searchable_text(self) -> str:
+        return self.name
+
+
+class SessionLabel(models.Model):
+    session = models.ForeignKey(
+        Session, models.CASCADE, related_name="session_labels", db_index=False
+    )
+    label = models.ForeignKey(Label, models.CASCADE, related_name="session_labels")
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(name="sessionlabel_unique", fields=["session", "label"])
+        ]
+
+
+class Grant(BaseModel):
+    """Access for exactly one of `user`, `team` and `account`."""
+
+    session = models.ForeignKey(Session, models.CASCADE, related_name="grants", db_index=False)
+    user = models.ForeignKey(User, models.CASCADE, null=True, related_name="grants")
+    team = models.ForeignKey(Team, models.CASCADE, null=True, related_name="grants")
+    account = models.ForeignKey(Account, models.CASCADE, null=True, related_name="grants")
+    level = models.PositiveSmallIntegerField(choices=Level)
+
+    class Meta:
+        constraints = [
+            models.CheckConstraint(
+                name="grant_level_valid", condition=Q(level__range=(Level.READ, Level.EDIT))
+            ),
+            models.CheckConstraint(
+                name="grant_has_one_target",
+                condition=Q(user__isnull=False, team=None, account=None)
+                | Q(user=None, team__isnull=False, account=None)
+                | Q(user=None, team=None, account__isnull=False),
+            ),
+            models.UniqueConstraint(name="grant_unique_user", fields=["session", "user"]),
+            models.UniqueConstraint(name="grant_unique_team", fields=["session", "team"]),
+            models.UniqueConstraint(name="grant_unique_account", fields=["session", "account"]),
+        ]
+
+    @property
+    def target_type(self) -> TargetType:
+        if self.user_id:
+            return TargetType.USER
+        return TargetType.TEAM if self.team_id else TargetType.ACCOUNT
+
+    @property
+    def target_id(self) -> UUID | None:
+        return self.user_id or self.team_id or self.account_id
+
+
+class SessionAccess(models.Model):
+    """Effective permission: a database view with the highest level per session and user.
+
+    Filter it by `session` or by `user`; PostgreSQL applies either inside the view. The SQL is
+    in migration 0002_session_access.
+    """
+
+    pk = models.CompositePrimaryKey("session_id", "user_id")
+    session = models.ForeignKey(Session, models.DO_NOTHING, related_name="access")
+    user = models.ForeignKey(User, models.DO_NOTHING, related_name="access")
+    level = models.PositiveSmallIntegerField(choices=Level)
+
+    class Meta:
+        managed = False
+        db_table = "session_access"
+
+
+class AccessRequest(BaseModel):
+    session = models.ForeignKey(Session, models.CASCADE, related_name="access_requests")
+    user = models.ForeignKey(User, models.CASCADE, related_name="access_requests")
+    level = models.PositiveSmallIntegerField(choices=Level)
+    note = models.TextField(default="")
+    state = models.CharField(
+        max_length=16, choices=AccessRequestState, default=AccessRequestState.PENDING
+    )
+
+    class Meta:
+        constraints = [
+            create_choice_constraint("state", AccessRequestState),
+            models.CheckConstraint(
+                name="accessrequest_level_valid", condition=Q(level__range=(Level.READ, Level.EDIT))
+            ),
+            models.UniqueConstraint(
+                name="accessrequest_one_pending",
+                fields=["session", "user"],
+                condition=Q(state=AccessRequestState.PENDING),
+            ),
+        ]
+
+
+class SyncedItem(BaseModel):
+    """Session content that clients cache. Write it only through `SessionWrite`."""
+
+    item_kind: ClassVar[ItemKind]
+    # The foreign key to the user who created the item.
+    creator_field: ClassVar[str] = "creator"
+
+    session = models.ForeignKey(Session, models.CASCADE, related_name="+", db_index=False)
+    # The session's revision at the item's last change.
+    revision = models.PositiveIntegerField(default=0)
+
+    class Meta:
+        abstract = True
+        indexes = [models.Index(name="%(class)s_revision", fields=["session", "revision"])]
+
+
+class Tombstone(models.Model):
+    """A deleted `SyncedItem`, under the same id."""
+
+    id = models.UUIDField(primary_key=True)
+    session = models.ForeignKey(Session, models.CASCADE, related_name="+", db_index=False)
+    kind = models.CharField(max_length=16, choices=ItemKind)
+    revision = models.PositiveIntegerField()
+
+    class Meta:
+        indexes = [models.Index(name="tombstone_revision", fields=["session", "revision"])]

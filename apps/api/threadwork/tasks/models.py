@@ -1,0 +1,109 @@
+from django.db import models
+from django.db.models import Q
+
+from threadwork.accounts.models import User
+from threadwork.chat.models import Message
+from threadwork.core import limits
+from threadwork.core.models import (
+    SearchTextField,
+    create_choice_constraint,
+    create_color_constraint,
+    create_not_empty_constraint,
+)
+from threadwork.sessions.models import ItemKind, SyncedItem
+
+DEFAULT_TASK_COLOR = "#1264a3"
+
+
+class TaskStatus(models.TextChoices):
+    CREATED = "created"
+    WIP = "wip"
+    PENDING = "pending"
+    BLOCKED = "blocked"
+    COMPLETED = "completed"
+
+
+class Priority(models.TextChoices):
+    LOW = "low"
+    MEDIUM = "medium"
+    HIGH = "high"
+    CRITICAL = "critical"
+
+
+class Approval(models.TextChoices):
+    NONE = "none"
+    REQUESTED = "requested"
+    APPROVED = "approved"
+    REJECTED = "rejected"
+
+
+class Section(SyncedItem):
+    item_kind = ItemKind.SECTION
+
+    name = models.CharField(max_length=limits.SECTION_NAME)
+    order = models.IntegerField(default=0)
+    creator = models.ForeignKey(User, models.PROTECT, related_name="+")
+
+    class Meta(SyncedItem.Meta):
+        constraints = [create_not_empty_constraint("name")]
+
+
+class Task(SyncedItem):
+    item_kind = ItemKind.TASK
+
+    section = models.ForeignKey(Section, models.SET_NULL, null=True, related_name="tasks")
+    title = models.CharField(max_length=limits.TASK_TITLE)
+    search_text = SearchTextField()
+    description = models.TextField(default="")
+    assignee = models.ForeignKey(User, models.PROTECT, null=True, related_name="+")
+    priority = models.CharField(max_length=16, choices=Priority, default=Priority.MEDIUM)
+    # With `due_all_day`, a calendar date stored as UTC midnight.
+    due_at = models.DateTimeField(null=True)
+    due_all_day = models.BooleanField(default=False)
+    # The `due_at` value for which the due_soon notification was created.
+    reminded_due_at = models.DateTimeField(null=True)
+    status = models.CharField(max_length=16, choices=TaskStatus, default=TaskStatus.CREATED)
+    color = models.CharField(max_length=7, default=DEFAULT_TASK_COLOR)
+    board_order = models.FloatField(default=0)
+    needs_approval = models.BooleanField(default=False)
+    approver = models.ForeignKey(User, models.PROTECT, null=True, related_name="+")
+    approval = models.CharField(max_length=16, choices=Approval, default=Approval.NONE)
+    approval_requester = models.ForeignKey(User, models.PROTECT, null=True, related_name="+")
+    creator = models.ForeignKey(User, models.PROTECT, related_name="+")
+    # The task's card. The undeleted replies to it are the task's discussion.
+    message = models.OneToOneField(Message, models.DO_NOTHING, related_name="task")
+    source_message = models.ForeignKey(Message, models.DO_NOTHING, null=True, related_name="+")
+    reply_count = models.PositiveIntegerField(default=0)
+    completed_at = models.DateTimeField(null=True)
+
+    class Meta(SyncedItem.Meta):
+        indexes = [
+            *SyncedItem.Meta.indexes,
+            models.Index(name="task_board", fields=["session", "status", "board_order"]),
+            models.Index(name="task_due", fields=["due_at"], condition=Q(due_at__isnull=False)),
+        ]
+        constraints = [
+            create_not_empty_constraint("title"),
+            create_color_constraint(),
+            create_choice_constraint("priority", Priority),
+            create_choice_constraint("status", TaskStatus),
+            create_choice_constraint("approval", Approval),
+            models.CheckConstraint(
+                name="task_all_day_has_due_date",
+                condition=Q(due_all_day=False) | Q(due_at__isnull=False),
+            ),
+            models.CheckConstraint(
+                name="task_approval_only_when_needed",
+                condition=Q(needs_approval=True) | Q(approval=Approval.NONE),
+            ),
+            models.CheckConstraint(
+                name="task_completed_only_when_approved",
+                condition=~Q(status=TaskStatus.COMPLETED)
+                | Q(needs_approval=False)
+                | Q(approval=Approval.APPROVED),
+            ),
+        ]
+
+    @property
+    def searchable_text(self) -> str:
+        return self.title
