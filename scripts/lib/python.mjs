@@ -7,7 +7,7 @@ import { API_DIRECTORY } from "./paths.mjs";
 
 /**
  * Returns a function that runs the server's Python interpreter in apps/api with the dev settings.
- * @param {Record<string, string>} [environment] Additional environment variables.
+ * @param {NodeJS.ProcessEnv} [environment] Additional environment variables.
  */
 export async function createPythonRunner(environment = {}) {
   const executable = await findPythonExecutable();
@@ -18,8 +18,13 @@ export async function createPythonRunner(environment = {}) {
   return (pythonArguments, options = {}) =>
     execa(executable, pythonArguments, {
       cwd: API_DIRECTORY,
-      env: { DJANGO_SETTINGS_MODULE: "dev.settings", PYTHONUNBUFFERED: "1", ...environment },
       ...options,
+      env: {
+        DJANGO_SETTINGS_MODULE: "dev.settings",
+        PYTHONUNBUFFERED: "1",
+        ...environment,
+        ...options.env,
+      },
     });
 }
 

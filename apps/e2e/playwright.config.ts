@@ -1,0 +1,31 @@
+import { defineConfig } from "@playwright/test";
+
+import { findChromium } from "./support/chromium";
+import { PHONE_VIEWPORT } from "./support/phone";
+
+export default defineConfig({
+  testDir: "tests",
+  globalSetup: "./support/globalSetup.ts",
+  fullyParallel: true,
+  workers: 2,
+  retries: 0,
+  forbidOnly: Boolean(process.env.CI),
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  reporter: "list",
+  use: {
+    viewport: PHONE_VIEWPORT,
+    isMobile: true,
+    hasTouch: true,
+    locale: "en-US",
+    timezoneId: "UTC",
+    permissions: ["clipboard-read", "clipboard-write"],
+    actionTimeout: 15_000,
+    screenshot: "only-on-failure",
+    launchOptions: {
+      executablePath: findChromium(),
+      // Playwright turns off background networking; this also stops Chromium's own DNS lookups.
+      args: ["--disable-quic", "--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1"],
+    },
+  },
+});

@@ -1,0 +1,11 @@
+import which from "which";
+
+const COMMAND_NAMES = ["chromium", "chromium-browser", "google-chrome"];
+
+/** Returns the executable that CHROMIUM_PATH names, else the first Chromium on PATH. */
+export function findChromium(): string | undefined {
+  const commands = process.env.CHROMIUM_PATH ? [process.env.CHROMIUM_PATH] : COMMAND_NAMES;
+  return commands
+    .map((command) => which.sync(command, { nothrow: true }))
+    .find((executable) => executable !== null);
+}

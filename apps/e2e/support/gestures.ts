@@ -1,0 +1,31 @@
+import type { Locator } from "@playwright/test";
+
+/** Longer than React Native's 500 ms long-press delay and any drag's activation delay. */
+const HOLD_DURATION_MS = 800;
+const DRAG_STEP_COUNT = 12;
+
+export async function longPress(target: Locator): Promise<void> {
+  await target.click({ delay: HOLD_DURATION_MS });
+}
+
+/** Presses and holds `source`, and leaves the pointer down. */
+export async function startDrag(source: Locator): Promise<void> {
+  const page = source.page();
+  await source.hover();
+  await page.mouse.down();
+  await page.waitForTimeout(HOLD_DURATION_MS);
+}
+
+/** Moves the pointer in steps to the center of `target`. */
+export async function movePointerTo(target: Locator): Promise<void> {
+  const box = await target.boundingBox();
+  if (!box) throw new Error(`${target.toString()} has no bounding box`);
+  const { mouse } = target.page();
+  await mouse.move(box.x + box.width / 2, box.y + box.height / 2, { steps: DRAG_STEP_COUNT });
+}
+
+export async function dragAndDrop(source: Locator, target: Locator): Promise<void> {
+  await startDrag(source);
+  await movePointerTo(target);
+  await source.page().mouse.up();
+}

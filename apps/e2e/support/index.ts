@@ -1,0 +1,9 @@
+export { expect } from "@playwright/test";
+
+export { test } from "./fixtures";
+export { dragAndDrop, longPress, movePointerTo, startDrag } from "./gestures";
+export { readMails, readSignInCode } from "./mail";
+export { failRequests, goOffline, goOnline, holdRequests } from "./network";
+export { getSessionLink, launchApp } from "./phone";
+export { defineScene } from "./scene";
+export { createUniqueEmail } from "./TestUser";

@@ -1,0 +1,81 @@
+import path from "node:path";
+
+import type { Page } from "@playwright/test";
+
+import { ROOT_DIRECTORY } from "../../../scripts/lib/paths.mjs";
+import type { ApiClient } from "./ApiClient";
+import { test, type Fixtures } from "./fixtures";
+import { failRequests, holdRequests, type Endpoint } from "./network";
+import { getSessionLink, launchApp, PHONE_VIEWPORT } from "./phone";
+import { TestUser } from "./TestUser";
+
+const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, "screenshots");
+const NARROW_VIEWPORT = { width: 320, height: 693 };
+/** An iPhone's status bar and home indicator. */
+const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
+/** Lets sheets and transitions finish; Playwright cannot skip JavaScript-driven animations. */
+const SETTLE_DURATION_MS = 600;
+
+const ALL_VARIANTS = [
+  { colorScheme: "light", viewport: PHONE_VIEWPORT },
+  { colorScheme: "dark", viewport: PHONE_VIEWPORT },
+  { colorScheme: "dark", viewport: NARROW_VIEWPORT },
+  { colorScheme: "light", viewport: NARROW_VIEWPORT },
+] as const;
+
+interface SceneOptions {
+  /** A seed user's first name, a function that creates a user, or null for a signed-out app. */
+  user: string | null | ((createUser: Fixtures["createUser"]) => Promise<TestUser>);
+  /** The name of the user's session to open at launch. */
+  session?: string;
+  /** An endpoint whose requests stay pending from launch on, for a loading state. */
+  hold?: Endpoint;
+  /** An endpoint whose requests fail from launch on, for an error state. */
+  fail?: Endpoint;
+}
+
+/** Brings the app to the state to capture, and waits until that state is visible. */
+type SceneSteps = (page: Page, user: TestUser | null) => Promise<void>;
+
+async function signInSeedUser(api: ApiClient, firstName: string): Promise<TestUser> {
+  const { results } = await api.get<{ results: TestUser["me"][] }>("/dev/users");
+  const seedUser = results.find(({ displayName }) => displayName.split(" ")[0] === firstName);
+  if (!seedUser) throw new Error(`No seed user has the first name "${firstName}"`);
+  return TestUser.signIn(api, seedUser.email);
+}
+
+async function emulateSafeArea(page: Page): Promise<void> {
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send("Emulation.setSafeAreaInsetsOverride", { insets: SAFE_AREA_INSETS });
+}
+
+async function captureVariants(page: Page, name: string): Promise<void> {
+  const variants = process.env.SINGLE_VARIANT ? ALL_VARIANTS.slice(0, 1) : ALL_VARIANTS;
+  for (const { colorScheme, viewport } of variants) {
+    await page.emulateMedia({ colorScheme });
+    await page.setViewportSize(viewport);
+    await page.waitForTimeout(SETTLE_DURATION_MS);
+    const fileName = `${name}.${viewport.width}-${colorScheme}.png`;
+    await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, fileName) });
+  }
+}
+
+/** Declares a scene, which is saved as screenshots/<name>.<width>-<color scheme>.png. */
+export function defineScene(name: string, options: SceneOptions, runSteps: SceneSteps): void {
+  test(name, async ({ api, createPhone, createUser }) => {
+    const user =
+      typeof options.user === "string"
+        ? await signInSeedUser(api, options.user)
+        : ((await options.user?.(createUser)) ?? null);
+    const session = options.session ? await user?.findSession(options.session) : undefined;
+
+    const page = await createPhone(user);
+    await emulateSafeArea(page);
+    if (options.hold) await holdRequests(page, options.hold);
+    if (options.fail) await failRequests(page, options.fail);
+    await launchApp(page, session && getSessionLink(session));
+
+    await runSteps(page, user);
+    await captureVariants(page, name);
+  });
+}
