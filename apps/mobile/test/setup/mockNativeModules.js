@@ -26,3 +26,15 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 60 }),
 }));
+
+// On Android the date picker requires these native modules as soon as it is imported.
+jest.mock("@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker", () => ({}));
+jest.mock("@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker", () => ({}));
+jest.mock(
+  "@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker",
+  () => ({}),
+);
+jest.mock(
+  "@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker",
+  () => ({}),
+);

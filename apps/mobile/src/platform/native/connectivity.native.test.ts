@@ -1,0 +1,28 @@
+import NetInfo from "@react-native-community/netinfo";
+
+import { connectivity } from "./connectivity";
+
+test("probes only the given server", () => {
+  connectivity.subscribe("https://threadwork.test", jest.fn());
+
+  expect(NetInfo.configure).toHaveBeenCalledWith(
+    expect.objectContaining({
+      reachabilityUrl: "https://threadwork.test/health",
+      useNativeReachability: false,
+    }),
+  );
+});
+
+test.each([
+  [{ isConnected: true, isInternetReachable: true }, true],
+  [{ isConnected: null, isInternetReachable: null }, true],
+  [{ isConnected: true, isInternetReachable: false }, false],
+  [{ isConnected: false, isInternetReachable: null }, false],
+])("%j reports isOnline=%s", (state, expected) => {
+  const listener = jest.fn();
+  connectivity.subscribe("https://threadwork.test", listener);
+
+  NetInfo.addEventListener.mock.lastCall[0](state);
+
+  expect(listener).toHaveBeenLastCalledWith(expected);
+});

@@ -1,0 +1,202 @@
+import * as BackgroundTask from "expo-background-task";
+import * as Notifications from "expo-notifications";
+import { defineTask } from "expo-task-manager";
+import { Platform } from "react-native";
+
+import { createPushGateway } from "./pushGateway";
+
+jest.mock("expo-task-manager", () => ({ defineTask: jest.fn() }));
+jest.mock("expo-background-task", () => ({
+  BackgroundTaskResult: { Success: 1, Failed: 2 },
+  registerTaskAsync: jest.fn(),
+  unregisterTaskAsync: jest.fn(),
+}));
+jest.mock("expo-notifications", () => ({
+  AndroidImportance: { HIGH: 6 },
+  addNotificationReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
+  addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
+  clearLastNotificationResponse: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  getPermissionsAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  setBadgeCountAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
+}));
+
+const push = { id: "n1", title: "Q3 Launch", body: "Ann mentioned you", url: "threadwork://s/1" };
+const notification = {
+  date: 1,
+  request: {
+    identifier: push.id,
+    content: { title: push.title, body: push.body, data: { url: push.url } },
+  },
+};
+
+function mockPermission(response) {
+  Notifications.getPermissionsAsync.mockResolvedValue(response);
+  Notifications.requestPermissionsAsync.mockResolvedValue(response);
+}
+
+function mockLaunchTap() {
+  Notifications.getLastNotificationResponse.mockReturnValueOnce({ notification });
+}
+
+function emitTap() {
+  Notifications.addNotificationResponseReceivedListener.mock.lastCall[0]({ notification });
+}
+
+describe("permission", () => {
+  test.each([
+    [{ granted: true, canAskAgain: true }, "granted"],
+    [{ granted: false, canAskAgain: true, status: "denied" }, "undetermined"],
+    [{ granted: false, canAskAgain: false }, "denied"],
+  ])("%j is %s", async (response, expected) => {
+    mockPermission(response);
+
+    await expect(createPushGateway().getPermission()).resolves.toBe(expected);
+  });
+
+  test("is not requested at launch", () => {
+    createPushGateway();
+
+    expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled();
+  });
+});
+
+describe("register", () => {
+  test("schedules the task that setPollHandler defined", async () => {
+    mockPermission({ granted: true });
+    const gateway = createPushGateway();
+    gateway.setPollHandler(jest.fn());
+
+    await gateway.register();
+
+    const [taskName] = defineTask.mock.lastCall;
+    expect(BackgroundTask.registerTaskAsync).toHaveBeenCalledWith(taskName, {
+      minimumInterval: 15,
+    });
+  });
+
+  test("schedules no polling when denied", async () => {
+    mockPermission({ granted: false });
+
+    await expect(createPushGateway().register()).resolves.toBe("denied");
+
+    expect(BackgroundTask.registerTaskAsync).not.toHaveBeenCalled();
+  });
+
+  test("creates a channel only on Android", async () => {
+    mockPermission({ granted: true });
+
+    await createPushGateway().register();
+
+    expect(Notifications.setNotificationChannelAsync).toHaveBeenCalledTimes(
+      Platform.select({ android: 1, ios: 0 }),
+    );
+  });
+});
+
+test("unregister leaves nothing of the signed-out user", async () => {
+  await createPushGateway().unregister();
+
+  expect(BackgroundTask.unregisterTaskAsync).toHaveBeenCalled();
+  expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalled();
+  expect(Notifications.clearLastNotificationResponse).toHaveBeenCalled();
+  expect(Notifications.setBadgeCountAsync).toHaveBeenCalledWith(0);
+});
+
+describe("present", () => {
+  test("raises an immediate local notification", async () => {
+    mockPermission({ granted: true });
+
+    await createPushGateway().present(push);
+
+    expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledWith({
+      identifier: push.id,
+      content: { title: push.title, body: push.body, data: { url: push.url }, sound: true },
+      trigger: Platform.select({ android: { channelId: "activity" }, ios: null }),
+    });
+  });
+
+  test("does nothing without permission", async () => {
+    mockPermission({ granted: false });
+
+    await createPushGateway().present(push);
+
+    expect(Notifications.scheduleNotificationAsync).not.toHaveBeenCalled();
+  });
+
+  test("shows a banner in the foreground", async () => {
+    createPushGateway();
+
+    const [{ handleNotification }] = Notifications.setNotificationHandler.mock.lastCall;
+
+    await expect(handleNotification()).resolves.toMatchObject({ shouldShowBanner: true });
+  });
+});
+
+test("onReceive delivers a foreground notification", () => {
+  const handler = jest.fn();
+  createPushGateway().onReceive(handler);
+
+  Notifications.addNotificationReceivedListener.mock.lastCall[0](notification);
+
+  expect(handler).toHaveBeenCalledWith(push);
+});
+
+describe("onOpen", () => {
+  test("delivers a tap while the app runs", () => {
+    const handler = jest.fn();
+    createPushGateway().onOpen(handler);
+
+    emitTap();
+
+    expect(handler.mock.calls).toEqual([[push]]);
+  });
+
+  test("delivers the tap that launched the app", () => {
+    const handler = jest.fn();
+    mockLaunchTap();
+
+    createPushGateway().onOpen(handler);
+
+    expect(handler.mock.calls).toEqual([[push]]);
+  });
+
+  test("delivers a launch tap once when it also arrives as an event", () => {
+    const handler = jest.fn();
+    mockLaunchTap();
+    createPushGateway().onOpen(handler);
+
+    emitTap();
+
+    expect(handler).toHaveBeenCalledTimes(1);
+  });
+
+  test("does not deliver a consumed tap to a later subscription", () => {
+    const gateway = createPushGateway();
+    const laterHandler = jest.fn();
+    const unsubscribe = gateway.onOpen(jest.fn());
+    emitTap();
+    unsubscribe();
+    mockLaunchTap();
+
+    gateway.onOpen(laterHandler);
+
+    expect(laterHandler).not.toHaveBeenCalled();
+  });
+});
+
+test.each([
+  ["Success", () => Promise.resolve()],
+  ["Failed", () => Promise.reject(new Error("Network Error"))],
+])("the background task reports %s from the poll handler", async (expectedResult, handler) => {
+  createPushGateway().setPollHandler(handler);
+
+  const [, runTask] = defineTask.mock.lastCall;
+
+  await expect(runTask()).resolves.toBe(BackgroundTask.BackgroundTaskResult[expectedResult]);
+});
