@@ -1,7 +1,6 @@
 // Starts the server, Metro for phones and the browser preview. With --api-only, the server alone.
+import { createRequire } from "node:module";
 import { parseArgs } from "node:util";
-
-import { lanNetwork } from "lan-network";
 
 import { runCommand } from "./lib/command.mjs";
 import { checkPostgres, prepareDatabase } from "./lib/database.mjs";
@@ -10,6 +9,9 @@ import { MOBILE_DIRECTORY, PREVIEW_DIRECTORY } from "./lib/paths.mjs";
 import { getConfiguredPort } from "./lib/ports.mjs";
 import { createPythonRunner } from "./lib/python.mjs";
 import { getServerArguments, waitForServer } from "./lib/server.mjs";
+
+/** @type {typeof import("lan-network")} The package has a CommonJS entry point only. */
+const { lanNetwork } = createRequire(import.meta.url)("lan-network");
 
 const shutdown = new AbortController();
 
