@@ -1,0 +1,68 @@
+/** Counts as the server does: an emoji outside the BMP is one character, not two UTF-16 units. */
+export function countCodePoints(text: string): number {
+  return Array.from(text).length;
+}
+
+// Letters that Unicode normalization does not decompose.
+const LETTER_FOLDS: Record<string, string> = {
+  ß: "ss",
+  æ: "ae",
+  œ: "oe",
+  ø: "o",
+  đ: "d",
+  ł: "l",
+  ı: "i",
+  ς: "σ",
+};
+
+/** Removes case and accents for matching. The result can differ in length from `text`. */
+export function foldText(text: string): string {
+  return text
+    .normalize("NFKD")
+    .toLowerCase()
+    .replace(/[\u0300-\u036f]/g, "")
+    .replace(/[ßæœøđłıς]/g, (letter) => LETTER_FOLDS[letter] ?? letter)
+    .normalize("NFC");
+}
+
+function splitWords(text: string): string[] {
+  return text.split(/\s+/).filter(Boolean);
+}
+
+/** Whether every word of `query` occurs in `text`, ignoring case and accents. */
+export function matchesQuery(text: string, query: string): boolean {
+  const foldedText = foldText(text);
+  return splitWords(foldText(query)).every((word) => foldedText.includes(word));
+}
+
+/** Returns the first letters of the first and last words, or the first symbol if there are none. */
+export function getInitials(name: string, maxCount: 1 | 2 = 2): string {
+  const letters = splitWords(name.normalize("NFC")).flatMap(
+    (word) => /[\p{L}\p{N}]/u.exec(word)?.[0] ?? [],
+  );
+  const first = letters[0] ?? Array.from(name.trim())[0] ?? "?";
+  const last = maxCount === 2 && letters.length > 1 ? letters.at(-1) : "";
+  return `${first}${last}`.toUpperCase();
+}
+
+export function getFirstName(name: string): string {
+  return splitWords(name)[0] ?? "";
+}
+
+/** Returns the count with its noun: "1 task", "3 people". */
+export function pluralize(count: number, singular: string, plural = `${singular}s`): string {
+  return `${count} ${count === 1 ? singular : plural}`;
+}
+
+/** Whether the first letter of `text` belongs to a right-to-left script. */
+export function isRightToLeft(text: string): boolean {
+  const firstLetter = /\p{L}/u.exec(text)?.[0] ?? "";
+  return /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/.test(firstLetter);
+}
+
+/** Returns the user-facing error for text over `maxLength` code points, else undefined. */
+export function getLengthError(text: string, maxLength: number): string | undefined {
+  const excessCount = countCodePoints(text.trim()) - maxLength;
+  if (excessCount <= 0) return undefined;
+  return `Too long by ${pluralize(excessCount, "character")}. The limit is ${maxLength}.`;
+}

@@ -1,0 +1,39 @@
+import CloudOff from "lucide-react-native/icons/cloud-off";
+import RotateCw from "lucide-react-native/icons/rotate-cw";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+
+import { EmptyState } from "./EmptyState";
+
+const FAILURE_CONTENT = {
+  icon: TriangleAlert,
+  tone: "danger",
+  title: "Something went wrong",
+  message: "This didn't load. Try again in a moment.",
+} as const;
+
+const OFFLINE_CONTENT = {
+  icon: CloudOff,
+  tone: "warning",
+  title: "You're offline",
+  message: "This isn't saved on your phone yet. Check your connection and try again.",
+} as const;
+
+interface ErrorStateProps {
+  onRetry: () => void;
+  isOffline?: boolean;
+  isRetrying?: boolean;
+  title?: string;
+  message?: string;
+}
+
+export function ErrorState({ onRetry, isOffline, isRetrying, title, message }: ErrorStateProps) {
+  const content = isOffline ? OFFLINE_CONTENT : FAILURE_CONTENT;
+  return (
+    <EmptyState
+      {...content}
+      title={title ?? content.title}
+      message={message ?? content.message}
+      action={{ label: "Retry", icon: RotateCw, isLoading: isRetrying, onPress: onRetry }}
+    />
+  );
+}

@@ -1,0 +1,121 @@
+import type { LucideIcon } from "lucide-react-native";
+import X from "lucide-react-native/icons/x";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { createStyles } from "../theme/createStyles";
+import { FieldError } from "./FieldError";
+import { Icon } from "./Icon";
+import { IconButton } from "./IconButton";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+interface FieldRowProps {
+  icon?: LucideIcon;
+  label: string;
+  /** The value as text. Screen readers announce it even when `children` draw the value. */
+  value?: string | null;
+  placeholder?: string;
+  /** Drawn before `value`, such as an avatar. */
+  valuePrefix?: ReactNode;
+  /** Drawn instead of `value`, such as a Tag or a ColorPicker. */
+  children?: ReactNode;
+  error?: string;
+  /** Omit for a read-only row, or when `children` are controls. */
+  onPress?: () => void;
+  /** Shows a clear button while the row has a value. */
+  onClear?: () => void;
+}
+
+export function FieldRow({
+  icon,
+  label,
+  value,
+  placeholder = "None",
+  valuePrefix,
+  children,
+  error,
+  onPress,
+  onClear,
+}: FieldRowProps) {
+  const styles = useStyles();
+  const isClearable = Boolean(value) && onClear !== undefined;
+  const mainStyle = [styles.main, isClearable && styles.beforeClear];
+  const content = (
+    <>
+      <View style={styles.label}>
+        {icon && <Icon icon={icon} color={error ? "danger" : "muted"} />}
+        <Text color="secondary" style={styles.shrinkable}>
+          {label}
+        </Text>
+      </View>
+      <View style={styles.value}>
+        {valuePrefix}
+        {children ?? (
+          <Text
+            color={value ? "text" : "muted"}
+            align="right"
+            numberOfLines={2}
+            style={styles.shrinkable}
+          >
+            {value || placeholder}
+          </Text>
+        )}
+      </View>
+    </>
+  );
+
+  return (
+    <View style={styles.field}>
+      <View style={styles.row}>
+        {onPress ? (
+          <Touchable
+            aria-label={`${label}: ${value || placeholder}`}
+            feedback="highlight"
+            onPress={() => onPress()}
+            style={mainStyle}
+          >
+            {content}
+          </Touchable>
+        ) : (
+          <View style={mainStyle}>{content}</View>
+        )}
+        {isClearable && (
+          <IconButton icon={X} label={`Clear ${label}`} size={18} color="muted" onPress={onClear} />
+        )}
+      </View>
+      <FieldError message={error} style={styles.error} />
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, spacing }) => ({
+  field: { borderBottomWidth: 1, borderBottomColor: colors.fill },
+  row: { flexDirection: "row", alignItems: "center" },
+  main: {
+    flex: 1,
+    minHeight: 48,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
+  },
+  beforeClear: { paddingRight: 0 },
+  label: {
+    maxWidth: "60%",
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  value: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "flex-end",
+    gap: spacing.sm,
+    paddingVertical: 2,
+  },
+  shrinkable: { flexShrink: 1 },
+  error: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
+}));

@@ -1,0 +1,63 @@
+import type { LucideIcon } from "lucide-react-native";
+import Plus from "lucide-react-native/icons/plus";
+
+import { createStyles } from "../theme/createStyles";
+import { COMPACT_FONT_SCALE } from "../theme/tokens";
+import { Icon } from "./Icon";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+import { useBottomInset } from "./useBottomInset";
+
+/** Bottom padding that lets a list's last row scroll clear of the button and the home indicator. */
+export const FLOATING_BUTTON_CLEARANCE = 116;
+
+interface FloatingButtonProps {
+  label: string;
+  onPress: () => void;
+  icon?: LucideIcon;
+  accessibilityLabel?: string;
+}
+
+export function FloatingButton({
+  label,
+  onPress,
+  icon = Plus,
+  accessibilityLabel = label,
+}: FloatingButtonProps) {
+  const styles = useStyles();
+  const bottomInset = useBottomInset();
+  return (
+    <Touchable
+      aria-label={accessibilityLabel}
+      onPress={() => onPress()}
+      style={[styles.button, { marginBottom: bottomInset }]}
+    >
+      <Icon icon={icon} color="onPrimary" />
+      <Text
+        variant="row"
+        weight="semibold"
+        color="onPrimary"
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(({ colors, radius, shadows, spacing }) => ({
+  button: {
+    position: "absolute",
+    right: spacing.gutter,
+    bottom: spacing.gutter,
+    minHeight: 48,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 6,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xl,
+    borderRadius: radius.full,
+    backgroundColor: colors.primary,
+    boxShadow: shadows.floating,
+  },
+}));

@@ -1,0 +1,87 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
+
+import { spacing } from "../theme/tokens";
+import { Button } from "./Button";
+import { Screen } from "./Screen";
+import { ScreenHeader } from "./ScreenHeader";
+import { useBottomInset } from "./useBottomInset";
+
+/** Space between the caret and the keyboard, enough for the field's error. */
+const KEYBOARD_OFFSET = 72;
+
+interface FormScreenProps {
+  title: string;
+  subtitle?: string;
+  /** Omit for a read-only screen. */
+  onSave?: () => void;
+  saveLabel?: string;
+  isSaving?: boolean;
+  isSaveDisabled?: boolean;
+  /** Header controls before Save. */
+  actions?: ReactNode;
+  /** Fixed under the header. */
+  banner?: ReactNode;
+  /** Fixed under the scrolling content. */
+  footer?: ReactNode;
+  /** Turn off for full-width rows such as FieldRow. */
+  isPadded?: boolean;
+  children: ReactNode;
+}
+
+export function FormScreen({
+  title,
+  subtitle,
+  onSave,
+  saveLabel = "Save",
+  isSaving,
+  isSaveDisabled,
+  actions,
+  banner,
+  footer,
+  isPadded = true,
+  children,
+}: FormScreenProps) {
+  const bottomInset = useBottomInset();
+  return (
+    <Screen>
+      <ScreenHeader
+        title={title}
+        subtitle={subtitle}
+        actions={
+          <>
+            {actions}
+            {onSave && (
+              <Button
+                variant="plain"
+                size="small"
+                label={saveLabel}
+                isLoading={isSaving}
+                isDisabled={isSaveDisabled}
+                onPress={onSave}
+              />
+            )}
+          </>
+        }
+      />
+      {banner}
+      <KeyboardAwareScrollView
+        bottomOffset={KEYBOARD_OFFSET}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
+        contentContainerStyle={[
+          isPadded && styles.padded,
+          { paddingBottom: bottomInset + spacing.xxl },
+        ]}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      {footer}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  padded: { gap: spacing.xl, paddingTop: spacing.lg, paddingHorizontal: spacing.gutter },
+});

@@ -1,0 +1,126 @@
+import type { LucideIcon } from "lucide-react-native";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { createStyles } from "../theme/createStyles";
+import { Icon } from "./Icon";
+import { Text } from "./Text";
+import { Touchable, type TouchableProps } from "./Touchable";
+
+interface ListRowProps extends Pick<
+  TouchableProps,
+  "role" | "aria-checked" | "accessibilityLabel"
+> {
+  /** A string, or nested Text elements. */
+  title: ReactNode;
+  subtitle?: ReactNode;
+  /** Maximum lines of the title and of the subtitle; 0 is unlimited. */
+  lineCount?: number;
+  icon?: LucideIcon;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  /** Controls beside the pressable area, so that screen readers reach them separately. */
+  leadingControl?: ReactNode;
+  trailingControl?: ReactNode;
+  /** Content under the subtitle. */
+  children?: ReactNode;
+  hasChevron?: boolean;
+  hasDivider?: boolean;
+  isDestructive?: boolean;
+  isDisabled?: boolean;
+  onPress?: () => void;
+  onLongPress?: () => void;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  lineCount = 2,
+  icon,
+  leading,
+  trailing,
+  leadingControl,
+  trailingControl,
+  children,
+  hasChevron,
+  hasDivider,
+  isDestructive,
+  isDisabled,
+  onPress,
+  onLongPress,
+  ...accessibilityProps
+}: ListRowProps) {
+  const styles = useStyles();
+  const mainStyle = [
+    styles.main,
+    Boolean(leadingControl) && styles.afterControl,
+    Boolean(trailingControl) && styles.beforeControl,
+    isDisabled && styles.disabled,
+  ];
+  const content = (
+    <>
+      {icon && <Icon icon={icon} color={isDestructive ? "danger" : "secondary"} />}
+      {leading}
+      <View style={styles.texts}>
+        <Text
+          variant="row"
+          weight={subtitle ? "medium" : "regular"}
+          color={isDestructive ? "danger" : "text"}
+          numberOfLines={lineCount}
+        >
+          {title}
+        </Text>
+        {Boolean(subtitle) && (
+          <Text variant="secondary" color="muted" numberOfLines={lineCount}>
+            {subtitle}
+          </Text>
+        )}
+        {children}
+      </View>
+      {trailing}
+      {hasChevron && <Icon icon={ChevronRight} size={18} color="muted" />}
+    </>
+  );
+
+  return (
+    <View style={[styles.row, hasDivider && styles.divider]}>
+      {leadingControl && <View style={styles.leadingControl}>{leadingControl}</View>}
+      {onPress || onLongPress ? (
+        <Touchable
+          {...accessibilityProps}
+          feedback="highlight"
+          disabled={isDisabled}
+          onPress={onPress && (() => onPress())}
+          onLongPress={onLongPress}
+          style={mainStyle}
+        >
+          {content}
+        </Touchable>
+      ) : (
+        <View style={mainStyle}>{content}</View>
+      )}
+      {trailingControl && <View style={styles.trailingControl}>{trailingControl}</View>}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, spacing }) => ({
+  row: { flexDirection: "row", alignItems: "center" },
+  divider: { borderBottomWidth: 1, borderBottomColor: colors.fill },
+  main: {
+    flex: 1,
+    minHeight: 48,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: 10,
+  },
+  afterControl: { paddingLeft: spacing.xs },
+  beforeControl: { paddingRight: spacing.sm },
+  leadingControl: { paddingLeft: 5 },
+  trailingControl: { flexDirection: "row", alignItems: "center", paddingRight: spacing.md },
+  texts: { flex: 1, gap: 1 },
+  disabled: { opacity: 0.5 },
+}));

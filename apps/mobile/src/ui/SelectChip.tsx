@@ -1,0 +1,43 @@
+import type { LucideIcon } from "lucide-react-native";
+
+import { FilterChip } from "./FilterChip";
+import type { Option } from "./overlays/OptionList";
+import { pickOption } from "./overlays/pickOption";
+
+interface SelectChipProps<Value extends string> {
+  label: string;
+  options: readonly Option<Value>[];
+  value: Value | null | undefined;
+  onChange: (value: Value) => void;
+  /** Makes the chip a filter: it is highlighted and clearable while it has a value. */
+  onClear?: () => void;
+  icon?: LucideIcon;
+  searchable?: boolean;
+  isDisabled?: boolean;
+}
+
+export function SelectChip<Value extends string>({
+  options,
+  value,
+  onChange,
+  searchable,
+  ...chipProps
+}: SelectChipProps<Value>) {
+  async function openPicker() {
+    const picked = await pickOption({
+      title: chipProps.label,
+      options,
+      selected: value,
+      searchable,
+    });
+    if (picked !== undefined && picked !== value) onChange(picked);
+  }
+
+  return (
+    <FilterChip
+      {...chipProps}
+      value={options.find((option) => option.value === value)?.label}
+      onPress={() => void openPicker()}
+    />
+  );
+}

@@ -1,0 +1,131 @@
+import { useState, type Ref } from "react";
+import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from "react-native";
+
+import { countCodePoints } from "../lib/text";
+import { createStyles } from "../theme/createStyles";
+import { useTheme } from "../theme/ThemeProvider";
+import { FieldError } from "./FieldError";
+import { Text } from "./Text";
+
+/** The counter appears once the text reaches this share of `maxLength`. */
+const COUNTER_THRESHOLD = 0.8;
+
+export interface TextFieldProps extends Omit<TextInputProps, "style" | "value" | "maxLength"> {
+  /** Drawn above an outlined field; the accessible name of every variant. */
+  label: string;
+  value: string;
+  /** "title" and "plain" have no border and no visible label. */
+  variant?: "outlined" | "title" | "plain";
+  /** In code points. Longer text is counted, never truncated; the form refuses it. */
+  maxLength?: number;
+  hint?: string;
+  error?: string;
+  style?: StyleProp<ViewStyle>;
+  inputStyle?: TextInputProps["style"];
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  value,
+  variant = "outlined",
+  maxLength,
+  hint,
+  error,
+  style,
+  inputStyle,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps) {
+  const styles = useStyles();
+  const { colors, scheme } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const isOutlined = variant === "outlined";
+  const length = countCodePoints(value.trim());
+  const hasCounter = maxLength !== undefined && length >= maxLength * COUNTER_THRESHOLD;
+
+  return (
+    <View style={[styles.field, style]}>
+      {isOutlined && (
+        <Text aria-hidden variant="secondary" weight="semibold" color="secondary">
+          {label}
+        </Text>
+      )}
+      <TextInput
+        aria-label={label}
+        accessibilityHint={error ?? hint}
+        placeholder={isOutlined ? undefined : label}
+        placeholderTextColor={colors.muted}
+        keyboardAppearance={scheme}
+        // A title wraps, but Return ends editing instead of adding a line.
+        {...(variant === "title" && {
+          multiline: true,
+          submitBehavior: "blurAndSubmit",
+          returnKeyType: "done",
+        })}
+        {...inputProps}
+        value={value}
+        onFocus={(event) => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        style={[
+          styles.input,
+          styles[variant],
+          isOutlined && inputProps.multiline && styles.multiline,
+          isFocused && styles.focused,
+          Boolean(error) && styles.invalid,
+          inputStyle,
+        ]}
+      />
+      {Boolean(error || hint || hasCounter) && (
+        <View style={styles.footer}>
+          <View style={styles.message}>
+            <FieldError message={error} />
+            {!error && hint !== undefined && (
+              <Text variant="secondary" color="muted">
+                {hint}
+              </Text>
+            )}
+          </View>
+          {hasCounter && (
+            <Text variant="secondary" color={length > maxLength ? "danger" : "muted"}>
+              {`${length}/${maxLength}`}
+            </Text>
+          )}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, radius, spacing, typography }) => ({
+  field: { gap: 6 },
+  input: { color: colors.text, outlineWidth: 0, outlineStyle: "solid" },
+  outlined: {
+    minHeight: 48,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.md,
+    fontSize: typography.row.fontSize,
+    borderWidth: 1,
+    borderColor: colors.borderStrong,
+    borderRadius: radius.input,
+  },
+  title: { ...typography.title, minHeight: 44, paddingHorizontal: 0, paddingVertical: spacing.sm },
+  plain: {
+    minHeight: 44,
+    paddingHorizontal: 0,
+    paddingVertical: spacing.md,
+    fontSize: typography.body.fontSize,
+  },
+  multiline: { minHeight: 96, textAlignVertical: "top" },
+  focused: { borderColor: colors.accent },
+  invalid: { borderColor: colors.danger },
+  footer: { flexDirection: "row", gap: spacing.md },
+  message: { flex: 1 },
+}));

@@ -1,0 +1,71 @@
+import CircleAlert from "lucide-react-native/icons/circle-alert";
+import CircleCheck from "lucide-react-native/icons/circle-check";
+import { useEffect } from "react";
+import { View } from "react-native";
+import Animated, { FadeInDown } from "react-native-reanimated";
+
+import { createStyles } from "../../theme/createStyles";
+import { darkTheme } from "../../theme/themes";
+import { Text } from "../Text";
+import { Touchable } from "../Touchable";
+import { hideToast, type ToastOptions } from "./showToast";
+import { useSheetBottomPadding } from "./useSheetBottomPadding";
+
+const SHORT_DURATION_MS = 3500;
+const LONG_DURATION_MS = 7000;
+
+/** Clears the tab bar and the composer. */
+const BOTTOM_BAR_HEIGHT = 56;
+
+export function Toast({ toast }: { toast: ToastOptions }) {
+  const { message, tone = "neutral", action } = toast;
+  const styles = useStyles();
+  const bottom = useSheetBottomPadding() + BOTTOM_BAR_HEIGHT;
+  const Glyph = tone === "danger" ? CircleAlert : CircleCheck;
+
+  useEffect(() => {
+    const needsAttention = toast.action !== undefined || toast.tone === "danger";
+    const timer = setTimeout(hideToast, needsAttention ? LONG_DURATION_MS : SHORT_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return (
+    <View style={[styles.container, { bottom }, action ? styles.interactive : styles.inert]}>
+      <Animated.View role="alert" entering={FadeInDown.duration(180)} style={styles.toast}>
+        {/* The toast is dark in both themes. */}
+        {tone !== "neutral" && <Glyph size={18} color={darkTheme.colors[tone]} aria-hidden />}
+        <Text color="onHeader" weight="medium" style={styles.message}>
+          {message}
+        </Text>
+        {action && (
+          <Touchable
+            onPress={() => {
+              hideToast();
+              action.onPress();
+            }}
+          >
+            <Text color="toastAction" weight="bold" align="right">
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </Animated.View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, radius, shadows, spacing }) => ({
+  container: { position: "absolute", left: spacing.gutter, right: spacing.gutter },
+  interactive: { pointerEvents: "box-none" },
+  inert: { pointerEvents: "none" },
+  toast: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 10,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radius.card,
+    backgroundColor: colors.toast,
+    boxShadow: shadows.floating,
+  },
+  message: { flex: 1, paddingVertical: 14 },
+}));

@@ -1,0 +1,47 @@
+import type { LucideIcon } from "lucide-react-native";
+import type { ReactNode } from "react";
+
+import { ListRow } from "../ListRow";
+import { presentOverlay } from "./overlayStore";
+import { SheetBody } from "./SheetBody";
+
+export interface SheetAction {
+  label: string;
+  description?: string;
+  icon?: LucideIcon;
+  isDestructive?: boolean;
+  isDisabled?: boolean;
+  /** Runs after the sheet has closed. */
+  onPress: () => unknown;
+}
+
+interface ActionSheetOptions {
+  title?: string;
+  /** Drawn above the actions. `closeThen(callback)` closes the sheet, then runs `callback`. */
+  header?: (closeThen: (callback?: () => unknown) => void) => ReactNode;
+  /** Falsy entries are skipped, so that `canEdit && {...}` works. */
+  actions: readonly (SheetAction | false | null | undefined)[];
+}
+
+export function showActionSheet({ title, header, actions }: ActionSheetOptions): void {
+  void presentOverlay<() => unknown>({ label: title ?? "Actions" }, (close) => (
+    <SheetBody title={title}>
+      {header?.(close)}
+      {actions.map(
+        (action, index) =>
+          action && (
+            <ListRow
+              key={index}
+              title={action.label}
+              subtitle={action.description}
+              accessibilityLabel={action.label}
+              icon={action.icon}
+              isDestructive={action.isDestructive}
+              isDisabled={action.isDisabled}
+              onPress={() => close(action.onPress)}
+            />
+          ),
+      )}
+    </SheetBody>
+  )).then((callback) => callback?.());
+}
