@@ -2,7 +2,660 @@ openapi: 3.0.3
 info:
   title: Threadwork API
   version: 1.0.0
-paths: {}
+paths:
+  /accounts:
+    get:
+      operationId: listAccounts
+      description: The base of every view that requires a token.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+      tags:
+      - accounts
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AccountPage'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /accounts/join:
+    post:
+      operationId: joinAccount
+      description: The base of every view that requires a token.
+      tags:
+      - accounts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AccountJoinRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Account'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/code:
+    post:
+      operationId: sendSignInCode
+      description: A view that needs no token and ignores a stale one.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SignInCodeRequest'
+        required: true
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/signin:
+    post:
+      operationId: signIn
+      description: A view that needs no token and ignores a stale one.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SignInRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SignInResult'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/signout:
+    post:
+      operationId: signOut
+      description: The base of every view that requires a token.
+      tags:
+      - auth
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /health:
+    get:
+      operationId: getHealth
+      description: A view that needs no token and ignores a stale one.
+      tags:
+      - health
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Health'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /me:
+    get:
+      operationId: getMe
+      description: The base of every view that requires a token.
+      tags:
+      - me
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Me'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: updateMe
+      description: The base of every view that requires a token.
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedMeUpdateRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Me'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /messages/{messageId}:
+    get:
+      operationId: getMessage
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: messageId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - messages
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Message'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: updateMessage
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: messageId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - messages
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedMessageUpdateRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Message'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: deleteMessage
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: messageId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - messages
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Message'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sessions:
+    get:
+      operationId: listSessions
+      description: The base of every view that requires a token.
+      parameters:
+      - in: query
+        name: archived
+        schema:
+          type: boolean
+          nullable: true
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      - in: query
+        name: labelId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 500
+          minimum: 1
+      - in: query
+        name: status
+        schema:
+          enum:
+          - active
+          - on_hold
+          - done
+          type: string
+          minLength: 1
+      - in: query
+        name: type
+        schema:
+          enum:
+          - chat
+          - full
+          type: string
+          minLength: 1
+      tags:
+      - sessions
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SessionPage'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: createSession
+      description: The base of every view that requires a token.
+      tags:
+      - sessions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SessionCreateRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sessions/{sessionId}:
+    get:
+      operationId: getSession
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: sessionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sessions
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sessions/{sessionId}/changes:
+    get:
+      operationId: getChanges
+      description: The base of every view that requires a token.
+      parameters:
+      - in: query
+        name: afterRevision
+        schema:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        required: true
+      - in: path
+        name: sessionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sessions
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Changes'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sessions/{sessionId}/grants:
+    post:
+      operationId: createGrant
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: sessionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sessions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/GrantCreateRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Grant'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sessions/{sessionId}/messages:
+    get:
+      operationId: listMessages
+      description: The base of every view that requires a token.
+      parameters:
+      - in: query
+        name: afterRevision
+        schema:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+      - in: query
+        name: afterSequence
+        schema:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        description: The oldest messages after this one.
+      - in: query
+        name: around
+        schema:
+          type: string
+          format: uuid
+        description: The page centered on this message.
+      - in: query
+        name: beforeSequence
+        schema:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          pattern: ^[0-9]{1,10}$
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+      - in: path
+        name: sessionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sessions
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MessagePage'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: sendMessage
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: sessionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sessions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MessageCreateRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Message'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sessions/{sessionId}/people:
+    get:
+      operationId: listPeople
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: sessionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sessions
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Person'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sessions/{sessionId}/read:
+    post:
+      operationId: markRead
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: sessionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sessions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReadMarkerRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SessionRead'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /users:
+    get:
+      operationId: listUsers
+      description: The base of every view that requires a token.
+      parameters:
+      - in: query
+        name: ids
+        schema:
+          type: string
+          minLength: 1
+        description: At most 100 ids, separated by commas.
+        required: true
+      tags:
+      - users
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/User'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
 components:
   schemas:
     AccessRequestUpdate:
@@ -49,6 +702,15 @@ components:
       - name
       - ownerId
       - role
+    AccountJoinRequest:
+      type: object
+      properties:
+        inviteCode:
+          type: string
+          minLength: 1
+          maxLength: 32
+      required:
+      - inviteCode
     AccountPage:
       type: object
       description: Base of paginated lists. A subclass declares `results`.
@@ -412,12 +1074,46 @@ components:
       - sessionId
       - targetId
       - targetType
+    GrantCreateRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        targetType:
+          $ref: '#/components/schemas/TargetType'
+        targetId:
+          type: string
+          format: uuid
+        level:
+          $ref: '#/components/schemas/GrantLevel'
+      required:
+      - level
+      - targetId
+      - targetType
     GrantLevel:
       enum:
       - read
       - comment
       - edit
       type: string
+    Health:
+      type: object
+      description: |-
+        Serializes an object or a dict to JSON primitives.
+
+        DRF copies and binds every field per serializer instance; this class does so once per class.
+        Hence there is no `context`, and a `source` is an attribute path, never a method.
+      properties:
+        service:
+          type: string
+          description: Always "threadwork".
+        status:
+          type: string
+          description: Always "ok".
+      required:
+      - service
+      - status
     ItemKind:
       enum:
       - message
@@ -573,6 +1269,28 @@ components:
           $ref: '#/components/schemas/Message'
         error:
           $ref: '#/components/schemas/SocketError'
+    MessageCreateRequest:
+      type: object
+      properties:
+        body:
+          type: string
+          minLength: 1
+          maxLength: 4000
+        mentions:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 200
+        id:
+          type: string
+          format: uuid
+        replyToId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - body
     MessageKind:
       enum:
       - text
@@ -705,6 +1423,33 @@ components:
       - body
       - id
       - sessionId
+    PatchedMeUpdateRequest:
+      type: object
+      properties:
+        displayName:
+          type: string
+          minLength: 1
+          maxLength: 80
+        timeZone:
+          type: string
+          minLength: 1
+          maxLength: 64
+        accountId:
+          type: string
+          format: uuid
+    PatchedMessageUpdateRequest:
+      type: object
+      properties:
+        body:
+          type: string
+          minLength: 1
+          maxLength: 4000
+        mentions:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 200
     Person:
       type: object
       description: |-
@@ -787,6 +1532,15 @@ components:
       required:
       - emoji
       - userIds
+    ReadMarkerRequest:
+      type: object
+      properties:
+        sequence:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+      required:
+      - sequence
     RefKind:
       enum:
       - message
@@ -1039,6 +1793,16 @@ components:
       - status
       - type
       - updatedAt
+    SignInCodeRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          minLength: 1
+          maxLength: 254
+          format: email
+      required:
+      - email
     SignInRequest:
       type: object
       properties:
@@ -1243,6 +2007,10 @@ components:
       - avatarUrl
       - displayName
       - id
+  securitySchemes:
+    bearerToken:
+      type: http
+      scheme: bearer
 x-socket-events:
   serverToClient:
     message:new:

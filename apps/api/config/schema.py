@@ -89,23 +89,6 @@ def add_shared_definitions(
         },
         "acknowledgements": {"message:send": get_reference(MessageAckSerializer)},
     }
-    from threadwork.accounts import serializers as accounts
-    from threadwork.overview import serializers as overview
-    from threadwork.sessions import serializers as sessions
-    from threadwork.sync import serializers as sync
-
-    for payload in (
-        accounts.SignInResultSerializer,
-        accounts.AccountPageSerializer,
-        overview.SessionPageSerializer,
-        sessions.PersonSerializer,
-        sessions.GrantSerializer,
-        sync.MessagePageSerializer,
-        sync.ChangesSerializer,
-    ):
-        get_reference(payload)
-    for body in (sessions.SessionCreateSerializer, accounts.SignInSerializer):
-        get_reference(body, "request")
     result["x-limits"] = {
         camelize(name.lower()): value for name, value in vars(limits).items() if name.isupper()
     }

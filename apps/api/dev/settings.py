@@ -17,7 +17,7 @@ ROOT_URLCONF = "dev.urls"
 
 # The browser preview runs on another origin.
 MIDDLEWARE = ["corsheaders.middleware.CorsMiddleware", *base_settings.MIDDLEWARE]
-CORS_ALLOW_ALL_ORIGINS = True
+CORS_ALLOWED_ORIGIN_REGEXES = [r"^http://(localhost|127\.0\.0\.1)(:\d+)?$"]
 CORS_EXPOSE_HEADERS = ["Content-Disposition", "Content-Range", "Retry-After"]
 
 # Every end-to-end test signs in from the same client address.

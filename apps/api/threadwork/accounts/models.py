@@ -1,4 +1,6 @@
 import secrets
+from typing import cast
+from uuid import UUID
 
 from django.contrib.auth.base_user import AbstractBaseUser
 from django.db import models
@@ -48,6 +50,11 @@ class User(BaseModel, AbstractBaseUser):
 
     def __str__(self) -> str:
         return str(self.id)
+
+    @property
+    def current_account_id(self) -> UUID:
+        """`account_id`, which is null only for a deleted user."""
+        return cast(UUID, self.account_id)
 
     @property
     def avatar_url(self) -> str | None:

@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from threadwork.chat import views
+
+urlpatterns = [path("sessions/<uuid:session_id>/read", views.ReadMarkerView.as_view())]

@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from threadwork.core.views import HealthView
+
+urlpatterns = [path("health", HealthView.as_view())]

@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from threadwork.lifecycle import views
+
+urlpatterns = [
+    path("me", views.MeView.as_view()),
+    path("sessions/<uuid:session_id>", views.SessionView.as_view()),
+]

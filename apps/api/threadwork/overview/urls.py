@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from threadwork.overview import views
+
+urlpatterns = [
+    path("sessions", views.SessionListView.as_view()),
+    path("users", views.UserListView.as_view()),
+]

@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from threadwork.sessions import views
+
+urlpatterns = [path("sessions/<uuid:session_id>/people", views.PeopleView.as_view())]

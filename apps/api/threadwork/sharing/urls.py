@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from threadwork.sharing import views
+
+urlpatterns = [
+    path("sessions/<uuid:session_id>/grants", views.GrantListView.as_view()),
+    path("accounts/join", views.AccountJoinView.as_view()),
+]

@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from threadwork.sync import views
+
+urlpatterns = [
+    path("sessions/<uuid:session_id>/messages", views.MessageListView.as_view()),
+    path("sessions/<uuid:session_id>/changes", views.ChangesView.as_view()),
+    path("messages/<uuid:message_id>", views.MessageView.as_view()),
+]

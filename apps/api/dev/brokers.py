@@ -1,0 +1,31 @@
+"""Stands in for Redis when one process serves every socket."""
+
+import asyncio
+
+from threadwork.core.brokers import ClientManager
+from threadwork.core.serializers import Payload
+
+
+class InProcessClientManager(ClientManager):
+    # None until the first socket connects, and so always in management commands.
+    loop: asyncio.AbstractEventLoop | None = None
+
+    def initialize(self) -> None:
+        super().initialize()
+        self.loop = asyncio.get_running_loop()
+
+
+class InProcessBroker:
+    def __init__(self) -> None:
+        self.manager = InProcessClientManager()
+
+    def create_client_manager(self) -> ClientManager:
+        return self.manager
+
+    def emit(self, event: str, payload: Payload, rooms: list[str]) -> None:
+        if loop := self.manager.loop:
+            asyncio.run_coroutine_threadsafe(self.manager.emit(event, payload, "/", rooms), loop)
+
+    def close_room(self, room: str) -> None:
+        if loop := self.manager.loop:
+            asyncio.run_coroutine_threadsafe(self.manager.close_room(room, "/"), loop)

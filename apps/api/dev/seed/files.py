@@ -1,0 +1,7 @@
+"""Folders, files and photos."""
+
+from dev.seed.timeline import Step, Studio
+
+
+def list_steps(studio: Studio) -> list[Step]:
+    return []

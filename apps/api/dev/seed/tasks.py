@@ -1,0 +1,7 @@
+"""Tasks and sections."""
+
+from dev.seed.timeline import Step, Studio
+
+
+def list_steps(studio: Studio) -> list[Step]:
+    return []

@@ -1,0 +1,35 @@
+from uuid import UUID
+
+from django.db import transaction
+
+from threadwork.accounts.models import Account, AccountMember, Role, User
+from threadwork.accounts.serializers import AccountUpdateSerializer
+from threadwork.core import limits
+from threadwork.core.realtime import publish_event
+
+UNNAMED_ACCOUNT = "My account"
+
+
+@transaction.atomic
+def create_user(*, email: str) -> User:
+    user = User(email=email)
+    # The two rows refer to each other; their foreign keys are checked at commit.
+    user.account = Account.objects.create(name=UNNAMED_ACCOUNT, owner_id=user.id, is_personal=True)
+    user.save()
+    AccountMember.objects.create(account=user.account, user=user, role=Role.ADMIN)
+    return user
+
+
+def name_personal_account(*, user: User) -> None:
+    """Replace the placeholder name of the user's own account, which others see on joining."""
+    name = f"{user.display_name}'s account"[: limits.ACCOUNT_NAME]
+    user.owned_accounts.filter(is_personal=True, name=UNNAMED_ACCOUNT).update(name=name)
+
+
+def publish_account_update(account_id: UUID, *, user_ids: list[UUID] | None = None) -> None:
+    """Make `user_ids`, by default the account's members, refetch the account."""
+    if user_ids is None:
+        members = AccountMember.objects.filter(account_id=account_id)
+        user_ids = list(members.values_list("user_id", flat=True))
+    payload = AccountUpdateSerializer.serialize({"account_id": account_id})
+    publish_event("account:update", payload, user_ids=user_ids)

@@ -1,0 +1,56 @@
+from drf_spectacular.utils import extend_schema
+from rest_framework.request import Request
+from rest_framework.response import Response
+
+from threadwork.accounts.base_views import SignedInView
+from threadwork.accounts.selectors import list_memberships
+from threadwork.accounts.serializers import (
+    AccountPageSerializer,
+    SignInCodeSerializer,
+    SignInResultSerializer,
+    SignInSerializer,
+)
+from threadwork.accounts.sign_in import revoke_token, send_sign_in_code, sign_in
+from threadwork.core.pagination import PageQuerySerializer, paginate
+from threadwork.core.views import PublicView
+
+
+class SignInCodeView(PublicView):
+    throttle_scope = "sign_in_code"
+
+    @extend_schema(
+        operation_id="send_sign_in_code", request=SignInCodeSerializer, responses={204: None}
+    )
+    def post(self, request: Request) -> Response:
+        send_sign_in_code(**SignInCodeSerializer.parse(request.data))
+        return Response(status=204)
+
+
+class SignInView(PublicView):
+    throttle_scope = "sign_in"
+
+    @extend_schema(
+        operation_id="sign_in", request=SignInSerializer, responses=SignInResultSerializer
+    )
+    def post(self, request: Request) -> Response:
+        result = sign_in(**SignInSerializer.parse(request.data))
+        return Response(SignInResultSerializer.serialize(result))
+
+
+class SignOutView(SignedInView):
+    @extend_schema(operation_id="sign_out", request=None, responses={204: None})
+    def post(self, request: Request) -> Response:
+        revoke_token(auth_token=request.auth)
+        return Response(status=204)
+
+
+class AccountListView(SignedInView):
+    @extend_schema(
+        operation_id="list_accounts",
+        parameters=[PageQuerySerializer],
+        responses=AccountPageSerializer,
+    )
+    def get(self, request: Request) -> Response:
+        query = PageQuerySerializer.parse(request.query_params)
+        page = paginate(list_memberships(self.user), ordering=["created_at", "id"], **query)
+        return Response(AccountPageSerializer.serialize(page))

@@ -1,0 +1,118 @@
+"""Writes to the chat. `sync.services` adds their effects on tasks and files."""
+
+from collections.abc import Sequence
+from uuid import UUID
+
+from django.db import transaction
+from django.utils import timezone
+
+from threadwork.accounts.models import User
+from threadwork.chat.models import Message, MessageKind, ReadMarker
+from threadwork.chat.serializers import MessageSerializer, SessionReadSerializer
+from threadwork.core.errors import ApplicationError
+from threadwork.core.realtime import publish_event
+from threadwork.notifications.models import NotificationKind, RefKind
+from threadwork.notifications.services import create_notifications, publish_feed_update
+from threadwork.sessions.access import get_session
+from threadwork.sessions.models import Level
+from threadwork.sessions.writes import SessionWrite
+
+
+def append_message(write: SessionWrite, message: Message) -> Message:
+    """Save a new message by the actor at the end of the chat, and publish `message:new`."""
+    write.session.last_sequence += 1
+    write.session.updated_at = message.created_at
+    message.sequence = write.session.last_sequence
+    message.author_id = write.actor_id
+    write.save_item(message, MessageSerializer, event="message:new")
+    return message
+
+
+def post_text_message(
+    write: SessionWrite,
+    *,
+    message_id: UUID,
+    body: str,
+    mentions: Sequence[UUID] = (),
+    reply_to_id: UUID | None = None,
+) -> Message:
+    write.require_people("mentions", mentions)
+    reply_to = write.get_related("replyToId", Message, reply_to_id) if reply_to_id else None
+    message = Message(id=message_id, body=body, mentions=list(mentions), reply_to=reply_to)
+    append_message(write, message)
+    _notify_mentioned(write, message, mentions)
+    return message
+
+
+def post_system_message(write: SessionWrite, *, phrase: str) -> Message:
+    """`phrase` follows the actor's name, as in "put this session on hold"."""
+    return append_message(write, Message(kind=MessageKind.SYSTEM, body=phrase))
+
+
+def edit_message(
+    write: SessionWrite, message: Message, *, body: str, mentions: Sequence[UUID] | None = None
+) -> None:
+    if message.author_id != write.actor_id:
+        raise ApplicationError.forbidden("You can only edit your own messages.")
+    if message.deleted or message.kind != MessageKind.TEXT:
+        raise ApplicationError("This message can't be edited.")
+    previous_mentions = message.mentions
+    mentions = previous_mentions if mentions is None else list(mentions)
+    if (body, mentions) == (message.body, previous_mentions):
+        return
+
+    new_mentions = [user_id for user_id in mentions if user_id not in previous_mentions]
+    write.require_people("mentions", new_mentions)
+    message.body = body
+    message.mentions = mentions
+    message.edited_at = timezone.now()
+    save_quoted_message(write, message)
+    publish_feed_update(user_ids=write.levels.keys() & previous_mentions)
+    _notify_mentioned(write, message, new_mentions)
+
+
+def require_delete_permission(write: SessionWrite, message: Message) -> None:
+    if message.author_id != write.actor_id and write.levels[write.actor_id] < Level.OWNER:
+        raise ApplicationError.forbidden("You can only delete your own messages.")
+
+
+def blank_message(write: SessionWrite, message: Message) -> None:
+    """Turn `message` into a "deleted" placeholder."""
+    publish_feed_update(user_ids=write.levels.keys() & message.mentions)
+    message.deleted = True
+    message.body = ""
+    message.mentions = []
+    message.reactions = []
+    message.ref_id = None
+    message.pinned_at = None
+    save_quoted_message(write, message)
+
+
+def save_quoted_message(write: SessionWrite, message: Message) -> None:
+    """Save a change to what replies show of `message`, and stamp those replies."""
+    write.save_item(message, MessageSerializer)
+    write.update_items(message.replies.all())
+
+
+@transaction.atomic
+def mark_read(*, user: User, session_id: UUID, sequence: int) -> ReadMarker:
+    """Move the marker forward only, so that a delayed request from another device is harmless."""
+    session = get_session(user, session_id)
+    marker, _ = ReadMarker.objects.select_for_update().get_or_create(session=session, user=user)
+    sequence = min(sequence, session.last_sequence)
+    if sequence > marker.sequence:
+        marker.sequence = sequence
+        marker.save(update_fields=["sequence"])
+        publish_event("session:read", SessionReadSerializer.serialize(marker), user_ids=[user.id])
+    return marker
+
+
+def _notify_mentioned(write: SessionWrite, message: Message, user_ids: Sequence[UUID]) -> None:
+    create_notifications(
+        write,
+        kind=NotificationKind.MENTIONED,
+        user_ids=user_ids,
+        ref_kind=RefKind.MESSAGE,
+        ref_id=message.id,
+        preview=message.preview,
+    )

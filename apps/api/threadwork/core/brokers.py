@@ -1,0 +1,50 @@
+"""Carries events from synchronous code, in any process, to the Socket.IO servers."""
+
+from typing import Protocol
+
+import socketio
+from django.conf import settings
+
+from threadwork.core.serializers import Payload
+
+TOKEN_ROOM_PREFIX = "token:"  # noqa: S105
+
+
+class Broker(Protocol):
+    def create_client_manager(self) -> "ClientManager": ...
+
+    def emit(self, event: str, payload: Payload, rooms: list[str]) -> None: ...
+
+    def close_room(self, room: str) -> None: ...
+
+
+class ClientManager(socketio.AsyncManager):  # type: ignore[misc]
+    """Disconnects the members of a token's room when it closes, which is how sign-out works."""
+
+    async def close_room(self, room: str, namespace: str) -> None:
+        if room.startswith(TOKEN_ROOM_PREFIX):
+            for socket_id, _ in list(self.get_participants(namespace, room)):
+                await self.server.disconnect(socket_id, ignore_queue=True)
+        await super().close_room(room, namespace)
+
+
+class RedisClientManager(socketio.AsyncRedisManager, ClientManager):  # type: ignore[misc]
+    """In this base order, a room closed through Redis reaches `ClientManager` on each worker."""
+
+
+class RedisBroker:
+    def __init__(self) -> None:
+        # Redis channels ignore the database number, so deployments are told apart by name.
+        self.channel = f"socketio:{settings.DATABASES['default']['NAME']}"
+        self.publisher = socketio.RedisManager(
+            settings.REDIS_URL, self.channel, write_only=True, redis_options=settings.REDIS_OPTIONS
+        )
+
+    def create_client_manager(self) -> ClientManager:
+        return RedisClientManager(settings.REDIS_URL, self.channel)
+
+    def emit(self, event: str, payload: Payload, rooms: list[str]) -> None:
+        self.publisher.emit(event, payload, room=rooms)
+
+    def close_room(self, room: str) -> None:
+        self.publisher.close_room(room, namespace="/")

@@ -1,0 +1,44 @@
+"""Publishes socket events after the current transaction commits.
+
+A delivery failure never fails the write: clients recover through `/sessions/:id/changes`.
+"""
+
+from collections.abc import Iterable
+from functools import cache
+from uuid import UUID
+
+from django.conf import settings
+from django.db import transaction
+from django.utils.module_loading import import_string
+
+from threadwork.core.brokers import TOKEN_ROOM_PREFIX, Broker
+from threadwork.core.serializers import Payload
+
+
+@cache
+def get_broker() -> Broker:
+    broker: Broker = import_string(settings.REALTIME_BROKER)()
+    return broker
+
+
+def get_user_room(user_id: UUID) -> str:
+    return f"user:{user_id}"
+
+
+def get_session_room(session_id: UUID) -> str:
+    return f"session:{session_id}"
+
+
+def get_token_room(token_digest: str) -> str:
+    return f"{TOKEN_ROOM_PREFIX}{token_digest}"
+
+
+def publish_event(event: str, payload: Payload, *, user_ids: Iterable[UUID]) -> None:
+    rooms = [get_user_room(user_id) for user_id in user_ids]
+    # Socket.IO treats an empty room list as a broadcast.
+    if rooms:
+        transaction.on_commit(lambda: get_broker().emit(event, payload, rooms), robust=True)
+
+
+def close_room(room: str) -> None:
+    transaction.on_commit(lambda: get_broker().close_room(room), robust=True)

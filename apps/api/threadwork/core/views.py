@@ -1,0 +1,27 @@
+from django.db import connection
+from drf_spectacular.utils import extend_schema
+from rest_framework import serializers
+from rest_framework.request import Request
+from rest_framework.response import Response
+from rest_framework.views import APIView
+
+from threadwork.core.serializers import OutputSerializer
+
+
+class PublicView(APIView):
+    """A view that needs no token and ignores a stale one."""
+
+    authentication_classes = ()
+    permission_classes = ()
+
+
+class HealthSerializer(OutputSerializer):
+    service = serializers.CharField(help_text='Always "threadwork".')
+    status = serializers.CharField(help_text='Always "ok".')
+
+
+class HealthView(PublicView):
+    @extend_schema(operation_id="get_health", responses=HealthSerializer)
+    def get(self, request: Request) -> Response:
+        connection.ensure_connection()
+        return Response(HealthSerializer.serialize({"service": "threadwork", "status": "ok"}))

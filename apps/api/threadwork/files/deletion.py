@@ -1,0 +1,33 @@
+from collections.abc import Iterable
+
+from django.core.files.storage import default_storage
+from django.db import transaction
+
+from threadwork.chat.models import Message
+from threadwork.files.models import FileItem
+from threadwork.files.serializers import FileItemSerializer
+from threadwork.sessions.writes import SessionWrite
+
+
+def delete_stored_bytes(files: Iterable[FileItem]) -> None:
+    """Remove the content and thumbnails of `files` from storage after commit."""
+    paths = [path for file in files for path in (file.storage_path, file.thumbnail_path) if path]
+
+    def delete_paths() -> None:
+        for path in paths:
+            default_storage.delete(path)
+
+    transaction.on_commit(delete_paths, robust=True)
+
+
+def release_message_file(write: SessionWrite, *, message: Message) -> None:
+    """Delete the file of a deleted `message`, unless the file has ever been in a folder."""
+    file = FileItem.objects.filter(message=message).first()
+    if file is None:
+        return
+    if file.was_in_folder:
+        file.message = None
+        write.save_item(file, FileItemSerializer)
+    else:
+        write.delete_item(file)
+        delete_stored_bytes([file])

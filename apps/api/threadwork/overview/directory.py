@@ -1,0 +1,27 @@
+from collections.abc import Sequence
+from uuid import UUID
+
+from django.db.models import Exists, OuterRef, Q, QuerySet
+
+from threadwork.accounts.models import User
+from threadwork.accounts.selectors import list_co_members
+from threadwork.chat.models import Message, ReadMarker
+from threadwork.sessions.access import list_reachable_session_ids
+from threadwork.sessions.models import AccessRequest, SessionAccess
+
+
+def list_known_users(*, user: User, ids: Sequence[UUID]) -> QuerySet[User]:
+    """Those of `ids` that `user` may know. The others are left out without an error."""
+    session_ids = list(list_reachable_session_ids(user))
+    candidate = OuterRef("id")
+    messages = Message.objects.filter(session__in=session_ids)
+    return User.objects.filter(
+        Q(id__in=list_co_members(user).values("user"))
+        | Exists(SessionAccess.objects.filter(session__in=session_ids, user=candidate))
+        | Exists(AccessRequest.objects.filter(session__owner=user, user=candidate))
+        # Past participants: those who read, wrote or were mentioned.
+        | Exists(ReadMarker.objects.filter(session__in=session_ids, user=candidate))
+        | Exists(messages.filter(author=candidate))
+        | Exists(messages.filter(mentions__contains=[candidate])),
+        id__in=ids,
+    )

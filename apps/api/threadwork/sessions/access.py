@@ -1,0 +1,68 @@
+"""Effective permission. Reads use these functions, and writes use `sessions.writes`."""
+
+from typing import TypeVar
+from uuid import UUID
+
+from django.db.models import F, QuerySet
+
+from threadwork.accounts.models import User
+from threadwork.core.errors import ApplicationError
+from threadwork.sessions.models import Level, Session, SessionAccess, SyncedItem
+
+Item = TypeVar("Item", bound=SyncedItem)
+
+_REFUSALS = {
+    Level.COMMENT: "You can only read this session.",
+    Level.EDIT: "You need Edit access to do this.",
+    Level.OWNER: "Only the session's owner can do this.",
+}
+
+
+def require_level(actual: int | None, required: Level) -> None:
+    """Raise 404 without any access, so that a stranger learns nothing, and 403 below `required`."""
+    if actual is None:
+        raise ApplicationError.not_found()
+    if actual < required:
+        raise ApplicationError.forbidden(_REFUSALS[required])
+
+
+def require_unarchived(session: Session) -> None:
+    if session.archived:
+        raise ApplicationError.forbidden("This session is archived.", code="archived")
+
+
+def list_reachable_sessions(user: User) -> QuerySet[Session]:
+    """Each session is annotated with the user's `level`."""
+    return Session.objects.filter(access__user=user).annotate(level=F("access__level"))
+
+
+def list_reachable_session_ids(user: User) -> QuerySet[SessionAccess, UUID]:
+    """For `session__in=` filters, as a subquery or evaluated."""
+    return SessionAccess.objects.filter(user=user).values_list("session_id", flat=True)
+
+
+def get_levels(session_id: UUID) -> dict[UUID, int]:
+    """The level of every user with access, by user id."""
+    access = SessionAccess.objects.filter(session_id=session_id)
+    return dict(access.values_list("user_id", "level"))
+
+
+def get_session(user: User, session_id: UUID, level: Level = Level.READ) -> Session:
+    """Load and authorize a session in one statement."""
+    try:
+        access = SessionAccess.objects.select_related("session").get(
+            user=user, session_id=session_id
+        )
+    except SessionAccess.DoesNotExist:
+        raise ApplicationError.not_found() from None
+    require_level(access.level, level)
+    return access.session
+
+
+def get_item(user: User, items: QuerySet[Item], item_id: UUID) -> Item:
+    """Load one of `items` that `user` can read."""
+    item = items.filter(id=item_id).first()
+    if item is None:
+        raise ApplicationError.not_found()
+    get_session(user, item.session_id)
+    return item

@@ -1,0 +1,201 @@
+"""Every write to a session: lock it, authorize, stamp revisions, publish after commit.
+
+    with lock_session(user, session_id, Level.EDIT) as write:
+        write.save_item(section, SectionSerializer)
+
+Each content event takes one revision, so a client detects a missed event as a gap. Never nest
+two locks on one session: pass `write` down instead.
+"""
+
+from collections.abc import Iterable, Iterator
+from contextlib import contextmanager
+from typing import Any
+from uuid import UUID
+
+from django.db import transaction
+from django.db.models import QuerySet
+
+from threadwork.accounts.models import User
+from threadwork.core.errors import ApplicationError
+from threadwork.core.idempotency import find_existing
+from threadwork.core.realtime import close_room, get_session_room, publish_event
+from threadwork.core.serializers import OutputSerializer
+from threadwork.sessions.access import Item, get_levels, require_level, require_unarchived
+from threadwork.sessions.models import Level, Session, SessionType, SyncedItem, Tombstone
+from threadwork.sessions.serializers import (
+    DeletionSerializer,
+    SessionDeleteSerializer,
+    SessionDeletionReason,
+    SessionUpdateSerializer,
+)
+
+
+class SessionWrite:
+    """A locked session inside a transaction."""
+
+    def __init__(self, session: Session, actor_id: UUID) -> None:
+        self.session = session
+        self.actor_id = actor_id
+        # Read in a statement after the lock, so it includes a revocation that held the lock.
+        self.levels = get_levels(session.id)
+        self._initial_revision = session.revision
+        self._is_session_update_due = False
+
+    def require_level(self, level: Level) -> None:
+        require_level(self.levels.get(self.actor_id), level)
+
+    def require_full_session(self) -> None:
+        if self.session.type != SessionType.FULL:
+            raise ApplicationError("This needs a Full session.", code="chat_session")
+
+    def require_people(
+        self, field: str, user_ids: Iterable[UUID], level: Level = Level.READ
+    ) -> None:
+        """Refuse the input `field` unless each of `user_ids` has `level`."""
+        if any(self.levels.get(user_id, 0) < level for user_id in user_ids):
+            access = "access to" if level == Level.READ else f"{level.label} access to"
+            raise ApplicationError.for_field(field, f"Choose people with {access} this session.")
+
+    def get_related(self, field: str, model: type[Item], item_id: UUID) -> Item:
+        """Load the item that the input `field` refers to. It must be in this session."""
+        item = model._default_manager.filter(id=item_id, session=self.session).first()
+        if item is None:
+            message = f"That {model.item_kind} is no longer in this session."
+            raise ApplicationError.for_field(field, message)
+        return item
+
+    def find_repeat(self, model: type[Item], item_id: UUID | None) -> Item | None:
+        """Return the item if the actor already created it. Raise 404 if it was deleted since."""
+        if item_id is None:
+            return None
+        creator = {f"{model.creator_field}_id": self.actor_id}
+        item = find_existing(model, item_id, session_id=self.session.id, **creator)
+        if item is None and Tombstone.objects.filter(id=item_id).exists():
+            raise ApplicationError.not_found()
+        return item
+
+    def save_item(
+        self, item: SyncedItem, serializer: type[OutputSerializer], *, event: str | None = None
+    ) -> None:
+        """Insert or update `item`, and publish it as `event`, by default `<kind>:update`."""
+        item.session = self.session
+        item.revision = self._advance_revision()
+        item.save()
+        payload = serializer.serialize(item)
+        publish_event(event or f"{item.item_kind}:update", payload, user_ids=self.levels)
+
+    def delete_item(self, item: SyncedItem) -> Tombstone:
+        """Delete `item` and publish `<kind>:delete`. Answer with `DeletionSerializer`."""
+        tombstone = Tombstone.objects.create(
+            id=item.id, session=self.session, kind=item.item_kind, revision=self._advance_revision()
+        )
+        type(item)._default_manager.filter(id=item.id).delete()
+        payload = DeletionSerializer.serialize(tombstone)
+        publish_event(f"{item.item_kind}:delete", payload, user_ids=self.levels)
+        return tombstone
+
+    def update_items(self, items: QuerySet[Item], **fields: Any) -> None:
+        """Bulk update under one unpublished revision; clients see the gap and sync."""
+        revision = self.session.revision + 1
+        if items.filter(session=self.session).update(revision=revision, **fields):
+            self.reserve_bulk_revision()
+
+    def delete_items(self, items: QuerySet[Item]) -> None:
+        """Bulk delete under one unpublished revision; clients see the gap and sync."""
+        item_ids = list(items.filter(session=self.session).values_list("id", flat=True))
+        if not item_ids:
+            return
+        kind, revision = items.model.item_kind, self.reserve_bulk_revision()
+        Tombstone.objects.bulk_create(
+            Tombstone(id=item_id, session=self.session, kind=kind, revision=revision)
+            for item_id in item_ids
+        )
+        items.model._default_manager.filter(id__in=item_ids).delete()
+
+    def reserve_bulk_revision(self) -> int:
+        """The revision for rows written with `bulk_create` or `bulk_update`."""
+        self.publish_session_update()
+        return self._advance_revision()
+
+    def publish_session_update(self) -> None:
+        """Publish one `session:update` as the last event of this write."""
+        self._is_session_update_due = True
+
+    def refresh_access(self) -> dict[UUID, int]:
+        """Call after changing grants, memberships or the owner. Returns the previous levels."""
+        previous_levels, self.levels = self.levels, get_levels(self.session.id)
+        lost_user_ids = previous_levels.keys() - self.levels.keys()
+        if lost_user_ids:
+            self.publish_session_delete(lost_user_ids, SessionDeletionReason.ACCESS_LOST)
+        self.publish_session_update()
+        return previous_levels
+
+    def publish_session_delete(self, user_ids: Iterable[UUID], reason: str) -> None:
+        close_room(get_session_room(self.session.id))
+        payload = {"session_id": self.session.id, "reason": reason}
+        publish_event(
+            "session:delete", SessionDeleteSerializer.serialize(payload), user_ids=user_ids
+        )
+
+    def finish(self) -> None:
+        """Store the counters. The lock functions call this when their block ends."""
+        session = self.session
+        if self._is_session_update_due:
+            self._advance_revision()
+            payload = SessionUpdateSerializer.serialize(session)
+            publish_event("session:update", payload, user_ids=self.levels)
+        if session.revision != self._initial_revision:
+            Session.objects.filter(id=session.id).update(
+                revision=session.revision,
+                last_sequence=session.last_sequence,
+                updated_at=session.updated_at,
+            )
+
+    def _advance_revision(self) -> int:
+        self.session.revision += 1
+        return self.session.revision
+
+
+@contextmanager
+def lock_sessions(
+    sessions: QuerySet[Session], *, actor_id: UUID | None = None
+) -> Iterator[list[SessionWrite]]:
+    """Lock without authorizing, for jobs and account changes. The default actor is the owner."""
+    with transaction.atomic():
+        # One lock order for all callers prevents deadlocks.
+        locked = sessions.order_by("id").select_for_update(of=["self"], no_key=True)
+        writes = [SessionWrite(session, actor_id or session.owner_id) for session in locked]
+        yield writes
+        for write in writes:
+            write.finish()
+
+
+@contextmanager
+def lock_session(
+    user: User, session_id: UUID, level: Level, *, allow_archived: bool = False
+) -> Iterator[SessionWrite]:
+    """Lock a session and require `level` of `user`."""
+    with lock_sessions(Session.objects.filter(id=session_id), actor_id=user.id) as writes:
+        if not writes:
+            raise ApplicationError.not_found()
+        write = writes[0]
+        write.require_level(level)
+        if not allow_archived:
+            require_unarchived(write.session)
+        yield write
+
+
+@contextmanager
+def lock_item(
+    user: User, model: type[Item], item_id: UUID, level: Level
+) -> Iterator[tuple[SessionWrite, Item]]:
+    """`lock_session` for an item's session. The item is loaded under the lock."""
+    matches = model._default_manager.filter(id=item_id)
+    session_id = matches.values_list("session_id", flat=True).first()
+    if session_id is None:
+        raise ApplicationError.not_found()
+    with lock_session(user, session_id, level) as write:
+        item = matches.first()
+        if item is None:
+            raise ApplicationError.not_found()
+        yield write, item

@@ -1,0 +1,42 @@
+from typing import Any
+from uuid import UUID
+
+from django.db.models import QuerySet
+
+from threadwork.accounts.models import User
+from threadwork.chat.models import Message
+from threadwork.checklists.models import Checklist
+from threadwork.core import limits
+from threadwork.events.models import Event
+from threadwork.files.models import FileItem, Folder
+from threadwork.sessions.access import get_session
+from threadwork.sessions.models import Tombstone
+from threadwork.tasks.models import Section, Task
+
+
+def get_changes(*, user: User, session_id: UUID, after_revision: int) -> dict[str, Any]:
+    """Every item changed after `after_revision`, in the shape of `ChangesSerializer`."""
+    # Read before the rows: a concurrent write is then sent again, never skipped.
+    revision = get_session(user, session_id).revision
+    sources: dict[str, QuerySet[Any]] = {
+        "messages": Message.objects.select_related("reply_to"),
+        "tasks": Task.objects.all(),
+        "sections": Section.objects.all(),
+        "events": Event.objects.all(),
+        "checklists": Checklist.objects.prefetch_related("items"),
+        "folders": Folder.objects.all(),
+        "files": FileItem.objects.all(),
+        "deletions": Tombstone.objects.all(),
+    }
+    no_changes = {"revision": revision, **{name: [] for name in sources}}
+    # A client ahead of the server holds state from before a restore, and must reload.
+    if after_revision >= revision:
+        return {**no_changes, "is_complete": after_revision == revision}
+
+    changes = {}
+    for name, source in sources.items():
+        rows = source.filter(session_id=session_id, revision__gt=after_revision)
+        changes[name] = list(rows.order_by("revision")[: limits.CHANGED_ITEMS + 1])
+        if len(changes[name]) > limits.CHANGED_ITEMS:
+            return {**no_changes, "is_complete": False}
+    return {"revision": revision, "is_complete": True, **changes}

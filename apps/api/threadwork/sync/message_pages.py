@@ -1,0 +1,91 @@
+"""A page of messages with the items of its cards, in three statements."""
+
+from dataclasses import dataclass, field
+from uuid import UUID
+
+from django.contrib.postgres.expressions import ArraySubquery
+from django.db.models import OuterRef, Subquery
+from django.db.models.functions import JSONObject
+
+from threadwork.accounts.models import User
+from threadwork.chat.models import Message, MessageKind
+from threadwork.checklists.models import Checklist, ChecklistItem
+from threadwork.core.errors import ApplicationError
+from threadwork.events.models import Event
+from threadwork.files.models import FileItem
+from threadwork.sessions.access import get_session
+from threadwork.tasks.models import Task
+
+
+@dataclass
+class MessagePage:
+    results: list[Message]
+    next_cursor: str | None
+    tasks: list[Task] = field(default_factory=list)
+    events: list[Event] = field(default_factory=list)
+    checklists: list[Checklist] = field(default_factory=list)
+    files: list[FileItem] = field(default_factory=list)
+
+
+def list_messages(
+    *,
+    user: User,
+    session_id: UUID,
+    limit: int = 50,
+    cursor: str | None = None,
+    before_sequence: int | None = None,
+    after_sequence: int | None = None,
+    around: UUID | None = None,
+    after_revision: int | None = None,
+) -> MessagePage:
+    """`next_cursor` continues toward older messages."""
+    session = get_session(user, session_id)
+    messages = Message.objects.filter(session=session)
+    if after_revision is not None:
+        messages = messages.filter(revision__gt=after_revision)
+
+    if cursor is not None:
+        messages = messages.filter(sequence__lt=int(cursor))
+    elif around is not None:
+        target = Message.objects.filter(session=session, id=around).values("sequence")
+        messages = messages.filter(sequence__lte=Subquery(target) + (limit - 1) // 2)
+    elif after_sequence is not None:
+        messages = messages.filter(sequence__range=(after_sequence + 1, after_sequence + limit))
+    elif before_sequence is not None:
+        messages = messages.filter(sequence__lt=before_sequence)
+
+    rows = list(messages.select_related("reply_to").order_by("-sequence")[: limit + 1])
+    if around is not None and not rows:
+        raise ApplicationError.not_found()
+    results = rows[:limit]
+    next_cursor = str(results[-1].sequence) if len(rows) > limit else None
+    return create_message_page(results, next_cursor)
+
+
+def create_message_page(messages: list[Message], next_cursor: str | None) -> MessagePage:
+    """Add the items of the cards among `messages`, of every kind, in one statement."""
+    page = MessagePage(messages, next_cursor)
+    card_ids = [message.id for message in messages if message.ref_id]
+    if not card_ids:
+        return page
+
+    item_rows = ChecklistItem.objects.filter(checklist=OuterRef("checklist")).values(
+        json=JSONObject(id="id", text="text", done="done", order="order")
+    )
+    cards = (
+        Message.objects.filter(id__in=card_ids, ref_id__isnull=False)
+        .select_related("task", "event", "checklist", "file")
+        .annotate(checklist_items=ArraySubquery(item_rows))
+    )
+    for card in cards:
+        match card.kind:
+            case MessageKind.TASK_CARD:
+                page.tasks.append(card.task)
+            case MessageKind.EVENT_CARD:
+                page.events.append(card.event)
+            case MessageKind.CHECKLIST_CARD:
+                card.checklist.loaded_items = [ChecklistItem(**row) for row in card.checklist_items]
+                page.checklists.append(card.checklist)
+            case MessageKind.FILE:
+                page.files.append(card.file)
+    return page

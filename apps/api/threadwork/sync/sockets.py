@@ -1,0 +1,146 @@
+"""The Socket.IO server and the events that clients send to it."""
+
+import logging
+from collections.abc import Awaitable, Callable
+from concurrent.futures import ThreadPoolExecutor
+from typing import Any, TypeVar
+from uuid import UUID
+
+import socketio
+from channels.db import database_sync_to_async
+from django.conf import settings
+from rest_framework.exceptions import AuthenticationFailed
+
+from threadwork.accounts.authentication import BearerAuthentication
+from threadwork.accounts.models import User
+from threadwork.chat.serializers import MessageSerializer
+from threadwork.core import limits
+from threadwork.core.error_handling import MALFORMED_REQUEST, SERVER_ERROR, convert_exception
+from threadwork.core.errors import ApplicationError
+from threadwork.core.realtime import get_broker, get_session_room, get_token_room, get_user_room
+from threadwork.core.serializers import Payload
+from threadwork.core.throttling import enforce_rate_limit
+from threadwork.sessions.access import get_session, require_unarchived
+from threadwork.sessions.models import Level
+from threadwork.sync.serializers import (
+    OutgoingMessageSerializer,
+    SessionRoomSerializer,
+    TypingSerializer,
+)
+from threadwork.sync.services import send_message
+
+logger = logging.getLogger(__name__)
+
+Result = TypeVar("Result")
+Handler = Callable[[str, User, dict[str, Any]], Awaitable[Payload]]
+
+server = socketio.AsyncServer(
+    async_mode="asgi",
+    client_manager=get_broker().create_client_manager(),
+    # Polling would need sticky routing between workers.
+    transports=["websocket"],
+    # The handshake carries a token and no cookie, so a foreign origin gains nothing.
+    cors_allowed_origins="*",
+    max_http_buffer_size=limits.JSON_BODY_BYTES,
+)
+
+# Half of the connection pool stays available to HTTP requests.
+_executor = ThreadPoolExecutor(max(1, settings.DATABASE_POOL_SIZE // 2), "socket")
+
+
+async def _run_in_thread(function: Callable[..., Result], *arguments: object) -> Result:
+    run = database_sync_to_async(function, thread_sensitive=False, executor=_executor)
+    result: Result = await run(*arguments)
+    return result
+
+
+def _handle_event(event: str) -> Callable[[Handler], Handler]:
+    """Register a handler that always acknowledges: with its result, or with `{error}`."""
+
+    def register_handler(handler: Handler) -> Handler:
+        async def acknowledge(socket_id: str, data: object = None, *_: object) -> Payload:
+            if not isinstance(data, dict):
+                return _create_error_ack(MALFORMED_REQUEST)
+            try:
+                user = (await server.get_session(socket_id))["user"]
+                return await handler(socket_id, user, data)
+            except Exception as exception:
+                error = convert_exception(exception)
+                if error is None:
+                    logger.exception("Socket event %r failed", event)
+                return _create_error_ack(error or SERVER_ERROR)
+
+        server.on(event, acknowledge)
+        return handler
+
+    return register_handler
+
+
+def _create_error_ack(error: ApplicationError) -> Payload:
+    return {"error": {"status": error.status, **error.to_payload()}}
+
+
+async def handle_connect(socket_id: str, environ: object, auth: object = None) -> None:
+    token = str(auth.get("token")) if isinstance(auth, dict) else ""
+    authenticate = BearerAuthentication().authenticate_credentials
+    try:
+        user, auth_token = await _run_in_thread(authenticate, token.encode(errors="replace"))
+    except AuthenticationFailed:
+        raise socketio.exceptions.ConnectionRefusedError("unauthorized") from None
+    except Exception:
+        # Clients sign out on "unauthorized" and retry on anything else.
+        logger.exception("Socket handshake failed")
+        raise socketio.exceptions.ConnectionRefusedError("unavailable") from None
+    await server.save_session(socket_id, {"user": user})
+    await server.enter_room(socket_id, get_user_room(user.id))
+    await server.enter_room(socket_id, get_token_room(auth_token.digest))
+
+
+server.on("connect", handle_connect)
+
+
+@_handle_event("message:send")
+async def handle_message_send(socket_id: str, user: User, data: dict[str, Any]) -> Payload:
+    return {"message": await _run_in_thread(_send_message, user, data)}
+
+
+@_handle_event("session:join")
+async def handle_session_join(socket_id: str, user: User, data: dict[str, Any]) -> Payload:
+    session_id = SessionRoomSerializer.parse(data)["session_id"]
+    room = get_session_room(session_id)
+    await _run_in_thread(get_session, user, session_id)
+    await server.enter_room(socket_id, room)
+    # A revocation between the two lines above closed the room before this socket entered it.
+    try:
+        await _run_in_thread(get_session, user, session_id)
+    except Exception:
+        await server.leave_room(socket_id, room)
+        raise
+    return {}
+
+
+@_handle_event("session:leave")
+async def handle_session_leave(socket_id: str, user: User, data: dict[str, Any]) -> Payload:
+    session_id = SessionRoomSerializer.parse(data)["session_id"]
+    await server.leave_room(socket_id, get_session_room(session_id))
+    return {}
+
+
+@_handle_event("typing")
+async def handle_typing(socket_id: str, user: User, data: dict[str, Any]) -> Payload:
+    session_id = SessionRoomSerializer.parse(data)["session_id"]
+    await _run_in_thread(_authorize_typing, user, session_id)
+    payload = TypingSerializer.serialize({"session_id": session_id, "user_id": user.id})
+    await server.emit("typing", payload, room=get_session_room(session_id), skip_sid=socket_id)
+    return {}
+
+
+def _send_message(user: User, data: dict[str, Any]) -> Payload:
+    enforce_rate_limit("write", user.id)
+    message = send_message(user=user, **OutgoingMessageSerializer.parse(data))
+    return MessageSerializer.serialize(message)
+
+
+def _authorize_typing(user: User, session_id: UUID) -> None:
+    enforce_rate_limit("typing", user.id)
+    require_unarchived(get_session(user, session_id, Level.COMMENT))

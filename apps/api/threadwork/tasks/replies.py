@@ -1,0 +1,15 @@
+from threadwork.chat.models import Message, MessageKind
+from threadwork.sessions.writes import SessionWrite
+from threadwork.tasks.models import Task
+from threadwork.tasks.serializers import TaskSerializer
+
+
+def update_reply_count(write: SessionWrite, *, reply: Message) -> None:
+    """Recount a task's discussion if `reply`, just posted or deleted, answers a task's card."""
+    card = reply.reply_to
+    if card is None or card.kind != MessageKind.TASK_CARD:
+        return
+    task = Task.objects.filter(message=card).first()
+    if task is not None:
+        task.reply_count = card.replies.filter(deleted=False).count()
+        write.save_item(task, TaskSerializer)
