@@ -5,12 +5,11 @@ import { CommandError } from "./command.mjs";
 // The default is the one in apps/api/dev/settings.py.
 const DATABASE_URL = process.env.DATABASE_URL || "postgres://127.0.0.1/threadwork";
 
-/** Executes its argument in the maintenance database, with the driver that the server uses. */
-const EXECUTE_STATEMENT = `
+/** Connects to the maintenance database, with the driver that the server uses. */
+const CONNECT_SCRIPT = `
 import os, sys, psycopg
 try:
-    url = os.environ["DATABASE_URL"]
-    psycopg.connect(url, dbname="postgres", autocommit=True, connect_timeout=5).execute(sys.argv[1])
+    psycopg.connect(os.environ["DATABASE_URL"], dbname="postgres", connect_timeout=5).close()
 except psycopg.Error as error:
     sys.exit(str(error).splitlines()[0])
 `;
@@ -28,7 +27,7 @@ export function getDatabaseUrl(databaseName) {
 /** @param {PythonRunner} runPython */
 export async function checkPostgres(runPython) {
   const options = { env: { DATABASE_URL }, reject: false };
-  const { failed, stderr } = await runPython(["-c", EXECUTE_STATEMENT, "SELECT 1"], options);
+  const { failed, stderr } = await runPython(["-c", CONNECT_SCRIPT], options);
   if (failed) {
     throw new CommandError(
       `PostgreSQL is unreachable: start it, or set DATABASE_URL to its address (${stderr}).`,
@@ -47,11 +46,7 @@ export async function prepareDatabase(runPython, { isSeeded = true, isQuiet = fa
   });
 }
 
-/**
- * @param {PythonRunner} runPython
- * @param {string} databaseName
- */
-export async function dropDatabase(runPython, databaseName) {
-  const statement = `DROP DATABASE IF EXISTS "${databaseName}" WITH (FORCE)`;
-  await runPython(["-c", EXECUTE_STATEMENT, statement], { env: { DATABASE_URL } });
+/** @param {PythonRunner} runPython */
+export async function dropDatabase(runPython) {
+  await runPython(["manage.py", "prepare_database", "--drop"]);
 }

@@ -38,8 +38,8 @@ interface SceneOptions {
 type SceneSteps = (page: Page, user: TestUser | null) => Promise<void>;
 
 async function signInSeedUser(api: ApiClient, firstName: string): Promise<TestUser> {
-  const { results } = await api.get<{ results: TestUser["me"][] }>("/dev/users");
-  const seedUser = results.find(({ displayName }) => displayName.split(" ")[0] === firstName);
+  const seedUsers = await api.get<TestUser["me"][]>("/dev/users");
+  const seedUser = seedUsers.find(({ displayName }) => displayName.split(" ")[0] === firstName);
   if (!seedUser) throw new Error(`No seed user has the first name "${firstName}"`);
   return TestUser.signIn(api, seedUser.email);
 }

@@ -44,7 +44,7 @@ export async function startTestServer({ isSeeded }: { isSeeded: boolean }): Prom
   async function stop(): Promise<void> {
     serverProcess?.kill();
     await serverProcess;
-    await dropDatabase(runPython, databaseName);
+    await dropDatabase(runPython);
     await rm(dataDirectory, { recursive: true, force: true });
   }
 

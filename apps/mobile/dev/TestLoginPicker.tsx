@@ -33,8 +33,8 @@ export function TestLoginPicker({ serverUrl, onSignedIn }: SignInExtrasProps) {
     const http = axios.create({ baseURL: serverUrl, timeout: REQUEST_TIMEOUT_MS });
     setIsLoading(true);
     try {
-      const { data: users } = await http.get<{ results: Me[] }>("/dev/users");
-      const email = await pickEmail(users.results);
+      const { data: users } = await http.get<Me[]>("/dev/users");
+      const email = await pickEmail(users);
       if (!email) return;
       const { data: result } = await http.post<Schemas["SignInResult"]>("/dev/signin", { email });
       onSignedIn(result);
