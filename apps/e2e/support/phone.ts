@@ -1,6 +1,5 @@
 import type { Browser, Page } from "@playwright/test";
 
-import { SERVER_URL_STORAGE_KEY } from "../../mobile/dev/serverUrlKey";
 import { getRunEnvironment } from "./environment";
 import { installNetworkControl } from "./network";
 import type { TestUser } from "./TestUser";
@@ -16,7 +15,8 @@ export interface PhoneOptions {
 
 function getInitialStorage(user: TestUser | null): { name: string; value: string }[] {
   const { serverUrl } = getRunEnvironment();
-  const serverEntry = { name: SERVER_URL_STORAGE_KEY, value: serverUrl };
+  // apps/mobile/dev/index.ts reads this key.
+  const serverEntry = { name: "threadwork-preview:server-url", value: serverUrl };
   if (!user) return [serverEntry];
   const credentials = { state: { serverUrl, token: user.token, user: user.me }, version: 1 };
   return [serverEntry, { name: "threadwork:credentials", value: JSON.stringify(credentials) }];

@@ -1,0 +1,17 @@
+/* Makes react-native-web's controls behave like a phone's. */
+
+/* A multiline TextInput grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
+/* A Switch's thumb stays white when it is on. */
+div:has(> input[role="switch"]) > div:nth-child(2) {
+  background-color: #fff !important;
+}
+
+/* A focused TextInput has no browser outline. */
+input:focus,
+textarea:focus {
+  outline: none;
+}
