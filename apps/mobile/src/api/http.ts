@@ -1,0 +1,95 @@
+import axios, { type AxiosAdapter } from "axios";
+
+import { hasStatus, toApiError } from "./errors";
+import type { paths } from "./generated/schema";
+
+export const REQUEST_TIMEOUT_MS = 15_000;
+
+type Method = "get" | "post" | "put" | "patch" | "delete";
+
+type RouteWith<M extends Method> = {
+  [Route in keyof paths]: paths[Route][M] extends { responses: unknown } ? Route : never;
+}[keyof paths];
+
+type Json<Body> = Body extends { content: { "application/json": infer Value } } ? Value : undefined;
+
+type ResponseOf<Operation> = Operation extends { responses: infer Responses }
+  ? Json<Responses[keyof Responses & (200 | 201 | 202 | 204)]>
+  : never;
+
+type OptionsOf<Operation> = Operation extends { parameters: infer Params; requestBody?: infer Body }
+  ? Pick<Params, keyof Params & ("path" | "query")> & { body?: Json<Body>; signal?: AbortSignal }
+  : never;
+
+type Requester<M extends Method> = <Route extends RouteWith<M>>(
+  route: Route,
+  options?: OptionsOf<paths[Route][M]>,
+) => Promise<ResponseOf<paths[Route][M]>>;
+
+/** Routes, parameters and responses are checked against the OpenAPI file. Rejects with ApiError. */
+export type Api = { [M in Method]: Requester<M> };
+
+interface RequestOptions {
+  path?: Record<string, string>;
+  query?: object;
+  body?: unknown;
+  signal?: AbortSignal;
+}
+
+export interface ApiOptions {
+  serverUrl: string;
+  token?: string;
+  onUnauthorized?: () => void;
+  adapter?: AxiosAdapter;
+}
+
+export function createApi({ serverUrl, token, onUnauthorized, adapter }: ApiOptions): Api {
+  const http = axios.create({
+    baseURL: serverUrl,
+    timeout: REQUEST_TIMEOUT_MS,
+    headers: token ? createAuthHeaders(token) : {},
+    paramsSerializer: { indexes: null },
+    adapter,
+  });
+
+  function createRequester<M extends Method>(method: M): Requester<M> {
+    async function sendRequest(route: string, { path, query, body, signal }: RequestOptions = {}) {
+      const url = route.replace(/\{(\w+)\}/g, (_, name) => encodeURIComponent(path?.[name] ?? ""));
+      try {
+        const response = await http.request({ method, url, params: query, data: body, signal });
+        return response.data;
+      } catch (cause) {
+        const error = toApiError(cause);
+        if (hasStatus(error, 401)) onUnauthorized?.();
+        throw error;
+      }
+    }
+    return sendRequest as Requester<M>;
+  }
+
+  return {
+    get: createRequester("get"),
+    post: createRequester("post"),
+    put: createRequester("put"),
+    patch: createRequester("patch"),
+    delete: createRequester("delete"),
+  };
+}
+
+export function createAuthHeaders(token: string): Record<string, string> {
+  return { Authorization: `Bearer ${token}` };
+}
+
+/** Follows `nextCursor` to the end of a list and returns every page. */
+export async function fetchAllPages<Page extends { nextCursor: string | null }>(
+  fetchPage: (cursor: string | undefined) => Promise<Page>,
+): Promise<Page[]> {
+  const pages: Page[] = [];
+  let cursor: string | undefined;
+  do {
+    const page = await fetchPage(cursor);
+    pages.push(page);
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor);
+  return pages;
+}

@@ -1,0 +1,57 @@
+import { io, type Socket } from "socket.io-client";
+
+import { REQUEST_TIMEOUT_MS } from "./http";
+import type { Deletion, Message, Notification, Schemas, User } from "./types";
+
+export type OutgoingMessage = Schemas["OutgoingMessageRequest"];
+
+interface ServerPayloads {
+  "message:new": Message;
+  "message:update": Message;
+  "task:update": Schemas["Task"];
+  "task:delete": Deletion;
+  "section:update": Schemas["Section"];
+  "section:delete": Deletion;
+  "event:update": Schemas["Event"];
+  "event:delete": Deletion;
+  "checklist:update": Schemas["Checklist"];
+  "checklist:delete": Deletion;
+  "folder:update": Schemas["Folder"];
+  "folder:delete": Deletion;
+  "file:update": Schemas["FileItem"];
+  "file:delete": Deletion;
+  "session:update": Schemas["SessionUpdate"];
+  "session:delete": Schemas["SessionDelete"];
+  "session:read": Schemas["SessionRead"];
+  "notification:new": Notification;
+  "notification:update": object;
+  "account:update": Schemas["AccountUpdate"];
+  "access-request:update": Schemas["AccessRequestUpdate"];
+  "user:update": User;
+  typing: Schemas["Typing"];
+}
+
+export type ServerEventName = keyof ServerPayloads;
+
+type ServerEvents = { [Name in ServerEventName]: (payload: ServerPayloads[Name]) => void };
+
+interface ClientEvents {
+  "message:send": (message: OutgoingMessage, ack: (result: Schemas["MessageAck"]) => void) => void;
+  "session:join": (payload: { sessionId: string }) => void;
+  "session:leave": (payload: { sessionId: string }) => void;
+  typing: (payload: { sessionId: string }) => void;
+}
+
+export type AppSocket = Socket<ServerEvents, ClientEvents>;
+
+export function createSocket(serverUrl: string, token: string): AppSocket {
+  return io(serverUrl, {
+    auth: { token },
+    autoConnect: false,
+    forceNew: true,
+    // Polling needs sticky sessions when the server runs several workers.
+    transports: ["websocket"],
+    timeout: REQUEST_TIMEOUT_MS,
+    reconnectionDelay: 500,
+  });
+}

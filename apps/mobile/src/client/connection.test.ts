@@ -1,0 +1,66 @@
+import { createTestClient } from "../../test/createTestClient";
+
+beforeEach(() => jest.useFakeTimers());
+
+test("a dropped connection is not reported as offline while the first retry is pending", async () => {
+  const { client, socket } = await createTestClient();
+
+  socket.receive("disconnect", "transport close");
+
+  expect(client.connection.store.getState().status).toBe("connecting");
+});
+
+test("a failed connection attempt is reported as offline", async () => {
+  const { client, socket } = await createTestClient();
+
+  socket.goOffline();
+
+  expect(client.connection.store.getState().status).toBe("offline");
+});
+
+test("the network's return reconnects without waiting for the backoff", async () => {
+  const { client, socket } = await createTestClient({ isOffline: true });
+  socket.isServerReachable = true;
+
+  client.connection.handleNetworkChange(true);
+
+  expect(client.connection.store.getState().status).toBe("online");
+});
+
+test("a handshake refused for its token ends the sign-in", async () => {
+  const { socket, onUnauthorized } = await createTestClient();
+
+  socket.receive("connect_error", new Error("unauthorized"));
+
+  expect(onUnauthorized).toHaveBeenCalled();
+});
+
+test("a handshake refused for another reason is retried", async () => {
+  const { socket } = await createTestClient();
+  socket.disconnect().active = false;
+
+  socket.receive("connect_error", new Error("unavailable"));
+  await jest.advanceTimersByTimeAsync(5_000);
+
+  expect(socket.connected).toBe(true);
+});
+
+test("a 401 response ends the sign-in", async () => {
+  const { client, server, onUnauthorized } = await createTestClient();
+  server.onGet("/sessions").reply(401);
+
+  await client.sync.syncAll();
+
+  expect(onUnauthorized).toHaveBeenCalled();
+});
+
+test("a 401 that arrives after sign-out does not end the next sign-in", async () => {
+  const { client, server, onUnauthorized } = await createTestClient();
+  server.onGet("/sessions").reply(401);
+  const sync = client.sync.syncAll();
+
+  client.stop();
+  await sync;
+
+  expect(onUnauthorized).not.toHaveBeenCalled();
+});

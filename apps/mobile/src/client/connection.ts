@@ -1,0 +1,51 @@
+import { createStore } from "zustand/vanilla";
+
+import type { AppSocket } from "../api/socket";
+import { createBatch } from "./batch";
+
+const REFUSED_RETRY_DELAY_MS = 2_000;
+
+/** "connecting" lasts until an attempt fails, so a quick reconnect shows no offline banner. */
+export type ConnectionStatus = "connecting" | "online" | "offline";
+
+export function createConnection(socket: AppSocket, signal: AbortSignal, onUnauthorized: () => void) {
+  const store = createStore<{ status: ConnectionStatus }>(() => ({ status: "connecting" }));
+  const retries = createBatch<string>(REFUSED_RETRY_DELAY_MS, signal, () => socket.connect());
+
+  socket.on("connect", () => store.setState({ status: "online" }));
+
+  socket.on("disconnect", (reason) => {
+    if (store.getState().status === "online") store.setState({ status: "connecting" });
+    // Socket.IO does not reconnect after the server disconnects it. The handshake tells why.
+    if (reason === "io server disconnect" && !signal.aborted) socket.connect();
+  });
+
+  socket.on("connect_error", (error) => {
+    if (error.message === "unauthorized") return onUnauthorized();
+    store.setState({ status: "offline" });
+    // Socket.IO does not retry a handshake that the server refused, such as in a database outage.
+    if (!socket.active) retries.add(error.message);
+  });
+
+  signal.addEventListener("abort", () => socket.disconnect());
+
+  /** Starts a new attempt now, without waiting for the heartbeat or the reconnection backoff. */
+  function reconnect() {
+    if (!signal.aborted) socket.disconnect().connect();
+  }
+
+  function ensureConnected() {
+    if (!socket.connected) reconnect();
+  }
+
+  function handleNetworkChange(isReachable: boolean) {
+    const { status } = store.getState();
+    if (isReachable && status === "offline") reconnect();
+    if (!isReachable && status !== "offline") {
+      store.setState({ status: "offline" });
+      reconnect();
+    }
+  }
+
+  return { store, ensureConnected, handleNetworkChange };
+}

@@ -1,0 +1,87 @@
+/** Pure merge functions for one session's cached items. Responses and events both use them. */
+import type { Changes } from "../api/types";
+import {
+  ITEM_KINDS,
+  LIST_NAMES,
+  type Item,
+  type ItemKind,
+  type ItemLists,
+  type ItemsById,
+} from "./items";
+
+export interface SessionContent {
+  /** Every cached item includes all changes up to this revision. */
+  syncedRevision: number;
+  /** Revisions of events that arrived ahead of `syncedRevision`. Non-empty means a gap. */
+  earlyRevisions: number[];
+  items: { [Kind in ItemKind]: ItemsById<Kind> };
+  /** Stops a late response or event from restoring a deleted item. */
+  deletedIds: ReadonlySet<string>;
+}
+
+export function createContent(syncedRevision: number): SessionContent {
+  return {
+    syncedRevision,
+    earlyRevisions: [],
+    items: { message: {}, task: {}, section: {}, event: {}, checklist: {}, folder: {}, file: {} },
+    deletedIds: new Set(),
+  };
+}
+
+/** Keeps the higher revision of each item. Unchanged items and kinds keep their identity. */
+export function mergeItems(content: SessionContent, lists: ItemLists): SessionContent {
+  let items = content.items;
+  for (const kind of ITEM_KINDS) {
+    const cached = items[kind];
+    const incoming: Item[] = lists[LIST_NAMES[kind]] ?? [];
+    const newer = incoming.filter(
+      ({ id, revision }) => !content.deletedIds.has(id) && revision > (cached[id]?.revision ?? -1),
+    );
+    if (newer.length > 0) {
+      const newerById = Object.fromEntries(newer.map((item) => [item.id, item]));
+      items = { ...items, [kind]: { ...cached, ...newerById } };
+    }
+  }
+  return items === content.items ? content : { ...content, items };
+}
+
+export function removeItems(content: SessionContent, ids: string[]): SessionContent {
+  if (ids.length === 0) return content;
+  const deletedIds = new Set([...content.deletedIds, ...ids]);
+  let items = content.items;
+  for (const kind of ITEM_KINDS) {
+    if (ids.some((id) => id in items[kind])) {
+      const remaining = Object.entries(items[kind]).filter(([id]) => !deletedIds.has(id));
+      items = { ...items, [kind]: Object.fromEntries(remaining) };
+    }
+  }
+  return { ...content, items, deletedIds };
+}
+
+/** Records that the event with `revision` arrived. */
+export function recordRevision(content: SessionContent, revision: number): SessionContent {
+  return advanceRevision(content, content.syncedRevision, [...content.earlyRevisions, revision]);
+}
+
+export function mergeChanges(content: SessionContent, changes: Changes): SessionContent {
+  const deletedIds = changes.deletions.map((deletion) => deletion.id);
+  const merged = mergeItems(removeItems(content, deletedIds), changes);
+  const syncedRevision = Math.max(content.syncedRevision, changes.revision);
+  return advanceRevision(merged, syncedRevision, content.earlyRevisions);
+}
+
+export function hasGap(content: SessionContent): boolean {
+  return content.earlyRevisions.length > 0;
+}
+
+function advanceRevision(
+  content: SessionContent,
+  startRevision: number,
+  receivedRevisions: number[],
+): SessionContent {
+  const received = new Set(receivedRevisions);
+  let syncedRevision = startRevision;
+  while (received.has(syncedRevision + 1)) syncedRevision += 1;
+  const earlyRevisions = [...received].filter((revision) => revision > syncedRevision);
+  return { ...content, syncedRevision, earlyRevisions };
+}

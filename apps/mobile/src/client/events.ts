@@ -1,0 +1,89 @@
+import type { AppSocket, ServerEventName } from "../api/socket";
+import type { Message } from "../api/types";
+import { recordRevision } from "./content";
+import type { ContentCache } from "./contentCache";
+import { ITEM_KINDS, type Item } from "./items";
+import type { Outbox } from "./outbox";
+import type { Queries } from "./queries";
+import type { SessionList } from "./sessionList";
+import { getLastSequence } from "./summary";
+import type { Sync } from "./sync";
+import type { UserDirectory } from "./userDirectory";
+
+interface Dependencies {
+  socket: AppSocket;
+  sessions: SessionList;
+  content: ContentCache;
+  users: UserDirectory;
+  outbox: Outbox;
+  queries: Queries;
+  sync: Sync;
+}
+
+/** Applies the server's events to the stores. */
+export function subscribeToEvents(dependencies: Dependencies) {
+  const { socket, sessions, content, users, outbox, queries, sync } = dependencies;
+
+  function trackRevision({ sessionId, revision }: { sessionId: string; revision: number }) {
+    content.update(sessionId, (cached) => recordRevision(cached, revision));
+    sync.checkForGap(sessionId);
+  }
+
+  function mergeMessage(message: Message) {
+    content.mergeItem("message", message);
+    sessions.mergeMessage(message);
+    trackRevision(message);
+  }
+
+  socket.on("message:new", (message) => {
+    const session = sessions.get(message.sessionId);
+    // After a skipped message, only the server knows the unread count.
+    if (!session || message.sequence > getLastSequence(session) + 1) {
+      sync.scheduleSession(message.sessionId);
+    }
+    mergeMessage(message);
+    outbox.remove(message.id);
+  });
+
+  socket.on("message:update", (message) => {
+    mergeMessage(message);
+    if (message.deleted) sync.scheduleSession(message.sessionId);
+  });
+
+  for (const kind of ITEM_KINDS.filter((itemKind) => itemKind !== "message")) {
+    socket.on(`${kind}:update`, (item: Item<typeof kind>) => {
+      content.mergeItem(kind, item);
+      trackRevision(item);
+    });
+    socket.on(`${kind}:delete`, (deletion) => {
+      content.removeItem(deletion);
+      trackRevision(deletion);
+    });
+  }
+
+  // The Session List shows task progress.
+  socket.on("task:update", ({ sessionId }) => sync.scheduleSession(sessionId));
+  socket.on("task:delete", ({ sessionId }) => sync.scheduleSession(sessionId));
+
+  socket.on("session:update", (event) => {
+    trackRevision(event);
+    sync.scheduleSession(event.sessionId);
+  });
+
+  socket.on("session:delete", ({ sessionId, reason }) => {
+    sessions.remove(sessionId, reason);
+    // Access may have been granted again by the time this event arrives.
+    if (reason === "access_lost") sync.scheduleSession(sessionId);
+  });
+
+  socket.on("session:read", ({ sessionId, readSequence }) => {
+    sessions.mergeReadMarker(sessionId, readSequence);
+    if (sessions.get(sessionId)?.unreadCount) sync.scheduleSession(sessionId);
+  });
+
+  socket.on("user:update", (user) => users.merge([user]));
+
+  socket.onAny((eventName: ServerEventName, payload?: { sessionId?: string }) => {
+    queries.refetchForEvent(eventName, payload?.sessionId);
+  });
+}

@@ -1,0 +1,97 @@
+import { useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { useStore } from "zustand";
+
+import { hasStatus } from "../../api/errors";
+import type { Api } from "../../api/http";
+import { createContent } from "../content";
+import { toItemLists, type Item, type ItemKind, type ItemLists, type ItemsById } from "../items";
+import { getSessionKey } from "../queries";
+import { useClient } from "./useClient";
+import { useSessionValue } from "./useSession";
+
+const NO_ITEMS = createContent(0).items;
+
+/** The cached items of one kind. The object changes only when one of them does. */
+export function useItems<Kind extends ItemKind>(sessionId: string, kind: Kind): ItemsById<Kind> {
+  return useStore(useClient().content.store, (state) => (state[sessionId]?.items ?? NO_ITEMS)[kind]);
+}
+
+export function useCachedItem<Kind extends ItemKind>(
+  sessionId: string,
+  kind: Kind,
+  id: string | null | undefined,
+): Item<Kind> | undefined {
+  return useStore(useClient().content.store, (state) => {
+    const items: ItemsById<Kind> = (state[sessionId]?.items ?? NO_ITEMS)[kind];
+    return id ? items[id] : undefined;
+  });
+}
+
+interface ContentQueryOptions {
+  sessionId: string;
+  /** Identifies the request within the session, such as `["events", rangeStart]`. */
+  key: unknown[];
+  load: (api: Api) => Promise<ItemLists>;
+  enabled?: boolean;
+}
+
+/** Loads items into the cache once and returns the request's state. Read them with useItems. */
+export function useContentQuery(options: ContentQueryOptions): UseQueryResult<true> {
+  const { sessionId, key, load, enabled = true } = options;
+  const { api, content } = useClient();
+  const hasSession = useSessionValue(sessionId, (session) => session !== undefined);
+  return useQuery({
+    queryKey: getSessionKey(sessionId, ...key),
+    async queryFn() {
+      await content.load(sessionId, () => load(api));
+      return true as const;
+    },
+    enabled: enabled && hasSession,
+  });
+}
+
+type LinkedKind = "message" | "task" | "event" | "checklist" | "file";
+
+const ITEM_FETCHERS: { [Kind in LinkedKind]: (api: Api, id: string) => Promise<Item<Kind>> } = {
+  message: (api, messageId) => api.get("/messages/{messageId}", { path: { messageId } }),
+  task: (api, taskId) => api.get("/tasks/{taskId}", { path: { taskId } }),
+  event: (api, eventId) => api.get("/events/{eventId}", { path: { eventId } }),
+  checklist: (api, checklistId) => api.get("/checklists/{checklistId}", { path: { checklistId } }),
+  file: (api, fileId) => api.get("/files/{fileId}/metadata", { path: { fileId } }),
+};
+
+export interface ItemState<Kind extends ItemKind> {
+  item: Item<Kind> | undefined;
+  isDeleted: boolean;
+  query: UseQueryResult<true>;
+}
+
+/** One item, fetched only when it is not cached. A null `id` is a card whose item was deleted. */
+export function useItem<Kind extends LinkedKind>(
+  sessionId: string,
+  kind: Kind,
+  id: string | null,
+): ItemState<Kind> {
+  const { content } = useClient();
+  const item = useCachedItem(sessionId, kind, id);
+  const isDeleted = useStore(
+    content.store,
+    (state) => id === null || (state[sessionId]?.deletedIds.has(id) ?? false),
+  );
+
+  async function load(api: Api): Promise<ItemLists> {
+    if (id === null) return {};
+    try {
+      const fetched = await ITEM_FETCHERS[kind](api, id);
+      // A link can pair this session with an item of another one.
+      if (fetched.sessionId === sessionId) return toItemLists(kind, fetched);
+    } catch (error) {
+      if (!hasStatus(error, 404)) throw error;
+    }
+    content.removeItem({ id, sessionId });
+    return {};
+  }
+
+  const query = useContentQuery({ sessionId, key: [kind, id], load, enabled: !item && !isDeleted });
+  return { item, isDeleted, query };
+}

@@ -1,0 +1,67 @@
+import { useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { useStore } from "zustand";
+import { useShallow } from "zustand/react/shallow";
+
+import { fetchAllPages } from "../../api/http";
+import type { Person, Session } from "../../api/types";
+import { getSessionKey } from "../queries";
+import { useClient } from "./useClient";
+
+export interface Permissions {
+  /** Send messages, react and tick checklist items. */
+  canComment: boolean;
+  /** Create and change tasks, events, checklists and files. */
+  canEdit: boolean;
+  /** Rename, share and change the status. */
+  canManage: boolean;
+  /** True for an archived session too, unlike the others. */
+  isOwner: boolean;
+}
+
+/** Decides which controls to show. The server enforces the same levels. */
+export function getPermissions(session: Session | undefined): Permissions {
+  const level = session?.archived === false ? session.level : "read";
+  return {
+    canComment: level !== "read",
+    canEdit: level === "edit" || level === "owner",
+    canManage: level === "owner",
+    isOwner: session?.level === "owner",
+  };
+}
+
+/** Selects from a session, and renders again only when the selection changes (shallowly). */
+export function useSessionValue<Value>(
+  sessionId: string,
+  select: (session: Session | undefined) => Value,
+): Value {
+  return useStore(
+    useClient().sessions.store,
+    useShallow(({ sessions }) => select(sessions[sessionId])),
+  );
+}
+
+/** The whole session, which changes with every message. Prefer useSessionValue in large views. */
+export function useSession(sessionId: string): Session | undefined {
+  return useSessionValue(sessionId, (session) => session);
+}
+
+export function usePermissions(sessionId: string): Permissions {
+  return useSessionValue(sessionId, getPermissions);
+}
+
+/** Everyone with access to the session, with their levels. */
+export function usePeople(sessionId: string): UseQueryResult<Person[]> {
+  const { api, users } = useClient();
+  return useQuery({
+    queryKey: getSessionKey(sessionId, "people"),
+    async queryFn() {
+      const pages = await fetchAllPages((cursor) =>
+        api.get("/sessions/{sessionId}/people", { path: { sessionId }, query: { cursor } }),
+      );
+      const people = pages.flatMap((page) => page.results);
+      users.merge(people);
+      return people;
+    },
+    meta: { refetchOn: ["session:update", "user:update"], isPersisted: true },
+  });
+}

@@ -1,0 +1,111 @@
+import { createTestClient } from "../../test/createTestClient";
+import { buildMe, buildMessage, OTHER_USER_ID, SESSION_ID } from "../../test/factories";
+
+beforeEach(() => jest.useFakeTimers());
+
+function buildOutgoing(body) {
+  return { id: `id-${body}`, sessionId: SESSION_ID, body, mentions: [] };
+}
+
+function acceptMessage(outgoing) {
+  return { message: buildMessage(outgoing) };
+}
+
+function refuseWith(status, message) {
+  return () => ({ error: { status, code: "refused", message, fieldErrors: {} } });
+}
+
+function listSentBodies(socket) {
+  return socket.sent.map(([, message]) => message.body);
+}
+
+test("a message is stored before it is sent", async () => {
+  const { client, socket, storage } = await createTestClient();
+  let storedAtSend;
+  socket.acknowledge.mockImplementation((outgoing) => {
+    storedAtSend = [...storage.values.values()].join();
+    return acceptMessage(outgoing);
+  });
+
+  client.outbox.enqueue(buildOutgoing("on the train"));
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(storedAtSend).toContain("on the train");
+});
+
+test("queued messages keep their order when the first attempt times out", async () => {
+  const { client, socket } = await createTestClient();
+  socket.acknowledge.mockRejectedValueOnce(new Error("timeout")).mockImplementation(acceptMessage);
+
+  for (const body of ["1", "2", "3"]) client.outbox.enqueue(buildOutgoing(body));
+  await jest.advanceTimersByTimeAsync(5_000);
+
+  expect(listSentBodies(socket)).toEqual(["1", "1", "2", "3"]);
+});
+
+test("a message queued offline is still sending after a restart", async () => {
+  const { client, storage } = await createTestClient({ isOffline: true });
+  client.outbox.enqueue(buildOutgoing("1"));
+
+  const restarted = await createTestClient({ storage, isOffline: true });
+
+  expect(restarted.client.outbox.store.getState().entries).toMatchObject([
+    { message: { body: "1" }, refusal: null },
+  ]);
+});
+
+test("a message queued before a restart is sent once on reconnection", async () => {
+  const { client, storage } = await createTestClient({ isOffline: true });
+  client.outbox.enqueue(buildOutgoing("1"));
+  const { socket } = await createTestClient({ storage, isOffline: true });
+  socket.acknowledge.mockImplementation(acceptMessage);
+
+  socket.goOnline();
+  await jest.advanceTimersByTimeAsync(60_000);
+
+  expect(listSentBodies(socket)).toEqual(["1"]);
+});
+
+test("a refused message keeps its text and reason, and does not block the next", async () => {
+  const { client, socket } = await createTestClient();
+  socket.acknowledge
+    .mockImplementationOnce(refuseWith(403, "This session is archived."))
+    .mockImplementation(acceptMessage);
+
+  for (const body of ["1", "2"]) client.outbox.enqueue(buildOutgoing(body));
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(client.outbox.store.getState().entries).toMatchObject([
+    { message: { body: "1" }, refusal: "This session is archived." },
+  ]);
+});
+
+test.each([429, 500, 503])("status %d is retried", async (status) => {
+  const { client, socket } = await createTestClient();
+  socket.acknowledge
+    .mockImplementationOnce(refuseWith(status, "Try again."))
+    .mockImplementation(acceptMessage);
+
+  client.outbox.enqueue(buildOutgoing("1"));
+  await jest.advanceTimersByTimeAsync(5_000);
+
+  expect(listSentBodies(socket)).toEqual(["1", "1"]);
+});
+
+test("the message's own event clears it when the acknowledgement is lost", async () => {
+  const { client, socket } = await createTestClient();
+  client.outbox.enqueue(buildOutgoing("1"));
+
+  socket.receive("message:new", buildMessage(buildOutgoing("1")));
+
+  expect(client.outbox.store.getState().entries).toEqual([]);
+});
+
+test("another user on the same phone does not get the outbox", async () => {
+  const { client, storage } = await createTestClient({ isOffline: true });
+  client.outbox.enqueue(buildOutgoing("1"));
+
+  const other = await createTestClient({ storage, user: buildMe({ id: OTHER_USER_ID }) });
+
+  expect(other.client.outbox.store.getState().entries).toEqual([]);
+});

@@ -1,0 +1,85 @@
+import { createTestClient } from "../../test/createTestClient";
+import { buildMessage, buildSession, buildTask, SESSION_ID } from "../../test/factories";
+
+beforeEach(() => jest.useFakeTimers());
+
+async function restartOffline({ client, storage }) {
+  client.stop();
+  return (await createTestClient({ storage, isOffline: true })).client;
+}
+
+function countStoredBytes(storage) {
+  return [...storage.values.values()].map((value) => Buffer.byteLength(value));
+}
+
+function buildLongTasks(count, sessionId) {
+  return Array.from({ length: count }, () => buildTask({ sessionId, description: "字".repeat(900) }));
+}
+
+test("the Session List is available offline after a restart", async () => {
+  const restarted = await restartOffline(await createTestClient());
+
+  expect(restarted.sessions.get(SESSION_ID).name).toBe("Q3 Launch");
+});
+
+test("an opened session's messages are available offline after a restart", async () => {
+  const context = await createTestClient();
+  const message = buildMessage();
+  await context.client.content.load(SESSION_ID, async () => ({ messages: [message] }));
+
+  const restarted = await restartOffline(context);
+
+  expect(restarted.content.get(SESSION_ID).items.message).toEqual({ [message.id]: message });
+});
+
+test("a draft survives a restart", async () => {
+  const context = await createTestClient();
+  context.client.drafts.set(SESSION_ID, "Half a thought");
+
+  const restarted = await restartOffline(context);
+
+  expect(restarted.drafts.get(SESSION_ID)).toBe("Half a thought");
+});
+
+test("losing access removes the session from the phone's storage", async () => {
+  const { client, server, socket, storage } = await createTestClient();
+  await client.content.load(SESSION_ID, async () => ({ messages: [buildMessage()] }));
+  await jest.advanceTimersByTimeAsync(1_000);
+  server.onGet(`/sessions/${SESSION_ID}`).reply(404);
+
+  socket.receive("session:delete", { sessionId: SESSION_ID, reason: "access_lost" });
+  await jest.advanceTimersByTimeAsync(1_000);
+
+  expect(JSON.stringify([...storage.values])).not.toContain(SESSION_ID);
+});
+
+test("a very large session is stored within Android's limit for one value", async () => {
+  const { client, storage } = await createTestClient();
+  await client.content.load(SESSION_ID, async () => ({ tasks: buildLongTasks(1_000, SESSION_ID) }));
+
+  await jest.advanceTimersByTimeAsync(1_000);
+
+  expect(Math.max(...countStoredBytes(storage))).toBeLessThan(2_000_000);
+});
+
+test("many large sessions are stored within Android's total limit", async () => {
+  const sessions = Array.from({ length: 8 }, (_, index) => buildSession({ id: `s${index}` }));
+  const { client, storage } = await createTestClient({ sessions });
+  for (const { id } of sessions) {
+    await client.content.load(id, async () => ({ tasks: buildLongTasks(300, id) }));
+  }
+
+  await jest.advanceTimersByTimeAsync(1_000);
+
+  expect(countStoredBytes(storage).reduce((sum, bytes) => sum + bytes)).toBeLessThan(5_000_000);
+});
+
+test("a response that arrives after the client stopped is not stored", async () => {
+  const { client, storage } = await createTestClient();
+  client.stop();
+
+  await client.content.load(SESSION_ID, async () => ({ messages: [buildMessage({ body: "Late" })] }));
+  await jest.advanceTimersByTimeAsync(1_000);
+
+  expect(JSON.stringify([...storage.values])).not.toContain("Late");
+});

@@ -1,0 +1,98 @@
+import { createTestClient } from "../../test/createTestClient";
+import { buildMessage, buildPage, buildSession, SESSION_ID, USER_ID } from "../../test/factories";
+
+beforeEach(() => jest.useFakeTimers());
+
+/** Starts a refresh whose response is `sessions`, and returns a function that delivers it. */
+async function holdListResponse({ client, server }, sessions) {
+  let release;
+  const response = new Promise((resolve) => (release = resolve));
+  server.onGet("/sessions").reply(() => response);
+  const refresh = client.sessions.refreshAll();
+  await jest.advanceTimersByTimeAsync(0);
+  return async () => {
+    release([200, buildPage(sessions, { users: [] })]);
+    await refresh;
+  };
+}
+
+test.each([
+  ["another person's message", {}, 1],
+  ["my own message", { authorId: USER_ID }, 0],
+])("%s sets the unread count", async (_, fields, expectedCount) => {
+  const { client, socket } = await createTestClient();
+
+  socket.receive("message:new", buildMessage(fields));
+
+  expect(client.sessions.get(SESSION_ID).unreadCount).toBe(expectedCount);
+});
+
+test("a repeated event counts once", async () => {
+  const { client, socket } = await createTestClient();
+  const message = buildMessage();
+
+  socket.receive("message:new", message);
+  socket.receive("message:new", message);
+
+  expect(client.sessions.get(SESSION_ID).unreadCount).toBe(1);
+});
+
+test("reading on another device clears the unread count", async () => {
+  const { client, socket } = await createTestClient();
+  socket.receive("message:new", buildMessage());
+
+  socket.receive("session:read", { sessionId: SESSION_ID, readSequence: 1 });
+
+  expect(client.sessions.get(SESSION_ID).unreadCount).toBe(0);
+});
+
+test("a read marker that failed to send is sent again by the next sync", async () => {
+  const sessions = [buildSession({ lastMessage: buildMessage(), unreadCount: 1 })];
+  const { client, server } = await createTestClient({ sessions });
+  server.onPost(`/sessions/${SESSION_ID}/read`).networkError();
+  client.sessions.markRead(SESSION_ID, 1);
+
+  await client.sync.syncAll();
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(server.history.post.map(({ data }) => JSON.parse(data).sequence)).toEqual([1, 1]);
+});
+
+test("a late list keeps a newer last message", async () => {
+  const context = await createTestClient();
+  const deliverList = await holdListResponse(context, [buildSession()]);
+  context.socket.receive("message:new", buildMessage({ body: "Newer" }));
+
+  await deliverList();
+
+  expect(context.client.sessions.get(SESSION_ID).lastMessage.body).toBe("Newer");
+});
+
+test("a late list does not restore a session whose access was lost", async () => {
+  const context = await createTestClient();
+  const deliverList = await holdListResponse(context, [buildSession()]);
+  context.socket.receive("session:delete", { sessionId: SESSION_ID, reason: "access_lost" });
+
+  await deliverList();
+
+  expect(context.client.sessions.get(SESSION_ID)).toBeUndefined();
+});
+
+test("a late list does not remove a session that was just created", async () => {
+  const context = await createTestClient({ sessions: [] });
+  const deliverList = await holdListResponse(context, []);
+  context.client.sessions.merge(buildSession());
+
+  await deliverList();
+
+  expect(context.client.sessions.get(SESSION_ID)).toBeDefined();
+});
+
+test("an unchanged session keeps its identity across a sync", async () => {
+  const { client } = await createTestClient();
+  const before = client.sessions.get(SESSION_ID);
+
+  await client.sync.syncAll();
+
+  expect(client.sessions.get(SESSION_ID)).toBe(before);
+});

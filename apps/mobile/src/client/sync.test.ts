@@ -1,0 +1,104 @@
+import { createTestClient } from "../../test/createTestClient";
+import {
+  buildChanges,
+  buildMessage,
+  buildPage,
+  buildSession,
+  SESSION_ID,
+} from "../../test/factories";
+
+const CHANGES_ROUTE = `/sessions/${SESSION_ID}/changes`;
+
+beforeEach(() => jest.useFakeTimers());
+
+async function openSession(messages = []) {
+  const context = await createTestClient({
+    sessions: [buildSession({ revision: messages.length })],
+  });
+  await context.client.content.load(SESSION_ID, async () => ({ messages }));
+  return context;
+}
+
+function buildNthMessage(sequence, fields = {}) {
+  return buildMessage({ sequence, revision: sequence, body: `message ${sequence}`, ...fields });
+}
+
+function listBodies(client) {
+  return Object.values(client.content.get(SESSION_ID).items.message)
+    .sort((a, b) => a.sequence - b.sequence)
+    .map((message) => message.body);
+}
+
+function serveChanges(server, changes) {
+  const session = buildSession({ revision: changes.revision });
+  server.onGet("/sessions").reply(200, buildPage([session], { users: [] }));
+  server.onGet(`/sessions/${SESSION_ID}`).reply(200, session);
+  server.onGet(CHANGES_ROUTE).reply(200, buildChanges(changes));
+}
+
+test("a send, an edit and a deletion missed offline appear with the next message", async () => {
+  const [first, second] = [buildNthMessage(1), buildNthMessage(2)];
+  const { client, server, socket } = await openSession([first, second]);
+  socket.goOffline();
+  serveChanges(server, {
+    revision: 5,
+    messages: [
+      buildNthMessage(3, { body: "m1" }),
+      { ...first, revision: 4, body: "edited" },
+      { ...second, revision: 5, body: "", deleted: true },
+    ],
+  });
+
+  socket.goOnline();
+  socket.receive("message:new", buildNthMessage(4, { revision: 6, body: "m2" }));
+  await jest.advanceTimersByTimeAsync(1_000);
+
+  expect(listBodies(client)).toEqual(["edited", "", "m1", "m2"]);
+});
+
+test("a gap in revisions fetches the missing change", async () => {
+  const { client, server, socket } = await openSession();
+  serveChanges(server, { revision: 2, messages: [buildNthMessage(1)] });
+
+  socket.receive("message:new", buildNthMessage(2));
+  await jest.advanceTimersByTimeAsync(1_000);
+
+  expect(listBodies(client)).toEqual(["message 1", "message 2"]);
+});
+
+test("events that arrive out of order need no request for changes", async () => {
+  const { server, socket } = await openSession();
+
+  socket.receive("message:new", buildNthMessage(2));
+  socket.receive("message:new", buildNthMessage(1));
+  await jest.advanceTimersByTimeAsync(1_000);
+
+  expect(server.history.get.map((request) => request.url)).not.toContain(CHANGES_ROUTE);
+});
+
+test("a lost last event is recovered within 30 seconds", async () => {
+  const { client, server } = await openSession();
+  serveChanges(server, { revision: 1, messages: [buildNthMessage(1)] });
+
+  await jest.advanceTimersByTimeAsync(30_000);
+
+  expect(listBodies(client)).toEqual(["message 1"]);
+});
+
+test("too many changes drop the cached content, so that views load it again", async () => {
+  const { client, server } = await openSession([buildNthMessage(1)]);
+  serveChanges(server, { revision: 5_000, isComplete: false });
+
+  await client.sync.syncAll();
+
+  expect(client.content.get(SESSION_ID)).toBeUndefined();
+});
+
+test("a session that is no longer listed loses its cached content", async () => {
+  const { client, server } = await openSession([buildNthMessage(1)]);
+  server.onGet("/sessions").reply(200, buildPage([], { users: [] }));
+
+  await client.sync.syncAll();
+
+  expect(client.content.get(SESSION_ID)).toBeUndefined();
+});

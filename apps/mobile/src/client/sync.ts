@@ -1,0 +1,76 @@
+import type { Api } from "../api/http";
+import { createBatch } from "./batch";
+import { hasGap, mergeChanges } from "./content";
+import type { ContentCache } from "./contentCache";
+import type { Queries } from "./queries";
+import type { SessionList } from "./sessionList";
+
+/** Long enough for an event from another worker to fill a gap without a request. */
+const SYNC_DELAY_MS = 200;
+
+interface Dependencies {
+  api: Api;
+  sessions: SessionList;
+  content: ContentCache;
+  queries: Queries;
+  signal: AbortSignal;
+}
+
+export type Sync = ReturnType<typeof createSync>;
+
+/** Recovers whatever the socket did not deliver, by comparing revisions with the server's. */
+export function createSync({ api, sessions, content, queries, signal }: Dependencies) {
+  async function syncContent(sessionId: string) {
+    const cached = content.get(sessionId);
+    const session = sessions.get(sessionId);
+    if (!cached || !session) return;
+    if (cached.syncedRevision >= session.revision && !hasGap(cached)) return;
+
+    const query = { afterRevision: cached.syncedRevision };
+    const changes = await content.applyResponse(
+      sessionId,
+      () => api.get("/sessions/{sessionId}/changes", { path: { sessionId }, query }),
+      (current, response) => (response.isComplete ? mergeChanges(current, response) : current),
+    );
+    if (!changes.isComplete) {
+      content.drop(sessionId);
+      queries.reloadSession(sessionId);
+    }
+  }
+
+  async function syncSession(sessionId: string) {
+    await sessions.refresh(sessionId);
+    await syncContent(sessionId);
+  }
+
+  async function fetchEverything() {
+    await sessions.refreshAll();
+    queries.refetchAfterSync();
+    await Promise.all(Object.keys(content.store.getState()).map(syncContent));
+  }
+
+  /** Resolves to whether it succeeded. The next sync repeats whatever failed. */
+  async function syncAll(): Promise<boolean> {
+    const [result] = await Promise.allSettled([fetchEverything()]);
+    return result.status === "fulfilled";
+  }
+
+  const staleSessions = createBatch<string>(SYNC_DELAY_MS, signal, (sessionIds) => {
+    void Promise.allSettled(sessionIds.map(syncSession));
+  });
+
+  const gapChecks = createBatch<string>(SYNC_DELAY_MS, signal, (sessionIds) => {
+    void Promise.allSettled(sessionIds.filter(hasContentGap).map(syncSession));
+  });
+
+  function hasContentGap(sessionId: string): boolean {
+    const cached = content.get(sessionId);
+    return cached !== undefined && hasGap(cached);
+  }
+
+  function checkForGap(sessionId: string) {
+    if (hasContentGap(sessionId)) gapChecks.add(sessionId);
+  }
+
+  return { syncAll, syncSession, scheduleSession: staleSessions.add, checkForGap };
+}

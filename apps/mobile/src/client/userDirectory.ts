@@ -1,0 +1,56 @@
+import { replaceEqualDeep } from "@tanstack/react-query";
+import { createStore } from "zustand/vanilla";
+
+import type { Api } from "../api/http";
+import type { User } from "../api/types";
+import { createBatch } from "./batch";
+
+const BATCH_DELAY_MS = 30;
+const MAX_IDS_PER_REQUEST = 100;
+
+export type UserDirectory = ReturnType<typeof createUserDirectory>;
+
+/** Names and avatars by user id. Items hold only ids, so a rename shows everywhere at once. */
+export function createUserDirectory(api: Api, signal: AbortSignal) {
+  const store = createStore<Readonly<Record<string, User>>>(() => ({}));
+  const requestedIds = new Set<string>();
+  const freshIds = new Set<string>();
+
+  function merge(users: User[]) {
+    const entries = users.map(({ id, displayName, avatarUrl }) => {
+      freshIds.add(id);
+      return [id, { id, displayName, avatarUrl }];
+    });
+    store.setState((cached) => replaceEqualDeep(cached, { ...cached, ...Object.fromEntries(entries) }));
+  }
+
+  async function fetchUsers(ids: string[]) {
+    try {
+      merge((await api.get("/users", { query: { ids: ids.join(",") } })).results);
+    } catch {
+      // These ids are not fresh, so the next call of refresh requests them again.
+    }
+  }
+
+  const batch = createBatch<string>(BATCH_DELAY_MS, signal, (ids) => {
+    const staleIds = ids.filter((id) => !freshIds.has(id));
+    for (let start = 0; start < staleIds.length; start += MAX_IDS_PER_REQUEST) {
+      void fetchUsers(staleIds.slice(start, start + MAX_IDS_PER_REQUEST));
+    }
+  });
+
+  /** Fetches the user in the background, once, together with the others that a screen needs. */
+  function request(userId: string) {
+    if (requestedIds.has(userId)) return;
+    requestedIds.add(userId);
+    batch.add(userId);
+  }
+
+  /** Fetches every requested user again: renames are missed while disconnected. */
+  function refresh() {
+    freshIds.clear();
+    requestedIds.forEach(batch.add);
+  }
+
+  return { store, merge, request, refresh };
+}

@@ -1,0 +1,55 @@
+import axios from "axios";
+import MockAdapter from "axios-mock-adapter";
+
+import { createClient } from "../src/client/createClient";
+import { createMemoryStorage } from "./createMemoryStorage";
+import { buildMe, buildPage, buildSession, buildUser } from "./factories";
+import { FakeSocket } from "./FakeSocket";
+
+const startedClients = [];
+
+afterEach(() => startedClients.splice(0).forEach((client) => client.stop()));
+
+/**
+ * Starts the real client on an in-memory server. `server` is an axios-mock-adapter that already
+ * answers for `sessions` and `users`; a later handler for the same route replaces that answer.
+ */
+export async function createTestClient({
+  user = buildMe(),
+  sessions = [buildSession()],
+  users = [user, buildUser()],
+  storage = createMemoryStorage(),
+  isOffline = false,
+} = {}) {
+  const server = new MockAdapter(axios.create());
+  const socket = new FakeSocket();
+  const onUnauthorized = jest.fn();
+
+  if (isOffline) {
+    socket.isServerReachable = false;
+    server.onAny().networkError();
+  } else {
+    const people = users.map((person) => ({ ...person, level: "edit" }));
+    server.onGet("/me").reply(200, user);
+    server.onGet("/users").reply(200, buildPage(users));
+    server.onGet("/sessions").reply(200, buildPage(sessions, { users }));
+    for (const session of sessions) {
+      server.onGet(`/sessions/${session.id}`).reply(200, session);
+      server.onGet(`/sessions/${session.id}/people`).reply(200, buildPage(people));
+      server.onPost(`/sessions/${session.id}/read`).reply(204);
+    }
+  }
+
+  const client = createClient({
+    credentials: { serverUrl: "https://threadwork.test", token: "test-token", user },
+    storage,
+    socket,
+    adapter: server.adapter(),
+    onUnauthorized,
+  });
+  startedClients.push(client);
+  await client.restore();
+  client.start();
+  await client.sync.syncAll();
+  return { client, server, socket, storage, onUnauthorized };
+}
