@@ -8,7 +8,11 @@ const REFUSED_RETRY_DELAY_MS = 2_000;
 /** "connecting" lasts until an attempt fails, so a quick reconnect shows no offline banner. */
 export type ConnectionStatus = "connecting" | "online" | "offline";
 
-export function createConnection(socket: AppSocket, signal: AbortSignal, onUnauthorized: () => void) {
+export function createConnection(
+  socket: AppSocket,
+  signal: AbortSignal,
+  onUnauthorized: () => void,
+) {
   const store = createStore<{ status: ConnectionStatus }>(() => ({ status: "connecting" }));
   const retries = createBatch<string>(REFUSED_RETRY_DELAY_MS, signal, () => socket.connect());
 

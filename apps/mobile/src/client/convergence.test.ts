@@ -48,7 +48,13 @@ function simulateServer(writes) {
     lastMessage: messages.at(-1) ?? null,
     unreadCount: messages.length,
   });
-  return { events, session, messages, tasks: [...tasks.values()], deletions: [...deletions.values()] };
+  return {
+    events,
+    session,
+    messages,
+    tasks: [...tasks.values()],
+    deletions: [...deletions.values()],
+  };
 }
 
 function serveModel(server, model) {

@@ -1,7 +1,7 @@
 import type { AxiosAdapter } from "axios";
 import { createStore } from "zustand/vanilla";
 
-import { createApi, createAuthHeaders } from "../api/http";
+import { createApi } from "../api/http";
 import { createSocket, type AppSocket } from "../api/socket";
 import type { Me, Session } from "../api/types";
 import { createConnection } from "./connection";
@@ -142,7 +142,7 @@ export function createClient(options: ClientOptions) {
   return {
     serverUrl,
     userId: user.id,
-    authHeaders: createAuthHeaders(token),
+    token,
     /** Aborts when the client stops. */
     signal,
     api,

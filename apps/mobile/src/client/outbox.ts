@@ -31,7 +31,13 @@ export type Outbox = ReturnType<typeof createOutbox>;
  * Messages that the server has not acknowledged. Each is stored before it is sent, sent only after
  * the one before it, and retried with the same id, so it arrives once and in order.
  */
-export function createOutbox({ socket, storage, signal, onDelivered, onUnauthorized }: Dependencies) {
+export function createOutbox({
+  socket,
+  storage,
+  signal,
+  onDelivered,
+  onUnauthorized,
+}: Dependencies) {
   const store = createStore<{ entries: OutboxEntry[] }>(() => ({ entries: [] }));
   const retries = createBatch<string>(RETRY_DELAY_MS, signal, () => void flush());
   let lastSave = Promise.resolve();

@@ -13,7 +13,9 @@ function countStoredBytes(storage) {
 }
 
 function buildLongTasks(count, sessionId) {
-  return Array.from({ length: count }, () => buildTask({ sessionId, description: "字".repeat(900) }));
+  return Array.from({ length: count }, () =>
+    buildTask({ sessionId, description: "字".repeat(900) }),
+  );
 }
 
 test("the Session List is available offline after a restart", async () => {
@@ -78,7 +80,9 @@ test("a response that arrives after the client stopped is not stored", async () 
   const { client, storage } = await createTestClient();
   client.stop();
 
-  await client.content.load(SESSION_ID, async () => ({ messages: [buildMessage({ body: "Late" })] }));
+  await client.content.load(SESSION_ID, async () => ({
+    messages: [buildMessage({ body: "Late" })],
+  }));
   await jest.advanceTimersByTimeAsync(1_000);
 
   expect(JSON.stringify([...storage.values])).not.toContain("Late");

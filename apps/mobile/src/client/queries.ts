@@ -53,7 +53,8 @@ export function createQueries(signal: AbortSignal) {
 
   function refetchForEvent(eventName: ServerEventName, sessionId: string | undefined) {
     refetchWhere(({ meta, queryKey: [scope, scopeId] }) => {
-      const isOtherSession = scope === "session" && sessionId !== undefined && scopeId !== sessionId;
+      const isOtherSession =
+        scope === "session" && sessionId !== undefined && scopeId !== sessionId;
       return !isOtherSession && (meta?.refetchOn?.includes(eventName) ?? false);
     });
   }

@@ -114,9 +114,11 @@ export function createSessionList({ api, userId, onUsers, onRemoved }: Dependenc
   }
 
   function sendReadMarker(sessionId: string, sequence: number) {
-    api.post("/sessions/{sessionId}/read", { path: { sessionId }, body: { sequence } }).catch(() => {
-      // The marker stays ahead of the server's, so the next refreshAll sends it again.
-    });
+    api
+      .post("/sessions/{sessionId}/read", { path: { sessionId }, body: { sequence } })
+      .catch(() => {
+        // The marker stays ahead of the server's, so the next refreshAll sends it again.
+      });
   }
 
   function mergeReadMarker(sessionId: string, sequence: number) {

@@ -21,7 +21,9 @@ export function createUserDirectory(api: Api, signal: AbortSignal) {
       freshIds.add(id);
       return [id, { id, displayName, avatarUrl }];
     });
-    store.setState((cached) => replaceEqualDeep(cached, { ...cached, ...Object.fromEntries(entries) }));
+    store.setState((cached) =>
+      replaceEqualDeep(cached, { ...cached, ...Object.fromEntries(entries) }),
+    );
   }
 
   async function fetchUsers(ids: string[]) {

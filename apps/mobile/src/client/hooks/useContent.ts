@@ -13,7 +13,10 @@ const NO_ITEMS = createContent(0).items;
 
 /** The cached items of one kind. The object changes only when one of them does. */
 export function useItems<Kind extends ItemKind>(sessionId: string, kind: Kind): ItemsById<Kind> {
-  return useStore(useClient().content.store, (state) => (state[sessionId]?.items ?? NO_ITEMS)[kind]);
+  return useStore(
+    useClient().content.store,
+    (state) => (state[sessionId]?.items ?? NO_ITEMS)[kind],
+  );
 }
 
 export function useCachedItem<Kind extends ItemKind>(

@@ -2,7 +2,6 @@ import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 
-import { fetchAllPages } from "../../api/http";
 import type { Person, Session } from "../../api/types";
 import { getSessionKey } from "../queries";
 import { useClient } from "./useClient";
@@ -55,12 +54,9 @@ export function usePeople(sessionId: string): UseQueryResult<Person[]> {
   return useQuery({
     queryKey: getSessionKey(sessionId, "people"),
     async queryFn() {
-      const pages = await fetchAllPages((cursor) =>
-        api.get("/sessions/{sessionId}/people", { path: { sessionId }, query: { cursor } }),
-      );
-      const people = pages.flatMap((page) => page.results);
-      users.merge(people);
-      return people;
+      const page = await api.get("/sessions/{sessionId}/people", { path: { sessionId } });
+      users.merge(page.results);
+      return page.results;
     },
     meta: { refetchOn: ["session:update", "user:update"], isPersisted: true },
   });

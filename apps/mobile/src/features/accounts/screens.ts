@@ -1,0 +1,5 @@
+import { AccountScreen } from "./AccountScreen";
+
+export const accountScreens = {
+  Account: AccountScreen,
+};

@@ -1,0 +1,50 @@
+import { useForm } from "react-hook-form";
+
+import { LIMITS } from "../../api/generated/limits";
+import { createApi } from "../../api/http";
+import { Button } from "../../ui/Button";
+import { FormTextField } from "../../ui/FormTextField";
+import { showFormError } from "../common/showError";
+import { formatServerUrl } from "./serverUrl";
+import type { SignInScreenProps } from "./signInRoutes";
+import { SignInStep } from "./SignInStep";
+
+export function EmailScreen({ navigation, route }: SignInScreenProps<"Email">) {
+  const { serverUrl } = route.params;
+  const form = useForm({ defaultValues: { email: "" } });
+
+  const requestCode = form.handleSubmit(async (values) => {
+    const email = values.email.trim();
+    try {
+      await createApi({ serverUrl }).post("/auth/code", { body: { email } });
+      navigation.navigate("Code", { serverUrl, email });
+    } catch (error) {
+      showFormError(error, form, ["email"]);
+    }
+  });
+
+  return (
+    <SignInStep
+      title="What's your email?"
+      message="We'll send you a code. If you're new here, it creates your account."
+    >
+      <FormTextField
+        control={form.control}
+        name="email"
+        label="Email"
+        placeholder="name@company.com"
+        hint={`Signing in to ${formatServerUrl(serverUrl)}`}
+        requiredMessage="Enter your email address."
+        maxLength={LIMITS.email}
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        autoFocus
+        returnKeyType="send"
+        onSubmitEditing={() => requestCode()}
+      />
+      <Button label="Send code" isLoading={form.formState.isSubmitting} onPress={requestCode} />
+    </SignInStep>
+  );
+}

@@ -1,0 +1,45 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
+
+import { createStyles } from "../../theme/createStyles";
+import { Screen } from "../../ui/Screen";
+import { ScreenHeader } from "../../ui/ScreenHeader";
+import { Text } from "../../ui/Text";
+
+/** Keeps the button under the field above the keyboard too. */
+const KEYBOARD_OFFSET = 120;
+
+interface SignInStepProps {
+  title: string;
+  message: string;
+  onBack?: () => void;
+  children: ReactNode;
+}
+
+export function SignInStep({ title, message, onBack, children }: SignInStepProps) {
+  const styles = useStyles();
+  return (
+    <Screen>
+      <ScreenHeader hasDivider={false} onBack={onBack} />
+      <KeyboardAwareScrollView
+        bottomOffset={KEYBOARD_OFFSET}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        <View style={styles.heading}>
+          <Text role="heading" variant="title">
+            {title}
+          </Text>
+          <Text color="muted">{message}</Text>
+        </View>
+        {children}
+      </KeyboardAwareScrollView>
+    </Screen>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  content: { gap: spacing.xl, padding: spacing.xxl, paddingTop: spacing.md },
+  heading: { gap: spacing.sm },
+}));

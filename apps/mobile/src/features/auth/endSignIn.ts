@@ -1,0 +1,14 @@
+import type { Client } from "../../client/createClient";
+import type { Services } from "../../platform/services";
+import { clearCredentials } from "./credentialsStore";
+
+/** Removes everything that came from the server, and returns to Sign-in. Unsent work stays. */
+export async function endSignIn(client: Client, { downloads, push }: Services) {
+  client.stop();
+  clearCredentials();
+  await Promise.allSettled([
+    client.cacheStorage.clear(),
+    downloads.clearAllCaches(),
+    push.unregister(),
+  ]);
+}

@@ -1,0 +1,37 @@
+import { useClient } from "../../client/hooks/useClient";
+import { pluralize } from "../../lib/text";
+import { useServices } from "../../platform/services";
+import { confirmAction } from "../../ui/overlays/confirmAction";
+import { useUnsentUploads } from "../files/UploadsProvider";
+import { endSignIn } from "./endSignIn";
+
+export function useSignOut() {
+  const client = useClient();
+  const services = useServices();
+  const uploads = useUnsentUploads();
+
+  /** Ends the sign-in on this phone and discards its unsent messages, drafts and uploads. */
+  async function eraseLocalData() {
+    await Promise.all([uploads.discardAll(), endSignIn(client, services)]);
+    await client.unsentStorage.clear();
+  }
+
+  function confirmDiscard(): Promise<boolean> | boolean {
+    const unsentCount = client.outbox.store.getState().entries.length + uploads.count;
+    if (unsentCount === 0) return true;
+    return confirmAction({
+      title: "Sign out?",
+      message: `You'll lose ${pluralize(unsentCount, "unsent message", "unsent messages")}.`,
+      confirmLabel: "Sign out",
+      isDestructive: true,
+    });
+  }
+
+  async function signOut() {
+    if (!(await confirmDiscard())) return;
+    // Signing out works offline too: the token's only copy is erased, and it then expires.
+    await Promise.allSettled([client.api.post("/auth/signout"), eraseLocalData()]);
+  }
+
+  return { signOut, eraseLocalData };
+}

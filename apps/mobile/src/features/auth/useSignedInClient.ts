@@ -1,0 +1,59 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { useEffect, useState } from "react";
+import { AppState } from "react-native";
+
+import { createClient, type Client, type Credentials } from "../../client/createClient";
+import { useServices, type Services } from "../../platform/services";
+import { getCredentials, useCredentialsStore } from "./credentialsStore";
+import { endSignIn } from "./endSignIn";
+
+function createAppClient(credentials: Credentials, services: Services): Client {
+  const client = createClient({
+    credentials,
+    storage: AsyncStorage,
+    onUnauthorized: () => void endSignIn(client, services),
+  });
+  return client;
+}
+
+/** Connects `client` to the phone's events. Returns a function that disconnects it. */
+function subscribeToDevice(client: Client, { connectivity, downloads }: Services): () => void {
+  const appState = AppState.addEventListener("change", (state) =>
+    state === "active" ? client.handleForeground() : client.save(),
+  );
+  const unsubscribers = [
+    () => appState.remove(),
+    connectivity.subscribe(client.serverUrl, client.connection.handleNetworkChange),
+    client.me.subscribe((user) => {
+      if (!client.signal.aborted) useCredentialsStore.setState({ user });
+    }),
+    client.onSessionRemoved(({ id }) => {
+      void downloads.clearSessionCache({ userId: client.userId, sessionId: id });
+    }),
+  ];
+  return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
+}
+
+/** Runs the client for `token`. Returns null until its stored data has been read. */
+export function useSignedInClient(token: string): Client | null {
+  const services = useServices();
+  const [readyClient, setReadyClient] = useState<Client | null>(null);
+
+  useEffect(() => {
+    const credentials = getCredentials();
+    if (credentials?.token !== token) return;
+    const client = createAppClient(credentials, services);
+    const unsubscribe = subscribeToDevice(client, services);
+    void client.restore().then(() => {
+      if (client.signal.aborted) return;
+      client.start();
+      setReadyClient(client);
+    });
+    return () => {
+      unsubscribe();
+      client.stop();
+    };
+  }, [token, services]);
+
+  return readyClient?.token === token ? readyClient : null;
+}

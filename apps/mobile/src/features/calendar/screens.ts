@@ -1,0 +1,5 @@
+import { EventScreen } from "./EventScreen";
+
+export const calendarScreens = {
+  Event: EventScreen,
+};

@@ -1,0 +1,5 @@
+import { ChecklistScreen } from "./ChecklistScreen";
+
+export const checklistScreens = {
+  Checklist: ChecklistScreen,
+};

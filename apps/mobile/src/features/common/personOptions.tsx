@@ -1,0 +1,22 @@
+import type { User } from "../../api/types";
+import type { Option } from "../../ui/overlays/OptionList";
+import { UserAvatar } from "./UserAvatar";
+
+export function formatPersonName(user: User, currentUserId: string): string {
+  return user.id === currentUserId ? `${user.displayName} (you)` : user.displayName;
+}
+
+/** Picker options for `users`: the current user first, then by name. */
+export function toPersonOptions(users: User[], currentUserId: string): Option<string>[] {
+  return [...users]
+    .sort(
+      (a, b) =>
+        Number(b.id === currentUserId) - Number(a.id === currentUserId) ||
+        a.displayName.localeCompare(b.displayName),
+    )
+    .map((user) => ({
+      value: user.id,
+      label: formatPersonName(user, currentUserId),
+      leading: <UserAvatar userId={user.id} size={28} />,
+    }));
+}

@@ -1,0 +1,20 @@
+import { setStringAsync } from "expo-clipboard";
+
+import { showToast } from "../../ui/overlays/showToast";
+
+export type LinkedItemKind = "message" | "task" | "event" | "checklist" | "file";
+
+export interface LinkTarget {
+  sessionId: string;
+  item?: { kind: LinkedItemKind; id: string };
+}
+
+/** The address of the server's page that opens `target` in the app. */
+export function buildShareUrl(serverUrl: string, { sessionId, item }: LinkTarget): string {
+  return `${serverUrl}/s/${sessionId}${item ? `?${item.kind}=${item.id}` : ""}`;
+}
+
+export async function copyLink(serverUrl: string, target: LinkTarget) {
+  await setStringAsync(buildShareUrl(serverUrl, target));
+  showToast({ message: "Link copied" });
+}

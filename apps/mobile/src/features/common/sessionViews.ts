@@ -1,0 +1,10 @@
+export type SessionViewName =
+  "chat" | "tasks" | "calendar" | "files" | "media" | "todo" | "mentions";
+
+export interface SessionViewProps {
+  sessionId: string;
+  /** True while this view is the pager's page and its screen has focus. */
+  isActive: boolean;
+  /** The message that a link asked the chat to show. */
+  messageId?: string;
+}

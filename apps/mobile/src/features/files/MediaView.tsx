@@ -1,0 +1,6 @@
+import type { SessionViewProps } from "../common/sessionViews";
+
+/** The session's photos. */
+export function MediaView(_props: SessionViewProps) {
+  return null;
+}

@@ -1,0 +1,5 @@
+import { FileScreen } from "./FileScreen";
+
+export const fileScreens = {
+  File: FileScreen,
+};

@@ -1,0 +1,4 @@
+/** The user's events and due tasks across sessions. */
+export function MyCalendarScreen() {
+  return null;
+}

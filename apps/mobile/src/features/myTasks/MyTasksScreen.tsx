@@ -1,0 +1,4 @@
+/** The My Tasks tab. */
+export function MyTasksScreen() {
+  return null;
+}

@@ -1,0 +1,4 @@
+/** Today, Approvals, Mentions and Requests, with live counts. */
+export function QuickActions() {
+  return null;
+}

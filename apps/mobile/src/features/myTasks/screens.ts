@@ -1,0 +1,5 @@
+import { MyCalendarScreen } from "./MyCalendarScreen";
+
+export const myTaskScreens = {
+  MyCalendar: MyCalendarScreen,
+};

@@ -1,0 +1,5 @@
+import { NotificationSettingsScreen } from "./NotificationSettingsScreen";
+
+export const notificationScreens = {
+  NotificationSettings: NotificationSettingsScreen,
+};

@@ -1,0 +1,2 @@
+/** Presents a push for each notification that arrives while the app runs. */
+export function usePushDelivery(): void {}

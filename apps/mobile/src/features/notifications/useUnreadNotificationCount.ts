@@ -1,0 +1,3 @@
+export function useUnreadNotificationCount(): number {
+  return 0;
+}

@@ -1,0 +1,4 @@
+/** The Sessions tab. */
+export function SessionListScreen() {
+  return null;
+}

@@ -1,0 +1,5 @@
+import { SessionEditorScreen } from "./SessionEditorScreen";
+
+export const sessionScreens = {
+  SessionEditor: SessionEditorScreen,
+};

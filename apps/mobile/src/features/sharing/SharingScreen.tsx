@@ -1,0 +1,6 @@
+import type { StaticScreenProps } from "@react-navigation/native";
+
+/** Who has access to a session. */
+export function SharingScreen(_props: StaticScreenProps<{ sessionId: string }>) {
+  return null;
+}

@@ -1,0 +1,5 @@
+import { TaskScreen } from "./TaskScreen";
+
+export const taskScreens = {
+  Task: TaskScreen,
+};

@@ -1,0 +1,26 @@
+import { useEffect, useState } from "react";
+
+import { restoreCredentials, useCredentialsStore } from "../features/auth/credentialsStore";
+import { useSignedInClient } from "../features/auth/useSignedInClient";
+import { useLinkCapture } from "../features/links/useLinks";
+import { Screen } from "../ui/Screen";
+import { SignedInApp } from "./SignedInApp";
+import { SignedOutApp } from "./SignedOutApp";
+
+function ClientLoader({ token }: { token: string }) {
+  const client = useSignedInClient(token);
+  return client ? <SignedInApp client={client} /> : <Screen>{null}</Screen>;
+}
+
+export function App() {
+  const token = useCredentialsStore((state) => state.token);
+  const [isRestored, setIsRestored] = useState(false);
+  useLinkCapture();
+
+  useEffect(() => {
+    void restoreCredentials().then(() => setIsRestored(true));
+  }, []);
+
+  if (!isRestored) return null;
+  return token ? <ClientLoader token={token} /> : <SignedOutApp />;
+}

@@ -1,0 +1,50 @@
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+
+import { accountScreens } from "../features/accounts/screens";
+import { calendarScreens } from "../features/calendar/screens";
+import { checklistScreens } from "../features/checklists/screens";
+import { fileScreens } from "../features/files/screens";
+import { myTaskScreens } from "../features/myTasks/screens";
+import { notificationScreens } from "../features/notifications/screens";
+import { SearchScreen } from "../features/search/SearchScreen";
+import { getRouteSessionId, SessionGate } from "../features/session/SessionGate";
+import { SessionScreen } from "../features/session/SessionScreen";
+import { sessionScreens } from "../features/sessions/screens";
+import { sharingScreens } from "../features/sharing/screens";
+import { taskScreens } from "../features/tasks/screens";
+import { ErrorBoundary } from "../ui/ErrorBoundary";
+import { HomeTabs } from "./HomeTabs";
+
+/** Every screen of a signed-in user. A screen with a `sessionId` parameter is behind SessionGate. */
+export const RootStack = createNativeStackNavigator({
+  screenOptions: { headerShown: false },
+  screenLayout({ route, children }) {
+    const sessionId = getRouteSessionId(route);
+    return (
+      <ErrorBoundary key={sessionId}>
+        {sessionId ? <SessionGate sessionId={sessionId}>{children}</SessionGate> : children}
+      </ErrorBoundary>
+    );
+  },
+  screens: {
+    Home: HomeTabs,
+    Session: SessionScreen,
+    Search: SearchScreen,
+    ...accountScreens,
+    ...calendarScreens,
+    ...checklistScreens,
+    ...fileScreens,
+    ...myTaskScreens,
+    ...notificationScreens,
+    ...sessionScreens,
+    ...sharingScreens,
+    ...taskScreens,
+  },
+});
+
+type RootStackType = typeof RootStack;
+
+declare module "@react-navigation/core" {
+  // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- types useNavigation
+  interface RootNavigator extends RootStackType {}
+}

@@ -1,0 +1,47 @@
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { useStore } from "zustand";
+
+import type { Client } from "../client/createClient";
+import { ClientProvider } from "../client/hooks/useClient";
+import { NameScreen } from "../features/auth/NameScreen";
+import { useProfileSync } from "../features/auth/useProfileSync";
+import { UploadsProvider } from "../features/files/UploadsProvider";
+import { usePendingLink } from "../features/links/useLinks";
+import { usePushDelivery } from "../features/notifications/usePushDelivery";
+import { NavigationRoot } from "./NavigationRoot";
+import { RootStack } from "./RootStack";
+
+const RootNavigator = RootStack.getComponent();
+
+const NameNavigator = createNativeStackNavigator({
+  screenOptions: { headerShown: false },
+  screens: { Name: NameScreen },
+}).getComponent();
+
+/** A component of its own, so that these hooks do not render the navigator again. */
+function BackgroundEffects() {
+  useProfileSync();
+  usePushDelivery();
+  usePendingLink();
+  return null;
+}
+
+export function SignedInApp({ client }: { client: Client }) {
+  const hasName = useStore(client.me, (me) => me.displayName !== "");
+  return (
+    <ClientProvider client={client}>
+      <UploadsProvider>
+        {hasName ? (
+          <NavigationRoot key="app">
+            <RootNavigator />
+            <BackgroundEffects />
+          </NavigationRoot>
+        ) : (
+          <NavigationRoot key="name">
+            <NameNavigator />
+          </NavigationRoot>
+        )}
+      </UploadsProvider>
+    </ClientProvider>
+  );
+}
