@@ -19,13 +19,11 @@ interface BannerProps {
 export function Banner({ message, tone = "warning", icon: Glyph, action, style }: BannerProps) {
   const { text, background } = useTheme().tones[tone];
   return (
-    <View
-      role="status"
-      aria-live="polite"
-      style={[styles.banner, { backgroundColor: background }, style]}
-    >
+    <View style={[styles.banner, { backgroundColor: background }, style]}>
       {Glyph && <Glyph size={16} color={text} aria-hidden />}
       <Text
+        role="status"
+        aria-live="polite"
         variant="secondary"
         weight="semibold"
         style={[styles.message, action && styles.beforeAction, { color: text }]}

@@ -50,6 +50,10 @@ export function ReorderableRow({
     { name: "moveUp", label: "Move up", icon: ArrowUp, toIndex: index - 1 },
     { name: "moveDown", label: "Move down", icon: ArrowDown, toIndex: index + 1 },
   ].filter(({ toIndex }) => toIndex >= 0 && toIndex < keys.length);
+  const accessibilityActions = [
+    { name: "activate" },
+    ...moves.map((move) => ({ name: move.name, label: move.label })),
+  ];
 
   function showMoveMenu() {
     showActionSheet({
@@ -119,10 +123,7 @@ export function ReorderableRow({
             accessible
             role="button"
             aria-label={`Reorder ${label}`}
-            accessibilityActions={[
-              { name: "activate" },
-              ...moves.map((move) => ({ name: move.name, label: move.label })),
-            ]}
+            accessibilityActions={accessibilityActions}
             onAccessibilityAction={({ nativeEvent }) =>
               handleAccessibilityAction(nativeEvent.actionName)
             }

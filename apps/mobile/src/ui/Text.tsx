@@ -21,7 +21,7 @@ export function Text({ variant, color, weight, align, style, children, ...props 
   const { colors } = useTheme();
   const isNested = useContext(IsNestedContext);
   const isPlainString = typeof children === "string";
-  const contentAlign = align === "content" && isPlainString && isRightToLeft(children);
+  const isRightToLeftParagraph = align === "content" && isPlainString && isRightToLeft(children);
 
   return (
     <NativeText
@@ -32,7 +32,7 @@ export function Text({ variant, color, weight, align, style, children, ...props 
         color && { color: colors[color] },
         weight && { fontWeight: fontWeights[weight] },
         align && align !== "content" && { textAlign: align },
-        contentAlign && { textAlign: "right", writingDirection: "rtl" },
+        isRightToLeftParagraph && { textAlign: "right", writingDirection: "rtl" },
         style,
       ]}
     >

@@ -34,6 +34,7 @@ export function TextField({
   error,
   style,
   inputStyle,
+  onChangeText,
   onFocus,
   onBlur,
   ...inputProps
@@ -66,6 +67,9 @@ export function TextField({
         })}
         {...inputProps}
         value={value}
+        onChangeText={(text) =>
+          onChangeText?.(variant === "title" ? text.replace(/[\r\n]+/g, " ") : text)
+        }
         onFocus={(event) => {
           setIsFocused(true);
           onFocus?.(event);

@@ -1,6 +1,12 @@
 import { useLayoutEffect, useRef } from "react";
 
-import { addOverlay, closeOverlay, createOverlayId, updateOverlay } from "./overlayStore";
+import {
+  addOverlay,
+  closeOverlay,
+  createOverlayId,
+  findOverlay,
+  updateOverlay,
+} from "./overlayStore";
 import { SheetBody, type SheetBodyProps } from "./SheetBody";
 
 interface SheetProps extends SheetBodyProps {
@@ -26,13 +32,14 @@ export function Sheet({ isOpen, onClose, onClosed, isFullHeight, ...bodyProps }:
 
   // A closing sheet keeps its last content, so the caller may clear its state at once.
   useLayoutEffect(() => {
+    if (!findOverlay(overlayIdRef.current)) return;
+    updateOverlay(overlayIdRef.current, { onClosed });
     if (!isOpen) return;
     updateOverlay(overlayIdRef.current, {
       label: bodyProps.title ?? "Options",
       content: <SheetBody {...bodyProps} />,
       isFullHeight,
       onDismiss: onClose,
-      onClosed,
     });
   });
 

@@ -12,6 +12,8 @@ import { dismissOverlay, removeOverlay, type Overlay } from "./overlayStore";
 const OPEN_ANIMATION = { duration: 260 };
 const CLOSE_ANIMATION = { duration: 180 };
 const FULL_HEIGHT_SNAP_POINTS = ["100%"];
+/** Backdrop that stays visible, and pressable, above the tallest sheet. */
+const TOP_GAP = 44;
 
 // The library's background and handle announce themselves as sliders to screen readers.
 function SheetBackground({ style }: BottomSheetBackgroundProps) {
@@ -51,7 +53,6 @@ export function SheetFrame({ overlay, isTopmost }: { overlay: Overlay; isTopmost
     <View
       role="dialog"
       aria-label={label}
-      aria-modal={isTopmost}
       aria-hidden={!isTopmost}
       onAccessibilityEscape={() => dismissOverlay(id)}
       style={StyleSheet.absoluteFill}
@@ -71,6 +72,8 @@ export function SheetFrame({ overlay, isTopmost }: { overlay: Overlay; isTopmost
         animatedIndex={animatedIndex}
         animationConfigs={OPEN_ANIMATION}
         enablePanDownToClose
+        enableOverDrag={false}
+        overDragResistanceFactor={0}
         enableDynamicSizing={!isFullHeight}
         snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
         topInset={top + TOP_GAP}
@@ -83,9 +86,6 @@ export function SheetFrame({ overlay, isTopmost }: { overlay: Overlay; isTopmost
     </View>
   );
 }
-
-/** Backdrop that stays visible, and pressable, above the tallest sheet. */
-const TOP_GAP = 44;
 
 const useStyles = createStyles(({ colors, radius }) => ({
   backdrop: { flex: 1, backgroundColor: colors.backdrop },

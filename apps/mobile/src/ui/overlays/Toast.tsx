@@ -14,13 +14,13 @@ import { useSheetBottomPadding } from "./useSheetBottomPadding";
 const SHORT_DURATION_MS = 3500;
 const LONG_DURATION_MS = 7000;
 
-/** Clears the tab bar and the composer. */
-const BOTTOM_BAR_HEIGHT = 56;
+/** Clears the tab bar with a floating button above it, and the composer. */
+const BOTTOM_CLEARANCE = 112;
 
 export function Toast({ toast }: { toast: ToastOptions }) {
   const { message, tone = "neutral", action } = toast;
   const styles = useStyles();
-  const bottom = useSheetBottomPadding() + BOTTOM_BAR_HEIGHT;
+  const bottom = useSheetBottomPadding() + BOTTOM_CLEARANCE;
   const Glyph = tone === "danger" ? CircleAlert : CircleCheck;
 
   useEffect(() => {
@@ -31,10 +31,10 @@ export function Toast({ toast }: { toast: ToastOptions }) {
 
   return (
     <View style={[styles.container, { bottom }, action ? styles.interactive : styles.inert]}>
-      <Animated.View role="alert" entering={FadeInDown.duration(180)} style={styles.toast}>
+      <Animated.View entering={FadeInDown.duration(180)} style={styles.toast}>
         {/* The toast is dark in both themes. */}
         {tone !== "neutral" && <Glyph size={18} color={darkTheme.colors[tone]} aria-hidden />}
-        <Text color="onHeader" weight="medium" style={styles.message}>
+        <Text role="alert" color="onHeader" weight="medium" style={styles.message}>
           {message}
         </Text>
         {action && (

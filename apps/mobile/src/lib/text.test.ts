@@ -1,0 +1,71 @@
+import {
+  countCodePoints,
+  foldText,
+  getFirstName,
+  getInitials,
+  getLengthError,
+  isRightToLeft,
+  matchesQuery,
+  pluralize,
+} from "./text";
+
+test("an emoji outside the BMP counts as one code point", () => {
+  expect(countCodePoints("a🎉")).toBe(2);
+});
+
+test.each([
+  ["ÉCOLE", "ecole"],
+  ["Gae\u0308l", "gael"],
+  ["Łukasz Søren", "lukasz soren"],
+  ["Straße", "strasse"],
+  ["İpek", "ipek"],
+  ["한국어", "한국어"],
+])("%s folds to %s", (text, expected) => {
+  expect(foldText(text)).toBe(expected);
+});
+
+test.each([
+  [" mar  GAEL ", true],
+  ["", true],
+  ["gael smith", false],
+])("the query %j matching Gaël Martin is %s", (query, expected) => {
+  expect(matchesQuery("Gaël Martin", query)).toBe(expected);
+});
+
+test.each([
+  ["ana maria silva", "AS"],
+  ["  Ben ", "B"],
+  ["🚀 Launch (draft)", "LD"],
+  ["陈伟", "陈"],
+  ["🚀", "🚀"],
+  ["", "?"],
+])("the initials of %j are %s", (name, expected) => {
+  expect(getInitials(name)).toBe(expected);
+});
+
+test("the first name ignores leading whitespace", () => {
+  expect(getFirstName(" Ana Silva")).toBe("Ana");
+});
+
+test.each([
+  [0, "0 people"],
+  [1, "1 person"],
+])("a count of %d reads %s", (count, expected) => {
+  expect(pluralize(count, "person", "people")).toBe(expected);
+});
+
+test.each([
+  ["12 مرحبا hello", true],
+  ["שלום", true],
+  ["hello مرحبا", false],
+  ["123", false],
+])("%s being right-to-left is %s", (text, expected) => {
+  expect(isRightToLeft(text)).toBe(expected);
+});
+
+test.each([
+  [" 🎉🎉🎉 ", undefined],
+  ["abcd", "Too long by 1 character. The limit is 3."],
+])("the length error of %j at a limit of 3 is %s", (text, expected) => {
+  expect(getLengthError(text, 3)).toBe(expected);
+});
