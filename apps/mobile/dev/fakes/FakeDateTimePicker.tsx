@@ -5,7 +5,7 @@ import type { CSSProperties, ReactNode } from "react";
 
 import type { InlinePickerProps } from "../../src/platform/types";
 
-const ROW_STYLE: CSSProperties = { display: "flex", gap: 8, padding: 16 };
+const ROW_STYLE: CSSProperties = { display: "flex", alignSelf: "stretch", gap: 8, padding: 16 };
 const INPUT_STYLE: CSSProperties = {
   flex: 1,
   minWidth: 0,

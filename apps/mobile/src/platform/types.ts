@@ -27,9 +27,11 @@ export interface InlinePickerProps extends DateTimeOptions {
   onChange: (value: Date) => void;
 }
 
+export type InlinePicker = (props: InlinePickerProps) => ReactNode;
+
 /** An inline picker needs a container such as a sheet; a dialog picker brings its own. */
 export type DateTimePicker =
-  | { presentation: "inline"; Picker: (props: InlinePickerProps) => ReactNode }
+  | { presentation: "inline"; Picker: InlinePicker }
   | { presentation: "dialog"; pickDate: (options: DateTimeOptions) => Promise<Date | null> };
 
 export interface LocalFile {

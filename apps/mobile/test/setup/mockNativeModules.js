@@ -15,7 +15,6 @@ jest.mock("@react-native-community/netinfo", () =>
 jest.mock("@gorhom/bottom-sheet", () => ({
   __esModule: true,
   ...require("@gorhom/bottom-sheet/mock"),
-  ...require("./bottomSheetMock"),
 }));
 jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID }));
 

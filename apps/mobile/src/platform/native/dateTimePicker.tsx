@@ -1,11 +1,9 @@
-import NativePicker, {
-  DateTimePickerAndroid,
-  type AndroidNativeProps,
-} from "@react-native-community/datetimepicker";
+import NativePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { getCalendars } from "expo-localization";
 import type { ReactNode } from "react";
 import { Platform } from "react-native";
 
+import { getFirstDayOfWeek } from "../../lib/deviceLocale";
 import type { DateTimeOptions, DateTimePicker, InlinePickerProps } from "../types";
 
 // UIDatePicker takes the clock format and first weekday from the device settings.
@@ -31,15 +29,12 @@ function InlinePicker({
 }
 
 function openAndroidDialog(mode: "date" | "time", value: Date): Promise<Date | null> {
-  const { uses24hourClock, firstWeekday } = getCalendars()[0];
-  // expo-localization numbers Sunday 1; the picker numbers it 0.
-  const firstDayOfWeek = firstWeekday === null ? undefined : firstWeekday - 1;
   return new Promise((resolve, reject) => {
     DateTimePickerAndroid.open({
       mode,
       value,
-      is24Hour: uses24hourClock ?? undefined,
-      firstDayOfWeek: firstDayOfWeek as AndroidNativeProps["firstDayOfWeek"],
+      is24Hour: getCalendars()[0].uses24hourClock ?? undefined,
+      firstDayOfWeek: getFirstDayOfWeek(),
       onValueChange: (_event, date) => resolve(date),
       onDismiss: () => resolve(null),
       onError: reject,
