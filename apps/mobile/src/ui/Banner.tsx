@@ -31,7 +31,7 @@ export function Banner({ message, tone = "warning", icon: Glyph, action, style }
         {message}
       </Text>
       {action && (
-        <Touchable onPress={() => action.onPress()}>
+        <Touchable role="button" onPress={() => action.onPress()}>
           <Text
             variant="secondary"
             weight="bold"

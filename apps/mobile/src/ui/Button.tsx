@@ -45,6 +45,7 @@ export function Button({
 
   return (
     <Touchable
+      role="button"
       aria-label={accessibilityLabel}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}

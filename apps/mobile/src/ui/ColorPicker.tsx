@@ -27,7 +27,12 @@ export function ColorPicker({ value, onChange, isDisabled }: ColorPickerProps) {
             onPress={() => onChange(color.value)}
             style={styles.swatch}
           >
-            <View style={[styles.ring, isSelected && { borderColor: color.value }]}>
+            <View
+              style={[
+                styles.ring,
+                isSelected && [styles.selectedRing, { borderColor: color.value }],
+              ]}
+            >
               <Dot color={color.value} size={22} />
             </View>
           </Touchable>
@@ -41,5 +46,6 @@ const styles = StyleSheet.create({
   picker: { flexDirection: "row", flexShrink: 1 },
   // Swatches narrow on small phones so that the row never wraps.
   swatch: { width: MIN_TOUCH_SIZE, minWidth: 30, flexShrink: 1, alignItems: "center" },
-  ring: { padding: 2, borderWidth: 2, borderRadius: 15, borderColor: "transparent" },
+  ring: { padding: 2, borderRadius: 15 },
+  selectedRing: { borderWidth: 2 },
 });

@@ -70,6 +70,7 @@ export function FieldRow({
       <View style={styles.row}>
         {onPress ? (
           <Touchable
+            role="button"
             aria-label={`${label}: ${value || placeholder}`}
             feedback="highlight"
             onPress={() => onPress()}

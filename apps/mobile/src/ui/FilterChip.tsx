@@ -28,6 +28,7 @@ export function FilterChip({ label, value, icon, onPress, onClear, isDisabled }:
     <View style={[styles.chip, isDisabled && styles.disabled]}>
       <View style={[styles.outline, isSelected && styles.selectedOutline]} />
       <Touchable
+        role="button"
         aria-label={value ? `${label}: ${value}` : label}
         disabled={isDisabled}
         onPress={() => onPress()}
@@ -47,6 +48,7 @@ export function FilterChip({ label, value, icon, onPress, onClear, isDisabled }:
       </Touchable>
       {isSelected && (
         <Touchable
+          role="button"
           aria-label={`Clear ${label}`}
           disabled={isDisabled}
           onPress={() => onClear()}

@@ -28,6 +28,7 @@ export function FloatingButton({
   const bottomInset = useBottomInset();
   return (
     <Touchable
+      role="button"
       aria-label={accessibilityLabel}
       onPress={() => onPress()}
       style={[styles.button, { marginBottom: bottomInset }]}

@@ -32,6 +32,7 @@ export function IconButton({
   const styles = useStyles();
   return (
     <Touchable
+      role="button"
       aria-label={label}
       disabled={isDisabled}
       onPress={() => onPress()}

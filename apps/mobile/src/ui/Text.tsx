@@ -1,5 +1,5 @@
 import { createContext, useContext } from "react";
-import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from "react-native";
 
 import { isRightToLeft } from "../lib/text";
 import { useTheme } from "../theme/ThemeProvider";
@@ -27,12 +27,12 @@ export function Text({ variant, color, weight, align, style, children, ...props 
     <NativeText
       {...props}
       style={[
-        !isNested && [typography.body, { color: colors.text, textAlign: "left" }],
+        !isNested && [typography.body, styles.root, { color: colors.text }],
         variant && typography[variant],
         color && { color: colors[color] },
         weight && { fontWeight: fontWeights[weight] },
         align && align !== "content" && { textAlign: align },
-        isRightToLeftParagraph && { textAlign: "right", writingDirection: "rtl" },
+        isRightToLeftParagraph && styles.rightToLeft,
         style,
       ]}
     >
@@ -40,3 +40,8 @@ export function Text({ variant, color, weight, align, style, children, ...props 
     </NativeText>
   );
 }
+
+const styles = StyleSheet.create({
+  root: { textAlign: "left" },
+  rightToLeft: { textAlign: "right", writingDirection: "rtl" },
+});

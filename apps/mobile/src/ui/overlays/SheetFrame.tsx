@@ -67,7 +67,7 @@ export function SheetFrame({ overlay, isTopmost }: { overlay: Overlay; isTopmost
       <BottomSheet
         ref={sheetRef}
         accessible={false}
-        accessibilityRole={null}
+        accessibilityRole="none"
         accessibilityLabel={null}
         animatedIndex={animatedIndex}
         animationConfigs={OPEN_ANIMATION}

@@ -39,6 +39,7 @@ export function Toast({ toast }: { toast: ToastOptions }) {
         </Text>
         {action && (
           <Touchable
+            role="button"
             onPress={() => {
               hideToast();
               action.onPress();
