@@ -23,6 +23,6 @@ class BearerAuthentication(TokenAuthentication):  # type: ignore[misc]
         return auth_token.user, auth_token
 
 
-class BearerScheme(KnoxTokenScheme):  # type: ignore[no-untyped-call]
+class BearerScheme(KnoxTokenScheme):
     target_class = "threadwork.accounts.authentication.BearerAuthentication"
     name = "bearerToken"

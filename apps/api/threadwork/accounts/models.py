@@ -27,7 +27,7 @@ class User(BaseModel, AbstractBaseUser):
     """A deleted user keeps an inactive row without email or account, as the author of messages."""
 
     password = None  # type: ignore[assignment]
-    last_login = None  # type: ignore[assignment]
+    last_login = None
 
     email = models.EmailField(max_length=limits.EMAIL, unique=True, null=True)
     display_name = models.CharField(max_length=limits.DISPLAY_NAME, default="")

@@ -13,7 +13,6 @@ from threadwork.core.errors import ApplicationError
 AsgiMessage = Mapping[str, Any]
 Receive = Callable[[], Awaitable[AsgiMessage]]
 Send = Callable[[AsgiMessage], Awaitable[None]]
-AsgiApplication = Callable[[dict[str, Any], Receive, Send], Awaitable[None]]
 
 # Room for the boundaries and the other fields around an uploaded file.
 MULTIPART_OVERHEAD_BYTES = 65_536
@@ -25,7 +24,7 @@ def create_too_large_error(limit_bytes: int) -> ApplicationError:
 
 
 class BodyLimitMiddleware:
-    def __init__(self, application: AsgiApplication) -> None:
+    def __init__(self, application: Callable[..., Awaitable[None]]) -> None:
         self.application = application
 
     async def __call__(self, scope: dict[str, Any], receive: Receive, send: Send) -> None:

@@ -62,7 +62,7 @@ def handle_server_error(request: HttpRequest) -> JsonResponse:
 def _convert_validation_error(exception: exceptions.ValidationError) -> ApplicationError:
     details = exception.detail if isinstance(exception.detail, dict) else {}
     field_errors = {
-        field: _flatten_messages(detail)
+        str(field): _flatten_messages(detail)
         for field, detail in details.items()
         if field != "non_field_errors"
     }

@@ -21,7 +21,7 @@ class RetiredId(models.Model):
     id = models.UUIDField(primary_key=True)
 
 
-class SearchTextField(models.TextField):  # type: ignore[type-arg]
+class SearchTextField(models.TextField):
     """Stores the folded `searchable_text` of its model on `save()` and `bulk_create()`."""
 
     def pre_save(self, model_instance: Any, add: bool) -> str:

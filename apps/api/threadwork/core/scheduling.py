@@ -3,15 +3,17 @@ from datetime import timedelta
 
 from celery import current_app, shared_task
 
+Job = Callable[[], None]
 
-def run_every(interval: timedelta) -> Callable[[Callable[[], None]], Callable[[], None]]:
+
+def run_every(interval: timedelta) -> Callable[[Job], Job]:
     """Declare a periodic job in an app's `jobs.py`. The job must be safe to run twice."""
 
-    def register_job(function: Callable[[], None]) -> Callable[[], None]:
-        job = shared_task(function)
-        current_app.add_periodic_task(
-            interval, job.s(), name=job.name, expires=interval.total_seconds()
-        )
+    def register_job(function: Job) -> Job:
+        task = shared_task(function)
+        seconds = interval.total_seconds()
+        # With `expires`, runs do not pile up in the queue while no worker is running.
+        current_app.add_periodic_task(seconds, task.s(), name=task.name, expires=seconds)
         return function
 
     return register_job

@@ -1,6 +1,7 @@
 from django.db import connection
 from drf_spectacular.utils import extend_schema
 from rest_framework import serializers
+from rest_framework.permissions import BasePermission
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
@@ -12,7 +13,7 @@ class PublicView(APIView):
     """A view that needs no token and ignores a stale one."""
 
     authentication_classes = ()
-    permission_classes = ()
+    permission_classes: tuple[type[BasePermission], ...] = ()
 
 
 class HealthSerializer(OutputSerializer):

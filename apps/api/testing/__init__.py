@@ -1,0 +1,1 @@
+"""Settings, factories, clients and fixtures that the tests of every app share."""

@@ -1,0 +1,46 @@
+"""A pytest plugin, loaded by pyproject.toml before Django is set up."""
+
+import pytest
+from django.core.cache import cache
+from hypothesis import settings as hypothesis_settings
+
+from threadwork.core.realtime import get_broker
+
+hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
+hypothesis_settings.load_profile("seeded")
+
+
+@pytest.fixture(autouse=True)
+def isolate_test(settings, tmp_path):
+    cache.clear()
+    get_broker().clear()
+    settings.MEDIA_ROOT = tmp_path / "media"
+
+
+@pytest.fixture
+def events():
+    """The `RecordingBroker` with the socket events published by committed writes."""
+    return get_broker()
+
+
+@pytest.fixture(scope="session")
+def asgi_server(django_db_setup):
+    from testing.live_server import LiveServer
+
+    server = LiveServer()
+    yield server
+    server.stop()
+
+
+@pytest.fixture
+def connect_socket(asgi_server, transactional_db):
+    """`connect_socket(token)` opens a real Socket.IO connection, closed after the test."""
+    sockets = []
+
+    def connect(token):
+        sockets.append(asgi_server.connect_socket(token))
+        return sockets[-1]
+
+    yield connect
+    for socket in sockets:
+        socket.disconnect()

@@ -1,0 +1,56 @@
+from datetime import timedelta
+
+import pytest
+from knox.models import AuthToken
+
+from testing.clients import ApiClient, create_client
+from testing.factories import UserFactory
+from threadwork.accounts.jobs import delete_expired_credentials
+
+pytestmark = pytest.mark.django_db
+
+
+@pytest.mark.parametrize("token", [None, "", "unknown", "two words", "é"])
+def test_request_without_a_valid_token_is_unauthorized(token):
+    response = ApiClient(token).get("/me")
+
+    assert (response.status_code, response.json()["code"]) == (401, "unauthorized")
+
+
+def test_authentication_takes_one_statement():
+    assert len(create_client(UserFactory()).get("/me").statements) == 1
+
+
+def test_deleted_user_is_unauthorized():
+    assert create_client(UserFactory(is_active=False)).get("/me").status_code == 401
+
+
+def test_sign_out_revokes_only_its_own_token():
+    user = UserFactory()
+    phone, tablet = create_client(user), create_client(user)
+
+    phone.post("/auth/signout")
+
+    assert (phone.get("/me").status_code, tablet.get("/me").status_code) == (401, 200)
+
+
+def test_token_expires_after_ninety_days_without_use(time_machine):
+    time_machine.move_to("2027-03-12T09:00:00Z")
+    user = UserFactory()
+    used, unused = create_client(user), create_client(user)
+
+    time_machine.shift(timedelta(days=89))
+    used.get("/me")
+    time_machine.shift(timedelta(days=2))
+
+    assert (used.get("/me").status_code, unused.get("/me").status_code) == (200, 401)
+
+
+def test_job_deletes_only_expired_tokens():
+    user = UserFactory()
+    AuthToken.objects.create(user, expiry=timedelta(seconds=-1))
+    valid_token, _ = AuthToken.objects.create(user)
+
+    delete_expired_credentials()
+
+    assert list(AuthToken.objects.all()) == [valid_token]

@@ -1,0 +1,64 @@
+import pytest
+
+from testing.clients import capture_statements, run_commit_hooks
+from testing.factories import SessionFactory, UserFactory, create_participant
+from threadwork.notifications.models import Device, Notification, NotificationKind
+from threadwork.notifications.services import create_notifications
+from threadwork.sessions.models import Level
+from threadwork.sessions.writes import lock_session
+
+pytestmark = pytest.mark.django_db
+
+
+def notify_as_owner(session, users, kind=NotificationKind.SHARED):
+    with (
+        run_commit_hooks(),
+        lock_session(session.owner, session.id, Level.OWNER) as write,
+        capture_statements() as statements,
+    ):
+        create_notifications(write, kind=kind, user_ids=[user.id for user in users])
+    return statements
+
+
+def test_actor_and_strangers_are_not_notified():
+    session = SessionFactory()
+    participant = create_participant(session)
+
+    notify_as_owner(session, [session.owner, participant, UserFactory()])
+
+    assert Notification.objects.get().user == participant
+
+
+def test_reminder_has_no_actor_and_reaches_the_owner():
+    session = SessionFactory()
+
+    notify_as_owner(session, [session.owner], NotificationKind.DUE_SOON)
+
+    assert Notification.objects.get(user=session.owner).actor is None
+
+
+@pytest.mark.parametrize(
+    ("device_fields", "expected"),
+    [
+        ({}, True),
+        ({"push_enabled": False}, False),
+        ({"prefs": {"shared": False}}, False),
+        ({"prefs": {"mentioned": False}}, True),
+    ],
+)
+def test_should_push_follows_the_device_preferences(events, device_fields, expected):
+    session = SessionFactory()
+    user = create_participant(session)
+    Device.objects.create(user=user, **device_fields)
+
+    notify_as_owner(session, [user])
+
+    [notification] = events.list_payloads(user, "notification:new")
+    assert notification["shouldPush"] is expected
+
+
+def test_notifying_many_people_takes_two_statements():
+    session = SessionFactory()
+    users = [create_participant(session) for _ in range(5)]
+
+    assert len(notify_as_owner(session, users)) == 2

@@ -1,0 +1,150 @@
+from uuid import uuid4
+
+import pytest
+
+from testing.clients import create_client
+from testing.factories import (
+    GrantFactory,
+    LabelFactory,
+    MessageFactory,
+    SessionFactory,
+    TaskFactory,
+    UserFactory,
+    create_participant,
+)
+from threadwork.chat.services import mark_read
+from threadwork.core import limits
+from threadwork.core.idempotency import retire_ids
+from threadwork.sessions.models import Level, Session
+from threadwork.tasks.models import TaskStatus
+
+pytestmark = pytest.mark.django_db
+
+
+def post_session(user, **fields):
+    return create_client(user).post("/sessions", {"name": "Q3 Launch", "type": "full", **fields})
+
+
+def get_only_session(user):
+    [session] = create_client(user).get("/sessions").json()["results"]
+    return session
+
+
+def test_created_session_is_listed_with_its_labels():
+    user = UserFactory()
+    label = LabelFactory(account=user.account, name="Marketing")
+
+    created = post_session(user, labelIds=[label.id]).json()
+
+    assert get_only_session(user) == created
+    assert (created["level"], created["labels"][0]["name"]) == ("owner", "Marketing")
+
+
+def test_created_session_is_published_to_the_owners_other_devices(events):
+    user = UserFactory()
+
+    post_session(user)
+
+    assert events.list_names(user) == ["session:update"]
+
+
+def test_label_of_another_account_is_refused():
+    response = post_session(
+        UserFactory(), labelIds=[LabelFactory(account=UserFactory().account).id]
+    )
+
+    assert list(response.json()["fieldErrors"]) == ["labelIds"]
+    assert not Session.objects.exists()
+
+
+def test_repeated_create_returns_the_current_session():
+    session = SessionFactory(name="Renamed")
+
+    assert post_session(session.owner, id=session.id).json()["name"] == "Renamed"
+
+
+def test_id_of_another_users_session_is_refused():
+    assert post_session(UserFactory(), id=SessionFactory().id).status_code == 422
+
+
+def test_repeated_create_does_not_restore_a_deleted_session():
+    session_id = uuid4()
+    retire_ids([session_id])
+
+    assert post_session(UserFactory(), id=session_id).status_code == 404
+
+
+@pytest.mark.parametrize(
+    ("query", "expected_names"),
+    [
+        ({}, {"Active", "Archived", "Done chat"}),
+        ({"archived": "true"}, {"Archived"}),
+        ({"archived": "false"}, {"Active", "Done chat"}),
+        ({"status": "done"}, {"Done chat"}),
+        ({"type": "full"}, {"Active", "Archived"}),
+    ],
+)
+def test_list_holds_the_reachable_sessions_that_match(query, expected_names):
+    user = UserFactory()
+    GrantFactory(session=SessionFactory(name="Active"), user=user)
+    SessionFactory(name="Archived", owner=user, archived=True)
+    SessionFactory(name="Done chat", owner=user, status="done", type="chat")
+    SessionFactory(name="Unreachable")
+
+    sessions = create_client(user).get("/sessions", query).json()["results"]
+
+    assert {session["name"] for session in sessions} == expected_names
+
+
+def test_unread_count_is_other_peoples_undeleted_messages_after_the_marker():
+    session = SessionFactory()
+    reader = create_participant(session, Level.COMMENT)
+    MessageFactory.create_batch(3, session=session)
+    MessageFactory(session=session, author=reader)
+    MessageFactory(session=session, body="", deleted=True)
+    mark_read(user=reader, session_id=session.id, sequence=1)
+
+    summary = get_only_session(reader)
+
+    assert (summary["readSequence"], summary["unreadCount"]) == (1, 2)
+
+
+def test_unread_count_is_capped(monkeypatch):
+    monkeypatch.setattr(limits, "UNREAD_COUNT", 2)
+    session = SessionFactory()
+    MessageFactory.create_batch(3, session=session)
+
+    assert get_only_session(create_participant(session))["unreadCount"] == 2
+
+
+def test_summary_counts_people_and_tasks():
+    session = SessionFactory()
+    GrantFactory(session=session, account=session.account)
+    TaskFactory.create_batch(2, session=session)
+    TaskFactory(session=session, status=TaskStatus.COMPLETED)
+
+    summary = get_only_session(create_participant(session))
+
+    assert [summary[key] for key in ("peopleCount", "taskCount", "completedTaskCount")] == [2, 3, 1]
+
+
+def test_list_includes_the_people_of_each_last_message():
+    session = SessionFactory()
+    earlier_author, mentioned = create_participant(session), create_participant(session)
+    MessageFactory(session=session, author=earlier_author)
+    MessageFactory(session=session, body="Last", mentions=[mentioned.id])
+
+    page = create_client(session.owner).get("/sessions").json()
+
+    assert page["results"][0]["lastMessage"]["body"] == "Last"
+    assert {user["id"] for user in page["users"]} == {str(session.owner_id), str(mentioned.id)}
+
+
+@pytest.mark.parametrize("session_count", [1, 5])
+def test_list_takes_five_statements(session_count):
+    user = UserFactory()
+    for session in SessionFactory.create_batch(session_count, owner=user):
+        session.session_labels.create(label=LabelFactory(account=user.account))
+        MessageFactory(session=session, reply_to=TaskFactory(session=session).message)
+
+    assert len(create_client(user).get("/sessions").statements) == 5
