@@ -19,7 +19,8 @@ export default defineConfig({
     hasTouch: true,
     locale: "en-US",
     timezoneId: "UTC",
-    permissions: ["clipboard-read", "clipboard-write"],
+    // A page that reloaded offline has no loopback origin, so it needs local-network-access.
+    permissions: ["clipboard-read", "clipboard-write", "local-network-access"],
     actionTimeout: 15_000,
     screenshot: "only-on-failure",
     launchOptions: {

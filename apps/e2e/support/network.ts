@@ -1,40 +1,34 @@
 import path from "node:path";
 
-import type { BrowserContext, Page, Request, Route, WebSocketRoute } from "@playwright/test";
+import type { BrowserContext, Page, Request, Route } from "@playwright/test";
 
 import { getRunEnvironment } from "./environment";
 import { EXPORT_DIRECTORY } from "./preview";
 
-interface SocketState {
-  isOffline: boolean;
-  sockets: WebSocketRoute[];
-}
-
-const socketStates = new WeakMap<BrowserContext, SocketState>();
-
 const OFFLINE_STORAGE_KEY = "e2e:offline";
 
 /**
- * Prepares `context` for goOffline. Chromium's offline mode alone leaves open WebSockets
- * connected, and reports navigator.onLine as true again after a reload.
+ * Prepares `context` for goOffline. Chromium's offline mode alone does not close open
+ * WebSockets, and reports navigator.onLine as true again after a reload.
  */
 export async function installNetworkControl(context: BrowserContext): Promise<void> {
   await context.addInitScript((key) => {
     Object.defineProperty(navigator, "onLine", { get: () => !sessionStorage.getItem(key) });
+    window.WebSocket = class extends WebSocket {
+      constructor(url: string | URL, protocols?: string | string[]) {
+        super(url, protocols);
+        // Closing before the handshake completes raises an error event, like a failed connection.
+        if (!navigator.onLine) this.close();
+        window.addEventListener("offline", () => this.abortConnection(), { once: true });
+      }
+
+      abortConnection() {
+        this.close();
+        // The closing handshake cannot complete offline, so report the lost connection at once.
+        this.dispatchEvent(new CloseEvent("close", { code: 1006 }));
+      }
+    };
   }, OFFLINE_STORAGE_KEY);
-
-  const state: SocketState = { isOffline: false, sockets: [] };
-  socketStates.set(context, state);
-  await context.routeWebSocket(/\/socket\.io\//, async (socket) => {
-    if (state.isOffline) await socket.close();
-    else state.sockets.push(socket, socket.connectToServer());
-  });
-}
-
-function getSocketState(page: Page): SocketState {
-  const state = socketStates.get(page.context());
-  if (!state) throw new Error("page must come from openApp");
-  return state;
 }
 
 async function fulfillFromExport(route: Route): Promise<void> {
@@ -45,19 +39,15 @@ async function fulfillFromExport(route: Route): Promise<void> {
 
 /** Cuts HTTP and the socket. The page can still reload, as an installed app can still start. */
 export async function goOffline(page: Page): Promise<void> {
-  const state = getSocketState(page);
-  state.isOffline = true;
   await page.route(`${getRunEnvironment().previewUrl}/**`, fulfillFromExport);
-  await page.context().setOffline(true);
   await page.evaluate((key) => {
     sessionStorage.setItem(key, "true");
     window.dispatchEvent(new Event("offline"));
   }, OFFLINE_STORAGE_KEY);
-  await Promise.all(state.sockets.splice(0).map((socket) => socket.close()));
+  await page.context().setOffline(true);
 }
 
 export async function goOnline(page: Page): Promise<void> {
-  getSocketState(page).isOffline = false;
   await page.context().setOffline(false);
   await page.evaluate((key) => {
     sessionStorage.removeItem(key);
