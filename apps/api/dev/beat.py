@@ -18,4 +18,4 @@ def _run_schedule() -> None:
     while True:
         delay_seconds = scheduler.tick()
         close_old_connections()
-        time.sleep(delay_seconds)
+        time.sleep(max(delay_seconds, 0))

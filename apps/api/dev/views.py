@@ -45,5 +45,4 @@ class DevSignInView(DevView):
 class DevUserListView(DevView):
     def get(self, request: Request) -> Response:
         users = User.objects.filter(email__in=[person.email for person in PEOPLE])
-        results = MeSerializer.serialize_many(users.order_by("display_name"))
-        return Response({"results": results, "nextCursor": None})
+        return Response(MeSerializer.serialize_many(users.order_by("display_name")))

@@ -28,6 +28,6 @@ def test_test_login_answers_local_requests_only(client_address, host):
 def test_seed_data_provides_the_test_logins():
     seed_database()
 
-    users = ApiClient().get("/dev/users", HTTP_HOST="localhost").json()["results"]
+    users = ApiClient().get("/dev/users", HTTP_HOST="localhost").json()
 
     assert [user["displayName"] for user in users][:2] == ["Ana Silva", "Ben Okafor"]

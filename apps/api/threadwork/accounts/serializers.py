@@ -20,6 +20,10 @@ class UserSerializer(OutputSerializer):
     avatar_url = serializers.CharField(allow_null=True)
 
 
+class UserPageSerializer(PageSerializer):
+    results = UserSerializer(many=True)
+
+
 class MeSerializer(UserSerializer):
     email = serializers.EmailField()
     account_id = serializers.UUIDField()

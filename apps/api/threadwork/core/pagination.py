@@ -25,7 +25,7 @@ class PageQuerySerializer(InputSerializer):
 @dataclass
 class Page(Generic[Row]):
     results: list[Row]
-    next_cursor: str | None
+    next_cursor: str | None = None
 
 
 def paginate(

@@ -19,7 +19,7 @@ from threadwork.sessions.models import Session, SessionAccess, SessionLabel
 from threadwork.tasks.models import Task, TaskStatus
 
 
-@dataclass
+@dataclass(kw_only=True)
 class SessionPage(Page[Session]):
     users: QuerySet[User]
 
@@ -48,7 +48,7 @@ def list_sessions(
     user_ids = {
         user_id for message in last_messages for user_id in (message.author_id, *message.mentions)
     }
-    return SessionPage(page.results, page.next_cursor, User.objects.filter(id__in=user_ids))
+    return SessionPage(page.results, page.next_cursor, users=User.objects.filter(id__in=user_ids))
 
 
 def get_session_summary(*, user: User, session_id: UUID) -> Session:

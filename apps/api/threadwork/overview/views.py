@@ -3,7 +3,8 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from threadwork.accounts.base_views import SignedInView
-from threadwork.accounts.serializers import UserSerializer
+from threadwork.accounts.serializers import UserPageSerializer
+from threadwork.core.pagination import Page
 from threadwork.overview.directory import list_known_users
 from threadwork.overview.serializers import (
     SessionPageSerializer,
@@ -41,8 +42,8 @@ class UserListView(SignedInView):
     @extend_schema(
         operation_id="list_users",
         parameters=[UserQuerySerializer],
-        responses=UserSerializer(many=True),
+        responses=UserPageSerializer,
     )
     def get(self, request: Request) -> Response:
         users = list_known_users(user=self.user, **UserQuerySerializer.parse(request.query_params))
-        return Response(UserSerializer.serialize_many(users))
+        return Response(UserPageSerializer.serialize(Page(list(users))))

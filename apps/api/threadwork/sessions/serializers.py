@@ -6,7 +6,7 @@ from rest_framework import serializers
 from threadwork.accounts.serializers import UserSerializer
 from threadwork.core import limits
 from threadwork.core.fields import IdListField, LineField, TextField
-from threadwork.core.serializers import InputSerializer, OutputSerializer
+from threadwork.core.serializers import InputSerializer, OutputSerializer, PageSerializer
 from threadwork.sessions.models import (
     AccessRequestState,
     ItemKind,
@@ -89,6 +89,10 @@ class SessionDeleteSerializer(OutputSerializer):
 
 class PersonSerializer(UserSerializer):
     level = LevelField()
+
+
+class PersonPageSerializer(PageSerializer):
+    results = PersonSerializer(many=True)
 
 
 class GrantSerializer(OutputSerializer):

@@ -32,7 +32,9 @@ def test_directory_reveals_related_users_only(relation):
 
     response = create_client(session.owner).get(f"/users?ids={related.id},{stranger.id}")
 
-    assert response.json() == [{"id": str(related.id), "displayName": "Ben", "avatarUrl": None}]
+    assert response.json()["results"] == [
+        {"id": str(related.id), "displayName": "Ben", "avatarUrl": None}
+    ]
 
 
 @pytest.mark.parametrize(

@@ -69,7 +69,7 @@ def test_people_lists_everyone_with_access():
     reader = create_participant(session, Level.READ, display_name="Ben")
     AccountMemberFactory(account=session.account)
 
-    people = create_client(reader).get(f"/sessions/{session.id}/people").json()
+    people = create_client(reader).get(f"/sessions/{session.id}/people").json()["results"]
 
     assert [(person["displayName"], person["level"]) for person in people] == [
         ("Ana", "owner"),
