@@ -1,0 +1,48 @@
+import type { Destination } from "./appLink";
+
+interface Route {
+  name: string;
+  key?: string;
+  params?: object;
+}
+
+/** The screen that shows `destination`, with its parameters. */
+export function getDestinationRoute({ sessionId, item }: Destination): Route {
+  switch (item?.kind) {
+    case undefined:
+      return { name: "Session", params: { sessionId } };
+    case "message":
+      return { name: "Session", params: { sessionId, messageId: item.id } };
+    case "task":
+      return { name: "Task", params: { sessionId, taskId: item.id } };
+    case "event":
+      return { name: "Event", params: { sessionId, eventId: item.id } };
+    case "checklist":
+      return { name: "Checklist", params: { sessionId, checklistId: item.id } };
+    case "file":
+      return { name: "File", params: { sessionId, fileId: item.id } };
+    case "request":
+      return { name: "AccessRequests", params: { sessionId } };
+  }
+}
+
+function showsRoute(openRoute: Route, { name, params = {} }: Route): boolean {
+  const openParams: Record<string, unknown> = { ...openRoute.params };
+  return (
+    openRoute.name === name &&
+    Object.entries(params).every(([paramName, value]) => openParams[paramName] === value)
+  );
+}
+
+/** The stack for `destination`: the tabs, its session, then its item. Open screens are reused. */
+export function buildLinkRoutes(openRoutes: Route[], destination: Destination): Route[] {
+  const reuseRoute = (route: Route) => openRoutes.find((open) => showsRoute(open, route)) ?? route;
+  const tabsRoute = reuseRoute({ name: "Home" });
+  const route = getDestinationRoute(destination);
+  // A new screen, because an open one may show another view or have scrolled past the message.
+  if (destination.item?.kind === "message") return [tabsRoute, route];
+  const sessionRoute = reuseRoute(getDestinationRoute({ sessionId: destination.sessionId }));
+  return destination.item
+    ? [tabsRoute, sessionRoute, reuseRoute(route)]
+    : [tabsRoute, sessionRoute];
+}

@@ -1,0 +1,5 @@
+import { LinkNotFoundScreen } from "./LinkNotFoundScreen";
+
+export const linkScreens = {
+  LinkNotFound: LinkNotFoundScreen,
+};

@@ -1,0 +1,44 @@
+import { useClient } from "../../client/hooks/useClient";
+import { confirmAction } from "../../ui/overlays/confirmAction";
+import { showToast } from "../../ui/overlays/showToast";
+import { selectServer } from "../auth/credentialsStore";
+import { formatServerUrl, verifyServer } from "../auth/serverUrl";
+import { useSignOut } from "../auth/useSignOut";
+import type { AppLink } from "./appLink";
+import { setPendingLink } from "./pendingLinkStore";
+
+/** Resolves to whether a server answers at `serverUrl`, and tells the user when none does. */
+export function checkServer(serverUrl: string): Promise<boolean> {
+  return verifyServer(serverUrl).then(
+    () => true,
+    (error: Error) => {
+      showToast({ tone: "danger", message: error.message });
+      return false;
+    },
+  );
+}
+
+/** Returns a function that offers to sign out, then holds the link for a sign-in to its server. */
+export function useServerSwitch(): (link: Required<AppLink>) => Promise<void> {
+  const client = useClient();
+  const { signOut } = useSignOut();
+
+  return async (link) => {
+    const isConfirmed = await confirmAction({
+      title: "This link is for another server",
+      message: `It opens a session on ${formatServerUrl(link.serverUrl)}, and you're signed in to ${formatServerUrl(client.serverUrl)}. Switch only if you know that server.`,
+      confirmLabel: "Sign out and switch",
+    });
+    if (!isConfirmed || !(await checkServer(link.serverUrl))) return;
+
+    function switchServer() {
+      selectServer(link.serverUrl);
+      setPendingLink(link);
+    }
+
+    // `signOut` can be cancelled, and resolves long after the sign-in ends on a slow network.
+    client.signal.addEventListener("abort", switchServer);
+    await signOut();
+    client.signal.removeEventListener("abort", switchServer);
+  };
+}
