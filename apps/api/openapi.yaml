@@ -127,6 +127,219 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /checklists/{checklistId}:
+    get:
+      operationId: getChecklist
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: checklistId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - checklists
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Checklist'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: updateChecklist
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: checklistId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - checklists
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedChecklistUpdateRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Checklist'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: deleteChecklist
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: checklistId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - checklists
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Deletion'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /checklists/{checklistId}/items/{itemId}:
+    patch:
+      operationId: updateChecklistItem
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: checklistId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: itemId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - checklists
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedChecklistItemUpdateRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Checklist'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /events/{eventId}:
+    get:
+      operationId: getEvent
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Event'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: updateEvent
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedEventUpdateRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Event'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: deleteEvent
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Deletion'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /health:
     get:
       operationId: getHealth
@@ -422,6 +635,162 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Changes'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sessions/{sessionId}/checklists:
+    get:
+      operationId: listChecklists
+      description: The base of every view that requires a token.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+      - in: path
+        name: sessionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sessions
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChecklistPage'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: createChecklist
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: sessionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sessions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ChecklistCreateRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Checklist'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sessions/{sessionId}/events:
+    get:
+      operationId: listEvents
+      description: The base of every view that requires a token.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      - in: query
+        name: endsAfter
+        schema:
+          type: string
+          format: date-time
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 1000
+          minimum: 1
+      - in: path
+        name: sessionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: startsBefore
+        schema:
+          type: string
+          format: date-time
+      tags:
+      - sessions
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EventPage'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: createEvent
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: sessionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sessions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EventCreateRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Event'
           description: ''
         4XX:
           description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
@@ -838,6 +1207,23 @@ components:
       - revision
       - sessionId
       - title
+    ChecklistCreateRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+          minLength: 1
+          maxLength: 200
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChecklistItemInputRequest'
+          maxItems: 200
+      required:
+      - title
     ChecklistItem:
       type: object
       description: |-
@@ -860,6 +1246,34 @@ components:
       - id
       - order
       - text
+    ChecklistItemInputRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        text:
+          type: string
+          minLength: 1
+          maxLength: 500
+        done:
+          type: boolean
+      required:
+      - text
+    ChecklistPage:
+      type: object
+      description: Base of paginated lists. A subclass declares `results`.
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Checklist'
+      required:
+      - nextCursor
+      - results
     Deletion:
       type: object
       description: |-
@@ -950,6 +1364,45 @@ components:
       - sessionId
       - startAt
       - title
+    EventCreateRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 200
+        startAt:
+          type: string
+          format: date-time
+        endAt:
+          type: string
+          format: date-time
+        allDay:
+          type: boolean
+        notes:
+          type: string
+          maxLength: 10000
+        id:
+          type: string
+          format: uuid
+      required:
+      - endAt
+      - startAt
+      - title
+    EventPage:
+      type: object
+      description: Base of paginated lists. A subclass declares `results`.
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Event'
+      required:
+      - nextCursor
+      - results
     FileItem:
       type: object
       description: |-
@@ -1419,6 +1872,56 @@ components:
       - body
       - id
       - sessionId
+    PatchedChecklistItemUpdateRequest:
+      type: object
+      properties:
+        done:
+          type: boolean
+    PatchedChecklistUpdateRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 200
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChecklistItemInputRequest'
+          description: Items to add or change. Items that are not listed are kept.
+          maxItems: 200
+        deletedItemIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 200
+        itemOrder:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: Item ids in their new order. Items that are not listed follow
+            them.
+          maxItems: 200
+    PatchedEventUpdateRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 200
+        startAt:
+          type: string
+          format: date-time
+        endAt:
+          type: string
+          format: date-time
+        allDay:
+          type: boolean
+        notes:
+          type: string
+          maxLength: 10000
     PatchedMeUpdateRequest:
       type: object
       properties:

@@ -1,6 +1,8 @@
 from rest_framework import serializers
 
-from threadwork.core.serializers import OutputSerializer
+from threadwork.core import limits
+from threadwork.core.fields import IdListField, LineField
+from threadwork.core.serializers import InputSerializer, OutputSerializer, PageSerializer
 from threadwork.sessions.serializers import SyncedItemSerializer
 
 
@@ -18,3 +20,43 @@ class ChecklistSerializer(SyncedItemSerializer):
     creator_id = serializers.UUIDField()
     message_id = serializers.UUIDField()
     created_at = serializers.DateTimeField()
+
+
+class ChecklistPageSerializer(PageSerializer):
+    results = ChecklistSerializer(many=True)
+
+
+class ChecklistItemInputSerializer(InputSerializer):
+    id = serializers.UUIDField(required=False)
+    text = LineField(max_length=limits.CHECKLIST_ITEM_TEXT)
+    done = serializers.BooleanField(required=False)
+
+
+class ItemListField(serializers.ListField):
+    child = ChecklistItemInputSerializer()
+    default_error_messages = {"max_length": "A checklist holds at most {max_length} items."}
+
+
+class ChecklistCreateSerializer(InputSerializer):
+    id = serializers.UUIDField(required=False, source="checklist_id")
+    title = LineField(max_length=limits.CHECKLIST_TITLE)
+    items = ItemListField(max_length=limits.CHECKLIST_ITEMS, required=False)
+
+
+class ChecklistUpdateSerializer(InputSerializer):
+    title = LineField(max_length=limits.CHECKLIST_TITLE, required=False)
+    items = ItemListField(
+        max_length=limits.CHECKLIST_ITEMS,
+        required=False,
+        help_text="Items to add or change. Items that are not listed are kept.",
+    )
+    deleted_item_ids = IdListField(max_length=limits.CHECKLIST_ITEMS, required=False)
+    item_order = IdListField(
+        max_length=limits.CHECKLIST_ITEMS,
+        required=False,
+        help_text="Item ids in their new order. Items that are not listed follow them.",
+    )
+
+
+class ChecklistItemUpdateSerializer(InputSerializer):
+    done = serializers.BooleanField()

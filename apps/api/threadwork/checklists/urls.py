@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from threadwork.checklists import views
+
+urlpatterns = [
+    path("sessions/<uuid:session_id>/checklists", views.ChecklistListView.as_view()),
+    path("checklists/<uuid:checklist_id>", views.ChecklistView.as_view()),
+    path("checklists/<uuid:checklist_id>/items/<uuid:item_id>", views.ChecklistItemView.as_view()),
+]

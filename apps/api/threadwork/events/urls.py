@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from threadwork.events import views
+
+urlpatterns = [
+    path("sessions/<uuid:session_id>/events", views.EventListView.as_view()),
+    path("events/<uuid:event_id>", views.EventView.as_view()),
+]

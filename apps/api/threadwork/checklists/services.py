@@ -1,0 +1,98 @@
+from collections.abc import Collection, Sequence
+from typing import NotRequired, TypedDict
+from uuid import UUID, uuid4
+
+from threadwork.accounts.models import User
+from threadwork.chat.cards import detach_card, post_card
+from threadwork.checklists.models import Checklist, ChecklistItem
+from threadwork.checklists.serializers import ChecklistSerializer
+from threadwork.core import limits
+from threadwork.core.errors import ApplicationError
+from threadwork.sessions.models import Level, Tombstone
+from threadwork.sessions.writes import lock_item, lock_session
+
+
+class ItemInput(TypedDict):
+    id: NotRequired[UUID]
+    text: str
+    done: NotRequired[bool]
+
+
+def create_checklist(
+    *,
+    user: User,
+    session_id: UUID,
+    title: str,
+    items: Sequence[ItemInput] = (),
+    checklist_id: UUID | None = None,
+) -> Checklist:
+    with lock_session(user, session_id, Level.EDIT) as write:
+        if existing := write.find_repeat(Checklist, checklist_id):
+            return existing
+        checklist = Checklist(id=checklist_id or uuid4(), creator=user, title=title)
+        # The items' foreign key is checked at commit, so they can precede their checklist.
+        checklist.loaded_items = _save_items(checklist, items=items)
+        post_card(write, checklist, ChecklistSerializer, preview=title)
+        return checklist
+
+
+def update_checklist(
+    *,
+    user: User,
+    checklist_id: UUID,
+    title: str | None = None,
+    items: Sequence[ItemInput] = (),
+    deleted_item_ids: Collection[UUID] = (),
+    item_order: Sequence[UUID] = (),
+) -> Checklist:
+    """Apply a diff, so that concurrent changes to other items and fields are kept."""
+    with lock_item(user, Checklist, checklist_id, Level.EDIT) as (write, checklist):
+        checklist.title = title or checklist.title
+        checklist.items.filter(id__in=deleted_item_ids).delete()
+        checklist.loaded_items = _save_items(checklist, items=items, item_order=item_order)
+        write.save_item(checklist, ChecklistSerializer)
+        return checklist
+
+
+def set_item_done(*, user: User, checklist_id: UUID, item_id: UUID, done: bool) -> Checklist:
+    with lock_item(user, Checklist, checklist_id, Level.COMMENT) as (write, checklist):
+        checklist.loaded_items = list(checklist.items.all())
+        item = next((item for item in checklist.loaded_items if item.id == item_id), None)
+        if item is None:
+            raise ApplicationError.not_found("This item was deleted.")
+        if item.done != done:
+            item.done = done
+            item.save(update_fields=["done"])
+            write.save_item(checklist, ChecklistSerializer)
+        return checklist
+
+
+def delete_checklist(*, user: User, checklist_id: UUID) -> Tombstone:
+    with lock_item(user, Checklist, checklist_id, Level.EDIT) as (write, checklist):
+        detach_card(write, message_id=checklist.message_id)
+        return write.delete_item(checklist)
+
+
+def _save_items(
+    checklist: Checklist, *, items: Sequence[ItemInput], item_order: Sequence[UUID] = ()
+) -> list[ChecklistItem]:
+    """Upsert `items` and sort by `item_order`. Returns all of the checklist's items in order."""
+    stored_rows = list(checklist.items.all())
+    rows = {row.id: row for row in stored_rows}
+    for item in items:
+        item_id = item.get("id") or uuid4()
+        row = rows.setdefault(item_id, ChecklistItem(id=item_id, checklist=checklist))
+        row.text = item["text"]
+        row.done = item.get("done", row.done)
+    if len(rows) > limits.CHECKLIST_ITEMS:
+        message = f"A checklist holds at most {limits.CHECKLIST_ITEMS} items."
+        raise ApplicationError.for_field("items", message)
+
+    indexes = {item_id: index for index, item_id in enumerate(item_order)}
+    ordered_rows = sorted(rows.values(), key=lambda row: indexes.get(row.id, len(indexes)))
+    for order, row in enumerate(ordered_rows):
+        row.order = order
+    ChecklistItem.objects.bulk_update(stored_rows, ["text", "done", "order"])
+    # A plain insert: the id of another checklist's item is a conflict, never an overwrite.
+    ChecklistItem.objects.bulk_create(list(rows.values())[len(stored_rows) :])
+    return ordered_rows

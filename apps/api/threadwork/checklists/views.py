@@ -1,0 +1,84 @@
+from uuid import UUID
+
+from drf_spectacular.utils import extend_schema
+from rest_framework.request import Request
+from rest_framework.response import Response
+
+from threadwork.accounts.base_views import SignedInView
+from threadwork.checklists.models import Checklist
+from threadwork.checklists.selectors import list_checklists
+from threadwork.checklists.serializers import (
+    ChecklistCreateSerializer,
+    ChecklistItemUpdateSerializer,
+    ChecklistPageSerializer,
+    ChecklistSerializer,
+    ChecklistUpdateSerializer,
+)
+from threadwork.checklists.services import (
+    create_checklist,
+    delete_checklist,
+    set_item_done,
+    update_checklist,
+)
+from threadwork.core.pagination import PageQuerySerializer
+from threadwork.sessions.access import get_item
+from threadwork.sessions.serializers import DeletionSerializer
+
+
+class ChecklistListView(SignedInView):
+    @extend_schema(
+        operation_id="list_checklists",
+        parameters=[PageQuerySerializer],
+        responses=ChecklistPageSerializer,
+    )
+    def get(self, request: Request, session_id: UUID) -> Response:
+        query = PageQuerySerializer.parse(request.query_params)
+        page = list_checklists(user=self.user, session_id=session_id, **query)
+        return Response(ChecklistPageSerializer.serialize(page))
+
+    @extend_schema(
+        operation_id="create_checklist",
+        request=ChecklistCreateSerializer,
+        responses={201: ChecklistSerializer},
+    )
+    def post(self, request: Request, session_id: UUID) -> Response:
+        fields = ChecklistCreateSerializer.parse(request.data)
+        checklist = create_checklist(user=self.user, session_id=session_id, **fields)
+        return Response(ChecklistSerializer.serialize(checklist), status=201)
+
+
+class ChecklistView(SignedInView):
+    @extend_schema(operation_id="get_checklist", responses=ChecklistSerializer)
+    def get(self, request: Request, checklist_id: UUID) -> Response:
+        checklist = get_item(self.user, Checklist.objects.all(), checklist_id)
+        return Response(ChecklistSerializer.serialize(checklist))
+
+    @extend_schema(
+        operation_id="update_checklist",
+        request=ChecklistUpdateSerializer,
+        responses=ChecklistSerializer,
+    )
+    def patch(self, request: Request, checklist_id: UUID) -> Response:
+        # Not `partial`, which would also make the `text` of each item optional.
+        changes = ChecklistUpdateSerializer.parse(request.data)
+        checklist = update_checklist(user=self.user, checklist_id=checklist_id, **changes)
+        return Response(ChecklistSerializer.serialize(checklist))
+
+    @extend_schema(operation_id="delete_checklist", responses={200: DeletionSerializer})
+    def delete(self, request: Request, checklist_id: UUID) -> Response:
+        deletion = delete_checklist(user=self.user, checklist_id=checklist_id)
+        return Response(DeletionSerializer.serialize(deletion))
+
+
+class ChecklistItemView(SignedInView):
+    @extend_schema(
+        operation_id="update_checklist_item",
+        request=ChecklistItemUpdateSerializer,
+        responses=ChecklistSerializer,
+    )
+    def patch(self, request: Request, checklist_id: UUID, item_id: UUID) -> Response:
+        fields = ChecklistItemUpdateSerializer.parse(request.data)
+        checklist = set_item_done(
+            user=self.user, checklist_id=checklist_id, item_id=item_id, **fields
+        )
+        return Response(ChecklistSerializer.serialize(checklist))

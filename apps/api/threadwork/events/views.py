@@ -1,0 +1,57 @@
+from uuid import UUID
+
+from drf_spectacular.utils import extend_schema
+from rest_framework.request import Request
+from rest_framework.response import Response
+
+from threadwork.accounts.base_views import SignedInView
+from threadwork.events.models import Event
+from threadwork.events.selectors import list_events
+from threadwork.events.serializers import (
+    EventCreateSerializer,
+    EventPageSerializer,
+    EventQuerySerializer,
+    EventSerializer,
+    EventUpdateSerializer,
+)
+from threadwork.events.services import create_event, delete_event, update_event
+from threadwork.sessions.access import get_item
+from threadwork.sessions.serializers import DeletionSerializer
+
+
+class EventListView(SignedInView):
+    @extend_schema(
+        operation_id="list_events", parameters=[EventQuerySerializer], responses=EventPageSerializer
+    )
+    def get(self, request: Request, session_id: UUID) -> Response:
+        query = EventQuerySerializer.parse(request.query_params)
+        page = list_events(user=self.user, session_id=session_id, **query)
+        return Response(EventPageSerializer.serialize(page))
+
+    @extend_schema(
+        operation_id="create_event", request=EventCreateSerializer, responses={201: EventSerializer}
+    )
+    def post(self, request: Request, session_id: UUID) -> Response:
+        fields = EventCreateSerializer.parse(request.data)
+        event = create_event(user=self.user, session_id=session_id, **fields)
+        return Response(EventSerializer.serialize(event), status=201)
+
+
+class EventView(SignedInView):
+    @extend_schema(operation_id="get_event", responses=EventSerializer)
+    def get(self, request: Request, event_id: UUID) -> Response:
+        event = get_item(self.user, Event.objects.all(), event_id)
+        return Response(EventSerializer.serialize(event))
+
+    @extend_schema(
+        operation_id="update_event", request=EventUpdateSerializer, responses=EventSerializer
+    )
+    def patch(self, request: Request, event_id: UUID) -> Response:
+        changes = EventUpdateSerializer.parse(request.data, partial=True)
+        event = update_event(user=self.user, event_id=event_id, **changes)
+        return Response(EventSerializer.serialize(event))
+
+    @extend_schema(operation_id="delete_event", responses={200: DeletionSerializer})
+    def delete(self, request: Request, event_id: UUID) -> Response:
+        deletion = delete_event(user=self.user, event_id=event_id)
+        return Response(DeletionSerializer.serialize(deletion))
