@@ -3,6 +3,73 @@ info:
   title: Threadwork API
   version: 1.0.0
 paths:
+  /access-requests:
+    get:
+      operationId: listAccessRequests
+      description: The base of every view that requires a token.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+      tags:
+      - access-requests
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AccessRequestPage'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /access-requests/{requestId}:
+    patch:
+      operationId: decideAccessRequest
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: requestId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - access-requests
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedAccessDecisionRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AccessRequest'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /accounts:
     get:
       operationId: listAccounts
@@ -30,6 +97,67 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/AccountPage'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /accounts/{accountId}/labels:
+    get:
+      operationId: listLabels
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: accountId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - accounts
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LabelPage'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: createLabel
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: accountId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - accounts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LabelCreateRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Label'
           description: ''
         4XX:
           description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
@@ -340,6 +468,62 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /grants/{grantId}:
+    patch:
+      operationId: updateGrant
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: grantId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - grants
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedGrantUpdateRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Grant'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: deleteGrant
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: grantId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - grants
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /health:
     get:
       operationId: getHealth
@@ -353,6 +537,62 @@ paths:
               schema:
                 $ref: '#/components/schemas/Health'
           description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /labels/{labelId}:
+    patch:
+      operationId: updateLabel
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: labelId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - labels
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedLabelUpdateRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Label'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: deleteLabel
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: labelId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - labels
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
         4XX:
           description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
           content:
@@ -607,6 +847,162 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+    patch:
+      operationId: updateSession
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: sessionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sessions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedSessionEditRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: deleteSession
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: sessionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sessions
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sessions/{sessionId}/access-requests:
+    get:
+      operationId: listSessionAccessRequests
+      description: The base of every view that requires a token.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+      - in: path
+        name: sessionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sessions
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AccessRequestPage'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: createAccessRequest
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: sessionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sessions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AccessRequestCreateRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AccessRequest'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sessions/{sessionId}/access-requests/mine:
+    get:
+      operationId: getOwnAccessRequest
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: sessionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sessions
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OwnAccessRequest'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /sessions/{sessionId}/changes:
     get:
       operationId: getChanges
@@ -798,7 +1194,62 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /sessions/{sessionId}/grant-targets:
+    get:
+      operationId: listGrantTargets
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: sessionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sessions
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GrantTargetPage'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /sessions/{sessionId}/grants:
+    get:
+      operationId: listGrants
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: sessionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sessions
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GrantPage'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
     post:
       operationId: createGrant
       description: The base of every view that requires a token.
@@ -1023,6 +1474,78 @@ paths:
                 $ref: '#/components/schemas/Error'
 components:
   schemas:
+    AccessDecisionState:
+      enum:
+      - approved
+      - denied
+      type: string
+    AccessRequest:
+      type: object
+      description: |-
+        Serializes an object or a dict to JSON primitives.
+
+        DRF copies and binds every field per serializer instance; this class does so once per class.
+        Hence there is no `context`, and a `source` is an attribute path, never a method.
+      properties:
+        id:
+          type: string
+          format: uuid
+        sessionId:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+        level:
+          $ref: '#/components/schemas/GrantLevel'
+        note:
+          type: string
+        state:
+          $ref: '#/components/schemas/AccessRequestState'
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - createdAt
+      - id
+      - level
+      - note
+      - sessionId
+      - state
+      - userId
+    AccessRequestCreateRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        level:
+          $ref: '#/components/schemas/GrantLevel'
+        note:
+          type: string
+          maxLength: 500
+      required:
+      - level
+    AccessRequestPage:
+      type: object
+      description: Base of paginated lists. A subclass declares `results`.
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/AccessRequest'
+      required:
+      - nextCursor
+      - results
+    AccessRequestState:
+      enum:
+      - pending
+      - approved
+      - denied
+      type: string
     AccessRequestUpdate:
       type: object
       description: |-
@@ -1546,6 +2069,56 @@ components:
       - comment
       - edit
       type: string
+    GrantPage:
+      type: object
+      description: Base of paginated lists. A subclass declares `results`.
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Grant'
+      required:
+      - nextCursor
+      - results
+    GrantTarget:
+      type: object
+      description: |-
+        Serializes an object or a dict to JSON primitives.
+
+        DRF copies and binds every field per serializer instance; this class does so once per class.
+        Hence there is no `context`, and a `source` is an attribute path, never a method.
+      properties:
+        targetType:
+          $ref: '#/components/schemas/TargetType'
+        targetId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        memberCount:
+          type: integer
+      required:
+      - memberCount
+      - name
+      - targetId
+      - targetType
+    GrantTargetPage:
+      type: object
+      description: Base of paginated lists. A subclass declares `results`.
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/GrantTarget'
+      required:
+      - nextCursor
+      - results
     Health:
       type: object
       description: |-
@@ -1596,6 +2169,37 @@ components:
       - color
       - id
       - name
+    LabelCreateRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 40
+        color:
+          type: string
+          minLength: 1
+          pattern: ^#[0-9a-fA-F]{6}$
+        id:
+          type: string
+          format: uuid
+      required:
+      - color
+      - name
+    LabelPage:
+      type: object
+      description: Base of paginated lists. A subclass declares `results`.
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Label'
+      required:
+      - nextCursor
+      - results
     Level:
       enum:
       - read
@@ -1872,6 +2476,29 @@ components:
       - body
       - id
       - sessionId
+    OwnAccessRequest:
+      type: object
+      description: |-
+        Serializes an object or a dict to JSON primitives.
+
+        DRF copies and binds every field per serializer instance; this class does so once per class.
+        Hence there is no `context`, and a `source` is an attribute path, never a method.
+      properties:
+        request:
+          allOf:
+          - $ref: '#/components/schemas/AccessRequest'
+          nullable: true
+      required:
+      - request
+    PatchedAccessDecisionRequest:
+      type: object
+      properties:
+        state:
+          $ref: '#/components/schemas/AccessDecisionState'
+        level:
+          allOf:
+          - $ref: '#/components/schemas/GrantLevel'
+          description: Defaults to the requested level.
     PatchedChecklistItemUpdateRequest:
       type: object
       properties:
@@ -1922,6 +2549,22 @@ components:
         notes:
           type: string
           maxLength: 10000
+    PatchedGrantUpdateRequest:
+      type: object
+      properties:
+        level:
+          $ref: '#/components/schemas/GrantLevel'
+    PatchedLabelUpdateRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 40
+        color:
+          type: string
+          minLength: 1
+          pattern: ^#[0-9a-fA-F]{6}$
     PatchedMeUpdateRequest:
       type: object
       properties:
@@ -1949,6 +2592,28 @@ components:
             type: string
             format: uuid
           maxItems: 200
+    PatchedSessionEditRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 80
+        type:
+          $ref: '#/components/schemas/SessionType'
+        description:
+          type: string
+          maxLength: 2000
+        labelIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 20
+        status:
+          $ref: '#/components/schemas/SessionStatus'
+        archived:
+          type: boolean
     Person:
       type: object
       description: |-

@@ -84,6 +84,7 @@ RATE_LIMITS = {
     "typing": (300, 60),
     "sign_in_code": (60, 3600),
     "sign_in": (120, 3600),
+    "access_request": (20, 3600),
     "join_account": (20, 3600),
 }
 
@@ -125,6 +126,7 @@ SPECTACULAR_SETTINGS = {
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
     "ENUM_ADD_EXPLICIT_BLANK_NULL_CHOICE": False,
     "ENUM_NAME_OVERRIDES": {
+        "AccessDecisionState": "threadwork.sharing.serializers.DECISIONS",
         "AccessRequestState": "threadwork.sessions.models.AccessRequestState",
         "Approval": "threadwork.tasks.models.Approval",
         "GrantLevel": "threadwork.sessions.serializers.GRANT_LEVEL_NAMES",

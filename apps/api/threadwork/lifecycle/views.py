@@ -1,5 +1,3 @@
-from uuid import UUID
-
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
@@ -7,8 +5,6 @@ from rest_framework.response import Response
 from threadwork.accounts.base_views import SignedInView
 from threadwork.accounts.serializers import MeSerializer, MeUpdateSerializer
 from threadwork.lifecycle.profiles import update_profile
-from threadwork.overview.serializers import SessionSerializer
-from threadwork.overview.session_summaries import get_session_summary
 
 
 class MeView(SignedInView):
@@ -20,10 +16,3 @@ class MeView(SignedInView):
     def patch(self, request: Request) -> Response:
         fields = MeUpdateSerializer.parse(request.data, partial=True)
         return Response(MeSerializer.serialize(update_profile(user=self.user, **fields)))
-
-
-class SessionView(SignedInView):
-    @extend_schema(operation_id="get_session", responses=SessionSerializer)
-    def get(self, request: Request, session_id: UUID) -> Response:
-        session = get_session_summary(user=self.user, session_id=session_id)
-        return Response(SessionSerializer.serialize(session))

@@ -165,7 +165,11 @@ class SessionAccess(models.Model):
 
 
 class AccessRequest(BaseModel):
-    session = models.ForeignKey(Session, models.CASCADE, related_name="access_requests")
+    # No database constraint: a request for an unknown id is stored like any other, so that the
+    # requester cannot tell which sessions exist.
+    session = models.ForeignKey(
+        Session, models.CASCADE, related_name="access_requests", db_constraint=False
+    )
     user = models.ForeignKey(User, models.CASCADE, related_name="access_requests")
     level = models.PositiveSmallIntegerField(choices=Level)
     note = models.TextField(default="")

@@ -5,7 +5,7 @@ from rest_framework import serializers
 
 from threadwork.accounts.serializers import UserSerializer
 from threadwork.core import limits
-from threadwork.core.fields import IdListField, LineField, TextField
+from threadwork.core.fields import ColorField, IdListField, LineField, TextField
 from threadwork.core.serializers import InputSerializer, OutputSerializer, PageSerializer
 from threadwork.sessions.models import (
     AccessRequestState,
@@ -123,3 +123,25 @@ class SessionCreateSerializer(InputSerializer):
     type = serializers.ChoiceField(SessionType.choices, source="session_type")
     description = TextField(max_length=limits.SESSION_DESCRIPTION, required=False, allow_blank=True)
     label_ids = IdListField(max_length=limits.SESSION_LABELS, required=False)
+
+
+class SessionEditSerializer(InputSerializer):
+    name = LineField(max_length=limits.SESSION_NAME)
+    type = serializers.ChoiceField(SessionType.choices, source="session_type")
+    description = TextField(max_length=limits.SESSION_DESCRIPTION, allow_blank=True)
+    label_ids = IdListField(max_length=limits.SESSION_LABELS)
+    status = serializers.ChoiceField(SessionStatus.choices)
+    archived = serializers.BooleanField()
+
+
+class LabelPageSerializer(PageSerializer):
+    results = LabelSerializer(many=True)
+
+
+class LabelUpdateSerializer(InputSerializer):
+    name = LineField(max_length=limits.LABEL_NAME)
+    color = ColorField()
+
+
+class LabelCreateSerializer(LabelUpdateSerializer):
+    id = serializers.UUIDField(required=False, source="label_id")

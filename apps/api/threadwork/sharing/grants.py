@@ -1,12 +1,45 @@
+from collections.abc import Iterator
+from contextlib import contextmanager
+from dataclasses import dataclass
 from uuid import UUID, uuid4
+
+from django.db.models import Count, QuerySet
 
 from threadwork.accounts.models import AccountMember, Team, User
 from threadwork.core.errors import ApplicationError
-from threadwork.core.idempotency import find_repeat
-from threadwork.notifications.models import NotificationKind
-from threadwork.notifications.services import create_notifications
+from threadwork.core.idempotency import find_repeat, retire_ids
+from threadwork.sessions.access import get_session, require_unarchived
 from threadwork.sessions.models import Grant, Level, Session, TargetType
-from threadwork.sessions.writes import lock_session
+from threadwork.sessions.writes import SessionWrite, lock_session
+from threadwork.sharing.access_changes import apply_access_change
+
+
+@dataclass
+class GrantTarget:
+    target_type: TargetType
+    target_id: UUID
+    name: str
+    member_count: int = 1
+
+
+def list_grants(*, user: User, session_id: UUID) -> QuerySet[Grant]:
+    return get_session(user, session_id, Level.OWNER).grants.order_by("created_at", "id")
+
+
+def list_grant_targets(*, user: User, session_id: UUID) -> list[GrantTarget]:
+    """The session's account, its teams, and its members other than the owner."""
+    account = get_session(user, session_id, Level.OWNER).account
+    teams = account.teams.annotate(member_count=Count("members")).order_by("name", "id")
+    members = list(User.objects.filter(memberships__account=account).order_by("display_name", "id"))
+    return [
+        GrantTarget(TargetType.ACCOUNT, account.id, account.name, len(members)),
+        *(GrantTarget(TargetType.TEAM, team.id, team.name, team.member_count) for team in teams),
+        *(
+            GrantTarget(TargetType.USER, member.id, member.display_name)
+            for member in members
+            if member.id != user.id
+        ),
+    ]
 
 
 def create_grant(
@@ -30,10 +63,38 @@ def create_grant(
             raise ApplicationError.for_field("targetId", message, code="conflict")
 
         grant = write.session.grants.create(id=grant_id or uuid4(), level=level, **target)
-        previous_levels = write.refresh_access()
-        gained_user_ids = write.levels.keys() - previous_levels.keys()
-        create_notifications(write, kind=NotificationKind.SHARED, user_ids=gained_user_ids)
+        apply_access_change(write)
         return grant
+
+
+def update_grant(*, user: User, grant_id: UUID, level: Level) -> Grant:
+    with _lock_grant(user, grant_id) as (write, grant):
+        if level > grant.level:
+            require_unarchived(write.session)
+        grant.level = level
+        grant.save(update_fields=["level"])
+        apply_access_change(write)
+        return grant
+
+
+def delete_grant(*, user: User, grant_id: UUID) -> None:
+    with _lock_grant(user, grant_id) as (write, grant):
+        retire_ids([grant.id])
+        grant.delete()
+        apply_access_change(write)
+
+
+@contextmanager
+def _lock_grant(user: User, grant_id: UUID) -> Iterator[tuple[SessionWrite, Grant]]:
+    matches = Grant.objects.filter(id=grant_id)
+    session_id = matches.values_list("session_id", flat=True).first()
+    if session_id is None:
+        raise ApplicationError.not_found()
+    with lock_session(user, session_id, Level.OWNER, allow_archived=True) as write:
+        grant = matches.first()
+        if grant is None:
+            raise ApplicationError.not_found()
+        yield write, grant
 
 
 def _is_valid_target(session: Session, target_type: str, target_id: UUID) -> bool:

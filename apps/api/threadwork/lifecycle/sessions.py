@@ -1,0 +1,119 @@
+from collections.abc import Sequence
+from uuid import UUID
+
+from threadwork.accounts.models import User
+from threadwork.chat.cards import post_card
+from threadwork.chat.services import post_system_message
+from threadwork.core.errors import ApplicationError
+from threadwork.core.idempotency import retire_ids
+from threadwork.events.models import Event
+from threadwork.files.deletion import delete_stored_bytes
+from threadwork.files.models import FileItem, Folder
+from threadwork.files.serializers import FileItemSerializer
+from threadwork.notifications.models import NotificationKind
+from threadwork.notifications.services import create_notifications, publish_feed_update
+from threadwork.sessions.models import Level, Session, SessionStatus, SessionType
+from threadwork.sessions.serializers import SessionDeletionReason
+from threadwork.sessions.services import save_session, set_labels
+from threadwork.sessions.writes import SessionWrite, lock_session
+from threadwork.tasks.models import Section, Task
+
+_STATUS_PHRASES: dict[str, str] = {
+    SessionStatus.ACTIVE: "marked this session as active",
+    SessionStatus.ON_HOLD: "put this session on hold",
+    SessionStatus.DONE: "marked this session as done",
+}
+
+
+def update_session(
+    *,
+    user: User,
+    session_id: UUID,
+    name: str | None = None,
+    description: str | None = None,
+    label_ids: Sequence[UUID] | None = None,
+    session_type: str | None = None,
+    status: str | None = None,
+    archived: bool | None = None,
+) -> None:
+    """Each field that differs from its current value posts a system message."""
+    with lock_session(user, session_id, Level.OWNER, allow_archived=archived is False) as write:
+        session = write.session
+        initial_revision = session.revision
+        if archived is not None and archived != session.archived:
+            session.archived = archived
+            verb = "archived" if archived else "unarchived"
+            post_system_message(write, phrase=f"{verb} this session")
+        if name is not None and name != session.name:
+            session.name = name
+            post_system_message(write, phrase=f"renamed this session to “{name}”")
+        if description is not None and description != session.description:
+            session.description = description
+            verb = "updated" if description else "removed"
+            post_system_message(write, phrase=f"{verb} the description")
+        if label_ids is not None and set(label_ids) != _get_label_ids(session):
+            set_labels(write, label_ids=label_ids)
+            post_system_message(write, phrase="updated the labels")
+        if session_type is not None and session_type != session.type:
+            _convert_session(write, session_type=SessionType(session_type))
+        if status is not None and status != session.status:
+            _change_status(write, status=status)
+        if session.revision != initial_revision:
+            save_session(write)
+
+
+def delete_session(*, user: User, session_id: UUID) -> None:
+    with lock_session(user, session_id, Level.OWNER, allow_archived=True) as write:
+        destroy_session(write)
+
+
+def destroy_session(write: SessionWrite) -> None:
+    """Delete a locked session with all of its content. Stored bytes go after commit."""
+    session = write.session
+    delete_stored_bytes(FileItem.objects.filter(session=session))
+    write.publish_session_delete(write.levels, SessionDeletionReason.DELETED)
+    publish_feed_update(user_ids=write.levels)
+    retire_ids([session.id])
+    # Unlike `session.delete()`, this keeps `session.id`, which the lock still needs.
+    Session.objects.filter(id=session.id).delete()
+
+
+def _get_label_ids(session: Session) -> set[UUID]:
+    return set(session.session_labels.values_list("label_id", flat=True))
+
+
+def _change_status(write: SessionWrite, *, status: str) -> None:
+    write.session.status = status
+    post_system_message(write, phrase=_STATUS_PHRASES[status])
+    create_notifications(
+        write, kind=NotificationKind.STATUS_CHANGED, user_ids=write.levels, preview=status
+    )
+
+
+def _convert_session(write: SessionWrite, *, session_type: SessionType) -> None:
+    if session_type == SessionType.CHAT:
+        _require_no_tasks_or_events(write.session)
+        _remove_sections_and_folders(write)
+    write.session.type = session_type
+    post_system_message(write, phrase=f"converted this to a {session_type.label} session")
+
+
+def _require_no_tasks_or_events(session: Session) -> None:
+    counts = {
+        "task": Task.objects.filter(session=session).count(),
+        "event": Event.objects.filter(session=session).count(),
+    }
+    items = [f"{count} {noun}{'s' if count > 1 else ''}" for noun, count in counts.items() if count]
+    if items:
+        message = f"A Chat session has no tasks or events. Delete the {' and '.join(items)} first."
+        raise ApplicationError.for_field("type", message, code="has_tasks_or_events")
+
+
+def _remove_sections_and_folders(write: SessionWrite) -> None:
+    """A Chat session has no file browser, so each file needs a message to stay reachable."""
+    files = FileItem.objects.filter(session=write.session)
+    write.update_items(files.exclude(folder=None), folder=None)
+    write.delete_items(Folder.objects.all())
+    write.delete_items(Section.objects.all())
+    for file in files.filter(message=None).order_by("created_at", "id"):
+        post_card(write, file, FileItemSerializer, preview=file.name)

@@ -1,0 +1,81 @@
+"""An account's labels, which any of its members manages."""
+
+from uuid import UUID, uuid4
+
+from django.db import transaction
+from django.db.models import QuerySet
+from django.db.models.functions import Lower
+
+from threadwork.accounts.models import Account, User
+from threadwork.accounts.services import publish_account_update
+from threadwork.core.errors import ApplicationError
+from threadwork.core.idempotency import find_repeat, retire_ids
+from threadwork.sessions.models import Label, Session
+from threadwork.sessions.writes import lock_sessions
+
+
+def list_labels(*, user: User, account_id: UUID) -> QuerySet[Label]:
+    return _get_account(user, account_id).labels.order_by(Lower("name"))
+
+
+@transaction.atomic
+def create_label(
+    *, user: User, account_id: UUID, name: str, color: str, label_id: UUID | None = None
+) -> Label:
+    account = _get_account(user, account_id)
+    if existing := find_repeat(Label, label_id, account_id=account.id):
+        return existing
+    label = Label(id=label_id or uuid4(), account=account, name=name, color=color)
+    _require_unique_name(label)
+    label.save()
+    publish_account_update(account.id)
+    return label
+
+
+@transaction.atomic
+def update_label(*, user: User, label_id: UUID, **fields: str) -> Label:
+    """`fields` holds `name`, `color` or both."""
+    label = _get_label(user, label_id)
+    _publish_label_change(label)
+    for field, value in fields.items():
+        setattr(label, field, value)
+    _require_unique_name(label)
+    Label.objects.filter(id=label.id).update(**fields)
+    return label
+
+
+@transaction.atomic
+def delete_label(*, user: User, label_id: UUID) -> None:
+    label = _get_label(user, label_id)
+    _publish_label_change(label)
+    retire_ids([label.id])
+    label.delete()
+
+
+def _get_account(user: User, account_id: UUID) -> Account:
+    account = Account.objects.filter(id=account_id, members__user=user).first()
+    if account is None:
+        raise ApplicationError.not_found()
+    return account
+
+
+def _get_label(user: User, label_id: UUID) -> Label:
+    label = Label.objects.filter(id=label_id, account__members__user=user).first()
+    if label is None:
+        raise ApplicationError.not_found()
+    return label
+
+
+def _require_unique_name(label: Label) -> None:
+    others = Label.objects.filter(account_id=label.account_id).exclude(id=label.id)
+    if others.filter(name__iexact=label.name).exists():
+        message = "A label with this name already exists."
+        raise ApplicationError.for_field("name", message, code="conflict")
+
+
+def _publish_label_change(label: Label) -> None:
+    """Sessions embed their labels, so each one that has `label` gets a new revision."""
+    with lock_sessions(Session.objects.filter(session_labels__label=label)) as writes:
+        for write in writes:
+            write.publish_session_update()
+    publish_account_update(label.account_id)

@@ -1,0 +1,82 @@
+from uuid import UUID
+
+from django.db.models import QuerySet
+from drf_spectacular.utils import extend_schema
+from rest_framework.request import Request
+from rest_framework.response import Response
+
+from threadwork.accounts.base_views import SignedInView
+from threadwork.core.pagination import PageQuerySerializer, paginate
+from threadwork.sessions.models import AccessRequest
+from threadwork.sessions.serializers import AccessRequestSerializer
+from threadwork.sharing.access_requests import (
+    create_access_request,
+    decide_access_request,
+    find_own_request,
+    list_pending_requests,
+    list_session_requests,
+)
+from threadwork.sharing.serializers import (
+    AccessDecisionSerializer,
+    AccessRequestCreateSerializer,
+    AccessRequestPageSerializer,
+    OwnAccessRequestSerializer,
+)
+
+
+def _create_page_response(request: Request, access_requests: QuerySet[AccessRequest]) -> Response:
+    query = PageQuerySerializer.parse(request.query_params)
+    page = paginate(access_requests, ordering=["-created_at", "-id"], **query)
+    return Response(AccessRequestPageSerializer.serialize(page))
+
+
+class PendingRequestListView(SignedInView):
+    @extend_schema(
+        operation_id="list_access_requests",
+        parameters=[PageQuerySerializer],
+        responses=AccessRequestPageSerializer,
+    )
+    def get(self, request: Request) -> Response:
+        return _create_page_response(request, list_pending_requests(user=self.user))
+
+
+class SessionRequestListView(SignedInView):
+    throttle_scope = "access_request"
+
+    @extend_schema(
+        operation_id="list_session_access_requests",
+        parameters=[PageQuerySerializer],
+        responses=AccessRequestPageSerializer,
+    )
+    def get(self, request: Request, session_id: UUID) -> Response:
+        access_requests = list_session_requests(user=self.user, session_id=session_id)
+        return _create_page_response(request, access_requests)
+
+    @extend_schema(
+        operation_id="create_access_request",
+        request=AccessRequestCreateSerializer,
+        responses={201: AccessRequestSerializer},
+    )
+    def post(self, request: Request, session_id: UUID) -> Response:
+        fields = AccessRequestCreateSerializer.parse(request.data)
+        access_request = create_access_request(user=self.user, session_id=session_id, **fields)
+        return Response(AccessRequestSerializer.serialize(access_request), status=201)
+
+
+class OwnRequestView(SignedInView):
+    @extend_schema(operation_id="get_own_access_request", responses=OwnAccessRequestSerializer)
+    def get(self, request: Request, session_id: UUID) -> Response:
+        access_request = find_own_request(user=self.user, session_id=session_id)
+        return Response(OwnAccessRequestSerializer.serialize({"request": access_request}))
+
+
+class RequestView(SignedInView):
+    @extend_schema(
+        operation_id="decide_access_request",
+        request=AccessDecisionSerializer,
+        responses=AccessRequestSerializer,
+    )
+    def patch(self, request: Request, request_id: UUID) -> Response:
+        fields = AccessDecisionSerializer.parse(request.data)
+        access_request = decide_access_request(user=self.user, request_id=request_id, **fields)
+        return Response(AccessRequestSerializer.serialize(access_request))

@@ -1,0 +1,114 @@
+from uuid import UUID, uuid4
+
+from django.db.models import QuerySet
+
+from threadwork.accounts.models import User
+from threadwork.core.errors import ApplicationError
+from threadwork.core.idempotency import find_repeat
+from threadwork.notifications.models import NotificationKind, RefKind
+from threadwork.notifications.services import create_notifications
+from threadwork.sessions.access import get_session, require_unarchived
+from threadwork.sessions.models import AccessRequest, AccessRequestState, Level, Session
+from threadwork.sessions.writes import SessionWrite, lock_session, lock_sessions
+from threadwork.sharing.access_changes import (
+    apply_access_change,
+    close_request,
+    notify_shared,
+    publish_request_update,
+)
+
+
+def list_pending_requests(*, user: User) -> QuerySet[AccessRequest]:
+    """The requests that `user` can decide: those for the unarchived sessions that they own."""
+    return AccessRequest.objects.filter(
+        state=AccessRequestState.PENDING, session__owner=user, session__archived=False
+    )
+
+
+def list_session_requests(*, user: User, session_id: UUID) -> QuerySet[AccessRequest]:
+    session = get_session(user, session_id, Level.OWNER)
+    return session.access_requests.filter(state=AccessRequestState.PENDING)
+
+
+def find_own_request(*, user: User, session_id: UUID) -> AccessRequest | None:
+    """The latest request that `user` made for `session_id`, in any state."""
+    return user.access_requests.filter(session_id=session_id).order_by("created_at").last()
+
+
+def create_access_request(
+    *, user: User, session_id: UUID, level: Level, note: str = "", request_id: UUID | None = None
+) -> AccessRequest:
+    """A stranger gets the same result whether the session is open, archived or nonexistent."""
+    with lock_sessions(Session.objects.filter(id=session_id), actor_id=user.id) as writes:
+        if existing := find_repeat(
+            AccessRequest, request_id, session_id=session_id, user_id=user.id
+        ):
+            return existing
+        write = writes[0] if writes else None
+        if write and user.id in write.levels:
+            require_unarchived(write.session)
+            if write.levels[user.id] >= level:
+                raise ApplicationError.for_field("level", "You already have this access.")
+
+        request, is_created = user.access_requests.get_or_create(
+            session_id=session_id,
+            state=AccessRequestState.PENDING,
+            defaults={"id": request_id or uuid4(), "level": level, "note": note},
+        )
+        if not is_created:
+            message = "You've already asked for access. The owner hasn't decided yet."
+            raise ApplicationError(message, code="conflict")
+
+        publish_request_update(session_id, user_ids=[user.id])
+        if write and not write.session.archived:
+            _notify_owner(write, request)
+        return request
+
+
+def decide_access_request(
+    *, user: User, request_id: UUID, state: str, level: Level | None = None
+) -> AccessRequest:
+    """Approve at `level`, by default the requested one, or deny."""
+    matches = AccessRequest.objects.filter(id=request_id)
+    session_id = matches.values_list("session_id", flat=True).first()
+    if session_id is None:
+        raise ApplicationError.not_found()
+
+    with lock_session(user, session_id, Level.OWNER) as write:
+        request = matches.first()
+        if request is None:
+            raise ApplicationError.not_found()
+        if request.state == state:
+            return request
+        if request.state != AccessRequestState.PENDING:
+            raise ApplicationError(f"This request was already {request.state}.", code="conflict")
+
+        close_request(write, request, state=state)
+        if state == AccessRequestState.APPROVED:
+            _raise_user_level(write, user_id=request.user_id, level=level or request.level)
+        return request
+
+
+def _notify_owner(write: SessionWrite, request: AccessRequest) -> None:
+    owner_ids = [write.session.owner_id]
+    publish_request_update(write.session.id, user_ids=owner_ids)
+    create_notifications(
+        write,
+        kind=NotificationKind.ACCESS_REQUEST,
+        user_ids=owner_ids,
+        ref_kind=RefKind.ACCESS_REQUEST,
+        ref_id=request.id,
+        preview=request.note,
+    )
+
+
+def _raise_user_level(write: SessionWrite, *, user_id: UUID, level: int) -> None:
+    previous_level = write.levels.get(user_id, 0)
+    if previous_level >= level:
+        message = "They already have this access. Choose a higher level, or deny the request."
+        raise ApplicationError.for_field("level", message)
+    write.session.grants.update_or_create(user_id=user_id, defaults={"level": level})
+    apply_access_change(write)
+    # `apply_access_change` notifies only the users who had no access.
+    if previous_level:
+        notify_shared(write, user_ids=[user_id])

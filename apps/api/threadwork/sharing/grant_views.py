@@ -1,0 +1,60 @@
+from uuid import UUID
+
+from drf_spectacular.utils import extend_schema
+from rest_framework.request import Request
+from rest_framework.response import Response
+
+from threadwork.accounts.base_views import SignedInView
+from threadwork.core.pagination import Page
+from threadwork.sessions.serializers import GrantSerializer
+from threadwork.sharing.grants import (
+    create_grant,
+    delete_grant,
+    list_grant_targets,
+    list_grants,
+    update_grant,
+)
+from threadwork.sharing.serializers import (
+    GrantCreateSerializer,
+    GrantPageSerializer,
+    GrantTargetPageSerializer,
+    GrantUpdateSerializer,
+)
+
+
+class GrantListView(SignedInView):
+    @extend_schema(operation_id="list_grants", responses=GrantPageSerializer)
+    def get(self, request: Request, session_id: UUID) -> Response:
+        grants = list_grants(user=self.user, session_id=session_id)
+        return Response(GrantPageSerializer.serialize(Page(list(grants), None)))
+
+    @extend_schema(
+        operation_id="create_grant", request=GrantCreateSerializer, responses={201: GrantSerializer}
+    )
+    def post(self, request: Request, session_id: UUID) -> Response:
+        fields = GrantCreateSerializer.parse(request.data)
+        grant = create_grant(user=self.user, session_id=session_id, **fields)
+        return Response(GrantSerializer.serialize(grant), status=201)
+
+
+class GrantView(SignedInView):
+    @extend_schema(
+        operation_id="update_grant", request=GrantUpdateSerializer, responses=GrantSerializer
+    )
+    def patch(self, request: Request, grant_id: UUID) -> Response:
+        fields = GrantUpdateSerializer.parse(request.data)
+        grant = update_grant(user=self.user, grant_id=grant_id, **fields)
+        return Response(GrantSerializer.serialize(grant))
+
+    @extend_schema(operation_id="delete_grant", responses={204: None})
+    def delete(self, request: Request, grant_id: UUID) -> Response:
+        delete_grant(user=self.user, grant_id=grant_id)
+        return Response(status=204)
+
+
+class GrantTargetListView(SignedInView):
+    @extend_schema(operation_id="list_grant_targets", responses=GrantTargetPageSerializer)
+    def get(self, request: Request, session_id: UUID) -> Response:
+        targets = list_grant_targets(user=self.user, session_id=session_id)
+        page = {"results": targets, "next_cursor": None}
+        return Response(GrantTargetPageSerializer.serialize(page))
