@@ -22,8 +22,11 @@ def create_user(*, email: str) -> User:
 
 def name_personal_account(*, user: User) -> None:
     """Replace the placeholder name of the user's own account, which others see on joining."""
-    name = f"{user.display_name}'s account"[: limits.ACCOUNT_NAME]
-    user.owned_accounts.filter(is_personal=True, name=UNNAMED_ACCOUNT).update(name=name)
+    account = user.owned_accounts.filter(is_personal=True, name=UNNAMED_ACCOUNT).first()
+    if account is not None:
+        account.name = f"{user.display_name}'s account"[: limits.ACCOUNT_NAME]
+        account.save(update_fields=["name"])
+        publish_account_update(account.id)
 
 
 def publish_account_update(account_id: UUID, *, user_ids: list[UUID] | None = None) -> None:
