@@ -2,4 +2,8 @@ from django.urls import path
 
 from threadwork.chat import views
 
-urlpatterns = [path("sessions/<uuid:session_id>/read", views.ReadMarkerView.as_view())]
+urlpatterns = [
+    path("sessions/<uuid:session_id>/read", views.ReadMarkerView.as_view()),
+    path("messages/<uuid:message_id>/reactions/<str:emoji>", views.ReactionView.as_view()),
+    path("messages/<uuid:message_id>/pin", views.PinView.as_view()),
+]

@@ -4,16 +4,17 @@ from dataclasses import dataclass, field
 from uuid import UUID
 
 from django.contrib.postgres.expressions import ArraySubquery
-from django.db.models import OuterRef, Subquery
+from django.db.models import OuterRef, Q, QuerySet, Subquery
 from django.db.models.functions import JSONObject
 
 from threadwork.accounts.models import User
 from threadwork.chat.models import Message, MessageKind
 from threadwork.checklists.models import Checklist, ChecklistItem
 from threadwork.core.errors import ApplicationError
+from threadwork.core.pagination import paginate
 from threadwork.events.models import Event
 from threadwork.files.models import FileItem
-from threadwork.sessions.access import get_session
+from threadwork.sessions.access import get_item, get_session
 from threadwork.tasks.models import Task
 
 
@@ -62,24 +63,54 @@ def list_messages(
     return create_message_page(results, next_cursor)
 
 
+def list_mentions(
+    *, user: User, session_id: UUID, limit: int = 50, cursor: str | None = None
+) -> MessagePage:
+    session = get_session(user, session_id)
+    mentions = Message.objects.filter(session=session, mentions__contains=[user.id])
+    return _paginate_messages(mentions, limit, cursor)
+
+
+def list_pins(
+    *, user: User, session_id: UUID, limit: int = 50, cursor: str | None = None
+) -> MessagePage:
+    session = get_session(user, session_id)
+    pins = Message.objects.filter(session=session, pinned_at__isnull=False)
+    return _paginate_messages(pins, limit, cursor)
+
+
+def list_replies(
+    *, user: User, message_id: UUID, limit: int = 50, cursor: str | None = None
+) -> MessagePage:
+    message = get_item(user, Message.objects.all(), message_id)
+    return _paginate_messages(Message.objects.filter(reply_to=message), limit, cursor)
+
+
+def _paginate_messages(messages: QuerySet[Message], limit: int, cursor: str | None) -> MessagePage:
+    rows = messages.select_related("reply_to")
+    page = paginate(rows, ordering=["-sequence"], limit=limit, cursor=cursor)
+    return create_message_page(page.results, page.next_cursor)
+
+
 def create_message_page(messages: list[Message], next_cursor: str | None) -> MessagePage:
-    """Add the items of the cards among `messages`, of every kind, in one statement."""
+    """Add the items of the cards among `messages` and the tasks made from them, in one query."""
     page = MessagePage(messages, next_cursor)
     card_ids = [message.id for message in messages if message.ref_id]
-    if not card_ids:
-        return page
+    is_card = Q(id__in=card_ids, ref_id__isnull=False)
+    # A task's card replies to its source message. Both conditions use an index of this table.
+    is_card_of_source = Q(reply_to__in=messages, kind=MessageKind.TASK_CARD)
 
     item_rows = ChecklistItem.objects.filter(checklist=OuterRef("checklist")).values(
         json=JSONObject(id="id", text="text", done="done", order="order")
     )
     cards = (
-        Message.objects.filter(id__in=card_ids, ref_id__isnull=False)
+        Message.objects.filter(is_card | is_card_of_source)
         .select_related("task", "event", "checklist", "file")
         .annotate(checklist_items=ArraySubquery(item_rows))
     )
     for card in cards:
         match card.kind:
-            case MessageKind.TASK_CARD:
+            case MessageKind.TASK_CARD if hasattr(card, "task"):
                 page.tasks.append(card.task)
             case MessageKind.EVENT_CARD:
                 page.events.append(card.event)

@@ -17,7 +17,7 @@ from threadwork.tasks.serializers import SectionSerializer, TaskSerializer
 
 
 class MessagePageSerializer(PageSerializer):
-    """Messages, newest first, with the items of their cards."""
+    """Messages, newest first, with the items of their cards and the tasks made from them."""
 
     results = MessageSerializer(many=True)
     tasks = TaskSerializer(many=True)

@@ -11,9 +11,10 @@ from threadwork.chat.serializers import (
     MessageSerializer,
     MessageUpdateSerializer,
 )
+from threadwork.core.pagination import PageQuerySerializer
 from threadwork.sessions.access import get_item
 from threadwork.sync.changes import get_changes
-from threadwork.sync.message_pages import list_messages
+from threadwork.sync.message_pages import list_mentions, list_messages, list_pins, list_replies
 from threadwork.sync.serializers import (
     ChangesQuerySerializer,
     ChangesSerializer,
@@ -63,6 +64,40 @@ class MessageView(SignedInView):
     def delete(self, request: Request, message_id: UUID) -> Response:
         message = delete_message(user=self.user, message_id=message_id)
         return Response(MessageSerializer.serialize(message))
+
+
+class MentionListView(SignedInView):
+    @extend_schema(
+        operation_id="list_mentions",
+        parameters=[PageQuerySerializer],
+        responses=MessagePageSerializer,
+    )
+    def get(self, request: Request, session_id: UUID) -> Response:
+        query = PageQuerySerializer.parse(request.query_params)
+        page = list_mentions(user=self.user, session_id=session_id, **query)
+        return Response(MessagePageSerializer.serialize(page))
+
+
+class PinListView(SignedInView):
+    @extend_schema(
+        operation_id="list_pins", parameters=[PageQuerySerializer], responses=MessagePageSerializer
+    )
+    def get(self, request: Request, session_id: UUID) -> Response:
+        query = PageQuerySerializer.parse(request.query_params)
+        page = list_pins(user=self.user, session_id=session_id, **query)
+        return Response(MessagePageSerializer.serialize(page))
+
+
+class ReplyListView(SignedInView):
+    @extend_schema(
+        operation_id="list_replies",
+        parameters=[PageQuerySerializer],
+        responses=MessagePageSerializer,
+    )
+    def get(self, request: Request, message_id: UUID) -> Response:
+        query = PageQuerySerializer.parse(request.query_params)
+        page = list_replies(user=self.user, message_id=message_id, **query)
+        return Response(MessagePageSerializer.serialize(page))
 
 
 class ChangesView(SignedInView):
