@@ -1,6 +1,16 @@
-import type { Message } from "../../api/types";
+import { useClient } from "../../client/hooks/useClient";
+import { useUser } from "../../client/hooks/useUser";
+import { getFirstName } from "../../lib/text";
+import { formatPreview, type MessageContent } from "./text/plainText";
+import { useMentionNames } from "./text/useMentionNames";
 
 /** One plain line that names the author, such as "Ben: Pricing is ready". */
-export function useMessagePreview(message: Message | null): string {
-  return message?.body ?? "";
+export function useMessagePreview(message: MessageContent | null): string {
+  const { userId } = useClient();
+  const author = useUser(message?.authorId);
+  const getName = useMentionNames(message?.body ?? "");
+  if (!message) return "";
+  const isOwn = message.authorId === userId;
+  const authorName = isOwn ? "You" : getFirstName(author?.displayName ?? "Someone");
+  return formatPreview(message, authorName, getName);
 }
