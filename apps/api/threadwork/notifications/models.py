@@ -32,6 +32,8 @@ class Notification(BaseModel):
     ref_id = models.UUIDField(null=True)
     # Stored empty for a message: its body can be deleted, so readers join it by `ref_id`.
     preview = models.TextField(default="")
+    # The new SessionStatus for `status_changed`, and the Approval for `approval_decided`.
+    outcome = models.CharField(max_length=16, default="")
     read = models.BooleanField(default=False)
     # The decision from the user's `Device` at creation.
     should_push = models.BooleanField(default=True)
@@ -42,6 +44,11 @@ class Notification(BaseModel):
             models.Index(name="notification_feed", fields=["user", "-created_at", "-id"]),
             models.Index(name="notification_unread", fields=["user"], condition=Q(read=False)),
             models.Index(name="notification_ref", fields=["ref_id"]),
+            models.Index(
+                name="notification_not_emailed",
+                fields=["created_at"],
+                condition=Q(read=False, emailed_at=None),
+            ),
         ]
         constraints = [
             create_choice_constraint("kind", NotificationKind),
@@ -65,5 +72,9 @@ class Device(models.Model):
     # {NotificationKind: bool}. A missing kind is enabled.
     prefs = models.JSONField(default=dict)
 
+    @property
+    def prefs_by_kind(self) -> dict[str, bool]:
+        return {kind: self.prefs.get(kind, True) for kind in NotificationKind.values}
+
     def allows_push(self, kind: str) -> bool:
-        return self.push_enabled and bool(self.prefs.get(kind, True))
+        return self.push_enabled and self.prefs_by_kind[kind]

@@ -1,6 +1,10 @@
-from collections.abc import Iterable
+from collections.abc import Iterable, Mapping
 from uuid import UUID
 
+from django.db import transaction
+
+from threadwork.accounts.models import User
+from threadwork.core.errors import ApplicationError
 from threadwork.core.realtime import publish_event
 from threadwork.notifications.models import Device, Notification, NotificationKind, RefKind
 from threadwork.notifications.serializers import NotificationSerializer
@@ -15,6 +19,7 @@ def create_notifications(
     ref_kind: RefKind | None = None,
     ref_id: UUID | None = None,
     preview: str = "",
+    outcome: str = "",
 ) -> None:
     """Notify those of `user_ids` who have access, except the actor, in two statements."""
     # A reminder comes from the clock, not from a person.
@@ -34,6 +39,7 @@ def create_notifications(
             ref_kind=ref_kind,
             ref_id=ref_id,
             preview="" if ref_kind == RefKind.MESSAGE else preview,
+            outcome=outcome,
             should_push=user_id not in muted_user_ids,
         )
         for user_id in recipient_ids
@@ -47,3 +53,33 @@ def create_notifications(
 def publish_feed_update(*, user_ids: Iterable[UUID]) -> None:
     """Make `user_ids` refetch their notifications."""
     publish_event("notification:update", {}, user_ids=user_ids)
+
+
+def mark_notification_read(*, user: User, notification_id: UUID) -> None:
+    if not Notification.objects.filter(user=user, id=notification_id).update(read=True):
+        raise ApplicationError.not_found()
+    publish_feed_update(user_ids=[user.id])
+
+
+def mark_all_notifications_read(*, user: User) -> None:
+    if Notification.objects.filter(user=user, read=False).update(read=True):
+        publish_feed_update(user_ids=[user.id])
+
+
+def mark_mentions_read(*, user: User, message_ids: Iterable[UUID]) -> None:
+    """Takes one statement when `message_ids` is an unevaluated queryset."""
+    if Notification.objects.filter(user=user, read=False, ref_id__in=message_ids).update(read=True):
+        publish_feed_update(user_ids=[user.id])
+
+
+@transaction.atomic
+def update_device(
+    *, user: User, push_enabled: bool | None = None, prefs: Mapping[str, bool] | None = None
+) -> Device:
+    """`prefs` is merged, so that changes to different kinds from two phones both apply."""
+    device, _ = Device.objects.select_for_update().get_or_create(user=user)
+    if push_enabled is not None:
+        device.push_enabled = push_enabled
+    device.prefs.update(prefs or {})
+    device.save()
+    return device

@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from threadwork.notifications import views
+
+urlpatterns = [
+    path("notifications/read", views.AllNotificationsReadView.as_view()),
+    path("notifications/<uuid:notification_id>/read", views.NotificationReadView.as_view()),
+    path("me/device", views.DeviceView.as_view()),
+]

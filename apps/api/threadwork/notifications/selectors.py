@@ -1,0 +1,25 @@
+from django.db.models import Count, Q, QuerySet
+
+from threadwork.accounts.models import User
+from threadwork.notifications.models import Device, Notification, NotificationKind
+from threadwork.sessions.access import list_reachable_session_ids
+
+
+def list_notifications(user: User) -> QuerySet[Notification]:
+    """Only those of sessions that `user` can still reach."""
+    return Notification.objects.filter(user=user, session__in=list_reachable_session_ids(user))
+
+
+def count_unread_notifications(user: User) -> dict[str, int]:
+    return (
+        list_notifications(user)
+        .filter(read=False)
+        .aggregate(
+            unread_count=Count("id"),
+            unread_mention_count=Count("id", filter=Q(kind=NotificationKind.MENTIONED)),
+        )
+    )
+
+
+def get_device(user: User) -> Device:
+    return Device.objects.filter(user=user).first() or Device(user_id=user.id)
