@@ -468,6 +468,238 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /files/{fileId}:
+    get:
+      operationId: downloadFile
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: fileId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - files
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/octet-stream:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: updateFile
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: fileId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - files
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedFileUpdateRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FileItem'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: deleteFile
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: fileId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - files
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Deletion'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /files/{fileId}/metadata:
+    get:
+      operationId: getFile
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: fileId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - files
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FileItem'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /files/{fileId}/thumbnail:
+    get:
+      operationId: downloadThumbnail
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: fileId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - files
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            image/webp:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /folders/{folderId}:
+    get:
+      operationId: getFolder
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: folderId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - folders
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Folder'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: updateFolder
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: folderId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - folders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedFolderUpdateRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Folder'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: deleteFolder
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: folderId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - folders
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Deletion'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /grants/{grantId}:
     patch:
       operationId: updateGrant
@@ -630,6 +862,53 @@ paths:
           application/json:
             schema:
               $ref: '#/components/schemas/PatchedMeUpdateRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Me'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /me/avatar:
+    put:
+      operationId: updateAvatar
+      description: The base of every view that requires a token.
+      tags:
+      - me
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/AvatarUploadRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Me'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: deleteAvatar
+      description: The base of every view that requires a token.
+      tags:
+      - me
       security:
       - bearerToken: []
       responses:
@@ -1354,6 +1633,158 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /sessions/{sessionId}/files:
+    get:
+      operationId: listFiles
+      description: The base of every view that requires a token.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      - in: query
+        name: folderId
+        schema:
+          type: string
+          format: uuid
+        description: Only this folder's own files.
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 1000
+          minimum: 1
+      - in: path
+        name: sessionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sessions
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FileItemPage'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: uploadFile
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: sessionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sessions
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/FileUploadRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FileItem'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sessions/{sessionId}/folders:
+    get:
+      operationId: listFolders
+      description: The base of every view that requires a token.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 1000
+          minimum: 1
+      - in: path
+        name: sessionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sessions
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FolderPage'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: createFolder
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: sessionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sessions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FolderCreateRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Folder'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /sessions/{sessionId}/grant-targets:
     get:
       operationId: listGrantTargets
@@ -1436,6 +1867,46 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Grant'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sessions/{sessionId}/media:
+    get:
+      operationId: listMedia
+      description: The base of every view that requires a token.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+      - in: path
+        name: sessionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sessions
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FileItemPage'
           description: ''
         4XX:
           description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
@@ -1712,6 +2183,35 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /users/{userId}/avatar:
+    get:
+      operationId: downloadAvatar
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - users
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            image/webp:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
 components:
   schemas:
     AccessDecisionState:
@@ -1873,6 +2373,14 @@ components:
       - approved
       - rejected
       type: string
+    AvatarUploadRequest:
+      type: object
+      properties:
+        file:
+          type: string
+          format: binary
+      required:
+      - file
     Changes:
       type: object
       description: |-
@@ -2227,6 +2735,44 @@ components:
       - sizeBytes
       - uploaderId
       - width
+    FileItemPage:
+      type: object
+      description: Base of paginated lists. A subclass declares `results`.
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/FileItem'
+      required:
+      - nextCursor
+      - results
+    FileUploadRequest:
+      type: object
+      properties:
+        file:
+          type: string
+          format: binary
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          description: Overrides the part's file name.
+          maxLength: 255
+        folderId:
+          type: string
+          format: uuid
+          nullable: true
+        replyToId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - file
     Folder:
       type: object
       description: |-
@@ -2259,6 +2805,36 @@ components:
       - parentId
       - revision
       - sessionId
+    FolderCreateRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 255
+        parentId:
+          type: string
+          format: uuid
+          nullable: true
+        id:
+          type: string
+          format: uuid
+      required:
+      - name
+    FolderPage:
+      type: object
+      description: Base of paginated lists. A subclass declares `results`.
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Folder'
+      required:
+      - nextCursor
+      - results
     Grant:
       type: object
       description: |-
@@ -2790,6 +3366,28 @@ components:
         notes:
           type: string
           maxLength: 10000
+    PatchedFileUpdateRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 255
+        folderId:
+          type: string
+          format: uuid
+          nullable: true
+    PatchedFolderUpdateRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 255
+        parentId:
+          type: string
+          format: uuid
+          nullable: true
     PatchedGrantUpdateRequest:
       type: object
       properties:

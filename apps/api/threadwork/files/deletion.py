@@ -1,23 +1,15 @@
 from collections.abc import Iterable
 
-from django.core.files.storage import default_storage
-from django.db import transaction
-
 from threadwork.chat.models import Message
 from threadwork.files.models import FileItem
 from threadwork.files.serializers import FileItemSerializer
+from threadwork.files.storage import delete_after_commit
 from threadwork.sessions.writes import SessionWrite
 
 
 def delete_stored_bytes(files: Iterable[FileItem]) -> None:
     """Remove the content and thumbnails of `files` from storage after commit."""
-    paths = [path for file in files for path in (file.storage_path, file.thumbnail_path) if path]
-
-    def delete_paths() -> None:
-        for path in paths:
-            default_storage.delete(path)
-
-    transaction.on_commit(delete_paths, robust=True)
+    delete_after_commit(path for file in files for path in (file.storage_path, file.thumbnail_path))
 
 
 def release_message_file(write: SessionWrite, *, message: Message) -> None:

@@ -51,6 +51,11 @@ class FileItem(SyncedItem):
                 fields=["session", "-created_at", "-id"],
                 condition=Q(is_image=True),
             ),
+            models.Index(
+                name="fileitem_without_thumbnail",
+                fields=["created_at"],
+                condition=Q(is_image=True, thumbnail_path=""),
+            ),
         ]
         constraints = [
             create_not_empty_constraint("name"),

@@ -1,6 +1,15 @@
+from typing import Any
+
 from rest_framework import serializers
 
+from threadwork.core import limits
+from threadwork.core.body_limit import create_too_large_error
+from threadwork.core.fields import LineField
+from threadwork.core.pagination import PageQuerySerializer
+from threadwork.core.serializers import InputSerializer, PageSerializer
 from threadwork.sessions.serializers import SyncedItemSerializer
+
+MAX_PAGE_SIZE = 1000
 
 
 class FolderSerializer(SyncedItemSerializer):
@@ -21,3 +30,66 @@ class FileItemSerializer(SyncedItemSerializer):
     uploader_id = serializers.UUIDField()
     message_id = serializers.UUIDField(allow_null=True)
     created_at = serializers.DateTimeField()
+
+
+class FolderPageSerializer(PageSerializer):
+    results = FolderSerializer(many=True)
+
+
+class FileItemPageSerializer(PageSerializer):
+    results = FileItemSerializer(many=True)
+
+
+class LargePageQuerySerializer(PageQuerySerializer):
+    limit = serializers.IntegerField(min_value=1, max_value=MAX_PAGE_SIZE, required=False)
+
+
+class FileQuerySerializer(LargePageQuerySerializer):
+    folder_id = serializers.UUIDField(required=False, help_text="Only this folder's own files.")
+
+
+class FolderUpdateSerializer(InputSerializer):
+    name = LineField(max_length=limits.FOLDER_NAME)
+    parent_id = serializers.UUIDField(required=False, allow_null=True)
+
+
+class FolderCreateSerializer(FolderUpdateSerializer):
+    id = serializers.UUIDField(required=False, source="folder_id")
+
+
+class FileUpdateSerializer(InputSerializer):
+    name = LineField(max_length=limits.FILE_NAME)
+    folder_id = serializers.UUIDField(allow_null=True)
+
+
+class UploadField(serializers.FileField):
+    """A multipart file of 0 to `max_bytes` bytes. A larger one is refused with 413."""
+
+    default_error_messages = {
+        "required": "Choose a file to upload.",
+        "invalid": "Choose a file to upload.",
+    }
+
+    def __init__(self, *, max_bytes: int, **kwargs: Any) -> None:
+        super().__init__(allow_empty_file=True, **kwargs)
+        self.max_bytes = max_bytes
+
+    def to_internal_value(self, data: Any) -> Any:
+        upload = super().to_internal_value(data)
+        if upload.size > self.max_bytes:
+            raise create_too_large_error(self.max_bytes)
+        return upload
+
+
+class FileUploadSerializer(InputSerializer):
+    file = UploadField(max_bytes=limits.FILE_BYTES, source="content")
+    id = serializers.UUIDField(required=False, source="file_id")
+    name = LineField(
+        max_length=limits.FILE_NAME, required=False, help_text="Overrides the part's file name."
+    )
+    folder_id = serializers.UUIDField(required=False, allow_null=True)
+    reply_to_id = serializers.UUIDField(required=False, allow_null=True)
+
+
+class AvatarUploadSerializer(InputSerializer):
+    file = UploadField(max_bytes=limits.AVATAR_BYTES, source="content")

@@ -1,3 +1,13 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from threadwork.files import views
+
+# An upload can answer a task's card, so /sessions/:id/files is routed in `sync`.
+urlpatterns = [
+    path("sessions/<uuid:session_id>/folders", views.FolderListView.as_view()),
+    path("sessions/<uuid:session_id>/media", views.MediaListView.as_view()),
+    path("folders/<uuid:folder_id>", views.FolderView.as_view()),
+    path("files/<uuid:file_id>", views.FileView.as_view()),
+    path("files/<uuid:file_id>/metadata", views.FileMetadataView.as_view()),
+    path("files/<uuid:file_id>/thumbnail", views.ThumbnailView.as_view()),
+]

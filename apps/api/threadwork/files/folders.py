@@ -1,0 +1,85 @@
+from collections import defaultdict
+from typing import TypedDict, Unpack
+from uuid import UUID, uuid4
+
+from threadwork.accounts.models import User
+from threadwork.chat.cards import detach_cards, post_card
+from threadwork.core.errors import ApplicationError
+from threadwork.files.deletion import delete_stored_bytes
+from threadwork.files.models import FileItem, Folder
+from threadwork.files.serializers import FileItemSerializer, FolderSerializer
+from threadwork.sessions.models import Level, Tombstone
+from threadwork.sessions.writes import SessionWrite, lock_item, lock_session
+
+
+class FolderChanges(TypedDict, total=False):
+    name: str
+    parent_id: UUID | None
+
+
+def get_folder(write: SessionWrite, field: str, folder_id: UUID | None) -> Folder | None:
+    """The folder that the input `field` refers to. None is the top level."""
+    return write.get_related(field, Folder, folder_id) if folder_id else None
+
+
+def create_folder(
+    *,
+    user: User,
+    session_id: UUID,
+    name: str,
+    folder_id: UUID | None = None,
+    parent_id: UUID | None = None,
+) -> Folder:
+    with lock_session(user, session_id, Level.EDIT) as write:
+        if existing := write.find_repeat(Folder, folder_id):
+            return existing
+        write.require_full_session()
+        parent = get_folder(write, "parentId", parent_id)
+        folder = Folder(id=folder_id or uuid4(), creator=user, name=name, parent=parent)
+        write.save_item(folder, FolderSerializer)
+        return folder
+
+
+def update_folder(*, user: User, folder_id: UUID, **changes: Unpack[FolderChanges]) -> Folder:
+    with lock_item(user, Folder, folder_id, Level.EDIT) as (write, folder):
+        folder.name = changes.get("name", folder.name)
+        if "parent_id" in changes:
+            if changes["parent_id"] in _list_subtree_ids(folder):
+                raise ApplicationError.for_field("parentId", "A folder can't move into itself.")
+            folder.parent = get_folder(write, "parentId", changes["parent_id"])
+        write.save_item(folder, FolderSerializer)
+        return folder
+
+
+def delete_folder(*, user: User, folder_id: UUID) -> Tombstone:
+    """Delete the folder with every folder and file below it."""
+    with lock_item(user, Folder, folder_id, Level.EDIT) as (write, folder):
+        folder_ids = _list_subtree_ids(folder)
+        files = FileItem.objects.filter(folder__in=folder_ids)
+        delete_stored_bytes(files)
+        detach_cards(write, message_ids=[file.message_id for file in files if file.message_id])
+        write.delete_items(files)
+        write.delete_items(Folder.objects.filter(parent__in=folder_ids))
+        return write.delete_item(folder)
+
+
+def flatten_folders(write: SessionWrite) -> None:
+    """For a conversion to Chat: drop the folders, and give every file a message."""
+    files = FileItem.objects.filter(session=write.session)
+    write.update_items(files.exclude(folder=None), folder=None)
+    write.delete_items(Folder.objects.all())
+    for file in files.filter(message=None).order_by("created_at"):
+        post_card(write, file, FileItemSerializer, preview=file.name)
+
+
+def _list_subtree_ids(root: Folder) -> list[UUID]:
+    """The ids of `root` and its descendants."""
+    folders = Folder.objects.filter(session_id=root.session_id)
+    child_ids = defaultdict(list)
+    for folder_id, parent_id in folders.values_list("id", "parent_id"):
+        child_ids[parent_id].append(folder_id)
+    subtree_ids, unvisited_ids = [], [root.id]
+    while unvisited_ids:
+        subtree_ids.append(unvisited_ids.pop())
+        unvisited_ids += child_ids[subtree_ids[-1]]
+    return subtree_ids

@@ -1,0 +1,38 @@
+from typing import TypedDict, Unpack
+from uuid import UUID
+
+from threadwork.accounts.models import User
+from threadwork.chat.cards import detach_card
+from threadwork.files.deletion import delete_stored_bytes
+from threadwork.files.folders import get_folder
+from threadwork.files.models import FileItem
+from threadwork.files.serializers import FileItemSerializer
+from threadwork.sessions.models import Level, Tombstone
+from threadwork.sessions.writes import SessionWrite, lock_item
+
+
+class FileChanges(TypedDict, total=False):
+    name: str
+    folder_id: UUID | None
+
+
+def set_folder(write: SessionWrite, file: FileItem, folder_id: UUID | None) -> None:
+    file.folder = get_folder(write, "folderId", folder_id)
+    file.was_in_folder = file.was_in_folder or file.folder is not None
+
+
+def update_file(*, user: User, file_id: UUID, **changes: Unpack[FileChanges]) -> FileItem:
+    with lock_item(user, FileItem, file_id, Level.EDIT) as (write, file):
+        file.name = changes.get("name", file.name)
+        if "folder_id" in changes:
+            set_folder(write, file, changes["folder_id"])
+        write.save_item(file, FileItemSerializer)
+        return file
+
+
+def delete_file(*, user: User, file_id: UUID) -> Tombstone:
+    with lock_item(user, FileItem, file_id, Level.EDIT) as (write, file):
+        delete_stored_bytes([file])
+        if file.message_id is not None:
+            detach_card(write, message_id=file.message_id)
+        return write.delete_item(file)

@@ -1,0 +1,57 @@
+"""An upload's two steps: store the bytes without a lock, then post the file under one."""
+
+import mimetypes
+import re
+from typing import Any
+from uuid import UUID
+
+from django.core.files.uploadedfile import UploadedFile
+from django.db import transaction
+
+from threadwork.accounts.models import User
+from threadwork.chat.models import Message, MessageKind
+from threadwork.chat.services import append_message
+from threadwork.files.downloads import BINARY_MIME
+from threadwork.files.images import read_image_info
+from threadwork.files.jobs import create_thumbnail
+from threadwork.files.models import FileItem
+from threadwork.files.serializers import FileItemSerializer
+from threadwork.files.services import set_folder
+from threadwork.files.storage import store_bytes
+from threadwork.sessions.writes import SessionWrite
+
+_VALID_MIME = re.compile(r"[a-z0-9.+-]{1,100}/[a-z0-9.+_-]{1,150}")
+
+
+def store_upload(*, user: User, file_id: UUID, content: "UploadedFile[Any]", name: str) -> FileItem:
+    """Store `content` and return its unsaved row."""
+    file = FileItem(id=file_id, uploader=user, name=name, size_bytes=content.size or 0)
+    if image := read_image_info(content):
+        file.is_image = True
+        file.mime, file.width, file.height = image.mime, image.width, image.height
+    else:
+        file.mime = _choose_mime(content.content_type or "", name)
+    file.storage_path = store_bytes("files", content)
+    return file
+
+
+def post_file(
+    write: SessionWrite, file: FileItem, *, folder_id: UUID | None, reply_to_id: UUID | None
+) -> Message:
+    """Save `file`, then its message, so that clients have the file when the message arrives."""
+    set_folder(write, file, folder_id)
+    reply_to = write.get_related("replyToId", Message, reply_to_id) if reply_to_id else None
+    message = Message(kind=MessageKind.FILE, ref_id=file.id, body=file.name, reply_to=reply_to)
+    file.message_id = message.id
+    write.save_item(file, FileItemSerializer)
+    append_message(write, message)
+    if file.is_image:
+        transaction.on_commit(lambda: create_thumbnail.delay(str(file.id)), robust=True)
+    return message
+
+
+def _choose_mime(declared_mime: str, name: str) -> str:
+    mime = declared_mime.lower()
+    if mime != BINARY_MIME and _VALID_MIME.fullmatch(mime):
+        return mime
+    return mimetypes.guess_type(name)[0] or BINARY_MIME

@@ -1,0 +1,126 @@
+from uuid import UUID
+
+from django.http import HttpResponseBase
+from drf_spectacular.types import OpenApiTypes
+from drf_spectacular.utils import extend_schema
+from rest_framework.request import Request
+from rest_framework.response import Response
+
+from threadwork.accounts.base_views import SignedInView
+from threadwork.core.errors import ApplicationError
+from threadwork.core.pagination import PageQuerySerializer
+from threadwork.files.downloads import BINARY_MIME, create_download_response
+from threadwork.files.folders import create_folder, delete_folder, update_folder
+from threadwork.files.images import RENDERED_MIME
+from threadwork.files.models import FileItem, Folder
+from threadwork.files.selectors import list_folders, list_media
+from threadwork.files.serializers import (
+    FileItemPageSerializer,
+    FileItemSerializer,
+    FileUpdateSerializer,
+    FolderCreateSerializer,
+    FolderPageSerializer,
+    FolderSerializer,
+    FolderUpdateSerializer,
+    LargePageQuerySerializer,
+)
+from threadwork.files.services import delete_file, update_file
+from threadwork.sessions.access import get_item
+from threadwork.sessions.serializers import DeletionSerializer
+
+
+class FolderListView(SignedInView):
+    @extend_schema(
+        operation_id="list_folders",
+        parameters=[LargePageQuerySerializer],
+        responses=FolderPageSerializer,
+    )
+    def get(self, request: Request, session_id: UUID) -> Response:
+        query = LargePageQuerySerializer.parse(request.query_params)
+        page = list_folders(user=self.user, session_id=session_id, **query)
+        return Response(FolderPageSerializer.serialize(page))
+
+    @extend_schema(
+        operation_id="create_folder",
+        request=FolderCreateSerializer,
+        responses={201: FolderSerializer},
+    )
+    def post(self, request: Request, session_id: UUID) -> Response:
+        fields = FolderCreateSerializer.parse(request.data)
+        folder = create_folder(user=self.user, session_id=session_id, **fields)
+        return Response(FolderSerializer.serialize(folder), status=201)
+
+
+class FolderView(SignedInView):
+    @extend_schema(operation_id="get_folder", responses=FolderSerializer)
+    def get(self, request: Request, folder_id: UUID) -> Response:
+        folder = get_item(self.user, Folder.objects.all(), folder_id)
+        return Response(FolderSerializer.serialize(folder))
+
+    @extend_schema(
+        operation_id="update_folder", request=FolderUpdateSerializer, responses=FolderSerializer
+    )
+    def patch(self, request: Request, folder_id: UUID) -> Response:
+        changes = FolderUpdateSerializer.parse(request.data, partial=True)
+        folder = update_folder(user=self.user, folder_id=folder_id, **changes)
+        return Response(FolderSerializer.serialize(folder))
+
+    @extend_schema(operation_id="delete_folder", responses={200: DeletionSerializer})
+    def delete(self, request: Request, folder_id: UUID) -> Response:
+        deletion = delete_folder(user=self.user, folder_id=folder_id)
+        return Response(DeletionSerializer.serialize(deletion))
+
+
+class MediaListView(SignedInView):
+    @extend_schema(
+        operation_id="list_media",
+        parameters=[PageQuerySerializer],
+        responses=FileItemPageSerializer,
+    )
+    def get(self, request: Request, session_id: UUID) -> Response:
+        query = PageQuerySerializer.parse(request.query_params)
+        page = list_media(user=self.user, session_id=session_id, **query)
+        return Response(FileItemPageSerializer.serialize(page))
+
+
+class FileView(SignedInView):
+    @extend_schema(
+        operation_id="download_file", responses={(200, BINARY_MIME): OpenApiTypes.BINARY}
+    )
+    def get(self, request: Request, file_id: UUID) -> HttpResponseBase:
+        file = get_item(self.user, FileItem.objects.all(), file_id)
+        return create_download_response(
+            request, path=file.storage_path, mime=file.mime, name=file.name
+        )
+
+    @extend_schema(
+        operation_id="update_file", request=FileUpdateSerializer, responses=FileItemSerializer
+    )
+    def patch(self, request: Request, file_id: UUID) -> Response:
+        changes = FileUpdateSerializer.parse(request.data, partial=True)
+        file = update_file(user=self.user, file_id=file_id, **changes)
+        return Response(FileItemSerializer.serialize(file))
+
+    @extend_schema(operation_id="delete_file", responses={200: DeletionSerializer})
+    def delete(self, request: Request, file_id: UUID) -> Response:
+        return Response(DeletionSerializer.serialize(delete_file(user=self.user, file_id=file_id)))
+
+
+class FileMetadataView(SignedInView):
+    @extend_schema(operation_id="get_file", responses=FileItemSerializer)
+    def get(self, request: Request, file_id: UUID) -> Response:
+        file = get_item(self.user, FileItem.objects.all(), file_id)
+        return Response(FileItemSerializer.serialize(file))
+
+
+class ThumbnailView(SignedInView):
+    @extend_schema(
+        operation_id="download_thumbnail", responses={(200, RENDERED_MIME): OpenApiTypes.BINARY}
+    )
+    def get(self, request: Request, file_id: UUID) -> HttpResponseBase:
+        file = get_item(self.user, FileItem.objects.all(), file_id)
+        if not file.has_thumbnail:
+            raise ApplicationError.not_found("This file has no thumbnail.")
+        return create_download_response(
+            request, path=file.thumbnail_path, mime=RENDERED_MIME, name="thumbnail.webp"
+        )
