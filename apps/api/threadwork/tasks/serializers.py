@@ -1,7 +1,33 @@
+import math
+from datetime import datetime
+
 from rest_framework import serializers
 
+from threadwork.accounts.serializers import validate_time_zone
+from threadwork.core import limits
+from threadwork.core.fields import ColorField, CounterField, IdListField, LineField, TextField
+from threadwork.core.pagination import PageQuerySerializer
+from threadwork.core.serializers import InputSerializer, PageSerializer
 from threadwork.sessions.serializers import SyncedItemSerializer
 from threadwork.tasks.models import Approval, Priority, TaskStatus
+
+TASK_PAGE_SIZE = 2000
+MIN_YEAR, MAX_YEAR = 1900, 2999
+
+
+def _validate_finite(value: float) -> None:
+    if not math.isfinite(value):
+        raise serializers.ValidationError("Enter a finite number.")
+
+
+def _validate_year(value: datetime) -> None:
+    if not MIN_YEAR <= value.year <= MAX_YEAR:
+        raise serializers.ValidationError(f"Choose a date between {MIN_YEAR} and {MAX_YEAR}.")
+
+
+def _validate_decision(approval: str) -> None:
+    if approval not in (Approval.APPROVED, Approval.REJECTED):
+        raise serializers.ValidationError("Choose approved or rejected.")
 
 
 class SectionSerializer(SyncedItemSerializer):
@@ -30,3 +56,69 @@ class TaskSerializer(SyncedItemSerializer):
     reply_count = serializers.IntegerField()
     completed_at = serializers.DateTimeField(allow_null=True)
     created_at = serializers.DateTimeField()
+
+
+class SectionPageSerializer(PageSerializer):
+    results = SectionSerializer(many=True)
+
+
+class SectionCreateSerializer(InputSerializer):
+    id = serializers.UUIDField(required=False, source="section_id")
+    name = LineField(max_length=limits.SECTION_NAME)
+
+
+class SectionUpdateSerializer(InputSerializer):
+    name = LineField(max_length=limits.SECTION_NAME)
+    order = CounterField(help_text="The zero-based index to move the section to.")
+
+
+class TaskPageSerializer(PageSerializer):
+    results = TaskSerializer(many=True)
+
+
+class TaskQuerySerializer(PageQuerySerializer):
+    limit = serializers.IntegerField(min_value=1, max_value=TASK_PAGE_SIZE, required=False)
+    status = serializers.ListField(
+        child=serializers.ChoiceField(TaskStatus.choices), required=False
+    )
+    priority = serializers.ListField(
+        child=serializers.ChoiceField(Priority.choices), required=False
+    )
+    assignee_id = IdListField(max_length=limits.USER_IDS, required=False)
+    section_id = IdListField(max_length=limits.USER_IDS, required=False)
+    due_from = serializers.DateTimeField(
+        validators=[_validate_year], required=False, help_text="Inclusive."
+    )
+    due_to = serializers.DateTimeField(
+        validators=[_validate_year], required=False, help_text="Exclusive."
+    )
+    time_zone = LineField(
+        max_length=limits.TIME_ZONE,
+        validators=[validate_time_zone],
+        required=False,
+        help_text="The zone in which date-only due dates start. Defaults to the user's.",
+    )
+
+
+class TaskUpdateSerializer(InputSerializer):
+    title = LineField(max_length=limits.TASK_TITLE)
+    description = TextField(max_length=limits.TASK_DESCRIPTION, allow_blank=True, required=False)
+    section_id = serializers.UUIDField(allow_null=True, required=False)
+    assignee_id = serializers.UUIDField(allow_null=True, required=False)
+    priority = serializers.ChoiceField(Priority.choices, required=False)
+    due_at = serializers.DateTimeField(validators=[_validate_year], allow_null=True, required=False)
+    due_all_day = serializers.BooleanField(required=False)
+    status = serializers.ChoiceField(TaskStatus.choices, required=False)
+    color = ColorField(required=False)
+    board_order = serializers.FloatField(validators=[_validate_finite], required=False)
+    needs_approval = serializers.BooleanField(required=False)
+    approver_id = serializers.UUIDField(allow_null=True, required=False)
+
+
+class TaskCreateSerializer(TaskUpdateSerializer):
+    id = serializers.UUIDField(required=False, source="task_id")
+    source_message_id = serializers.UUIDField(allow_null=True, required=False)
+
+
+class ApprovalDecisionSerializer(InputSerializer):
+    approval = serializers.ChoiceField(Approval.choices, validators=[_validate_decision])

@@ -1,0 +1,48 @@
+from collections.abc import Iterable
+from uuid import UUID
+
+from threadwork.notifications.models import Notification, NotificationKind, RefKind
+from threadwork.notifications.services import create_notifications, publish_feed_update
+from threadwork.sessions.writes import SessionWrite
+from threadwork.tasks.models import Approval, Task
+
+
+def notify_change(write: SessionWrite, *, previous: Task, task: Task) -> None:
+    """Notify a new assignee, and an approver who was not already asked."""
+    if task.assignee_id != previous.assignee_id:
+        _notify_users(write, task, NotificationKind.ASSIGNED, [task.assignee_id], task.title)
+
+    was_asked = previous.approval == Approval.REQUESTED and previous.approver_id == task.approver_id
+    if task.approval == Approval.REQUESTED and not was_asked:
+        kind = NotificationKind.APPROVAL_REQUESTED
+        _notify_users(write, task, kind, [task.approver_id], task.title)
+
+
+def notify_decision(write: SessionWrite, task: Task) -> None:
+    user_ids = [task.approval_requester_id, task.assignee_id]
+    preview = f"{Approval(task.approval).label}: {task.title}"
+    _notify_users(write, task, NotificationKind.APPROVAL_DECIDED, user_ids, preview)
+
+
+def delete_notifications(task: Task) -> None:
+    """Remove the feed entries that would open `task`."""
+    notifications = Notification.objects.filter(ref_kind=RefKind.TASK, ref_id=task.id)
+    publish_feed_update(user_ids=set(notifications.values_list("user_id", flat=True)))
+    notifications.delete()
+
+
+def _notify_users(
+    write: SessionWrite,
+    task: Task,
+    kind: NotificationKind,
+    user_ids: Iterable[UUID | None],
+    preview: str,
+) -> None:
+    create_notifications(
+        write,
+        kind=kind,
+        user_ids=[user_id for user_id in user_ids if user_id is not None],
+        ref_kind=RefKind.TASK,
+        ref_id=task.id,
+        preview=preview,
+    )

@@ -1,0 +1,130 @@
+from copy import copy
+from datetime import UTC, time
+from typing import Any
+from uuid import UUID, uuid4
+
+from django.utils import timezone
+
+from threadwork.accounts.models import User
+from threadwork.chat.cards import detach_card
+from threadwork.chat.models import Message, MessageKind
+from threadwork.chat.services import append_message
+from threadwork.core.errors import ApplicationError
+from threadwork.sessions.models import Level, Tombstone
+from threadwork.sessions.writes import SessionWrite, lock_item, lock_session
+from threadwork.tasks import notifications
+from threadwork.tasks.approvals import apply_approval_rules, apply_decision
+from threadwork.tasks.board_order import assign_board_order
+from threadwork.tasks.models import Section, Task, TaskStatus
+from threadwork.tasks.replies import update_reply_count
+from threadwork.tasks.serializers import TaskSerializer
+
+
+def create_task(
+    *,
+    user: User,
+    session_id: UUID,
+    task_id: UUID | None = None,
+    source_message_id: UUID | None = None,
+    board_order: float | None = None,
+    **fields: Any,
+) -> Task:
+    """Create a task and post its card. `fields` are those of `TaskUpdateSerializer`."""
+    with lock_session(user, session_id, Level.EDIT) as write:
+        if existing := write.find_repeat(Task, task_id):
+            return existing
+        write.require_full_session()
+        task = Task(id=task_id or uuid4(), creator=user)
+        if source_message_id is not None:
+            task.source_message = write.get_related("sourceMessageId", Message, source_message_id)
+        previous = _apply_fields(write, task, fields)
+        assign_board_order(write, task, board_order)
+
+        card = task.message = Message(
+            kind=MessageKind.TASK_CARD,
+            ref_id=task.id,
+            body=task.title,
+            reply_to=task.source_message,
+        )
+        # The task is published first, so that clients have it when the card arrives.
+        write.save_item(task, TaskSerializer)
+        append_message(write, card)
+        update_reply_count(write, reply=card)
+        notifications.notify_change(write, previous=previous, task=task)
+        return task
+
+
+def update_task(
+    *, user: User, task_id: UUID, board_order: float | None = None, **fields: Any
+) -> Task:
+    """Change only the given fields. A new status without `board_order` puts the task first."""
+    with lock_item(user, Task, task_id, Level.EDIT) as (write, task):
+        previous = _apply_fields(write, task, fields)
+        if board_order is not None or task.status != previous.status:
+            assign_board_order(write, task, board_order)
+        write.save_item(task, TaskSerializer)
+        notifications.notify_change(write, previous=previous, task=task)
+        return task
+
+
+def decide_approval(*, user: User, task_id: UUID, approval: str) -> Task:
+    with lock_item(user, Task, task_id, Level.COMMENT) as (write, task):
+        previous_status = task.status
+        apply_decision(task, user_id=user.id, approval=approval)
+        if task.status != previous_status:
+            assign_board_order(write, task, None)
+        write.save_item(task, TaskSerializer)
+        notifications.notify_decision(write, task)
+        return task
+
+
+def delete_task(*, user: User, task_id: UUID) -> Tombstone:
+    with lock_item(user, Task, task_id, Level.EDIT) as (write, task):
+        notifications.delete_notifications(task)
+        detach_card(write, message_id=task.message_id)
+        return write.delete_item(task)
+
+
+def release_tasks(write: SessionWrite) -> None:
+    """Call after `write.refresh_access()`.
+
+    Unassigns users without access, and replaces approvers below Comment with the owner.
+    """
+    commenter_ids = [user_id for user_id, level in write.levels.items() if level >= Level.COMMENT]
+    write.update_items(
+        Task.objects.filter(assignee__isnull=False).exclude(assignee__in=list(write.levels)),
+        assignee=None,
+        reminded_due_at=None,
+    )
+    write.update_items(
+        Task.objects.filter(approver__isnull=False).exclude(approver__in=commenter_ids),
+        approver=write.session.owner_id,
+    )
+
+
+def _apply_fields(write: SessionWrite, task: Task, fields: dict[str, Any]) -> Task:
+    """Validate `fields` and set them on `task`, unsaved. Returns a copy of its previous state."""
+    if section_id := fields.get("section_id"):
+        write.get_related("sectionId", Section, section_id)
+    if assignee_id := fields.get("assignee_id"):
+        write.require_people("assigneeId", [assignee_id])
+    if approver_id := fields.get("approver_id"):
+        write.require_people("approverId", [approver_id], Level.COMMENT)
+
+    previous = copy(task)
+    for name, value in fields.items():
+        setattr(task, name, value)
+    _validate_due_date(task)
+    apply_approval_rules(write, previous=previous, task=task)
+    if task.status != previous.status:
+        task.completed_at = timezone.now() if task.status == TaskStatus.COMPLETED else None
+    return previous
+
+
+def _validate_due_date(task: Task) -> None:
+    if task.due_at is None:
+        task.due_all_day = False
+    elif task.due_all_day and task.due_at.astimezone(UTC).time() != time.min:
+        # Truncating would give the wrong day for a local midnight east of UTC.
+        message = "A due date without a time must be sent as midnight UTC of that day."
+        raise ApplicationError.for_field("dueAt", message)

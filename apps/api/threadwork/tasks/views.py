@@ -1,0 +1,108 @@
+from uuid import UUID
+
+from drf_spectacular.utils import extend_schema
+from rest_framework.request import Request
+from rest_framework.response import Response
+
+from threadwork.accounts.base_views import SignedInView
+from threadwork.sessions.access import get_item
+from threadwork.sessions.serializers import DeletionSerializer
+from threadwork.tasks.models import Section, Task
+from threadwork.tasks.sections import create_section, delete_section, update_section
+from threadwork.tasks.selectors import list_sections, list_tasks
+from threadwork.tasks.serializers import (
+    ApprovalDecisionSerializer,
+    SectionCreateSerializer,
+    SectionPageSerializer,
+    SectionSerializer,
+    SectionUpdateSerializer,
+    TaskCreateSerializer,
+    TaskPageSerializer,
+    TaskQuerySerializer,
+    TaskSerializer,
+    TaskUpdateSerializer,
+)
+from threadwork.tasks.services import create_task, decide_approval, delete_task, update_task
+
+
+class TaskListView(SignedInView):
+    @extend_schema(
+        operation_id="list_tasks", parameters=[TaskQuerySerializer], responses=TaskPageSerializer
+    )
+    def get(self, request: Request, session_id: UUID) -> Response:
+        query = TaskQuerySerializer.parse(request.query_params)
+        page = list_tasks(user=self.user, session_id=session_id, **query)
+        return Response(TaskPageSerializer.serialize(page))
+
+    @extend_schema(
+        operation_id="create_task", request=TaskCreateSerializer, responses={201: TaskSerializer}
+    )
+    def post(self, request: Request, session_id: UUID) -> Response:
+        fields = TaskCreateSerializer.parse(request.data)
+        task = create_task(user=self.user, session_id=session_id, **fields)
+        return Response(TaskSerializer.serialize(task), status=201)
+
+
+class TaskView(SignedInView):
+    @extend_schema(operation_id="get_task", responses=TaskSerializer)
+    def get(self, request: Request, task_id: UUID) -> Response:
+        return Response(TaskSerializer.serialize(get_item(self.user, Task.objects.all(), task_id)))
+
+    @extend_schema(
+        operation_id="update_task", request=TaskUpdateSerializer, responses=TaskSerializer
+    )
+    def patch(self, request: Request, task_id: UUID) -> Response:
+        fields = TaskUpdateSerializer.parse(request.data, partial=True)
+        task = update_task(user=self.user, task_id=task_id, **fields)
+        return Response(TaskSerializer.serialize(task))
+
+    @extend_schema(operation_id="delete_task", responses={200: DeletionSerializer})
+    def delete(self, request: Request, task_id: UUID) -> Response:
+        return Response(DeletionSerializer.serialize(delete_task(user=self.user, task_id=task_id)))
+
+
+class TaskApprovalView(SignedInView):
+    @extend_schema(
+        operation_id="decide_approval", request=ApprovalDecisionSerializer, responses=TaskSerializer
+    )
+    def post(self, request: Request, task_id: UUID) -> Response:
+        fields = ApprovalDecisionSerializer.parse(request.data)
+        task = decide_approval(user=self.user, task_id=task_id, **fields)
+        return Response(TaskSerializer.serialize(task))
+
+
+class SectionListView(SignedInView):
+    @extend_schema(operation_id="list_sections", responses=SectionPageSerializer)
+    def get(self, request: Request, session_id: UUID) -> Response:
+        page = list_sections(user=self.user, session_id=session_id)
+        return Response(SectionPageSerializer.serialize(page))
+
+    @extend_schema(
+        operation_id="create_section",
+        request=SectionCreateSerializer,
+        responses={201: SectionSerializer},
+    )
+    def post(self, request: Request, session_id: UUID) -> Response:
+        fields = SectionCreateSerializer.parse(request.data)
+        section = create_section(user=self.user, session_id=session_id, **fields)
+        return Response(SectionSerializer.serialize(section), status=201)
+
+
+class SectionView(SignedInView):
+    @extend_schema(operation_id="get_section", responses=SectionSerializer)
+    def get(self, request: Request, section_id: UUID) -> Response:
+        section = get_item(self.user, Section.objects.all(), section_id)
+        return Response(SectionSerializer.serialize(section))
+
+    @extend_schema(
+        operation_id="update_section", request=SectionUpdateSerializer, responses=SectionSerializer
+    )
+    def patch(self, request: Request, section_id: UUID) -> Response:
+        fields = SectionUpdateSerializer.parse(request.data, partial=True)
+        section = update_section(user=self.user, section_id=section_id, **fields)
+        return Response(SectionSerializer.serialize(section))
+
+    @extend_schema(operation_id="delete_section", responses={200: DeletionSerializer})
+    def delete(self, request: Request, section_id: UUID) -> Response:
+        deletion = delete_section(user=self.user, section_id=section_id)
+        return Response(DeletionSerializer.serialize(deletion))

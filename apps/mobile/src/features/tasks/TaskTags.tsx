@@ -1,0 +1,41 @@
+import Calendar from "lucide-react-native/icons/calendar";
+import Flag from "lucide-react-native/icons/flag";
+import Stamp from "lucide-react-native/icons/stamp";
+
+import type { Task } from "../../api/types";
+import { Tag } from "../../ui/Tag";
+import { useNow } from "../../ui/useNow";
+import { isOverdue, type DueFields } from "./dueDate";
+import { formatDueDate } from "./formatDueDate";
+import { APPROVAL_APPEARANCE, PRIORITY_APPEARANCE, STATUS_APPEARANCE } from "./taskLabels";
+
+export function StatusTag({ status }: Pick<Task, "status">) {
+  const { label, tone } = STATUS_APPEARANCE[status];
+  return <Tag label={label} tone={tone} />;
+}
+
+export function PriorityTag({ priority }: Pick<Task, "priority">) {
+  const { label, tone } = PRIORITY_APPEARANCE[priority];
+  return <Tag label={label} tone={tone} icon={Flag} accessibilityLabel={`${label} priority`} />;
+}
+
+export function ApprovalTag({ approval }: Pick<Task, "approval">) {
+  const { label, tone } = APPROVAL_APPEARANCE[approval];
+  return <Tag label={label} tone={tone} icon={Stamp} />;
+}
+
+/** Draws nothing without a due date. */
+export function DueTag({ task }: { task: DueFields & Pick<Task, "status"> }) {
+  const now = useNow();
+  const label = formatDueDate(task, now);
+  if (label === null) return null;
+  const isLate = isOverdue(task, now);
+  return (
+    <Tag
+      label={label}
+      icon={Calendar}
+      tone={isLate ? "danger" : "neutral"}
+      accessibilityLabel={`${isLate ? "Overdue since" : "Due"} ${label}`}
+    />
+  );
+}
