@@ -924,6 +924,52 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /me/device:
+    get:
+      operationId: getDevice
+      description: The base of every view that requires a token.
+      tags:
+      - me
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Device'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: updateDevice
+      description: The base of every view that requires a token.
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedDeviceUpdateRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Device'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /messages/{messageId}:
     get:
       operationId: getMessage
@@ -1164,6 +1210,134 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/MessagePage'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /notifications/{notificationId}/read:
+    post:
+      operationId: markNotificationRead
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: notificationId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - notifications
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /notifications/read:
+    post:
+      operationId: markAllNotificationsRead
+      description: The base of every view that requires a token.
+      tags:
+      - notifications
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sections/{sectionId}:
+    get:
+      operationId: getSection
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: sectionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sections
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Section'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: updateSection
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: sectionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sections
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedSectionUpdateRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Section'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: deleteSection
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: sectionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sections
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Deletion'
           description: ''
         4XX:
           description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
@@ -2154,6 +2328,320 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /sessions/{sessionId}/sections:
+    get:
+      operationId: listSections
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: sessionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sessions
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SectionPage'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: createSection
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: sessionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sessions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SectionCreateRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Section'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sessions/{sessionId}/tasks:
+    get:
+      operationId: listTasks
+      description: The base of every view that requires a token.
+      parameters:
+      - in: query
+        name: assigneeId
+        schema:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 100
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      - in: query
+        name: dueFrom
+        schema:
+          type: string
+          format: date-time
+        description: Inclusive.
+      - in: query
+        name: dueTo
+        schema:
+          type: string
+          format: date-time
+        description: Exclusive.
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 2000
+          minimum: 1
+      - in: query
+        name: priority
+        schema:
+          type: array
+          items:
+            enum:
+            - low
+            - medium
+            - high
+            - critical
+            type: string
+      - in: query
+        name: sectionId
+        schema:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 100
+      - in: path
+        name: sessionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: status
+        schema:
+          type: array
+          items:
+            enum:
+            - created
+            - wip
+            - pending
+            - blocked
+            - completed
+            type: string
+      - in: query
+        name: timeZone
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 64
+        description: The zone in which date-only due dates start. Defaults to the
+          user's.
+      tags:
+      - sessions
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TaskPage'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: createTask
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: sessionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sessions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TaskCreateRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Task'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /tasks/{taskId}:
+    get:
+      operationId: getTask
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: taskId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tasks
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Task'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: updateTask
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: taskId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tasks
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedTaskUpdateRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Task'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: deleteTask
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: taskId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tasks
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Deletion'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /tasks/{taskId}/approval:
+    post:
+      operationId: decideApproval
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: taskId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tasks
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ApprovalDecisionRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Task'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /users:
     get:
       operationId: listUsers
@@ -2373,6 +2861,13 @@ components:
       - approved
       - rejected
       type: string
+    ApprovalDecisionRequest:
+      type: object
+      properties:
+        approval:
+          $ref: '#/components/schemas/Approval'
+      required:
+      - approval
     AvatarUploadRequest:
       type: object
       properties:
@@ -2568,6 +3063,25 @@ components:
       - kind
       - revision
       - sessionId
+    Device:
+      type: object
+      description: |-
+        Serializes an object or a dict to JSON primitives.
+
+        DRF copies and binds every field per serializer instance; this class does so once per class.
+        Hence there is no `context`, and a `source` is an attribute path, never a method.
+      properties:
+        pushEnabled:
+          type: boolean
+          description: False stops every push and email.
+        prefs:
+          type: object
+          additionalProperties:
+            type: boolean
+          description: By NotificationKind.
+      required:
+      - prefs
+      - pushEnabled
     Error:
       type: object
       description: |-
@@ -3348,6 +3862,16 @@ components:
           description: Item ids in their new order. Items that are not listed follow
             them.
           maxItems: 200
+    PatchedDeviceUpdateRequest:
+      type: object
+      properties:
+        pushEnabled:
+          type: boolean
+        prefs:
+          type: object
+          additionalProperties:
+            type: boolean
+          description: By NotificationKind. Omitted kinds keep their value.
     PatchedEventUpdateRequest:
       type: object
       properties:
@@ -3431,6 +3955,18 @@ components:
             type: string
             format: uuid
           maxItems: 200
+    PatchedSectionUpdateRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 80
+        order:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          description: The zero-based index to move the section to.
     PatchedSessionEditRequest:
       type: object
       properties:
@@ -3453,6 +3989,47 @@ components:
           $ref: '#/components/schemas/SessionStatus'
         archived:
           type: boolean
+    PatchedTaskUpdateRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 200
+        description:
+          type: string
+          maxLength: 10000
+        sectionId:
+          type: string
+          format: uuid
+          nullable: true
+        assigneeId:
+          type: string
+          format: uuid
+          nullable: true
+        priority:
+          $ref: '#/components/schemas/Priority'
+        dueAt:
+          type: string
+          format: date-time
+          nullable: true
+        dueAllDay:
+          type: boolean
+        status:
+          $ref: '#/components/schemas/TaskStatus'
+        color:
+          type: string
+          minLength: 1
+          pattern: ^#[0-9a-fA-F]{6}$
+        boardOrder:
+          type: number
+          format: double
+        needsApproval:
+          type: boolean
+        approverId:
+          type: string
+          format: uuid
+          nullable: true
     Person:
       type: object
       description: |-
@@ -3595,6 +4172,32 @@ components:
       - order
       - revision
       - sessionId
+    SectionCreateRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 80
+      required:
+      - name
+    SectionPage:
+      type: object
+      description: Base of paginated lists. A subclass declares `results`.
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Section'
+      required:
+      - nextCursor
+      - results
     Session:
       type: object
       description: A session as one user sees it.
@@ -3979,6 +4582,70 @@ components:
       - sourceMessageId
       - status
       - title
+    TaskCreateRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 200
+        description:
+          type: string
+          maxLength: 10000
+        sectionId:
+          type: string
+          format: uuid
+          nullable: true
+        assigneeId:
+          type: string
+          format: uuid
+          nullable: true
+        priority:
+          $ref: '#/components/schemas/Priority'
+        dueAt:
+          type: string
+          format: date-time
+          nullable: true
+        dueAllDay:
+          type: boolean
+        status:
+          $ref: '#/components/schemas/TaskStatus'
+        color:
+          type: string
+          minLength: 1
+          pattern: ^#[0-9a-fA-F]{6}$
+        boardOrder:
+          type: number
+          format: double
+        needsApproval:
+          type: boolean
+        approverId:
+          type: string
+          format: uuid
+          nullable: true
+        id:
+          type: string
+          format: uuid
+        sourceMessageId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - title
+    TaskPage:
+      type: object
+      description: Base of paginated lists. A subclass declares `results`.
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Task'
+      required:
+      - nextCursor
+      - results
     TaskStatus:
       enum:
       - created

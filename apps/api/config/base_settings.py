@@ -35,6 +35,8 @@ INSTALLED_APPS = [
     "threadwork.sync",
     "threadwork.overview",
     "threadwork.search",
+    "threadwork.feed",
+    "threadwork.links",
     "threadwork.sharing",
     "threadwork.lifecycle",
 ]

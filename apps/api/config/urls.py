@@ -13,6 +13,8 @@ urlpatterns = [
     path("", include("threadwork.checklists.urls")),
     path("", include("threadwork.files.urls")),
     path("", include("threadwork.search.urls")),
+    path("", include("threadwork.feed.urls")),
+    path("", include("threadwork.links.urls")),
     path("", include("threadwork.sharing.urls")),
     path("", include("threadwork.lifecycle.urls")),
 ]

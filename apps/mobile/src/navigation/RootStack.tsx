@@ -4,6 +4,7 @@ import { accountScreens } from "../features/accounts/screens";
 import { calendarScreens } from "../features/calendar/screens";
 import { checklistScreens } from "../features/checklists/screens";
 import { fileScreens } from "../features/files/screens";
+import { linkScreens } from "../features/links/screens";
 import { myTaskScreens } from "../features/myTasks/screens";
 import { notificationScreens } from "../features/notifications/screens";
 import { SearchScreen } from "../features/search/SearchScreen";
@@ -34,6 +35,7 @@ export const RootStack = createNativeStackNavigator({
     ...calendarScreens,
     ...checklistScreens,
     ...fileScreens,
+    ...linkScreens,
     ...myTaskScreens,
     ...notificationScreens,
     ...sessionScreens,

@@ -4,6 +4,7 @@ import { CodeScreen } from "../features/auth/CodeScreen";
 import { EmailScreen } from "../features/auth/EmailScreen";
 import type { SignInParams } from "../features/auth/signInRoutes";
 import { WelcomeScreen } from "../features/auth/WelcomeScreen";
+import { SignedOutLinkHandler } from "../features/links/SignedOutLinkHandler";
 import { NavigationRoot } from "./NavigationRoot";
 
 const Stack = createNativeStackNavigator<SignInParams>();
@@ -16,6 +17,7 @@ export function SignedOutApp() {
         <Stack.Screen name="Email" component={EmailScreen} />
         <Stack.Screen name="Code" component={CodeScreen} />
       </Stack.Navigator>
+      <SignedOutLinkHandler />
     </NavigationRoot>
   );
 }
