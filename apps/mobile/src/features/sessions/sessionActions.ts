@@ -1,0 +1,86 @@
+import type { Schemas, Session } from "../../api/types";
+import type { Client } from "../../client/createClient";
+import { confirmAction } from "../../ui/overlays/confirmAction";
+import { showToast } from "../../ui/overlays/showToast";
+import { showError } from "../common/showError";
+import type { SessionType } from "./sessionFields";
+
+export type SessionChanges = Schemas["PatchedSessionEditRequest"];
+
+const CONVERSION_PROMPTS = {
+  full: {
+    title: "Convert to a Full session?",
+    message: "This adds a task board, a calendar and files. Everything here is kept.",
+    confirmLabel: "Convert",
+  },
+  chat: {
+    title: "Convert to a Chat session?",
+    message: "Sections and folders will be deleted. Every file stays in the chat.",
+    confirmLabel: "Convert",
+    isDestructive: true,
+  },
+};
+
+export async function updateSession(
+  { api, sessions }: Client,
+  sessionId: string,
+  body: SessionChanges,
+) {
+  sessions.merge(await api.patch("/sessions/{sessionId}", { path: { sessionId }, body }));
+}
+
+/** Shows a refusal as a toast. Resolves to whether the update succeeded. */
+export async function tryUpdateSession(
+  client: Client,
+  sessionId: string,
+  changes: SessionChanges,
+): Promise<boolean> {
+  try {
+    await updateSession(client, sessionId, changes);
+    return true;
+  } catch (error) {
+    showError(error);
+    return false;
+  }
+}
+
+export function confirmConversion(type: SessionType): Promise<boolean> {
+  return confirmAction(CONVERSION_PROMPTS[type]);
+}
+
+/** Resolves to whether the session was converted. */
+export async function convertSession(
+  client: Client,
+  sessionId: string,
+  type: SessionType,
+): Promise<boolean> {
+  return (await confirmConversion(type)) && tryUpdateSession(client, sessionId, { type });
+}
+
+export async function setSessionArchived(client: Client, sessionId: string, archived: boolean) {
+  if (!(await tryUpdateSession(client, sessionId, { archived }))) return;
+  showToast({
+    message: archived ? "Session archived" : "Session unarchived",
+    action: {
+      label: "Undo",
+      onPress: () => void tryUpdateSession(client, sessionId, { archived: !archived }),
+    },
+  });
+}
+
+export async function deleteSession({ api, sessions }: Client, { id, name }: Session) {
+  const isConfirmed = await confirmAction({
+    title: `Delete “${name}”?`,
+    message:
+      "Its messages, tasks, events, checklists and files will be deleted for everyone. This can't be undone.",
+    confirmLabel: "Delete session",
+    isDestructive: true,
+  });
+  if (!isConfirmed) return;
+  try {
+    await api.delete("/sessions/{sessionId}", { path: { sessionId: id } });
+    sessions.remove(id, "deleted");
+  } catch (error) {
+    showError(error);
+  }
+}

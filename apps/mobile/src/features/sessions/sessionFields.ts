@@ -1,0 +1,19 @@
+import type { Session } from "../../api/types";
+import type { Tone } from "../../theme/themes";
+
+export type SessionStatus = Session["status"];
+export type SessionType = Session["type"];
+
+export const SESSION_STATUSES: Record<SessionStatus, { label: string; tone: Tone }> = {
+  active: { label: "Active", tone: "success" },
+  on_hold: { label: "On hold", tone: "warning" },
+  done: { label: "Done", tone: "accent" },
+};
+
+export const SESSION_TYPES: Record<SessionType, { label: string; description: string }> = {
+  full: { label: "Full", description: "A chat with a task board, a calendar and files." },
+  chat: { label: "Chat", description: "A light space for messages, photos and checklists." },
+};
+
+export const STATUS_VALUES = Object.keys(SESSION_STATUSES) as SessionStatus[];
+export const TYPE_VALUES = Object.keys(SESSION_TYPES) as SessionType[];
