@@ -104,6 +104,67 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /accounts/{accountId}:
+    patch:
+      operationId: renameAccount
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: accountId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - accounts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedAccountRenameRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Account'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /accounts/{accountId}/invite-code:
+    post:
+      operationId: rotateInviteCode
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: accountId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - accounts
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Account'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /accounts/{accountId}/labels:
     get:
       operationId: listLabels
@@ -158,6 +219,187 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Label'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /accounts/{accountId}/members:
+    get:
+      operationId: listMembers
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: accountId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+      tags:
+      - accounts
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MemberPage'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /accounts/{accountId}/members/{userId}:
+    patch:
+      operationId: setMemberRole
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: accountId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - accounts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedMemberUpdateRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Member'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: removeMember
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: accountId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - accounts
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /accounts/{accountId}/teams:
+    get:
+      operationId: listTeams
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: accountId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+      tags:
+      - accounts
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TeamPage'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: createTeam
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: accountId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - accounts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TeamCreateRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Team'
           description: ''
         4XX:
           description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
@@ -871,6 +1113,22 @@ paths:
               schema:
                 $ref: '#/components/schemas/Me'
           description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: deleteMe
+      description: The base of every view that requires a token.
+      tags:
+      - me
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
         4XX:
           description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
           content:
@@ -2642,6 +2900,130 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /teams/{teamId}:
+    patch:
+      operationId: renameTeam
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: teamId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - teams
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedTeamRenameRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Team'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: deleteTeam
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: teamId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - teams
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /teams/{teamId}/members:
+    post:
+      operationId: addTeamMembers
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: teamId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - teams
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TeamMembersAddRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Team'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /teams/{teamId}/members/{userId}:
+    delete:
+      operationId: removeTeamMember
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: teamId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - teams
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Team'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /users:
     get:
       operationId: listUsers
@@ -3572,6 +3954,52 @@ components:
       - email
       - id
       - timeZone
+    Member:
+      type: object
+      description: |-
+        Serializes an object or a dict to JSON primitives.
+
+        DRF copies and binds every field per serializer instance; this class does so once per class.
+        Hence there is no `context`, and a `source` is an attribute path, never a method.
+      properties:
+        id:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+        avatarUrl:
+          type: string
+          nullable: true
+        role:
+          $ref: '#/components/schemas/Role'
+        joinedAt:
+          type: string
+          format: date-time
+        isPermanent:
+          type: boolean
+          description: Whether the account is this member's personal one, where they
+            stay an admin.
+      required:
+      - avatarUrl
+      - displayName
+      - id
+      - isPermanent
+      - joinedAt
+      - role
+    MemberPage:
+      type: object
+      description: Base of paginated lists. A subclass declares `results`.
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Member'
+      required:
+      - nextCursor
+      - results
     Message:
       type: object
       description: |-
@@ -3830,6 +4258,13 @@ components:
           allOf:
           - $ref: '#/components/schemas/GrantLevel'
           description: Defaults to the requested level.
+    PatchedAccountRenameRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 80
     PatchedChecklistItemUpdateRequest:
       type: object
       properties:
@@ -3942,6 +4377,11 @@ components:
         accountId:
           type: string
           format: uuid
+    PatchedMemberUpdateRequest:
+      type: object
+      properties:
+        role:
+          $ref: '#/components/schemas/Role'
     PatchedMessageUpdateRequest:
       type: object
       properties:
@@ -4030,6 +4470,13 @@ components:
           type: string
           format: uuid
           nullable: true
+    PatchedTeamRenameRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 80
     Person:
       type: object
       description: |-
@@ -4654,6 +5101,69 @@ components:
       - blocked
       - completed
       type: string
+    Team:
+      type: object
+      description: |-
+        Serializes an object or a dict to JSON primitives.
+
+        DRF copies and binds every field per serializer instance; this class does so once per class.
+        Hence there is no `context`, and a `source` is an attribute path, never a method.
+      properties:
+        id:
+          type: string
+          format: uuid
+        accountId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        memberIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+      required:
+      - accountId
+      - id
+      - memberIds
+      - name
+    TeamCreateRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 80
+        id:
+          type: string
+          format: uuid
+      required:
+      - name
+    TeamMembersAddRequest:
+      type: object
+      properties:
+        userIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 100
+      required:
+      - userIds
+    TeamPage:
+      type: object
+      description: Base of paginated lists. A subclass declares `results`.
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Team'
+      required:
+      - nextCursor
+      - results
     Typing:
       type: object
       description: |-

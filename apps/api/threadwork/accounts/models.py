@@ -92,6 +92,11 @@ class AccountMember(BaseModel):
             models.UniqueConstraint(name="accountmember_unique", fields=["account", "user"]),
         ]
 
+    @property
+    def is_permanent(self) -> bool:
+        """Whether the account is the user's personal one."""
+        return self.account.is_personal and self.account.owner_id == self.user_id
+
 
 class Team(BaseModel):
     account = models.ForeignKey(Account, models.CASCADE, related_name="teams")

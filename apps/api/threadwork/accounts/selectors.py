@@ -1,6 +1,10 @@
+from uuid import UUID
+
+from django.contrib.postgres.expressions import ArraySubquery
 from django.db.models import Case, F, OuterRef, Q, QuerySet, When
 
-from threadwork.accounts.models import AccountMember, Role, User
+from threadwork.accounts.models import AccountMember, Role, Team, TeamMember, User
+from threadwork.core.errors import ApplicationError
 from threadwork.core.expressions import SubqueryCount
 
 
@@ -21,3 +25,30 @@ def list_memberships(user: User) -> QuerySet[AccountMember]:
 def list_co_members(user: User) -> QuerySet[AccountMember]:
     """The memberships of every account that `user` belongs to, including the user's own."""
     return AccountMember.objects.filter(account__in=user.memberships.values("account"))
+
+
+def get_membership(user: User, account_id: UUID) -> AccountMember:
+    """Raise 404 unless `user` is a member."""
+    membership = list_memberships(user).filter(account_id=account_id).first()
+    if membership is None:
+        raise ApplicationError.not_found("You aren't a member of this account.")
+    return membership
+
+
+def list_members(account_id: UUID) -> QuerySet[AccountMember]:
+    members = AccountMember.objects.filter(account_id=account_id)
+    return members.select_related("user", "account")
+
+
+def get_member(account_id: UUID, user_id: UUID) -> AccountMember:
+    member = list_members(account_id).filter(user_id=user_id).first()
+    if member is None:
+        raise ApplicationError.not_found("This person is no longer a member of the account.")
+    return member
+
+
+def list_teams(account_id: UUID) -> QuerySet[Team]:
+    """Annotated for `TeamSerializer`."""
+    members = TeamMember.objects.filter(team=OuterRef("id")).order_by("created_at", "id")
+    teams = Team.objects.filter(account_id=account_id)
+    return teams.annotate(member_ids=ArraySubquery(members.values("user_id")))

@@ -8,7 +8,7 @@ from rest_framework import serializers
 
 from threadwork.accounts.models import Role
 from threadwork.core import limits
-from threadwork.core.fields import LineField, TextField
+from threadwork.core.fields import IdListField, LineField, TextField
 from threadwork.core.serializers import InputSerializer, OutputSerializer, PageSerializer
 
 _get_time_zones = cache(available_timezones)
@@ -103,3 +103,49 @@ class MeUpdateSerializer(InputSerializer):
     display_name = LineField(max_length=limits.DISPLAY_NAME)
     time_zone = LineField(max_length=limits.TIME_ZONE, validators=[validate_time_zone])
     account_id = serializers.UUIDField()
+
+
+class AccountRenameSerializer(InputSerializer):
+    name = LineField(max_length=limits.ACCOUNT_NAME)
+
+
+class MemberSerializer(OutputSerializer):
+    id = serializers.UUIDField(source="user_id")
+    display_name = serializers.CharField(source="user.display_name")
+    avatar_url = serializers.CharField(source="user.avatar_url", allow_null=True)
+    role = serializers.ChoiceField(Role.choices)
+    joined_at = serializers.DateTimeField(source="created_at")
+    is_permanent = serializers.BooleanField(
+        help_text="Whether the account is this member's personal one, where they stay an admin."
+    )
+
+
+class MemberPageSerializer(PageSerializer):
+    results = MemberSerializer(many=True)
+
+
+class MemberUpdateSerializer(InputSerializer):
+    role = serializers.ChoiceField(Role.choices)
+
+
+class TeamSerializer(OutputSerializer):
+    id = serializers.UUIDField()
+    account_id = serializers.UUIDField()
+    name = serializers.CharField()
+    member_ids = serializers.ListField(child=serializers.UUIDField())
+
+
+class TeamPageSerializer(PageSerializer):
+    results = TeamSerializer(many=True)
+
+
+class TeamRenameSerializer(InputSerializer):
+    name = LineField(max_length=limits.TEAM_NAME)
+
+
+class TeamCreateSerializer(TeamRenameSerializer):
+    id = serializers.UUIDField(required=False, source="team_id")
+
+
+class TeamMembersAddSerializer(InputSerializer):
+    user_ids = IdListField(max_length=limits.USER_IDS)

@@ -8,6 +8,7 @@ from threadwork.core import limits
 from threadwork.core.realtime import publish_event
 
 UNNAMED_ACCOUNT = "My account"
+PERSONAL_ACCOUNT_SUFFIX = "'s account"
 
 
 @transaction.atomic
@@ -24,7 +25,8 @@ def name_personal_account(*, user: User) -> None:
     """Replace the placeholder name of the user's own account, which others see on joining."""
     account = user.owned_accounts.filter(is_personal=True, name=UNNAMED_ACCOUNT).first()
     if account is not None:
-        account.name = f"{user.display_name}'s account"[: limits.ACCOUNT_NAME]
+        owner_name = user.display_name[: limits.ACCOUNT_NAME - len(PERSONAL_ACCOUNT_SUFFIX)]
+        account.name = owner_name + PERSONAL_ACCOUNT_SUFFIX
         account.save(update_fields=["name"])
         publish_account_update(account.id)
 

@@ -3,15 +3,12 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from threadwork.accounts.base_views import SignedInView
-from threadwork.accounts.selectors import list_memberships
 from threadwork.accounts.serializers import (
-    AccountPageSerializer,
     SignInCodeSerializer,
     SignInResultSerializer,
     SignInSerializer,
 )
 from threadwork.accounts.sign_in import revoke_token, send_sign_in_code, sign_in
-from threadwork.core.pagination import PageQuerySerializer, paginate
 from threadwork.core.views import PublicView
 
 
@@ -42,15 +39,3 @@ class SignOutView(SignedInView):
     def post(self, request: Request) -> Response:
         revoke_token(auth_token=request.auth)
         return Response(status=204)
-
-
-class AccountListView(SignedInView):
-    @extend_schema(
-        operation_id="list_accounts",
-        parameters=[PageQuerySerializer],
-        responses=AccountPageSerializer,
-    )
-    def get(self, request: Request) -> Response:
-        query = PageQuerySerializer.parse(request.query_params)
-        page = paginate(list_memberships(self.user), ordering=["created_at", "id"], **query)
-        return Response(AccountPageSerializer.serialize(page))

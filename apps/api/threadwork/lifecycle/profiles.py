@@ -2,6 +2,7 @@ from uuid import UUID
 
 from django.db import transaction
 
+from threadwork.accounts.locks import lock_user
 from threadwork.accounts.models import User
 from threadwork.accounts.selectors import list_co_members
 from threadwork.accounts.serializers import UserSerializer
@@ -20,7 +21,7 @@ def update_profile(
     time_zone: str | None = None,
     account_id: UUID | None = None,
 ) -> User:
-    user = User.objects.select_for_update(no_key=True).get(id=user.id)
+    user = lock_user(user.id)
     if account_id is not None:
         if not user.memberships.filter(account_id=account_id).exists():
             raise ApplicationError.for_field("accountId", "You aren't a member of this account.")

@@ -5,6 +5,7 @@ from rest_framework.response import Response
 from threadwork.accounts.base_views import SignedInView
 from threadwork.accounts.serializers import MeSerializer, MeUpdateSerializer
 from threadwork.lifecycle.profiles import update_profile
+from threadwork.lifecycle.user_deletion import delete_user
 
 
 class MeView(SignedInView):
@@ -16,3 +17,8 @@ class MeView(SignedInView):
     def patch(self, request: Request) -> Response:
         fields = MeUpdateSerializer.parse(request.data, partial=True)
         return Response(MeSerializer.serialize(update_profile(user=self.user, **fields)))
+
+    @extend_schema(operation_id="delete_me", responses={204: None})
+    def delete(self, request: Request) -> Response:
+        delete_user(user=self.user)
+        return Response(status=204)

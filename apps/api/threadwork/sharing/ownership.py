@@ -1,0 +1,72 @@
+"""What happens to a session whose owner leaves its account. Nobody gains access by it."""
+
+from uuid import UUID
+
+from django.db.models.functions import Coalesce, Greatest
+
+from threadwork.accounts.models import Account, AccountMember
+from threadwork.chat.services import post_system_message
+from threadwork.sessions.access import get_levels
+from threadwork.sessions.models import Grant, Level
+from threadwork.sessions.services import save_session
+from threadwork.sessions.writes import SessionWrite
+from threadwork.sharing.access_changes import apply_access_change, notify_shared
+
+
+def is_shared(write: SessionWrite) -> bool:
+    return len(write.levels) > 1
+
+
+def transfer_session(write: SessionWrite) -> None:
+    """Pass a shared session to the longest-standing person with the highest level."""
+    session = write.session
+    successor_id = _find_successor_id(write)
+    session.owner_id = successor_id
+    save_session(write)
+    session.grants.filter(user_id=successor_id).delete()
+    session.access_requests.filter(user_id=successor_id).delete()
+    # An owner sees the members and teams of the session's account, so must be a member of it.
+    successor = AccountMember.objects.filter(account_id=session.account_id, user_id=successor_id)
+    if not successor.exists():
+        move_to_personal_account(write)
+    apply_access_change(write)
+    notify_shared(write, user_ids=[successor_id])
+    write.actor_id = successor_id
+    post_system_message(write, phrase="is now the owner of this session")
+
+
+def move_to_personal_account(write: SessionWrite) -> None:
+    """Labels and teams stay in the old account, so each person's level becomes a direct grant."""
+    session = write.session
+    levels = get_levels(session.id)
+    session.session_labels.all().delete()
+    session.grants.filter(user=None).delete()
+    Grant.objects.bulk_create(
+        [
+            Grant(session=session, user_id=user_id, level=level)
+            for user_id, level in levels.items()
+            if level != Level.OWNER
+        ],
+        update_conflicts=True,
+        unique_fields=["session", "user"],
+        update_fields=["level"],
+    )
+    session.account = Account.objects.get(owner_id=session.owner_id, is_personal=True)
+    save_session(write)
+
+
+def _find_successor_id(write: SessionWrite) -> UUID:
+    """Access starts when both the grant and the membership that it applies through exist."""
+    highest_level = max(level for level in write.levels.values() if level != Level.OWNER)
+    candidate_ids = [user_id for user_id, level in write.levels.items() if level == highest_level]
+    grants = write.session.grants.annotate(
+        grantee_id=Coalesce("user_id", "team__members__user_id", "account__members__user_id"),
+        joined_at=Coalesce(
+            "team__members__created_at", "account__members__created_at", "created_at"
+        ),
+    )
+    oldest_first = grants.filter(grantee_id__in=candidate_ids).order_by(
+        Greatest("created_at", "joined_at"), "joined_at", "grantee_id"
+    )
+    successor_id: UUID = oldest_first.values_list("grantee_id", flat=True)[0]
+    return successor_id
