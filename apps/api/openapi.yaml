@@ -1475,6 +1475,59 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /notifications:
+    get:
+      operationId: listNotifications
+      description: The base of every view that requires a token.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      - in: query
+        name: kind
+        schema:
+          enum:
+          - shared
+          - status_changed
+          - assigned
+          - mentioned
+          - access_request
+          - approval_requested
+          - approval_decided
+          - due_soon
+          type: string
+          minLength: 1
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+      - in: query
+        name: unread
+        schema:
+          type: boolean
+        description: Only unread notifications.
+      tags:
+      - notifications
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FeedPage'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /notifications/{notificationId}/read:
     post:
       operationId: markNotificationRead
@@ -3570,6 +3623,86 @@ components:
       required:
       - nextCursor
       - results
+    FeedEntry:
+      type: object
+      description: A Notification with its wording.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/NotificationKind'
+        sessionId:
+          type: string
+          format: uuid
+        sessionName:
+          type: string
+        actorId:
+          type: string
+          format: uuid
+          nullable: true
+        refId:
+          type: string
+          format: uuid
+          nullable: true
+        refKind:
+          allOf:
+          - $ref: '#/components/schemas/RefKind'
+          nullable: true
+        read:
+          type: boolean
+        createdAt:
+          type: string
+          format: date-time
+        refDeleted:
+          type: boolean
+        headline:
+          type: array
+          items:
+            $ref: '#/components/schemas/TextSpan'
+        preview:
+          type: string
+          description: One line about the item's current state.
+        shouldPush:
+          type: boolean
+          description: False once read, once the item is deleted, or when the Device
+            disables it.
+      required:
+      - actorId
+      - createdAt
+      - headline
+      - id
+      - kind
+      - preview
+      - read
+      - refDeleted
+      - refId
+      - refKind
+      - sessionId
+      - sessionName
+      - shouldPush
+    FeedPage:
+      type: object
+      description: Base of paginated lists. A subclass declares `results`.
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/FeedEntry'
+        unreadCount:
+          type: integer
+          description: Ignores the filters.
+        unreadMentionCount:
+          type: integer
+          description: Ignores the filters.
+      required:
+      - nextCursor
+      - results
+      - unreadCount
+      - unreadMentionCount
     FileItem:
       type: object
       description: |-
@@ -5164,6 +5297,21 @@ components:
       required:
       - nextCursor
       - results
+    TextSpan:
+      type: object
+      description: |-
+        Serializes an object or a dict to JSON primitives.
+
+        DRF copies and binds every field per serializer instance; this class does so once per class.
+        Hence there is no `context`, and a `source` is an attribute path, never a method.
+      properties:
+        text:
+          type: string
+        isEmphasized:
+          type: boolean
+      required:
+      - isEmphasized
+      - text
     Typing:
       type: object
       description: |-

@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from threadwork.feed import views
+
+urlpatterns = [path("notifications", views.FeedView.as_view())]

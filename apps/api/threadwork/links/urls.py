@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from threadwork.links import views
+
+urlpatterns = [path("s/<path:session_id>", views.show_link_page)]
