@@ -1,11 +1,10 @@
 from functools import partial
-from typing import NamedTuple
+from typing import Any, NamedTuple
 
 from dev.seed.timeline import Step, Studio, get_past_time
-from threadwork.chat.services import post_system_message
+from threadwork.lifecycle.sessions import update_session
 from threadwork.sessions.models import Level, SessionStatus, SessionType, TargetType
-from threadwork.sessions.services import create_session, save_session
-from threadwork.sessions.writes import lock_session
+from threadwork.sessions.services import create_session
 from threadwork.sharing.grants import create_grant
 
 
@@ -19,7 +18,7 @@ class SeedSession(NamedTuple):
     type: SessionType = SessionType.FULL
 
 
-LABEL_COLORS = {"Marketing": "#6d28d9", "Design": "#1264a3", "Operations": "#b45309"}
+LABEL_COLORS = {"Marketing": "#7c3aed", "Design": "#1264a3", "Operations": "#d97706"}
 
 SESSIONS = {
     "launch": SeedSession(
@@ -97,27 +96,13 @@ def create_sessions(studio: Studio) -> None:
 
 def list_session_steps(studio: Studio) -> list[Step]:
     update = partial(_update_session, studio)
-    on_hold, done = SessionStatus.ON_HOLD, SessionStatus.DONE
     return [
-        Step(
-            get_past_time(24, "17:00"),
-            partial(update, "move", "archived this session", archived=True),
-        ),
-        Step(
-            get_past_time(9, "16:00"),
-            partial(update, "brand", "marked this session as done", status=done),
-        ),
-        Step(
-            get_past_time(3, "16:20"),
-            partial(update, "hiring", "put this session on hold", status=on_hold),
-        ),
+        Step(get_past_time(24, "17:00"), partial(update, "move", archived=True)),
+        Step(get_past_time(9, "16:00"), partial(update, "brand", status=SessionStatus.DONE)),
+        Step(get_past_time(3, "16:20"), partial(update, "hiring", status=SessionStatus.ON_HOLD)),
     ]
 
 
-def _update_session(studio: Studio, key: str, phrase: str, **fields: object) -> None:
+def _update_session(studio: Studio, key: str, **fields: Any) -> None:
     owner = studio.users[SESSIONS[key].owner]
-    with lock_session(owner, studio.sessions[key].id, Level.OWNER) as write:
-        for name, value in fields.items():
-            setattr(write.session, name, value)
-        save_session(write)
-        post_system_message(write, phrase=phrase)
+    update_session(user=owner, session_id=studio.sessions[key].id, **fields)

@@ -2,21 +2,21 @@ from collections.abc import Sequence
 from uuid import UUID
 
 from threadwork.accounts.models import User
-from threadwork.chat.cards import post_card
 from threadwork.chat.services import post_system_message
 from threadwork.core.errors import ApplicationError
 from threadwork.core.idempotency import retire_ids
 from threadwork.events.models import Event
 from threadwork.files.deletion import delete_stored_bytes
-from threadwork.files.models import FileItem, Folder
-from threadwork.files.serializers import FileItemSerializer
+from threadwork.files.folders import flatten_folders
+from threadwork.files.models import FileItem
 from threadwork.notifications.models import NotificationKind
 from threadwork.notifications.services import create_notifications, publish_feed_update
 from threadwork.sessions.models import Level, Session, SessionStatus, SessionType
 from threadwork.sessions.serializers import SessionDeletionReason
 from threadwork.sessions.services import save_session, set_labels
 from threadwork.sessions.writes import SessionWrite, lock_session
-from threadwork.tasks.models import Section, Task
+from threadwork.tasks.models import Task
+from threadwork.tasks.sections import delete_all_sections
 
 _STATUS_PHRASES: dict[str, str] = {
     SessionStatus.ACTIVE: "marked this session as active",
@@ -86,14 +86,15 @@ def _change_status(write: SessionWrite, *, status: str) -> None:
     write.session.status = status
     post_system_message(write, phrase=_STATUS_PHRASES[status])
     create_notifications(
-        write, kind=NotificationKind.STATUS_CHANGED, user_ids=write.levels, preview=status
+        write, kind=NotificationKind.STATUS_CHANGED, user_ids=write.levels, outcome=status
     )
 
 
 def _convert_session(write: SessionWrite, *, session_type: SessionType) -> None:
     if session_type == SessionType.CHAT:
         _require_no_tasks_or_events(write.session)
-        _remove_sections_and_folders(write)
+        delete_all_sections(write)
+        flatten_folders(write)
     write.session.type = session_type
     post_system_message(write, phrase=f"converted this to a {session_type.label} session")
 
@@ -107,13 +108,3 @@ def _require_no_tasks_or_events(session: Session) -> None:
     if items:
         message = f"A Chat session has no tasks or events. Delete the {' and '.join(items)} first."
         raise ApplicationError.for_field("type", message, code="has_tasks_or_events")
-
-
-def _remove_sections_and_folders(write: SessionWrite) -> None:
-    """A Chat session has no file browser, so each file needs a message to stay reachable."""
-    files = FileItem.objects.filter(session=write.session)
-    write.update_items(files.exclude(folder=None), folder=None)
-    write.delete_items(Folder.objects.all())
-    write.delete_items(Section.objects.all())
-    for file in files.filter(message=None).order_by("created_at", "id"):
-        post_card(write, file, FileItemSerializer, preview=file.name)

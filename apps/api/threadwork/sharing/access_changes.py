@@ -6,9 +6,10 @@ from uuid import UUID
 from threadwork.core.realtime import publish_event
 from threadwork.notifications.models import Notification, NotificationKind
 from threadwork.notifications.services import create_notifications, publish_feed_update
-from threadwork.sessions.models import AccessRequest, AccessRequestState, Level
+from threadwork.sessions.models import AccessRequest, AccessRequestState
 from threadwork.sessions.serializers import AccessRequestUpdateSerializer
 from threadwork.sessions.writes import SessionWrite
+from threadwork.tasks.services import release_tasks
 
 
 def apply_access_change(write: SessionWrite) -> None:
@@ -16,22 +17,15 @@ def apply_access_change(write: SessionWrite) -> None:
     previous_levels = write.refresh_access()
     if write.levels == previous_levels:
         return
+    release_tasks(write)
     _remove_notifications(write, user_ids=previous_levels.keys() - write.levels.keys())
     requester_ids = _approve_satisfied_requests(write)
     notify_shared(write, user_ids=(write.levels.keys() - previous_levels.keys()) | requester_ids)
 
 
 def notify_shared(write: SessionWrite, *, user_ids: Collection[UUID]) -> None:
-    """Each notification's preview is the name of its recipient's level."""
-    if write.session.archived:
-        return
-    for level in Level:
-        create_notifications(
-            write,
-            kind=NotificationKind.SHARED,
-            user_ids=[user_id for user_id in user_ids if write.levels[user_id] == level],
-            preview=level.name.lower(),
-        )
+    if not write.session.archived:
+        create_notifications(write, kind=NotificationKind.SHARED, user_ids=user_ids)
 
 
 def close_request(write: SessionWrite, request: AccessRequest, *, state: str) -> None:

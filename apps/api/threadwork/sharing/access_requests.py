@@ -98,7 +98,6 @@ def _notify_owner(write: SessionWrite, request: AccessRequest) -> None:
         user_ids=owner_ids,
         ref_kind=RefKind.ACCESS_REQUEST,
         ref_id=request.id,
-        preview=request.note,
     )
 
 

@@ -15,6 +15,8 @@ import { CountBadge } from "../../ui/CountBadge";
 import { ProgressBar } from "../../ui/ProgressBar";
 import { Text } from "../../ui/Text";
 import { Touchable } from "../../ui/Touchable";
+import { toPlainText } from "../chat/text/plainText";
+import { useMentionNames } from "../chat/text/useMentionNames";
 import { useMessagePreview } from "../chat/useMessagePreview";
 import { SessionTags } from "./SessionTags";
 import { useSessionMenu } from "./useSessionMenu";
@@ -23,17 +25,18 @@ const MAX_LABEL_COUNT = 2;
 
 function Preview({ session }: { session: Session }) {
   const styles = useStyles();
-  const draft = useStore(useClient().drafts.store, (drafts) => drafts[session.id]?.trim());
+  const draft = useStore(useClient().drafts.store, (drafts) => drafts[session.id]?.trim() ?? "");
+  const getName = useMentionNames(draft);
   const preview = useMessagePreview(session.lastMessage);
   const isUnread = session.unreadCount > 0;
   return (
     <Text color={isUnread ? "secondary" : "muted"} numberOfLines={1} style={styles.preview}>
-      {draft && !isUnread && getPermissions(session).canComment ? (
+      {draft !== "" && getPermissions(session).canComment ? (
         <>
           <Text color="danger" weight="medium">
             Draft:{" "}
           </Text>
-          {draft}
+          {toPlainText(draft, getName)}
         </>
       ) : (
         preview || session.description || "No messages yet"

@@ -1,4 +1,68 @@
+import KeyRound from "lucide-react-native/icons/key-round";
+import { ScrollView } from "react-native";
+
+import { useSessionValue } from "../../client/hooks/useSession";
+import { EmptyState } from "../../ui/EmptyState";
+import { Screen } from "../../ui/Screen";
+import { ScreenHeader } from "../../ui/ScreenHeader";
+import { SectionHeader } from "../../ui/SectionHeader";
+import { useBottomInset } from "../../ui/useBottomInset";
+import { LoadState } from "../common/LoadState";
+import { OfflineBanner } from "../common/OfflineBanner";
+import { AccessRequestCard } from "./AccessRequestCard";
+import { usePendingRequests, type AccessRequest } from "./useAccessRequests";
+
+function SessionRequests({
+  sessionId,
+  requests,
+}: {
+  sessionId: string;
+  requests: AccessRequest[];
+}) {
+  const name = useSessionValue(sessionId, (session) => session?.name ?? "Session");
+  return (
+    <>
+      <SectionHeader title={name} count={requests.length} />
+      {requests.map((request) => (
+        <AccessRequestCard key={request.id} request={request} />
+      ))}
+    </>
+  );
+}
+
+function RequestList({ requests }: { requests: AccessRequest[] }) {
+  const paddingBottom = useBottomInset();
+  if (requests.length === 0) {
+    return (
+      <EmptyState
+        icon={KeyRound}
+        title="No requests waiting"
+        message="When someone opens a link to one of your sessions and asks for access, you decide here."
+      />
+    );
+  }
+  const sessionIds = [...new Set(requests.map(({ sessionId }) => sessionId))];
+  return (
+    <ScrollView contentContainerStyle={{ paddingBottom }}>
+      {sessionIds.map((sessionId) => (
+        <SessionRequests
+          key={sessionId}
+          sessionId={sessionId}
+          requests={requests.filter((request) => request.sessionId === sessionId)}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
 /** The pending requests for the user's sessions. */
 export function AccessRequestsScreen() {
-  return null;
+  const requests = usePendingRequests();
+  return (
+    <Screen>
+      <ScreenHeader title="Access requests" />
+      <OfflineBanner detail="Reconnect to decide." />
+      {requests.data ? <RequestList requests={requests.data} /> : <LoadState query={requests} />}
+    </Screen>
+  );
 }

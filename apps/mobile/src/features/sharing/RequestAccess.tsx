@@ -1,4 +1,59 @@
-/** Shown in place of a session that the user cannot reach. */
-export function RequestAccess(_props: { sessionId: string }) {
-  return null;
+import CircleX from "lucide-react-native/icons/circle-x";
+import Hourglass from "lucide-react-native/icons/hourglass";
+import { useState } from "react";
+
+import { EmptyState } from "../../ui/EmptyState";
+import { Screen } from "../../ui/Screen";
+import { ScreenHeader } from "../../ui/ScreenHeader";
+import { LoadState } from "../common/LoadState";
+import { OfflineBanner } from "../common/OfflineBanner";
+import { LEVELS, type Level } from "./levels";
+import { RequestAccessForm } from "./RequestAccessForm";
+import { useOwnRequest } from "./useAccessRequests";
+
+/** Without `currentLevel`, it stands in for a session that the user cannot reach. */
+export function RequestAccess({
+  sessionId,
+  currentLevel,
+}: {
+  sessionId: string;
+  currentLevel?: Level;
+}) {
+  const query = useOwnRequest(sessionId);
+  const [dismissedRequestId, setDismissedRequestId] = useState<string>();
+  const request = query.data;
+
+  // An approved request is history: that access has since been removed, or is not enough.
+  if (
+    request === null ||
+    request?.state === "approved" ||
+    (request && request.id === dismissedRequestId)
+  ) {
+    return <RequestAccessForm sessionId={sessionId} currentLevel={currentLevel} />;
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader title="Request access" />
+      <OfflineBanner detail="Reconnect to see the answer." />
+      {request === undefined && <LoadState query={query} />}
+      {request?.state === "pending" && (
+        <EmptyState
+          icon={Hourglass}
+          tone="warning"
+          title="Request sent"
+          message={`You asked for ${LEVELS[request.level].label} access. You'll get a notification when it's approved.`}
+        />
+      )}
+      {request?.state === "denied" && (
+        <EmptyState
+          icon={CircleX}
+          tone="danger"
+          title="Request denied"
+          message={`The owner didn't give you ${LEVELS[request.level].label} access. You can ask again, with a note.`}
+          action={{ label: "Ask again", onPress: () => setDismissedRequestId(request.id) }}
+        />
+      )}
+    </Screen>
+  );
 }

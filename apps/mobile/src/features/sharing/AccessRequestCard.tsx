@@ -1,0 +1,104 @@
+import { useMutation } from "@tanstack/react-query";
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { useClient, useIsOffline } from "../../client/hooks/useClient";
+import { useUser } from "../../client/hooks/useUser";
+import { formatRelativeTime } from "../../lib/dateFormat";
+import { playHaptic } from "../../platform/haptics";
+import { spacing } from "../../theme/tokens";
+import { Button } from "../../ui/Button";
+import { Card } from "../../ui/Card";
+import { showToast } from "../../ui/overlays/showToast";
+import { SelectChip } from "../../ui/SelectChip";
+import { Text } from "../../ui/Text";
+import { useNow } from "../../ui/useNow";
+import { showError } from "../common/showError";
+import { UserAvatar } from "../common/UserAvatar";
+import { toLevelOptions } from "./levelOptions";
+import { GRANT_LEVELS, LEVELS } from "./levels";
+import { PENDING_REQUESTS_KEY, type AccessRequest } from "./useAccessRequests";
+import { refetchAccess } from "./useGrants";
+
+/** Render it with `key={request.id}`: it holds the level chosen for this request. */
+export function AccessRequestCard({ request }: { request: AccessRequest }) {
+  const client = useClient();
+  const isOffline = useIsOffline();
+  const now = useNow();
+  const name = useUser(request.userId)?.displayName ?? "";
+  const [level, setLevel] = useState(request.level);
+
+  const decision = useMutation({
+    mutationFn: (state: "approved" | "denied") =>
+      client.api.patch("/access-requests/{requestId}", {
+        path: { requestId: request.id },
+        body: { state, level },
+      }),
+    onSuccess({ state }) {
+      playHaptic("success");
+      showToast({
+        message:
+          state === "approved" ? `${name} now has ${LEVELS[level].label} access` : "Request denied",
+      });
+    },
+    onError: showError,
+    onSettled: () =>
+      Promise.all([
+        client.queryClient.invalidateQueries({ queryKey: PENDING_REQUESTS_KEY }),
+        refetchAccess(client, request.sessionId),
+      ]),
+  });
+  const isDisabled = isOffline || decision.isPending;
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.heading}>
+        <UserAvatar userId={request.userId} />
+        <View style={styles.fill}>
+          <Text weight="semibold" numberOfLines={2}>
+            {name}
+          </Text>
+          <Text variant="secondary" color="muted">
+            {formatRelativeTime(request.createdAt, now)}
+          </Text>
+        </View>
+        <SelectChip
+          label="Access to give"
+          options={toLevelOptions(GRANT_LEVELS)}
+          value={level}
+          onChange={setLevel}
+          isDisabled={isDisabled}
+        />
+      </View>
+      {request.note !== "" && <Text color="secondary" align="content">{`“${request.note}”`}</Text>}
+      <View style={styles.buttons}>
+        <Button
+          variant="secondary"
+          size="small"
+          label="Deny"
+          accessibilityLabel={`Deny ${name}`}
+          isDisabled={isDisabled}
+          isLoading={decision.isPending && decision.variables === "denied"}
+          style={styles.fill}
+          onPress={() => decision.mutate("denied")}
+        />
+        <Button
+          size="small"
+          label="Approve"
+          accessibilityLabel={`Approve ${name}`}
+          isDisabled={isDisabled}
+          isLoading={decision.isPending && decision.variables === "approved"}
+          style={styles.fill}
+          onPress={() => decision.mutate("approved")}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { marginHorizontal: spacing.gutter, marginBottom: spacing.sm },
+  heading: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  buttons: { flexDirection: "row", gap: spacing.sm },
+  fill: { flex: 1 },
+});

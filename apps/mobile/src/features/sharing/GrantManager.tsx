@@ -1,0 +1,64 @@
+import type { Person } from "../../api/types";
+import { usePermissions } from "../../client/hooks/useSession";
+import { SectionHeader } from "../../ui/SectionHeader";
+import { LoadState } from "../common/LoadState";
+import { AccessRequestCard } from "./AccessRequestCard";
+import { AddGrantsButton } from "./AddGrantsButton";
+import { GrantRow } from "./GrantRow";
+import { InvitePrompt } from "./InvitePrompt";
+import { PeopleList, PersonRow } from "./PeopleList";
+import { usePendingRequests } from "./useAccessRequests";
+import { useGrants, type Sharing } from "./useGrants";
+
+function AddPeople({ sessionId, sharing }: { sessionId: string; sharing: Sharing }) {
+  const account = sharing.targets.find(({ targetType }) => targetType === "account");
+  const hasOtherMembers = sharing.targets.some(({ targetType }) => targetType === "user");
+  if (account && !hasOtherMembers) return <InvitePrompt accountId={account.targetId} />;
+  return <AddGrantsButton sessionId={sessionId} sharing={sharing} />;
+}
+
+function PendingRequests({ sessionId }: { sessionId: string }) {
+  const requests = usePendingRequests().data?.filter((request) => request.sessionId === sessionId);
+  if (!requests?.length) return null;
+  return (
+    <>
+      <SectionHeader title="Requests" count={requests.length} />
+      {requests.map((request) => (
+        <AccessRequestCard key={request.id} request={request} />
+      ))}
+    </>
+  );
+}
+
+/** The owner's view: requests, grants, and the people whom team and account grants reach. */
+export function GrantManager({ sessionId, people }: { sessionId: string; people: Person[] }) {
+  const { canManage } = usePermissions(sessionId);
+  const query = useGrants(sessionId);
+  if (!query.data) return <LoadState query={query} />;
+
+  const { grants, targets } = query.data;
+  const grantedIds = new Set(grants.map(({ targetId }) => targetId));
+  const targetsById = new Map(targets.map((target) => [target.targetId, target]));
+  const owner = people.find(({ level }) => level === "owner");
+  const indirectPeople = people.filter((person) => person !== owner && !grantedIds.has(person.id));
+
+  return (
+    <PeopleList
+      people={indirectPeople}
+      header={
+        <>
+          {canManage && <AddPeople sessionId={sessionId} sharing={query.data} />}
+          <PendingRequests sessionId={sessionId} />
+          <SectionHeader title="Who has access" />
+          {owner && <PersonRow person={owner} />}
+          {grants.map((grant) => (
+            <GrantRow key={grant.id} grant={grant} target={targetsById.get(grant.targetId)} />
+          ))}
+          {indirectPeople.length > 0 && (
+            <SectionHeader title="Through a team or the account" count={indirectPeople.length} />
+          )}
+        </>
+      }
+    />
+  );
+}

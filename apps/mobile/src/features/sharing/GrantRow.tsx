@@ -1,0 +1,102 @@
+import { useMutation } from "@tanstack/react-query";
+import Check from "lucide-react-native/icons/check";
+import UserRoundMinus from "lucide-react-native/icons/user-round-minus";
+
+import { useClient, useIsOffline } from "../../client/hooks/useClient";
+import { usePermissions } from "../../client/hooks/useSession";
+import { useUser } from "../../client/hooks/useUser";
+import { Divider } from "../../ui/Divider";
+import { FilterChip } from "../../ui/FilterChip";
+import { Icon } from "../../ui/Icon";
+import { ListRow } from "../../ui/ListRow";
+import { confirmAction } from "../../ui/overlays/confirmAction";
+import { presentOverlay } from "../../ui/overlays/overlayStore";
+import { SheetBody } from "../../ui/overlays/SheetBody";
+import { showError } from "../common/showError";
+import { describeTarget, TargetAvatar } from "./grantTargets";
+import { toLevelOptions } from "./levelOptions";
+import { GRANT_LEVELS, LEVELS, listHigherLevels, type GrantLevel } from "./levels";
+import { refetchAccess, type Grant, type GrantTarget } from "./useGrants";
+
+type GrantChange = GrantLevel | "remove";
+
+function pickGrantChange(title: string, level: GrantLevel, canRaise: boolean) {
+  return presentOverlay<GrantChange>({ label: title }, (close) => (
+    <SheetBody title={title}>
+      {toLevelOptions(GRANT_LEVELS).map(({ value, label, description, icon }) => (
+        <ListRow
+          key={value}
+          role="radio"
+          aria-checked={value === level}
+          title={label}
+          subtitle={description}
+          icon={icon}
+          trailing={value === level && <Icon icon={Check} color="accent" />}
+          isDisabled={!canRaise && listHigherLevels(level).includes(value)}
+          onPress={() => close(value)}
+        />
+      ))}
+      <Divider />
+      <ListRow
+        title="Remove access"
+        icon={UserRoundMinus}
+        isDestructive
+        onPress={() => close("remove")}
+      />
+    </SheetBody>
+  ));
+}
+
+function confirmRemoval(name: string): Promise<boolean> {
+  return confirmAction({
+    title: `Remove access for ${name}?`,
+    message:
+      "Anyone left without access loses this session at once, and their tasks here become unassigned.",
+    confirmLabel: "Remove",
+    isDestructive: true,
+  });
+}
+
+/** `target` is undefined for a person from outside the account. */
+export function GrantRow({ grant, target }: { grant: Grant; target: GrantTarget | undefined }) {
+  const client = useClient();
+  const isOffline = useIsOffline();
+  const { canManage } = usePermissions(grant.sessionId);
+  const user = useUser(grant.targetType === "user" ? grant.targetId : null);
+  const name = target?.name ?? user?.displayName ?? "";
+
+  const change = useMutation({
+    async mutationFn(level: GrantChange) {
+      const path = { grantId: grant.id };
+      if (level === "remove") await client.api.delete("/grants/{grantId}", { path });
+      else await client.api.patch("/grants/{grantId}", { path, body: { level } });
+    },
+    onError: showError,
+    onSettled: () => refetchAccess(client, grant.sessionId),
+  });
+
+  async function changeGrant() {
+    const picked = await pickGrantChange(name, grant.level, canManage);
+    if (picked === undefined || picked === grant.level) return;
+    if (picked !== "remove" || (await confirmRemoval(name))) change.mutate(picked);
+  }
+
+  const level = change.isPending && change.variables !== "remove" ? change.variables : grant.level;
+  return (
+    <ListRow
+      title={name}
+      subtitle={
+        (target ? describeTarget(target) : "From outside the account") ?? LEVELS[level].description
+      }
+      leading={<TargetAvatar target={grant} />}
+      trailingControl={
+        <FilterChip
+          label={`Access for ${name}`}
+          value={LEVELS[level].label}
+          isDisabled={isOffline || change.isPending}
+          onPress={() => void changeGrant()}
+        />
+      }
+    />
+  );
+}

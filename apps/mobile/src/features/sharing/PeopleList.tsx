@@ -1,0 +1,39 @@
+import { FlashList } from "@shopify/flash-list";
+import type { ReactElement } from "react";
+
+import type { Person } from "../../api/types";
+import { useClient } from "../../client/hooks/useClient";
+import { ListRow } from "../../ui/ListRow";
+import { Text } from "../../ui/Text";
+import { formatPersonName } from "../common/personOptions";
+import { UserAvatar } from "../common/UserAvatar";
+import { LEVELS } from "./levels";
+
+export function PersonRow({ person }: { person: Person }) {
+  const { userId } = useClient();
+  const { label, description } = LEVELS[person.level];
+  return (
+    <ListRow
+      title={formatPersonName(person, userId)}
+      subtitle={description}
+      leading={<UserAvatar userId={person.id} />}
+      trailing={
+        <Text variant="secondary" color="muted">
+          {label}
+        </Text>
+      }
+    />
+  );
+}
+
+export function PeopleList({ people, header }: { people: Person[]; header: ReactElement }) {
+  return (
+    <FlashList
+      data={people}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => <PersonRow person={item} />}
+      ListHeaderComponent={header}
+      maintainVisibleContentPosition={{ disabled: true }}
+    />
+  );
+}

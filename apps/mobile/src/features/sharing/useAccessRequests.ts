@@ -1,0 +1,48 @@
+import { useQuery } from "@tanstack/react-query";
+
+import { fetchAllPages } from "../../api/http";
+import type { Schemas } from "../../api/types";
+import { useClient } from "../../client/hooks/useClient";
+import { getOverviewKey, getSessionKey } from "../../client/queries";
+
+export type AccessRequest = Schemas["AccessRequest"];
+
+export const PENDING_REQUESTS_KEY = getOverviewKey("accessRequests");
+
+export function getOwnRequestKey(sessionId: string): unknown[] {
+  return getSessionKey(sessionId, "ownRequest");
+}
+
+/** The requests that the user can decide, across their sessions, newest first. */
+export function usePendingRequests() {
+  const { api } = useClient();
+  return useQuery({
+    queryKey: PENDING_REQUESTS_KEY,
+    async queryFn(): Promise<AccessRequest[]> {
+      const pages = await fetchAllPages((cursor) =>
+        api.get("/access-requests", { query: { cursor } }),
+      );
+      return pages.flatMap((page) => page.results);
+    },
+    // Archiving a session or inheriting one changes the list too.
+    meta: { refetchOn: ["access-request:update", "session:update"], isPersisted: true },
+  });
+}
+
+/** The user's latest request for a session, or null if they have made none. */
+export function useOwnRequest(sessionId: string) {
+  const { api, sessions } = useClient();
+  return useQuery({
+    queryKey: getOwnRequestKey(sessionId),
+    async queryFn(): Promise<AccessRequest | null> {
+      const { request } = await api.get("/sessions/{sessionId}/access-requests/mine", {
+        path: { sessionId },
+      });
+      // The new level must be known first, or the form would show again for a moment.
+      if (request?.state === "approved") await sessions.refresh(sessionId);
+      return request;
+    },
+    gcTime: 0,
+    meta: { refetchOn: ["access-request:update"] },
+  });
+}

@@ -1,0 +1,40 @@
+import { useQuery } from "@tanstack/react-query";
+
+import type { Schemas } from "../../api/types";
+import type { Client } from "../../client/createClient";
+import { useClient } from "../../client/hooks/useClient";
+import { getSessionKey } from "../../client/queries";
+
+export type Grant = Schemas["Grant"];
+export type GrantTarget = Schemas["GrantTarget"];
+
+export interface Sharing {
+  grants: Grant[];
+  /** The session's account with its teams and other members, whether granted or not. */
+  targets: GrantTarget[];
+}
+
+/** For the session's owner only. */
+export function useGrants(sessionId: string) {
+  const { api } = useClient();
+  return useQuery({
+    queryKey: getSessionKey(sessionId, "grants"),
+    async queryFn(): Promise<Sharing> {
+      const path = { sessionId };
+      const [grants, targets] = await Promise.all([
+        api.get("/sessions/{sessionId}/grants", { path }),
+        api.get("/sessions/{sessionId}/grant-targets", { path }),
+      ]);
+      return { grants: grants.results, targets: targets.results };
+    },
+    meta: { refetchOn: ["session:update", "account:update", "user:update"], isPersisted: true },
+  });
+}
+
+export async function refetchAccess({ queryClient }: Client, sessionId: string) {
+  await Promise.all(
+    ["grants", "people"].map((name) =>
+      queryClient.invalidateQueries({ queryKey: getSessionKey(sessionId, name) }),
+    ),
+  );
+}
