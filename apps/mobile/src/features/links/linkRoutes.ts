@@ -22,7 +22,7 @@ export function getDestinationRoute({ sessionId, item }: Destination): Route {
     case "file":
       return { name: "File", params: { sessionId, fileId: item.id } };
     case "request":
-      return { name: "AccessRequests", params: { sessionId } };
+      return { name: "Sharing", params: { sessionId } };
   }
 }
 

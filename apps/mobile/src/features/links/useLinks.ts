@@ -4,6 +4,7 @@ import { use, useEffect, useEffectEvent } from "react";
 import { useClient } from "../../client/hooks/useClient";
 import { useServices } from "../../platform/services";
 import { dismissAllOverlays } from "../../ui/overlays/overlayStore";
+import { useMarkRead } from "../notifications/feedQueries";
 import { isSameServer, parseAppLink, type Destination } from "./appLink";
 import { buildLinkRoutes } from "./linkRoutes";
 import {
@@ -34,6 +35,7 @@ export function usePendingLink(): void {
   const client = useClient();
   const navigation = use(NavigationContainerRefContext);
   const offerServerSwitch = useServerSwitch();
+  const { mutate: markRead } = useMarkRead();
   const pendingLink = usePendingLinkStore((state) => state.link);
 
   /** Without access, the item's screen would stack a second Request Access on the session's. */
@@ -58,13 +60,14 @@ export function usePendingLink(): void {
   }
 
   const openLink = useEffectEvent(async (link: PendingLink) => {
-    const { destination, serverUrl = client.serverUrl } = link;
+    const { destination, serverUrl = client.serverUrl, notificationId } = link;
     dismissAllOverlays();
     if (!destination) return navigation?.dispatch(CommonActions.navigate("LinkNotFound"));
     // Session ids are unique across servers, so a known id identifies the server under any address.
     if (!isSameServer(serverUrl, client.serverUrl) && !client.sessions.get(destination.sessionId)) {
       return offerServerSwitch({ destination, serverUrl });
     }
+    if (notificationId) markRead({ notificationId });
     resetStack(await resolveDestination(destination));
   });
 

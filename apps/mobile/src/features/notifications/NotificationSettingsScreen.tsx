@@ -1,4 +1,86 @@
+import type { LucideIcon } from "lucide-react-native";
+import AlarmClock from "lucide-react-native/icons/alarm-clock";
+import AtSign from "lucide-react-native/icons/at-sign";
+import BadgeCheck from "lucide-react-native/icons/badge-check";
+import Bell from "lucide-react-native/icons/bell";
+import CircleCheckBig from "lucide-react-native/icons/circle-check-big";
+import CircleDot from "lucide-react-native/icons/circle-dot";
+import KeyRound from "lucide-react-native/icons/key-round";
+import Stamp from "lucide-react-native/icons/stamp";
+import UserPlus from "lucide-react-native/icons/user-plus";
+import { ScrollView, StyleSheet } from "react-native";
+
+import type { Notification } from "../../api/types";
+import { useIsOffline } from "../../client/hooks/useClient";
+import { spacing } from "../../theme/tokens";
+import { Screen } from "../../ui/Screen";
+import { ScreenHeader } from "../../ui/ScreenHeader";
+import { SectionHeader } from "../../ui/SectionHeader";
+import { SwitchRow } from "../../ui/SwitchRow";
+import { Text } from "../../ui/Text";
+import { useBottomInset } from "../../ui/useBottomInset";
+import { LoadState } from "../common/LoadState";
+import { OfflineBanner } from "../common/OfflineBanner";
+import { PushPermissionRow } from "./PushPermissionRow";
+import { useDevice } from "./useDevice";
+
+const KIND_ROWS: Record<Notification["kind"], { label: string; icon: LucideIcon }> = {
+  mentioned: { label: "Mentions", icon: AtSign },
+  assigned: { label: "Tasks assigned to me", icon: CircleCheckBig },
+  due_soon: { label: "Tasks due soon", icon: AlarmClock },
+  approval_requested: { label: "Approval requests", icon: Stamp },
+  approval_decided: { label: "Approval decisions", icon: BadgeCheck },
+  shared: { label: "Sessions shared with me", icon: UserPlus },
+  status_changed: { label: "Session status changes", icon: CircleDot },
+  access_request: { label: "Access requests", icon: KeyRound },
+};
+
 /** Push and email toggles for each kind of notification. */
 export function NotificationSettingsScreen() {
-  return null;
+  const { query, device, updateDevice } = useDevice();
+  const isOffline = useIsOffline();
+  const bottomInset = useBottomInset();
+
+  return (
+    <Screen>
+      <ScreenHeader title="Notification settings" />
+      <OfflineBanner />
+      {device ? (
+        <ScrollView contentContainerStyle={{ paddingBottom: bottomInset }}>
+          <SwitchRow
+            icon={Bell}
+            label="Push and email"
+            description="The Notifications tab always shows everything."
+            value={device.pushEnabled}
+            isDisabled={isOffline}
+            onChange={(pushEnabled) => updateDevice({ pushEnabled })}
+          />
+          {device.pushEnabled && (
+            <>
+              <SectionHeader title="This phone" />
+              <PushPermissionRow />
+              <SectionHeader title="Notify me about" />
+              {Object.entries(KIND_ROWS).map(([kind, row]) => (
+                <SwitchRow
+                  key={kind}
+                  {...row}
+                  value={device.prefs[kind] ?? true}
+                  isDisabled={isOffline}
+                  onChange={(isEnabled) => updateDevice({ prefs: { [kind]: isEnabled } })}
+                />
+              ))}
+              <Text variant="secondary" color="muted" style={styles.note}>
+                Pushes can arrive late while the app is closed. So we also email mentions,
+                assignments, approvals and access requests that stay unread for 10 minutes.
+              </Text>
+            </>
+          )}
+        </ScrollView>
+      ) : (
+        <LoadState query={query} />
+      )}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({ note: { padding: spacing.gutter } });

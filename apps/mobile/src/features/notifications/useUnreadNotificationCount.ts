@@ -1,3 +1,9 @@
+import { useLatestPage } from "./feedQueries";
+
 export function useUnreadNotificationCount(): number {
-  return 0;
+  return useLatestPage()?.unreadCount ?? 0;
+}
+
+export function useUnreadMentionCount(): number {
+  return useLatestPage()?.unreadMentionCount ?? 0;
 }

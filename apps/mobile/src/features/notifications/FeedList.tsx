@@ -1,0 +1,109 @@
+import { useNavigation, useScrollToTop } from "@react-navigation/native";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import AtSign from "lucide-react-native/icons/at-sign";
+import Bell from "lucide-react-native/icons/bell";
+import CheckCheck from "lucide-react-native/icons/check-check";
+import { useMemo, useRef, useState } from "react";
+
+import { formatDayLabel } from "../../lib/dateFormat";
+import { Button } from "../../ui/Button";
+import { EmptyState } from "../../ui/EmptyState";
+import { ListSkeleton } from "../../ui/ListSkeleton";
+import { SectionHeader } from "../../ui/SectionHeader";
+import { useNow } from "../../ui/useNow";
+import { LoadState } from "../common/LoadState";
+import { buildFeedRows, type FeedRow } from "./feedEntry";
+import { useFeed, type FeedFilter } from "./feedQueries";
+import { NotificationRow } from "./NotificationRow";
+import { PushPermissionCard } from "./PushPermissionCard";
+import { useEntryActions } from "./useEntryActions";
+
+const EMPTY_STATES = {
+  all: {
+    icon: Bell,
+    title: "No notifications yet",
+    message: "Mentions, tasks, approvals and shared sessions show up here.",
+  },
+  unread: {
+    icon: CheckCheck,
+    tone: "success",
+    title: "You're all caught up",
+    message: "Nothing new needs your attention.",
+  },
+  mentions: {
+    icon: AtSign,
+    title: "No mentions yet",
+    message: "When someone @mentions you, it shows up here.",
+  },
+} as const;
+
+export function FeedList({ filter }: { filter: FeedFilter }) {
+  const navigation = useNavigation();
+  const feed = useFeed(filter);
+  const now = useNow();
+  const { openEntry, showEntryMenu } = useEntryActions();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const listRef = useRef<FlashListRef<FeedRow>>(null);
+  useScrollToTop(listRef);
+  const rows = useMemo(
+    () => feed.data && buildFeedRows(feed.data.pages.flatMap((page) => page.results)),
+    [feed.data],
+  );
+
+  async function refreshFeed() {
+    setIsRefreshing(true);
+    await feed.refetch();
+    setIsRefreshing(false);
+  }
+
+  function loadNextPage() {
+    if (feed.hasNextPage && !feed.isFetchingNextPage) void feed.fetchNextPage();
+  }
+
+  function renderFooter() {
+    if (!feed.hasNextPage) return null;
+    if (feed.isFetchingNextPage) return <ListSkeleton rowCount={2} avatarSize={40} />;
+    return <Button variant="plain" label="Load older notifications" onPress={loadNextPage} />;
+  }
+
+  if (!rows) return <LoadState query={feed} skeleton={<ListSkeleton avatarSize={40} />} />;
+  if (rows.length === 0) {
+    const openSessions = () => navigation.navigate("Home", { screen: "Sessions" });
+    return (
+      <>
+        <PushPermissionCard />
+        <EmptyState
+          {...EMPTY_STATES[filter]}
+          action={{ label: "Go to Sessions", onPress: openSessions }}
+        />
+      </>
+    );
+  }
+  return (
+    <FlashList
+      ref={listRef}
+      data={rows}
+      keyExtractor={(row) => row.key}
+      getItemType={(row) => row.type}
+      renderItem={({ item: row }) =>
+        row.type === "day" ? (
+          <SectionHeader title={formatDayLabel(row.date, now)} />
+        ) : (
+          <NotificationRow
+            entry={row.entry}
+            now={now}
+            onPress={openEntry}
+            onLongPress={showEntryMenu}
+          />
+        )
+      }
+      // At the top, a new entry scrolls into view instead of staying above it.
+      maintainVisibleContentPosition={{ autoscrollToTopThreshold: 40 }}
+      ListHeaderComponent={PushPermissionCard}
+      ListFooterComponent={renderFooter()}
+      refreshing={isRefreshing}
+      onRefresh={refreshFeed}
+      onEndReached={loadNextPage}
+    />
+  );
+}

@@ -1,0 +1,77 @@
+import AlarmClock from "lucide-react-native/icons/alarm-clock";
+import { View } from "react-native";
+
+import { formatCompactAge, formatRelativeTime } from "../../lib/dateFormat";
+import { createStyles } from "../../theme/createStyles";
+import { useTheme } from "../../theme/ThemeProvider";
+import { Dot } from "../../ui/Dot";
+import { IconTile } from "../../ui/IconTile";
+import { Text } from "../../ui/Text";
+import { Touchable } from "../../ui/Touchable";
+import { UserAvatar } from "../common/UserAvatar";
+import { formatHeadline, type FeedEntry } from "./feedEntry";
+
+const AVATAR_SIZE = 40;
+
+interface NotificationRowProps {
+  entry: FeedEntry;
+  now: Date;
+  onPress: (entry: FeedEntry) => void;
+  onLongPress: (entry: FeedEntry) => void;
+}
+
+export function NotificationRow({ entry, now, onPress, onLongPress }: NotificationRowProps) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const label = [formatHeadline(entry), entry.preview, formatRelativeTime(entry.createdAt, now)];
+
+  return (
+    <Touchable
+      role="button"
+      aria-label={(entry.read ? label : ["Unread", ...label]).join(", ")}
+      feedback="highlight"
+      onPress={() => onPress(entry)}
+      onLongPress={() => onLongPress(entry)}
+      style={styles.row}
+    >
+      {entry.actorId ? (
+        <UserAvatar userId={entry.actorId} size={AVATAR_SIZE} />
+      ) : (
+        <IconTile icon={AlarmClock} tone="warning" size={AVATAR_SIZE} />
+      )}
+      <View style={styles.texts}>
+        <Text numberOfLines={2}>
+          {entry.headline.map(({ text, isEmphasized }, index) => (
+            <Text key={index} weight={isEmphasized ? "bold" : undefined}>
+              {text}
+            </Text>
+          ))}
+        </Text>
+        <Text color="muted" numberOfLines={1} style={entry.refDeleted && styles.deleted}>
+          {entry.preview}
+        </Text>
+      </View>
+      <View style={styles.status}>
+        <Text variant="caption" color="muted">
+          {formatCompactAge(entry.createdAt, now)}
+        </Text>
+        {!entry.read && <Dot color={colors.accent} size={9} />}
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(({ colors, spacing }) => ({
+  row: {
+    flexDirection: "row",
+    alignItems: "flex-start",
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.md,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.fill,
+  },
+  texts: { flex: 1 },
+  deleted: { fontStyle: "italic" },
+  status: { alignItems: "flex-end", gap: spacing.sm, paddingTop: 2 },
+}));

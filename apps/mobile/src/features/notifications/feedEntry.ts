@@ -1,0 +1,37 @@
+import type { Schemas } from "../../api/types";
+import { getDayKey } from "../../lib/calendarDate";
+import type { Destination } from "../links/appLink";
+
+export type FeedEntry = Schemas["FeedEntry"];
+
+export type FeedRow = { type: "day"; key: string; date: Date } | FeedEntryRow;
+
+interface FeedEntryRow {
+  type: "entry";
+  key: string;
+  entry: FeedEntry;
+}
+
+export function formatHeadline({ headline }: FeedEntry): string {
+  return headline.map(({ text }) => text).join("");
+}
+
+export function getEntryDestination({ sessionId, refKind, refId }: FeedEntry): Destination {
+  if (!refKind || !refId) return { sessionId };
+  const kind = refKind === "access_request" ? "request" : refKind;
+  return { sessionId, item: { kind, id: refId } };
+}
+
+/** Inserts a heading row before the first entry of each local day. */
+export function buildFeedRows(entries: FeedEntry[]): FeedRow[] {
+  const rows: FeedRow[] = [];
+  let previousDayKey: string | undefined;
+  for (const entry of entries) {
+    const date = new Date(entry.createdAt);
+    const dayKey = getDayKey(date);
+    if (dayKey !== previousDayKey) rows.push({ type: "day", key: dayKey, date });
+    rows.push({ type: "entry", key: entry.id, entry });
+    previousDayKey = dayKey;
+  }
+  return rows;
+}

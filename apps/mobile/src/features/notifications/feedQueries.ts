@@ -1,0 +1,56 @@
+import { useInfiniteQuery, useMutation, useQuery } from "@tanstack/react-query";
+
+import type { Api } from "../../api/http";
+import { useClient } from "../../client/hooks/useClient";
+import { getOverviewKey } from "../../client/queries";
+
+const LATEST_ENTRY_COUNT = 20;
+const FEED_KEY = getOverviewKey("notifications");
+const FILTER_QUERIES = {
+  all: {},
+  unread: { unread: true },
+  mentions: { kind: "mentioned" },
+} as const;
+
+export type FeedFilter = keyof typeof FILTER_QUERIES;
+
+/** The unread counts and the newest entries: all that the badges and pushes need. */
+export function fetchLatestPage(api: Api) {
+  return api.get("/notifications", { query: { limit: LATEST_ENTRY_COUNT } });
+}
+
+export function useLatestPage() {
+  const { api } = useClient();
+  return useQuery({
+    queryKey: [...FEED_KEY, "latest"],
+    queryFn: () => fetchLatestPage(api),
+    meta: { refetchOn: ["notification:new", "notification:update"], isPersisted: true },
+  }).data;
+}
+
+export function useFeed(filter: FeedFilter) {
+  const { api } = useClient();
+  return useInfiniteQuery({
+    queryKey: [...FEED_KEY, filter],
+    queryFn: ({ pageParam: cursor }) =>
+      api.get("/notifications", { query: { ...FILTER_QUERIES[filter], cursor } }),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page.nextCursor,
+    meta: {
+      refetchOn: ["notification:new", "notification:update", "task:delete", "user:update"],
+      isPersisted: true,
+    },
+  });
+}
+
+/** Marks one notification read, or every notification for "all". */
+export function useMarkRead() {
+  const { api, queryClient } = useClient();
+  return useMutation({
+    mutationFn: (target: { notificationId: string } | "all") =>
+      target === "all"
+        ? api.post("/notifications/read")
+        : api.post("/notifications/{notificationId}/read", { path: target }),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: FEED_KEY }),
+  });
+}

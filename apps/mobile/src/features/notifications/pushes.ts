@@ -1,0 +1,38 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+
+import type { PushGateway } from "../../platform/types";
+import { buildAppUrl } from "../links/appLink";
+import { formatHeadline, getEntryDestination, type FeedEntry } from "./feedEntry";
+
+const STORAGE_KEY = "threadwork:handledNotificationIds";
+const MAX_STORED_ID_COUNT = 200;
+
+let lastClaim: Promise<unknown> = Promise.resolve();
+
+async function storeUnhandledIds(entries: FeedEntry[]): Promise<FeedEntry[]> {
+  const handledIds = JSON.parse((await AsyncStorage.getItem(STORAGE_KEY)) ?? "[]") as string[];
+  const unhandledEntries = entries.filter(({ id }) => !handledIds.includes(id));
+  if (unhandledEntries.length === 0) return [];
+  const ids = [...unhandledEntries.map(({ id }) => id), ...handledIds];
+  await AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(ids.slice(0, MAX_STORED_ID_COUNT)));
+  return unhandledEntries;
+}
+
+/**
+ * Records `entries` as handled on this phone, and resolves to those that were not before. Claims run
+ * in call order, so the socket and the background poll never both get an entry.
+ */
+export function claimEntries(entries: FeedEntry[]): Promise<FeedEntry[]> {
+  const claim = lastClaim.then(() => storeUnhandledIds(entries));
+  lastClaim = Promise.allSettled([claim]);
+  return claim;
+}
+
+export function presentEntry(push: PushGateway, serverUrl: string, entry: FeedEntry) {
+  return push.present({
+    id: entry.id,
+    title: formatHeadline(entry),
+    body: entry.preview,
+    url: buildAppUrl(serverUrl, getEntryDestination(entry)),
+  });
+}

@@ -1,0 +1,55 @@
+import { CommonActions, useNavigation } from "@react-navigation/native";
+import ArrowUpRight from "lucide-react-native/icons/arrow-up-right";
+import Check from "lucide-react-native/icons/check";
+
+import { showActionSheet } from "../../ui/overlays/showActionSheet";
+import { showToast } from "../../ui/overlays/showToast";
+import { showError } from "../common/showError";
+import type { Destination } from "../links/appLink";
+import { getDestinationRoute } from "../links/linkRoutes";
+import { formatHeadline, getEntryDestination, type FeedEntry } from "./feedEntry";
+import { useMarkRead } from "./feedQueries";
+
+export function useEntryActions() {
+  const navigation = useNavigation();
+  const { mutate: markRead } = useMarkRead();
+
+  function openDestination(destination: Destination) {
+    const { name, params } = getDestinationRoute(destination);
+    navigation.dispatch(CommonActions.navigate(name, params));
+  }
+
+  function openEntry(entry: FeedEntry) {
+    // A failure leaves the dot, and must not keep an offline user from the cached item.
+    if (!entry.read) markRead({ notificationId: entry.id });
+    if (!entry.refDeleted) return openDestination(getEntryDestination(entry));
+    showToast({
+      message: entry.preview,
+      action: {
+        label: "Open session",
+        onPress: () => openDestination({ sessionId: entry.sessionId }),
+      },
+    });
+  }
+
+  function showEntryMenu(entry: FeedEntry) {
+    void showActionSheet({
+      title: formatHeadline(entry),
+      actions: [
+        !entry.read && {
+          label: "Mark as read",
+          icon: Check,
+          onPress: () => markRead({ notificationId: entry.id }, { onError: showError }),
+        },
+        {
+          label: "Open session",
+          description: entry.sessionName,
+          icon: ArrowUpRight,
+          onPress: () => openDestination({ sessionId: entry.sessionId }),
+        },
+      ],
+    });
+  }
+
+  return { openEntry, showEntryMenu };
+}
