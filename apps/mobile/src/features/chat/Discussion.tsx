@@ -1,4 +1,63 @@
+import { StyleSheet, View } from "react-native";
+
+import { fetchAllPages } from "../../api/http";
+import { useClient } from "../../client/hooks/useClient";
+import { useContentQuery, useItems } from "../../client/hooks/useContent";
+import { usePermissions } from "../../client/hooks/useSession";
+import { spacing } from "../../theme/tokens";
+import { ListSkeleton } from "../../ui/ListSkeleton";
+import { SectionHeader } from "../../ui/SectionHeader";
+import { Text } from "../../ui/Text";
+import { PendingUploads } from "../files/PendingUploads";
+import type { Conversation } from "./composer/draftKeys";
+import { collectItems } from "./history/messagePages";
+import { PageStatus } from "./history/PageStatus";
+import { buildRows } from "./history/rows";
+import { useOutboxEntries } from "./history/useOutboxEntries";
+import { ConversationProvider } from "./message/ConversationContext";
+import { ConversationRow } from "./message/ConversationRow";
+
 /** The replies to a task's card, oldest first, for use inside a scroll view. */
-export function Discussion(_props: { sessionId: string; cardMessageId: string }) {
-  return null;
+export function Discussion({ sessionId, cardMessageId }: Required<Conversation>) {
+  const { userId } = useClient();
+  const { canComment } = usePermissions(sessionId);
+  const query = useContentQuery({
+    sessionId,
+    key: ["replies", cardMessageId],
+    load: (api) =>
+      fetchAllPages((cursor) =>
+        api.get("/messages/{messageId}/replies", {
+          path: { messageId: cardMessageId },
+          query: { cursor },
+        }),
+      ).then(collectItems),
+  });
+  const messages = Object.values(useItems(sessionId, "message"))
+    .filter((message) => message.replyTo?.id === cardMessageId)
+    .sort((a, b) => a.sequence - b.sequence);
+  const entries = useOutboxEntries({ sessionId, cardMessageId });
+  const rows = buildRows({ messages, entries, userId, cardMessageId });
+
+  return (
+    <View>
+      <SectionHeader title="Discussion" />
+      {query.isError && <PageStatus query={query} failureMessage="Some replies may be missing." />}
+      {rows.length === 0 && query.isPending && <ListSkeleton rowCount={1} avatarSize={36} />}
+      {rows.length === 0 && query.isSuccess && (
+        <Text color="muted" style={styles.empty}>
+          {canComment
+            ? "No replies yet. What you write here also appears in the chat."
+            : "No replies yet."}
+        </Text>
+      )}
+      <ConversationProvider sessionId={sessionId} cardMessageId={cardMessageId}>
+        {rows.map((row) => (
+          <ConversationRow key={row._id} row={row} />
+        ))}
+      </ConversationProvider>
+      <PendingUploads sessionId={sessionId} replyToId={cardMessageId} />
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({ empty: { paddingHorizontal: spacing.gutter } });

@@ -1,4 +1,9 @@
-/** Replies to a task's card. Hidden below Comment. */
-export function DiscussionComposer(_props: { sessionId: string; cardMessageId: string }) {
-  return null;
+import { usePermissions } from "../../client/hooks/useSession";
+import { Composer } from "./composer/Composer";
+import type { Conversation } from "./composer/draftKeys";
+
+/** Replies to a task's card. Hidden below Comment. Place it last in the screen's column. */
+export function DiscussionComposer(props: Required<Conversation> & { onSent?: () => void }) {
+  const { canComment } = usePermissions(props.sessionId);
+  return canComment ? <Composer {...props} label="Reply" placeholder="Reply in chat" /> : null;
 }

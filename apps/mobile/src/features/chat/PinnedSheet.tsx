@@ -1,4 +1,97 @@
+import Pin from "lucide-react-native/icons/pin";
+import PinOff from "lucide-react-native/icons/pin-off";
+import { useRef } from "react";
+
+import { fetchAllPages } from "../../api/http";
+import { useClient, useIsOffline } from "../../client/hooks/useClient";
+import { useContentQuery, useItems } from "../../client/hooks/useContent";
+import { usePermissions } from "../../client/hooks/useSession";
+import { EmptyState } from "../../ui/EmptyState";
+import { IconButton } from "../../ui/IconButton";
+import { ListSkeleton } from "../../ui/ListSkeleton";
+import { Sheet } from "../../ui/overlays/Sheet";
+import { LoadState } from "../common/LoadState";
+import { collectItems } from "./history/messagePages";
+import { PageStatus } from "./history/PageStatus";
+import { MessageLinkRow } from "./message/MessageLinkRow";
+import { togglePin } from "./message/messageRequests";
+import { useOpenMessage } from "./useOpenMessage";
+
+function PinnedList({ sessionId, onPick }: { sessionId: string; onPick: (id: string) => void }) {
+  const client = useClient();
+  const isOffline = useIsOffline();
+  const { canEdit } = usePermissions(sessionId);
+  const query = useContentQuery({
+    sessionId,
+    key: ["pins"],
+    load: (api) =>
+      fetchAllPages((cursor) =>
+        api.get("/sessions/{sessionId}/pins", { path: { sessionId }, query: { cursor } }),
+      ).then(collectItems),
+  });
+  const pins = Object.values(useItems(sessionId, "message"))
+    .filter((message) => message.pinnedAt !== null)
+    .sort((a, b) => b.sequence - a.sequence);
+
+  if (pins.length === 0) {
+    if (!query.isSuccess) {
+      return <LoadState query={query} skeleton={<ListSkeleton rowCount={3} avatarSize={36} />} />;
+    }
+    const hint = canEdit
+      ? "Press and hold a message, then choose Pin."
+      : "Pinned messages will appear here.";
+    return <EmptyState icon={Pin} title="Nothing pinned yet" message={hint} />;
+  }
+  return (
+    <>
+      {pins.map((message) => (
+        <MessageLinkRow
+          key={message.id}
+          message={message}
+          onPress={() => onPick(message.id)}
+          action={
+            canEdit && (
+              <IconButton
+                icon={PinOff}
+                label="Unpin"
+                color="muted"
+                size={18}
+                isDisabled={isOffline}
+                onPress={() => void togglePin(client, message)}
+              />
+            )
+          }
+        />
+      ))}
+      {query.isError && <PageStatus query={query} failureMessage="Earlier pins didn't load." />}
+    </>
+  );
+}
+
+interface PinnedSheetProps {
+  sessionId: string;
+  isOpen: boolean;
+  onClose: () => void;
+}
+
 /** The session's pinned messages. */
-export function PinnedSheet(_props: { sessionId: string; isOpen: boolean; onClose: () => void }) {
-  return null;
+export function PinnedSheet({ sessionId, isOpen, onClose }: PinnedSheetProps) {
+  const openMessage = useOpenMessage(sessionId);
+  const pickedIdRef = useRef<string>(undefined);
+
+  function handlePick(messageId: string) {
+    pickedIdRef.current = messageId;
+    onClose();
+  }
+
+  function handleClosed() {
+    if (pickedIdRef.current) openMessage(pickedIdRef.current);
+    pickedIdRef.current = undefined;
+  }
+
+  return (
+    <Sheet title="Pinned messages" isOpen={isOpen} onClose={onClose} onClosed={handleClosed}>
+      <PinnedList sessionId={sessionId} onPick={handlePick} />
+    </Sheet>
+  );
 }

@@ -1,0 +1,16 @@
+import { useReanimatedKeyboardAnimation } from "react-native-keyboard-controller";
+import Animated, { useAnimatedStyle } from "react-native-reanimated";
+
+import { useBottomInset } from "../../../ui/useBottomInset";
+
+/**
+ * The last child of a screen's column: as tall as the keyboard or, without one, the bottom inset.
+ * It needs no offset for the header, tabs or banners, and holds however tall the input grows.
+ */
+export function KeyboardSpacer() {
+  const bottomInset = useBottomInset();
+  // The library reports the height as a negative translation.
+  const { height } = useReanimatedKeyboardAnimation();
+  const style = useAnimatedStyle(() => ({ height: Math.max(-height.value, bottomInset) }));
+  return <Animated.View testID="keyboard-spacer" style={style} />;
+}

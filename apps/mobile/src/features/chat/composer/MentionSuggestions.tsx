@@ -1,0 +1,64 @@
+import { FlatList } from "react-native";
+
+import type { Person } from "../../../api/types";
+import { useClient } from "../../../client/hooks/useClient";
+import { createStyles } from "../../../theme/createStyles";
+import { MIN_TOUCH_SIZE } from "../../../theme/tokens";
+import { Text } from "../../../ui/Text";
+import { Touchable } from "../../../ui/Touchable";
+import { formatPersonName } from "../../common/personOptions";
+import { UserAvatar } from "../../common/UserAvatar";
+
+const LEVEL_LABELS = { read: "Read", comment: "Comment", edit: "Edit", owner: "Owner" } as const;
+
+interface MentionSuggestionsProps {
+  people: Person[];
+  onPick: (person: Person) => void;
+}
+
+export function MentionSuggestions({ people, onPick }: MentionSuggestionsProps) {
+  const styles = useStyles();
+  const { userId } = useClient();
+  if (people.length === 0) return null;
+  return (
+    <FlatList
+      data={people}
+      keyboardShouldPersistTaps="always"
+      style={styles.list}
+      renderItem={({ item: person }) => (
+        <Touchable
+          role="button"
+          aria-label={`Mention ${person.displayName}`}
+          feedback="highlight"
+          onPress={() => onPick(person)}
+          style={styles.row}
+        >
+          <UserAvatar userId={person.id} size={28} />
+          <Text weight="semibold" numberOfLines={1} style={styles.name}>
+            {formatPersonName(person, userId)}
+          </Text>
+          <Text variant="secondary" color="muted">
+            {LEVEL_LABELS[person.level]}
+          </Text>
+        </Touchable>
+      )}
+    />
+  );
+}
+
+const useStyles = createStyles(({ colors, spacing }) => ({
+  // Half a row shows that the list scrolls.
+  list: {
+    flexGrow: 0,
+    maxHeight: MIN_TOUCH_SIZE * 3.5,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
+  },
+  name: { flex: 1 },
+}));

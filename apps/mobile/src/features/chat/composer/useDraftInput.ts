@@ -1,0 +1,48 @@
+import { useState } from "react";
+import type { TextInputSelectionChangeEvent } from "react-native";
+
+import type { User } from "../../../api/types";
+import { useMentionNames } from "../text/useMentionNames";
+import {
+  applyTextChange,
+  findMentionQuery,
+  insertMention,
+  parseDraft,
+  serializeDraft,
+  type DraftChange,
+} from "./draft";
+
+/** Connects a TextInput that shows names to a `body` that holds mention tokens. */
+export function useDraftInput(body: string, setBody: (body: string) => void) {
+  const draft = parseDraft(body, useMentionNames(body));
+  const [selection, setSelection] = useState({ start: 0, end: 0 });
+  // The selection is controlled only after a pick: doing so while typing disturbs keyboards.
+  const [isSelectionControlled, setIsSelectionControlled] = useState(false);
+  const mentionQuery = findMentionQuery(draft, Math.min(selection.end, draft.text.length));
+
+  function applyChange({ draft: changed, cursor }: DraftChange) {
+    setBody(serializeDraft(changed));
+    setSelection({ start: cursor, end: cursor });
+  }
+
+  function pickMention(user: User) {
+    if (!mentionQuery) return;
+    applyChange(insertMention(draft, mentionQuery, user));
+    setIsSelectionControlled(true);
+  }
+
+  const inputProps = {
+    value: draft.text,
+    selection: isSelectionControlled && selection.end <= draft.text.length ? selection : undefined,
+    onChangeText(text: string) {
+      applyChange(applyTextChange(draft, text, selection));
+      setIsSelectionControlled(false);
+    },
+    onSelectionChange(event: TextInputSelectionChangeEvent) {
+      setSelection(event.nativeEvent.selection);
+      setIsSelectionControlled(false);
+    },
+  };
+
+  return { inputProps, mentionQuery: mentionQuery?.text, pickMention };
+}

@@ -1,0 +1,71 @@
+import MessagesSquare from "lucide-react-native/icons/messages-square";
+import { useEffect, type Ref } from "react";
+import { ScrollView, StyleSheet } from "react-native";
+
+import { hasStatus } from "../../../api/errors";
+import { usePermissions } from "../../../client/hooks/useSession";
+import { EmptyState } from "../../../ui/EmptyState";
+import { ListSkeleton } from "../../../ui/ListSkeleton";
+import { showToast } from "../../../ui/overlays/showToast";
+import { LoadState } from "../../common/LoadState";
+import { PendingUploads } from "../../files/PendingUploads";
+import { MessageList, type MessageListHandle } from "./MessageList";
+import { useHistory } from "./useHistory";
+import { useOutboxEntries } from "./useOutboxEntries";
+
+interface ChatHistoryProps {
+  listRef: Ref<MessageListHandle>;
+  sessionId: string;
+  targetId: string | undefined;
+  isActive: boolean;
+  onLeaveTarget: () => void;
+}
+
+/** The messages, or the state that stands in for them. */
+export function ChatHistory({ listRef, ...listProps }: ChatHistoryProps) {
+  const { sessionId, targetId, onLeaveTarget } = listProps;
+  const { canComment } = usePermissions(sessionId);
+  const history = useHistory(sessionId, targetId);
+  const entries = useOutboxEntries({ sessionId });
+  const { isReady, messages, query } = history;
+
+  const targetError = targetId && !isReady && !query.isFetching ? query.error : null;
+  useEffect(() => {
+    if (!targetError) return;
+    const isUnknown = hasStatus(targetError, 404);
+    showToast({
+      message: isUnknown ? "That message isn't in this session" : "That message didn't load",
+    });
+    onLeaveTarget();
+  }, [onLeaveTarget, targetError]);
+
+  const isTargetDeleted = messages.some(({ id, deleted }) => deleted && id === targetId);
+  useEffect(() => {
+    if (isTargetDeleted) showToast({ message: "That message was deleted" });
+  }, [isTargetDeleted]);
+
+  const hasUnsentRows = entries.length > 0 && targetId === undefined;
+  if ((isReady && messages.length > 0) || hasUnsentRows) {
+    return <MessageList {...listProps} ref={listRef} history={history} entries={entries} />;
+  }
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      {isReady ? (
+        <EmptyState
+          icon={MessagesSquare}
+          title="No messages yet"
+          message={
+            canComment
+              ? "Start the conversation below. Type @ to mention someone."
+              : "Messages will appear here."
+          }
+        />
+      ) : (
+        <LoadState query={query} skeleton={<ListSkeleton avatarSize={36} />} />
+      )}
+      <PendingUploads sessionId={sessionId} />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({ content: { flexGrow: 1 } });

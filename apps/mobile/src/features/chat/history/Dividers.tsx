@@ -1,0 +1,42 @@
+import { memo } from "react";
+import { View } from "react-native";
+
+import { formatDayLabel } from "../../../lib/dateFormat";
+import { createStyles } from "../../../theme/createStyles";
+import { Text } from "../../../ui/Text";
+import { useNow } from "../../../ui/useNow";
+
+function LabeledDivider({ label, isUnread = false }: { label: string; isUnread?: boolean }) {
+  const styles = useStyles();
+  const line = <View style={[styles.line, isUnread && styles.unreadLine]} />;
+  return (
+    <View style={styles.divider}>
+      {line}
+      <Text variant="caption" weight="semibold" color={isUnread ? "danger" : "muted"}>
+        {label}
+      </Text>
+      {line}
+    </View>
+  );
+}
+
+export const DayDivider = memo(function DayDivider({ time }: { time: number }) {
+  return <LabeledDivider label={formatDayLabel(new Date(time), useNow())} />;
+});
+
+export function UnreadDivider() {
+  return <LabeledDivider label="New" isUnread />;
+}
+
+const useStyles = createStyles(({ colors, spacing }) => ({
+  divider: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xs,
+    paddingHorizontal: spacing.gutter,
+  },
+  line: { flex: 1, height: 1, backgroundColor: colors.border },
+  unreadLine: { backgroundColor: colors.danger, opacity: 0.4 },
+}));

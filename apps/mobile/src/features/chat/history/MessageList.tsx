@@ -1,0 +1,130 @@
+import { useEffect, useImperativeHandle, useMemo, useRef, useState, type Ref } from "react";
+import { StyleSheet, View } from "react-native";
+import type { FlatList } from "react-native-gesture-handler";
+import { disableMaintenanceNotice, GiftedChat } from "react-native-gifted-chat";
+
+import { useClient } from "../../../client/hooks/useClient";
+import type { OutboxEntry } from "../../../client/outbox";
+import { spacing } from "../../../theme/tokens";
+import { PendingUploads } from "../../files/PendingUploads";
+import { ConversationRow } from "../message/ConversationRow";
+import { DayDivider } from "./Dividers";
+import { JumpToLatestButton } from "./JumpToLatestButton";
+import { PageStatus } from "./PageStatus";
+import { buildRows, type Row } from "./rows";
+import { NEWER_STEP, type History } from "./useHistory";
+import { useReadMarker } from "./useReadMarker";
+import { useTargetScroll } from "./useTargetScroll";
+
+disableMaintenanceNotice();
+
+/** Within this distance of the end, the latest message is on screen and new ones scroll in. */
+const LATEST_DISTANCE = 80;
+const LOAD_NEWER_DISTANCE = 400;
+
+export interface MessageListHandle {
+  showLatest: () => void;
+}
+
+interface MessageListProps {
+  ref: Ref<MessageListHandle>;
+  sessionId: string;
+  history: History;
+  entries: OutboxEntry[];
+  targetId: string | undefined;
+  isActive: boolean;
+  onLeaveTarget: () => void;
+}
+
+export function MessageList(props: MessageListProps) {
+  const { ref, sessionId, history, entries, targetId, isActive, onLeaveTarget } = props;
+  const { messages, hasNewer, loadNewer } = history;
+  const { userId } = useClient();
+  const listRef = useRef<FlatList<Row>>(null!);
+  const [isNearEnd, setIsNearEnd] = useState(true);
+  const [isPositioned, setIsPositioned] = useState(targetId === undefined);
+  const isAtLatest = isPositioned && isNearEnd && !hasNewer;
+  const firstUnreadId = useReadMarker({ sessionId, messages, isActive, isAtLatest });
+
+  const rows = useMemo(
+    () =>
+      buildRows({ messages, entries: hasNewer ? [] : entries, userId, firstUnreadId }).reverse(),
+    [entries, firstUnreadId, hasNewer, messages, userId],
+  );
+  const target = useTargetScroll(
+    listRef,
+    rows.findIndex((row) => row._id === targetId),
+  );
+  // The scroll event of the jump to the target must arrive before the position is trusted.
+  useEffect(() => {
+    if (!target.isPositioned) return;
+    const timer = setTimeout(() => setIsPositioned(true), 200);
+    return () => clearTimeout(timer);
+  }, [target.isPositioned]);
+
+  function showLatest() {
+    if (hasNewer) onLeaveTarget();
+    else listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+  useImperativeHandle(ref, () => ({ showLatest }));
+
+  return (
+    <View style={styles.list}>
+      <GiftedChat<Row>
+        messages={rows}
+        messagesContainerRef={listRef}
+        isDayAnimationEnabled={false}
+        renderDay={({ createdAt }) => <DayDivider time={Number(createdAt)} />}
+        renderMessage={({ currentMessage: row }) => (
+          <ConversationRow row={row} isHighlighted={target.isHighlighted && row._id === targetId} />
+        )}
+        renderLoadEarlier={() => (
+          <PageStatus query={history.olderQuery} failureMessage="Earlier messages didn't load." />
+        )}
+        renderFooter={() =>
+          hasNewer ? (
+            <PageStatus query={history.newerQuery} failureMessage="Newer messages didn't load." />
+          ) : (
+            <PendingUploads sessionId={sessionId} />
+          )
+        }
+        loadEarlierMessagesProps={{
+          isAvailable: history.hasOlder,
+          isLoading: false,
+          isInfiniteScrollEnabled: true,
+          onPress: history.loadOlder,
+        }}
+        listProps={{
+          testID: "message-list",
+          contentContainerStyle: styles.content,
+          // The target must be among the first rows, which are always measured.
+          initialNumToRender: targetId ? NEWER_STEP * 2 : NEWER_STEP,
+          onEndReachedThreshold: 1,
+          keyboardDismissMode: "on-drag",
+          maintainVisibleContentPosition: {
+            minIndexForVisible: 0,
+            autoscrollToTopThreshold: isAtLatest ? LATEST_DISTANCE : undefined,
+          },
+          onContentSizeChange: target.onContentSizeChange,
+          onScrollToIndexFailed: target.onScrollToIndexFailed,
+          onScroll({ contentOffset }) {
+            setIsNearEnd(contentOffset.y <= LATEST_DISTANCE);
+            if (isPositioned && contentOffset.y <= LOAD_NEWER_DISTANCE) loadNewer();
+          },
+        }}
+        // The composer outlives this list, which remounts on a jump, and makes room for the keyboard.
+        renderInputToolbar={() => null}
+        keyboardAvoidingViewProps={{ enabled: false }}
+        disableKeyboardProvider
+      />
+      {isPositioned && !isAtLatest && (
+        <JumpToLatestButton sessionId={sessionId} onPress={showLatest} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  content: { paddingVertical: spacing.xs },
+});

@@ -1,0 +1,45 @@
+/**
+ * Chooses the cached messages that the list shows. The cache can also hold stray older messages
+ * (mentions, pins, another visit to history). Sequences have no holes, so a hole ends the window.
+ */
+import type { Message } from "../../../api/types";
+import type { SessionContent } from "../../../client/content";
+
+interface WindowBounds {
+  /** A sequence inside the window. */
+  anchorSequence: number;
+  /** Without it, the window follows the chat: a gap after the anchor is one that sync will fill. */
+  maxSequence?: number;
+}
+
+/** The window's messages, oldest first. */
+export function selectWindow(messages: Message[], bounds: WindowBounds): Message[] {
+  const { anchorSequence, maxSequence } = bounds;
+  const sequences = new Set(messages.map((message) => message.sequence));
+  let first = anchorSequence;
+  while (sequences.has(first - 1)) first -= 1;
+  let last = maxSequence === undefined ? Infinity : anchorSequence;
+  while (last < (maxSequence ?? 0) && sequences.has(last + 1)) last += 1;
+  return messages
+    .filter(({ sequence }) => first <= sequence && sequence <= last)
+    .sort((a, b) => a.sequence - b.sequence);
+}
+
+/**
+ * The anchor for the latest messages before their page has loaded, or undefined if the cache does
+ * not hold them. `lastMessage` is the one in the Session List.
+ */
+export function findCachedAnchor(
+  content: SessionContent | undefined,
+  lastMessage: Message | null,
+): number | undefined {
+  if (!lastMessage) return 0;
+  if (!content) return undefined;
+  const { syncedRevision, items } = content;
+  if (lastMessage.revision <= syncedRevision && !items.message[lastMessage.id]) return undefined;
+  const messages = Object.values(items.message);
+  // A message after `syncedRevision` may lie beyond a gap.
+  const synced = messages.filter(({ revision }) => revision <= syncedRevision);
+  const candidates = synced.length > 0 ? synced : messages;
+  return candidates.reduce((max, { sequence }) => Math.max(max, sequence), 0) || undefined;
+}

@@ -1,0 +1,65 @@
+import { isSameDay } from "date-fns";
+
+import type { Message } from "../../../api/types";
+import type { OutboxEntry } from "../../../client/outbox";
+
+const GROUP_INTERVAL_MS = 5 * 60_000;
+
+/** The first four fields are the ones that gifted-chat reads. */
+export type Row = {
+  _id: string;
+  text: string;
+  createdAt: number;
+  user: { _id: string };
+  hasHeader: boolean;
+  isFirstUnread: boolean;
+} & ({ message: Message; entry?: undefined } | { message?: undefined; entry: OutboxEntry });
+
+interface RowSources {
+  /** Oldest first. */
+  messages: Message[];
+  /** The user's unsent messages, which follow `messages`. */
+  entries: OutboxEntry[];
+  userId: string;
+  firstUnreadId?: string;
+  /** In a discussion every message replies to this card, so none shows a quote. */
+  cardMessageId?: string;
+}
+
+function continuesGroup(previous: Row | undefined, authorId: string, createdAt: number): boolean {
+  return (
+    previous?.user._id === authorId &&
+    previous.message?.kind !== "system" &&
+    createdAt - previous.createdAt <= GROUP_INTERVAL_MS &&
+    isSameDay(createdAt, previous.createdAt)
+  );
+}
+
+/** The rows of a conversation, oldest first. */
+export function buildRows(sources: RowSources): Row[] {
+  const { messages, entries, userId, firstUnreadId, cardMessageId } = sources;
+  const rows: Row[] = [];
+
+  function createRow(id: string, authorId: string, createdAt: number, replyToId?: string | null) {
+    const isFirstUnread = id === firstUnreadId;
+    const hasQuote = Boolean(replyToId) && replyToId !== cardMessageId;
+    const hasHeader =
+      isFirstUnread || hasQuote || !continuesGroup(rows.at(-1), authorId, createdAt);
+    return { _id: id, text: "", createdAt, user: { _id: authorId }, hasHeader, isFirstUnread };
+  }
+
+  for (const message of messages) {
+    const { id, authorId, createdAt, replyTo } = message;
+    rows.push({ ...createRow(id, authorId, Date.parse(createdAt), replyTo?.id), message });
+  }
+  const deliveredIds = new Set(messages.map((message) => message.id));
+  for (const entry of entries.filter(({ message }) => !deliveredIds.has(message.id))) {
+    // The device's clock must not put a day divider out of order.
+    const createdAt = Math.max(Date.parse(entry.queuedAt), rows.at(-1)?.createdAt ?? 0);
+    rows.push({
+      ...createRow(entry.message.id, userId, createdAt, entry.message.replyToId),
+      entry,
+    });
+  }
+  return rows;
+}

@@ -1,0 +1,70 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { createStyles } from "../../../theme/createStyles";
+import { Touchable } from "../../../ui/Touchable";
+import { UserAvatar } from "../../common/UserAvatar";
+import { MessageHeader } from "./MessageHeader";
+
+interface MessageFrameProps {
+  authorId: string;
+  time?: string;
+  hasHeader: boolean;
+  isHighlighted?: boolean;
+  onShowActions?: () => void;
+  children: ReactNode;
+}
+
+/**
+ * A flat message row. A long press anywhere opens its actions. The row is not one accessible
+ * element, which would hide its links and cards, so the avatar column is a button for the same.
+ */
+export function MessageFrame(props: MessageFrameProps) {
+  const { authorId, time, hasHeader, isHighlighted, onShowActions, children } = props;
+  const styles = useStyles();
+  const avatar = hasHeader && <UserAvatar userId={authorId} />;
+  return (
+    <Touchable
+      role="none"
+      accessible={false}
+      tabIndex={-1}
+      testID={isHighlighted ? "highlighted-message" : "message"}
+      feedback="highlight"
+      // Without a delay, every scroll would flash the row that it starts on.
+      unstable_pressDelay={100}
+      delayLongPress={300}
+      onLongPress={onShowActions}
+      style={[styles.row, hasHeader && styles.firstRow, isHighlighted && styles.highlighted]}
+    >
+      {onShowActions ? (
+        <Touchable
+          role="button"
+          aria-label="Message actions"
+          onPress={onShowActions}
+          style={styles.gutter}
+        >
+          {avatar}
+        </Touchable>
+      ) : (
+        <View style={styles.gutter}>{avatar}</View>
+      )}
+      <View style={styles.content}>
+        {hasHeader && <MessageHeader authorId={authorId} time={time} />}
+        {children}
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(({ spacing, tones }) => ({
+  row: {
+    minHeight: 0,
+    flexDirection: "row",
+    paddingVertical: 2,
+    paddingHorizontal: spacing.gutter,
+  },
+  firstRow: { marginTop: spacing.sm },
+  highlighted: { backgroundColor: tones.warning.background },
+  gutter: { width: 46, minHeight: 0, paddingTop: 2, justifyContent: "flex-start" },
+  content: { flex: 1 },
+}));

@@ -1,0 +1,26 @@
+import { StyleSheet, View } from "react-native";
+
+import { useUser } from "../../../client/hooks/useUser";
+import { spacing } from "../../../theme/tokens";
+import { Text } from "../../../ui/Text";
+
+export function MessageHeader({ authorId, time }: { authorId: string; time?: string }) {
+  const author = useUser(authorId);
+  return (
+    <View style={styles.header}>
+      <Text weight="bold" numberOfLines={1} style={styles.name}>
+        {author?.displayName ?? "\u00a0"}
+      </Text>
+      {time !== undefined && (
+        <Text variant="caption" color="muted">
+          {time}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: "row", alignItems: "baseline", gap: spacing.sm },
+  name: { flexShrink: 1 },
+});

@@ -1,0 +1,106 @@
+import Pin from "lucide-react-native/icons/pin";
+import { memo } from "react";
+import { StyleSheet, View } from "react-native";
+
+import type { Message } from "../../../api/types";
+import { useUser } from "../../../client/hooks/useUser";
+import { formatDateTime, formatTime } from "../../../lib/dateFormat";
+import { spacing } from "../../../theme/tokens";
+import { Icon } from "../../../ui/Icon";
+import { Text } from "../../../ui/Text";
+import { EventMessageCard } from "../../calendar/EventMessageCard";
+import { ChecklistMessageCard } from "../../checklists/ChecklistMessageCard";
+import { FileMessageCard } from "../../files/FileMessageCard";
+import { TaskMessageCard } from "../../tasks/TaskMessageCard";
+import { useConversation } from "./ConversationContext";
+import { MessageFrame } from "./MessageFrame";
+import { MessageText } from "./MessageText";
+import { Quote } from "./Quote";
+import { Reactions } from "./Reactions";
+import { SourceTaskLinks } from "./SourceTaskLinks";
+
+const CARDS = {
+  task_card: TaskMessageCard,
+  event_card: EventMessageCard,
+  checklist_card: ChecklistMessageCard,
+  file: FileMessageCard,
+};
+
+function SystemRow({ message }: { message: Message }) {
+  const author = useUser(message.authorId);
+  return (
+    <Text variant="secondary" color="muted" align="center" style={styles.system}>
+      <Text weight="semibold">{author?.displayName ?? "Someone"}</Text>
+      {` ${message.body}`}
+    </Text>
+  );
+}
+
+interface MessageRowProps {
+  message: Message;
+  hasHeader: boolean;
+  isHighlighted: boolean;
+}
+
+export const MessageRow = memo(function MessageRow({ message, ...props }: MessageRowProps) {
+  const { cardMessageId, showActions } = useConversation();
+  const { sessionId, authorId, kind, replyTo } = message;
+  // A discussion has no day dividers.
+  const time = cardMessageId ? formatDateTime(message.createdAt) : formatTime(message.createdAt);
+  const frameProps = { ...props, authorId, time };
+
+  if (message.deleted) {
+    return (
+      <MessageFrame {...frameProps}>
+        <Text color="muted" style={styles.deleted}>
+          This message was deleted
+        </Text>
+      </MessageFrame>
+    );
+  }
+  if (kind === "system") return <SystemRow message={message} />;
+
+  const onLongPress = () => showActions(message);
+  const Card = kind === "text" ? undefined : CARDS[kind];
+  return (
+    <MessageFrame {...frameProps} onShowActions={onLongPress}>
+      {kind === "task_card" && (
+        <Text variant="secondary" color="muted">
+          {replyTo ? "turned a message into a task" : "created a task"}
+        </Text>
+      )}
+      {replyTo && replyTo.id !== cardMessageId && (
+        <Quote quote={replyTo} onLongPress={onLongPress} />
+      )}
+      {Card ? (
+        <View style={styles.card}>
+          <Card sessionId={sessionId} itemId={message.refId} onLongPress={onLongPress} />
+        </View>
+      ) : (
+        <MessageText
+          body={message.body}
+          mentions={message.mentions}
+          isEdited={message.editedAt !== null}
+          onLongPress={onLongPress}
+        />
+      )}
+      {message.pinnedAt && (
+        <View style={styles.pinned}>
+          <Icon icon={Pin} size={12} color="warning" />
+          <Text variant="caption" weight="medium" color="warning">
+            Pinned
+          </Text>
+        </View>
+      )}
+      {kind === "text" && <SourceTaskLinks message={message} />}
+      {message.reactions.length > 0 && <Reactions message={message} />}
+    </MessageFrame>
+  );
+});
+
+const styles = StyleSheet.create({
+  system: { paddingVertical: spacing.sm, paddingHorizontal: spacing.xxl },
+  deleted: { fontStyle: "italic" },
+  card: { paddingTop: spacing.xs, paddingBottom: 2 },
+  pinned: { flexDirection: "row", alignItems: "center", gap: spacing.xs, paddingTop: 2 },
+});

@@ -1,0 +1,82 @@
+import SmilePlus from "lucide-react-native/icons/smile-plus";
+import { View } from "react-native";
+
+import type { Message } from "../../../api/types";
+import { useClient } from "../../../client/hooks/useClient";
+import { createStyles } from "../../../theme/createStyles";
+import { Icon } from "../../../ui/Icon";
+import { Text } from "../../../ui/Text";
+import { Touchable } from "../../../ui/Touchable";
+import { hasReacted, toggleReaction } from "./messageRequests";
+import { pickEmoji } from "./pickEmoji";
+
+const QUICK_EMOJIS = ["👍", "✅", "👀", "🎉", "❤️"];
+
+interface QuickReactionsProps {
+  message: Message;
+  closeThen: (callback?: () => unknown) => void;
+}
+
+export function QuickReactions({ message, closeThen }: QuickReactionsProps) {
+  const styles = useStyles();
+  const client = useClient();
+
+  async function pickReaction() {
+    const emoji = await pickEmoji();
+    if (emoji && !hasReacted(message, emoji, client.userId)) {
+      await toggleReaction(client, message, emoji);
+    }
+  }
+
+  return (
+    <View style={styles.row}>
+      {QUICK_EMOJIS.map((emoji) => {
+        const isChosen = hasReacted(message, emoji, client.userId);
+        return (
+          <Touchable
+            key={emoji}
+            role="button"
+            aria-label={isChosen ? `Remove ${emoji}` : `React with ${emoji}`}
+            onPress={() => {
+              void toggleReaction(client, message, emoji);
+              closeThen();
+            }}
+            style={[styles.button, isChosen && styles.chosen]}
+          >
+            <Text allowFontScaling={false} style={styles.emoji}>
+              {emoji}
+            </Text>
+          </Touchable>
+        );
+      })}
+      <Touchable
+        role="button"
+        aria-label="More reactions"
+        onPress={() => closeThen(pickReaction)}
+        style={styles.button}
+      >
+        <Icon icon={SmilePlus} size={22} />
+      </Touchable>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, radius, spacing }) => ({
+  row: {
+    flexDirection: "row",
+    justifyContent: "space-between",
+    paddingHorizontal: spacing.gutter,
+    paddingBottom: spacing.md,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
+  button: {
+    width: 46,
+    height: 46,
+    alignItems: "center",
+    borderRadius: radius.full,
+    backgroundColor: colors.fill,
+  },
+  chosen: { backgroundColor: colors.selected, borderWidth: 1, borderColor: colors.accent },
+  emoji: { fontSize: 22, lineHeight: 28 },
+}));

@@ -1,0 +1,100 @@
+import { setStringAsync } from "expo-clipboard";
+import CircleCheckBig from "lucide-react-native/icons/circle-check-big";
+import Copy from "lucide-react-native/icons/copy";
+import Link from "lucide-react-native/icons/link";
+import Pencil from "lucide-react-native/icons/pencil";
+import Pin from "lucide-react-native/icons/pin";
+import PinOff from "lucide-react-native/icons/pin-off";
+import Reply from "lucide-react-native/icons/reply";
+import Trash2 from "lucide-react-native/icons/trash-2";
+import Users from "lucide-react-native/icons/users";
+
+import type { Message } from "../../../api/types";
+import type { Client } from "../../../client/createClient";
+import { getPermissions } from "../../../client/hooks/useSession";
+import { playHaptic } from "../../../platform/haptics";
+import { showActionSheet } from "../../../ui/overlays/showActionSheet";
+import { showToast } from "../../../ui/overlays/showToast";
+import { copyLink } from "../../common/sessionLinks";
+import { getDraftKeys, type Conversation } from "../composer/draftKeys";
+import { toTypedText } from "../text/plainText";
+import { confirmAndDelete, togglePin } from "./messageRequests";
+import { QuickReactions } from "./QuickReactions";
+import { showReactors } from "./showReactors";
+
+export async function copyText(client: Client, body: string) {
+  const users = client.users.store.getState();
+  await setStringAsync(toTypedText(body, (userId) => users[userId]?.displayName));
+  showToast({ message: "Text copied" });
+}
+
+interface MessageActionOptions {
+  client: Client;
+  conversation: Conversation;
+  message: Message;
+  turnIntoTask: ((message: Message) => void) | undefined;
+}
+
+export function showMessageActions(options: MessageActionOptions) {
+  const { client, conversation, message, turnIntoTask } = options;
+  const { id, sessionId } = message;
+  const { drafts } = client;
+  const keys = getDraftKeys(conversation);
+  const { canComment, canEdit, canManage } = getPermissions(client.sessions.get(sessionId));
+  const isOffline = client.connection.store.getState().status === "offline";
+  const isText = message.kind === "text";
+  const isOwn = canComment && message.authorId === client.userId;
+
+  function startReply() {
+    drafts.set(keys.editedId, "");
+    drafts.set(keys.editedBody, "");
+    drafts.set(keys.replyToId, id);
+  }
+
+  function startEdit() {
+    drafts.set(keys.editedBody, message.body);
+    drafts.set(keys.editedId, id);
+  }
+
+  playHaptic("impact");
+  showActionSheet({
+    header: (closeThen) =>
+      canComment && !isOffline && <QuickReactions message={message} closeThen={closeThen} />,
+    actions: [
+      isText &&
+        turnIntoTask && {
+          label: "Turn into task",
+          icon: CircleCheckBig,
+          isDisabled: isOffline,
+          onPress: () => turnIntoTask(message),
+        },
+      canComment &&
+        !conversation.cardMessageId && { label: "Reply", icon: Reply, onPress: startReply },
+      canEdit && {
+        label: message.pinnedAt ? "Unpin" : "Pin",
+        icon: message.pinnedAt ? PinOff : Pin,
+        isDisabled: isOffline,
+        onPress: () => togglePin(client, message),
+      },
+      message.reactions.length > 0 && {
+        label: "See who reacted",
+        icon: Users,
+        onPress: () => showReactors(message),
+      },
+      isText && { label: "Copy text", icon: Copy, onPress: () => copyText(client, message.body) },
+      {
+        label: "Copy link",
+        icon: Link,
+        onPress: () => copyLink(client.serverUrl, { sessionId, item: { kind: "message", id } }),
+      },
+      isText && isOwn && { label: "Edit", icon: Pencil, isDisabled: isOffline, onPress: startEdit },
+      (isOwn || canManage) && {
+        label: "Delete",
+        icon: Trash2,
+        isDestructive: true,
+        isDisabled: isOffline,
+        onPress: () => confirmAndDelete(client, message),
+      },
+    ],
+  });
+}

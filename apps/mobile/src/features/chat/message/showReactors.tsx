@@ -1,0 +1,40 @@
+import type { Message } from "../../../api/types";
+import { useClient } from "../../../client/hooks/useClient";
+import { useUser } from "../../../client/hooks/useUser";
+import { ListRow } from "../../../ui/ListRow";
+import { presentOverlay } from "../../../ui/overlays/overlayStore";
+import { SheetBody } from "../../../ui/overlays/SheetBody";
+import { Text } from "../../../ui/Text";
+import { formatPersonName } from "../../common/personOptions";
+import { UserAvatar } from "../../common/UserAvatar";
+
+function ReactorRow({ userId, message }: { userId: string; message: Message }) {
+  const { userId: currentUserId } = useClient();
+  const user = useUser(userId);
+  const emojis = message.reactions
+    .filter((reaction) => reaction.userIds.includes(userId))
+    .map((reaction) => reaction.emoji);
+  return (
+    <ListRow
+      title={user ? formatPersonName(user, currentUserId) : ""}
+      leading={<UserAvatar userId={userId} />}
+      subtitle={
+        <Text variant="row" color="text">
+          {emojis.join(" ")}
+        </Text>
+      }
+    />
+  );
+}
+
+/** Lists who reacted to `message`, and with what. */
+export function showReactors(message: Message) {
+  const userIds = [...new Set(message.reactions.flatMap((reaction) => reaction.userIds))];
+  void presentOverlay({ label: "Reactions" }, () => (
+    <SheetBody title="Reactions">
+      {userIds.map((userId) => (
+        <ReactorRow key={userId} userId={userId} message={message} />
+      ))}
+    </SheetBody>
+  ));
+}
