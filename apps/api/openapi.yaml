@@ -1569,6 +1569,104 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /search:
+    get:
+      operationId: search
+      description: The base of every view that requires a token.
+      parameters:
+      - in: query
+        name: createdFrom
+        schema:
+          type: string
+          format: date-time
+        description: Inclusive.
+      - in: query
+        name: createdTo
+        schema:
+          type: string
+          format: date-time
+        description: Exclusive.
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      - in: query
+        name: kind
+        schema:
+          enum:
+          - sessions
+          - messages
+          - tasks
+          - files
+          type: string
+          minLength: 1
+        description: Required with a cursor.
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+      - in: query
+        name: personId
+        schema:
+          type: string
+          format: uuid
+        description: The owner, author or uploader; a task's assignee or creator.
+      - in: query
+        name: priority
+        schema:
+          type: array
+          items:
+            enum:
+            - low
+            - medium
+            - high
+            - critical
+            type: string
+      - in: query
+        name: q
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 200
+        required: true
+      - in: query
+        name: sessionId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: status
+        schema:
+          type: array
+          items:
+            enum:
+            - created
+            - wip
+            - pending
+            - blocked
+            - completed
+            type: string
+      tags:
+      - search
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SearchResults'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /sections/{sectionId}:
     get:
       operationId: getSection
@@ -3703,6 +3801,20 @@ components:
       - results
       - unreadCount
       - unreadMentionCount
+    FileHitPage:
+      type: object
+      description: Base of paginated lists. A subclass declares `results`.
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/FileItem'
+      required:
+      - nextCursor
+      - results
     FileItem:
       type: object
       description: |-
@@ -4235,6 +4347,20 @@ components:
           nullable: true
       required:
       - body
+    MessageHitPage:
+      type: object
+      description: Base of paginated lists. A subclass declares `results`.
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Message'
+      required:
+      - nextCursor
+      - results
     MessageKind:
       enum:
       - text
@@ -4726,6 +4852,27 @@ components:
       - admin
       - member
       type: string
+    SearchResults:
+      type: object
+      description: |-
+        Serializes an object or a dict to JSON primitives.
+
+        DRF copies and binds every field per serializer instance; this class does so once per class.
+        Hence there is no `context`, and a `source` is an attribute path, never a method.
+      properties:
+        sessions:
+          $ref: '#/components/schemas/SessionHitPage'
+        messages:
+          $ref: '#/components/schemas/MessageHitPage'
+        tasks:
+          $ref: '#/components/schemas/TaskPage'
+        files:
+          $ref: '#/components/schemas/FileHitPage'
+      required:
+      - files
+      - messages
+      - sessions
+      - tasks
     Section:
       type: object
       description: |-
@@ -4895,6 +5042,63 @@ components:
       - deleted
       - access_lost
       type: string
+    SessionHit:
+      type: object
+      description: A session without its per-user fields.
+      properties:
+        accountId:
+          type: string
+          format: uuid
+        ownerId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        description:
+          type: string
+        type:
+          $ref: '#/components/schemas/SessionType'
+        status:
+          $ref: '#/components/schemas/SessionStatus'
+        archived:
+          type: boolean
+        revision:
+          type: integer
+        updatedAt:
+          type: string
+          format: date-time
+        createdAt:
+          type: string
+          format: date-time
+        id:
+          type: string
+          format: uuid
+      required:
+      - accountId
+      - archived
+      - createdAt
+      - description
+      - id
+      - name
+      - ownerId
+      - revision
+      - status
+      - type
+      - updatedAt
+    SessionHitPage:
+      type: object
+      description: Base of paginated lists. A subclass declares `results`.
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/SessionHit'
+      required:
+      - nextCursor
+      - results
     SessionPage:
       type: object
       description: Base of paginated lists. A subclass declares `results`.

@@ -1,0 +1,92 @@
+from collections.abc import Sequence
+from dataclasses import dataclass, field
+from datetime import datetime
+from uuid import UUID
+
+from django.db.models import Q, QuerySet, prefetch_related_objects
+
+from threadwork.accounts.models import User
+from threadwork.chat.models import Message
+from threadwork.core.pagination import Page, Row, paginate
+from threadwork.core.text import fold_text
+from threadwork.files.models import FileItem
+from threadwork.search.messages import NEWEST_FIRST, search_messages
+from threadwork.search.serializers import SEARCH_PAGE_SIZE, SearchKind
+from threadwork.sessions.access import list_reachable_session_ids
+from threadwork.sessions.models import Session
+from threadwork.tasks.models import Task
+
+
+@dataclass(kw_only=True)
+class SearchQuery:
+    text: str
+    kind: str | None = None
+    session_id: UUID | None = None
+    person_id: UUID | None = None
+    created_from: datetime | None = None
+    created_to: datetime | None = None
+    status: Sequence[str] = ()
+    priority: Sequence[str] = ()
+    limit: int = SEARCH_PAGE_SIZE
+    cursor: str | None = None
+
+    def includes(self, kind: SearchKind) -> bool:
+        """Only tasks have a status and a priority, so those filters exclude the other kinds."""
+        if (self.status or self.priority) and kind != SearchKind.TASKS:
+            return False
+        return self.kind in (None, kind)
+
+
+@dataclass
+class SearchResults:
+    sessions: Page[Session] = field(default_factory=lambda: Page([]))
+    messages: Page[Message] = field(default_factory=lambda: Page([]))
+    tasks: Page[Task] = field(default_factory=lambda: Page([]))
+    files: Page[FileItem] = field(default_factory=lambda: Page([]))
+
+
+def search_content(*, user: User, query: SearchQuery) -> SearchResults:
+    """Match a substring, ignoring case and accents, in the sessions that `user` can reach."""
+    results = SearchResults()
+    text = fold_text(query.text)
+    if not text:
+        return results
+
+    # Evaluated, so that the planner knows which share of each table is reachable.
+    reachable_ids = list_reachable_session_ids(user).filter(_match(session_id=query.session_id))
+    session_ids = list(reachable_ids)
+    period = _match(created_at__gte=query.created_from, created_at__lt=query.created_to)
+    person_id = query.person_id
+
+    def find_page(rows: QuerySet[Row]) -> Page[Row]:
+        matches = rows.filter(period, search_text__contains=text)
+        return paginate(matches, ordering=NEWEST_FIRST, limit=query.limit, cursor=query.cursor)
+
+    if query.includes(SearchKind.SESSIONS):
+        results.sessions = find_page(
+            Session.objects.filter(_match(owner_id=person_id), id__in=session_ids)
+        )
+    if query.includes(SearchKind.MESSAGES):
+        scope = _match(session_id__in=session_ids, author_id=person_id)
+        results.messages = search_messages(
+            text=text, scope=scope, period=period, limit=query.limit, cursor=query.cursor
+        )
+        prefetch_related_objects(results.messages.results, "reply_to")
+    if query.includes(SearchKind.TASKS):
+        results.tasks = find_page(
+            Task.objects.filter(
+                _match(assignee_id=person_id) | _match(creator_id=person_id),
+                _match(status__in=query.status or None, priority__in=query.priority or None),
+                session_id__in=session_ids,
+            )
+        )
+    if query.includes(SearchKind.FILES):
+        results.files = find_page(
+            FileItem.objects.filter(_match(uploader_id=person_id), session_id__in=session_ids)
+        )
+    return results
+
+
+def _match(**lookups: object) -> Q:
+    """A filter of the `lookups` whose value is not None."""
+    return Q(**{lookup: value for lookup, value in lookups.items() if value is not None})

@@ -1,0 +1,72 @@
+from typing import Any
+
+from django.db import models
+from rest_framework import serializers
+
+from threadwork.chat.serializers import MessageSerializer
+from threadwork.core import limits
+from threadwork.core.fields import TextField
+from threadwork.core.pagination import PageQuerySerializer
+from threadwork.core.serializers import OutputSerializer, PageSerializer
+from threadwork.files.serializers import FileItemSerializer
+from threadwork.sessions.serializers import SessionFieldsSerializer
+from threadwork.tasks.models import Priority, TaskStatus
+from threadwork.tasks.serializers import TaskPageSerializer
+
+SEARCH_PAGE_SIZE = 20
+
+
+class SearchKind(models.TextChoices):
+    SESSIONS = "sessions"
+    MESSAGES = "messages"
+    TASKS = "tasks"
+    FILES = "files"
+
+
+class SearchQuerySerializer(PageQuerySerializer):
+    q = TextField(max_length=limits.SEARCH_QUERY, source="text")
+    kind = serializers.ChoiceField(
+        SearchKind.choices, required=False, help_text="Required with a cursor."
+    )
+    session_id = serializers.UUIDField(required=False)
+    person_id = serializers.UUIDField(
+        required=False, help_text="The owner, author or uploader; a task's assignee or creator."
+    )
+    created_from = serializers.DateTimeField(required=False, help_text="Inclusive.")
+    created_to = serializers.DateTimeField(required=False, help_text="Exclusive.")
+    status = serializers.ListField(
+        child=serializers.ChoiceField(TaskStatus.choices), required=False
+    )
+    priority = serializers.ListField(
+        child=serializers.ChoiceField(Priority.choices), required=False
+    )
+
+    def validate(self, fields: dict[str, Any]) -> dict[str, Any]:
+        if "cursor" in fields and "kind" not in fields:
+            raise serializers.ValidationError({"kind": "Choose which results to continue."})
+        return fields
+
+
+class SessionHitSerializer(SessionFieldsSerializer):
+    """A session without its per-user fields."""
+
+    id = serializers.UUIDField()
+
+
+class SessionHitPageSerializer(PageSerializer):
+    results = SessionHitSerializer(many=True)
+
+
+class MessageHitPageSerializer(PageSerializer):
+    results = MessageSerializer(many=True)
+
+
+class FileHitPageSerializer(PageSerializer):
+    results = FileItemSerializer(many=True)
+
+
+class SearchResultsSerializer(OutputSerializer):
+    sessions = SessionHitPageSerializer()
+    messages = MessageHitPageSerializer()
+    tasks = TaskPageSerializer()
+    files = FileHitPageSerializer()

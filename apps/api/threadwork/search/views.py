@@ -1,0 +1,17 @@
+from drf_spectacular.utils import extend_schema
+from rest_framework.request import Request
+from rest_framework.response import Response
+
+from threadwork.accounts.base_views import SignedInView
+from threadwork.search.selectors import SearchQuery, search_content
+from threadwork.search.serializers import SearchQuerySerializer, SearchResultsSerializer
+
+
+class SearchView(SignedInView):
+    @extend_schema(
+        operation_id="search", parameters=[SearchQuerySerializer], responses=SearchResultsSerializer
+    )
+    def get(self, request: Request) -> Response:
+        query = SearchQuery(**SearchQuerySerializer.parse(request.query_params))
+        results = search_content(user=self.user, query=query)
+        return Response(SearchResultsSerializer.serialize(results))
