@@ -1,0 +1,110 @@
+import { FlashList } from "@shopify/flash-list";
+import CalendarDays from "lucide-react-native/icons/calendar-days";
+import type { ReactElement } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { GestureDetector } from "react-native-gesture-handler";
+
+import { formatLongDate } from "../../lib/dateFormat";
+import { spacing } from "../../theme/tokens";
+import { Divider } from "../../ui/Divider";
+import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from "../../ui/FloatingButton";
+import { IconTile } from "../../ui/IconTile";
+import { ListRow } from "../../ui/ListRow";
+import { Text } from "../../ui/Text";
+import { AgendaRow } from "./AgendaRow";
+import { filterByDay } from "./entries";
+import { getDefaultStart } from "./eventValues";
+import type { ModeProps } from "./modeProps";
+import { MonthGrid } from "./MonthGrid";
+import { PeriodPages } from "./PeriodPages";
+import { usePeriodSwipe } from "./usePeriodSwipe";
+
+interface MonthModeProps extends ModeProps {
+  /** Replaces the empty agenda while the month has not loaded. */
+  loadState?: ReactElement;
+  getSessionName?: (sessionId: string) => string | undefined;
+}
+
+/** The month grid above the agenda of the selected day. */
+export function MonthMode({
+  period,
+  now,
+  entries,
+  loadState,
+  getSessionName,
+  onDateChange,
+  onEntryPress,
+  onCreateEvent,
+}: MonthModeProps) {
+  const swipe = usePeriodSwipe(period, useWindowDimensions().width, onDateChange);
+  const selectedDay = period.date;
+  const createEventOnDay =
+    onCreateEvent && ((day: Date) => onCreateEvent(getDefaultStart(day, now)));
+
+  const header = (
+    <>
+      <GestureDetector gesture={swipe.gesture} touchAction="pan-y">
+        <View collapsable={false}>
+          <PeriodPages
+            swipe={swipe}
+            renderPage={(month) => (
+              <MonthGrid
+                month={month}
+                selectedDay={selectedDay}
+                today={now}
+                entries={entries}
+                onDayPress={onDateChange}
+                onDayLongPress={createEventOnDay}
+              />
+            )}
+          />
+        </View>
+      </GestureDetector>
+      <Divider />
+      <Text role="heading" variant="secondary" weight="semibold" color="muted" style={styles.day}>
+        {formatLongDate(selectedDay)}
+      </Text>
+    </>
+  );
+  const emptyAgenda = (
+    <ListRow
+      leading={<IconTile icon={CalendarDays} tone="event" />}
+      title="Nothing planned"
+      subtitle={createEventOnDay ? "Tap to add an event." : "Events and due tasks show here."}
+      onPress={createEventOnDay && (() => createEventOnDay(selectedDay))}
+    />
+  );
+
+  return (
+    <>
+      <FlashList
+        data={filterByDay(entries, selectedDay)}
+        keyExtractor={(entry) => entry.id}
+        renderItem={({ item }) => (
+          <AgendaRow
+            entry={item}
+            day={selectedDay}
+            sessionName={getSessionName?.(item.sessionId)}
+            onPress={onEntryPress}
+          />
+        )}
+        ListHeaderComponent={header}
+        ListEmptyComponent={loadState ?? emptyAgenda}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.content}
+      />
+      {createEventOnDay && (
+        <FloatingButton
+          label="Event"
+          accessibilityLabel="New event"
+          onPress={() => createEventOnDay(selectedDay)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: FLOATING_BUTTON_CLEARANCE },
+  day: { paddingTop: spacing.lg, paddingBottom: spacing.xs, paddingHorizontal: spacing.gutter },
+});

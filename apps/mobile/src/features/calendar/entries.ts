@@ -1,0 +1,58 @@
+import type { CalendarEvent, Task } from "../../api/types";
+import { parseApiDate } from "../../lib/calendarDate";
+import { shiftDay } from "./periods";
+
+/** An event or a due task in local time. `end` is exclusive. */
+export type CalendarEntry = {
+  id: string;
+  sessionId: string;
+  title: string;
+  start: Date;
+  end: Date;
+  isAllDay: boolean;
+} & ({ kind: "event"; event: CalendarEvent } | { kind: "task"; task: Task });
+
+export function createEventEntry(event: CalendarEvent): CalendarEntry {
+  const { id, sessionId, title, allDay: isAllDay } = event;
+  const start = parseApiDate(event.startAt, isAllDay);
+  const end = parseApiDate(event.endAt, isAllDay);
+  return { kind: "event", event, id, sessionId, title, start, end, isAllDay };
+}
+
+function createTaskEntry(task: Task, dueAt: string): CalendarEntry {
+  const { id, sessionId, title, dueAllDay: isAllDay } = task;
+  const start = parseApiDate(dueAt, isAllDay);
+  // A due time lasts 1 ms, so that it falls on exactly one day.
+  const end = isAllDay ? shiftDay(start, 1) : new Date(start.getTime() + 1);
+  return { kind: "task", task, id, sessionId, title, start, end, isAllDay };
+}
+
+function compareEntries(first: CalendarEntry, second: CalendarEntry): number {
+  return (
+    Number(second.isAllDay) - Number(first.isAllDay) ||
+    first.start.getTime() - second.start.getTime() ||
+    second.end.getTime() - first.end.getTime() ||
+    (first.id < second.id ? -1 : 1)
+  );
+}
+
+/** Returns all-day entries first, then the rest by start. Tasks with no due date are omitted. */
+export function listEntries(
+  events: readonly CalendarEvent[],
+  tasks: readonly Task[],
+): CalendarEntry[] {
+  const taskEntries = tasks.flatMap((task) => (task.dueAt ? createTaskEntry(task, task.dueAt) : []));
+  return [...events.map(createEventEntry), ...taskEntries].sort(compareEntries);
+}
+
+/** Returns the entries that overlap `day`, which is the start of a local day. */
+export function filterByDay(entries: readonly CalendarEntry[], day: Date): CalendarEntry[] {
+  const dayStart = day.getTime();
+  const dayEnd = shiftDay(day, 1).getTime();
+  return entries.filter(({ start, end }) => start.getTime() < dayEnd && end.getTime() > dayStart);
+}
+
+/** Returns the last instant of the entry: an entry that ends at midnight ends on the day before. */
+export function getInclusiveEnd({ end }: CalendarEntry): Date {
+  return new Date(end.getTime() - 1);
+}

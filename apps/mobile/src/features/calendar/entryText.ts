@@ -1,0 +1,45 @@
+import { minutesInHour } from "date-fns/constants";
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { differenceInMinutes } from "date-fns/differenceInMinutes";
+import { isSameDay } from "date-fns/isSameDay";
+
+import { formatShortDate, formatTime, formatTimeRange } from "../../lib/dateFormat";
+import { pluralize } from "../../lib/text";
+import { getInclusiveEnd, type CalendarEntry } from "./entries";
+
+/** The number of calendar days that the entry touches. */
+export function countDays(entry: CalendarEntry): number {
+  return differenceInCalendarDays(getInclusiveEnd(entry), entry.start) + 1;
+}
+
+/** "45 min", "1 hour" or "1 hr 30 min". */
+export function formatDuration(start: Date, end: Date): string {
+  const totalMinutes = differenceInMinutes(end, start, { roundingMethod: "ceil" });
+  const hours = Math.floor(totalMinutes / minutesInHour);
+  const minutes = totalMinutes % minutesInHour;
+  if (hours === 0) return `${minutes} min`;
+  return minutes === 0 ? pluralize(hours, "hour") : `${hours} hr ${minutes} min`;
+}
+
+/** "14:00 – 15:00", "All day", "12 Jul – 14 Jul" or "Due 11:00". */
+export function formatSchedule(entry: CalendarEntry): string {
+  const { start, end, isAllDay } = entry;
+  if (entry.kind === "task") return isAllDay ? "Due" : `Due ${formatTime(start)}`;
+  if (countDays(entry) === 1) return isAllDay ? "All day" : formatTimeRange(start, end);
+  if (isAllDay) return `${formatShortDate(start)} – ${formatShortDate(getInclusiveEnd(entry))}`;
+  return [start, end].map((date) => `${formatShortDate(date)}, ${formatTime(date)}`).join(" – ");
+}
+
+/** The time column of the entry's agenda row on `day`. */
+export function formatAgendaTime(entry: CalendarEntry, day: Date): string {
+  if (entry.isAllDay) return entry.kind === "task" ? "Due" : "All day";
+  if (isSameDay(entry.start, day)) return formatTime(entry.start);
+  return isSameDay(entry.end, day) ? `Until ${formatTime(entry.end)}` : "All day";
+}
+
+/** "1 hour" or "Day 2 of 3". An all-day event of one day has no such text. */
+export function formatEventLength(entry: CalendarEntry, day: Date): string | undefined {
+  const dayCount = countDays(entry);
+  if (dayCount > 1) return `Day ${differenceInCalendarDays(day, entry.start) + 1} of ${dayCount}`;
+  return entry.isAllDay ? undefined : formatDuration(entry.start, entry.end);
+}

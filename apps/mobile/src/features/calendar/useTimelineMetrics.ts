@@ -1,0 +1,36 @@
+import { useWindowDimensions } from "react-native";
+
+import { COMPACT_FONT_SCALE, spacing } from "../../theme/tokens";
+import { DAYS_PER_WEEK, type CalendarMode } from "./periods";
+
+export const BLOCK_GAP = 2;
+
+const MIN_LANE_WIDTH = 76;
+
+export interface TimelineMetrics {
+  /** The width of the hour labels. */
+  axisWidth: number;
+  pageWidth: number;
+  dayWidth: number;
+  hourHeight: number;
+  allDayLaneHeight: number;
+  /** How many overlapping entries fit side by side in a day. */
+  maxLaneCount: number;
+}
+
+export function useTimelineMetrics(mode: CalendarMode): TimelineMetrics {
+  const { width, fontScale } = useWindowDimensions();
+  const scale = Math.min(Math.max(fontScale, 1), COMPACT_FONT_SCALE);
+  const isWeek = mode === "week";
+  const axisWidth = (isWeek ? 42 : 58) * scale;
+  const pageWidth = width - axisWidth;
+  const dayWidth = isWeek ? pageWidth / DAYS_PER_WEEK : pageWidth - spacing.md;
+  return {
+    axisWidth,
+    pageWidth,
+    dayWidth,
+    hourHeight: 60 * scale,
+    allDayLaneHeight: (isWeek ? 28 : 30) * scale,
+    maxLaneCount: Math.max(2, Math.floor(dayWidth / MIN_LANE_WIDTH)),
+  };
+}
