@@ -5,7 +5,7 @@ import { COMPACT_FONT_SCALE, spacing } from "../../theme/tokens";
 import { Text } from "../../ui/Text";
 import { Touchable } from "../../ui/Touchable";
 import { UserAvatar } from "../common/UserAvatar";
-import { STATUS_LABELS } from "../tasks/labels";
+import { APPROVAL_APPEARANCE, STATUS_APPEARANCE } from "../tasks/taskLabels";
 import type { CalendarEntry } from "./entries";
 import { getEntryColors, isCompleted } from "./entryColors";
 import { formatAgendaTime, formatEventLength } from "./entryText";
@@ -22,14 +22,19 @@ interface AgendaRowProps {
 function formatDetail(entry: CalendarEntry, day: Date): string | undefined {
   if (entry.kind === "event") return formatEventLength(entry, day);
   const { approval, status } = entry.task;
-  return approval === "requested" ? "Awaiting approval" : STATUS_LABELS[status];
+  return (approval === "requested" ? APPROVAL_APPEARANCE.requested : STATUS_APPEARANCE[status])
+    .label;
 }
 
 export function AgendaRow({ entry, day, sessionName, onPress }: AgendaRowProps) {
   const theme = useTheme();
   const timeWidth = TIME_WIDTH * Math.min(useWindowDimensions().fontScale, COMPACT_FONT_SCALE);
   const time = formatAgendaTime(entry, day);
-  const subtitle = [entry.kind === "event" ? "Event" : "Task", formatDetail(entry, day), sessionName]
+  const subtitle = [
+    entry.kind === "event" ? "Event" : "Task",
+    formatDetail(entry, day),
+    sessionName,
+  ]
     .filter(Boolean)
     .join(" · ");
   const assigneeId = entry.kind === "task" ? entry.task.assigneeId : null;

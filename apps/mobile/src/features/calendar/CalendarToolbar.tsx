@@ -86,7 +86,12 @@ export function CalendarToolbar({ period, onModeChange, onDateChange }: Calendar
           Today
         </Text>
       </Touchable>
-      <ModeControl label="View" options={MODE_OPTIONS} value={period.mode} onChange={onModeChange} />
+      <ModeControl
+        label="View"
+        options={MODE_OPTIONS}
+        value={period.mode}
+        onChange={onModeChange}
+      />
     </View>
   );
 }

@@ -1,6 +1,31 @@
 import type { StaticScreenProps } from "@react-navigation/native";
+import { useMemo } from "react";
+
+import { useItem } from "../../client/hooks/useContent";
+import { ItemScreenPlaceholder } from "../common/ItemPlaceholders";
+import { EventEditor } from "./EventEditor";
+import { createEventValues, getDefaultStart, parseEvent } from "./eventValues";
+
+type Props = StaticScreenProps<{
+  sessionId: string;
+  eventId?: string;
+  /** The start of a new event, as an ISO instant. */
+  startAt?: string;
+}>;
 
 /** Shows and edits an event. Without `eventId` it creates one. */
-export function EventScreen(_props: StaticScreenProps<{ sessionId: string; eventId?: string }>) {
-  return null;
+export function EventScreen({ route }: Props) {
+  const { sessionId, eventId, startAt } = route.params;
+  const state = useItem(sessionId, "event", eventId ?? null);
+  const event = state.item;
+  const savedValues = useMemo(() => {
+    if (event) return parseEvent(event);
+    const now = new Date();
+    return createEventValues(startAt ? new Date(startAt) : getDefaultStart(now, now));
+  }, [event, startAt]);
+
+  if (eventId && !event) return <ItemScreenPlaceholder name="Event" state={state} />;
+  return (
+    <EventEditor key={eventId} sessionId={sessionId} event={event} savedValues={savedValues} />
+  );
 }

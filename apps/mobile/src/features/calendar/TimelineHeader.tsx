@@ -14,7 +14,10 @@ import { BLOCK_GAP, type TimelineMetrics } from "./useTimelineMetrics";
 
 export const MAX_ALL_DAY_LANES = 3;
 
-interface TimelineHeaderProps extends Pick<ModeProps, "period" | "now" | "entries" | "onEntryPress"> {
+interface TimelineHeaderProps extends Pick<
+  ModeProps,
+  "period" | "now" | "entries" | "onEntryPress"
+> {
   metrics: TimelineMetrics;
   onDayPress: (day: Date) => void;
 }

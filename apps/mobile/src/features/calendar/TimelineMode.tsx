@@ -73,7 +73,10 @@ export function TimelineMode({
         align="right"
         numberOfLines={1}
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-        style={[period.mode === "week" ? styles.weekLabel : styles.dayLabel, { width: metrics.axisWidth }]}
+        style={[
+          period.mode === "week" ? styles.weekLabel : styles.dayLabel,
+          { width: metrics.axisWidth },
+        ]}
       >
         {label}
       </Text>
@@ -84,7 +87,9 @@ export function TimelineMode({
     <GestureDetector gesture={swipe.gesture} touchAction="pan-y">
       <View collapsable={false} style={styles.timeline}>
         <View style={styles.header}>
-          <View style={styles.allDayLabel}>{renderAxisLabel(hasAllDayEntries ? "All day" : "")}</View>
+          <View style={styles.allDayLabel}>
+            {renderAxisLabel(hasAllDayEntries ? "All day" : "")}
+          </View>
           <PeriodPages
             swipe={swipe}
             renderPage={(page) => (

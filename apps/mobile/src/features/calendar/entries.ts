@@ -41,7 +41,9 @@ export function listEntries(
   events: readonly CalendarEvent[],
   tasks: readonly Task[],
 ): CalendarEntry[] {
-  const taskEntries = tasks.flatMap((task) => (task.dueAt ? createTaskEntry(task, task.dueAt) : []));
+  const taskEntries = tasks.flatMap((task) =>
+    task.dueAt ? createTaskEntry(task, task.dueAt) : [],
+  );
   return [...events.map(createEventEntry), ...taskEntries].sort(compareEntries);
 }
 

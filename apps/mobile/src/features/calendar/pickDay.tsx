@@ -27,7 +27,11 @@ function DayPicker({ period, onPick }: { period: Period; onPick: (day: Date) => 
   return (
     <SheetBody title={TITLE}>
       <View style={styles.header}>
-        <IconButton icon={ChevronLeft} label="Previous month" onPress={() => setOffset(offset - 1)} />
+        <IconButton
+          icon={ChevronLeft}
+          label="Previous month"
+          onPress={() => setOffset(offset - 1)}
+        />
         <Text aria-live="polite" variant="row" weight="semibold">
           {formatMonth(month.date)}
         </Text>

@@ -1,6 +1,12 @@
 import { useCallback, useEffect, useState } from "react";
 import { Gesture, type PanGesture } from "react-native-gesture-handler";
-import { clamp, Easing, useSharedValue, withTiming, type SharedValue } from "react-native-reanimated";
+import {
+  clamp,
+  Easing,
+  useSharedValue,
+  withTiming,
+  type SharedValue,
+} from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
 import { getPeriodIndex, shiftPeriod, type Period } from "./periods";

@@ -1,6 +1,16 @@
+import { useItem } from "../../client/hooks/useContent";
+import { ItemCardPlaceholder } from "../common/ItemPlaceholders";
 import type { MessageCardProps } from "../common/messageCard";
+import { ChecklistCard } from "./ChecklistCard";
+
+const MAX_ITEM_COUNT = 4;
 
 /** The live card of a checklist in the chat. */
-export function ChecklistMessageCard(_props: MessageCardProps) {
-  return null;
+export function ChecklistMessageCard({ sessionId, itemId, onLongPress }: MessageCardProps) {
+  const state = useItem(sessionId, "checklist", itemId);
+  return state.item ? (
+    <ChecklistCard checklist={state.item} maxItemCount={MAX_ITEM_COUNT} onLongPress={onLongPress} />
+  ) : (
+    <ItemCardPlaceholder name="Checklist" state={state} onLongPress={onLongPress} />
+  );
 }

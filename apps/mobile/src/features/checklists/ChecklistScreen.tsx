@@ -1,8 +1,15 @@
 import type { StaticScreenProps } from "@react-navigation/native";
 
+import { useItem } from "../../client/hooks/useContent";
+import { ItemScreenPlaceholder } from "../common/ItemPlaceholders";
+import { ChecklistEditor } from "./ChecklistEditor";
+
+type Props = StaticScreenProps<{ sessionId: string; checklistId?: string }>;
+
 /** Shows and edits a checklist. Without `checklistId` it creates one. */
-export function ChecklistScreen(
-  _props: StaticScreenProps<{ sessionId: string; checklistId?: string }>,
-) {
-  return null;
+export function ChecklistScreen({ route }: Props) {
+  const { sessionId, checklistId } = route.params;
+  const state = useItem(sessionId, "checklist", checklistId ?? null);
+  if (checklistId && !state.item) return <ItemScreenPlaceholder name="Checklist" state={state} />;
+  return <ChecklistEditor key={checklistId} sessionId={sessionId} checklist={state.item} />;
 }

@@ -1,6 +1,118 @@
-import type { SessionViewProps } from "../common/sessionViews";
+import { useNavigation } from "@react-navigation/native";
+import { FlashList } from "@shopify/flash-list";
+import ListChecks from "lucide-react-native/icons/list-checks";
+import Plus from "lucide-react-native/icons/plus";
+import { useMemo } from "react";
+import { StyleSheet, View } from "react-native";
 
-/** All checklists of the session. */
-export function TodoView(_props: SessionViewProps) {
-  return null;
+import { fetchAllPages, type Api } from "../../api/http";
+import type { Checklist } from "../../api/types";
+import { useIsOffline } from "../../client/hooks/useClient";
+import { useContentQuery, useItems } from "../../client/hooks/useContent";
+import { usePermissions } from "../../client/hooks/useSession";
+import { pluralize } from "../../lib/text";
+import { spacing } from "../../theme/tokens";
+import { Banner } from "../../ui/Banner";
+import { EmptyState } from "../../ui/EmptyState";
+import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from "../../ui/FloatingButton";
+import { Text } from "../../ui/Text";
+import { LoadState } from "../common/LoadState";
+import type { SessionViewProps } from "../common/sessionViews";
+import { ChecklistCard } from "./ChecklistCard";
+
+const MAX_ITEM_COUNT = 8;
+const PAGE_SIZE = 200;
+
+async function fetchChecklists(api: Api, sessionId: string) {
+  const pages = await fetchAllPages((cursor) =>
+    api.get("/sessions/{sessionId}/checklists", {
+      path: { sessionId },
+      query: { limit: PAGE_SIZE, cursor },
+    }),
+  );
+  return { checklists: pages.flatMap((page) => page.results) };
 }
+
+function formatSummary(checklists: Checklist[]): string {
+  const openCount = checklists.flatMap(({ items }) => items).filter(({ done }) => !done).length;
+  const remainder =
+    openCount === 0 ? "Nothing left to do" : `${pluralize(openCount, "item")} to do`;
+  return `${pluralize(checklists.length, "checklist")} · ${remainder}`;
+}
+
+/** All checklists of the session, newest first. */
+export function TodoView({ sessionId }: SessionViewProps) {
+  const navigation = useNavigation();
+  const isOffline = useIsOffline();
+  const canCreate = usePermissions(sessionId).canEdit && !isOffline;
+  const query = useContentQuery({
+    sessionId,
+    key: ["checklists"],
+    load: (api) => fetchChecklists(api, sessionId),
+  });
+  const checklistsById = useItems(sessionId, "checklist");
+  const checklists = useMemo(
+    () => Object.values(checklistsById).sort((a, b) => (a.createdAt < b.createdAt ? 1 : -1)),
+    [checklistsById],
+  );
+
+  function openNewChecklist() {
+    navigation.navigate("Checklist", { sessionId });
+  }
+
+  if (checklists.length === 0) {
+    if (!query.isSuccess) return <LoadState query={query} />;
+    return (
+      <EmptyState
+        icon={ListChecks}
+        title="No checklists yet"
+        message="Checklists from this session's chat collect here, ready to tick off."
+        action={
+          canCreate ? { label: "New checklist", icon: Plus, onPress: openNewChecklist } : undefined
+        }
+      />
+    );
+  }
+
+  return (
+    <>
+      {query.isError && !isOffline && (
+        <Banner
+          tone="danger"
+          message="Couldn't load all checklists."
+          action={{ label: "Retry", onPress: () => void query.refetch() }}
+        />
+      )}
+      <FlashList
+        data={checklists}
+        keyExtractor={(checklist) => checklist.id}
+        renderItem={({ item }) => (
+          <View style={styles.row}>
+            <ChecklistCard checklist={item} maxItemCount={MAX_ITEM_COUNT} />
+          </View>
+        )}
+        ListHeaderComponent={
+          <Text variant="secondary" weight="semibold" color="muted" style={styles.summary}>
+            {formatSummary(checklists)}
+          </Text>
+        }
+        // A new checklist is inserted at the top, and must not be scrolled out of view.
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.content}
+      />
+      {canCreate && (
+        <FloatingButton
+          label="Checklist"
+          accessibilityLabel="New checklist"
+          onPress={openNewChecklist}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: FLOATING_BUTTON_CLEARANCE },
+  summary: { paddingVertical: spacing.md, paddingHorizontal: spacing.gutter },
+  row: { paddingBottom: spacing.md, paddingHorizontal: spacing.gutter },
+});

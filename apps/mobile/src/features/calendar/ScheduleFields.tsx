@@ -1,0 +1,50 @@
+import CalendarCheck from "lucide-react-native/icons/calendar-check";
+import CalendarClock from "lucide-react-native/icons/calendar-clock";
+import Sun from "lucide-react-native/icons/sun";
+
+import { DateTimeField } from "../../ui/DateTimeField";
+import { SwitchRow } from "../../ui/SwitchRow";
+import { setAllDay, setEnd, setStart, type Schedule } from "./eventValues";
+
+interface ScheduleFieldsProps {
+  schedule: Schedule;
+  onChange: (schedule: Schedule) => void;
+  startError?: string;
+  endError?: string;
+  isDisabled: boolean;
+}
+
+export function ScheduleFields(props: ScheduleFieldsProps) {
+  const { schedule, onChange, startError, endError, isDisabled } = props;
+  const mode = schedule.allDay ? "date" : "datetime";
+  return (
+    <>
+      {!isDisabled && (
+        <SwitchRow
+          icon={Sun}
+          label="All day"
+          value={schedule.allDay}
+          onChange={(allDay) => onChange(setAllDay(schedule, allDay))}
+        />
+      )}
+      <DateTimeField
+        icon={CalendarClock}
+        label="Starts"
+        mode={mode}
+        value={schedule.startAt}
+        error={startError}
+        isDisabled={isDisabled}
+        onChange={(value) => onChange(setStart(schedule, value))}
+      />
+      <DateTimeField
+        icon={CalendarCheck}
+        label="Ends"
+        mode={mode}
+        value={schedule.endAt}
+        error={endError}
+        isDisabled={isDisabled}
+        onChange={(value) => onChange(setEnd(schedule, value))}
+      />
+    </>
+  );
+}

@@ -1,0 +1,80 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import type { Checklist } from "../../api/types";
+import { spacing } from "../../theme/tokens";
+import { Card } from "../../ui/Card";
+import { Checkbox } from "../../ui/Checkbox";
+import { ProgressBar } from "../../ui/ProgressBar";
+import { Text } from "../../ui/Text";
+import { Touchable } from "../../ui/Touchable";
+import { getProgress } from "./progress";
+import { useTicks } from "./useTicks";
+
+interface ChecklistCardProps {
+  checklist: Checklist;
+  /** Further items are behind "Show more". */
+  maxItemCount: number;
+  onLongPress?: () => void;
+}
+
+/** A checklist's title, progress and items, which can be ticked in place. */
+export function ChecklistCard({ checklist, maxItemCount, onLongPress }: ChecklistCardProps) {
+  const { id: checklistId, sessionId, title } = checklist;
+  const navigation = useNavigation();
+  const { items, canTick, tickItem } = useTicks(sessionId, checklistId, checklist.items);
+  // An id rather than a flag, because lists recycle this component for other checklists.
+  const [expandedId, setExpandedId] = useState<string | null>(null);
+  const isExpanded = expandedId === checklistId;
+  // "Show 1 more" would take as much room as the item that it hides.
+  const isCollapsible = items.length > maxItemCount + 1;
+  const visibleItems = isCollapsible && !isExpanded ? items.slice(0, maxItemCount) : items;
+  const progress = getProgress(items);
+
+  return (
+    <Card style={styles.card}>
+      <Touchable
+        role="button"
+        aria-label={`Checklist: ${title}, ${progress.label}`}
+        onPress={() => navigation.navigate("Checklist", { sessionId, checklistId })}
+        onLongPress={onLongPress}
+        style={styles.header}
+      >
+        <View style={styles.titleRow}>
+          <Text weight="semibold" numberOfLines={2} style={styles.title}>
+            {title}
+          </Text>
+          <Text variant="secondary" color={progress.isComplete ? "success" : "muted"}>
+            {progress.label}
+          </Text>
+        </View>
+        <ProgressBar progress={progress.fraction} label={`Progress of ${title}`} />
+      </Touchable>
+      {visibleItems.map((item) => (
+        <Checkbox
+          key={item.id}
+          label={item.text}
+          isLabelVisible
+          isChecked={item.done}
+          isDisabled={!canTick}
+          onChange={(done) => tickItem(item.id, done)}
+        />
+      ))}
+      {isCollapsible && (
+        <Touchable role="button" onPress={() => setExpandedId(isExpanded ? null : checklistId)}>
+          <Text variant="secondary" weight="semibold" color="accent">
+            {isExpanded ? "Show less" : `Show ${items.length - maxItemCount} more`}
+          </Text>
+        </Touchable>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingTop: 0, paddingBottom: spacing.xs },
+  header: { gap: spacing.sm, paddingTop: 10, paddingBottom: 6 },
+  titleRow: { flexDirection: "row", alignItems: "baseline", gap: spacing.md },
+  title: { flex: 1 },
+});

@@ -1,0 +1,96 @@
+import { randomUUID } from "expo-crypto";
+import Plus from "lucide-react-native/icons/plus";
+import { StyleSheet } from "react-native";
+
+import { MIN_TOUCH_SIZE } from "../../theme/tokens";
+import { Icon } from "../../ui/Icon";
+import { ReorderableList } from "../../ui/ReorderableList";
+import { Text } from "../../ui/Text";
+import { Touchable } from "../../ui/Touchable";
+import { deleteRow, editRow, insertRows, reorderRows, type Draft, type Row } from "./draft";
+import { ItemRow } from "./ItemRow";
+import { hasLineBreak, parseLines } from "./parseLines";
+
+interface ItemListEditorProps {
+  rows: Row[];
+  draft: Draft;
+  onDraftChange: (draft: Draft) => void;
+  activeId: string | undefined;
+  onActiveIdChange: (id: string | undefined) => void;
+  onChangeDone: (row: Row, done: boolean) => void;
+}
+
+export function createBlankRow(): Row {
+  return { id: randomUUID(), text: "", done: false };
+}
+
+export function ItemListEditor({
+  rows,
+  draft,
+  onDraftChange,
+  activeId,
+  onActiveIdChange,
+  onChangeDone,
+}: ItemListEditorProps) {
+  function insertBlankRow(index: number) {
+    const row = createBlankRow();
+    onDraftChange(insertRows(draft, rows, index, [row]));
+    onActiveIdChange(row.id);
+  }
+
+  function changeText(row: Row, index: number, text: string) {
+    if (!hasLineBreak(text)) return onDraftChange(editRow(draft, { ...row, text }));
+    const [firstLine, ...otherLines] = parseLines(text);
+    const edited = editRow(draft, { ...row, ...firstLine, done: row.done || !!firstLine?.done });
+    const newRows = otherLines.map((line) => ({ ...line, id: randomUUID() }));
+    onDraftChange(insertRows(edited, rows, index + 1, newRows));
+    onActiveIdChange(newRows.at(-1)?.id ?? row.id);
+  }
+
+  function removeRow(row: Row, index: number) {
+    onDraftChange(deleteRow(draft, row.id));
+    onActiveIdChange((rows[index - 1] ?? rows[index + 1])?.id);
+  }
+
+  return (
+    <>
+      <ReorderableList
+        items={rows}
+        getKey={(row) => row.id}
+        getLabel={(row) => row.text || "empty item"}
+        onReorder={(reordered) => onDraftChange(reorderRows(draft, reordered))}
+        renderItem={(row, index) => (
+          <ItemRow
+            row={row}
+            index={index}
+            isActive={row.id === activeId}
+            onFocus={() => onActiveIdChange(row.id)}
+            onChangeText={(text) => changeText(row, index, text)}
+            onChangeDone={(done) => onChangeDone(row, done)}
+            onSubmit={() => row.text.trim() !== "" && insertBlankRow(index + 1)}
+            onDelete={() => removeRow(row, index)}
+          />
+        )}
+      />
+      <Touchable role="button" onPress={() => insertBlankRow(rows.length)} style={styles.addButton}>
+        <Icon icon={Plus} size={ICON_SIZE} color="accent" />
+        <Text weight="medium" color="accent">
+          Add item
+        </Text>
+      </Touchable>
+    </>
+  );
+}
+
+const ICON_SIZE = 22;
+
+const styles = StyleSheet.create({
+  // Aligns the icon with the checkboxes, and the label with the items' text.
+  addButton: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "flex-start",
+    gap: (MIN_TOUCH_SIZE - ICON_SIZE) / 2,
+    paddingLeft: (MIN_TOUCH_SIZE - ICON_SIZE) / 2,
+  },
+});

@@ -1,0 +1,87 @@
+import X from "lucide-react-native/icons/x";
+import { useEffect, useRef } from "react";
+import { View, type TextInput, type TextInputKeyPressEvent } from "react-native";
+
+import { LIMITS } from "../../api/generated/limits";
+import { getLengthError } from "../../lib/text";
+import { createStyles } from "../../theme/createStyles";
+import { Checkbox } from "../../ui/Checkbox";
+import { IconButton } from "../../ui/IconButton";
+import { TextField } from "../../ui/TextField";
+import type { Row } from "./draft";
+
+interface ItemRowProps {
+  row: Row;
+  index: number;
+  /** The active row takes the focus and shows its delete button. */
+  isActive: boolean;
+  onFocus: () => void;
+  onChangeText: (text: string) => void;
+  onChangeDone: (done: boolean) => void;
+  onSubmit: () => void;
+  onDelete: () => void;
+}
+
+export function ItemRow({
+  row: { text, done },
+  index,
+  isActive,
+  onFocus,
+  onChangeText,
+  onChangeDone,
+  onSubmit,
+  onDelete,
+}: ItemRowProps) {
+  const styles = useStyles();
+  const inputRef = useRef<TextInput>(null);
+  const label = `Item ${index + 1}`;
+
+  useEffect(() => {
+    if (isActive) inputRef.current?.focus();
+  }, [isActive]);
+
+  function handleKeyPress(event: TextInputKeyPressEvent) {
+    if (event.nativeEvent.key !== "Backspace" || text !== "") return;
+    event.preventDefault();
+    onDelete();
+  }
+
+  return (
+    <View style={styles.row}>
+      <Checkbox label={text || label} isChecked={done} onChange={onChangeDone} />
+      <TextField
+        ref={inputRef}
+        variant="plain"
+        label={label}
+        placeholder="List item"
+        value={text}
+        multiline
+        submitBehavior="submit"
+        returnKeyType="next"
+        maxLength={LIMITS.checklistItemText}
+        error={getLengthError(text, LIMITS.checklistItemText)}
+        onFocus={onFocus}
+        onChangeText={onChangeText}
+        onSubmitEditing={onSubmit}
+        onKeyPress={handleKeyPress}
+        style={styles.field}
+        inputStyle={done && styles.doneText}
+      />
+      {isActive && (
+        <IconButton
+          icon={X}
+          label={`Delete ${text || label}`}
+          size={18}
+          color="muted"
+          onPress={onDelete}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  row: { flexDirection: "row", alignItems: "flex-start" },
+  field: { flex: 1 },
+  doneText: { color: colors.muted, textDecorationLine: "line-through" },
+}));
