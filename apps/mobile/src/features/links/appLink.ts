@@ -54,5 +54,6 @@ export function isSameServer(firstUrl: string, secondUrl: string): boolean {
   const first = new URL(firstUrl);
   const second = new URL(secondUrl);
   const isLoopback = [first, second].some(({ hostname }) => LOOPBACK_HOSTNAMES.includes(hostname));
-  return first.origin === second.origin || (isLoopback && first.port === second.port);
+  const isSamePort = first.protocol === second.protocol && first.port === second.port;
+  return isSamePort && (isLoopback || first.hostname === second.hostname);
 }

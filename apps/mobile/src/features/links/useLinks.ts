@@ -49,11 +49,12 @@ export function usePendingLink(): void {
   }
 
   function resetStack(destination: Destination) {
-    if (!navigation || client.signal.aborted) return;
-    const state = navigation.getRootState();
+    if (client.signal.aborted) return;
+    const state = navigation?.getRootState();
+    if (!state) return;
     const routes = buildLinkRoutes(state.routes, destination);
     // A form with unsaved changes intercepts this action and asks first.
-    navigation.dispatch({
+    navigation?.dispatch({
       ...CommonActions.reset({ routes, index: routes.length - 1 }),
       target: state.key,
     });

@@ -1,0 +1,62 @@
+import { buildAppUrl, isSameServer, parseAppLink } from "./appLink";
+
+const sessionId = "3f2b8c1e-5d4a-4b6c-9e7f-0a1b2c3d4e5f";
+const id = "7c9e6679-7425-40de-944b-e07fc1f90ae7";
+const serverUrl = "https://threadwork.test";
+
+describe("parseAppLink", () => {
+  test.each(["message", "task", "event", "checklist", "file", "request"])(
+    "reads a built link to a %s",
+    (kind) => {
+      const destination = { sessionId, item: { kind, id } };
+
+      expect(parseAppLink(buildAppUrl(serverUrl, destination))).toEqual({ destination, serverUrl });
+    },
+  );
+
+  test.each([
+    `${serverUrl}/s/${sessionId}`,
+    ` ${serverUrl}/s/${sessionId}/ `,
+    `${serverUrl}/s/${sessionId}?utm_source=mail#top`,
+    `${serverUrl}/s/${sessionId}?server=https://other.test`,
+    `${serverUrl}/s/${sessionId}`.toUpperCase(),
+    `threadwork://s/${sessionId}?server=${serverUrl}/`,
+    `threadwork:///s/${sessionId}?server=threadwork.test`,
+  ])("reads the session and the server of %s", (url) => {
+    expect(parseAppLink(url)).toEqual({ destination: { sessionId }, serverUrl });
+  });
+
+  test("leaves the server undefined when the link names none", () => {
+    expect(parseAppLink(`threadwork://s/${sessionId}`)).toEqual({ destination: { sessionId } });
+  });
+
+  test.each([
+    "threadwork://s/",
+    "threadwork://s/3f2b8c1e",
+    "threadwork://s/../me",
+    `threadwork://s/${sessionId}?task=`,
+    `threadwork://s/${sessionId}?task=%E0%A4%A`,
+    `threadwork://s/${sessionId}?server=ftp://threadwork.test`,
+  ])("finds no destination in the malformed %s", (url) => {
+    expect(parseAppLink(url)).toMatchObject({ destination: null });
+  });
+
+  test.each([
+    "threadwork://",
+    "threadwork://expo-development-client/?url=http://192.168.1.5:8081",
+    "exp://192.168.1.5:8081",
+    `${serverUrl}/docs`,
+  ])("ignores %s", (url) => {
+    expect(parseAppLink(url)).toBeUndefined();
+  });
+});
+
+test.each([
+  ["https://threadwork.test", "https://threadwork.test:443", true],
+  ["http://localhost:8000", "http://192.168.1.5:8000", true],
+  ["http://localhost:8000", "http://127.0.0.1:8001", false],
+  ["http://localhost", "https://threadwork.test", false],
+  ["https://threadwork.test", "https://threadwork.test.other.test", false],
+])("isSameServer(%s, %s) is %s", (firstUrl, secondUrl, expected) => {
+  expect(isSameServer(firstUrl, secondUrl)).toBe(expected);
+});

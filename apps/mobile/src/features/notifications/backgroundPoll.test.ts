@@ -1,0 +1,97 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import axios from "axios";
+import MockAdapter from "axios-mock-adapter";
+
+import { buildFeedEntry, buildFeedPage, MENTION_MESSAGE_ID } from "../../../test/buildFeedEntry";
+import { buildMe, OTHER_USER_ID, SESSION_ID } from "../../../test/factories";
+import { clearCredentials, saveCredentials } from "../auth/credentialsStore";
+import { pollNotifications } from "./backgroundPoll";
+import { claimEntries } from "./pushes";
+
+const serverUrl = "https://threadwork.test";
+const server = new MockAdapter(axios);
+const push = { present: jest.fn(), setBadgeCount: jest.fn() };
+
+beforeEach(async () => {
+  server.reset();
+  await AsyncStorage.clear();
+  saveCredentials({ serverUrl, token: "ana-token", user: buildMe() });
+});
+
+function replyWith(entries) {
+  server.onGet("/notifications").reply(200, buildFeedPage(entries));
+}
+
+function listPresentedIds() {
+  return push.present.mock.calls.map(([{ id }]) => id);
+}
+
+test("a push has the entry's wording and link", async () => {
+  replyWith([buildFeedEntry()]);
+
+  await pollNotifications({ push });
+
+  expect(push.present).toHaveBeenCalledWith({
+    id: "notification-1",
+    title: "Ben mentioned you",
+    body: "@Ana pricing is ready",
+    url: `threadwork://s/${SESSION_ID}?message=${MENTION_MESSAGE_ID}&server=${encodeURIComponent(serverUrl)}`,
+  });
+});
+
+test("entries that the server chose are presented oldest first", async () => {
+  replyWith([
+    buildFeedEntry({ id: "new" }),
+    buildFeedEntry({ id: "muted", shouldPush: false }),
+    buildFeedEntry({ id: "old" }),
+  ]);
+
+  await pollNotifications({ push });
+
+  expect(listPresentedIds()).toEqual(["old", "new"]);
+});
+
+test("the badge shows the unread count", async () => {
+  replyWith([buildFeedEntry({ shouldPush: false })]);
+
+  await pollNotifications({ push });
+
+  expect(push.setBadgeCount).toHaveBeenCalledWith(1);
+});
+
+test("concurrent polls present an entry once", async () => {
+  replyWith([buildFeedEntry()]);
+
+  await Promise.all([pollNotifications({ push }), pollNotifications({ push })]);
+
+  expect(push.present).toHaveBeenCalledTimes(1);
+});
+
+test("an entry that the running app handled is not presented", async () => {
+  await claimEntries([buildFeedEntry({ id: "handled" })]);
+  replyWith([buildFeedEntry({ id: "new" }), buildFeedEntry({ id: "handled" })]);
+
+  await pollNotifications({ push });
+
+  expect(listPresentedIds()).toEqual(["new"]);
+});
+
+test("no request is sent after sign-out", async () => {
+  clearCredentials();
+
+  await pollNotifications({ push });
+
+  expect(server.history.get).toEqual([]);
+});
+
+test("a response that arrives after another user signs in shows nothing", async () => {
+  server.onGet("/notifications").reply(() => {
+    saveCredentials({ serverUrl, token: "ben-token", user: buildMe({ id: OTHER_USER_ID }) });
+    return [200, buildFeedPage([buildFeedEntry()])];
+  });
+
+  await pollNotifications({ push });
+
+  expect(push.present).not.toHaveBeenCalled();
+  expect(push.setBadgeCount).not.toHaveBeenCalled();
+});

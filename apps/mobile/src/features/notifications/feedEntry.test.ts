@@ -1,0 +1,30 @@
+import { buildFeedEntry } from "../../../test/buildFeedEntry";
+import { setTimeZone } from "../../../test/setTimeZone";
+import { buildFeedRows, getEntryDestination } from "./feedEntry";
+
+test.each([
+  ["UTC", ["2027-03-13", "late", "2027-03-12", "early"]],
+  ["America/Los_Angeles", ["2027-03-12", "late", "early"]],
+])("entries are grouped by the day in %s", (timeZone, expectedKeys) => {
+  setTimeZone(timeZone);
+  const entries = [
+    buildFeedEntry({ id: "late", createdAt: "2027-03-13T01:00:00.000Z" }),
+    buildFeedEntry({ id: "early", createdAt: "2027-03-12T20:00:00.000Z" }),
+  ];
+
+  expect(buildFeedRows(entries).map((row) => row.key)).toEqual(expectedKeys);
+});
+
+test.each([
+  [{ refKind: null, refId: null }, undefined],
+  [
+    { refKind: "task", refId: "item" },
+    { kind: "task", id: "item" },
+  ],
+  [
+    { refKind: "access_request", refId: "item" },
+    { kind: "request", id: "item" },
+  ],
+])("an entry with %j leads to the item %j", (fields, expectedItem) => {
+  expect(getEntryDestination(buildFeedEntry(fields)).item).toEqual(expectedItem);
+});

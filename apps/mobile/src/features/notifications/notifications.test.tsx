@@ -1,0 +1,148 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { AppState } from "react-native";
+
+import { buildFeedEntry, buildFeedPage } from "../../../test/buildFeedEntry";
+import { createTestClient } from "../../../test/createTestClient";
+import { createTestServices } from "../../../test/createTestServices";
+import { SESSION_ID } from "../../../test/factories";
+import { renderInScreen } from "../../../test/renderApp";
+import { FeedList } from "./FeedList";
+import { NotificationSettingsScreen } from "./NotificationSettingsScreen";
+import { claimEntries } from "./pushes";
+import { usePushDelivery } from "./usePushDelivery";
+
+beforeEach(() => AsyncStorage.clear());
+
+function createServices(permission) {
+  const services = createTestServices();
+  services.push.getPermission.mockResolvedValue(permission);
+  return services;
+}
+
+describe("push delivery", () => {
+  function PushDelivery() {
+    usePushDelivery();
+    return null;
+  }
+
+  async function renderPushDelivery({ entries = [], permission = "granted" } = {}) {
+    AppState.currentState = "active";
+    const { client, server, socket } = await createTestClient();
+    const services = createServices(permission);
+    server.onGet("/notifications").reply(200, buildFeedPage(entries));
+    await renderInScreen(<PushDelivery />, { client, services });
+    await waitFor(() => expect(services.push.setBadgeCount).toHaveBeenCalled());
+    return { client, server, socket, push: services.push };
+  }
+
+  test("a repeated event is presented once", async () => {
+    const { server, socket, push } = await renderPushDelivery();
+    server.onGet("/notifications").reply(200, buildFeedPage([buildFeedEntry()]));
+
+    await act(async () => {
+      socket.receive("notification:new", buildFeedEntry());
+      socket.receive("notification:new", buildFeedEntry());
+    });
+
+    await waitFor(() => expect(push.setBadgeCount).toHaveBeenLastCalledWith(1));
+    expect(push.present).toHaveBeenCalledTimes(1);
+  });
+
+  test("a response that arrives after sign-out is not presented", async () => {
+    const { client, server, socket, push } = await renderPushDelivery();
+    server.onGet("/notifications").reply(() => {
+      client.stop();
+      return [200, buildFeedPage([buildFeedEntry()])];
+    });
+
+    await act(async () => socket.receive("notification:new", buildFeedEntry()));
+
+    await waitFor(() => expect(client.signal.aborted).toBe(true));
+    expect(push.present).not.toHaveBeenCalled();
+  });
+
+  test("an entry that was unread at launch is left to the badge", async () => {
+    const { push } = await renderPushDelivery({ entries: [buildFeedEntry()] });
+
+    expect(push.present).not.toHaveBeenCalled();
+    expect(await claimEntries([buildFeedEntry()])).toEqual([]);
+  });
+
+  test.each([
+    ["undetermined", 0],
+    ["denied", 0],
+    ["granted", 1],
+  ])("a launch with %s permission registers %i times", async (permission, expectedCount) => {
+    const { push } = await renderPushDelivery({ permission });
+
+    expect(push.register).toHaveBeenCalledTimes(expectedCount);
+  });
+
+  test("losing a session dismisses the presented pushes", async () => {
+    const { socket, push } = await renderPushDelivery({ entries: [buildFeedEntry()] });
+
+    await act(async () => {
+      socket.receive("session:delete", { sessionId: SESSION_ID, reason: "deleted" });
+    });
+
+    expect(push.dismissAll).toHaveBeenCalled();
+  });
+});
+
+describe("feed", () => {
+  test("older entries load with the cursor", async () => {
+    const { client, server } = await createTestClient();
+    const firstPage = buildFeedPage([buildFeedEntry()], { nextCursor: "older" });
+    const lastPage = buildFeedPage([buildFeedEntry({ id: "old", preview: "Last week" })]);
+    server
+      .onGet("/notifications")
+      .reply(({ params }) => [200, params.cursor === "older" ? lastPage : firstPage]);
+
+    await renderInScreen(<FeedList filter="all" />, { client });
+
+    expect(await screen.findByText("Last week")).toBeOnTheScreen();
+  });
+
+  test("an entry of a deleted item explains that and offers the session", async () => {
+    const { client, server } = await createTestClient();
+    const entry = buildFeedEntry({ refDeleted: true, preview: "This message was deleted" });
+    server.onGet("/notifications").reply(200, buildFeedPage([entry]));
+    await renderInScreen(<FeedList filter="all" />, { client });
+
+    fireEvent.press(await screen.findByRole("button", { name: /Ben mentioned you/ }));
+
+    expect(await screen.findByRole("button", { name: "Open session" })).toBeOnTheScreen();
+    expect(screen.getAllByText("This message was deleted")).toHaveLength(2);
+  });
+});
+
+describe("settings", () => {
+  async function renderSettings(permission = "granted") {
+    const { client, server } = await createTestClient();
+    server.onGet("/me/device").reply(200, { pushEnabled: true, prefs: { mentioned: true } });
+    const services = createServices(permission);
+    await renderInScreen(<NotificationSettingsScreen />, { client, services });
+    return { server, services };
+  }
+
+  test("a toggle returns to its saved value when saving fails", async () => {
+    const { server } = await renderSettings();
+    let respond;
+    server.onPatch("/me/device").reply(() => new Promise((resolve) => (respond = resolve)));
+    fireEvent.press(await screen.findByRole("switch", { name: "Mentions" }));
+    await screen.findByRole("switch", { name: "Mentions", checked: false });
+
+    respond([500]);
+
+    expect(await screen.findByRole("switch", { name: "Mentions", checked: true })).toBeTruthy();
+  });
+
+  test("a denied permission leads to the phone's Settings", async () => {
+    const { services } = await renderSettings("denied");
+
+    fireEvent.press(await screen.findByRole("button", { name: "Open Settings" }));
+
+    expect(services.links.openSettings).toHaveBeenCalled();
+  });
+});
