@@ -1,0 +1,60 @@
+import { useNavigation, type StaticScreenProps } from "@react-navigation/native";
+import { useEffect, useLayoutEffect, useRef, useState } from "react";
+import type { GalleryRefType } from "react-native-zoom-toolkit";
+
+import { ImmersiveScreen } from "./ImmersiveScreen";
+import { PhotoViewer } from "./photos/PhotoViewer";
+import { usePhotos } from "./photos/usePhotos";
+
+/** The next page loads when this few loaded photos remain after the current one. */
+const PREFETCH_COUNT = 10;
+
+/** The session's photos at full size, starting at `fileId`. */
+export function PhotoScreen({ route }: StaticScreenProps<{ sessionId: string; fileId: string }>) {
+  const { sessionId, fileId } = route.params;
+  const navigation = useNavigation();
+  const { query, photos, contiguousCount } = usePhotos(sessionId);
+  const galleryRef = useRef<GalleryRefType>(null);
+  const [position, setPosition] = useState(() => ({
+    photoId: fileId,
+    galleryIndex: photos.findIndex(({ id }) => id === fileId),
+  }));
+
+  // The viewer stays on its photo as others come and go, and moves to a neighbor if it is deleted.
+  const foundIndex = photos.findIndex(({ id }) => id === position.photoId);
+  const index = foundIndex >= 0 ? foundIndex : Math.min(position.galleryIndex, photos.length - 1);
+  const photo = photos[index];
+
+  useLayoutEffect(() => {
+    if (index !== position.galleryIndex) galleryRef.current?.setIndex(index);
+  }, [index, position.galleryIndex]);
+
+  const { fetchNextPage } = query;
+  const shouldLoadPage =
+    query.hasNextPage && query.isSuccess && index + PREFETCH_COUNT >= contiguousCount;
+  useEffect(() => {
+    if (shouldLoadPage) void fetchNextPage({ cancelRefetch: false });
+  }, [shouldLoadPage, contiguousCount, fetchNextPage]);
+
+  const shouldClose = !photo && !query.isPending;
+  useEffect(() => {
+    if (shouldClose && navigation.isFocused()) navigation.goBack();
+  }, [shouldClose, navigation]);
+
+  function handleIndexChange(galleryIndex: number) {
+    const photoId = photos[galleryIndex]?.id;
+    if (photoId) setPosition({ photoId, galleryIndex });
+  }
+
+  if (!photo) return <ImmersiveScreen onClose={() => navigation.goBack()}>{null}</ImmersiveScreen>;
+  return (
+    <PhotoViewer
+      photos={photos}
+      photo={photo}
+      index={index}
+      isComplete={query.isSuccess && !query.hasNextPage}
+      galleryRef={galleryRef}
+      onIndexChange={handleIndexChange}
+    />
+  );
+}

@@ -1,0 +1,46 @@
+import { Image, type ImageSource } from "expo-image";
+import ImageIcon from "lucide-react-native/icons/image";
+import { useState } from "react";
+import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+
+import type { FileItem } from "../../../api/types";
+import { createStyles } from "../../../theme/createStyles";
+import { Icon } from "../../../ui/Icon";
+import { useImageSource } from "../../common/useImageSource";
+
+/** Null until the server has made the thumbnail. The original is never loaded in its place. */
+export function useThumbnailSource(file: FileItem): ImageSource | null {
+  return useImageSource(file.hasThumbnail ? `/files/${file.id}/thumbnail` : null);
+}
+
+/** `style` sets the size, so that loading never changes the layout. */
+export function Thumbnail({ file, style }: { file: FileItem; style: StyleProp<ViewStyle> }) {
+  const styles = useStyles();
+  const source = useThumbnailSource(file);
+  // An id rather than a flag, because lists recycle this component.
+  const [loadedId, setLoadedId] = useState<string>();
+  return (
+    <View aria-hidden style={[styles.frame, style]}>
+      {loadedId !== file.id && <Icon icon={ImageIcon} size={24} color="borderStrong" />}
+      {source && (
+        <Image
+          source={source}
+          recyclingKey={file.id}
+          cachePolicy="memory-disk"
+          accessibilityIgnoresInvertColors
+          onLoad={() => setLoadedId(file.id)}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  frame: {
+    alignItems: "center",
+    justifyContent: "center",
+    overflow: "hidden",
+    backgroundColor: colors.fill,
+  },
+}));

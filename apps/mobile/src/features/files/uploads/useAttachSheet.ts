@@ -1,0 +1,84 @@
+import { useNavigation } from "@react-navigation/native";
+import Camera from "lucide-react-native/icons/camera";
+import FileUp from "lucide-react-native/icons/file-up";
+import Images from "lucide-react-native/icons/images";
+
+import { LIMITS } from "../../../api/generated/limits";
+import { formatFileSize } from "../../../lib/fileSize";
+import { playHaptic } from "../../../platform/haptics";
+import { useServices } from "../../../platform/services";
+import type { LocalFile } from "../../../platform/types";
+import { showActionSheet } from "../../../ui/overlays/showActionSheet";
+import { showToast } from "../../../ui/overlays/showToast";
+import { showError } from "../../common/showError";
+import { useUploadQueue } from "../UploadsProvider";
+import { getRefusalMessage, prepareDocument, preparePhoto } from "./prepareFile";
+import type { UploadDestination } from "./uploadQueue";
+import { useMediaAccess } from "./useMediaAccess";
+
+const MAX_PHOTO_COUNT = 20;
+
+function showRefusals([firstMessage, ...otherMessages]: string[]) {
+  if (firstMessage === undefined) return;
+  const summary = otherMessages.length ? `${otherMessages.length + 1} files weren't added. ` : "";
+  playHaptic("error");
+  showToast({ tone: "danger", message: summary + firstMessage });
+}
+
+/** Returns a function that offers photos, the camera and files, and uploads what is chosen. */
+export function useAttachSheet(destination: UploadDestination) {
+  const navigation = useNavigation();
+  const { media } = useServices();
+  const queue = useUploadQueue();
+  const { pickPhotos, requestCamera } = useMediaAccess();
+
+  // One at a time, since a decoded photo takes tens of megabytes.
+  async function enqueueFiles(files: LocalFile[], prepareFile: typeof prepareDocument) {
+    const refusals: string[] = [];
+    for (const file of files) {
+      try {
+        await queue.enqueue(await prepareFile(media, file), destination);
+      } catch (error) {
+        refusals.push(getRefusalMessage(error, file));
+      }
+    }
+    showRefusals(refusals);
+  }
+
+  async function attachPhotos() {
+    await enqueueFiles(await pickPhotos(MAX_PHOTO_COUNT), preparePhoto);
+  }
+
+  async function attachDocuments() {
+    await enqueueFiles(await media.pickDocuments(), prepareDocument);
+  }
+
+  async function openCamera() {
+    if (await requestCamera()) navigation.navigate("Camera", destination);
+  }
+
+  return (title: string, { isPhotosOnly = false } = {}) =>
+    showActionSheet({
+      title,
+      actions: [
+        {
+          label: "Photos",
+          description: `Choose up to ${MAX_PHOTO_COUNT} from your library`,
+          icon: Images,
+          onPress: () => attachPhotos().catch(showError),
+        },
+        {
+          label: "Camera",
+          description: "Take a photo now",
+          icon: Camera,
+          onPress: () => openCamera().catch(showError),
+        },
+        !isPhotosOnly && {
+          label: "File",
+          description: `Any kind, up to ${formatFileSize(LIMITS.fileBytes)} each`,
+          icon: FileUp,
+          onPress: () => attachDocuments().catch(showError),
+        },
+      ],
+    });
+}

@@ -1,0 +1,113 @@
+import { useNavigation } from "@react-navigation/native";
+import FolderInput from "lucide-react-native/icons/folder-input";
+import Link from "lucide-react-native/icons/link";
+import MessageSquare from "lucide-react-native/icons/message-square";
+import Pencil from "lucide-react-native/icons/pencil";
+import Share from "lucide-react-native/icons/share";
+import Trash from "lucide-react-native/icons/trash-2";
+
+import { LIMITS } from "../../api/generated/limits";
+import type { FileItem, Schemas } from "../../api/types";
+import { useClient, useIsOffline } from "../../client/hooks/useClient";
+import { usePermissions, useSessionValue } from "../../client/hooks/useSession";
+import { countCodePoints } from "../../lib/text";
+import { splitExtension } from "../../platform/fileNames";
+import { confirmAction } from "../../ui/overlays/confirmAction";
+import { promptText } from "../../ui/overlays/promptText";
+import { showActionSheet } from "../../ui/overlays/showActionSheet";
+import { showToast } from "../../ui/overlays/showToast";
+import { copyLink } from "../common/sessionLinks";
+import { showError } from "../common/showError";
+import { pickFolder } from "./browser/pickFolder";
+import { appendExtension } from "./fileText";
+import { useShareFile } from "./useShareFile";
+
+export function useFileActions(sessionId: string) {
+  const client = useClient();
+  const { api, content, serverUrl } = client;
+  const navigation = useNavigation();
+  const { canEdit } = usePermissions(sessionId);
+  const hasFolders = useSessionValue(sessionId, (session) => session?.type === "full");
+  const isOffline = useIsOffline();
+  const shareFile = useShareFile();
+
+  async function updateFile(fileId: string, body: Schemas["PatchedFileUpdateRequest"]) {
+    content.mergeItem("file", await api.patch("/files/{fileId}", { path: { fileId }, body }));
+  }
+
+  async function renameFile(file: FileItem) {
+    const { stem, extension } = splitExtension(file.name);
+    await promptText({
+      title: "Rename file",
+      label: "Name",
+      initialValue: stem,
+      maxLength: LIMITS.fileName - countCodePoints(extension),
+      inputProps: { hint: extension ? `The name keeps its ${extension} ending.` : undefined },
+      onSubmit: (name) => updateFile(file.id, { name: appendExtension(name, extension) }),
+    });
+  }
+
+  async function moveFile(file: FileItem) {
+    const target = await pickFolder(client, { item: file, parentId: file.folderId });
+    if (!target) return;
+    await updateFile(file.id, { folderId: target.id });
+    showToast({ message: `Moved to ${target.name}` });
+  }
+
+  async function deleteFile(file: FileItem) {
+    const isConfirmed = await confirmAction({
+      title: file.isImage ? "Delete this photo?" : "Delete this file?",
+      message: `“${file.name}” will be deleted for everyone. This can't be undone.`,
+      confirmLabel: "Delete",
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    content.removeItem(await api.delete("/files/{fileId}", { path: { fileId: file.id } }));
+  }
+
+  function showInChat(messageId: string) {
+    navigation.navigate("Session", { sessionId, view: "chat", messageId }, { pop: true });
+  }
+
+  function showFileActions(file: FileItem) {
+    const { messageId } = file;
+    showActionSheet({
+      title: file.name,
+      actions: [
+        { label: "Open or share", icon: Share, onPress: () => shareFile(file) },
+        messageId !== null && {
+          label: "Show in chat",
+          icon: MessageSquare,
+          onPress: () => showInChat(messageId),
+        },
+        {
+          label: "Copy link",
+          icon: Link,
+          onPress: () => copyLink(serverUrl, { sessionId, item: { kind: "file", id: file.id } }),
+        },
+        canEdit && {
+          label: "Rename",
+          icon: Pencil,
+          isDisabled: isOffline,
+          onPress: () => renameFile(file),
+        },
+        canEdit &&
+          hasFolders && {
+            label: "Move",
+            icon: FolderInput,
+            isDisabled: isOffline,
+            onPress: () => moveFile(file).catch(showError),
+          },
+        canEdit && {
+          label: "Delete",
+          icon: Trash,
+          isDestructive: true,
+          isDisabled: isOffline,
+          onPress: () => deleteFile(file).catch(showError),
+        },
+      ],
+    });
+  }
+
+  return { shareFile, showInChat, showFileActions };
+}
