@@ -93,7 +93,7 @@ TASKS = {
                  replies=("chen: Start with the 30 that still get visits.",)),
         SeedTask(get_past_time(12, "16:30"), "dana>ben", "Bring the hero image under 200 KB",
                  "completed", "high", "Build", -3, color=TEAL),
-        SeedTask(get_past_time(7, "09:50"), "dana>ana", "Review homepage copy",
+        SeedTask(get_recent_time(52), "dana>ana", "Review homepage copy",
                  "wip", "high", "Content", 0, "15:00", AMBER),
         SeedTask(get_past_time(7, "10:00"), "gael>gael", "Design the 404 page",
                  "created", "low", "Design", color=VIOLET),

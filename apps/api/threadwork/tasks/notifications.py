@@ -10,18 +10,16 @@ from threadwork.tasks.models import Approval, Task
 def notify_change(write: SessionWrite, *, previous: Task, task: Task) -> None:
     """Notify a new assignee, and an approver who was not already asked."""
     if task.assignee_id != previous.assignee_id:
-        _notify_users(write, task, NotificationKind.ASSIGNED, [task.assignee_id], task.title)
+        _notify_users(write, task, NotificationKind.ASSIGNED, [task.assignee_id])
 
     was_asked = previous.approval == Approval.REQUESTED and previous.approver_id == task.approver_id
     if task.approval == Approval.REQUESTED and not was_asked:
-        kind = NotificationKind.APPROVAL_REQUESTED
-        _notify_users(write, task, kind, [task.approver_id], task.title)
+        _notify_users(write, task, NotificationKind.APPROVAL_REQUESTED, [task.approver_id])
 
 
 def notify_decision(write: SessionWrite, task: Task) -> None:
     user_ids = [task.approval_requester_id, task.assignee_id]
-    preview = f"{Approval(task.approval).label}: {task.title}"
-    _notify_users(write, task, NotificationKind.APPROVAL_DECIDED, user_ids, preview)
+    _notify_users(write, task, NotificationKind.APPROVAL_DECIDED, user_ids, outcome=task.approval)
 
 
 def delete_notifications(task: Task) -> None:
@@ -36,7 +34,7 @@ def _notify_users(
     task: Task,
     kind: NotificationKind,
     user_ids: Iterable[UUID | None],
-    preview: str,
+    outcome: str = "",
 ) -> None:
     create_notifications(
         write,
@@ -44,5 +42,6 @@ def _notify_users(
         user_ids=[user_id for user_id in user_ids if user_id is not None],
         ref_kind=RefKind.TASK,
         ref_id=task.id,
-        preview=preview,
+        preview=task.title,
+        outcome=outcome,
     )

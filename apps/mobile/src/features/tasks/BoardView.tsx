@@ -1,6 +1,91 @@
+import { useNavigation } from "@react-navigation/native";
+import Plus from "lucide-react-native/icons/plus";
+import SquareKanban from "lucide-react-native/icons/square-kanban";
+import { useCallback, useState } from "react";
+
+import { useIsOffline } from "../../client/hooks/useClient";
+import { useItems } from "../../client/hooks/useContent";
+import { useSessionValue } from "../../client/hooks/useSession";
+import { Banner } from "../../ui/Banner";
+import { EmptyState } from "../../ui/EmptyState";
+import { LoadState } from "../common/LoadState";
 import type { SessionViewProps } from "../common/sessionViews";
+import { Board } from "./board/Board";
+import { BoardFilters } from "./board/BoardFilters";
+import { BoardSkeleton } from "./board/BoardSkeleton";
+import { NO_VALUE, type TaskFilters } from "./board/columns";
+import type { TaskStatus } from "./taskLabels";
+import { useCanEditTasks, useTasksQuery } from "./useTaskContent";
 
 /** The session's tasks in five status columns. */
-export function BoardView(_props: SessionViewProps) {
-  return null;
+export function BoardView({ sessionId }: SessionViewProps) {
+  const navigation = useNavigation();
+  const query = useTasksQuery(sessionId);
+  const hasTasks = Object.keys(useItems(sessionId, "task")).length > 0;
+  const isKnownEmpty = useSessionValue(sessionId, (session) => session?.taskCount === 0);
+  const isOffline = useIsOffline();
+  const canEdit = useCanEditTasks(sessionId);
+  const [filters, setFilters] = useState<TaskFilters>({});
+
+  // The new task takes the filters' values, so that it is visible once saved.
+  const addTask = useCallback(
+    (status: TaskStatus) =>
+      navigation.navigate("Task", {
+        sessionId,
+        initialValues: {
+          status,
+          priority: filters.priority,
+          assigneeId: filters.assigneeId === NO_VALUE ? null : filters.assigneeId,
+          sectionId: filters.sectionId === NO_VALUE ? null : filters.sectionId,
+        },
+      }),
+    [navigation, sessionId, filters],
+  );
+
+  if (!hasTasks && !query.isSuccess && !(isOffline && isKnownEmpty)) {
+    return (
+      <>
+        <BoardFilters
+          sessionId={sessionId}
+          filters={filters}
+          canEdit={false}
+          onChange={setFilters}
+        />
+        <LoadState query={query} skeleton={<BoardSkeleton />} />
+      </>
+    );
+  }
+  if (!hasTasks) {
+    return (
+      <EmptyState
+        icon={SquareKanban}
+        title="No tasks yet"
+        message={
+          canEdit
+            ? "Add a task, or long-press a message in the chat to turn it into one."
+            : "Tasks that people add to this session appear here."
+        }
+        action={
+          canEdit ? { label: "New task", icon: Plus, onPress: () => addTask("created") } : undefined
+        }
+      />
+    );
+  }
+  return (
+    <>
+      {query.isError && !isOffline && (
+        <Banner
+          message="Some tasks may be missing."
+          action={{ label: "Retry", onPress: () => void query.refetch() }}
+        />
+      )}
+      <BoardFilters
+        sessionId={sessionId}
+        filters={filters}
+        canEdit={canEdit}
+        onChange={setFilters}
+      />
+      <Board sessionId={sessionId} filters={filters} canEdit={canEdit} onAdd={addTask} />
+    </>
+  );
 }

@@ -1,0 +1,169 @@
+import {
+  dragAndDrop,
+  expect,
+  getSessionLink,
+  goOffline,
+  movePointerTo,
+  startDrag,
+  test,
+} from "../support";
+
+const getColumn = (page, name) => page.getByRole("group", { name });
+const getCard = (scope, title) => scope.getByRole("button", { name: title });
+const getStatusButton = (page, name) =>
+  page.getByRole("tablist", { name: "Columns" }).getByRole("tab", { name });
+
+async function showBoard(page) {
+  await page.getByRole("tab", { name: "Tasks", exact: true }).click();
+  return page;
+}
+
+async function createTeamSession(createUser, memberLevel) {
+  const ann = await createUser("Ann Lee");
+  const ben = await createUser("Ben Okafor");
+  await ben.joinAccount(ann);
+  const session = await ann.createSession("Q3 Launch");
+  await ann.shareSession(session, ben, memberLevel);
+  return { ann, ben, session, link: getSessionLink(session) };
+}
+
+async function createTasks(user, session, titles, fields = {}) {
+  for (const [index, title] of titles.entries()) {
+    await user.createTask(session, title, { boardOrder: index + 1, ...fields });
+  }
+}
+
+async function listTitles(user, session, status) {
+  const { results } = await user.api.get(`/sessions/${session.id}/tasks`, { status });
+  return results.sort((a, b) => a.boardOrder - b.boardOrder).map(({ title }) => title);
+}
+
+test("a new task reaches two people as a card and on the board", async ({
+  createUser,
+  openApp,
+}) => {
+  const { ann, ben, link } = await createTeamSession(createUser, "read");
+  const annPage = await openApp(ann, { link });
+  const benPage = await openApp(ben, { link });
+
+  await annPage.getByRole("button", { name: "Add to session" }).click();
+  await annPage.getByRole("button", { name: "Task", exact: true }).click();
+  await annPage.getByRole("textbox", { name: "Title" }).fill("Lock pricing");
+  await annPage.getByRole("button", { name: "Save" }).click();
+
+  for (const page of [annPage, benPage]) {
+    await expect(getCard(page, /Lock pricing.*Created/)).toBeVisible();
+    await showBoard(page);
+    await expect(getCard(getColumn(page, "Created"), "Lock pricing")).toBeVisible();
+  }
+});
+
+test("a task dragged to Blocked is still there after a reload", async ({ createUser, openApp }) => {
+  const { ann, session, link } = await createTeamSession(createUser, "read");
+  await ann.createTask(session, "Lock pricing");
+  const page = await showBoard(await openApp(ann, { link }));
+
+  await dragAndDrop(
+    getCard(getColumn(page, "Created"), "Lock pricing"),
+    getStatusButton(page, "Blocked"),
+  );
+  await expect(page.getByRole("alert")).toHaveText("Moved to Blocked");
+  await page.reload();
+  await showBoard(page);
+
+  await expect(getCard(getColumn(page, "Blocked"), "Lock pricing")).toBeVisible();
+  await expect(getCard(getColumn(page, "Created"), "Lock pricing")).toHaveCount(0);
+});
+
+test("a card dropped on another card takes its position", async ({ createUser, openApp }) => {
+  const { ann, session, link } = await createTeamSession(createUser, "read");
+  await createTasks(ann, session, ["Alpha", "Bravo", "Charlie"]);
+  const column = getColumn(await showBoard(await openApp(ann, { link })), "Created");
+
+  await dragAndDrop(getCard(column, "Alpha"), getCard(column, "Bravo"));
+
+  await expect
+    .poll(() => listTitles(ann, session, "created"))
+    .toEqual(["Bravo", "Alpha", "Charlie"]);
+});
+
+test("holding a card at the right edge scrolls to a later column", async ({
+  createUser,
+  openApp,
+}) => {
+  const { ann, session, link } = await createTeamSession(createUser, "read");
+  await ann.createTask(session, "Lock pricing");
+  const page = await showBoard(await openApp(ann, { link }));
+
+  await startDrag(getCard(getColumn(page, "Created"), "Lock pricing"));
+  await page.mouse.move(380, 400, { steps: 10 });
+  await expect(getColumn(page, "Completed")).toBeInViewport({ ratio: 1, timeout: 15_000 });
+  await movePointerTo(getColumn(page, "Completed"));
+  await page.mouse.up();
+
+  await expect.poll(() => listTitles(ann, session, "completed")).toEqual(["Lock pricing"]);
+});
+
+test("holding a card at the bottom edge scrolls its column", async ({ createUser, openApp }) => {
+  const { ann, session, link } = await createTeamSession(createUser, "read");
+  const titles = Array.from({ length: 30 }, (_, index) => `Step ${index + 1}.`);
+  await createTasks(ann, session, titles);
+  const page = await showBoard(await openApp(ann, { link }));
+  const column = getColumn(page, "Created");
+
+  await startDrag(getCard(column, "Step 1."));
+  const box = await column.boundingBox();
+  await page.mouse.move(150, box.y + box.height - 10, { steps: 10 });
+  await expect(getCard(column, "Step 28.")).toBeInViewport({ timeout: 15_000 });
+  await expect(getCard(column, "Step 30.")).toBeInViewport({ ratio: 1 });
+  await page.mouse.up();
+
+  await expect.poll(async () => (await listTitles(ann, session, "created")).at(-1)).toBe("Step 1.");
+});
+
+test("a refused move rolls back with the server's message", async ({ createUser, openApp }) => {
+  const { ann, session, link } = await createTeamSession(createUser, "read");
+  await ann.createTask(session, "Press release", { status: "pending", needsApproval: true });
+  const page = await showBoard(await openApp(ann, { link }));
+  const card = getCard(getColumn(page, "Pending"), "Press release");
+
+  await dragAndDrop(card, getStatusButton(page, "Completed"));
+
+  await expect(page.getByRole("alert")).toHaveText("Awaiting approval");
+  await expect(card).toBeVisible();
+  await expect(getStatusButton(page, "Completed, 0 cards")).toBeVisible();
+});
+
+test("an approver with Comment approves, and the editor completes the task", async ({
+  createUser,
+  openApp,
+}) => {
+  const { ann, ben, session } = await createTeamSession(createUser, "comment");
+  const fields = { needsApproval: true, approverId: ben.id };
+  const task = await ann.createTask(session, "Press release", fields);
+  const link = getSessionLink(session, { task: task.id });
+  const annPage = await openApp(ann, { link });
+  const benPage = await openApp(ben, { link });
+
+  await annPage.getByRole("button", { name: "Ask for approval" }).click();
+  await expect(benPage.getByText("Ann asks for your approval")).toBeVisible();
+  await benPage.getByRole("button", { name: "Approve", exact: true }).click();
+  await annPage.getByRole("button", { name: "Mark as completed" }).click();
+
+  await expect(annPage.getByRole("button", { name: "Status: Completed" })).toBeVisible();
+});
+
+test("offline, the cached board is readable and has no editing controls", async ({
+  createUser,
+  openApp,
+}) => {
+  const { ann, session, link } = await createTeamSession(createUser, "read");
+  await ann.createTask(session, "Lock pricing");
+  const page = await showBoard(await openApp(ann, { link }));
+  await expect(page.getByRole("button", { name: "Move to…" })).toBeVisible();
+
+  await goOffline(page);
+
+  await expect(page.getByRole("button", { name: "Move to…" })).toHaveCount(0);
+  await expect(getCard(getColumn(page, "Created"), "Lock pricing")).toBeVisible();
+});

@@ -1,0 +1,138 @@
+import { useNavigation } from "@react-navigation/native";
+import { useCallback, useEffect, useMemo, useRef, useState } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { GestureDetector } from "react-native-gesture-handler";
+import Animated, { useAnimatedScrollHandler } from "react-native-reanimated";
+
+import type { Task } from "../../../api/types";
+import { useItems } from "../../../client/hooks/useContent";
+import { TASK_STATUSES, type TaskStatus } from "../taskLabels";
+import { applyTaskUpdates, usePendingTaskUpdates } from "../useUpdateTask";
+import { BoardColumn } from "./BoardColumn";
+import { BoardStatusBar } from "./BoardStatusBar";
+import { groupIntoColumns, matchesFilters, type TaskFilters } from "./columns";
+import { BOARD_GUTTER, COLUMN_GAP, getColumnWidth } from "./dragGeometry";
+import { useDragState } from "./dragState";
+import { LiftedCard } from "./LiftedCard";
+import { useBoardMoves } from "./useBoardMoves";
+import { useCardDrag } from "./useCardDrag";
+
+interface BoardProps {
+  sessionId: string;
+  filters: TaskFilters;
+  canEdit: boolean;
+  onAdd: (status: TaskStatus) => void;
+}
+
+export function Board({ sessionId, filters, canEdit, onAdd }: BoardProps) {
+  const navigation = useNavigation();
+  const { allColumns, visibleColumns } = useColumns(sessionId, filters);
+  const { dropTask, showMoveActions } = useBoardMoves(allColumns, visibleColumns);
+  const isFiltered = Object.values(filters).some((value) => value !== undefined);
+
+  const { width } = useWindowDimensions();
+  const [height, setHeight] = useState(0);
+  const columnWidth = getColumnWidth(width);
+  const size = useMemo(() => ({ width, height, columnWidth }), [width, height, columnWidth]);
+
+  const drag = useDragState();
+  const { scrollX } = drag;
+  const scrollViewRef = useRef<Animated.ScrollView>(null);
+  const handleScroll = useAnimatedScrollHandler((event) => scrollX.set(event.contentOffset.x));
+  const showColumn = useCallback(
+    (index: number) => scrollViewRef.current?.scrollTo({ x: index * (columnWidth + COLUMN_GAP) }),
+    [columnWidth],
+  );
+  useEffect(() => {
+    if (filters.status) showColumn(TASK_STATUSES.indexOf(filters.status));
+  }, [filters.status, showColumn]);
+
+  const { gesture, liftedTask, registerList, measureColumns, isDragging } = useCardDrag({
+    drag,
+    size,
+    isEnabled: canEdit,
+    showColumn,
+    onDrop: dropTask,
+  });
+
+  const openTask = useCallback(
+    (task: Task) => {
+      if (!isDragging()) navigation.navigate("Task", { sessionId, taskId: task.id });
+    },
+    [isDragging, navigation, sessionId],
+  );
+
+  return (
+    <View style={styles.fill}>
+      <GestureDetector gesture={gesture}>
+        <View
+          collapsable={false}
+          testID="board-columns"
+          onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+          style={styles.fill}
+        >
+          <Animated.ScrollView
+            ref={scrollViewRef}
+            horizontal
+            snapToInterval={columnWidth + COLUMN_GAP}
+            decelerationRate="fast"
+            disableIntervalMomentum
+            showsHorizontalScrollIndicator={false}
+            scrollEventThrottle={16}
+            onScroll={handleScroll}
+            contentContainerStyle={styles.columns}
+          >
+            {TASK_STATUSES.map((status) => (
+              <BoardColumn
+                key={status}
+                status={status}
+                tasks={visibleColumns[status]}
+                width={columnWidth}
+                emptyMessage={isFiltered ? "No tasks match the filters." : EMPTY_MESSAGES[status]}
+                drag={drag}
+                registerList={registerList}
+                onCellsLayout={measureColumns}
+                onOpen={openTask}
+                onMove={canEdit ? showMoveActions : undefined}
+                onAdd={canEdit ? onAdd : undefined}
+              />
+            ))}
+          </Animated.ScrollView>
+        </View>
+      </GestureDetector>
+      <BoardStatusBar
+        columns={visibleColumns}
+        columnWidth={columnWidth}
+        drag={drag}
+        onPress={showColumn}
+      />
+      {liftedTask && <LiftedCard task={liftedTask} drag={drag} size={size} />}
+    </View>
+  );
+}
+
+/** The cached tasks with the unanswered moves applied. */
+function useColumns(sessionId: string, filters: TaskFilters) {
+  const tasksById = useItems(sessionId, "task");
+  const updates = usePendingTaskUpdates();
+  return useMemo(() => {
+    const tasks = Object.values(tasksById).map((task) => applyTaskUpdates(task, updates));
+    return {
+      allColumns: groupIntoColumns(tasks),
+      visibleColumns: groupIntoColumns(tasks.filter((task) => matchesFilters(task, filters))),
+    };
+  }, [tasksById, updates, filters]);
+}
+
+const EMPTY_MESSAGES: Record<TaskStatus, string> = {
+  created: "New tasks start here.",
+  wip: "Nothing is being worked on.",
+  pending: "Nothing is waiting for review.",
+  blocked: "Nothing is blocked.",
+  completed: "Finished tasks end up here.",
+};
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  columns: { gap: COLUMN_GAP, paddingHorizontal: BOARD_GUTTER },
+});

@@ -1,0 +1,129 @@
+import { FlashList } from "@shopify/flash-list";
+import Plus from "lucide-react-native/icons/plus";
+import { memo, useCallback } from "react";
+import { View } from "react-native";
+import Animated, { useAnimatedStyle } from "react-native-reanimated";
+import { shallow } from "zustand/shallow";
+
+import type { Task } from "../../../api/types";
+import { createStyles } from "../../../theme/createStyles";
+import { useTheme } from "../../../theme/ThemeProvider";
+import { COMPACT_FONT_SCALE } from "../../../theme/tokens";
+import { Dot } from "../../../ui/Dot";
+import { IconButton } from "../../../ui/IconButton";
+import { Text } from "../../../ui/Text";
+import { STATUS_APPEARANCE, TASK_STATUSES, type TaskStatus } from "../taskLabels";
+import { BoardCard } from "./BoardCard";
+import { COLUMN_BOTTOM_PADDING, COLUMN_HEADER_HEIGHT } from "./dragGeometry";
+import type { DragState } from "./dragState";
+import { DropGap } from "./DropGap";
+import type { ColumnList } from "./measureColumn";
+
+// Otherwise a card that is moved to the top of a column would be scrolled out of view.
+const KEEP_SCROLL_OFFSET = { disabled: true };
+
+interface BoardColumnProps {
+  status: TaskStatus;
+  tasks: Task[];
+  width: number;
+  emptyMessage: string;
+  drag: DragState;
+  registerList: (columnIndex: number, list: ColumnList | null) => void;
+  onCellsLayout: () => void;
+  onOpen: (task: Task) => void;
+  /** Omitted on a read-only board, like `onAdd`. */
+  onMove?: (task: Task) => void;
+  onAdd?: (status: TaskStatus) => void;
+}
+
+function Column(props: BoardColumnProps) {
+  const { status, tasks, width, emptyMessage, drag, registerList, onOpen, onMove, onAdd } = props;
+  const styles = useStyles();
+  const { tones } = useTheme();
+  const { label, tone } = STATUS_APPEARANCE[status];
+  const columnIndex = TASK_STATUSES.indexOf(status);
+  const { target } = drag;
+
+  const emptyStyle = useAnimatedStyle(() => ({
+    opacity: target.get()?.columnIndex === columnIndex ? 0 : 1,
+  }));
+  const renderCard = useCallback(
+    ({ item }: { item: Task }) => (
+      <BoardCard task={item} drag={drag} onOpen={onOpen} onMove={onMove} />
+    ),
+    [drag, onOpen, onMove],
+  );
+
+  return (
+    <View role="group" aria-label={label} style={[styles.column, { width }]}>
+      <View style={styles.header}>
+        <Dot color={tones[tone].solid} />
+        <Text
+          role="heading"
+          weight="semibold"
+          numberOfLines={1}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          style={styles.title}
+        >
+          {label}
+        </Text>
+        <Text
+          variant="secondary"
+          color="muted"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          style={styles.count}
+        >
+          {String(tasks.length)}
+        </Text>
+        {onAdd && (
+          <IconButton
+            icon={Plus}
+            label={`Add task to ${label}`}
+            size={20}
+            color="muted"
+            onPress={() => onAdd(status)}
+          />
+        )}
+      </View>
+      <FlashList
+        ref={(list) => registerList(columnIndex, list)}
+        data={tasks}
+        keyExtractor={({ id }) => id}
+        renderItem={renderCard}
+        onCommitLayoutEffect={props.onCellsLayout}
+        maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
+        contentContainerStyle={styles.cards}
+        ListHeaderComponent={<DropGap columnIndex={columnIndex} drag={drag} />}
+        ListEmptyComponent={
+          <Animated.View style={[styles.empty, emptyStyle]}>
+            <Text variant="secondary" color="muted" align="center">
+              {emptyMessage}
+            </Text>
+          </Animated.View>
+        }
+      />
+    </View>
+  );
+}
+
+/** `tasks` is a new array after any change on the board, so it is compared by its elements. */
+export const BoardColumn = memo(
+  Column,
+  ({ tasks: previousTasks, ...previousProps }, { tasks, ...props }) =>
+    shallow(previousTasks, tasks) && shallow(previousProps, props),
+);
+
+const useStyles = createStyles(({ colors, radius, spacing }) => ({
+  column: { overflow: "hidden", borderRadius: radius.card, backgroundColor: colors.fill },
+  header: {
+    height: COLUMN_HEADER_HEIGHT,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    paddingLeft: 14,
+  },
+  title: { flexShrink: 1 },
+  count: { flexGrow: 1 },
+  cards: { paddingBottom: COLUMN_BOTTOM_PADDING },
+  empty: { padding: spacing.xxl },
+}));

@@ -1,0 +1,88 @@
+import ArrowDown from "lucide-react-native/icons/arrow-down";
+import ArrowRight from "lucide-react-native/icons/arrow-right";
+import ArrowUp from "lucide-react-native/icons/arrow-up";
+import { useCallback, useLayoutEffect, useRef } from "react";
+
+import type { Task } from "../../../api/types";
+import { showActionSheet } from "../../../ui/overlays/showActionSheet";
+import { showToast } from "../../../ui/overlays/showToast";
+import { STATUS_APPEARANCE, TASK_STATUSES, type TaskStatus } from "../taskLabels";
+import { useUpdateTask } from "../useUpdateTask";
+import { getOrderBefore, type Columns } from "./columns";
+import type { DropTarget } from "./dragGeometry";
+
+/** The ways to move a card. The functions are stable, so that passing them renders no card. */
+export function useBoardMoves(allColumns: Columns, visibleColumns: Columns) {
+  const updateTask = useUpdateTask();
+  const columnsRef = useRef({ allColumns, visibleColumns });
+  useLayoutEffect(() => {
+    columnsRef.current = { allColumns, visibleColumns };
+  });
+
+  const moveBefore = useCallback(
+    (task: Task, status: TaskStatus, nextTaskId: string | null) => {
+      const boardOrder = getOrderBefore(columnsRef.current.allColumns[status], task.id, nextTaskId);
+      return updateTask(task.id, status === task.status ? { boardOrder } : { status, boardOrder });
+    },
+    [updateTask],
+  );
+
+  /** The card leaves the viewport, so a toast confirms the move. */
+  const moveToColumn = useCallback(
+    async (task: Task, status: TaskStatus) => {
+      const firstTaskId = columnsRef.current.allColumns[status][0]?.id ?? null;
+      if (await moveBefore(task, status, firstTaskId)) {
+        showToast({ message: `Moved to ${STATUS_APPEARANCE[status].label}` });
+      }
+    },
+    [moveBefore],
+  );
+
+  function dropTask(taskId: string, { columnIndex, slot }: DropTarget) {
+    const status = TASK_STATUSES[columnIndex];
+    const task = Object.values(columnsRef.current.allColumns)
+      .flat()
+      .find(({ id }) => id === taskId);
+    if (!task || !status) return;
+    if (!slot) {
+      if (status !== task.status) void moveToColumn(task, status);
+      return;
+    }
+    const column = columnsRef.current.visibleColumns[status];
+    const index = column.findIndex(({ id }) => id === taskId);
+    const isUnmoved = index >= 0 && column[index + 1]?.id === slot.next?.id;
+    if (!isUnmoved) void moveBefore(task, status, slot.next?.id ?? null);
+  }
+
+  const showMoveActions = useCallback(
+    (task: Task) => {
+      const column = columnsRef.current.visibleColumns[task.status];
+      const index = column.findIndex(({ id }) => id === task.id);
+      const moveBeforeIndex = (nextIndex: number) =>
+        void moveBefore(task, task.status, column[nextIndex]?.id ?? null);
+      void showActionSheet({
+        title: task.title,
+        actions: [
+          ...TASK_STATUSES.filter((status) => status !== task.status).map((status) => ({
+            label: `Move to ${STATUS_APPEARANCE[status].label}`,
+            icon: ArrowRight,
+            onPress: () => void moveToColumn(task, status),
+          })),
+          index > 0 && {
+            label: "Move up",
+            icon: ArrowUp,
+            onPress: () => moveBeforeIndex(index - 1),
+          },
+          index < column.length - 1 && {
+            label: "Move down",
+            icon: ArrowDown,
+            onPress: () => moveBeforeIndex(index + 2),
+          },
+        ],
+      });
+    },
+    [moveBefore, moveToColumn],
+  );
+
+  return { dropTask, showMoveActions };
+}

@@ -1,0 +1,131 @@
+import { useCallback, useLayoutEffect, useRef, useState } from "react";
+import { Gesture } from "react-native-gesture-handler";
+import { withTiming } from "react-native-reanimated";
+import { scheduleOnRN } from "react-native-worklets";
+
+import type { Task } from "../../../api/types";
+import { playHaptic } from "../../../platform/haptics";
+import {
+  COLUMN_HEADER_HEIGHT,
+  findColumnIndex,
+  getColumnLeft,
+  type BoardSize,
+  type DragSource,
+  type DropTarget,
+  type Point,
+} from "./dragGeometry";
+import type { DragState } from "./dragState";
+import { measureCells, measureColumn, type ColumnList } from "./measureColumn";
+import { useAutoScroll } from "./useAutoScroll";
+import { useDropTarget } from "./useDropTarget";
+
+const LONG_PRESS_MS = 300;
+const DROP_DURATION_MS = 160;
+/** Auto-scroll waits for this much movement, since a card may be lifted at an edge. */
+const MOVEMENT_THRESHOLD = 12;
+
+interface CardDragOptions {
+  drag: DragState;
+  size: BoardSize;
+  isEnabled: boolean;
+  showColumn: (columnIndex: number) => void;
+  onDrop: (taskId: string, target: DropTarget) => void;
+}
+
+/**
+ * One gesture for the whole board: a gesture on the card would end when its cell is recycled.
+ * The JS thread finds the card and measures the lists; the UI thread follows the pointer.
+ */
+export function useCardDrag({ drag, size, isEnabled, showColumn, onDrop }: CardDragOptions) {
+  const { source, target, pointer, isMoving, dropProgress, scrollX, scrollOffsets, geometries } =
+    drag;
+  const listsRef = useRef<(ColumnList | null)[]>([]);
+  const sourceRef = useRef<DragSource | null>(null);
+  const [liftedTask, setLiftedTask] = useState<Task | null>(null);
+
+  const registerList = useCallback((columnIndex: number, list: ColumnList | null) => {
+    listsRef.current[columnIndex] = list;
+  }, []);
+
+  const measureColumns = useCallback(() => {
+    const currentSource = sourceRef.current;
+    if (!currentSource) return;
+    geometries.set(
+      listsRef.current.map((list, index) =>
+        list
+          ? measureColumn(list, index === currentSource.columnIndex ? currentSource : null)
+          : { slots: [], maxScrollOffset: 0 },
+      ),
+    );
+  }, [geometries]);
+
+  const isDragging = useCallback(() => sourceRef.current !== null, []);
+
+  function liftCard({ x, y }: Point) {
+    const columnIndex = findColumnIndex(x, size, scrollX.get());
+    const list = listsRef.current[columnIndex];
+    if (!list || y < COLUMN_HEADER_HEIGHT) return;
+    const contentY = y - COLUMN_HEADER_HEIGHT + list.getAbsoluteLastScrollOffset();
+    const cell = measureCells(list).find((other) => contentY < other.y + other.height);
+    if (!cell) return;
+
+    sourceRef.current = {
+      taskId: cell.task.id,
+      columnIndex,
+      boardOrder: cell.task.boardOrder,
+      cellHeight: cell.height,
+      grabOffset: { x: x - getColumnLeft(columnIndex, size, scrollX.get()), y: contentY - cell.y },
+    };
+    scrollOffsets.set(listsRef.current.map((other) => other?.getAbsoluteLastScrollOffset() ?? 0));
+    measureColumns();
+    setLiftedTask(cell.task);
+    playHaptic("impact");
+  }
+
+  function releaseCard(dropTarget: DropTarget | null) {
+    if (sourceRef.current && dropTarget) {
+      playHaptic("impact");
+      onDrop(sourceRef.current.taskId, dropTarget);
+    }
+    sourceRef.current = null;
+    setLiftedTask(null);
+  }
+
+  // After the commit, so that the cards shift only while the lifted card replaces the original.
+  useLayoutEffect(() => source.set(sourceRef.current), [source, liftedTask]);
+
+  useDropTarget(drag, size);
+  useAutoScroll({
+    drag,
+    size,
+    isActive: liftedTask !== null,
+    showColumn,
+    scrollColumn: (columnIndex, offset) =>
+      listsRef.current[columnIndex]?.scrollToOffset({ offset, animated: false }),
+  });
+
+  const gesture = Gesture.Pan()
+    .withTestId("card-drag")
+    .enabled(isEnabled)
+    .maxPointers(1)
+    .activateAfterLongPress(LONG_PRESS_MS)
+    .onStart(({ x, y }) => {
+      pointer.set({ x, y });
+      dropProgress.set(0);
+      scheduleOnRN(liftCard, { x, y });
+    })
+    .onUpdate(({ x, y, translationX, translationY }) => {
+      pointer.set({ x, y });
+      if (Math.hypot(translationX, translationY) > MOVEMENT_THRESHOLD) isMoving.set(true);
+    })
+    .onEnd((_event, isCompleted) => {
+      isMoving.set(false);
+      dropProgress.set(
+        withTiming(1, { duration: isCompleted ? DROP_DURATION_MS : 0 }, () => {
+          scheduleOnRN(releaseCard, isCompleted ? target.get() : null);
+        }),
+      );
+    });
+
+  return { gesture, liftedTask, registerList, measureColumns, isDragging };
+}

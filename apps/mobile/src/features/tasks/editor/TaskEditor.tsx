@@ -1,0 +1,110 @@
+import { useNavigation } from "@react-navigation/native";
+import { useWatch } from "react-hook-form";
+import { StyleSheet, View } from "react-native";
+
+import { LIMITS } from "../../../api/generated/limits";
+import type { Task } from "../../../api/types";
+import { useClient } from "../../../client/hooks/useClient";
+import { usePermissions, useSessionValue } from "../../../client/hooks/useSession";
+import { spacing } from "../../../theme/tokens";
+import { FormScreen } from "../../../ui/FormScreen";
+import { FormTextField } from "../../../ui/FormTextField";
+import { useUnsavedChangesGuard } from "../../../ui/useUnsavedChangesGuard";
+import { Discussion } from "../../chat/Discussion";
+import { DiscussionComposer } from "../../chat/DiscussionComposer";
+import { OfflineBanner } from "../../common/OfflineBanner";
+import { useCanEditTasks } from "../useTaskContent";
+import { ApprovalPanel } from "./ApprovalPanel";
+import { SourceMessageField } from "./SourceMessageField";
+import { ApprovalFields, TaskFields } from "./TaskFields";
+import { TaskMenuButton } from "./TaskMenuButton";
+import { useTaskForm } from "./useTaskForm";
+
+interface TaskEditorProps {
+  sessionId: string;
+  /** Undefined while creating. */
+  task?: Task;
+  initialValues?: Partial<Task>;
+}
+
+export function TaskEditor(props: TaskEditorProps) {
+  const { sessionId, task, initialValues } = props;
+  const navigation = useNavigation();
+  const { userId } = useClient();
+  const sessionName = useSessionValue(sessionId, (session) => session?.name);
+  const { isOwner } = usePermissions(sessionId);
+  const canEdit = useCanEditTasks(sessionId);
+  const { form, saveTask, isSaving, isDirty } = useTaskForm(props);
+  const { allowLeaving } = useUnsavedChangesGuard(isDirty);
+  const { control } = form;
+  const hasDescription = useWatch({ control, name: "description", compute: Boolean });
+  const fieldProps = { sessionId, control, isDisabled: !canEdit };
+  const isApprovalLocked = task?.needsApproval === true && task.approverId !== userId && !isOwner;
+
+  function closeScreen() {
+    allowLeaving();
+    // The user may have left while the request was in flight.
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  async function saveAndClose() {
+    if (await saveTask()) closeScreen();
+  }
+
+  return (
+    <FormScreen
+      title={task ? "Task" : "New task"}
+      subtitle={sessionName}
+      isPadded={false}
+      onSave={canEdit ? () => void saveAndClose() : undefined}
+      isSaving={isSaving}
+      actions={task && <TaskMenuButton task={task} canEdit={canEdit} onDeleted={closeScreen} />}
+      banner={<OfflineBanner />}
+      footer={task && <DiscussionComposer sessionId={sessionId} cardMessageId={task.messageId} />}
+    >
+      <View style={styles.summary}>
+        <FormTextField
+          control={control}
+          name="title"
+          label="Title"
+          placeholder="Task title"
+          variant="title"
+          requiredMessage="Give the task a title."
+          maxLength={LIMITS.taskTitle}
+          autoFocus={!task && !initialValues?.title}
+          readOnly={!canEdit}
+        />
+        {(canEdit || hasDescription) && (
+          <FormTextField
+            control={control}
+            name="description"
+            label="Description"
+            placeholder="Add a description"
+            variant="plain"
+            multiline
+            scrollEnabled={false}
+            maxLength={LIMITS.taskDescription}
+            readOnly={!canEdit}
+            inputStyle={styles.description}
+          />
+        )}
+        {task?.needsApproval && (
+          <ApprovalPanel
+            task={task}
+            isSaving={isSaving}
+            onSaveWithStatus={canEdit ? (status) => void saveTask({ status }) : undefined}
+          />
+        )}
+      </View>
+      <TaskFields {...fieldProps} />
+      <ApprovalFields {...fieldProps} isLocked={isApprovalLocked} />
+      <SourceMessageField sessionId={sessionId} control={control} isNew={!task} />
+      {task && <Discussion sessionId={sessionId} cardMessageId={task.messageId} />}
+    </FormScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { paddingVertical: spacing.sm, paddingHorizontal: spacing.gutter },
+  description: { paddingTop: 0, textAlignVertical: "top" },
+});

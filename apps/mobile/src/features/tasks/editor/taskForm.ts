@@ -1,0 +1,78 @@
+/** Converts between a task and the values of its form. */
+import type { Task } from "../../../api/types";
+import { getDayKey } from "../../../lib/calendarDate";
+import { DEFAULT_ITEM_COLOR } from "../../../theme/palettes";
+import type { DueFields } from "../dueDate";
+import type { TaskChanges } from "../useUpdateTask";
+
+const DAY_KEY_LENGTH = "yyyy-mm-dd".length;
+
+export interface TaskFormValues extends Pick<
+  Task,
+  | "title"
+  | "description"
+  | "status"
+  | "assigneeId"
+  | "priority"
+  | "sectionId"
+  | "color"
+  | "needsApproval"
+  | "sourceMessageId"
+> {
+  approverId: string;
+  /**
+   * "yyyy-mm-dd" for a date-only value, and an ISO instant otherwise. One field, so that a live
+   * update can never combine another person's `dueAllDay` with this form's `dueAt`.
+   */
+  dueAt: string | null;
+}
+
+export function toFormValues(task: Partial<Task>, ownerId: string): TaskFormValues {
+  return {
+    title: task.title ?? "",
+    description: task.description ?? "",
+    status: task.status ?? "created",
+    assigneeId: task.assigneeId ?? null,
+    dueAt: (task.dueAllDay ? task.dueAt?.slice(0, DAY_KEY_LENGTH) : task.dueAt) ?? null,
+    priority: task.priority ?? "medium",
+    sectionId: task.sectionId ?? null,
+    color: task.color ?? DEFAULT_ITEM_COLOR,
+    needsApproval: task.needsApproval ?? false,
+    approverId: task.approverId ?? ownerId,
+    sourceMessageId: task.sourceMessageId ?? null,
+  };
+}
+
+export function toDueValue(date: Date, isAllDay: boolean): string {
+  return isAllDay ? getDayKey(date) : date.toISOString();
+}
+
+export function toDueFields(dueValue: string | null): DueFields {
+  return {
+    dueAt: dueValue && new Date(dueValue).toISOString(),
+    dueAllDay: dueValue?.length === DAY_KEY_LENGTH,
+  };
+}
+
+export function toRequestFields(values: TaskFormValues) {
+  const { title, description, dueAt, approverId, sourceMessageId, ...otherValues } = values;
+  return {
+    ...otherValues,
+    ...toDueFields(dueAt),
+    title: title.trim(),
+    description: description.trim(),
+    ...(values.needsApproval && { approverId }),
+  };
+}
+
+/** The request fields that differ from `savedValues`. The two due fields are sent together. */
+export function getChanges(savedValues: TaskFormValues, values: TaskFormValues): TaskChanges {
+  const savedFields: Record<string, unknown> = toRequestFields(savedValues);
+  const changedEntries = Object.entries(toRequestFields(values)).filter(
+    ([name, value]) => value !== savedFields[name],
+  );
+  return {
+    ...Object.fromEntries(changedEntries),
+    ...(values.dueAt !== savedValues.dueAt && toDueFields(values.dueAt)),
+  };
+}

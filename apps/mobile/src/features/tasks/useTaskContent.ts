@@ -1,0 +1,45 @@
+import { useMemo } from "react";
+
+import { fetchAllPages } from "../../api/http";
+import type { Section } from "../../api/types";
+import { useIsOffline } from "../../client/hooks/useClient";
+import { useContentQuery, useItems } from "../../client/hooks/useContent";
+import { usePermissions } from "../../client/hooks/useSession";
+
+/** Loads every task of the session into the cache. */
+export function useTasksQuery(sessionId: string) {
+  return useContentQuery({
+    sessionId,
+    key: ["tasks", "all"],
+    async load(api) {
+      const pages = await fetchAllPages((cursor) =>
+        api.get("/sessions/{sessionId}/tasks", { path: { sessionId }, query: { cursor } }),
+      );
+      return { tasks: pages.flatMap((page) => page.results) };
+    },
+  });
+}
+
+/** The session's sections in their order. */
+export function useSections(sessionId: string) {
+  const query = useContentQuery({
+    sessionId,
+    key: ["sections"],
+    async load(api) {
+      const page = await api.get("/sessions/{sessionId}/sections", { path: { sessionId } });
+      return { sections: page.results };
+    },
+  });
+  const sectionsById = useItems(sessionId, "section");
+  const sections: Section[] = useMemo(
+    () => Object.values(sectionsById).sort((a, b) => a.order - b.order),
+    [sectionsById],
+  );
+  return { sections, query };
+}
+
+export function useCanEditTasks(sessionId: string): boolean {
+  const { canEdit } = usePermissions(sessionId);
+  const isOffline = useIsOffline();
+  return canEdit && !isOffline;
+}
