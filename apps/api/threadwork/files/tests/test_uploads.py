@@ -1,0 +1,178 @@
+from uuid import uuid4
+
+import pytest
+from django.core.files.storage import FileSystemStorage
+
+from testing.clients import create_client
+from testing.concurrency import run_concurrently
+from testing.factories import (
+    FolderFactory,
+    MessageFactory,
+    SessionFactory,
+    TaskFactory,
+    UserFactory,
+    create_participant,
+)
+from threadwork.chat.models import Message
+from threadwork.core import limits
+from threadwork.files.models import FileItem
+from threadwork.files.tests.helpers import list_stored_paths, post_upload
+from threadwork.sessions.models import Level, SessionType
+
+pytestmark = pytest.mark.django_db
+
+
+def test_upload_publishes_the_file_and_then_its_message(events):
+    session = SessionFactory()
+
+    response = post_upload(session, b"12345", part_name="notes.txt")
+
+    file = response.json()
+    [message] = events.list_payloads(session.owner, "message:new")
+    assert (response.status_code, file["name"], file["sizeBytes"]) == (201, "notes.txt", 5)
+    assert events.list_names(session.owner) == ["file:update", "message:new"]
+    assert (message["id"], message["refId"]) == (file["messageId"], file["id"])
+
+
+def test_name_field_overrides_the_part_name():
+    response = post_upload(SessionFactory(), part_name="a_b.txt", name='"a/b".txt')
+
+    assert response.json()["name"] == '"a/b".txt'
+
+
+def test_storage_path_does_not_depend_on_the_name():
+    post_upload(SessionFactory(), name="../../report.txt")
+
+    [path] = list_stored_paths()
+    assert "report" not in path.name
+
+
+def test_files_with_the_same_name_both_survive():
+    session = SessionFactory()
+
+    post_upload(session, b"first", name="notes.txt")
+    post_upload(session, b"second", name="notes.txt")
+
+    assert FileItem.objects.filter(name="notes.txt").count() == 2
+    assert {path.read_bytes() for path in list_stored_paths()} == {b"first", b"second"}
+
+
+@pytest.mark.parametrize(
+    ("declared_mime", "name", "expected_mime"),
+    [
+        ("Application/PDF", "a", "application/pdf"),
+        ("application/octet-stream", "a.pdf", "application/pdf"),
+        ("nonsense", "a", "application/octet-stream"),
+    ],
+)
+def test_mime_falls_back_to_the_extension(declared_mime, name, expected_mime):
+    response = post_upload(SessionFactory(), mime=declared_mime, name=name)
+
+    assert response.json()["mime"] == expected_mime
+
+
+def test_repeated_upload_has_no_second_effect():
+    session, file_id = SessionFactory(), uuid4()
+    first_response = post_upload(session, id=file_id)
+
+    repeat_response = post_upload(session, id=file_id)
+
+    assert repeat_response.json() == first_response.json()
+    assert (Message.objects.count(), len(list_stored_paths())) == (1, 1)
+
+
+@pytest.mark.django_db(transaction=True)
+def test_concurrent_repeats_store_one_file():
+    session, file_id = SessionFactory(), uuid4()
+
+    run_concurrently(*[lambda: post_upload(session, id=file_id)] * 3)
+
+    assert (FileItem.objects.count(), Message.objects.count()) == (1, 1)
+    assert len(list_stored_paths()) == 1
+
+
+def test_repeated_upload_does_not_restore_a_deleted_file():
+    session, file_id = SessionFactory(), uuid4()
+    post_upload(session, id=file_id)
+    create_client(session.owner).delete(f"/files/{file_id}")
+
+    response = post_upload(session, id=file_id)
+
+    assert (response.status_code, list_stored_paths()) == (404, [])
+
+
+def test_upload_with_the_id_of_another_users_file_is_refused():
+    session, file_id = SessionFactory(), uuid4()
+    post_upload(session, b"original", id=file_id)
+
+    response = post_upload(session, b"other", user=create_participant(session), id=file_id)
+
+    assert response.status_code == 422
+    assert [path.read_bytes() for path in list_stored_paths()] == [b"original"]
+
+
+def test_one_byte_over_the_limit_is_refused():
+    response = post_upload(SessionFactory(), bytes(limits.FILE_BYTES + 1))
+
+    assert (response.status_code, list_stored_paths()) == (413, [])
+    assert "50 MB" in response.json()["message"]
+
+
+@pytest.mark.parametrize("level", [Level.READ, Level.COMMENT])
+def test_upload_needs_edit(level):
+    session = SessionFactory()
+
+    assert post_upload(session, user=create_participant(session, level)).status_code == 403
+
+
+def test_stranger_cannot_upload():
+    assert post_upload(SessionFactory(), user=UserFactory()).status_code == 404
+
+
+def test_archived_session_refuses_an_upload():
+    assert post_upload(SessionFactory(archived=True)).json()["code"] == "archived"
+
+
+def test_chat_session_accepts_a_document():
+    assert post_upload(SessionFactory(type=SessionType.CHAT)).status_code == 201
+
+
+def test_upload_goes_into_the_given_folder():
+    folder = FolderFactory()
+
+    response = post_upload(folder.session, folderId=folder.id)
+
+    assert response.json()["folderId"] == str(folder.id)
+
+
+@pytest.mark.parametrize(
+    ("field", "factory"), [("folderId", FolderFactory), ("replyToId", MessageFactory)]
+)
+def test_id_from_another_session_is_refused_and_leaves_no_bytes(field, factory):
+    response = post_upload(SessionFactory(), **{field: factory().id})
+
+    assert (list(response.json()["fieldErrors"]), list_stored_paths()) == ([field], [])
+
+
+def test_upload_that_answers_a_task_counts_as_a_reply():
+    task = TaskFactory()
+
+    post_upload(task.session, replyToId=task.message_id)
+
+    task.refresh_from_db()
+    assert task.reply_count == 1
+
+
+def test_failed_write_leaves_no_partial_file(monkeypatch):
+    save = FileSystemStorage._save
+
+    def save_then_fail(storage, name, content):
+        save(storage, name, content)
+        raise OSError("No space left on device")
+
+    monkeypatch.setattr(FileSystemStorage, "_save", save_then_fail)
+
+    with pytest.raises(OSError, match="No space"):
+        post_upload(SessionFactory())
+
+    assert list_stored_paths() == []
