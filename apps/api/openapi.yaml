@@ -1182,6 +1182,100 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /me/calendar/events:
+    get:
+      operationId: listMyEvents
+      description: The base of every view that requires a token.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      - in: query
+        name: endsAfter
+        schema:
+          type: string
+          format: date-time
+        required: true
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 1000
+          minimum: 1
+      - in: query
+        name: startsBefore
+        schema:
+          type: string
+          format: date-time
+        required: true
+      tags:
+      - me
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EventPage'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /me/calendar/tasks:
+    get:
+      operationId: listMyDueTasks
+      description: The base of every view that requires a token.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      - in: query
+        name: dueFrom
+        schema:
+          type: string
+          format: date-time
+        description: Inclusive.
+        required: true
+      - in: query
+        name: dueTo
+        schema:
+          type: string
+          format: date-time
+        description: Exclusive.
+        required: true
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 1000
+          minimum: 1
+      tags:
+      - me
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TaskPage'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /me/device:
     get:
       operationId: getDevice
@@ -1221,6 +1315,40 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Device'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /me/tasks:
+    get:
+      operationId: listMyTasks
+      description: The base of every view that requires a token.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 1000
+          minimum: 1
+      tags:
+      - me
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TaskPage'
           description: ''
         4XX:
           description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
