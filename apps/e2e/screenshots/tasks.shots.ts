@@ -80,7 +80,7 @@ defineScene(
 defineScene("tasks-board-offline", LAUNCH, async (page) => {
   await showColumn(page, "Completed");
   await goOffline(page);
-  await expect(page.getByText("You're offline")).toBeVisible();
+  await expect(page.getByText("Editing is paused")).toBeVisible();
 });
 
 defineScene("tasks-board-empty", NEW_USER, async (page, user) => {

@@ -1,13 +1,9 @@
-import { useNavigation, type StaticScreenProps } from "@react-navigation/native";
-import Trash from "lucide-react-native/icons/trash";
+import type { StaticScreenProps } from "@react-navigation/native";
 import { useState } from "react";
 
 import type { Task } from "../../api/types";
 import { useItem } from "../../client/hooks/useContent";
-import { EmptyState } from "../../ui/EmptyState";
-import { Screen } from "../../ui/Screen";
-import { ScreenHeader } from "../../ui/ScreenHeader";
-import { LoadState } from "../common/LoadState";
+import { ItemScreenPlaceholder } from "../common/ItemPlaceholders";
 import { TaskEditor } from "./editor/TaskEditor";
 
 type Props = StaticScreenProps<{
@@ -27,27 +23,10 @@ export function TaskScreen({ route }: Props) {
 }
 
 function SavedTask({ sessionId, taskId }: { sessionId: string; taskId: string }) {
-  const navigation = useNavigation();
-  const { item, isDeleted, query } = useItem(sessionId, "task", taskId);
-  const task = useLastDefined(item);
-
-  if (task && !isDeleted) return <TaskEditor sessionId={sessionId} task={task} />;
-  return (
-    <Screen>
-      <ScreenHeader title="Task" />
-      {isDeleted ? (
-        <EmptyState
-          icon={Trash}
-          tone="neutral"
-          title="This task was deleted"
-          message="Its discussion is still in the chat."
-          action={{ label: "Go back", onPress: () => navigation.goBack() }}
-        />
-      ) : (
-        <LoadState query={query} />
-      )}
-    </Screen>
-  );
+  const state = useItem(sessionId, "task", taskId);
+  const task = useLastDefined(state.item);
+  if (!task || state.isDeleted) return <ItemScreenPlaceholder name="Task" state={state} />;
+  return <TaskEditor sessionId={sessionId} task={task} />;
 }
 
 /** A full reload of the session empties the cache for a moment, which must not reset the form. */

@@ -12,12 +12,12 @@ import { FormTextField } from "../../../ui/FormTextField";
 import { useUnsavedChangesGuard } from "../../../ui/useUnsavedChangesGuard";
 import { Discussion } from "../../chat/Discussion";
 import { DiscussionComposer } from "../../chat/DiscussionComposer";
+import { ItemMenuButton } from "../../common/ItemMenuButton";
 import { OfflineBanner } from "../../common/OfflineBanner";
 import { useCanEditTasks } from "../useTaskContent";
 import { ApprovalPanel } from "./ApprovalPanel";
 import { SourceMessageField } from "./SourceMessageField";
 import { ApprovalFields, TaskFields } from "./TaskFields";
-import { TaskMenuButton } from "./TaskMenuButton";
 import { useTaskForm } from "./useTaskForm";
 
 interface TaskEditorProps {
@@ -30,7 +30,7 @@ interface TaskEditorProps {
 export function TaskEditor(props: TaskEditorProps) {
   const { sessionId, task, initialValues } = props;
   const navigation = useNavigation();
-  const { userId } = useClient();
+  const { api, content, userId } = useClient();
   const sessionName = useSessionValue(sessionId, (session) => session?.name);
   const { isOwner } = usePermissions(sessionId);
   const canEdit = useCanEditTasks(sessionId);
@@ -51,6 +51,12 @@ export function TaskEditor(props: TaskEditorProps) {
     if (await saveTask()) closeScreen();
   }
 
+  async function deleteTask(taskId: string) {
+    const deletion = await api.delete("/tasks/{taskId}", { path: { taskId } });
+    closeScreen();
+    content.removeItem(deletion);
+  }
+
   return (
     <FormScreen
       title={task ? "Task" : "New task"}
@@ -58,7 +64,16 @@ export function TaskEditor(props: TaskEditorProps) {
       isPadded={false}
       onSave={canEdit ? () => void saveAndClose() : undefined}
       isSaving={isSaving}
-      actions={task && <TaskMenuButton task={task} canEdit={canEdit} onDeleted={closeScreen} />}
+      actions={
+        task && (
+          <ItemMenuButton
+            kind="task"
+            item={task}
+            deleteWarning="It will be deleted for everyone. Its discussion stays in the chat."
+            onDelete={canEdit ? () => deleteTask(task.id) : undefined}
+          />
+        )
+      }
       banner={<OfflineBanner />}
       footer={task && <DiscussionComposer sessionId={sessionId} cardMessageId={task.messageId} />}
     >

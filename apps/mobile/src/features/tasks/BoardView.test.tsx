@@ -1,0 +1,116 @@
+import { act, fireEvent, screen, waitFor, within } from "@testing-library/react-native";
+
+import { createTestClient } from "../../../test/createTestClient";
+import { buildPage, buildSession, buildTask, SESSION_ID } from "../../../test/factories";
+import { renderInScreen } from "../../../test/renderApp";
+import { BoardView } from "./BoardView";
+import { TASK_STATUSES } from "./taskLabels";
+
+// Spies that record which cards and columns render. Each column renders one DropGap.
+const mockRenderCard = jest.fn();
+const mockRenderColumn = jest.fn();
+jest.mock("./TaskSummary", () => ({
+  TaskSummary(props) {
+    mockRenderCard(props.task.title);
+    return jest.requireActual("./TaskSummary").TaskSummary(props);
+  },
+}));
+jest.mock("./board/DropGap", () => ({
+  DropGap: ({ columnIndex }) => void mockRenderColumn(columnIndex),
+}));
+
+async function renderBoard(tasks, sessionFields = {}) {
+  const context = await createTestClient({ sessions: [buildSession(sessionFields)] });
+  context.server.onGet(`/sessions/${SESSION_ID}/tasks`).reply(200, buildPage(tasks));
+  context.server.onGet(`/sessions/${SESSION_ID}/sections`).reply(200, buildPage());
+  await renderInScreen(<BoardView sessionId={SESSION_ID} isActive />, context);
+  await screen.findByText(tasks[0].title);
+  return context;
+}
+
+const getColumn = (label) => within(screen.getByLabelText(label));
+const getCard = (title) => screen.getByRole("button", { name: title });
+const listDistinctCalls = (spy) => [...new Set(spy.mock.calls.flat())].sort();
+
+async function moveCard(title, actionLabel) {
+  fireEvent(getCard(title), "accessibilityAction", { nativeEvent: { actionName: "move" } });
+  fireEvent.press(await screen.findByText(actionLabel));
+}
+
+function acceptUpdates(server, task) {
+  server
+    .onPatch(`/tasks/${task.id}`)
+    .reply(({ data }) => [200, { ...task, ...JSON.parse(data), revision: 2 }]);
+}
+
+test("a board of 2,000 tasks mounts only the first cards of each column", async () => {
+  const tasks = Array.from({ length: 2000 }, (_, index) =>
+    buildTask({ title: `Task ${index}`, status: TASK_STATUSES[index % 5], boardOrder: index }),
+  );
+
+  await renderBoard(tasks);
+
+  expect(screen.getByLabelText("Blocked, 400 cards")).toBeOnTheScreen();
+  expect(listDistinctCalls(mockRenderCard).length).toBeLessThanOrEqual(5 * 25);
+});
+
+test("a move renders only the moved card and its two columns", async () => {
+  const tasks = TASK_STATUSES.flatMap((status) =>
+    [1, 2].map((boardOrder) => buildTask({ title: `${status} ${boardOrder}`, status, boardOrder })),
+  );
+  const { server } = await renderBoard(tasks);
+  acceptUpdates(server, tasks[0]);
+  mockRenderCard.mockClear();
+  mockRenderColumn.mockClear();
+
+  await moveCard("created 1", "Move to Blocked");
+  await screen.findByText("Moved to Blocked");
+
+  expect(listDistinctCalls(mockRenderCard)).toEqual(["created 1"]);
+  expect(listDistinctCalls(mockRenderColumn)).toEqual([0, 3]);
+});
+
+test("a move shows at once, and rolls back with the server's message", async () => {
+  const task = buildTask({ status: "pending", needsApproval: true, approval: "requested" });
+  const { server } = await renderBoard([task]);
+  let sendResponse;
+  server
+    .onPatch(`/tasks/${task.id}`)
+    .reply(() => new Promise((resolve) => (sendResponse = resolve)));
+
+  await moveCard(task.title, "Move to Completed");
+  await screen.findByLabelText("Completed, 1 card");
+  await act(async () =>
+    sendResponse([422, { code: "needs_approval", message: "Needs approval first" }]),
+  );
+
+  expect(await screen.findByText("Needs approval first")).toBeOnTheScreen();
+  expect(await getColumn("Pending").findByText(task.title)).toBeOnTheScreen();
+});
+
+test("under a filter, a move lands between the visible card and its hidden neighbour", async () => {
+  const tasks = [
+    buildTask({ title: "Hidden", priority: "low", boardOrder: 100 }),
+    buildTask({ title: "Visible", priority: "high", boardOrder: 200 }),
+    buildTask({ title: "Moved", priority: "high", boardOrder: 300 }),
+  ];
+  const { server } = await renderBoard(tasks);
+  acceptUpdates(server, tasks[2]);
+  fireEvent.press(screen.getByLabelText("Priority"));
+  fireEvent.press(await screen.findByRole("radio", { name: "High" }));
+  await screen.findByLabelText("Created, 2 cards");
+
+  await moveCard("Moved", "Move up");
+
+  await waitFor(() => expect(server.history.patch).toHaveLength(1));
+  expect(JSON.parse(server.history.patch[0].data)).toEqual({ boardOrder: 150 });
+});
+
+test.each([{ level: "comment" }, { archived: true }])(
+  "a session with %j shows no editing controls",
+  async (sessionFields) => {
+    await renderBoard([buildTask()], sessionFields);
+
+    expect(screen.queryByLabelText(/Move to|Add task|Manage sections/)).toBeNull();
+  },
+);
