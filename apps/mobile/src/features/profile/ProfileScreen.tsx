@@ -1,4 +1,177 @@
+import { useNavigation } from "@react-navigation/native";
+import Bell from "lucide-react-native/icons/bell";
+import LogIn from "lucide-react-native/icons/log-in";
+import LogOut from "lucide-react-native/icons/log-out";
+import SunMoon from "lucide-react-native/icons/sun-moon";
+import Trash from "lucide-react-native/icons/trash";
+import UserRound from "lucide-react-native/icons/user-round";
+import { ActivityIndicator, ScrollView, StyleSheet, View } from "react-native";
+
+import appConfig from "../../../app.json";
+import { LIMITS } from "../../api/generated/limits";
+import { useClient, useIsOffline, useMe } from "../../client/hooks/useClient";
+import { setAppearance, useAppearanceStore } from "../../theme/appearanceStore";
+import { spacing } from "../../theme/tokens";
+import { Avatar } from "../../ui/Avatar";
+import { Divider } from "../../ui/Divider";
+import { ListRow } from "../../ui/ListRow";
+import { ListSkeleton } from "../../ui/ListSkeleton";
+import { pickOption } from "../../ui/overlays/pickOption";
+import { promptText } from "../../ui/overlays/promptText";
+import { Screen } from "../../ui/Screen";
+import { SectionHeader } from "../../ui/SectionHeader";
+import { TabHeader } from "../../ui/TabHeader";
+import { Text } from "../../ui/Text";
+import { joinAccount } from "../accounts/accountActions";
+import { describeAccount } from "../accounts/accountText";
+import { useAccounts } from "../accounts/useAccounts";
+import { useSignOut } from "../auth/useSignOut";
+import { LoadState } from "../common/LoadState";
+import { OfflineBanner } from "../common/OfflineBanner";
+import { AvatarEditor } from "../files/AvatarEditor";
+import { useDeleteUser } from "./useDeleteUser";
+
+const APPEARANCE_OPTIONS = [
+  { value: "system", label: "System", description: "Follows your phone's setting" },
+  { value: "light", label: "Light" },
+  { value: "dark", label: "Dark" },
+] as const;
+
+function AppearanceRow() {
+  const appearance = useAppearanceStore((state) => state.appearance);
+  const label = APPEARANCE_OPTIONS.find(({ value }) => value === appearance)?.label;
+
+  async function pickAppearance() {
+    const picked = await pickOption({
+      title: "Appearance",
+      options: APPEARANCE_OPTIONS,
+      selected: appearance,
+    });
+    if (picked) setAppearance(picked);
+  }
+
+  return (
+    <ListRow
+      icon={SunMoon}
+      title="Appearance"
+      trailing={<Text color="muted">{label}</Text>}
+      hasChevron
+      onPress={() => void pickAppearance()}
+    />
+  );
+}
+
+function AccountRows() {
+  const navigation = useNavigation();
+  const accounts = useAccounts();
+  if (!accounts.data) {
+    return <LoadState query={accounts} skeleton={<ListSkeleton rowCount={1} />} />;
+  }
+  return accounts.data.map((account) => (
+    <ListRow
+      key={account.id}
+      title={account.name}
+      subtitle={describeAccount(account)}
+      leading={<Avatar id={account.id} name={account.name} initialCount={1} />}
+      hasChevron
+      onPress={() => navigation.navigate("Account", { accountId: account.id })}
+    />
+  ));
+}
+
 /** The Profile tab. */
 export function ProfileScreen() {
-  return null;
+  const navigation = useNavigation();
+  const client = useClient();
+  const me = useMe();
+  const isOffline = useIsOffline();
+  const { signOut } = useSignOut();
+  const { deleteUser, isDeleting } = useDeleteUser();
+
+  async function editName() {
+    await promptText({
+      title: "Display name",
+      message: "People see it on your messages and tasks.",
+      label: "Your name",
+      initialValue: me.displayName,
+      maxLength: LIMITS.displayName,
+      inputProps: { autoCapitalize: "words", autoCorrect: false },
+      async onSubmit(displayName) {
+        client.setMe(await client.api.patch("/me", { body: { displayName } }));
+      },
+    });
+  }
+
+  return (
+    <Screen>
+      <TabHeader title="Profile" />
+      <OfflineBanner />
+      <ScrollView contentContainerStyle={styles.content}>
+        <View style={styles.identity}>
+          <AvatarEditor />
+          <View style={styles.names}>
+            <Text variant="title" numberOfLines={3}>
+              {me.displayName}
+            </Text>
+            <Text selectable variant="secondary" color="muted">
+              {me.email}
+            </Text>
+          </View>
+        </View>
+
+        <SectionHeader title="Settings" />
+        <ListRow
+          icon={UserRound}
+          title="Display name"
+          hasChevron
+          isDisabled={isOffline}
+          onPress={() => void editName()}
+        />
+        <AppearanceRow />
+        <ListRow
+          icon={Bell}
+          title="Notifications"
+          hasChevron
+          onPress={() => navigation.navigate("NotificationSettings")}
+        />
+
+        <SectionHeader title="Accounts and teams" />
+        <AccountRows />
+        <ListRow
+          icon={LogIn}
+          title="Join an account"
+          isDisabled={isOffline}
+          onPress={() => void joinAccount(client)}
+        />
+
+        <Divider style={styles.divider} />
+        <ListRow icon={LogOut} title="Sign out" onPress={() => void signOut()} />
+        <ListRow
+          icon={Trash}
+          title={isDeleting ? "Deleting your account…" : "Delete my account"}
+          trailing={isDeleting && <ActivityIndicator />}
+          isDestructive
+          isDisabled={isOffline || isDeleting}
+          onPress={() => void deleteUser()}
+        />
+        <Text selectable variant="caption" color="muted" align="center" style={styles.about}>
+          {`Threadwork ${appConfig.expo.version} · ${client.serverUrl}`}
+        </Text>
+      </ScrollView>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: spacing.lg },
+  identity: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.lg,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.lg,
+  },
+  names: { flex: 1, gap: 2 },
+  divider: { marginVertical: spacing.sm },
+  about: { paddingHorizontal: spacing.gutter, paddingTop: spacing.md },
+});

@@ -1,0 +1,108 @@
+import { useNavigation } from "@react-navigation/native";
+import Check from "lucide-react-native/icons/check";
+import LogIn from "lucide-react-native/icons/log-in";
+import UserPlus from "lucide-react-native/icons/user-plus";
+import Users from "lucide-react-native/icons/users";
+import { ScrollView, View } from "react-native";
+
+import { useClient, useIsOffline, useMe } from "../../client/hooks/useClient";
+import { createStyles } from "../../theme/createStyles";
+import { COMPACT_FONT_SCALE } from "../../theme/tokens";
+import { Avatar } from "../../ui/Avatar";
+import { Icon } from "../../ui/Icon";
+import { ListRow } from "../../ui/ListRow";
+import { ListSkeleton } from "../../ui/ListSkeleton";
+import { Text } from "../../ui/Text";
+import { LoadState } from "../common/LoadState";
+import { OfflineBanner } from "../common/OfflineBanner";
+import { joinAccount, switchAccount } from "./accountActions";
+import { describeAccount } from "./accountText";
+import { useAccounts, useCurrentAccount } from "./useAccounts";
+import { useShareInvitation } from "./useShareInvitation";
+
+/** `closeThen` runs its action after the drawer has closed. */
+export function AccountDrawer({ closeThen }: { closeThen: (action: () => void) => void }) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const client = useClient();
+  const { accountId, email } = useMe();
+  const isOffline = useIsOffline();
+  const accounts = useAccounts();
+  const shareInvitation = useShareInvitation(useCurrentAccount());
+
+  return (
+    <>
+      <View style={styles.header}>
+        <Text
+          role="heading"
+          variant="title"
+          color="onHeader"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        >
+          Accounts
+        </Text>
+        <Text variant="secondary" color="onHeaderMuted" numberOfLines={1}>
+          {email}
+        </Text>
+      </View>
+      <OfflineBanner detail="Switching is paused." />
+      <ScrollView contentContainerStyle={styles.list}>
+        {accounts.data?.map((account) => {
+          const isCurrent = account.id === accountId;
+          return (
+            <View key={account.id} style={[styles.account, isCurrent && styles.currentAccount]}>
+              <ListRow
+                role="radio"
+                aria-checked={isCurrent}
+                title={account.name}
+                subtitle={describeAccount(account)}
+                leading={<Avatar id={account.id} name={account.name} size={44} initialCount={1} />}
+                trailing={isCurrent && <Icon icon={Check} color="accent" />}
+                isDisabled={isOffline && !isCurrent}
+                onPress={() => closeThen(() => void switchAccount(client, account))}
+              />
+            </View>
+          );
+        }) ?? <LoadState query={accounts} skeleton={<ListSkeleton rowCount={2} />} />}
+        {accounts.data && (
+          <Text variant="secondary" color="muted" style={styles.hint}>
+            {accounts.data.length > 1
+              ? "New sessions go to the selected account. Your list shows the sessions of all."
+              : "To work together, invite people to your account or join theirs with a code."}
+          </Text>
+        )}
+      </ScrollView>
+      <View style={styles.footer}>
+        {shareInvitation && (
+          <ListRow icon={UserPlus} title="Invite people" onPress={() => closeThen(shareInvitation)} />
+        )}
+        <ListRow
+          icon={LogIn}
+          title="Join an account"
+          isDisabled={isOffline}
+          onPress={() => closeThen(() => void joinAccount(client))}
+        />
+        <ListRow
+          icon={Users}
+          title="Account and Teams"
+          onPress={() => closeThen(() => navigation.navigate("Account", { accountId }))}
+        />
+      </View>
+    </>
+  );
+}
+
+const useStyles = createStyles(({ colors, radius, spacing }) => ({
+  header: {
+    gap: 2,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.lg,
+    backgroundColor: colors.header,
+  },
+  list: { gap: spacing.xs, padding: spacing.sm },
+  account: { overflow: "hidden", borderRadius: radius.card },
+  currentAccount: { backgroundColor: colors.selected },
+  hint: { padding: spacing.sm },
+  footer: { paddingVertical: spacing.sm, borderTopWidth: 1, borderTopColor: colors.border },
+}));

@@ -1,0 +1,29 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { useClient } from "../../client/hooks/useClient";
+import { formatShortDate } from "../../lib/dateFormat";
+import { ListRow } from "../../ui/ListRow";
+import { Tag } from "../../ui/Tag";
+import { formatPersonName } from "../common/personOptions";
+import { UserAvatar } from "../common/UserAvatar";
+import type { Member } from "./useAccounts";
+
+export function MemberRow({ member, control }: { member: Member; control?: ReactNode }) {
+  const { userId } = useClient();
+  return (
+    <ListRow
+      title={formatPersonName(member, userId)}
+      subtitle={`Joined ${formatShortDate(member.joinedAt)}`}
+      leading={<UserAvatar userId={member.id} size={40} />}
+      trailing={
+        member.role === "admin" && (
+          <View>
+            <Tag label="Admin" tone="accent" />
+          </View>
+        )
+      }
+      trailingControl={control}
+    />
+  );
+}

@@ -1,0 +1,69 @@
+import Shield from "lucide-react-native/icons/shield";
+import ShieldOff from "lucide-react-native/icons/shield-off";
+import UserMinus from "lucide-react-native/icons/user-minus";
+
+import type { Client } from "../../client/createClient";
+import { confirmAction } from "../../ui/overlays/confirmAction";
+import { showActionSheet } from "../../ui/overlays/showActionSheet";
+import { saveChange } from "./accountActions";
+import type { Account, Member } from "./useAccounts";
+
+const MEMBER_ROUTE = "/accounts/{accountId}/members/{userId}";
+
+async function setRole(client: Client, account: Account, member: Member, role: Member["role"]) {
+  const isSelf = member.id === client.userId;
+  const isConfirmed =
+    !isSelf ||
+    (await confirmAction({
+      title: "Stop being an admin?",
+      message: "You'll no longer manage members and teams. Only another admin can undo this.",
+      confirmLabel: "Become a member",
+      isDestructive: true,
+    }));
+  if (!isConfirmed) return;
+  const path = { accountId: account.id, userId: member.id };
+  const request = client.api.patch(MEMBER_ROUTE, { path, body: { role } });
+  const subject = isSelf ? "You are" : `${member.displayName} is`;
+  await saveChange(client, request, `${subject} now ${role === "admin" ? "an admin" : "a member"}`);
+}
+
+async function removeMember(client: Client, account: Account, member: Member) {
+  const isConfirmed = await confirmAction({
+    title: `Remove ${member.displayName}?`,
+    message:
+      "They'll lose this account's teams and the sessions shared with them here. Sessions " +
+      "that they share pass to someone in them. The invite code is replaced.",
+    confirmLabel: "Remove",
+    isDestructive: true,
+  });
+  if (!isConfirmed) return;
+  const path = { accountId: account.id, userId: member.id };
+  const request = client.api.delete(MEMBER_ROUTE, { path });
+  await saveChange(client, request, `${member.displayName} was removed`);
+}
+
+export function showMemberActions(client: Client, account: Account, member: Member) {
+  showActionSheet({
+    title: member.displayName,
+    actions: [
+      member.role === "member" && {
+        label: "Make admin",
+        description: "Manages members, teams and the invite code",
+        icon: Shield,
+        onPress: () => void setRole(client, account, member, "admin"),
+      },
+      member.role === "admin" && {
+        label: "Remove admin role",
+        description: "Stays in the account as a member",
+        icon: ShieldOff,
+        onPress: () => void setRole(client, account, member, "member"),
+      },
+      member.id !== client.userId && {
+        label: "Remove from account",
+        icon: UserMinus,
+        isDestructive: true,
+        onPress: () => void removeMember(client, account, member),
+      },
+    ],
+  });
+}

@@ -1,0 +1,81 @@
+import { useQuery, type UseQueryResult } from "@tanstack/react-query";
+
+import { fetchAllPages } from "../../api/http";
+import type { Schemas } from "../../api/types";
+import type { Client } from "../../client/createClient";
+import { useClient, useMe } from "../../client/hooks/useClient";
+
+export type Account = Schemas["Account"];
+export type Member = Schemas["Member"];
+export type Team = Schemas["Team"];
+
+const PAGE_SIZE = 200;
+
+export function useAccounts(): UseQueryResult<Account[]> {
+  const { api } = useClient();
+  return useQuery({
+    queryKey: ["accounts"],
+    async queryFn() {
+      const pages = await fetchAllPages((cursor) => api.get("/accounts", { query: { cursor } }));
+      return pages.flatMap((page) => page.results);
+    },
+    meta: { refetchOn: ["account:update"], isPersisted: true },
+  });
+}
+
+export function useAccount(accountId: string): Account | undefined {
+  return useAccounts().data?.find(({ id }) => id === accountId);
+}
+
+export function useCurrentAccount(): Account | undefined {
+  return useAccount(useMe().accountId);
+}
+
+/** The current user first, then by name. */
+export function useMembers(accountId: string): UseQueryResult<Member[]> {
+  const { api, users, userId } = useClient();
+  return useQuery({
+    queryKey: ["accounts", accountId, "members"],
+    async queryFn() {
+      const pages = await fetchAllPages((cursor) =>
+        api.get("/accounts/{accountId}/members", {
+          path: { accountId },
+          query: { cursor, limit: PAGE_SIZE },
+        }),
+      );
+      const members = pages.flatMap((page) => page.results);
+      users.merge(members);
+      return members.sort(
+        (a, b) =>
+          Number(b.id === userId) - Number(a.id === userId) ||
+          a.displayName.localeCompare(b.displayName),
+      );
+    },
+    meta: { refetchOn: ["account:update", "user:update"], isPersisted: true },
+  });
+}
+
+export function useTeams(accountId: string): UseQueryResult<Team[]> {
+  const { api } = useClient();
+  return useQuery({
+    queryKey: ["accounts", accountId, "teams"],
+    async queryFn() {
+      const pages = await fetchAllPages((cursor) =>
+        api.get("/accounts/{accountId}/teams", {
+          path: { accountId },
+          query: { cursor, limit: PAGE_SIZE },
+        }),
+      );
+      return pages.flatMap((page) => page.results).sort((a, b) => a.name.localeCompare(b.name));
+    },
+    meta: { refetchOn: ["account:update"], isPersisted: true },
+  });
+}
+
+/** Call after a write, so that its result shows without waiting for the socket's event. */
+export async function refetchAccounts({ queryClient }: Client) {
+  await Promise.all([
+    queryClient.invalidateQueries({ queryKey: ["accounts"] }),
+    queryClient.invalidateQueries({ queryKey: ["me"] }),
+  ]);
+}

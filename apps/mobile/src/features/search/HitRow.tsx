@@ -1,0 +1,173 @@
+import { useNavigation } from "@react-navigation/native";
+import CircleCheckBig from "lucide-react-native/icons/circle-check-big";
+import FileText from "lucide-react-native/icons/file-text";
+import { StyleSheet, View } from "react-native";
+
+import type { FileItem, Message, Task } from "../../api/types";
+import { useSession, useSessionValue } from "../../client/hooks/useSession";
+import { useUser } from "../../client/hooks/useUser";
+import { formatListTimestamp } from "../../lib/dateFormat";
+import { formatFileSize } from "../../lib/fileSize";
+import { isRightToLeft, pluralize } from "../../lib/text";
+import { spacing } from "../../theme/tokens";
+import { Avatar } from "../../ui/Avatar";
+import { IconTile } from "../../ui/IconTile";
+import { ListRow } from "../../ui/ListRow";
+import { Text } from "../../ui/Text";
+import { Touchable } from "../../ui/Touchable";
+import { toPlainText } from "../chat/text/plainText";
+import { useMentionNames } from "../chat/text/useMentionNames";
+import { UserAvatar } from "../common/UserAvatar";
+import { STATUS_APPEARANCE } from "../tasks/taskLabels";
+import { DueTag, PriorityTag, StatusTag } from "../tasks/TaskTags";
+import { HighlightedText } from "./HighlightedText";
+import type { Hit } from "./resultRows";
+
+const LEADING_SIZE = 36;
+
+interface RowProps {
+  query: string;
+  /** The name of the hit's session. Undefined when all hits are from one session. */
+  sessionName: string | undefined;
+  onPress: () => void;
+}
+
+function joinDetails(...details: (string | false | undefined)[]): string {
+  return details.filter(Boolean).join(" · ");
+}
+
+function SessionHit({ sessionId, query, onPress }: RowProps & { sessionId: string }) {
+  const session = useSession(sessionId);
+  if (!session) return null;
+  return (
+    <ListRow
+      title={<HighlightedText text={session.name} query={query} />}
+      subtitle={joinDetails(
+        session.archived && "Archived",
+        session.type === "chat" ? "Chat session" : "Full session",
+        pluralize(session.peopleCount, "person", "people"),
+      )}
+      leading={<Avatar id={sessionId} name={session.name} size={LEADING_SIZE} initialCount={1} />}
+      onPress={onPress}
+    />
+  );
+}
+
+function MessageHit({ message, query, sessionName, onPress }: RowProps & { message: Message }) {
+  const author = useUser(message.authorId);
+  const text = toPlainText(message.body, useMentionNames(message.body));
+  return (
+    <Touchable role="button" feedback="highlight" onPress={onPress} style={styles.message}>
+      <UserAvatar userId={message.authorId} size={LEADING_SIZE} />
+      <View style={styles.fill}>
+        <View style={styles.byline}>
+          <Text variant="secondary" color="muted" numberOfLines={1} style={styles.fill}>
+            <Text variant="body" weight="semibold" color="text">
+              {author?.displayName}
+            </Text>
+            {sessionName && ` in ${sessionName}`}
+          </Text>
+          <Text variant="caption" color="muted">
+            {formatListTimestamp(message.createdAt)}
+          </Text>
+        </View>
+        <Text numberOfLines={3} align={isRightToLeft(text) ? "right" : "left"}>
+          <HighlightedText text={text} query={query} />
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+function TaskHit({ task, query, sessionName, onPress }: RowProps & { task: Task }) {
+  const assignee = useUser(task.assigneeId);
+  const { tone } = STATUS_APPEARANCE[task.status];
+  return (
+    <ListRow
+      title={<HighlightedText text={task.title} query={query} />}
+      subtitle={joinDetails(sessionName, task.assigneeId ? assignee?.displayName : "Unassigned")}
+      leading={
+        <View style={styles.topAligned}>
+          <IconTile icon={CircleCheckBig} tone={tone} size={LEADING_SIZE} />
+        </View>
+      }
+      onPress={onPress}
+    >
+      <View style={styles.tags}>
+        <StatusTag status={task.status} />
+        <PriorityTag priority={task.priority} />
+        <DueTag task={task} />
+      </View>
+    </ListRow>
+  );
+}
+
+function FileHit({ file, query, sessionName, onPress }: RowProps & { file: FileItem }) {
+  return (
+    <ListRow
+      title={<HighlightedText text={file.name} query={query} />}
+      subtitle={joinDetails(
+        sessionName,
+        formatFileSize(file.sizeBytes),
+        formatListTimestamp(file.createdAt),
+      )}
+      leading={<IconTile icon={FileText} size={LEADING_SIZE} />}
+      onPress={onPress}
+    />
+  );
+}
+
+interface HitRowProps {
+  hit: Hit;
+  query: string;
+  showsSession: boolean;
+  onOpen: () => void;
+}
+
+export function HitRow({ hit, query, showsSession, onOpen }: HitRowProps) {
+  const { sessionId } = hit;
+  const navigation = useNavigation();
+  const sessionName = useSessionValue(sessionId, (session) => session?.name);
+  // Results that are still on screen must not show a session that was lost meanwhile.
+  if (sessionName === undefined) return null;
+
+  function openItem() {
+    onOpen();
+    switch (hit.type) {
+      case "session":
+        return navigation.navigate("Session", { sessionId });
+      case "message":
+        return navigation.navigate("Session", { sessionId, messageId: hit.message.id });
+      case "task":
+        return navigation.navigate("Task", { sessionId, taskId: hit.task.id });
+      case "file":
+        return navigation.navigate("File", { sessionId, fileId: hit.file.id });
+    }
+  }
+
+  const props = { query, sessionName: showsSession ? sessionName : undefined, onPress: openItem };
+  switch (hit.type) {
+    case "session":
+      return <SessionHit {...props} sessionId={sessionId} />;
+    case "message":
+      return <MessageHit {...props} message={hit.message} />;
+    case "task":
+      return <TaskHit {...props} task={hit.task} />;
+    case "file":
+      return <FileHit {...props} file={hit.file} />;
+  }
+}
+
+const styles = StyleSheet.create({
+  message: {
+    flexDirection: "row",
+    alignItems: "flex-start",
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: 10,
+  },
+  fill: { flex: 1 },
+  byline: { flexDirection: "row", alignItems: "baseline", gap: spacing.sm },
+  topAligned: { alignSelf: "flex-start", paddingTop: 2 },
+  tags: { flexDirection: "row", flexWrap: "wrap", gap: spacing.xs, paddingTop: spacing.xs },
+});

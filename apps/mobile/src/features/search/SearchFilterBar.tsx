@@ -1,0 +1,124 @@
+import { useStore } from "zustand";
+
+import { useClient, useMe } from "../../client/hooks/useClient";
+import { useSessionValue } from "../../client/hooks/useSession";
+import { Avatar } from "../../ui/Avatar";
+import { ChipRow } from "../../ui/ChipRow";
+import { FilterChip } from "../../ui/FilterChip";
+import { pickOption } from "../../ui/overlays/pickOption";
+import { SelectChip } from "../../ui/SelectChip";
+import { useMembers } from "../accounts/useAccounts";
+import { toPersonOptions } from "../common/personOptions";
+import { PRIORITY_OPTIONS, STATUS_OPTIONS } from "../tasks/taskLabels";
+import { pickDateRange } from "./pickDateRange";
+import { KIND_OPTIONS, type SearchFilters } from "./searchFilters";
+
+interface ChipProps {
+  filters: SearchFilters;
+  onChange: (changes: SearchFilters) => void;
+}
+
+function SessionChip({ filters, onChange }: ChipProps) {
+  const { sessions } = useClient();
+  const name = useSessionValue(filters.sessionId ?? "", (session) => session?.name);
+
+  async function pickSession() {
+    const options = Object.values(sessions.store.getState().sessions)
+      .sort((a, b) => b.updatedAt.localeCompare(a.updatedAt))
+      .map((session) => ({
+        value: session.id,
+        label: session.name,
+        description: session.archived ? "Archived" : undefined,
+        leading: <Avatar id={session.id} name={session.name} size={28} initialCount={1} />,
+      }));
+    const sessionId = await pickOption({
+      title: "Session",
+      options,
+      selected: filters.sessionId,
+      emptyMessage: "You have no sessions yet.",
+    });
+    if (sessionId) onChange({ sessionId });
+  }
+
+  return (
+    <FilterChip
+      label="Session"
+      value={filters.sessionId && (name ?? "Unavailable session")}
+      onPress={() => void pickSession()}
+      onClear={() => onChange({ sessionId: undefined })}
+    />
+  );
+}
+
+/** Offers everyone whom this phone knows, from sessions and from the current account. */
+function PersonChip({ filters: { personId }, onChange }: ChipProps) {
+  const { users, userId } = useClient();
+  const name = useStore(users.store, (usersById) => personId && usersById[personId]?.displayName);
+  // Adds the account's members to the user directory.
+  useMembers(useMe().accountId);
+
+  async function pickPerson() {
+    const options = toPersonOptions(Object.values(users.store.getState()), userId);
+    const picked = await pickOption({ title: "Person", options, selected: personId });
+    if (picked) onChange({ personId: picked });
+  }
+
+  return (
+    <FilterChip
+      label="Person"
+      value={name}
+      onPress={() => void pickPerson()}
+      onClear={() => onChange({ personId: undefined })}
+    />
+  );
+}
+
+/** `sessionId` is set when the whole screen searches one session. */
+export function SearchFilterBar({ sessionId, ...props }: ChipProps & { sessionId?: string }) {
+  const { filters, onChange } = props;
+  const hasTasks = useSessionValue(sessionId ?? "", (session) => session?.type !== "chat");
+  const isKindAvailable = { sessions: !sessionId, messages: true, tasks: hasTasks, files: true };
+
+  async function pickDates() {
+    const dateRange = await pickDateRange(filters.dateRange);
+    if (dateRange) onChange({ dateRange });
+  }
+
+  return (
+    <ChipRow>
+      <SelectChip
+        label="Kind"
+        options={KIND_OPTIONS.filter(({ value }) => isKindAvailable[value])}
+        value={filters.kind}
+        onChange={(kind) => onChange({ kind })}
+        onClear={() => onChange({ kind: undefined })}
+      />
+      {!sessionId && <SessionChip {...props} />}
+      <PersonChip {...props} />
+      <FilterChip
+        label="Date"
+        value={filters.dateRange?.label}
+        onPress={() => void pickDates()}
+        onClear={() => onChange({ dateRange: undefined })}
+      />
+      {hasTasks && (filters.kind ?? "tasks") === "tasks" && (
+        <>
+          <SelectChip
+            label="Task status"
+            options={STATUS_OPTIONS}
+            value={filters.status}
+            onChange={(status) => onChange({ status })}
+            onClear={() => onChange({ status: undefined })}
+          />
+          <SelectChip
+            label="Priority"
+            options={PRIORITY_OPTIONS}
+            value={filters.priority}
+            onChange={(priority) => onChange({ priority })}
+            onClear={() => onChange({ priority: undefined })}
+          />
+        </>
+      )}
+    </ChipRow>
+  );
+}

@@ -1,0 +1,29 @@
+import { useIsFocused } from "@react-navigation/native";
+import { keepPreviousData, useInfiniteQuery } from "@tanstack/react-query";
+
+import { useClient } from "../../client/hooks/useClient";
+import { getOverviewKey } from "../../client/queries";
+import { getNextPage, type NextPage } from "./resultRows";
+import type { SearchParameters } from "./searchFilters";
+
+/** Each set of parameters has its own cache entry, so a late response cannot replace a newer one. */
+export function useSearch(parameters: SearchParameters) {
+  const { api } = useClient();
+  const isFocused = useIsFocused();
+  return useInfiniteQuery({
+    queryKey: getOverviewKey("search", parameters),
+    async queryFn({ pageParam, signal }) {
+      const results = await api.get("/search", { query: { ...parameters, ...pageParam }, signal });
+      // The previous results stay on screen during a request, highlighted by their own text.
+      return { ...results, parameters };
+    },
+    initialPageParam: undefined as NextPage | undefined,
+    getNextPageParam: getNextPage,
+    placeholderData: keepPreviousData,
+    enabled: isFocused,
+    gcTime: 0,
+    meta: {
+      refetchOn: ["message:update", "task:update", "task:delete", "file:update", "file:delete"],
+    },
+  });
+}
