@@ -3,7 +3,7 @@ from dataclasses import dataclass, field
 from datetime import datetime
 from uuid import UUID
 
-from django.db.models import Q, QuerySet, prefetch_related_objects
+from django.db.models import BooleanField, Func, Q, QuerySet, Value, prefetch_related_objects
 
 from threadwork.accounts.models import User
 from threadwork.chat.models import Message
@@ -45,6 +45,17 @@ class SearchResults:
     files: Page[FileItem] = field(default_factory=lambda: Page([]))
 
 
+class IsAnyOf(Func):
+    """Like `__in`, with the ids as one array literal, which is far cheaper to compile."""
+
+    template = "%(expressions)s::uuid[])"
+    arg_joiner = " = ANY("
+    output_field = BooleanField()
+
+    def __init__(self, column: str, ids: Sequence[UUID]) -> None:
+        super().__init__(column, Value("{" + ",".join(map(str, ids)) + "}"))
+
+
 def search_content(*, user: User, query: SearchQuery) -> SearchResults:
     """Match a substring, ignoring case and accents, in the sessions that `user` can reach."""
     results = SearchResults()
@@ -55,6 +66,9 @@ def search_content(*, user: User, query: SearchQuery) -> SearchResults:
     # Evaluated, so that the planner knows which share of each table is reachable.
     reachable_ids = list_reachable_session_ids(user).filter(_match(session_id=query.session_id))
     session_ids = list(reachable_ids)
+    if not session_ids:
+        return results
+    is_reachable = Q(IsAnyOf("session_id", session_ids))
     period = _match(created_at__gte=query.created_from, created_at__lt=query.created_to)
     person_id = query.person_id
 
@@ -64,10 +78,10 @@ def search_content(*, user: User, query: SearchQuery) -> SearchResults:
 
     if query.includes(SearchKind.SESSIONS):
         results.sessions = find_page(
-            Session.objects.filter(_match(owner_id=person_id), id__in=session_ids)
+            Session.objects.filter(IsAnyOf("id", session_ids), _match(owner_id=person_id))
         )
     if query.includes(SearchKind.MESSAGES):
-        scope = _match(session_id__in=session_ids, author_id=person_id)
+        scope = is_reachable & _match(author_id=person_id)
         results.messages = search_messages(
             text=text, scope=scope, period=period, limit=query.limit, cursor=query.cursor
         )
@@ -77,12 +91,12 @@ def search_content(*, user: User, query: SearchQuery) -> SearchResults:
             Task.objects.filter(
                 _match(assignee_id=person_id) | _match(creator_id=person_id),
                 _match(status__in=query.status or None, priority__in=query.priority or None),
-                session_id__in=session_ids,
+                is_reachable,
             )
         )
     if query.includes(SearchKind.FILES):
         results.files = find_page(
-            FileItem.objects.filter(_match(uploader_id=person_id), session_id__in=session_ids)
+            FileItem.objects.filter(is_reachable, _match(uploader_id=person_id))
         )
     return results
 

@@ -12,7 +12,9 @@ INDEXES = {
         "chat_message USING gin "
         f"(string_to_array(regexp_replace(search_text, '[a-z0-9 ]+', '', 'g'), NULL)) {GIN_OPTIONS}"
     ),
+    "task_recency": "tasks_task (created_at, id)",
     "task_trigrams": f"tasks_task USING gin (search_text gin_trgm_ops) {GIN_OPTIONS}",
+    "fileitem_recency": "files_fileitem (created_at, id)",
     "fileitem_trigrams": f"files_fileitem USING gin (search_text gin_trgm_ops) {GIN_OPTIONS}",
 }
 

@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import CircleCheckBig from "lucide-react-native/icons/circle-check-big";
-import FileText from "lucide-react-native/icons/file-text";
 import { StyleSheet, View } from "react-native";
 
 import type { FileItem, Message, Task } from "../../api/types";
@@ -18,6 +17,7 @@ import { Touchable } from "../../ui/Touchable";
 import { toPlainText } from "../chat/text/plainText";
 import { useMentionNames } from "../chat/text/useMentionNames";
 import { UserAvatar } from "../common/UserAvatar";
+import { FileTile } from "../files/FileTile";
 import { STATUS_APPEARANCE } from "../tasks/taskLabels";
 import { DueTag, PriorityTag, StatusTag } from "../tasks/TaskTags";
 import { HighlightedText } from "./HighlightedText";
@@ -111,7 +111,7 @@ function FileHit({ file, query, sessionName, onPress }: RowProps & { file: FileI
         formatFileSize(file.sizeBytes),
         formatListTimestamp(file.createdAt),
       )}
-      leading={<IconTile icon={FileText} size={LEADING_SIZE} />}
+      leading={<FileTile file={file} size={LEADING_SIZE} />}
       onPress={onPress}
     />
   );
