@@ -46,3 +46,12 @@ def test_sessions_shared_with_the_account_are_published_to_the_new_member(events
 
     [update] = events.list_payloads(user, "session:update")
     assert update["sessionId"] == str(session.id)
+
+
+def test_guessing_codes_is_throttled(settings, time_machine):
+    time_machine.move_to("2027-03-12T09:00:00Z", tick=False)
+    settings.RATE_LIMITS = {**settings.RATE_LIMITS, "join_account": (1, 3600)}
+    account, user = UserFactory().account, UserFactory()
+    post_invite_code(user, "00000000")
+
+    assert post_invite_code(user, account.invite_code).status_code == 429

@@ -1,0 +1,87 @@
+from datetime import UTC, datetime, timedelta
+
+import pytest
+from django.db import connection
+from django.db.models import Q
+
+from testing.clients import capture_statements
+from testing.factories import SessionFactory
+from threadwork.chat.models import Message
+from threadwork.search import messages
+from threadwork.search.messages import search_messages
+
+pytestmark = pytest.mark.django_db
+
+START = datetime(2027, 3, 12, tzinfo=UTC)
+
+
+@pytest.fixture(autouse=True)
+def use_small_windows(monkeypatch):
+    monkeypatch.setattr(messages, "WINDOW_SIZES", [4])
+    monkeypatch.setattr(messages, "UNINDEXED_WINDOW_SIZES", [4, 8])
+
+
+def create_messages(bodies):
+    """Oldest first. Each time is shared by three messages, so that windows and pages split ties."""
+    session = SessionFactory()
+    return Message.objects.bulk_create(
+        Message(
+            session=session,
+            author=session.owner,
+            sequence=index + 1,
+            body=body,
+            created_at=START + timedelta(minutes=index // 3),
+        )
+        for index, body in enumerate(bodies)
+    )
+
+
+def search_page(text, cursor=None):
+    return search_messages(text=text, scope=Q(), period=Q(), limit=2, cursor=cursor)
+
+
+@pytest.mark.parametrize("text", ["launch", "q3", "预算", "🚀", "%_"])
+@pytest.mark.parametrize(
+    "match_indexes",
+    [range(30), range(5), range(25, 30), range(0, 30, 7), [0, 29], []],
+    ids=["all", "oldest", "newest", "sparse", "ends", "none"],
+)
+def test_pages_hold_every_match_once_in_order(text, match_indexes):
+    rows = create_messages([text if index in match_indexes else "other" for index in range(30)])
+    expected = sorted(
+        (rows[index] for index in match_indexes),
+        key=lambda message: (message.created_at, message.id),
+        reverse=True,
+    )
+
+    pages = [search_page(text)]
+    while pages[-1].next_cursor is not None:
+        pages.append(search_page(text, pages[-1].next_cursor))
+
+    assert [message for page in pages for message in page.results] == expected
+
+
+def test_common_query_is_answered_from_the_recent_window():
+    create_messages(["launch"] * 30)
+
+    with capture_statements() as statements:
+        search_page("launch")
+
+    assert not any("LIKE" in statement for statement in statements)
+
+
+@pytest.mark.parametrize(
+    ("text", "index_name"),
+    [("launch", "message_trigrams"), ("预算", "message_characters"), ("🚀", "message_characters")],
+)
+def test_query_that_is_common_only_in_old_messages_uses_a_text_index(text, index_name):
+    create_messages([text] * 200 + ["other"] * 2000)
+    with connection.cursor() as cursor:
+        cursor.execute("SELECT gin_clean_pending_list(%s); ANALYZE chat_message", [index_name])
+
+        with capture_statements() as statements:
+            search_page(text)
+
+        # The planner settings of the search last until the test's transaction ends.
+        cursor.execute(f"EXPLAIN {statements[-1]}")
+        assert f"Bitmap Index Scan on {index_name}" in str(cursor.fetchall())

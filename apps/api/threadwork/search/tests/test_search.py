@@ -1,0 +1,174 @@
+from datetime import UTC, datetime
+
+import pytest
+
+from testing.clients import create_client
+from testing.factories import (
+    FileItemFactory,
+    MessageFactory,
+    SessionFactory,
+    TaskFactory,
+    UserFactory,
+    create_participant,
+)
+from threadwork.sessions.models import Level
+
+pytestmark = pytest.mark.django_db
+
+KINDS = ["sessions", "messages", "tasks", "files"]
+
+
+def search(user, text, **parameters):
+    return create_client(user).get("/search", {"q": text, **parameters})
+
+
+def count_hits(user, text, **parameters):
+    results = search(user, text, **parameters).json()
+    return [len(results[kind]["results"]) for kind in KINDS]
+
+
+def create_one_of_each(text, **session_fields):
+    session = SessionFactory(name=text, **session_fields)
+    MessageFactory(session=session, body=text)
+    TaskFactory(session=session, title=text)
+    FileItemFactory(session=session, name=text)
+    return session
+
+
+@pytest.mark.parametrize(
+    ("text", "query"),
+    [
+        ("ÉCOLE", "ecole"),
+        ("ÉCOLE", "école"),
+        ("école", "E\u0301COLE"),
+        ("Relaunch", "launch"),
+        ("50% done", "50%"),
+        ("Отчёт 100%.pdf", "отчет 100%"),
+        ("Straße", "STRASSE"),
+        ("下周讨论预算", "预算"),
+        ("مَدْرَسَة", "مدرسة"),
+        ("Ship it 🚀", "🚀"),
+        ("Plan B", "b"),
+        ("Press kit", "  press \n kit "),
+        ("C:\\files", ":\\f"),
+    ],
+)
+def test_query_matches_each_kind(text, query):
+    session = create_one_of_each(text)
+
+    assert count_hits(session.owner, query) == [1, 1, 1, 1]
+
+
+@pytest.mark.parametrize(
+    ("text", "query"), [("500", "50%"), ("a-b", "a_b"), ("abc", "a.c"), ("école", "\u0301")]
+)
+def test_wildcards_and_bare_accents_match_nothing(text, query):
+    session = create_one_of_each(text)
+
+    assert count_hits(session.owner, query) == [0, 0, 0, 0]
+
+
+def test_unreachable_sessions_are_not_searched():
+    session, stranger = create_one_of_each("Launch"), SessionFactory().owner
+
+    assert count_hits(stranger, "launch") == [0, 0, 0, 0]
+    assert count_hits(stranger, "launch", sessionId=session.id) == [0, 0, 0, 0]
+
+
+def test_reader_searches_an_archived_session():
+    session = create_one_of_each("Launch", archived=True)
+
+    assert count_hits(create_participant(session, Level.READ), "launch") == [1, 1, 1, 1]
+
+
+def test_deleted_message_is_not_found():
+    message = MessageFactory(body="Launch")
+    create_client(message.author).delete(f"/messages/{message.id}")
+
+    assert count_hits(message.author, "launch") == [0, 0, 0, 0]
+
+
+def test_edited_message_is_found_by_its_new_text_only():
+    message = MessageFactory(body="Launch")
+    create_client(message.author).patch(f"/messages/{message.id}", {"body": "Budget"})
+
+    assert [count_hits(message.author, text)[1] for text in ("launch", "budget")] == [0, 1]
+
+
+@pytest.mark.parametrize(
+    ("parameters", "expected_counts"),
+    [
+        ({"kind": "files"}, [0, 0, 0, 1]),
+        ({"status": ["created", "wip"]}, [0, 0, 1, 0]),
+        ({"status": "blocked"}, [0, 0, 0, 0]),
+        ({"priority": "medium"}, [0, 0, 1, 0]),
+        ({"priority": "critical"}, [0, 0, 0, 0]),
+        ({"createdFrom": "2027-03-12T09:00:00Z"}, [1, 1, 1, 1]),
+        ({"createdFrom": "2027-03-12T09:00:01Z"}, [0, 0, 0, 0]),
+        ({"createdTo": "2027-03-12T09:00:01Z"}, [1, 1, 1, 1]),
+        ({"createdTo": "2027-03-12T09:00:00Z"}, [0, 0, 0, 0]),
+    ],
+)
+def test_filter_selects_hits(parameters, expected_counts, time_machine):
+    time_machine.move_to(datetime(2027, 3, 12, 9, tzinfo=UTC), tick=False)
+    session = create_one_of_each("Launch")
+
+    assert count_hits(session.owner, "launch", **parameters) == expected_counts
+
+
+def test_session_filter_excludes_other_sessions():
+    session = create_one_of_each("Launch")
+    create_one_of_each("Launch", owner=session.owner)
+
+    assert count_hits(session.owner, "launch", sessionId=session.id) == [1, 1, 1, 1]
+
+
+def test_person_filter_selects_authors_assignees_creators_and_uploaders():
+    session = create_one_of_each("Launch")
+    person = create_participant(session)
+    MessageFactory(session=session, body="Launch", author=person)
+    TaskFactory(session=session, title="Launch", assignee=person)
+    TaskFactory(session=session, title="Launch", creator=person)
+    FileItemFactory(session=session, name="Launch", uploader=person)
+
+    assert count_hits(session.owner, "launch", personId=person.id) == [0, 1, 2, 1]
+
+
+@pytest.mark.parametrize("kind", KINDS)
+def test_each_group_pages_newest_first(kind):
+    user = UserFactory()
+    create_one_of_each("Launch", owner=user)
+    create_one_of_each("Launch", owner=user)
+    first_page = search(user, "launch", limit=1).json()[kind]
+
+    second_page = search(user, "launch", kind=kind, cursor=first_page["nextCursor"]).json()[kind]
+
+    [newer], [older] = first_page["results"], second_page["results"]
+    assert newer["createdAt"] > older["createdAt"]
+    assert second_page["nextCursor"] is None
+
+
+@pytest.mark.parametrize(
+    ("text", "parameters", "field"),
+    [
+        (" ", {}, "q"),
+        ("a" * 201, {}, "q"),
+        ("a\x00", {}, "q"),
+        ("a", {"cursor": "abc"}, "kind"),
+        ("a", {"kind": "messages", "cursor": "abc"}, "cursor"),
+    ],
+)
+def test_invalid_parameter_is_reported_on_its_field(text, parameters, field):
+    response = search(SessionFactory().owner, text, **parameters)
+
+    assert list(response.json()["fieldErrors"]) == [field]
+
+
+def test_statement_count_does_not_depend_on_the_number_of_hits():
+    session = create_one_of_each("Launch")
+    MessageFactory(session=session, body="Launch", reply_to=MessageFactory(session=session))
+    initial_count = len(search(session.owner, "launch").statements)
+    create_one_of_each("Launch", owner=session.owner)
+    MessageFactory(session=session, body="Launch", reply_to=MessageFactory(session=session))
+
+    assert len(search(session.owner, "launch").statements) == initial_count
