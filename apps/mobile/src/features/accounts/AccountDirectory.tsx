@@ -4,6 +4,7 @@ import Ellipsis from "lucide-react-native/icons/ellipsis";
 import LogOut from "lucide-react-native/icons/log-out";
 import Plus from "lucide-react-native/icons/plus";
 import SearchX from "lucide-react-native/icons/search-x";
+import Tags from "lucide-react-native/icons/tags";
 import Users from "lucide-react-native/icons/users";
 import { StyleSheet } from "react-native";
 
@@ -107,13 +108,14 @@ export function AccountDirectory({ account, members, teams, searchText }: Accoun
   const footer = (
     <>
       <Divider style={styles.divider} />
-      <ListRow
+      <ListRow icon={Tags} title="Labels" hasChevron onPress={() => navigation.navigate("Labels", { accountId: account.id })} />
+      {!account.isPersonal && <ListRow
         icon={LogOut}
         title="Leave account"
         isDestructive
         isDisabled={isOffline}
         onPress={() => void leave()}
-      />
+      />}
     </>
   );
 
@@ -142,7 +144,7 @@ export function AccountDirectory({ account, members, teams, searchText }: Accoun
         />
       )}
       ListHeaderComponent={isSearching ? null : header}
-      ListFooterComponent={isSearching || account.isPersonal ? null : footer}
+      ListFooterComponent={isSearching ? null : footer}
       ListEmptyComponent={
         <EmptyState icon={SearchX} title="No one by that name" message="Try part of the name." />
       }

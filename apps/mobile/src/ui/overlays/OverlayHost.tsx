@@ -9,9 +9,10 @@ export function OverlayHost() {
   const toast = useToastStore((state) => state.toast);
   return (
     <>
-      {overlays.map((overlay, index) => (
-        <SheetFrame key={overlay.id} overlay={overlay} isTopmost={index === overlays.length - 1} />
-      ))}
+      {overlays.map((overlay, index) => {
+        const { id, Frame = SheetFrame } = overlay;
+        return <Frame key={id} overlay={overlay} isTopmost={index === overlays.length - 1} />;
+      })}
       {toast && <Toast toast={toast} />}
     </>
   );

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { ComponentType, ReactNode } from "react";
 import { Keyboard } from "react-native";
 import { create } from "zustand";
 
@@ -9,6 +9,8 @@ export interface Overlay {
   label: string;
   /** Fills the screen instead of fitting the content. */
   isFullHeight?: boolean;
+  /** Draws the overlay around `content`. The default is a bottom sheet. */
+  Frame?: ComponentType<{ overlay: Overlay; isTopmost: boolean }>;
   /** Called when the user asks to close the sheet. Without it, the sheet simply closes. */
   onDismiss?: () => void;
   /** Called once, after the closing animation. */
@@ -76,7 +78,7 @@ export function dismissAllOverlays(): void {
  * undefined if the user dismissed it.
  */
 export function presentOverlay<Result>(
-  options: Pick<Overlay, "label" | "isFullHeight">,
+  options: Pick<Overlay, "label" | "isFullHeight" | "Frame">,
   renderContent: (close: (result?: Result) => void) => ReactNode,
 ): Promise<Result | undefined> {
   const id = createOverlayId();
