@@ -115,6 +115,9 @@ def _apply_fields(write: SessionWrite, task: Task, fields: dict[str, Any]) -> Ta
     for name, value in fields.items():
         setattr(task, name, value)
     _validate_due_date(task)
+    if task.due_all_day != previous.due_all_day:
+        # A date and an instant can share one `due_at`, so the reminder job cannot see this change.
+        task.reminded_due_at = None
     apply_approval_rules(write, previous=previous, task=task)
     if task.status != previous.status:
         task.completed_at = timezone.now() if task.status == TaskStatus.COMPLETED else None

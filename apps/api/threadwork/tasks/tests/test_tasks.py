@@ -1,3 +1,4 @@
+from datetime import UTC, datetime
 from uuid import uuid4
 
 import pytest
@@ -172,6 +173,15 @@ def test_clearing_the_due_date_clears_all_day():
     patch_task(task, dueAt="2027-03-12T00:00:00Z", dueAllDay=True)
 
     assert patch_task(task, dueAt=None).json()["dueAllDay"] is False
+
+
+def test_switching_to_a_date_only_due_date_resets_the_reminder():
+    midnight = datetime(2027, 3, 12, tzinfo=UTC)
+    task = TaskFactory(due_at=midnight, reminded_due_at=midnight)
+
+    patch_task(task, dueAllDay=True)
+
+    assert Task.objects.get().reminded_due_at is None
 
 
 def test_completed_at_is_set_only_while_completed():

@@ -10,6 +10,8 @@ import {
   USER_ID,
 } from "../../../test/factories";
 import { renderRoute } from "../../../test/renderApp";
+// Loads every screen before the first test's timeout starts.
+import "../../navigation/RootStack";
 
 const TASKS_PATH = `/sessions/${SESSION_ID}/tasks`;
 

@@ -63,11 +63,9 @@ export function Board({ sessionId, filters, canEdit, onAdd }: BoardProps) {
   );
 
   return (
-    <View style={styles.fill}>
-      <GestureDetector gesture={gesture}>
+    <GestureDetector gesture={gesture}>
+      <View collapsable={false} style={styles.fill}>
         <View
-          collapsable={false}
-          testID="board-columns"
           onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
           style={styles.fill}
         >
@@ -99,15 +97,15 @@ export function Board({ sessionId, filters, canEdit, onAdd }: BoardProps) {
             ))}
           </Animated.ScrollView>
         </View>
-      </GestureDetector>
-      <BoardStatusBar
-        columns={visibleColumns}
-        columnWidth={columnWidth}
-        drag={drag}
-        onPress={showColumn}
-      />
-      {liftedTask && <LiftedCard task={liftedTask} drag={drag} size={size} />}
-    </View>
+        <BoardStatusBar
+          columns={visibleColumns}
+          columnWidth={columnWidth}
+          drag={drag}
+          onPress={showColumn}
+        />
+        {liftedTask && <LiftedCard task={liftedTask} drag={drag} size={size} />}
+      </View>
+    </GestureDetector>
   );
 }
 

@@ -112,7 +112,14 @@ function StatusButton({ status, taskCount, isCurrent, drag, onPress }: StatusBut
 }
 
 const useStyles = createStyles(({ colors, radius }) => ({
-  bar: { flexDirection: "row", gap: spacing.xs, paddingTop: 10, paddingHorizontal: spacing.sm },
+  // Above the lifted card, which must not hide the drop targets.
+  bar: {
+    zIndex: 1,
+    flexDirection: "row",
+    gap: spacing.xs,
+    paddingTop: 10,
+    paddingHorizontal: spacing.sm,
+  },
   button: {
     flex: 1,
     alignItems: "center",

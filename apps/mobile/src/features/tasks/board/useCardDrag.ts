@@ -105,8 +105,9 @@ export function useCardDrag({ drag, size, isEnabled, showColumn, onDrop }: CardD
   });
 
   const gesture = Gesture.Pan()
-    .withTestId("card-drag")
     .enabled(isEnabled)
+    // A drag starts on the columns only, so a slow tap on the status bar stays a tap.
+    .hitSlop({ top: 0, height: size.height })
     .maxPointers(1)
     .activateAfterLongPress(LONG_PRESS_MS)
     .onStart(({ x, y }) => {
