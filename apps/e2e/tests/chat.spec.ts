@@ -1,0 +1,139 @@
+import { expect, getSessionLink, goOffline, goOnline, longPress, test } from "../support";
+
+async function createSharedSession(createUser, level = "edit", fields = {}) {
+  const ann = await createUser("Ann Lee");
+  const gael = await createUser("Gaël Roux");
+  await gael.joinAccount(ann);
+  const session = await ann.createSession("Q3 Launch", fields);
+  await ann.shareSession(session, gael, level);
+  return { ann, gael, session, link: getSessionLink(session) };
+}
+
+function getInput(page) {
+  return page.getByRole("textbox", { name: "Message" });
+}
+
+function getMessage(page, text) {
+  return page.getByTestId("message").filter({ hasText: text });
+}
+
+async function sendMessage(page, text) {
+  await getInput(page).fill(text);
+  await page.getByRole("button", { name: "Send" }).click();
+}
+
+async function chooseAction(page, text, name) {
+  await longPress(getMessage(page, text).getByText(text));
+  await page.getByRole("dialog").getByRole("button", { name, exact: true }).click();
+}
+
+test("two people chat live", async ({ createUser, openApp }) => {
+  const { ann, gael, link } = await createSharedSession(createUser);
+  const annPage = await openApp(ann, { link });
+  const gaelPage = await openApp(gael, { link });
+  await expect(gaelPage.getByText("No messages yet")).toBeVisible();
+
+  await getInput(annPage).fill("Can we lock pricing?");
+  await expect(gaelPage.getByText("Ann is typing…")).toBeVisible();
+  await annPage.getByRole("button", { name: "Send" }).click();
+  await chooseAction(gaelPage, "Can we lock pricing?", "React with 👍");
+  await chooseAction(gaelPage, "Can we lock pricing?", "Reply");
+  await sendMessage(gaelPage, "Yes, on Friday");
+
+  await expect(annPage.getByRole("button", { name: "👍 1 reaction" })).toBeVisible();
+  await expect(getMessage(annPage, "Yes, on Friday")).toContainText("Can we lock pricing?");
+});
+
+test("a message sent offline survives a reload and is delivered once", async ({
+  createUser,
+  openApp,
+}) => {
+  const { ann, session, link } = await createSharedSession(createUser);
+  await ann.sendMessage(session, "Before the tunnel");
+  const page = await openApp(ann, { link });
+  await expect(getMessage(page, "Before the tunnel")).toBeVisible();
+  await page.waitForFunction(() => JSON.stringify(localStorage).includes("syncedRevision"));
+
+  await goOffline(page);
+  await sendMessage(page, "Inside the tunnel");
+  await expect(getMessage(page, "Inside the tunnel")).toContainText("Sending…");
+  await page.reload();
+  await expect(getMessage(page, "Before the tunnel")).toBeVisible();
+  await expect(getMessage(page, "Inside the tunnel")).toContainText("Sending…");
+  await goOnline(page);
+
+  await expect(page.getByText("Sending…")).toBeHidden();
+  await expect(getMessage(page, "Inside the tunnel")).toHaveCount(1);
+  const { results } = await ann.api.get(`/sessions/${session.id}/messages`);
+  expect(results.map(({ body }) => body)).toEqual(["Inside the tunnel", "Before the tunnel"]);
+});
+
+test("an edit and a deletion reach the other person", async ({ createUser, openApp }) => {
+  const { ann, gael, session, link } = await createSharedSession(createUser);
+  await ann.sendMessage(session, "Launch on Monday");
+  const annPage = await openApp(ann, { link });
+  const gaelPage = await openApp(gael, { link });
+
+  await chooseAction(annPage, "Launch on Monday", "Edit");
+  await expect(getInput(annPage)).toHaveValue("Launch on Monday");
+  await getInput(annPage).fill("Launch on Tuesday");
+  await annPage.getByRole("button", { name: "Save message" }).click();
+  await expect(getMessage(gaelPage, "Launch on Tuesday")).toContainText("(edited)");
+
+  await chooseAction(annPage, "Launch on Tuesday", "Delete");
+  const confirmation = annPage.getByRole("dialog", { name: "Delete this message?" });
+  await confirmation.getByRole("button", { name: "Delete" }).click();
+  await expect(getMessage(gaelPage, "This message was deleted")).toBeVisible();
+  await expect(getMessage(gaelPage, "Launch on Tuesday")).toBeHidden();
+});
+
+test("a picked mention leads from Mentions to its message", async ({ createUser, openApp }) => {
+  const { ann, gael, link } = await createSharedSession(createUser);
+  const annPage = await openApp(ann, { link });
+
+  await getInput(annPage).pressSequentially("Thanks @gael");
+  await annPage.getByRole("button", { name: "Mention Gaël Roux" }).click();
+  await annPage.keyboard.type("for the deck");
+  await annPage.getByRole("button", { name: "Send" }).click();
+  const gaelPage = await openApp(gael, { link });
+  await gaelPage.getByRole("tab", { name: "Mentions" }).click();
+  await gaelPage.getByRole("button", { name: "Thanks @Gaël Roux for the deck" }).click();
+
+  await expect(gaelPage.getByTestId("highlighted-message")).toContainText("for the deck");
+  await expect(gaelPage.getByTestId("highlighted-message")).toBeInViewport();
+});
+
+test("a message link opens history that scrolls both ways", async ({ createUser, openApp }) => {
+  const { ann, session } = await createSharedSession(createUser);
+  const messages = [];
+  for (let number = 1; number <= 120; number += 1) {
+    messages.push(await ann.sendMessage(session, `Note ${number}.`));
+  }
+  const page = await openApp(ann, { link: getSessionLink(session, { message: messages[49].id }) });
+  async function scrollTo(text, distance) {
+    await expect(async () => {
+      await page.mouse.move(200, 400);
+      await page.mouse.wheel(0, distance);
+      await expect(getMessage(page, text)).toBeInViewport({ timeout: 200 });
+    }).toPass({ intervals: [0] });
+  }
+
+  await expect(page.getByTestId("highlighted-message")).toContainText("Note 50.");
+  await expect(page.getByTestId("highlighted-message")).toBeInViewport();
+  await scrollTo("Note 80.", 300);
+  await scrollTo("Note 1.", -600);
+  await sendMessage(page, "Back at the end");
+
+  await expect(getMessage(page, "Back at the end")).toBeInViewport();
+  await expect(getMessage(page, "Note 120.")).toBeInViewport();
+});
+
+test("the + menu of a Chat Session offers only Checklist", async ({ createUser, openApp }) => {
+  const { ann, link } = await createSharedSession(createUser, "edit", { type: "chat" });
+  const page = await openApp(ann, { link });
+
+  await page.getByRole("button", { name: "Add to session" }).click();
+
+  const items = page.getByRole("dialog").getByRole("button", { name: /^(Task|Event|Checklist)$/ });
+  await expect(items).toHaveText([/Checklist/]);
+});
