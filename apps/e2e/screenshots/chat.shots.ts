@@ -74,6 +74,12 @@ defineScene("chat-linked-message", LAUNCH, async (page) => {
   await expect(page.getByTestId("highlighted-message")).toBeInViewport();
 });
 
+defineScene("chat-pinned", LAUNCH, async (page) => {
+  await page.getByRole("button", { name: "Session menu" }).click();
+  await page.getByRole("button", { name: "Pinned messages" }).click();
+  await expect(page.getByRole("button", { name: "Unpin" })).toHaveCount(2);
+});
+
 defineScene("chat-loading", { ...LAUNCH, hold: "/sessions/:id/messages" }, async (page) => {
   await expect(getInput(page)).toBeVisible();
 });
@@ -84,7 +90,7 @@ defineScene("chat-error", { ...LAUNCH, fail: "/sessions/:id/messages" }, async (
 
 defineScene("chat-empty", NEW_USER, async (page, user) => {
   await openNewSession(page, user);
-  await expect(page.getByText("No messages yet")).toBeVisible();
+  await expect(page.getByRole("heading", { name: "No messages yet" })).toBeVisible();
 });
 
 defineScene("chat-offline-formatting", NEW_USER, async (page, user) => {

@@ -1,4 +1,12 @@
-import { expect, getSessionLink, goOffline, goOnline, longPress, test } from "../support";
+import {
+  expect,
+  getSessionLink,
+  goOffline,
+  goOnline,
+  launchApp,
+  longPress,
+  test,
+} from "../support";
 
 async function createSharedSession(createUser, level = "edit", fields = {}) {
   const ann = await createUser("Ann Lee");
@@ -31,7 +39,7 @@ test("two people chat live", async ({ createUser, openApp }) => {
   const { ann, gael, link } = await createSharedSession(createUser);
   const annPage = await openApp(ann, { link });
   const gaelPage = await openApp(gael, { link });
-  await expect(gaelPage.getByText("No messages yet")).toBeVisible();
+  await expect(gaelPage.getByRole("heading", { name: "No messages yet" })).toBeVisible();
 
   await getInput(annPage).fill("Can we lock pricing?");
   await expect(gaelPage.getByText("Ann is typing…")).toBeVisible();
@@ -57,7 +65,7 @@ test("a message sent offline survives a reload and is delivered once", async ({
   await goOffline(page);
   await sendMessage(page, "Inside the tunnel");
   await expect(getMessage(page, "Inside the tunnel")).toContainText("Sending…");
-  await page.reload();
+  await launchApp(page, link);
   await expect(getMessage(page, "Before the tunnel")).toBeVisible();
   await expect(getMessage(page, "Inside the tunnel")).toContainText("Sending…");
   await goOnline(page);

@@ -12,7 +12,11 @@ from threadwork.chat.serializers import MessageSerializer, SessionReadSerializer
 from threadwork.core.errors import ApplicationError
 from threadwork.core.realtime import publish_event
 from threadwork.notifications.models import NotificationKind, RefKind
-from threadwork.notifications.services import create_notifications, publish_feed_update
+from threadwork.notifications.services import (
+    create_notifications,
+    mark_mentions_read,
+    publish_feed_update,
+)
 from threadwork.sessions.access import get_session
 from threadwork.sessions.models import Level
 from threadwork.sessions.writes import SessionWrite
@@ -101,6 +105,12 @@ def mark_read(*, user: User, session_id: UUID, sequence: int) -> ReadMarker:
     marker, _ = ReadMarker.objects.select_for_update().get_or_create(session=session, user=user)
     sequence = min(sequence, session.last_sequence)
     if sequence > marker.sequence:
+        mentions = Message.objects.filter(
+            session=session,
+            sequence__range=(marker.sequence + 1, sequence),
+            mentions__contains=[user.id],
+        )
+        mark_mentions_read(user=user, message_ids=mentions.values_list("id", flat=True))
         marker.sequence = sequence
         marker.save(update_fields=["sequence"])
         publish_event("session:read", SessionReadSerializer.serialize(marker), user_ids=[user.id])

@@ -1,0 +1,92 @@
+import pytest
+from django.utils import timezone
+
+from testing.clients import create_client
+from testing.factories import MessageFactory, TaskFactory, UserFactory, create_participant
+from threadwork.sessions.models import Level
+from threadwork.tasks.services import create_task
+
+pytestmark = pytest.mark.django_db
+
+for_each_list = pytest.mark.parametrize(
+    "route",
+    [
+        "/sessions/{message.session_id}/mentions",
+        "/sessions/{message.session_id}/pins",
+        "/messages/{message.id}/replies",
+    ],
+)
+
+
+def create_listed_messages(message, user, count):
+    """Messages that are in all three lists: pinned replies to `message` that mention `user`."""
+    return MessageFactory.create_batch(
+        count,
+        session=message.session,
+        reply_to=message,
+        mentions=[user.id],
+        pinned_at=timezone.now(),
+    )
+
+
+def list_ids(page):
+    return [message["id"] for message in page["results"]]
+
+
+@for_each_list
+def test_reader_pages_through_only_the_matching_messages_newest_first(route):
+    message = MessageFactory(session__archived=True)
+    reader = create_participant(message.session, Level.READ)
+    listed = create_listed_messages(message, reader, 3)
+    MessageFactory(session=message.session, mentions=[message.session.owner_id])
+    create_listed_messages(MessageFactory(), reader, 1)
+    client, path = create_client(reader), route.format(message=message)
+
+    first_page = client.get(path, {"limit": 2}).json()
+    last_page = client.get(path, {"limit": 2, "cursor": first_page["nextCursor"]}).json()
+
+    assert list_ids(first_page) + list_ids(last_page) == [str(row.id) for row in listed[::-1]]
+    assert last_page["nextCursor"] is None
+
+
+@for_each_list
+def test_statement_count_does_not_grow_with_the_list(route):
+    message = TaskFactory().message
+    owner = message.session.owner
+    client, path = create_client(owner), route.format(message=message)
+    create_listed_messages(message, owner, 1)
+    short_response = client.get(path)
+    create_listed_messages(message, owner, 10)
+
+    long_response = client.get(path)
+
+    assert len(long_response.statements) == len(short_response.statements) <= 5
+
+
+@for_each_list
+def test_list_is_not_found_without_access(route):
+    response = create_client(UserFactory()).get(route.format(message=MessageFactory()))
+
+    assert response.status_code == 404
+
+
+@pytest.mark.parametrize(
+    ("deleted_path", "expected_count"),
+    [(None, 1), ("/messages/{task.message_id}", 1), ("/tasks/{task.id}", 0)],
+)
+def test_page_has_the_task_made_from_its_message_until_the_task_is_deleted(
+    deleted_path, expected_count
+):
+    source = MessageFactory()
+    owner = source.session.owner
+    task = create_task(
+        user=owner, session_id=source.session_id, title="Deck", source_message_id=source.id
+    )
+    client = create_client(owner)
+    if deleted_path:
+        client.delete(deleted_path.format(task=task))
+
+    page = client.get(f"/sessions/{source.session_id}/messages", {"beforeSequence": 2}).json()
+
+    assert list_ids(page) == [str(source.id)]
+    assert len(page["tasks"]) == expected_count
