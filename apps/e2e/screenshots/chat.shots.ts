@@ -4,8 +4,8 @@ import {
   getSessionLink,
   goOffline,
   goOnline,
+  launchApp,
   longPress,
-  openLink,
 } from "../support";
 
 const LAUNCH = { user: "Ana", session: "Q3 Launch" };
@@ -28,7 +28,7 @@ async function openActions(page, text) {
 async function openNewSession(page, user, bodies = []) {
   const session = await user.createSession("Spring campaign for the northern region and partners");
   for (const body of bodies) await user.sendMessage(session, body);
-  await openLink(page, getSessionLink(session));
+  await launchApp(page, getSessionLink(session));
   await expect(getInput(page)).toBeVisible();
   return session;
 }

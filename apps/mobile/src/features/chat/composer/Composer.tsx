@@ -137,10 +137,12 @@ const useStyles = createStyles(({ colors, radius, spacing, typography }) => ({
   placeholder: { position: "absolute", left: spacing.lg, right: spacing.xs, pointerEvents: "none" },
   input: {
     ...typography.row,
-    minHeight: MIN_TOUCH_SIZE,
+    // A margin keeps scrolled text off the capsule's edge.
+    marginVertical: spacing.xs,
+    minHeight: MIN_TOUCH_SIZE - 2 * spacing.xs,
     maxHeight: MAX_INPUT_HEIGHT,
-    paddingTop: 11,
-    paddingBottom: 11,
+    paddingTop: 7,
+    paddingBottom: 7,
     paddingLeft: spacing.lg,
     paddingRight: spacing.sm,
     color: colors.text,

@@ -1,4 +1,4 @@
-import { useEffect, useImperativeHandle, useMemo, useRef, useState, type Ref } from "react";
+import { useImperativeHandle, useMemo, useRef, useState, type Ref } from "react";
 import { StyleSheet, View } from "react-native";
 import type { FlatList } from "react-native-gesture-handler";
 import { disableMaintenanceNotice, GiftedChat } from "react-native-gifted-chat";
@@ -21,6 +21,7 @@ disableMaintenanceNotice();
 /** Within this distance of the end, the latest message is on screen and new ones scroll in. */
 const LATEST_DISTANCE = 80;
 const LOAD_NEWER_DISTANCE = 400;
+const NO_ENTRIES: OutboxEntry[] = [];
 
 export interface MessageListHandle {
   showLatest: () => void;
@@ -40,27 +41,21 @@ export function MessageList(props: MessageListProps) {
   const { ref, sessionId, history, entries, targetId, isActive, onLeaveTarget } = props;
   const { messages, hasNewer, loadNewer } = history;
   const { userId } = useClient();
+  const unsentEntries = hasNewer ? NO_ENTRIES : entries;
   const listRef = useRef<FlatList<Row>>(null!);
   const [isNearEnd, setIsNearEnd] = useState(true);
-  const [isPositioned, setIsPositioned] = useState(targetId === undefined);
+  // The list is inverted: index 0 is the newest row.
+  const targetPosition = messages.findIndex((message) => message.id === targetId);
+  const targetIndex =
+    targetPosition < 0 ? undefined : messages.length + unsentEntries.length - 1 - targetPosition;
+  const { isPositioned, isHighlighted, targetListProps } = useTargetScroll(listRef, targetIndex);
   const isAtLatest = isPositioned && isNearEnd && !hasNewer;
   const firstUnreadId = useReadMarker({ sessionId, messages, isActive, isAtLatest });
 
   const rows = useMemo(
-    () =>
-      buildRows({ messages, entries: hasNewer ? [] : entries, userId, firstUnreadId }).reverse(),
-    [entries, firstUnreadId, hasNewer, messages, userId],
+    () => buildRows({ messages, entries: unsentEntries, userId, firstUnreadId }).reverse(),
+    [firstUnreadId, messages, unsentEntries, userId],
   );
-  const target = useTargetScroll(
-    listRef,
-    rows.findIndex((row) => row._id === targetId),
-  );
-  // The scroll event of the jump to the target must arrive before the position is trusted.
-  useEffect(() => {
-    if (!target.isPositioned) return;
-    const timer = setTimeout(() => setIsPositioned(true), 200);
-    return () => clearTimeout(timer);
-  }, [target.isPositioned]);
 
   function showLatest() {
     if (hasNewer) onLeaveTarget();
@@ -76,7 +71,7 @@ export function MessageList(props: MessageListProps) {
         isDayAnimationEnabled={false}
         renderDay={({ createdAt }) => <DayDivider time={Number(createdAt)} />}
         renderMessage={({ currentMessage: row }) => (
-          <ConversationRow row={row} isHighlighted={target.isHighlighted && row._id === targetId} />
+          <ConversationRow row={row} isHighlighted={isHighlighted && row._id === targetId} />
         )}
         renderLoadEarlier={() => (
           <PageStatus query={history.olderQuery} failureMessage="Earlier messages didn't load." />
@@ -105,8 +100,7 @@ export function MessageList(props: MessageListProps) {
             minIndexForVisible: 0,
             autoscrollToTopThreshold: isAtLatest ? LATEST_DISTANCE : undefined,
           },
-          onContentSizeChange: target.onContentSizeChange,
-          onScrollToIndexFailed: target.onScrollToIndexFailed,
+          ...targetListProps,
           onScroll({ contentOffset }) {
             setIsNearEnd(contentOffset.y <= LATEST_DISTANCE);
             if (isPositioned && contentOffset.y <= LOAD_NEWER_DISTANCE) loadNewer();

@@ -3,38 +3,51 @@ import type { FlatList } from "react-native-gesture-handler";
 
 import type { Row } from "./rows";
 
-/** Rows report their layout after the list does. */
+/** Rows report their layout after the list does, and a scroll is reported after it was requested. */
 const LAYOUT_DELAY_MS = 80;
+const SCROLL_EVENT_DELAY_MS = 200;
 const HIGHLIGHT_DURATION_MS = 4_000;
 
+type Phase = "mounting" | "measuring" | "scrolling" | "highlighting" | "done";
+
 /** Centers the row at `targetIndex` once it has been measured, and highlights it for a while. */
-export function useTargetScroll(listRef: RefObject<FlatList<Row> | null>, targetIndex: number) {
-  const [phase, setPhase] = useState<"measuring" | "scrolling" | "highlighted" | "done">(
-    targetIndex < 0 ? "done" : "measuring",
-  );
-  const [attemptCount, setAttemptCount] = useState(0);
+export function useTargetScroll(
+  listRef: RefObject<FlatList<Row>>,
+  targetIndex: number | undefined,
+) {
+  const [phase, setPhase] = useState<Phase>(targetIndex === undefined ? "done" : "mounting");
+  const [failureCount, setFailureCount] = useState(0);
 
   useEffect(() => {
-    if (phase === "highlighted") {
-      const timer = setTimeout(() => setPhase("done"), HIGHLIGHT_DURATION_MS);
-      return () => clearTimeout(timer);
+    if (targetIndex === undefined) return;
+    const options = { index: targetIndex, viewPosition: 0.5, animated: false };
+    function scrollToTarget() {
+      setPhase("scrolling");
+      listRef.current?.scrollToIndex(options);
     }
-    if (phase !== "scrolling" || targetIndex < 0) return;
-    const timer = setTimeout(() => {
-      setPhase("highlighted");
-      listRef.current?.scrollToIndex({ index: targetIndex, viewPosition: 0.5, animated: false });
-    }, LAYOUT_DELAY_MS);
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    if (phase === "measuring") {
+      timer = setTimeout(scrollToTarget, LAYOUT_DELAY_MS);
+    } else if (phase === "scrolling") {
+      timer = setTimeout(() => setPhase("highlighting"), SCROLL_EVENT_DELAY_MS);
+    } else if (phase === "highlighting") {
+      timer = setTimeout(() => setPhase("done"), HIGHLIGHT_DURATION_MS);
+    }
     return () => clearTimeout(timer);
-  }, [attemptCount, listRef, phase, targetIndex]);
+  }, [failureCount, listRef, phase, targetIndex]);
 
   return {
-    isPositioned: phase === "highlighted" || phase === "done",
+    /** Until then, the scroll offset says nothing about what the user has seen. */
+    isPositioned: phase === "highlighting" || phase === "done",
     isHighlighted: phase !== "done",
-    onContentSizeChange: () =>
-      setPhase((current) => (current === "measuring" ? "scrolling" : current)),
-    onScrollToIndexFailed() {
-      setPhase("scrolling");
-      setAttemptCount((count) => count + 1);
+    targetListProps: {
+      onContentSizeChange() {
+        setPhase((current) => (current === "mounting" ? "measuring" : current));
+      },
+      onScrollToIndexFailed() {
+        setPhase("measuring");
+        setFailureCount((count) => count + 1);
+      },
     },
   };
 }

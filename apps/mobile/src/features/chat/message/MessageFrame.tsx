@@ -63,7 +63,7 @@ const useStyles = createStyles(({ spacing, tones }) => ({
     paddingVertical: 2,
     paddingHorizontal: spacing.gutter,
   },
-  firstRow: { marginTop: spacing.sm },
+  firstRow: { marginTop: spacing.xs, paddingTop: 6 },
   highlighted: { backgroundColor: tones.warning.background },
   gutter: { width: 46, minHeight: 0, paddingTop: 2, justifyContent: "flex-start" },
   content: { flex: 1 },

@@ -33,7 +33,7 @@ export function MessageLinkRow({ message, onPress, action }: MessageLinkRowProps
           )}
         </View>
       </Touchable>
-      {action}
+      {action && <View style={styles.action}>{action}</View>}
     </View>
   );
 }
@@ -48,4 +48,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
   },
   content: { flex: 1 },
+  action: { paddingRight: spacing.xs },
 });
