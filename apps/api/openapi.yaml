@@ -3426,9 +3426,15 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/AccessRequest'
+        users:
+          type: array
+          items:
+            $ref: '#/components/schemas/User'
+          description: The requesters.
       required:
       - nextCursor
       - results
+      - users
     AccessRequestState:
       enum:
       - pending

@@ -26,8 +26,11 @@ from threadwork.sharing.serializers import (
 
 def _create_page_response(request: Request, access_requests: QuerySet[AccessRequest]) -> Response:
     query = PageQuerySerializer.parse(request.query_params)
-    page = paginate(access_requests, ordering=["-created_at", "-id"], **query)
-    return Response(AccessRequestPageSerializer.serialize(page))
+    page = paginate(
+        access_requests.select_related("user"), ordering=["-created_at", "-id"], **query
+    )
+    users = {access_request.user for access_request in page.results}
+    return Response(AccessRequestPageSerializer.serialize({**vars(page), "users": users}))
 
 
 class PendingRequestListView(SignedInView):

@@ -1,5 +1,6 @@
 from rest_framework import serializers
 
+from threadwork.accounts.serializers import UserSerializer
 from threadwork.core import limits
 from threadwork.core.fields import TextField
 from threadwork.core.serializers import InputSerializer, OutputSerializer, PageSerializer
@@ -52,6 +53,7 @@ class AccessDecisionSerializer(InputSerializer):
 
 class AccessRequestPageSerializer(PageSerializer):
     results = AccessRequestSerializer(many=True)
+    users = UserSerializer(many=True, help_text="The requesters.")
 
 
 class OwnAccessRequestSerializer(OutputSerializer):

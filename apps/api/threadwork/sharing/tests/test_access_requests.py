@@ -39,6 +39,15 @@ def test_request_reaches_the_owner(events):
     assert events.list_names(session.owner) == ["access-request:update", "notification:new"]
 
 
+def test_list_names_the_requesters():
+    session = SessionFactory()
+    request_access(UserFactory(display_name="Cam"), session.id)
+
+    page = create_client(session.owner).get(f"/sessions/{session.id}/access-requests").json()
+
+    assert [user["displayName"] for user in page["users"]] == ["Cam"]
+
+
 @pytest.mark.parametrize("session_state", ["open", "archived", "nonexistent"])
 def test_stranger_cannot_tell_whether_the_session_exists(session_state):
     session, user = SessionFactory(archived=session_state == "archived"), UserFactory()

@@ -132,9 +132,9 @@ const useStyles = createStyles(({ colors, spacing }) => ({
   },
   lines: { flex: 1, gap: 1 },
   line: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
-  lastLine: { marginTop: spacing.xs },
+  lastLine: { alignItems: "flex-start", marginTop: spacing.xs },
   name: { flex: 1 },
   preview: { flex: 1, fontSize: 14 },
-  progress: { flexDirection: "row", alignItems: "center", gap: 6 },
+  progress: { flexDirection: "row", alignItems: "center", gap: 6, paddingVertical: 2 },
   progressBar: { width: 32 },
 }));

@@ -11,8 +11,8 @@ export const SESSION_STATUSES: Record<SessionStatus, { label: string; tone: Tone
 };
 
 export const SESSION_TYPES: Record<SessionType, { label: string; description: string }> = {
-  full: { label: "Full", description: "A chat with a task board, a calendar and files." },
-  chat: { label: "Chat", description: "A light space for messages, photos and checklists." },
+  full: { label: "Full", description: "Chat with tasks, a calendar and files." },
+  chat: { label: "Chat", description: "Just messages, photos and checklists." },
 };
 
 export const STATUS_VALUES = Object.keys(SESSION_STATUSES) as SessionStatus[];

@@ -39,6 +39,7 @@ export function GrantManager({ sessionId, people }: { sessionId: string; people:
   const { grants, targets } = query.data;
   const grantedIds = new Set(grants.map(({ targetId }) => targetId));
   const targetsById = new Map(targets.map((target) => [target.targetId, target]));
+  const levelsByUserId = new Map(people.map(({ id, level }) => [id, level]));
   const owner = people.find(({ level }) => level === "owner");
   const indirectPeople = people.filter((person) => person !== owner && !grantedIds.has(person.id));
 
@@ -52,7 +53,12 @@ export function GrantManager({ sessionId, people }: { sessionId: string; people:
           <SectionHeader title="Who has access" />
           {owner && <PersonRow person={owner} />}
           {grants.map((grant) => (
-            <GrantRow key={grant.id} grant={grant} target={targetsById.get(grant.targetId)} />
+            <GrantRow
+              key={grant.id}
+              grant={grant}
+              target={targetsById.get(grant.targetId)}
+              effectiveLevel={levelsByUserId.get(grant.targetId)}
+            />
           ))}
           {indirectPeople.length > 0 && (
             <SectionHeader title="Through a team or the account" count={indirectPeople.length} />

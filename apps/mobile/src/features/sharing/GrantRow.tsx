@@ -15,7 +15,7 @@ import { SheetBody } from "../../ui/overlays/SheetBody";
 import { showError } from "../common/showError";
 import { describeTarget, TargetAvatar } from "./grantTargets";
 import { toLevelOptions } from "./levelOptions";
-import { GRANT_LEVELS, LEVELS, listHigherLevels, type GrantLevel } from "./levels";
+import { GRANT_LEVELS, LEVELS, listHigherLevels, type GrantLevel, type Level } from "./levels";
 import { refetchAccess, type Grant, type GrantTarget } from "./useGrants";
 
 type GrantChange = GrantLevel | "remove";
@@ -57,8 +57,23 @@ function confirmRemoval(name: string): Promise<boolean> {
   });
 }
 
-/** `target` is undefined for a person from outside the account. */
-export function GrantRow({ grant, target }: { grant: Grant; target: GrantTarget | undefined }) {
+interface GrantRowProps {
+  grant: Grant;
+  /** Undefined for a person from outside the account. */
+  target: GrantTarget | undefined;
+  /** A person's highest level from all grants. */
+  effectiveLevel: Level | undefined;
+}
+
+function describeGrant({ grant, target, effectiveLevel }: GrantRowProps): string {
+  if (!target) return "From outside the account";
+  if (effectiveLevel && listHigherLevels(grant.level).some((level) => level === effectiveLevel)) {
+    return `Has ${LEVELS[effectiveLevel].label} through a team or the account`;
+  }
+  return describeTarget(target) ?? LEVELS[grant.level].description;
+}
+
+export function GrantRow({ grant, target, effectiveLevel }: GrantRowProps) {
   const client = useClient();
   const isOffline = useIsOffline();
   const { canManage } = usePermissions(grant.sessionId);
@@ -85,9 +100,7 @@ export function GrantRow({ grant, target }: { grant: Grant; target: GrantTarget 
   return (
     <ListRow
       title={name}
-      subtitle={
-        (target ? describeTarget(target) : "From outside the account") ?? LEVELS[level].description
-      }
+      subtitle={describeGrant({ grant, target, effectiveLevel })}
       leading={<TargetAvatar target={grant} />}
       trailingControl={
         <FilterChip

@@ -15,13 +15,14 @@ export function getOwnRequestKey(sessionId: string): unknown[] {
 
 /** The requests that the user can decide, across their sessions, newest first. */
 export function usePendingRequests() {
-  const { api } = useClient();
+  const { api, users } = useClient();
   return useQuery({
     queryKey: PENDING_REQUESTS_KEY,
     async queryFn(): Promise<AccessRequest[]> {
       const pages = await fetchAllPages((cursor) =>
         api.get("/access-requests", { query: { cursor } }),
       );
+      users.merge(pages.flatMap((page) => page.users));
       return pages.flatMap((page) => page.results);
     },
     // Archiving a session or inheriting one changes the list too.

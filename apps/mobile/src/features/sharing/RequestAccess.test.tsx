@@ -1,0 +1,37 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+
+import { createTestClient } from "../../../test/createTestClient";
+import { SESSION_ID } from "../../../test/factories";
+import { renderInScreen } from "../../../test/renderApp";
+import { RequestAccess } from "./RequestAccess";
+
+const REQUESTS_PATH = `/sessions/${SESSION_ID}/access-requests`;
+
+async function renderForStranger(state) {
+  const { client, server } = await createTestClient({ sessions: [] });
+  const request = state && { id: "first", level: "edit", state };
+  server.onGet(`${REQUESTS_PATH}/mine`).reply(200, { request });
+  await renderInScreen(<RequestAccess sessionId={SESSION_ID} />, { client });
+  return server;
+}
+
+test.each([
+  [null, "You need access"],
+  ["pending", "Request sent"],
+  ["denied", "Request denied"],
+  ["approved", "You need access"],
+])("a stranger whose last request is %s sees %j", async (state, expectedHeading) => {
+  await renderForStranger(state);
+
+  expect(await screen.findByText(expectedHeading)).toBeOnTheScreen();
+});
+
+test("a denied user can ask again", async () => {
+  const server = await renderForStranger("denied");
+  server.onPost(REQUESTS_PATH).reply(201, { id: "second", level: "read", state: "pending" });
+
+  fireEvent.press(await screen.findByRole("button", { name: "Ask again" }));
+  fireEvent.press(screen.getByRole("button", { name: "Request access" }));
+
+  expect(await screen.findByText("Request sent")).toBeOnTheScreen();
+});
