@@ -8,6 +8,7 @@ import { useShallow } from "zustand/react/shallow";
 import { useClient } from "../../client/hooks/useClient";
 import { EmptyState } from "../../ui/EmptyState";
 import { ListSkeleton } from "../../ui/ListSkeleton";
+import { TeamPrompt } from "../accounts/TeamPrompt";
 import { LoadState } from "../common/LoadState";
 import { hasFieldFilter, type SessionFilters } from "./sessionFilters";
 
@@ -68,6 +69,8 @@ export function SessionListPlaceholder({
       title={hasSessions ? "No active sessions" : "No sessions yet"}
       message="A session keeps a project's chat, tasks, calendar and files in one place."
       action={{ label: "Create a session", icon: Plus, onPress: onCreate }}
-    />
+    >
+      <TeamPrompt />
+    </EmptyState>
   );
 }

@@ -77,7 +77,7 @@ describe("session menu", () => {
 describe("session editor", () => {
   test.each([
     ["   ", "Give the session a name."],
-    ["x".repeat(81), /80 characters/],
+    ["x".repeat(81), "Too long by 1 character. The limit is 80."],
   ])("refuses the name %j on its field", async (name, expectedError) => {
     const { server } = await renderWithSessions(<SessionEditorScreen route={{}} />, []);
 
