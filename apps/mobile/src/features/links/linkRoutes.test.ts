@@ -31,13 +31,11 @@ test("a link to the open task keeps its screens", () => {
   expect(routes).toEqual(openRoutes);
 });
 
-test("a message opens in a new chat screen", () => {
+test("a message switches the open session to its chat", () => {
   const item = { kind: "message", id: "item" };
 
   const routes = buildLinkRoutes([tabsRoute, sessionRoute], { sessionId, item });
 
-  expect(routes).toEqual([
-    tabsRoute,
-    { name: "Session", params: { sessionId, messageId: "item" } },
-  ]);
+  const params = { sessionId, view: "chat", messageId: "item" };
+  expect(routes).toEqual([tabsRoute, { ...sessionRoute, params }]);
 });

@@ -12,7 +12,7 @@ export function getDestinationRoute({ sessionId, item }: Destination): Route {
     case undefined:
       return { name: "Session", params: { sessionId } };
     case "message":
-      return { name: "Session", params: { sessionId, messageId: item.id } };
+      return { name: "Session", params: { sessionId, view: "chat", messageId: item.id } };
     case "task":
       return { name: "Task", params: { sessionId, taskId: item.id } };
     case "event":
@@ -38,11 +38,10 @@ function showsRoute(openRoute: Route, { name, params = {} }: Route): boolean {
 export function buildLinkRoutes(openRoutes: Route[], destination: Destination): Route[] {
   const reuseRoute = (route: Route) => openRoutes.find((open) => showsRoute(open, route)) ?? route;
   const tabsRoute = reuseRoute({ name: "Home" });
-  const route = getDestinationRoute(destination);
-  // A new screen, because an open one may show another view or have scrolled past the message.
-  if (destination.item?.kind === "message") return [tabsRoute, route];
   const sessionRoute = reuseRoute(getDestinationRoute({ sessionId: destination.sessionId }));
-  return destination.item
-    ? [tabsRoute, sessionRoute, reuseRoute(route)]
-    : [tabsRoute, sessionRoute];
+  if (!destination.item) return [tabsRoute, sessionRoute];
+  const itemRoute = getDestinationRoute(destination);
+  return destination.item.kind === "message"
+    ? [tabsRoute, { ...sessionRoute, params: itemRoute.params }]
+    : [tabsRoute, sessionRoute, reuseRoute(itemRoute)];
 }

@@ -9,7 +9,7 @@ import { IconTile } from "../../ui/IconTile";
 import { Text } from "../../ui/Text";
 import { Touchable } from "../../ui/Touchable";
 import { UserAvatar } from "../common/UserAvatar";
-import { formatHeadline, type FeedEntry } from "./feedEntry";
+import { formatEntryPreview, formatHeadline, type FeedEntry } from "./feedEntry";
 
 const AVATAR_SIZE = 40;
 
@@ -23,7 +23,8 @@ interface NotificationRowProps {
 export function NotificationRow({ entry, now, onPress, onLongPress }: NotificationRowProps) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const label = [formatHeadline(entry), entry.preview, formatRelativeTime(entry.createdAt, now)];
+  const preview = formatEntryPreview(entry);
+  const label = [formatHeadline(entry), preview, formatRelativeTime(entry.createdAt, now)];
 
   return (
     <Touchable
@@ -47,8 +48,13 @@ export function NotificationRow({ entry, now, onPress, onLongPress }: Notificati
             </Text>
           ))}
         </Text>
-        <Text color="muted" numberOfLines={1} style={entry.refDeleted && styles.deleted}>
-          {entry.preview}
+        <Text
+          color="muted"
+          numberOfLines={1}
+          align="content"
+          style={entry.refDeleted && styles.deleted}
+        >
+          {preview}
         </Text>
       </View>
       <View style={styles.status}>

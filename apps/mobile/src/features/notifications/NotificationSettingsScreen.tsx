@@ -50,7 +50,7 @@ export function NotificationSettingsScreen() {
           <SwitchRow
             icon={Bell}
             label="Push and email"
-            description="The Notifications tab always shows everything."
+            description="Your feed always shows everything."
             value={device.pushEnabled}
             isDisabled={isOffline}
             onChange={(pushEnabled) => updateDevice({ pushEnabled })}

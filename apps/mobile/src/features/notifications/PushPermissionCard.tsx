@@ -35,7 +35,7 @@ export function PushPermissionCard() {
         <View style={styles.texts}>
           <Text weight="semibold">Know when someone needs you</Text>
           <Text variant="secondary" color="muted">
-            Get a push for mentions, tasks and approvals.
+            Get a push for mentions and tasks.
           </Text>
         </View>
       </View>

@@ -19,7 +19,7 @@ const PERMISSION_ROWS = {
     icon: BellOff,
     tone: "warning",
     title: "Push is blocked",
-    subtitle: "Allow it in your phone's Settings. The Notifications tab still works.",
+    subtitle: "Allow it in your phone's Settings. Your feed still works.",
   },
   undetermined: {
     icon: Smartphone,

@@ -1,6 +1,6 @@
 import { buildFeedEntry } from "../../../test/buildFeedEntry";
 import { setTimeZone } from "../../../test/setTimeZone";
-import { buildFeedRows, getEntryDestination } from "./feedEntry";
+import { buildFeedRows, formatEntryPreview, getEntryDestination } from "./feedEntry";
 
 test.each([
   ["UTC", ["2027-03-13", "late", "2027-03-12", "early"]],
@@ -27,4 +27,13 @@ test.each([
   ],
 ])("an entry with %j leads to the item %j", (fields, expectedItem) => {
   expect(getEntryDestination(buildFeedEntry(fields)).item).toEqual(expectedItem);
+});
+
+test.each([
+  ["message", "Ship it today"],
+  ["task", "Ship it **today**"],
+])("the preview of a %s reads %s", (refKind, expected) => {
+  const entry = buildFeedEntry({ refKind, preview: "Ship it **today**" });
+
+  expect(formatEntryPreview(entry)).toBe(expected);
 });

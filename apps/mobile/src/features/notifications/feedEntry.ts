@@ -1,19 +1,20 @@
 import type { Schemas } from "../../api/types";
 import { getDayKey } from "../../lib/calendarDate";
+import { toPlainText } from "../chat/text/plainText";
 import type { Destination } from "../links/appLink";
 
 export type FeedEntry = Schemas["FeedEntry"];
 
-export type FeedRow = { type: "day"; key: string; date: Date } | FeedEntryRow;
-
-interface FeedEntryRow {
-  type: "entry";
-  key: string;
-  entry: FeedEntry;
-}
+export type FeedRow =
+  { type: "day"; key: string; date: Date } | { type: "entry"; key: string; entry: FeedEntry };
 
 export function formatHeadline({ headline }: FeedEntry): string {
   return headline.map(({ text }) => text).join("");
+}
+
+/** The server has replaced the mention tokens of a message, but not its markdown. */
+export function formatEntryPreview({ refKind, preview }: FeedEntry): string {
+  return refKind === "message" ? toPlainText(preview, () => "someone") : preview;
 }
 
 export function getEntryDestination({ sessionId, refKind, refId }: FeedEntry): Destination {

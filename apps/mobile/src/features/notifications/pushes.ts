@@ -2,7 +2,12 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 
 import type { PushGateway } from "../../platform/types";
 import { buildAppUrl } from "../links/appLink";
-import { formatHeadline, getEntryDestination, type FeedEntry } from "./feedEntry";
+import {
+  formatEntryPreview,
+  formatHeadline,
+  getEntryDestination,
+  type FeedEntry,
+} from "./feedEntry";
 
 const STORAGE_KEY = "threadwork:handledNotificationIds";
 const MAX_STORED_ID_COUNT = 200;
@@ -32,7 +37,7 @@ export function presentEntry(push: PushGateway, serverUrl: string, entry: FeedEn
   return push.present({
     id: entry.id,
     title: formatHeadline(entry),
-    body: entry.preview,
+    body: formatEntryPreview(entry),
     url: buildAppUrl(serverUrl, getEntryDestination(entry)),
   });
 }

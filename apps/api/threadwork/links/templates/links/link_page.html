@@ -51,6 +51,7 @@
         opacity: 0.7;
       }
       small {
+        display: block;
         color: #9ca3af;
         overflow-wrap: anywhere;
       }

@@ -1,0 +1,201 @@
+import type { Page } from "@playwright/test";
+
+import {
+  expect,
+  getSessionLink,
+  goOffline,
+  launchApp,
+  setPermission,
+  test as baseTest,
+} from "../support";
+
+declare const threadworkFakes: {
+  runPoll: () => Promise<void>;
+  pushRecords: { presented: unknown[] };
+};
+
+/** Socket.IO's packet type for an accepted handshake. */
+const CONNECT_PACKET = "40";
+
+const test = baseTest.extend({
+  /** Ann's session, shared with Ben, whose feed is read. */
+  async team({ createUser }, use) {
+    const ann = await createUser("Ann");
+    const ben = await createUser("Ben");
+    await ben.joinAccount(ann);
+    const session = await ann.createSession("Q3 Launch");
+    const grant = await ann.shareSession(session, ben, "edit");
+    await ben.api.post("/notifications/read", {});
+    const mentionBen = (text) =>
+      ann.sendMessage(session, `<@${ben.id}> ${text}`, { mentions: [ben.id] });
+    await use({ ann, ben, session, grant, mentionBen });
+  },
+
+  /** Opens the app with push allowed, and waits until it receives events. */
+  async openConnectedApp({ createPhone }, use) {
+    await use(async (user, link) => {
+      const page = await createPhone(user);
+      const connected = page
+        .waitForEvent("websocket")
+        .then((socket) =>
+          socket.waitForEvent("framereceived", ({ payload }) => payload.startsWith(CONNECT_PACKET)),
+        );
+      await launchApp(page, link);
+      await connected;
+      await setPermission(page, "push", "granted");
+      return page;
+    });
+  },
+});
+
+function getFeedTab(page: Page) {
+  return page.getByRole("tab", { name: /^Notifications/ });
+}
+
+function countPushes(page: Page) {
+  return page.evaluate(() => threadworkFakes.pushRecords.presented.length);
+}
+
+test("a mention sends a push that opens the message", async ({
+  team,
+  openApp,
+  openConnectedApp,
+}) => {
+  const benPage = await openConnectedApp(team.ben);
+  const annPage = await openApp(team.ann, { link: getSessionLink(team.session) });
+  const input = annPage.getByRole("textbox", { name: "Message" });
+  await input.pressSequentially("Pricing is ready @Be");
+  await annPage.getByRole("button", { name: "Mention Ben" }).click();
+  await annPage.getByRole("button", { name: "Send", exact: true }).click();
+
+  await benPage.getByTestId("push-banner").getByText("Ann mentioned you in Q3 Launch").click();
+
+  await expect(benPage.getByTestId("highlighted-message")).toContainText("Pricing is ready @Ben");
+});
+
+test("an entry under Mentions opens the message and becomes read", async ({ team, openApp }) => {
+  await team.mentionBen("pricing is ready");
+  const page = await openApp(team.ben);
+  await getFeedTab(page).click();
+  await page.getByRole("tab", { name: "Mentions" }).click();
+
+  await page.getByRole("button", { name: /^Unread, Ann mentioned you in Q3 Launch/ }).click();
+
+  await expect(page.getByTestId("highlighted-message")).toContainText("@Ben pricing is ready");
+  await page.getByRole("button", { name: "Back", exact: true }).click();
+  await expect(page.getByRole("button", { name: /^Ann mentioned you/ })).toBeVisible();
+});
+
+test("an assignment appears in the open feed and opens the task", async ({
+  team,
+  openApp,
+  openConnectedApp,
+}) => {
+  const task = await team.ann.createTask(team.session, "Write copy");
+  const benPage = await openConnectedApp(team.ben);
+  await getFeedTab(benPage).click();
+  const link = getSessionLink(team.session, { task: task.id });
+  const annPage = await openApp(team.ann, { link });
+  await annPage.getByRole("button", { name: /^Assignee/ }).click();
+  await annPage.getByRole("radio", { name: "Ben" }).click();
+  await annPage.getByRole("button", { name: "Save" }).click();
+
+  await benPage.getByRole("button", { name: /^Unread, Ann assigned you a task/ }).click();
+
+  await expect(benPage.getByRole("textbox", { name: "Title" })).toHaveValue("Write copy");
+});
+
+test("marking all read empties Unread and the badge", async ({ team, openApp }) => {
+  await team.mentionBen("first");
+  await team.mentionBen("second");
+  const page = await openApp(team.ben);
+  await page.getByRole("tab", { name: "Notifications, 2 unread" }).click();
+  await page.getByRole("tab", { name: "Unread", exact: true }).click();
+
+  await page.getByRole("button", { name: "Mark all as read" }).click();
+
+  await expect(page.getByText("You're all caught up")).toBeVisible();
+  await expect(getFeedTab(page)).toHaveAccessibleName("Notifications");
+});
+
+test("the chat on screen gets no push", async ({ team, openConnectedApp }) => {
+  const page = await openConnectedApp(team.ben, getSessionLink(team.session));
+  await expect(page.getByRole("textbox", { name: "Message" })).toBeVisible();
+
+  await team.mentionBen("pricing is ready");
+  await team.ann.createTask(team.session, "Write copy", { assigneeId: team.ben.id });
+
+  await expect(page.getByTestId("push-banner")).toContainText("Ann assigned you a task");
+  expect(await countPushes(page)).toBe(1);
+});
+
+test("a kind that is turned off reaches only the feed", async ({ team, openConnectedApp }) => {
+  const page = await openConnectedApp(team.ben);
+  await getFeedTab(page).click();
+  await page.getByRole("button", { name: "Notification settings" }).click();
+  const saved = page.waitForResponse((response) => response.request().method() === "PATCH");
+  await page.getByRole("switch", { name: "Mentions" }).click();
+  await saved;
+  await page.getByRole("button", { name: "Back", exact: true }).click();
+
+  await team.mentionBen("pricing is ready");
+
+  await expect(page.getByRole("button", { name: /Ann mentioned you/ })).toBeVisible();
+  expect(await countPushes(page)).toBe(0);
+});
+
+test("the poll does not repeat a push from the socket", async ({ team, openConnectedApp }) => {
+  const page = await openConnectedApp(team.ben);
+  await team.mentionBen("pricing is ready");
+  await expect(page.getByTestId("push-banner")).toBeVisible();
+
+  await page.evaluate(() => threadworkFakes.runPoll());
+
+  expect(await countPushes(page)).toBe(1);
+});
+
+test("a tapped push does not navigate again after the app returns", async ({
+  team,
+  openConnectedApp,
+}) => {
+  const page = await openConnectedApp(team.ben);
+  await team.mentionBen("pricing is ready");
+  await page.getByTestId("push-banner").click();
+  await page.getByRole("button", { name: "Back", exact: true }).click();
+  await expect(getFeedTab(page)).toBeVisible();
+  const synced = page.waitForResponse(/\/sessions(\?|$)/);
+
+  await page.evaluate(() => {
+    for (const value of ["hidden", "visible"]) {
+      Object.defineProperty(document, "visibilityState", { value, configurable: true });
+      document.dispatchEvent(new Event("visibilitychange"));
+    }
+  });
+  await synced;
+
+  await expect(getFeedTab(page)).toBeVisible();
+});
+
+test("losing access removes the session's entries", async ({ team, openConnectedApp }) => {
+  await team.mentionBen("pricing is ready");
+  const page = await openConnectedApp(team.ben);
+  await getFeedTab(page).click();
+  await expect(page.getByRole("button", { name: /Ann mentioned you/ })).toBeVisible();
+
+  await team.ann.api.delete(`/grants/${team.grant.id}`);
+
+  await expect(page.getByText("No notifications yet")).toBeVisible();
+});
+
+test("the feed can be read after an offline restart", async ({ team, openApp }) => {
+  await team.mentionBen("pricing is ready");
+  const page = await openApp(team.ben);
+  await getFeedTab(page).click();
+  await page.waitForFunction(() => JSON.stringify(localStorage).includes("pageParams"));
+
+  await goOffline(page);
+  await page.reload();
+  await getFeedTab(page).click();
+
+  await expect(page.getByRole("button", { name: /Ann mentioned you/ })).toBeVisible();
+});
