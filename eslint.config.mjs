@@ -11,6 +11,7 @@ import typescript from "typescript-eslint";
 const TEST_FILES = [
   "**/*.test.{ts,tsx,mjs}",
   "**/test/**",
+  "apps/e2e/cluster/**",
   "apps/e2e/tests/**",
   "apps/e2e/screenshots/**",
 ];

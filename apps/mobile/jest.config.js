@@ -10,7 +10,6 @@ const UNTRANSPILED_PACKAGES = [
   "expo",
   "@expo",
   "@gorhom",
-  "@ronradtke",
   "@shopify/flash-list",
   "rn-emoji-keyboard",
   "standard-navigation",

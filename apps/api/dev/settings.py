@@ -26,5 +26,5 @@ RATE_LIMITS = {**base_settings.RATE_LIMITS, "sign_in_code": (600, 60), "sign_in"
 if not base_settings.REDIS_URL:
     CACHES = {"default": {"BACKEND": "django.core.cache.backends.locmem.LocMemCache"}}
     REALTIME_BROKER = "dev.brokers.InProcessBroker"
-    CELERY_BROKER_URL = "memory://"
+    CELERY_BROKER_URL = "memory://localhost/"
     CELERY_TASK_ALWAYS_EAGER = True

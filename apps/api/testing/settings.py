@@ -10,6 +10,6 @@ dev_settings.DATABASES["default"]["OPTIONS"]["options"] += " -c synchronous_comm
 # Tests need no Redis, even when REDIS_URL is set.
 CACHES = {"default": {"BACKEND": "django.core.cache.backends.locmem.LocMemCache"}}
 REALTIME_BROKER = "testing.brokers.RecordingBroker"
-CELERY_BROKER_URL = "memory://"
+CELERY_BROKER_URL = "memory://localhost/"
 CELERY_TASK_ALWAYS_EAGER = True
 CELERY_TASK_EAGER_PROPAGATES = True

@@ -26,3 +26,9 @@ class BearerAuthentication(TokenAuthentication):  # type: ignore[misc]
 class BearerScheme(KnoxTokenScheme):
     target_class = "threadwork.accounts.authentication.BearerAuthentication"
     name = "bearerToken"
+
+
+def find_revoked_digests(digests: set[str]) -> set[str]:
+    """The token `digests` that no longer authenticate."""
+    valid_tokens = AuthToken.objects.filter(digest__in=digests, expiry__gt=timezone.now())
+    return digests - set(valid_tokens.values_list("digest", flat=True))

@@ -1,8 +1,10 @@
 """The Socket.IO server and the events that clients send to it."""
 
+import asyncio
 import logging
 from collections.abc import Awaitable, Callable
 from concurrent.futures import ThreadPoolExecutor
+from functools import cache
 from typing import Any, TypeVar
 from uuid import UUID
 
@@ -11,10 +13,11 @@ from channels.db import database_sync_to_async
 from django.conf import settings
 from rest_framework.exceptions import AuthenticationFailed
 
-from threadwork.accounts.authentication import BearerAuthentication
+from threadwork.accounts.authentication import BearerAuthentication, find_revoked_digests
 from threadwork.accounts.models import User
 from threadwork.chat.serializers import MessageSerializer
 from threadwork.core import limits
+from threadwork.core.brokers import TOKEN_ROOM_PREFIX
 from threadwork.core.error_handling import MALFORMED_REQUEST, SERVER_ERROR, convert_exception
 from threadwork.core.errors import ApplicationError
 from threadwork.core.realtime import get_broker, get_session_room, get_token_room, get_user_room
@@ -30,6 +33,8 @@ from threadwork.sync.serializers import (
 from threadwork.sync.services import send_message
 
 logger = logging.getLogger(__name__)
+
+TOKEN_CHECK_INTERVAL_SECONDS = 10
 
 Result = TypeVar("Result")
 Handler = Callable[[str, User, dict[str, Any]], Awaitable[Payload]]
@@ -94,6 +99,30 @@ async def handle_connect(socket_id: str, environ: object, auth: object = None) -
     await server.save_session(socket_id, {"user": user})
     await server.enter_room(socket_id, get_user_room(user.id))
     await server.enter_room(socket_id, get_token_room(auth_token.digest))
+    _start_token_checks()
+
+
+@cache
+def _start_token_checks() -> asyncio.Task[None]:
+    return asyncio.create_task(_check_tokens_periodically())
+
+
+async def _check_tokens_periodically() -> None:
+    """Disconnect the sockets whose token expired, or was revoked while Redis was down."""
+    while True:
+        await asyncio.sleep(TOKEN_CHECK_INTERVAL_SECONDS)
+        digests = {
+            room.removeprefix(TOKEN_ROOM_PREFIX)
+            for room in server.manager.rooms.get("/", {})
+            if room and room.startswith(TOKEN_ROOM_PREFIX)
+        }
+        if not digests:
+            continue
+        try:
+            for digest in await _run_in_thread(find_revoked_digests, digests):
+                await server.close_room(get_token_room(digest))
+        except Exception:
+            logger.exception("Socket token check failed")
 
 
 server.on("connect", handle_connect)

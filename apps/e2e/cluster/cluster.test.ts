@@ -1,0 +1,177 @@
+import assert from "node:assert/strict";
+import { randomBytes } from "node:crypto";
+import { readFile } from "node:fs/promises";
+import { after, before, describe, test } from "node:test";
+
+import { createCluster } from "../../../scripts/lib/cluster.mjs";
+import { checkPostgres, dropDatabase, prepareDatabase } from "../../../scripts/lib/database.mjs";
+import { createAuthHeaders } from "../../mobile/src/api/http";
+import { dropAcknowledgements, restartService, terminateDatabaseConnections } from "./faults";
+import {
+  countUnsent,
+  fetchMessages,
+  joinSession,
+  listCachedMessages,
+  sendMessage,
+  waitUntil,
+} from "./participants";
+
+const CLIENT_COUNT = 10;
+const MESSAGES_PER_CLIENT = 200;
+const MESSAGE_COUNT = CLIENT_COUNT * MESSAGES_PER_CLIENT;
+
+let cluster;
+
+before(async () => {
+  cluster = await createCluster({
+    databaseName: `threadwork_cluster_${randomBytes(6).toString("hex")}`,
+    workerCount: 2,
+    // The faults fill the logs with expected errors.
+    serverLogs: process.env.SHOW_SERVER_LOGS ? "inherit" : "ignore",
+  });
+  await checkPostgres(cluster.runPython);
+  await prepareDatabase(cluster.runPython, { isSeeded: false, isQuiet: true });
+  await cluster.start();
+});
+
+after(async () => {
+  await cluster.stop();
+  await dropDatabase(cluster.runPython);
+});
+
+async function joinAsPair(context) {
+  const { clients, stop, ...rest } = await joinSession(cluster, 2);
+  context.after(stop);
+  return { owner: clients[0], member: clients[1], ...rest };
+}
+
+function postMessage(client, sessionId, body) {
+  return client.api.post("/sessions/{sessionId}/messages", { path: { sessionId }, body: { body } });
+}
+
+function recordEvents(client, name) {
+  const payloads = [];
+  client.socket.on(name, (payload) => payloads.push(payload));
+  return payloads;
+}
+
+describe("10 clients send 2,000 messages while connections, a worker and Redis fail", () => {
+  const bodies = Array.from({ length: MESSAGES_PER_CLIENT }, (_, index) => `message ${index}`);
+  let group;
+  let storedMessages;
+
+  function waitForProgress(fraction) {
+    const countSent = () => group.clients.reduce((sum, c) => sum - countUnsent(c), MESSAGE_COUNT);
+    return waitUntil(`${fraction} of the messages are sent`, () => {
+      return countSent() >= MESSAGE_COUNT * fraction;
+    });
+  }
+
+  before(async () => {
+    group = await joinSession(cluster, CLIENT_COUNT);
+    for (const [index, client] of group.clients.entries()) {
+      dropAcknowledgements(client, 41 + index);
+      for (const body of bodies) sendMessage(client, group.sessionId, body);
+    }
+    await waitForProgress(0.1);
+    await terminateDatabaseConnections(cluster);
+    await waitForProgress(0.25);
+    await restartService(cluster.redis);
+    await waitForProgress(0.5);
+    await restartService(cluster.workers[0]);
+    await waitForProgress(1);
+
+    storedMessages = await fetchMessages(group.clients[0], group.sessionId);
+  });
+
+  after(() => group.stop());
+
+  test("every message is stored once, in its sender's order", () => {
+    const bodiesBySender = group.clients.map(({ userId }) =>
+      storedMessages
+        .filter(({ authorId, kind }) => authorId === userId && kind === "text")
+        .map(({ body }) => body),
+    );
+
+    assert.deepEqual(bodiesBySender, Array(CLIENT_COUNT).fill(bodies));
+  });
+
+  test("every client ends equal to a fresh fetch", async () => {
+    const listCaches = () => group.clients.map((c) => listCachedMessages(c, group.sessionId));
+
+    await waitUntil("every client has caught up", () =>
+      listCaches().every((messages) => messages.length >= storedMessages.length),
+    );
+
+    assert.deepEqual(listCaches(), Array(CLIENT_COUNT).fill(storedMessages));
+  });
+});
+
+test("a grant removed on one worker stops events on the other", async (context) => {
+  const { owner, member, sessionId, grants } = await joinAsPair(context);
+  const messages = recordEvents(member, "message:new");
+  const renames = recordEvents(member, "user:update");
+
+  await owner.api.delete("/grants/{grantId}", { path: { grantId: grants[0].id } });
+  await postMessage(owner, sessionId, "After the revocation");
+  // A later event from the same worker proves that the message had time to arrive.
+  await owner.api.patch("/me", { body: { displayName: "Renamed" } });
+  await waitUntil("the later event arrives", () => renames.length > 0);
+
+  assert.deepEqual(messages, []);
+});
+
+test("a job runs on the Celery worker, and its event reaches clients", async (context) => {
+  const { owner, member, sessionId } = await joinAsPair(context);
+  const files = recordEvents(member, "file:update");
+  const image = await readFile(new URL("../../mobile/assets/icon.png", import.meta.url));
+  const body = new FormData();
+  body.set("file", new File([image], "icon.png", { type: "image/png" }));
+
+  await fetch(`${owner.serverUrl}/sessions/${sessionId}/files`, {
+    method: "POST",
+    headers: createAuthHeaders(owner.token),
+    body,
+  });
+  await waitUntil("the second file event arrives", () => files.length >= 2);
+
+  assert.equal(files.at(-1).hasThumbnail, true);
+});
+
+describe("during a Redis outage", () => {
+  let group;
+  let message;
+  let disconnectReasons;
+
+  before(async () => {
+    group = await joinSession(cluster, 3);
+    const [owner, , leaver] = group.clients;
+    disconnectReasons = recordEvents(leaver, "disconnect");
+    await cluster.redis.kill();
+    message = await postMessage(owner, group.sessionId, "Sent without Redis");
+    await leaver.api.post("/auth/signout");
+    await cluster.redis.start();
+  });
+
+  after(() => group.stop());
+
+  test("a write is committed", async () => {
+    const messages = await fetchMessages(group.clients[0], group.sessionId);
+
+    assert.equal(messages.at(-1).body, "Sent without Redis");
+  });
+
+  test("the server still disconnects a token that was revoked", async () => {
+    await waitUntil("the socket closes", () => disconnectReasons.length > 0);
+
+    assert.equal(disconnectReasons[0], "io server disconnect");
+  });
+
+  test("a client that stays connected recovers what it missed", async () => {
+    const getLastMessage = () => listCachedMessages(group.clients[1], group.sessionId).at(-1);
+
+    await waitUntil("the message arrives", () => getLastMessage()?.id === message.id);
+
+    assert.deepEqual(getLastMessage(), message);
+  });
+});
