@@ -1,0 +1,193 @@
+from uuid import uuid4
+
+import pytest
+
+from testing.clients import create_client
+from testing.factories import (
+    ChecklistFactory,
+    ChecklistItemFactory,
+    SessionFactory,
+    UserFactory,
+    create_participant,
+)
+from threadwork.chat.models import Message
+from threadwork.checklists.models import ChecklistItem
+from threadwork.core import limits
+from threadwork.sessions.models import Level, SessionType
+
+pytestmark = pytest.mark.django_db
+
+
+def post_checklist(session, user=None, **fields):
+    return create_client(user or session.owner).post(
+        f"/sessions/{session.id}/checklists", {"title": "Launch day", **fields}
+    )
+
+
+def patch_checklist(checklist, user=None, **fields):
+    return create_client(user or checklist.creator).patch(f"/checklists/{checklist.id}", fields)
+
+
+def create_items(checklist, *texts):
+    return [str(ChecklistItemFactory(checklist=checklist, text=text).id) for text in texts]
+
+
+def list_texts(response):
+    return [item["text"] for item in response.json()["items"]]
+
+
+@pytest.mark.parametrize("session_type", SessionType.values)
+def test_creating_a_checklist_posts_its_card(events, session_type):
+    session = SessionFactory(type=session_type)
+
+    checklist = post_checklist(session, items=[{"text": "A"}]).json()
+
+    [card] = events.list_payloads(session.owner, "message:new")
+    assert (card["kind"], card["refId"]) == ("checklist_card", checklist["id"])
+    assert events.list_payloads(session.owner, "checklist:update") == [checklist]
+
+
+def test_a_created_checklist_reads_back_in_order():
+    session = SessionFactory()
+    created = post_checklist(session, items=[{"text": "B", "done": True}, {"text": "A"}]).json()
+
+    fetched = create_client(session.owner).get(f"/checklists/{created['id']}").json()
+
+    assert [(item["text"], item["done"]) for item in fetched["items"]] == [
+        ("B", True),
+        ("A", False),
+    ]
+
+
+def test_a_repeated_create_has_no_second_effect():
+    session = SessionFactory()
+    fields = {"id": str(uuid4()), "items": [{"text": "A"}]}
+    first = post_checklist(session, **fields).json()
+
+    second = post_checklist(session, **fields).json()
+
+    assert (second, Message.objects.count()) == (first, 1)
+
+
+@pytest.mark.parametrize(
+    ("fields", "expected_field"),
+    [
+        ({"title": " "}, "title"),
+        ({"items": [{"text": ""}]}, "items"),
+        ({"items": [{"text": "x" * (limits.CHECKLIST_ITEM_TEXT + 1)}]}, "items"),
+        ({"items": [{"text": "A"}] * (limits.CHECKLIST_ITEMS + 1)}, "items"),
+    ],
+)
+def test_an_invalid_checklist_is_refused_on_its_field(fields, expected_field):
+    response = post_checklist(SessionFactory(), **fields)
+
+    assert (response.status_code, list(response.json()["fieldErrors"])) == (422, [expected_field])
+
+
+def test_one_update_edits_adds_deletes_and_reorders():
+    checklist = ChecklistFactory()
+    first_id, second_id, third_id = create_items(checklist, "A", "B", "C")
+    new_id = str(uuid4())
+
+    response = patch_checklist(
+        checklist,
+        items=[{"id": first_id, "text": "A2"}, {"id": new_id, "text": "D"}],
+        deletedItemIds=[second_id],
+        itemOrder=[third_id, new_id, first_id],
+    )
+
+    assert list_texts(response) == ["C", "D", "A2"]
+    assert [item.text for item in checklist.items.all()] == ["C", "D", "A2"]
+
+
+def test_editing_an_item_keeps_its_tick():
+    item = ChecklistItemFactory(done=True)
+
+    response = patch_checklist(item.checklist, items=[{"id": str(item.id), "text": "Edited"}])
+
+    assert response.json()["items"][0]["done"] is True
+
+
+def test_reordering_keeps_an_item_that_was_added_meanwhile():
+    checklist = ChecklistFactory()
+    first_id, second_id = create_items(checklist, "A", "B")
+    patch_checklist(checklist, create_participant(checklist.session), items=[{"text": "C"}])
+
+    response = patch_checklist(checklist, itemOrder=[second_id, first_id])
+
+    assert list_texts(response) == ["B", "A", "C"]
+
+
+def test_a_repeated_update_adds_its_item_once():
+    checklist = ChecklistFactory()
+    items = [{"id": str(uuid4()), "text": "A"}]
+    patch_checklist(checklist, items=items)
+
+    assert list_texts(patch_checklist(checklist, items=items)) == ["A"]
+
+
+def test_the_item_limit_counts_stored_items():
+    checklist = ChecklistItemFactory().checklist
+
+    response = patch_checklist(checklist, items=[{"text": "A"}] * limits.CHECKLIST_ITEMS)
+
+    assert response.json()["fieldErrors"] == {"items": ["A checklist holds at most 200 items."]}
+
+
+def test_an_item_of_another_checklist_is_not_overwritten():
+    other_item = ChecklistItemFactory(text="Original")
+
+    response = patch_checklist(ChecklistFactory(), items=[{"id": str(other_item.id), "text": "A"}])
+
+    assert (response.status_code, ChecklistItem.objects.get().text) == (422, "Original")
+
+
+def test_an_item_of_another_checklist_is_not_deleted():
+    other_item = ChecklistItemFactory()
+
+    patch_checklist(ChecklistFactory(), deletedItemIds=[str(other_item.id)])
+
+    assert ChecklistItem.objects.get() == other_item
+
+
+def test_deleting_a_checklist_removes_its_items_and_blanks_its_card():
+    checklist = ChecklistItemFactory().checklist
+
+    create_client(checklist.creator).delete(f"/checklists/{checklist.id}")
+
+    assert (ChecklistItem.objects.count(), Message.objects.get().ref_id) == (0, None)
+
+
+@pytest.mark.parametrize(
+    ("level", "expected_statuses"),
+    [(Level.COMMENT, [403, 403, 403]), (Level.EDIT, [201, 200, 200])],
+)
+def test_writes_need_edit(level, expected_statuses):
+    checklist = ChecklistFactory()
+    user = create_participant(checklist.session, level)
+
+    responses = [
+        post_checklist(checklist.session, user),
+        patch_checklist(checklist, user, title="Renamed"),
+        create_client(user).delete(f"/checklists/{checklist.id}"),
+    ]
+
+    assert [response.status_code for response in responses] == expected_statuses
+
+
+@pytest.mark.parametrize("path", ["/checklists/{0.id}", "/sessions/{0.session_id}/checklists"])
+def test_reads_by_a_user_without_access_are_not_found(path):
+    response = create_client(UserFactory()).get(path.format(ChecklistFactory()))
+
+    assert response.status_code == 404
+
+
+def test_the_list_takes_a_constant_number_of_statements():
+    session = ChecklistItemFactory().checklist.session
+    client, path = create_client(session.owner), f"/sessions/{session.id}/checklists"
+    small = client.get(path)
+    ChecklistItemFactory.create_batch(5, checklist__session=session)
+
+    large = client.get(path)
+
+    assert (len(large.json()["results"]), len(large.statements)) == (6, len(small.statements))

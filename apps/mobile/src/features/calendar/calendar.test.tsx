@@ -1,0 +1,121 @@
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+
+import { createTestClient } from "../../../test/createTestClient";
+import { buildItem, buildPage, buildSession, SESSION_ID } from "../../../test/factories";
+import { renderInScreen } from "../../../test/renderApp";
+import { CalendarView } from "./CalendarView";
+import { EventScreen } from "./EventScreen";
+
+const EVENTS_PATH = `/sessions/${SESSION_ID}/events`;
+const HOUR_MS = 3_600_000;
+
+function buildEvent(fields = {}) {
+  return buildItem({
+    title: "Review",
+    notes: "",
+    startAt: "2027-03-12T09:00:00.000Z",
+    endAt: "2027-03-12T10:00:00.000Z",
+    allDay: false,
+    ...fields,
+  });
+}
+
+function buildEventToday(index) {
+  const startMs = new Date().setHours(9, 0, 0, 0);
+  return buildEvent({
+    title: `Meeting ${index}`,
+    startAt: new Date(startMs).toISOString(),
+    endAt: new Date(startMs + HOUR_MS).toISOString(),
+  });
+}
+
+async function renderCalendar({ events = [], level = "edit" } = {}) {
+  const { client, server } = await createTestClient({ sessions: [buildSession({ level })] });
+  server.onGet(EVENTS_PATH).reply(200, buildPage(events));
+  server.onGet(`/sessions/${SESSION_ID}/tasks`).reply(200, buildPage());
+  await renderInScreen(<CalendarView sessionId={SESSION_ID} isActive />, { client });
+  return { server };
+}
+
+async function selectDayMode() {
+  fireEvent.press(screen.getByRole("button", { name: "View: Month" }));
+  fireEvent.press(await screen.findByRole("radio", { name: "Day" }));
+  await screen.findByRole("button", { name: "View: Day" });
+}
+
+async function renderEvent(event, level = "edit") {
+  const testClient = await createTestClient({ sessions: [buildSession({ level })] });
+  testClient.server.onGet(`/events/${event.id}`).reply(200, event);
+  const route = { params: { sessionId: SESSION_ID, eventId: event.id } };
+  await renderInScreen(<EventScreen route={route} />, testClient);
+  await screen.findByLabelText("Title");
+  return testClient;
+}
+
+test("the agenda of a day with 500 events mounts only the visible rows", async () => {
+  await renderCalendar({
+    events: Array.from({ length: 500 }, (_, index) => buildEventToday(index)),
+  });
+
+  const rows = await screen.findAllByText(/^Meeting \d+$/);
+
+  expect(rows.length).toBeLessThan(50);
+});
+
+test("the day mode requests one day", async () => {
+  const { server } = await renderCalendar();
+
+  await selectDayMode();
+
+  const { params } = server.history.get.findLast(({ url }) => url === EVENTS_PATH);
+  expect(Date.parse(params.startsBefore) - Date.parse(params.endsAfter)).toBe(24 * HOUR_MS);
+});
+
+test("a reader cannot add events", async () => {
+  await renderCalendar({ level: "read" });
+
+  await screen.findByText("Events and due tasks show here.");
+
+  expect(screen.queryByRole("button", { name: "New event" })).toBeNull();
+});
+
+test("a live change updates the untouched fields and keeps the typed one", async () => {
+  const event = buildEvent();
+  const { socket } = await renderEvent(event);
+  fireEvent.changeText(screen.getByLabelText("Notes"), "Mine");
+
+  const update = { ...event, revision: 2, title: "Renamed", notes: "Theirs" };
+  await act(async () => socket.receive("event:update", update));
+
+  expect(screen.getByLabelText("Title")).toHaveDisplayValue("Renamed");
+  expect(screen.getByLabelText("Notes")).toHaveDisplayValue("Mine");
+});
+
+test("a failed save sends only the changed field and keeps it", async () => {
+  const event = buildEvent();
+  const { server } = await renderEvent(event);
+  server.onPatch(`/events/${event.id}`).reply(500);
+  fireEvent.changeText(screen.getByLabelText("Notes"), "Room 2");
+
+  fireEvent.press(screen.getByRole("button", { name: "Save" }));
+
+  await screen.findByText("Something went wrong. Please try again.");
+  expect(JSON.parse(server.history.patch[0].data)).toEqual({ notes: "Room 2" });
+  expect(screen.getByLabelText("Notes")).toHaveDisplayValue("Room 2");
+});
+
+test("a commenter sees an event without its editing controls", async () => {
+  await renderEvent(buildEvent(), "comment");
+
+  expect(screen.queryByRole("button", { name: /^(Save|Starts|Ends)/ })).toBeNull();
+});
+
+test("an open event shows that it was deleted", async () => {
+  const event = buildEvent();
+  const { socket } = await renderEvent(event);
+
+  const deletion = { id: event.id, kind: "event", sessionId: SESSION_ID, revision: 2 };
+  await act(async () => socket.receive("event:delete", deletion));
+
+  await waitFor(() => expect(screen.getByText("This event was deleted")).toBeOnTheScreen());
+});

@@ -1,0 +1,90 @@
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+
+import { createTestClient } from "../../../test/createTestClient";
+import { buildItem, buildSession, SESSION_ID } from "../../../test/factories";
+import { renderInScreen } from "../../../test/renderApp";
+import { ChecklistMessageCard } from "./ChecklistMessageCard";
+import { ChecklistScreen } from "./ChecklistScreen";
+
+function buildChecklist(itemCount) {
+  const items = Array.from({ length: itemCount }, (_, order) => ({
+    id: `item-${order}`,
+    text: `Step ${order + 1}`,
+    done: false,
+    order,
+  }));
+  return buildItem({ title: "Launch day", items });
+}
+
+async function renderWithChecklist(element, checklist, level) {
+  const testClient = await createTestClient({ sessions: [buildSession({ level })] });
+  testClient.server.onGet(`/checklists/${checklist.id}`).reply(200, checklist);
+  await renderInScreen(element, testClient);
+  await screen.findByRole("checkbox", { name: "Step 1" });
+  return testClient;
+}
+
+function renderCard(checklist, level = "comment") {
+  const card = <ChecklistMessageCard sessionId={SESSION_ID} itemId={checklist.id} />;
+  return renderWithChecklist(card, checklist, level);
+}
+
+function renderEditor(checklist, level = "edit") {
+  const route = { params: { sessionId: SESSION_ID, checklistId: checklist.id } };
+  return renderWithChecklist(<ChecklistScreen route={route} />, checklist, level);
+}
+
+function listItemTexts() {
+  return screen.getAllByPlaceholderText("List item").map((input) => input.props.value);
+}
+
+test("a tick shows at once, and reverts with the server's message when it is refused", async () => {
+  const { server } = await renderCard(buildChecklist(1));
+  let resolveResponse;
+  server.onPatch().reply(() => new Promise((resolve) => (resolveResponse = resolve)));
+
+  fireEvent.press(screen.getByRole("checkbox"));
+  await waitFor(() => expect(screen.getByRole("checkbox")).toBeChecked());
+  await act(async () => resolveResponse([403, { code: "archived", message: "It is archived." }]));
+
+  await screen.findByText("It is archived.");
+  await waitFor(() => expect(screen.getByRole("checkbox")).not.toBeChecked());
+});
+
+test("a reader cannot tick", async () => {
+  await renderCard(buildChecklist(1), "read");
+
+  expect(screen.getByRole("checkbox")).toBeDisabled();
+});
+
+test("the card shortens a long checklist until it is expanded", async () => {
+  await renderCard(buildChecklist(10));
+  expect(screen.getAllByRole("checkbox")).toHaveLength(4);
+
+  fireEvent.press(screen.getByRole("button", { name: "Show 6 more" }));
+
+  expect(screen.getAllByRole("checkbox")).toHaveLength(10);
+});
+
+test("a commenter can tick on the checklist's screen but not edit", async () => {
+  await renderEditor(buildChecklist(1), "comment");
+
+  expect(screen.getByRole("checkbox")).toBeEnabled();
+  expect(screen.queryByRole("button", { name: /^(Save|Add item)$/ })).toBeNull();
+});
+
+test("Enter adds an item after the current one", async () => {
+  await renderEditor(buildChecklist(2));
+
+  fireEvent(screen.getByLabelText("Item 1"), "submitEditing");
+
+  expect(listItemTexts()).toEqual(["Step 1", "", "Step 2"]);
+});
+
+test("pasting several lines makes several items", async () => {
+  await renderEditor(buildChecklist(2));
+
+  fireEvent.changeText(screen.getByLabelText("Item 1"), "- Milk\n- Eggs");
+
+  expect(listItemTexts()).toEqual(["Milk", "Eggs", "Step 2"]);
+});
