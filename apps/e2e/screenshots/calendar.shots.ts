@@ -1,10 +1,11 @@
 import type { Page } from "@playwright/test";
 
-import { defineScene, expect, goOffline } from "../support";
+import { defineScene, expect, goOffline, type TestUser } from "../support";
 import { fillDateField, openCalendar, selectCalendarMode } from "../support/calendar";
 
 const LAUNCH = { user: "Ana", session: "Q3 Launch" } as const;
 const EVENTS_ENDPOINT = "GET /sessions/:id/events";
+const MINUTE_MS = 60_000;
 const DAY_MS = 86_400_000;
 
 /** Selects the day of the seeded review, five days from today. */
@@ -78,4 +79,42 @@ defineScene("event-invalid", LAUNCH, async (page) => {
   await fillDateField(page, "Ends", "2020-01-06", "09:00");
   await page.getByRole("button", { name: "Save" }).click();
   await expect(page.getByText("Give the event a title.")).toBeVisible();
+});
+
+/** An archived session whose day is crowded, with long and non-Latin titles. */
+async function createArchivedSession(createUser: (name: string) => Promise<TestUser>) {
+  const user = await createUser("Sam");
+  const session = await user.createSession("Conference");
+  const titles = [
+    "Keynote: what we learned from moving four hundred customers to a new billing system",
+    "مراجعة التصميم",
+    "产品发布会彩排",
+    "Lunch",
+    "Workshop",
+    "Panel",
+  ];
+  for (const [index, title] of titles.entries()) {
+    const startMs = Date.now() + (index - 4) * 10 * MINUTE_MS;
+    const [startAt, endAt] = [new Date(startMs), new Date(startMs + 90 * MINUTE_MS)];
+    await user.api.post(`/sessions/${session.id}/events`, { title, startAt, endAt });
+  }
+  await user.api.patch(`/sessions/${session.id}`, { archived: true });
+  return user;
+}
+
+const ARCHIVED = { user: createArchivedSession, session: "Conference" };
+
+defineScene("calendar-archived-day", ARCHIVED, async (page) => {
+  await openCalendar(page);
+  await selectCalendarMode(page, "Day");
+  await expect(page.getByRole("button", { name: /^\d more$/ })).toBeVisible();
+});
+
+defineScene("event-read-only", ARCHIVED, async (page) => {
+  await page.getByRole("button", { name: /^Event: Keynote/ }).click();
+  await expect(page.getByRole("heading", { name: "Event" })).toBeVisible();
+});
+
+defineScene("event-and-checklist-cards", LAUNCH, async (page) => {
+  await expect(page.getByRole("button", { name: /^Event: Go \/ no-go review/ })).toBeVisible();
 });

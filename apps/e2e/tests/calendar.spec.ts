@@ -40,7 +40,7 @@ test("a task due on the 12th is in the Created column and on day 12", async ({
   await page.getByRole("button", { name: "Save" }).click();
 
   await page.getByRole("tab", { name: "Tasks" }).click();
-  await expect(page.getByRole("list", { name: /^Created/ })).toContainText("Press release");
+  await expect(page.getByRole("group", { name: /^Created/ })).toContainText("Press release");
   await openCalendar(page);
   await page.getByRole("button", { name: "Friday, March 12, 1 task due" }).click();
   await expect(page.getByRole("button", { name: /^Press release, Due/ })).toBeVisible();

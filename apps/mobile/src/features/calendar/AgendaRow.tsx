@@ -10,7 +10,7 @@ import type { CalendarEntry } from "./entries";
 import { getEntryColors, isCompleted } from "./entryColors";
 import { formatAgendaTime, formatEventLength } from "./entryText";
 
-const TIME_WIDTH = 62;
+const TIME_WIDTH = 66;
 
 interface AgendaRowProps {
   entry: CalendarEntry;

@@ -20,7 +20,7 @@ const MODE_OPTIONS: { value: CalendarMode; label: string }[] = [
 /** In a narrower window, or with large text, the modes move into a menu. */
 const MIN_SEGMENTED_WIDTH = 385;
 /** A longer month title is abbreviated. */
-const MAX_TITLE_LENGTH = 12;
+const MAX_TITLE_LENGTH = 10;
 
 interface CalendarToolbarProps {
   period: Period;

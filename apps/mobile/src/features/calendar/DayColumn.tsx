@@ -17,7 +17,6 @@ interface DayColumnProps extends Omit<ModeProps, "period" | "onDateChange"> {
   day: Date;
   hourLabels: string[];
   metrics: TimelineMetrics;
-  hasDivider: boolean;
 }
 
 /** One day of the timeline: its empty slots, its timed entries and the current-time line. */
@@ -26,8 +25,7 @@ export function DayColumn({
   now,
   entries,
   hourLabels,
-  metrics: { dayWidth, hourHeight, maxLaneCount },
-  hasDivider,
+  metrics: { dayWidth, hourHeight, maxLaneCount, isCompact },
   onEntryPress,
   onCreateEvent,
 }: DayColumnProps) {
@@ -37,7 +35,7 @@ export function DayColumn({
 
   return (
     <View style={{ width: dayWidth, height: hourLabels.length * hourHeight }}>
-      {hasDivider && <View style={styles.divider} />}
+      {isCompact && <View style={styles.divider} />}
       {onCreateEvent &&
         hourLabels.map((hourLabel, hour) => (
           <Touchable
@@ -53,6 +51,7 @@ export function DayColumn({
         <EntryBlockView
           key={block.items[0].id}
           entries={block.items}
+          isCompact={isCompact}
           frame={{
             top: block.start * minuteHeight + BLOCK_GAP / 2,
             left: (block.lane / block.laneCount) * dayWidth + BLOCK_GAP / 2,

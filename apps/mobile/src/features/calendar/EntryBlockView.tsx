@@ -1,36 +1,21 @@
-import Circle from "lucide-react-native/icons/circle";
-import CircleCheck from "lucide-react-native/icons/circle-check";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
-import { formatShortDayLabel, formatTime, formatTimeRange } from "../../lib/dateFormat";
+import { formatShortDayLabel } from "../../lib/dateFormat";
 import { useTheme } from "../../theme/ThemeProvider";
-import { COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, radius } from "../../theme/tokens";
+import { MIN_TOUCH_SIZE, radius } from "../../theme/tokens";
 import { showActionSheet } from "../../ui/overlays/showActionSheet";
 import { Text } from "../../ui/Text";
 import { Touchable } from "../../ui/Touchable";
+import { BlockContent, CompactBlockContent, type Frame } from "./BlockContent";
 import type { CalendarEntry } from "./entries";
-import { getEntryColors, isCompleted } from "./entryColors";
+import { getEntryColors } from "./entryColors";
 import { formatSchedule } from "./entryText";
 import type { EntryBlock } from "./timelineLayout";
-
-/** Below this width a block has small text and no icon, stripe or time. */
-const MIN_REGULAR_WIDTH = 72;
-/** Below this width a line would hold two or three letters, so the title runs vertically. */
-const MIN_HORIZONTAL_WIDTH = 32;
-const REGULAR_LINE_HEIGHT = 18;
-const SMALL_LINE_HEIGHT = 13;
-const VERTICAL_PADDING = 3;
-
-export interface Frame {
-  top: number;
-  left: number;
-  width: number;
-  height: number;
-}
 
 interface EntryBlockViewProps {
   entries: EntryBlock["items"];
   frame: Frame;
+  isCompact: boolean;
   onEntryPress: (entry: CalendarEntry) => void;
 }
 
@@ -39,14 +24,15 @@ function formatEntryLabel(entry: CalendarEntry): string {
 }
 
 /** One entry on the timeline, or a count that opens the entries that did not fit. */
-export function EntryBlockView({ entries, frame, onEntryPress }: EntryBlockViewProps) {
+export function EntryBlockView({ entries, frame, isCompact, onEntryPress }: EntryBlockViewProps) {
   const theme = useTheme();
   const [entry] = entries;
   const isOverflow = entries.length > 1;
   const { text, background, solid } = isOverflow
     ? theme.tones.neutral
     : getEntryColors(entry, theme);
-  const hasStripe = !isOverflow && !entry.isAllDay && frame.width >= MIN_REGULAR_WIDTH;
+  const hasStripe = !isOverflow && !entry.isAllDay && !isCompact;
+  const Content = isCompact ? CompactBlockContent : BlockContent;
   const verticalSlop = Math.max(0, (MIN_TOUCH_SIZE - frame.height) / 2);
 
   function showEntries() {
@@ -71,83 +57,18 @@ export function EntryBlockView({ entries, frame, onEntryPress }: EntryBlockViewP
       {hasStripe && <View style={[styles.stripe, { backgroundColor: solid }]} />}
       {isOverflow ? (
         <Text
+          variant="caption"
           weight="semibold"
           align="center"
           allowFontScaling={false}
-          style={[styles.smallText, styles.count, { color: text }]}
+          style={[styles.count, { color: text }]}
         >
           {`+${entries.length}`}
         </Text>
       ) : (
-        <BlockContent entry={entry} frame={frame} color={text} />
+        <Content entry={entry} frame={frame} color={text} />
       )}
     </Touchable>
-  );
-}
-
-interface BlockContentProps {
-  entry: CalendarEntry;
-  frame: Frame;
-  color: string;
-}
-
-function BlockContent({ entry, frame: { width, height }, color }: BlockContentProps) {
-  const fontScale = Math.min(useWindowDimensions().fontScale, COMPACT_FONT_SCALE);
-  const textProps = { maxFontSizeMultiplier: COMPACT_FONT_SCALE };
-  const titleStyle = [{ color }, isCompleted(entry) && styles.struck];
-
-  function countLines(lineHeight: number): number {
-    return Math.max(1, Math.floor((height - 2 * VERTICAL_PADDING) / (lineHeight * fontScale)));
-  }
-
-  if (width < MIN_REGULAR_WIDTH) {
-    const isVertical = width < MIN_HORIZONTAL_WIDTH;
-    const rotatedFrame = {
-      width: height,
-      height: width,
-      top: (height - width) / 2,
-      left: (width - height) / 2,
-    };
-    return (
-      <View style={isVertical ? [styles.rotated, rotatedFrame] : styles.smallContent}>
-        <Text
-          {...textProps}
-          weight="semibold"
-          numberOfLines={isVertical ? 1 : countLines(SMALL_LINE_HEIGHT)}
-          ellipsizeMode="clip"
-          style={[styles.smallText, titleStyle]}
-        >
-          {entry.title}
-        </Text>
-      </View>
-    );
-  }
-
-  const lineCount = countLines(REGULAR_LINE_HEIGHT);
-  const hasTime = lineCount > 1;
-  const TaskIcon = isCompleted(entry) ? CircleCheck : Circle;
-  return (
-    <View style={styles.content}>
-      <View style={styles.titleRow}>
-        {entry.kind === "task" && <TaskIcon size={14} color={color} aria-hidden />}
-        <Text
-          {...textProps}
-          variant="secondary"
-          weight="semibold"
-          numberOfLines={hasTime ? lineCount - 1 : 1}
-          style={[styles.title, titleStyle]}
-        >
-          {entry.title}
-        </Text>
-      </View>
-      {hasTime && (
-        <Text {...textProps} variant="caption" numberOfLines={1} style={{ color }}>
-          {width < 2 * MIN_REGULAR_WIDTH
-            ? formatTime(entry.start)
-            : formatTimeRange(entry.start, entry.end)}
-        </Text>
-      )}
-    </View>
   );
 }
 
@@ -161,17 +82,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.tag,
   },
   stripe: { position: "absolute", top: 0, bottom: 0, left: 0, width: 3 },
-  content: { paddingTop: VERTICAL_PADDING + 1, paddingLeft: 10, paddingRight: 4 },
-  titleRow: { flexDirection: "row", alignItems: "center", gap: 5 },
-  title: { flex: 1 },
-  smallContent: { paddingTop: VERTICAL_PADDING, paddingLeft: 3, paddingRight: 1 },
-  smallText: { fontSize: 11, lineHeight: SMALL_LINE_HEIGHT, letterSpacing: -0.2 },
-  rotated: {
-    position: "absolute",
-    justifyContent: "center",
-    paddingLeft: 4,
-    transform: [{ rotate: "90deg" }],
-  },
-  count: { paddingTop: 6 },
-  struck: { textDecorationLine: "line-through" },
+  count: { paddingTop: 4, fontSize: 11, letterSpacing: -0.4 },
 });

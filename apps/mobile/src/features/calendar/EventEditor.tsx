@@ -143,9 +143,14 @@ export function EventEditor({ sessionId, event, savedValues }: EventEditorProps)
             maxLength={LIMITS.eventNotes}
           />
         ) : (
-          <Text selectable align="content" color={values.notes ? "text" : "muted"}>
-            {values.notes || "No notes"}
-          </Text>
+          <>
+            <Text variant="secondary" weight="semibold" color="secondary">
+              Notes
+            </Text>
+            <Text selectable align="content" color={values.notes ? "text" : "muted"}>
+              {values.notes || "None"}
+            </Text>
+          </>
         )}
       </View>
     </FormScreen>
@@ -154,5 +159,5 @@ export function EventEditor({ sessionId, event, savedValues }: EventEditorProps)
 
 const styles = StyleSheet.create({
   title: { paddingVertical: spacing.sm, paddingHorizontal: spacing.gutter },
-  notes: { paddingTop: spacing.xl, paddingHorizontal: spacing.gutter },
+  notes: { gap: 6, paddingTop: spacing.xl, paddingHorizontal: spacing.gutter },
 });

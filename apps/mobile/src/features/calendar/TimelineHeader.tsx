@@ -25,7 +25,7 @@ interface TimelineHeaderProps extends Pick<
 /** The days of a week, and the all-day entries of a week or day. */
 export function TimelineHeader(props: TimelineHeaderProps) {
   const { period, now, entries, metrics, onDayPress, onEntryPress } = props;
-  const { dayWidth, allDayLaneHeight } = metrics;
+  const { dayWidth, allDayLaneHeight, isCompact } = metrics;
   const days = listVisibleDays(period);
   const blocks = layOutAllDayRow(entries, days, MAX_ALL_DAY_LANES);
   const laneCount = Math.max(0, ...blocks.map((block) => block.laneCount));
@@ -55,6 +55,7 @@ export function TimelineHeader(props: TimelineHeaderProps) {
           <EntryBlockView
             key={items[0].id}
             entries={items}
+            isCompact={isCompact}
             frame={{
               top: lane * allDayLaneHeight,
               left: start * dayWidth + BLOCK_GAP / 2,

@@ -19,6 +19,7 @@ import { usePeriodSwipe } from "./usePeriodSwipe";
 import { useTimelineMetrics } from "./useTimelineMetrics";
 
 const HOURS_PER_DAY = 24;
+const HOUR_LABEL_HEIGHT = 24;
 const MORNING_HOUR = 8;
 /** The hours between the top of the timeline and the current time when today is visible. */
 const HOURS_BEFORE_NOW = 4;
@@ -72,9 +73,10 @@ export function TimelineMode({
         color="muted"
         align="right"
         numberOfLines={1}
+        adjustsFontSizeToFit
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         style={[
-          period.mode === "week" ? styles.weekLabel : styles.dayLabel,
+          metrics.isCompact ? styles.weekLabel : styles.dayLabel,
           { width: metrics.axisWidth },
         ]}
       >
@@ -87,9 +89,7 @@ export function TimelineMode({
     <GestureDetector gesture={swipe.gesture} touchAction="pan-y">
       <View collapsable={false} style={styles.timeline}>
         <View style={styles.header}>
-          <View style={styles.allDayLabel}>
-            {renderAxisLabel(hasAllDayEntries ? "All day" : "")}
-          </View>
+          {hasAllDayEntries && <View style={styles.allDayLabel}>{renderAxisLabel("All day")}</View>}
           <PeriodPages
             swipe={swipe}
             renderPage={(page) => (
@@ -127,7 +127,6 @@ export function TimelineMode({
                       day={day}
                       hourLabels={hourLabels}
                       metrics={metrics}
-                      hasDivider={page.mode === "week"}
                     />
                   ))}
                 </View>
@@ -143,17 +142,16 @@ export function TimelineMode({
   );
 }
 
-const HOUR_ROW_HEIGHT = 24;
-
 const useStyles = createStyles(({ colors, spacing }) => ({
   timeline: { flex: 1 },
   header: {
     flexDirection: "row",
+    justifyContent: "flex-end",
     paddingVertical: spacing.xs,
     borderBottomWidth: 1,
     borderBottomColor: colors.border,
   },
-  allDayLabel: { position: "relative", justifyContent: "flex-end", top: -spacing.sm },
+  allDayLabel: { justifyContent: "flex-end", paddingBottom: spacing.sm },
   weekLabel: { paddingRight: spacing.xs, fontSize: 11, letterSpacing: -0.2 },
   dayLabel: { paddingRight: spacing.sm },
   content: { paddingTop: spacing.md },
@@ -162,8 +160,8 @@ const useStyles = createStyles(({ colors, spacing }) => ({
     position: "absolute",
     left: 0,
     right: 0,
-    height: HOUR_ROW_HEIGHT,
-    marginTop: -HOUR_ROW_HEIGHT / 2,
+    height: HOUR_LABEL_HEIGHT,
+    marginTop: -HOUR_LABEL_HEIGHT / 2,
     flexDirection: "row",
     alignItems: "center",
   },

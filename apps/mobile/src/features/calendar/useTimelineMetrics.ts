@@ -8,6 +8,8 @@ export const BLOCK_GAP = 2;
 const MIN_LANE_WIDTH = 76;
 
 export interface TimelineMetrics {
+  /** True for a week, whose narrow blocks hold only a title in small text. */
+  isCompact: boolean;
   /** The width of the hour labels. */
   axisWidth: number;
   pageWidth: number;
@@ -21,16 +23,17 @@ export interface TimelineMetrics {
 export function useTimelineMetrics(mode: CalendarMode): TimelineMetrics {
   const { width, fontScale } = useWindowDimensions();
   const scale = Math.min(Math.max(fontScale, 1), COMPACT_FONT_SCALE);
-  const isWeek = mode === "week";
-  const axisWidth = (isWeek ? 42 : 58) * scale;
+  const isCompact = mode === "week";
+  const axisWidth = (isCompact ? 42 : 58) * scale;
   const pageWidth = width - axisWidth;
-  const dayWidth = isWeek ? pageWidth / DAYS_PER_WEEK : pageWidth - spacing.md;
+  const dayWidth = isCompact ? pageWidth / DAYS_PER_WEEK : pageWidth - spacing.md;
   return {
+    isCompact,
     axisWidth,
     pageWidth,
     dayWidth,
     hourHeight: 60 * scale,
-    allDayLaneHeight: (isWeek ? 28 : 30) * scale,
+    allDayLaneHeight: (isCompact ? 26 : 30) * scale,
     maxLaneCount: Math.max(2, Math.floor(dayWidth / MIN_LANE_WIDTH)),
   };
 }

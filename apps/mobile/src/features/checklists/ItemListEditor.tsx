@@ -11,6 +11,8 @@ import { deleteRow, editRow, insertRows, reorderRows, type Draft, type Row } fro
 import { ItemRow } from "./ItemRow";
 import { hasLineBreak, parseLines } from "./parseLines";
 
+const ICON_SIZE = 22;
+
 interface ItemListEditorProps {
   rows: Row[];
   draft: Draft;
@@ -81,8 +83,6 @@ export function ItemListEditor({
     </>
   );
 }
-
-const ICON_SIZE = 22;
 
 const styles = StyleSheet.create({
   // Aligns the icon with the checkboxes, and the label with the items' text.
