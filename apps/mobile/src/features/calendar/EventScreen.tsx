@@ -1,8 +1,8 @@
 import type { StaticScreenProps } from "@react-navigation/native";
 import { useMemo } from "react";
 
-import { useItem } from "../../client/hooks/useContent";
 import { ItemScreenPlaceholder } from "../common/ItemPlaceholders";
+import { useEditedItem } from "../common/useEditedItem";
 import { EventEditor } from "./EventEditor";
 import { createEventValues, getDefaultStart, parseEvent } from "./eventValues";
 
@@ -16,7 +16,7 @@ type Props = StaticScreenProps<{
 /** Shows and edits an event. Without `eventId` it creates one. */
 export function EventScreen({ route }: Props) {
   const { sessionId, eventId, startAt } = route.params;
-  const state = useItem(sessionId, "event", eventId ?? null);
+  const state = useEditedItem(sessionId, "event", eventId);
   const event = state.item;
   const savedValues = useMemo(() => {
     if (event) return parseEvent(event);

@@ -67,8 +67,10 @@ test("the day mode requests one day", async () => {
 
   await selectDayMode();
 
-  const { params } = server.history.get.findLast(({ url }) => url === EVENTS_PATH);
-  expect(Date.parse(params.startsBefore) - Date.parse(params.endsAfter)).toBe(24 * HOUR_MS);
+  await waitFor(() => {
+    const { params } = server.history.get.findLast(({ url }) => url === EVENTS_PATH);
+    expect(Date.parse(params.startsBefore) - Date.parse(params.endsAfter)).toBe(24 * HOUR_MS);
+  });
 });
 
 test("a reader cannot add events", async () => {
@@ -88,6 +90,15 @@ test("a live change updates the untouched fields and keeps the typed one", async
   await act(async () => socket.receive("event:update", update));
 
   expect(screen.getByLabelText("Title")).toHaveDisplayValue("Renamed");
+  expect(screen.getByLabelText("Notes")).toHaveDisplayValue("Mine");
+});
+
+test("typed text survives while the session's cache is reloaded", async () => {
+  const { client } = await renderEvent(buildEvent());
+  fireEvent.changeText(screen.getByLabelText("Notes"), "Mine");
+
+  await act(async () => client.content.drop(SESSION_ID));
+
   expect(screen.getByLabelText("Notes")).toHaveDisplayValue("Mine");
 });
 
@@ -117,5 +128,5 @@ test("an open event shows that it was deleted", async () => {
   const deletion = { id: event.id, kind: "event", sessionId: SESSION_ID, revision: 2 };
   await act(async () => socket.receive("event:delete", deletion));
 
-  await waitFor(() => expect(screen.getByText("This event was deleted")).toBeOnTheScreen());
+  expect(await screen.findByText("This event was deleted")).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
 import type { StaticScreenProps } from "@react-navigation/native";
 
-import { useItem } from "../../client/hooks/useContent";
 import { ItemScreenPlaceholder } from "../common/ItemPlaceholders";
+import { useEditedItem } from "../common/useEditedItem";
 import { ChecklistEditor } from "./ChecklistEditor";
 
 type Props = StaticScreenProps<{ sessionId: string; checklistId?: string }>;
@@ -9,7 +9,7 @@ type Props = StaticScreenProps<{ sessionId: string; checklistId?: string }>;
 /** Shows and edits a checklist. Without `checklistId` it creates one. */
 export function ChecklistScreen({ route }: Props) {
   const { sessionId, checklistId } = route.params;
-  const state = useItem(sessionId, "checklist", checklistId ?? null);
+  const state = useEditedItem(sessionId, "checklist", checklistId);
   if (checklistId && !state.item) return <ItemScreenPlaceholder name="Checklist" state={state} />;
   return <ChecklistEditor key={checklistId} sessionId={sessionId} checklist={state.item} />;
 }

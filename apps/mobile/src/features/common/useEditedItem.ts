@@ -1,0 +1,19 @@
+import { useState } from "react";
+
+import { useItem, type ItemState } from "../../client/hooks/useContent";
+
+/**
+ * `useItem` for an editor. A full reload of the session empties the cache for a moment, which must
+ * not unmount the form, so the last known item stands in until it is fetched again or deleted.
+ */
+export function useEditedItem<Kind extends "task" | "event" | "checklist">(
+  sessionId: string,
+  kind: Kind,
+  id: string | undefined,
+): ItemState<Kind> {
+  const state = useItem(sessionId, kind, id ?? null);
+  const [lastItem, setLastItem] = useState(state.item);
+  if (state.item && state.item !== lastItem) setLastItem(state.item);
+  const isReloading = !state.item && !state.isDeleted && lastItem?.id === id;
+  return isReloading ? { ...state, item: lastItem } : state;
+}
