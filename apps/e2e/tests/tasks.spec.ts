@@ -153,6 +153,19 @@ test("an approver with Comment approves, and the editor completes the task", asy
   await expect(annPage.getByRole("button", { name: "Status: Completed" })).toBeVisible();
 });
 
+test("a reply sent from a long task scrolls into view", async ({ createUser, openApp }) => {
+  const { ann, session } = await createTeamSession(createUser, "read");
+  const task = await ann.createTask(session, "Press release", {
+    description: "A line\n".repeat(30),
+  });
+  const page = await openApp(ann, { link: getSessionLink(session, { task: task.id }) });
+
+  await page.getByRole("textbox", { name: "Reply" }).fill("Shorter now");
+  await page.getByRole("button", { name: "Send" }).click();
+
+  await expect(page.getByText("Shorter now").filter({ visible: true })).toBeInViewport();
+});
+
 test("offline, the cached board is readable and has no editing controls", async ({
   createUser,
   openApp,

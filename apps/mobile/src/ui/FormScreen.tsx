@@ -1,6 +1,9 @@
-import type { ReactNode } from "react";
+import type { ReactNode, Ref } from "react";
 import { StyleSheet } from "react-native";
-import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from "react-native-keyboard-controller";
 
 import { spacing } from "../theme/tokens";
 import { Button } from "./Button";
@@ -27,6 +30,7 @@ interface FormScreenProps {
   footer?: ReactNode;
   /** Turn off for full-width rows such as FieldRow. */
   isPadded?: boolean;
+  scrollViewRef?: Ref<KeyboardAwareScrollViewRef>;
   children: ReactNode;
 }
 
@@ -41,6 +45,7 @@ export function FormScreen({
   banner,
   footer,
   isPadded = true,
+  scrollViewRef,
   children,
 }: FormScreenProps) {
   const bottomInset = useBottomInset();
@@ -67,6 +72,7 @@ export function FormScreen({
       />
       {banner}
       <KeyboardAwareScrollView
+        ref={scrollViewRef}
         bottomOffset={KEYBOARD_OFFSET}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"

@@ -88,7 +88,7 @@ export function TextField({
         ]}
       />
       {Boolean(error || hint || hasCounter) && (
-        <View style={styles.footer}>
+        <View style={[styles.footer, !isOutlined && styles.borderlessFooter]}>
           <View style={styles.message}>
             <FieldError message={error} />
             {!error && hint !== undefined && (
@@ -131,5 +131,7 @@ const useStyles = createStyles(({ colors, radius, spacing, typography }) => ({
   focused: { borderColor: colors.accent },
   invalid: { borderColor: colors.danger },
   footer: { flexDirection: "row", gap: spacing.md },
+  // Takes up the input's own padding, so that the message sits with its field.
+  borderlessFooter: { marginTop: -spacing.md, marginBottom: spacing.md },
   message: { flex: 1 },
 }));

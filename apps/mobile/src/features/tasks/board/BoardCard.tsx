@@ -37,6 +37,7 @@ export const BoardCard = memo(function BoardCard({ task, drag, onOpen, onMove }:
   const { source, target } = drag;
   const { id, boardOrder } = task;
   const columnIndex = TASK_STATUSES.indexOf(task.status);
+  const accessibilityActions = onMove ? [MOVE_ACTION] : [];
 
   const dragStyle = useAnimatedStyle(() => {
     const currentSource = source.get();
@@ -54,7 +55,7 @@ export const BoardCard = memo(function BoardCard({ task, drag, onOpen, onMove }:
       <Touchable
         role="button"
         onPress={() => onOpen(task)}
-        accessibilityActions={onMove && [MOVE_ACTION]}
+        accessibilityActions={accessibilityActions}
         onAccessibilityAction={() => onMove?.(task)}
       >
         <CardFace task={task} />

@@ -1,6 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
+import { useRef } from "react";
 import { useWatch } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
+import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 
 import { LIMITS } from "../../../api/generated/limits";
 import type { Task } from "../../../api/types";
@@ -36,6 +38,7 @@ export function TaskEditor(props: TaskEditorProps) {
   const canEdit = useCanEditTasks(sessionId);
   const { form, saveTask, isSaving, isDirty } = useTaskForm(props);
   const { allowLeaving } = useUnsavedChangesGuard(isDirty);
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const { control } = form;
   const hasDescription = useWatch({ control, name: "description", compute: Boolean });
   const fieldProps = { sessionId, control, isDisabled: !canEdit };
@@ -49,6 +52,11 @@ export function TaskEditor(props: TaskEditorProps) {
 
   async function saveAndClose() {
     if (await saveTask()) closeScreen();
+  }
+
+  function showSentReply() {
+    // The reply is laid out in the next frame.
+    requestAnimationFrame(() => scrollViewRef.current?.scrollToEnd());
   }
 
   async function deleteTask(taskId: string) {
@@ -75,7 +83,16 @@ export function TaskEditor(props: TaskEditorProps) {
         )
       }
       banner={<OfflineBanner />}
-      footer={task && <DiscussionComposer sessionId={sessionId} cardMessageId={task.messageId} />}
+      footer={
+        task && (
+          <DiscussionComposer
+            sessionId={sessionId}
+            cardMessageId={task.messageId}
+            onSent={showSentReply}
+          />
+        )
+      }
+      scrollViewRef={scrollViewRef}
     >
       <View style={styles.summary}>
         <FormTextField
