@@ -7,6 +7,7 @@ import type { FileItem } from "../../../api/types";
 import { createStyles } from "../../../theme/createStyles";
 import { Icon } from "../../../ui/Icon";
 import { useImageSource } from "../../common/useImageSource";
+import { useImageRetry } from "./useImageRetry";
 
 /** Null until the server has made the thumbnail. The original is never loaded in its place. */
 export function useThumbnailSource(file: FileItem): ImageSource | null {
@@ -17,6 +18,7 @@ export function useThumbnailSource(file: FileItem): ImageSource | null {
 export function Thumbnail({ file, style }: { file: FileItem; style: StyleProp<ViewStyle> }) {
   const styles = useStyles();
   const source = useThumbnailSource(file);
+  const retry = useImageRetry(file.id);
   // An id rather than a flag, because lists recycle this component.
   const [loadedId, setLoadedId] = useState<string>();
   return (
@@ -24,11 +26,13 @@ export function Thumbnail({ file, style }: { file: FileItem; style: StyleProp<Vi
       {loadedId !== file.id && <Icon icon={ImageIcon} size={24} color="borderStrong" />}
       {source && (
         <Image
+          key={retry.key}
           source={source}
           recyclingKey={file.id}
           cachePolicy="memory-disk"
           accessibilityIgnoresInvertColors
           onLoad={() => setLoadedId(file.id)}
+          onError={retry.onError}
           style={StyleSheet.absoluteFill}
         />
       )}

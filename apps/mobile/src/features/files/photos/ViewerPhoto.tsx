@@ -11,6 +11,7 @@ import { Text } from "../../../ui/Text";
 import { useImageSource } from "../../common/useImageSource";
 import { getAspectRatio } from "./photoLayout";
 import { useThumbnailSource } from "./Thumbnail";
+import { useImageRetry } from "./useImageRetry";
 
 /** Zooming needs every pixel, but a larger image, which only the API can upload, may not fit. */
 const MAX_DECODED_EDGE = 4096;
@@ -22,6 +23,7 @@ export function ViewerPhoto({ photo }: { photo: FileItem }) {
   const size = fitContainer(getAspectRatio(photo), useWindowDimensions());
   const thumbnailSource = useThumbnailSource(photo);
   const source = useImageSource(`/files/${photo.id}`);
+  const retry = useImageRetry(photo.id);
   const [status, setStatus] = useState<"loading" | "loaded" | "failed">("loading");
 
   return (
@@ -41,14 +43,16 @@ export function ViewerPhoto({ photo }: { photo: FileItem }) {
         />
       )}
       <Image
-        // Going online repeats a failed load.
-        key={String(isOffline)}
+        key={retry.key}
         source={source}
         accessibilityLabel={photo.name}
         accessibilityIgnoresInvertColors
         allowDownscaling={Math.max(photo.width ?? 0, photo.height ?? 0) > MAX_DECODED_EDGE}
         onLoad={() => setStatus("loaded")}
-        onError={() => setStatus("failed")}
+        onError={() => {
+          setStatus("failed");
+          retry.onError();
+        }}
         style={StyleSheet.absoluteFill}
       />
     </View>
