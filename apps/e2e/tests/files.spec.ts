@@ -29,6 +29,13 @@ async function createFolder(page, name) {
   await getButton(page, "Create").click();
 }
 
+async function swipe(page, start, end) {
+  await page.mouse.move(...start);
+  await page.mouse.down();
+  await page.mouse.move(...end, { steps: 12 });
+  await page.mouse.up();
+}
+
 async function listFiles(user, session) {
   return (await user.api.get(`/sessions/${session.id}/files`)).results;
 }
@@ -150,16 +157,26 @@ test("the viewer swipes, and keeps its photo when another arrives", async ({
   await getButton(page, "Photo second.jpg").click();
   await expect(page.getByText("1 of 2")).toBeVisible();
 
-  await page.mouse.move(370, 420);
-  await page.mouse.down();
-  await page.mouse.move(20, 420, { steps: 12 });
-  await page.mouse.up();
+  await swipe(page, [370, 420], [20, 420]);
   await expect(page.getByText("2 of 2")).toBeVisible();
   await uploadPhoto("third.jpg");
 
   await expect(page.getByText("3 of 3")).toBeVisible();
   await expect(page.getByRole("heading", { name: "first.jpg" })).toBeVisible();
   await expect(page.getByRole("img", { name: "first.jpg" })).toBeInViewport({ ratio: 0.9 });
+});
+
+test("pulling a photo down closes only the viewer", async ({ createUser, openApp }) => {
+  const ann = await createUser("Ann");
+  const session = await ann.createSession("Q3 Launch");
+  const page = await openApp(ann, { link: getSessionLink(session) });
+  await ann.api.upload(`/sessions/${session.id}/files`, await createPhoto(page, "a.jpg"));
+  await getButton(page, "Photo a.jpg").click();
+  await expect(page.getByRole("img", { name: "a.jpg" })).toBeVisible();
+
+  await swipe(page, [195, 300], [195, 700]);
+
+  await expect(getButton(page, "Attach")).toBeVisible();
 });
 
 test("a camera photo becomes the avatar", async ({ createUser, openApp }) => {

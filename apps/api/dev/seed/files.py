@@ -73,6 +73,8 @@ def _list_launch_steps(studio: Studio, logo: bytes) -> list[Step]:
         (10, "11:06", "dana", "Newsletter header.jpg", draw_landscape(*FOREST), None),
         (5, "11:30", "ana", "Media contacts.xlsx", create_workbook(MEDIA_CONTACTS), press_kit),
         (4, "10:10", "dana", "Board.jpg", pictures.draw_board(), screenshots),
+        (3, "11:40", "dana", "Social post.jpg", draw_landscape(*COAST, title="Hello"), None),
+        (3, "11:41", "dana", "Social banner.jpg", draw_landscape(*DESERT), None),
         (1, "15:25", "dana", "Press release v3.pdf", create_pdf("Press", PRESS_RELEASE), press_kit),
     ]
     for days_ago, clock_time, user_key, name, content, folder_id in files:

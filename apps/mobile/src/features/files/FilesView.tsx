@@ -86,7 +86,7 @@ export function FilesView({ sessionId, isActive }: SessionViewProps) {
           message={
             folder
               ? "Files uploaded or moved here will show in this folder."
-              : "Everything shared in this session is kept here."
+              : "Documents and photos shared in this session are kept here."
           }
           action={canUpload ? { label: "Upload", onPress: showUploadSheet } : undefined}
         />

@@ -1,5 +1,5 @@
 import { useNavigation, type StaticScreenProps } from "@react-navigation/native";
-import { useEffect, useLayoutEffect, useRef, useState } from "react";
+import { useCallback, useEffect, useLayoutEffect, useRef, useState } from "react";
 import type { GalleryRefType } from "react-native-zoom-toolkit";
 
 import { ImmersiveScreen } from "./ImmersiveScreen";
@@ -9,13 +9,19 @@ import { usePhotos } from "./photos/usePhotos";
 /** The next page loads when this few loaded photos remain after the current one. */
 const PREFETCH_COUNT = 10;
 
+interface Position {
+  galleryIndex: number;
+  /** Undefined after a swipe, until the next render looks it up. */
+  photoId?: string;
+}
+
 /** The session's photos at full size, starting at `fileId`. */
 export function PhotoScreen({ route }: StaticScreenProps<{ sessionId: string; fileId: string }>) {
   const { sessionId, fileId } = route.params;
   const navigation = useNavigation();
   const { query, photos, contiguousCount } = usePhotos(sessionId);
   const galleryRef = useRef<GalleryRefType>(null);
-  const [position, setPosition] = useState(() => ({
+  const [position, setPosition] = useState<Position>(() => ({
     photoId: fileId,
     galleryIndex: photos.findIndex(({ id }) => id === fileId),
   }));
@@ -24,6 +30,7 @@ export function PhotoScreen({ route }: StaticScreenProps<{ sessionId: string; fi
   const foundIndex = photos.findIndex(({ id }) => id === position.photoId);
   const index = foundIndex >= 0 ? foundIndex : Math.min(position.galleryIndex, photos.length - 1);
   const photo = photos[index];
+  if (photo && photo.id !== position.photoId) setPosition({ ...position, photoId: photo.id });
 
   useLayoutEffect(() => {
     if (index !== position.galleryIndex) galleryRef.current?.setIndex(index);
@@ -41,10 +48,10 @@ export function PhotoScreen({ route }: StaticScreenProps<{ sessionId: string; fi
     if (shouldClose && navigation.isFocused()) navigation.goBack();
   }, [shouldClose, navigation]);
 
-  function handleIndexChange(galleryIndex: number) {
-    const photoId = photos[galleryIndex]?.id;
-    if (photoId) setPosition({ photoId, galleryIndex });
-  }
+  // The gallery keeps the first callback that it receives, so this one cannot read `photos`.
+  const handleIndexChange = useCallback((galleryIndex: number) => {
+    setPosition((current) => (current.galleryIndex === galleryIndex ? current : { galleryIndex }));
+  }, []);
 
   if (!photo) return <ImmersiveScreen onClose={() => navigation.goBack()}>{null}</ImmersiveScreen>;
   return (

@@ -10,7 +10,7 @@ import { Gallery, type GalleryRefType, type VerticalPullOptions } from "react-na
 
 import type { FileItem } from "../../../api/types";
 import { useUser } from "../../../client/hooks/useUser";
-import { formatDateTime } from "../../../lib/dateFormat";
+import { formatRelativeTime } from "../../../lib/dateFormat";
 import { spacing } from "../../../theme/tokens";
 import { IconButton } from "../../../ui/IconButton";
 import { Text } from "../../../ui/Text";
@@ -43,7 +43,10 @@ export function PhotoViewer(props: PhotoViewerProps) {
 
   // The gallery rebuilds its gestures whenever one of these callbacks changes.
   const toggleBars = useCallback(() => setHasBars((wereShown) => !wereShown), []);
-  const close = useCallback(() => navigation.goBack(), [navigation]);
+  const close = useCallback(() => {
+    // A released pull is reported on every frame of its animation.
+    if (navigation.isFocused()) navigation.goBack();
+  }, [navigation]);
   const handleVerticalPull = useCallback(
     ({ translateY, released }: VerticalPullOptions) => {
       "worklet";
@@ -55,7 +58,7 @@ export function PhotoViewer(props: PhotoViewerProps) {
   return (
     <ImmersiveScreen
       title={photo.name}
-      subtitle={[uploader?.displayName, formatDateTime(photo.createdAt)]
+      subtitle={[uploader?.displayName, formatRelativeTime(photo.createdAt)]
         .filter(Boolean)
         .join(" · ")}
       hasBars={hasBars}

@@ -58,7 +58,7 @@ export function UploadRow({ upload }: { upload: Upload }) {
 
   return (
     <ListRow
-      title={name}
+      title={<Text weight="medium">{name}</Text>}
       lineCount={1}
       leading={<UploadTile upload={upload} />}
       onPress={hasFailed ? () => queue.retry(id) : undefined}
