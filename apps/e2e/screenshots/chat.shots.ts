@@ -124,3 +124,27 @@ defineScene("chat-archived-refused", NEW_USER, async (page, user) => {
   await expect(page.getByText("Not sent.")).toBeVisible();
   await expect(getInput(page)).toBeHidden();
 });
+
+defineScene("chat-mentions-empty", NEW_USER, async (page, user) => {
+  await openNewSession(page, user);
+  await page.getByRole("tab", { name: "Mentions" }).click();
+  await expect(page.getByRole("heading", { name: "No mentions yet" })).toBeVisible();
+});
+
+async function createReader(createUser) {
+  const owner = await createUser("Maximiliane Featherstonehaugh-Villanueva");
+  const reader = await createUser("Sam Rivera");
+  await reader.joinAccount(owner);
+  const session = await owner.createSession("Board report");
+  await owner.shareSession(session, reader, "read");
+  const source = await owner.sendMessage(session, "We need the figures by Friday.");
+  await owner.createTask(session, "Collect the figures", { sourceMessageId: source.id });
+  const mistake = await owner.sendMessage(session, "Wrong chat");
+  await owner.api.delete(`/messages/${mistake.id}`);
+  await owner.api.patch(`/sessions/${session.id}`, { status: "on_hold" });
+  return reader;
+}
+
+defineScene("chat-read-only", { user: createReader, session: "Board report" }, async (page) => {
+  await expect(getMessage(page, "This message was deleted")).toBeVisible();
+});

@@ -25,6 +25,10 @@ function getMessage(page, text) {
   return page.getByTestId("message").filter({ hasText: text });
 }
 
+function getHighlightedMessage(page, text) {
+  return page.getByTestId("highlighted-message").filter({ hasText: text });
+}
+
 async function sendMessage(page, text) {
   await getInput(page).fill(text);
   await page.getByRole("button", { name: "Send" }).click();
@@ -107,8 +111,7 @@ test("a picked mention leads from Mentions to its message", async ({ createUser,
   await gaelPage.getByRole("tab", { name: "Mentions" }).click();
   await gaelPage.getByRole("button", { name: "Thanks @Gaël Roux for the deck" }).click();
 
-  await expect(gaelPage.getByTestId("highlighted-message")).toContainText("for the deck");
-  await expect(gaelPage.getByTestId("highlighted-message")).toBeInViewport();
+  await expect(getHighlightedMessage(gaelPage, "for the deck")).toBeInViewport();
 });
 
 test("a message link opens history that scrolls both ways", async ({ createUser, openApp }) => {
@@ -126,14 +129,31 @@ test("a message link opens history that scrolls both ways", async ({ createUser,
     }).toPass({ intervals: [0] });
   }
 
-  await expect(page.getByTestId("highlighted-message")).toContainText("Note 50.");
-  await expect(page.getByTestId("highlighted-message")).toBeInViewport();
+  await expect(getHighlightedMessage(page, "Note 50.")).toBeInViewport();
   await scrollTo("Note 80.", 300);
   await scrollTo("Note 1.", -600);
   await sendMessage(page, "Back at the end");
 
   await expect(getMessage(page, "Back at the end")).toBeInViewport();
   await expect(getMessage(page, "Note 120.")).toBeInViewport();
+});
+
+test("a task's discussion and the chat are one conversation", async ({ createUser, openApp }) => {
+  const { ann, session, link } = await createSharedSession(createUser);
+  const source = await ann.sendMessage(session, "We need a deck");
+  await ann.createTask(session, "Send the deck", { sourceMessageId: source.id });
+  const page = await openApp(ann, { link });
+
+  await getMessage(page, "We need a deck").getByRole("link", { name: "Send the deck" }).click();
+  await page.getByRole("textbox", { name: "Reply" }).fill("First draft tonight");
+  await page.getByRole("button", { name: "Send", exact: true }).click();
+  const reply = getMessage(page, "First draft tonight").filter({ visible: true });
+  await expect(reply).toBeVisible();
+  await page.getByRole("button", { name: "Back" }).click();
+
+  await expect(
+    reply.getByRole("button", { name: "In reply to Task: Send the deck" }),
+  ).toBeVisible();
 });
 
 test("the + menu of a Chat Session offers only Checklist", async ({ createUser, openApp }) => {

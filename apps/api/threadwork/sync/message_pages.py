@@ -96,8 +96,12 @@ def create_message_page(messages: list[Message], next_cursor: str | None) -> Mes
     """Add the items of the cards among `messages` and the tasks made from them, in one query."""
     page = MessagePage(messages, next_cursor)
     card_ids = [message.id for message in messages if message.ref_id]
+    # A task's card replies to its source message, and that column has an index.
+    if not card_ids:
+        page.tasks = list(Task.objects.filter(message__reply_to__in=messages))
+        return page
+
     is_card = Q(id__in=card_ids, ref_id__isnull=False)
-    # A task's card replies to its source message. Both conditions use an index of this table.
     is_card_of_source = Q(reply_to__in=messages, kind=MessageKind.TASK_CARD)
 
     item_rows = ChecklistItem.objects.filter(checklist=OuterRef("checklist")).values(

@@ -65,7 +65,7 @@ export function Composer({ label, placeholder, onSent, ...conversation }: Compos
   }
 
   return (
-    <View style={styles.composer}>
+    <View style={[styles.composer, !conversation.cardMessageId && styles.shrinkable]}>
       {mentionQuery !== undefined && (
         <MentionSuggestions
           people={suggestPeople(composer.people, mentionQuery)}
@@ -123,6 +123,8 @@ export function Composer({ label, placeholder, onSent, ...conversation }: Compos
 
 const useStyles = createStyles(({ colors, radius, spacing, typography }) => ({
   composer: { backgroundColor: colors.background },
+  // On a short screen the suggestions give way. Beside a scroll view, the input would shrink too.
+  shrinkable: { flexShrink: 1 },
   error: { paddingTop: spacing.xs, paddingHorizontal: spacing.gutter },
   bar: { flexDirection: "row", alignItems: "flex-end", gap: spacing.xs, padding: spacing.sm },
   capsule: {

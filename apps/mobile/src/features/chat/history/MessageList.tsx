@@ -58,8 +58,10 @@ export function MessageList(props: MessageListProps) {
   );
 
   function showLatest() {
-    if (hasNewer) onLeaveTarget();
-    else listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    if (hasNewer) return onLeaveTarget();
+    // Set ahead of the scroll event, so that a message sent in the same render scrolls in too.
+    setIsNearEnd(true);
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }
   useImperativeHandle(ref, () => ({ showLatest }));
 

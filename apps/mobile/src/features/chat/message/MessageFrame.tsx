@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { Keyboard, View } from "react-native";
 
 import { createStyles } from "../../../theme/createStyles";
 import { Touchable } from "../../../ui/Touchable";
@@ -33,6 +33,7 @@ export function MessageFrame(props: MessageFrameProps) {
       // Without a delay, every scroll would flash the row that it starts on.
       unstable_pressDelay={100}
       delayLongPress={300}
+      onPress={() => Keyboard.dismiss()}
       onLongPress={onShowActions}
       style={[styles.row, hasHeader && styles.firstRow, isHighlighted && styles.highlighted]}
     >
