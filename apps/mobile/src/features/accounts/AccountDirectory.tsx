@@ -108,14 +108,21 @@ export function AccountDirectory({ account, members, teams, searchText }: Accoun
   const footer = (
     <>
       <Divider style={styles.divider} />
-      <ListRow icon={Tags} title="Labels" hasChevron onPress={() => navigation.navigate("Labels", { accountId: account.id })} />
-      {!account.isPersonal && <ListRow
-        icon={LogOut}
-        title="Leave account"
-        isDestructive
-        isDisabled={isOffline}
-        onPress={() => void leave()}
-      />}
+      <ListRow
+        icon={Tags}
+        title="Labels"
+        hasChevron
+        onPress={() => navigation.navigate("Labels", { accountId: account.id })}
+      />
+      {!account.isPersonal && (
+        <ListRow
+          icon={LogOut}
+          title="Leave account"
+          isDestructive
+          isDisabled={isOffline}
+          onPress={() => void leave()}
+        />
+      )}
     </>
   );
 

@@ -74,7 +74,11 @@ export function AccountDrawer({ closeThen }: { closeThen: (action: () => void) =
       </ScrollView>
       <View style={styles.footer}>
         {shareInvitation && (
-          <ListRow icon={UserPlus} title="Invite people" onPress={() => closeThen(shareInvitation)} />
+          <ListRow
+            icon={UserPlus}
+            title="Invite people"
+            onPress={() => closeThen(shareInvitation)}
+          />
         )}
         <ListRow
           icon={LogIn}

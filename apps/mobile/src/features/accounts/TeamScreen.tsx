@@ -149,7 +149,11 @@ export function TeamScreen({ route }: StaticScreenProps<{ accountId: string; tea
         actions={
           canManage &&
           team && (
-            <IconButton icon={Ellipsis} label="Team actions" onPress={() => showTeamActions(team)} />
+            <IconButton
+              icon={Ellipsis}
+              label="Team actions"
+              onPress={() => showTeamActions(team)}
+            />
           )
         }
       />

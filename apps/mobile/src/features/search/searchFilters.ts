@@ -38,7 +38,11 @@ export function hasFilters(filters: SearchFilters): boolean {
 /** Only tasks have a status and a priority, so choosing another kind clears both. */
 export function applyFilterChanges(filters: SearchFilters, changes: SearchFilters): SearchFilters {
   const excludesTasks = changes.kind !== undefined && changes.kind !== "tasks";
-  return { ...filters, ...changes, ...(excludesTasks && { status: undefined, priority: undefined }) };
+  return {
+    ...filters,
+    ...changes,
+    ...(excludesTasks && { status: undefined, priority: undefined }),
+  };
 }
 
 export function toSearchParameters(text: string, filters: SearchFilters): SearchParameters {

@@ -25,7 +25,8 @@ export function useRecentSearches() {
 
   return {
     searches,
-    addSearch: (text: string) => saveSearches([text, ...listOtherSearches(text)].slice(0, MAX_COUNT)),
+    addSearch: (text: string) =>
+      saveSearches([text, ...listOtherSearches(text)].slice(0, MAX_COUNT)),
     removeSearch: (text: string) => saveSearches(listOtherSearches(text)),
     clearSearches: () => saveSearches([]),
   };
