@@ -6,7 +6,7 @@ export interface Segment {
 }
 
 // A character with its combining marks, or an emoji sequence. A highlight never splits one.
-const CLUSTER = /.(?:\p{M}|[\uff9e\uff9f\u{1f3fb}-\u{1f3ff}]|\u200d.)*/gsu;
+const CLUSTER = /.(?:\p{M}|\uff9e|\uff9f|[\u{1f3fb}-\u{1f3ff}]|\u200d.)*/gsu;
 // Hebrew points, Arabic vowel marks and variation selectors, which the server also ignores.
 const IGNORED_MARKS = /[\u0591-\u05bd]|\u05bf|\u05c1|\u05c2|[\u064b-\u065f]|[\ufe00-\ufe0f]/g;
 /** The clusters kept before the first match of a snippet, and the clusters of a whole snippet. */
