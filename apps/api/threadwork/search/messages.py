@@ -15,6 +15,7 @@ from django.contrib.postgres.fields import ArrayField
 from django.db import connection, transaction
 from django.db.models import Func, Q, QuerySet, TextField, Value
 from django.db.models.functions import StrIndex
+from django.db.models.lookups import GreaterThan
 
 from threadwork.chat.models import Message
 from threadwork.core.pagination import Page, paginate
@@ -44,7 +45,7 @@ def search_messages(
     characters = [] if has_trigram else sorted(set(_COMMON_CHARACTERS.sub("", text)))
 
     # Unlike LIKE, strpos cannot use a text index, which leaves the recency index to the planner.
-    scanned = messages.alias(position=StrIndex("search_text", Value(text))).filter(position__gt=0)
+    scanned = messages.filter(GreaterThan(StrIndex("search_text", Value(text)), 0))
     timeline = _list_messages_after(cursor, period)
     for window_size in WINDOW_SIZES if has_trigram or characters else UNINDEXED_WINDOW_SIZES:
         window_start = _find_window_start(timeline, window_size)
@@ -57,8 +58,8 @@ def search_messages(
 
     matches = messages.filter(search_text__contains=text)
     if characters:
-        matches = matches.alias(characters=IndexedCharacters("search_text"))
-        matches = matches.filter(characters__contains=characters)
+        has_characters = Q(characters__contains=characters)
+        matches = matches.alias(characters=IndexedCharacters("search_text")).filter(has_characters)
     with _force_bitmap_scans():
         return paginate(matches, ordering=NEWEST_FIRST, limit=limit, cursor=cursor)
 
