@@ -72,7 +72,14 @@ export function SessionSubtitle({ sessionId }: { sessionId: string }) {
       ) : (
         <View style={styles.control}>{statusText}</View>
       )}
-      <SubtitleText>·</SubtitleText>
+      <Text
+        variant="secondary"
+        color="muted"
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        aria-hidden
+      >
+        ·
+      </Text>
       <Touchable
         role="button"
         onPress={() => navigation.navigate("Sharing", { sessionId })}
