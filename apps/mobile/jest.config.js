@@ -19,6 +19,8 @@ const lucideDirectory = path.dirname(require.resolve("lucide-react-native"));
 const sharedOptions = {
   testEnvironment: "<rootDir>/test/setup/environment.js",
   clearMocks: true,
+  // Jest 29 misresolves the package's "./*" export next to its "./*/*" export.
+  moduleNameMapper: { "^chrono-node/en$": require.resolve("chrono-node/en") },
 };
 
 function createDeviceProject(displayName, { watchPlugins: _watchPlugins, ...preset }, testMatch) {
@@ -33,6 +35,7 @@ function createDeviceProject(displayName, { watchPlugins: _watchPlugins, ...pres
     setupFilesAfterEnv: ["<rootDir>/test/setup/mockNativeModules.js"],
     moduleNameMapper: {
       ...preset.moduleNameMapper,
+      ...sharedOptions.moduleNameMapper,
       "^lucide-react-native/icons/(.*)$": `${lucideDirectory}/icons/$1.js`,
     },
     transformIgnorePatterns: [

@@ -1,6 +1,34 @@
+import { useNavigation } from "@react-navigation/native";
+
 import type { Message } from "../../api/types";
+import { useClient } from "../../client/hooks/useClient";
+import { usePeople, useSessionValue } from "../../client/hooks/useSession";
+import { useConvertToFull } from "../sessions/useConvertToFull";
+import { isDayFirstLocale } from "./parsing/dateOrder";
+import { guessTask } from "./parsing/guessTask";
+import { canCreateTasks } from "./taskSessions";
 
 /** Returns the action, or undefined when the user cannot create tasks in the session. */
-export function useTurnIntoTask(_sessionId: string): ((message: Message) => void) | undefined {
-  return undefined;
+export function useTurnIntoTask(sessionId: string): ((message: Message) => void) | undefined {
+  const navigation = useNavigation();
+  const { users } = useClient();
+  const people = usePeople(sessionId).data;
+  const canCreate = useSessionValue(sessionId, canCreateTasks);
+  const convertToFull = useConvertToFull(sessionId);
+
+  async function turnIntoTask(message: Message) {
+    if (convertToFull && !(await convertToFull())) return;
+    // Until the people load, use the mentions: they had access when the message was sent.
+    const assignableIds = people?.map((person) => person.id) ?? message.mentions;
+    const guess = guessTask(message.body, {
+      writtenAt: new Date(message.createdAt),
+      isDayFirst: isDayFirstLocale(),
+      getName: (userId) => users.store.getState()[userId]?.displayName,
+      canBeAssigned: (userId) => assignableIds.includes(userId),
+    });
+    const initialValues = { ...guess, sourceMessageId: message.id };
+    navigation.navigate("Task", { sessionId, initialValues });
+  }
+
+  return canCreate || convertToFull ? (message) => void turnIntoTask(message) : undefined;
 }

@@ -1,0 +1,108 @@
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+
+import { createTestClient } from "../../../test/createTestClient";
+import {
+  buildPage,
+  buildSession,
+  buildTask,
+  OTHER_USER_ID,
+  SESSION_ID,
+  USER_ID,
+} from "../../../test/factories";
+import { renderInScreen } from "../../../test/renderApp";
+import { MyTasksScreen } from "./MyTasksScreen";
+
+const CHECKBOX_LABEL = "Complete Send the deck";
+const APPROVAL_FIELDS = { needsApproval: true, approverId: OTHER_USER_ID };
+
+async function renderMyTasks({ taskFields = {}, sessionFields = {} } = {}) {
+  const context = await createTestClient({ sessions: [buildSession(sessionFields)] });
+  let task = buildTask({ title: "Send the deck", assigneeId: USER_ID, ...taskFields });
+  context.server.onGet("/me/tasks").reply(() => [200, buildPage([task])]);
+  context.server.onPatch(`/tasks/${task.id}`).reply(({ data }) => {
+    task = { ...task, ...JSON.parse(data), revision: task.revision + 1 };
+    return [200, task];
+  });
+  await renderInScreen(<MyTasksScreen route={{ params: undefined }} />, context);
+  await screen.findByText("Send the deck");
+  return { ...context, task };
+}
+
+async function pressElement(pendingElement) {
+  const element = await pendingElement;
+  await act(async () => fireEvent.press(element));
+}
+
+const listBodies = (requests) => requests.map(({ data }) => JSON.parse(data));
+
+test("Undo restores the status and the board order of a completed task", async () => {
+  const { server } = await renderMyTasks({ taskFields: { status: "blocked", boardOrder: 7 } });
+
+  await pressElement(screen.findByLabelText(CHECKBOX_LABEL));
+  await pressElement(screen.findByText("Undo"));
+
+  await screen.findByText("Send the deck");
+  expect(listBodies(server.history.patch)).toEqual([
+    { status: "completed" },
+    { status: "blocked", boardOrder: 7 },
+  ]);
+});
+
+test("a refused completion is shown and unticks the task", async () => {
+  const { server, task } = await renderMyTasks();
+  const refusal = { code: "archived", message: "This session is archived.", fieldErrors: {} };
+  server.onPatch(`/tasks/${task.id}`).reply(403, refusal);
+
+  await pressElement(screen.findByLabelText(CHECKBOX_LABEL));
+
+  expect(await screen.findByText(refusal.message)).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getByLabelText(CHECKBOX_LABEL)).not.toBeChecked());
+});
+
+test("ticking a task that needs approval offers to request it", async () => {
+  const { server } = await renderMyTasks({ taskFields: APPROVAL_FIELDS });
+
+  await pressElement(screen.findByLabelText(CHECKBOX_LABEL));
+  await pressElement(screen.findByText("Request approval"));
+
+  await waitFor(() => expect(listBodies(server.history.patch)).toEqual([{ status: "pending" }]));
+});
+
+test("ticking a task that awaits approval explains it and sends nothing", async () => {
+  const taskFields = { ...APPROVAL_FIELDS, approval: "requested", status: "pending" };
+  const { server } = await renderMyTasks({ taskFields });
+
+  await pressElement(screen.findByLabelText(CHECKBOX_LABEL));
+
+  expect(await screen.findByText(/^Awaiting approval from /)).toBeOnTheScreen();
+  expect(server.history.patch).toEqual([]);
+});
+
+test("an assignee below Edit has no checkbox", async () => {
+  await renderMyTasks({ sessionFields: { level: "comment" } });
+
+  expect(screen.queryByLabelText(CHECKBOX_LABEL)).toBeNull();
+});
+
+test("quick add explains that it needs a Full session", async () => {
+  await renderMyTasks({ sessionFields: { level: "read" } });
+
+  await pressElement(screen.findByLabelText("New task"));
+
+  expect(await screen.findByText("Create a session")).toBeOnTheScreen();
+});
+
+test("a failed quick add keeps the text, and the retry repeats the id", async () => {
+  const { server } = await renderMyTasks();
+  server.onPost(`/sessions/${SESSION_ID}/tasks`).networkError();
+  await pressElement(screen.findByLabelText("New task"));
+  fireEvent.changeText(await screen.findByLabelText("Task"), "Book flights");
+  await pressElement(screen.findByText("Add task"));
+  await screen.findByRole("alert");
+
+  await pressElement(screen.findByText("Add task"));
+
+  await waitFor(() => expect(server.history.post).toHaveLength(2));
+  const [firstBody, retryBody] = listBodies(server.history.post);
+  expect(retryBody).toEqual({ ...firstBody, title: "Book flights" });
+});

@@ -1,0 +1,43 @@
+import type { Task } from "../../api/types";
+import { ChipRow } from "../../ui/ChipRow";
+import { SelectChip } from "../../ui/SelectChip";
+import { PRIORITY_OPTIONS, STATUS_OPTIONS } from "../tasks/taskLabels";
+import type { TaskFilters } from "./taskGroups";
+import { toSessionOptions, useSessionNames } from "./taskSessions";
+
+interface TaskFilterBarProps {
+  /** The unfiltered tasks. Only their sessions are offered. */
+  tasks: Task[];
+  filters: TaskFilters;
+  onChange: (filters: TaskFilters) => void;
+}
+
+export function TaskFilterBar({ tasks, filters, onChange }: TaskFilterBarProps) {
+  const sessionIds = new Set([filters.sessionId, ...tasks.map((task) => task.sessionId)]);
+  const sessionNames = useSessionNames(({ id }) => sessionIds.has(id));
+  return (
+    <ChipRow>
+      <SelectChip
+        label="Session"
+        options={toSessionOptions(sessionNames)}
+        value={filters.sessionId}
+        onChange={(sessionId) => onChange({ ...filters, sessionId })}
+        onClear={() => onChange({ ...filters, sessionId: undefined })}
+      />
+      <SelectChip
+        label="Status"
+        options={STATUS_OPTIONS}
+        value={filters.status}
+        onChange={(status) => onChange({ ...filters, status })}
+        onClear={() => onChange({ ...filters, status: undefined })}
+      />
+      <SelectChip
+        label="Priority"
+        options={PRIORITY_OPTIONS}
+        value={filters.priority}
+        onChange={(priority) => onChange({ ...filters, priority })}
+        onClear={() => onChange({ ...filters, priority: undefined })}
+      />
+    </ChipRow>
+  );
+}

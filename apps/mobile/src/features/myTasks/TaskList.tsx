@@ -1,0 +1,139 @@
+import { useScrollToTop } from "@react-navigation/native";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import CircleCheckBig from "lucide-react-native/icons/circle-check-big";
+import SearchX from "lucide-react-native/icons/search-x";
+import { useMemo, useRef, useState } from "react";
+import { StyleSheet } from "react-native";
+
+import type { Task } from "../../api/types";
+import { useClient } from "../../client/hooks/useClient";
+import type { ColorRole } from "../../theme/themes";
+import { Button } from "../../ui/Button";
+import { EmptyState } from "../../ui/EmptyState";
+import { FLOATING_BUTTON_CLEARANCE } from "../../ui/FloatingButton";
+import { SectionHeader } from "../../ui/SectionHeader";
+import { useNow } from "../../ui/useNow";
+import { TaskFilterBar } from "./TaskFilterBar";
+import {
+  filterTasks,
+  groupTasks,
+  toListItems,
+  type GroupName,
+  type ListItem,
+  type TaskFilters,
+} from "./taskGroups";
+import { ApprovalRow, AssignedTaskRow } from "./TaskRows";
+
+const GROUP_HEADERS: Record<GroupName, { title: string; color?: ColorRole }> = {
+  approvals: { title: "Waiting for your approval", color: "warning" },
+  overdue: { title: "Overdue", color: "danger" },
+  today: { title: "Today" },
+  upcoming: { title: "Upcoming" },
+  undated: { title: "No date" },
+  completed: { title: "Recently completed" },
+};
+
+interface TaskListProps {
+  tasks: Task[];
+  /** The group to show first, if it has tasks. */
+  initialGroupName?: GroupName;
+  onRefresh: () => Promise<unknown>;
+}
+
+export function TaskList({ tasks, initialGroupName, onRefresh }: TaskListProps) {
+  const { userId } = useClient();
+  const now = useNow();
+  const [filters, setFilters] = useState<TaskFilters>({});
+  const [isCompletedExpanded, setIsCompletedExpanded] = useState(false);
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const listRef = useRef<FlashListRef<ListItem>>(null);
+  useScrollToTop(listRef);
+
+  const isCompletedFilter = filters.status === "completed";
+  const items = useMemo(() => {
+    const groups = groupTasks(filterTasks(tasks, filters), userId, now);
+    return toListItems(groups, isCompletedExpanded || isCompletedFilter);
+  }, [filters, isCompletedExpanded, isCompletedFilter, now, tasks, userId]);
+  const hasFilter = Object.values(filters).some(Boolean);
+  const hasOpenTask = items.some(({ groupName }) => groupName !== "completed");
+
+  function scrollToInitialGroup() {
+    const index = items.findIndex(({ groupName }) => groupName === initialGroupName);
+    if (index > 0) void listRef.current?.scrollToIndex({ index, animated: true });
+  }
+
+  async function refreshList() {
+    setIsRefreshing(true);
+    await onRefresh();
+    setIsRefreshing(false);
+  }
+
+  function renderItem({ item }: { item: ListItem }) {
+    const { groupName } = item;
+    if (item.type === "task") {
+      return groupName === "approvals" ? (
+        <ApprovalRow task={item.task} />
+      ) : (
+        <AssignedTaskRow task={item.task} groupName={groupName} now={now} />
+      );
+    }
+    const toggleLabel = isCompletedExpanded ? "Hide" : "Show";
+    const toggle = groupName === "completed" && !isCompletedFilter && (
+      <Button
+        label={toggleLabel}
+        accessibilityLabel={`${toggleLabel} completed tasks`}
+        variant="plain"
+        size="small"
+        onPress={() => setIsCompletedExpanded(!isCompletedExpanded)}
+      />
+    );
+    return <SectionHeader {...GROUP_HEADERS[groupName]} count={item.taskCount} action={toggle} />;
+  }
+
+  function renderPlaceholder() {
+    if (hasFilter && items.length === 0) {
+      return (
+        <EmptyState
+          icon={SearchX}
+          tone="neutral"
+          title="No tasks match"
+          message="Try another session, status or priority."
+          action={{ label: "Clear filters", onPress: () => setFilters({}) }}
+        />
+      );
+    }
+    if (hasFilter || hasOpenTask) return null;
+    return (
+      <EmptyState
+        icon={CircleCheckBig}
+        tone="success"
+        title={tasks.length > 0 ? "All done" : "No tasks yet"}
+        message="Tasks assigned to you show up here. Add one, or hold a message to turn it into a task."
+      />
+    );
+  }
+
+  return (
+    <>
+      {(tasks.length > 0 || hasFilter) && (
+        <TaskFilterBar tasks={tasks} filters={filters} onChange={setFilters} />
+      )}
+      <FlashList
+        ref={listRef}
+        data={items}
+        keyExtractor={({ key }) => key}
+        getItemType={({ type }) => type}
+        renderItem={renderItem}
+        // A task that is added above the first row must be seen, not scrolled past.
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponent={renderPlaceholder()}
+        onLoad={scrollToInitialGroup}
+        refreshing={isRefreshing}
+        onRefresh={() => void refreshList()}
+        contentContainerStyle={styles.content}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ content: { paddingBottom: FLOATING_BUTTON_CLEARANCE } });

@@ -1,0 +1,111 @@
+import CircleCheck from "lucide-react-native/icons/circle-check";
+import Eye from "lucide-react-native/icons/eye";
+import Stamp from "lucide-react-native/icons/stamp";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+
+import type { Task } from "../../api/types";
+import { useIsOffline } from "../../client/hooks/useClient";
+import { usePermissions, useSessionValue } from "../../client/hooks/useSession";
+import { useUser } from "../../client/hooks/useUser";
+import { formatRelativeTime, formatTime } from "../../lib/dateFormat";
+import { getFirstName } from "../../lib/text";
+import { MIN_TOUCH_SIZE, spacing } from "../../theme/tokens";
+import { Checkbox } from "../../ui/Checkbox";
+import { Icon } from "../../ui/Icon";
+import { ListRow } from "../../ui/ListRow";
+import { formatDueDate } from "../tasks/formatDueDate";
+import { ApprovalTag, PriorityTag, StatusTag } from "../tasks/TaskTags";
+import type { GroupName } from "./taskGroups";
+import { useOpenItem } from "./useOpenItem";
+import { useTaskCompletion } from "./useTaskCompletion";
+
+/** Below this width, in unscaled points, a tag beside the title would squeeze it. */
+const MIN_WIDTH_FOR_TRAILING_TAG = 340;
+
+function useSubtitle(task: Task, detail: string | null | undefined): string {
+  const sessionName = useSessionValue(task.sessionId, (session) => session?.name);
+  return [sessionName, detail].filter(Boolean).join(" · ");
+}
+
+/** A task that waits for the user's decision. */
+export function ApprovalRow({ task }: { task: Task }) {
+  const { openTask } = useOpenItem();
+  const requester = useUser(task.approvalRequesterId);
+  const subtitle = useSubtitle(task, requester && `from ${getFirstName(requester.displayName)}`);
+  return (
+    <ListRow
+      title={task.title}
+      subtitle={subtitle}
+      leading={<Icon icon={Stamp} size={22} color="warning" />}
+      hasChevron
+      hasDivider
+      onPress={() => openTask(task)}
+    />
+  );
+}
+
+function formatTiming(task: Task, groupName: GroupName, now: Date): string | null {
+  if (task.completedAt !== null) return formatRelativeTime(task.completedAt, now);
+  if (groupName !== "today") return formatDueDate(task, now);
+  return task.dueAt === null || task.dueAllDay ? null : formatTime(task.dueAt);
+}
+
+/** The one fact that most affects what to do next, if there is one. */
+function renderTag({ status, approval, priority }: Task) {
+  if (status === "completed") return null;
+  if (status === "blocked") return <StatusTag status={status} />;
+  if (approval !== "none") return <ApprovalTag approval={approval} />;
+  return priority === "critical" || priority === "high" ? (
+    <PriorityTag priority={priority} />
+  ) : null;
+}
+
+interface AssignedTaskRowProps {
+  task: Task;
+  groupName: GroupName;
+  now: Date;
+}
+
+export function AssignedTaskRow({ task, groupName, now }: AssignedTaskRowProps) {
+  const { openTask } = useOpenItem();
+  const { canEdit } = usePermissions(task.sessionId);
+  const isOffline = useIsOffline();
+  const { isCompleted, setCompleted } = useTaskCompletion(task);
+  const subtitle = useSubtitle(task, formatTiming(task, groupName, now));
+  const { width, fontScale } = useWindowDimensions();
+  const tag = renderTag(task);
+  const isTagTrailing =
+    width / fontScale >= MIN_WIDTH_FOR_TRAILING_TAG && task.approval !== "requested";
+
+  return (
+    <ListRow
+      title={task.title}
+      subtitle={subtitle}
+      leadingControl={
+        canEdit ? (
+          <Checkbox
+            label={`Complete ${task.title}`}
+            isChecked={isCompleted}
+            onChange={setCompleted}
+            isDisabled={isOffline}
+            style={styles.control}
+          />
+        ) : (
+          <View accessible role="img" aria-label="View only" style={styles.control}>
+            <Icon icon={isCompleted ? CircleCheck : Eye} color="muted" />
+          </View>
+        )
+      }
+      trailing={isTagTrailing && tag}
+      hasDivider
+      onPress={() => openTask(task)}
+    >
+      {!isTagTrailing && tag && <View style={styles.tagRow}>{tag}</View>}
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  control: { width: MIN_TOUCH_SIZE, alignItems: "center", justifyContent: "center" },
+  tagRow: { flexDirection: "row", paddingTop: spacing.xs },
+});

@@ -1,0 +1,82 @@
+/** chrono's English parser, extended with the phrases that teams use for deadlines. */
+import { casual, type ParsedResult, type Parser } from "chrono-node/en";
+import { addDays } from "date-fns/addDays";
+import { isFriday } from "date-fns/isFriday";
+
+const WEEKDAY = "(?:mon|tues?|wed(?:nes)?|thu(?:rs)?|fri|sat(?:ur)?|sun)(?:day)?";
+const MONTH_PREFIX = "jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec";
+const WORD_AFTER_HOUR = `(?:[ap]\\.?m|o'?clock|on|in|of|this|next|today|tonight|tomorrow|sharp|please|pls|and|or|so|if|${WEEKDAY})\\b|${MONTH_PREFIX}`;
+
+const DATE_START = `${WEEKDAY}\\b|${MONTH_PREFIX}|today|tomorrow|next |this |\\d`;
+
+export const END_OF_DAY = "eod|cob|end of (?:the )?day|close of business";
+
+/** Text that chrono would misread as part of a date. */
+const NON_DATE_PATTERNS = [
+  // Mention tokens, links, email addresses and file names.
+  /<@[^>]+>|(?<!\S)\S+(?:\w@\w|:\/\/|\w\.[a-z]{2})\S*/g,
+  // A quantity: "look at 3 options", "by Friday 10 copies".
+  new RegExp(`(?<=(?:\\bat|day|tomorrow) )\\d+(?= (?!${WORD_AFTER_HOUR})[a-z])`, "gi"),
+  // The verb: "10 may be wrong".
+  /\bmay(?= (?!at\b|please\b)[a-z])/g,
+  // Words that are also time zone abbreviations: "by 5pm get it done".
+  /\b(?:art|bot|cat|cot|east|eat|get|met|pet|vet|west|wet)\b/g,
+];
+
+const CLOCK_TIME = String.raw`\d{1,2}(?:[:.]\d\d|\s?[ap]\.?m\b)|noon\b|eod\b`;
+const DAY_FIRST_DATE = /(?<![\d/.-])(\d{1,2})(\/|[.-](?=\d{1,2}[.-]\d{4}))(\d{1,2})\b/g;
+
+function findNextDay(start: Date, isMatch: (date: Date) => boolean) {
+  let date = start;
+  while (!isMatch(date)) date = addDays(date, 1);
+  return { year: date.getFullYear(), month: date.getMonth() + 1, day: date.getDate() };
+}
+
+const DEADLINE_PARSERS: Parser[] = [
+  {
+    // Without components it means the reference day, or merges with the date before it.
+    pattern: () => new RegExp(`\\b(?:${END_OF_DAY})\\b(?! (?:on )?(?:${DATE_START}))`, "i"),
+    extract: () => ({}),
+  },
+  {
+    pattern: () => /\b(?:eow|end of (?:the |this )?week|this week)\b/i,
+    extract: ({ refDate }) => findNextDay(refDate, isFriday),
+  },
+  {
+    pattern: () =>
+      new RegExp(
+        `(?:\\b${WEEKDAY},? (?:the )?|(?<=\\b(?:by|on|before|due|until) the ))(3[01]|[12]\\d|[1-9])(?:st|nd|rd|th)(?=\\s*(?:$|[\\n.,;!?)]|at\\b|please\\b))`,
+        "i",
+      ),
+    extract: ({ refDate }, [, day]) =>
+      findNextDay(refDate, (date) => date.getDate() === Number(day)),
+  },
+];
+
+const parser = casual.clone();
+parser.parsers.unshift(...DEADLINE_PARSERS);
+
+/** Every replacement keeps the length, so that a result's index is valid in the original text. */
+function normalizeText(text: string, isDayFirst: boolean): string {
+  const normalized = NON_DATE_PATTERNS.reduce(
+    (masked, pattern) => masked.replace(pattern, (match) => "x".repeat(match.length)),
+    text,
+  )
+    .replace(new RegExp(`\\bby(?= (?:${CLOCK_TIME}))`, "gi"), "at")
+    .replace(new RegExp(`@(?= ?(?:${CLOCK_TIME}))`, "gi"), " ")
+    .replace(new RegExp(`\\b(next week) (${WEEKDAY})\\b`, "gi"), "$2 $1");
+  // chrono's day-first parser is not used, because it reads "Jan 21" as January 2021.
+  return isDayFirst ? normalized.replace(DAY_FIRST_DATE, "$3$2$1") : normalized;
+}
+
+export interface DateContext {
+  /** The instant that relative words count from. */
+  writtenAt: Date;
+  /** Whether 3/4 is the 3rd of April. */
+  isDayFirst: boolean;
+}
+
+/** Every phrase that could be a date, in the device's zone and not yet moved forward. */
+export function parseDates(text: string, { writtenAt, isDayFirst }: DateContext): ParsedResult[] {
+  return parser.parse(normalizeText(text, isDayFirst), writtenAt);
+}

@@ -1,0 +1,140 @@
+import { useMutation } from "@tanstack/react-query";
+import { randomUUID } from "expo-crypto";
+import Calendar from "lucide-react-native/icons/calendar";
+import MessagesSquare from "lucide-react-native/icons/messages-square";
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { useStore } from "zustand";
+
+import { getErrorMessage } from "../../../api/errors";
+import { LIMITS } from "../../../api/generated/limits";
+import type { Task } from "../../../api/types";
+import { useClient } from "../../../client/hooks/useClient";
+import { serializeApiDate } from "../../../lib/calendarDate";
+import { getLengthError } from "../../../lib/text";
+import { spacing } from "../../../theme/tokens";
+import { Button } from "../../../ui/Button";
+import { DateTimeField } from "../../../ui/DateTimeField";
+import { FieldRow } from "../../../ui/FieldRow";
+import { pickOption } from "../../../ui/overlays/pickOption";
+import { SheetBody } from "../../../ui/overlays/SheetBody";
+import { TextField } from "../../../ui/TextField";
+import { getDueDate, type DueFields } from "../../tasks/dueDate";
+import { isDayFirstLocale } from "../parsing/dateOrder";
+import { canCreateTasks, toSessionOptions, useSessionNames } from "../taskSessions";
+import { mergeMyTask } from "../useMyTasks";
+import { NO_DUE_DATE, parseQuickTask, type DueOverride } from "./quickTask";
+
+/** The text is a draft, so it is still there after the sheet is dismissed. */
+const DRAFT_KEY = "quickAdd";
+
+interface QuickAddSheetProps {
+  initialSessionId: string;
+  onAdded: (task: Task) => void;
+}
+
+/** Creates a task assigned to the user from one line of text. */
+export function QuickAddSheet({ initialSessionId, onAdded }: QuickAddSheetProps) {
+  const client = useClient();
+  const { api, content, drafts, userId } = client;
+  const sessionNames = useSessionNames(canCreateTasks);
+  const text = useStore(drafts.store, (state) => state[DRAFT_KEY] ?? "");
+  const [sessionId, setSessionId] = useState(initialSessionId);
+  const [override, setOverride] = useState<DueOverride>();
+  const [taskId, setTaskId] = useState(() => randomUUID());
+
+  const dateContext = { writtenAt: new Date(), isDayFirst: isDayFirstLocale() };
+  const { title, due, phrase } = parseQuickTask(text, override, dateContext);
+  const lengthError = getLengthError(title, LIMITS.taskTitle);
+  const isValid = title !== "" && !lengthError;
+  const hasTime = due.dueAt !== null && !due.dueAllDay;
+
+  const creation = useMutation({
+    mutationFn() {
+      const body = { id: taskId, title, assigneeId: userId, ...due };
+      return api.post("/sessions/{sessionId}/tasks", { path: { sessionId }, body });
+    },
+    onSuccess(task) {
+      content.mergeItem("task", task);
+      mergeMyTask(client, task);
+      drafts.set(DRAFT_KEY, "");
+      onAdded(task);
+    },
+  });
+
+  /** A retry repeats the id, but the server would ignore changed fields under the same id. */
+  function resetFailedAttempt() {
+    if (!creation.isError) return;
+    creation.reset();
+    setTaskId(randomUUID());
+  }
+
+  function changeText(nextText: string) {
+    drafts.set(DRAFT_KEY, nextText);
+    resetFailedAttempt();
+  }
+
+  function changeDue(nextDue: DueFields) {
+    setOverride({ phrase, due: nextDue });
+    resetFailedAttempt();
+  }
+
+  async function pickSession() {
+    const options = toSessionOptions(sessionNames);
+    const pickedId = await pickOption({ title: "Session", options, selected: sessionId });
+    if (pickedId === undefined || pickedId === sessionId) return;
+    setSessionId(pickedId);
+    resetFailedAttempt();
+  }
+
+  function submitTask() {
+    if (isValid && !creation.isPending) creation.mutate();
+  }
+
+  return (
+    <SheetBody title="New task">
+      <View style={styles.section}>
+        <TextField
+          autoFocus
+          label="Task"
+          placeholder="Send the deck by Friday 5pm"
+          value={text}
+          hint={phrase && due.dueAt ? `“${phrase}” sets the due date.` : "It's assigned to you."}
+          error={creation.error ? getErrorMessage(creation.error) : lengthError}
+          returnKeyType="done"
+          submitBehavior="submit"
+          onChangeText={changeText}
+          onSubmitEditing={submitTask}
+        />
+      </View>
+      <DateTimeField
+        icon={Calendar}
+        label="Due"
+        mode={hasTime ? "datetime" : "date"}
+        value={getDueDate(due)}
+        onChange={(date) =>
+          changeDue({ dueAt: serializeApiDate(date, !hasTime), dueAllDay: !hasTime })
+        }
+        onClear={() => changeDue(NO_DUE_DATE)}
+      />
+      <FieldRow
+        icon={MessagesSquare}
+        label="Session"
+        value={sessionNames[sessionId]}
+        onPress={() => void pickSession()}
+      />
+      <View style={styles.section}>
+        <Button
+          label="Add task"
+          isLoading={creation.isPending}
+          isDisabled={!isValid}
+          onPress={submitTask}
+        />
+      </View>
+    </SheetBody>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
+});

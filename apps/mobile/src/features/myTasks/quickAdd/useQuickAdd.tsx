@@ -1,0 +1,48 @@
+import { useNavigation } from "@react-navigation/native";
+
+import type { Task } from "../../../api/types";
+import { useClient } from "../../../client/hooks/useClient";
+import { confirmAction } from "../../../ui/overlays/confirmAction";
+import { presentOverlay } from "../../../ui/overlays/overlayStore";
+import { showToast } from "../../../ui/overlays/showToast";
+import { canCreateTasks } from "../taskSessions";
+import { useOpenItem } from "../useOpenItem";
+import { QuickAddSheet } from "./QuickAddSheet";
+
+const LAST_SESSION_KEY = "quickAddSessionId";
+
+/** Returns the action that opens the quick add sheet. */
+export function useQuickAdd(): () => Promise<void> {
+  const navigation = useNavigation();
+  const { cacheStorage, sessions } = useClient();
+  const { openTask } = useOpenItem();
+
+  /** The session of the last quick add, or else the most recently active one. */
+  async function findDefaultSession() {
+    const lastSessionId = await cacheStorage.read<string>(LAST_SESSION_KEY);
+    const candidates = Object.values(sessions.store.getState().sessions)
+      .filter(canCreateTasks)
+      .sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt));
+    return candidates.find(({ id }) => id === lastSessionId) ?? candidates[0];
+  }
+
+  async function offerNewSession() {
+    const isConfirmed = await confirmAction({
+      title: "Tasks live in a Full session",
+      message: "You can't edit one yet. Create a session for a project, or one just for yourself.",
+      confirmLabel: "Create a session",
+    });
+    if (isConfirmed) navigation.navigate("SessionEditor");
+  }
+
+  return async function openQuickAdd() {
+    const session = await findDefaultSession();
+    if (!session) return offerNewSession();
+    const task = await presentOverlay<Task>({ label: "New task" }, (close) => (
+      <QuickAddSheet initialSessionId={session.id} onAdded={close} />
+    ));
+    if (!task) return;
+    showToast({ message: "Task added", action: { label: "Open", onPress: () => openTask(task) } });
+    await cacheStorage.write(LAST_SESSION_KEY, task.sessionId);
+  };
+}

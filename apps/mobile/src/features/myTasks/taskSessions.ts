@@ -1,0 +1,31 @@
+import { useStore } from "zustand";
+import { useShallow } from "zustand/react/shallow";
+
+import type { Session } from "../../api/types";
+import { useClient } from "../../client/hooks/useClient";
+import { getPermissions } from "../../client/hooks/useSession";
+import type { Option } from "../../ui/overlays/OptionList";
+
+export function canCreateTasks(session: Session | undefined): boolean {
+  return session?.type === "full" && getPermissions(session).canEdit;
+}
+
+/** The names of the matching sessions by id. A new message does not change the result. */
+export function useSessionNames(isMatch: (session: Session) => boolean): Record<string, string> {
+  return useStore(
+    useClient().sessions.store,
+    useShallow(({ sessions }) =>
+      Object.fromEntries(
+        Object.values(sessions)
+          .filter(isMatch)
+          .map(({ id, name }) => [id, name]),
+      ),
+    ),
+  );
+}
+
+export function toSessionOptions(namesById: Record<string, string>): Option<string>[] {
+  return Object.entries(namesById)
+    .map(([value, label]) => ({ value, label }))
+    .sort((a, b) => a.label.localeCompare(b.label));
+}
