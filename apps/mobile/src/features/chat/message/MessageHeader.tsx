@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { useUser } from "../../../client/hooks/useUser";
-import { spacing } from "../../../theme/tokens";
+import { COMPACT_FONT_SCALE, spacing } from "../../../theme/tokens";
 import { Text } from "../../../ui/Text";
 
 export function MessageHeader({ authorId, time }: { authorId: string; time?: string }) {
@@ -12,7 +12,12 @@ export function MessageHeader({ authorId, time }: { authorId: string; time?: str
         {author?.displayName ?? "\u00a0"}
       </Text>
       {time !== undefined && (
-        <Text variant="caption" color="muted">
+        <Text
+          variant="caption"
+          color="muted"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          style={styles.time}
+        >
           {time}
         </Text>
       )}
@@ -23,4 +28,5 @@ export function MessageHeader({ authorId, time }: { authorId: string; time?: str
 const styles = StyleSheet.create({
   header: { flexDirection: "row", alignItems: "baseline", gap: spacing.sm },
   name: { flexShrink: 1 },
+  time: { flexShrink: 0 },
 });
