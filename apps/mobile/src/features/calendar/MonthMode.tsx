@@ -53,8 +53,8 @@ export function MonthMode({
                 selectedDay={selectedDay}
                 today={now}
                 entries={entries}
-                onDayPress={onDateChange}
-                onDayLongPress={createEventOnDay}
+                onDayPress={swipe.guardPress(onDateChange)}
+                onDayLongPress={createEventOnDay && swipe.guardPress(createEventOnDay)}
               />
             )}
           />

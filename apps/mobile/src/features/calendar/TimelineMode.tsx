@@ -39,12 +39,14 @@ function listHourLabels(): string[] {
 /** The week and day modes: hours down, days across. */
 export function TimelineMode({
   period,
+  now,
+  entries,
   isLoading,
   onDateChange,
   onDayPress,
-  ...columnProps
+  onEntryPress,
+  onCreateEvent,
 }: TimelineModeProps) {
-  const { now, entries, onEntryPress } = columnProps;
   const styles = useStyles();
   const { colors } = useTheme();
   const bottomInset = useBottomInset();
@@ -98,8 +100,8 @@ export function TimelineMode({
                 now={now}
                 entries={entries}
                 metrics={metrics}
-                onDayPress={onDayPress}
-                onEntryPress={onEntryPress}
+                onDayPress={swipe.guardPress(onDayPress)}
+                onEntryPress={swipe.guardPress(onEntryPress)}
               />
             )}
           />
@@ -122,11 +124,14 @@ export function TimelineMode({
                 <View style={styles.columns}>
                   {listVisibleDays(page).map((day) => (
                     <DayColumn
-                      {...columnProps}
                       key={day.getDay()}
                       day={day}
+                      now={now}
+                      entries={entries}
                       hourLabels={hourLabels}
                       metrics={metrics}
+                      onEntryPress={swipe.guardPress(onEntryPress)}
+                      onCreateEvent={onCreateEvent && swipe.guardPress(onCreateEvent)}
                     />
                   ))}
                 </View>

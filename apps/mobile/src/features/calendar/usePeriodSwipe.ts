@@ -25,6 +25,8 @@ export interface PeriodSwipe {
   period: Period;
   pageWidth: number;
   isSwiping: boolean;
+  /** Wraps the press handler of a page's control, so that a swipe that starts on it is no press. */
+  guardPress: <Target>(onPress: (target: Target) => void) => (target: Target) => void;
 }
 
 /** The state of an endless horizontal pager. Several `PeriodPages` can share it. */
@@ -71,5 +73,11 @@ export function usePeriodSwipe(
       if (offset !== 0) scheduleOnRN(changePeriod, offset);
     });
 
-  return { gesture, position, period, pageWidth, isSwiping };
+  function guardPress<Target>(onPress: (target: Target) => void) {
+    return (target: Target) => {
+      if (!isSwiping) onPress(target);
+    };
+  }
+
+  return { gesture, position, period, pageWidth, isSwiping, guardPress };
 }
