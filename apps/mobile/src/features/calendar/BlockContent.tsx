@@ -13,7 +13,7 @@ const PADDING = 4;
 const MIN_TIME_RANGE_WIDTH = 144;
 const COMPACT_LINE_HEIGHT = 13;
 /** The average width of a character of compact text. */
-const COMPACT_CHARACTER_WIDTH = 5.6;
+const COMPACT_CHARACTER_WIDTH = 5.4;
 
 export interface Frame {
   top: number;
@@ -107,7 +107,7 @@ const styles = StyleSheet.create({
   rotated: {
     position: "absolute",
     justifyContent: "center",
-    paddingLeft: PADDING,
+    paddingHorizontal: PADDING,
     transform: [{ rotate: "90deg" }],
   },
   struck: { textDecorationLine: "line-through" },

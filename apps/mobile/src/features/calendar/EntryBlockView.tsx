@@ -63,7 +63,7 @@ export function EntryBlockView({ entries, frame, isCompact, onEntryPress }: Entr
           allowFontScaling={false}
           style={[styles.count, { color: text }]}
         >
-          {`+${entries.length}`}
+          {isCompact ? `+${entries.length}` : `${entries.length} more`}
         </Text>
       ) : (
         <Content entry={entry} frame={frame} color={text} />
@@ -82,5 +82,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.tag,
   },
   stripe: { position: "absolute", top: 0, bottom: 0, left: 0, width: 3 },
-  count: { paddingTop: 4, fontSize: 11, letterSpacing: -0.4 },
+  count: { paddingTop: 4, letterSpacing: -0.4 },
 });
