@@ -69,6 +69,7 @@ test("a task dragged to Blocked is still there after a reload", async ({ createU
   );
   await expect(page.getByRole("alert")).toHaveText("Moved to Blocked");
   await page.reload();
+  await page.getByRole("button", { name: "Q3 Launch" }).click();
   await showBoard(page);
 
   await expect(getCard(getColumn(page, "Blocked"), "Lock pricing")).toBeVisible();
