@@ -35,13 +35,12 @@ const test = baseTest.extend({
   async openConnectedApp({ createPhone }, use) {
     await use(async (user, link) => {
       const page = await createPhone(user);
-      const connected = page
-        .waitForEvent("websocket")
-        .then((socket) =>
-          socket.waitForEvent("framereceived", ({ payload }) => payload.startsWith(CONNECT_PACKET)),
-        );
+      const frames = [];
+      page.on("websocket", (socket) => {
+        socket.on("framereceived", ({ payload }) => frames.push(payload));
+      });
       await launchApp(page, link);
-      await connected;
+      await expect.poll(() => frames.some((frame) => frame.startsWith(CONNECT_PACKET))).toBe(true);
       await setPermission(page, "push", "granted");
       return page;
     });
