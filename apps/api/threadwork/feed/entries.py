@@ -11,8 +11,7 @@ from threadwork.feed import wording
 from threadwork.feed.wording import Item, TextSpan
 from threadwork.notifications.models import Notification, RefKind
 from threadwork.notifications.selectors import get_device
-from threadwork.sessions.access import list_reachable_sessions
-from threadwork.sessions.models import AccessRequest
+from threadwork.sessions.models import AccessRequest, SessionAccess
 from threadwork.tasks.models import Task
 
 
@@ -37,8 +36,8 @@ def create_entries(user: User, notifications: Sequence[Notification]) -> list[Fe
     }
     names = dict(User.objects.filter(id__in=mentioned_ids).values_list("id", "display_name"))
     session_ids = {notification.session_id for notification in notifications}
-    sessions = list_reachable_sessions(user).filter(id__in=session_ids)
-    levels = dict(sessions.values_list("id", "level"))
+    access = SessionAccess.objects.filter(user=user, session__in=session_ids)
+    levels = dict(access.values_list("session_id", "level"))
     device = get_device(user)
 
     def format_preview(notification: Notification, item: Item | None) -> str:

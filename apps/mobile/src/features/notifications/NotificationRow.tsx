@@ -40,28 +40,30 @@ export function NotificationRow({ entry, now, onPress, onLongPress }: Notificati
       ) : (
         <IconTile icon={AlarmClock} tone="warning" size={AVATAR_SIZE} />
       )}
-      <View style={styles.texts}>
-        <Text numberOfLines={2}>
-          {entry.headline.map(({ text, isEmphasized }, index) => (
-            <Text key={index} weight={isEmphasized ? "bold" : undefined}>
-              {text}
-            </Text>
-          ))}
-        </Text>
-        <Text
-          color="muted"
-          numberOfLines={1}
-          align="content"
-          style={entry.refDeleted && styles.deleted}
-        >
-          {preview}
-        </Text>
-      </View>
-      <View style={styles.status}>
-        <Text variant="caption" color="muted">
-          {formatCompactAge(entry.createdAt, now)}
-        </Text>
-        {!entry.read && <Dot color={colors.accent} size={9} />}
+      <View style={styles.fill}>
+        <View style={styles.headlineRow}>
+          <Text numberOfLines={2} style={styles.fill}>
+            {entry.headline.map(({ text, isEmphasized }, index) => (
+              <Text key={index} weight={isEmphasized ? "bold" : undefined}>
+                {text}
+              </Text>
+            ))}
+          </Text>
+          <Text variant="caption" color="muted" style={styles.age}>
+            {formatCompactAge(entry.createdAt, now)}
+          </Text>
+        </View>
+        <View style={styles.previewRow}>
+          <Text
+            color="muted"
+            numberOfLines={1}
+            align="content"
+            style={[styles.fill, entry.refDeleted && styles.deleted]}
+          >
+            {preview}
+          </Text>
+          {!entry.read && <Dot color={colors.accent} size={9} />}
+        </View>
       </View>
     </Touchable>
   );
@@ -77,7 +79,9 @@ const useStyles = createStyles(({ colors, spacing }) => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.fill,
   },
-  texts: { flex: 1 },
+  fill: { flex: 1 },
+  headlineRow: { flexDirection: "row", gap: spacing.sm },
+  previewRow: { flexDirection: "row", alignItems: "center", gap: spacing.md },
   deleted: { fontStyle: "italic" },
-  status: { alignItems: "flex-end", gap: spacing.sm, paddingTop: 2 },
+  age: { paddingTop: 2 },
 }));
