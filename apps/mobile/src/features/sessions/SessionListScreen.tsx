@@ -13,7 +13,7 @@ import { useNow } from "../../ui/useNow";
 import { OfflineBanner } from "../common/OfflineBanner";
 import { QuickActions } from "../myTasks/QuickActions";
 import { SessionFilterBar } from "./SessionFilterBar";
-import { selectSessionIds, type SessionFilters } from "./sessionFilters";
+import { hasFieldFilter, selectSessionIds, type SessionFilters } from "./sessionFilters";
 import { SessionListHeader } from "./SessionListHeader";
 import { SessionListPlaceholder } from "./SessionListPlaceholder";
 import { SessionRow } from "./SessionRow";
@@ -29,6 +29,10 @@ export function SessionListScreen() {
     sessions.store,
     useShallow((state) => selectSessionIds(Object.values(state.sessions), filters)),
   );
+  const isLoaded = useStore(sessions.store, (state) => state.isLoaded);
+  // That empty state has its own create button, which the floating one would cover.
+  const hasCreatePrompt =
+    isLoaded && sessionIds.length === 0 && !filters.isArchived && !hasFieldFilter(filters);
   const listRef = useRef<FlashListRef<string>>(null);
   useScrollToTop(listRef);
 
@@ -71,7 +75,9 @@ export function SessionListScreen() {
         onRefresh={() => void refreshList()}
         contentContainerStyle={styles.content}
       />
-      <FloatingButton label="New" accessibilityLabel="New session" onPress={openEditor} />
+      {!hasCreatePrompt && (
+        <FloatingButton label="New" accessibilityLabel="New session" onPress={openEditor} />
+      )}
     </Screen>
   );
 }
