@@ -165,3 +165,14 @@ def test_each_assignee_of_a_reassigned_task_is_reminded_once():
     create_due_reminders(now=REMINDER_AT)
 
     assert list_reminded_user_ids() == [task.assignee_id, colleague.id]
+
+
+def test_changing_a_timed_task_to_the_date_with_the_same_due_at_repeats_the_reminder():
+    utc_midnight = datetime.fromisoformat("2027-01-12T00:00Z")
+    task = create_assigned_task(time_zone="America/New_York", due_at=utc_midnight)
+    create_due_reminders(now=utc_midnight - timedelta(hours=1))
+    update_task(user=task.creator, task_id=task.id, due_all_day=True)
+
+    create_due_reminders(now=datetime.fromisoformat("2027-01-12T14:00Z"))
+
+    assert list_reminded_user_ids() == [task.assignee_id, task.assignee_id]
