@@ -7,7 +7,7 @@ const WEEKDAY = "(?:mon|tues?|wed(?:nes)?|thu(?:rs)?|fri|sat(?:ur)?|sun)(?:day)?
 const MONTH_PREFIX = "jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec";
 const WORD_AFTER_HOUR = `(?:[ap]\\.?m|o'?clock|on|in|of|this|next|today|tonight|tomorrow|sharp|please|pls|and|or|so|if|${WEEKDAY})\\b|${MONTH_PREFIX}`;
 
-const DATE_START = `${WEEKDAY}\\b|${MONTH_PREFIX}|today|tomorrow|next |this |\\d`;
+const DATE_START = `${WEEKDAY}\\b|${MONTH_PREFIX}|today|tomorrow|next |this |\\d+(?:[/.-]\\d|st|nd|rd|th| (?:${MONTH_PREFIX}))`;
 
 export const END_OF_DAY = "eod|cob|end of (?:the )?day|close of business";
 
@@ -17,6 +17,8 @@ const NON_DATE_PATTERNS = [
   /<@[^>]+>|(?<!\S)\S+(?:\w@\w|:\/\/|\w\.[a-z]{2})\S*/g,
   // A quantity: "look at 3 options", "by Friday 10 copies".
   new RegExp(`(?<=(?:\\bat|day|tomorrow) )\\d+(?= (?!${WORD_AFTER_HOUR})[a-z])`, "gi"),
+  // A range of numbers: "rows 10-12".
+  new RegExp(`(?<![\\d:-])\\d+-\\d+(?![\\d:-]| ?(?:[ap]\\.?m\\b|${MONTH_PREFIX}))`, "gi"),
   // The verb: "10 may be wrong".
   /\bmay(?= (?!at\b|please\b)[a-z])/g,
   // Words that are also time zone abbreviations: "by 5pm get it done".

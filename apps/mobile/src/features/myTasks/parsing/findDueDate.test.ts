@@ -60,6 +60,9 @@ describe.each(["America/Los_Angeles", "Europe/Vienna", "Pacific/Auckland"])("in 
     ["renew it 2027-04-01", "2027-04-01"],
     ["print by Friday 10 copies", "2027-03-12"],
     ["we meet tomorrow so send the agenda by today", "2027-03-10"],
+    ["today is busy, do it on Friday", "2027-03-12"],
+    ["check rows 10-12 today", "2027-03-10"],
+    ["send by EOD 3 drafts", "2027-03-10"],
     ["fix the Monday report by Thursday", "2027-03-11"],
   ])("%s is due %s", (text, expected) => {
     expect(findLocalDueDate(text)).toBe(expected);

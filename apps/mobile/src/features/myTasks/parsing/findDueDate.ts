@@ -23,7 +23,7 @@ const DEADLINE_PREPOSITION = /\b(?:due|deadline|by|before|until|till|later than)
 /** After these words a date names something else: "the Monday report", "notes from Friday". */
 const NON_DEADLINE_PREFIX =
   /(?:\b(?:the|an?|our|my|your|from|since|of|about|to|after|every|each|happy|black|cyber|was|were) |[#/_-])$/i;
-const NON_DEADLINE_SUFFIX = /^(?:['’]s\b|[%/_]|-\p{L})/u;
+const NON_DEADLINE_SUFFIX = /^(?:['’]s\b|[%/_]|-\p{L}| (?:was|is(?! (?:the deadline|fine|ok))) )/u;
 const NON_DEADLINE_PHRASE =
   /^(?:now|morning|afternoon|evening|night|weekday)$|^(?:for|after|[+-])|\b(?:last|past|ago|later|earlier|secs?|seconds?|a min(?:ute)?|(?:this|next) year|this month)\b/i;
 /** These are dates only after a preposition: "sat down", "1/2 cup", "16:10 screens". */

@@ -43,6 +43,7 @@ test.each([
   ["send the deck, deadline: 15 March", "Send the deck"],
   ["send the deck to @Ben tomorrow", "Send the deck to Ben"],
   ["send the deck to @Ben and @April", "Send the deck to Ben and April"],
+  ["@Ben thanks! please send the invoice by 15/3", "Send the invoice"],
   ["please call @Ben", "Call Ben"],
   ["@Ben's deck needs a review", "Ben's deck needs a review"],
   ["@Ben iOS build is broken", "iOS build is broken"],

@@ -15,7 +15,7 @@ const INNER_ADDRESS = new RegExp(
   "i",
 );
 const REQUEST_PREFIX =
-  /^(?:(?:(?:can|could|would|will) (?:you|u|we|someone)|please|pls|plz|let['’]s)[ ,]+)+/i;
+  /^(?:(?:(?:can|could|would|will) (?:you|u|we|someone)|please|pls|plz|let['’]s)[ ,]+|(?:thanks|thank you)[,.!] )+/i;
 const REQUEST_SUFFIX = /(?:[ ,]+(?:please|pls|plz)|[,.?!] ?(?:thanks|thank you|thx))+[.!?]*$/i;
 
 export type TaskGuess = Pick<Task, "title" | "description" | "assigneeId" | "dueAt" | "dueAllDay">;

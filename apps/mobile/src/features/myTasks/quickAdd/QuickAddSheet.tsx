@@ -6,7 +6,6 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 
-import { getErrorMessage } from "../../../api/errors";
 import { LIMITS } from "../../../api/generated/limits";
 import type { Task } from "../../../api/types";
 import { useClient } from "../../../client/hooks/useClient";
@@ -19,6 +18,7 @@ import { FieldRow } from "../../../ui/FieldRow";
 import { pickOption } from "../../../ui/overlays/pickOption";
 import { SheetBody } from "../../../ui/overlays/SheetBody";
 import { TextField } from "../../../ui/TextField";
+import { showError } from "../../common/showError";
 import { getDueDate, type DueFields } from "../../tasks/dueDate";
 import { isDayFirstLocale } from "../parsing/dateOrder";
 import { canCreateTasks, toSessionOptions, useSessionNames } from "../taskSessions";
@@ -47,6 +47,7 @@ export function QuickAddSheet({ initialSessionId, onAdded }: QuickAddSheetProps)
   const { title, due, phrase } = parseQuickTask(text, override, dateContext);
   const lengthError = getLengthError(title, LIMITS.taskTitle);
   const isValid = title !== "" && !lengthError;
+  const isGuessed = phrase !== "" && override?.phrase !== phrase;
   const hasTime = due.dueAt !== null && !due.dueAllDay;
 
   const creation = useMutation({
@@ -60,6 +61,7 @@ export function QuickAddSheet({ initialSessionId, onAdded }: QuickAddSheetProps)
       drafts.set(DRAFT_KEY, "");
       onAdded(task);
     },
+    onError: showError,
   });
 
   /** A retry repeats the id, but the server would ignore changed fields under the same id. */
@@ -99,8 +101,8 @@ export function QuickAddSheet({ initialSessionId, onAdded }: QuickAddSheetProps)
           label="Task"
           placeholder="Send the deck by Friday 5pm"
           value={text}
-          hint={phrase && due.dueAt ? `“${phrase}” sets the due date.` : "It's assigned to you."}
-          error={creation.error ? getErrorMessage(creation.error) : lengthError}
+          hint={isGuessed ? `“${phrase}” sets the due date.` : "It's assigned to you."}
+          error={lengthError}
           returnKeyType="done"
           submitBehavior="submit"
           onChangeText={changeText}
