@@ -108,7 +108,7 @@ export function TaskList({ tasks, initialGroupName, onRefresh }: TaskListProps) 
         icon={CircleCheckBig}
         tone="success"
         title={tasks.length > 0 ? "All done" : "No tasks yet"}
-        message="Tasks assigned to you show up here. Add one, or hold a message to turn it into a task."
+        message="Add a task, or hold any message to turn it into one."
       />
     );
   }
@@ -127,6 +127,7 @@ export function TaskList({ tasks, initialGroupName, onRefresh }: TaskListProps) 
         // A task that is added above the first row must be seen, not scrolled past.
         maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={renderPlaceholder()}
+        ListHeaderComponentStyle={items.length === 0 && styles.emptyHeader}
         onLoad={scrollToInitialGroup}
         refreshing={isRefreshing}
         onRefresh={() => void refreshList()}
@@ -136,4 +137,7 @@ export function TaskList({ tasks, initialGroupName, onRefresh }: TaskListProps) 
   );
 }
 
-const styles = StyleSheet.create({ content: { paddingBottom: FLOATING_BUTTON_CLEARANCE } });
+const styles = StyleSheet.create({
+  content: { paddingBottom: FLOATING_BUTTON_CLEARANCE },
+  emptyHeader: { paddingTop: "25%" },
+});

@@ -36,7 +36,11 @@ export function ApprovalRow({ task }: { task: Task }) {
     <ListRow
       title={task.title}
       subtitle={subtitle}
-      leading={<Icon icon={Stamp} size={22} color="warning" />}
+      leading={
+        <View style={styles.approvalIcon}>
+          <Icon icon={Stamp} size={22} color="warning" />
+        </View>
+      }
       hasChevron
       hasDivider
       onPress={() => openTask(task)}
@@ -107,5 +111,7 @@ export function AssignedTaskRow({ task, groupName, now }: AssignedTaskRowProps) 
 
 const styles = StyleSheet.create({
   control: { width: MIN_TOUCH_SIZE, alignItems: "center", justifyContent: "center" },
+  // Aligns the title with those that follow a checkbox.
+  approvalIcon: { marginRight: 3 },
   tagRow: { flexDirection: "row", paddingTop: spacing.xs },
 });
