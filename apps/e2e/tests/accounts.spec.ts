@@ -84,6 +84,9 @@ test("after sign-out with a request in flight, the next user has nothing of the 
 }) => {
   const [ann, ben] = [await createUser("Ann"), await createUser("Ben")];
   const session = await ann.createSession("Secret plan");
+  const colleague = await createUser("Cy");
+  await colleague.joinAccount(ann);
+  await ann.shareSession(session, colleague, "comment");
   await ann.sendMessage(session, "Secret message");
   const page = await openApp(ann, { link: getSessionLink(session) });
   await page.getByRole("textbox", { name: "Message" }).fill("Secret draft");
@@ -105,7 +108,7 @@ test("after sign-out with a request in flight, the next user has nothing of the 
   await pressButton(page, "Sign out");
   await signIn(page, ben);
   await deliverResponse();
-  await ann.sendMessage(session, "Secret afterwards");
+  await colleague.sendMessage(session, `Secret for <@${ann.id}>`, { mentions: [ann.id] });
 
   await expect(page.getByText("No sessions yet")).toBeVisible();
   await pressButton(page, "Search everything");

@@ -67,7 +67,7 @@ export function AccountDrawer({ closeThen }: { closeThen: (action: () => void) =
         {accounts.data && (
           <Text variant="secondary" color="muted" style={styles.hint}>
             {accounts.data.length > 1
-              ? "New sessions go to the selected account. Your list shows the sessions of all."
+              ? "New sessions go to the selected account. Your list still shows sessions from every account."
               : "To work together, invite people to your account or join theirs with a code."}
           </Text>
         )}

@@ -61,11 +61,11 @@ function MessageHit({ message, query, sessionName, onPress }: RowProps & { messa
       <UserAvatar userId={message.authorId} size={LEADING_SIZE} />
       <View style={styles.fill}>
         <View style={styles.byline}>
+          <Text weight="semibold" numberOfLines={1} style={styles.author}>
+            {author?.displayName}
+          </Text>
           <Text variant="secondary" color="muted" numberOfLines={1} style={styles.fill}>
-            <Text variant="body" weight="semibold" color="text">
-              {author?.displayName}
-            </Text>
-            {sessionName && ` in ${sessionName}`}
+            {sessionName && `in ${sessionName}`}
           </Text>
           <Text variant="caption" color="muted">
             {formatListTimestamp(message.createdAt)}
@@ -167,7 +167,8 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   fill: { flex: 1 },
-  byline: { flexDirection: "row", alignItems: "baseline", gap: spacing.sm },
+  byline: { flexDirection: "row", alignItems: "baseline", gap: spacing.xs },
+  author: { maxWidth: "55%" },
   topAligned: { alignSelf: "flex-start", paddingTop: 2 },
   tags: { flexDirection: "row", flexWrap: "wrap", gap: spacing.xs, paddingTop: spacing.xs },
 });

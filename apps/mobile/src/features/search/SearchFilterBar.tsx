@@ -1,3 +1,4 @@
+import { StyleSheet } from "react-native";
 import { useStore } from "zustand";
 
 import { useClient, useMe } from "../../client/hooks/useClient";
@@ -7,6 +8,7 @@ import { ChipRow } from "../../ui/ChipRow";
 import { FilterChip } from "../../ui/FilterChip";
 import { pickOption } from "../../ui/overlays/pickOption";
 import { SelectChip } from "../../ui/SelectChip";
+import { Text } from "../../ui/Text";
 import { useMembers } from "../accounts/useAccounts";
 import { toPersonOptions } from "../common/personOptions";
 import { PRIORITY_OPTIONS, STATUS_OPTIONS } from "../tasks/taskLabels";
@@ -77,6 +79,7 @@ function PersonChip({ filters: { personId }, onChange }: ChipProps) {
 export function SearchFilterBar({ sessionId, ...props }: ChipProps & { sessionId?: string }) {
   const { filters, onChange } = props;
   const hasTasks = useSessionValue(sessionId ?? "", (session) => session?.type !== "chat");
+  const sessionName = useSessionValue(sessionId ?? "", (session) => session?.name);
   const isKindAvailable = { sessions: !sessionId, messages: true, tasks: hasTasks, files: true };
 
   async function pickDates() {
@@ -86,6 +89,17 @@ export function SearchFilterBar({ sessionId, ...props }: ChipProps & { sessionId
 
   return (
     <ChipRow>
+      {sessionName !== undefined && (
+        <Text
+          variant="secondary"
+          weight="semibold"
+          color="accent"
+          numberOfLines={1}
+          style={styles.scope}
+        >
+          {`In ${sessionName}`}
+        </Text>
+      )}
       <SelectChip
         label="Kind"
         options={KIND_OPTIONS.filter(({ value }) => isKindAvailable[value])}
@@ -122,3 +136,7 @@ export function SearchFilterBar({ sessionId, ...props }: ChipProps & { sessionId
     </ChipRow>
   );
 }
+
+const styles = StyleSheet.create({
+  scope: { maxWidth: 140 },
+});
