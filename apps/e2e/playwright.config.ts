@@ -26,7 +26,11 @@ export default defineConfig({
     launchOptions: {
       executablePath: findChromium(),
       // Playwright turns off background networking; this also stops Chromium's own DNS lookups.
-      args: ["--disable-quic", "--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1"],
+      args: [
+        "--disable-gpu",
+        "--disable-quic",
+        "--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1",
+      ],
     },
   },
 });

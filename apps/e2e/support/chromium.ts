@@ -1,6 +1,7 @@
 import which from "which";
 
-const COMMAND_NAMES = ["chromium", "chromium-browser", "google-chrome"];
+// The headless shell opens a page in a fraction of the full browser's time.
+const COMMAND_NAMES = ["chromium-headless-shell", "chromium", "chromium-browser", "google-chrome"];
 
 /** Returns the executable that CHROMIUM_PATH names, else the first Chromium on PATH. */
 export function findChromium(): string | undefined {
