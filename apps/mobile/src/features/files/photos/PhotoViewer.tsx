@@ -5,8 +5,7 @@ import Ellipsis from "lucide-react-native/icons/ellipsis";
 import Share from "lucide-react-native/icons/share";
 import { useCallback, useState, type RefObject } from "react";
 import { StyleSheet, View } from "react-native";
-import { scheduleOnRN } from "react-native-worklets";
-import { Gallery, type GalleryRefType, type VerticalPullOptions } from "react-native-zoom-toolkit";
+import { Gallery, type GalleryRefType } from "react-native-zoom-toolkit";
 
 import type { FileItem } from "../../../api/types";
 import { useUser } from "../../../client/hooks/useUser";
@@ -17,8 +16,6 @@ import { Text } from "../../../ui/Text";
 import { ImmersiveScreen } from "../ImmersiveScreen";
 import { useFileActions } from "../useFileActions";
 import { ViewerPhoto } from "./ViewerPhoto";
-
-const DISMISS_DISTANCE = 110;
 
 interface PhotoViewerProps {
   photos: FileItem[];
@@ -41,19 +38,8 @@ export function PhotoViewer(props: PhotoViewerProps) {
   const { shareFile, showFileActions } = useFileActions(photo.sessionId);
   const [hasBars, setHasBars] = useState(true);
 
-  // The gallery rebuilds its gestures whenever one of these callbacks changes.
+  // The gallery rebuilds its gestures whenever this callback changes.
   const toggleBars = useCallback(() => setHasBars((wereShown) => !wereShown), []);
-  const close = useCallback(() => {
-    // A released pull is reported on every frame of its animation.
-    if (navigation.isFocused()) navigation.goBack();
-  }, [navigation]);
-  const handleVerticalPull = useCallback(
-    ({ translateY, released }: VerticalPullOptions) => {
-      "worklet";
-      if (released && Math.abs(translateY) > DISMISS_DISTANCE) scheduleOnRN(close);
-    },
-    [close],
-  );
 
   return (
     <ImmersiveScreen
@@ -62,7 +48,7 @@ export function PhotoViewer(props: PhotoViewerProps) {
         .filter(Boolean)
         .join(" · ")}
       hasBars={hasBars}
-      onClose={close}
+      onClose={() => navigation.goBack()}
       actions={
         <>
           <IconButton
@@ -116,7 +102,6 @@ export function PhotoViewer(props: PhotoViewerProps) {
           tapOnEdgeToItem={false}
           onIndexChange={onIndexChange}
           onTap={toggleBars}
-          onVerticalPull={handleVerticalPull}
         />
       </View>
     </ImmersiveScreen>
