@@ -1,5 +1,6 @@
 export { expect } from "@playwright/test";
 
+export { fillField, getButton, pressButton, signInWithEmail } from "./controls";
 export { openLink, pickFiles, setPermission } from "./device";
 export { test } from "./fixtures";
 export { dragAndDrop, longPress, movePointerTo, startDrag } from "./gestures";
