@@ -5,22 +5,26 @@ import type { Page } from "@playwright/test";
 import { ROOT_DIRECTORY } from "../../../scripts/lib/paths.mjs";
 import type { ApiClient } from "./ApiClient";
 import { test, type Fixtures } from "./fixtures";
+import { scaleText } from "./largeText";
 import { failRequests, holdRequests, type Endpoint } from "./network";
 import { getSessionLink, launchApp, PHONE_VIEWPORT } from "./phone";
 import { TestUser } from "./TestUser";
 
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, "screenshots");
 const NARROW_VIEWPORT = { width: 320, height: 693 };
+const WIDE_VIEWPORT = { width: 430, height: 932 };
 /** An iPhone's status bar and home indicator. */
 const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
 /** Lets sheets and transitions finish; Playwright cannot skip JavaScript-driven animations. */
 const SETTLE_DURATION_MS = 600;
 
+/** In capture order. Scaled text is not restored, so that variant is the last. */
 const ALL_VARIANTS = [
-  { colorScheme: "light", viewport: PHONE_VIEWPORT },
-  { colorScheme: "dark", viewport: PHONE_VIEWPORT },
-  { colorScheme: "dark", viewport: NARROW_VIEWPORT },
-  { colorScheme: "light", viewport: NARROW_VIEWPORT },
+  { name: "390-light", colorScheme: "light", viewport: PHONE_VIEWPORT, fontScale: 1 },
+  { name: "390-dark", colorScheme: "dark", viewport: PHONE_VIEWPORT, fontScale: 1 },
+  { name: "320-dark", colorScheme: "dark", viewport: NARROW_VIEWPORT, fontScale: 1 },
+  { name: "320-light", colorScheme: "light", viewport: NARROW_VIEWPORT, fontScale: 1 },
+  { name: "430-large-text", colorScheme: "light", viewport: WIDE_VIEWPORT, fontScale: 2 },
 ] as const;
 
 interface SceneOptions {
@@ -49,18 +53,23 @@ async function emulateSafeArea(page: Page): Promise<void> {
   await devTools.send("Emulation.setSafeAreaInsetsOverride", { insets: SAFE_AREA_INSETS });
 }
 
-async function captureVariants(page: Page, name: string): Promise<void> {
-  const variants = process.env.SINGLE_VARIANT ? ALL_VARIANTS.slice(0, 1) : ALL_VARIANTS;
-  for (const { colorScheme, viewport } of variants) {
+/** Returns the variants that VARIANTS names (comma-separated), or all of them if it is unset. */
+function selectVariants() {
+  const names = process.env.SINGLE_VARIANT ? ["390-light"] : process.env.VARIANTS?.split(",");
+  return ALL_VARIANTS.filter(({ name }) => names?.includes(name) ?? true);
+}
+
+async function captureVariants(page: Page, sceneName: string): Promise<void> {
+  for (const { name, colorScheme, viewport, fontScale } of selectVariants()) {
     await page.emulateMedia({ colorScheme });
     await page.setViewportSize(viewport);
     await page.waitForTimeout(SETTLE_DURATION_MS);
-    const fileName = `${name}.${viewport.width}-${colorScheme}.png`;
-    await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, fileName) });
+    if (fontScale !== 1) await scaleText(page, fontScale);
+    await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${sceneName}.${name}.png`) });
   }
 }
 
-/** Declares a scene, which is saved as screenshots/<name>.<width>-<color scheme>.png. */
+/** Declares a scene, which is saved as screenshots/<name>.<variant>.png. */
 export function defineScene(name: string, options: SceneOptions, runSteps: SceneSteps): void {
   test(name, async ({ api, createPhone, createUser }) => {
     const user =

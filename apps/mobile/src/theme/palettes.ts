@@ -10,16 +10,15 @@ export const ITEM_COLORS = [
 
 export const DEFAULT_ITEM_COLOR = ITEM_COLORS[0].value;
 
-/** Backgrounds for white initials. */
+/** Backgrounds for white initials, with hues far enough apart to tell at 22 pt. */
 export const AVATAR_COLORS = [
   "#1264a3",
   "#0f766e",
   "#b45309",
   "#6d28d9",
   "#be185d",
-  "#4338ca",
-  "#15803d",
-  "#0e7490",
+  "#475569",
+  "#4d7c0f",
 ] as const;
 
 export function getAvatarColor(id: string): string {

@@ -1,6 +1,6 @@
 import type { LucideIcon } from "lucide-react-native";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 
 import type { Tone } from "../theme/themes";
 import { spacing } from "../theme/tokens";
@@ -17,6 +17,7 @@ interface EmptyStateProps {
   children?: ReactNode;
 }
 
+/** Centers itself in the available space, and scrolls when large text makes it taller than that. */
 export function EmptyState({
   icon,
   tone = "accent",
@@ -26,7 +27,7 @@ export function EmptyState({
   children,
 }: EmptyStateProps) {
   return (
-    <View style={styles.container}>
+    <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.container}>
       <IconTile icon={icon} tone={tone} size={64} />
       <View style={styles.texts}>
         <Text role="heading" variant="header" align="center">
@@ -40,7 +41,7 @@ export function EmptyState({
       </View>
       {action && <Button {...action} />}
       {children}
-    </View>
+    </ScrollView>
   );
 }
 

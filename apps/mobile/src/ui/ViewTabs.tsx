@@ -67,7 +67,8 @@ export function ViewTabs<Value extends string>({ tabs, value, onChange }: ViewTa
   );
 }
 
-const TAB_PADDING = 10;
+/** At 390 pt this leaves the last session tab partly visible, which shows that the bar scrolls. */
+const TAB_PADDING = 8;
 
 const useStyles = createStyles(({ colors, spacing }) => ({
   bar: { borderBottomWidth: 1, borderBottomColor: colors.border },

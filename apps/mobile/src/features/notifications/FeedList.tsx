@@ -4,6 +4,7 @@ import AtSign from "lucide-react-native/icons/at-sign";
 import Bell from "lucide-react-native/icons/bell";
 import CheckCheck from "lucide-react-native/icons/check-check";
 import { useMemo, useRef, useState } from "react";
+import { ScrollView, StyleSheet } from "react-native";
 
 import { formatDayLabel } from "../../lib/dateFormat";
 import { Button } from "../../ui/Button";
@@ -70,13 +71,13 @@ export function FeedList({ filter }: { filter: FeedFilter }) {
   if (rows.length === 0) {
     const openSessions = () => navigation.navigate("Home", { screen: "Sessions" });
     return (
-      <>
+      <ScrollView contentContainerStyle={styles.emptyContent}>
         <PushPermissionCard />
         <EmptyState
           {...EMPTY_STATES[filter]}
           action={{ label: "Go to Sessions", onPress: openSessions }}
         />
-      </>
+      </ScrollView>
     );
   }
   return (
@@ -107,3 +108,7 @@ export function FeedList({ filter }: { filter: FeedFilter }) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  emptyContent: { flexGrow: 1 },
+});
