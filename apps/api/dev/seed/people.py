@@ -1,6 +1,7 @@
 """Northwind Studio and its people. All are fictional."""
 
 from typing import NamedTuple
+from uuid import UUID
 
 from threadwork.accounts.models import Account, Role, Team, User
 from threadwork.accounts.services import create_user
@@ -11,6 +12,8 @@ from threadwork.sharing.memberships import join_account
 class Person(NamedTuple):
     key: str
     display_name: str
+    # Avatar colors derive from ids; fixed ids give each person a distinct, stable color.
+    id: UUID
 
     @property
     def email(self) -> str:
@@ -18,23 +21,25 @@ class Person(NamedTuple):
 
 
 PEOPLE = [
-    Person("ana", "Ana Silva"),
-    Person("ben", "Ben Okafor"),
-    Person("chen", "Chen Wei"),
-    Person("dana", "Dana Kim"),
-    Person("gael", "Gaël Moreau"),
+    Person("ana", "Ana Silva", UUID("f221b40d-c9ff-44ce-a52d-08660be3007a")),
+    Person("ben", "Ben Okafor", UUID("295d451a-4fbb-44d0-8863-882f83d9b739")),
+    Person("chen", "Chen Wei", UUID("64b3b1f5-26cf-4142-9e79-80780ad818ba")),
+    Person("dana", "Dana Kim", UUID("c775de1d-799f-46bf-9496-888f782cc46f")),
+    Person("gael", "Gaël Moreau", UUID("1e7ae856-a89f-4b3a-8f24-241e5efc3688")),
 ]
+ACCOUNT_ID = UUID("64f8afa1-7d14-474e-97a6-fb537a687a93")
 TEAMS = {"design": ["ana", "dana", "gael"], "engineering": ["ben", "chen"]}
 
 
 def create_people() -> tuple[Account, dict[str, User], dict[str, Team]]:
     users = {
         person.key: update_profile(
-            user=create_user(email=person.email), display_name=person.display_name
+            user=create_user(email=person.email, user_id=person.id),
+            display_name=person.display_name,
         )
         for person in PEOPLE
     }
-    account = Account.objects.create(name="Northwind Studio", owner=users["ana"])
+    account = Account.objects.create(id=ACCOUNT_ID, name="Northwind Studio", owner=users["ana"])
     account.members.create(user=users["ana"], role=Role.ADMIN)
     for user in users.values():
         join_account(user=user, invite_code=account.invite_code)

@@ -1,5 +1,6 @@
 from functools import partial
 from typing import Any, NamedTuple
+from uuid import UUID
 
 from dev.seed.timeline import Step, Studio, get_past_time
 from threadwork.lifecycle.sessions import update_session
@@ -9,6 +10,8 @@ from threadwork.sharing.grants import create_grant
 
 
 class SeedSession(NamedTuple):
+    # Fixed, because the avatar color derives from it.
+    id: UUID
     owner: str
     name: str
     description: str
@@ -22,6 +25,7 @@ LABEL_COLORS = {"Marketing": "#7c3aed", "Design": "#1264a3", "Operations": "#d97
 
 SESSIONS = {
     "launch": SeedSession(
+        UUID("96adb923-3446-414f-981b-da6fbf8d3271"),
         "ana",
         "Q3 Launch",
         "Pricing, press and everything else for launch day.",
@@ -29,6 +33,7 @@ SESSIONS = {
         ("Marketing",),
     ),
     "website": SeedSession(
+        UUID("5ef77441-8e45-4e12-bb7e-028abeadcfae"),
         "dana",
         "Website redesign",
         "A faster site with a homepage that says what we do.",
@@ -36,6 +41,7 @@ SESSIONS = {
         ("Design",),
     ),
     "offsite": SeedSession(
+        UUID("29a0cd58-c9f9-42e7-8582-a1a35110f14c"),
         "ben",
         "Offsite ideas",
         "Where should we go this year?",
@@ -43,18 +49,21 @@ SESSIONS = {
         type=SessionType.CHAT,
     ),
     "hiring": SeedSession(
+        UUID("cae8d5d7-100f-4d21-8514-afd3a95e6048"),
         "chen",
         "Hiring: iOS engineer",
         "One senior hire for the mobile team.",
         {"ana": Level.EDIT, "engineering": Level.EDIT},
     ),
     "brand": SeedSession(
+        UUID("68309d1e-c523-4bb9-8b67-b852c28a7ee8"),
         "ana",
         "Brand refresh",
         "New logo, type and colors.",
         {"design": Level.EDIT, "account": Level.READ},
     ),
     "move": SeedSession(
+        UUID("8d3b847f-799b-4684-a18d-0f2fa8fa19ab"),
         "ana",
         "Office move",
         "From the canal street studio to the third floor.",
@@ -78,6 +87,7 @@ def create_sessions(studio: Studio) -> None:
         owner = studio.users[seed.owner]
         session = studio.sessions[key] = create_session(
             user=owner,
+            session_id=seed.id,
             name=seed.name,
             session_type=seed.type,
             description=seed.description,

@@ -1,4 +1,4 @@
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from django.db import transaction
 
@@ -12,8 +12,8 @@ PERSONAL_ACCOUNT_SUFFIX = "'s account"
 
 
 @transaction.atomic
-def create_user(*, email: str) -> User:
-    user = User(email=email)
+def create_user(*, email: str, user_id: UUID | None = None) -> User:
+    user = User(id=user_id or uuid4(), email=email)
     # The two rows refer to each other; their foreign keys are checked at commit.
     user.account = Account.objects.create(name=UNNAMED_ACCOUNT, owner_id=user.id, is_personal=True)
     user.save()

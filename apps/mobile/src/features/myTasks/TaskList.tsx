@@ -108,7 +108,7 @@ export function TaskList({ tasks, initialGroupName, onRefresh }: TaskListProps) 
         icon={CircleCheckBig}
         tone="success"
         title={tasks.length > 0 ? "All done" : "No tasks yet"}
-        message="Add a task, or hold any message to turn it into one."
+        message="Add a task, or press and hold a message to turn it into one."
       />
     );
   }

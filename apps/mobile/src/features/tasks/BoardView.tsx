@@ -62,7 +62,7 @@ export function BoardView({ sessionId }: SessionViewProps) {
         title="No tasks yet"
         message={
           canEdit
-            ? "Add a task, or long-press a message in the chat to turn it into one."
+            ? "Add a task, or press and hold a message to turn it into one."
             : "Tasks that people add to this session appear here."
         }
         action={
