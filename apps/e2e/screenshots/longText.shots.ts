@@ -1,7 +1,9 @@
 import { defineScene, expect } from "../support";
 
-const PERSON_NAME = "Maximiliana Featherstonehaugh-Cholmondeley de la Cruz y Fernández de Córdoba III";
-const SESSION_NAME = "International partner conference and customer advisory board, spring, in Lisbon";
+const PERSON_NAME =
+  "Maximiliana Featherstonehaugh-Cholmondeley de la Cruz y Fernández de Córdoba III";
+const SESSION_NAME =
+  "International partner conference and customer advisory board, spring, in Lisbon";
 const ARABIC_TEXT = "راجع خطة الإطلاق مع فريق التسويق قبل نهاية الأسبوع وأرسل الملاحظات";
 const CHINESE_TEXT = "请在周五之前把发布会的演示文稿发给所有合作伙伴并确认会场";
 
@@ -16,7 +18,11 @@ async function createTeam(createUser) {
   await user.shareSession(session, colleague, "edit");
   for (const title of [SESSION_NAME, ARABIC_TEXT, CHINESE_TEXT]) {
     const dueAt = new Date().toISOString();
-    await colleague.createTask(session, title, { assigneeId: user.id, priority: "critical", dueAt });
+    await colleague.createTask(session, title, {
+      assigneeId: user.id,
+      priority: "critical",
+      dueAt,
+    });
   }
   await user.sendMessage(session, CHINESE_TEXT);
   await colleague.sendMessage(session, ARABIC_TEXT);

@@ -26,7 +26,8 @@ export async function scaleText(page: Page, fontScale: number): Promise<void> {
     for (const { element, fontSize, lineHeight, factor } of measurements) {
       if (element.querySelector("div")) continue;
       element.style.fontSize = `${parseFloat(fontSize) * factor}px`;
-      if (lineHeight !== "normal") element.style.lineHeight = `${parseFloat(lineHeight) * factor}px`;
+      if (lineHeight !== "normal")
+        element.style.lineHeight = `${parseFloat(lineHeight) * factor}px`;
     }
   }, fontScale);
 }

@@ -55,7 +55,7 @@ async function emulateSafeArea(page: Page): Promise<void> {
 
 /** Returns the variants that VARIANTS names (comma-separated), or all of them if it is unset. */
 function selectVariants() {
-  const names = process.env.SINGLE_VARIANT ? ["390-light"] : process.env.VARIANTS?.split(",");
+  const names = process.env.VARIANTS?.split(",");
   return ALL_VARIANTS.filter(({ name }) => names?.includes(name) ?? true);
 }
 

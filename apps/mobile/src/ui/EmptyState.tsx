@@ -27,7 +27,11 @@ export function EmptyState({
   children,
 }: EmptyStateProps) {
   return (
-    <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.container}>
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.container}
+    >
       <IconTile icon={icon} tone={tone} size={64} />
       <View style={styles.texts}>
         <Text role="heading" variant="header" align="center">

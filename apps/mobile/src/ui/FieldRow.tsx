@@ -55,7 +55,8 @@ export function FieldRow({
           <Text
             color={value ? "text" : "muted"}
             align="right"
-            numberOfLines={2}
+            // A wrapped value would leave its prefix stranded at the far side of the row.
+            numberOfLines={valuePrefix ? 1 : 2}
             style={styles.shrinkable}
           >
             {value || placeholder}

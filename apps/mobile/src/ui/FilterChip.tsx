@@ -4,6 +4,7 @@ import X from "lucide-react-native/icons/x";
 import { View } from "react-native";
 
 import { createStyles } from "../theme/createStyles";
+import { COMPACT_FONT_SCALE } from "../theme/tokens";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
@@ -40,6 +41,7 @@ export function FilterChip({ label, value, icon, onPress, onClear, isDisabled }:
           weight={isSelected ? "semibold" : "medium"}
           color={color}
           numberOfLines={1}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           style={styles.label}
         >
           {value || label}

@@ -2,6 +2,7 @@ import { useEffect, useRef, useState } from "react";
 import { ScrollView, View, useWindowDimensions } from "react-native";
 
 import { createStyles } from "../theme/createStyles";
+import { COMPACT_FONT_SCALE } from "../theme/tokens";
 import { CountBadge } from "./CountBadge";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
@@ -54,6 +55,7 @@ export function ViewTabs<Value extends string>({ tabs, value, onChange }: ViewTa
               <Text
                 weight={isSelected ? "semibold" : "medium"}
                 color={isSelected ? "accent" : "muted"}
+                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
               >
                 {tab.label}
               </Text>

@@ -81,7 +81,6 @@ export function Calendar({
     <View style={styles.calendar}>
       {hasErrorBanner && (
         <Banner
-          tone="danger"
           message="Couldn't load these days."
           action={{ label: "Retry", onPress: () => void query.refetch() }}
         />

@@ -8,15 +8,19 @@ import { ListSkeleton } from "../../ui/ListSkeleton";
 interface LoadStateProps {
   query: { error: unknown; refetch: () => Promise<unknown> };
   skeleton?: ReactNode;
+  /** Replaces the default, which is worded for content that the app caches. */
+  offlineMessage?: string;
 }
 
 /** Stands in for content that has not loaded: a skeleton, or the failure with Retry. */
-export function LoadState({ query, skeleton = <ListSkeleton /> }: LoadStateProps) {
+export function LoadState({ query, skeleton = <ListSkeleton />, offlineMessage }: LoadStateProps) {
   const isOffline = useIsOffline();
   if (!query.error) return skeleton;
+  const isDisconnected = isOffline || isUnreachable(query.error);
   return (
     <ErrorState
-      isOffline={isOffline || isUnreachable(query.error)}
+      isOffline={isDisconnected}
+      message={isDisconnected ? offlineMessage : undefined}
       onRetry={() => void query.refetch()}
     />
   );

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { FlashList } from "@shopify/flash-list";
 import FolderOpen from "lucide-react-native/icons/folder-open";
+import Plus from "lucide-react-native/icons/plus";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -88,7 +89,7 @@ export function FilesView({ sessionId, isActive }: SessionViewProps) {
               ? "Files uploaded or moved here will show in this folder."
               : "Documents and photos shared in this session are kept here."
           }
-          action={canUpload ? { label: "Upload", onPress: showUploadSheet } : undefined}
+          action={canUpload ? { label: "Upload", icon: Plus, onPress: showUploadSheet } : undefined}
         />
       );
     }

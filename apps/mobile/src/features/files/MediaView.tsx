@@ -1,4 +1,5 @@
 import Images from "lucide-react-native/icons/images";
+import Plus from "lucide-react-native/icons/plus";
 import { useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -44,7 +45,7 @@ export function MediaView({ sessionId }: SessionViewProps) {
         icon={Images}
         title="No photos yet"
         message="Photos shared in this session are collected here."
-        action={canUpload ? { label: ADD_LABEL, onPress: showPhotoSheet } : undefined}
+        action={canUpload ? { label: ADD_LABEL, icon: Plus, onPress: showPhotoSheet } : undefined}
       />
     );
   }

@@ -28,8 +28,8 @@ export function RecentSearches({ isInSession, onSelect }: RecentSearchesProps) {
           title={isInSession ? "Search this session" : "Search everything"}
           message={
             isInSession
-              ? "Type part of a word to find messages, tasks and files."
-              : "Type part of a word to find sessions, messages, tasks and files, archived ones too."
+              ? "Find messages, tasks and files by any part of a word."
+              : "Find sessions, messages, tasks and files, including archived ones."
           }
         />
       ) : (

@@ -82,7 +82,11 @@ export function SearchResultList(props: SearchResultListProps) {
             action={onClearFilters && { label: "Clear filters", onPress: onClearFilters }}
           />
         ) : (
-          <LoadState query={search} skeleton={<ListSkeleton avatarSize={36} />} />
+          <LoadState
+            query={search}
+            skeleton={<ListSkeleton avatarSize={36} />}
+            offlineMessage="Check your connection, then search again."
+          />
         )}
       </ScrollView>
     );

@@ -16,6 +16,8 @@ import { tryUpdateSession } from "./sessionActions";
 import { SESSION_STATUSES } from "./sessionFields";
 import { useStatusOptions } from "./useStatusOptions";
 
+const ARCHIVED_STATUS = { label: "Archived", tone: "neutral" } as const;
+
 function SubtitleText({ children }: { children: string }) {
   return (
     <Text
@@ -39,7 +41,8 @@ export function SessionSubtitle({ sessionId }: { sessionId: string }) {
   const canChangeStatus = usePermissions(sessionId).canManage && !isOffline;
   const status = useSessionValue(sessionId, (session) => session?.status ?? "active");
   const peopleCount = useSessionValue(sessionId, (session) => session?.peopleCount ?? 1);
-  const { label, tone } = SESSION_STATUSES[status];
+  const isArchived = useSessionValue(sessionId, (session) => session?.archived);
+  const { label, tone } = isArchived ? ARCHIVED_STATUS : SESSION_STATUSES[status];
 
   async function pickStatus() {
     const picked = await pickOption({

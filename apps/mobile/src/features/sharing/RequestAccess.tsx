@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import CircleX from "lucide-react-native/icons/circle-x";
 import Hourglass from "lucide-react-native/icons/hourglass";
 import { useState } from "react";
@@ -19,6 +20,7 @@ export function RequestAccess({
   sessionId: string;
   currentLevel?: Level;
 }) {
+  const navigation = useNavigation();
   const query = useOwnRequest(sessionId);
   const [dismissedRequestId, setDismissedRequestId] = useState<string>();
   const request = query.data;
@@ -43,6 +45,7 @@ export function RequestAccess({
           tone="warning"
           title="Request sent"
           message={`You asked for ${LEVELS[request.level].label} access. You'll get a notification when it's approved.`}
+          action={{ label: "Done", onPress: () => navigation.goBack() }}
         />
       )}
       {request?.state === "denied" && (
