@@ -54,8 +54,9 @@ DATABASES = {"default": env.db("DATABASE_URL")}
 DATABASES["default"]["CONN_HEALTH_CHECKS"] = True
 DATABASES["default"].setdefault("OPTIONS", {}).update(
     pool={"min_size": 1, "max_size": DATABASE_POOL_SIZE, "timeout": 10, "max_idle": 60},
-    # JIT compilation takes longer than any query of this application.
-    options="-c jit=off",
+    # JIT compilation takes longer than any query of this application, and the default page cost,
+    # which assumes a spinning disk, makes the planner scan membership tables once per session.
+    options="-c jit=off -c random_page_cost=1.1",
 )
 
 MEDIA_ROOT = env.str("MEDIA_ROOT", default=str(BASE_DIR / "var" / "media"))

@@ -4,6 +4,7 @@ from typing import Protocol
 
 import socketio
 from django.conf import settings
+from socketio.packet import EVENT
 
 from threadwork.core.serializers import Payload
 
@@ -19,9 +20,25 @@ class Broker(Protocol):
 
 
 class ClientManager(socketio.AsyncManager):  # type: ignore[misc]
-    """Disconnects the members of a token's room when it closes, which is how sign-out works."""
+    """The sockets of one worker."""
+
+    async def emit(
+        self,
+        event: str,
+        data: Payload,
+        namespace: str,
+        room: str | list[str],
+        skip_sid: str | None = None,
+        **_: object,
+    ) -> None:
+        """Queue one encoded packet for each recipient. The base class starts a task for each."""
+        packet = self.server.packet_class(EVENT, namespace=namespace, data=[event, data]).encode()
+        for socket_id, engine_id in list(self.get_participants(namespace, room)):
+            if socket_id != skip_sid:
+                await self.server.eio.send(engine_id, packet)
 
     async def close_room(self, room: str, namespace: str) -> None:
+        """Closing a token's room disconnects its members, which is how sign-out works."""
         if room.startswith(TOKEN_ROOM_PREFIX):
             for socket_id, _ in list(self.get_participants(namespace, room)):
                 await self.server.disconnect(socket_id, ignore_queue=True)

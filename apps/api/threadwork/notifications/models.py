@@ -35,8 +35,9 @@ class Notification(BaseModel):
     # The new SessionStatus for `status_changed`, and the Approval for `approval_decided`.
     outcome = models.CharField(max_length=16, default="")
     read = models.BooleanField(default=False)
-    # The decision from the user's `Device` at creation.
-    should_push = models.BooleanField(default=True)
+    # The decision from the user's `Device` at creation. With a `db_default`, an insert returns
+    # the column, so the insert itself can compute it.
+    should_push = models.BooleanField(db_default=True)
     emailed_at = models.DateTimeField(null=True)
 
     class Meta:

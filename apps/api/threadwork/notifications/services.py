@@ -1,14 +1,20 @@
-from collections.abc import Iterable, Mapping
+from collections.abc import Collection, Iterable, Mapping
 from uuid import UUID
 
 from django.db import transaction
+from django.db.models import Exists, Q
+from django.db.models.expressions import Combinable
 
 from threadwork.accounts.models import User
 from threadwork.core.errors import ApplicationError
+from threadwork.core.expressions import IsAnyOf
 from threadwork.core.realtime import publish_event
 from threadwork.notifications.models import Device, Notification, NotificationKind, RefKind
 from threadwork.notifications.serializers import NotificationSerializer
 from threadwork.sessions.writes import SessionWrite
+
+# Beyond this many recipients, a separate statement is cheaper than a subquery for each.
+MAX_PUSH_SUBQUERIES = 10
 
 
 def create_notifications(
@@ -21,15 +27,14 @@ def create_notifications(
     preview: str = "",
     outcome: str = "",
 ) -> None:
-    """Notify those of `user_ids` who have access, except the actor, in two statements."""
+    """Notify those of `user_ids` who have access, except the actor."""
     # A reminder comes from the clock, not from a person.
     actor_id = None if kind == NotificationKind.DUE_SOON else write.actor_id
     recipient_ids = (write.levels.keys() & user_ids) - {actor_id}
     if not recipient_ids:
         return
 
-    devices = Device.objects.filter(user_id__in=recipient_ids)
-    muted_user_ids = {device.user_id for device in devices if not device.allows_push(kind)}
+    push_decisions = _decide_pushes(recipient_ids, kind)
     notifications = Notification.objects.bulk_create(
         Notification(
             user_id=user_id,
@@ -40,7 +45,7 @@ def create_notifications(
             ref_id=ref_id,
             preview="" if ref_kind == RefKind.MESSAGE else preview,
             outcome=outcome,
-            should_push=user_id not in muted_user_ids,
+            should_push=push_decisions[user_id],
         )
         for user_id in recipient_ids
     )
@@ -48,6 +53,15 @@ def create_notifications(
         notification.preview = preview
         payload = NotificationSerializer.serialize(notification)
         publish_event("notification:new", payload, user_ids=[notification.user_id])
+
+
+def _decide_pushes(user_ids: Collection[UUID], kind: str) -> Mapping[UUID, bool | Combinable]:
+    """Each user's `should_push`: a subquery for the insert, or for a large group, its value."""
+    muted_devices = Device.objects.filter(Q(push_enabled=False) | Q(prefs__contains={kind: False}))
+    if len(user_ids) <= MAX_PUSH_SUBQUERIES:
+        return {user_id: ~Exists(muted_devices.filter(user=user_id)) for user_id in user_ids}
+    muted_ids = set(muted_devices.filter(IsAnyOf("user", user_ids)).values_list("user", flat=True))
+    return {user_id: user_id not in muted_ids for user_id in user_ids}
 
 
 def publish_feed_update(*, user_ids: Iterable[UUID]) -> None:

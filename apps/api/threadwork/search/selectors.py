@@ -3,10 +3,11 @@ from dataclasses import dataclass, field
 from datetime import datetime
 from uuid import UUID
 
-from django.db.models import BooleanField, Func, Q, QuerySet, Value, prefetch_related_objects
+from django.db.models import Q, QuerySet, prefetch_related_objects
 
 from threadwork.accounts.models import User
 from threadwork.chat.models import Message
+from threadwork.core.expressions import IsAnyOf
 from threadwork.core.pagination import Page, Row, paginate
 from threadwork.core.text import fold_text
 from threadwork.files.models import FileItem
@@ -43,17 +44,6 @@ class SearchResults:
     messages: Page[Message] = field(default_factory=lambda: Page([]))
     tasks: Page[Task] = field(default_factory=lambda: Page([]))
     files: Page[FileItem] = field(default_factory=lambda: Page([]))
-
-
-class IsAnyOf(Func):
-    """Like `__in`, with the ids as one array literal, which is far cheaper to compile."""
-
-    template = "%(expressions)s::uuid[])"
-    arg_joiner = " = ANY("
-    output_field = BooleanField()
-
-    def __init__(self, column: str, ids: Sequence[UUID]) -> None:
-        super().__init__(column, Value("{" + ",".join(map(str, ids)) + "}"))
 
 
 def search_content(*, user: User, query: SearchQuery) -> SearchResults:

@@ -1,11 +1,12 @@
 """Effective permission. Reads use these functions, and writes use `sessions.writes`."""
 
-from typing import TypeVar
+from typing import Any, TypeVar
 from uuid import UUID
 
 from django.db.models import F, QuerySet
 
 from threadwork.accounts.models import User
+from threadwork.core.compiled_queries import compile_model_query, compile_values_query
 from threadwork.core.errors import ApplicationError
 from threadwork.sessions.models import Level, Session, SessionAccess, SyncedItem
 
@@ -41,22 +42,28 @@ def list_reachable_session_ids(user: User) -> QuerySet[SessionAccess, UUID]:
     return SessionAccess.objects.filter(user=user).values_list("session_id", flat=True)
 
 
+@compile_values_query
+def _select_levels(session_id: Any) -> QuerySet[SessionAccess, tuple[UUID, int]]:
+    return SessionAccess.objects.filter(session_id=session_id).values_list("user_id", "level")
+
+
 def get_levels(session_id: UUID) -> dict[UUID, int]:
     """The level of every user with access, by user id."""
-    access = SessionAccess.objects.filter(session_id=session_id)
-    return dict(access.values_list("user_id", "level"))
+    return dict(_select_levels(session_id=session_id))
+
+
+@compile_model_query
+def _select_reachable_session(user_id: Any, session_id: Any) -> QuerySet[Session]:
+    return list_reachable_sessions(user_id).filter(id=session_id)
 
 
 def get_session(user: User, session_id: UUID, level: Level = Level.READ) -> Session:
     """Load and authorize a session in one statement."""
-    try:
-        access = SessionAccess.objects.select_related("session").get(
-            user=user, session_id=session_id
-        )
-    except SessionAccess.DoesNotExist:
-        raise ApplicationError.not_found() from None
-    require_level(access.level, level)
-    return access.session
+    sessions = _select_reachable_session(user_id=user.id, session_id=session_id)
+    if not sessions:
+        raise ApplicationError.not_found()
+    require_level(vars(sessions[0])["level"], level)
+    return sessions[0]
 
 
 def get_item(user: User, items: QuerySet[Item], item_id: UUID) -> Item:

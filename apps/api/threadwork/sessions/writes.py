@@ -16,6 +16,7 @@ from django.db import transaction
 from django.db.models import QuerySet
 
 from threadwork.accounts.models import User
+from threadwork.core.compiled_queries import compile_model_query
 from threadwork.core.errors import ApplicationError
 from threadwork.core.idempotency import find_existing
 from threadwork.core.realtime import close_room, get_session_room, publish_event
@@ -156,14 +157,23 @@ class SessionWrite:
         return self.session.revision
 
 
+def select_for_write(sessions: QuerySet[Session]) -> QuerySet[Session]:
+    # One lock order for all callers prevents deadlocks.
+    return sessions.order_by("id").select_for_update(of=["self"], no_key=True)
+
+
+@compile_model_query
+def _lock_session_row(session_id: Any) -> QuerySet[Session]:
+    return select_for_write(Session.objects.filter(id=session_id))
+
+
 @contextmanager
 def lock_sessions(
     sessions: QuerySet[Session], *, actor_id: UUID | None = None
 ) -> Iterator[list[SessionWrite]]:
     """Lock without authorizing, for jobs and account changes. The default actor is the owner."""
     with transaction.atomic():
-        # One lock order for all callers prevents deadlocks.
-        locked = sessions.order_by("id").select_for_update(of=["self"], no_key=True)
+        locked = select_for_write(sessions)
         writes = [SessionWrite(session, actor_id or session.owner_id) for session in locked]
         yield writes
         for write in writes:
@@ -175,14 +185,16 @@ def lock_session(
     user: User, session_id: UUID, level: Level, *, allow_archived: bool = False
 ) -> Iterator[SessionWrite]:
     """Lock a session and require `level` of `user`."""
-    with lock_sessions(Session.objects.filter(id=session_id), actor_id=user.id) as writes:
-        if not writes:
+    with transaction.atomic():
+        sessions = _lock_session_row(session_id=session_id)
+        if not sessions:
             raise ApplicationError.not_found()
-        write = writes[0]
+        write = SessionWrite(sessions[0], user.id)
         write.require_level(level)
         if not allow_archived:
             require_unarchived(write.session)
         yield write
+        write.finish()
 
 
 @contextmanager

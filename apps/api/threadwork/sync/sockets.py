@@ -3,40 +3,37 @@
 import asyncio
 import logging
 from collections.abc import Awaitable, Callable
-from concurrent.futures import ThreadPoolExecutor
 from functools import cache
-from typing import Any, TypeVar
+from typing import Any
 from uuid import UUID
 
 import socketio
-from channels.db import database_sync_to_async
-from django.conf import settings
 from rest_framework.exceptions import AuthenticationFailed
 
 from threadwork.accounts.authentication import BearerAuthentication, find_revoked_digests
 from threadwork.accounts.models import User
-from threadwork.chat.serializers import MessageSerializer
 from threadwork.core import limits
 from threadwork.core.brokers import TOKEN_ROOM_PREFIX
 from threadwork.core.error_handling import MALFORMED_REQUEST, SERVER_ERROR, convert_exception
 from threadwork.core.errors import ApplicationError
 from threadwork.core.realtime import get_broker, get_session_room, get_token_room, get_user_room
 from threadwork.core.serializers import Payload
+from threadwork.core.threads import run_in_socket_thread
 from threadwork.core.throttling import enforce_rate_limit
 from threadwork.sessions.access import get_session, require_unarchived
 from threadwork.sessions.models import Level
+from threadwork.sync.send_queue import SendQueue
+from threadwork.sync.sending import MessageDraft
 from threadwork.sync.serializers import (
     OutgoingMessageSerializer,
     SessionRoomSerializer,
     TypingSerializer,
 )
-from threadwork.sync.services import send_message
 
 logger = logging.getLogger(__name__)
 
 TOKEN_CHECK_INTERVAL_SECONDS = 10
 
-Result = TypeVar("Result")
 Handler = Callable[[str, User, dict[str, Any]], Awaitable[Payload]]
 
 server = socketio.AsyncServer(
@@ -49,14 +46,7 @@ server = socketio.AsyncServer(
     max_http_buffer_size=limits.JSON_BODY_BYTES,
 )
 
-# Half of the connection pool stays available to HTTP requests.
-_executor = ThreadPoolExecutor(max(1, settings.DATABASE_POOL_SIZE // 2), "socket")
-
-
-async def _run_in_thread(function: Callable[..., Result], *arguments: object) -> Result:
-    run = database_sync_to_async(function, thread_sensitive=False, executor=_executor)
-    result: Result = await run(*arguments)
-    return result
+_send_queue = SendQueue()
 
 
 def _handle_event(event: str) -> Callable[[Handler], Handler]:
@@ -89,7 +79,7 @@ async def handle_connect(socket_id: str, environ: object, auth: object = None) -
     token = str(auth.get("token")) if isinstance(auth, dict) else ""
     authenticate = BearerAuthentication().authenticate_credentials
     try:
-        user, auth_token = await _run_in_thread(authenticate, token.encode(errors="replace"))
+        user, auth_token = await run_in_socket_thread(authenticate, token.encode(errors="replace"))
     except AuthenticationFailed:
         raise socketio.exceptions.ConnectionRefusedError("unauthorized") from None
     except Exception:
@@ -119,7 +109,7 @@ async def _check_tokens_periodically() -> None:
         if not digests:
             continue
         try:
-            for digest in await _run_in_thread(find_revoked_digests, digests):
+            for digest in await run_in_socket_thread(find_revoked_digests, digests):
                 await server.close_room(get_token_room(digest))
         except Exception:
             logger.exception("Socket token check failed")
@@ -130,18 +120,20 @@ server.on("connect", handle_connect)
 
 @_handle_event("message:send")
 async def handle_message_send(socket_id: str, user: User, data: dict[str, Any]) -> Payload:
-    return {"message": await _run_in_thread(_send_message, user, data)}
+    fields = OutgoingMessageSerializer.parse(data)
+    session_id = fields.pop("session_id")
+    return {"message": await _send_queue.send(session_id, MessageDraft(user=user, **fields))}
 
 
 @_handle_event("session:join")
 async def handle_session_join(socket_id: str, user: User, data: dict[str, Any]) -> Payload:
     session_id = SessionRoomSerializer.parse(data)["session_id"]
     room = get_session_room(session_id)
-    await _run_in_thread(get_session, user, session_id)
+    await run_in_socket_thread(get_session, user, session_id)
     await server.enter_room(socket_id, room)
     # A revocation between the two lines above closed the room before this socket entered it.
     try:
-        await _run_in_thread(get_session, user, session_id)
+        await run_in_socket_thread(get_session, user, session_id)
     except Exception:
         await server.leave_room(socket_id, room)
         raise
@@ -158,16 +150,10 @@ async def handle_session_leave(socket_id: str, user: User, data: dict[str, Any])
 @_handle_event("typing")
 async def handle_typing(socket_id: str, user: User, data: dict[str, Any]) -> Payload:
     session_id = SessionRoomSerializer.parse(data)["session_id"]
-    await _run_in_thread(_authorize_typing, user, session_id)
+    await run_in_socket_thread(_authorize_typing, user, session_id)
     payload = TypingSerializer.serialize({"session_id": session_id, "user_id": user.id})
     await server.emit("typing", payload, room=get_session_room(session_id), skip_sid=socket_id)
     return {}
-
-
-def _send_message(user: User, data: dict[str, Any]) -> Payload:
-    enforce_rate_limit("write", user.id)
-    message = send_message(user=user, **OutgoingMessageSerializer.parse(data))
-    return MessageSerializer.serialize(message)
 
 
 def _authorize_typing(user: User, session_id: UUID) -> None:

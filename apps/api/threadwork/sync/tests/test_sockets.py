@@ -60,7 +60,7 @@ def test_server_fault_is_acknowledged_with_an_error(connect_socket):
     session = SessionFactory()
     socket = connect_socket(create_token(session.owner))
 
-    with patch("threadwork.sync.sockets.send_message", side_effect=OSError):
+    with patch("threadwork.sync.send_queue.send_messages", side_effect=OSError):
         ack = socket.call("message:send", build_message(session))
 
     assert ack["error"]["status"] == 500
