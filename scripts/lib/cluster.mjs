@@ -42,9 +42,18 @@ function createService(spawn, waitUntilReady) {
 /**
  * Prepares a production-settings deployment on loopback: its own Redis, `workerCount` servers on
  * ports of their own, and a Celery worker. The caller creates the database, then calls `start`.
- * @param {{ databaseName: string, workerCount: number, serverLogs?: "inherit" | "ignore" }} options
+ * @param {object} options
+ * @param {string} options.databaseName
+ * @param {number} options.workerCount
+ * @param {"inherit" | "ignore"} [options.serverLogs]
+ * @param {string} [options.application] The ASGI application that the servers run.
  */
-export async function createCluster({ databaseName, workerCount, serverLogs = "inherit" }) {
+export async function createCluster({
+  databaseName,
+  workerCount,
+  serverLogs = "inherit",
+  application = "config.asgi:application",
+}) {
   if (!(await which("redis-server", { nothrow: true }))) {
     throw new CommandError("redis-server is not on PATH: install Redis.");
   }
@@ -88,8 +97,10 @@ export async function createCluster({ databaseName, workerCount, serverLogs = "i
     const port = String(await getPort({ host: HOST }));
     const url = `http://${HOST}:${port}`;
     const serverArguments = ["--host", HOST, "--port", port, "--log-level", "warning"];
+    // Compression would encode each event again for every socket.
+    serverArguments.push("--ws-per-message-deflate", "false");
     const service = createService(
-      () => runInProduction(["uvicorn", "config.asgi:application", ...serverArguments]),
+      () => runInProduction(["uvicorn", application, ...serverArguments]),
       (subprocess) => waitForServer(url, subprocess),
     );
     return { url, ...service };
