@@ -20,7 +20,6 @@ INSTALLED_APPS = [
     "django.contrib.contenttypes",
     "django.contrib.postgres",
     "rest_framework",
-    "django_filters",
     "drf_spectacular",
     "knox",
     "threadwork.core",
@@ -79,6 +78,8 @@ REALTIME_BROKER = "threadwork.core.brokers.RedisBroker"
 CELERY_BROKER_URL = REDIS_URL
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_TASK_ACKS_LATE = True
+# Workers log through LOGGING below.
+CELERY_WORKER_HIJACK_ROOT_LOGGER = False
 
 # scope: (request count, window in seconds), per user, or per client address when signed out.
 RATE_LIMITS = {
@@ -155,8 +156,17 @@ SPECTACULAR_SETTINGS = {
 LOGGING = {
     "version": 1,
     "disable_existing_loggers": False,
-    "formatters": {"plain": {"format": "%(asctime)s %(levelname)s %(name)s %(message)s"}},
-    "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "plain"}},
+    "formatters": {
+        "redacting": {
+            "class": "threadwork.core.log_formatting.RedactingFormatter",
+            "format": "%(asctime)s %(levelname)s %(name)s %(message)s",
+        }
+    },
+    "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "redacting"}},
     "root": {"handlers": ["console"], "level": "WARNING"},
-    "loggers": {"django": {"handlers": [], "level": "ERROR"}},
+    "loggers": {
+        "django": {"handlers": [], "level": "ERROR"},
+        # Off: its lines include the query string, which holds search terms.
+        "uvicorn.access": {"handlers": [], "propagate": False},
+    },
 }

@@ -18,7 +18,7 @@ ROOT_URLCONF = "dev.urls"
 # The browser preview runs on another origin.
 MIDDLEWARE = ["corsheaders.middleware.CorsMiddleware", *base_settings.MIDDLEWARE]
 CORS_ALLOWED_ORIGIN_REGEXES = [r"^http://(localhost|127\.0\.0\.1)(:\d+)?$"]
-CORS_EXPOSE_HEADERS = ["Content-Disposition", "Content-Range", "Retry-After"]
+CORS_EXPOSE_HEADERS = ["Content-Disposition", "Content-Range"]
 
 # Every end-to-end test signs in from the same client address.
 RATE_LIMITS = {**base_settings.RATE_LIMITS, "sign_in_code": (600, 60), "sign_in": (600, 60)}

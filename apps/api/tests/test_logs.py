@@ -1,0 +1,102 @@
+"""Logs carry no token, sign-in code or message text."""
+
+import logging
+import subprocess
+import sys
+from io import StringIO
+from unittest.mock import patch
+
+import pytest
+from django.conf import settings
+from django.db import IntegrityError, transaction
+
+from testing.clients import ApiClient, create_client, create_token
+from testing.factories import MessageFactory, UserFactory
+from testing.live_server import HandshakeRefusedError
+from threadwork.chat.models import Message
+from threadwork.core.log_formatting import RedactingFormatter
+
+pytestmark = pytest.mark.django_db
+
+# Joined at run time, because a traceback quotes source lines.
+PRIVATE_TEXT = "-".join(["private", "text"])
+
+
+@pytest.fixture
+def log_output():
+    """What the handler of settings.LOGGING writes."""
+    [handler] = [
+        handler
+        for handler in logging.getLogger().handlers
+        if isinstance(handler.formatter, RedactingFormatter)
+    ]
+    output = StringIO()
+    previous_stream = handler.setStream(output)
+    yield output
+    handler.setStream(previous_stream)
+
+
+def violate_constraint(message):
+    """PostgreSQL's error quotes the row, which holds the text of `message`."""
+    with transaction.atomic():
+        Message.objects.filter(id=message.id).update(deleted=True)
+
+
+def test_database_error_in_a_request_is_logged_without_the_row(log_output):
+    message = MessageFactory(body=PRIVATE_TEXT)
+    client = create_client(message.author)
+    client.raise_request_exception = False
+
+    with patch("threadwork.chat.views.set_pinned", lambda **_: violate_constraint(message)):
+        client.put(f"/messages/{message.id}/pin")
+
+    assert "SQLSTATE 23514 message_deleted_has_no_text" in log_output.getvalue()
+    assert PRIVATE_TEXT not in log_output.getvalue()
+
+
+def test_database_error_in_a_job_is_logged_without_the_row(log_output):
+    with pytest.raises(IntegrityError) as raised:
+        violate_constraint(MessageFactory(body=PRIVATE_TEXT))
+
+    logging.getLogger("celery").error("Task raised %r", raised.value, exc_info=raised.value)
+
+    assert "Task raised IntegrityError(SQLSTATE 23514" in log_output.getvalue()
+    assert PRIVATE_TEXT not in log_output.getvalue()
+
+
+def test_mail_failure_is_logged_without_the_code(log_output):
+    def refuse_mail(subject, *_):
+        raise OSError(f"Rejected: {subject}")
+
+    with patch("threadwork.accounts.sign_in.send_mail", refuse_mail):
+        ApiClient().post("/auth/code", {"email": "ana@example.com"})
+
+    assert log_output.getvalue().endswith(" Sign-in mail failed with OSError\n")
+
+
+def test_failed_handshake_is_logged_without_the_token(log_output, connect_socket):
+    token = create_token(UserFactory())
+
+    with (
+        patch("threadwork.accounts.authentication.hash_token", side_effect=OSError),
+        pytest.raises(HandshakeRefusedError),
+    ):
+        connect_socket(token)
+
+    assert "Socket handshake failed" in log_output.getvalue()
+    assert token not in log_output.getvalue()
+
+
+def test_access_log_with_its_search_terms_is_off():
+    # The order at start-up: uvicorn configures its loggers, then imports the application.
+    script = """
+import logging, uvicorn
+uvicorn.Config("config.asgi:application").load()
+logging.getLogger("uvicorn.access").info("%s %s %s %s %d", "client", "GET", "/search?q=a", 1.1, 200)
+"""
+
+    result = subprocess.run(
+        [sys.executable, "-c", script], cwd=settings.BASE_DIR, capture_output=True
+    )
+
+    assert (result.returncode, result.stdout, result.stderr) == (0, b"", b"")
