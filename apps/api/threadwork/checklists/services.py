@@ -8,6 +8,8 @@ from threadwork.checklists.models import Checklist, ChecklistItem
 from threadwork.checklists.serializers import ChecklistSerializer
 from threadwork.core import limits
 from threadwork.core.errors import ApplicationError
+from threadwork.core.idempotency import retire_ids
+from threadwork.core.models import RetiredId
 from threadwork.sessions.models import Level, Tombstone
 from threadwork.sessions.writes import lock_item, lock_session
 
@@ -48,7 +50,10 @@ def update_checklist(
     """Apply a diff, so that concurrent changes to other items and fields are kept."""
     with lock_item(user, Checklist, checklist_id, Level.EDIT) as (write, checklist):
         checklist.title = title or checklist.title
-        checklist.items.filter(id__in=deleted_item_ids).delete()
+        deleted_rows = checklist.items.filter(id__in=deleted_item_ids)
+        retire_ids(deleted_rows.values_list("id", flat=True))
+        deleted_rows.delete()
+        items = _exclude_deleted_items(items)
         checklist.loaded_items = _save_items(checklist, items=items, item_order=item_order)
         write.save_item(checklist, ChecklistSerializer)
         return checklist
@@ -71,6 +76,13 @@ def delete_checklist(*, user: User, checklist_id: UUID) -> Tombstone:
     with lock_item(user, Checklist, checklist_id, Level.EDIT) as (write, checklist):
         detach_card(write, message_id=checklist.message_id)
         return write.delete_item(checklist)
+
+
+def _exclude_deleted_items(items: Sequence[ItemInput]) -> list[ItemInput]:
+    """Neither a concurrent edit nor a repeated request restores a deleted item."""
+    retired = RetiredId.objects.filter(id__in=[item["id"] for item in items if "id" in item])
+    deleted_ids = set(retired.values_list("id", flat=True))
+    return [item for item in items if item.get("id") not in deleted_ids]
 
 
 def _save_items(

@@ -126,6 +126,15 @@ def test_a_repeated_update_adds_its_item_once():
     assert list_texts(patch_checklist(checklist, items=items)) == ["A"]
 
 
+def test_editing_an_item_that_was_deleted_meanwhile_does_not_restore_it():
+    item = ChecklistItemFactory()
+    patch_checklist(item.checklist, deletedItemIds=[item.id])
+
+    response = patch_checklist(item.checklist, items=[{"id": item.id, "text": "Edited"}])
+
+    assert list_texts(response) == []
+
+
 def test_the_item_limit_counts_stored_items():
     checklist = ChecklistItemFactory().checklist
 
