@@ -43,7 +43,8 @@ def send_sign_in_code(*, email: str) -> None:
     code = _create_code(email)
     try:
         send_mail(f"{code} is your Threadwork code", MAIL_BODY.format(code=code), None, [email])
-    except OSError as error:
+    # ValueError: an address that cannot be encoded in a mail header.
+    except (OSError, ValueError) as error:
         logger.error("Sign-in mail failed with %s", type(error).__name__)
         message = "We couldn't send the email. Check the address and try again."
         raise ApplicationError.for_field("email", message, code="mail_failed") from error

@@ -18,13 +18,18 @@ CARD_KINDS = {
 
 
 def post_card(
-    write: SessionWrite, item: SyncedItem, serializer: type[OutputSerializer], *, preview: str
+    write: SessionWrite,
+    item: SyncedItem,
+    serializer: type[OutputSerializer],
+    *,
+    preview: str,
+    reply_to: Message | None = None,
 ) -> Message:
     """Save `item` with a new card as its `message`.
 
     The item is published first, so that clients have it when the card arrives.
     """
-    card = Message(kind=CARD_KINDS[item.item_kind], ref_id=item.id, body=preview)
+    card = Message(kind=CARD_KINDS[item.item_kind], ref_id=item.id, body=preview, reply_to=reply_to)
     # Each model in CARD_KINDS has this foreign key, which is checked at commit.
     item.message_id = card.id  # type: ignore[attr-defined]
     write.save_item(item, serializer)

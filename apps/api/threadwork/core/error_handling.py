@@ -4,7 +4,7 @@ from typing import Any
 
 from django.db import IntegrityError
 from django.http import Http404, HttpRequest, JsonResponse
-from psycopg.errors import UniqueViolation
+from psycopg.errors import ForeignKeyViolation, UniqueViolation
 from rest_framework import exceptions
 from rest_framework.response import Response
 
@@ -36,6 +36,9 @@ def convert_exception(exception: Exception) -> ApplicationError | None:
         # Two concurrent requests passed the same uniqueness check.
         case IntegrityError(__cause__=UniqueViolation()):
             return ApplicationError("This already exists.", code="conflict")
+        # A concurrent request deleted a row that this one refers to.
+        case IntegrityError(__cause__=ForeignKeyViolation()):
+            return ApplicationError.not_found()
     return None
 
 

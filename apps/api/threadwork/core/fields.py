@@ -1,9 +1,12 @@
 """Input fields whose error messages are written for users."""
 
 import re
+from datetime import datetime
 from typing import Any
 
 from rest_framework import serializers
+
+from threadwork.core import limits
 
 _UNSTORABLE_CHARACTERS = re.compile("[\x00\ud800-\udfff]")
 _LINE_BREAKS = re.compile(r"[\r\n\v\f\x1c-\x1e\x85\u2028\u2029]+")
@@ -47,6 +50,20 @@ class ColorField(serializers.RegexField):
 
     def to_internal_value(self, data: Any) -> str:
         return super().to_internal_value(data).lower()
+
+
+class ScheduleField(serializers.DateTimeField):
+    """A due date, or an event's start or end, between limits.MIN_YEAR and limits.MAX_YEAR."""
+
+    default_error_messages = {
+        "year": f"Choose a date between {limits.MIN_YEAR} and {limits.MAX_YEAR}."
+    }
+
+    def to_internal_value(self, value: Any) -> datetime:
+        instant = super().to_internal_value(value)
+        if not limits.MIN_YEAR <= instant.year <= limits.MAX_YEAR:
+            self.fail("year")
+        return instant
 
 
 class CounterField(serializers.IntegerField):

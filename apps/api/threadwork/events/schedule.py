@@ -4,15 +4,9 @@ from datetime import UTC, datetime, time
 
 from threadwork.core.errors import ApplicationError
 
-MIN_YEAR = 1900
-MAX_YEAR = 2200
-
 
 def validate_schedule(*, start_at: datetime, end_at: datetime, all_day: bool) -> None:
     for field, value in (("startAt", start_at), ("endAt", end_at)):
-        if not MIN_YEAR <= value.year <= MAX_YEAR:
-            message = f"Choose a date between {MIN_YEAR} and {MAX_YEAR}."
-            raise ApplicationError.for_field(field, message)
         # Rounding would guess the sender's time zone, and could move the event by a day.
         if all_day and value.astimezone(UTC).time() != time.min:
             message = "An all-day event starts and ends at midnight UTC."

@@ -1,7 +1,7 @@
 from rest_framework import serializers
 
 from threadwork.core import limits
-from threadwork.core.fields import LineField, TextField
+from threadwork.core.fields import LineField, ScheduleField, TextField
 from threadwork.core.pagination import PageQuerySerializer
 from threadwork.core.serializers import InputSerializer, PageSerializer
 from threadwork.sessions.serializers import SyncedItemSerializer
@@ -29,8 +29,8 @@ class EventQuerySerializer(PageQuerySerializer):
 
 class EventUpdateSerializer(InputSerializer):
     title = LineField(max_length=limits.EVENT_TITLE)
-    start_at = serializers.DateTimeField()
-    end_at = serializers.DateTimeField()
+    start_at = ScheduleField()
+    end_at = ScheduleField()
     all_day = serializers.BooleanField(required=False)
     notes = TextField(max_length=limits.EVENT_NOTES, allow_blank=True, required=False)
 

@@ -9,8 +9,8 @@ from django.core.files.uploadedfile import UploadedFile
 from django.db import transaction
 
 from threadwork.accounts.models import User
-from threadwork.chat.models import Message, MessageKind
-from threadwork.chat.services import append_message
+from threadwork.chat.cards import post_card
+from threadwork.chat.models import Message
 from threadwork.files.downloads import BINARY_MIME
 from threadwork.files.images import read_image_info
 from threadwork.files.jobs import create_thumbnail
@@ -38,13 +38,10 @@ def store_upload(*, user: User, file_id: UUID, content: "UploadedFile[Any]", nam
 def post_file(
     write: SessionWrite, file: FileItem, *, folder_id: UUID | None, reply_to_id: UUID | None
 ) -> Message:
-    """Save `file`, then its message, so that clients have the file when the message arrives."""
+    """Save `file` with its message, and enqueue the thumbnail of an image."""
     set_folder(write, file, folder_id)
     reply_to = write.get_related("replyToId", Message, reply_to_id) if reply_to_id else None
-    message = Message(kind=MessageKind.FILE, ref_id=file.id, body=file.name, reply_to=reply_to)
-    file.message_id = message.id
-    write.save_item(file, FileItemSerializer)
-    append_message(write, message)
+    message = post_card(write, file, FileItemSerializer, preview=file.name, reply_to=reply_to)
     if file.is_image:
         transaction.on_commit(lambda: create_thumbnail.delay(str(file.id)), robust=True)
     return message

@@ -4,6 +4,7 @@ from uuid import UUID
 from django.core.files.storage import default_storage
 from django.db import transaction
 
+from threadwork.accounts.locks import lock_user
 from threadwork.accounts.models import User
 from threadwork.core.errors import ApplicationError
 from threadwork.files.avatars import replace_avatar, store_avatar
@@ -34,9 +35,7 @@ def delete_avatar(*, user: User) -> User:
 
 @transaction.atomic
 def _set_avatar(user_id: UUID, path: str) -> User:
-    user = User.objects.select_for_update(no_key=True).filter(id=user_id, is_active=True).first()
-    if user is None:
-        raise ApplicationError.not_found()
+    user = lock_user(user_id)
     replace_avatar(user, path)
     publish_user_update(user)
     return user

@@ -29,7 +29,10 @@ def delete_user(*, user: User) -> None:
     memberships = Account.objects.filter(id__in=user.memberships.values("account"))
     accounts = list(memberships.order_by("id").select_for_update(no_key=True))
     sessions = Session.objects.filter(
-        Q(account__in=accounts) | Q(id__in=list_reachable_session_ids(user))
+        Q(account__in=accounts)
+        | Q(id__in=list_reachable_session_ids(user))
+        # A concurrent approval would otherwise give the deleted user a grant.
+        | Q(id__in=user.access_requests.values("session"))
     )
 
     with lock_sessions(lock_reachable_sessions(user, sessions)) as writes:

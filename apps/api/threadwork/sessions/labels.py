@@ -6,7 +6,8 @@ from django.db import transaction
 from django.db.models import QuerySet
 from django.db.models.functions import Lower
 
-from threadwork.accounts.models import Account, User
+from threadwork.accounts.models import User
+from threadwork.accounts.selectors import get_membership
 from threadwork.accounts.services import publish_account_update
 from threadwork.core.errors import ApplicationError
 from threadwork.core.idempotency import find_repeat, retire_ids
@@ -15,14 +16,14 @@ from threadwork.sessions.writes import lock_sessions
 
 
 def list_labels(*, user: User, account_id: UUID) -> QuerySet[Label]:
-    return _get_account(user, account_id).labels.order_by(Lower("name"))
+    return get_membership(user, account_id).account.labels.order_by(Lower("name"))
 
 
 @transaction.atomic
 def create_label(
     *, user: User, account_id: UUID, name: str, color: str, label_id: UUID | None = None
 ) -> Label:
-    account = _get_account(user, account_id)
+    account = get_membership(user, account_id).account
     if existing := find_repeat(Label, label_id, account_id=account.id):
         return existing
     label = Label(id=label_id or uuid4(), account=account, name=name, color=color)
@@ -50,13 +51,6 @@ def delete_label(*, user: User, label_id: UUID) -> None:
     _publish_label_change(label)
     retire_ids([label.id])
     label.delete()
-
-
-def _get_account(user: User, account_id: UUID) -> Account:
-    account = Account.objects.filter(id=account_id, members__user=user).first()
-    if account is None:
-        raise ApplicationError.not_found()
-    return account
 
 
 def _get_label(user: User, label_id: UUID) -> Label:

@@ -4,6 +4,7 @@ from uuid import UUID, uuid4
 from django.db import transaction
 from django.utils import timezone
 
+from threadwork.accounts.locks import lock_user
 from threadwork.accounts.models import User
 from threadwork.core.errors import ApplicationError
 from threadwork.core.idempotency import find_repeat
@@ -22,7 +23,7 @@ def create_session(
     label_ids: Sequence[UUID] = (),
 ) -> Session:
     # The lock serializes repeats, and yields the current account as of this transaction.
-    owner = User.objects.select_for_update(no_key=True).get(id=user.id)
+    owner = lock_user(user.id)
     if existing := find_repeat(Session, session_id, owner_id=owner.id):
         return existing
 

@@ -28,7 +28,7 @@ class LabelListView(SignedInView):
     @extend_schema(operation_id="list_labels", responses=LabelPageSerializer)
     def get(self, request: Request, account_id: UUID) -> Response:
         labels = list_labels(user=self.user, account_id=account_id)
-        return Response(LabelPageSerializer.serialize(Page(list(labels), None)))
+        return Response(LabelPageSerializer.serialize(Page(list(labels))))
 
     @extend_schema(
         operation_id="create_label", request=LabelCreateSerializer, responses={201: LabelSerializer}

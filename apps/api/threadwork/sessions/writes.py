@@ -18,7 +18,7 @@ from django.db.models import QuerySet
 from threadwork.accounts.models import User
 from threadwork.core.compiled_queries import compile_model_query
 from threadwork.core.errors import ApplicationError
-from threadwork.core.idempotency import find_existing
+from threadwork.core.idempotency import Row, find_existing
 from threadwork.core.realtime import close_room, get_session_room, publish_event
 from threadwork.core.serializers import OutputSerializer
 from threadwork.sessions.access import Item, get_levels, require_level, require_unarchived
@@ -199,14 +199,14 @@ def lock_session(
 
 @contextmanager
 def lock_item(
-    user: User, model: type[Item], item_id: UUID, level: Level
-) -> Iterator[tuple[SessionWrite, Item]]:
-    """`lock_session` for an item's session. The item is loaded under the lock."""
+    user: User, model: type[Row], item_id: UUID, level: Level, *, allow_archived: bool = False
+) -> Iterator[tuple[SessionWrite, Row]]:
+    """`lock_session` for the `session` of a row of `model`. The row is loaded under the lock."""
     matches = model._default_manager.filter(id=item_id)
     session_id = matches.values_list("session_id", flat=True).first()
     if session_id is None:
         raise ApplicationError.not_found()
-    with lock_session(user, session_id, level) as write:
+    with lock_session(user, session_id, level, allow_archived=allow_archived) as write:
         item = matches.first()
         if item is None:
             raise ApplicationError.not_found()

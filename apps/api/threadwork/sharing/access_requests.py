@@ -9,7 +9,7 @@ from threadwork.notifications.models import NotificationKind, RefKind
 from threadwork.notifications.services import create_notifications
 from threadwork.sessions.access import get_session, require_unarchived
 from threadwork.sessions.models import AccessRequest, AccessRequestState, Level, Session
-from threadwork.sessions.writes import SessionWrite, lock_session, lock_sessions
+from threadwork.sessions.writes import SessionWrite, lock_item, lock_sessions
 from threadwork.sharing.access_changes import (
     apply_access_change,
     close_request,
@@ -69,15 +69,7 @@ def decide_access_request(
     *, user: User, request_id: UUID, state: str, level: Level | None = None
 ) -> AccessRequest:
     """Approve at `level`, by default the requested one, or deny."""
-    matches = AccessRequest.objects.filter(id=request_id)
-    session_id = matches.values_list("session_id", flat=True).first()
-    if session_id is None:
-        raise ApplicationError.not_found()
-
-    with lock_session(user, session_id, Level.OWNER) as write:
-        request = matches.first()
-        if request is None:
-            raise ApplicationError.not_found()
+    with lock_item(user, AccessRequest, request_id, Level.OWNER) as (write, request):
         if request.state == state:
             return request
         if request.state != AccessRequestState.PENDING:

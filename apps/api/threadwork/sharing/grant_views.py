@@ -26,7 +26,7 @@ class GrantListView(SignedInView):
     @extend_schema(operation_id="list_grants", responses=GrantPageSerializer)
     def get(self, request: Request, session_id: UUID) -> Response:
         grants = list_grants(user=self.user, session_id=session_id)
-        return Response(GrantPageSerializer.serialize(Page(list(grants), None)))
+        return Response(GrantPageSerializer.serialize(Page(list(grants))))
 
     @extend_schema(
         operation_id="create_grant", request=GrantCreateSerializer, responses={201: GrantSerializer}

@@ -1,16 +1,16 @@
-from collections.abc import Iterator
-from contextlib import contextmanager
 from dataclasses import dataclass
 from uuid import UUID, uuid4
 
+from django.db import transaction
 from django.db.models import Count, QuerySet
 
-from threadwork.accounts.models import AccountMember, Team, User
+from threadwork.accounts.locks import lock_account
+from threadwork.accounts.models import AccountMember, Role, Team, User
 from threadwork.core.errors import ApplicationError
 from threadwork.core.idempotency import find_repeat, retire_ids
 from threadwork.sessions.access import get_session, require_unarchived
 from threadwork.sessions.models import Grant, Level, Session, TargetType
-from threadwork.sessions.writes import SessionWrite, lock_session
+from threadwork.sessions.writes import lock_item, lock_session
 from threadwork.sharing.access_changes import apply_access_change
 
 
@@ -42,6 +42,7 @@ def list_grant_targets(*, user: User, session_id: UUID) -> list[GrantTarget]:
     ]
 
 
+@transaction.atomic
 def create_grant(
     *,
     user: User,
@@ -51,6 +52,8 @@ def create_grant(
     level: Level,
     grant_id: UUID | None = None,
 ) -> Grant:
+    # A concurrent team or membership change locks only the sessions that already have its grant.
+    lock_account(user, get_session(user, session_id, Level.OWNER).account_id, Role.MEMBER)
     with lock_session(user, session_id, Level.OWNER) as write:
         if existing := find_repeat(Grant, grant_id, session_id=session_id):
             return existing
@@ -68,7 +71,7 @@ def create_grant(
 
 
 def update_grant(*, user: User, grant_id: UUID, level: Level) -> Grant:
-    with _lock_grant(user, grant_id) as (write, grant):
+    with lock_item(user, Grant, grant_id, Level.OWNER, allow_archived=True) as (write, grant):
         if level > grant.level:
             require_unarchived(write.session)
         grant.level = level
@@ -78,23 +81,10 @@ def update_grant(*, user: User, grant_id: UUID, level: Level) -> Grant:
 
 
 def delete_grant(*, user: User, grant_id: UUID) -> None:
-    with _lock_grant(user, grant_id) as (write, grant):
+    with lock_item(user, Grant, grant_id, Level.OWNER, allow_archived=True) as (write, grant):
         retire_ids([grant.id])
         grant.delete()
         apply_access_change(write)
-
-
-@contextmanager
-def _lock_grant(user: User, grant_id: UUID) -> Iterator[tuple[SessionWrite, Grant]]:
-    matches = Grant.objects.filter(id=grant_id)
-    session_id = matches.values_list("session_id", flat=True).first()
-    if session_id is None:
-        raise ApplicationError.not_found()
-    with lock_session(user, session_id, Level.OWNER, allow_archived=True) as write:
-        grant = matches.first()
-        if grant is None:
-            raise ApplicationError.not_found()
-        yield write, grant
 
 
 def _is_valid_target(session: Session, target_type: str, target_id: UUID) -> bool:

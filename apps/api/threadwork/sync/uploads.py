@@ -5,6 +5,7 @@ from uuid import UUID, uuid4
 
 from django.core.files.storage import default_storage
 from django.core.files.uploadedfile import UploadedFile
+from django.db import OperationalError
 
 from threadwork.accounts.models import User
 from threadwork.files.deletion import delete_stored_bytes
@@ -36,6 +37,9 @@ def upload_file(
             message = post_file(write, file, folder_id=folder_id, reply_to_id=reply_to_id)
             update_reply_count(write, reply=message)
             return file
+    except OperationalError:
+        # The connection may have failed after the commit, in which case the row needs its bytes.
+        raise
     except Exception:
         default_storage.delete(file.storage_path)
         raise

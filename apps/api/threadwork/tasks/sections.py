@@ -1,13 +1,12 @@
 from uuid import UUID, uuid4
 
 from threadwork.accounts.models import User
+from threadwork.core import limits
 from threadwork.core.errors import ApplicationError
 from threadwork.sessions.models import Level, Tombstone
 from threadwork.sessions.writes import SessionWrite, lock_item, lock_session
 from threadwork.tasks.models import Section, Task
 from threadwork.tasks.serializers import SectionSerializer
-
-MAX_SECTION_COUNT = 100
 
 
 def create_section(
@@ -19,8 +18,9 @@ def create_section(
             return existing
         write.require_full_session()
         sections = _list_ordered_sections(write)
-        if len(sections) >= MAX_SECTION_COUNT:
-            raise ApplicationError(f"A session can have at most {MAX_SECTION_COUNT} sections.")
+        if len(sections) >= limits.SESSION_SECTIONS:
+            message = f"A session can have at most {limits.SESSION_SECTIONS} sections."
+            raise ApplicationError(message)
         _require_unique_name(name, sections)
         order = sections[-1].order + 1 if sections else 0
         section = Section(id=section_id or uuid4(), name=name, order=order, creator=user)

@@ -49,4 +49,4 @@ def build_due_filter(due_from: datetime | None, due_to: datetime | None, time_zo
 
 def list_sections(*, user: User, session_id: UUID) -> Page[Section]:
     sections = Section.objects.filter(session=get_session(user, session_id))
-    return Page(list(sections.order_by("order", "id")), None)
+    return Page(list(sections.order_by("order", "id")))

@@ -1,28 +1,28 @@
 import math
-from datetime import datetime
 
 from rest_framework import serializers
 
 from threadwork.accounts.serializers import validate_time_zone
 from threadwork.core import limits
-from threadwork.core.fields import ColorField, CounterField, IdListField, LineField, TextField
+from threadwork.core.fields import (
+    ColorField,
+    CounterField,
+    IdListField,
+    LineField,
+    ScheduleField,
+    TextField,
+)
 from threadwork.core.pagination import PageQuerySerializer
 from threadwork.core.serializers import InputSerializer, PageSerializer
 from threadwork.sessions.serializers import SyncedItemSerializer
 from threadwork.tasks.models import Approval, Priority, TaskStatus
 
 TASK_PAGE_SIZE = 2000
-MIN_YEAR, MAX_YEAR = 1900, 2999
 
 
 def _validate_finite(value: float) -> None:
     if not math.isfinite(value):
         raise serializers.ValidationError("Enter a finite number.")
-
-
-def _validate_year(value: datetime) -> None:
-    if not MIN_YEAR <= value.year <= MAX_YEAR:
-        raise serializers.ValidationError(f"Choose a date between {MIN_YEAR} and {MAX_YEAR}.")
 
 
 def _validate_decision(approval: str) -> None:
@@ -86,12 +86,8 @@ class TaskQuerySerializer(PageQuerySerializer):
     )
     assignee_id = IdListField(max_length=limits.USER_IDS, required=False)
     section_id = IdListField(max_length=limits.USER_IDS, required=False)
-    due_from = serializers.DateTimeField(
-        validators=[_validate_year], required=False, help_text="Inclusive."
-    )
-    due_to = serializers.DateTimeField(
-        validators=[_validate_year], required=False, help_text="Exclusive."
-    )
+    due_from = ScheduleField(required=False, help_text="Inclusive.")
+    due_to = ScheduleField(required=False, help_text="Exclusive.")
     time_zone = LineField(
         max_length=limits.TIME_ZONE,
         validators=[validate_time_zone],
@@ -106,7 +102,7 @@ class TaskUpdateSerializer(InputSerializer):
     section_id = serializers.UUIDField(allow_null=True, required=False)
     assignee_id = serializers.UUIDField(allow_null=True, required=False)
     priority = serializers.ChoiceField(Priority.choices, required=False)
-    due_at = serializers.DateTimeField(validators=[_validate_year], allow_null=True, required=False)
+    due_at = ScheduleField(allow_null=True, required=False)
     due_all_day = serializers.BooleanField(required=False)
     status = serializers.ChoiceField(TaskStatus.choices, required=False)
     color = ColorField(required=False)

@@ -6,9 +6,8 @@ from uuid import UUID, uuid4
 from django.utils import timezone
 
 from threadwork.accounts.models import User
-from threadwork.chat.cards import detach_card
-from threadwork.chat.models import Message, MessageKind
-from threadwork.chat.services import append_message
+from threadwork.chat.cards import detach_card, post_card
+from threadwork.chat.models import Message
 from threadwork.core.errors import ApplicationError
 from threadwork.sessions.models import Level, Tombstone
 from threadwork.sessions.writes import SessionWrite, lock_item, lock_session
@@ -40,15 +39,9 @@ def create_task(
         previous = _apply_fields(write, task, fields)
         assign_board_order(write, task, board_order)
 
-        card = task.message = Message(
-            kind=MessageKind.TASK_CARD,
-            ref_id=task.id,
-            body=task.title,
-            reply_to=task.source_message,
+        card = post_card(
+            write, task, TaskSerializer, preview=task.title, reply_to=task.source_message
         )
-        # The task is published first, so that clients have it when the card arrives.
-        write.save_item(task, TaskSerializer)
-        append_message(write, card)
         update_reply_count(write, reply=card)
         notifications.notify_change(write, previous=previous, task=task)
         return task

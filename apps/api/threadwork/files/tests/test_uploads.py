@@ -1,7 +1,10 @@
+from contextlib import contextmanager
+from unittest.mock import patch
 from uuid import uuid4
 
 import pytest
 from django.core.files.storage import FileSystemStorage
+from django.db import OperationalError
 
 from testing.clients import create_client
 from testing.concurrency import run_concurrently
@@ -18,6 +21,7 @@ from threadwork.core import limits
 from threadwork.files.models import FileItem
 from threadwork.files.tests.helpers import list_stored_paths, post_upload
 from threadwork.sessions.models import Level, SessionType
+from threadwork.sessions.writes import lock_session
 
 pytestmark = pytest.mark.django_db
 
@@ -176,3 +180,19 @@ def test_failed_write_leaves_no_partial_file(monkeypatch):
         post_upload(SessionFactory())
 
     assert list_stored_paths() == []
+
+
+def test_bytes_survive_a_connection_failure_after_the_commit():
+    @contextmanager
+    def commit_then_fail(*arguments):
+        with lock_session(*arguments) as write:
+            yield write
+        raise OperationalError("server closed the connection unexpectedly")
+
+    with (
+        patch("threadwork.sync.uploads.lock_session", commit_then_fail),
+        pytest.raises(OperationalError),
+    ):
+        post_upload(SessionFactory())
+
+    assert len(list_stored_paths()) == FileItem.objects.count() == 1

@@ -4,10 +4,11 @@ import pytest
 
 from testing.clients import create_client
 from testing.factories import SectionFactory, SessionFactory, TaskFactory
+from threadwork.core import limits
 from threadwork.sessions.models import Session, Tombstone
 from threadwork.sessions.writes import lock_sessions
 from threadwork.tasks.models import Task
-from threadwork.tasks.sections import MAX_SECTION_COUNT, delete_all_sections
+from threadwork.tasks.sections import delete_all_sections
 
 pytestmark = pytest.mark.django_db
 
@@ -51,7 +52,7 @@ def test_duplicate_name_is_refused_in_any_letter_case():
 
 def test_section_count_is_limited():
     session = SessionFactory()
-    SectionFactory.create_batch(MAX_SECTION_COUNT, session=session)
+    SectionFactory.create_batch(limits.SESSION_SECTIONS, session=session)
 
     assert "at most 100 sections" in post_section(session, "Press").json()["message"]
 

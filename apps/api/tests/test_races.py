@@ -1,0 +1,90 @@
+"""A second request runs between a write's checks and its commit."""
+
+from concurrent.futures import ThreadPoolExecutor
+from contextlib import contextmanager
+from functools import partial
+from time import monotonic
+from unittest.mock import patch
+
+import pytest
+from django.db import connection
+
+from testing.clients import create_client
+from testing.concurrency import run_concurrently
+from testing.factories import (
+    AccountMemberFactory,
+    LabelFactory,
+    SessionFactory,
+    TeamFactory,
+    TeamMemberFactory,
+    UserFactory,
+)
+from threadwork.lifecycle import sessions as lifecycle_sessions
+from threadwork.sessions.models import AccessRequest, Level
+from threadwork.sharing import access_requests, grants
+
+pytestmark = pytest.mark.django_db(transaction=True)
+
+TIMEOUT_SECONDS = 30
+
+
+def is_any_statement_blocked():
+    with connection.cursor() as cursor:
+        cursor.execute("SELECT 1 FROM pg_locks WHERE pg_backend_pid() = ANY(pg_blocking_pids(pid))")
+        return cursor.rowcount > 0
+
+
+@contextmanager
+def interleave_request(module, function_name, send_request):
+    """Before `module.function_name` runs, send a request until it ends or waits for a lock."""
+    function = getattr(module, function_name)
+
+    def call_after_request(*arguments, **options):
+        future = executor.submit(run_concurrently, send_request)
+        deadline = monotonic() + TIMEOUT_SECONDS
+        while not (future.done() or is_any_statement_blocked()):
+            assert monotonic() < deadline
+        return function(*arguments, **options)
+
+    with ThreadPoolExecutor(1) as executor, patch.object(module, function_name, call_after_request):
+        yield
+
+
+def test_member_removed_from_a_team_while_it_is_granted_access_is_told_of_the_loss(events):
+    session = SessionFactory()
+    team = TeamFactory(account=session.account)
+    member = AccountMemberFactory(account=session.account).user
+    TeamMemberFactory(team=team, user=member)
+    remove_member = partial(
+        create_client(session.owner).delete, f"/teams/{team.id}/members/{member.id}"
+    )
+    body = {"targetType": "team", "targetId": team.id, "level": "read"}
+
+    with interleave_request(grants, "apply_access_change", remove_member):
+        create_client(session.owner).post(f"/sessions/{session.id}/grants", body)
+
+    assert "session:delete" in events.list_names(member)
+
+
+def test_user_deleted_while_their_request_is_approved_keeps_no_grant():
+    session, requester = SessionFactory(), UserFactory()
+    request = AccessRequest.objects.create(session=session, user=requester, level=Level.READ)
+    delete_requester = partial(create_client(requester).delete, "/me")
+    client = create_client(session.owner)
+
+    with interleave_request(access_requests, "close_request", delete_requester):
+        response = client.patch(f"/access-requests/{request.id}", {"state": "approved"})
+
+    assert (response.status_code, session.grants.count()) == (200, 0)
+
+
+def test_label_deleted_while_it_is_added_to_a_session_is_not_found():
+    session = SessionFactory()
+    label = LabelFactory(account=session.account)
+    delete_label = partial(create_client(session.owner).delete, f"/labels/{label.id}")
+    client = create_client(session.owner)
+
+    with interleave_request(lifecycle_sessions, "save_session", delete_label):
+        response = client.patch(f"/sessions/{session.id}", {"labelIds": [label.id]})
+
+    assert response.status_code == 404
