@@ -1,0 +1,99 @@
+"""One session with an item of every kind, and a user at every level."""
+
+from contextlib import contextmanager
+from dataclasses import dataclass
+from datetime import UTC, datetime
+
+from django.core import mail
+from django.core.files.base import ContentFile
+from django.db import transaction
+
+from testing import factories
+from testing.factories import create_participant
+from threadwork.accounts.models import Role, User
+from threadwork.accounts.sign_in import send_sign_in_code
+from threadwork.files.storage import store_bytes
+from threadwork.notifications.models import Notification, NotificationKind
+from threadwork.sessions.models import AccessRequest, Level, Session
+from threadwork.tasks.models import Approval, TaskStatus
+
+SIGN_IN_EMAIL = "new@example.com"
+
+
+@dataclass
+class Scenario:
+    session: Session
+    users: dict[str, User]
+    # By the name of the path parameter that takes each.
+    ids: dict[str, str]
+    sign_in_code: str
+
+
+def create_scenario():
+    """The Comment user wrote the message and is the task's approver. The owner is an admin."""
+    session = factories.SessionFactory(name="Launch")
+    account = session.account
+    users = {
+        "stranger": factories.UserFactory(),
+        "admin": factories.AccountMemberFactory(account=account, role=Role.ADMIN).user,
+        "read": create_participant(session, Level.READ),
+        "comment": create_participant(session, Level.COMMENT),
+        "edit": create_participant(session, Level.EDIT),
+        "owner": session.owner,
+    }
+    requester = factories.UserFactory(avatar=store_bytes("avatars", ContentFile(b"avatar")))
+    factories.AccountMemberFactory(account=account, user=requester)
+    checklist = factories.ChecklistFactory(session=session)
+    rows = {
+        "accountId": account,
+        "userId": requester,
+        "teamId": factories.TeamFactory(account=account),
+        "labelId": factories.LabelFactory(account=account),
+        "sessionId": session,
+        "grantId": users["read"].grants.get(),
+        "requestId": AccessRequest.objects.create(
+            session=session, user=requester, level=Level.READ
+        ),
+        "notificationId": Notification.objects.create(
+            session=session, user=session.owner, kind=NotificationKind.SHARED
+        ),
+        "messageId": factories.MessageFactory(session=session, author=users["comment"]),
+        "sectionId": factories.SectionFactory(session=session),
+        "taskId": _create_task_awaiting_approval(session, approver=users["comment"]),
+        "eventId": factories.EventFactory(session=session),
+        "checklistId": checklist,
+        "itemId": factories.ChecklistItemFactory(checklist=checklist),
+        "folderId": factories.FolderFactory(session=session),
+        "fileId": factories.FileItemFactory(
+            session=session,
+            storage_path=store_bytes("files", ContentFile(b"file")),
+            thumbnail_path=store_bytes("thumbnails", ContentFile(b"thumbnail")),
+        ),
+    }
+    send_sign_in_code(email=SIGN_IN_EMAIL)
+    return Scenario(
+        session=session,
+        users=users,
+        ids={name: str(row.id) for name, row in rows.items()},
+        sign_in_code=mail.outbox[-1].subject.split()[0],
+    )
+
+
+@contextmanager
+def roll_back_changes():
+    """Undo the block's database writes, so that one scenario serves many requests."""
+    with transaction.atomic():
+        yield
+        transaction.set_rollback(True)
+
+
+def _create_task_awaiting_approval(session, *, approver):
+    return factories.TaskFactory(
+        session=session,
+        assignee=session.owner,
+        due_at=datetime(2027, 3, 12, 9, tzinfo=UTC),
+        status=TaskStatus.PENDING,
+        needs_approval=True,
+        approver=approver,
+        approval=Approval.REQUESTED,
+    )

@@ -1,0 +1,72 @@
+"""The convention for client-generated ids, on every operation that answers 201."""
+
+from uuid import uuid4
+
+import pytest
+
+from testing.clients import create_client
+from tests.openapi import OPERATIONS
+from tests.scenario import create_scenario
+from tests.valid_requests import create_permitted_client, send_valid_request
+
+pytestmark = pytest.mark.django_db
+
+CREATES = [name for name, operation in OPERATIONS.items() if operation.success_status == 201]
+# A deleted message stays as a placeholder, and an access request cannot be deleted.
+DELETE_PATHS = {
+    "createChecklist": "/checklists",
+    "createEvent": "/events",
+    "createFolder": "/folders",
+    "createGrant": "/grants",
+    "createLabel": "/labels",
+    "createSection": "/sections",
+    "createSession": "/sessions",
+    "createTask": "/tasks",
+    "createTeam": "/teams",
+    "uploadFile": "/files",
+}
+
+
+def send_create(scenario, operation_id, item_id):
+    client = create_permitted_client(scenario, operation_id)
+    return send_valid_request(client, scenario, operation_id, id=item_id)
+
+
+@pytest.mark.parametrize("operation_id", CREATES)
+def test_repeat_returns_the_same_item(operation_id):
+    scenario, item_id = create_scenario(), str(uuid4())
+    created = send_create(scenario, operation_id, item_id).json()
+
+    repeat = send_create(scenario, operation_id, item_id)
+
+    assert (repeat.status_code, repeat.json()) == (201, {**created, "id": item_id})
+
+
+@pytest.mark.parametrize("operation_id", CREATES)
+def test_repeat_publishes_no_event(operation_id, events):
+    scenario, item_id = create_scenario(), str(uuid4())
+    send_create(scenario, operation_id, item_id)
+    events.clear()
+
+    send_create(scenario, operation_id, item_id)
+
+    assert events.emitted == []
+
+
+@pytest.mark.parametrize("operation_id", CREATES)
+def test_id_from_another_account_is_refused(operation_id):
+    item_id = str(uuid4())
+    send_create(create_scenario(), operation_id, item_id)
+
+    response = send_create(create_scenario(), operation_id, item_id)
+
+    assert (response.status_code, response.json()["code"]) == (422, "conflict")
+
+
+@pytest.mark.parametrize("operation_id", DELETE_PATHS)
+def test_repeat_does_not_restore_a_deleted_item(operation_id):
+    scenario, item_id = create_scenario(), str(uuid4())
+    send_create(scenario, operation_id, item_id)
+    create_client(scenario.users["owner"]).delete(f"{DELETE_PATHS[operation_id]}/{item_id}")
+
+    assert send_create(scenario, operation_id, item_id).status_code == 404

@@ -1,0 +1,91 @@
+"""A valid request for every operation and socket event, within a `Scenario`."""
+
+from uuid import uuid4
+
+from django.core.files.uploadedfile import SimpleUploadedFile
+
+from testing.clients import create_client
+from tests.openapi import OPERATIONS
+from tests.scenario import SIGN_IN_EMAIL
+from threadwork.files.tests.helpers import encode_image, read_body
+
+START_AT, END_AT = "2027-03-12T00:00:00Z", "2027-03-13T00:00:00Z"
+# The operations that the owner may not perform, with a user who may.
+PERMITTED_ROLES = {
+    "createAccessRequest": "read",
+    "decideApproval": "comment",
+    "updateMessage": "comment",
+}
+
+
+def create_permitted_client(scenario, operation_id):
+    return create_client(scenario.users[PERMITTED_ROLES.get(operation_id, "owner")])
+
+
+def build_valid_input(scenario, operation_id):
+    """The body, or the query of a GET. Operations that require no input have no entry."""
+    user_id = scenario.ids["userId"]
+    inputs = {
+        "addTeamMembers": {"userIds": [user_id]},
+        "createAccessRequest": {"level": "edit"},
+        "createChecklist": {"title": "Packing", "items": [{"text": "Badges"}]},
+        "createEvent": {"title": "Review", "startAt": START_AT, "endAt": END_AT},
+        "createFolder": {"name": "Drafts"},
+        "createGrant": {"targetType": "user", "targetId": user_id, "level": "read"},
+        "createLabel": {"name": "Client", "color": "#1264a3"},
+        "createSection": {"name": "Design"},
+        "createSession": {"name": "Offsite", "type": "full"},
+        "createTask": {"title": "Write copy"},
+        "createTeam": {"name": "Design"},
+        "decideAccessRequest": {"state": "approved"},
+        "decideApproval": {"approval": "approved"},
+        "getChanges": {"afterRevision": 0},
+        "joinAccount": {"inviteCode": scenario.session.account.invite_code},
+        "listMyDueTasks": {"dueFrom": START_AT, "dueTo": END_AT},
+        "listMyEvents": {"endsAfter": START_AT, "startsBefore": END_AT},
+        "listUsers": {"ids": user_id},
+        "markRead": {"sequence": 1},
+        "renameAccount": {"name": "Studio"},
+        "renameTeam": {"name": "Design"},
+        "search": {"q": scenario.session.name},
+        "sendMessage": {"body": "Hello"},
+        "sendSignInCode": {"email": SIGN_IN_EMAIL},
+        "setMemberRole": {"role": "admin"},
+        "signIn": {"email": SIGN_IN_EMAIL, "code": scenario.sign_in_code},
+        "updateAvatar": {"file": SimpleUploadedFile("me.jpg", encode_image())},
+        "updateChecklist": {"title": "Renamed"},
+        "updateChecklistItem": {"done": True},
+        "updateEvent": {"title": "Renamed"},
+        "updateFile": {"name": "Renamed"},
+        "updateFolder": {"name": "Renamed"},
+        "updateGrant": {"level": "edit"},
+        "updateLabel": {"name": "Renamed"},
+        "updateMessage": {"body": "Edited"},
+        "updateSection": {"name": "Renamed"},
+        "updateSession": {"name": "Renamed"},
+        "updateTask": {"title": "Renamed"},
+        "uploadFile": {"file": SimpleUploadedFile("notes.txt", b"Notes")},
+    }
+    return inputs.get(operation_id, {})
+
+
+def build_valid_payload(scenario):
+    """Valid for every client event, because each ignores the fields that it does not declare."""
+    return {"id": str(uuid4()), "sessionId": scenario.ids["sessionId"], "body": "Hello"}
+
+
+def send_valid_request(client, scenario, operation_id, **overrides):
+    data = {**build_valid_input(scenario, operation_id), **overrides}
+    return send_request(client, scenario, operation_id, data)
+
+
+def send_request(client, scenario, operation_id, data):
+    """The path refers to the rows of `scenario`."""
+    operation = OPERATIONS[operation_id]
+    path = operation.path.format(**scenario.ids, emoji="👍")
+    send = getattr(client, operation.method.lower())
+    response = send(path, data, format="multipart") if operation.is_multipart else send(path, data)
+    if response.streaming:
+        # Reading the stream closes its file.
+        read_body(response)
+    return response
