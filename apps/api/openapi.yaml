@@ -5791,6 +5791,7 @@ x-limits:
   signInCode: 6
   inviteCode: 8
   sessionLabels: 20
+  sessionSections: 100
   messageMentions: 200
   messageReactions: 50
   checklistItems: 200
@@ -5799,6 +5800,8 @@ x-limits:
   sessionPage: 500
   changedItems: 1000
   unreadCount: 100
+  minYear: 1900
+  maxYear: 2999
   fileBytes: 52428800
   avatarBytes: 10485760
   jsonBodyBytes: 1048576
