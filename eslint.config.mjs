@@ -39,6 +39,11 @@ const LUCIDE_INDEX = {
   message: "The index bundles every icon. Import lucide-react-native/icons/<name>.",
   allowTypeImports: true,
 };
+const DATE_FNS_INDEX = {
+  name: "date-fns",
+  message: "The index bundles every function. Import date-fns/<name>.",
+  allowTypeImports: true,
+};
 
 export default defineConfig(
   globalIgnores([
@@ -120,7 +125,10 @@ export default defineConfig(
       "react-native/no-color-literals": "error",
       "react-native/no-inline-styles": "error",
       "react-native/no-raw-text": ["error", { skip: ["Animated.Text"] }],
-      "@typescript-eslint/no-restricted-imports": ["error", { paths: [LUCIDE_INDEX] }],
+      "@typescript-eslint/no-restricted-imports": [
+        "error",
+        { paths: [LUCIDE_INDEX, DATE_FNS_INDEX] },
+      ],
     },
   },
   {

@@ -25,6 +25,14 @@ export function foldText(text: string): string {
     .normalize("NFC");
 }
 
+// `localeCompare` makes Hermes construct a native collator for every comparison.
+const collator = new Intl.Collator(undefined, { numeric: true });
+
+/** Alphabetical order in the device's locale, with "Step 2" before "Step 10". */
+export function compareAlphabetically(first: string, second: string): number {
+  return collator.compare(first, second);
+}
+
 function splitWords(text: string): string[] {
   return text.split(/\s+/).filter(Boolean);
 }

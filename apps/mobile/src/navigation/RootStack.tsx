@@ -29,7 +29,8 @@ export const RootStack = createNativeStackNavigator({
   },
   screens: {
     Home: HomeTabs,
-    Session: SessionScreen,
+    // From iOS 26, a swipe anywhere goes back by default, which competes with the calendar's.
+    Session: { screen: SessionScreen, options: { fullScreenGestureEnabled: false } },
     Search: SearchScreen,
     ...accountScreens,
     ...calendarScreens,

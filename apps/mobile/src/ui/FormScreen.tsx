@@ -1,5 +1,5 @@
-import type { ReactNode, Ref } from "react";
-import { StyleSheet } from "react-native";
+import { useState, type ReactNode, type Ref } from "react";
+import { StyleSheet, View } from "react-native";
 import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewRef,
@@ -26,7 +26,7 @@ interface FormScreenProps {
   actions?: ReactNode;
   /** Fixed under the header. */
   banner?: ReactNode;
-  /** Fixed under the scrolling content. */
+  /** Fixed under the scrolling content. It makes room for the keyboard itself. */
   footer?: ReactNode;
   /** Turn off for full-width rows such as FieldRow. */
   isPadded?: boolean;
@@ -49,6 +49,7 @@ export function FormScreen({
   children,
 }: FormScreenProps) {
   const bottomInset = useBottomInset();
+  const [isFooterFocused, setIsFooterFocused] = useState(false);
   return (
     <Screen>
       <ScreenHeader
@@ -73,6 +74,8 @@ export function FormScreen({
       {banner}
       <KeyboardAwareScrollView
         ref={scrollViewRef}
+        // Above a raised footer, a keyboard inset would make `scrollToEnd` show blank space on iOS.
+        enabled={!isFooterFocused}
         bottomOffset={KEYBOARD_OFFSET}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
@@ -83,7 +86,9 @@ export function FormScreen({
       >
         {children}
       </KeyboardAwareScrollView>
-      {footer}
+      <View onFocus={() => setIsFooterFocused(true)} onBlur={() => setIsFooterFocused(false)}>
+        {footer}
+      </View>
     </Screen>
   );
 }

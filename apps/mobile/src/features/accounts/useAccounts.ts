@@ -4,6 +4,7 @@ import { fetchAllPages } from "../../api/http";
 import type { Schemas } from "../../api/types";
 import type { Client } from "../../client/createClient";
 import { useClient, useMe } from "../../client/hooks/useClient";
+import { compareAlphabetically } from "../../lib/text";
 
 export type Account = Schemas["Account"];
 export type Member = Schemas["Member"];
@@ -48,7 +49,7 @@ export function useMembers(accountId: string): UseQueryResult<Member[]> {
       return members.sort(
         (a, b) =>
           Number(b.id === userId) - Number(a.id === userId) ||
-          a.displayName.localeCompare(b.displayName),
+          compareAlphabetically(a.displayName, b.displayName),
       );
     },
     meta: { refetchOn: ["account:update", "user:update"], isPersisted: true },
@@ -66,7 +67,9 @@ export function useTeams(accountId: string): UseQueryResult<Team[]> {
           query: { cursor, limit: PAGE_SIZE },
         }),
       );
-      return pages.flatMap((page) => page.results).sort((a, b) => a.name.localeCompare(b.name));
+      return pages
+        .flatMap((page) => page.results)
+        .sort((a, b) => compareAlphabetically(a.name, b.name));
     },
     meta: { refetchOn: ["account:update"], isPersisted: true },
   });

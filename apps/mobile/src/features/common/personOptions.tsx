@@ -1,4 +1,5 @@
 import type { User } from "../../api/types";
+import { compareAlphabetically } from "../../lib/text";
 import type { Option } from "../../ui/overlays/OptionList";
 import { UserAvatar } from "./UserAvatar";
 
@@ -12,7 +13,7 @@ export function toPersonOptions(users: User[], currentUserId: string): Option<st
     .sort(
       (a, b) =>
         Number(b.id === currentUserId) - Number(a.id === currentUserId) ||
-        a.displayName.localeCompare(b.displayName),
+        compareAlphabetically(a.displayName, b.displayName),
     )
     .map((user) => ({
       value: user.id,

@@ -24,7 +24,7 @@ function DocumentCard({ file, onLongPress }: { file: FileItem; onLongPress: () =
     <Card onPress={() => void shareFile(file)} onLongPress={onLongPress} style={styles.card}>
       <FileTile file={file} />
       <View style={styles.texts}>
-        <Text weight="semibold" numberOfLines={2} ellipsizeMode="middle">
+        <Text weight="semibold" numberOfLines={2}>
           {file.name}
         </Text>
         <Text variant="secondary" color="muted">

@@ -1,5 +1,6 @@
 import { MyCalendarScreen } from "./MyCalendarScreen";
 
 export const myTaskScreens = {
-  MyCalendar: MyCalendarScreen,
+  // From iOS 26, a swipe anywhere goes back by default, which competes with the calendar's.
+  MyCalendar: { screen: MyCalendarScreen, options: { fullScreenGestureEnabled: false } },
 };

@@ -4,6 +4,7 @@ import { useShallow } from "zustand/react/shallow";
 import type { Session } from "../../api/types";
 import { useClient } from "../../client/hooks/useClient";
 import { getPermissions } from "../../client/hooks/useSession";
+import { compareAlphabetically } from "../../lib/text";
 import type { Option } from "../../ui/overlays/OptionList";
 
 export function canCreateTasks(session: Session | undefined): boolean {
@@ -27,5 +28,5 @@ export function useSessionNames(isMatch: (session: Session) => boolean): Record<
 export function toSessionOptions(namesById: Record<string, string>): Option<string>[] {
   return Object.entries(namesById)
     .map(([value, label]) => ({ value, label }))
-    .sort((a, b) => a.label.localeCompare(b.label));
+    .sort((a, b) => compareAlphabetically(a.label, b.label));
 }

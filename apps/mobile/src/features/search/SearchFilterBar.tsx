@@ -26,7 +26,7 @@ function SessionChip({ filters, onChange }: ChipProps) {
 
   async function pickSession() {
     const options = Object.values(sessions.store.getState().sessions)
-      .sort((a, b) => b.updatedAt.localeCompare(a.updatedAt))
+      .sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt))
       .map((session) => ({
         value: session.id,
         label: session.name,

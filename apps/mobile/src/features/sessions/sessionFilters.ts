@@ -1,5 +1,5 @@
 import type { Label, Session } from "../../api/types";
-import { foldText } from "../../lib/text";
+import { compareAlphabetically, foldText } from "../../lib/text";
 import type { SessionStatus, SessionType } from "./sessionFields";
 
 export interface SessionFilters {
@@ -28,7 +28,7 @@ function matchesFilters(session: Session, filters: SessionFilters): boolean {
 export function selectSessionIds(sessions: Session[], filters: SessionFilters): string[] {
   return sessions
     .filter((session) => matchesFilters(session, filters))
-    .sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt) || a.id.localeCompare(b.id))
+    .sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt) || (a.id < b.id ? -1 : 1))
     .map(({ id }) => id);
 }
 
@@ -36,5 +36,5 @@ export function selectSessionIds(sessions: Session[], filters: SessionFilters): 
 export function listUsedLabels(sessions: Session[]): Label[] {
   const labels = sessions.flatMap((session) => session.labels);
   const labelsByName = new Map(labels.map((label) => [foldText(label.name), label]));
-  return [...labelsByName.values()].sort((a, b) => a.name.localeCompare(b.name));
+  return [...labelsByName.values()].sort((a, b) => compareAlphabetically(a.name, b.name));
 }

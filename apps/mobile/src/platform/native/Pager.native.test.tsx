@@ -59,3 +59,19 @@ test("does not report a change of index as a swipe", () => {
 
   expect(onIndexChange).not.toHaveBeenCalled();
 });
+
+test.each([
+  ["dragging", true],
+  ["settling", true],
+  ["idle", false],
+])(
+  "with scrollEnabled off and the state %s, native scrolling is %s",
+  (pageScrollState, expected) => {
+    render(buildPager());
+    fireEvent(getPagerView(), "pageScrollStateChanged", { nativeEvent: { pageScrollState } });
+
+    screen.rerender(buildPager({ scrollEnabled: false }));
+
+    expect(getPagerView().props.scrollEnabled).toBe(expected);
+  },
+);

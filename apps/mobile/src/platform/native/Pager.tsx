@@ -13,6 +13,7 @@ export function Pager({
   const pagerRef = useRef<PagerView>(null);
   const [initialIndex] = useState(index);
   const nativeIndex = useRef(index);
+  const [isSwiping, setIsSwiping] = useState(false);
 
   useEffect(() => {
     if (nativeIndex.current === index) return;
@@ -32,9 +33,13 @@ export function Pager({
       ref={pagerRef}
       style={styles.pager}
       initialPage={initialIndex}
-      scrollEnabled={scrollEnabled}
+      // A page is selected before the swipe ends. Disabling then would cancel it between pages.
+      scrollEnabled={scrollEnabled || isSwiping}
       keyboardDismissMode="on-drag"
       onPageSelected={handlePageSelected}
+      onPageScrollStateChanged={({ nativeEvent }) =>
+        setIsSwiping(nativeEvent.pageScrollState !== "idle")
+      }
     >
       {Children.toArray(children)
         .filter(isValidElement)

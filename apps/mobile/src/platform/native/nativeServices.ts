@@ -15,7 +15,7 @@ import { uploads } from "./uploads";
 void SplashScreen.preventAutoHideAsync();
 
 export const nativeServices: Services = {
-  defaultServerUrl: process.env.EXPO_PUBLIC_SERVER_URL,
+  defaultServerUrl: process.env.EXPO_PUBLIC_SERVER_URL || undefined,
   Pager,
   Camera,
   dateTimePicker,

@@ -72,6 +72,7 @@ export function SheetFrame({ overlay, isTopmost }: { overlay: Overlay; isTopmost
         animatedIndex={animatedIndex}
         animationConfigs={OPEN_ANIMATION}
         enablePanDownToClose
+        enableContentPanningGesture={!overlay.isDraggedByHandleOnly}
         enableOverDrag={false}
         overDragResistanceFactor={0}
         enableDynamicSizing={!isFullHeight}

@@ -9,6 +9,8 @@ export interface Overlay {
   label: string;
   /** Fills the screen instead of fitting the content. */
   isFullHeight?: boolean;
+  /** For content with a plain React Native list, whose scrolling the sheet's drag would capture. */
+  isDraggedByHandleOnly?: boolean;
   /** Draws the overlay around `content`. The default is a bottom sheet. */
   Frame?: ComponentType<{ overlay: Overlay; isTopmost: boolean }>;
   /** Called when the user asks to close the sheet. Without it, the sheet simply closes. */
@@ -78,7 +80,7 @@ export function dismissAllOverlays(): void {
  * undefined if the user dismissed it.
  */
 export function presentOverlay<Result>(
-  options: Pick<Overlay, "label" | "isFullHeight" | "Frame">,
+  options: Pick<Overlay, "label" | "isFullHeight" | "isDraggedByHandleOnly" | "Frame">,
   renderContent: (close: (result?: Result) => void) => ReactNode,
 ): Promise<Result | undefined> {
   const id = createOverlayId();

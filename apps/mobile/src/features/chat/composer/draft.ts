@@ -1,6 +1,6 @@
 /** The input shows names and a body holds tokens. These functions convert and edit between them. */
 import type { User } from "../../../api/types";
-import { foldText, matchesQuery } from "../../../lib/text";
+import { compareAlphabetically, foldText, matchesQuery } from "../../../lib/text";
 import {
   formatMention,
   formatMentionToken,
@@ -125,5 +125,5 @@ export function suggestPeople<Person extends User>(people: Person[], query: stri
     Number(!foldText(person.displayName).startsWith(foldText(query)));
   return people
     .filter((person) => matchesQuery(person.displayName, query))
-    .sort((a, b) => getRank(a) - getRank(b) || a.displayName.localeCompare(b.displayName));
+    .sort((a, b) => getRank(a) - getRank(b) || compareAlphabetically(a.displayName, b.displayName));
 }

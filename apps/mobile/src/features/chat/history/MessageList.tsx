@@ -97,6 +97,8 @@ export function MessageList(props: MessageListProps) {
           // The target must be among the first rows, which are always measured.
           initialNumToRender: targetId ? NEWER_STEP * 2 : NEWER_STEP,
           onEndReachedThreshold: 1,
+          // On Android, the default can detach the row that anchors the scroll position.
+          removeClippedSubviews: false,
           keyboardDismissMode: "on-drag",
           maintainVisibleContentPosition: {
             minIndexForVisible: 0,

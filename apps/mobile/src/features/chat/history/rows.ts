@@ -1,4 +1,4 @@
-import { isSameDay } from "date-fns";
+import { isSameDay } from "date-fns/isSameDay";
 
 import type { Message } from "../../../api/types";
 import type { OutboxEntry } from "../../../client/outbox";

@@ -44,9 +44,8 @@ function EmojiSheet({ onPick }: { onPick: (emoji: string) => void }) {
 
 /** Resolves to the chosen emoji, or to undefined if the sheet was dismissed. */
 export function pickEmoji(): Promise<string | undefined> {
-  return presentOverlay<string>({ label: TITLE, isFullHeight: true }, (close) => (
-    <EmojiSheet onPick={close} />
-  ));
+  const options = { label: TITLE, isFullHeight: true, isDraggedByHandleOnly: true };
+  return presentOverlay<string>(options, (close) => <EmojiSheet onPick={close} />);
 }
 
 const styles = StyleSheet.create({

@@ -1,4 +1,5 @@
 import type { FileItem, Folder } from "../../../api/types";
+import { compareAlphabetically } from "../../../lib/text";
 
 export const ROOT_NAME = "All files";
 
@@ -10,14 +11,12 @@ export interface FolderTree {
   files: ReadonlyMap<string | null, FileItem[]>;
 }
 
-const collator = new Intl.Collator(undefined, { numeric: true });
-
 function compareStrings(a: string, b: string): number {
   return Number(a > b) - Number(a < b);
 }
 
 function compareNames(a: Folder | FileItem, b: Folder | FileItem): number {
-  return collator.compare(a.name, b.name) || compareStrings(a.id, b.id);
+  return compareAlphabetically(a.name, b.name) || compareStrings(a.id, b.id);
 }
 
 function compareAges(a: FileItem, b: FileItem): number {
