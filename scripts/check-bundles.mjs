@@ -1,5 +1,5 @@
-// Exports the iOS and Android bundles, and fails if either contains dev or test code.
-import { readFile } from "node:fs/promises";
+// Exports the iOS and Android bundles, and fails if either is too large or has dev or test code.
+import { readFile, stat } from "node:fs/promises";
 import path from "node:path";
 
 import { CommandError, runCommand } from "./lib/command.mjs";
@@ -10,17 +10,27 @@ const PLATFORMS = ["ios", "android"];
 const OUTPUT_DIRECTORY = path.join(MOBILE_DIRECTORY, "dist");
 const ENTRY_MODULE = "/apps/mobile/index.ts";
 const FORBIDDEN_MODULE = /^\/apps\/mobile\/((dev|test)\/|src\/.*(\/test\/|\.test\.))/;
+const MAX_BUNDLE_BYTES = 7_000_000;
+// The Hermes compiler has no build for Linux on Arm, where the limit applies to the JavaScript.
+const HAS_HERMES_COMPILER = !(process.platform === "linux" && process.arch === "arm64");
 
-/** @param {string} relativePath */
-async function readOutputJson(relativePath) {
-  return JSON.parse(await readFile(path.join(OUTPUT_DIRECTORY, relativePath), "utf8"));
+/** @param {string} filePath */
+async function readJson(filePath) {
+  return JSON.parse(await readFile(filePath, "utf8"));
 }
 
-/** @param {string} platform */
-async function checkBundle(platform) {
-  const { fileMetadata } = await readOutputJson("metadata.json");
+/** @param {number} byteCount */
+function formatMegabytes(byteCount) {
+  return `${(byteCount / 1_000_000).toFixed(2)} MB`;
+}
+
+/**
+ * @param {string} platform
+ * @param {string} bundlePath
+ */
+async function checkModules(platform, bundlePath) {
   /** @type {{ sources: string[] }} */
-  const { sources } = await readOutputJson(`${fileMetadata[platform].bundle}.map`);
+  const { sources } = await readJson(`${bundlePath}.map`);
   // Proves that the source map spells paths the way FORBIDDEN_MODULE expects.
   if (!sources.includes(ENTRY_MODULE)) {
     throw new CommandError(`The ${platform} source map does not list ${ENTRY_MODULE}.`);
@@ -32,14 +42,30 @@ async function checkBundle(platform) {
   console.log(`${platform}: ${sources.length} modules, none from dev/ or test/`);
 }
 
+/**
+ * @param {string} platform
+ * @param {string} bundlePath
+ */
+async function checkSize(platform, bundlePath) {
+  const { size } = await stat(bundlePath);
+  const format = HAS_HERMES_COMPILER ? "Hermes bytecode" : "JavaScript";
+  console.log(`${platform}: ${formatMegabytes(size)} of ${format}`);
+  if (size > MAX_BUNDLE_BYTES) {
+    throw new CommandError(`The ${platform} bundle exceeds ${formatMegabytes(MAX_BUNDLE_BYTES)}.`);
+  }
+}
+
 await runCommand(async () => {
-  const platformArguments = PLATFORMS.flatMap((platform) => ["--platform", platform]);
-  // The Hermes compiler has no build for Linux on Arm.
   await runExpo(MOBILE_DIRECTORY, [
     "export",
-    ...platformArguments,
-    "--no-bytecode",
+    ...PLATFORMS.flatMap((platform) => ["--platform", platform]),
+    ...(HAS_HERMES_COMPILER ? [] : ["--no-bytecode"]),
     "--source-maps",
   ]);
-  for (const platform of PLATFORMS) await checkBundle(platform);
+  const { fileMetadata } = await readJson(path.join(OUTPUT_DIRECTORY, "metadata.json"));
+  for (const platform of PLATFORMS) {
+    const bundlePath = path.join(OUTPUT_DIRECTORY, fileMetadata[platform].bundle);
+    await checkModules(platform, bundlePath);
+    await checkSize(platform, bundlePath);
+  }
 });
