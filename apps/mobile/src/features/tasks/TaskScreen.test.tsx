@@ -54,6 +54,15 @@ test("guessed values are saved at once, without those that were removed", async 
   expect(server.history.patch).toEqual([]);
 });
 
+test.each([
+  [1, "Assignee: Ana Silva"],
+  [2, "Assignee: Unassigned"],
+])("a new task in a session of %d starts with %j", async (peopleCount, expectedLabel) => {
+  await renderTaskScreen({ sessionFields: { peopleCount } });
+
+  expect(await screen.findByLabelText(expectedLabel)).toBeOnTheScreen();
+});
+
 test("after a lost response, Save repeats the id and then sends the later edit", async () => {
   const { server } = await renderTaskScreen({ initialValues: { title: "First title" } });
   server.onPost(TASKS_PATH).timeoutOnce();

@@ -1,6 +1,7 @@
 import type { StaticScreenProps } from "@react-navigation/native";
 
 import type { Task } from "../../api/types";
+import { useSessionValue } from "../../client/hooks/useSession";
 import { ItemScreenPlaceholder } from "../common/ItemPlaceholders";
 import { useEditedItem } from "../common/useEditedItem";
 import { TaskEditor } from "./editor/TaskEditor";
@@ -15,10 +16,19 @@ type Props = StaticScreenProps<{
 export function TaskScreen({ route }: Props) {
   const { sessionId, taskId, initialValues } = route.params;
   return taskId === undefined ? (
-    <TaskEditor sessionId={sessionId} initialValues={initialValues} />
+    <NewTask sessionId={sessionId} initialValues={initialValues} />
   ) : (
     <SavedTask key={taskId} sessionId={sessionId} taskId={taskId} />
   );
+}
+
+function NewTask({ sessionId, initialValues }: Props["route"]["params"]) {
+  // Someone who works alone expects every task in My Tasks, with its reminder.
+  const soleUserId = useSessionValue(sessionId, (session) =>
+    session?.peopleCount === 1 ? session.ownerId : null,
+  );
+  const assigneeId = initialValues?.assigneeId ?? soleUserId;
+  return <TaskEditor sessionId={sessionId} initialValues={{ ...initialValues, assigneeId }} />;
 }
 
 function SavedTask({ sessionId, taskId }: { sessionId: string; taskId: string }) {
