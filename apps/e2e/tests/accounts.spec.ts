@@ -1,19 +1,20 @@
-import { expect, getSessionLink, goOffline, openLink, readSignInCode, test } from "../support";
-
-function pressButton(scope, name) {
-  return scope.getByRole("button", { name }).click();
-}
+import {
+  expect,
+  getSessionLink,
+  goOffline,
+  openLink,
+  pressButton,
+  signInWithEmail,
+  test,
+} from "../support";
 
 async function openAccountScreen(page) {
   await pressButton(page, /^Account: /);
-  await pressButton(page, "Account and Teams");
+  await pressButton(page, /^Account and Teams/);
 }
 
 async function signIn(page, user) {
-  await pressButton(page, "Continue with email");
-  await page.getByRole("textbox", { name: "Email" }).fill(user.me.email);
-  await pressButton(page, "Send code");
-  await page.getByRole("textbox", { name: "Code" }).fill(await readSignInCode(user.me.email));
+  await signInWithEmail(page, user.me.email);
   await expect(page.getByRole("tab", { name: "Profile" })).toBeVisible();
 }
 
@@ -29,19 +30,19 @@ test("a user joins by code, and reaches a session through a new team", async ({
 
   await pressButton(benPage, "Join an account");
   await benPage.getByRole("textbox", { name: "Invite code" }).fill(inviteCode.toLowerCase());
-  await pressButton(benPage, /^Join$/);
+  await pressButton(benPage, "Join");
   await expect(benPage.getByRole("button", { name: "Account: Ann's account" })).toBeVisible();
   await expect(annPage.getByRole("button", { name: "Manage Ben" })).toBeVisible();
 
   await pressButton(annPage, "New team");
   await annPage.getByRole("textbox", { name: "Team name" }).fill("Design");
-  await pressButton(annPage, /^Create$/);
+  await pressButton(annPage, "Create");
   await pressButton(annPage, "Add people");
   const [team] = (await ann.api.get(`/accounts/${ann.me.accountId}/teams`)).results;
   const grant = { targetType: "team", targetId: team.id, level: "edit" };
   await ann.api.post(`/sessions/${session.id}/grants`, grant);
   await annPage.getByRole("checkbox", { name: "Ben" }).click();
-  await pressButton(annPage, /^Add$/);
+  await pressButton(annPage, "Add");
 
   await expect(benPage.getByRole("button", { name: /^Q3 Launch/ })).toBeVisible();
 });
@@ -58,8 +59,8 @@ test("a removed member returns to their personal account, without its sessions",
 
   await openAccountScreen(annPage);
   await pressButton(annPage, "Manage Ben");
-  await pressButton(annPage, "Remove from account");
-  await pressButton(annPage, /^Remove$/);
+  await pressButton(annPage, /^Remove from account/);
+  await pressButton(annPage, "Remove");
 
   await expect(benPage.getByRole("button", { name: "Account: Ben's account" })).toBeVisible();
   await expect(benPage.getByText("No sessions yet")).toBeVisible();
@@ -126,7 +127,7 @@ test("sign-out asks first when a message is unsent, then discards it", async ({
   const page = await openApp(ann, { link: getSessionLink(await ann.createSession("Q3 Launch")) });
   await page.getByRole("textbox", { name: "Message" }).fill("Unsent text");
   await goOffline(page);
-  await pressButton(page, /^Send$/);
+  await pressButton(page, "Send");
   await pressButton(page, "Back");
   await page.getByRole("tab", { name: "Profile" }).click();
 

@@ -28,7 +28,7 @@ async function swipeToNextPeriod(page: Page) {
   await page.mouse.up();
 }
 
-test("a task due on the 12th is in the Created column and on day 12", async ({
+test("a task due on the 12th is in the Created column and on day 12 @acceptance", async ({
   createUser,
   createPhone,
 }) => {
@@ -46,7 +46,7 @@ test("a task due on the 12th is in the Created column and on day 12", async ({
   await expect(page.getByRole("button", { name: /^Press release, Due/ })).toBeVisible();
 });
 
-test("an event that ends before it starts is refused on the field", async ({
+test("an event that ends before it starts is refused on the field @acceptance", async ({
   createUser,
   createPhone,
 }) => {

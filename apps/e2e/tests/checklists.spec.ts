@@ -17,7 +17,7 @@ function getCardHeader(page: Page, label: string) {
   return page.getByRole("button", { name: `Checklist: ${label}` });
 }
 
-test("a Chat Session has no Tasks or Calendar, and adds only checklists", async ({
+test("a Chat Session has no Tasks or Calendar, and adds only checklists @acceptance", async ({
   createUser,
   openApp,
 }) => {

@@ -1,6 +1,14 @@
 import { readFile, writeFile } from "node:fs/promises";
 
-import { expect, failRequests, getSessionLink, launchApp, pickFiles, test } from "../support";
+import {
+  expect,
+  failRequests,
+  getButton,
+  getSessionLink,
+  launchApp,
+  pickFiles,
+  test,
+} from "../support";
 import { addOrientation6, createPhoto, inspectPhoto } from "../support/photos";
 
 const REPORT = {
@@ -8,10 +16,6 @@ const REPORT = {
   mimeType: "application/pdf",
   buffer: Buffer.from("%PDF-1.4 report"),
 };
-
-function getButton(page, name) {
-  return page.getByRole("button", { name, exact: typeof name === "string" });
-}
 
 async function attachFiles(page, source, files) {
   await getButton(page, "Attach").click();
@@ -40,7 +44,10 @@ async function listFiles(user, session) {
   return (await user.api.get(`/sessions/${session.id}/files`)).results;
 }
 
-test("a 60 MB file is rejected with a size message", async ({ createUser, openApp }, testInfo) => {
+test("a 60 MB file is rejected with a size message @acceptance", async ({
+  createUser,
+  openApp,
+}, testInfo) => {
   const ann = await createUser("Ann");
   const session = await ann.createSession("Q3 Launch");
   const page = await openApp(ann, { link: getSessionLink(session) });

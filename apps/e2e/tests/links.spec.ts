@@ -6,19 +6,12 @@ import {
   getSessionLink,
   launchApp,
   openLink,
-  readSignInCode,
+  signInWithEmail,
   test,
 } from "../support";
 
 const OTHER_SERVER_URL = "https://other.test";
 const OTHER_SERVER_LINK = `threadwork://s/3f2b8c1e-5d4a-4b6c-9e7f-0a1b2c3d4e5f?server=${OTHER_SERVER_URL}`;
-
-async function signInByEmail(page: Page, email: string) {
-  await page.getByRole("button", { name: "Continue with email" }).click();
-  await page.getByRole("textbox", { name: "Email" }).fill(email);
-  await page.getByRole("button", { name: "Send code" }).click();
-  await page.getByRole("textbox", { name: "Code" }).fill(await readSignInCode(email));
-}
 
 /** Answers for the other server inside the browser. Returns the requests' Authorization headers. */
 async function mockOtherServer(page: Page) {
@@ -43,7 +36,7 @@ test("a link that launches a signed-out app opens after sign-in", async ({
   const task = await ann.createTask(session, "Write copy");
   const page = await openApp(null, { link: getSessionLink(session, { task: task.id }) });
 
-  await signInByEmail(page, ann.me.email);
+  await signInWithEmail(page, ann.me.email);
 
   await expect(page.getByRole("textbox", { name: "Title" })).toHaveValue("Write copy");
 });
@@ -57,7 +50,7 @@ test("a new user's link leads through the name step to one Request Access", asyn
   const task = await ann.createTask(session, "Write copy");
   const page = await openApp(null, { link: getSessionLink(session, { task: task.id }) });
 
-  await signInByEmail(page, createUniqueEmail());
+  await signInWithEmail(page, createUniqueEmail());
   await page.getByRole("textbox", { name: "Your name" }).fill("Chen");
   await page.getByRole("button", { name: "Continue" }).click();
 

@@ -1,10 +1,8 @@
 import type { Page } from "@playwright/test";
 
-import { expect, getSessionLink, goOffline, longPress, test } from "../support";
+import { expect, getButton, getSessionLink, goOffline, longPress, test } from "../support";
 
 const openMyTasks = (page: Page) => page.getByRole("tab", { name: "My Tasks" }).click();
-const getButton = (page: Page, name: string | RegExp) =>
-  page.getByRole("button", { name, exact: true });
 
 test("a message becomes a task in three touches, and its assignee replies and completes it", async ({
   createUser,

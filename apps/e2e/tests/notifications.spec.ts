@@ -55,7 +55,7 @@ function countPushes(page: Page) {
   return page.evaluate(() => threadworkFakes.pushRecords.presented.length);
 }
 
-test("a mention sends a push that opens the message", async ({
+test("a mention sends a push and a Mentions entry that open the message @acceptance", async ({
   team,
   openApp,
   openConnectedApp,
@@ -70,6 +70,11 @@ test("a mention sends a push that opens the message", async ({
   await benPage.getByTestId("push-banner").getByText("Ann mentioned you in Q3 Launch").click();
 
   await expect(benPage.getByTestId("highlighted-message")).toContainText("Pricing is ready @Ben");
+
+  await benPage.getByRole("tab", { name: "Mentions" }).click();
+  await benPage.getByText("Pricing is ready").filter({ visible: true }).click();
+
+  await expect(benPage.getByRole("tab", { name: "Chat", selected: true })).toBeVisible();
 });
 
 test("an entry under Mentions opens the message and becomes read", async ({ team, openApp }) => {
@@ -85,7 +90,7 @@ test("an entry under Mentions opens the message and becomes read", async ({ team
   await expect(page.getByRole("button", { name: /^Ann mentioned you/ })).toBeVisible();
 });
 
-test("an assignment appears in the open feed and opens the task", async ({
+test("an assignment appears in the open feed and opens the task @acceptance", async ({
   team,
   openApp,
   openConnectedApp,

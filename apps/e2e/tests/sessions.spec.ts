@@ -1,14 +1,10 @@
-import { expect, getSessionLink, test } from "../support";
-
-function pressButton(page, name) {
-  return page.getByRole("button", { name, exact: true }).click();
-}
+import { expect, getSessionLink, pressButton, test } from "../support";
 
 function getSessionRow(page, name) {
   return page.getByRole("button", { name: new RegExp(name) });
 }
 
-test("a new user creates a Full session and sees its seven views", async ({
+test("a new user creates a Full session and sees its seven views @acceptance", async ({
   createUser,
   openApp,
 }) => {
@@ -52,7 +48,7 @@ test("a label created in the editor filters the list", async ({ createUser, open
   await expect(getSessionRow(page, "Hiring")).toBeHidden();
 });
 
-test("an archived session is read-only and moves to the Archived tab", async ({
+test("an archived session is read-only and moves to the Archived tab @acceptance", async ({
   createUser,
   openApp,
 }) => {

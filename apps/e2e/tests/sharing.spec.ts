@@ -1,8 +1,4 @@
-import { expect, getSessionLink, test } from "../support";
-
-function pressButton(page, name) {
-  return page.getByRole("button", { name, exact: true }).click();
-}
+import { expect, getSessionLink, pressButton, test } from "../support";
 
 /** Ann owns "Q3 Launch". Ben is in her account, with a grant if `level` is given. */
 async function createTeam(createUser, level?) {
@@ -13,7 +9,7 @@ async function createTeam(createUser, level?) {
   return { ann, ben, session, link: getSessionLink(session) };
 }
 
-test("a session shared at Read appears live, without a message input", async ({
+test("a session shared at Read appears live, without a message input @acceptance", async ({
   createUser,
   openApp,
 }) => {
@@ -33,7 +29,10 @@ test("a session shared at Read appears live, without a message input", async ({
   await expect(benPage.getByRole("textbox", { name: "Message" })).toBeHidden();
 });
 
-test("an approved stranger can create tasks and is notified", async ({ createUser, openApp }) => {
+test("an approved stranger can create tasks and is notified @acceptance", async ({
+  createUser,
+  openApp,
+}) => {
   const { ann, link } = await createTeam(createUser);
   const [annPage, camPage] = [
     await openApp(ann, { link }),

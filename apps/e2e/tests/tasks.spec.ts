@@ -58,7 +58,10 @@ test("a new task reaches two people as a card and on the board", async ({
   }
 });
 
-test("a task dragged to Blocked is still there after a reload", async ({ createUser, openApp }) => {
+test("a task dragged to Blocked is still there after a reload @acceptance", async ({
+  createUser,
+  openApp,
+}) => {
   const { ann, session, link } = await createTeamSession(createUser, "read");
   await ann.createTask(session, "Lock pricing");
   const page = await showBoard(await openApp(ann, { link }));
