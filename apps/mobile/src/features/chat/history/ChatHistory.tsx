@@ -1,14 +1,12 @@
-import MessagesSquare from "lucide-react-native/icons/messages-square";
 import { useEffect, type Ref } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 
 import { hasStatus } from "../../../api/errors";
-import { usePermissions } from "../../../client/hooks/useSession";
-import { EmptyState } from "../../../ui/EmptyState";
 import { ListSkeleton } from "../../../ui/ListSkeleton";
 import { showToast } from "../../../ui/overlays/showToast";
 import { LoadState } from "../../common/LoadState";
 import { PendingUploads } from "../../files/PendingUploads";
+import { EmptyChat } from "./EmptyChat";
 import { MessageList, type MessageListHandle } from "./MessageList";
 import { useHistory } from "./useHistory";
 import { useOutboxEntries } from "./useOutboxEntries";
@@ -24,7 +22,6 @@ interface ChatHistoryProps {
 /** The messages, or the state that stands in for them. */
 export function ChatHistory({ listRef, ...listProps }: ChatHistoryProps) {
   const { sessionId, targetId, onLeaveTarget } = listProps;
-  const { canComment } = usePermissions(sessionId);
   const history = useHistory(sessionId, targetId);
   const entries = useOutboxEntries({ sessionId });
   const { isReady, messages, query } = history;
@@ -51,15 +48,7 @@ export function ChatHistory({ listRef, ...listProps }: ChatHistoryProps) {
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
       {isReady ? (
-        <EmptyState
-          icon={MessagesSquare}
-          title="No messages yet"
-          message={
-            canComment
-              ? "Start the conversation below. Type @ to mention someone."
-              : "Messages will appear here."
-          }
-        />
+        <EmptyChat sessionId={sessionId} />
       ) : (
         <LoadState query={query} skeleton={<ListSkeleton avatarSize={36} />} />
       )}
