@@ -4569,8 +4569,6 @@ components:
           allOf:
           - $ref: '#/components/schemas/RefKind'
           nullable: true
-        preview:
-          type: string
         read:
           type: boolean
         createdAt:
@@ -4583,7 +4581,6 @@ components:
       - createdAt
       - id
       - kind
-      - preview
       - read
       - refId
       - refKind

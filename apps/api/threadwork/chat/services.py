@@ -124,5 +124,4 @@ def _notify_mentioned(write: SessionWrite, message: Message, user_ids: Sequence[
         user_ids=user_ids,
         ref_kind=RefKind.MESSAGE,
         ref_id=message.id,
-        preview=message.preview,
     )

@@ -24,14 +24,14 @@ class RefKind(models.TextChoices):
 
 
 class Notification(BaseModel):
+    """Holds no user text, which could outlive its source. `feed` joins it by `ref_id`."""
+
     user = models.ForeignKey(User, models.CASCADE, related_name="notifications", db_index=False)
     kind = models.CharField(max_length=32, choices=NotificationKind)
     session = models.ForeignKey(Session, models.CASCADE, related_name="+")
     actor = models.ForeignKey(User, models.PROTECT, null=True, related_name="+")
     ref_kind = models.CharField(max_length=16, choices=RefKind, null=True)
     ref_id = models.UUIDField(null=True)
-    # Stored empty for a message: its body can be deleted, so readers join it by `ref_id`.
-    preview = models.TextField(default="")
     # The new SessionStatus for `status_changed`, and the Approval for `approval_decided`.
     outcome = models.CharField(max_length=16, default="")
     read = models.BooleanField(default=False)
@@ -57,10 +57,6 @@ class Notification(BaseModel):
                 name="notification_ref_complete",
                 condition=Q(ref_kind=None, ref_id=None)
                 | Q(ref_kind__isnull=False, ref_id__isnull=False),
-            ),
-            models.CheckConstraint(
-                name="notification_no_message_text",
-                condition=~Q(ref_kind=RefKind.MESSAGE) | Q(preview=""),
             ),
         ]
 

@@ -12,7 +12,6 @@ class NotificationSerializer(OutputSerializer):
     actor_id = serializers.UUIDField(allow_null=True)
     ref_id = serializers.UUIDField(allow_null=True)
     ref_kind = serializers.ChoiceField(RefKind.choices, allow_null=True)
-    preview = serializers.CharField()
     read = serializers.BooleanField()
     created_at = serializers.DateTimeField()
     should_push = serializers.BooleanField()

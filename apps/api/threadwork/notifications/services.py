@@ -24,11 +24,10 @@ def create_notifications(
     user_ids: Iterable[UUID],
     ref_kind: RefKind | None = None,
     ref_id: UUID | None = None,
-    preview: str = "",
     outcome: str = "",
 ) -> None:
     """Notify those of `user_ids` who have access, except the actor."""
-    # A reminder comes from the clock, not from a person.
+    # A periodic job creates reminders, so they have no actor.
     actor_id = None if kind == NotificationKind.DUE_SOON else write.actor_id
     recipient_ids = (write.levels.keys() & user_ids) - {actor_id}
     if not recipient_ids:
@@ -43,14 +42,12 @@ def create_notifications(
             actor_id=actor_id,
             ref_kind=ref_kind,
             ref_id=ref_id,
-            preview="" if ref_kind == RefKind.MESSAGE else preview,
             outcome=outcome,
             should_push=push_decisions[user_id],
         )
         for user_id in recipient_ids
     )
     for notification in notifications:
-        notification.preview = preview
         payload = NotificationSerializer.serialize(notification)
         publish_event("notification:new", payload, user_ids=[notification.user_id])
 

@@ -42,6 +42,5 @@ def _notify_users(
         user_ids=[user_id for user_id in user_ids if user_id is not None],
         ref_kind=RefKind.TASK,
         ref_id=task.id,
-        preview=task.title,
         outcome=outcome,
     )

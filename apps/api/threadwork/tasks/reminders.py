@@ -38,7 +38,6 @@ def _create_session_reminders(session_id: UUID, now: datetime) -> None:
                     user_ids=[task.assignee_id] if task.assignee_id else [],
                     ref_kind=RefKind.TASK,
                     ref_id=task.id,
-                    preview=task.title,
                 )
 
 

@@ -93,7 +93,7 @@ def test_deleted_message_leaves_no_text_and_no_push():
 def test_deleted_task_leaves_no_title():
     session = SessionFactory()
     user = create_participant(session)
-    create_notification(session, user, "assigned", ref_kind="task", ref_id=uuid4(), preview="Old")
+    create_notification(session, user, "assigned", ref_kind="task", ref_id=uuid4())
 
     [entry] = get_feed(user)["results"]
 

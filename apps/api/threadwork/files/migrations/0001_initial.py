@@ -153,4 +153,12 @@ class Migration(migrations.Migration):
                 condition=models.Q(("size_bytes__lte", 52428800)), name="fileitem_size_within_limit"
             ),
         ),
+        migrations.AddIndex(
+            model_name="fileitem",
+            index=models.Index(
+                condition=models.Q(("is_image", True), ("thumbnail_path", "")),
+                fields=["created_at"],
+                name="fileitem_without_thumbnail",
+            ),
+        ),
     ]

@@ -11,7 +11,7 @@ class Migration(migrations.Migration):
 
     dependencies = [
         ("accounts", "0001_initial"),
-        ("work_sessions", "0001_initial"),
+        ("work_sessions", "0002_session_access"),
         migrations.swappable_dependency(settings.AUTH_USER_MODEL),
     ]
 
@@ -67,9 +67,9 @@ class Migration(migrations.Migration):
                     ),
                 ),
                 ("ref_id", models.UUIDField(null=True)),
-                ("preview", models.TextField(default="")),
+                ("outcome", models.CharField(default="", max_length=16)),
                 ("read", models.BooleanField(default=False)),
-                ("should_push", models.BooleanField(default=True)),
+                ("should_push", models.BooleanField(db_default=True)),
                 ("emailed_at", models.DateTimeField(null=True)),
                 (
                     "actor",
@@ -107,6 +107,11 @@ class Migration(migrations.Migration):
                         name="notification_unread",
                     ),
                     models.Index(fields=["ref_id"], name="notification_ref"),
+                    models.Index(
+                        condition=models.Q(("emailed_at", None), ("read", False)),
+                        fields=["created_at"],
+                        name="notification_not_emailed",
+                    ),
                 ],
                 "constraints": [
                     models.CheckConstraint(
@@ -134,14 +139,6 @@ class Migration(migrations.Migration):
                             _connector="OR",
                         ),
                         name="notification_ref_complete",
-                    ),
-                    models.CheckConstraint(
-                        condition=models.Q(
-                            models.Q(("ref_kind", "message"), _negated=True),
-                            ("preview", ""),
-                            _connector="OR",
-                        ),
-                        name="notification_no_message_text",
                     ),
                 ],
             },
