@@ -70,6 +70,8 @@ export function createClient(options: ClientOptions) {
     onRemoved(session, reason) {
       content.drop(session.id);
       queries.dropSession(session.id);
+      drafts.removeSession(session.id);
+      outbox.removeSession(session.id);
       for (const listener of removalListeners) listener(session, reason);
     },
   });

@@ -6,30 +6,82 @@ import type { StorageArea } from "./storage";
 const STORAGE_KEY = "drafts";
 const SAVE_DELAY_MS = 300;
 
-type DraftsState = Readonly<Record<string, string>>;
+/** A session's chat, or the discussion under one of its cards. */
+export interface Conversation {
+  sessionId: string;
+  cardMessageId?: string;
+}
 
-/** Unsent composer text, keyed by the id of its session or, in a discussion, its task. */
+/** The unsent state of one conversation's composer. Bodies hold mentions as tokens. */
+export interface ComposerDraft {
+  body: string;
+  replyToId: string | null;
+  /** An edit of a sent message. `body` and `replyToId` are kept until it ends. */
+  edit: { messageId: string; body: string } | null;
+}
+
+/** This is also the stored format: a later version of the app must be able to read it. */
+interface DraftsState {
+  /** By `cardMessageId` for a discussion, and by `sessionId` for a chat. */
+  composers: Readonly<Record<string, ComposerDraft & { sessionId: string }>>;
+  quickAddText: string;
+}
+
+const EMPTY_DRAFT: ComposerDraft = { body: "", replyToId: null, edit: null };
+
+function getConversationId({ sessionId, cardMessageId }: Conversation): string {
+  return cardMessageId ?? sessionId;
+}
+
+export function selectDraft(state: DraftsState, conversation: Conversation): ComposerDraft {
+  return state.composers[getConversationId(conversation)] ?? EMPTY_DRAFT;
+}
+
+/** Text that the user has typed and not sent. It survives leaving the screen and a restart. */
 export function createDrafts(storage: StorageArea, signal: AbortSignal) {
-  const store = createStore<DraftsState>(() => ({}));
+  const store = createStore<DraftsState>(() => ({ composers: {}, quickAddText: "" }));
   const saves = createBatch<string>(SAVE_DELAY_MS, signal, () => {
-    void storage.write(STORAGE_KEY, store.getState());
+    storage.write(STORAGE_KEY, store.getState()).catch((error: unknown) => {
+      console.warn("Failed to write the drafts to storage", error);
+    });
   });
+
+  /** A removal is written at once: sent text must not be restored if the app is killed. */
+  function setState(changes: Partial<DraftsState>, { isRemoval }: { isRemoval: boolean }) {
+    store.setState(changes);
+    saves.add(STORAGE_KEY);
+    if (isRemoval) saves.flushNow();
+  }
 
   async function restore() {
     store.setState((await storage.read<DraftsState>(STORAGE_KEY)) ?? {});
   }
 
-  function get(key: string): string {
-    return store.getState()[key] ?? "";
+  function get(conversation: Conversation): ComposerDraft {
+    return selectDraft(store.getState(), conversation);
   }
 
-  function set(key: string, body: string) {
-    const { [key]: _previous, ...others } = store.getState();
-    store.setState(body === "" ? others : { ...others, [key]: body }, true);
-    saves.add(key);
-    // A sent message must not come back as a draft if the app is killed.
-    if (body === "") saves.flushNow();
+  function update(conversation: Conversation, changes: Partial<ComposerDraft>) {
+    const id = getConversationId(conversation);
+    const { [id]: previous = EMPTY_DRAFT, ...others } = store.getState().composers;
+    const draft = { ...previous, ...changes, sessionId: conversation.sessionId };
+    const isEmpty = draft.body === "" && draft.replyToId === null && draft.edit === null;
+    setState(
+      { composers: isEmpty ? others : { ...others, [id]: draft } },
+      { isRemoval: changes.body === "" || changes.edit === null },
+    );
   }
 
-  return { store, restore, get, set, save: saves.flushNow };
+  function setQuickAddText(quickAddText: string) {
+    setState({ quickAddText }, { isRemoval: quickAddText === "" });
+  }
+
+  function removeSession(sessionId: string) {
+    const remaining = Object.entries(store.getState().composers).filter(
+      ([, draft]) => draft.sessionId !== sessionId,
+    );
+    setState({ composers: Object.fromEntries(remaining) }, { isRemoval: true });
+  }
+
+  return { store, restore, get, update, setQuickAddText, removeSession, save: saves.flushNow };
 }

@@ -109,3 +109,12 @@ test("another user on the same phone does not get the outbox", async () => {
 
   expect(other.client.outbox.store.getState().entries).toEqual([]);
 });
+
+test("losing a session removes its unsent messages", async () => {
+  const { client } = await createTestClient();
+  client.outbox.enqueue({ id: "message-id", sessionId: SESSION_ID, body: "Hello" });
+
+  client.sessions.remove(SESSION_ID, "access_lost");
+
+  expect(client.outbox.store.getState().entries).toEqual([]);
+});

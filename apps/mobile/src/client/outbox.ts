@@ -66,9 +66,17 @@ export function createOutbox({
     void flush();
   }
 
-  function remove(messageId: string) {
-    const remaining = getEntries().filter((entry) => entry.message.id !== messageId);
+  function removeWhere(predicate: (message: OutgoingMessage) => boolean) {
+    const remaining = getEntries().filter(({ message }) => !predicate(message));
     if (remaining.length < getEntries().length) setEntries(remaining);
+  }
+
+  function remove(messageId: string) {
+    removeWhere(({ id }) => id === messageId);
+  }
+
+  function removeSession(sessionId: string) {
+    removeWhere((message) => message.sessionId === sessionId);
   }
 
   function refuse(messageId: string, refusal: string) {
@@ -112,5 +120,5 @@ export function createOutbox({
     }
   }
 
-  return { store, restore, enqueue, remove, flush };
+  return { store, restore, enqueue, remove, removeSession, flush };
 }

@@ -15,6 +15,7 @@ import type { StorageArea } from "./storage";
 import type { UserDirectory } from "./userDirectory";
 
 const SAVE_DELAY_MS = 500;
+const MAX_QUERY_AGE_MS = 30 * 24 * 60 * 60 * 1000;
 const CONTENT_PREFIX = "content:";
 const BYTE_LIMITS = { sessions: 700_000, users: 200_000, queries: 600_000, content: 3_000_000 };
 
@@ -49,7 +50,10 @@ export function createPersistence(dependencies: Dependencies) {
 
   function saveQueries() {
     const { queries } = dehydrate(queryClient, {
-      shouldDehydrateQuery: ({ meta, state }) => !!meta?.isPersisted && state.data !== undefined,
+      shouldDehydrateQuery: ({ meta, state }) =>
+        !!meta?.isPersisted &&
+        state.data !== undefined &&
+        Date.now() - state.dataUpdatedAt < MAX_QUERY_AGE_MS,
     });
     const smallestFirst = queries
       .map((query) => ({ ...query, state: { ...query.state, ...RESTORED_QUERY_STATE } }))

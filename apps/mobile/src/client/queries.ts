@@ -33,7 +33,13 @@ export function createQueries(signal: AbortSignal) {
   const queryClient = new QueryClient({
     defaultOptions: {
       // Events and sync decide when to refetch, and a failure is shown at once.
-      queries: { networkMode: "always", retry: false, staleTime: Infinity },
+      queries: {
+        networkMode: "always",
+        retry: false,
+        staleTime: Infinity,
+        // Collecting an unused query would also remove its offline copy from storage.
+        gcTime: Infinity,
+      },
       mutations: { networkMode: "always" },
     },
   });

@@ -58,6 +58,14 @@ function pressButton(name) {
   return act(async () => fireEvent.press(screen.getByRole("button", { name })));
 }
 
+async function renderEdit(message) {
+  const testClient = await renderChat({ messages: [message] });
+  await pressButton("Message actions");
+  await pressButton("Edit");
+  await screen.findByDisplayValue(message.body);
+  return testClient;
+}
+
 function getReadSequence(client) {
   return client.sessions.get(SESSION_ID).readSequence;
 }
@@ -134,7 +142,7 @@ describe("composer", () => {
 
     expect(screen.getByText(/Too long by 2 characters/)).toBeOnTheScreen();
     expect(screen.getByRole("button", { name: "Send" })).toBeDisabled();
-    expect(client.drafts.get(SESSION_ID)).toHaveLength(4002);
+    expect(client.drafts.get({ sessionId: SESSION_ID }).body).toHaveLength(4002);
   });
 
   test("a refused message shows the reason and returns to the input", async () => {
@@ -163,6 +171,47 @@ describe("composer", () => {
     expect(screen.getByLabelText("Message")).toHaveDisplayValue("Half a thought");
   });
 
+  test("a reply keeps its target while that message cannot be loaded", async () => {
+    const { client, server } = await renderChat();
+    server.onGet("/messages/uncached-id").networkError();
+    await act(async () =>
+      client.drafts.update({ sessionId: SESSION_ID }, { body: "Yes", replyToId: "uncached-id" }),
+    );
+
+    await pressButton("Send");
+
+    expect(client.outbox.store.getState().entries[0].message.replyToId).toBe("uncached-id");
+  });
+
+  test("deleting a message removes its text from the drafts", async () => {
+    const message = createMessage(1, { authorId: USER_ID });
+    const { client, socket } = await renderEdit(message);
+
+    await act(async () =>
+      socket.receive("message:update", { ...message, revision: 2, body: "", deleted: true }),
+    );
+
+    expect(client.drafts.store.getState().composers).toEqual({});
+  });
+
+  test("replying asks before it discards an unsaved edit", async () => {
+    await renderEdit(createMessage(1, { authorId: USER_ID }));
+    typeMessage("Message 1, corrected");
+
+    await pressButton("Message actions");
+    await pressButton("Reply");
+
+    expect(await screen.findByText("Discard your edit?")).toBeOnTheScreen();
+  });
+
+  test("an edit cannot be saved offline", async () => {
+    const { socket } = await renderEdit(createMessage(1, { authorId: USER_ID }));
+
+    await act(async () => socket.goOffline());
+
+    expect(screen.getByRole("button", { name: "Save message" })).toBeDisabled();
+  });
+
   test.each([{ level: "read" }, { archived: true }])("%j has no input", async (session) => {
     await renderChat({ session });
 
@@ -184,6 +233,29 @@ test.each([
     /^(Turn into task|Reply|Pin|Copy text|Copy link|Edit|Delete)$/,
   );
   expect(actions.map((action) => action.props.children)).toEqual(expected);
+});
+
+describe("reactions", () => {
+  const reactions = [{ emoji: "👍", userIds: [OTHER_USER_ID] }];
+
+  test("a reaction shows before the server answers", async () => {
+    const { server } = await renderChat({ messages: [createMessage(1, { reactions })] });
+    server.onPut().reply(() => new Promise(() => {}));
+
+    await pressButton("👍 1 reaction");
+
+    expect(await screen.findByLabelText("👍 2 reactions, including yours")).toBeOnTheScreen();
+  });
+
+  test("a refused reaction is rolled back", async () => {
+    const { server } = await renderChat({ messages: [createMessage(1, { reactions })] });
+    server.onPut().reply(403, { code: "archived", message: "This session is archived." });
+
+    await pressButton("👍 1 reaction");
+    await screen.findByText("This session is archived.");
+
+    expect(await screen.findByLabelText("👍 1 reaction")).toBeOnTheScreen();
+  });
 });
 
 test("a message links to the task that was made from it", async () => {

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { fetchAllPages } from "../../api/http";
+import type { Conversation } from "../../client/drafts";
 import { useClient } from "../../client/hooks/useClient";
 import { useContentQuery, useItems } from "../../client/hooks/useContent";
 import { usePermissions } from "../../client/hooks/useSession";
@@ -9,7 +10,6 @@ import { ListSkeleton } from "../../ui/ListSkeleton";
 import { SectionHeader } from "../../ui/SectionHeader";
 import { Text } from "../../ui/Text";
 import { PendingUploads } from "../files/PendingUploads";
-import type { Conversation } from "./composer/draftKeys";
 import { collectItems } from "./history/messagePages";
 import { PageStatus } from "./history/PageStatus";
 import { buildRows } from "./history/rows";

@@ -1,6 +1,6 @@
+import type { Conversation } from "../../client/drafts";
 import { usePermissions } from "../../client/hooks/useSession";
 import { Composer } from "./composer/Composer";
-import type { Conversation } from "./composer/draftKeys";
 
 /** Replies to a task's card. Hidden below Comment. Place it last in the screen's column. */
 export function DiscussionComposer(props: Required<Conversation> & { onSent?: () => void }) {

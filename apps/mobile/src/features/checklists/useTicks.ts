@@ -1,6 +1,7 @@
-import { useMutation, useMutationState } from "@tanstack/react-query";
+import { useMutation } from "@tanstack/react-query";
 
 import type { Checklist } from "../../api/types";
+import { usePendingVariables } from "../../client/hooks/mutations";
 import { useClient, useIsOffline } from "../../client/hooks/useClient";
 import { usePermissions } from "../../client/hooks/useSession";
 import { showError } from "../common/showError";
@@ -39,10 +40,7 @@ export function useTicks(
     onSuccess: (checklist) => content.mergeItem("checklist", checklist),
     onError: showError,
   });
-  const pendingTicks = useMutationState({
-    filters: { mutationKey, status: "pending" },
-    select: (mutation) => mutation.state.variables as Tick,
-  });
+  const pendingTicks = usePendingVariables<Tick>(mutationKey);
 
   const pendingStates = new Map(pendingTicks.map(({ itemId, done }) => [itemId, done]));
   return {

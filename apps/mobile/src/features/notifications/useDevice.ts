@@ -1,6 +1,7 @@
-import { useMutation, useMutationState, useQuery } from "@tanstack/react-query";
+import { useMutation, useQuery } from "@tanstack/react-query";
 
 import type { Schemas } from "../../api/types";
+import { usePendingVariables } from "../../client/hooks/mutations";
 import { useClient } from "../../client/hooks/useClient";
 import { showError } from "../common/showError";
 
@@ -33,10 +34,7 @@ export function useDevice() {
     },
     onError: showError,
   });
-  const pendingUpdates = useMutationState({
-    filters: { mutationKey: DEVICE_KEY, status: "pending" },
-    select: (mutation) => mutation.state.variables as Partial<Device>,
-  });
+  const pendingUpdates = usePendingVariables<Partial<Device>>(DEVICE_KEY);
 
   const device = query.data && pendingUpdates.reduce<Device>(applyUpdate, query.data);
   return { query, device, updateDevice };

@@ -2,10 +2,10 @@ import { useNavigation } from "@react-navigation/native";
 import CheckCheck from "lucide-react-native/icons/check-check";
 import { memo } from "react";
 import { View } from "react-native";
-import { useStore } from "zustand";
 
 import type { Session } from "../../api/types";
 import { useClient } from "../../client/hooks/useClient";
+import { useDraft } from "../../client/hooks/useDraft";
 import { getPermissions, useSession } from "../../client/hooks/useSession";
 import { getLastSequence } from "../../client/summary";
 import { formatListTimestamp } from "../../lib/dateFormat";
@@ -25,7 +25,7 @@ const MAX_LABEL_COUNT = 2;
 
 function Preview({ session }: { session: Session }) {
   const styles = useStyles();
-  const draft = useStore(useClient().drafts.store, (drafts) => drafts[session.id]?.trim() ?? "");
+  const draft = useDraft({ sessionId: session.id }).body.trim();
   const getName = useMentionNames(draft);
   const preview = useMessagePreview(session.lastMessage);
   const isUnread = session.unreadCount > 0;

@@ -1,7 +1,7 @@
-import { useMutationState } from "@tanstack/react-query";
 import { useCallback } from "react";
 
 import type { Schemas, Task } from "../../api/types";
+import { executeInOrder, usePendingVariables } from "../../client/hooks/mutations";
 import { useClient } from "../../client/hooks/useClient";
 import { showError } from "../common/showError";
 
@@ -38,28 +38,20 @@ export function useUpdateTask() {
         return task;
       }
 
-      // Not useMutation, whose scope is fixed per hook: each task's updates are sent in order.
-      return queryClient
-        .getMutationCache()
-        .build<Task, unknown, TaskUpdate, unknown>(queryClient, {
-          mutationKey: MUTATION_KEY,
-          mutationFn: saveChanges,
-          scope: { id: taskId },
-          gcTime: 0,
-        })
-        .execute({ taskId, changes })
-        .catch((error: unknown) => void showError(error));
+      return executeInOrder(queryClient, {
+        mutationKey: MUTATION_KEY,
+        scopeId: taskId,
+        variables: { taskId, changes } satisfies TaskUpdate,
+        mutationFn: saveChanges,
+      }).catch((error: unknown) => void showError(error));
     },
     [api, content, queryClient, sync],
   );
 }
 
-/** The unanswered updates, oldest first. A refused one leaves the list, which is its rollback. */
+/** The updates that the server has not answered, oldest first. */
 export function usePendingTaskUpdates(): TaskUpdate[] {
-  return useMutationState({
-    filters: { mutationKey: MUTATION_KEY, status: "pending" },
-    select: (mutation) => mutation.state.variables as TaskUpdate,
-  });
+  return usePendingVariables<TaskUpdate>(MUTATION_KEY);
 }
 
 /** Overlays `updates` on `task`. Returns the same object when none applies. */

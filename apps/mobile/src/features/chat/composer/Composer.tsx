@@ -4,6 +4,7 @@ import { useEffect, useRef } from "react";
 import { TextInput, View } from "react-native";
 
 import type { Person } from "../../../api/types";
+import { selectDraft, type Conversation } from "../../../client/drafts";
 import { useClient } from "../../../client/hooks/useClient";
 import { usePermissions } from "../../../client/hooks/useSession";
 import { createStyles } from "../../../theme/createStyles";
@@ -17,7 +18,6 @@ import { useEmitTyping } from "../useTyping";
 import { AddButton } from "./AddButton";
 import { ComposerNotice } from "./ComposerNotice";
 import { suggestPeople } from "./draft";
-import { getDraftKeys, type Conversation } from "./draftKeys";
 import { KeyboardSpacer } from "./KeyboardSpacer";
 import { MentionSuggestions } from "./MentionSuggestions";
 import { useComposer } from "./useComposer";
@@ -33,7 +33,7 @@ interface ComposerProps extends Conversation {
 }
 
 export function Composer({ label, placeholder, onSent, ...conversation }: ComposerProps) {
-  const { sessionId } = conversation;
+  const { sessionId, cardMessageId } = conversation;
   const styles = useStyles();
   const { colors, scheme } = useTheme();
   const { drafts } = useClient();
@@ -41,22 +41,24 @@ export function Composer({ label, placeholder, onSent, ...conversation }: Compos
   const inputRef = useRef<TextInput>(null);
   const emitTyping = useEmitTyping(sessionId);
   const composer = useComposer(conversation, onSent);
-  const { editedMessage, repliedMessage, canSubmit } = composer;
+  const { isEditing, isReplying, canSubmit } = composer;
   const { inputProps, mentionQuery, pickMention } = useDraftInput(composer.body, (body) => {
     composer.setBody(body);
-    if (body !== "" && !editedMessage) emitTyping();
+    if (body !== "" && !isEditing) emitTyping();
   });
-  const hasItemControls = canEdit && !editedMessage;
+  const hasItemControls = canEdit && !isEditing;
 
   // Choosing Reply or Edit opens the keyboard. Restoring a draft does not.
-  const { editedId: editedIdKey, replyToId: replyToIdKey } = getDraftKeys(conversation);
   useEffect(
     () =>
-      drafts.store.subscribe((values, previousValues) => {
-        const isChosen = (key: string) => values[key] && values[key] !== previousValues[key];
-        if (isChosen(editedIdKey) || isChosen(replyToIdKey)) inputRef.current?.focus();
+      drafts.store.subscribe((state, previousState) => {
+        const { edit, replyToId } = selectDraft(state, { sessionId, cardMessageId });
+        const previous = selectDraft(previousState, { sessionId, cardMessageId });
+        const hasNewEdit = edit !== null && edit.messageId !== previous.edit?.messageId;
+        const hasNewReply = replyToId !== null && replyToId !== previous.replyToId;
+        if (hasNewEdit || hasNewReply) inputRef.current?.focus();
       }),
-    [drafts, editedIdKey, replyToIdKey],
+    [cardMessageId, drafts, sessionId],
   );
 
   function handlePick(person: Person) {
@@ -65,18 +67,26 @@ export function Composer({ label, placeholder, onSent, ...conversation }: Compos
   }
 
   return (
-    <View style={[styles.composer, !conversation.cardMessageId && styles.shrinkable]}>
+    <View style={[styles.composer, !cardMessageId && styles.shrinkable]}>
       {mentionQuery !== undefined && (
         <MentionSuggestions
           people={suggestPeople(composer.people, mentionQuery)}
           onPick={handlePick}
         />
       )}
-      {editedMessage && (
-        <ComposerNotice mode="edit" message={editedMessage} onCancel={composer.cancelEdit} />
+      {isEditing && (
+        <ComposerNotice
+          mode="edit"
+          message={composer.editedMessage}
+          onCancel={composer.cancelEdit}
+        />
       )}
-      {!editedMessage && repliedMessage && (
-        <ComposerNotice mode="reply" message={repliedMessage} onCancel={composer.cancelReply} />
+      {isReplying && (
+        <ComposerNotice
+          mode="reply"
+          message={composer.repliedMessage}
+          onCancel={composer.cancelReply}
+        />
       )}
       <FieldError message={composer.lengthError} style={styles.error} />
       <View style={styles.bar}>
@@ -109,8 +119,8 @@ export function Composer({ label, placeholder, onSent, ...conversation }: Compos
           {hasItemControls && <AttachButton sessionId={sessionId} replyToId={composer.replyToId} />}
         </View>
         <IconButton
-          icon={editedMessage ? Check : ArrowUp}
-          label={editedMessage ? "Save message" : "Send"}
+          icon={isEditing ? Check : ArrowUp}
+          label={isEditing ? "Save message" : "Send"}
           variant={canSubmit ? "primary" : "filled"}
           isDisabled={!canSubmit}
           onPress={composer.submit}

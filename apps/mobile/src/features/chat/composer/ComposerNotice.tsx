@@ -14,15 +14,17 @@ import { useMentionNames } from "../text/useMentionNames";
 
 interface ComposerNoticeProps {
   mode: "reply" | "edit";
-  message: Message;
+  /** Undefined while it is not cached. */
+  message: Message | undefined;
   onCancel: () => void;
 }
 
 /** Names the message that the input replies to or edits. */
 export function ComposerNotice({ mode, message, onCancel }: ComposerNoticeProps) {
   const styles = useStyles();
-  const authorName = useUser(message.authorId)?.displayName ?? "";
-  const summary = summarizeMessage(message, useMentionNames(message.body));
+  const authorName = useUser(message?.authorId)?.displayName ?? "a message";
+  const getName = useMentionNames(message?.body ?? "");
+  const summary = message ? summarizeMessage(message, getName) : "";
   return (
     <View style={styles.notice}>
       <Icon icon={mode === "edit" ? Pencil : Reply} size={18} color="accent" />

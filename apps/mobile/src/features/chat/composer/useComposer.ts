@@ -1,54 +1,56 @@
 import { useMutation } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
-import { useStore } from "zustand";
+import { useEffect } from "react";
 
 import { LIMITS } from "../../../api/generated/limits";
-import type { Message } from "../../../api/types";
-import { useClient } from "../../../client/hooks/useClient";
+import type { Conversation } from "../../../client/drafts";
+import { useClient, useIsOffline } from "../../../client/hooks/useClient";
 import { useItem } from "../../../client/hooks/useContent";
+import { useDraft } from "../../../client/hooks/useDraft";
 import { usePeople } from "../../../client/hooks/useSession";
 import { getLengthError } from "../../../lib/text";
 import { showError } from "../../common/showError";
 import { listMentionIds } from "../text/mentionTokens";
-import { getDraftKeys, type Conversation } from "./draftKeys";
 
-function useDraftValue(key: string): string {
-  return useStore(useClient().drafts.store, (values) => values[key] ?? "");
-}
-
-function useDraftMessage(sessionId: string, key: string): Message | undefined {
-  const { item } = useItem(sessionId, "message", useDraftValue(key) || null);
-  return item?.deleted ? undefined : item;
+/** `message` is undefined while it is not cached. `isDeleted` is false without a `messageId`. */
+function useReferencedMessage(sessionId: string, messageId: string | null) {
+  const { item, isDeleted } = useItem(sessionId, "message", messageId);
+  return { message: item, isDeleted: messageId !== null && (isDeleted || item?.deleted === true) };
 }
 
 /** The composer's state. All of it is in the drafts store, so it survives leaving the screen. */
 export function useComposer(conversation: Conversation, onSent?: () => void) {
   const { sessionId, cardMessageId } = conversation;
   const { api, content, drafts, outbox } = useClient();
-  const keys = getDraftKeys(conversation);
+  const isOffline = useIsOffline();
   const people = usePeople(sessionId).data;
-  const editedMessage = useDraftMessage(sessionId, keys.editedId);
-  const repliedMessage = useDraftMessage(sessionId, keys.replyToId);
-  const replyToId = cardMessageId ?? repliedMessage?.id;
-  const bodyKey = editedMessage ? keys.editedBody : keys.body;
-  const body = useDraftValue(bodyKey);
+  const draft = useDraft(conversation);
+  const { edit } = draft;
+  const edited = useReferencedMessage(sessionId, edit?.messageId ?? null);
+  const replied = useReferencedMessage(sessionId, draft.replyToId);
+  const replyToId = cardMessageId ?? draft.replyToId ?? undefined;
+  const body = edit?.body ?? draft.body;
   const lengthError = getLengthError(body, LIMITS.messageBody);
+
+  useEffect(() => {
+    if (edited.isDeleted) drafts.update({ sessionId, cardMessageId }, { edit: null });
+    if (replied.isDeleted) drafts.update({ sessionId, cardMessageId }, { replyToId: null });
+  }, [cardMessageId, drafts, edited.isDeleted, replied.isDeleted, sessionId]);
 
   /** Leaves out anyone who lost access after being picked, which the server would refuse. */
   function listMentions(): string[] {
     return listMentionIds(body).filter((id) => people?.some((person) => person.id === id) ?? true);
   }
 
+  function setBody(changed: string) {
+    drafts.update(conversation, edit ? { edit: { ...edit, body: changed } } : { body: changed });
+  }
+
   function cancelEdit() {
-    drafts.set(keys.editedId, "");
-    drafts.set(keys.editedBody, "");
+    drafts.update(conversation, { edit: null });
   }
 
-  function cancelReply() {
-    drafts.set(keys.replyToId, "");
-  }
-
-  const edit = useMutation({
+  const update = useMutation({
     mutationFn: (messageId: string) =>
       api.patch("/messages/{messageId}", {
         path: { messageId },
@@ -56,33 +58,35 @@ export function useComposer(conversation: Conversation, onSent?: () => void) {
       }),
     onSuccess(message) {
       content.mergeItem("message", message);
-      if (drafts.get(keys.editedId) === message.id) cancelEdit();
+      if (drafts.get(conversation).edit?.messageId === message.id) cancelEdit();
     },
     onError: showError,
   });
 
   function sendMessage() {
     // A second press can arrive before the render that disables the button.
-    if (drafts.get(keys.body) === "") return;
+    if (drafts.get(conversation).body === "") return;
     const mentions = listMentions();
     outbox.enqueue({ id: randomUUID(), sessionId, body: body.trim(), mentions, replyToId });
-    drafts.set(keys.body, "");
-    cancelReply();
+    drafts.update(conversation, { body: "", replyToId: null });
     onSent?.();
   }
 
+  const isEditBlocked = edit !== null && (isOffline || update.isPending);
   return {
     body,
-    setBody: (changed: string) => drafts.set(bodyKey, changed),
+    setBody,
     people: people ?? [],
-    editedMessage,
-    repliedMessage,
+    isEditing: edit !== null,
+    isReplying: edit === null && draft.replyToId !== null,
+    editedMessage: edited.message,
+    repliedMessage: replied.message,
     replyToId,
     lengthError,
-    isSaving: edit.isPending,
-    canSubmit: body.trim() !== "" && lengthError === undefined && !edit.isPending,
-    submit: () => (editedMessage ? edit.mutate(editedMessage.id) : sendMessage()),
+    isSaving: update.isPending,
+    canSubmit: body.trim() !== "" && lengthError === undefined && !isEditBlocked,
+    submit: () => (edit ? update.mutate(edit.messageId) : sendMessage()),
     cancelEdit,
-    cancelReply,
+    cancelReply: () => drafts.update(conversation, { replyToId: null }),
   };
 }

@@ -1,9 +1,9 @@
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 
+import type { Conversation } from "../../../client/drafts";
 import { useClient } from "../../../client/hooks/useClient";
 import type { OutboxEntry } from "../../../client/outbox";
-import type { Conversation } from "../composer/draftKeys";
 
 export function useOutboxEntries({ sessionId, cardMessageId }: Conversation): OutboxEntry[] {
   return useStore(

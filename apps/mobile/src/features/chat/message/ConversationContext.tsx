@@ -1,9 +1,9 @@
 import { createContext, use, useEffect, useMemo, useRef, type ReactNode } from "react";
 
 import type { Message } from "../../../api/types";
+import type { Conversation } from "../../../client/drafts";
 import { useClient } from "../../../client/hooks/useClient";
 import { useTurnIntoTask } from "../../myTasks/useTurnIntoTask";
-import type { Conversation } from "../composer/draftKeys";
 import { showMessageActions } from "./showMessageActions";
 
 interface ConversationValue extends Conversation {

@@ -93,7 +93,7 @@ export const MessageRow = memo(function MessageRow({ message, ...props }: Messag
         </View>
       )}
       {kind === "text" && <SourceTaskLinks message={message} />}
-      {message.reactions.length > 0 && <Reactions message={message} />}
+      <Reactions message={message} />
     </MessageFrame>
   );
 });

@@ -2,13 +2,12 @@ import SmilePlus from "lucide-react-native/icons/smile-plus";
 import { View } from "react-native";
 
 import type { Message } from "../../../api/types";
-import { useClient } from "../../../client/hooks/useClient";
 import { createStyles } from "../../../theme/createStyles";
 import { Icon } from "../../../ui/Icon";
 import { Text } from "../../../ui/Text";
 import { Touchable } from "../../../ui/Touchable";
-import { hasReacted, toggleReaction } from "./messageRequests";
 import { pickEmoji } from "./pickEmoji";
+import { useReactions } from "./useReactions";
 
 const QUICK_EMOJIS = ["👍", "✅", "👀", "🎉", "❤️"];
 
@@ -19,26 +18,24 @@ interface QuickReactionsProps {
 
 export function QuickReactions({ message, closeThen }: QuickReactionsProps) {
   const styles = useStyles();
-  const client = useClient();
+  const { hasOwnReaction, toggleReaction } = useReactions(message);
 
   async function pickReaction() {
     const emoji = await pickEmoji();
-    if (emoji && !hasReacted(message, emoji, client.userId)) {
-      await toggleReaction(client, message, emoji);
-    }
+    if (emoji && !hasOwnReaction(emoji)) toggleReaction(emoji);
   }
 
   return (
     <View style={styles.row}>
       {QUICK_EMOJIS.map((emoji) => {
-        const isChosen = hasReacted(message, emoji, client.userId);
+        const isChosen = hasOwnReaction(emoji);
         return (
           <Touchable
             key={emoji}
             role="button"
             aria-label={isChosen ? `Remove ${emoji}` : `React with ${emoji}`}
             onPress={() => {
-              void toggleReaction(client, message, emoji);
+              toggleReaction(emoji);
               closeThen();
             }}
             style={[styles.button, isChosen && styles.chosen]}

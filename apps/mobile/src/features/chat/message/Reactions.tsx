@@ -1,25 +1,28 @@
 import { View } from "react-native";
 
 import type { Message } from "../../../api/types";
-import { useClient } from "../../../client/hooks/useClient";
+import { useIsOffline } from "../../../client/hooks/useClient";
 import { usePermissions } from "../../../client/hooks/useSession";
 import { pluralize } from "../../../lib/text";
 import { createStyles } from "../../../theme/createStyles";
 import { Text } from "../../../ui/Text";
 import { Touchable } from "../../../ui/Touchable";
-import { toggleReaction } from "./messageRequests";
 import { showReactors } from "./showReactors";
+import { useReactions } from "./useReactions";
 
 const HIT_SLOP = { top: 9, bottom: 9 };
 
 export function Reactions({ message }: { message: Message }) {
   const styles = useStyles();
-  const client = useClient();
+  const isOffline = useIsOffline();
   const { canComment } = usePermissions(message.sessionId);
+  const { reactions, hasOwnReaction, toggleReaction } = useReactions(message);
+  if (reactions.length === 0) return null;
+
   return (
     <View style={styles.row}>
-      {message.reactions.map(({ emoji, userIds }) => {
-        const isOwn = userIds.includes(client.userId);
+      {reactions.map(({ emoji, userIds }) => {
+        const isOwn = hasOwnReaction(emoji);
         const count = pluralize(userIds.length, "reaction");
         return (
           <Touchable
@@ -28,7 +31,7 @@ export function Reactions({ message }: { message: Message }) {
             aria-label={`${emoji} ${count}${isOwn ? ", including yours" : ""}`}
             hitSlop={HIT_SLOP}
             onPress={() =>
-              canComment ? void toggleReaction(client, message, emoji) : showReactors(message)
+              canComment && !isOffline ? toggleReaction(emoji) : showReactors(message)
             }
             onLongPress={() => showReactors(message)}
             style={[styles.pill, isOwn && styles.ownPill]}

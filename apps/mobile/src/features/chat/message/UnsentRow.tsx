@@ -12,7 +12,6 @@ import { FieldError } from "../../../ui/FieldError";
 import { Icon } from "../../../ui/Icon";
 import { confirmAction } from "../../../ui/overlays/confirmAction";
 import { Text } from "../../../ui/Text";
-import { getDraftKeys } from "../composer/draftKeys";
 import { useConversation } from "./ConversationContext";
 import { MessageFrame } from "./MessageFrame";
 import { MessageText } from "./MessageText";
@@ -26,10 +25,11 @@ function RefusalActions({ entry: { message } }: { entry: OutboxEntry }) {
   const { canComment } = usePermissions(message.sessionId);
 
   function moveToComposer() {
-    const keys = getDraftKeys(conversation);
-    drafts.set(keys.body, [message.body, drafts.get(keys.body)].filter(Boolean).join("\n"));
-    if (message.replyToId && !conversation.cardMessageId)
-      drafts.set(keys.replyToId, message.replyToId);
+    const draft = drafts.get(conversation);
+    drafts.update(conversation, {
+      body: [message.body, draft.body].filter(Boolean).join("\n"),
+      replyToId: conversation.cardMessageId ? null : (message.replyToId ?? draft.replyToId),
+    });
     drafts.save();
     outbox.remove(message.id);
   }

@@ -1,6 +1,5 @@
 import type { Message } from "../../../api/types";
 import type { Client } from "../../../client/createClient";
-import { playHaptic } from "../../../platform/haptics";
 import { confirmAction } from "../../../ui/overlays/confirmAction";
 import { showError } from "../../common/showError";
 
@@ -10,25 +9,6 @@ async function mergeResponse(client: Client, request: Promise<Message>) {
   } catch (error) {
     showError(error);
   }
-}
-
-/** Keyboards differ in whether they append U+FE0F to the same emoji. */
-function normalizeEmoji(emoji: string): string {
-  return emoji.replaceAll("\ufe0f", "");
-}
-
-export function hasReacted(message: Message, emoji: string, userId: string): boolean {
-  return message.reactions.some(
-    (reaction) =>
-      normalizeEmoji(reaction.emoji) === normalizeEmoji(emoji) && reaction.userIds.includes(userId),
-  );
-}
-
-export function toggleReaction(client: Client, message: Message, emoji: string): Promise<void> {
-  playHaptic("selection");
-  const send = hasReacted(message, emoji, client.userId) ? client.api.delete : client.api.put;
-  const path = { messageId: message.id, emoji };
-  return mergeResponse(client, send("/messages/{messageId}/reactions/{emoji}", { path }));
 }
 
 export function togglePin(client: Client, message: Message): Promise<void> {

@@ -11,12 +11,13 @@ import Users from "lucide-react-native/icons/users";
 
 import type { Message } from "../../../api/types";
 import type { Client } from "../../../client/createClient";
+import type { Conversation } from "../../../client/drafts";
 import { getPermissions } from "../../../client/hooks/useSession";
 import { playHaptic } from "../../../platform/haptics";
+import { confirmAction } from "../../../ui/overlays/confirmAction";
 import { showActionSheet } from "../../../ui/overlays/showActionSheet";
 import { showToast } from "../../../ui/overlays/showToast";
 import { copyLink } from "../../common/sessionLinks";
-import { getDraftKeys, type Conversation } from "../composer/draftKeys";
 import { toTypedText } from "../text/plainText";
 import { confirmAndDelete, togglePin } from "./messageRequests";
 import { QuickReactions } from "./QuickReactions";
@@ -26,6 +27,20 @@ export async function copyText(client: Client, body: string) {
   const users = client.users.store.getState();
   await setStringAsync(toTypedText(body, (userId) => users[userId]?.displayName));
   showToast({ message: "Text copied" });
+}
+
+/** Resolves to true at once unless the composer holds an edit with unsaved changes. */
+async function confirmEditDiscard({ content, drafts }: Client, conversation: Conversation) {
+  const { edit } = drafts.get(conversation);
+  const messages = content.get(conversation.sessionId)?.items.message;
+  if (!edit || edit.body === messages?.[edit.messageId]?.body) return true;
+  return confirmAction({
+    title: "Discard your edit?",
+    message: "The message you're editing hasn't been saved.",
+    confirmLabel: "Discard",
+    cancelLabel: "Keep editing",
+    isDestructive: true,
+  });
 }
 
 interface MessageActionOptions {
@@ -39,21 +54,20 @@ export function showMessageActions(options: MessageActionOptions) {
   const { client, conversation, message, turnIntoTask } = options;
   const { id, sessionId } = message;
   const { drafts } = client;
-  const keys = getDraftKeys(conversation);
   const { canComment, canEdit, canManage } = getPermissions(client.sessions.get(sessionId));
   const isOffline = client.connection.store.getState().status === "offline";
   const isText = message.kind === "text";
   const isOwn = canComment && message.authorId === client.userId;
 
-  function startReply() {
-    drafts.set(keys.editedId, "");
-    drafts.set(keys.editedBody, "");
-    drafts.set(keys.replyToId, id);
+  async function startReply() {
+    if (await confirmEditDiscard(client, conversation))
+      drafts.update(conversation, { edit: null, replyToId: id });
   }
 
-  function startEdit() {
-    drafts.set(keys.editedBody, message.body);
-    drafts.set(keys.editedId, id);
+  async function startEdit() {
+    if (drafts.get(conversation).edit?.messageId === id) return;
+    if (await confirmEditDiscard(client, conversation))
+      drafts.update(conversation, { edit: { messageId: id, body: message.body } });
   }
 
   playHaptic("impact");

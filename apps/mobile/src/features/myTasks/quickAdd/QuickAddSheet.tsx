@@ -25,9 +25,6 @@ import { canCreateTasks, toSessionOptions, useSessionNames } from "../taskSessio
 import { mergeMyTask } from "../useMyTasks";
 import { NO_DUE_DATE, parseQuickTask, type DueOverride } from "./quickTask";
 
-/** The text is a draft, so it is still there after the sheet is dismissed. */
-const DRAFT_KEY = "quickAdd";
-
 interface QuickAddSheetProps {
   initialSessionId: string;
   onAdded: (task: Task) => void;
@@ -38,7 +35,8 @@ export function QuickAddSheet({ initialSessionId, onAdded }: QuickAddSheetProps)
   const client = useClient();
   const { api, content, drafts, userId } = client;
   const sessionNames = useSessionNames(canCreateTasks);
-  const text = useStore(drafts.store, (state) => state[DRAFT_KEY] ?? "");
+  // The text is a draft, so it is still there after the sheet is dismissed.
+  const text = useStore(drafts.store, (state) => state.quickAddText);
   const [sessionId, setSessionId] = useState(initialSessionId);
   const [override, setOverride] = useState<DueOverride>();
   const [taskId, setTaskId] = useState(() => randomUUID());
@@ -58,7 +56,7 @@ export function QuickAddSheet({ initialSessionId, onAdded }: QuickAddSheetProps)
     onSuccess(task) {
       content.mergeItem("task", task);
       mergeMyTask(client, task);
-      drafts.set(DRAFT_KEY, "");
+      drafts.setQuickAddText("");
       onAdded(task);
     },
     onError: showError,
@@ -72,7 +70,7 @@ export function QuickAddSheet({ initialSessionId, onAdded }: QuickAddSheetProps)
   }
 
   function changeText(nextText: string) {
-    drafts.set(DRAFT_KEY, nextText);
+    drafts.setQuickAddText(nextText);
     resetFailedAttempt();
   }
 
