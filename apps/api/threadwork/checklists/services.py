@@ -53,7 +53,7 @@ def update_checklist(
         deleted_rows = checklist.items.filter(id__in=deleted_item_ids)
         retire_ids(deleted_rows.values_list("id", flat=True))
         deleted_rows.delete()
-        items = _exclude_deleted_items(items)
+        items = _exclude_deleted_items(checklist, items)
         checklist.loaded_items = _save_items(checklist, items=items, item_order=item_order)
         write.save_item(checklist, ChecklistSerializer)
         return checklist
@@ -78,10 +78,12 @@ def delete_checklist(*, user: User, checklist_id: UUID) -> Tombstone:
         return write.delete_item(checklist)
 
 
-def _exclude_deleted_items(items: Sequence[ItemInput]) -> list[ItemInput]:
+def _exclude_deleted_items(checklist: Checklist, items: Sequence[ItemInput]) -> list[ItemInput]:
     """Neither a concurrent edit nor a repeated request restores a deleted item."""
     retired = RetiredId.objects.filter(id__in=[item["id"] for item in items if "id" in item])
-    deleted_ids = set(retired.values_list("id", flat=True))
+    deleted_ids = set(
+        retired.exclude(id__in=checklist.items.values("id")).values_list("id", flat=True)
+    )
     return [item for item in items if item.get("id") not in deleted_ids]
 
 

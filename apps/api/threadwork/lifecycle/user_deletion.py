@@ -9,7 +9,7 @@ from threadwork.accounts.sign_in import revoke_token
 from threadwork.files.avatars import replace_avatar
 from threadwork.lifecycle.profiles import publish_user_update
 from threadwork.lifecycle.sessions import destroy_session
-from threadwork.notifications.models import Device, Notification
+from threadwork.notifications.models import Device, Notification, RefKind
 from threadwork.notifications.services import publish_feed_update
 from threadwork.sessions.access import list_reachable_session_ids
 from threadwork.sessions.models import Session
@@ -83,5 +83,6 @@ def _delete_access_requests(user: User) -> None:
     for session_id, owner_id in owner_ids.items():
         publish_request_update(session_id, user_ids=[owner_id])
     publish_feed_update(user_ids=set(owner_ids.values()))
-    Notification.objects.filter(ref_id__in=user.access_requests.values("id")).delete()
+    request_ids = user.access_requests.values("id")
+    Notification.objects.filter(ref_kind=RefKind.ACCESS_REQUEST, ref_id__in=request_ids).delete()
     user.access_requests.all().delete()

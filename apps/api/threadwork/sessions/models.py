@@ -208,9 +208,10 @@ class SyncedItem(BaseModel):
 
 
 class Tombstone(models.Model):
-    """A deleted `SyncedItem`, under the same id."""
+    """A deleted `SyncedItem`, under the same id. Clients choose ids, so two kinds can share one."""
 
-    id = models.UUIDField(primary_key=True)
+    pk = models.CompositePrimaryKey("id", "kind")
+    id = models.UUIDField()
     session = models.ForeignKey(Session, models.CASCADE, related_name="+", db_index=False)
     kind = models.CharField(max_length=16, choices=ItemKind)
     revision = models.PositiveIntegerField()
