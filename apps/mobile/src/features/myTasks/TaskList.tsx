@@ -118,26 +118,28 @@ export function TaskList({ tasks, initialGroupName, onRefresh }: TaskListProps) 
       {(tasks.length > 0 || hasFilter) && (
         <TaskFilterBar tasks={tasks} filters={filters} onChange={setFilters} />
       )}
-      <FlashList
-        ref={listRef}
-        data={items}
-        keyExtractor={({ key }) => key}
-        getItemType={({ type }) => type}
-        renderItem={renderItem}
-        // A task that is added above the first row must be seen, not scrolled past.
-        maintainVisibleContentPosition={{ disabled: true }}
-        ListHeaderComponent={renderPlaceholder()}
-        ListHeaderComponentStyle={items.length === 0 && styles.emptyHeader}
-        onLoad={scrollToInitialGroup}
-        refreshing={isRefreshing}
-        onRefresh={() => void refreshList()}
-        contentContainerStyle={styles.content}
-      />
+      {items.length === 0 ? (
+        renderPlaceholder()
+      ) : (
+        <FlashList
+          ref={listRef}
+          data={items}
+          keyExtractor={({ key }) => key}
+          getItemType={({ type }) => type}
+          renderItem={renderItem}
+          // A task that is added above the first row must be seen, not scrolled past.
+          maintainVisibleContentPosition={{ disabled: true }}
+          ListHeaderComponent={renderPlaceholder()}
+          onLoad={scrollToInitialGroup}
+          refreshing={isRefreshing}
+          onRefresh={() => void refreshList()}
+          contentContainerStyle={styles.content}
+        />
+      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   content: { paddingBottom: FLOATING_BUTTON_CLEARANCE },
-  emptyHeader: { paddingTop: "25%" },
 });
