@@ -64,7 +64,10 @@ async function captureVariants(page: Page, sceneName: string): Promise<void> {
     await page.emulateMedia({ colorScheme });
     await page.setViewportSize(viewport);
     await page.waitForTimeout(SETTLE_DURATION_MS);
-    if (fontScale !== 1) await scaleText(page, fontScale);
+    if (fontScale !== 1) {
+      await scaleText(page, fontScale);
+      await page.waitForTimeout(SETTLE_DURATION_MS);
+    }
     await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${sceneName}.${name}.png`) });
   }
 }
