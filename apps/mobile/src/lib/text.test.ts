@@ -4,9 +4,11 @@ import {
   getFirstName,
   getInitials,
   getLengthError,
+  isolateName,
   isRightToLeft,
   matchesQuery,
   pluralize,
+  truncateText,
 } from "./text";
 
 test("an emoji outside the BMP counts as one code point", () => {
@@ -37,10 +39,26 @@ test.each([
   ["  Ben ", "B"],
   ["🚀 Launch (draft)", "LD"],
   ["陈伟", "陈"],
+  ["ليلى حداد", "ل\u200cح"],
   ["🚀", "🚀"],
   ["", "?"],
 ])("the initials of %j are %s", (name, expected) => {
   expect(getInitials(name)).toBe(expected);
+});
+
+test.each([
+  ["Ana", "Ana"],
+  ["ليلى", "\u200eليلى\u200e"],
+])("only a right-to-left name gets direction marks: %s", (name, expected) => {
+  expect(isolateName(name)).toBe(expected);
+});
+
+test.each([
+  ["Launch", "Launch"],
+  ["Beta launch", "Beta…"],
+  ["🎉🎉🎉🎉🎉🎉🎉", "🎉🎉🎉🎉🎉…"],
+])("%s truncated to 6 code points is %s", (text, expected) => {
+  expect(truncateText(text, 6)).toBe(expected);
 });
 
 test("the first name ignores leading whitespace", () => {

@@ -1,3 +1,6 @@
+const ZERO_WIDTH_NON_JOINER = "\u200c";
+const LEFT_TO_RIGHT_MARK = "\u200e";
+
 /** Counts as the server does: an emoji outside the BMP is one character, not two UTF-16 units. */
 export function countCodePoints(text: string): number {
   return Array.from(text).length;
@@ -50,7 +53,9 @@ export function getInitials(name: string, maxCount: 1 | 2 = 2): string {
   );
   const first = letters[0] ?? Array.from(name.trim())[0] ?? "?";
   const last = maxCount === 2 && letters.length > 1 ? letters.at(-1) : "";
-  return `${first}${last}`.toUpperCase();
+  // Adjacent Arabic letters would join, and could read as a word.
+  const separator = last && isRightToLeft(first) ? ZERO_WIDTH_NON_JOINER : "";
+  return `${first}${separator}${last}`.toUpperCase();
 }
 
 export function getFirstName(name: string): string {
@@ -66,6 +71,18 @@ export function pluralize(count: number, singular: string, plural = `${singular}
 export function isRightToLeft(text: string): boolean {
   const firstLetter = /\p{L}/u.exec(text)?.[0] ?? "";
   return /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/.test(firstLetter);
+}
+
+/** Keeps a right-to-left `name` from reordering the English sentence that contains it. */
+export function isolateName(name: string): string {
+  return isRightToLeft(name) ? `${LEFT_TO_RIGHT_MARK}${name}${LEFT_TO_RIGHT_MARK}` : name;
+}
+
+/** Shortens `text` to at most `maxLength` code points, including the ellipsis. */
+export function truncateText(text: string, maxLength: number): string {
+  if (countCodePoints(text) <= maxLength) return text;
+  const prefix = Array.from(text).slice(0, maxLength - 1);
+  return `${prefix.join("").trimEnd()}…`;
 }
 
 /** Returns the user-facing error for text over `maxLength` code points, else undefined. */

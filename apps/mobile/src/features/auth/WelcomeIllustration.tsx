@@ -41,7 +41,7 @@ export function WelcomeIllustration() {
 const useStyles = createStyles(({ spacing }) => ({
   illustration: { gap: spacing.sm },
   message: { flexDirection: "row", gap: spacing.md, marginRight: spacing.lg },
-  indented: { marginLeft: 40 },
-  tags: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: spacing.xs },
+  indented: { marginLeft: spacing.xl },
+  tags: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
   grow: { flex: 1 },
 }));

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useServices } from "../../platform/services";
 import { createStyles } from "../../theme/createStyles";
+import { COMPACT_FONT_SCALE } from "../../theme/tokens";
 import { Button } from "../../ui/Button";
 import { FocusedStatusBar } from "../../ui/FocusedStatusBar";
 import { Icon } from "../../ui/Icon";
@@ -54,7 +55,12 @@ export function WelcomeScreen({ navigation }: SignInScreenProps<"Welcome">) {
           <View style={styles.illustration}>
             <WelcomeIllustration />
           </View>
-          <Text role="heading" variant="display" color="onHeader">
+          <Text
+            role="heading"
+            variant="display"
+            color="onHeader"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          >
             Threadwork
           </Text>
           <Text variant="row" color="onHeaderMuted">

@@ -1,14 +1,14 @@
 import { StyleSheet } from "react-native";
 
 import { useUsers } from "../../client/hooks/useUser";
-import { getFirstName } from "../../lib/text";
+import { getFirstName, isolateName } from "../../lib/text";
 import { spacing } from "../../theme/tokens";
 import { Text } from "../../ui/Text";
 import { useTypingUserIds } from "./useTyping";
 
 function formatTyping(names: string[]): string {
   if (names.length > 2) return "Several people are typing…";
-  return `${names.join(" and ")} ${names.length === 1 ? "is" : "are"} typing…`;
+  return `${names.map(isolateName).join(" and ")} ${names.length === 1 ? "is" : "are"} typing…`;
 }
 
 /** Keeps its line while nobody types, so that the messages above it do not move. */

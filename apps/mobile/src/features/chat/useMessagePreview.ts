@@ -1,6 +1,6 @@
 import { useClient } from "../../client/hooks/useClient";
 import { useUser } from "../../client/hooks/useUser";
-import { getFirstName } from "../../lib/text";
+import { getFirstName, isolateName } from "../../lib/text";
 import { formatPreview, type MessageContent } from "./text/plainText";
 import { useMentionNames } from "./text/useMentionNames";
 
@@ -12,5 +12,5 @@ export function useMessagePreview(message: MessageContent | null): string {
   if (!message) return "";
   const isOwn = message.authorId === userId;
   const authorName = isOwn ? "You" : getFirstName(author?.displayName ?? "Someone");
-  return formatPreview(message, authorName, getName);
+  return formatPreview(message, isolateName(authorName), getName);
 }

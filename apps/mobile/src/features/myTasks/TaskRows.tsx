@@ -8,7 +8,7 @@ import { useIsOffline } from "../../client/hooks/useClient";
 import { usePermissions, useSessionValue } from "../../client/hooks/useSession";
 import { useUser } from "../../client/hooks/useUser";
 import { formatRelativeTime, formatTime } from "../../lib/dateFormat";
-import { getFirstName } from "../../lib/text";
+import { getFirstName, isolateName, truncateText } from "../../lib/text";
 import { MIN_TOUCH_SIZE, spacing } from "../../theme/tokens";
 import { Checkbox } from "../../ui/Checkbox";
 import { Icon } from "../../ui/Icon";
@@ -21,10 +21,13 @@ import { useTaskCompletion } from "./useTaskCompletion";
 
 /** Below this width, in unscaled points, a tag beside the title would squeeze it. */
 const MIN_WIDTH_FOR_TRAILING_TAG = 340;
+/** A longer name would push the due date out of the subtitle. */
+const MAX_SESSION_NAME_LENGTH = 28;
 
 function useSubtitle(task: Task, detail: string | null | undefined): string {
-  const sessionName = useSessionValue(task.sessionId, (session) => session?.name);
-  return [sessionName, detail].filter(Boolean).join(" · ");
+  const sessionName = useSessionValue(task.sessionId, (session) => session?.name ?? "");
+  const shortName = isolateName(truncateText(sessionName, MAX_SESSION_NAME_LENGTH));
+  return [shortName, detail].filter(Boolean).join(" · ");
 }
 
 /** A task that waits for the user's decision. */

@@ -2,6 +2,7 @@ import AlarmClock from "lucide-react-native/icons/alarm-clock";
 import { View } from "react-native";
 
 import { formatCompactAge, formatRelativeTime } from "../../lib/dateFormat";
+import { isolateName } from "../../lib/text";
 import { createStyles } from "../../theme/createStyles";
 import { useTheme } from "../../theme/ThemeProvider";
 import { Dot } from "../../ui/Dot";
@@ -45,7 +46,7 @@ export function NotificationRow({ entry, now, onPress, onLongPress }: Notificati
           <Text numberOfLines={2} style={styles.fill}>
             {entry.headline.map(({ text, isEmphasized }, index) => (
               <Text key={index} weight={isEmphasized ? "bold" : undefined}>
-                {text}
+                {isolateName(text)}
               </Text>
             ))}
           </Text>

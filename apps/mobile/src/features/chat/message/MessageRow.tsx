@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import type { Message } from "../../../api/types";
 import { useUser } from "../../../client/hooks/useUser";
 import { formatDateTime, formatTime } from "../../../lib/dateFormat";
+import { isolateName } from "../../../lib/text";
 import { spacing } from "../../../theme/tokens";
 import { Icon } from "../../../ui/Icon";
 import { Text } from "../../../ui/Text";
@@ -30,7 +31,7 @@ function SystemRow({ message }: { message: Message }) {
   const author = useUser(message.authorId);
   return (
     <Text variant="secondary" color="muted" align="center" style={styles.system}>
-      <Text weight="semibold">{author?.displayName ?? "Someone"}</Text>
+      <Text weight="semibold">{isolateName(author?.displayName ?? "Someone")}</Text>
       {` ${message.body}`}
     </Text>
   );

@@ -6,7 +6,7 @@ import type { FileItem, Folder } from "../../../api/types";
 import { useUser } from "../../../client/hooks/useUser";
 import { formatListTimestamp } from "../../../lib/dateFormat";
 import { formatFileSize } from "../../../lib/fileSize";
-import { getFirstName, pluralize } from "../../../lib/text";
+import { getFirstName, isolateName, pluralize } from "../../../lib/text";
 import { IconButton } from "../../../ui/IconButton";
 import { IconTile } from "../../../ui/IconTile";
 import { ListRow } from "../../../ui/ListRow";
@@ -60,7 +60,7 @@ export function FileRow({
   const thumbnailSource = useThumbnailSource(file);
   const details = [
     formatFileSize(file.sizeBytes),
-    uploader && getFirstName(uploader.displayName),
+    uploader && isolateName(getFirstName(uploader.displayName)),
     isToday(file.createdAt) ? "Today" : formatListTimestamp(file.createdAt),
   ];
   return (

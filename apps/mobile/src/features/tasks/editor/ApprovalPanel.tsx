@@ -6,7 +6,7 @@ import type { Task } from "../../../api/types";
 import { useClient, useIsOffline } from "../../../client/hooks/useClient";
 import { usePermissions } from "../../../client/hooks/useSession";
 import { useUsers } from "../../../client/hooks/useUser";
-import { getFirstName } from "../../../lib/text";
+import { getFirstName, isolateName } from "../../../lib/text";
 import { playHaptic } from "../../../platform/haptics";
 import { createStyles } from "../../../theme/createStyles";
 import { useTheme } from "../../../theme/ThemeProvider";
@@ -59,7 +59,9 @@ export function ApprovalPanel({ task, isSaving, onSaveWithStatus }: ApprovalPane
 function useApprovalMessage({ approval, approverId, approvalRequesterId }: Task): string {
   const { userId } = useClient();
   const users = useUsers([approverId ?? userId, approvalRequesterId ?? userId]);
-  const [approverName, requesterName] = users.map((user) => user && getFirstName(user.displayName));
+  const [approverName, requesterName] = users.map(
+    (user) => user && isolateName(getFirstName(user.displayName)),
+  );
   const whose = approverId === userId ? "your" : approverName ? `${approverName}’s` : "an";
 
   switch (approval) {
