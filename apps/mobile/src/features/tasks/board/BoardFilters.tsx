@@ -7,6 +7,7 @@ import { useClient } from "../../../client/hooks/useClient";
 import { usePeople } from "../../../client/hooks/useSession";
 import { spacing } from "../../../theme/tokens";
 import { ChipRow } from "../../../ui/ChipRow";
+import { Divider } from "../../../ui/Divider";
 import { IconButton } from "../../../ui/IconButton";
 import { SelectChip } from "../../../ui/SelectChip";
 import { toPersonOptions } from "../../common/personOptions";
@@ -63,6 +64,7 @@ export function BoardFilters({ sessionId, filters, canEdit, onChange }: BoardFil
           <SelectChip label="Priority" options={PRIORITY_OPTIONS} {...bindFilter("priority")} />
         </ChipRow>
       </View>
+      {canEdit && <Divider style={styles.divider} />}
       {canEdit && (
         <IconButton
           icon={Layers}
@@ -81,5 +83,7 @@ export function BoardFilters({ sessionId, filters, canEdit, onChange }: BoardFil
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center" },
   chips: { flex: 1 },
+  // Gives the chips an edge to scroll under.
+  divider: { width: 1, height: 32 },
   manageButton: { marginLeft: spacing.xs, marginRight: spacing.sm },
 });
