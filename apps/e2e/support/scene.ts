@@ -36,6 +36,8 @@ interface SceneOptions {
   hold?: Endpoint;
   /** An endpoint whose requests fail from launch on, for an error state. */
   fail?: Endpoint;
+  /** Shows the card that offers pushes. By default the user has already answered it. */
+  hasPushPrompt?: boolean;
 }
 
 /** Brings the app to the state to capture, and waits until that state is visible. */
@@ -57,6 +59,13 @@ async function emulateSafeArea(page: Page): Promise<void> {
 function selectVariants() {
   const names = process.env.VARIANTS?.split(",");
   return ALL_VARIANTS.filter(({ name }) => names?.includes(name) ?? true);
+}
+
+async function answerPushPrompt(page: Page): Promise<void> {
+  await page.addInitScript(() => {
+    const value = JSON.stringify({ state: { isAnswered: true }, version: 0 });
+    localStorage.setItem("threadwork:pushPrompt", value);
+  });
 }
 
 async function captureVariants(page: Page, sceneName: string): Promise<void> {
@@ -83,6 +92,7 @@ export function defineScene(name: string, options: SceneOptions, runSteps: Scene
 
     const page = await createPhone(user);
     await emulateSafeArea(page);
+    if (!options.hasPushPrompt) await answerPushPrompt(page);
     if (options.hold) await holdRequests(page, options.hold);
     if (options.fail) await failRequests(page, options.fail);
     await launchApp(page, session && getSessionLink(session));

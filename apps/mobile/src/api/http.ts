@@ -93,3 +93,12 @@ export async function fetchAllPages<Page extends { nextCursor: string | null }>(
   } while (cursor);
   return pages;
 }
+
+/** The results of every page of a list, in order. */
+export async function fetchAllResults<Result>(
+  fetchPage: (
+    cursor: string | undefined,
+  ) => Promise<{ results: Result[]; nextCursor: string | null }>,
+): Promise<Result[]> {
+  return (await fetchAllPages(fetchPage)).flatMap((page) => page.results);
+}

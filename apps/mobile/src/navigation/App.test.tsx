@@ -3,9 +3,11 @@ import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import axios from "axios";
 import MockAdapter from "axios-mock-adapter";
 
+import { buildFeedEntry } from "../../test/buildFeedEntry";
 import { createTestServices } from "../../test/createTestServices";
 import { buildMe, buildPage, buildSession } from "../../test/factories";
 import { clearCredentials, saveCredentials } from "../features/auth/credentialsStore";
+import { claimEntries } from "../features/notifications/pushes";
 import { App } from "./App";
 import { AppProviders } from "./AppProviders";
 
@@ -53,6 +55,18 @@ test("a code pasted with spaces and words is sent as its digits", async () => {
   expect(JSON.parse(server.history.post.at(-1).data).code).toBe("123456");
 });
 
+test("the keyboard's Send key requests no second code during the first request", async () => {
+  server.onPost("/auth/code").reply(() => new Promise(() => {}));
+  launchApp();
+  fireEvent.press(await screen.findByRole("button", { name: "Continue with email" }));
+  fireEvent.changeText(await screen.findByLabelText("Email"), "ana@example.com");
+
+  await act(async () => fireEvent(screen.getByLabelText("Email"), "submitEditing"));
+  await act(async () => fireEvent(screen.getByLabelText("Email"), "submitEditing"));
+
+  expect(server.history.post).toHaveLength(1);
+});
+
 test("a refused code shows the server's reason", async () => {
   const fieldErrors = { code: ["That code isn't right."] };
   server.onPost("/auth/signin").reply(422, { code: "invalid", message: "Invalid", fieldErrors });
@@ -91,4 +105,16 @@ test("a 401 returns to Sign-in and leaves no session on the phone", async () => 
 
   const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
   expect(JSON.stringify(stored)).not.toContain("Q3 Launch");
+});
+
+test("a 401 leaves no notification id on the phone", async () => {
+  await claimEntries([buildFeedEntry()]);
+  saveCredentials({ serverUrl: SERVER_URL, token: "token", user: buildMe() });
+  server.onGet("/sessions").reply(401);
+
+  launchApp();
+  await screen.findByRole("button", { name: "Continue with email" });
+
+  const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  expect(JSON.stringify(stored)).not.toContain(buildFeedEntry().id);
 });

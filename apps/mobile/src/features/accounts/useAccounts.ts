@@ -1,6 +1,6 @@
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 
-import { fetchAllPages } from "../../api/http";
+import { fetchAllResults } from "../../api/http";
 import type { Schemas } from "../../api/types";
 import type { Client } from "../../client/createClient";
 import { useClient, useMe } from "../../client/hooks/useClient";
@@ -16,10 +16,7 @@ export function useAccounts(): UseQueryResult<Account[]> {
   const { api } = useClient();
   return useQuery({
     queryKey: ["accounts"],
-    async queryFn() {
-      const pages = await fetchAllPages((cursor) => api.get("/accounts", { query: { cursor } }));
-      return pages.flatMap((page) => page.results);
-    },
+    queryFn: () => fetchAllResults((cursor) => api.get("/accounts", { query: { cursor } })),
     meta: { refetchOn: ["account:update"], isPersisted: true },
   });
 }
@@ -38,13 +35,12 @@ export function useMembers(accountId: string): UseQueryResult<Member[]> {
   return useQuery({
     queryKey: ["accounts", accountId, "members"],
     async queryFn() {
-      const pages = await fetchAllPages((cursor) =>
+      const members = await fetchAllResults((cursor) =>
         api.get("/accounts/{accountId}/members", {
           path: { accountId },
           query: { cursor, limit: PAGE_SIZE },
         }),
       );
-      const members = pages.flatMap((page) => page.results);
       users.merge(members);
       return members.sort(
         (a, b) =>
@@ -61,15 +57,13 @@ export function useTeams(accountId: string): UseQueryResult<Team[]> {
   return useQuery({
     queryKey: ["accounts", accountId, "teams"],
     async queryFn() {
-      const pages = await fetchAllPages((cursor) =>
+      const teams = await fetchAllResults((cursor) =>
         api.get("/accounts/{accountId}/teams", {
           path: { accountId },
           query: { cursor, limit: PAGE_SIZE },
         }),
       );
-      return pages
-        .flatMap((page) => page.results)
-        .sort((a, b) => compareAlphabetically(a.name, b.name));
+      return teams.sort((a, b) => compareAlphabetically(a.name, b.name));
     },
     meta: { refetchOn: ["account:update"], isPersisted: true },
   });

@@ -42,7 +42,10 @@ export function EmailScreen({ navigation, route }: SignInScreenProps<"Email">) {
         autoCorrect={false}
         autoFocus
         returnKeyType="send"
-        onSubmitEditing={() => requestCode()}
+        onSubmitEditing={() => {
+          // A second request would invalidate the first code.
+          if (!form.formState.isSubmitting) void requestCode();
+        }}
       />
       <Button label="Send code" isLoading={form.formState.isSubmitting} onPress={requestCode} />
     </SignInStep>

@@ -1,5 +1,6 @@
 import type { Client } from "../../client/createClient";
 import type { Services } from "../../platform/services";
+import { clearClaims } from "../notifications/pushes";
 import { clearCredentials } from "./credentialsStore";
 
 /** Removes everything that came from the server, and returns to Sign-in. Unsent work stays. */
@@ -10,5 +11,6 @@ export async function endSignIn(client: Client, { downloads, push }: Services) {
     client.cacheStorage.clear(),
     downloads.clearAllCaches(),
     push.unregister(),
+    clearClaims(),
   ]);
 }

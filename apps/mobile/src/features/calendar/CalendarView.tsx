@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useMemo, useState } from "react";
 
-import { fetchAllPages, type Api } from "../../api/http";
+import { fetchAllResults, type Api } from "../../api/http";
 import { useIsOffline } from "../../client/hooks/useClient";
 import { useContentQuery, useItems } from "../../client/hooks/useContent";
 import { usePermissions } from "../../client/hooks/useSession";
@@ -13,14 +13,14 @@ const EVENT_PAGE_SIZE = 1000;
 
 async function fetchRange(api: Api, sessionId: string, range: CalendarRange): Promise<ItemLists> {
   const path = { sessionId };
-  const [eventPages, taskPages] = await Promise.all([
-    fetchAllPages((cursor) =>
+  const [events, tasks] = await Promise.all([
+    fetchAllResults((cursor) =>
       api.get("/sessions/{sessionId}/events", {
         path,
         query: { endsAfter: range.from, startsBefore: range.to, limit: EVENT_PAGE_SIZE, cursor },
       }),
     ),
-    fetchAllPages((cursor) =>
+    fetchAllResults((cursor) =>
       api.get("/sessions/{sessionId}/tasks", {
         path,
         // The range already covers the days' calendar dates, which are stored in UTC.
@@ -28,10 +28,7 @@ async function fetchRange(api: Api, sessionId: string, range: CalendarRange): Pr
       }),
     ),
   ]);
-  return {
-    events: eventPages.flatMap((page) => page.results),
-    tasks: taskPages.flatMap((page) => page.results),
-  };
+  return { events, tasks };
 }
 
 /** The session's events and due tasks. */

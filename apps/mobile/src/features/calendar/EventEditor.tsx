@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { randomUUID } from "expo-crypto";
 import { useState } from "react";
 import { useForm } from "react-hook-form";
@@ -13,10 +12,10 @@ import { spacing } from "../../theme/tokens";
 import { FormScreen } from "../../ui/FormScreen";
 import { FormTextField } from "../../ui/FormTextField";
 import { Text } from "../../ui/Text";
-import { useUnsavedChangesGuard } from "../../ui/useUnsavedChangesGuard";
 import { ItemMenuButton } from "../common/ItemMenuButton";
 import { OfflineBanner } from "../common/OfflineBanner";
 import { showFormError } from "../common/showError";
+import { useEditorExit } from "../common/useEditorExit";
 import {
   getChangedFields,
   getEndError,
@@ -36,7 +35,6 @@ interface EventEditorProps {
 }
 
 export function EventEditor({ sessionId, event, savedValues }: EventEditorProps) {
-  const navigation = useNavigation();
   const { api, content } = useClient();
   const { canEdit } = usePermissions(sessionId);
   const sessionName = useSessionValue(sessionId, (session) => session?.name);
@@ -50,12 +48,7 @@ export function EventEditor({ sessionId, event, savedValues }: EventEditorProps)
   const { errors, isSubmitting } = form.formState;
   const values = form.watch();
   const hasChanges = Object.keys(getChangedFields(savedValues, values)).length > 0;
-  const { allowLeaving } = useUnsavedChangesGuard(hasChanges);
-
-  function closeEditor() {
-    allowLeaving();
-    navigation.goBack();
-  }
+  const closeEditor = useEditorExit(hasChanges);
 
   function changeSchedule({ startAt, endAt, allDay }: Schedule) {
     form.setValue("startAt", startAt, { shouldDirty: true });

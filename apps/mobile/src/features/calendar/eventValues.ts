@@ -9,6 +9,7 @@ import { subMinutes } from "date-fns/subMinutes";
 
 import type { CalendarEvent } from "../../api/types";
 import { parseCalendarDate, serializeApiDate } from "../../lib/calendarDate";
+import { pickChangedFields } from "../../lib/changedFields";
 
 const DEFAULT_START_TIME = { hours: 9, minutes: 0, seconds: 0, milliseconds: 0 };
 
@@ -65,9 +66,7 @@ export function getChangedFields(
   savedValues: EventValues,
   values: EventValues,
 ): Partial<EventFields> {
-  const savedFields: Record<string, unknown> = serializeEvent(savedValues);
-  const entries = Object.entries(serializeEvent(values));
-  return Object.fromEntries(entries.filter(([name, value]) => value !== savedFields[name]));
+  return pickChangedFields(serializeEvent(savedValues), serializeEvent(values));
 }
 
 export function getEndError({ startAt, endAt, allDay }: Schedule): string | undefined {

@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { randomUUID } from "expo-crypto";
 import { useState } from "react";
 import { useForm } from "react-hook-form";
@@ -17,10 +16,10 @@ import { FormTextField } from "../../ui/FormTextField";
 import { showToast } from "../../ui/overlays/showToast";
 import { ProgressBar } from "../../ui/ProgressBar";
 import { Text } from "../../ui/Text";
-import { useUnsavedChangesGuard } from "../../ui/useUnsavedChangesGuard";
 import { ItemMenuButton } from "../common/ItemMenuButton";
 import { OfflineBanner } from "../common/OfflineBanner";
 import { showFormError } from "../common/showError";
+import { useEditorExit } from "../common/useEditorExit";
 import {
   editRow,
   EMPTY_DRAFT,
@@ -43,7 +42,6 @@ interface ChecklistEditorProps {
 }
 
 export function ChecklistEditor({ sessionId, checklist }: ChecklistEditorProps) {
-  const navigation = useNavigation();
   const { api, content } = useClient();
   const { canEdit } = usePermissions(sessionId);
   const sessionName = useSessionValue(sessionId, (session) => session?.name);
@@ -67,12 +65,7 @@ export function ChecklistEditor({ sessionId, checklist }: ChecklistEditorProps) 
   const rowsError = getRowsError(filledRows);
   const progress = getProgress(filledRows);
   const hasChanges = Object.keys(getChanges(saved, title, draft)).length > 0;
-  const { allowLeaving } = useUnsavedChangesGuard(hasChanges);
-
-  function closeEditor() {
-    allowLeaving();
-    navigation.goBack();
-  }
+  const closeEditor = useEditorExit(hasChanges);
 
   function changeDone(row: Row, done: boolean) {
     if (items.some(({ id }) => id === row.id)) tickItem(row.id, done);

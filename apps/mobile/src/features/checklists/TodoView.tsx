@@ -5,7 +5,7 @@ import Plus from "lucide-react-native/icons/plus";
 import { useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { fetchAllPages, type Api } from "../../api/http";
+import { fetchAllResults, type Api } from "../../api/http";
 import type { Checklist } from "../../api/types";
 import { useIsOffline } from "../../client/hooks/useClient";
 import { useContentQuery, useItems } from "../../client/hooks/useContent";
@@ -24,13 +24,13 @@ const MAX_ITEM_COUNT = 8;
 const PAGE_SIZE = 200;
 
 async function fetchChecklists(api: Api, sessionId: string) {
-  const pages = await fetchAllPages((cursor) =>
+  const checklists = await fetchAllResults((cursor) =>
     api.get("/sessions/{sessionId}/checklists", {
       path: { sessionId },
       query: { limit: PAGE_SIZE, cursor },
     }),
   );
-  return { checklists: pages.flatMap((page) => page.results) };
+  return { checklists };
 }
 
 function formatSummary(checklists: Checklist[]): string {

@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import FolderInput from "lucide-react-native/icons/folder-input";
 import Link from "lucide-react-native/icons/link";
 import MessageSquare from "lucide-react-native/icons/message-square";
@@ -16,6 +15,7 @@ import { confirmAction } from "../../ui/overlays/confirmAction";
 import { promptText } from "../../ui/overlays/promptText";
 import { showActionSheet } from "../../ui/overlays/showActionSheet";
 import { showToast } from "../../ui/overlays/showToast";
+import { useOpenMessage } from "../chat/useOpenMessage";
 import { copyLink } from "../common/sessionLinks";
 import { showError } from "../common/showError";
 import { pickFolder } from "./browser/pickFolder";
@@ -25,7 +25,7 @@ import { useShareFile } from "./useShareFile";
 export function useFileActions(sessionId: string) {
   const client = useClient();
   const { api, content, serverUrl } = client;
-  const navigation = useNavigation();
+  const showInChat = useOpenMessage(sessionId);
   const { canEdit } = usePermissions(sessionId);
   const hasFolders = useSessionValue(sessionId, (session) => session?.type === "full");
   const isOffline = useIsOffline();
@@ -63,10 +63,6 @@ export function useFileActions(sessionId: string) {
     });
     if (!isConfirmed) return;
     content.removeItem(await api.delete("/files/{fileId}", { path: { fileId: file.id } }));
-  }
-
-  function showInChat(messageId: string) {
-    navigation.navigate("Session", { sessionId, view: "chat", messageId }, { pop: true });
   }
 
   function showFileActions(file: FileItem) {

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { keepPreviousData, skipToken, useQuery } from "@tanstack/react-query";
 import { useMemo, useState } from "react";
 
-import { fetchAllPages, type Api } from "../../api/http";
+import { fetchAllResults, type Api } from "../../api/http";
 import type { CalendarEvent } from "../../api/types";
 import { useClient, useIsOffline } from "../../client/hooks/useClient";
 import { getOverviewKey } from "../../client/queries";
@@ -20,18 +20,15 @@ const RANGE_CACHE_MS = 24 * 60 * 60 * 1000;
 const NO_EVENTS: CalendarEvent[] = [];
 
 async function fetchRange(api: Api, { from, to }: CalendarRange) {
-  const [eventPages, taskPages] = await Promise.all([
-    fetchAllPages((cursor) =>
+  const [events, tasks] = await Promise.all([
+    fetchAllResults((cursor) =>
       api.get("/me/calendar/events", { query: { endsAfter: from, startsBefore: to, cursor } }),
     ),
-    fetchAllPages((cursor) =>
+    fetchAllResults((cursor) =>
       api.get("/me/calendar/tasks", { query: { dueFrom: from, dueTo: to, cursor } }),
     ),
   ]);
-  return {
-    events: eventPages.flatMap((page) => page.results),
-    tasks: taskPages.flatMap((page) => page.results),
-  };
+  return { events, tasks };
 }
 
 /** The user's events and due tasks across sessions. */

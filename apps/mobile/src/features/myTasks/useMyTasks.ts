@@ -1,6 +1,6 @@
 import { useQuery } from "@tanstack/react-query";
 
-import { fetchAllPages } from "../../api/http";
+import { fetchAllResults } from "../../api/http";
 import type { Task } from "../../api/types";
 import type { Client } from "../../client/createClient";
 import { useClient } from "../../client/hooks/useClient";
@@ -13,10 +13,7 @@ export function useMyTasks() {
   const { api } = useClient();
   return useQuery({
     queryKey: MY_TASKS_KEY,
-    async queryFn(): Promise<Task[]> {
-      const pages = await fetchAllPages((cursor) => api.get("/me/tasks", { query: { cursor } }));
-      return pages.flatMap((page) => page.results);
-    },
+    queryFn: () => fetchAllResults((cursor) => api.get("/me/tasks", { query: { cursor } })),
     // Archiving a session or changing its access sends only session:update.
     meta: { refetchOn: ["task:update", "task:delete", "session:update"], isPersisted: true },
   });

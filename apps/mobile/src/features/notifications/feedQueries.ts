@@ -1,4 +1,4 @@
-import { useInfiniteQuery, useMutation, useQuery } from "@tanstack/react-query";
+import { useInfiniteQuery, useMutation, useQuery, type QueryClient } from "@tanstack/react-query";
 
 import type { Api } from "../../api/http";
 import { useClient } from "../../client/hooks/useClient";
@@ -43,6 +43,10 @@ export function useFeed(filter: FeedFilter) {
   });
 }
 
+export function refetchFeed(queryClient: QueryClient): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: FEED_KEY });
+}
+
 /** Marks one notification read, or every notification for "all". */
 export function useMarkRead() {
   const { api, queryClient } = useClient();
@@ -51,6 +55,6 @@ export function useMarkRead() {
       target === "all"
         ? api.post("/notifications/read")
         : api.post("/notifications/{notificationId}/read", { path: target }),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: FEED_KEY }),
+    onSuccess: () => refetchFeed(queryClient),
   });
 }

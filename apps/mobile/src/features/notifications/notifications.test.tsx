@@ -79,6 +79,16 @@ describe("push delivery", () => {
     expect(push.register).toHaveBeenCalledTimes(expectedCount);
   });
 
+  test("a push that the poll presented updates the badge", async () => {
+    const { server, push } = await renderPushDelivery();
+    server.onGet("/notifications").reply(200, buildFeedPage([buildFeedEntry()]));
+    const [handleReceive] = push.onReceive.mock.lastCall;
+
+    await act(async () => handleReceive({ id: buildFeedEntry().id }));
+
+    await waitFor(() => expect(push.setBadgeCount).toHaveBeenLastCalledWith(1));
+  });
+
   test("losing a session dismisses the presented pushes", async () => {
     const { socket, push } = await renderPushDelivery({ entries: [buildFeedEntry()] });
 

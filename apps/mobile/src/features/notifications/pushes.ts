@@ -33,6 +33,12 @@ export function claimEntries(entries: FeedEntry[]): Promise<FeedEntry[]> {
   return claim;
 }
 
+/** Runs after the claims in progress, which would write their ids again. */
+export async function clearClaims() {
+  await lastClaim;
+  await AsyncStorage.removeItem(STORAGE_KEY);
+}
+
 export function presentEntry(push: PushGateway, serverUrl: string, entry: FeedEntry) {
   return push.present({
     id: entry.id,

@@ -5,7 +5,7 @@ import { AppState } from "react-native";
 import type { Notification } from "../../api/types";
 import { useClient } from "../../client/hooks/useClient";
 import { useServices } from "../../platform/services";
-import { fetchLatestPage, useLatestPage } from "./feedQueries";
+import { fetchLatestPage, refetchFeed, useLatestPage } from "./feedQueries";
 import { claimEntries, presentEntry } from "./pushes";
 import { usePushPermission } from "./usePushPermission";
 
@@ -23,7 +23,7 @@ function isShownInChat(
 
 /** Presents a push for each notification that arrives while the app runs. */
 export function usePushDelivery(): void {
-  const { api, socket, serverUrl, signal, onSessionRemoved } = useClient();
+  const { api, queryClient, socket, serverUrl, signal, onSessionRemoved } = useClient();
   const { push } = useServices();
   const navigation = use(NavigationContainerRefContext);
   const { permission } = usePushPermission();
@@ -34,6 +34,7 @@ export function usePushDelivery(): void {
   // A direct request, because Android pauses the timers behind queries in the background.
   async function deliverPush(notificationId: string) {
     const page = await fetchLatestPage(api);
+    if (signal.aborted) return;
     const [entry] = await claimEntries(page.results.filter(({ id }) => id === notificationId));
     if (signal.aborted) return;
     await Promise.all([
@@ -56,6 +57,9 @@ export function usePushDelivery(): void {
     socket.on("notification:new", listener);
     return () => void socket.off("notification:new", listener);
   }, [socket]);
+
+  // The poll presents pushes without a socket event, so nothing else would update the feed.
+  useEffect(() => push.onReceive(() => void refetchFeed(queryClient)), [push, queryClient]);
 
   // What the tab badge has shown needs no push from a later poll.
   useEffect(() => {

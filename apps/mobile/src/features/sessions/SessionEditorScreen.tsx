@@ -14,7 +14,7 @@ import { useUnsavedChangesGuard } from "../../ui/useUnsavedChangesGuard";
 import { OfflineBanner } from "../common/OfflineBanner";
 import { showFormError } from "../common/showError";
 import { LabelPicker } from "./LabelPicker";
-import { confirmConversion, updateSession } from "./sessionActions";
+import { confirmConversion, createSession, updateSession } from "./sessionActions";
 import { SESSION_TYPES } from "./sessionFields";
 import {
   getChangedValues,
@@ -52,15 +52,14 @@ export function SessionEditorScreen({
     if (session && changes.type === "chat" && !(await confirmConversion("chat"))) return;
     try {
       if (session) await updateSession(client, sessionId, changes);
-      else
-        client.sessions.merge(
-          await client.api.post("/sessions", { body: { id: sessionId, ...values } }),
-        );
+      else await createSession(client, sessionId, values);
     } catch (error) {
       showFormError(error, form, ["name", "type", "description", "labelIds"]);
       return;
     }
     allowLeaving();
+    // The user may have left during the request.
+    if (!navigation.isFocused()) return;
     // Returns to the session's screen, or replaces the editor with it if it is not open.
     navigation.dispatch(StackActions.popTo("Session", { sessionId }, { merge: true }));
   }

@@ -12,6 +12,7 @@ import { Screen } from "../../ui/Screen";
 import { useNow } from "../../ui/useNow";
 import { OfflineBanner } from "../common/OfflineBanner";
 import { QuickActions } from "../myTasks/QuickActions";
+import { PushPermissionCard } from "../notifications/PushPermissionCard";
 import { SessionFilterBar } from "./SessionFilterBar";
 import { hasFieldFilter, selectSessionIds, type SessionFilters } from "./sessionFilters";
 import { SessionListHeader } from "./SessionListHeader";
@@ -30,6 +31,10 @@ export function SessionListScreen() {
     useShallow((state) => selectSessionIds(Object.values(state.sessions), filters)),
   );
   const isLoaded = useStore(sessions.store, (state) => state.isLoaded);
+  // Pushes first matter once another person can mention the user or assign them a task.
+  const hasSharedSession = useStore(sessions.store, (state) =>
+    Object.values(state.sessions).some(({ peopleCount }) => peopleCount > 1),
+  );
   // That empty state has its own create button, which the floating one would cover.
   const hasCreatePrompt =
     isLoaded && sessionIds.length === 0 && !filters.isArchived && !hasFieldFilter(filters);
@@ -61,6 +66,7 @@ export function SessionListScreen() {
         ListHeaderComponent={
           <>
             <QuickActions />
+            {hasSharedSession && <PushPermissionCard />}
             <SessionFilterBar filters={filters} onChange={setFilters} />
           </>
         }

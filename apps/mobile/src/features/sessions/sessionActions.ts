@@ -4,6 +4,7 @@ import { confirmAction } from "../../ui/overlays/confirmAction";
 import { showToast } from "../../ui/overlays/showToast";
 import { showError } from "../common/showError";
 import type { SessionType } from "./sessionFields";
+import { getChangedValues, getInitialValues, type SessionValues } from "./sessionForm";
 
 export type SessionChanges = Schemas["PatchedSessionEditRequest"];
 
@@ -20,6 +21,14 @@ const CONVERSION_PROMPTS = {
     isDestructive: true,
   },
 };
+
+export async function createSession(client: Client, id: string, values: SessionValues) {
+  const session = await client.api.post("/sessions", { body: { id, ...values } });
+  client.sessions.merge(session);
+  // A repeated create returns the first attempt's session, which lacks the edits made since.
+  const changes = getChangedValues(getInitialValues(session), values);
+  if (Object.keys(changes).length > 0) await updateSession(client, id, changes);
+}
 
 export async function updateSession(
   { api, sessions }: Client,

@@ -3,7 +3,9 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { createTestClient } from "../../../test/createTestClient";
 import { buildMessage, buildSession, SESSION_ID } from "../../../test/factories";
 import { renderInScreen } from "../../../test/renderApp";
+import { createSession } from "./sessionActions";
 import { SessionEditorScreen } from "./SessionEditorScreen";
+import { getInitialValues } from "./sessionForm";
 import { SessionHeader } from "./SessionHeader";
 import { SessionListScreen } from "./SessionListScreen";
 import * as sessionTags from "./SessionTags";
@@ -36,6 +38,18 @@ describe("Session List", () => {
     await renderWithSessions(<SessionListScreen />, [buildSession({ unreadCount: 100 })]);
 
     expect(screen.getByText("99+")).toBeOnTheScreen();
+  });
+
+  test.each([
+    [1, 0],
+    [2, 1],
+  ])("a session of %d people shows %d push prompts", async (peopleCount, expectedCount) => {
+    const { client } = await createTestClient({ sessions: [buildSession({ peopleCount })] });
+    client.queryClient.setQueryData(["pushPermission"], "undetermined");
+
+    await renderInScreen(<SessionListScreen />, { client });
+
+    expect(screen.queryAllByLabelText("Turn on push notifications")).toHaveLength(expectedCount);
   });
 
   test("a draft replaces the preview", async () => {
@@ -98,4 +112,16 @@ describe("session editor", () => {
     expect(await screen.findByText(/Can't reach the server/)).toBeOnTheScreen();
     expect(screen.getByLabelText("Name")).toHaveDisplayValue("Q3 Launch");
   });
+});
+
+test("a create that is repeated after a timeout saves the name typed since", async () => {
+  const { client, server } = await createTestClient();
+  server.onPost("/sessions").reply(200, buildSession({ name: "First attempt" }));
+  server
+    .onPatch(`/sessions/${SESSION_ID}`)
+    .reply(200, buildSession({ name: "Second", revision: 9 }));
+
+  await createSession(client, SESSION_ID, getInitialValues(buildSession({ name: "Second" })));
+
+  expect(client.sessions.get(SESSION_ID).name).toBe("Second");
 });

@@ -1,6 +1,6 @@
 import { useMemo } from "react";
 
-import { fetchAllPages } from "../../api/http";
+import { fetchAllResults } from "../../api/http";
 import type { Section } from "../../api/types";
 import { useIsOffline } from "../../client/hooks/useClient";
 import { useContentQuery, useItems } from "../../client/hooks/useContent";
@@ -12,10 +12,10 @@ export function useTasksQuery(sessionId: string) {
     sessionId,
     key: ["tasks", "all"],
     async load(api) {
-      const pages = await fetchAllPages((cursor) =>
+      const tasks = await fetchAllResults((cursor) =>
         api.get("/sessions/{sessionId}/tasks", { path: { sessionId }, query: { cursor } }),
       );
-      return { tasks: pages.flatMap((page) => page.results) };
+      return { tasks };
     },
   });
 }

@@ -8,8 +8,7 @@ import { Text } from "../../../ui/Text";
 import { Touchable } from "../../../ui/Touchable";
 import { formatPersonName } from "../../common/personOptions";
 import { UserAvatar } from "../../common/UserAvatar";
-
-const LEVEL_LABELS = { read: "Read", comment: "Comment", edit: "Edit", owner: "Owner" } as const;
+import { LEVELS } from "../../sharing/levels";
 
 interface MentionSuggestionsProps {
   people: Person[];
@@ -39,7 +38,7 @@ export function MentionSuggestions({ people, onPick }: MentionSuggestionsProps) 
             {formatPersonName(person, userId)}
           </Text>
           <Text variant="secondary" color="muted">
-            {LEVEL_LABELS[person.level]}
+            {LEVELS[person.level].label}
           </Text>
         </Touchable>
       )}

@@ -1,18 +1,24 @@
-import { fetchAllPages, type Api } from "../../../api/http";
+import { fetchAllResults, type Api } from "../../../api/http";
 import type { FileItem, Folder } from "../../../api/types";
 
-const limit = 1000;
+const PAGE_SIZE = 1000;
 
 export async function fetchFolders(api: Api, sessionId: string): Promise<{ folders: Folder[] }> {
-  const pages = await fetchAllPages((cursor) =>
-    api.get("/sessions/{sessionId}/folders", { path: { sessionId }, query: { limit, cursor } }),
+  const folders = await fetchAllResults((cursor) =>
+    api.get("/sessions/{sessionId}/folders", {
+      path: { sessionId },
+      query: { limit: PAGE_SIZE, cursor },
+    }),
   );
-  return { folders: pages.flatMap((page) => page.results) };
+  return { folders };
 }
 
 export async function fetchFiles(api: Api, sessionId: string): Promise<{ files: FileItem[] }> {
-  const pages = await fetchAllPages((cursor) =>
-    api.get("/sessions/{sessionId}/files", { path: { sessionId }, query: { limit, cursor } }),
+  const files = await fetchAllResults((cursor) =>
+    api.get("/sessions/{sessionId}/files", {
+      path: { sessionId },
+      query: { limit: PAGE_SIZE, cursor },
+    }),
   );
-  return { files: pages.flatMap((page) => page.results) };
+  return { files };
 }

@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { useRef } from "react";
 import { useWatch } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
@@ -11,11 +10,11 @@ import { usePermissions, useSessionValue } from "../../../client/hooks/useSessio
 import { spacing } from "../../../theme/tokens";
 import { FormScreen } from "../../../ui/FormScreen";
 import { FormTextField } from "../../../ui/FormTextField";
-import { useUnsavedChangesGuard } from "../../../ui/useUnsavedChangesGuard";
 import { Discussion } from "../../chat/Discussion";
 import { DiscussionComposer } from "../../chat/DiscussionComposer";
 import { ItemMenuButton } from "../../common/ItemMenuButton";
 import { OfflineBanner } from "../../common/OfflineBanner";
+import { useEditorExit } from "../../common/useEditorExit";
 import { useCanEditTasks } from "../useTaskContent";
 import { ApprovalPanel } from "./ApprovalPanel";
 import { SourceMessageField } from "./SourceMessageField";
@@ -31,27 +30,20 @@ interface TaskEditorProps {
 
 export function TaskEditor(props: TaskEditorProps) {
   const { sessionId, task, initialValues } = props;
-  const navigation = useNavigation();
   const { api, content, userId } = useClient();
   const sessionName = useSessionValue(sessionId, (session) => session?.name);
   const { isOwner } = usePermissions(sessionId);
   const canEdit = useCanEditTasks(sessionId);
   const { form, saveTask, isSaving, isDirty } = useTaskForm(props);
-  const { allowLeaving } = useUnsavedChangesGuard(isDirty);
+  const closeEditor = useEditorExit(isDirty);
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const { control } = form;
   const hasDescription = useWatch({ control, name: "description", compute: Boolean });
   const fieldProps = { sessionId, control, isDisabled: !canEdit };
   const isApprovalLocked = task?.needsApproval === true && task.approverId !== userId && !isOwner;
 
-  function closeScreen() {
-    allowLeaving();
-    // The user may have left while the request was in flight.
-    if (navigation.isFocused()) navigation.goBack();
-  }
-
   async function saveAndClose() {
-    if (await saveTask()) closeScreen();
+    if (await saveTask()) closeEditor();
   }
 
   function showSentReply() {
@@ -61,7 +53,7 @@ export function TaskEditor(props: TaskEditorProps) {
 
   async function deleteTask(taskId: string) {
     const deletion = await api.delete("/tasks/{taskId}", { path: { taskId } });
-    closeScreen();
+    closeEditor();
     content.removeItem(deletion);
   }
 

@@ -1,6 +1,7 @@
 /** Converts between a task and the values of its form. */
 import type { Task } from "../../../api/types";
 import { getDayKey } from "../../../lib/calendarDate";
+import { pickChangedFields } from "../../../lib/changedFields";
 import { DEFAULT_ITEM_COLOR } from "../../../theme/palettes";
 import type { DueFields } from "../dueDate";
 import type { TaskChanges } from "../useUpdateTask";
@@ -67,12 +68,8 @@ export function toRequestFields(values: TaskFormValues) {
 
 /** The request fields that differ from `savedValues`. The two due fields are sent together. */
 export function getChanges(savedValues: TaskFormValues, values: TaskFormValues): TaskChanges {
-  const savedFields: Record<string, unknown> = toRequestFields(savedValues);
-  const changedEntries = Object.entries(toRequestFields(values)).filter(
-    ([name, value]) => value !== savedFields[name],
-  );
   return {
-    ...Object.fromEntries(changedEntries),
+    ...pickChangedFields(toRequestFields(savedValues), toRequestFields(values)),
     ...(values.dueAt !== savedValues.dueAt && toDueFields(values.dueAt)),
   };
 }

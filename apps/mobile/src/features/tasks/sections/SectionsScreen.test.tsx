@@ -1,0 +1,86 @@
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+
+import { createTestClient } from "../../../../test/createTestClient";
+import { buildItem, buildPage, buildSession, SESSION_ID } from "../../../../test/factories";
+import { renderInScreen } from "../../../../test/renderApp";
+import { SectionsScreen } from "./SectionsScreen";
+
+const SECTIONS_PATH = `/sessions/${SESSION_ID}/sections`;
+const design = buildItem({ name: "Design", order: 0, revision: 1 });
+const legal = buildItem({ name: "Legal", order: 1, revision: 1 });
+
+async function renderSections(level = "edit") {
+  const testClient = await createTestClient({ sessions: [buildSession({ level })] });
+  testClient.server.onGet(SECTIONS_PATH).reply(200, buildPage([design, legal]));
+  await renderInScreen(
+    <SectionsScreen route={{ params: { sessionId: SESSION_ID } }} />,
+    testClient,
+  );
+  await screen.findByText("Design");
+  return testClient;
+}
+
+async function pressButton(name) {
+  const button = await screen.findByRole("button", { name });
+  await act(async () => fireEvent.press(button));
+}
+
+async function submitName(name) {
+  fireEvent.changeText(await screen.findByLabelText("Name"), name);
+  await act(async () => fireEvent(screen.getByLabelText("Name"), "submitEditing"));
+}
+
+function listNames() {
+  return screen.queryAllByText(/^(Design|Legal|Press)$/).map(({ props }) => props.children);
+}
+
+test("a new section is listed last", async () => {
+  const { server } = await renderSections();
+  server.onPost(SECTIONS_PATH).reply(201, buildItem({ name: "Press", order: 2 }));
+
+  await pressButton("New section");
+  await submitName("Press");
+
+  await waitFor(() => expect(listNames()).toEqual(["Design", "Legal", "Press"]));
+});
+
+test("a renamed section keeps its position", async () => {
+  const { server } = await renderSections();
+  server
+    .onPatch(`/sections/${design.id}`, { name: "Press" })
+    .reply(200, { ...design, name: "Press", revision: 2 });
+
+  await pressButton("Rename Design");
+  await submitName("Press");
+
+  await waitFor(() => expect(listNames()).toEqual(["Press", "Legal"]));
+});
+
+test("a move shows before the server answers", async () => {
+  const { server } = await renderSections();
+  server.onPatch(`/sections/${design.id}`).reply(() => new Promise(() => {}));
+
+  fireEvent(screen.getByRole("button", { name: "Reorder Design" }), "accessibilityAction", {
+    nativeEvent: { actionName: "moveDown" },
+  });
+
+  await waitFor(() => expect(listNames()).toEqual(["Legal", "Design"]));
+});
+
+test("a confirmed deletion removes the section", async () => {
+  const { server } = await renderSections();
+  server
+    .onDelete(`/sections/${design.id}`)
+    .reply(200, { id: design.id, sessionId: SESSION_ID, revision: 2 });
+
+  await pressButton("Delete Design");
+  await pressButton("Delete section");
+
+  await waitFor(() => expect(listNames()).toEqual(["Legal"]));
+});
+
+test("below Edit there are no controls", async () => {
+  await renderSections("comment");
+
+  expect(screen.queryAllByRole("button", { name: /^(New|Rename|Delete|Reorder)/ })).toEqual([]);
+});
