@@ -43,7 +43,6 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
       getFileUri: jest.fn(async (id) => `file:///uploads/${id}`),
       sendFile: jest.fn().mockRejectedValue(new Error("The test set no result for sendFile")),
       removeFile: mockAsyncCommand(),
-      removeAllFiles: mockAsyncCommand(),
     },
     downloads: {
       downloadFile: jest.fn(async ({ name, mime }) => buildLocalFile({ name, mime })),

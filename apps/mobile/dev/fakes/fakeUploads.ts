@@ -58,5 +58,4 @@ export const fakeUploads: Uploads = {
   },
   sendFile,
   removeFile: (id) => runStoreRequest((store) => store.delete(id)),
-  removeAllFiles: () => runStoreRequest((store) => store.clear()),
 };

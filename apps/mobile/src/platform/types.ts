@@ -106,7 +106,6 @@ export interface Uploads {
   /** Resolves for any HTTP status. Rejects on a network error, a missing file or an abort. */
   sendFile: (request: UploadRequest) => Promise<UploadResponse>;
   removeFile: (id: string) => Promise<void>;
-  removeAllFiles: () => Promise<void>;
 }
 
 export interface SessionScope {

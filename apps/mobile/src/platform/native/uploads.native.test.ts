@@ -23,7 +23,7 @@ function mockUpload(result = { status: 201, body: "{}" }) {
 
 afterEach(async () => {
   jest.restoreAllMocks();
-  await uploads.removeAllFiles();
+  await Promise.all(["upload-1", "upload-2"].map(uploads.removeFile));
 });
 
 test("a saved file outlives the picker's copy", async () => {

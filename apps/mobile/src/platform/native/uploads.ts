@@ -4,8 +4,8 @@ import type { LocalFile, UploadRequest, UploadResponse, Uploads } from "../types
 import { deleteIfExists, resolveFile } from "./fileSystem";
 
 // The system may purge the cache directory, where pickers put their files, at any time.
-function getUploadDirectory(...segments: string[]): Directory {
-  return new Directory(Paths.document, "uploads", ...segments);
+function getUploadDirectory(id: string): Directory {
+  return new Directory(Paths.document, "uploads", id);
 }
 
 function findFile(id: string): File | undefined {
@@ -46,5 +46,4 @@ export const uploads: Uploads = {
   sendFile,
   getFileUri: async (id) => findFile(id)?.uri ?? null,
   removeFile: async (id) => deleteIfExists(getUploadDirectory(id)),
-  removeAllFiles: async () => deleteIfExists(getUploadDirectory()),
 };
