@@ -113,7 +113,13 @@ export function ProfileScreen() {
             <Text variant="title" numberOfLines={3}>
               {me.displayName}
             </Text>
-            <Text selectable variant="secondary" color="muted">
+            <Text
+              selectable
+              variant="secondary"
+              color="muted"
+              numberOfLines={1}
+              ellipsizeMode="middle"
+            >
               {me.email}
             </Text>
           </View>

@@ -30,26 +30,34 @@ export function TaskSummary({ task, hasStatus = false, titleStyle }: TaskSummary
         {task.title}
       </Text>
       <View style={styles.details}>
-        <View style={styles.tags}>
-          {hasStatus && <StatusTag status={task.status} />}
-          {task.needsApproval && !isCompleted && <ApprovalTag approval={task.approval} />}
-          <PriorityTag priority={task.priority} />
-          {task.dueAt !== null && <DueTag task={task} />}
-          {task.replyCount > 0 && (
-            <Tag
-              icon={MessageSquare}
-              label={String(task.replyCount)}
-              accessibilityLabel={pluralize(task.replyCount, "reply", "replies")}
-            />
-          )}
-        </View>
-        {task.assigneeId !== null && <UserAvatar userId={task.assigneeId} size={22} isLabeled />}
+        {hasStatus && <StatusTag status={task.status} />}
+        {task.needsApproval && !isCompleted && <ApprovalTag approval={task.approval} />}
+        <PriorityTag priority={task.priority} />
+        {task.dueAt !== null && <DueTag task={task} />}
+        {task.replyCount > 0 && (
+          <Tag
+            icon={MessageSquare}
+            label={String(task.replyCount)}
+            accessibilityLabel={pluralize(task.replyCount, "reply", "replies")}
+          />
+        )}
+        {task.assigneeId !== null && (
+          <View style={styles.assignee}>
+            <UserAvatar userId={task.assigneeId} size={22} isLabeled />
+          </View>
+        )}
       </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  details: { minHeight: 22, flexDirection: "row", alignItems: "flex-end", gap: spacing.sm },
-  tags: { flex: 1, flexDirection: "row", flexWrap: "wrap", gap: spacing.xs, paddingBottom: 1 },
+  details: {
+    minHeight: 22,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    gap: spacing.xs,
+  },
+  assignee: { marginLeft: "auto" },
 });
