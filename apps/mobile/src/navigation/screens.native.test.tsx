@@ -23,6 +23,14 @@ import { RootStack } from "./RootStack";
 import { SignedInApp } from "./SignedInApp";
 import { SignedOutApp } from "./SignedOutApp";
 
+// jest-expo has no mock of the library's Android modules.
+jest.mock("expo-notifications", () => ({
+  dismissAllNotificationsAsync: jest.fn(),
+  getPermissionsAsync: async () => ({ granted: false, canAskAgain: true }),
+  setBadgeCountAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
+}));
+
 const WAIT_OPTIONS = { timeout: 20_000 };
 
 /** `text` or `label` is on the screen only once it has rendered its data. */
