@@ -62,10 +62,13 @@ def assert_documented(operation_id, response):
 def test_every_response_to_a_valid_request_is_as_documented(subtests):
     scenario = create_scenario()
 
-    for operation_id in OPERATIONS:
+    # Deletions run last, because a rollback does not restore stored bytes.
+    for operation_id in sorted(OPERATIONS, key=lambda name: OPERATIONS[name].method == "DELETE"):
         with subtests.test(operation_id), roll_back_changes():
             client = create_permitted_client(scenario, operation_id)
-            assert_documented(operation_id, send_valid_request(client, scenario, operation_id))
+            response = send_valid_request(client, scenario, operation_id)
+            assert response.status_code == OPERATIONS[operation_id].success_status
+            assert_documented(operation_id, response)
 
 
 @pytest.mark.parametrize(
