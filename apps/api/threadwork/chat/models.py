@@ -11,6 +11,8 @@ from threadwork.core.models import SearchTextField, create_choice_constraint
 from threadwork.sessions.models import ItemKind, Session, SyncedItem
 
 MENTION_TOKEN = re.compile(r"<@([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})>")
+# Filtering on this lets PostgreSQL use the `message_with_mentions` index.
+HAS_MENTIONS = ~Q(mentions=[])
 
 
 class MessageKind(models.TextChoices):
@@ -61,6 +63,9 @@ class Message(SyncedItem):
                 name="message_pinned",
                 fields=["session", "pinned_at"],
                 condition=Q(pinned_at__isnull=False),
+            ),
+            models.Index(
+                name="message_with_mentions", fields=["session", "sequence"], condition=HAS_MENTIONS
             ),
             GinIndex(name="message_mentions", fields=["mentions"]),
         ]

@@ -20,11 +20,13 @@ from typing import Any, Generic, TypeVar
 from django.db import DEFAULT_DB_ALIAS, connection
 from django.db.models import Expression, Field, Model, QuerySet
 
+from threadwork.core.expressions import format_ids
+
 Row = TypeVar("Row", bound=Model)
 
 
 class Parameter(Expression):
-    """A value that is supplied when a compiled query runs. It reaches psycopg unconverted."""
+    """A value that is supplied when a compiled query runs: a scalar, or a list of UUIDs."""
 
     def __init__(self, name: str) -> None:
         super().__init__(output_field=Field())
@@ -43,7 +45,8 @@ class ValuesQuery:
     def __call__(self, **arguments: Any) -> list[tuple[Any, ...]]:
         sql, parameters = self._statement
         values = [
-            arguments[value.name] if isinstance(value, Parameter) else value for value in parameters
+            _adapt_argument(arguments[value.name]) if isinstance(value, Parameter) else value
+            for value in parameters
         ]
         with connection.cursor() as cursor:
             cursor.execute(sql, values)
@@ -94,6 +97,10 @@ def compile_values_query(build_queryset: Callable[..., QuerySet[Any, Any]]) -> V
 
 def compile_model_query(build_queryset: Callable[..., QuerySet[Row]]) -> ModelQuery[Row]:
     return ModelQuery(build_queryset)
+
+
+def _adapt_argument(argument: Any) -> Any:
+    return format_ids(argument) if isinstance(argument, list) else argument
 
 
 def _call_with_parameters(function: Callable[..., QuerySet[Row, Any]]) -> QuerySet[Row, Any]:

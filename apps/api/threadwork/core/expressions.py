@@ -11,6 +11,11 @@ class SubqueryCount(Subquery):
     output_field = IntegerField()
 
 
+def format_ids(ids: Iterable[UUID]) -> str:
+    """An array literal. psycopg takes several times longer to adapt a list."""
+    return "{" + ",".join([f"{row_id.int:032x}" for row_id in ids]) + "}"
+
+
 class IsAnyOf(Func):
     """Like `__in`, with the ids as one array, which is far cheaper to compile."""
 
@@ -19,6 +24,4 @@ class IsAnyOf(Func):
     output_field = BooleanField()
 
     def __init__(self, column: str, ids: Iterable[UUID] | Expression) -> None:
-        if not isinstance(ids, Expression):
-            ids = Value("{" + ",".join(row_id.hex for row_id in ids) + "}")
-        super().__init__(column, ids)
+        super().__init__(column, ids if isinstance(ids, Expression) else Value(format_ids(ids)))

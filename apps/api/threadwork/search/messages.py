@@ -18,6 +18,7 @@ from django.db.models.functions import StrIndex
 from django.db.models.lookups import GreaterThan
 
 from threadwork.chat.models import Message
+from threadwork.chat.selectors import load_messages
 from threadwork.core.pagination import Page, paginate
 
 NEWEST_FIRST = ["-created_at", "-id"]
@@ -40,6 +41,14 @@ def search_messages(
     *, text: str, scope: Q, period: Q, limit: int, cursor: str | None
 ) -> Page[Message]:
     """`text` is folded. `period` filters on `created_at`, and `scope` on any other column."""
+    page = _find_page(text, scope, period, limit, cursor)
+    quotes = load_messages({hit.reply_to_id for hit in page.results if hit.reply_to_id})
+    for hit in page.results:
+        hit.reply_to = quotes.get(hit.reply_to_id) if hit.reply_to_id else None
+    return page
+
+
+def _find_page(text: str, scope: Q, period: Q, limit: int, cursor: str | None) -> Page[Message]:
     messages = Message.objects.filter(scope, period)
     has_trigram = _TRIGRAM.search(text) is not None
     characters = [] if has_trigram else sorted(set(_COMMON_CHARACTERS.sub("", text)))

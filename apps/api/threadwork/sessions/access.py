@@ -38,8 +38,17 @@ def list_reachable_sessions(user: User) -> QuerySet[Session]:
 
 
 def list_reachable_session_ids(user: User) -> QuerySet[SessionAccess, UUID]:
-    """For `session__in=` filters, as a subquery or evaluated."""
+    """For `session__in=` filters, as a subquery."""
     return SessionAccess.objects.filter(user=user).values_list("session_id", flat=True)
+
+
+@compile_values_query
+def _select_reachable_ids(user_id: Any) -> QuerySet[SessionAccess, UUID]:
+    return list_reachable_session_ids(user_id)
+
+
+def load_reachable_session_ids(user: User) -> list[UUID]:
+    return [session_id for (session_id,) in _select_reachable_ids(user_id=user.id)]
 
 
 @compile_values_query

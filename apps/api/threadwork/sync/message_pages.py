@@ -9,7 +9,7 @@ from django.db.models import OuterRef, Q, QuerySet, Subquery
 from django.db.models.functions import JSONObject
 
 from threadwork.accounts.models import User
-from threadwork.chat.models import Message, MessageKind
+from threadwork.chat.models import HAS_MENTIONS, Message, MessageKind
 from threadwork.checklists.models import Checklist, ChecklistItem
 from threadwork.core.compiled_queries import compile_model_query
 from threadwork.core.errors import ApplicationError
@@ -90,7 +90,7 @@ def list_mentions(
     *, user: User, session_id: UUID, limit: int = 50, cursor: str | None = None
 ) -> MessagePage:
     session = get_session(user, session_id)
-    mentions = Message.objects.filter(session=session, mentions__contains=[user.id])
+    mentions = Message.objects.filter(HAS_MENTIONS, session=session, mentions__contains=[user.id])
     return _paginate_messages(mentions, limit, cursor)
 
 

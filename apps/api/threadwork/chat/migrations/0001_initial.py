@@ -98,6 +98,11 @@ class Migration(migrations.Migration):
                         fields=["session", "pinned_at"],
                         name="message_pinned",
                     ),
+                    models.Index(
+                        condition=models.Q(("mentions", []), _negated=True),
+                        fields=["session", "sequence"],
+                        name="message_with_mentions",
+                    ),
                     django.contrib.postgres.indexes.GinIndex(
                         fields=["mentions"], name="message_mentions"
                     ),

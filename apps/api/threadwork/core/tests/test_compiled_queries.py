@@ -4,6 +4,7 @@ from django.db.models.functions import Length
 from testing.factories import MessageFactory
 from threadwork.chat.models import Message
 from threadwork.core.compiled_queries import compile_model_query, compile_values_query
+from threadwork.core.expressions import IsAnyOf
 
 pytestmark = pytest.mark.django_db
 
@@ -61,3 +62,11 @@ def test_argument_is_bound_as_a_value():
 def test_nested_select_related_is_refused():
     with pytest.raises(ValueError, match="direct relations"):
         compile_model_query(lambda: Message.objects.select_related("session__owner"))
+
+
+@pytest.mark.parametrize("message_count", [0, 2])
+def test_list_argument_matches_its_ids(message_count):
+    messages = MessageFactory.create_batch(3)[:message_count]
+    select_messages = compile_model_query(lambda ids: Message.objects.filter(IsAnyOf("id", ids)))
+
+    assert set(select_messages(ids=[message.id for message in messages])) == set(messages)
