@@ -28,7 +28,19 @@ class ThreadPoolHandler(ASGIHandler):
         loop = asyncio.get_running_loop()
         with body_file:
             response = await loop.run_in_executor(request_executor, self.respond, scope, body_file)
-        await self.send_response(response, send)
+        if response.streaming:
+            await self.stream_response(response, receive, send)
+        else:
+            await self.send_response(response, send)
+
+    async def stream_response(self, response: HttpResponseBase, receive: Any, send: Any) -> None:
+        """Stops early if the client disconnects, which is the only message left to receive."""
+        async with asyncio.TaskGroup() as tasks:
+            streaming = tasks.create_task(self.send_response(response, send))
+            disconnect = tasks.create_task(receive())
+            await asyncio.wait([streaming, disconnect], return_when=asyncio.FIRST_COMPLETED)
+            streaming.cancel()
+            disconnect.cancel()
 
     def respond(self, scope: Any, body_file: IO[bytes]) -> HttpResponseBase:
         signals.request_started.send(sender=type(self), scope=scope)
