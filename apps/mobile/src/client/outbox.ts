@@ -79,14 +79,14 @@ export function createOutbox({
     removeWhere((message) => message.sessionId === sessionId);
   }
 
-  function refuse(messageId: string, refusal: string) {
+  function recordRefusal(messageId: string, refusal: string) {
     setEntries(
       getEntries().map((entry) => (entry.message.id === messageId ? { ...entry, refusal } : entry)),
     );
   }
 
   /** Resolves to false when the message must be sent again. */
-  async function deliver(message: OutgoingMessage): Promise<boolean> {
+  async function sendMessage(message: OutgoingMessage): Promise<boolean> {
     const ack = await socket
       .timeout(REQUEST_TIMEOUT_MS)
       .emitWithAck("message:send", message)
@@ -101,7 +101,7 @@ export function createOutbox({
       onUnauthorized();
       return false;
     }
-    refuse(message.id, ack.error.message);
+    recordRefusal(message.id, ack.error.message);
     return true;
   }
 
@@ -113,7 +113,7 @@ export function createOutbox({
         const entry = getEntries().find(({ refusal }) => refusal === null);
         if (!entry) return;
         await lastSave;
-        if (!(await deliver(entry.message))) return retries.add(entry.message.id);
+        if (!(await sendMessage(entry.message))) return retries.add(entry.message.id);
       }
     } finally {
       isFlushing = false;

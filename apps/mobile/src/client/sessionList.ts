@@ -44,7 +44,7 @@ export function createSessionList({ api, userId, onUsers, onRemoved }: Dependenc
     return store.getState().sessions[sessionId];
   }
 
-  function put(changed: Session[]) {
+  function setSessions(changed: Session[]) {
     const entries = changed.filter((session) => session !== get(session.id));
     if (entries.length === 0) return;
     const changedById = Object.fromEntries(entries.map((session) => [session.id, session]));
@@ -53,12 +53,12 @@ export function createSessionList({ api, userId, onUsers, onRemoved }: Dependenc
 
   function update(sessionId: string, transform: (session: Session) => Session) {
     const session = get(sessionId);
-    if (session) put([transform(session)]);
+    if (session) setSessions([transform(session)]);
   }
 
   function mergeAll(fetched: Session[]) {
     for (const { id } of fetched) if (!get(id)) accessChangeTimes.set(id, ++clock);
-    put(fetched.map((session) => mergeSummary(get(session.id), session, userId)));
+    setSessions(fetched.map((session) => mergeSummary(get(session.id), session, userId)));
   }
 
   function remove(sessionId: string, reason: RemovalReason) {

@@ -43,7 +43,7 @@ export function createSync({ api, sessions, content, queries, signal }: Dependen
     await syncContent(sessionId);
   }
 
-  async function fetchEverything() {
+  async function syncSessionsAndContent() {
     await sessions.refreshAll();
     queries.refetchAfterSync();
     await Promise.all(Object.keys(content.store.getState()).map(syncContent));
@@ -51,7 +51,7 @@ export function createSync({ api, sessions, content, queries, signal }: Dependen
 
   /** Resolves to whether it succeeded. The next sync repeats whatever failed. */
   async function syncAll(): Promise<boolean> {
-    const [result] = await Promise.allSettled([fetchEverything()]);
+    const [result] = await Promise.allSettled([syncSessionsAndContent()]);
     return result.status === "fulfilled";
   }
 

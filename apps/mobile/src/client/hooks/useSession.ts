@@ -4,7 +4,7 @@ import { useShallow } from "zustand/react/shallow";
 
 import type { Person, Session } from "../../api/types";
 import { getSessionKey } from "../queries";
-import { useClient } from "./useClient";
+import { useClient, useIsOffline } from "./useClient";
 
 export interface Permissions {
   /** Send messages, react and tick checklist items. */
@@ -46,6 +46,13 @@ export function useSession(sessionId: string): Session | undefined {
 
 export function usePermissions(sessionId: string): Permissions {
   return useSessionValue(sessionId, getPermissions);
+}
+
+/** Whether items can be changed now: the user has Edit, and the phone is online. */
+export function useIsEditable(sessionId: string): boolean {
+  const { canEdit } = usePermissions(sessionId);
+  const isOffline = useIsOffline();
+  return canEdit && !isOffline;
 }
 
 /** Everyone with access to the session, with their levels. */

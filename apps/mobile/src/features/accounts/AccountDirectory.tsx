@@ -94,7 +94,7 @@ export function AccountDirectory({ account, members, teams, searchText }: Accoun
   const canManage = account.role === "admin" && !isOffline;
   const isSearching = searchText !== null;
 
-  async function leave() {
+  async function leaveAndGoBack() {
     if ((await leaveAccount(client, account)) && navigation.isFocused()) navigation.goBack();
   }
 
@@ -120,7 +120,7 @@ export function AccountDirectory({ account, members, teams, searchText }: Accoun
           title="Leave account"
           isDestructive
           isDisabled={isOffline}
-          onPress={() => void leave()}
+          onPress={() => void leaveAndGoBack()}
         />
       )}
     </>

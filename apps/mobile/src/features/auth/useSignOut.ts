@@ -21,7 +21,7 @@ export function useSignOut() {
     if (unsentCount === 0) return true;
     return confirmAction({
       title: "Sign out?",
-      message: `You'll lose ${pluralize(unsentCount, "unsent message", "unsent messages")}.`,
+      message: `You'll lose ${pluralize(unsentCount, "unsent message")}.`,
       confirmLabel: "Sign out",
       isDestructive: true,
     });

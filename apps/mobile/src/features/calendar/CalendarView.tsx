@@ -2,9 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import { useMemo, useState } from "react";
 
 import { fetchAllResults, type Api } from "../../api/http";
-import { useIsOffline } from "../../client/hooks/useClient";
 import { useContentQuery, useItems } from "../../client/hooks/useContent";
-import { usePermissions } from "../../client/hooks/useSession";
+import { useIsEditable } from "../../client/hooks/useSession";
 import type { ItemLists } from "../../client/items";
 import type { SessionViewProps } from "../common/sessionViews";
 import { Calendar, type CalendarRange } from "./Calendar";
@@ -34,8 +33,7 @@ async function fetchRange(api: Api, sessionId: string, range: CalendarRange): Pr
 /** The session's events and due tasks. */
 export function CalendarView({ sessionId }: SessionViewProps) {
   const navigation = useNavigation();
-  const { canEdit } = usePermissions(sessionId);
-  const isOffline = useIsOffline();
+  const isEditable = useIsEditable(sessionId);
   const [range, setRange] = useState<CalendarRange | null>(null);
   const query = useContentQuery({
     sessionId,
@@ -60,7 +58,7 @@ export function CalendarView({ sessionId }: SessionViewProps) {
       onRangeChange={setRange}
       onEventPress={(event) => navigation.navigate("Event", { sessionId, eventId: event.id })}
       onTaskPress={(task) => navigation.navigate("Task", { sessionId, taskId: task.id })}
-      onCreateEvent={canEdit && !isOffline ? openNewEvent : undefined}
+      onCreateEvent={isEditable ? openNewEvent : undefined}
     />
   );
 }

@@ -21,6 +21,9 @@ jest.mock("./message/MessageText", () => ({
   MessageText: jest.fn(jest.requireActual("./message/MessageText").MessageText),
 }));
 
+// VirtualizedList updates on a timer, which would otherwise fire outside act.
+beforeEach(() => jest.useFakeTimers());
+
 const createMessage = (sequence, fields) =>
   buildMessage({ sequence, revision: sequence, body: `Message ${sequence}`, ...fields });
 

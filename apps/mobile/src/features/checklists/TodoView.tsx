@@ -7,16 +7,15 @@ import { StyleSheet, View } from "react-native";
 
 import { fetchAllResults, type Api } from "../../api/http";
 import type { Checklist } from "../../api/types";
-import { useIsOffline } from "../../client/hooks/useClient";
 import { useContentQuery, useItems } from "../../client/hooks/useContent";
-import { usePermissions } from "../../client/hooks/useSession";
+import { useIsEditable } from "../../client/hooks/useSession";
 import { pluralize } from "../../lib/text";
 import { spacing } from "../../theme/tokens";
-import { Banner } from "../../ui/Banner";
 import { EmptyState } from "../../ui/EmptyState";
 import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from "../../ui/FloatingButton";
 import { Text } from "../../ui/Text";
 import { LoadState } from "../common/LoadState";
+import { PartialListBanner } from "../common/PartialListBanner";
 import type { SessionViewProps } from "../common/sessionViews";
 import { ChecklistCard } from "./ChecklistCard";
 
@@ -43,8 +42,7 @@ function formatSummary(checklists: Checklist[]): string {
 /** All checklists of the session, newest first. */
 export function TodoView({ sessionId }: SessionViewProps) {
   const navigation = useNavigation();
-  const isOffline = useIsOffline();
-  const canCreate = usePermissions(sessionId).canEdit && !isOffline;
+  const canCreate = useIsEditable(sessionId);
   const query = useContentQuery({
     sessionId,
     key: ["checklists"],
@@ -76,13 +74,7 @@ export function TodoView({ sessionId }: SessionViewProps) {
 
   return (
     <>
-      {query.isError && !isOffline && (
-        <Banner
-          tone="danger"
-          message="Couldn't load all checklists."
-          action={{ label: "Retry", onPress: () => void query.refetch() }}
-        />
-      )}
+      {query.isError && <PartialListBanner noun="checklists" onRetry={query.refetch} />}
       <FlashList
         data={checklists}
         keyExtractor={(checklist) => checklist.id}

@@ -1,4 +1,3 @@
-import FileX from "lucide-react-native/icons/file-x";
 import Share from "lucide-react-native/icons/share";
 import { StyleSheet, View } from "react-native";
 
@@ -7,9 +6,8 @@ import { useItem } from "../../client/hooks/useContent";
 import { spacing } from "../../theme/tokens";
 import { Card } from "../../ui/Card";
 import { Icon } from "../../ui/Icon";
-import { IconTile } from "../../ui/IconTile";
-import { Skeleton } from "../../ui/Skeleton";
 import { Text } from "../../ui/Text";
+import { ItemCardPlaceholder } from "../common/ItemPlaceholders";
 import type { MessageCardProps } from "../common/messageCard";
 import { formatTypeAndSize } from "./fileText";
 import { FileTile } from "./FileTile";
@@ -38,25 +36,14 @@ function DocumentCard({ file, onLongPress }: { file: FileItem; onLongPress: () =
 
 /** The live card of a file in the chat. */
 export function FileMessageCard({ sessionId, itemId, onLongPress }: MessageCardProps) {
-  const { item: file, isDeleted, query } = useItem(sessionId, "file", itemId);
+  const state = useItem(sessionId, "file", itemId);
+  const file = state.item;
 
   if (file?.isImage) {
     return <PhotoPreview photo={file} bounds={PHOTO_BOUNDS} onLongPress={onLongPress} />;
   }
   if (file) return <DocumentCard file={file} onLongPress={onLongPress} />;
-  if (!isDeleted && !query.isError) return <Skeleton height={66} radius={12} />;
-  return (
-    <Card
-      onPress={isDeleted ? undefined : () => void query.refetch()}
-      onLongPress={onLongPress}
-      style={styles.card}
-    >
-      <IconTile icon={FileX} />
-      <Text color="muted" style={styles.texts}>
-        {isDeleted ? "This file was deleted" : "Couldn't load this file. Tap to retry."}
-      </Text>
-    </Card>
-  );
+  return <ItemCardPlaceholder name="File" state={state} onLongPress={onLongPress} />;
 }
 
 const styles = StyleSheet.create({

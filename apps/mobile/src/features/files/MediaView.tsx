@@ -3,13 +3,12 @@ import Plus from "lucide-react-native/icons/plus";
 import { useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { useIsOffline } from "../../client/hooks/useClient";
-import { usePermissions } from "../../client/hooks/useSession";
+import { useIsEditable } from "../../client/hooks/useSession";
 import { EmptyState } from "../../ui/EmptyState";
 import { FloatingButton } from "../../ui/FloatingButton";
 import { LoadState } from "../common/LoadState";
+import { PartialListBanner } from "../common/PartialListBanner";
 import type { SessionViewProps } from "../common/sessionViews";
-import { PartialListBanner } from "./PartialListBanner";
 import { PhotoGrid, PhotoGridSkeleton } from "./photos/PhotoGrid";
 import { usePhotos } from "./photos/usePhotos";
 import { UploadRow } from "./uploads/UploadRow";
@@ -20,13 +19,11 @@ const ADD_LABEL = "Add photos";
 
 /** The session's photos. */
 export function MediaView({ sessionId }: SessionViewProps) {
-  const { canEdit } = usePermissions(sessionId);
-  const isOffline = useIsOffline();
+  const canUpload = useIsEditable(sessionId);
   const { query, photos, contiguousCount } = usePhotos(sessionId);
   const gridPhotos = useMemo(() => photos.slice(0, contiguousCount), [photos, contiguousCount]);
   const uploads = useSessionUploads(sessionId).filter(({ mime }) => mime.startsWith("image/"));
   const showAttachSheet = useAttachSheet({ sessionId });
-  const canUpload = canEdit && !isOffline;
 
   function showPhotoSheet() {
     showAttachSheet(ADD_LABEL, { isPhotosOnly: true });

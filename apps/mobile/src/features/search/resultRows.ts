@@ -20,7 +20,7 @@ export interface NextPage {
 }
 
 function listHits(page: SearchResults, kind: SearchKind): Hit[] {
-  const identify = ({ id, sessionId }: Message | Task | FileItem) => ({
+  const getHitIds = ({ id, sessionId }: Message | Task | FileItem) => ({
     key: `${kind}:${id}`,
     sessionId,
   });
@@ -31,12 +31,12 @@ function listHits(page: SearchResults, kind: SearchKind): Hit[] {
       return page.messages.results.map((message) => ({
         type: "message",
         message,
-        ...identify(message),
+        ...getHitIds(message),
       }));
     case "tasks":
-      return page.tasks.results.map((task) => ({ type: "task", task, ...identify(task) }));
+      return page.tasks.results.map((task) => ({ type: "task", task, ...getHitIds(task) }));
     case "files":
-      return page.files.results.map((file) => ({ type: "file", file, ...identify(file) }));
+      return page.files.results.map((file) => ({ type: "file", file, ...getHitIds(file) }));
   }
 }
 

@@ -47,9 +47,7 @@ function LabelRow({ label }: { label: Label }) {
   return (
     <ListRow
       title={label.name}
-      subtitle={
-        sessionCount > 0 ? pluralize(sessionCount, "session", "sessions") : "Not on your sessions"
-      }
+      subtitle={sessionCount > 0 ? pluralize(sessionCount, "session") : "Not on your sessions"}
       leading={<Dot color={label.color} size={14} />}
       hasDivider
       onPress={isOffline ? undefined : () => void showLabelEditor(label.accountId, label)}

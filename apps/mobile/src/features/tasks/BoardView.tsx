@@ -5,17 +5,17 @@ import { useCallback, useState } from "react";
 
 import { useIsOffline } from "../../client/hooks/useClient";
 import { useItems } from "../../client/hooks/useContent";
-import { useSessionValue } from "../../client/hooks/useSession";
-import { Banner } from "../../ui/Banner";
+import { useIsEditable, useSessionValue } from "../../client/hooks/useSession";
 import { EmptyState } from "../../ui/EmptyState";
 import { LoadState } from "../common/LoadState";
+import { PartialListBanner } from "../common/PartialListBanner";
 import type { SessionViewProps } from "../common/sessionViews";
 import { Board } from "./board/Board";
 import { BoardFilters } from "./board/BoardFilters";
 import { BoardSkeleton } from "./board/BoardSkeleton";
 import { NO_VALUE, type TaskFilters } from "./board/columns";
 import type { TaskStatus } from "./taskLabels";
-import { useCanEditTasks, useTasksQuery } from "./useTaskContent";
+import { useTasksQuery } from "./useTaskContent";
 
 /** The session's tasks in five status columns. */
 export function BoardView({ sessionId }: SessionViewProps) {
@@ -24,7 +24,7 @@ export function BoardView({ sessionId }: SessionViewProps) {
   const hasTasks = Object.keys(useItems(sessionId, "task")).length > 0;
   const isKnownEmpty = useSessionValue(sessionId, (session) => session?.taskCount === 0);
   const isOffline = useIsOffline();
-  const canEdit = useCanEditTasks(sessionId);
+  const canEdit = useIsEditable(sessionId);
   const [filters, setFilters] = useState<TaskFilters>({});
 
   // The new task takes the filters' values, so that it is visible once saved.
@@ -73,12 +73,7 @@ export function BoardView({ sessionId }: SessionViewProps) {
   }
   return (
     <>
-      {query.isError && !isOffline && (
-        <Banner
-          message="Some tasks may be missing."
-          action={{ label: "Retry", onPress: () => void query.refetch() }}
-        />
-      )}
+      {query.isError && <PartialListBanner noun="tasks" onRetry={query.refetch} />}
       <BoardFilters
         sessionId={sessionId}
         filters={filters}

@@ -2,9 +2,7 @@ import { useMemo } from "react";
 
 import { fetchAllResults } from "../../api/http";
 import type { Section } from "../../api/types";
-import { useIsOffline } from "../../client/hooks/useClient";
 import { useContentQuery, useItems } from "../../client/hooks/useContent";
-import { usePermissions } from "../../client/hooks/useSession";
 
 /** Loads every task of the session into the cache. */
 export function useTasksQuery(sessionId: string) {
@@ -36,10 +34,4 @@ export function useSections(sessionId: string) {
     [sectionsById],
   );
   return { sections, query };
-}
-
-export function useCanEditTasks(sessionId: string): boolean {
-  const { canEdit } = usePermissions(sessionId);
-  const isOffline = useIsOffline();
-  return canEdit && !isOffline;
 }

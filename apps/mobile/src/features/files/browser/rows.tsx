@@ -40,7 +40,7 @@ export function FolderRow({
   return (
     <ListRow
       title={folder.name}
-      subtitle={itemCount === 0 ? "Empty" : pluralize(itemCount, "item", "items")}
+      subtitle={itemCount === 0 ? "Empty" : pluralize(itemCount, "item")}
       leading={<IconTile icon={FolderIcon} tone="accent" />}
       onPress={onPress}
       onLongPress={onShowActions}

@@ -64,7 +64,7 @@ export function useFolderActions(sessionId: string, tree: FolderTree, isTreeComp
       message:
         itemCount === 0
           ? "This folder is empty."
-          : `The ${pluralize(itemCount, "item", "items")} in it will be deleted too, for everyone. This can't be undone.`,
+          : `The ${pluralize(itemCount, "item")} in it will be deleted too, for everyone. This can't be undone.`,
       confirmLabel: "Delete",
       isDestructive: true,
     });

@@ -6,7 +6,7 @@ import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controlle
 import { LIMITS } from "../../../api/generated/limits";
 import type { Task } from "../../../api/types";
 import { useClient } from "../../../client/hooks/useClient";
-import { usePermissions, useSessionValue } from "../../../client/hooks/useSession";
+import { useIsEditable, usePermissions, useSessionValue } from "../../../client/hooks/useSession";
 import { spacing } from "../../../theme/tokens";
 import { FormScreen } from "../../../ui/FormScreen";
 import { FormTextField } from "../../../ui/FormTextField";
@@ -15,10 +15,10 @@ import { DiscussionComposer } from "../../chat/DiscussionComposer";
 import { ItemMenuButton } from "../../common/ItemMenuButton";
 import { OfflineBanner } from "../../common/OfflineBanner";
 import { useEditorExit } from "../../common/useEditorExit";
-import { useCanEditTasks } from "../useTaskContent";
+import { ApprovalFields } from "./ApprovalFields";
 import { ApprovalPanel } from "./ApprovalPanel";
 import { SourceMessageField } from "./SourceMessageField";
-import { ApprovalFields, TaskFields } from "./TaskFields";
+import { TaskFields } from "./TaskFields";
 import { useTaskForm } from "./useTaskForm";
 
 interface TaskEditorProps {
@@ -33,7 +33,7 @@ export function TaskEditor(props: TaskEditorProps) {
   const { api, content, userId } = useClient();
   const sessionName = useSessionValue(sessionId, (session) => session?.name);
   const { isOwner } = usePermissions(sessionId);
-  const canEdit = useCanEditTasks(sessionId);
+  const canEdit = useIsEditable(sessionId);
   const { form, saveTask, isSaving, isDirty } = useTaskForm(props);
   const closeEditor = useEditorExit(isDirty);
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);

@@ -6,9 +6,7 @@ import Flag from "lucide-react-native/icons/flag";
 import Layers from "lucide-react-native/icons/layers";
 import Palette from "lucide-react-native/icons/palette";
 import Plus from "lucide-react-native/icons/plus";
-import Stamp from "lucide-react-native/icons/stamp";
 import User from "lucide-react-native/icons/user";
-import UserCheck from "lucide-react-native/icons/user-check";
 
 import { useClient } from "../../../client/hooks/useClient";
 import { usePeople } from "../../../client/hooks/useSession";
@@ -142,44 +140,5 @@ function SectionField({ sessionId, control, isDisabled }: TaskFieldProps) {
       onChange={(value) => void selectSection(value)}
       isDisabled={isDisabled}
     />
-  );
-}
-
-export function ApprovalFields({
-  sessionId,
-  control,
-  isDisabled,
-  isLocked,
-}: TaskFieldProps & { isLocked: boolean }) {
-  const { userId } = useClient();
-  const { data: people = [] } = usePeople(sessionId);
-  const needsApproval = useFieldProps(control, "needsApproval");
-  const approverId = useFieldProps(control, "approverId");
-  const approver = useUser(approverId.value);
-  const eligiblePeople = people.filter(({ level }) => level !== "read");
-
-  return (
-    <>
-      {!isDisabled && (
-        <SwitchRow
-          {...needsApproval}
-          icon={Stamp}
-          label="Approval needed"
-          description={isLocked ? "Only the approver or the owner can change this." : undefined}
-          isDisabled={isLocked}
-        />
-      )}
-      {needsApproval.value && (
-        <ChoiceField
-          {...approverId}
-          icon={UserCheck}
-          label="Approver"
-          options={toPersonOptions(eligiblePeople, userId)}
-          valueLabel={approver?.displayName}
-          valuePrefix={<UserAvatar userId={approverId.value} size={24} />}
-          isDisabled={isDisabled || isLocked}
-        />
-      )}
-    </>
   );
 }

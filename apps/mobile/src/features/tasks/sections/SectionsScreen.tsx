@@ -7,6 +7,7 @@ import { ScrollView, StyleSheet } from "react-native";
 
 import type { Section } from "../../../api/types";
 import { useItems } from "../../../client/hooks/useContent";
+import { useIsEditable } from "../../../client/hooks/useSession";
 import { pluralize } from "../../../lib/text";
 import { Button } from "../../../ui/Button";
 import { EmptyState } from "../../../ui/EmptyState";
@@ -19,7 +20,7 @@ import { ScreenHeader } from "../../../ui/ScreenHeader";
 import { LoadState } from "../../common/LoadState";
 import { OfflineBanner } from "../../common/OfflineBanner";
 import { showError } from "../../common/showError";
-import { useCanEditTasks, useSections } from "../useTaskContent";
+import { useSections } from "../useTaskContent";
 import { useSectionActions } from "./useSectionActions";
 
 interface SectionMove {
@@ -30,7 +31,7 @@ interface SectionMove {
 
 export function SectionsScreen({ route }: StaticScreenProps<{ sessionId: string }>) {
   const { sessionId } = route.params;
-  const canEdit = useCanEditTasks(sessionId);
+  const canEdit = useIsEditable(sessionId);
   const { sections: savedSections, query } = useSections(sessionId);
   const tasks = Object.values(useItems(sessionId, "task"));
   const { addSection, renameSection, moveSection, deleteSection } = useSectionActions(sessionId);
