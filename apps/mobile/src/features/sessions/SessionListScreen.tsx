@@ -14,7 +14,7 @@ import { OfflineBanner } from "../common/OfflineBanner";
 import { QuickActions } from "../myTasks/QuickActions";
 import { PushPermissionCard } from "../notifications/PushPermissionCard";
 import { SessionFilterBar } from "./SessionFilterBar";
-import { hasFieldFilter, selectSessionIds, type SessionFilters } from "./sessionFilters";
+import { selectSessionIds, type SessionFilters } from "./sessionFilters";
 import { SessionListHeader } from "./SessionListHeader";
 import { SessionListPlaceholder } from "./SessionListPlaceholder";
 import { SessionRow } from "./SessionRow";
@@ -30,14 +30,10 @@ export function SessionListScreen() {
     sessions.store,
     useShallow((state) => selectSessionIds(Object.values(state.sessions), filters)),
   );
-  const isLoaded = useStore(sessions.store, (state) => state.isLoaded);
   // Pushes first matter once another person can mention the user or assign them a task.
   const hasSharedSession = useStore(sessions.store, (state) =>
     Object.values(state.sessions).some(({ peopleCount }) => peopleCount > 1),
   );
-  // That empty state has its own create button, which the floating one would cover.
-  const hasCreatePrompt =
-    isLoaded && sessionIds.length === 0 && !filters.isArchived && !hasFieldFilter(filters);
   const listRef = useRef<FlashListRef<string>>(null);
   useScrollToTop(listRef);
 
@@ -81,7 +77,8 @@ export function SessionListScreen() {
         onRefresh={() => void refreshList()}
         contentContainerStyle={styles.content}
       />
-      {!hasCreatePrompt && (
+      {/* Empty and error states have their own button, which this one would cover. */}
+      {sessionIds.length > 0 && (
         <FloatingButton label="New" accessibilityLabel="New session" onPress={openEditor} />
       )}
     </Screen>
