@@ -1,5 +1,6 @@
 // Exports the iOS and Android bundles, and fails if either is too large or has dev or test code.
 import { readFile, stat } from "node:fs/promises";
+import { availableParallelism } from "node:os";
 import path from "node:path";
 
 import { CommandError, runCommand } from "./lib/command.mjs";
@@ -61,6 +62,8 @@ await runCommand(async () => {
     ...PLATFORMS.flatMap((platform) => ["--platform", platform]),
     ...(HAS_HERMES_COMPILER ? [] : ["--no-bytecode"]),
     "--source-maps",
+    // Metro's default is a single worker on two cores.
+    ...["--max-workers", String(availableParallelism())],
   ]);
   const { fileMetadata } = await readJson(path.join(OUTPUT_DIRECTORY, "metadata.json"));
   for (const platform of PLATFORMS) {
