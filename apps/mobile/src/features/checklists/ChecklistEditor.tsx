@@ -26,6 +26,7 @@ import {
   getChanges,
   getRowsError,
   hasText,
+  insertRows,
   listRows,
   type Row,
 } from "./draft";
@@ -54,7 +55,7 @@ export function ChecklistEditor({ sessionId, checklist }: ChecklistEditorProps) 
     resetOptions: { keepDirtyValues: true, keepErrors: true },
   });
   const [draft, setDraft] = useState(() =>
-    checklist ? EMPTY_DRAFT : editRow(EMPTY_DRAFT, createBlankRow()),
+    checklist ? EMPTY_DRAFT : insertRows(EMPTY_DRAFT, [], 0, [createBlankRow()]),
   );
   const [activeId, setActiveId] = useState<string>();
   const { items, canTick, tickItem } = useTicks(sessionId, checklistId, saved.items);

@@ -11,14 +11,15 @@ export type Row = Pick<Schemas["ChecklistItem"], "id" | "text" | "done">;
 export interface Draft {
   /** New rows, and saved ones whose text was edited, by id. */
   editedRows: Readonly<Record<string, Row>>;
+  newIds: readonly string[];
   deletedIds: readonly string[];
   /** Row ids. Empty unless the user reordered rows or inserted one before the last. */
   order: readonly string[];
 }
 
-export const EMPTY_DRAFT: Draft = { editedRows: {}, deletedIds: [], order: [] };
+export const EMPTY_DRAFT: Draft = { editedRows: {}, newIds: [], deletedIds: [], order: [] };
 
-/** Saved items in their order, then new rows. An edited item that was deleted since is new. */
+/** Saved items in their order, then new rows. An item that someone deleted is gone, edited or not. */
 function listUnsortedRows(savedItems: readonly Row[], draft: Draft): Row[] {
   const savedIds = new Set(savedItems.map(({ id }) => id));
   const rows = [
@@ -27,7 +28,9 @@ function listUnsortedRows(savedItems: readonly Row[], draft: Draft): Row[] {
       text: draft.editedRows[id]?.text ?? text,
       done,
     })),
-    ...Object.values(draft.editedRows).filter(({ id }) => !savedIds.has(id)),
+    ...Object.values(draft.editedRows).filter(
+      ({ id }) => draft.newIds.includes(id) && !savedIds.has(id),
+    ),
   ];
   return rows.filter(({ id }) => !draft.deletedIds.includes(id));
 }
@@ -57,7 +60,8 @@ export function insertRows(
   index: number,
   newRows: readonly Row[],
 ): Draft {
-  const edited = newRows.reduce(editRow, draft);
+  const newIds = [...draft.newIds, ...newRows.map(({ id }) => id)];
+  const edited = newRows.reduce(editRow, { ...draft, newIds });
   if (index === rows.length) return edited;
   return reorderRows(edited, [...rows.slice(0, index), ...newRows, ...rows.slice(index)]);
 }
