@@ -45,15 +45,25 @@ test("two people chat live", async ({ createUser, openApp }) => {
   const gaelPage = await openApp(gael, { link });
   await expect(gaelPage.getByRole("heading", { name: "No messages yet" })).toBeVisible();
 
-  await getInput(annPage).fill("Can we lock pricing?");
-  await expect(gaelPage.getByText("Ann is typing…")).toBeVisible();
-  await annPage.getByRole("button", { name: "Send" }).click();
+  await sendMessage(annPage, "Can we lock pricing?");
   await chooseAction(gaelPage, "Can we lock pricing?", "React with 👍");
   await chooseAction(gaelPage, "Can we lock pricing?", "Reply");
   await sendMessage(gaelPage, "Yes, on Friday");
 
   await expect(annPage.getByRole("button", { name: "👍 1 reaction" })).toBeVisible();
   await expect(getMessage(annPage, "Yes, on Friday")).toContainText("Can we lock pricing?");
+});
+
+test("the other person sees who is typing", async ({ createUser, openApp }) => {
+  const { ann, gael, link } = await createSharedSession(createUser);
+  const annPage = await openApp(ann, { link });
+  const gaelPage = await openApp(gael, { link });
+
+  // Typing is not replayed, so Ann keeps typing until both sockets have connected.
+  await expect(async () => {
+    await getInput(annPage).pressSequentially("a");
+    await expect(gaelPage.getByText("Ann is typing…")).toBeVisible({ timeout: 500 });
+  }).toPass({ timeout: 30_000 });
 });
 
 test("a message sent offline survives a reload and is delivered once @acceptance", async ({
