@@ -49,6 +49,10 @@ function createDeviceProject(displayName, { watchPlugins: _watchPlugins, ...pres
 module.exports = {
   // The first render in a file also transpiles React Native's lazily loaded modules.
   testTimeout: 60_000,
+  // Each worker repeats that work while the cache is cold, so more workers gain little.
+  maxWorkers: "50%",
+  // React Native's module registry is not released between files.
+  workerIdleMemoryLimit: "2GB",
   projects: [
     {
       ...sharedOptions,

@@ -14,11 +14,13 @@ export function executeInOrder<Variables, Result>(
   { scopeId, variables, ...options }: OrderedMutation<Variables, Result>,
 ): Promise<Result> {
   const cache = queryClient.getMutationCache();
-const mutation = cache.build<Result, unknown, Variables, unknown>(queryClient, {
-...options, scope: { id: scopeId },
-// With a gcTime of 0, a pending mutation restarts its timer continuously.
-gcTime: Infinity });
-return mutation.execute(variables).finally(() => cache.remove(mutation));
+  const mutation = cache.build<Result, unknown, Variables, unknown>(queryClient, {
+    ...options,
+    scope: { id: scopeId },
+    // With a gcTime of 0, a pending mutation restarts its timer continuously.
+    gcTime: Infinity,
+  });
+  return mutation.execute(variables).finally(() => cache.remove(mutation));
 }
 
 /**
