@@ -6,6 +6,7 @@ import { pluralize } from "../../lib/text";
 import { confirmAction } from "../../ui/overlays/confirmAction";
 import { pickOptions } from "../../ui/overlays/pickOption";
 import { promptText } from "../../ui/overlays/promptText";
+import { createWithValues } from "../common/createWithValues";
 import { toPersonOptions } from "../common/personOptions";
 import { saveChange } from "./accountActions";
 import { refetchAccounts, type Member, type Team } from "./useAccounts";
@@ -21,7 +22,11 @@ export async function createTeam(client: Client, accountId: string): Promise<str
     inputProps: { placeholder: "Design, Sales, Family…" },
     async onSubmit(name) {
       const path = { accountId };
-      await client.api.post("/accounts/{accountId}/teams", { path, body: { id, name } });
+      await createWithValues(
+        { name },
+        () => client.api.post("/accounts/{accountId}/teams", { path, body: { id, name } }),
+        () => client.api.patch("/teams/{teamId}", { path: { teamId: id }, body: { name } }),
+      );
       await refetchAccounts(client);
     },
   });

@@ -11,6 +11,7 @@ import { ColorPicker } from "../../ui/ColorPicker";
 import { FormTextField } from "../../ui/FormTextField";
 import { presentOverlay } from "../../ui/overlays/overlayStore";
 import { SheetBody } from "../../ui/overlays/SheetBody";
+import { createWithValues } from "../common/createWithValues";
 import { showFormError } from "../common/showError";
 import { refetchLabels } from "./useLabels";
 
@@ -24,20 +25,24 @@ interface LabelFormProps {
 
 function LabelForm({ accountId, label, onSaved }: LabelFormProps) {
   const client = useClient();
-  const [id] = useState(randomUUID);
+  const [id] = useState(() => label?.id ?? randomUUID());
   const form = useForm<LabelValues>({
     defaultValues: { name: label?.name ?? "", color: label?.color ?? DEFAULT_ITEM_COLOR },
   });
 
   async function saveLabel({ name, color }: LabelValues) {
     const body = { name: name.trim(), color };
+    const createLabel = () =>
+      client.api.post("/accounts/{accountId}/labels", {
+        path: { accountId },
+        body: { id, ...body },
+      });
+    const updateLabel = () =>
+      client.api.patch("/labels/{labelId}", { path: { labelId: id }, body });
     try {
-      const saved = label
-        ? await client.api.patch("/labels/{labelId}", { path: { labelId: label.id }, body })
-        : await client.api.post("/accounts/{accountId}/labels", {
-            path: { accountId },
-            body: { id, ...body },
-          });
+      const saved = await (label
+        ? updateLabel()
+        : createWithValues(body, createLabel, updateLabel));
       await refetchLabels(client, accountId);
       onSaved(saved);
     } catch (error) {

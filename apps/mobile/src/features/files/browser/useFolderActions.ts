@@ -11,6 +11,7 @@ import { confirmAction } from "../../../ui/overlays/confirmAction";
 import { promptText } from "../../../ui/overlays/promptText";
 import { showActionSheet } from "../../../ui/overlays/showActionSheet";
 import { showToast } from "../../../ui/overlays/showToast";
+import { createWithValues } from "../../common/createWithValues";
 import { showError } from "../../common/showError";
 import { countDescendants, type FolderTree } from "./folderTree";
 import { pickFolder } from "./pickFolder";
@@ -31,7 +32,12 @@ export function useFolderActions(sessionId: string, tree: FolderTree, isTreeComp
       confirmLabel: "Create",
       async onSubmit(name) {
         const options = { path: { sessionId }, body: { id, name, parentId } };
-        content.mergeItem("folder", await api.post("/sessions/{sessionId}/folders", options));
+        const folder = await createWithValues(
+          { name },
+          () => api.post("/sessions/{sessionId}/folders", options),
+          () => api.patch("/folders/{folderId}", { path: { folderId: id }, body: { name } }),
+        );
+        content.mergeItem("folder", folder);
       },
     });
   }

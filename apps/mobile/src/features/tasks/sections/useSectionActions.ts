@@ -5,6 +5,7 @@ import type { Section } from "../../../api/types";
 import { useClient } from "../../../client/hooks/useClient";
 import { confirmAction } from "../../../ui/overlays/confirmAction";
 import { promptText } from "../../../ui/overlays/promptText";
+import { createWithValues } from "../../common/createWithValues";
 import { showError } from "../../common/showError";
 
 const NAME_PROMPT = { label: "Name", maxLength: LIMITS.sectionName };
@@ -20,8 +21,13 @@ export function useSectionActions(sessionId: string) {
       title: "New section",
       confirmLabel: "Add",
       async onSubmit(name) {
-        const request = { path: { sessionId }, body: { id, name } };
-        content.mergeItem("section", await api.post("/sessions/{sessionId}/sections", request));
+        const section = await createWithValues(
+          { name },
+          () =>
+            api.post("/sessions/{sessionId}/sections", { path: { sessionId }, body: { id, name } }),
+          () => api.patch("/sections/{sectionId}", { path: { sectionId: id }, body: { name } }),
+        );
+        content.mergeItem("section", section);
       },
     });
     return savedName === undefined ? undefined : id;
