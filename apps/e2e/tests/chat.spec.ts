@@ -131,17 +131,18 @@ test("a message link opens history that scrolls both ways", async ({ createUser,
     messages.push(await ann.sendMessage(session, `Note ${number}.`));
   }
   const page = await openApp(ann, { link: getSessionLink(session, { message: messages[49].id }) });
-  async function scrollTo(text, distance) {
+  async function scrollUntil(distance, assertArrived) {
     await expect(async () => {
       await page.mouse.move(200, 400);
       await page.mouse.wheel(0, distance);
-      await expect(getMessage(page, text)).toBeInViewport({ timeout: 200 });
+      await assertArrived({ timeout: 200 });
     }).toPass({ intervals: [0] });
   }
 
   await expect(getHighlightedMessage(page, "Note 50.")).toBeInViewport();
-  await scrollTo("Note 80.", 300);
-  await scrollTo("Note 1.", -600);
+  // The browser has no maintainVisibleContentPosition, so newer rows can push this one off screen.
+  await scrollUntil(300, (options) => expect(getMessage(page, "Note 80.")).toBeAttached(options));
+  await scrollUntil(-600, (options) => expect(getMessage(page, "Note 1.")).toBeInViewport(options));
   await sendMessage(page, "Back at the end");
 
   await expect(getMessage(page, "Back at the end")).toBeInViewport();

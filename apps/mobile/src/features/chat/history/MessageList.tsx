@@ -1,4 +1,12 @@
-import { useImperativeHandle, useMemo, useRef, useState, type Ref } from "react";
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+  type Ref,
+} from "react";
 import { StyleSheet, View } from "react-native";
 import type { FlatList } from "react-native-gesture-handler";
 import { disableMaintenanceNotice, GiftedChat } from "react-native-gifted-chat";
@@ -56,6 +64,12 @@ export function MessageList(props: MessageListProps) {
     () => buildRows({ messages, entries: unsentEntries, userId, firstUnreadId }).reverse(),
     [firstUnreadId, messages, unsentEntries, userId],
   );
+
+  // A list that reached its end while it was being positioned sends no further scroll event.
+  const loadNewerAtEnd = useEffectEvent(() => isNearEnd && loadNewer());
+  useEffect(() => {
+    if (isPositioned) loadNewerAtEnd();
+  }, [isPositioned]);
 
   function showLatest() {
     if (hasNewer) return onLeaveTarget();
