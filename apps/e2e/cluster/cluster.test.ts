@@ -6,6 +6,7 @@ import { after, before, describe, test } from "node:test";
 import { createCluster } from "../../../scripts/lib/cluster.mjs";
 import { checkPostgres, dropDatabase, prepareDatabase } from "../../../scripts/lib/database.mjs";
 import { createAuthHeaders } from "../../mobile/src/api/http";
+import { createSocket } from "../../mobile/src/api/socket";
 import { dropAcknowledgements, restartService, terminateDatabaseConnections } from "./faults";
 import {
   countUnsent,
@@ -146,7 +147,10 @@ describe("during a Redis outage", () => {
   before(async () => {
     group = await joinSession(cluster, 3);
     const [owner, , leaver] = group.clients;
-    disconnectReasons = recordEvents(leaver, "disconnect");
+    // A bare socket, because the app's client disconnects by itself on its next 401.
+    const socket = createSocket(leaver.serverUrl, leaver.token).connect();
+    await waitUntil("the bare socket connects", () => socket.connected);
+    disconnectReasons = recordEvents({ socket }, "disconnect");
     await cluster.redis.kill();
     message = await postMessage(owner, group.sessionId, "Sent without Redis");
     await leaver.api.post("/auth/signout");
