@@ -6,8 +6,8 @@ import MockAdapter from "axios-mock-adapter";
 import { buildFeedEntry } from "../../test/buildFeedEntry";
 import { createTestServices } from "../../test/createTestServices";
 import { buildMe, buildPage, buildSession } from "../../test/factories";
-import { clearCredentials, saveCredentials } from "../features/auth/credentialsStore";
 import { claimEntries } from "../features/notifications/pushes";
+import { clearCredentials, saveCredentials } from "../platform/credentialsStore";
 import { App } from "./App";
 import { AppProviders } from "./AppProviders";
 

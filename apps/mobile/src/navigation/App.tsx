@@ -1,9 +1,9 @@
 import { useEffect, useState } from "react";
 
-import { restoreCredentials, useCredentialsStore } from "../features/auth/credentialsStore";
 import { useSignedInClient } from "../features/auth/useSignedInClient";
-import { useLinkCapture } from "../features/links/useLinks";
+import { restoreCredentials, useCredentialsStore } from "../platform/credentialsStore";
 import { Screen } from "../ui/Screen";
+import { useLinkCapture } from "./links/useLinks";
 import { SignedInApp } from "./SignedInApp";
 import { SignedOutApp } from "./SignedOutApp";
 

@@ -4,10 +4,10 @@ import CircleCheckBig from "lucide-react-native/icons/circle-check-big";
 import MessagesSquare from "lucide-react-native/icons/messages-square";
 import UserRound from "lucide-react-native/icons/user-round";
 
+import { SessionListScreen } from "../features/home/SessionListScreen";
 import { MyTasksScreen } from "../features/myTasks/MyTasksScreen";
 import { NotificationsScreen } from "../features/notifications/NotificationsScreen";
 import { ProfileScreen } from "../features/profile/ProfileScreen";
-import { SessionListScreen } from "../features/sessions/SessionListScreen";
 import { ErrorBoundary } from "../ui/ErrorBoundary";
 import { TabBar, type TabItem } from "./TabBar";
 

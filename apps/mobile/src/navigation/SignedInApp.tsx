@@ -6,8 +6,8 @@ import { ClientProvider } from "../client/hooks/useClient";
 import { NameScreen } from "../features/auth/NameScreen";
 import { useProfileSync } from "../features/auth/useProfileSync";
 import { UploadsProvider } from "../features/files/UploadsProvider";
-import { usePendingLink } from "../features/links/useLinks";
 import { usePushDelivery } from "../features/notifications/usePushDelivery";
+import { usePendingLink } from "./links/useLinks";
 import { NavigationRoot } from "./NavigationRoot";
 import { RootStack } from "./RootStack";
 

@@ -4,7 +4,7 @@ import { CodeScreen } from "../features/auth/CodeScreen";
 import { EmailScreen } from "../features/auth/EmailScreen";
 import type { SignInParams } from "../features/auth/signInRoutes";
 import { WelcomeScreen } from "../features/auth/WelcomeScreen";
-import { SignedOutLinkHandler } from "../features/links/SignedOutLinkHandler";
+import { SignedOutLinkHandler } from "./links/SignedOutLinkHandler";
 import { NavigationRoot } from "./NavigationRoot";
 
 const Stack = createNativeStackNavigator<SignInParams>();

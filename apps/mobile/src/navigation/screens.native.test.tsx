@@ -14,8 +14,8 @@ import {
 import { createTestClient } from "../../test/createTestClient";
 import { ACCOUNT_ID as accountId, buildMe, SESSION_ID as sessionId } from "../../test/factories";
 import { renderRoute } from "../../test/renderApp";
-import { selectServer } from "../features/auth/credentialsStore";
-import { getSessionViews } from "../features/session/views";
+import { getSessionViews } from "../features/sessionScreen/views";
+import { selectServer } from "../platform/credentialsStore";
 import { nativeServices } from "../platform/native/nativeServices";
 import { AppProviders } from "./AppProviders";
 import { HomeTabs } from "./HomeTabs";

@@ -6,12 +6,12 @@ import { useState } from "react";
 import { useClient } from "../../client/hooks/useClient";
 import { EmptyState } from "../../ui/EmptyState";
 import { IconButton } from "../../ui/IconButton";
+import { LoadState } from "../../ui/LoadState";
+import { OfflineBanner } from "../../ui/OfflineBanner";
 import { Screen } from "../../ui/Screen";
 import { ScreenHeader } from "../../ui/ScreenHeader";
 import { SearchField } from "../../ui/SearchField";
 import { useAndroidBack } from "../../ui/useAndroidBack";
-import { LoadState } from "../common/LoadState";
-import { OfflineBanner } from "../common/OfflineBanner";
 import { AccountDirectory } from "./AccountDirectory";
 import { refetchAccounts, useAccount, useAccounts, useMembers, useTeams } from "./useAccounts";
 

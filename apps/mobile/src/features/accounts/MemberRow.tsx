@@ -5,8 +5,8 @@ import { useClient } from "../../client/hooks/useClient";
 import { formatShortDate } from "../../lib/dateFormat";
 import { ListRow } from "../../ui/ListRow";
 import { Tag } from "../../ui/Tag";
-import { formatPersonName } from "../common/personOptions";
-import { UserAvatar } from "../common/UserAvatar";
+import { formatPersonName } from "../people/personOptions";
+import { UserAvatar } from "../people/UserAvatar";
 import type { Member } from "./useAccounts";
 
 export function MemberRow({ member, control }: { member: Member; control?: ReactNode }) {

@@ -12,14 +12,14 @@ import { useClient, useIsOffline } from "../../client/hooks/useClient";
 import { Button } from "../../ui/Button";
 import { EmptyState } from "../../ui/EmptyState";
 import { IconButton } from "../../ui/IconButton";
+import { LoadState } from "../../ui/LoadState";
+import { OfflineBanner } from "../../ui/OfflineBanner";
 import { showActionSheet } from "../../ui/overlays/showActionSheet";
 import { Screen } from "../../ui/Screen";
 import { ScreenFooter } from "../../ui/ScreenFooter";
 import { ScreenHeader } from "../../ui/ScreenHeader";
 import { SectionHeader } from "../../ui/SectionHeader";
 import { useBottomInset } from "../../ui/useBottomInset";
-import { LoadState } from "../common/LoadState";
-import { OfflineBanner } from "../common/OfflineBanner";
 import { MemberRow } from "./MemberRow";
 import { addTeamMembers, deleteTeam, removeTeamMember, renameTeam } from "./teamActions";
 import {

@@ -2,8 +2,8 @@ import { LIMITS } from "../../api/generated/limits";
 import type { Client } from "../../client/createClient";
 import { confirmAction } from "../../ui/overlays/confirmAction";
 import { promptText } from "../../ui/overlays/promptText";
+import { showError } from "../../ui/overlays/showError";
 import { showToast } from "../../ui/overlays/showToast";
-import { showError } from "../common/showError";
 import { extractInviteCode } from "./accountText";
 import { refetchAccounts, type Account } from "./useAccounts";
 

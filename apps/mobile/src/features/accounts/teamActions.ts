@@ -6,8 +6,8 @@ import { pluralize } from "../../lib/text";
 import { confirmAction } from "../../ui/overlays/confirmAction";
 import { pickOptions } from "../../ui/overlays/pickOption";
 import { promptText } from "../../ui/overlays/promptText";
-import { createWithValues } from "../common/createWithValues";
-import { toPersonOptions } from "../common/personOptions";
+import { createWithValues } from "../items/createWithValues";
+import { toPersonOptions } from "../people/personOptions";
 import { saveChange } from "./accountActions";
 import { refetchAccounts, type Member, type Team } from "./useAccounts";
 

@@ -1,6 +1,6 @@
 import { useClient } from "../../client/hooks/useClient";
 import { useServices } from "../../platform/services";
-import { showError } from "../common/showError";
+import { showError } from "../../ui/overlays/showError";
 import { formatInvitation } from "./accountText";
 import type { Account } from "./useAccounts";
 

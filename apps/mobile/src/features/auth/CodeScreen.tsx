@@ -4,11 +4,11 @@ import { StyleSheet } from "react-native";
 import { ApiError, getErrorMessage } from "../../api/errors";
 import { LIMITS } from "../../api/generated/limits";
 import { createApi } from "../../api/http";
+import { saveCredentials } from "../../platform/credentialsStore";
 import { Button } from "../../ui/Button";
+import { showError } from "../../ui/overlays/showError";
 import { showToast } from "../../ui/overlays/showToast";
 import { TextField } from "../../ui/TextField";
-import { showError } from "../common/showError";
-import { saveCredentials } from "./credentialsStore";
 import type { SignInScreenProps } from "./signInRoutes";
 import { SignInStep } from "./SignInStep";
 

@@ -2,10 +2,10 @@ import { useForm } from "react-hook-form";
 
 import { LIMITS } from "../../api/generated/limits";
 import { createApi } from "../../api/http";
+import { formatServerUrl } from "../../lib/serverUrl";
 import { Button } from "../../ui/Button";
 import { FormTextField } from "../../ui/FormTextField";
-import { showFormError } from "../common/showError";
-import { formatServerUrl } from "./serverUrl";
+import { showFormError } from "../../ui/overlays/showError";
 import type { SignInScreenProps } from "./signInRoutes";
 import { SignInStep } from "./SignInStep";
 

@@ -4,7 +4,7 @@ import { LIMITS } from "../../api/generated/limits";
 import { useClient } from "../../client/hooks/useClient";
 import { Button } from "../../ui/Button";
 import { FormTextField } from "../../ui/FormTextField";
-import { showFormError } from "../common/showError";
+import { showFormError } from "../../ui/overlays/showError";
 import { SignInStep } from "./SignInStep";
 import { useSignOut } from "./useSignOut";
 

@@ -3,6 +3,13 @@ import Server from "lucide-react-native/icons/server";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { verifyServer } from "../../api/verifyServer";
+import { formatServerUrl } from "../../lib/serverUrl";
+import {
+  saveCredentials,
+  selectServer,
+  useCredentialsStore,
+} from "../../platform/credentialsStore";
 import { useServices } from "../../platform/services";
 import { createStyles } from "../../theme/createStyles";
 import { COMPACT_FONT_SCALE } from "../../theme/tokens";
@@ -13,8 +20,6 @@ import { promptText } from "../../ui/overlays/promptText";
 import { Screen } from "../../ui/Screen";
 import { Text } from "../../ui/Text";
 import { Touchable } from "../../ui/Touchable";
-import { saveCredentials, selectServer, useCredentialsStore } from "./credentialsStore";
-import { formatServerUrl, verifyServer } from "./serverUrl";
 import type { SignInScreenProps } from "./signInRoutes";
 import { WelcomeIllustration } from "./WelcomeIllustration";
 

@@ -1,7 +1,7 @@
 import type { Client } from "../../client/createClient";
+import { clearCredentials } from "../../platform/credentialsStore";
 import type { Services } from "../../platform/services";
 import { clearClaims } from "../notifications/pushes";
-import { clearCredentials } from "./credentialsStore";
 
 /** Removes everything that came from the server, and returns to Sign-in. Unsent work stays. */
 export async function endSignIn(client: Client, { downloads, push }: Services) {

@@ -3,8 +3,8 @@ import { useEffect, useState } from "react";
 import { AppState } from "react-native";
 
 import { createClient, type Client, type Credentials } from "../../client/createClient";
+import { getCredentials, useCredentialsStore } from "../../platform/credentialsStore";
 import { useServices, type Services } from "../../platform/services";
-import { getCredentials, useCredentialsStore } from "./credentialsStore";
 import { endSignIn } from "./endSignIn";
 
 function createAppClient(credentials: Credentials, services: Services): Client {

@@ -4,7 +4,7 @@ import { useTheme } from "../../theme/ThemeProvider";
 import { COMPACT_FONT_SCALE, spacing } from "../../theme/tokens";
 import { Text } from "../../ui/Text";
 import { Touchable } from "../../ui/Touchable";
-import { UserAvatar } from "../common/UserAvatar";
+import { UserAvatar } from "../people/UserAvatar";
 import { APPROVAL_APPEARANCE, STATUS_APPEARANCE } from "../tasks/taskLabels";
 import type { CalendarEntry } from "./entries";
 import { getEntryColors, isCompleted } from "./entryColors";

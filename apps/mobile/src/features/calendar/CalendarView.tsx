@@ -5,7 +5,7 @@ import { fetchAllResults, type Api } from "../../api/http";
 import { useContentQuery, useItems } from "../../client/hooks/useContent";
 import { useIsEditable } from "../../client/hooks/useSession";
 import type { ItemLists } from "../../client/items";
-import type { SessionViewProps } from "../common/sessionViews";
+import type { SessionViewProps } from "../items/sessionViews";
 import { Calendar, type CalendarRange } from "./Calendar";
 
 const EVENT_PAGE_SIZE = 1000;

@@ -11,11 +11,11 @@ import { playHaptic } from "../../platform/haptics";
 import { spacing } from "../../theme/tokens";
 import { FormScreen } from "../../ui/FormScreen";
 import { FormTextField } from "../../ui/FormTextField";
+import { OfflineBanner } from "../../ui/OfflineBanner";
+import { showFormError } from "../../ui/overlays/showError";
 import { Text } from "../../ui/Text";
-import { ItemMenuButton } from "../common/ItemMenuButton";
-import { OfflineBanner } from "../common/OfflineBanner";
-import { showFormError } from "../common/showError";
-import { useEditorExit } from "../common/useEditorExit";
+import { ItemMenuButton } from "../items/ItemMenuButton";
+import { useEditorExit } from "../items/useEditorExit";
 import {
   getChangedFields,
   getEndError,

@@ -7,8 +7,8 @@ import { createStyles } from "../../theme/createStyles";
 import { COMPACT_FONT_SCALE } from "../../theme/tokens";
 import { Card } from "../../ui/Card";
 import { Text } from "../../ui/Text";
-import { ItemCardPlaceholder } from "../common/ItemPlaceholders";
-import type { MessageCardProps } from "../common/messageCard";
+import { ItemCardPlaceholder } from "../items/ItemPlaceholders";
+import type { MessageCardProps } from "../items/messageCard";
 import { createEventEntry } from "./entries";
 import { countDays, formatSchedule } from "./entryText";
 

@@ -1,8 +1,8 @@
 import type { StaticScreenProps } from "@react-navigation/native";
 import { useMemo } from "react";
 
-import { ItemScreenPlaceholder } from "../common/ItemPlaceholders";
-import { useEditedItem } from "../common/useEditedItem";
+import { ItemScreenPlaceholder } from "../items/ItemPlaceholders";
+import { useEditedItem } from "../items/useEditedItem";
 import { EventEditor } from "./EventEditor";
 import { createEventValues, getDefaultStart, parseEvent } from "./eventValues";
 

@@ -4,7 +4,7 @@ import { useCallback, useEffect, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { usePermissions, useSessionValue } from "../../client/hooks/useSession";
-import type { SessionViewProps } from "../common/sessionViews";
+import type { SessionViewProps } from "../items/sessionViews";
 import { Composer } from "./composer/Composer";
 import { ChatHistory } from "./history/ChatHistory";
 import type { MessageListHandle } from "./history/MessageList";

@@ -1,8 +1,8 @@
 import { useClient } from "../../client/hooks/useClient";
 import { useUser } from "../../client/hooks/useUser";
 import { getFirstName, isolateName } from "../../lib/text";
-import { formatPreview, type MessageContent } from "./text/plainText";
-import { useMentionNames } from "./text/useMentionNames";
+import { useMentionNames } from "../people/useMentionNames";
+import { formatPreview, type MessageContent } from "./plainText";
 
 /** One plain line that names the author, such as "Ben: Pricing is ready". */
 export function useMessagePreview(message: MessageContent | null): string {

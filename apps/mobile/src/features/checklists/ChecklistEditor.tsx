@@ -13,13 +13,13 @@ import { Checkbox } from "../../ui/Checkbox";
 import { FieldError } from "../../ui/FieldError";
 import { FormScreen } from "../../ui/FormScreen";
 import { FormTextField } from "../../ui/FormTextField";
+import { OfflineBanner } from "../../ui/OfflineBanner";
+import { showFormError } from "../../ui/overlays/showError";
 import { showToast } from "../../ui/overlays/showToast";
 import { ProgressBar } from "../../ui/ProgressBar";
 import { Text } from "../../ui/Text";
-import { ItemMenuButton } from "../common/ItemMenuButton";
-import { OfflineBanner } from "../common/OfflineBanner";
-import { showFormError } from "../common/showError";
-import { useEditorExit } from "../common/useEditorExit";
+import { ItemMenuButton } from "../items/ItemMenuButton";
+import { useEditorExit } from "../items/useEditorExit";
 import {
   editRow,
   EMPTY_DRAFT,

@@ -1,6 +1,6 @@
 import { useItem } from "../../client/hooks/useContent";
-import { ItemCardPlaceholder } from "../common/ItemPlaceholders";
-import type { MessageCardProps } from "../common/messageCard";
+import { ItemCardPlaceholder } from "../items/ItemPlaceholders";
+import type { MessageCardProps } from "../items/messageCard";
 import { ChecklistCard } from "./ChecklistCard";
 
 const MAX_ITEM_COUNT = 4;

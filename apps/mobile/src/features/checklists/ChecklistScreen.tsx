@@ -1,7 +1,7 @@
 import type { StaticScreenProps } from "@react-navigation/native";
 
-import { ItemScreenPlaceholder } from "../common/ItemPlaceholders";
-import { useEditedItem } from "../common/useEditedItem";
+import { ItemScreenPlaceholder } from "../items/ItemPlaceholders";
+import { useEditedItem } from "../items/useEditedItem";
 import { ChecklistEditor } from "./ChecklistEditor";
 
 type Props = StaticScreenProps<{ sessionId: string; checklistId?: string }>;

@@ -13,10 +13,10 @@ import { pluralize } from "../../lib/text";
 import { spacing } from "../../theme/tokens";
 import { EmptyState } from "../../ui/EmptyState";
 import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from "../../ui/FloatingButton";
+import { LoadState } from "../../ui/LoadState";
+import { PartialListBanner } from "../../ui/PartialListBanner";
 import { Text } from "../../ui/Text";
-import { LoadState } from "../common/LoadState";
-import { PartialListBanner } from "../common/PartialListBanner";
-import type { SessionViewProps } from "../common/sessionViews";
+import type { SessionViewProps } from "../items/sessionViews";
 import { ChecklistCard } from "./ChecklistCard";
 
 const MAX_ITEM_COUNT = 8;

@@ -4,7 +4,7 @@ import type { Checklist } from "../../api/types";
 import { usePendingVariables } from "../../client/hooks/mutations";
 import { useClient, useIsOffline } from "../../client/hooks/useClient";
 import { usePermissions } from "../../client/hooks/useSession";
-import { showError } from "../common/showError";
+import { showError } from "../../ui/overlays/showError";
 
 interface Tick {
   itemId: string;

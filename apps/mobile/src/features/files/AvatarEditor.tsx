@@ -11,9 +11,9 @@ import { useTheme } from "../../theme/ThemeProvider";
 import { Icon } from "../../ui/Icon";
 import { confirmAction } from "../../ui/overlays/confirmAction";
 import { showActionSheet } from "../../ui/overlays/showActionSheet";
+import { showError } from "../../ui/overlays/showError";
 import { Touchable } from "../../ui/Touchable";
-import { showError } from "../common/showError";
-import { UserAvatar } from "../common/UserAvatar";
+import { UserAvatar } from "../people/UserAvatar";
 import { useAvatarUpload } from "./avatar/useAvatarUpload";
 import { useMediaAccess } from "./uploads/useMediaAccess";
 

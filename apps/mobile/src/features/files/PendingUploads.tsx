@@ -4,7 +4,7 @@ import { useMe } from "../../client/hooks/useClient";
 import { createStyles } from "../../theme/createStyles";
 import { Card } from "../../ui/Card";
 import { Text } from "../../ui/Text";
-import { UserAvatar } from "../common/UserAvatar";
+import { UserAvatar } from "../people/UserAvatar";
 import { UploadRow } from "./uploads/UploadRow";
 import { useSessionUploads } from "./UploadsProvider";
 

@@ -1,4 +1,4 @@
-import type { Destination } from "./appLink";
+import type { Destination } from "../../lib/appLink";
 
 interface Route {
   name: string;

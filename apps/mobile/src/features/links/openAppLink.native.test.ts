@@ -1,5 +1,5 @@
 import { SESSION_ID } from "../../../test/factories";
-import { selectServer } from "../auth/credentialsStore";
+import { selectServer } from "../../platform/credentialsStore";
 import { openAppLink } from "./openAppLink";
 import { takePendingLink } from "./pendingLinkStore";
 

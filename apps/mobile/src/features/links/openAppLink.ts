@@ -1,5 +1,5 @@
-import { useCredentialsStore } from "../auth/credentialsStore";
-import { isSameServer, parseAppLink } from "./appLink";
+import { isSameServer, parseAppLink } from "../../lib/appLink";
+import { useCredentialsStore } from "../../platform/credentialsStore";
 import { setPendingLink } from "./pendingLinkStore";
 
 /** Opens `url` in the app. Returns false when `url` is not ours, and so belongs in the browser. */

@@ -3,8 +3,8 @@ import { useNavigation } from "@react-navigation/native";
 import type { Message } from "../../api/types";
 import { useClient } from "../../client/hooks/useClient";
 import { usePeople, useSessionValue } from "../../client/hooks/useSession";
+import { isDayFirstLocale } from "../../lib/dateParsing/dateOrder";
 import { useConvertToFull } from "../sessions/useConvertToFull";
-import { isDayFirstLocale } from "./parsing/dateOrder";
 import { guessTask } from "./parsing/guessTask";
 import { canCreateTasks } from "./taskSessions";
 

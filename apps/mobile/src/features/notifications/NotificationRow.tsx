@@ -9,7 +9,7 @@ import { Dot } from "../../ui/Dot";
 import { IconTile } from "../../ui/IconTile";
 import { Text } from "../../ui/Text";
 import { Touchable } from "../../ui/Touchable";
-import { UserAvatar } from "../common/UserAvatar";
+import { UserAvatar } from "../people/UserAvatar";
 import { formatEntryPreview, formatHeadline, type FeedEntry } from "./feedEntry";
 
 const AVATAR_SIZE = 40;

@@ -13,14 +13,14 @@ import { ScrollView, StyleSheet } from "react-native";
 import type { Notification } from "../../api/types";
 import { useIsOffline } from "../../client/hooks/useClient";
 import { spacing } from "../../theme/tokens";
+import { LoadState } from "../../ui/LoadState";
+import { OfflineBanner } from "../../ui/OfflineBanner";
 import { Screen } from "../../ui/Screen";
 import { ScreenHeader } from "../../ui/ScreenHeader";
 import { SectionHeader } from "../../ui/SectionHeader";
 import { SwitchRow } from "../../ui/SwitchRow";
 import { Text } from "../../ui/Text";
 import { useBottomInset } from "../../ui/useBottomInset";
-import { LoadState } from "../common/LoadState";
-import { OfflineBanner } from "../common/OfflineBanner";
 import { PushPermissionRow } from "./PushPermissionRow";
 import { useDevice } from "./useDevice";
 

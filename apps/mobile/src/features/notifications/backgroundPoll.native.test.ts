@@ -4,7 +4,7 @@ import MockAdapter from "axios-mock-adapter";
 
 import { buildFeedEntry, buildFeedPage, MENTION_MESSAGE_ID } from "../../../test/buildFeedEntry";
 import { buildMe, OTHER_USER_ID, SESSION_ID } from "../../../test/factories";
-import { clearCredentials, saveCredentials } from "../auth/credentialsStore";
+import { clearCredentials, saveCredentials } from "../../platform/credentialsStore";
 import { pollNotifications } from "./backgroundPoll";
 import { claimEntries } from "./pushes";
 

@@ -1,6 +1,6 @@
 import { createApi } from "../../api/http";
+import { getCredentials, restoreCredentials } from "../../platform/credentialsStore";
 import type { Services } from "../../platform/services";
-import { getCredentials, restoreCredentials } from "../auth/credentialsStore";
 import { fetchLatestPage } from "./feedQueries";
 import { claimEntries, presentEntry } from "./pushes";
 

@@ -1,7 +1,7 @@
 import type { Schemas } from "../../api/types";
+import type { Destination } from "../../lib/appLink";
 import { getDayKey } from "../../lib/calendarDate";
-import { toPlainText } from "../chat/text/plainText";
-import type { Destination } from "../links/appLink";
+import { toPlainText } from "../chat/plainText";
 
 export type FeedEntry = Schemas["FeedEntry"];
 

@@ -3,7 +3,7 @@ import { useMutation, useQuery } from "@tanstack/react-query";
 import type { Schemas } from "../../api/types";
 import { usePendingVariables } from "../../client/hooks/mutations";
 import { useClient } from "../../client/hooks/useClient";
-import { showError } from "../common/showError";
+import { showError } from "../../ui/overlays/showError";
 
 type Device = Schemas["Device"];
 

@@ -3,7 +3,7 @@ import { useEffect } from "react";
 import { AppState } from "react-native";
 
 import { useServices } from "../../platform/services";
-import { showError } from "../common/showError";
+import { showError } from "../../ui/overlays/showError";
 
 const PERMISSION_KEY = ["pushPermission"];
 

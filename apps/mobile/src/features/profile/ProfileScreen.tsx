@@ -16,6 +16,8 @@ import { Avatar } from "../../ui/Avatar";
 import { Divider } from "../../ui/Divider";
 import { ListRow } from "../../ui/ListRow";
 import { ListSkeleton } from "../../ui/ListSkeleton";
+import { LoadState } from "../../ui/LoadState";
+import { OfflineBanner } from "../../ui/OfflineBanner";
 import { pickOption } from "../../ui/overlays/pickOption";
 import { promptText } from "../../ui/overlays/promptText";
 import { Screen } from "../../ui/Screen";
@@ -26,8 +28,6 @@ import { joinAccount } from "../accounts/accountActions";
 import { describeAccount } from "../accounts/accountText";
 import { useAccounts } from "../accounts/useAccounts";
 import { useSignOut } from "../auth/useSignOut";
-import { LoadState } from "../common/LoadState";
-import { OfflineBanner } from "../common/OfflineBanner";
 import { AvatarEditor } from "../files/AvatarEditor";
 import { useDeleteUser } from "./useDeleteUser";
 

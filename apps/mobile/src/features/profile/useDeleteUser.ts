@@ -2,8 +2,8 @@ import { useMutation } from "@tanstack/react-query";
 
 import { useClient } from "../../client/hooks/useClient";
 import { confirmAction } from "../../ui/overlays/confirmAction";
+import { showError } from "../../ui/overlays/showError";
 import { useSignOut } from "../auth/useSignOut";
-import { showError } from "../common/showError";
 import { formatDeletionWarning } from "./deletionWarning";
 
 export function useDeleteUser() {

@@ -10,7 +10,7 @@ import { pickOption } from "../../ui/overlays/pickOption";
 import { SelectChip } from "../../ui/SelectChip";
 import { Text } from "../../ui/Text";
 import { useMembers } from "../accounts/useAccounts";
-import { toPersonOptions } from "../common/personOptions";
+import { toPersonOptions } from "../people/personOptions";
 import { PRIORITY_OPTIONS, STATUS_OPTIONS } from "../tasks/taskLabels";
 import { pickDateRange } from "./pickDateRange";
 import { KIND_OPTIONS, type SearchFilters } from "./searchFilters";

@@ -8,10 +8,10 @@ import { useSessionValue } from "../../client/hooks/useSession";
 import { getLengthError } from "../../lib/text";
 import { Banner } from "../../ui/Banner";
 import { Divider } from "../../ui/Divider";
+import { OfflineBanner } from "../../ui/OfflineBanner";
 import { Screen } from "../../ui/Screen";
 import { ScreenHeader } from "../../ui/ScreenHeader";
 import { SearchField } from "../../ui/SearchField";
-import { OfflineBanner } from "../common/OfflineBanner";
 import { RecentSearches } from "./RecentSearches";
 import { SearchFilterBar } from "./SearchFilterBar";
 import {

@@ -12,13 +12,13 @@ import { Dot } from "../../ui/Dot";
 import { EmptyState } from "../../ui/EmptyState";
 import { IconButton } from "../../ui/IconButton";
 import { ListRow } from "../../ui/ListRow";
+import { LoadState } from "../../ui/LoadState";
+import { OfflineBanner } from "../../ui/OfflineBanner";
 import { confirmAction } from "../../ui/overlays/confirmAction";
+import { showError } from "../../ui/overlays/showError";
 import { Screen } from "../../ui/Screen";
 import { ScreenHeader } from "../../ui/ScreenHeader";
 import { useBottomInset } from "../../ui/useBottomInset";
-import { LoadState } from "../common/LoadState";
-import { OfflineBanner } from "../common/OfflineBanner";
-import { showError } from "../common/showError";
 import { showLabelEditor } from "./showLabelEditor";
 import { refetchLabels, useLabels } from "./useLabels";
 

@@ -1,8 +1,8 @@
 import type { Schemas, Session } from "../../api/types";
 import type { Client } from "../../client/createClient";
 import { confirmAction } from "../../ui/overlays/confirmAction";
+import { showError } from "../../ui/overlays/showError";
 import { showToast } from "../../ui/overlays/showToast";
-import { showError } from "../common/showError";
 import type { SessionType } from "./sessionFields";
 import { getChangedValues, getInitialValues, type SessionValues } from "./sessionForm";
 

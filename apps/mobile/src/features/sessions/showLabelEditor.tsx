@@ -11,8 +11,8 @@ import { ColorPicker } from "../../ui/ColorPicker";
 import { FormTextField } from "../../ui/FormTextField";
 import { presentOverlay } from "../../ui/overlays/overlayStore";
 import { SheetBody } from "../../ui/overlays/SheetBody";
-import { createWithValues } from "../common/createWithValues";
-import { showFormError } from "../common/showError";
+import { showFormError } from "../../ui/overlays/showError";
+import { createWithValues } from "../items/createWithValues";
 import { refetchLabels } from "./useLabels";
 
 type LabelValues = Pick<Label, "name" | "color">;

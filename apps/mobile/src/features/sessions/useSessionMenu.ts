@@ -10,7 +10,7 @@ import Trash from "lucide-react-native/icons/trash";
 import { useClient, useIsOffline } from "../../client/hooks/useClient";
 import { getPermissions } from "../../client/hooks/useSession";
 import { showActionSheet, type SheetAction } from "../../ui/overlays/showActionSheet";
-import { copyLink } from "../common/sessionLinks";
+import { copyLink } from "../items/sessionLinks";
 import { convertSession, deleteSession, setSessionArchived } from "./sessionActions";
 import { SESSION_TYPES } from "./sessionFields";
 

@@ -9,14 +9,14 @@ import { playHaptic } from "../../platform/haptics";
 import { spacing } from "../../theme/tokens";
 import { Button } from "../../ui/Button";
 import { Card } from "../../ui/Card";
+import { showError } from "../../ui/overlays/showError";
 import { showToast } from "../../ui/overlays/showToast";
 import { SelectChip } from "../../ui/SelectChip";
 import { Text } from "../../ui/Text";
 import { useNow } from "../../ui/useNow";
-import { showError } from "../common/showError";
-import { UserAvatar } from "../common/UserAvatar";
+import { GRANT_LEVELS, LEVELS } from "../people/levels";
+import { UserAvatar } from "../people/UserAvatar";
 import { toLevelOptions } from "./levelOptions";
-import { GRANT_LEVELS, LEVELS } from "./levels";
 import { PENDING_REQUESTS_KEY, type AccessRequest } from "./useAccessRequests";
 import { refetchAccess } from "./useGrants";
 

@@ -3,12 +3,12 @@ import { ScrollView } from "react-native";
 
 import { useSessionValue } from "../../client/hooks/useSession";
 import { EmptyState } from "../../ui/EmptyState";
+import { LoadState } from "../../ui/LoadState";
+import { OfflineBanner } from "../../ui/OfflineBanner";
 import { Screen } from "../../ui/Screen";
 import { ScreenHeader } from "../../ui/ScreenHeader";
 import { SectionHeader } from "../../ui/SectionHeader";
 import { useBottomInset } from "../../ui/useBottomInset";
-import { LoadState } from "../common/LoadState";
-import { OfflineBanner } from "../common/OfflineBanner";
 import { AccessRequestCard } from "./AccessRequestCard";
 import { usePendingRequests, type AccessRequest } from "./useAccessRequests";
 

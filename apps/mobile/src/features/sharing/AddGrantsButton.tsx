@@ -5,12 +5,12 @@ import { useClient, useIsOffline } from "../../client/hooks/useClient";
 import { createStyles } from "../../theme/createStyles";
 import { Icon } from "../../ui/Icon";
 import { pickOption, pickOptions } from "../../ui/overlays/pickOption";
+import { showError } from "../../ui/overlays/showError";
 import { Text } from "../../ui/Text";
 import { Touchable } from "../../ui/Touchable";
-import { showError } from "../common/showError";
+import { GRANT_LEVELS, type GrantLevel } from "../people/levels";
 import { describeTarget, TargetAvatar } from "./grantTargets";
 import { toLevelOptions } from "./levelOptions";
-import { GRANT_LEVELS, type GrantLevel } from "./levels";
 import { refetchAccess, type GrantTarget, type Sharing } from "./useGrants";
 
 const LABEL = "Add people or teams";

@@ -1,7 +1,7 @@
 import type { Person } from "../../api/types";
 import { usePermissions } from "../../client/hooks/useSession";
+import { LoadState } from "../../ui/LoadState";
 import { SectionHeader } from "../../ui/SectionHeader";
-import { LoadState } from "../common/LoadState";
 import { AccessRequestCard } from "./AccessRequestCard";
 import { AddGrantsButton } from "./AddGrantsButton";
 import { GrantRow } from "./GrantRow";

@@ -12,10 +12,16 @@ import { ListRow } from "../../ui/ListRow";
 import { confirmAction } from "../../ui/overlays/confirmAction";
 import { presentOverlay } from "../../ui/overlays/overlayStore";
 import { SheetBody } from "../../ui/overlays/SheetBody";
-import { showError } from "../common/showError";
+import { showError } from "../../ui/overlays/showError";
+import {
+  GRANT_LEVELS,
+  LEVELS,
+  listHigherLevels,
+  type GrantLevel,
+  type Level,
+} from "../people/levels";
 import { describeTarget, TargetAvatar } from "./grantTargets";
 import { toLevelOptions } from "./levelOptions";
-import { GRANT_LEVELS, LEVELS, listHigherLevels, type GrantLevel, type Level } from "./levels";
 import { refetchAccess, type Grant, type GrantTarget } from "./useGrants";
 
 type GrantChange = GrantLevel | "remove";

@@ -5,9 +5,9 @@ import type { Person } from "../../api/types";
 import { useClient } from "../../client/hooks/useClient";
 import { ListRow } from "../../ui/ListRow";
 import { Text } from "../../ui/Text";
-import { formatPersonName } from "../common/personOptions";
-import { UserAvatar } from "../common/UserAvatar";
-import { LEVELS } from "./levels";
+import { LEVELS } from "../people/levels";
+import { formatPersonName } from "../people/personOptions";
+import { UserAvatar } from "../people/UserAvatar";
 
 export function PersonRow({ person }: { person: Person }) {
   const { userId } = useClient();

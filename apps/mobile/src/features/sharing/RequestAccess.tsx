@@ -4,11 +4,11 @@ import Hourglass from "lucide-react-native/icons/hourglass";
 import { useState } from "react";
 
 import { EmptyState } from "../../ui/EmptyState";
+import { LoadState } from "../../ui/LoadState";
+import { OfflineBanner } from "../../ui/OfflineBanner";
 import { Screen } from "../../ui/Screen";
 import { ScreenHeader } from "../../ui/ScreenHeader";
-import { LoadState } from "../common/LoadState";
-import { OfflineBanner } from "../common/OfflineBanner";
-import { LEVELS, type Level } from "./levels";
+import { LEVELS, type Level } from "../people/levels";
 import { RequestAccessForm } from "./RequestAccessForm";
 import { useOwnRequest } from "./useAccessRequests";
 

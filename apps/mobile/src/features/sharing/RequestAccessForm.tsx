@@ -11,13 +11,13 @@ import { Button } from "../../ui/Button";
 import { FormScreen } from "../../ui/FormScreen";
 import { FormTextField } from "../../ui/FormTextField";
 import { IconTile } from "../../ui/IconTile";
+import { OfflineBanner } from "../../ui/OfflineBanner";
+import { showFormError } from "../../ui/overlays/showError";
 import { RadioCards } from "../../ui/RadioCards";
 import { Text } from "../../ui/Text";
 import { useUnsavedChangesGuard } from "../../ui/useUnsavedChangesGuard";
-import { OfflineBanner } from "../common/OfflineBanner";
-import { showFormError } from "../common/showError";
+import { LEVELS, listHigherLevels, type GrantLevel, type Level } from "../people/levels";
 import { toLevelOptions } from "./levelOptions";
-import { LEVELS, listHigherLevels, type GrantLevel, type Level } from "./levels";
 import { getOwnRequestKey } from "./useAccessRequests";
 
 interface RequestValues {

@@ -3,7 +3,7 @@ import { useEffect, useState } from "react";
 
 import { useSessionValue } from "../../client/hooks/useSession";
 import { showToast } from "../../ui/overlays/showToast";
-import { LEVELS } from "./levels";
+import { LEVELS } from "../people/levels";
 import { RequestAccess } from "./RequestAccess";
 
 /** Asks for a higher level from inside a session, and closes when the user's level changes. */

@@ -11,14 +11,14 @@ import { useServices } from "../../platform/services";
 import { Banner } from "../../ui/Banner";
 import { Button } from "../../ui/Button";
 import { IconButton } from "../../ui/IconButton";
+import { LoadState } from "../../ui/LoadState";
+import { OfflineBanner } from "../../ui/OfflineBanner";
+import { showError } from "../../ui/overlays/showError";
 import { Screen } from "../../ui/Screen";
 import { ScreenFooter } from "../../ui/ScreenFooter";
 import { ScreenHeader } from "../../ui/ScreenHeader";
 import { SectionHeader } from "../../ui/SectionHeader";
-import { LoadState } from "../common/LoadState";
-import { OfflineBanner } from "../common/OfflineBanner";
-import { buildShareUrl, copyLink } from "../common/sessionLinks";
-import { showError } from "../common/showError";
+import { buildShareUrl, copyLink } from "../items/sessionLinks";
 import { GrantManager } from "./GrantManager";
 import { PeopleList } from "./PeopleList";
 

@@ -3,7 +3,7 @@ import UsersRound from "lucide-react-native/icons/users-round";
 
 import { pluralize } from "../../lib/text";
 import { IconTile } from "../../ui/IconTile";
-import { UserAvatar } from "../common/UserAvatar";
+import { UserAvatar } from "../people/UserAvatar";
 import type { GrantTarget } from "./useGrants";
 
 /** Undefined for a person, whose name says enough. */

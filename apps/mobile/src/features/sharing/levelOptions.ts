@@ -2,7 +2,7 @@ import Eye from "lucide-react-native/icons/eye";
 import MessageSquare from "lucide-react-native/icons/message-square";
 import Pencil from "lucide-react-native/icons/pencil";
 
-import { LEVELS, type GrantLevel } from "./levels";
+import { LEVELS, type GrantLevel } from "../people/levels";
 
 const LEVEL_ICONS = { read: Eye, comment: MessageSquare, edit: Pencil };
 

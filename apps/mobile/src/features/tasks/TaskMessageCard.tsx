@@ -2,8 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 
 import { useItem } from "../../client/hooks/useContent";
 import { Card } from "../../ui/Card";
-import { ItemCardPlaceholder } from "../common/ItemPlaceholders";
-import type { MessageCardProps } from "../common/messageCard";
+import { ItemCardPlaceholder } from "../items/ItemPlaceholders";
+import type { MessageCardProps } from "../items/messageCard";
 import { TaskSummary } from "./TaskSummary";
 
 /** The live card of a task in the chat. */

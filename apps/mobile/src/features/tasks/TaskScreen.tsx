@@ -2,8 +2,8 @@ import type { StaticScreenProps } from "@react-navigation/native";
 
 import type { Task } from "../../api/types";
 import { useSessionValue } from "../../client/hooks/useSession";
-import { ItemScreenPlaceholder } from "../common/ItemPlaceholders";
-import { useEditedItem } from "../common/useEditedItem";
+import { ItemScreenPlaceholder } from "../items/ItemPlaceholders";
+import { useEditedItem } from "../items/useEditedItem";
 import { TaskEditor } from "./editor/TaskEditor";
 
 type Props = StaticScreenProps<{

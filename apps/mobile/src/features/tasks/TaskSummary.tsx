@@ -6,7 +6,7 @@ import { pluralize } from "../../lib/text";
 import { spacing } from "../../theme/tokens";
 import { Tag } from "../../ui/Tag";
 import { Text } from "../../ui/Text";
-import { UserAvatar } from "../common/UserAvatar";
+import { UserAvatar } from "../people/UserAvatar";
 import { ApprovalTag, DueTag, PriorityTag, StatusTag } from "./TaskTags";
 
 interface TaskSummaryProps {

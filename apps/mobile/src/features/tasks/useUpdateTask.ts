@@ -3,7 +3,7 @@ import { useCallback } from "react";
 import type { Schemas, Task } from "../../api/types";
 import { executeInOrder, usePendingVariables } from "../../client/hooks/mutations";
 import { useClient } from "../../client/hooks/useClient";
-import { showError } from "../common/showError";
+import { showError } from "../../ui/overlays/showError";
 
 export type TaskChanges = Schemas["PatchedTaskUpdateRequest"];
 

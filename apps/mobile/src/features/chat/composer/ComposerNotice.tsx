@@ -9,8 +9,8 @@ import { createStyles } from "../../../theme/createStyles";
 import { Icon } from "../../../ui/Icon";
 import { IconButton } from "../../../ui/IconButton";
 import { Text } from "../../../ui/Text";
-import { summarizeMessage } from "../text/plainText";
-import { useMentionNames } from "../text/useMentionNames";
+import { useMentionNames } from "../../people/useMentionNames";
+import { summarizeMessage } from "../plainText";
 
 interface ComposerNoticeProps {
   mode: "reply" | "edit";

@@ -6,9 +6,9 @@ import { createStyles } from "../../../theme/createStyles";
 import { MIN_TOUCH_SIZE } from "../../../theme/tokens";
 import { Text } from "../../../ui/Text";
 import { Touchable } from "../../../ui/Touchable";
-import { formatPersonName } from "../../common/personOptions";
-import { UserAvatar } from "../../common/UserAvatar";
-import { LEVELS } from "../../sharing/levels";
+import { LEVELS } from "../../people/levels";
+import { formatPersonName } from "../../people/personOptions";
+import { UserAvatar } from "../../people/UserAvatar";
 
 interface MentionSuggestionsProps {
   people: Person[];

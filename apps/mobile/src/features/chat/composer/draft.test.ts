@@ -1,6 +1,6 @@
 import fc from "fast-check";
 
-import { listMentionIds } from "../text/mentionTokens";
+import { listMentionIds } from "../../../lib/mentionTokens";
 import {
   applyTextChange,
   findMentionQuery,

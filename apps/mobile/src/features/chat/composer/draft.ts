@@ -1,12 +1,12 @@
 /** The input shows names and a body holds tokens. These functions convert and edit between them. */
 import type { User } from "../../../api/types";
-import { compareAlphabetically, foldText, matchesQuery } from "../../../lib/text";
 import {
   formatMention,
   formatMentionToken,
   MENTION_TOKEN,
   type GetName,
-} from "../text/mentionTokens";
+} from "../../../lib/mentionTokens";
+import { compareAlphabetically, foldText, matchesQuery } from "../../../lib/text";
 
 export interface TextRange {
   start: number;

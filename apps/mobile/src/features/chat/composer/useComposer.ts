@@ -8,9 +8,9 @@ import { useClient, useIsOffline } from "../../../client/hooks/useClient";
 import { useItem } from "../../../client/hooks/useContent";
 import { useDraft } from "../../../client/hooks/useDraft";
 import { usePeople } from "../../../client/hooks/useSession";
+import { listMentionIds } from "../../../lib/mentionTokens";
 import { getLengthError } from "../../../lib/text";
-import { showError } from "../../common/showError";
-import { listMentionIds } from "../text/mentionTokens";
+import { showError } from "../../../ui/overlays/showError";
 
 /** `message` is undefined while it is not cached. `isDeleted` is false without a `messageId`. */
 function useReferencedMessage(sessionId: string, messageId: string | null) {

@@ -2,7 +2,7 @@ import { useState } from "react";
 import type { TextInputSelectionChangeEvent } from "react-native";
 
 import type { User } from "../../../api/types";
-import { useMentionNames } from "../text/useMentionNames";
+import { useMentionNames } from "../../people/useMentionNames";
 import {
   applyTextChange,
   findMentionQuery,

@@ -3,8 +3,8 @@ import { ScrollView, StyleSheet } from "react-native";
 
 import { hasStatus } from "../../../api/errors";
 import { ListSkeleton } from "../../../ui/ListSkeleton";
+import { LoadState } from "../../../ui/LoadState";
 import { showToast } from "../../../ui/overlays/showToast";
-import { LoadState } from "../../common/LoadState";
 import { PendingUploads } from "../../files/PendingUploads";
 import { EmptyChat } from "./EmptyChat";
 import { MessageList, type MessageListHandle } from "./MessageList";

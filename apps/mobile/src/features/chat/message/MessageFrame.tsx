@@ -3,7 +3,7 @@ import { Keyboard, View } from "react-native";
 
 import { createStyles } from "../../../theme/createStyles";
 import { Touchable } from "../../../ui/Touchable";
-import { UserAvatar } from "../../common/UserAvatar";
+import { UserAvatar } from "../../people/UserAvatar";
 import { MessageHeader } from "./MessageHeader";
 
 interface MessageFrameProps {

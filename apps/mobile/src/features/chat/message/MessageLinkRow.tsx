@@ -6,8 +6,8 @@ import { formatDateTime } from "../../../lib/dateFormat";
 import { spacing } from "../../../theme/tokens";
 import { Text } from "../../../ui/Text";
 import { Touchable } from "../../../ui/Touchable";
-import { UserAvatar } from "../../common/UserAvatar";
-import { summarizeMessage } from "../text/plainText";
+import { UserAvatar } from "../../people/UserAvatar";
+import { summarizeMessage } from "../plainText";
 import { MessageHeader } from "./MessageHeader";
 import { MessageText } from "./MessageText";
 

@@ -2,15 +2,15 @@ import { useMemo } from "react";
 import { Platform } from "react-native";
 
 import { useClient } from "../../../client/hooks/useClient";
+import { parseMarkdown, type Span } from "../../../lib/markdown";
+import { formatMention, replaceMentions } from "../../../lib/mentionTokens";
 import { isRightToLeft } from "../../../lib/text";
 import { useServices } from "../../../platform/services";
 import { createStyles } from "../../../theme/createStyles";
 import { showToast } from "../../../ui/overlays/showToast";
 import { Text } from "../../../ui/Text";
 import { openAppLink } from "../../links/openAppLink";
-import { parseMarkdown, type Span } from "../text/markdown";
-import { formatMention, replaceMentions } from "../text/mentionTokens";
-import { useMentionNames } from "../text/useMentionNames";
+import { useMentionNames } from "../../people/useMentionNames";
 
 interface MessageTextProps {
   body: string;

@@ -3,8 +3,8 @@ import { useUser } from "../../../client/hooks/useUser";
 import { createStyles } from "../../../theme/createStyles";
 import { Text } from "../../../ui/Text";
 import { Touchable } from "../../../ui/Touchable";
-import { summarizeMessage } from "../text/plainText";
-import { useMentionNames } from "../text/useMentionNames";
+import { useMentionNames } from "../../people/useMentionNames";
+import { summarizeMessage } from "../plainText";
 import { useOpenMessage } from "../useOpenMessage";
 import { useConversation } from "./ConversationContext";
 

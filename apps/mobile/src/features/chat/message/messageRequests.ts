@@ -1,7 +1,7 @@
 import type { Message } from "../../../api/types";
 import type { Client } from "../../../client/createClient";
 import { confirmAction } from "../../../ui/overlays/confirmAction";
-import { showError } from "../../common/showError";
+import { showError } from "../../../ui/overlays/showError";
 
 async function mergeResponse(client: Client, request: Promise<Message>) {
   try {

@@ -5,8 +5,8 @@ import { ListRow } from "../../../ui/ListRow";
 import { presentOverlay } from "../../../ui/overlays/overlayStore";
 import { SheetBody } from "../../../ui/overlays/SheetBody";
 import { Text } from "../../../ui/Text";
-import { formatPersonName } from "../../common/personOptions";
-import { UserAvatar } from "../../common/UserAvatar";
+import { formatPersonName } from "../../people/personOptions";
+import { UserAvatar } from "../../people/UserAvatar";
 
 function ReactorRow({ userId, message }: { userId: string; message: Message }) {
   const { userId: currentUserId } = useClient();

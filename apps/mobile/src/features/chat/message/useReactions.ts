@@ -2,7 +2,7 @@ import type { Message } from "../../../api/types";
 import { executeInOrder, usePendingVariables } from "../../../client/hooks/mutations";
 import { useClient } from "../../../client/hooks/useClient";
 import { playHaptic } from "../../../platform/haptics";
-import { showError } from "../../common/showError";
+import { showError } from "../../../ui/overlays/showError";
 import { applyReactionChange, hasReacted, type ReactionChange } from "./reactionChanges";
 
 const MUTATION_KEY = ["reaction"];

@@ -10,9 +10,9 @@ import { pluralize } from "../../../lib/text";
 import { confirmAction } from "../../../ui/overlays/confirmAction";
 import { promptText } from "../../../ui/overlays/promptText";
 import { showActionSheet } from "../../../ui/overlays/showActionSheet";
+import { showError } from "../../../ui/overlays/showError";
 import { showToast } from "../../../ui/overlays/showToast";
-import { createWithValues } from "../../common/createWithValues";
-import { showError } from "../../common/showError";
+import { createWithValues } from "../../items/createWithValues";
 import { countDescendants, type FolderTree } from "./folderTree";
 import { pickFolder } from "./pickFolder";
 

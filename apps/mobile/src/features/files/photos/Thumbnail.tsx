@@ -4,9 +4,9 @@ import { useState } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
 import type { FileItem } from "../../../api/types";
+import { useImageSource } from "../../../client/hooks/useImageSource";
 import { createStyles } from "../../../theme/createStyles";
 import { Icon } from "../../../ui/Icon";
-import { useImageSource } from "../../common/useImageSource";
 import { useImageRetry } from "./useImageRetry";
 
 /** Null until the server has made the thumbnail. The original is never loaded in its place. */

@@ -5,10 +5,10 @@ import { fitContainer } from "react-native-zoom-toolkit";
 
 import type { FileItem } from "../../../api/types";
 import { useIsOffline } from "../../../client/hooks/useClient";
+import { useImageSource } from "../../../client/hooks/useImageSource";
 import { useTheme } from "../../../theme/ThemeProvider";
 import { spacing } from "../../../theme/tokens";
 import { Text } from "../../../ui/Text";
-import { useImageSource } from "../../common/useImageSource";
 import { getAspectRatio } from "./photoLayout";
 import { useThumbnailSource } from "./Thumbnail";
 import { useImageRetry } from "./useImageRetry";

@@ -1,6 +1,6 @@
-import { countCodePoints } from "../../../lib/text";
 import { LIMITS } from "../../../api/generated/limits";
-import { formatMentionToken } from "../../chat/text/mentionTokens";
+import { formatMentionToken } from "../../../lib/mentionTokens";
+import { countCodePoints } from "../../../lib/text";
 import { guessTask } from "./guessTask";
 
 const USER_IDS: Record<string, string> = {

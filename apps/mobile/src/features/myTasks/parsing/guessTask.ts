@@ -1,8 +1,8 @@
 import type { Task } from "../../../api/types";
-import { parseMarkdown } from "../../chat/text/markdown";
-import { listMentionIds, replaceMentions, type GetName } from "../../chat/text/mentionTokens";
-import type { DateContext } from "./dateParser";
-import { findDueDate } from "./findDueDate";
+import type { DateContext } from "../../../lib/dateParsing/dateParser";
+import { findDueDate } from "../../../lib/dateParsing/findDueDate";
+import { parseMarkdown } from "../../../lib/markdown";
+import { listMentionIds, replaceMentions, type GetName } from "../../../lib/mentionTokens";
 import { capitalizeTitle, removeRange, splitLongLine } from "./titleText";
 
 const MENTION = "<@[^>]+>(?!['’]s)";

@@ -1,6 +1,6 @@
+import type { DateContext } from "../../../lib/dateParsing/dateParser";
+import { findDueDate } from "../../../lib/dateParsing/findDueDate";
 import type { DueFields } from "../../tasks/dueDate";
-import type { DateContext } from "../parsing/dateParser";
-import { findDueDate } from "../parsing/findDueDate";
 import { removeRange } from "../parsing/titleText";
 
 export const NO_DUE_DATE: DueFields = { dueAt: null, dueAllDay: false };

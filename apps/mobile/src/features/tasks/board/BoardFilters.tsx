@@ -10,7 +10,7 @@ import { ChipRow } from "../../../ui/ChipRow";
 import { Divider } from "../../../ui/Divider";
 import { IconButton } from "../../../ui/IconButton";
 import { SelectChip } from "../../../ui/SelectChip";
-import { toPersonOptions } from "../../common/personOptions";
+import { toPersonOptions } from "../../people/personOptions";
 import { PRIORITY_OPTIONS, STATUS_OPTIONS } from "../taskLabels";
 import { useSections } from "../useTaskContent";
 import { NO_VALUE, type TaskFilters } from "./columns";

@@ -5,8 +5,8 @@ import { useClient } from "../../../client/hooks/useClient";
 import { usePeople } from "../../../client/hooks/useSession";
 import { useUser } from "../../../client/hooks/useUser";
 import { SwitchRow } from "../../../ui/SwitchRow";
-import { toPersonOptions } from "../../common/personOptions";
-import { UserAvatar } from "../../common/UserAvatar";
+import { toPersonOptions } from "../../people/personOptions";
+import { UserAvatar } from "../../people/UserAvatar";
 import { ChoiceField } from "./ChoiceField";
 import { useFieldProps, type TaskFieldProps } from "./fieldProps";
 

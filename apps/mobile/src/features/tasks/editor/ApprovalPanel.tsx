@@ -11,8 +11,8 @@ import { playHaptic } from "../../../platform/haptics";
 import { createStyles } from "../../../theme/createStyles";
 import { useTheme } from "../../../theme/ThemeProvider";
 import { Button } from "../../../ui/Button";
+import { showError } from "../../../ui/overlays/showError";
 import { Text } from "../../../ui/Text";
-import { showError } from "../../common/showError";
 import { APPROVAL_APPEARANCE, type TaskStatus } from "../taskLabels";
 
 interface ApprovalPanelProps {

@@ -2,9 +2,9 @@ import MessageSquareQuote from "lucide-react-native/icons/message-square-quote";
 
 import { useItem } from "../../../client/hooks/useContent";
 import { FieldRow } from "../../../ui/FieldRow";
-import { toPlainText } from "../../chat/text/plainText";
-import { useMentionNames } from "../../chat/text/useMentionNames";
+import { toPlainText } from "../../chat/plainText";
 import { useOpenMessage } from "../../chat/useOpenMessage";
+import { useMentionNames } from "../../people/useMentionNames";
 import { useFieldProps, type TaskFieldProps } from "./fieldProps";
 
 type SourceMessageFieldProps = Omit<TaskFieldProps, "isDisabled"> & { isNew: boolean };

@@ -10,11 +10,11 @@ import { useIsEditable, usePermissions, useSessionValue } from "../../../client/
 import { spacing } from "../../../theme/tokens";
 import { FormScreen } from "../../../ui/FormScreen";
 import { FormTextField } from "../../../ui/FormTextField";
+import { OfflineBanner } from "../../../ui/OfflineBanner";
 import { Discussion } from "../../chat/Discussion";
 import { DiscussionComposer } from "../../chat/DiscussionComposer";
-import { ItemMenuButton } from "../../common/ItemMenuButton";
-import { OfflineBanner } from "../../common/OfflineBanner";
-import { useEditorExit } from "../../common/useEditorExit";
+import { ItemMenuButton } from "../../items/ItemMenuButton";
+import { useEditorExit } from "../../items/useEditorExit";
 import { ApprovalFields } from "./ApprovalFields";
 import { ApprovalPanel } from "./ApprovalPanel";
 import { SourceMessageField } from "./SourceMessageField";

@@ -5,7 +5,7 @@ import { useForm } from "react-hook-form";
 import type { Task } from "../../../api/types";
 import { useClient } from "../../../client/hooks/useClient";
 import { useSessionValue } from "../../../client/hooks/useSession";
-import { showFormError } from "../../common/showError";
+import { showFormError } from "../../../ui/overlays/showError";
 import { getChanges, toFormValues, toRequestFields, type TaskFormValues } from "./taskForm";
 
 const FIELDS_WITH_ERRORS = [

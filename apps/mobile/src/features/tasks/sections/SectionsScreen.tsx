@@ -13,13 +13,13 @@ import { Button } from "../../../ui/Button";
 import { EmptyState } from "../../../ui/EmptyState";
 import { IconButton } from "../../../ui/IconButton";
 import { ListRow } from "../../../ui/ListRow";
+import { LoadState } from "../../../ui/LoadState";
+import { OfflineBanner } from "../../../ui/OfflineBanner";
+import { showError } from "../../../ui/overlays/showError";
 import { ReorderableList } from "../../../ui/ReorderableList";
 import { Screen } from "../../../ui/Screen";
 import { ScreenFooter } from "../../../ui/ScreenFooter";
 import { ScreenHeader } from "../../../ui/ScreenHeader";
-import { LoadState } from "../../common/LoadState";
-import { OfflineBanner } from "../../common/OfflineBanner";
-import { showError } from "../../common/showError";
 import { useSections } from "../useTaskContent";
 import { useSectionActions } from "./useSectionActions";
 

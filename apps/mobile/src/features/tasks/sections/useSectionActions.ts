@@ -5,8 +5,8 @@ import type { Section } from "../../../api/types";
 import { useClient } from "../../../client/hooks/useClient";
 import { confirmAction } from "../../../ui/overlays/confirmAction";
 import { promptText } from "../../../ui/overlays/promptText";
-import { createWithValues } from "../../common/createWithValues";
-import { showError } from "../../common/showError";
+import { showError } from "../../../ui/overlays/showError";
+import { createWithValues } from "../../items/createWithValues";
 
 const NAME_PROMPT = { label: "Name", maxLength: LIMITS.sectionName };
 

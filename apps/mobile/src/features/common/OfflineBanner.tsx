@@ -1,8 +1,0 @@
-import CloudOff from "lucide-react-native/icons/cloud-off";
-
-import { useIsOffline } from "../../client/hooks/useClient";
-import { Banner } from "../../ui/Banner";
-
-export function OfflineBanner({ detail = "Editing is paused." }: { detail?: string }) {
-  return useIsOffline() ? <Banner icon={CloudOff} message={`You're offline. ${detail}`} /> : null;
-}

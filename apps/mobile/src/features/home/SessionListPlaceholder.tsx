@@ -1,0 +1,76 @@
+import Archive from "lucide-react-native/icons/archive";
+import MessagesSquare from "lucide-react-native/icons/messages-square";
+import Plus from "lucide-react-native/icons/plus";
+import SearchX from "lucide-react-native/icons/search-x";
+import { useStore } from "zustand";
+import { useShallow } from "zustand/react/shallow";
+
+import { useClient } from "../../client/hooks/useClient";
+import { EmptyState } from "../../ui/EmptyState";
+import { ListSkeleton } from "../../ui/ListSkeleton";
+import { LoadState } from "../../ui/LoadState";
+import { TeamPrompt } from "../accounts/TeamPrompt";
+import { hasFieldFilter, type SessionFilters } from "./sessionFilters";
+
+interface SessionListPlaceholderProps {
+  filters: SessionFilters;
+  onClearFilters: () => void;
+  onCreate: () => void;
+}
+
+/** Explains why the list has no rows. */
+export function SessionListPlaceholder({
+  filters,
+  onClearFilters,
+  onCreate,
+}: SessionListPlaceholderProps) {
+  const { sessions, sync } = useClient();
+  const { isLoaded, error, hasSessions } = useStore(
+    sessions.store,
+    useShallow((state) => ({
+      isLoaded: state.isLoaded,
+      error: state.loadError,
+      hasSessions: Object.keys(state.sessions).length > 0,
+    })),
+  );
+
+  if (!isLoaded) {
+    return (
+      <LoadState
+        query={{ error, refetch: sync.syncAll }}
+        skeleton={<ListSkeleton avatarSize={44} />}
+      />
+    );
+  }
+  if (hasFieldFilter(filters)) {
+    return (
+      <EmptyState
+        icon={SearchX}
+        tone="neutral"
+        title="No sessions match"
+        message="Try another label, status or type."
+        action={{ label: "Clear filters", onPress: onClearFilters }}
+      />
+    );
+  }
+  if (filters.isArchived) {
+    return (
+      <EmptyState
+        icon={Archive}
+        tone="neutral"
+        title="No archived sessions"
+        message="Archive a finished session from its menu to keep it here, read-only."
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon={MessagesSquare}
+      title={hasSessions ? "No active sessions" : "No sessions yet"}
+      message="A session keeps a project's chat, tasks, calendar and files in one place."
+      action={{ label: "Create a session", icon: Plus, onPress: onCreate }}
+    >
+      <TeamPrompt />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,88 @@
+import { useNavigation, useScrollToTop } from "@react-navigation/native";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { useRef, useState } from "react";
+import { StyleSheet } from "react-native";
+import { useStore } from "zustand";
+import { useShallow } from "zustand/react/shallow";
+
+import { useClient } from "../../client/hooks/useClient";
+import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from "../../ui/FloatingButton";
+import { OfflineBanner } from "../../ui/OfflineBanner";
+import { showToast } from "../../ui/overlays/showToast";
+import { Screen } from "../../ui/Screen";
+import { useNow } from "../../ui/useNow";
+import { PushPermissionCard } from "../notifications/PushPermissionCard";
+import { QuickActions } from "./QuickActions";
+import { SessionFilterBar } from "./SessionFilterBar";
+import { selectSessionIds, type SessionFilters } from "./sessionFilters";
+import { SessionListHeader } from "./SessionListHeader";
+import { SessionListPlaceholder } from "./SessionListPlaceholder";
+import { SessionRow } from "./SessionRow";
+
+/** The Sessions tab. */
+export function SessionListScreen() {
+  const navigation = useNavigation();
+  const { sessions, sync } = useClient();
+  const now = useNow();
+  const [filters, setFilters] = useState<SessionFilters>({ isArchived: false });
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const sessionIds = useStore(
+    sessions.store,
+    useShallow((state) => selectSessionIds(Object.values(state.sessions), filters)),
+  );
+  // Pushes first matter once another person can mention the user or assign them a task.
+  const hasSharedSession = useStore(sessions.store, (state) =>
+    Object.values(state.sessions).some(({ peopleCount }) => peopleCount > 1),
+  );
+  const listRef = useRef<FlashListRef<string>>(null);
+  useScrollToTop(listRef);
+
+  async function refreshList() {
+    setIsRefreshing(true);
+    const isSynced = await sync.syncAll();
+    setIsRefreshing(false);
+    if (!isSynced) showToast({ tone: "danger", message: "Couldn't refresh your sessions." });
+  }
+
+  function openEditor() {
+    navigation.navigate("SessionEditor");
+  }
+
+  return (
+    <Screen>
+      <SessionListHeader />
+      <OfflineBanner detail="Showing saved sessions." />
+      <FlashList
+        ref={listRef}
+        data={sessionIds}
+        keyExtractor={(sessionId) => sessionId}
+        renderItem={({ item }) => <SessionRow sessionId={item} now={now} />}
+        // A session that moves to the top must not scroll the list with it.
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponent={
+          <>
+            <QuickActions />
+            {hasSharedSession && <PushPermissionCard />}
+            <SessionFilterBar filters={filters} onChange={setFilters} />
+          </>
+        }
+        ListEmptyComponent={
+          <SessionListPlaceholder
+            filters={filters}
+            onClearFilters={() => setFilters({ isArchived: filters.isArchived })}
+            onCreate={openEditor}
+          />
+        }
+        refreshing={isRefreshing}
+        onRefresh={() => void refreshList()}
+        contentContainerStyle={styles.content}
+      />
+      {/* Empty and error states have their own button, which this one would cover. */}
+      {sessionIds.length > 0 && (
+        <FloatingButton label="New" accessibilityLabel="New session" onPress={openEditor} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ content: { paddingBottom: FLOATING_BUTTON_CLEARANCE } });

@@ -1,0 +1,140 @@
+import { useNavigation } from "@react-navigation/native";
+import CheckCheck from "lucide-react-native/icons/check-check";
+import { memo } from "react";
+import { View } from "react-native";
+
+import type { Session } from "../../api/types";
+import { useClient } from "../../client/hooks/useClient";
+import { useDraft } from "../../client/hooks/useDraft";
+import { getPermissions, useSession } from "../../client/hooks/useSession";
+import { getLastSequence } from "../../client/summary";
+import { formatListTimestamp } from "../../lib/dateFormat";
+import { createStyles } from "../../theme/createStyles";
+import { Avatar } from "../../ui/Avatar";
+import { CountBadge } from "../../ui/CountBadge";
+import { ProgressBar } from "../../ui/ProgressBar";
+import { Text } from "../../ui/Text";
+import { Touchable } from "../../ui/Touchable";
+import { toPlainText } from "../chat/plainText";
+import { useMessagePreview } from "../chat/useMessagePreview";
+import { useMentionNames } from "../people/useMentionNames";
+import { SessionTags } from "../sessions/SessionTags";
+import { useSessionMenu } from "../sessions/useSessionMenu";
+
+const MAX_LABEL_COUNT = 2;
+
+function Preview({ session }: { session: Session }) {
+  const styles = useStyles();
+  const draft = useDraft({ sessionId: session.id }).body.trim();
+  const getName = useMentionNames(draft);
+  const preview = useMessagePreview(session.lastMessage);
+  const isUnread = session.unreadCount > 0;
+  return (
+    <Text color={isUnread ? "secondary" : "muted"} numberOfLines={1} style={styles.preview}>
+      {draft !== "" && getPermissions(session).canComment ? (
+        <>
+          <Text color="danger" weight="medium">
+            Draft:{" "}
+          </Text>
+          {toPlainText(draft, getName)}
+        </>
+      ) : (
+        preview || session.description || "No messages yet"
+      )}
+    </Text>
+  );
+}
+
+function TaskProgress({ session: { taskCount, completedTaskCount } }: { session: Session }) {
+  const styles = useStyles();
+  if (taskCount === 0) return null;
+  return (
+    <View style={styles.progress}>
+      <ProgressBar
+        progress={completedTaskCount / taskCount}
+        label={`${completedTaskCount} of ${taskCount} tasks completed`}
+        style={styles.progressBar}
+      />
+      <Text variant="caption" color="muted" aria-hidden>
+        {completedTaskCount}/{taskCount}
+      </Text>
+    </View>
+  );
+}
+
+/** Subscribes to its own session, so that a new message renders no other row. */
+export const SessionRow = memo(function SessionRow({
+  sessionId,
+  now,
+}: {
+  sessionId: string;
+  now: Date;
+}) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { sessions } = useClient();
+  const session = useSession(sessionId);
+  const showMenu = useSessionMenu(sessionId);
+  if (!session) return null;
+
+  const isUnread = session.unreadCount > 0;
+  const markReadAction = isUnread && {
+    label: "Mark as read",
+    icon: CheckCheck,
+    onPress: () => sessions.markRead(sessionId, getLastSequence(session)),
+  };
+
+  return (
+    <Touchable
+      role="button"
+      feedback="highlight"
+      onPress={() => navigation.navigate("Session", { sessionId })}
+      onLongPress={() => showMenu([markReadAction])}
+      style={styles.row}
+    >
+      <Avatar id={sessionId} name={session.name} size={44} initialCount={1} />
+      <View style={styles.lines}>
+        <View style={styles.line}>
+          <Text
+            variant="row"
+            weight={isUnread ? "bold" : "medium"}
+            numberOfLines={1}
+            style={styles.name}
+          >
+            {session.name}
+          </Text>
+          <Text variant="caption" color="muted">
+            {formatListTimestamp(session.updatedAt, now)}
+          </Text>
+        </View>
+        <View style={styles.line}>
+          <Preview session={session} />
+          <CountBadge count={session.unreadCount} />
+        </View>
+        <View style={[styles.line, styles.lastLine]}>
+          <SessionTags session={session} maxLabelCount={MAX_LABEL_COUNT} />
+          <TaskProgress session={session} />
+        </View>
+      </View>
+    </Touchable>
+  );
+});
+
+const useStyles = createStyles(({ colors, spacing }) => ({
+  row: {
+    flexDirection: "row",
+    alignItems: "flex-start",
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: 11,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.fill,
+  },
+  lines: { flex: 1, gap: 1 },
+  line: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  lastLine: { alignItems: "flex-start", marginTop: spacing.xs },
+  name: { flex: 1 },
+  preview: { flex: 1, fontSize: 14 },
+  progress: { flexDirection: "row", alignItems: "center", gap: 6, paddingVertical: 2 },
+  progressBar: { width: 32 },
+}));

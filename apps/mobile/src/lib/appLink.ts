@@ -1,0 +1,59 @@
+import { parseServerUrl } from "./serverUrl";
+
+const APP_SCHEME = "threadwork";
+const ITEM_KINDS = ["message", "task", "event", "checklist", "file", "request"] as const;
+const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i;
+const SESSION_LINK_PATTERN =
+  /^(?:threadwork:\/{1,2}|(https?:\/\/[^/?#]+))\/s\/([^?#]*)(?:\?([^#]*))?/i;
+const LOOPBACK_HOSTNAMES = ["localhost", "127.0.0.1", "[::1]"];
+
+export interface Destination {
+  sessionId: string;
+  item?: { kind: (typeof ITEM_KINDS)[number]; id: string };
+}
+
+export interface AppLink {
+  /** Null when the link is malformed. */
+  destination: Destination | null;
+  /** Undefined when the link names no server, which means the current one. */
+  serverUrl?: string;
+}
+
+function parseDestination(path: string, query: URLSearchParams): Destination | null {
+  const sessionId = path.replace(/\/$/, "").toLowerCase();
+  if (!UUID_PATTERN.test(sessionId)) return null;
+  const kind = ITEM_KINDS.find((name) => query.has(name));
+  if (!kind) return { sessionId };
+  const id = query.get(kind)?.toLowerCase() ?? "";
+  return UUID_PATTERN.test(id) ? { sessionId, item: { kind, id } } : null;
+}
+
+/**
+ * Parses `threadwork://s/<id>?…` and `<server>/s/<id>?…`. Returns undefined for any other URL, such
+ * as the one with which a development build launches.
+ */
+export function parseAppLink(url: string): AppLink | undefined {
+  const match = SESSION_LINK_PATTERN.exec(url.trim());
+  if (!match) return undefined;
+  const [, origin, path = "", queryString] = match;
+  const query = new URLSearchParams(queryString);
+  const destination = parseDestination(path, query);
+  const address = origin ?? query.get("server");
+  if (address === null) return { destination };
+  const serverUrl = parseServerUrl(address);
+  return serverUrl ? { destination, serverUrl } : { destination: null };
+}
+
+export function buildAppUrl(serverUrl: string, { sessionId, item }: Destination): string {
+  const query = new URLSearchParams({ ...(item && { [item.kind]: item.id }), server: serverUrl });
+  return `${APP_SCHEME}://s/${sessionId}?${query}`;
+}
+
+/** A development server is both localhost, on its computer, and a LAN address, on a phone. */
+export function isSameServer(firstUrl: string, secondUrl: string): boolean {
+  const first = new URL(firstUrl);
+  const second = new URL(secondUrl);
+  const isLoopback = [first, second].some(({ hostname }) => LOOPBACK_HOSTNAMES.includes(hostname));
+  const isSamePort = first.protocol === second.protocol && first.port === second.port;
+  return isSamePort && (isLoopback || first.hostname === second.hostname);
+}

@@ -1,0 +1,65 @@
+import fc from "fast-check";
+
+import { OTHER_USER_ID } from "../../test/factories";
+import { parseMarkdown } from "./markdown";
+
+test.each([
+  "2*3*4",
+  "2 * 3 * 4",
+  "2**8 and 2**16",
+  "snake_case_name and __init__",
+  "#1 priority",
+  "1986. A good year\n- one\n  - two",
+  "*.ts or src/*.tsx and lib/*",
+  "<b>bold</b> &amp; <img src=x>",
+  "[open](javascript:alert(1)) file:///etc/hosts",
+  "C:\\temp\\_cache_",
+  "*first line\nsecond line*",
+])("%j stays as typed", (body) => {
+  expect(parseMarkdown(body)).toEqual([{ text: body, marks: [] }]);
+});
+
+test.each([
+  ["a **big** day", "big", ["bold"]],
+  ["a *big* day", "big", ["italic"]],
+  ["(_big_)", "big", ["italic"]],
+  ["~~Monday~~, Tuesday", "Monday", ["strike"]],
+  ["**_both_**", "both", ["bold", "italic"]],
+  ["run `rm *a* _b_`", "rm *a* _b_", ["code"]],
+  ["```\nif a:\n  *b*\n```", "if a:\n  *b*", ["code"]],
+])("%j marks %j as %j", (body, text, marks) => {
+  expect(parseMarkdown(body).filter((span) => span.marks.length > 0)).toEqual([{ text, marks }]);
+});
+
+test.each([
+  ["See https://example.com/a_b_c.", "https://example.com/a_b_c"],
+  ["(https://example.com/wiki/Go_(game))", "https://example.com/wiki/Go_(game)"],
+  ["**https://example.com**", "https://example.com"],
+  ["www.example.com, then", "https://www.example.com"],
+  ["请看https://example.com，谢谢", "https://example.com"],
+  ["![logo](https://example.com/a.png)", "https://example.com/a.png"],
+  ["Write to ann_lee@example.com.", "mailto:ann_lee@example.com"],
+])("%j links to %s", (body, expectedUrl) => {
+  expect(parseMarkdown(body).flatMap((span) => span.url ?? [])).toEqual([expectedUrl]);
+});
+
+test.each([`**<@${OTHER_USER_ID}>**`, `\`<@${OTHER_USER_ID}>\``])(
+  "%s keeps its mention",
+  (body) => {
+    expect(parseMarkdown(body).map((span) => span.userId)).toEqual([OTHER_USER_ID]);
+  },
+);
+
+test("parsing removes nothing but markers", () => {
+  const fragments = fc.constantFrom("*", "**", "_", "~~", "`", " ", "a", "é", "(", ")", "www.a.io");
+  const removeMarkers = (text) => text.replace(/[*_~`]/g, "");
+  fc.assert(
+    fc.property(fc.string({ unit: fragments, maxLength: 20 }), (body) => {
+      const text = parseMarkdown(body)
+        .map((span) => span.text)
+        .join("");
+      expect(removeMarkers(text)).toBe(removeMarkers(body));
+    }),
+    { seed: 1, numRuns: 500 },
+  );
+});

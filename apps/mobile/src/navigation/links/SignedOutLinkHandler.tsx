@@ -1,0 +1,51 @@
+import { CommonActions, useNavigation } from "@react-navigation/native";
+import { useEffect, useEffectEvent } from "react";
+
+import { setPendingLink, usePendingLinkStore } from "../../features/links/pendingLinkStore";
+import { isSameServer, type AppLink } from "../../lib/appLink";
+import { formatServerUrl } from "../../lib/serverUrl";
+import { selectServer, useCredentialsStore } from "../../platform/credentialsStore";
+import { useServices } from "../../platform/services";
+import { confirmAction } from "../../ui/overlays/confirmAction";
+import { showToast } from "../../ui/overlays/showToast";
+import { checkServer } from "./useServerSwitch";
+
+/** Tells a signed-out user that a link is waiting, and offers its server when that differs. */
+export function SignedOutLinkHandler() {
+  const navigation = useNavigation();
+  const { defaultServerUrl } = useServices();
+  const currentUrl = useCredentialsStore((state) => state.serverUrl) ?? defaultServerUrl;
+  const pendingLink = usePendingLinkStore((state) => state.link);
+
+  async function offerServer(serverUrl: string) {
+    const isConfirmed = await confirmAction({
+      title: "Use this link's server?",
+      message: `The link opens a session on ${formatServerUrl(serverUrl)}. Sign in there only if you know that server.`,
+      confirmLabel: "Use this server",
+    });
+    if (!isConfirmed || !(await checkServer(serverUrl))) return setPendingLink(null);
+    selectServer(serverUrl);
+    navigation.dispatch(
+      CommonActions.reset({
+        routes: [{ name: "Welcome" }, { name: "Email", params: { serverUrl } }],
+      }),
+    );
+  }
+
+  const handleLink = useEffectEvent(({ destination, serverUrl }: AppLink) => {
+    if (!destination) {
+      setPendingLink(null);
+      showToast({ tone: "danger", message: "That link is incomplete. Ask for a new one." });
+    } else if (serverUrl && !(currentUrl && isSameServer(serverUrl, currentUrl))) {
+      void offerServer(serverUrl);
+    } else {
+      showToast({ message: "Sign in to open the link" });
+    }
+  });
+
+  useEffect(() => {
+    if (pendingLink) handleLink(pendingLink);
+  }, [pendingLink]);
+
+  return null;
+}

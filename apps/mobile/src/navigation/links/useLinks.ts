@@ -1,0 +1,79 @@
+import { CommonActions, NavigationContainerRefContext } from "@react-navigation/native";
+import { use, useEffect, useEffectEvent } from "react";
+
+import { useClient } from "../../client/hooks/useClient";
+import { buildLinkRoutes } from "../../features/links/linkRoutes";
+import {
+  setPendingLink,
+  takePendingLink,
+  usePendingLinkStore,
+  type PendingLink,
+} from "../../features/links/pendingLinkStore";
+import { useMarkRead } from "../../features/notifications/feedQueries";
+import { isSameServer, parseAppLink, type Destination } from "../../lib/appLink";
+import { useServices } from "../../platform/services";
+import { dismissAllOverlays } from "../../ui/overlays/overlayStore";
+import { useServerSwitch } from "./useServerSwitch";
+
+function captureUrl(url: string | null, notificationId?: string) {
+  const link = url && parseAppLink(url);
+  if (link) setPendingLink({ ...link, notificationId });
+}
+
+/** Holds each opened link or tapped push until a user is signed in. */
+export function useLinkCapture(): void {
+  const { links, push } = useServices();
+  useEffect(() => {
+    void links.getInitialUrl().then(captureUrl);
+    return links.subscribe(captureUrl);
+  }, [links]);
+  useEffect(() => push.onOpen(({ id, url }) => captureUrl(url, id)), [push]);
+}
+
+/** Navigates to the held link, once. */
+export function usePendingLink(): void {
+  const client = useClient();
+  const navigation = use(NavigationContainerRefContext);
+  const offerServerSwitch = useServerSwitch();
+  const { mutate: markRead } = useMarkRead();
+  const pendingLink = usePendingLinkStore((state) => state.link);
+
+  /** Without access, the item's screen would stack a second Request Access on the session's. */
+  async function resolveDestination(destination: Destination): Promise<Destination> {
+    const { sessionId, item } = destination;
+    if (!item || client.sessions.get(sessionId)) return destination;
+    return client.sessions.refresh(sessionId).then(
+      (session) => (session ? destination : { sessionId }),
+      () => destination,
+    );
+  }
+
+  function resetStack(destination: Destination) {
+    if (client.signal.aborted) return;
+    const state = navigation?.getRootState();
+    if (!state) return;
+    const routes = buildLinkRoutes(state.routes, destination);
+    // A form with unsaved changes intercepts this action and asks first.
+    navigation?.dispatch({
+      ...CommonActions.reset({ routes, index: routes.length - 1 }),
+      target: state.key,
+    });
+  }
+
+  const openLink = useEffectEvent(async (link: PendingLink) => {
+    const { destination, serverUrl = client.serverUrl, notificationId } = link;
+    dismissAllOverlays();
+    if (!destination) return navigation?.dispatch(CommonActions.navigate("LinkNotFound"));
+    // Session ids are unique across servers, so a known id identifies the server under any address.
+    if (!isSameServer(serverUrl, client.serverUrl) && !client.sessions.get(destination.sessionId)) {
+      return offerServerSwitch({ destination, serverUrl });
+    }
+    if (notificationId) markRead({ notificationId });
+    resetStack(await resolveDestination(destination));
+  });
+
+  useEffect(() => {
+    const link = client.signal.aborted ? null : takePendingLink();
+    if (link) void openLink(link);
+  }, [client, pendingLink]);
+}

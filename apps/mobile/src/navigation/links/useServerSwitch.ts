@@ -1,0 +1,45 @@
+import { verifyServer } from "../../api/verifyServer";
+import { useClient } from "../../client/hooks/useClient";
+import { useSignOut } from "../../features/auth/useSignOut";
+import { setPendingLink } from "../../features/links/pendingLinkStore";
+import type { AppLink } from "../../lib/appLink";
+import { formatServerUrl } from "../../lib/serverUrl";
+import { selectServer } from "../../platform/credentialsStore";
+import { confirmAction } from "../../ui/overlays/confirmAction";
+import { showToast } from "../../ui/overlays/showToast";
+
+/** Resolves to whether a server answers at `serverUrl`, and tells the user when none does. */
+export function checkServer(serverUrl: string): Promise<boolean> {
+  return verifyServer(serverUrl).then(
+    () => true,
+    (error: Error) => {
+      showToast({ tone: "danger", message: error.message });
+      return false;
+    },
+  );
+}
+
+/** Returns a function that offers to sign out, then holds the link for a sign-in to its server. */
+export function useServerSwitch(): (link: Required<AppLink>) => Promise<void> {
+  const client = useClient();
+  const { signOut } = useSignOut();
+
+  return async (link) => {
+    const isConfirmed = await confirmAction({
+      title: "This link is for another server",
+      message: `It opens a session on ${formatServerUrl(link.serverUrl)}, and you're signed in to ${formatServerUrl(client.serverUrl)}. Switch only if you know that server.`,
+      confirmLabel: "Sign out and switch",
+    });
+    if (!isConfirmed || !(await checkServer(link.serverUrl))) return;
+
+    function switchServer() {
+      selectServer(link.serverUrl);
+      setPendingLink(link);
+    }
+
+    // `signOut` can be cancelled, and resolves long after the sign-in ends on a slow network.
+    client.signal.addEventListener("abort", switchServer);
+    await signOut();
+    client.signal.removeEventListener("abort", switchServer);
+  };
+}
