@@ -1,6 +1,6 @@
 /** The entries of `fields` that are not identical in `savedFields`. */
 export function pickChangedFields<Fields extends object>(
-  savedFields: Fields,
+  savedFields: NoInfer<Fields>,
   fields: Fields,
 ): Partial<Fields> {
   const entries = Object.entries(fields).filter(

@@ -1,0 +1,64 @@
+import type { Schemas } from "../../api/types";
+import type { Client } from "../createClient";
+import { ACCOUNTS_KEY, ME_KEY } from "../queryKeys";
+
+const MEMBER_ROUTE = "/accounts/{accountId}/members/{userId}";
+
+interface Membership {
+  accountId: string;
+  userId: string;
+}
+
+/** Refetches the accounts with their members and teams, and the user's `accountId`. */
+export async function refetchAccounts({ queryClient }: Client): Promise<void> {
+  await Promise.all([
+    queryClient.invalidateQueries({ queryKey: ACCOUNTS_KEY }),
+    queryClient.invalidateQueries({ queryKey: ME_KEY }),
+  ]);
+}
+
+/** Awaits `request`, then starts a refetch. A rejection also suggests that the cache is stale. */
+export async function refetchAccountsAfter(client: Client, request: Promise<unknown>) {
+  try {
+    await request;
+  } finally {
+    void refetchAccounts(client);
+  }
+}
+
+export async function joinAccount(client: Client, inviteCode: string): Promise<Schemas["Account"]> {
+  const account = await client.api.post("/accounts/join", { body: { inviteCode } });
+  await refetchAccounts(client);
+  return account;
+}
+
+/** Sets the account in which the user's new sessions are created. */
+export function switchAccount(client: Client, accountId: string): Promise<void> {
+  const request = client.api.patch("/me", { body: { accountId } }).then(client.setMe);
+  return refetchAccountsAfter(client, request);
+}
+
+export async function renameAccount(client: Client, accountId: string, name: string) {
+  await client.api.patch("/accounts/{accountId}", { path: { accountId }, body: { name } });
+  await refetchAccounts(client);
+}
+
+export function rotateInviteCode(client: Client, accountId: string): Promise<void> {
+  const request = client.api.post("/accounts/{accountId}/invite-code", { path: { accountId } });
+  return refetchAccountsAfter(client, request);
+}
+
+export function setMemberRole(
+  client: Client,
+  { accountId, userId }: Membership,
+  role: Schemas["Member"]["role"],
+): Promise<void> {
+  const request = client.api.patch(MEMBER_ROUTE, { path: { accountId, userId }, body: { role } });
+  return refetchAccountsAfter(client, request);
+}
+
+/** With the user's own `userId`, this leaves the account. */
+export function removeMember(client: Client, { accountId, userId }: Membership): Promise<void> {
+  const request = client.api.delete(MEMBER_ROUTE, { path: { accountId, userId } });
+  return refetchAccountsAfter(client, request);
+}

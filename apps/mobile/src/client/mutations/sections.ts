@@ -1,0 +1,40 @@
+import type { Section } from "../../api/types";
+import { pickChangedFields } from "../../lib/changedFields";
+import type { Client } from "../createClient";
+import { createOrUpdate } from "./createOrUpdate";
+import { mergeItemResponse } from "./mergeItemResponse";
+
+export function createSection(
+  client: Client,
+  sessionId: string,
+  body: Pick<Section, "id" | "name">,
+): Promise<Section> {
+  return createOrUpdate({
+    create() {
+      const options = { path: { sessionId }, body };
+      const request = client.api.post("/sessions/{sessionId}/sections", options);
+      return mergeItemResponse(client, "section", request);
+    },
+    getChanges: (stored) => pickChangedFields(stored, { name: body.name }),
+    update: () => renameSection(client, body.id, body.name),
+  });
+}
+
+export function renameSection(client: Client, sectionId: string, name: string): Promise<Section> {
+  const options = { path: { sectionId }, body: { name } };
+  return mergeItemResponse(client, "section", client.api.patch("/sections/{sectionId}", options));
+}
+
+/** Resolves once the cache has the new `order` of every section of the session. */
+export async function moveSection(
+  { api, sync }: Client,
+  { id, sessionId }: Pick<Section, "id" | "sessionId">,
+  order: number,
+): Promise<void> {
+  await api.patch("/sections/{sectionId}", { path: { sectionId: id }, body: { order } });
+  await sync.syncSession(sessionId);
+}
+
+export async function deleteSection({ api, content }: Client, sectionId: string): Promise<void> {
+  content.removeItem(await api.delete("/sections/{sectionId}", { path: { sectionId } }));
+}

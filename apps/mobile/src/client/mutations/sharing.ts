@@ -1,0 +1,72 @@
+/** Changes to grants refetch after a rejection too, which suggests that the cache is stale. */
+import type { Schemas } from "../../api/types";
+import type { Client } from "../createClient";
+import { getGrantsKey, getOwnRequestKey, getPeopleKey, PENDING_REQUESTS_KEY } from "../queryKeys";
+
+type AccessRequest = Schemas["AccessRequest"];
+type Grant = Schemas["Grant"];
+
+async function refetchAccess({ queryClient }: Client, sessionId: string): Promise<void> {
+  await Promise.all([
+    queryClient.invalidateQueries({ queryKey: getGrantsKey(sessionId) }),
+    queryClient.invalidateQueries({ queryKey: getPeopleKey(sessionId) }),
+  ]);
+}
+
+/** Grants `level` to each of `targets` in order, and stops at the first rejection. */
+export async function createGrants(
+  client: Client,
+  sessionId: string,
+  { targets, level }: { targets: Pick<Grant, "targetType" | "targetId">[]; level: Grant["level"] },
+): Promise<void> {
+  try {
+    for (const { targetType, targetId } of targets) {
+      const body = { targetType, targetId, level };
+      await client.api.post("/sessions/{sessionId}/grants", { path: { sessionId }, body });
+    }
+  } finally {
+    await refetchAccess(client, sessionId);
+  }
+}
+
+export async function updateGrant(client: Client, grant: Grant, level: Grant["level"]) {
+  try {
+    await client.api.patch("/grants/{grantId}", { path: { grantId: grant.id }, body: { level } });
+  } finally {
+    await refetchAccess(client, grant.sessionId);
+  }
+}
+
+export async function deleteGrant(client: Client, grant: Grant): Promise<void> {
+  try {
+    await client.api.delete("/grants/{grantId}", { path: { grantId: grant.id } });
+  } finally {
+    await refetchAccess(client, grant.sessionId);
+  }
+}
+
+export async function createAccessRequest(
+  { api, queryClient }: Client,
+  sessionId: string,
+  body: Pick<AccessRequest, "id" | "level" | "note">,
+): Promise<void> {
+  const options = { path: { sessionId }, body };
+  const request = await api.post("/sessions/{sessionId}/access-requests", options);
+  queryClient.setQueryData(getOwnRequestKey(sessionId), request);
+}
+
+export async function decideAccessRequest(
+  client: Client,
+  { id, sessionId }: AccessRequest,
+  body: Required<Schemas["PatchedAccessDecisionRequest"]>,
+): Promise<AccessRequest> {
+  try {
+    const options = { path: { requestId: id }, body };
+    return await client.api.patch("/access-requests/{requestId}", options);
+  } finally {
+    await Promise.all([
+      client.queryClient.invalidateQueries({ queryKey: PENDING_REQUESTS_KEY }),
+      refetchAccess(client, sessionId),
+    ]);
+  }
+}

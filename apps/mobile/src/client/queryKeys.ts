@@ -1,0 +1,25 @@
+/** The keys of the queries that a feature's hook reads and a mutation updates. */
+import { getOverviewKey, getSessionKey } from "./queries";
+
+export const ME_KEY = ["me"];
+
+/** Also the prefix of the keys of each account's members and teams. */
+export const ACCOUNTS_KEY = ["accounts"];
+
+export const PENDING_REQUESTS_KEY = getOverviewKey("accessRequests");
+
+export function getLabelsKey(accountId: string): unknown[] {
+  return ["labels", accountId];
+}
+
+export function getGrantsKey(sessionId: string): unknown[] {
+  return getSessionKey(sessionId, "grants");
+}
+
+export function getPeopleKey(sessionId: string): unknown[] {
+  return getSessionKey(sessionId, "people");
+}
+
+export function getOwnRequestKey(sessionId: string): unknown[] {
+  return getSessionKey(sessionId, "ownRequest");
+}
