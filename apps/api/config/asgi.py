@@ -12,7 +12,7 @@ from channels.routing import ProtocolTypeRouter
 
 from threadwork.core.asgi_handler import ThreadPoolHandler
 from threadwork.core.body_limit import BodyLimitMiddleware
-from threadwork.sync.sockets import server
+from threadwork.realtime.sockets import server
 
 django_application = ThreadPoolHandler()
 application = ProtocolTypeRouter(

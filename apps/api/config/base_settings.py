@@ -31,13 +31,9 @@ INSTALLED_APPS = [
     "threadwork.events",
     "threadwork.checklists",
     "threadwork.files",
-    "threadwork.sync",
-    "threadwork.overview",
+    "threadwork.realtime",
     "threadwork.search",
-    "threadwork.feed",
-    "threadwork.links",
     "threadwork.sharing",
-    "threadwork.lifecycle",
 ]
 MIDDLEWARE = ["django.middleware.security.SecurityMiddleware"]
 ROOT_URLCONF = "config.urls"
@@ -74,7 +70,7 @@ CACHES = {
         "OPTIONS": REDIS_OPTIONS,
     }
 }
-REALTIME_BROKER = "threadwork.core.brokers.RedisBroker"
+REALTIME_BROKER = "threadwork.realtime.brokers.RedisBroker"
 CELERY_BROKER_URL = REDIS_URL
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_TASK_ACKS_LATE = True

@@ -16,18 +16,18 @@ from threadwork.core.serializers import ErrorSerializer, camelize
 from threadwork.events.serializers import EventSerializer
 from threadwork.files.serializers import FileItemSerializer, FolderSerializer
 from threadwork.notifications.serializers import NotificationSerializer
+from threadwork.realtime.serializers import (
+    MessageAckSerializer,
+    OutgoingMessageSerializer,
+    SessionRoomSerializer,
+    TypingSerializer,
+)
 from threadwork.sessions.models import ItemKind
 from threadwork.sessions.serializers import (
     AccessRequestUpdateSerializer,
     DeletionSerializer,
     SessionDeleteSerializer,
     SessionUpdateSerializer,
-)
-from threadwork.sync.serializers import (
-    MessageAckSerializer,
-    OutgoingMessageSerializer,
-    SessionRoomSerializer,
-    TypingSerializer,
 )
 from threadwork.tasks.serializers import SectionSerializer, TaskSerializer
 

@@ -1,8 +1,7 @@
 from django.urls import include, path
 
 urlpatterns = [
-    path("", include("threadwork.sync.urls")),
-    path("", include("threadwork.overview.urls")),
+    path("", include("threadwork.realtime.urls")),
     path("", include("threadwork.core.urls")),
     path("", include("threadwork.accounts.urls")),
     path("", include("threadwork.sessions.urls")),
@@ -13,10 +12,7 @@ urlpatterns = [
     path("", include("threadwork.checklists.urls")),
     path("", include("threadwork.files.urls")),
     path("", include("threadwork.search.urls")),
-    path("", include("threadwork.feed.urls")),
-    path("", include("threadwork.links.urls")),
     path("", include("threadwork.sharing.urls")),
-    path("", include("threadwork.lifecycle.urls")),
 ]
 
 handler400 = "threadwork.core.error_handling.handle_bad_request"

@@ -2,8 +2,8 @@
 
 import asyncio
 
-from threadwork.core.brokers import ClientManager
 from threadwork.core.serializers import Payload
+from threadwork.realtime.brokers import ClientManager
 
 
 class InProcessClientManager(ClientManager):

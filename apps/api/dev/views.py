@@ -17,7 +17,7 @@ from threadwork.accounts.serializers import (
     SignInResultSerializer,
 )
 from threadwork.accounts.sign_in import issue_token
-from threadwork.core.errors import ApplicationError
+from threadwork.core.errors import NotFoundError
 from threadwork.core.views import PublicView
 
 
@@ -26,7 +26,7 @@ class IsLocalRequest(BasePermission):
         # The host check stops a web page whose domain name resolves to the loopback address.
         is_local_host = urlsplit(f"//{request.get_host()}").hostname in ("localhost", "127.0.0.1")
         if not (is_local_host and ip_address(request.META["REMOTE_ADDR"]).is_loopback):
-            raise ApplicationError.not_found()
+            raise NotFoundError()
         return True
 
 

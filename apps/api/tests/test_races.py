@@ -19,7 +19,7 @@ from testing.factories import (
     TeamMemberFactory,
     UserFactory,
 )
-from threadwork.lifecycle import sessions as lifecycle_sessions
+from threadwork.sessions import updates as session_updates
 from threadwork.sessions.models import AccessRequest, Level
 from threadwork.sharing import access_requests, grants
 
@@ -84,7 +84,7 @@ def test_label_deleted_while_it_is_added_to_a_session_is_not_found():
     delete_label = partial(create_client(session.owner).delete, f"/labels/{label.id}")
     client = create_client(session.owner)
 
-    with interleave_request(lifecycle_sessions, "save_session", delete_label):
+    with interleave_request(session_updates, "save_session", delete_label):
         response = client.patch(f"/sessions/{session.id}", {"labelIds": [label.id]})
 
     assert response.status_code == 404

@@ -15,7 +15,7 @@ from dev.seed.timeline import Step, Studio, get_past_time, get_recent_time
 from threadwork.chat.models import Message, MessageKind
 from threadwork.chat.pins import set_pinned
 from threadwork.chat.reactions import add_reaction
-from threadwork.sync.services import send_message
+from threadwork.chat.sending import send_message
 
 CONVERSATIONS_DIRECTORY = Path(__file__).parent / "conversations"
 MESSAGE_INTERVAL = timedelta(minutes=2)

@@ -11,7 +11,7 @@ from dev.seed.documents import create_pdf, create_workbook, create_zip
 from dev.seed.pictures import AMBER, BLUE, CORAL, NAVY, SAND, SKY, WHITE, draw_landscape
 from dev.seed.timeline import Step, Studio, get_past_time, get_recent_time
 from threadwork.files.folders import create_folder
-from threadwork.sync.uploads import upload_file
+from threadwork.files.uploads import upload_file
 
 XLSX_MIME = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet"
 

@@ -3,10 +3,10 @@
 from typing import NamedTuple
 from uuid import UUID
 
+from threadwork.accounts.memberships import join_account
 from threadwork.accounts.models import Account, Role, Team, User
+from threadwork.accounts.profiles import update_profile
 from threadwork.accounts.services import create_user
-from threadwork.lifecycle.profiles import update_profile
-from threadwork.sharing.memberships import join_account
 
 
 class Person(NamedTuple):

@@ -3,9 +3,9 @@ from typing import Any, NamedTuple
 from uuid import UUID
 
 from dev.seed.timeline import Step, Studio, get_past_time
-from threadwork.lifecycle.sessions import update_session
 from threadwork.sessions.models import Level, SessionStatus, SessionType, TargetType
 from threadwork.sessions.services import create_session
+from threadwork.sessions.updates import update_session
 from threadwork.sharing.grants import create_grant
 
 

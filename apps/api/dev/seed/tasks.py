@@ -8,7 +8,7 @@ from uuid import UUID, uuid4
 
 from dev.seed.sessions import SESSIONS
 from dev.seed.timeline import Step, Studio, get_past_time, get_recent_time
-from threadwork.sync.services import send_message
+from threadwork.chat.sending import send_message
 from threadwork.tasks.models import Section, Task
 from threadwork.tasks.sections import create_section
 from threadwork.tasks.services import create_task

@@ -4,7 +4,7 @@ from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
 
-from threadwork.accounts.administration import create_team, rename_account, rotate_invite_code
+from threadwork.accounts.administration import rename_account, rotate_invite_code
 from threadwork.accounts.base_views import SignedInView
 from threadwork.accounts.selectors import get_membership, list_members, list_memberships, list_teams
 from threadwork.accounts.serializers import (
@@ -16,6 +16,7 @@ from threadwork.accounts.serializers import (
     TeamPageSerializer,
     TeamSerializer,
 )
+from threadwork.accounts.teams import create_team
 from threadwork.core.pagination import PageQuerySerializer, paginate
 
 OLDEST_FIRST = ["created_at", "id"]

@@ -7,13 +7,13 @@ from uuid import UUID
 
 from threadwork.accounts.models import Account, Role, Team, User
 from threadwork.accounts.selectors import get_membership
-from threadwork.core.errors import ApplicationError
+from threadwork.core.errors import ForbiddenError, NotFoundError
 
 
 def lock_user(user_id: UUID) -> User:
     user = User.objects.select_for_update(no_key=True).filter(id=user_id, is_active=True).first()
     if user is None:
-        raise ApplicationError.not_found()
+        raise NotFoundError()
     return user
 
 
@@ -23,9 +23,9 @@ def lock_account(user: User, account_id: UUID, role: Role) -> Account:
     # Read in a statement after the lock, so it includes a demotion that held the lock.
     membership = get_membership(user, account_id)
     if account is None:
-        raise ApplicationError.not_found()
+        raise NotFoundError()
     if role == Role.ADMIN and membership.role != Role.ADMIN:
-        raise ApplicationError.forbidden("Only an admin of this account can do this.")
+        raise ForbiddenError("Only an admin of this account can do this.")
     return account
 
 
@@ -34,9 +34,9 @@ def lock_team(user: User, team_id: UUID) -> Team:
     matches = Team.objects.filter(id=team_id, account__members__user=user)
     account_id = matches.values_list("account_id", flat=True).first()
     if account_id is None:
-        raise ApplicationError.not_found()
+        raise NotFoundError()
     lock_account(user, account_id, Role.ADMIN)
     team = matches.first()
     if team is None:
-        raise ApplicationError.not_found()
+        raise NotFoundError()
     return team

@@ -4,7 +4,7 @@ from django.contrib.postgres.expressions import ArraySubquery
 from django.db.models import Case, F, OuterRef, Q, QuerySet, When
 
 from threadwork.accounts.models import AccountMember, Role, Team, TeamMember, User
-from threadwork.core.errors import ApplicationError
+from threadwork.core.errors import NotFoundError
 from threadwork.core.expressions import SubqueryCount
 
 
@@ -31,7 +31,7 @@ def get_membership(user: User, account_id: UUID) -> AccountMember:
     """Raise 404 unless `user` is a member."""
     membership = list_memberships(user).filter(account_id=account_id).first()
     if membership is None:
-        raise ApplicationError.not_found("You aren't a member of this account.")
+        raise NotFoundError("You aren't a member of this account.")
     return membership
 
 
@@ -43,7 +43,7 @@ def list_members(account_id: UUID) -> QuerySet[AccountMember]:
 def get_member(account_id: UUID, user_id: UUID) -> AccountMember:
     member = list_members(account_id).filter(user_id=user_id).first()
     if member is None:
-        raise ApplicationError.not_found("This person is no longer a member of the account.")
+        raise NotFoundError("This person is no longer a member of the account.")
     return member
 
 

@@ -149,3 +149,10 @@ class TeamCreateSerializer(TeamRenameSerializer):
 
 class TeamMembersAddSerializer(InputSerializer):
     user_ids = IdListField(max_length=limits.USER_IDS)
+
+
+class UserQuerySerializer(InputSerializer):
+    ids = serializers.CharField(help_text=f"At most {limits.USER_IDS} ids, separated by commas.")
+
+    def validate_ids(self, ids: str) -> Any:
+        return IdListField(max_length=limits.USER_IDS).run_validation(ids.split(","))

@@ -14,7 +14,7 @@ from knox.models import AuthToken
 from threadwork.accounts.models import SignInCode, User
 from threadwork.accounts.services import create_user
 from threadwork.core import limits
-from threadwork.core.errors import ApplicationError
+from threadwork.core.errors import InvalidFieldError, ThrottledError
 from threadwork.core.realtime import close_room, get_token_room
 
 logger = logging.getLogger(__name__)
@@ -47,7 +47,7 @@ def send_sign_in_code(*, email: str) -> None:
     except (OSError, ValueError) as error:
         logger.error("Sign-in mail failed with %s", type(error).__name__)
         message = "We couldn't send the email. Check the address and try again."
-        raise ApplicationError.for_field("email", message, code="mail_failed") from error
+        raise InvalidFieldError("email", message, code="mail_failed") from error
 
 
 def sign_in(*, email: str, code: str) -> SignInResult:
@@ -55,7 +55,7 @@ def sign_in(*, email: str, code: str) -> SignInResult:
         stored_code = SignInCode.objects.select_for_update().filter(email=email).first()
         if stored_code is None or not _is_usable(stored_code):
             message = "This code is no longer valid. Ask for a new one."
-            raise ApplicationError.for_field("code", message, code="code_expired")
+            raise InvalidFieldError("code", message, code="code_expired")
 
         if constant_time_compare(stored_code.digest, _hash_code(email, code)):
             stored_code.digest = ""
@@ -66,7 +66,7 @@ def sign_in(*, email: str, code: str) -> SignInResult:
         stored_code.save()
     # Raised after the commit, so that the failed attempt stays counted.
     message = "That code isn't right. Check it and try again."
-    raise ApplicationError.for_field("code", message, code="code_incorrect")
+    raise InvalidFieldError("code", message, code="code_incorrect")
 
 
 def issue_token(*, email: str) -> SignInResult:
@@ -90,7 +90,7 @@ def _create_code(email: str) -> str:
         stored_code.window_started_at = now
         stored_code.request_count = 0
     if stored_code.request_count >= MAX_REQUEST_COUNT:
-        raise ApplicationError.throttled("Too many codes were requested. Try again in an hour.")
+        raise ThrottledError("Too many codes were requested. Try again in an hour.")
 
     code = "".join(secrets.choice("0123456789") for _ in range(limits.SIGN_IN_CODE))
     stored_code.digest = _hash_code(email, code)

@@ -3,12 +3,20 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from threadwork.accounts.base_views import SignedInView
+from threadwork.accounts.directory import list_known_users
+from threadwork.accounts.profiles import update_profile
 from threadwork.accounts.serializers import (
+    MeSerializer,
+    MeUpdateSerializer,
     SignInCodeSerializer,
     SignInResultSerializer,
     SignInSerializer,
+    UserPageSerializer,
+    UserQuerySerializer,
 )
 from threadwork.accounts.sign_in import revoke_token, send_sign_in_code, sign_in
+from threadwork.accounts.user_deletion import delete_user
+from threadwork.core.pagination import Page
 from threadwork.core.views import PublicView
 
 
@@ -38,4 +46,31 @@ class SignOutView(SignedInView):
     @extend_schema(operation_id="sign_out", request=None, responses={204: None})
     def post(self, request: Request) -> Response:
         revoke_token(auth_token=request.auth)
+        return Response(status=204)
+
+
+class UserListView(SignedInView):
+    @extend_schema(
+        operation_id="list_users",
+        parameters=[UserQuerySerializer],
+        responses=UserPageSerializer,
+    )
+    def get(self, request: Request) -> Response:
+        users = list_known_users(user=self.user, **UserQuerySerializer.parse(request.query_params))
+        return Response(UserPageSerializer.serialize(Page(list(users))))
+
+
+class MeView(SignedInView):
+    @extend_schema(operation_id="get_me", responses=MeSerializer)
+    def get(self, request: Request) -> Response:
+        return Response(MeSerializer.serialize(self.user))
+
+    @extend_schema(operation_id="update_me", request=MeUpdateSerializer, responses=MeSerializer)
+    def patch(self, request: Request) -> Response:
+        fields = MeUpdateSerializer.parse(request.data, partial=True)
+        return Response(MeSerializer.serialize(update_profile(user=self.user, **fields)))
+
+    @extend_schema(operation_id="delete_me", responses={204: None})
+    def delete(self, request: Request) -> Response:
+        delete_user(user=self.user)
         return Response(status=204)

@@ -5,7 +5,7 @@ from threadwork.accounts.models import User
 from threadwork.chat.models import Message
 from threadwork.chat.serializers import MessageSerializer
 from threadwork.core import limits
-from threadwork.core.errors import ApplicationError
+from threadwork.core.errors import ApplicationError, InvalidFieldError
 from threadwork.sessions.models import Level
 from threadwork.sessions.writes import lock_item
 
@@ -25,7 +25,7 @@ _EMOJI = re.compile(
 
 def add_reaction(*, user: User, message_id: UUID, emoji: str) -> Message:
     if len(emoji) > limits.EMOJI or not _EMOJI.fullmatch(_normalize_emoji(emoji)):
-        raise ApplicationError.for_field("emoji", "Choose one emoji.")
+        raise InvalidFieldError("emoji", "Choose one emoji.")
     with lock_item(user, Message, message_id, Level.COMMENT) as (write, message):
         if message.deleted:
             raise ApplicationError("This message was deleted.")

@@ -1,4 +1,4 @@
-"""Writes to the chat. `sync.services` adds their effects on tasks and files."""
+"""Writes to the chat. `sending` and `message_edits` add their effects on tasks and files."""
 
 from collections.abc import Sequence
 from uuid import UUID
@@ -9,7 +9,7 @@ from django.utils import timezone
 from threadwork.accounts.models import User
 from threadwork.chat.models import Message, MessageKind, ReadMarker
 from threadwork.chat.serializers import MessageSerializer, SessionReadSerializer
-from threadwork.core.errors import ApplicationError
+from threadwork.core.errors import ApplicationError, ForbiddenError
 from threadwork.core.realtime import publish_event
 from threadwork.notifications.models import NotificationKind, RefKind
 from threadwork.notifications.services import (
@@ -57,7 +57,7 @@ def edit_message(
     write: SessionWrite, message: Message, *, body: str, mentions: Sequence[UUID] | None = None
 ) -> None:
     if message.author_id != write.actor_id:
-        raise ApplicationError.forbidden("You can only edit your own messages.")
+        raise ForbiddenError("You can only edit your own messages.")
     if message.deleted or message.kind != MessageKind.TEXT:
         raise ApplicationError("This message can't be edited.")
     previous_mentions = message.mentions
@@ -77,7 +77,7 @@ def edit_message(
 
 def require_delete_permission(write: SessionWrite, message: Message) -> None:
     if message.author_id != write.actor_id and write.levels[write.actor_id] < Level.OWNER:
-        raise ApplicationError.forbidden("You can only delete your own messages.")
+        raise ForbiddenError("You can only delete your own messages.")
 
 
 def blank_message(write: SessionWrite, message: Message) -> None:

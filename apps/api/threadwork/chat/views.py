@@ -5,14 +5,23 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from threadwork.accounts.base_views import SignedInView
+from threadwork.chat.message_edits import delete_message, update_message
+from threadwork.chat.message_pages import list_mentions, list_messages, list_pins, list_replies
+from threadwork.chat.models import Message
+from threadwork.chat.page_serializers import MessagePageSerializer, MessageQuerySerializer
 from threadwork.chat.pins import set_pinned
 from threadwork.chat.reactions import add_reaction, remove_reaction
+from threadwork.chat.sending import send_message
 from threadwork.chat.serializers import (
+    MessageCreateSerializer,
     MessageSerializer,
+    MessageUpdateSerializer,
     ReadMarkerSerializer,
     SessionReadSerializer,
 )
 from threadwork.chat.services import mark_read
+from threadwork.core.pagination import PageQuerySerializer
+from threadwork.sessions.access import get_item
 
 
 class ReadMarkerView(SignedInView):
@@ -47,3 +56,79 @@ class PinView(SignedInView):
     def delete(self, request: Request, message_id: UUID) -> Response:
         message = set_pinned(user=self.user, message_id=message_id, is_pinned=False)
         return Response(MessageSerializer.serialize(message))
+
+
+class MessageListView(SignedInView):
+    @extend_schema(
+        operation_id="list_messages",
+        parameters=[MessageQuerySerializer],
+        responses=MessagePageSerializer,
+    )
+    def get(self, request: Request, session_id: UUID) -> Response:
+        query = MessageQuerySerializer.parse(request.query_params)
+        page = list_messages(user=self.user, session_id=session_id, **query)
+        return Response(MessagePageSerializer.serialize(page))
+
+    @extend_schema(
+        operation_id="send_message",
+        request=MessageCreateSerializer,
+        responses={201: MessageSerializer},
+    )
+    def post(self, request: Request, session_id: UUID) -> Response:
+        fields = MessageCreateSerializer.parse(request.data)
+        message = send_message(user=self.user, session_id=session_id, **fields)
+        return Response(MessageSerializer.serialize(message), status=201)
+
+
+class MessageView(SignedInView):
+    @extend_schema(operation_id="get_message", responses=MessageSerializer)
+    def get(self, request: Request, message_id: UUID) -> Response:
+        message = get_item(self.user, Message.objects.select_related("reply_to"), message_id)
+        return Response(MessageSerializer.serialize(message))
+
+    @extend_schema(
+        operation_id="update_message", request=MessageUpdateSerializer, responses=MessageSerializer
+    )
+    def patch(self, request: Request, message_id: UUID) -> Response:
+        fields = MessageUpdateSerializer.parse(request.data)
+        message = update_message(user=self.user, message_id=message_id, **fields)
+        return Response(MessageSerializer.serialize(message))
+
+    @extend_schema(operation_id="delete_message", responses={200: MessageSerializer})
+    def delete(self, request: Request, message_id: UUID) -> Response:
+        message = delete_message(user=self.user, message_id=message_id)
+        return Response(MessageSerializer.serialize(message))
+
+
+class MentionListView(SignedInView):
+    @extend_schema(
+        operation_id="list_mentions",
+        parameters=[PageQuerySerializer],
+        responses=MessagePageSerializer,
+    )
+    def get(self, request: Request, session_id: UUID) -> Response:
+        query = PageQuerySerializer.parse(request.query_params)
+        page = list_mentions(user=self.user, session_id=session_id, **query)
+        return Response(MessagePageSerializer.serialize(page))
+
+
+class PinListView(SignedInView):
+    @extend_schema(
+        operation_id="list_pins", parameters=[PageQuerySerializer], responses=MessagePageSerializer
+    )
+    def get(self, request: Request, session_id: UUID) -> Response:
+        query = PageQuerySerializer.parse(request.query_params)
+        page = list_pins(user=self.user, session_id=session_id, **query)
+        return Response(MessagePageSerializer.serialize(page))
+
+
+class ReplyListView(SignedInView):
+    @extend_schema(
+        operation_id="list_replies",
+        parameters=[PageQuerySerializer],
+        responses=MessagePageSerializer,
+    )
+    def get(self, request: Request, message_id: UUID) -> Response:
+        query = PageQuerySerializer.parse(request.query_params)
+        page = list_replies(user=self.user, message_id=message_id, **query)
+        return Response(MessagePageSerializer.serialize(page))

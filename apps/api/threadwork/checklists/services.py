@@ -7,7 +7,7 @@ from threadwork.chat.cards import detach_card, post_card
 from threadwork.checklists.models import Checklist, ChecklistItem
 from threadwork.checklists.serializers import ChecklistSerializer
 from threadwork.core import limits
-from threadwork.core.errors import ApplicationError
+from threadwork.core.errors import InvalidFieldError, NotFoundError
 from threadwork.core.idempotency import retire_ids
 from threadwork.core.models import RetiredId
 from threadwork.sessions.models import Level, Tombstone
@@ -64,7 +64,7 @@ def set_item_done(*, user: User, checklist_id: UUID, item_id: UUID, done: bool) 
         checklist.loaded_items = list(checklist.items.all())
         item = next((item for item in checklist.loaded_items if item.id == item_id), None)
         if item is None:
-            raise ApplicationError.not_found("This item was deleted.")
+            raise NotFoundError("This item was deleted.")
         if item.done != done:
             item.done = done
             item.save(update_fields=["done"])
@@ -100,7 +100,7 @@ def _save_items(
         row.done = item.get("done", row.done)
     if len(rows) > limits.CHECKLIST_ITEMS:
         message = f"A checklist holds at most {limits.CHECKLIST_ITEMS} items."
-        raise ApplicationError.for_field("items", message)
+        raise InvalidFieldError("items", message)
 
     indexes = {item_id: index for index, item_id in enumerate(item_order)}
     ordered_rows = sorted(rows.values(), key=lambda row: indexes.get(row.id, len(indexes)))

@@ -8,7 +8,7 @@ import orjson
 from django.conf import settings
 
 from threadwork.core import limits
-from threadwork.core.errors import ApplicationError
+from threadwork.core.errors import TooLargeError
 
 AsgiMessage = Mapping[str, Any]
 Receive = Callable[[], Awaitable[AsgiMessage]]
@@ -16,11 +16,6 @@ Send = Callable[[AsgiMessage], Awaitable[None]]
 
 # Room for the boundaries and the other fields around an uploaded file.
 MULTIPART_OVERHEAD_BYTES = 65_536
-
-
-def create_too_large_error(limit_bytes: int) -> ApplicationError:
-    message = f"This is too large. The limit is {limit_bytes // 2**20} MB."
-    return ApplicationError(message, status=413, code="too_large")
 
 
 class BodyLimitMiddleware:
@@ -57,7 +52,7 @@ def _get_max_body_bytes(path: str) -> int:
 
 
 async def _send_refusal(send: Send, max_bytes: int) -> None:
-    body = orjson.dumps(create_too_large_error(max_bytes).to_payload())
+    body = orjson.dumps(TooLargeError(max_bytes).to_payload())
     # No "Connection: close": a client that is still uploading would lose the response.
     headers = [(b"content-type", b"application/json"), (b"content-length", b"%d" % len(body))]
     await send({"type": "http.response.start", "status": 413, "headers": headers})

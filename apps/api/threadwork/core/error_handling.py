@@ -8,12 +8,13 @@ from psycopg.errors import ForeignKeyViolation, UniqueViolation
 from rest_framework import exceptions
 from rest_framework.response import Response
 
-from threadwork.core.errors import ApplicationError
-
-SERVER_ERROR = ApplicationError(
-    "Something went wrong on our side. Try again.", status=500, code="server_error"
+from threadwork.core.errors import (
+    ApplicationError,
+    MalformedRequestError,
+    NotFoundError,
+    ServerError,
+    UnauthorizedError,
 )
-MALFORMED_REQUEST = ApplicationError("The server couldn't read this request.", code="malformed")
 
 
 def convert_exception(exception: Exception) -> ApplicationError | None:
@@ -24,21 +25,21 @@ def convert_exception(exception: Exception) -> ApplicationError | None:
         case exceptions.ValidationError():
             return _convert_validation_error(exception)
         case exceptions.NotAuthenticated() | exceptions.AuthenticationFailed():
-            return ApplicationError("Sign in to continue.", status=401, code="unauthorized")
+            return UnauthorizedError()
         case exceptions.ParseError() | exceptions.UnsupportedMediaType():
-            return MALFORMED_REQUEST
+            return MalformedRequestError()
         case exceptions.APIException():
-            return ApplicationError(
-                str(exception.detail), status=exception.status_code, code=exception.default_code
-            )
+            error = ApplicationError(str(exception.detail), code=exception.default_code)
+            error.status = exception.status_code
+            return error
         case Http404():
-            return ApplicationError.not_found()
+            return NotFoundError()
         # Two concurrent requests passed the same uniqueness check.
         case IntegrityError(__cause__=UniqueViolation()):
             return ApplicationError("This already exists.", code="conflict")
         # A concurrent request deleted a row that this one refers to.
         case IntegrityError(__cause__=ForeignKeyViolation()):
-            return ApplicationError.not_found()
+            return NotFoundError()
     return None
 
 
@@ -51,15 +52,15 @@ def handle_exception(exception: Exception, context: dict[str, Any]) -> Response 
 
 
 def handle_bad_request(request: HttpRequest, exception: Exception) -> JsonResponse:
-    return JsonResponse(MALFORMED_REQUEST.to_payload(), status=MALFORMED_REQUEST.status)
+    return JsonResponse(MalformedRequestError().to_payload(), status=MalformedRequestError.status)
 
 
 def handle_unknown_route(request: HttpRequest, exception: Exception) -> JsonResponse:
-    return JsonResponse(ApplicationError.not_found().to_payload(), status=404)
+    return JsonResponse(NotFoundError().to_payload(), status=404)
 
 
 def handle_server_error(request: HttpRequest) -> JsonResponse:
-    return JsonResponse(SERVER_ERROR.to_payload(), status=SERVER_ERROR.status)
+    return JsonResponse(ServerError().to_payload(), status=ServerError.status)
 
 
 def _convert_validation_error(exception: exceptions.ValidationError) -> ApplicationError:

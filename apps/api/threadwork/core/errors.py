@@ -1,38 +1,79 @@
-from typing import Any, Self
+"""The errors that the API reports to clients, over HTTP and in socket acknowledgements."""
+
+from typing import Any
 
 
 class ApplicationError(Exception):
-    """A refusal. `message` and `field_errors` (keyed by camelCase field) are shown to the user."""
+    """A rejected request. `message` and `field_errors` are shown to the user.
+
+    A subclass sets the HTTP `status`, and the defaults of `code` and `message`.
+    """
+
+    status = 422
+    code = "invalid"
+    message = "This couldn't be saved."
 
     def __init__(
         self,
-        message: str,
+        message: str | None = None,
         *,
-        status: int = 422,
-        code: str = "invalid",
+        code: str | None = None,
         field_errors: dict[str, list[str]] | None = None,
     ) -> None:
-        super().__init__(message)
-        self.message = message
-        self.status = status
-        self.code = code
+        self.message = message or self.message
+        self.code = code or self.code
         self.field_errors = field_errors or {}
-
-    @classmethod
-    def for_field(cls, field: str, message: str, *, code: str = "invalid") -> Self:
-        return cls(message, code=code, field_errors={field: [message]})
-
-    @classmethod
-    def not_found(cls, message: str = "This was deleted, or you don't have access to it.") -> Self:
-        return cls(message, status=404, code="not_found")
-
-    @classmethod
-    def forbidden(cls, message: str, *, code: str = "forbidden") -> Self:
-        return cls(message, status=403, code=code)
-
-    @classmethod
-    def throttled(cls, message: str = "Too many attempts. Wait a little and try again.") -> Self:
-        return cls(message, status=429, code="throttled")
+        super().__init__(self.message)
 
     def to_payload(self) -> dict[str, Any]:
         return {"code": self.code, "message": self.message, "fieldErrors": self.field_errors}
+
+
+class InvalidFieldError(ApplicationError):
+    """An error in one input. `field` is its camelCase name."""
+
+    def __init__(self, field: str, message: str, *, code: str | None = None) -> None:
+        super().__init__(message, code=code, field_errors={field: [message]})
+
+
+class MalformedRequestError(ApplicationError):
+    code = "malformed"
+    message = "The server couldn't read this request."
+
+
+class UnauthorizedError(ApplicationError):
+    status = 401
+    code = "unauthorized"
+    message = "Sign in to continue."
+
+
+class ForbiddenError(ApplicationError):
+    status = 403
+    code = "forbidden"
+    message = "You don't have permission to do this."
+
+
+class NotFoundError(ApplicationError):
+    status = 404
+    code = "not_found"
+    message = "This was deleted, or you don't have access to it."
+
+
+class TooLargeError(ApplicationError):
+    status = 413
+    code = "too_large"
+
+    def __init__(self, max_bytes: int) -> None:
+        super().__init__(f"This is too large. The limit is {max_bytes // 2**20} MB.")
+
+
+class ThrottledError(ApplicationError):
+    status = 429
+    code = "throttled"
+    message = "Too many attempts. Wait a little and try again."
+
+
+class ServerError(ApplicationError):
+    status = 500
+    code = "server_error"
+    message = "Something went wrong on our side. Try again."

@@ -7,7 +7,7 @@ from uuid import UUID
 from django.core.exceptions import ObjectDoesNotExist
 from django.db.models import Model
 
-from threadwork.core.errors import ApplicationError
+from threadwork.core.errors import InvalidFieldError, NotFoundError
 from threadwork.core.models import RetiredId
 
 Row = TypeVar("Row", bound=Model)
@@ -20,7 +20,7 @@ def find_existing(model: type[Row], row_id: UUID, **expected: object) -> Row | N
     except ObjectDoesNotExist:
         return None
     if any(getattr(row, attribute) != value for attribute, value in expected.items()):
-        raise ApplicationError.for_field("id", "This couldn't be saved.", code="conflict")
+        raise InvalidFieldError("id", "This couldn't be saved.", code="conflict")
     return row
 
 
@@ -30,7 +30,7 @@ def find_repeat(model: type[Row], row_id: UUID | None, **expected: object) -> Ro
         return None
     row = find_existing(model, row_id, **expected)
     if row is None and RetiredId.objects.filter(id=row_id).exists():
-        raise ApplicationError.not_found()
+        raise NotFoundError()
     return row
 
 

@@ -10,9 +10,11 @@ from django.core.exceptions import ValidationError
 from django.db.models import Model, Q, QuerySet
 from rest_framework import serializers
 
-from threadwork.core.errors import ApplicationError
+from threadwork.core.errors import InvalidFieldError
 from threadwork.core.fields import TextField
 from threadwork.core.serializers import InputSerializer
+
+MY_WORK_PAGE_SIZE = 1000
 
 Row = TypeVar("Row", bound=Model)
 
@@ -38,7 +40,7 @@ def paginate(
             queryset = queryset.filter(_build_cursor_filter(ordering, values))
         except (ValueError, TypeError, ValidationError) as error:
             message = "This list is out of date. Reload it."
-            raise ApplicationError.for_field("cursor", message) from error
+            raise InvalidFieldError("cursor", message) from error
 
     rows = list(queryset.order_by(*ordering)[: limit + 1])
     return create_page(rows, ordering=ordering, limit=limit)
@@ -62,3 +64,7 @@ def _build_cursor_filter(ordering: Sequence[str], values: Any) -> Q:
         is_after = Q(**{lookup: value})
         condition = Q(**{f"{lookup}e": value}) & (is_after | condition) if condition else is_after
     return condition
+
+
+class MyWorkQuerySerializer(PageQuerySerializer):
+    limit = serializers.IntegerField(min_value=1, max_value=MY_WORK_PAGE_SIZE, required=False)

@@ -5,14 +5,25 @@ A delivery failure never fails the write: clients recover through `/sessions/:id
 
 from collections.abc import Iterable
 from functools import cache
+from typing import Protocol
 from uuid import UUID
 
+import socketio
 from django.conf import settings
 from django.db import transaction
 from django.utils.module_loading import import_string
 
-from threadwork.core.brokers import TOKEN_ROOM_PREFIX, Broker
 from threadwork.core.serializers import Payload
+
+TOKEN_ROOM_PREFIX = "token:"  # noqa: S105
+
+
+class Broker(Protocol):
+    def create_client_manager(self) -> socketio.AsyncManager: ...
+
+    def emit(self, event: str, payload: Payload, rooms: list[str]) -> None: ...
+
+    def close_room(self, room: str) -> None: ...
 
 
 @cache

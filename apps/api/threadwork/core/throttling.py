@@ -11,7 +11,7 @@ from rest_framework.permissions import SAFE_METHODS
 from rest_framework.request import Request
 from rest_framework.throttling import BaseThrottle
 
-from threadwork.core.errors import ApplicationError
+from threadwork.core.errors import ThrottledError
 
 if TYPE_CHECKING:
     from rest_framework.views import APIView
@@ -29,7 +29,7 @@ def enforce_rate_limit(scope: str, identity: object) -> None:
         logger.warning("Rate limit %r not enforced: %s", scope, error)
         return
     if request_count > max_count:
-        raise ApplicationError.throttled()
+        raise ThrottledError()
 
 
 def _increment_counter(key: str, *, timeout: int) -> int:

@@ -2,7 +2,7 @@
 
 from datetime import UTC, datetime, time
 
-from threadwork.core.errors import ApplicationError
+from threadwork.core.errors import InvalidFieldError
 
 
 def validate_schedule(*, start_at: datetime, end_at: datetime, all_day: bool) -> None:
@@ -10,6 +10,6 @@ def validate_schedule(*, start_at: datetime, end_at: datetime, all_day: bool) ->
         # Rounding would guess the sender's time zone, and could move the event by a day.
         if all_day and value.astimezone(UTC).time() != time.min:
             message = "An all-day event starts and ends at midnight UTC."
-            raise ApplicationError.for_field(field, message)
+            raise InvalidFieldError(field, message)
     if end_at <= start_at:
-        raise ApplicationError.for_field("endAt", "The end must be after the start.")
+        raise InvalidFieldError("endAt", "The end must be after the start.")

@@ -2,7 +2,7 @@ from rest_framework import serializers
 
 from threadwork.core import limits
 from threadwork.core.fields import LineField, ScheduleField, TextField
-from threadwork.core.pagination import PageQuerySerializer
+from threadwork.core.pagination import MyWorkQuerySerializer, PageQuerySerializer
 from threadwork.core.serializers import InputSerializer, PageSerializer
 from threadwork.sessions.serializers import SyncedItemSerializer
 
@@ -37,3 +37,8 @@ class EventUpdateSerializer(InputSerializer):
 
 class EventCreateSerializer(EventUpdateSerializer):
     id = serializers.UUIDField(required=False, source="event_id")
+
+
+class MyEventQuerySerializer(MyWorkQuerySerializer):
+    ends_after = serializers.DateTimeField()
+    starts_before = serializers.DateTimeField()

@@ -6,13 +6,14 @@ from rest_framework.response import Response
 
 from threadwork.accounts.base_views import SignedInView
 from threadwork.events.models import Event
-from threadwork.events.selectors import list_events
+from threadwork.events.selectors import list_events, list_my_events
 from threadwork.events.serializers import (
     EventCreateSerializer,
     EventPageSerializer,
     EventQuerySerializer,
     EventSerializer,
     EventUpdateSerializer,
+    MyEventQuerySerializer,
 )
 from threadwork.events.services import create_event, delete_event, update_event
 from threadwork.sessions.access import get_item
@@ -55,3 +56,14 @@ class EventView(SignedInView):
     def delete(self, request: Request, event_id: UUID) -> Response:
         deletion = delete_event(user=self.user, event_id=event_id)
         return Response(DeletionSerializer.serialize(deletion))
+
+
+class MyEventListView(SignedInView):
+    @extend_schema(
+        operation_id="list_my_events",
+        parameters=[MyEventQuerySerializer],
+        responses=EventPageSerializer,
+    )
+    def get(self, request: Request) -> Response:
+        query = MyEventQuerySerializer.parse(request.query_params)
+        return Response(EventPageSerializer.serialize(list_my_events(user=self.user, **query)))

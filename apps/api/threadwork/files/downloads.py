@@ -11,7 +11,7 @@ from django.http import HttpResponse, HttpResponseBase, StreamingHttpResponse
 from django.utils.http import content_disposition_header, parse_etags
 from rest_framework.request import Request
 
-from threadwork.core.errors import ApplicationError
+from threadwork.core.errors import NotFoundError
 from threadwork.files.storage import release_connection
 
 CHUNK_BYTES = 262_144
@@ -44,7 +44,7 @@ def create_download_response(
         content = default_storage.open(path)
     except FileNotFoundError:
         # The file was deleted after its row was read.
-        raise ApplicationError.not_found() from None
+        raise NotFoundError() from None
     size_bytes = content.size
     is_range_current = request.headers.get("If-Range", etag) == etag
     span = parse_range(request.headers.get("Range", ""), size_bytes) if is_range_current else None

@@ -4,7 +4,7 @@ from uuid import UUID, uuid4
 
 from threadwork.accounts.models import User
 from threadwork.chat.cards import detach_cards, post_card
-from threadwork.core.errors import ApplicationError
+from threadwork.core.errors import InvalidFieldError
 from threadwork.files.deletion import delete_stored_bytes
 from threadwork.files.models import FileItem, Folder
 from threadwork.files.serializers import FileItemSerializer, FolderSerializer
@@ -45,7 +45,7 @@ def update_folder(*, user: User, folder_id: UUID, **changes: Unpack[FolderChange
         folder.name = changes.get("name", folder.name)
         if "parent_id" in changes:
             if changes["parent_id"] in _list_subtree_ids(folder):
-                raise ApplicationError.for_field("parentId", "A folder can't move into itself.")
+                raise InvalidFieldError("parentId", "A folder can't move into itself.")
             folder.parent = get_folder(write, "parentId", changes["parent_id"])
         write.save_item(folder, FolderSerializer)
         return folder

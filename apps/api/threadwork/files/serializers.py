@@ -3,7 +3,7 @@ from typing import Any
 from rest_framework import serializers
 
 from threadwork.core import limits
-from threadwork.core.body_limit import create_too_large_error
+from threadwork.core.errors import TooLargeError
 from threadwork.core.fields import LineField
 from threadwork.core.pagination import PageQuerySerializer
 from threadwork.core.serializers import InputSerializer, PageSerializer
@@ -77,7 +77,7 @@ class UploadField(serializers.FileField):
     def to_internal_value(self, data: Any) -> Any:
         upload = super().to_internal_value(data)
         if upload.size > self.max_bytes:
-            raise create_too_large_error(self.max_bytes)
+            raise TooLargeError(self.max_bytes)
         return upload
 
 

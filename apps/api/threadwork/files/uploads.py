@@ -3,14 +3,16 @@
 import mimetypes
 import re
 from typing import Any
-from uuid import UUID
+from uuid import UUID, uuid4
 
+from django.core.files.storage import default_storage
 from django.core.files.uploadedfile import UploadedFile
-from django.db import transaction
+from django.db import OperationalError, transaction
 
 from threadwork.accounts.models import User
 from threadwork.chat.cards import post_card
 from threadwork.chat.models import Message
+from threadwork.files.deletion import delete_stored_bytes
 from threadwork.files.downloads import BINARY_MIME
 from threadwork.files.images import read_image_info
 from threadwork.files.jobs import create_thumbnail
@@ -18,7 +20,9 @@ from threadwork.files.models import FileItem
 from threadwork.files.serializers import FileItemSerializer
 from threadwork.files.services import set_folder
 from threadwork.files.storage import store_bytes
-from threadwork.sessions.writes import SessionWrite
+from threadwork.sessions.models import Level
+from threadwork.sessions.writes import SessionWrite, lock_session
+from threadwork.tasks.replies import update_reply_count
 
 _VALID_MIME = re.compile(r"[a-z0-9.+-]{1,100}/[a-z0-9.+_-]{1,150}")
 
@@ -52,3 +56,32 @@ def _choose_mime(declared_mime: str, name: str) -> str:
     if mime != BINARY_MIME and _VALID_MIME.fullmatch(mime):
         return mime
     return mimetypes.guess_type(name)[0] or BINARY_MIME
+
+
+def upload_file(
+    *,
+    user: User,
+    session_id: UUID,
+    content: "UploadedFile[Any]",
+    file_id: UUID | None = None,
+    name: str | None = None,
+    folder_id: UUID | None = None,
+    reply_to_id: UUID | None = None,
+) -> FileItem:
+    file = store_upload(
+        user=user, file_id=file_id or uuid4(), content=content, name=name or str(content.name)
+    )
+    try:
+        with lock_session(user, session_id, Level.EDIT) as write:
+            if existing := write.find_repeat(FileItem, file_id):
+                delete_stored_bytes([file])
+                return existing
+            message = post_file(write, file, folder_id=folder_id, reply_to_id=reply_to_id)
+            update_reply_count(write, reply=message)
+            return file
+    except OperationalError:
+        # The connection may have failed after the commit, in which case the row needs its bytes.
+        raise
+    except Exception:
+        default_storage.delete(file.storage_path)
+        raise

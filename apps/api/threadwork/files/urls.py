@@ -2,7 +2,6 @@ from django.urls import path
 
 from threadwork.files import views
 
-# An upload can answer a task's card, so /sessions/:id/files is routed in `sync`.
 urlpatterns = [
     path("sessions/<uuid:session_id>/folders", views.FolderListView.as_view()),
     path("sessions/<uuid:session_id>/media", views.MediaListView.as_view()),
@@ -10,4 +9,5 @@ urlpatterns = [
     path("files/<uuid:file_id>", views.FileView.as_view()),
     path("files/<uuid:file_id>/metadata", views.FileMetadataView.as_view()),
     path("files/<uuid:file_id>/thumbnail", views.ThumbnailView.as_view()),
+    path("sessions/<uuid:session_id>/files", views.FileListView.as_view()),
 ]

@@ -3,21 +3,24 @@ from uuid import UUID
 from django.http import HttpResponseBase
 from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema
+from rest_framework.parsers import MultiPartParser
 from rest_framework.request import Request
 from rest_framework.response import Response
 
 from threadwork.accounts.base_views import SignedInView
-from threadwork.core.errors import ApplicationError
+from threadwork.core.errors import NotFoundError
 from threadwork.core.pagination import PageQuerySerializer
 from threadwork.files.downloads import BINARY_MIME, create_download_response
 from threadwork.files.folders import create_folder, delete_folder, update_folder
 from threadwork.files.images import RENDERED_MIME
 from threadwork.files.models import FileItem, Folder
-from threadwork.files.selectors import list_folders, list_media
+from threadwork.files.selectors import list_files, list_folders, list_media
 from threadwork.files.serializers import (
     FileItemPageSerializer,
     FileItemSerializer,
+    FileQuerySerializer,
     FileUpdateSerializer,
+    FileUploadSerializer,
     FolderCreateSerializer,
     FolderPageSerializer,
     FolderSerializer,
@@ -25,7 +28,10 @@ from threadwork.files.serializers import (
     LargePageQuerySerializer,
 )
 from threadwork.files.services import delete_file, update_file
-from threadwork.sessions.access import get_item
+from threadwork.files.storage import release_connection
+from threadwork.files.uploads import upload_file
+from threadwork.sessions.access import get_item, get_session, require_unarchived
+from threadwork.sessions.models import Level
 from threadwork.sessions.serializers import DeletionSerializer
 
 
@@ -120,7 +126,35 @@ class ThumbnailView(SignedInView):
     def get(self, request: Request, file_id: UUID) -> HttpResponseBase:
         file = get_item(self.user, FileItem.objects.all(), file_id)
         if not file.has_thumbnail:
-            raise ApplicationError.not_found("This file has no thumbnail.")
+            raise NotFoundError("This file has no thumbnail.")
         return create_download_response(
             request, path=file.thumbnail_path, mime=RENDERED_MIME, name="thumbnail.webp"
         )
+
+
+class FileListView(SignedInView):
+    parser_classes = (MultiPartParser,)
+    throttle_scope = "upload"
+
+    @extend_schema(
+        operation_id="list_files",
+        parameters=[FileQuerySerializer],
+        responses=FileItemPageSerializer,
+    )
+    def get(self, request: Request, session_id: UUID) -> Response:
+        query = FileQuerySerializer.parse(request.query_params)
+        page = list_files(user=self.user, session_id=session_id, **query)
+        return Response(FileItemPageSerializer.serialize(page))
+
+    @extend_schema(
+        operation_id="upload_file",
+        request=FileUploadSerializer,
+        responses={201: FileItemSerializer},
+    )
+    def post(self, request: Request, session_id: UUID) -> Response:
+        # Refuses before parsing copies the body. `upload_file` authorizes again under the lock.
+        require_unarchived(get_session(self.user, session_id, Level.EDIT))
+        release_connection()
+        fields = FileUploadSerializer.parse(request.data)
+        file = upload_file(user=self.user, session_id=session_id, **fields)
+        return Response(FileItemSerializer.serialize(file), status=201)

@@ -1,6 +1,7 @@
 from rest_framework import serializers
 
-from threadwork.core.serializers import InputSerializer, OutputSerializer
+from threadwork.core.pagination import PageQuerySerializer
+from threadwork.core.serializers import InputSerializer, OutputSerializer, PageSerializer
 from threadwork.notifications.models import NotificationKind, RefKind
 
 
@@ -36,3 +37,41 @@ class DeviceUpdateSerializer(InputSerializer):
         validators=[validate_kinds],
         help_text="By NotificationKind. Omitted kinds keep their value.",
     )
+
+
+class FeedQuerySerializer(PageQuerySerializer):
+    unread = serializers.BooleanField(required=False, help_text="Only unread notifications.")
+    kind = serializers.ChoiceField(NotificationKind.choices, required=False)
+
+
+class TextSpanSerializer(OutputSerializer):
+    text = serializers.CharField()
+    is_emphasized = serializers.BooleanField()
+
+
+class FeedEntrySerializer(OutputSerializer):
+    """A Notification with its wording."""
+
+    id = serializers.UUIDField(source="notification.id")
+    kind = serializers.ChoiceField(NotificationKind.choices, source="notification.kind")
+    session_id = serializers.UUIDField(source="notification.session_id")
+    session_name = serializers.CharField(source="notification.session.name")
+    actor_id = serializers.UUIDField(source="notification.actor_id", allow_null=True)
+    ref_id = serializers.UUIDField(source="notification.ref_id", allow_null=True)
+    ref_kind = serializers.ChoiceField(
+        RefKind.choices, source="notification.ref_kind", allow_null=True
+    )
+    read = serializers.BooleanField(source="notification.read")
+    created_at = serializers.DateTimeField(source="notification.created_at")
+    ref_deleted = serializers.BooleanField()
+    headline = TextSpanSerializer(many=True)
+    preview = serializers.CharField(help_text="One line about the item's current state.")
+    should_push = serializers.BooleanField(
+        help_text="False once read, once the item is deleted, or when the Device disables it."
+    )
+
+
+class FeedPageSerializer(PageSerializer):
+    results = FeedEntrySerializer(many=True)
+    unread_count = serializers.IntegerField(help_text="Ignores the filters.")
+    unread_mention_count = serializers.IntegerField(help_text="Ignores the filters.")

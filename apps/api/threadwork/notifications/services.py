@@ -6,7 +6,7 @@ from django.db.models import Exists, Q
 from django.db.models.expressions import Combinable
 
 from threadwork.accounts.models import User
-from threadwork.core.errors import ApplicationError
+from threadwork.core.errors import NotFoundError
 from threadwork.core.expressions import IsAnyOf
 from threadwork.core.realtime import publish_event
 from threadwork.notifications.models import Device, Notification, NotificationKind, RefKind
@@ -68,7 +68,7 @@ def publish_feed_update(*, user_ids: Iterable[UUID]) -> None:
 
 def mark_notification_read(*, user: User, notification_id: UUID) -> None:
     if not Notification.objects.filter(user=user, id=notification_id).update(read=True):
-        raise ApplicationError.not_found()
+        raise NotFoundError()
     publish_feed_update(user_ids=[user.id])
 
 

@@ -7,8 +7,14 @@ from rest_framework.response import Response
 
 from threadwork.accounts.base_views import SignedInView
 from threadwork.notifications import services
+from threadwork.notifications.feed import get_feed_page
 from threadwork.notifications.selectors import get_device
-from threadwork.notifications.serializers import DeviceSerializer, DeviceUpdateSerializer
+from threadwork.notifications.serializers import (
+    DeviceSerializer,
+    DeviceUpdateSerializer,
+    FeedPageSerializer,
+    FeedQuerySerializer,
+)
 
 
 class NotificationReadView(SignedInView):
@@ -37,3 +43,14 @@ class DeviceView(SignedInView):
         fields = DeviceUpdateSerializer.parse(request.data, partial=True)
         device = services.update_device(user=self.user, **fields)
         return Response(DeviceSerializer.serialize(device))
+
+
+class FeedView(SignedInView):
+    @extend_schema(
+        operation_id="list_notifications",
+        parameters=[FeedQuerySerializer],
+        responses=FeedPageSerializer,
+    )
+    def get(self, request: Request) -> Response:
+        page = get_feed_page(user=self.user, **FeedQuerySerializer.parse(request.query_params))
+        return Response(FeedPageSerializer.serialize(page))

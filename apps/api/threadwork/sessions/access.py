@@ -7,7 +7,7 @@ from django.db.models import F, QuerySet
 
 from threadwork.accounts.models import User
 from threadwork.core.compiled_queries import compile_model_query, compile_values_query
-from threadwork.core.errors import ApplicationError
+from threadwork.core.errors import ForbiddenError, NotFoundError
 from threadwork.sessions.models import Level, Session, SessionAccess, SyncedItem
 
 Item = TypeVar("Item", bound=SyncedItem)
@@ -22,14 +22,14 @@ _REFUSALS = {
 def require_level(actual: int | None, required: Level) -> None:
     """Raise 404 without any access, so that a stranger learns nothing, and 403 below `required`."""
     if actual is None:
-        raise ApplicationError.not_found()
+        raise NotFoundError()
     if actual < required:
-        raise ApplicationError.forbidden(_REFUSALS[required])
+        raise ForbiddenError(_REFUSALS[required])
 
 
 def require_unarchived(session: Session) -> None:
     if session.archived:
-        raise ApplicationError.forbidden("This session is archived.", code="archived")
+        raise ForbiddenError("This session is archived.", code="archived")
 
 
 def list_reachable_sessions(user: User) -> QuerySet[Session]:
@@ -70,7 +70,7 @@ def get_session(user: User, session_id: UUID, level: Level = Level.READ) -> Sess
     """Load and authorize a session in one statement."""
     sessions = _select_reachable_session(user_id=user.id, session_id=session_id)
     if not sessions:
-        raise ApplicationError.not_found()
+        raise NotFoundError()
     require_level(vars(sessions[0])["level"], level)
     return sessions[0]
 
@@ -79,6 +79,10 @@ def get_item(user: User, items: QuerySet[Item], item_id: UUID) -> Item:
     """Load one of `items` that `user` can read."""
     item = items.filter(id=item_id).first()
     if item is None:
-        raise ApplicationError.not_found()
+        raise NotFoundError()
     get_session(user, item.session_id)
     return item
+
+
+def list_unarchived_session_ids(user: User) -> QuerySet[Any, UUID]:
+    return list_reachable_session_ids(user).filter(session__archived=False)

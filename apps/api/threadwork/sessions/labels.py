@@ -9,7 +9,7 @@ from django.db.models.functions import Lower
 from threadwork.accounts.models import User
 from threadwork.accounts.selectors import get_membership
 from threadwork.accounts.services import publish_account_update
-from threadwork.core.errors import ApplicationError
+from threadwork.core.errors import InvalidFieldError, NotFoundError
 from threadwork.core.idempotency import find_repeat, retire_ids
 from threadwork.sessions.models import Label, Session
 from threadwork.sessions.writes import lock_sessions
@@ -56,7 +56,7 @@ def delete_label(*, user: User, label_id: UUID) -> None:
 def _get_label(user: User, label_id: UUID) -> Label:
     label = Label.objects.filter(id=label_id, account__members__user=user).first()
     if label is None:
-        raise ApplicationError.not_found()
+        raise NotFoundError()
     return label
 
 
@@ -64,7 +64,7 @@ def _require_unique_name(label: Label) -> None:
     others = Label.objects.filter(account_id=label.account_id).exclude(id=label.id)
     if others.filter(name__iexact=label.name).exists():
         message = "A label with this name already exists."
-        raise ApplicationError.for_field("name", message, code="conflict")
+        raise InvalidFieldError("name", message, code="conflict")
 
 
 def _publish_label_change(label: Label) -> None:

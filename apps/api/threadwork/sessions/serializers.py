@@ -6,6 +6,7 @@ from rest_framework import serializers
 from threadwork.accounts.serializers import UserSerializer
 from threadwork.core import limits
 from threadwork.core.fields import ColorField, IdListField, LineField, TextField
+from threadwork.core.pagination import PageQuerySerializer
 from threadwork.core.serializers import InputSerializer, OutputSerializer, PageSerializer
 from threadwork.sessions.models import (
     AccessRequestState,
@@ -145,3 +146,11 @@ class LabelUpdateSerializer(InputSerializer):
 
 class LabelCreateSerializer(LabelUpdateSerializer):
     id = serializers.UUIDField(required=False, source="label_id")
+
+
+class SessionQuerySerializer(PageQuerySerializer):
+    limit = serializers.IntegerField(min_value=1, max_value=limits.SESSION_PAGE, required=False)
+    archived = serializers.BooleanField(required=False, allow_null=True)
+    status = serializers.ChoiceField(SessionStatus.choices, required=False)
+    type = serializers.ChoiceField(SessionType.choices, required=False, source="session_type")
+    label_id = serializers.UUIDField(required=False)

@@ -6,7 +6,7 @@ from django.utils import timezone
 
 from threadwork.accounts.locks import lock_user
 from threadwork.accounts.models import User
-from threadwork.core.errors import ApplicationError
+from threadwork.core.errors import InvalidFieldError
 from threadwork.core.idempotency import find_repeat
 from threadwork.sessions.models import Label, Level, Session, SessionLabel
 from threadwork.sessions.writes import SessionWrite, lock_session
@@ -52,7 +52,7 @@ def set_labels(write: SessionWrite, *, label_ids: Sequence[UUID]) -> None:
     session = write.session
     labels = Label.objects.filter(id__in=label_ids, account_id=session.account_id)
     if labels.count() != len(label_ids):
-        raise ApplicationError.for_field("labelIds", "One of these labels no longer exists.")
+        raise InvalidFieldError("labelIds", "One of these labels no longer exists.")
     session.session_labels.all().delete()
     SessionLabel.objects.bulk_create(
         SessionLabel(session=session, label_id=label_id) for label_id in label_ids

@@ -6,6 +6,7 @@ from rest_framework.response import Response
 
 from threadwork.accounts.base_views import SignedInView
 from threadwork.core.pagination import Page
+from threadwork.sessions.deletion import delete_session
 from threadwork.sessions.labels import create_label, delete_label, list_labels, update_label
 from threadwork.sessions.selectors import list_people
 from threadwork.sessions.serializers import (
@@ -14,7 +15,14 @@ from threadwork.sessions.serializers import (
     LabelSerializer,
     LabelUpdateSerializer,
     PersonPageSerializer,
+    SessionCreateSerializer,
+    SessionEditSerializer,
+    SessionQuerySerializer,
 )
+from threadwork.sessions.services import create_session
+from threadwork.sessions.summaries import get_session_summary, list_sessions
+from threadwork.sessions.summary_serializers import SessionPageSerializer, SessionSerializer
+from threadwork.sessions.updates import update_session
 
 
 class PeopleView(SignedInView):
@@ -51,4 +59,46 @@ class LabelView(SignedInView):
     @extend_schema(operation_id="delete_label", responses={204: None})
     def delete(self, request: Request, label_id: UUID) -> Response:
         delete_label(user=self.user, label_id=label_id)
+        return Response(status=204)
+
+
+class SessionListView(SignedInView):
+    @extend_schema(
+        operation_id="list_sessions",
+        parameters=[SessionQuerySerializer],
+        responses=SessionPageSerializer,
+    )
+    def get(self, request: Request) -> Response:
+        page = list_sessions(user=self.user, **SessionQuerySerializer.parse(request.query_params))
+        return Response(SessionPageSerializer.serialize(page))
+
+    @extend_schema(
+        operation_id="create_session",
+        request=SessionCreateSerializer,
+        responses={201: SessionSerializer},
+    )
+    def post(self, request: Request) -> Response:
+        session = create_session(user=self.user, **SessionCreateSerializer.parse(request.data))
+        summary = get_session_summary(user=self.user, session_id=session.id)
+        return Response(SessionSerializer.serialize(summary), status=201)
+
+
+class SessionView(SignedInView):
+    @extend_schema(operation_id="get_session", responses=SessionSerializer)
+    def get(self, request: Request, session_id: UUID) -> Response:
+        session = get_session_summary(user=self.user, session_id=session_id)
+        return Response(SessionSerializer.serialize(session))
+
+    @extend_schema(
+        operation_id="update_session", request=SessionEditSerializer, responses=SessionSerializer
+    )
+    def patch(self, request: Request, session_id: UUID) -> Response:
+        fields = SessionEditSerializer.parse(request.data, partial=True)
+        update_session(user=self.user, session_id=session_id, **fields)
+        session = get_session_summary(user=self.user, session_id=session_id)
+        return Response(SessionSerializer.serialize(session))
+
+    @extend_schema(operation_id="delete_session", responses={204: None})
+    def delete(self, request: Request, session_id: UUID) -> Response:
+        delete_session(user=self.user, session_id=session_id)
         return Response(status=204)

@@ -17,7 +17,7 @@ from django.db.models import QuerySet
 
 from threadwork.accounts.models import User
 from threadwork.core.compiled_queries import compile_model_query
-from threadwork.core.errors import ApplicationError
+from threadwork.core.errors import ApplicationError, InvalidFieldError, NotFoundError
 from threadwork.core.idempotency import Row, find_existing
 from threadwork.core.realtime import close_room, get_session_room, publish_event
 from threadwork.core.serializers import OutputSerializer
@@ -55,14 +55,14 @@ class SessionWrite:
         """Refuse the input `field` unless each of `user_ids` has `level`."""
         if any(self.levels.get(user_id, 0) < level for user_id in user_ids):
             access = "access to" if level == Level.READ else f"{level.label} access to"
-            raise ApplicationError.for_field(field, f"Choose people with {access} this session.")
+            raise InvalidFieldError(field, f"Choose people with {access} this session.")
 
     def get_related(self, field: str, model: type[Item], item_id: UUID) -> Item:
         """Load the item that the input `field` refers to. It must be in this session."""
         item = model._default_manager.filter(id=item_id, session=self.session).first()
         if item is None:
             message = f"That {model.item_kind} is no longer in this session."
-            raise ApplicationError.for_field(field, message)
+            raise InvalidFieldError(field, message)
         return item
 
     def find_repeat(self, model: type[Item], item_id: UUID | None) -> Item | None:
@@ -72,7 +72,7 @@ class SessionWrite:
         creator = {f"{model.creator_field}_id": self.actor_id}
         item = find_existing(model, item_id, session_id=self.session.id, **creator)
         if item is None and Tombstone.objects.filter(id=item_id).exists():
-            raise ApplicationError.not_found()
+            raise NotFoundError()
         return item
 
     def save_item(
@@ -188,7 +188,7 @@ def lock_session(
     with transaction.atomic():
         sessions = _lock_session_row(session_id=session_id)
         if not sessions:
-            raise ApplicationError.not_found()
+            raise NotFoundError()
         write = SessionWrite(sessions[0], user.id)
         write.require_level(level)
         if not allow_archived:
@@ -205,9 +205,9 @@ def lock_item(
     matches = model._default_manager.filter(id=item_id)
     session_id = matches.values_list("session_id", flat=True).first()
     if session_id is None:
-        raise ApplicationError.not_found()
+        raise NotFoundError()
     with lock_session(user, session_id, level, allow_archived=allow_archived) as write:
         item = matches.first()
         if item is None:
-            raise ApplicationError.not_found()
+            raise NotFoundError()
         yield write, item

@@ -3,7 +3,7 @@ from uuid import UUID, uuid4
 from django.db.models import QuerySet
 
 from threadwork.accounts.models import User
-from threadwork.core.errors import ApplicationError
+from threadwork.core.errors import ApplicationError, InvalidFieldError
 from threadwork.core.idempotency import find_repeat
 from threadwork.notifications.models import NotificationKind, RefKind
 from threadwork.notifications.services import create_notifications
@@ -48,7 +48,7 @@ def create_access_request(
         if write and user.id in write.levels:
             require_unarchived(write.session)
             if write.levels[user.id] >= level:
-                raise ApplicationError.for_field("level", "You already have this access.")
+                raise InvalidFieldError("level", "You already have this access.")
 
         request, is_created = user.access_requests.get_or_create(
             session_id=session_id,
@@ -97,7 +97,7 @@ def _raise_user_level(write: SessionWrite, *, user_id: UUID, level: int) -> None
     previous_level = write.levels.get(user_id, 0)
     if previous_level >= level:
         message = "They already have this access. Choose a higher level, or deny the request."
-        raise ApplicationError.for_field("level", message)
+        raise InvalidFieldError("level", message)
     write.session.grants.update_or_create(user_id=user_id, defaults={"level": level})
     apply_access_change(write)
     # `apply_access_change` notifies only the users who had no access.

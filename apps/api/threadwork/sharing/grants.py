@@ -6,7 +6,7 @@ from django.db.models import Count, QuerySet
 
 from threadwork.accounts.locks import lock_account
 from threadwork.accounts.models import AccountMember, Role, Team, User
-from threadwork.core.errors import ApplicationError
+from threadwork.core.errors import InvalidFieldError
 from threadwork.core.idempotency import find_repeat, retire_ids
 from threadwork.sessions.access import get_session, require_unarchived
 from threadwork.sessions.models import Grant, Level, Session, TargetType
@@ -59,11 +59,11 @@ def create_grant(
             return existing
         if not _is_valid_target(write.session, target_type, target_id):
             message = "Choose a person or a team from this session's account."
-            raise ApplicationError.for_field("targetId", message)
+            raise InvalidFieldError("targetId", message)
         target = {f"{target_type}_id": target_id}
         if write.session.grants.filter(**target).exists():
             message = "This session is already shared with them."
-            raise ApplicationError.for_field("targetId", message, code="conflict")
+            raise InvalidFieldError("targetId", message, code="conflict")
 
         grant = write.session.grants.create(id=grant_id or uuid4(), level=level, **target)
         apply_access_change(write)

@@ -1,6 +1,6 @@
 from django.urls import path
 
-from threadwork.sharing import access_request_views, grant_views, membership_views
+from threadwork.sharing import access_request_views, grant_views
 
 urlpatterns = [
     path("sessions/<uuid:session_id>/grants", grant_views.GrantListView.as_view()),
@@ -16,11 +16,4 @@ urlpatterns = [
     ),
     path("access-requests", access_request_views.PendingRequestListView.as_view()),
     path("access-requests/<uuid:request_id>", access_request_views.RequestView.as_view()),
-    path("accounts/join", membership_views.AccountJoinView.as_view()),
-    path(
-        "accounts/<uuid:account_id>/members/<uuid:user_id>", membership_views.MemberView.as_view()
-    ),
-    path("teams/<uuid:team_id>", membership_views.TeamView.as_view()),
-    path("teams/<uuid:team_id>/members", membership_views.TeamMemberListView.as_view()),
-    path("teams/<uuid:team_id>/members/<uuid:user_id>", membership_views.TeamMemberView.as_view()),
 ]

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from threadwork.core.errors import ApplicationError
+from threadwork.core.errors import ApplicationError, ForbiddenError, InvalidFieldError
 from threadwork.sessions.models import Level
 from threadwork.sessions.writes import SessionWrite
 from threadwork.tasks.models import Approval, Task, TaskStatus
@@ -27,7 +27,7 @@ def apply_approval_rules(write: SessionWrite, *, previous: Task, task: Task) -> 
 def apply_decision(task: Task, *, user_id: UUID, approval: str) -> None:
     """Record the approver's decision. `approval` is APPROVED or REJECTED."""
     if task.needs_approval and task.approver_id != user_id:
-        raise ApplicationError.forbidden("Only the approver can approve or reject this task.")
+        raise ForbiddenError("Only the approver can approve or reject this task.")
     if task.approval != Approval.REQUESTED:
         raise ApplicationError("This task isn't awaiting approval.", code="not_requested")
     task.approval = approval
@@ -42,9 +42,9 @@ def _authorize_settings_change(write: SessionWrite, previous: Task, task: Task) 
     if not previous.needs_approval or is_privileged:
         return
     if not task.needs_approval:
-        raise ApplicationError.forbidden("Only the approver or the owner can turn approval off.")
+        raise ForbiddenError("Only the approver or the owner can turn approval off.")
     if task.approver_id != previous.approver_id:
-        raise ApplicationError.forbidden("Only the approver or the owner can change the approver.")
+        raise ForbiddenError("Only the approver or the owner can change the approver.")
 
 
 def _get_next_approval(previous: Task, task: Task) -> str:
@@ -65,7 +65,7 @@ def _require_approved(previous: Task) -> None:
         return
     if previous.status == TaskStatus.COMPLETED:
         message = "Reopen this task before asking for approval."
-        raise ApplicationError.for_field("needsApproval", message, code="already_completed")
+        raise InvalidFieldError("needsApproval", message, code="already_completed")
     if previous.approval == Approval.REQUESTED:
-        raise ApplicationError.for_field("status", "Awaiting approval", code="awaiting_approval")
-    raise ApplicationError.for_field("status", "Needs approval first", code="needs_approval")
+        raise InvalidFieldError("status", "Awaiting approval", code="awaiting_approval")
+    raise InvalidFieldError("status", "Needs approval first", code="needs_approval")

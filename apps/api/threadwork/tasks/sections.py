@@ -2,7 +2,7 @@ from uuid import UUID, uuid4
 
 from threadwork.accounts.models import User
 from threadwork.core import limits
-from threadwork.core.errors import ApplicationError
+from threadwork.core.errors import ApplicationError, InvalidFieldError
 from threadwork.sessions.models import Level, Tombstone
 from threadwork.sessions.writes import SessionWrite, lock_item, lock_session
 from threadwork.tasks.models import Section, Task
@@ -62,7 +62,7 @@ def _list_ordered_sections(write: SessionWrite) -> list[Section]:
 
 def _require_unique_name(name: str, other_sections: list[Section]) -> None:
     if any(other.name.casefold() == name.casefold() for other in other_sections):
-        raise ApplicationError.for_field("name", "A section with this name already exists.")
+        raise InvalidFieldError("name", "A section with this name already exists.")
 
 
 def _renumber_sections(write: SessionWrite, sections: list[Section], *, skipped_order: int) -> None:

@@ -1,15 +1,18 @@
-from datetime import UTC, datetime
+from datetime import UTC, datetime, timedelta
 from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from django.db.models import Q
+from django.utils import timezone
 
 from threadwork.accounts.models import User
-from threadwork.core.pagination import Page, paginate
-from threadwork.sessions.access import get_session
-from threadwork.tasks.models import Section, Task
+from threadwork.core.pagination import MY_WORK_PAGE_SIZE, Page, paginate
+from threadwork.sessions.access import get_session, list_unarchived_session_ids
+from threadwork.tasks.models import Approval, Section, Task, TaskStatus
 from threadwork.tasks.serializers import TASK_PAGE_SIZE
+
+RECENTLY_COMPLETED_PERIOD = timedelta(days=7)
 
 
 def list_tasks(
@@ -50,3 +53,34 @@ def build_due_filter(due_from: datetime | None, due_to: datetime | None, time_zo
 def list_sections(*, user: User, session_id: UUID) -> Page[Section]:
     sections = Section.objects.filter(session=get_session(user, session_id))
     return Page(list(sections.order_by("order", "id")))
+
+
+def list_my_tasks(
+    *, user: User, limit: int = MY_WORK_PAGE_SIZE, cursor: str | None = None
+) -> Page[Task]:
+    """Open and recently completed tasks assigned to `user`, and those awaiting their approval."""
+    is_recent = Q(completed_at__gte=timezone.now() - RECENTLY_COMPLETED_PERIOD)
+    is_assigned = Q(assignee=user) & (~Q(status=TaskStatus.COMPLETED) | is_recent)
+    awaits_approval = Q(approver=user, approval=Approval.REQUESTED)
+    tasks = Task.objects.filter(
+        is_assigned | awaits_approval, session__in=list_unarchived_session_ids(user)
+    )
+    return paginate(tasks, ordering=["created_at", "id"], limit=limit, cursor=cursor)
+
+
+def list_my_due_tasks(
+    *,
+    user: User,
+    due_from: datetime,
+    due_to: datetime,
+    limit: int = MY_WORK_PAGE_SIZE,
+    cursor: str | None = None,
+) -> Page[Task]:
+    """Tasks assigned to `user` with `due_at` in [`due_from`, `due_to`), completed ones too."""
+    tasks = Task.objects.filter(
+        due_at__gte=due_from,
+        due_at__lt=due_to,
+        assignee=user,
+        session__in=list_unarchived_session_ids(user),
+    )
+    return paginate(tasks, ordering=["created_at", "id"], limit=limit, cursor=cursor)

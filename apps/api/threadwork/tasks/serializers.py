@@ -12,7 +12,7 @@ from threadwork.core.fields import (
     ScheduleField,
     TextField,
 )
-from threadwork.core.pagination import PageQuerySerializer
+from threadwork.core.pagination import MyWorkQuerySerializer, PageQuerySerializer
 from threadwork.core.serializers import InputSerializer, PageSerializer
 from threadwork.sessions.serializers import SyncedItemSerializer
 from threadwork.tasks.models import Approval, Priority, TaskStatus
@@ -118,3 +118,8 @@ class TaskCreateSerializer(TaskUpdateSerializer):
 
 class ApprovalDecisionSerializer(InputSerializer):
     approval = serializers.ChoiceField(Approval.choices, validators=[_validate_decision])
+
+
+class MyDueTaskQuerySerializer(MyWorkQuerySerializer):
+    due_from = serializers.DateTimeField(help_text="Inclusive.")
+    due_to = serializers.DateTimeField(help_text="Exclusive.")

@@ -8,7 +8,7 @@ from django.utils import timezone
 from threadwork.accounts.models import User
 from threadwork.chat.cards import detach_card, post_card
 from threadwork.chat.models import Message
-from threadwork.core.errors import ApplicationError
+from threadwork.core.errors import InvalidFieldError
 from threadwork.sessions.models import Level, Tombstone
 from threadwork.sessions.writes import SessionWrite, lock_item, lock_session
 from threadwork.tasks import notifications
@@ -123,4 +123,4 @@ def _validate_due_date(task: Task) -> None:
     elif task.due_all_day and task.due_at.astimezone(UTC).time() != time.min:
         # Truncating would give the wrong day for a local midnight east of UTC.
         message = "A due date without a time must be sent as midnight UTC of that day."
-        raise ApplicationError.for_field("dueAt", message)
+        raise InvalidFieldError("dueAt", message)

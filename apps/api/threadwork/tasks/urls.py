@@ -8,4 +8,6 @@ urlpatterns = [
     path("tasks/<uuid:task_id>/approval", views.TaskApprovalView.as_view()),
     path("sessions/<uuid:session_id>/sections", views.SectionListView.as_view()),
     path("sections/<uuid:section_id>", views.SectionView.as_view()),
+    path("me/tasks", views.MyTaskListView.as_view()),
+    path("me/calendar/tasks", views.MyDueTaskListView.as_view()),
 ]

@@ -5,13 +5,15 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from threadwork.accounts.base_views import SignedInView
+from threadwork.core.pagination import MyWorkQuerySerializer
 from threadwork.sessions.access import get_item
 from threadwork.sessions.serializers import DeletionSerializer
 from threadwork.tasks.models import Section, Task
 from threadwork.tasks.sections import create_section, delete_section, update_section
-from threadwork.tasks.selectors import list_sections, list_tasks
+from threadwork.tasks.selectors import list_my_due_tasks, list_my_tasks, list_sections, list_tasks
 from threadwork.tasks.serializers import (
     ApprovalDecisionSerializer,
+    MyDueTaskQuerySerializer,
     SectionCreateSerializer,
     SectionPageSerializer,
     SectionSerializer,
@@ -106,3 +108,25 @@ class SectionView(SignedInView):
     def delete(self, request: Request, section_id: UUID) -> Response:
         deletion = delete_section(user=self.user, section_id=section_id)
         return Response(DeletionSerializer.serialize(deletion))
+
+
+class MyTaskListView(SignedInView):
+    @extend_schema(
+        operation_id="list_my_tasks",
+        parameters=[MyWorkQuerySerializer],
+        responses=TaskPageSerializer,
+    )
+    def get(self, request: Request) -> Response:
+        page = list_my_tasks(user=self.user, **MyWorkQuerySerializer.parse(request.query_params))
+        return Response(TaskPageSerializer.serialize(page))
+
+
+class MyDueTaskListView(SignedInView):
+    @extend_schema(
+        operation_id="list_my_due_tasks",
+        parameters=[MyDueTaskQuerySerializer],
+        responses=TaskPageSerializer,
+    )
+    def get(self, request: Request) -> Response:
+        query = MyDueTaskQuerySerializer.parse(request.query_params)
+        return Response(TaskPageSerializer.serialize(list_my_due_tasks(user=self.user, **query)))

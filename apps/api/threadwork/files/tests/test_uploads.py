@@ -190,7 +190,7 @@ def test_bytes_survive_a_connection_failure_after_the_commit():
         raise OperationalError("server closed the connection unexpectedly")
 
     with (
-        patch("threadwork.sync.uploads.lock_session", commit_then_fail),
+        patch("threadwork.files.uploads.lock_session", commit_then_fail),
         pytest.raises(OperationalError),
     ):
         post_upload(SessionFactory())

@@ -2,8 +2,8 @@ import pytest
 
 from testing.clients import create_client
 from testing.factories import SessionFactory, create_participant
-from threadwork.feed.tests.helpers import create_notification, mention
 from threadwork.notifications.models import Notification
+from threadwork.notifications.tests.helpers import create_notification, mention
 
 pytestmark = pytest.mark.django_db
 

@@ -1,0 +1,40 @@
+from uuid import UUID
+
+from django.http import HttpResponseBase
+from drf_spectacular.types import OpenApiTypes
+from drf_spectacular.utils import extend_schema
+from rest_framework.parsers import MultiPartParser
+from rest_framework.request import Request
+from rest_framework.response import Response
+
+from threadwork.accounts.avatars import delete_avatar, get_avatar_path, update_avatar
+from threadwork.accounts.base_views import SignedInView
+from threadwork.accounts.serializers import MeSerializer
+from threadwork.files.downloads import create_download_response
+from threadwork.files.images import RENDERED_MIME
+from threadwork.files.serializers import AvatarUploadSerializer
+
+
+class MyAvatarView(SignedInView):
+    parser_classes = (MultiPartParser,)
+    throttle_scope = "upload"
+
+    @extend_schema(
+        operation_id="update_avatar", request=AvatarUploadSerializer, responses=MeSerializer
+    )
+    def put(self, request: Request) -> Response:
+        fields = AvatarUploadSerializer.parse(request.data)
+        return Response(MeSerializer.serialize(update_avatar(user=self.user, **fields)))
+
+    @extend_schema(operation_id="delete_avatar", responses={200: MeSerializer})
+    def delete(self, request: Request) -> Response:
+        return Response(MeSerializer.serialize(delete_avatar(user=self.user)))
+
+
+class AvatarView(SignedInView):
+    @extend_schema(
+        operation_id="download_avatar", responses={(200, RENDERED_MIME): OpenApiTypes.BINARY}
+    )
+    def get(self, request: Request, user_id: UUID) -> HttpResponseBase:
+        path = get_avatar_path(user=self.user, owner_id=user_id)
+        return create_download_response(request, path=path, mime=RENDERED_MIME, name="avatar.webp")

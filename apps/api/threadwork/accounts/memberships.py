@@ -1,0 +1,104 @@
+"""Joining and leaving an account."""
+
+from uuid import UUID
+
+from django.db import transaction
+from django.db.models import Case, QuerySet, When
+
+from threadwork.accounts.administration import require_other_admin
+from threadwork.accounts.locks import lock_account, lock_user
+from threadwork.accounts.models import (
+    Account,
+    AccountMember,
+    Role,
+    TeamMember,
+    User,
+    generate_invite_code,
+)
+from threadwork.accounts.selectors import get_member, get_membership
+from threadwork.accounts.services import publish_account_update
+from threadwork.core.errors import ApplicationError, InvalidFieldError
+from threadwork.sessions.access import list_reachable_session_ids
+from threadwork.sessions.models import Session
+from threadwork.sessions.writes import lock_sessions
+from threadwork.sharing.access_changes import apply_access_change
+from threadwork.sharing.ownership import is_shared, move_to_personal_account, transfer_session
+
+
+@transaction.atomic
+def join_account(*, user: User, invite_code: str) -> AccountMember:
+    """Add `user` to the account with `invite_code` and make it their current account."""
+    lock_user(user.id)
+    account = Account.objects.select_for_update(no_key=True).filter(invite_code=invite_code).first()
+    if account is None:
+        message = "No account has this invite code. Check it, or ask an admin for the current one."
+        raise InvalidFieldError("inviteCode", message)
+
+    if not account.members.filter(user=user).exists():
+        shared_sessions = Session.objects.filter(grants__account=account)
+        with lock_sessions(shared_sessions, actor_id=user.id) as writes:
+            account.members.create(user=user)
+            for write in writes:
+                apply_access_change(write)
+
+    user.account = account
+    user.save(update_fields=["account"])
+    publish_account_update(account.id)
+    return get_membership(user, account.id)
+
+
+@transaction.atomic
+def remove_member(*, user: User, account_id: UUID, member_id: UUID) -> None:
+    """End the membership of `member_id`. Removing anyone but oneself needs the admin role."""
+    is_leaving = member_id == user.id
+    # Checked before `lock_user`, whose 404 would tell a non-member which user ids exist.
+    get_membership(user, account_id)
+    departing_user = lock_user(member_id)
+    account = lock_account(user, account_id, Role.MEMBER if is_leaving else Role.ADMIN)
+    member = get_member(account_id, member_id)
+    if member.is_permanent:
+        message = "Nobody can leave or be removed from their own personal account."
+        raise ApplicationError(message, code="personal_account")
+    if account.members.count() > 1:
+        require_other_admin(member)
+
+    publish_account_update(account_id)
+    with lock_sessions(lock_reachable_sessions(departing_user, account.sessions.all())) as writes:
+        member.delete()
+        TeamMember.objects.filter(team__account=account, user=departing_user).delete()
+        departing_user.grants.filter(session__account=account).delete()
+        for write in writes:
+            if write.session.owner_id != member_id:
+                apply_access_change(write)
+            elif is_shared(write):
+                transfer_session(write)
+            else:
+                move_to_personal_account(write)
+
+    departing_user.account = departing_user.owned_accounts.get(is_personal=True)
+    departing_user.save(update_fields=["account"])
+    if not is_leaving:
+        account.invite_code = generate_invite_code()
+        account.save(update_fields=["invite_code"])
+    transfer_or_delete_account(account)
+
+
+def lock_reachable_sessions(user: User, sessions: QuerySet[Session]) -> QuerySet[Session]:
+    """Lock all of `sessions`, so that none is shared with `user` meanwhile; return the user's."""
+    list(sessions.order_by("id").select_for_update(of=["self"], no_key=True).values_list("id"))
+    return sessions.filter(id__in=list_reachable_session_ids(user))
+
+
+def transfer_or_delete_account(account: Account) -> None:
+    """After a departure, give the locked `account` an owner and an admin among its members."""
+    admins_first = Case(When(role=Role.ADMIN, then=0), default=1)
+    successor = account.members.order_by(admins_first, "created_at", "id").first()
+    if successor is None:
+        account.delete()
+        return
+    successor.role = Role.ADMIN
+    successor.save(update_fields=["role"])
+    if not account.members.filter(user_id=account.owner_id).exists():
+        account.owner_id = successor.user_id
+        account.is_personal = False
+        account.save(update_fields=["owner", "is_personal"])

@@ -1,0 +1,45 @@
+from uuid import UUID
+
+from django.db import transaction
+
+from threadwork.accounts.locks import lock_user
+from threadwork.accounts.models import User
+from threadwork.accounts.selectors import list_co_members
+from threadwork.accounts.serializers import UserSerializer
+from threadwork.accounts.services import name_personal_account, publish_account_update
+from threadwork.core.errors import InvalidFieldError
+from threadwork.core.realtime import publish_event
+from threadwork.sessions.access import list_reachable_session_ids
+from threadwork.sessions.models import SessionAccess
+
+
+@transaction.atomic
+def update_profile(
+    *,
+    user: User,
+    display_name: str | None = None,
+    time_zone: str | None = None,
+    account_id: UUID | None = None,
+) -> User:
+    user = lock_user(user.id)
+    if account_id is not None:
+        if not user.memberships.filter(account_id=account_id).exists():
+            raise InvalidFieldError("accountId", "You aren't a member of this account.")
+        user.account_id = account_id
+        publish_account_update(account_id, user_ids=[user.id])
+    if time_zone is not None:
+        user.time_zone = time_zone
+    if display_name is not None:
+        user.display_name = display_name
+        name_personal_account(user=user)
+        publish_user_update(user)
+    user.save()
+    return user
+
+
+def publish_user_update(user: User) -> None:
+    """Send the user's name and avatar to everyone who shares an account or a session."""
+    access = SessionAccess.objects.filter(session__in=list(list_reachable_session_ids(user)))
+    members = list_co_members(user).values_list("user_id", flat=True)
+    user_ids = members.union(access.values_list("user_id", flat=True))
+    publish_event("user:update", UserSerializer.serialize(user), user_ids=user_ids)

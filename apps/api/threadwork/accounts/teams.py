@@ -1,0 +1,82 @@
+"""Teams. A change to the members also changes access to the sessions shared with the team."""
+
+from collections.abc import Iterator, Sequence
+from contextlib import contextmanager
+from uuid import UUID, uuid4
+
+from django.db import transaction
+
+from threadwork.accounts.locks import lock_account, lock_team
+from threadwork.accounts.models import (
+    Role,
+    Team,
+    TeamMember,
+    User,
+)
+from threadwork.accounts.selectors import list_members, list_teams
+from threadwork.accounts.services import publish_account_update
+from threadwork.core.errors import InvalidFieldError
+from threadwork.core.idempotency import find_repeat, retire_ids
+from threadwork.sessions.models import Session
+from threadwork.sessions.writes import lock_sessions
+from threadwork.sharing.access_changes import apply_access_change
+
+
+def add_team_members(*, user: User, team_id: UUID, user_ids: Sequence[UUID]) -> Team:
+    with _change_team(user, team_id) as team:
+        if list_members(team.account_id).filter(user_id__in=user_ids).count() != len(user_ids):
+            raise InvalidFieldError("userIds", "Choose people from this account.")
+        members = [TeamMember(team=team, user_id=user_id) for user_id in user_ids]
+        TeamMember.objects.bulk_create(members, ignore_conflicts=True)
+        return list_teams(team.account_id).get(id=team_id)
+
+
+def remove_team_member(*, user: User, team_id: UUID, member_id: UUID) -> Team:
+    with _change_team(user, team_id) as team:
+        team.members.filter(user_id=member_id).delete()
+        return list_teams(team.account_id).get(id=team_id)
+
+
+def delete_team(*, user: User, team_id: UUID) -> None:
+    with _change_team(user, team_id) as team:
+        retire_ids([team_id])
+        team.delete()
+
+
+@contextmanager
+def _change_team(user: User, team_id: UUID) -> Iterator[Team]:
+    with transaction.atomic():
+        team = lock_team(user, team_id)
+        shared_sessions = Session.objects.filter(grants__team=team)
+        with lock_sessions(shared_sessions, actor_id=user.id) as writes:
+            yield team
+            for write in writes:
+                apply_access_change(write)
+        publish_account_update(team.account_id)
+
+
+@transaction.atomic
+def create_team(*, user: User, account_id: UUID, name: str, team_id: UUID | None = None) -> Team:
+    lock_account(user, account_id, Role.ADMIN)
+    team = find_repeat(Team, team_id, account_id=account_id)
+    if team is None:
+        team = Team(id=team_id or uuid4(), account_id=account_id, name=name)
+        _save_team(team)
+    return list_teams(account_id).get(id=team.id)
+
+
+@transaction.atomic
+def rename_team(*, user: User, team_id: UUID, name: str) -> Team:
+    team = lock_team(user, team_id)
+    team.name = name
+    _save_team(team)
+    return list_teams(team.account_id).get(id=team.id)
+
+
+def _save_team(team: Team) -> None:
+    other_teams = Team.objects.filter(account_id=team.account_id).exclude(id=team.id)
+    if other_teams.filter(name__iexact=team.name).exists():
+        message = "A team with this name already exists."
+        raise InvalidFieldError("name", message, code="conflict")
+    team.save()
+    publish_account_update(team.account_id)

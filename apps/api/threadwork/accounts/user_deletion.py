@@ -1,0 +1,88 @@
+from django.db import transaction
+from django.db.models import Q
+from knox.models import AuthToken
+
+from threadwork.accounts.avatars import replace_avatar
+from threadwork.accounts.locks import lock_user
+from threadwork.accounts.memberships import lock_reachable_sessions, transfer_or_delete_account
+from threadwork.accounts.models import Account, SignInCode, User
+from threadwork.accounts.profiles import publish_user_update
+from threadwork.accounts.services import PERSONAL_ACCOUNT_SUFFIX, publish_account_update
+from threadwork.accounts.sign_in import revoke_token
+from threadwork.notifications.models import Device, Notification, RefKind
+from threadwork.notifications.services import publish_feed_update
+from threadwork.sessions.access import list_reachable_session_ids
+from threadwork.sessions.deletion import destroy_session
+from threadwork.sessions.models import Session
+from threadwork.sessions.writes import lock_sessions
+from threadwork.sharing.access_changes import apply_access_change, publish_request_update
+from threadwork.sharing.ownership import is_shared, transfer_session
+
+DELETED_USER_NAME = "Deleted user"
+INHERITED_ACCOUNT_NAME = "Shared account"
+
+
+@transaction.atomic
+def delete_user(*, user: User) -> None:
+    """The row stays, without personal data, as the author of the user's messages."""
+    user = lock_user(user.id)
+    memberships = Account.objects.filter(id__in=user.memberships.values("account"))
+    accounts = list(memberships.order_by("id").select_for_update(no_key=True))
+    sessions = Session.objects.filter(
+        Q(account__in=accounts)
+        | Q(id__in=list_reachable_session_ids(user))
+        # A concurrent approval would otherwise give the deleted user a grant.
+        | Q(id__in=user.access_requests.values("session"))
+    )
+
+    with lock_sessions(lock_reachable_sessions(user, sessions)) as writes:
+        _delete_access_requests(user)
+        # Before the memberships end, because they determine who receives `user:update`.
+        _erase_personal_data(user)
+        user.memberships.all().delete()
+        user.team_memberships.all().delete()
+        user.grants.all().delete()
+        for write in writes:
+            if write.session.owner_id != user.id:
+                apply_access_change(write)
+            elif is_shared(write):
+                transfer_session(write)
+            else:
+                destroy_session(write)
+
+    for account in accounts:
+        publish_account_update(account.id)
+        transfer_or_delete_account(account)
+
+
+def _erase_personal_data(user: User) -> None:
+    for auth_token in AuthToken.objects.filter(user=user):
+        revoke_token(auth_token=auth_token)
+    SignInCode.objects.filter(email=user.email).delete()
+    Device.objects.filter(user=user).delete()
+    user.notifications.all().delete()
+    user.read_markers.all().delete()
+    # The default name of a personal account contains its owner's name.
+    user.owned_accounts.filter(is_personal=True, name__endswith=PERSONAL_ACCOUNT_SUFFIX).update(
+        name=INHERITED_ACCOUNT_NAME
+    )
+    replace_avatar(user)
+    user.email = None
+    user.display_name = DELETED_USER_NAME
+    user.time_zone = "UTC"
+    user.account = None
+    user.is_active = False
+    user.save()
+    publish_user_update(user)
+
+
+def _delete_access_requests(user: User) -> None:
+    """A request holds the user's note, and has a notification in the owner's feed."""
+    requested_sessions = Session.objects.filter(access_requests__user=user).distinct()
+    owner_ids = dict(requested_sessions.values_list("id", "owner_id"))
+    for session_id, owner_id in owner_ids.items():
+        publish_request_update(session_id, user_ids=[owner_id])
+    publish_feed_update(user_ids=set(owner_ids.values()))
+    request_ids = user.access_requests.values("id")
+    Notification.objects.filter(ref_kind=RefKind.ACCESS_REQUEST, ref_id__in=request_ids).delete()
+    user.access_requests.all().delete()

@@ -1,0 +1,174 @@
+from datetime import timedelta
+from functools import partial
+from unittest.mock import patch
+from uuid import uuid4
+
+import pytest
+
+from testing.clients import create_client
+from testing.concurrency import run_concurrently
+from testing.factories import (
+    MessageFactory,
+    SessionFactory,
+    TaskFactory,
+    UserFactory,
+    create_participant,
+)
+from threadwork.chat.models import Message
+from threadwork.chat.sending import send_message
+from threadwork.notifications.models import Notification
+from threadwork.sessions.models import Level
+
+pytestmark = pytest.mark.django_db
+
+
+def post_message(user, session, **fields):
+    body = {"body": "Hello", **fields}
+    return create_client(user).post(f"/sessions/{session.id}/messages", body)
+
+
+def test_message_is_published_to_everyone_with_access(events):
+    session = SessionFactory()
+    reader = create_participant(session, Level.READ)
+
+    message = post_message(session.owner, session).json()
+
+    [(name, payload, rooms)] = events.emitted
+    assert (name, payload) == ("message:new", message)
+    assert set(rooms) == {f"user:{session.owner_id}", f"user:{reader.id}"}
+
+
+@pytest.mark.parametrize(
+    ("level", "archived", "expected_code"),
+    [(Level.READ, False, "forbidden"), (Level.EDIT, True, "archived")],
+)
+def test_send_is_refused_without_write_access(level, archived, expected_code):
+    session = SessionFactory(archived=archived)
+
+    response = post_message(create_participant(session, level), session)
+
+    assert (response.status_code, response.json()["code"]) == (403, expected_code)
+
+
+def test_repeat_after_a_lost_acknowledgement_has_no_second_effect(events):
+    session = SessionFactory()
+    mentioned = create_participant(session)
+    fields = {"id": uuid4(), "mentions": [mentioned.id]}
+    first = post_message(session.owner, session, **fields)
+
+    second = post_message(session.owner, session, **fields)
+
+    assert second.json() == first.json()
+    assert (Message.objects.count(), Notification.objects.count()) == (1, 1)
+    assert events.list_names(mentioned) == ["message:new", "notification:new"]
+
+
+def test_repeat_does_not_restore_a_deleted_message():
+    message = MessageFactory(body="", deleted=True)
+
+    response = post_message(message.author, message.session, id=message.id)
+
+    assert (response.json()["deleted"], response.json()["body"]) == (True, "")
+
+
+def test_id_of_another_users_message_is_refused():
+    message = MessageFactory()
+
+    response = post_message(create_participant(message.session), message.session, id=message.id)
+
+    assert (response.status_code, response.json()["code"]) == (422, "conflict")
+
+
+@pytest.mark.django_db(transaction=True)
+def test_concurrent_sends_and_repeats_get_consecutive_sequences():
+    session = SessionFactory()
+    send = partial(send_message, user=session.owner, session_id=session.id, body="Hello")
+    sends = [partial(send, message_id=uuid4()) for _ in range(3)]
+
+    run_concurrently(*sends, *sends)
+
+    assert sorted(Message.objects.values_list("sequence", "revision")) == [(1, 1), (2, 2), (3, 3)]
+
+
+def test_order_does_not_depend_on_any_clock(time_machine):
+    time_machine.move_to("2027-03-12T09:10:00Z")
+    session = SessionFactory()
+    question = post_message(session.owner, session).json()
+
+    time_machine.shift(timedelta(minutes=-10))
+    answer = post_message(create_participant(session), session).json()
+
+    assert (question["sequence"], answer["sequence"]) == (1, 2)
+
+
+def test_only_the_picked_one_of_two_namesakes_is_notified():
+    session = SessionFactory()
+    create_participant(session, display_name="Ann")
+    picked = create_participant(session, display_name="Ann")
+
+    post_message(session.owner, session, body=f"Ann? <@{picked.id}>", mentions=[picked.id])
+
+    assert Notification.objects.get().user == picked
+
+
+def test_mention_of_a_person_without_access_is_refused():
+    session = SessionFactory()
+
+    response = post_message(session.owner, session, mentions=[UserFactory().id])
+
+    assert list(response.json()["fieldErrors"]) == ["mentions"]
+
+
+def test_search_text_is_folded_and_has_no_mention_token():
+    session = SessionFactory()
+
+    post_message(session.owner, session, body=f"<@{session.owner_id}> ÉCOLE")
+
+    assert Message.objects.get().search_text == "ecole"
+
+
+def test_quote_is_cut_before_a_partial_mention():
+    quoted = MessageFactory(body=f"{'x' * 190}<@{uuid4()}>")
+
+    reply = post_message(quoted.author, quoted.session, replyToId=quoted.id).json()
+
+    assert reply["replyTo"]["body"] == "x" * 190
+
+
+def test_reply_to_another_sessions_message_is_refused():
+    session = SessionFactory()
+    foreign_message = MessageFactory(session__owner=session.owner)
+
+    response = post_message(session.owner, session, replyToId=foreign_message.id)
+
+    assert list(response.json()["fieldErrors"]) == ["replyToId"]
+
+
+def test_reply_to_a_task_card_updates_the_reply_count(events):
+    task = TaskFactory()
+
+    post_message(task.creator, task.session, replyToId=task.message_id)
+
+    [updated_task] = events.list_payloads(task.creator, "task:update")
+    assert updated_task["replyCount"] == 1
+
+
+def test_broker_failure_does_not_fail_the_send(events):
+    session = SessionFactory()
+
+    with patch.object(events, "emit", side_effect=ConnectionError):
+        response = post_message(session.owner, session)
+
+    assert response.status_code == 201
+
+
+@pytest.mark.parametrize("mention_count", [0, 1, 5])
+def test_send_takes_at_most_six_statements(mention_count):
+    session = SessionFactory()
+    people = [create_participant(session) for _ in range(5)]
+
+    response = post_message(
+        session.owner, session, mentions=[user.id for user in people[:mention_count]]
+    )
+
+    assert len(response.statements) == (6 if mention_count else 5)

@@ -1,0 +1,108 @@
+"""Joins notifications with the current state of their items, so deleted text is never shown."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from typing import Any
+from uuid import UUID
+from zoneinfo import ZoneInfo
+
+from threadwork.accounts.models import User
+from threadwork.chat.models import Message
+from threadwork.core.pagination import paginate
+from threadwork.notifications import formatting
+from threadwork.notifications.formatting import Item, TextSpan
+from threadwork.notifications.models import Notification, RefKind
+from threadwork.notifications.selectors import (
+    count_unread_notifications,
+    get_device,
+    list_notifications,
+)
+from threadwork.sessions.models import AccessRequest, SessionAccess
+from threadwork.tasks.models import Task
+
+
+@dataclass
+class FeedEntry:
+    notification: Notification
+    headline: list[TextSpan]
+    preview: str
+    ref_deleted: bool
+    should_push: bool
+
+    @property
+    def title(self) -> str:
+        return "".join(span.text for span in self.headline)
+
+
+def create_entries(user: User, notifications: Sequence[Notification]) -> list[FeedEntry]:
+    """Takes at most six statements. Select `session` and `actor` with `notifications`."""
+    items = _load_items(notifications)
+    mentioned_ids = {
+        user_id for item in items.values() if isinstance(item, Message) for user_id in item.mentions
+    }
+    names = dict(User.objects.filter(id__in=mentioned_ids).values_list("id", "display_name"))
+    session_ids = {notification.session_id for notification in notifications}
+    access = SessionAccess.objects.filter(user=user, session__in=session_ids)
+    levels = dict(access.values_list("session_id", "level"))
+    device = get_device(user)
+
+    def format_preview(notification: Notification, item: Item | None) -> str:
+        if isinstance(item, Message):
+            return formatting.format_message_preview(item, names=names)
+        if isinstance(item, Task):
+            time_zone = ZoneInfo(user.time_zone)
+            return formatting.format_task_preview(notification, item, time_zone=time_zone)
+        if isinstance(item, AccessRequest):
+            return formatting.format_request_preview(item)
+        if notification.ref_id:
+            return formatting.format_deleted_preview(notification)
+        return formatting.format_session_preview(
+            notification, level=levels[notification.session_id]
+        )
+
+    def create_entry(notification: Notification) -> FeedEntry:
+        item = items.get(notification.ref_id) if notification.ref_id else None
+        ref_deleted = notification.ref_id is not None and item is None
+        is_enabled = notification.should_push and device.allows_push(notification.kind)
+        return FeedEntry(
+            notification=notification,
+            headline=formatting.format_headline(notification, item),
+            preview=format_preview(notification, item),
+            ref_deleted=ref_deleted,
+            should_push=is_enabled and not notification.read and not ref_deleted,
+        )
+
+    # Access can end between the caller's statement and the one that reads `levels`.
+    return [create_entry(row) for row in notifications if row.session_id in levels]
+
+
+def _load_items(notifications: Sequence[Notification]) -> dict[UUID, Item]:
+    def list_ref_ids(ref_kind: RefKind) -> list[UUID | None]:
+        return [row.ref_id for row in notifications if row.ref_kind == ref_kind]
+
+    return {
+        **Message.objects.filter(deleted=False).in_bulk(list_ref_ids(RefKind.MESSAGE)),
+        **Task.objects.in_bulk(list_ref_ids(RefKind.TASK)),
+        **AccessRequest.objects.in_bulk(list_ref_ids(RefKind.ACCESS_REQUEST)),
+    }
+
+
+@dataclass
+class FeedPage:
+    results: list[FeedEntry]
+    next_cursor: str | None
+    unread_count: int
+    unread_mention_count: int
+
+
+def get_feed_page(
+    *, user: User, unread: bool = False, kind: str | None = None, **page_options: Any
+) -> FeedPage:
+    notifications = list_notifications(user).select_related("session", "actor")
+    if unread:
+        notifications = notifications.filter(read=False)
+    if kind:
+        notifications = notifications.filter(kind=kind)
+    page = paginate(notifications, ordering=["-created_at", "-id"], **page_options)
+    entries = create_entries(user, page.results)
+    return FeedPage(entries, page.next_cursor, **count_unread_notifications(user))

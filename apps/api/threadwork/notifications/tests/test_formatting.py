@@ -1,0 +1,112 @@
+from datetime import UTC, datetime
+
+import pytest
+
+from testing.clients import create_client
+from testing.factories import SessionFactory, TaskFactory, UserFactory, create_participant
+from threadwork.notifications.tests.helpers import create_notification, mention
+from threadwork.sessions.models import AccessRequest, Level
+
+pytestmark = pytest.mark.django_db
+
+
+def create_launch_session():
+    return SessionFactory(name="Launch", owner__display_name="Ana Silva")
+
+
+def get_entry(user):
+    [entry] = create_client(user).get("/notifications").json()["results"]
+    return entry
+
+
+def get_wording(user):
+    entry = get_entry(user)
+    return "".join(span["text"] for span in entry["headline"]), entry["preview"]
+
+
+@pytest.mark.parametrize(
+    ("kind", "outcome", "expected"),
+    [
+        ("shared", "", ("Ana shared a session with you", "Launch · you can edit")),
+        ("status_changed", "on_hold", ("Ana put a session on hold", "Launch")),
+        ("status_changed", "done", ("Ana marked a session as done", "Launch")),
+        ("status_changed", "active", ("Ana made a session active again", "Launch")),
+    ],
+)
+def test_session_notification_wording(kind, outcome, expected):
+    session = create_launch_session()
+    user = create_participant(session)
+    create_notification(session, user, kind, outcome=outcome)
+
+    assert get_wording(user) == expected
+
+
+@pytest.mark.parametrize(
+    ("kind", "outcome", "expected_headline"),
+    [
+        ("assigned", "", "Ana assigned you a task"),
+        ("approval_requested", "", "Ana asked for your approval"),
+        ("approval_decided", "approved", "Ana approved a task"),
+        ("approval_decided", "rejected", "Ana rejected a task"),
+        ("due_soon", "", "A task in Launch is due soon"),
+    ],
+)
+def test_task_notification_wording(kind, outcome, expected_headline):
+    session = create_launch_session()
+    user = create_participant(session)
+    task = TaskFactory(session=session, title="Write copy")
+    create_notification(session, user, kind, task=task, outcome=outcome)
+
+    assert get_wording(user) == (expected_headline, "Write copy · Launch")
+
+
+@pytest.mark.parametrize(
+    ("due_at", "due_all_day", "expected"),
+    [
+        (datetime(2027, 3, 13, 7, 30, tzinfo=UTC), False, "due today"),
+        (datetime(2027, 3, 13, tzinfo=UTC), True, "due tomorrow"),
+        (datetime(2027, 3, 15, tzinfo=UTC), True, "due in 3 days"),
+        (datetime(2027, 3, 11, tzinfo=UTC), True, "overdue"),
+    ],
+)
+def test_due_date_is_relative_to_the_users_day(time_machine, due_at, due_all_day, expected):
+    time_machine.move_to(datetime(2027, 3, 13, 2, tzinfo=UTC))
+    session = SessionFactory()
+    user = create_participant(session, time_zone="America/Los_Angeles")
+    task = TaskFactory(session=session, title="Copy", due_at=due_at, due_all_day=due_all_day)
+    create_notification(session, user, "assigned", task=task)
+
+    assert get_entry(user)["preview"] == f"Copy · {expected}"
+
+
+@pytest.mark.parametrize(
+    ("fields", "expected"),
+    [
+        ({"level": Level.EDIT, "note": "For QA"}, ("Chen asked to edit Launch", "For QA")),
+        ({"level": Level.READ}, ("Chen asked to read Launch", "Waiting for your answer")),
+        (
+            {"level": Level.COMMENT, "note": "For QA", "state": "denied"},
+            ("Chen asked to comment in Launch", "Denied · For QA"),
+        ),
+    ],
+)
+def test_access_request_wording(fields, expected):
+    session = create_launch_session()
+    requester = UserFactory(display_name="Chen Wei")
+    request = AccessRequest.objects.create(session=session, user=requester, **fields)
+    ref = {"ref_kind": "access_request", "ref_id": request.id}
+    create_notification(session, session.owner, "access_request", actor=requester, **ref)
+
+    assert get_wording(session.owner) == expected
+
+
+def test_headline_emphasizes_names_and_keeps_them_literal():
+    session = SessionFactory(name="{actor} 100%", owner__display_name="{0} Silva")
+    user = create_participant(session)
+    mention(session, user)
+
+    assert get_entry(user)["headline"] == [
+        {"text": "{0}", "isEmphasized": True},
+        {"text": " mentioned you in ", "isEmphasized": False},
+        {"text": "{actor} 100%", "isEmphasized": True},
+    ]

@@ -1,0 +1,56 @@
+"""Carries events from synchronous code, in any process, to the Socket.IO servers."""
+
+import socketio
+from django.conf import settings
+from socketio.packet import EVENT
+
+from threadwork.core.realtime import TOKEN_ROOM_PREFIX
+from threadwork.core.serializers import Payload
+
+
+class ClientManager(socketio.AsyncManager):  # type: ignore[misc]
+    """The sockets of one worker."""
+
+    async def emit(
+        self,
+        event: str,
+        data: Payload,
+        namespace: str,
+        room: str | list[str],
+        skip_sid: str | None = None,
+        **_: object,
+    ) -> None:
+        """Queue one encoded packet for each recipient. The base class starts a task for each."""
+        packet = self.server.packet_class(EVENT, namespace=namespace, data=[event, data]).encode()
+        for socket_id, engine_id in list(self.get_participants(namespace, room)):
+            if socket_id != skip_sid:
+                await self.server.eio.send(engine_id, packet)
+
+    async def close_room(self, room: str, namespace: str) -> None:
+        """Closing a token's room disconnects its members, which is how sign-out works."""
+        if room.startswith(TOKEN_ROOM_PREFIX):
+            for socket_id, _ in list(self.get_participants(namespace, room)):
+                await self.server.disconnect(socket_id, ignore_queue=True)
+        await super().close_room(room, namespace)
+
+
+class RedisClientManager(socketio.AsyncRedisManager, ClientManager):  # type: ignore[misc]
+    """In this base order, a room closed through Redis reaches `ClientManager` on each worker."""
+
+
+class RedisBroker:
+    def __init__(self) -> None:
+        # Redis channels ignore the database number, so deployments are told apart by name.
+        self.channel = f"socketio:{settings.DATABASES['default']['NAME']}"
+        self.publisher = socketio.RedisManager(
+            settings.REDIS_URL, self.channel, write_only=True, redis_options=settings.REDIS_OPTIONS
+        )
+
+    def create_client_manager(self) -> ClientManager:
+        return RedisClientManager(settings.REDIS_URL, self.channel)
+
+    def emit(self, event: str, payload: Payload, rooms: list[str]) -> None:
+        self.publisher.emit(event, payload, room=rooms)
+
+    def close_room(self, room: str) -> None:
+        self.publisher.close_room(room, namespace="/")

@@ -1,0 +1,72 @@
+"""Group commit for socket sends.
+
+A session's writes take its lock in turn, and each holds it for several round trips and a disk
+flush. Messages that arrive meanwhile are therefore written together, in the next transaction.
+This also keeps one busy session from occupying every socket thread.
+"""
+
+import asyncio
+from uuid import UUID
+
+from threadwork.chat.sending import MessageDraft, send_messages
+from threadwork.chat.serializers import MessageSerializer
+from threadwork.core.errors import ApplicationError
+from threadwork.core.serializers import Payload
+from threadwork.core.threads import run_in_socket_thread
+from threadwork.core.throttling import enforce_rate_limit
+
+MAX_BATCH_SIZE = 50
+
+_Entry = tuple[MessageDraft, asyncio.Future[Payload]]
+
+
+class SendQueue:
+    def __init__(self) -> None:
+        self._entries: dict[UUID, list[_Entry]] = {}
+        self._writers: dict[UUID, asyncio.Task[None]] = {}
+
+    async def send(self, session_id: UUID, draft: MessageDraft) -> Payload:
+        """Return once the message is committed. An idle session's message is written at once."""
+        result: asyncio.Future[Payload] = asyncio.get_running_loop().create_future()
+        self._entries.setdefault(session_id, []).append((draft, result))
+        if session_id not in self._writers:
+            self._writers[session_id] = asyncio.create_task(self._drain_entries(session_id))
+        # A cancelled caller must not cancel the future that the writer resolves.
+        return await asyncio.shield(result)
+
+    async def _drain_entries(self, session_id: UUID) -> None:
+        while entries := self._entries.pop(session_id, None):
+            for start in range(0, len(entries), MAX_BATCH_SIZE):
+                await self._write_batch(session_id, entries[start : start + MAX_BATCH_SIZE])
+        del self._writers[session_id]
+
+    async def _write_batch(self, session_id: UUID, entries: list[_Entry]) -> None:
+        drafts = [draft for draft, _ in entries]
+        outcomes: list[Payload | Exception]
+        try:
+            outcomes = await run_in_socket_thread(_send_drafts, session_id, drafts)
+        except Exception as error:
+            outcomes = [error] * len(entries)
+        for (_, result), outcome in zip(entries, outcomes, strict=True):
+            if isinstance(outcome, Exception):
+                result.set_exception(outcome)
+            else:
+                result.set_result(outcome)
+
+
+def _send_drafts(session_id: UUID, drafts: list[MessageDraft]) -> list[Payload | Exception]:
+    refusals = [_check_rate_limit(draft) for draft in drafts]
+    allowed = [draft for draft, refusal in zip(drafts, refusals, strict=True) if refusal is None]
+    outcomes = (
+        outcome if isinstance(outcome, Exception) else MessageSerializer.serialize(outcome)
+        for outcome in (send_messages(session_id, allowed) if allowed else [])
+    )
+    return [refusal or next(outcomes) for refusal in refusals]
+
+
+def _check_rate_limit(draft: MessageDraft) -> ApplicationError | None:
+    try:
+        enforce_rate_limit("write", draft.user.id)
+    except ApplicationError as refusal:
+        return refusal
+    return None

@@ -1,0 +1,166 @@
+"""The Socket.IO server and the events that clients send to it."""
+
+import asyncio
+import logging
+from collections.abc import Awaitable, Callable
+from functools import cache
+from typing import Any
+from uuid import UUID
+
+import socketio
+from rest_framework.exceptions import AuthenticationFailed
+
+from threadwork.accounts.authentication import BearerAuthentication, find_revoked_digests
+from threadwork.accounts.models import User
+from threadwork.chat.sending import MessageDraft
+from threadwork.core import limits
+from threadwork.core.error_handling import convert_exception
+from threadwork.core.errors import ApplicationError, MalformedRequestError, ServerError
+from threadwork.core.realtime import (
+    TOKEN_ROOM_PREFIX,
+    get_broker,
+    get_session_room,
+    get_token_room,
+    get_user_room,
+)
+from threadwork.core.serializers import Payload
+from threadwork.core.threads import run_in_socket_thread
+from threadwork.core.throttling import enforce_rate_limit
+from threadwork.realtime.send_queue import SendQueue
+from threadwork.realtime.serializers import (
+    OutgoingMessageSerializer,
+    SessionRoomSerializer,
+    TypingSerializer,
+)
+from threadwork.sessions.access import get_session, require_unarchived
+from threadwork.sessions.models import Level
+
+logger = logging.getLogger(__name__)
+
+TOKEN_CHECK_INTERVAL_SECONDS = 10
+
+Handler = Callable[[str, User, dict[str, Any]], Awaitable[Payload]]
+
+server = socketio.AsyncServer(
+    async_mode="asgi",
+    client_manager=get_broker().create_client_manager(),
+    # Polling would need sticky routing between workers.
+    transports=["websocket"],
+    # The handshake carries a token and no cookie, so a foreign origin gains nothing.
+    cors_allowed_origins="*",
+    max_http_buffer_size=limits.JSON_BODY_BYTES,
+)
+
+_send_queue = SendQueue()
+
+
+def _handle_event(event: str) -> Callable[[Handler], Handler]:
+    """Register a handler that always acknowledges: with its result, or with `{error}`."""
+
+    def register_handler(handler: Handler) -> Handler:
+        async def acknowledge(socket_id: str, data: object = None, *_: object) -> Payload:
+            if not isinstance(data, dict):
+                return _create_error_ack(MalformedRequestError())
+            try:
+                user = (await server.get_session(socket_id))["user"]
+                return await handler(socket_id, user, data)
+            except Exception as exception:
+                error = convert_exception(exception)
+                if error is None:
+                    logger.exception("Socket event %r failed", event)
+                return _create_error_ack(error or ServerError())
+
+        server.on(event, acknowledge)
+        return handler
+
+    return register_handler
+
+
+def _create_error_ack(error: ApplicationError) -> Payload:
+    return {"error": {"status": error.status, **error.to_payload()}}
+
+
+async def handle_connect(socket_id: str, environ: object, auth: object = None) -> None:
+    token = str(auth.get("token")) if isinstance(auth, dict) else ""
+    authenticate = BearerAuthentication().authenticate_credentials
+    try:
+        user, auth_token = await run_in_socket_thread(authenticate, token.encode(errors="replace"))
+    except AuthenticationFailed:
+        raise socketio.exceptions.ConnectionRefusedError("unauthorized") from None
+    except Exception:
+        # Clients sign out on "unauthorized" and retry on anything else.
+        logger.exception("Socket handshake failed")
+        raise socketio.exceptions.ConnectionRefusedError("unavailable") from None
+    await server.save_session(socket_id, {"user": user})
+    await server.enter_room(socket_id, get_user_room(user.id))
+    await server.enter_room(socket_id, get_token_room(auth_token.digest))
+    _start_token_checks()
+
+
+@cache
+def _start_token_checks() -> asyncio.Task[None]:
+    return asyncio.create_task(_check_tokens_periodically())
+
+
+async def _check_tokens_periodically() -> None:
+    """Disconnect the sockets whose token expired, or was revoked while Redis was down."""
+    while True:
+        await asyncio.sleep(TOKEN_CHECK_INTERVAL_SECONDS)
+        digests = {
+            room.removeprefix(TOKEN_ROOM_PREFIX)
+            for room in server.manager.rooms.get("/", {})
+            if room and room.startswith(TOKEN_ROOM_PREFIX)
+        }
+        if not digests:
+            continue
+        try:
+            for digest in await run_in_socket_thread(find_revoked_digests, digests):
+                await server.close_room(get_token_room(digest))
+        except Exception:
+            logger.exception("Socket token check failed")
+
+
+server.on("connect", handle_connect)
+
+
+@_handle_event("message:send")
+async def handle_message_send(socket_id: str, user: User, data: dict[str, Any]) -> Payload:
+    fields = OutgoingMessageSerializer.parse(data)
+    session_id = fields.pop("session_id")
+    return {"message": await _send_queue.send(session_id, MessageDraft(user=user, **fields))}
+
+
+@_handle_event("session:join")
+async def handle_session_join(socket_id: str, user: User, data: dict[str, Any]) -> Payload:
+    session_id = SessionRoomSerializer.parse(data)["session_id"]
+    room = get_session_room(session_id)
+    await run_in_socket_thread(get_session, user, session_id)
+    await server.enter_room(socket_id, room)
+    # A revocation between the two lines above closed the room before this socket entered it.
+    try:
+        await run_in_socket_thread(get_session, user, session_id)
+    except Exception:
+        await server.leave_room(socket_id, room)
+        raise
+    return {}
+
+
+@_handle_event("session:leave")
+async def handle_session_leave(socket_id: str, user: User, data: dict[str, Any]) -> Payload:
+    session_id = SessionRoomSerializer.parse(data)["session_id"]
+    await server.leave_room(socket_id, get_session_room(session_id))
+    return {}
+
+
+@_handle_event("typing")
+async def handle_typing(socket_id: str, user: User, data: dict[str, Any]) -> Payload:
+    session_id = SessionRoomSerializer.parse(data)["session_id"]
+    await run_in_socket_thread(_authorize_typing, user, session_id)
+    payload = TypingSerializer.serialize({"session_id": session_id, "user_id": user.id})
+    await server.emit("typing", payload, room=get_session_room(session_id), skip_sid=socket_id)
+    return {}
+
+
+def _authorize_typing(user: User, session_id: UUID) -> None:
+    enforce_rate_limit("typing", user.id)
+    require_unarchived(get_session(user, session_id, Level.COMMENT))

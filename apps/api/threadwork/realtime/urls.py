@@ -1,0 +1,5 @@
+from django.urls import path
+
+from threadwork.realtime import views
+
+urlpatterns = [path("sessions/<uuid:session_id>/changes", views.ChangesView.as_view())]

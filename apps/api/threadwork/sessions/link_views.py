@@ -1,0 +1,35 @@
+"""The page behind a shared link. It reads no data, so it reveals nothing of the session."""
+
+import secrets
+from urllib.parse import urlencode
+from uuid import UUID
+
+from django.conf import settings
+from django.http import HttpRequest, HttpResponse, QueryDict
+from django.shortcuts import render
+from django.views.decorators.http import require_safe
+
+ITEM_PARAMETERS = ["message", "task", "event", "checklist", "file", "request"]
+
+
+@require_safe
+def show_link_page(request: HttpRequest, session_id: str) -> HttpResponse:
+    app_url = _build_app_url(session_id.removesuffix("/"), request.GET)
+    nonce = secrets.token_urlsafe(16)
+    context = {"app_url": app_url, "server_url": settings.PUBLIC_URL, "nonce": nonce}
+    response = render(request, "sessions/link_page.html", context, status=200 if app_url else 404)
+    response["Content-Security-Policy"] = (
+        f"default-src 'none'; style-src 'nonce-{nonce}'; "
+        "base-uri 'none'; form-action 'none'; frame-ancestors 'none'"
+    )
+    return response
+
+
+def _build_app_url(session_id: str, query: QueryDict) -> str | None:
+    """Return None for an invalid id. Only parsed UUIDs pass from the request to the result."""
+    try:
+        item = {name: UUID(str(query[name])) for name in ITEM_PARAMETERS if name in query}
+        parameters = urlencode({**item, "server": settings.PUBLIC_URL})
+        return f"threadwork://s/{UUID(session_id)}?{parameters}"
+    except ValueError:
+        return None

@@ -1,0 +1,90 @@
+from collections.abc import Sequence
+from uuid import UUID
+
+from threadwork.accounts.models import User
+from threadwork.chat.services import post_system_message
+from threadwork.core.errors import InvalidFieldError
+from threadwork.events.models import Event
+from threadwork.files.folders import flatten_folders
+from threadwork.notifications.models import NotificationKind
+from threadwork.notifications.services import create_notifications
+from threadwork.sessions.models import Level, Session, SessionStatus, SessionType
+from threadwork.sessions.services import save_session, set_labels
+from threadwork.sessions.writes import SessionWrite, lock_session
+from threadwork.tasks.models import Task
+from threadwork.tasks.sections import delete_all_sections
+
+_STATUS_PHRASES: dict[str, str] = {
+    SessionStatus.ACTIVE: "marked this session as active",
+    SessionStatus.ON_HOLD: "put this session on hold",
+    SessionStatus.DONE: "marked this session as done",
+}
+
+
+def update_session(
+    *,
+    user: User,
+    session_id: UUID,
+    name: str | None = None,
+    description: str | None = None,
+    label_ids: Sequence[UUID] | None = None,
+    session_type: str | None = None,
+    status: str | None = None,
+    archived: bool | None = None,
+) -> None:
+    """Each field that differs from its current value posts a system message."""
+    with lock_session(user, session_id, Level.OWNER, allow_archived=archived is False) as write:
+        session = write.session
+        initial_revision = session.revision
+        if archived is not None and archived != session.archived:
+            session.archived = archived
+            verb = "archived" if archived else "unarchived"
+            post_system_message(write, phrase=f"{verb} this session")
+        if name is not None and name != session.name:
+            session.name = name
+            post_system_message(write, phrase=f"renamed this session to “{name}”")
+        if description is not None and description != session.description:
+            session.description = description
+            verb = "updated" if description else "removed"
+            post_system_message(write, phrase=f"{verb} the description")
+        if label_ids is not None and set(label_ids) != _get_label_ids(session):
+            set_labels(write, label_ids=label_ids)
+            post_system_message(write, phrase="updated the labels")
+        if session_type is not None and session_type != session.type:
+            _convert_session(write, session_type=SessionType(session_type))
+        if status is not None and status != session.status:
+            _change_status(write, status=status)
+        if session.revision != initial_revision:
+            save_session(write)
+
+
+def _get_label_ids(session: Session) -> set[UUID]:
+    return set(session.session_labels.values_list("label_id", flat=True))
+
+
+def _change_status(write: SessionWrite, *, status: str) -> None:
+    write.session.status = status
+    post_system_message(write, phrase=_STATUS_PHRASES[status])
+    create_notifications(
+        write, kind=NotificationKind.STATUS_CHANGED, user_ids=write.levels, outcome=status
+    )
+
+
+def _convert_session(write: SessionWrite, *, session_type: SessionType) -> None:
+    if session_type == SessionType.CHAT:
+        _require_no_tasks_or_events(write.session)
+        delete_all_sections(write)
+        flatten_folders(write)
+    write.session.type = session_type
+    post_system_message(write, phrase=f"converted this to a {session_type.label} session")
+
+
+def _require_no_tasks_or_events(session: Session) -> None:
+    counts = {
+        "task": Task.objects.filter(session=session).count(),
+        "event": Event.objects.filter(session=session).count(),
+    }
+    items = [f"{count} {noun}{'s' if count > 1 else ''}" for noun, count in counts.items() if count]
+    if items:
+        message = f"A Chat session has no tasks or events. Delete the {' and '.join(items)} first."
+        raise InvalidFieldError("type", message, code="has_tasks_or_events")
