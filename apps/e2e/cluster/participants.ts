@@ -40,12 +40,12 @@ export async function fetchMessages(client, sessionId) {
 }
 
 export function listCachedMessages(client, sessionId) {
-  const messages = Object.values(client.content.get(sessionId)?.items.message ?? {});
+  const messages = Object.values(client.content.getContent(sessionId)?.items.message ?? {});
   return messages.sort((a, b) => a.sequence - b.sequence);
 }
 
 export function sendMessage(client, sessionId, body) {
-  client.outbox.enqueue({ id: randomUUID(), sessionId, body, mentions: [] });
+  client.outbox.enqueueMessage({ id: randomUUID(), sessionId, body, mentions: [] });
 }
 
 export function countUnsent(client) {
@@ -54,11 +54,11 @@ export function countUnsent(client) {
 
 /** Loads the whole chat and keeps its query active, as an open screen does. */
 async function openChat(client, sessionId) {
-  await client.sessions.refresh(sessionId);
+  await client.sessions.refreshSession(sessionId);
   const observer = new QueryObserver(client.queryClient, {
     queryKey: getSessionKey(sessionId, "messages"),
     queryFn: () =>
-      client.content.load(sessionId, async () => ({
+      client.content.loadItems(sessionId, async () => ({
         messages: await fetchMessages(client, sessionId),
       })),
   });
@@ -70,10 +70,10 @@ async function startClient(credentials) {
   const client = createClient({
     credentials,
     storage: createMemoryStorage(),
-    onUnauthorized: () => client.stop(),
+    onUnauthorized: () => client.dispose(),
   });
-  await client.restore();
-  client.start();
+  await client.restoreState();
+  client.startSync();
   await waitUntil("the client connects", () => client.socket.connected);
   return client;
 }
@@ -106,5 +106,5 @@ export async function joinSession(cluster, count) {
     ),
   );
   await Promise.all(clients.map((client) => openChat(client, sessionId)));
-  return { clients, sessionId, grants, stop: () => clients.forEach((client) => client.stop()) };
+  return { clients, sessionId, grants, stop: () => clients.forEach((client) => client.dispose()) };
 }

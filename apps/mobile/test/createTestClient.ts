@@ -8,7 +8,7 @@ import { FakeSocket } from "./FakeSocket";
 
 const startedClients = [];
 
-afterEach(() => startedClients.splice(0).forEach((client) => client.stop()));
+afterEach(() => startedClients.splice(0).forEach((client) => client.dispose()));
 
 /**
  * Starts the real client on an in-memory server. `server` is an axios-mock-adapter that already
@@ -48,8 +48,8 @@ export async function createTestClient({
     onUnauthorized,
   });
   startedClients.push(client);
-  await client.restore();
-  client.start();
+  await client.restoreState();
+  client.startSync();
   await client.sync.syncAll();
   return { client, server, socket, storage, onUnauthorized };
 }

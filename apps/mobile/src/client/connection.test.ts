@@ -59,7 +59,7 @@ test("a 401 that arrives after sign-out does not end the next sign-in", async ()
   server.onGet("/sessions").reply(401);
   const sync = client.sync.syncAll();
 
-  client.stop();
+  client.dispose();
   await sync;
 
   expect(onUnauthorized).not.toHaveBeenCalled();

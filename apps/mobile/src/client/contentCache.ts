@@ -14,13 +14,16 @@ export function createContentCache(getSessionRevision: (sessionId: string) => nu
   const store = createStore<ContentState>(() => ({}));
   const dropCounts = new Map<string, number>();
 
-  function get(sessionId: string): SessionContent | undefined {
+  function getContent(sessionId: string): SessionContent | undefined {
     return store.getState()[sessionId];
   }
 
   /** Does nothing for a session that has no cached content. */
-  function update(sessionId: string, transform: (content: SessionContent) => SessionContent) {
-    const content = get(sessionId);
+  function updateContent(
+    sessionId: string,
+    transform: (content: SessionContent) => SessionContent,
+  ) {
+    const content = getContent(sessionId);
     if (!content) return;
     const updated = transform(content);
     if (updated !== content) store.setState({ [sessionId]: updated });
@@ -35,33 +38,42 @@ export function createContentCache(getSessionRevision: (sessionId: string) => nu
     const dropCount = dropCounts.get(sessionId);
     const response = await request();
     if (dropCounts.get(sessionId) === dropCount) {
-      update(sessionId, (content) => merge(content, response));
+      updateContent(sessionId, (content) => merge(content, response));
     }
     return response;
   }
 
   /** Caches the items that `request` returns. The first load starts tracking the session. */
-  function load<Lists extends ItemLists>(sessionId: string, request: () => Promise<Lists>) {
+  function loadItems<Lists extends ItemLists>(sessionId: string, request: () => Promise<Lists>) {
     // The revision is taken before the request, so that no later change can be skipped.
     const revision = getSessionRevision(sessionId);
-    if (!get(sessionId) && revision !== undefined) {
+    if (!getContent(sessionId) && revision !== undefined) {
       store.setState({ [sessionId]: createContent(revision) });
     }
     return applyResponse(sessionId, request, mergeItems);
   }
 
   function mergeItem<Kind extends ItemKind>(kind: Kind, item: Item<Kind>) {
-    update(item.sessionId, (content) => mergeItems(content, toItemLists(kind, item)));
+    updateContent(item.sessionId, (content) => mergeItems(content, toItemLists(kind, item)));
   }
 
   function removeItem({ id, sessionId }: { id: string; sessionId: string }) {
-    update(sessionId, (content) => removeItems(content, [id]));
+    updateContent(sessionId, (content) => removeItems(content, [id]));
   }
 
-  function drop(sessionId: string) {
+  function dropSession(sessionId: string) {
     dropCounts.set(sessionId, (dropCounts.get(sessionId) ?? 0) + 1);
     store.setState(({ [sessionId]: _dropped, ...remaining }) => remaining, true);
   }
 
-  return { store, get, update, applyResponse, load, mergeItem, removeItem, drop };
+  return {
+    store,
+    getContent,
+    updateContent,
+    applyResponse,
+    loadItems,
+    mergeItem,
+    removeItem,
+    dropSession,
+  };
 }

@@ -90,15 +90,15 @@ test("any reordering, duplication or loss of events, then a sync, equals a fresh
     async (writes, indexesBeforeSync, indexesAfterSync) => {
       const model = simulateServer(writes);
       const { client, server, socket } = await createTestClient();
-      await client.content.load(SESSION_ID, async () => ({}));
+      await client.content.loadItems(SESSION_ID, async () => ({}));
       serveModel(server, model);
 
       deliverEvents(socket, model.events, indexesBeforeSync);
       await client.sync.syncAll();
       deliverEvents(socket, model.events, indexesAfterSync);
 
-      const { message, task } = client.content.get(SESSION_ID).items;
-      expect({ session: client.sessions.get(SESSION_ID), message, task }).toEqual({
+      const { message, task } = client.content.getContent(SESSION_ID).items;
+      expect({ session: client.sessions.getSession(SESSION_ID), message, task }).toEqual({
         session: model.session,
         message: indexById(model.messages),
         task: indexById(model.tasks),

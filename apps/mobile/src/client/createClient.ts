@@ -66,16 +66,16 @@ export function createClient(options: ClientOptions) {
   const sessions = createSessionList({
     api,
     userId: user.id,
-    onUsers: users.merge,
+    onUsers: users.mergeUsers,
     onRemoved(session, reason) {
-      content.drop(session.id);
+      content.dropSession(session.id);
       queries.dropSession(session.id);
       drafts.removeSession(session.id);
       outbox.removeSession(session.id);
       for (const listener of removalListeners) listener(session, reason);
     },
   });
-  const content = createContentCache((sessionId) => sessions.get(sessionId)?.revision);
+  const content = createContentCache((sessionId) => sessions.getSession(sessionId)?.revision);
   const sync = createSync({ api, sessions, content, queries, signal });
   const drafts = createDrafts(unsentStorage, signal);
   const outbox = createOutbox({
@@ -96,20 +96,20 @@ export function createClient(options: ClientOptions) {
 
   function setMe(updated: Me) {
     me.setState(updated);
-    users.merge([updated]);
+    users.mergeUsers([updated]);
   }
 
   /** Reads the phone's storage. Screens can be shown once this resolves. */
-  async function restore() {
-    await Promise.all([persistence.restore(), outbox.restore(), drafts.restore()]);
-    users.merge([me.getState()]);
+  async function restoreState() {
+    await Promise.all([persistence.restore(), outbox.restore(), drafts.restoreDrafts()]);
+    users.mergeUsers([me.getState()]);
   }
 
-  function start() {
+  function startSync() {
     if (signal.aborted) return;
     subscribeToEvents({ socket, sessions, content, users, outbox, queries, sync });
     socket.on("connect", () => {
-      users.refresh();
+      users.refreshUsers();
       void outbox.flush();
       void sync.syncAll();
     });
@@ -126,13 +126,13 @@ export function createClient(options: ClientOptions) {
   }
 
   /** Writes pending changes now: the OS may kill the app at any time in the background. */
-  function save() {
-    drafts.save();
+  function flushWrites() {
+    drafts.flushWrites();
     persistence.save();
   }
 
-  function stop() {
-    save();
+  function dispose() {
+    flushWrites();
     lifetime.abort();
   }
 
@@ -163,11 +163,11 @@ export function createClient(options: ClientOptions) {
     /** Kept after a 401 for the same user, and cleared by signing out. */
     unsentStorage,
     setMe,
-    restore,
-    start,
+    restoreState,
+    startSync,
     handleForeground,
-    save,
-    stop,
+    flushWrites,
+    dispose,
     onSessionRemoved,
     onUnauthorized,
   };

@@ -7,18 +7,18 @@ const DISCUSSION = { sessionId: SESSION_ID, cardMessageId: "card-id" };
 beforeEach(() => jest.useFakeTimers());
 
 async function restartClient({ client, storage }) {
-  client.stop();
+  client.dispose();
   return (await createTestClient({ storage })).client;
 }
 
 test("a draft survives a restart with its reply target and its edit", async () => {
   const context = await createTestClient();
   const draft = { body: "Half a thought", replyToId: "a", edit: { messageId: "b", body: "Fixed" } };
-  context.client.drafts.update(CHAT, draft);
+  context.client.drafts.updateDraft(CHAT, draft);
 
   const restarted = await restartClient(context);
 
-  expect(restarted.drafts.get(CHAT)).toMatchObject(draft);
+  expect(restarted.drafts.getDraft(CHAT)).toMatchObject(draft);
 });
 
 test("drafts that format version 1 stored are restored", async () => {
@@ -28,26 +28,26 @@ test("drafts that format version 1 stored are restored", async () => {
     quickAddText: "Call Ben",
   });
 
-  await client.drafts.restore();
+  await client.drafts.restoreDrafts();
 
-  expect(client.drafts.get(DISCUSSION).body).toBe("Reply");
+  expect(client.drafts.getDraft(DISCUSSION).body).toBe("Reply");
   expect(client.drafts.store.getState().quickAddText).toBe("Call Ben");
 });
 
 test("a discussion's draft is separate from the chat's", async () => {
   const { client } = await createTestClient();
 
-  client.drafts.update(DISCUSSION, { body: "Reply" });
+  client.drafts.updateDraft(DISCUSSION, { body: "Reply" });
 
-  expect(client.drafts.get(CHAT).body).toBe("");
+  expect(client.drafts.getDraft(CHAT).body).toBe("");
 });
 
 test("cleared text is removed from storage without the save delay", async () => {
   const { client } = await createTestClient();
-  client.drafts.update(CHAT, { body: "Sent" });
-  client.drafts.save();
+  client.drafts.updateDraft(CHAT, { body: "Sent" });
+  client.drafts.flushWrites();
 
-  client.drafts.update(CHAT, { body: "" });
+  client.drafts.updateDraft(CHAT, { body: "" });
 
   expect((await client.unsentStorage.read("drafts")).composers).toEqual({});
 });
@@ -55,11 +55,11 @@ test("cleared text is removed from storage without the save delay", async () => 
 test("losing a session removes its drafts and no others", async () => {
   const otherSession = buildSession({ id: "other-session-id" });
   const { client } = await createTestClient({ sessions: [buildSession(), otherSession] });
-  client.drafts.update(CHAT, { edit: { messageId: "a", body: "Confidential" } });
-  client.drafts.update(DISCUSSION, { body: "Reply" });
-  client.drafts.update({ sessionId: otherSession.id }, { body: "Kept" });
+  client.drafts.updateDraft(CHAT, { edit: { messageId: "a", body: "Confidential" } });
+  client.drafts.updateDraft(DISCUSSION, { body: "Reply" });
+  client.drafts.updateDraft({ sessionId: otherSession.id }, { body: "Kept" });
 
-  client.sessions.remove(SESSION_ID, "access_lost");
+  client.sessions.removeSession(SESSION_ID, "access_lost");
 
   const { composers } = await client.unsentStorage.read("drafts");
   expect(Object.keys(composers)).toEqual([otherSession.id]);

@@ -53,15 +53,15 @@ export function createDrafts(storage: StorageArea, signal: AbortSignal) {
     if (isRemoval) saves.flushNow();
   }
 
-  async function restore() {
+  async function restoreDrafts() {
     store.setState((await storage.read<DraftsState>(STORAGE_KEY)) ?? {});
   }
 
-  function get(conversation: Conversation): ComposerDraft {
+  function getDraft(conversation: Conversation): ComposerDraft {
     return selectDraft(store.getState(), conversation);
   }
 
-  function update(conversation: Conversation, changes: Partial<ComposerDraft>) {
+  function updateDraft(conversation: Conversation, changes: Partial<ComposerDraft>) {
     const id = getConversationId(conversation);
     const { [id]: previous = EMPTY_DRAFT, ...others } = store.getState().composers;
     const draft = { ...previous, ...changes, sessionId: conversation.sessionId };
@@ -83,5 +83,13 @@ export function createDrafts(storage: StorageArea, signal: AbortSignal) {
     setState({ composers: Object.fromEntries(remaining) }, { isRemoval: true });
   }
 
-  return { store, restore, get, update, setQuickAddText, removeSession, save: saves.flushNow };
+  return {
+    store,
+    restoreDrafts,
+    getDraft,
+    updateDraft,
+    setQuickAddText,
+    removeSession,
+    flushWrites: saves.flushNow,
+  };
 }

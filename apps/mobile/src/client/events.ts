@@ -25,7 +25,7 @@ export function subscribeToEvents(dependencies: Dependencies) {
   const { socket, sessions, content, users, outbox, queries, sync } = dependencies;
 
   function trackRevision({ sessionId, revision }: { sessionId: string; revision: number }) {
-    content.update(sessionId, (cached) => recordRevision(cached, revision));
+    content.updateContent(sessionId, (cached) => recordRevision(cached, revision));
     sync.checkForGap(sessionId);
   }
 
@@ -36,13 +36,13 @@ export function subscribeToEvents(dependencies: Dependencies) {
   }
 
   socket.on("message:new", (message) => {
-    const session = sessions.get(message.sessionId);
+    const session = sessions.getSession(message.sessionId);
     // After a skipped message, only the server knows the unread count.
     if (!session || message.sequence > getLastSequence(session) + 1) {
       sync.scheduleSession(message.sessionId);
     }
     mergeMessage(message);
-    outbox.remove(message.id);
+    outbox.removeMessage(message.id);
   });
 
   socket.on("message:update", (message) => {
@@ -71,17 +71,17 @@ export function subscribeToEvents(dependencies: Dependencies) {
   });
 
   socket.on("session:delete", ({ sessionId, reason }) => {
-    sessions.remove(sessionId, reason);
+    sessions.removeSession(sessionId, reason);
     // Access may have been granted again by the time this event arrives.
     if (reason === "access_lost") sync.scheduleSession(sessionId);
   });
 
   socket.on("session:read", ({ sessionId, readSequence }) => {
     sessions.mergeReadMarker(sessionId, readSequence);
-    if (sessions.get(sessionId)?.unreadCount) sync.scheduleSession(sessionId);
+    if (sessions.getSession(sessionId)?.unreadCount) sync.scheduleSession(sessionId);
   });
 
-  socket.on("user:update", (user) => users.merge([user]));
+  socket.on("user:update", (user) => users.mergeUsers([user]));
 
   socket.onAny((eventName: ServerEventName, payload?: { sessionId?: string }) => {
     queries.refetchForEvent(eventName, payload?.sessionId);

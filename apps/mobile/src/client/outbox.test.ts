@@ -27,7 +27,7 @@ test("a message is stored before it is sent", async () => {
     return acceptMessage(outgoing);
   });
 
-  client.outbox.enqueue(buildOutgoing("on the train"));
+  client.outbox.enqueueMessage(buildOutgoing("on the train"));
   await jest.advanceTimersByTimeAsync(0);
 
   expect(storedAtSend).toContain("on the train");
@@ -37,7 +37,7 @@ test("queued messages keep their order when the first attempt times out", async 
   const { client, socket } = await createTestClient();
   socket.acknowledge.mockRejectedValueOnce(new Error("timeout")).mockImplementation(acceptMessage);
 
-  for (const body of ["1", "2", "3"]) client.outbox.enqueue(buildOutgoing(body));
+  for (const body of ["1", "2", "3"]) client.outbox.enqueueMessage(buildOutgoing(body));
   await jest.advanceTimersByTimeAsync(5_000);
 
   expect(listSentBodies(socket)).toEqual(["1", "1", "2", "3"]);
@@ -45,7 +45,7 @@ test("queued messages keep their order when the first attempt times out", async 
 
 test("a message queued offline is still sending after a restart", async () => {
   const { client, storage } = await createTestClient({ isOffline: true });
-  client.outbox.enqueue(buildOutgoing("1"));
+  client.outbox.enqueueMessage(buildOutgoing("1"));
 
   const restarted = await createTestClient({ storage, isOffline: true });
 
@@ -56,7 +56,7 @@ test("a message queued offline is still sending after a restart", async () => {
 
 test("a message queued before a restart is sent once on reconnection", async () => {
   const { client, storage } = await createTestClient({ isOffline: true });
-  client.outbox.enqueue(buildOutgoing("1"));
+  client.outbox.enqueueMessage(buildOutgoing("1"));
   const { socket } = await createTestClient({ storage, isOffline: true });
   socket.acknowledge.mockImplementation(acceptMessage);
 
@@ -72,7 +72,7 @@ test("a refused message keeps its text and reason, and does not block the next",
     .mockImplementationOnce(refuseWith(403, "This session is archived."))
     .mockImplementation(acceptMessage);
 
-  for (const body of ["1", "2"]) client.outbox.enqueue(buildOutgoing(body));
+  for (const body of ["1", "2"]) client.outbox.enqueueMessage(buildOutgoing(body));
   await jest.advanceTimersByTimeAsync(0);
 
   expect(client.outbox.store.getState().entries).toMatchObject([
@@ -86,7 +86,7 @@ test.each([429, 500, 503])("status %d is retried", async (status) => {
     .mockImplementationOnce(refuseWith(status, "Try again."))
     .mockImplementation(acceptMessage);
 
-  client.outbox.enqueue(buildOutgoing("1"));
+  client.outbox.enqueueMessage(buildOutgoing("1"));
   await jest.advanceTimersByTimeAsync(5_000);
 
   expect(listSentBodies(socket)).toEqual(["1", "1"]);
@@ -94,7 +94,7 @@ test.each([429, 500, 503])("status %d is retried", async (status) => {
 
 test("the message's own event clears it when the acknowledgement is lost", async () => {
   const { client, socket } = await createTestClient();
-  client.outbox.enqueue(buildOutgoing("1"));
+  client.outbox.enqueueMessage(buildOutgoing("1"));
 
   socket.receive("message:new", buildMessage(buildOutgoing("1")));
 
@@ -103,7 +103,7 @@ test("the message's own event clears it when the acknowledgement is lost", async
 
 test("another user on the same phone does not get the outbox", async () => {
   const { client, storage } = await createTestClient({ isOffline: true });
-  client.outbox.enqueue(buildOutgoing("1"));
+  client.outbox.enqueueMessage(buildOutgoing("1"));
 
   const other = await createTestClient({ storage, user: buildMe({ id: OTHER_USER_ID }) });
 
@@ -112,9 +112,9 @@ test("another user on the same phone does not get the outbox", async () => {
 
 test("losing a session removes its unsent messages", async () => {
   const { client } = await createTestClient();
-  client.outbox.enqueue({ id: "message-id", sessionId: SESSION_ID, body: "Hello" });
+  client.outbox.enqueueMessage({ id: "message-id", sessionId: SESSION_ID, body: "Hello" });
 
-  client.sessions.remove(SESSION_ID, "access_lost");
+  client.sessions.removeSession(SESSION_ID, "access_lost");
 
   expect(client.outbox.store.getState().entries).toEqual([]);
 });

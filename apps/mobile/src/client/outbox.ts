@@ -60,7 +60,7 @@ export function createOutbox({
   }
 
   /** Adds the message at the end of the queue, replacing an entry with the same id. */
-  function enqueue(message: OutgoingMessage) {
+  function enqueueMessage(message: OutgoingMessage) {
     const others = getEntries().filter((entry) => entry.message.id !== message.id);
     setEntries([...others, { message, queuedAt: new Date().toISOString(), refusal: null }]);
     void flush();
@@ -71,7 +71,7 @@ export function createOutbox({
     if (remaining.length < getEntries().length) setEntries(remaining);
   }
 
-  function remove(messageId: string) {
+  function removeMessage(messageId: string) {
     removeWhere(({ id }) => id === messageId);
   }
 
@@ -93,7 +93,7 @@ export function createOutbox({
       .catch(() => undefined);
     if (ack?.message) {
       onDelivered(ack.message);
-      remove(message.id);
+      removeMessage(message.id);
       return true;
     }
     if (!ack?.error || isRetryableStatus(ack.error.status)) return false;
@@ -120,5 +120,5 @@ export function createOutbox({
     }
   }
 
-  return { store, restore, enqueue, remove, removeSession, flush };
+  return { store, restore, enqueueMessage, removeMessage, removeSession, flush };
 }

@@ -9,7 +9,7 @@ environmentManager.setIsServer(() => false);
 beforeEach(() => jest.useFakeTimers());
 
 async function restartOffline({ client, storage }) {
-  client.stop();
+  client.dispose();
   return (await createTestClient({ storage, isOffline: true })).client;
 }
 
@@ -26,17 +26,17 @@ function buildLongTasks(count, sessionId) {
 test("the Session List is available offline after a restart", async () => {
   const restarted = await restartOffline(await createTestClient());
 
-  expect(restarted.sessions.get(SESSION_ID).name).toBe("Q3 Launch");
+  expect(restarted.sessions.getSession(SESSION_ID).name).toBe("Q3 Launch");
 });
 
 test("an opened session's messages are available offline after a restart", async () => {
   const context = await createTestClient();
   const message = buildMessage();
-  await context.client.content.load(SESSION_ID, async () => ({ messages: [message] }));
+  await context.client.content.loadItems(SESSION_ID, async () => ({ messages: [message] }));
 
   const restarted = await restartOffline(context);
 
-  expect(restarted.content.get(SESSION_ID).items.message).toEqual({ [message.id]: message });
+  expect(restarted.content.getContent(SESSION_ID).items.message).toEqual({ [message.id]: message });
 });
 
 test("a stored query that no screen uses is kept", async () => {
@@ -56,7 +56,7 @@ test("a stored query that no screen uses is kept", async () => {
 
 test("losing access removes the session from the phone's storage", async () => {
   const { client, server, socket, storage } = await createTestClient();
-  await client.content.load(SESSION_ID, async () => ({ messages: [buildMessage()] }));
+  await client.content.loadItems(SESSION_ID, async () => ({ messages: [buildMessage()] }));
   await jest.advanceTimersByTimeAsync(1_000);
   server.onGet(`/sessions/${SESSION_ID}`).reply(404);
 
@@ -68,7 +68,9 @@ test("losing access removes the session from the phone's storage", async () => {
 
 test("a very large session is stored within Android's limit for one value", async () => {
   const { client, storage } = await createTestClient();
-  await client.content.load(SESSION_ID, async () => ({ tasks: buildLongTasks(1_000, SESSION_ID) }));
+  await client.content.loadItems(SESSION_ID, async () => ({
+    tasks: buildLongTasks(1_000, SESSION_ID),
+  }));
 
   await jest.advanceTimersByTimeAsync(1_000);
 
@@ -79,7 +81,7 @@ test("many large sessions are stored within Android's total limit", async () => 
   const sessions = Array.from({ length: 8 }, (_, index) => buildSession({ id: `s${index}` }));
   const { client, storage } = await createTestClient({ sessions });
   for (const { id } of sessions) {
-    await client.content.load(id, async () => ({ tasks: buildLongTasks(300, id) }));
+    await client.content.loadItems(id, async () => ({ tasks: buildLongTasks(300, id) }));
   }
 
   await jest.advanceTimersByTimeAsync(1_000);
@@ -89,9 +91,9 @@ test("many large sessions are stored within Android's total limit", async () => 
 
 test("a response that arrives after the client stopped is not stored", async () => {
   const { client, storage } = await createTestClient();
-  client.stop();
+  client.dispose();
 
-  await client.content.load(SESSION_ID, async () => ({
+  await client.content.loadItems(SESSION_ID, async () => ({
     messages: [buildMessage({ body: "Late" })],
   }));
   await jest.advanceTimersByTimeAsync(1_000);

@@ -63,7 +63,7 @@ export function createPersistence(dependencies: Dependencies) {
 
   async function saveContent(sessionId: string) {
     contentByteCounts.delete(sessionId);
-    const cached = content.get(sessionId);
+    const cached = content.getContent(sessionId);
     if (!cached) return storage.remove([CONTENT_PREFIX + sessionId]);
     const snapshot = createSnapshot(cached);
     contentByteCounts.set(sessionId, countBytes(snapshot));
@@ -100,7 +100,7 @@ export function createPersistence(dependencies: Dependencies) {
 
   async function restoreContent(key: string) {
     const sessionId = key.slice(CONTENT_PREFIX.length);
-    const snapshot = sessions.get(sessionId) && (await storage.read<ContentSnapshot>(key));
+    const snapshot = sessions.getSession(sessionId) && (await storage.read<ContentSnapshot>(key));
     if (!snapshot) return storage.remove([key]);
     contentByteCounts.set(sessionId, countBytes(snapshot));
     content.store.setState({ [sessionId]: restoreSnapshot(snapshot) });

@@ -8,7 +8,7 @@ async function holdListResponse({ client, server }, sessions) {
   let release;
   const response = new Promise((resolve) => (release = resolve));
   server.onGet("/sessions").reply(() => response);
-  const refresh = client.sessions.refreshAll();
+  const refresh = client.sessions.refreshSessions();
   await jest.advanceTimersByTimeAsync(0);
   return async () => {
     release([200, buildPage(sessions, { users: [] })]);
@@ -24,7 +24,7 @@ test.each([
 
   socket.receive("message:new", buildMessage(fields));
 
-  expect(client.sessions.get(SESSION_ID).unreadCount).toBe(expectedCount);
+  expect(client.sessions.getSession(SESSION_ID).unreadCount).toBe(expectedCount);
 });
 
 test("a repeated event counts once", async () => {
@@ -34,7 +34,7 @@ test("a repeated event counts once", async () => {
   socket.receive("message:new", message);
   socket.receive("message:new", message);
 
-  expect(client.sessions.get(SESSION_ID).unreadCount).toBe(1);
+  expect(client.sessions.getSession(SESSION_ID).unreadCount).toBe(1);
 });
 
 test("reading on another device clears the unread count", async () => {
@@ -43,7 +43,7 @@ test("reading on another device clears the unread count", async () => {
 
   socket.receive("session:read", { sessionId: SESSION_ID, readSequence: 1 });
 
-  expect(client.sessions.get(SESSION_ID).unreadCount).toBe(0);
+  expect(client.sessions.getSession(SESSION_ID).unreadCount).toBe(0);
 });
 
 test("a read marker that failed to send is sent again by the next sync", async () => {
@@ -65,7 +65,7 @@ test("a late list keeps a newer last message", async () => {
 
   await deliverList();
 
-  expect(context.client.sessions.get(SESSION_ID).lastMessage.body).toBe("Newer");
+  expect(context.client.sessions.getSession(SESSION_ID).lastMessage.body).toBe("Newer");
 });
 
 test("a late list does not restore a session whose access was lost", async () => {
@@ -75,24 +75,24 @@ test("a late list does not restore a session whose access was lost", async () =>
 
   await deliverList();
 
-  expect(context.client.sessions.get(SESSION_ID)).toBeUndefined();
+  expect(context.client.sessions.getSession(SESSION_ID)).toBeUndefined();
 });
 
 test("a late list does not remove a session that was just created", async () => {
   const context = await createTestClient({ sessions: [] });
   const deliverList = await holdListResponse(context, []);
-  context.client.sessions.merge(buildSession());
+  context.client.sessions.mergeSession(buildSession());
 
   await deliverList();
 
-  expect(context.client.sessions.get(SESSION_ID)).toBeDefined();
+  expect(context.client.sessions.getSession(SESSION_ID)).toBeDefined();
 });
 
 test("an unchanged session keeps its identity across a sync", async () => {
   const { client } = await createTestClient();
-  const before = client.sessions.get(SESSION_ID);
+  const before = client.sessions.getSession(SESSION_ID);
 
   await client.sync.syncAll();
 
-  expect(client.sessions.get(SESSION_ID)).toBe(before);
+  expect(client.sessions.getSession(SESSION_ID)).toBe(before);
 });

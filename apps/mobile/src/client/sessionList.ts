@@ -40,28 +40,28 @@ export function createSessionList({ api, userId, onUsers, onRemoved }: Dependenc
     return (accessChangeTimes.get(sessionId) ?? 0) > time;
   }
 
-  function get(sessionId: string): Session | undefined {
+  function getSession(sessionId: string): Session | undefined {
     return store.getState().sessions[sessionId];
   }
 
   function setSessions(changed: Session[]) {
-    const entries = changed.filter((session) => session !== get(session.id));
+    const entries = changed.filter((session) => session !== getSession(session.id));
     if (entries.length === 0) return;
     const changedById = Object.fromEntries(entries.map((session) => [session.id, session]));
     store.setState(({ sessions }) => ({ sessions: { ...sessions, ...changedById } }));
   }
 
-  function update(sessionId: string, transform: (session: Session) => Session) {
-    const session = get(sessionId);
+  function updateSession(sessionId: string, transform: (session: Session) => Session) {
+    const session = getSession(sessionId);
     if (session) setSessions([transform(session)]);
   }
 
-  function mergeAll(fetched: Session[]) {
-    for (const { id } of fetched) if (!get(id)) accessChangeTimes.set(id, ++clock);
-    setSessions(fetched.map((session) => mergeSummary(get(session.id), session, userId)));
+  function mergeSessions(fetched: Session[]) {
+    for (const { id } of fetched) if (!getSession(id)) accessChangeTimes.set(id, ++clock);
+    setSessions(fetched.map((session) => mergeSummary(getSession(session.id), session, userId)));
   }
 
-  function remove(sessionId: string, reason: RemovalReason) {
+  function removeSession(sessionId: string, reason: RemovalReason) {
     accessChangeTimes.set(sessionId, ++clock);
     const { [sessionId]: removed, ...sessions } = store.getState().sessions;
     if (!removed) return;
@@ -69,27 +69,29 @@ export function createSessionList({ api, userId, onUsers, onRemoved }: Dependenc
     onRemoved(removed, reason);
   }
 
-  function applyFetched(fetched: Session[], missingIds: string[], requestTime: number) {
-    mergeAll(fetched.filter(({ id }) => get(id) || !hasAccessChangedSince(id, requestTime)));
+  function applyFetchedSessions(fetched: Session[], missingIds: string[], requestTime: number) {
+    mergeSessions(
+      fetched.filter(({ id }) => getSession(id) || !hasAccessChangedSince(id, requestTime)),
+    );
     for (const sessionId of missingIds) {
-      if (!hasAccessChangedSince(sessionId, requestTime)) remove(sessionId, "access_lost");
+      if (!hasAccessChangedSince(sessionId, requestTime)) removeSession(sessionId, "access_lost");
     }
   }
 
   /** Refetches one session. Resolves to undefined when the user cannot reach it. */
-  async function refresh(sessionId: string): Promise<Session | undefined> {
+  async function refreshSession(sessionId: string): Promise<Session | undefined> {
     const requestTime = clock;
     try {
       const session = await api.get("/sessions/{sessionId}", { path: { sessionId } });
-      applyFetched([session], [], requestTime);
+      applyFetchedSessions([session], [], requestTime);
     } catch (error) {
       if (!hasStatus(error, 404)) throw error;
-      applyFetched([], [sessionId], requestTime);
+      applyFetchedSessions([], [sessionId], requestTime);
     }
-    return get(sessionId);
+    return getSession(sessionId);
   }
 
-  async function refreshAll() {
+  async function refreshSessions() {
     const requestTime = clock;
     try {
       const pages = await fetchAllPages((cursor) => api.get("/sessions", { query: { cursor } }));
@@ -97,7 +99,7 @@ export function createSessionList({ api, userId, onUsers, onRemoved }: Dependenc
       const fetchedIds = new Set(fetched.map((session) => session.id));
       const missingIds = Object.keys(store.getState().sessions).filter((id) => !fetchedIds.has(id));
       onUsers(pages.flatMap((page) => page.users));
-      applyFetched(fetched, missingIds, requestTime);
+      applyFetchedSessions(fetched, missingIds, requestTime);
       store.setState({ isLoaded: true, loadError: null });
       resendReadMarkers(fetched);
     } catch (loadError) {
@@ -108,7 +110,7 @@ export function createSessionList({ api, userId, onUsers, onRemoved }: Dependenc
 
   function resendReadMarkers(fetched: Session[]) {
     for (const { id, readSequence } of fetched) {
-      const localSequence = get(id)?.readSequence ?? 0;
+      const localSequence = getSession(id)?.readSequence ?? 0;
       if (localSequence > readSequence) sendReadMarker(id, localSequence);
     }
   }
@@ -117,33 +119,33 @@ export function createSessionList({ api, userId, onUsers, onRemoved }: Dependenc
     api
       .post("/sessions/{sessionId}/read", { path: { sessionId }, body: { sequence } })
       .catch(() => {
-        // The marker stays ahead of the server's, so the next refreshAll sends it again.
+        // The marker stays ahead of the server's, so the next refreshSessions sends it again.
       });
   }
 
   function mergeReadMarker(sessionId: string, sequence: number) {
-    update(sessionId, (session) => applyReadMarker(session, sequence));
+    updateSession(sessionId, (session) => applyReadMarker(session, sequence));
   }
 
   function markRead(sessionId: string, sequence: number) {
-    if (sequence <= (get(sessionId)?.readSequence ?? Infinity)) return;
+    if (sequence <= (getSession(sessionId)?.readSequence ?? Infinity)) return;
     mergeReadMarker(sessionId, sequence);
     sendReadMarker(sessionId, sequence);
   }
 
   function mergeMessage(message: Message) {
-    update(message.sessionId, (session) => applyMessage(session, message, userId));
+    updateSession(message.sessionId, (session) => applyMessage(session, message, userId));
   }
 
   return {
     store,
-    get,
-    merge: (session: Session) => mergeAll([session]),
+    getSession,
+    mergeSession: (session: Session) => mergeSessions([session]),
     mergeMessage,
     mergeReadMarker,
     markRead,
-    remove,
-    refresh,
-    refreshAll,
+    removeSession,
+    refreshSession,
+    refreshSessions,
   };
 }

@@ -15,7 +15,7 @@ async function openSession(messages = []) {
   const context = await createTestClient({
     sessions: [buildSession({ revision: messages.length })],
   });
-  await context.client.content.load(SESSION_ID, async () => ({ messages }));
+  await context.client.content.loadItems(SESSION_ID, async () => ({ messages }));
   return context;
 }
 
@@ -24,7 +24,7 @@ function buildNthMessage(sequence, fields = {}) {
 }
 
 function listBodies(client) {
-  return Object.values(client.content.get(SESSION_ID).items.message)
+  return Object.values(client.content.getContent(SESSION_ID).items.message)
     .sort((a, b) => a.sequence - b.sequence)
     .map((message) => message.body);
 }
@@ -91,7 +91,7 @@ test("too many changes drop the cached content, so that views load it again", as
 
   await client.sync.syncAll();
 
-  expect(client.content.get(SESSION_ID)).toBeUndefined();
+  expect(client.content.getContent(SESSION_ID)).toBeUndefined();
 });
 
 test("a session that is no longer listed loses its cached content", async () => {
@@ -100,5 +100,5 @@ test("a session that is no longer listed loses its cached content", async () => 
 
   await client.sync.syncAll();
 
-  expect(client.content.get(SESSION_ID)).toBeUndefined();
+  expect(client.content.getContent(SESSION_ID)).toBeUndefined();
 });

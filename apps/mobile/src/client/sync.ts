@@ -21,8 +21,8 @@ export type Sync = ReturnType<typeof createSync>;
 /** Recovers whatever the socket did not deliver, by comparing revisions with the server's. */
 export function createSync({ api, sessions, content, queries, signal }: Dependencies) {
   async function syncContent(sessionId: string) {
-    const cached = content.get(sessionId);
-    const session = sessions.get(sessionId);
+    const cached = content.getContent(sessionId);
+    const session = sessions.getSession(sessionId);
     if (!cached || !session) return;
     if (cached.syncedRevision >= session.revision && !hasGap(cached)) return;
 
@@ -33,18 +33,18 @@ export function createSync({ api, sessions, content, queries, signal }: Dependen
       (current, response) => (response.isComplete ? mergeChanges(current, response) : current),
     );
     if (!changes.isComplete) {
-      content.drop(sessionId);
+      content.dropSession(sessionId);
       queries.reloadSession(sessionId);
     }
   }
 
   async function syncSession(sessionId: string) {
-    await sessions.refresh(sessionId);
+    await sessions.refreshSession(sessionId);
     await syncContent(sessionId);
   }
 
   async function syncSessionsAndContent() {
-    await sessions.refreshAll();
+    await sessions.refreshSessions();
     queries.refetchAfterSync();
     await Promise.all(Object.keys(content.store.getState()).map(syncContent));
   }
@@ -64,7 +64,7 @@ export function createSync({ api, sessions, content, queries, signal }: Dependen
   });
 
   function hasContentGap(sessionId: string): boolean {
-    const cached = content.get(sessionId);
+    const cached = content.getContent(sessionId);
     return cached !== undefined && hasGap(cached);
   }
 

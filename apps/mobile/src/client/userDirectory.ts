@@ -16,7 +16,7 @@ export function createUserDirectory(api: Api, signal: AbortSignal) {
   const requestedIds = new Set<string>();
   const freshIds = new Set<string>();
 
-  function merge(users: User[]) {
+  function mergeUsers(users: User[]) {
     const entries = users.map(({ id, displayName, avatarUrl }) => {
       freshIds.add(id);
       return [id, { id, displayName, avatarUrl }];
@@ -28,9 +28,9 @@ export function createUserDirectory(api: Api, signal: AbortSignal) {
 
   async function fetchUsers(ids: string[]) {
     try {
-      merge((await api.get("/users", { query: { ids: ids.join(",") } })).results);
+      mergeUsers((await api.get("/users", { query: { ids: ids.join(",") } })).results);
     } catch {
-      // These ids are not fresh, so the next call of refresh requests them again.
+      // These ids are not fresh, so the next call of refreshUsers requests them again.
     }
   }
 
@@ -42,17 +42,17 @@ export function createUserDirectory(api: Api, signal: AbortSignal) {
   });
 
   /** Fetches the user in the background, once, together with the others that a screen needs. */
-  function request(userId: string) {
+  function requestUser(userId: string) {
     if (requestedIds.has(userId)) return;
     requestedIds.add(userId);
     batch.add(userId);
   }
 
   /** Fetches every requested user again: renames are missed while disconnected. */
-  function refresh() {
+  function refreshUsers() {
     freshIds.clear();
     requestedIds.forEach(batch.add);
   }
 
-  return { store, merge, request, refresh };
+  return { store, mergeUsers, requestUser, refreshUsers };
 }

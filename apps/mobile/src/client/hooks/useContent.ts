@@ -46,7 +46,7 @@ export function useContentQuery(options: ContentQueryOptions): UseQueryResult<tr
   return useQuery({
     queryKey: getSessionKey(sessionId, ...key),
     async queryFn() {
-      await content.load(sessionId, () => load(api));
+      await content.loadItems(sessionId, () => load(api));
       return true as const;
     },
     enabled: enabled && hasSession,

@@ -62,7 +62,7 @@ export function usePeople(sessionId: string): UseQueryResult<Person[]> {
     queryKey: getSessionKey(sessionId, "people"),
     async queryFn() {
       const page = await api.get("/sessions/{sessionId}/people", { path: { sessionId } });
-      users.merge(page.results);
+      users.mergeUsers(page.results);
       return page.results;
     },
     meta: { refetchOn: ["session:update", "user:update"], isPersisted: true },

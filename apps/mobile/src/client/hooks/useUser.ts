@@ -8,7 +8,7 @@ import { useClient } from "./useClient";
 /** The users with these ids, in the same order. An entry is undefined until it has loaded. */
 export function useUsers(userIds: readonly string[]): (User | undefined)[] {
   const { users } = useClient();
-  useEffect(() => userIds.forEach(users.request), [users, userIds]);
+  useEffect(() => userIds.forEach(users.requestUser), [users, userIds]);
   return useStore(
     users.store,
     useShallow((usersById) => userIds.map((userId) => usersById[userId])),

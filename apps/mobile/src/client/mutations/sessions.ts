@@ -30,7 +30,7 @@ export function createSession(
   return createOrUpdate({
     async create() {
       const session = await client.api.post("/sessions", { body });
-      client.sessions.merge(session);
+      client.sessions.mergeSession(session);
       return session;
     },
     getChanges: (stored) => getSessionChanges(toSessionFields(stored), fields),
@@ -44,11 +44,11 @@ export async function updateSession(
   body: SessionChanges,
 ): Promise<Session> {
   const session = await api.patch("/sessions/{sessionId}", { path: { sessionId }, body });
-  sessions.merge(session);
+  sessions.mergeSession(session);
   return session;
 }
 
 export async function deleteSession({ api, sessions }: Client, sessionId: string): Promise<void> {
   await api.delete("/sessions/{sessionId}", { path: { sessionId } });
-  sessions.remove(sessionId, "deleted");
+  sessions.removeSession(sessionId, "deleted");
 }

@@ -41,7 +41,7 @@ export function useMembers(accountId: string): UseQueryResult<Member[]> {
           query: { cursor, limit: PAGE_SIZE },
         }),
       );
-      users.merge(members);
+      users.mergeUsers(members);
       return members.sort(
         (a, b) =>
           Number(b.id === userId) - Number(a.id === userId) ||

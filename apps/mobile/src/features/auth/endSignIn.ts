@@ -5,7 +5,7 @@ import { clearClaims } from "../notifications/pushes";
 
 /** Removes everything that came from the server, and returns to Sign-in. Unsent work stays. */
 export async function endSignIn(client: Client, { downloads, push }: Services) {
-  client.stop();
+  client.dispose();
   clearCredentials();
   await Promise.allSettled([
     client.cacheStorage.clear(),

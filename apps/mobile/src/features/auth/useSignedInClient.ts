@@ -19,7 +19,7 @@ function createAppClient(credentials: Credentials, services: Services): Client {
 /** Connects `client` to the phone's events. Returns a function that disconnects it. */
 function subscribeToDevice(client: Client, { connectivity, downloads }: Services): () => void {
   const appState = AppState.addEventListener("change", (state) =>
-    state === "active" ? client.handleForeground() : client.save(),
+    state === "active" ? client.handleForeground() : client.flushWrites(),
   );
   const unsubscribers = [
     () => appState.remove(),
@@ -44,14 +44,14 @@ export function useSignedInClient(token: string): Client | null {
     if (credentials?.token !== token) return;
     const client = createAppClient(credentials, services);
     const unsubscribe = subscribeToDevice(client, services);
-    void client.restore().then(() => {
+    void client.restoreState().then(() => {
       if (client.signal.aborted) return;
-      client.start();
+      client.startSync();
       setReadyClient(client);
     });
     return () => {
       unsubscribe();
-      client.stop();
+      client.dispose();
     };
   }, [token, services]);
 

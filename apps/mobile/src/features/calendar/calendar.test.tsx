@@ -97,7 +97,7 @@ test("typed text survives while the session's cache is reloaded", async () => {
   const { client } = await renderEvent(buildEvent());
   fireEvent.changeText(screen.getByLabelText("Notes"), "Mine");
 
-  await act(async () => client.content.drop(SESSION_ID));
+  await act(async () => client.content.dropSession(SESSION_ID));
 
   expect(screen.getByLabelText("Notes")).toHaveDisplayValue("Mine");
 });

@@ -70,7 +70,7 @@ async function renderEdit(message) {
 }
 
 function getReadSequence(client) {
-  return client.sessions.get(SESSION_ID).readSequence;
+  return client.sessions.getSession(SESSION_ID).readSequence;
 }
 
 describe("render counts", () => {
@@ -145,7 +145,7 @@ describe("composer", () => {
 
     expect(screen.getByText(/Too long by 2 characters/)).toBeOnTheScreen();
     expect(screen.getByRole("button", { name: "Send" })).toBeDisabled();
-    expect(client.drafts.get({ sessionId: SESSION_ID }).body).toHaveLength(4002);
+    expect(client.drafts.getDraft({ sessionId: SESSION_ID }).body).toHaveLength(4002);
   });
 
   test("a refused message shows the reason and returns to the input", async () => {
@@ -178,7 +178,10 @@ describe("composer", () => {
     const { client, server } = await renderChat();
     server.onGet("/messages/uncached-id").networkError();
     await act(async () =>
-      client.drafts.update({ sessionId: SESSION_ID }, { body: "Yes", replyToId: "uncached-id" }),
+      client.drafts.updateDraft(
+        { sessionId: SESSION_ID },
+        { body: "Yes", replyToId: "uncached-id" },
+      ),
     );
 
     await pressButton("Send");

@@ -23,7 +23,7 @@ function useMentions(sessionId: string) {
     queryKey: getSessionKey(sessionId, "mentions"),
     initialPageParam: undefined as string | undefined,
     async queryFn({ pageParam: cursor }) {
-      const { messages, nextCursor } = await content.load(sessionId, async () => {
+      const { messages, nextCursor } = await content.loadItems(sessionId, async () => {
         const page = await api.get("/sessions/{sessionId}/mentions", {
           path: { sessionId },
           query: { cursor },

@@ -51,7 +51,9 @@ describe("Session List", () => {
   test("a draft replaces the preview", async () => {
     const { client } = await renderWithSessions(<SessionListScreen />, [buildSession()]);
 
-    await act(async () => client.drafts.update({ sessionId: SESSION_ID }, { body: "See you at" }));
+    await act(async () =>
+      client.drafts.updateDraft({ sessionId: SESSION_ID }, { body: "See you at" }),
+    );
 
     expect(screen.getByText("Draft: See you at")).toBeOnTheScreen();
   });

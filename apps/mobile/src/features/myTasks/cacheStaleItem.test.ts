@@ -4,7 +4,7 @@ import { cacheStaleItem } from "./cacheStaleItem";
 
 test("the next sync updates a stale task, even in a cache that was already current", async () => {
   const { client, server } = await createTestClient({ sessions: [buildSession({ revision: 9 })] });
-  await client.content.load(SESSION_ID, async () => ({}));
+  await client.content.loadItems(SESSION_ID, async () => ({}));
   const staleTask = buildTask({ title: "Old title", revision: 3 });
   const changes = buildChanges({
     revision: 9,
@@ -17,5 +17,5 @@ test("the next sync updates a stale task, even in a cache that was already curre
   cacheStaleItem(client, "task", staleTask);
   await client.sync.syncAll();
 
-  expect(client.content.get(SESSION_ID)?.items.task[staleTask.id]?.title).toBe("New title");
+  expect(client.content.getContent(SESSION_ID)?.items.task[staleTask.id]?.title).toBe("New title");
 });

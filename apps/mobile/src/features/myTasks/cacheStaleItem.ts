@@ -11,7 +11,7 @@ export function cacheStaleItem<Kind extends "task" | "event">(
   kind: Kind,
   item: Item<Kind>,
 ) {
-  const cached = content.get(item.sessionId) ?? createContent(item.revision);
+  const cached = content.getContent(item.sessionId) ?? createContent(item.revision);
   if (item.id in cached.items[kind]) return;
   const syncedRevision = Math.min(cached.syncedRevision, item.revision);
   const merged = mergeItems({ ...cached, syncedRevision }, toItemLists(kind, item));

@@ -52,7 +52,7 @@ describe("push delivery", () => {
   test("a response that arrives after sign-out is not presented", async () => {
     const { client, server, socket, push } = await renderPushDelivery();
     server.onGet("/notifications").reply(() => {
-      client.stop();
+      client.dispose();
       return [200, buildFeedPage([buildFeedEntry()])];
     });
 

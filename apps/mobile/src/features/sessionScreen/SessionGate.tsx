@@ -25,7 +25,7 @@ function UnknownSession({ sessionId }: { sessionId: string }) {
   const { sessions } = useClient();
   const query = useQuery({
     queryKey: ["isReachable", sessionId],
-    queryFn: async () => (await sessions.refresh(sessionId)) !== undefined,
+    queryFn: async () => (await sessions.refreshSession(sessionId)) !== undefined,
     gcTime: 0,
   });
   if (query.data === false) return <RequestAccess sessionId={sessionId} />;

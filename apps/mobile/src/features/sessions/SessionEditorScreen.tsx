@@ -38,7 +38,7 @@ export function SessionEditorScreen({
   const isOffline = useIsOffline();
   const currentAccountId = useMe().accountId;
   const [sessionId] = useState(() => route.params?.sessionId ?? randomUUID());
-  const [session] = useState(() => client.sessions.get(sessionId));
+  const [session] = useState(() => client.sessions.getSession(sessionId));
   const accountId = session?.accountId ?? currentAccountId;
   const labels = useLabels(accountId);
   const initialValues = getInitialValues(session);

@@ -24,7 +24,7 @@ const CONVERSION_PROMPTS = {
 
 export async function createSession(client: Client, id: string, values: SessionValues) {
   const session = await client.api.post("/sessions", { body: { id, ...values } });
-  client.sessions.merge(session);
+  client.sessions.mergeSession(session);
   // A repeated create returns the first attempt's session, which lacks the edits made since.
   const changes = getChangedValues(getInitialValues(session), values);
   if (Object.keys(changes).length > 0) await updateSession(client, id, changes);
@@ -35,7 +35,7 @@ export async function updateSession(
   sessionId: string,
   body: SessionChanges,
 ) {
-  sessions.merge(await api.patch("/sessions/{sessionId}", { path: { sessionId }, body }));
+  sessions.mergeSession(await api.patch("/sessions/{sessionId}", { path: { sessionId }, body }));
 }
 
 /** Shows a refusal as a toast. Resolves to whether the update succeeded. */
@@ -88,7 +88,7 @@ export async function deleteSession({ api, sessions }: Client, { id, name }: Ses
   if (!isConfirmed) return;
   try {
     await api.delete("/sessions/{sessionId}", { path: { sessionId: id } });
-    sessions.remove(id, "deleted");
+    sessions.removeSession(id, "deleted");
   } catch (error) {
     showError(error);
   }

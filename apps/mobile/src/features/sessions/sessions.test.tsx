@@ -48,5 +48,5 @@ test("a create that is repeated after a timeout saves the name typed since", asy
 
   await createSession(client, SESSION_ID, getInitialValues(buildSession({ name: "Second" })));
 
-  expect(client.sessions.get(SESSION_ID).name).toBe("Second");
+  expect(client.sessions.getSession(SESSION_ID).name).toBe("Second");
 });

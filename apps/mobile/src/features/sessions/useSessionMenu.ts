@@ -21,7 +21,7 @@ export function useSessionMenu(sessionId: string) {
   const isDisabled = useIsOffline();
 
   return function showMenu(leadingActions: (SheetAction | false)[]) {
-    const session = client.sessions.get(sessionId);
+    const session = client.sessions.getSession(sessionId);
     if (!session) return;
     const { canEdit, canManage, isOwner } = getPermissions(session);
     const otherType = session.type === "chat" ? "full" : "chat";

@@ -22,7 +22,7 @@ export function usePendingRequests() {
       const pages = await fetchAllPages((cursor) =>
         api.get("/access-requests", { query: { cursor } }),
       );
-      users.merge(pages.flatMap((page) => page.users));
+      users.mergeUsers(pages.flatMap((page) => page.users));
       return pages.flatMap((page) => page.results);
     },
     // Archiving a session or inheriting one changes the list too.
@@ -40,7 +40,7 @@ export function useOwnRequest(sessionId: string) {
         path: { sessionId },
       });
       // The new level must be known first, or the form would show again for a moment.
-      if (request?.state === "approved") await sessions.refresh(sessionId);
+      if (request?.state === "approved") await sessions.refreshSession(sessionId);
       return request;
     },
     gcTime: 0,

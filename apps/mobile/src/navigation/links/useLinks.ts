@@ -41,8 +41,8 @@ export function usePendingLink(): void {
   /** Without access, the item's screen would stack a second Request Access on the session's. */
   async function resolveDestination(destination: Destination): Promise<Destination> {
     const { sessionId, item } = destination;
-    if (!item || client.sessions.get(sessionId)) return destination;
-    return client.sessions.refresh(sessionId).then(
+    if (!item || client.sessions.getSession(sessionId)) return destination;
+    return client.sessions.refreshSession(sessionId).then(
       (session) => (session ? destination : { sessionId }),
       () => destination,
     );
@@ -65,7 +65,10 @@ export function usePendingLink(): void {
     dismissAllOverlays();
     if (!destination) return navigation?.dispatch(CommonActions.navigate("LinkNotFound"));
     // Session ids are unique across servers, so a known id identifies the server under any address.
-    if (!isSameServer(serverUrl, client.serverUrl) && !client.sessions.get(destination.sessionId)) {
+    if (
+      !isSameServer(serverUrl, client.serverUrl) &&
+      !client.sessions.getSession(destination.sessionId)
+    ) {
       return offerServerSwitch({ destination, serverUrl });
     }
     if (notificationId) markRead({ notificationId });

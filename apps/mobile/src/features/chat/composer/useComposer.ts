@@ -33,8 +33,8 @@ export function useComposer(conversation: Conversation, onSent?: () => void) {
   const lengthError = getLengthError(body, LIMITS.messageBody);
 
   useEffect(() => {
-    if (edited.isDeleted) drafts.update({ sessionId, cardMessageId }, { edit: null });
-    if (replied.isDeleted) drafts.update({ sessionId, cardMessageId }, { replyToId: null });
+    if (edited.isDeleted) drafts.updateDraft({ sessionId, cardMessageId }, { edit: null });
+    if (replied.isDeleted) drafts.updateDraft({ sessionId, cardMessageId }, { replyToId: null });
   }, [cardMessageId, drafts, edited.isDeleted, replied.isDeleted, sessionId]);
 
   /** Leaves out anyone who lost access after being picked, which the server would refuse. */
@@ -43,11 +43,14 @@ export function useComposer(conversation: Conversation, onSent?: () => void) {
   }
 
   function setBody(changed: string) {
-    drafts.update(conversation, edit ? { edit: { ...edit, body: changed } } : { body: changed });
+    drafts.updateDraft(
+      conversation,
+      edit ? { edit: { ...edit, body: changed } } : { body: changed },
+    );
   }
 
   function cancelEdit() {
-    drafts.update(conversation, { edit: null });
+    drafts.updateDraft(conversation, { edit: null });
   }
 
   const update = useMutation({
@@ -58,17 +61,17 @@ export function useComposer(conversation: Conversation, onSent?: () => void) {
       }),
     onSuccess(message) {
       content.mergeItem("message", message);
-      if (drafts.get(conversation).edit?.messageId === message.id) cancelEdit();
+      if (drafts.getDraft(conversation).edit?.messageId === message.id) cancelEdit();
     },
     onError: showError,
   });
 
   function sendMessage() {
     // A second press can arrive before the render that disables the button.
-    if (drafts.get(conversation).body === "") return;
+    if (drafts.getDraft(conversation).body === "") return;
     const mentions = listMentions();
-    outbox.enqueue({ id: randomUUID(), sessionId, body: body.trim(), mentions, replyToId });
-    drafts.update(conversation, { body: "", replyToId: null });
+    outbox.enqueueMessage({ id: randomUUID(), sessionId, body: body.trim(), mentions, replyToId });
+    drafts.updateDraft(conversation, { body: "", replyToId: null });
     onSent?.();
   }
 
@@ -87,6 +90,6 @@ export function useComposer(conversation: Conversation, onSent?: () => void) {
     canSubmit: body.trim() !== "" && lengthError === undefined && !isEditBlocked,
     submit: () => (edit ? update.mutate(edit.messageId) : sendMessage()),
     cancelEdit,
-    cancelReply: () => drafts.update(conversation, { replyToId: null }),
+    cancelReply: () => drafts.updateDraft(conversation, { replyToId: null }),
   };
 }

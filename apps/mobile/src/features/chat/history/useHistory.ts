@@ -24,7 +24,7 @@ function usePage(sessionId: string, query: PageParameters, enabled = true): UseQ
   return useQuery({
     queryKey: getSessionKey(sessionId, "messages", query),
     async queryFn() {
-      const { messages } = await content.load(sessionId, async () =>
+      const { messages } = await content.loadItems(sessionId, async () =>
         collectItems([
           await api.get("/sessions/{sessionId}/messages", { path: { sessionId }, query }),
         ]),

@@ -40,11 +40,11 @@ export function useReadMarker(options: ReadMarkerOptions): string | undefined {
   const { sessionId, messages, isActive, isAtLatest } = options;
   const { sessions, userId } = useClient();
   const isVisible = useIsForeground() && isActive;
-  const [visit, setVisit] = useState(() => createVisit(sessions.get(sessionId)));
+  const [visit, setVisit] = useState(() => createVisit(sessions.getSession(sessionId)));
   const [wasVisible, setWasVisible] = useState(isVisible);
   if (isVisible !== wasVisible) {
     setWasVisible(isVisible);
-    if (isVisible) setVisit(createVisit(sessions.get(sessionId)));
+    if (isVisible) setVisit(createVisit(sessions.getSession(sessionId)));
   }
 
   const newestSequence = messages.at(-1)?.sequence ?? 0;

@@ -25,13 +25,13 @@ function RefusalActions({ entry: { message } }: { entry: OutboxEntry }) {
   const { canComment } = usePermissions(message.sessionId);
 
   function moveToComposer() {
-    const draft = drafts.get(conversation);
-    drafts.update(conversation, {
+    const draft = drafts.getDraft(conversation);
+    drafts.updateDraft(conversation, {
       body: [message.body, draft.body].filter(Boolean).join("\n"),
       replyToId: conversation.cardMessageId ? null : (message.replyToId ?? draft.replyToId),
     });
-    drafts.save();
-    outbox.remove(message.id);
+    drafts.flushWrites();
+    outbox.removeMessage(message.id);
   }
 
   async function discardMessage() {
@@ -41,12 +41,17 @@ function RefusalActions({ entry: { message } }: { entry: OutboxEntry }) {
       confirmLabel: "Discard",
       isDestructive: true,
     });
-    if (isConfirmed) outbox.remove(message.id);
+    if (isConfirmed) outbox.removeMessage(message.id);
   }
 
   return (
     <View style={styles.actions}>
-      <Button variant="plain" size="small" label="Retry" onPress={() => outbox.enqueue(message)} />
+      <Button
+        variant="plain"
+        size="small"
+        label="Retry"
+        onPress={() => outbox.enqueueMessage(message)}
+      />
       {canComment ? (
         <Button variant="plain" size="small" label="Edit" onPress={moveToComposer} />
       ) : (

@@ -31,8 +31,8 @@ export async function copyText(client: Client, body: string) {
 
 /** Resolves to true at once unless the composer holds an edit with unsaved changes. */
 async function confirmEditDiscard({ content, drafts }: Client, conversation: Conversation) {
-  const { edit } = drafts.get(conversation);
-  const messages = content.get(conversation.sessionId)?.items.message;
+  const { edit } = drafts.getDraft(conversation);
+  const messages = content.getContent(conversation.sessionId)?.items.message;
   if (!edit || edit.body === messages?.[edit.messageId]?.body) return true;
   return confirmAction({
     title: "Discard your edit?",
@@ -54,20 +54,20 @@ export function showMessageActions(options: MessageActionOptions) {
   const { client, conversation, message, turnIntoTask } = options;
   const { id, sessionId } = message;
   const { drafts } = client;
-  const { canComment, canEdit, canManage } = getPermissions(client.sessions.get(sessionId));
+  const { canComment, canEdit, canManage } = getPermissions(client.sessions.getSession(sessionId));
   const isOffline = client.connection.store.getState().status === "offline";
   const isText = message.kind === "text";
   const isOwn = canComment && message.authorId === client.userId;
 
   async function startReply() {
     if (await confirmEditDiscard(client, conversation))
-      drafts.update(conversation, { edit: null, replyToId: id });
+      drafts.updateDraft(conversation, { edit: null, replyToId: id });
   }
 
   async function startEdit() {
-    if (drafts.get(conversation).edit?.messageId === id) return;
+    if (drafts.getDraft(conversation).edit?.messageId === id) return;
     if (await confirmEditDiscard(client, conversation))
-      drafts.update(conversation, { edit: { messageId: id, body: message.body } });
+      drafts.updateDraft(conversation, { edit: { messageId: id, body: message.body } });
   }
 
   playHaptic("impact");

@@ -18,7 +18,7 @@ export function usePhotos(sessionId: string) {
   const query = useInfiniteQuery({
     queryKey: getSessionKey(sessionId, "media"),
     async queryFn({ pageParam: cursor }) {
-      const { files, nextCursor } = await content.load(sessionId, async () => {
+      const { files, nextCursor } = await content.loadItems(sessionId, async () => {
         const options = { path: { sessionId }, query: { limit: PAGE_SIZE, cursor } };
         const page = await api.get("/sessions/{sessionId}/media", options);
         return { files: page.results, nextCursor: page.nextCursor };

@@ -36,7 +36,7 @@ function createDevice() {
 
 async function startApp(device, options = {}) {
   const app = await createTestClient({ storage: device.storage, ...options });
-  await app.client.content.load(SESSION_ID, async () => ({}));
+  await app.client.content.loadItems(SESSION_ID, async () => ({}));
   const queue = createUploadQueue(app.client, device.uploads);
   queue.start();
 
@@ -67,7 +67,7 @@ test("a confirmed upload becomes a cached file, and its copy is removed", async 
 
   await respond(201, buildFile({ id }));
 
-  expect(client.content.get(SESSION_ID).items.file).toHaveProperty(id);
+  expect(client.content.getContent(SESSION_ID).items.file).toHaveProperty(id);
   expect([listUploads(), [...device.savedIds]]).toEqual([[], []]);
 });
 
@@ -113,7 +113,7 @@ test("a failed upload survives a restart, and its retry repeats the id", async (
   const firstRun = await startApp(device);
   await firstRun.enqueue("a.pdf");
   await device.requests[0].disconnect();
-  firstRun.client.stop();
+  firstRun.client.dispose();
   const { queue, listUploads } = await startApp(device);
   await waitForPromises();
   expect(device.requests).toHaveLength(1);
@@ -128,7 +128,7 @@ test("an interrupted upload resumes after a restart", async () => {
   const device = createDevice();
   const firstRun = await startApp(device);
   await firstRun.enqueue("a.pdf");
-  firstRun.client.stop();
+  firstRun.client.dispose();
 
   await startApp(device);
   await waitForPromises();
@@ -163,7 +163,7 @@ test("a retry goes to the top level once the folder is deleted", async () => {
 test("a 401 ends the sign-in and keeps the upload for the same user", async () => {
   const device = createDevice();
   const { client, onUnauthorized, enqueue } = await startApp(device);
-  onUnauthorized.mockImplementation(client.stop);
+  onUnauthorized.mockImplementation(client.dispose);
   await enqueue("a.pdf");
 
   await device.requests[0].respond(401, { code: "unauthorized", message: "Sign in." });
@@ -179,7 +179,7 @@ test("losing the session discards its uploads", async () => {
   const { client, enqueue, listUploads } = await startApp(device);
   await enqueue("a.pdf");
 
-  client.sessions.remove(SESSION_ID, "access_lost");
+  client.sessions.removeSession(SESSION_ID, "access_lost");
 
   expect([listUploads(), [...device.savedIds]]).toEqual([[], []]);
 });
@@ -189,7 +189,7 @@ test("a session that was lost while signed out has its uploads discarded", async
   const firstRun = await startApp(device);
   await firstRun.enqueue("a.pdf");
   await device.requests[0].disconnect();
-  firstRun.client.stop();
+  firstRun.client.dispose();
 
   const { listUploads } = await startApp(device, { sessions: [] });
   await waitForPromises();
@@ -201,7 +201,7 @@ test("discardAll leaves another user's files", async () => {
   const device = createDevice();
   const otherRun = await startApp(device, { user: buildMe({ id: OTHER_USER_ID }) });
   await otherRun.enqueue("theirs.pdf");
-  otherRun.client.stop();
+  otherRun.client.dispose();
   const { queue, enqueue } = await startApp(device);
   await enqueue("mine.pdf");
 

@@ -82,7 +82,7 @@ export function createUploadQueue(client: Client, files: Uploads) {
 
   /** An event or a sync can show that an upload arrived although its response did not. */
   function hasArrived({ id, sessionId }: Upload): boolean {
-    const content = client.content.get(sessionId);
+    const content = client.content.getContent(sessionId);
     return content !== undefined && (id in content.items.file || content.deletedIds.has(id));
   }
 
@@ -123,7 +123,7 @@ export function createUploadQueue(client: Client, files: Uploads) {
 
   async function discardIfLost(sessionId: string) {
     // Without an answer from the server, the uploads are kept.
-    const isLost = await client.sessions.refresh(sessionId).then(
+    const isLost = await client.sessions.refreshSession(sessionId).then(
       (session) => session === undefined,
       () => false,
     );
@@ -134,7 +134,7 @@ export function createUploadQueue(client: Client, files: Uploads) {
     store.setState({ uploads: (await client.unsentStorage.read<Upload[]>(STORAGE_KEY)) ?? [] });
     // A session that was lost while the user was signed out reports no removal.
     for (const sessionId of new Set(getUploads().map((upload) => upload.sessionId))) {
-      if (!client.sessions.get(sessionId)) void discardIfLost(sessionId);
+      if (!client.sessions.getSession(sessionId)) void discardIfLost(sessionId);
     }
     await discardWhere(hasArrived);
     void flush();
