@@ -6,7 +6,7 @@ import { after, before, describe, test } from "node:test";
 import { createCluster } from "../../../scripts/lib/cluster.mjs";
 import { checkPostgres, dropDatabase, prepareDatabase } from "../../../scripts/lib/database.mjs";
 import { createAuthHeaders } from "../../mobile/src/api/http";
-import { createSocket } from "../../mobile/src/api/socket";
+import { createSocket } from "../../mobile/src/client/socket";
 import { dropAcknowledgements, restartService, terminateDatabaseConnections } from "./faults";
 import {
   countUnsent,

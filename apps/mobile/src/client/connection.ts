@@ -1,7 +1,7 @@
 import { createStore } from "zustand/vanilla";
 
-import type { AppSocket } from "../api/socket";
 import { createBatch } from "./batch";
+import type { AppSocket } from "./socket";
 
 const REFUSED_RETRY_DELAY_MS = 2_000;
 

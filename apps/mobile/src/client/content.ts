@@ -1,13 +1,6 @@
 /** Pure merge functions for one session's cached items. Responses and events both use them. */
 import type { Changes } from "../api/types";
-import {
-  ITEM_KINDS,
-  LIST_NAMES,
-  type Item,
-  type ItemKind,
-  type ItemLists,
-  type ItemsById,
-} from "./items";
+import { ITEM_KINDS, listItems, type ItemKind, type ItemLists, type ItemsById } from "./items";
 
 export interface SessionContent {
   /** Every cached item includes all changes up to this revision. */
@@ -20,12 +13,8 @@ export interface SessionContent {
 }
 
 export function createContent(syncedRevision: number): SessionContent {
-  return {
-    syncedRevision,
-    earlyRevisions: [],
-    items: { message: {}, task: {}, section: {}, event: {}, checklist: {}, folder: {}, file: {} },
-    deletedIds: new Set(),
-  };
+  const items = Object.fromEntries(ITEM_KINDS.map((kind) => [kind, {}])) as SessionContent["items"];
+  return { syncedRevision, earlyRevisions: [], items, deletedIds: new Set() };
 }
 
 /** Keeps the higher revision of each item. Unchanged items and kinds keep their identity. */
@@ -33,8 +22,7 @@ export function mergeItems(content: SessionContent, lists: ItemLists): SessionCo
   let items = content.items;
   for (const kind of ITEM_KINDS) {
     const cached = items[kind];
-    const incoming: Item[] = lists[LIST_NAMES[kind]] ?? [];
-    const newer = incoming.filter(
+    const newer = listItems(lists, kind).filter(
       ({ id, revision }) => !content.deletedIds.has(id) && revision > (cached[id]?.revision ?? -1),
     );
     if (newer.length > 0) {

@@ -2,7 +2,6 @@ import type { AxiosAdapter } from "axios";
 import { createStore } from "zustand/vanilla";
 
 import { createApi } from "../api/http";
-import { createSocket, type AppSocket } from "../api/socket";
 import type { Me, Session } from "../api/types";
 import { createConnection } from "./connection";
 import { createContentCache } from "./contentCache";
@@ -12,6 +11,7 @@ import { createOutbox } from "./outbox";
 import { createPersistence } from "./persistence";
 import { createQueries } from "./queries";
 import { createSessionList, type RemovalReason } from "./sessionList";
+import { createSocket, type AppSocket } from "./socket";
 import { createStorageArea, type KeyValueStorage } from "./storage";
 import { createSync } from "./sync";
 import { createUserDirectory } from "./userDirectory";

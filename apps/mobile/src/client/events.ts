@@ -1,4 +1,3 @@
-import type { AppSocket, ServerEventName } from "../api/socket";
 import type { Message } from "../api/types";
 import { recordRevision } from "./content";
 import type { ContentCache } from "./contentCache";
@@ -6,6 +5,7 @@ import { ITEM_KINDS, type Item } from "./items";
 import type { Outbox } from "./outbox";
 import type { Queries } from "./queries";
 import type { SessionList } from "./sessionList";
+import type { AppSocket, ServerEventName } from "./socket";
 import { getLastSequence } from "./summary";
 import type { Sync } from "./sync";
 import type { UserDirectory } from "./userDirectory";

@@ -2,9 +2,9 @@ import { createStore } from "zustand/vanilla";
 
 import { isRetryableStatus } from "../api/errors";
 import { REQUEST_TIMEOUT_MS } from "../api/http";
-import type { AppSocket, OutgoingMessage } from "../api/socket";
 import type { Message } from "../api/types";
 import { createBatch } from "./batch";
+import type { AppSocket, OutgoingMessage } from "./socket";
 import type { StorageArea } from "./storage";
 
 const STORAGE_KEY = "outbox";

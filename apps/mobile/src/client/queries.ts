@@ -1,7 +1,7 @@
 import { QueryClient, type Query } from "@tanstack/react-query";
 
-import type { ServerEventName } from "../api/socket";
 import { createBatch } from "./batch";
+import type { ServerEventName } from "./socket";
 
 const REFETCH_DELAY_MS = 150;
 

@@ -1,18 +1,14 @@
 /** What is kept of the cache on the phone. Android caps a value near 2 MB and storage at 6 MB. */
 import { createContent, mergeItems, type SessionContent } from "./content";
-import { ITEM_KINDS, LIST_NAMES, type Item, type ItemKind, type ItemLists } from "./items";
+import {
+  buildItemLists,
+  ITEM_DEFINITIONS,
+  type Item,
+  type ItemKind,
+  type ItemLists,
+} from "./items";
 
 const MAX_MESSAGE_COUNT = 200;
-
-const ITEM_BYTE_LIMITS: Record<ItemKind, number> = {
-  message: 200_000,
-  task: 1_000_000,
-  section: 20_000,
-  event: 200_000,
-  checklist: 100_000,
-  folder: 50_000,
-  file: 200_000,
-};
 
 export interface ContentSnapshot extends ItemLists {
   syncedRevision: number;
@@ -39,11 +35,10 @@ export function takeWithinLimit<Value extends object>(
 }
 
 export function createSnapshot({ syncedRevision, items }: SessionContent): ContentSnapshot {
-  const lists = ITEM_KINDS.map((kind) => [
-    LIST_NAMES[kind],
-    takeWithinLimit(listNewestFirst(items, kind), ITEM_BYTE_LIMITS[kind]),
-  ]);
-  return { syncedRevision, ...Object.fromEntries(lists) };
+  const lists = buildItemLists((kind) =>
+    takeWithinLimit(listNewestFirst(items, kind), ITEM_DEFINITIONS[kind].snapshotByteLimit),
+  );
+  return { syncedRevision, ...lists };
 }
 
 export function restoreSnapshot(snapshot: ContentSnapshot): SessionContent {

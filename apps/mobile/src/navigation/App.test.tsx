@@ -11,7 +11,7 @@ import { clearCredentials, saveCredentials } from "../platform/credentialsStore"
 import { App } from "./App";
 import { AppProviders } from "./AppProviders";
 
-jest.mock("../api/socket", () => ({
+jest.mock("../client/socket", () => ({
   createSocket: () => new (require("../../test/FakeSocket").FakeSocket)(),
 }));
 

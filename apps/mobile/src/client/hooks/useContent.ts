@@ -4,7 +4,15 @@ import { useStore } from "zustand";
 import { hasStatus } from "../../api/errors";
 import type { Api } from "../../api/http";
 import { createContent } from "../content";
-import { toItemLists, type Item, type ItemKind, type ItemLists, type ItemsById } from "../items";
+import {
+  fetchItem,
+  toItemLists,
+  type Item,
+  type ItemKind,
+  type ItemLists,
+  type ItemsById,
+  type LinkedItemKind,
+} from "../items";
 import { getSessionKey } from "../queries";
 import { useClient } from "./useClient";
 import { useSessionValue } from "./useSession";
@@ -53,16 +61,6 @@ export function useContentQuery(options: ContentQueryOptions): UseQueryResult<tr
   });
 }
 
-type LinkedKind = "message" | "task" | "event" | "checklist" | "file";
-
-const ITEM_FETCHERS: { [Kind in LinkedKind]: (api: Api, id: string) => Promise<Item<Kind>> } = {
-  message: (api, messageId) => api.get("/messages/{messageId}", { path: { messageId } }),
-  task: (api, taskId) => api.get("/tasks/{taskId}", { path: { taskId } }),
-  event: (api, eventId) => api.get("/events/{eventId}", { path: { eventId } }),
-  checklist: (api, checklistId) => api.get("/checklists/{checklistId}", { path: { checklistId } }),
-  file: (api, fileId) => api.get("/files/{fileId}/metadata", { path: { fileId } }),
-};
-
 export interface ItemState<Kind extends ItemKind> {
   item: Item<Kind> | undefined;
   isDeleted: boolean;
@@ -70,7 +68,7 @@ export interface ItemState<Kind extends ItemKind> {
 }
 
 /** One item, fetched only when it is not cached. A null `id` is a card whose item was deleted. */
-export function useItem<Kind extends LinkedKind>(
+export function useItem<Kind extends LinkedItemKind>(
   sessionId: string,
   kind: Kind,
   id: string | null,
@@ -85,7 +83,7 @@ export function useItem<Kind extends LinkedKind>(
   async function load(api: Api): Promise<ItemLists> {
     if (id === null) return {};
     try {
-      const fetched = await ITEM_FETCHERS[kind](api, id);
+      const fetched = await fetchItem(api, kind, id);
       // A link can pair this session with an item of another one.
       if (fetched.sessionId === sessionId) return toItemLists(kind, fetched);
     } catch (error) {

@@ -1,5 +1,5 @@
 import type { Schemas } from "../../../api/types";
-import type { ItemLists } from "../../../client/items";
+import { buildItemLists, listItems, type ItemLists } from "../../../client/items";
 
 type MessagePage = Schemas["MessagePage"];
 
@@ -8,10 +8,7 @@ export function collectItems(
   pages: MessagePage[],
 ): ItemLists & { messages: MessagePage["results"] } {
   return {
+    ...buildItemLists((kind) => pages.flatMap((page) => listItems(page, kind))),
     messages: pages.flatMap((page) => page.results),
-    tasks: pages.flatMap((page) => page.tasks),
-    events: pages.flatMap((page) => page.events),
-    checklists: pages.flatMap((page) => page.checklists),
-    files: pages.flatMap((page) => page.files),
   };
 }

@@ -1,25 +1,19 @@
 import { io, type Socket } from "socket.io-client";
 
-import { REQUEST_TIMEOUT_MS } from "./http";
-import type { Deletion, Message, Notification, Schemas, User } from "./types";
+import { REQUEST_TIMEOUT_MS } from "../api/http";
+import type { Deletion, Message, Notification, Schemas, User } from "../api/types";
+import type { Item, ItemKind } from "./items";
 
 export type OutgoingMessage = Schemas["OutgoingMessageRequest"];
 
-interface ServerPayloads {
+/** A deleted message stays in the chat, so messages have their own events. */
+type DeletableKind = Exclude<ItemKind, "message">;
+type ItemUpdatePayloads = { [Kind in DeletableKind as `${Kind}:update`]: Item<Kind> };
+type ItemDeletePayloads = Record<`${DeletableKind}:delete`, Deletion>;
+
+interface ServerPayloads extends ItemUpdatePayloads, ItemDeletePayloads {
   "message:new": Message;
   "message:update": Message;
-  "task:update": Schemas["Task"];
-  "task:delete": Deletion;
-  "section:update": Schemas["Section"];
-  "section:delete": Deletion;
-  "event:update": Schemas["Event"];
-  "event:delete": Deletion;
-  "checklist:update": Schemas["Checklist"];
-  "checklist:delete": Deletion;
-  "folder:update": Schemas["Folder"];
-  "folder:delete": Deletion;
-  "file:update": Schemas["FileItem"];
-  "file:delete": Deletion;
   "session:update": Schemas["SessionUpdate"];
   "session:delete": Schemas["SessionDelete"];
   "session:read": Schemas["SessionRead"];
