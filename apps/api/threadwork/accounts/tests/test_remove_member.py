@@ -2,6 +2,7 @@ from uuid import uuid4
 
 import pytest
 
+from testing.assertions import assert_constant_statement_count
 from testing.clients import create_client
 from testing.concurrency import run_concurrently
 from testing.factories import (
@@ -217,19 +218,20 @@ def test_successor_outside_the_account_takes_the_session_along_with_the_same_peo
     assert get_levels(session.id) == {outsider.id: Level.OWNER, admin.id: Level.COMMENT}
 
 
-def test_statement_count_does_not_depend_on_the_number_of_members():
+def test_statement_count_does_not_grow_with_the_members():
     session = SessionFactory()
     account = session.account
     GrantFactory(session=session, account=account)
-    first, second = (AccountMemberFactory(account=account).user for _ in range(2))
-    small_removal = remove_member(session.owner, account, first)
+    first_member, second_member = (AccountMemberFactory(account=account).user for _ in range(2))
+    small = remove_member(session.owner, account, first_member)
     users = [User(email=f"{uuid4()}@example.com", account=account) for _ in range(500)]
     User.objects.bulk_create(users)
     AccountMember.objects.bulk_create(AccountMember(account=account, user=user) for user in users)
 
-    large_removal = remove_member(session.owner, account, second)
+    large = remove_member(session.owner, account, second_member)
 
-    assert len(large_removal.statements) == len(small_removal.statements)
+    assert account.members.count() == 501
+    assert_constant_statement_count(small.statements, large.statements)
 
 
 @pytest.mark.django_db(transaction=True)

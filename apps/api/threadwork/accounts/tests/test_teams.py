@@ -1,5 +1,6 @@
 import pytest
 
+from testing.assertions import assert_constant_statement_count
 from testing.clients import create_client
 from testing.factories import (
     AccountMemberFactory,
@@ -74,10 +75,12 @@ def test_direct_grant_outlasts_the_team():
     assert get_levels(session.id)[member.id] == Level.READ
 
 
-def test_statement_count_does_not_depend_on_the_number_of_added_members():
+def test_statement_count_does_not_grow_with_the_added_members():
     session, team, member = create_team_session()
-    others = [AccountMemberFactory(account=session.account).user for _ in range(10)]
+    other_members = [AccountMemberFactory(account=session.account).user for _ in range(10)]
+    small = add_members(session, team, [member])
 
-    single, bulk = add_members(session, team, [member]), add_members(session, team, others)
+    large = add_members(session, team, other_members)
 
-    assert len(bulk.statements) == len(single.statements)
+    assert len(large.json()["memberIds"]) == 11
+    assert_constant_statement_count(small.statements, large.statements)

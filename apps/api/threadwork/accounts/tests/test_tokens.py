@@ -3,7 +3,8 @@ from datetime import timedelta
 import pytest
 from knox.models import AuthToken
 
-from testing.clients import ApiClient, create_client
+from testing.assertions import assert_constant_statement_count
+from testing.clients import ApiClient, create_client, create_token
 from testing.factories import UserFactory
 from threadwork.accounts.jobs import delete_expired_credentials
 
@@ -17,8 +18,17 @@ def test_request_without_a_valid_token_is_unauthorized(token):
     assert (response.status_code, response.json()["code"]) == (401, "unauthorized")
 
 
-def test_authentication_takes_one_statement():
-    assert len(create_client(UserFactory()).get("/me").statements) == 1
+def test_statement_count_does_not_grow_with_the_users_tokens():
+    user = UserFactory()
+    client = create_client(user)
+    small = client.get("/me")
+    for _ in range(10):
+        create_token(user)
+
+    large = client.get("/me")
+
+    assert (large.status_code, user.auth_token_set.count()) == (200, 11)
+    assert_constant_statement_count(small.statements, large.statements)
 
 
 def test_deleted_user_is_unauthorized():

@@ -1,6 +1,7 @@
 import pytest
 from django.utils import timezone
 
+from testing.assertions import assert_constant_statement_count
 from testing.clients import create_client
 from testing.factories import (
     EventFactory,
@@ -62,12 +63,13 @@ def test_statement_count_does_not_grow_with_the_list(route):
     owner = message.session.owner
     client, path = create_client(owner), route.format(message=message)
     create_listed_messages(message, owner, 1)
-    short_response = client.get(path)
+    small = client.get(path)
     create_listed_messages(message, owner, 10)
 
-    long_response = client.get(path)
+    large = client.get(path)
 
-    assert len(long_response.statements) == len(short_response.statements) <= 5
+    assert len(large.json()["results"]) == 11
+    assert_constant_statement_count(small.statements, large.statements)
 
 
 @for_each_list

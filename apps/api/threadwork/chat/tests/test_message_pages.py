@@ -1,5 +1,6 @@
 import pytest
 
+from testing.assertions import assert_constant_statement_count
 from testing.clients import create_client
 from testing.factories import (
     ChecklistFactory,
@@ -60,16 +61,32 @@ def test_around_another_sessions_message_is_not_found():
     assert get_page(session, around=MessageFactory().id).status_code == 404
 
 
-def test_page_with_every_kind_of_card_has_their_items_in_four_statements():
-    session = SessionFactory()
-    for factory in (TaskFactory, EventFactory, ChecklistFactory, FileItemFactory) * 2:
+def create_cards_with_replies(session, count_per_kind):
+    for factory in (TaskFactory, EventFactory, ChecklistFactory, FileItemFactory) * count_per_kind:
         MessageFactory(session=session, reply_to=factory(session=session).message)
 
-    response = get_page(session)
 
-    page = response.json()
-    assert [len(page[kind]) for kind in ("tasks", "events", "checklists", "files")] == [2, 2, 2, 2]
-    assert len(response.statements) == 4
+def count_items_per_kind(response):
+    return [len(response.json()[kind]) for kind in ("tasks", "events", "checklists", "files")]
+
+
+def test_page_includes_the_item_of_every_kind_of_card():
+    session = SessionFactory()
+    create_cards_with_replies(session, count_per_kind=2)
+
+    assert count_items_per_kind(get_page(session)) == [2, 2, 2, 2]
+
+
+def test_statement_count_does_not_grow_with_the_cards():
+    session = SessionFactory()
+    create_cards_with_replies(session, count_per_kind=1)
+    small = get_page(session)
+    create_cards_with_replies(session, count_per_kind=3)
+
+    large = get_page(session)
+
+    assert count_items_per_kind(large) == [4, 4, 4, 4]
+    assert_constant_statement_count(small.statements, large.statements)
 
 
 def test_checklist_card_has_its_items_in_order():

@@ -5,6 +5,7 @@ from uuid import uuid4
 
 import pytest
 
+from testing.assertions import assert_constant_statement_count
 from testing.clients import create_client
 from testing.concurrency import run_concurrently
 from testing.factories import (
@@ -162,13 +163,24 @@ def test_broker_failure_does_not_fail_the_send(events):
     assert response.status_code == 201
 
 
-@pytest.mark.parametrize("mention_count", [0, 1, 5])
-def test_send_takes_at_most_six_statements(mention_count):
+def test_statement_count_does_not_grow_with_the_participants():
     session = SessionFactory()
-    people = [create_participant(session) for _ in range(5)]
+    small = post_message(session.owner, session)
+    for _ in range(5):
+        create_participant(session)
 
-    response = post_message(
-        session.owner, session, mentions=[user.id for user in people[:mention_count]]
-    )
+    large = post_message(session.owner, session)
 
-    assert len(response.statements) == (6 if mention_count else 5)
+    assert (large.status_code, session.grants.count()) == (201, 5)
+    assert_constant_statement_count(small.statements, large.statements)
+
+
+def test_statement_count_does_not_grow_with_the_mentions():
+    session = SessionFactory()
+    user_ids = [create_participant(session).id for _ in range(5)]
+    small = post_message(session.owner, session, mentions=user_ids[:1])
+
+    large = post_message(session.owner, session, mentions=user_ids)
+
+    assert Notification.objects.filter(ref_id=large.json()["id"]).count() == 5
+    assert_constant_statement_count(small.statements, large.statements)

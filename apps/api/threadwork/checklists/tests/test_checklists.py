@@ -2,6 +2,7 @@ from uuid import uuid4
 
 import pytest
 
+from testing.assertions import assert_constant_statement_count
 from testing.clients import create_client
 from testing.factories import (
     ChecklistFactory,
@@ -191,7 +192,7 @@ def test_reads_by_a_user_without_access_are_not_found(path):
     assert response.status_code == 404
 
 
-def test_the_list_takes_a_constant_number_of_statements():
+def test_statement_count_does_not_grow_with_the_checklists():
     session = ChecklistItemFactory().checklist.session
     client, path = create_client(session.owner), f"/sessions/{session.id}/checklists"
     small = client.get(path)
@@ -199,4 +200,5 @@ def test_the_list_takes_a_constant_number_of_statements():
 
     large = client.get(path)
 
-    assert (len(large.json()["results"]), len(large.statements)) == (6, len(small.statements))
+    assert len(large.json()["results"]) == 6
+    assert_constant_statement_count(small.statements, large.statements)

@@ -2,6 +2,7 @@ from datetime import UTC, datetime, timedelta
 
 import pytest
 
+from testing.assertions import assert_constant_statement_count
 from testing.clients import create_client
 from testing.factories import EventFactory, SessionFactory, UserFactory, create_participant
 from threadwork.chat.models import Message, MessageKind
@@ -72,7 +73,7 @@ def test_pages_are_ordered_by_start():
     assert [event["title"] for event in results] == ["First", "Second"]
 
 
-def test_a_month_of_500_events_takes_as_many_statements_as_one_event():
+def test_statement_count_does_not_grow_with_the_events():
     small_session, large_session = EventFactory().session, SessionFactory()
     bulk_create_events(large_session, 500)
 
@@ -80,7 +81,7 @@ def test_a_month_of_500_events_takes_as_many_statements_as_one_event():
     large = get_events(large_session, f"{MARCH_QUERY}&limit=1000")
 
     assert (len(small.json()["results"]), len(large.json()["results"])) == (1, 500)
-    assert len(large.statements) == len(small.statements)
+    assert_constant_statement_count(small.statements, large.statements)
 
 
 def test_a_reader_gets_an_event():

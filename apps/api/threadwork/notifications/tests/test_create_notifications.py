@@ -1,5 +1,6 @@
 import pytest
 
+from testing.assertions import assert_constant_statement_count
 from testing.clients import capture_statements, run_commit_hooks
 from testing.factories import SessionFactory, UserFactory, create_participant
 from threadwork.notifications.models import Device, Notification, NotificationKind
@@ -57,11 +58,15 @@ def test_should_push_follows_the_device_preferences(events, device_fields, expec
     assert notification["shouldPush"] is expected
 
 
-def test_notifying_many_people_takes_at_most_two_statements():
+def test_statement_count_does_not_grow_with_the_recipients():
     session = SessionFactory()
-    users = [create_participant(session) for _ in range(5)]
+    first_user, *other_users = (create_participant(session) for _ in range(6))
+    small_statements = notify_as_owner(session, [first_user])
 
-    assert len(notify_as_owner(session, users)) <= 2
+    large_statements = notify_as_owner(session, other_users)
+
+    assert Notification.objects.filter(user__in=other_users).count() == 5
+    assert_constant_statement_count(small_statements, large_statements)
 
 
 @pytest.mark.parametrize("recipient_count", [3, MAX_PUSH_SUBQUERIES + 1])

@@ -2,6 +2,7 @@ from uuid import uuid4
 
 import pytest
 
+from testing.assertions import assert_constant_statement_count
 from testing.clients import create_client
 from testing.factories import SessionFactory, TaskFactory, create_participant
 from threadwork.notifications.models import Device
@@ -122,15 +123,21 @@ def test_repeated_send_notifies_once():
     assert len(get_feed(user)["results"]) == 1
 
 
+def create_mention_and_assignment(session, user):
+    mention(session, user)
+    create_notification(session, user, "assigned", task=TaskFactory(session=session))
+
+
 def test_statement_count_does_not_grow_with_the_feed():
     session = SessionFactory()
     user = create_participant(session)
     client = create_client(user)
+    create_mention_and_assignment(session, user)
+    small = client.get("/notifications")
+    for _ in range(4):
+        create_mention_and_assignment(session, user)
 
-    def count_statements_after_adding(count):
-        for _ in range(count):
-            mention(session, user)
-            create_notification(session, user, "assigned", task=TaskFactory(session=session))
-        return len(client.get("/notifications").statements)
+    large = client.get("/notifications")
 
-    assert count_statements_after_adding(1) == count_statements_after_adding(4)
+    assert len(large.json()["results"]) == 10
+    assert_constant_statement_count(small.statements, large.statements)

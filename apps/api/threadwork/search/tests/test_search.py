@@ -2,6 +2,7 @@ from datetime import UTC, datetime
 
 import pytest
 
+from testing.assertions import assert_constant_statement_count
 from testing.clients import create_client
 from testing.factories import (
     FileItemFactory,
@@ -164,11 +165,14 @@ def test_invalid_parameter_is_reported_on_its_field(text, parameters, field):
     assert list(response.json()["fieldErrors"]) == [field]
 
 
-def test_statement_count_does_not_depend_on_the_number_of_hits():
+def test_statement_count_does_not_grow_with_the_hits():
     session = create_one_of_each("Launch")
     MessageFactory(session=session, body="Launch", reply_to=MessageFactory(session=session))
-    initial_count = len(search(session.owner, "launch").statements)
+    small = search(session.owner, "launch")
     create_one_of_each("Launch", owner=session.owner)
     MessageFactory(session=session, body="Launch", reply_to=MessageFactory(session=session))
 
-    assert len(search(session.owner, "launch").statements) == initial_count
+    large = search(session.owner, "launch")
+
+    assert [len(large.json()[kind]["results"]) for kind in KINDS] == [2, 4, 2, 2]
+    assert_constant_statement_count(small.statements, large.statements)

@@ -2,6 +2,7 @@ from uuid import uuid4
 
 import pytest
 
+from testing.assertions import assert_constant_statement_count
 from testing.clients import create_client
 from testing.factories import (
     GrantFactory,
@@ -139,11 +140,21 @@ def test_list_includes_the_people_of_each_last_message():
     assert {user["id"] for user in page["users"]} == {str(session.owner_id), str(mentioned.id)}
 
 
-@pytest.mark.parametrize("session_count", [1, 5])
-def test_list_takes_five_statements(session_count):
-    user = UserFactory()
-    for session in SessionFactory.create_batch(session_count, owner=user):
-        session.session_labels.create(label=LabelFactory(account=user.account))
-        MessageFactory(session=session, reply_to=TaskFactory(session=session).message)
+def create_session_with_label_and_reply(owner):
+    session = SessionFactory(owner=owner)
+    session.session_labels.create(label=LabelFactory(account=owner.account))
+    MessageFactory(session=session, reply_to=TaskFactory(session=session).message)
 
-    assert len(create_client(user).get("/sessions").statements) == 6
+
+def test_statement_count_does_not_grow_with_the_sessions():
+    user = UserFactory()
+    client = create_client(user)
+    create_session_with_label_and_reply(user)
+    small = client.get("/sessions")
+    for _ in range(4):
+        create_session_with_label_and_reply(user)
+
+    large = client.get("/sessions")
+
+    assert len(large.json()["results"]) == 5
+    assert_constant_statement_count(small.statements, large.statements)

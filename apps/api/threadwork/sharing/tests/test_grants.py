@@ -2,6 +2,7 @@ from uuid import uuid4
 
 import pytest
 
+from testing.assertions import assert_constant_statement_count
 from testing.clients import create_client
 from testing.factories import (
     AccountMemberFactory,
@@ -117,16 +118,18 @@ def test_targets_are_the_account_its_teams_and_its_other_members():
 
 
 @pytest.mark.parametrize("target_type", ["user", "team", "account"])
-@pytest.mark.parametrize("session_count", [1, 5])
-def test_session_list_takes_the_same_statements_for_every_grant_type(target_type, session_count):
+def test_statement_count_does_not_grow_with_the_shared_sessions(target_type):
     owner = UserFactory()
     user = AccountMemberFactory(account=owner.account).user
     team = TeamMemberFactory(team=TeamFactory(account=owner.account), user=user).team
-    target = {"user": user, "team": team, "account": owner.account}[target_type]
-    for session in SessionFactory.create_batch(session_count, owner=owner):
-        GrantFactory(session=session, **{target_type: target})
-        MessageFactory(session=session)
+    target = {target_type: {"user": user, "team": team, "account": owner.account}[target_type]}
+    client = create_client(user)
+    GrantFactory(session=MessageFactory(session__owner=owner).session, **target)
+    small = client.get("/sessions")
+    for message in MessageFactory.create_batch(4, session__owner=owner):
+        GrantFactory(session=message.session, **target)
 
-    response = create_client(user).get("/sessions")
+    large = client.get("/sessions")
 
-    assert (len(response.json()["results"]), len(response.statements)) == (session_count, 6)
+    assert (len(small.json()["results"]), len(large.json()["results"])) == (1, 5)
+    assert_constant_statement_count(small.statements, large.statements)

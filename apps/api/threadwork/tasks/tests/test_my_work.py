@@ -3,6 +3,7 @@ from datetime import UTC, datetime, timedelta
 import pytest
 from django.utils import timezone
 
+from testing.assertions import assert_constant_statement_count
 from testing.clients import create_client
 from testing.factories import (
     EventFactory,
@@ -119,16 +120,17 @@ def test_cursor_continues_the_list():
     assert list_titles(session.owner, f"{TASKS_URL}?cursor={cursor}") == ["Second"]
 
 
-def test_statement_count_is_constant_across_200_sessions():
+def test_statement_count_does_not_grow_with_the_sessions():
     first_session = SessionFactory()
     user = first_session.owner
     create_task_and_event(first_session, user)
     client = create_client(user)
-    expected_counts = [len(client.get(url).statements) for url in ALL_URLS]
+    small_responses = [client.get(url) for url in ALL_URLS]
     for session in SessionFactory.create_batch(199, owner=user):
         create_task_and_event(session, user)
 
-    responses = [client.get(url) for url in ALL_URLS]
+    large_responses = [client.get(url) for url in ALL_URLS]
 
-    assert [len(response.json()["results"]) for response in responses] == [200, 200, 200]
-    assert [len(response.statements) for response in responses] == expected_counts
+    assert [len(response.json()["results"]) for response in large_responses] == [200, 200, 200]
+    for small, large in zip(small_responses, large_responses, strict=True):
+        assert_constant_statement_count(small.statements, large.statements)

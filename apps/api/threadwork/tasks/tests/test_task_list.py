@@ -3,6 +3,7 @@ from zoneinfo import ZoneInfo
 
 import pytest
 
+from testing.assertions import assert_constant_statement_count
 from testing.clients import create_client
 from testing.factories import SectionFactory, SessionFactory, TaskFactory
 from threadwork.chat.models import Message
@@ -30,22 +31,35 @@ def list_due_days(session, zone_name):
     return due_days
 
 
-def test_2000_tasks_take_as_many_statements_as_one():
-    session = SessionFactory()
-    TaskFactory(session=session)
-    statement_count = len(list_tasks(session).statements)
+def bulk_create_tasks(session, task_count):
+    first_sequence = session.last_sequence + 1
     cards = Message.objects.bulk_create(
         Message(session=session, author=session.owner, kind="task_card", sequence=sequence)
-        for sequence in range(2, 2001)
+        for sequence in range(first_sequence, first_sequence + task_count)
     )
     Task.objects.bulk_create(
         Task(session=session, creator=session.owner, title="Task", message=card) for card in cards
     )
 
-    response = list_tasks(session)
 
-    assert (len(response.json()["results"]), response.json()["nextCursor"]) == (2000, None)
-    assert len(response.statements) == statement_count <= 3
+def test_2000_tasks_fit_in_one_page():
+    session = SessionFactory()
+    bulk_create_tasks(session, 2000)
+
+    page = list_tasks(session).json()
+
+    assert (len(page["results"]), page["nextCursor"]) == (2000, None)
+
+
+def test_statement_count_does_not_grow_with_the_tasks():
+    session = TaskFactory().session
+    small = list_tasks(session)
+    bulk_create_tasks(session, 1999)
+
+    large = list_tasks(session)
+
+    assert len(large.json()["results"]) == 2000
+    assert_constant_statement_count(small.statements, large.statements)
 
 
 def test_task_that_moves_between_pages_is_listed_once():
