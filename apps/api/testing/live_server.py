@@ -13,7 +13,7 @@ from config.asgi import application
 TIMEOUT_SECONDS = 20
 
 
-class HandshakeRefusedError(Exception):
+class HandshakeRejectedError(Exception):
     pass
 
 
@@ -50,7 +50,7 @@ class SocketClient:
         try:
             server.run(self._client.connect(url, auth={"token": token}, **options))
         except socketio.exceptions.ConnectionError as error:
-            raise HandshakeRefusedError(self.wait_for_event("connect_error")["message"]) from error
+            raise HandshakeRejectedError(self.wait_for_event("connect_error")["message"]) from error
 
     def call(self, event, payload):
         """Emit `event` and return its acknowledgement."""

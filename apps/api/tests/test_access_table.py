@@ -5,7 +5,7 @@ from typing import NamedTuple
 import pytest
 
 from testing.clients import ApiClient, create_client, create_token
-from testing.live_server import HandshakeRefusedError
+from testing.live_server import HandshakeRejectedError
 from tests.openapi import CLIENT_EVENTS, OPERATIONS
 from tests.scenario import create_scenario, roll_back_changes
 from tests.valid_requests import build_valid_payload, send_valid_request
@@ -210,7 +210,7 @@ def test_socket_event_admits_only_the_expected_callers(connect_socket, event):
     def get_outcome(token):
         try:
             error = connect_socket(token).call(event, build_valid_payload(scenario)).get("error")
-        except HandshakeRefusedError as refusal:
+        except HandshakeRejectedError as refusal:
             return 401 if str(refusal) == "unauthorized" else str(refusal)
         return classify_refusal(error["status"], error["code"]) if error else OK
 

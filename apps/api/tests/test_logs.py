@@ -12,7 +12,7 @@ from django.db import IntegrityError, transaction
 
 from testing.clients import ApiClient, create_client, create_token
 from testing.factories import MessageFactory, UserFactory
-from testing.live_server import HandshakeRefusedError
+from testing.live_server import HandshakeRejectedError
 from threadwork.chat.models import Message
 from threadwork.core.log_formatting import RedactingFormatter
 
@@ -79,7 +79,7 @@ def test_failed_handshake_is_logged_without_the_token(log_output, connect_socket
 
     with (
         patch("threadwork.accounts.authentication.hash_token", side_effect=OSError),
-        pytest.raises(HandshakeRefusedError),
+        pytest.raises(HandshakeRejectedError),
     ):
         connect_socket(token)
 

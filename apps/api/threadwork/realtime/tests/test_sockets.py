@@ -5,7 +5,7 @@ import pytest
 
 from testing.clients import ApiClient, create_token
 from testing.factories import MessageFactory, SessionFactory, UserFactory, create_participant
-from testing.live_server import HandshakeRefusedError
+from testing.live_server import HandshakeRejectedError
 from threadwork.sessions.models import Level
 from threadwork.sessions.writes import lock_session
 
@@ -15,7 +15,7 @@ def build_message(session):
 
 
 def test_handshake_with_a_bad_token_is_unauthorized(connect_socket):
-    with pytest.raises(HandshakeRefusedError, match="unauthorized"):
+    with pytest.raises(HandshakeRejectedError, match="unauthorized"):
         connect_socket("unknown")
 
 
@@ -24,7 +24,7 @@ def test_handshake_during_a_server_fault_is_not_unauthorized(connect_socket):
 
     with (
         patch("threadwork.accounts.authentication.hash_token", side_effect=OSError),
-        pytest.raises(HandshakeRefusedError, match="unavailable"),
+        pytest.raises(HandshakeRejectedError, match="unavailable"),
     ):
         connect_socket(token)
 
