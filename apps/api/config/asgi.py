@@ -10,13 +10,12 @@ django.setup(set_prefix=False)
 import socketio
 from channels.routing import ProtocolTypeRouter
 
-from threadwork.core.asgi_handler import ThreadPoolHandler
+from config.http import route_request
 from threadwork.core.body_limit import BodyLimitMiddleware
 from threadwork.realtime.sockets import server
 
-django_application = ThreadPoolHandler()
 application = ProtocolTypeRouter(
-    {"http": BodyLimitMiddleware(django_application), "websocket": socketio.ASGIApp(server)}
+    {"http": BodyLimitMiddleware(route_request), "websocket": socketio.ASGIApp(server)}
 )
 
 # By default, a list of a few hundred rows triggers several collections, some of which traverse

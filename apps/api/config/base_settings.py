@@ -46,6 +46,7 @@ USE_I18N = False
 
 DATABASE_POOL_SIZE = env.int("DATABASE_POOL_SIZE", default=16)
 DATABASES = {"default": env.db("DATABASE_URL")}
+# The pool tests each connection before use, so a restart of PostgreSQL fails no later request.
 DATABASES["default"]["CONN_HEALTH_CHECKS"] = True
 DATABASES["default"].setdefault("OPTIONS", {}).update(
     pool={"min_size": 1, "max_size": DATABASE_POOL_SIZE, "timeout": 10, "max_idle": 60},
@@ -65,9 +66,10 @@ REDIS_URL = env.str("REDIS_URL", default="")
 REDIS_OPTIONS = {"socket_connect_timeout": 0.5, "socket_timeout": 0.5}
 CACHES = {
     "default": {
-        "BACKEND": "django.core.cache.backends.redis.RedisCache",
+        # Keeps one connection pool per process. Under ASGI, Django's backend connects per request.
+        "BACKEND": "django_redis.cache.RedisCache",
         "LOCATION": REDIS_URL,
-        "OPTIONS": REDIS_OPTIONS,
+        "OPTIONS": {"CONNECTION_POOL_KWARGS": REDIS_OPTIONS},
     }
 }
 REALTIME_BROKER = "threadwork.realtime.brokers.RedisBroker"
@@ -93,6 +95,8 @@ UPLOAD_BODY_LIMITS = {
     r"/sessions/[^/]+/files": limits.FILE_BYTES,
     r"/me/avatar": limits.AVATAR_BYTES,
 }
+# Path patterns whose response is streamed. See config/http.py.
+DOWNLOAD_PATHS = [r"/files/[^/]+(/thumbnail)?", r"/users/[^/]+/avatar"]
 
 REST_FRAMEWORK = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["threadwork.accounts.authentication.BearerAuthentication"],

@@ -1,6 +1,3 @@
-from typing import Any
-
-from django.db.models import QuerySet
 from django.utils import timezone
 from drf_spectacular.contrib.knox_auth_token import KnoxTokenScheme
 from knox.auth import TokenAuthentication
@@ -9,24 +6,21 @@ from knox.models import AuthToken
 from rest_framework.exceptions import AuthenticationFailed
 
 from threadwork.accounts.models import User
-from threadwork.core.compiled_queries import compile_model_query
-
-
-@compile_model_query
-def _select_token(digest: Any) -> QuerySet[AuthToken]:
-    tokens: QuerySet[AuthToken] = AuthToken.objects.filter(digest=digest).select_related("user")
-    return tokens
 
 
 class BearerAuthentication(TokenAuthentication):  # type: ignore[misc]
-    """Knox authentication in one statement. A periodic job deletes the expired tokens."""
+    """Knox authentication in one statement.
+
+    Knox also loads all of the user's tokens on each request, to delete the expired ones. Here the
+    job `delete_expired_credentials` does that.
+    """
 
     def authenticate_credentials(self, token: bytes) -> tuple[User, AuthToken]:
         digest = hash_token(token.decode(errors="replace"))
-        auth_tokens = _select_token(digest=digest)
-        if not auth_tokens:
-            raise AuthenticationFailed
-        auth_token = auth_tokens[0]
+        try:
+            auth_token = AuthToken.objects.select_related("user").get(digest=digest)
+        except AuthToken.DoesNotExist:
+            raise AuthenticationFailed from None
         if auth_token.expiry <= timezone.now() or not auth_token.user.is_active:
             raise AuthenticationFailed
         self.renew_token(auth_token)

@@ -1,24 +1,19 @@
-"""A page of messages with the items of its cards, in three statements."""
+"""A page of messages with the items of its cards."""
 
-from dataclasses import dataclass, field
-from typing import Any
+from dataclasses import dataclass
 from uuid import UUID
 
-from django.contrib.postgres.expressions import ArraySubquery
-from django.db.models import OuterRef, Q, QuerySet, Subquery
-from django.db.models.functions import JSONObject
+from django.db.models import Q, QuerySet, Subquery, prefetch_related_objects
 
 from threadwork.accounts.models import User
 from threadwork.chat.models import HAS_MENTIONS, Message, MessageKind
-from threadwork.checklists.models import Checklist, ChecklistItem
-from threadwork.core.compiled_queries import compile_model_query
+from threadwork.checklists.models import Checklist
 from threadwork.core.errors import NotFoundError
 from threadwork.core.expressions import IsAnyOf
 from threadwork.core.pagination import paginate
 from threadwork.events.models import Event
 from threadwork.files.models import FileItem
-from threadwork.sessions.access import get_item, get_session
-from threadwork.sessions.models import Session
+from threadwork.sessions.access import Item, get_item, get_session
 from threadwork.tasks.models import Task
 
 
@@ -26,10 +21,10 @@ from threadwork.tasks.models import Task
 class MessagePage:
     results: list[Message]
     next_cursor: str | None
-    tasks: list[Task] = field(default_factory=list)
-    events: list[Event] = field(default_factory=list)
-    checklists: list[Checklist] = field(default_factory=list)
-    files: list[FileItem] = field(default_factory=list)
+    tasks: list[Task]
+    events: list[Event]
+    checklists: list[Checklist]
+    files: list[FileItem]
 
 
 def list_messages(
@@ -45,9 +40,6 @@ def list_messages(
 ) -> MessagePage:
     """`next_cursor` continues toward older messages."""
     session = get_session(user, session_id)
-    if around is None and after_sequence is None and after_revision is None:
-        return _list_page_before(session, int(cursor) if cursor else before_sequence, limit)
-
     messages = Message.objects.filter(session=session)
     if after_revision is not None:
         messages = messages.filter(revision__gt=after_revision)
@@ -68,22 +60,6 @@ def list_messages(
     results = rows[:limit]
     next_cursor = str(results[-1].sequence) if len(rows) > limit else None
     return create_message_page(results, next_cursor)
-
-
-@compile_model_query
-def _select_range(session_id: Any, start: Any, end: Any) -> QuerySet[Message]:
-    messages = Message.objects.filter(session=session_id, sequence__gte=start, sequence__lt=end)
-    return messages.select_related("reply_to").order_by("-sequence")
-
-
-def _list_page_before(session: Session, before_sequence: int | None, limit: int) -> MessagePage:
-    """The page of an ordinary scroll. Sequences have no gaps, so its bounds are known."""
-    end = session.last_sequence + 1
-    if before_sequence is not None:
-        end = min(end, before_sequence)
-    start = end - limit
-    messages = _select_range(session_id=session.id, start=start, end=end)
-    return create_message_page(messages, str(start) if start > 1 else None)
 
 
 def list_mentions(
@@ -115,47 +91,25 @@ def _paginate_messages(messages: QuerySet[Message], limit: int, cursor: str | No
     return create_message_page(page.results, page.next_cursor)
 
 
-@compile_model_query
-def _select_tasks_made_from(message_ids: Any) -> QuerySet[Task]:
-    # A task's card replies to its source message, and that column has an index.
-    return Task.objects.filter(IsAnyOf("message__reply_to", message_ids))
-
-
-@compile_model_query
-def _select_cards(card_ids: Any, message_ids: Any) -> QuerySet[Message]:
-    is_card = Q(IsAnyOf("id", card_ids), ref_id__isnull=False)
-    is_card_of_source = Q(IsAnyOf("reply_to", message_ids), kind=MessageKind.TASK_CARD)
-    item_rows = ChecklistItem.objects.filter(checklist=OuterRef("checklist")).values(
-        json=JSONObject(id="id", text="text", done="done", order="order")
-    )
-    return (
-        Message.objects.filter(is_card | is_card_of_source)
-        .select_related("task", "event", "checklist", "file")
-        .annotate(checklist_items=ArraySubquery(item_rows))
-    )
-
-
 def create_message_page(messages: list[Message], next_cursor: str | None) -> MessagePage:
-    """Add the items of the cards among `messages` and the tasks made from them, in one query."""
-    page = MessagePage(messages, next_cursor)
-    if not messages:
-        return page
-    message_ids = [message.id for message in messages]
-    card_ids = [message.id for message in messages if message.ref_id]
-    if not card_ids:
-        page.tasks = _select_tasks_made_from(message_ids=message_ids)
-        return page
+    """Add the items of the cards among `messages`, and the tasks made from `messages`."""
 
-    cards: list[Any] = _select_cards(card_ids=card_ids, message_ids=message_ids)
-    for card in cards:
-        match card.kind:
-            case MessageKind.TASK_CARD if hasattr(card, "task"):
-                page.tasks.append(card.task)
-            case MessageKind.EVENT_CARD:
-                page.events.append(card.event)
-            case MessageKind.CHECKLIST_CARD:
-                card.checklist.loaded_items = [ChecklistItem(**row) for row in card.checklist_items]
-                page.checklists.append(card.checklist)
-            case MessageKind.FILE:
-                page.files.append(card.file)
-    return page
+    def list_ref_ids(kind: MessageKind) -> list[UUID]:
+        return [message.ref_id for message in messages if message.kind == kind and message.ref_id]
+
+    def load_items(model: type[Item], kind: MessageKind) -> list[Item]:
+        ref_ids = list_ref_ids(kind)
+        return list(model._default_manager.filter(id__in=ref_ids)) if ref_ids else []
+
+    has_card = Q(id__in=list_ref_ids(MessageKind.TASK_CARD))
+    has_source = Q(IsAnyOf("source_message", [message.id for message in messages]))
+    checklists = load_items(Checklist, MessageKind.CHECKLIST_CARD)
+    prefetch_related_objects(checklists, "items")
+    return MessagePage(
+        messages,
+        next_cursor,
+        tasks=list(Task.objects.filter(has_card | has_source)),
+        events=load_items(Event, MessageKind.EVENT_CARD),
+        checklists=checklists,
+        files=load_items(FileItem, MessageKind.FILE),
+    )

@@ -16,7 +16,7 @@ class Checklist(SyncedItem):
     creator = models.ForeignKey(User, models.PROTECT, related_name="+")
     message = models.OneToOneField(Message, models.DO_NOTHING, related_name="checklist")
 
-    # Set by a query that loads the items in the same statement as the checklist.
+    # Set by a write, which has the items in memory before they can be queried.
     loaded_items: list["ChecklistItem"] | None = None
 
     class Meta(SyncedItem.Meta):

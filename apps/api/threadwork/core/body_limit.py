@@ -1,4 +1,4 @@
-"""Refuses oversized bodies before Django, which spools a whole body before any view runs."""
+"""Rejects oversized bodies before Django, which spools a whole body before any view runs."""
 
 import re
 from collections.abc import Awaitable, Callable, Mapping
@@ -14,7 +14,7 @@ AsgiMessage = Mapping[str, Any]
 Receive = Callable[[], Awaitable[AsgiMessage]]
 Send = Callable[[AsgiMessage], Awaitable[None]]
 
-# Room for the boundaries and the other fields around an uploaded file.
+# Allowance for the boundaries and the other fields around an uploaded file.
 MULTIPART_OVERHEAD_BYTES = 65_536
 
 
@@ -25,7 +25,7 @@ class BodyLimitMiddleware:
     async def __call__(self, scope: dict[str, Any], receive: Receive, send: Send) -> None:
         max_bytes = _get_max_body_bytes(scope["path"])
         if int(dict(scope["headers"]).get(b"content-length", 0)) > max_bytes:
-            await _send_refusal(send, max_bytes)
+            await _send_too_large_error(send, max_bytes)
             return
 
         received_bytes = 0
@@ -37,7 +37,7 @@ class BodyLimitMiddleware:
             received_bytes += len(message.get("body", b""))
             if received_bytes <= max_bytes:
                 return message
-            await _send_refusal(send, max_bytes)
+            await _send_too_large_error(send, max_bytes)
             # Makes Django discard the partial body without sending a response.
             return {"type": "http.disconnect"}
 
@@ -51,7 +51,7 @@ def _get_max_body_bytes(path: str) -> int:
     return limits.JSON_BODY_BYTES
 
 
-async def _send_refusal(send: Send, max_bytes: int) -> None:
+async def _send_too_large_error(send: Send, max_bytes: int) -> None:
     body = orjson.dumps(TooLargeError(max_bytes).to_payload())
     # No "Connection: close": a client that is still uploading would lose the response.
     headers = [(b"content-type", b"application/json"), (b"content-length", b"%d" % len(body))]

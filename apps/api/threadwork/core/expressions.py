@@ -1,7 +1,7 @@
 from collections.abc import Iterable
 from uuid import UUID
 
-from django.db.models import BooleanField, Expression, Func, IntegerField, Subquery, Value
+from django.db.models import BooleanField, Func, IntegerField, Subquery, Value
 
 
 class SubqueryCount(Subquery):
@@ -11,17 +11,16 @@ class SubqueryCount(Subquery):
     output_field = IntegerField()
 
 
-def format_ids(ids: Iterable[UUID]) -> str:
-    """An array literal. psycopg takes several times longer to adapt a list."""
-    return "{" + ",".join([f"{row_id.int:032x}" for row_id in ids]) + "}"
-
-
 class IsAnyOf(Func):
-    """Like `__in`, with the ids as one array, which is far cheaper to compile."""
+    """`column = ANY(ids)`, for a long list of UUIDs.
+
+    The `__in` lookup resolves and adapts each id separately, which for a few hundred ids takes
+    longer than the query. This expression passes one array literal.
+    """
 
     template = "%(expressions)s::uuid[])"
     arg_joiner = " = ANY("
     output_field = BooleanField()
 
-    def __init__(self, column: str, ids: Iterable[UUID] | Expression) -> None:
-        super().__init__(column, ids if isinstance(ids, Expression) else Value(format_ids(ids)))
+    def __init__(self, column: str, ids: Iterable[UUID]) -> None:
+        super().__init__(column, Value("{" + ",".join(row_id.hex for row_id in ids) + "}"))

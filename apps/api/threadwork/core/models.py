@@ -1,9 +1,7 @@
-from collections.abc import Collection
-from typing import Any, Self
+from typing import Any
 from uuid import uuid4
 
 from django.db import models
-from django.db.models.base import ModelState
 from django.utils import timezone
 
 from threadwork.core.text import fold_text
@@ -15,18 +13,6 @@ class BaseModel(models.Model):
 
     class Meta:
         abstract = True
-
-    @classmethod
-    def from_db(
-        cls, db: str | None, field_names: Collection[str], values: Collection[Any], **_: object
-    ) -> Self:
-        """Skips `__init__` and its signals, as unpickling does, which is several times faster."""
-        instance = cls.__new__(cls)
-        vars(instance).update(zip(field_names, values, strict=True))
-        instance._state = ModelState()
-        instance._state.adding = False
-        instance._state.db = db
-        return instance
 
 
 class RetiredId(models.Model):

@@ -24,7 +24,7 @@ class RefKind(models.TextChoices):
 
 
 class Notification(BaseModel):
-    """Holds no user text, which could outlive its source. `feed` joins it by `ref_id`."""
+    """Holds no user text, which could outlive its source. `feed.py` joins it by `ref_id`."""
 
     user = models.ForeignKey(User, models.CASCADE, related_name="notifications", db_index=False)
     kind = models.CharField(max_length=32, choices=NotificationKind)
@@ -35,8 +35,7 @@ class Notification(BaseModel):
     # The new SessionStatus for `status_changed`, and the Approval for `approval_decided`.
     outcome = models.CharField(max_length=16, default="")
     read = models.BooleanField(default=False)
-    # The decision from the user's `Device` at creation. With a `db_default`, an insert returns
-    # the column, so the insert itself can compute it.
+    # The decision from the user's `Device` at creation.
     should_push = models.BooleanField(db_default=True)
     emailed_at = models.DateTimeField(null=True)
 

@@ -2,8 +2,6 @@ from collections.abc import Collection, Iterable, Mapping
 from uuid import UUID
 
 from django.db import transaction
-from django.db.models import Exists, Q
-from django.db.models.expressions import Combinable
 
 from threadwork.accounts.models import User
 from threadwork.core.errors import NotFoundError
@@ -12,9 +10,6 @@ from threadwork.core.realtime import publish_event
 from threadwork.notifications.models import Device, Notification, NotificationKind, RefKind
 from threadwork.notifications.serializers import NotificationSerializer
 from threadwork.sessions.writes import SessionWrite
-
-# Beyond this many recipients, a separate statement is cheaper than a subquery for each.
-MAX_PUSH_SUBQUERIES = 10
 
 
 def create_notifications(
@@ -33,7 +28,7 @@ def create_notifications(
     if not recipient_ids:
         return
 
-    push_decisions = _decide_pushes(recipient_ids, kind)
+    muted_user_ids = _find_muted_user_ids(recipient_ids, kind)
     notifications = Notification.objects.bulk_create(
         Notification(
             user_id=user_id,
@@ -43,7 +38,7 @@ def create_notifications(
             ref_kind=ref_kind,
             ref_id=ref_id,
             outcome=outcome,
-            should_push=push_decisions[user_id],
+            should_push=user_id not in muted_user_ids,
         )
         for user_id in recipient_ids
     )
@@ -52,13 +47,9 @@ def create_notifications(
         publish_event("notification:new", payload, user_ids=[notification.user_id])
 
 
-def _decide_pushes(user_ids: Collection[UUID], kind: str) -> Mapping[UUID, bool | Combinable]:
-    """Each user's `should_push`: a subquery for the insert, or for a large group, its value."""
-    muted_devices = Device.objects.filter(Q(push_enabled=False) | Q(prefs__contains={kind: False}))
-    if len(user_ids) <= MAX_PUSH_SUBQUERIES:
-        return {user_id: ~Exists(muted_devices.filter(user=user_id)) for user_id in user_ids}
-    muted_ids = set(muted_devices.filter(IsAnyOf("user", user_ids)).values_list("user", flat=True))
-    return {user_id: user_id not in muted_ids for user_id in user_ids}
+def _find_muted_user_ids(user_ids: Collection[UUID], kind: str) -> set[UUID]:
+    devices = Device.objects.filter(IsAnyOf("user", user_ids))
+    return {device.user_id for device in devices if not device.allows_push(kind)}
 
 
 def publish_feed_update(*, user_ids: Iterable[UUID]) -> None:

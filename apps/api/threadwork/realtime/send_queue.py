@@ -12,8 +12,8 @@ from threadwork.chat.sending import MessageDraft, send_messages
 from threadwork.chat.serializers import MessageSerializer
 from threadwork.core.errors import ApplicationError
 from threadwork.core.serializers import Payload
-from threadwork.core.threads import run_in_socket_thread
 from threadwork.core.throttling import enforce_rate_limit
+from threadwork.realtime.database import call_with_database
 
 MAX_BATCH_SIZE = 50
 
@@ -44,7 +44,7 @@ class SendQueue:
         drafts = [draft for draft, _ in entries]
         outcomes: list[Payload | Exception]
         try:
-            outcomes = await run_in_socket_thread(_send_drafts, session_id, drafts)
+            outcomes = await call_with_database(_send_drafts, session_id, drafts)
         except Exception as error:
             outcomes = [error] * len(entries)
         for (_, result), outcome in zip(entries, outcomes, strict=True):
@@ -55,18 +55,18 @@ class SendQueue:
 
 
 def _send_drafts(session_id: UUID, drafts: list[MessageDraft]) -> list[Payload | Exception]:
-    refusals = [_check_rate_limit(draft) for draft in drafts]
-    allowed = [draft for draft, refusal in zip(drafts, refusals, strict=True) if refusal is None]
+    errors = [_check_rate_limit(draft) for draft in drafts]
+    allowed = [draft for draft, error in zip(drafts, errors, strict=True) if error is None]
     outcomes = (
         outcome if isinstance(outcome, Exception) else MessageSerializer.serialize(outcome)
         for outcome in (send_messages(session_id, allowed) if allowed else [])
     )
-    return [refusal or next(outcomes) for refusal in refusals]
+    return [error or next(outcomes) for error in errors]
 
 
 def _check_rate_limit(draft: MessageDraft) -> ApplicationError | None:
     try:
         enforce_rate_limit("write", draft.user.id)
-    except ApplicationError as refusal:
-        return refusal
+    except ApplicationError as error:
+        return error
     return None

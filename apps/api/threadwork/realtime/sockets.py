@@ -24,8 +24,8 @@ from threadwork.core.realtime import (
     get_user_room,
 )
 from threadwork.core.serializers import Payload
-from threadwork.core.threads import run_in_socket_thread
 from threadwork.core.throttling import enforce_rate_limit
+from threadwork.realtime.database import call_with_database
 from threadwork.realtime.send_queue import SendQueue
 from threadwork.realtime.serializers import (
     OutgoingMessageSerializer,
@@ -84,7 +84,7 @@ async def handle_connect(socket_id: str, environ: object, auth: object = None) -
     token = str(auth.get("token")) if isinstance(auth, dict) else ""
     authenticate = BearerAuthentication().authenticate_credentials
     try:
-        user, auth_token = await run_in_socket_thread(authenticate, token.encode(errors="replace"))
+        user, auth_token = await call_with_database(authenticate, token.encode(errors="replace"))
     except AuthenticationFailed:
         raise socketio.exceptions.ConnectionRefusedError("unauthorized") from None
     except Exception:
@@ -114,7 +114,7 @@ async def _check_tokens_periodically() -> None:
         if not digests:
             continue
         try:
-            for digest in await run_in_socket_thread(find_revoked_digests, digests):
+            for digest in await call_with_database(find_revoked_digests, digests):
                 await server.close_room(get_token_room(digest))
         except Exception:
             logger.exception("Socket token check failed")
@@ -134,11 +134,11 @@ async def handle_message_send(socket_id: str, user: User, data: dict[str, Any]) 
 async def handle_session_join(socket_id: str, user: User, data: dict[str, Any]) -> Payload:
     session_id = SessionRoomSerializer.parse(data)["session_id"]
     room = get_session_room(session_id)
-    await run_in_socket_thread(get_session, user, session_id)
+    await call_with_database(get_session, user, session_id)
     await server.enter_room(socket_id, room)
     # A revocation between the two lines above closed the room before this socket entered it.
     try:
-        await run_in_socket_thread(get_session, user, session_id)
+        await call_with_database(get_session, user, session_id)
     except Exception:
         await server.leave_room(socket_id, room)
         raise
@@ -155,7 +155,7 @@ async def handle_session_leave(socket_id: str, user: User, data: dict[str, Any])
 @_handle_event("typing")
 async def handle_typing(socket_id: str, user: User, data: dict[str, Any]) -> Payload:
     session_id = SessionRoomSerializer.parse(data)["session_id"]
-    await run_in_socket_thread(_authorize_typing, user, session_id)
+    await call_with_database(_authorize_typing, user, session_id)
     payload = TypingSerializer.serialize({"session_id": session_id, "user_id": user.id})
     await server.emit("typing", payload, room=get_session_room(session_id), skip_sid=socket_id)
     return {}

@@ -1,21 +1,19 @@
 from collections.abc import Sequence
 from dataclasses import dataclass, field
 from datetime import datetime
-from typing import Any
 from uuid import UUID
 
 from django.db.models import Q, QuerySet
 
 from threadwork.accounts.models import User
 from threadwork.chat.models import Message
-from threadwork.core.compiled_queries import ModelQuery, compile_model_query
 from threadwork.core.expressions import IsAnyOf
-from threadwork.core.pagination import Page, Row, create_page, paginate
+from threadwork.core.pagination import Page, Row, paginate
 from threadwork.core.text import fold_text
 from threadwork.files.models import FileItem
 from threadwork.search.messages import NEWEST_FIRST, search_messages
 from threadwork.search.serializers import SEARCH_PAGE_SIZE, SearchKind
-from threadwork.sessions.access import load_reachable_session_ids
+from threadwork.sessions.access import list_reachable_session_ids
 from threadwork.sessions.models import Session
 from threadwork.tasks.models import Task
 
@@ -56,15 +54,13 @@ def search_content(*, user: User, query: SearchQuery) -> SearchResults:
         return results
 
     # Evaluated, so that the planner knows which share of each table is reachable.
-    session_ids = load_reachable_session_ids(user)
+    session_ids = list(list_reachable_session_ids(user))
     if query.session_id is not None:
         session_ids = [query.session_id] if query.session_id in session_ids else []
     if not session_ids:
         return results
-    if query == SearchQuery(text=query.text):
-        return _search_without_filters(text, session_ids)
     is_reachable = Q(IsAnyOf("session_id", session_ids))
-    period = _match(created_at__gte=query.created_from, created_at__lt=query.created_to)
+    period = _build_filter(created_at__gte=query.created_from, created_at__lt=query.created_to)
     person_id = query.person_id
 
     def find_page(rows: QuerySet[Row]) -> Page[Row]:
@@ -73,60 +69,28 @@ def search_content(*, user: User, query: SearchQuery) -> SearchResults:
 
     if query.includes(SearchKind.SESSIONS):
         results.sessions = find_page(
-            Session.objects.filter(IsAnyOf("id", session_ids), _match(owner_id=person_id))
+            Session.objects.filter(IsAnyOf("id", session_ids), _build_filter(owner_id=person_id))
         )
     if query.includes(SearchKind.MESSAGES):
-        scope = is_reachable & _match(author_id=person_id)
+        scope = is_reachable & _build_filter(author_id=person_id)
         results.messages = search_messages(
             text=text, scope=scope, period=period, limit=query.limit, cursor=query.cursor
         )
     if query.includes(SearchKind.TASKS):
         results.tasks = find_page(
             Task.objects.filter(
-                _match(assignee_id=person_id) | _match(creator_id=person_id),
-                _match(status__in=query.status or None, priority__in=query.priority or None),
+                _build_filter(assignee_id=person_id) | _build_filter(creator_id=person_id),
+                _build_filter(status__in=query.status or None, priority__in=query.priority or None),
                 is_reachable,
             )
         )
     if query.includes(SearchKind.FILES):
         results.files = find_page(
-            FileItem.objects.filter(is_reachable, _match(uploader_id=person_id))
+            FileItem.objects.filter(is_reachable, _build_filter(uploader_id=person_id))
         )
     return results
 
 
-def _compile_first_page(model: type[Row], session_column: str) -> ModelQuery[Row]:
-    def select_matches(text: Any, session_ids: Any) -> QuerySet[Row]:
-        rows = model._default_manager.filter(IsAnyOf(session_column, session_ids))
-        matches = rows.filter(search_text__contains=text)
-        return matches.order_by(*NEWEST_FIRST)[: SEARCH_PAGE_SIZE + 1]
-
-    return compile_model_query(select_matches)
-
-
-_select_sessions = _compile_first_page(Session, "id")
-_select_tasks = _compile_first_page(Task, "session_id")
-_select_files = _compile_first_page(FileItem, "session_id")
-
-
-def _search_without_filters(text: str, session_ids: list[UUID]) -> SearchResults:
-    """The search that runs as the user types, on compiled queries."""
-
-    def find_page(select_matches: ModelQuery[Row]) -> Page[Row]:
-        rows = select_matches(text=text, session_ids=session_ids)
-        return create_page(rows, ordering=NEWEST_FIRST, limit=SEARCH_PAGE_SIZE)
-
-    scope = Q(IsAnyOf("session_id", session_ids))
-    return SearchResults(
-        sessions=find_page(_select_sessions),
-        messages=search_messages(
-            text=text, scope=scope, period=Q(), limit=SEARCH_PAGE_SIZE, cursor=None
-        ),
-        tasks=find_page(_select_tasks),
-        files=find_page(_select_files),
-    )
-
-
-def _match(**lookups: object) -> Q:
+def _build_filter(**lookups: object) -> Q:
     """A filter of the `lookups` whose value is not None."""
     return Q(**{lookup: value for lookup, value in lookups.items() if value is not None})

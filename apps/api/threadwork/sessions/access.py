@@ -1,18 +1,17 @@
 """Effective permission. Reads use these functions, and writes use `sessions.writes`."""
 
-from typing import Any, TypeVar
+from typing import TypeVar
 from uuid import UUID
 
 from django.db.models import F, QuerySet
 
 from threadwork.accounts.models import User
-from threadwork.core.compiled_queries import compile_model_query, compile_values_query
 from threadwork.core.errors import ForbiddenError, NotFoundError
 from threadwork.sessions.models import Level, Session, SessionAccess, SyncedItem
 
 Item = TypeVar("Item", bound=SyncedItem)
 
-_REFUSALS = {
+_LEVEL_ERROR_MESSAGES = {
     Level.COMMENT: "You can only read this session.",
     Level.EDIT: "You need Edit access to do this.",
     Level.OWNER: "Only the session's owner can do this.",
@@ -20,11 +19,11 @@ _REFUSALS = {
 
 
 def require_level(actual: int | None, required: Level) -> None:
-    """Raise 404 without any access, so that a stranger learns nothing, and 403 below `required`."""
+    """Raise 404 if `actual` is None, which hides that the session exists; 403 below `required`."""
     if actual is None:
         raise NotFoundError()
     if actual < required:
-        raise ForbiddenError(_REFUSALS[required])
+        raise ForbiddenError(_LEVEL_ERROR_MESSAGES[required])
 
 
 def require_unarchived(session: Session) -> None:
@@ -42,37 +41,19 @@ def list_reachable_session_ids(user: User) -> QuerySet[SessionAccess, UUID]:
     return SessionAccess.objects.filter(user=user).values_list("session_id", flat=True)
 
 
-@compile_values_query
-def _select_reachable_ids(user_id: Any) -> QuerySet[SessionAccess, UUID]:
-    return list_reachable_session_ids(user_id)
-
-
-def load_reachable_session_ids(user: User) -> list[UUID]:
-    return [session_id for (session_id,) in _select_reachable_ids(user_id=user.id)]
-
-
-@compile_values_query
-def _select_levels(session_id: Any) -> QuerySet[SessionAccess, tuple[UUID, int]]:
-    return SessionAccess.objects.filter(session_id=session_id).values_list("user_id", "level")
-
-
 def get_levels(session_id: UUID) -> dict[UUID, int]:
     """The level of every user with access, by user id."""
-    return dict(_select_levels(session_id=session_id))
-
-
-@compile_model_query
-def _select_reachable_session(user_id: Any, session_id: Any) -> QuerySet[Session]:
-    return list_reachable_sessions(user_id).filter(id=session_id)
+    return dict(SessionAccess.objects.filter(session_id=session_id).values_list("user_id", "level"))
 
 
 def get_session(user: User, session_id: UUID, level: Level = Level.READ) -> Session:
     """Load and authorize a session in one statement."""
-    sessions = _select_reachable_session(user_id=user.id, session_id=session_id)
-    if not sessions:
-        raise NotFoundError()
-    require_level(vars(sessions[0])["level"], level)
-    return sessions[0]
+    try:
+        session = list_reachable_sessions(user).get(id=session_id)
+    except Session.DoesNotExist:
+        raise NotFoundError() from None
+    require_level(vars(session)["level"], level)
+    return session
 
 
 def get_item(user: User, items: QuerySet[Item], item_id: UUID) -> Item:
@@ -84,5 +65,5 @@ def get_item(user: User, items: QuerySet[Item], item_id: UUID) -> Item:
     return item
 
 
-def list_unarchived_session_ids(user: User) -> QuerySet[Any, UUID]:
+def list_unarchived_session_ids(user: User) -> QuerySet[SessionAccess, UUID]:
     return list_reachable_session_ids(user).filter(session__archived=False)

@@ -12,7 +12,6 @@ from threadwork.accounts.models import User
 from threadwork.chat.models import Message, ReadMarker
 from threadwork.chat.selectors import load_messages
 from threadwork.core import limits
-from threadwork.core.compiled_queries import compile_model_query, compile_values_query
 from threadwork.core.errors import NotFoundError
 from threadwork.core.expressions import IsAnyOf, SubqueryCount
 from threadwork.core.pagination import Page, paginate
@@ -45,8 +44,10 @@ def list_sessions(
     sessions = list_reachable_sessions(user).filter(
         **{lookup: value for lookup, value in filters.items() if value is not None}
     )
-    page = paginate(sessions.only("id"), ordering=["id"], limit=limit, cursor=cursor)
-    summaries = _load_summaries(user, [session.id for session in page.results])
+    page = paginate(
+        _annotate_summaries(sessions, user), ordering=["id"], limit=limit, cursor=cursor
+    )
+    summaries = _add_people_counts_and_last_messages(page.results)
     last_messages = [summary.last_message for summary in summaries if summary.last_message]
     user_ids = {
         user_id for message in last_messages for user_id in (message.author_id, *message.mentions)
@@ -56,37 +57,22 @@ def list_sessions(
 
 
 def get_session_summary(*, user: User, session_id: UUID) -> Session:
-    summaries: list[Session] = _load_summaries(user, [session_id])
-    if not summaries:
-        raise NotFoundError()
-    return summaries[0]
-
-
-def _load_summaries(user: User, session_ids: list[UUID]) -> list[Any]:
-    """Those of `session_ids` that `user` can reach, in id order."""
-    sessions: list[Any] = _select_summaries(user_id=user.id, session_ids=session_ids)
+    sessions = list(_annotate_summaries(list_reachable_sessions(user).filter(id=session_id), user))
     if not sessions:
-        return []
-    people_counts = dict(_count_people(session_ids=session_ids))
-    messages = load_messages([row.last_message_id for row in sessions if row.last_message_id])
-    for session in sessions:
-        # The default is for a session that was deleted between the two statements.
-        session.people_count = people_counts.get(session.id, 0)
-        session.last_message = messages.get(session.last_message_id)
-    return sessions
+        raise NotFoundError()
+    summary: Session = _add_people_counts_and_last_messages(sessions)[0]
+    return summary
 
 
-@compile_model_query
-def _select_summaries(user_id: Any, session_ids: Any) -> QuerySet[Session]:
+def _annotate_summaries(sessions: QuerySet[Session], user: User) -> QuerySet[Session]:
     messages = Message.objects.filter(session=OuterRef("id"))
-    markers = ReadMarker.objects.filter(session=OuterRef("id"), user=user_id)
+    markers = ReadMarker.objects.filter(session=OuterRef("id"), user=user)
     unread = messages.filter(sequence__gt=OuterRef("read_sequence"), deleted=False)
-    unread = unread.exclude(author=user_id).order_by("-sequence")
+    unread = unread.exclude(author=user).order_by("-sequence")
     tasks = Task.objects.filter(session=OuterRef("id")).values("status")
     labels = Label.objects.filter(session_labels__session=OuterRef("id")).order_by("name")
     label_json = JSONObject(id="id", account_id="account_id", name="name", color="color")
-    sessions = list_reachable_sessions(user_id).filter(IsAnyOf("id", session_ids))
-    return sessions.order_by("id").annotate(
+    return sessions.annotate(
         read_sequence=Coalesce(Subquery(markers.values("sequence")), 0),
         unread_count=SubqueryCount(unread.values("sequence")[: limits.UNREAD_COUNT]),
         last_message_id=Subquery(messages.filter(sequence=OuterRef("last_sequence")).values("id")),
@@ -96,8 +82,13 @@ def _select_summaries(user_id: Any, session_ids: Any) -> QuerySet[Session]:
     )
 
 
-@compile_values_query
-def _count_people(session_ids: Any) -> QuerySet[SessionAccess, Any]:
-    """A statement of its own: as a subquery, the view would be evaluated once per session."""
-    access = SessionAccess.objects.filter(IsAnyOf("session_id", session_ids))
-    return access.values_list("session_id").annotate(people_count=Count("user_id"))
+def _add_people_counts_and_last_messages(sessions: list[Any]) -> list[Any]:
+    # A separate statement: as a subquery, the view would be evaluated once per session.
+    access = SessionAccess.objects.filter(IsAnyOf("session_id", [row.id for row in sessions]))
+    people_counts = dict(access.values_list("session_id").annotate(Count("user_id")))
+    messages = load_messages([row.last_message_id for row in sessions if row.last_message_id])
+    for session in sessions:
+        # The default is for a session that was deleted between the two statements.
+        session.people_count = people_counts.get(session.id, 0)
+        session.last_message = messages.get(session.last_message_id)
+    return sessions

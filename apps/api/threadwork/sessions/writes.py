@@ -16,7 +16,6 @@ from django.db import transaction
 from django.db.models import QuerySet
 
 from threadwork.accounts.models import User
-from threadwork.core.compiled_queries import compile_model_query
 from threadwork.core.errors import ApplicationError, InvalidFieldError, NotFoundError
 from threadwork.core.idempotency import Row, find_existing
 from threadwork.core.realtime import close_room, get_session_room, publish_event
@@ -42,8 +41,12 @@ class SessionWrite:
         self._initial_revision = session.revision
         self._is_session_update_due = False
 
-    def require_level(self, level: Level) -> None:
-        require_level(self.levels.get(self.actor_id), level)
+    def authorize_actor(self, user: User, level: Level, *, allow_archived: bool = False) -> None:
+        """Require `level` of `user`, and make `user` the actor of the writes that follow."""
+        require_level(self.levels.get(user.id), level)
+        if not allow_archived:
+            require_unarchived(self.session)
+        self.actor_id = user.id
 
     def require_full_session(self) -> None:
         if self.session.type != SessionType.FULL:
@@ -162,11 +165,6 @@ def select_for_write(sessions: QuerySet[Session]) -> QuerySet[Session]:
     return sessions.order_by("id").select_for_update(of=["self"], no_key=True)
 
 
-@compile_model_query
-def _lock_session_row(session_id: Any) -> QuerySet[Session]:
-    return select_for_write(Session.objects.filter(id=session_id))
-
-
 @contextmanager
 def lock_sessions(
     sessions: QuerySet[Session], *, actor_id: UUID | None = None
@@ -185,16 +183,12 @@ def lock_session(
     user: User, session_id: UUID, level: Level, *, allow_archived: bool = False
 ) -> Iterator[SessionWrite]:
     """Lock a session and require `level` of `user`."""
-    with transaction.atomic():
-        sessions = _lock_session_row(session_id=session_id)
-        if not sessions:
+    with lock_sessions(Session.objects.filter(id=session_id)) as writes:
+        if not writes:
             raise NotFoundError()
-        write = SessionWrite(sessions[0], user.id)
-        write.require_level(level)
-        if not allow_archived:
-            require_unarchived(write.session)
+        [write] = writes
+        write.authorize_actor(user, level, allow_archived=allow_archived)
         yield write
-        write.finish()
 
 
 @contextmanager

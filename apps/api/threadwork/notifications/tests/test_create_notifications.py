@@ -4,7 +4,7 @@ from testing.assertions import assert_constant_statement_count
 from testing.clients import capture_statements, run_commit_hooks
 from testing.factories import SessionFactory, UserFactory, create_participant
 from threadwork.notifications.models import Device, Notification, NotificationKind
-from threadwork.notifications.services import MAX_PUSH_SUBQUERIES, create_notifications
+from threadwork.notifications.services import create_notifications
 from threadwork.sessions.models import Level
 from threadwork.sessions.writes import lock_session
 
@@ -69,7 +69,7 @@ def test_statement_count_does_not_grow_with_the_recipients():
     assert_constant_statement_count(small_statements, large_statements)
 
 
-@pytest.mark.parametrize("recipient_count", [3, MAX_PUSH_SUBQUERIES + 1])
+@pytest.mark.parametrize("recipient_count", [3, 11])
 def test_only_recipients_who_muted_the_kind_get_no_push(recipient_count):
     session = SessionFactory()
     users = [create_participant(session) for _ in range(recipient_count)]
