@@ -9,6 +9,7 @@ import { myTaskScreens } from "../features/myTasks/screens";
 import { notificationScreens } from "../features/notifications/screens";
 import { SearchScreen } from "../features/search/SearchScreen";
 import { sessionScreens } from "../features/sessions/screens";
+import { ChatSlotsProvider } from "../features/sessionScreen/ChatSlotsProvider";
 import { getRouteSessionId, SessionGate } from "../features/sessionScreen/SessionGate";
 import { SessionScreen } from "../features/sessionScreen/SessionScreen";
 import { sharingScreens } from "../features/sharing/screens";
@@ -19,6 +20,7 @@ import { HomeTabs } from "./HomeTabs";
 /** Every screen of a signed-in user. A screen with a `sessionId` parameter is behind SessionGate. */
 export const RootStack = createNativeStackNavigator({
   screenOptions: { headerShown: false },
+  layout: ({ children }) => <ChatSlotsProvider>{children}</ChatSlotsProvider>,
   screenLayout({ route, children }) {
     const sessionId = getRouteSessionId(route);
     return (

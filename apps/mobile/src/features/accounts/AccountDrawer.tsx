@@ -20,8 +20,8 @@ import { describeAccount } from "./accountText";
 import { useAccounts, useCurrentAccount } from "./useAccounts";
 import { useShareInvitation } from "./useShareInvitation";
 
-/** `closeThen` runs its action after the drawer has closed. */
-export function AccountDrawer({ closeThen }: { closeThen: (action: () => void) => void }) {
+/** `closeAndRun` runs its action after the drawer has closed. */
+export function AccountDrawer({ closeAndRun }: { closeAndRun: (action: () => void) => void }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const client = useClient();
@@ -59,7 +59,7 @@ export function AccountDrawer({ closeThen }: { closeThen: (action: () => void) =
                 leading={<Avatar id={account.id} name={account.name} size={44} initialCount={1} />}
                 trailing={isCurrent && <Icon icon={Check} color="accent" />}
                 isDisabled={isOffline && !isCurrent}
-                onPress={() => closeThen(() => void switchAccount(client, account))}
+                onPress={() => closeAndRun(() => void switchAccount(client, account))}
               />
             </View>
           );
@@ -77,19 +77,19 @@ export function AccountDrawer({ closeThen }: { closeThen: (action: () => void) =
           <ListRow
             icon={UserPlus}
             title="Invite people"
-            onPress={() => closeThen(shareInvitation)}
+            onPress={() => closeAndRun(shareInvitation)}
           />
         )}
         <ListRow
           icon={LogIn}
           title="Join an account"
           isDisabled={isOffline}
-          onPress={() => closeThen(() => void joinAccount(client))}
+          onPress={() => closeAndRun(() => void joinAccount(client))}
         />
         <ListRow
           icon={Users}
           title="Account and Teams"
-          onPress={() => closeThen(() => navigation.navigate("Account", { accountId }))}
+          onPress={() => closeAndRun(() => navigation.navigate("Account", { accountId }))}
         />
       </View>
     </>

@@ -14,7 +14,7 @@ import { useCurrentAccount } from "./useAccounts";
 async function openDrawer() {
   const action = await presentOverlay<() => void>(
     { label: "Accounts", Frame: DrawerFrame },
-    (close) => <AccountDrawer closeThen={close} />,
+    (close) => <AccountDrawer closeAndRun={close} />,
   );
   action?.();
 }

@@ -18,7 +18,7 @@ export function EventMessageCard({ sessionId, itemId, onLongPress }: MessageCard
   const navigation = useNavigation();
   const state = useItem(sessionId, "event", itemId);
   if (!state.item) {
-    return <ItemCardPlaceholder name="Event" state={state} onLongPress={onLongPress} />;
+    return <ItemCardPlaceholder kind="event" state={state} onLongPress={onLongPress} />;
   }
 
   const entry = createEventEntry(state.item);

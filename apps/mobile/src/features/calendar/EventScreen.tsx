@@ -24,7 +24,7 @@ export function EventScreen({ route }: Props) {
     return createEventValues(startAt ? new Date(startAt) : getDefaultStart(now, now));
   }, [event, startAt]);
 
-  if (eventId && !event) return <ItemScreenPlaceholder name="Event" state={state} />;
+  if (eventId && !event) return <ItemScreenPlaceholder kind="event" state={state} />;
   return (
     <EventEditor key={eventId} sessionId={sessionId} event={event} savedValues={savedValues} />
   );

@@ -13,6 +13,7 @@ import {
   USER_ID,
 } from "../../../test/factories";
 import { renderInScreen } from "../../../test/renderApp";
+import { ChatSlotsProvider } from "../sessionScreen/ChatSlotsProvider";
 import { ChatView } from "./ChatView";
 import { MessageText } from "./message/MessageText";
 
@@ -44,7 +45,9 @@ async function renderChat({
   const page = buildPage(messages.toReversed(), { tasks, events: [], checklists: [], files: [] });
   testClient.server.onGet(`/sessions/${SESSION_ID}/messages`).reply(200, page);
   const { services } = await renderInScreen(
-    <ChatView sessionId={SESSION_ID} isActive={isActive} />,
+    <ChatSlotsProvider>
+      <ChatView sessionId={SESSION_ID} isActive={isActive} />
+    </ChatSlotsProvider>,
     testClient,
   );
   const layout = { x: 0, y: 0, width: 390, height: 700 };
@@ -270,6 +273,14 @@ test("a message links to the task that was made from it", async () => {
   await renderChat({ messages: [source], tasks: [buildTask({ sourceMessageId: source.id })] });
 
   expect(screen.getByRole("link", { name: /Lock pricing/ })).toBeOnTheScreen();
+});
+
+test("a message of an unknown kind shows a neutral line", async () => {
+  const { socket } = await renderChat();
+
+  await act(async () => socket.receive("message:new", createMessage(4, { kind: "poll_card" })));
+
+  expect(screen.getByText("Update the app to see this message")).toBeOnTheScreen();
 });
 
 test("a web link opens in the browser", async () => {

@@ -9,7 +9,7 @@ import { spacing } from "../../theme/tokens";
 import { ListSkeleton } from "../../ui/ListSkeleton";
 import { SectionHeader } from "../../ui/SectionHeader";
 import { Text } from "../../ui/Text";
-import { PendingUploads } from "../files/PendingUploads";
+import { useChatSlots } from "./chatSlots";
 import { collectItems } from "./history/messagePages";
 import { PageStatus } from "./history/PageStatus";
 import { buildRows } from "./history/rows";
@@ -20,6 +20,7 @@ import { ConversationRow } from "./message/ConversationRow";
 /** The replies to a task's card, oldest first, for use inside a scroll view. */
 export function Discussion({ sessionId, cardMessageId }: Required<Conversation>) {
   const { userId } = useClient();
+  const { PendingUploads } = useChatSlots();
   const { canComment } = usePermissions(sessionId);
   const query = useContentQuery({
     sessionId,

@@ -13,8 +13,8 @@ import { LoadState } from "../../ui/LoadState";
 import { Sheet } from "../../ui/overlays/Sheet";
 import { collectItems } from "./history/messagePages";
 import { PageStatus } from "./history/PageStatus";
+import { togglePin } from "./message/messageActions";
 import { MessageLinkRow } from "./message/MessageLinkRow";
-import { togglePin } from "./message/messageRequests";
 import { useOpenMessage } from "./useOpenMessage";
 
 function PinnedList({ sessionId, onPick }: { sessionId: string; onPick: (id: string) => void }) {

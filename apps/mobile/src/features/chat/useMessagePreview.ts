@@ -2,7 +2,7 @@ import { useClient } from "../../client/hooks/useClient";
 import { useUser } from "../../client/hooks/useUser";
 import { getFirstName, isolateName } from "../../lib/text";
 import { useMentionNames } from "../people/useMentionNames";
-import { formatPreview, type MessageContent } from "./plainText";
+import { formatPreview, type MessageContent } from "./messagePreview";
 
 /** One plain line that names the author, such as "Ben: Pricing is ready". */
 export function useMessagePreview(message: MessageContent | null): string {

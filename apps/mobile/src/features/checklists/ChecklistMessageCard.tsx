@@ -11,6 +11,6 @@ export function ChecklistMessageCard({ sessionId, itemId, onLongPress }: Message
   return state.item ? (
     <ChecklistCard checklist={state.item} maxItemCount={MAX_ITEM_COUNT} onLongPress={onLongPress} />
   ) : (
-    <ItemCardPlaceholder name="Checklist" state={state} onLongPress={onLongPress} />
+    <ItemCardPlaceholder kind="checklist" state={state} onLongPress={onLongPress} />
   );
 }

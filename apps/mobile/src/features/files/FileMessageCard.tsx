@@ -43,7 +43,7 @@ export function FileMessageCard({ sessionId, itemId, onLongPress }: MessageCardP
     return <PhotoPreview photo={file} bounds={PHOTO_BOUNDS} onLongPress={onLongPress} />;
   }
   if (file) return <DocumentCard file={file} onLongPress={onLongPress} />;
-  return <ItemCardPlaceholder name="File" state={state} onLongPress={onLongPress} />;
+  return <ItemCardPlaceholder kind="file" state={state} onLongPress={onLongPress} />;
 }
 
 const styles = StyleSheet.create({

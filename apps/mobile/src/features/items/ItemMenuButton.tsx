@@ -8,10 +8,11 @@ import { confirmAction } from "../../ui/overlays/confirmAction";
 import { showActionSheet } from "../../ui/overlays/showActionSheet";
 import { showError } from "../../ui/overlays/showError";
 import { showToast } from "../../ui/overlays/showToast";
-import { copyLink, type LinkedItemKind } from "./sessionLinks";
+import type { CardKind } from "./itemPresentations";
+import { copyLink } from "./sessionLinks";
 
 interface ItemMenuButtonProps {
-  kind: LinkedItemKind;
+  kind: CardKind;
   item: { id: string; sessionId: string; title: string };
   /** Says what a deletion loses. */
   deleteWarning: string;

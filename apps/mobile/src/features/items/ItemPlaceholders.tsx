@@ -13,25 +13,26 @@ import { Screen } from "../../ui/Screen";
 import { ScreenHeader } from "../../ui/ScreenHeader";
 import { Skeleton } from "../../ui/Skeleton";
 import { Text } from "../../ui/Text";
+import { ITEM_PRESENTATIONS, type CardKind } from "./itemPresentations";
 
 interface PlaceholderProps {
-  /** The kind of item, as a title: "Event". */
-  name: string;
+  kind: CardKind;
   /** From `useItem`. */
   state: { isDeleted: boolean; query: UseQueryResult };
 }
 
-/** Stands in for the screen of an item that is loading, failed to load or was deleted. */
-export function ItemScreenPlaceholder({ name, state }: PlaceholderProps) {
+/** Replaces the screen of an item that is loading, failed to load or was deleted. */
+export function ItemScreenPlaceholder({ kind, state }: PlaceholderProps) {
+  const { label } = ITEM_PRESENTATIONS[kind];
   const navigation = useNavigation();
   return (
     <Screen>
-      <ScreenHeader title={name} />
+      <ScreenHeader title={label} />
       {state.isDeleted ? (
         <EmptyState
           icon={Trash}
           tone="neutral"
-          title={`This ${name.toLowerCase()} was deleted`}
+          title={`This ${label.toLowerCase()} was deleted`}
           message="It's no longer in this session."
           action={{ label: "Go back", onPress: () => navigation.goBack() }}
         />
@@ -42,14 +43,14 @@ export function ItemScreenPlaceholder({ name, state }: PlaceholderProps) {
   );
 }
 
-/** The same for the item's card in the chat. */
+/** Replaces the chat card of an item that is loading, failed to load or was deleted. */
 export function ItemCardPlaceholder({
-  name,
+  kind,
   state: { isDeleted, query },
   onLongPress,
 }: PlaceholderProps & { onLongPress: () => void }) {
   if (!isDeleted && !query.error) return <Skeleton height={64} radius={radius.card} />;
-  const noun = name.toLowerCase();
+  const noun = ITEM_PRESENTATIONS[kind].label.toLowerCase();
   return (
     <Card
       onPress={isDeleted ? undefined : () => void query.refetch()}

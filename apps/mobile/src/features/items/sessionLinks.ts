@@ -1,8 +1,7 @@
 import { setStringAsync } from "expo-clipboard";
 
+import type { LinkedItemKind } from "../../client/items";
 import { showToast } from "../../ui/overlays/showToast";
-
-export type LinkedItemKind = "message" | "task" | "event" | "checklist" | "file";
 
 export interface LinkTarget {
   sessionId: string;

@@ -1,12 +1,13 @@
 import { useState } from "react";
 
 import { useItem, type ItemState } from "../../client/hooks/useContent";
+import type { CardKind } from "./itemPresentations";
 
 /**
  * `useItem` for an editor. A full reload of the session empties the cache for a moment, which must
  * not unmount the form, so the last known item stands in until it is fetched again or deleted.
  */
-export function useEditedItem<Kind extends "task" | "event" | "checklist">(
+export function useEditedItem<Kind extends CardKind>(
   sessionId: string,
   kind: Kind,
   id: string | undefined,

@@ -1,4 +1,5 @@
-import type { Destination } from "../../lib/appLink";
+import { ITEM_PRESENTATIONS } from "../items/itemPresentations";
+import type { Destination } from "./appLink";
 
 interface Route {
   name: string;
@@ -8,21 +9,14 @@ interface Route {
 
 /** The screen that shows `destination`, with its parameters. */
 export function getDestinationRoute({ sessionId, item }: Destination): Route {
-  switch (item?.kind) {
-    case undefined:
-      return { name: "Session", params: { sessionId } };
+  if (!item) return { name: "Session", params: { sessionId } };
+  switch (item.kind) {
     case "message":
       return { name: "Session", params: { sessionId, view: "chat", messageId: item.id } };
-    case "task":
-      return { name: "Task", params: { sessionId, taskId: item.id } };
-    case "event":
-      return { name: "Event", params: { sessionId, eventId: item.id } };
-    case "checklist":
-      return { name: "Checklist", params: { sessionId, checklistId: item.id } };
-    case "file":
-      return { name: "File", params: { sessionId, fileId: item.id } };
     case "request":
       return { name: "Sharing", params: { sessionId } };
+    default:
+      return ITEM_PRESENTATIONS[item.kind].getRoute(sessionId, item.id);
   }
 }
 

@@ -1,5 +1,5 @@
-import { isSameServer, parseAppLink } from "../../lib/appLink";
 import { useCredentialsStore } from "../../platform/credentialsStore";
+import { isSameServer, parseAppLink } from "./appLink";
 import { setPendingLink } from "./pendingLinkStore";
 
 /** Opens `url` in the app. Returns false when `url` is not ours, and so belongs in the browser. */

@@ -1,6 +1,6 @@
 import { create } from "zustand";
 
-import type { AppLink } from "../../lib/appLink";
+import type { AppLink } from "./appLink";
 
 export interface PendingLink extends AppLink {
   /** The notification whose push was tapped. */

@@ -1,7 +1,7 @@
 import type { Schemas } from "../../api/types";
-import type { Destination } from "../../lib/appLink";
 import { getDayKey } from "../../lib/calendarDate";
-import { toPlainText } from "../chat/plainText";
+import { toPlainText } from "../../lib/plainText";
+import type { Destination } from "../links/appLink";
 
 export type FeedEntry = Schemas["FeedEntry"];
 

@@ -1,7 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
-import { buildAppUrl } from "../../lib/appLink";
 import type { PushGateway } from "../../platform/types";
+import { buildAppUrl } from "../links/appLink";
 import {
   formatEntryPreview,
   formatHeadline,

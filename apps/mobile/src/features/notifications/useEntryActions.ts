@@ -2,10 +2,10 @@ import { CommonActions, useNavigation } from "@react-navigation/native";
 import ArrowUpRight from "lucide-react-native/icons/arrow-up-right";
 import Check from "lucide-react-native/icons/check";
 
-import type { Destination } from "../../lib/appLink";
 import { showActionSheet } from "../../ui/overlays/showActionSheet";
 import { showError } from "../../ui/overlays/showError";
 import { showToast } from "../../ui/overlays/showToast";
+import type { Destination } from "../links/appLink";
 import { getDestinationRoute } from "../links/linkRoutes";
 import { formatHeadline, getEntryDestination, type FeedEntry } from "./feedEntry";
 import { useMarkRead } from "./feedQueries";

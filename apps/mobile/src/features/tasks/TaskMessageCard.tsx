@@ -11,7 +11,7 @@ export function TaskMessageCard({ sessionId, itemId, onLongPress }: MessageCardP
   const navigation = useNavigation();
   const state = useItem(sessionId, "task", itemId);
   const task = state.item;
-  if (!task) return <ItemCardPlaceholder name="Task" state={state} onLongPress={onLongPress} />;
+  if (!task) return <ItemCardPlaceholder kind="task" state={state} onLongPress={onLongPress} />;
 
   return (
     <Card

@@ -33,6 +33,6 @@ function NewTask({ sessionId, initialValues }: Props["route"]["params"]) {
 
 function SavedTask({ sessionId, taskId }: { sessionId: string; taskId: string }) {
   const state = useEditedItem(sessionId, "task", taskId);
-  if (!state.item) return <ItemScreenPlaceholder name="Task" state={state} />;
+  if (!state.item) return <ItemScreenPlaceholder kind="task" state={state} />;
   return <TaskEditor sessionId={sessionId} task={state.item} />;
 }

@@ -1,8 +1,8 @@
 import { CommonActions, useNavigation } from "@react-navigation/native";
 import { useEffect, useEffectEvent } from "react";
 
+import { isSameServer, type AppLink } from "../../features/links/appLink";
 import { setPendingLink, usePendingLinkStore } from "../../features/links/pendingLinkStore";
-import { isSameServer, type AppLink } from "../../lib/appLink";
 import { formatServerUrl } from "../../lib/serverUrl";
 import { selectServer, useCredentialsStore } from "../../platform/credentialsStore";
 import { useServices } from "../../platform/services";

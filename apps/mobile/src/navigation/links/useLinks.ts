@@ -2,6 +2,7 @@ import { CommonActions, NavigationContainerRefContext } from "@react-navigation/
 import { use, useEffect, useEffectEvent } from "react";
 
 import { useClient } from "../../client/hooks/useClient";
+import { isSameServer, parseAppLink, type Destination } from "../../features/links/appLink";
 import { buildLinkRoutes } from "../../features/links/linkRoutes";
 import {
   setPendingLink,
@@ -10,7 +11,6 @@ import {
   type PendingLink,
 } from "../../features/links/pendingLinkStore";
 import { useMarkRead } from "../../features/notifications/feedQueries";
-import { isSameServer, parseAppLink, type Destination } from "../../lib/appLink";
 import { useServices } from "../../platform/services";
 import { dismissAllOverlays } from "../../ui/overlays/overlayStore";
 import { useServerSwitch } from "./useServerSwitch";

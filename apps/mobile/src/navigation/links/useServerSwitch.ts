@@ -1,8 +1,8 @@
 import { verifyServer } from "../../api/verifyServer";
 import { useClient } from "../../client/hooks/useClient";
 import { useSignOut } from "../../features/auth/useSignOut";
+import type { AppLink } from "../../features/links/appLink";
 import { setPendingLink } from "../../features/links/pendingLinkStore";
-import type { AppLink } from "../../lib/appLink";
 import { formatServerUrl } from "../../lib/serverUrl";
 import { selectServer } from "../../platform/credentialsStore";
 import { confirmAction } from "../../ui/overlays/confirmAction";

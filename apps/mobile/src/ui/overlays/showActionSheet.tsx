@@ -17,8 +17,8 @@ export interface SheetAction {
 
 interface ActionSheetOptions {
   title?: string;
-  /** Drawn above the actions. `closeThen(callback)` closes the sheet, then runs `callback`. */
-  header?: (closeThen: (callback?: () => unknown) => void) => ReactNode;
+  /** Drawn above the actions. `closeAndRun(callback)` closes the sheet, then runs `callback`. */
+  header?: (closeAndRun: (callback?: () => unknown) => void) => ReactNode;
   /** Falsy entries are skipped, so that `canEdit && {...}` works. */
   actions: readonly (SheetAction | false | null | undefined)[];
 }

@@ -1,13 +1,11 @@
-import { useNavigation } from "@react-navigation/native";
-import CalendarPlus from "lucide-react-native/icons/calendar-plus";
-import CircleCheckBig from "lucide-react-native/icons/circle-check-big";
-import ListChecks from "lucide-react-native/icons/list-checks";
+import { CommonActions, useNavigation } from "@react-navigation/native";
 import Plus from "lucide-react-native/icons/plus";
 
 import { useIsOffline } from "../../../client/hooks/useClient";
 import { useSessionValue } from "../../../client/hooks/useSession";
 import { IconButton } from "../../../ui/IconButton";
 import { showActionSheet } from "../../../ui/overlays/showActionSheet";
+import { ITEM_PRESENTATIONS } from "../../items/itemPresentations";
 
 /** The "+" menu, which creates an item and so posts its card. */
 export function AddButton({ sessionId }: { sessionId: string }) {
@@ -16,29 +14,13 @@ export function AddButton({ sessionId }: { sessionId: string }) {
   const isFull = useSessionValue(sessionId, (session) => session?.type === "full");
 
   function showMenu() {
-    showActionSheet({
-      title: "Add to this session",
-      actions: [
-        isFull && {
-          label: "Task",
-          description: "Assign work and track it on the board",
-          icon: CircleCheckBig,
-          onPress: () => navigation.navigate("Task", { sessionId }),
-        },
-        isFull && {
-          label: "Event",
-          description: "Put a time on the calendar",
-          icon: CalendarPlus,
-          onPress: () => navigation.navigate("Event", { sessionId }),
-        },
-        {
-          label: "Checklist",
-          description: "A quick list to tick off together",
-          icon: ListChecks,
-          onPress: () => navigation.navigate("Checklist", { sessionId }),
-        },
-      ],
+    const actions = Object.values(ITEM_PRESENTATIONS).map(({ label, addAction }) => {
+      if (!addAction || (addAction.isFullOnly && !isFull)) return undefined;
+      const { name, params } = addAction.getRoute(sessionId);
+      const onPress = () => navigation.dispatch(CommonActions.navigate(name, params));
+      return { label, description: addAction.description, icon: addAction.icon, onPress };
     });
+    showActionSheet({ title: "Add to this session", actions });
   }
 
   return (

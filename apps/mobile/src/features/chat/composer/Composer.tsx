@@ -13,7 +13,7 @@ import { MIN_TOUCH_SIZE } from "../../../theme/tokens";
 import { FieldError } from "../../../ui/FieldError";
 import { IconButton } from "../../../ui/IconButton";
 import { Text } from "../../../ui/Text";
-import { AttachButton } from "../../files/AttachButton";
+import { useChatSlots } from "../chatSlots";
 import { useEmitTyping } from "../useTyping";
 import { AddButton } from "./AddButton";
 import { ComposerNotice } from "./ComposerNotice";
@@ -37,6 +37,7 @@ export function Composer({ label, placeholder, onSent, ...conversation }: Compos
   const styles = useStyles();
   const { colors, scheme } = useTheme();
   const { drafts } = useClient();
+  const { AttachButton } = useChatSlots();
   const { canEdit } = usePermissions(sessionId);
   const inputRef = useRef<TextInput>(null);
   const emitTyping = useEmitTyping(sessionId);
@@ -158,6 +159,5 @@ const useStyles = createStyles(({ colors, radius, spacing, typography }) => ({
     paddingLeft: spacing.lg,
     paddingRight: spacing.sm,
     color: colors.text,
-    outlineWidth: 0,
   },
 }));

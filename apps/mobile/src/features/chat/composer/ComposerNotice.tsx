@@ -10,7 +10,7 @@ import { Icon } from "../../../ui/Icon";
 import { IconButton } from "../../../ui/IconButton";
 import { Text } from "../../../ui/Text";
 import { useMentionNames } from "../../people/useMentionNames";
-import { summarizeMessage } from "../plainText";
+import { summarizeMessage } from "../messagePreview";
 
 interface ComposerNoticeProps {
   mode: "reply" | "edit";

@@ -8,6 +8,7 @@ import { useClient, useIsOffline } from "../../../client/hooks/useClient";
 import { useItem } from "../../../client/hooks/useContent";
 import { useDraft } from "../../../client/hooks/useDraft";
 import { usePeople } from "../../../client/hooks/useSession";
+import { updateMessage } from "../../../client/mutations/messages";
 import { listMentionIds } from "../../../lib/mentionTokens";
 import { getLengthError } from "../../../lib/text";
 import { showError } from "../../../ui/overlays/showError";
@@ -21,7 +22,8 @@ function useReferencedMessage(sessionId: string, messageId: string | null) {
 /** The composer's state. All of it is in the drafts store, so it survives leaving the screen. */
 export function useComposer(conversation: Conversation, onSent?: () => void) {
   const { sessionId, cardMessageId } = conversation;
-  const { api, content, drafts, outbox } = useClient();
+  const client = useClient();
+  const { drafts, outbox } = client;
   const isOffline = useIsOffline();
   const people = usePeople(sessionId).data;
   const draft = useDraft(conversation);
@@ -53,14 +55,10 @@ export function useComposer(conversation: Conversation, onSent?: () => void) {
     drafts.updateDraft(conversation, { edit: null });
   }
 
-  const update = useMutation({
+  const editMutation = useMutation({
     mutationFn: (messageId: string) =>
-      api.patch("/messages/{messageId}", {
-        path: { messageId },
-        body: { body: body.trim(), mentions: listMentions() },
-      }),
+      updateMessage(client, messageId, { body: body.trim(), mentions: listMentions() }),
     onSuccess(message) {
-      content.mergeItem("message", message);
       if (drafts.getDraft(conversation).edit?.messageId === message.id) cancelEdit();
     },
     onError: showError,
@@ -75,7 +73,7 @@ export function useComposer(conversation: Conversation, onSent?: () => void) {
     onSent?.();
   }
 
-  const isEditBlocked = edit !== null && (isOffline || update.isPending);
+  const isEditBlocked = edit !== null && (isOffline || editMutation.isPending);
   return {
     body,
     setBody,
@@ -86,9 +84,9 @@ export function useComposer(conversation: Conversation, onSent?: () => void) {
     repliedMessage: replied.message,
     replyToId,
     lengthError,
-    isSaving: update.isPending,
+    isSaving: editMutation.isPending,
     canSubmit: body.trim() !== "" && lengthError === undefined && !isEditBlocked,
-    submit: () => (edit ? update.mutate(edit.messageId) : sendMessage()),
+    submit: () => (edit ? editMutation.mutate(edit.messageId) : sendMessage()),
     cancelEdit,
     cancelReply: () => drafts.updateDraft(conversation, { replyToId: null }),
   };

@@ -5,7 +5,7 @@ import { hasStatus } from "../../../api/errors";
 import { ListSkeleton } from "../../../ui/ListSkeleton";
 import { LoadState } from "../../../ui/LoadState";
 import { showToast } from "../../../ui/overlays/showToast";
-import { PendingUploads } from "../../files/PendingUploads";
+import { useChatSlots } from "../chatSlots";
 import { EmptyChat } from "./EmptyChat";
 import { MessageList, type MessageListHandle } from "./MessageList";
 import { useHistory } from "./useHistory";
@@ -22,6 +22,7 @@ interface ChatHistoryProps {
 /** The messages, or the state that stands in for them. */
 export function ChatHistory({ listRef, ...listProps }: ChatHistoryProps) {
   const { sessionId, targetId, onLeaveTarget } = listProps;
+  const { PendingUploads } = useChatSlots();
   const history = useHistory(sessionId, targetId);
   const entries = useOutboxEntries({ sessionId });
   const { isReady, messages, query } = history;

@@ -14,7 +14,7 @@ import { disableMaintenanceNotice, GiftedChat } from "react-native-gifted-chat";
 import { useClient } from "../../../client/hooks/useClient";
 import type { OutboxEntry } from "../../../client/outbox";
 import { spacing } from "../../../theme/tokens";
-import { PendingUploads } from "../../files/PendingUploads";
+import { useChatSlots } from "../chatSlots";
 import { ConversationRow } from "../message/ConversationRow";
 import { DayDivider } from "./Dividers";
 import { JumpToLatestButton } from "./JumpToLatestButton";
@@ -49,6 +49,7 @@ export function MessageList(props: MessageListProps) {
   const { ref, sessionId, history, entries, targetId, isActive, onLeaveTarget } = props;
   const { messages, hasNewer, loadNewer } = history;
   const { userId } = useClient();
+  const { PendingUploads } = useChatSlots();
   const unsentEntries = hasNewer ? NO_ENTRIES : entries;
   const listRef = useRef<FlatList<Row>>(null!);
   const [isNearEnd, setIsNearEnd] = useState(true);

@@ -3,7 +3,7 @@ import { createContext, use, useEffect, useMemo, useRef, type ReactNode } from "
 import type { Message } from "../../../api/types";
 import type { Conversation } from "../../../client/drafts";
 import { useClient } from "../../../client/hooks/useClient";
-import { useTurnIntoTask } from "../../myTasks/useTurnIntoTask";
+import { useChatSlots } from "../chatSlots";
 import { showMessageActions } from "./showMessageActions";
 
 interface ConversationValue extends Conversation {
@@ -16,16 +16,18 @@ const ConversationContext = createContext<ConversationValue | null>(null);
 export function ConversationProvider(props: Conversation & { children: ReactNode }) {
   const { sessionId, cardMessageId, children } = props;
   const client = useClient();
-  const turnIntoTask = useTurnIntoTask(sessionId);
-  const turnIntoTaskRef = useRef(turnIntoTask);
+  const { useMessageActions } = useChatSlots();
+  const listActions = useMessageActions(sessionId);
+  const listActionsRef = useRef(listActions);
   useEffect(() => {
-    turnIntoTaskRef.current = turnIntoTask;
+    listActionsRef.current = listActions;
   });
 
   const value = useMemo(() => {
     const conversation = { sessionId, cardMessageId };
     function showActions(message: Message) {
-      showMessageActions({ client, conversation, message, turnIntoTask: turnIntoTaskRef.current });
+      const featureActions = listActionsRef.current(message);
+      showMessageActions({ client, conversation, message, featureActions });
     }
     return { ...conversation, showActions };
   }, [cardMessageId, client, sessionId]);

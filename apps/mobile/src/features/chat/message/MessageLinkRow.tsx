@@ -7,7 +7,7 @@ import { spacing } from "../../../theme/tokens";
 import { Text } from "../../../ui/Text";
 import { Touchable } from "../../../ui/Touchable";
 import { UserAvatar } from "../../people/UserAvatar";
-import { summarizeMessage } from "../plainText";
+import { summarizeMessage } from "../messagePreview";
 import { MessageHeader } from "./MessageHeader";
 import { MessageText } from "./MessageText";
 

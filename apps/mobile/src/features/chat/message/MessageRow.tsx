@@ -9,23 +9,14 @@ import { isolateName } from "../../../lib/text";
 import { spacing } from "../../../theme/tokens";
 import { Icon } from "../../../ui/Icon";
 import { Text } from "../../../ui/Text";
-import { EventMessageCard } from "../../calendar/EventMessageCard";
-import { ChecklistMessageCard } from "../../checklists/ChecklistMessageCard";
-import { FileMessageCard } from "../../files/FileMessageCard";
-import { TaskMessageCard } from "../../tasks/TaskMessageCard";
+import { findCardKind } from "../../items/itemPresentations";
+import { useChatSlots } from "../chatSlots";
+import { DELETED_MESSAGE_TEXT, UNKNOWN_MESSAGE_TEXT } from "../messagePreview";
 import { useConversation } from "./ConversationContext";
 import { MessageFrame } from "./MessageFrame";
 import { MessageText } from "./MessageText";
 import { Quote } from "./Quote";
 import { Reactions } from "./Reactions";
-import { SourceTaskLinks } from "./SourceTaskLinks";
-
-const CARDS = {
-  task_card: TaskMessageCard,
-  event_card: EventMessageCard,
-  checklist_card: ChecklistMessageCard,
-  file: FileMessageCard,
-};
 
 function SystemRow({ message }: { message: Message }) {
   const author = useUser(message.authorId);
@@ -45,16 +36,19 @@ interface MessageRowProps {
 
 export const MessageRow = memo(function MessageRow({ message, ...props }: MessageRowProps) {
   const { cardMessageId, showActions } = useConversation();
+  const { cards, MessageFooter } = useChatSlots();
   const { sessionId, authorId, kind, replyTo } = message;
   // A discussion has no day dividers.
   const time = cardMessageId ? formatDateTime(message.createdAt) : formatTime(message.createdAt);
   const frameProps = { ...props, authorId, time };
+  const cardKind = findCardKind(kind);
+  const isUnknownKind = kind !== "text" && kind !== "system" && !cardKind;
 
-  if (message.deleted) {
+  if (message.deleted || isUnknownKind) {
     return (
       <MessageFrame {...frameProps}>
-        <Text color="muted" style={styles.deleted}>
-          This message was deleted
+        <Text color="muted" style={styles.placeholder}>
+          {message.deleted ? DELETED_MESSAGE_TEXT : UNKNOWN_MESSAGE_TEXT}
         </Text>
       </MessageFrame>
     );
@@ -62,7 +56,7 @@ export const MessageRow = memo(function MessageRow({ message, ...props }: Messag
   if (kind === "system") return <SystemRow message={message} />;
 
   const onLongPress = () => showActions(message);
-  const Card = kind === "text" ? undefined : CARDS[kind];
+  const Card = cardKind && cards[cardKind];
   return (
     <MessageFrame {...frameProps} onShowActions={onLongPress}>
       {kind === "task_card" && (
@@ -93,7 +87,7 @@ export const MessageRow = memo(function MessageRow({ message, ...props }: Messag
           </Text>
         </View>
       )}
-      {kind === "text" && <SourceTaskLinks message={message} />}
+      {kind === "text" && <MessageFooter message={message} />}
       <Reactions message={message} />
     </MessageFrame>
   );
@@ -101,7 +95,7 @@ export const MessageRow = memo(function MessageRow({ message, ...props }: Messag
 
 const styles = StyleSheet.create({
   system: { paddingVertical: spacing.sm, paddingHorizontal: spacing.xxl },
-  deleted: { fontStyle: "italic" },
+  placeholder: { fontStyle: "italic" },
   card: { paddingTop: spacing.xs, paddingBottom: 2 },
   pinned: { flexDirection: "row", alignItems: "center", gap: spacing.xs, paddingTop: 2 },
 });

@@ -13,10 +13,10 @@ const QUICK_EMOJIS = ["👍", "✅", "👀", "🎉", "❤️"];
 
 interface QuickReactionsProps {
   message: Message;
-  closeThen: (callback?: () => unknown) => void;
+  closeAndRun: (callback?: () => unknown) => void;
 }
 
-export function QuickReactions({ message, closeThen }: QuickReactionsProps) {
+export function QuickReactions({ message, closeAndRun }: QuickReactionsProps) {
   const styles = useStyles();
   const { hasOwnReaction, toggleReaction } = useReactions(message);
 
@@ -36,7 +36,7 @@ export function QuickReactions({ message, closeThen }: QuickReactionsProps) {
             aria-label={isChosen ? `Remove ${emoji}` : `React with ${emoji}`}
             onPress={() => {
               toggleReaction(emoji);
-              closeThen();
+              closeAndRun();
             }}
             style={[styles.button, isChosen && styles.chosen]}
           >
@@ -49,7 +49,7 @@ export function QuickReactions({ message, closeThen }: QuickReactionsProps) {
       <Touchable
         role="button"
         aria-label="More reactions"
-        onPress={() => closeThen(pickReaction)}
+        onPress={() => closeAndRun(pickReaction)}
         style={styles.button}
       >
         <Icon icon={SmilePlus} size={22} />

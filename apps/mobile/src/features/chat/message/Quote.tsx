@@ -4,7 +4,7 @@ import { createStyles } from "../../../theme/createStyles";
 import { Text } from "../../../ui/Text";
 import { Touchable } from "../../../ui/Touchable";
 import { useMentionNames } from "../../people/useMentionNames";
-import { summarizeMessage } from "../plainText";
+import { summarizeMessage } from "../messagePreview";
 import { useOpenMessage } from "../useOpenMessage";
 import { useConversation } from "./ConversationContext";
 

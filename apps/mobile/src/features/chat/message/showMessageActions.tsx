@@ -1,5 +1,4 @@
 import { setStringAsync } from "expo-clipboard";
-import CircleCheckBig from "lucide-react-native/icons/circle-check-big";
 import Copy from "lucide-react-native/icons/copy";
 import Link from "lucide-react-native/icons/link";
 import Pencil from "lucide-react-native/icons/pencil";
@@ -13,13 +12,13 @@ import type { Message } from "../../../api/types";
 import type { Client } from "../../../client/createClient";
 import type { Conversation } from "../../../client/drafts";
 import { getPermissions } from "../../../client/hooks/useSession";
+import { toTypedText } from "../../../lib/plainText";
 import { playHaptic } from "../../../platform/haptics";
 import { confirmAction } from "../../../ui/overlays/confirmAction";
-import { showActionSheet } from "../../../ui/overlays/showActionSheet";
+import { showActionSheet, type SheetAction } from "../../../ui/overlays/showActionSheet";
 import { showToast } from "../../../ui/overlays/showToast";
 import { copyLink } from "../../items/sessionLinks";
-import { toTypedText } from "../plainText";
-import { confirmAndDelete, togglePin } from "./messageRequests";
+import { confirmAndDelete, togglePin } from "./messageActions";
 import { QuickReactions } from "./QuickReactions";
 import { showReactors } from "./showReactors";
 
@@ -47,11 +46,11 @@ interface MessageActionOptions {
   client: Client;
   conversation: Conversation;
   message: Message;
-  turnIntoTask: ((message: Message) => void) | undefined;
+  featureActions: SheetAction[];
 }
 
 export function showMessageActions(options: MessageActionOptions) {
-  const { client, conversation, message, turnIntoTask } = options;
+  const { client, conversation, message, featureActions } = options;
   const { id, sessionId } = message;
   const { drafts } = client;
   const { canComment, canEdit, canManage } = getPermissions(client.sessions.getSession(sessionId));
@@ -72,16 +71,10 @@ export function showMessageActions(options: MessageActionOptions) {
 
   playHaptic("impact");
   showActionSheet({
-    header: (closeThen) =>
-      canComment && !isOffline && <QuickReactions message={message} closeThen={closeThen} />,
+    header: (closeAndRun) =>
+      canComment && !isOffline && <QuickReactions message={message} closeAndRun={closeAndRun} />,
     actions: [
-      isText &&
-        turnIntoTask && {
-          label: "Turn into task",
-          icon: CircleCheckBig,
-          isDisabled: isOffline,
-          onPress: () => turnIntoTask(message),
-        },
+      ...featureActions,
       canComment &&
         !conversation.cardMessageId && { label: "Reply", icon: Reply, onPress: startReply },
       canEdit && {

@@ -1,6 +1,7 @@
 import type { Message } from "../../../api/types";
 import { executeInOrder, usePendingVariables } from "../../../client/hooks/mutations";
 import { useClient } from "../../../client/hooks/useClient";
+import { addReaction, removeReaction } from "../../../client/mutations/messages";
 import { playHaptic } from "../../../platform/haptics";
 import { showError } from "../../../ui/overlays/showError";
 import { applyReactionChange, hasReacted, type ReactionChange } from "./reactionChanges";
@@ -9,7 +10,8 @@ const MUTATION_KEY = ["reaction"];
 
 /** The reactions to `message`, with the user's pending changes applied. */
 export function useReactions(message: Message) {
-  const { api, content, queryClient, userId } = useClient();
+  const client = useClient();
+  const { queryClient, userId } = client;
   const reactions = usePendingVariables<ReactionChange>(MUTATION_KEY)
     .filter(({ messageId }) => messageId === message.id)
     .reduce((current, change) => applyReactionChange(current, change, userId), message.reactions);
@@ -20,17 +22,13 @@ export function useReactions(message: Message) {
 
   function toggleReaction(emoji: string) {
     playHaptic("selection");
-    const path = { messageId: message.id, emoji };
     const isAdded = !hasOwnReaction(emoji);
-    const sendRequest = isAdded ? api.put : api.delete;
+    const saveReaction = isAdded ? addReaction : removeReaction;
     executeInOrder(queryClient, {
       mutationKey: MUTATION_KEY,
       scopeId: message.id,
-      variables: { ...path, isAdded } satisfies ReactionChange,
-      async mutationFn() {
-        const saved = await sendRequest("/messages/{messageId}/reactions/{emoji}", { path });
-        content.mergeItem("message", saved);
-      },
+      variables: { messageId: message.id, emoji, isAdded } satisfies ReactionChange,
+      mutationFn: () => saveReaction(client, message.id, emoji),
     }).catch(showError);
   }
 

@@ -1,8 +1,8 @@
 import MessageSquareQuote from "lucide-react-native/icons/message-square-quote";
 
 import { useItem } from "../../../client/hooks/useContent";
+import { toPlainText } from "../../../lib/plainText";
 import { FieldRow } from "../../../ui/FieldRow";
-import { toPlainText } from "../../chat/plainText";
 import { useOpenMessage } from "../../chat/useOpenMessage";
 import { useMentionNames } from "../../people/useMentionNames";
 import { useFieldProps, type TaskFieldProps } from "./fieldProps";

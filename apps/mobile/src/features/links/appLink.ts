@@ -1,15 +1,18 @@
-import { parseServerUrl } from "./serverUrl";
+import { LINKED_ITEM_KINDS } from "../../client/items";
+import { parseServerUrl } from "../../lib/serverUrl";
 
 const APP_SCHEME = "threadwork";
-const ITEM_KINDS = ["message", "task", "event", "checklist", "file", "request"] as const;
+const LINK_KINDS = [...LINKED_ITEM_KINDS, "request"] as const;
 const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i;
 const SESSION_LINK_PATTERN =
   /^(?:threadwork:\/{1,2}|(https?:\/\/[^/?#]+))\/s\/([^?#]*)(?:\?([^#]*))?/i;
 const LOOPBACK_HOSTNAMES = ["localhost", "127.0.0.1", "[::1]"];
 
+type LinkKind = (typeof LINK_KINDS)[number];
+
 export interface Destination {
   sessionId: string;
-  item?: { kind: (typeof ITEM_KINDS)[number]; id: string };
+  item?: { kind: LinkKind; id: string };
 }
 
 export interface AppLink {
@@ -19,10 +22,15 @@ export interface AppLink {
   serverUrl?: string;
 }
 
+/** False for a kind that only a newer server knows. */
+export function isLinkKind(kind: string): kind is LinkKind {
+  return LINK_KINDS.some((linkKind) => linkKind === kind);
+}
+
 function parseDestination(path: string, query: URLSearchParams): Destination | null {
   const sessionId = path.replace(/\/$/, "").toLowerCase();
   if (!UUID_PATTERN.test(sessionId)) return null;
-  const kind = ITEM_KINDS.find((name) => query.has(name));
+  const kind = LINK_KINDS.find((name) => query.has(name));
   if (!kind) return { sessionId };
   const id = query.get(kind)?.toLowerCase() ?? "";
   return UUID_PATTERN.test(id) ? { sessionId, item: { kind, id } } : null;

@@ -4,13 +4,13 @@ import { StyleSheet } from "react-native";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 
-import type { Message, Task } from "../../../api/types";
-import { useClient } from "../../../client/hooks/useClient";
-import type { ItemsById } from "../../../client/items";
-import { spacing } from "../../../theme/tokens";
-import { Icon } from "../../../ui/Icon";
-import { Text } from "../../../ui/Text";
-import { Touchable } from "../../../ui/Touchable";
+import type { Message, Task } from "../../api/types";
+import { useClient } from "../../client/hooks/useClient";
+import type { ItemsById } from "../../client/items";
+import { spacing } from "../../theme/tokens";
+import { Icon } from "../../ui/Icon";
+import { Text } from "../../ui/Text";
+import { Touchable } from "../../ui/Touchable";
 
 // Every row runs its selector on every change of the cache, so the tasks are filtered only once.
 const tasksWithSourceCache = new WeakMap<ItemsById<"task">, Task[]>();

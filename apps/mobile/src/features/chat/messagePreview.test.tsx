@@ -1,5 +1,5 @@
 import { buildMessage, OTHER_USER_ID } from "../../../test/factories";
-import { formatPreview } from "./plainText";
+import { formatPreview, summarizeMessage } from "./messagePreview";
 
 test.each([
   [{ body: `**Ready**\nfor <@${OTHER_USER_ID}>` }, "Ben: Ready for @*Gaël*"],
@@ -8,7 +8,16 @@ test.each([
   [{ kind: "event_card", refId: null, body: "" }, "Ben scheduled an event"],
   [{ kind: "file", refId: "id", body: "IMG_1.JPG" }, "Ben shared a photo"],
   [{ kind: "file", refId: "id", body: "Brief.pdf" }, "Ben shared Brief.pdf"],
+  [{ kind: "poll_card", refId: "id", body: "Lunch?" }, "Ben sent a message"],
   [{ deleted: true, body: "" }, "This message was deleted"],
 ])("the preview of %j is %j", (fields, expected) => {
   expect(formatPreview(buildMessage(fields), "Ben", () => "*Gaël*")).toBe(expected);
+});
+
+test.each([
+  [{ kind: "task_card", refId: "id", body: "Lock pricing" }, "Lock pricing"],
+  [{ kind: "checklist_card", refId: null, body: "" }, "This checklist was deleted"],
+  [{ kind: "poll_card", refId: "id", body: "Lunch?" }, "Update the app to see this message"],
+])("the quote of %j is %j", (fields, expected) => {
+  expect(summarizeMessage(buildMessage(fields), () => undefined)).toBe(expected);
 });
