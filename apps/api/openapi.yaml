@@ -3370,11 +3370,6 @@ components:
       type: string
     AccessRequest:
       type: object
-      description: |-
-        Serializes an object or a dict to JSON primitives.
-
-        DRF copies and binds every field per serializer instance; this class does so once per class.
-        Hence there is no `context`, and a `source` is an attribute path, never a method.
       properties:
         id:
           type: string
@@ -3443,11 +3438,6 @@ components:
       type: string
     AccessRequestUpdate:
       type: object
-      description: |-
-        Serializes an object or a dict to JSON primitives.
-
-        DRF copies and binds every field per serializer instance; this class does so once per class.
-        Hence there is no `context`, and a `source` is an attribute path, never a method.
       properties:
         sessionId:
           type: string
@@ -3510,11 +3500,6 @@ components:
       - results
     AccountUpdate:
       type: object
-      description: |-
-        Serializes an object or a dict to JSON primitives.
-
-        DRF copies and binds every field per serializer instance; this class does so once per class.
-        Hence there is no `context`, and a `source` is an attribute path, never a method.
       properties:
         accountId:
           type: string
@@ -3545,11 +3530,6 @@ components:
       - file
     Changes:
       type: object
-      description: |-
-        Serializes an object or a dict to JSON primitives.
-
-        DRF copies and binds every field per serializer instance; this class does so once per class.
-        Hence there is no `context`, and a `source` is an attribute path, never a method.
       properties:
         revision:
           type: integer
@@ -3557,6 +3537,10 @@ components:
           type: boolean
           description: 'False when too much changed: the lists are empty and the client
             must reload.'
+        deletions:
+          type: array
+          items:
+            $ref: '#/components/schemas/Deletion'
         messages:
           type: array
           items:
@@ -3585,10 +3569,6 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/FileItem'
-        deletions:
-          type: array
-          items:
-            $ref: '#/components/schemas/Deletion'
       required:
       - checklists
       - deletions
@@ -3602,11 +3582,6 @@ components:
       - tasks
     Checklist:
       type: object
-      description: |-
-        Serializes an object or a dict to JSON primitives.
-
-        DRF copies and binds every field per serializer instance; this class does so once per class.
-        Hence there is no `context`, and a `source` is an attribute path, never a method.
       properties:
         id:
           type: string
@@ -3659,11 +3634,6 @@ components:
       - title
     ChecklistItem:
       type: object
-      description: |-
-        Serializes an object or a dict to JSON primitives.
-
-        DRF copies and binds every field per serializer instance; this class does so once per class.
-        Hence there is no `context`, and a `source` is an attribute path, never a method.
       properties:
         id:
           type: string
@@ -3709,11 +3679,6 @@ components:
       - results
     Deletion:
       type: object
-      description: |-
-        Serializes an object or a dict to JSON primitives.
-
-        DRF copies and binds every field per serializer instance; this class does so once per class.
-        Hence there is no `context`, and a `source` is an attribute path, never a method.
       properties:
         id:
           type: string
@@ -3732,11 +3697,6 @@ components:
       - sessionId
     Device:
       type: object
-      description: |-
-        Serializes an object or a dict to JSON primitives.
-
-        DRF copies and binds every field per serializer instance; this class does so once per class.
-        Hence there is no `context`, and a `source` is an attribute path, never a method.
       properties:
         pushEnabled:
           type: boolean
@@ -3751,11 +3711,6 @@ components:
       - pushEnabled
     Error:
       type: object
-      description: |-
-        Serializes an object or a dict to JSON primitives.
-
-        DRF copies and binds every field per serializer instance; this class does so once per class.
-        Hence there is no `context`, and a `source` is an attribute path, never a method.
       properties:
         code:
           type: string
@@ -3773,11 +3728,6 @@ components:
       - message
     Event:
       type: object
-      description: |-
-        Serializes an object or a dict to JSON primitives.
-
-        DRF copies and binds every field per serializer instance; this class does so once per class.
-        Hence there is no `context`, and a `source` is an attribute path, never a method.
       properties:
         id:
           type: string
@@ -3951,11 +3901,6 @@ components:
       - results
     FileItem:
       type: object
-      description: |-
-        Serializes an object or a dict to JSON primitives.
-
-        DRF copies and binds every field per serializer instance; this class does so once per class.
-        Hence there is no `context`, and a `source` is an attribute path, never a method.
       properties:
         id:
           type: string
@@ -4050,11 +3995,6 @@ components:
       - file
     Folder:
       type: object
-      description: |-
-        Serializes an object or a dict to JSON primitives.
-
-        DRF copies and binds every field per serializer instance; this class does so once per class.
-        Hence there is no `context`, and a `source` is an attribute path, never a method.
       properties:
         id:
           type: string
@@ -4112,11 +4052,6 @@ components:
       - results
     Grant:
       type: object
-      description: |-
-        Serializes an object or a dict to JSON primitives.
-
-        DRF copies and binds every field per serializer instance; this class does so once per class.
-        Hence there is no `context`, and a `source` is an attribute path, never a method.
       properties:
         id:
           type: string
@@ -4176,11 +4111,6 @@ components:
       - results
     GrantTarget:
       type: object
-      description: |-
-        Serializes an object or a dict to JSON primitives.
-
-        DRF copies and binds every field per serializer instance; this class does so once per class.
-        Hence there is no `context`, and a `source` is an attribute path, never a method.
       properties:
         targetType:
           $ref: '#/components/schemas/TargetType'
@@ -4212,11 +4142,6 @@ components:
       - results
     Health:
       type: object
-      description: |-
-        Serializes an object or a dict to JSON primitives.
-
-        DRF copies and binds every field per serializer instance; this class does so once per class.
-        Hence there is no `context`, and a `source` is an attribute path, never a method.
       properties:
         service:
           type: string
@@ -4239,11 +4164,6 @@ components:
       type: string
     Label:
       type: object
-      description: |-
-        Serializes an object or a dict to JSON primitives.
-
-        DRF copies and binds every field per serializer instance; this class does so once per class.
-        Hence there is no `context`, and a `source` is an attribute path, never a method.
       properties:
         id:
           type: string
@@ -4300,11 +4220,6 @@ components:
       type: string
     Me:
       type: object
-      description: |-
-        Serializes an object or a dict to JSON primitives.
-
-        DRF copies and binds every field per serializer instance; this class does so once per class.
-        Hence there is no `context`, and a `source` is an attribute path, never a method.
       properties:
         id:
           type: string
@@ -4335,11 +4250,6 @@ components:
       - timeZone
     Member:
       type: object
-      description: |-
-        Serializes an object or a dict to JSON primitives.
-
-        DRF copies and binds every field per serializer instance; this class does so once per class.
-        Hence there is no `context`, and a `source` is an attribute path, never a method.
       properties:
         id:
           type: string
@@ -4381,11 +4291,6 @@ components:
       - results
     Message:
       type: object
-      description: |-
-        Serializes an object or a dict to JSON primitives.
-
-        DRF copies and binds every field per serializer instance; this class does so once per class.
-        Hence there is no `context`, and a `source` is an attribute path, never a method.
       properties:
         id:
           type: string
@@ -4541,11 +4446,6 @@ components:
       - tasks
     Notification:
       type: object
-      description: |-
-        Serializes an object or a dict to JSON primitives.
-
-        DRF copies and binds every field per serializer instance; this class does so once per class.
-        Hence there is no `context`, and a `source` is an attribute path, never a method.
       properties:
         id:
           type: string
@@ -4627,11 +4527,6 @@ components:
       - sessionId
     OwnAccessRequest:
       type: object
-      description: |-
-        Serializes an object or a dict to JSON primitives.
-
-        DRF copies and binds every field per serializer instance; this class does so once per class.
-        Hence there is no `context`, and a `source` is an attribute path, never a method.
       properties:
         request:
           allOf:
@@ -4869,11 +4764,6 @@ components:
           maxLength: 80
     Person:
       type: object
-      description: |-
-        Serializes an object or a dict to JSON primitives.
-
-        DRF copies and binds every field per serializer instance; this class does so once per class.
-        Hence there is no `context`, and a `source` is an attribute path, never a method.
       properties:
         id:
           type: string
@@ -4913,11 +4803,6 @@ components:
       type: string
     Quote:
       type: object
-      description: |-
-        Serializes an object or a dict to JSON primitives.
-
-        DRF copies and binds every field per serializer instance; this class does so once per class.
-        Hence there is no `context`, and a `source` is an attribute path, never a method.
       properties:
         id:
           type: string
@@ -4947,11 +4832,6 @@ components:
       - sequence
     Reaction:
       type: object
-      description: |-
-        Serializes an object or a dict to JSON primitives.
-
-        DRF copies and binds every field per serializer instance; this class does so once per class.
-        Hence there is no `context`, and a `source` is an attribute path, never a method.
       properties:
         emoji:
           type: string
@@ -4985,11 +4865,6 @@ components:
       type: string
     SearchResults:
       type: object
-      description: |-
-        Serializes an object or a dict to JSON primitives.
-
-        DRF copies and binds every field per serializer instance; this class does so once per class.
-        Hence there is no `context`, and a `source` is an attribute path, never a method.
       properties:
         sessions:
           $ref: '#/components/schemas/SessionHitPage'
@@ -5006,11 +4881,6 @@ components:
       - tasks
     Section:
       type: object
-      description: |-
-        Serializes an object or a dict to JSON primitives.
-
-        DRF copies and binds every field per serializer instance; this class does so once per class.
-        Hence there is no `context`, and a `source` is an attribute path, never a method.
       properties:
         id:
           type: string
@@ -5154,11 +5024,6 @@ components:
       - type
     SessionDelete:
       type: object
-      description: |-
-        Serializes an object or a dict to JSON primitives.
-
-        DRF copies and binds every field per serializer instance; this class does so once per class.
-        Hence there is no `context`, and a `source` is an attribute path, never a method.
       properties:
         sessionId:
           type: string
@@ -5252,11 +5117,6 @@ components:
       - users
     SessionRead:
       type: object
-      description: |-
-        Serializes an object or a dict to JSON primitives.
-
-        DRF copies and binds every field per serializer instance; this class does so once per class.
-        Hence there is no `context`, and a `source` is an attribute path, never a method.
       properties:
         sessionId:
           type: string
@@ -5355,11 +5215,6 @@ components:
       - email
     SignInResult:
       type: object
-      description: |-
-        Serializes an object or a dict to JSON primitives.
-
-        DRF copies and binds every field per serializer instance; this class does so once per class.
-        Hence there is no `context`, and a `source` is an attribute path, never a method.
       properties:
         token:
           type: string
@@ -5370,11 +5225,6 @@ components:
       - user
     SocketError:
       type: object
-      description: |-
-        Serializes an object or a dict to JSON primitives.
-
-        DRF copies and binds every field per serializer instance; this class does so once per class.
-        Hence there is no `context`, and a `source` is an attribute path, never a method.
       properties:
         code:
           type: string
@@ -5401,11 +5251,6 @@ components:
       type: string
     Task:
       type: object
-      description: |-
-        Serializes an object or a dict to JSON primitives.
-
-        DRF copies and binds every field per serializer instance; this class does so once per class.
-        Hence there is no `context`, and a `source` is an attribute path, never a method.
       properties:
         id:
           type: string
@@ -5571,11 +5416,6 @@ components:
       type: string
     Team:
       type: object
-      description: |-
-        Serializes an object or a dict to JSON primitives.
-
-        DRF copies and binds every field per serializer instance; this class does so once per class.
-        Hence there is no `context`, and a `source` is an attribute path, never a method.
       properties:
         id:
           type: string
@@ -5634,11 +5474,6 @@ components:
       - results
     TextSpan:
       type: object
-      description: |-
-        Serializes an object or a dict to JSON primitives.
-
-        DRF copies and binds every field per serializer instance; this class does so once per class.
-        Hence there is no `context`, and a `source` is an attribute path, never a method.
       properties:
         text:
           type: string
@@ -5649,11 +5484,6 @@ components:
       - text
     Typing:
       type: object
-      description: |-
-        Serializes an object or a dict to JSON primitives.
-
-        DRF copies and binds every field per serializer instance; this class does so once per class.
-        Hence there is no `context`, and a `source` is an attribute path, never a method.
       properties:
         sessionId:
           type: string
@@ -5666,11 +5496,6 @@ components:
       - userId
     User:
       type: object
-      description: |-
-        Serializes an object or a dict to JSON primitives.
-
-        DRF copies and binds every field per serializer instance; this class does so once per class.
-        Hence there is no `context`, and a `source` is an attribute path, never a method.
       properties:
         id:
           type: string

@@ -10,11 +10,8 @@ from rest_framework.serializers import Serializer
 
 from threadwork.accounts.serializers import AccountUpdateSerializer, UserSerializer
 from threadwork.chat.serializers import MessageSerializer, SessionReadSerializer
-from threadwork.checklists.serializers import ChecklistSerializer
 from threadwork.core import limits
 from threadwork.core.serializers import ErrorSerializer, camelize
-from threadwork.events.serializers import EventSerializer
-from threadwork.files.serializers import FileItemSerializer, FolderSerializer
 from threadwork.notifications.serializers import NotificationSerializer
 from threadwork.realtime.serializers import (
     MessageAckSerializer,
@@ -22,26 +19,21 @@ from threadwork.realtime.serializers import (
     SessionRoomSerializer,
     TypingSerializer,
 )
+from threadwork.sessions.items import list_item_types
 from threadwork.sessions.models import ItemKind
 from threadwork.sessions.serializers import (
-    AccessRequestUpdateSerializer,
     DeletionSerializer,
     SessionDeleteSerializer,
     SessionUpdateSerializer,
 )
-from threadwork.tasks.serializers import SectionSerializer, TaskSerializer
+from threadwork.sharing.serializers import AccessRequestUpdateSerializer
 
 SerializerClass = type[Serializer[Any]]
 
 SERVER_EVENTS: dict[str, SerializerClass] = {
     "message:new": MessageSerializer,
-    "message:update": MessageSerializer,
-    "task:update": TaskSerializer,
-    "section:update": SectionSerializer,
-    "event:update": EventSerializer,
-    "checklist:update": ChecklistSerializer,
-    "folder:update": FolderSerializer,
-    "file:update": FileItemSerializer,
+    **{f"{item_type.kind}:update": item_type.serializer for item_type in list_item_types()},
+    # A deleted message stays as a placeholder, so its deletion is a `message:update`.
     **{f"{kind}:delete": DeletionSerializer for kind in ItemKind if kind != ItemKind.MESSAGE},
     "session:update": SessionUpdateSerializer,
     "session:delete": SessionDeleteSerializer,

@@ -18,6 +18,7 @@ from threadwork.accounts.serializers import (
 )
 from threadwork.accounts.sign_in import issue_token
 from threadwork.core.errors import NotFoundError
+from threadwork.core.serializers import validate_input
 from threadwork.core.views import PublicView
 
 
@@ -38,11 +39,11 @@ class DevView(PublicView):
 
 class DevSignInView(DevView):
     def post(self, request: Request) -> Response:
-        result = issue_token(**SignInCodeSerializer.parse(request.data))
-        return Response(SignInResultSerializer.serialize(result))
+        result = issue_token(**validate_input(SignInCodeSerializer, request.data))
+        return Response(SignInResultSerializer(result).data)
 
 
 class DevUserListView(DevView):
     def get(self, request: Request) -> Response:
         users = User.objects.filter(email__in=[person.email for person in PEOPLE])
-        return Response(MeSerializer.serialize_many(users.order_by("display_name")))
+        return Response(MeSerializer(users.order_by("display_name"), many=True).data)

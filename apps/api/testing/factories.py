@@ -7,19 +7,16 @@ from factory.django import DjangoModelFactory
 
 from threadwork.accounts.models import AccountMember, Team, TeamMember, User
 from threadwork.accounts.services import create_user
-from threadwork.chat.cards import CARD_KINDS, post_card
+from threadwork.chat.cards import post_card
 from threadwork.chat.models import Message
 from threadwork.chat.services import append_message
 from threadwork.checklists.models import Checklist, ChecklistItem
-from threadwork.checklists.serializers import ChecklistSerializer
 from threadwork.events.models import Event
-from threadwork.events.serializers import EventSerializer
 from threadwork.files.models import FileItem, Folder
-from threadwork.files.serializers import FileItemSerializer, FolderSerializer
+from threadwork.sessions.items import get_item_type
 from threadwork.sessions.models import Grant, Label, Level, Session, SessionType
 from threadwork.sessions.writes import lock_sessions
 from threadwork.tasks.models import Section, Task
-from threadwork.tasks.serializers import SectionSerializer, TaskSerializer
 
 
 class UserFactory(DjangoModelFactory):
@@ -94,16 +91,6 @@ def create_participant(session, level=Level.EDIT, **user_fields):
     return user
 
 
-SERIALIZERS = {
-    Section: SectionSerializer,
-    Task: TaskSerializer,
-    Event: EventSerializer,
-    Checklist: ChecklistSerializer,
-    Folder: FolderSerializer,
-    FileItem: FileItemSerializer,
-}
-
-
 class SyncedItemFactory(DjangoModelFactory):
     """The creator defaults to the session's owner. Kinds that have a card get one."""
 
@@ -119,11 +106,11 @@ class SyncedItemFactory(DjangoModelFactory):
         with lock_sessions(Session.objects.filter(id=session.id), actor_id=creator.id) as [write]:
             if model_class is Message:
                 append_message(write, item)
-            elif item.item_kind in CARD_KINDS:
+            elif get_item_type(item.item_kind).card_kind:
                 preview = fields.get("title") or fields["name"]
-                post_card(write, item, SERIALIZERS[model_class], preview=preview)
+                post_card(write, item, preview=preview)
             else:
-                write.save_item(item, SERIALIZERS[model_class])
+                write.save_item(item)
         session.refresh_from_db(fields=["revision", "last_sequence", "updated_at"])
         return item
 

@@ -18,6 +18,7 @@ from threadwork.accounts.serializers import (
 )
 from threadwork.accounts.teams import create_team
 from threadwork.core.pagination import PageQuerySerializer, paginate
+from threadwork.core.serializers import validate_input
 
 OLDEST_FIRST = ["created_at", "id"]
 
@@ -29,9 +30,9 @@ class AccountListView(SignedInView):
         responses=AccountPageSerializer,
     )
     def get(self, request: Request) -> Response:
-        query = PageQuerySerializer.parse(request.query_params)
+        query = validate_input(PageQuerySerializer, request.query_params)
         page = paginate(list_memberships(self.user), ordering=OLDEST_FIRST, **query)
-        return Response(AccountPageSerializer.serialize(page))
+        return Response(AccountPageSerializer(page).data)
 
 
 class AccountView(SignedInView):
@@ -39,16 +40,16 @@ class AccountView(SignedInView):
         operation_id="rename_account", request=AccountRenameSerializer, responses=AccountSerializer
     )
     def patch(self, request: Request, account_id: UUID) -> Response:
-        fields = AccountRenameSerializer.parse(request.data)
+        fields = validate_input(AccountRenameSerializer, request.data)
         membership = rename_account(user=self.user, account_id=account_id, **fields)
-        return Response(AccountSerializer.serialize(membership))
+        return Response(AccountSerializer(membership).data)
 
 
 class InviteCodeView(SignedInView):
     @extend_schema(operation_id="rotate_invite_code", request=None, responses=AccountSerializer)
     def post(self, request: Request, account_id: UUID) -> Response:
         membership = rotate_invite_code(user=self.user, account_id=account_id)
-        return Response(AccountSerializer.serialize(membership))
+        return Response(AccountSerializer(membership).data)
 
 
 class MemberListView(SignedInView):
@@ -58,10 +59,10 @@ class MemberListView(SignedInView):
         responses=MemberPageSerializer,
     )
     def get(self, request: Request, account_id: UUID) -> Response:
-        query = PageQuerySerializer.parse(request.query_params)
+        query = validate_input(PageQuerySerializer, request.query_params)
         get_membership(self.user, account_id)
         page = paginate(list_members(account_id), ordering=OLDEST_FIRST, **query)
-        return Response(MemberPageSerializer.serialize(page))
+        return Response(MemberPageSerializer(page).data)
 
 
 class TeamListView(SignedInView):
@@ -69,15 +70,15 @@ class TeamListView(SignedInView):
         operation_id="list_teams", parameters=[PageQuerySerializer], responses=TeamPageSerializer
     )
     def get(self, request: Request, account_id: UUID) -> Response:
-        query = PageQuerySerializer.parse(request.query_params)
+        query = validate_input(PageQuerySerializer, request.query_params)
         get_membership(self.user, account_id)
         page = paginate(list_teams(account_id), ordering=OLDEST_FIRST, **query)
-        return Response(TeamPageSerializer.serialize(page))
+        return Response(TeamPageSerializer(page).data)
 
     @extend_schema(
         operation_id="create_team", request=TeamCreateSerializer, responses={201: TeamSerializer}
     )
     def post(self, request: Request, account_id: UUID) -> Response:
-        fields = TeamCreateSerializer.parse(request.data)
+        fields = validate_input(TeamCreateSerializer, request.data)
         team = create_team(user=self.user, account_id=account_id, **fields)
-        return Response(TeamSerializer.serialize(team), status=201)
+        return Response(TeamSerializer(team).data, status=201)

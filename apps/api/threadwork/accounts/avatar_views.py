@@ -10,6 +10,7 @@ from rest_framework.response import Response
 from threadwork.accounts.avatars import delete_avatar, get_avatar_path, update_avatar
 from threadwork.accounts.base_views import SignedInView
 from threadwork.accounts.serializers import MeSerializer
+from threadwork.core.serializers import validate_input
 from threadwork.files.downloads import create_download_response
 from threadwork.files.images import RENDERED_MIME
 from threadwork.files.serializers import AvatarUploadSerializer
@@ -23,12 +24,12 @@ class MyAvatarView(SignedInView):
         operation_id="update_avatar", request=AvatarUploadSerializer, responses=MeSerializer
     )
     def put(self, request: Request) -> Response:
-        fields = AvatarUploadSerializer.parse(request.data)
-        return Response(MeSerializer.serialize(update_avatar(user=self.user, **fields)))
+        fields = validate_input(AvatarUploadSerializer, request.data)
+        return Response(MeSerializer(update_avatar(user=self.user, **fields)).data)
 
     @extend_schema(operation_id="delete_avatar", responses={200: MeSerializer})
     def delete(self, request: Request) -> Response:
-        return Response(MeSerializer.serialize(delete_avatar(user=self.user)))
+        return Response(MeSerializer(delete_avatar(user=self.user)).data)
 
 
 class AvatarView(SignedInView):

@@ -42,4 +42,4 @@ def publish_user_update(user: User) -> None:
     access = SessionAccess.objects.filter(session__in=list(list_reachable_session_ids(user)))
     members = list_co_members(user).values_list("user_id", flat=True)
     user_ids = members.union(access.values_list("user_id", flat=True))
-    publish_event("user:update", UserSerializer.serialize(user), user_ids=user_ids)
+    publish_event("user:update", UserSerializer(user).data, user_ids=user_ids)

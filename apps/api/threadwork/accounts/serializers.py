@@ -8,13 +8,13 @@ from rest_framework import serializers
 
 from threadwork.accounts.models import Role
 from threadwork.core import limits
-from threadwork.core.fields import IdListField, LineField, TextField
-from threadwork.core.serializers import InputSerializer, OutputSerializer, PageSerializer
+from threadwork.core.fields import IdListField, LineField, TextField, TimestampField
+from threadwork.core.serializers import CamelCaseSerializer, PageSerializer
 
 _get_time_zones = cache(available_timezones)
 
 
-class UserSerializer(OutputSerializer):
+class UserSerializer(CamelCaseSerializer):
     id = serializers.UUIDField()
     display_name = serializers.CharField()
     avatar_url = serializers.CharField(allow_null=True)
@@ -28,15 +28,15 @@ class MeSerializer(UserSerializer):
     email = serializers.EmailField()
     account_id = serializers.UUIDField()
     time_zone = serializers.CharField()
-    created_at = serializers.DateTimeField()
+    created_at = TimestampField()
 
 
-class SignInResultSerializer(OutputSerializer):
+class SignInResultSerializer(CamelCaseSerializer):
     token = serializers.CharField()
     user = MeSerializer()
 
 
-class AccountSerializer(OutputSerializer):
+class AccountSerializer(CamelCaseSerializer):
     """An account as one of its members sees it."""
 
     # The instance is that user's AccountMember, loaded by `list_memberships`.
@@ -53,7 +53,7 @@ class AccountPageSerializer(PageSerializer):
     results = AccountSerializer(many=True)
 
 
-class AccountUpdateSerializer(OutputSerializer):
+class AccountUpdateSerializer(CamelCaseSerializer):
     account_id = serializers.UUIDField()
 
 
@@ -82,7 +82,7 @@ class CodeField(TextField):
         )
 
 
-class SignInCodeSerializer(InputSerializer):
+class SignInCodeSerializer(CamelCaseSerializer):
     email = EmailField()
 
 
@@ -90,7 +90,7 @@ class SignInSerializer(SignInCodeSerializer):
     code = CodeField()
 
 
-class AccountJoinSerializer(InputSerializer):
+class AccountJoinSerializer(CamelCaseSerializer):
     invite_code = CodeField()
 
 
@@ -99,22 +99,22 @@ def validate_time_zone(name: str) -> None:
         raise serializers.ValidationError("This time zone isn't recognized.")
 
 
-class MeUpdateSerializer(InputSerializer):
+class MeUpdateSerializer(CamelCaseSerializer):
     display_name = LineField(max_length=limits.DISPLAY_NAME)
     time_zone = LineField(max_length=limits.TIME_ZONE, validators=[validate_time_zone])
     account_id = serializers.UUIDField()
 
 
-class AccountRenameSerializer(InputSerializer):
+class AccountRenameSerializer(CamelCaseSerializer):
     name = LineField(max_length=limits.ACCOUNT_NAME)
 
 
-class MemberSerializer(OutputSerializer):
+class MemberSerializer(CamelCaseSerializer):
     id = serializers.UUIDField(source="user_id")
     display_name = serializers.CharField(source="user.display_name")
     avatar_url = serializers.CharField(source="user.avatar_url", allow_null=True)
     role = serializers.ChoiceField(Role.choices)
-    joined_at = serializers.DateTimeField(source="created_at")
+    joined_at = TimestampField(source="created_at")
     is_permanent = serializers.BooleanField(
         help_text="Whether the account is this member's personal one, where they stay an admin."
     )
@@ -124,11 +124,11 @@ class MemberPageSerializer(PageSerializer):
     results = MemberSerializer(many=True)
 
 
-class MemberUpdateSerializer(InputSerializer):
+class MemberUpdateSerializer(CamelCaseSerializer):
     role = serializers.ChoiceField(Role.choices)
 
 
-class TeamSerializer(OutputSerializer):
+class TeamSerializer(CamelCaseSerializer):
     id = serializers.UUIDField()
     account_id = serializers.UUIDField()
     name = serializers.CharField()
@@ -139,7 +139,7 @@ class TeamPageSerializer(PageSerializer):
     results = TeamSerializer(many=True)
 
 
-class TeamRenameSerializer(InputSerializer):
+class TeamRenameSerializer(CamelCaseSerializer):
     name = LineField(max_length=limits.TEAM_NAME)
 
 
@@ -147,11 +147,11 @@ class TeamCreateSerializer(TeamRenameSerializer):
     id = serializers.UUIDField(required=False, source="team_id")
 
 
-class TeamMembersAddSerializer(InputSerializer):
+class TeamMembersAddSerializer(CamelCaseSerializer):
     user_ids = IdListField(max_length=limits.USER_IDS)
 
 
-class UserQuerySerializer(InputSerializer):
+class UserQuerySerializer(CamelCaseSerializer):
     ids = serializers.CharField(help_text=f"At most {limits.USER_IDS} ids, separated by commas.")
 
     def validate_ids(self, ids: str) -> Any:

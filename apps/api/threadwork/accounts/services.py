@@ -36,5 +36,5 @@ def publish_account_update(account_id: UUID, *, user_ids: list[UUID] | None = No
     if user_ids is None:
         members = AccountMember.objects.filter(account_id=account_id)
         user_ids = list(members.values_list("user_id", flat=True))
-    payload = AccountUpdateSerializer.serialize({"account_id": account_id})
+    payload = AccountUpdateSerializer({"account_id": account_id}).data
     publish_event("account:update", payload, user_ids=user_ids)

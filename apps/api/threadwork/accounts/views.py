@@ -17,6 +17,7 @@ from threadwork.accounts.serializers import (
 from threadwork.accounts.sign_in import revoke_token, send_sign_in_code, sign_in
 from threadwork.accounts.user_deletion import delete_user
 from threadwork.core.pagination import Page
+from threadwork.core.serializers import validate_input
 from threadwork.core.views import PublicView
 
 
@@ -27,7 +28,7 @@ class SignInCodeView(PublicView):
         operation_id="send_sign_in_code", request=SignInCodeSerializer, responses={204: None}
     )
     def post(self, request: Request) -> Response:
-        send_sign_in_code(**SignInCodeSerializer.parse(request.data))
+        send_sign_in_code(**validate_input(SignInCodeSerializer, request.data))
         return Response(status=204)
 
 
@@ -38,8 +39,8 @@ class SignInView(PublicView):
         operation_id="sign_in", request=SignInSerializer, responses=SignInResultSerializer
     )
     def post(self, request: Request) -> Response:
-        result = sign_in(**SignInSerializer.parse(request.data))
-        return Response(SignInResultSerializer.serialize(result))
+        result = sign_in(**validate_input(SignInSerializer, request.data))
+        return Response(SignInResultSerializer(result).data)
 
 
 class SignOutView(SignedInView):
@@ -56,19 +57,21 @@ class UserListView(SignedInView):
         responses=UserPageSerializer,
     )
     def get(self, request: Request) -> Response:
-        users = list_known_users(user=self.user, **UserQuerySerializer.parse(request.query_params))
-        return Response(UserPageSerializer.serialize(Page(list(users))))
+        users = list_known_users(
+            user=self.user, **validate_input(UserQuerySerializer, request.query_params)
+        )
+        return Response(UserPageSerializer(Page(list(users))).data)
 
 
 class MeView(SignedInView):
     @extend_schema(operation_id="get_me", responses=MeSerializer)
     def get(self, request: Request) -> Response:
-        return Response(MeSerializer.serialize(self.user))
+        return Response(MeSerializer(self.user).data)
 
     @extend_schema(operation_id="update_me", request=MeUpdateSerializer, responses=MeSerializer)
     def patch(self, request: Request) -> Response:
-        fields = MeUpdateSerializer.parse(request.data, partial=True)
-        return Response(MeSerializer.serialize(update_profile(user=self.user, **fields)))
+        fields = validate_input(MeUpdateSerializer, request.data, partial=True)
+        return Response(MeSerializer(update_profile(user=self.user, **fields)).data)
 
     @extend_schema(operation_id="delete_me", responses={204: None})
     def delete(self, request: Request) -> Response:

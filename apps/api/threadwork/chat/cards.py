@@ -3,24 +3,16 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from threadwork.chat.models import Message, MessageKind
+from threadwork.chat.models import Message
 from threadwork.chat.services import append_message, save_quoted_message
-from threadwork.core.serializers import OutputSerializer
-from threadwork.sessions.models import ItemKind, SyncedItem
+from threadwork.sessions.items import get_item_type
+from threadwork.sessions.models import SyncedItem
 from threadwork.sessions.writes import SessionWrite
-
-CARD_KINDS = {
-    ItemKind.TASK: MessageKind.TASK_CARD,
-    ItemKind.EVENT: MessageKind.EVENT_CARD,
-    ItemKind.CHECKLIST: MessageKind.CHECKLIST_CARD,
-    ItemKind.FILE: MessageKind.FILE,
-}
 
 
 def post_card(
     write: SessionWrite,
     item: SyncedItem,
-    serializer: type[OutputSerializer],
     *,
     preview: str,
     reply_to: Message | None = None,
@@ -29,10 +21,11 @@ def post_card(
 
     The item is published first, so that clients have it when the card arrives.
     """
-    card = Message(kind=CARD_KINDS[item.item_kind], ref_id=item.id, body=preview, reply_to=reply_to)
-    # Each model in CARD_KINDS has this foreign key, which is checked at commit.
+    card_kind = get_item_type(item.item_kind).card_kind
+    card = Message(kind=card_kind, ref_id=item.id, body=preview, reply_to=reply_to)
+    # Each model with a `card_kind` has this foreign key, which is checked at commit.
     item.message_id = card.id  # type: ignore[attr-defined]
-    write.save_item(item, serializer)
+    write.save_item(item)
     return append_message(write, card)
 
 

@@ -1,30 +1,26 @@
 """A page of messages with the items of its cards."""
 
 from dataclasses import dataclass
+from typing import Any
 from uuid import UUID
 
-from django.db.models import Q, QuerySet, Subquery, prefetch_related_objects
+from django.db.models import Q, QuerySet, Subquery
 
 from threadwork.accounts.models import User
 from threadwork.chat.models import HAS_MENTIONS, Message, MessageKind
-from threadwork.checklists.models import Checklist
 from threadwork.core.errors import NotFoundError
 from threadwork.core.expressions import IsAnyOf
 from threadwork.core.pagination import paginate
-from threadwork.events.models import Event
-from threadwork.files.models import FileItem
-from threadwork.sessions.access import Item, get_item, get_session
-from threadwork.tasks.models import Task
+from threadwork.sessions.access import get_item, get_session
+from threadwork.sessions.items import ItemType, list_card_types
 
 
 @dataclass
 class MessagePage:
     results: list[Message]
     next_cursor: str | None
-    tasks: list[Task]
-    events: list[Event]
-    checklists: list[Checklist]
-    files: list[FileItem]
+    # The items of the cards, by `ItemType.list_name`.
+    items: dict[str, list[Any]]
 
 
 def list_messages(
@@ -93,23 +89,16 @@ def _paginate_messages(messages: QuerySet[Message], limit: int, cursor: str | No
 
 def create_message_page(messages: list[Message], next_cursor: str | None) -> MessagePage:
     """Add the items of the cards among `messages`, and the tasks made from `messages`."""
+    items = {
+        card_type.list_name: _list_card_items(card_type, messages)
+        for card_type in list_card_types()
+    }
+    return MessagePage(messages, next_cursor, items)
 
-    def list_ref_ids(kind: MessageKind) -> list[UUID]:
-        return [message.ref_id for message in messages if message.kind == kind and message.ref_id]
 
-    def load_items(model: type[Item], kind: MessageKind) -> list[Item]:
-        ref_ids = list_ref_ids(kind)
-        return list(model._default_manager.filter(id__in=ref_ids)) if ref_ids else []
-
-    has_card = Q(id__in=list_ref_ids(MessageKind.TASK_CARD))
-    has_source = Q(IsAnyOf("source_message", [message.id for message in messages]))
-    checklists = load_items(Checklist, MessageKind.CHECKLIST_CARD)
-    prefetch_related_objects(checklists, "items")
-    return MessagePage(
-        messages,
-        next_cursor,
-        tasks=list(Task.objects.filter(has_card | has_source)),
-        events=load_items(Event, MessageKind.EVENT_CARD),
-        checklists=checklists,
-        files=load_items(FileItem, MessageKind.FILE),
-    )
+def _list_card_items(card_type: ItemType, messages: list[Message]) -> list[Any]:
+    ref_ids = [card.ref_id for card in messages if card.kind == card_type.card_kind and card.ref_id]
+    if card_type.card_kind == MessageKind.TASK_CARD:
+        has_source = IsAnyOf("source_message", [message.id for message in messages])
+        return list(card_type.get_queryset().filter(Q(id__in=ref_ids) | Q(has_source)))
+    return list(card_type.get_queryset().filter(id__in=ref_ids)) if ref_ids else []

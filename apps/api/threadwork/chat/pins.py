@@ -4,7 +4,6 @@ from django.utils import timezone
 
 from threadwork.accounts.models import User
 from threadwork.chat.models import Message
-from threadwork.chat.serializers import MessageSerializer
 from threadwork.core.errors import ApplicationError
 from threadwork.sessions.models import Level
 from threadwork.sessions.writes import lock_item
@@ -17,5 +16,5 @@ def set_pinned(*, user: User, message_id: UUID, is_pinned: bool) -> Message:
         if message.deleted:
             raise ApplicationError("This message was deleted.")
         message.pinned_at = timezone.now() if is_pinned else None
-        write.save_item(message, MessageSerializer)
+        write.save_item(message)
         return message

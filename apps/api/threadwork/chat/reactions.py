@@ -3,7 +3,6 @@ from uuid import UUID
 
 from threadwork.accounts.models import User
 from threadwork.chat.models import Message
-from threadwork.chat.serializers import MessageSerializer
 from threadwork.core import limits
 from threadwork.core.errors import ApplicationError, InvalidFieldError
 from threadwork.sessions.models import Level
@@ -40,7 +39,7 @@ def add_reaction(*, user: User, message_id: UUID, emoji: str) -> Message:
             raise ApplicationError(
                 f"A message can have at most {limits.MESSAGE_REACTIONS} different reactions."
             )
-        write.save_item(message, MessageSerializer)
+        write.save_item(message)
         return message
 
 
@@ -50,7 +49,7 @@ def remove_reaction(*, user: User, message_id: UUID, emoji: str) -> Message:
         if str(user.id) in user_ids:
             user_ids.remove(str(user.id))
             message.reactions = [reaction for reaction in message.reactions if reaction["user_ids"]]
-            write.save_item(message, MessageSerializer)
+            write.save_item(message)
         return message
 
 

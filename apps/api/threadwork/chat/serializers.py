@@ -1,13 +1,15 @@
+from typing import Any
+
 from rest_framework import serializers
 
 from threadwork.chat.models import MessageKind
 from threadwork.core import limits
-from threadwork.core.fields import CounterField, IdListField, TextField
-from threadwork.core.serializers import InputSerializer, OutputSerializer
-from threadwork.sessions.serializers import SyncedItemSerializer
+from threadwork.core.fields import CounterField, IdListField, TextField, TimestampField
+from threadwork.core.serializers import CamelCaseSerializer, PageSerializer
+from threadwork.sessions.items import SyncedItemSerializer, list_card_types
 
 
-class QuoteSerializer(OutputSerializer):
+class QuoteSerializer(CamelCaseSerializer):
     id = serializers.UUIDField()
     sequence = serializers.IntegerField()
     author_id = serializers.UUIDField()
@@ -17,7 +19,7 @@ class QuoteSerializer(OutputSerializer):
     ref_id = serializers.UUIDField(allow_null=True)
 
 
-class ReactionSerializer(OutputSerializer):
+class ReactionSerializer(CamelCaseSerializer):
     emoji = serializers.CharField()
     user_ids = serializers.ListField(child=serializers.UUIDField())
 
@@ -32,18 +34,18 @@ class MessageSerializer(SyncedItemSerializer):
     # Load lists with select_related("reply_to").
     reply_to = QuoteSerializer(allow_null=True)
     reactions = ReactionSerializer(many=True)
-    pinned_at = serializers.DateTimeField(allow_null=True)
-    created_at = serializers.DateTimeField()
-    edited_at = serializers.DateTimeField(allow_null=True)
+    pinned_at = TimestampField(allow_null=True)
+    created_at = TimestampField()
+    edited_at = TimestampField(allow_null=True)
     deleted = serializers.BooleanField()
 
 
-class SessionReadSerializer(OutputSerializer):
+class SessionReadSerializer(CamelCaseSerializer):
     session_id = serializers.UUIDField()
     read_sequence = serializers.IntegerField(source="sequence")
 
 
-class MessageUpdateSerializer(InputSerializer):
+class MessageUpdateSerializer(CamelCaseSerializer):
     body = TextField(max_length=limits.MESSAGE_BODY)
     mentions = IdListField(max_length=limits.MESSAGE_MENTIONS, required=False)
 
@@ -53,5 +55,29 @@ class MessageCreateSerializer(MessageUpdateSerializer):
     reply_to_id = serializers.UUIDField(required=False, allow_null=True)
 
 
-class ReadMarkerSerializer(InputSerializer):
+class ReadMarkerSerializer(CamelCaseSerializer):
     sequence = CounterField()
+
+
+class MessagePageSerializer(PageSerializer):
+    """Messages, newest first, with the items of their cards and the tasks made from them."""
+
+    results = MessageSerializer(many=True)
+
+    def get_declared_fields(self) -> dict[str, Any]:
+        card_fields = {
+            card_type.list_name: card_type.serializer(
+                many=True, source=f"items.{card_type.list_name}"
+            )
+            for card_type in list_card_types()
+        }
+        return {**super().get_declared_fields(), **card_fields}
+
+
+class MessageQuerySerializer(CamelCaseSerializer):
+    limit = serializers.IntegerField(min_value=1, max_value=limits.MESSAGE_PAGE, required=False)
+    cursor = serializers.RegexField(r"^[0-9]{1,10}$", required=False)
+    before_sequence = CounterField(required=False)
+    after_sequence = CounterField(required=False, help_text="The oldest messages after this one.")
+    around = serializers.UUIDField(required=False, help_text="The page centered on this message.")
+    after_revision = CounterField(required=False)

@@ -8,7 +8,7 @@ from django.utils import timezone
 
 from threadwork.accounts.models import User
 from threadwork.chat.models import Message, MessageKind, ReadMarker
-from threadwork.chat.serializers import MessageSerializer, SessionReadSerializer
+from threadwork.chat.serializers import SessionReadSerializer
 from threadwork.core.errors import ApplicationError, ForbiddenError
 from threadwork.core.realtime import publish_event
 from threadwork.notifications.models import NotificationKind, RefKind
@@ -28,7 +28,7 @@ def append_message(write: SessionWrite, message: Message) -> Message:
     write.session.updated_at = message.created_at
     message.sequence = write.session.last_sequence
     message.author_id = write.actor_id
-    write.save_item(message, MessageSerializer, event="message:new")
+    write.save_item(message, event="message:new")
     return message
 
 
@@ -94,7 +94,7 @@ def blank_message(write: SessionWrite, message: Message) -> None:
 
 def save_quoted_message(write: SessionWrite, message: Message) -> None:
     """Save a change to what replies show of `message`, and stamp those replies."""
-    write.save_item(message, MessageSerializer)
+    write.save_item(message)
     write.update_items(message.replies.all())
 
 
@@ -113,7 +113,7 @@ def mark_read(*, user: User, session_id: UUID, sequence: int) -> ReadMarker:
         mark_mentions_read(user=user, message_ids=mentions.values_list("id", flat=True))
         marker.sequence = sequence
         marker.save(update_fields=["sequence"])
-        publish_event("session:read", SessionReadSerializer.serialize(marker), user_ids=[user.id])
+        publish_event("session:read", SessionReadSerializer(marker).data, user_ids=[user.id])
     return marker
 
 

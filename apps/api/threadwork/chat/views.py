@@ -8,12 +8,13 @@ from threadwork.accounts.base_views import SignedInView
 from threadwork.chat.message_edits import delete_message, update_message
 from threadwork.chat.message_pages import list_mentions, list_messages, list_pins, list_replies
 from threadwork.chat.models import Message
-from threadwork.chat.page_serializers import MessagePageSerializer, MessageQuerySerializer
 from threadwork.chat.pins import set_pinned
 from threadwork.chat.reactions import add_reaction, remove_reaction
 from threadwork.chat.sending import send_message
 from threadwork.chat.serializers import (
     MessageCreateSerializer,
+    MessagePageSerializer,
+    MessageQuerySerializer,
     MessageSerializer,
     MessageUpdateSerializer,
     ReadMarkerSerializer,
@@ -21,6 +22,7 @@ from threadwork.chat.serializers import (
 )
 from threadwork.chat.services import mark_read
 from threadwork.core.pagination import PageQuerySerializer
+from threadwork.core.serializers import validate_input
 from threadwork.sessions.access import get_item
 
 
@@ -29,33 +31,33 @@ class ReadMarkerView(SignedInView):
         operation_id="mark_read", request=ReadMarkerSerializer, responses=SessionReadSerializer
     )
     def post(self, request: Request, session_id: UUID) -> Response:
-        fields = ReadMarkerSerializer.parse(request.data)
+        fields = validate_input(ReadMarkerSerializer, request.data)
         marker = mark_read(user=self.user, session_id=session_id, **fields)
-        return Response(SessionReadSerializer.serialize(marker))
+        return Response(SessionReadSerializer(marker).data)
 
 
 class ReactionView(SignedInView):
     @extend_schema(operation_id="add_reaction", request=None, responses=MessageSerializer)
     def put(self, request: Request, message_id: UUID, emoji: str) -> Response:
         message = add_reaction(user=self.user, message_id=message_id, emoji=emoji)
-        return Response(MessageSerializer.serialize(message))
+        return Response(MessageSerializer(message).data)
 
     @extend_schema(operation_id="remove_reaction", responses={200: MessageSerializer})
     def delete(self, request: Request, message_id: UUID, emoji: str) -> Response:
         message = remove_reaction(user=self.user, message_id=message_id, emoji=emoji)
-        return Response(MessageSerializer.serialize(message))
+        return Response(MessageSerializer(message).data)
 
 
 class PinView(SignedInView):
     @extend_schema(operation_id="pin_message", request=None, responses=MessageSerializer)
     def put(self, request: Request, message_id: UUID) -> Response:
         message = set_pinned(user=self.user, message_id=message_id, is_pinned=True)
-        return Response(MessageSerializer.serialize(message))
+        return Response(MessageSerializer(message).data)
 
     @extend_schema(operation_id="unpin_message", responses={200: MessageSerializer})
     def delete(self, request: Request, message_id: UUID) -> Response:
         message = set_pinned(user=self.user, message_id=message_id, is_pinned=False)
-        return Response(MessageSerializer.serialize(message))
+        return Response(MessageSerializer(message).data)
 
 
 class MessageListView(SignedInView):
@@ -65,9 +67,9 @@ class MessageListView(SignedInView):
         responses=MessagePageSerializer,
     )
     def get(self, request: Request, session_id: UUID) -> Response:
-        query = MessageQuerySerializer.parse(request.query_params)
+        query = validate_input(MessageQuerySerializer, request.query_params)
         page = list_messages(user=self.user, session_id=session_id, **query)
-        return Response(MessagePageSerializer.serialize(page))
+        return Response(MessagePageSerializer(page).data)
 
     @extend_schema(
         operation_id="send_message",
@@ -75,29 +77,29 @@ class MessageListView(SignedInView):
         responses={201: MessageSerializer},
     )
     def post(self, request: Request, session_id: UUID) -> Response:
-        fields = MessageCreateSerializer.parse(request.data)
+        fields = validate_input(MessageCreateSerializer, request.data)
         message = send_message(user=self.user, session_id=session_id, **fields)
-        return Response(MessageSerializer.serialize(message), status=201)
+        return Response(MessageSerializer(message).data, status=201)
 
 
 class MessageView(SignedInView):
     @extend_schema(operation_id="get_message", responses=MessageSerializer)
     def get(self, request: Request, message_id: UUID) -> Response:
         message = get_item(self.user, Message.objects.select_related("reply_to"), message_id)
-        return Response(MessageSerializer.serialize(message))
+        return Response(MessageSerializer(message).data)
 
     @extend_schema(
         operation_id="update_message", request=MessageUpdateSerializer, responses=MessageSerializer
     )
     def patch(self, request: Request, message_id: UUID) -> Response:
-        fields = MessageUpdateSerializer.parse(request.data)
+        fields = validate_input(MessageUpdateSerializer, request.data)
         message = update_message(user=self.user, message_id=message_id, **fields)
-        return Response(MessageSerializer.serialize(message))
+        return Response(MessageSerializer(message).data)
 
     @extend_schema(operation_id="delete_message", responses={200: MessageSerializer})
     def delete(self, request: Request, message_id: UUID) -> Response:
         message = delete_message(user=self.user, message_id=message_id)
-        return Response(MessageSerializer.serialize(message))
+        return Response(MessageSerializer(message).data)
 
 
 class MentionListView(SignedInView):
@@ -107,9 +109,9 @@ class MentionListView(SignedInView):
         responses=MessagePageSerializer,
     )
     def get(self, request: Request, session_id: UUID) -> Response:
-        query = PageQuerySerializer.parse(request.query_params)
+        query = validate_input(PageQuerySerializer, request.query_params)
         page = list_mentions(user=self.user, session_id=session_id, **query)
-        return Response(MessagePageSerializer.serialize(page))
+        return Response(MessagePageSerializer(page).data)
 
 
 class PinListView(SignedInView):
@@ -117,9 +119,9 @@ class PinListView(SignedInView):
         operation_id="list_pins", parameters=[PageQuerySerializer], responses=MessagePageSerializer
     )
     def get(self, request: Request, session_id: UUID) -> Response:
-        query = PageQuerySerializer.parse(request.query_params)
+        query = validate_input(PageQuerySerializer, request.query_params)
         page = list_pins(user=self.user, session_id=session_id, **query)
-        return Response(MessagePageSerializer.serialize(page))
+        return Response(MessagePageSerializer(page).data)
 
 
 class ReplyListView(SignedInView):
@@ -129,6 +131,6 @@ class ReplyListView(SignedInView):
         responses=MessagePageSerializer,
     )
     def get(self, request: Request, message_id: UUID) -> Response:
-        query = PageQuerySerializer.parse(request.query_params)
+        query = validate_input(PageQuerySerializer, request.query_params)
         page = list_replies(user=self.user, message_id=message_id, **query)
-        return Response(MessagePageSerializer.serialize(page))
+        return Response(MessagePageSerializer(page).data)

@@ -1,12 +1,12 @@
 from rest_framework import serializers
 
 from threadwork.core import limits
-from threadwork.core.fields import IdListField, LineField
-from threadwork.core.serializers import InputSerializer, OutputSerializer, PageSerializer
-from threadwork.sessions.serializers import SyncedItemSerializer
+from threadwork.core.fields import IdListField, LineField, TimestampField
+from threadwork.core.serializers import CamelCaseSerializer, PageSerializer
+from threadwork.sessions.items import SyncedItemSerializer
 
 
-class ChecklistItemSerializer(OutputSerializer):
+class ChecklistItemSerializer(CamelCaseSerializer):
     id = serializers.UUIDField()
     text = serializers.CharField()
     done = serializers.BooleanField()
@@ -19,14 +19,14 @@ class ChecklistSerializer(SyncedItemSerializer):
     items = ChecklistItemSerializer(many=True, source="ordered_items")
     creator_id = serializers.UUIDField()
     message_id = serializers.UUIDField()
-    created_at = serializers.DateTimeField()
+    created_at = TimestampField()
 
 
 class ChecklistPageSerializer(PageSerializer):
     results = ChecklistSerializer(many=True)
 
 
-class ChecklistItemInputSerializer(InputSerializer):
+class ChecklistItemInputSerializer(CamelCaseSerializer):
     id = serializers.UUIDField(required=False)
     text = LineField(max_length=limits.CHECKLIST_ITEM_TEXT)
     done = serializers.BooleanField(required=False)
@@ -37,13 +37,13 @@ class ItemListField(serializers.ListField):
     default_error_messages = {"max_length": "A checklist holds at most {max_length} items."}
 
 
-class ChecklistCreateSerializer(InputSerializer):
+class ChecklistCreateSerializer(CamelCaseSerializer):
     id = serializers.UUIDField(required=False, source="checklist_id")
     title = LineField(max_length=limits.CHECKLIST_TITLE)
     items = ItemListField(max_length=limits.CHECKLIST_ITEMS, required=False)
 
 
-class ChecklistUpdateSerializer(InputSerializer):
+class ChecklistUpdateSerializer(CamelCaseSerializer):
     title = LineField(max_length=limits.CHECKLIST_TITLE, required=False)
     items = ItemListField(
         max_length=limits.CHECKLIST_ITEMS,
@@ -58,5 +58,5 @@ class ChecklistUpdateSerializer(InputSerializer):
     )
 
 
-class ChecklistItemUpdateSerializer(InputSerializer):
+class ChecklistItemUpdateSerializer(CamelCaseSerializer):
     done = serializers.BooleanField()

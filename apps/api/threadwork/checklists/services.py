@@ -5,7 +5,6 @@ from uuid import UUID, uuid4
 from threadwork.accounts.models import User
 from threadwork.chat.cards import detach_card, post_card
 from threadwork.checklists.models import Checklist, ChecklistItem
-from threadwork.checklists.serializers import ChecklistSerializer
 from threadwork.core import limits
 from threadwork.core.errors import InvalidFieldError, NotFoundError
 from threadwork.core.idempotency import retire_ids
@@ -34,7 +33,7 @@ def create_checklist(
         checklist = Checklist(id=checklist_id or uuid4(), creator=user, title=title)
         # The items' foreign key is checked at commit, so they can precede their checklist.
         checklist.loaded_items = _save_items(checklist, items=items)
-        post_card(write, checklist, ChecklistSerializer, preview=title)
+        post_card(write, checklist, preview=title)
         return checklist
 
 
@@ -55,7 +54,7 @@ def update_checklist(
         deleted_rows.delete()
         items = _exclude_deleted_items(checklist, items)
         checklist.loaded_items = _save_items(checklist, items=items, item_order=item_order)
-        write.save_item(checklist, ChecklistSerializer)
+        write.save_item(checklist)
         return checklist
 
 
@@ -68,7 +67,7 @@ def set_item_done(*, user: User, checklist_id: UUID, item_id: UUID, done: bool) 
         if item.done != done:
             item.done = done
             item.save(update_fields=["done"])
-            write.save_item(checklist, ChecklistSerializer)
+            write.save_item(checklist)
         return checklist
 
 

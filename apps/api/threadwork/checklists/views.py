@@ -21,6 +21,7 @@ from threadwork.checklists.services import (
     update_checklist,
 )
 from threadwork.core.pagination import PageQuerySerializer
+from threadwork.core.serializers import validate_input
 from threadwork.sessions.access import get_item
 from threadwork.sessions.serializers import DeletionSerializer
 
@@ -32,9 +33,9 @@ class ChecklistListView(SignedInView):
         responses=ChecklistPageSerializer,
     )
     def get(self, request: Request, session_id: UUID) -> Response:
-        query = PageQuerySerializer.parse(request.query_params)
+        query = validate_input(PageQuerySerializer, request.query_params)
         page = list_checklists(user=self.user, session_id=session_id, **query)
-        return Response(ChecklistPageSerializer.serialize(page))
+        return Response(ChecklistPageSerializer(page).data)
 
     @extend_schema(
         operation_id="create_checklist",
@@ -42,16 +43,16 @@ class ChecklistListView(SignedInView):
         responses={201: ChecklistSerializer},
     )
     def post(self, request: Request, session_id: UUID) -> Response:
-        fields = ChecklistCreateSerializer.parse(request.data)
+        fields = validate_input(ChecklistCreateSerializer, request.data)
         checklist = create_checklist(user=self.user, session_id=session_id, **fields)
-        return Response(ChecklistSerializer.serialize(checklist), status=201)
+        return Response(ChecklistSerializer(checklist).data, status=201)
 
 
 class ChecklistView(SignedInView):
     @extend_schema(operation_id="get_checklist", responses=ChecklistSerializer)
     def get(self, request: Request, checklist_id: UUID) -> Response:
         checklist = get_item(self.user, Checklist.objects.all(), checklist_id)
-        return Response(ChecklistSerializer.serialize(checklist))
+        return Response(ChecklistSerializer(checklist).data)
 
     @extend_schema(
         operation_id="update_checklist",
@@ -60,14 +61,14 @@ class ChecklistView(SignedInView):
     )
     def patch(self, request: Request, checklist_id: UUID) -> Response:
         # Not `partial`, which would also make the `text` of each item optional.
-        changes = ChecklistUpdateSerializer.parse(request.data)
+        changes = validate_input(ChecklistUpdateSerializer, request.data)
         checklist = update_checklist(user=self.user, checklist_id=checklist_id, **changes)
-        return Response(ChecklistSerializer.serialize(checklist))
+        return Response(ChecklistSerializer(checklist).data)
 
     @extend_schema(operation_id="delete_checklist", responses={200: DeletionSerializer})
     def delete(self, request: Request, checklist_id: UUID) -> Response:
         deletion = delete_checklist(user=self.user, checklist_id=checklist_id)
-        return Response(DeletionSerializer.serialize(deletion))
+        return Response(DeletionSerializer(deletion).data)
 
 
 class ChecklistItemView(SignedInView):
@@ -77,8 +78,8 @@ class ChecklistItemView(SignedInView):
         responses=ChecklistSerializer,
     )
     def patch(self, request: Request, checklist_id: UUID, item_id: UUID) -> Response:
-        fields = ChecklistItemUpdateSerializer.parse(request.data)
+        fields = validate_input(ChecklistItemUpdateSerializer, request.data)
         checklist = set_item_done(
             user=self.user, checklist_id=checklist_id, item_id=item_id, **fields
         )
-        return Response(ChecklistSerializer.serialize(checklist))
+        return Response(ChecklistSerializer(checklist).data)

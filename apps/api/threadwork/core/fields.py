@@ -1,7 +1,7 @@
-"""Input fields whose error messages are written for users."""
+"""Serializer fields. Their error messages are shown to users."""
 
 import re
-from datetime import datetime
+from datetime import UTC, datetime
 from typing import Any
 
 from rest_framework import serializers
@@ -52,7 +52,14 @@ class ColorField(serializers.RegexField):
         return super().to_internal_value(data).lower()
 
 
-class ScheduleField(serializers.DateTimeField):
+class TimestampField(serializers.DateTimeField):
+    """Output has the format of JavaScript's `toISOString`, so clients can compare the strings."""
+
+    def to_representation(self, value: datetime) -> str:
+        return value.astimezone(UTC).isoformat(timespec="milliseconds").replace("+00:00", "Z")
+
+
+class ScheduleField(TimestampField):
     """A due date, or an event's start or end, between limits.MIN_YEAR and limits.MAX_YEAR."""
 
     default_error_messages = {

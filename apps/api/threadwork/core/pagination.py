@@ -12,14 +12,14 @@ from rest_framework import serializers
 
 from threadwork.core.errors import InvalidFieldError
 from threadwork.core.fields import TextField
-from threadwork.core.serializers import InputSerializer
+from threadwork.core.serializers import CamelCaseSerializer
 
 MY_WORK_PAGE_SIZE = 1000
 
 Row = TypeVar("Row", bound=Model)
 
 
-class PageQuerySerializer(InputSerializer):
+class PageQuerySerializer(CamelCaseSerializer):
     limit = serializers.IntegerField(min_value=1, max_value=200, required=False)
     cursor = TextField(max_length=2000, required=False)
 

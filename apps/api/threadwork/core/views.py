@@ -6,7 +6,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
-from threadwork.core.serializers import OutputSerializer
+from threadwork.core.serializers import CamelCaseSerializer
 
 
 class PublicView(APIView):
@@ -16,7 +16,7 @@ class PublicView(APIView):
     permission_classes: tuple[type[BasePermission], ...] = ()
 
 
-class HealthSerializer(OutputSerializer):
+class HealthSerializer(CamelCaseSerializer):
     service = serializers.CharField(help_text='Always "threadwork".')
     status = serializers.CharField(help_text='Always "ok".')
 
@@ -25,4 +25,4 @@ class HealthView(PublicView):
     @extend_schema(operation_id="get_health", responses=HealthSerializer)
     def get(self, request: Request) -> Response:
         connection.ensure_connection()
-        return Response(HealthSerializer.serialize({"service": "threadwork", "status": "ok"}))
+        return Response(HealthSerializer({"service": "threadwork", "status": "ok"}).data)

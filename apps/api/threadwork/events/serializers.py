@@ -1,16 +1,16 @@
 from rest_framework import serializers
 
 from threadwork.core import limits
-from threadwork.core.fields import LineField, ScheduleField, TextField
+from threadwork.core.fields import LineField, ScheduleField, TextField, TimestampField
 from threadwork.core.pagination import MyWorkQuerySerializer, PageQuerySerializer
-from threadwork.core.serializers import InputSerializer, PageSerializer
-from threadwork.sessions.serializers import SyncedItemSerializer
+from threadwork.core.serializers import CamelCaseSerializer, PageSerializer
+from threadwork.sessions.items import SyncedItemSerializer
 
 
 class EventSerializer(SyncedItemSerializer):
     title = serializers.CharField()
-    start_at = serializers.DateTimeField()
-    end_at = serializers.DateTimeField()
+    start_at = TimestampField()
+    end_at = TimestampField()
     all_day = serializers.BooleanField()
     notes = serializers.CharField()
     creator_id = serializers.UUIDField()
@@ -22,12 +22,12 @@ class EventPageSerializer(PageSerializer):
 
 
 class EventQuerySerializer(PageQuerySerializer):
-    ends_after = serializers.DateTimeField(required=False)
-    starts_before = serializers.DateTimeField(required=False)
+    ends_after = TimestampField(required=False)
+    starts_before = TimestampField(required=False)
     limit = serializers.IntegerField(min_value=1, max_value=1000, required=False)
 
 
-class EventUpdateSerializer(InputSerializer):
+class EventUpdateSerializer(CamelCaseSerializer):
     title = LineField(max_length=limits.EVENT_TITLE)
     start_at = ScheduleField()
     end_at = ScheduleField()
@@ -40,5 +40,5 @@ class EventCreateSerializer(EventUpdateSerializer):
 
 
 class MyEventQuerySerializer(MyWorkQuerySerializer):
-    ends_after = serializers.DateTimeField()
-    starts_before = serializers.DateTimeField()
+    ends_after = TimestampField()
+    starts_before = TimestampField()

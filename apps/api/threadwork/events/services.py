@@ -5,7 +5,6 @@ from threadwork.accounts.models import User
 from threadwork.chat.cards import detach_card, post_card
 from threadwork.events.models import Event
 from threadwork.events.schedule import validate_schedule
-from threadwork.events.serializers import EventSerializer
 from threadwork.sessions.models import Level, Tombstone
 from threadwork.sessions.writes import lock_item, lock_session
 
@@ -35,7 +34,7 @@ def create_event(
             all_day=all_day,
             notes=notes,
         )
-        post_card(write, event, EventSerializer, preview=title)
+        post_card(write, event, preview=title)
         return event
 
 
@@ -47,7 +46,7 @@ def update_event(*, user: User, event_id: UUID, **changes: str | datetime | bool
         for field, value in changes.items():
             setattr(event, field, value)
         validate_schedule(start_at=event.start_at, end_at=event.end_at, all_day=event.all_day)
-        write.save_item(event, EventSerializer)
+        write.save_item(event)
         return event
 
 

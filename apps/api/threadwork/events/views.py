@@ -5,6 +5,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from threadwork.accounts.base_views import SignedInView
+from threadwork.core.serializers import validate_input
 from threadwork.events.models import Event
 from threadwork.events.selectors import list_events, list_my_events
 from threadwork.events.serializers import (
@@ -25,37 +26,37 @@ class EventListView(SignedInView):
         operation_id="list_events", parameters=[EventQuerySerializer], responses=EventPageSerializer
     )
     def get(self, request: Request, session_id: UUID) -> Response:
-        query = EventQuerySerializer.parse(request.query_params)
+        query = validate_input(EventQuerySerializer, request.query_params)
         page = list_events(user=self.user, session_id=session_id, **query)
-        return Response(EventPageSerializer.serialize(page))
+        return Response(EventPageSerializer(page).data)
 
     @extend_schema(
         operation_id="create_event", request=EventCreateSerializer, responses={201: EventSerializer}
     )
     def post(self, request: Request, session_id: UUID) -> Response:
-        fields = EventCreateSerializer.parse(request.data)
+        fields = validate_input(EventCreateSerializer, request.data)
         event = create_event(user=self.user, session_id=session_id, **fields)
-        return Response(EventSerializer.serialize(event), status=201)
+        return Response(EventSerializer(event).data, status=201)
 
 
 class EventView(SignedInView):
     @extend_schema(operation_id="get_event", responses=EventSerializer)
     def get(self, request: Request, event_id: UUID) -> Response:
         event = get_item(self.user, Event.objects.all(), event_id)
-        return Response(EventSerializer.serialize(event))
+        return Response(EventSerializer(event).data)
 
     @extend_schema(
         operation_id="update_event", request=EventUpdateSerializer, responses=EventSerializer
     )
     def patch(self, request: Request, event_id: UUID) -> Response:
-        changes = EventUpdateSerializer.parse(request.data, partial=True)
+        changes = validate_input(EventUpdateSerializer, request.data, partial=True)
         event = update_event(user=self.user, event_id=event_id, **changes)
-        return Response(EventSerializer.serialize(event))
+        return Response(EventSerializer(event).data)
 
     @extend_schema(operation_id="delete_event", responses={200: DeletionSerializer})
     def delete(self, request: Request, event_id: UUID) -> Response:
         deletion = delete_event(user=self.user, event_id=event_id)
-        return Response(DeletionSerializer.serialize(deletion))
+        return Response(DeletionSerializer(deletion).data)
 
 
 class MyEventListView(SignedInView):
@@ -65,5 +66,5 @@ class MyEventListView(SignedInView):
         responses=EventPageSerializer,
     )
     def get(self, request: Request) -> Response:
-        query = MyEventQuerySerializer.parse(request.query_params)
-        return Response(EventPageSerializer.serialize(list_my_events(user=self.user, **query)))
+        query = validate_input(MyEventQuerySerializer, request.query_params)
+        return Response(EventPageSerializer(list_my_events(user=self.user, **query)).data)

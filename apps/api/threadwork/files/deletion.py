@@ -2,7 +2,6 @@ from collections.abc import Iterable
 
 from threadwork.chat.models import Message
 from threadwork.files.models import FileItem
-from threadwork.files.serializers import FileItemSerializer
 from threadwork.files.storage import delete_after_commit
 from threadwork.sessions.writes import SessionWrite
 
@@ -19,7 +18,7 @@ def release_message_file(write: SessionWrite, *, message: Message) -> None:
         return
     if file.was_in_folder:
         file.message = None
-        write.save_item(file, FileItemSerializer)
+        write.save_item(file)
     else:
         write.delete_item(file)
         delete_stored_bytes([file])

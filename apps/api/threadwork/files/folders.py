@@ -7,7 +7,6 @@ from threadwork.chat.cards import detach_cards, post_card
 from threadwork.core.errors import InvalidFieldError
 from threadwork.files.deletion import delete_stored_bytes
 from threadwork.files.models import FileItem, Folder
-from threadwork.files.serializers import FileItemSerializer, FolderSerializer
 from threadwork.sessions.models import Level, Tombstone
 from threadwork.sessions.writes import SessionWrite, lock_item, lock_session
 
@@ -36,7 +35,7 @@ def create_folder(
         write.require_full_session()
         parent = get_folder(write, "parentId", parent_id)
         folder = Folder(id=folder_id or uuid4(), creator=user, name=name, parent=parent)
-        write.save_item(folder, FolderSerializer)
+        write.save_item(folder)
         return folder
 
 
@@ -47,7 +46,7 @@ def update_folder(*, user: User, folder_id: UUID, **changes: Unpack[FolderChange
             if changes["parent_id"] in _list_subtree_ids(folder):
                 raise InvalidFieldError("parentId", "A folder can't move into itself.")
             folder.parent = get_folder(write, "parentId", changes["parent_id"])
-        write.save_item(folder, FolderSerializer)
+        write.save_item(folder)
         return folder
 
 
@@ -69,7 +68,7 @@ def flatten_folders(write: SessionWrite) -> None:
     write.update_items(files.exclude(folder=None), folder=None)
     write.delete_items(Folder.objects.all())
     for file in files.filter(message=None).order_by("created_at"):
-        post_card(write, file, FileItemSerializer, preview=file.name)
+        post_card(write, file, preview=file.name)
 
 
 def _list_subtree_ids(root: Folder) -> list[UUID]:

@@ -8,7 +8,6 @@ from django.utils import timezone
 from threadwork.core.scheduling import run_every
 from threadwork.files.images import render_thumbnail
 from threadwork.files.models import FileItem
-from threadwork.files.serializers import FileItemSerializer
 from threadwork.files.storage import delete_after_commit, release_connection, store_bytes
 from threadwork.sessions.models import Session
 from threadwork.sessions.writes import lock_sessions
@@ -37,7 +36,7 @@ def create_thumbnail(file_id: str) -> None:
         file.thumbnail_path = thumbnail_path
         if thumbnail is None:
             file.is_image, file.width, file.height = False, None, None
-        writes[0].save_item(file, FileItemSerializer)
+        writes[0].save_item(file)
 
 
 @run_every(THUMBNAIL_RETRY_INTERVAL)

@@ -4,10 +4,10 @@ from rest_framework import serializers
 
 from threadwork.core import limits
 from threadwork.core.errors import TooLargeError
-from threadwork.core.fields import LineField
+from threadwork.core.fields import LineField, TimestampField
 from threadwork.core.pagination import PageQuerySerializer
-from threadwork.core.serializers import InputSerializer, PageSerializer
-from threadwork.sessions.serializers import SyncedItemSerializer
+from threadwork.core.serializers import CamelCaseSerializer, PageSerializer
+from threadwork.sessions.items import SyncedItemSerializer
 
 MAX_PAGE_SIZE = 1000
 
@@ -15,7 +15,7 @@ MAX_PAGE_SIZE = 1000
 class FolderSerializer(SyncedItemSerializer):
     parent_id = serializers.UUIDField(allow_null=True)
     name = serializers.CharField()
-    created_at = serializers.DateTimeField()
+    created_at = TimestampField()
 
 
 class FileItemSerializer(SyncedItemSerializer):
@@ -29,7 +29,7 @@ class FileItemSerializer(SyncedItemSerializer):
     has_thumbnail = serializers.BooleanField()
     uploader_id = serializers.UUIDField()
     message_id = serializers.UUIDField(allow_null=True)
-    created_at = serializers.DateTimeField()
+    created_at = TimestampField()
 
 
 class FolderPageSerializer(PageSerializer):
@@ -48,7 +48,7 @@ class FileQuerySerializer(LargePageQuerySerializer):
     folder_id = serializers.UUIDField(required=False, help_text="Only this folder's own files.")
 
 
-class FolderUpdateSerializer(InputSerializer):
+class FolderUpdateSerializer(CamelCaseSerializer):
     name = LineField(max_length=limits.FOLDER_NAME)
     parent_id = serializers.UUIDField(required=False, allow_null=True)
 
@@ -57,7 +57,7 @@ class FolderCreateSerializer(FolderUpdateSerializer):
     id = serializers.UUIDField(required=False, source="folder_id")
 
 
-class FileUpdateSerializer(InputSerializer):
+class FileUpdateSerializer(CamelCaseSerializer):
     name = LineField(max_length=limits.FILE_NAME)
     folder_id = serializers.UUIDField(allow_null=True)
 
@@ -81,7 +81,7 @@ class UploadField(serializers.FileField):
         return upload
 
 
-class FileUploadSerializer(InputSerializer):
+class FileUploadSerializer(CamelCaseSerializer):
     file = UploadField(max_bytes=limits.FILE_BYTES, source="content")
     id = serializers.UUIDField(required=False, source="file_id")
     name = LineField(
@@ -91,5 +91,5 @@ class FileUploadSerializer(InputSerializer):
     reply_to_id = serializers.UUIDField(required=False, allow_null=True)
 
 
-class AvatarUploadSerializer(InputSerializer):
+class AvatarUploadSerializer(CamelCaseSerializer):
     file = UploadField(max_bytes=limits.AVATAR_BYTES, source="content")

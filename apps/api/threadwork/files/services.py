@@ -6,7 +6,6 @@ from threadwork.chat.cards import detach_card
 from threadwork.files.deletion import delete_stored_bytes
 from threadwork.files.folders import get_folder
 from threadwork.files.models import FileItem
-from threadwork.files.serializers import FileItemSerializer
 from threadwork.sessions.models import Level, Tombstone
 from threadwork.sessions.writes import SessionWrite, lock_item
 
@@ -26,7 +25,7 @@ def update_file(*, user: User, file_id: UUID, **changes: Unpack[FileChanges]) ->
         file.name = changes.get("name", file.name)
         if "folder_id" in changes:
             set_folder(write, file, changes["folder_id"])
-        write.save_item(file, FileItemSerializer)
+        write.save_item(file)
         return file
 
 

@@ -17,7 +17,6 @@ from threadwork.files.downloads import BINARY_MIME
 from threadwork.files.images import read_image_info
 from threadwork.files.jobs import create_thumbnail
 from threadwork.files.models import FileItem
-from threadwork.files.serializers import FileItemSerializer
 from threadwork.files.services import set_folder
 from threadwork.files.storage import store_bytes
 from threadwork.sessions.models import Level
@@ -45,7 +44,7 @@ def post_file(
     """Save `file` with its message, and enqueue the thumbnail of an image."""
     set_folder(write, file, folder_id)
     reply_to = write.get_related("replyToId", Message, reply_to_id) if reply_to_id else None
-    message = post_card(write, file, FileItemSerializer, preview=file.name, reply_to=reply_to)
+    message = post_card(write, file, preview=file.name, reply_to=reply_to)
     if file.is_image:
         transaction.on_commit(lambda: create_thumbnail.delay(str(file.id)), robust=True)
     return message

@@ -10,6 +10,7 @@ from rest_framework.response import Response
 from threadwork.accounts.base_views import SignedInView
 from threadwork.core.errors import NotFoundError
 from threadwork.core.pagination import PageQuerySerializer
+from threadwork.core.serializers import validate_input
 from threadwork.files.downloads import BINARY_MIME, create_download_response
 from threadwork.files.folders import create_folder, delete_folder, update_folder
 from threadwork.files.images import RENDERED_MIME
@@ -42,9 +43,9 @@ class FolderListView(SignedInView):
         responses=FolderPageSerializer,
     )
     def get(self, request: Request, session_id: UUID) -> Response:
-        query = LargePageQuerySerializer.parse(request.query_params)
+        query = validate_input(LargePageQuerySerializer, request.query_params)
         page = list_folders(user=self.user, session_id=session_id, **query)
-        return Response(FolderPageSerializer.serialize(page))
+        return Response(FolderPageSerializer(page).data)
 
     @extend_schema(
         operation_id="create_folder",
@@ -52,29 +53,29 @@ class FolderListView(SignedInView):
         responses={201: FolderSerializer},
     )
     def post(self, request: Request, session_id: UUID) -> Response:
-        fields = FolderCreateSerializer.parse(request.data)
+        fields = validate_input(FolderCreateSerializer, request.data)
         folder = create_folder(user=self.user, session_id=session_id, **fields)
-        return Response(FolderSerializer.serialize(folder), status=201)
+        return Response(FolderSerializer(folder).data, status=201)
 
 
 class FolderView(SignedInView):
     @extend_schema(operation_id="get_folder", responses=FolderSerializer)
     def get(self, request: Request, folder_id: UUID) -> Response:
         folder = get_item(self.user, Folder.objects.all(), folder_id)
-        return Response(FolderSerializer.serialize(folder))
+        return Response(FolderSerializer(folder).data)
 
     @extend_schema(
         operation_id="update_folder", request=FolderUpdateSerializer, responses=FolderSerializer
     )
     def patch(self, request: Request, folder_id: UUID) -> Response:
-        changes = FolderUpdateSerializer.parse(request.data, partial=True)
+        changes = validate_input(FolderUpdateSerializer, request.data, partial=True)
         folder = update_folder(user=self.user, folder_id=folder_id, **changes)
-        return Response(FolderSerializer.serialize(folder))
+        return Response(FolderSerializer(folder).data)
 
     @extend_schema(operation_id="delete_folder", responses={200: DeletionSerializer})
     def delete(self, request: Request, folder_id: UUID) -> Response:
         deletion = delete_folder(user=self.user, folder_id=folder_id)
-        return Response(DeletionSerializer.serialize(deletion))
+        return Response(DeletionSerializer(deletion).data)
 
 
 class MediaListView(SignedInView):
@@ -84,9 +85,9 @@ class MediaListView(SignedInView):
         responses=FileItemPageSerializer,
     )
     def get(self, request: Request, session_id: UUID) -> Response:
-        query = PageQuerySerializer.parse(request.query_params)
+        query = validate_input(PageQuerySerializer, request.query_params)
         page = list_media(user=self.user, session_id=session_id, **query)
-        return Response(FileItemPageSerializer.serialize(page))
+        return Response(FileItemPageSerializer(page).data)
 
 
 class FileView(SignedInView):
@@ -103,20 +104,20 @@ class FileView(SignedInView):
         operation_id="update_file", request=FileUpdateSerializer, responses=FileItemSerializer
     )
     def patch(self, request: Request, file_id: UUID) -> Response:
-        changes = FileUpdateSerializer.parse(request.data, partial=True)
+        changes = validate_input(FileUpdateSerializer, request.data, partial=True)
         file = update_file(user=self.user, file_id=file_id, **changes)
-        return Response(FileItemSerializer.serialize(file))
+        return Response(FileItemSerializer(file).data)
 
     @extend_schema(operation_id="delete_file", responses={200: DeletionSerializer})
     def delete(self, request: Request, file_id: UUID) -> Response:
-        return Response(DeletionSerializer.serialize(delete_file(user=self.user, file_id=file_id)))
+        return Response(DeletionSerializer(delete_file(user=self.user, file_id=file_id)).data)
 
 
 class FileMetadataView(SignedInView):
     @extend_schema(operation_id="get_file", responses=FileItemSerializer)
     def get(self, request: Request, file_id: UUID) -> Response:
         file = get_item(self.user, FileItem.objects.all(), file_id)
-        return Response(FileItemSerializer.serialize(file))
+        return Response(FileItemSerializer(file).data)
 
 
 class ThumbnailView(SignedInView):
@@ -142,9 +143,9 @@ class FileListView(SignedInView):
         responses=FileItemPageSerializer,
     )
     def get(self, request: Request, session_id: UUID) -> Response:
-        query = FileQuerySerializer.parse(request.query_params)
+        query = validate_input(FileQuerySerializer, request.query_params)
         page = list_files(user=self.user, session_id=session_id, **query)
-        return Response(FileItemPageSerializer.serialize(page))
+        return Response(FileItemPageSerializer(page).data)
 
     @extend_schema(
         operation_id="upload_file",
@@ -155,6 +156,6 @@ class FileListView(SignedInView):
         # Refuses before parsing copies the body. `upload_file` authorizes again under the lock.
         require_unarchived(get_session(self.user, session_id, Level.EDIT))
         release_connection()
-        fields = FileUploadSerializer.parse(request.data)
+        fields = validate_input(FileUploadSerializer, request.data)
         file = upload_file(user=self.user, session_id=session_id, **fields)
-        return Response(FileItemSerializer.serialize(file), status=201)
+        return Response(FileItemSerializer(file).data, status=201)

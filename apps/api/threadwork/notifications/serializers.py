@@ -1,11 +1,12 @@
 from rest_framework import serializers
 
+from threadwork.core.fields import TimestampField
 from threadwork.core.pagination import PageQuerySerializer
-from threadwork.core.serializers import InputSerializer, OutputSerializer, PageSerializer
+from threadwork.core.serializers import CamelCaseSerializer, PageSerializer
 from threadwork.notifications.models import NotificationKind, RefKind
 
 
-class NotificationSerializer(OutputSerializer):
+class NotificationSerializer(CamelCaseSerializer):
     id = serializers.UUIDField()
     kind = serializers.ChoiceField(NotificationKind.choices)
     session_id = serializers.UUIDField()
@@ -14,11 +15,11 @@ class NotificationSerializer(OutputSerializer):
     ref_id = serializers.UUIDField(allow_null=True)
     ref_kind = serializers.ChoiceField(RefKind.choices, allow_null=True)
     read = serializers.BooleanField()
-    created_at = serializers.DateTimeField()
+    created_at = TimestampField()
     should_push = serializers.BooleanField()
 
 
-class DeviceSerializer(OutputSerializer):
+class DeviceSerializer(CamelCaseSerializer):
     push_enabled = serializers.BooleanField(help_text="False stops every push and email.")
     prefs = serializers.DictField(
         child=serializers.BooleanField(), source="prefs_by_kind", help_text="By NotificationKind."
@@ -30,7 +31,7 @@ def validate_kinds(prefs: dict[str, bool]) -> None:
         raise serializers.ValidationError("This isn't a kind of notification.")
 
 
-class DeviceUpdateSerializer(InputSerializer):
+class DeviceUpdateSerializer(CamelCaseSerializer):
     push_enabled = serializers.BooleanField()
     prefs = serializers.DictField(
         child=serializers.BooleanField(),
@@ -44,12 +45,12 @@ class FeedQuerySerializer(PageQuerySerializer):
     kind = serializers.ChoiceField(NotificationKind.choices, required=False)
 
 
-class TextSpanSerializer(OutputSerializer):
+class TextSpanSerializer(CamelCaseSerializer):
     text = serializers.CharField()
     is_emphasized = serializers.BooleanField()
 
 
-class FeedEntrySerializer(OutputSerializer):
+class FeedEntrySerializer(CamelCaseSerializer):
     """A Notification with its wording."""
 
     id = serializers.UUIDField(source="notification.id")
@@ -62,7 +63,7 @@ class FeedEntrySerializer(OutputSerializer):
         RefKind.choices, source="notification.ref_kind", allow_null=True
     )
     read = serializers.BooleanField(source="notification.read")
-    created_at = serializers.DateTimeField(source="notification.created_at")
+    created_at = TimestampField(source="notification.created_at")
     ref_deleted = serializers.BooleanField()
     headline = TextSpanSerializer(many=True)
     preview = serializers.CharField(help_text="One line about the item's current state.")

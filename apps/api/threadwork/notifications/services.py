@@ -43,7 +43,7 @@ def create_notifications(
         for user_id in recipient_ids
     )
     for notification in notifications:
-        payload = NotificationSerializer.serialize(notification)
+        payload = NotificationSerializer(notification).data
         publish_event("notification:new", payload, user_ids=[notification.user_id])
 
 

@@ -6,6 +6,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from threadwork.accounts.base_views import SignedInView
+from threadwork.core.serializers import validate_input
 from threadwork.notifications import services
 from threadwork.notifications.feed import get_feed_page
 from threadwork.notifications.selectors import get_device
@@ -34,15 +35,15 @@ class AllNotificationsReadView(SignedInView):
 class DeviceView(SignedInView):
     @extend_schema(operation_id="get_device", responses=DeviceSerializer)
     def get(self, request: Request) -> Response:
-        return Response(DeviceSerializer.serialize(get_device(self.user)))
+        return Response(DeviceSerializer(get_device(self.user)).data)
 
     @extend_schema(
         operation_id="update_device", request=DeviceUpdateSerializer, responses=DeviceSerializer
     )
     def patch(self, request: Request) -> Response:
-        fields = DeviceUpdateSerializer.parse(request.data, partial=True)
+        fields = validate_input(DeviceUpdateSerializer, request.data, partial=True)
         device = services.update_device(user=self.user, **fields)
-        return Response(DeviceSerializer.serialize(device))
+        return Response(DeviceSerializer(device).data)
 
 
 class FeedView(SignedInView):
@@ -52,5 +53,7 @@ class FeedView(SignedInView):
         responses=FeedPageSerializer,
     )
     def get(self, request: Request) -> Response:
-        page = get_feed_page(user=self.user, **FeedQuerySerializer.parse(request.query_params))
-        return Response(FeedPageSerializer.serialize(page))
+        page = get_feed_page(
+            user=self.user, **validate_input(FeedQuerySerializer, request.query_params)
+        )
+        return Response(FeedPageSerializer(page).data)

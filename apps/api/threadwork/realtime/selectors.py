@@ -4,14 +4,10 @@ from uuid import UUID
 from django.db.models import QuerySet
 
 from threadwork.accounts.models import User
-from threadwork.chat.models import Message
-from threadwork.checklists.models import Checklist
 from threadwork.core import limits
-from threadwork.events.models import Event
-from threadwork.files.models import FileItem, Folder
 from threadwork.sessions.access import get_session
+from threadwork.sessions.items import list_item_types
 from threadwork.sessions.models import Tombstone
-from threadwork.tasks.models import Section, Task
 
 
 def get_changes(*, user: User, session_id: UUID, after_revision: int) -> dict[str, Any]:
@@ -19,13 +15,7 @@ def get_changes(*, user: User, session_id: UUID, after_revision: int) -> dict[st
     # Read before the rows: a concurrent write is then sent again, never skipped.
     revision = get_session(user, session_id).revision
     sources: dict[str, QuerySet[Any]] = {
-        "messages": Message.objects.select_related("reply_to"),
-        "tasks": Task.objects.all(),
-        "sections": Section.objects.all(),
-        "events": Event.objects.all(),
-        "checklists": Checklist.objects.prefetch_related("items"),
-        "folders": Folder.objects.all(),
-        "files": FileItem.objects.all(),
+        **{item_type.list_name: item_type.get_queryset() for item_type in list_item_types()},
         "deletions": Tombstone.objects.all(),
     }
     no_changes = {"revision": revision, **{name: [] for name in sources}}

@@ -58,7 +58,7 @@ def _send_drafts(session_id: UUID, drafts: list[MessageDraft]) -> list[Payload |
     errors = [_check_rate_limit(draft) for draft in drafts]
     allowed = [draft for draft, error in zip(drafts, errors, strict=True) if error is None]
     outcomes = (
-        outcome if isinstance(outcome, Exception) else MessageSerializer.serialize(outcome)
+        outcome if isinstance(outcome, Exception) else MessageSerializer(outcome).data
         for outcome in (send_messages(session_id, allowed) if allowed else [])
     )
     return [error or next(outcomes) for error in errors]

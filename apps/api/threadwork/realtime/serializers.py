@@ -1,35 +1,32 @@
+from typing import Any
+
 from rest_framework import serializers
 
 from threadwork.chat.serializers import MessageCreateSerializer, MessageSerializer
-from threadwork.checklists.serializers import ChecklistSerializer
 from threadwork.core.fields import CounterField
 from threadwork.core.serializers import (
+    CamelCaseSerializer,
     ErrorSerializer,
-    InputSerializer,
-    OutputSerializer,
 )
-from threadwork.events.serializers import EventSerializer
-from threadwork.files.serializers import FileItemSerializer, FolderSerializer
+from threadwork.sessions.items import list_item_types
 from threadwork.sessions.serializers import DeletionSerializer
-from threadwork.tasks.serializers import SectionSerializer, TaskSerializer
 
 
-class ChangesSerializer(OutputSerializer):
+class ChangesSerializer(CamelCaseSerializer):
     revision = serializers.IntegerField()
     is_complete = serializers.BooleanField(
         help_text="False when too much changed: the lists are empty and the client must reload."
     )
-    messages = MessageSerializer(many=True)
-    tasks = TaskSerializer(many=True)
-    sections = SectionSerializer(many=True)
-    events = EventSerializer(many=True)
-    checklists = ChecklistSerializer(many=True)
-    folders = FolderSerializer(many=True)
-    files = FileItemSerializer(many=True)
     deletions = DeletionSerializer(many=True)
 
+    def get_declared_fields(self) -> dict[str, Any]:
+        item_fields = {
+            item_type.list_name: item_type.serializer(many=True) for item_type in list_item_types()
+        }
+        return {**super().get_declared_fields(), **item_fields}
 
-class TypingSerializer(OutputSerializer):
+
+class TypingSerializer(CamelCaseSerializer):
     session_id = serializers.UUIDField()
     user_id = serializers.UUIDField()
 
@@ -38,14 +35,14 @@ class SocketErrorSerializer(ErrorSerializer):
     status = serializers.IntegerField()
 
 
-class MessageAckSerializer(OutputSerializer):
+class MessageAckSerializer(CamelCaseSerializer):
     """Has either `message` or `error`."""
 
     message = MessageSerializer(required=False)
     error = SocketErrorSerializer(required=False)
 
 
-class ChangesQuerySerializer(InputSerializer):
+class ChangesQuerySerializer(CamelCaseSerializer):
     after_revision = CounterField()
 
 
@@ -54,5 +51,5 @@ class OutgoingMessageSerializer(MessageCreateSerializer):
     session_id = serializers.UUIDField()
 
 
-class SessionRoomSerializer(InputSerializer):
+class SessionRoomSerializer(CamelCaseSerializer):
     session_id = serializers.UUIDField()

@@ -23,7 +23,7 @@ from threadwork.core.realtime import (
     get_token_room,
     get_user_room,
 )
-from threadwork.core.serializers import Payload
+from threadwork.core.serializers import Payload, validate_input
 from threadwork.core.throttling import enforce_rate_limit
 from threadwork.realtime.database import call_with_database
 from threadwork.realtime.send_queue import SendQueue
@@ -125,14 +125,14 @@ server.on("connect", handle_connect)
 
 @_handle_event("message:send")
 async def handle_message_send(socket_id: str, user: User, data: dict[str, Any]) -> Payload:
-    fields = OutgoingMessageSerializer.parse(data)
+    fields = validate_input(OutgoingMessageSerializer, data)
     session_id = fields.pop("session_id")
     return {"message": await _send_queue.send(session_id, MessageDraft(user=user, **fields))}
 
 
 @_handle_event("session:join")
 async def handle_session_join(socket_id: str, user: User, data: dict[str, Any]) -> Payload:
-    session_id = SessionRoomSerializer.parse(data)["session_id"]
+    session_id = validate_input(SessionRoomSerializer, data)["session_id"]
     room = get_session_room(session_id)
     await call_with_database(get_session, user, session_id)
     await server.enter_room(socket_id, room)
@@ -147,16 +147,16 @@ async def handle_session_join(socket_id: str, user: User, data: dict[str, Any]) 
 
 @_handle_event("session:leave")
 async def handle_session_leave(socket_id: str, user: User, data: dict[str, Any]) -> Payload:
-    session_id = SessionRoomSerializer.parse(data)["session_id"]
+    session_id = validate_input(SessionRoomSerializer, data)["session_id"]
     await server.leave_room(socket_id, get_session_room(session_id))
     return {}
 
 
 @_handle_event("typing")
 async def handle_typing(socket_id: str, user: User, data: dict[str, Any]) -> Payload:
-    session_id = SessionRoomSerializer.parse(data)["session_id"]
+    session_id = validate_input(SessionRoomSerializer, data)["session_id"]
     await call_with_database(_authorize_typing, user, session_id)
-    payload = TypingSerializer.serialize({"session_id": session_id, "user_id": user.id})
+    payload = TypingSerializer({"session_id": session_id, "user_id": user.id}).data
     await server.emit("typing", payload, room=get_session_room(session_id), skip_sid=socket_id)
     return {}
 

@@ -5,6 +5,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from threadwork.accounts.base_views import SignedInView
+from threadwork.core.serializers import validate_input
 from threadwork.realtime.selectors import get_changes
 from threadwork.realtime.serializers import ChangesQuerySerializer, ChangesSerializer
 
@@ -14,6 +15,6 @@ class ChangesView(SignedInView):
         operation_id="get_changes", parameters=[ChangesQuerySerializer], responses=ChangesSerializer
     )
     def get(self, request: Request, session_id: UUID) -> Response:
-        query = ChangesQuerySerializer.parse(request.query_params)
+        query = validate_input(ChangesQuerySerializer, request.query_params)
         changes = get_changes(user=self.user, session_id=session_id, **query)
-        return Response(ChangesSerializer.serialize(changes))
+        return Response(ChangesSerializer(changes).data)

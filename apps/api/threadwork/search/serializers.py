@@ -5,9 +5,9 @@ from rest_framework import serializers
 
 from threadwork.chat.serializers import MessageSerializer
 from threadwork.core import limits
-from threadwork.core.fields import TextField
+from threadwork.core.fields import TextField, TimestampField
 from threadwork.core.pagination import PageQuerySerializer
-from threadwork.core.serializers import OutputSerializer, PageSerializer
+from threadwork.core.serializers import CamelCaseSerializer, PageSerializer
 from threadwork.files.serializers import FileItemSerializer
 from threadwork.sessions.serializers import SessionFieldsSerializer
 from threadwork.tasks.models import Priority, TaskStatus
@@ -32,8 +32,8 @@ class SearchQuerySerializer(PageQuerySerializer):
     person_id = serializers.UUIDField(
         required=False, help_text="The owner, author or uploader; a task's assignee or creator."
     )
-    created_from = serializers.DateTimeField(required=False, help_text="Inclusive.")
-    created_to = serializers.DateTimeField(required=False, help_text="Exclusive.")
+    created_from = TimestampField(required=False, help_text="Inclusive.")
+    created_to = TimestampField(required=False, help_text="Exclusive.")
     status = serializers.ListField(
         child=serializers.ChoiceField(TaskStatus.choices), required=False
     )
@@ -65,7 +65,7 @@ class FileHitPageSerializer(PageSerializer):
     results = FileItemSerializer(many=True)
 
 
-class SearchResultsSerializer(OutputSerializer):
+class SearchResultsSerializer(CamelCaseSerializer):
     sessions = SessionHitPageSerializer()
     messages = MessageHitPageSerializer()
     tasks = TaskPageSerializer()

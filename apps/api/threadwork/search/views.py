@@ -3,6 +3,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from threadwork.accounts.base_views import SignedInView
+from threadwork.core.serializers import validate_input
 from threadwork.search.selectors import SearchQuery, search_content
 from threadwork.search.serializers import SearchQuerySerializer, SearchResultsSerializer
 
@@ -12,6 +13,6 @@ class SearchView(SignedInView):
         operation_id="search", parameters=[SearchQuerySerializer], responses=SearchResultsSerializer
     )
     def get(self, request: Request) -> Response:
-        query = SearchQuery(**SearchQuerySerializer.parse(request.query_params))
+        query = SearchQuery(**validate_input(SearchQuerySerializer, request.query_params))
         results = search_content(user=self.user, query=query)
-        return Response(SearchResultsSerializer.serialize(results))
+        return Response(SearchResultsSerializer(results).data)

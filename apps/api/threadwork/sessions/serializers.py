@@ -4,17 +4,17 @@ from django.db import models
 from rest_framework import serializers
 
 from threadwork.accounts.serializers import UserSerializer
+from threadwork.chat.serializers import MessageSerializer
 from threadwork.core import limits
-from threadwork.core.fields import ColorField, IdListField, LineField, TextField
+from threadwork.core.fields import ColorField, IdListField, LineField, TextField, TimestampField
 from threadwork.core.pagination import PageQuerySerializer
-from threadwork.core.serializers import InputSerializer, OutputSerializer, PageSerializer
+from threadwork.core.serializers import CamelCaseSerializer, PageSerializer
+from threadwork.sessions.items import SyncedItemSerializer
 from threadwork.sessions.models import (
-    AccessRequestState,
     ItemKind,
     Level,
     SessionStatus,
     SessionType,
-    TargetType,
 )
 
 LEVEL_NAMES = [level.name.lower() for level in Level]
@@ -45,24 +45,18 @@ class GrantLevelField(LevelField):
     level_names = GRANT_LEVEL_NAMES
 
 
-class SyncedItemSerializer(OutputSerializer):
-    id = serializers.UUIDField()
-    session_id = serializers.UUIDField()
-    revision = serializers.IntegerField()
-
-
 class DeletionSerializer(SyncedItemSerializer):
     kind = serializers.ChoiceField(ItemKind.choices)
 
 
-class LabelSerializer(OutputSerializer):
+class LabelSerializer(CamelCaseSerializer):
     id = serializers.UUIDField()
     account_id = serializers.UUIDField()
     name = serializers.CharField()
     color = serializers.CharField()
 
 
-class SessionFieldsSerializer(OutputSerializer):
+class SessionFieldsSerializer(CamelCaseSerializer):
     """The fields of a session that are the same for every user."""
 
     account_id = serializers.UUIDField()
@@ -73,8 +67,8 @@ class SessionFieldsSerializer(OutputSerializer):
     status = serializers.ChoiceField(SessionStatus.choices)
     archived = serializers.BooleanField()
     revision = serializers.IntegerField()
-    updated_at = serializers.DateTimeField()
-    created_at = serializers.DateTimeField()
+    updated_at = TimestampField()
+    created_at = TimestampField()
 
 
 class SessionUpdateSerializer(SessionFieldsSerializer):
@@ -83,7 +77,7 @@ class SessionUpdateSerializer(SessionFieldsSerializer):
     session_id = serializers.UUIDField(source="id")
 
 
-class SessionDeleteSerializer(OutputSerializer):
+class SessionDeleteSerializer(CamelCaseSerializer):
     session_id = serializers.UUIDField()
     reason = serializers.ChoiceField(SessionDeletionReason.choices)
 
@@ -96,29 +90,7 @@ class PersonPageSerializer(PageSerializer):
     results = PersonSerializer(many=True)
 
 
-class GrantSerializer(OutputSerializer):
-    id = serializers.UUIDField()
-    session_id = serializers.UUIDField()
-    target_type = serializers.ChoiceField(TargetType.choices)
-    target_id = serializers.UUIDField()
-    level = GrantLevelField()
-
-
-class AccessRequestSerializer(OutputSerializer):
-    id = serializers.UUIDField()
-    session_id = serializers.UUIDField()
-    user_id = serializers.UUIDField()
-    level = GrantLevelField()
-    note = serializers.CharField()
-    state = serializers.ChoiceField(AccessRequestState.choices)
-    created_at = serializers.DateTimeField()
-
-
-class AccessRequestUpdateSerializer(OutputSerializer):
-    session_id = serializers.UUIDField()
-
-
-class SessionCreateSerializer(InputSerializer):
+class SessionCreateSerializer(CamelCaseSerializer):
     id = serializers.UUIDField(required=False, source="session_id")
     name = LineField(max_length=limits.SESSION_NAME)
     type = serializers.ChoiceField(SessionType.choices, source="session_type")
@@ -126,7 +98,7 @@ class SessionCreateSerializer(InputSerializer):
     label_ids = IdListField(max_length=limits.SESSION_LABELS, required=False)
 
 
-class SessionEditSerializer(InputSerializer):
+class SessionEditSerializer(CamelCaseSerializer):
     name = LineField(max_length=limits.SESSION_NAME)
     type = serializers.ChoiceField(SessionType.choices, source="session_type")
     description = TextField(max_length=limits.SESSION_DESCRIPTION, allow_blank=True)
@@ -139,7 +111,7 @@ class LabelPageSerializer(PageSerializer):
     results = LabelSerializer(many=True)
 
 
-class LabelUpdateSerializer(InputSerializer):
+class LabelUpdateSerializer(CamelCaseSerializer):
     name = LineField(max_length=limits.LABEL_NAME)
     color = ColorField()
 
@@ -154,3 +126,23 @@ class SessionQuerySerializer(PageQuerySerializer):
     status = serializers.ChoiceField(SessionStatus.choices, required=False)
     type = serializers.ChoiceField(SessionType.choices, required=False, source="session_type")
     label_id = serializers.UUIDField(required=False)
+
+
+class SessionSerializer(SessionFieldsSerializer):
+    """A session as one user sees it."""
+
+    # The instance comes from `sessions.summaries`.
+    id = serializers.UUIDField()
+    labels = LabelSerializer(many=True)
+    level = LevelField()
+    people_count = serializers.IntegerField()
+    unread_count = serializers.IntegerField(help_text=f"Capped at {limits.UNREAD_COUNT}.")
+    read_sequence = serializers.IntegerField()
+    last_message = MessageSerializer(allow_null=True)
+    task_count = serializers.IntegerField()
+    completed_task_count = serializers.IntegerField()
+
+
+class SessionPageSerializer(PageSerializer):
+    results = SessionSerializer(many=True)
+    users = UserSerializer(many=True, help_text="The last messages' authors and mentions.")

@@ -1,7 +1,7 @@
 """Every write to a session: lock it, authorize, stamp revisions, publish after commit.
 
     with lock_session(user, session_id, Level.EDIT) as write:
-        write.save_item(section, SectionSerializer)
+        write.save_item(section)
 
 Each content event takes one revision, so a client detects a missed event as a gap. Never nest
 two locks on one session: pass `write` down instead.
@@ -19,8 +19,8 @@ from threadwork.accounts.models import User
 from threadwork.core.errors import ApplicationError, InvalidFieldError, NotFoundError
 from threadwork.core.idempotency import Row, find_existing
 from threadwork.core.realtime import close_room, get_session_room, publish_event
-from threadwork.core.serializers import OutputSerializer
 from threadwork.sessions.access import Item, get_levels, require_level, require_unarchived
+from threadwork.sessions.items import get_item_type
 from threadwork.sessions.models import Level, Session, SessionType, SyncedItem, Tombstone
 from threadwork.sessions.serializers import (
     DeletionSerializer,
@@ -78,14 +78,12 @@ class SessionWrite:
             raise NotFoundError()
         return item
 
-    def save_item(
-        self, item: SyncedItem, serializer: type[OutputSerializer], *, event: str | None = None
-    ) -> None:
+    def save_item(self, item: SyncedItem, *, event: str | None = None) -> None:
         """Insert or update `item`, and publish it as `event`, by default `<kind>:update`."""
         item.session = self.session
         item.revision = self._advance_revision()
         item.save()
-        payload = serializer.serialize(item)
+        payload = get_item_type(item.item_kind).serializer(item).data
         publish_event(event or f"{item.item_kind}:update", payload, user_ids=self.levels)
 
     def delete_item(self, item: SyncedItem) -> Tombstone:
@@ -94,7 +92,7 @@ class SessionWrite:
             id=item.id, session=self.session, kind=item.item_kind, revision=self._advance_revision()
         )
         type(item)._default_manager.filter(id=item.id).delete()
-        payload = DeletionSerializer.serialize(tombstone)
+        payload = DeletionSerializer(tombstone).data
         publish_event(f"{item.item_kind}:delete", payload, user_ids=self.levels)
         return tombstone
 
@@ -137,16 +135,14 @@ class SessionWrite:
     def publish_session_delete(self, user_ids: Iterable[UUID], reason: str) -> None:
         close_room(get_session_room(self.session.id))
         payload = {"session_id": self.session.id, "reason": reason}
-        publish_event(
-            "session:delete", SessionDeleteSerializer.serialize(payload), user_ids=user_ids
-        )
+        publish_event("session:delete", SessionDeleteSerializer(payload).data, user_ids=user_ids)
 
     def finish(self) -> None:
         """Store the counters. The lock functions call this when their block ends."""
         session = self.session
         if self._is_session_update_due:
             self._advance_revision()
-            payload = SessionUpdateSerializer.serialize(session)
+            payload = SessionUpdateSerializer(session).data
             publish_event("session:update", payload, user_ids=self.levels)
         if session.revision != self._initial_revision:
             Session.objects.filter(id=session.id).update(

@@ -7,8 +7,8 @@ from threadwork.core.realtime import publish_event
 from threadwork.notifications.models import Notification, NotificationKind
 from threadwork.notifications.services import create_notifications, publish_feed_update
 from threadwork.sessions.models import AccessRequest, AccessRequestState
-from threadwork.sessions.serializers import AccessRequestUpdateSerializer
 from threadwork.sessions.writes import SessionWrite
+from threadwork.sharing.serializers import AccessRequestUpdateSerializer
 from threadwork.tasks.services import release_tasks
 
 
@@ -38,7 +38,7 @@ def close_request(write: SessionWrite, request: AccessRequest, *, state: str) ->
 
 
 def publish_request_update(session_id: UUID, *, user_ids: Iterable[UUID]) -> None:
-    payload = AccessRequestUpdateSerializer.serialize({"session_id": session_id})
+    payload = AccessRequestUpdateSerializer({"session_id": session_id}).data
     publish_event("access-request:update", payload, user_ids=user_ids)
 
 

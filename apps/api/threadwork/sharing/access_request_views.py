@@ -7,8 +7,8 @@ from rest_framework.response import Response
 
 from threadwork.accounts.base_views import SignedInView
 from threadwork.core.pagination import PageQuerySerializer, paginate
+from threadwork.core.serializers import validate_input
 from threadwork.sessions.models import AccessRequest
-from threadwork.sessions.serializers import AccessRequestSerializer
 from threadwork.sharing.access_requests import (
     create_access_request,
     decide_access_request,
@@ -20,17 +20,18 @@ from threadwork.sharing.serializers import (
     AccessDecisionSerializer,
     AccessRequestCreateSerializer,
     AccessRequestPageSerializer,
+    AccessRequestSerializer,
     OwnAccessRequestSerializer,
 )
 
 
 def _create_page_response(request: Request, access_requests: QuerySet[AccessRequest]) -> Response:
-    query = PageQuerySerializer.parse(request.query_params)
+    query = validate_input(PageQuerySerializer, request.query_params)
     page = paginate(
         access_requests.select_related("user"), ordering=["-created_at", "-id"], **query
     )
     users = {access_request.user for access_request in page.results}
-    return Response(AccessRequestPageSerializer.serialize({**vars(page), "users": users}))
+    return Response(AccessRequestPageSerializer({**vars(page), "users": users}).data)
 
 
 class PendingRequestListView(SignedInView):
@@ -61,16 +62,16 @@ class SessionRequestListView(SignedInView):
         responses={201: AccessRequestSerializer},
     )
     def post(self, request: Request, session_id: UUID) -> Response:
-        fields = AccessRequestCreateSerializer.parse(request.data)
+        fields = validate_input(AccessRequestCreateSerializer, request.data)
         access_request = create_access_request(user=self.user, session_id=session_id, **fields)
-        return Response(AccessRequestSerializer.serialize(access_request), status=201)
+        return Response(AccessRequestSerializer(access_request).data, status=201)
 
 
 class OwnRequestView(SignedInView):
     @extend_schema(operation_id="get_own_access_request", responses=OwnAccessRequestSerializer)
     def get(self, request: Request, session_id: UUID) -> Response:
         access_request = find_own_request(user=self.user, session_id=session_id)
-        return Response(OwnAccessRequestSerializer.serialize({"request": access_request}))
+        return Response(OwnAccessRequestSerializer({"request": access_request}).data)
 
 
 class RequestView(SignedInView):
@@ -80,6 +81,6 @@ class RequestView(SignedInView):
         responses=AccessRequestSerializer,
     )
     def patch(self, request: Request, request_id: UUID) -> Response:
-        fields = AccessDecisionSerializer.parse(request.data)
+        fields = validate_input(AccessDecisionSerializer, request.data)
         access_request = decide_access_request(user=self.user, request_id=request_id, **fields)
-        return Response(AccessRequestSerializer.serialize(access_request))
+        return Response(AccessRequestSerializer(access_request).data)

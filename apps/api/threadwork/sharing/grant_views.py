@@ -6,7 +6,7 @@ from rest_framework.response import Response
 
 from threadwork.accounts.base_views import SignedInView
 from threadwork.core.pagination import Page
-from threadwork.sessions.serializers import GrantSerializer
+from threadwork.core.serializers import validate_input
 from threadwork.sharing.grants import (
     create_grant,
     delete_grant,
@@ -17,6 +17,7 @@ from threadwork.sharing.grants import (
 from threadwork.sharing.serializers import (
     GrantCreateSerializer,
     GrantPageSerializer,
+    GrantSerializer,
     GrantTargetPageSerializer,
     GrantUpdateSerializer,
 )
@@ -26,15 +27,15 @@ class GrantListView(SignedInView):
     @extend_schema(operation_id="list_grants", responses=GrantPageSerializer)
     def get(self, request: Request, session_id: UUID) -> Response:
         grants = list_grants(user=self.user, session_id=session_id)
-        return Response(GrantPageSerializer.serialize(Page(list(grants))))
+        return Response(GrantPageSerializer(Page(list(grants))).data)
 
     @extend_schema(
         operation_id="create_grant", request=GrantCreateSerializer, responses={201: GrantSerializer}
     )
     def post(self, request: Request, session_id: UUID) -> Response:
-        fields = GrantCreateSerializer.parse(request.data)
+        fields = validate_input(GrantCreateSerializer, request.data)
         grant = create_grant(user=self.user, session_id=session_id, **fields)
-        return Response(GrantSerializer.serialize(grant), status=201)
+        return Response(GrantSerializer(grant).data, status=201)
 
 
 class GrantView(SignedInView):
@@ -42,9 +43,9 @@ class GrantView(SignedInView):
         operation_id="update_grant", request=GrantUpdateSerializer, responses=GrantSerializer
     )
     def patch(self, request: Request, grant_id: UUID) -> Response:
-        fields = GrantUpdateSerializer.parse(request.data)
+        fields = validate_input(GrantUpdateSerializer, request.data)
         grant = update_grant(user=self.user, grant_id=grant_id, **fields)
-        return Response(GrantSerializer.serialize(grant))
+        return Response(GrantSerializer(grant).data)
 
     @extend_schema(operation_id="delete_grant", responses={204: None})
     def delete(self, request: Request, grant_id: UUID) -> Response:
@@ -57,4 +58,4 @@ class GrantTargetListView(SignedInView):
     def get(self, request: Request, session_id: UUID) -> Response:
         targets = list_grant_targets(user=self.user, session_id=session_id)
         page = {"results": targets, "next_cursor": None}
-        return Response(GrantTargetPageSerializer.serialize(page))
+        return Response(GrantTargetPageSerializer(page).data)

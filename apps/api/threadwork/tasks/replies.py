@@ -1,7 +1,6 @@
 from threadwork.chat.models import Message, MessageKind
 from threadwork.sessions.writes import SessionWrite
 from threadwork.tasks.models import Task
-from threadwork.tasks.serializers import TaskSerializer
 
 
 def update_reply_count(write: SessionWrite, *, reply: Message) -> None:
@@ -12,4 +11,4 @@ def update_reply_count(write: SessionWrite, *, reply: Message) -> None:
     task = Task.objects.filter(message=card).first()
     if task is not None:
         task.reply_count = card.replies.filter(deleted=False).count()
-        write.save_item(task, TaskSerializer)
+        write.save_item(task)

@@ -6,7 +6,6 @@ from threadwork.core.errors import ApplicationError, InvalidFieldError
 from threadwork.sessions.models import Level, Tombstone
 from threadwork.sessions.writes import SessionWrite, lock_item, lock_session
 from threadwork.tasks.models import Section, Task
-from threadwork.tasks.serializers import SectionSerializer
 
 
 def create_section(
@@ -24,7 +23,7 @@ def create_section(
         _require_unique_name(name, sections)
         order = sections[-1].order + 1 if sections else 0
         section = Section(id=section_id or uuid4(), name=name, order=order, creator=user)
-        write.save_item(section, SectionSerializer)
+        write.save_item(section)
         return section
 
 
@@ -40,7 +39,7 @@ def update_section(
         if order is not None:
             section.order = min(order, len(other_sections))
             _renumber_sections(write, other_sections, skipped_order=section.order)
-        write.save_item(section, SectionSerializer)
+        write.save_item(section)
         return section
 
 

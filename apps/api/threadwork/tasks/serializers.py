@@ -11,10 +11,11 @@ from threadwork.core.fields import (
     LineField,
     ScheduleField,
     TextField,
+    TimestampField,
 )
 from threadwork.core.pagination import MyWorkQuerySerializer, PageQuerySerializer
-from threadwork.core.serializers import InputSerializer, PageSerializer
-from threadwork.sessions.serializers import SyncedItemSerializer
+from threadwork.core.serializers import CamelCaseSerializer, PageSerializer
+from threadwork.sessions.items import SyncedItemSerializer
 from threadwork.tasks.models import Approval, Priority, TaskStatus
 
 TASK_PAGE_SIZE = 2000
@@ -41,7 +42,7 @@ class TaskSerializer(SyncedItemSerializer):
     description = serializers.CharField()
     assignee_id = serializers.UUIDField(allow_null=True)
     priority = serializers.ChoiceField(Priority.choices)
-    due_at = serializers.DateTimeField(allow_null=True)
+    due_at = TimestampField(allow_null=True)
     due_all_day = serializers.BooleanField()
     status = serializers.ChoiceField(TaskStatus.choices)
     color = serializers.CharField()
@@ -54,20 +55,20 @@ class TaskSerializer(SyncedItemSerializer):
     message_id = serializers.UUIDField()
     source_message_id = serializers.UUIDField(allow_null=True)
     reply_count = serializers.IntegerField()
-    completed_at = serializers.DateTimeField(allow_null=True)
-    created_at = serializers.DateTimeField()
+    completed_at = TimestampField(allow_null=True)
+    created_at = TimestampField()
 
 
 class SectionPageSerializer(PageSerializer):
     results = SectionSerializer(many=True)
 
 
-class SectionCreateSerializer(InputSerializer):
+class SectionCreateSerializer(CamelCaseSerializer):
     id = serializers.UUIDField(required=False, source="section_id")
     name = LineField(max_length=limits.SECTION_NAME)
 
 
-class SectionUpdateSerializer(InputSerializer):
+class SectionUpdateSerializer(CamelCaseSerializer):
     name = LineField(max_length=limits.SECTION_NAME)
     order = CounterField(help_text="The zero-based index to move the section to.")
 
@@ -96,7 +97,7 @@ class TaskQuerySerializer(PageQuerySerializer):
     )
 
 
-class TaskUpdateSerializer(InputSerializer):
+class TaskUpdateSerializer(CamelCaseSerializer):
     title = LineField(max_length=limits.TASK_TITLE)
     description = TextField(max_length=limits.TASK_DESCRIPTION, allow_blank=True, required=False)
     section_id = serializers.UUIDField(allow_null=True, required=False)
@@ -116,10 +117,10 @@ class TaskCreateSerializer(TaskUpdateSerializer):
     source_message_id = serializers.UUIDField(allow_null=True, required=False)
 
 
-class ApprovalDecisionSerializer(InputSerializer):
+class ApprovalDecisionSerializer(CamelCaseSerializer):
     approval = serializers.ChoiceField(Approval.choices, validators=[_validate_decision])
 
 
 class MyDueTaskQuerySerializer(MyWorkQuerySerializer):
-    due_from = serializers.DateTimeField(help_text="Inclusive.")
-    due_to = serializers.DateTimeField(help_text="Exclusive.")
+    due_from = TimestampField(help_text="Inclusive.")
+    due_to = TimestampField(help_text="Exclusive.")

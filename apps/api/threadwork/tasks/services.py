@@ -16,7 +16,6 @@ from threadwork.tasks.approvals import apply_approval_rules, apply_decision
 from threadwork.tasks.board_order import assign_board_order
 from threadwork.tasks.models import Section, Task, TaskStatus
 from threadwork.tasks.replies import update_reply_count
-from threadwork.tasks.serializers import TaskSerializer
 
 
 def create_task(
@@ -39,9 +38,7 @@ def create_task(
         previous = _apply_fields(write, task, fields)
         assign_board_order(write, task, board_order)
 
-        card = post_card(
-            write, task, TaskSerializer, preview=task.title, reply_to=task.source_message
-        )
+        card = post_card(write, task, preview=task.title, reply_to=task.source_message)
         update_reply_count(write, reply=card)
         notifications.notify_change(write, previous=previous, task=task)
         return task
@@ -55,7 +52,7 @@ def update_task(
         previous = _apply_fields(write, task, fields)
         if board_order is not None or task.status != previous.status:
             assign_board_order(write, task, board_order)
-        write.save_item(task, TaskSerializer)
+        write.save_item(task)
         notifications.notify_change(write, previous=previous, task=task)
         return task
 
@@ -66,7 +63,7 @@ def decide_approval(*, user: User, task_id: UUID, approval: str) -> Task:
         apply_decision(task, user_id=user.id, approval=approval)
         if task.status != previous_status:
             assign_board_order(write, task, None)
-        write.save_item(task, TaskSerializer)
+        write.save_item(task)
         notifications.notify_decision(write, task)
         return task
 

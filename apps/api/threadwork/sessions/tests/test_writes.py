@@ -8,7 +8,6 @@ from threadwork.core.errors import ApplicationError
 from threadwork.sessions.models import Level, Tombstone
 from threadwork.sessions.writes import lock_session
 from threadwork.tasks.models import Section
-from threadwork.tasks.serializers import SectionSerializer
 
 pytestmark = pytest.mark.django_db
 
@@ -24,7 +23,7 @@ def test_each_event_takes_the_next_revision(events):
     section = SectionFactory()
 
     with write_as_owner(section.session) as write:
-        write.save_item(section, SectionSerializer)
+        write.save_item(section)
         write.delete_item(section)
 
     assert [(name, payload["revision"]) for name, payload, _ in events.emitted] == [
@@ -37,7 +36,7 @@ def test_failed_write_publishes_nothing(events):
     section = SectionFactory()
 
     with suppress(ApplicationError), write_as_owner(section.session) as write:
-        write.save_item(section, SectionSerializer)
+        write.save_item(section)
         raise ApplicationError("Refused")
 
     assert events.emitted == []

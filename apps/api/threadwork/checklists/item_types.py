@@ -1,0 +1,13 @@
+from threadwork.chat.models import MessageKind
+from threadwork.checklists.models import Checklist
+from threadwork.checklists.serializers import ChecklistSerializer
+from threadwork.sessions.items import ItemType, register_item_type
+
+register_item_type(
+    ItemType(
+        queryset=Checklist.objects.prefetch_related("items"),
+        serializer=ChecklistSerializer,
+        list_name="checklists",
+        card_kind=MessageKind.CHECKLIST_CARD,
+    )
+)

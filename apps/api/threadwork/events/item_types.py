@@ -1,0 +1,13 @@
+from threadwork.chat.models import MessageKind
+from threadwork.events.models import Event
+from threadwork.events.serializers import EventSerializer
+from threadwork.sessions.items import ItemType, register_item_type
+
+register_item_type(
+    ItemType(
+        queryset=Event.objects.all(),
+        serializer=EventSerializer,
+        list_name="events",
+        card_kind=MessageKind.EVENT_CARD,
+    )
+)

@@ -1,0 +1,16 @@
+from threadwork.chat.models import MessageKind
+from threadwork.sessions.items import ItemType, register_item_type
+from threadwork.tasks.models import Section, Task
+from threadwork.tasks.serializers import SectionSerializer, TaskSerializer
+
+register_item_type(
+    ItemType(
+        queryset=Task.objects.all(),
+        serializer=TaskSerializer,
+        list_name="tasks",
+        card_kind=MessageKind.TASK_CARD,
+    )
+)
+register_item_type(
+    ItemType(queryset=Section.objects.all(), serializer=SectionSerializer, list_name="sections")
+)
