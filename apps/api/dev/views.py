@@ -1,4 +1,4 @@
-"""Test logins. The development server listens on the LAN, so they answer this machine only."""
+"""Test logins. The development server listens on the LAN, so they accept loopback clients only."""
 
 from ipaddress import ip_address
 from urllib.parse import urlsplit

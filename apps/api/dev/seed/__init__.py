@@ -1,4 +1,4 @@
-"""Seed data: five weeks in the life of a fictional studio, written through the real services."""
+"""Seed data: five weeks of a fictional company's activity, written through the services."""
 
 import time_machine
 from django.db import transaction
@@ -22,8 +22,8 @@ def seed_database() -> None:
     for feature in FEATURES:
         steps += feature.list_steps(studio)
     # One timeline for all features, so that cards appear between the messages about them.
-    for step in sorted(steps, key=lambda step: step.at):
-        with time_machine.travel(step.at):
+    for step in sorted(steps, key=lambda step: step.run_at):
+        with time_machine.travel(step.run_at):
             step.run()
 
     create_read_markers(studio)

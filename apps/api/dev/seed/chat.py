@@ -1,4 +1,4 @@
-"""Plays the transcripts in conversations/, one file per session key.
+"""Sends the transcripts in conversations/, one file per session key.
 
 A line "# 12 09:30" starts a conversation 12 days ago at 09:30, and "# 40m" starts one 40 minutes
 ago. Every other line is "author: text", where "@ben" is a mention. A text that starts

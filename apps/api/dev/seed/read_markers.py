@@ -12,7 +12,7 @@ UNREAD_PERIOD = timedelta(minutes=55)
 
 
 def create_read_markers(studio: Studio) -> None:
-    """Everyone has read everything but the last hour."""
+    """Mark messages and notifications older than UNREAD_PERIOD as read, for every user."""
     read_until = timezone.now() - UNREAD_PERIOD
     Notification.objects.filter(created_at__lt=read_until).update(read=True)
     for user in studio.users.values():

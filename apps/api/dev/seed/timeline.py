@@ -23,9 +23,9 @@ class Studio:
 
 @dataclass
 class Step:
-    """`run` is called with the clock set to `at`."""
+    """`run` is called with the clock set to `run_at`."""
 
-    at: datetime
+    run_at: datetime
     run: Callable[[], object]
 
 

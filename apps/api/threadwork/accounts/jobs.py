@@ -12,5 +12,5 @@ from threadwork.core.scheduling import run_every
 def delete_expired_credentials() -> None:
     now = timezone.now()
     AuthToken.objects.filter(expiry__lte=now).delete()
-    # The row also holds the request count, so it outlives its code by one window.
+    # The row also holds the request count, so it is kept for REQUEST_WINDOW after expiry.
     SignInCode.objects.filter(expires_at__lte=now - REQUEST_WINDOW).delete()

@@ -6,7 +6,7 @@ from threadwork.accounts.locks import lock_user
 from threadwork.accounts.models import User
 from threadwork.accounts.selectors import list_co_members
 from threadwork.accounts.serializers import UserSerializer
-from threadwork.accounts.services import name_personal_account, publish_account_update
+from threadwork.accounts.services import publish_account_update, set_personal_account_name
 from threadwork.core.errors import InvalidFieldError
 from threadwork.core.realtime import publish_event
 from threadwork.sessions.access import list_reachable_session_ids
@@ -31,7 +31,7 @@ def update_profile(
         user.time_zone = time_zone
     if display_name is not None:
         user.display_name = display_name
-        name_personal_account(user=user)
+        set_personal_account_name(user=user)
         publish_user_update(user)
     user.save()
     return user

@@ -21,7 +21,7 @@ def create_user(*, email: str, user_id: UUID | None = None) -> User:
     return user
 
 
-def name_personal_account(*, user: User) -> None:
+def set_personal_account_name(*, user: User) -> None:
     """Replace the placeholder name of the user's own account, which others see on joining."""
     account = user.owned_accounts.filter(is_personal=True, name=UNNAMED_ACCOUNT).first()
     if account is not None:

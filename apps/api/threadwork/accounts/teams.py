@@ -16,8 +16,8 @@ from threadwork.accounts.models import (
 from threadwork.accounts.selectors import list_members, list_teams
 from threadwork.accounts.services import publish_account_update
 from threadwork.core.errors import InvalidFieldError
-from threadwork.core.idempotency import find_repeat, retire_ids
 from threadwork.sessions.models import Session
+from threadwork.sessions.tombstones import create_tombstones, find_existing_by_id
 from threadwork.sessions.writes import lock_sessions
 from threadwork.sharing.access_changes import apply_access_change
 
@@ -39,7 +39,7 @@ def remove_team_member(*, user: User, team_id: UUID, member_id: UUID) -> Team:
 
 def delete_team(*, user: User, team_id: UUID) -> None:
     with _change_team(user, team_id) as team:
-        retire_ids([team_id])
+        create_tombstones([team_id])
         team.delete()
 
 
@@ -58,7 +58,7 @@ def _change_team(user: User, team_id: UUID) -> Iterator[Team]:
 @transaction.atomic
 def create_team(*, user: User, account_id: UUID, name: str, team_id: UUID | None = None) -> Team:
     lock_account(user, account_id, Role.ADMIN)
-    team = find_repeat(Team, team_id, account_id=account_id)
+    team = find_existing_by_id(Team, team_id, account_id=account_id)
     if team is None:
         team = Team(id=team_id or uuid4(), account_id=account_id, name=name)
         _save_team(team)

@@ -6,7 +6,7 @@ from uuid import UUID
 from threadwork.accounts.models import User
 from threadwork.chat import services as chat
 from threadwork.chat.models import Message
-from threadwork.files.deletion import release_message_file
+from threadwork.files.deletion import delete_or_detach_message_file
 from threadwork.sessions.models import Level
 from threadwork.sessions.writes import lock_item
 from threadwork.tasks.replies import update_reply_count
@@ -24,7 +24,7 @@ def delete_message(*, user: User, message_id: UUID) -> Message:
     with lock_item(user, Message, message_id, Level.COMMENT) as (write, message):
         chat.require_delete_permission(write, message)
         if not message.deleted:
-            release_message_file(write, message=message)
-            chat.blank_message(write, message)
+            delete_or_detach_message_file(write, message=message)
+            chat.soft_delete_message(write, message)
             update_reply_count(write, reply=message)
         return message

@@ -25,7 +25,7 @@ class MessageKind(models.TextChoices):
 
 
 class Message(SyncedItem):
-    """Deletion blanks a message, so `sequence` runs 1, 2, 3... in each session without gaps.
+    """Messages are soft-deleted, so `sequence` runs 1, 2, 3... in each session without gaps.
 
     Rows are removed only with their whole session. Foreign keys to Message therefore use
     DO_NOTHING, which lets Django delete a session's messages without loading them.

@@ -62,7 +62,7 @@ def _write_drafts(session_id: UUID, drafts: Sequence[MessageDraft]) -> list[Mess
 
 def _write_draft(write: SessionWrite, draft: MessageDraft, *, is_duplicate: bool) -> Message:
     write.authorize_actor(draft.user, Level.COMMENT)
-    if is_duplicate and (existing := write.find_repeat(Message, draft.message_id)):
+    if is_duplicate and (existing := write.find_existing_by_id(Message, draft.message_id)):
         return existing
     message = post_text_message(
         write,

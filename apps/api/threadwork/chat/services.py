@@ -40,7 +40,7 @@ def post_text_message(
     mentions: Sequence[UUID] = (),
     reply_to_id: UUID | None = None,
 ) -> Message:
-    write.require_people("mentions", mentions)
+    write.require_user_levels("mentions", mentions)
     reply_to = write.get_related("replyToId", Message, reply_to_id) if reply_to_id else None
     message = Message(id=message_id, body=body, mentions=list(mentions), reply_to=reply_to)
     append_message(write, message)
@@ -66,7 +66,7 @@ def edit_message(
         return
 
     new_mentions = [user_id for user_id in mentions if user_id not in previous_mentions]
-    write.require_people("mentions", new_mentions)
+    write.require_user_levels("mentions", new_mentions)
     message.body = body
     message.mentions = mentions
     message.edited_at = timezone.now()
@@ -80,8 +80,8 @@ def require_delete_permission(write: SessionWrite, message: Message) -> None:
         raise ForbiddenError("You can only delete your own messages.")
 
 
-def blank_message(write: SessionWrite, message: Message) -> None:
-    """Turn `message` into a "deleted" placeholder."""
+def soft_delete_message(write: SessionWrite, message: Message) -> None:
+    """Clear the content of `message` and set `deleted`. The row keeps its `sequence`."""
     publish_feed_update(user_ids=write.levels.keys() & message.mentions)
     message.deleted = True
     message.body = ""
@@ -93,7 +93,7 @@ def blank_message(write: SessionWrite, message: Message) -> None:
 
 
 def save_quoted_message(write: SessionWrite, message: Message) -> None:
-    """Save a change to what replies show of `message`, and stamp those replies."""
+    """Save `message`, and advance the revision of its replies, whose payloads quote it."""
     write.save_item(message)
     write.update_items(message.replies.all())
 

@@ -8,7 +8,7 @@ from threadwork.sessions.models import ItemKind, SyncedItem
 
 
 class Checklist(SyncedItem):
-    """Items sync as part of their checklist: a change to one stamps the checklist."""
+    """Items sync as part of their checklist: a change to one advances the checklist's revision."""
 
     item_kind = ItemKind.CHECKLIST
 

@@ -7,9 +7,8 @@ from threadwork.chat.cards import detach_card, post_card
 from threadwork.checklists.models import Checklist, ChecklistItem
 from threadwork.core import limits
 from threadwork.core.errors import InvalidFieldError, NotFoundError
-from threadwork.core.idempotency import retire_ids
-from threadwork.core.models import RetiredId
 from threadwork.sessions.models import Level, Tombstone
+from threadwork.sessions.tombstones import create_tombstones, list_tombstones
 from threadwork.sessions.writes import lock_item, lock_session
 
 
@@ -28,7 +27,7 @@ def create_checklist(
     checklist_id: UUID | None = None,
 ) -> Checklist:
     with lock_session(user, session_id, Level.EDIT) as write:
-        if existing := write.find_repeat(Checklist, checklist_id):
+        if existing := write.find_existing_by_id(Checklist, checklist_id):
             return existing
         checklist = Checklist(id=checklist_id or uuid4(), creator=user, title=title)
         # The items' foreign key is checked at commit, so they can precede their checklist.
@@ -50,7 +49,7 @@ def update_checklist(
     with lock_item(user, Checklist, checklist_id, Level.EDIT) as (write, checklist):
         checklist.title = title or checklist.title
         deleted_rows = checklist.items.filter(id__in=deleted_item_ids)
-        retire_ids(deleted_rows.values_list("id", flat=True))
+        create_tombstones(deleted_rows.values_list("id", flat=True))
         deleted_rows.delete()
         items = _exclude_deleted_items(checklist, items)
         checklist.loaded_items = _save_items(checklist, items=items, item_order=item_order)
@@ -79,9 +78,10 @@ def delete_checklist(*, user: User, checklist_id: UUID) -> Tombstone:
 
 def _exclude_deleted_items(checklist: Checklist, items: Sequence[ItemInput]) -> list[ItemInput]:
     """Neither a concurrent edit nor a repeated request restores a deleted item."""
-    retired = RetiredId.objects.filter(id__in=[item["id"] for item in items if "id" in item])
+    item_ids = [item["id"] for item in items if "id" in item]
+    tombstones = list_tombstones(ChecklistItem).filter(id__in=item_ids)
     deleted_ids = set(
-        retired.exclude(id__in=checklist.items.values("id")).values_list("id", flat=True)
+        tombstones.exclude(id__in=checklist.items.values("id")).values_list("id", flat=True)
     )
     return [item for item in items if item.get("id") not in deleted_ids]
 

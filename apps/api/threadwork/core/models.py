@@ -15,12 +15,6 @@ class BaseModel(models.Model):
         abstract = True
 
 
-class RetiredId(models.Model):
-    """The id of a deleted row, kept so that a repeated create cannot restore the row."""
-
-    id = models.UUIDField(primary_key=True)
-
-
 class SearchTextField(models.TextField):
     """Stores the folded `searchable_text` of its model on `save()` and `bulk_create()`."""
 

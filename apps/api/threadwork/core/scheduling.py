@@ -12,7 +12,7 @@ def run_every(interval: timedelta) -> Callable[[Job], Job]:
     def register_job(function: Job) -> Job:
         task = shared_task(function)
         seconds = interval.total_seconds()
-        # With `expires`, runs do not pile up in the queue while no worker is running.
+        # With `expires`, runs do not accumulate in the queue while no worker is running.
         current_app.add_periodic_task(seconds, task.s(), name=task.name, expires=seconds)
         return function
 

@@ -21,7 +21,7 @@ def create_event(
     event_id: UUID | None = None,
 ) -> Event:
     with lock_session(user, session_id, Level.EDIT) as write:
-        if existing := write.find_repeat(Event, event_id):
+        if existing := write.find_existing_by_id(Event, event_id):
             return existing
         write.require_full_session()
         validate_schedule(start_at=start_at, end_at=end_at, all_day=all_day)

@@ -11,7 +11,7 @@ def delete_stored_bytes(files: Iterable[FileItem]) -> None:
     delete_after_commit(path for file in files for path in (file.storage_path, file.thumbnail_path))
 
 
-def release_message_file(write: SessionWrite, *, message: Message) -> None:
+def delete_or_detach_message_file(write: SessionWrite, *, message: Message) -> None:
     """Delete the file of a deleted `message`, unless the file has ever been in a folder."""
     file = FileItem.objects.filter(message=message).first()
     if file is None:

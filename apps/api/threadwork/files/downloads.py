@@ -18,7 +18,7 @@ CHUNK_BYTES = 262_144
 BINARY_MIME = "application/octet-stream"
 
 # Types that cannot run script. Any other, such as HTML or SVG, is served as BINARY_MIME.
-_INERT_MIME = re.compile(r"image/(jpeg|png|gif|webp)|(audio|video)/[\w.-]+|application/pdf")
+_SAFE_MIME = re.compile(r"image/(jpeg|png|gif|webp)|(audio|video)/[\w.-]+|application/pdf")
 _SINGLE_RANGE = re.compile(r"bytes=(\d{0,19})-(\d{0,19})")
 
 
@@ -47,19 +47,21 @@ def create_download_response(
         raise NotFoundError() from None
     size_bytes = content.size
     is_range_current = request.headers.get("If-Range", etag) == etag
-    span = parse_range(request.headers.get("Range", ""), size_bytes) if is_range_current else None
+    byte_range = (
+        parse_range(request.headers.get("Range", ""), size_bytes) if is_range_current else None
+    )
 
-    if span is None:
-        status, span = 200, range(size_bytes)
-    elif span:
+    if byte_range is None:
+        status, byte_range = 200, range(size_bytes)
+    elif byte_range:
         status = 206
-        headers["Content-Range"] = f"bytes {span.start}-{span.stop - 1}/{size_bytes}"
+        headers["Content-Range"] = f"bytes {byte_range.start}-{byte_range.stop - 1}/{size_bytes}"
     else:
         content.close()
         return HttpResponse(status=416, headers={"Content-Range": f"bytes */{size_bytes}"})
-    headers["Content-Length"] = str(len(span))
-    headers["Content-Type"] = mime if _INERT_MIME.fullmatch(mime) else BINARY_MIME
-    return StreamingHttpResponse(_read_chunks(content, span), status=status, headers=headers)
+    headers["Content-Length"] = str(len(byte_range))
+    headers["Content-Type"] = mime if _SAFE_MIME.fullmatch(mime) else BINARY_MIME
+    return StreamingHttpResponse(_read_chunks(content, byte_range), status=status, headers=headers)
 
 
 def parse_range(header: str, size_bytes: int) -> range | None:
@@ -77,8 +79,8 @@ def parse_range(header: str, size_bytes: int) -> range | None:
     return range(int(first), min(int(last) + 1, size_bytes)) if int(first) <= int(last) else None
 
 
-async def _read_chunks(content: IO[bytes], span: range) -> AsyncIterator[bytes]:
+async def _read_chunks(content: IO[bytes], byte_range: range) -> AsyncIterator[bytes]:
     with content:
-        content.seek(span.start)
-        for offset in span[::CHUNK_BYTES]:
-            yield await asyncio.to_thread(content.read, min(CHUNK_BYTES, span.stop - offset))
+        content.seek(byte_range.start)
+        for offset in byte_range[::CHUNK_BYTES]:
+            yield await asyncio.to_thread(content.read, min(CHUNK_BYTES, byte_range.stop - offset))

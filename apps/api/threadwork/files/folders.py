@@ -30,7 +30,7 @@ def create_folder(
     parent_id: UUID | None = None,
 ) -> Folder:
     with lock_session(user, session_id, Level.EDIT) as write:
-        if existing := write.find_repeat(Folder, folder_id):
+        if existing := write.find_existing_by_id(Folder, folder_id):
             return existing
         write.require_full_session()
         parent = get_folder(write, "parentId", parent_id)

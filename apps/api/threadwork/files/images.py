@@ -9,11 +9,11 @@ from PIL import ExifTags, Image, ImageOps
 
 # A decoded pixel takes 4 bytes. The limit admits the 50-megapixel photos of current phones.
 MAX_PIXEL_COUNT = 52_000_000
-THUMBNAIL_EDGE = 720
-AVATAR_EDGE = 384
+THUMBNAIL_EDGE_PIXELS = 720
+AVATAR_EDGE_PIXELS = 384
 RENDERED_MIME = "image/webp"
 
-# Both phone platforms display these formats. Pillow's other decoders never see user content.
+# Both phone platforms display these formats. Pillow's other decoders never receive user content.
 _FORMATS = ("JPEG", "PNG", "GIF", "WEBP")
 _EXIF_QUARTER_TURNS = (5, 6, 7, 8)
 _DECODING_ERRORS = (OSError, ValueError, SyntaxError, EOFError, Image.DecompressionBombError)
@@ -45,17 +45,17 @@ def read_image_info(content: IO[bytes]) -> ImageInfo | None:
 
 
 def render_thumbnail(content: IO[bytes]) -> bytes | None:
-    def shrink_image(image: Image.Image) -> Image.Image:
-        image.thumbnail((THUMBNAIL_EDGE, THUMBNAIL_EDGE))
+    def downscale_image(image: Image.Image) -> Image.Image:
+        image.thumbnail((THUMBNAIL_EDGE_PIXELS, THUMBNAIL_EDGE_PIXELS))
         return image
 
-    return _render_image(content, THUMBNAIL_EDGE, shrink_image)
+    return _render_image(content, THUMBNAIL_EDGE_PIXELS, downscale_image)
 
 
 def render_avatar(content: IO[bytes]) -> bytes | None:
     """Crop to the central square."""
-    size = (AVATAR_EDGE, AVATAR_EDGE)
-    return _render_image(content, AVATAR_EDGE, lambda image: ImageOps.fit(image, size))
+    size = (AVATAR_EDGE_PIXELS, AVATAR_EDGE_PIXELS)
+    return _render_image(content, AVATAR_EDGE_PIXELS, lambda image: ImageOps.fit(image, size))
 
 
 def _open_image(content: IO[bytes]) -> Image.Image:
@@ -66,14 +66,14 @@ def _open_image(content: IO[bytes]) -> Image.Image:
 
 
 def _render_image(
-    content: IO[bytes], edge: int, resize: Callable[[Image.Image], Image.Image]
+    content: IO[bytes], edge_pixels: int, resize: Callable[[Image.Image], Image.Image]
 ) -> bytes | None:
     """Return upright WebP bytes without EXIF data."""
     output = BytesIO()
     try:
         image = _open_image(content)
         # Lets a JPEG decode at a reduced scale.
-        image.draft(None, (edge, edge))
+        image.draft(None, (edge_pixels, edge_pixels))
         ImageOps.exif_transpose(image, in_place=True)
         # The profile of a CMYK or grayscale image does not describe the converted pixels.
         profile = image.info.get("icc_profile") if image.mode in ("RGB", "RGBA") else None

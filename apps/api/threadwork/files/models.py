@@ -28,7 +28,7 @@ class FileItem(SyncedItem):
 
     # RESTRICT: a file must be deleted explicitly, together with its stored bytes.
     folder = models.ForeignKey(Folder, models.RESTRICT, null=True, related_name="files")
-    # True once the file has been in a folder; it then outlives its message.
+    # True once the file has been in a folder; it is then kept when its message is deleted.
     was_in_folder = models.BooleanField(default=False)
     name = models.CharField(max_length=limits.FILE_NAME)
     search_text = SearchTextField()

@@ -72,7 +72,7 @@ def upload_file(
     )
     try:
         with lock_session(user, session_id, Level.EDIT) as write:
-            if existing := write.find_repeat(FileItem, file_id):
+            if existing := write.find_existing_by_id(FileItem, file_id):
                 delete_stored_bytes([file])
                 return existing
             message = post_file(write, file, folder_id=folder_id, reply_to_id=reply_to_id)

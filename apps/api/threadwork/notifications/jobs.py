@@ -30,7 +30,7 @@ EMAILED_KINDS = [
 
 @run_every(timedelta(minutes=1))
 def email_unread_notifications() -> None:
-    """Send each user at most one email per EMAIL_DELAY, with what stayed unread for that long."""
+    """Send each user at most one email per EMAIL_DELAY, listing notifications older than that."""
     user_ids = Notification.objects.filter(_build_due_filter()).values_list("user_id", flat=True)
     for user_id in user_ids.distinct():
         try:
@@ -65,7 +65,7 @@ def _email_user(user_id: UUID) -> None:
     try:
         create_unread_email(user, entries).send()
     except SMTPRecipientsRefused:
-        logger.warning("The mail server refused the address of user_id=%s; no retry", user_id)
+        logger.warning("The mail server rejected the address of user_id=%s; no retry", user_id)
     emailed_ids = [entry.notification.id for entry in entries]
     Notification.objects.filter(id__in=emailed_ids).update(emailed_at=timezone.now())
 

@@ -24,7 +24,7 @@ class RefKind(models.TextChoices):
 
 
 class Notification(BaseModel):
-    """Holds no user text, which could outlive its source. `feed.py` joins it by `ref_id`."""
+    """Holds no user text, so that deleting the item at `ref_id` leaves no copy of its text."""
 
     user = models.ForeignKey(User, models.CASCADE, related_name="notifications", db_index=False)
     kind = models.CharField(max_length=32, choices=NotificationKind)

@@ -40,7 +40,7 @@ class RedisClientManager(socketio.AsyncRedisManager, ClientManager):  # type: ig
 
 class RedisBroker:
     def __init__(self) -> None:
-        # Redis channels ignore the database number, so deployments are told apart by name.
+        # Redis channels ignore the database number, so the name includes the PostgreSQL database's.
         self.channel = f"socketio:{settings.DATABASES['default']['NAME']}"
         self.publisher = socketio.RedisManager(
             settings.REDIS_URL, self.channel, write_only=True, redis_options=settings.REDIS_OPTIONS

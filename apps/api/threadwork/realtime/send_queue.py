@@ -27,12 +27,12 @@ class SendQueue:
 
     async def send(self, session_id: UUID, draft: MessageDraft) -> Payload:
         """Return once the message is committed. An idle session's message is written at once."""
-        result: asyncio.Future[Payload] = asyncio.get_running_loop().create_future()
-        self._entries.setdefault(session_id, []).append((draft, result))
+        future: asyncio.Future[Payload] = asyncio.get_running_loop().create_future()
+        self._entries.setdefault(session_id, []).append((draft, future))
         if session_id not in self._writers:
             self._writers[session_id] = asyncio.create_task(self._drain_entries(session_id))
         # A cancelled caller must not cancel the future that the writer resolves.
-        return await asyncio.shield(result)
+        return await asyncio.shield(future)
 
     async def _drain_entries(self, session_id: UUID) -> None:
         while entries := self._entries.pop(session_id, None):
@@ -42,26 +42,26 @@ class SendQueue:
 
     async def _write_batch(self, session_id: UUID, entries: list[_Entry]) -> None:
         drafts = [draft for draft, _ in entries]
-        outcomes: list[Payload | Exception]
+        results: list[Payload | Exception]
         try:
-            outcomes = await call_with_database(_send_drafts, session_id, drafts)
+            results = await call_with_database(_send_drafts, session_id, drafts)
         except Exception as error:
-            outcomes = [error] * len(entries)
-        for (_, result), outcome in zip(entries, outcomes, strict=True):
-            if isinstance(outcome, Exception):
-                result.set_exception(outcome)
+            results = [error] * len(entries)
+        for (_, future), result in zip(entries, results, strict=True):
+            if isinstance(result, Exception):
+                future.set_exception(result)
             else:
-                result.set_result(outcome)
+                future.set_result(result)
 
 
 def _send_drafts(session_id: UUID, drafts: list[MessageDraft]) -> list[Payload | Exception]:
     errors = [_check_rate_limit(draft) for draft in drafts]
-    allowed = [draft for draft, error in zip(drafts, errors, strict=True) if error is None]
-    outcomes = (
-        outcome if isinstance(outcome, Exception) else MessageSerializer(outcome).data
-        for outcome in (send_messages(session_id, allowed) if allowed else [])
+    allowed_drafts = [draft for draft, error in zip(drafts, errors, strict=True) if error is None]
+    results = (
+        result if isinstance(result, Exception) else MessageSerializer(result).data
+        for result in (send_messages(session_id, allowed_drafts) if allowed_drafts else [])
     )
-    return [error or next(outcomes) for error in errors]
+    return [error or next(results) for error in errors]
 
 
 def _check_rate_limit(draft: MessageDraft) -> ApplicationError | None:

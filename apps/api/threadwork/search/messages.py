@@ -42,9 +42,9 @@ def search_messages(
 ) -> Page[Message]:
     """`text` is folded. `period` filters on `created_at`, and `scope` on any other column."""
     page = _find_page(text, scope, period, limit, cursor)
-    quotes = load_messages({hit.reply_to_id for hit in page.results if hit.reply_to_id})
-    for hit in page.results:
-        hit.reply_to = quotes.get(hit.reply_to_id) if hit.reply_to_id else None
+    quotes = load_messages({message.reply_to_id for message in page.results if message.reply_to_id})
+    for message in page.results:
+        message.reply_to = quotes.get(message.reply_to_id) if message.reply_to_id else None
     return page
 
 
@@ -55,9 +55,9 @@ def _find_page(text: str, scope: Q, period: Q, limit: int, cursor: str | None) -
 
     # Unlike LIKE, strpos cannot use a text index, which leaves the recency index to the planner.
     scanned = messages.filter(GreaterThan(StrIndex("search_text", Value(text)), 0))
-    timeline = _list_messages_after(cursor, period)
+    time_range = _list_messages_after(cursor, period)
     for window_size in WINDOW_SIZES if has_trigram or characters else UNINDEXED_WINDOW_SIZES:
-        window_start = _find_window_start(timeline, window_size)
+        window_start = _find_window_start(time_range, window_size)
         if window_start is None:
             return paginate(scanned, ordering=NEWEST_FIRST, limit=limit, cursor=cursor)
         window = scanned.filter(created_at__gte=window_start)
@@ -82,9 +82,9 @@ def _list_messages_after(cursor: str | None, period: Q) -> QuerySet[Message]:
     return messages.filter(created_at__lte=rows[0].created_at) if rows else messages.none()
 
 
-def _find_window_start(timeline: QuerySet[Message], window_size: int) -> datetime | None:
-    """None if `timeline` has at most `window_size` rows. Reads only the recency index."""
-    times = timeline.order_by("-created_at").values_list("created_at", flat=True)
+def _find_window_start(time_range: QuerySet[Message], window_size: int) -> datetime | None:
+    """None if `time_range` has at most `window_size` rows. Reads only the recency index."""
+    times = time_range.order_by("-created_at").values_list("created_at", flat=True)
     return next(iter(times[window_size : window_size + 1]), None)
 
 

@@ -10,8 +10,8 @@ from threadwork.accounts.models import User
 from threadwork.accounts.selectors import get_membership
 from threadwork.accounts.services import publish_account_update
 from threadwork.core.errors import InvalidFieldError, NotFoundError
-from threadwork.core.idempotency import find_repeat, retire_ids
 from threadwork.sessions.models import Label, Session
+from threadwork.sessions.tombstones import create_tombstones, find_existing_by_id
 from threadwork.sessions.writes import lock_sessions
 
 
@@ -24,7 +24,7 @@ def create_label(
     *, user: User, account_id: UUID, name: str, color: str, label_id: UUID | None = None
 ) -> Label:
     account = get_membership(user, account_id).account
-    if existing := find_repeat(Label, label_id, account_id=account.id):
+    if existing := find_existing_by_id(Label, label_id, account_id=account.id):
         return existing
     label = Label(id=label_id or uuid4(), account=account, name=name, color=color)
     _require_unique_name(label)
@@ -49,7 +49,7 @@ def update_label(*, user: User, label_id: UUID, **fields: str) -> Label:
 def delete_label(*, user: User, label_id: UUID) -> None:
     label = _get_label(user, label_id)
     _publish_label_change(label)
-    retire_ids([label.id])
+    create_tombstones([label.id])
     label.delete()
 
 

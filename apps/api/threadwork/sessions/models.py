@@ -16,6 +16,9 @@ from threadwork.core.models import (
     create_not_empty_constraint,
 )
 
+# The `Tombstone.kind` of a row that is not a `SyncedItem`.
+UNSYNCED_KIND = ""
+
 
 class Level(models.IntegerChoices):
     """Ordered: each level includes the ones below it."""
@@ -208,13 +211,26 @@ class SyncedItem(BaseModel):
 
 
 class Tombstone(models.Model):
-    """A deleted `SyncedItem`, under the same id. Clients choose ids, so two kinds can share one."""
+    """The id of a deleted row. Clients generate ids, so rows of two kinds can share one.
+
+    The tombstone of a `SyncedItem` has a `session` and a `revision`, and syncs like an item. That
+    of any other row, such as a label or a session, has neither, and its `kind` is UNSYNCED_KIND.
+    """
 
     pk = models.CompositePrimaryKey("id", "kind")
     id = models.UUIDField()
-    session = models.ForeignKey(Session, models.CASCADE, related_name="+", db_index=False)
+    session = models.ForeignKey(
+        Session, models.CASCADE, null=True, related_name="+", db_index=False
+    )
     kind = models.CharField(max_length=16, choices=ItemKind)
-    revision = models.PositiveIntegerField()
+    revision = models.PositiveIntegerField(null=True)
 
     class Meta:
         indexes = [models.Index(name="tombstone_revision", fields=["session", "revision"])]
+        constraints = [
+            models.CheckConstraint(
+                name="tombstone_synced_has_revision",
+                condition=Q(kind=UNSYNCED_KIND, session=None, revision=None)
+                | (~Q(kind=UNSYNCED_KIND) & Q(session__isnull=False, revision__isnull=False)),
+            )
+        ]

@@ -7,8 +7,8 @@ from django.utils import timezone
 from threadwork.accounts.locks import lock_user
 from threadwork.accounts.models import User
 from threadwork.core.errors import InvalidFieldError
-from threadwork.core.idempotency import find_repeat
 from threadwork.sessions.models import Label, Level, Session, SessionLabel
+from threadwork.sessions.tombstones import find_existing_by_id
 from threadwork.sessions.writes import SessionWrite, lock_session
 
 
@@ -24,7 +24,7 @@ def create_session(
 ) -> Session:
     # The lock serializes repeats, and yields the current account as of this transaction.
     owner = lock_user(user.id)
-    if existing := find_repeat(Session, session_id, owner_id=owner.id):
+    if existing := find_existing_by_id(Session, session_id, owner_id=owner.id):
         return existing
 
     session = Session.objects.create(

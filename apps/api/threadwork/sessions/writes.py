@@ -1,4 +1,4 @@
-"""Every write to a session: lock it, authorize, stamp revisions, publish after commit.
+"""Every write to a session: lock it, authorize, assign revisions, publish after commit.
 
     with lock_session(user, session_id, Level.EDIT) as write:
         write.save_item(section)
@@ -17,7 +17,6 @@ from django.db.models import QuerySet
 
 from threadwork.accounts.models import User
 from threadwork.core.errors import ApplicationError, InvalidFieldError, NotFoundError
-from threadwork.core.idempotency import Row, find_existing
 from threadwork.core.realtime import close_room, get_session_room, publish_event
 from threadwork.sessions.access import Item, get_levels, require_level, require_unarchived
 from threadwork.sessions.items import get_item_type
@@ -28,6 +27,7 @@ from threadwork.sessions.serializers import (
     SessionDeletionReason,
     SessionUpdateSerializer,
 )
+from threadwork.sessions.tombstones import Row, find_existing_by_id
 
 
 class SessionWrite:
@@ -39,7 +39,7 @@ class SessionWrite:
         # Read in a statement after the lock, so it includes a revocation that held the lock.
         self.levels = get_levels(session.id)
         self._initial_revision = session.revision
-        self._is_session_update_due = False
+        self._has_pending_session_update = False
 
     def authorize_actor(self, user: User, level: Level, *, allow_archived: bool = False) -> None:
         """Require `level` of `user`, and make `user` the actor of the writes that follow."""
@@ -52,10 +52,10 @@ class SessionWrite:
         if self.session.type != SessionType.FULL:
             raise ApplicationError("This needs a Full session.", code="chat_session")
 
-    def require_people(
+    def require_user_levels(
         self, field: str, user_ids: Iterable[UUID], level: Level = Level.READ
     ) -> None:
-        """Refuse the input `field` unless each of `user_ids` has `level`."""
+        """Reject the input `field` unless each of `user_ids` has `level`."""
         if any(self.levels.get(user_id, 0) < level for user_id in user_ids):
             access = "access to" if level == Level.READ else f"{level.label} access to"
             raise InvalidFieldError(field, f"Choose people with {access} this session.")
@@ -68,15 +68,10 @@ class SessionWrite:
             raise InvalidFieldError(field, message)
         return item
 
-    def find_repeat(self, model: type[Item], item_id: UUID | None) -> Item | None:
+    def find_existing_by_id(self, model: type[Item], item_id: UUID | None) -> Item | None:
         """Return the item if the actor already created it. Raise 404 if it was deleted since."""
-        if item_id is None:
-            return None
         creator = {f"{model.creator_field}_id": self.actor_id}
-        item = find_existing(model, item_id, session_id=self.session.id, **creator)
-        if item is None and Tombstone.objects.filter(id=item_id).exists():
-            raise NotFoundError()
-        return item
+        return find_existing_by_id(model, item_id, session_id=self.session.id, **creator)
 
     def save_item(self, item: SyncedItem, *, event: str | None = None) -> None:
         """Insert or update `item`, and publish it as `event`, by default `<kind>:update`."""
@@ -87,7 +82,7 @@ class SessionWrite:
         publish_event(event or f"{item.item_kind}:update", payload, user_ids=self.levels)
 
     def delete_item(self, item: SyncedItem) -> Tombstone:
-        """Delete `item` and publish `<kind>:delete`. Answer with `DeletionSerializer`."""
+        """Delete `item` and publish `<kind>:delete`. Returns the tombstone."""
         tombstone = Tombstone.objects.create(
             id=item.id, session=self.session, kind=item.item_kind, revision=self._advance_revision()
         )
@@ -97,13 +92,13 @@ class SessionWrite:
         return tombstone
 
     def update_items(self, items: QuerySet[Item], **fields: Any) -> None:
-        """Bulk update under one unpublished revision; clients see the gap and sync."""
+        """Bulk update under one unpublished revision; clients detect the gap and sync."""
         revision = self.session.revision + 1
         if items.filter(session=self.session).update(revision=revision, **fields):
             self.reserve_bulk_revision()
 
     def delete_items(self, items: QuerySet[Item]) -> None:
-        """Bulk delete under one unpublished revision; clients see the gap and sync."""
+        """Bulk delete under one unpublished revision; clients detect the gap and sync."""
         item_ids = list(items.filter(session=self.session).values_list("id", flat=True))
         if not item_ids:
             return
@@ -121,7 +116,7 @@ class SessionWrite:
 
     def publish_session_update(self) -> None:
         """Publish one `session:update` as the last event of this write."""
-        self._is_session_update_due = True
+        self._has_pending_session_update = True
 
     def refresh_access(self) -> dict[UUID, int]:
         """Call after changing grants, memberships or the owner. Returns the previous levels."""
@@ -140,7 +135,7 @@ class SessionWrite:
     def finish(self) -> None:
         """Store the counters. The lock functions call this when their block ends."""
         session = self.session
-        if self._is_session_update_due:
+        if self._has_pending_session_update:
             self._advance_revision()
             payload = SessionUpdateSerializer(session).data
             publish_event("session:update", payload, user_ids=self.levels)

@@ -9,7 +9,7 @@ from threadwork.notifications.services import create_notifications, publish_feed
 from threadwork.sessions.models import AccessRequest, AccessRequestState
 from threadwork.sessions.writes import SessionWrite
 from threadwork.sharing.serializers import AccessRequestUpdateSerializer
-from threadwork.tasks.services import release_tasks
+from threadwork.tasks.services import unassign_tasks
 
 
 def apply_access_change(write: SessionWrite) -> None:
@@ -17,7 +17,7 @@ def apply_access_change(write: SessionWrite) -> None:
     previous_levels = write.refresh_access()
     if write.levels == previous_levels:
         return
-    release_tasks(write)
+    unassign_tasks(write)
     _remove_notifications(write, user_ids=previous_levels.keys() - write.levels.keys())
     requester_ids = _approve_satisfied_requests(write)
     notify_shared(write, user_ids=(write.levels.keys() - previous_levels.keys()) | requester_ids)

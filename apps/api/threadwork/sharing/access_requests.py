@@ -4,11 +4,11 @@ from django.db.models import QuerySet
 
 from threadwork.accounts.models import User
 from threadwork.core.errors import ApplicationError, InvalidFieldError
-from threadwork.core.idempotency import find_repeat
 from threadwork.notifications.models import NotificationKind, RefKind
 from threadwork.notifications.services import create_notifications
 from threadwork.sessions.access import get_session, require_unarchived
 from threadwork.sessions.models import AccessRequest, AccessRequestState, Level, Session
+from threadwork.sessions.tombstones import find_existing_by_id
 from threadwork.sessions.writes import SessionWrite, lock_item, lock_sessions
 from threadwork.sharing.access_changes import (
     apply_access_change,
@@ -38,9 +38,9 @@ def find_own_request(*, user: User, session_id: UUID) -> AccessRequest | None:
 def create_access_request(
     *, user: User, session_id: UUID, level: Level, note: str = "", request_id: UUID | None = None
 ) -> AccessRequest:
-    """A stranger gets the same result whether the session is open, archived or nonexistent."""
+    """For a user without access, the result does not reveal if the session exists."""
     with lock_sessions(Session.objects.filter(id=session_id), actor_id=user.id) as writes:
-        if existing := find_repeat(
+        if existing := find_existing_by_id(
             AccessRequest, request_id, session_id=session_id, user_id=user.id
         ):
             return existing
@@ -77,7 +77,7 @@ def decide_access_request(
 
         close_request(write, request, state=state)
         if state == AccessRequestState.APPROVED:
-            _raise_user_level(write, user_id=request.user_id, level=level or request.level)
+            _increase_user_level(write, user_id=request.user_id, level=level or request.level)
         return request
 
 
@@ -93,7 +93,7 @@ def _notify_owner(write: SessionWrite, request: AccessRequest) -> None:
     )
 
 
-def _raise_user_level(write: SessionWrite, *, user_id: UUID, level: int) -> None:
+def _increase_user_level(write: SessionWrite, *, user_id: UUID, level: int) -> None:
     previous_level = write.levels.get(user_id, 0)
     if previous_level >= level:
         message = "They already have this access. Choose a higher level, or deny the request."

@@ -7,9 +7,9 @@ from django.db.models import Count, QuerySet
 from threadwork.accounts.locks import lock_account
 from threadwork.accounts.models import AccountMember, Role, Team, User
 from threadwork.core.errors import InvalidFieldError
-from threadwork.core.idempotency import find_repeat, retire_ids
 from threadwork.sessions.access import get_session, require_unarchived
 from threadwork.sessions.models import Grant, Level, Session, TargetType
+from threadwork.sessions.tombstones import create_tombstones, find_existing_by_id
 from threadwork.sessions.writes import lock_item, lock_session
 from threadwork.sharing.access_changes import apply_access_change
 
@@ -55,7 +55,7 @@ def create_grant(
     # A concurrent team or membership change locks only the sessions that already have its grant.
     lock_account(user, get_session(user, session_id, Level.OWNER).account_id, Role.MEMBER)
     with lock_session(user, session_id, Level.OWNER) as write:
-        if existing := find_repeat(Grant, grant_id, session_id=session_id):
+        if existing := find_existing_by_id(Grant, grant_id, session_id=session_id):
             return existing
         if not _is_valid_target(write.session, target_type, target_id):
             message = "Choose a person or a team from this session's account."
@@ -82,7 +82,7 @@ def update_grant(*, user: User, grant_id: UUID, level: Level) -> Grant:
 
 def delete_grant(*, user: User, grant_id: UUID) -> None:
     with lock_item(user, Grant, grant_id, Level.OWNER, allow_archived=True) as (write, grant):
-        retire_ids([grant.id])
+        create_tombstones([grant.id])
         grant.delete()
         apply_access_change(write)
 

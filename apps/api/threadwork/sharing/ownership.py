@@ -1,4 +1,4 @@
-"""What happens to a session whose owner leaves its account. Nobody gains access by it."""
+"""Transfers or moves a session whose owner leaves its account. No user gains access."""
 
 from uuid import UUID
 
@@ -18,7 +18,7 @@ def is_shared(write: SessionWrite) -> bool:
 
 
 def transfer_session(write: SessionWrite) -> None:
-    """Pass a shared session to the longest-standing person with the highest level."""
+    """Transfer a shared session to the user with the highest level and the oldest access."""
     session = write.session
     successor_id = _find_successor_id(write)
     session.owner_id = successor_id
@@ -36,7 +36,7 @@ def transfer_session(write: SessionWrite) -> None:
 
 
 def move_to_personal_account(write: SessionWrite) -> None:
-    """Labels and teams stay in the old account, so each person's level becomes a direct grant."""
+    """Labels and teams stay in the old account, so each user's level becomes a direct grant."""
     session = write.session
     levels = get_levels(session.id)
     session.session_labels.all().delete()

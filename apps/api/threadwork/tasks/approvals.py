@@ -9,7 +9,7 @@ from threadwork.tasks.models import Approval, Task, TaskStatus
 
 
 def apply_approval_rules(write: SessionWrite, *, previous: Task, task: Task) -> None:
-    """Refuse the change from `previous` to `task`, or set the approval fields that follow from it.
+    """Reject the change from `previous` to `task`, or set the approval fields that follow from it.
 
     For a creation, `previous` is a task with default values.
     """

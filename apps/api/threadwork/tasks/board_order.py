@@ -25,8 +25,11 @@ def assign_board_order(write: SessionWrite, task: Task, requested_order: float |
         return
 
     task.board_order = requested_order
-    too_close = (requested_order - MIN_GAP, requested_order + MIN_GAP)
-    if abs(requested_order) > MAX_ORDER or column.filter(board_order__range=too_close).exists():
+    collision_range = (requested_order - MIN_GAP, requested_order + MIN_GAP)
+    if (
+        abs(requested_order) > MAX_ORDER
+        or column.filter(board_order__range=collision_range).exists()
+    ):
         _renumber_column(write, column, task)
 
 
@@ -35,7 +38,7 @@ def _renumber_column(write: SessionWrite, column: QuerySet[Task], task: Task) ->
     task_index = bisect_right(other_tasks, task.board_order, key=lambda other: other.board_order)
     revision = write.reserve_bulk_revision()
     ordered_tasks = [*other_tasks[:task_index], task, *other_tasks[task_index:]]
-    for position, ordered_task in enumerate(ordered_tasks, start=1):
-        ordered_task.board_order = position * ORDER_STEP
+    for index, ordered_task in enumerate(ordered_tasks):
+        ordered_task.board_order = (index + 1) * ORDER_STEP
         ordered_task.revision = revision
     Task.objects.bulk_update(other_tasks, ["board_order", "revision"])

@@ -8,12 +8,14 @@ from threadwork.tasks.models import Approval, Task
 
 
 def notify_change(write: SessionWrite, *, previous: Task, task: Task) -> None:
-    """Notify a new assignee, and an approver who was not already asked."""
+    """Notify a new assignee, and an approver who has no open request for `task`."""
     if task.assignee_id != previous.assignee_id:
         _notify_users(write, task, NotificationKind.ASSIGNED, [task.assignee_id])
 
-    was_asked = previous.approval == Approval.REQUESTED and previous.approver_id == task.approver_id
-    if task.approval == Approval.REQUESTED and not was_asked:
+    was_requested = (
+        previous.approval == Approval.REQUESTED and previous.approver_id == task.approver_id
+    )
+    if task.approval == Approval.REQUESTED and not was_requested:
         _notify_users(write, task, NotificationKind.APPROVAL_REQUESTED, [task.approver_id])
 
 

@@ -4,7 +4,7 @@ from threadwork.tasks.models import Task
 
 
 def update_reply_count(write: SessionWrite, *, reply: Message) -> None:
-    """Recount a task's discussion if `reply`, just posted or deleted, answers a task's card."""
+    """Recount a task's discussion if `reply`, just posted or deleted, replies to its card."""
     card = reply.reply_to
     if card is None or card.kind != MessageKind.TASK_CARD:
         return

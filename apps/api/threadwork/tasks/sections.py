@@ -13,7 +13,7 @@ def create_section(
 ) -> Section:
     """Append a section."""
     with lock_session(user, session_id, Level.EDIT) as write:
-        if existing := write.find_repeat(Section, section_id):
+        if existing := write.find_existing_by_id(Section, section_id):
             return existing
         write.require_full_session()
         sections = _list_ordered_sections(write)
@@ -44,7 +44,7 @@ def update_section(
 
 
 def delete_section(*, user: User, section_id: UUID) -> Tombstone:
-    """The section's tasks stay, without a section."""
+    """The section's tasks are kept, with `section` set to None."""
     with lock_item(user, Section, section_id, Level.EDIT) as (write, section):
         write.update_items(section.tasks.all(), section=None)
         return write.delete_item(section)

@@ -29,7 +29,7 @@ def create_task(
 ) -> Task:
     """Create a task and post its card. `fields` are those of `TaskUpdateSerializer`."""
     with lock_session(user, session_id, Level.EDIT) as write:
-        if existing := write.find_repeat(Task, task_id):
+        if existing := write.find_existing_by_id(Task, task_id):
             return existing
         write.require_full_session()
         task = Task(id=task_id or uuid4(), creator=user)
@@ -75,7 +75,7 @@ def delete_task(*, user: User, task_id: UUID) -> Tombstone:
         return write.delete_item(task)
 
 
-def release_tasks(write: SessionWrite) -> None:
+def unassign_tasks(write: SessionWrite) -> None:
     """Call after `write.refresh_access()`.
 
     Unassigns users without access, and replaces approvers below Comment with the owner.
@@ -97,9 +97,9 @@ def _apply_fields(write: SessionWrite, task: Task, fields: dict[str, Any]) -> Ta
     if section_id := fields.get("section_id"):
         write.get_related("sectionId", Section, section_id)
     if assignee_id := fields.get("assignee_id"):
-        write.require_people("assigneeId", [assignee_id])
+        write.require_user_levels("assigneeId", [assignee_id])
     if approver_id := fields.get("approver_id"):
-        write.require_people("approverId", [approver_id], Level.COMMENT)
+        write.require_user_levels("approverId", [approver_id], Level.COMMENT)
 
     previous = copy(task)
     for name, value in fields.items():

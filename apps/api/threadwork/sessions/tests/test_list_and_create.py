@@ -15,8 +15,8 @@ from testing.factories import (
 )
 from threadwork.chat.services import mark_read
 from threadwork.core import limits
-from threadwork.core.idempotency import retire_ids
 from threadwork.sessions.models import Level, Session
+from threadwork.sessions.tombstones import create_tombstones
 from threadwork.tasks.models import TaskStatus
 
 pytestmark = pytest.mark.django_db
@@ -70,7 +70,7 @@ def test_id_of_another_users_session_is_refused():
 
 def test_repeated_create_does_not_restore_a_deleted_session():
     session_id = uuid4()
-    retire_ids([session_id])
+    create_tombstones([session_id])
 
     assert post_session(UserFactory(), id=session_id).status_code == 404
 

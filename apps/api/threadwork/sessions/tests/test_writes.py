@@ -70,7 +70,7 @@ def test_repeated_create_does_not_restore_a_deleted_item():
     with write_as_owner(section.session) as write:
         write.delete_item(section)
         with pytest.raises(ApplicationError, match="deleted"):
-            write.find_repeat(Section, section.id)
+            write.find_existing_by_id(Section, section.id)
 
 
 def test_lost_access_sends_only_session_delete_and_closes_the_room(events):

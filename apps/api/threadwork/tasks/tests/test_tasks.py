@@ -18,7 +18,7 @@ from threadwork.notifications.models import Notification
 from threadwork.sessions.models import Grant, Level, Session
 from threadwork.sessions.writes import lock_sessions
 from threadwork.tasks.models import Task
-from threadwork.tasks.services import release_tasks
+from threadwork.tasks.services import unassign_tasks
 
 pytestmark = pytest.mark.django_db
 
@@ -242,7 +242,7 @@ def test_release_follows_the_remaining_level(level, is_assignee, is_approver):
         Grant.objects.filter(user=user).delete()
 
     with run_commit_hooks(), lock_sessions(Session.objects.filter(id=session.id)) as [write]:
-        release_tasks(write)
+        unassign_tasks(write)
 
     task = Task.objects.get()
     assert task.assignee == (user if is_assignee else None)
@@ -255,6 +255,6 @@ def test_release_leaves_other_sessions_alone():
     TaskFactory(session=other_session, assignee=other_session.owner)
 
     with lock_sessions(Session.objects.filter(id=session.id)) as [write]:
-        release_tasks(write)
+        unassign_tasks(write)
 
     assert Task.objects.get().assignee == other_session.owner
