@@ -6,7 +6,6 @@ paths:
   /access-requests:
     get:
       operationId: listAccessRequests
-      description: The base of every view that requires a token.
       parameters:
       - in: query
         name: cursor
@@ -40,7 +39,6 @@ paths:
   /access-requests/{requestId}:
     patch:
       operationId: decideAccessRequest
-      description: The base of every view that requires a token.
       parameters:
       - in: path
         name: requestId
@@ -73,7 +71,6 @@ paths:
   /accounts:
     get:
       operationId: listAccounts
-      description: The base of every view that requires a token.
       parameters:
       - in: query
         name: cursor
@@ -107,7 +104,6 @@ paths:
   /accounts/{accountId}:
     patch:
       operationId: renameAccount
-      description: The base of every view that requires a token.
       parameters:
       - in: path
         name: accountId
@@ -140,7 +136,6 @@ paths:
   /accounts/{accountId}/invite-code:
     post:
       operationId: rotateInviteCode
-      description: The base of every view that requires a token.
       parameters:
       - in: path
         name: accountId
@@ -168,7 +163,6 @@ paths:
   /accounts/{accountId}/labels:
     get:
       operationId: listLabels
-      description: The base of every view that requires a token.
       parameters:
       - in: path
         name: accountId
@@ -195,7 +189,6 @@ paths:
                 $ref: '#/components/schemas/Error'
     post:
       operationId: createLabel
-      description: The base of every view that requires a token.
       parameters:
       - in: path
         name: accountId
@@ -229,7 +222,6 @@ paths:
   /accounts/{accountId}/members:
     get:
       operationId: listMembers
-      description: The base of every view that requires a token.
       parameters:
       - in: path
         name: accountId
@@ -269,7 +261,6 @@ paths:
   /accounts/{accountId}/members/{userId}:
     patch:
       operationId: setMemberRole
-      description: The base of every view that requires a token.
       parameters:
       - in: path
         name: accountId
@@ -307,7 +298,6 @@ paths:
                 $ref: '#/components/schemas/Error'
     delete:
       operationId: removeMember
-      description: The base of every view that requires a token.
       parameters:
       - in: path
         name: accountId
@@ -337,7 +327,6 @@ paths:
   /accounts/{accountId}/teams:
     get:
       operationId: listTeams
-      description: The base of every view that requires a token.
       parameters:
       - in: path
         name: accountId
@@ -376,7 +365,6 @@ paths:
                 $ref: '#/components/schemas/Error'
     post:
       operationId: createTeam
-      description: The base of every view that requires a token.
       parameters:
       - in: path
         name: accountId
@@ -410,7 +398,6 @@ paths:
   /accounts/join:
     post:
       operationId: joinAccount
-      description: The base of every view that requires a token.
       tags:
       - accounts
       requestBody:
@@ -437,7 +424,6 @@ paths:
   /auth/code:
     post:
       operationId: sendSignInCode
-      description: A view that needs no token and ignores a stale one.
       tags:
       - auth
       requestBody:
@@ -458,7 +444,6 @@ paths:
   /auth/signin:
     post:
       operationId: signIn
-      description: A view that needs no token and ignores a stale one.
       tags:
       - auth
       requestBody:
@@ -483,7 +468,6 @@ paths:
   /auth/signout:
     post:
       operationId: signOut
-      description: The base of every view that requires a token.
       tags:
       - auth
       security:
@@ -500,7 +484,6 @@ paths:
   /checklists/{checklistId}:
     get:
       operationId: getChecklist
-      description: The base of every view that requires a token.
       parameters:
       - in: path
         name: checklistId
@@ -527,7 +510,6 @@ paths:
                 $ref: '#/components/schemas/Error'
     patch:
       operationId: updateChecklist
-      description: The base of every view that requires a token.
       parameters:
       - in: path
         name: checklistId
@@ -559,7 +541,6 @@ paths:
                 $ref: '#/components/schemas/Error'
     delete:
       operationId: deleteChecklist
-      description: The base of every view that requires a token.
       parameters:
       - in: path
         name: checklistId
@@ -587,7 +568,6 @@ paths:
   /checklists/{checklistId}/items/{itemId}:
     patch:
       operationId: updateChecklistItem
-      description: The base of every view that requires a token.
       parameters:
       - in: path
         name: checklistId
@@ -626,7 +606,6 @@ paths:
   /events/{eventId}:
     get:
       operationId: getEvent
-      description: The base of every view that requires a token.
       parameters:
       - in: path
         name: eventId
@@ -653,7 +632,6 @@ paths:
                 $ref: '#/components/schemas/Error'
     patch:
       operationId: updateEvent
-      description: The base of every view that requires a token.
       parameters:
       - in: path
         name: eventId
@@ -685,7 +663,6 @@ paths:
                 $ref: '#/components/schemas/Error'
     delete:
       operationId: deleteEvent
-      description: The base of every view that requires a token.
       parameters:
       - in: path
         name: eventId
@@ -713,7 +690,6 @@ paths:
   /files/{fileId}:
     get:
       operationId: downloadFile
-      description: The base of every view that requires a token.
       parameters:
       - in: path
         name: fileId
@@ -741,7 +717,6 @@ paths:
                 $ref: '#/components/schemas/Error'
     patch:
       operationId: updateFile
-      description: The base of every view that requires a token.
       parameters:
       - in: path
         name: fileId
@@ -773,7 +748,6 @@ paths:
                 $ref: '#/components/schemas/Error'
     delete:
       operationId: deleteFile
-      description: The base of every view that requires a token.
       parameters:
       - in: path
         name: fileId
@@ -801,7 +775,6 @@ paths:
   /files/{fileId}/metadata:
     get:
       operationId: getFile
-      description: The base of every view that requires a token.
       parameters:
       - in: path
         name: fileId
@@ -829,7 +802,6 @@ paths:
   /files/{fileId}/thumbnail:
     get:
       operationId: downloadThumbnail
-      description: The base of every view that requires a token.
       parameters:
       - in: path
         name: fileId
@@ -858,7 +830,6 @@ paths:
   /folders/{folderId}:
     get:
       operationId: getFolder
-      description: The base of every view that requires a token.
       parameters:
       - in: path
         name: folderId
@@ -885,7 +856,6 @@ paths:
                 $ref: '#/components/schemas/Error'
     patch:
       operationId: updateFolder
-      description: The base of every view that requires a token.
       parameters:
       - in: path
         name: folderId
@@ -917,7 +887,6 @@ paths:
                 $ref: '#/components/schemas/Error'
     delete:
       operationId: deleteFolder
-      description: The base of every view that requires a token.
       parameters:
       - in: path
         name: folderId
@@ -945,7 +914,6 @@ paths:
   /grants/{grantId}:
     patch:
       operationId: updateGrant
-      description: The base of every view that requires a token.
       parameters:
       - in: path
         name: grantId
@@ -977,7 +945,6 @@ paths:
                 $ref: '#/components/schemas/Error'
     delete:
       operationId: deleteGrant
-      description: The base of every view that requires a token.
       parameters:
       - in: path
         name: grantId
@@ -1001,7 +968,6 @@ paths:
   /health:
     get:
       operationId: getHealth
-      description: A view that needs no token and ignores a stale one.
       tags:
       - health
       responses:
@@ -1020,7 +986,6 @@ paths:
   /labels/{labelId}:
     patch:
       operationId: updateLabel
-      description: The base of every view that requires a token.
       parameters:
       - in: path
         name: labelId
@@ -1052,7 +1017,6 @@ paths:
                 $ref: '#/components/schemas/Error'
     delete:
       operationId: deleteLabel
-      description: The base of every view that requires a token.
       parameters:
       - in: path
         name: labelId
@@ -1076,7 +1040,6 @@ paths:
   /me:
     get:
       operationId: getMe
-      description: The base of every view that requires a token.
       tags:
       - me
       security:
@@ -1096,7 +1059,6 @@ paths:
                 $ref: '#/components/schemas/Error'
     patch:
       operationId: updateMe
-      description: The base of every view that requires a token.
       tags:
       - me
       requestBody:
@@ -1121,7 +1083,6 @@ paths:
                 $ref: '#/components/schemas/Error'
     delete:
       operationId: deleteMe
-      description: The base of every view that requires a token.
       tags:
       - me
       security:
@@ -1138,7 +1099,6 @@ paths:
   /me/avatar:
     put:
       operationId: updateAvatar
-      description: The base of every view that requires a token.
       tags:
       - me
       requestBody:
@@ -1164,7 +1124,6 @@ paths:
                 $ref: '#/components/schemas/Error'
     delete:
       operationId: deleteAvatar
-      description: The base of every view that requires a token.
       tags:
       - me
       security:
@@ -1185,7 +1144,6 @@ paths:
   /me/calendar/events:
     get:
       operationId: listMyEvents
-      description: The base of every view that requires a token.
       parameters:
       - in: query
         name: cursor
@@ -1231,7 +1189,6 @@ paths:
   /me/calendar/tasks:
     get:
       operationId: listMyDueTasks
-      description: The base of every view that requires a token.
       parameters:
       - in: query
         name: cursor
@@ -1279,7 +1236,6 @@ paths:
   /me/device:
     get:
       operationId: getDevice
-      description: The base of every view that requires a token.
       tags:
       - me
       security:
@@ -1299,7 +1255,6 @@ paths:
                 $ref: '#/components/schemas/Error'
     patch:
       operationId: updateDevice
-      description: The base of every view that requires a token.
       tags:
       - me
       requestBody:
@@ -1325,7 +1280,6 @@ paths:
   /me/tasks:
     get:
       operationId: listMyTasks
-      description: The base of every view that requires a token.
       parameters:
       - in: query
         name: cursor
@@ -1359,7 +1313,6 @@ paths:
   /messages/{messageId}:
     get:
       operationId: getMessage
-      description: The base of every view that requires a token.
       parameters:
       - in: path
         name: messageId
@@ -1386,7 +1339,6 @@ paths:
                 $ref: '#/components/schemas/Error'
     patch:
       operationId: updateMessage
-      description: The base of every view that requires a token.
       parameters:
       - in: path
         name: messageId
@@ -1418,7 +1370,6 @@ paths:
                 $ref: '#/components/schemas/Error'
     delete:
       operationId: deleteMessage
-      description: The base of every view that requires a token.
       parameters:
       - in: path
         name: messageId
@@ -1446,7 +1397,6 @@ paths:
   /messages/{messageId}/pin:
     put:
       operationId: pinMessage
-      description: The base of every view that requires a token.
       parameters:
       - in: path
         name: messageId
@@ -1473,7 +1423,6 @@ paths:
                 $ref: '#/components/schemas/Error'
     delete:
       operationId: unpinMessage
-      description: The base of every view that requires a token.
       parameters:
       - in: path
         name: messageId
@@ -1501,7 +1450,6 @@ paths:
   /messages/{messageId}/reactions/{emoji}:
     put:
       operationId: addReaction
-      description: The base of every view that requires a token.
       parameters:
       - in: path
         name: emoji
@@ -1533,7 +1481,6 @@ paths:
                 $ref: '#/components/schemas/Error'
     delete:
       operationId: removeReaction
-      description: The base of every view that requires a token.
       parameters:
       - in: path
         name: emoji
@@ -1566,7 +1513,6 @@ paths:
   /messages/{messageId}/replies:
     get:
       operationId: listReplies
-      description: The base of every view that requires a token.
       parameters:
       - in: query
         name: cursor
@@ -1606,7 +1552,6 @@ paths:
   /notifications:
     get:
       operationId: listNotifications
-      description: The base of every view that requires a token.
       parameters:
       - in: query
         name: cursor
@@ -1659,7 +1604,6 @@ paths:
   /notifications/{notificationId}/read:
     post:
       operationId: markNotificationRead
-      description: The base of every view that requires a token.
       parameters:
       - in: path
         name: notificationId
@@ -1683,7 +1627,6 @@ paths:
   /notifications/read:
     post:
       operationId: markAllNotificationsRead
-      description: The base of every view that requires a token.
       tags:
       - notifications
       security:
@@ -1700,7 +1643,6 @@ paths:
   /search:
     get:
       operationId: search
-      description: The base of every view that requires a token.
       parameters:
       - in: query
         name: createdFrom
@@ -1798,7 +1740,6 @@ paths:
   /sections/{sectionId}:
     get:
       operationId: getSection
-      description: The base of every view that requires a token.
       parameters:
       - in: path
         name: sectionId
@@ -1825,7 +1766,6 @@ paths:
                 $ref: '#/components/schemas/Error'
     patch:
       operationId: updateSection
-      description: The base of every view that requires a token.
       parameters:
       - in: path
         name: sectionId
@@ -1857,7 +1797,6 @@ paths:
                 $ref: '#/components/schemas/Error'
     delete:
       operationId: deleteSection
-      description: The base of every view that requires a token.
       parameters:
       - in: path
         name: sectionId
@@ -1885,7 +1824,6 @@ paths:
   /sessions:
     get:
       operationId: listSessions
-      description: The base of every view that requires a token.
       parameters:
       - in: query
         name: archived
@@ -1945,7 +1883,6 @@ paths:
                 $ref: '#/components/schemas/Error'
     post:
       operationId: createSession
-      description: The base of every view that requires a token.
       tags:
       - sessions
       requestBody:
@@ -1972,7 +1909,6 @@ paths:
   /sessions/{sessionId}:
     get:
       operationId: getSession
-      description: The base of every view that requires a token.
       parameters:
       - in: path
         name: sessionId
@@ -1999,7 +1935,6 @@ paths:
                 $ref: '#/components/schemas/Error'
     patch:
       operationId: updateSession
-      description: The base of every view that requires a token.
       parameters:
       - in: path
         name: sessionId
@@ -2031,7 +1966,6 @@ paths:
                 $ref: '#/components/schemas/Error'
     delete:
       operationId: deleteSession
-      description: The base of every view that requires a token.
       parameters:
       - in: path
         name: sessionId
@@ -2055,7 +1989,6 @@ paths:
   /sessions/{sessionId}/access-requests:
     get:
       operationId: listSessionAccessRequests
-      description: The base of every view that requires a token.
       parameters:
       - in: query
         name: cursor
@@ -2094,7 +2027,6 @@ paths:
                 $ref: '#/components/schemas/Error'
     post:
       operationId: createAccessRequest
-      description: The base of every view that requires a token.
       parameters:
       - in: path
         name: sessionId
@@ -2128,7 +2060,6 @@ paths:
   /sessions/{sessionId}/access-requests/mine:
     get:
       operationId: getOwnAccessRequest
-      description: The base of every view that requires a token.
       parameters:
       - in: path
         name: sessionId
@@ -2156,7 +2087,6 @@ paths:
   /sessions/{sessionId}/changes:
     get:
       operationId: getChanges
-      description: The base of every view that requires a token.
       parameters:
       - in: query
         name: afterRevision
@@ -2191,7 +2121,6 @@ paths:
   /sessions/{sessionId}/checklists:
     get:
       operationId: listChecklists
-      description: The base of every view that requires a token.
       parameters:
       - in: query
         name: cursor
@@ -2230,7 +2159,6 @@ paths:
                 $ref: '#/components/schemas/Error'
     post:
       operationId: createChecklist
-      description: The base of every view that requires a token.
       parameters:
       - in: path
         name: sessionId
@@ -2264,7 +2192,6 @@ paths:
   /sessions/{sessionId}/events:
     get:
       operationId: listEvents
-      description: The base of every view that requires a token.
       parameters:
       - in: query
         name: cursor
@@ -2313,7 +2240,6 @@ paths:
                 $ref: '#/components/schemas/Error'
     post:
       operationId: createEvent
-      description: The base of every view that requires a token.
       parameters:
       - in: path
         name: sessionId
@@ -2347,7 +2273,6 @@ paths:
   /sessions/{sessionId}/files:
     get:
       operationId: listFiles
-      description: The base of every view that requires a token.
       parameters:
       - in: query
         name: cursor
@@ -2392,7 +2317,6 @@ paths:
                 $ref: '#/components/schemas/Error'
     post:
       operationId: uploadFile
-      description: The base of every view that requires a token.
       parameters:
       - in: path
         name: sessionId
@@ -2426,7 +2350,6 @@ paths:
   /sessions/{sessionId}/folders:
     get:
       operationId: listFolders
-      description: The base of every view that requires a token.
       parameters:
       - in: query
         name: cursor
@@ -2465,7 +2388,6 @@ paths:
                 $ref: '#/components/schemas/Error'
     post:
       operationId: createFolder
-      description: The base of every view that requires a token.
       parameters:
       - in: path
         name: sessionId
@@ -2499,7 +2421,6 @@ paths:
   /sessions/{sessionId}/grant-targets:
     get:
       operationId: listGrantTargets
-      description: The base of every view that requires a token.
       parameters:
       - in: path
         name: sessionId
@@ -2527,7 +2448,6 @@ paths:
   /sessions/{sessionId}/grants:
     get:
       operationId: listGrants
-      description: The base of every view that requires a token.
       parameters:
       - in: path
         name: sessionId
@@ -2554,7 +2474,6 @@ paths:
                 $ref: '#/components/schemas/Error'
     post:
       operationId: createGrant
-      description: The base of every view that requires a token.
       parameters:
       - in: path
         name: sessionId
@@ -2588,7 +2507,6 @@ paths:
   /sessions/{sessionId}/media:
     get:
       operationId: listMedia
-      description: The base of every view that requires a token.
       parameters:
       - in: query
         name: cursor
@@ -2628,7 +2546,6 @@ paths:
   /sessions/{sessionId}/mentions:
     get:
       operationId: listMentions
-      description: The base of every view that requires a token.
       parameters:
       - in: query
         name: cursor
@@ -2668,7 +2585,6 @@ paths:
   /sessions/{sessionId}/messages:
     get:
       operationId: listMessages
-      description: The base of every view that requires a token.
       parameters:
       - in: query
         name: afterRevision
@@ -2732,7 +2648,6 @@ paths:
                 $ref: '#/components/schemas/Error'
     post:
       operationId: sendMessage
-      description: The base of every view that requires a token.
       parameters:
       - in: path
         name: sessionId
@@ -2766,7 +2681,6 @@ paths:
   /sessions/{sessionId}/people:
     get:
       operationId: listPeople
-      description: The base of every view that requires a token.
       parameters:
       - in: path
         name: sessionId
@@ -2794,7 +2708,6 @@ paths:
   /sessions/{sessionId}/pins:
     get:
       operationId: listPins
-      description: The base of every view that requires a token.
       parameters:
       - in: query
         name: cursor
@@ -2834,7 +2747,6 @@ paths:
   /sessions/{sessionId}/read:
     post:
       operationId: markRead
-      description: The base of every view that requires a token.
       parameters:
       - in: path
         name: sessionId
@@ -2868,7 +2780,6 @@ paths:
   /sessions/{sessionId}/sections:
     get:
       operationId: listSections
-      description: The base of every view that requires a token.
       parameters:
       - in: path
         name: sessionId
@@ -2895,7 +2806,6 @@ paths:
                 $ref: '#/components/schemas/Error'
     post:
       operationId: createSection
-      description: The base of every view that requires a token.
       parameters:
       - in: path
         name: sessionId
@@ -2929,7 +2839,6 @@ paths:
   /sessions/{sessionId}/tasks:
     get:
       operationId: listTasks
-      description: The base of every view that requires a token.
       parameters:
       - in: query
         name: assigneeId
@@ -3027,7 +2936,6 @@ paths:
                 $ref: '#/components/schemas/Error'
     post:
       operationId: createTask
-      description: The base of every view that requires a token.
       parameters:
       - in: path
         name: sessionId
@@ -3061,7 +2969,6 @@ paths:
   /tasks/{taskId}:
     get:
       operationId: getTask
-      description: The base of every view that requires a token.
       parameters:
       - in: path
         name: taskId
@@ -3088,7 +2995,6 @@ paths:
                 $ref: '#/components/schemas/Error'
     patch:
       operationId: updateTask
-      description: The base of every view that requires a token.
       parameters:
       - in: path
         name: taskId
@@ -3120,7 +3026,6 @@ paths:
                 $ref: '#/components/schemas/Error'
     delete:
       operationId: deleteTask
-      description: The base of every view that requires a token.
       parameters:
       - in: path
         name: taskId
@@ -3148,7 +3053,6 @@ paths:
   /tasks/{taskId}/approval:
     post:
       operationId: decideApproval
-      description: The base of every view that requires a token.
       parameters:
       - in: path
         name: taskId
@@ -3182,7 +3086,6 @@ paths:
   /teams/{teamId}:
     patch:
       operationId: renameTeam
-      description: The base of every view that requires a token.
       parameters:
       - in: path
         name: teamId
@@ -3214,7 +3117,6 @@ paths:
                 $ref: '#/components/schemas/Error'
     delete:
       operationId: deleteTeam
-      description: The base of every view that requires a token.
       parameters:
       - in: path
         name: teamId
@@ -3238,7 +3140,6 @@ paths:
   /teams/{teamId}/members:
     post:
       operationId: addTeamMembers
-      description: The base of every view that requires a token.
       parameters:
       - in: path
         name: teamId
@@ -3272,7 +3173,6 @@ paths:
   /teams/{teamId}/members/{userId}:
     delete:
       operationId: removeTeamMember
-      description: The base of every view that requires a token.
       parameters:
       - in: path
         name: teamId
@@ -3306,7 +3206,6 @@ paths:
   /users:
     get:
       operationId: listUsers
-      description: The base of every view that requires a token.
       parameters:
       - in: query
         name: ids
@@ -3335,7 +3234,6 @@ paths:
   /users/{userId}/avatar:
     get:
       operationId: downloadAvatar
-      description: The base of every view that requires a token.
       parameters:
       - in: path
         name: userId
@@ -3412,7 +3310,6 @@ components:
       - level
     AccessRequestPage:
       type: object
-      description: Base of paginated lists. A subclass declares `results`.
       properties:
         nextCursor:
           type: string
@@ -3486,7 +3383,6 @@ components:
       - inviteCode
     AccountPage:
       type: object
-      description: Base of paginated lists. A subclass declares `results`.
       properties:
         nextCursor:
           type: string
@@ -3665,7 +3561,6 @@ components:
       - text
     ChecklistPage:
       type: object
-      description: Base of paginated lists. A subclass declares `results`.
       properties:
         nextCursor:
           type: string
@@ -3793,7 +3688,6 @@ components:
       - title
     EventPage:
       type: object
-      description: Base of paginated lists. A subclass declares `results`.
       properties:
         nextCursor:
           type: string
@@ -3865,7 +3759,6 @@ components:
       - shouldPush
     FeedPage:
       type: object
-      description: Base of paginated lists. A subclass declares `results`.
       properties:
         nextCursor:
           type: string
@@ -3887,7 +3780,6 @@ components:
       - unreadMentionCount
     FileHitPage:
       type: object
-      description: Base of paginated lists. A subclass declares `results`.
       properties:
         nextCursor:
           type: string
@@ -3957,7 +3849,6 @@ components:
       - width
     FileItemPage:
       type: object
-      description: Base of paginated lists. A subclass declares `results`.
       properties:
         nextCursor:
           type: string
@@ -4038,7 +3929,6 @@ components:
       - name
     FolderPage:
       type: object
-      description: Base of paginated lists. A subclass declares `results`.
       properties:
         nextCursor:
           type: string
@@ -4097,7 +3987,6 @@ components:
       type: string
     GrantPage:
       type: object
-      description: Base of paginated lists. A subclass declares `results`.
       properties:
         nextCursor:
           type: string
@@ -4128,7 +4017,6 @@ components:
       - targetType
     GrantTargetPage:
       type: object
-      description: Base of paginated lists. A subclass declares `results`.
       properties:
         nextCursor:
           type: string
@@ -4199,7 +4087,6 @@ components:
       - name
     LabelPage:
       type: object
-      description: Base of paginated lists. A subclass declares `results`.
       properties:
         nextCursor:
           type: string
@@ -4277,7 +4164,6 @@ components:
       - role
     MemberPage:
       type: object
-      description: Base of paginated lists. A subclass declares `results`.
       properties:
         nextCursor:
           type: string
@@ -4388,7 +4274,6 @@ components:
       - body
     MessageHitPage:
       type: object
-      description: Base of paginated lists. A subclass declares `results`.
       properties:
         nextCursor:
           type: string
@@ -4782,7 +4667,6 @@ components:
       - level
     PersonPage:
       type: object
-      description: Base of paginated lists. A subclass declares `results`.
       properties:
         nextCursor:
           type: string
@@ -4914,7 +4798,6 @@ components:
       - name
     SectionPage:
       type: object
-      description: Base of paginated lists. A subclass declares `results`.
       properties:
         nextCursor:
           type: string
@@ -5083,7 +4966,6 @@ components:
       - updatedAt
     SessionHitPage:
       type: object
-      description: Base of paginated lists. A subclass declares `results`.
       properties:
         nextCursor:
           type: string
@@ -5097,7 +4979,6 @@ components:
       - results
     SessionPage:
       type: object
-      description: Base of paginated lists. A subclass declares `results`.
       properties:
         nextCursor:
           type: string
@@ -5394,7 +5275,6 @@ components:
       - title
     TaskPage:
       type: object
-      description: Base of paginated lists. A subclass declares `results`.
       properties:
         nextCursor:
           type: string
@@ -5460,7 +5340,6 @@ components:
       - userIds
     TeamPage:
       type: object
-      description: Base of paginated lists. A subclass declares `results`.
       properties:
         nextCursor:
           type: string
@@ -5511,7 +5390,6 @@ components:
       - id
     UserPage:
       type: object
-      description: Base of paginated lists. A subclass declares `results`.
       properties:
         nextCursor:
           type: string

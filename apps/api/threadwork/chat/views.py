@@ -1,10 +1,11 @@
 from uuid import UUID
 
 from drf_spectacular.utils import extend_schema
+from rest_framework.decorators import action
 from rest_framework.request import Request
 from rest_framework.response import Response
 
-from threadwork.accounts.base_views import SignedInView
+from threadwork.accounts.views.base import SignedInView, SignedInViewSet
 from threadwork.chat.message_edits import delete_message, update_message
 from threadwork.chat.message_pages import list_mentions, list_messages, list_pins, list_replies
 from threadwork.chat.models import Message
@@ -26,47 +27,15 @@ from threadwork.core.serializers import validate_input
 from threadwork.sessions.access import get_item
 
 
-class ReadMarkerView(SignedInView):
-    @extend_schema(
-        operation_id="mark_read", request=ReadMarkerSerializer, responses=SessionReadSerializer
-    )
-    def post(self, request: Request, session_id: UUID) -> Response:
-        fields = validate_input(ReadMarkerSerializer, request.data)
-        marker = mark_read(user=self.user, session_id=session_id, **fields)
-        return Response(SessionReadSerializer(marker).data)
+class MessageViewSet(SignedInViewSet):
+    lookup_url_kwarg = "message_id"
 
-
-class ReactionView(SignedInView):
-    @extend_schema(operation_id="add_reaction", request=None, responses=MessageSerializer)
-    def put(self, request: Request, message_id: UUID, emoji: str) -> Response:
-        message = add_reaction(user=self.user, message_id=message_id, emoji=emoji)
-        return Response(MessageSerializer(message).data)
-
-    @extend_schema(operation_id="remove_reaction", responses={200: MessageSerializer})
-    def delete(self, request: Request, message_id: UUID, emoji: str) -> Response:
-        message = remove_reaction(user=self.user, message_id=message_id, emoji=emoji)
-        return Response(MessageSerializer(message).data)
-
-
-class PinView(SignedInView):
-    @extend_schema(operation_id="pin_message", request=None, responses=MessageSerializer)
-    def put(self, request: Request, message_id: UUID) -> Response:
-        message = set_pinned(user=self.user, message_id=message_id, is_pinned=True)
-        return Response(MessageSerializer(message).data)
-
-    @extend_schema(operation_id="unpin_message", responses={200: MessageSerializer})
-    def delete(self, request: Request, message_id: UUID) -> Response:
-        message = set_pinned(user=self.user, message_id=message_id, is_pinned=False)
-        return Response(MessageSerializer(message).data)
-
-
-class MessageListView(SignedInView):
     @extend_schema(
         operation_id="list_messages",
         parameters=[MessageQuerySerializer],
         responses=MessagePageSerializer,
     )
-    def get(self, request: Request, session_id: UUID) -> Response:
+    def list(self, request: Request, session_id: UUID) -> Response:
         query = validate_input(MessageQuerySerializer, request.query_params)
         page = list_messages(user=self.user, session_id=session_id, **query)
         return Response(MessagePageSerializer(page).data)
@@ -76,29 +45,62 @@ class MessageListView(SignedInView):
         request=MessageCreateSerializer,
         responses={201: MessageSerializer},
     )
-    def post(self, request: Request, session_id: UUID) -> Response:
+    def create(self, request: Request, session_id: UUID) -> Response:
         fields = validate_input(MessageCreateSerializer, request.data)
         message = send_message(user=self.user, session_id=session_id, **fields)
         return Response(MessageSerializer(message).data, status=201)
 
-
-class MessageView(SignedInView):
     @extend_schema(operation_id="get_message", responses=MessageSerializer)
-    def get(self, request: Request, message_id: UUID) -> Response:
+    def retrieve(self, request: Request, message_id: UUID) -> Response:
         message = get_item(self.user, Message.objects.select_related("reply_to"), message_id)
         return Response(MessageSerializer(message).data)
 
     @extend_schema(
         operation_id="update_message", request=MessageUpdateSerializer, responses=MessageSerializer
     )
-    def patch(self, request: Request, message_id: UUID) -> Response:
+    def partial_update(self, request: Request, message_id: UUID) -> Response:
         fields = validate_input(MessageUpdateSerializer, request.data)
         message = update_message(user=self.user, message_id=message_id, **fields)
         return Response(MessageSerializer(message).data)
 
     @extend_schema(operation_id="delete_message", responses={200: MessageSerializer})
-    def delete(self, request: Request, message_id: UUID) -> Response:
+    def destroy(self, request: Request, message_id: UUID) -> Response:
         message = delete_message(user=self.user, message_id=message_id)
+        return Response(MessageSerializer(message).data)
+
+    @extend_schema(
+        operation_id="list_replies",
+        parameters=[PageQuerySerializer],
+        responses=MessagePageSerializer,
+    )
+    @action(detail=True, url_path="replies")
+    def list_replies(self, request: Request, message_id: UUID) -> Response:
+        query = validate_input(PageQuerySerializer, request.query_params)
+        page = list_replies(user=self.user, message_id=message_id, **query)
+        return Response(MessagePageSerializer(page).data)
+
+    @extend_schema(operation_id="add_reaction", request=None, responses=MessageSerializer)
+    @action(detail=True, methods=["put"], url_path="reactions/<str:emoji>")
+    def add_reaction(self, request: Request, message_id: UUID, emoji: str) -> Response:
+        message = add_reaction(user=self.user, message_id=message_id, emoji=emoji)
+        return Response(MessageSerializer(message).data)
+
+    @extend_schema(operation_id="remove_reaction", responses={200: MessageSerializer})
+    @add_reaction.mapping.delete
+    def remove_reaction(self, request: Request, message_id: UUID, emoji: str) -> Response:
+        message = remove_reaction(user=self.user, message_id=message_id, emoji=emoji)
+        return Response(MessageSerializer(message).data)
+
+    @extend_schema(operation_id="pin_message", request=None, responses=MessageSerializer)
+    @action(detail=True, methods=["put"], url_path="pin")
+    def pin_message(self, request: Request, message_id: UUID) -> Response:
+        message = set_pinned(user=self.user, message_id=message_id, is_pinned=True)
+        return Response(MessageSerializer(message).data)
+
+    @extend_schema(operation_id="unpin_message", responses={200: MessageSerializer})
+    @pin_message.mapping.delete
+    def unpin_message(self, request: Request, message_id: UUID) -> Response:
+        message = set_pinned(user=self.user, message_id=message_id, is_pinned=False)
         return Response(MessageSerializer(message).data)
 
 
@@ -124,13 +126,11 @@ class PinListView(SignedInView):
         return Response(MessagePageSerializer(page).data)
 
 
-class ReplyListView(SignedInView):
+class ReadMarkerView(SignedInView):
     @extend_schema(
-        operation_id="list_replies",
-        parameters=[PageQuerySerializer],
-        responses=MessagePageSerializer,
+        operation_id="mark_read", request=ReadMarkerSerializer, responses=SessionReadSerializer
     )
-    def get(self, request: Request, message_id: UUID) -> Response:
-        query = validate_input(PageQuerySerializer, request.query_params)
-        page = list_replies(user=self.user, message_id=message_id, **query)
-        return Response(MessagePageSerializer(page).data)
+    def post(self, request: Request, session_id: UUID) -> Response:
+        fields = validate_input(ReadMarkerSerializer, request.data)
+        marker = mark_read(user=self.user, session_id=session_id, **fields)
+        return Response(SessionReadSerializer(marker).data)

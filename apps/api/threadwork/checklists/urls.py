@@ -1,9 +1,7 @@
-from django.urls import path
-
 from threadwork.checklists import views
+from threadwork.core.routers import ResourceRouter
 
-urlpatterns = [
-    path("sessions/<uuid:session_id>/checklists", views.ChecklistListView.as_view()),
-    path("checklists/<uuid:checklist_id>", views.ChecklistView.as_view()),
-    path("checklists/<uuid:checklist_id>/items/<uuid:item_id>", views.ChecklistItemView.as_view()),
-]
+session_router = ResourceRouter(parent="sessions/<uuid:session_id>/")
+session_router.register("checklists", views.ChecklistViewSet, basename="checklist")
+
+urlpatterns = session_router.urls

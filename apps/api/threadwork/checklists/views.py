@@ -1,10 +1,11 @@
 from uuid import UUID
 
 from drf_spectacular.utils import extend_schema
+from rest_framework.decorators import action
 from rest_framework.request import Request
 from rest_framework.response import Response
 
-from threadwork.accounts.base_views import SignedInView
+from threadwork.accounts.views.base import SignedInViewSet
 from threadwork.checklists.models import Checklist
 from threadwork.checklists.selectors import list_checklists
 from threadwork.checklists.serializers import (
@@ -26,13 +27,15 @@ from threadwork.sessions.access import get_item
 from threadwork.sessions.serializers import DeletionSerializer
 
 
-class ChecklistListView(SignedInView):
+class ChecklistViewSet(SignedInViewSet):
+    lookup_url_kwarg = "checklist_id"
+
     @extend_schema(
         operation_id="list_checklists",
         parameters=[PageQuerySerializer],
         responses=ChecklistPageSerializer,
     )
-    def get(self, request: Request, session_id: UUID) -> Response:
+    def list(self, request: Request, session_id: UUID) -> Response:
         query = validate_input(PageQuerySerializer, request.query_params)
         page = list_checklists(user=self.user, session_id=session_id, **query)
         return Response(ChecklistPageSerializer(page).data)
@@ -42,15 +45,13 @@ class ChecklistListView(SignedInView):
         request=ChecklistCreateSerializer,
         responses={201: ChecklistSerializer},
     )
-    def post(self, request: Request, session_id: UUID) -> Response:
+    def create(self, request: Request, session_id: UUID) -> Response:
         fields = validate_input(ChecklistCreateSerializer, request.data)
         checklist = create_checklist(user=self.user, session_id=session_id, **fields)
         return Response(ChecklistSerializer(checklist).data, status=201)
 
-
-class ChecklistView(SignedInView):
     @extend_schema(operation_id="get_checklist", responses=ChecklistSerializer)
-    def get(self, request: Request, checklist_id: UUID) -> Response:
+    def retrieve(self, request: Request, checklist_id: UUID) -> Response:
         checklist = get_item(self.user, Checklist.objects.all(), checklist_id)
         return Response(ChecklistSerializer(checklist).data)
 
@@ -59,25 +60,26 @@ class ChecklistView(SignedInView):
         request=ChecklistUpdateSerializer,
         responses=ChecklistSerializer,
     )
-    def patch(self, request: Request, checklist_id: UUID) -> Response:
+    def partial_update(self, request: Request, checklist_id: UUID) -> Response:
         # Not `partial`, which would also make the `text` of each item optional.
         changes = validate_input(ChecklistUpdateSerializer, request.data)
         checklist = update_checklist(user=self.user, checklist_id=checklist_id, **changes)
         return Response(ChecklistSerializer(checklist).data)
 
     @extend_schema(operation_id="delete_checklist", responses={200: DeletionSerializer})
-    def delete(self, request: Request, checklist_id: UUID) -> Response:
+    def destroy(self, request: Request, checklist_id: UUID) -> Response:
         deletion = delete_checklist(user=self.user, checklist_id=checklist_id)
         return Response(DeletionSerializer(deletion).data)
 
-
-class ChecklistItemView(SignedInView):
     @extend_schema(
         operation_id="update_checklist_item",
         request=ChecklistItemUpdateSerializer,
         responses=ChecklistSerializer,
     )
-    def patch(self, request: Request, checklist_id: UUID, item_id: UUID) -> Response:
+    @action(detail=True, methods=["patch"], url_path="items/<uuid:item_id>")
+    def update_checklist_item(
+        self, request: Request, checklist_id: UUID, item_id: UUID
+    ) -> Response:
         fields = validate_input(ChecklistItemUpdateSerializer, request.data)
         checklist = set_item_done(
             user=self.user, checklist_id=checklist_id, item_id=item_id, **fields

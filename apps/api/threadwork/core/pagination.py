@@ -14,7 +14,8 @@ from threadwork.core.errors import InvalidFieldError
 from threadwork.core.fields import TextField
 from threadwork.core.serializers import CamelCaseSerializer
 
-MY_WORK_PAGE_SIZE = 1000
+LARGE_PAGE_SIZE = 1000
+OLDEST_FIRST = ["created_at", "id"]
 
 Row = TypeVar("Row", bound=Model)
 
@@ -22,6 +23,10 @@ Row = TypeVar("Row", bound=Model)
 class PageQuerySerializer(CamelCaseSerializer):
     limit = serializers.IntegerField(min_value=1, max_value=200, required=False)
     cursor = TextField(max_length=2000, required=False)
+
+
+class LargePageQuerySerializer(PageQuerySerializer):
+    limit = serializers.IntegerField(min_value=1, max_value=LARGE_PAGE_SIZE, required=False)
 
 
 @dataclass
@@ -64,7 +69,3 @@ def _build_cursor_filter(ordering: Sequence[str], values: Any) -> Q:
         is_after = Q(**{lookup: value})
         condition = Q(**{f"{lookup}e": value}) & (is_after | condition) if condition else is_after
     return condition
-
-
-class MyWorkQuerySerializer(PageQuerySerializer):
-    limit = serializers.IntegerField(min_value=1, max_value=MY_WORK_PAGE_SIZE, required=False)

@@ -2,6 +2,7 @@
 
 from typing import Any
 
+from drf_spectacular.utils import extend_schema_serializer
 from rest_framework import serializers
 
 Payload = dict[str, Any]
@@ -26,9 +27,9 @@ class CamelCaseSerializer(serializers.Serializer[Any]):
         return {camelize(name): field for name, field in fields.items()}
 
 
+# The base of paginated lists. A subclass declares `results`.
+@extend_schema_serializer(many=False)
 class PageSerializer(CamelCaseSerializer):
-    """Base of paginated lists. A subclass declares `results`."""
-
     next_cursor = serializers.CharField(allow_null=True)
 
 

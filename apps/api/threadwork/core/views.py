@@ -10,8 +10,7 @@ from threadwork.core.serializers import CamelCaseSerializer
 
 
 class PublicView(APIView):
-    """A view that needs no token and ignores a stale one."""
-
+    # Without authentication, an expired token in the request is ignored.
     authentication_classes = ()
     permission_classes: tuple[type[BasePermission], ...] = ()
 

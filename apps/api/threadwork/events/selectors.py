@@ -2,7 +2,7 @@ from datetime import datetime
 from uuid import UUID
 
 from threadwork.accounts.models import User
-from threadwork.core.pagination import MY_WORK_PAGE_SIZE, Page, paginate
+from threadwork.core.pagination import LARGE_PAGE_SIZE, Page, paginate
 from threadwork.events.models import Event
 from threadwork.sessions.access import get_session, list_unarchived_session_ids
 
@@ -30,7 +30,7 @@ def list_my_events(
     user: User,
     ends_after: datetime,
     starts_before: datetime,
-    limit: int = MY_WORK_PAGE_SIZE,
+    limit: int = LARGE_PAGE_SIZE,
     cursor: str | None = None,
 ) -> Page[Event]:
     events = Event.objects.filter(

@@ -2,7 +2,7 @@ from rest_framework import serializers
 
 from threadwork.core import limits
 from threadwork.core.fields import LineField, ScheduleField, TextField, TimestampField
-from threadwork.core.pagination import MyWorkQuerySerializer, PageQuerySerializer
+from threadwork.core.pagination import LargePageQuerySerializer
 from threadwork.core.serializers import CamelCaseSerializer, PageSerializer
 from threadwork.sessions.items import SyncedItemSerializer
 
@@ -21,10 +21,9 @@ class EventPageSerializer(PageSerializer):
     results = EventSerializer(many=True)
 
 
-class EventQuerySerializer(PageQuerySerializer):
+class EventQuerySerializer(LargePageQuerySerializer):
     ends_after = TimestampField(required=False)
     starts_before = TimestampField(required=False)
-    limit = serializers.IntegerField(min_value=1, max_value=1000, required=False)
 
 
 class EventUpdateSerializer(CamelCaseSerializer):
@@ -39,6 +38,6 @@ class EventCreateSerializer(EventUpdateSerializer):
     id = serializers.UUIDField(required=False, source="event_id")
 
 
-class MyEventQuerySerializer(MyWorkQuerySerializer):
+class MyEventQuerySerializer(LargePageQuerySerializer):
     ends_after = TimestampField()
     starts_before = TimestampField()

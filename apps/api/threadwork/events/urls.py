@@ -1,9 +1,9 @@
 from django.urls import path
 
+from threadwork.core.routers import ResourceRouter
 from threadwork.events import views
 
-urlpatterns = [
-    path("sessions/<uuid:session_id>/events", views.EventListView.as_view()),
-    path("events/<uuid:event_id>", views.EventView.as_view()),
-    path("me/calendar/events", views.MyEventListView.as_view()),
-]
+session_router = ResourceRouter(parent="sessions/<uuid:session_id>/")
+session_router.register("events", views.EventViewSet, basename="event")
+
+urlpatterns = [*session_router.urls, path("me/calendar/events", views.MyEventListView.as_view())]

@@ -4,7 +4,7 @@ from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
 
-from threadwork.accounts.base_views import SignedInView
+from threadwork.accounts.views.base import SignedInView, SignedInViewSet
 from threadwork.core.serializers import validate_input
 from threadwork.events.models import Event
 from threadwork.events.selectors import list_events, list_my_events
@@ -21,11 +21,13 @@ from threadwork.sessions.access import get_item
 from threadwork.sessions.serializers import DeletionSerializer
 
 
-class EventListView(SignedInView):
+class EventViewSet(SignedInViewSet):
+    lookup_url_kwarg = "event_id"
+
     @extend_schema(
         operation_id="list_events", parameters=[EventQuerySerializer], responses=EventPageSerializer
     )
-    def get(self, request: Request, session_id: UUID) -> Response:
+    def list(self, request: Request, session_id: UUID) -> Response:
         query = validate_input(EventQuerySerializer, request.query_params)
         page = list_events(user=self.user, session_id=session_id, **query)
         return Response(EventPageSerializer(page).data)
@@ -33,28 +35,26 @@ class EventListView(SignedInView):
     @extend_schema(
         operation_id="create_event", request=EventCreateSerializer, responses={201: EventSerializer}
     )
-    def post(self, request: Request, session_id: UUID) -> Response:
+    def create(self, request: Request, session_id: UUID) -> Response:
         fields = validate_input(EventCreateSerializer, request.data)
         event = create_event(user=self.user, session_id=session_id, **fields)
         return Response(EventSerializer(event).data, status=201)
 
-
-class EventView(SignedInView):
     @extend_schema(operation_id="get_event", responses=EventSerializer)
-    def get(self, request: Request, event_id: UUID) -> Response:
+    def retrieve(self, request: Request, event_id: UUID) -> Response:
         event = get_item(self.user, Event.objects.all(), event_id)
         return Response(EventSerializer(event).data)
 
     @extend_schema(
         operation_id="update_event", request=EventUpdateSerializer, responses=EventSerializer
     )
-    def patch(self, request: Request, event_id: UUID) -> Response:
+    def partial_update(self, request: Request, event_id: UUID) -> Response:
         changes = validate_input(EventUpdateSerializer, request.data, partial=True)
         event = update_event(user=self.user, event_id=event_id, **changes)
         return Response(EventSerializer(event).data)
 
     @extend_schema(operation_id="delete_event", responses={200: DeletionSerializer})
-    def delete(self, request: Request, event_id: UUID) -> Response:
+    def destroy(self, request: Request, event_id: UUID) -> Response:
         deletion = delete_event(user=self.user, event_id=event_id)
         return Response(DeletionSerializer(deletion).data)
 

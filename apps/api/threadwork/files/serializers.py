@@ -5,11 +5,9 @@ from rest_framework import serializers
 from threadwork.core import limits
 from threadwork.core.errors import TooLargeError
 from threadwork.core.fields import LineField, TimestampField
-from threadwork.core.pagination import PageQuerySerializer
+from threadwork.core.pagination import LargePageQuerySerializer
 from threadwork.core.serializers import CamelCaseSerializer, PageSerializer
 from threadwork.sessions.items import SyncedItemSerializer
-
-MAX_PAGE_SIZE = 1000
 
 
 class FolderSerializer(SyncedItemSerializer):
@@ -38,10 +36,6 @@ class FolderPageSerializer(PageSerializer):
 
 class FileItemPageSerializer(PageSerializer):
     results = FileItemSerializer(many=True)
-
-
-class LargePageQuerySerializer(PageQuerySerializer):
-    limit = serializers.IntegerField(min_value=1, max_value=MAX_PAGE_SIZE, required=False)
 
 
 class FileQuerySerializer(LargePageQuerySerializer):

@@ -1,13 +1,14 @@
 from django.urls import path
 
-from threadwork.files import views
+from threadwork.core.routers import ResourceRouter
+from threadwork.files.views import files, folders
+
+session_router = ResourceRouter(parent="sessions/<uuid:session_id>/")
+session_router.register("folders", folders.FolderViewSet, basename="folder")
+session_router.register("files", files.SessionFileViewSet, basename="session-file")
+session_router.register("files", files.FileViewSet, basename="file")
 
 urlpatterns = [
-    path("sessions/<uuid:session_id>/folders", views.FolderListView.as_view()),
-    path("sessions/<uuid:session_id>/media", views.MediaListView.as_view()),
-    path("folders/<uuid:folder_id>", views.FolderView.as_view()),
-    path("files/<uuid:file_id>", views.FileView.as_view()),
-    path("files/<uuid:file_id>/metadata", views.FileMetadataView.as_view()),
-    path("files/<uuid:file_id>/thumbnail", views.ThumbnailView.as_view()),
-    path("sessions/<uuid:session_id>/files", views.FileListView.as_view()),
+    *session_router.urls,
+    path("sessions/<uuid:session_id>/media", files.MediaListView.as_view()),
 ]

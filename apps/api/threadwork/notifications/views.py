@@ -1,13 +1,12 @@
 from uuid import UUID
 
 from drf_spectacular.utils import extend_schema
-from rest_framework import status
+from rest_framework.decorators import action
 from rest_framework.request import Request
 from rest_framework.response import Response
 
-from threadwork.accounts.base_views import SignedInView
+from threadwork.accounts.views.base import SignedInView, SignedInViewSet
 from threadwork.core.serializers import validate_input
-from threadwork.notifications import services
 from threadwork.notifications.feed import get_feed_page
 from threadwork.notifications.selectors import get_device
 from threadwork.notifications.serializers import (
@@ -16,20 +15,38 @@ from threadwork.notifications.serializers import (
     FeedPageSerializer,
     FeedQuerySerializer,
 )
+from threadwork.notifications.services import (
+    mark_all_notifications_read,
+    mark_notification_read,
+    update_device,
+)
 
 
-class NotificationReadView(SignedInView):
+class NotificationViewSet(SignedInViewSet):
+    lookup_url_kwarg = "notification_id"
+
+    @extend_schema(
+        operation_id="list_notifications",
+        parameters=[FeedQuerySerializer],
+        responses=FeedPageSerializer,
+    )
+    def list(self, request: Request) -> Response:
+        page = get_feed_page(
+            user=self.user, **validate_input(FeedQuerySerializer, request.query_params)
+        )
+        return Response(FeedPageSerializer(page).data)
+
     @extend_schema(operation_id="mark_notification_read", request=None, responses={204: None})
-    def post(self, request: Request, notification_id: UUID) -> Response:
-        services.mark_notification_read(user=self.user, notification_id=notification_id)
-        return Response(status=status.HTTP_204_NO_CONTENT)
+    @action(detail=True, methods=["post"], url_path="read")
+    def mark_notification_read(self, request: Request, notification_id: UUID) -> Response:
+        mark_notification_read(user=self.user, notification_id=notification_id)
+        return Response(status=204)
 
-
-class AllNotificationsReadView(SignedInView):
     @extend_schema(operation_id="mark_all_notifications_read", request=None, responses={204: None})
-    def post(self, request: Request) -> Response:
-        services.mark_all_notifications_read(user=self.user)
-        return Response(status=status.HTTP_204_NO_CONTENT)
+    @action(detail=False, methods=["post"], url_path="read")
+    def mark_all_notifications_read(self, request: Request) -> Response:
+        mark_all_notifications_read(user=self.user)
+        return Response(status=204)
 
 
 class DeviceView(SignedInView):
@@ -42,18 +59,5 @@ class DeviceView(SignedInView):
     )
     def patch(self, request: Request) -> Response:
         fields = validate_input(DeviceUpdateSerializer, request.data, partial=True)
-        device = services.update_device(user=self.user, **fields)
+        device = update_device(user=self.user, **fields)
         return Response(DeviceSerializer(device).data)
-
-
-class FeedView(SignedInView):
-    @extend_schema(
-        operation_id="list_notifications",
-        parameters=[FeedQuerySerializer],
-        responses=FeedPageSerializer,
-    )
-    def get(self, request: Request) -> Response:
-        page = get_feed_page(
-            user=self.user, **validate_input(FeedQuerySerializer, request.query_params)
-        )
-        return Response(FeedPageSerializer(page).data)

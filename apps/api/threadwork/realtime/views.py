@@ -4,7 +4,7 @@ from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
 
-from threadwork.accounts.base_views import SignedInView
+from threadwork.accounts.views.base import SignedInView
 from threadwork.core.serializers import validate_input
 from threadwork.realtime.selectors import get_changes
 from threadwork.realtime.serializers import ChangesQuerySerializer, ChangesSerializer

@@ -2,7 +2,7 @@ from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
 
-from threadwork.accounts.base_views import SignedInView
+from threadwork.accounts.views.base import SignedInView
 from threadwork.core.serializers import validate_input
 from threadwork.search.selectors import SearchQuery, search_content
 from threadwork.search.serializers import SearchQuerySerializer, SearchResultsSerializer

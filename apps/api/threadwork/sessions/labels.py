@@ -3,8 +3,6 @@
 from uuid import UUID, uuid4
 
 from django.db import transaction
-from django.db.models import QuerySet
-from django.db.models.functions import Lower
 
 from threadwork.accounts.models import User
 from threadwork.accounts.selectors import get_membership
@@ -13,10 +11,6 @@ from threadwork.core.errors import InvalidFieldError, NotFoundError
 from threadwork.sessions.models import Label, Session
 from threadwork.sessions.tombstones import create_tombstones, find_existing_by_id
 from threadwork.sessions.writes import lock_sessions
-
-
-def list_labels(*, user: User, account_id: UUID) -> QuerySet[Label]:
-    return get_membership(user, account_id).account.labels.order_by(Lower("name"))
 
 
 @transaction.atomic

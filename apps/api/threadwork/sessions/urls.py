@@ -1,12 +1,16 @@
 from django.urls import path
 
-from threadwork.sessions import link_views, views
+from threadwork.core.routers import ResourceRouter
+from threadwork.sessions.views import labels, link_page, sessions
+
+router = ResourceRouter()
+router.register("sessions", sessions.SessionViewSet, basename="session")
+
+account_router = ResourceRouter(parent="accounts/<uuid:account_id>/")
+account_router.register("labels", labels.LabelViewSet, basename="label")
 
 urlpatterns = [
-    path("sessions/<uuid:session_id>/people", views.PeopleView.as_view()),
-    path("accounts/<uuid:account_id>/labels", views.LabelListView.as_view()),
-    path("labels/<uuid:label_id>", views.LabelView.as_view()),
-    path("sessions", views.SessionListView.as_view()),
-    path("sessions/<uuid:session_id>", views.SessionView.as_view()),
-    path("s/<path:session_id>", link_views.show_link_page),
+    *router.urls,
+    *account_router.urls,
+    path("s/<path:session_id>", link_page.show_link_page),
 ]

@@ -1,12 +1,10 @@
 from uuid import UUID, uuid4
 
-from django.db.models import QuerySet
-
 from threadwork.accounts.models import User
 from threadwork.core.errors import ApplicationError, InvalidFieldError
 from threadwork.notifications.models import NotificationKind, RefKind
 from threadwork.notifications.services import create_notifications
-from threadwork.sessions.access import get_session, require_unarchived
+from threadwork.sessions.access import require_unarchived
 from threadwork.sessions.models import AccessRequest, AccessRequestState, Level, Session
 from threadwork.sessions.tombstones import find_existing_by_id
 from threadwork.sessions.writes import SessionWrite, lock_item, lock_sessions
@@ -16,23 +14,6 @@ from threadwork.sharing.access_changes import (
     notify_shared,
     publish_request_update,
 )
-
-
-def list_pending_requests(*, user: User) -> QuerySet[AccessRequest]:
-    """The requests that `user` can decide: those for the unarchived sessions that they own."""
-    return AccessRequest.objects.filter(
-        state=AccessRequestState.PENDING, session__owner=user, session__archived=False
-    )
-
-
-def list_session_requests(*, user: User, session_id: UUID) -> QuerySet[AccessRequest]:
-    session = get_session(user, session_id, Level.OWNER)
-    return session.access_requests.filter(state=AccessRequestState.PENDING)
-
-
-def find_own_request(*, user: User, session_id: UUID) -> AccessRequest | None:
-    """The latest request that `user` made for `session_id`, in any state."""
-    return user.access_requests.filter(session_id=session_id).order_by("created_at").last()
 
 
 def create_access_request(

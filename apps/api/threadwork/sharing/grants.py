@@ -1,8 +1,6 @@
-from dataclasses import dataclass
 from uuid import UUID, uuid4
 
 from django.db import transaction
-from django.db.models import Count, QuerySet
 
 from threadwork.accounts.locks import lock_account
 from threadwork.accounts.models import AccountMember, Role, Team, User
@@ -12,34 +10,6 @@ from threadwork.sessions.models import Grant, Level, Session, TargetType
 from threadwork.sessions.tombstones import create_tombstones, find_existing_by_id
 from threadwork.sessions.writes import lock_item, lock_session
 from threadwork.sharing.access_changes import apply_access_change
-
-
-@dataclass
-class GrantTarget:
-    target_type: TargetType
-    target_id: UUID
-    name: str
-    member_count: int = 1
-
-
-def list_grants(*, user: User, session_id: UUID) -> QuerySet[Grant]:
-    return get_session(user, session_id, Level.OWNER).grants.order_by("created_at", "id")
-
-
-def list_grant_targets(*, user: User, session_id: UUID) -> list[GrantTarget]:
-    """The session's account, its teams, and its members other than the owner."""
-    account = get_session(user, session_id, Level.OWNER).account
-    teams = account.teams.annotate(member_count=Count("members")).order_by("name", "id")
-    members = list(User.objects.filter(memberships__account=account).order_by("display_name", "id"))
-    return [
-        GrantTarget(TargetType.ACCOUNT, account.id, account.name, len(members)),
-        *(GrantTarget(TargetType.TEAM, team.id, team.name, team.member_count) for team in teams),
-        *(
-            GrantTarget(TargetType.USER, member.id, member.display_name)
-            for member in members
-            if member.id != user.id
-        ),
-    ]
 
 
 @transaction.atomic

@@ -1,19 +1,21 @@
 from django.urls import path
 
-from threadwork.sharing import access_request_views, grant_views
+from threadwork.core.routers import ResourceRouter
+from threadwork.sharing.views import access_requests, grants
+
+router = ResourceRouter()
+router.register("access-requests", access_requests.AccessRequestViewSet, basename="access-request")
+
+session_router = ResourceRouter(parent="sessions/<uuid:session_id>/")
+session_router.register("grants", grants.GrantViewSet, basename="grant")
+session_router.register(
+    "access-requests",
+    access_requests.SessionAccessRequestViewSet,
+    basename="session-access-request",
+)
 
 urlpatterns = [
-    path("sessions/<uuid:session_id>/grants", grant_views.GrantListView.as_view()),
-    path("sessions/<uuid:session_id>/grant-targets", grant_views.GrantTargetListView.as_view()),
-    path("grants/<uuid:grant_id>", grant_views.GrantView.as_view()),
-    path(
-        "sessions/<uuid:session_id>/access-requests",
-        access_request_views.SessionRequestListView.as_view(),
-    ),
-    path(
-        "sessions/<uuid:session_id>/access-requests/mine",
-        access_request_views.OwnRequestView.as_view(),
-    ),
-    path("access-requests", access_request_views.PendingRequestListView.as_view()),
-    path("access-requests/<uuid:request_id>", access_request_views.RequestView.as_view()),
+    *router.urls,
+    *session_router.urls,
+    path("sessions/<uuid:session_id>/grant-targets", grants.GrantTargetListView.as_view()),
 ]

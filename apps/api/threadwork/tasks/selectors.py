@@ -7,7 +7,7 @@ from django.db.models import Q
 from django.utils import timezone
 
 from threadwork.accounts.models import User
-from threadwork.core.pagination import MY_WORK_PAGE_SIZE, Page, paginate
+from threadwork.core.pagination import LARGE_PAGE_SIZE, Page, paginate
 from threadwork.sessions.access import get_session, list_unarchived_session_ids
 from threadwork.tasks.models import Approval, Section, Task, TaskStatus
 from threadwork.tasks.serializers import TASK_PAGE_SIZE
@@ -56,7 +56,7 @@ def list_sections(*, user: User, session_id: UUID) -> Page[Section]:
 
 
 def list_my_tasks(
-    *, user: User, limit: int = MY_WORK_PAGE_SIZE, cursor: str | None = None
+    *, user: User, limit: int = LARGE_PAGE_SIZE, cursor: str | None = None
 ) -> Page[Task]:
     """Open and recently completed tasks assigned to `user`, and those awaiting their approval."""
     is_recent = Q(completed_at__gte=timezone.now() - RECENTLY_COMPLETED_PERIOD)
@@ -73,7 +73,7 @@ def list_my_due_tasks(
     user: User,
     due_from: datetime,
     due_to: datetime,
-    limit: int = MY_WORK_PAGE_SIZE,
+    limit: int = LARGE_PAGE_SIZE,
     cursor: str | None = None,
 ) -> Page[Task]:
     """Tasks assigned to `user` with `due_at` in [`due_from`, `due_to`), completed ones too."""

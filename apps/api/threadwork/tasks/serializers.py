@@ -13,7 +13,7 @@ from threadwork.core.fields import (
     TextField,
     TimestampField,
 )
-from threadwork.core.pagination import MyWorkQuerySerializer, PageQuerySerializer
+from threadwork.core.pagination import LargePageQuerySerializer, PageQuerySerializer
 from threadwork.core.serializers import CamelCaseSerializer, PageSerializer
 from threadwork.sessions.items import SyncedItemSerializer
 from threadwork.tasks.models import Approval, Priority, TaskStatus
@@ -121,6 +121,6 @@ class ApprovalDecisionSerializer(CamelCaseSerializer):
     approval = serializers.ChoiceField(Approval.choices, validators=[_validate_decision])
 
 
-class MyDueTaskQuerySerializer(MyWorkQuerySerializer):
+class MyDueTaskQuerySerializer(LargePageQuerySerializer):
     due_from = TimestampField(help_text="Inclusive.")
     due_to = TimestampField(help_text="Exclusive.")

@@ -1,13 +1,14 @@
 from django.urls import path
 
-from threadwork.tasks import views
+from threadwork.core.routers import ResourceRouter
+from threadwork.tasks.views import sections, tasks
+
+session_router = ResourceRouter(parent="sessions/<uuid:session_id>/")
+session_router.register("tasks", tasks.TaskViewSet, basename="task")
+session_router.register("sections", sections.SectionViewSet, basename="section")
 
 urlpatterns = [
-    path("sessions/<uuid:session_id>/tasks", views.TaskListView.as_view()),
-    path("tasks/<uuid:task_id>", views.TaskView.as_view()),
-    path("tasks/<uuid:task_id>/approval", views.TaskApprovalView.as_view()),
-    path("sessions/<uuid:session_id>/sections", views.SectionListView.as_view()),
-    path("sections/<uuid:section_id>", views.SectionView.as_view()),
-    path("me/tasks", views.MyTaskListView.as_view()),
-    path("me/calendar/tasks", views.MyDueTaskListView.as_view()),
+    *session_router.urls,
+    path("me/tasks", tasks.MyTaskListView.as_view()),
+    path("me/calendar/tasks", tasks.MyDueTaskListView.as_view()),
 ]

@@ -8,12 +8,37 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from threadwork.accounts.avatars import delete_avatar, get_avatar_path, update_avatar
-from threadwork.accounts.base_views import SignedInView
-from threadwork.accounts.serializers import MeSerializer
+from threadwork.accounts.directory import list_known_users
+from threadwork.accounts.profiles import update_profile
+from threadwork.accounts.serializers import (
+    MeSerializer,
+    MeUpdateSerializer,
+    UserPageSerializer,
+    UserQuerySerializer,
+)
+from threadwork.accounts.user_deletion import delete_user
+from threadwork.accounts.views.base import SignedInView
+from threadwork.core.pagination import Page
 from threadwork.core.serializers import validate_input
 from threadwork.files.downloads import create_download_response
 from threadwork.files.images import RENDERED_MIME
 from threadwork.files.serializers import AvatarUploadSerializer
+
+
+class MeView(SignedInView):
+    @extend_schema(operation_id="get_me", responses=MeSerializer)
+    def get(self, request: Request) -> Response:
+        return Response(MeSerializer(self.user).data)
+
+    @extend_schema(operation_id="update_me", request=MeUpdateSerializer, responses=MeSerializer)
+    def patch(self, request: Request) -> Response:
+        fields = validate_input(MeUpdateSerializer, request.data, partial=True)
+        return Response(MeSerializer(update_profile(user=self.user, **fields)).data)
+
+    @extend_schema(operation_id="delete_me", responses={204: None})
+    def delete(self, request: Request) -> Response:
+        delete_user(user=self.user)
+        return Response(status=204)
 
 
 class MyAvatarView(SignedInView):
@@ -30,6 +55,19 @@ class MyAvatarView(SignedInView):
     @extend_schema(operation_id="delete_avatar", responses={200: MeSerializer})
     def delete(self, request: Request) -> Response:
         return Response(MeSerializer(delete_avatar(user=self.user)).data)
+
+
+class UserListView(SignedInView):
+    @extend_schema(
+        operation_id="list_users",
+        parameters=[UserQuerySerializer],
+        responses=UserPageSerializer,
+    )
+    def get(self, request: Request) -> Response:
+        users = list_known_users(
+            user=self.user, **validate_input(UserQuerySerializer, request.query_params)
+        )
+        return Response(UserPageSerializer(Page(list(users))).data)
 
 
 class AvatarView(SignedInView):

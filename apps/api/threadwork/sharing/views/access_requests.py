@@ -2,16 +2,16 @@ from uuid import UUID
 
 from django.db.models import QuerySet
 from drf_spectacular.utils import extend_schema
+from rest_framework.decorators import action
 from rest_framework.request import Request
 from rest_framework.response import Response
 
-from threadwork.accounts.base_views import SignedInView
+from threadwork.accounts.views.base import SignedInViewSet
 from threadwork.core.pagination import PageQuerySerializer, paginate
 from threadwork.core.serializers import validate_input
 from threadwork.sessions.models import AccessRequest
-from threadwork.sharing.access_requests import (
-    create_access_request,
-    decide_access_request,
+from threadwork.sharing.access_requests import create_access_request, decide_access_request
+from threadwork.sharing.selectors import (
     find_own_request,
     list_pending_requests,
     list_session_requests,
@@ -25,26 +25,29 @@ from threadwork.sharing.serializers import (
 )
 
 
-def _create_page_response(request: Request, access_requests: QuerySet[AccessRequest]) -> Response:
-    query = validate_input(PageQuerySerializer, request.query_params)
-    page = paginate(
-        access_requests.select_related("user"), ordering=["-created_at", "-id"], **query
-    )
-    users = {access_request.user for access_request in page.results}
-    return Response(AccessRequestPageSerializer({**vars(page), "users": users}).data)
+class AccessRequestViewSet(SignedInViewSet):
+    lookup_url_kwarg = "request_id"
 
-
-class PendingRequestListView(SignedInView):
     @extend_schema(
         operation_id="list_access_requests",
         parameters=[PageQuerySerializer],
         responses=AccessRequestPageSerializer,
     )
-    def get(self, request: Request) -> Response:
+    def list(self, request: Request) -> Response:
         return _create_page_response(request, list_pending_requests(user=self.user))
 
+    @extend_schema(
+        operation_id="decide_access_request",
+        request=AccessDecisionSerializer,
+        responses=AccessRequestSerializer,
+    )
+    def partial_update(self, request: Request, request_id: UUID) -> Response:
+        fields = validate_input(AccessDecisionSerializer, request.data)
+        access_request = decide_access_request(user=self.user, request_id=request_id, **fields)
+        return Response(AccessRequestSerializer(access_request).data)
 
-class SessionRequestListView(SignedInView):
+
+class SessionAccessRequestViewSet(SignedInViewSet):
     throttle_scope = "access_request"
 
     @extend_schema(
@@ -52,7 +55,7 @@ class SessionRequestListView(SignedInView):
         parameters=[PageQuerySerializer],
         responses=AccessRequestPageSerializer,
     )
-    def get(self, request: Request, session_id: UUID) -> Response:
+    def list(self, request: Request, session_id: UUID) -> Response:
         access_requests = list_session_requests(user=self.user, session_id=session_id)
         return _create_page_response(request, access_requests)
 
@@ -61,26 +64,22 @@ class SessionRequestListView(SignedInView):
         request=AccessRequestCreateSerializer,
         responses={201: AccessRequestSerializer},
     )
-    def post(self, request: Request, session_id: UUID) -> Response:
+    def create(self, request: Request, session_id: UUID) -> Response:
         fields = validate_input(AccessRequestCreateSerializer, request.data)
         access_request = create_access_request(user=self.user, session_id=session_id, **fields)
         return Response(AccessRequestSerializer(access_request).data, status=201)
 
-
-class OwnRequestView(SignedInView):
     @extend_schema(operation_id="get_own_access_request", responses=OwnAccessRequestSerializer)
-    def get(self, request: Request, session_id: UUID) -> Response:
+    @action(detail=False, url_path="mine")
+    def get_own_access_request(self, request: Request, session_id: UUID) -> Response:
         access_request = find_own_request(user=self.user, session_id=session_id)
         return Response(OwnAccessRequestSerializer({"request": access_request}).data)
 
 
-class RequestView(SignedInView):
-    @extend_schema(
-        operation_id="decide_access_request",
-        request=AccessDecisionSerializer,
-        responses=AccessRequestSerializer,
+def _create_page_response(request: Request, access_requests: QuerySet[AccessRequest]) -> Response:
+    query = validate_input(PageQuerySerializer, request.query_params)
+    page = paginate(
+        access_requests.select_related("user"), ordering=["-created_at", "-id"], **query
     )
-    def patch(self, request: Request, request_id: UUID) -> Response:
-        fields = validate_input(AccessDecisionSerializer, request.data)
-        access_request = decide_access_request(user=self.user, request_id=request_id, **fields)
-        return Response(AccessRequestSerializer(access_request).data)
+    users = {access_request.user for access_request in page.results}
+    return Response(AccessRequestPageSerializer({**vars(page), "users": users}).data)

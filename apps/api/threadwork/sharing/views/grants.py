@@ -4,16 +4,11 @@ from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
 
-from threadwork.accounts.base_views import SignedInView
+from threadwork.accounts.views.base import SignedInView, SignedInViewSet
 from threadwork.core.pagination import Page
 from threadwork.core.serializers import validate_input
-from threadwork.sharing.grants import (
-    create_grant,
-    delete_grant,
-    list_grant_targets,
-    list_grants,
-    update_grant,
-)
+from threadwork.sharing.grants import create_grant, delete_grant, update_grant
+from threadwork.sharing.selectors import list_grant_targets, list_grants
 from threadwork.sharing.serializers import (
     GrantCreateSerializer,
     GrantPageSerializer,
@@ -23,32 +18,32 @@ from threadwork.sharing.serializers import (
 )
 
 
-class GrantListView(SignedInView):
+class GrantViewSet(SignedInViewSet):
+    lookup_url_kwarg = "grant_id"
+
     @extend_schema(operation_id="list_grants", responses=GrantPageSerializer)
-    def get(self, request: Request, session_id: UUID) -> Response:
+    def list(self, request: Request, session_id: UUID) -> Response:
         grants = list_grants(user=self.user, session_id=session_id)
         return Response(GrantPageSerializer(Page(list(grants))).data)
 
     @extend_schema(
         operation_id="create_grant", request=GrantCreateSerializer, responses={201: GrantSerializer}
     )
-    def post(self, request: Request, session_id: UUID) -> Response:
+    def create(self, request: Request, session_id: UUID) -> Response:
         fields = validate_input(GrantCreateSerializer, request.data)
         grant = create_grant(user=self.user, session_id=session_id, **fields)
         return Response(GrantSerializer(grant).data, status=201)
 
-
-class GrantView(SignedInView):
     @extend_schema(
         operation_id="update_grant", request=GrantUpdateSerializer, responses=GrantSerializer
     )
-    def patch(self, request: Request, grant_id: UUID) -> Response:
+    def partial_update(self, request: Request, grant_id: UUID) -> Response:
         fields = validate_input(GrantUpdateSerializer, request.data)
         grant = update_grant(user=self.user, grant_id=grant_id, **fields)
         return Response(GrantSerializer(grant).data)
 
     @extend_schema(operation_id="delete_grant", responses={204: None})
-    def delete(self, request: Request, grant_id: UUID) -> Response:
+    def destroy(self, request: Request, grant_id: UUID) -> Response:
         delete_grant(user=self.user, grant_id=grant_id)
         return Response(status=204)
 

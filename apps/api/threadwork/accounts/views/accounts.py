@@ -1,0 +1,88 @@
+from uuid import UUID
+
+from drf_spectacular.utils import extend_schema
+from rest_framework.decorators import action
+from rest_framework.request import Request
+from rest_framework.response import Response
+
+from threadwork.accounts.administration import rename_account, rotate_invite_code, set_member_role
+from threadwork.accounts.memberships import join_account, remove_member
+from threadwork.accounts.selectors import get_membership, list_members, list_memberships
+from threadwork.accounts.serializers import (
+    AccountJoinSerializer,
+    AccountPageSerializer,
+    AccountRenameSerializer,
+    AccountSerializer,
+    MemberPageSerializer,
+    MemberSerializer,
+    MemberUpdateSerializer,
+)
+from threadwork.accounts.views.base import SignedInViewSet
+from threadwork.core.pagination import OLDEST_FIRST, PageQuerySerializer, paginate
+from threadwork.core.serializers import validate_input
+
+
+class AccountViewSet(SignedInViewSet):
+    lookup_url_kwarg = "account_id"
+
+    @extend_schema(
+        operation_id="list_accounts",
+        parameters=[PageQuerySerializer],
+        responses=AccountPageSerializer,
+    )
+    def list(self, request: Request) -> Response:
+        query = validate_input(PageQuerySerializer, request.query_params)
+        page = paginate(list_memberships(self.user), ordering=OLDEST_FIRST, **query)
+        return Response(AccountPageSerializer(page).data)
+
+    @extend_schema(
+        operation_id="rename_account", request=AccountRenameSerializer, responses=AccountSerializer
+    )
+    def partial_update(self, request: Request, account_id: UUID) -> Response:
+        fields = validate_input(AccountRenameSerializer, request.data)
+        membership = rename_account(user=self.user, account_id=account_id, **fields)
+        return Response(AccountSerializer(membership).data)
+
+    @extend_schema(
+        operation_id="join_account", request=AccountJoinSerializer, responses=AccountSerializer
+    )
+    @action(detail=False, methods=["post"], url_path="join", throttle_scope="join_account")
+    def join_account(self, request: Request) -> Response:
+        membership = join_account(
+            user=self.user, **validate_input(AccountJoinSerializer, request.data)
+        )
+        return Response(AccountSerializer(membership).data)
+
+    @extend_schema(operation_id="rotate_invite_code", request=None, responses=AccountSerializer)
+    @action(detail=True, methods=["post"], url_path="invite-code")
+    def rotate_invite_code(self, request: Request, account_id: UUID) -> Response:
+        membership = rotate_invite_code(user=self.user, account_id=account_id)
+        return Response(AccountSerializer(membership).data)
+
+
+class MemberViewSet(SignedInViewSet):
+    lookup_url_kwarg = "user_id"
+
+    @extend_schema(
+        operation_id="list_members",
+        parameters=[PageQuerySerializer],
+        responses=MemberPageSerializer,
+    )
+    def list(self, request: Request, account_id: UUID) -> Response:
+        query = validate_input(PageQuerySerializer, request.query_params)
+        get_membership(self.user, account_id)
+        page = paginate(list_members(account_id), ordering=OLDEST_FIRST, **query)
+        return Response(MemberPageSerializer(page).data)
+
+    @extend_schema(
+        operation_id="set_member_role", request=MemberUpdateSerializer, responses=MemberSerializer
+    )
+    def partial_update(self, request: Request, account_id: UUID, user_id: UUID) -> Response:
+        fields = validate_input(MemberUpdateSerializer, request.data)
+        member = set_member_role(user=self.user, account_id=account_id, member_id=user_id, **fields)
+        return Response(MemberSerializer(member).data)
+
+    @extend_schema(operation_id="remove_member", responses={204: None})
+    def destroy(self, request: Request, account_id: UUID, user_id: UUID) -> Response:
+        remove_member(user=self.user, account_id=account_id, member_id=user_id)
+        return Response(status=204)

@@ -1,0 +1,53 @@
+from dataclasses import dataclass
+from uuid import UUID
+
+from django.db.models import Count, QuerySet
+
+from threadwork.accounts.models import User
+from threadwork.sessions.access import get_session
+from threadwork.sessions.models import AccessRequest, AccessRequestState, Grant, Level, TargetType
+
+
+@dataclass
+class GrantTarget:
+    target_type: TargetType
+    target_id: UUID
+    name: str
+    member_count: int = 1
+
+
+def list_grants(*, user: User, session_id: UUID) -> QuerySet[Grant]:
+    return get_session(user, session_id, Level.OWNER).grants.order_by("created_at", "id")
+
+
+def list_grant_targets(*, user: User, session_id: UUID) -> list[GrantTarget]:
+    """The session's account, its teams, and its members other than the owner."""
+    account = get_session(user, session_id, Level.OWNER).account
+    teams = account.teams.annotate(member_count=Count("members")).order_by("name", "id")
+    members = list(User.objects.filter(memberships__account=account).order_by("display_name", "id"))
+    return [
+        GrantTarget(TargetType.ACCOUNT, account.id, account.name, len(members)),
+        *(GrantTarget(TargetType.TEAM, team.id, team.name, team.member_count) for team in teams),
+        *(
+            GrantTarget(TargetType.USER, member.id, member.display_name)
+            for member in members
+            if member.id != user.id
+        ),
+    ]
+
+
+def list_pending_requests(*, user: User) -> QuerySet[AccessRequest]:
+    """The requests that `user` can decide: those for the unarchived sessions that they own."""
+    return AccessRequest.objects.filter(
+        state=AccessRequestState.PENDING, session__owner=user, session__archived=False
+    )
+
+
+def list_session_requests(*, user: User, session_id: UUID) -> QuerySet[AccessRequest]:
+    session = get_session(user, session_id, Level.OWNER)
+    return session.access_requests.filter(state=AccessRequestState.PENDING)
+
+
+def find_own_request(*, user: User, session_id: UUID) -> AccessRequest | None:
+    """The latest request that `user` made for `session_id`, in any state."""
+    return user.access_requests.filter(session_id=session_id).order_by("created_at").last()
