@@ -1,5 +1,3 @@
-from uuid import uuid4
-
 import pytest
 
 from testing.clients import create_client
@@ -8,7 +6,6 @@ from testing.factories import (
     AccountMemberFactory,
     SessionFactory,
     TeamFactory,
-    TeamMemberFactory,
     UserFactory,
 )
 from threadwork.accounts.models import Account, Role
@@ -41,15 +38,22 @@ def set_role(actor, account, user, role):
 
 
 @pytest.mark.parametrize(("method", "route", "body"), ADMIN_ROUTES)
-@pytest.mark.parametrize(("is_member", "expected_status"), [(True, 403), (False, 404)])
-def test_only_an_admin_changes_an_account(method, route, body, is_member, expected_status):
-    account, caller = UserFactory().account, UserFactory()
+def test_admin_route_is_forbidden_for_a_member(method, route, body):
+    account = UserFactory().account
     member, team = AccountMemberFactory(account=account).user, TeamFactory(account=account)
-    if is_member:
-        AccountMemberFactory(account=account, user=caller)
+    caller = AccountMemberFactory(account=account).user
     path = route.format(account=account.id, member=member.id, team=team.id)
 
-    assert getattr(create_client(caller), method)(path, body).status_code == expected_status
+    assert getattr(create_client(caller), method)(path, body).status_code == 403
+
+
+@pytest.mark.parametrize(("method", "route", "body"), ADMIN_ROUTES)
+def test_admin_route_is_not_found_for_a_non_member(method, route, body):
+    account = UserFactory().account
+    member, team = AccountMemberFactory(account=account).user, TeamFactory(account=account)
+    path = route.format(account=account.id, member=member.id, team=team.id)
+
+    assert getattr(create_client(UserFactory()), method)(path, body).status_code == 404
 
 
 @pytest.mark.parametrize(("method", "route", "body"), ADMIN_ROUTES)
@@ -65,7 +69,7 @@ def test_every_change_is_published_to_the_members(method, route, body, events):
 
 
 @pytest.mark.parametrize("collection", ["members", "teams"])
-def test_lists_are_hidden_from_non_members(collection):
+def test_list_is_not_found_for_a_non_member(collection):
     path = f"/accounts/{UserFactory().account_id}/{collection}"
 
     assert create_client(UserFactory()).get(path).status_code == 404
@@ -93,15 +97,23 @@ def test_rename_returns_the_trimmed_name():
 
 def test_rotation_invalidates_the_previous_invite_code():
     admin = UserFactory()
-    previous_code, client = admin.account.invite_code, create_client(UserFactory())
+    body = {"inviteCode": admin.account.invite_code}
 
-    rotated = create_client(admin).post(f"/accounts/{admin.account_id}/invite-code").json()
+    create_client(admin).post(f"/accounts/{admin.account_id}/invite-code")
 
-    assert client.post("/accounts/join", {"inviteCode": previous_code}).status_code == 422
-    assert client.post("/accounts/join", {"inviteCode": rotated["inviteCode"]}).status_code == 200
+    assert create_client(UserFactory()).post("/accounts/join", body).status_code == 422
 
 
-def test_promoted_member_sees_the_invite_code():
+def test_rotation_returns_a_valid_invite_code():
+    admin = UserFactory()
+
+    account = create_client(admin).post(f"/accounts/{admin.account_id}/invite-code").json()
+
+    body = {"inviteCode": account["inviteCode"]}
+    assert create_client(UserFactory()).post("/accounts/join", body).status_code == 200
+
+
+def test_promoted_member_receives_the_invite_code():
     admin = UserFactory()
     member = AccountMemberFactory(account=admin.account).user
 
@@ -135,7 +147,7 @@ def test_owner_of_a_personal_account_cannot_be_demoted():
 @pytest.mark.django_db(transaction=True)
 @pytest.mark.parametrize("method", ["patch", "delete"])
 @pytest.mark.parametrize("is_mutual", [True, False])
-def test_concurrent_demotions_and_departures_leave_one_admin(method, is_mutual):
+def test_concurrent_demotions_or_removals_keep_one_admin(method, is_mutual):
     account, admins = create_shared_account(admin_count=2)
     AccountMemberFactory(account=account)
     send_first, send_second = (getattr(create_client(admin), method) for admin in admins)
@@ -148,42 +160,3 @@ def test_concurrent_demotions_and_departures_leave_one_admin(method, is_mutual):
     )
 
     assert account.members.filter(role=Role.ADMIN).count() == 1
-
-
-def test_repeated_team_creation_has_no_second_effect():
-    admin = UserFactory()
-    client, body = create_client(admin), {"id": str(uuid4()), "name": "Design"}
-
-    responses = [client.post(f"/accounts/{admin.account_id}/teams", body) for _ in range(2)]
-
-    assert [response.status_code for response in responses] == [201, 201]
-    assert admin.account.teams.count() == 1
-
-
-def test_repeated_team_creation_does_not_restore_a_deleted_team():
-    admin = UserFactory()
-    client, body = create_client(admin), {"id": str(uuid4()), "name": "Design"}
-    client.post(f"/accounts/{admin.account_id}/teams", body)
-    client.delete(f"/teams/{body['id']}")
-
-    assert client.post(f"/accounts/{admin.account_id}/teams", body).status_code == 404
-
-
-def test_team_name_must_be_unique_in_any_letter_case():
-    admin = UserFactory()
-    TeamFactory(account=admin.account, name="Design")
-    team = TeamFactory(account=admin.account)
-
-    response = create_client(admin).patch(f"/teams/{team.id}", {"name": "design"})
-
-    assert list(response.json()["fieldErrors"]) == ["name"]
-
-
-def test_teams_are_listed_with_their_member_ids():
-    admin = UserFactory()
-    TeamMemberFactory(team=TeamFactory(account=admin.account), user=admin)
-    TeamFactory(account=admin.account)
-
-    teams = create_client(admin).get(f"/accounts/{admin.account_id}/teams").json()["results"]
-
-    assert [team["memberIds"] for team in teams] == [[str(admin.id)], []]

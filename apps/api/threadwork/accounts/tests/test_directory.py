@@ -25,12 +25,16 @@ RELATIONS = {
 
 
 @pytest.mark.parametrize("relation", RELATIONS)
-def test_directory_reveals_related_users_only(relation):
-    session, related, stranger = SessionFactory(), UserFactory(display_name="Ben"), UserFactory()
+def test_directory_returns_related_users_only(relation):
+    session, related, unrelated_user = (
+        SessionFactory(),
+        UserFactory(display_name="Ben"),
+        UserFactory(),
+    )
     RELATIONS[relation](session, related)
-    RELATIONS[relation](SessionFactory(), stranger)
+    RELATIONS[relation](SessionFactory(), unrelated_user)
 
-    response = create_client(session.owner).get(f"/users?ids={related.id},{stranger.id}")
+    response = create_client(session.owner).get(f"/users?ids={related.id},{unrelated_user.id}")
 
     assert response.json()["results"] == [
         {"id": str(related.id), "displayName": "Ben", "avatarUrl": None}
@@ -40,5 +44,5 @@ def test_directory_reveals_related_users_only(relation):
 @pytest.mark.parametrize(
     "ids", ["", "x", ",".join(str(uuid4()) for _ in range(101))], ids=["none", "invalid", "101"]
 )
-def test_invalid_id_list_is_refused(ids):
+def test_invalid_id_list_is_rejected(ids):
     assert create_client(UserFactory()).get(f"/users?ids={ids}").status_code == 422

@@ -10,12 +10,19 @@ def post_invite_code(user, invite_code):
     return create_client(user).post("/accounts/join", {"inviteCode": invite_code})
 
 
-def test_joining_makes_the_account_current_and_hides_its_code():
-    account, user = UserFactory().account, UserFactory()
+def test_new_member_has_the_member_role_and_no_invite_code():
+    account = UserFactory().account
 
-    joined = post_invite_code(user, account.invite_code).json()
+    joined = post_invite_code(UserFactory(), account.invite_code).json()
 
     assert (joined["role"], joined["inviteCode"], joined["isPersonal"]) == ("member", None, False)
+
+
+def test_joining_makes_the_account_current():
+    account, user = UserFactory().account, UserFactory()
+
+    post_invite_code(user, account.invite_code)
+
     assert create_client(user).get("/me").json()["accountId"] == str(account.id)
 
 
@@ -48,7 +55,7 @@ def test_sessions_shared_with_the_account_are_published_to_the_new_member(events
     assert update["sessionId"] == str(session.id)
 
 
-def test_guessing_codes_is_throttled(settings, time_machine):
+def test_join_attempts_are_throttled(settings, time_machine):
     time_machine.move_to("2027-03-12T09:00:00Z", tick=False)
     settings.RATE_LIMITS = {**settings.RATE_LIMITS, "join_account": (1, 3600)}
     account, user = UserFactory().account, UserFactory()

@@ -7,13 +7,13 @@ pytestmark = pytest.mark.django_db
 
 
 def test_rename_is_published_to_co_members_and_participants_only(events):
-    user, stranger = UserFactory(), UserFactory()
+    user, unrelated_user = UserFactory(), UserFactory()
     co_member = AccountMemberFactory(account=user.account).user
     participant = GrantFactory(session=SessionFactory(), user=user).session.owner
 
     create_client(user).patch("/me", {"displayName": "Ana"})
 
-    others = (co_member, participant, stranger)
+    others = (co_member, participant, unrelated_user)
     assert [len(events.list_payloads(other, "user:update")) for other in others] == [1, 1, 0]
 
 

@@ -23,11 +23,16 @@ def submit_code(code, email=EMAIL):
     return ApiClient().post("/auth/signin", {"email": email, "code": code})
 
 
-def test_first_sign_in_creates_the_user_with_a_personal_account():
+def test_first_sign_in_creates_a_user_without_a_display_name():
+    result = submit_code(request_code()).json()
+
+    assert result["user"]["displayName"] == ""
+
+
+def test_first_sign_in_creates_a_personal_account():
     result = submit_code(request_code()).json()
 
     [account] = ApiClient(result["token"]).get("/accounts").json()["results"]
-    assert result["user"]["displayName"] == ""
     assert result["user"]["accountId"] == account["id"]
     assert (account["role"], account["isPersonal"]) == ("admin", True)
 
@@ -41,18 +46,18 @@ def test_address_ignores_case_and_surrounding_spaces():
 
 
 @pytest.mark.parametrize(
-    "retype",
+    "format_code",
     [
         lambda code: f" {code[:3]} {code[3:]}\n",
         lambda code: code.translate(str.maketrans("0123456789", "٠١٢٣٤٥٦٧٨٩")),
     ],
     ids=["spaces", "Arabic digits"],
 )
-def test_code_is_accepted_as_people_type_it(retype):
-    assert submit_code(retype(request_code())).status_code == 200
+def test_code_is_normalized_before_verification(format_code):
+    assert submit_code(format_code(request_code())).status_code == 200
 
 
-def test_wrong_code_is_reported_on_its_field():
+def test_incorrect_code_is_reported_on_its_field():
     request_code()
 
     response = submit_code("wrong")
@@ -60,14 +65,14 @@ def test_wrong_code_is_reported_on_its_field():
     assert (response.status_code, list(response.json()["fieldErrors"])) == (422, ["code"])
 
 
-def test_code_works_once():
+def test_code_is_single_use():
     code = request_code()
     submit_code(code)
 
     assert submit_code(code).json()["code"] == "code_expired"
 
 
-def test_code_works_only_for_its_address():
+def test_code_is_valid_only_for_its_address():
     code = request_code()
 
     assert submit_code(code, "ben@example.com").status_code == 422
@@ -119,7 +124,7 @@ def test_code_requests_are_limited_per_client(settings, time_machine):
 
 
 def test_mail_failure_is_reported():
-    with patch("threadwork.accounts.sign_in.send_mail", side_effect=SMTPException):
+    with patch.object(mail.EmailMessage, "send", side_effect=SMTPException):
         response = ApiClient().post("/auth/code", {"email": EMAIL})
 
     assert response.json()["code"] == "mail_failed"

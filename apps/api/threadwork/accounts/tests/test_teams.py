@@ -1,3 +1,5 @@
+from uuid import uuid4
+
 import pytest
 
 from testing.assertions import assert_constant_statement_count
@@ -37,21 +39,33 @@ def test_added_member_is_notified_of_the_sessions_of_the_team():
     assert list(member.notifications.values_list("kind", "session")) == [("shared", session.id)]
 
 
-def test_adding_a_member_twice_has_no_second_effect():
+def test_adding_a_member_is_idempotent():
     session, team, member = create_team_session()
     add_members(session, team, [member])
 
     assert add_members(session, team, [member]).json()["memberIds"] == [str(member.id)]
 
 
-def test_user_outside_the_account_cannot_be_added():
+def test_non_member_cannot_be_added():
     session, team, _ = create_team_session()
 
     assert list(add_members(session, team, [UserFactory()]).json()["fieldErrors"]) == ["userIds"]
 
 
 @pytest.mark.parametrize("route", ["/teams/{team}/members/{member}", "/teams/{team}"])
-def test_losing_the_team_ends_access_and_unassigns_tasks(route, events):
+def test_end_of_a_team_membership_publishes_session_delete(route, events):
+    session, team, member = create_team_session()
+    TeamMemberFactory(team=team, user=member)
+
+    create_client(session.owner).delete(route.format(team=team.id, member=member.id))
+
+    assert events.list_payloads(member, "session:delete") == [
+        {"sessionId": str(session.id), "reason": "access_lost"}
+    ]
+
+
+@pytest.mark.parametrize("route", ["/teams/{team}/members/{member}", "/teams/{team}"])
+def test_end_of_a_team_membership_unassigns_tasks(route):
     session, team, member = create_team_session()
     TeamMemberFactory(team=team, user=member)
     task = TaskFactory(session=session, assignee=member)
@@ -60,12 +74,9 @@ def test_losing_the_team_ends_access_and_unassigns_tasks(route, events):
 
     task.refresh_from_db()
     assert task.assignee is None
-    assert events.list_payloads(member, "session:delete") == [
-        {"sessionId": str(session.id), "reason": "access_lost"}
-    ]
 
 
-def test_direct_grant_outlasts_the_team():
+def test_deleting_the_team_keeps_a_direct_grant():
     session, team, member = create_team_session()
     TeamMemberFactory(team=team, user=member)
     GrantFactory(session=session, user=member, level=Level.READ)
@@ -84,3 +95,42 @@ def test_statement_count_does_not_grow_with_the_added_members():
 
     assert len(large.json()["memberIds"]) == 11
     assert_constant_statement_count(small.statements, large.statements)
+
+
+def test_duplicate_team_create_is_idempotent():
+    admin = UserFactory()
+    client, body = create_client(admin), {"id": str(uuid4()), "name": "Design"}
+
+    responses = [client.post(f"/accounts/{admin.account_id}/teams", body) for _ in range(2)]
+
+    assert [response.status_code for response in responses] == [201, 201]
+    assert admin.account.teams.count() == 1
+
+
+def test_duplicate_team_create_does_not_restore_a_deleted_team():
+    admin = UserFactory()
+    client, body = create_client(admin), {"id": str(uuid4()), "name": "Design"}
+    client.post(f"/accounts/{admin.account_id}/teams", body)
+    client.delete(f"/teams/{body['id']}")
+
+    assert client.post(f"/accounts/{admin.account_id}/teams", body).status_code == 404
+
+
+def test_team_name_must_be_unique_in_any_letter_case():
+    admin = UserFactory()
+    TeamFactory(account=admin.account, name="Design")
+    team = TeamFactory(account=admin.account)
+
+    response = create_client(admin).patch(f"/teams/{team.id}", {"name": "design"})
+
+    assert list(response.json()["fieldErrors"]) == ["name"]
+
+
+def test_teams_are_listed_with_their_member_ids():
+    admin = UserFactory()
+    TeamMemberFactory(team=TeamFactory(account=admin.account), user=admin)
+    TeamFactory(account=admin.account)
+
+    teams = create_client(admin).get(f"/accounts/{admin.account_id}/teams").json()["results"]
+
+    assert [team["memberIds"] for team in teams] == [[str(admin.id)], []]

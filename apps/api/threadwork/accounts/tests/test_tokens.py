@@ -37,23 +37,32 @@ def test_deleted_user_is_unauthorized():
 
 def test_sign_out_revokes_only_its_own_token():
     user = UserFactory()
-    phone, tablet = create_client(user), create_client(user)
+    client, other_client = create_client(user), create_client(user)
 
-    phone.post("/auth/signout")
+    client.post("/auth/signout")
 
-    assert (phone.get("/me").status_code, tablet.get("/me").status_code) == (401, 200)
+    assert (client.get("/me").status_code, other_client.get("/me").status_code) == (401, 200)
 
 
 def test_token_expires_after_ninety_days_without_use(time_machine):
     time_machine.move_to("2027-03-12T09:00:00Z")
+    client = create_client(UserFactory())
+
+    time_machine.shift(timedelta(days=91))
+
+    assert client.get("/me").status_code == 401
+
+
+def test_request_extends_the_expiry_of_its_own_token_only(time_machine):
+    time_machine.move_to("2027-03-12T09:00:00Z")
     user = UserFactory()
-    used, unused = create_client(user), create_client(user)
-
+    active_client, idle_client = create_client(user), create_client(user)
     time_machine.shift(timedelta(days=89))
-    used.get("/me")
-    time_machine.shift(timedelta(days=2))
 
-    assert (used.get("/me").status_code, unused.get("/me").status_code) == (200, 401)
+    active_client.get("/me")
+
+    time_machine.shift(timedelta(days=2))
+    assert (active_client.get("/me").status_code, idle_client.get("/me").status_code) == (200, 401)
 
 
 def test_job_deletes_only_expired_tokens():
