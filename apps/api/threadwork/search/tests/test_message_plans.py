@@ -22,7 +22,7 @@ def use_small_windows(monkeypatch):
 
 
 def create_messages(bodies):
-    """Oldest first. Each time is shared by three messages, so that windows and pages split ties."""
+    """Oldest first. Three messages share each `created_at`, so windows and pages split ties."""
     session = SessionFactory()
     return Message.objects.bulk_create(
         Message(
@@ -36,7 +36,7 @@ def create_messages(bodies):
     )
 
 
-def search_page(text, cursor=None):
+def fetch_search_page(text, cursor=None):
     return search_messages(text=text, scope=Q(), period=Q(), limit=2, cursor=cursor)
 
 
@@ -46,7 +46,7 @@ def search_page(text, cursor=None):
     [range(30), range(5), range(25, 30), range(0, 30, 7), [0, 29], []],
     ids=["all", "oldest", "newest", "sparse", "ends", "none"],
 )
-def test_pages_hold_every_match_once_in_order(text, match_indexes):
+def test_pages_contain_every_match_once_in_order(text, match_indexes):
     rows = create_messages([text if index in match_indexes else "other" for index in range(30)])
     expected = sorted(
         (rows[index] for index in match_indexes),
@@ -54,18 +54,18 @@ def test_pages_hold_every_match_once_in_order(text, match_indexes):
         reverse=True,
     )
 
-    pages = [search_page(text)]
+    pages = [fetch_search_page(text)]
     while pages[-1].next_cursor is not None:
-        pages.append(search_page(text, pages[-1].next_cursor))
+        pages.append(fetch_search_page(text, pages[-1].next_cursor))
 
     assert [message for page in pages for message in page.results] == expected
 
 
-def test_common_query_is_answered_from_the_recent_window():
+def test_common_query_reads_only_the_recent_window():
     create_messages(["launch"] * 30)
 
     with capture_statements() as statements:
-        search_page("launch")
+        fetch_search_page("launch")
 
     assert not any("LIKE" in statement for statement in statements)
 
@@ -80,7 +80,7 @@ def test_query_that_is_common_only_in_old_messages_uses_a_text_index(text, index
         cursor.execute("SELECT gin_clean_pending_list(%s); ANALYZE chat_message", [index_name])
 
         with capture_statements() as statements:
-            search_page(text)
+            fetch_search_page(text)
 
         # The planner settings of the search last until the test's transaction ends.
         cursor.execute(f"EXPLAIN {statements[-1]}")

@@ -19,16 +19,16 @@ pytestmark = pytest.mark.django_db
 KINDS = ["sessions", "messages", "tasks", "files"]
 
 
-def search(user, text, **parameters):
+def get_search_response(user, text, **parameters):
     return create_client(user).get("/search", {"q": text, **parameters})
 
 
 def count_hits(user, text, **parameters):
-    results = search(user, text, **parameters).json()
+    results = get_search_response(user, text, **parameters).json()
     return [len(results[kind]["results"]) for kind in KINDS]
 
 
-def create_one_of_each(text, **session_fields):
+def create_one_match_per_kind(text, **session_fields):
     session = SessionFactory(name=text, **session_fields)
     MessageFactory(session=session, body=text)
     TaskFactory(session=session, title=text)
@@ -55,7 +55,7 @@ def create_one_of_each(text, **session_fields):
     ],
 )
 def test_query_matches_each_kind(text, query):
-    session = create_one_of_each(text)
+    session = create_one_match_per_kind(text)
 
     assert count_hits(session.owner, query) == [1, 1, 1, 1]
 
@@ -64,20 +64,25 @@ def test_query_matches_each_kind(text, query):
     ("text", "query"), [("500", "50%"), ("a-b", "a_b"), ("abc", "a.c"), ("école", "\u0301")]
 )
 def test_wildcards_and_bare_accents_match_nothing(text, query):
-    session = create_one_of_each(text)
+    session = create_one_match_per_kind(text)
 
     assert count_hits(session.owner, query) == [0, 0, 0, 0]
 
 
-def test_unreachable_sessions_are_not_searched():
-    session, stranger = create_one_of_each("Launch"), SessionFactory().owner
+def test_sessions_without_access_are_not_searched():
+    create_one_match_per_kind("Launch")
 
-    assert count_hits(stranger, "launch") == [0, 0, 0, 0]
-    assert count_hits(stranger, "launch", sessionId=session.id) == [0, 0, 0, 0]
+    assert count_hits(SessionFactory().owner, "launch") == [0, 0, 0, 0]
+
+
+def test_session_filter_does_not_bypass_the_access_check():
+    session = create_one_match_per_kind("Launch")
+
+    assert count_hits(SessionFactory().owner, "launch", sessionId=session.id) == [0, 0, 0, 0]
 
 
 def test_reader_searches_an_archived_session():
-    session = create_one_of_each("Launch", archived=True)
+    session = create_one_match_per_kind("Launch", archived=True)
 
     assert count_hits(create_participant(session, Level.READ), "launch") == [1, 1, 1, 1]
 
@@ -112,37 +117,39 @@ def test_edited_message_is_found_by_its_new_text_only():
 )
 def test_filter_selects_hits(parameters, expected_counts, time_machine):
     time_machine.move_to(datetime(2027, 3, 12, 9, tzinfo=UTC), tick=False)
-    session = create_one_of_each("Launch")
+    session = create_one_match_per_kind("Launch")
 
     assert count_hits(session.owner, "launch", **parameters) == expected_counts
 
 
 def test_session_filter_excludes_other_sessions():
-    session = create_one_of_each("Launch")
-    create_one_of_each("Launch", owner=session.owner)
+    session = create_one_match_per_kind("Launch")
+    create_one_match_per_kind("Launch", owner=session.owner)
 
     assert count_hits(session.owner, "launch", sessionId=session.id) == [1, 1, 1, 1]
 
 
 def test_person_filter_selects_authors_assignees_creators_and_uploaders():
-    session = create_one_of_each("Launch")
-    person = create_participant(session)
-    MessageFactory(session=session, body="Launch", author=person)
-    TaskFactory(session=session, title="Launch", assignee=person)
-    TaskFactory(session=session, title="Launch", creator=person)
-    FileItemFactory(session=session, name="Launch", uploader=person)
+    session = create_one_match_per_kind("Launch")
+    participant = create_participant(session)
+    MessageFactory(session=session, body="Launch", author=participant)
+    TaskFactory(session=session, title="Launch", assignee=participant)
+    TaskFactory(session=session, title="Launch", creator=participant)
+    FileItemFactory(session=session, name="Launch", uploader=participant)
 
-    assert count_hits(session.owner, "launch", personId=person.id) == [0, 1, 2, 1]
+    assert count_hits(session.owner, "launch", personId=participant.id) == [0, 1, 2, 1]
 
 
 @pytest.mark.parametrize("kind", KINDS)
 def test_each_group_pages_newest_first(kind):
     user = UserFactory()
-    create_one_of_each("Launch", owner=user)
-    create_one_of_each("Launch", owner=user)
-    first_page = search(user, "launch", limit=1).json()[kind]
+    create_one_match_per_kind("Launch", owner=user)
+    create_one_match_per_kind("Launch", owner=user)
+    first_page = get_search_response(user, "launch", limit=1).json()[kind]
 
-    second_page = search(user, "launch", kind=kind, cursor=first_page["nextCursor"]).json()[kind]
+    second_page = get_search_response(
+        user, "launch", kind=kind, cursor=first_page["nextCursor"]
+    ).json()[kind]
 
     [newer], [older] = first_page["results"], second_page["results"]
     assert newer["createdAt"] > older["createdAt"]
@@ -160,19 +167,19 @@ def test_each_group_pages_newest_first(kind):
     ],
 )
 def test_invalid_parameter_is_reported_on_its_field(text, parameters, field):
-    response = search(SessionFactory().owner, text, **parameters)
+    response = get_search_response(SessionFactory().owner, text, **parameters)
 
     assert list(response.json()["fieldErrors"]) == [field]
 
 
 def test_statement_count_does_not_grow_with_the_hits():
-    session = create_one_of_each("Launch")
+    session = create_one_match_per_kind("Launch")
     MessageFactory(session=session, body="Launch", reply_to=MessageFactory(session=session))
-    small = search(session.owner, "launch")
-    create_one_of_each("Launch", owner=session.owner)
+    small = get_search_response(session.owner, "launch")
+    create_one_match_per_kind("Launch", owner=session.owner)
     MessageFactory(session=session, body="Launch", reply_to=MessageFactory(session=session))
 
-    large = search(session.owner, "launch")
+    large = get_search_response(session.owner, "launch")
 
     assert [len(large.json()[kind]["results"]) for kind in KINDS] == [2, 4, 2, 2]
     assert_constant_statement_count(small.statements, large.statements)

@@ -45,7 +45,7 @@ def test_grant_does_not_lower_the_owner():
     assert get_levels(session.id) == {session.owner_id: Level.OWNER}
 
 
-def test_leaving_the_team_ends_access_at_once():
+def test_leaving_the_team_ends_access_immediately():
     session = SessionFactory()
     membership = TeamMemberFactory(team=TeamFactory(account=session.account))
     GrantFactory(session=session, team=membership.team)
@@ -56,7 +56,7 @@ def test_leaving_the_team_ends_access_at_once():
 
 
 @pytest.mark.parametrize("suffix", ["", "/people", "/messages", "/changes?afterRevision=0"])
-def test_session_is_not_found_for_a_stranger(suffix):
+def test_session_is_not_found_without_access(suffix):
     session = SessionFactory()
 
     response = create_client(UserFactory()).get(f"/sessions/{session.id}{suffix}")
@@ -64,7 +64,7 @@ def test_session_is_not_found_for_a_stranger(suffix):
     assert (response.status_code, response.json()["code"]) == (404, "not_found")
 
 
-def test_people_lists_everyone_with_access():
+def test_people_route_lists_every_user_with_access():
     session = SessionFactory(owner__display_name="Ana")
     reader = create_participant(session, Level.READ, display_name="Ben")
     AccountMemberFactory(account=session.account)

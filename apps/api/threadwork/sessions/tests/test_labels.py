@@ -37,7 +37,7 @@ def test_any_member_creates_a_label_for_the_account():
 
 
 @pytest.mark.parametrize("name", ["Design", " design ", "DESIGN"])
-def test_duplicate_name_is_refused_on_the_field(name):
+def test_duplicate_name_is_rejected_on_the_field(name):
     user = UserFactory()
     post_label(user, user.account, name="Design")
 
@@ -46,7 +46,7 @@ def test_duplicate_name_is_refused_on_the_field(name):
     assert list(response.json()["fieldErrors"]) == ["name"]
 
 
-def test_repeated_create_returns_the_same_label():
+def test_duplicate_create_returns_the_same_label():
     user, label_id = UserFactory(), uuid4()
     first = post_label(user, user.account, id=label_id)
 
@@ -62,17 +62,25 @@ def test_label_can_change_the_case_of_its_own_name():
     assert response.json()["name"] == "Design"
 
 
-def test_rename_reaches_the_people_of_labeled_sessions(events):
+def test_rename_is_published_to_the_participants_of_labeled_sessions(events):
     session, label = create_labeled_session()
     user = create_participant(session)
 
     create_client(session.owner).patch(f"/labels/{label.id}", {"name": "Brand"})
 
     assert "session:update" in events.list_names(user)
+
+
+def test_labeled_session_returns_the_renamed_label():
+    session, label = create_labeled_session()
+    user = create_participant(session)
+
+    create_client(session.owner).patch(f"/labels/{label.id}", {"name": "Brand"})
+
     assert create_client(user).get(f"/sessions/{session.id}").json()["labels"][0]["name"] == "Brand"
 
 
-def test_deleted_label_leaves_its_sessions():
+def test_deleted_label_is_removed_from_its_sessions():
     session, label = create_labeled_session()
     client = create_client(session.owner)
 
@@ -90,7 +98,7 @@ def test_deleted_label_leaves_its_sessions():
         ("delete", "/labels/{label.id}"),
     ],
 )
-def test_labels_are_hidden_from_non_members(method, path):
+def test_labels_are_not_found_for_a_non_member(method, path):
     label = LabelFactory(account=UserFactory().account)
     send_request = getattr(create_client(UserFactory()), method)
 

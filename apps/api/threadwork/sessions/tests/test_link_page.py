@@ -38,7 +38,7 @@ def test_page_drops_other_parameters(client):
 @pytest.mark.parametrize(
     "path", ["3f2b8c1e", "<script>", f"{SESSION_ID}?task=", f'{SESSION_ID}?task="><script>']
 )
-def test_malformed_link_gets_an_explanation(client, path):
+def test_malformed_link_returns_the_error_page(client, path):
     response = client.get(f"/s/{path}")
 
     assert response.status_code == 404
@@ -47,7 +47,7 @@ def test_malformed_link_gets_an_explanation(client, path):
 
 
 @pytest.mark.django_db
-def test_page_does_not_depend_on_the_session(client, django_assert_num_queries):
+def test_page_does_not_query_whether_the_session_exists(client, django_assert_num_queries):
     session_ids = [SessionFactory().id, uuid4()]
 
     with django_assert_num_queries(0):

@@ -1,5 +1,3 @@
-from uuid import uuid4
-
 import pytest
 
 from testing.assertions import assert_constant_statement_count
@@ -16,7 +14,6 @@ from testing.factories import (
 from threadwork.chat.services import mark_read
 from threadwork.core import limits
 from threadwork.sessions.models import Level, Session
-from threadwork.sessions.tombstones import create_tombstones
 from threadwork.tasks.models import TaskStatus
 
 pytestmark = pytest.mark.django_db
@@ -31,14 +28,22 @@ def get_only_session(user):
     return session
 
 
-def test_created_session_is_listed_with_its_labels():
+def test_created_session_has_the_owner_level_and_the_given_labels():
     user = UserFactory()
     label = LabelFactory(account=user.account, name="Marketing")
 
     created = post_session(user, labelIds=[label.id]).json()
 
-    assert get_only_session(user) == created
     assert (created["level"], created["labels"][0]["name"]) == ("owner", "Marketing")
+
+
+def test_created_session_is_listed_unchanged():
+    user = UserFactory()
+    label = LabelFactory(account=user.account)
+
+    created = post_session(user, labelIds=[label.id]).json()
+
+    assert get_only_session(user) == created
 
 
 def test_created_session_is_published_to_the_owners_other_devices(events):
@@ -49,7 +54,7 @@ def test_created_session_is_published_to_the_owners_other_devices(events):
     assert events.list_names(user) == ["session:update"]
 
 
-def test_label_of_another_account_is_refused():
+def test_label_of_another_account_is_rejected():
     response = post_session(
         UserFactory(), labelIds=[LabelFactory(account=UserFactory().account).id]
     )
@@ -58,21 +63,28 @@ def test_label_of_another_account_is_refused():
     assert not Session.objects.exists()
 
 
-def test_repeated_create_returns_the_current_session():
+def test_duplicate_create_returns_the_current_session():
     session = SessionFactory(name="Renamed")
 
     assert post_session(session.owner, id=session.id).json()["name"] == "Renamed"
 
 
-def test_id_of_another_users_session_is_refused():
+def test_id_of_another_users_session_is_rejected():
     assert post_session(UserFactory(), id=SessionFactory().id).status_code == 422
 
 
-def test_repeated_create_does_not_restore_a_deleted_session():
-    session_id = uuid4()
-    create_tombstones([session_id])
+def test_duplicate_create_does_not_restore_a_deleted_session():
+    session = SessionFactory()
+    create_client(session.owner).delete(f"/sessions/{session.id}")
 
-    assert post_session(UserFactory(), id=session_id).status_code == 404
+    assert post_session(session.owner, id=session.id).status_code == 404
+
+
+def test_id_of_another_users_deleted_session_is_not_found():
+    session = SessionFactory()
+    create_client(session.owner).delete(f"/sessions/{session.id}")
+
+    assert post_session(UserFactory(), id=session.id).status_code == 404
 
 
 @pytest.mark.parametrize(
@@ -85,19 +97,19 @@ def test_repeated_create_does_not_restore_a_deleted_session():
         ({"type": "full"}, {"Active", "Archived"}),
     ],
 )
-def test_list_holds_the_reachable_sessions_that_match(query, expected_names):
+def test_list_contains_the_accessible_sessions_that_match_the_filter(query, expected_names):
     user = UserFactory()
     GrantFactory(session=SessionFactory(name="Active"), user=user)
     SessionFactory(name="Archived", owner=user, archived=True)
     SessionFactory(name="Done chat", owner=user, status="done", type="chat")
-    SessionFactory(name="Unreachable")
+    SessionFactory(name="No access")
 
     sessions = create_client(user).get("/sessions", query).json()["results"]
 
     assert {session["name"] for session in sessions} == expected_names
 
 
-def test_unread_count_is_other_peoples_undeleted_messages_after_the_marker():
+def test_unread_count_is_other_users_undeleted_messages_after_the_marker():
     session = SessionFactory()
     reader = create_participant(session, Level.COMMENT)
     MessageFactory.create_batch(3, session=session)
@@ -117,7 +129,16 @@ def test_unread_count_is_capped():
     assert get_only_session(create_participant(session))["unreadCount"] == limits.UNREAD_COUNT
 
 
-def test_summary_counts_people_and_tasks():
+def test_summary_counts_each_participant_once():
+    session = SessionFactory()
+    GrantFactory(session=session, account=session.account)
+
+    summary = get_only_session(create_participant(session))
+
+    assert summary["peopleCount"] == 2
+
+
+def test_summary_counts_all_tasks_and_completed_tasks():
     session = SessionFactory()
     GrantFactory(session=session, account=session.account)
     TaskFactory.create_batch(2, session=session)
@@ -125,19 +146,26 @@ def test_summary_counts_people_and_tasks():
 
     summary = get_only_session(create_participant(session))
 
-    assert [summary[key] for key in ("peopleCount", "taskCount", "completedTaskCount")] == [2, 3, 1]
+    assert (summary["taskCount"], summary["completedTaskCount"]) == (3, 1)
 
 
-def test_list_includes_the_people_of_each_last_message():
+def test_summary_has_the_last_message():
     session = SessionFactory()
-    earlier_author, mentioned = create_participant(session), create_participant(session)
+    MessageFactory(session=session, body="First")
+    MessageFactory(session=session, body="Last")
+
+    assert get_only_session(session.owner)["lastMessage"]["body"] == "Last"
+
+
+def test_list_includes_the_author_and_mentioned_users_of_the_last_message():
+    session = SessionFactory()
+    earlier_author, mentioned_user = create_participant(session), create_participant(session)
     MessageFactory(session=session, author=earlier_author)
-    MessageFactory(session=session, body="Last", mentions=[mentioned.id])
+    MessageFactory(session=session, mentions=[mentioned_user.id])
 
-    page = create_client(session.owner).get("/sessions").json()
+    users = create_client(session.owner).get("/sessions").json()["users"]
 
-    assert page["results"][0]["lastMessage"]["body"] == "Last"
-    assert {user["id"] for user in page["users"]} == {str(session.owner_id), str(mentioned.id)}
+    assert {user["id"] for user in users} == {str(session.owner_id), str(mentioned_user.id)}
 
 
 def create_session_with_label_and_reply(owner):

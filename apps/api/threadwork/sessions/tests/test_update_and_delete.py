@@ -33,26 +33,38 @@ def delete_session(session):
 
 
 @pytest.mark.parametrize(
-    ("field", "value", "expected_phrase"),
+    ("field", "value"),
     [
-        ("name", "Q4", "renamed this session to “Q4”"),
-        ("description", "Pricing", "updated the description"),
-        ("status", "on_hold", "put this session on hold"),
-        ("type", "chat", "converted this to a Chat session"),
-        ("archived", True, "archived this session"),
+        ("name", "Q4"),
+        ("description", "Pricing"),
+        ("status", "on_hold"),
+        ("type", "chat"),
+        ("archived", True),
     ],
 )
-def test_change_is_saved_and_posts_a_system_message(field, value, expected_phrase):
+def test_changed_field_is_saved(field, value):
     session = patch_session(SessionFactory(), **{field: value}).json()
 
     assert session[field] == value
-    assert (session["lastMessage"]["kind"], session["lastMessage"]["body"]) == (
-        "system",
-        expected_phrase,
-    )
 
 
-def test_unchanged_values_publish_nothing(events):
+@pytest.mark.parametrize(
+    ("body", "expected_text"),
+    [
+        ({"name": "Q4"}, "renamed this session to “Q4”"),
+        ({"description": "Pricing"}, "updated the description"),
+        ({"status": "on_hold"}, "put this session on hold"),
+        ({"type": "chat"}, "converted this to a Chat session"),
+        ({"archived": True}, "archived this session"),
+    ],
+)
+def test_change_posts_a_system_message(body, expected_text):
+    message = patch_session(SessionFactory(), **body).json()["lastMessage"]
+
+    assert (message["kind"], message["body"]) == ("system", expected_text)
+
+
+def test_unchanged_values_publish_no_event(events):
     session = SessionFactory()
 
     patch_session(session, name=session.name, status="active", labelIds=[], archived=False)
@@ -70,7 +82,7 @@ def test_labels_are_replaced():
     assert [label["name"] for label in response.json()["labels"]] == [new_label.name]
 
 
-def test_status_change_notifies_everyone_but_the_owner():
+def test_status_change_notifies_every_participant_except_the_owner():
     session = SessionFactory()
     user = create_participant(session)
 
@@ -113,7 +125,7 @@ def test_conversion_to_chat_is_blocked_by_tasks_and_events(factory, expected_tex
     assert expected_text in response.json()["fieldErrors"]["type"][0]
 
 
-def test_refused_conversion_saves_no_other_field():
+def test_rejected_conversion_saves_no_other_field():
     session = TaskFactory(session__name="Q3").session
 
     patch_session(session, name="Q4", type="chat")
@@ -121,7 +133,7 @@ def test_refused_conversion_saves_no_other_field():
     assert Session.objects.get().name == "Q3"
 
 
-def test_conversion_to_chat_drops_sections_and_folders():
+def test_conversion_to_chat_deletes_sections_and_folders():
     session = SessionFactory()
     SectionFactory(session=session)
     FolderFactory(session=session, parent=FolderFactory(session=session))
@@ -173,7 +185,7 @@ def test_deletion_removes_stored_bytes():
     assert not default_storage.exists(path)
 
 
-def test_deleting_an_archived_session_tells_its_people(events):
+def test_deleting_an_archived_session_publishes_session_delete(events):
     session = SessionFactory(archived=True)
     user = create_participant(session)
 

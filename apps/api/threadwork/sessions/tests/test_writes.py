@@ -19,7 +19,7 @@ def write_as_owner(session):
     session.refresh_from_db()
 
 
-def test_each_event_takes_the_next_revision(events):
+def test_each_event_has_the_next_revision(events):
     section = SectionFactory()
 
     with write_as_owner(section.session) as write:
@@ -32,17 +32,17 @@ def test_each_event_takes_the_next_revision(events):
     ]
 
 
-def test_failed_write_publishes_nothing(events):
+def test_failed_write_publishes_no_event(events):
     section = SectionFactory()
 
     with suppress(ApplicationError), write_as_owner(section.session) as write:
         write.save_item(section)
-        raise ApplicationError("Refused")
+        raise ApplicationError("Rejected")
 
     assert events.emitted == []
 
 
-def test_bulk_update_leaves_a_gap_before_session_update(events):
+def test_bulk_update_gives_every_item_the_same_revision():
     session = SessionFactory()
     SectionFactory.create_batch(2, session=session)
 
@@ -50,6 +50,15 @@ def test_bulk_update_leaves_a_gap_before_session_update(events):
         write.update_items(Section.objects.all(), order=0)
 
     assert [section.revision for section in Section.objects.all()] == [3, 3]
+
+
+def test_bulk_update_publishes_session_update_after_a_revision_gap(events):
+    session = SessionFactory()
+    SectionFactory.create_batch(2, session=session)
+
+    with write_as_owner(session) as write:
+        write.update_items(Section.objects.all(), order=0)
+
     assert [(name, payload["revision"]) for name, payload, _ in events.emitted] == [
         ("session:update", 4)
     ]
@@ -64,7 +73,7 @@ def test_bulk_delete_affects_the_locked_session_only():
     assert (Tombstone.objects.get().id, Section.objects.get().id) == (deleted.id, kept.id)
 
 
-def test_repeated_create_does_not_restore_a_deleted_item():
+def test_duplicate_create_does_not_restore_a_deleted_item():
     section = SectionFactory()
 
     with write_as_owner(section.session) as write:
@@ -73,7 +82,7 @@ def test_repeated_create_does_not_restore_a_deleted_item():
             write.find_existing_by_id(Section, section.id)
 
 
-def test_lost_access_sends_only_session_delete_and_closes_the_room(events):
+def test_lost_access_publishes_only_session_delete(events):
     session = SessionFactory()
     user = create_participant(session)
 
@@ -82,4 +91,14 @@ def test_lost_access_sends_only_session_delete_and_closes_the_room(events):
         write.refresh_access()
 
     assert events.list_names(user) == ["session:delete"]
+
+
+def test_lost_access_closes_the_session_room(events):
+    session = SessionFactory()
+    create_participant(session)
+
+    with write_as_owner(session) as write:
+        session.grants.all().delete()
+        write.refresh_access()
+
     assert events.closed_rooms == [f"session:{session.id}"]

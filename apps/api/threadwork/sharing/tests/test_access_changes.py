@@ -30,7 +30,7 @@ def change_status(session):
     create_client(session.owner).patch(f"/sessions/{session.id}", {"status": "done"})
 
 
-def test_losing_the_last_grant_closes_the_session_and_its_typing_room(events):
+def test_deleting_the_last_grant_publishes_session_delete(events):
     session = SessionFactory()
     user = create_participant(session)
 
@@ -39,10 +39,18 @@ def test_losing_the_last_grant_closes_the_session_and_its_typing_room(events):
     assert events.list_payloads(user, "session:delete") == [
         {"sessionId": str(session.id), "reason": "access_lost"}
     ]
+
+
+def test_deleting_the_last_grant_closes_the_session_room(events):
+    session = SessionFactory()
+    user = create_participant(session)
+
+    delete_direct_grant(session, user)
+
     assert events.closed_rooms == [f"session:{session.id}"]
 
 
-def test_no_content_arrives_after_the_last_grant_is_removed(events):
+def test_no_content_is_published_after_the_last_grant_is_deleted(events):
     session = SessionFactory()
     user = create_participant(session)
     delete_direct_grant(session, user)
@@ -52,7 +60,7 @@ def test_no_content_arrives_after_the_last_grant_is_removed(events):
     assert events.list_names(user) == ["session:delete", "notification:update"]
 
 
-def test_another_grant_keeps_the_session_open(events):
+def test_remaining_grant_keeps_access(events):
     session = SessionFactory()
     user = create_participant(session)
     GrantFactory(session=session, account=session.account, level=Level.READ)
@@ -108,7 +116,7 @@ def test_former_member_of_the_only_granted_team_gets_no_status_notification():
     assert user.notifications.count() == 0
 
 
-def test_only_those_who_gained_access_are_notified():
+def test_only_users_who_gained_access_are_notified():
     session = SessionFactory()
     participant = create_participant(session, Level.READ)
     member = AccountMemberFactory(account=session.account).user
@@ -123,7 +131,7 @@ def test_only_those_who_gained_access_are_notified():
     ("granted_level", "expected_state"),
     [("read", "pending"), ("comment", "approved"), ("edit", "approved")],
 )
-def test_grant_settles_a_request_that_it_satisfies(granted_level, expected_state):
+def test_grant_approves_a_request_that_it_satisfies(granted_level, expected_state):
     session = SessionFactory()
     member = AccountMemberFactory(account=session.account).user
     AccessRequest.objects.create(session=session, user=member, level=Level.COMMENT)

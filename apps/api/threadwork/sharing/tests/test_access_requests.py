@@ -30,16 +30,23 @@ def list_notification_kinds(user):
     return [notification.kind for notification in user.notifications.all()]
 
 
-def test_request_reaches_the_owner(events):
+def test_request_is_listed_for_the_owner():
     session = SessionFactory()
 
     request = request_access(UserFactory(), session.id, note="For the launch").json()
 
     assert create_client(session.owner).get("/access-requests").json()["results"] == [request]
+
+
+def test_request_is_published_to_the_owner(events):
+    session = SessionFactory()
+
+    request_access(UserFactory(), session.id)
+
     assert events.list_names(session.owner) == ["access-request:update", "notification:new"]
 
 
-def test_list_names_the_requesters():
+def test_list_includes_the_requesting_users():
     session = SessionFactory()
     request_access(UserFactory(display_name="Cam"), session.id)
 
@@ -49,7 +56,7 @@ def test_list_names_the_requesters():
 
 
 @pytest.mark.parametrize("session_state", ["open", "archived", "nonexistent"])
-def test_stranger_cannot_tell_whether_the_session_exists(session_state):
+def test_responses_do_not_disclose_whether_the_session_exists(session_state):
     session, user = SessionFactory(archived=session_state == "archived"), UserFactory()
     session_id = uuid4() if session_state == "nonexistent" else session.id
 
@@ -70,7 +77,7 @@ def test_concurrent_requests_leave_one_pending():
     assert list_notification_kinds(session.owner) == ["access_request"]
 
 
-def test_repeated_request_id_has_no_second_effect():
+def test_duplicate_request_id_is_idempotent():
     session, user, request_id = SessionFactory(), UserFactory(), uuid4()
     request_access(user, session.id, id=request_id)
 
@@ -90,7 +97,7 @@ def test_requests_are_throttled(settings):
 @pytest.mark.parametrize(
     ("level", "expected_status"), [("read", 422), ("comment", 422), ("edit", 201)]
 )
-def test_participant_can_only_ask_for_a_higher_level(level, expected_status):
+def test_participant_can_only_request_a_higher_level(level, expected_status):
     session = SessionFactory()
 
     response = request_access(create_participant(session, Level.COMMENT), session.id, level)
@@ -98,7 +105,7 @@ def test_participant_can_only_ask_for_a_higher_level(level, expected_status):
     assert response.status_code == expected_status
 
 
-def test_participant_cannot_ask_in_an_archived_session():
+def test_archived_session_rejects_a_participants_request():
     session = SessionFactory(archived=True)
 
     response = request_access(create_participant(session, Level.READ), session.id)
@@ -109,17 +116,26 @@ def test_participant_cannot_ask_in_an_archived_session():
 @pytest.mark.parametrize(
     ("body", "expected_level"), [({}, Level.EDIT), ({"level": "read"}, Level.READ)]
 )
-def test_approval_grants_the_chosen_level_and_notifies(body, expected_level):
+def test_approval_grants_the_chosen_level(body, expected_level):
     session, user = SessionFactory(), UserFactory()
     request_access(user, session.id, "edit")
 
     decide_request(session.owner, user, state="approved", **body)
 
     assert get_levels(session.id)[user.id] == expected_level
+
+
+@pytest.mark.parametrize("body", [{}, {"level": "read"}])
+def test_approval_notifies_the_requester(body):
+    session, user = SessionFactory(), UserFactory()
+    request_access(user, session.id, "edit")
+
+    decide_request(session.owner, user, state="approved", **body)
+
     assert list_notification_kinds(user) == ["shared"]
 
 
-def test_approval_raises_an_existing_grant_and_notifies():
+def test_approval_raises_an_existing_grant():
     session = SessionFactory()
     user = create_participant(session, Level.READ)
     request_access(user, session.id, "edit")
@@ -127,6 +143,15 @@ def test_approval_raises_an_existing_grant_and_notifies():
     decide_request(session.owner, user, state="approved")
 
     assert user.grants.get().level == Level.EDIT
+
+
+def test_approval_notifies_a_requester_who_already_had_access():
+    session = SessionFactory()
+    user = create_participant(session, Level.READ)
+    request_access(user, session.id, "edit")
+
+    decide_request(session.owner, user, state="approved")
+
     assert list_notification_kinds(user) == ["shared"]
 
 
@@ -151,7 +176,7 @@ def test_denial_gives_no_access():
     assert user.id not in get_levels(session.id)
 
 
-def test_denied_user_can_ask_again():
+def test_denied_user_can_request_again():
     session, user = SessionFactory(), UserFactory()
     request_access(user, session.id)
     decide_request(session.owner, user, state="denied")
@@ -185,9 +210,14 @@ def test_requester_cannot_decide():
     assert decide_request(user, user, state="approved").status_code == 404
 
 
-def test_list_omits_archived_sessions_and_other_owners():
-    archived_session = SessionFactory(archived=True)
-    request_access(UserFactory(), archived_session.id)
+def test_list_omits_archived_sessions():
+    session = SessionFactory(archived=True)
+    request_access(UserFactory(), session.id)
+
+    assert create_client(session.owner).get("/access-requests").json()["results"] == []
+
+
+def test_list_omits_the_sessions_of_other_owners():
     request_access(UserFactory(), SessionFactory().id)
 
-    assert create_client(archived_session.owner).get("/access-requests").json()["results"] == []
+    assert create_client(SessionFactory().owner).get("/access-requests").json()["results"] == []

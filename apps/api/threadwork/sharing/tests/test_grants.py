@@ -24,17 +24,25 @@ def post_grant(user, session, target_type, target):
     return create_client(user).post(f"/sessions/{session.id}/grants", body)
 
 
-def test_grant_gives_access_and_notifies(events):
+def test_grant_gives_access():
     session = SessionFactory()
     member = AccountMemberFactory(account=session.account).user
 
     post_grant(session.owner, session, "user", member)
 
     assert create_client(member).get(f"/sessions/{session.id}").json()["level"] == "read"
+
+
+def test_grant_is_published_to_its_target_with_a_notification(events):
+    session = SessionFactory()
+    member = AccountMemberFactory(account=session.account).user
+
+    post_grant(session.owner, session, "user", member)
+
     assert events.list_names(member) == ["notification:new", "session:update"]
 
 
-def test_only_the_owner_shares():
+def test_editor_cannot_create_a_grant():
     session = SessionFactory()
 
     response = post_grant(create_participant(session), session, "account", session.account)
@@ -43,17 +51,17 @@ def test_only_the_owner_shares():
 
 
 @pytest.mark.parametrize("target_type", ["user", "team", "account"])
-def test_target_from_another_account_is_refused(target_type):
-    session, outsider = SessionFactory(), UserFactory()
-    team = TeamFactory(account=outsider.account)
-    target = {"user": outsider, "team": team, "account": outsider.account}[target_type]
+def test_target_from_another_account_is_rejected(target_type):
+    session, non_member = SessionFactory(), UserFactory()
+    team = TeamFactory(account=non_member.account)
+    target = {"user": non_member, "team": team, "account": non_member.account}[target_type]
 
     response = post_grant(session.owner, session, target_type, target)
 
     assert list(response.json()["fieldErrors"]) == ["targetId"]
 
 
-def test_second_grant_to_one_target_is_refused():
+def test_second_grant_to_one_target_is_rejected():
     session = SessionFactory()
 
     response = post_grant(session.owner, session, "user", create_participant(session))
@@ -61,7 +69,7 @@ def test_second_grant_to_one_target_is_refused():
     assert response.json()["code"] == "conflict"
 
 
-def test_repeated_create_does_not_restore_a_removed_grant():
+def test_duplicate_create_does_not_restore_a_removed_grant():
     session = SessionFactory()
     client = create_client(session.owner)
     body = {"id": uuid4(), "targetType": "account", "targetId": session.account_id, "level": "read"}
@@ -73,13 +81,21 @@ def test_repeated_create_does_not_restore_a_removed_grant():
     assert (response.status_code, session.grants.count()) == (404, 0)
 
 
-def test_changed_level_applies_at_once(events):
+def test_changed_level_applies_immediately():
     session = SessionFactory()
     user = create_participant(session, Level.EDIT)
 
     create_client(session.owner).patch(f"/grants/{user.grants.get().id}", {"level": "read"})
 
     assert create_client(user).get(f"/sessions/{session.id}").json()["level"] == "read"
+
+
+def test_changed_level_is_published_to_its_target(events):
+    session = SessionFactory()
+    user = create_participant(session, Level.EDIT)
+
+    create_client(session.owner).patch(f"/grants/{user.grants.get().id}", {"level": "read"})
+
     assert events.list_names(user) == ["session:update"]
 
 
@@ -96,7 +112,7 @@ def test_archived_session_only_lowers_or_removes_a_grant(method, body, expected_
     assert response.status_code == expected_status
 
 
-def test_archived_session_refuses_a_new_grant():
+def test_archived_session_rejects_a_new_grant():
     session = SessionFactory(archived=True)
 
     assert post_grant(session.owner, session, "account", session.account).status_code == 403
