@@ -23,21 +23,33 @@ def test_card_preview_is_not_searchable():
     assert (task.search_text, task.message.search_text) == ("lock pricing", "")
 
 
-@pytest.mark.parametrize(
-    "detach",
+for_each_detach_function = pytest.mark.parametrize(
+    "detach_by_id",
     [
         lambda write, card_id: detach_card(write, message_id=card_id),
         lambda write, card_id: detach_cards(write, message_ids=[card_id]),
     ],
     ids=["single", "bulk"],
 )
-def test_detaching_blanks_the_card_and_stamps_its_replies(detach):
+
+
+@for_each_detach_function
+def test_detaching_clears_the_reference_and_body_of_the_card(detach_by_id):
+    task = TaskFactory()
+
+    with lock_session(task.creator, task.session_id, Level.EDIT) as write:
+        detach_by_id(write, task.message_id)
+
+    card = Message.objects.get()
+    assert (card.ref_id, card.body) == (None, "")
+
+
+@for_each_detach_function
+def test_detaching_raises_the_revision_of_the_replies(detach_by_id):
     task = TaskFactory()
     reply = MessageFactory(session=task.session, reply_to=task.message)
 
     with lock_session(task.creator, task.session_id, Level.EDIT) as write:
-        detach(write, task.message_id)
+        detach_by_id(write, task.message_id)
 
-    card, stamped_reply = Message.objects.order_by("sequence")
-    assert (card.ref_id, card.body) == (None, "")
-    assert stamped_reply.revision > reply.revision
+    assert Message.objects.get(id=reply.id).revision > reply.revision

@@ -20,16 +20,23 @@ from threadwork.tasks.models import Task
 pytestmark = pytest.mark.django_db
 
 
-def test_author_edits_a_message(events):
+def test_author_edits_a_message():
     message = MessageFactory()
 
     edited = create_client(message.author).patch(f"/messages/{message.id}", {"body": "New"}).json()
 
     assert (edited["body"], edited["editedAt"] is not None) == ("New", True)
+
+
+def test_edit_is_published(events):
+    message = MessageFactory()
+
+    edited = create_client(message.author).patch(f"/messages/{message.id}", {"body": "New"}).json()
+
     assert events.list_payloads(message.author, "message:update") == [edited]
 
 
-def test_owner_cannot_edit_another_persons_message():
+def test_owner_cannot_edit_another_users_message():
     session = SessionFactory()
     message = MessageFactory(session=session, author=create_participant(session))
 
@@ -46,7 +53,7 @@ def test_card_cannot_be_edited():
     assert response.status_code == 422
 
 
-def test_edit_notifies_only_the_newly_mentioned():
+def test_edit_notifies_only_the_newly_mentioned_users():
     session = SessionFactory()
     earlier, added = create_participant(session), create_participant(session)
     message = MessageFactory(session=session, mentions=[earlier.id])
@@ -59,7 +66,7 @@ def test_edit_notifies_only_the_newly_mentioned():
 
 @pytest.mark.parametrize(
     ("role", "expected_status"),
-    [("author", 200), ("owner", 200), ("editor", 403), ("stranger", 404)],
+    [("author", 200), ("owner", 200), ("editor", 403), ("no_access", 404)],
 )
 def test_only_the_author_and_the_owner_can_delete(role, expected_status):
     session = SessionFactory()
@@ -67,7 +74,7 @@ def test_only_the_author_and_the_owner_can_delete(role, expected_status):
         "author": create_participant(session),
         "owner": session.owner,
         "editor": create_participant(session),
-        "stranger": UserFactory(),
+        "no_access": UserFactory(),
     }
     message = MessageFactory(session=session, author=users["author"])
 
@@ -76,7 +83,7 @@ def test_only_the_author_and_the_owner_can_delete(role, expected_status):
     assert response.status_code == expected_status
 
 
-def test_deleted_text_is_gone_from_messages_quotes_and_notifications():
+def test_deleted_text_is_erased_from_messages_quotes_and_notifications():
     session = SessionFactory()
     mentions = [create_participant(session).id]
     message = send_message(
@@ -89,7 +96,7 @@ def test_deleted_text_is_gone_from_messages_quotes_and_notifications():
     assert "secret" not in str([*Message.objects.values(), *Notification.objects.values()])
 
 
-def test_deleting_a_card_keeps_the_task_and_its_discussion():
+def test_task_counts_replies_after_its_card_is_deleted():
     task = TaskFactory()
     client = create_client(task.creator)
     body = {"body": "Reply", "replyToId": task.message_id}
@@ -100,7 +107,7 @@ def test_deleting_a_card_keeps_the_task_and_its_discussion():
     assert Task.objects.get().reply_count == 1
 
 
-def test_deleting_a_reply_lowers_the_reply_count():
+def test_deleting_a_reply_decrements_the_reply_count():
     task = TaskFactory(reply_count=1)
     reply = MessageFactory(session=task.session, reply_to=task.message)
 
@@ -110,7 +117,7 @@ def test_deleting_a_reply_lowers_the_reply_count():
 
 
 @pytest.mark.parametrize("was_in_folder", [True, False])
-def test_file_outlives_its_message_only_if_it_was_in_a_folder(was_in_folder):
+def test_deleting_a_message_keeps_its_file_only_if_it_was_in_a_folder(was_in_folder):
     path = default_storage.save("content", ContentFile(b"x"))
     file = FileItemFactory(storage_path=path, was_in_folder=was_in_folder)
 

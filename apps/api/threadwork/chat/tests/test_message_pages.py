@@ -100,3 +100,38 @@ def test_checklist_card_has_its_items_in_order():
         {"id": str(first.id), "text": "First", "done": False, "order": 1},
         {"id": str(second.id), "text": "Second", "done": True, "order": 2},
     ]
+
+
+def create_task_from_message(session):
+    """Returns the source message, and the task's response body."""
+    source = MessageFactory(session=session)
+    body = {"title": "Deck", "sourceMessageId": source.id}
+    return source, create_client(session.owner).post(f"/sessions/{session.id}/tasks", body).json()
+
+
+@pytest.mark.parametrize("event_count", [0, 1])
+def test_page_includes_the_task_created_from_its_message(event_count):
+    session = SessionFactory()
+    EventFactory.create_batch(event_count, session=session)
+    source, _ = create_task_from_message(session)
+
+    page = get_page(session, beforeSequence=source.sequence + 1).json()
+
+    assert (page["results"][0]["id"], len(page["tasks"])) == (str(source.id), 1)
+
+
+@pytest.mark.parametrize(
+    ("deleted_path", "expected_count"), [("/messages/{messageId}", 1), ("/tasks/{id}", 0)]
+)
+@pytest.mark.parametrize("event_count", [0, 1])
+def test_page_omits_the_task_created_from_its_message_only_when_the_task_is_deleted(
+    deleted_path, expected_count, event_count
+):
+    session = SessionFactory()
+    EventFactory.create_batch(event_count, session=session)
+    source, task = create_task_from_message(session)
+    create_client(session.owner).delete(deleted_path.format(**task))
+
+    page = get_page(session, beforeSequence=source.sequence + 1).json()
+
+    assert (page["results"][0]["id"], len(page["tasks"])) == (str(source.id), expected_count)

@@ -7,19 +7,29 @@ from threadwork.sessions.models import Level
 pytestmark = pytest.mark.django_db
 
 
-def test_editor_pins_and_unpins_once_despite_repeats(events):
+def test_duplicate_pin_is_applied_once(events):
     message = MessageFactory()
     client = create_client(create_participant(message.session, Level.EDIT))
-    path = f"/messages/{message.id}/pin"
 
-    responses = [send(path) for send in [client.put] * 2 + [client.delete] * 2]
+    responses = [client.put(f"/messages/{message.id}/pin") for _ in range(2)]
 
-    pinned_states = [response.json()["pinnedAt"] is not None for response in responses]
-    assert pinned_states == [True, True, False, False]
-    assert events.list_names(message.session.owner) == ["message:update"] * 2
+    assert [response.json()["pinnedAt"] is not None for response in responses] == [True, True]
+    assert events.list_names(message.session.owner) == ["message:update"]
 
 
-def test_deleted_message_refuses_a_pin():
+def test_duplicate_unpin_is_applied_once(events):
+    message = MessageFactory()
+    client = create_client(create_participant(message.session, Level.EDIT))
+    client.put(f"/messages/{message.id}/pin")
+    events.clear()
+
+    responses = [client.delete(f"/messages/{message.id}/pin") for _ in range(2)]
+
+    assert [response.json()["pinnedAt"] for response in responses] == [None, None]
+    assert events.list_names(message.session.owner) == ["message:update"]
+
+
+def test_deleted_message_rejects_a_pin():
     message = MessageFactory(deleted=True, body="")
 
     response = create_client(message.session.owner).put(f"/messages/{message.id}/pin")
@@ -36,7 +46,7 @@ def test_deleted_message_refuses_a_pin():
         (Level.EDIT, True, "archived"),
     ],
 )
-def test_pin_needs_edit_in_an_unarchived_session(method, level, archived, expected_code):
+def test_pin_requires_edit_level_and_an_unarchived_session(method, level, archived, expected_code):
     message = MessageFactory(session__archived=archived)
     user = create_participant(message.session, level) if level else UserFactory()
 

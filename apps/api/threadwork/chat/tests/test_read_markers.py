@@ -8,7 +8,7 @@ pytestmark = pytest.mark.django_db
 
 
 @pytest.mark.parametrize(("sequence", "expected"), [(3, 3), (1, 2), (99, 3)])
-def test_marker_moves_forward_up_to_the_last_message(sequence, expected):
+def test_marker_is_monotonic_and_capped_at_the_last_sequence(sequence, expected):
     session = SessionFactory()
     MessageFactory.create_batch(3, session=session)
     client = create_client(session.owner)

@@ -28,7 +28,7 @@ def post_message(user, session, **fields):
     return create_client(user).post(f"/sessions/{session.id}/messages", body)
 
 
-def test_message_is_published_to_everyone_with_access(events):
+def test_message_is_published_to_every_user_with_access(events):
     session = SessionFactory()
     reader = create_participant(session, Level.READ)
 
@@ -43,7 +43,7 @@ def test_message_is_published_to_everyone_with_access(events):
     ("level", "archived", "expected_code"),
     [(Level.READ, False, "forbidden"), (Level.EDIT, True, "archived")],
 )
-def test_send_is_refused_without_write_access(level, archived, expected_code):
+def test_send_is_rejected_without_write_access(level, archived, expected_code):
     session = SessionFactory(archived=archived)
 
     response = post_message(create_participant(session, level), session)
@@ -51,7 +51,7 @@ def test_send_is_refused_without_write_access(level, archived, expected_code):
     assert (response.status_code, response.json()["code"]) == (403, expected_code)
 
 
-def test_repeat_after_a_lost_acknowledgement_has_no_second_effect(events):
+def test_duplicate_send_is_idempotent(events):
     session = SessionFactory()
     mentioned = create_participant(session)
     fields = {"id": uuid4(), "mentions": [mentioned.id]}
@@ -64,7 +64,7 @@ def test_repeat_after_a_lost_acknowledgement_has_no_second_effect(events):
     assert events.list_names(mentioned) == ["message:new", "notification:new"]
 
 
-def test_repeat_does_not_restore_a_deleted_message():
+def test_duplicate_send_does_not_restore_a_deleted_message():
     message = MessageFactory(body="", deleted=True)
 
     response = post_message(message.author, message.session, id=message.id)
@@ -72,7 +72,7 @@ def test_repeat_does_not_restore_a_deleted_message():
     assert (response.json()["deleted"], response.json()["body"]) == (True, "")
 
 
-def test_id_of_another_users_message_is_refused():
+def test_id_of_another_users_message_is_rejected():
     message = MessageFactory()
 
     response = post_message(create_participant(message.session), message.session, id=message.id)
@@ -81,7 +81,7 @@ def test_id_of_another_users_message_is_refused():
 
 
 @pytest.mark.django_db(transaction=True)
-def test_concurrent_sends_and_repeats_get_consecutive_sequences():
+def test_concurrent_sends_with_duplicates_get_consecutive_sequences():
     session = SessionFactory()
     send = partial(send_message, user=session.owner, session_id=session.id, body="Hello")
     sends = [partial(send, message_id=uuid4()) for _ in range(3)]
@@ -91,28 +91,30 @@ def test_concurrent_sends_and_repeats_get_consecutive_sequences():
     assert sorted(Message.objects.values_list("sequence", "revision")) == [(1, 1), (2, 2), (3, 3)]
 
 
-def test_order_does_not_depend_on_any_clock(time_machine):
+def test_sequence_does_not_depend_on_the_clock(time_machine):
     time_machine.move_to("2027-03-12T09:10:00Z")
     session = SessionFactory()
-    question = post_message(session.owner, session).json()
+    first_message = post_message(session.owner, session).json()
 
     time_machine.shift(timedelta(minutes=-10))
-    answer = post_message(create_participant(session), session).json()
+    second_message = post_message(create_participant(session), session).json()
 
-    assert (question["sequence"], answer["sequence"]) == (1, 2)
+    assert (first_message["sequence"], second_message["sequence"]) == (1, 2)
 
 
-def test_only_the_picked_one_of_two_namesakes_is_notified():
+def test_mention_notifies_by_user_id_and_not_by_display_name():
     session = SessionFactory()
     create_participant(session, display_name="Ann")
-    picked = create_participant(session, display_name="Ann")
+    mentioned_user = create_participant(session, display_name="Ann")
 
-    post_message(session.owner, session, body=f"Ann? <@{picked.id}>", mentions=[picked.id])
+    post_message(
+        session.owner, session, body=f"Ann? <@{mentioned_user.id}>", mentions=[mentioned_user.id]
+    )
 
-    assert Notification.objects.get().user == picked
+    assert Notification.objects.get().user == mentioned_user
 
 
-def test_mention_of_a_person_without_access_is_refused():
+def test_mention_of_a_user_without_access_is_rejected():
     session = SessionFactory()
 
     response = post_message(session.owner, session, mentions=[UserFactory().id])
@@ -128,7 +130,7 @@ def test_search_text_is_folded_and_has_no_mention_token():
     assert Message.objects.get().search_text == "ecole"
 
 
-def test_quote_is_cut_before_a_partial_mention():
+def test_quote_is_truncated_before_a_partial_mention():
     quoted = MessageFactory(body=f"{'x' * 190}<@{uuid4()}>")
 
     reply = post_message(quoted.author, quoted.session, replyToId=quoted.id).json()
@@ -136,7 +138,7 @@ def test_quote_is_cut_before_a_partial_mention():
     assert reply["replyTo"]["body"] == "x" * 190
 
 
-def test_reply_to_another_sessions_message_is_refused():
+def test_reply_to_another_sessions_message_is_rejected():
     session = SessionFactory()
     foreign_message = MessageFactory(session__owner=session.owner)
 

@@ -3,8 +3,8 @@ from threadwork.chat.sending import send_message
 from threadwork.notifications.models import Notification, NotificationKind, RefKind
 
 
-def mention(session, user, text="hello"):
-    """The owner sends a message that mentions `user`."""
+def send_mention(session, user, text="hello"):
+    """Send a message from the owner of `session` that mentions `user`."""
     with run_commit_hooks():
         return send_message(
             user=session.owner,

@@ -21,16 +21,25 @@ def notify_as_owner(session, users, kind=NotificationKind.SHARED):
     return statements
 
 
-def test_actor_and_strangers_are_not_notified():
+def test_actor_is_not_notified():
     session = SessionFactory()
     participant = create_participant(session)
 
-    notify_as_owner(session, [session.owner, participant, UserFactory()])
+    notify_as_owner(session, [session.owner, participant])
 
     assert Notification.objects.get().user == participant
 
 
-def test_reminder_has_no_actor_and_reaches_the_owner():
+def test_user_without_access_is_not_notified():
+    session = SessionFactory()
+    participant = create_participant(session)
+
+    notify_as_owner(session, [participant, UserFactory()])
+
+    assert Notification.objects.get().user == participant
+
+
+def test_reminder_is_created_without_an_actor():
     session = SessionFactory()
 
     notify_as_owner(session, [session.owner], NotificationKind.DUE_SOON)

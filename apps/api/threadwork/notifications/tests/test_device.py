@@ -9,7 +9,7 @@ pytestmark = pytest.mark.django_db
 ALL_ENABLED = dict.fromkeys(NotificationKind.values, True)
 
 
-def test_everything_is_enabled_by_default():
+def test_every_preference_is_enabled_by_default():
     response = create_client(UserFactory()).get("/me/device")
 
     assert response.json() == {"pushEnabled": True, "prefs": ALL_ENABLED}
@@ -29,7 +29,7 @@ def test_update_keeps_omitted_preferences():
 
 
 @pytest.mark.parametrize("prefs", [{"unknown": True}, {"shared": "maybe"}, ["shared"], None])
-def test_invalid_preferences_are_refused(prefs):
+def test_invalid_preferences_are_rejected(prefs):
     response = create_client(UserFactory()).patch("/me/device", {"prefs": prefs})
 
     assert response.status_code == 422

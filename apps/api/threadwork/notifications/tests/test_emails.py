@@ -11,7 +11,7 @@ from testing.factories import SessionFactory, create_participant
 from threadwork.notifications.emails import MAX_LISTED_ENTRY_COUNT
 from threadwork.notifications.jobs import email_unread_notifications
 from threadwork.notifications.models import Device
-from threadwork.notifications.tests.helpers import create_notification, mention
+from threadwork.notifications.tests.helpers import create_notification, send_mention
 from threadwork.sessions.models import Grant
 
 pytestmark = pytest.mark.django_db
@@ -37,7 +37,7 @@ def fail_next_send(monkeypatch, error):
 def test_unread_mention_is_emailed_with_its_link(run_job_after, mailoutbox, settings):
     session = SessionFactory(name="Launch", owner__display_name="Ana Silva")
     user = create_participant(session, display_name="Ben")
-    message = mention(session, user, "pricing is ready")
+    message = send_mention(session, user, "pricing is ready")
 
     run_job_after(10)
 
@@ -47,20 +47,20 @@ def test_unread_mention_is_emailed_with_its_link(run_job_after, mailoutbox, sett
     assert f"@Ben pricing is ready\n{link}\n" in email.body
 
 
-def test_nothing_is_emailed_before_ten_minutes(run_job_after, mailoutbox):
+def test_no_email_is_sent_before_ten_minutes(run_job_after, mailoutbox):
     session = SessionFactory()
-    mention(session, create_participant(session))
+    send_mention(session, create_participant(session))
 
     run_job_after(9)
 
     assert mailoutbox == []
 
 
-def test_long_batch_is_one_shortened_email(run_job_after, mailoutbox):
+def test_large_batch_is_sent_as_one_truncated_email(run_job_after, mailoutbox):
     session = SessionFactory()
     user = create_participant(session)
     for _ in range(MAX_LISTED_ENTRY_COUNT + 2):
-        mention(session, user)
+        send_mention(session, user)
 
     run_job_after(10)
 
@@ -69,9 +69,9 @@ def test_long_batch_is_one_shortened_email(run_job_after, mailoutbox):
     assert "And 2 more in the app." in email.body
 
 
-def test_later_run_does_not_repeat_an_email(run_job_after, mailoutbox):
+def test_later_run_sends_no_duplicate_email(run_job_after, mailoutbox):
     session = SessionFactory()
-    mention(session, create_participant(session))
+    send_mention(session, create_participant(session))
 
     run_job_after(10)
     run_job_after(30)
@@ -82,7 +82,7 @@ def test_later_run_does_not_repeat_an_email(run_job_after, mailoutbox):
 @pytest.mark.django_db(transaction=True)
 def test_concurrent_runs_send_one_email(time_machine, mailoutbox):
     session = SessionFactory()
-    mention(session, create_participant(session))
+    send_mention(session, create_participant(session))
     time_machine.move_to(timezone.now() + timedelta(minutes=10))
 
     run_concurrently(email_unread_notifications, email_unread_notifications)
@@ -94,9 +94,9 @@ def test_concurrent_runs_send_one_email(time_machine, mailoutbox):
 def test_emails_to_a_user_are_ten_minutes_apart(run_job_after, mailoutbox, minutes, expected_count):
     session = SessionFactory()
     user = create_participant(session)
-    mention(session, user)
+    send_mention(session, user)
     run_job_after(5)
-    mention(session, user)
+    send_mention(session, user)
     run_job_after(5)
 
     run_job_after(minutes)
@@ -121,7 +121,7 @@ def test_emails_to_a_user_are_ten_minutes_apart(run_job_after, mailoutbox, minut
 def test_cancelled_mention_is_not_emailed(run_job_after, mailoutbox, cancel):
     session = SessionFactory()
     user = create_participant(session)
-    cancel(user, mention(session, user))
+    cancel(user, send_mention(session, user))
 
     run_job_after(10)
 
@@ -129,7 +129,7 @@ def test_cancelled_mention_is_not_emailed(run_job_after, mailoutbox, cancel):
 
 
 @pytest.mark.parametrize("kind", ["shared", "status_changed", "due_soon"])
-def test_kind_that_needs_no_response_is_not_emailed(run_job_after, mailoutbox, kind):
+def test_informational_kind_is_not_emailed(run_job_after, mailoutbox, kind):
     session = SessionFactory()
     create_notification(session, create_participant(session), kind)
 
@@ -138,10 +138,12 @@ def test_kind_that_needs_no_response_is_not_emailed(run_job_after, mailoutbox, k
     assert mailoutbox == []
 
 
-def test_failure_for_one_user_does_not_stop_the_others(run_job_after, mailoutbox, monkeypatch):
+def test_failure_for_one_user_does_not_block_the_other_emails(
+    run_job_after, mailoutbox, monkeypatch
+):
     session = SessionFactory()
     for _ in range(3):
-        mention(session, create_participant(session))
+        send_mention(session, create_participant(session))
     fail_next_send(monkeypatch, SMTPServerDisconnected())
 
     run_job_after(10)
@@ -149,25 +151,31 @@ def test_failure_for_one_user_does_not_stop_the_others(run_job_after, mailoutbox
     assert len(mailoutbox) == 2
 
 
-@pytest.mark.parametrize(
-    ("error", "expected_count"), [(SMTPServerDisconnected(), 1), (SMTPRecipientsRefused({}), 0)]
-)
-def test_failed_email_is_retried_unless_the_address_is_refused(
-    run_job_after, mailoutbox, monkeypatch, error, expected_count
-):
+def test_email_is_retried_after_a_connection_failure(run_job_after, mailoutbox, monkeypatch):
     session = SessionFactory()
-    mention(session, create_participant(session))
-    fail_next_send(monkeypatch, error)
-
+    send_mention(session, create_participant(session))
+    fail_next_send(monkeypatch, SMTPServerDisconnected())
     run_job_after(10)
+
     run_job_after(30)
 
-    assert len(mailoutbox) == expected_count
+    assert len(mailoutbox) == 1
+
+
+def test_email_to_a_rejected_address_is_not_retried(run_job_after, mailoutbox, monkeypatch):
+    session = SessionFactory()
+    send_mention(session, create_participant(session))
+    fail_next_send(monkeypatch, SMTPRecipientsRefused({}))
+    run_job_after(10)
+
+    run_job_after(30)
+
+    assert mailoutbox == []
 
 
 def test_line_break_in_a_name_adds_no_header(run_job_after, mailoutbox):
     session = SessionFactory(name="Launch\r\nBcc: eve@example.com", owner__display_name="Ana")
-    mention(session, create_participant(session))
+    send_mention(session, create_participant(session))
 
     run_job_after(10)
 

@@ -6,7 +6,7 @@ from testing.assertions import assert_constant_statement_count
 from testing.clients import create_client
 from testing.factories import SessionFactory, TaskFactory, create_participant
 from threadwork.notifications.models import Device
-from threadwork.notifications.tests.helpers import create_notification, mention
+from threadwork.notifications.tests.helpers import create_notification, send_mention
 from threadwork.sessions.models import Grant
 
 pytestmark = pytest.mark.django_db
@@ -36,22 +36,34 @@ def test_pages_list_every_notification_once_newest_first():
         ({"kind": "mentioned"}, ["mentioned"]),
     ],
 )
-def test_filters_select_entries_and_leave_the_counts(query, expected_kinds):
+def test_filter_selects_the_matching_entries(query, expected_kinds):
     session = SessionFactory()
     user = create_participant(session)
     create_notification(session, user, "shared", read=True)
     create_notification(session, user, "status_changed")
-    mention(session, user)
+    send_mention(session, user)
 
     feed = get_feed(user, **query)
 
     assert [entry["kind"] for entry in feed["results"]] == expected_kinds
+
+
+@pytest.mark.parametrize("query", [{}, {"unread": "true"}, {"kind": "mentioned"}])
+def test_filter_does_not_change_the_unread_counts(query):
+    session = SessionFactory()
+    user = create_participant(session)
+    create_notification(session, user, "shared", read=True)
+    create_notification(session, user, "status_changed")
+    send_mention(session, user)
+
+    feed = get_feed(user, **query)
+
     assert (feed["unreadCount"], feed["unreadMentionCount"]) == (2, 1)
 
 
 def test_feed_omits_other_users_notifications():
     session = SessionFactory()
-    mention(session, create_participant(session))
+    send_mention(session, create_participant(session))
 
     assert get_feed(session.owner)["results"] == []
 
@@ -59,7 +71,7 @@ def test_feed_omits_other_users_notifications():
 def test_feed_and_counts_omit_a_session_after_access_is_lost():
     session = SessionFactory()
     user = create_participant(session)
-    mention(session, user)
+    send_mention(session, user)
     Grant.objects.filter(user=user).delete()
 
     feed = get_feed(user)
@@ -67,10 +79,10 @@ def test_feed_and_counts_omit_a_session_after_access_is_lost():
     assert (feed["results"], feed["unreadCount"]) == ([], 0)
 
 
-def test_preview_follows_an_edit():
+def test_preview_shows_the_edited_body():
     session = SessionFactory()
     user = create_participant(session, display_name="Ben Okafor")
-    message = mention(session, user, "the old price")
+    message = send_mention(session, user, "the old price")
     body = f"<@{user.id}> the\nnew price"
     create_client(session.owner).patch(f"/messages/{message.id}", {"body": body})
 
@@ -79,19 +91,29 @@ def test_preview_follows_an_edit():
     assert entry["preview"] == "@Ben Okafor the new price"
 
 
-def test_deleted_message_leaves_no_text_and_no_push():
+def test_entry_of_a_deleted_message_omits_its_text():
     session = SessionFactory()
     user = create_participant(session)
-    message = mention(session, user, "secret")
+    message = send_mention(session, user, "secret")
     create_client(session.owner).delete(f"/messages/{message.id}")
 
     [entry] = get_feed(user)["results"]
 
-    assert entry["preview"] == "This message was deleted"
-    assert (entry["refDeleted"], entry["shouldPush"]) == (True, False)
+    assert (entry["preview"], entry["refDeleted"]) == ("This message was deleted", True)
 
 
-def test_deleted_task_leaves_no_title():
+def test_entry_of_a_deleted_message_is_not_pushed():
+    session = SessionFactory()
+    user = create_participant(session)
+    message = send_mention(session, user)
+    create_client(session.owner).delete(f"/messages/{message.id}")
+
+    [entry] = get_feed(user)["results"]
+
+    assert entry["shouldPush"] is False
+
+
+def test_entry_of_a_deleted_task_omits_its_title():
     session = SessionFactory()
     user = create_participant(session)
     create_notification(session, user, "assigned", ref_kind="task", ref_id=uuid4())
@@ -104,7 +126,7 @@ def test_deleted_task_leaves_no_title():
 def test_disabling_a_kind_stops_the_push_of_an_earlier_notification():
     session = SessionFactory()
     user = create_participant(session)
-    mention(session, user)
+    send_mention(session, user)
     Device.objects.create(user=user, prefs={"mentioned": False})
 
     [entry] = get_feed(user)["results"]
@@ -112,7 +134,7 @@ def test_disabling_a_kind_stops_the_push_of_an_earlier_notification():
     assert entry["shouldPush"] is False
 
 
-def test_repeated_send_notifies_once():
+def test_duplicate_send_notifies_once():
     session = SessionFactory()
     user = create_participant(session)
     message = {"id": uuid4(), "body": f"<@{user.id}>", "mentions": [user.id]}
@@ -124,7 +146,7 @@ def test_repeated_send_notifies_once():
 
 
 def create_mention_and_assignment(session, user):
-    mention(session, user)
+    send_mention(session, user)
     create_notification(session, user, "assigned", task=TaskFactory(session=session))
 
 

@@ -4,7 +4,7 @@ import pytest
 
 from testing.clients import create_client
 from testing.factories import SessionFactory, TaskFactory, UserFactory, create_participant
-from threadwork.notifications.tests.helpers import create_notification, mention
+from threadwork.notifications.tests.helpers import create_notification, send_mention
 from threadwork.sessions.models import AccessRequest, Level
 
 pytestmark = pytest.mark.django_db
@@ -19,7 +19,7 @@ def get_entry(user):
     return entry
 
 
-def get_wording(user):
+def get_headline_and_preview(user):
     entry = get_entry(user)
     return "".join(span["text"] for span in entry["headline"]), entry["preview"]
 
@@ -33,12 +33,12 @@ def get_wording(user):
         ("status_changed", "active", ("Ana made a session active again", "Launch")),
     ],
 )
-def test_session_notification_wording(kind, outcome, expected):
+def test_session_notification_describes_the_change(kind, outcome, expected):
     session = create_launch_session()
     user = create_participant(session)
     create_notification(session, user, kind, outcome=outcome)
 
-    assert get_wording(user) == expected
+    assert get_headline_and_preview(user) == expected
 
 
 @pytest.mark.parametrize(
@@ -51,13 +51,15 @@ def test_session_notification_wording(kind, outcome, expected):
         ("due_soon", "", "A task in Launch is due soon"),
     ],
 )
-def test_task_notification_wording(kind, outcome, expected_headline):
+def test_task_notification_describes_the_action_and_names_the_task(
+    kind, outcome, expected_headline
+):
     session = create_launch_session()
     user = create_participant(session)
     task = TaskFactory(session=session, title="Write copy")
     create_notification(session, user, kind, task=task, outcome=outcome)
 
-    assert get_wording(user) == (expected_headline, "Write copy · Launch")
+    assert get_headline_and_preview(user) == (expected_headline, "Write copy · Launch")
 
 
 @pytest.mark.parametrize(
@@ -90,20 +92,20 @@ def test_due_date_is_relative_to_the_users_day(time_machine, due_at, due_all_day
         ),
     ],
 )
-def test_access_request_wording(fields, expected):
+def test_access_request_notification_describes_the_level_and_state(fields, expected):
     session = create_launch_session()
     requester = UserFactory(display_name="Chen Wei")
     request = AccessRequest.objects.create(session=session, user=requester, **fields)
     ref = {"ref_kind": "access_request", "ref_id": request.id}
     create_notification(session, session.owner, "access_request", actor=requester, **ref)
 
-    assert get_wording(session.owner) == expected
+    assert get_headline_and_preview(session.owner) == expected
 
 
-def test_headline_emphasizes_names_and_keeps_them_literal():
+def test_headline_has_each_name_verbatim_in_an_emphasized_span():
     session = SessionFactory(name="{actor} 100%", owner__display_name="{0} Silva")
     user = create_participant(session)
-    mention(session, user)
+    send_mention(session, user)
 
     assert get_entry(user)["headline"] == [
         {"text": "{0}", "isEmphasized": True},

@@ -3,12 +3,12 @@ import pytest
 from testing.clients import create_client
 from testing.factories import SessionFactory, create_participant
 from threadwork.notifications.models import Notification
-from threadwork.notifications.tests.helpers import create_notification, mention
+from threadwork.notifications.tests.helpers import create_notification, send_mention
 
 pytestmark = pytest.mark.django_db
 
 
-def test_marking_one_read_leaves_the_others():
+def test_marking_one_read_keeps_the_others_unread():
     session = SessionFactory()
     user = create_participant(session)
     notification = create_notification(session, user)
@@ -29,7 +29,7 @@ def test_another_users_notification_is_not_found():
     assert not Notification.objects.get().read
 
 
-def test_marking_all_read_leaves_other_users_notifications():
+def test_marking_all_read_keeps_other_users_notifications_unread():
     session = SessionFactory()
     user = create_participant(session)
     create_notification(session, user)
@@ -40,7 +40,7 @@ def test_marking_all_read_leaves_other_users_notifications():
     assert Notification.objects.get(read=False) == other_notification
 
 
-def test_marking_read_updates_the_users_other_phones(events):
+def test_marking_read_is_published_to_the_user(events):
     session = SessionFactory()
     user = create_participant(session)
     create_notification(session, user)
@@ -50,12 +50,12 @@ def test_marking_read_updates_the_users_other_phones(events):
     assert events.list_names(user) == ["notification:update"]
 
 
-def test_reading_the_chat_marks_only_the_passed_mentions_read():
+def test_read_marker_marks_only_the_mentions_up_to_its_sequence_read():
     session = SessionFactory()
     user = create_participant(session)
-    passed_message = mention(session, user)
-    mention(session, user)
+    read_message = send_mention(session, user)
+    send_mention(session, user)
 
-    create_client(user).post(f"/sessions/{session.id}/read", {"sequence": passed_message.sequence})
+    create_client(user).post(f"/sessions/{session.id}/read", {"sequence": read_message.sequence})
 
-    assert Notification.objects.get(read=True).ref_id == passed_message.id
+    assert Notification.objects.get(read=True).ref_id == read_message.id
