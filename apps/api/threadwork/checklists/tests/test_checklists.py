@@ -45,10 +45,18 @@ def test_creating_a_checklist_posts_its_card(events, session_type):
 
     [card] = events.list_payloads(session.owner, "message:new")
     assert (card["kind"], card["refId"]) == ("checklist_card", checklist["id"])
+
+
+@pytest.mark.parametrize("session_type", SessionType.values)
+def test_created_checklist_is_published(events, session_type):
+    session = SessionFactory(type=session_type)
+
+    checklist = post_checklist(session, items=[{"text": "A"}]).json()
+
     assert events.list_payloads(session.owner, "checklist:update") == [checklist]
 
 
-def test_a_created_checklist_reads_back_in_order():
+def test_created_checklist_keeps_the_order_of_its_items():
     session = SessionFactory()
     created = post_checklist(session, items=[{"text": "B", "done": True}, {"text": "A"}]).json()
 
@@ -60,7 +68,7 @@ def test_a_created_checklist_reads_back_in_order():
     ]
 
 
-def test_a_repeated_create_has_no_second_effect():
+def test_duplicate_create_is_idempotent():
     session = SessionFactory()
     fields = {"id": str(uuid4()), "items": [{"text": "A"}]}
     first = post_checklist(session, **fields).json()
@@ -79,13 +87,13 @@ def test_a_repeated_create_has_no_second_effect():
         ({"items": [{"text": "A"}] * (limits.CHECKLIST_ITEMS + 1)}, "items"),
     ],
 )
-def test_an_invalid_checklist_is_refused_on_its_field(fields, expected_field):
+def test_invalid_checklist_is_rejected_on_its_field(fields, expected_field):
     response = post_checklist(SessionFactory(), **fields)
 
     assert (response.status_code, list(response.json()["fieldErrors"])) == (422, [expected_field])
 
 
-def test_one_update_edits_adds_deletes_and_reorders():
+def test_update_applies_combined_item_changes():
     checklist = ChecklistFactory()
     first_id, second_id, third_id = create_items(checklist, "A", "B", "C")
     new_id = str(uuid4())
@@ -101,7 +109,7 @@ def test_one_update_edits_adds_deletes_and_reorders():
     assert [item.text for item in checklist.items.all()] == ["C", "D", "A2"]
 
 
-def test_editing_an_item_keeps_its_tick():
+def test_editing_an_item_keeps_its_done_state():
     item = ChecklistItemFactory(done=True)
 
     response = patch_checklist(item.checklist, items=[{"id": str(item.id), "text": "Edited"}])
@@ -109,7 +117,7 @@ def test_editing_an_item_keeps_its_tick():
     assert response.json()["items"][0]["done"] is True
 
 
-def test_reordering_keeps_an_item_that_was_added_meanwhile():
+def test_reordering_keeps_a_concurrently_added_item():
     checklist = ChecklistFactory()
     first_id, second_id = create_items(checklist, "A", "B")
     patch_checklist(checklist, create_participant(checklist.session), items=[{"text": "C"}])
@@ -119,7 +127,7 @@ def test_reordering_keeps_an_item_that_was_added_meanwhile():
     assert list_texts(response) == ["B", "A", "C"]
 
 
-def test_a_repeated_update_adds_its_item_once():
+def test_duplicate_update_adds_its_item_once():
     checklist = ChecklistFactory()
     items = [{"id": str(uuid4()), "text": "A"}]
     patch_checklist(checklist, items=items)
@@ -127,7 +135,7 @@ def test_a_repeated_update_adds_its_item_once():
     assert list_texts(patch_checklist(checklist, items=items)) == ["A"]
 
 
-def test_editing_an_item_that_was_deleted_meanwhile_does_not_restore_it():
+def test_editing_a_deleted_item_does_not_restore_it():
     item = ChecklistItemFactory()
     patch_checklist(item.checklist, deletedItemIds=[item.id])
 
@@ -136,7 +144,7 @@ def test_editing_an_item_that_was_deleted_meanwhile_does_not_restore_it():
     assert list_texts(response) == []
 
 
-def test_the_item_limit_counts_stored_items():
+def test_item_limit_counts_stored_items():
     checklist = ChecklistItemFactory().checklist
 
     response = patch_checklist(checklist, items=[{"text": "A"}] * limits.CHECKLIST_ITEMS)
@@ -144,7 +152,7 @@ def test_the_item_limit_counts_stored_items():
     assert response.json()["fieldErrors"] == {"items": ["A checklist holds at most 200 items."]}
 
 
-def test_an_item_of_another_checklist_is_not_overwritten():
+def test_item_of_another_checklist_is_not_overwritten():
     other_item = ChecklistItemFactory(text="Original")
 
     response = patch_checklist(ChecklistFactory(), items=[{"id": str(other_item.id), "text": "A"}])
@@ -152,7 +160,7 @@ def test_an_item_of_another_checklist_is_not_overwritten():
     assert (response.status_code, ChecklistItem.objects.get().text) == (422, "Original")
 
 
-def test_an_item_of_another_checklist_is_not_deleted():
+def test_item_of_another_checklist_is_not_deleted():
     other_item = ChecklistItemFactory()
 
     patch_checklist(ChecklistFactory(), deletedItemIds=[str(other_item.id)])
@@ -160,29 +168,39 @@ def test_an_item_of_another_checklist_is_not_deleted():
     assert ChecklistItem.objects.get() == other_item
 
 
-def test_deleting_a_checklist_removes_its_items_and_blanks_its_card():
+def test_deleting_a_checklist_deletes_its_items():
     checklist = ChecklistItemFactory().checklist
 
     create_client(checklist.creator).delete(f"/checklists/{checklist.id}")
 
-    assert (ChecklistItem.objects.count(), Message.objects.get().ref_id) == (0, None)
+    assert ChecklistItem.objects.count() == 0
 
 
-@pytest.mark.parametrize(
-    ("level", "expected_statuses"),
-    [(Level.COMMENT, [403, 403, 403]), (Level.EDIT, [201, 200, 200])],
-)
-def test_writes_need_edit(level, expected_statuses):
+def test_deleting_a_checklist_detaches_its_card():
     checklist = ChecklistFactory()
-    user = create_participant(checklist.session, level)
 
-    responses = [
-        post_checklist(checklist.session, user),
-        patch_checklist(checklist, user, title="Renamed"),
-        create_client(user).delete(f"/checklists/{checklist.id}"),
-    ]
+    create_client(checklist.creator).delete(f"/checklists/{checklist.id}")
 
-    assert [response.status_code for response in responses] == expected_statuses
+    assert Message.objects.get().ref_id is None
+
+
+@pytest.mark.parametrize(("level", "expected_status"), [(Level.COMMENT, 403), (Level.EDIT, 201)])
+def test_create_requires_edit_level(level, expected_status):
+    session = SessionFactory()
+    user = create_participant(session, level)
+
+    assert post_checklist(session, user).status_code == expected_status
+
+
+@pytest.mark.parametrize("method", ["patch", "delete"])
+@pytest.mark.parametrize(("level", "expected_status"), [(Level.COMMENT, 403), (Level.EDIT, 200)])
+def test_update_and_delete_require_edit_level(method, level, expected_status):
+    checklist = ChecklistFactory()
+    client = create_client(create_participant(checklist.session, level))
+
+    response = getattr(client, method)(f"/checklists/{checklist.id}", {"title": "Renamed"})
+
+    assert response.status_code == expected_status
 
 
 @pytest.mark.parametrize("path", ["/checklists/{0.id}", "/sessions/{0.session_id}/checklists"])

@@ -53,7 +53,7 @@ def bulk_create_events(session, event_count):
         ("2027-04-01", "2027-04-02", 0),
     ],
 )
-def test_a_range_lists_the_events_that_overlap_it(start, end, expected_count):
+def test_range_lists_the_events_that_overlap_it(start, end, expected_count):
     event = EventFactory(start_at=parse_date(start), end_at=parse_date(end))
 
     page = get_events(event.session, MARCH_QUERY).json()
@@ -84,7 +84,7 @@ def test_statement_count_does_not_grow_with_the_events():
     assert_constant_statement_count(small.statements, large.statements)
 
 
-def test_a_reader_gets_an_event():
+def test_reader_gets_an_event():
     event = EventFactory(title="Review")
     reader = create_participant(event.session, Level.READ)
 

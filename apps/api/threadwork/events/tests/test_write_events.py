@@ -37,16 +37,23 @@ def test_creating_an_event_posts_its_card(events):
 
     [card] = events.list_payloads(session.owner, "message:new")
     assert (card["kind"], card["refId"]) == ("event_card", event["id"])
+
+
+def test_created_event_is_published(events):
+    session = SessionFactory()
+
+    event = post_event(session).json()
+
     assert events.list_payloads(session.owner, "event:update") == [event]
 
 
-def test_a_time_with_an_offset_is_stored_as_the_same_instant():
+def test_time_with_an_offset_is_stored_as_the_same_instant():
     event = post_event(SessionFactory(), startAt="2027-03-12T09:00+01:00").json()
 
     assert event["startAt"] == "2027-03-12T08:00:00.000Z"
 
 
-def test_an_all_day_event_keeps_its_calendar_dates():
+def test_all_day_event_keeps_its_calendar_dates():
     event = post_event(SessionFactory(), allDay=True, startAt=MARCH_12, endAt=MARCH_13).json()
 
     assert (event["startAt"], event["endAt"]) == (MARCH_12, MARCH_13)
@@ -68,19 +75,19 @@ def test_an_all_day_event_keeps_its_calendar_dates():
         ({"notes": "x" * 10_001}, "notes"),
     ],
 )
-def test_an_invalid_event_is_refused_on_its_field(fields, expected_field):
+def test_invalid_event_is_rejected_on_its_field(fields, expected_field):
     response = post_event(SessionFactory(), **fields)
 
     assert (response.status_code, list(response.json()["fieldErrors"])) == (422, [expected_field])
 
 
-def test_a_chat_session_refuses_events():
+def test_chat_session_rejects_events():
     response = post_event(SessionFactory(type=SessionType.CHAT))
 
     assert response.json()["code"] == "chat_session"
 
 
-def test_a_repeated_create_has_no_second_effect():
+def test_duplicate_create_is_idempotent():
     session, event_id = SessionFactory(), str(uuid4())
     first = post_event(session, id=event_id).json()
 
@@ -89,7 +96,7 @@ def test_a_repeated_create_has_no_second_effect():
     assert (second, Message.objects.count()) == (first, 1)
 
 
-def test_a_repeated_create_does_not_restore_a_deleted_event():
+def test_duplicate_create_does_not_restore_a_deleted_event():
     event = EventFactory()
     delete_event(event)
 
@@ -98,7 +105,7 @@ def test_a_repeated_create_does_not_restore_a_deleted_event():
     assert (response.status_code, Event.objects.count()) == (404, 0)
 
 
-def test_two_people_changing_different_fields_both_win():
+def test_updates_to_different_fields_by_two_users_are_both_saved():
     event = EventFactory()
     patch_event(event, title="Renamed")
 
@@ -115,7 +122,7 @@ def test_two_people_changing_different_fields_both_win():
         ({"allDay": True}, "startAt"),
     ],
 )
-def test_a_partial_update_is_validated_with_the_stored_fields(fields, expected_field):
+def test_partial_update_is_validated_with_the_stored_fields(fields, expected_field):
     event = EventFactory(start_at=datetime(2027, 3, 12, 9, tzinfo=UTC))
 
     response = patch_event(event, **fields)
@@ -123,7 +130,7 @@ def test_a_partial_update_is_validated_with_the_stored_fields(fields, expected_f
     assert (response.status_code, list(response.json()["fieldErrors"])) == (422, [expected_field])
 
 
-def test_an_update_without_changes_publishes_nothing(events):
+def test_update_without_changes_publishes_no_event(events):
     event = EventFactory(title="Review")
 
     response = patch_event(event, title="Review")
@@ -131,17 +138,25 @@ def test_an_update_without_changes_publishes_nothing(events):
     assert (response.json()["revision"], events.list_names(event.creator)) == (event.revision, [])
 
 
-def test_deleting_an_event_leaves_a_blank_card(events):
+def test_deleting_an_event_detaches_its_card(events):
+    event = EventFactory()
+
+    delete_event(event)
+
+    [card] = events.list_payloads(event.creator, "message:update")
+    assert (card["refId"], card["body"]) == (None, "")
+
+
+def test_deletion_is_published(events):
     event = EventFactory()
 
     deletion = delete_event(event).json()
 
-    [card] = events.list_payloads(event.creator, "message:update")
-    assert (card["refId"], card["body"]) == (None, "")
     assert events.list_payloads(event.creator, "event:delete") == [deletion]
 
 
-def list_write_statuses(event, user):
+def send_each_write(event, user):
+    """The status codes of a create, an update and a delete by `user`, in that order."""
     return [
         post_event(event.session, user).status_code,
         patch_event(event, user, title="Renamed").status_code,
@@ -157,18 +172,18 @@ def list_write_statuses(event, user):
         (Level.EDIT, [201, 200, 200]),
     ],
 )
-def test_writes_need_edit(level, expected_statuses):
+def test_writes_require_edit_level(level, expected_statuses):
     event = EventFactory()
 
-    assert list_write_statuses(event, create_participant(event.session, level)) == expected_statuses
+    assert send_each_write(event, create_participant(event.session, level)) == expected_statuses
 
 
 def test_writes_by_a_user_without_access_are_not_found():
-    assert list_write_statuses(EventFactory(), UserFactory()) == [404, 404, 404]
+    assert send_each_write(EventFactory(), UserFactory()) == [404, 404, 404]
 
 
-def test_an_archived_session_refuses_writes():
+def test_archived_session_rejects_writes():
     event = EventFactory()
     Session.objects.update(archived=True)
 
-    assert list_write_statuses(event, event.creator) == [403, 403, 403]
+    assert send_each_write(event, event.creator) == [403, 403, 403]

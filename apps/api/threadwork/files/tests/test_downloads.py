@@ -9,6 +9,8 @@ from threadwork.sessions.models import Grant, Level
 
 pytestmark = pytest.mark.django_db
 
+NON_ASCII_NAME = "Отчёт 100%.pdf"
+
 
 def upload_and_download(content=b"0123456789", *, headers=None, **fields):
     session = SessionFactory()
@@ -26,7 +28,7 @@ def upload_and_download(content=b"0123456789", *, headers=None, **fields):
         ("bytes=-99", b"0123456789", "bytes 0-9/10"),
     ],
 )
-def test_range_returns_that_part(header, expected_body, expected_range):
+def test_range_request_returns_the_requested_bytes(header, expected_body, expected_range):
     response = upload_and_download(headers={"Range": header})
 
     assert (response.status_code, response["Content-Range"]) == (206, expected_range)
@@ -77,15 +79,21 @@ def test_revalidation_fails_once_access_is_lost():
 
 
 @pytest.mark.parametrize("suffix", ["", "/metadata", "/thumbnail"])
-def test_file_is_hidden_without_access(suffix):
-    path = f"/files/{post_upload(SessionFactory(), encode_image()).json()['id']}{suffix}"
+def test_file_requires_a_token(suffix):
+    file_id = post_upload(SessionFactory(), encode_image()).json()["id"]
 
-    assert ApiClient().get(path).status_code == 401
-    assert create_client(UserFactory()).get(path).status_code == 404
+    assert ApiClient().get(f"/files/{file_id}{suffix}").status_code == 401
+
+
+@pytest.mark.parametrize("suffix", ["", "/metadata", "/thumbnail"])
+def test_file_is_not_found_without_access(suffix):
+    file_id = post_upload(SessionFactory(), encode_image()).json()["id"]
+
+    assert create_client(UserFactory()).get(f"/files/{file_id}{suffix}").status_code == 404
 
 
 @pytest.mark.parametrize("mime", ["text/html", "image/svg+xml", "application/xhtml+xml"])
-def test_markup_is_never_served_as_a_page(mime):
+def test_markup_is_served_as_a_binary_attachment(mime):
     response = upload_and_download(b"<svg xmlns='http://www.w3.org/2000/svg'/>", mime=mime)
 
     assert response["Content-Type"] == "application/octet-stream"
@@ -93,15 +101,26 @@ def test_markup_is_never_served_as_a_page(mime):
     assert response["X-Content-Type-Options"] == "nosniff"
 
 
-def test_non_ascii_name_is_the_same_in_the_list_in_search_and_on_download():
-    name, session = "Отчёт 100%.pdf", SessionFactory()
-    client = create_client(session.owner)
-    file_id = post_upload(session, part_name=name).json()["id"]
+def test_non_ascii_name_is_preserved_in_content_disposition():
+    response = upload_and_download(part_name=NON_ASCII_NAME)
 
-    [listed] = client.get(f"/sessions/{session.id}/files").json()["results"]
-    search_response = client.get("/search", {"q": "отчёт 100%"})
-    disposition = client.get(f"/files/{file_id}")["Content-Disposition"]
+    disposition = unquote(response["Content-Disposition"])
+    assert disposition == f"attachment; filename*=utf-8''{NON_ASCII_NAME}"
 
-    assert listed["name"] == name
-    assert name in search_response.content.decode()
-    assert unquote(disposition) == f"attachment; filename*=utf-8''{name}"
+
+def test_non_ascii_name_is_preserved_in_the_list():
+    session = SessionFactory()
+    post_upload(session, part_name=NON_ASCII_NAME)
+
+    [file] = create_client(session.owner).get(f"/sessions/{session.id}/files").json()["results"]
+
+    assert file["name"] == NON_ASCII_NAME
+
+
+def test_non_ascii_name_is_preserved_in_search_results():
+    session = SessionFactory()
+    post_upload(session, part_name=NON_ASCII_NAME)
+
+    response = create_client(session.owner).get("/search", {"q": "отчёт 100%"})
+
+    assert NON_ASCII_NAME in response.content.decode()

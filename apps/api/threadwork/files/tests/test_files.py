@@ -26,7 +26,7 @@ def test_rename_keeps_the_folder():
 
 
 @pytest.mark.parametrize("name", ["  ", "x" * 256, "a\x00b"])
-def test_invalid_name_is_refused(name):
+def test_invalid_name_is_rejected(name):
     file = FileItemFactory()
 
     response = create_client(file.uploader).patch(f"/files/{file.id}", {"name": name})
@@ -41,14 +41,23 @@ def test_file_cannot_move_into_another_sessions_folder():
     assert create_client(file.uploader).patch(f"/files/{file.id}", body).status_code == 422
 
 
-def test_deleting_a_file_removes_its_bytes_and_detaches_its_message():
+def test_deleting_a_file_removes_its_bytes_and_thumbnail():
+    session = SessionFactory()
+    file = post_upload(session, encode_image()).json()
+
+    create_client(session.owner).delete(f"/files/{file['id']}")
+
+    assert list_stored_paths() == []
+
+
+def test_deleting_a_file_detaches_its_message():
     session = SessionFactory()
     file = post_upload(session, encode_image()).json()
 
     create_client(session.owner).delete(f"/files/{file['id']}")
 
     message = Message.objects.get()
-    assert (list_stored_paths(), message.ref_id, message.body) == ([], None, "")
+    assert (message.ref_id, message.body) == (None, "")
 
 
 def test_deleting_the_message_deletes_a_file_that_was_never_in_a_folder():
@@ -60,7 +69,7 @@ def test_deleting_the_message_deletes_a_file_that_was_never_in_a_folder():
     assert (FileItem.objects.exists(), list_stored_paths()) == (False, [])
 
 
-def test_deleting_the_message_keeps_a_file_that_was_once_in_a_folder():
+def test_deleting_the_message_keeps_a_file_that_was_previously_in_a_folder():
     folder = FolderFactory()
     client, file = create_client(folder.creator), post_upload(folder.session).json()
     client.patch(f"/files/{file['id']}", {"folderId": folder.id})
@@ -71,7 +80,7 @@ def test_deleting_the_message_keeps_a_file_that_was_once_in_a_folder():
     assert (FileItem.objects.get().message, len(list_stored_paths())) == (None, 1)
 
 
-def test_list_can_be_limited_to_one_folder():
+def test_list_is_filtered_by_folder():
     folder = FolderFactory()
     file = FileItemFactory(session=folder.session, folder=folder)
     FileItemFactory(session=folder.session)
@@ -84,7 +93,7 @@ def test_list_can_be_limited_to_one_folder():
 
 
 @pytest.mark.parametrize("resource", ["files", "folders", "media"])
-def test_list_is_hidden_from_a_stranger(resource):
+def test_list_is_not_found_without_access(resource):
     response = create_client(UserFactory()).get(f"/sessions/{SessionFactory().id}/{resource}")
 
     assert response.status_code == 404
@@ -94,7 +103,7 @@ def test_list_is_hidden_from_a_stranger(resource):
 @pytest.mark.parametrize(
     ("resource", "factory"), [("files", FileItemFactory), ("folders", FolderFactory)]
 )
-def test_change_needs_edit(method, resource, factory):
+def test_change_requires_edit_level(method, resource, factory):
     item = factory()
     client = create_client(create_participant(item.session, Level.COMMENT))
 

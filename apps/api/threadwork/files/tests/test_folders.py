@@ -17,7 +17,7 @@ pytestmark = pytest.mark.django_db
 
 
 def create_nested_folders(depth):
-    """Folders from the top level down, each inside the previous one."""
+    """A chain of `depth` folders, top level first. Each is the parent of the next."""
     folders = [FolderFactory()]
     while len(folders) < depth:
         folders.append(FolderFactory(session=folders[0].session, parent=folders[-1]))
@@ -28,7 +28,7 @@ def move_folder(folder, parent_id):
     return create_client(folder.creator).patch(f"/folders/{folder.id}", {"parentId": parent_id})
 
 
-def test_repeated_create_returns_the_same_folder():
+def test_duplicate_create_returns_the_same_folder():
     parent = FolderFactory()
     client, path = create_client(parent.creator), f"/sessions/{parent.session_id}/folders"
     body = {"id": uuid4(), "name": "Logos", "parentId": parent.id}
@@ -39,7 +39,7 @@ def test_repeated_create_returns_the_same_folder():
     assert parent.children.get().name == "Logos"
 
 
-def test_chat_session_refuses_a_folder():
+def test_chat_session_rejects_a_folder():
     session = SessionFactory(type=SessionType.CHAT)
 
     response = create_client(session.owner).post(f"/sessions/{session.id}/folders", {"name": "A"})
@@ -79,15 +79,33 @@ def test_concurrent_moves_cannot_form_a_cycle():
     assert Folder.objects.filter(parent=None).count() == 1
 
 
-def test_deleting_a_folder_deletes_only_its_subtree_with_the_bytes():
+def test_deleting_a_folder_deletes_only_its_subtree():
     top, middle, bottom = create_nested_folders(3)
-    post_upload(top.session, b"kept", name="kept", folderId=top.id)
-    post_upload(top.session, b"deleted", name="deleted", folderId=bottom.id)
+    post_upload(top.session, name="kept", folderId=top.id)
+    post_upload(top.session, name="deleted", folderId=bottom.id)
 
     create_client(top.creator).delete(f"/folders/{middle.id}")
 
     assert (Folder.objects.get(), FileItem.objects.get().name) == (top, "kept")
+
+
+def test_deleting_a_folder_removes_only_the_bytes_of_its_subtree():
+    top, middle, bottom = create_nested_folders(3)
+    post_upload(top.session, b"kept", folderId=top.id)
+    post_upload(top.session, b"deleted", folderId=bottom.id)
+
+    create_client(top.creator).delete(f"/folders/{middle.id}")
+
     assert [path.read_bytes() for path in list_stored_paths()] == [b"kept"]
+
+
+def test_deleting_a_folder_detaches_only_the_messages_of_its_subtree():
+    top, middle, bottom = create_nested_folders(3)
+    post_upload(top.session, name="kept", folderId=top.id)
+    post_upload(top.session, name="deleted", folderId=bottom.id)
+
+    create_client(top.creator).delete(f"/folders/{middle.id}")
+
     assert Message.objects.exclude(ref_id=None).get().body == "kept"
 
 
@@ -103,15 +121,26 @@ def test_sync_reports_every_item_of_a_deleted_folder():
     assert deleted_ids == {str(item.id) for item in [parent, child, file]}
 
 
-def test_flattening_keeps_every_file_and_posts_the_missing_messages():
+def test_flattening_moves_every_file_to_the_top_level():
     _, folder = create_nested_folders(2)
     session = folder.session
-    posted, unposted = FileItemFactory.create_batch(2, session=session, folder=folder)
-    create_client(session.owner).delete(f"/messages/{unposted.message_id}")
+    _, file_without_message = FileItemFactory.create_batch(2, session=session, folder=folder)
+    create_client(session.owner).delete(f"/messages/{file_without_message.message_id}")
+
+    with lock_session(session.owner, session.id, Level.OWNER) as write:
+        flatten_folders(write)
+
+    assert (Folder.objects.count(), FileItem.objects.filter(folder=None).count()) == (0, 2)
+
+
+def test_flattening_posts_a_message_for_each_file_without_one():
+    _, folder = create_nested_folders(2)
+    session = folder.session
+    file, file_without_message = FileItemFactory.create_batch(2, session=session, folder=folder)
+    create_client(session.owner).delete(f"/messages/{file_without_message.message_id}")
 
     with lock_session(session.owner, session.id, Level.OWNER) as write:
         flatten_folders(write)
 
     cards = Message.objects.filter(deleted=False).order_by("sequence")
-    assert (Folder.objects.count(), FileItem.objects.filter(folder=None).count()) == (0, 2)
-    assert [card.ref_id for card in cards] == [posted.id, unposted.id]
+    assert [card.ref_id for card in cards] == [file.id, file_without_message.id]

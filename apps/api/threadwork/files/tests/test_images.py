@@ -1,5 +1,6 @@
 from datetime import timedelta
 from io import BytesIO
+from unittest.mock import patch
 
 import pytest
 from django.utils import timezone
@@ -13,11 +14,19 @@ from threadwork.files.tests.helpers import encode_image, list_stored_paths, post
 
 pytestmark = pytest.mark.django_db
 
+FORMATS_AND_MODES = [
+    ("JPEG", "CMYK"),
+    ("PNG", "RGBA"),
+    ("PNG", "I;16"),
+    ("GIF", "P"),
+    ("WEBP", "RGB"),
+]
 
-@pytest.fixture
-def lose_jobs(monkeypatch):
-    """Drops thumbnail jobs, as a broker outage does, until `monkeypatch.undo()`."""
-    monkeypatch.setattr(jobs.create_thumbnail, "delay", lambda file_id: None)
+
+def upload_image_and_drop_its_job(session):
+    """Returns the file's id. The thumbnail job is never enqueued, as in a broker outage."""
+    with patch.object(jobs.create_thumbnail, "delay"):
+        return post_upload(session, encode_image()).json()["id"]
 
 
 def download_thumbnail(session, file):
@@ -25,31 +34,33 @@ def download_thumbnail(session, file):
     return Image.open(BytesIO(read_body(response)))
 
 
-def test_photo_with_orientation_6_is_upright():
+def test_dimensions_follow_the_exif_orientation():
+    file = post_upload(SessionFactory(), encode_image((4032, 3024), orientation=6)).json()
+
+    assert (file["width"], file["height"]) == (3024, 4032)
+
+
+def test_thumbnail_follows_the_exif_orientation():
     session = SessionFactory()
 
     file = post_upload(session, encode_image((4032, 3024), orientation=6)).json()
 
-    assert (file["width"], file["height"]) == (3024, 4032)
     assert download_thumbnail(session, file).size == (540, 720)
 
 
-@pytest.mark.parametrize(
-    ("image_format", "mode", "expected_mime"),
-    [
-        ("JPEG", "CMYK", "image/jpeg"),
-        ("PNG", "RGBA", "image/png"),
-        ("PNG", "I;16", "image/png"),
-        ("GIF", "P", "image/gif"),
-        ("WEBP", "RGB", "image/webp"),
-    ],
-)
-def test_image_is_recognized_by_its_content(image_format, mode, expected_mime):
+@pytest.mark.parametrize(("image_format", "mode"), FORMATS_AND_MODES)
+def test_image_is_recognized_by_its_content(image_format, mode):
+    file = post_upload(SessionFactory(), encode_image((40, 30), image_format, mode=mode)).json()
+
+    assert (file["isImage"], file["mime"]) == (True, f"image/{image_format.lower()}")
+
+
+@pytest.mark.parametrize(("image_format", "mode"), FORMATS_AND_MODES)
+def test_thumbnail_is_rendered_for_each_format_and_mode(image_format, mode):
     session = SessionFactory()
 
     file = post_upload(session, encode_image((40, 30), image_format, mode=mode)).json()
 
-    assert (file["isImage"], file["mime"]) == (True, expected_mime)
     assert download_thumbnail(session, file).size == (40, 30)
 
 
@@ -67,7 +78,7 @@ def test_finished_thumbnail_is_published(events):
     [b"not an image", encode_image((800, 600))[:-4000], encode_image(image_format="TIFF")],
     ids=["text", "truncated", "unsupported"],
 )
-def test_undecodable_image_stays_an_ordinary_file(content):
+def test_undecodable_image_is_stored_as_a_non_image_file(content):
     post_upload(SessionFactory(), content, mime="image/jpeg")
 
     file = FileItem.objects.get()
@@ -75,27 +86,25 @@ def test_undecodable_image_stays_an_ordinary_file(content):
     assert [path.read_bytes() for path in list_stored_paths()] == [content]
 
 
-def test_image_over_the_pixel_limit_stays_an_ordinary_file():
+def test_image_over_the_pixel_limit_is_stored_as_a_non_image_file():
     content = encode_image((8000, images.MAX_PIXEL_COUNT // 8000 + 1), "PNG", mode="1")
 
     assert post_upload(SessionFactory(), content).json()["isImage"] is False
 
 
-@pytest.mark.usefixtures("lose_jobs")
-def test_lost_job_is_recovered(monkeypatch):
-    post_upload(SessionFactory(), encode_image())
+def test_dropped_thumbnail_job_is_enqueued_again():
+    upload_image_and_drop_its_job(SessionFactory())
     FileItem.objects.update(created_at=timezone.now() - timedelta(minutes=6))
-    monkeypatch.undo()
+    assert not FileItem.objects.get().has_thumbnail
 
     jobs.enqueue_missing_thumbnails()
 
     assert FileItem.objects.get().has_thumbnail
 
 
-@pytest.mark.usefixtures("lose_jobs")
 def test_file_deleted_during_rendering_leaves_no_thumbnail(monkeypatch):
     session = SessionFactory()
-    file_id = post_upload(session, encode_image()).json()["id"]
+    file_id = upload_image_and_drop_its_job(session)
 
     def delete_file_and_render(content):
         create_client(session.owner).delete(f"/files/{file_id}")
@@ -109,11 +118,19 @@ def test_file_deleted_during_rendering_leaves_no_thumbnail(monkeypatch):
     assert list_stored_paths() == []
 
 
-def test_media_lists_only_images_newest_first_in_pages():
+def test_media_list_contains_only_images():
     session = SessionFactory()
-    older, _, newer = (
-        FileItemFactory(session=session, is_image=is_image) for is_image in [True, False, True]
-    )
+    image = FileItemFactory(session=session, is_image=True)
+    FileItemFactory(session=session, is_image=False)
+
+    page = create_client(session.owner).get(f"/sessions/{session.id}/media").json()
+
+    assert [file["id"] for file in page["results"]] == [str(image.id)]
+
+
+def test_media_list_is_paginated_newest_first():
+    session = SessionFactory()
+    older, newer = FileItemFactory.create_batch(2, session=session, is_image=True)
     client, path = create_client(session.owner), f"/sessions/{session.id}/media"
 
     first_page = client.get(path, {"limit": 1}).json()

@@ -35,13 +35,13 @@ def encode_upload(content):
     return encode_multipart(BOUNDARY, {"file": SimpleUploadedFile("data.bin", content)})
 
 
-def count_borrowed_connections():
+def count_connections_in_use():
     statistics = connection.pool.get_stats()
     return statistics["pool_size"] - statistics["pool_available"]
 
 
 @pytest.mark.parametrize("size_bytes", [0, limits.FILE_BYTES])
-def test_file_comes_back_byte_for_byte(http, size_bytes):
+def test_download_is_identical_to_the_upload(http, size_bytes):
     session, content = SessionFactory(), random.Random(1).randbytes(size_bytes)
     headers = create_headers(session)
 
@@ -52,7 +52,7 @@ def test_file_comes_back_byte_for_byte(http, size_bytes):
     assert sha256(http.getresponse().read()).digest() == sha256(content).digest()
 
 
-def test_60_mb_upload_is_refused_before_its_body_is_sent(http):
+def test_60_mb_upload_is_rejected_before_its_body_is_sent(http):
     session = SessionFactory()
     headers = {**create_headers(session), "Content-Length": str(60 * 2**20)}
 
@@ -65,7 +65,7 @@ def test_60_mb_upload_is_refused_before_its_body_is_sent(http):
     )
 
 
-def test_interrupted_upload_leaves_nothing_behind(http):
+def test_interrupted_upload_stores_no_row_and_no_bytes(http):
     session, body = SessionFactory(), encode_upload(bytes(4 * 2**20))
     headers = {**create_headers(session), "Content-Length": str(len(body))}
     path = f"/sessions/{session.id}/files"
@@ -82,9 +82,9 @@ def test_download_in_progress_holds_no_database_connection(http):
     session = SessionFactory()
     file_id = post_upload(session, bytes(30 * 2**20)).json()["id"]
     headers = create_headers(session)
-    expected_count = count_borrowed_connections()
+    expected_count = count_connections_in_use()
 
     http.request("GET", f"/files/{file_id}", headers=headers)
     response = http.getresponse()
 
-    assert (response.status, count_borrowed_connections()) == (200, expected_count)
+    assert (response.status, count_connections_in_use()) == (200, expected_count)

@@ -26,15 +26,27 @@ from threadwork.sessions.writes import lock_session
 pytestmark = pytest.mark.django_db
 
 
-def test_upload_publishes_the_file_and_then_its_message(events):
-    session = SessionFactory()
-
-    response = post_upload(session, b"12345", part_name="notes.txt")
+def test_upload_returns_the_name_and_size():
+    response = post_upload(SessionFactory(), b"12345", part_name="notes.txt")
 
     file = response.json()
-    [message] = events.list_payloads(session.owner, "message:new")
     assert (response.status_code, file["name"], file["sizeBytes"]) == (201, "notes.txt", 5)
+
+
+def test_upload_publishes_the_file_before_its_message(events):
+    session = SessionFactory()
+
+    post_upload(session)
+
     assert events.list_names(session.owner) == ["file:update", "message:new"]
+
+
+def test_upload_posts_a_message_that_references_the_file(events):
+    session = SessionFactory()
+
+    file = post_upload(session).json()
+
+    [message] = events.list_payloads(session.owner, "message:new")
     assert (message["id"], message["refId"]) == (file["messageId"], file["id"])
 
 
@@ -51,7 +63,7 @@ def test_storage_path_does_not_depend_on_the_name():
     assert "report" not in path.name
 
 
-def test_files_with_the_same_name_both_survive():
+def test_files_with_the_same_name_are_both_stored():
     session = SessionFactory()
 
     post_upload(session, b"first", name="notes.txt")
@@ -75,18 +87,18 @@ def test_mime_falls_back_to_the_extension(declared_mime, name, expected_mime):
     assert response.json()["mime"] == expected_mime
 
 
-def test_repeated_upload_has_no_second_effect():
+def test_duplicate_upload_is_idempotent():
     session, file_id = SessionFactory(), uuid4()
     first_response = post_upload(session, id=file_id)
 
-    repeat_response = post_upload(session, id=file_id)
+    duplicate_response = post_upload(session, id=file_id)
 
-    assert repeat_response.json() == first_response.json()
+    assert duplicate_response.json() == first_response.json()
     assert (Message.objects.count(), len(list_stored_paths())) == (1, 1)
 
 
 @pytest.mark.django_db(transaction=True)
-def test_concurrent_repeats_store_one_file():
+def test_concurrent_duplicate_uploads_store_one_file():
     session, file_id = SessionFactory(), uuid4()
 
     run_concurrently(*[lambda: post_upload(session, id=file_id)] * 3)
@@ -95,7 +107,7 @@ def test_concurrent_repeats_store_one_file():
     assert len(list_stored_paths()) == 1
 
 
-def test_repeated_upload_does_not_restore_a_deleted_file():
+def test_duplicate_upload_does_not_restore_a_deleted_file():
     session, file_id = SessionFactory(), uuid4()
     post_upload(session, id=file_id)
     create_client(session.owner).delete(f"/files/{file_id}")
@@ -105,7 +117,7 @@ def test_repeated_upload_does_not_restore_a_deleted_file():
     assert (response.status_code, list_stored_paths()) == (404, [])
 
 
-def test_upload_with_the_id_of_another_users_file_is_refused():
+def test_upload_with_the_id_of_another_users_file_is_rejected():
     session, file_id = SessionFactory(), uuid4()
     post_upload(session, b"original", id=file_id)
 
@@ -115,7 +127,7 @@ def test_upload_with_the_id_of_another_users_file_is_refused():
     assert [path.read_bytes() for path in list_stored_paths()] == [b"original"]
 
 
-def test_one_byte_over_the_limit_is_refused():
+def test_one_byte_over_the_limit_is_rejected():
     response = post_upload(SessionFactory(), bytes(limits.FILE_BYTES + 1))
 
     assert (response.status_code, list_stored_paths()) == (413, [])
@@ -123,17 +135,17 @@ def test_one_byte_over_the_limit_is_refused():
 
 
 @pytest.mark.parametrize("level", [Level.READ, Level.COMMENT])
-def test_upload_needs_edit(level):
+def test_upload_requires_edit_level(level):
     session = SessionFactory()
 
     assert post_upload(session, user=create_participant(session, level)).status_code == 403
 
 
-def test_stranger_cannot_upload():
+def test_upload_without_access_is_not_found():
     assert post_upload(SessionFactory(), user=UserFactory()).status_code == 404
 
 
-def test_archived_session_refuses_an_upload():
+def test_archived_session_rejects_an_upload():
     assert post_upload(SessionFactory(archived=True)).json()["code"] == "archived"
 
 
@@ -141,7 +153,7 @@ def test_chat_session_accepts_a_document():
     assert post_upload(SessionFactory(type=SessionType.CHAT)).status_code == 201
 
 
-def test_upload_goes_into_the_given_folder():
+def test_upload_is_stored_in_the_given_folder():
     folder = FolderFactory()
 
     response = post_upload(folder.session, folderId=folder.id)
@@ -152,13 +164,13 @@ def test_upload_goes_into_the_given_folder():
 @pytest.mark.parametrize(
     ("field", "factory"), [("folderId", FolderFactory), ("replyToId", MessageFactory)]
 )
-def test_id_from_another_session_is_refused_and_leaves_no_bytes(field, factory):
+def test_id_from_another_session_is_rejected_and_leaves_no_bytes(field, factory):
     response = post_upload(SessionFactory(), **{field: factory().id})
 
     assert (list(response.json()["fieldErrors"]), list_stored_paths()) == ([field], [])
 
 
-def test_upload_that_answers_a_task_counts_as_a_reply():
+def test_upload_that_replies_to_a_task_increments_its_reply_count():
     task = TaskFactory()
 
     post_upload(task.session, replyToId=task.message_id)
@@ -168,13 +180,13 @@ def test_upload_that_answers_a_task_counts_as_a_reply():
 
 
 def test_failed_write_leaves_no_partial_file(monkeypatch):
-    save = FileSystemStorage._save
+    save_file = FileSystemStorage.save
 
-    def save_then_fail(storage, name, content):
-        save(storage, name, content)
+    def save_then_fail(storage, *arguments, **options):
+        save_file(storage, *arguments, **options)
         raise OSError("No space left on device")
 
-    monkeypatch.setattr(FileSystemStorage, "_save", save_then_fail)
+    monkeypatch.setattr(FileSystemStorage, "save", save_then_fail)
 
     with pytest.raises(OSError, match="No space"):
         post_upload(SessionFactory())
@@ -182,7 +194,7 @@ def test_failed_write_leaves_no_partial_file(monkeypatch):
     assert list_stored_paths() == []
 
 
-def test_bytes_survive_a_connection_failure_after_the_commit():
+def test_bytes_are_kept_when_the_connection_fails_after_the_commit():
     @contextmanager
     def commit_then_fail(*arguments):
         with lock_session(*arguments) as write:

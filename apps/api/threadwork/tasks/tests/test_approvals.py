@@ -12,7 +12,7 @@ pytestmark = pytest.mark.django_db
 
 
 def create_task_in_state(status, approval, **fields):
-    """`approval` None means that the task needs no approval."""
+    """With `approval=None`, the task has `needs_approval=False`."""
     session = fields.pop("session", None) or SessionFactory()
     if approval is not None:
         fields = {"needs_approval": True, "approval": approval, "approver": session.owner} | fields
@@ -88,7 +88,7 @@ def test_update_sets_the_approval(status, approval, body, expected_approval):
         ),
     ],
 )
-def test_update_is_refused(status, approval, body, expected_message):
+def test_update_that_bypasses_approval_is_rejected(status, approval, body, expected_message):
     task = create_task_in_state(status, approval)
 
     response = patch_task(task.session.owner, task, body)
@@ -182,7 +182,7 @@ def test_owner_cannot_decide_for_the_approver():
     ("approval", "decision"),
     list(product([None, "none", "approved", "rejected"], ["approved", "rejected"])),
 )
-def test_decision_without_a_request_is_refused(approval, decision):
+def test_decision_without_a_request_is_rejected(approval, decision):
     task = create_task_in_state("wip", approval)
 
     assert decide_task(task.session.owner, task, decision).json()["code"] == "not_requested"

@@ -23,7 +23,16 @@ def move_task(task, **fields):
     return update_task(user=task.session.owner, task_id=task.id, **fields)
 
 
-def test_midpoint_is_stored_without_touching_the_neighbours():
+def test_midpoint_orders_the_task_between_the_adjacent_tasks():
+    session = SessionFactory()
+    first, second, moved = (TaskFactory(session=session, board_order=order) for order in (1, 2, 3))
+
+    move_task(moved, board_order=1.5)
+
+    assert list_column() == [first, moved, second]
+
+
+def test_midpoint_does_not_update_the_adjacent_tasks():
     session = SessionFactory()
     first, second, moved = (TaskFactory(session=session, board_order=order) for order in (1, 2, 3))
 
@@ -33,20 +42,19 @@ def test_midpoint_is_stored_without_touching_the_neighbours():
         (1, first.revision),
         (2, second.revision),
     ]
-    assert list_column() == [first, moved, second]
 
 
-def test_200_drops_into_one_gap_keep_distinct_orders():
+def test_200_moves_into_one_gap_keep_distinct_orders():
     session = SessionFactory()
     first, last = (TaskFactory(session=session, board_order=order) for order in (1, 2))
-    dropped_tasks = TaskFactory.create_batch(200, session=session, status="wip")
+    moved_tasks = TaskFactory.create_batch(200, session=session, status="wip")
     orders = Task.objects.filter(status="created").order_by("board_order")
 
-    for task in dropped_tasks:
+    for task in moved_tasks:
         midpoint = sum(orders.values_list("board_order", flat=True)[:2]) / 2
         move_task(task, status="created", board_order=midpoint)
 
-    assert list_column() == [first, *reversed(dropped_tasks), last]
+    assert list_column() == [first, *reversed(moved_tasks), last]
     assert count_distinct_orders() == 202
 
 
@@ -60,7 +68,7 @@ def test_tie_puts_the_moved_task_second():
     assert count_distinct_orders() == 3
 
 
-def test_other_phones_sync_the_renumbered_column():
+def test_changes_include_the_renumbered_column():
     session = SessionFactory()
     *_, moved = (TaskFactory(session=session, board_order=order) for order in (1, 2, 3))
 
@@ -75,7 +83,7 @@ def test_other_phones_sync_the_renumbered_column():
 
 
 @pytest.mark.django_db(transaction=True)
-def test_concurrent_drops_into_one_gap_get_distinct_orders():
+def test_concurrent_moves_into_one_gap_get_distinct_orders():
     session = SessionFactory()
     tasks = TaskFactory.create_batch(3, session=session, status="wip")
 
@@ -100,7 +108,7 @@ def test_extreme_order_is_renumbered(board_order, expected_index):
 @pytest.mark.parametrize(
     "value", ['"NaN"', '"Infinity"', '"-inf"', '"1e999"', "1e999", "NaN", "null"]
 )
-def test_order_that_is_not_a_finite_number_is_refused(value):
+def test_order_that_is_not_a_finite_number_is_rejected(value):
     task = TaskFactory()
 
     response = create_client(task.session.owner).patch(

@@ -79,7 +79,7 @@ def test_timed_task_is_reminded_only_in_its_last_hour(minutes_until_due, expecte
         ("Pacific/Kiritimati", "2027-03-12", "2027-03-11T19:00Z", 1),
         ("Pacific/Pago_Pago", "2027-03-12", "2027-03-13T10:59Z", 1),
         ("Pacific/Pago_Pago", "2027-03-12", "2027-03-13T11:00Z", 0),
-        # The 23-hour day and the 25-hour day.
+        # Daylight saving transitions: a 23-hour day and a 25-hour day.
         ("America/New_York", "2027-03-14", "2027-03-14T12:59Z", 0),
         ("America/New_York", "2027-03-14", "2027-03-14T13:00Z", 1),
         ("America/New_York", "2027-11-07", "2027-11-07T13:59Z", 0),
@@ -107,7 +107,7 @@ def test_ineligible_task_is_not_reminded(fields):
     assert list_reminded_user_ids() == []
 
 
-def test_second_run_sends_nothing():
+def test_second_run_sends_no_duplicate_reminder():
     task = create_assigned_task()
     create_due_reminders(now=REMINDER_AT)
 
@@ -133,7 +133,7 @@ def test_concurrent_runs_send_one_reminder():
         ({"title": "Renamed", "status": "wip"}, 1),
     ],
 )
-def test_reminder_repeats_only_for_a_new_due_date(changes, expected_count):
+def test_reminder_is_sent_again_only_for_a_new_due_date(changes, expected_count):
     task = create_assigned_task()
     create_due_reminders(now=REMINDER_AT)
     update_task(user=task.creator, task_id=task.id, **changes)
@@ -143,7 +143,7 @@ def test_reminder_repeats_only_for_a_new_due_date(changes, expected_count):
     assert len(list_reminded_user_ids()) == expected_count
 
 
-def test_changing_to_a_later_time_zone_does_not_repeat_the_reminder():
+def test_changing_to_a_later_time_zone_sends_no_duplicate_reminder():
     task = create_date_only_task("2027-03-12", "Europe/Vienna")
     create_due_reminders(now=datetime.fromisoformat("2027-03-12T08:00Z"))
     task.assignee.time_zone = "America/Los_Angeles"
@@ -156,18 +156,18 @@ def test_changing_to_a_later_time_zone_does_not_repeat_the_reminder():
 
 def test_each_assignee_of_a_reassigned_task_is_reminded_once():
     task = create_assigned_task()
-    colleague = create_participant(task.session)
+    other_participant = create_participant(task.session)
     create_due_reminders(now=REMINDER_AT)
 
-    update_task(user=task.creator, task_id=task.id, assignee_id=colleague.id)
+    update_task(user=task.creator, task_id=task.id, assignee_id=other_participant.id)
     create_due_reminders(now=REMINDER_AT)
     update_task(user=task.creator, task_id=task.id, assignee_id=task.assignee_id)
     create_due_reminders(now=REMINDER_AT)
 
-    assert list_reminded_user_ids() == [task.assignee_id, colleague.id]
+    assert list_reminded_user_ids() == [task.assignee_id, other_participant.id]
 
 
-def test_changing_a_timed_task_to_the_date_with_the_same_due_at_repeats_the_reminder():
+def test_changing_a_timed_task_to_date_only_with_the_same_due_at_sends_a_new_reminder():
     utc_midnight = datetime.fromisoformat("2027-01-12T00:00Z")
     task = create_assigned_task(time_zone="America/New_York", due_at=utc_midnight)
     create_due_reminders(now=utc_midnight - timedelta(hours=1))

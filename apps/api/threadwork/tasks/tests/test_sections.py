@@ -36,7 +36,7 @@ def test_new_section_is_last():
     assert list_names(section.session) == ["Website", "Press"]
 
 
-def test_repeated_creation_returns_the_same_section():
+def test_duplicate_create_returns_the_same_section():
     session, section_id = SessionFactory(), uuid4()
 
     responses = [post_section(session, "Press", id=section_id) for _ in range(2)]
@@ -44,7 +44,7 @@ def test_repeated_creation_returns_the_same_section():
     assert responses[0].json() == responses[1].json()
 
 
-def test_duplicate_name_is_refused_in_any_letter_case():
+def test_duplicate_name_is_rejected_in_any_letter_case():
     section = SectionFactory(name="Press")
 
     assert "name" in post_section(section.session, " PRESS ").json()["fieldErrors"]
@@ -57,7 +57,7 @@ def test_section_count_is_limited():
     assert "at most 100 sections" in post_section(session, "Press").json()["message"]
 
 
-def test_chat_session_refuses_sections():
+def test_chat_session_rejects_sections():
     assert post_section(SessionFactory(type="chat"), "Press").json()["code"] == "chat_session"
 
 
@@ -78,7 +78,7 @@ def test_order_moves_the_section_to_that_index(name, order, expected_names):
     assert list_names(session) == list(expected_names)
 
 
-def test_deletion_keeps_the_tasks_and_syncs_them():
+def test_changes_include_the_tasks_of_a_deleted_section_without_it():
     section = SectionFactory()
     session = section.session
     task = TaskFactory(session=session, section=section)

@@ -118,7 +118,7 @@ def test_timed_task_is_due_on_its_local_day(zone_name, expected_day):
         ("limit", 2001),
     ],
 )
-def test_invalid_parameter_is_named(parameter, value):
+def test_invalid_parameter_is_reported_on_its_field(parameter, value):
     response = list_tasks(SessionFactory(), **{parameter: value})
 
     assert list(response.json()["fieldErrors"]) == [parameter]

@@ -18,16 +18,24 @@ def patch_item(item, user=None, *, done=True):
 
 
 @pytest.mark.parametrize("done", [True, False])
-def test_a_tick_publishes_the_checklist(events, done):
+def test_toggle_sets_done(done):
     item = ChecklistItemFactory(done=not done)
 
     checklist = patch_item(item, done=done).json()
 
     assert checklist["items"][0]["done"] is done
+
+
+@pytest.mark.parametrize("done", [True, False])
+def test_toggle_publishes_the_checklist(events, done):
+    item = ChecklistItemFactory(done=not done)
+
+    checklist = patch_item(item, done=done).json()
+
     assert events.list_payloads(item.checklist.creator, "checklist:update") == [checklist]
 
 
-def test_ticking_a_ticked_item_publishes_nothing(events):
+def test_unchanged_done_state_publishes_no_event(events):
     item = ChecklistItemFactory(done=True)
 
     response = patch_item(item)
@@ -36,7 +44,7 @@ def test_ticking_a_ticked_item_publishes_nothing(events):
 
 
 @pytest.mark.parametrize(("level", "expected_status"), [(Level.READ, 403), (Level.COMMENT, 200)])
-def test_ticking_needs_comment(level, expected_status):
+def test_toggle_requires_comment_level(level, expected_status):
     item = ChecklistItemFactory()
 
     response = patch_item(item, create_participant(item.checklist.session, level))
@@ -44,14 +52,14 @@ def test_ticking_needs_comment(level, expected_status):
     assert response.status_code == expected_status
 
 
-def test_an_archived_session_refuses_ticks():
+def test_archived_session_rejects_a_toggle():
     item = ChecklistItemFactory()
     Session.objects.update(archived=True)
 
     assert patch_item(item).json()["code"] == "archived"
 
 
-def test_an_item_of_another_checklist_is_not_found():
+def test_item_of_another_checklist_is_not_found():
     checklist, other_item = ChecklistFactory(), ChecklistItemFactory()
 
     response = create_client(checklist.creator).patch(
@@ -62,15 +70,15 @@ def test_an_item_of_another_checklist_is_not_found():
 
 
 @pytest.mark.django_db(transaction=True)
-def test_two_people_ticking_different_items_both_win():
+def test_concurrent_toggles_of_different_items_are_both_saved():
     checklist = ChecklistFactory()
     first_item, second_item = ChecklistItemFactory.create_batch(2, checklist=checklist)
     commenter = create_participant(checklist.session, Level.COMMENT)
-    tick_item = partial(set_item_done, checklist_id=checklist.id, done=True)
+    mark_item_done = partial(set_item_done, checklist_id=checklist.id, done=True)
 
     results = run_concurrently(
-        partial(tick_item, user=checklist.creator, item_id=first_item.id),
-        partial(tick_item, user=commenter, item_id=second_item.id),
+        partial(mark_item_done, user=checklist.creator, item_id=first_item.id),
+        partial(mark_item_done, user=commenter, item_id=second_item.id),
     )
 
     latest = max(results, key=lambda result: result.revision)
