@@ -10,13 +10,13 @@ TRANSACTION_CONTROL = ("BEGIN", "COMMIT", "ROLLBACK", "SAVEPOINT", "RELEASE")
 
 
 def run_commit_hooks():
-    """A block after which `on_commit` callbacks run, although the test never commits."""
+    """A context manager that runs the block's `on_commit` callbacks on exit, without a commit."""
     return TestCase.captureOnCommitCallbacks(execute=True)
 
 
 @contextmanager
 def capture_statements():
-    """Yields a list that holds the block's SQL afterwards, without transaction control."""
+    """Yields a list that is filled on exit with the block's SQL, without transaction control."""
     statements = []
     with CaptureQueriesContext(connection) as queries:
         yield statements

@@ -5,7 +5,7 @@ from django.db import connection
 
 
 def run_concurrently(*functions):
-    """Start `functions` together, each on its own connection. Needs a transactional test."""
+    """Run each of `functions` in its own thread and connection. Requires `transaction=True`."""
     barrier = Barrier(len(functions))
 
     def run_function(function):

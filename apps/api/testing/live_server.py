@@ -26,7 +26,7 @@ class LiveServer:
         self._server = uvicorn.Server(uvicorn.Config(application, lifespan="off", log_config=None))
         self._serving = asyncio.run_coroutine_threadsafe(self._server.serve([listener]), self._loop)
 
-    def run(self, coroutine):
+    def run_coroutine(self, coroutine):
         return asyncio.run_coroutine_threadsafe(coroutine, self._loop).result(TIMEOUT_SECONDS)
 
     def connect_socket(self, token):
@@ -48,13 +48,13 @@ class SocketClient:
         url = f"http://127.0.0.1:{server.port}"
         options = {"transports": ["websocket"], "wait_timeout": TIMEOUT_SECONDS}
         try:
-            server.run(self._client.connect(url, auth={"token": token}, **options))
+            server.run_coroutine(self._client.connect(url, auth={"token": token}, **options))
         except socketio.exceptions.ConnectionError as error:
             raise HandshakeRejectedError(self.wait_for_event("connect_error")["message"]) from error
 
     def call(self, event, payload):
         """Emit `event` and return its acknowledgement."""
-        return self._server.run(self._client.call(event, payload))
+        return self._server.run_coroutine(self._client.call(event, payload))
 
     def read_event(self):
         """The next (name, payload), waiting for one if necessary."""
@@ -68,4 +68,4 @@ class SocketClient:
                 return payload
 
     def disconnect(self):
-        self._server.run(self._client.disconnect())
+        self._server.run_coroutine(self._client.disconnect())

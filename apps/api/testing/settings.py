@@ -3,7 +3,7 @@ from uuid import uuid4
 from dev import settings as dev_settings
 from dev.settings import *  # noqa: F403
 
-# A name per run lets several runs share one PostgreSQL server.
+# A unique database name per process lets concurrent runs and workers share a PostgreSQL server.
 dev_settings.DATABASES["default"]["TEST"] = {"NAME": f"test_threadwork_{uuid4().hex[:12]}"}
 dev_settings.DATABASES["default"]["OPTIONS"]["options"] += " -c synchronous_commit=off"
 

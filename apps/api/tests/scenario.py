@@ -24,7 +24,7 @@ SIGN_IN_EMAIL = "new@example.com"
 class Scenario:
     session: Session
     users: dict[str, User]
-    # By the name of the path parameter that takes each.
+    # Row ids, keyed by the name of the path parameter.
     ids: dict[str, str]
     sign_in_code: str
 
@@ -34,7 +34,7 @@ def create_scenario():
     session = factories.SessionFactory(name="Launch")
     account = session.account
     users = {
-        "stranger": factories.UserFactory(),
+        "non_member": factories.UserFactory(),
         "admin": factories.AccountMemberFactory(account=account, role=Role.ADMIN).user,
         "read": create_participant(session, Level.READ),
         "comment": create_participant(session, Level.COMMENT),
@@ -81,7 +81,7 @@ def create_scenario():
 
 @contextmanager
 def roll_back_changes():
-    """Undo the block's database writes, so that one scenario serves many requests."""
+    """Roll back the block's database writes, so that many requests can reuse one scenario."""
     with transaction.atomic():
         yield
         transaction.set_rollback(True)

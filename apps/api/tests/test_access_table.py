@@ -1,4 +1,4 @@
-"""Who may call each route and socket event. A new operation needs a row here."""
+"""The authorization of each route and socket event. A new operation requires a row here."""
 
 from typing import NamedTuple
 
@@ -17,7 +17,7 @@ ARCHIVED = "403 with the code `archived`"
 
 class Outcomes(NamedTuple):
     signed_out: int | str
-    stranger: int | str
+    non_member: int | str
     # An admin of the session's account, without a grant.
     admin: int | str
     read: int | str
@@ -29,7 +29,7 @@ class Outcomes(NamedTuple):
 
 
 # fmt: off
-#                               signed out, stranger, admin, read, comment, edit, owner, archived
+#                               signed out, non_member, admin, read, comment, edit, owner, archived
 PUBLIC                 = Outcomes(OK,       OK,       OK,    OK,   OK,      OK,   OK,    OK)
 SIGNED_IN              = Outcomes(401,      OK,       OK,    OK,   OK,      OK,   OK,    OK)
 ACCOUNT_MEMBER         = Outcomes(401,      404,      OK,    OK,   OK,      OK,   OK,    OK)
@@ -43,7 +43,7 @@ OWNER_EVEN_IF_ARCHIVED = Outcomes(401,      404,      404,   403,  403,     403,
 AUTHOR = APPROVER      = Outcomes(401,      404,      404,   403,  OK,      403,  403,   ARCHIVED)
 AUTHOR_OR_OWNER        = Outcomes(401,      404,      404,   403,  OK,      403,  OK,    ARCHIVED)
 RECIPIENT              = Outcomes(401,      404,      404,   404,  404,     404,  OK,    OK)
-# The request is for Edit.
+# The access request is for the Edit level.
 BELOW_REQUESTED_LEVEL  = Outcomes(401,      OK,       OK,    OK,   OK,      422,  422,   ARCHIVED)
 # fmt: on
 
@@ -176,7 +176,7 @@ def collect_outcomes(scenario, get_outcome):
     return Outcomes(**outcomes, archived=get_outcome(tokens["owner"]))
 
 
-def classify_refusal(status, code):
+def classify_error(status, code):
     return ARCHIVED if (status, code) == (403, "archived") else status
 
 
@@ -190,7 +190,7 @@ def test_every_socket_event_has_a_row():
 
 @pytest.mark.django_db
 @pytest.mark.parametrize("operation_id", ROUTES)
-def test_route_admits_only_the_expected_callers(operation_id):
+def test_route_authorizes_only_the_expected_callers(operation_id):
     scenario = create_scenario()
 
     def get_outcome(token):
@@ -198,21 +198,21 @@ def test_route_admits_only_the_expected_callers(operation_id):
             response = send_valid_request(ApiClient(token), scenario, operation_id)
         if response.status_code == OPERATIONS[operation_id].success_status:
             return OK
-        return classify_refusal(response.status_code, response.json()["code"])
+        return classify_error(response.status_code, response.json()["code"])
 
     assert collect_outcomes(scenario, get_outcome) == ROUTES[operation_id]
 
 
 @pytest.mark.parametrize("event", SOCKET_EVENTS)
-def test_socket_event_admits_only_the_expected_callers(connect_socket, event):
+def test_socket_event_authorizes_only_the_expected_callers(connect_socket, event):
     scenario = create_scenario()
 
     def get_outcome(token):
         try:
             error = connect_socket(token).call(event, build_valid_payload(scenario)).get("error")
-        except HandshakeRejectedError as refusal:
-            return 401 if str(refusal) == "unauthorized" else str(refusal)
-        return classify_refusal(error["status"], error["code"]) if error else OK
+        except HandshakeRejectedError as handshake_error:
+            return 401 if str(handshake_error) == "unauthorized" else str(handshake_error)
+        return classify_error(error["status"], error["code"]) if error else OK
 
     assert collect_outcomes(scenario, get_outcome) == SOCKET_EVENTS[event]
 
@@ -236,7 +236,7 @@ def test_list_across_sessions_omits_a_session_without_access(operation_id):
     is_listed = {
         role: scenario.ids["sessionId"]
         in send_valid_request(create_client(scenario.users[role]), scenario, operation_id).text
-        for role in ("stranger", "admin", "owner")
+        for role in ("non_member", "admin", "owner")
     }
 
-    assert is_listed == {"stranger": False, "admin": False, "owner": True}
+    assert is_listed == {"non_member": False, "admin": False, "owner": True}

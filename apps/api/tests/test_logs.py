@@ -1,4 +1,4 @@
-"""Logs carry no token, sign-in code or message text."""
+"""Logs contain no token, sign-in code or message text."""
 
 import logging
 import subprocess
@@ -7,8 +7,10 @@ from io import StringIO
 from unittest.mock import patch
 
 import pytest
+from celery import shared_task
 from django.conf import settings
-from django.db import IntegrityError, transaction
+from django.core.mail import EmailMessage
+from django.db import transaction
 
 from testing.clients import ApiClient, create_client, create_token
 from testing.factories import MessageFactory, UserFactory
@@ -24,7 +26,7 @@ PRIVATE_TEXT = "-".join(["private", "text"])
 
 @pytest.fixture
 def log_output():
-    """What the handler of settings.LOGGING writes."""
+    """A stream that receives the output of the handler in `settings.LOGGING`."""
     [handler] = [
         handler
         for handler in logging.getLogger().handlers
@@ -37,7 +39,7 @@ def log_output():
 
 
 def violate_constraint(message):
-    """PostgreSQL's error quotes the row, which holds the text of `message`."""
+    """Raise an `IntegrityError` whose detail contains the row, including `message.body`."""
     with transaction.atomic():
         Message.objects.filter(id=message.id).update(deleted=True)
 
@@ -54,21 +56,25 @@ def test_database_error_in_a_request_is_logged_without_the_row(log_output):
     assert PRIVATE_TEXT not in log_output.getvalue()
 
 
+@shared_task
+def violate_constraint_in_a_job(message_id):
+    violate_constraint(Message.objects.get(id=message_id))
+
+
 def test_database_error_in_a_job_is_logged_without_the_row(log_output):
-    with pytest.raises(IntegrityError) as raised:
-        violate_constraint(MessageFactory(body=PRIVATE_TEXT))
+    message = MessageFactory(body=PRIVATE_TEXT)
 
-    logging.getLogger("celery").error("Task raised %r", raised.value, exc_info=raised.value)
+    violate_constraint_in_a_job.apply([message.id], throw=False)
 
-    assert "Task raised IntegrityError(SQLSTATE 23514" in log_output.getvalue()
+    assert "raised unexpected: IntegrityError(SQLSTATE 23514" in log_output.getvalue()
     assert PRIVATE_TEXT not in log_output.getvalue()
 
 
 def test_mail_failure_is_logged_without_the_code(log_output):
-    def refuse_mail(subject, *_):
-        raise OSError(f"Rejected: {subject}")
+    def reject_mail(email, *_arguments, **_options):
+        raise OSError(f"Rejected: {email.subject}")
 
-    with patch("threadwork.accounts.sign_in.send_mail", refuse_mail):
+    with patch.object(EmailMessage, "send", reject_mail):
         ApiClient().post("/auth/code", {"email": "ana@example.com"})
 
     assert log_output.getvalue().endswith(" Sign-in mail failed with OSError\n")
@@ -87,7 +93,7 @@ def test_failed_handshake_is_logged_without_the_token(log_output, connect_socket
     assert token not in log_output.getvalue()
 
 
-def test_access_log_with_its_search_terms_is_off():
+def test_access_log_does_not_record_search_queries():
     # The order at start-up: uvicorn configures its loggers, then imports the application.
     script = """
 import logging, uvicorn

@@ -1,4 +1,4 @@
-"""Bad input, one field at a time in an otherwise valid request, so that it reaches the logic."""
+"""Bad input, one field at a time in an otherwise valid request, so that the field is processed."""
 
 from base64 import urlsafe_b64encode
 
@@ -24,7 +24,7 @@ EXTREME_TEXTS = [
     "9999-12-31T23:59:59Z",
     urlsafe_b64encode(b'["0001-01-01T00:00:00+14:00", "1"]').decode(),
 ]
-# A query string and a multipart body cannot carry these.
+# Values that a query string or a multipart body cannot encode.
 EXTREME_JSON_VALUES = [None, -1e308, ["\x00"], [{"text": "\x00"}], {"\x00": True}]
 LONE_SURROGATE = "\ud800"
 
@@ -54,7 +54,7 @@ def test_extreme_field_value_causes_no_server_error(settings, operation_id):
 
 @pytest.mark.django_db
 @pytest.mark.parametrize("body", [[], [{}], "text", 1])
-def test_body_that_is_not_an_object_is_refused(body):
+def test_body_that_is_not_an_object_is_rejected(body):
     scenario = create_scenario()
     client = create_client(scenario.users["owner"])
 
@@ -66,7 +66,7 @@ def test_body_that_is_not_an_object_is_refused(body):
 
 
 @pytest.mark.parametrize("event", CLIENT_EVENTS)
-def test_socket_payload_that_is_not_an_object_is_refused(connect_socket, event):
+def test_socket_payload_that_is_not_an_object_is_rejected(connect_socket, event):
     socket = connect_socket(create_token(create_scenario().users["owner"]))
     payloads = [None, "text", 1, [], b"binary", ("two", "arguments")]
 

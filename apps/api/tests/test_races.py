@@ -50,7 +50,7 @@ def interleave_request(module, function_name, send_request):
         yield
 
 
-def test_member_removed_from_a_team_while_it_is_granted_access_is_told_of_the_loss(events):
+def test_member_removed_from_a_team_while_it_is_granted_access_receives_session_delete(events):
     session = SessionFactory()
     team = TeamFactory(account=session.account)
     member = AccountMemberFactory(account=session.account).user

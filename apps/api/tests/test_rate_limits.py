@@ -24,7 +24,7 @@ def set_rate_limit(settings, scope, max_count):
 
 
 @pytest.mark.parametrize("scope", sorted(set(SCOPES.values())))
-def test_every_write_of_a_scope_is_refused_over_its_limit(settings, scope):
+def test_every_write_of_a_scope_is_rejected_over_its_limit(settings, scope):
     scenario = create_scenario()
     client = create_client(scenario.users["owner"])
     operation_ids = [name for name in SCOPES if SCOPES[name] == scope]
@@ -39,7 +39,7 @@ def test_every_write_of_a_scope_is_refused_over_its_limit(settings, scope):
 
 @pytest.mark.django_db(transaction=True)
 @pytest.mark.parametrize(("event", "scope"), [("message:send", "write"), ("typing", "typing")])
-def test_socket_event_is_refused_over_its_limit(settings, connect_socket, event, scope):
+def test_socket_event_is_rejected_over_its_limit(settings, connect_socket, event, scope):
     scenario = create_scenario()
     socket = connect_socket(create_token(scenario.users["owner"]))
     set_rate_limit(settings, scope, 0)

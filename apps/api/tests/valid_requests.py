@@ -10,7 +10,7 @@ from tests.scenario import SIGN_IN_EMAIL
 from threadwork.files.tests.helpers import encode_image, read_body
 
 START_AT, END_AT = "2027-03-12T00:00:00Z", "2027-03-13T00:00:00Z"
-# The operations that the owner may not perform, with a user who may.
+# For each operation that the owner may not call, the key in `Scenario.users` of a user who may.
 PERMITTED_ROLES = {
     "createAccessRequest": "read",
     "decideApproval": "comment",
@@ -80,7 +80,7 @@ def send_valid_request(client, scenario, operation_id, **overrides):
 
 
 def send_request(client, scenario, operation_id, data):
-    """The path refers to the rows of `scenario`."""
+    """Send `data` to the operation, with path parameters from `scenario.ids`."""
     operation = OPERATIONS[operation_id]
     path = operation.path.format(**scenario.ids, emoji="👍")
     send = getattr(client, operation.method.lower())

@@ -6,7 +6,7 @@ from testing.clients import ApiClient
 pytestmark = pytest.mark.django_db
 
 
-def test_test_login_returns_a_working_token():
+def test_dev_sign_in_returns_a_valid_token():
     body = {"email": "new@example.com"}
 
     token = ApiClient().post("/dev/signin", body, HTTP_HOST="localhost").json()["token"]
@@ -17,7 +17,7 @@ def test_test_login_returns_a_working_token():
 @pytest.mark.parametrize(
     ("client_address", "host"), [("192.0.2.7", "localhost"), ("127.0.0.1", "other.example")]
 )
-def test_test_login_answers_local_requests_only(client_address, host):
+def test_dev_sign_in_rejects_non_local_requests(client_address, host):
     body = {"email": "new@example.com"}
 
     response = ApiClient().post("/dev/signin", body, REMOTE_ADDR=client_address, HTTP_HOST=host)
@@ -25,7 +25,7 @@ def test_test_login_answers_local_requests_only(client_address, host):
     assert response.status_code == 404
 
 
-def test_seed_data_provides_the_test_logins():
+def test_seeded_users_are_listed_for_dev_sign_in():
     seed_database()
 
     users = ApiClient().get("/dev/users", HTTP_HOST="localhost").json()

@@ -1,4 +1,4 @@
-"""The convention for client-generated ids, on every operation that answers 201."""
+"""The convention for client-generated ids, on every operation whose success status is 201."""
 
 from uuid import uuid4
 
@@ -12,7 +12,7 @@ from tests.valid_requests import create_permitted_client, send_valid_request
 pytestmark = pytest.mark.django_db
 
 CREATES = [name for name, operation in OPERATIONS.items() if operation.success_status == 201]
-# A deleted message stays as a placeholder, and an access request cannot be deleted.
+# Omits messages, which are soft-deleted, and access requests, which have no delete route.
 DELETE_PATHS = {
     "createChecklist": "/checklists",
     "createEvent": "/events",
@@ -33,17 +33,17 @@ def send_create(scenario, operation_id, item_id):
 
 
 @pytest.mark.parametrize("operation_id", CREATES)
-def test_repeat_returns_the_same_item(operation_id):
+def test_duplicate_create_returns_the_same_item(operation_id):
     scenario, item_id = create_scenario(), str(uuid4())
     created = send_create(scenario, operation_id, item_id).json()
 
-    repeat = send_create(scenario, operation_id, item_id)
+    duplicate = send_create(scenario, operation_id, item_id)
 
-    assert (repeat.status_code, repeat.json()) == (201, {**created, "id": item_id})
+    assert (duplicate.status_code, duplicate.json()) == (201, {**created, "id": item_id})
 
 
 @pytest.mark.parametrize("operation_id", CREATES)
-def test_repeat_publishes_no_event(operation_id, events):
+def test_duplicate_create_publishes_no_event(operation_id, events):
     scenario, item_id = create_scenario(), str(uuid4())
     send_create(scenario, operation_id, item_id)
     events.clear()
@@ -54,7 +54,7 @@ def test_repeat_publishes_no_event(operation_id, events):
 
 
 @pytest.mark.parametrize("operation_id", CREATES)
-def test_id_from_another_account_is_refused(operation_id):
+def test_id_from_another_account_is_rejected(operation_id):
     item_id = str(uuid4())
     send_create(create_scenario(), operation_id, item_id)
 
@@ -64,7 +64,7 @@ def test_id_from_another_account_is_refused(operation_id):
 
 
 @pytest.mark.parametrize("operation_id", DELETE_PATHS)
-def test_repeat_does_not_restore_a_deleted_item(operation_id):
+def test_duplicate_create_does_not_restore_a_deleted_item(operation_id):
     scenario, item_id = create_scenario(), str(uuid4())
     send_create(scenario, operation_id, item_id)
     create_client(scenario.users["owner"]).delete(f"{DELETE_PATHS[operation_id]}/{item_id}")
