@@ -7,7 +7,7 @@ from PIL import Image
 from testing.clients import create_client
 from testing.factories import SessionFactory, UserFactory, create_participant
 from threadwork.core import limits
-from threadwork.files.images import AVATAR_EDGE
+from threadwork.files.images import AVATAR_EDGE_PIXELS
 from threadwork.files.tests.helpers import encode_image, list_stored_paths, read_body
 
 pytestmark = pytest.mark.django_db
@@ -27,7 +27,7 @@ def test_avatar_is_cropped_to_a_square():
 
     avatar_url = put_avatar(user, encode_image((900, 600), orientation=6)).json()["avatarUrl"]
 
-    assert download_avatar(user, avatar_url).size == (AVATAR_EDGE, AVATAR_EDGE)
+    assert download_avatar(user, avatar_url).size == (AVATAR_EDGE_PIXELS, AVATAR_EDGE_PIXELS)
 
 
 def test_avatar_has_no_exif_metadata():
