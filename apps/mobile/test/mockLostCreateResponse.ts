@@ -31,9 +31,10 @@ export function mockLostCreateResponse(server, buildStoredItem = buildItem) {
   });
 
   server.onDelete().reply(({ url }) => {
-    const { id, sessionId, revision } = storedItems.get(getItemId(url));
-    storedItems.delete(id);
-    return [200, { id, sessionId, revision: revision + 1 }];
+    const item = storedItems.get(getItemId(url));
+    if (!item) return [404, { code: "not_found", message: "Not found." }];
+    storedItems.delete(item.id);
+    return [200, { id: item.id, sessionId: item.sessionId, revision: item.revision + 1 }];
   });
 
   return storedItems;

@@ -20,11 +20,11 @@ import { ListRow } from "../../ui/ListRow";
 import { SectionHeader } from "../../ui/SectionHeader";
 import { Text } from "../../ui/Text";
 import { useBottomInset } from "../../ui/useBottomInset";
-import { leaveAccount } from "./accountActions";
+import { confirmLeaveAccount } from "./accountActions";
 import { AccountSummary } from "./AccountSummary";
 import { showMemberActions } from "./memberActions";
 import { MemberRow } from "./MemberRow";
-import { createTeam } from "./teamActions";
+import { promptNewTeam } from "./teamActions";
 import type { Account, Member, Team } from "./useAccounts";
 
 interface TeamSectionProps {
@@ -38,7 +38,7 @@ function TeamSection({ accountId, teams, canManage }: TeamSectionProps) {
   const client = useClient();
 
   async function openNewTeam() {
-    const teamId = await createTeam(client, accountId);
+    const teamId = await promptNewTeam(client, accountId);
     if (teamId) navigation.navigate("Team", { accountId, teamId });
   }
 
@@ -95,7 +95,7 @@ export function AccountDirectory({ account, members, teams, searchText }: Accoun
   const isSearching = searchText !== null;
 
   async function leaveAndGoBack() {
-    if ((await leaveAccount(client, account)) && navigation.isFocused()) navigation.goBack();
+    if ((await confirmLeaveAccount(client, account)) && navigation.isFocused()) navigation.goBack();
   }
 
   const header = (

@@ -15,7 +15,7 @@ import { ListSkeleton } from "../../ui/ListSkeleton";
 import { LoadState } from "../../ui/LoadState";
 import { OfflineBanner } from "../../ui/OfflineBanner";
 import { Text } from "../../ui/Text";
-import { joinAccount, switchAccount } from "./accountActions";
+import { promptJoinAccount, selectAccount } from "./accountActions";
 import { describeAccount } from "./accountText";
 import { useAccounts, useCurrentAccount } from "./useAccounts";
 import { useShareInvitation } from "./useShareInvitation";
@@ -59,7 +59,7 @@ export function AccountDrawer({ closeAndRun }: { closeAndRun: (action: () => voi
                 leading={<Avatar id={account.id} name={account.name} size={44} initialCount={1} />}
                 trailing={isCurrent && <Icon icon={Check} color="accent" />}
                 isDisabled={isOffline && !isCurrent}
-                onPress={() => closeAndRun(() => void switchAccount(client, account))}
+                onPress={() => closeAndRun(() => void selectAccount(client, account))}
               />
             </View>
           );
@@ -84,7 +84,7 @@ export function AccountDrawer({ closeAndRun }: { closeAndRun: (action: () => voi
           icon={LogIn}
           title="Join an account"
           isDisabled={isOffline}
-          onPress={() => closeAndRun(() => void joinAccount(client))}
+          onPress={() => closeAndRun(() => void promptJoinAccount(client))}
         />
         <ListRow
           icon={Users}

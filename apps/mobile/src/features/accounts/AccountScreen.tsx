@@ -4,6 +4,7 @@ import UserX from "lucide-react-native/icons/user-x";
 import { useState } from "react";
 
 import { useClient } from "../../client/hooks/useClient";
+import { refetchAccounts } from "../../client/mutations/accounts";
 import { EmptyState } from "../../ui/EmptyState";
 import { IconButton } from "../../ui/IconButton";
 import { LoadState } from "../../ui/LoadState";
@@ -13,7 +14,7 @@ import { ScreenHeader } from "../../ui/ScreenHeader";
 import { SearchField } from "../../ui/SearchField";
 import { useAndroidBack } from "../../ui/useAndroidBack";
 import { AccountDirectory } from "./AccountDirectory";
-import { refetchAccounts, useAccount, useAccounts, useMembers, useTeams } from "./useAccounts";
+import { useAccount, useAccounts, useMembers, useTeams } from "./useAccounts";
 
 const MAX_UNSEARCHABLE_COUNT = 12;
 

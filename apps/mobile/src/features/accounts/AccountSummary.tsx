@@ -14,7 +14,7 @@ import { Card } from "../../ui/Card";
 import { IconButton } from "../../ui/IconButton";
 import { showToast } from "../../ui/overlays/showToast";
 import { Text } from "../../ui/Text";
-import { renameAccount, rotateInviteCode } from "./accountActions";
+import { promptRenameAccount, confirmRotateInviteCode } from "./accountActions";
 import { describeAccount, formatInviteCode } from "./accountText";
 import type { Account } from "./useAccounts";
 import { useShareInvitation } from "./useShareInvitation";
@@ -49,7 +49,7 @@ export function AccountSummary({ account, canManage }: { account: Account; canMa
             label="Rename account"
             size={20}
             color="secondary"
-            onPress={() => void renameAccount(client, account)}
+            onPress={() => void promptRenameAccount(client, account)}
           />
         )}
       </View>
@@ -80,7 +80,7 @@ export function AccountSummary({ account, canManage }: { account: Account; canMa
               size={20}
               color="secondary"
               isDisabled={!canManage}
-              onPress={() => void rotateInviteCode(client, account.id)}
+              onPress={() => void confirmRotateInviteCode(client, account.id)}
             />
           </View>
           <Text variant="secondary" color="muted">

@@ -5,17 +5,17 @@ import { useClient, useMe } from "../../client/hooks/useClient";
 import { createStyles } from "../../theme/createStyles";
 import { Button } from "../../ui/Button";
 import { Text } from "../../ui/Text";
-import { joinAccount } from "./accountActions";
+import { promptJoinAccount } from "./accountActions";
 import { useAccounts } from "./useAccounts";
 
-/** Offers both ways into a team. Draws nothing once the user shares an account with someone. */
+/** Links to inviting and to joining. Renders nothing once any account has a second member. */
 export function TeamPrompt() {
   const styles = useStyles();
   const navigation = useNavigation();
   const client = useClient();
   const { accountId } = useMe();
-  const isAlone = useAccounts().data?.every(({ memberCount }) => memberCount === 1);
-  if (!isAlone) return null;
+  const isSoleMember = useAccounts().data?.every(({ memberCount }) => memberCount === 1);
+  if (!isSoleMember) return null;
 
   return (
     <View style={styles.prompt}>
@@ -33,7 +33,7 @@ export function TeamPrompt() {
           variant="plain"
           size="small"
           label="Join an account"
-          onPress={() => void joinAccount(client)}
+          onPress={() => void promptJoinAccount(client)}
         />
       </View>
     </View>

@@ -9,6 +9,7 @@ import Users from "lucide-react-native/icons/users";
 
 import { hasStatus } from "../../api/errors";
 import { useClient, useIsOffline } from "../../client/hooks/useClient";
+import { refetchAccounts } from "../../client/mutations/accounts";
 import { Button } from "../../ui/Button";
 import { EmptyState } from "../../ui/EmptyState";
 import { IconButton } from "../../ui/IconButton";
@@ -21,15 +22,13 @@ import { ScreenHeader } from "../../ui/ScreenHeader";
 import { SectionHeader } from "../../ui/SectionHeader";
 import { useBottomInset } from "../../ui/useBottomInset";
 import { MemberRow } from "./MemberRow";
-import { addTeamMembers, deleteTeam, removeTeamMember, renameTeam } from "./teamActions";
 import {
-  refetchAccounts,
-  useAccount,
-  useMembers,
-  useTeams,
-  type Member,
-  type Team,
-} from "./useAccounts";
+  promptAddTeamMembers,
+  confirmDeleteTeam,
+  confirmRemoveTeamMember,
+  promptRenameTeam,
+} from "./teamActions";
+import { useAccount, useMembers, useTeams, type Member, type Team } from "./useAccounts";
 
 interface TeamMembersProps {
   team: Team;
@@ -45,7 +44,7 @@ function TeamMembers({ team, accountMembers, canManage }: TeamMembersProps) {
   const addAction = {
     label: "Add people",
     icon: UserPlus,
-    onPress: () => void addTeamMembers(client, team, accountMembers),
+    onPress: () => void promptAddTeamMembers(client, team, accountMembers),
   };
 
   if (members.length === 0) {
@@ -73,7 +72,7 @@ function TeamMembers({ team, accountMembers, canManage }: TeamMembersProps) {
                   label={`Remove ${member.displayName}`}
                   size={20}
                   color="muted"
-                  onPress={() => void removeTeamMember(client, team, member)}
+                  onPress={() => void confirmRemoveTeamMember(client, team, member)}
                 />
               )
             }
@@ -104,14 +103,14 @@ export function TeamScreen({ route }: StaticScreenProps<{ accountId: string; tea
   const canManage = account?.role === "admin" && !isOffline;
 
   async function deleteAndGoBack(target: Team) {
-    if ((await deleteTeam(client, target)) && navigation.isFocused()) navigation.goBack();
+    if ((await confirmDeleteTeam(client, target)) && navigation.isFocused()) navigation.goBack();
   }
 
   function showTeamActions(target: Team) {
     showActionSheet({
       title: target.name,
       actions: [
-        { label: "Rename", icon: Pencil, onPress: () => void renameTeam(client, target) },
+        { label: "Rename", icon: Pencil, onPress: () => void promptRenameTeam(client, target) },
         {
           label: "Delete team",
           icon: Trash,

@@ -1,14 +1,21 @@
 import { LIMITS } from "../../api/generated/limits";
 import type { Client } from "../../client/createClient";
+import {
+  joinAccount,
+  removeMember,
+  renameAccount,
+  rotateInviteCode,
+  switchAccount,
+} from "../../client/mutations/accounts";
 import { confirmAction } from "../../ui/overlays/confirmAction";
 import { promptText } from "../../ui/overlays/promptText";
 import { showError } from "../../ui/overlays/showError";
 import { showToast } from "../../ui/overlays/showToast";
 import { extractInviteCode } from "./accountText";
-import { refetchAccounts, type Account } from "./useAccounts";
+import type { Account } from "./useAccounts";
 
-/** Awaits a write and reports its result. Resolves with whether it succeeded. */
-export async function saveChange(client: Client, request: Promise<unknown>, message: string) {
+/** Shows `message` or the error of `request` as a toast. Resolves to whether it succeeded. */
+export async function reportResult(request: Promise<unknown>, message: string): Promise<boolean> {
   try {
     await request;
     showToast({ message });
@@ -16,19 +23,16 @@ export async function saveChange(client: Client, request: Promise<unknown>, mess
   } catch (error) {
     showError(error);
     return false;
-  } finally {
-    // A refusal also means that this phone's copy may be out of date.
-    void refetchAccounts(client);
   }
 }
 
-export async function switchAccount(client: Client, account: Account) {
+export async function selectAccount(client: Client, account: Account) {
   if (client.me.getState().accountId === account.id) return;
-  const request = client.api.patch("/me", { body: { accountId: account.id } }).then(client.setMe);
-  await saveChange(client, request, `New sessions now go to ${account.name}`);
+  const request = switchAccount(client, account.id);
+  await reportResult(request, `New sessions now go to ${account.name}`);
 }
 
-export async function joinAccount(client: Client) {
+export async function promptJoinAccount(client: Client) {
   await promptText({
     title: "Join an account",
     message: "Ask one of its admins for the invite code.",
@@ -36,41 +40,33 @@ export async function joinAccount(client: Client) {
     confirmLabel: "Join",
     inputProps: { placeholder: "ABCD EFGH", autoCapitalize: "characters", autoCorrect: false },
     async onSubmit(text) {
-      const body = { inviteCode: extractInviteCode(text) };
-      const account = await client.api.post("/accounts/join", { body });
-      await refetchAccounts(client);
+      const account = await joinAccount(client, extractInviteCode(text));
       showToast({ tone: "success", message: `You joined ${account.name}` });
     },
   });
 }
 
-export async function renameAccount(client: Client, account: Account) {
+export async function promptRenameAccount(client: Client, account: Account) {
   await promptText({
     title: "Rename account",
     label: "Account name",
     initialValue: account.name,
     maxLength: LIMITS.accountName,
-    async onSubmit(name) {
-      const path = { accountId: account.id };
-      await client.api.patch("/accounts/{accountId}", { path, body: { name } });
-      await refetchAccounts(client);
-    },
+    onSubmit: (name) => renameAccount(client, account.id, name),
   });
 }
 
-export async function rotateInviteCode(client: Client, accountId: string) {
+export async function confirmRotateInviteCode(client: Client, accountId: string) {
   const isConfirmed = await confirmAction({
     title: "Replace the invite code?",
     message: "The current code stops working. People who already joined stay in the account.",
     confirmLabel: "Replace code",
   });
-  if (!isConfirmed) return;
-  const request = client.api.post("/accounts/{accountId}/invite-code", { path: { accountId } });
-  await saveChange(client, request, "Invite code replaced");
+  if (isConfirmed) await reportResult(rotateInviteCode(client, accountId), "Invite code replaced");
 }
 
 /** Resolves with whether the user left. */
-export async function leaveAccount(client: Client, account: Account): Promise<boolean> {
+export async function confirmLeaveAccount(client: Client, account: Account): Promise<boolean> {
   const isConfirmed = await confirmAction({
     title: `Leave ${account.name}?`,
     message:
@@ -80,7 +76,6 @@ export async function leaveAccount(client: Client, account: Account): Promise<bo
     isDestructive: true,
   });
   if (!isConfirmed) return false;
-  const path = { accountId: account.id, userId: client.userId };
-  const request = client.api.delete("/accounts/{accountId}/members/{userId}", { path });
-  return saveChange(client, request, `You left ${account.name}`);
+  const request = removeMember(client, { accountId: account.id, userId: client.userId });
+  return reportResult(request, `You left ${account.name}`);
 }

@@ -3,14 +3,13 @@ import ShieldOff from "lucide-react-native/icons/shield-off";
 import UserMinus from "lucide-react-native/icons/user-minus";
 
 import type { Client } from "../../client/createClient";
+import { removeMember, setMemberRole } from "../../client/mutations/accounts";
 import { confirmAction } from "../../ui/overlays/confirmAction";
 import { showActionSheet } from "../../ui/overlays/showActionSheet";
-import { saveChange } from "./accountActions";
+import { reportResult } from "./accountActions";
 import type { Account, Member } from "./useAccounts";
 
-const MEMBER_ROUTE = "/accounts/{accountId}/members/{userId}";
-
-async function setRole(client: Client, account: Account, member: Member, role: Member["role"]) {
+async function changeRole(client: Client, account: Account, member: Member, role: Member["role"]) {
   const isSelf = member.id === client.userId;
   const isConfirmed =
     !isSelf ||
@@ -21,13 +20,12 @@ async function setRole(client: Client, account: Account, member: Member, role: M
       isDestructive: true,
     }));
   if (!isConfirmed) return;
-  const path = { accountId: account.id, userId: member.id };
-  const request = client.api.patch(MEMBER_ROUTE, { path, body: { role } });
+  const request = setMemberRole(client, { accountId: account.id, userId: member.id }, role);
   const subject = isSelf ? "You are" : `${member.displayName} is`;
-  await saveChange(client, request, `${subject} now ${role === "admin" ? "an admin" : "a member"}`);
+  await reportResult(request, `${subject} now ${role === "admin" ? "an admin" : "a member"}`);
 }
 
-async function removeMember(client: Client, account: Account, member: Member) {
+async function confirmRemoveMember(client: Client, account: Account, member: Member) {
   const isConfirmed = await confirmAction({
     title: `Remove ${member.displayName}?`,
     message:
@@ -37,9 +35,8 @@ async function removeMember(client: Client, account: Account, member: Member) {
     isDestructive: true,
   });
   if (!isConfirmed) return;
-  const path = { accountId: account.id, userId: member.id };
-  const request = client.api.delete(MEMBER_ROUTE, { path });
-  await saveChange(client, request, `${member.displayName} was removed`);
+  const request = removeMember(client, { accountId: account.id, userId: member.id });
+  await reportResult(request, `${member.displayName} was removed`);
 }
 
 export function showMemberActions(client: Client, account: Account, member: Member) {
@@ -50,19 +47,19 @@ export function showMemberActions(client: Client, account: Account, member: Memb
         label: "Make admin",
         description: "Manages members, teams and the invite code",
         icon: Shield,
-        onPress: () => void setRole(client, account, member, "admin"),
+        onPress: () => void changeRole(client, account, member, "admin"),
       },
       member.role === "admin" && {
         label: "Remove admin role",
         description: "Stays in the account as a member",
         icon: ShieldOff,
-        onPress: () => void setRole(client, account, member, "member"),
+        onPress: () => void changeRole(client, account, member, "member"),
       },
       member.id !== client.userId && {
         label: "Remove from account",
         icon: UserMinus,
         isDestructive: true,
-        onPress: () => void removeMember(client, account, member),
+        onPress: () => void confirmRemoveMember(client, account, member),
       },
     ],
   });

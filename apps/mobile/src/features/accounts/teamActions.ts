@@ -2,17 +2,26 @@ import { randomUUID } from "expo-crypto";
 
 import { LIMITS } from "../../api/generated/limits";
 import type { Client } from "../../client/createClient";
+import {
+  addTeamMembers,
+  createTeam,
+  deleteTeam,
+  removeTeamMember,
+  renameTeam,
+} from "../../client/mutations/teams";
 import { pluralize } from "../../lib/text";
 import { confirmAction } from "../../ui/overlays/confirmAction";
 import { pickOptions } from "../../ui/overlays/pickOption";
 import { promptText } from "../../ui/overlays/promptText";
-import { createWithValues } from "../items/createWithValues";
 import { toPersonOptions } from "../people/personOptions";
-import { saveChange } from "./accountActions";
-import { refetchAccounts, type Member, type Team } from "./useAccounts";
+import { reportResult } from "./accountActions";
+import type { Member, Team } from "./useAccounts";
 
 /** Resolves with the new team's id, or undefined if the user cancels. */
-export async function createTeam(client: Client, accountId: string): Promise<string | undefined> {
+export async function promptNewTeam(
+  client: Client,
+  accountId: string,
+): Promise<string | undefined> {
   const id = randomUUID();
   const submittedName = await promptText({
     title: "New team",
@@ -21,33 +30,26 @@ export async function createTeam(client: Client, accountId: string): Promise<str
     maxLength: LIMITS.teamName,
     inputProps: { placeholder: "Design, Sales, Family…" },
     async onSubmit(name) {
-      const path = { accountId };
-      await createWithValues(
-        { name },
-        () => client.api.post("/accounts/{accountId}/teams", { path, body: { id, name } }),
-        () => client.api.patch("/teams/{teamId}", { path: { teamId: id }, body: { name } }),
-      );
-      await refetchAccounts(client);
+      await createTeam(client, accountId, { id, name });
     },
   });
   return submittedName === undefined ? undefined : id;
 }
 
-export async function renameTeam(client: Client, team: Team) {
+export async function promptRenameTeam(client: Client, team: Team) {
   await promptText({
     title: "Rename team",
     label: "Team name",
     initialValue: team.name,
     maxLength: LIMITS.teamName,
     async onSubmit(name) {
-      await client.api.patch("/teams/{teamId}", { path: { teamId: team.id }, body: { name } });
-      await refetchAccounts(client);
+      await renameTeam(client, team.id, name);
     },
   });
 }
 
 /** Resolves with whether the team was deleted. */
-export async function deleteTeam(client: Client, team: Team): Promise<boolean> {
+export async function confirmDeleteTeam(client: Client, team: Team): Promise<boolean> {
   const isConfirmed = await confirmAction({
     title: `Delete ${team.name}?`,
     message:
@@ -55,19 +57,10 @@ export async function deleteTeam(client: Client, team: Team): Promise<boolean> {
     confirmLabel: "Delete team",
     isDestructive: true,
   });
-  if (!isConfirmed) return false;
-  const request = client.api.delete("/teams/{teamId}", { path: { teamId: team.id } });
-  return saveChange(client, request, `${team.name} was deleted`);
+  return isConfirmed && reportResult(deleteTeam(client, team.id), `${team.name} was deleted`);
 }
 
-async function postTeamMembers({ api }: Client, teamId: string, userIds: string[]) {
-  for (let start = 0; start < userIds.length; start += LIMITS.userIds) {
-    const body = { userIds: userIds.slice(start, start + LIMITS.userIds) };
-    await api.post("/teams/{teamId}/members", { path: { teamId }, body });
-  }
-}
-
-export async function addTeamMembers(client: Client, team: Team, accountMembers: Member[]) {
+export async function promptAddTeamMembers(client: Client, team: Team, accountMembers: Member[]) {
   const candidates = accountMembers.filter(({ id }) => !team.memberIds.includes(id));
   const userIds = await pickOptions<string>({
     title: `Add to ${team.name}`,
@@ -78,10 +71,10 @@ export async function addTeamMembers(client: Client, team: Team, accountMembers:
   });
   if (!userIds?.length) return;
   const message = `Added ${pluralize(userIds.length, "person", "people")}`;
-  await saveChange(client, postTeamMembers(client, team.id, userIds), message);
+  await reportResult(addTeamMembers(client, team.id, userIds), message);
 }
 
-export async function removeTeamMember(client: Client, team: Team, member: Member) {
+export async function confirmRemoveTeamMember(client: Client, team: Team, member: Member) {
   const isConfirmed = await confirmAction({
     title: `Remove ${member.displayName} from ${team.name}?`,
     message:
@@ -91,7 +84,6 @@ export async function removeTeamMember(client: Client, team: Team, member: Membe
     isDestructive: true,
   });
   if (!isConfirmed) return;
-  const path = { teamId: team.id, userId: member.id };
-  const request = client.api.delete("/teams/{teamId}/members/{userId}", { path });
-  await saveChange(client, request, `${member.displayName} was removed from ${team.name}`);
+  const request = removeTeamMember(client, team.id, member.id);
+  await reportResult(request, `${member.displayName} was removed from ${team.name}`);
 }

@@ -2,8 +2,8 @@ import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 
 import { fetchAllResults } from "../../api/http";
 import type { Schemas } from "../../api/types";
-import type { Client } from "../../client/createClient";
 import { useClient, useMe } from "../../client/hooks/useClient";
+import { ACCOUNTS_KEY } from "../../client/queryKeys";
 import { compareAlphabetically } from "../../lib/text";
 
 export type Account = Schemas["Account"];
@@ -15,7 +15,7 @@ const PAGE_SIZE = 200;
 export function useAccounts(): UseQueryResult<Account[]> {
   const { api } = useClient();
   return useQuery({
-    queryKey: ["accounts"],
+    queryKey: ACCOUNTS_KEY,
     queryFn: () => fetchAllResults((cursor) => api.get("/accounts", { query: { cursor } })),
     meta: { refetchOn: ["account:update"], isPersisted: true },
   });
@@ -33,7 +33,7 @@ export function useCurrentAccount(): Account | undefined {
 export function useMembers(accountId: string): UseQueryResult<Member[]> {
   const { api, users, userId } = useClient();
   return useQuery({
-    queryKey: ["accounts", accountId, "members"],
+    queryKey: [...ACCOUNTS_KEY, accountId, "members"],
     async queryFn() {
       const members = await fetchAllResults((cursor) =>
         api.get("/accounts/{accountId}/members", {
@@ -55,7 +55,7 @@ export function useMembers(accountId: string): UseQueryResult<Member[]> {
 export function useTeams(accountId: string): UseQueryResult<Team[]> {
   const { api } = useClient();
   return useQuery({
-    queryKey: ["accounts", accountId, "teams"],
+    queryKey: [...ACCOUNTS_KEY, accountId, "teams"],
     async queryFn() {
       const teams = await fetchAllResults((cursor) =>
         api.get("/accounts/{accountId}/teams", {
@@ -67,12 +67,4 @@ export function useTeams(accountId: string): UseQueryResult<Team[]> {
     },
     meta: { refetchOn: ["account:update"], isPersisted: true },
   });
-}
-
-/** Call after a write, so that its result shows without waiting for the socket's event. */
-export async function refetchAccounts({ queryClient }: Client) {
-  await Promise.all([
-    queryClient.invalidateQueries({ queryKey: ["accounts"] }),
-    queryClient.invalidateQueries({ queryKey: ["me"] }),
-  ]);
 }

@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 
 import { ApiError, getErrorMessage } from "../../api/errors";
 import { LIMITS } from "../../api/generated/limits";
-import { createApi } from "../../api/http";
+import { exchangeSignInCode, requestSignInCode } from "../../client/mutations/auth";
 import { saveCredentials } from "../../platform/credentialsStore";
 import { Button } from "../../ui/Button";
 import { showError } from "../../ui/overlays/showError";
@@ -17,14 +17,12 @@ export function CodeScreen({ route }: SignInScreenProps<"Code">) {
   const [code, setCode] = useState("");
   const [errorMessage, setErrorMessage] = useState<string>();
   const [pendingRequest, setPendingRequest] = useState<"signIn" | "resend">();
-  const api = createApi({ serverUrl });
 
   async function signIn(enteredCode: string) {
     if (pendingRequest) return;
     setPendingRequest("signIn");
     try {
-      const result = await api.post("/auth/signin", { body: { email, code: enteredCode } });
-      saveCredentials({ serverUrl, ...result });
+      saveCredentials(await exchangeSignInCode(serverUrl, { email, code: enteredCode }));
     } catch (error) {
       const fieldError = error instanceof ApiError ? error.fieldErrors.code?.[0] : undefined;
       setErrorMessage(fieldError ?? getErrorMessage(error));
@@ -36,7 +34,7 @@ export function CodeScreen({ route }: SignInScreenProps<"Code">) {
   async function resendCode() {
     setPendingRequest("resend");
     try {
-      await api.post("/auth/code", { body: { email } });
+      await requestSignInCode(serverUrl, email);
       changeCode("");
       showToast({ message: "We sent you a new code" });
     } catch (error) {
@@ -47,7 +45,7 @@ export function CodeScreen({ route }: SignInScreenProps<"Code">) {
   }
 
   function changeCode(text: string) {
-    // A pasted code may come with spaces or the words around it.
+    // A pasted code may include spaces or surrounding text.
     const digits = text.replace(/\P{Nd}/gu, "").slice(0, LIMITS.signInCode);
     setCode(digits);
     setErrorMessage(undefined);

@@ -1,7 +1,7 @@
 import { useForm } from "react-hook-form";
 
 import { LIMITS } from "../../api/generated/limits";
-import { createApi } from "../../api/http";
+import { requestSignInCode } from "../../client/mutations/auth";
 import { formatServerUrl } from "../../lib/serverUrl";
 import { Button } from "../../ui/Button";
 import { FormTextField } from "../../ui/FormTextField";
@@ -16,7 +16,7 @@ export function EmailScreen({ navigation, route }: SignInScreenProps<"Email">) {
   const requestCode = form.handleSubmit(async (values) => {
     const email = values.email.trim();
     try {
-      await createApi({ serverUrl }).post("/auth/code", { body: { email } });
+      await requestSignInCode(serverUrl, email);
       navigation.navigate("Code", { serverUrl, email });
     } catch (error) {
       showFormError(error, form, ["email"]);

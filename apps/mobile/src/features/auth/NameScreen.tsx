@@ -2,6 +2,7 @@ import { useForm } from "react-hook-form";
 
 import { LIMITS } from "../../api/generated/limits";
 import { useClient } from "../../client/hooks/useClient";
+import { updateDisplayName } from "../../client/mutations/profile";
 import { Button } from "../../ui/Button";
 import { FormTextField } from "../../ui/FormTextField";
 import { showFormError } from "../../ui/overlays/showError";
@@ -10,13 +11,13 @@ import { useSignOut } from "./useSignOut";
 
 /** The last step of a first sign-in. */
 export function NameScreen() {
-  const { api, setMe } = useClient();
+  const client = useClient();
   const { signOut } = useSignOut();
   const form = useForm({ defaultValues: { displayName: "" } });
 
-  const saveName = form.handleSubmit(async (body) => {
+  const saveName = form.handleSubmit(async ({ displayName }) => {
     try {
-      setMe(await api.patch("/me", { body }));
+      await updateDisplayName(client, displayName);
     } catch (error) {
       showFormError(error, form, ["displayName"]);
     }

@@ -2,13 +2,16 @@ import { useQuery } from "@tanstack/react-query";
 import { useCalendars } from "expo-localization";
 
 import { useClient } from "../../client/hooks/useClient";
+import { updateTimeZone } from "../../client/mutations/profile";
+import { ME_KEY } from "../../client/queryKeys";
 
-/** Keeps the user's profile current, and tells the server the phone's time zone. */
+/** Keeps the user's profile current, and sends the device's time zone to the server. */
 export function useProfileSync() {
-  const { api, me, setMe } = useClient();
+  const client = useClient();
+  const { api, me, setMe } = client;
 
   useQuery({
-    queryKey: ["me"],
+    queryKey: ME_KEY,
     async queryFn() {
       const cached = me.getState();
       const fetched = await api.get("/me");
@@ -19,12 +22,13 @@ export function useProfileSync() {
     meta: { refetchOn: ["account:update", "user:update"] },
   });
 
-  // Sent once per launch and change, so that two phones in different zones do not take turns.
+  // Sent only at launch and when `timeZone` changes. If it were sent whenever `me.timeZone` differs,
+  // two devices in different zones would overwrite each other's value in a loop.
   const timeZone = useCalendars()[0]?.timeZone;
   useQuery({
     queryKey: ["timeZone", timeZone],
     async queryFn() {
-      if (timeZone) await api.patch("/me", { body: { timeZone } });
+      if (timeZone) await updateTimeZone(client, timeZone);
       return true;
     },
     gcTime: 0,

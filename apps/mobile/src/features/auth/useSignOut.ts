@@ -1,4 +1,5 @@
 import { useClient } from "../../client/hooks/useClient";
+import { revokeToken } from "../../client/mutations/auth";
 import { pluralize } from "../../lib/text";
 import { useServices } from "../../platform/services";
 import { confirmAction } from "../../ui/overlays/confirmAction";
@@ -30,7 +31,7 @@ export function useSignOut() {
   async function signOut() {
     if (!(await confirmDiscard())) return;
     // Signing out works offline too: the token's only copy is erased, and it then expires.
-    await Promise.allSettled([client.api.post("/auth/signout"), eraseLocalData()]);
+    await Promise.allSettled([revokeToken(client), eraseLocalData()]);
   }
 
   return { signOut, eraseLocalData };

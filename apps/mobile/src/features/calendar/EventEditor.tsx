@@ -1,21 +1,18 @@
-import { randomUUID } from "expo-crypto";
-import { useState } from "react";
-import { useForm } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 
 import { LIMITS } from "../../api/generated/limits";
 import type { CalendarEvent } from "../../api/types";
 import { useClient, useIsOffline } from "../../client/hooks/useClient";
 import { usePermissions, useSessionValue } from "../../client/hooks/useSession";
+import { createEvent, deleteEvent, updateEvent } from "../../client/mutations/events";
 import { playHaptic } from "../../platform/haptics";
 import { spacing } from "../../theme/tokens";
 import { FormScreen } from "../../ui/FormScreen";
 import { FormTextField } from "../../ui/FormTextField";
 import { OfflineBanner } from "../../ui/OfflineBanner";
-import { showFormError } from "../../ui/overlays/showError";
 import { Text } from "../../ui/Text";
 import { ItemMenuButton } from "../items/ItemMenuButton";
-import { useEditorExit } from "../items/useEditorExit";
+import { useItemEditor } from "../items/useItemEditor";
 import {
   getChangedFields,
   getEndError,
@@ -30,25 +27,33 @@ interface EventEditorProps {
   sessionId: string;
   /** Undefined for a new event. */
   event: CalendarEvent | undefined;
-  /** The fields that the user has not changed follow these values. */
-  savedValues: EventValues;
+  newEventValues: EventValues;
 }
 
-export function EventEditor({ sessionId, event, savedValues }: EventEditorProps) {
-  const { api, content } = useClient();
+/** ScheduleFields already displays the error, so an invalid `schedule` only adds a haptic. */
+function validateSchedule(schedule: Schedule): boolean {
+  const isValid = getEndError(schedule) === undefined;
+  if (!isValid) playHaptic("error");
+  return isValid;
+}
+
+export function EventEditor({ sessionId, event, newEventValues }: EventEditorProps) {
+  const client = useClient();
   const { canEdit } = usePermissions(sessionId);
   const sessionName = useSessionValue(sessionId, (session) => session?.name);
   const isOffline = useIsOffline();
   const isEditable = canEdit && !isOffline;
-  const [eventId] = useState(() => event?.id ?? randomUUID());
-  const form = useForm({
-    values: savedValues,
-    resetOptions: { keepDirtyValues: true, keepErrors: true },
+  const { itemId, form, values, hasChanges, isSaving, saveAndClose, closeEditor } = useItemEditor({
+    item: event,
+    newItemValues: newEventValues,
+    toValues: parseEvent,
+    getChanges: getChangedFields,
+    create: (id, newValues) => createEvent(client, sessionId, { id, ...serializeEvent(newValues) }),
+    update: (id, changes) => updateEvent(client, id, changes),
+    shouldSave: validateSchedule,
+    errorFieldNames: ["title", "notes", "startAt", "endAt"],
   });
-  const { errors, isSubmitting } = form.formState;
-  const values = form.watch();
-  const hasChanges = Object.keys(getChangedFields(savedValues, values)).length > 0;
-  const closeEditor = useEditorExit(hasChanges);
+  const { errors } = form.formState;
 
   function changeSchedule({ startAt, endAt, allDay }: Schedule) {
     form.setValue("startAt", startAt, { shouldDirty: true });
@@ -57,33 +62,9 @@ export function EventEditor({ sessionId, event, savedValues }: EventEditorProps)
     form.clearErrors(["startAt", "endAt"]);
   }
 
-  async function writeEvent(): Promise<CalendarEvent> {
-    const saved =
-      event ??
-      (await api.post("/sessions/{sessionId}/events", {
-        path: { sessionId },
-        body: { id: eventId, ...serializeEvent(values) },
-      }));
-    // A repeated create returns the first attempt's event, which lacks the edits made since.
-    const body = getChangedFields(parseEvent(saved), values);
-    if (Object.keys(body).length === 0) return saved;
-    return api.patch("/events/{eventId}", { path: { eventId }, body });
-  }
-
-  async function saveEvent() {
-    if (getEndError(values)) return playHaptic("error");
-    try {
-      content.mergeItem("event", await writeEvent());
-      closeEditor();
-    } catch (error) {
-      showFormError(error, form, ["title", "notes", "startAt", "endAt"]);
-    }
-  }
-
-  async function deleteEvent() {
-    const deletion = await api.delete("/events/{eventId}", { path: { eventId } });
+  async function deleteAndClose() {
+    await deleteEvent(client, itemId);
     closeEditor();
-    content.removeItem(deletion);
   }
 
   return (
@@ -91,8 +72,8 @@ export function EventEditor({ sessionId, event, savedValues }: EventEditorProps)
       title={event ? "Event" : "New event"}
       subtitle={sessionName}
       isPadded={false}
-      onSave={canEdit ? () => void form.handleSubmit(saveEvent)() : undefined}
-      isSaving={isSubmitting}
+      onSave={canEdit ? () => void saveAndClose() : undefined}
+      isSaving={isSaving}
       isSaveDisabled={isOffline || (event !== undefined && !hasChanges)}
       banner={<OfflineBanner />}
       actions={
@@ -101,7 +82,7 @@ export function EventEditor({ sessionId, event, savedValues }: EventEditorProps)
             kind="event"
             item={event}
             deleteWarning="It's removed from everyone's calendar, with its notes. This can't be undone."
-            onDelete={isEditable ? deleteEvent : undefined}
+            onDelete={isEditable ? deleteAndClose : undefined}
           />
         )
       }

@@ -4,7 +4,7 @@ import { useMemo } from "react";
 import { ItemScreenPlaceholder } from "../items/ItemPlaceholders";
 import { useEditedItem } from "../items/useEditedItem";
 import { EventEditor } from "./EventEditor";
-import { createEventValues, getDefaultStart, parseEvent } from "./eventValues";
+import { createEventValues, getDefaultStart } from "./eventValues";
 
 type Props = StaticScreenProps<{
   sessionId: string;
@@ -18,14 +18,18 @@ export function EventScreen({ route }: Props) {
   const { sessionId, eventId, startAt } = route.params;
   const state = useEditedItem(sessionId, "event", eventId);
   const event = state.item;
-  const savedValues = useMemo(() => {
-    if (event) return parseEvent(event);
+  const newEventValues = useMemo(() => {
     const now = new Date();
     return createEventValues(startAt ? new Date(startAt) : getDefaultStart(now, now));
-  }, [event, startAt]);
+  }, [startAt]);
 
   if (eventId && !event) return <ItemScreenPlaceholder kind="event" state={state} />;
   return (
-    <EventEditor key={eventId} sessionId={sessionId} event={event} savedValues={savedValues} />
+    <EventEditor
+      key={eventId}
+      sessionId={sessionId}
+      event={event}
+      newEventValues={newEventValues}
+    />
   );
 }

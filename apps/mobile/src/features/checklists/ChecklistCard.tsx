@@ -10,7 +10,7 @@ import { ProgressBar } from "../../ui/ProgressBar";
 import { Text } from "../../ui/Text";
 import { Touchable } from "../../ui/Touchable";
 import { getProgress } from "./progress";
-import { useTicks } from "./useTicks";
+import { useChecklistToggles } from "./useChecklistToggles";
 
 interface ChecklistCardProps {
   checklist: Checklist;
@@ -19,15 +19,19 @@ interface ChecklistCardProps {
   onLongPress?: () => void;
 }
 
-/** A checklist's title, progress and items, which can be ticked in place. */
+/** A checklist's title, progress and items, which can be toggled inline. */
 export function ChecklistCard({ checklist, maxItemCount, onLongPress }: ChecklistCardProps) {
   const { id: checklistId, sessionId, title } = checklist;
   const navigation = useNavigation();
-  const { items, canTick, tickItem } = useTicks(sessionId, checklistId, checklist.items);
+  const { items, canToggle, toggleItem } = useChecklistToggles(
+    sessionId,
+    checklistId,
+    checklist.items,
+  );
   // An id rather than a flag, because lists recycle this component for other checklists.
   const [expandedId, setExpandedId] = useState<string | null>(null);
   const isExpanded = expandedId === checklistId;
-  // "Show 1 more" would take as much room as the item that it hides.
+  // "Show 1 more" would take as much height as the item that it hides.
   const isCollapsible = items.length > maxItemCount + 1;
   const visibleItems = isCollapsible && !isExpanded ? items.slice(0, maxItemCount) : items;
   const progress = getProgress(items);
@@ -57,8 +61,8 @@ export function ChecklistCard({ checklist, maxItemCount, onLongPress }: Checklis
           label={item.text}
           isLabelVisible
           isChecked={item.done}
-          isDisabled={!canTick}
-          onChange={(done) => tickItem(item.id, done)}
+          isDisabled={!canToggle}
+          onChange={(done) => toggleItem(item.id, done)}
         />
       ))}
       {isCollapsible && (

@@ -1,12 +1,16 @@
-import { randomUUID } from "expo-crypto";
 import { useState } from "react";
-import { useForm } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 
 import { LIMITS } from "../../api/generated/limits";
 import type { Checklist } from "../../api/types";
 import { useClient, useIsOffline } from "../../client/hooks/useClient";
 import { usePermissions, useSessionValue } from "../../client/hooks/useSession";
+import {
+  createChecklist,
+  deleteChecklist,
+  updateChecklist,
+  type ChecklistFields,
+} from "../../client/mutations/checklists";
 import { playHaptic } from "../../platform/haptics";
 import { spacing } from "../../theme/tokens";
 import { Checkbox } from "../../ui/Checkbox";
@@ -14,12 +18,11 @@ import { FieldError } from "../../ui/FieldError";
 import { FormScreen } from "../../ui/FormScreen";
 import { FormTextField } from "../../ui/FormTextField";
 import { OfflineBanner } from "../../ui/OfflineBanner";
-import { showFormError } from "../../ui/overlays/showError";
 import { showToast } from "../../ui/overlays/showToast";
 import { ProgressBar } from "../../ui/ProgressBar";
 import { Text } from "../../ui/Text";
 import { ItemMenuButton } from "../items/ItemMenuButton";
-import { useEditorExit } from "../items/useEditorExit";
+import { useItemEditor } from "../items/useItemEditor";
 import {
   editRow,
   EMPTY_DRAFT,
@@ -28,13 +31,14 @@ import {
   hasText,
   insertRows,
   listRows,
+  toChecklistFields,
   type Row,
 } from "./draft";
 import { createBlankRow, ItemListEditor } from "./ItemListEditor";
 import { getProgress } from "./progress";
-import { useTicks } from "./useTicks";
+import { useChecklistToggles } from "./useChecklistToggles";
 
-const NEW_CHECKLIST: Pick<Checklist, "title" | "items"> = { title: "", items: [] };
+const NEW_CHECKLIST: ChecklistFields = { title: "", items: [] };
 
 interface ChecklistEditorProps {
   sessionId: string;
@@ -43,66 +47,49 @@ interface ChecklistEditorProps {
 }
 
 export function ChecklistEditor({ sessionId, checklist }: ChecklistEditorProps) {
-  const { api, content } = useClient();
+  const client = useClient();
   const { canEdit } = usePermissions(sessionId);
   const sessionName = useSessionValue(sessionId, (session) => session?.name);
   const isOffline = useIsOffline();
   const isEditable = canEdit && !isOffline;
-  const [checklistId] = useState(() => checklist?.id ?? randomUUID());
   const saved = checklist ?? NEW_CHECKLIST;
-  const form = useForm({
-    values: { title: saved.title },
-    resetOptions: { keepDirtyValues: true, keepErrors: true },
-  });
   const [draft, setDraft] = useState(() =>
     checklist ? EMPTY_DRAFT : insertRows(EMPTY_DRAFT, [], 0, [createBlankRow()]),
   );
   const [activeId, setActiveId] = useState<string>();
-  const { items, canTick, tickItem } = useTicks(sessionId, checklistId, saved.items);
+  const { itemId, form, hasChanges, isSaving, saveAndClose, closeEditor } = useItemEditor({
+    item: checklist,
+    newItemValues: { title: "" },
+    toValues: ({ title }) => ({ title }),
+    getChanges: (_savedValues, { title }) => getChanges(saved, title, draft),
+    create: (id, { title }) =>
+      createChecklist(client, sessionId, { id, ...toChecklistFields([], title, draft) }),
+    update: (id, changes) => updateChecklist(client, id, changes),
+    shouldSave: validateRows,
+    errorFieldNames: ["title"],
+  });
+  const { items, canToggle, toggleItem } = useChecklistToggles(sessionId, itemId, saved.items);
 
-  const title = form.watch("title");
   const rows = listRows(items, draft);
   const filledRows = rows.filter(hasText);
   const rowsError = getRowsError(filledRows);
   const progress = getProgress(filledRows);
-  const hasChanges = Object.keys(getChanges(saved, title, draft)).length > 0;
-  const closeEditor = useEditorExit(hasChanges);
 
   function changeDone(row: Row, done: boolean) {
-    if (items.some(({ id }) => id === row.id)) tickItem(row.id, done);
+    if (items.some(({ id }) => id === row.id)) toggleItem(row.id, done);
     else setDraft(editRow(draft, { ...row, done }));
   }
 
-  async function writeChecklist(): Promise<Checklist> {
-    const current =
-      checklist ??
-      (await api.post("/sessions/{sessionId}/checklists", {
-        path: { sessionId },
-        body: { id: checklistId, title, items: filledRows },
-      }));
-    // A repeated create returns the first attempt's checklist, which lacks the edits made since.
-    const body = getChanges(current, title, draft);
-    if (Object.keys(body).length === 0) return current;
-    return api.patch("/checklists/{checklistId}", { path: { checklistId }, body });
+  function validateRows(): boolean {
+    if (!rowsError) return true;
+    playHaptic("error");
+    showToast({ tone: "danger", message: rowsError });
+    return false;
   }
 
-  async function saveChecklist() {
-    if (rowsError) {
-      playHaptic("error");
-      return showToast({ tone: "danger", message: rowsError });
-    }
-    try {
-      content.mergeItem("checklist", await writeChecklist());
-      closeEditor();
-    } catch (error) {
-      showFormError(error, form, ["title"]);
-    }
-  }
-
-  async function deleteChecklist() {
-    const deletion = await api.delete("/checklists/{checklistId}", { path: { checklistId } });
+  async function deleteAndClose() {
+    await deleteChecklist(client, itemId);
     closeEditor();
-    content.removeItem(deletion);
   }
 
   return (
@@ -110,8 +97,8 @@ export function ChecklistEditor({ sessionId, checklist }: ChecklistEditorProps) 
       title={checklist ? "Checklist" : "New checklist"}
       subtitle={sessionName}
       isPadded={false}
-      onSave={canEdit ? () => void form.handleSubmit(saveChecklist)() : undefined}
-      isSaving={form.formState.isSubmitting}
+      onSave={canEdit ? () => void saveAndClose() : undefined}
+      isSaving={isSaving}
       isSaveDisabled={isOffline || (checklist !== undefined && !hasChanges)}
       banner={<OfflineBanner />}
       actions={
@@ -120,7 +107,7 @@ export function ChecklistEditor({ sessionId, checklist }: ChecklistEditorProps) 
             kind="checklist"
             item={checklist}
             deleteWarning="It's removed for everyone, with all of its items. This can't be undone."
-            onDelete={isEditable ? deleteChecklist : undefined}
+            onDelete={isEditable ? deleteAndClose : undefined}
           />
         )
       }
@@ -166,7 +153,7 @@ export function ChecklistEditor({ sessionId, checklist }: ChecklistEditorProps) 
               label={row.text}
               isLabelVisible
               isChecked={row.done}
-              isDisabled={!canTick}
+              isDisabled={!canToggle}
               onChange={(done) => changeDone(row, done)}
             />
           ))}

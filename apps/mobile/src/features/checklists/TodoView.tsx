@@ -2,12 +2,9 @@ import { useNavigation } from "@react-navigation/native";
 import { FlashList } from "@shopify/flash-list";
 import ListChecks from "lucide-react-native/icons/list-checks";
 import Plus from "lucide-react-native/icons/plus";
-import { useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { fetchAllResults, type Api } from "../../api/http";
 import type { Checklist } from "../../api/types";
-import { useContentQuery, useItems } from "../../client/hooks/useContent";
 import { useIsEditable } from "../../client/hooks/useSession";
 import { pluralize } from "../../lib/text";
 import { spacing } from "../../theme/tokens";
@@ -18,19 +15,9 @@ import { PartialListBanner } from "../../ui/PartialListBanner";
 import { Text } from "../../ui/Text";
 import type { SessionViewProps } from "../items/sessionViews";
 import { ChecklistCard } from "./ChecklistCard";
+import { useChecklists } from "./useChecklists";
 
 const MAX_ITEM_COUNT = 8;
-const PAGE_SIZE = 200;
-
-async function fetchChecklists(api: Api, sessionId: string) {
-  const checklists = await fetchAllResults((cursor) =>
-    api.get("/sessions/{sessionId}/checklists", {
-      path: { sessionId },
-      query: { limit: PAGE_SIZE, cursor },
-    }),
-  );
-  return { checklists };
-}
 
 function formatSummary(checklists: Checklist[]): string {
   const openCount = checklists.flatMap(({ items }) => items).filter(({ done }) => !done).length;
@@ -43,16 +30,7 @@ function formatSummary(checklists: Checklist[]): string {
 export function TodoView({ sessionId }: SessionViewProps) {
   const navigation = useNavigation();
   const canCreate = useIsEditable(sessionId);
-  const query = useContentQuery({
-    sessionId,
-    key: ["checklists"],
-    load: (api) => fetchChecklists(api, sessionId),
-  });
-  const checklistsById = useItems(sessionId, "checklist");
-  const checklists = useMemo(
-    () => Object.values(checklistsById).sort((a, b) => (a.createdAt < b.createdAt ? 1 : -1)),
-    [checklistsById],
-  );
+  const { checklists, query } = useChecklists(sessionId);
 
   function openNewChecklist() {
     navigation.navigate("Checklist", { sessionId });

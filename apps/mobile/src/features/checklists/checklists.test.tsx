@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { createTestClient } from "../../../test/createTestClient";
 import { buildItem, buildSession, SESSION_ID } from "../../../test/factories";
+import { mockLostCreateResponse } from "../../../test/mockLostCreateResponse";
 import { renderInScreen } from "../../../test/renderApp";
 import { ChecklistMessageCard } from "./ChecklistMessageCard";
 import { ChecklistScreen } from "./ChecklistScreen";
@@ -87,4 +88,26 @@ test("pasting several lines makes several items", async () => {
   fireEvent.changeText(screen.getByLabelText("Item 1"), "- Milk\n- Eggs");
 
   expect(listItemTexts()).toEqual(["Milk", "Eggs", "Step 2"]);
+});
+
+test("an item checked after a lost create response is stored as done", async () => {
+  const testClient = await createTestClient();
+  const storedChecklists = mockLostCreateResponse(testClient.server);
+  await renderInScreen(
+    <ChecklistScreen route={{ params: { sessionId: SESSION_ID } }} />,
+    testClient,
+  );
+  fireEvent.changeText(screen.getByLabelText("Title"), "Groceries");
+  fireEvent.changeText(screen.getByPlaceholderText("List item"), "Milk");
+  await act(async () => fireEvent.press(screen.getByText("Save")));
+  await screen.findByText(/Can't reach the server/);
+
+  fireEvent.press(screen.getByRole("checkbox"));
+  await act(async () => fireEvent.press(screen.getByText("Save")));
+
+  await waitFor(() =>
+    expect([...storedChecklists.values()]).toMatchObject([
+      { items: [{ text: "Milk", done: true }] },
+    ]),
+  );
 });

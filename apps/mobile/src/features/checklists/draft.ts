@@ -1,12 +1,17 @@
 /**
- * The editor's unsaved changes to a checklist's items. A draft is laid over the live items, so
- * other people's changes show while it is open and are never part of what it saves.
+ * The editor's unsaved changes to a checklist's items. A draft is an overlay on the cached items,
+ * so concurrent changes are displayed while the editor is open and are never sent by it.
  */
 import { LIMITS } from "../../api/generated/limits";
-import type { Schemas } from "../../api/types";
+import {
+  getChecklistChanges,
+  type ChecklistChanges,
+  type ChecklistFields,
+  type ChecklistItemFields,
+} from "../../client/mutations/checklists";
 import { getLengthError } from "../../lib/text";
 
-export type Row = Pick<Schemas["ChecklistItem"], "id" | "text" | "done">;
+export type Row = ChecklistItemFields;
 
 export interface Draft {
   /** New rows, and saved ones whose text was edited, by id. */
@@ -19,7 +24,7 @@ export interface Draft {
 
 export const EMPTY_DRAFT: Draft = { editedRows: {}, newIds: [], deletedIds: [], order: [] };
 
-/** Saved items in their order, then new rows. An item that someone deleted is gone, edited or not. */
+/** Saved items in their order, then new rows. An edit of an id missing from `savedItems` is dropped. */
 function listUnsortedRows(savedItems: readonly Row[], draft: Draft): Row[] {
   const savedIds = new Set(savedItems.map(({ id }) => id));
   const rows = [
@@ -80,28 +85,17 @@ export function getRowsError(rows: readonly Row[]): string | undefined {
   return index === -1 ? undefined : `Item ${index + 1} is too long.`;
 }
 
-/** Returns the PATCH body, which is empty when nothing changed. Blank rows count as deleted. */
-export function getChanges(
-  { title: savedTitle, items: savedItems }: { title: string; items: readonly Row[] },
+/** The checklist that results from saving `draft` over `savedItems`. Blank rows are dropped. */
+export function toChecklistFields(
+  savedItems: readonly Row[],
   title: string,
   draft: Draft,
-): Schemas["PatchedChecklistUpdateRequest"] {
-  const savedTexts = new Map(savedItems.map(({ id, text }) => [id, text]));
-  const unsortedRows = listUnsortedRows(savedItems, draft).filter(hasText);
-  const rowIds = listRows(savedItems, draft)
-    .filter(hasText)
-    .map(({ id }) => id);
+): ChecklistFields {
+  const rows = listRows(savedItems, draft).filter(hasText);
+  return { title: title.trim(), items: rows.map((row) => ({ ...row, text: row.text.trim() })) };
+}
 
-  const items = unsortedRows
-    .filter(({ id, text }) => text.trim() !== savedTexts.get(id))
-    // A saved item is ticked by its own request, so its `done` is never sent from here.
-    .map(({ id, text, done }) => ({ id, text: text.trim(), ...(!savedTexts.has(id) && { done }) }));
-  const deletedItemIds = [...savedTexts.keys()].filter((id) => !rowIds.includes(id));
-  const isReordered = unsortedRows.some(({ id }, index) => id !== rowIds[index]);
-  return {
-    ...(title.trim() !== savedTitle && { title: title.trim() }),
-    ...(items.length > 0 && { items }),
-    ...(deletedItemIds.length > 0 && { deletedItemIds }),
-    ...(isReordered && { itemOrder: rowIds }),
-  };
+/** Returns the PATCH body, which is empty when nothing changed. */
+export function getChanges(saved: ChecklistFields, title: string, draft: Draft): ChecklistChanges {
+  return getChecklistChanges(saved, toChecklistFields(saved.items, title, draft));
 }

@@ -1,14 +1,10 @@
 import type { Task } from "../../api/types";
 import { useClient } from "../../client/hooks/useClient";
 import { useUser } from "../../client/hooks/useUser";
+import type { TaskChanges } from "../../client/mutations/tasks";
 import { confirmAction } from "../../ui/overlays/confirmAction";
 import { showToast } from "../../ui/overlays/showToast";
-import {
-  applyTaskUpdates,
-  usePendingTaskUpdates,
-  useUpdateTask,
-  type TaskChanges,
-} from "../tasks/useUpdateTask";
+import { applyTaskUpdates, usePendingTaskUpdates, useUpdateTask } from "../tasks/useUpdateTask";
 import { mergeMyTask } from "./useMyTasks";
 
 /** The state and the action of a task's checkbox. */

@@ -10,6 +10,7 @@ import { ActivityIndicator, ScrollView, StyleSheet, View } from "react-native";
 import appConfig from "../../../app.json";
 import { LIMITS } from "../../api/generated/limits";
 import { useClient, useIsOffline, useMe } from "../../client/hooks/useClient";
+import { updateDisplayName } from "../../client/mutations/profile";
 import { setAppearance, useAppearanceStore } from "../../theme/appearanceStore";
 import { spacing } from "../../theme/tokens";
 import { Avatar } from "../../ui/Avatar";
@@ -24,7 +25,7 @@ import { Screen } from "../../ui/Screen";
 import { SectionHeader } from "../../ui/SectionHeader";
 import { TabHeader } from "../../ui/TabHeader";
 import { Text } from "../../ui/Text";
-import { joinAccount } from "../accounts/accountActions";
+import { promptJoinAccount } from "../accounts/accountActions";
 import { describeAccount } from "../accounts/accountText";
 import { useAccounts } from "../accounts/useAccounts";
 import { useSignOut } from "../auth/useSignOut";
@@ -86,7 +87,7 @@ export function ProfileScreen() {
   const me = useMe();
   const isOffline = useIsOffline();
   const { signOut } = useSignOut();
-  const { deleteUser, isDeleting } = useDeleteUser();
+  const { confirmDeleteUser, isDeleting } = useDeleteUser();
 
   async function editName() {
     await promptText({
@@ -96,9 +97,7 @@ export function ProfileScreen() {
       initialValue: me.displayName,
       maxLength: LIMITS.displayName,
       inputProps: { autoCapitalize: "words", autoCorrect: false },
-      async onSubmit(displayName) {
-        client.setMe(await client.api.patch("/me", { body: { displayName } }));
-      },
+      onSubmit: (displayName) => updateDisplayName(client, displayName),
     });
   }
 
@@ -147,7 +146,7 @@ export function ProfileScreen() {
           icon={LogIn}
           title="Join an account"
           isDisabled={isOffline}
-          onPress={() => void joinAccount(client)}
+          onPress={() => void promptJoinAccount(client)}
         />
 
         <Divider style={styles.divider} />
@@ -158,7 +157,7 @@ export function ProfileScreen() {
           trailing={isDeleting && <ActivityIndicator />}
           isDestructive
           isDisabled={isOffline || isDeleting}
-          onPress={() => void deleteUser()}
+          onPress={() => void confirmDeleteUser()}
         />
         <Text selectable variant="caption" color="muted" align="center" style={styles.about}>
           {`Threadwork ${appConfig.expo.version} · ${client.serverUrl}`}

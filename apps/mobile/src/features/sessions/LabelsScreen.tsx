@@ -7,6 +7,7 @@ import { useStore } from "zustand";
 
 import type { Label } from "../../api/types";
 import { useClient, useIsOffline } from "../../client/hooks/useClient";
+import { deleteLabel } from "../../client/mutations/labels";
 import { pluralize } from "../../lib/text";
 import { Dot } from "../../ui/Dot";
 import { EmptyState } from "../../ui/EmptyState";
@@ -20,7 +21,7 @@ import { Screen } from "../../ui/Screen";
 import { ScreenHeader } from "../../ui/ScreenHeader";
 import { useBottomInset } from "../../ui/useBottomInset";
 import { showLabelEditor } from "./showLabelEditor";
-import { refetchLabels, useLabels } from "./useLabels";
+import { useLabels } from "./useLabels";
 
 function LabelRow({ label }: { label: Label }) {
   const client = useClient();
@@ -32,16 +33,14 @@ function LabelRow({ label }: { label: Label }) {
         .length,
   );
 
-  async function deleteLabel() {
+  async function confirmDeleteLabel() {
     const isConfirmed = await confirmAction({
       title: `Delete “${label.name}”?`,
       message: "It will be removed from every session, for everyone in the account.",
       confirmLabel: "Delete label",
       isDestructive: true,
     });
-    if (!isConfirmed) return;
-    await client.api.delete("/labels/{labelId}", { path: { labelId: label.id } });
-    await refetchLabels(client, label.accountId);
+    if (isConfirmed) await deleteLabel(client, label);
   }
 
   return (
@@ -58,7 +57,7 @@ function LabelRow({ label }: { label: Label }) {
           color="muted"
           size={20}
           isDisabled={isOffline}
-          onPress={() => void deleteLabel().catch(showError)}
+          onPress={() => void confirmDeleteLabel().catch(showError)}
         />
       }
     />
@@ -72,7 +71,7 @@ export function LabelsScreen({ route }: StaticScreenProps<{ accountId: string }>
   const isOffline = useIsOffline();
   const paddingBottom = useBottomInset();
 
-  function createLabel() {
+  function openNewLabel() {
     void showLabelEditor(accountId);
   }
 
@@ -82,7 +81,7 @@ export function LabelsScreen({ route }: StaticScreenProps<{ accountId: string }>
         title="Labels"
         subtitle="Shared by everyone in the account"
         actions={
-          <IconButton icon={Plus} label="New label" isDisabled={isOffline} onPress={createLabel} />
+          <IconButton icon={Plus} label="New label" isDisabled={isOffline} onPress={openNewLabel} />
         }
       />
       <OfflineBanner />
@@ -94,7 +93,7 @@ export function LabelsScreen({ route }: StaticScreenProps<{ accountId: string }>
           title="No labels yet"
           message="Labels group sessions by client, team or topic, and filter the list."
           action={
-            isOffline ? undefined : { label: "Create a label", icon: Plus, onPress: createLabel }
+            isOffline ? undefined : { label: "Create a label", icon: Plus, onPress: openNewLabel }
           }
         />
       ) : (

@@ -1,27 +1,27 @@
-import { StackActions, useNavigation, type StaticScreenProps } from "@react-navigation/native";
-import { randomUUID } from "expo-crypto";
+import { StackActions, type StaticScreenProps } from "@react-navigation/native";
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import SquareKanban from "lucide-react-native/icons/square-kanban";
 import { useState } from "react";
-import { Controller, useForm } from "react-hook-form";
+import { Controller } from "react-hook-form";
 
 import { LIMITS } from "../../api/generated/limits";
 import { useClient, useIsOffline, useMe } from "../../client/hooks/useClient";
+import {
+  createSession,
+  getSessionChanges,
+  toSessionFields,
+  updateSession,
+  type SessionFields,
+} from "../../client/mutations/sessions";
 import { FormScreen } from "../../ui/FormScreen";
 import { FormTextField } from "../../ui/FormTextField";
 import { OfflineBanner } from "../../ui/OfflineBanner";
-import { showFormError } from "../../ui/overlays/showError";
 import { RadioCards } from "../../ui/RadioCards";
-import { useUnsavedChangesGuard } from "../../ui/useUnsavedChangesGuard";
+import { useItemEditor } from "../items/useItemEditor";
 import { LabelPicker } from "./LabelPicker";
-import { confirmConversion, createSession, updateSession } from "./sessionActions";
+import { confirmConversion } from "./sessionActions";
 import { SESSION_TYPES } from "./sessionFields";
-import {
-  getChangedValues,
-  getInitialValues,
-  normalizeValues,
-  type SessionValues,
-} from "./sessionForm";
+import { NEW_SESSION_VALUES, normalizeValues } from "./sessionForm";
 import { useLabels } from "./useLabels";
 
 const TYPE_OPTIONS = [
@@ -34,42 +34,40 @@ export function SessionEditorScreen({
   route,
 }: StaticScreenProps<{ sessionId?: string } | undefined>) {
   const client = useClient();
-  const navigation = useNavigation();
   const isOffline = useIsOffline();
   const currentAccountId = useMe().accountId;
-  const [sessionId] = useState(() => route.params?.sessionId ?? randomUUID());
-  const [session] = useState(() => client.sessions.getSession(sessionId));
+  const sessionId = route.params?.sessionId;
+  // A snapshot: changes are computed against the values that the editor was opened with.
+  const [session] = useState(() => (sessionId ? client.sessions.getSession(sessionId) : undefined));
   const accountId = session?.accountId ?? currentAccountId;
-  const labels = useLabels(accountId);
-  const initialValues = getInitialValues(session);
-  const form = useForm({ defaultValues: initialValues });
-  const { control, formState } = form;
-  const { allowLeaving } = useUnsavedChangesGuard(formState.isDirty);
+  const labels = useLabels(accountId).data;
 
-  async function saveSession(typedValues: SessionValues) {
-    const values = normalizeValues(typedValues, labels.data);
-    const changes = getChangedValues(initialValues, values);
-    if (session && changes.type === "chat" && !(await confirmConversion("chat"))) return;
-    try {
-      if (session) await updateSession(client, sessionId, changes);
-      else await createSession(client, sessionId, values);
-    } catch (error) {
-      showFormError(error, form, ["name", "type", "description", "labelIds"]);
-      return;
-    }
-    allowLeaving();
-    // The user may have left during the request.
-    if (!navigation.isFocused()) return;
-    // Returns to the session's screen, or replaces the editor with it if it is not open.
-    navigation.dispatch(StackActions.popTo("Session", { sessionId }, { merge: true }));
+  function shouldSave({ type }: SessionFields): boolean | Promise<boolean> {
+    const isConvertingToChat = session?.type === "full" && type === "chat";
+    return !isConvertingToChat || confirmConversion("chat");
   }
+
+  const { itemId, form, isSaving, saveAndClose } = useItemEditor({
+    item: session,
+    newItemValues: NEW_SESSION_VALUES,
+    toValues: toSessionFields,
+    getChanges: (savedValues, values) =>
+      getSessionChanges(normalizeValues(savedValues, labels), normalizeValues(values, labels)),
+    create: (id, values) => createSession(client, { id, ...normalizeValues(values, labels) }),
+    update: (id, changes) => updateSession(client, id, changes),
+    shouldSave,
+    errorFieldNames: ["name", "type", "description", "labelIds"],
+  });
+  const { control } = form;
+  // Returns to the session's screen, or replaces the editor with it if it is not in the stack.
+  const openSessionAction = StackActions.popTo("Session", { sessionId: itemId }, { merge: true });
 
   return (
     <FormScreen
       title={session ? "Edit session" : "New session"}
       saveLabel={session ? "Save" : "Create"}
-      onSave={() => void form.handleSubmit(saveSession)()}
-      isSaving={formState.isSubmitting}
+      onSave={() => void saveAndClose(openSessionAction)}
+      isSaving={isSaving}
       isSaveDisabled={isOffline}
       banner={<OfflineBanner detail="Reconnect to save." />}
     >

@@ -1,12 +1,10 @@
-import type { Schemas, Session } from "../../api/types";
+import type { Session } from "../../api/types";
 import type { Client } from "../../client/createClient";
+import { deleteSession, updateSession, type SessionChanges } from "../../client/mutations/sessions";
 import { confirmAction } from "../../ui/overlays/confirmAction";
 import { showError } from "../../ui/overlays/showError";
 import { showToast } from "../../ui/overlays/showToast";
 import type { SessionType } from "./sessionFields";
-import { getChangedValues, getInitialValues, type SessionValues } from "./sessionForm";
-
-export type SessionChanges = Schemas["PatchedSessionEditRequest"];
 
 const CONVERSION_PROMPTS = {
   full: {
@@ -22,23 +20,7 @@ const CONVERSION_PROMPTS = {
   },
 };
 
-export async function createSession(client: Client, id: string, values: SessionValues) {
-  const session = await client.api.post("/sessions", { body: { id, ...values } });
-  client.sessions.mergeSession(session);
-  // A repeated create returns the first attempt's session, which lacks the edits made since.
-  const changes = getChangedValues(getInitialValues(session), values);
-  if (Object.keys(changes).length > 0) await updateSession(client, id, changes);
-}
-
-export async function updateSession(
-  { api, sessions }: Client,
-  sessionId: string,
-  body: SessionChanges,
-) {
-  sessions.mergeSession(await api.patch("/sessions/{sessionId}", { path: { sessionId }, body }));
-}
-
-/** Shows a refusal as a toast. Resolves to whether the update succeeded. */
+/** Shows an error as a toast. Resolves to whether the update succeeded. */
 export async function tryUpdateSession(
   client: Client,
   sessionId: string,
@@ -77,7 +59,7 @@ export async function setSessionArchived(client: Client, sessionId: string, arch
   });
 }
 
-export async function deleteSession({ api, sessions }: Client, { id, name }: Session) {
+export async function confirmDeleteSession(client: Client, { id, name }: Session) {
   const isConfirmed = await confirmAction({
     title: `Delete “${name}”?`,
     message:
@@ -85,11 +67,5 @@ export async function deleteSession({ api, sessions }: Client, { id, name }: Ses
     confirmLabel: "Delete session",
     isDestructive: true,
   });
-  if (!isConfirmed) return;
-  try {
-    await api.delete("/sessions/{sessionId}", { path: { sessionId: id } });
-    sessions.removeSession(id, "deleted");
-  } catch (error) {
-    showError(error);
-  }
+  if (isConfirmed) await deleteSession(client, id).catch(showError);
 }

@@ -1,4 +1,5 @@
-import { getChangedValues, normalizeValues } from "./sessionForm";
+import { getSessionChanges } from "../../client/mutations/sessions";
+import { normalizeValues } from "./sessionForm";
 
 const VALUES = { name: "Q3 Launch", type: "full", description: "Pricing", labelIds: ["a", "b"] };
 
@@ -8,7 +9,7 @@ test.each([
   [{ description: "" }, { description: "" }],
   [{ labelIds: ["a"] }, { labelIds: ["a"] }],
 ])("the edit %j sends %j", (edit, expectedChanges) => {
-  expect(getChangedValues(VALUES, { ...VALUES, ...edit })).toEqual(expectedChanges);
+  expect(getSessionChanges(VALUES, { ...VALUES, ...edit })).toEqual(expectedChanges);
 });
 
 test("a label deleted while the form was open is dropped", () => {

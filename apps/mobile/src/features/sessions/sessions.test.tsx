@@ -3,9 +3,8 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { createTestClient } from "../../../test/createTestClient";
 import { buildSession, SESSION_ID } from "../../../test/factories";
 import { renderInScreen } from "../../../test/renderApp";
-import { createSession } from "./sessionActions";
+import { createSession, toSessionFields } from "../../client/mutations/sessions";
 import { SessionEditorScreen } from "./SessionEditorScreen";
-import { getInitialValues } from "./sessionForm";
 
 async function renderWithSessions(element, sessions) {
   const testClient = await createTestClient({ sessions });
@@ -46,7 +45,10 @@ test("a create that is repeated after a timeout saves the name typed since", asy
     .onPatch(`/sessions/${SESSION_ID}`)
     .reply(200, buildSession({ name: "Second", revision: 9 }));
 
-  await createSession(client, SESSION_ID, getInitialValues(buildSession({ name: "Second" })));
+  await createSession(client, {
+    id: SESSION_ID,
+    ...toSessionFields(buildSession({ name: "Second" })),
+  });
 
   expect(client.sessions.getSession(SESSION_ID).name).toBe("Second");
 });

@@ -5,6 +5,7 @@ import { Controller, useForm } from "react-hook-form";
 import { LIMITS } from "../../api/generated/limits";
 import type { Label } from "../../api/types";
 import { useClient } from "../../client/hooks/useClient";
+import { createLabel, updateLabel, type LabelFields } from "../../client/mutations/labels";
 import { DEFAULT_ITEM_COLOR } from "../../theme/palettes";
 import { Button } from "../../ui/Button";
 import { ColorPicker } from "../../ui/ColorPicker";
@@ -12,10 +13,6 @@ import { FormTextField } from "../../ui/FormTextField";
 import { presentOverlay } from "../../ui/overlays/overlayStore";
 import { SheetBody } from "../../ui/overlays/SheetBody";
 import { showFormError } from "../../ui/overlays/showError";
-import { createWithValues } from "../items/createWithValues";
-import { refetchLabels } from "./useLabels";
-
-type LabelValues = Pick<Label, "name" | "color">;
 
 interface LabelFormProps {
   accountId: string;
@@ -25,25 +22,17 @@ interface LabelFormProps {
 
 function LabelForm({ accountId, label, onSaved }: LabelFormProps) {
   const client = useClient();
-  const [id] = useState(() => label?.id ?? randomUUID());
-  const form = useForm<LabelValues>({
+  const [newLabelId] = useState(() => randomUUID());
+  const form = useForm<LabelFields>({
     defaultValues: { name: label?.name ?? "", color: label?.color ?? DEFAULT_ITEM_COLOR },
   });
 
-  async function saveLabel({ name, color }: LabelValues) {
-    const body = { name: name.trim(), color };
-    const createLabel = () =>
-      client.api.post("/accounts/{accountId}/labels", {
-        path: { accountId },
-        body: { id, ...body },
-      });
-    const updateLabel = () =>
-      client.api.patch("/labels/{labelId}", { path: { labelId: id }, body });
+  async function saveLabel({ name, color }: LabelFields) {
+    const fields = { name: name.trim(), color };
     try {
-      const saved = await (label
-        ? updateLabel()
-        : createWithValues(body, createLabel, updateLabel));
-      await refetchLabels(client, accountId);
+      const saved = label
+        ? await updateLabel(client, label.id, fields)
+        : await createLabel(client, accountId, { id: newLabelId, ...fields });
       onSaved(saved);
     } catch (error) {
       showFormError(error, form, ["name"]);

@@ -1,12 +1,8 @@
 import { useQuery } from "@tanstack/react-query";
 
 import type { Label } from "../../api/types";
-import type { Client } from "../../client/createClient";
 import { useClient } from "../../client/hooks/useClient";
-
-function getLabelsKey(accountId: string): unknown[] {
-  return ["labels", accountId];
-}
+import { getLabelsKey } from "../../client/queryKeys";
 
 export function useLabels(accountId: string) {
   const { api } = useClient();
@@ -18,8 +14,4 @@ export function useLabels(accountId: string) {
     },
     meta: { refetchOn: ["account:update"], isPersisted: true },
   });
-}
-
-export function refetchLabels({ queryClient }: Client, accountId: string): Promise<void> {
-  return queryClient.invalidateQueries({ queryKey: getLabelsKey(accountId) });
 }

@@ -11,7 +11,7 @@ import { useClient, useIsOffline } from "../../client/hooks/useClient";
 import { getPermissions } from "../../client/hooks/useSession";
 import { showActionSheet, type SheetAction } from "../../ui/overlays/showActionSheet";
 import { copyLink } from "../items/sessionLinks";
-import { convertSession, deleteSession, setSessionArchived } from "./sessionActions";
+import { confirmDeleteSession, convertSession, setSessionArchived } from "./sessionActions";
 import { SESSION_TYPES } from "./sessionFields";
 
 /** Returns a function that shows the session's actions, after the caller's `leadingActions`. */
@@ -67,7 +67,7 @@ export function useSessionMenu(sessionId: string) {
           icon: Trash,
           isDestructive: true,
           isDisabled,
-          onPress: () => void deleteSession(client, session),
+          onPress: () => void confirmDeleteSession(client, session),
         },
       ],
     });

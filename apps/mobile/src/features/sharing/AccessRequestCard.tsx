@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { useClient, useIsOffline } from "../../client/hooks/useClient";
 import { useUser } from "../../client/hooks/useUser";
+import { decideAccessRequest } from "../../client/mutations/sharing";
 import { formatRelativeTime } from "../../lib/dateFormat";
 import { playHaptic } from "../../platform/haptics";
 import { spacing } from "../../theme/tokens";
@@ -17,8 +18,7 @@ import { useNow } from "../../ui/useNow";
 import { GRANT_LEVELS, LEVELS } from "../people/levels";
 import { UserAvatar } from "../people/UserAvatar";
 import { toLevelOptions } from "./levelOptions";
-import { PENDING_REQUESTS_KEY, type AccessRequest } from "./useAccessRequests";
-import { refetchAccess } from "./useGrants";
+import type { AccessRequest } from "./useAccessRequests";
 
 /** Render it with `key={request.id}`: it holds the level chosen for this request. */
 export function AccessRequestCard({ request }: { request: AccessRequest }) {
@@ -30,10 +30,7 @@ export function AccessRequestCard({ request }: { request: AccessRequest }) {
 
   const decision = useMutation({
     mutationFn: (state: "approved" | "denied") =>
-      client.api.patch("/access-requests/{requestId}", {
-        path: { requestId: request.id },
-        body: { state, level },
-      }),
+      decideAccessRequest(client, request, { state, level }),
     onSuccess({ state }) {
       playHaptic("success");
       showToast({
@@ -42,11 +39,6 @@ export function AccessRequestCard({ request }: { request: AccessRequest }) {
       });
     },
     onError: showError,
-    onSettled: () =>
-      Promise.all([
-        client.queryClient.invalidateQueries({ queryKey: PENDING_REQUESTS_KEY }),
-        refetchAccess(client, request.sessionId),
-      ]),
   });
   const isDisabled = isOffline || decision.isPending;
 

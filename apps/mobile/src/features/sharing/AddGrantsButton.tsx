@@ -2,6 +2,7 @@ import { useMutation } from "@tanstack/react-query";
 import UserRoundPlus from "lucide-react-native/icons/user-round-plus";
 
 import { useClient, useIsOffline } from "../../client/hooks/useClient";
+import { createGrants } from "../../client/mutations/sharing";
 import { createStyles } from "../../theme/createStyles";
 import { Icon } from "../../ui/Icon";
 import { pickOption, pickOptions } from "../../ui/overlays/pickOption";
@@ -11,7 +12,7 @@ import { Touchable } from "../../ui/Touchable";
 import { GRANT_LEVELS, type GrantLevel } from "../people/levels";
 import { describeTarget, TargetAvatar } from "./grantTargets";
 import { toLevelOptions } from "./levelOptions";
-import { refetchAccess, type GrantTarget, type Sharing } from "./useGrants";
+import type { GrantTarget, Sharing } from "./useGrants";
 
 const LABEL = "Add people or teams";
 
@@ -37,16 +38,9 @@ export function AddGrantsButton({ sessionId, sharing }: { sessionId: string; sha
   const isOffline = useIsOffline();
 
   const creation = useMutation({
-    async mutationFn({ targets, level }: { targets: GrantTarget[]; level: GrantLevel }) {
-      for (const { targetType, targetId } of targets) {
-        await client.api.post("/sessions/{sessionId}/grants", {
-          path: { sessionId },
-          body: { targetType, targetId, level },
-        });
-      }
-    },
+    mutationFn: (grants: { targets: GrantTarget[]; level: GrantLevel }) =>
+      createGrants(client, sessionId, grants),
     onError: showError,
-    onSettled: () => refetchAccess(client, sessionId),
   });
 
   async function addGrants() {

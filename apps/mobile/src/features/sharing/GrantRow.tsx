@@ -5,6 +5,7 @@ import UserRoundMinus from "lucide-react-native/icons/user-round-minus";
 import { useClient, useIsOffline } from "../../client/hooks/useClient";
 import { usePermissions } from "../../client/hooks/useSession";
 import { useUser } from "../../client/hooks/useUser";
+import { deleteGrant, updateGrant } from "../../client/mutations/sharing";
 import { Divider } from "../../ui/Divider";
 import { FilterChip } from "../../ui/FilterChip";
 import { Icon } from "../../ui/Icon";
@@ -22,7 +23,7 @@ import {
 } from "../people/levels";
 import { describeTarget, TargetAvatar } from "./grantTargets";
 import { toLevelOptions } from "./levelOptions";
-import { refetchAccess, type Grant, type GrantTarget } from "./useGrants";
+import type { Grant, GrantTarget } from "./useGrants";
 
 type GrantChange = GrantLevel | "remove";
 
@@ -87,13 +88,9 @@ export function GrantRow({ grant, target, effectiveLevel }: GrantRowProps) {
   const name = target?.name ?? user?.displayName ?? "";
 
   const change = useMutation({
-    async mutationFn(level: GrantChange) {
-      const path = { grantId: grant.id };
-      if (level === "remove") await client.api.delete("/grants/{grantId}", { path });
-      else await client.api.patch("/grants/{grantId}", { path, body: { level } });
-    },
+    mutationFn: (level: GrantChange) =>
+      level === "remove" ? deleteGrant(client, grant) : updateGrant(client, grant, level),
     onError: showError,
-    onSettled: () => refetchAccess(client, grant.sessionId),
   });
 
   async function changeGrant() {

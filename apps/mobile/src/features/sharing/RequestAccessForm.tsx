@@ -6,6 +6,7 @@ import { StyleSheet, View } from "react-native";
 
 import { LIMITS } from "../../api/generated/limits";
 import { useClient, useIsOffline, useMe } from "../../client/hooks/useClient";
+import { createAccessRequest } from "../../client/mutations/sharing";
 import { spacing } from "../../theme/tokens";
 import { Button } from "../../ui/Button";
 import { FormScreen } from "../../ui/FormScreen";
@@ -18,7 +19,6 @@ import { Text } from "../../ui/Text";
 import { useUnsavedChangesGuard } from "../../ui/useUnsavedChangesGuard";
 import { LEVELS, listHigherLevels, type GrantLevel, type Level } from "../people/levels";
 import { toLevelOptions } from "./levelOptions";
-import { getOwnRequestKey } from "./useAccessRequests";
 
 interface RequestValues {
   level: GrantLevel;
@@ -32,7 +32,7 @@ interface RequestAccessFormProps {
 }
 
 export function RequestAccessForm({ sessionId, currentLevel }: RequestAccessFormProps) {
-  const { api, queryClient } = useClient();
+  const client = useClient();
   const { email } = useMe();
   const isOffline = useIsOffline();
   const [id] = useState(randomUUID);
@@ -42,11 +42,7 @@ export function RequestAccessForm({ sessionId, currentLevel }: RequestAccessForm
 
   async function sendRequest({ level, note }: RequestValues) {
     try {
-      const request = await api.post("/sessions/{sessionId}/access-requests", {
-        path: { sessionId },
-        body: { id, level, note: note.trim() },
-      });
-      queryClient.setQueryData(getOwnRequestKey(sessionId), request);
+      await createAccessRequest(client, sessionId, { id, level, note: note.trim() });
     } catch (error) {
       showFormError(error, form, ["level", "note"]);
     }

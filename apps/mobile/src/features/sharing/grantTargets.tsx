@@ -6,7 +6,7 @@ import { IconTile } from "../../ui/IconTile";
 import { UserAvatar } from "../people/UserAvatar";
 import type { GrantTarget } from "./useGrants";
 
-/** Undefined for a person, whose name says enough. */
+/** The subtitle of a team or an account. Undefined when `targetType` is "user". */
 export function describeTarget({ targetType, memberCount }: GrantTarget): string | undefined {
   if (targetType === "account") return "Everyone in the account";
   return targetType === "team" ? `Team · ${pluralize(memberCount, "person", "people")}` : undefined;

@@ -3,15 +3,9 @@ import { useQuery } from "@tanstack/react-query";
 import { fetchAllPages } from "../../api/http";
 import type { Schemas } from "../../api/types";
 import { useClient } from "../../client/hooks/useClient";
-import { getOverviewKey, getSessionKey } from "../../client/queries";
+import { getOwnRequestKey, PENDING_REQUESTS_KEY } from "../../client/queryKeys";
 
 export type AccessRequest = Schemas["AccessRequest"];
-
-export const PENDING_REQUESTS_KEY = getOverviewKey("accessRequests");
-
-export function getOwnRequestKey(sessionId: string): unknown[] {
-  return getSessionKey(sessionId, "ownRequest");
-}
 
 /** The requests that the user can decide, across their sessions, newest first. */
 export function usePendingRequests() {

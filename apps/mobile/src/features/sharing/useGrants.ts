@@ -1,9 +1,8 @@
 import { useQuery } from "@tanstack/react-query";
 
 import type { Schemas } from "../../api/types";
-import type { Client } from "../../client/createClient";
 import { useClient } from "../../client/hooks/useClient";
-import { getSessionKey } from "../../client/queries";
+import { getGrantsKey } from "../../client/queryKeys";
 
 export type Grant = Schemas["Grant"];
 export type GrantTarget = Schemas["GrantTarget"];
@@ -18,7 +17,7 @@ export interface Sharing {
 export function useGrants(sessionId: string) {
   const { api } = useClient();
   return useQuery({
-    queryKey: getSessionKey(sessionId, "grants"),
+    queryKey: getGrantsKey(sessionId),
     async queryFn(): Promise<Sharing> {
       const path = { sessionId };
       const [grants, targets] = await Promise.all([
@@ -29,12 +28,4 @@ export function useGrants(sessionId: string) {
     },
     meta: { refetchOn: ["session:update", "account:update", "user:update"], isPersisted: true },
   });
-}
-
-export async function refetchAccess({ queryClient }: Client, sessionId: string) {
-  await Promise.all(
-    ["grants", "people"].map((name) =>
-      queryClient.invalidateQueries({ queryKey: getSessionKey(sessionId, name) }),
-    ),
-  );
 }

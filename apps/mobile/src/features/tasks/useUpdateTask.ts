@@ -1,11 +1,10 @@
 import { useCallback } from "react";
 
-import type { Schemas, Task } from "../../api/types";
+import type { Task } from "../../api/types";
 import { executeInOrder, usePendingVariables } from "../../client/hooks/mutations";
 import { useClient } from "../../client/hooks/useClient";
+import { updateTask, type TaskChanges } from "../../client/mutations/tasks";
 import { showError } from "../../ui/overlays/showError";
-
-export type TaskChanges = Schemas["PatchedTaskUpdateRequest"];
 
 export interface TaskUpdate {
   taskId: string;
@@ -21,35 +20,31 @@ interface UpdateTaskOptions {
 
 /**
  * Returns a stable function that saves `changes` and resolves to the saved task, or to undefined
- * after showing the refusal. Until then, `usePendingTaskUpdates` includes the update.
+ * after showing the error. Until then, `usePendingTaskUpdates` includes the update.
  */
 export function useUpdateTask() {
-  const { api, content, queryClient, sync } = useClient();
+  const client = useClient();
 
   return useCallback(
     (taskId: string, changes: TaskChanges, { onSaved }: UpdateTaskOptions = {}) => {
       async function saveChanges(): Promise<Task> {
-        const task = await api.patch("/tasks/{taskId}", { path: { taskId }, body: changes });
-        content.mergeItem("task", task);
-        // The server renumbered the column, so the cached orders of the other tasks are stale.
-        const wasRenumbered = (changes.boardOrder ?? task.boardOrder) !== task.boardOrder;
-        if (wasRenumbered) await Promise.allSettled([sync.syncSession(task.sessionId)]);
+        const task = await updateTask(client, taskId, changes);
         await onSaved?.(task);
         return task;
       }
 
-      return executeInOrder(queryClient, {
+      return executeInOrder(client.queryClient, {
         mutationKey: MUTATION_KEY,
         scopeId: taskId,
         variables: { taskId, changes } satisfies TaskUpdate,
         mutationFn: saveChanges,
       }).catch((error: unknown) => void showError(error));
     },
-    [api, content, queryClient, sync],
+    [client],
   );
 }
 
-/** The updates that the server has not answered, oldest first. */
+/** The pending updates, oldest first. */
 export function usePendingTaskUpdates(): TaskUpdate[] {
   return usePendingVariables<TaskUpdate>(MUTATION_KEY);
 }

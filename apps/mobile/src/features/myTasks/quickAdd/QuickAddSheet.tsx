@@ -1,5 +1,3 @@
-import { useMutation } from "@tanstack/react-query";
-import { randomUUID } from "expo-crypto";
 import Calendar from "lucide-react-native/icons/calendar";
 import MessagesSquare from "lucide-react-native/icons/messages-square";
 import { useState } from "react";
@@ -18,12 +16,11 @@ import { DateTimeField } from "../../../ui/DateTimeField";
 import { FieldRow } from "../../../ui/FieldRow";
 import { pickOption } from "../../../ui/overlays/pickOption";
 import { SheetBody } from "../../../ui/overlays/SheetBody";
-import { showError } from "../../../ui/overlays/showError";
 import { TextField } from "../../../ui/TextField";
 import { getDueDate, type DueFields } from "../../tasks/dueDate";
 import { canCreateTasks, toSessionOptions, useSessionNames } from "../taskSessions";
-import { mergeMyTask } from "../useMyTasks";
 import { NO_DUE_DATE, parseQuickTask, type DueOverride } from "./quickTask";
+import { useQuickTaskCreation } from "./useQuickTaskCreation";
 
 interface QuickAddSheetProps {
   initialSessionId: string;
@@ -32,63 +29,33 @@ interface QuickAddSheetProps {
 
 /** Creates a task assigned to the user from one line of text. */
 export function QuickAddSheet({ initialSessionId, onAdded }: QuickAddSheetProps) {
-  const client = useClient();
-  const { api, content, drafts, userId } = client;
+  const { drafts } = useClient();
   const sessionNames = useSessionNames(canCreateTasks);
-  // The text is a draft, so it is still there after the sheet is dismissed.
+  // The text is a draft, so it persists after the sheet is dismissed.
   const text = useStore(drafts.store, (state) => state.quickAddText);
   const [sessionId, setSessionId] = useState(initialSessionId);
   const [override, setOverride] = useState<DueOverride>();
-  const [taskId, setTaskId] = useState(() => randomUUID());
+  const creation = useQuickTaskCreation(onAdded);
 
   const dateContext = { writtenAt: new Date(), isDayFirst: isDayFirstLocale() };
   const { title, due, phrase } = parseQuickTask(text, override, dateContext);
   const lengthError = getLengthError(title, LIMITS.taskTitle);
   const isValid = title !== "" && !lengthError;
-  const isGuessed = phrase !== "" && override?.phrase !== phrase;
+  const isDueParsed = phrase !== "" && override?.phrase !== phrase;
   const hasTime = due.dueAt !== null && !due.dueAllDay;
-
-  const creation = useMutation({
-    mutationFn() {
-      const body = { id: taskId, title, assigneeId: userId, ...due };
-      return api.post("/sessions/{sessionId}/tasks", { path: { sessionId }, body });
-    },
-    onSuccess(task) {
-      content.mergeItem("task", task);
-      mergeMyTask(client, task);
-      drafts.setQuickAddText("");
-      onAdded(task);
-    },
-    onError: showError,
-  });
-
-  /** A retry repeats the id, but the server would ignore changed fields under the same id. */
-  function resetFailedAttempt() {
-    if (!creation.isError) return;
-    creation.reset();
-    setTaskId(randomUUID());
-  }
-
-  function changeText(nextText: string) {
-    drafts.setQuickAddText(nextText);
-    resetFailedAttempt();
-  }
 
   function changeDue(nextDue: DueFields) {
     setOverride({ phrase, due: nextDue });
-    resetFailedAttempt();
   }
 
   async function pickSession() {
     const options = toSessionOptions(sessionNames);
     const pickedId = await pickOption({ title: "Session", options, selected: sessionId });
-    if (pickedId === undefined || pickedId === sessionId) return;
-    setSessionId(pickedId);
-    resetFailedAttempt();
+    if (pickedId !== undefined) setSessionId(pickedId);
   }
 
   function submitTask() {
-    if (isValid && !creation.isPending) creation.mutate();
+    if (isValid && !creation.isPending) creation.mutate({ sessionId, title, due });
   }
 
   return (
@@ -99,11 +66,11 @@ export function QuickAddSheet({ initialSessionId, onAdded }: QuickAddSheetProps)
           label="Task"
           placeholder="Send the deck by Friday 5pm"
           value={text}
-          hint={isGuessed ? `“${phrase}” sets the due date.` : "It's assigned to you."}
+          hint={isDueParsed ? `“${phrase}” sets the due date.` : "It's assigned to you."}
           error={lengthError}
           returnKeyType="done"
           submitBehavior="submit"
-          onChangeText={changeText}
+          onChangeText={drafts.setQuickAddText}
           onSubmitEditing={submitTask}
         />
       </View>

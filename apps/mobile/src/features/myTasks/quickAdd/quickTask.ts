@@ -5,7 +5,7 @@ import { removeRange } from "../parsing/titleText";
 
 export const NO_DUE_DATE: DueFields = { dueAt: null, dueAllDay: false };
 
-/** The user's correction of the guess. It applies until the date words change from `phrase`. */
+/** Replaces the parsed due date while the date phrase in the text equals `phrase`. */
 export interface DueOverride {
   phrase: string;
   due: DueFields;
@@ -14,11 +14,11 @@ export interface DueOverride {
 export interface QuickTask {
   title: string;
   due: DueFields;
-  /** The words that were read as a date, or "". */
+  /** The substring that was parsed as a date, or "". */
   phrase: string;
 }
 
-/** Splits typed text into a title and a due date. A removed guess leaves its words in the title. */
+/** Splits typed text into a title and a due date. Without a due date, `title` keeps `phrase`. */
 export function parseQuickTask(
   typedText: string,
   override: DueOverride | undefined,
@@ -27,8 +27,8 @@ export function parseQuickTask(
   const text = typedText.replace(/\s+/g, " ").trim();
   const match = findDueDate(text, context);
   const phrase = match ? text.slice(match.startIndex, match.endIndex) : "";
-  const guess = match ? { dueAt: match.dueAt, dueAllDay: match.dueAllDay } : NO_DUE_DATE;
-  const due = override?.phrase === phrase ? override.due : guess;
+  const parsedDue = match ? { dueAt: match.dueAt, dueAllDay: match.dueAllDay } : NO_DUE_DATE;
+  const due = override?.phrase === phrase ? override.due : parsedDue;
   const title = match && due.dueAt ? removeRange(text, match.startIndex, match.endIndex) : text;
   return { title, due, phrase };
 }

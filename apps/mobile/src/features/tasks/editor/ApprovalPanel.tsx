@@ -6,6 +6,7 @@ import type { Task } from "../../../api/types";
 import { useClient, useIsOffline } from "../../../client/hooks/useClient";
 import { usePermissions } from "../../../client/hooks/useSession";
 import { useUsers } from "../../../client/hooks/useUser";
+import { decideTaskApproval, type ApprovalDecision } from "../../../client/mutations/tasks";
 import { getFirstName, isolateName } from "../../../lib/text";
 import { playHaptic } from "../../../platform/haptics";
 import { createStyles } from "../../../theme/createStyles";
@@ -22,7 +23,7 @@ interface ApprovalPanelProps {
   onSaveWithStatus?: (status: TaskStatus) => void;
 }
 
-/** Where a task's approval stands, with the user's next step. */
+/** A task's approval state, with the actions available to the user. */
 export function ApprovalPanel({ task, isSaving, onSaveWithStatus }: ApprovalPanelProps) {
   const styles = useStyles();
   const { userId } = useClient();
@@ -31,7 +32,7 @@ export function ApprovalPanel({ task, isSaving, onSaveWithStatus }: ApprovalPane
   const message = useApprovalMessage(task);
   const { text, background } = useTheme().tones[APPROVAL_APPEARANCE[task.approval].tone];
   const canDecide = task.approval === "requested" && task.approverId === userId && canComment;
-  const canAsk = task.approval === "none" || task.approval === "rejected";
+  const canRequest = task.approval === "none" || task.approval === "rejected";
   const canComplete = task.approval === "approved" && task.status !== "completed";
 
   return (
@@ -43,13 +44,13 @@ export function ApprovalPanel({ task, isSaving, onSaveWithStatus }: ApprovalPane
         </Text>
       </View>
       {canDecide && !isOffline && <DecisionButtons taskId={task.id} />}
-      {onSaveWithStatus && (canAsk || canComplete) && (
+      {onSaveWithStatus && (canRequest || canComplete) && (
         <Button
-          label={canAsk ? "Ask for approval" : "Mark as completed"}
+          label={canRequest ? "Ask for approval" : "Mark as completed"}
           variant="secondary"
           size="small"
           isDisabled={isSaving}
-          onPress={() => onSaveWithStatus(canAsk ? "pending" : "completed")}
+          onPress={() => onSaveWithStatus(canRequest ? "pending" : "completed")}
         />
       )}
     </View>
@@ -62,15 +63,15 @@ function useApprovalMessage({ approval, approverId, approvalRequesterId }: Task)
   const [approverName, requesterName] = users.map(
     (user) => user && isolateName(getFirstName(user.displayName)),
   );
-  const whose = approverId === userId ? "your" : approverName ? `${approverName}’s` : "an";
+  const approverLabel = approverId === userId ? "your" : approverName ? `${approverName}’s` : "an";
 
   switch (approval) {
     case "none":
-      return `Needs ${whose} approval`;
+      return `Needs ${approverLabel} approval`;
     case "requested":
       return approverId === userId && approvalRequesterId !== userId && requesterName
         ? `${requesterName} asks for your approval`
-        : `Waiting for ${whose} approval`;
+        : `Waiting for ${approverLabel} approval`;
     case "approved":
       return "Approved";
     case "rejected":
@@ -80,14 +81,10 @@ function useApprovalMessage({ approval, approverId, approvalRequesterId }: Task)
 
 function DecisionButtons({ taskId }: { taskId: string }) {
   const styles = useStyles();
-  const { api, content } = useClient();
+  const client = useClient();
   const decision = useMutation({
-    mutationFn: (approval: "approved" | "rejected") =>
-      api.post("/tasks/{taskId}/approval", { path: { taskId }, body: { approval } }),
-    onSuccess(task) {
-      playHaptic("success");
-      content.mergeItem("task", task);
-    },
+    mutationFn: (approval: ApprovalDecision) => decideTaskApproval(client, taskId, approval),
+    onSuccess: () => playHaptic("success"),
     onError: showError,
   });
   const pendingApproval = decision.isPending ? decision.variables : undefined;

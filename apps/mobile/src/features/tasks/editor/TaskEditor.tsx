@@ -1,12 +1,11 @@
 import { useRef } from "react";
-import { useWatch } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 
 import { LIMITS } from "../../../api/generated/limits";
-import type { Task } from "../../../api/types";
 import { useClient } from "../../../client/hooks/useClient";
 import { useIsEditable, usePermissions, useSessionValue } from "../../../client/hooks/useSession";
+import { deleteTask } from "../../../client/mutations/tasks";
 import { spacing } from "../../../theme/tokens";
 import { FormScreen } from "../../../ui/FormScreen";
 import { FormTextField } from "../../../ui/FormTextField";
@@ -14,47 +13,33 @@ import { OfflineBanner } from "../../../ui/OfflineBanner";
 import { Discussion } from "../../chat/Discussion";
 import { DiscussionComposer } from "../../chat/DiscussionComposer";
 import { ItemMenuButton } from "../../items/ItemMenuButton";
-import { useEditorExit } from "../../items/useEditorExit";
 import { ApprovalFields } from "./ApprovalFields";
 import { ApprovalPanel } from "./ApprovalPanel";
 import { SourceMessageField } from "./SourceMessageField";
 import { TaskFields } from "./TaskFields";
-import { useTaskForm } from "./useTaskForm";
-
-interface TaskEditorProps {
-  sessionId: string;
-  /** Undefined while creating. */
-  task?: Task;
-  initialValues?: Partial<Task>;
-}
+import { useTaskEditor, type TaskEditorProps } from "./useTaskEditor";
 
 export function TaskEditor(props: TaskEditorProps) {
   const { sessionId, task, initialValues } = props;
-  const { api, content, userId } = useClient();
+  const client = useClient();
   const sessionName = useSessionValue(sessionId, (session) => session?.name);
   const { isOwner } = usePermissions(sessionId);
   const canEdit = useIsEditable(sessionId);
-  const { form, saveTask, isSaving, isDirty } = useTaskForm(props);
-  const closeEditor = useEditorExit(isDirty);
+  const { form, values, isSaving, saveItem, saveAndClose, closeEditor } = useTaskEditor(props);
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const { control } = form;
-  const hasDescription = useWatch({ control, name: "description", compute: Boolean });
   const fieldProps = { sessionId, control, isDisabled: !canEdit };
-  const isApprovalLocked = task?.needsApproval === true && task.approverId !== userId && !isOwner;
-
-  async function saveAndClose() {
-    if (await saveTask()) closeEditor();
-  }
+  const isApprovalLocked =
+    task?.needsApproval === true && task.approverId !== client.userId && !isOwner;
 
   function showSentReply() {
     // The reply is laid out in the next frame.
     requestAnimationFrame(() => scrollViewRef.current?.scrollToEnd());
   }
 
-  async function deleteTask(taskId: string) {
-    const deletion = await api.delete("/tasks/{taskId}", { path: { taskId } });
+  async function deleteAndClose(taskId: string) {
+    await deleteTask(client, taskId);
     closeEditor();
-    content.removeItem(deletion);
   }
 
   return (
@@ -70,7 +55,7 @@ export function TaskEditor(props: TaskEditorProps) {
             kind="task"
             item={task}
             deleteWarning="It will be deleted for everyone. Its discussion stays in the chat."
-            onDelete={canEdit ? () => deleteTask(task.id) : undefined}
+            onDelete={canEdit ? () => deleteAndClose(task.id) : undefined}
           />
         )
       }
@@ -98,7 +83,7 @@ export function TaskEditor(props: TaskEditorProps) {
           autoFocus={!task && !initialValues?.title}
           readOnly={!canEdit}
         />
-        {(canEdit || hasDescription) && (
+        {(canEdit || values.description !== "") && (
           <FormTextField
             control={control}
             name="description"
@@ -116,7 +101,7 @@ export function TaskEditor(props: TaskEditorProps) {
           <ApprovalPanel
             task={task}
             isSaving={isSaving}
-            onSaveWithStatus={canEdit ? (status) => void saveTask({ status }) : undefined}
+            onSaveWithStatus={canEdit ? (status) => void saveItem({ status }) : undefined}
           />
         )}
       </View>

@@ -119,11 +119,11 @@ function DueField({ control, isDisabled }: TaskFieldProps) {
 
 function SectionField({ sessionId, control, isDisabled }: TaskFieldProps) {
   const { sections } = useSections(sessionId);
-  const { addSection } = useSectionActions(sessionId);
+  const { promptNewSection } = useSectionActions(sessionId);
   const field = useFieldProps(control, "sectionId");
 
   async function selectSection(value: string | null) {
-    const sectionId = value === NEW_SECTION ? await addSection() : value;
+    const sectionId = value === NEW_SECTION ? await promptNewSection() : value;
     if (sectionId !== undefined) field.onChange(sectionId);
   }
 

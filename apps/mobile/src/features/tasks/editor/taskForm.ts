@@ -1,10 +1,9 @@
 /** Converts between a task and the values of its form. */
 import type { Task } from "../../../api/types";
+import { getTaskChanges, type TaskChanges } from "../../../client/mutations/tasks";
 import { getDayKey } from "../../../lib/calendarDate";
-import { pickChangedFields } from "../../../lib/changedFields";
 import { DEFAULT_ITEM_COLOR } from "../../../theme/palettes";
 import type { DueFields } from "../dueDate";
-import type { TaskChanges } from "../useUpdateTask";
 
 const DAY_KEY_LENGTH = "yyyy-mm-dd".length;
 
@@ -23,7 +22,7 @@ export interface TaskFormValues extends Pick<
   approverId: string;
   /**
    * "yyyy-mm-dd" for a date-only value, and an ISO instant otherwise. One field, so that a live
-   * update can never combine another person's `dueAllDay` with this form's `dueAt`.
+   * update cannot combine another user's `dueAllDay` with this form's `dueAt`.
    */
   dueAt: string | null;
 }
@@ -66,10 +65,6 @@ export function toRequestFields(values: TaskFormValues) {
   };
 }
 
-/** The request fields that differ from `savedValues`. The two due fields are sent together. */
 export function getChanges(savedValues: TaskFormValues, values: TaskFormValues): TaskChanges {
-  return {
-    ...pickChangedFields(toRequestFields(savedValues), toRequestFields(values)),
-    ...(values.dueAt !== savedValues.dueAt && toDueFields(values.dueAt)),
-  };
+  return getTaskChanges(toRequestFields(savedValues), toRequestFields(values));
 }

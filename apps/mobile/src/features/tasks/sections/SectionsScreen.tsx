@@ -6,8 +6,10 @@ import Trash from "lucide-react-native/icons/trash";
 import { ScrollView, StyleSheet } from "react-native";
 
 import type { Section } from "../../../api/types";
+import { useClient } from "../../../client/hooks/useClient";
 import { useItems } from "../../../client/hooks/useContent";
 import { useIsEditable } from "../../../client/hooks/useSession";
+import { moveSection } from "../../../client/mutations/sections";
 import { pluralize } from "../../../lib/text";
 import { Button } from "../../../ui/Button";
 import { EmptyState } from "../../../ui/EmptyState";
@@ -24,28 +26,30 @@ import { useSections } from "../useTaskContent";
 import { useSectionActions } from "./useSectionActions";
 
 interface SectionMove {
-  sectionId: string;
+  section: Section;
   toIndex: number;
   reorderedSections: Section[];
 }
 
 export function SectionsScreen({ route }: StaticScreenProps<{ sessionId: string }>) {
   const { sessionId } = route.params;
+  const client = useClient();
   const canEdit = useIsEditable(sessionId);
   const { sections: savedSections, query } = useSections(sessionId);
   const tasks = Object.values(useItems(sessionId, "task"));
-  const { addSection, renameSection, moveSection, deleteSection } = useSectionActions(sessionId);
+  const { promptNewSection, promptRenameSection, confirmDeleteSection } =
+    useSectionActions(sessionId);
   const move = useMutation({
-    mutationFn: ({ sectionId, toIndex }: SectionMove) => moveSection(sectionId, toIndex),
+    mutationFn: ({ section, toIndex }: SectionMove) => moveSection(client, section, toIndex),
     onError: showError,
     scope: { id: `sections-${sessionId}` },
   });
   const sections = move.isPending ? move.variables.reorderedSections : savedSections;
-  const addAction = { label: "New section", icon: Plus, onPress: () => void addSection() };
+  const addAction = { label: "New section", icon: Plus, onPress: () => void promptNewSection() };
 
   function reorderSections(reorderedSections: Section[], { toIndex }: { toIndex: number }) {
     const section = reorderedSections[toIndex];
-    if (section) move.mutate({ sectionId: section.id, toIndex, reorderedSections });
+    if (section) move.mutate({ section, toIndex, reorderedSections });
   }
 
   function renderSection(section: Section) {
@@ -56,7 +60,7 @@ export function SectionsScreen({ route }: StaticScreenProps<{ sessionId: string 
         subtitle={pluralize(taskCount, "task")}
         icon={Layers}
         accessibilityLabel={canEdit ? `Rename ${section.name}` : undefined}
-        onPress={canEdit ? () => void renameSection(section) : undefined}
+        onPress={canEdit ? () => void promptRenameSection(section) : undefined}
         trailingControl={
           canEdit && (
             <IconButton
@@ -64,7 +68,7 @@ export function SectionsScreen({ route }: StaticScreenProps<{ sessionId: string 
               label={`Delete ${section.name}`}
               size={18}
               color="muted"
-              onPress={() => void deleteSection(section)}
+              onPress={() => void confirmDeleteSection(section)}
             />
           )
         }

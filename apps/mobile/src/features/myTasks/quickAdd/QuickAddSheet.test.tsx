@@ -1,0 +1,70 @@
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+
+import { createTestClient } from "../../../../test/createTestClient";
+import { buildSession, buildTask, SESSION_ID } from "../../../../test/factories";
+import { mockLostCreateResponse } from "../../../../test/mockLostCreateResponse";
+import { renderInScreen } from "../../../../test/renderApp";
+import { presentOverlay } from "../../../ui/overlays/overlayStore";
+import { QuickAddSheet } from "./QuickAddSheet";
+
+const OTHER_SESSION = buildSession({ id: "00000000-0000-4000-8000-00000000000c", name: "Hiring" });
+
+async function pressText(text) {
+  const element = await screen.findByText(text);
+  await act(async () => fireEvent.press(element));
+}
+
+async function addTaskAndLoseResponse(text) {
+  const context = await createTestClient({ sessions: [buildSession(), OTHER_SESSION] });
+  const storedTasks = mockLostCreateResponse(context.server, buildTask);
+  const onAdded = jest.fn();
+  await renderInScreen(null, context);
+  await act(async () => {
+    void presentOverlay({ label: "New task" }, () => (
+      <QuickAddSheet initialSessionId={SESSION_ID} onAdded={onAdded} />
+    ));
+  });
+  fireEvent.changeText(await screen.findByLabelText("Task"), text);
+  await pressText("Add task");
+  await screen.findByText(/Can't reach the server/);
+  return { storedTasks, onAdded };
+}
+
+async function retryAdding(onAdded) {
+  await pressText("Add task");
+  await waitFor(() => expect(onAdded).toHaveBeenCalled());
+}
+
+async function selectOtherSession() {
+  await pressText("Q3 Launch");
+  await pressText(OTHER_SESSION.name);
+}
+
+test("a retry with a changed time stores one task, due at that time", async () => {
+  const { storedTasks, onAdded } = await addTaskAndLoseResponse("Call Ben tomorrow 3pm");
+
+  fireEvent.changeText(screen.getByLabelText("Task"), "Call Ben tomorrow 4pm");
+  await retryAdding(onAdded);
+
+  const dueHours = [...storedTasks.values()].map(({ dueAt }) => new Date(dueAt).getHours());
+  expect(dueHours).toEqual([16]);
+});
+
+test("a retry in another session leaves one task, in that session", async () => {
+  const { storedTasks, onAdded } = await addTaskAndLoseResponse("Call Ben");
+
+  await selectOtherSession();
+  await retryAdding(onAdded);
+
+  expect([...storedTasks.values()]).toMatchObject([{ sessionId: OTHER_SESSION.id }]);
+});
+
+test("a retry in another session succeeds when the first attempt was never stored", async () => {
+  const { storedTasks, onAdded } = await addTaskAndLoseResponse("Call Ben");
+  storedTasks.clear();
+
+  await selectOtherSession();
+  await retryAdding(onAdded);
+
+  expect([...storedTasks.values()]).toMatchObject([{ sessionId: OTHER_SESSION.id }]);
+});

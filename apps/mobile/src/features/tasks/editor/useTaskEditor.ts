@@ -1,0 +1,41 @@
+import type { Task } from "../../../api/types";
+import { useClient } from "../../../client/hooks/useClient";
+import { useSessionValue } from "../../../client/hooks/useSession";
+import { createTask, updateTask } from "../../../client/mutations/tasks";
+import { useItemEditor } from "../../items/useItemEditor";
+import { getChanges, toFormValues, toRequestFields } from "./taskForm";
+
+const ERROR_FIELD_NAMES = [
+  "title",
+  "description",
+  "status",
+  "assigneeId",
+  "dueAt",
+  "sectionId",
+  "needsApproval",
+  "approverId",
+] as const;
+
+export interface TaskEditorProps {
+  sessionId: string;
+  /** Undefined while creating. */
+  task?: Task;
+  initialValues?: Partial<Task>;
+}
+
+export function useTaskEditor({ sessionId, task, initialValues = {} }: TaskEditorProps) {
+  const client = useClient();
+  const ownerId = useSessionValue(sessionId, (session) => session?.ownerId ?? "");
+  return useItemEditor({
+    item: task,
+    newItemValues: toFormValues(initialValues, ownerId),
+    toValues: (savedTask) => toFormValues(savedTask, ownerId),
+    getChanges,
+    create(id, values) {
+      const { sourceMessageId } = values;
+      return createTask(client, sessionId, { ...toRequestFields(values), id, sourceMessageId });
+    },
+    update: (id, changes) => updateTask(client, id, changes),
+    errorFieldNames: ERROR_FIELD_NAMES,
+  });
+}
