@@ -2,6 +2,8 @@
 interface RunEnvironment {
   serverUrl: string;
   previewUrl: string;
+  databaseUrl: string;
+  mediaDirectory: string;
   mailDirectory: string;
 }
 

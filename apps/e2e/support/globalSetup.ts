@@ -18,6 +18,8 @@ export default async function setUpRun(config: FullConfig): Promise<() => Promis
   setRunEnvironment({
     serverUrl: server.url,
     previewUrl: preview.url,
+    databaseUrl: server.databaseUrl,
+    mediaDirectory: server.mediaDirectory,
     mailDirectory: server.mailDirectory,
   });
 

@@ -19,6 +19,8 @@ const HOST = "127.0.0.1";
 
 interface TestServer {
   url: string;
+  databaseUrl: string;
+  mediaDirectory: string;
   mailDirectory: string;
   /** Stops the server, and removes its database, uploads and mail. */
   stop: () => Promise<void>;
@@ -30,11 +32,13 @@ export async function startTestServer({ isSeeded }: { isSeeded: boolean }): Prom
   const url = `http://${HOST}:${port}`;
   const databaseName = `threadwork_e2e_${randomBytes(6).toString("hex")}`;
   const dataDirectory = path.join(tmpdir(), databaseName);
+  const databaseUrl = getDatabaseUrl(databaseName);
+  const mediaDirectory = path.join(dataDirectory, "media");
   const mailDirectory = path.join(dataDirectory, "mail");
   const runPython = await createPythonRunner({
-    DATABASE_URL: getDatabaseUrl(databaseName),
+    DATABASE_URL: databaseUrl,
     EMAIL_URL: `filemail:///${mailDirectory}`,
-    MEDIA_ROOT: path.join(dataDirectory, "media"),
+    MEDIA_ROOT: mediaDirectory,
     PUBLIC_URL: url,
     REDIS_URL: "",
   });
@@ -60,5 +64,5 @@ export async function startTestServer({ isSeeded }: { isSeeded: boolean }): Prom
     await stop();
     throw error;
   }
-  return { url, mailDirectory, stop };
+  return { url, databaseUrl, mediaDirectory, mailDirectory, stop };
 }

@@ -1,0 +1,5804 @@
+openapi: 3.0.3
+info:
+  title: Threadwork API
+  version: 1.0.0
+paths:
+  /access-requests:
+    get:
+      operationId: listAccessRequests
+      description: The base of every view that requires a token.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+      tags:
+      - access-requests
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AccessRequestPage'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /access-requests/{requestId}:
+    patch:
+      operationId: decideAccessRequest
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: requestId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - access-requests
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedAccessDecisionRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AccessRequest'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /accounts:
+    get:
+      operationId: listAccounts
+      description: The base of every view that requires a token.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+      tags:
+      - accounts
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AccountPage'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /accounts/{accountId}:
+    patch:
+      operationId: renameAccount
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: accountId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - accounts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedAccountRenameRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Account'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /accounts/{accountId}/invite-code:
+    post:
+      operationId: rotateInviteCode
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: accountId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - accounts
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Account'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /accounts/{accountId}/labels:
+    get:
+      operationId: listLabels
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: accountId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - accounts
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LabelPage'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: createLabel
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: accountId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - accounts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LabelCreateRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Label'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /accounts/{accountId}/members:
+    get:
+      operationId: listMembers
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: accountId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+      tags:
+      - accounts
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MemberPage'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /accounts/{accountId}/members/{userId}:
+    patch:
+      operationId: setMemberRole
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: accountId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - accounts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedMemberUpdateRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Member'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: removeMember
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: accountId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - accounts
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /accounts/{accountId}/teams:
+    get:
+      operationId: listTeams
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: accountId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+      tags:
+      - accounts
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TeamPage'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: createTeam
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: accountId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - accounts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TeamCreateRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Team'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /accounts/join:
+    post:
+      operationId: joinAccount
+      description: The base of every view that requires a token.
+      tags:
+      - accounts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AccountJoinRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Account'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/code:
+    post:
+      operationId: sendSignInCode
+      description: A view that needs no token and ignores a stale one.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SignInCodeRequest'
+        required: true
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/signin:
+    post:
+      operationId: signIn
+      description: A view that needs no token and ignores a stale one.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SignInRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SignInResult'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/signout:
+    post:
+      operationId: signOut
+      description: The base of every view that requires a token.
+      tags:
+      - auth
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /checklists/{checklistId}:
+    get:
+      operationId: getChecklist
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: checklistId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - checklists
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Checklist'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: updateChecklist
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: checklistId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - checklists
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedChecklistUpdateRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Checklist'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: deleteChecklist
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: checklistId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - checklists
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Deletion'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /checklists/{checklistId}/items/{itemId}:
+    patch:
+      operationId: updateChecklistItem
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: checklistId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: itemId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - checklists
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedChecklistItemUpdateRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Checklist'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /events/{eventId}:
+    get:
+      operationId: getEvent
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Event'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: updateEvent
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedEventUpdateRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Event'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: deleteEvent
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - events
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Deletion'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /files/{fileId}:
+    get:
+      operationId: downloadFile
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: fileId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - files
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/octet-stream:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: updateFile
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: fileId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - files
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedFileUpdateRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FileItem'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: deleteFile
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: fileId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - files
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Deletion'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /files/{fileId}/metadata:
+    get:
+      operationId: getFile
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: fileId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - files
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FileItem'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /files/{fileId}/thumbnail:
+    get:
+      operationId: downloadThumbnail
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: fileId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - files
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            image/webp:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /folders/{folderId}:
+    get:
+      operationId: getFolder
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: folderId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - folders
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Folder'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: updateFolder
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: folderId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - folders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedFolderUpdateRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Folder'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: deleteFolder
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: folderId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - folders
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Deletion'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /grants/{grantId}:
+    patch:
+      operationId: updateGrant
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: grantId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - grants
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedGrantUpdateRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Grant'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: deleteGrant
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: grantId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - grants
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /health:
+    get:
+      operationId: getHealth
+      description: A view that needs no token and ignores a stale one.
+      tags:
+      - health
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Health'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /labels/{labelId}:
+    patch:
+      operationId: updateLabel
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: labelId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - labels
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedLabelUpdateRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Label'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: deleteLabel
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: labelId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - labels
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /me:
+    get:
+      operationId: getMe
+      description: The base of every view that requires a token.
+      tags:
+      - me
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Me'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: updateMe
+      description: The base of every view that requires a token.
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedMeUpdateRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Me'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: deleteMe
+      description: The base of every view that requires a token.
+      tags:
+      - me
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /me/avatar:
+    put:
+      operationId: updateAvatar
+      description: The base of every view that requires a token.
+      tags:
+      - me
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/AvatarUploadRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Me'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: deleteAvatar
+      description: The base of every view that requires a token.
+      tags:
+      - me
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Me'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /me/calendar/events:
+    get:
+      operationId: listMyEvents
+      description: The base of every view that requires a token.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      - in: query
+        name: endsAfter
+        schema:
+          type: string
+          format: date-time
+        required: true
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 1000
+          minimum: 1
+      - in: query
+        name: startsBefore
+        schema:
+          type: string
+          format: date-time
+        required: true
+      tags:
+      - me
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EventPage'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /me/calendar/tasks:
+    get:
+      operationId: listMyDueTasks
+      description: The base of every view that requires a token.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      - in: query
+        name: dueFrom
+        schema:
+          type: string
+          format: date-time
+        description: Inclusive.
+        required: true
+      - in: query
+        name: dueTo
+        schema:
+          type: string
+          format: date-time
+        description: Exclusive.
+        required: true
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 1000
+          minimum: 1
+      tags:
+      - me
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TaskPage'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /me/device:
+    get:
+      operationId: getDevice
+      description: The base of every view that requires a token.
+      tags:
+      - me
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Device'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: updateDevice
+      description: The base of every view that requires a token.
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedDeviceUpdateRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Device'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /me/tasks:
+    get:
+      operationId: listMyTasks
+      description: The base of every view that requires a token.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 1000
+          minimum: 1
+      tags:
+      - me
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TaskPage'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /messages/{messageId}:
+    get:
+      operationId: getMessage
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: messageId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - messages
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Message'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: updateMessage
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: messageId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - messages
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedMessageUpdateRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Message'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: deleteMessage
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: messageId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - messages
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Message'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /messages/{messageId}/pin:
+    put:
+      operationId: pinMessage
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: messageId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - messages
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Message'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: unpinMessage
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: messageId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - messages
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Message'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /messages/{messageId}/reactions/{emoji}:
+    put:
+      operationId: addReaction
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: emoji
+        schema:
+          type: string
+        required: true
+      - in: path
+        name: messageId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - messages
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Message'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: removeReaction
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: emoji
+        schema:
+          type: string
+        required: true
+      - in: path
+        name: messageId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - messages
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Message'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /messages/{messageId}/replies:
+    get:
+      operationId: listReplies
+      description: The base of every view that requires a token.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+      - in: path
+        name: messageId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - messages
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MessagePage'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /notifications:
+    get:
+      operationId: listNotifications
+      description: The base of every view that requires a token.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      - in: query
+        name: kind
+        schema:
+          enum:
+          - shared
+          - status_changed
+          - assigned
+          - mentioned
+          - access_request
+          - approval_requested
+          - approval_decided
+          - due_soon
+          type: string
+          minLength: 1
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+      - in: query
+        name: unread
+        schema:
+          type: boolean
+        description: Only unread notifications.
+      tags:
+      - notifications
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FeedPage'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /notifications/{notificationId}/read:
+    post:
+      operationId: markNotificationRead
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: notificationId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - notifications
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /notifications/read:
+    post:
+      operationId: markAllNotificationsRead
+      description: The base of every view that requires a token.
+      tags:
+      - notifications
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /search:
+    get:
+      operationId: search
+      description: The base of every view that requires a token.
+      parameters:
+      - in: query
+        name: createdFrom
+        schema:
+          type: string
+          format: date-time
+        description: Inclusive.
+      - in: query
+        name: createdTo
+        schema:
+          type: string
+          format: date-time
+        description: Exclusive.
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      - in: query
+        name: kind
+        schema:
+          enum:
+          - sessions
+          - messages
+          - tasks
+          - files
+          type: string
+          minLength: 1
+        description: Required with a cursor.
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+      - in: query
+        name: personId
+        schema:
+          type: string
+          format: uuid
+        description: The owner, author or uploader; a task's assignee or creator.
+      - in: query
+        name: priority
+        schema:
+          type: array
+          items:
+            enum:
+            - low
+            - medium
+            - high
+            - critical
+            type: string
+      - in: query
+        name: q
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 200
+        required: true
+      - in: query
+        name: sessionId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: status
+        schema:
+          type: array
+          items:
+            enum:
+            - created
+            - wip
+            - pending
+            - blocked
+            - completed
+            type: string
+      tags:
+      - search
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SearchResults'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sections/{sectionId}:
+    get:
+      operationId: getSection
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: sectionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sections
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Section'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: updateSection
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: sectionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sections
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedSectionUpdateRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Section'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: deleteSection
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: sectionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sections
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Deletion'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sessions:
+    get:
+      operationId: listSessions
+      description: The base of every view that requires a token.
+      parameters:
+      - in: query
+        name: archived
+        schema:
+          type: boolean
+          nullable: true
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      - in: query
+        name: labelId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 500
+          minimum: 1
+      - in: query
+        name: status
+        schema:
+          enum:
+          - active
+          - on_hold
+          - done
+          type: string
+          minLength: 1
+      - in: query
+        name: type
+        schema:
+          enum:
+          - chat
+          - full
+          type: string
+          minLength: 1
+      tags:
+      - sessions
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SessionPage'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: createSession
+      description: The base of every view that requires a token.
+      tags:
+      - sessions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SessionCreateRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sessions/{sessionId}:
+    get:
+      operationId: getSession
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: sessionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sessions
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: updateSession
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: sessionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sessions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedSessionEditRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: deleteSession
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: sessionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sessions
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sessions/{sessionId}/access-requests:
+    get:
+      operationId: listSessionAccessRequests
+      description: The base of every view that requires a token.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+      - in: path
+        name: sessionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sessions
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AccessRequestPage'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: createAccessRequest
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: sessionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sessions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AccessRequestCreateRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AccessRequest'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sessions/{sessionId}/access-requests/mine:
+    get:
+      operationId: getOwnAccessRequest
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: sessionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sessions
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OwnAccessRequest'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sessions/{sessionId}/changes:
+    get:
+      operationId: getChanges
+      description: The base of every view that requires a token.
+      parameters:
+      - in: query
+        name: afterRevision
+        schema:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        required: true
+      - in: path
+        name: sessionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sessions
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Changes'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sessions/{sessionId}/checklists:
+    get:
+      operationId: listChecklists
+      description: The base of every view that requires a token.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+      - in: path
+        name: sessionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sessions
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChecklistPage'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: createChecklist
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: sessionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sessions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ChecklistCreateRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Checklist'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sessions/{sessionId}/events:
+    get:
+      operationId: listEvents
+      description: The base of every view that requires a token.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      - in: query
+        name: endsAfter
+        schema:
+          type: string
+          format: date-time
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 1000
+          minimum: 1
+      - in: path
+        name: sessionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: startsBefore
+        schema:
+          type: string
+          format: date-time
+      tags:
+      - sessions
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EventPage'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: createEvent
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: sessionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sessions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EventCreateRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Event'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sessions/{sessionId}/files:
+    get:
+      operationId: listFiles
+      description: The base of every view that requires a token.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      - in: query
+        name: folderId
+        schema:
+          type: string
+          format: uuid
+        description: Only this folder's own files.
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 1000
+          minimum: 1
+      - in: path
+        name: sessionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sessions
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FileItemPage'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: uploadFile
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: sessionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sessions
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/FileUploadRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FileItem'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sessions/{sessionId}/folders:
+    get:
+      operationId: listFolders
+      description: The base of every view that requires a token.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 1000
+          minimum: 1
+      - in: path
+        name: sessionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sessions
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FolderPage'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: createFolder
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: sessionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sessions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FolderCreateRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Folder'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sessions/{sessionId}/grant-targets:
+    get:
+      operationId: listGrantTargets
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: sessionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sessions
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GrantTargetPage'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sessions/{sessionId}/grants:
+    get:
+      operationId: listGrants
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: sessionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sessions
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GrantPage'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: createGrant
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: sessionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sessions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/GrantCreateRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Grant'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sessions/{sessionId}/media:
+    get:
+      operationId: listMedia
+      description: The base of every view that requires a token.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+      - in: path
+        name: sessionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sessions
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FileItemPage'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sessions/{sessionId}/mentions:
+    get:
+      operationId: listMentions
+      description: The base of every view that requires a token.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+      - in: path
+        name: sessionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sessions
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MessagePage'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sessions/{sessionId}/messages:
+    get:
+      operationId: listMessages
+      description: The base of every view that requires a token.
+      parameters:
+      - in: query
+        name: afterRevision
+        schema:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+      - in: query
+        name: afterSequence
+        schema:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        description: The oldest messages after this one.
+      - in: query
+        name: around
+        schema:
+          type: string
+          format: uuid
+        description: The page centered on this message.
+      - in: query
+        name: beforeSequence
+        schema:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          pattern: ^[0-9]{1,10}$
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+      - in: path
+        name: sessionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sessions
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MessagePage'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: sendMessage
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: sessionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sessions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MessageCreateRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Message'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sessions/{sessionId}/people:
+    get:
+      operationId: listPeople
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: sessionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sessions
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PersonPage'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sessions/{sessionId}/pins:
+    get:
+      operationId: listPins
+      description: The base of every view that requires a token.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+      - in: path
+        name: sessionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sessions
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MessagePage'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sessions/{sessionId}/read:
+    post:
+      operationId: markRead
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: sessionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sessions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReadMarkerRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SessionRead'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sessions/{sessionId}/sections:
+    get:
+      operationId: listSections
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: sessionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sessions
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SectionPage'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: createSection
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: sessionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sessions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SectionCreateRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Section'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sessions/{sessionId}/tasks:
+    get:
+      operationId: listTasks
+      description: The base of every view that requires a token.
+      parameters:
+      - in: query
+        name: assigneeId
+        schema:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 100
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      - in: query
+        name: dueFrom
+        schema:
+          type: string
+          format: date-time
+        description: Inclusive.
+      - in: query
+        name: dueTo
+        schema:
+          type: string
+          format: date-time
+        description: Exclusive.
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 2000
+          minimum: 1
+      - in: query
+        name: priority
+        schema:
+          type: array
+          items:
+            enum:
+            - low
+            - medium
+            - high
+            - critical
+            type: string
+      - in: query
+        name: sectionId
+        schema:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 100
+      - in: path
+        name: sessionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: status
+        schema:
+          type: array
+          items:
+            enum:
+            - created
+            - wip
+            - pending
+            - blocked
+            - completed
+            type: string
+      - in: query
+        name: timeZone
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 64
+        description: The zone in which date-only due dates start. Defaults to the
+          user's.
+      tags:
+      - sessions
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TaskPage'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: createTask
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: sessionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sessions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TaskCreateRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Task'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /tasks/{taskId}:
+    get:
+      operationId: getTask
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: taskId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tasks
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Task'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: updateTask
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: taskId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tasks
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedTaskUpdateRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Task'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: deleteTask
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: taskId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tasks
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Deletion'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /tasks/{taskId}/approval:
+    post:
+      operationId: decideApproval
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: taskId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tasks
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ApprovalDecisionRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Task'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /teams/{teamId}:
+    patch:
+      operationId: renameTeam
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: teamId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - teams
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedTeamRenameRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Team'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: deleteTeam
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: teamId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - teams
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /teams/{teamId}/members:
+    post:
+      operationId: addTeamMembers
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: teamId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - teams
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TeamMembersAddRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Team'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /teams/{teamId}/members/{userId}:
+    delete:
+      operationId: removeTeamMember
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: teamId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - teams
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Team'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /users:
+    get:
+      operationId: listUsers
+      description: The base of every view that requires a token.
+      parameters:
+      - in: query
+        name: ids
+        schema:
+          type: string
+          minLength: 1
+        description: At most 100 ids, separated by commas.
+        required: true
+      tags:
+      - users
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UserPage'
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /users/{userId}/avatar:
+    get:
+      operationId: downloadAvatar
+      description: The base of every view that requires a token.
+      parameters:
+      - in: path
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - users
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            image/webp:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: 'A refusal: 401, 403, 404, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+components:
+  schemas:
+    AccessDecisionState:
+      enum:
+      - approved
+      - denied
+      type: string
+    AccessRequest:
+      type: object
+      description: |-
+        Serializes an object or a dict to JSON primitives.
+
+        DRF copies and binds every field per serializer instance; this class does so once per class.
+        Hence there is no `context`, and a `source` is an attribute path, never a method.
+      properties:
+        id:
+          type: string
+          format: uuid
+        sessionId:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+        level:
+          $ref: '#/components/schemas/GrantLevel'
+        note:
+          type: string
+        state:
+          $ref: '#/components/schemas/AccessRequestState'
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - createdAt
+      - id
+      - level
+      - note
+      - sessionId
+      - state
+      - userId
+    AccessRequestCreateRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        level:
+          $ref: '#/components/schemas/GrantLevel'
+        note:
+          type: string
+          maxLength: 500
+      required:
+      - level
+    AccessRequestPage:
+      type: object
+      description: Base of paginated lists. A subclass declares `results`.
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/AccessRequest'
+        users:
+          type: array
+          items:
+            $ref: '#/components/schemas/User'
+          description: The requesters.
+      required:
+      - nextCursor
+      - results
+      - users
+    AccessRequestState:
+      enum:
+      - pending
+      - approved
+      - denied
+      type: string
+    AccessRequestUpdate:
+      type: object
+      description: |-
+        Serializes an object or a dict to JSON primitives.
+
+        DRF copies and binds every field per serializer instance; this class does so once per class.
+        Hence there is no `context`, and a `source` is an attribute path, never a method.
+      properties:
+        sessionId:
+          type: string
+          format: uuid
+      required:
+      - sessionId
+    Account:
+      type: object
+      description: An account as one of its members sees it.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        ownerId:
+          type: string
+          format: uuid
+        role:
+          $ref: '#/components/schemas/Role'
+        isPersonal:
+          type: boolean
+          description: Whether it is the caller's own account.
+        inviteCode:
+          type: string
+          nullable: true
+          description: Null unless role is admin.
+        memberCount:
+          type: integer
+      required:
+      - id
+      - inviteCode
+      - isPersonal
+      - memberCount
+      - name
+      - ownerId
+      - role
+    AccountJoinRequest:
+      type: object
+      properties:
+        inviteCode:
+          type: string
+          minLength: 1
+          maxLength: 32
+      required:
+      - inviteCode
+    AccountPage:
+      type: object
+      description: Base of paginated lists. A subclass declares `results`.
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Account'
+      required:
+      - nextCursor
+      - results
+    AccountUpdate:
+      type: object
+      description: |-
+        Serializes an object or a dict to JSON primitives.
+
+        DRF copies and binds every field per serializer instance; this class does so once per class.
+        Hence there is no `context`, and a `source` is an attribute path, never a method.
+      properties:
+        accountId:
+          type: string
+          format: uuid
+      required:
+      - accountId
+    Approval:
+      enum:
+      - none
+      - requested
+      - approved
+      - rejected
+      type: string
+    ApprovalDecisionRequest:
+      type: object
+      properties:
+        approval:
+          $ref: '#/components/schemas/Approval'
+      required:
+      - approval
+    AvatarUploadRequest:
+      type: object
+      properties:
+        file:
+          type: string
+          format: binary
+      required:
+      - file
+    Changes:
+      type: object
+      description: |-
+        Serializes an object or a dict to JSON primitives.
+
+        DRF copies and binds every field per serializer instance; this class does so once per class.
+        Hence there is no `context`, and a `source` is an attribute path, never a method.
+      properties:
+        revision:
+          type: integer
+        isComplete:
+          type: boolean
+          description: 'False when too much changed: the lists are empty and the client
+            must reload.'
+        messages:
+          type: array
+          items:
+            $ref: '#/components/schemas/Message'
+        tasks:
+          type: array
+          items:
+            $ref: '#/components/schemas/Task'
+        sections:
+          type: array
+          items:
+            $ref: '#/components/schemas/Section'
+        events:
+          type: array
+          items:
+            $ref: '#/components/schemas/Event'
+        checklists:
+          type: array
+          items:
+            $ref: '#/components/schemas/Checklist'
+        folders:
+          type: array
+          items:
+            $ref: '#/components/schemas/Folder'
+        files:
+          type: array
+          items:
+            $ref: '#/components/schemas/FileItem'
+        deletions:
+          type: array
+          items:
+            $ref: '#/components/schemas/Deletion'
+      required:
+      - checklists
+      - deletions
+      - events
+      - files
+      - folders
+      - isComplete
+      - messages
+      - revision
+      - sections
+      - tasks
+    Checklist:
+      type: object
+      description: |-
+        Serializes an object or a dict to JSON primitives.
+
+        DRF copies and binds every field per serializer instance; this class does so once per class.
+        Hence there is no `context`, and a `source` is an attribute path, never a method.
+      properties:
+        id:
+          type: string
+          format: uuid
+        sessionId:
+          type: string
+          format: uuid
+        revision:
+          type: integer
+        title:
+          type: string
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChecklistItem'
+        creatorId:
+          type: string
+          format: uuid
+        messageId:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - createdAt
+      - creatorId
+      - id
+      - items
+      - messageId
+      - revision
+      - sessionId
+      - title
+    ChecklistCreateRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+          minLength: 1
+          maxLength: 200
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChecklistItemInputRequest'
+          maxItems: 200
+      required:
+      - title
+    ChecklistItem:
+      type: object
+      description: |-
+        Serializes an object or a dict to JSON primitives.
+
+        DRF copies and binds every field per serializer instance; this class does so once per class.
+        Hence there is no `context`, and a `source` is an attribute path, never a method.
+      properties:
+        id:
+          type: string
+          format: uuid
+        text:
+          type: string
+        done:
+          type: boolean
+        order:
+          type: integer
+      required:
+      - done
+      - id
+      - order
+      - text
+    ChecklistItemInputRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        text:
+          type: string
+          minLength: 1
+          maxLength: 500
+        done:
+          type: boolean
+      required:
+      - text
+    ChecklistPage:
+      type: object
+      description: Base of paginated lists. A subclass declares `results`.
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Checklist'
+      required:
+      - nextCursor
+      - results
+    Deletion:
+      type: object
+      description: |-
+        Serializes an object or a dict to JSON primitives.
+
+        DRF copies and binds every field per serializer instance; this class does so once per class.
+        Hence there is no `context`, and a `source` is an attribute path, never a method.
+      properties:
+        id:
+          type: string
+          format: uuid
+        sessionId:
+          type: string
+          format: uuid
+        revision:
+          type: integer
+        kind:
+          $ref: '#/components/schemas/ItemKind'
+      required:
+      - id
+      - kind
+      - revision
+      - sessionId
+    Device:
+      type: object
+      description: |-
+        Serializes an object or a dict to JSON primitives.
+
+        DRF copies and binds every field per serializer instance; this class does so once per class.
+        Hence there is no `context`, and a `source` is an attribute path, never a method.
+      properties:
+        pushEnabled:
+          type: boolean
+          description: False stops every push and email.
+        prefs:
+          type: object
+          additionalProperties:
+            type: boolean
+          description: By NotificationKind.
+      required:
+      - prefs
+      - pushEnabled
+    Error:
+      type: object
+      description: |-
+        Serializes an object or a dict to JSON primitives.
+
+        DRF copies and binds every field per serializer instance; this class does so once per class.
+        Hence there is no `context`, and a `source` is an attribute path, never a method.
+      properties:
+        code:
+          type: string
+        message:
+          type: string
+        fieldErrors:
+          type: object
+          additionalProperties:
+            type: array
+            items:
+              type: string
+      required:
+      - code
+      - fieldErrors
+      - message
+    Event:
+      type: object
+      description: |-
+        Serializes an object or a dict to JSON primitives.
+
+        DRF copies and binds every field per serializer instance; this class does so once per class.
+        Hence there is no `context`, and a `source` is an attribute path, never a method.
+      properties:
+        id:
+          type: string
+          format: uuid
+        sessionId:
+          type: string
+          format: uuid
+        revision:
+          type: integer
+        title:
+          type: string
+        startAt:
+          type: string
+          format: date-time
+        endAt:
+          type: string
+          format: date-time
+        allDay:
+          type: boolean
+        notes:
+          type: string
+        creatorId:
+          type: string
+          format: uuid
+        messageId:
+          type: string
+          format: uuid
+      required:
+      - allDay
+      - creatorId
+      - endAt
+      - id
+      - messageId
+      - notes
+      - revision
+      - sessionId
+      - startAt
+      - title
+    EventCreateRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 200
+        startAt:
+          type: string
+          format: date-time
+        endAt:
+          type: string
+          format: date-time
+        allDay:
+          type: boolean
+        notes:
+          type: string
+          maxLength: 10000
+        id:
+          type: string
+          format: uuid
+      required:
+      - endAt
+      - startAt
+      - title
+    EventPage:
+      type: object
+      description: Base of paginated lists. A subclass declares `results`.
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Event'
+      required:
+      - nextCursor
+      - results
+    FeedEntry:
+      type: object
+      description: A Notification with its wording.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/NotificationKind'
+        sessionId:
+          type: string
+          format: uuid
+        sessionName:
+          type: string
+        actorId:
+          type: string
+          format: uuid
+          nullable: true
+        refId:
+          type: string
+          format: uuid
+          nullable: true
+        refKind:
+          allOf:
+          - $ref: '#/components/schemas/RefKind'
+          nullable: true
+        read:
+          type: boolean
+        createdAt:
+          type: string
+          format: date-time
+        refDeleted:
+          type: boolean
+        headline:
+          type: array
+          items:
+            $ref: '#/components/schemas/TextSpan'
+        preview:
+          type: string
+          description: One line about the item's current state.
+        shouldPush:
+          type: boolean
+          description: False once read, once the item is deleted, or when the Device
+            disables it.
+      required:
+      - actorId
+      - createdAt
+      - headline
+      - id
+      - kind
+      - preview
+      - read
+      - refDeleted
+      - refId
+      - refKind
+      - sessionId
+      - sessionName
+      - shouldPush
+    FeedPage:
+      type: object
+      description: Base of paginated lists. A subclass declares `results`.
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/FeedEntry'
+        unreadCount:
+          type: integer
+          description: Ignores the filters.
+        unreadMentionCount:
+          type: integer
+          description: Ignores the filters.
+      required:
+      - nextCursor
+      - results
+      - unreadCount
+      - unreadMentionCount
+    FileHitPage:
+      type: object
+      description: Base of paginated lists. A subclass declares `results`.
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/FileItem'
+      required:
+      - nextCursor
+      - results
+    FileItem:
+      type: object
+      description: |-
+        Serializes an object or a dict to JSON primitives.
+
+        DRF copies and binds every field per serializer instance; this class does so once per class.
+        Hence there is no `context`, and a `source` is an attribute path, never a method.
+      properties:
+        id:
+          type: string
+          format: uuid
+        sessionId:
+          type: string
+          format: uuid
+        revision:
+          type: integer
+        folderId:
+          type: string
+          format: uuid
+          nullable: true
+        name:
+          type: string
+        mime:
+          type: string
+        sizeBytes:
+          type: integer
+        isImage:
+          type: boolean
+        width:
+          type: integer
+          nullable: true
+        height:
+          type: integer
+          nullable: true
+        hasThumbnail:
+          type: boolean
+        uploaderId:
+          type: string
+          format: uuid
+        messageId:
+          type: string
+          format: uuid
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - createdAt
+      - folderId
+      - hasThumbnail
+      - height
+      - id
+      - isImage
+      - messageId
+      - mime
+      - name
+      - revision
+      - sessionId
+      - sizeBytes
+      - uploaderId
+      - width
+    FileItemPage:
+      type: object
+      description: Base of paginated lists. A subclass declares `results`.
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/FileItem'
+      required:
+      - nextCursor
+      - results
+    FileUploadRequest:
+      type: object
+      properties:
+        file:
+          type: string
+          format: binary
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          description: Overrides the part's file name.
+          maxLength: 255
+        folderId:
+          type: string
+          format: uuid
+          nullable: true
+        replyToId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - file
+    Folder:
+      type: object
+      description: |-
+        Serializes an object or a dict to JSON primitives.
+
+        DRF copies and binds every field per serializer instance; this class does so once per class.
+        Hence there is no `context`, and a `source` is an attribute path, never a method.
+      properties:
+        id:
+          type: string
+          format: uuid
+        sessionId:
+          type: string
+          format: uuid
+        revision:
+          type: integer
+        parentId:
+          type: string
+          format: uuid
+          nullable: true
+        name:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - createdAt
+      - id
+      - name
+      - parentId
+      - revision
+      - sessionId
+    FolderCreateRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 255
+        parentId:
+          type: string
+          format: uuid
+          nullable: true
+        id:
+          type: string
+          format: uuid
+      required:
+      - name
+    FolderPage:
+      type: object
+      description: Base of paginated lists. A subclass declares `results`.
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Folder'
+      required:
+      - nextCursor
+      - results
+    Grant:
+      type: object
+      description: |-
+        Serializes an object or a dict to JSON primitives.
+
+        DRF copies and binds every field per serializer instance; this class does so once per class.
+        Hence there is no `context`, and a `source` is an attribute path, never a method.
+      properties:
+        id:
+          type: string
+          format: uuid
+        sessionId:
+          type: string
+          format: uuid
+        targetType:
+          $ref: '#/components/schemas/TargetType'
+        targetId:
+          type: string
+          format: uuid
+        level:
+          $ref: '#/components/schemas/GrantLevel'
+      required:
+      - id
+      - level
+      - sessionId
+      - targetId
+      - targetType
+    GrantCreateRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        targetType:
+          $ref: '#/components/schemas/TargetType'
+        targetId:
+          type: string
+          format: uuid
+        level:
+          $ref: '#/components/schemas/GrantLevel'
+      required:
+      - level
+      - targetId
+      - targetType
+    GrantLevel:
+      enum:
+      - read
+      - comment
+      - edit
+      type: string
+    GrantPage:
+      type: object
+      description: Base of paginated lists. A subclass declares `results`.
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Grant'
+      required:
+      - nextCursor
+      - results
+    GrantTarget:
+      type: object
+      description: |-
+        Serializes an object or a dict to JSON primitives.
+
+        DRF copies and binds every field per serializer instance; this class does so once per class.
+        Hence there is no `context`, and a `source` is an attribute path, never a method.
+      properties:
+        targetType:
+          $ref: '#/components/schemas/TargetType'
+        targetId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        memberCount:
+          type: integer
+      required:
+      - memberCount
+      - name
+      - targetId
+      - targetType
+    GrantTargetPage:
+      type: object
+      description: Base of paginated lists. A subclass declares `results`.
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/GrantTarget'
+      required:
+      - nextCursor
+      - results
+    Health:
+      type: object
+      description: |-
+        Serializes an object or a dict to JSON primitives.
+
+        DRF copies and binds every field per serializer instance; this class does so once per class.
+        Hence there is no `context`, and a `source` is an attribute path, never a method.
+      properties:
+        service:
+          type: string
+          description: Always "threadwork".
+        status:
+          type: string
+          description: Always "ok".
+      required:
+      - service
+      - status
+    ItemKind:
+      enum:
+      - message
+      - task
+      - section
+      - event
+      - checklist
+      - folder
+      - file
+      type: string
+    Label:
+      type: object
+      description: |-
+        Serializes an object or a dict to JSON primitives.
+
+        DRF copies and binds every field per serializer instance; this class does so once per class.
+        Hence there is no `context`, and a `source` is an attribute path, never a method.
+      properties:
+        id:
+          type: string
+          format: uuid
+        accountId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        color:
+          type: string
+      required:
+      - accountId
+      - color
+      - id
+      - name
+    LabelCreateRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 40
+        color:
+          type: string
+          minLength: 1
+          pattern: ^#[0-9a-fA-F]{6}$
+        id:
+          type: string
+          format: uuid
+      required:
+      - color
+      - name
+    LabelPage:
+      type: object
+      description: Base of paginated lists. A subclass declares `results`.
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Label'
+      required:
+      - nextCursor
+      - results
+    Level:
+      enum:
+      - read
+      - comment
+      - edit
+      - owner
+      type: string
+    Me:
+      type: object
+      description: |-
+        Serializes an object or a dict to JSON primitives.
+
+        DRF copies and binds every field per serializer instance; this class does so once per class.
+        Hence there is no `context`, and a `source` is an attribute path, never a method.
+      properties:
+        id:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+        avatarUrl:
+          type: string
+          nullable: true
+        email:
+          type: string
+          format: email
+        accountId:
+          type: string
+          format: uuid
+        timeZone:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - accountId
+      - avatarUrl
+      - createdAt
+      - displayName
+      - email
+      - id
+      - timeZone
+    Member:
+      type: object
+      description: |-
+        Serializes an object or a dict to JSON primitives.
+
+        DRF copies and binds every field per serializer instance; this class does so once per class.
+        Hence there is no `context`, and a `source` is an attribute path, never a method.
+      properties:
+        id:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+        avatarUrl:
+          type: string
+          nullable: true
+        role:
+          $ref: '#/components/schemas/Role'
+        joinedAt:
+          type: string
+          format: date-time
+        isPermanent:
+          type: boolean
+          description: Whether the account is this member's personal one, where they
+            stay an admin.
+      required:
+      - avatarUrl
+      - displayName
+      - id
+      - isPermanent
+      - joinedAt
+      - role
+    MemberPage:
+      type: object
+      description: Base of paginated lists. A subclass declares `results`.
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Member'
+      required:
+      - nextCursor
+      - results
+    Message:
+      type: object
+      description: |-
+        Serializes an object or a dict to JSON primitives.
+
+        DRF copies and binds every field per serializer instance; this class does so once per class.
+        Hence there is no `context`, and a `source` is an attribute path, never a method.
+      properties:
+        id:
+          type: string
+          format: uuid
+        sessionId:
+          type: string
+          format: uuid
+        revision:
+          type: integer
+        sequence:
+          type: integer
+        authorId:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/MessageKind'
+        body:
+          type: string
+          description: A mention appears as <@userId>.
+        mentions:
+          type: array
+          items:
+            type: string
+            format: uuid
+        refId:
+          type: string
+          format: uuid
+          nullable: true
+        replyTo:
+          allOf:
+          - $ref: '#/components/schemas/Quote'
+          nullable: true
+        reactions:
+          type: array
+          items:
+            $ref: '#/components/schemas/Reaction'
+        pinnedAt:
+          type: string
+          format: date-time
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+        editedAt:
+          type: string
+          format: date-time
+          nullable: true
+        deleted:
+          type: boolean
+      required:
+      - authorId
+      - body
+      - createdAt
+      - deleted
+      - editedAt
+      - id
+      - kind
+      - mentions
+      - pinnedAt
+      - reactions
+      - refId
+      - replyTo
+      - revision
+      - sequence
+      - sessionId
+    MessageAck:
+      type: object
+      description: Has either `message` or `error`.
+      properties:
+        message:
+          $ref: '#/components/schemas/Message'
+        error:
+          $ref: '#/components/schemas/SocketError'
+    MessageCreateRequest:
+      type: object
+      properties:
+        body:
+          type: string
+          minLength: 1
+          maxLength: 4000
+        mentions:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 200
+        id:
+          type: string
+          format: uuid
+        replyToId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - body
+    MessageHitPage:
+      type: object
+      description: Base of paginated lists. A subclass declares `results`.
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Message'
+      required:
+      - nextCursor
+      - results
+    MessageKind:
+      enum:
+      - text
+      - task_card
+      - event_card
+      - checklist_card
+      - file
+      - system
+      type: string
+    MessagePage:
+      type: object
+      description: Messages, newest first, with the items of their cards and the tasks
+        made from them.
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Message'
+        tasks:
+          type: array
+          items:
+            $ref: '#/components/schemas/Task'
+        events:
+          type: array
+          items:
+            $ref: '#/components/schemas/Event'
+        checklists:
+          type: array
+          items:
+            $ref: '#/components/schemas/Checklist'
+        files:
+          type: array
+          items:
+            $ref: '#/components/schemas/FileItem'
+      required:
+      - checklists
+      - events
+      - files
+      - nextCursor
+      - results
+      - tasks
+    Notification:
+      type: object
+      description: |-
+        Serializes an object or a dict to JSON primitives.
+
+        DRF copies and binds every field per serializer instance; this class does so once per class.
+        Hence there is no `context`, and a `source` is an attribute path, never a method.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/NotificationKind'
+        sessionId:
+          type: string
+          format: uuid
+        sessionName:
+          type: string
+        actorId:
+          type: string
+          format: uuid
+          nullable: true
+        refId:
+          type: string
+          format: uuid
+          nullable: true
+        refKind:
+          allOf:
+          - $ref: '#/components/schemas/RefKind'
+          nullable: true
+        read:
+          type: boolean
+        createdAt:
+          type: string
+          format: date-time
+        shouldPush:
+          type: boolean
+      required:
+      - actorId
+      - createdAt
+      - id
+      - kind
+      - read
+      - refId
+      - refKind
+      - sessionId
+      - sessionName
+      - shouldPush
+    NotificationKind:
+      enum:
+      - shared
+      - status_changed
+      - assigned
+      - mentioned
+      - access_request
+      - approval_requested
+      - approval_decided
+      - due_soon
+      type: string
+    OutgoingMessageRequest:
+      type: object
+      properties:
+        body:
+          type: string
+          minLength: 1
+          maxLength: 4000
+        mentions:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 200
+        id:
+          type: string
+          format: uuid
+        replyToId:
+          type: string
+          format: uuid
+          nullable: true
+        sessionId:
+          type: string
+          format: uuid
+      required:
+      - body
+      - id
+      - sessionId
+    OwnAccessRequest:
+      type: object
+      description: |-
+        Serializes an object or a dict to JSON primitives.
+
+        DRF copies and binds every field per serializer instance; this class does so once per class.
+        Hence there is no `context`, and a `source` is an attribute path, never a method.
+      properties:
+        request:
+          allOf:
+          - $ref: '#/components/schemas/AccessRequest'
+          nullable: true
+      required:
+      - request
+    PatchedAccessDecisionRequest:
+      type: object
+      properties:
+        state:
+          $ref: '#/components/schemas/AccessDecisionState'
+        level:
+          allOf:
+          - $ref: '#/components/schemas/GrantLevel'
+          description: Defaults to the requested level.
+    PatchedAccountRenameRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 80
+    PatchedChecklistItemUpdateRequest:
+      type: object
+      properties:
+        done:
+          type: boolean
+    PatchedChecklistUpdateRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 200
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChecklistItemInputRequest'
+          description: Items to add or change. Items that are not listed are kept.
+          maxItems: 200
+        deletedItemIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 200
+        itemOrder:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: Item ids in their new order. Items that are not listed follow
+            them.
+          maxItems: 200
+    PatchedDeviceUpdateRequest:
+      type: object
+      properties:
+        pushEnabled:
+          type: boolean
+        prefs:
+          type: object
+          additionalProperties:
+            type: boolean
+          description: By NotificationKind. Omitted kinds keep their value.
+    PatchedEventUpdateRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 200
+        startAt:
+          type: string
+          format: date-time
+        endAt:
+          type: string
+          format: date-time
+        allDay:
+          type: boolean
+        notes:
+          type: string
+          maxLength: 10000
+    PatchedFileUpdateRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 255
+        folderId:
+          type: string
+          format: uuid
+          nullable: true
+    PatchedFolderUpdateRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 255
+        parentId:
+          type: string
+          format: uuid
+          nullable: true
+    PatchedGrantUpdateRequest:
+      type: object
+      properties:
+        level:
+          $ref: '#/components/schemas/GrantLevel'
+    PatchedLabelUpdateRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 40
+        color:
+          type: string
+          minLength: 1
+          pattern: ^#[0-9a-fA-F]{6}$
+    PatchedMeUpdateRequest:
+      type: object
+      properties:
+        displayName:
+          type: string
+          minLength: 1
+          maxLength: 80
+        timeZone:
+          type: string
+          minLength: 1
+          maxLength: 64
+        accountId:
+          type: string
+          format: uuid
+    PatchedMemberUpdateRequest:
+      type: object
+      properties:
+        role:
+          $ref: '#/components/schemas/Role'
+    PatchedMessageUpdateRequest:
+      type: object
+      properties:
+        body:
+          type: string
+          minLength: 1
+          maxLength: 4000
+        mentions:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 200
+    PatchedSectionUpdateRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 80
+        order:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          description: The zero-based index to move the section to.
+    PatchedSessionEditRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 80
+        type:
+          $ref: '#/components/schemas/SessionType'
+        description:
+          type: string
+          maxLength: 2000
+        labelIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 20
+        status:
+          $ref: '#/components/schemas/SessionStatus'
+        archived:
+          type: boolean
+    PatchedTaskUpdateRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 200
+        description:
+          type: string
+          maxLength: 10000
+        sectionId:
+          type: string
+          format: uuid
+          nullable: true
+        assigneeId:
+          type: string
+          format: uuid
+          nullable: true
+        priority:
+          $ref: '#/components/schemas/Priority'
+        dueAt:
+          type: string
+          format: date-time
+          nullable: true
+        dueAllDay:
+          type: boolean
+        status:
+          $ref: '#/components/schemas/TaskStatus'
+        color:
+          type: string
+          minLength: 1
+          pattern: ^#[0-9a-fA-F]{6}$
+        boardOrder:
+          type: number
+          format: double
+        needsApproval:
+          type: boolean
+        approverId:
+          type: string
+          format: uuid
+          nullable: true
+    PatchedTeamRenameRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 80
+    Person:
+      type: object
+      description: |-
+        Serializes an object or a dict to JSON primitives.
+
+        DRF copies and binds every field per serializer instance; this class does so once per class.
+        Hence there is no `context`, and a `source` is an attribute path, never a method.
+      properties:
+        id:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+        avatarUrl:
+          type: string
+          nullable: true
+        level:
+          $ref: '#/components/schemas/Level'
+      required:
+      - avatarUrl
+      - displayName
+      - id
+      - level
+    PersonPage:
+      type: object
+      description: Base of paginated lists. A subclass declares `results`.
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Person'
+      required:
+      - nextCursor
+      - results
+    Priority:
+      enum:
+      - low
+      - medium
+      - high
+      - critical
+      type: string
+    Quote:
+      type: object
+      description: |-
+        Serializes an object or a dict to JSON primitives.
+
+        DRF copies and binds every field per serializer instance; this class does so once per class.
+        Hence there is no `context`, and a `source` is an attribute path, never a method.
+      properties:
+        id:
+          type: string
+          format: uuid
+        sequence:
+          type: integer
+        authorId:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/MessageKind'
+        body:
+          type: string
+        deleted:
+          type: boolean
+        refId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - authorId
+      - body
+      - deleted
+      - id
+      - kind
+      - refId
+      - sequence
+    Reaction:
+      type: object
+      description: |-
+        Serializes an object or a dict to JSON primitives.
+
+        DRF copies and binds every field per serializer instance; this class does so once per class.
+        Hence there is no `context`, and a `source` is an attribute path, never a method.
+      properties:
+        emoji:
+          type: string
+        userIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+      required:
+      - emoji
+      - userIds
+    ReadMarkerRequest:
+      type: object
+      properties:
+        sequence:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+      required:
+      - sequence
+    RefKind:
+      enum:
+      - message
+      - task
+      - access_request
+      type: string
+    Role:
+      enum:
+      - admin
+      - member
+      type: string
+    SearchResults:
+      type: object
+      description: |-
+        Serializes an object or a dict to JSON primitives.
+
+        DRF copies and binds every field per serializer instance; this class does so once per class.
+        Hence there is no `context`, and a `source` is an attribute path, never a method.
+      properties:
+        sessions:
+          $ref: '#/components/schemas/SessionHitPage'
+        messages:
+          $ref: '#/components/schemas/MessageHitPage'
+        tasks:
+          $ref: '#/components/schemas/TaskPage'
+        files:
+          $ref: '#/components/schemas/FileHitPage'
+      required:
+      - files
+      - messages
+      - sessions
+      - tasks
+    Section:
+      type: object
+      description: |-
+        Serializes an object or a dict to JSON primitives.
+
+        DRF copies and binds every field per serializer instance; this class does so once per class.
+        Hence there is no `context`, and a `source` is an attribute path, never a method.
+      properties:
+        id:
+          type: string
+          format: uuid
+        sessionId:
+          type: string
+          format: uuid
+        revision:
+          type: integer
+        name:
+          type: string
+        order:
+          type: integer
+      required:
+      - id
+      - name
+      - order
+      - revision
+      - sessionId
+    SectionCreateRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 80
+      required:
+      - name
+    SectionPage:
+      type: object
+      description: Base of paginated lists. A subclass declares `results`.
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Section'
+      required:
+      - nextCursor
+      - results
+    Session:
+      type: object
+      description: A session as one user sees it.
+      properties:
+        accountId:
+          type: string
+          format: uuid
+        ownerId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        description:
+          type: string
+        type:
+          $ref: '#/components/schemas/SessionType'
+        status:
+          $ref: '#/components/schemas/SessionStatus'
+        archived:
+          type: boolean
+        revision:
+          type: integer
+        updatedAt:
+          type: string
+          format: date-time
+        createdAt:
+          type: string
+          format: date-time
+        id:
+          type: string
+          format: uuid
+        labels:
+          type: array
+          items:
+            $ref: '#/components/schemas/Label'
+        level:
+          $ref: '#/components/schemas/Level'
+        peopleCount:
+          type: integer
+        unreadCount:
+          type: integer
+          description: Capped at 100.
+        readSequence:
+          type: integer
+        lastMessage:
+          allOf:
+          - $ref: '#/components/schemas/Message'
+          nullable: true
+        taskCount:
+          type: integer
+        completedTaskCount:
+          type: integer
+      required:
+      - accountId
+      - archived
+      - completedTaskCount
+      - createdAt
+      - description
+      - id
+      - labels
+      - lastMessage
+      - level
+      - name
+      - ownerId
+      - peopleCount
+      - readSequence
+      - revision
+      - status
+      - taskCount
+      - type
+      - unreadCount
+      - updatedAt
+    SessionCreateRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 80
+        type:
+          $ref: '#/components/schemas/SessionType'
+        description:
+          type: string
+          maxLength: 2000
+        labelIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 20
+      required:
+      - name
+      - type
+    SessionDelete:
+      type: object
+      description: |-
+        Serializes an object or a dict to JSON primitives.
+
+        DRF copies and binds every field per serializer instance; this class does so once per class.
+        Hence there is no `context`, and a `source` is an attribute path, never a method.
+      properties:
+        sessionId:
+          type: string
+          format: uuid
+        reason:
+          $ref: '#/components/schemas/SessionDeletionReason'
+      required:
+      - reason
+      - sessionId
+    SessionDeletionReason:
+      enum:
+      - deleted
+      - access_lost
+      type: string
+    SessionHit:
+      type: object
+      description: A session without its per-user fields.
+      properties:
+        accountId:
+          type: string
+          format: uuid
+        ownerId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        description:
+          type: string
+        type:
+          $ref: '#/components/schemas/SessionType'
+        status:
+          $ref: '#/components/schemas/SessionStatus'
+        archived:
+          type: boolean
+        revision:
+          type: integer
+        updatedAt:
+          type: string
+          format: date-time
+        createdAt:
+          type: string
+          format: date-time
+        id:
+          type: string
+          format: uuid
+      required:
+      - accountId
+      - archived
+      - createdAt
+      - description
+      - id
+      - name
+      - ownerId
+      - revision
+      - status
+      - type
+      - updatedAt
+    SessionHitPage:
+      type: object
+      description: Base of paginated lists. A subclass declares `results`.
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/SessionHit'
+      required:
+      - nextCursor
+      - results
+    SessionPage:
+      type: object
+      description: Base of paginated lists. A subclass declares `results`.
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Session'
+        users:
+          type: array
+          items:
+            $ref: '#/components/schemas/User'
+          description: The last messages' authors and mentions.
+      required:
+      - nextCursor
+      - results
+      - users
+    SessionRead:
+      type: object
+      description: |-
+        Serializes an object or a dict to JSON primitives.
+
+        DRF copies and binds every field per serializer instance; this class does so once per class.
+        Hence there is no `context`, and a `source` is an attribute path, never a method.
+      properties:
+        sessionId:
+          type: string
+          format: uuid
+        readSequence:
+          type: integer
+      required:
+      - readSequence
+      - sessionId
+    SessionRoomRequest:
+      type: object
+      properties:
+        sessionId:
+          type: string
+          format: uuid
+      required:
+      - sessionId
+    SessionStatus:
+      enum:
+      - active
+      - on_hold
+      - done
+      type: string
+    SessionType:
+      enum:
+      - chat
+      - full
+      type: string
+    SessionUpdate:
+      type: object
+      description: The session's own fields or its access changed.
+      properties:
+        accountId:
+          type: string
+          format: uuid
+        ownerId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        description:
+          type: string
+        type:
+          $ref: '#/components/schemas/SessionType'
+        status:
+          $ref: '#/components/schemas/SessionStatus'
+        archived:
+          type: boolean
+        revision:
+          type: integer
+        updatedAt:
+          type: string
+          format: date-time
+        createdAt:
+          type: string
+          format: date-time
+        sessionId:
+          type: string
+          format: uuid
+      required:
+      - accountId
+      - archived
+      - createdAt
+      - description
+      - name
+      - ownerId
+      - revision
+      - sessionId
+      - status
+      - type
+      - updatedAt
+    SignInCodeRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          minLength: 1
+          maxLength: 254
+          format: email
+      required:
+      - email
+    SignInRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          minLength: 1
+          maxLength: 254
+          format: email
+        code:
+          type: string
+          minLength: 1
+          maxLength: 32
+      required:
+      - code
+      - email
+    SignInResult:
+      type: object
+      description: |-
+        Serializes an object or a dict to JSON primitives.
+
+        DRF copies and binds every field per serializer instance; this class does so once per class.
+        Hence there is no `context`, and a `source` is an attribute path, never a method.
+      properties:
+        token:
+          type: string
+        user:
+          $ref: '#/components/schemas/Me'
+      required:
+      - token
+      - user
+    SocketError:
+      type: object
+      description: |-
+        Serializes an object or a dict to JSON primitives.
+
+        DRF copies and binds every field per serializer instance; this class does so once per class.
+        Hence there is no `context`, and a `source` is an attribute path, never a method.
+      properties:
+        code:
+          type: string
+        message:
+          type: string
+        fieldErrors:
+          type: object
+          additionalProperties:
+            type: array
+            items:
+              type: string
+        status:
+          type: integer
+      required:
+      - code
+      - fieldErrors
+      - message
+      - status
+    TargetType:
+      enum:
+      - user
+      - team
+      - account
+      type: string
+    Task:
+      type: object
+      description: |-
+        Serializes an object or a dict to JSON primitives.
+
+        DRF copies and binds every field per serializer instance; this class does so once per class.
+        Hence there is no `context`, and a `source` is an attribute path, never a method.
+      properties:
+        id:
+          type: string
+          format: uuid
+        sessionId:
+          type: string
+          format: uuid
+        revision:
+          type: integer
+        sectionId:
+          type: string
+          format: uuid
+          nullable: true
+        title:
+          type: string
+        description:
+          type: string
+        assigneeId:
+          type: string
+          format: uuid
+          nullable: true
+        priority:
+          $ref: '#/components/schemas/Priority'
+        dueAt:
+          type: string
+          format: date-time
+          nullable: true
+        dueAllDay:
+          type: boolean
+        status:
+          $ref: '#/components/schemas/TaskStatus'
+        color:
+          type: string
+        boardOrder:
+          type: number
+          format: double
+        needsApproval:
+          type: boolean
+        approverId:
+          type: string
+          format: uuid
+          nullable: true
+        approval:
+          $ref: '#/components/schemas/Approval'
+        approvalRequesterId:
+          type: string
+          format: uuid
+          nullable: true
+        creatorId:
+          type: string
+          format: uuid
+        messageId:
+          type: string
+          format: uuid
+        sourceMessageId:
+          type: string
+          format: uuid
+          nullable: true
+        replyCount:
+          type: integer
+        completedAt:
+          type: string
+          format: date-time
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - approval
+      - approvalRequesterId
+      - approverId
+      - assigneeId
+      - boardOrder
+      - color
+      - completedAt
+      - createdAt
+      - creatorId
+      - description
+      - dueAllDay
+      - dueAt
+      - id
+      - messageId
+      - needsApproval
+      - priority
+      - replyCount
+      - revision
+      - sectionId
+      - sessionId
+      - sourceMessageId
+      - status
+      - title
+    TaskCreateRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 200
+        description:
+          type: string
+          maxLength: 10000
+        sectionId:
+          type: string
+          format: uuid
+          nullable: true
+        assigneeId:
+          type: string
+          format: uuid
+          nullable: true
+        priority:
+          $ref: '#/components/schemas/Priority'
+        dueAt:
+          type: string
+          format: date-time
+          nullable: true
+        dueAllDay:
+          type: boolean
+        status:
+          $ref: '#/components/schemas/TaskStatus'
+        color:
+          type: string
+          minLength: 1
+          pattern: ^#[0-9a-fA-F]{6}$
+        boardOrder:
+          type: number
+          format: double
+        needsApproval:
+          type: boolean
+        approverId:
+          type: string
+          format: uuid
+          nullable: true
+        id:
+          type: string
+          format: uuid
+        sourceMessageId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - title
+    TaskPage:
+      type: object
+      description: Base of paginated lists. A subclass declares `results`.
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Task'
+      required:
+      - nextCursor
+      - results
+    TaskStatus:
+      enum:
+      - created
+      - wip
+      - pending
+      - blocked
+      - completed
+      type: string
+    Team:
+      type: object
+      description: |-
+        Serializes an object or a dict to JSON primitives.
+
+        DRF copies and binds every field per serializer instance; this class does so once per class.
+        Hence there is no `context`, and a `source` is an attribute path, never a method.
+      properties:
+        id:
+          type: string
+          format: uuid
+        accountId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        memberIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+      required:
+      - accountId
+      - id
+      - memberIds
+      - name
+    TeamCreateRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 80
+        id:
+          type: string
+          format: uuid
+      required:
+      - name
+    TeamMembersAddRequest:
+      type: object
+      properties:
+        userIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 100
+      required:
+      - userIds
+    TeamPage:
+      type: object
+      description: Base of paginated lists. A subclass declares `results`.
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Team'
+      required:
+      - nextCursor
+      - results
+    TextSpan:
+      type: object
+      description: |-
+        Serializes an object or a dict to JSON primitives.
+
+        DRF copies and binds every field per serializer instance; this class does so once per class.
+        Hence there is no `context`, and a `source` is an attribute path, never a method.
+      properties:
+        text:
+          type: string
+        isEmphasized:
+          type: boolean
+      required:
+      - isEmphasized
+      - text
+    Typing:
+      type: object
+      description: |-
+        Serializes an object or a dict to JSON primitives.
+
+        DRF copies and binds every field per serializer instance; this class does so once per class.
+        Hence there is no `context`, and a `source` is an attribute path, never a method.
+      properties:
+        sessionId:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+      required:
+      - sessionId
+      - userId
+    User:
+      type: object
+      description: |-
+        Serializes an object or a dict to JSON primitives.
+
+        DRF copies and binds every field per serializer instance; this class does so once per class.
+        Hence there is no `context`, and a `source` is an attribute path, never a method.
+      properties:
+        id:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+        avatarUrl:
+          type: string
+          nullable: true
+      required:
+      - avatarUrl
+      - displayName
+      - id
+    UserPage:
+      type: object
+      description: Base of paginated lists. A subclass declares `results`.
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/User'
+      required:
+      - nextCursor
+      - results
+  securitySchemes:
+    bearerToken:
+      type: http
+      scheme: bearer
+x-socket-events:
+  serverToClient:
+    message:new:
+      $ref: '#/components/schemas/Message'
+    message:update:
+      $ref: '#/components/schemas/Message'
+    task:update:
+      $ref: '#/components/schemas/Task'
+    section:update:
+      $ref: '#/components/schemas/Section'
+    event:update:
+      $ref: '#/components/schemas/Event'
+    checklist:update:
+      $ref: '#/components/schemas/Checklist'
+    folder:update:
+      $ref: '#/components/schemas/Folder'
+    file:update:
+      $ref: '#/components/schemas/FileItem'
+    task:delete:
+      $ref: '#/components/schemas/Deletion'
+    section:delete:
+      $ref: '#/components/schemas/Deletion'
+    event:delete:
+      $ref: '#/components/schemas/Deletion'
+    checklist:delete:
+      $ref: '#/components/schemas/Deletion'
+    folder:delete:
+      $ref: '#/components/schemas/Deletion'
+    file:delete:
+      $ref: '#/components/schemas/Deletion'
+    session:update:
+      $ref: '#/components/schemas/SessionUpdate'
+    session:delete:
+      $ref: '#/components/schemas/SessionDelete'
+    session:read:
+      $ref: '#/components/schemas/SessionRead'
+    notification:new:
+      $ref: '#/components/schemas/Notification'
+    account:update:
+      $ref: '#/components/schemas/AccountUpdate'
+    access-request:update:
+      $ref: '#/components/schemas/AccessRequestUpdate'
+    user:update:
+      $ref: '#/components/schemas/User'
+    typing:
+      $ref: '#/components/schemas/Typing'
+    notification:update:
+      type: object
+  clientToServer:
+    message:send:
+      $ref: '#/components/schemas/OutgoingMessageRequest'
+    session:join:
+      $ref: '#/components/schemas/SessionRoomRequest'
+    session:leave:
+      $ref: '#/components/schemas/SessionRoomRequest'
+    typing:
+      $ref: '#/components/schemas/SessionRoomRequest'
+  acknowledgements:
+    message:send:
+      $ref: '#/components/schemas/MessageAck'
+x-limits:
+  email: 254
+  displayName: 80
+  timeZone: 64
+  accountName: 80
+  teamName: 80
+  labelName: 40
+  sessionName: 80
+  sessionDescription: 2000
+  accessRequestNote: 500
+  messageBody: 4000
+  messagePreview: 200
+  emoji: 32
+  sectionName: 80
+  taskTitle: 200
+  taskDescription: 10000
+  eventTitle: 200
+  eventNotes: 10000
+  checklistTitle: 200
+  checklistItemText: 500
+  folderName: 255
+  fileName: 255
+  searchQuery: 200
+  signInCode: 6
+  inviteCode: 8
+  sessionLabels: 20
+  sessionSections: 100
+  messageMentions: 200
+  messageReactions: 50
+  checklistItems: 200
+  userIds: 100
+  messagePage: 200
+  sessionPage: 500
+  changedItems: 1000
+  unreadCount: 100
+  minYear: 1900
+  maxYear: 2999
+  fileBytes: 52428800
+  avatarBytes: 10485760
+  jsonBodyBytes: 1048576
