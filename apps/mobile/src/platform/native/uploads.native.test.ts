@@ -1,4 +1,4 @@
-import { File, Paths, UploadType } from "expo-file-system";
+import { Directory, File, Paths, UploadType } from "expo-file-system";
 
 import { buildLocalFile } from "../../../test/createTestServices";
 import { uploads } from "./uploads";
@@ -38,6 +38,14 @@ test("a saved file keeps its name", async () => {
   await savePickedFile("upload-1", "Отчёт 100%.pdf");
 
   expect(new File(await uploads.getFileUri("upload-1")).name).toBe("Отчёт 100%.pdf");
+});
+
+test("a file that format version 1 saved is found", async () => {
+  const directory = new Directory(Paths.document, "uploads", "upload-1");
+  directory.create({ intermediates: true });
+  new File(directory, "report.pdf").write("content");
+
+  expect(new File(await uploads.getFileUri("upload-1")).textSync()).toBe("content");
 });
 
 test("removeFile removes only the given id", async () => {
