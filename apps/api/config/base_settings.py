@@ -102,7 +102,7 @@ REST_FRAMEWORK = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["threadwork.accounts.authentication.BearerAuthentication"],
     "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
     "DEFAULT_PARSER_CLASSES": ["threadwork.core.json.JsonParser"],
-    "DEFAULT_RENDERER_CLASSES": ["threadwork.core.json.JsonRenderer"],
+    "DEFAULT_RENDERER_CLASSES": ["django_orjson.rest_framework.JSONRenderer"],
     "DEFAULT_CONTENT_NEGOTIATION_CLASS": "threadwork.core.json.JsonNegotiation",
     "DEFAULT_THROTTLE_CLASSES": ["threadwork.core.throttling.WriteThrottle"],
     "DEFAULT_SCHEMA_CLASS": "drf_spectacular.openapi.AutoSchema",

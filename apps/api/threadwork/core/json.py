@@ -5,11 +5,13 @@ import orjson
 from rest_framework.exceptions import ParseError
 from rest_framework.negotiation import DefaultContentNegotiation
 from rest_framework.parsers import JSONParser
-from rest_framework.renderers import BaseRenderer, JSONRenderer
+from rest_framework.renderers import BaseRenderer
 from rest_framework.request import Request
 
 
 class JsonParser(JSONParser):
+    """Reads UTF-8 only. django-orjson's parser answers 500 to a body with an incorrect charset."""
+
     def parse(
         self,
         stream: IO[Any],
@@ -22,18 +24,8 @@ class JsonParser(JSONParser):
             raise ParseError from error
 
 
-class JsonRenderer(JSONRenderer):
-    def render(
-        self,
-        data: Any,
-        accepted_media_type: str | None = None,
-        renderer_context: Mapping[str, Any] | None = None,
-    ) -> bytes:
-        return b"" if data is None else orjson.dumps(data)
-
-
 class JsonNegotiation(DefaultContentNegotiation):
-    """Ignores `Accept`, so that a download requested as `image/*` is not refused with 406."""
+    """Ignores `Accept`, so that a download requested as `image/*` does not fail with 406."""
 
     def select_renderer(
         self, request: Request, renderers: Iterable[BaseRenderer], format_suffix: str | None = None
