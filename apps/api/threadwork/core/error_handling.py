@@ -1,4 +1,4 @@
-"""Converts every failure to the API's one error format."""
+"""Converts exceptions to the API's error format."""
 
 from typing import Any
 
@@ -18,7 +18,7 @@ from threadwork.core.errors import (
 
 
 def convert_exception(exception: Exception) -> ApplicationError | None:
-    """Return the refusal that `exception` represents, or None if it is a server fault."""
+    """Return the client error that `exception` represents, or None for a server error."""
     match exception:
         case ApplicationError():
             return exception

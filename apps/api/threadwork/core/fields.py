@@ -14,7 +14,7 @@ MAX_COUNTER = 2**31 - 1
 
 
 class TextField(serializers.CharField):
-    """Trimmed text of at most `max_length` code points. Refuses NUL and lone surrogates."""
+    """Trimmed text of at most `max_length` code points. Rejects NUL and lone surrogates."""
 
     default_error_messages = {
         "required": "This can't be empty.",

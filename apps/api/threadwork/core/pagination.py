@@ -1,4 +1,8 @@
-"""Keyset pagination. A cursor encodes the ordering values of the previous page's last row."""
+"""Keyset pagination. A cursor encodes the ordering values of the previous page's last row.
+
+DRF's CursorPagination orders by one field and resolves ties by offset, so concurrent writes can
+skip or duplicate a row.
+"""
 
 from base64 import urlsafe_b64decode, urlsafe_b64encode
 from collections.abc import Sequence

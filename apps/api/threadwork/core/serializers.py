@@ -22,12 +22,21 @@ class CamelCaseSerializer(serializers.Serializer[Any]):
     def get_fields(self) -> dict[str, Any]:
         fields = self.get_declared_fields()
         for name, field in fields.items():
-            if "_" in name and field.source is None:
-                field.source = name
+            if "_" in name:
+                self._keep_snake_case_lookups(name, field)
         return {camelize(name): field for name, field in fields.items()}
 
+    def _keep_snake_case_lookups(self, name: str, field: Any) -> None:
+        """DRF derives the source, `get_<name>` and `validate_<name>` from the renamed field."""
+        field.source = field.source or name
+        if isinstance(field, serializers.SerializerMethodField):
+            field.method_name = field.method_name or f"get_{name}"
+        if validate_field := getattr(self, f"validate_{name}", None):
+            setattr(self, f"validate_{camelize(name)}", validate_field)
 
-# The base of paginated lists. A subclass declares `results`.
+
+# The base of paginated lists. A subclass declares `results`. Without many=False, openapi.yaml
+# would describe the response of a viewset's `list` action as an array of pages.
 @extend_schema_serializer(many=False)
 class PageSerializer(CamelCaseSerializer):
     next_cursor = serializers.CharField(allow_null=True)

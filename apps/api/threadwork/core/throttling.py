@@ -1,4 +1,7 @@
-"""Fixed-window rate limits (settings.RATE_LIMITS), counted in the cache that workers share."""
+"""Fixed-window rate limits (settings.RATE_LIMITS), counted in the cache that workers share.
+
+DRF's throttles rewrite a list of request times without a lock, and cannot count socket events.
+"""
 
 import logging
 import time

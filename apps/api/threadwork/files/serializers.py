@@ -57,7 +57,7 @@ class FileUpdateSerializer(CamelCaseSerializer):
 
 
 class UploadField(serializers.FileField):
-    """A multipart file of 0 to `max_bytes` bytes. A larger one is refused with 413."""
+    """A multipart file of 0 to `max_bytes` bytes. A larger one raises `TooLargeError`."""
 
     default_error_messages = {
         "required": "Choose a file to upload.",

@@ -51,7 +51,7 @@ class TextSpanSerializer(CamelCaseSerializer):
 
 
 class FeedEntrySerializer(CamelCaseSerializer):
-    """A Notification with its wording."""
+    """A Notification with its display text."""
 
     id = serializers.UUIDField(source="notification.id")
     kind = serializers.ChoiceField(NotificationKind.choices, source="notification.kind")

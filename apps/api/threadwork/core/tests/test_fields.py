@@ -1,7 +1,9 @@
+from datetime import datetime
+
 import pytest
 from rest_framework.exceptions import ValidationError
 
-from threadwork.core.fields import LineField, TextField
+from threadwork.core.fields import LineField, TextField, TimestampField
 
 
 def test_text_length_counts_code_points():
@@ -19,12 +21,24 @@ def test_text_length_counts_code_points():
     ],
     ids=["too long", "blank", "NUL", "lone surrogate", "not text"],
 )
-def test_invalid_text_is_refused_with_its_cause(text, expected_message):
-    with pytest.raises(ValidationError) as refusal:
+def test_invalid_text_is_rejected_with_its_cause(text, expected_message):
+    with pytest.raises(ValidationError) as error_info:
         TextField(max_length=3).run_validation(text)
 
-    assert expected_message in refusal.value.detail[0]
+    assert expected_message in error_info.value.detail[0]
 
 
 def test_pasted_line_breaks_in_a_name_become_spaces():
     assert LineField(max_length=20).run_validation(" Q3\r\nLaunch\n") == "Q3 Launch"
+
+
+@pytest.mark.parametrize(
+    ("value", "expected"),
+    [
+        ("2027-03-12T09:00:00Z", "2027-03-12T09:00:00.000Z"),
+        ("2027-03-12T09:00:00.123999Z", "2027-03-12T09:00:00.123Z"),
+        ("2027-03-12T09:00:00+02:00", "2027-03-12T07:00:00.000Z"),
+    ],
+)
+def test_timestamp_is_utc_with_milliseconds(value, expected):
+    assert TimestampField().to_representation(datetime.fromisoformat(value)) == expected

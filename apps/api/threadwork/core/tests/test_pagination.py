@@ -25,6 +25,6 @@ def test_pages_cover_every_row_once_despite_equal_keys(ordering):
 
 
 @pytest.mark.parametrize("content", [b"{", b"7", b"[]", b"[null]", b'["x"]', b'["\\u0000"]'])
-def test_invalid_cursor_is_refused(content):
+def test_invalid_cursor_is_rejected(content):
     with pytest.raises(ApplicationError, match="out of date"):
         paginate(User.objects.all(), ordering=["id"], cursor=urlsafe_b64encode(content).decode())

@@ -12,7 +12,7 @@ def allow_one_write_a_minute(settings, time_machine):
     settings.RATE_LIMITS = {"write": (1, 60)}
 
 
-def test_write_over_the_limit_is_refused():
+def test_write_over_the_limit_is_rejected():
     client = create_client(UserFactory())
 
     assert [client.patch("/me").status_code, client.patch("/me").status_code] == [200, 429]

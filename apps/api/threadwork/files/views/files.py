@@ -52,7 +52,7 @@ class SessionFileViewSet(SignedInViewSet):
         responses={201: FileItemSerializer},
     )
     def create(self, request: Request, session_id: UUID) -> Response:
-        # Refuses before parsing copies the body. `upload_file` authorizes again under the lock.
+        # Authorizes before `request.data` copies the body. `upload_file` does so under the lock.
         require_unarchived(get_session(self.user, session_id, Level.EDIT))
         release_connection()
         fields = validate_input(FileUploadSerializer, request.data)

@@ -9,7 +9,9 @@ from django.http import HttpRequest, HttpResponse, QueryDict
 from django.shortcuts import render
 from django.views.decorators.http import require_safe
 
-ITEM_PARAMETERS = ["message", "task", "event", "checklist", "file", "request"]
+from threadwork.sessions.items import list_card_types
+
+ITEM_PARAMETERS = ["message", *(card_type.kind for card_type in list_card_types()), "request"]
 
 
 @require_safe
