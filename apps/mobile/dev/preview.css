@@ -15,3 +15,8 @@ input:focus,
 textarea:focus {
   outline: none;
 }
+
+/* The calendar scrolls vertically by touch. Gesture Handler sets `touch-action: none` inline. */
+[data-testid="period-swipe"] {
+  touch-action: pan-y !important;
+}

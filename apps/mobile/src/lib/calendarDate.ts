@@ -1,4 +1,4 @@
-// Date-only due dates and all-day events are stored at UTC midnight and name the same calendar
+// Date-only due dates and all-day events are stored at UTC midnight and denote the same calendar
 // day in every time zone. Timed values are instants.
 
 /** Converts a stored calendar date to local midnight of the same day. */

@@ -46,7 +46,7 @@ const MENTION_RULE: Rule = {
   toSpans: ([text, userId], marks) => [{ text, marks, userId }],
 };
 
-// Parentheses belong to an address only in pairs, and closing punctuation never does.
+// Parentheses belong to an address only in pairs. Trailing punctuation is excluded.
 const URL_CHARACTER = String.raw`[^\s<>()"\u3000-\u303f\uff00-\uff1f]`;
 const URL_PATTERN = String.raw`\b(?:https?://|www\.)(?:${URL_CHARACTER}|\(${URL_CHARACTER}*\))+(?<![.,:;!?'’”\]*])`;
 

@@ -1,4 +1,4 @@
-/** A mention stands in a message body as `<@userId>`, so it stays right after a rename. */
+/** A mention is stored in a message body as `<@userId>`, so it stays valid after a rename. */
 export const MENTION_TOKEN = /<@([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})>/g;
 
 /** Returns a display name, or undefined while the user has not loaded. */

@@ -1,7 +1,7 @@
 const ZERO_WIDTH_NON_JOINER = "\u200c";
 const LEFT_TO_RIGHT_MARK = "\u200e";
 
-/** Counts as the server does: an emoji outside the BMP is one character, not two UTF-16 units. */
+/** Matches the server's count: an emoji outside the BMP is one character, not two UTF-16 units. */
 export function countCodePoints(text: string): number {
   return Array.from(text).length;
 }

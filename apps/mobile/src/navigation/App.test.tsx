@@ -69,7 +69,7 @@ test("the keyboard's Send key requests no second code during the first request",
   expect(server.history.post).toHaveLength(1);
 });
 
-test("a refused code shows the server's reason", async () => {
+test("a rejected code shows the server's reason", async () => {
   const fieldErrors = { code: ["That code isn't right."] };
   server.onPost("/auth/signin").reply(422, { code: "invalid", message: "Invalid", fieldErrors });
 

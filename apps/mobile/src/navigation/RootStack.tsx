@@ -31,7 +31,7 @@ export const RootStack = createNativeStackNavigator({
   },
   screens: {
     Home: HomeTabs,
-    // From iOS 26, a swipe anywhere goes back by default, which competes with the calendar's.
+    // From iOS 26, the default full-screen back swipe conflicts with the calendar's swipe.
     Session: { screen: SessionScreen, options: { fullScreenGestureEnabled: false } },
     Search: SearchScreen,
     ...accountScreens,

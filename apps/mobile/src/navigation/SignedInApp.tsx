@@ -18,7 +18,7 @@ const NameNavigator = createNativeStackNavigator({
   screens: { Name: NameScreen },
 }).getComponent();
 
-/** A component of its own, so that these hooks do not render the navigator again. */
+/** A separate component, so that these hooks do not re-render the navigator. */
 function BackgroundEffects() {
   useProfileSync();
   usePushDelivery();

@@ -81,7 +81,7 @@ async function openScreen(name, params, level = "owner") {
 }
 
 /** The chat renders its rows only after it has been measured. */
-async function layOutChat() {
+async function fireChatLayout() {
   const layout = { x: 0, y: 0, width: 390, height: 700 };
   fireEvent(await screen.findByTestId("GC_WRAPPER"), "layout", { nativeEvent: { layout } });
 }
@@ -114,7 +114,7 @@ test.each(TAB_CASES)("the $name tab renders", async ({ name, ...content }) => {
 
 test.each(VIEW_CASES)("the $name view renders", async ({ name, ...content }) => {
   await openScreen("Session", { sessionId, view: name });
-  if (name === "chat") await layOutChat();
+  if (name === "chat") await fireChatLayout();
 
   expect(await findContent(content)).toBeOnTheScreen();
 });

@@ -29,7 +29,7 @@ export interface InlinePickerProps extends DateTimeOptions {
 
 export type InlinePicker = (props: InlinePickerProps) => ReactNode;
 
-/** An inline picker needs a container such as a sheet; a dialog picker brings its own. */
+/** An inline picker needs a container such as a sheet; a dialog picker does not. */
 export type DateTimePicker =
   | { presentation: "inline"; Picker: InlinePicker }
   | { presentation: "dialog"; pickDate: (options: DateTimeOptions) => Promise<Date | null> };

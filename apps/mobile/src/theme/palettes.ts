@@ -10,7 +10,7 @@ export const ITEM_COLORS = [
 
 export const DEFAULT_ITEM_COLOR = ITEM_COLORS[0].value;
 
-/** Backgrounds for white initials, with hues far enough apart to tell at 22 pt. */
+/** Backgrounds for white initials, with hues that are distinguishable at 22 pt. */
 export const AVATAR_COLORS = [
   "#1264a3",
   "#0f766e",

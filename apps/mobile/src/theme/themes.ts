@@ -13,7 +13,7 @@ const lightColors = {
   background: "#ffffff",
   raised: "#f9fafb",
   fill: "#f3f4f6",
-  /** Cards on a `fill` ground, and sheets. */
+  /** Cards on a `fill` background, and sheets. */
   surface: "#ffffff",
   text: "#111827",
   secondary: "#374151",

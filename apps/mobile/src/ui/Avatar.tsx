@@ -6,7 +6,7 @@ import { getAvatarColor } from "../theme/palettes";
 import { Text } from "./Text";
 
 interface AvatarProps {
-  /** Decides the background color. */
+  /** Determines the background color. */
   id: string;
   name: string;
   /** Side in points: 22 on cards, 36 in chat and rows, 44 in the Session List. */

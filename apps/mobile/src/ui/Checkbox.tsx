@@ -49,7 +49,7 @@ export function Checkbox({
       {isLabelVisible && (
         <Text
           color={isChecked ? "muted" : "text"}
-          style={[styles.label, isChecked && styles.struck]}
+          style={[styles.label, isChecked && styles.strikethrough]}
         >
           {label}
         </Text>
@@ -61,5 +61,5 @@ export function Checkbox({
 const styles = StyleSheet.create({
   checkbox: { flexDirection: "row", alignItems: "center", gap: 10 },
   label: { flex: 1, paddingVertical: spacing.xs },
-  struck: { textDecorationLine: "line-through" },
+  strikethrough: { textDecorationLine: "line-through" },
 });

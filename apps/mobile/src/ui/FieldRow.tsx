@@ -55,7 +55,7 @@ export function FieldRow({
           <Text
             color={value ? "text" : "muted"}
             align="right"
-            // A wrapped value would leave its prefix stranded at the far side of the row.
+            // A wrapped value would be separated from its prefix by the row's width.
             numberOfLines={valuePrefix ? 1 : 2}
             style={styles.shrinkable}
           >

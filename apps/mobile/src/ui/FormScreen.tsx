@@ -26,9 +26,9 @@ interface FormScreenProps {
   actions?: ReactNode;
   /** Fixed under the header. */
   banner?: ReactNode;
-  /** Fixed under the scrolling content. It makes room for the keyboard itself. */
+  /** Fixed under the scrolling content. It must apply its own keyboard inset. */
   footer?: ReactNode;
-  /** Turn off for full-width rows such as FieldRow. */
+  /** Set to false for full-width rows such as FieldRow. */
   isPadded?: boolean;
   scrollViewRef?: Ref<KeyboardAwareScrollViewRef>;
   children: ReactNode;

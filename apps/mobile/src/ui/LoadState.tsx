@@ -8,11 +8,11 @@ import { ListSkeleton } from "./ListSkeleton";
 interface LoadStateProps {
   query: { error: unknown; refetch: () => Promise<unknown> };
   skeleton?: ReactNode;
-  /** Replaces the default, which is worded for content that the app caches. */
+  /** Overrides the default offline message, which assumes cacheable content. */
   offlineMessage?: string;
 }
 
-/** Stands in for content that has not loaded: a skeleton, or the failure with Retry. */
+/** Replaces content that has not loaded: a skeleton, or the failure with Retry. */
 export function LoadState({ query, skeleton = <ListSkeleton />, offlineMessage }: LoadStateProps) {
   const isOffline = useIsOffline();
   if (!query.error) return skeleton;

@@ -1,7 +1,7 @@
 import { useIsOffline } from "../client/hooks/useClient";
 import { Banner } from "./Banner";
 
-/** Says that a list shows cached items only. Offline, the Session screen's banner says so. */
+/** Indicates that a list has cached items only. Hidden offline, where OfflineBanner shows. */
 export function PartialListBanner({ noun, onRetry }: { noun: string; onRetry: () => unknown }) {
   if (useIsOffline()) return null;
   return (

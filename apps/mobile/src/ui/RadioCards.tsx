@@ -17,7 +17,7 @@ interface RadioCardsProps<Value extends string> {
   error?: string;
 }
 
-/** A choice between a few options that each need a sentence. */
+/** A radio group whose options each have a description. */
 export function RadioCards<Value extends string>({
   label,
   options,

@@ -11,7 +11,7 @@ interface ReorderableListProps<Item> {
   /** Names the item's drag handle: "Reorder <label>". */
   getLabel: (item: Item) => string;
   renderItem: (item: Item, index: number) => ReactNode;
-  /** Update `items` at once; the list holds no order of its own. */
+  /** Must update `items` synchronously, because the list stores no order. */
   onReorder: (items: Item[], move: { fromIndex: number; toIndex: number }) => void;
   /** Hides the handles. */
   isDisabled?: boolean;

@@ -65,7 +65,5 @@ const useStyles = createStyles(({ colors, radius, spacing, typography }) => ({
     padding: 0,
     fontSize: typography.row.fontSize,
     color: colors.text,
-    outlineWidth: 0,
-    outlineStyle: "solid",
   },
 }));

@@ -24,13 +24,13 @@ export function SelectChip<Value extends string>({
   ...chipProps
 }: SelectChipProps<Value>) {
   async function openPicker() {
-    const picked = await pickOption({
+    const selectedValue = await pickOption({
       title: chipProps.label,
       options,
       selected: value,
       searchable,
     });
-    if (picked !== undefined && picked !== value) onChange(picked);
+    if (selectedValue !== undefined && selectedValue !== value) onChange(selectedValue);
   }
 
   return (

@@ -7,7 +7,7 @@ import { useTheme } from "../theme/ThemeProvider";
 import { FieldError } from "./FieldError";
 import { Text } from "./Text";
 
-/** The counter appears once the text reaches this share of `maxLength`. */
+/** The counter appears once the text reaches this fraction of `maxLength`. */
 const COUNTER_THRESHOLD = 0.8;
 
 export interface TextFieldProps extends Omit<TextInputProps, "style" | "value" | "maxLength"> {
@@ -16,7 +16,7 @@ export interface TextFieldProps extends Omit<TextInputProps, "style" | "value" |
   value: string;
   /** "title" and "plain" have no border and no visible label. */
   variant?: "outlined" | "title" | "plain";
-  /** In code points. Longer text is counted, never truncated; the form refuses it. */
+  /** In code points. Longer text is counted, never truncated; form validation rejects it. */
   maxLength?: number;
   hint?: string;
   error?: string;
@@ -110,7 +110,7 @@ export function TextField({
 
 const useStyles = createStyles(({ colors, radius, spacing, typography }) => ({
   field: { gap: 6 },
-  input: { color: colors.text, outlineWidth: 0, outlineStyle: "solid" },
+  input: { color: colors.text },
   outlined: {
     minHeight: 48,
     paddingHorizontal: spacing.md,
@@ -131,7 +131,7 @@ const useStyles = createStyles(({ colors, radius, spacing, typography }) => ({
   focused: { borderColor: colors.accent },
   invalid: { borderColor: colors.danger },
   footer: { flexDirection: "row", gap: spacing.md },
-  // Takes up the input's own padding, so that the message sits with its field.
+  // Offsets the input's padding, so that the message is adjacent to its field.
   borderlessFooter: { marginTop: -spacing.md, marginBottom: spacing.md },
   message: { flex: 1 },
 }));

@@ -1,4 +1,4 @@
-/** Returns the index that a row takes once dragged by `offset`: it passes each row at its middle. */
+/** Returns the index of a row dragged by `offset`. The index changes at each row's midpoint. */
 export function findDropIndex(rowHeights: number[], fromIndex: number, offset: number): number {
   "worklet";
   const step = offset < 0 ? -1 : 1;

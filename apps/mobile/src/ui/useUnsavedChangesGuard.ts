@@ -4,8 +4,8 @@ import { useCallback, useRef } from "react";
 import { confirmAction } from "./overlays/confirmAction";
 
 /**
- * Asks before the screen is removed while `hasUnsavedChanges`. After a successful save or delete,
- * call the returned `allowLeaving` and then navigate.
+ * Requests confirmation before the screen is removed while `hasUnsavedChanges`. After a save or
+ * delete, call the returned `allowLeaving` and then navigate.
  */
 export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): { allowLeaving: () => void } {
   const navigation = useNavigation();

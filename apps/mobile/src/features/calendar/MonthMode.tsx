@@ -43,8 +43,8 @@ export function MonthMode({
 
   const header = (
     <>
-      <GestureDetector gesture={swipe.gesture} touchAction="pan-y">
-        <View collapsable={false}>
+      <GestureDetector gesture={swipe.gesture}>
+        <View testID="period-swipe" collapsable={false}>
           <PeriodPages
             swipe={swipe}
             renderPage={(month) => (

@@ -88,8 +88,8 @@ export function TimelineMode({
   }
 
   return (
-    <GestureDetector gesture={swipe.gesture} touchAction="pan-y">
-      <View collapsable={false} style={styles.timeline}>
+    <GestureDetector gesture={swipe.gesture}>
+      <View testID="period-swipe" collapsable={false} style={styles.timeline}>
         <View style={styles.header}>
           {hasAllDayEntries && <View style={styles.allDayLabel}>{renderAxisLabel("All day")}</View>}
           <PeriodPages

@@ -1,20 +1,8 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { AppState } from "react-native";
 
-import { createTestClient } from "../../../test/createTestClient";
-import {
-  buildMessage,
-  buildPage,
-  buildSession,
-  buildTask,
-  buildUser,
-  OTHER_USER_ID,
-  SESSION_ID,
-  USER_ID,
-} from "../../../test/factories";
-import { renderInScreen } from "../../../test/renderApp";
-import { ChatSlotsProvider } from "../sessionScreen/ChatSlotsProvider";
-import { ChatView } from "./ChatView";
+import { buildTask, OTHER_USER_ID, SESSION_ID, USER_ID } from "../../../test/factories";
+import { createMessage, pressButton, renderChat, typeMessage } from "../../../test/renderChat";
 import { MessageText } from "./message/MessageText";
 
 // A row renders its text whenever it renders, so this spy counts row renders.
@@ -25,51 +13,8 @@ jest.mock("./message/MessageText", () => ({
 // VirtualizedList updates on a timer, which would otherwise fire outside act.
 beforeEach(() => jest.useFakeTimers());
 
-const createMessage = (sequence, fields) =>
-  buildMessage({ sequence, revision: sequence, body: `Message ${sequence}`, ...fields });
-
 function listRenderedBodies() {
   return [...new Set(MessageText.mock.calls.map(([props]) => props.body))];
-}
-
-async function renderChat({
-  messages = [1, 2, 3].map((sequence) => createMessage(sequence)),
-  tasks = [],
-  session = {},
-  isActive = true,
-} = {}) {
-  const lastMessage = messages.at(-1);
-  const testClient = await createTestClient({
-    sessions: [buildSession({ lastMessage, revision: lastMessage.revision, ...session })],
-  });
-  const page = buildPage(messages.toReversed(), { tasks, events: [], checklists: [], files: [] });
-  testClient.server.onGet(`/sessions/${SESSION_ID}/messages`).reply(200, page);
-  const { services } = await renderInScreen(
-    <ChatSlotsProvider>
-      <ChatView sessionId={SESSION_ID} isActive={isActive} />
-    </ChatSlotsProvider>,
-    testClient,
-  );
-  const layout = { x: 0, y: 0, width: 390, height: 700 };
-  fireEvent(await screen.findByTestId("GC_WRAPPER"), "layout", { nativeEvent: { layout } });
-  await screen.findAllByTestId("message");
-  return { ...testClient, services };
-}
-
-function typeMessage(text) {
-  fireEvent.changeText(screen.getByLabelText("Message"), text);
-}
-
-function pressButton(name) {
-  return act(async () => fireEvent.press(screen.getByRole("button", { name })));
-}
-
-async function renderEdit(message) {
-  const testClient = await renderChat({ messages: [message] });
-  await pressButton("Message actions");
-  await pressButton("Edit");
-  await screen.findByDisplayValue(message.body);
-  return testClient;
 }
 
 function getReadSequence(client) {
@@ -86,11 +31,19 @@ describe("render counts", () => {
     expect(listRenderedBodies()).toEqual(["Message 4"]);
   });
 
-  test("typing, by the user or by someone else, renders no row", async () => {
-    const { socket } = await renderChat();
+  test("the user's typing renders no row", async () => {
+    await renderChat();
     MessageText.mockClear();
 
     typeMessage("On my way");
+
+    expect(listRenderedBodies()).toEqual([]);
+  });
+
+  test("another user's typing indicator renders no row", async () => {
+    const { socket } = await renderChat();
+    MessageText.mockClear();
+
     await act(async () =>
       socket.receive("typing", { sessionId: SESSION_ID, userId: OTHER_USER_ID }),
     );
@@ -101,10 +54,15 @@ describe("render counts", () => {
 });
 
 describe("read marker", () => {
-  test("opening the chat reads it and keeps the New divider", async () => {
+  test("opening the chat marks it read", async () => {
     const { client } = await renderChat({ session: { readSequence: 1, unreadCount: 2 } });
 
     expect(getReadSequence(client)).toBe(3);
+  });
+
+  test("the New divider stays after the chat is marked read", async () => {
+    await renderChat({ session: { readSequence: 1, unreadCount: 2 } });
+
     expect(screen.getByText("New")).toBeOnTheScreen();
   });
 
@@ -125,109 +83,6 @@ describe("read marker", () => {
   });
 });
 
-describe("composer", () => {
-  test("a picked mention shows as a name and is sent as a token", async () => {
-    const { client } = await renderChat();
-    const { displayName } = buildUser();
-    typeMessage("Thanks @");
-    await pressButton(`Mention ${displayName}`);
-    expect(screen.getByLabelText("Message")).toHaveDisplayValue(`Thanks @${displayName} `);
-
-    await pressButton("Send");
-
-    expect(client.outbox.store.getState().entries[0].message).toMatchObject({
-      body: `Thanks <@${OTHER_USER_ID}>`,
-      mentions: [OTHER_USER_ID],
-    });
-  });
-
-  test("text over the limit is kept and cannot be sent", async () => {
-    const { client } = await renderChat();
-
-    typeMessage("a".repeat(4002));
-
-    expect(screen.getByText(/Too long by 2 characters/)).toBeOnTheScreen();
-    expect(screen.getByRole("button", { name: "Send" })).toBeDisabled();
-    expect(client.drafts.getDraft({ sessionId: SESSION_ID }).body).toHaveLength(4002);
-  });
-
-  test("a refused message shows the reason and returns to the input", async () => {
-    const { socket } = await renderChat();
-    socket.acknowledge.mockResolvedValue({
-      error: { status: 422, message: "Choose people with access." },
-    });
-    typeMessage("Are you in?");
-    await pressButton("Send");
-    await screen.findByText("Not sent. Choose people with access.");
-
-    await pressButton("Edit");
-
-    expect(screen.getByLabelText("Message")).toHaveDisplayValue("Are you in?");
-  });
-
-  test("cancelling an edit restores the draft", async () => {
-    await renderChat({ messages: [createMessage(1, { authorId: USER_ID })] });
-    typeMessage("Half a thought");
-    await pressButton("Message actions");
-    await pressButton("Edit");
-    await screen.findByDisplayValue("Message 1");
-
-    await pressButton("Cancel edit");
-
-    expect(screen.getByLabelText("Message")).toHaveDisplayValue("Half a thought");
-  });
-
-  test("a reply keeps its target while that message cannot be loaded", async () => {
-    const { client, server } = await renderChat();
-    server.onGet("/messages/uncached-id").networkError();
-    await act(async () =>
-      client.drafts.updateDraft(
-        { sessionId: SESSION_ID },
-        { body: "Yes", replyToId: "uncached-id" },
-      ),
-    );
-
-    await pressButton("Send");
-
-    expect(client.outbox.store.getState().entries[0].message.replyToId).toBe("uncached-id");
-  });
-
-  test("deleting a message removes its text from the drafts", async () => {
-    const message = createMessage(1, { authorId: USER_ID });
-    const { client, socket } = await renderEdit(message);
-
-    await act(async () =>
-      socket.receive("message:update", { ...message, revision: 2, body: "", deleted: true }),
-    );
-
-    expect(client.drafts.store.getState().composers).toEqual({});
-  });
-
-  test("replying asks before it discards an unsaved edit", async () => {
-    await renderEdit(createMessage(1, { authorId: USER_ID }));
-    typeMessage("Message 1, corrected");
-
-    await pressButton("Message actions");
-    await pressButton("Reply");
-
-    expect(await screen.findByText("Discard your edit?")).toBeOnTheScreen();
-  });
-
-  test("an edit cannot be saved offline", async () => {
-    const { socket } = await renderEdit(createMessage(1, { authorId: USER_ID }));
-
-    await act(async () => socket.goOffline());
-
-    expect(screen.getByRole("button", { name: "Save message" })).toBeDisabled();
-  });
-
-  test.each([{ level: "read" }, { archived: true }])("%j has no input", async (session) => {
-    await renderChat({ session });
-
-    expect(screen.queryByLabelText("Message")).toBeNull();
-  });
-});
-
 test.each([
   ["read", ["Copy text", "Copy link"]],
   ["comment", ["Reply", "Copy text", "Copy link"]],
@@ -244,10 +99,41 @@ test.each([
   expect(actions.map((action) => action.props.children)).toEqual(expected);
 });
 
+test.each([
+  ["Pin", "onPut", null, "2027-03-01T09:00:00Z", 1],
+  ["Unpin", "onDelete", "2027-03-01T09:00:00Z", null, 0],
+])("%s updates the message's Pinned label", async (action, method, before, after, labelCount) => {
+  const message = createMessage(1, { pinnedAt: before });
+  const { server } = await renderChat({ messages: [message] });
+  server[method](`/messages/${message.id}/pin`).reply(200, {
+    ...message,
+    pinnedAt: after,
+    revision: 2,
+  });
+  await pressButton("Message actions");
+
+  await pressButton(action);
+
+  await waitFor(() => expect(screen.queryAllByText("Pinned")).toHaveLength(labelCount));
+});
+
+test("a confirmed deletion replaces the message with a placeholder", async () => {
+  const message = createMessage(1, { authorId: USER_ID });
+  const { server } = await renderChat({ messages: [message] });
+  server.onDelete(`/messages/${message.id}`).reply(200, { ...message, deleted: true, revision: 2 });
+  await pressButton("Message actions");
+  await pressButton("Delete");
+  await screen.findByText("Delete this message?");
+
+  await pressButton("Delete");
+
+  expect(await screen.findByText("This message was deleted")).toBeOnTheScreen();
+});
+
 describe("reactions", () => {
   const reactions = [{ emoji: "👍", userIds: [OTHER_USER_ID] }];
 
-  test("a reaction shows before the server answers", async () => {
+  test("a reaction shows before the server responds", async () => {
     const { server } = await renderChat({ messages: [createMessage(1, { reactions })] });
     server.onPut().reply(() => new Promise(() => {}));
 
@@ -256,7 +142,7 @@ describe("reactions", () => {
     expect(await screen.findByLabelText("👍 2 reactions, including yours")).toBeOnTheScreen();
   });
 
-  test("a refused reaction is rolled back", async () => {
+  test("a rejected reaction is rolled back", async () => {
     const { server } = await renderChat({ messages: [createMessage(1, { reactions })] });
     server.onPut().reply(403, { code: "archived", message: "This session is archived." });
 

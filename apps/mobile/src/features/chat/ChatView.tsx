@@ -18,35 +18,35 @@ type Navigation = NativeStackNavigationProp<{ Session: { messageId?: string } }>
 function useTarget(requestedId: string | undefined) {
   const navigation = useNavigation<Navigation>();
   const [target, setTarget] = useState({ messageId: requestedId, key: 0 });
-  const jumpTo = useCallback(
+  const jumpToMessage = useCallback(
     (messageId?: string) => setTarget(({ key }) => ({ messageId, key: key + 1 })),
     [],
   );
-  const leaveTarget = useCallback(() => jumpTo(undefined), [jumpTo]);
+  const clearTarget = useCallback(() => jumpToMessage(undefined), [jumpToMessage]);
 
   const [previousId, setPreviousId] = useState(requestedId);
   if (requestedId !== previousId) {
     setPreviousId(requestedId);
-    if (requestedId) jumpTo(requestedId);
+    if (requestedId) jumpToMessage(requestedId);
   }
-  // Clearing the parameter lets the same link work again.
+  // Clearing the parameter makes a repeated link to the same message change it again.
   useEffect(() => {
     if (requestedId) navigation.setParams({ messageId: undefined });
   }, [navigation, requestedId]);
 
-  return { target, leaveTarget };
+  return { target, clearTarget };
 }
 
 /** The session's conversation. `messageId` opens the history around that message. */
 export function ChatView({ sessionId, isActive, messageId }: SessionViewProps) {
   const sessionName = useSessionValue(sessionId, (session) => session?.name ?? "");
   const { canComment } = usePermissions(sessionId);
-  const { target, leaveTarget } = useTarget(messageId);
+  const { target, clearTarget } = useTarget(messageId);
   const listRef = useRef<MessageListHandle>(null);
 
   function showLatest() {
     if (listRef.current) listRef.current.showLatest();
-    else leaveTarget();
+    else clearTarget();
   }
 
   return (
@@ -58,7 +58,7 @@ export function ChatView({ sessionId, isActive, messageId }: SessionViewProps) {
           sessionId={sessionId}
           targetId={target.messageId}
           isActive={isActive}
-          onLeaveTarget={leaveTarget}
+          onClearTarget={clearTarget}
         />
       </ConversationProvider>
       <TypingIndicator sessionId={sessionId} isActive={isActive} />

@@ -1,41 +1,26 @@
 import { StyleSheet, View } from "react-native";
 
-import { fetchAllPages } from "../../api/http";
 import type { Conversation } from "../../client/drafts";
 import { useClient } from "../../client/hooks/useClient";
-import { useContentQuery, useItems } from "../../client/hooks/useContent";
 import { usePermissions } from "../../client/hooks/useSession";
 import { spacing } from "../../theme/tokens";
 import { ListSkeleton } from "../../ui/ListSkeleton";
 import { SectionHeader } from "../../ui/SectionHeader";
 import { Text } from "../../ui/Text";
 import { useChatSlots } from "./chatSlots";
-import { collectItems } from "./history/messagePages";
 import { PageStatus } from "./history/PageStatus";
 import { buildRows } from "./history/rows";
 import { useOutboxEntries } from "./history/useOutboxEntries";
 import { ConversationProvider } from "./message/ConversationContext";
 import { ConversationRow } from "./message/ConversationRow";
+import { useReplies } from "./useReplies";
 
 /** The replies to a task's card, oldest first, for use inside a scroll view. */
 export function Discussion({ sessionId, cardMessageId }: Required<Conversation>) {
   const { userId } = useClient();
   const { PendingUploads } = useChatSlots();
   const { canComment } = usePermissions(sessionId);
-  const query = useContentQuery({
-    sessionId,
-    key: ["replies", cardMessageId],
-    load: (api) =>
-      fetchAllPages((cursor) =>
-        api.get("/messages/{messageId}/replies", {
-          path: { messageId: cardMessageId },
-          query: { cursor },
-        }),
-      ).then(collectItems),
-  });
-  const messages = Object.values(useItems(sessionId, "message"))
-    .filter((message) => message.replyTo?.id === cardMessageId)
-    .sort((a, b) => a.sequence - b.sequence);
+  const { messages, query } = useReplies(sessionId, cardMessageId);
   const entries = useOutboxEntries({ sessionId, cardMessageId });
   const rows = buildRows({ messages, entries, userId, cardMessageId });
 

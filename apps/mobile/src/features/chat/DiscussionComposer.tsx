@@ -2,7 +2,7 @@ import type { Conversation } from "../../client/drafts";
 import { usePermissions } from "../../client/hooks/useSession";
 import { Composer } from "./composer/Composer";
 
-/** Replies to a task's card. Hidden below Comment. Place it last in the screen's column. */
+/** Replies to a task's card. Requires `canComment`. Render it as the screen's last child. */
 export function DiscussionComposer(props: Required<Conversation> & { onSent?: () => void }) {
   const { canComment } = usePermissions(props.sessionId);
   return canComment ? <Composer {...props} label="Reply" placeholder="Reply in chat" /> : null;

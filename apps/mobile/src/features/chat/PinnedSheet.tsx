@@ -2,36 +2,24 @@ import Pin from "lucide-react-native/icons/pin";
 import PinOff from "lucide-react-native/icons/pin-off";
 import { useRef } from "react";
 
-import { fetchAllPages } from "../../api/http";
 import { useClient, useIsOffline } from "../../client/hooks/useClient";
-import { useContentQuery, useItems } from "../../client/hooks/useContent";
 import { usePermissions } from "../../client/hooks/useSession";
 import { EmptyState } from "../../ui/EmptyState";
 import { IconButton } from "../../ui/IconButton";
 import { ListSkeleton } from "../../ui/ListSkeleton";
 import { LoadState } from "../../ui/LoadState";
 import { Sheet } from "../../ui/overlays/Sheet";
-import { collectItems } from "./history/messagePages";
 import { PageStatus } from "./history/PageStatus";
 import { togglePin } from "./message/messageActions";
 import { MessageLinkRow } from "./message/MessageLinkRow";
 import { useOpenMessage } from "./useOpenMessage";
+import { usePinnedMessages } from "./usePinnedMessages";
 
 function PinnedList({ sessionId, onPick }: { sessionId: string; onPick: (id: string) => void }) {
   const client = useClient();
   const isOffline = useIsOffline();
   const { canEdit } = usePermissions(sessionId);
-  const query = useContentQuery({
-    sessionId,
-    key: ["pins"],
-    load: (api) =>
-      fetchAllPages((cursor) =>
-        api.get("/sessions/{sessionId}/pins", { path: { sessionId }, query: { cursor } }),
-      ).then(collectItems),
-  });
-  const pins = Object.values(useItems(sessionId, "message"))
-    .filter((message) => message.pinnedAt !== null)
-    .sort((a, b) => b.sequence - a.sequence);
+  const { pins, query } = usePinnedMessages(sessionId);
 
   if (pins.length === 0) {
     if (!query.isSuccess) {

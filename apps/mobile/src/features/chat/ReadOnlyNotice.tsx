@@ -2,11 +2,11 @@ import Eye from "lucide-react-native/icons/eye";
 import { View } from "react-native";
 
 import { useSessionValue } from "../../client/hooks/useSession";
+import { useTheme } from "../../theme/ThemeProvider";
 import { Banner } from "../../ui/Banner";
 import { useBottomInset } from "../../ui/useBottomInset";
-import { useTheme } from "../../theme/ThemeProvider";
 
-/** Stands in for the composer. An archived session already has a banner of its own. */
+/** Replaces the composer. An archived session already has a banner of its own. */
 export function ReadOnlyNotice({ sessionId }: { sessionId: string }) {
   const paddingBottom = useBottomInset();
   const backgroundColor = useTheme().tones.neutral.background;

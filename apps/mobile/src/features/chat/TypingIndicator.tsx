@@ -11,7 +11,7 @@ function formatTyping(names: string[]): string {
   return `${names.map(isolateName).join(" and ")} ${names.length === 1 ? "is" : "are"} typing…`;
 }
 
-/** Keeps its line while nobody types, so that the messages above it do not move. */
+/** Keeps its height while nobody types, so that the messages above it do not move. */
 export function TypingIndicator({ sessionId, isActive }: { sessionId: string; isActive: boolean }) {
   const users = useUsers(useTypingUserIds(sessionId, isActive));
   const names = users.flatMap((user) => (user ? [getFirstName(user.displayName)] : []));

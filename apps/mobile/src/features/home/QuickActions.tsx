@@ -88,7 +88,7 @@ interface QuickActionProps {
 function QuickAction({ icon, label, count, unit, onPress }: QuickActionProps) {
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
-  const isQuarter = width / fontScale >= MIN_WIDTH_FOR_ONE_ROW;
+  const isSingleRow = width / fontScale >= MIN_WIDTH_FOR_ONE_ROW;
   const countText = count ? `${formatBadgeCount(count)} ${unit}` : "None";
 
   return (
@@ -96,7 +96,7 @@ function QuickAction({ icon, label, count, unit, onPress }: QuickActionProps) {
       role="button"
       aria-label={count === undefined ? label : `${label}: ${countText}`}
       onPress={onPress}
-      style={[styles.tile, isQuarter ? styles.quarterTile : styles.halfTile]}
+      style={[styles.tile, isSingleRow ? styles.quarterTile : styles.halfTile]}
     >
       <Icon icon={icon} size={18} color="text" />
       <View style={styles.texts}>

@@ -30,7 +30,7 @@ export function SessionListScreen() {
     sessions.store,
     useShallow((state) => selectSessionIds(Object.values(state.sessions), filters)),
   );
-  // Pushes first matter once another person can mention the user or assign them a task.
+  // A push needs another user as its actor, so the permission prompt requires a shared session.
   const hasSharedSession = useStore(sessions.store, (state) =>
     Object.values(state.sessions).some(({ peopleCount }) => peopleCount > 1),
   );

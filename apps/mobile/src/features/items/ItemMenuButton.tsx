@@ -14,7 +14,7 @@ import { copyLink } from "./sessionLinks";
 interface ItemMenuButtonProps {
   kind: CardKind;
   item: { id: string; sessionId: string; title: string };
-  /** Says what a deletion loses. */
+  /** The message of the delete confirmation. */
   deleteWarning: string;
   /** Runs after confirmation. Omit when the user cannot delete the item. */
   onDelete?: () => Promise<void>;

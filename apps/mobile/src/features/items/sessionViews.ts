@@ -5,6 +5,6 @@ export interface SessionViewProps {
   sessionId: string;
   /** True while this view is the pager's page and its screen has focus. */
   isActive: boolean;
-  /** The message that a link asked the chat to show. */
+  /** The id of the linked message that the chat scrolls to. */
   messageId?: string;
 }

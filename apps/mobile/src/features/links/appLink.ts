@@ -18,7 +18,7 @@ export interface Destination {
 export interface AppLink {
   /** Null when the link is malformed. */
   destination: Destination | null;
-  /** Undefined when the link names no server, which means the current one. */
+  /** Undefined when the link has no server address, which means the current one. */
   serverUrl?: string;
 }
 

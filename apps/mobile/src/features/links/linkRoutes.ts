@@ -20,7 +20,7 @@ export function getDestinationRoute({ sessionId, item }: Destination): Route {
   }
 }
 
-function showsRoute(openRoute: Route, { name, params = {} }: Route): boolean {
+function matchesRoute(openRoute: Route, { name, params = {} }: Route): boolean {
   const openParams: Record<string, unknown> = { ...openRoute.params };
   return (
     openRoute.name === name &&
@@ -30,7 +30,8 @@ function showsRoute(openRoute: Route, { name, params = {} }: Route): boolean {
 
 /** The stack for `destination`: the tabs, its session, then its item. Open screens are reused. */
 export function buildLinkRoutes(openRoutes: Route[], destination: Destination): Route[] {
-  const reuseRoute = (route: Route) => openRoutes.find((open) => showsRoute(open, route)) ?? route;
+  const reuseRoute = (route: Route) =>
+    openRoutes.find((open) => matchesRoute(open, route)) ?? route;
   const tabsRoute = reuseRoute({ name: "Home" });
   const sessionRoute = reuseRoute(getDestinationRoute({ sessionId: destination.sessionId }));
   if (!destination.item) return [tabsRoute, sessionRoute];

@@ -2,7 +2,7 @@ import { useCredentialsStore } from "../../platform/credentialsStore";
 import { isSameServer, parseAppLink } from "./appLink";
 import { setPendingLink } from "./pendingLinkStore";
 
-/** Opens `url` in the app. Returns false when `url` is not ours, and so belongs in the browser. */
+/** Opens `url` in the app. Returns false when `url` is not a Threadwork link. */
 export function openAppLink(url: string): boolean {
   const link = parseAppLink(url);
   if (!link) return false;

@@ -7,7 +7,7 @@ export interface PendingLink extends AppLink {
   notificationId?: string;
 }
 
-/** The latest link that has not been opened. It outlives sign-in, which replaces the navigator. */
+/** The latest unopened link. It persists across sign-in, which replaces the navigator. */
 export const usePendingLinkStore = create<{ link: PendingLink | null }>(() => ({ link: null }));
 
 export function setPendingLink(link: PendingLink | null) {

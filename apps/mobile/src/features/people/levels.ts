@@ -12,7 +12,7 @@ export const LEVELS: Record<Level, { label: string; description: string }> = {
 
 export const GRANT_LEVELS: GrantLevel[] = ["read", "comment", "edit"];
 
-/** The levels that would give more than `current`, which is undefined without access. */
+/** The levels higher than `current`, which is undefined without access. */
 export function listHigherLevels(current: Level | undefined): GrantLevel[] {
   if (current === undefined) return GRANT_LEVELS;
   return current === "owner" ? [] : GRANT_LEVELS.slice(GRANT_LEVELS.indexOf(current) + 1);

@@ -20,8 +20,8 @@ function closeSessionScreens(state: NavigationState, sessionId: string) {
   return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
 }
 
-/** A session that is not on this phone: it may be new to the user, or closed to them. */
-function UnknownSession({ sessionId }: { sessionId: string }) {
+/** Fetches a session that is not cached: the user either gained access recently or has none. */
+function UncachedSession({ sessionId }: { sessionId: string }) {
   const { sessions } = useClient();
   const query = useQuery({
     queryKey: ["isReachable", sessionId],
@@ -37,7 +37,7 @@ function UnknownSession({ sessionId }: { sessionId: string }) {
   );
 }
 
-/** Shows a session's screen only while the user can reach it, and closes it when that ends. */
+/** Shows a session's screen only while the user has access, and closes it when access ends. */
 export function SessionGate({ sessionId, children }: { sessionId: string; children: ReactNode }) {
   const navigation = useNavigation();
   const { onSessionRemoved } = useClient();
@@ -61,11 +61,11 @@ export function SessionGate({ sessionId, children }: { sessionId: string; childr
     [navigation, onSessionRemoved, sessionId],
   );
 
-  // This runs after the children have unmounted, so no form can hold the screen open.
+  // This runs after the children have unmounted, so no form can prevent the screen's removal.
   useEffect(() => {
     if (isRemoved) navigation.dispatch((state) => closeSessionScreens(state, sessionId));
   }, [isRemoved, navigation, sessionId]);
 
   if (isRemoved) return null;
-  return isReachable ? children : <UnknownSession sessionId={sessionId} />;
+  return isReachable ? children : <UncachedSession sessionId={sessionId} />;
 }

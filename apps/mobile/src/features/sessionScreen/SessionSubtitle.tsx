@@ -45,12 +45,13 @@ export function SessionSubtitle({ sessionId }: { sessionId: string }) {
   const { label, tone } = isArchived ? ARCHIVED_STATUS : SESSION_STATUSES[status];
 
   async function pickStatus() {
-    const picked = await pickOption({
+    const selectedStatus = await pickOption({
       title: "Session status",
       options: statusOptions,
       selected: status,
     });
-    if (picked && picked !== status) await tryUpdateSession(client, sessionId, { status: picked });
+    if (selectedStatus && selectedStatus !== status)
+      await tryUpdateSession(client, sessionId, { status: selectedStatus });
   }
 
   const statusText = (

@@ -72,13 +72,13 @@ function normalizeText(text: string, isDayFirst: boolean): string {
 }
 
 export interface DateContext {
-  /** The instant that relative words count from. */
+  /** The reference instant for relative dates. */
   writtenAt: Date;
   /** Whether 3/4 is the 3rd of April. */
   isDayFirst: boolean;
 }
 
-/** Every phrase that could be a date, in the device's zone and not yet moved forward. */
+/** Every phrase that could be a date, in the device's zone and possibly in the past. */
 export function parseDates(text: string, { writtenAt, isDayFirst }: DateContext): ParsedResult[] {
   return parser.parse(normalizeText(text, isDayFirst), writtenAt);
 }

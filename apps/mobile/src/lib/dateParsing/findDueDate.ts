@@ -20,7 +20,7 @@ const PREPOSITIONS = new RegExp(
   "i",
 );
 const DEADLINE_PREPOSITION = /\b(?:due|deadline|by|before|until|till|later than)\b/i;
-/** After these words a date names something else: "the Monday report", "notes from Friday". */
+/** After these words a date is not a deadline: "the Monday report", "notes from Friday". */
 const NON_DEADLINE_PREFIX =
   /(?:\b(?:the|an?|our|my|your|from|since|of|about|to|after|every|each|happy|black|cyber|was|were) |[#/_-])$/i;
 const NON_DEADLINE_SUFFIX = /^(?:['’]s\b|[%/_]|-\p{L}| (?:was|is(?! (?:the deadline|fine|ok))) )/u;
@@ -37,7 +37,7 @@ export interface DueDateMatch {
   endIndex: number;
 }
 
-/** The due date that `text` states. An explicit deadline ("by Friday") wins over other dates. */
+/** The due date that `text` states. An explicit deadline ("by Friday") takes precedence. */
 export function findDueDate(text: string, context: DateContext): DueDateMatch | undefined {
   const matches = parseDates(text, context).flatMap(
     (result) => toDueDateMatch(text, result, context.writtenAt) ?? [],
@@ -70,10 +70,10 @@ function toDueDateMatch(
 
   const hasTime = result.start.isCertain("hour") && !/midnight/i.test(phrase);
   const components = hasTime ? result.start : (result.end ?? result.start);
-  const statedDate = hasTime
-    ? getStatedTime(components, phrase)
-    : getStatedDay(components, writtenAt);
-  const date = moveForward(statedDate, components, hasTime, writtenAt);
+  const parsedDate = hasTime
+    ? getParsedTime(components, phrase)
+    : getParsedDay(components, writtenAt);
+  const date = getNextOccurrence(parsedDate, components, hasTime, writtenAt);
   if (!date) return;
   return {
     dueAt: serializeApiDate(date, !hasTime),
@@ -90,12 +90,12 @@ function isMonthName({ start }: ParsedResult): boolean {
 }
 
 /** A phrase that names no day, such as "midnight", means the day on which it was written. */
-function getStatedDay(components: ParsedComponents, writtenAt: Date): Date {
+function getParsedDay(components: ParsedComponents, writtenAt: Date): Date {
   const units = ["day", "weekday", "month"] as const;
   return units.some((unit) => components.isCertain(unit)) ? components.date() : writtenAt;
 }
 
-function getStatedTime(components: ParsedComponents, phrase: string): Date {
+function getParsedTime(components: ParsedComponents, phrase: string): Date {
   const date = startOfMinute(components.date());
   const isAmbiguous = !components.isCertain("meridiem") && !/morning|\b0\d[:.]/i.test(phrase);
   const hour = date.getHours();
@@ -108,15 +108,15 @@ function getStatedTime(components: ParsedComponents, phrase: string): Date {
  * The next occurrence of `date`, or undefined for a date in the past. chrono's `forwardDate` option
  * is not used, because after noon it moves today's own weekday or date by a week or a year.
  */
-function moveForward(
+function getNextOccurrence(
   date: Date,
   components: ParsedComponents,
   hasTime: boolean,
   writtenAt: Date,
 ): Date | undefined {
   const daysAgo = differenceInCalendarDays(writtenAt, date);
-  const hasPassed = hasTime ? date < writtenAt : daysAgo > 0;
-  if (!hasPassed) return date;
+  const isInPast = hasTime ? date < writtenAt : daysAgo > 0;
+  if (!isInPast) return date;
   if (!components.isCertain("day")) return addDays(date, components.isCertain("weekday") ? 7 : 1);
   if (daysAgo === 0) return date;
   const isNextYear = !components.isCertain("year") && daysAgo > RECENT_PAST_DAY_COUNT;

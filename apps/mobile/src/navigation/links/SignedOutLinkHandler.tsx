@@ -10,7 +10,7 @@ import { confirmAction } from "../../ui/overlays/confirmAction";
 import { showToast } from "../../ui/overlays/showToast";
 import { checkServer } from "./useServerSwitch";
 
-/** Tells a signed-out user that a link is waiting, and offers its server when that differs. */
+/** Shows a signed-out user that a link is pending, and offers its `serverUrl` if it differs. */
 export function SignedOutLinkHandler() {
   const navigation = useNavigation();
   const { defaultServerUrl } = useServices();

@@ -20,7 +20,7 @@ function captureUrl(url: string | null, notificationId?: string) {
   if (link) setPendingLink({ ...link, notificationId });
 }
 
-/** Holds each opened link or tapped push until a user is signed in. */
+/** Stores each opened link or tapped push as the pending link. */
 export function useLinkCapture(): void {
   const { links, push } = useServices();
   useEffect(() => {
@@ -30,7 +30,7 @@ export function useLinkCapture(): void {
   useEffect(() => push.onOpen(({ id, url }) => captureUrl(url, id)), [push]);
 }
 
-/** Navigates to the held link, once. */
+/** Navigates to the pending link, once. */
 export function usePendingLink(): void {
   const client = useClient();
   const navigation = use(NavigationContainerRefContext);
@@ -53,7 +53,7 @@ export function usePendingLink(): void {
     const state = navigation?.getRootState();
     if (!state) return;
     const routes = buildLinkRoutes(state.routes, destination);
-    // A form with unsaved changes intercepts this action and asks first.
+    // A form with unsaved changes intercepts this action and requests confirmation.
     navigation?.dispatch({
       ...CommonActions.reset({ routes, index: routes.length - 1 }),
       target: state.key,

@@ -8,7 +8,7 @@ import { selectServer } from "../../platform/credentialsStore";
 import { confirmAction } from "../../ui/overlays/confirmAction";
 import { showToast } from "../../ui/overlays/showToast";
 
-/** Resolves to whether a server answers at `serverUrl`, and tells the user when none does. */
+/** Resolves to whether a server responds at `serverUrl`, and shows a toast if none does. */
 export function checkServer(serverUrl: string): Promise<boolean> {
   return verifyServer(serverUrl).then(
     () => true,
@@ -19,7 +19,7 @@ export function checkServer(serverUrl: string): Promise<boolean> {
   );
 }
 
-/** Returns a function that offers to sign out, then holds the link for a sign-in to its server. */
+/** Returns a function that offers to sign out, then stores the link as the pending link. */
 export function useServerSwitch(): (link: Required<AppLink>) => Promise<void> {
   const client = useClient();
   const { signOut } = useSignOut();

@@ -12,7 +12,7 @@ export const connectivity: Connectivity = {
       // Android's own check fails on a network that reaches the server but not the internet.
       useNativeReachability: false,
     });
-    // Both fields are null until they are known, which must not count as offline.
+    // Both fields are null until determined, and null must not be treated as offline.
     return NetInfo.addEventListener(({ isConnected, isInternetReachable }) =>
       listener(isConnected !== false && isInternetReachable !== false),
     );

@@ -12,7 +12,7 @@ const value = new Date("2027-03-12T09:00:00Z");
 const pickedDay = new Date("2027-03-15T09:00:00Z");
 const pickedTime = new Date("2027-03-15T17:30:00Z");
 
-/** Answers successive dialogs; null dismisses one. */
+/** Resolves successive dialogs with `results`; null dismisses one. */
 function mockDialogs(...results) {
   return jest.spyOn(DateTimePickerAndroid, "open").mockImplementation((options) => {
     const result = results.shift();

@@ -10,7 +10,7 @@ function getCacheDirectory(...segments: string[]): Directory {
   return new Directory(Paths.cache, "downloads", ...segments);
 }
 
-// Android leaves a partial file after a failure, so only a complete one takes the final name.
+// Android leaves a partial file after a failure, so the file is renamed only when complete.
 async function downloadAtomically(request: DownloadRequest, directory: Directory): Promise<void> {
   directory.create({ intermediates: true, idempotent: true });
   const partialUri = Paths.join(directory, `${randomUUID()}.partial`);

@@ -9,7 +9,7 @@ const SAVE_FORMATS = { jpeg: SaveFormat.JPEG, png: SaveFormat.PNG, webp: SaveFor
 /** Decoding applies the EXIF orientation, and encoding writes no metadata, location included. */
 export async function prepareImage(file: LocalFile): Promise<LocalImage> {
   const context = ImageManipulator.manipulate(file.uri);
-  // A decoded photo holds tens of megabytes that the JavaScript garbage collector does not see.
+  // A decoded photo uses tens of megabytes of native memory, outside the JavaScript heap.
   const nativeObjects: { release: () => void }[] = [context];
   try {
     const original = await context.renderAsync();

@@ -30,11 +30,11 @@ export function DrawerFrame({ overlay, isTopmost }: { overlay: Overlay; isTopmos
     transform: [{ translateX: (progress.get() - 1) * width }],
   }));
 
-  function dismiss() {
+  function dismissDrawer() {
     dismissOverlay(id);
   }
 
-  useAndroidBack(dismiss, isTopmost);
+  useAndroidBack(dismissDrawer, isTopmost);
 
   useEffect(() => {
     progress.set(isClosing ? withTiming(0, CLOSE_ANIMATION) : withTiming(1, OPEN_ANIMATION));
@@ -43,30 +43,30 @@ export function DrawerFrame({ overlay, isTopmost }: { overlay: Overlay; isTopmos
     return () => clearTimeout(timer);
   }, [id, isClosing, progress]);
 
-  const swipe = Gesture.Pan()
+  const swipeGesture = Gesture.Pan()
     .activeOffsetX(-SWIPE_THRESHOLD)
     .failOffsetY([-SWIPE_THRESHOLD, SWIPE_THRESHOLD])
     .onUpdate(({ translationX }) => progress.set(Math.min(1, 1 + translationX / width)))
     .onEnd(({ translationX, velocityX }) => {
-      if (translationX + velocityX * PROJECTION_SECONDS < -width / 3) scheduleOnRN(dismiss);
+      if (translationX + velocityX * PROJECTION_SECONDS < -width / 3) scheduleOnRN(dismissDrawer);
       else progress.set(withTiming(1, OPEN_ANIMATION));
     });
 
   return (
-    <GestureDetector gesture={swipe}>
+    <GestureDetector gesture={swipeGesture}>
       <View
         role="dialog"
         aria-label={label}
         aria-hidden={!isTopmost}
         collapsable={false}
-        onAccessibilityEscape={dismiss}
+        onAccessibilityEscape={dismissDrawer}
         style={StyleSheet.absoluteFill}
       >
         <Animated.View style={[styles.backdrop, backdropStyle]} />
         <Pressable
           role="button"
           aria-label="Close"
-          onPress={dismiss}
+          onPress={dismissDrawer}
           style={[styles.closeArea, { left: width }]}
         />
         <Animated.View style={[styles.panel, { width, paddingBottom: bottom }, slideStyle]}>

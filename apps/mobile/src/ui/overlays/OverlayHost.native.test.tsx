@@ -135,7 +135,7 @@ test("a prompt resolves with the trimmed text", async () => {
   expect(await result).toBe("Logos");
 });
 
-test("a refused prompt stays open with its text and the error", async () => {
+test("a rejected prompt stays open with its text and the error", async () => {
   const onSubmit = jest.fn().mockRejectedValue(new Error("That name is taken."));
   void openOverlay(() =>
     promptText({ title: "Rename", label: "Name", initialValue: "Logos", onSubmit }),

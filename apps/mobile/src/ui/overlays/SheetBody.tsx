@@ -10,7 +10,7 @@ export interface SheetBodyProps {
   title?: string;
   /** A control beside the title. */
   action?: ReactNode;
-  /** Adds the screen gutter and gaps. Leave off for full-width rows. */
+  /** Adds the screen gutter and gaps. Omit for full-width rows. */
   isPadded?: boolean;
   children: ReactNode;
 }

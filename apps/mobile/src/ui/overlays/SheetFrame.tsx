@@ -40,7 +40,7 @@ export function SheetFrame({ overlay, isTopmost }: { overlay: Overlay; isTopmost
 
   useAndroidBack(() => dismissOverlay(id), isTopmost);
 
-  // A timer ends the closing, because a sheet closed before its first layout never calls `onClose`.
+  // A timer removes the sheet: a sheet closed before its first layout never calls `onClose`.
   useEffect(() => {
     if (!isClosing) return;
     if (isTopmost) Keyboard.dismiss();

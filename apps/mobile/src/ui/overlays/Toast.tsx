@@ -24,8 +24,8 @@ export function Toast({ toast }: { toast: ToastOptions }) {
   const Glyph = tone === "danger" ? CircleAlert : CircleCheck;
 
   useEffect(() => {
-    const needsAttention = toast.action !== undefined || toast.tone === "danger";
-    const timer = setTimeout(hideToast, needsAttention ? LONG_DURATION_MS : SHORT_DURATION_MS);
+    const hasLongDuration = toast.action !== undefined || toast.tone === "danger";
+    const timer = setTimeout(hideToast, hasLongDuration ? LONG_DURATION_MS : SHORT_DURATION_MS);
     return () => clearTimeout(timer);
   }, [toast]);
 

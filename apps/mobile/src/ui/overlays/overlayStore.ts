@@ -13,7 +13,7 @@ export interface Overlay {
   isDraggedByHandleOnly?: boolean;
   /** Draws the overlay around `content`. The default is a bottom sheet. */
   Frame?: ComponentType<{ overlay: Overlay; isTopmost: boolean }>;
-  /** Called when the user asks to close the sheet. Without it, the sheet simply closes. */
+  /** Called when the user dismisses the sheet. If undefined, the sheet closes. */
   onDismiss?: () => void;
   /** Called once, after the closing animation. */
   onClosed?: () => void;

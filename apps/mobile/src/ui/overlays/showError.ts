@@ -9,15 +9,16 @@ export function showError(error: unknown) {
   showToast({ tone: "danger", message: getErrorMessage(error) });
 }
 
-/** Shows a refusal on the fields that caused it. Only `fieldNames` can display an error. */
+/** Shows an API error's `fieldErrors` on the form. Only `fieldNames` can display an error. */
 export function showFormError<Values extends FieldValues>(
   error: unknown,
   form: Pick<UseFormReturn<Values>, "setError">,
   fieldNames: readonly FieldPath<Values>[],
 ) {
   const fieldErrors = error instanceof ApiError ? error.fieldErrors : {};
-  const refusedNames = fieldNames.filter((name) => name in fieldErrors);
-  if (refusedNames.length === 0) return showError(error);
+  const invalidFieldNames = fieldNames.filter((name) => name in fieldErrors);
+  if (invalidFieldNames.length === 0) return showError(error);
   playHaptic("error");
-  for (const name of refusedNames) form.setError(name, { message: fieldErrors[name]?.join(" ") });
+  for (const name of invalidFieldNames)
+    form.setError(name, { message: fieldErrors[name]?.join(" ") });
 }

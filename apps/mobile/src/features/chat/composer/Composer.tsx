@@ -134,7 +134,7 @@ export function Composer({ label, placeholder, onSent, ...conversation }: Compos
 
 const useStyles = createStyles(({ colors, radius, spacing, typography }) => ({
   composer: { backgroundColor: colors.background },
-  // On a short screen the suggestions give way. Beside a scroll view, the input would shrink too.
+  // On a short screen the suggestions shrink. Beside a scroll view, the input would shrink too.
   shrinkable: { flexShrink: 1 },
   error: { paddingTop: spacing.xs, paddingHorizontal: spacing.gutter },
   bar: { flexDirection: "row", alignItems: "flex-end", gap: spacing.xs, padding: spacing.sm },

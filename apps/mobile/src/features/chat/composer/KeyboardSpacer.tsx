@@ -5,7 +5,7 @@ import { useBottomInset } from "../../../ui/useBottomInset";
 
 /**
  * The last child of a screen's column: as tall as the keyboard or, without one, the bottom inset.
- * It needs no offset for the header, tabs or banners, and holds however tall the input grows.
+ * It needs no offset for the header, tabs or banners, and is independent of the input's height.
  */
 export function KeyboardSpacer() {
   const bottomInset = useBottomInset();

@@ -19,10 +19,12 @@ export function MentionSuggestions({ people, onPick }: MentionSuggestionsProps) 
   const styles = useStyles();
   const { userId } = useClient();
   if (people.length === 0) return null;
-  const othersFirst = [...people].sort((a, b) => Number(a.id === userId) - Number(b.id === userId));
+  const sortedPeople = [...people].sort(
+    (a, b) => Number(a.id === userId) - Number(b.id === userId),
+  );
   return (
     <FlatList
-      data={othersFirst}
+      data={sortedPeople}
       keyboardShouldPersistTaps="always"
       style={styles.list}
       renderItem={({ item: person }) => (

@@ -1,4 +1,4 @@
-/** The input shows names and a body holds tokens. These functions convert and edit between them. */
+/** Converts and edits between the input's text, which has names, and a body, which has tokens. */
 import type { User } from "../../../api/types";
 import {
   formatMention,
@@ -48,7 +48,7 @@ export function serializeDraft({ text, mentions }: Draft): string {
   );
 }
 
-function overlaps(a: TextRange, b: TextRange): boolean {
+function isOverlapping(a: TextRange, b: TextRange): boolean {
   return a.start < b.end && b.start < a.end;
 }
 
@@ -57,7 +57,7 @@ function replaceRange(draft: Draft, range: TextRange, replacement: string): Draf
   const shift = replacement.length - (range.end - range.start);
   const text = draft.text.slice(0, range.start) + replacement + draft.text.slice(range.end);
   const mentions = draft.mentions
-    .filter((mention) => !overlaps(mention, range))
+    .filter((mention) => !isOverlapping(mention, range))
     .map((mention) =>
       mention.start < range.end
         ? mention
@@ -76,7 +76,7 @@ function findEditedRange(draft: Draft, newText: string, selection: TextRange): T
   while (suffix < sharedLength && text.at(-1 - suffix) === newText.at(-1 - suffix)) suffix += 1;
   if (prefix + suffix < sharedLength) return { start: prefix, end: text.length - suffix };
 
-  // Next to repeated characters, several positions explain an insertion or deletion. The selection
+  // Next to repeated characters, an edit has several possible start indexes. The selection
   // only breaks ties, because iOS may report it before the text and Android after it.
   const deletedLength = text.length - sharedLength;
   const candidates = Array.from({ length: prefix + suffix - sharedLength + 1 }, (_, index) => ({
@@ -107,7 +107,7 @@ export function findMentionQuery(draft: Draft, cursor: number): MentionQuery | u
   const match = MENTION_QUERY.exec(draft.text.slice(0, cursor));
   if (!match) return undefined;
   const query = { start: match.index, end: cursor, text: match[1] ?? "" };
-  return draft.mentions.some((mention) => overlaps(mention, query)) ? undefined : query;
+  return draft.mentions.some((mention) => isOverlapping(mention, query)) ? undefined : query;
 }
 
 export function insertMention(draft: Draft, query: TextRange, user: User): DraftChange {

@@ -19,7 +19,7 @@ function useReferencedMessage(sessionId: string, messageId: string | null) {
   return { message: item, isDeleted: messageId !== null && (isDeleted || item?.deleted === true) };
 }
 
-/** The composer's state. All of it is in the drafts store, so it survives leaving the screen. */
+/** The composer's state. All of it is in the drafts store, so it persists after unmounting. */
 export function useComposer(conversation: Conversation, onSent?: () => void) {
   const { sessionId, cardMessageId } = conversation;
   const client = useClient();
@@ -39,7 +39,7 @@ export function useComposer(conversation: Conversation, onSent?: () => void) {
     if (replied.isDeleted) drafts.updateDraft({ sessionId, cardMessageId }, { replyToId: null });
   }, [cardMessageId, drafts, edited.isDeleted, replied.isDeleted, sessionId]);
 
-  /** Leaves out anyone who lost access after being picked, which the server would refuse. */
+  /** Omits users who lost access after being selected, whose ids the server would reject. */
   function listMentions(): string[] {
     return listMentionIds(body).filter((id) => people?.some((person) => person.id === id) ?? true);
   }

@@ -12,11 +12,11 @@ import {
   type DraftChange,
 } from "./draft";
 
-/** Connects a TextInput that shows names to a `body` that holds mention tokens. */
+/** Connects a TextInput that shows names to a `body` that contains mention tokens. */
 export function useDraftInput(body: string, setBody: (body: string) => void) {
   const draft = parseDraft(body, useMentionNames(body));
   const [selection, setSelection] = useState({ start: 0, end: 0 });
-  // The selection is controlled only after a pick: doing so while typing disturbs keyboards.
+  // Controlled only after a mention is inserted: a controlled selection interferes with typing.
   const [isSelectionControlled, setIsSelectionControlled] = useState(false);
   const mentionQuery = findMentionQuery(draft, Math.min(selection.end, draft.text.length));
 

@@ -16,12 +16,12 @@ interface ChatHistoryProps {
   sessionId: string;
   targetId: string | undefined;
   isActive: boolean;
-  onLeaveTarget: () => void;
+  onClearTarget: () => void;
 }
 
-/** The messages, or the state that stands in for them. */
+/** The message list, or its loading, error or empty state. */
 export function ChatHistory({ listRef, ...listProps }: ChatHistoryProps) {
-  const { sessionId, targetId, onLeaveTarget } = listProps;
+  const { sessionId, targetId, onClearTarget } = listProps;
   const { PendingUploads } = useChatSlots();
   const history = useHistory(sessionId, targetId);
   const entries = useOutboxEntries({ sessionId });
@@ -30,12 +30,12 @@ export function ChatHistory({ listRef, ...listProps }: ChatHistoryProps) {
   const targetError = targetId && !isReady && !query.isFetching ? query.error : null;
   useEffect(() => {
     if (!targetError) return;
-    const isUnknown = hasStatus(targetError, 404);
+    const isNotFound = hasStatus(targetError, 404);
     showToast({
-      message: isUnknown ? "That message isn't in this session" : "That message didn't load",
+      message: isNotFound ? "That message isn't in this session" : "That message didn't load",
     });
-    onLeaveTarget();
-  }, [onLeaveTarget, targetError]);
+    onClearTarget();
+  }, [onClearTarget, targetError]);
 
   const isTargetDeleted = messages.some(({ id, deleted }) => deleted && id === targetId);
   useEffect(() => {

@@ -8,9 +8,9 @@ import { EmptyState } from "../../../ui/EmptyState";
 export function EmptyChat({ sessionId }: { sessionId: string }) {
   const navigation = useNavigation();
   const { canComment, canManage } = usePermissions(sessionId);
-  const isUnshared = useSessionValue(sessionId, (session) => session?.peopleCount === 1);
+  const isSoleMember = useSessionValue(sessionId, (session) => session?.peopleCount === 1);
 
-  if (canManage && isUnshared) {
+  if (canManage && isSoleMember) {
     return (
       <EmptyState
         icon={MessagesSquare}

@@ -20,15 +20,15 @@ import { DayDivider } from "./Dividers";
 import { JumpToLatestButton } from "./JumpToLatestButton";
 import { PageStatus } from "./PageStatus";
 import { buildRows, type Row } from "./rows";
-import { NEWER_STEP, type History } from "./useHistory";
+import { NEWER_BATCH_SIZE, type History } from "./useHistory";
 import { useReadMarker } from "./useReadMarker";
 import { useTargetScroll } from "./useTargetScroll";
 
 disableMaintenanceNotice();
 
-/** Within this distance of the end, the latest message is on screen and new ones scroll in. */
-const LATEST_DISTANCE = 80;
-const LOAD_NEWER_DISTANCE = 400;
+/** Up to this scroll offset, the latest message is on screen and new ones scroll in. */
+const LATEST_OFFSET_THRESHOLD = 80;
+const LOAD_NEWER_OFFSET_THRESHOLD = 400;
 const NO_ENTRIES: OutboxEntry[] = [];
 
 export interface MessageListHandle {
@@ -42,11 +42,11 @@ interface MessageListProps {
   entries: OutboxEntry[];
   targetId: string | undefined;
   isActive: boolean;
-  onLeaveTarget: () => void;
+  onClearTarget: () => void;
 }
 
 export function MessageList(props: MessageListProps) {
-  const { ref, sessionId, history, entries, targetId, isActive, onLeaveTarget } = props;
+  const { ref, sessionId, history, entries, targetId, isActive, onClearTarget } = props;
   const { messages, hasNewer, loadNewer } = history;
   const { userId } = useClient();
   const { PendingUploads } = useChatSlots();
@@ -54,9 +54,11 @@ export function MessageList(props: MessageListProps) {
   const listRef = useRef<FlatList<Row>>(null!);
   const [isNearEnd, setIsNearEnd] = useState(true);
   // The list is inverted: index 0 is the newest row.
-  const targetPosition = messages.findIndex((message) => message.id === targetId);
+  const targetMessageIndex = messages.findIndex((message) => message.id === targetId);
   const targetIndex =
-    targetPosition < 0 ? undefined : messages.length + unsentEntries.length - 1 - targetPosition;
+    targetMessageIndex < 0
+      ? undefined
+      : messages.length + unsentEntries.length - 1 - targetMessageIndex;
   const { isPositioned, isHighlighted, targetListProps } = useTargetScroll(listRef, targetIndex);
   const isAtLatest = isPositioned && isNearEnd && !hasNewer;
   const firstUnreadId = useReadMarker({ sessionId, messages, isActive, isAtLatest });
@@ -73,7 +75,7 @@ export function MessageList(props: MessageListProps) {
   }, [isPositioned]);
 
   function showLatest() {
-    if (hasNewer) return onLeaveTarget();
+    if (hasNewer) return onClearTarget();
     // Set ahead of the scroll event, so that a message sent in the same render scrolls in too.
     setIsNearEnd(true);
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -110,22 +112,22 @@ export function MessageList(props: MessageListProps) {
           testID: "message-list",
           contentContainerStyle: styles.content,
           // The target must be among the first rows, which are always measured.
-          initialNumToRender: targetId ? NEWER_STEP * 2 : NEWER_STEP,
+          initialNumToRender: targetId ? NEWER_BATCH_SIZE * 2 : NEWER_BATCH_SIZE,
           onEndReachedThreshold: 1,
           // On Android, the default can detach the row that anchors the scroll position.
           removeClippedSubviews: false,
           keyboardDismissMode: "on-drag",
           maintainVisibleContentPosition: {
             minIndexForVisible: 0,
-            autoscrollToTopThreshold: isAtLatest ? LATEST_DISTANCE : undefined,
+            autoscrollToTopThreshold: isAtLatest ? LATEST_OFFSET_THRESHOLD : undefined,
           },
           ...targetListProps,
           onScroll({ contentOffset }) {
-            setIsNearEnd(contentOffset.y <= LATEST_DISTANCE);
-            if (isPositioned && contentOffset.y <= LOAD_NEWER_DISTANCE) loadNewer();
+            setIsNearEnd(contentOffset.y <= LATEST_OFFSET_THRESHOLD);
+            if (isPositioned && contentOffset.y <= LOAD_NEWER_OFFSET_THRESHOLD) loadNewer();
           },
         }}
-        // The composer outlives this list, which remounts on a jump, and makes room for the keyboard.
+        // This list remounts on a jump, so the composer and its keyboard inset are outside it.
         renderInputToolbar={() => null}
         keyboardAvoidingViewProps={{ enabled: false }}
         disableKeyboardProvider

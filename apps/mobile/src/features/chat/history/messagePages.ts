@@ -3,7 +3,7 @@ import { buildItemLists, listItems, type ItemLists } from "../../../client/items
 
 type MessagePage = Schemas["MessagePage"];
 
-/** The messages of `pages` and the items of their cards, as the content cache takes them. */
+/** The messages of `pages` and the items of their cards, in the content cache's list format. */
 export function collectItems(
   pages: MessagePage[],
 ): ItemLists & { messages: MessagePage["results"] } {

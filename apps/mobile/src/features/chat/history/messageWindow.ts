@@ -1,6 +1,6 @@
 /**
- * Chooses the cached messages that the list shows. The cache can also hold stray older messages
- * (mentions, pins, another visit to history). Sequences have no holes, so a hole ends the window.
+ * Selects the cached messages that the list shows. The cache can also contain non-contiguous ones
+ * (mentions, pins, earlier pages). Sequences are consecutive, so a gap ends the window.
  */
 import type { Message } from "../../../api/types";
 import type { SessionContent } from "../../../client/content";
@@ -8,7 +8,7 @@ import type { SessionContent } from "../../../client/content";
 interface WindowBounds {
   /** A sequence inside the window. */
   anchorSequence: number;
-  /** Without it, the window follows the chat: a gap after the anchor is one that sync will fill. */
+  /** If undefined, the window includes every newer message: sync fills any gap after the anchor. */
   maxSequence?: number;
 }
 
@@ -38,7 +38,7 @@ export function findCachedAnchor(
   const { syncedRevision, items } = content;
   if (lastMessage.revision <= syncedRevision && !items.message[lastMessage.id]) return undefined;
   const messages = Object.values(items.message);
-  // A message after `syncedRevision` may lie beyond a gap.
+  // A message after `syncedRevision` may follow a gap.
   const synced = messages.filter(({ revision }) => revision <= syncedRevision);
   const candidates = synced.length > 0 ? synced : messages;
   return candidates.reduce((max, { sequence }) => Math.max(max, sequence), 0) || undefined;

@@ -26,7 +26,7 @@ interface RowSources {
   cardMessageId?: string;
 }
 
-function continuesGroup(previous: Row | undefined, authorId: string, createdAt: number): boolean {
+function isSameGroup(previous: Row | undefined, authorId: string, createdAt: number): boolean {
   return (
     previous?.user._id === authorId &&
     previous.message?.kind !== "system" &&
@@ -43,8 +43,7 @@ export function buildRows(sources: RowSources): Row[] {
   function createRow(id: string, authorId: string, createdAt: number, replyToId?: string | null) {
     const isFirstUnread = id === firstUnreadId;
     const hasQuote = Boolean(replyToId) && replyToId !== cardMessageId;
-    const hasHeader =
-      isFirstUnread || hasQuote || !continuesGroup(rows.at(-1), authorId, createdAt);
+    const hasHeader = isFirstUnread || hasQuote || !isSameGroup(rows.at(-1), authorId, createdAt);
     return { _id: id, text: "", createdAt, user: { _id: authorId }, hasHeader, isFirstUnread };
   }
 

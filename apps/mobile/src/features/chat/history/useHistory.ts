@@ -10,7 +10,7 @@ import { collectItems } from "./messagePages";
 import { findCachedAnchor, selectWindow } from "./messageWindow";
 
 /** How many newer messages are shown after a linked one, and added by each scroll toward them. */
-export const NEWER_STEP = 20;
+export const NEWER_BATCH_SIZE = 20;
 
 interface PageParameters {
   around?: string;
@@ -38,7 +38,7 @@ function usePage(sessionId: string, query: PageParameters, enabled = true): UseQ
 export type History = ReturnType<typeof useHistory>;
 
 /**
- * The latest messages or, with `targetId`, those around one message. Mount it anew when `targetId`
+ * The latest messages or, with `targetId`, those around one message. Remount it when `targetId`
  * changes.
  */
 export function useHistory(sessionId: string, targetId: string | undefined) {
@@ -53,10 +53,10 @@ export function useHistory(sessionId: string, targetId: string | undefined) {
       : (query.data ?? findCachedAnchor(state[sessionId], lastMessage)),
   );
 
-  const [newerCount, setNewerCount] = useState(NEWER_STEP);
+  const [newerCount, setNewerCount] = useState(NEWER_BATCH_SIZE);
   const [hasReachedLatest, setHasReachedLatest] = useState(false);
-  const isLive = targetId === undefined || hasReachedLatest;
-  const maxSequence = isLive ? undefined : (anchorSequence ?? 0) + newerCount;
+  const isFollowingLatest = targetId === undefined || hasReachedLatest;
+  const maxSequence = isFollowingLatest ? undefined : (anchorSequence ?? 0) + newerCount;
   const messages = useMemo(
     () =>
       anchorSequence === undefined
@@ -66,31 +66,32 @@ export function useHistory(sessionId: string, targetId: string | undefined) {
   );
   const oldestSequence = messages[0]?.sequence ?? 0;
   const newestSequence = messages.at(-1)?.sequence ?? 0;
-  if (!isLive && messages.length > 0 && newestSequence >= lastSequence) setHasReachedLatest(true);
+  if (!isFollowingLatest && messages.length > 0 && newestSequence >= lastSequence)
+    setHasReachedLatest(true);
   // The cache was dropped, and the page around the target is loading again.
   if (hasReachedLatest && messages.length === 0) setHasReachedLatest(false);
 
   const [requestedSequence, setRequestedSequence] = useState<number>();
   const hasOlder = oldestSequence > 1;
-  const isOlderDue = hasOlder && query.isSuccess && requestedSequence === oldestSequence;
-  const olderQuery = usePage(sessionId, { beforeSequence: oldestSequence }, isOlderDue);
+  const shouldLoadOlder = hasOlder && query.isSuccess && requestedSequence === oldestSequence;
+  const olderQuery = usePage(sessionId, { beforeSequence: oldestSequence }, shouldLoadOlder);
   const isNewerMissing = maxSequence !== undefined && newestSequence < maxSequence;
-  const isNewerDue = isNewerMissing && query.isSuccess && messages.length > 0;
-  const newerQuery = usePage(sessionId, { afterSequence: newestSequence }, isNewerDue);
+  const shouldLoadNewer = isNewerMissing && query.isSuccess && messages.length > 0;
+  const newerQuery = usePage(sessionId, { afterSequence: newestSequence }, shouldLoadNewer);
 
   return {
     query,
-    /** A cached target waits for its page, so that the list is positioned only once. */
+    /** False for a cached target until its page loads, so that the list is positioned only once. */
     isReady:
       anchorSequence !== undefined && !(isNewerMissing && query.isPending && !query.isFetched),
     messages,
     hasOlder,
-    hasNewer: !isLive,
+    hasNewer: !isFollowingLatest,
     olderQuery: query.isError ? query : olderQuery,
     newerQuery: query.isError ? query : newerQuery,
     loadOlder: () => setRequestedSequence(oldestSequence),
     loadNewer() {
-      if (!isLive && !isNewerMissing) setNewerCount(newerCount + NEWER_STEP);
+      if (!isFollowingLatest && !isNewerMissing) setNewerCount(newerCount + NEWER_BATCH_SIZE);
     },
   };
 }

@@ -17,11 +17,11 @@ function useIsForeground(): boolean {
   );
 }
 
-function createVisit(session: Session | undefined) {
+function snapshotReadState(session: Session | undefined) {
   return {
     readSequence: session?.readSequence ?? 0,
     lastSequence: session ? getLastSequence(session) : 0,
-    startedAt: Date.now(),
+    capturedAt: Date.now(),
   };
 }
 
@@ -34,17 +34,19 @@ interface ReadMarkerOptions {
 
 /**
  * Marks the chat read while the user can see its latest message. Returns the id of the first
- * message that was unread when this visit began, which stays under the "New" divider.
+ * message that was unread when the chat became visible, which stays under the "New" divider.
  */
 export function useReadMarker(options: ReadMarkerOptions): string | undefined {
   const { sessionId, messages, isActive, isAtLatest } = options;
   const { sessions, userId } = useClient();
   const isVisible = useIsForeground() && isActive;
-  const [visit, setVisit] = useState(() => createVisit(sessions.getSession(sessionId)));
+  const [initialState, setInitialState] = useState(() =>
+    snapshotReadState(sessions.getSession(sessionId)),
+  );
   const [wasVisible, setWasVisible] = useState(isVisible);
   if (isVisible !== wasVisible) {
     setWasVisible(isVisible);
-    if (isVisible) setVisit(createVisit(sessions.getSession(sessionId)));
+    if (isVisible) setInitialState(snapshotReadState(sessions.getSession(sessionId)));
   }
 
   const newestSequence = messages.at(-1)?.sequence ?? 0;
@@ -53,15 +55,15 @@ export function useReadMarker(options: ReadMarkerOptions): string | undefined {
   }, [isAtLatest, isVisible, newestSequence, sessionId, sessions]);
 
   // The first unread message is in a page that has not loaded.
-  if ((messages[0]?.sequence ?? 0) > visit.readSequence + 1) return undefined;
+  if ((messages[0]?.sequence ?? 0) > initialState.readSequence + 1) return undefined;
   const firstUnread = messages.find(
     ({ sequence, authorId, deleted }) =>
-      sequence > visit.readSequence && authorId !== userId && !deleted,
+      sequence > initialState.readSequence && authorId !== userId && !deleted,
   );
   if (!firstUnread) return undefined;
   // After a cold start, sync delivers messages that the cached session did not count.
-  const precedesVisit =
-    firstUnread.sequence <= visit.lastSequence ||
-    Date.parse(firstUnread.createdAt) < visit.startedAt;
-  return precedesVisit ? firstUnread.id : undefined;
+  const wasInitiallyUnread =
+    firstUnread.sequence <= initialState.lastSequence ||
+    Date.parse(firstUnread.createdAt) < initialState.capturedAt;
+  return wasInitiallyUnread ? firstUnread.id : undefined;
 }

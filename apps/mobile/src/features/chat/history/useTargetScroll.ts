@@ -10,7 +10,7 @@ const HIGHLIGHT_DURATION_MS = 4_000;
 
 type Phase = "mounting" | "measuring" | "scrolling" | "highlighting" | "done";
 
-/** Centers the row at `targetIndex` once it has been measured, and highlights it for a while. */
+/** Centers the row at `targetIndex` once it has been measured, then highlights it temporarily. */
 export function useTargetScroll(
   listRef: RefObject<FlatList<Row>>,
   targetIndex: number | undefined,
@@ -37,7 +37,7 @@ export function useTargetScroll(
   }, [failureCount, listRef, phase, targetIndex]);
 
   return {
-    /** Until then, the scroll offset says nothing about what the user has seen. */
+    /** While false, the scroll offset must not be used to mark messages as read. */
     isPositioned: phase === "highlighting" || phase === "done",
     isHighlighted: phase !== "done",
     targetListProps: {

@@ -12,7 +12,7 @@ interface ConversationValue extends Conversation {
 
 const ConversationContext = createContext<ConversationValue | null>(null);
 
-/** Its value never changes for a conversation, so it causes no row to render again. */
+/** Its value never changes for a conversation, so it causes no row to re-render. */
 export function ConversationProvider(props: Conversation & { children: ReactNode }) {
   const { sessionId, cardMessageId, children } = props;
   const client = useClient();

@@ -17,7 +17,7 @@ interface MessageFrameProps {
 
 /**
  * A flat message row. A long press anywhere opens its actions. The row is not one accessible
- * element, which would hide its links and cards, so the avatar column is a button for the same.
+ * element, which would hide its links and cards, so the avatar column is a button that opens them.
  */
 export function MessageFrame(props: MessageFrameProps) {
   const { authorId, time, hasHeader, isHighlighted, onShowActions, children } = props;

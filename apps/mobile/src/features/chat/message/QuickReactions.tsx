@@ -28,17 +28,17 @@ export function QuickReactions({ message, closeAndRun }: QuickReactionsProps) {
   return (
     <View style={styles.row}>
       {QUICK_EMOJIS.map((emoji) => {
-        const isChosen = hasOwnReaction(emoji);
+        const isSelected = hasOwnReaction(emoji);
         return (
           <Touchable
             key={emoji}
             role="button"
-            aria-label={isChosen ? `Remove ${emoji}` : `React with ${emoji}`}
+            aria-label={isSelected ? `Remove ${emoji}` : `React with ${emoji}`}
             onPress={() => {
               toggleReaction(emoji);
               closeAndRun();
             }}
-            style={[styles.button, isChosen && styles.chosen]}
+            style={[styles.button, isSelected && styles.selected]}
           >
             <Text allowFontScaling={false} style={styles.emoji}>
               {emoji}
@@ -74,6 +74,6 @@ const useStyles = createStyles(({ colors, radius, spacing }) => ({
     borderRadius: radius.full,
     backgroundColor: colors.fill,
   },
-  chosen: { backgroundColor: colors.selected, borderWidth: 1, borderColor: colors.accent },
+  selected: { backgroundColor: colors.selected, borderWidth: 1, borderColor: colors.accent },
   emoji: { fontSize: 22, lineHeight: 28 },
 }));

@@ -13,7 +13,7 @@ interface QuoteProps {
   onLongPress?: () => void;
 }
 
-/** The message that a reply answers. Pressing it jumps there. */
+/** The message that a reply quotes. Pressing it scrolls to that message. */
 export function Quote({ quote, onLongPress }: QuoteProps) {
   const styles = useStyles();
   const openMessage = useOpenMessage(useConversation().sessionId);

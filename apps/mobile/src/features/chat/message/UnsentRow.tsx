@@ -18,7 +18,7 @@ import { MessageText } from "./MessageText";
 import { Quote } from "./Quote";
 import { copyText } from "./showMessageActions";
 
-function RefusalActions({ entry: { message } }: { entry: OutboxEntry }) {
+function FailureActions({ entry: { message } }: { entry: OutboxEntry }) {
   const client = useClient();
   const { drafts, outbox } = client;
   const conversation = useConversation();
@@ -77,7 +77,7 @@ interface UnsentRowProps {
   hasHeader: boolean;
 }
 
-/** A message in the outbox: still sending, or refused by the server. */
+/** A message in the outbox: pending, or rejected by the server. */
 export const UnsentRow = memo(function UnsentRow({ entry, hasHeader }: UnsentRowProps) {
   const { userId } = useClient();
   const { cardMessageId } = useConversation();
@@ -97,7 +97,7 @@ export const UnsentRow = memo(function UnsentRow({ entry, hasHeader }: UnsentRow
       ) : (
         <>
           <FieldError message={`Not sent. ${entry.refusal}`} style={styles.refusal} />
-          <RefusalActions entry={entry} />
+          <FailureActions entry={entry} />
         </>
       )}
     </MessageFrame>

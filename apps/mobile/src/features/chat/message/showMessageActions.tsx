@@ -28,7 +28,7 @@ export async function copyText(client: Client, body: string) {
   showToast({ message: "Text copied" });
 }
 
-/** Resolves to true at once unless the composer holds an edit with unsaved changes. */
+/** Resolves to true immediately unless the composer has an edit with unsaved changes. */
 async function confirmEditDiscard({ content, drafts }: Client, conversation: Conversation) {
   const { edit } = drafts.getDraft(conversation);
   const messages = content.getContent(conversation.sessionId)?.items.message;
