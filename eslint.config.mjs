@@ -1,3 +1,5 @@
+import { readdirSync } from "node:fs";
+
 import js from "@eslint/js";
 import { defineConfig, globalIgnores } from "eslint/config";
 import { createTypeScriptImportResolver } from "eslint-import-resolver-typescript";
@@ -24,6 +26,19 @@ const LAYERS = [
   ["api", "theme", "lib"],
 ];
 
+/** The directories of apps/mobile/src/features. A feature imports only those listed after it. */
+const FEATURE_ORDER = [
+  // Screens that compose other features.
+  ...["home", "sessionScreen"],
+  // Views across sessions or item kinds.
+  ...["myTasks", "search", "profile", "calendar"],
+  // One resource each.
+  ...["auth", "tasks", "checklists", "files", "sharing", "accounts", "notifications", "sessions"],
+  "chat",
+  // Parts that other features share.
+  ...["links", "items", "people"],
+];
+
 const toSourcePath = (directory) => `./apps/mobile/src/${directory}`;
 
 const LAYER_ZONES = LAYERS.slice(1).map((layer, index) => ({
@@ -33,6 +48,21 @@ const LAYER_ZONES = LAYERS.slice(1).map((layer, index) => ({
     .map(toSourcePath),
   message: `Imports run one way: ${LAYERS.map((names) => names.join(", ")).join(" → ")}.`,
 }));
+
+const FEATURE_ZONES = readdirSync(new URL(toSourcePath("features"), import.meta.url), {
+  withFileTypes: true,
+})
+  .filter((entry) => entry.isDirectory())
+  .map(({ name }) => {
+    const index = FEATURE_ORDER.indexOf(name);
+    if (index < 0) throw new Error(`Add features/${name} to FEATURE_ORDER in eslint.config.mjs.`);
+    return {
+      target: toSourcePath(`features/${name}`),
+      from: toSourcePath("features"),
+      except: FEATURE_ORDER.slice(index).map((feature) => `./${feature}`),
+      message: `features/${name} imports only the features after it in FEATURE_ORDER.`,
+    };
+  });
 
 const LUCIDE_INDEX = {
   name: "lucide-react-native",
@@ -143,6 +173,7 @@ export default defineConfig(
           basePath: import.meta.dirname,
           zones: [
             ...LAYER_ZONES,
+            ...FEATURE_ZONES,
             {
               target: "./apps/mobile",
               from: ["./apps/mobile/dev", "./apps/mobile/test", toSourcePath("test")],
