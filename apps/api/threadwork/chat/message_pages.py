@@ -11,7 +11,7 @@ from threadwork.chat.models import HAS_MENTIONS, Message, MessageKind
 from threadwork.core.errors import NotFoundError
 from threadwork.core.expressions import IsAnyOf
 from threadwork.core.pagination import paginate
-from threadwork.sessions.access import get_item, get_session
+from threadwork.sessions.access import get_item, require_access
 from threadwork.sessions.items import ItemType, list_card_types
 
 
@@ -35,15 +35,15 @@ def list_messages(
     after_revision: int | None = None,
 ) -> MessagePage:
     """`next_cursor` continues toward older messages."""
-    session = get_session(user, session_id)
-    messages = Message.objects.filter(session=session)
+    require_access(user, session_id)
+    messages = Message.objects.filter(session=session_id)
     if after_revision is not None:
         messages = messages.filter(revision__gt=after_revision)
 
     if cursor is not None:
         messages = messages.filter(sequence__lt=int(cursor))
     elif around is not None:
-        target = Message.objects.filter(session=session, id=around).values("sequence")
+        target = Message.objects.filter(session=session_id, id=around).values("sequence")
         messages = messages.filter(sequence__lte=Subquery(target) + (limit - 1) // 2)
     elif after_sequence is not None:
         messages = messages.filter(sequence__range=(after_sequence + 1, after_sequence + limit))
@@ -61,16 +61,18 @@ def list_messages(
 def list_mentions(
     *, user: User, session_id: UUID, limit: int = 50, cursor: str | None = None
 ) -> MessagePage:
-    session = get_session(user, session_id)
-    mentions = Message.objects.filter(HAS_MENTIONS, session=session, mentions__contains=[user.id])
+    require_access(user, session_id)
+    mentions = Message.objects.filter(
+        HAS_MENTIONS, session=session_id, mentions__contains=[user.id]
+    )
     return _paginate_messages(mentions, limit, cursor)
 
 
 def list_pins(
     *, user: User, session_id: UUID, limit: int = 50, cursor: str | None = None
 ) -> MessagePage:
-    session = get_session(user, session_id)
-    pins = Message.objects.filter(session=session, pinned_at__isnull=False)
+    require_access(user, session_id)
+    pins = Message.objects.filter(session=session_id, pinned_at__isnull=False)
     return _paginate_messages(pins, limit, cursor)
 
 

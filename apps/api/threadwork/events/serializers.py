@@ -3,6 +3,7 @@ from rest_framework import serializers
 from threadwork.core import limits
 from threadwork.core.fields import LineField, ScheduleField, TextField, TimestampField
 from threadwork.core.pagination import LargePageQuerySerializer
+from threadwork.core.rows import RowListField
 from threadwork.core.serializers import CamelCaseSerializer, PageSerializer
 from threadwork.sessions.items import SyncedItemSerializer
 
@@ -18,7 +19,7 @@ class EventSerializer(SyncedItemSerializer):
 
 
 class EventPageSerializer(PageSerializer):
-    results = EventSerializer(many=True)
+    results = RowListField(child=EventSerializer())
 
 
 class EventQuerySerializer(LargePageQuerySerializer):

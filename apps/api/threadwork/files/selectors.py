@@ -1,28 +1,40 @@
 from typing import Any
 from uuid import UUID
 
+from django.db.models import Q, QuerySet
+
 from threadwork.accounts.models import User
 from threadwork.core.pagination import Page, paginate
+from threadwork.core.rows import select_rows
 from threadwork.files.models import FileItem, Folder
-from threadwork.sessions.access import get_session
+from threadwork.files.serializers import FileItemSerializer
+from threadwork.sessions.access import require_access
 
 NEWEST_FIRST = ["-created_at", "-id"]
 
 
 def list_folders(*, user: User, session_id: UUID, **page: Any) -> Page[Folder]:
-    folders = Folder.objects.filter(session=get_session(user, session_id))
+    require_access(user, session_id)
+    folders = Folder.objects.filter(session=session_id)
     return paginate(folders, ordering=NEWEST_FIRST, **page)
 
 
 def list_files(
     *, user: User, session_id: UUID, folder_id: UUID | None = None, **page: Any
-) -> Page[FileItem]:
-    files = FileItem.objects.filter(session=get_session(user, session_id))
+) -> Page[Any]:
+    require_access(user, session_id)
+    files = FileItem.objects.filter(session=session_id)
     if folder_id is not None:
         files = files.filter(folder_id=folder_id)
-    return paginate(files, ordering=NEWEST_FIRST, **page)
+    return paginate(select_file_rows(files), ordering=NEWEST_FIRST, **page)
 
 
-def list_media(*, user: User, session_id: UUID, **page: Any) -> Page[FileItem]:
-    images = FileItem.objects.filter(session=get_session(user, session_id), is_image=True)
-    return paginate(images, ordering=NEWEST_FIRST, **page)
+def list_media(*, user: User, session_id: UUID, **page: Any) -> Page[Any]:
+    require_access(user, session_id)
+    images = FileItem.objects.filter(session=session_id, is_image=True)
+    return paginate(select_file_rows(images), ordering=NEWEST_FIRST, **page)
+
+
+def select_file_rows(files: QuerySet[FileItem]) -> QuerySet[Any, Any]:
+    # The annotation is the SQL form of the property `FileItem.has_thumbnail`.
+    return select_rows(files.annotate(has_thumbnail=~Q(thumbnail_path="")), FileItemSerializer)

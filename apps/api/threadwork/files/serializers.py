@@ -6,6 +6,7 @@ from threadwork.core import limits
 from threadwork.core.errors import TooLargeError
 from threadwork.core.fields import LineField, TimestampField
 from threadwork.core.pagination import LargePageQuerySerializer
+from threadwork.core.rows import RowListField
 from threadwork.core.serializers import CamelCaseSerializer, PageSerializer
 from threadwork.sessions.items import SyncedItemSerializer
 
@@ -35,7 +36,7 @@ class FolderPageSerializer(PageSerializer):
 
 
 class FileItemPageSerializer(PageSerializer):
-    results = FileItemSerializer(many=True)
+    results = RowListField(child=FileItemSerializer())
 
 
 class FileQuerySerializer(LargePageQuerySerializer):

@@ -32,7 +32,7 @@ from threadwork.realtime.serializers import (
     SessionRoomSerializer,
     TypingSerializer,
 )
-from threadwork.sessions.access import get_session, require_unarchived
+from threadwork.sessions.access import get_session, require_access, require_unarchived
 from threadwork.sessions.models import Level
 
 logger = logging.getLogger(__name__)
@@ -134,11 +134,11 @@ async def handle_message_send(socket_id: str, user: User, data: dict[str, Any]) 
 async def handle_session_join(socket_id: str, user: User, data: dict[str, Any]) -> Payload:
     session_id = validate_input(SessionRoomSerializer, data)["session_id"]
     room = get_session_room(session_id)
-    await call_with_database(get_session, user, session_id)
+    await call_with_database(require_access, user, session_id)
     await server.enter_room(socket_id, room)
     # A revocation between the two lines above closed the room before this socket entered it.
     try:
-        await call_with_database(get_session, user, session_id)
+        await call_with_database(require_access, user, session_id)
     except Exception:
         await server.leave_room(socket_id, room)
         raise

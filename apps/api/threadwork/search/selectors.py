@@ -1,6 +1,7 @@
 from collections.abc import Sequence
 from dataclasses import dataclass, field
 from datetime import datetime
+from typing import Any
 from uuid import UUID
 
 from django.db.models import Q, QuerySet
@@ -9,13 +10,16 @@ from threadwork.accounts.models import User
 from threadwork.chat.models import Message
 from threadwork.core.expressions import IsAnyOf
 from threadwork.core.pagination import Page, Row, paginate
+from threadwork.core.rows import select_rows
 from threadwork.core.text import fold_text
 from threadwork.files.models import FileItem
+from threadwork.files.selectors import select_file_rows
 from threadwork.search.messages import NEWEST_FIRST, search_messages
 from threadwork.search.serializers import SEARCH_PAGE_SIZE, SearchKind
 from threadwork.sessions.access import list_reachable_session_ids
 from threadwork.sessions.models import Session
 from threadwork.tasks.models import Task
+from threadwork.tasks.serializers import TaskSerializer
 
 
 @dataclass(kw_only=True)
@@ -42,8 +46,8 @@ class SearchQuery:
 class SearchResults:
     sessions: Page[Session] = field(default_factory=lambda: Page([]))
     messages: Page[Message] = field(default_factory=lambda: Page([]))
-    tasks: Page[Task] = field(default_factory=lambda: Page([]))
-    files: Page[FileItem] = field(default_factory=lambda: Page([]))
+    tasks: Page[Any] = field(default_factory=lambda: Page([]))
+    files: Page[Any] = field(default_factory=lambda: Page([]))
 
 
 def search_content(*, user: User, query: SearchQuery) -> SearchResults:
@@ -77,17 +81,15 @@ def search_content(*, user: User, query: SearchQuery) -> SearchResults:
             text=text, scope=scope, period=period, limit=query.limit, cursor=query.cursor
         )
     if query.includes(SearchKind.TASKS):
-        results.tasks = find_page(
-            Task.objects.filter(
-                _build_filter(assignee_id=person_id) | _build_filter(creator_id=person_id),
-                _build_filter(status__in=query.status or None, priority__in=query.priority or None),
-                is_reachable,
-            )
+        tasks = Task.objects.filter(
+            _build_filter(assignee_id=person_id) | _build_filter(creator_id=person_id),
+            _build_filter(status__in=query.status or None, priority__in=query.priority or None),
+            is_reachable,
         )
+        results.tasks = find_page(select_rows(tasks, TaskSerializer))
     if query.includes(SearchKind.FILES):
-        results.files = find_page(
-            FileItem.objects.filter(is_reachable, _build_filter(uploader_id=person_id))
-        )
+        files = FileItem.objects.filter(is_reachable, _build_filter(uploader_id=person_id))
+        results.files = find_page(select_file_rows(files))
     return results
 
 

@@ -7,6 +7,7 @@ from threadwork.chat.serializers import MessageSerializer
 from threadwork.core import limits
 from threadwork.core.fields import TextField, TimestampField
 from threadwork.core.pagination import PageQuerySerializer
+from threadwork.core.rows import RowListField
 from threadwork.core.serializers import CamelCaseSerializer, PageSerializer
 from threadwork.files.serializers import FileItemSerializer
 from threadwork.sessions.serializers import SessionFieldsSerializer
@@ -62,7 +63,7 @@ class MessageHitPageSerializer(PageSerializer):
 
 
 class FileHitPageSerializer(PageSerializer):
-    results = FileItemSerializer(many=True)
+    results = RowListField(child=FileItemSerializer())
 
 
 class SearchResultsSerializer(CamelCaseSerializer):

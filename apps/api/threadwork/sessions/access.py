@@ -46,6 +46,12 @@ def get_levels(session_id: UUID) -> dict[UUID, int]:
     return dict(SessionAccess.objects.filter(session_id=session_id).values_list("user_id", "level"))
 
 
+def require_access(user: User, session_id: UUID, level: Level = Level.READ) -> None:
+    """Like `get_session`, but cheaper, for a caller that needs no field of the session."""
+    access = SessionAccess.objects.filter(user=user, session_id=session_id)
+    require_level(next(iter(access.values_list("level", flat=True)), None), level)
+
+
 def get_session(user: User, session_id: UUID, level: Level = Level.READ) -> Session:
     """Load and authorize a session in one statement."""
     try:
@@ -61,7 +67,7 @@ def get_item(user: User, items: QuerySet[Item], item_id: UUID) -> Item:
     item = items.filter(id=item_id).first()
     if item is None:
         raise NotFoundError()
-    get_session(user, item.session_id)
+    require_access(user, item.session_id)
     return item
 
 

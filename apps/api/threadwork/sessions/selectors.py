@@ -5,14 +5,14 @@ from django.db.models.functions import Lower
 
 from threadwork.accounts.models import User
 from threadwork.accounts.selectors import get_membership
-from threadwork.sessions.access import get_session
+from threadwork.sessions.access import require_access
 from threadwork.sessions.models import Label
 
 
 def list_people(*, user: User, session_id: UUID) -> QuerySet[User]:
     """Everyone with access, annotated with `level`."""
-    session = get_session(user, session_id)
-    people = User.objects.filter(access__session=session).annotate(level=F("access__level"))
+    require_access(user, session_id)
+    people = User.objects.filter(access__session=session_id).annotate(level=F("access__level"))
     return people.order_by("display_name", "id")
 
 

@@ -1,11 +1,12 @@
 """Sessions with the per-user fields of `SessionSerializer`, in a constant number of statements."""
 
 from dataclasses import dataclass
+from functools import cache
 from typing import Any
 from uuid import UUID
 
 from django.contrib.postgres.expressions import ArraySubquery
-from django.db.models import Count, OuterRef, QuerySet, Subquery
+from django.db.models import Count, F, OuterRef, QuerySet, Subquery
 from django.db.models.functions import Coalesce, JSONObject
 
 from threadwork.accounts.models import User
@@ -15,7 +16,6 @@ from threadwork.core import limits
 from threadwork.core.errors import NotFoundError
 from threadwork.core.expressions import IsAnyOf, SubqueryCount
 from threadwork.core.pagination import Page, paginate
-from threadwork.sessions.access import list_reachable_sessions
 from threadwork.sessions.models import Label, Session, SessionAccess
 from threadwork.tasks.models import Task, TaskStatus
 
@@ -41,12 +41,10 @@ def list_sessions(
         "type": session_type,
         "session_labels__label": label_id,
     }
-    sessions = list_reachable_sessions(user).filter(
+    sessions = _list_summaries(user).filter(
         **{lookup: value for lookup, value in filters.items() if value is not None}
     )
-    page = paginate(
-        _annotate_summaries(sessions, user), ordering=["id"], limit=limit, cursor=cursor
-    )
+    page = paginate(sessions, ordering=["id"], limit=limit, cursor=cursor)
     summaries = _add_people_counts_and_last_messages(page.results)
     last_messages = [summary.last_message for summary in summaries if summary.last_message]
     user_ids = {
@@ -57,22 +55,33 @@ def list_sessions(
 
 
 def get_session_summary(*, user: User, session_id: UUID) -> Session:
-    sessions = list(_annotate_summaries(list_reachable_sessions(user).filter(id=session_id), user))
+    sessions = list(_list_summaries(user).filter(id=session_id))
     if not sessions:
         raise NotFoundError()
     summary: Session = _add_people_counts_and_last_messages(sessions)[0]
     return summary
 
 
-def _annotate_summaries(sessions: QuerySet[Session], user: User) -> QuerySet[Session]:
+def _list_summaries(user: User) -> QuerySet[Session]:
+    return _build_summary_queryset().filter(viewer_id=user.id)
+
+
+@cache
+def _build_summary_queryset() -> QuerySet[Any]:
+    """One row per session and user with access, whose id is `viewer_id`.
+
+    Cached, because building the subqueries takes longer than running them for one session.
+    """
+    viewer_id = OuterRef("viewer_id")
     messages = Message.objects.filter(session=OuterRef("id"))
-    markers = ReadMarker.objects.filter(session=OuterRef("id"), user=user)
+    markers = ReadMarker.objects.filter(session=OuterRef("id"), user=viewer_id)
     unread = messages.filter(sequence__gt=OuterRef("read_sequence"), deleted=False)
-    unread = unread.exclude(author=user).order_by("-sequence")
+    unread = unread.exclude(author=viewer_id).order_by("-sequence")
     tasks = Task.objects.filter(session=OuterRef("id")).values("status")
     labels = Label.objects.filter(session_labels__session=OuterRef("id")).order_by("name")
     label_json = JSONObject(id="id", account_id="account_id", name="name", color="color")
-    return sessions.annotate(
+    return Session.objects.alias(viewer_id=F("access__user")).annotate(
+        level=F("access__level"),
         read_sequence=Coalesce(Subquery(markers.values("sequence")), 0),
         unread_count=SubqueryCount(unread.values("sequence")[: limits.UNREAD_COUNT]),
         last_message_id=Subquery(messages.filter(sequence=OuterRef("last_sequence")).values("id")),

@@ -3,14 +3,15 @@ from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from django.db.models import Q
+from django.db.models import Q, QuerySet
 from django.utils import timezone
 
 from threadwork.accounts.models import User
 from threadwork.core.pagination import LARGE_PAGE_SIZE, Page, paginate
-from threadwork.sessions.access import get_session, list_unarchived_session_ids
+from threadwork.core.rows import select_rows
+from threadwork.sessions.access import list_unarchived_session_ids, require_access
 from threadwork.tasks.models import Approval, Section, Task, TaskStatus
-from threadwork.tasks.serializers import TASK_PAGE_SIZE
+from threadwork.tasks.serializers import TASK_PAGE_SIZE, TaskSerializer
 
 RECENTLY_COMPLETED_PERIOD = timedelta(days=7)
 
@@ -25,18 +26,18 @@ def list_tasks(
     limit: int = TASK_PAGE_SIZE,
     cursor: str | None = None,
     **filters: list[Any],
-) -> Page[Task]:
+) -> Page[Any]:
     """`filters` maps a field to its accepted values.
 
     Pages are in creation order, so a task that moves between two requests is never skipped.
     """
-    session = get_session(user, session_id)
+    require_access(user, session_id)
     tasks = Task.objects.filter(
         build_due_filter(due_from, due_to, ZoneInfo(time_zone or user.time_zone)),
-        session=session,
+        session=session_id,
         **{f"{field}__in": values for field, values in filters.items() if values},
     )
-    return paginate(tasks, ordering=["created_at", "id"], limit=limit, cursor=cursor)
+    return _paginate_tasks(tasks, limit, cursor)
 
 
 def build_due_filter(due_from: datetime | None, due_to: datetime | None, time_zone: ZoneInfo) -> Q:
@@ -51,13 +52,14 @@ def build_due_filter(due_from: datetime | None, due_to: datetime | None, time_zo
 
 
 def list_sections(*, user: User, session_id: UUID) -> Page[Section]:
-    sections = Section.objects.filter(session=get_session(user, session_id))
+    require_access(user, session_id)
+    sections = Section.objects.filter(session=session_id)
     return Page(list(sections.order_by("order", "id")))
 
 
 def list_my_tasks(
     *, user: User, limit: int = LARGE_PAGE_SIZE, cursor: str | None = None
-) -> Page[Task]:
+) -> Page[Any]:
     """Open and recently completed tasks assigned to `user`, and those awaiting their approval."""
     is_recent = Q(completed_at__gte=timezone.now() - RECENTLY_COMPLETED_PERIOD)
     is_assigned = Q(assignee=user) & (~Q(status=TaskStatus.COMPLETED) | is_recent)
@@ -65,7 +67,7 @@ def list_my_tasks(
     tasks = Task.objects.filter(
         is_assigned | awaits_approval, session__in=list_unarchived_session_ids(user)
     )
-    return paginate(tasks, ordering=["created_at", "id"], limit=limit, cursor=cursor)
+    return _paginate_tasks(tasks, limit, cursor)
 
 
 def list_my_due_tasks(
@@ -75,7 +77,7 @@ def list_my_due_tasks(
     due_to: datetime,
     limit: int = LARGE_PAGE_SIZE,
     cursor: str | None = None,
-) -> Page[Task]:
+) -> Page[Any]:
     """Tasks assigned to `user` with `due_at` in [`due_from`, `due_to`), completed ones too."""
     tasks = Task.objects.filter(
         due_at__gte=due_from,
@@ -83,4 +85,9 @@ def list_my_due_tasks(
         assignee=user,
         session__in=list_unarchived_session_ids(user),
     )
-    return paginate(tasks, ordering=["created_at", "id"], limit=limit, cursor=cursor)
+    return _paginate_tasks(tasks, limit, cursor)
+
+
+def _paginate_tasks(tasks: QuerySet[Task], limit: int, cursor: str | None) -> Page[Any]:
+    rows = select_rows(tasks, TaskSerializer)
+    return paginate(rows, ordering=["created_at", "id"], limit=limit, cursor=cursor)

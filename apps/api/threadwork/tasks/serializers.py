@@ -14,6 +14,7 @@ from threadwork.core.fields import (
     TimestampField,
 )
 from threadwork.core.pagination import LargePageQuerySerializer, PageQuerySerializer
+from threadwork.core.rows import RowListField
 from threadwork.core.serializers import CamelCaseSerializer, PageSerializer
 from threadwork.sessions.items import SyncedItemSerializer
 from threadwork.tasks.models import Approval, Priority, TaskStatus
@@ -74,7 +75,7 @@ class SectionUpdateSerializer(CamelCaseSerializer):
 
 
 class TaskPageSerializer(PageSerializer):
-    results = TaskSerializer(many=True)
+    results = RowListField(child=TaskSerializer())
 
 
 class TaskQuerySerializer(PageQuerySerializer):
