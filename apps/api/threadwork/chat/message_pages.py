@@ -8,16 +8,19 @@ from django.db.models import Q, QuerySet, Subquery
 
 from threadwork.accounts.models import User
 from threadwork.chat.models import HAS_MENTIONS, Message, MessageKind
+from threadwork.chat.serializers import MessageSerializer
 from threadwork.core.errors import NotFoundError
 from threadwork.core.expressions import IsAnyOf
 from threadwork.core.pagination import paginate
+from threadwork.core.rows import select_rows
 from threadwork.sessions.access import get_item, require_access
 from threadwork.sessions.items import ItemType, list_card_types
 
 
 @dataclass
 class MessagePage:
-    results: list[Message]
+    # Rows of `select_rows`, in which `reply_to` is the quoted message.
+    results: list[Any]
     next_cursor: str | None
     # The items of the cards, by `ItemType.list_name`.
     items: dict[str, list[Any]]
@@ -50,12 +53,12 @@ def list_messages(
     elif before_sequence is not None:
         messages = messages.filter(sequence__lt=before_sequence)
 
-    rows = list(messages.select_related("reply_to").order_by("-sequence")[: limit + 1])
+    rows = list(select_rows(messages, MessageSerializer).order_by("-sequence")[: limit + 1])
     if around is not None and not rows:
         raise NotFoundError()
     results = rows[:limit]
     next_cursor = str(results[-1].sequence) if len(rows) > limit else None
-    return create_message_page(results, next_cursor)
+    return _create_message_page(results, next_cursor)
 
 
 def list_mentions(
@@ -84,21 +87,29 @@ def list_replies(
 
 
 def _paginate_messages(messages: QuerySet[Message], limit: int, cursor: str | None) -> MessagePage:
-    rows = messages.select_related("reply_to")
+    rows = select_rows(messages, MessageSerializer)
     page = paginate(rows, ordering=["-sequence"], limit=limit, cursor=cursor)
-    return create_message_page(page.results, page.next_cursor)
+    return _create_message_page(page.results, page.next_cursor)
 
 
-def create_message_page(messages: list[Message], next_cursor: str | None) -> MessagePage:
-    """Add the items of the cards among `messages`, and the tasks made from `messages`."""
+def _create_message_page(messages: list[Any], next_cursor: str | None) -> MessagePage:
+    """Add the quotes, the cards' items and the tasks made from the rows in `messages`."""
     items = {
         card_type.list_name: _list_card_items(card_type, messages)
         for card_type in list_card_types()
     }
-    return MessagePage(messages, next_cursor, items)
+    return MessagePage(_attach_quotes(messages), next_cursor, items)
 
 
-def _list_card_items(card_type: ItemType, messages: list[Message]) -> list[Any]:
+def _attach_quotes(rows: list[Any]) -> list[Any]:
+    """Replace each id in `reply_to` with that message. Few rows have one, so a join costs more."""
+    quotes = Message.objects.in_bulk({row.reply_to for row in rows if row.reply_to})
+    return [
+        row._replace(reply_to=quotes.get(row.reply_to)) if row.reply_to else row for row in rows
+    ]
+
+
+def _list_card_items(card_type: ItemType, messages: list[Any]) -> list[Any]:
     ref_ids = [card.ref_id for card in messages if card.kind == card_type.card_kind and card.ref_id]
     if card_type.card_kind == MessageKind.TASK_CARD:
         has_source = IsAnyOf("source_message", [message.id for message in messages])

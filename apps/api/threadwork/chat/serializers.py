@@ -5,6 +5,7 @@ from rest_framework import serializers
 from threadwork.chat.models import MessageKind
 from threadwork.core import limits
 from threadwork.core.fields import CounterField, IdListField, TextField, TimestampField
+from threadwork.core.rows import RowListField
 from threadwork.core.serializers import CamelCaseSerializer, PageSerializer
 from threadwork.sessions.items import SyncedItemSerializer, list_card_types
 
@@ -62,7 +63,7 @@ class ReadMarkerSerializer(CamelCaseSerializer):
 class MessagePageSerializer(PageSerializer):
     """Messages, newest first, with the items of their cards and the tasks made from them."""
 
-    results = MessageSerializer(many=True)
+    results = RowListField(child=MessageSerializer())
 
     def get_declared_fields(self) -> dict[str, Any]:
         card_fields = {

@@ -5,8 +5,8 @@
     class TaskPageSerializer(PageSerializer):
         results = RowListField(child=TaskSerializer())
 
-This makes a page of 2,000 tasks about three times faster. The serializer still declares the
-payload, and must be flat: each field is a column or an annotation, in its JSON form or a timestamp.
+This makes a page of 2,000 tasks about 2.5 times faster. The serializer still declares the payload.
+Each of its fields must have a column or an annotation as its source.
 """
 
 from functools import cache
@@ -15,8 +15,18 @@ from typing import Any
 from django.db.models import QuerySet
 from rest_framework import serializers
 
-from threadwork.core.fields import TimestampField
 from threadwork.core.serializers import Payload
+
+# The fields whose database value is already their JSON value. The JSON renderer formats a UUID.
+# Matched by exact type, so a subclass's `to_representation` is always called.
+_UNCONVERTED_FIELD_TYPES = {
+    serializers.BooleanField,
+    serializers.CharField,
+    serializers.ChoiceField,
+    serializers.FloatField,
+    serializers.IntegerField,
+    serializers.UUIDField,
+}
 
 
 def select_rows(
@@ -28,15 +38,17 @@ def select_rows(
 
 
 class RowListField(serializers.ListField):
-    """The result of `select_rows` for the class of `child`. The JSON renderer formats the UUIDs."""
+    """The result of `select_rows` for the class of `child`."""
 
     def to_representation(self, data: Any) -> list[Payload]:
         fields = _get_output_fields(type(self.child))
         payloads = [dict(zip(fields, row, strict=True)) for row in data]
         for name, field in fields.items():
-            if isinstance(field, TimestampField):
-                for payload in payloads:
-                    payload[name] = payload[name] and field.to_representation(payload[name])
+            if type(field) in _UNCONVERTED_FIELD_TYPES:
+                continue
+            for payload in payloads:
+                if payload[name] is not None:
+                    payload[name] = field.to_representation(payload[name])
         return payloads
 
 

@@ -13,12 +13,11 @@ from datetime import datetime
 
 from django.contrib.postgres.fields import ArrayField
 from django.db import connection, transaction
-from django.db.models import Func, Q, QuerySet, TextField, Value
+from django.db.models import Func, Q, QuerySet, TextField, Value, prefetch_related_objects
 from django.db.models.functions import StrIndex
 from django.db.models.lookups import GreaterThan
 
 from threadwork.chat.models import Message
-from threadwork.chat.selectors import load_messages
 from threadwork.core.pagination import Page, paginate
 
 NEWEST_FIRST = ["-created_at", "-id"]
@@ -42,9 +41,7 @@ def search_messages(
 ) -> Page[Message]:
     """`text` is folded. `period` filters on `created_at`, and `scope` on any other column."""
     page = _find_page(text, scope, period, limit, cursor)
-    quotes = load_messages({message.reply_to_id for message in page.results if message.reply_to_id})
-    for message in page.results:
-        message.reply_to = quotes.get(message.reply_to_id) if message.reply_to_id else None
+    prefetch_related_objects(page.results, "reply_to")
     return page
 
 

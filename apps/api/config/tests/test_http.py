@@ -1,0 +1,78 @@
+import json
+import re
+import socket
+from contextlib import closing
+from http.client import HTTPConnection
+
+import pytest
+import yaml
+from django.conf import settings
+
+from config.http import is_download_path
+from testing.clients import create_token
+from testing.factories import SessionFactory
+from threadwork.files.tests.helpers import post_upload
+
+# More than the threads that serve reads.
+SLOW_CLIENT_COUNT = settings.DATABASE_POOL_SIZE + 1
+
+
+@pytest.fixture
+def open_connection(asgi_server, transactional_db):
+    """`open_connection(request)` sends raw bytes on a connection that closes after the test."""
+    connections = []
+
+    def open_connection(request):
+        connections.append(socket.create_connection(("127.0.0.1", asgi_server.port), timeout=20))
+        connections[-1].sendall(request)
+        return connections[-1]
+
+    yield open_connection
+    for connection in connections:
+        connection.close()
+
+
+def send_request(server, token, method, path, body=None):
+    headers = {"Authorization": f"Bearer {token}", "Content-Type": "application/json"}
+    with closing(HTTPConnection("127.0.0.1", server.port, timeout=20)) as connection:
+        connection.request(method, path, body, headers)
+        response = connection.getresponse()
+        return response.status, json.load(response)
+
+
+def test_download_paths_are_the_routes_with_a_binary_response():
+    paths = yaml.safe_load((settings.BASE_DIR / "openapi.yaml").read_text())["paths"]
+    responses = {
+        path: str(item["get"]["responses"]) for path, item in paths.items() if "get" in item
+    }
+
+    downloads = {path for path in responses if is_download_path(re.sub(r"{\w+}", "id", path))}
+
+    assert downloads == {path for path in responses if "'binary'" in responses[path]}
+
+
+def test_stalled_downloads_do_not_block_a_read(asgi_server, open_connection):
+    session = SessionFactory()
+    token = create_token(session.owner)
+    file_id = post_upload(session, bytes(20 * 2**20)).json()["id"]
+    request = f"GET /files/{file_id} HTTP/1.1\r\nHost: a\r\nAuthorization: Bearer {token}\r\n\r\n"
+    for _ in range(SLOW_CLIENT_COUNT):
+        open_connection(request.encode()).recv(1)
+
+    status, _ = send_request(asgi_server, token, "GET", "/me")
+
+    assert status == 200
+
+
+def test_stalled_request_bodies_do_not_block_a_write(asgi_server, open_connection):
+    token = create_token(SessionFactory().owner)
+    request = (
+        f"PATCH /me HTTP/1.1\r\nHost: a\r\nAuthorization: Bearer {token}\r\n"
+        "Content-Type: application/json\r\nContent-Length: 100\r\n\r\n{"
+    )
+    for _ in range(SLOW_CLIENT_COUNT):
+        open_connection(request.encode())
+
+    _, user = send_request(asgi_server, token, "PATCH", "/me", '{"displayName": "Ann"}')
+
+    assert user["displayName"] == "Ann"

@@ -1,0 +1,71 @@
+from datetime import UTC, datetime
+
+import orjson
+import pytest
+from rest_framework import serializers
+
+from testing.clients import create_client
+from testing.factories import (
+    EventFactory,
+    FileItemFactory,
+    MessageFactory,
+    SessionFactory,
+    TaskFactory,
+)
+from threadwork.chat.serializers import MessageSerializer
+from threadwork.core.rows import RowListField, select_rows
+from threadwork.events.serializers import EventSerializer
+from threadwork.files.serializers import FileItemSerializer
+from threadwork.sessions.models import Session
+from threadwork.tasks.serializers import TaskSerializer
+
+pytestmark = pytest.mark.django_db
+
+DUE_AT = datetime(2027, 3, 12, 9, 0, 0, 123_456, UTC)
+
+
+def fetch_first_result(item, list_name):
+    response = create_client(item.session.owner).get(f"/sessions/{item.session_id}/{list_name}")
+    return response.json()["results"][0]
+
+
+def serialize_item(serializer_class, item):
+    return orjson.loads(orjson.dumps(serializer_class(item).data))
+
+
+@pytest.mark.parametrize(
+    ("factory", "fields", "list_name", "serializer_class"),
+    [
+        (TaskFactory, {"due_at": DUE_AT}, "tasks", TaskSerializer),
+        (EventFactory, {}, "events", EventSerializer),
+        (FileItemFactory, {}, "files", FileItemSerializer),
+        (FileItemFactory, {"thumbnail_path": "thumbnails/a"}, "files", FileItemSerializer),
+    ],
+)
+def test_listed_row_equals_the_serialized_item(factory, fields, list_name, serializer_class):
+    item = factory(**fields)
+
+    assert fetch_first_result(item, list_name) == serialize_item(serializer_class, item)
+
+
+def test_listed_reply_with_reactions_equals_the_serialized_message():
+    quote = MessageFactory(body="x" * 300)
+    reply = MessageFactory(
+        session=quote.session,
+        reply_to=quote,
+        mentions=[quote.author_id],
+        reactions=[{"emoji": "👍", "user_ids": [str(quote.author_id)]}],
+    )
+
+    assert fetch_first_result(reply, "messages") == serialize_item(MessageSerializer, reply)
+
+
+def test_write_only_field_is_not_listed():
+    class NameSerializer(serializers.Serializer):
+        name = serializers.CharField()
+        description = serializers.CharField(write_only=True)
+
+    SessionFactory(name="Launch")
+    rows = select_rows(Session.objects.all(), NameSerializer)
+
+    assert RowListField(child=NameSerializer()).to_representation(rows) == [{"name": "Launch"}]
