@@ -25,7 +25,7 @@ export function executeInOrder<Variables, Result>(
 
 /**
  * The variables of the pending mutations with `mutationKey`, oldest first. Overlay them on cached
- * data for an optimistic update: a refused mutation leaves the list, which is its rollback.
+ * data for an optimistic update: a rejected mutation is removed from the list, which rolls it back.
  */
 export function usePendingVariables<Variables>(mutationKey: unknown[]): Variables[] {
   return useMutationState({

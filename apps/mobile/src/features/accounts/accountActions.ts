@@ -65,7 +65,7 @@ export async function confirmRotateInviteCode(client: Client, accountId: string)
   if (isConfirmed) await reportResult(rotateInviteCode(client, accountId), "Invite code replaced");
 }
 
-/** Resolves with whether the user left. */
+/** Resolves to whether the user left. */
 export async function confirmLeaveAccount(client: Client, account: Account): Promise<boolean> {
   const isConfirmed = await confirmAction({
     title: `Leave ${account.name}?`,

@@ -6,6 +6,6 @@ test("the code is found in a pasted invitation", () => {
   expect(extractInviteCode(invitation.replaceAll("\n", " "))).toBe("ABCD 2345");
 });
 
-test("a typed code is left to the server", () => {
+test("a typed code is returned unchanged", () => {
   expect(extractInviteCode("abcd-2345")).toBe("abcd-2345");
 });

@@ -17,7 +17,7 @@ import { toPersonOptions } from "../people/personOptions";
 import { reportResult } from "./accountActions";
 import type { Member, Team } from "./useAccounts";
 
-/** Resolves with the new team's id, or undefined if the user cancels. */
+/** Resolves to the new team's id, or undefined if the user cancels. */
 export async function promptNewTeam(
   client: Client,
   accountId: string,
@@ -48,7 +48,7 @@ export async function promptRenameTeam(client: Client, team: Team) {
   });
 }
 
-/** Resolves with whether the team was deleted. */
+/** Resolves to whether the team was deleted. */
 export async function confirmDeleteTeam(client: Client, team: Team): Promise<boolean> {
   const isConfirmed = await confirmAction({
     title: `Delete ${team.name}?`,

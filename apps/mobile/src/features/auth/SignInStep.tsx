@@ -7,7 +7,7 @@ import { Screen } from "../../ui/Screen";
 import { ScreenHeader } from "../../ui/ScreenHeader";
 import { Text } from "../../ui/Text";
 
-/** Keeps the button under the field above the keyboard too. */
+/** The distance from the caret to the keyboard, which keeps the submit button visible. */
 const KEYBOARD_OFFSET = 120;
 
 interface SignInStepProps {

@@ -10,7 +10,7 @@ import { Icon } from "../../ui/Icon";
 import { Tag } from "../../ui/Tag";
 import { Text } from "../../ui/Text";
 
-/** A message that becomes a task: the product in one picture. */
+/** An illustration of a message and the task that was created from it. */
 export function WelcomeIllustration() {
   const styles = useStyles();
   return (

@@ -3,7 +3,7 @@ import { clearCredentials } from "../../platform/credentialsStore";
 import type { Services } from "../../platform/services";
 import { clearClaims } from "../notifications/pushes";
 
-/** Removes everything that came from the server, and returns to Sign-in. Unsent work stays. */
+/** Clears the credentials and every cache, which opens Sign-in. `unsentStorage` is kept. */
 export async function endSignIn(client: Client, { downloads, push }: Services) {
   client.dispose();
   clearCredentials();

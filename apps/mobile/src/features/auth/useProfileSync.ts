@@ -22,7 +22,7 @@ export function useProfileSync() {
     meta: { refetchOn: ["account:update", "user:update"] },
   });
 
-  // Sent only at launch and when `timeZone` changes. If it were sent whenever `me.timeZone` differs,
+  // Sent only at launch and when `timeZone` changes. If it were sent whenever `me` differs,
   // two devices in different zones would overwrite each other's value in a loop.
   const timeZone = useCalendars()[0]?.timeZone;
   useQuery({

@@ -16,7 +16,7 @@ function createAppClient(credentials: Credentials, services: Services): Client {
   return client;
 }
 
-/** Connects `client` to the phone's events. Returns a function that disconnects it. */
+/** Subscribes `client` to device events. Returns the function that unsubscribes it. */
 function subscribeToDevice(client: Client, { connectivity, downloads }: Services): () => void {
   const appState = AppState.addEventListener("change", (state) =>
     state === "active" ? client.handleForeground() : client.flushWrites(),

@@ -24,13 +24,13 @@ export interface CalendarProps {
   tasks: readonly Task[];
   /** The request for the visible range. */
   query: { isSuccess: boolean; error: unknown; refetch: () => Promise<unknown> };
-  /** Called on mount, and when other days become visible. Keep it stable. */
+  /** Called on mount and when the visible range changes. Must be referentially stable. */
   onRangeChange: (range: CalendarRange) => void;
   onEventPress: (event: CalendarEvent) => void;
   onTaskPress: (task: Task) => void;
   /** Omit for a read-only calendar. */
   onCreateEvent?: (startAt: Date) => void;
-  /** For a calendar that spans sessions: names the session in each agenda row. */
+  /** For a calendar that spans sessions: the session name in each agenda row. */
   getSessionName?: (sessionId: string) => string | undefined;
 }
 
@@ -73,7 +73,7 @@ export function Calendar({
       entry.kind === "event" ? onEventPress(entry.event) : onTaskPress(entry.task),
     onCreateEvent,
   };
-  // An empty agenda shows the failure itself, and the screen has its own offline banner.
+  // An empty agenda renders the error itself, and the screen has its own offline banner.
   const isAgendaEmpty = mode === "month" && filterByDay(entries, selectedDay).length === 0;
   const hasErrorBanner = Boolean(query.error) && !isOffline && !isAgendaEmpty;
 

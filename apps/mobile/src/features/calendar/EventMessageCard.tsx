@@ -12,7 +12,7 @@ import type { MessageCardProps } from "../items/messageCard";
 import { createEventEntry } from "./entries";
 import { countDays, formatSchedule } from "./entryText";
 
-/** The live card of an event in the chat. */
+/** An event's card in the chat, rendered from the content cache. */
 export function EventMessageCard({ sessionId, itemId, onLongPress }: MessageCardProps) {
   const styles = useStyles();
   const navigation = useNavigation();

@@ -30,13 +30,13 @@ interface TimelineModeProps extends ModeProps {
 }
 
 function listHourLabels(): string[] {
-  // A day on which no time zone changes its clocks.
+  // A date without a DST transition in any time zone.
   return Array.from({ length: HOURS_PER_DAY }, (_, hour) =>
     formatDate(new Date(2001, 0, 10, hour), { hour: "numeric" }),
   );
 }
 
-/** The week and day modes: hours down, days across. */
+/** The week and day modes: one row per hour and one column per day. */
 export function TimelineMode({
   period,
   now,

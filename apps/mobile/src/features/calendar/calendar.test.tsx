@@ -81,7 +81,7 @@ test("a reader cannot add events", async () => {
   expect(screen.queryByRole("button", { name: "New event" })).toBeNull();
 });
 
-test("a live change updates the untouched fields and keeps the typed one", async () => {
+test("a concurrent update changes only the unedited fields", async () => {
   const event = buildEvent();
   const { socket } = await renderEvent(event);
   fireEvent.changeText(screen.getByLabelText("Notes"), "Mine");
@@ -102,16 +102,25 @@ test("typed text survives while the session's cache is reloaded", async () => {
   expect(screen.getByLabelText("Notes")).toHaveDisplayValue("Mine");
 });
 
-test("a failed save sends only the changed field and keeps it", async () => {
+async function saveNotesWithServerError(notes) {
   const event = buildEvent();
   const { server } = await renderEvent(event);
   server.onPatch(`/events/${event.id}`).reply(500);
-  fireEvent.changeText(screen.getByLabelText("Notes"), "Room 2");
-
+  fireEvent.changeText(screen.getByLabelText("Notes"), notes);
   fireEvent.press(screen.getByRole("button", { name: "Save" }));
-
   await screen.findByText("Something went wrong. Please try again.");
+  return server;
+}
+
+test("a save sends only the changed field", async () => {
+  const server = await saveNotesWithServerError("Room 2");
+
   expect(JSON.parse(server.history.patch[0].data)).toEqual({ notes: "Room 2" });
+});
+
+test("a failed save keeps the typed text", async () => {
+  await saveNotesWithServerError("Room 2");
+
   expect(screen.getByLabelText("Notes")).toHaveDisplayValue("Room 2");
 });
 

@@ -67,13 +67,16 @@ test.each([
   expect(listOccupiedDays({ events: [event] })).toEqual(expectedDays);
 });
 
-test("all-day entries come first, and tasks without a due date are omitted", () => {
+test("entries are sorted with all-day ones first, then by start", () => {
   const tasks = [
     buildTask({ title: "Late", dueAt: "2027-03-12T15:00Z" }),
-    buildTask({ title: "Undated" }),
     buildTask({ title: "Early", dueAt: "2027-03-11T08:00Z" }),
     buildTask({ title: "Date-only", dueAt: "2027-03-12T00:00Z", dueAllDay: true }),
   ];
 
   expect(listEntries([], tasks).map(({ title }) => title)).toEqual(["Date-only", "Early", "Late"]);
+});
+
+test("a task without a due date has no entry", () => {
+  expect(listEntries([], [buildTask({ dueAt: null })])).toEqual([]);
 });

@@ -22,7 +22,7 @@ export function createEventEntry(event: CalendarEvent): CalendarEntry {
 function createTaskEntry(task: Task, dueAt: string): CalendarEntry {
   const { id, sessionId, title, dueAllDay: isAllDay } = task;
   const start = parseApiDate(dueAt, isAllDay);
-  // A due time lasts 1 ms, so that it falls on exactly one day.
+  // A timed task has a duration of 1 ms, so that it overlaps exactly one day.
   const end = isAllDay ? shiftDay(start, 1) : new Date(start.getTime() + 1);
   return { kind: "task", task, id, sessionId, title, start, end, isAllDay };
 }

@@ -7,7 +7,7 @@ import { formatShortDate, formatTime, formatTimeRange } from "../../lib/dateForm
 import { pluralize } from "../../lib/text";
 import { getInclusiveEnd, type CalendarEntry } from "./entries";
 
-/** The number of calendar days that the entry touches. */
+/** The number of calendar days that `entry` overlaps. */
 export function countDays(entry: CalendarEntry): number {
   return differenceInCalendarDays(getInclusiveEnd(entry), entry.start) + 1;
 }
@@ -37,7 +37,7 @@ export function formatAgendaTime(entry: CalendarEntry, day: Date): string {
   return isSameDay(entry.end, day) ? `Until ${formatTime(entry.end)}` : "All day";
 }
 
-/** "1 hour" or "Day 2 of 3". An all-day event of one day has no such text. */
+/** "1 hour" or "Day 2 of 3". Undefined for an all-day event of one day. */
 export function formatEventLength(entry: CalendarEntry, day: Date): string | undefined {
   const dayCount = countDays(entry);
   if (dayCount > 1) return `Day ${differenceInCalendarDays(day, entry.start) + 1} of ${dayCount}`;

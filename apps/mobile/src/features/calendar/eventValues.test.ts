@@ -35,7 +35,7 @@ test("moving an all-day event across DST keeps its days and its times of day", (
   expect(moved).toEqual(buildSchedule("2027-03-13T09:00", "2027-03-15T23:30", true));
 });
 
-test("moving the start leaves an invalid end in place", () => {
+test("moving the start leaves an invalid end unchanged", () => {
   const schedule = buildSchedule("2027-03-12T09:00", "2027-03-12T08:00");
 
   const moved = setStart(schedule, new Date("2027-03-12T07:00"));

@@ -79,7 +79,7 @@ function moveToDay(date: Date, day: Date): Date {
   return addDays(date, differenceInCalendarDays(day, date));
 }
 
-/** Keeps the duration. An invalid end stays where it is, so that moving the start can fix it. */
+/** Keeps the duration. An invalid `endAt` is unchanged, so that a new `startAt` can fix it. */
 export function setStart(schedule: Schedule, value: Date): Schedule {
   const { startAt, endAt, allDay } = schedule;
   const nextStartAt = allDay ? moveToDay(startAt, value) : value;

@@ -37,7 +37,7 @@ export function shiftDay(day: Date, dayCount: number): Date {
   return startOfDay(addDays(day, dayCount));
 }
 
-/** Numbers the periods of one mode consecutively. */
+/** Consecutive periods of one `mode` have consecutive indexes. */
 export function getPeriodIndex({ mode, date, weekStartsOn }: Period): number {
   if (mode === "month") return differenceInCalendarMonths(date, INDEX_ORIGIN);
   if (mode === "week") return differenceInCalendarWeeks(date, INDEX_ORIGIN, { weekStartsOn });

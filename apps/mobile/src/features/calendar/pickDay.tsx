@@ -14,7 +14,7 @@ import { shiftPeriod, type Period } from "./periods";
 
 const TITLE = "Go to a day";
 
-/** Asks for a day, starting at `period`. Resolves to undefined when dismissed. */
+/** Opens a day picker at `period`. Resolves to undefined when dismissed. */
 export function pickDay(period: Period): Promise<Date | undefined> {
   return presentOverlay<Date>({ label: TITLE }, (close) => (
     <DayPicker period={period} onPick={close} />
@@ -51,6 +51,6 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     paddingHorizontal: spacing.sm,
   },
-  // The height of six weeks, so that the buttons stay in place from month to month.
+  // The height of six weeks, so that the buttons keep their position in every month.
   grid: { minHeight: 328 },
 });

@@ -37,7 +37,7 @@ test("a short event before midnight gets the minimum height inside its day", () 
   expect(listHours(entries, "2027-03-12")).toEqual([[23.5, 24]]);
 });
 
-test("an event of a day or longer is not among the hours", () => {
+test("an event of a day or longer has no timed block", () => {
   const entries = buildEntries("2027-03-12T09:00Z", "2027-03-13T09:00Z");
 
   expect(listHours(entries, "2027-03-12")).toEqual([]);

@@ -5,7 +5,7 @@ import { isSameDay } from "date-fns/isSameDay";
 import { filterByDay, getInclusiveEnd, type CalendarEntry } from "./entries";
 import { layOutIntervals, type Block } from "./overlapLayout";
 
-/** Shorter entries are drawn this long, so that their title fits. */
+/** The minimum rendered duration of an entry, so that its title fits. */
 const MIN_BLOCK_MINUTES = 30;
 
 export type EntryBlock = Block<CalendarEntry>;

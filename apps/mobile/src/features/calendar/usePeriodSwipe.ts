@@ -12,7 +12,7 @@ import { scheduleOnRN } from "react-native-worklets";
 import { getPeriodIndex, shiftPeriod, type Period } from "./periods";
 
 const ACTIVATION_DISTANCE = 12;
-/** A release is projected this far ahead at its velocity, so that a flick changes the page. */
+/** The release velocity is extrapolated for this duration, so that a fling changes the page. */
 const PROJECTION_SECONDS = 0.2;
 /** The fraction of the page width that a swipe must cover. */
 const PAGE_THRESHOLD = 0.25;
@@ -25,11 +25,11 @@ export interface PeriodSwipe {
   period: Period;
   pageWidth: number;
   isSwiping: boolean;
-  /** Wraps the press handler of a page's control, so that a swipe that starts on it is no press. */
+  /** Wraps `onPress` so that it is ignored when the touch was a swipe. */
   guardPress: <Target>(onPress: (target: Target) => void) => (target: Target) => void;
 }
 
-/** The state of an endless horizontal pager. Several `PeriodPages` can share it. */
+/** The state of an infinite horizontal pager. Several `PeriodPages` can share it. */
 export function usePeriodSwipe(
   period: Period,
   pageWidth: number,
@@ -52,7 +52,7 @@ export function usePeriodSwipe(
   );
 
   useEffect(() => {
-    // A jump of any distance slides in from one page away.
+    // The animation starts at the adjacent index, whatever the distance to the target.
     position.set(clamp(position.get(), index - 1, index + 1));
     animateToIndex(index);
   }, [index, position, animateToIndex]);

@@ -5,7 +5,7 @@ import { ChecklistCard } from "./ChecklistCard";
 
 const MAX_ITEM_COUNT = 4;
 
-/** The live card of a checklist in the chat. */
+/** A checklist's card in the chat, rendered from the content cache. */
 export function ChecklistMessageCard({ sessionId, itemId, onLongPress }: MessageCardProps) {
   const state = useItem(sessionId, "checklist", itemId);
   return state.item ? (

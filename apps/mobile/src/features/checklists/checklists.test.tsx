@@ -3,7 +3,9 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { createTestClient } from "../../../test/createTestClient";
 import { buildItem, buildSession, SESSION_ID } from "../../../test/factories";
 import { mockLostCreateResponse } from "../../../test/mockLostCreateResponse";
-import { renderInScreen } from "../../../test/renderApp";
+import { renderInScreen, renderRoute } from "../../../test/renderApp";
+// Loads every screen before the first test's timeout starts.
+import "../../navigation/RootStack";
 import { ChecklistMessageCard } from "./ChecklistMessageCard";
 import { ChecklistScreen } from "./ChecklistScreen";
 
@@ -39,38 +41,60 @@ function listItemTexts() {
   return screen.getAllByPlaceholderText("List item").map((input) => input.props.value);
 }
 
-test("a tick shows at once, and reverts with the server's message when it is refused", async () => {
+async function startToggle() {
   const { server } = await renderCard(buildChecklist(1));
-  let resolveResponse;
-  server.onPatch().reply(() => new Promise((resolve) => (resolveResponse = resolve)));
-
+  let sendResponse;
+  const response = new Promise((resolve) => (sendResponse = resolve));
+  server.onPatch().reply(() => response);
   fireEvent.press(screen.getByRole("checkbox"));
+  return { sendResponse };
+}
+
+test("a toggle shows before the response arrives", async () => {
+  await startToggle();
+
   await waitFor(() => expect(screen.getByRole("checkbox")).toBeChecked());
-  await act(async () => resolveResponse([403, { code: "archived", message: "It is archived." }]));
+});
+
+test("a rejected toggle reverts with the server's message", async () => {
+  const { sendResponse } = await startToggle();
+  await screen.findByRole("checkbox", { checked: true });
+
+  await act(async () => sendResponse([403, { code: "archived", message: "It is archived." }]));
 
   await screen.findByText("It is archived.");
   await waitFor(() => expect(screen.getByRole("checkbox")).not.toBeChecked());
 });
 
-test("a reader cannot tick", async () => {
+test("a reader cannot toggle an item", async () => {
   await renderCard(buildChecklist(1), "read");
 
   expect(screen.getByRole("checkbox")).toBeDisabled();
 });
 
-test("the card shortens a long checklist until it is expanded", async () => {
+test("the card truncates a long checklist", async () => {
   await renderCard(buildChecklist(10));
+
   expect(screen.getAllByRole("checkbox")).toHaveLength(4);
+});
+
+test("an expanded card shows every item", async () => {
+  await renderCard(buildChecklist(10));
 
   fireEvent.press(screen.getByRole("button", { name: "Show 6 more" }));
 
   expect(screen.getAllByRole("checkbox")).toHaveLength(10);
 });
 
-test("a commenter can tick on the checklist's screen but not edit", async () => {
+test("a commenter can toggle an item on the checklist's screen", async () => {
   await renderEditor(buildChecklist(1), "comment");
 
   expect(screen.getByRole("checkbox")).toBeEnabled();
+});
+
+test("a commenter cannot edit a checklist", async () => {
+  await renderEditor(buildChecklist(1), "comment");
+
   expect(screen.queryByRole("button", { name: /^(Save|Add item)$/ })).toBeNull();
 });
 
@@ -93,10 +117,7 @@ test("pasting several lines makes several items", async () => {
 test("an item checked after a lost create response is stored as done", async () => {
   const testClient = await createTestClient();
   const storedChecklists = mockLostCreateResponse(testClient.server);
-  await renderInScreen(
-    <ChecklistScreen route={{ params: { sessionId: SESSION_ID } }} />,
-    testClient,
-  );
+  await renderRoute("Checklist", { sessionId: SESSION_ID }, testClient);
   fireEvent.changeText(screen.getByLabelText("Title"), "Groceries");
   fireEvent.changeText(screen.getByPlaceholderText("List item"), "Milk");
   await act(async () => fireEvent.press(screen.getByText("Save")));

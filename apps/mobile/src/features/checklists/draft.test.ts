@@ -44,21 +44,26 @@ test.each([
   expect(getItemChanges([A, B], draft)).toEqual({ deletedItemIds: ["a"] });
 });
 
-test("an edited row shows another person's tick and does not send it", () => {
+describe("an edited row that another user toggled", () => {
   const draft = editRow(EMPTY_DRAFT, { ...A, text: "Edited" });
-  const liveItems = [{ ...A, done: true }];
+  const savedItems = [{ ...A, done: true }];
 
-  expect(listRows(liveItems, draft)).toEqual([{ id: "a", text: "Edited", done: true }]);
-  expect(getItemChanges(liveItems, draft)).toEqual({ items: [{ id: "a", text: "Edited" }] });
+  test("is listed with the saved done value", () => {
+    expect(listRows(savedItems, draft)).toEqual([{ id: "a", text: "Edited", done: true }]);
+  });
+
+  test("is sent without done", () => {
+    expect(getItemChanges(savedItems, draft)).toEqual({ items: [{ id: "a", text: "Edited" }] });
+  });
 });
 
-test("an item that another person added follows the reordered rows", () => {
+test("an item that another user added follows the reordered rows", () => {
   const draft = reorderRows(EMPTY_DRAFT, [B, A]);
 
   expect(getItemChanges([A, B, C], draft)).toEqual({ itemOrder: ["b", "a", "c"] });
 });
 
-test("an edited row that another person deleted leaves the editor", () => {
+test("an edited row that another user deleted is not listed", () => {
   const edited = { ...A, text: "Edited" };
 
   expect(listRows([B], editRow(EMPTY_DRAFT, edited))).toEqual([B]);

@@ -24,7 +24,7 @@ export interface Draft {
 
 export const EMPTY_DRAFT: Draft = { editedRows: {}, newIds: [], deletedIds: [], order: [] };
 
-/** Saved items in their order, then new rows. An edit of an id missing from `savedItems` is dropped. */
+/** `savedItems` in order, then new rows. An edit of a concurrently deleted item is dropped. */
 function listUnsortedRows(savedItems: readonly Row[], draft: Draft): Row[] {
   const savedIds = new Set(savedItems.map(({ id }) => id));
   const rows = [

@@ -4,8 +4,8 @@ import { useItem, type ItemState } from "../../client/hooks/useContent";
 import type { CardKind } from "./itemPresentations";
 
 /**
- * `useItem` for an editor. A full reload of the session empties the cache for a moment, which must
- * not unmount the form, so the last known item stands in until it is fetched again or deleted.
+ * `useItem` for an editor. A full reload of the session empties the cache briefly, which must
+ * not unmount the form, so the last known item is returned until it is fetched again or deleted.
  */
 export function useEditedItem<Kind extends CardKind>(
   sessionId: string,

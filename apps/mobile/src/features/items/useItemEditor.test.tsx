@@ -44,7 +44,7 @@ async function openEditor({
             {() => <NoteEditor update={update} shouldSave={shouldSave} />}
           </Stack.Screen>
         </Stack.Navigator>
-      </UiProvider>{" "}
+      </UiProvider>
     </NavigationContainer>,
   );
   await act(async () => navigation.navigate("Editor"));

@@ -1,7 +1,7 @@
 import type { Session } from "../../api/types";
 import { pluralize } from "../../lib/text";
 
-/** What deleting the user does, given the sessions that they can reach. */
+/** The confirmation text for user deletion. `sessions` are all that the user can access. */
 export function formatDeletionWarning(sessions: Session[]): string {
   const owned = sessions.filter(({ level }) => level === "owner");
   const privateCount = owned.filter(({ peopleCount }) => peopleCount === 1).length;

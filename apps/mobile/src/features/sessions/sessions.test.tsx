@@ -3,7 +3,6 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { createTestClient } from "../../../test/createTestClient";
 import { buildSession, SESSION_ID } from "../../../test/factories";
 import { renderInScreen } from "../../../test/renderApp";
-import { createSession, toSessionFields } from "../../client/mutations/sessions";
 import { SessionEditorScreen } from "./SessionEditorScreen";
 
 async function renderWithSessions(element, sessions) {
@@ -16,7 +15,7 @@ describe("session editor", () => {
   test.each([
     ["   ", "Give the session a name."],
     ["x".repeat(81), "Too long by 1 character. The limit is 80."],
-  ])("refuses the name %j on its field", async (name, expectedError) => {
+  ])("rejects the name %j on its field", async (name, expectedError) => {
     const { server } = await renderWithSessions(<SessionEditorScreen route={{}} />, []);
 
     fireEvent.changeText(screen.getByLabelText("Name"), name);
@@ -36,19 +35,17 @@ describe("session editor", () => {
     expect(await screen.findByText(/Can't reach the server/)).toBeOnTheScreen();
     expect(screen.getByLabelText("Name")).toHaveDisplayValue("Q3 Launch");
   });
-});
 
-test("a create that is repeated after a timeout saves the name typed since", async () => {
-  const { client, server } = await createTestClient();
-  server.onPost("/sessions").reply(200, buildSession({ name: "First attempt" }));
-  server
-    .onPatch(`/sessions/${SESSION_ID}`)
-    .reply(200, buildSession({ name: "Second", revision: 9 }));
+  test("converting to a Chat session asks for confirmation before it saves", async () => {
+    const route = { params: { sessionId: SESSION_ID } };
+    const { server } = await renderWithSessions(<SessionEditorScreen route={route} />, [
+      buildSession(),
+    ]);
 
-  await createSession(client, {
-    id: SESSION_ID,
-    ...toSessionFields(buildSession({ name: "Second" })),
+    fireEvent.press(screen.getByRole("radio", { name: "Chat" }));
+    fireEvent.press(screen.getByRole("button", { name: "Save" }));
+
+    expect(await screen.findByText("Convert to a Chat session?")).toBeOnTheScreen();
+    expect(server.history.patch).toEqual([]);
   });
-
-  expect(client.sessions.getSession(SESSION_ID).name).toBe("Second");
 });

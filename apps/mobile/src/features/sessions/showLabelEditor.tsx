@@ -64,7 +64,7 @@ function LabelForm({ accountId, label, onSaved }: LabelFormProps) {
   );
 }
 
-/** Edits `label`, or creates one. Resolves with the saved label, or undefined if dismissed. */
+/** Edits `label`, or creates one. Resolves to the saved label, or undefined if dismissed. */
 export function showLabelEditor(accountId: string, label?: Label): Promise<Label | undefined> {
   const title = label ? "Edit label" : "New label";
   return presentOverlay<Label>({ label: title }, (close) => (

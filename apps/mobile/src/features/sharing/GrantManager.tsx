@@ -30,7 +30,7 @@ function PendingRequests({ sessionId }: { sessionId: string }) {
   );
 }
 
-/** The owner's view: requests, grants, and the people whom team and account grants reach. */
+/** The owner's view: requests, grants, and the users with access through a team or account. */
 export function GrantManager({ sessionId, people }: { sessionId: string; people: Person[] }) {
   const { canManage } = usePermissions(sessionId);
   const query = useGrants(sessionId);

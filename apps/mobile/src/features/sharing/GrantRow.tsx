@@ -66,9 +66,9 @@ function confirmRemoval(name: string): Promise<boolean> {
 
 interface GrantRowProps {
   grant: Grant;
-  /** Undefined for a person from outside the account. */
+  /** Undefined for a user outside the account. */
   target: GrantTarget | undefined;
-  /** A person's highest level from all grants. */
+  /** A user's highest level from all grants. */
   effectiveLevel: Level | undefined;
 }
 

@@ -7,7 +7,7 @@ import { Button } from "../../ui/Button";
 import { Card } from "../../ui/Card";
 import { Text } from "../../ui/Text";
 
-/** Shown to an owner whose account has nobody else to share with. */
+/** Shown to an owner whose account has no other member. */
 export function InvitePrompt({ accountId }: { accountId: string }) {
   const navigation = useNavigation();
   return (

@@ -7,7 +7,7 @@ import { RequestAccess } from "./RequestAccess";
 
 const REQUESTS_PATH = `/sessions/${SESSION_ID}/access-requests`;
 
-async function renderForStranger(state) {
+async function renderWithoutAccess(state) {
   const { client, server } = await createTestClient({ sessions: [] });
   const request = state && { id: "first", level: "edit", state };
   server.onGet(`${REQUESTS_PATH}/mine`).reply(200, { request });
@@ -20,14 +20,14 @@ test.each([
   ["pending", "Request sent"],
   ["denied", "Request denied"],
   ["approved", "You need access"],
-])("a stranger whose last request is %s sees %j", async (state, expectedHeading) => {
-  await renderForStranger(state);
+])("a user without access whose last request is %s sees %j", async (state, expectedHeading) => {
+  await renderWithoutAccess(state);
 
   expect(await screen.findByText(expectedHeading)).toBeOnTheScreen();
 });
 
-test("a denied user can ask again", async () => {
-  const server = await renderForStranger("denied");
+test("a denied user can request access again", async () => {
+  const server = await renderWithoutAccess("denied");
   server.onPost(REQUESTS_PATH).reply(201, { id: "second", level: "read", state: "pending" });
 
   fireEvent.press(await screen.findByRole("button", { name: "Ask again" }));

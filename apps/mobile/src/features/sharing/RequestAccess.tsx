@@ -12,7 +12,7 @@ import { LEVELS, type Level } from "../people/levels";
 import { RequestAccessForm } from "./RequestAccessForm";
 import { useOwnRequest } from "./useAccessRequests";
 
-/** Without `currentLevel`, it stands in for a session that the user cannot reach. */
+/** Without `currentLevel`, it replaces the screen of a session that the user cannot access. */
 export function RequestAccess({
   sessionId,
   currentLevel,
@@ -25,7 +25,7 @@ export function RequestAccess({
   const [dismissedRequestId, setDismissedRequestId] = useState<string>();
   const request = query.data;
 
-  // An approved request is history: that access has since been removed, or is not enough.
+  // An approved request is obsolete here: its grant was revoked, or its `level` is insufficient.
   if (
     request === null ||
     request?.state === "approved" ||

@@ -6,7 +6,7 @@ import { showToast } from "../../ui/overlays/showToast";
 import { LEVELS } from "../people/levels";
 import { RequestAccess } from "./RequestAccess";
 
-/** Asks for a higher level from inside a session, and closes when the user's level changes. */
+/** Requests a higher level in an accessible session, and closes when the user's level changes. */
 export function RequestAccessScreen({ route }: StaticScreenProps<{ sessionId: string }>) {
   const { sessionId } = route.params;
   const navigation = useNavigation();

@@ -39,7 +39,7 @@ function AccessList({ sessionId }: { sessionId: string }) {
   );
 }
 
-/** Who has access to a session. */
+/** Lists the users with access to a session. */
 export function SharingScreen({ route }: StaticScreenProps<{ sessionId: string }>) {
   const { sessionId } = route.params;
   const navigation = useNavigation();

@@ -19,7 +19,7 @@ export function usePendingRequests() {
       users.mergeUsers(pages.flatMap((page) => page.users));
       return pages.flatMap((page) => page.results);
     },
-    // Archiving a session or inheriting one changes the list too.
+    // Archiving a session or transferring its ownership also changes the list.
     meta: { refetchOn: ["access-request:update", "session:update"], isPersisted: true },
   });
 }
@@ -33,7 +33,7 @@ export function useOwnRequest(sessionId: string) {
       const { request } = await api.get("/sessions/{sessionId}/access-requests/mine", {
         path: { sessionId },
       });
-      // The new level must be known first, or the form would show again for a moment.
+      // The session's `level` is refreshed first, or the form would be rendered again briefly.
       if (request?.state === "approved") await sessions.refreshSession(sessionId);
       return request;
     },

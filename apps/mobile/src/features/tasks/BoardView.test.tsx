@@ -70,16 +70,26 @@ test("a move renders only the moved card and its two columns", async () => {
   expect(listDistinctCalls(mockRenderColumn)).toEqual([0, 3]);
 });
 
-test("a move shows at once, and rolls back with the server's message", async () => {
+async function startMoveToCompleted() {
   const task = buildTask({ status: "pending", needsApproval: true, approval: "requested" });
   const { server } = await renderBoard([task]);
   let sendResponse;
-  server
-    .onPatch(`/tasks/${task.id}`)
-    .reply(() => new Promise((resolve) => (sendResponse = resolve)));
-
+  const response = new Promise((resolve) => (sendResponse = resolve));
+  server.onPatch(`/tasks/${task.id}`).reply(() => response);
   await moveCard(task.title, "Move to Completed");
+  return { task, sendResponse };
+}
+
+test("a move shows before the response arrives", async () => {
+  await startMoveToCompleted();
+
+  expect(await screen.findByLabelText("Completed, 1 card")).toBeOnTheScreen();
+});
+
+test("a rejected move rolls back with the server's message", async () => {
+  const { task, sendResponse } = await startMoveToCompleted();
   await screen.findByLabelText("Completed, 1 card");
+
   await act(async () =>
     sendResponse([422, { code: "needs_approval", message: "Needs approval first" }]),
   );
@@ -88,7 +98,7 @@ test("a move shows at once, and rolls back with the server's message", async () 
   expect(await getColumn("Pending").findByText(task.title)).toBeOnTheScreen();
 });
 
-test("under a filter, a move lands between the visible card and its hidden neighbour", async () => {
+test("under a filter, a moved card is ordered between the visible card and the hidden one", async () => {
   const tasks = [
     buildTask({ title: "Hidden", priority: "low", boardOrder: 100 }),
     buildTask({ title: "Visible", priority: "high", boardOrder: 200 }),

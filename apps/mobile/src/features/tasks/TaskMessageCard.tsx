@@ -6,7 +6,7 @@ import { ItemCardPlaceholder } from "../items/ItemPlaceholders";
 import type { MessageCardProps } from "../items/messageCard";
 import { TaskSummary } from "./TaskSummary";
 
-/** The live card of a task in the chat. */
+/** A task's card in the chat, rendered from the content cache. */
 export function TaskMessageCard({ sessionId, itemId, onLongPress }: MessageCardProps) {
   const navigation = useNavigation();
   const state = useItem(sessionId, "task", itemId);

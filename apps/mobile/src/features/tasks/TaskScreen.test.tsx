@@ -27,7 +27,7 @@ async function renderTaskScreen({ task, initialValues, sessionFields }) {
 const pressSave = () => act(async () => fireEvent.press(screen.getByText("Save")));
 const listBodies = (requests) => requests.map(({ data }) => JSON.parse(data));
 
-test("a live update keeps the typed text, and Save sends only that field", async () => {
+test("after a concurrent update, Save sends only the edited field", async () => {
   const task = buildTask();
   const { server, socket } = await renderTaskScreen({ task });
   server.onPatch(`/tasks/${task.id}`).reply(200, task);
@@ -41,7 +41,7 @@ test("a live update keeps the typed text, and Save sends only that field", async
   await waitFor(() => expect(listBodies(server.history.patch)).toEqual([{ title: "My title" }]));
 });
 
-test("guessed values are saved at once, without those that were removed", async () => {
+test("initial values are saved, except those that were cleared", async () => {
   const dueFields = { dueAt: "2027-03-12T00:00:00.000Z", dueAllDay: true };
   const initialValues = { title: "Send the deck", assigneeId: OTHER_USER_ID, ...dueFields };
   const { server } = await renderTaskScreen({ initialValues });
@@ -80,23 +80,37 @@ test("after a lost response, Save repeats the id and then sends the later edit",
   expect(listBodies(server.history.post).map(({ id }) => id)).toEqual([task.id, task.id]);
 });
 
-test("a refusal shows on its field and keeps the typed text", async () => {
+async function saveTitleWithStatusError() {
   const task = buildTask();
   const { server } = await renderTaskScreen({ task });
   const fieldErrors = { status: ["Needs approval first"] };
   server.onPatch(`/tasks/${task.id}`).reply(422, { code: "invalid", message: "", fieldErrors });
-
   fireEvent.changeText(screen.getByLabelText("Title"), "My title");
   await pressSave();
+}
+
+test("a server field error is shown in the form", async () => {
+  await saveTitleWithStatusError();
 
   expect(await screen.findByText("Needs approval first")).toBeOnTheScreen();
+});
+
+test("a rejected save keeps the typed text", async () => {
+  await saveTitleWithStatusError();
+  await screen.findByText("Needs approval first");
+
   expect(screen.getByLabelText("Title")).toHaveDisplayValue("My title");
 });
 
-test("an approver with Comment can decide but not save", async () => {
+async function renderForCommentingApprover() {
   const approvalFields = { needsApproval: true, approval: "requested", approverId: USER_ID };
   const task = buildTask({ status: "pending", ...approvalFields });
   const { server } = await renderTaskScreen({ task, sessionFields: { level: "comment" } });
+  return { task, server };
+}
+
+test("an approver with Comment can decide", async () => {
+  const { task, server } = await renderForCommentingApprover();
   server
     .onPost(`/tasks/${task.id}/approval`, { approval: "approved" })
     .reply(200, { ...task, approval: "approved", revision: 2 });
@@ -104,10 +118,15 @@ test("an approver with Comment can decide but not save", async () => {
   fireEvent.press(screen.getByText("Approve"));
 
   expect(await screen.findByText("Approved")).toBeOnTheScreen();
+});
+
+test("an approver with Comment cannot save", async () => {
+  await renderForCommentingApprover();
+
   expect(screen.queryByText("Save")).toBeNull();
 });
 
-test("a task that someone else deletes shows the deleted state", async () => {
+test("a task that another user deletes shows the deleted state", async () => {
   const task = buildTask();
   const { socket } = await renderTaskScreen({ task });
 

@@ -23,7 +23,7 @@ export function TaskScreen({ route }: Props) {
 }
 
 function NewTask({ sessionId, initialValues }: Props["route"]["params"]) {
-  // Someone who works alone expects every task in My Tasks, with its reminder.
+  // A session's only user is the default assignee, so the task is in My Tasks and has a reminder.
   const soleUserId = useSessionValue(sessionId, (session) =>
     session?.peopleCount === 1 ? session.ownerId : null,
   );

@@ -24,18 +24,18 @@ export function ApprovalTag({ approval }: Pick<Task, "approval">) {
   return <Tag label={label} tone={tone} icon={Stamp} />;
 }
 
-/** Draws nothing without a due date. */
+/** Renders nothing when `dueAt` is null. */
 export function DueTag({ task }: { task: DueFields & Pick<Task, "status"> }) {
   const now = useNow();
   const label = formatDueDate(task, now);
   if (label === null) return null;
-  const isLate = isOverdue(task, now);
+  const isTaskOverdue = isOverdue(task, now);
   return (
     <Tag
       label={label}
       icon={Calendar}
-      tone={isLate ? "danger" : "neutral"}
-      accessibilityLabel={`${isLate ? "Overdue since" : "Due"} ${label}`}
+      tone={isTaskOverdue ? "danger" : "neutral"}
+      accessibilityLabel={`${isTaskOverdue ? "Overdue since" : "Due"} ${label}`}
     />
   );
 }

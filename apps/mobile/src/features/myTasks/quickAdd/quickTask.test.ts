@@ -5,21 +5,21 @@ const TOMORROW = { dueAt: "2027-03-11T00:00:00.000Z", dueAllDay: true };
 const FRIDAY = { dueAt: "2027-03-12T00:00:00.000Z", dueAllDay: true };
 
 test.each([
-  ["a guess leaves the title", undefined, "Book flights", TOMORROW],
+  ["a parsed date phrase is removed from the title", undefined, "Book flights", TOMORROW],
   [
-    "a removed guess stays in the title",
+    "the phrase of a cleared date stays in the title",
     { phrase: "by tomorrow", due: NO_DUE_DATE },
     "Book flights by tomorrow",
     NO_DUE_DATE,
   ],
   [
-    "a picked date replaces the guess",
+    "a picked date replaces the parsed date",
     { phrase: "by tomorrow", due: FRIDAY },
     "Book flights",
     FRIDAY,
   ],
   [
-    "new date words end an override",
+    "a new date phrase cancels an override",
     { phrase: "today", due: NO_DUE_DATE },
     "Book flights",
     TOMORROW,

@@ -11,9 +11,9 @@ import { applyTaskUpdates, usePendingTaskUpdates } from "../useUpdateTask";
 import { BoardColumn } from "./BoardColumn";
 import { BoardStatusBar } from "./BoardStatusBar";
 import { groupIntoColumns, matchesFilters, type TaskFilters } from "./columns";
+import { DraggedCard } from "./DraggedCard";
 import { BOARD_GUTTER, COLUMN_GAP, getColumnWidth } from "./dragGeometry";
 import { useDragState } from "./dragState";
-import { LiftedCard } from "./LiftedCard";
 import { useBoardMoves } from "./useBoardMoves";
 import { useCardDrag } from "./useCardDrag";
 
@@ -47,7 +47,7 @@ export function Board({ sessionId, filters, canEdit, onAdd }: BoardProps) {
     if (filters.status) showColumn(TASK_STATUSES.indexOf(filters.status));
   }, [filters.status, showColumn]);
 
-  const { gesture, liftedTask, registerList, measureColumns, isDragging } = useCardDrag({
+  const { gesture, draggedTask, registerList, measureColumns, isDragging } = useCardDrag({
     drag,
     size,
     isEnabled: canEdit,
@@ -103,13 +103,13 @@ export function Board({ sessionId, filters, canEdit, onAdd }: BoardProps) {
           drag={drag}
           onPress={showColumn}
         />
-        {liftedTask && <LiftedCard task={liftedTask} drag={drag} size={size} />}
+        {draggedTask && <DraggedCard task={draggedTask} drag={drag} size={size} />}
       </View>
     </GestureDetector>
   );
 }
 
-/** The cached tasks with the unanswered moves applied. */
+/** The cached tasks with the pending updates applied. */
 function useColumns(sessionId: string, filters: TaskFilters) {
   const tasksById = useItems(sessionId, "task");
   const updates = usePendingTaskUpdates();

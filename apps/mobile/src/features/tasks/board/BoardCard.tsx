@@ -15,7 +15,7 @@ import type { DragState } from "./dragState";
 const SHIFT_DURATION_MS = 160;
 const MOVE_ACTION = { name: "move", label: "Move to…" };
 
-export function CardFace({ task }: { task: Task }) {
+export function CardContent({ task }: { task: Task }) {
   const styles = useStyles();
   return (
     <Card stripeColor={task.color} style={styles.card}>
@@ -58,7 +58,7 @@ export const BoardCard = memo(function BoardCard({ task, drag, onOpen, onMove }:
         accessibilityActions={accessibilityActions}
         onAccessibilityAction={() => onMove?.(task)}
       >
-        <CardFace task={task} />
+        <CardContent task={task} />
       </Touchable>
       {onMove && (
         <IconButton

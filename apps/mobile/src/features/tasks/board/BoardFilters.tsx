@@ -37,7 +37,7 @@ export function BoardFilters({ sessionId, filters, canEdit, onChange }: BoardFil
     { value: NO_VALUE, label: "No section" },
   ];
 
-  // A deleted section or a removed person would otherwise keep filtering, with no chip to clear.
+  // A deleted section or a removed user would otherwise keep filtering, with no chip to clear.
   const assigneeId = assigneeOptions.find(({ value }) => value === filters.assigneeId)?.value;
   const sectionId = sectionOptions.find(({ value }) => value === filters.sectionId)?.value;
   useEffect(() => {
@@ -83,7 +83,7 @@ export function BoardFilters({ sessionId, filters, canEdit, onChange }: BoardFil
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center" },
   chips: { flex: 1 },
-  // Gives the chips an edge to scroll under.
+  // A border that marks where the scrolling chips are clipped.
   divider: { width: 1, height: 32 },
   manageButton: { marginLeft: spacing.xs, marginRight: spacing.sm },
 });

@@ -22,7 +22,7 @@ interface BoardStatusBarProps {
   onPress: (columnIndex: number) => void;
 }
 
-/** Counts each column, scrolls to one on a tap, and is a drop target during a drag. */
+/** One button per column, with its task count. It scrolls to the column, and is a drop target. */
 export function BoardStatusBar({ columns, columnWidth, drag, onPress }: BoardStatusBarProps) {
   const styles = useStyles();
   const paddingBottom = Math.max(useBottomInset(), spacing.sm);
@@ -112,7 +112,7 @@ function StatusButton({ status, taskCount, isCurrent, drag, onPress }: StatusBut
 }
 
 const useStyles = createStyles(({ colors, radius }) => ({
-  // Above the lifted card, which must not hide the drop targets.
+  // Above the dragged card, which must not hide the drop targets.
   bar: {
     zIndex: 1,
     flexDirection: "row",

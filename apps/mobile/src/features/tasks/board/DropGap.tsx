@@ -5,7 +5,7 @@ import { createStyles } from "../../../theme/createStyles";
 import { CARD_GAP } from "./dragGeometry";
 import type { DragState } from "./dragState";
 
-/** Outlines where the dragged card would land. As a list header it scrolls with the cards. */
+/** Outlines the drop target. As a list header it scrolls with the cards. */
 export function DropGap({ columnIndex, drag }: { columnIndex: number; drag: DragState }) {
   const styles = useStyles();
   const { source, target } = drag;

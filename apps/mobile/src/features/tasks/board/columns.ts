@@ -18,7 +18,7 @@ export type Columns = Record<TaskStatus, Task[]>;
 
 export function groupIntoColumns(tasks: Task[]): Columns {
   const columns: Columns = { created: [], wip: [], pending: [], blocked: [], completed: [] };
-  // Equal orders exist only until the server answers. The id keeps that interval stable.
+  // Two `boardOrder` values are equal only while an update is pending. `id` breaks the tie.
   const sortedTasks = [...tasks].sort(
     (a, b) => a.boardOrder - b.boardOrder || (a.id < b.id ? -1 : 1),
   );

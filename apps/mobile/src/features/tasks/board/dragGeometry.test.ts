@@ -40,7 +40,7 @@ test.each([
   [39, "a"],
   [41, "b"],
   [900, undefined],
-])("a card at %d lands before %s", (cellTop, expectedId) => {
+])("a card at %d is dropped before %s", (cellTop, expectedId) => {
   expect(findNearestSlot(listSlots(CELLS, true, null), cellTop).next?.id).toBe(expectedId);
 });
 
@@ -79,10 +79,17 @@ test.each([
 });
 
 test.each([
-  [{ x: 10, y: 10 }, -1],
-  [{ x: 195, y: 300 }, 0],
-  [{ x: 380, y: 590 }, 1],
-])("%j scrolls both axes in direction %d", ({ x, y }, expectedDirection) => {
+  [10, -1],
+  [195, 0],
+  [380, 1],
+])("x %d scrolls horizontally in direction %d", (x, expectedDirection) => {
   expect(getEdgeDirection(x, SIZE)).toBe(expectedDirection);
+});
+
+test.each([
+  [10, -1],
+  [300, 0],
+  [590, 1],
+])("y %d scrolls vertically in direction %d", (y, expectedDirection) => {
   expect(Math.sign(getVerticalScrollSpeed(y, SIZE))).toBe(expectedDirection);
 });

@@ -8,9 +8,9 @@ import { TASK_STATUSES } from "../taskLabels";
 export const BOARD_GUTTER = 16;
 export const COLUMN_GAP = 10;
 export const COLUMN_HEADER_HEIGHT = 44;
-/** Around a card within its column. A cell is a card with this padding beside and below it. */
+/** The padding beside and below a card. A cell is a card with this padding. */
 export const CARD_GAP = 8;
-/** Room under the last card, into which it shifts when a gap opens above it. */
+/** The padding under the last card, which it shifts into when a drop gap is inserted above it. */
 export const COLUMN_BOTTOM_PADDING = 96;
 
 const COLUMN_COUNT = TASK_STATUSES.length;
@@ -113,7 +113,7 @@ export function findStatusBarIndex(pointer: Point, size: BoardSize): number | nu
   return clampColumnIndex(Math.floor((pointer.x / size.width) * COLUMN_COUNT));
 }
 
-/** How far a card moves to close the dragged card's space and to open the gap. */
+/** A card's vertical offset, which collapses the dragged card's cell and inserts the drop gap. */
 export function getCardShift(
   columnIndex: number,
   boardOrder: number,

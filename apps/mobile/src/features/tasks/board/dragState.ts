@@ -16,12 +16,12 @@ export interface DragState {
   source: SharedValue<DragSource | null>;
   target: SharedValue<DropTarget | null>;
   pointer: SharedValue<Point>;
-  /** True from the first movement after the lift until the release. */
+  /** True from the first movement after the long press until the release. */
   isMoving: SharedValue<boolean>;
   /** From 0 at the release to 1 when the card has reached its target. */
   dropProgress: SharedValue<number>;
   scrollX: SharedValue<number>;
-  /** By column index. Read at the lift, then advanced by auto-scroll. */
+  /** By column index. Read at drag start, then advanced by auto-scroll. */
   scrollOffsets: SharedValue<number[]>;
   /** By column index. */
   geometries: SharedValue<ColumnGeometry[]>;

@@ -6,7 +6,7 @@ import type { ColumnGeometry } from "./dragState";
 
 export type ColumnList = FlashListRef<Task>;
 
-/** Cells beyond the viewport that are measured too, so that auto-scroll never runs out of slots. */
+/** The number of cells measured outside the viewport, so that slots exist during auto-scroll. */
 const OVERSCAN_COUNT = 10;
 
 /** The layouts of the cells in and near the viewport. */

@@ -11,7 +11,7 @@ import { useUpdateTask } from "../useUpdateTask";
 import { getOrderBefore, type Columns } from "./columns";
 import type { DropTarget } from "./dragGeometry";
 
-/** The ways to move a card. The functions are stable, so that passing them renders no card. */
+/** The move handlers. `showMoveActions` is stable, so that memoized cards do not re-render. */
 export function useBoardMoves(allColumns: Columns, visibleColumns: Columns) {
   const updateTask = useUpdateTask();
   const columnsRef = useRef({ allColumns, visibleColumns });

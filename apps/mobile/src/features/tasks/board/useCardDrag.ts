@@ -21,7 +21,7 @@ import { useDropTarget } from "./useDropTarget";
 
 const LONG_PRESS_MS = 300;
 const DROP_DURATION_MS = 160;
-/** Auto-scroll waits for this much movement, since a card may be lifted at an edge. */
+/** The movement in points before auto-scroll starts, since a drag may begin at an edge. */
 const MOVEMENT_THRESHOLD = 12;
 
 interface CardDragOptions {
@@ -41,7 +41,7 @@ export function useCardDrag({ drag, size, isEnabled, showColumn, onDrop }: CardD
     drag;
   const listsRef = useRef<(ColumnList | null)[]>([]);
   const sourceRef = useRef<DragSource | null>(null);
-  const [liftedTask, setLiftedTask] = useState<Task | null>(null);
+  const [draggedTask, setDraggedTask] = useState<Task | null>(null);
 
   const registerList = useCallback((columnIndex: number, list: ColumnList | null) => {
     listsRef.current[columnIndex] = list;
@@ -61,7 +61,7 @@ export function useCardDrag({ drag, size, isEnabled, showColumn, onDrop }: CardD
 
   const isDragging = useCallback(() => sourceRef.current !== null, []);
 
-  function liftCard({ x, y }: Point) {
+  function startDrag({ x, y }: Point) {
     const columnIndex = findColumnIndex(x, size, scrollX.get());
     const list = listsRef.current[columnIndex];
     if (!list || y < COLUMN_HEADER_HEIGHT) return;
@@ -78,27 +78,27 @@ export function useCardDrag({ drag, size, isEnabled, showColumn, onDrop }: CardD
     };
     scrollOffsets.set(listsRef.current.map((other) => other?.getAbsoluteLastScrollOffset() ?? 0));
     measureColumns();
-    setLiftedTask(cell.task);
+    setDraggedTask(cell.task);
     playHaptic("impact");
   }
 
-  function releaseCard(dropTarget: DropTarget | null) {
+  function endDrag(dropTarget: DropTarget | null) {
     if (sourceRef.current && dropTarget) {
       playHaptic("impact");
       onDrop(sourceRef.current.taskId, dropTarget);
     }
     sourceRef.current = null;
-    setLiftedTask(null);
+    setDraggedTask(null);
   }
 
-  // After the commit, so that the cards shift only while the lifted card replaces the original.
-  useLayoutEffect(() => source.set(sourceRef.current), [source, liftedTask]);
+  // After the commit, so that the cards shift only while DraggedCard replaces the original.
+  useLayoutEffect(() => source.set(sourceRef.current), [source, draggedTask]);
 
   useDropTarget(drag, size);
   useAutoScroll({
     drag,
     size,
-    isActive: liftedTask !== null,
+    isActive: draggedTask !== null,
     showColumn,
     scrollColumn: (columnIndex, offset) =>
       listsRef.current[columnIndex]?.scrollToOffset({ offset, animated: false }),
@@ -106,14 +106,14 @@ export function useCardDrag({ drag, size, isEnabled, showColumn, onDrop }: CardD
 
   const gesture = Gesture.Pan()
     .enabled(isEnabled)
-    // A drag starts on the columns only, so a slow tap on the status bar stays a tap.
+    // A drag starts on the columns only, so a long press on the status bar is still a press.
     .hitSlop({ top: 0, height: size.height })
     .maxPointers(1)
     .activateAfterLongPress(LONG_PRESS_MS)
     .onStart(({ x, y }) => {
       pointer.set({ x, y });
       dropProgress.set(0);
-      scheduleOnRN(liftCard, { x, y });
+      scheduleOnRN(startDrag, { x, y });
     })
     .onUpdate(({ x, y, translationX, translationY }) => {
       pointer.set({ x, y });
@@ -123,10 +123,10 @@ export function useCardDrag({ drag, size, isEnabled, showColumn, onDrop }: CardD
       isMoving.set(false);
       dropProgress.set(
         withTiming(1, { duration: isCompleted ? DROP_DURATION_MS : 0 }, () => {
-          scheduleOnRN(releaseCard, isCompleted ? target.get() : null);
+          scheduleOnRN(endDrag, isCompleted ? target.get() : null);
         }),
       );
     });
 
-  return { gesture, liftedTask, registerList, measureColumns, isDragging };
+  return { gesture, draggedTask, registerList, measureColumns, isDragging };
 }

@@ -9,7 +9,7 @@ import { useFieldProps, type TaskFieldProps } from "./fieldProps";
 
 type SourceMessageFieldProps = Omit<TaskFieldProps, "isDisabled"> & { isNew: boolean };
 
-/** The message that the task was made from: removable while creating, and a link afterwards. */
+/** The message of `sourceMessageId`: removable while creating, and a link afterwards. */
 export function SourceMessageField({ sessionId, control, isNew }: SourceMessageFieldProps) {
   const openMessage = useOpenMessage(sessionId);
   const { value: messageId, onChange } = useFieldProps(control, "sourceMessageId");

@@ -1,4 +1,4 @@
-import { useRef } from "react";
+import { memo, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 
@@ -18,6 +18,9 @@ import { ApprovalPanel } from "./ApprovalPanel";
 import { SourceMessageField } from "./SourceMessageField";
 import { TaskFields } from "./TaskFields";
 import { useTaskEditor, type TaskEditorProps } from "./useTaskEditor";
+
+/** The editor renders on every keystroke, and a discussion can have hundreds of replies. */
+const MemoizedDiscussion = memo(Discussion);
 
 export function TaskEditor(props: TaskEditorProps) {
   const { sessionId, task, initialValues } = props;
@@ -108,7 +111,7 @@ export function TaskEditor(props: TaskEditorProps) {
       <TaskFields {...fieldProps} />
       <ApprovalFields {...fieldProps} isLocked={isApprovalLocked} />
       <SourceMessageField sessionId={sessionId} control={control} isNew={!task} />
-      {task && <Discussion sessionId={sessionId} cardMessageId={task.messageId} />}
+      {task && <MemoizedDiscussion sessionId={sessionId} cardMessageId={task.messageId} />}
     </FormScreen>
   );
 }

@@ -39,7 +39,9 @@ function listNames() {
 
 test("a new section is listed last", async () => {
   const { server } = await renderSections();
-  server.onPost(SECTIONS_PATH).reply(201, buildItem({ name: "Press", order: 2 }));
+  server
+    .onPost(SECTIONS_PATH)
+    .reply(({ data }) => [201, buildItem({ ...JSON.parse(data), order: 2 })]);
 
   await pressButton("New section");
   await submitName("Press");
@@ -59,7 +61,7 @@ test("a renamed section keeps its position", async () => {
   await waitFor(() => expect(listNames()).toEqual(["Press", "Legal"]));
 });
 
-test("a move shows before the server answers", async () => {
+test("a move shows before the response arrives", async () => {
   const { server } = await renderSections();
   server.onPatch(`/sections/${design.id}`).reply(() => new Promise(() => {}));
 

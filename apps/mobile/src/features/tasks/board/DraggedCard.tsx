@@ -3,21 +3,21 @@ import Animated, { interpolate, useAnimatedStyle, withTiming } from "react-nativ
 
 import type { Task } from "../../../api/types";
 import { createStyles } from "../../../theme/createStyles";
-import { CardFace } from "./BoardCard";
+import { CardContent } from "./BoardCard";
 import { CARD_GAP, COLUMN_HEADER_HEIGHT, getColumnLeft, type BoardSize } from "./dragGeometry";
 import type { DragState } from "./dragState";
 
 const TILT_DEGREES = 2;
 const STATUS_BAR_SCALE = 0.6;
 
-interface LiftedCardProps {
+interface DraggedCardProps {
   task: Task;
   drag: DragState;
   size: BoardSize;
 }
 
 /** The copy of a card that follows the pointer, then moves into the gap. */
-export function LiftedCard({ task, drag, size }: LiftedCardProps) {
+export function DraggedCard({ task, drag, size }: DraggedCardProps) {
   const styles = useStyles();
   const { source, target, pointer, dropProgress, scrollX, scrollOffsets } = drag;
 
@@ -43,13 +43,13 @@ export function LiftedCard({ task, drag, size }: LiftedCardProps) {
     };
   });
 
-  // Over the status bar the card shrinks and rises, so that it stays visible above the finger.
+  // Over the status bar the card is scaled down and offset upward, so the touch does not hide it.
   const statusBarStyle = useAnimatedStyle(() => {
     const isOverStatusBar = target.get()?.slot === null;
-    const rise = isOverStatusBar ? (source.get()?.cellHeight ?? 0) * 0.75 : 0;
+    const upwardOffset = isOverStatusBar ? (source.get()?.cellHeight ?? 0) * 0.75 : 0;
     return {
       transform: [
-        { translateY: withTiming(-rise) },
+        { translateY: withTiming(-upwardOffset) },
         { scale: withTiming(isOverStatusBar ? STATUS_BAR_SCALE : 1) },
       ],
     };
@@ -59,7 +59,7 @@ export function LiftedCard({ task, drag, size }: LiftedCardProps) {
     <Animated.View aria-hidden style={[styles.cell, { width: size.columnWidth }, positionStyle]}>
       <Animated.View style={statusBarStyle}>
         <View style={styles.shadow}>
-          <CardFace task={task} />
+          <CardContent task={task} />
         </View>
       </Animated.View>
     </Animated.View>
