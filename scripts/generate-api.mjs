@@ -1,5 +1,6 @@
-// Generates the OpenAPI file from the server, and the app's types and limits from that file.
+// Generates the OpenAPI file from the server, and from it the app's types, limits and schema hash.
 // With --check, writes nothing and fails if a committed file is stale.
+import { createHash } from "node:crypto";
 import { existsSync } from "node:fs";
 import { mkdir, readFile, writeFile } from "node:fs/promises";
 import path from "node:path";
@@ -26,11 +27,20 @@ async function generateFiles(spectacularArguments) {
   });
   const openapi = `${String(stdout).trimEnd()}\n`;
   // Without defaultNonNullable: false, a request field with a default value becomes required.
-  const schema = astToString(await openapiTypescript(openapi, { defaultNonNullable: false }));
+  const types = await openapiTypescript(openapi, { defaultNonNullable: false });
+  // Comments are left out, so that a reworded description keeps the phones' caches.
+  const schemaHash = createHash("sha256")
+    .update(astToString(types, { formatOptions: { removeComments: true } }))
+    .digest("hex")
+    .slice(0, 16);
   const limits = JSON.stringify(parseYaml(openapi)["x-limits"], null, 2);
   return [
     ["apps/api/openapi.yaml", openapi],
-    ["apps/mobile/src/api/generated/schema.ts", HEADER + schema],
+    ["apps/mobile/src/api/generated/schema.ts", HEADER + astToString(types)],
+    [
+      "apps/mobile/src/api/generated/schemaHash.ts",
+      `${HEADER}export const API_SCHEMA_HASH = "${schemaHash}";\n`,
+    ],
     [
       "apps/mobile/src/api/generated/limits.ts",
       `${HEADER}export const LIMITS = ${limits} as const;\n`,

@@ -7,6 +7,7 @@ import { fetchAllPages } from "../../mobile/src/api/http";
 import { createClient } from "../../mobile/src/client/createClient";
 import { getSessionKey } from "../../mobile/src/client/queries";
 import { createMemoryStorage } from "../../mobile/test/createMemoryStorage";
+import { createMemoryUploadFiles } from "../../mobile/test/createMemoryUploadFiles";
 
 const WAIT_TIMEOUT_MS = 180_000;
 
@@ -70,6 +71,7 @@ async function startClient(credentials) {
   const client = createClient({
     credentials,
     storage: createMemoryStorage(),
+    uploadFiles: createMemoryUploadFiles(),
     onUnauthorized: () => client.dispose(),
   });
   await client.restoreState();

@@ -3,6 +3,7 @@ import MockAdapter from "axios-mock-adapter";
 
 import { createClient } from "../src/client/createClient";
 import { createMemoryStorage } from "./createMemoryStorage";
+import { createMemoryUploadFiles } from "./createMemoryUploadFiles";
 import { buildMe, buildPage, buildSession, buildUser } from "./factories";
 import { FakeSocket } from "./FakeSocket";
 
@@ -19,6 +20,7 @@ export async function createTestClient({
   sessions = [buildSession()],
   users = [user, buildUser()],
   storage = createMemoryStorage(),
+  uploadFiles = createMemoryUploadFiles(),
   isOffline = false,
 } = {}) {
   const server = new MockAdapter(axios.create());
@@ -43,6 +45,7 @@ export async function createTestClient({
   const client = createClient({
     credentials: { serverUrl: "https://threadwork.test", token: "test-token", user },
     storage,
+    uploadFiles,
     socket,
     adapter: server.adapter(),
     onUnauthorized,
@@ -51,5 +54,5 @@ export async function createTestClient({
   await client.restoreState();
   client.startSync();
   await client.sync.syncAll();
-  return { client, server, socket, storage, onUnauthorized };
+  return { client, server, socket, storage, uploadFiles, onUnauthorized };
 }

@@ -3,7 +3,6 @@ import { act, render } from "@testing-library/react-native";
 import { useNavigation } from "@react-navigation/native";
 
 import { ClientProvider } from "../src/client/hooks/useClient";
-import { UploadsProvider } from "../src/features/files/UploadsProvider";
 import { AppProviders } from "../src/navigation/AppProviders";
 import { NavigationRoot } from "../src/navigation/NavigationRoot";
 import { createTestServices } from "./createTestServices";
@@ -14,9 +13,7 @@ function Providers({ client, services, children }) {
   return (
     <AppProviders services={services}>
       <ClientProvider client={client}>
-        <UploadsProvider>
-          <NavigationRoot>{children}</NavigationRoot>
-        </UploadsProvider>
+        <NavigationRoot>{children}</NavigationRoot>
       </ClientProvider>
     </AppProviders>
   );

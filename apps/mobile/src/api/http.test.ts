@@ -35,7 +35,7 @@ test("a path parameter cannot change the route", async () => {
   expect(server.history.get[0].url).toBe("/sessions/..%2Fme%3Fx");
 });
 
-test("a refusal rejects with the server's message and field errors", async () => {
+test("an error response rejects with the server's message and field errors", async () => {
   const { api, server } = createTestApi();
   const body = { code: "invalid", message: "Too long.", fieldErrors: { name: ["Too long."] } };
   server.onPatch("/me").reply(422, body);

@@ -1,25 +1,27 @@
-/** Collects values and hands them to `flush` together, `delayMs` after the first one. */
+/** Collects distinct values and passes them to `processValues`, `delayMs` after the first one. */
 export function createBatch<Value>(
   delayMs: number,
   signal: AbortSignal,
-  flush: (values: Value[]) => void,
+  processValues: (values: Value[]) => void,
 ) {
-  const pending = new Set<Value>();
+  const pendingValues = new Set<Value>();
   let timer: ReturnType<typeof setTimeout> | undefined;
 
-  function flushNow() {
+  function flushValues() {
     clearTimeout(timer);
     timer = undefined;
-    const values = [...pending];
-    pending.clear();
-    if (values.length > 0 && !signal.aborted) flush(values);
+    const values = [...pendingValues];
+    pendingValues.clear();
+    if (values.length > 0 && !signal.aborted) processValues(values);
   }
 
-  function add(value: Value) {
+  function addValue(value: Value) {
     if (signal.aborted) return;
-    pending.add(value);
-    timer ??= setTimeout(flushNow, delayMs);
+    pendingValues.add(value);
+    timer ??= setTimeout(flushValues, delayMs);
   }
 
-  return { add, flushNow };
+  signal.addEventListener("abort", () => clearTimeout(timer));
+
+  return { addValue, flushValues };
 }

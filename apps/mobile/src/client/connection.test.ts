@@ -18,7 +18,7 @@ test("a failed connection attempt is reported as offline", async () => {
   expect(client.connection.store.getState().status).toBe("offline");
 });
 
-test("the network's return reconnects without waiting for the backoff", async () => {
+test("a restored network reconnects without waiting for the backoff", async () => {
   const { client, socket } = await createTestClient({ isOffline: true });
   socket.isServerReachable = true;
 
@@ -27,7 +27,7 @@ test("the network's return reconnects without waiting for the backoff", async ()
   expect(client.connection.store.getState().status).toBe("online");
 });
 
-test("a handshake refused for its token ends the sign-in", async () => {
+test("a handshake rejected for its token ends the sign-in", async () => {
   const { socket, onUnauthorized } = await createTestClient();
 
   socket.receive("connect_error", new Error("unauthorized"));
@@ -35,7 +35,7 @@ test("a handshake refused for its token ends the sign-in", async () => {
   expect(onUnauthorized).toHaveBeenCalled();
 });
 
-test("a handshake refused for another reason is retried", async () => {
+test("a handshake rejected for another reason is retried", async () => {
   const { socket } = await createTestClient();
   socket.disconnect().active = false;
 

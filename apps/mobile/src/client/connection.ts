@@ -3,7 +3,7 @@ import { createStore } from "zustand/vanilla";
 import { createBatch } from "./batch";
 import type { AppSocket } from "./socket";
 
-const REFUSED_RETRY_DELAY_MS = 2_000;
+const REJECTED_RETRY_DELAY_MS = 2_000;
 
 /** "connecting" lasts until an attempt fails, so a quick reconnect shows no offline banner. */
 export type ConnectionStatus = "connecting" | "online" | "offline";
@@ -14,40 +14,40 @@ export function createConnection(
   onUnauthorized: () => void,
 ) {
   const store = createStore<{ status: ConnectionStatus }>(() => ({ status: "connecting" }));
-  const retries = createBatch<string>(REFUSED_RETRY_DELAY_MS, signal, () => socket.connect());
+  const retries = createBatch<string>(REJECTED_RETRY_DELAY_MS, signal, () => socket.connect());
 
   socket.on("connect", () => store.setState({ status: "online" }));
 
   socket.on("disconnect", (reason) => {
     if (store.getState().status === "online") store.setState({ status: "connecting" });
-    // Socket.IO does not reconnect after the server disconnects it. The handshake tells why.
+    // Socket.IO does not reconnect after the server disconnects it. A new handshake reports the reason.
     if (reason === "io server disconnect" && !signal.aborted) socket.connect();
   });
 
   socket.on("connect_error", (error) => {
     if (error.message === "unauthorized") return onUnauthorized();
     store.setState({ status: "offline" });
-    // Socket.IO does not retry a handshake that the server refused, such as in a database outage.
-    if (!socket.active) retries.add(error.message);
+    // Socket.IO does not retry a handshake that the server rejected, such as in a database outage.
+    if (!socket.active) retries.addValue(error.message);
   });
 
   signal.addEventListener("abort", () => socket.disconnect());
 
   /** Starts a new attempt now, without waiting for the heartbeat or the reconnection backoff. */
-  function reconnect() {
+  function reconnectSocket() {
     if (!signal.aborted) socket.disconnect().connect();
   }
 
   function ensureConnected() {
-    if (!socket.connected) reconnect();
+    if (!socket.connected) reconnectSocket();
   }
 
   function handleNetworkChange(isReachable: boolean) {
     const { status } = store.getState();
-    if (isReachable && status === "offline") reconnect();
+    if (isReachable && status === "offline") reconnectSocket();
     if (!isReachable && status !== "offline") {
       store.setState({ status: "offline" });
-      reconnect();
+      reconnectSocket();
     }
   }
 

@@ -33,6 +33,21 @@ export function mergeItems(content: SessionContent, lists: ItemLists): SessionCo
   return items === content.items ? content : { ...content, items };
 }
 
+/**
+ * Merges items that include all changes up to `syncedRevision`, but possibly not those up to the
+ * content's own. The lower revision is kept, so that the next sync fetches the difference.
+ */
+export function mergeItemsAtRevision(
+  content: SessionContent | undefined,
+  lists: ItemLists,
+  syncedRevision: number,
+): SessionContent {
+  if (!content) return mergeItems(createContent(syncedRevision), lists);
+  const merged = mergeItems(content, lists);
+  const isBehind = merged !== content && syncedRevision < content.syncedRevision;
+  return isBehind ? { ...merged, syncedRevision } : merged;
+}
+
 export function removeItems(content: SessionContent, ids: string[]): SessionContent {
   if (ids.length === 0) return content;
   const deletedIds = new Set([...content.deletedIds, ...ids]);

@@ -1,16 +1,24 @@
 import { createStore } from "zustand/vanilla";
 
-import { createContent, mergeItems, removeItems, type SessionContent } from "./content";
+import {
+  createContent,
+  mergeItems,
+  mergeItemsAtRevision,
+  removeItems,
+  type SessionContent,
+} from "./content";
+import { filterBySession, toItemReferences } from "./itemReferences";
 import { toItemLists, type Item, type ItemKind, type ItemLists } from "./items";
+import type { SessionList } from "./sessionList";
 
 export type ContentState = Readonly<Record<string, SessionContent>>;
 export type ContentCache = ReturnType<typeof createContentCache>;
 
 /**
- * The items of the sessions that the user has opened, by session id. Once an item is here, events
- * and sync keep it current, so a view loads each list only once.
+ * The only store of items, by session id. Once a session has content here, events and sync keep
+ * its items current, so a view loads each list only once.
  */
-export function createContentCache(getSessionRevision: (sessionId: string) => number | undefined) {
+export function createContentCache(sessions: SessionList) {
   const store = createStore<ContentState>(() => ({}));
   const dropCounts = new Map<string, number>();
 
@@ -46,11 +54,40 @@ export function createContentCache(getSessionRevision: (sessionId: string) => nu
   /** Caches the items that `request` returns. The first load starts tracking the session. */
   function loadItems<Lists extends ItemLists>(sessionId: string, request: () => Promise<Lists>) {
     // The revision is taken before the request, so that no later change can be skipped.
-    const revision = getSessionRevision(sessionId);
+    const revision = sessions.getSession(sessionId)?.revision;
     if (!getContent(sessionId) && revision !== undefined) {
       store.setState({ [sessionId]: createContent(revision) });
     }
     return applyResponse(sessionId, request, mergeItems);
+  }
+
+  /**
+   * Like `loadItems`, for a request whose sessions are known only from its response. Items of a
+   * session that was not in the Session List are skipped; adding it refetches the overview queries.
+   */
+  async function loadItemsAcrossSessions<Lists extends ItemLists>(request: () => Promise<Lists>) {
+    if (!sessions.store.getState().isLoaded) await sessions.refreshSessions();
+    const sessionsBefore = sessions.store.getState().sessions;
+    const contentBefore = store.getState();
+    const dropCountsBefore = new Map(dropCounts);
+    const lists = await request();
+
+    const sessionIds = new Set(toItemReferences(lists).map(({ sessionId }) => sessionId));
+    const changedContent: Record<string, SessionContent> = {};
+    for (const sessionId of sessionIds) {
+      const revision = sessionsBefore[sessionId]?.revision;
+      const wasDropped = dropCounts.get(sessionId) !== dropCountsBefore.get(sessionId);
+      if (revision === undefined || wasDropped) continue;
+      const items = filterBySession(lists, sessionId);
+      const cached = getContent(sessionId);
+      // Content that was tracked throughout the request has every later change of these items.
+      changedContent[sessionId] =
+        cached && sessionId in contentBefore
+          ? mergeItems(cached, items)
+          : mergeItemsAtRevision(cached, items, revision);
+    }
+    store.setState(changedContent);
+    return lists;
   }
 
   function mergeItem<Kind extends ItemKind>(kind: Kind, item: Item<Kind>) {
@@ -72,6 +109,7 @@ export function createContentCache(getSessionRevision: (sessionId: string) => nu
     updateContent,
     applyResponse,
     loadItems,
+    loadItemsAcrossSessions,
     mergeItem,
     removeItem,
     dropSession,

@@ -3,20 +3,23 @@ import { createStore } from "zustand/vanilla";
 
 import { createApi } from "../api/http";
 import type { Me, Session } from "../api/types";
+import { createStorageArea, type KeyValueStorage } from "../lib/storage";
+import type { Uploads } from "../platform/types";
 import { createConnection } from "./connection";
 import { createContentCache } from "./contentCache";
 import { createDrafts } from "./drafts";
 import { subscribeToEvents } from "./events";
+import { createFileSender } from "./fileSender";
 import { createOutbox } from "./outbox";
 import { createPersistence } from "./persistence";
 import { createQueries } from "./queries";
 import { createSessionList, type RemovalReason } from "./sessionList";
 import { createSocket, type AppSocket } from "./socket";
-import { createStorageArea, type KeyValueStorage } from "./storage";
 import { createSync } from "./sync";
+import { createUploadQueue } from "./uploadQueue";
 import { createUserDirectory } from "./userDirectory";
 
-/** A lost last event leaves no gap, so revisions are also compared on a timer. */
+/** Losing the latest event leaves no revision gap, so revisions are also compared on a timer. */
 const SYNC_INTERVAL_MS = 30_000;
 
 export interface Credentials {
@@ -28,6 +31,7 @@ export interface Credentials {
 export interface ClientOptions {
   credentials: Credentials;
   storage: KeyValueStorage;
+  uploadFiles: Uploads;
   onUnauthorized: () => void;
   adapter?: AxiosAdapter;
   socket?: AppSocket;
@@ -43,8 +47,9 @@ export type Client = ReturnType<typeof createClient>;
  */
 export function createClient(options: ClientOptions) {
   const { serverUrl, token, user } = options.credentials;
-  const lifetime = new AbortController();
-  const { signal } = lifetime;
+  const { uploadFiles } = options;
+  const abortController = new AbortController();
+  const { signal } = abortController;
   const removalListeners = new Set<RemovalListener>();
 
   function onUnauthorized() {
@@ -56,6 +61,7 @@ export function createClient(options: ClientOptions) {
   const unsentStorage = createStorageArea(options.storage, `${keyPrefix}:unsent:`, signal);
 
   const api = createApi({ serverUrl, token, onUnauthorized, adapter: options.adapter });
+  const sendSavedFile = createFileSender({ serverUrl, token, uploadFiles, onUnauthorized });
   const socket = options.socket ?? createSocket(serverUrl, token);
   const connection = createConnection(socket, signal, onUnauthorized);
   const queries = createQueries(signal);
@@ -67,15 +73,15 @@ export function createClient(options: ClientOptions) {
     api,
     userId: user.id,
     onUsers: users.mergeUsers,
+    onAdded: queries.refetchOverviews,
     onRemoved(session, reason) {
       content.dropSession(session.id);
       queries.dropSession(session.id);
-      drafts.removeSession(session.id);
-      outbox.removeSession(session.id);
+      removeUnsentWork(session.id);
       for (const listener of removalListeners) listener(session, reason);
     },
   });
-  const content = createContentCache((sessionId) => sessions.getSession(sessionId)?.revision);
+  const content = createContentCache(sessions);
   const sync = createSync({ api, sessions, content, queries, signal });
   const drafts = createDrafts(unsentStorage, signal);
   const outbox = createOutbox({
@@ -84,6 +90,14 @@ export function createClient(options: ClientOptions) {
     signal,
     onUnauthorized,
     onDelivered: (message) => content.mergeItem("message", message),
+  });
+  const uploads = createUploadQueue({
+    storage: unsentStorage,
+    signal,
+    sessions,
+    content,
+    uploadFiles,
+    sendSavedFile,
   });
   const persistence = createPersistence({
     storage: cacheStorage,
@@ -94,6 +108,12 @@ export function createClient(options: ClientOptions) {
     signal,
   });
 
+  function removeUnsentWork(sessionId: string) {
+    drafts.removeSessionDrafts(sessionId);
+    void outbox.removeSessionEntries(sessionId);
+    void uploads.removeSessionEntries(sessionId);
+  }
+
   function setMe(updated: Me) {
     me.setState(updated);
     users.mergeUsers([updated]);
@@ -101,7 +121,12 @@ export function createClient(options: ClientOptions) {
 
   /** Reads the phone's storage. Screens can be shown once this resolves. */
   async function restoreState() {
-    await Promise.all([persistence.restore(), outbox.restore(), drafts.restoreDrafts()]);
+    await Promise.all([
+      persistence.restoreCache(),
+      outbox.restoreEntries(),
+      uploads.restoreEntries(),
+      drafts.restoreDrafts(),
+    ]);
     users.mergeUsers([me.getState()]);
   }
 
@@ -110,10 +135,11 @@ export function createClient(options: ClientOptions) {
     subscribeToEvents({ socket, sessions, content, users, outbox, queries, sync });
     socket.on("connect", () => {
       users.refreshUsers();
-      void outbox.flush();
+      void outbox.sendPendingEntries();
       void sync.syncAll();
     });
     socket.connect();
+    uploads.resumeUploads();
     // The list does not wait for the socket's handshake.
     void sync.syncAll();
     const timer = setInterval(() => void sync.syncAll(), SYNC_INTERVAL_MS);
@@ -128,12 +154,13 @@ export function createClient(options: ClientOptions) {
   /** Writes pending changes now: the OS may kill the app at any time in the background. */
   function flushWrites() {
     drafts.flushWrites();
-    persistence.save();
+    persistence.flushWrites();
   }
 
+  /** Closes the socket, and stops all timers, uploads and storage writes. */
   function dispose() {
     flushWrites();
-    lifetime.abort();
+    abortController.abort();
   }
 
   function onSessionRemoved(listener: RemovalListener): () => void {
@@ -145,9 +172,11 @@ export function createClient(options: ClientOptions) {
     serverUrl,
     userId: user.id,
     token,
-    /** Aborts when the client stops. */
+    /** Aborts when the client is disposed. */
     signal,
     api,
+    uploadFiles,
+    sendSavedFile,
     socket,
     connection,
     queryClient,
@@ -156,6 +185,7 @@ export function createClient(options: ClientOptions) {
     sessions,
     content,
     outbox,
+    uploads,
     drafts,
     sync,
     /** Cleared whenever the sign-in ends. */

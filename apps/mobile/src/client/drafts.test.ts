@@ -6,6 +6,11 @@ const DISCUSSION = { sessionId: SESSION_ID, cardMessageId: "card-id" };
 
 beforeEach(() => jest.useFakeTimers());
 
+function readStoredComposers({ values }) {
+  const [, json] = [...values].find(([key]) => key.endsWith(":unsent:drafts"));
+  return JSON.parse(json).value.composers;
+}
+
 async function restartClient({ client, storage }) {
   client.dispose();
   return (await createTestClient({ storage })).client;
@@ -21,19 +26,6 @@ test("a draft survives a restart with its reply target and its edit", async () =
   expect(restarted.drafts.getDraft(CHAT)).toMatchObject(draft);
 });
 
-test("drafts that format version 1 stored are restored", async () => {
-  const { client } = await createTestClient();
-  await client.unsentStorage.write("drafts", {
-    composers: { "card-id": { sessionId: SESSION_ID, body: "Reply", replyToId: null, edit: null } },
-    quickAddText: "Call Ben",
-  });
-
-  await client.drafts.restoreDrafts();
-
-  expect(client.drafts.getDraft(DISCUSSION).body).toBe("Reply");
-  expect(client.drafts.store.getState().quickAddText).toBe("Call Ben");
-});
-
 test("a discussion's draft is separate from the chat's", async () => {
   const { client } = await createTestClient();
 
@@ -42,25 +34,24 @@ test("a discussion's draft is separate from the chat's", async () => {
   expect(client.drafts.getDraft(CHAT).body).toBe("");
 });
 
-test("cleared text is removed from storage without the save delay", async () => {
-  const { client } = await createTestClient();
+test("cleared text is removed from storage without the write delay", async () => {
+  const { client, storage } = await createTestClient();
   client.drafts.updateDraft(CHAT, { body: "Sent" });
   client.drafts.flushWrites();
 
   client.drafts.updateDraft(CHAT, { body: "" });
 
-  expect((await client.unsentStorage.read("drafts")).composers).toEqual({});
+  expect(readStoredComposers(storage)).toEqual({});
 });
 
 test("losing a session removes its drafts and no others", async () => {
   const otherSession = buildSession({ id: "other-session-id" });
-  const { client } = await createTestClient({ sessions: [buildSession(), otherSession] });
+  const { client, storage } = await createTestClient({ sessions: [buildSession(), otherSession] });
   client.drafts.updateDraft(CHAT, { edit: { messageId: "a", body: "Confidential" } });
   client.drafts.updateDraft(DISCUSSION, { body: "Reply" });
   client.drafts.updateDraft({ sessionId: otherSession.id }, { body: "Kept" });
 
   client.sessions.removeSession(SESSION_ID, "access_lost");
 
-  const { composers } = await client.unsentStorage.read("drafts");
-  expect(Object.keys(composers)).toEqual([otherSession.id]);
+  expect(Object.keys(readStoredComposers(storage))).toEqual([otherSession.id]);
 });

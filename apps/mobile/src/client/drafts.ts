@@ -1,10 +1,9 @@
 import { createStore } from "zustand/vanilla";
 
+import type { StorageArea, StoredFormat } from "../lib/storage";
 import { createBatch } from "./batch";
-import type { StorageArea } from "./storage";
 
-const STORAGE_KEY = "drafts";
-const SAVE_DELAY_MS = 300;
+const WRITE_DELAY_MS = 300;
 
 /** A session's chat, or the discussion under one of its cards. */
 export interface Conversation {
@@ -20,12 +19,19 @@ export interface ComposerDraft {
   edit: { messageId: string; body: string } | null;
 }
 
-/** This is also the stored format: a later version of the app must be able to read it. */
+/** A stored type: a change to it needs a new version and a migration in DRAFTS_FORMAT. */
 interface DraftsState {
   /** By `cardMessageId` for a discussion, and by `sessionId` for a chat. */
   composers: Readonly<Record<string, ComposerDraft & { sessionId: string }>>;
   quickAddText: string;
 }
+
+const DRAFTS_FORMAT: StoredFormat<DraftsState> = {
+  key: "drafts",
+  version: 1,
+  defaultValue: { composers: {}, quickAddText: "" },
+  isIrreplaceable: true,
+};
 
 const EMPTY_DRAFT: ComposerDraft = { body: "", replyToId: null, edit: null };
 
@@ -39,22 +45,20 @@ export function selectDraft(state: DraftsState, conversation: Conversation): Com
 
 /** Text that the user has typed and not sent. It survives leaving the screen and a restart. */
 export function createDrafts(storage: StorageArea, signal: AbortSignal) {
-  const store = createStore<DraftsState>(() => ({ composers: {}, quickAddText: "" }));
-  const saves = createBatch<string>(SAVE_DELAY_MS, signal, () => {
-    storage.write(STORAGE_KEY, store.getState()).catch((error: unknown) => {
-      console.warn("Failed to write the drafts to storage", error);
-    });
+  const store = createStore<DraftsState>(() => DRAFTS_FORMAT.defaultValue);
+  const writes = createBatch<string>(WRITE_DELAY_MS, signal, () => {
+    void storage.writeValue(DRAFTS_FORMAT, store.getState());
   });
 
   /** A removal is written at once: sent text must not be restored if the app is killed. */
   function setState(changes: Partial<DraftsState>, { isRemoval }: { isRemoval: boolean }) {
     store.setState(changes);
-    saves.add(STORAGE_KEY);
-    if (isRemoval) saves.flushNow();
+    writes.addValue(DRAFTS_FORMAT.key);
+    if (isRemoval) writes.flushValues();
   }
 
   async function restoreDrafts() {
-    store.setState((await storage.read<DraftsState>(STORAGE_KEY)) ?? {});
+    store.setState(await storage.readValue(DRAFTS_FORMAT));
   }
 
   function getDraft(conversation: Conversation): ComposerDraft {
@@ -76,7 +80,7 @@ export function createDrafts(storage: StorageArea, signal: AbortSignal) {
     setState({ quickAddText }, { isRemoval: quickAddText === "" });
   }
 
-  function removeSession(sessionId: string) {
+  function removeSessionDrafts(sessionId: string) {
     const remaining = Object.entries(store.getState().composers).filter(
       ([, draft]) => draft.sessionId !== sessionId,
     );
@@ -89,7 +93,7 @@ export function createDrafts(storage: StorageArea, signal: AbortSignal) {
     getDraft,
     updateDraft,
     setQuickAddText,
-    removeSession,
-    flushWrites: saves.flushNow,
+    removeSessionDrafts,
+    flushWrites: writes.flushValues,
   };
 }

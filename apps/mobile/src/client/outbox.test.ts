@@ -3,7 +3,7 @@ import { buildMe, buildMessage, OTHER_USER_ID, SESSION_ID } from "../../test/fac
 
 beforeEach(() => jest.useFakeTimers());
 
-function buildOutgoing(body) {
+function buildOutgoingMessage(body) {
   return { id: `id-${body}`, sessionId: SESSION_ID, body, mentions: [] };
 }
 
@@ -11,8 +11,8 @@ function acceptMessage(outgoing) {
   return { message: buildMessage(outgoing) };
 }
 
-function refuseWith(status, message) {
-  return () => ({ error: { status, code: "refused", message, fieldErrors: {} } });
+function mockErrorAck(status, message) {
+  return () => ({ error: { status, code: "rejected", message, fieldErrors: {} } });
 }
 
 function listSentBodies(socket) {
@@ -27,7 +27,7 @@ test("a message is stored before it is sent", async () => {
     return acceptMessage(outgoing);
   });
 
-  client.outbox.enqueueMessage(buildOutgoing("on the train"));
+  client.outbox.enqueueMessage(buildOutgoingMessage("on the train"));
   await jest.advanceTimersByTimeAsync(0);
 
   expect(storedAtSend).toContain("on the train");
@@ -37,7 +37,7 @@ test("queued messages keep their order when the first attempt times out", async 
   const { client, socket } = await createTestClient();
   socket.acknowledge.mockRejectedValueOnce(new Error("timeout")).mockImplementation(acceptMessage);
 
-  for (const body of ["1", "2", "3"]) client.outbox.enqueueMessage(buildOutgoing(body));
+  for (const body of ["1", "2", "3"]) client.outbox.enqueueMessage(buildOutgoingMessage(body));
   await jest.advanceTimersByTimeAsync(5_000);
 
   expect(listSentBodies(socket)).toEqual(["1", "1", "2", "3"]);
@@ -45,18 +45,18 @@ test("queued messages keep their order when the first attempt times out", async 
 
 test("a message queued offline is still sending after a restart", async () => {
   const { client, storage } = await createTestClient({ isOffline: true });
-  client.outbox.enqueueMessage(buildOutgoing("1"));
+  client.outbox.enqueueMessage(buildOutgoingMessage("1"));
 
   const restarted = await createTestClient({ storage, isOffline: true });
 
-  expect(restarted.client.outbox.store.getState().entries).toMatchObject([
-    { message: { body: "1" }, refusal: null },
+  expect(restarted.client.outbox.getEntries()).toMatchObject([
+    { message: { body: "1" }, hasFailed: false },
   ]);
 });
 
 test("a message queued before a restart is sent once on reconnection", async () => {
   const { client, storage } = await createTestClient({ isOffline: true });
-  client.outbox.enqueueMessage(buildOutgoing("1"));
+  client.outbox.enqueueMessage(buildOutgoingMessage("1"));
   const { socket } = await createTestClient({ storage, isOffline: true });
   socket.acknowledge.mockImplementation(acceptMessage);
 
@@ -66,27 +66,47 @@ test("a message queued before a restart is sent once on reconnection", async () 
   expect(listSentBodies(socket)).toEqual(["1"]);
 });
 
-test("a refused message keeps its text and reason, and does not block the next", async () => {
+test("a rejected message keeps its text and the server's error message", async () => {
   const { client, socket } = await createTestClient();
-  socket.acknowledge
-    .mockImplementationOnce(refuseWith(403, "This session is archived."))
-    .mockImplementation(acceptMessage);
+  socket.acknowledge.mockImplementation(mockErrorAck(403, "This session is archived."));
 
-  for (const body of ["1", "2"]) client.outbox.enqueueMessage(buildOutgoing(body));
+  client.outbox.enqueueMessage(buildOutgoingMessage("1"));
   await jest.advanceTimersByTimeAsync(0);
 
-  expect(client.outbox.store.getState().entries).toMatchObject([
-    { message: { body: "1" }, refusal: "This session is archived." },
+  expect(client.outbox.getEntries()).toMatchObject([
+    { message: { body: "1" }, hasFailed: true, errorMessage: "This session is archived." },
   ]);
+});
+
+test("a rejected message does not block the next", async () => {
+  const { client, socket } = await createTestClient();
+  socket.acknowledge
+    .mockImplementationOnce(mockErrorAck(403, "This session is archived."))
+    .mockImplementation(acceptMessage);
+
+  for (const body of ["1", "2"]) client.outbox.enqueueMessage(buildOutgoingMessage(body));
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(client.outbox.getEntries()).toMatchObject([{ message: { body: "1" } }]);
+});
+
+test("a message that is removed while it is being stored is not sent", async () => {
+  const { client, socket } = await createTestClient();
+  client.outbox.enqueueMessage(buildOutgoingMessage("1"));
+
+  client.outbox.removeMessage("id-1");
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(listSentBodies(socket)).toEqual([]);
 });
 
 test.each([429, 500, 503])("status %d is retried", async (status) => {
   const { client, socket } = await createTestClient();
   socket.acknowledge
-    .mockImplementationOnce(refuseWith(status, "Try again."))
+    .mockImplementationOnce(mockErrorAck(status, "Try again."))
     .mockImplementation(acceptMessage);
 
-  client.outbox.enqueueMessage(buildOutgoing("1"));
+  client.outbox.enqueueMessage(buildOutgoingMessage("1"));
   await jest.advanceTimersByTimeAsync(5_000);
 
   expect(listSentBodies(socket)).toEqual(["1", "1"]);
@@ -94,20 +114,20 @@ test.each([429, 500, 503])("status %d is retried", async (status) => {
 
 test("the message's own event clears it when the acknowledgement is lost", async () => {
   const { client, socket } = await createTestClient();
-  client.outbox.enqueueMessage(buildOutgoing("1"));
+  client.outbox.enqueueMessage(buildOutgoingMessage("1"));
 
-  socket.receive("message:new", buildMessage(buildOutgoing("1")));
+  socket.receive("message:new", buildMessage(buildOutgoingMessage("1")));
 
-  expect(client.outbox.store.getState().entries).toEqual([]);
+  expect(client.outbox.getEntries()).toEqual([]);
 });
 
 test("another user on the same phone does not get the outbox", async () => {
   const { client, storage } = await createTestClient({ isOffline: true });
-  client.outbox.enqueueMessage(buildOutgoing("1"));
+  client.outbox.enqueueMessage(buildOutgoingMessage("1"));
 
   const other = await createTestClient({ storage, user: buildMe({ id: OTHER_USER_ID }) });
 
-  expect(other.client.outbox.store.getState().entries).toEqual([]);
+  expect(other.client.outbox.getEntries()).toEqual([]);
 });
 
 test("losing a session removes its unsent messages", async () => {
@@ -116,5 +136,5 @@ test("losing a session removes its unsent messages", async () => {
 
   client.sessions.removeSession(SESSION_ID, "access_lost");
 
-  expect(client.outbox.store.getState().entries).toEqual([]);
+  expect(client.outbox.getEntries()).toEqual([]);
 });

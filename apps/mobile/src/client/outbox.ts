@@ -1,20 +1,44 @@
-import { createStore } from "zustand/vanilla";
-
 import { isRetryableStatus } from "../api/errors";
 import { REQUEST_TIMEOUT_MS } from "../api/http";
 import type { Message } from "../api/types";
-import { createBatch } from "./batch";
+import type { StorageArea, StoredFormat } from "../lib/storage";
+import {
+  createPersistentQueue,
+  PENDING_STATE,
+  type QueueEntry,
+  type SendResult,
+} from "./persistentQueue";
 import type { AppSocket, OutgoingMessage } from "./socket";
-import type { StorageArea } from "./storage";
 
-const STORAGE_KEY = "outbox";
-const RETRY_DELAY_MS = 2_000;
-
-export interface OutboxEntry {
+/** A stored type: a change to it needs a new version and a migration in OUTBOX_FORMAT. */
+export interface OutboxEntry extends QueueEntry {
   message: OutgoingMessage;
   queuedAt: string;
-  /** The server's reason for refusing the message. Null while it is still being sent. */
+}
+
+interface OutboxEntryV1 {
+  message: OutgoingMessage;
+  queuedAt: string;
   refusal: string | null;
+}
+
+const OUTBOX_FORMAT: StoredFormat<OutboxEntry[]> = {
+  key: "outbox",
+  version: 2,
+  defaultValue: [],
+  isIrreplaceable: true,
+  migrations: {
+    1: (entries: OutboxEntryV1[]) =>
+      entries.map(({ message, queuedAt, refusal: errorMessage }) => ({
+        ...createEntry(message, queuedAt),
+        hasFailed: errorMessage !== null,
+        errorMessage,
+      })),
+  },
+};
+
+function createEntry(message: OutgoingMessage, queuedAt: string): OutboxEntry {
+  return { id: message.id, sessionId: message.sessionId, message, queuedAt, ...PENDING_STATE };
 }
 
 interface Dependencies {
@@ -27,98 +51,43 @@ interface Dependencies {
 
 export type Outbox = ReturnType<typeof createOutbox>;
 
-/**
- * Messages that the server has not acknowledged. Each is stored before it is sent, sent only after
- * the one before it, and retried with the same id, so it arrives once and in order.
- */
-export function createOutbox({
-  socket,
-  storage,
-  signal,
-  onDelivered,
-  onUnauthorized,
-}: Dependencies) {
-  const store = createStore<{ entries: OutboxEntry[] }>(() => ({ entries: [] }));
-  const retries = createBatch<string>(RETRY_DELAY_MS, signal, () => void flush());
-  let lastSave = Promise.resolve();
-  let isFlushing = false;
+/** Messages that the server has not acknowledged. Each is retried until the server answers. */
+export function createOutbox(dependencies: Dependencies) {
+  const { socket, storage, signal, onDelivered, onUnauthorized } = dependencies;
 
-  function getEntries(): OutboxEntry[] {
-    return store.getState().entries;
-  }
-
-  function setEntries(entries: OutboxEntry[]) {
-    store.setState({ entries });
-    lastSave = storage.write(STORAGE_KEY, entries).catch((error: unknown) => {
-      // A full disk must not also stop delivery.
-      console.warn("Failed to write the outbox to storage", error);
-    });
-  }
-
-  async function restore() {
-    store.setState({ entries: (await storage.read<OutboxEntry[]>(STORAGE_KEY)) ?? [] });
-  }
-
-  /** Adds the message at the end of the queue, replacing an entry with the same id. */
-  function enqueueMessage(message: OutgoingMessage) {
-    const others = getEntries().filter((entry) => entry.message.id !== message.id);
-    setEntries([...others, { message, queuedAt: new Date().toISOString(), refusal: null }]);
-    void flush();
-  }
-
-  function removeWhere(predicate: (message: OutgoingMessage) => boolean) {
-    const remaining = getEntries().filter(({ message }) => !predicate(message));
-    if (remaining.length < getEntries().length) setEntries(remaining);
-  }
-
-  function removeMessage(messageId: string) {
-    removeWhere(({ id }) => id === messageId);
-  }
-
-  function removeSession(sessionId: string) {
-    removeWhere((message) => message.sessionId === sessionId);
-  }
-
-  function recordRefusal(messageId: string, refusal: string) {
-    setEntries(
-      getEntries().map((entry) => (entry.message.id === messageId ? { ...entry, refusal } : entry)),
-    );
-  }
-
-  /** Resolves to false when the message must be sent again. */
-  async function sendMessage(message: OutgoingMessage): Promise<boolean> {
+  async function sendEntry({ message }: OutboxEntry): Promise<SendResult<OutboxEntry>> {
     const ack = await socket
       .timeout(REQUEST_TIMEOUT_MS)
       .emitWithAck("message:send", message)
       .catch(() => undefined);
     if (ack?.message) {
       onDelivered(ack.message);
-      removeMessage(message.id);
-      return true;
+      return { status: "sent" };
     }
-    if (!ack?.error || isRetryableStatus(ack.error.status)) return false;
+    if (!ack?.error || isRetryableStatus(ack.error.status)) return { status: "retry" };
     if (ack.error.status === 401) {
       onUnauthorized();
-      return false;
+      return { status: "retry" };
     }
-    recordRefusal(message.id, ack.error.message);
-    return true;
+    return { status: "failed", errorMessage: ack.error.message };
   }
 
-  async function flush() {
-    if (isFlushing) return;
-    isFlushing = true;
-    try {
-      while (socket.connected && !signal.aborted) {
-        const entry = getEntries().find(({ refusal }) => refusal === null);
-        if (!entry) return;
-        await lastSave;
-        if (!(await sendMessage(entry.message))) return retries.add(entry.message.id);
-      }
-    } finally {
-      isFlushing = false;
-    }
+  const queue = createPersistentQueue({
+    storage,
+    format: OUTBOX_FORMAT,
+    signal,
+    canSend: () => socket.connected,
+    sendEntry,
+  });
+
+  /** Appends `message` to the queue, replacing an entry with the same id. */
+  function enqueueMessage(message: OutgoingMessage) {
+    queue.enqueueEntry(createEntry(message, new Date().toISOString()));
   }
 
-  return { store, restore, enqueueMessage, removeMessage, removeSession, flush };
+  function removeMessage(messageId: string) {
+    void queue.removeEntry(messageId);
+  }
+
+  return { ...queue, enqueueMessage, removeMessage };
 }

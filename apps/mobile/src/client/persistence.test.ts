@@ -39,7 +39,7 @@ test("an opened session's messages are available offline after a restart", async
   expect(restarted.content.getContent(SESSION_ID).items.message).toEqual({ [message.id]: message });
 });
 
-test("a stored query that no screen uses is kept", async () => {
+test("a stored query without an observer is kept", async () => {
   const context = await createTestClient();
   const { queryClient } = context.client;
   await queryClient.fetchQuery({
@@ -89,7 +89,7 @@ test("many large sessions are stored within Android's total limit", async () => 
   expect(countStoredBytes(storage).reduce((sum, bytes) => sum + bytes)).toBeLessThan(5_000_000);
 });
 
-test("a response that arrives after the client stopped is not stored", async () => {
+test("a response that arrives after the client was disposed is not stored", async () => {
   const { client, storage } = await createTestClient();
   client.dispose();
 

@@ -1,23 +1,32 @@
-import { dehydrate, hydrate, type DehydratedState, type QueryClient } from "@tanstack/react-query";
+import { dehydrate, hydrate, type QueryClient } from "@tanstack/react-query";
 
-import type { Session, User } from "../api/types";
+import type { StorageArea } from "../lib/storage";
 import { createBatch } from "./batch";
+import {
+  CONTENT_KEY_PREFIX,
+  getContentFormat,
+  QUERIES_FORMAT,
+  REFERENCED_ITEMS_FORMAT,
+  SESSIONS_FORMAT,
+  USERS_FORMAT,
+} from "./cacheFormats";
+import { mergeItemsAtRevision } from "./content";
 import type { ContentCache } from "./contentCache";
+import { filterBySession } from "./itemReferences";
+import type { ItemLists } from "./items";
+import { listItemReferences } from "./queries";
 import type { SessionList } from "./sessionList";
 import {
   countBytes,
+  createReferencedItemsSnapshot,
   createSnapshot,
-  restoreSnapshot,
   takeWithinLimit,
-  type ContentSnapshot,
 } from "./snapshots";
-import type { StorageArea } from "./storage";
 import type { UserDirectory } from "./userDirectory";
 
-const SAVE_DELAY_MS = 500;
+const WRITE_DELAY_MS = 500;
 const MAX_QUERY_AGE_MS = 30 * 24 * 60 * 60 * 1000;
-const CONTENT_PREFIX = "content:";
-const BYTE_LIMITS = { sessions: 700_000, users: 200_000, queries: 600_000, content: 3_000_000 };
+const BYTE_LIMITS = { sessions: 700_000, users: 200_000, queries: 400_000, content: 3_000_000 };
 
 interface Dependencies {
   storage: StorageArea;
@@ -34,21 +43,21 @@ export function createPersistence(dependencies: Dependencies) {
   /** The stored size of each session's content, least recently written first. */
   const contentByteCounts = new Map<string, number>();
 
-  function saveSessions() {
+  function writeSessions() {
     const { sessions: sessionsById, isLoaded } = sessions.store.getState();
     if (!isLoaded) return;
     const newestFirst = Object.values(sessionsById).sort((a, b) =>
       a.updatedAt < b.updatedAt ? 1 : -1,
     );
-    return storage.write("sessions", takeWithinLimit(newestFirst, BYTE_LIMITS.sessions));
+    return storage.writeValue(SESSIONS_FORMAT, takeWithinLimit(newestFirst, BYTE_LIMITS.sessions));
   }
 
-  function saveUsers() {
+  function writeUsers() {
     const allUsers = Object.values(users.store.getState());
-    return storage.write("users", takeWithinLimit(allUsers, BYTE_LIMITS.users));
+    return storage.writeValue(USERS_FORMAT, takeWithinLimit(allUsers, BYTE_LIMITS.users));
   }
 
-  function saveQueries() {
+  function writeQueries() {
     const { queries } = dehydrate(queryClient, {
       shouldDehydrateQuery: ({ meta, state }) =>
         !!meta?.isPersisted &&
@@ -58,16 +67,24 @@ export function createPersistence(dependencies: Dependencies) {
     const smallestFirst = queries
       .map((query) => ({ ...query, state: { ...query.state, ...RESTORED_QUERY_STATE } }))
       .sort((a, b) => countBytes(a) - countBytes(b));
-    return storage.write("queries", takeWithinLimit(smallestFirst, BYTE_LIMITS.queries));
+    return storage.writeValue(QUERIES_FORMAT, takeWithinLimit(smallestFirst, BYTE_LIMITS.queries));
   }
 
-  async function saveContent(sessionId: string) {
+  /** Has its own key, so that cross-session lists stay complete when a session is evicted. */
+  function writeReferencedItems() {
+    const references = listItemReferences(queryClient);
+    const snapshot = createReferencedItemsSnapshot(content.store.getState(), references);
+    return storage.writeValue(REFERENCED_ITEMS_FORMAT, snapshot);
+  }
+
+  async function writeContent(sessionId: string) {
     contentByteCounts.delete(sessionId);
+    const format = getContentFormat(sessionId);
     const cached = content.getContent(sessionId);
-    if (!cached) return storage.remove([CONTENT_PREFIX + sessionId]);
+    if (!cached) return storage.removeKeys([format.key]);
     const snapshot = createSnapshot(cached);
     contentByteCounts.set(sessionId, countBytes(snapshot));
-    await Promise.all([evictContent(), storage.write(CONTENT_PREFIX + sessionId, snapshot)]);
+    await Promise.all([evictContent(), storage.writeValue(format, snapshot)]);
   }
 
   function evictContent() {
@@ -75,21 +92,21 @@ export function createPersistence(dependencies: Dependencies) {
     const kept = takeWithinLimit(newestFirst, BYTE_LIMITS.content, ([, byteCount]) => byteCount);
     const evictedIds = newestFirst.slice(kept.length).map(([sessionId]) => sessionId);
     for (const sessionId of evictedIds) contentByteCounts.delete(sessionId);
-    return storage.remove(evictedIds.map((sessionId) => CONTENT_PREFIX + sessionId));
+    return storage.removeKeys(evictedIds.map((sessionId) => getContentFormat(sessionId).key));
   }
 
-  const listSaves = createBatch<() => unknown>(SAVE_DELAY_MS, signal, (saves) => {
-    void Promise.allSettled(saves.map((saveList) => saveList()));
+  const listWrites = createBatch<() => unknown>(WRITE_DELAY_MS, signal, (writeFunctions) => {
+    for (const writeList of writeFunctions) writeList();
   });
-  const contentSaves = createBatch<string>(SAVE_DELAY_MS, signal, (sessionIds) => {
-    void Promise.allSettled(sessionIds.map(saveContent));
+  const contentWrites = createBatch<string>(WRITE_DELAY_MS, signal, (sessionIds) => {
+    void Promise.allSettled(sessionIds.map(writeContent));
   });
 
   async function restoreLists() {
-    const [storedSessions, storedUsers = [], queries = []] = await Promise.all([
-      storage.read<Session[]>("sessions"),
-      storage.read<User[]>("users"),
-      storage.read<DehydratedState["queries"]>("queries"),
+    const [storedSessions, storedUsers, queries] = await Promise.all([
+      storage.readValue(SESSIONS_FORMAT),
+      storage.readValue(USERS_FORMAT),
+      storage.readValue(QUERIES_FORMAT),
     ]);
     if (storedSessions) {
       sessions.store.setState({ sessions: indexById(storedSessions), isLoaded: true });
@@ -98,39 +115,60 @@ export function createPersistence(dependencies: Dependencies) {
     hydrate(queryClient, { queries, mutations: [] });
   }
 
-  async function restoreContent(key: string) {
-    const sessionId = key.slice(CONTENT_PREFIX.length);
-    const snapshot = sessions.getSession(sessionId) && (await storage.read<ContentSnapshot>(key));
-    if (!snapshot) return storage.remove([key]);
-    contentByteCounts.set(sessionId, countBytes(snapshot));
-    content.store.setState({ [sessionId]: restoreSnapshot(snapshot) });
+  function restoreItems(sessionId: string, lists: ItemLists, syncedRevision: number) {
+    const merged = mergeItemsAtRevision(content.getContent(sessionId), lists, syncedRevision);
+    content.store.setState({ [sessionId]: merged });
   }
 
-  /** Loads the stored copy, then keeps it current. The server replaces an unreadable entry. */
-  async function restore() {
-    await Promise.allSettled([restoreLists()]);
-    const contentKeys = (await storage.listKeys()).filter((key) => key.startsWith(CONTENT_PREFIX));
-    await Promise.allSettled(contentKeys.map(restoreContent));
+  async function restoreContent(key: string) {
+    const sessionId = key.slice(CONTENT_KEY_PREFIX.length);
+    const snapshot =
+      sessions.getSession(sessionId) && (await storage.readValue(getContentFormat(sessionId)));
+    if (!snapshot) return storage.removeKeys([key]);
+    contentByteCounts.set(sessionId, countBytes(snapshot));
+    restoreItems(sessionId, snapshot, snapshot.syncedRevision);
+  }
 
-    sessions.store.subscribe(() => listSaves.add(saveSessions));
-    users.store.subscribe(() => listSaves.add(saveUsers));
+  async function restoreReferencedItems() {
+    const { lists, syncedRevisions } = await storage.readValue(REFERENCED_ITEMS_FORMAT);
+    for (const [sessionId, syncedRevision] of Object.entries(syncedRevisions)) {
+      if (!sessions.getSession(sessionId)) continue;
+      restoreItems(sessionId, filterBySession(lists, sessionId), syncedRevision);
+    }
+  }
+
+  function subscribeToChanges() {
+    sessions.store.subscribe(() => listWrites.addValue(writeSessions));
+    users.store.subscribe(() => listWrites.addValue(writeUsers));
     queryClient.getQueryCache().subscribe(({ type, query }) => {
-      const hasChanged = type === "updated" || type === "removed";
-      if (hasChanged && query.meta?.isPersisted) listSaves.add(saveQueries);
+      if (type !== "updated" && type !== "removed") return;
+      if (query.meta?.isPersisted) listWrites.addValue(writeQueries);
+      if (query.meta?.hasItemReferences) listWrites.addValue(writeReferencedItems);
     });
     content.store.subscribe((current, previous) => {
       for (const sessionId of Object.keys({ ...previous, ...current })) {
-        if (current[sessionId] !== previous[sessionId]) contentSaves.add(sessionId);
+        if (current[sessionId] !== previous[sessionId]) contentWrites.addValue(sessionId);
+        if (!current[sessionId]) listWrites.addValue(writeReferencedItems);
       }
     });
   }
 
-  function save() {
-    listSaves.flushNow();
-    contentSaves.flushNow();
+  /** Loads the stored copy, then keeps it current. An unreadable value is fetched again. */
+  async function restoreCache() {
+    await restoreLists();
+    const keys = await storage.listKeys();
+    const contentKeys = keys.filter((key) => key.startsWith(CONTENT_KEY_PREFIX));
+    await Promise.allSettled(contentKeys.map(restoreContent));
+    await restoreReferencedItems();
+    subscribeToChanges();
   }
 
-  return { restore, save };
+  function flushWrites() {
+    listWrites.flushValues();
+    contentWrites.flushValues();
+  }
+
+  return { restoreCache, flushWrites };
 }
 
 /** A stored result is shown at once and refetched when a screen first uses it. */

@@ -1,6 +1,7 @@
 import { QueryClient, type Query } from "@tanstack/react-query";
 
 import { createBatch } from "./batch";
+import type { ItemReference } from "./itemReferences";
 import type { ServerEventName } from "./socket";
 
 const REFETCH_DELAY_MS = 150;
@@ -12,18 +13,27 @@ declare module "@tanstack/react-query" {
       refetchOn?: ServerEventName[];
       /** Whether the result is kept on the phone for offline reading. */
       isPersisted?: boolean;
+      /** Whether the result is an `ItemReference[]`, whose items are stored along with it. */
+      hasItemReferences?: boolean;
     };
   }
 }
 
-/** The key of a query about one session. It is removed when the session is lost. */
+/** The key of a query about one session. It is removed when the session becomes unreachable. */
 export function getSessionKey(sessionId: string, ...parts: unknown[]): unknown[] {
   return ["session", sessionId, ...parts];
 }
 
-/** The key of a query that spans sessions. It is reset when any session is lost. */
+/** The key of a query that spans sessions. It is reset when any session becomes unreachable. */
 export function getOverviewKey(...parts: unknown[]): unknown[] {
   return ["overview", ...parts];
+}
+
+/** The references in the results of all queries with `meta.hasItemReferences`. */
+export function listItemReferences(queryClient: QueryClient): ItemReference[] {
+  return queryClient
+    .getQueriesData<ItemReference[]>({ predicate: ({ meta }) => meta?.hasItemReferences === true })
+    .flatMap(([, references]) => references ?? []);
 }
 
 export type Queries = ReturnType<typeof createQueries>;
@@ -48,17 +58,17 @@ export function createQueries(signal: AbortSignal) {
   const refetches = createBatch<Query>(REFETCH_DELAY_MS, signal, (queries) => {
     for (const query of queries) {
       // A request in flight may predate the change, so the refetch waits for it to end.
-      if (query.state.fetchStatus === "fetching") refetches.add(query);
+      if (query.state.fetchStatus === "fetching") refetches.addValue(query);
       else void queryClient.invalidateQueries({ queryKey: query.queryKey, exact: true });
     }
   });
 
-  function refetchWhere(predicate: (query: Query) => boolean) {
-    queryClient.getQueryCache().getAll().filter(predicate).forEach(refetches.add);
+  function refetchMatchingQueries(predicate: (query: Query) => boolean) {
+    queryClient.getQueryCache().getAll().filter(predicate).forEach(refetches.addValue);
   }
 
   function refetchForEvent(eventName: ServerEventName, sessionId: string | undefined) {
-    refetchWhere(({ meta, queryKey: [scope, scopeId] }) => {
+    refetchMatchingQueries(({ meta, queryKey: [scope, scopeId] }) => {
       const isOtherSession =
         scope === "session" && sessionId !== undefined && scopeId !== sessionId;
       return !isOtherSession && (meta?.refetchOn?.includes(eventName) ?? false);
@@ -66,11 +76,19 @@ export function createQueries(signal: AbortSignal) {
   }
 
   function refetchAfterSync() {
-    refetchWhere((query) => query.meta?.refetchOn !== undefined || query.state.status === "error");
+    refetchMatchingQueries(
+      (query) => query.meta?.refetchOn !== undefined || query.state.status === "error",
+    );
   }
 
+  function refetchOverviews() {
+    refetchMatchingQueries(({ queryKey: [scope] }) => scope === "overview");
+  }
+
+  /** Loads the session's items again after its content was dropped. */
   function reloadSession(sessionId: string) {
     void queryClient.resetQueries({ queryKey: getSessionKey(sessionId) });
+    refetchOverviews();
   }
 
   function dropSession(sessionId: string) {
@@ -78,5 +96,12 @@ export function createQueries(signal: AbortSignal) {
     void queryClient.resetQueries({ queryKey: getOverviewKey() });
   }
 
-  return { queryClient, refetchForEvent, refetchAfterSync, reloadSession, dropSession };
+  return {
+    queryClient,
+    refetchForEvent,
+    refetchAfterSync,
+    refetchOverviews,
+    reloadSession,
+    dropSession,
+  };
 }

@@ -6,6 +6,11 @@ export const ME_KEY = ["me"];
 /** Also the prefix of the keys of each account's members and teams. */
 export const ACCOUNTS_KEY = ["accounts"];
 
+export const DEVICE_KEY = ["device"];
+
+/** The prefix of the keys of the notification queries. */
+export const FEED_KEY = getOverviewKey("notifications");
+
 export const PENDING_REQUESTS_KEY = getOverviewKey("accessRequests");
 
 export function getLabelsKey(accountId: string): unknown[] {

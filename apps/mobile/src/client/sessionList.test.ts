@@ -4,14 +4,14 @@ import { buildMessage, buildPage, buildSession, SESSION_ID, USER_ID } from "../.
 beforeEach(() => jest.useFakeTimers());
 
 /** Starts a refresh whose response is `sessions`, and returns a function that delivers it. */
-async function holdListResponse({ client, server }, sessions) {
-  let release;
-  const response = new Promise((resolve) => (release = resolve));
+async function deferListResponse({ client, server }, sessions) {
+  let resolveResponse;
+  const response = new Promise((resolve) => (resolveResponse = resolve));
   server.onGet("/sessions").reply(() => response);
   const refresh = client.sessions.refreshSessions();
   await jest.advanceTimersByTimeAsync(0);
   return async () => {
-    release([200, buildPage(sessions, { users: [] })]);
+    resolveResponse([200, buildPage(sessions, { users: [] })]);
     await refresh;
   };
 }
@@ -60,7 +60,7 @@ test("a read marker that failed to send is sent again by the next sync", async (
 
 test("a late list keeps a newer last message", async () => {
   const context = await createTestClient();
-  const deliverList = await holdListResponse(context, [buildSession()]);
+  const deliverList = await deferListResponse(context, [buildSession()]);
   context.socket.receive("message:new", buildMessage({ body: "Newer" }));
 
   await deliverList();
@@ -70,7 +70,7 @@ test("a late list keeps a newer last message", async () => {
 
 test("a late list does not restore a session whose access was lost", async () => {
   const context = await createTestClient();
-  const deliverList = await holdListResponse(context, [buildSession()]);
+  const deliverList = await deferListResponse(context, [buildSession()]);
   context.socket.receive("session:delete", { sessionId: SESSION_ID, reason: "access_lost" });
 
   await deliverList();
@@ -80,7 +80,7 @@ test("a late list does not restore a session whose access was lost", async () =>
 
 test("a late list does not remove a session that was just created", async () => {
   const context = await createTestClient({ sessions: [] });
-  const deliverList = await holdListResponse(context, []);
+  const deliverList = await deferListResponse(context, []);
   context.client.sessions.mergeSession(buildSession());
 
   await deliverList();

@@ -18,13 +18,14 @@ interface Dependencies {
   api: Api;
   userId: string;
   onUsers: (users: User[]) => void;
+  onAdded: () => void;
   onRemoved: (session: Session, reason: RemovalReason) => void;
 }
 
 export type SessionList = ReturnType<typeof createSessionList>;
 
 /** Every session that the user can reach, archived ones included. */
-export function createSessionList({ api, userId, onUsers, onRemoved }: Dependencies) {
+export function createSessionList({ api, userId, onUsers, onAdded, onRemoved }: Dependencies) {
   const store = createStore<SessionListState>(() => ({
     sessions: {},
     isLoaded: false,
@@ -57,8 +58,10 @@ export function createSessionList({ api, userId, onUsers, onRemoved }: Dependenc
   }
 
   function mergeSessions(fetched: Session[]) {
-    for (const { id } of fetched) if (!getSession(id)) accessChangeTimes.set(id, ++clock);
+    const added = fetched.filter(({ id }) => !getSession(id));
+    for (const { id } of added) accessChangeTimes.set(id, ++clock);
     setSessions(fetched.map((session) => mergeSummary(getSession(session.id), session, userId)));
+    if (added.length > 0) onAdded();
   }
 
   function removeSession(sessionId: string, reason: RemovalReason) {

@@ -1,5 +1,7 @@
-/** What is kept of the cache on the phone. Android caps a value near 2 MB and storage at 6 MB. */
-import { createContent, mergeItems, type SessionContent } from "./content";
+/** The stored subset of the cache. Android caps a value near 2 MB and storage at 6 MB. */
+import type { SessionContent } from "./content";
+import type { ContentState } from "./contentCache";
+import { selectReferencedItems, type ItemReference } from "./itemReferences";
 import {
   buildItemLists,
   ITEM_DEFINITIONS,
@@ -9,6 +11,7 @@ import {
 } from "./items";
 
 const MAX_MESSAGE_COUNT = 200;
+const REFERENCED_KIND_BYTE_LIMIT = 400_000;
 
 export interface ContentSnapshot extends ItemLists {
   syncedRevision: number;
@@ -41,8 +44,24 @@ export function createSnapshot({ syncedRevision, items }: SessionContent): Conte
   return { syncedRevision, ...lists };
 }
 
-export function restoreSnapshot(snapshot: ContentSnapshot): SessionContent {
-  return mergeItems(createContent(snapshot.syncedRevision), snapshot);
+/** The items that cross-session lists refer to, with the `syncedRevision` of their sessions. */
+export interface ReferencedItemsSnapshot {
+  lists: ItemLists;
+  syncedRevisions: Record<string, number>;
+}
+
+export function createReferencedItemsSnapshot(
+  state: ContentState,
+  references: ItemReference[],
+): ReferencedItemsSnapshot {
+  const lists = buildItemLists((kind) => {
+    const uniqueItems = [...new Set(selectReferencedItems(state, kind, references))];
+    return takeWithinLimit(uniqueItems, REFERENCED_KIND_BYTE_LIMIT);
+  });
+  const revisions = references.flatMap(({ sessionId }) =>
+    state[sessionId] ? [[sessionId, state[sessionId].syncedRevision]] : [],
+  );
+  return { lists, syncedRevisions: Object.fromEntries(revisions) };
 }
 
 function listNewestFirst(items: SessionContent["items"], kind: ItemKind): Item[] {

@@ -9,7 +9,7 @@ export function getLastSequence(session: Session): number {
   return session.lastMessage?.sequence ?? 0;
 }
 
-/** Takes a fetched session, keeping what this phone learned after the server built it. */
+/** Merges `fetched`, keeping a last message or a read marker in `cached` that is newer. */
 export function mergeSummary(cached: Session | undefined, fetched: Session, userId: string) {
   if (!cached) return fetched;
   if (fetched.revision < cached.revision) return applyReadMarker(cached, fetched.readSequence);

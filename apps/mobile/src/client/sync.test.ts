@@ -102,3 +102,26 @@ test("a session that is no longer listed loses its cached content", async () => 
 
   expect(client.content.getContent(SESSION_ID)).toBeUndefined();
 });
+
+test("changes with an unknown item kind are merged without it", async () => {
+  const { client, server } = await openSession();
+  const poll = { id: "poll-id", sessionId: SESSION_ID, revision: 2 };
+  const deletion = { id: "other-poll-id", kind: "poll", sessionId: SESSION_ID, revision: 3 };
+  const messages = [buildNthMessage(1)];
+  serveChanges(server, { revision: 3, messages, polls: [poll], deletions: [deletion] });
+
+  await client.sync.syncAll();
+
+  expect(listBodies(client)).toEqual(["message 1"]);
+});
+
+test("an event of an unknown item kind leaves no permanent revision gap", async () => {
+  const { client, server, socket } = await openSession();
+  serveChanges(server, { revision: 2 });
+
+  socket.receive("poll:update", { id: "poll-id", sessionId: SESSION_ID, revision: 1 });
+  socket.receive("message:new", buildNthMessage(1, { revision: 2 }));
+  await jest.advanceTimersByTimeAsync(1_000);
+
+  expect(client.content.getContent(SESSION_ID).syncedRevision).toBe(2);
+});

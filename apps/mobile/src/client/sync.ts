@@ -18,7 +18,7 @@ interface Dependencies {
 
 export type Sync = ReturnType<typeof createSync>;
 
-/** Recovers whatever the socket did not deliver, by comparing revisions with the server's. */
+/** Recovers the events that the socket did not deliver, by comparing revisions with the server's. */
 export function createSync({ api, sessions, content, queries, signal }: Dependencies) {
   async function syncContent(sessionId: string) {
     const cached = content.getContent(sessionId);
@@ -49,7 +49,7 @@ export function createSync({ api, sessions, content, queries, signal }: Dependen
     await Promise.all(Object.keys(content.store.getState()).map(syncContent));
   }
 
-  /** Resolves to whether it succeeded. The next sync repeats whatever failed. */
+  /** Resolves to whether it succeeded. The next sync repeats any failed request. */
   async function syncAll(): Promise<boolean> {
     const [result] = await Promise.allSettled([syncSessionsAndContent()]);
     return result.status === "fulfilled";
@@ -69,8 +69,8 @@ export function createSync({ api, sessions, content, queries, signal }: Dependen
   }
 
   function checkForGap(sessionId: string) {
-    if (hasContentGap(sessionId)) gapChecks.add(sessionId);
+    if (hasContentGap(sessionId)) gapChecks.addValue(sessionId);
   }
 
-  return { syncAll, syncSession, scheduleSession: staleSessions.add, checkForGap };
+  return { syncAll, syncSession, scheduleSession: staleSessions.addValue, checkForGap };
 }

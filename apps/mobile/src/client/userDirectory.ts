@@ -34,24 +34,24 @@ export function createUserDirectory(api: Api, signal: AbortSignal) {
     }
   }
 
-  const batch = createBatch<string>(BATCH_DELAY_MS, signal, (ids) => {
+  const pendingIds = createBatch<string>(BATCH_DELAY_MS, signal, (ids) => {
     const staleIds = ids.filter((id) => !freshIds.has(id));
-    for (let start = 0; start < staleIds.length; start += MAX_IDS_PER_REQUEST) {
-      void fetchUsers(staleIds.slice(start, start + MAX_IDS_PER_REQUEST));
+    for (let index = 0; index < staleIds.length; index += MAX_IDS_PER_REQUEST) {
+      void fetchUsers(staleIds.slice(index, index + MAX_IDS_PER_REQUEST));
     }
   });
 
-  /** Fetches the user in the background, once, together with the others that a screen needs. */
+  /** Fetches the user once, in one request with the ids requested within BATCH_DELAY_MS. */
   function requestUser(userId: string) {
     if (requestedIds.has(userId)) return;
     requestedIds.add(userId);
-    batch.add(userId);
+    pendingIds.addValue(userId);
   }
 
   /** Fetches every requested user again: renames are missed while disconnected. */
   function refreshUsers() {
     freshIds.clear();
-    requestedIds.forEach(batch.add);
+    requestedIds.forEach(pendingIds.addValue);
   }
 
   return { store, mergeUsers, requestUser, refreshUsers };

@@ -5,7 +5,6 @@ import type { Client } from "../client/createClient";
 import { ClientProvider } from "../client/hooks/useClient";
 import { NameScreen } from "../features/auth/NameScreen";
 import { useProfileSync } from "../features/auth/useProfileSync";
-import { UploadsProvider } from "../features/files/UploadsProvider";
 import { usePushDelivery } from "../features/notifications/usePushDelivery";
 import { usePendingLink } from "./links/useLinks";
 import { NavigationRoot } from "./NavigationRoot";
@@ -30,18 +29,16 @@ export function SignedInApp({ client }: { client: Client }) {
   const hasName = useStore(client.me, (me) => me.displayName !== "");
   return (
     <ClientProvider client={client}>
-      <UploadsProvider>
-        {hasName ? (
-          <NavigationRoot key="app">
-            <RootNavigator />
-            <BackgroundEffects />
-          </NavigationRoot>
-        ) : (
-          <NavigationRoot key="name">
-            <NameNavigator />
-          </NavigationRoot>
-        )}
-      </UploadsProvider>
+      {hasName ? (
+        <NavigationRoot key="app">
+          <RootNavigator />
+          <BackgroundEffects />
+        </NavigationRoot>
+      ) : (
+        <NavigationRoot key="name">
+          <NameNavigator />
+        </NavigationRoot>
+      )}
     </ClientProvider>
   );
 }

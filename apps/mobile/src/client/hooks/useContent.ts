@@ -1,9 +1,11 @@
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { useStore } from "zustand";
+import { useShallow } from "zustand/react/shallow";
 
 import { hasStatus } from "../../api/errors";
 import type { Api } from "../../api/http";
 import { createContent } from "../content";
+import { selectReferencedItems, type ItemReference } from "../itemReferences";
 import {
   fetchItem,
   toItemLists,
@@ -36,6 +38,17 @@ export function useCachedItem<Kind extends ItemKind>(
     const items: ItemsById<Kind> = (state[sessionId]?.items ?? NO_ITEMS)[kind];
     return id ? items[id] : undefined;
   });
+}
+
+/** The cached items of `kind` among `references`. Undefined while `references` is. */
+export function useReferencedItems<Kind extends ItemKind>(
+  kind: Kind,
+  references: readonly ItemReference[] | undefined,
+): Item<Kind>[] | undefined {
+  return useStore(
+    useClient().content.store,
+    useShallow((state) => references && selectReferencedItems(state, kind, references)),
+  );
 }
 
 interface ContentQueryOptions {

@@ -3,7 +3,7 @@ import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 
 import type { Person, Session } from "../../api/types";
-import { getSessionKey } from "../queries";
+import { getPeopleKey } from "../queryKeys";
 import { useClient, useIsOffline } from "./useClient";
 
 export interface Permissions {
@@ -59,7 +59,7 @@ export function useIsEditable(sessionId: string): boolean {
 export function usePeople(sessionId: string): UseQueryResult<Person[]> {
   const { api, users } = useClient();
   return useQuery({
-    queryKey: getSessionKey(sessionId, "people"),
+    queryKey: getPeopleKey(sessionId),
     async queryFn() {
       const page = await api.get("/sessions/{sessionId}/people", { path: { sessionId } });
       users.mergeUsers(page.results);

@@ -3,6 +3,7 @@ import { ACCOUNT_ID, buildItem, buildSession, SESSION_ID } from "../../../test/f
 import { mockLostCreateResponse } from "../../../test/mockLostCreateResponse";
 import { createChecklist } from "./checklists";
 import { createEvent } from "./events";
+import { createFolder } from "./folders";
 import { createLabel } from "./labels";
 import { createSection } from "./sections";
 import { createSession } from "./sessions";
@@ -34,6 +35,12 @@ describe.each([
     kind: "section",
     create: (client, body) => createSection(client, SESSION_ID, body),
     fields: { name: "Desing" },
+    edit: { name: "Design" },
+  },
+  {
+    kind: "folder",
+    create: (client, body) => createFolder(client, SESSION_ID, body),
+    fields: { name: "Desing", parentId: null },
     edit: { name: "Design" },
   },
   {

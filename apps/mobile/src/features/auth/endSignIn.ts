@@ -8,7 +8,7 @@ export async function endSignIn(client: Client, { downloads, push }: Services) {
   client.dispose();
   clearCredentials();
   await Promise.allSettled([
-    client.cacheStorage.clear(),
+    client.cacheStorage.removeAllKeys(),
     downloads.clearAllCaches(),
     push.unregister(),
     clearClaims(),

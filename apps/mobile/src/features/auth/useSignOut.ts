@@ -3,22 +3,20 @@ import { revokeToken } from "../../client/mutations/auth";
 import { pluralize } from "../../lib/text";
 import { useServices } from "../../platform/services";
 import { confirmAction } from "../../ui/overlays/confirmAction";
-import { useUnsentUploads } from "../files/UploadsProvider";
 import { endSignIn } from "./endSignIn";
 
 export function useSignOut() {
   const client = useClient();
   const services = useServices();
-  const uploads = useUnsentUploads();
 
   /** Ends the sign-in on this phone and discards its unsent messages, drafts and uploads. */
   async function eraseLocalData() {
-    await Promise.all([uploads.discardAll(), endSignIn(client, services)]);
-    await client.unsentStorage.clear();
+    await Promise.all([client.uploads.removeAllEntries(), endSignIn(client, services)]);
+    await client.unsentStorage.removeAllKeys();
   }
 
   function confirmDiscard(): Promise<boolean> | boolean {
-    const unsentCount = client.outbox.store.getState().entries.length + uploads.count;
+    const unsentCount = client.outbox.getEntries().length + client.uploads.getEntries().length;
     if (unsentCount === 0) return true;
     return confirmAction({
       title: "Sign out?",

@@ -11,6 +11,7 @@ function createAppClient(credentials: Credentials, services: Services): Client {
   const client = createClient({
     credentials,
     storage: AsyncStorage,
+    uploadFiles: services.uploads,
     onUnauthorized: () => void endSignIn(client, services),
   });
   return client;

@@ -6,6 +6,7 @@ import Trash from "lucide-react-native/icons/trash-2";
 import { ActivityIndicator, View } from "react-native";
 
 import { useClient, useIsOffline, useMe } from "../../client/hooks/useClient";
+import { deleteAvatar } from "../../client/mutations/avatar";
 import { createStyles } from "../../theme/createStyles";
 import { useTheme } from "../../theme/ThemeProvider";
 import { Icon } from "../../ui/Icon";
@@ -25,13 +26,13 @@ export function AvatarEditor() {
   const styles = useStyles();
   const { colors } = useTheme();
   const navigation = useNavigation();
-  const { api, setMe } = useClient();
+  const client = useClient();
   const me = useMe();
   const isOffline = useIsOffline();
   const { pickPhotos, requestCamera } = useMediaAccess();
   const upload = useMutation({ mutationFn: useAvatarUpload() });
   const removal = useMutation({
-    mutationFn: async () => setMe(await api.delete("/me/avatar")),
+    mutationFn: () => deleteAvatar(client),
     onError: showError,
   });
   const isSaving = upload.isPending || removal.isPending;

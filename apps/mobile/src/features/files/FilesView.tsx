@@ -33,7 +33,7 @@ export function FilesView({ sessionId, isActive }: SessionViewProps) {
   const contents = useFolderContents(sessionId, requestedFolderId, sort);
   const { query, tree, path, folderId, entries } = contents;
   const { shareFile, showFileActions } = useFileActions(sessionId);
-  const { createFolder, showFolderActions } = useFolderActions(sessionId, tree, query.isSuccess);
+  const { promptNewFolder, showFolderActions } = useFolderActions(sessionId, tree, query.isSuccess);
   const showAttachSheet = useAttachSheet({ sessionId, folderId: folderId ?? undefined });
 
   const folder = path.at(-1);
@@ -118,7 +118,7 @@ export function FilesView({ sessionId, isActive }: SessionViewProps) {
         sort={sort}
         onOpenFolder={openFolder}
         onSortChange={setSort}
-        onCreateFolder={canEdit ? () => void createFolder(folderId) : undefined}
+        onCreateFolder={canEdit ? () => void promptNewFolder(folderId) : undefined}
       />
       {renderContents()}
     </View>

@@ -4,6 +4,7 @@ import { useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useIsEditable } from "../../client/hooks/useSession";
+import { useSessionUploads } from "../../client/hooks/useUploads";
 import { EmptyState } from "../../ui/EmptyState";
 import { FloatingButton } from "../../ui/FloatingButton";
 import { LoadState } from "../../ui/LoadState";
@@ -13,7 +14,6 @@ import { PhotoGrid, PhotoGridSkeleton } from "./photos/PhotoGrid";
 import { usePhotos } from "./photos/usePhotos";
 import { UploadRow } from "./uploads/UploadRow";
 import { useAttachSheet } from "./uploads/useAttachSheet";
-import { useSessionUploads } from "./UploadsProvider";
 
 const ADD_LABEL = "Add photos";
 

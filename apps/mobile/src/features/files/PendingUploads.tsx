@@ -1,12 +1,12 @@
 import { View } from "react-native";
 
 import { useMe } from "../../client/hooks/useClient";
+import { useSessionUploads } from "../../client/hooks/useUploads";
 import { createStyles } from "../../theme/createStyles";
 import { Card } from "../../ui/Card";
 import { Text } from "../../ui/Text";
 import { UserAvatar } from "../people/UserAvatar";
 import { UploadRow } from "./uploads/UploadRow";
-import { useSessionUploads } from "./UploadsProvider";
 
 interface PendingUploadsProps {
   sessionId: string;

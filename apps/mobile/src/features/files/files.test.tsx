@@ -48,7 +48,7 @@ test.each([{ level: "comment" }, { archived: true }])(
   },
 );
 
-test("a failed download says so", async () => {
+test("a failed download shows an error", async () => {
   const { services } = await renderFiles({ files: [buildFile()] });
   services.downloads.downloadFile.mockRejectedValue(new Error("network error"));
 
@@ -68,7 +68,7 @@ test("cancelling a slow download aborts it", async () => {
   await waitFor(() => expect(downloadFile.mock.calls[0][0].signal.aborted).toBe(true));
 });
 
-test("an open folder that is deleted gives way to the top level", async () => {
+test("the top level is shown when the open folder is deleted", async () => {
   const folder = buildFolder();
   const { client } = await renderFiles({ folders: [folder] });
   fireEvent.press(await screen.findByText("Press kit"));

@@ -6,9 +6,10 @@ import Share from "lucide-react-native/icons/share";
 import Trash from "lucide-react-native/icons/trash-2";
 
 import { LIMITS } from "../../api/generated/limits";
-import type { FileItem, Schemas } from "../../api/types";
+import type { FileItem } from "../../api/types";
 import { useClient, useIsOffline } from "../../client/hooks/useClient";
 import { usePermissions, useSessionValue } from "../../client/hooks/useSession";
+import { deleteFile, updateFile } from "../../client/mutations/files";
 import { countCodePoints } from "../../lib/text";
 import { splitExtension } from "../../platform/fileNames";
 import { confirmAction } from "../../ui/overlays/confirmAction";
@@ -24,16 +25,12 @@ import { useShareFile } from "./useShareFile";
 
 export function useFileActions(sessionId: string) {
   const client = useClient();
-  const { api, content, serverUrl } = client;
+  const { serverUrl } = client;
   const showInChat = useOpenMessage(sessionId);
   const { canEdit } = usePermissions(sessionId);
   const hasFolders = useSessionValue(sessionId, (session) => session?.type === "full");
   const isOffline = useIsOffline();
   const shareFile = useShareFile();
-
-  async function updateFile(fileId: string, body: Schemas["PatchedFileUpdateRequest"]) {
-    content.mergeItem("file", await api.patch("/files/{fileId}", { path: { fileId }, body }));
-  }
 
   async function renameFile(file: FileItem) {
     const { stem, extension } = splitExtension(file.name);
@@ -43,26 +40,25 @@ export function useFileActions(sessionId: string) {
       initialValue: stem,
       maxLength: LIMITS.fileName - countCodePoints(extension),
       inputProps: { hint: extension ? `The name keeps its ${extension} ending.` : undefined },
-      onSubmit: (name) => updateFile(file.id, { name: appendExtension(name, extension) }),
+      onSubmit: (name) => updateFile(client, file.id, { name: appendExtension(name, extension) }),
     });
   }
 
   async function moveFile(file: FileItem) {
     const target = await pickFolder(client, { item: file, parentId: file.folderId });
     if (!target) return;
-    await updateFile(file.id, { folderId: target.id });
+    await updateFile(client, file.id, { folderId: target.id });
     showToast({ message: `Moved to ${target.name}` });
   }
 
-  async function deleteFile(file: FileItem) {
+  async function confirmDeletion(file: FileItem) {
     const isConfirmed = await confirmAction({
       title: file.isImage ? "Delete this photo?" : "Delete this file?",
       message: `“${file.name}” will be deleted for everyone. This can't be undone.`,
       confirmLabel: "Delete",
       isDestructive: true,
     });
-    if (!isConfirmed) return;
-    content.removeItem(await api.delete("/files/{fileId}", { path: { fileId: file.id } }));
+    if (isConfirmed) await deleteFile(client, file.id);
   }
 
   function showFileActions(file: FileItem) {
@@ -99,7 +95,7 @@ export function useFileActions(sessionId: string) {
           icon: Trash,
           isDestructive: true,
           isDisabled: isOffline,
-          onPress: () => deleteFile(file).catch(showError),
+          onPress: () => confirmDeletion(file).catch(showError),
         },
       ],
     });

@@ -28,7 +28,7 @@ export function QuickActions() {
   const navigation = useNavigation();
   const { userId } = useClient();
   const now = useNow();
-  const tasks = useMyTasks().data;
+  const { tasks } = useMyTasks();
   const groups = useMemo(() => tasks && groupTasks(tasks, userId, now), [now, tasks, userId]);
   const mentionCount = useUnreadMentionCount();
   const requestCount = usePendingRequests().data?.length;

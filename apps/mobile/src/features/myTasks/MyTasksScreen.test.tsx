@@ -48,14 +48,14 @@ test("Undo restores the status and the board order of a completed task", async (
   ]);
 });
 
-test("a refused completion is shown and unticks the task", async () => {
+test("a rejected completion is shown and unticks the task", async () => {
   const { server, task } = await renderMyTasks();
-  const refusal = { code: "archived", message: "This session is archived.", fieldErrors: {} };
-  server.onPatch(`/tasks/${task.id}`).reply(403, refusal);
+  const errorBody = { code: "archived", message: "This session is archived.", fieldErrors: {} };
+  server.onPatch(`/tasks/${task.id}`).reply(403, errorBody);
 
   await pressElement(screen.findByLabelText(CHECKBOX_LABEL));
 
-  expect(await screen.findByText(refusal.message)).toBeOnTheScreen();
+  expect(await screen.findByText(errorBody.message)).toBeOnTheScreen();
   await waitFor(() => expect(screen.getByLabelText(CHECKBOX_LABEL)).not.toBeChecked());
 });
 

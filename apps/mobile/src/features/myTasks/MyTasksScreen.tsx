@@ -22,7 +22,7 @@ type Props = StaticScreenProps<{ groupName: GroupName; requestedAt: number } | u
 export function MyTasksScreen({ route: { params } }: Props) {
   const navigation = useNavigation();
   const isOffline = useIsOffline();
-  const query = useMyTasks();
+  const { query, tasks } = useMyTasks();
   const openQuickAdd = useQuickAdd();
 
   return (
@@ -39,17 +39,17 @@ export function MyTasksScreen({ route: { params } }: Props) {
         }
       />
       <OfflineBanner />
-      {query.data ? (
+      {tasks ? (
         <TaskList
           key={params?.requestedAt}
-          tasks={query.data}
+          tasks={tasks}
           initialGroupName={params?.groupName}
           onRefresh={() => query.refetch({ throwOnError: true }).catch(showError)}
         />
       ) : (
         <LoadState query={query} skeleton={<ListSkeleton avatarSize={22} />} />
       )}
-      {query.data && !isOffline && (
+      {tasks && !isOffline && (
         <FloatingButton
           label="Task"
           accessibilityLabel="New task"

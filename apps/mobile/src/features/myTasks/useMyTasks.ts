@@ -1,29 +1,39 @@
 import { useQuery } from "@tanstack/react-query";
 
-import { fetchAllResults } from "../../api/http";
+import { fetchAllResults, type Api } from "../../api/http";
 import type { Task } from "../../api/types";
 import type { Client } from "../../client/createClient";
 import { useClient } from "../../client/hooks/useClient";
+import { useReferencedItems } from "../../client/hooks/useContent";
+import { toItemReferences } from "../../client/itemReferences";
 import { getOverviewKey } from "../../client/queries";
 
 const MY_TASKS_KEY = getOverviewKey("myTasks");
 
-/** The user's open and recently completed tasks, and those that await their approval. */
-export function useMyTasks() {
-  const { api } = useClient();
-  return useQuery({
-    queryKey: MY_TASKS_KEY,
-    queryFn: () => fetchAllResults((cursor) => api.get("/me/tasks", { query: { cursor } })),
-    // Archiving a session or changing its access sends only session:update.
-    meta: { refetchOn: ["task:update", "task:delete", "session:update"], isPersisted: true },
-  });
+async function fetchMyTasks(api: Api): Promise<{ tasks: Task[] }> {
+  return { tasks: await fetchAllResults((cursor) => api.get("/me/tasks", { query: { cursor } })) };
 }
 
-/** Shows a saved task at once. The refetch replaces any request that predates the save. */
-export function mergeMyTask({ queryClient }: Client, task: Task) {
-  queryClient.setQueryData<Task[]>(
-    MY_TASKS_KEY,
-    (tasks) => tasks && [...tasks.filter(({ id }) => id !== task.id), task],
-  );
-  void queryClient.invalidateQueries({ queryKey: MY_TASKS_KEY });
+/**
+ * The user's open and recently completed tasks, and those that await their approval. `tasks` is
+ * undefined until the list has loaded.
+ */
+export function useMyTasks() {
+  const { api, content } = useClient();
+  const query = useQuery({
+    queryKey: MY_TASKS_KEY,
+    queryFn: () => content.loadItemsAcrossSessions(() => fetchMyTasks(api)).then(toItemReferences),
+    meta: {
+      // Archiving a session or changing its access sends only session:update.
+      refetchOn: ["task:update", "task:delete", "session:update"],
+      isPersisted: true,
+      hasItemReferences: true,
+    },
+  });
+  return { query, tasks: useReferencedItems("task", query.data) };
+}
+
+/** Adds a newly created task to the list without waiting for its event. */
+export function refetchMyTasks({ queryClient }: Client): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: MY_TASKS_KEY });
 }

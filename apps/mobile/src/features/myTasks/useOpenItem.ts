@@ -1,23 +1,16 @@
 import { useNavigation } from "@react-navigation/native";
 
 import type { CalendarEvent, Task } from "../../api/types";
-import { useClient, useIsOffline } from "../../client/hooks/useClient";
-import { cacheStaleItem } from "./cacheStaleItem";
 
-/** Opens the items of an overview list, also while offline. */
 export function useOpenItem() {
   const navigation = useNavigation();
-  const client = useClient();
-  const isOffline = useIsOffline();
 
-  function openTask(task: Task) {
-    if (isOffline) cacheStaleItem(client, "task", task);
-    navigation.navigate("Task", { sessionId: task.sessionId, taskId: task.id });
+  function openTask({ sessionId, id }: Task) {
+    navigation.navigate("Task", { sessionId, taskId: id });
   }
 
-  function openEvent(event: CalendarEvent) {
-    if (isOffline) cacheStaleItem(client, "event", event);
-    navigation.navigate("Event", { sessionId: event.sessionId, eventId: event.id });
+  function openEvent({ sessionId, id }: CalendarEvent) {
+    navigation.navigate("Event", { sessionId, eventId: id });
   }
 
   return { openTask, openEvent };

@@ -5,27 +5,22 @@ import type { TaskChanges } from "../../client/mutations/tasks";
 import { confirmAction } from "../../ui/overlays/confirmAction";
 import { showToast } from "../../ui/overlays/showToast";
 import { applyTaskUpdates, usePendingTaskUpdates, useUpdateTask } from "../tasks/useUpdateTask";
-import { mergeMyTask } from "./useMyTasks";
 
 /** The state and the action of a task's checkbox. */
 export function useTaskCompletion(task: Task) {
-  const client = useClient();
+  const { userId } = useClient();
   const updateTask = useUpdateTask();
   const approverName = useUser(task.approverId)?.displayName ?? "the approver";
   const isCompleted = applyTaskUpdates(task, usePendingTaskUpdates()).status === "completed";
 
-  function saveChanges(changes: TaskChanges) {
-    return updateTask(task.id, changes, { onSaved: (saved) => mergeMyTask(client, saved) });
-  }
-
   async function requestApproval() {
-    const isApprover = task.approverId === client.userId;
+    const isApprover = task.approverId === userId;
     const isConfirmed = await confirmAction({
       title: "Needs approval first",
       message: `“${task.title}” can be completed once ${isApprover ? "you approve" : `${approverName} approves`} it.`,
       confirmLabel: "Request approval",
     });
-    if (isConfirmed && (await saveChanges({ status: "pending" }))) {
+    if (isConfirmed && (await updateTask(task.id, { status: "pending" }))) {
       showToast({ message: "Approval requested" });
     }
   }
@@ -38,7 +33,7 @@ export function useTaskCompletion(task: Task) {
         message: "It will need to be approved again.",
         confirmLabel: "Reopen",
       }));
-    if (isConfirmed) await saveChanges(changes);
+    if (isConfirmed) await updateTask(task.id, changes);
   }
 
   async function completeTask() {
@@ -46,7 +41,7 @@ export function useTaskCompletion(task: Task) {
       return showToast({ message: `Awaiting approval from ${approverName}` });
     }
     if (task.needsApproval && task.approval !== "approved") return requestApproval();
-    if (!(await saveChanges({ status: "completed" }))) return;
+    if (!(await updateTask(task.id, { status: "completed" }))) return;
     const previousPosition = { status: task.status, boardOrder: task.boardOrder };
     showToast({
       message: "Task completed",

@@ -2,8 +2,9 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import BellRing from "lucide-react-native/icons/bell-ring";
 import { StyleSheet, View } from "react-native";
 import { create } from "zustand";
-import { createJSONStorage, persist } from "zustand/middleware";
+import { persist } from "zustand/middleware";
 
+import { createPersistOptions, type StoredFormat } from "../../lib/storage";
 import { spacing } from "../../theme/tokens";
 import { Button } from "../../ui/Button";
 import { Card } from "../../ui/Card";
@@ -11,11 +12,14 @@ import { IconTile } from "../../ui/IconTile";
 import { Text } from "../../ui/Text";
 import { usePushPermission } from "./usePushPermission";
 
+const PROMPT_FORMAT: StoredFormat<{ isAnswered: boolean }> = {
+  key: "threadwork:pushPrompt",
+  version: 0,
+  defaultValue: { isAnswered: false },
+};
+
 const usePromptStore = create(
-  persist(() => ({ isAnswered: false }), {
-    name: "threadwork:pushPrompt",
-    storage: createJSONStorage(() => AsyncStorage),
-  }),
+  persist(() => PROMPT_FORMAT.defaultValue, createPersistOptions(AsyncStorage, PROMPT_FORMAT)),
 );
 
 function recordAnswer() {

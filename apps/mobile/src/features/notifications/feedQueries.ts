@@ -2,10 +2,13 @@ import { useInfiniteQuery, useMutation, useQuery, type QueryClient } from "@tans
 
 import type { Api } from "../../api/http";
 import { useClient } from "../../client/hooks/useClient";
-import { getOverviewKey } from "../../client/queries";
+import {
+  markAllNotificationsRead,
+  markNotificationRead,
+} from "../../client/mutations/notifications";
+import { FEED_KEY } from "../../client/queryKeys";
 
 const LATEST_ENTRY_COUNT = 20;
-const FEED_KEY = getOverviewKey("notifications");
 const FILTER_QUERIES = {
   all: {},
   unread: { unread: true },
@@ -49,12 +52,11 @@ export function refetchFeed(queryClient: QueryClient): Promise<void> {
 
 /** Marks one notification read, or every notification for "all". */
 export function useMarkRead() {
-  const { api, queryClient } = useClient();
+  const client = useClient();
   return useMutation({
     mutationFn: (target: { notificationId: string } | "all") =>
       target === "all"
-        ? api.post("/notifications/read")
-        : api.post("/notifications/{notificationId}/read", { path: target }),
-    onSuccess: () => refetchFeed(queryClient),
+        ? markAllNotificationsRead(client)
+        : markNotificationRead(client, target.notificationId),
   });
 }

@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
+import { createStorageArea, type StoredFormat } from "../../lib/storage";
 import type { PushGateway } from "../../platform/types";
 import { buildAppUrl } from "../links/appLink";
 import {
@@ -9,17 +10,22 @@ import {
   type FeedEntry,
 } from "./feedEntry";
 
-const STORAGE_KEY = "threadwork:handledNotificationIds";
+const HANDLED_IDS_FORMAT: StoredFormat<string[]> = {
+  key: "threadwork:handledNotificationIds",
+  version: 0,
+  defaultValue: [],
+};
 const MAX_STORED_ID_COUNT = 200;
 
+const storage = createStorageArea(AsyncStorage);
 let lastClaim: Promise<unknown> = Promise.resolve();
 
 async function storeUnhandledIds(entries: FeedEntry[]): Promise<FeedEntry[]> {
-  const handledIds = JSON.parse((await AsyncStorage.getItem(STORAGE_KEY)) ?? "[]") as string[];
+  const handledIds = await storage.readValue(HANDLED_IDS_FORMAT);
   const unhandledEntries = entries.filter(({ id }) => !handledIds.includes(id));
   if (unhandledEntries.length === 0) return [];
   const ids = [...unhandledEntries.map(({ id }) => id), ...handledIds];
-  await AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(ids.slice(0, MAX_STORED_ID_COUNT)));
+  await storage.writeValue(HANDLED_IDS_FORMAT, ids.slice(0, MAX_STORED_ID_COUNT));
   return unhandledEntries;
 }
 
@@ -36,7 +42,7 @@ export function claimEntries(entries: FeedEntry[]): Promise<FeedEntry[]> {
 /** Runs after the claims in progress, which would write their ids again. */
 export async function clearClaims() {
   await lastClaim;
-  await AsyncStorage.removeItem(STORAGE_KEY);
+  await storage.removeKeys([HANDLED_IDS_FORMAT.key]);
 }
 
 export function presentEntry(push: PushGateway, serverUrl: string, entry: FeedEntry) {

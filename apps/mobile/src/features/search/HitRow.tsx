@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import CircleCheckBig from "lucide-react-native/icons/circle-check-big";
 import { StyleSheet, View } from "react-native";
 
-import type { FileItem, Message, Task } from "../../api/types";
+import { useCachedItem } from "../../client/hooks/useContent";
 import { useSession, useSessionValue } from "../../client/hooks/useSession";
 import { useUser } from "../../client/hooks/useUser";
 import { formatListTimestamp } from "../../lib/dateFormat";
@@ -26,6 +26,8 @@ import type { Hit } from "./resultRows";
 const LEADING_SIZE = 36;
 
 interface RowProps {
+  sessionId: string;
+  id: string;
   query: string;
   /** The name of the hit's session. Undefined when all hits are from one session. */
   sessionName: string | undefined;
@@ -36,7 +38,7 @@ function joinDetails(...details: (string | false | undefined)[]): string {
   return details.filter(Boolean).join(" · ");
 }
 
-function SessionHit({ sessionId, query, onPress }: RowProps & { sessionId: string }) {
+function SessionHit({ sessionId, query, onPress }: RowProps) {
   const session = useSession(sessionId);
   if (!session) return null;
   return (
@@ -53,9 +55,12 @@ function SessionHit({ sessionId, query, onPress }: RowProps & { sessionId: strin
   );
 }
 
-function MessageHit({ message, query, sessionName, onPress }: RowProps & { message: Message }) {
-  const author = useUser(message.authorId);
-  const text = toPlainText(message.body, useMentionNames(message.body));
+function MessageHit({ sessionId, id, query, sessionName, onPress }: RowProps) {
+  const message = useCachedItem(sessionId, "message", id);
+  const author = useUser(message?.authorId);
+  const getMentionName = useMentionNames(message?.body ?? "");
+  if (!message || message.deleted) return null;
+  const text = toPlainText(message.body, getMentionName);
   return (
     <Touchable role="button" feedback="highlight" onPress={onPress} style={styles.message}>
       <UserAvatar userId={message.authorId} size={LEADING_SIZE} />
@@ -79,8 +84,10 @@ function MessageHit({ message, query, sessionName, onPress }: RowProps & { messa
   );
 }
 
-function TaskHit({ task, query, sessionName, onPress }: RowProps & { task: Task }) {
-  const assignee = useUser(task.assigneeId);
+function TaskHit({ sessionId, id, query, sessionName, onPress }: RowProps) {
+  const task = useCachedItem(sessionId, "task", id);
+  const assignee = useUser(task?.assigneeId);
+  if (!task) return null;
   const { tone } = STATUS_APPEARANCE[task.status];
   return (
     <ListRow
@@ -102,7 +109,9 @@ function TaskHit({ task, query, sessionName, onPress }: RowProps & { task: Task 
   );
 }
 
-function FileHit({ file, query, sessionName, onPress }: RowProps & { file: FileItem }) {
+function FileHit({ sessionId, id, query, sessionName, onPress }: RowProps) {
+  const file = useCachedItem(sessionId, "file", id);
+  if (!file) return null;
   return (
     <ListRow
       title={<HighlightedText text={file.name} query={query} />}
@@ -117,6 +126,8 @@ function FileHit({ file, query, sessionName, onPress }: RowProps & { file: FileI
   );
 }
 
+const HIT_COMPONENTS = { session: SessionHit, message: MessageHit, task: TaskHit, file: FileHit };
+
 interface HitRowProps {
   hit: Hit;
   query: string;
@@ -125,10 +136,10 @@ interface HitRowProps {
 }
 
 export function HitRow({ hit, query, showsSession, onOpen }: HitRowProps) {
-  const { sessionId } = hit;
+  const { sessionId, id } = hit;
   const navigation = useNavigation();
   const sessionName = useSessionValue(sessionId, (session) => session?.name);
-  // Results that are still on screen must not show a session that was lost meanwhile.
+  // Results that are still on screen must not show a session that has become unreachable.
   if (sessionName === undefined) return null;
 
   function openItem() {
@@ -137,25 +148,24 @@ export function HitRow({ hit, query, showsSession, onOpen }: HitRowProps) {
       case "session":
         return navigation.navigate("Session", { sessionId });
       case "message":
-        return navigation.navigate("Session", { sessionId, messageId: hit.message.id });
+        return navigation.navigate("Session", { sessionId, messageId: id });
       case "task":
-        return navigation.navigate("Task", { sessionId, taskId: hit.task.id });
+        return navigation.navigate("Task", { sessionId, taskId: id });
       case "file":
-        return navigation.navigate("File", { sessionId, fileId: hit.file.id });
+        return navigation.navigate("File", { sessionId, fileId: id });
     }
   }
 
-  const props = { query, sessionName: showsSession ? sessionName : undefined, onPress: openItem };
-  switch (hit.type) {
-    case "session":
-      return <SessionHit {...props} sessionId={sessionId} />;
-    case "message":
-      return <MessageHit {...props} message={hit.message} />;
-    case "task":
-      return <TaskHit {...props} task={hit.task} />;
-    case "file":
-      return <FileHit {...props} file={hit.file} />;
-  }
+  const HitComponent = HIT_COMPONENTS[hit.type];
+  return (
+    <HitComponent
+      sessionId={sessionId}
+      id={id}
+      query={query}
+      sessionName={showsSession ? sessionName : undefined}
+      onPress={openItem}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

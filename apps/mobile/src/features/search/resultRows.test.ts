@@ -12,7 +12,7 @@ function buildResults({ messageCount = 0, taskCount = 0, nextCursor = null }) {
   };
 }
 
-test("with several groups, a long one is cut short and offers the rest", () => {
+test("with several groups, a long one is truncated and followed by Show all", () => {
   const rows = buildResultRows([buildResults({ messageCount: 5, taskCount: 1 })]);
 
   expect(rows.map(({ type }) => type).join(" ")).toBe(

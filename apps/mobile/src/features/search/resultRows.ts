@@ -1,15 +1,27 @@
-import type { FileItem, Message, Task } from "../../api/types";
 import { KIND_OPTIONS, type SearchKind, type SearchResults } from "./searchFilters";
 
 /** The hits shown per group while several groups have some. */
 const PREVIEW_COUNT = 4;
 
-export type Hit = { key: string; sessionId: string } & (
-  | { type: "session" }
-  | { type: "message"; message: Message }
-  | { type: "task"; task: Task }
-  | { type: "file"; file: FileItem }
-);
+const HIT_TYPES = {
+  sessions: "session",
+  messages: "message",
+  tasks: "task",
+  files: "file",
+} as const;
+
+/** A hit's row reads it from the Session List or the content cache. */
+interface HitReference {
+  id: string;
+  sessionId: string;
+}
+
+export type HitPage = Record<SearchKind, { results: HitReference[]; nextCursor: string | null }>;
+
+export interface Hit extends HitReference {
+  type: (typeof HIT_TYPES)[SearchKind];
+  key: string;
+}
 
 export type ResultRow =
   Hit | { type: "header" | "showAll"; key: string; kind: SearchKind; label: string };
@@ -19,40 +31,37 @@ export interface NextPage {
   cursor: string;
 }
 
-function listHits(page: SearchResults, kind: SearchKind): Hit[] {
-  const getHitIds = ({ id, sessionId }: Message | Task | FileItem) => ({
-    key: `${kind}:${id}`,
-    sessionId,
-  });
-  switch (kind) {
-    case "sessions":
-      return page.sessions.results.map(({ id }) => ({ type: "session", key: id, sessionId: id }));
-    case "messages":
-      return page.messages.results.map((message) => ({
-        type: "message",
-        message,
-        ...getHitIds(message),
-      }));
-    case "tasks":
-      return page.tasks.results.map((task) => ({ type: "task", task, ...getHitIds(task) }));
-    case "files":
-      return page.files.results.map((file) => ({ type: "file", file, ...getHitIds(file) }));
-  }
+export function toHitPage({ sessions, messages, tasks, files }: SearchResults): HitPage {
+  const toReference = ({ id, sessionId }: HitReference) => ({ id, sessionId });
+  return {
+    sessions: { ...sessions, results: sessions.results.map(({ id }) => ({ id, sessionId: id })) },
+    messages: { ...messages, results: messages.results.map(toReference) },
+    tasks: { ...tasks, results: tasks.results.map(toReference) },
+    files: { ...files, results: files.results.map(toReference) },
+  };
 }
 
-function listMatchedKinds(page: SearchResults) {
+function listHits(page: HitPage, kind: SearchKind): Hit[] {
+  return page[kind].results.map((hit) => ({
+    ...hit,
+    type: HIT_TYPES[kind],
+    key: `${kind}:${hit.id}`,
+  }));
+}
+
+function listMatchedKinds(page: HitPage) {
   return KIND_OPTIONS.filter(({ value }) => page[value].results.length > 0);
 }
 
 /** The list pages on scroll only while it has a single group. */
-export function getNextPage(page: SearchResults): NextPage | undefined {
+export function getNextPage(page: HitPage): NextPage | undefined {
   const [first, ...others] = listMatchedKinds(page);
   if (!first || others.length > 0) return undefined;
   const cursor = page[first.value].nextCursor;
   return cursor === null ? undefined : { kind: first.value, cursor };
 }
 
-export function buildResultRows(pages: SearchResults[]): ResultRow[] {
+export function buildResultRows(pages: HitPage[]): ResultRow[] {
   const kinds = pages[0] ? listMatchedKinds(pages[0]) : [];
   return kinds.flatMap(({ value: kind, label }): ResultRow[] => {
     const header: ResultRow = { type: "header", key: `header:${kind}`, kind, label };

@@ -1,22 +1,28 @@
 import { useQuery } from "@tanstack/react-query";
 
 import { useClient } from "../../client/hooks/useClient";
+import type { StoredFormat } from "../../lib/storage";
 import { foldText } from "../../lib/text";
 
-const STORAGE_KEY = "recentSearches";
-const MAX_COUNT = 10;
+const SEARCHES_FORMAT: StoredFormat<string[]> = {
+  key: "recentSearches",
+  version: 1,
+  defaultValue: [],
+};
+const QUERY_KEY = ["recentSearches"];
+const MAX_SEARCH_COUNT = 10;
 
 /** Newest first. They are kept in the user's cache, which sign-out clears. */
 export function useRecentSearches() {
   const { cacheStorage, queryClient } = useClient();
   const { data: searches } = useQuery({
-    queryKey: [STORAGE_KEY],
-    queryFn: async () => (await cacheStorage.read<string[]>(STORAGE_KEY)) ?? [],
+    queryKey: QUERY_KEY,
+    queryFn: () => cacheStorage.readValue(SEARCHES_FORMAT),
   });
 
   function saveSearches(updated: string[]) {
-    queryClient.setQueryData([STORAGE_KEY], updated);
-    void cacheStorage.write(STORAGE_KEY, updated);
+    queryClient.setQueryData(QUERY_KEY, updated);
+    void cacheStorage.writeValue(SEARCHES_FORMAT, updated);
   }
 
   function listOtherSearches(text: string): string[] {
@@ -26,7 +32,7 @@ export function useRecentSearches() {
   return {
     searches,
     addSearch: (text: string) =>
-      saveSearches([text, ...listOtherSearches(text)].slice(0, MAX_COUNT)),
+      saveSearches([text, ...listOtherSearches(text)].slice(0, MAX_SEARCH_COUNT)),
     removeSearch: (text: string) => saveSearches(listOtherSearches(text)),
     clearSearches: () => saveSearches([]),
   };

@@ -3,19 +3,28 @@ import { keepPreviousData, useInfiniteQuery } from "@tanstack/react-query";
 
 import { useClient } from "../../client/hooks/useClient";
 import { getOverviewKey } from "../../client/queries";
-import { getNextPage, type NextPage } from "./resultRows";
+import { getNextPage, toHitPage, type NextPage } from "./resultRows";
 import type { SearchParameters } from "./searchFilters";
 
 /** Each set of parameters has its own cache entry, so a late response cannot replace a newer one. */
 export function useSearch(parameters: SearchParameters) {
-  const { api } = useClient();
+  const { api, content } = useClient();
   const isFocused = useIsFocused();
   return useInfiniteQuery({
     queryKey: getOverviewKey("search", parameters),
     async queryFn({ pageParam, signal }) {
-      const results = await api.get("/search", { query: { ...parameters, ...pageParam }, signal });
+      const query = { ...parameters, ...pageParam };
+      const { hitPage } = await content.loadItemsAcrossSessions(async () => {
+        const results = await api.get("/search", { query, signal });
+        return {
+          messages: results.messages.results,
+          tasks: results.tasks.results,
+          files: results.files.results,
+          hitPage: toHitPage(results),
+        };
+      });
       // The previous results stay on screen during a request, highlighted by their own text.
-      return { ...results, parameters };
+      return { ...hitPage, parameters };
     },
     initialPageParam: undefined as NextPage | undefined,
     getNextPageParam: getNextPage,

@@ -13,11 +13,6 @@ export interface TaskUpdate {
 
 const MUTATION_KEY = ["updateTask"];
 
-interface UpdateTaskOptions {
-  /** Awaited while the update still counts as pending. Refresh a list outside the cache here. */
-  onSaved?: (task: Task) => unknown;
-}
-
 /**
  * Returns a stable function that saves `changes` and resolves to the saved task, or to undefined
  * after showing the error. Until then, `usePendingTaskUpdates` includes the update.
@@ -26,10 +21,9 @@ export function useUpdateTask() {
   const client = useClient();
 
   return useCallback(
-    (taskId: string, changes: TaskChanges, { onSaved }: UpdateTaskOptions = {}) => {
+    (taskId: string, changes: TaskChanges) => {
       async function saveChanges(): Promise<Task> {
         const task = await updateTask(client, taskId, changes);
-        await onSaved?.(task);
         return task;
       }
 

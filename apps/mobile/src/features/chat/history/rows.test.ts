@@ -3,7 +3,7 @@ import { buildRows } from "./rows";
 
 const createMessage = (time, fields) =>
   buildMessage({ createdAt: `2027-07-${time}:00Z`, ...fields });
-const createEntry = (id, queuedAt) => ({ message: { id }, queuedAt, refusal: null });
+const createEntry = (id, queuedAt) => ({ message: { id }, queuedAt });
 
 test.each([
   ["four minutes later", {}, "12T23:59", {}, false],

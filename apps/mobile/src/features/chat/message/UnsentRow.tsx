@@ -87,7 +87,7 @@ export const UnsentRow = memo(function UnsentRow({ entry, hasHeader }: UnsentRow
     <MessageFrame authorId={userId} hasHeader={hasHeader}>
       {quote && <Quote quote={quote} />}
       <MessageText body={body} mentions={mentions} />
-      {entry.refusal === null ? (
+      {!entry.hasFailed ? (
         <View style={styles.status}>
           <Icon icon={Clock} size={12} color="muted" />
           <Text variant="caption" color="muted">
@@ -96,7 +96,7 @@ export const UnsentRow = memo(function UnsentRow({ entry, hasHeader }: UnsentRow
         </View>
       ) : (
         <>
-          <FieldError message={`Not sent. ${entry.refusal}`} style={styles.refusal} />
+          <FieldError message={`Not sent. ${entry.errorMessage}`} style={styles.error} />
           <FailureActions entry={entry} />
         </>
       )}
@@ -106,6 +106,6 @@ export const UnsentRow = memo(function UnsentRow({ entry, hasHeader }: UnsentRow
 
 const styles = StyleSheet.create({
   status: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
-  refusal: { paddingTop: spacing.xs },
+  error: { paddingTop: spacing.xs },
   actions: { flexDirection: "row", flexWrap: "wrap", marginLeft: -spacing.md },
 });

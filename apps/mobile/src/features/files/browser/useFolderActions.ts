@@ -4,15 +4,15 @@ import Pencil from "lucide-react-native/icons/pencil";
 import Trash from "lucide-react-native/icons/trash-2";
 
 import { LIMITS } from "../../../api/generated/limits";
-import type { Folder, Schemas } from "../../../api/types";
+import type { Folder } from "../../../api/types";
 import { useClient, useIsOffline } from "../../../client/hooks/useClient";
+import { createFolder, deleteFolder, updateFolder } from "../../../client/mutations/folders";
 import { pluralize } from "../../../lib/text";
 import { confirmAction } from "../../../ui/overlays/confirmAction";
 import { promptText } from "../../../ui/overlays/promptText";
 import { showActionSheet } from "../../../ui/overlays/showActionSheet";
 import { showError } from "../../../ui/overlays/showError";
 import { showToast } from "../../../ui/overlays/showToast";
-import { createWithValues } from "../../items/createWithValues";
 import { countDescendants, type FolderTree } from "./folderTree";
 import { pickFolder } from "./pickFolder";
 
@@ -21,30 +21,16 @@ const NAME_FIELD = { label: "Name", maxLength: LIMITS.folderName };
 /** Until `isTreeComplete`, Delete is disabled: its confirmation could count too few items. */
 export function useFolderActions(sessionId: string, tree: FolderTree, isTreeComplete: boolean) {
   const client = useClient();
-  const { api, content } = client;
   const isOffline = useIsOffline();
 
-  async function createFolder(parentId: string | null) {
+  async function promptNewFolder(parentId: string | null) {
     const id = randomUUID();
     await promptText({
       ...NAME_FIELD,
       title: "New folder",
       confirmLabel: "Create",
-      async onSubmit(name) {
-        const options = { path: { sessionId }, body: { id, name, parentId } };
-        const folder = await createWithValues(
-          { name },
-          () => api.post("/sessions/{sessionId}/folders", options),
-          () => api.patch("/folders/{folderId}", { path: { folderId: id }, body: { name } }),
-        );
-        content.mergeItem("folder", folder);
-      },
+      onSubmit: (name) => createFolder(client, sessionId, { id, name, parentId }),
     });
-  }
-
-  async function updateFolder(folderId: string, body: Schemas["PatchedFolderUpdateRequest"]) {
-    const options = { path: { folderId }, body };
-    content.mergeItem("folder", await api.patch("/folders/{folderId}", options));
   }
 
   async function renameFolder(folder: Folder) {
@@ -52,18 +38,18 @@ export function useFolderActions(sessionId: string, tree: FolderTree, isTreeComp
       ...NAME_FIELD,
       title: "Rename folder",
       initialValue: folder.name,
-      onSubmit: (name) => updateFolder(folder.id, { name }),
+      onSubmit: (name) => updateFolder(client, folder.id, { name }),
     });
   }
 
   async function moveFolder(folder: Folder) {
     const target = await pickFolder(client, { item: folder, parentId: folder.parentId });
     if (!target) return;
-    await updateFolder(folder.id, { parentId: target.id });
+    await updateFolder(client, folder.id, { parentId: target.id });
     showToast({ message: `Moved to ${target.name}` });
   }
 
-  async function deleteFolder(folder: Folder) {
+  async function confirmDeletion(folder: Folder) {
     const itemCount = countDescendants(tree, folder.id);
     const isConfirmed = await confirmAction({
       title: `Delete “${folder.name}”?`,
@@ -74,8 +60,7 @@ export function useFolderActions(sessionId: string, tree: FolderTree, isTreeComp
       confirmLabel: "Delete",
       isDestructive: true,
     });
-    if (!isConfirmed) return;
-    content.removeItem(await api.delete("/folders/{folderId}", { path: { folderId: folder.id } }));
+    if (isConfirmed) await deleteFolder(client, folder.id);
   }
 
   function showFolderActions(folder: Folder) {
@@ -99,11 +84,11 @@ export function useFolderActions(sessionId: string, tree: FolderTree, isTreeComp
           icon: Trash,
           isDestructive: true,
           isDisabled: isOffline || !isTreeComplete,
-          onPress: () => deleteFolder(folder).catch(showError),
+          onPress: () => confirmDeletion(folder).catch(showError),
         },
       ],
     });
   }
 
-  return { createFolder, showFolderActions };
+  return { promptNewFolder, showFolderActions };
 }

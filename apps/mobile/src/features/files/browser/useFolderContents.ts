@@ -2,8 +2,8 @@ import { useMemo } from "react";
 
 import type { FileItem, Folder } from "../../../api/types";
 import { useContentQuery, useItems } from "../../../client/hooks/useContent";
-import type { Upload } from "../uploads/uploadQueue";
-import { useSessionUploads } from "../UploadsProvider";
+import { useSessionUploads } from "../../../client/hooks/useUploads";
+import type { Upload } from "../../../client/uploadQueue";
 import { fetchFiles, fetchFolders } from "./fileLists";
 import { buildFolderTree, getFolderPath, sortFiles, type FileSort } from "./folderTree";
 
@@ -12,7 +12,7 @@ export type FolderEntry =
   | { kind: "upload"; item: Upload }
   | { kind: "file"; item: FileItem };
 
-/** The rows of a folder. A folder that was deleted gives way to the top level. */
+/** The rows of a folder. Falls back to the top level when `requestedId` was deleted. */
 export function useFolderContents(sessionId: string, requestedId: string | null, sort: FileSort) {
   const query = useContentQuery({
     sessionId,

@@ -1,8 +1,10 @@
 import { useQuery } from "@tanstack/react-query";
 import X from "lucide-react-native/icons/x";
 import { StyleSheet } from "react-native";
-import { useStore } from "zustand";
 
+import { useClient } from "../../../client/hooks/useClient";
+import { useUploadProgress } from "../../../client/hooks/useUploads";
+import type { Upload } from "../../../client/uploadQueue";
 import { useServices } from "../../../platform/services";
 import { spacing } from "../../../theme/tokens";
 import { IconButton } from "../../../ui/IconButton";
@@ -12,8 +14,6 @@ import { ProgressBar } from "../../../ui/ProgressBar";
 import { Text } from "../../../ui/Text";
 import { formatTransfer } from "../fileText";
 import { FileTile } from "../FileTile";
-import { useUploadQueue } from "../UploadsProvider";
-import type { Upload } from "./uploadQueue";
 
 function UploadTile({ upload }: { upload: Upload }) {
   const { uploads } = useServices();
@@ -29,9 +29,7 @@ function UploadTile({ upload }: { upload: Upload }) {
 }
 
 function UploadProgress({ upload }: { upload: Upload }) {
-  const progress = useStore(useUploadQueue().store, ({ active }) =>
-    active?.id === upload.id ? active.progress : null,
-  );
+  const progress = useUploadProgress(upload.id);
   return (
     <>
       <ProgressBar progress={progress ?? 0} label={`Uploading ${upload.name}`} style={styles.bar} />
@@ -43,8 +41,8 @@ function UploadProgress({ upload }: { upload: Upload }) {
 }
 
 export function UploadRow({ upload }: { upload: Upload }) {
-  const queue = useUploadQueue();
-  const { id, name, hasFailed, refusal } = upload;
+  const { uploads } = useClient();
+  const { id, name, hasFailed, errorMessage } = upload;
 
   async function confirmRemoval() {
     const isConfirmed = await confirmAction({
@@ -53,7 +51,7 @@ export function UploadRow({ upload }: { upload: Upload }) {
       confirmLabel: "Remove",
       isDestructive: true,
     });
-    if (isConfirmed) await queue.discard(id);
+    if (isConfirmed) await uploads.removeEntry(id);
   }
 
   return (
@@ -61,14 +59,14 @@ export function UploadRow({ upload }: { upload: Upload }) {
       title={<Text weight="medium">{name}</Text>}
       lineCount={1}
       leading={<UploadTile upload={upload} />}
-      onPress={hasFailed ? () => queue.retry(id) : undefined}
+      onPress={hasFailed ? () => uploads.retryEntry(id) : undefined}
       trailingControl={
         <IconButton
           icon={X}
           size={20}
           color="muted"
           label={hasFailed ? `Remove ${name}` : `Cancel upload of ${name}`}
-          onPress={() => void (hasFailed ? confirmRemoval() : queue.discard(id))}
+          onPress={() => void (hasFailed ? confirmRemoval() : uploads.removeEntry(id))}
         />
       }
     >
@@ -79,9 +77,9 @@ export function UploadRow({ upload }: { upload: Upload }) {
       ) : (
         <UploadProgress upload={upload} />
       )}
-      {refusal !== undefined && (
+      {errorMessage !== null && (
         <Text variant="secondary" color="muted">
-          {refusal}
+          {errorMessage}
         </Text>
       )}
     </ListRow>

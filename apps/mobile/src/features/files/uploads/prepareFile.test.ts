@@ -17,7 +17,7 @@ test.each([0, LIMITS.fileBytes])("a document of %i bytes is unchanged", async (s
 test.each([
   [60 * 2 ** 20, "“tour.mp4” is 60 MB. The limit is 50 MB."],
   [LIMITS.fileBytes + 1, "“tour.mp4” is just over 50 MB. The limit is 50 MB."],
-])("a document of %i bytes is refused with its size", async (sizeBytes, expectedMessage) => {
+])("a document of %i bytes is rejected with its size", async (sizeBytes, expectedMessage) => {
   const preparation = prepareDocument(compressingMedia, { ...VIDEO, sizeBytes });
 
   await expect(preparation).rejects.toThrow(expectedMessage);
@@ -30,7 +30,7 @@ test.each([preparePhoto, prepareDocument])(
   },
 );
 
-test("an undecodable library photo is refused", async () => {
+test("an undecodable library photo is rejected", async () => {
   await expect(preparePhoto(failingMedia, COMPRESSED)).rejects.toThrow("can't be read as a photo");
 });
 

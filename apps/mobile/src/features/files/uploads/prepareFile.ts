@@ -5,26 +5,26 @@ import type { LocalFile, Media } from "../../../platform/types";
 const PHOTO_MIME = /^image\/(jpeg|png|gif|webp|heic|heif|avif)$/;
 
 /** A file that the app does not upload. `message` is text for the user. */
-export class FileRefusal extends Error {}
+export class FileValidationError extends Error {}
 
-function requireSize(file: LocalFile, maxBytes: number): LocalFile {
+function validateFileSize(file: LocalFile, maxBytes: number): LocalFile {
   if (file.sizeBytes <= maxBytes) return file;
   const size = formatFileSize(file.sizeBytes);
   const limit = formatFileSize(maxBytes);
   const roundedSize = size === limit ? `just over ${limit}` : size;
-  throw new FileRefusal(`“${file.name}” is ${roundedSize}. The limit is ${limit}.`);
+  throw new FileValidationError(`“${file.name}” is ${roundedSize}. The limit is ${limit}.`);
 }
 
-/** An undecodable photo is refused, because its original may hold a location. */
+/** An undecodable photo is rejected, because its original may hold a location. */
 export async function preparePhoto(
   media: Media,
   file: LocalFile,
   maxBytes: number = LIMITS.fileBytes,
 ): Promise<LocalFile> {
   const photo = await media.prepareImage(file).catch(() => {
-    throw new FileRefusal(`“${file.name}” can't be read as a photo.`);
+    throw new FileValidationError(`“${file.name}” can't be read as a photo.`);
   });
-  return requireSize(photo, maxBytes);
+  return validateFileSize(photo, maxBytes);
 }
 
 /** Compresses a document that is a photo. Any other, or an undecodable one, is unchanged. */
@@ -32,11 +32,11 @@ export async function prepareDocument(media: Media, file: LocalFile): Promise<Lo
   const document = PHOTO_MIME.test(file.mime)
     ? await media.prepareImage(file).catch(() => file)
     : file;
-  return requireSize(document, LIMITS.fileBytes);
+  return validateFileSize(document, LIMITS.fileBytes);
 }
 
-export function getRefusalMessage(error: unknown, file: LocalFile): string {
-  return error instanceof FileRefusal
+export function getFileErrorMessage(error: unknown, file: LocalFile): string {
+  return error instanceof FileValidationError
     ? error.message
     : `“${file.name}” can't be saved for upload. Check your phone's free space.`;
 }

@@ -1,9 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
+import { randomUUID } from "expo-crypto";
 import Camera from "lucide-react-native/icons/camera";
 import FileUp from "lucide-react-native/icons/file-up";
 import Images from "lucide-react-native/icons/images";
 
 import { LIMITS } from "../../../api/generated/limits";
+import { useClient } from "../../../client/hooks/useClient";
+import type { UploadDestination } from "../../../client/uploadQueue";
 import { formatFileSize } from "../../../lib/fileSize";
 import { playHaptic } from "../../../platform/haptics";
 import { useServices } from "../../../platform/services";
@@ -11,14 +14,12 @@ import type { LocalFile } from "../../../platform/types";
 import { showActionSheet } from "../../../ui/overlays/showActionSheet";
 import { showError } from "../../../ui/overlays/showError";
 import { showToast } from "../../../ui/overlays/showToast";
-import { useUploadQueue } from "../UploadsProvider";
-import { getRefusalMessage, prepareDocument, preparePhoto } from "./prepareFile";
-import type { UploadDestination } from "./uploadQueue";
+import { getFileErrorMessage, prepareDocument, preparePhoto } from "./prepareFile";
 import { useMediaAccess } from "./useMediaAccess";
 
 const MAX_PHOTO_COUNT = 20;
 
-function showRefusals([firstMessage, ...otherMessages]: string[]) {
+function showFileErrors([firstMessage, ...otherMessages]: string[]) {
   if (firstMessage === undefined) return;
   const summary = otherMessages.length ? `${otherMessages.length + 1} files weren't added. ` : "";
   playHaptic("error");
@@ -29,20 +30,20 @@ function showRefusals([firstMessage, ...otherMessages]: string[]) {
 export function useAttachSheet(destination: UploadDestination) {
   const navigation = useNavigation();
   const { media } = useServices();
-  const queue = useUploadQueue();
+  const { uploads } = useClient();
   const { pickPhotos, requestCamera } = useMediaAccess();
 
   // One at a time, since a decoded photo takes tens of megabytes.
   async function enqueueFiles(files: LocalFile[], prepareFile: typeof prepareDocument) {
-    const refusals: string[] = [];
+    const errorMessages: string[] = [];
     for (const file of files) {
       try {
-        await queue.enqueue(await prepareFile(media, file), destination);
+        await uploads.enqueueFile(randomUUID(), await prepareFile(media, file), destination);
       } catch (error) {
-        refusals.push(getRefusalMessage(error, file));
+        errorMessages.push(getFileErrorMessage(error, file));
       }
     }
-    showRefusals(refusals);
+    showFileErrors(errorMessages);
   }
 
   async function attachPhotos() {

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 
 import type { Task } from "../../../api/types";
 import { useClient } from "../../../client/hooks/useClient";
+import type { StoredFormat } from "../../../lib/storage";
 import { confirmAction } from "../../../ui/overlays/confirmAction";
 import { presentOverlay } from "../../../ui/overlays/overlayStore";
 import { showToast } from "../../../ui/overlays/showToast";
@@ -9,7 +10,11 @@ import { canCreateTasks } from "../taskSessions";
 import { useOpenItem } from "../useOpenItem";
 import { QuickAddSheet } from "./QuickAddSheet";
 
-const LAST_SESSION_KEY = "quickAddSessionId";
+const LAST_SESSION_FORMAT: StoredFormat<string | null> = {
+  key: "quickAddSessionId",
+  version: 1,
+  defaultValue: null,
+};
 
 /** Returns the action that opens the quick add sheet. */
 export function useQuickAdd(): () => Promise<void> {
@@ -19,7 +24,7 @@ export function useQuickAdd(): () => Promise<void> {
 
   /** The session of the last quick add, or else the most recently active one. */
   async function findDefaultSession() {
-    const lastSessionId = await cacheStorage.read<string>(LAST_SESSION_KEY);
+    const lastSessionId = await cacheStorage.readValue(LAST_SESSION_FORMAT);
     const candidates = Object.values(sessions.store.getState().sessions)
       .filter(canCreateTasks)
       .sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt));
@@ -43,6 +48,6 @@ export function useQuickAdd(): () => Promise<void> {
     ));
     if (!task) return;
     showToast({ message: "Task added", action: { label: "Open", onPress: () => openTask(task) } });
-    await cacheStorage.write(LAST_SESSION_KEY, task.sessionId);
+    await cacheStorage.writeValue(LAST_SESSION_FORMAT, task.sessionId);
   };
 }

@@ -9,7 +9,7 @@ import { useClient } from "../../../client/hooks/useClient";
 import { createTask, deleteTask } from "../../../client/mutations/tasks";
 import { showError } from "../../../ui/overlays/showError";
 import type { DueFields } from "../../tasks/dueDate";
-import { mergeMyTask } from "../useMyTasks";
+import { refetchMyTasks } from "../useMyTasks";
 
 interface QuickTaskValues {
   sessionId: string;
@@ -45,7 +45,7 @@ export function useQuickTaskCreation(onCreated: (task: Task) => void) {
   return useMutation({
     mutationFn: createQuickTask,
     onSuccess(task) {
-      mergeMyTask(client, task);
+      void refetchMyTasks(client);
       client.drafts.setQuickAddText("");
       onCreated(task);
     },

@@ -1,0 +1,42 @@
+/** A list that spans sessions holds references. Its items are in the content cache. */
+import type { ContentState } from "./contentCache";
+import {
+  buildItemLists,
+  ITEM_KINDS,
+  listItems,
+  type Item,
+  type ItemKind,
+  type ItemLists,
+  type ItemsById,
+} from "./items";
+
+export interface ItemReference {
+  kind: ItemKind;
+  sessionId: string;
+  id: string;
+}
+
+export function toItemReferences(lists: ItemLists): ItemReference[] {
+  return ITEM_KINDS.flatMap((kind) =>
+    listItems(lists, kind).map(({ sessionId, id }) => ({ kind, sessionId, id })),
+  );
+}
+
+/** The referenced items of `kind`, in order. A deleted or uncached item is left out. */
+export function selectReferencedItems<Kind extends ItemKind>(
+  state: ContentState,
+  kind: Kind,
+  references: readonly ItemReference[],
+): Item<Kind>[] {
+  return references.flatMap(({ sessionId, id }) => {
+    const items: ItemsById<Kind> | undefined = state[sessionId]?.items[kind];
+    return items?.[id] ? [items[id]] : [];
+  });
+}
+
+/** The items of `lists` that belong to `sessionId`. */
+export function filterBySession(lists: ItemLists, sessionId: string): ItemLists {
+  return buildItemLists((kind) =>
+    listItems(lists, kind).filter((item) => item.sessionId === sessionId),
+  );
+}

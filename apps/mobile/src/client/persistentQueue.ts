@@ -1,0 +1,135 @@
+import { createStore } from "zustand/vanilla";
+
+import type { StorageArea, StoredFormat } from "../lib/storage";
+import { createBatch } from "./batch";
+
+const RETRY_DELAY_MS = 2_000;
+
+export interface QueueEntry {
+  /** Sent with every attempt, so that the server can detect a duplicate. */
+  id: string;
+  sessionId: string;
+  /** A failed entry stays in the queue, and is skipped until it is retried or removed. */
+  hasFailed: boolean;
+  /** The server's text for the user. Null unless the server rejected the entry. */
+  errorMessage: string | null;
+}
+
+export const PENDING_STATE = { hasFailed: false, errorMessage: null } as const;
+
+export type SendResult<Entry> =
+  | { status: "sent" }
+  /** The entry is sent again after RETRY_DELAY_MS, and blocks the later entries until then. */
+  | { status: "retry" }
+  | { status: "failed"; errorMessage: string | null; changes?: Partial<Entry> };
+
+interface QueueOptions<Entry> {
+  storage: StorageArea;
+  format: StoredFormat<Entry[]>;
+  signal: AbortSignal;
+  /** While this returns false, entries wait for the next call of `sendPendingEntries`. */
+  canSend?: () => boolean;
+  /** Must not reject. `signal` aborts when the entry is removed or the client is disposed. */
+  sendEntry: (entry: Entry, signal: AbortSignal) => Promise<SendResult<Entry>>;
+  /** Releases what a sent or removed entry holds outside the queue. */
+  releaseEntry?: (entry: Entry) => Promise<void>;
+}
+
+/**
+ * Writes that the server has not confirmed. An entry is stored before it is sent, sent only after
+ * the entry before it, and retried with the same id, so it arrives once and in order.
+ */
+export function createPersistentQueue<Entry extends QueueEntry>(options: QueueOptions<Entry>) {
+  const { storage, format, signal, canSend = () => true, sendEntry, releaseEntry } = options;
+  const store = createStore<{ entries: Entry[] }>(() => ({ entries: [] }));
+  const retries = createBatch<string>(RETRY_DELAY_MS, signal, () => void sendPendingEntries());
+  let lastWrite = Promise.resolve();
+  let activeAttempt: { entryId: string; controller: AbortController } | undefined;
+
+  signal.addEventListener("abort", () => activeAttempt?.controller.abort());
+
+  function getEntries(): Entry[] {
+    return store.getState().entries;
+  }
+
+  function setEntries(entries: Entry[]) {
+    store.setState({ entries });
+    lastWrite = storage.writeValue(format, entries);
+  }
+
+  function updateEntry(entryId: string, changes: Partial<Entry> | Partial<QueueEntry>) {
+    setEntries(
+      getEntries().map((entry) => (entry.id === entryId ? { ...entry, ...changes } : entry)),
+    );
+  }
+
+  async function restoreEntries() {
+    store.setState({ entries: await storage.readValue(format) });
+  }
+
+  /** Appends `entry`, replacing an entry with the same id. */
+  function enqueueEntry(entry: Entry) {
+    setEntries([...getEntries().filter(({ id }) => id !== entry.id), entry]);
+    void sendPendingEntries();
+  }
+
+  /** Makes a failed entry pending again, at its current index. */
+  function retryEntry(entryId: string) {
+    updateEntry(entryId, PENDING_STATE);
+    void sendPendingEntries();
+  }
+
+  /** Removes the matching entries, and aborts the active attempt if it sends one of them. */
+  async function removeEntries(predicate: (entry: Entry) => boolean) {
+    const removed = getEntries().filter(predicate);
+    if (removed.length === 0) return;
+    setEntries(getEntries().filter((entry) => !removed.includes(entry)));
+    if (removed.some(({ id }) => id === activeAttempt?.entryId)) activeAttempt?.controller.abort();
+    if (releaseEntry) await Promise.allSettled(removed.map(releaseEntry));
+  }
+
+  function removeEntry(entryId: string): Promise<void> {
+    return removeEntries(({ id }) => id === entryId);
+  }
+
+  function removeSessionEntries(sessionId: string): Promise<void> {
+    return removeEntries((entry) => entry.sessionId === sessionId);
+  }
+
+  /** Resolves to undefined when the attempt was aborted, in which case its result is ignored. */
+  async function attemptSend(entry: Entry): Promise<SendResult<Entry> | undefined> {
+    const controller = new AbortController();
+    activeAttempt = { entryId: entry.id, controller };
+    await lastWrite;
+    if (controller.signal.aborted) return undefined;
+    const result = await sendEntry(entry, controller.signal);
+    return controller.signal.aborted ? undefined : result;
+  }
+
+  async function sendPendingEntries() {
+    while (!activeAttempt && !signal.aborted && canSend()) {
+      const entry = getEntries().find(({ hasFailed }) => !hasFailed);
+      if (!entry) return;
+      const result = await attemptSend(entry);
+      activeAttempt = undefined;
+      if (result?.status === "retry") return retries.addValue(entry.id);
+      if (result?.status === "sent") void removeEntry(entry.id);
+      if (result?.status === "failed") {
+        const { errorMessage, changes } = result;
+        updateEntry(entry.id, { ...changes, hasFailed: true, errorMessage });
+      }
+    }
+  }
+
+  return {
+    store,
+    getEntries,
+    restoreEntries,
+    enqueueEntry,
+    retryEntry,
+    removeEntry,
+    removeEntries,
+    removeSessionEntries,
+    sendPendingEntries,
+  };
+}

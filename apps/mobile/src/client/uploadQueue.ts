@@ -1,0 +1,154 @@
+import { createStore } from "zustand/vanilla";
+
+import { ApiError, hasStatus, isRetryableStatus } from "../api/errors";
+import type { FileItem } from "../api/types";
+import type { StorageArea, StoredFormat } from "../lib/storage";
+import type { LocalFile, Uploads } from "../platform/types";
+import type { ContentCache } from "./contentCache";
+import type { SendSavedFile } from "./fileSender";
+import {
+  createPersistentQueue,
+  PENDING_STATE,
+  type QueueEntry,
+  type SendResult,
+} from "./persistentQueue";
+import type { SessionList } from "./sessionList";
+
+export interface UploadDestination {
+  sessionId: string;
+  folderId?: string;
+  replyToId?: string;
+}
+
+/** A stored type: a change to it needs a new version and a migration in UPLOADS_FORMAT. */
+export interface Upload extends QueueEntry, UploadDestination {
+  name: string;
+  mime: string;
+  sizeBytes: number;
+}
+
+type UploadV1 = Omit<Upload, "errorMessage"> & { refusal?: string };
+
+const UPLOADS_FORMAT: StoredFormat<Upload[]> = {
+  key: "uploads",
+  version: 2,
+  defaultValue: [],
+  isIrreplaceable: true,
+  migrations: {
+    1: (uploads: UploadV1[]) =>
+      uploads.map(({ refusal: errorMessage = null, ...upload }) => ({ ...upload, errorMessage })),
+  },
+};
+
+interface Dependencies {
+  storage: StorageArea;
+  signal: AbortSignal;
+  sessions: SessionList;
+  content: ContentCache;
+  uploadFiles: Uploads;
+  sendSavedFile: SendSavedFile;
+}
+
+function toFormFields({ id, name, folderId, replyToId }: Upload): Record<string, string> {
+  return { id, name, ...(folderId && { folderId }), ...(replyToId && { replyToId }) };
+}
+
+function toFailedResult(error: unknown): SendResult<Upload> {
+  if (!(error instanceof ApiError) || isRetryableStatus(error.status)) {
+    return { status: "failed", errorMessage: null };
+  }
+  // An error on `folderId` means that the folder was deleted, so a retry targets the top level.
+  const changes = "folderId" in error.fieldErrors ? { folderId: undefined } : {};
+  return { status: "failed", errorMessage: error.message, changes };
+}
+
+/**
+ * Files that the server has not confirmed. An interrupted upload resumes at the next launch. A
+ * failed one waits for `retryEntry`, because every attempt sends the whole file.
+ */
+export function createUploadQueue(dependencies: Dependencies) {
+  const { storage, signal, sessions, content, uploadFiles, sendSavedFile } = dependencies;
+  /** The upload in flight, with its progress from 0 to 1. */
+  const progressStore = createStore<{ uploadId: string | null; progress: number }>(() => ({
+    uploadId: null,
+    progress: 0,
+  }));
+
+  async function sendEntry(upload: Upload, signal: AbortSignal): Promise<SendResult<Upload>> {
+    const { id, sessionId, mime } = upload;
+    progressStore.setState({ uploadId: id, progress: 0 });
+    try {
+      const file = await sendSavedFile<FileItem>({
+        id,
+        path: `/sessions/${sessionId}/files`,
+        mime,
+        fields: toFormFields(upload),
+        signal,
+        onProgress(progress) {
+          if (progressStore.getState().uploadId === id) progressStore.setState({ progress });
+        },
+      });
+      content.mergeItem("file", file);
+      return { status: "sent" };
+    } catch (error) {
+      if (hasStatus(error, 404)) void removeIfUnreachable(sessionId);
+      return toFailedResult(error);
+    } finally {
+      progressStore.setState({ uploadId: null });
+    }
+  }
+
+  const queue = createPersistentQueue({
+    storage,
+    format: UPLOADS_FORMAT,
+    signal,
+    sendEntry,
+    releaseEntry: ({ id }) => uploadFiles.removeFile(id),
+  });
+
+  /** An event or a sync can deliver the file of an upload whose response was lost. */
+  function isUploaded({ id, sessionId }: Upload): boolean {
+    const cached = content.getContent(sessionId);
+    return cached !== undefined && (id in cached.items.file || cached.deletedIds.has(id));
+  }
+
+  function removeUploadedEntries() {
+    // A disposed client cannot update the stored queue, so the saved files must stay too.
+    if (!signal.aborted) void queue.removeEntries(isUploaded);
+  }
+
+  /** Keeps the session's uploads when the request fails. */
+  async function removeIfUnreachable(sessionId: string) {
+    const isUnreachable = await sessions.refreshSession(sessionId).then(
+      (session) => session === undefined,
+      () => false,
+    );
+    if (isUnreachable) await queue.removeSessionEntries(sessionId);
+  }
+
+  /** Sends the restored entries. Call it once, after `restoreEntries`. */
+  function resumeUploads() {
+    // No removal is reported for a session that became unreachable while it was not cached.
+    for (const sessionId of new Set(queue.getEntries().map((upload) => upload.sessionId))) {
+      if (!sessions.getSession(sessionId)) void removeIfUnreachable(sessionId);
+    }
+    removeUploadedEntries();
+    content.store.subscribe(removeUploadedEntries);
+    void queue.sendPendingEntries();
+  }
+
+  /** `id` becomes the file's id. Rejects if the phone cannot store a copy of `file`. */
+  async function enqueueFile(id: string, file: LocalFile, destination: UploadDestination) {
+    await uploadFiles.saveFile(id, file);
+    if (signal.aborted) return uploadFiles.removeFile(id);
+    const { name, mime, sizeBytes } = file;
+    queue.enqueueEntry({ ...destination, id, name, mime, sizeBytes, ...PENDING_STATE });
+  }
+
+  /** Leaves the files of the phone's other users, whose sign-in may have expired. */
+  function removeAllEntries(): Promise<void> {
+    return queue.removeEntries(() => true);
+  }
+
+  return { ...queue, progressStore, resumeUploads, enqueueFile, removeAllEntries };
+}
