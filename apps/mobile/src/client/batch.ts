@@ -21,7 +21,5 @@ export function createBatch<Value>(
     timer ??= setTimeout(flushValues, delayMs);
   }
 
-  signal.addEventListener("abort", () => clearTimeout(timer));
-
   return { addValue, flushValues };
 }

@@ -78,6 +78,26 @@ test("ticking a task that awaits approval explains it and sends nothing", async 
   expect(server.history.patch).toEqual([]);
 });
 
+test("a task's event updates its row while the list cannot be refetched", async () => {
+  const { server, socket, task } = await renderMyTasks();
+  server.onGet("/me/tasks").networkError();
+
+  await act(async () => socket.receive("task:update", { ...task, title: "Renamed", revision: 2 }));
+
+  expect(screen.getByText("Renamed")).toBeOnTheScreen();
+});
+
+test("the tasks are shown offline after a restart", async () => {
+  const { client, storage } = await renderMyTasks();
+  screen.unmount();
+  client.dispose();
+  const restarted = await createTestClient({ storage, isOffline: true });
+
+  await renderInScreen(<MyTasksScreen route={{ params: undefined }} />, restarted);
+
+  expect(await screen.findByText("Send the deck")).toBeOnTheScreen();
+});
+
 test("an assignee below Edit has no checkbox", async () => {
   await renderMyTasks({ sessionFields: { level: "comment" } });
 

@@ -1,4 +1,5 @@
 import AlarmClock from "lucide-react-native/icons/alarm-clock";
+import Bell from "lucide-react-native/icons/bell";
 import { View } from "react-native";
 
 import { formatCompactAge, formatRelativeTime } from "../../lib/dateFormat";
@@ -21,6 +22,12 @@ interface NotificationRowProps {
   onLongPress: (entry: FeedEntry) => void;
 }
 
+function EntryIcon({ entry: { actorId, kind } }: { entry: FeedEntry }) {
+  if (actorId) return <UserAvatar userId={actorId} size={AVATAR_SIZE} />;
+  if (kind === "due_soon") return <IconTile icon={AlarmClock} tone="warning" size={AVATAR_SIZE} />;
+  return <IconTile icon={Bell} tone="neutral" size={AVATAR_SIZE} />;
+}
+
 export function NotificationRow({ entry, now, onPress, onLongPress }: NotificationRowProps) {
   const styles = useStyles();
   const { colors } = useTheme();
@@ -36,11 +43,7 @@ export function NotificationRow({ entry, now, onPress, onLongPress }: Notificati
       onLongPress={() => onLongPress(entry)}
       style={styles.row}
     >
-      {entry.actorId ? (
-        <UserAvatar userId={entry.actorId} size={AVATAR_SIZE} />
-      ) : (
-        <IconTile icon={AlarmClock} tone="warning" size={AVATAR_SIZE} />
-      )}
+      <EntryIcon entry={entry} />
       <View style={styles.fill}>
         <View style={styles.headlineRow}>
           <Text numberOfLines={2} style={styles.fill}>

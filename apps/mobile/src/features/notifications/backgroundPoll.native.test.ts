@@ -18,7 +18,7 @@ beforeEach(async () => {
   saveCredentials({ serverUrl, token: "ana-token", user: buildMe() });
 });
 
-function replyWith(entries) {
+function serveEntries(entries) {
   server.onGet("/notifications").reply(200, buildFeedPage(entries));
 }
 
@@ -26,8 +26,8 @@ function listPresentedIds() {
   return push.present.mock.calls.map(([{ id }]) => id);
 }
 
-test("a push has the entry's wording and link", async () => {
-  replyWith([buildFeedEntry()]);
+test("a push has the entry's text and link", async () => {
+  serveEntries([buildFeedEntry()]);
 
   await pollNotifications({ push });
 
@@ -39,8 +39,8 @@ test("a push has the entry's wording and link", async () => {
   });
 });
 
-test("entries that the server chose are presented oldest first", async () => {
-  replyWith([
+test("entries with shouldPush are presented oldest first", async () => {
+  serveEntries([
     buildFeedEntry({ id: "new" }),
     buildFeedEntry({ id: "muted", shouldPush: false }),
     buildFeedEntry({ id: "old" }),
@@ -52,7 +52,7 @@ test("entries that the server chose are presented oldest first", async () => {
 });
 
 test("the badge shows the unread count", async () => {
-  replyWith([buildFeedEntry({ shouldPush: false })]);
+  serveEntries([buildFeedEntry({ shouldPush: false })]);
 
   await pollNotifications({ push });
 
@@ -60,7 +60,7 @@ test("the badge shows the unread count", async () => {
 });
 
 test("concurrent polls present an entry once", async () => {
-  replyWith([buildFeedEntry()]);
+  serveEntries([buildFeedEntry()]);
 
   await Promise.all([pollNotifications({ push }), pollNotifications({ push })]);
 
@@ -69,7 +69,7 @@ test("concurrent polls present an entry once", async () => {
 
 test("an entry that the running app handled is not presented", async () => {
   await claimEntries([buildFeedEntry({ id: "handled" })]);
-  replyWith([buildFeedEntry({ id: "new" }), buildFeedEntry({ id: "handled" })]);
+  serveEntries([buildFeedEntry({ id: "new" }), buildFeedEntry({ id: "handled" })]);
 
   await pollNotifications({ push });
 

@@ -17,6 +17,7 @@ test.each([
 
 test.each([
   [{ refKind: null, refId: null }, undefined],
+  [{ refKind: "poll", refId: "item" }, undefined],
   [
     { refKind: "task", refId: "item" },
     { kind: "task", id: "item" },

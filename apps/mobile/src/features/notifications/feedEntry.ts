@@ -1,7 +1,7 @@
 import type { Schemas } from "../../api/types";
 import { getDayKey } from "../../lib/calendarDate";
 import { toPlainText } from "../../lib/plainText";
-import type { Destination } from "../links/appLink";
+import { isLinkKind, type Destination } from "../links/appLink";
 
 export type FeedEntry = Schemas["FeedEntry"];
 
@@ -17,10 +17,11 @@ export function formatEntryPreview({ refKind, preview }: FeedEntry): string {
   return refKind === "message" ? toPlainText(preview, () => "someone") : preview;
 }
 
+/** A `refKind` that only a newer server knows leads to the session. */
 export function getEntryDestination({ sessionId, refKind, refId }: FeedEntry): Destination {
   if (!refKind || !refId) return { sessionId };
   const kind = refKind === "access_request" ? "request" : refKind;
-  return { sessionId, item: { kind, id: refId } };
+  return isLinkKind(kind) ? { sessionId, item: { kind, id: refId } } : { sessionId };
 }
 
 /** Inserts a heading row before the first entry of each local day. */

@@ -62,7 +62,7 @@ describe("push delivery", () => {
     expect(push.present).not.toHaveBeenCalled();
   });
 
-  test("an entry that was unread at launch is left to the badge", async () => {
+  test("an entry that was unread at launch is not presented, then or by a later poll", async () => {
     const { push } = await renderPushDelivery({ entries: [buildFeedEntry()] });
 
     expect(push.present).not.toHaveBeenCalled();
@@ -114,6 +114,17 @@ describe("feed", () => {
     expect(await screen.findByText("Last week")).toBeOnTheScreen();
   });
 
+  test("an entry of an unknown kind shows the server's text", async () => {
+    const { client, server } = await createTestClient();
+    const headline = [{ text: "A poll has closed", isEmphasized: false }];
+    const entry = buildFeedEntry({ kind: "poll_closed", refKind: "poll", actorId: null, headline });
+    server.onGet("/notifications").reply(200, buildFeedPage([entry]));
+
+    await renderInScreen(<FeedList filter="all" />, { client });
+
+    expect(await screen.findByText("A poll has closed")).toBeOnTheScreen();
+  });
+
   test("an entry of a deleted item explains that and offers the session", async () => {
     const { client, server } = await createTestClient();
     const entry = buildFeedEntry({ refDeleted: true, preview: "This message was deleted" });
@@ -138,12 +149,12 @@ describe("settings", () => {
 
   test("a toggle returns to its saved value when saving fails", async () => {
     const { server } = await renderSettings();
-    let respond;
-    server.onPatch("/me/device").reply(() => new Promise((resolve) => (respond = resolve)));
+    let resolveResponse;
+    server.onPatch("/me/device").reply(() => new Promise((resolve) => (resolveResponse = resolve)));
     fireEvent.press(await screen.findByRole("switch", { name: "Mentions" }));
     await screen.findByRole("switch", { name: "Mentions", checked: false });
 
-    respond([500]);
+    resolveResponse([500]);
 
     expect(await screen.findByRole("switch", { name: "Mentions", checked: true })).toBeTruthy();
   });

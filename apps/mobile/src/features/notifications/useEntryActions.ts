@@ -20,7 +20,7 @@ export function useEntryActions() {
   }
 
   function openEntry(entry: FeedEntry) {
-    // A failure leaves the dot, and must not keep an offline user from the cached item.
+    // Errors are ignored: the entry stays unread, and the cached item still opens offline.
     if (!entry.read) markRead({ notificationId: entry.id });
     if (!entry.refDeleted) return openDestination(getEntryDestination(entry));
     showToast({

@@ -31,7 +31,7 @@ export function usePushDelivery(): void {
   const unreadCount = latestPage?.unreadCount;
   const deliveringIdsRef = useRef(new Set<string>());
 
-  // A direct request, because Android pauses the timers behind queries in the background.
+  // A direct request, because Android pauses TanStack Query's timers in the background.
   async function deliverPush(notificationId: string) {
     const page = await fetchLatestPage(api);
     if (signal.aborted) return;
@@ -61,7 +61,7 @@ export function usePushDelivery(): void {
   // The poll presents pushes without a socket event, so nothing else would update the feed.
   useEffect(() => push.onReceive(() => void refetchFeed(queryClient)), [push, queryClient]);
 
-  // What the tab badge has shown needs no push from a later poll.
+  // Entries that the tab badge has counted are claimed, so that a later poll skips them.
   useEffect(() => {
     if (!latestPage || AppState.currentState !== "active") return;
     void claimEntries(latestPage.results.filter(({ id }) => !deliveringIdsRef.current.has(id)));
@@ -78,6 +78,6 @@ export function usePushDelivery(): void {
     if (permission === "granted") void push.register();
   }, [push, permission]);
 
-  // A presented push holds text from its session.
+  // A presented push may contain text from the removed session.
   useEffect(() => onSessionRemoved(() => void push.dismissAll()), [onSessionRemoved, push]);
 }
