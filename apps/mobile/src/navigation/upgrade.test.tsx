@@ -31,6 +31,7 @@ describe.each(RELEASE_NAMES)("after an upgrade from %s", (releaseName) => {
     const MockAdapter = require("axios-mock-adapter");
     const adapter = new MockAdapter(require("axios"));
     adapter.onGet("/me").reply(200, release.me);
+    adapter.onGet("/me/tasks").reply(200, buildPage(release.tasks));
     adapter.onGet("/users").reply(200, buildPage(release.people));
     adapter.onGet("/sessions").reply(200, buildPage(release.sessions, { users: release.users }));
     adapter.onGet(`/tasks/${task.id}`).reply(200, task);

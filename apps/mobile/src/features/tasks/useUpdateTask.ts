@@ -21,19 +21,13 @@ export function useUpdateTask() {
   const client = useClient();
 
   return useCallback(
-    (taskId: string, changes: TaskChanges) => {
-      async function saveChanges(): Promise<Task> {
-        const task = await updateTask(client, taskId, changes);
-        return task;
-      }
-
-      return executeInOrder(client.queryClient, {
+    (taskId: string, changes: TaskChanges): Promise<Task | undefined> =>
+      executeInOrder(client.queryClient, {
         mutationKey: MUTATION_KEY,
         scopeId: taskId,
         variables: { taskId, changes } satisfies TaskUpdate,
-        mutationFn: saveChanges,
-      }).catch((error: unknown) => void showError(error));
-    },
+        mutationFn: () => updateTask(client, taskId, changes),
+      }).catch((error: unknown) => void showError(error)),
     [client],
   );
 }
