@@ -14,6 +14,7 @@ const TEST_FILES = [
   "**/*.test.{ts,tsx,mjs}",
   "**/test/**",
   "apps/e2e/cluster/**",
+  "apps/e2e/release/**",
   "apps/e2e/tests/**",
   "apps/e2e/screenshots/**",
 ];

@@ -32,7 +32,7 @@ function formatMegabytes(byteCount) {
 async function checkModules(platform, bundlePath) {
   /** @type {{ sources: string[] }} */
   const { sources } = await readJson(`${bundlePath}.map`);
-  // Proves that the source map spells paths the way FORBIDDEN_MODULE expects.
+  // Verifies that `sources` has the path format that FORBIDDEN_MODULE matches.
   if (!sources.includes(ENTRY_MODULE)) {
     throw new CommandError(`The ${platform} source map does not list ${ENTRY_MODULE}.`);
   }

@@ -26,10 +26,10 @@ const PROCESS_OPTIONS = {
 };
 
 /**
- * Stops all processes when this one exits, and fails the command if this one failed by itself.
+ * Aborts `shutdown` when `subprocess` exits, and sets exit code 1 if it failed before the abort.
  * @param {import("execa").ResultPromise} subprocess
  */
-function supervise(subprocess) {
+function superviseProcess(subprocess) {
   void subprocess.then(({ failed }) => {
     if (failed && !shutdown.signal.aborted) process.exitCode = 1;
     shutdown.abort();
@@ -45,7 +45,7 @@ async function startServer(port) {
   for (const signal of ["SIGINT", "SIGTERM", "SIGHUP"]) process.on(signal, () => shutdown.abort());
   // Phones connect over the LAN. The server answers its /dev routes on loopback only.
   const server = runPython([...getServerArguments("0.0.0.0", port), "--reload"], PROCESS_OPTIONS);
-  supervise(server);
+  superviseProcess(server);
   await waitForServer(`http://127.0.0.1:${port}`, server);
   console.log(`\nServer: http://localhost:${port} (sign-in codes are printed here)`);
 }
@@ -55,10 +55,10 @@ async function startServer(port) {
  * @param {number} apiPort
  */
 function startPreview(port, apiPort) {
-  supervise(
+  superviseProcess(
     runExpo(PREVIEW_DIRECTORY, ["start", "--localhost", "--port", String(port)], {
       ...PROCESS_OPTIONS,
-      // Only the phone's Metro draws in the terminal, so that its QR code stays visible.
+      // stdout is ignored so that the QR code of the phone's Metro server stays visible.
       stdio: ["ignore", "ignore", "inherit"],
       env: { EXPO_PUBLIC_SERVER_URL: `http://localhost:${apiPort}` },
     }),
@@ -76,7 +76,7 @@ async function startPhoneMetro(port, apiPort) {
     (await lanNetwork({ noProbe: true, noDhcp: true })).address;
   const serverUrl = `http://${host}:${apiPort}`;
   console.log(`Phone: open exp://${host}:${port} in Expo Go; it connects to ${serverUrl}\n`);
-  supervise(
+  superviseProcess(
     runExpo(MOBILE_DIRECTORY, ["start", "--port", String(port)], {
       ...PROCESS_OPTIONS,
       stdio: "inherit",

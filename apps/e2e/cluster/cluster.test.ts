@@ -9,13 +9,13 @@ import { createAuthHeaders } from "../../mobile/src/api/http";
 import { createSocket } from "../../mobile/src/client/socket";
 import { dropAcknowledgements, restartService, terminateDatabaseConnections } from "./faults";
 import {
-  countUnsent,
+  countUnsentMessages,
   fetchMessages,
   joinSession,
   listCachedMessages,
   sendMessage,
   waitUntil,
-} from "./participants";
+} from "./clients";
 
 const CLIENT_COUNT = 10;
 const MESSAGES_PER_CLIENT = 200;
@@ -40,7 +40,7 @@ after(async () => {
   await dropDatabase(cluster.runPython);
 });
 
-async function joinAsPair(context) {
+async function createOwnerAndMember(context) {
   const { clients, stop, ...rest } = await joinSession(cluster, 2);
   context.after(stop);
   return { owner: clients[0], member: clients[1], ...rest };
@@ -62,9 +62,10 @@ describe("10 clients send 2,000 messages while connections, a worker and Redis f
   let storedMessages;
 
   function waitForProgress(fraction) {
-    const countSent = () => group.clients.reduce((sum, c) => sum - countUnsent(c), MESSAGE_COUNT);
+    const countSentMessages = () =>
+      group.clients.reduce((sum, client) => sum - countUnsentMessages(client), MESSAGE_COUNT);
     return waitUntil(`${fraction} of the messages are sent`, () => {
-      return countSent() >= MESSAGE_COUNT * fraction;
+      return countSentMessages() >= MESSAGE_COUNT * fraction;
     });
   }
 
@@ -98,9 +99,10 @@ describe("10 clients send 2,000 messages while connections, a worker and Redis f
   });
 
   test("every client ends equal to a fresh fetch", async () => {
-    const listCaches = () => group.clients.map((c) => listCachedMessages(c, group.sessionId));
+    const listCaches = () =>
+      group.clients.map((client) => listCachedMessages(client, group.sessionId));
 
-    await waitUntil("every client has caught up", () =>
+    await waitUntil("every client has cached every message", () =>
       listCaches().every((messages) => messages.length >= storedMessages.length),
     );
 
@@ -109,21 +111,21 @@ describe("10 clients send 2,000 messages while connections, a worker and Redis f
 });
 
 test("a grant removed on one worker stops events on the other", async (context) => {
-  const { owner, member, sessionId, grants } = await joinAsPair(context);
+  const { owner, member, sessionId, grants } = await createOwnerAndMember(context);
   const messages = recordEvents(member, "message:new");
-  const renames = recordEvents(member, "user:update");
+  const userUpdates = recordEvents(member, "user:update");
 
   await owner.api.delete("/grants/{grantId}", { path: { grantId: grants[0].id } });
   await postMessage(owner, sessionId, "After the revocation");
   // A later event from the same worker proves that the message had time to arrive.
   await owner.api.patch("/me", { body: { displayName: "Renamed" } });
-  await waitUntil("the later event arrives", () => renames.length > 0);
+  await waitUntil("the later event arrives", () => userUpdates.length > 0);
 
   assert.deepEqual(messages, []);
 });
 
 test("a job runs on the Celery worker, and its event reaches clients", async (context) => {
-  const { owner, member, sessionId } = await joinAsPair(context);
+  const { owner, member, sessionId } = await createOwnerAndMember(context);
   const files = recordEvents(member, "file:update");
   const image = await readFile(new URL("../../mobile/assets/icon.png", import.meta.url));
   const body = new FormData();
@@ -146,14 +148,14 @@ describe("during a Redis outage", () => {
 
   before(async () => {
     group = await joinSession(cluster, 3);
-    const [owner, , leaver] = group.clients;
-    // A bare socket, because the app's client disconnects by itself on its next 401.
-    const socket = createSocket(leaver.serverUrl, leaver.token).connect();
-    await waitUntil("the bare socket connects", () => socket.connected);
+    const [owner, , signedOutClient] = group.clients;
+    // A socket without the app's client, which would close it after its next 401 response.
+    const socket = createSocket(signedOutClient.serverUrl, signedOutClient.token).connect();
+    await waitUntil("the socket connects", () => socket.connected);
     disconnectReasons = recordEvents({ socket }, "disconnect");
     await cluster.redis.kill();
     message = await postMessage(owner, group.sessionId, "Sent without Redis");
-    await leaver.api.post("/auth/signout");
+    await signedOutClient.api.post("/auth/signout");
     await cluster.redis.start();
   });
 

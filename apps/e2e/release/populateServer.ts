@@ -94,9 +94,9 @@ async function createMessages({ ann, gael, mei, departing }, { launch, hiring })
   await ann.api.put(`/messages/${question.id}/pin`);
   for (const user of [ann, mei]) await user.api.put(`/messages/${question.id}/reactions/👍🏽`);
   await departing.sendMessage(launch, "مع السلامة");
-  const mistake = await mei.sendMessage(launch, "Wrong chat");
-  await mei.api.delete(`/messages/${mistake.id}`);
-  await mei.api.post(`/sessions/${launch.id}/read`, { sequence: mistake.sequence });
+  const deletedMessage = await mei.sendMessage(launch, "Wrong chat");
+  await mei.api.delete(`/messages/${deletedMessage.id}`);
+  await mei.api.post(`/sessions/${launch.id}/read`, { sequence: deletedMessage.sequence });
   await gael.sendMessage(hiring, "Two interviews this week");
   await ann.sendMessage(hiring, "I can do Monday");
   return { question };

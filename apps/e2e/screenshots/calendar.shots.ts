@@ -81,7 +81,7 @@ defineScene("event-invalid", LAUNCH, async (page) => {
   await expect(page.getByText("Give the event a title.")).toBeVisible();
 });
 
-/** An archived session whose day is crowded, with long and non-Latin titles. */
+/** An archived session with many events on one day, and long and non-Latin titles. */
 async function createArchivedSession(createUser: (name: string) => Promise<TestUser>) {
   const user = await createUser("Sam");
   const session = await user.createSession("Conference");

@@ -113,7 +113,7 @@ defineScene("chat-too-long", NEW_USER, async (page, user) => {
   await expect(page.getByText("Too long by")).toBeVisible();
 });
 
-defineScene("chat-archived-refused", NEW_USER, async (page, user) => {
+defineScene("chat-archived-rejected", NEW_USER, async (page, user) => {
   const session = await openNewSession(page, user, ["That's a wrap."]);
   await expect(getMessage(page, "That's a wrap.")).toBeVisible();
   await goOffline(page);
@@ -139,8 +139,8 @@ async function createReader(createUser) {
   await owner.shareSession(session, reader, "read");
   const source = await owner.sendMessage(session, "We need the figures by Friday.");
   await owner.createTask(session, "Collect the figures", { sourceMessageId: source.id });
-  const mistake = await owner.sendMessage(session, "Wrong chat");
-  await owner.api.delete(`/messages/${mistake.id}`);
+  const deletedMessage = await owner.sendMessage(session, "Wrong chat");
+  await owner.api.delete(`/messages/${deletedMessage.id}`);
   await owner.api.patch(`/sessions/${session.id}`, { status: "on_hold" });
   return reader;
 }

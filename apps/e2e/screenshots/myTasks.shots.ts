@@ -62,14 +62,22 @@ defineScene(
       const [owner, sam] = [await createUser("Noor Haddad"), await createUser("Sam")];
       await sam.joinAccount(owner);
       const assigneeId = sam.id;
-      const readOnly = await owner.createSession("Board meeting preparation for the third quarter");
-      await owner.shareSession(readOnly, sam, "read");
-      await owner.createTask(readOnly, "مراجعة جدول الأعمال", { assigneeId, priority: "high" });
-      const editable = await owner.createSession("Q3 Launch");
-      await owner.shareSession(editable, sam, "edit");
+      const readOnlySession = await owner.createSession(
+        "Board meeting preparation for the third quarter",
+      );
+      await owner.shareSession(readOnlySession, sam, "read");
+      await owner.createTask(readOnlySession, "مراجعة جدول الأعمال", {
+        assigneeId,
+        priority: "high",
+      });
+      const editableSession = await owner.createSession("Q3 Launch");
+      await owner.shareSession(editableSession, sam, "edit");
       const approvalFields = { assigneeId, needsApproval: true, status: "pending" } as const;
-      await owner.createTask(editable, "Publish the pricing page", approvalFields);
-      await owner.createTask(editable, "Book the venue", { assigneeId, status: "completed" });
+      await owner.createTask(editableSession, "Publish the pricing page", approvalFields);
+      await owner.createTask(editableSession, "Book the venue", {
+        assigneeId,
+        status: "completed",
+      });
       return sam;
     },
   },

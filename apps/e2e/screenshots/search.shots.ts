@@ -1,6 +1,6 @@
 import { defineScene, expect, goOffline } from "../support";
 
-async function searchFor(page, text, buttonName = "Search everything") {
+async function enterSearchQuery(page, text, buttonName = "Search everything") {
   await page.getByRole("button", { name: buttonName }).click();
   await page.getByRole("searchbox").fill(text);
 }
@@ -17,12 +17,12 @@ async function createMultilingualUser(createUser) {
 }
 
 defineScene("search-start", { user: "Ana" }, async (page) => {
-  await searchFor(page, "");
+  await enterSearchQuery(page, "");
   await expectHeading(page, "Search everything");
 });
 
 defineScene("search-recent", { user: "Ana" }, async (page) => {
-  await searchFor(page, "pricing");
+  await enterSearchQuery(page, "pricing");
   await page.keyboard.press("Enter");
   await page.getByRole("searchbox").fill("Lisbon");
   await page.keyboard.press("Enter");
@@ -31,29 +31,29 @@ defineScene("search-recent", { user: "Ana" }, async (page) => {
 });
 
 defineScene("search-results", { user: "Ana" }, async (page) => {
-  await searchFor(page, "launch");
+  await enterSearchQuery(page, "launch");
   await expectHeading(page, "Messages");
 });
 
 defineScene("search-in-session", { user: "Ana", session: "Q3 Launch" }, async (page) => {
-  await searchFor(page, "press", "Search in session");
+  await enterSearchQuery(page, "press", "Search in session");
   await expectHeading(page, "Tasks");
 });
 
 defineScene("search-snippets", { user: createMultilingualUser }, async (page) => {
-  await searchFor(page, "budget");
+  await enterSearchQuery(page, "budget");
   await expectHeading(page, "Messages");
 });
 
 defineScene("search-dates", { user: "Ana" }, async (page) => {
-  await searchFor(page, "pricing");
+  await enterSearchQuery(page, "pricing");
   await page.getByRole("button", { name: "Date", exact: true }).click();
   await page.getByRole("radio", { name: "Choose dates" }).click();
   await expectHeading(page, "Dates");
 });
 
 defineScene("search-no-results", { user: "Ana" }, async (page) => {
-  await searchFor(page, "Lisbon");
+  await enterSearchQuery(page, "Lisbon");
   await page.getByRole("button", { name: "Person" }).click();
   await page.getByRole("radio", { name: "Chen Wei" }).click();
   await page.getByRole("button", { name: "Kind" }).click();
@@ -62,17 +62,17 @@ defineScene("search-no-results", { user: "Ana" }, async (page) => {
 });
 
 defineScene("search-loading", { user: "Ana", hold: "/search" }, async (page) => {
-  await searchFor(page, "launch");
+  await enterSearchQuery(page, "launch");
   await expect(page.getByRole("progressbar", { name: "Loading" })).toBeVisible();
 });
 
 defineScene("search-error", { user: "Ana", fail: "/search" }, async (page) => {
-  await searchFor(page, "launch");
+  await enterSearchQuery(page, "launch");
   await expect(page.getByRole("button", { name: "Retry" })).toBeVisible();
 });
 
 defineScene("search-offline", { user: "Ana" }, async (page) => {
-  await searchFor(page, "");
+  await enterSearchQuery(page, "");
   await goOffline(page);
   await page.getByRole("searchbox").fill("launch");
   await expect(page.getByRole("button", { name: "Retry" })).toBeVisible();

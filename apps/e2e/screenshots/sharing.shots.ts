@@ -4,14 +4,14 @@ function openSharing(page) {
   return page.getByRole("button", { name: /^\d+ (people|person)$/ }).click();
 }
 
-/** A user who owns "Garden plan", alone in their account. */
+/** A user who owns "Garden plan" and is the only member of their account. */
 async function createSoleOwner(createUser) {
   const user = await createUser("Sam Reed");
   await user.createSession("Garden plan");
   return user;
 }
 
-/** Defines a scene of a stranger whose request has `state`, or who has made none. */
+/** Defines a scene of a non-member whose access request has `state`, or who has no request. */
 function defineRequestScene(name, state, expectedText) {
   let session;
   async function createRequester(createUser) {

@@ -12,7 +12,7 @@ export function createUniqueEmail(): string {
   return `user-${randomUUID()}@example.com`;
 }
 
-/** A signed-in user who acts through the API, to arrange a test or to play the other person. */
+/** A signed-in user who acts through the API, to arrange a test or to simulate a second user. */
 export class TestUser {
   private constructor(
     readonly api: ApiClient,

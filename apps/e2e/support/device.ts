@@ -23,7 +23,7 @@ export async function setPermission(
   });
 }
 
-/** Presses `trigger`, and answers the picker that it opens with `files` (paths or contents). */
+/** Presses `trigger`, and selects `files` (paths or contents) in the picker that opens. */
 export async function pickFiles(trigger: Locator, files: string[] | UploadFile[]): Promise<void> {
   const [picker] = await Promise.all([trigger.page().waitForEvent("filechooser"), trigger.click()]);
   await picker.setFiles(files);

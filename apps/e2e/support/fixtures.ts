@@ -11,7 +11,7 @@ export interface Fixtures {
   createUser: (displayName: string) => Promise<TestUser>;
   /** Like openApp, but leaves the page blank, so that a test can prepare it before launchApp. */
   createPhone: (user: TestUser | null, options?: PhoneOptions) => Promise<Page>;
-  /** Opens the app on a phone of its own, signed in as `user`, or signed out for null. */
+  /** Opens the app in a new browser context, signed in as `user`, or signed out for null. */
   openApp: (user: TestUser | null, options?: PhoneOptions & { link?: string }) => Promise<Page>;
 }
 

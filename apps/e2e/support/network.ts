@@ -37,7 +37,7 @@ async function fulfillFromExport(route: Route): Promise<void> {
   await route.fulfill({ path: path.join(EXPORT_DIRECTORY, relativePath) });
 }
 
-/** Cuts HTTP and the socket. The page can still reload, as an installed app can still start. */
+/** Blocks HTTP and closes the socket. The export stays available, so the page can reload. */
 export async function goOffline(page: Page): Promise<void> {
   await page.route(`${getRunEnvironment().previewUrl}/**`, fulfillFromExport);
   await page.evaluate((key) => {

@@ -28,7 +28,7 @@ export async function createPhoto(
   return { name, mimeType: "image/jpeg", buffer };
 }
 
-/** Marks `photo` as taken with the phone upright, so that its left edge is its top. */
+/** Adds EXIF orientation 6 to `photo`: it is displayed rotated 90° clockwise. */
 export function addOrientation6(photo: UploadFile): UploadFile {
   const { buffer } = photo;
   const segments = [buffer.subarray(0, 2), ORIENTATION_6_SEGMENT, buffer.subarray(2)];

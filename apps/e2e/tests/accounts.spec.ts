@@ -96,7 +96,7 @@ test("after sign-out with a request in flight, the next user has nothing of the 
   await page.getByRole("searchbox").fill("secret");
   await page.keyboard.press("Enter");
   await pressButton(page, "Back");
-  // The server answers Ann's request at once, but the answer arrives after Ben has signed in.
+  // The response to Ann's request is delayed until Ben has signed in.
   let deliverResponse;
   await page.route(`**/sessions/${session.id}`, async (route) => {
     const response = await route.fetch();

@@ -46,7 +46,7 @@ test("a task due on the 12th is in the Created column and on day 12 @acceptance"
   await expect(page.getByRole("button", { name: /^Press release, Due/ })).toBeVisible();
 });
 
-test("an event that ends before it starts is refused on the field @acceptance", async ({
+test("an event that ends before it starts is rejected on the field @acceptance", async ({
   createUser,
   createPhone,
 }) => {

@@ -131,11 +131,11 @@ test("a message link opens history that scrolls both ways", async ({ createUser,
     messages.push(await ann.sendMessage(session, `Note ${number}.`));
   }
   const page = await openApp(ann, { link: getSessionLink(session, { message: messages[49].id }) });
-  async function scrollUntil(distance, assertArrived) {
+  async function scrollUntil(distance, assertTargetReached) {
     await expect(async () => {
       await page.mouse.move(200, 400);
       await page.mouse.wheel(0, distance);
-      await assertArrived({ timeout: 200 });
+      await assertTargetReached({ timeout: 200 });
     }).toPass({ intervals: [0] });
   }
 

@@ -56,7 +56,7 @@ test("a checklist is typed with Enter, pasted into and reordered", async ({
   await expect(page.getByRole("checkbox")).toHaveText(["Flights", "Dinner", "House"]);
 });
 
-test("two people ticking different items both win", async ({ createUser, openApp }) => {
+test("concurrent toggles of different items are both saved", async ({ createUser, openApp }) => {
   const [ann, ben] = [await createUser("Ann"), await createUser("Ben")];
   const { session, checklist } = await createSharedChecklist(ann, ben);
   const annPage = await openApp(ann, { link: getSessionLink(session) });
@@ -74,7 +74,7 @@ test("two people ticking different items both win", async ({ createUser, openApp
   expect(items).toMatchObject([{ done: true }, { done: true }]);
 });
 
-test("saving the editor keeps a tick made meanwhile", async ({ createUser, openApp }) => {
+test("saving the editor keeps a concurrent toggle", async ({ createUser, openApp }) => {
   const [ann, ben] = [await createUser("Ann"), await createUser("Ben")];
   const { session, checklist } = await createSharedChecklist(ann, ben);
   const page = await openApp(ann, { link: getSessionLink(session, { checklist: checklist.id }) });

@@ -22,7 +22,7 @@ async function attachFiles(page, source, files) {
   await pickFiles(getButton(page, source), files);
 }
 
-async function downloadFrom(trigger) {
+async function downloadFile(trigger) {
   const [download] = await Promise.all([trigger.page().waitForEvent("download"), trigger.click()]);
   return { name: download.suggestedFilename(), buffer: await readFile(await download.path()) };
 }
@@ -33,7 +33,7 @@ async function createFolder(page, name) {
   await getButton(page, "Create").click();
 }
 
-async function swipe(page, start, end) {
+async function swipeBetweenPoints(page, start, end) {
   await page.mouse.move(...start);
   await page.mouse.down();
   await page.mouse.move(...end, { steps: 12 });
@@ -71,7 +71,7 @@ test("a photo with EXIF orientation 6 arrives upright at 1536×2048", async ({
 
   await attachFiles(page, "Photos", [addOrientation6(photo)]);
   await getButton(page, "Photo IMG_1.jpg").click();
-  const { buffer } = await downloadFrom(getButton(page, "Share"));
+  const { buffer } = await downloadFile(getButton(page, "Share"));
 
   expect(await inspectPhoto(page, buffer)).toEqual({
     width: 1536,
@@ -96,7 +96,7 @@ test("a failed upload survives a restart, and a retry sends it once", async ({
   await launchApp(page, getSessionLink(session));
   await getButton(page, /Failed – retry/).click();
 
-  const download = await downloadFrom(getButton(page, /Отчёт 100%\.pdf.*PDF/));
+  const download = await downloadFile(getButton(page, /Отчёт 100%\.pdf.*PDF/));
   expect(download).toEqual({ name: REPORT.name, buffer: REPORT.buffer });
   expect(await listFiles(ann, session)).toHaveLength(1);
 });
@@ -164,7 +164,7 @@ test("the viewer swipes, and keeps its photo when another arrives", async ({
   await getButton(page, "Photo second.jpg").click();
   await expect(page.getByText("1 of 2")).toBeVisible();
 
-  await swipe(page, [370, 420], [20, 420]);
+  await swipeBetweenPoints(page, [370, 420], [20, 420]);
   await expect(page.getByText("2 of 2")).toBeVisible();
   await uploadPhoto("third.jpg");
 

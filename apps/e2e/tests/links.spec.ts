@@ -13,7 +13,7 @@ import {
 const OTHER_SERVER_URL = "https://other.test";
 const OTHER_SERVER_LINK = `threadwork://s/3f2b8c1e-5d4a-4b6c-9e7f-0a1b2c3d4e5f?server=${OTHER_SERVER_URL}`;
 
-/** Answers for the other server inside the browser. Returns the requests' Authorization headers. */
+/** Mocks the other server inside the browser. Returns the requests' Authorization headers. */
 async function mockOtherServer(page: Page) {
   const authorizations = [];
   await page.route(`${OTHER_SERVER_URL}/**`, (route) => {

@@ -26,9 +26,9 @@ const test = baseTest.extend({
     const session = await ann.createSession("Q3 Launch");
     const grant = await ann.shareSession(session, ben, "edit");
     await ben.api.post("/notifications/read", {});
-    const mentionBen = (text) =>
+    const sendMention = (text) =>
       ann.sendMessage(session, `<@${ben.id}> ${text}`, { mentions: [ben.id] });
-    await use({ ann, ben, session, grant, mentionBen });
+    await use({ ann, ben, session, grant, sendMention });
   },
 
   /** Opens the app with push allowed, and waits until it receives events. */
@@ -78,7 +78,7 @@ test("a mention sends a push and a Mentions entry that open the message @accepta
 });
 
 test("an entry under Mentions opens the message and becomes read", async ({ team, openApp }) => {
-  await team.mentionBen("pricing is ready");
+  await team.sendMention("pricing is ready");
   const page = await openApp(team.ben);
   await getFeedTab(page).click();
   await page.getByRole("tab", { name: "Mentions" }).click();
@@ -110,8 +110,8 @@ test("an assignment appears in the open feed and opens the task @acceptance", as
 });
 
 test("marking all read empties Unread and the badge", async ({ team, openApp }) => {
-  await team.mentionBen("first");
-  await team.mentionBen("second");
+  await team.sendMention("first");
+  await team.sendMention("second");
   const page = await openApp(team.ben);
   await page.getByRole("tab", { name: "Notifications, 2 unread" }).click();
   await page.getByRole("tab", { name: "Unread", exact: true }).click();
@@ -126,7 +126,7 @@ test("the chat on screen gets no push", async ({ team, openConnectedApp }) => {
   const page = await openConnectedApp(team.ben, getSessionLink(team.session));
   await expect(page.getByRole("textbox", { name: "Message" })).toBeVisible();
 
-  await team.mentionBen("pricing is ready");
+  await team.sendMention("pricing is ready");
   await team.ann.createTask(team.session, "Write copy", { assigneeId: team.ben.id });
 
   await expect(page.getByTestId("push-banner")).toContainText("Ann assigned you a task");
@@ -137,12 +137,12 @@ test("a kind that is turned off reaches only the feed", async ({ team, openConne
   const page = await openConnectedApp(team.ben);
   await getFeedTab(page).click();
   await page.getByRole("button", { name: "Notification settings" }).click();
-  const saved = page.waitForResponse((response) => response.request().method() === "PATCH");
+  const saveResponse = page.waitForResponse((response) => response.request().method() === "PATCH");
   await page.getByRole("switch", { name: "Mentions" }).click();
-  await saved;
+  await saveResponse;
   await page.getByRole("button", { name: "Back", exact: true }).click();
 
-  await team.mentionBen("pricing is ready");
+  await team.sendMention("pricing is ready");
 
   await expect(page.getByRole("button", { name: /Ann mentioned you/ })).toBeVisible();
   expect(await countPushes(page)).toBe(0);
@@ -150,7 +150,7 @@ test("a kind that is turned off reaches only the feed", async ({ team, openConne
 
 test("the poll does not repeat a push from the socket", async ({ team, openConnectedApp }) => {
   const page = await openConnectedApp(team.ben);
-  await team.mentionBen("pricing is ready");
+  await team.sendMention("pricing is ready");
   await expect(page.getByTestId("push-banner")).toBeVisible();
 
   await page.evaluate(() => threadworkFakes.runPoll());
@@ -163,11 +163,11 @@ test("a tapped push does not navigate again after the app returns", async ({
   openConnectedApp,
 }) => {
   const page = await openConnectedApp(team.ben);
-  await team.mentionBen("pricing is ready");
+  await team.sendMention("pricing is ready");
   await page.getByTestId("push-banner").click();
   await page.getByRole("button", { name: "Back", exact: true }).click();
   await expect(getFeedTab(page)).toBeVisible();
-  const synced = page.waitForResponse(/\/sessions(\?|$)/);
+  const syncResponse = page.waitForResponse(/\/sessions(\?|$)/);
 
   await page.evaluate(() => {
     for (const value of ["hidden", "visible"]) {
@@ -175,13 +175,13 @@ test("a tapped push does not navigate again after the app returns", async ({
       document.dispatchEvent(new Event("visibilitychange"));
     }
   });
-  await synced;
+  await syncResponse;
 
   await expect(getFeedTab(page)).toBeVisible();
 });
 
 test("losing access removes the session's entries", async ({ team, openConnectedApp }) => {
-  await team.mentionBen("pricing is ready");
+  await team.sendMention("pricing is ready");
   const page = await openConnectedApp(team.ben);
   await getFeedTab(page).click();
   await expect(page.getByRole("button", { name: /Ann mentioned you/ })).toBeVisible();
@@ -192,7 +192,7 @@ test("losing access removes the session's entries", async ({ team, openConnected
 });
 
 test("the feed can be read after an offline restart", async ({ team, openApp }) => {
-  await team.mentionBen("pricing is ready");
+  await team.sendMention("pricing is ready");
   const page = await openApp(team.ben);
   await getFeedTab(page).click();
   await page.waitForFunction(() => JSON.stringify(localStorage).includes("pageParams"));

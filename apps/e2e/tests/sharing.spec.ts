@@ -29,7 +29,7 @@ test("a session shared at Read appears live, without a message input @acceptance
   await expect(benPage.getByRole("textbox", { name: "Message" })).toBeHidden();
 });
 
-test("an approved stranger can create tasks and is notified @acceptance", async ({
+test("an approved non-member can create tasks and is notified @acceptance", async ({
   createUser,
   openApp,
 }) => {
@@ -57,7 +57,7 @@ test("an approved stranger can create tasks and is notified @acceptance", async 
   await expect(camPage.getByRole("button", { name: /Ann.*shared/ })).toBeVisible();
 });
 
-test("a reader who asks for more gets the message input on approval", async ({
+test("a reader who requests a higher level gets the message input on approval", async ({
   createUser,
   openApp,
 }) => {

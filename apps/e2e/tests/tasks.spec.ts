@@ -125,7 +125,7 @@ test("holding a card at the bottom edge scrolls its column", async ({ createUser
   await expect.poll(async () => (await listTitles(ann, session, "created")).at(-1)).toBe("Step 1.");
 });
 
-test("a refused move rolls back with the server's message", async ({ createUser, openApp }) => {
+test("a rejected move rolls back with the server's message", async ({ createUser, openApp }) => {
   const { ann, session, link } = await createTeamSession(createUser, "read");
   await ann.createTask(session, "Press release", { status: "pending", needsApproval: true });
   const page = await showBoard(await openApp(ann, { link }));

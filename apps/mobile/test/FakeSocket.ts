@@ -1,6 +1,6 @@
 import { EventEmitter } from "node:events";
 
-/** A local stand-in for the Socket.IO client. Tests play the server through `receive`. */
+/** A local stand-in for the Socket.IO client. Tests simulate server events with `receive`. */
 export class FakeSocket {
   connected = false;
   active = true;

@@ -120,7 +120,7 @@ const RESPONSES = {
   [`/tasks/${task.id}`]: task,
 };
 
-/** A test client whose server answers every screen's requests with at least one item. */
+/** A test client whose server returns at least one item for every screen's requests. */
 export async function createPopulatedClient(sessionFields = {}) {
   const session = buildSession({ labels: [label], lastMessage: messages[0], ...sessionFields });
   const { client, server } = await createTestClient({ sessions: [session] });

@@ -13,7 +13,7 @@ afterEach(() => startedClients.splice(0).forEach((client) => client.dispose()));
 
 /**
  * Starts the real client on an in-memory server. `server` is an axios-mock-adapter that already
- * answers for `sessions` and `users`; a later handler for the same route replaces that answer.
+ * has handlers for `sessions` and `users`; a later handler for the same route replaces one.
  */
 export async function createTestClient({
   user = buildMe(),

@@ -11,12 +11,12 @@ import { createMemoryUploadFiles } from "../../mobile/test/createMemoryUploadFil
 
 const WAIT_TIMEOUT_MS = 180_000;
 
-/** Prints the credentials of COUNT new members of one account. */
+/** Prints the credentials of MEMBER_COUNT new members of one account. */
 const CREATE_MEMBERS_SCRIPT = `
 import json, os, uuid
 from threadwork.accounts.models import AccountMember
 from threadwork.accounts.sign_in import issue_token
-results = [issue_token(email=f"{uuid.uuid4()}@example.com") for _ in range(int(os.environ["COUNT"]))]
+results = [issue_token(email=f"{uuid.uuid4()}@example.com") for _ in range(int(os.environ["MEMBER_COUNT"]))]
 for result in results[1:]:
     AccountMember.objects.create(account_id=results[0].user.current_account_id, user=result.user, role="member")
 print(json.dumps([{"token": result.token, "user": {"id": str(result.user.id)}} for result in results]))
@@ -49,7 +49,7 @@ export function sendMessage(client, sessionId, body) {
   client.outbox.enqueueMessage({ id: randomUUID(), sessionId, body, mentions: [] });
 }
 
-export function countUnsent(client) {
+export function countUnsentMessages(client) {
   return client.outbox.store.getState().entries.length;
 }
 
@@ -81,13 +81,13 @@ async function startClient(credentials) {
 }
 
 /**
- * Starts `count` of the app's clients, spread over the workers in turn, with one session open.
+ * Starts `count` of the app's clients, assigned to the workers round-robin, with one session open.
  * The first owns it, and `grants[i]` gives client `i + 1` its access.
  */
 export async function joinSession(cluster, count) {
   const { stdout } = await cluster.runPython(
     ["manage.py", "shell", "--verbosity", "0", "--command", CREATE_MEMBERS_SCRIPT],
-    { env: { COUNT: String(count) } },
+    { env: { MEMBER_COUNT: String(count) } },
   );
   const clients = await Promise.all(
     JSON.parse(stdout).map((credentials, index) =>
