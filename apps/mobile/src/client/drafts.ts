@@ -51,7 +51,7 @@ export function createDrafts(storage: StorageArea, signal: AbortSignal) {
   });
 
   /** A removal is written at once: sent text must not be restored if the app is killed. */
-  function setState(changes: Partial<DraftsState>, { isRemoval }: { isRemoval: boolean }) {
+  function applyChanges(changes: Partial<DraftsState>, { isRemoval }: { isRemoval: boolean }) {
     store.setState(changes);
     writes.addValue(DRAFTS_FORMAT.key);
     if (isRemoval) writes.flushValues();
@@ -70,21 +70,21 @@ export function createDrafts(storage: StorageArea, signal: AbortSignal) {
     const { [id]: previous = EMPTY_DRAFT, ...others } = store.getState().composers;
     const draft = { ...previous, ...changes, sessionId: conversation.sessionId };
     const isEmpty = draft.body === "" && draft.replyToId === null && draft.edit === null;
-    setState(
+    applyChanges(
       { composers: isEmpty ? others : { ...others, [id]: draft } },
       { isRemoval: changes.body === "" || changes.edit === null },
     );
   }
 
   function setQuickAddText(quickAddText: string) {
-    setState({ quickAddText }, { isRemoval: quickAddText === "" });
+    applyChanges({ quickAddText }, { isRemoval: quickAddText === "" });
   }
 
   function removeSessionDrafts(sessionId: string) {
     const remaining = Object.entries(store.getState().composers).filter(
       ([, draft]) => draft.sessionId !== sessionId,
     );
-    setState({ composers: Object.fromEntries(remaining) }, { isRemoval: true });
+    applyChanges({ composers: Object.fromEntries(remaining) }, { isRemoval: true });
   }
 
   return {

@@ -34,7 +34,7 @@ export function createSessionList({ api, userId, onUsers, onAdded, onRemoved }: 
 
   // Access has no revision. A logical clock stops a response that was requested before a session
   // was added or removed from undoing that change.
-  let clock = 0;
+  let logicalTime = 0;
   const accessChangeTimes = new Map<string, number>();
 
   function hasAccessChangedSince(sessionId: string, time: number): boolean {
@@ -59,13 +59,13 @@ export function createSessionList({ api, userId, onUsers, onAdded, onRemoved }: 
 
   function mergeSessions(fetched: Session[]) {
     const added = fetched.filter(({ id }) => !getSession(id));
-    for (const { id } of added) accessChangeTimes.set(id, ++clock);
+    for (const { id } of added) accessChangeTimes.set(id, ++logicalTime);
     setSessions(fetched.map((session) => mergeSummary(getSession(session.id), session, userId)));
     if (added.length > 0) onAdded();
   }
 
   function removeSession(sessionId: string, reason: RemovalReason) {
-    accessChangeTimes.set(sessionId, ++clock);
+    accessChangeTimes.set(sessionId, ++logicalTime);
     const { [sessionId]: removed, ...sessions } = store.getState().sessions;
     if (!removed) return;
     store.setState({ sessions });
@@ -83,7 +83,7 @@ export function createSessionList({ api, userId, onUsers, onAdded, onRemoved }: 
 
   /** Refetches one session. Resolves to undefined when the user cannot reach it. */
   async function refreshSession(sessionId: string): Promise<Session | undefined> {
-    const requestTime = clock;
+    const requestTime = logicalTime;
     try {
       const session = await api.get("/sessions/{sessionId}", { path: { sessionId } });
       applyFetchedSessions([session], [], requestTime);
@@ -95,7 +95,7 @@ export function createSessionList({ api, userId, onUsers, onAdded, onRemoved }: 
   }
 
   async function refreshSessions() {
-    const requestTime = clock;
+    const requestTime = logicalTime;
     try {
       const pages = await fetchAllPages((cursor) => api.get("/sessions", { query: { cursor } }));
       const fetched = pages.flatMap((page) => page.results);

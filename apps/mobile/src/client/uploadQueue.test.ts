@@ -181,7 +181,17 @@ test("a retry goes to the top level once the folder is deleted", async () => {
   expect(device.requests[1].fields).not.toHaveProperty("folderId");
 });
 
-test("a 401 ends the sign-in and keeps the upload for the same user", async () => {
+test("a 401 ends the sign-in", async () => {
+  const device = createDevice();
+  const { onUnauthorized, enqueueFile } = await startApp(device);
+  await enqueueFile("a.pdf");
+
+  await answerRequest(device.requests[0], 401, { code: "unauthorized", message: "Sign in." });
+
+  expect(onUnauthorized).toHaveBeenCalledTimes(1);
+});
+
+test("a 401 keeps the upload for the same user", async () => {
   const device = createDevice();
   const { client, onUnauthorized, enqueueFile } = await startApp(device);
   onUnauthorized.mockImplementation(client.dispose);
@@ -191,7 +201,6 @@ test("a 401 ends the sign-in and keeps the upload for the same user", async () =
   await startApp(device);
   await waitForPromises();
 
-  expect(onUnauthorized).toHaveBeenCalledTimes(1);
   expect(device.requests[1].id).toBe(device.requests[0].id);
 });
 

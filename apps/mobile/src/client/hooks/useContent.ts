@@ -93,7 +93,7 @@ export function useItem<Kind extends LinkedItemKind>(
     (state) => id === null || (state[sessionId]?.deletedIds.has(id) ?? false),
   );
 
-  async function load(api: Api): Promise<ItemLists> {
+  async function loadItem(api: Api): Promise<ItemLists> {
     if (id === null) return {};
     try {
       const fetched = await fetchItem(api, kind, id);
@@ -106,6 +106,11 @@ export function useItem<Kind extends LinkedItemKind>(
     return {};
   }
 
-  const query = useContentQuery({ sessionId, key: [kind, id], load, enabled: !item && !isDeleted });
+  const query = useContentQuery({
+    sessionId,
+    key: [kind, id],
+    load: loadItem,
+    enabled: !item && !isDeleted,
+  });
   return { item, isDeleted, query };
 }

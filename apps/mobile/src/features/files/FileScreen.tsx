@@ -8,7 +8,7 @@ import User from "lucide-react-native/icons/user";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 
 import type { FileItem } from "../../api/types";
-import { useContentQuery, useItem, useItems } from "../../client/hooks/useContent";
+import { useItem } from "../../client/hooks/useContent";
 import { useSessionValue } from "../../client/hooks/useSession";
 import { useUser } from "../../client/hooks/useUser";
 import { formatDateTime } from "../../lib/dateFormat";
@@ -24,8 +24,8 @@ import { ScreenFooter } from "../../ui/ScreenFooter";
 import { ScreenHeader } from "../../ui/ScreenHeader";
 import { Text } from "../../ui/Text";
 import { UserAvatar } from "../people/UserAvatar";
-import { fetchFolders } from "./browser/fileLists";
-import { formatFolderPath, getFolderPath } from "./browser/folderTree";
+import { formatFolderPath } from "./browser/folderTree";
+import { useFolderPath } from "./browser/useFolderPath";
 import { formatTypeAndSize } from "./fileText";
 import { FileTile } from "./FileTile";
 import { PhotoPreview } from "./photos/PhotoPreview";
@@ -34,16 +34,9 @@ import { useFileActions } from "./useFileActions";
 const PREVIEW_HEIGHT = 300;
 
 function FileDetails({ file }: { file: FileItem }) {
-  const { sessionId } = file;
   const { width } = useWindowDimensions();
   const uploader = useUser(file.uploaderId);
-  useContentQuery({
-    sessionId,
-    key: ["folders"],
-    load: (api) => fetchFolders(api, sessionId),
-    enabled: file.folderId !== null,
-  });
-  const folderPath = getFolderPath(useItems(sessionId, "folder"), file.folderId);
+  const folderPath = useFolderPath(file);
   const bounds = { width: width - 2 * spacing.gutter, height: PREVIEW_HEIGHT };
 
   return (

@@ -74,7 +74,7 @@ export function FilesView({ sessionId, isActive }: SessionViewProps) {
   }
 
   function renderContents() {
-    // The chat caches a few files and no folders. Showing them first would make the list jump.
+    // The chat and search cache some files but no folders, so rows would shift after the load.
     const isAwaitingList = query.isPending && tree.folders.size === 0 && !isOffline;
     if (isAwaitingList || (entries.length === 0 && !query.isSuccess)) {
       return <LoadState query={query} />;
@@ -97,7 +97,7 @@ export function FilesView({ sessionId, isActive }: SessionViewProps) {
       <>
         {query.isError && <PartialListBanner noun="files" onRetry={query.refetch} />}
         <FlashList
-          // Another folder or order starts at the top.
+          // A new key resets the scroll offset when the folder or the sort order changes.
           key={`${folderId}:${sort}`}
           data={entries}
           keyExtractor={({ kind, item }) => `${kind}:${item.id}`}

@@ -24,7 +24,7 @@ interface ImmersiveScreenProps {
   children: ReactNode;
 }
 
-/** A screen that is dark in both themes. Its bars lie over the content. */
+/** A screen that is dark in both themes. Its bars overlay the content. */
 export function ImmersiveScreen({
   title,
   subtitle,

@@ -6,7 +6,7 @@ import { ImmersiveScreen } from "./ImmersiveScreen";
 import { PhotoViewer } from "./photos/PhotoViewer";
 import { usePhotos } from "./photos/usePhotos";
 
-/** The next page loads when this few loaded photos remain after the current one. */
+/** The next page loads when at most this many loaded photos follow the current one. */
 const PREFETCH_COUNT = 10;
 
 interface Position {
@@ -26,7 +26,7 @@ export function PhotoScreen({ route }: StaticScreenProps<{ sessionId: string; fi
     galleryIndex: photos.findIndex(({ id }) => id === fileId),
   }));
 
-  // The viewer stays on its photo as others come and go, and moves to a neighbor if it is deleted.
+  // The index follows the current photo when the list changes, or a neighbor if it is deleted.
   const foundIndex = photos.findIndex(({ id }) => id === position.photoId);
   const index = foundIndex >= 0 ? foundIndex : Math.min(position.galleryIndex, photos.length - 1);
   const photo = photos[index];

@@ -35,18 +35,24 @@ test.each(["Camera", "Photos"])("denied access to %s offers Settings", async (so
   await waitFor(() => expect(services.links.openSettings).toHaveBeenCalled());
 });
 
-test.each([{ level: "comment" }, { archived: true }])(
-  "%j hides editing controls",
-  async (fields) => {
+describe.each([{ level: "comment" }, { archived: true }])("a session with %j", (fields) => {
+  test("has no Upload or New folder button", async () => {
     await renderFiles({ session: buildSession(fields), files: [buildFile()] });
 
     await screen.findByText("Report.pdf");
+
     expect(screen.queryByRole("button", { name: /^(Upload|New folder)$/ })).toBeNull();
+  });
+
+  test("has no editing actions in a file's menu", async () => {
+    await renderFiles({ session: buildSession(fields), files: [buildFile()] });
+
     await pressButton("Actions for Report.pdf");
+
     await screen.findByRole("button", { name: "Open or share" });
     expect(screen.queryByRole("button", { name: /^(Rename|Move|Delete)$/ })).toBeNull();
-  },
-);
+  });
+});
 
 test("a failed download shows an error", async () => {
   const { services } = await renderFiles({ files: [buildFile()] });

@@ -3,7 +3,7 @@ import { CameraScreen } from "./CameraScreen";
 import { FileScreen } from "./FileScreen";
 import { PhotoScreen } from "./PhotoScreen";
 
-// The back swipe would compete with swiping between photos.
+// The back gesture would conflict with swiping between photos.
 const IMMERSIVE_OPTIONS = { animation: "fade", gestureEnabled: false } as const;
 
 export const fileScreens = {

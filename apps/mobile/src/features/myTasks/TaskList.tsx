@@ -127,7 +127,7 @@ export function TaskList({ tasks, initialGroupName, onRefresh }: TaskListProps) 
           keyExtractor={({ key }) => key}
           getItemType={({ type }) => type}
           renderItem={renderItem}
-          // A task that is added above the first row must be seen, not scrolled past.
+          // A task that is added above the first row must be visible without scrolling.
           maintainVisibleContentPosition={{ disabled: true }}
           ListHeaderComponent={renderPlaceholder()}
           onLoad={scrollToInitialGroup}

@@ -19,9 +19,9 @@ import type { GroupName } from "./taskGroups";
 import { useOpenItem } from "./useOpenItem";
 import { useTaskCompletion } from "./useTaskCompletion";
 
-/** Below this width, in unscaled points, a tag beside the title would squeeze it. */
+/** Below this width, in unscaled points, a trailing tag would truncate the title. */
 const MIN_WIDTH_FOR_TRAILING_TAG = 340;
-/** A longer name would push the due date out of the subtitle. */
+/** A longer name would truncate the due date in the subtitle. */
 const MAX_SESSION_NAME_LENGTH = 28;
 
 function useSubtitle(task: Task, detail: string | null | undefined): string {
@@ -57,7 +57,7 @@ function formatTiming(task: Task, groupName: GroupName, now: Date): string | nul
   return task.dueAt === null || task.dueAllDay ? null : formatTime(task.dueAt);
 }
 
-/** The one fact that most affects what to do next, if there is one. */
+/** The task's highest-priority tag, if it has any. */
 function renderTag({ status, approval, priority }: Task) {
   if (status === "completed") return null;
   if (status === "blocked") return <StatusTag status={status} />;

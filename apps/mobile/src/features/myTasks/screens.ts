@@ -1,6 +1,6 @@
 import { MyCalendarScreen } from "./MyCalendarScreen";
 
 export const myTaskScreens = {
-  // From iOS 26, a swipe anywhere goes back by default, which competes with the calendar's.
+  // From iOS 26, a swipe anywhere goes back by default, which conflicts with the calendar's.
   MyCalendar: { screen: MyCalendarScreen, options: { fullScreenGestureEnabled: false } },
 };

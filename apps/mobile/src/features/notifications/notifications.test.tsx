@@ -62,10 +62,15 @@ describe("push delivery", () => {
     expect(push.present).not.toHaveBeenCalled();
   });
 
-  test("an entry that was unread at launch is not presented, then or by a later poll", async () => {
+  test("an entry that was unread at launch is not presented", async () => {
     const { push } = await renderPushDelivery({ entries: [buildFeedEntry()] });
 
     expect(push.present).not.toHaveBeenCalled();
+  });
+
+  test("an entry that was unread at launch is claimed, so a later poll skips it", async () => {
+    await renderPushDelivery({ entries: [buildFeedEntry()] });
+
     expect(await claimEntries([buildFeedEntry()])).toEqual([]);
   });
 

@@ -52,7 +52,7 @@ function SessionChip({ filters, onChange }: ChipProps) {
   );
 }
 
-/** Offers everyone whom this phone knows, from sessions and from the current account. */
+/** Offers every user in the user directory, including the current account's members. */
 function PersonChip({ filters: { personId }, onChange }: ChipProps) {
   const { users, userId } = useClient();
   const name = useStore(users.store, (usersById) => personId && usersById[personId]?.displayName);

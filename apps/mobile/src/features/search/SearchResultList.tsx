@@ -94,7 +94,7 @@ export function SearchResultList(props: SearchResultListProps) {
 
   return (
     <FlashList
-      // New results start at the top.
+      // A new key resets the scroll offset for new results.
       key={JSON.stringify(shownParameters)}
       data={rows}
       keyExtractor={({ key }) => key}

@@ -29,13 +29,13 @@ test.each([
   expect(markMatches(text, query)).toBe(expected);
 });
 
-test("a long text is cut to whole words before its first match", () => {
+test("a long text is truncated to whole words before its first match", () => {
   const text = `${"lorem ipsum ".repeat(100)}budget`;
 
   expect(markMatches(text, "budget")).toBe("…ipsum lorem ipsum [budget]");
 });
 
-test("a long text without spaces is cut at both ends", () => {
+test("a long text without spaces is truncated at both ends", () => {
   const text = `${"会".repeat(500)}预算${"会".repeat(500)}`;
 
   expect(markMatches(text, "预算")).toMatch(/^…会{24}\[预算\]会+…$/);

@@ -43,7 +43,7 @@ function findMatches(clusters: string[], query: string): boolean[] {
   return matches;
 }
 
-/** Prefers the start of a word. Chinese and Japanese have no spaces to prefer. */
+/** Returns the start of a word if the text has spaces, which Chinese and Japanese do not. */
 function findSnippetStart(clusters: string[], matchIndex: number): number {
   const earliestIndex = matchIndex - CONTEXT_LENGTH;
   if (earliestIndex < CONTEXT_LENGTH / 2) return 0;
@@ -51,7 +51,7 @@ function findSnippetStart(clusters: string[], matchIndex: number): number {
   return spaceIndex !== -1 && spaceIndex < matchIndex ? spaceIndex + 1 : earliestIndex;
 }
 
-/** Splits `text` at the matches of `query`. A long text is cut to the part around the first one. */
+/** Splits `text` at the matches of `query`. A long text is truncated to the part around the first one. */
 export function buildSnippet(text: string, query: string): Segment[] {
   const clusters = splitClusters(text);
   const matches = findMatches(clusters, query);

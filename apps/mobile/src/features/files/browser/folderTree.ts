@@ -19,13 +19,13 @@ function compareNames(a: Folder | FileItem, b: Folder | FileItem): number {
   return compareAlphabetically(a.name, b.name) || compareStrings(a.id, b.id);
 }
 
-function compareAges(a: FileItem, b: FileItem): number {
+function compareCreationTimes(a: FileItem, b: FileItem): number {
   return compareStrings(b.createdAt, a.createdAt) || compareStrings(b.id, a.id);
 }
 
 const COMPARATORS: Record<FileSort, (a: FileItem, b: FileItem) => number> = {
-  newest: compareAges,
-  oldest: (a, b) => compareAges(b, a),
+  newest: compareCreationTimes,
+  oldest: (a, b) => compareCreationTimes(b, a),
   name: compareNames,
   size: (a, b) => b.sizeBytes - a.sizeBytes || compareNames(a, b),
 };

@@ -105,7 +105,7 @@ export function Viewfinder({ settings, onSettingsChange, onCapture, onClose }: V
 
 const useStyles = createStyles(({ colors, radius, spacing }) => ({
   center: { flex: 1, justifyContent: "center" },
-  // The sensor's proportions, so that the photo shows what the viewfinder did.
+  // The sensor's aspect ratio, so that the photo matches the viewfinder.
   frame: { width: "100%", aspectRatio: 3 / 4 },
   failure: { padding: spacing.xxl },
   shutter: {

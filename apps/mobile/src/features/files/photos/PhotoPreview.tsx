@@ -12,7 +12,7 @@ interface PhotoPreviewProps {
   onLongPress?: () => void;
 }
 
-/** A photo in its own proportions, which opens the viewer. */
+/** A photo at its own aspect ratio. A tap opens the viewer. */
 export function PhotoPreview({ photo, bounds, onLongPress }: PhotoPreviewProps) {
   const styles = useStyles();
   const navigation = useNavigation();

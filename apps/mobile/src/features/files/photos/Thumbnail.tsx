@@ -9,7 +9,7 @@ import { createStyles } from "../../../theme/createStyles";
 import { Icon } from "../../../ui/Icon";
 import { useImageRetry } from "./useImageRetry";
 
-/** Null until the server has made the thumbnail. The original is never loaded in its place. */
+/** Null until the server has made the thumbnail. The original is never a fallback. */
 export function useThumbnailSource(file: FileItem): ImageSource | null {
   return useImageSource(file.hasThumbnail ? `/files/${file.id}/thumbnail` : null);
 }

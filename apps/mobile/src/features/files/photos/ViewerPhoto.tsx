@@ -13,10 +13,10 @@ import { getAspectRatio } from "./photoLayout";
 import { useThumbnailSource } from "./Thumbnail";
 import { useImageRetry } from "./useImageRetry";
 
-/** Zooming needs every pixel, but a larger image, which only the API can upload, may not fit. */
+/** Zooming needs full resolution. A larger image, uploaded through the API, may exhaust memory. */
 const MAX_DECODED_EDGE = 4096;
 
-/** A full-size photo. Its thumbnail, which is usually cached, stands in until it has loaded. */
+/** A full-size photo. Its thumbnail, which is usually cached, is the placeholder. */
 export function ViewerPhoto({ photo }: { photo: FileItem }) {
   const { colors } = useTheme();
   const isOffline = useIsOffline();

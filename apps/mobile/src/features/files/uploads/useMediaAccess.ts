@@ -13,11 +13,11 @@ const DENIAL_TEXTS = {
   },
 };
 
-/** The photo library and the camera. A denied permission is explained, with a way to Settings. */
+/** The photo library and the camera. A denied permission shows a link to Settings. */
 export function useMediaAccess() {
   const { media, links } = useServices();
 
-  async function explainDenial(permission: keyof typeof DENIAL_TEXTS) {
+  async function showPermissionDenied(permission: keyof typeof DENIAL_TEXTS) {
     const options = { confirmLabel: "Open Settings", cancelLabel: "Not now" };
     if (await confirmAction({ ...DENIAL_TEXTS[permission], ...options })) {
       await links.openSettings();
@@ -28,13 +28,13 @@ export function useMediaAccess() {
   async function pickPhotos(limit: number): Promise<LocalFile[]> {
     const result = await media.pickPhotos({ limit });
     if (result.status === "picked") return result.files;
-    await explainDenial("photos");
+    await showPermissionDenied("photos");
     return [];
   }
 
   async function requestCamera(): Promise<boolean> {
     if ((await media.requestCameraPermission()) === "granted") return true;
-    await explainDenial("camera");
+    await showPermissionDenied("camera");
     return false;
   }
 
