@@ -8,6 +8,7 @@ from django.db.models import Q, QuerySet, Subquery
 
 from threadwork.accounts.models import User
 from threadwork.chat.models import HAS_MENTIONS, Message, MessageKind
+from threadwork.chat.selectors import attach_quotes
 from threadwork.chat.serializers import MessageSerializer
 from threadwork.core.errors import NotFoundError
 from threadwork.core.expressions import IsAnyOf
@@ -98,15 +99,7 @@ def _create_message_page(messages: list[Any], next_cursor: str | None) -> Messag
         card_type.list_name: _list_card_items(card_type, messages)
         for card_type in list_card_types()
     }
-    return MessagePage(_attach_quotes(messages), next_cursor, items)
-
-
-def _attach_quotes(rows: list[Any]) -> list[Any]:
-    """Replace each id in `reply_to` with that message. Few rows have one, so a join costs more."""
-    quotes = Message.objects.in_bulk({row.reply_to for row in rows if row.reply_to})
-    return [
-        row._replace(reply_to=quotes.get(row.reply_to)) if row.reply_to else row for row in rows
-    ]
+    return MessagePage(attach_quotes(messages), next_cursor, items)
 
 
 def _list_card_items(card_type: ItemType, messages: list[Any]) -> list[Any]:

@@ -1,13 +1,24 @@
 from collections.abc import Collection
+from typing import Any
 from uuid import UUID
 
 from threadwork.chat.models import Message
+from threadwork.chat.serializers import MessageSerializer
 from threadwork.core.expressions import IsAnyOf
+from threadwork.core.rows import select_rows
 
 
-def load_messages(message_ids: Collection[UUID]) -> dict[UUID, Message]:
-    """Messages by id, with those that they quote. The caller has authorized `message_ids`."""
+def load_message_rows(message_ids: Collection[UUID]) -> dict[UUID, Any]:
+    """Rows for `MessageRowField`, by id. The caller has authorized `message_ids`."""
     if not message_ids:
         return {}
-    messages = Message.objects.filter(IsAnyOf("id", message_ids)).select_related("reply_to")
-    return {message.id: message for message in messages}
+    rows = select_rows(Message.objects.filter(IsAnyOf("id", message_ids)), MessageSerializer)
+    return {row.id: row for row in attach_quotes(list(rows))}
+
+
+def attach_quotes(rows: list[Any]) -> list[Any]:
+    """Replace each id in `reply_to` with that message. Few rows have one, so a join costs more."""
+    quotes = Message.objects.in_bulk({row.reply_to for row in rows if row.reply_to})
+    return [
+        row._replace(reply_to=quotes.get(row.reply_to)) if row.reply_to else row for row in rows
+    ]

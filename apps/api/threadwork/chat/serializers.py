@@ -1,12 +1,13 @@
 from typing import Any
 
+from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from threadwork.chat.models import MessageKind
 from threadwork.core import limits
 from threadwork.core.fields import CounterField, IdListField, TextField, TimestampField
-from threadwork.core.rows import RowListField
-from threadwork.core.serializers import CamelCaseSerializer, PageSerializer
+from threadwork.core.rows import RowListField, serialize_rows
+from threadwork.core.serializers import CamelCaseSerializer, PageSerializer, Payload
 from threadwork.sessions.items import SyncedItemSerializer, list_card_types
 
 
@@ -39,6 +40,14 @@ class MessageSerializer(SyncedItemSerializer):
     created_at = TimestampField()
     edited_at = TimestampField(allow_null=True)
     deleted = serializers.BooleanField()
+
+
+@extend_schema_field(MessageSerializer)
+class MessageRowField(serializers.Field[Any, Any, Payload, Any]):
+    """One message, as a row of `load_message_rows`."""
+
+    def to_representation(self, value: Any) -> Payload:
+        return serialize_rows([value], MessageSerializer)[0]
 
 
 class SessionReadSerializer(CamelCaseSerializer):

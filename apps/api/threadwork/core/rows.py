@@ -9,6 +9,7 @@ This makes a page of 2,000 tasks about 2.5 times faster. The serializer still de
 Each of its fields must have a column or an annotation as its source.
 """
 
+from collections.abc import Iterable
 from functools import cache
 from typing import Any
 
@@ -37,19 +38,24 @@ def select_rows(
     return queryset.values_list(*sources, named=True)
 
 
+def serialize_rows(rows: Iterable[tuple[Any, ...]], serializer_class: Any) -> list[Payload]:
+    """`rows` come from `select_rows` with the same `serializer_class`."""
+    fields = _get_output_fields(serializer_class)
+    payloads = [dict(zip(fields, row, strict=True)) for row in rows]
+    for name, field in fields.items():
+        if type(field) in _UNCONVERTED_FIELD_TYPES:
+            continue
+        for payload in payloads:
+            if payload[name] is not None:
+                payload[name] = field.to_representation(payload[name])
+    return payloads
+
+
 class RowListField(serializers.ListField):
     """The result of `select_rows` for the class of `child`."""
 
     def to_representation(self, data: Any) -> list[Payload]:
-        fields = _get_output_fields(type(self.child))
-        payloads = [dict(zip(fields, row, strict=True)) for row in data]
-        for name, field in fields.items():
-            if type(field) in _UNCONVERTED_FIELD_TYPES:
-                continue
-            for payload in payloads:
-                if payload[name] is not None:
-                    payload[name] = field.to_representation(payload[name])
-        return payloads
+        return serialize_rows(data, type(self.child))
 
 
 @cache

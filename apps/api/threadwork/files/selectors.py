@@ -37,4 +37,5 @@ def list_media(*, user: User, session_id: UUID, **page: Any) -> Page[Any]:
 
 def select_file_rows(files: QuerySet[FileItem]) -> QuerySet[Any, Any]:
     # The annotation is the SQL form of the property `FileItem.has_thumbnail`.
-    return select_rows(files.annotate(has_thumbnail=~Q(thumbnail_path="")), FileItemSerializer)
+    annotations = {"has_thumbnail": ~Q(thumbnail_path="")}
+    return select_rows(files.annotate(**annotations), FileItemSerializer)

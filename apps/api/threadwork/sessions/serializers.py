@@ -4,7 +4,7 @@ from django.db import models
 from rest_framework import serializers
 
 from threadwork.accounts.serializers import UserSerializer
-from threadwork.chat.serializers import MessageSerializer
+from threadwork.chat.serializers import MessageRowField
 from threadwork.core import limits
 from threadwork.core.fields import ColorField, IdListField, LineField, TextField, TimestampField
 from threadwork.core.pagination import PageQuerySerializer
@@ -138,7 +138,7 @@ class SessionSerializer(SessionFieldsSerializer):
     people_count = serializers.IntegerField()
     unread_count = serializers.IntegerField(help_text=f"Capped at {limits.UNREAD_COUNT}.")
     read_sequence = serializers.IntegerField()
-    last_message = MessageSerializer(allow_null=True)
+    last_message = MessageRowField(allow_null=True)
     task_count = serializers.IntegerField()
     completed_task_count = serializers.IntegerField()
 

@@ -11,7 +11,7 @@ from django.db.models.functions import Coalesce, JSONObject
 
 from threadwork.accounts.models import User
 from threadwork.chat.models import Message, ReadMarker
-from threadwork.chat.selectors import load_messages
+from threadwork.chat.selectors import load_message_rows
 from threadwork.core import limits
 from threadwork.core.errors import NotFoundError
 from threadwork.core.expressions import IsAnyOf, SubqueryCount
@@ -95,7 +95,7 @@ def _add_people_counts_and_last_messages(sessions: list[Any]) -> list[Any]:
     # A separate statement: as a subquery, the view would be evaluated once per session.
     access = SessionAccess.objects.filter(IsAnyOf("session_id", [row.id for row in sessions]))
     people_counts = dict(access.values_list("session_id").annotate(Count("user_id")))
-    messages = load_messages([row.last_message_id for row in sessions if row.last_message_id])
+    messages = load_message_rows([row.last_message_id for row in sessions if row.last_message_id])
     for session in sessions:
         # The default is for a session that was deleted between the two statements.
         session.people_count = people_counts.get(session.id, 0)
