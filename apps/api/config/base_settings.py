@@ -46,8 +46,7 @@ USE_I18N = False
 
 DATABASE_POOL_SIZE = env.int("DATABASE_POOL_SIZE", default=16)
 DATABASES = {"default": env.db("DATABASE_URL")}
-# The pool tests each connection before use, so a restart of PostgreSQL fails no later request.
-DATABASES["default"]["CONN_HEALTH_CHECKS"] = True
+# `core.apps.replace_broken_connection` tests pooled connections, in place of CONN_HEALTH_CHECKS.
 DATABASES["default"].setdefault("OPTIONS", {}).update(
     pool={"min_size": 1, "max_size": DATABASE_POOL_SIZE, "timeout": 10, "max_idle": 60},
     # JIT compilation takes longer than any query of this application, and the default page cost,

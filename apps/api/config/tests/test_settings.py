@@ -23,7 +23,7 @@ def run_python(arguments, environment):
 
 
 @pytest.mark.parametrize("variable", PRODUCTION_ENVIRONMENT)
-def test_production_rejects_to_start_without_a_required_variable(variable):
+def test_production_fails_to_start_without_a_required_variable(variable):
     environment = {key: value for key, value in PRODUCTION_ENVIRONMENT.items() if key != variable}
 
     result = run_python(["-c", "import config.settings"], environment)

@@ -37,7 +37,7 @@ def send_messages(
 ) -> Sequence[Message | Exception]:
     """Return each draft's message, or its error. A failed draft does not affect the others."""
     if len(drafts) > 1:
-        # One rejected draft rolls the batch back. Each draft then gets its own transaction.
+        # A rejected draft, or two with one id, roll the batch back. Each is then written singly.
         with suppress(ApplicationError, IntegrityError):
             return _write_drafts(session_id, drafts)
     return [_write_single_draft(session_id, draft) for draft in drafts]

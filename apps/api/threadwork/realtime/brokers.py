@@ -2,32 +2,16 @@
 
 import socketio
 from django.conf import settings
-from socketio.packet import EVENT
 
 from threadwork.core.realtime import TOKEN_ROOM_PREFIX
 from threadwork.core.serializers import Payload
 
 
 class ClientManager(socketio.AsyncManager):  # type: ignore[misc]
-    """The sockets of one worker."""
-
-    async def emit(
-        self,
-        event: str,
-        data: Payload,
-        namespace: str,
-        room: str | list[str],
-        skip_sid: str | None = None,
-        **_: object,
-    ) -> None:
-        """Queue one encoded packet for each recipient. The base class starts a task for each."""
-        packet = self.server.packet_class(EVENT, namespace=namespace, data=[event, data]).encode()
-        for socket_id, engine_id in list(self.get_participants(namespace, room)):
-            if socket_id != skip_sid:
-                await self.server.eio.send(engine_id, packet)
+    """Adds sign-out. Socket.IO can close a room on every worker, but not disconnect its members."""
 
     async def close_room(self, room: str, namespace: str) -> None:
-        """Closing a token's room disconnects its members, which is how sign-out works."""
+        """Closing a token's room also disconnects its members."""
         if room.startswith(TOKEN_ROOM_PREFIX):
             for socket_id, _ in list(self.get_participants(namespace, room)):
                 await self.server.disconnect(socket_id, ignore_queue=True)

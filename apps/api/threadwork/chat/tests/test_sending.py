@@ -13,7 +13,7 @@ from threadwork.sessions.models import Level
 pytestmark = pytest.mark.django_db
 
 
-def send_at_once(session, drafts):
+def send_concurrently(session, drafts):
     async def send_all():
         queue = SendQueue()
         sends = [queue.send(session.id, draft) for draft in drafts]
@@ -34,20 +34,20 @@ def test_batch_keeps_each_author_and_the_order():
     ]
 
 
-def test_refused_draft_does_not_affect_the_rest_of_its_batch(events):
+def test_rejected_draft_does_not_affect_the_rest_of_its_batch(events):
     session = SessionFactory()
     users = [session.owner, create_participant(session, Level.READ), session.owner]
 
     with run_commit_hooks():
-        first, refusal, second = send_messages(
+        first, error, second = send_messages(
             session.id, [MessageDraft(user=user, body="Hi") for user in users]
         )
 
-    assert (first.sequence, refusal.status, second.sequence) == (1, 403, 2)
+    assert (first.sequence, error.status, second.sequence) == (1, 403, 2)
     assert events.list_names(session.owner) == ["message:new", "message:new"]
 
 
-def test_repeat_within_a_batch_is_stored_once():
+def test_duplicate_within_a_batch_is_stored_once():
     session = SessionFactory()
     draft = MessageDraft(user=session.owner, body="Hi")
 
@@ -62,21 +62,21 @@ def test_simultaneous_sends_share_one_transaction():
     drafts = [MessageDraft(user=session.owner, body=body) for body in ["One", "Two", "Three"]]
 
     with patch("threadwork.realtime.send_queue.send_messages", wraps=send_messages) as send:
-        payloads = send_at_once(session, drafts)
+        payloads = send_concurrently(session, drafts)
 
     assert [payload["body"] for payload in payloads] == ["One", "Two", "Three"]
     assert send.call_count == 1
 
 
 @pytest.mark.django_db(transaction=True)
-def test_rate_limit_refuses_only_that_sender_in_a_batch(settings, time_machine):
+def test_rate_limit_rejects_only_that_sender_in_a_batch(settings, time_machine):
     time_machine.move_to("2027-03-12T09:00:00Z")
     settings.RATE_LIMITS = {"write": (1, 60)}
     session = SessionFactory()
     users = [session.owner, session.owner, create_participant(session)]
 
-    first, refusal, second = send_at_once(
+    first, error, second = send_concurrently(
         session, [MessageDraft(user=user, body="Hi") for user in users]
     )
 
-    assert (first["sequence"], refusal.status, second["sequence"]) == (1, 429, 2)
+    assert (first["sequence"], error.status, second["sequence"]) == (1, 429, 2)

@@ -17,7 +17,7 @@ def post_body(server, path, body):
 
 
 @pytest.mark.parametrize("body", [OVERSIZED_BODY, [OVERSIZED_BODY]], ids=["declared", "chunked"])
-def test_oversized_body_is_refused_before_authentication(asgi_server, body):
+def test_oversized_body_is_rejected_before_authentication(asgi_server, body):
     assert post_body(asgi_server, "/sessions", body) == (413, "too_large")
 
 

@@ -39,7 +39,7 @@ def test_sent_message_is_acknowledged_and_delivered(connect_socket):
     assert reader.read_event() == ("message:new", ack["message"])
 
 
-def test_repeat_on_a_new_connection_returns_the_same_message(connect_socket):
+def test_duplicate_send_on_a_new_connection_returns_the_same_message(connect_socket):
     session = SessionFactory()
     token, message = create_token(session.owner), build_message(session)
 
@@ -67,7 +67,7 @@ def test_server_fault_is_acknowledged_with_an_error(connect_socket):
 
 
 @pytest.mark.parametrize("event", ["message:send", "session:join", "typing"])
-def test_stranger_is_refused(connect_socket, event):
+def test_user_without_access_gets_not_found(connect_socket, event):
     socket = connect_socket(create_token(UserFactory()))
 
     assert socket.call(event, build_message(SessionFactory()))["error"]["code"] == "not_found"
@@ -84,7 +84,7 @@ def test_typing_reaches_the_session_room(connect_socket):
     assert viewer.read_event() == ("typing", {**room, "userId": str(session.owner_id)})
 
 
-def test_nothing_of_a_session_arrives_after_access_is_lost(connect_socket):
+def test_no_event_of_a_session_arrives_after_access_is_lost(connect_socket):
     session = SessionFactory()
     user = create_participant(session)
     room = {"sessionId": str(session.id)}
