@@ -1,4 +1,4 @@
-"""Rejects oversized bodies before Django's ASGI handler, which spools a body before any view runs."""
+"""Rejects an oversized body before Django, which spools a whole body before any view runs."""
 
 import re
 from collections.abc import Awaitable, Callable, Mapping
