@@ -32,7 +32,10 @@ function createDeviceProject(displayName, { watchPlugins: _watchPlugins, ...pres
     testEnvironmentOptions: { customExportConditions: ["require", "react-native"] },
     resolver: "react-native-worklets/jest/resolver",
     setupFiles: [...preset.setupFiles, "react-native-gesture-handler/jestSetup"],
-    setupFilesAfterEnv: ["<rootDir>/test/setup/mockNativeModules.js"],
+    setupFilesAfterEnv: [
+      "<rootDir>/test/setup/mockNativeModules.js",
+      "<rootDir>/test/setup/useFakeTimers.js",
+    ],
     moduleNameMapper: {
       ...preset.moduleNameMapper,
       ...sharedOptions.moduleNameMapper,

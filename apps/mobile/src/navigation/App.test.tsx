@@ -19,8 +19,6 @@ const SERVER_URL = "https://threadwork.test";
 const server = new MockAdapter(axios);
 
 beforeEach(async () => {
-  // Lists and queries update on timers, which would otherwise fire outside act.
-  jest.useFakeTimers();
   server.reset();
   clearCredentials();
   await AsyncStorage.clear();

@@ -108,7 +108,6 @@ describe.each(RELEASE_NAMES)("after an upgrade from %s", (releaseName) => {
   }, MODULE_LOAD_TIMEOUT_MS);
 
   beforeEach(async () => {
-    jest.useFakeTimers();
     await loadStorage();
     server = createServer();
     services = createServices();

@@ -10,9 +10,6 @@ jest.mock("./message/MessageText", () => ({
   MessageText: jest.fn(jest.requireActual("./message/MessageText").MessageText),
 }));
 
-// VirtualizedList updates on a timer, which would otherwise fire outside act.
-beforeEach(() => jest.useFakeTimers());
-
 function listRenderedBodies() {
   return [...new Set(MessageText.mock.calls.map(([props]) => props.body))];
 }

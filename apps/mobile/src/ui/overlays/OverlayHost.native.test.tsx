@@ -20,8 +20,6 @@ const CONFIRMATION = {
   confirmLabel: "Delete",
 };
 
-beforeEach(() => jest.useFakeTimers());
-
 /** Renders the host, calls `open` and returns its result. */
 function openOverlay(open) {
   let result;

@@ -3,9 +3,6 @@ import { act, screen } from "@testing-library/react-native";
 import { buildUser, OTHER_USER_ID, SESSION_ID, USER_ID } from "../../../../test/factories";
 import { createMessage, pressButton, renderChat, typeMessage } from "../../../../test/renderChat";
 
-// VirtualizedList updates on a timer, which would otherwise fire outside act.
-beforeEach(() => jest.useFakeTimers());
-
 async function renderEdit(message) {
   const testClient = await renderChat({ messages: [message] });
   await pressButton("Message actions");

@@ -9,9 +9,6 @@ const SECTIONS_PATH = `/sessions/${SESSION_ID}/sections`;
 const design = buildItem({ name: "Design", order: 0, revision: 1 });
 const legal = buildItem({ name: "Legal", order: 1, revision: 1 });
 
-// A sheet closes on a timer, and hides the list until then.
-beforeEach(() => jest.useFakeTimers());
-
 async function renderSections(level = "edit") {
   const testClient = await createTestClient({ sessions: [buildSession({ level })] });
   testClient.server.onGet(SECTIONS_PATH).reply(200, buildPage([design, legal]));
