@@ -10,15 +10,19 @@ import re
 from collections.abc import Iterator
 from contextlib import contextmanager
 from datetime import datetime
+from typing import Any
 
 from django.contrib.postgres.fields import ArrayField
 from django.db import connection, transaction
-from django.db.models import Func, Q, QuerySet, TextField, Value, prefetch_related_objects
+from django.db.models import Func, Q, QuerySet, TextField, Value
 from django.db.models.functions import StrIndex
 from django.db.models.lookups import GreaterThan
 
 from threadwork.chat.models import Message
+from threadwork.chat.selectors import attach_quotes
+from threadwork.chat.serializers import MessageSerializer
 from threadwork.core.pagination import Page, paginate
+from threadwork.core.rows import select_rows
 
 NEWEST_FIRST = ["-created_at", "-id"]
 # Row counts of the recent windows to scan. Without a text index, a larger one is worth trying.
@@ -36,17 +40,14 @@ class IndexedCharacters(Func):
     output_field = ArrayField(TextField())
 
 
-def search_messages(
-    *, text: str, scope: Q, period: Q, limit: int, cursor: str | None
-) -> Page[Message]:
+def search_messages(*, text: str, scope: Q, period: Q, limit: int, cursor: str | None) -> Page[Any]:
     """`text` is folded. `period` filters on `created_at`, and `scope` on any other column."""
     page = _find_page(text, scope, period, limit, cursor)
-    prefetch_related_objects(page.results, "reply_to")
-    return page
+    return Page(attach_quotes(page.results), page.next_cursor)
 
 
-def _find_page(text: str, scope: Q, period: Q, limit: int, cursor: str | None) -> Page[Message]:
-    messages = Message.objects.filter(scope, period)
+def _find_page(text: str, scope: Q, period: Q, limit: int, cursor: str | None) -> Page[Any]:
+    messages = select_rows(Message.objects.filter(scope, period), MessageSerializer)
     has_trigram = _TRIGRAM.search(text) is not None
     characters = [] if has_trigram else sorted(set(_COMMON_CHARACTERS.sub("", text)))
 

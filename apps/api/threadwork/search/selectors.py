@@ -7,7 +7,6 @@ from uuid import UUID
 from django.db.models import Q, QuerySet
 
 from threadwork.accounts.models import User
-from threadwork.chat.models import Message
 from threadwork.core.expressions import IsAnyOf
 from threadwork.core.pagination import Page, Row, paginate
 from threadwork.core.rows import select_rows
@@ -45,7 +44,7 @@ class SearchQuery:
 @dataclass
 class SearchResults:
     sessions: Page[Session] = field(default_factory=lambda: Page([]))
-    messages: Page[Message] = field(default_factory=lambda: Page([]))
+    messages: Page[Any] = field(default_factory=lambda: Page([]))
     tasks: Page[Any] = field(default_factory=lambda: Page([]))
     files: Page[Any] = field(default_factory=lambda: Page([]))
 

@@ -59,7 +59,7 @@ class SessionHitPageSerializer(PageSerializer):
 
 
 class MessageHitPageSerializer(PageSerializer):
-    results = MessageSerializer(many=True)
+    results = RowListField(child=MessageSerializer())
 
 
 class FileHitPageSerializer(PageSerializer):

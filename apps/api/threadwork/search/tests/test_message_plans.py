@@ -58,7 +58,8 @@ def test_pages_contain_every_match_once_in_order(text, match_indexes):
     while pages[-1].next_cursor is not None:
         pages.append(fetch_search_page(text, pages[-1].next_cursor))
 
-    assert [message for page in pages for message in page.results] == expected
+    found_ids = [message.id for page in pages for message in page.results]
+    assert found_ids == [message.id for message in expected]
 
 
 def test_common_query_reads_only_the_recent_window():
