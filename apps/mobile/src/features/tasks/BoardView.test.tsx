@@ -124,3 +124,46 @@ test.each([{ level: "comment" }, { archived: true }])(
     expect(screen.queryByLabelText(/Move to|Add task|Manage sections/)).toBeNull();
   },
 );
+
+describe("before its tasks have loaded", () => {
+  /** Caches one task, as My Tasks does, in a session of `taskCount` tasks. */
+  async function renderCachedBoard({ taskCount, isOffline = false }) {
+    const context = await createTestClient({ sessions: [buildSession({ taskCount })] });
+    const tasks = [buildTask({ title: "Cached" })];
+    await context.client.content.loadItemsAcrossSessions(async () => ({ tasks }));
+    context.client.dispose();
+    const restarted = await createTestClient({
+      sessions: [buildSession({ taskCount })],
+      storage: context.storage,
+      isOffline,
+    });
+    if (!isOffline) restarted.server.onGet(/tasks|sections/).reply(() => new Promise(() => {}));
+    await renderInScreen(<BoardView sessionId={SESSION_ID} isActive />, restarted);
+    await act(() => jest.advanceTimersByTimeAsync(5_000));
+  }
+
+  test("a board shows a complete cache", async () => {
+    await renderCachedBoard({ taskCount: 1 });
+
+    expect(screen.getByText("Cached")).toBeOnTheScreen();
+  });
+
+  test("a board does not show a partial cache", async () => {
+    await renderCachedBoard({ taskCount: 3 });
+
+    expect(screen.queryByText("Cached")).toBeNull();
+  });
+
+  test("an offline board shows a partial cache with its count", async () => {
+    await renderCachedBoard({ taskCount: 3, isOffline: true });
+
+    expect(screen.getByText("Cached")).toBeOnTheScreen();
+    expect(screen.getByText("Showing 1 of 3 tasks.")).toBeOnTheScreen();
+  });
+
+  test("an offline board shows a complete cache without a count", async () => {
+    await renderCachedBoard({ taskCount: 1, isOffline: true });
+
+    expect(screen.queryByText(/Showing/)).toBeNull();
+  });
+});

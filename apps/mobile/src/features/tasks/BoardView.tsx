@@ -6,6 +6,7 @@ import { useCallback, useState } from "react";
 import { useIsOffline } from "../../client/hooks/useClient";
 import { useItems } from "../../client/hooks/useContent";
 import { useIsEditable, useSessionValue } from "../../client/hooks/useSession";
+import { Banner } from "../../ui/Banner";
 import { EmptyState } from "../../ui/EmptyState";
 import { LoadState } from "../../ui/LoadState";
 import { PartialListBanner } from "../../ui/PartialListBanner";
@@ -21,8 +22,8 @@ import { useTasksQuery } from "./useTaskContent";
 export function BoardView({ sessionId }: SessionViewProps) {
   const navigation = useNavigation();
   const query = useTasksQuery(sessionId);
-  const hasTasks = Object.keys(useItems(sessionId, "task")).length > 0;
-  const isKnownEmpty = useSessionValue(sessionId, (session) => session?.taskCount === 0);
+  const cachedCount = Object.keys(useItems(sessionId, "task")).length;
+  const totalCount = useSessionValue(sessionId, (session) => session?.taskCount ?? 0);
   const isOffline = useIsOffline();
   const canEdit = useIsEditable(sessionId);
   const [filters, setFilters] = useState<TaskFilters>({});
@@ -42,7 +43,13 @@ export function BoardView({ sessionId }: SessionViewProps) {
     [navigation, sessionId, filters],
   );
 
-  if (!hasTasks && !query.isSuccess && !(isOffline && isKnownEmpty)) {
+  const hasTasks = cachedCount > 0;
+  // My Tasks, search and the chat's cards cache only some of a session's tasks.
+  const isPartial = !query.isSuccess && cachedCount < totalCount;
+  const isAwaitingList = isPartial && query.isPending && !isOffline;
+  const isKnownEmpty = query.isSuccess || (isOffline && totalCount === 0);
+
+  if (isAwaitingList || (!hasTasks && !isKnownEmpty)) {
     return (
       <>
         <BoardFilters
@@ -74,6 +81,9 @@ export function BoardView({ sessionId }: SessionViewProps) {
   return (
     <>
       {query.isError && <PartialListBanner noun="tasks" onRetry={query.refetch} />}
+      {isPartial && isOffline && (
+        <Banner tone="neutral" message={`Showing ${cachedCount} of ${totalCount} tasks.`} />
+      )}
       <BoardFilters
         sessionId={sessionId}
         filters={filters}
