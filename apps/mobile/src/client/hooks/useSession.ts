@@ -7,7 +7,7 @@ import { getPeopleKey } from "../queryKeys";
 import { useClient, useIsOffline } from "./useClient";
 
 export interface Permissions {
-  /** Send messages, react and tick checklist items. */
+  /** Send messages, react and toggle checklist items. */
   canComment: boolean;
   /** Create and change tasks, events, checklists and files. */
   canEdit: boolean;

@@ -43,7 +43,7 @@ function assertForAllLayouts(assertLayout) {
   fc.assert(property, PROPERTY_OPTIONS);
 }
 
-function intersects(a, b) {
+function hasOverlap(a, b) {
   return (
     a.start < b.end &&
     b.start < a.end &&
@@ -54,7 +54,7 @@ function intersects(a, b) {
 
 test("no two blocks intersect", () => {
   assertForAllLayouts((blocks) => {
-    expect(blocks.filter((a) => blocks.some((b) => a !== b && intersects(a, b)))).toEqual([]);
+    expect(blocks.filter((a) => blocks.some((b) => a !== b && hasOverlap(a, b)))).toEqual([]);
   });
 });
 

@@ -5,7 +5,7 @@ import { useClient } from "../../client/hooks/useClient";
 import { usePeople, useSessionValue } from "../../client/hooks/useSession";
 import { isDayFirstLocale } from "../../lib/dateParsing/dateOrder";
 import { useConvertToFull } from "../sessions/useConvertToFull";
-import { guessTask } from "./parsing/guessTask";
+import { parseTaskFields } from "./parsing/parseTaskFields";
 import { canCreateTasks } from "./taskSessions";
 
 /** Returns the action, or undefined when the user cannot create tasks in the session. */
@@ -20,13 +20,13 @@ export function useTurnIntoTask(sessionId: string): ((message: Message) => void)
     if (convertToFull && !(await convertToFull())) return;
     // Until the people load, use the mentions: they had access when the message was sent.
     const assignableIds = people?.map((person) => person.id) ?? message.mentions;
-    const guess = guessTask(message.body, {
+    const fields = parseTaskFields(message.body, {
       writtenAt: new Date(message.createdAt),
       isDayFirst: isDayFirstLocale(),
       getName: (userId) => users.store.getState()[userId]?.displayName,
       canBeAssigned: (userId) => assignableIds.includes(userId),
     });
-    const initialValues = { ...guess, sourceMessageId: message.id };
+    const initialValues = { ...fields, sourceMessageId: message.id };
     navigation.navigate("Task", { sessionId, initialValues });
   }
 

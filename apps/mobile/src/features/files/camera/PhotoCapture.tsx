@@ -25,13 +25,13 @@ export function PhotoCapture({ initialFacing, confirmLabel, onConfirm }: PhotoCa
   const [isSaving, setIsSaving] = useState(false);
   useAndroidBack(() => setPhoto(null), photo !== null && !isSaving);
 
-  function close() {
+  function closeScreen() {
     if (navigation.isFocused()) navigation.goBack();
   }
 
   async function confirmPhoto(confirmedPhoto: LocalFile) {
     setIsSaving(true);
-    if (await onConfirm(confirmedPhoto)) close();
+    if (await onConfirm(confirmedPhoto)) closeScreen();
     else setIsSaving(false);
   }
 
@@ -41,13 +41,13 @@ export function PhotoCapture({ initialFacing, confirmLabel, onConfirm }: PhotoCa
         settings={settings}
         onSettingsChange={setSettings}
         onCapture={setPhoto}
-        onClose={close}
+        onClose={closeScreen}
       />
     );
   }
   return (
     <ImmersiveScreen
-      onClose={close}
+      onClose={closeScreen}
       footer={
         <>
           <Button

@@ -1,7 +1,7 @@
 import { LIMITS } from "../../../api/generated/limits";
 import { formatMentionToken } from "../../../lib/mentionTokens";
 import { countCodePoints } from "../../../lib/text";
-import { guessTask } from "./guessTask";
+import { parseTaskFields } from "./parseTaskFields";
 
 const USER_IDS: Record<string, string> = {
   Ben: "00000000-0000-4000-8000-000000000001",
@@ -9,11 +9,11 @@ const USER_IDS: Record<string, string> = {
   Outsider: "00000000-0000-4000-8000-000000000003",
 };
 
-function guessFromText(text: string) {
+function parseText(text: string) {
   const body = text.replace(/@(Ben|April|Outsider)/g, (_match, name: string) =>
     formatMentionToken(USER_IDS[name] ?? ""),
   );
-  return guessTask(body, {
+  return parseTaskFields(body, {
     writtenAt: new Date("2027-03-10T14:00Z"),
     isDayFirst: false,
     getName: (userId) => Object.keys(USER_IDS).find((name) => USER_IDS[name] === userId),
@@ -21,8 +21,8 @@ function guessFromText(text: string) {
   });
 }
 
-test("guesses the title, the assignee and the due date", () => {
-  expect(guessFromText("@Ben send the deck by Friday 5pm")).toEqual({
+test("parses the title, the assignee and the due date", () => {
+  expect(parseText("@Ben send the deck by Friday 5pm")).toEqual({
     title: "Send the deck",
     description: "",
     assigneeId: USER_IDS.Ben,
@@ -51,7 +51,7 @@ test.each([
   ["@Ben 周五之前发送文件", "周五之前发送文件"],
   ["@Ben tomorrow", ""],
 ])("the title of %j is %j", (text, expected) => {
-  expect(guessFromText(text).title).toBe(expected);
+  expect(parseText(text).title).toBe(expected);
 });
 
 test.each([
@@ -61,15 +61,15 @@ test.each([
   ["@Ben ask @April for the deck", "Ben"],
   ["get the deck from @April today, @Ben", "Ben"],
 ])("the assignee of %j is %s", (text, expectedName) => {
-  expect(guessFromText(text).assigneeId).toBe(expectedName ? USER_IDS[expectedName] : null);
+  expect(parseText(text).assigneeId).toBe(expectedName ? USER_IDS[expectedName] : null);
 });
 
 test("a mentioned name is not read as a month", () => {
-  expect(guessFromText("send @April 5 copies").dueAt).toBeNull();
+  expect(parseText("send @April 5 copies").dueAt).toBeNull();
 });
 
 test("later lines become the description, and their date still counts", () => {
-  expect(guessFromText("Launch prep:\n- ask @April\n\n- print by Friday")).toMatchObject({
+  expect(parseText("Launch prep:\n- ask @April\n\n- print by Friday")).toMatchObject({
     title: "Launch prep",
     description: "- ask April\n\n- print by Friday",
     dueAt: "2027-03-12T00:00:00.000Z",
@@ -79,7 +79,7 @@ test("later lines become the description, and their date still counts", () => {
 test("a long line is split after its first sentence", () => {
   const details = "It needs the new pricing table. ".repeat(5).trim();
 
-  expect(guessFromText(`Rewrite the launch announcement. ${details}`)).toMatchObject({
+  expect(parseText(`Rewrite the launch announcement. ${details}`)).toMatchObject({
     title: "Rewrite the launch announcement",
     description: details,
   });
@@ -89,7 +89,7 @@ test.each([
   ["words", "Word ".repeat(700).trim()],
   ["emoji", "🎉".repeat(4000)],
 ])("a long run of %s gets a valid title and stays whole in the description", (_name, text) => {
-  const { title, description } = guessFromText(text);
+  const { title, description } = parseText(text);
 
   expect(countCodePoints(title)).toBeLessThanOrEqual(LIMITS.taskTitle);
   expect(description).toBe(text);

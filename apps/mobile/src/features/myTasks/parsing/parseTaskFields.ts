@@ -18,15 +18,18 @@ const REQUEST_PREFIX =
   /^(?:(?:(?:can|could|would|will) (?:you|u|we|someone)|please|pls|plz|let['’]s)[ ,]+|(?:thanks|thank you)[,.!] )+/i;
 const REQUEST_SUFFIX = /(?:[ ,]+(?:please|pls|plz)|[,.?!] ?(?:thanks|thank you|thx))+[.!?]*$/i;
 
-export type TaskGuess = Pick<Task, "title" | "description" | "assigneeId" | "dueAt" | "dueAllDay">;
+export type ParsedTaskFields = Pick<
+  Task,
+  "title" | "description" | "assigneeId" | "dueAt" | "dueAllDay"
+>;
 
 export interface MessageContext extends DateContext {
   getName: GetName;
   canBeAssigned: (userId: string) => boolean;
 }
 
-/** Guesses a task's fields from a message body. */
-export function guessTask(body: string, context: MessageContext): TaskGuess {
+/** Parses a task's fields from a message body. */
+export function parseTaskFields(body: string, context: MessageContext): ParsedTaskFields {
   const text = parseMarkdown(body)
     .map((span) => span.text)
     .join("");
