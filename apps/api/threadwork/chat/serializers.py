@@ -46,8 +46,13 @@ class MessageSerializer(SyncedItemSerializer):
 class MessageRowField(serializers.Field[Any, Any, Payload, Any]):
     """One message, as a row of `load_message_rows`."""
 
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(**kwargs)
+        self.child = MessageSerializer()
+        self.child.bind(field_name="", parent=self)  # type: ignore[arg-type]
+
     def to_representation(self, value: Any) -> Payload:
-        return serialize_rows([value], MessageSerializer)[0]
+        return serialize_rows([value], self.child)[0]
 
 
 class SessionReadSerializer(CamelCaseSerializer):

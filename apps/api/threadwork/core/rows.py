@@ -33,15 +33,20 @@ _UNCONVERTED_FIELD_TYPES = {
 def select_rows(
     queryset: QuerySet[Any], serializer_class: type[serializers.Serializer[Any]]
 ) -> QuerySet[Any, Any]:
-    """Named tuples of the columns that `serializer_class` outputs, in the order of its fields."""
-    sources = [field.source for field in _get_output_fields(serializer_class).values()]
-    return queryset.values_list(*sources, named=True)
+    """Named tuples of the columns that `serializer_class` outputs."""
+    return queryset.values_list(*_list_sources(serializer_class), named=True)
 
 
-def serialize_rows(rows: Iterable[tuple[Any, ...]], serializer_class: Any) -> list[Payload]:
-    """`rows` come from `select_rows` with the same `serializer_class`."""
-    fields = _get_output_fields(serializer_class)
-    payloads = [dict(zip(fields, row, strict=True)) for row in rows]
+def serialize_rows(rows: Iterable[Any], serializer: Any) -> list[Payload]:
+    """Each of `rows` has an attribute for the source of each output field of `serializer`."""
+    if type(serializer).to_representation is not serializers.Serializer.to_representation:
+        raise TypeError(
+            f"{type(serializer).__name__} overrides to_representation, which serialize_rows does "
+            "not call. Use many=True, or convert the value in a field."
+        )
+    fields = _get_output_fields(serializer)
+    sources = [(name, field.source) for name, field in fields.items()]
+    payloads = [{name: getattr(row, source) for name, source in sources} for row in rows]
     for name, field in fields.items():
         if type(field) in _UNCONVERTED_FIELD_TYPES:
             continue
@@ -55,10 +60,13 @@ class RowListField(serializers.ListField):
     """The result of `select_rows` for the class of `child`."""
 
     def to_representation(self, data: Any) -> list[Payload]:
-        return serialize_rows(data, type(self.child))
+        return serialize_rows(data, self.child)
 
 
 @cache
-def _get_output_fields(serializer_class: Any) -> dict[str, Any]:
-    fields = serializer_class().fields
-    return {name: field for name, field in fields.items() if not field.write_only}
+def _list_sources(serializer_class: Any) -> list[str]:
+    return [field.source for field in _get_output_fields(serializer_class()).values()]
+
+
+def _get_output_fields(serializer: Any) -> dict[str, Any]:
+    return {name: field for name, field in serializer.fields.items() if not field.write_only}

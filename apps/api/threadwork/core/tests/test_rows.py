@@ -69,3 +69,46 @@ def test_write_only_field_is_not_listed():
     rows = select_rows(Session.objects.all(), NameSerializer)
 
     assert RowListField(child=NameSerializer()).to_representation(rows) == [{"name": "Launch"}]
+
+
+def test_row_values_are_matched_to_fields_by_name():
+    class ReorderedSerializer(serializers.Serializer):
+        description = serializers.CharField()
+        name = serializers.CharField()
+
+    SessionFactory(name="Launch", description="In May")
+    rows = Session.objects.values_list("name", "description", named=True)
+
+    payloads = RowListField(child=ReorderedSerializer()).to_representation(rows)
+
+    assert payloads == [{"name": "Launch", "description": "In May"}]
+
+
+def test_field_of_a_row_receives_the_context():
+    class PrefixedField(serializers.CharField):
+        def to_representation(self, value):
+            return self.context["prefix"] + value
+
+    class NameSerializer(serializers.Serializer):
+        name = PrefixedField()
+
+    class NamePageSerializer(serializers.Serializer):
+        results = RowListField(child=NameSerializer())
+
+    SessionFactory(name="Launch")
+    page = {"results": select_rows(Session.objects.all(), NameSerializer)}
+
+    payload = NamePageSerializer(page, context={"prefix": "#"}).data
+
+    assert payload["results"] == [{"name": "#Launch"}]
+
+
+def test_serializer_that_overrides_to_representation_is_rejected():
+    class RedactingSerializer(serializers.Serializer):
+        name = serializers.CharField()
+
+        def to_representation(self, instance):
+            return {"name": ""}
+
+    with pytest.raises(TypeError, match="RedactingSerializer overrides to_representation"):
+        RowListField(child=RedactingSerializer()).to_representation([])
