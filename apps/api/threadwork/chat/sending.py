@@ -1,4 +1,4 @@
-"""Sends text messages, alone or several in one transaction."""
+"""Sends text messages, one or several per transaction."""
 
 from collections.abc import Sequence
 from contextlib import suppress

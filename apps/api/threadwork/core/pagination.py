@@ -52,11 +52,6 @@ def paginate(
             raise InvalidFieldError("cursor", message) from error
 
     rows = list(queryset.order_by(*ordering)[: limit + 1])
-    return create_page(rows, ordering=ordering, limit=limit)
-
-
-def create_page(rows: list[Row], *, ordering: Sequence[str], limit: int) -> Page[Row]:
-    """`rows` has one row beyond `limit` if another page follows."""
     if len(rows) <= limit:
         return Page(rows, None)
     values = [str(getattr(rows[limit - 1], field.removeprefix("-"))) for field in ordering]

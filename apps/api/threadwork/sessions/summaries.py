@@ -70,7 +70,8 @@ def _list_summaries(user: User) -> QuerySet[Session]:
 def _build_summary_queryset() -> QuerySet[Any]:
     """One row per session and user with access, whose id is `viewer_id`.
 
-    Cached, because building the subqueries takes longer than running them for one session.
+    Cached, because building the subqueries takes longer than running them for one session. Like a
+    view's `queryset` attribute, it is built once, so the current time must be the database's `Now`.
     """
     viewer_id = OuterRef("viewer_id")
     messages = Message.objects.filter(session=OuterRef("id"))
