@@ -11,7 +11,7 @@ from rest_framework.serializers import Serializer
 from threadwork.accounts.serializers import AccountUpdateSerializer, UserSerializer
 from threadwork.chat.serializers import MessageSerializer, SessionReadSerializer
 from threadwork.core import limits
-from threadwork.core.serializers import ErrorSerializer, camelize
+from threadwork.core.serializers import ErrorSerializer, to_camel_case
 from threadwork.notifications.serializers import NotificationSerializer
 from threadwork.realtime.serializers import (
     MessageAckSerializer,
@@ -82,7 +82,7 @@ def add_shared_definitions(
         "acknowledgements": {"message:send": get_reference(MessageAckSerializer)},
     }
     result["x-limits"] = {
-        camelize(name.lower()): value for name, value in vars(limits).items() if name.isupper()
+        to_camel_case(name.lower()): value for name, value in vars(limits).items() if name.isupper()
     }
     result["components"] = generator.registry.build({})
     return result

@@ -12,7 +12,7 @@ from threadwork.chat.selectors import attach_quotes
 from threadwork.chat.serializers import MessageSerializer
 from threadwork.core.errors import NotFoundError
 from threadwork.core.expressions import IsAnyOf
-from threadwork.core.pagination import paginate
+from threadwork.core.pagination import paginate_queryset
 from threadwork.core.rows import select_rows
 from threadwork.sessions.access import get_item, require_access
 from threadwork.sessions.items import ItemType, list_card_types
@@ -89,7 +89,7 @@ def list_replies(
 
 def _paginate_messages(messages: QuerySet[Message], limit: int, cursor: str | None) -> MessagePage:
     rows = select_rows(messages, MessageSerializer)
-    page = paginate(rows, ordering=["-sequence"], limit=limit, cursor=cursor)
+    page = paginate_queryset(rows, ordering=["-sequence"], limit=limit, cursor=cursor)
     return _create_message_page(page.results, page.next_cursor)
 
 

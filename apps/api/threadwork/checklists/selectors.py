@@ -2,7 +2,7 @@ from uuid import UUID
 
 from threadwork.accounts.models import User
 from threadwork.checklists.models import Checklist
-from threadwork.core.pagination import Page, paginate
+from threadwork.core.pagination import Page, paginate_queryset
 from threadwork.sessions.access import require_access
 
 
@@ -12,4 +12,6 @@ def list_checklists(
     """List a session's checklists with their items, newest first."""
     require_access(user, session_id)
     checklists = Checklist.objects.filter(session=session_id).prefetch_related("items")
-    return paginate(checklists, ordering=["-created_at", "-id"], limit=limit, cursor=cursor)
+    return paginate_queryset(
+        checklists, ordering=["-created_at", "-id"], limit=limit, cursor=cursor
+    )

@@ -39,7 +39,7 @@ class Page(Generic[Row]):
     next_cursor: str | None = None
 
 
-def paginate(
+def paginate_queryset(
     queryset: QuerySet[Row], *, ordering: Sequence[str], limit: int = 50, cursor: str | None = None
 ) -> Page[Row]:
     """`ordering` names non-null fields that are unique together, e.g. ["-created_at", "-id"]."""

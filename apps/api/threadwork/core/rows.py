@@ -1,6 +1,6 @@
 """Long lists as database rows, without a model instance and a serializer pass for each.
 
-    page = paginate(select_rows(tasks, TaskSerializer), ordering=["created_at", "id"])
+    page = paginate_queryset(select_rows(tasks, TaskSerializer), ordering=["created_at", "id"])
 
     class TaskPageSerializer(PageSerializer):
         results = RowListField(child=TaskSerializer())

@@ -8,7 +8,7 @@ from rest_framework import serializers
 Payload = dict[str, Any]
 
 
-def camelize(name: str) -> str:
+def to_camel_case(name: str) -> str:
     first_word, *other_words = name.split("_")
     return first_word + "".join(word.capitalize() for word in other_words)
 
@@ -24,7 +24,7 @@ class CamelCaseSerializer(serializers.Serializer[Any]):
         for name, field in fields.items():
             if "_" in name:
                 self._keep_snake_case_lookups(name, field)
-        return {camelize(name): field for name, field in fields.items()}
+        return {to_camel_case(name): field for name, field in fields.items()}
 
     def _keep_snake_case_lookups(self, name: str, field: Any) -> None:
         """DRF derives the source, `get_<name>` and `validate_<name>` from the renamed field."""
@@ -32,7 +32,7 @@ class CamelCaseSerializer(serializers.Serializer[Any]):
         if isinstance(field, serializers.SerializerMethodField):
             field.method_name = field.method_name or f"get_{name}"
         if validate_field := getattr(self, f"validate_{name}", None):
-            setattr(self, f"validate_{camelize(name)}", validate_field)
+            setattr(self, f"validate_{to_camel_case(name)}", validate_field)
 
 
 # The base of paginated lists. A subclass declares `results`. Without many=False, openapi.yaml

@@ -5,7 +5,7 @@ from uuid import UUID
 from django.db.models import QuerySet
 
 from threadwork.accounts.models import User
-from threadwork.core.pagination import LARGE_PAGE_SIZE, Page, paginate
+from threadwork.core.pagination import LARGE_PAGE_SIZE, Page, paginate_queryset
 from threadwork.core.rows import select_rows
 from threadwork.events.models import Event
 from threadwork.events.serializers import EventSerializer
@@ -49,4 +49,4 @@ def list_my_events(
 
 def _paginate_events(events: QuerySet[Event], limit: int, cursor: str | None) -> Page[Any]:
     rows = select_rows(events, EventSerializer)
-    return paginate(rows, ordering=["start_at", "id"], limit=limit, cursor=cursor)
+    return paginate_queryset(rows, ordering=["start_at", "id"], limit=limit, cursor=cursor)

@@ -4,7 +4,7 @@ from uuid import UUID
 from django.db.models import Q, QuerySet
 
 from threadwork.accounts.models import User
-from threadwork.core.pagination import Page, paginate
+from threadwork.core.pagination import Page, paginate_queryset
 from threadwork.core.rows import select_rows
 from threadwork.files.models import FileItem, Folder
 from threadwork.files.serializers import FileItemSerializer
@@ -16,7 +16,7 @@ NEWEST_FIRST = ["-created_at", "-id"]
 def list_folders(*, user: User, session_id: UUID, **page: Any) -> Page[Folder]:
     require_access(user, session_id)
     folders = Folder.objects.filter(session=session_id)
-    return paginate(folders, ordering=NEWEST_FIRST, **page)
+    return paginate_queryset(folders, ordering=NEWEST_FIRST, **page)
 
 
 def list_files(
@@ -26,13 +26,13 @@ def list_files(
     files = FileItem.objects.filter(session=session_id)
     if folder_id is not None:
         files = files.filter(folder_id=folder_id)
-    return paginate(select_file_rows(files), ordering=NEWEST_FIRST, **page)
+    return paginate_queryset(select_file_rows(files), ordering=NEWEST_FIRST, **page)
 
 
 def list_media(*, user: User, session_id: UUID, **page: Any) -> Page[Any]:
     require_access(user, session_id)
     images = FileItem.objects.filter(session=session_id, is_image=True)
-    return paginate(select_file_rows(images), ordering=NEWEST_FIRST, **page)
+    return paginate_queryset(select_file_rows(images), ordering=NEWEST_FIRST, **page)
 
 
 def select_file_rows(files: QuerySet[FileItem]) -> QuerySet[Any, Any]:

@@ -8,7 +8,7 @@ from zoneinfo import ZoneInfo
 
 from threadwork.accounts.models import User
 from threadwork.chat.models import Message
-from threadwork.core.pagination import paginate
+from threadwork.core.pagination import paginate_queryset
 from threadwork.notifications import formatting
 from threadwork.notifications.formatting import Item, TextSpan
 from threadwork.notifications.models import Notification, RefKind
@@ -103,6 +103,6 @@ def get_feed_page(
         notifications = notifications.filter(read=False)
     if kind:
         notifications = notifications.filter(kind=kind)
-    page = paginate(notifications, ordering=["-created_at", "-id"], **page_options)
+    page = paginate_queryset(notifications, ordering=["-created_at", "-id"], **page_options)
     entries = create_entries(user, page.results)
     return FeedPage(entries, page.next_cursor, **count_unread_notifications(user))

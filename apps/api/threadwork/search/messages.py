@@ -21,7 +21,7 @@ from django.db.models.lookups import GreaterThan
 from threadwork.chat.models import Message
 from threadwork.chat.selectors import attach_quotes
 from threadwork.chat.serializers import MessageSerializer
-from threadwork.core.pagination import Page, paginate
+from threadwork.core.pagination import Page, paginate_queryset
 from threadwork.core.rows import select_rows
 
 NEWEST_FIRST = ["-created_at", "-id"]
@@ -57,9 +57,9 @@ def _find_page(text: str, scope: Q, period: Q, limit: int, cursor: str | None) -
     for window_size in WINDOW_SIZES if has_trigram or characters else UNINDEXED_WINDOW_SIZES:
         window_start = _find_window_start(time_range, window_size)
         if window_start is None:
-            return paginate(scanned, ordering=NEWEST_FIRST, limit=limit, cursor=cursor)
+            return paginate_queryset(scanned, ordering=NEWEST_FIRST, limit=limit, cursor=cursor)
         window = scanned.filter(created_at__gte=window_start)
-        page = paginate(window, ordering=NEWEST_FIRST, limit=limit, cursor=cursor)
+        page = paginate_queryset(window, ordering=NEWEST_FIRST, limit=limit, cursor=cursor)
         if page.next_cursor is not None:
             return page
 
@@ -68,7 +68,7 @@ def _find_page(text: str, scope: Q, period: Q, limit: int, cursor: str | None) -
         has_characters = Q(characters__contains=characters)
         matches = matches.alias(characters=IndexedCharacters("search_text")).filter(has_characters)
     with _force_bitmap_scans():
-        return paginate(matches, ordering=NEWEST_FIRST, limit=limit, cursor=cursor)
+        return paginate_queryset(matches, ordering=NEWEST_FIRST, limit=limit, cursor=cursor)
 
 
 def _list_messages_after(cursor: str | None, period: Q) -> QuerySet[Message]:
@@ -76,7 +76,7 @@ def _list_messages_after(cursor: str | None, period: Q) -> QuerySet[Message]:
     messages = Message.objects.filter(period).only("created_at")
     if cursor is None:
         return messages
-    rows = paginate(messages, ordering=NEWEST_FIRST, limit=1, cursor=cursor).results
+    rows = paginate_queryset(messages, ordering=NEWEST_FIRST, limit=1, cursor=cursor).results
     return messages.filter(created_at__lte=rows[0].created_at) if rows else messages.none()
 
 

@@ -8,7 +8,7 @@ from django.db.models import Q, QuerySet
 
 from threadwork.accounts.models import User
 from threadwork.core.expressions import IsAnyOf
-from threadwork.core.pagination import Page, Row, paginate
+from threadwork.core.pagination import Page, Row, paginate_queryset
 from threadwork.core.rows import select_rows
 from threadwork.core.text import fold_text
 from threadwork.files.models import FileItem
@@ -34,7 +34,7 @@ class SearchQuery:
     limit: int = SEARCH_PAGE_SIZE
     cursor: str | None = None
 
-    def includes(self, kind: SearchKind) -> bool:
+    def includes_kind(self, kind: SearchKind) -> bool:
         """Only tasks have a status and a priority, so those filters exclude the other kinds."""
         if (self.status or self.priority) and kind != SearchKind.TASKS:
             return False
@@ -68,25 +68,27 @@ def search_content(*, user: User, query: SearchQuery) -> SearchResults:
 
     def find_page(rows: QuerySet[Row]) -> Page[Row]:
         matches = rows.filter(period, search_text__contains=text)
-        return paginate(matches, ordering=NEWEST_FIRST, limit=query.limit, cursor=query.cursor)
+        return paginate_queryset(
+            matches, ordering=NEWEST_FIRST, limit=query.limit, cursor=query.cursor
+        )
 
-    if query.includes(SearchKind.SESSIONS):
+    if query.includes_kind(SearchKind.SESSIONS):
         results.sessions = find_page(
             Session.objects.filter(IsAnyOf("id", session_ids), _build_filter(owner_id=person_id))
         )
-    if query.includes(SearchKind.MESSAGES):
+    if query.includes_kind(SearchKind.MESSAGES):
         scope = is_reachable & _build_filter(author_id=person_id)
         results.messages = search_messages(
             text=text, scope=scope, period=period, limit=query.limit, cursor=query.cursor
         )
-    if query.includes(SearchKind.TASKS):
+    if query.includes_kind(SearchKind.TASKS):
         tasks = Task.objects.filter(
             _build_filter(assignee_id=person_id) | _build_filter(creator_id=person_id),
             _build_filter(status__in=query.status or None, priority__in=query.priority or None),
             is_reachable,
         )
         results.tasks = find_page(select_rows(tasks, TaskSerializer))
-    if query.includes(SearchKind.FILES):
+    if query.includes_kind(SearchKind.FILES):
         files = FileItem.objects.filter(is_reachable, _build_filter(uploader_id=person_id))
         results.files = find_page(select_file_rows(files))
     return results

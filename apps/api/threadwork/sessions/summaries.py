@@ -15,7 +15,7 @@ from threadwork.chat.selectors import load_message_rows
 from threadwork.core import limits
 from threadwork.core.errors import NotFoundError
 from threadwork.core.expressions import IsAnyOf, SubqueryCount
-from threadwork.core.pagination import Page, paginate
+from threadwork.core.pagination import Page, paginate_queryset
 from threadwork.sessions.models import Label, Session, SessionAccess
 from threadwork.tasks.models import Task, TaskStatus
 
@@ -44,7 +44,7 @@ def list_sessions(
     sessions = _list_summaries(user).filter(
         **{lookup: value for lookup, value in filters.items() if value is not None}
     )
-    page = paginate(sessions, ordering=["id"], limit=limit, cursor=cursor)
+    page = paginate_queryset(sessions, ordering=["id"], limit=limit, cursor=cursor)
     summaries = _add_people_counts_and_last_messages(page.results)
     last_messages = [summary.last_message for summary in summaries if summary.last_message]
     user_ids = {

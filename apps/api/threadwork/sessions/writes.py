@@ -132,7 +132,7 @@ class SessionWrite:
         payload = {"session_id": self.session.id, "reason": reason}
         publish_event("session:delete", SessionDeleteSerializer(payload).data, user_ids=user_ids)
 
-    def finish(self) -> None:
+    def flush_changes(self) -> None:
         """Store the counters. The lock functions call this when their block ends."""
         session = self.session
         if self._has_pending_session_update:
@@ -166,7 +166,7 @@ def lock_sessions(
         writes = [SessionWrite(session, actor_id or session.owner_id) for session in locked]
         yield writes
         for write in writes:
-            write.finish()
+            write.flush_changes()
 
 
 @contextmanager

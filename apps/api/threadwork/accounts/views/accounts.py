@@ -18,7 +18,7 @@ from threadwork.accounts.serializers import (
     MemberUpdateSerializer,
 )
 from threadwork.accounts.views.base import SignedInViewSet
-from threadwork.core.pagination import OLDEST_FIRST, PageQuerySerializer, paginate
+from threadwork.core.pagination import OLDEST_FIRST, PageQuerySerializer, paginate_queryset
 from threadwork.core.serializers import validate_input
 
 
@@ -32,7 +32,7 @@ class AccountViewSet(SignedInViewSet):
     )
     def list(self, request: Request) -> Response:
         query = validate_input(PageQuerySerializer, request.query_params)
-        page = paginate(list_memberships(self.user), ordering=OLDEST_FIRST, **query)
+        page = paginate_queryset(list_memberships(self.user), ordering=OLDEST_FIRST, **query)
         return Response(AccountPageSerializer(page).data)
 
     @extend_schema(
@@ -71,7 +71,7 @@ class MemberViewSet(SignedInViewSet):
     def list(self, request: Request, account_id: UUID) -> Response:
         query = validate_input(PageQuerySerializer, request.query_params)
         get_membership(self.user, account_id)
-        page = paginate(list_members(account_id), ordering=OLDEST_FIRST, **query)
+        page = paginate_queryset(list_members(account_id), ordering=OLDEST_FIRST, **query)
         return Response(MemberPageSerializer(page).data)
 
     @extend_schema(

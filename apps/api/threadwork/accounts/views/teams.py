@@ -21,7 +21,7 @@ from threadwork.accounts.teams import (
     rename_team,
 )
 from threadwork.accounts.views.base import SignedInViewSet
-from threadwork.core.pagination import OLDEST_FIRST, PageQuerySerializer, paginate
+from threadwork.core.pagination import OLDEST_FIRST, PageQuerySerializer, paginate_queryset
 from threadwork.core.serializers import validate_input
 
 
@@ -34,7 +34,7 @@ class TeamViewSet(SignedInViewSet):
     def list(self, request: Request, account_id: UUID) -> Response:
         query = validate_input(PageQuerySerializer, request.query_params)
         get_membership(self.user, account_id)
-        page = paginate(list_teams(account_id), ordering=OLDEST_FIRST, **query)
+        page = paginate_queryset(list_teams(account_id), ordering=OLDEST_FIRST, **query)
         return Response(TeamPageSerializer(page).data)
 
     @extend_schema(

@@ -6,7 +6,7 @@ import pytest
 from testing.factories import UserFactory
 from threadwork.accounts.models import User
 from threadwork.core.errors import ApplicationError
-from threadwork.core.pagination import paginate
+from threadwork.core.pagination import paginate_queryset
 
 pytestmark = pytest.mark.django_db
 
@@ -17,8 +17,8 @@ def test_pages_cover_every_row_once_despite_equal_keys(ordering):
     UserFactory()
     users = User.objects.all()
 
-    first = paginate(users, ordering=ordering, limit=2)
-    second = paginate(users, ordering=ordering, limit=2, cursor=first.next_cursor)
+    first = paginate_queryset(users, ordering=ordering, limit=2)
+    second = paginate_queryset(users, ordering=ordering, limit=2, cursor=first.next_cursor)
 
     assert first.results + second.results == list(users.order_by(*ordering))
     assert second.next_cursor is None
@@ -27,4 +27,6 @@ def test_pages_cover_every_row_once_despite_equal_keys(ordering):
 @pytest.mark.parametrize("content", [b"{", b"7", b"[]", b"[null]", b'["x"]', b'["\\u0000"]'])
 def test_invalid_cursor_is_rejected(content):
     with pytest.raises(ApplicationError, match="out of date"):
-        paginate(User.objects.all(), ordering=["id"], cursor=urlsafe_b64encode(content).decode())
+        paginate_queryset(
+            User.objects.all(), ordering=["id"], cursor=urlsafe_b64encode(content).decode()
+        )

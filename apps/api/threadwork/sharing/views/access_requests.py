@@ -7,7 +7,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from threadwork.accounts.views.base import SignedInViewSet
-from threadwork.core.pagination import PageQuerySerializer, paginate
+from threadwork.core.pagination import PageQuerySerializer, paginate_queryset
 from threadwork.core.serializers import validate_input
 from threadwork.sessions.models import AccessRequest
 from threadwork.sharing.access_requests import create_access_request, decide_access_request
@@ -78,7 +78,7 @@ class SessionAccessRequestViewSet(SignedInViewSet):
 
 def _create_page_response(request: Request, access_requests: QuerySet[AccessRequest]) -> Response:
     query = validate_input(PageQuerySerializer, request.query_params)
-    page = paginate(
+    page = paginate_queryset(
         access_requests.select_related("user"), ordering=["-created_at", "-id"], **query
     )
     users = {access_request.user for access_request in page.results}
