@@ -5,7 +5,7 @@ import shutil
 import socket
 import subprocess
 import sys
-from contextlib import contextmanager
+from contextlib import ExitStack, contextmanager
 from urllib.parse import urlsplit
 from uuid import uuid4
 
@@ -67,15 +67,8 @@ def run_server(start_time, **environment):
         process.wait()
 
 
-@pytest.fixture(scope="module", params=RELEASES, ids=lambda release: release.name)
-def release(request):
-    return request.param
-
-
-@pytest.fixture(scope="module")
-def server(release, tmp_path_factory):
-    """One copy per test module, so that the writes of one module change no read in another."""
-    media_root = tmp_path_factory.mktemp("upgrade") / "media"
+@contextmanager
+def upgrade_release(release, media_root):
     shutil.copytree(release.directory / "media", media_root)
     tokens = {**release.manifest["tokens"], "deleted": release.manifest["deletedUserToken"]}
     with (
@@ -89,3 +82,24 @@ def server(release, tmp_path_factory):
         ) as url,
     ):
         yield UpgradedServer(url, tokens)
+
+
+@pytest.fixture(scope="module")
+def servers_by_release(tmp_path_factory):
+    """New copies for each test module, so that its writes change no read in another module."""
+    directory = tmp_path_factory.mktemp("upgrade")
+    with ExitStack() as stack:
+        yield {
+            release: stack.enter_context(upgrade_release(release, directory / release.name))
+            for release in RELEASES
+        }
+
+
+@pytest.fixture(params=RELEASES, ids=lambda release: release.name)
+def release(request):
+    return request.param
+
+
+@pytest.fixture
+def server(servers_by_release, release):
+    return servers_by_release[release]

@@ -42,9 +42,7 @@ def omit_added_fields(actual, expected):
     return actual
 
 
-@pytest.mark.parametrize(
-    ("release", "recorded"), list_cases("body"), indirect=["release"], scope="module"
-)
+@pytest.mark.parametrize(("release", "recorded"), list_cases("body"))
 def test_response_contains_the_released_one(server, recorded):
     expected = sort_unordered_lists(recorded["body"])
 
@@ -54,9 +52,7 @@ def test_response_contains_the_released_one(server, recorded):
     assert omit_added_fields(sort_unordered_lists(response.json()), expected) == expected
 
 
-@pytest.mark.parametrize(
-    ("release", "recorded"), list_cases("sha256"), indirect=["release"], scope="module"
-)
+@pytest.mark.parametrize(("release", "recorded"), list_cases("sha256"))
 def test_download_has_the_released_bytes(server, recorded):
     response = server.send_request(recorded["user"], "GET", recorded["path"])
 

@@ -20,9 +20,7 @@ def list_recorded(release, path):
     return release.get_recorded_body("ann", path)["results"]
 
 
-@pytest.mark.parametrize(
-    ("release", "create"), DELETED_CREATES, indirect=["release"], scope="module"
-)
+@pytest.mark.parametrize(("release", "create"), DELETED_CREATES)
 def test_deleted_id_cannot_be_created_again(server, create):
     response = server.send_request("ann", "POST", create["path"], json=create["body"])
 
