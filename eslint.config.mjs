@@ -76,6 +76,17 @@ const DATE_FNS_INDEX = {
   allowTypeImports: true,
 };
 
+const API_WRITE = {
+  selector:
+    "MemberExpression[property.name=/^(post|patch|put|delete)$/]" +
+    ":matches([object.name='api'], [object.property.name='api'], [object.callee.name='createApi'])",
+  message: "Each write is a function in client/mutations.",
+};
+const API_REFERENCE = {
+  selector: "Identifier[name=/^(api|createApi)$/]",
+  message: "A component reads through a hook in a .ts file and writes through client/mutations.",
+};
+
 export default defineConfig(
   globalIgnores([
     "**/dist/",
@@ -184,6 +195,18 @@ export default defineConfig(
         },
       ],
     },
+  },
+  {
+    name: "writes only in client",
+    files: ["apps/mobile/src/**/*.ts"],
+    ignores: ["apps/mobile/src/client/**", ...TEST_FILES],
+    rules: { "no-restricted-syntax": ["error", API_WRITE] },
+  },
+  {
+    name: "no API in components",
+    files: ["apps/mobile/src/**/*.tsx"],
+    ignores: TEST_FILES,
+    rules: { "no-restricted-syntax": ["error", API_REFERENCE] },
   },
   {
     name: "data layer",
