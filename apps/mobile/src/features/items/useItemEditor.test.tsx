@@ -12,7 +12,7 @@ const Stack = createNativeStackNavigator();
 const NOTE = { id: "note-1", title: "Saved title" };
 
 function NoteEditor({ update, shouldSave }) {
-  const { form, saveAndClose } = useItemEditor({
+  const { form, saveItem, saveAndClose } = useItemEditor({
     item: NOTE,
     newItemValues: { title: "" },
     toValues: ({ title }) => ({ title }),
@@ -25,6 +25,7 @@ function NoteEditor({ update, shouldSave }) {
     <>
       <FormTextField control={form.control} name="title" label="Title" />
       <Button label="Save" onPress={() => void saveAndClose()} />
+      <Button label="Apply" onPress={() => void saveItem()} />
     </>
   );
 }
@@ -79,6 +80,18 @@ test("a save that finishes after the user has left closes no other screen", asyn
   await act(async () => resolveUpdate({ ...NOTE, title: "New title" }));
 
   expect(listRouteNames(navigation)).toEqual(["Home", "Editor", "Other"]);
+});
+
+test("text that is typed during a save is kept", async () => {
+  let resolveUpdate;
+  await openEditor({ update: () => new Promise((resolve) => (resolveUpdate = resolve)) });
+  fireEvent.changeText(screen.getByLabelText("Title"), "New");
+  await act(async () => fireEvent.press(screen.getByText("Apply")));
+  fireEvent.changeText(screen.getByLabelText("Title"), "New title");
+
+  await act(async () => resolveUpdate({ ...NOTE, title: "New" }));
+
+  expect(screen.getByLabelText("Title")).toHaveDisplayValue("New title");
 });
 
 test("a save without changes sends no update", async () => {

@@ -3,6 +3,7 @@ import { randomUUID } from "expo-crypto";
 import { useState } from "react";
 import { useForm, type FieldPath, type FieldValues } from "react-hook-form";
 
+import { pickChangedFields } from "../../lib/changedFields";
 import { showFormError } from "../../ui/overlays/showError";
 import { useUnsavedChangesGuard } from "../../ui/useUnsavedChangesGuard";
 
@@ -55,6 +56,15 @@ export function useItemEditor<
     return isEmpty(changes) ? item : options.update(itemId, changes);
   }
 
+  /** Shows `savedItem`, except in the fields that have changed since they held `previousValues`. */
+  function resetForm(savedItem: Item, previousValues: Values) {
+    const laterEdits = pickChangedFields(previousValues, form.getValues());
+    form.reset(toValues(savedItem), { keepDirtyValues: false });
+    for (const [name, value] of Object.entries(laterEdits)) {
+      form.setValue(name as FieldPath<Values>, value, { shouldDirty: true });
+    }
+  }
+
   /** Saves the form's values with `overrides`. Resolves to false when they were not saved. */
   async function saveItem(overrides: Partial<Values> = {}): Promise<boolean> {
     let isSaved = false;
@@ -62,7 +72,7 @@ export function useItemEditor<
       const submittedValues = { ...validValues, ...overrides };
       if (shouldSave && !(await shouldSave(submittedValues))) return;
       try {
-        form.reset(toValues(await writeItem(submittedValues)), { keepDirtyValues: false });
+        resetForm(await writeItem(submittedValues), validValues);
         isSaved = true;
       } catch (error) {
         showFormError(error, form, errorFieldNames);
