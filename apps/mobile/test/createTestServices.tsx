@@ -52,9 +52,9 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
     },
     push: {
       getPermission: jest.fn().mockResolvedValue("granted"),
-      register: jest.fn().mockResolvedValue("granted"),
-      unregister: mockAsyncCommand(),
-      present: mockAsyncCommand(),
+      registerDevice: jest.fn().mockResolvedValue("granted"),
+      unregisterDevice: mockAsyncCommand(),
+      presentPush: mockAsyncCommand(),
       onReceive: mockSubscription(),
       onOpen: mockSubscription(),
       setBadgeCount: mockAsyncCommand(),

@@ -28,12 +28,12 @@ export async function runPoll(): Promise<void> {
 
 export const fakePushGateway: PushGateway = {
   getPermission: async () => getFakePermission("push"),
-  register: async () => requestFakePermission("push"),
-  async unregister() {
+  registerDevice: async () => requestFakePermission("push"),
+  async unregisterDevice() {
     hideSystemBanner();
     pushRecords.badgeCount = 0;
   },
-  async present(push) {
+  async presentPush(push) {
     if (getFakePermission("push") === "granted") emitPush(push);
   },
   onReceive: receiveEmitter.subscribe,

@@ -145,11 +145,11 @@ export interface Push {
 export interface PushGateway {
   getPermission: () => Promise<PermissionStatus>;
   /** Requests permission if it is undetermined and, once granted, schedules background polling. */
-  register: () => Promise<PermissionStatus>;
+  registerDevice: () => Promise<PermissionStatus>;
   /** Stops background polling, and clears the presented pushes and the badge. */
-  unregister: () => Promise<void>;
+  unregisterDevice: () => Promise<void>;
   /** Does nothing without permission. A push replaces an earlier one with the same id. */
-  present: (push: Push) => Promise<void>;
+  presentPush: (push: Push) => Promise<void>;
   /** `handler` runs for each push that is presented while the app is in the foreground. */
   onReceive: (handler: (push: Push) => void) => Unsubscribe;
   /** `handler` runs exactly once per tap, including a tap that preceded the subscription. */

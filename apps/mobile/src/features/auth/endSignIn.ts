@@ -10,7 +10,7 @@ export async function endSignIn(client: Client, { downloads, push }: Services) {
   await Promise.allSettled([
     client.cacheStorage.removeAllKeys(),
     downloads.clearAllCaches(),
-    push.unregister(),
+    push.unregisterDevice(),
     clearClaims(),
   ]);
 }

@@ -10,7 +10,7 @@ import { claimEntries } from "./pushes";
 
 const serverUrl = "https://threadwork.test";
 const server = new MockAdapter(axios);
-const push = { present: jest.fn(), setBadgeCount: jest.fn() };
+const push = { presentPush: jest.fn(), setBadgeCount: jest.fn() };
 
 beforeEach(async () => {
   server.reset();
@@ -23,7 +23,7 @@ function serveEntries(entries) {
 }
 
 function listPresentedIds() {
-  return push.present.mock.calls.map(([{ id }]) => id);
+  return push.presentPush.mock.calls.map(([{ id }]) => id);
 }
 
 test("a push has the entry's text and link", async () => {
@@ -31,7 +31,7 @@ test("a push has the entry's text and link", async () => {
 
   await pollNotifications({ push });
 
-  expect(push.present).toHaveBeenCalledWith({
+  expect(push.presentPush).toHaveBeenCalledWith({
     id: "notification-1",
     title: "Ben mentioned you",
     body: "@Ana pricing is ready",
@@ -64,7 +64,7 @@ test("concurrent polls present an entry once", async () => {
 
   await Promise.all([pollNotifications({ push }), pollNotifications({ push })]);
 
-  expect(push.present).toHaveBeenCalledTimes(1);
+  expect(push.presentPush).toHaveBeenCalledTimes(1);
 });
 
 test("an entry that the running app handled is not presented", async () => {
@@ -92,6 +92,6 @@ test("a response that arrives after another user signs in shows nothing", async 
 
   await pollNotifications({ push });
 
-  expect(push.present).not.toHaveBeenCalled();
+  expect(push.presentPush).not.toHaveBeenCalled();
   expect(push.setBadgeCount).not.toHaveBeenCalled();
 });

@@ -46,7 +46,7 @@ describe("push delivery", () => {
     });
 
     await waitFor(() => expect(push.setBadgeCount).toHaveBeenLastCalledWith(1));
-    expect(push.present).toHaveBeenCalledTimes(1);
+    expect(push.presentPush).toHaveBeenCalledTimes(1);
   });
 
   test("a response that arrives after sign-out is not presented", async () => {
@@ -59,13 +59,13 @@ describe("push delivery", () => {
     await act(async () => socket.receive("notification:new", buildFeedEntry()));
 
     await waitFor(() => expect(client.signal.aborted).toBe(true));
-    expect(push.present).not.toHaveBeenCalled();
+    expect(push.presentPush).not.toHaveBeenCalled();
   });
 
   test("an entry that was unread at launch is not presented", async () => {
     const { push } = await renderPushDelivery({ entries: [buildFeedEntry()] });
 
-    expect(push.present).not.toHaveBeenCalled();
+    expect(push.presentPush).not.toHaveBeenCalled();
   });
 
   test("an entry that was unread at launch is claimed, so a later poll skips it", async () => {
@@ -81,7 +81,7 @@ describe("push delivery", () => {
   ])("a launch with %s permission registers %i times", async (permission, expectedCount) => {
     const { push } = await renderPushDelivery({ permission });
 
-    expect(push.register).toHaveBeenCalledTimes(expectedCount);
+    expect(push.registerDevice).toHaveBeenCalledTimes(expectedCount);
   });
 
   test("a push that the poll presented updates the badge", async () => {

@@ -46,7 +46,7 @@ export async function clearClaims() {
 }
 
 export function presentEntry(push: PushGateway, serverUrl: string, entry: FeedEntry) {
-  return push.present({
+  return push.presentPush({
     id: entry.id,
     title: formatHeadline(entry),
     body: formatEntryPreview(entry),

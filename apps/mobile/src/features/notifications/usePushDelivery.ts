@@ -73,9 +73,9 @@ export function usePushDelivery(): void {
     if (unreadCount === 0) void push.dismissAll();
   }, [push, signal, unreadCount]);
 
-  // Signing out stops the poll. With permission, `register` restarts it without a prompt.
+  // Signing out stops the poll. With permission, `registerDevice` restarts it without a prompt.
   useEffect(() => {
-    if (permission === "granted") void push.register();
+    if (permission === "granted") void push.registerDevice();
   }, [push, permission]);
 
   // A presented push may contain text from the removed session.

@@ -16,7 +16,7 @@ export function usePushPermission() {
     queryFn: () => push.getPermission(),
   });
   const { mutate: requestPermission } = useMutation({
-    mutationFn: () => push.register(),
+    mutationFn: () => push.registerDevice(),
     onSuccess: (status) => queryClient.setQueryData(PERMISSION_KEY, status),
     onError: showError,
   });

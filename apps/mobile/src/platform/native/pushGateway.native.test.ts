@@ -66,13 +66,13 @@ describe("permission", () => {
   });
 });
 
-describe("register", () => {
+describe("registerDevice", () => {
   test("schedules the task that setPollHandler defined", async () => {
     mockPermission({ granted: true });
     const gateway = createPushGateway();
     gateway.setPollHandler(jest.fn());
 
-    await gateway.register();
+    await gateway.registerDevice();
 
     const [taskName] = defineTask.mock.lastCall;
     expect(BackgroundTask.registerTaskAsync).toHaveBeenCalledWith(taskName, {
@@ -83,7 +83,7 @@ describe("register", () => {
   test("schedules no polling when denied", async () => {
     mockPermission({ granted: false });
 
-    await expect(createPushGateway().register()).resolves.toBe("denied");
+    await expect(createPushGateway().registerDevice()).resolves.toBe("denied");
 
     expect(BackgroundTask.registerTaskAsync).not.toHaveBeenCalled();
   });
@@ -91,7 +91,7 @@ describe("register", () => {
   test("creates a channel only on Android", async () => {
     mockPermission({ granted: true });
 
-    await createPushGateway().register();
+    await createPushGateway().registerDevice();
 
     expect(Notifications.setNotificationChannelAsync).toHaveBeenCalledTimes(
       Platform.select({ android: 1, ios: 0 }),
@@ -99,8 +99,8 @@ describe("register", () => {
   });
 });
 
-test("unregister leaves nothing of the signed-out user", async () => {
-  await createPushGateway().unregister();
+test("unregisterDevice leaves nothing of the signed-out user", async () => {
+  await createPushGateway().unregisterDevice();
 
   expect(BackgroundTask.unregisterTaskAsync).toHaveBeenCalled();
   expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalled();
@@ -108,11 +108,11 @@ test("unregister leaves nothing of the signed-out user", async () => {
   expect(Notifications.setBadgeCountAsync).toHaveBeenCalledWith(0);
 });
 
-describe("present", () => {
+describe("presentPush", () => {
   test("raises an immediate local notification", async () => {
     mockPermission({ granted: true });
 
-    await createPushGateway().present(push);
+    await createPushGateway().presentPush(push);
 
     expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledWith({
       identifier: push.id,
@@ -124,7 +124,7 @@ describe("present", () => {
   test("does nothing without permission", async () => {
     mockPermission({ granted: false });
 
-    await createPushGateway().present(push);
+    await createPushGateway().presentPush(push);
 
     expect(Notifications.scheduleNotificationAsync).not.toHaveBeenCalled();
   });

@@ -33,7 +33,7 @@ async function createAndroidChannel(): Promise<void> {
   });
 }
 
-async function register(): Promise<PermissionStatus> {
+async function registerDevice(): Promise<PermissionStatus> {
   // Android 13 shows the permission prompt only once a channel exists.
   await createAndroidChannel();
   const { granted } = await Notifications.requestPermissionsAsync();
@@ -48,7 +48,7 @@ async function setBadgeCount(count: number): Promise<void> {
   await Notifications.setBadgeCountAsync(count);
 }
 
-async function unregister(): Promise<void> {
+async function unregisterDevice(): Promise<void> {
   Notifications.clearLastNotificationResponse();
   await Promise.all([
     BackgroundTask.unregisterTaskAsync(POLL_TASK_NAME),
@@ -57,9 +57,9 @@ async function unregister(): Promise<void> {
   ]);
 }
 
-async function present({ id, title, body, url }: Push): Promise<void> {
+async function presentPush({ id, title, body, url }: Push): Promise<void> {
   if ((await getPermission()) !== "granted") return;
-  // The permission may have been granted in Settings, without a call to `register`.
+  // The permission may have been granted in Settings, without a call to `registerDevice`.
   await createAndroidChannel();
   await Notifications.scheduleNotificationAsync({
     identifier: id,
@@ -116,9 +116,9 @@ export function createPushGateway(): PushGateway {
 
   return {
     getPermission,
-    register,
-    unregister,
-    present,
+    registerDevice,
+    unregisterDevice,
+    presentPush,
     onReceive,
     onOpen,
     setBadgeCount,
