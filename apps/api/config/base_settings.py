@@ -52,6 +52,10 @@ DATABASES["default"].setdefault("OPTIONS", {}).update(
     # JIT compilation takes longer than any query of this application, and the default page cost,
     # which assumes a spinning disk, makes the planner scan membership tables once per session.
     options="-c jit=off -c random_page_cost=1.1",
+    # Prepares a statement on its third use. Planning the permission view takes longer than
+    # reading it.
+    server_side_binding=True,
+    prepare_threshold=2,
 )
 
 MEDIA_ROOT = env.str("MEDIA_ROOT", default=str(BASE_DIR / "var" / "media"))

@@ -104,7 +104,9 @@ def _create_message_page(messages: list[Any], next_cursor: str | None) -> Messag
 
 def _list_card_items(card_type: ItemType, messages: list[Any]) -> list[Any]:
     ref_ids = [card.ref_id for card in messages if card.kind == card_type.card_kind and card.ref_id]
+    is_included = Q(IsAnyOf("id", ref_ids))
     if card_type.card_kind == MessageKind.TASK_CARD:
-        has_source = IsAnyOf("source_message", [message.id for message in messages])
-        return list(card_type.get_queryset().filter(Q(id__in=ref_ids) | Q(has_source)))
-    return list(card_type.get_queryset().filter(id__in=ref_ids)) if ref_ids else []
+        is_included |= Q(IsAnyOf("source_message", [message.id for message in messages]))
+    elif not ref_ids:
+        return []
+    return list(card_type.queryset.filter(is_included))

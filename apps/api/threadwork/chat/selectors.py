@@ -7,6 +7,9 @@ from threadwork.chat.serializers import MessageSerializer
 from threadwork.core.expressions import IsAnyOf
 from threadwork.core.rows import select_rows
 
+# The columns that `QuoteSerializer` reads.
+_QUOTES = Message.objects.only("sequence", "author", "kind", "body", "deleted", "ref_id")
+
 
 def load_message_rows(message_ids: Collection[UUID]) -> dict[UUID, Any]:
     """Rows for `MessageRowField`, by id. The caller has authorized `message_ids`."""
@@ -18,7 +21,11 @@ def load_message_rows(message_ids: Collection[UUID]) -> dict[UUID, Any]:
 
 def attach_quotes(rows: list[Any]) -> list[Any]:
     """Replace each id in `reply_to` with that message. Few rows have one, so a join costs more."""
-    quotes = Message.objects.in_bulk({row.reply_to for row in rows if row.reply_to})
+    quote_ids = {row.reply_to for row in rows if row.reply_to}
+    if not quote_ids:
+        return rows
+    quoted_messages = _QUOTES.filter(IsAnyOf("id", quote_ids))
+    quotes = {quote.id: quote for quote in quoted_messages}
     return [
         row._replace(reply_to=quotes.get(row.reply_to)) if row.reply_to else row for row in rows
     ]

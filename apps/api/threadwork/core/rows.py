@@ -9,7 +9,7 @@ This makes a page of 2,000 tasks about 2.5 times faster. The serializer still de
 Each of its fields must have a column or an annotation as its source.
 """
 
-from collections.abc import Iterable
+from collections.abc import Sequence
 from functools import cache
 from typing import Any
 
@@ -37,13 +37,15 @@ def select_rows(
     return queryset.values_list(*_list_sources(serializer_class), named=True)
 
 
-def serialize_rows(rows: Iterable[Any], serializer: Any) -> list[Payload]:
+def serialize_rows(rows: Sequence[Any], serializer: Any) -> list[Payload]:
     """Each of `rows` has an attribute for the source of each output field of `serializer`."""
     if type(serializer).to_representation is not serializers.Serializer.to_representation:
         raise TypeError(
             f"{type(serializer).__name__} overrides to_representation, which serialize_rows does "
             "not call. Use many=True, or convert the value in a field."
         )
+    if not rows:
+        return []
     fields = _get_output_fields(serializer)
     sources = [(name, field.source) for name, field in fields.items()]
     payloads = [{name: getattr(row, source) for name, source in sources} for row in rows]

@@ -1,9 +1,11 @@
-from collections.abc import Sequence
+from collections.abc import Iterator, Sequence
+from contextlib import contextmanager
 from dataclasses import dataclass, field
 from datetime import datetime
 from typing import Any
 from uuid import UUID
 
+from django.db import connection
 from django.db.models import Q, QuerySet
 
 from threadwork.accounts.models import User
@@ -51,17 +53,35 @@ class SearchResults:
 
 def search_content(*, user: User, query: SearchQuery) -> SearchResults:
     """Match a substring, ignoring case and accents, in the sessions that `user` can reach."""
-    results = SearchResults()
     text = fold_text(query.text)
     if not text:
-        return results
+        return SearchResults()
 
     # Evaluated, so that the planner knows which share of each table is reachable.
     session_ids = list(list_reachable_session_ids(user))
     if query.session_id is not None:
         session_ids = [query.session_id] if query.session_id in session_ids else []
     if not session_ids:
-        return results
+        return SearchResults()
+    with _disable_prepared_statements():
+        return _search_sessions(query, text, session_ids)
+
+
+@contextmanager
+def _disable_prepared_statements() -> Iterator[None]:
+    """The best plan depends on the search text, and a prepared statement can reuse another's."""
+    connection.ensure_connection()
+    driver_connection = connection.connection
+    prepare_threshold = driver_connection.prepare_threshold
+    driver_connection.prepare_threshold = None
+    try:
+        yield
+    finally:
+        driver_connection.prepare_threshold = prepare_threshold
+
+
+def _search_sessions(query: SearchQuery, text: str, session_ids: list[UUID]) -> SearchResults:
+    results = SearchResults()
     is_reachable = Q(IsAnyOf("session_id", session_ids))
     period = _build_filter(created_at__gte=query.created_from, created_at__lt=query.created_to)
     person_id = query.person_id

@@ -9,6 +9,7 @@ from testing.factories import SessionFactory
 from threadwork.chat.models import Message
 from threadwork.search import messages
 from threadwork.search.messages import search_messages
+from threadwork.search.selectors import SearchQuery, search_content
 
 pytestmark = pytest.mark.django_db
 
@@ -78,7 +79,8 @@ def test_common_query_reads_only_the_recent_window():
 def test_query_that_is_common_only_in_old_messages_uses_a_text_index(text, index_name):
     create_messages([text] * 200 + ["other"] * 2000)
     with connection.cursor() as cursor:
-        cursor.execute("SELECT gin_clean_pending_list(%s); ANALYZE chat_message", [index_name])
+        cursor.execute("SELECT gin_clean_pending_list(%s)", [index_name])
+        cursor.execute("ANALYZE chat_message")
 
         with capture_statements() as statements:
             fetch_search_page(text)
@@ -86,3 +88,16 @@ def test_query_that_is_common_only_in_old_messages_uses_a_text_index(text, index
         # The planner settings of the search last until the test's transaction ends.
         cursor.execute(f"EXPLAIN {statements[-1]}")
         assert f"Bitmap Index Scan on {index_name}" in str(cursor.fetchall())
+
+
+def test_repeated_search_prepares_no_text_matching_statement():
+    [message] = create_messages(["venue"])
+
+    for _ in range(5):
+        search_content(user=message.author, query=SearchQuery(text="venue"))
+
+    with connection.cursor() as cursor:
+        cursor.execute("SELECT statement FROM pg_prepared_statements")
+        statements = [statement for (statement,) in cursor.fetchall()]
+    assert any("session_access" in statement for statement in statements)
+    assert not any('"search_text"::text LIKE' in statement for statement in statements)
