@@ -35,7 +35,10 @@ INSTALLED_APPS = [
     "threadwork.search",
     "threadwork.sharing",
 ]
-MIDDLEWARE = ["django.middleware.security.SecurityMiddleware"]
+MIDDLEWARE = [
+    "django.middleware.security.SecurityMiddleware",
+    "threadwork.core.middleware.NoStoreMiddleware",
+]
 ROOT_URLCONF = "config.urls"
 TEMPLATES = [{"BACKEND": "django.template.backends.django.DjangoTemplates", "APP_DIRS": True}]
 
