@@ -4,6 +4,7 @@ from uuid import UUID, uuid4
 
 from threadwork.accounts.models import User
 from threadwork.chat.cards import detach_cards, post_card
+from threadwork.core import limits
 from threadwork.core.errors import InvalidFieldError
 from threadwork.files.deletion import delete_stored_bytes
 from threadwork.files.models import FileItem, Folder
@@ -34,20 +35,37 @@ def create_folder(
             return existing
         write.require_full_session()
         parent = get_folder(write, "parentId", parent_id)
-        folder = Folder(id=folder_id or uuid4(), creator=user, name=name, parent=parent)
+        folder = Folder(
+            id=folder_id or uuid4(), session=write.session, creator=user, name=name, parent=parent
+        )
+        _require_unique_name(folder, field="name")
         write.save_item(folder)
         return folder
 
 
 def update_folder(*, user: User, folder_id: UUID, **changes: Unpack[FolderChanges]) -> Folder:
     with lock_item(user, Folder, folder_id, Level.EDIT) as (write, folder):
+        original_path = (folder.parent_id, folder.name.casefold())
         folder.name = changes.get("name", folder.name)
         if "parent_id" in changes:
             if changes["parent_id"] in _list_subtree_ids(folder):
                 raise InvalidFieldError("parentId", "A folder can't move into itself.")
             folder.parent = get_folder(write, "parentId", changes["parent_id"])
+        # Version 1 allowed siblings of one name, so an unchanged path is not checked.
+        if (folder.parent_id, folder.name.casefold()) != original_path:
+            _require_unique_name(folder, field="name" if "name" in changes else "parentId")
         write.save_item(folder)
         return folder
+
+
+def assign_available_name(folder: Folder) -> None:
+    """Append " (2)", " (3)" and so on to `folder.name` if a sibling has it. Does not save."""
+    sibling_names = _get_sibling_names(folder)
+    base_name, number = folder.name, 1
+    while folder.name.casefold() in sibling_names:
+        number += 1
+        suffix = f" ({number})"
+        folder.name = base_name[: limits.FOLDER_NAME - len(suffix)] + suffix
 
 
 def delete_folder(*, user: User, folder_id: UUID) -> Tombstone:
@@ -69,6 +87,19 @@ def flatten_folders(write: SessionWrite) -> None:
     write.delete_items(Folder.objects.all())
     for file in files.filter(message=None).order_by("created_at"):
         post_card(write, file, preview=file.name)
+
+
+def _require_unique_name(folder: Folder, *, field: str) -> None:
+    if folder.name.casefold() in _get_sibling_names(folder):
+        raise InvalidFieldError(field, f"There's already a folder named “{folder.name}” there.")
+
+
+def _get_sibling_names(folder: Folder) -> set[str]:
+    """The case-folded names of the other folders in `folder.parent`."""
+    siblings = Folder.objects.filter(session_id=folder.session_id, parent_id=folder.parent_id)
+    return {
+        name.casefold() for name in siblings.exclude(id=folder.id).values_list("name", flat=True)
+    }
 
 
 def _list_subtree_ids(root: Folder) -> list[UUID]:
