@@ -31,7 +31,7 @@ paths:
                 $ref: '#/components/schemas/AccessRequestPage'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -63,7 +63,7 @@ paths:
                 $ref: '#/components/schemas/AccessRequest'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -96,7 +96,7 @@ paths:
                 $ref: '#/components/schemas/AccountPage'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -128,7 +128,7 @@ paths:
                 $ref: '#/components/schemas/Account'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -155,7 +155,7 @@ paths:
                 $ref: '#/components/schemas/Account'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -182,7 +182,7 @@ paths:
                 $ref: '#/components/schemas/LabelPage'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -214,7 +214,7 @@ paths:
                 $ref: '#/components/schemas/Label'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -253,7 +253,7 @@ paths:
                 $ref: '#/components/schemas/MemberPage'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -291,7 +291,7 @@ paths:
                 $ref: '#/components/schemas/Member'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -319,7 +319,7 @@ paths:
         '204':
           description: No response body
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -358,7 +358,7 @@ paths:
                 $ref: '#/components/schemas/TeamPage'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -390,7 +390,7 @@ paths:
                 $ref: '#/components/schemas/Team'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -416,7 +416,7 @@ paths:
                 $ref: '#/components/schemas/Account'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -436,7 +436,7 @@ paths:
         '204':
           description: No response body
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -460,7 +460,7 @@ paths:
                 $ref: '#/components/schemas/SignInResult'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -476,7 +476,7 @@ paths:
         '204':
           description: No response body
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -503,7 +503,7 @@ paths:
                 $ref: '#/components/schemas/Checklist'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -534,7 +534,7 @@ paths:
                 $ref: '#/components/schemas/Checklist'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -560,7 +560,7 @@ paths:
                 $ref: '#/components/schemas/Deletion'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -598,7 +598,7 @@ paths:
                 $ref: '#/components/schemas/Checklist'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -625,7 +625,7 @@ paths:
                 $ref: '#/components/schemas/Event'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -656,7 +656,7 @@ paths:
                 $ref: '#/components/schemas/Event'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -682,7 +682,7 @@ paths:
                 $ref: '#/components/schemas/Deletion'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -710,7 +710,7 @@ paths:
                 format: binary
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -741,7 +741,7 @@ paths:
                 $ref: '#/components/schemas/FileItem'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -767,7 +767,7 @@ paths:
                 $ref: '#/components/schemas/Deletion'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -794,7 +794,7 @@ paths:
                 $ref: '#/components/schemas/FileItem'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -822,7 +822,7 @@ paths:
                 format: binary
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -849,7 +849,7 @@ paths:
                 $ref: '#/components/schemas/Folder'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -880,7 +880,7 @@ paths:
                 $ref: '#/components/schemas/Folder'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -906,7 +906,7 @@ paths:
                 $ref: '#/components/schemas/Deletion'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -938,7 +938,7 @@ paths:
                 $ref: '#/components/schemas/Grant'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -960,7 +960,7 @@ paths:
         '204':
           description: No response body
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -978,7 +978,7 @@ paths:
                 $ref: '#/components/schemas/Health'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -1010,7 +1010,7 @@ paths:
                 $ref: '#/components/schemas/Label'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -1032,7 +1032,7 @@ paths:
         '204':
           description: No response body
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -1052,7 +1052,7 @@ paths:
                 $ref: '#/components/schemas/Me'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -1076,7 +1076,7 @@ paths:
                 $ref: '#/components/schemas/Me'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -1091,7 +1091,7 @@ paths:
         '204':
           description: No response body
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -1117,7 +1117,7 @@ paths:
                 $ref: '#/components/schemas/Me'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -1136,7 +1136,7 @@ paths:
                 $ref: '#/components/schemas/Me'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -1181,7 +1181,7 @@ paths:
                 $ref: '#/components/schemas/EventPage'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -1228,7 +1228,7 @@ paths:
                 $ref: '#/components/schemas/TaskPage'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -1248,7 +1248,7 @@ paths:
                 $ref: '#/components/schemas/Device'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -1272,7 +1272,7 @@ paths:
                 $ref: '#/components/schemas/Device'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -1305,7 +1305,7 @@ paths:
                 $ref: '#/components/schemas/TaskPage'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -1332,7 +1332,7 @@ paths:
                 $ref: '#/components/schemas/Message'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -1363,7 +1363,7 @@ paths:
                 $ref: '#/components/schemas/Message'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -1389,7 +1389,7 @@ paths:
                 $ref: '#/components/schemas/Message'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -1416,7 +1416,7 @@ paths:
                 $ref: '#/components/schemas/Message'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -1442,7 +1442,7 @@ paths:
                 $ref: '#/components/schemas/Message'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -1474,7 +1474,7 @@ paths:
                 $ref: '#/components/schemas/Message'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -1505,7 +1505,7 @@ paths:
                 $ref: '#/components/schemas/Message'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -1544,7 +1544,7 @@ paths:
                 $ref: '#/components/schemas/MessagePage'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -1596,7 +1596,7 @@ paths:
                 $ref: '#/components/schemas/FeedPage'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -1619,7 +1619,7 @@ paths:
         '204':
           description: No response body
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -1635,7 +1635,7 @@ paths:
         '204':
           description: No response body
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -1732,7 +1732,7 @@ paths:
                 $ref: '#/components/schemas/SearchResults'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -1759,7 +1759,7 @@ paths:
                 $ref: '#/components/schemas/Section'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -1790,7 +1790,7 @@ paths:
                 $ref: '#/components/schemas/Section'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -1816,7 +1816,7 @@ paths:
                 $ref: '#/components/schemas/Deletion'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -1876,7 +1876,7 @@ paths:
                 $ref: '#/components/schemas/SessionPage'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -1901,7 +1901,7 @@ paths:
                 $ref: '#/components/schemas/Session'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -1928,7 +1928,7 @@ paths:
                 $ref: '#/components/schemas/Session'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -1959,7 +1959,7 @@ paths:
                 $ref: '#/components/schemas/Session'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -1981,7 +1981,7 @@ paths:
         '204':
           description: No response body
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -2020,7 +2020,7 @@ paths:
                 $ref: '#/components/schemas/AccessRequestPage'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -2052,7 +2052,7 @@ paths:
                 $ref: '#/components/schemas/AccessRequest'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -2079,7 +2079,7 @@ paths:
                 $ref: '#/components/schemas/OwnAccessRequest'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -2113,7 +2113,7 @@ paths:
                 $ref: '#/components/schemas/Changes'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -2152,7 +2152,7 @@ paths:
                 $ref: '#/components/schemas/ChecklistPage'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -2184,7 +2184,7 @@ paths:
                 $ref: '#/components/schemas/Checklist'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -2233,7 +2233,7 @@ paths:
                 $ref: '#/components/schemas/EventPage'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -2265,7 +2265,7 @@ paths:
                 $ref: '#/components/schemas/Event'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -2310,7 +2310,7 @@ paths:
                 $ref: '#/components/schemas/FileItemPage'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -2342,7 +2342,7 @@ paths:
                 $ref: '#/components/schemas/FileItem'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -2381,7 +2381,7 @@ paths:
                 $ref: '#/components/schemas/FolderPage'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -2413,7 +2413,7 @@ paths:
                 $ref: '#/components/schemas/Folder'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -2440,7 +2440,7 @@ paths:
                 $ref: '#/components/schemas/GrantTargetPage'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -2467,7 +2467,7 @@ paths:
                 $ref: '#/components/schemas/GrantPage'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -2499,7 +2499,7 @@ paths:
                 $ref: '#/components/schemas/Grant'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -2538,7 +2538,7 @@ paths:
                 $ref: '#/components/schemas/FileItemPage'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -2577,7 +2577,7 @@ paths:
                 $ref: '#/components/schemas/MessagePage'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -2641,7 +2641,7 @@ paths:
                 $ref: '#/components/schemas/MessagePage'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -2673,7 +2673,7 @@ paths:
                 $ref: '#/components/schemas/Message'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -2700,7 +2700,7 @@ paths:
                 $ref: '#/components/schemas/PersonPage'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -2739,7 +2739,7 @@ paths:
                 $ref: '#/components/schemas/MessagePage'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -2772,7 +2772,7 @@ paths:
                 $ref: '#/components/schemas/SessionRead'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -2799,7 +2799,7 @@ paths:
                 $ref: '#/components/schemas/SectionPage'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -2831,7 +2831,7 @@ paths:
                 $ref: '#/components/schemas/Section'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -2929,7 +2929,7 @@ paths:
                 $ref: '#/components/schemas/TaskPage'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -2961,7 +2961,7 @@ paths:
                 $ref: '#/components/schemas/Task'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -2988,7 +2988,7 @@ paths:
                 $ref: '#/components/schemas/Task'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -3019,7 +3019,7 @@ paths:
                 $ref: '#/components/schemas/Task'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -3045,7 +3045,7 @@ paths:
                 $ref: '#/components/schemas/Deletion'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -3078,7 +3078,7 @@ paths:
                 $ref: '#/components/schemas/Task'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -3110,7 +3110,7 @@ paths:
                 $ref: '#/components/schemas/Team'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -3132,7 +3132,7 @@ paths:
         '204':
           description: No response body
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -3165,7 +3165,7 @@ paths:
                 $ref: '#/components/schemas/Team'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -3198,7 +3198,7 @@ paths:
                 $ref: '#/components/schemas/Team'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -3226,7 +3226,7 @@ paths:
                 $ref: '#/components/schemas/UserPage'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -3254,7 +3254,7 @@ paths:
                 format: binary
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -3557,8 +3557,24 @@ components:
           maxLength: 500
         done:
           type: boolean
+        previous:
+          $ref: '#/components/schemas/PreviousChecklistItemRequest'
       required:
       - text
+    ChecklistItemMoveRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        afterId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null moves the item to the top.
+      required:
+      - afterId
+      - id
     ChecklistPage:
       type: object
       properties:
@@ -3572,6 +3588,26 @@ components:
       required:
       - nextCursor
       - results
+    ConflictField:
+      enum:
+      - name
+      - title
+      - description
+      - notes
+      - text
+      - schedule
+      type: string
+    DeletedChecklistItemRequest:
+      type: object
+      properties:
+        text:
+          type: string
+          maxLength: 500
+        id:
+          type: string
+          format: uuid
+      required:
+      - id
     Deletion:
       type: object
       properties:
@@ -3604,6 +3640,35 @@ components:
       required:
       - prefs
       - pushEnabled
+    EditConflict:
+      type: object
+      properties:
+        field:
+          $ref: '#/components/schemas/ConflictField'
+        itemId:
+          type: string
+          format: uuid
+          nullable: true
+          description: The checklist item, for `text`.
+        stored:
+          allOf:
+          - $ref: '#/components/schemas/FieldValues'
+          nullable: true
+          description: Null for a deleted checklist item.
+        changedById:
+          type: string
+          format: uuid
+          nullable: true
+        changedAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - changedAt
+      - changedById
+      - field
+      - itemId
+      - stored
     Error:
       type: object
       properties:
@@ -3617,6 +3682,11 @@ components:
             type: array
             items:
               type: string
+        conflicts:
+          type: array
+          items:
+            $ref: '#/components/schemas/EditConflict'
+          description: For `edit_conflict`.
       required:
       - code
       - fieldErrors
@@ -3778,6 +3848,35 @@ components:
       - results
       - unreadCount
       - unreadMentionCount
+    FieldValues:
+      type: object
+      description: The values of one text field or one schedule. The other keys are
+        absent.
+      properties:
+        name:
+          type: string
+        title:
+          type: string
+        description:
+          type: string
+        notes:
+          type: string
+        text:
+          type: string
+        dueAt:
+          type: string
+          format: date-time
+          nullable: true
+        dueAllDay:
+          type: boolean
+        startAt:
+          type: string
+          format: date-time
+        endAt:
+          type: string
+          format: date-time
+        allDay:
+          type: boolean
     FileHitPage:
       type: object
       properties:
@@ -4467,6 +4566,14 @@ components:
           description: Item ids in their new order. Items that are not listed follow
             them.
           maxItems: 200
+        itemMoves:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChecklistItemMoveRequest'
+          description: Applied last, in order. Each changes the position of one item.
+          maxItems: 200
+        previous:
+          $ref: '#/components/schemas/PreviousChecklistRequest'
     PatchedDeviceUpdateRequest:
       type: object
       properties:
@@ -4495,6 +4602,8 @@ components:
         notes:
           type: string
           maxLength: 10000
+        previous:
+          $ref: '#/components/schemas/PreviousEventRequest'
     PatchedFileUpdateRequest:
       type: object
       properties:
@@ -4506,6 +4615,8 @@ components:
           type: string
           format: uuid
           nullable: true
+        previous:
+          $ref: '#/components/schemas/PreviousFileRequest'
     PatchedFolderUpdateRequest:
       type: object
       properties:
@@ -4517,6 +4628,8 @@ components:
           type: string
           format: uuid
           nullable: true
+        previous:
+          $ref: '#/components/schemas/PreviousFolderRequest'
     PatchedGrantUpdateRequest:
       type: object
       properties:
@@ -4577,6 +4690,8 @@ components:
           maximum: 2147483647
           minimum: 0
           description: The zero-based index to move the section to.
+        previous:
+          $ref: '#/components/schemas/PreviousSectionRequest'
     PatchedSessionEditRequest:
       type: object
       properties:
@@ -4599,6 +4714,8 @@ components:
           $ref: '#/components/schemas/SessionStatus'
         archived:
           type: boolean
+        previous:
+          $ref: '#/components/schemas/PreviousSessionRequest'
     PatchedTaskUpdateRequest:
       type: object
       properties:
@@ -4640,6 +4757,8 @@ components:
           type: string
           format: uuid
           nullable: true
+        previous:
+          $ref: '#/components/schemas/PreviousTaskRequest'
     PatchedTeamRenameRequest:
       type: object
       properties:
@@ -4678,6 +4797,83 @@ components:
       required:
       - nextCursor
       - results
+    PreviousChecklistItemRequest:
+      type: object
+      properties:
+        text:
+          type: string
+          maxLength: 500
+    PreviousChecklistRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          maxLength: 200
+        deletedItems:
+          type: array
+          items:
+            $ref: '#/components/schemas/DeletedChecklistItemRequest'
+          description: The text that the editor saw for each of `deletedItemIds`.
+          maxItems: 200
+    PreviousEventRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          maxLength: 200
+        startAt:
+          type: string
+          format: date-time
+        endAt:
+          type: string
+          format: date-time
+        allDay:
+          type: boolean
+        notes:
+          type: string
+          maxLength: 10000
+    PreviousFileRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          maxLength: 255
+    PreviousFolderRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          maxLength: 255
+    PreviousSectionRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          maxLength: 80
+    PreviousSessionRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          maxLength: 80
+        description:
+          type: string
+          maxLength: 2000
+    PreviousTaskRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          maxLength: 200
+        description:
+          type: string
+          maxLength: 10000
+        dueAt:
+          type: string
+          format: date-time
+          nullable: true
+        dueAllDay:
+          type: boolean
     Priority:
       enum:
       - low
@@ -5117,6 +5313,11 @@ components:
             type: array
             items:
               type: string
+        conflicts:
+          type: array
+          items:
+            $ref: '#/components/schemas/EditConflict'
+          description: For `edit_conflict`.
         status:
           type: integer
       required:

@@ -139,6 +139,7 @@ SPECTACULAR_SETTINGS = {
         "AccessDecisionState": "threadwork.sharing.serializers.DECISIONS",
         "AccessRequestState": "threadwork.sessions.models.AccessRequestState",
         "Approval": "threadwork.tasks.models.Approval",
+        "ConflictField": "threadwork.core.serializers.CONFLICT_FIELDS",
         "GrantLevel": "threadwork.sessions.serializers.GRANT_LEVEL_NAMES",
         "ItemKind": "threadwork.sessions.models.ItemKind",
         "Level": "threadwork.sessions.serializers.LEVEL_NAMES",

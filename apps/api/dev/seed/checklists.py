@@ -5,7 +5,8 @@ from functools import partial
 from typing import NamedTuple
 
 from dev.seed.timeline import Step, Studio, get_past_time, get_recent_time
-from threadwork.checklists.services import ItemInput, create_checklist
+from threadwork.checklists.items import ItemInput
+from threadwork.checklists.services import create_checklist
 
 
 class SeedChecklist(NamedTuple):

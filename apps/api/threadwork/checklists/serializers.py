@@ -1,7 +1,7 @@
 from rest_framework import serializers
 
 from threadwork.core import limits
-from threadwork.core.fields import IdListField, LineField, TimestampField
+from threadwork.core.fields import IdListField, LineField, PreviousLineField, TimestampField
 from threadwork.core.serializers import CamelCaseSerializer, PageSerializer
 from threadwork.sessions.items import SyncedItemSerializer
 
@@ -26,10 +26,34 @@ class ChecklistPageSerializer(PageSerializer):
     results = ChecklistSerializer(many=True)
 
 
+class PreviousChecklistItemSerializer(CamelCaseSerializer):
+    text = PreviousLineField(max_length=limits.CHECKLIST_ITEM_TEXT)
+
+
+class DeletedChecklistItemSerializer(PreviousChecklistItemSerializer):
+    id = serializers.UUIDField()
+
+
+class PreviousChecklistSerializer(CamelCaseSerializer):
+    title = PreviousLineField(max_length=limits.CHECKLIST_TITLE)
+    deleted_items = serializers.ListField(
+        child=DeletedChecklistItemSerializer(),
+        max_length=limits.CHECKLIST_ITEMS,
+        required=False,
+        help_text="The text that the editor saw for each of `deletedItemIds`.",
+    )
+
+
+class ChecklistItemMoveSerializer(CamelCaseSerializer):
+    id = serializers.UUIDField()
+    after_id = serializers.UUIDField(allow_null=True, help_text="Null moves the item to the top.")
+
+
 class ChecklistItemInputSerializer(CamelCaseSerializer):
     id = serializers.UUIDField(required=False)
     text = LineField(max_length=limits.CHECKLIST_ITEM_TEXT)
     done = serializers.BooleanField(required=False)
+    previous = PreviousChecklistItemSerializer(required=False)
 
 
 class ItemListField(serializers.ListField):
@@ -56,6 +80,13 @@ class ChecklistUpdateSerializer(CamelCaseSerializer):
         required=False,
         help_text="Item ids in their new order. Items that are not listed follow them.",
     )
+    item_moves = serializers.ListField(
+        child=ChecklistItemMoveSerializer(),
+        max_length=limits.CHECKLIST_ITEMS,
+        required=False,
+        help_text="Applied last, in order. Each changes the position of one item.",
+    )
+    previous = PreviousChecklistSerializer(required=False)
 
 
 class ChecklistItemUpdateSerializer(CamelCaseSerializer):

@@ -59,6 +59,21 @@ class NotFoundError(ApplicationError):
     message = "This was deleted, or you don't have access to it."
 
 
+class EditConflictError(ApplicationError):
+    """`conflicts` holds payloads of `EditConflictSerializer`."""
+
+    status = 409
+    code = "edit_conflict"
+    message = "Someone else changed this while you were editing."
+
+    def __init__(self, conflicts: list[dict[str, Any]]) -> None:
+        super().__init__()
+        self.conflicts = conflicts
+
+    def to_payload(self) -> dict[str, Any]:
+        return {**super().to_payload(), "conflicts": self.conflicts}
+
+
 class TooLargeError(ApplicationError):
     status = 413
     code = "too_large"

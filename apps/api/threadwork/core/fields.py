@@ -42,6 +42,17 @@ class LineField(TextField):
         return _LINE_BREAKS.sub(" ", super().to_internal_value(data))
 
 
+class PreviousTextField(TextField):
+    """The `previous` value of a `TextField`. It is only compared, so it may be blank."""
+
+    def __init__(self, *, max_length: int) -> None:
+        super().__init__(max_length=max_length, allow_blank=True, required=False)
+
+
+class PreviousLineField(PreviousTextField, LineField):
+    """The `previous` value of a `LineField`."""
+
+
 class ColorField(serializers.RegexField):
     default_error_messages = {"invalid": "Choose a color such as #1264a3."}
 

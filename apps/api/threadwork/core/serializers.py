@@ -5,7 +5,10 @@ from typing import Any
 from drf_spectacular.utils import extend_schema_serializer
 from rest_framework import serializers
 
+from threadwork.core.fields import TimestampField
+
 Payload = dict[str, Any]
+CONFLICT_FIELDS = ["name", "title", "description", "notes", "text", "schedule"]
 
 
 def to_camel_case(name: str) -> str:
@@ -42,10 +45,39 @@ class PageSerializer(CamelCaseSerializer):
     next_cursor = serializers.CharField(allow_null=True)
 
 
+class FieldValuesSerializer(CamelCaseSerializer):
+    """The values of one text field or one schedule. The other keys are absent."""
+
+    name = serializers.CharField(required=False)
+    title = serializers.CharField(required=False)
+    description = serializers.CharField(required=False)
+    notes = serializers.CharField(required=False)
+    text = serializers.CharField(required=False)
+    due_at = TimestampField(required=False, allow_null=True)
+    due_all_day = serializers.BooleanField(required=False)
+    start_at = TimestampField(required=False)
+    end_at = TimestampField(required=False)
+    all_day = serializers.BooleanField(required=False)
+
+    def to_representation(self, instance: dict[str, Any]) -> Payload:
+        # DRF outputs null for a nullable field that `instance` lacks.
+        payload = super().to_representation(instance)
+        return {key: value for key, value in payload.items() if self.fields[key].source in instance}
+
+
+class EditConflictSerializer(CamelCaseSerializer):
+    field = serializers.ChoiceField(CONFLICT_FIELDS)
+    item_id = serializers.UUIDField(allow_null=True, help_text="The checklist item, for `text`.")
+    stored = FieldValuesSerializer(allow_null=True, help_text="Null for a deleted checklist item.")
+    changed_by_id = serializers.UUIDField(allow_null=True)
+    changed_at = TimestampField(allow_null=True)
+
+
 class ErrorSerializer(CamelCaseSerializer):
     code = serializers.CharField()
     message = serializers.CharField()
     field_errors = serializers.DictField(child=serializers.ListField(child=serializers.CharField()))
+    conflicts = EditConflictSerializer(many=True, required=False, help_text="For `edit_conflict`.")
 
 
 def validate_input(

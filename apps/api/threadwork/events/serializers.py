@@ -1,7 +1,14 @@
 from rest_framework import serializers
 
 from threadwork.core import limits
-from threadwork.core.fields import LineField, ScheduleField, TextField, TimestampField
+from threadwork.core.fields import (
+    LineField,
+    PreviousLineField,
+    PreviousTextField,
+    ScheduleField,
+    TextField,
+    TimestampField,
+)
 from threadwork.core.pagination import LargePageQuerySerializer
 from threadwork.core.rows import RowListField
 from threadwork.core.serializers import CamelCaseSerializer, PageSerializer
@@ -27,7 +34,7 @@ class EventQuerySerializer(LargePageQuerySerializer):
     starts_before = TimestampField(required=False)
 
 
-class EventUpdateSerializer(CamelCaseSerializer):
+class EventFieldsSerializer(CamelCaseSerializer):
     title = LineField(max_length=limits.EVENT_TITLE)
     start_at = ScheduleField()
     end_at = ScheduleField()
@@ -35,7 +42,19 @@ class EventUpdateSerializer(CamelCaseSerializer):
     notes = TextField(max_length=limits.EVENT_NOTES, allow_blank=True, required=False)
 
 
-class EventCreateSerializer(EventUpdateSerializer):
+class PreviousEventSerializer(CamelCaseSerializer):
+    title = PreviousLineField(max_length=limits.EVENT_TITLE)
+    start_at = ScheduleField(required=False)
+    end_at = ScheduleField(required=False)
+    all_day = serializers.BooleanField(required=False)
+    notes = PreviousTextField(max_length=limits.EVENT_NOTES)
+
+
+class EventUpdateSerializer(EventFieldsSerializer):
+    previous = PreviousEventSerializer(required=False)
+
+
+class EventCreateSerializer(EventFieldsSerializer):
     id = serializers.UUIDField(required=False, source="event_id")
 
 

@@ -5,6 +5,7 @@ from threadwork.accounts.models import User
 from threadwork.chat.cards import detach_card, post_card
 from threadwork.events.models import Event
 from threadwork.events.schedule import validate_schedule
+from threadwork.sessions.edit_conflicts import Values, check_edit_conflicts
 from threadwork.sessions.models import Level, Tombstone
 from threadwork.sessions.writes import lock_item, lock_session
 
@@ -38,9 +39,12 @@ def create_event(
         return event
 
 
-def update_event(*, user: User, event_id: UUID, **changes: str | datetime | bool) -> Event:
+def update_event(
+    *, user: User, event_id: UUID, previous: Values | None = None, **changes: str | datetime | bool
+) -> Event:
     """Apply `changes`, and validate them together with the fields that they omit."""
     with lock_item(user, Event, event_id, Level.EDIT) as (write, event):
+        check_edit_conflicts(event, changes, previous)
         if all(getattr(event, field) == value for field, value in changes.items()):
             return event
         for field, value in changes.items():

@@ -8,6 +8,7 @@ from threadwork.core import limits
 from threadwork.core.errors import InvalidFieldError
 from threadwork.files.deletion import delete_stored_bytes
 from threadwork.files.models import FileItem, Folder
+from threadwork.sessions.edit_conflicts import Values, check_edit_conflicts
 from threadwork.sessions.models import Level, Tombstone
 from threadwork.sessions.writes import SessionWrite, lock_item, lock_session
 
@@ -43,8 +44,11 @@ def create_folder(
         return folder
 
 
-def update_folder(*, user: User, folder_id: UUID, **changes: Unpack[FolderChanges]) -> Folder:
+def update_folder(
+    *, user: User, folder_id: UUID, previous: Values | None = None, **changes: Unpack[FolderChanges]
+) -> Folder:
     with lock_item(user, Folder, folder_id, Level.EDIT) as (write, folder):
+        check_edit_conflicts(folder, changes, previous)
         original_path = (folder.parent_id, folder.name.casefold())
         folder.name = changes.get("name", folder.name)
         if "parent_id" in changes:

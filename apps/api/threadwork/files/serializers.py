@@ -4,7 +4,7 @@ from rest_framework import serializers
 
 from threadwork.core import limits
 from threadwork.core.errors import TooLargeError
-from threadwork.core.fields import LineField, TimestampField
+from threadwork.core.fields import LineField, PreviousLineField, TimestampField
 from threadwork.core.pagination import LargePageQuerySerializer
 from threadwork.core.rows import RowListField
 from threadwork.core.serializers import CamelCaseSerializer, PageSerializer
@@ -43,18 +43,31 @@ class FileQuerySerializer(LargePageQuerySerializer):
     folder_id = serializers.UUIDField(required=False, help_text="Only this folder's own files.")
 
 
-class FolderUpdateSerializer(CamelCaseSerializer):
+class FolderFieldsSerializer(CamelCaseSerializer):
     name = LineField(max_length=limits.FOLDER_NAME)
     parent_id = serializers.UUIDField(required=False, allow_null=True)
 
 
-class FolderCreateSerializer(FolderUpdateSerializer):
+class PreviousFolderSerializer(CamelCaseSerializer):
+    name = PreviousLineField(max_length=limits.FOLDER_NAME)
+
+
+class FolderUpdateSerializer(FolderFieldsSerializer):
+    previous = PreviousFolderSerializer(required=False)
+
+
+class FolderCreateSerializer(FolderFieldsSerializer):
     id = serializers.UUIDField(required=False, source="folder_id")
+
+
+class PreviousFileSerializer(CamelCaseSerializer):
+    name = PreviousLineField(max_length=limits.FILE_NAME)
 
 
 class FileUpdateSerializer(CamelCaseSerializer):
     name = LineField(max_length=limits.FILE_NAME)
     folder_id = serializers.UUIDField(allow_null=True)
+    previous = PreviousFileSerializer(required=False)
 
 
 class UploadField(serializers.FileField):

@@ -6,6 +6,7 @@ from threadwork.chat.cards import detach_card
 from threadwork.files.deletion import delete_stored_bytes
 from threadwork.files.folders import get_folder
 from threadwork.files.models import FileItem
+from threadwork.sessions.edit_conflicts import Values, check_edit_conflicts
 from threadwork.sessions.models import Level, Tombstone
 from threadwork.sessions.writes import SessionWrite, lock_item
 
@@ -20,8 +21,11 @@ def set_folder(write: SessionWrite, file: FileItem, folder_id: UUID | None) -> N
     file.was_in_folder = file.was_in_folder or file.folder is not None
 
 
-def update_file(*, user: User, file_id: UUID, **changes: Unpack[FileChanges]) -> FileItem:
+def update_file(
+    *, user: User, file_id: UUID, previous: Values | None = None, **changes: Unpack[FileChanges]
+) -> FileItem:
     with lock_item(user, FileItem, file_id, Level.EDIT) as (write, file):
+        check_edit_conflicts(file, changes, previous)
         file.name = changes.get("name", file.name)
         if "folder_id" in changes:
             set_folder(write, file, changes["folder_id"])

@@ -6,7 +6,15 @@ from rest_framework import serializers
 from threadwork.accounts.serializers import UserSerializer
 from threadwork.chat.serializers import MessageRowField
 from threadwork.core import limits
-from threadwork.core.fields import ColorField, IdListField, LineField, TextField, TimestampField
+from threadwork.core.fields import (
+    ColorField,
+    IdListField,
+    LineField,
+    PreviousLineField,
+    PreviousTextField,
+    TextField,
+    TimestampField,
+)
 from threadwork.core.pagination import PageQuerySerializer
 from threadwork.core.serializers import CamelCaseSerializer, PageSerializer
 from threadwork.sessions.items import SyncedItemSerializer
@@ -98,6 +106,11 @@ class SessionCreateSerializer(CamelCaseSerializer):
     label_ids = IdListField(max_length=limits.SESSION_LABELS, required=False)
 
 
+class PreviousSessionSerializer(CamelCaseSerializer):
+    name = PreviousLineField(max_length=limits.SESSION_NAME)
+    description = PreviousTextField(max_length=limits.SESSION_DESCRIPTION)
+
+
 class SessionEditSerializer(CamelCaseSerializer):
     name = LineField(max_length=limits.SESSION_NAME)
     type = serializers.ChoiceField(SessionType.choices, source="session_type")
@@ -105,6 +118,7 @@ class SessionEditSerializer(CamelCaseSerializer):
     label_ids = IdListField(max_length=limits.SESSION_LABELS)
     status = serializers.ChoiceField(SessionStatus.choices)
     archived = serializers.BooleanField()
+    previous = PreviousSessionSerializer(required=False)
 
 
 class LabelPageSerializer(PageSerializer):

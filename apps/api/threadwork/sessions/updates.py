@@ -8,6 +8,7 @@ from threadwork.events.models import Event
 from threadwork.files.folders import flatten_folders
 from threadwork.notifications.models import NotificationKind
 from threadwork.notifications.services import create_notifications
+from threadwork.sessions.edit_conflicts import Values, check_edit_conflicts
 from threadwork.sessions.models import Level, Session, SessionStatus, SessionType
 from threadwork.sessions.services import save_session, set_labels
 from threadwork.sessions.writes import SessionWrite, lock_session
@@ -31,10 +32,14 @@ def update_session(
     session_type: str | None = None,
     status: str | None = None,
     archived: bool | None = None,
+    previous: Values | None = None,
 ) -> None:
     """Each field that differs from its current value posts a system message."""
     with lock_session(user, session_id, Level.OWNER, allow_archived=archived is False) as write:
         session = write.session
+        texts = {"name": name, "description": description}
+        changes = {field: text for field, text in texts.items() if text is not None}
+        check_edit_conflicts(session, changes, previous)
         initial_revision = session.revision
         if archived is not None and archived != session.archived:
             session.archived = archived

@@ -3,6 +3,7 @@ from uuid import UUID, uuid4
 from threadwork.accounts.models import User
 from threadwork.core import limits
 from threadwork.core.errors import ApplicationError, InvalidFieldError
+from threadwork.sessions.edit_conflicts import Values, check_edit_conflicts
 from threadwork.sessions.models import Level, Tombstone
 from threadwork.sessions.writes import SessionWrite, lock_item, lock_session
 from threadwork.tasks.models import Section, Task
@@ -28,12 +29,18 @@ def create_section(
 
 
 def update_section(
-    *, user: User, section_id: UUID, name: str | None = None, order: int | None = None
+    *,
+    user: User,
+    section_id: UUID,
+    name: str | None = None,
+    order: int | None = None,
+    previous: Values | None = None,
 ) -> Section:
     """Rename a section, or move it to the zero-based index `order` and renumber the others."""
     with lock_item(user, Section, section_id, Level.EDIT) as (write, section):
         other_sections = [other for other in _list_ordered_sections(write) if other != section]
         if name is not None:
+            check_edit_conflicts(section, {"name": name}, previous)
             _require_unique_name(name, other_sections)
             section.name = name
         if order is not None:

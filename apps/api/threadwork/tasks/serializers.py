@@ -9,6 +9,8 @@ from threadwork.core.fields import (
     CounterField,
     IdListField,
     LineField,
+    PreviousLineField,
+    PreviousTextField,
     ScheduleField,
     TextField,
     TimestampField,
@@ -69,9 +71,14 @@ class SectionCreateSerializer(CamelCaseSerializer):
     name = LineField(max_length=limits.SECTION_NAME)
 
 
+class PreviousSectionSerializer(CamelCaseSerializer):
+    name = PreviousLineField(max_length=limits.SECTION_NAME)
+
+
 class SectionUpdateSerializer(CamelCaseSerializer):
     name = LineField(max_length=limits.SECTION_NAME)
     order = CounterField(help_text="The zero-based index to move the section to.")
+    previous = PreviousSectionSerializer(required=False)
 
 
 class TaskPageSerializer(PageSerializer):
@@ -98,7 +105,7 @@ class TaskQuerySerializer(PageQuerySerializer):
     )
 
 
-class TaskUpdateSerializer(CamelCaseSerializer):
+class TaskFieldsSerializer(CamelCaseSerializer):
     title = LineField(max_length=limits.TASK_TITLE)
     description = TextField(max_length=limits.TASK_DESCRIPTION, allow_blank=True, required=False)
     section_id = serializers.UUIDField(allow_null=True, required=False)
@@ -113,7 +120,18 @@ class TaskUpdateSerializer(CamelCaseSerializer):
     approver_id = serializers.UUIDField(allow_null=True, required=False)
 
 
-class TaskCreateSerializer(TaskUpdateSerializer):
+class PreviousTaskSerializer(CamelCaseSerializer):
+    title = PreviousLineField(max_length=limits.TASK_TITLE)
+    description = PreviousTextField(max_length=limits.TASK_DESCRIPTION)
+    due_at = ScheduleField(allow_null=True, required=False)
+    due_all_day = serializers.BooleanField(required=False)
+
+
+class TaskUpdateSerializer(TaskFieldsSerializer):
+    previous = PreviousTaskSerializer(required=False)
+
+
+class TaskCreateSerializer(TaskFieldsSerializer):
     id = serializers.UUIDField(required=False, source="task_id")
     source_message_id = serializers.UUIDField(allow_null=True, required=False)
 

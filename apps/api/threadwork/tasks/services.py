@@ -9,6 +9,7 @@ from threadwork.accounts.models import User
 from threadwork.chat.cards import detach_card, post_card
 from threadwork.chat.models import Message
 from threadwork.core.errors import InvalidFieldError
+from threadwork.sessions.edit_conflicts import Values, check_edit_conflicts
 from threadwork.sessions.models import Level, Tombstone
 from threadwork.sessions.writes import SessionWrite, lock_item, lock_session
 from threadwork.tasks import notifications
@@ -27,7 +28,7 @@ def create_task(
     board_order: float | None = None,
     **fields: Any,
 ) -> Task:
-    """Create a task and post its card. `fields` are those of `TaskUpdateSerializer`."""
+    """Create a task and post its card. `fields` are those of `TaskFieldsSerializer`."""
     with lock_session(user, session_id, Level.EDIT) as write:
         if existing := write.find_existing_by_id(Task, task_id):
             return existing
@@ -35,25 +36,31 @@ def create_task(
         task = Task(id=task_id or uuid4(), creator=user)
         if source_message_id is not None:
             task.source_message = write.get_related("sourceMessageId", Message, source_message_id)
-        previous = _apply_fields(write, task, fields)
+        original = _apply_fields(write, task, fields)
         assign_board_order(write, task, board_order)
 
         card = post_card(write, task, preview=task.title, reply_to=task.source_message)
         update_reply_count(write, reply=card)
-        notifications.notify_change(write, previous=previous, task=task)
+        notifications.notify_change(write, previous=original, task=task)
         return task
 
 
 def update_task(
-    *, user: User, task_id: UUID, board_order: float | None = None, **fields: Any
+    *,
+    user: User,
+    task_id: UUID,
+    board_order: float | None = None,
+    previous: Values | None = None,
+    **fields: Any,
 ) -> Task:
     """Change only the given fields. A new status without `board_order` puts the task first."""
     with lock_item(user, Task, task_id, Level.EDIT) as (write, task):
-        previous = _apply_fields(write, task, fields)
-        if board_order is not None or task.status != previous.status:
+        check_edit_conflicts(task, fields, previous)
+        original = _apply_fields(write, task, fields)
+        if board_order is not None or task.status != original.status:
             assign_board_order(write, task, board_order)
         write.save_item(task)
-        notifications.notify_change(write, previous=previous, task=task)
+        notifications.notify_change(write, previous=original, task=task)
         return task
 
 

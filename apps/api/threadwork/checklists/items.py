@@ -1,0 +1,107 @@
+"""Applies a diff to the items of a locked checklist."""
+
+from collections.abc import Collection, Sequence
+from typing import NotRequired, TypedDict
+from uuid import UUID, uuid4
+
+from threadwork.checklists.models import Checklist, ChecklistItem
+from threadwork.core import limits
+from threadwork.core.errors import InvalidFieldError
+from threadwork.sessions.edit_conflicts import EditConflict, Values, find_edit_conflicts
+from threadwork.sessions.tombstones import create_tombstones, list_tombstones
+
+
+class ItemInput(TypedDict):
+    id: NotRequired[UUID]
+    text: str
+    done: NotRequired[bool]
+    previous: NotRequired[Values]
+
+
+class ItemMove(TypedDict):
+    id: UUID
+    after_id: UUID | None
+
+
+def find_item_conflicts(
+    checklist: Checklist, *, items: Sequence[ItemInput], deleted_items: Sequence[Values]
+) -> list[EditConflict]:
+    """`deleted_items` has the `id` and the previous `text` of items that the request deletes."""
+    edits = [
+        (item["id"], item["text"], item["previous"]["text"])
+        for item in items
+        if "id" in item and "text" in item.get("previous", {})
+    ]
+    deleted_ids = _find_deleted_ids(checklist, [item_id for item_id, _, _ in edits])
+    conflicts = [
+        EditConflict("text", stored=None, item_id=item_id)
+        for item_id, _, _ in edits
+        if item_id in deleted_ids
+    ]
+    # A deletion discards the stored text, like an edit to the empty string.
+    edits += [(item["id"], "", item["text"]) for item in deleted_items if "text" in item]
+    rows = checklist.items.in_bulk([item_id for item_id, _, _ in edits])
+    for item_id, text, previous_text in edits:
+        if item_id not in rows:
+            continue
+        for conflict in find_edit_conflicts(rows[item_id], {"text": text}, {"text": previous_text}):
+            conflict.item_id = item_id
+            conflicts.append(conflict)
+    return conflicts
+
+
+def delete_items(checklist: Checklist, item_ids: Collection[UUID]) -> None:
+    rows = checklist.items.filter(id__in=item_ids)
+    create_tombstones(rows.values_list("id", flat=True))
+    rows.delete()
+
+
+def exclude_deleted_items(checklist: Checklist, items: Sequence[ItemInput]) -> list[ItemInput]:
+    """Neither a concurrent edit nor a repeated request restores a deleted item."""
+    deleted_ids = _find_deleted_ids(checklist, [item["id"] for item in items if "id" in item])
+    return [item for item in items if item.get("id") not in deleted_ids]
+
+
+def save_items(
+    checklist: Checklist,
+    *,
+    items: Sequence[ItemInput],
+    item_order: Sequence[UUID] = (),
+    item_moves: Sequence[ItemMove] = (),
+) -> list[ChecklistItem]:
+    """Upsert `items`, sort by `item_order` and apply `item_moves`. Returns all items in order."""
+    stored_rows = list(checklist.items.all())
+    rows = {row.id: row for row in stored_rows}
+    for item in items:
+        item_id = item.get("id") or uuid4()
+        row = rows.setdefault(item_id, ChecklistItem(id=item_id, checklist=checklist))
+        row.text = item["text"]
+        row.done = item.get("done", row.done)
+    if len(rows) > limits.CHECKLIST_ITEMS:
+        message = f"A checklist holds at most {limits.CHECKLIST_ITEMS} items."
+        raise InvalidFieldError("items", message)
+
+    indexes = {item_id: index for index, item_id in enumerate(item_order)}
+    ordered_ids = sorted(rows, key=lambda item_id: indexes.get(item_id, len(indexes)))
+    for move in item_moves:
+        _apply_move(ordered_ids, move)
+    for order, item_id in enumerate(ordered_ids):
+        rows[item_id].order = order
+    ChecklistItem.objects.bulk_update(stored_rows, ["text", "done", "order"])
+    # A plain insert: the id of another checklist's item is a conflict, never an overwrite.
+    ChecklistItem.objects.bulk_create(list(rows.values())[len(stored_rows) :])
+    return [rows[item_id] for item_id in ordered_ids]
+
+
+def _apply_move(ordered_ids: list[UUID], move: ItemMove) -> None:
+    """Does nothing if either item is missing, because someone may have deleted it meanwhile."""
+    item_id, after_id = move["id"], move["after_id"]
+    if item_id not in ordered_ids or after_id not in (None, *ordered_ids) or after_id == item_id:
+        return
+    ordered_ids.remove(item_id)
+    ordered_ids.insert(0 if after_id is None else ordered_ids.index(after_id) + 1, item_id)
+
+
+def _find_deleted_ids(checklist: Checklist, item_ids: Collection[UUID]) -> set[UUID]:
+    tombstones = list_tombstones(ChecklistItem).filter(id__in=item_ids)
+    return set(tombstones.exclude(id__in=checklist.items.values("id")).values_list("id", flat=True))

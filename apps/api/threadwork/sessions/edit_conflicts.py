@@ -1,0 +1,73 @@
+"""Detects concurrent edits of text fields and schedules. Call these under the session lock.
+
+`previous` holds the values that the editor started from, and `changes` those to write. Both have
+model attribute names as keys.
+"""
+
+from collections.abc import Mapping, Sequence
+from dataclasses import dataclass
+from datetime import datetime
+from typing import Any
+from uuid import UUID
+
+from django.db.models import Model
+
+from threadwork.core.errors import EditConflictError
+from threadwork.core.serializers import EditConflictSerializer, FieldValuesSerializer
+
+Values = Mapping[str, Any]
+
+SCHEDULES = [("due_at", "due_all_day"), ("start_at", "end_at", "all_day")]
+
+
+@dataclass
+class EditConflict:
+    field: str
+    # None if the row was deleted.
+    stored: Values | None
+    item_id: UUID | None = None
+    changed_by_id: UUID | None = None
+    changed_at: datetime | None = None
+
+
+def check_edit_conflicts(row: Model, changes: Values, previous: Values | None) -> None:
+    """Raise 409 if `changes` would overwrite a value of `row` that the editor has not seen."""
+    raise_edit_conflicts(find_edit_conflicts(row, changes, previous))
+
+
+def raise_edit_conflicts(conflicts: Sequence[EditConflict]) -> None:
+    if conflicts:
+        raise EditConflictError(list(EditConflictSerializer(conflicts, many=True).data))
+
+
+def find_edit_conflicts(row: Model, changes: Values, previous: Values | None) -> list[EditConflict]:
+    """A stored value that equals the new one is no conflict, so a retry succeeds."""
+    if not previous:
+        return []
+    conflicts = []
+    for field, attributes in dict(map(_get_field_group, previous)).items():
+        if changes.keys().isdisjoint(attributes):
+            continue
+        stored = {name: getattr(row, name) for name in attributes}
+        initial = {name: previous.get(name, stored[name]) for name in attributes}
+        edited = {name: changes.get(name, initial[name]) for name in attributes}
+        if _normalize_values(stored) not in (_normalize_values(initial), _normalize_values(edited)):
+            conflicts.append(EditConflict(field, stored))
+    return conflicts
+
+
+def _get_field_group(attribute: str) -> tuple[str, tuple[str, ...]]:
+    """The conflict field that `attribute` belongs to, and all attributes of that field."""
+    for attributes in SCHEDULES:
+        if attribute in attributes:
+            return "schedule", attributes
+    return attribute, (attribute,)
+
+
+def _normalize_values(values: Values) -> list[Any]:
+    """Text is trimmed, and times have the precision of the API's output."""
+    if None in values.values():
+        # Without a `due_at`, `due_all_day` has no meaning.
+        return []
+    payload = FieldValuesSerializer(values).data
+    return [value.strip() if isinstance(value, str) else value for value in payload.values()]
