@@ -19,11 +19,19 @@ export interface ComposerDraft {
   edit: { messageId: string; body: string } | null;
 }
 
+/** A create request of quick add that has had no response, and so may have stored its task. */
+export interface QuickAddAttempt {
+  taskId: string;
+  sessionId: string;
+  title: string;
+}
+
 /** A stored type: a change to it needs a new version and a migration in DRAFTS_FORMAT. */
 interface DraftsState {
   /** By `cardMessageId` for a discussion, and by `sessionId` for a chat. */
   composers: Readonly<Record<string, ComposerDraft & { sessionId: string }>>;
   quickAddText: string;
+  quickAddAttempt?: QuickAddAttempt;
 }
 
 const DRAFTS_FORMAT: StoredFormat<DraftsState> = {
@@ -77,7 +85,14 @@ export function createDrafts(storage: StorageArea, signal: AbortSignal) {
   }
 
   function setQuickAddText(quickAddText: string) {
-    applyChanges({ quickAddText }, { isRemoval: quickAddText === "" });
+    const isRemoval = quickAddText === "";
+    applyChanges({ quickAddText, ...(isRemoval && { quickAddAttempt: undefined }) }, { isRemoval });
+  }
+
+  /** Written at once, because the app can be killed while the request is in flight. */
+  function setQuickAddAttempt(quickAddAttempt: QuickAddAttempt) {
+    applyChanges({ quickAddAttempt }, { isRemoval: false });
+    writes.flushValues();
   }
 
   function removeSessionDrafts(sessionId: string) {
@@ -93,6 +108,7 @@ export function createDrafts(storage: StorageArea, signal: AbortSignal) {
     getDraft,
     updateDraft,
     setQuickAddText,
+    setQuickAddAttempt,
     removeSessionDrafts,
     flushWrites: writes.flushValues,
   };

@@ -4,7 +4,7 @@ import { createTestClient } from "../../../../test/createTestClient";
 import { buildSession, buildTask, SESSION_ID } from "../../../../test/factories";
 import { mockLostCreateResponse } from "../../../../test/mockLostCreateResponse";
 import { renderInScreen } from "../../../../test/renderApp";
-import { presentOverlay } from "../../../ui/overlays/overlayStore";
+import { dismissAllOverlays, presentOverlay } from "../../../ui/overlays/overlayStore";
 import { QuickAddSheet } from "./QuickAddSheet";
 
 const OTHER_SESSION = buildSession({ id: "00000000-0000-4000-8000-00000000000c", name: "Hiring" });
@@ -14,16 +14,21 @@ async function pressText(text) {
   await act(async () => fireEvent.press(element));
 }
 
+function openSheet(onAdded) {
+  return act(async () => {
+    dismissAllOverlays();
+    void presentOverlay({ label: "New task" }, () => (
+      <QuickAddSheet initialSessionId={SESSION_ID} onAdded={onAdded} />
+    ));
+  });
+}
+
 async function addTaskAndLoseResponse(text) {
   const context = await createTestClient({ sessions: [buildSession(), OTHER_SESSION] });
   const storedTasks = mockLostCreateResponse(context.server, buildTask);
   const onAdded = jest.fn();
   await renderInScreen(null, context);
-  await act(async () => {
-    void presentOverlay({ label: "New task" }, () => (
-      <QuickAddSheet initialSessionId={SESSION_ID} onAdded={onAdded} />
-    ));
-  });
+  await openSheet(onAdded);
   fireEvent.changeText(await screen.findByLabelText("Task"), text);
   await pressText("Add task");
   await screen.findByText(/Can't reach the server/);
@@ -67,4 +72,35 @@ test("a retry in another session succeeds when the first attempt was never store
   await retryAdding(onAdded);
 
   expect([...storedTasks.values()]).toMatchObject([{ sessionId: OTHER_SESSION.id }]);
+});
+
+test("a retry with a changed time in a reopened sheet stores one task", async () => {
+  const { storedTasks, onAdded } = await addTaskAndLoseResponse("Call Ben tomorrow 3pm");
+
+  await openSheet(onAdded);
+  fireEvent.changeText(screen.getByLabelText("Task"), "Call Ben tomorrow 4pm");
+  await retryAdding(onAdded);
+
+  const dueHours = [...storedTasks.values()].map(({ dueAt }) => new Date(dueAt).getHours());
+  expect(dueHours).toEqual([16]);
+});
+
+test("another title in a reopened sheet does not overwrite the first task", async () => {
+  const { storedTasks, onAdded } = await addTaskAndLoseResponse("Call Ben");
+
+  await openSheet(onAdded);
+  fireEvent.changeText(screen.getByLabelText("Task"), "Book flights");
+  await retryAdding(onAdded);
+
+  expect([...storedTasks.values()].map(({ title }) => title)).toEqual(["Call Ben", "Book flights"]);
+});
+
+test("text that is typed after clearing the field is a new task", async () => {
+  const { storedTasks, onAdded } = await addTaskAndLoseResponse("Call Ben");
+
+  fireEvent.changeText(screen.getByLabelText("Task"), "");
+  fireEvent.changeText(screen.getByLabelText("Task"), "Book flights");
+  await retryAdding(onAdded);
+
+  expect([...storedTasks.values()].map(({ title }) => title)).toEqual(["Call Ben", "Book flights"]);
 });

@@ -19,12 +19,14 @@ const LAST_SESSION_FORMAT: StoredFormat<string | null> = {
 /** Returns the action that opens the quick add sheet. */
 export function useQuickAdd(): () => Promise<void> {
   const navigation = useNavigation();
-  const { cacheStorage, sessions } = useClient();
+  const { cacheStorage, drafts, sessions } = useClient();
   const { openTask } = useOpenItem();
 
-  /** The session of the last quick add, or else the most recently active one. */
+  /** The session of the last quick add, even an unanswered one, or else the most recently active one. */
   async function findDefaultSession() {
-    const lastSessionId = await cacheStorage.readValue(LAST_SESSION_FORMAT);
+    const lastSessionId =
+      drafts.store.getState().quickAddAttempt?.sessionId ??
+      (await cacheStorage.readValue(LAST_SESSION_FORMAT));
     const candidates = Object.values(sessions.store.getState().sessions)
       .filter(canCreateTasks)
       .sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt));

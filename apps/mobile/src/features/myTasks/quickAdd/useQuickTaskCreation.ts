@@ -5,6 +5,7 @@ import { useRef } from "react";
 import { ApiError, isRetryableStatus } from "../../../api/errors";
 import type { Task } from "../../../api/types";
 import type { Client } from "../../../client/createClient";
+import type { QuickAddAttempt } from "../../../client/drafts";
 import { useClient } from "../../../client/hooks/useClient";
 import { createTask, deleteTask } from "../../../client/mutations/tasks";
 import { showError } from "../../../ui/overlays/showError";
@@ -29,17 +30,23 @@ async function deleteTaskIfStored(client: Client, taskId: string): Promise<void>
 /** Creates one task assigned to the user, however many attempts lose their response. */
 export function useQuickTaskCreation(onCreated: (task: Task) => void) {
   const client = useClient();
-  const attemptRef = useRef<{ taskId: string; sessionId: string }>(null);
+  const hasSubmittedRef = useRef(false);
+
+  /** In a reopened sheet, another `title` is another task, which must not overwrite the first. */
+  function findEarlierAttempt(title: string): QuickAddAttempt | undefined {
+    const attempt = client.drafts.store.getState().quickAddAttempt;
+    return hasSubmittedRef.current || attempt?.title === title ? attempt : undefined;
+  }
 
   async function createQuickTask({ sessionId, title, due }: QuickTaskValues): Promise<Task> {
+    const attempt = findEarlierAttempt(title);
+    hasSubmittedRef.current = true;
     // An update cannot change `sessionId`, so a retry in another session replaces the task.
-    if (attemptRef.current && attemptRef.current.sessionId !== sessionId) {
-      await deleteTaskIfStored(client, attemptRef.current.taskId);
-      attemptRef.current = null;
-    }
-    attemptRef.current ??= { taskId: randomUUID(), sessionId };
-    const body = { id: attemptRef.current.taskId, title, assigneeId: client.userId, ...due };
-    return createTask(client, sessionId, body);
+    if (attempt && attempt.sessionId !== sessionId)
+      await deleteTaskIfStored(client, attempt.taskId);
+    const taskId = attempt?.sessionId === sessionId ? attempt.taskId : randomUUID();
+    client.drafts.setQuickAddAttempt({ taskId, sessionId, title });
+    return createTask(client, sessionId, { id: taskId, title, assigneeId: client.userId, ...due });
   }
 
   return useMutation({
