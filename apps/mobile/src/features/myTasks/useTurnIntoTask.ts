@@ -1,4 +1,4 @@
-import { useNavigation } from "@react-navigation/native";
+import { StackActions, useNavigation } from "@react-navigation/native";
 
 import type { Message } from "../../api/types";
 import { useClient } from "../../client/hooks/useClient";
@@ -27,7 +27,8 @@ export function useTurnIntoTask(sessionId: string): ((message: Message) => void)
       canBeAssigned: (userId) => assignableIds.includes(userId),
     });
     const initialValues = { ...fields, sourceMessageId: message.id };
-    navigation.navigate("Task", { sessionId, initialValues });
+    // In a task's discussion, `navigate` would replace that task and its unsaved edits.
+    navigation.dispatch(StackActions.push("Task", { sessionId, initialValues }));
   }
 
   return canCreate || convertToFull ? (message) => void turnIntoTask(message) : undefined;

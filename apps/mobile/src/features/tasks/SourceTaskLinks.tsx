@@ -1,4 +1,4 @@
-import { useNavigation } from "@react-navigation/native";
+import { StackActions, useNavigation } from "@react-navigation/native";
 import CornerDownRight from "lucide-react-native/icons/corner-down-right";
 import { StyleSheet } from "react-native";
 import { useStore } from "zustand";
@@ -41,7 +41,8 @@ export function SourceTaskLinks({ message: { id, sessionId } }: { message: Messa
       role="link"
       aria-label={`Task made from this message: ${task.title}`}
       hitSlop={8}
-      onPress={() => navigation.navigate("Task", { sessionId, taskId: task.id })}
+      // In a task's discussion, `navigate` would replace that task and its unsaved edits.
+      onPress={() => navigation.dispatch(StackActions.push("Task", { sessionId, taskId: task.id }))}
       style={styles.link}
     >
       <Icon icon={CornerDownRight} size={14} color="accent" />

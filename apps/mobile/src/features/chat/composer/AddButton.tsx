@@ -1,4 +1,4 @@
-import { CommonActions, useNavigation } from "@react-navigation/native";
+import { StackActions, useNavigation } from "@react-navigation/native";
 import Plus from "lucide-react-native/icons/plus";
 
 import { useIsOffline } from "../../../client/hooks/useClient";
@@ -17,7 +17,8 @@ export function AddButton({ sessionId }: { sessionId: string }) {
     const actions = Object.values(ITEM_PRESENTATIONS).map(({ label, addAction }) => {
       if (!addAction || (addAction.isFullOnly && !isFull)) return undefined;
       const { name, params } = addAction.getRoute(sessionId);
-      const onPress = () => navigation.dispatch(CommonActions.navigate(name, params));
+      // In a task's discussion, `navigate` would replace that task and its unsaved edits.
+      const onPress = () => navigation.dispatch(StackActions.push(name, params));
       return { label, description: addAction.description, icon: addAction.icon, onPress };
     });
     showActionSheet({ title: "Add to this session", actions });
