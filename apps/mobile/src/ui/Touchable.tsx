@@ -3,6 +3,7 @@ import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from "
 
 import { createStyles } from "../theme/createStyles";
 import { MIN_TOUCH_SIZE } from "../theme/tokens";
+import { useIsTapBlocked } from "./TapGuard";
 
 export interface TouchableProps extends Omit<PressableProps, "style" | "children"> {
   /** "highlight" tints the background, for full-width rows. */
@@ -12,12 +13,14 @@ export interface TouchableProps extends Omit<PressableProps, "style" | "children
 }
 
 /** The base of every control: a button role, a pressed state and a 44 pt minimum target. */
-export function Touchable({ feedback = "opacity", style, ...props }: TouchableProps) {
+export function Touchable({ feedback = "opacity", style, disabled, ...props }: TouchableProps) {
   const styles = useStyles();
+  const isTapBlocked = useIsTapBlocked();
   return (
     <Pressable
       role="button"
       {...props}
+      disabled={isTapBlocked || disabled}
       style={({ pressed }) => [styles.target, style, pressed && styles[feedback]]}
     />
   );

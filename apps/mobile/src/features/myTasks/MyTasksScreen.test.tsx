@@ -10,6 +10,7 @@ import {
   USER_ID,
 } from "../../../test/factories";
 import { renderInScreen } from "../../../test/renderApp";
+import { waitForTapGuard } from "../../../test/waitForTapGuard";
 import { MyTasksScreen } from "./MyTasksScreen";
 
 const CHECKBOX_LABEL = "Complete Send the deck";
@@ -25,6 +26,7 @@ async function renderMyTasks({ taskFields = {}, sessionFields = {} } = {}) {
   });
   await renderInScreen(<MyTasksScreen route={{ params: undefined }} />, context);
   await screen.findByText("Send the deck");
+  await waitForTapGuard();
   return { ...context, task };
 }
 
@@ -46,6 +48,38 @@ test("Undo restores the status and the board order of a completed task", async (
     { status: "completed" },
     { status: "blocked", boardOrder: 7 },
   ]);
+});
+
+test("the toast names the completed task", async () => {
+  await renderMyTasks();
+
+  await pressElement(screen.findByLabelText(CHECKBOX_LABEL));
+
+  expect(await screen.findByText("Completed “Send the deck”")).toBeOnTheScreen();
+});
+
+test.each([
+  [150, 50],
+  [400, 50],
+  [150, 1000],
+])("taps %d ms apart change one task, with a response after %d ms", async (intervalMs, delayMs) => {
+  const context = await createTestClient();
+  const tasks = ["First", "Second"].map((title) => buildTask({ title, assigneeId: USER_ID }));
+  context.server.onGet("/me/tasks").reply(200, buildPage(tasks));
+  context.server.onPatch().reply(async ({ url, data }) => {
+    await new Promise((resolve) => setTimeout(resolve, delayMs));
+    return [200, { ...tasks.find(({ id }) => url.endsWith(id)), ...JSON.parse(data), revision: 2 }];
+  });
+  await renderInScreen(<MyTasksScreen route={{ params: undefined }} />, context);
+  await screen.findByText("First");
+  await waitForTapGuard();
+
+  await pressElement(screen.getAllByRole("checkbox")[0]);
+  await act(() => jest.advanceTimersByTimeAsync(intervalMs));
+  await pressElement(screen.getAllByRole("checkbox")[0]);
+  await act(() => jest.advanceTimersByTimeAsync(2 * delayMs));
+
+  expect(listBodies(context.server.history.patch)).toEqual([{ status: "completed" }]);
 });
 
 test("a rejected completion is shown and unticks the task", async () => {

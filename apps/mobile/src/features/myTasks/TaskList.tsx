@@ -68,13 +68,13 @@ export function TaskList({ tasks, initialGroupName, onRefresh }: TaskListProps) 
     setIsRefreshing(false);
   }
 
-  function renderItem({ item }: { item: ListItem }) {
+  function renderItem({ item, index }: { item: ListItem; index: number }) {
     const { groupName } = item;
     if (item.type === "task") {
       return groupName === "approvals" ? (
         <ApprovalRow task={item.task} />
       ) : (
-        <AssignedTaskRow task={item.task} groupName={groupName} now={now} />
+        <AssignedTaskRow task={item.task} index={index} groupName={groupName} now={now} />
       );
     }
     const toggleLabel = isCompletedExpanded ? "Hide" : "Show";

@@ -13,6 +13,7 @@ import { MIN_TOUCH_SIZE, spacing } from "../../theme/tokens";
 import { Checkbox } from "../../ui/Checkbox";
 import { Icon } from "../../ui/Icon";
 import { ListRow } from "../../ui/ListRow";
+import { TapGuard } from "../../ui/TapGuard";
 import { formatDueDate } from "../tasks/formatDueDate";
 import { ApprovalTag, PriorityTag, StatusTag } from "../tasks/TaskTags";
 import type { GroupName } from "./taskGroups";
@@ -69,11 +70,13 @@ function renderTag({ status, approval, priority }: Task) {
 
 interface AssignedTaskRowProps {
   task: Task;
+  /** In the whole list. */
+  index: number;
   groupName: GroupName;
   now: Date;
 }
 
-export function AssignedTaskRow({ task, groupName, now }: AssignedTaskRowProps) {
+export function AssignedTaskRow({ task, index, groupName, now }: AssignedTaskRowProps) {
   const { openTask } = useOpenItem();
   const { canEdit } = usePermissions(task.sessionId);
   const isOffline = useIsOffline();
@@ -90,13 +93,15 @@ export function AssignedTaskRow({ task, groupName, now }: AssignedTaskRowProps) 
       subtitle={subtitle}
       leadingControl={
         canEdit ? (
-          <Checkbox
-            label={`Complete ${task.title}`}
-            isChecked={isCompleted}
-            onChange={setCompleted}
-            isDisabled={isOffline}
-            style={styles.control}
-          />
+          <TapGuard layoutKey={`${task.id} ${index} ${isCompleted}`}>
+            <Checkbox
+              label={`Complete ${task.title}`}
+              isChecked={isCompleted}
+              onChange={setCompleted}
+              isDisabled={isOffline}
+              style={styles.control}
+            />
+          </TapGuard>
         ) : (
           <View accessible role="img" aria-label="View only" style={styles.control}>
             <Icon icon={isCompleted ? CircleCheck : Eye} color="muted" />

@@ -8,6 +8,7 @@ import { OfflineBanner } from "../../ui/OfflineBanner";
 import { Screen } from "../../ui/Screen";
 import { ScreenHeader } from "../../ui/ScreenHeader";
 import { SectionHeader } from "../../ui/SectionHeader";
+import { TapGuard } from "../../ui/TapGuard";
 import { useBottomInset } from "../../ui/useBottomInset";
 import { AccessRequestCard } from "./AccessRequestCard";
 import { usePendingRequests, type AccessRequest } from "./useAccessRequests";
@@ -44,13 +45,15 @@ function RequestList({ requests }: { requests: AccessRequest[] }) {
   const sessionIds = [...new Set(requests.map(({ sessionId }) => sessionId))];
   return (
     <ScrollView contentContainerStyle={{ paddingBottom }}>
-      {sessionIds.map((sessionId) => (
-        <SessionRequests
-          key={sessionId}
-          sessionId={sessionId}
-          requests={requests.filter((request) => request.sessionId === sessionId)}
-        />
-      ))}
+      <TapGuard layoutKey={requests.map(({ id }) => id).join()}>
+        {sessionIds.map((sessionId) => (
+          <SessionRequests
+            key={sessionId}
+            sessionId={sessionId}
+            requests={requests.filter((request) => request.sessionId === sessionId)}
+          />
+        ))}
+      </TapGuard>
     </ScrollView>
   );
 }

@@ -2,6 +2,7 @@ import type { Person } from "../../api/types";
 import { usePermissions } from "../../client/hooks/useSession";
 import { LoadState } from "../../ui/LoadState";
 import { SectionHeader } from "../../ui/SectionHeader";
+import { TapGuard } from "../../ui/TapGuard";
 import { AccessRequestCard } from "./AccessRequestCard";
 import { AddGrantsButton } from "./AddGrantsButton";
 import { GrantRow } from "./GrantRow";
@@ -21,12 +22,12 @@ function PendingRequests({ sessionId }: { sessionId: string }) {
   const requests = usePendingRequests().data?.filter((request) => request.sessionId === sessionId);
   if (!requests?.length) return null;
   return (
-    <>
+    <TapGuard layoutKey={requests.map(({ id }) => id).join()}>
       <SectionHeader title="Requests" count={requests.length} />
       {requests.map((request) => (
         <AccessRequestCard key={request.id} request={request} />
       ))}
-    </>
+    </TapGuard>
   );
 }
 
