@@ -7,7 +7,7 @@ import type { StoredFormat } from "../lib/storage";
 import type { ContentSnapshot, ReferencedItemsSnapshot } from "./snapshots";
 
 /** Increment it when the app changes the shape of a snapshot or of a persisted query's data. */
-const CACHE_LAYOUT_VERSION = 2;
+const CACHE_LAYOUT_VERSION = 3;
 
 export const CONTENT_KEY_PREFIX = "content:";
 

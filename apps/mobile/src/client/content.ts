@@ -1,6 +1,23 @@
 /** Pure merge functions for one session's cached items. Responses and events both use them. */
+import { hashKey } from "@tanstack/react-query";
+
 import type { Changes } from "../api/types";
-import { ITEM_KINDS, listItems, type ItemKind, type ItemLists, type ItemsById } from "./items";
+import {
+  ITEM_DEFINITIONS,
+  ITEM_KINDS,
+  listItems,
+  type ItemKind,
+  type ItemLists,
+  type ItemsById,
+} from "./items";
+
+const MAX_COMPLETE_LIST_COUNT = 100;
+
+/** A list whose items are all cached. Events and sync keep it complete. */
+export interface CompleteList {
+  key: unknown[];
+  kinds: ItemKind[];
+}
 
 export interface SessionContent {
   /** Every cached item includes all changes up to this revision. */
@@ -8,13 +25,15 @@ export interface SessionContent {
   /** Revisions of events that arrived ahead of `syncedRevision`. Non-empty means a gap. */
   earlyRevisions: number[];
   items: { [Kind in ItemKind]: ItemsById<Kind> };
+  /** Least recently loaded first. */
+  completeLists: CompleteList[];
   /** Stops a late response or event from restoring a deleted item. */
   deletedIds: ReadonlySet<string>;
 }
 
 export function createContent(syncedRevision: number): SessionContent {
   const items = Object.fromEntries(ITEM_KINDS.map((kind) => [kind, {}])) as SessionContent["items"];
-  return { syncedRevision, earlyRevisions: [], items, deletedIds: new Set() };
+  return { syncedRevision, earlyRevisions: [], items, completeLists: [], deletedIds: new Set() };
 }
 
 /** Keeps the higher revision of each item. Unchanged items and kinds keep their identity. */
@@ -46,6 +65,18 @@ export function mergeItemsAtRevision(
   const merged = mergeItems(content, lists);
   const isBehind = merged !== content && syncedRevision < content.syncedRevision;
   return isBehind ? { ...merged, syncedRevision } : merged;
+}
+
+/** Merges `lists`, which hold every item of the list that `key` identifies. */
+export function mergeCompleteList(
+  content: SessionContent,
+  key: unknown[],
+  lists: ItemLists,
+): SessionContent {
+  const kinds = ITEM_KINDS.filter((kind) => ITEM_DEFINITIONS[kind].listName in lists);
+  const otherLists = content.completeLists.filter((list) => hashKey(list.key) !== hashKey(key));
+  const completeLists = [...otherLists, { key, kinds }].slice(-MAX_COMPLETE_LIST_COUNT);
+  return { ...mergeItems(content, lists), completeLists };
 }
 
 export function removeItems(content: SessionContent, ids: string[]): SessionContent {

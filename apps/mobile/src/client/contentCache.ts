@@ -2,6 +2,7 @@ import { createStore } from "zustand/vanilla";
 
 import {
   createContent,
+  mergeCompleteList,
   mergeItems,
   mergeItemsAtRevision,
   removeItems,
@@ -51,14 +52,23 @@ export function createContentCache(sessions: SessionList) {
     return response;
   }
 
-  /** Caches the items that `request` returns. The first load starts tracking the session. */
-  function loadItems<Lists extends ItemLists>(sessionId: string, request: () => Promise<Lists>) {
+  /**
+   * Caches the items that `request` returns. The first load starts tracking the session. With
+   * `listKey`, the response is recorded as a complete list.
+   */
+  function loadItems<Lists extends ItemLists>(
+    sessionId: string,
+    request: () => Promise<Lists>,
+    listKey?: unknown[],
+  ) {
     // The revision is taken before the request, so that no later change can be skipped.
     const revision = sessions.getSession(sessionId)?.revision;
     if (!getContent(sessionId) && revision !== undefined) {
       store.setState({ [sessionId]: createContent(revision) });
     }
-    return applyResponse(sessionId, request, mergeItems);
+    return applyResponse(sessionId, request, (content, lists) =>
+      listKey ? mergeCompleteList(content, listKey, lists) : mergeItems(content, lists),
+    );
   }
 
   /**

@@ -100,3 +100,16 @@ test("a response that arrives after the client was disposed is not stored", asyn
 
   expect(JSON.stringify([...storage.values])).not.toContain("Late");
 });
+
+test.each([
+  ["fits in storage is still complete", 1, [{ key: ["tasks"], kinds: ["task"] }]],
+  ["was truncated in storage is no longer complete", 1000, []],
+])("a list that %s after a restart", async (_name, taskCount, expectedLists) => {
+  const context = await createTestClient();
+  const tasks = buildLongTasks(taskCount, SESSION_ID);
+  await context.client.content.loadItems(SESSION_ID, async () => ({ tasks }), ["tasks"]);
+
+  const restarted = await restartOffline(context);
+
+  expect(restarted.content.getContent(SESSION_ID).completeLists).toEqual(expectedLists);
+});

@@ -126,7 +126,9 @@ export function createPersistence(dependencies: Dependencies) {
       sessions.getSession(sessionId) && (await storage.readValue(getContentFormat(sessionId)));
     if (!snapshot) return storage.removeKeys([key]);
     contentByteCounts.set(sessionId, countBytes(snapshot));
-    restoreItems(sessionId, snapshot, snapshot.syncedRevision);
+    const { syncedRevision, completeLists } = snapshot;
+    restoreItems(sessionId, snapshot, syncedRevision);
+    content.updateContent(sessionId, (restored) => ({ ...restored, completeLists }));
   }
 
   async function restoreReferencedItems() {

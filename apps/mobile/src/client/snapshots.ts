@@ -1,10 +1,11 @@
 /** The stored subset of the cache. Android caps a value near 2 MB and storage at 6 MB. */
-import type { SessionContent } from "./content";
+import type { CompleteList, SessionContent } from "./content";
 import type { ContentState } from "./contentCache";
 import { selectReferencedItems, type ItemReference } from "./itemReferences";
 import {
   buildItemLists,
   ITEM_DEFINITIONS,
+  listItems,
   type Item,
   type ItemKind,
   type ItemLists,
@@ -15,6 +16,7 @@ const REFERENCED_KIND_BYTE_LIMIT = 400_000;
 
 export interface ContentSnapshot extends ItemLists {
   syncedRevision: number;
+  completeLists: CompleteList[];
 }
 
 const encoder = new TextEncoder();
@@ -37,11 +39,15 @@ export function takeWithinLimit<Value extends object>(
   return values.filter((value) => (totalBytes += getByteCount(value)) <= byteLimit);
 }
 
-export function createSnapshot({ syncedRevision, items }: SessionContent): ContentSnapshot {
+export function createSnapshot(content: SessionContent): ContentSnapshot {
+  const { syncedRevision, items } = content;
   const lists = buildItemLists((kind) =>
     takeWithinLimit(listNewestFirst(items, kind), ITEM_DEFINITIONS[kind].snapshotByteLimit),
   );
-  return { syncedRevision, ...lists };
+  const isStoredWhole = (kind: ItemKind) =>
+    listItems(lists, kind).length === Object.keys(items[kind]).length;
+  const completeLists = content.completeLists.filter(({ kinds }) => kinds.every(isStoredWhole));
+  return { syncedRevision, completeLists, ...lists };
 }
 
 /** The items that cross-session lists refer to, with the `syncedRevision` of their sessions. */

@@ -1,9 +1,11 @@
 import { useIsOffline } from "../client/hooks/useClient";
 import { Banner } from "./Banner";
 
-/** Indicates that a list has cached items only. Hidden offline, where OfflineBanner shows. */
+/** Indicates that a list failed to load and shows only its cached items. */
 export function PartialListBanner({ noun, onRetry }: { noun: string; onRetry: () => unknown }) {
-  if (useIsOffline()) return null;
+  if (useIsOffline()) {
+    return <Banner tone="neutral" message={`Some ${noun} may not be saved on your phone.`} />;
+  }
   return (
     <Banner
       message={`Some ${noun} couldn't be loaded.`}

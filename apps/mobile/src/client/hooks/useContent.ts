@@ -1,8 +1,8 @@
-import { useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { hashKey, useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 
-import { hasStatus } from "../../api/errors";
+import { hasStatus, isUnreachable } from "../../api/errors";
 import type { Api } from "../../api/http";
 import { createContent } from "../content";
 import { selectReferencedItems, type ItemReference } from "../itemReferences";
@@ -57,20 +57,40 @@ interface ContentQueryOptions {
   key: unknown[];
   load: (api: Api) => Promise<ItemLists>;
   enabled?: boolean;
+  /** Whether the cache has the whole list, given the keys of its complete lists. Defaults to `key` being one. */
+  isCached?: (completeKeys: unknown[][]) => boolean;
 }
 
-/** Loads items into the cache once and returns the request's state. Read them with useItems. */
-export function useContentQuery(options: ContentQueryOptions): UseQueryResult<true> {
-  const { sessionId, key, load, enabled = true } = options;
-  const { api, content } = useClient();
+function useLoadQuery(
+  { sessionId, key, enabled = true }: Pick<ContentQueryOptions, "sessionId" | "key" | "enabled">,
+  loadItems: () => Promise<unknown>,
+): UseQueryResult<true> {
   const hasSession = useSessionValue(sessionId, (session) => session !== undefined);
   return useQuery({
     queryKey: getSessionKey(sessionId, ...key),
     async queryFn() {
-      await content.loadItems(sessionId, () => load(api));
+      await loadItems();
       return true as const;
     },
     enabled: enabled && hasSession,
+  });
+}
+
+/**
+ * Loads a list into the cache once and returns the request's state. Read its items with useItems.
+ * Offline, the query succeeds only if the cache has the whole list.
+ */
+export function useContentQuery(options: ContentQueryOptions): UseQueryResult<true> {
+  const { sessionId, key, load } = options;
+  const { isCached = (keys) => keys.map(hashKey).includes(hashKey(key)) } = options;
+  const { api, content } = useClient();
+  return useLoadQuery(options, async () => {
+    try {
+      await content.loadItems(sessionId, () => load(api), key);
+    } catch (error) {
+      const completeLists = content.getContent(sessionId)?.completeLists ?? [];
+      if (!isUnreachable(error) || !isCached(completeLists.map((list) => list.key))) throw error;
+    }
   });
 }
 
@@ -86,14 +106,14 @@ export function useItem<Kind extends LinkedItemKind>(
   kind: Kind,
   id: string | null,
 ): ItemState<Kind> {
-  const { content } = useClient();
+  const { api, content } = useClient();
   const item = useCachedItem(sessionId, kind, id);
   const isDeleted = useStore(
     content.store,
     (state) => id === null || (state[sessionId]?.deletedIds.has(id) ?? false),
   );
 
-  async function loadItem(api: Api): Promise<ItemLists> {
+  async function loadItem(): Promise<ItemLists> {
     if (id === null) return {};
     try {
       const fetched = await fetchItem(api, kind, id);
@@ -106,11 +126,8 @@ export function useItem<Kind extends LinkedItemKind>(
     return {};
   }
 
-  const query = useContentQuery({
-    sessionId,
-    key: [kind, id],
-    load: loadItem,
-    enabled: !item && !isDeleted,
-  });
+  const query = useLoadQuery({ sessionId, key: [kind, id], enabled: !item && !isDeleted }, () =>
+    content.loadItems(sessionId, loadItem),
+  );
   return { item, isDeleted, query };
 }

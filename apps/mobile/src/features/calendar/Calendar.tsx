@@ -23,7 +23,9 @@ export interface CalendarProps {
   events: readonly CalendarEvent[];
   tasks: readonly Task[];
   /** The request for the visible range. */
-  query: { isSuccess: boolean; error: unknown; refetch: () => Promise<unknown> };
+  query: { error: unknown; refetch: () => Promise<unknown> };
+  /** Whether `events` and `tasks` include everything in the visible range. */
+  isComplete: boolean;
   /** Called on mount and when the visible range changes. Must be referentially stable. */
   onRangeChange: (range: CalendarRange) => void;
   onEventPress: (event: CalendarEvent) => void;
@@ -39,6 +41,7 @@ export function Calendar({
   events,
   tasks,
   query,
+  isComplete,
   onRangeChange,
   onEventPress,
   onTaskPress,
@@ -73,13 +76,19 @@ export function Calendar({
       entry.kind === "event" ? onEventPress(entry.event) : onTaskPress(entry.task),
     onCreateEvent,
   };
-  // An empty agenda renders the error itself, and the screen has its own offline banner.
+  // The empty agenda of an incomplete month renders the error itself.
   const isAgendaEmpty = mode === "month" && filterByDay(entries, selectedDay).length === 0;
-  const hasErrorBanner = Boolean(query.error) && !isOffline && !isAgendaEmpty;
+  const hasErrorBanner = Boolean(query.error) && (isComplete || !isAgendaEmpty);
 
   return (
     <View style={styles.calendar}>
-      {hasErrorBanner && (
+      {hasErrorBanner && isOffline && !isComplete && (
+        <Banner
+          tone="neutral"
+          message="These days are not saved on your phone. Events and tasks may be missing."
+        />
+      )}
+      {hasErrorBanner && !isOffline && (
         <Banner
           message="Couldn't load these days."
           action={{ label: "Retry", onPress: () => void query.refetch() }}
@@ -91,7 +100,7 @@ export function Calendar({
           {...modeProps}
           getSessionName={getSessionName}
           loadState={
-            query.isSuccess ? undefined : (
+            isComplete ? undefined : (
               <LoadState query={query} skeleton={<ListSkeleton rowCount={3} />} />
             )
           }
@@ -100,7 +109,7 @@ export function Calendar({
         <TimelineMode
           {...modeProps}
           key={mode}
-          isLoading={!query.isSuccess && !query.error}
+          isLoading={!isComplete && !query.error}
           onDayPress={showDay}
         />
       )}

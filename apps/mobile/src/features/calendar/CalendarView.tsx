@@ -22,6 +22,7 @@ export function CalendarView({ sessionId }: SessionViewProps) {
       events={events}
       tasks={tasks}
       query={query}
+      isComplete={query.isSuccess}
       onRangeChange={setRange}
       onEventPress={(event) => navigation.navigate("Event", { sessionId, eventId: event.id })}
       onTaskPress={(task) => navigation.navigate("Task", { sessionId, taskId: task.id })}

@@ -1,6 +1,12 @@
 import { setTimeZone } from "../../../test/setTimeZone";
 import { getDayKey } from "../../lib/calendarDate";
-import { getPeriodIndex, getVisibleRange, listVisibleDays, shiftPeriod } from "./periods";
+import {
+  getPeriodIndex,
+  getVisibleRange,
+  isRangeCovered,
+  listVisibleDays,
+  shiftPeriod,
+} from "./periods";
 
 function buildPeriod(mode, localDate, weekStartsOn = 1) {
   return { mode, date: new Date(`${localDate}T00:00`), weekStartsOn };
@@ -46,4 +52,31 @@ test.each([
   setTimeZone(timeZone);
 
   expect(getVisibleRange(buildPeriod("day", "2027-03-12"))).toEqual({ from, to });
+});
+
+test.each([
+  [[["01", "31"]], true],
+  [
+    [
+      ["10", "20"],
+      ["01", "10"],
+    ],
+    true,
+  ],
+  [
+    [
+      ["01", "10"],
+      ["11", "20"],
+    ],
+    false,
+  ],
+  [[["09", "20"]], false],
+  [[], false],
+])("the days %j of March cover the 8th to the 15th: %s", (dayPairs, expected) => {
+  const toRange = ([from, to]) => ({
+    from: `2027-03-${from}T00:00:00.000Z`,
+    to: `2027-03-${to}T00:00:00.000Z`,
+  });
+
+  expect(isRangeCovered(toRange(["08", "15"]), dayPairs.map(toRange))).toBe(expected);
 });

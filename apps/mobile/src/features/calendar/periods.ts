@@ -76,3 +76,14 @@ export function getVisibleRange(period: Period): CalendarRange {
     to: max([endDay, serializeCalendarDate(endDay)]).toISOString(),
   };
 }
+
+/** Whether every instant of `range` is in one of `ranges`. */
+export function isRangeCovered(range: CalendarRange, ranges: readonly CalendarRange[]): boolean {
+  // ISO instants in UTC sort chronologically as strings.
+  const sortedRanges = [...ranges].sort((a, b) => (a.from < b.from ? -1 : 1));
+  let coveredUntil = range.from;
+  for (const { from, to } of sortedRanges) {
+    if (from <= coveredUntil && to > coveredUntil) coveredUntil = to;
+  }
+  return coveredUntil >= range.to;
+}

@@ -3,7 +3,7 @@ import { useMemo } from "react";
 import { fetchAllResults, type Api } from "../../api/http";
 import { useContentQuery, useItems } from "../../client/hooks/useContent";
 import type { ItemLists } from "../../client/items";
-import type { CalendarRange } from "./Calendar";
+import { isRangeCovered, type CalendarRange } from "./periods";
 
 const EVENT_PAGE_SIZE = 1000;
 
@@ -27,6 +27,10 @@ async function fetchRange(api: Api, sessionId: string, range: CalendarRange): Pr
   return { events, tasks };
 }
 
+function listRanges(keys: unknown[][]): CalendarRange[] {
+  return keys.flatMap(([name, range]) => (name === "calendar" ? [range as CalendarRange] : []));
+}
+
 /** Loads `range`, and returns all of the session's cached events and tasks. */
 export function useCalendarItems(sessionId: string, range: CalendarRange | null) {
   const query = useContentQuery({
@@ -34,6 +38,7 @@ export function useCalendarItems(sessionId: string, range: CalendarRange | null)
     key: ["calendar", range],
     load: async (api) => (range ? fetchRange(api, sessionId, range) : {}),
     enabled: range !== null,
+    isCached: (keys) => range !== null && isRangeCovered(range, listRanges(keys)),
   });
   const eventsById = useItems(sessionId, "event");
   const tasksById = useItems(sessionId, "task");

@@ -19,7 +19,7 @@ export function MyCalendarScreen() {
   const sessionNames = useSessionNames(({ type }) => type === "full");
   const editableSessions = toSessionOptions(useSessionNames(canCreateTasks));
   const [range, setRange] = useState<CalendarRange | null>(null);
-  const { query, events, tasks } = useMyCalendar(range);
+  const { query, events, tasks, isComplete } = useMyCalendar(range);
 
   async function createEvent(startAt: Date) {
     const sessionId = await pickOption({ title: "New event in", options: editableSessions });
@@ -34,7 +34,8 @@ export function MyCalendarScreen() {
       <Calendar
         events={events}
         tasks={tasks}
-        query={{ ...query, isSuccess: query.isSuccess && !query.isPlaceholderData }}
+        query={query}
+        isComplete={isComplete}
         onRangeChange={setRange}
         onEventPress={openEvent}
         onTaskPress={openTask}

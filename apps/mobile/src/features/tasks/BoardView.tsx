@@ -80,7 +80,7 @@ export function BoardView({ sessionId }: SessionViewProps) {
   }
   return (
     <>
-      {query.isError && <PartialListBanner noun="tasks" onRetry={query.refetch} />}
+      {query.isError && !isOffline && <PartialListBanner noun="tasks" onRetry={query.refetch} />}
       {isPartial && isOffline && (
         <Banner tone="neutral" message={`Showing ${cachedCount} of ${totalCount} tasks.`} />
       )}
