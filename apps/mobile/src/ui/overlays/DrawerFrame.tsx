@@ -8,6 +8,7 @@ import { scheduleOnRN } from "react-native-worklets";
 import { createStyles } from "../../theme/createStyles";
 import { useAndroidBack } from "../useAndroidBack";
 import { dismissOverlay, removeOverlay, type Overlay } from "./overlayStore";
+import { useToastInset } from "./showToast";
 
 const OPEN_ANIMATION = { duration: 240 };
 const CLOSE_ANIMATION = { duration: 180 };
@@ -24,6 +25,7 @@ export function DrawerFrame({ overlay, isTopmost }: { overlay: Overlay; isTopmos
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const width = Math.min(MAX_WIDTH, useWindowDimensions().width - SIDE_GAP);
+  const toastInset = useToastInset();
   const progress = useSharedValue(0);
   const backdropStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
   const slideStyle = useAnimatedStyle(() => ({
@@ -70,7 +72,7 @@ export function DrawerFrame({ overlay, isTopmost }: { overlay: Overlay; isTopmos
           style={[styles.closeArea, { left: width }]}
         />
         <Animated.View style={[styles.panel, { width, paddingBottom: bottom }, slideStyle]}>
-          <View style={[styles.statusBar, { height: top }]} />
+          <View style={[styles.statusBar, { height: top + toastInset }]} />
           {content}
         </Animated.View>
       </View>

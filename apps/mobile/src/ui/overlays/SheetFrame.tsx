@@ -8,6 +8,7 @@ import { createStyles } from "../../theme/createStyles";
 import { spacing } from "../../theme/tokens";
 import { useAndroidBack } from "../useAndroidBack";
 import { dismissOverlay, removeOverlay, type Overlay } from "./overlayStore";
+import { useToastInset } from "./showToast";
 
 const OPEN_ANIMATION = { duration: 260 };
 const CLOSE_ANIMATION = { duration: 180 };
@@ -34,6 +35,7 @@ export function SheetFrame({ overlay, isTopmost }: { overlay: Overlay; isTopmost
   const { id, label, content, isFullHeight = false, isClosing = false } = overlay;
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
+  const toastInset = useToastInset();
   const sheetRef = useRef<BottomSheet>(null);
   const animatedIndex = useSharedValue(-1);
   const backdropStyle = useAnimatedStyle(() => ({ opacity: Math.min(1, animatedIndex.get() + 1) }));
@@ -77,7 +79,7 @@ export function SheetFrame({ overlay, isTopmost }: { overlay: Overlay; isTopmost
         overDragResistanceFactor={0}
         enableDynamicSizing={!isFullHeight}
         snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
-        topInset={top + TOP_GAP}
+        topInset={top + Math.max(TOP_GAP, toastInset)}
         backgroundComponent={SheetBackground}
         handleComponent={SheetHandle}
         onClose={() => dismissOverlay(id)}
