@@ -59,7 +59,8 @@ export function MessageList(props: MessageListProps) {
     targetMessageIndex < 0
       ? undefined
       : messages.length + unsentEntries.length - 1 - targetMessageIndex;
-  const { isPositioned, isHighlighted, targetListProps } = useTargetScroll(listRef, targetIndex);
+  const { isPositioned, isHighlighted, onListLayout, onTargetLayout, targetListProps } =
+    useTargetScroll(listRef, targetIndex);
   const isAtLatest = isPositioned && isNearEnd && !hasNewer;
   const firstUnreadId = useReadMarker({ sessionId, messages, isActive, isAtLatest });
 
@@ -83,15 +84,21 @@ export function MessageList(props: MessageListProps) {
   useImperativeHandle(ref, () => ({ showLatest }));
 
   return (
-    <View style={styles.list}>
+    <View onLayout={onListLayout} style={styles.list}>
       <GiftedChat<Row>
         messages={rows}
         messagesContainerRef={listRef}
         isDayAnimationEnabled={false}
         renderDay={({ createdAt }) => <DayDivider time={Number(createdAt)} />}
-        renderMessage={({ currentMessage: row }) => (
-          <ConversationRow row={row} isHighlighted={isHighlighted && row._id === targetId} />
-        )}
+        renderMessage={({ currentMessage: row }) =>
+          row._id === targetId ? (
+            <View onLayout={onTargetLayout}>
+              <ConversationRow row={row} isHighlighted={isHighlighted} />
+            </View>
+          ) : (
+            <ConversationRow row={row} />
+          )
+        }
         renderLoadEarlier={() => (
           <PageStatus query={history.olderQuery} failureMessage="Earlier messages didn't load." />
         )}

@@ -1,4 +1,5 @@
-import { useEffect, useState, type RefObject } from "react";
+import { useEffect, useRef, useState, type RefObject } from "react";
+import type { LayoutChangeEvent } from "react-native";
 import type { FlatList } from "react-native-gesture-handler";
 
 import type { Row } from "./rows";
@@ -10,20 +11,27 @@ const HIGHLIGHT_DURATION_MS = 4_000;
 
 type Phase = "mounting" | "measuring" | "scrolling" | "highlighting" | "done";
 
-/** Centers the row at `targetIndex` once it has been measured, then highlights it temporarily. */
+/**
+ * Scrolls to the row at `targetIndex` once it has been measured, then highlights it temporarily.
+ * The row is centered, unless it is taller than the list: then its top is at the top of the list.
+ */
 export function useTargetScroll(
   listRef: RefObject<FlatList<Row>>,
   targetIndex: number | undefined,
 ) {
   const [phase, setPhase] = useState<Phase>(targetIndex === undefined ? "done" : "mounting");
   const [failureCount, setFailureCount] = useState(0);
+  const listHeightRef = useRef(0);
+  const targetHeightRef = useRef(0);
 
   useEffect(() => {
     if (targetIndex === undefined) return;
-    const options = { index: targetIndex, viewPosition: 0.5, animated: false };
+    const options = { index: targetIndex, animated: false };
     function scrollToTarget() {
+      // In an inverted list, a `viewPosition` of 1 is the top.
+      const viewPosition = targetHeightRef.current > listHeightRef.current ? 1 : 0.5;
       setPhase("scrolling");
-      listRef.current?.scrollToIndex(options);
+      listRef.current?.scrollToIndex({ ...options, viewPosition });
     }
     let timer: ReturnType<typeof setTimeout> | undefined;
     if (phase === "measuring") {
@@ -40,6 +48,12 @@ export function useTargetScroll(
     /** While false, the scroll offset must not be used to mark messages as read. */
     isPositioned: phase === "highlighting" || phase === "done",
     isHighlighted: phase !== "done",
+    onListLayout({ nativeEvent }: LayoutChangeEvent) {
+      listHeightRef.current = nativeEvent.layout.height;
+    },
+    onTargetLayout({ nativeEvent }: LayoutChangeEvent) {
+      targetHeightRef.current = nativeEvent.layout.height;
+    },
     targetListProps: {
       onContentSizeChange() {
         setPhase((current) => (current === "mounting" ? "measuring" : current));
