@@ -1,7 +1,13 @@
 import { act, fireEvent, screen, waitFor, within } from "@testing-library/react-native";
 
 import { createTestClient } from "../../../test/createTestClient";
-import { buildPage, buildSession, buildTask, SESSION_ID } from "../../../test/factories";
+import {
+  buildPage,
+  buildSession,
+  buildTask,
+  OTHER_USER_ID,
+  SESSION_ID,
+} from "../../../test/factories";
 import { renderInScreen } from "../../../test/renderApp";
 import { BoardView } from "./BoardView";
 import { TASK_STATUSES } from "./taskLabels";
@@ -165,5 +171,32 @@ describe("before its tasks have loaded", () => {
     await renderCachedBoard({ taskCount: 1, isOffline: true });
 
     expect(screen.queryByText(/Showing/)).toBeNull();
+  });
+});
+
+describe("with the priority filter on High", () => {
+  async function receiveNewTask(getFields) {
+    const { client, socket } = await renderBoard([buildTask({ priority: "high" })]);
+    fireEvent.press(screen.getByRole("button", { name: "Priority" }));
+    fireEvent.press(await screen.findByRole("radio", { name: "High" }));
+    await act(() => jest.advanceTimersByTimeAsync(1_000));
+    const task = buildTask({ title: "Order lanyards", revision: 2, ...getFields(client.userId) });
+    await act(async () => socket.receive("task:update", task));
+  }
+
+  test("the user's new task of another priority gets a toast that opens it", async () => {
+    await receiveNewTask((userId) => ({ creatorId: userId, priority: "low" }));
+
+    expect(screen.getByRole("alert")).toHaveTextContent("Your filters hide “Order lanyards”");
+    expect(screen.getByRole("button", { name: "Open" })).toBeOnTheScreen();
+  });
+
+  test.each([
+    ["a visible task", (userId) => ({ creatorId: userId, priority: "high" })],
+    ["another user's task", () => ({ creatorId: OTHER_USER_ID, priority: "low" })],
+  ])("%s gets no toast", async (_name, getFields) => {
+    await receiveNewTask(getFields);
+
+    expect(screen.queryByRole("alert")).toBeNull();
   });
 });

@@ -15,11 +15,12 @@ import { Board } from "./board/Board";
 import { BoardFilters } from "./board/BoardFilters";
 import { BoardSkeleton } from "./board/BoardSkeleton";
 import { NO_VALUE, type TaskFilters } from "./board/columns";
+import { useHiddenTaskToast } from "./board/useHiddenTaskToast";
 import type { TaskStatus } from "./taskLabels";
 import { useTasksQuery } from "./useTaskContent";
 
 /** The session's tasks in five status columns. */
-export function BoardView({ sessionId }: SessionViewProps) {
+export function BoardView({ sessionId, isActive }: SessionViewProps) {
   const navigation = useNavigation();
   const query = useTasksQuery(sessionId);
   const cachedCount = Object.keys(useItems(sessionId, "task")).length;
@@ -27,6 +28,7 @@ export function BoardView({ sessionId }: SessionViewProps) {
   const isOffline = useIsOffline();
   const canEdit = useIsEditable(sessionId);
   const [filters, setFilters] = useState<TaskFilters>({});
+  useHiddenTaskToast(sessionId, filters, isActive && query.isSuccess);
 
   // The new task takes the filters' values, so that it is visible once saved.
   const addTask = useCallback(
