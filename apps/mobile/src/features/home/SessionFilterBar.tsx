@@ -1,3 +1,5 @@
+import { useStore } from "zustand";
+
 import { useClient } from "../../client/hooks/useClient";
 import { ChipRow } from "../../ui/ChipRow";
 import { FilterChip } from "../../ui/FilterChip";
@@ -6,7 +8,7 @@ import { SegmentedControl } from "../../ui/SegmentedControl";
 import { SelectChip } from "../../ui/SelectChip";
 import { SESSION_TYPES, TYPE_VALUES } from "../sessions/sessionFields";
 import { useStatusOptions } from "../sessions/useStatusOptions";
-import { listUsedLabels, type SessionFilters } from "./sessionFilters";
+import { findLabelName, listUsedLabels, type SessionFilters } from "./sessionFilters";
 
 const TABS = [
   { value: "active", label: "Active" },
@@ -23,6 +25,9 @@ interface SessionFilterBarProps {
 export function SessionFilterBar({ filters, onChange }: SessionFilterBarProps) {
   const { sessions } = useClient();
   const statusOptions = useStatusOptions();
+  const labelName = useStore(sessions.store, (state) =>
+    findLabelName(Object.values(state.sessions), filters.labelId),
+  );
 
   function updateFilters(changes: Partial<SessionFilters>) {
     onChange({ ...filters, ...changes });
@@ -30,13 +35,13 @@ export function SessionFilterBar({ filters, onChange }: SessionFilterBarProps) {
 
   async function pickLabel() {
     const labels = listUsedLabels(Object.values(sessions.store.getState().sessions));
-    const labelName = await pickOption({
+    const labelId = await pickOption({
       title: "Label",
-      options: labels.map(({ name, color }) => ({ value: name, label: name, color })),
-      selected: filters.labelName,
+      options: labels.map(({ id, name, color }) => ({ value: id, label: name, color })),
+      selected: filters.labelId,
       emptyMessage: "No session has a label yet. Add one when you create or edit a session.",
     });
-    if (labelName !== undefined) updateFilters({ labelName });
+    if (labelId !== undefined) updateFilters({ labelId });
   }
 
   return (
@@ -49,9 +54,9 @@ export function SessionFilterBar({ filters, onChange }: SessionFilterBarProps) {
       />
       <FilterChip
         label="Label"
-        value={filters.labelName}
+        value={labelName}
         onPress={() => void pickLabel()}
-        onClear={() => updateFilters({ labelName: undefined })}
+        onClear={() => updateFilters({ labelId: undefined })}
       />
       <SelectChip
         label="Status"

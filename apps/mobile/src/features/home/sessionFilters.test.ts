@@ -22,9 +22,9 @@ test.each([
   [{ isArchived: true }, ["move"]],
   [{ status: "on_hold" }, ["hiring"]],
   [{ type: "chat" }, ["offsite"]],
-  [{ labelName: "Design" }, ["offsite", "launch"]],
-  [{ labelName: "Design", type: "full" }, ["launch"]],
-  [{ labelName: "Admin" }, []],
+  [{ labelId: "1" }, ["offsite", "launch"]],
+  [{ labelId: "2", type: "full" }, ["launch"]],
+  [{ labelId: "3" }, []],
 ])("filters %j select %j, most recent first", (filters, expectedIds) => {
   expect(selectSessionIds(SESSIONS, { isArchived: false, ...filters })).toEqual(expectedIds);
 });
@@ -34,4 +34,13 @@ test("labels that share a name are offered once", () => {
     "admin",
     "design",
   ]);
+});
+
+test.each([
+  ["follows a rename", [{ id: "1", name: "Brand" }], ["labelled"]],
+  ["ends when its label is deleted", [], ["labelled", "other"]],
+])("the label filter %s", (_name, labels, expectedIds) => {
+  const sessions = [buildSession({ id: "labelled", labels }), buildSession({ id: "other" })];
+
+  expect(selectSessionIds(sessions, { isArchived: false, labelId: "1" })).toEqual(expectedIds);
 });

@@ -4,18 +4,27 @@ import type { SessionStatus, SessionType } from "../sessions/sessionFields";
 
 export interface SessionFilters {
   isArchived: boolean;
-  /** Labels match by name, because each account has its own "Design". */
-  labelName?: string;
+  /** Matches every label with this label's current name: each account has its own "Design". */
+  labelId?: string;
   status?: SessionStatus;
   type?: SessionType;
 }
 
-export function hasFieldFilter({ labelName, status, type }: SessionFilters): boolean {
-  return Boolean(labelName ?? status ?? type);
+export function hasFieldFilter({ labelId, status, type }: SessionFilters): boolean {
+  return Boolean(labelId ?? status ?? type);
 }
 
-function matchesFilters(session: Session, filters: SessionFilters): boolean {
-  const { isArchived, labelName, status, type } = filters;
+/** Undefined for a label that was deleted or is on no session, which then filters nothing. */
+export function findLabelName(
+  sessions: Session[],
+  labelId: string | undefined,
+): string | undefined {
+  if (labelId === undefined) return undefined;
+  return sessions.flatMap(({ labels }) => labels).find(({ id }) => id === labelId)?.name;
+}
+
+function matchesFilters(session: Session, filters: SessionFilters, labelName?: string): boolean {
+  const { isArchived, status, type } = filters;
   return (
     session.archived === isArchived &&
     (!status || session.status === status) &&
@@ -26,8 +35,9 @@ function matchesFilters(session: Session, filters: SessionFilters): boolean {
 
 /** The ids of the sessions that match `filters`, most recently updated first. */
 export function selectSessionIds(sessions: Session[], filters: SessionFilters): string[] {
+  const labelName = findLabelName(sessions, filters.labelId);
   return sessions
-    .filter((session) => matchesFilters(session, filters))
+    .filter((session) => matchesFilters(session, filters, labelName))
     .sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt) || (a.id < b.id ? -1 : 1))
     .map(({ id }) => id);
 }

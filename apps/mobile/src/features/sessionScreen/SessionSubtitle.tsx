@@ -13,10 +13,8 @@ import { pickOption } from "../../ui/overlays/pickOption";
 import { Text } from "../../ui/Text";
 import { Touchable } from "../../ui/Touchable";
 import { tryUpdateSession } from "../sessions/sessionActions";
-import { SESSION_STATUSES } from "../sessions/sessionFields";
+import { getStatusAppearance } from "../sessions/sessionFields";
 import { useStatusOptions } from "../sessions/useStatusOptions";
-
-const ARCHIVED_STATUS = { label: "Archived", tone: "neutral" } as const;
 
 function SubtitleText({ children }: { children: string }) {
   return (
@@ -41,8 +39,8 @@ export function SessionSubtitle({ sessionId }: { sessionId: string }) {
   const canChangeStatus = usePermissions(sessionId).canManage && !isOffline;
   const status = useSessionValue(sessionId, (session) => session?.status ?? "active");
   const peopleCount = useSessionValue(sessionId, (session) => session?.peopleCount ?? 1);
-  const isArchived = useSessionValue(sessionId, (session) => session?.archived);
-  const { label, tone } = isArchived ? ARCHIVED_STATUS : SESSION_STATUSES[status];
+  const isArchived = useSessionValue(sessionId, (session) => session?.archived ?? false);
+  const { label, tone } = getStatusAppearance(status, isArchived);
 
   async function pickStatus() {
     const selectedStatus = await pickOption({

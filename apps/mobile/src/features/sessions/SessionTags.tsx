@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import type { Session } from "../../api/types";
 import { spacing } from "../../theme/tokens";
 import { Tag } from "../../ui/Tag";
-import { SESSION_STATUSES, SESSION_TYPES } from "./sessionFields";
+import { getStatusAppearance, SESSION_TYPES } from "./sessionFields";
 
 interface SessionTagsProps {
   session: Session;
@@ -16,7 +16,7 @@ export function SessionTags({ session, maxLabelCount = Infinity }: SessionTagsPr
   return (
     <View style={styles.tags}>
       <Tag label={SESSION_TYPES[session.type].label} />
-      <Tag {...SESSION_STATUSES[session.status]} />
+      <Tag {...getStatusAppearance(session.status, session.archived)} />
       {session.labels.slice(0, maxLabelCount).map(({ id, name, color }) => (
         <Tag key={id} label={name} color={color} />
       ))}

@@ -10,6 +10,14 @@ export const SESSION_STATUSES: Record<SessionStatus, { label: string; tone: Tone
   done: { label: "Done", tone: "accent" },
 };
 
+/** An archived session keeps its `status`, but is shown as archived. */
+export function getStatusAppearance(
+  status: SessionStatus,
+  isArchived: boolean,
+): { label: string; tone: Tone } {
+  return isArchived ? { label: "Archived", tone: "neutral" } : SESSION_STATUSES[status];
+}
+
 export const SESSION_TYPES: Record<SessionType, { label: string; description: string }> = {
   full: { label: "Full", description: "Chat with tasks, a calendar and files." },
   chat: { label: "Chat", description: "Just messages, photos and checklists." },
