@@ -75,6 +75,11 @@ const DATE_FNS_INDEX = {
   message: "The index bundles every function. Import date-fns/<name>.",
   allowTypeImports: true,
 };
+const FLASH_LIST = {
+  name: "@shopify/flash-list",
+  message: "FlashList throws on a late layout event. Use ui/RecyclerList.",
+  allowTypeImports: true,
+};
 
 const API_WRITE = {
   selector:
@@ -170,7 +175,7 @@ export default defineConfig(
       "react-native/no-raw-text": ["error", { skip: ["Animated.Text"] }],
       "@typescript-eslint/no-restricted-imports": [
         "error",
-        { paths: [LUCIDE_INDEX, DATE_FNS_INDEX] },
+        { paths: [LUCIDE_INDEX, DATE_FNS_INDEX, FLASH_LIST] },
       ],
     },
   },

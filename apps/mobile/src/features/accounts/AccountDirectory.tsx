@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import { FlashList } from "@shopify/flash-list";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import LogOut from "lucide-react-native/icons/log-out";
 import Plus from "lucide-react-native/icons/plus";
@@ -17,6 +16,7 @@ import { EmptyState } from "../../ui/EmptyState";
 import { IconButton } from "../../ui/IconButton";
 import { IconTile } from "../../ui/IconTile";
 import { ListRow } from "../../ui/ListRow";
+import { RecyclerList } from "../../ui/RecyclerList";
 import { SectionHeader } from "../../ui/SectionHeader";
 import { Text } from "../../ui/Text";
 import { useBottomInset } from "../../ui/useBottomInset";
@@ -127,7 +127,7 @@ export function AccountDirectory({ account, members, teams, searchText }: Accoun
   );
 
   return (
-    <FlashList
+    <RecyclerList
       data={
         isSearching
           ? members.filter(({ displayName }) => matchesQuery(displayName, searchText))

@@ -1,5 +1,4 @@
 import { useNavigation, type StaticScreenProps } from "@react-navigation/native";
-import { FlashList } from "@shopify/flash-list";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import Pencil from "lucide-react-native/icons/pencil";
 import Trash from "lucide-react-native/icons/trash";
@@ -16,6 +15,7 @@ import { IconButton } from "../../ui/IconButton";
 import { LoadState } from "../../ui/LoadState";
 import { OfflineBanner } from "../../ui/OfflineBanner";
 import { showActionSheet } from "../../ui/overlays/showActionSheet";
+import { RecyclerList } from "../../ui/RecyclerList";
 import { Screen } from "../../ui/Screen";
 import { ScreenFooter } from "../../ui/ScreenFooter";
 import { ScreenHeader } from "../../ui/ScreenHeader";
@@ -59,7 +59,7 @@ function TeamMembers({ team, accountMembers, canManage }: TeamMembersProps) {
   }
   return (
     <>
-      <FlashList
+      <RecyclerList
         data={members}
         keyExtractor={({ id }) => id}
         renderItem={({ item: member }) => (

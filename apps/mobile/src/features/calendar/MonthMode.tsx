@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import type { ReactElement } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
@@ -10,6 +9,7 @@ import { Divider } from "../../ui/Divider";
 import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from "../../ui/FloatingButton";
 import { IconTile } from "../../ui/IconTile";
 import { ListRow } from "../../ui/ListRow";
+import { RecyclerList } from "../../ui/RecyclerList";
 import { Text } from "../../ui/Text";
 import { AgendaRow } from "./AgendaRow";
 import { filterByDay } from "./entries";
@@ -77,7 +77,7 @@ export function MonthMode({
 
   return (
     <>
-      <FlashList
+      <RecyclerList
         data={filterByDay(entries, selectedDay)}
         keyExtractor={(entry) => entry.id}
         renderItem={({ item }) => (

@@ -1,9 +1,9 @@
-import { FlashList } from "@shopify/flash-list";
 import AtSign from "lucide-react-native/icons/at-sign";
 
 import { Divider } from "../../ui/Divider";
 import { EmptyState } from "../../ui/EmptyState";
 import { LoadState } from "../../ui/LoadState";
+import { RecyclerList } from "../../ui/RecyclerList";
 import { useBottomInset } from "../../ui/useBottomInset";
 import type { SessionViewProps } from "../items/sessionViews";
 import { PageStatus } from "./history/PageStatus";
@@ -29,7 +29,7 @@ export function MentionsView({ sessionId }: SessionViewProps) {
   }
   const pageQuery = { ...query, refetch: query.data ? query.fetchNextPage : query.refetch };
   return (
-    <FlashList
+    <RecyclerList
       data={mentions}
       keyExtractor={(message) => message.id}
       renderItem={({ item }) => (

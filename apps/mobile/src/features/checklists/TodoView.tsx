@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import { FlashList } from "@shopify/flash-list";
 import ListChecks from "lucide-react-native/icons/list-checks";
 import Plus from "lucide-react-native/icons/plus";
 import { StyleSheet, View } from "react-native";
@@ -12,6 +11,7 @@ import { EmptyState } from "../../ui/EmptyState";
 import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from "../../ui/FloatingButton";
 import { LoadState } from "../../ui/LoadState";
 import { PartialListBanner } from "../../ui/PartialListBanner";
+import { RecyclerList } from "../../ui/RecyclerList";
 import { Text } from "../../ui/Text";
 import type { SessionViewProps } from "../items/sessionViews";
 import { ChecklistCard } from "./ChecklistCard";
@@ -53,7 +53,7 @@ export function TodoView({ sessionId }: SessionViewProps) {
   return (
     <>
       {query.isError && <PartialListBanner noun="checklists" onRetry={query.refetch} />}
-      <FlashList
+      <RecyclerList
         data={checklists}
         keyExtractor={(checklist) => checklist.id}
         renderItem={({ item }) => (

@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import { FlashList } from "@shopify/flash-list";
 import FolderOpen from "lucide-react-native/icons/folder-open";
 import Plus from "lucide-react-native/icons/plus";
 import { useState } from "react";
@@ -12,6 +11,7 @@ import { EmptyState } from "../../ui/EmptyState";
 import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from "../../ui/FloatingButton";
 import { LoadState } from "../../ui/LoadState";
 import { PartialListBanner } from "../../ui/PartialListBanner";
+import { RecyclerList } from "../../ui/RecyclerList";
 import { useAndroidBack } from "../../ui/useAndroidBack";
 import type { SessionViewProps } from "../items/sessionViews";
 import { FilesToolbar } from "./browser/FilesToolbar";
@@ -96,7 +96,7 @@ export function FilesView({ sessionId, isActive }: SessionViewProps) {
     return (
       <>
         {query.isError && <PartialListBanner noun="files" onRetry={query.refetch} />}
-        <FlashList
+        <RecyclerList
           // A new key resets the scroll offset when the folder or the sort order changes.
           key={`${folderId}:${sort}`}
           data={entries}

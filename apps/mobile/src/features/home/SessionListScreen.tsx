@@ -1,5 +1,5 @@
 import { useNavigation, useScrollToTop } from "@react-navigation/native";
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import type { FlashListRef } from "@shopify/flash-list";
 import { useRef, useState } from "react";
 import { StyleSheet } from "react-native";
 import { useStore } from "zustand";
@@ -9,6 +9,7 @@ import { useClient } from "../../client/hooks/useClient";
 import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from "../../ui/FloatingButton";
 import { OfflineBanner } from "../../ui/OfflineBanner";
 import { showToast } from "../../ui/overlays/showToast";
+import { RecyclerList } from "../../ui/RecyclerList";
 import { Screen } from "../../ui/Screen";
 import { useNow } from "../../ui/useNow";
 import { PushPermissionCard } from "../notifications/PushPermissionCard";
@@ -52,7 +53,7 @@ export function SessionListScreen() {
     <Screen>
       <SessionListHeader />
       <OfflineBanner detail="Showing saved sessions." />
-      <FlashList
+      <RecyclerList
         ref={listRef}
         data={sessionIds}
         keyExtractor={(sessionId) => sessionId}

@@ -1,5 +1,5 @@
 import { useScrollToTop } from "@react-navigation/native";
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import type { FlashListRef } from "@shopify/flash-list";
 import CircleCheckBig from "lucide-react-native/icons/circle-check-big";
 import SearchX from "lucide-react-native/icons/search-x";
 import { useMemo, useRef, useState } from "react";
@@ -11,6 +11,7 @@ import type { ColorRole } from "../../theme/themes";
 import { Button } from "../../ui/Button";
 import { EmptyState } from "../../ui/EmptyState";
 import { FLOATING_BUTTON_CLEARANCE } from "../../ui/FloatingButton";
+import { RecyclerList } from "../../ui/RecyclerList";
 import { SectionHeader } from "../../ui/SectionHeader";
 import { useNow } from "../../ui/useNow";
 import { TaskFilterBar } from "./TaskFilterBar";
@@ -121,7 +122,7 @@ export function TaskList({ tasks, initialGroupName, onRefresh }: TaskListProps) 
       {items.length === 0 ? (
         renderPlaceholder()
       ) : (
-        <FlashList
+        <RecyclerList
           ref={listRef}
           data={items}
           keyExtractor={({ key }) => key}

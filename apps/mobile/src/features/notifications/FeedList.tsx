@@ -1,5 +1,5 @@
 import { useNavigation, useScrollToTop } from "@react-navigation/native";
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import type { FlashListRef } from "@shopify/flash-list";
 import AtSign from "lucide-react-native/icons/at-sign";
 import Bell from "lucide-react-native/icons/bell";
 import CheckCheck from "lucide-react-native/icons/check-check";
@@ -11,6 +11,7 @@ import { Button } from "../../ui/Button";
 import { EmptyState } from "../../ui/EmptyState";
 import { ListSkeleton } from "../../ui/ListSkeleton";
 import { LoadState } from "../../ui/LoadState";
+import { RecyclerList } from "../../ui/RecyclerList";
 import { SectionHeader } from "../../ui/SectionHeader";
 import { useNow } from "../../ui/useNow";
 import { buildFeedRows, type FeedRow } from "./feedEntry";
@@ -81,7 +82,7 @@ export function FeedList({ filter }: { filter: FeedFilter }) {
     );
   }
   return (
-    <FlashList
+    <RecyclerList
       ref={listRef}
       data={rows}
       keyExtractor={(row) => row.key}

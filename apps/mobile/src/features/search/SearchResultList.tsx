@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import SearchX from "lucide-react-native/icons/search-x";
 import { useMemo } from "react";
 import { ScrollView, StyleSheet } from "react-native";
@@ -9,6 +8,7 @@ import { Button } from "../../ui/Button";
 import { EmptyState } from "../../ui/EmptyState";
 import { ListSkeleton } from "../../ui/ListSkeleton";
 import { LoadState } from "../../ui/LoadState";
+import { RecyclerList } from "../../ui/RecyclerList";
 import { SectionHeader } from "../../ui/SectionHeader";
 import { useBottomInset } from "../../ui/useBottomInset";
 import { HitRow } from "./HitRow";
@@ -93,7 +93,7 @@ export function SearchResultList(props: SearchResultListProps) {
   }
 
   return (
-    <FlashList
+    <RecyclerList
       // A new key resets the scroll offset for new results.
       key={JSON.stringify(shownParameters)}
       data={rows}

@@ -1,5 +1,4 @@
 import type { StaticScreenProps } from "@react-navigation/native";
-import { FlashList } from "@shopify/flash-list";
 import Plus from "lucide-react-native/icons/plus";
 import Tags from "lucide-react-native/icons/tags";
 import Trash from "lucide-react-native/icons/trash";
@@ -17,6 +16,7 @@ import { LoadState } from "../../ui/LoadState";
 import { OfflineBanner } from "../../ui/OfflineBanner";
 import { confirmAction } from "../../ui/overlays/confirmAction";
 import { showError } from "../../ui/overlays/showError";
+import { RecyclerList } from "../../ui/RecyclerList";
 import { Screen } from "../../ui/Screen";
 import { ScreenHeader } from "../../ui/ScreenHeader";
 import { useBottomInset } from "../../ui/useBottomInset";
@@ -97,7 +97,7 @@ export function LabelsScreen({ route }: StaticScreenProps<{ accountId: string }>
           }
         />
       ) : (
-        <FlashList
+        <RecyclerList
           data={labels.data}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => <LabelRow label={item} />}

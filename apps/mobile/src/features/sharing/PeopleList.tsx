@@ -1,9 +1,9 @@
-import { FlashList } from "@shopify/flash-list";
 import type { ReactElement } from "react";
 
 import type { Person } from "../../api/types";
 import { useClient } from "../../client/hooks/useClient";
 import { ListRow } from "../../ui/ListRow";
+import { RecyclerList } from "../../ui/RecyclerList";
 import { Text } from "../../ui/Text";
 import { LEVELS } from "../people/levels";
 import { formatPersonName } from "../people/personOptions";
@@ -28,7 +28,7 @@ export function PersonRow({ person }: { person: Person }) {
 
 export function PeopleList({ people, header }: { people: Person[]; header: ReactElement }) {
   return (
-    <FlashList
+    <RecyclerList
       data={people}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <PersonRow person={item} />}

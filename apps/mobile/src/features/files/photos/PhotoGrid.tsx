@@ -1,11 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
-import { FlashList } from "@shopify/flash-list";
 import { useMemo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import type { FileItem } from "../../../api/types";
 import { formatMonth } from "../../../lib/dateFormat";
 import { FLOATING_BUTTON_CLEARANCE } from "../../../ui/FloatingButton";
+import { RecyclerList } from "../../../ui/RecyclerList";
 import { SectionHeader } from "../../../ui/SectionHeader";
 import { Skeleton } from "../../../ui/Skeleton";
 import { Touchable } from "../../../ui/Touchable";
@@ -57,7 +57,7 @@ export function PhotoGrid({ sessionId, photos, header, footer, onEndReached }: P
   }
 
   return (
-    <FlashList
+    <RecyclerList
       data={rows}
       keyExtractor={(row) => row.photos[0].id}
       getItemType={({ startsMonth }) => (startsMonth ? "monthStart" : "row")}

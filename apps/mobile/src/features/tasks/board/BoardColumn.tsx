@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import Plus from "lucide-react-native/icons/plus";
 import { memo, useCallback } from "react";
 import { View } from "react-native";
@@ -11,6 +10,7 @@ import { useTheme } from "../../../theme/ThemeProvider";
 import { COMPACT_FONT_SCALE } from "../../../theme/tokens";
 import { Dot } from "../../../ui/Dot";
 import { IconButton } from "../../../ui/IconButton";
+import { RecyclerList } from "../../../ui/RecyclerList";
 import { Text } from "../../../ui/Text";
 import { STATUS_APPEARANCE, TASK_STATUSES, type TaskStatus } from "../taskLabels";
 import { BoardCard } from "./BoardCard";
@@ -85,7 +85,7 @@ function Column(props: BoardColumnProps) {
           />
         )}
       </View>
-      <FlashList
+      <RecyclerList
         ref={(list) => registerList(columnIndex, list)}
         data={tasks}
         keyExtractor={({ id }) => id}
