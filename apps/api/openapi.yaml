@@ -2084,6 +2084,35 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /sessions/{sessionId}/cancellations:
+    post:
+      operationId: cancelMessageOrUpload
+      parameters:
+      - in: path
+        name: sessionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sessions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CancellationRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /sessions/{sessionId}/changes:
     get:
       operationId: getChanges
@@ -3424,6 +3453,15 @@ components:
           format: binary
       required:
       - file
+    CancellationRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: The id of your message or upload.
+      required:
+      - id
     Changes:
       type: object
       properties:
@@ -4355,7 +4393,8 @@ components:
         body:
           type: string
           minLength: 1
-          maxLength: 4000
+          description: At most 4000 code points. A mention token counts as one.
+          maxLength: 11600
         mentions:
           type: array
           items:
@@ -4488,7 +4527,8 @@ components:
         body:
           type: string
           minLength: 1
-          maxLength: 4000
+          description: At most 4000 code points. A mention token counts as one.
+          maxLength: 11600
         mentions:
           type: array
           items:
@@ -4671,7 +4711,8 @@ components:
         body:
           type: string
           minLength: 1
-          maxLength: 4000
+          description: At most 4000 code points. A mention token counts as one.
+          maxLength: 11600
         mentions:
           type: array
           items:

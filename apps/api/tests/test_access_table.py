@@ -104,6 +104,7 @@ ROUTES = {
     "getMessage": READ,
     "markRead": READ,
     "sendMessage": COMMENT,
+    "cancelMessageOrUpload": READ,  # The id is of nothing that was posted.
     "updateMessage": AUTHOR,
     "deleteMessage": AUTHOR_OR_OWNER,
     "addReaction": COMMENT,

@@ -27,6 +27,7 @@ def build_valid_input(scenario, operation_id):
     user_id = scenario.ids["userId"]
     inputs = {
         "addTeamMembers": {"userIds": [user_id]},
+        "cancelMessageOrUpload": {"id": str(uuid4())},
         "createAccessRequest": {"level": "edit"},
         "createChecklist": {"title": "Packing", "items": [{"text": "Badges"}]},
         "createEvent": {"title": "Review", "startAt": START_AT, "endAt": END_AT},

@@ -8,7 +8,7 @@ from threadwork.chat import services as chat
 from threadwork.chat.models import Message
 from threadwork.files.deletion import delete_or_detach_message_file
 from threadwork.sessions.models import Level
-from threadwork.sessions.writes import lock_item
+from threadwork.sessions.writes import SessionWrite, lock_item
 from threadwork.tasks.replies import update_reply_count
 
 
@@ -23,8 +23,12 @@ def update_message(
 def delete_message(*, user: User, message_id: UUID) -> Message:
     with lock_item(user, Message, message_id, Level.COMMENT) as (write, message):
         chat.require_delete_permission(write, message)
-        if not message.deleted:
-            delete_or_detach_message_file(write, message=message)
-            chat.soft_delete_message(write, message)
-            update_reply_count(write, reply=message)
+        erase_message(write, message)
         return message
+
+
+def erase_message(write: SessionWrite, message: Message) -> None:
+    if not message.deleted:
+        delete_or_detach_message_file(write, message=message)
+        chat.soft_delete_message(write, message)
+        update_reply_count(write, reply=message)

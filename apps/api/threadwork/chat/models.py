@@ -4,6 +4,7 @@ from django.contrib.postgres.fields import ArrayField
 from django.contrib.postgres.indexes import GinIndex
 from django.db import models
 from django.db.models import Q
+from django.utils import timezone
 
 from threadwork.accounts.models import User
 from threadwork.core import limits
@@ -13,6 +14,9 @@ from threadwork.sessions.models import ItemKind, Session, SyncedItem
 MENTION_TOKEN = re.compile(r"<@([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})>")
 # Filtering on this lets PostgreSQL use the `message_with_mentions` index.
 HAS_MENTIONS = ~Q(mentions=[])
+# A token has 39 code points, and up to MESSAGE_MENTIONS tokens count as one each in MESSAGE_BODY.
+UNCOUNTED_TOKEN_LENGTH = 38
+MAX_STORED_BODY_LENGTH = limits.MESSAGE_BODY + limits.MESSAGE_MENTIONS * UNCOUNTED_TOKEN_LENGTH
 
 
 class MessageKind(models.TextChoices):
@@ -37,7 +41,7 @@ class Message(SyncedItem):
     sequence = models.PositiveIntegerField()
     author = models.ForeignKey(User, models.PROTECT, related_name="+", db_index=False)
     kind = models.CharField(max_length=16, choices=MessageKind, default=MessageKind.TEXT)
-    body = models.CharField(max_length=limits.MESSAGE_BODY)
+    body = models.CharField(max_length=MAX_STORED_BODY_LENGTH)
     search_text = SearchTextField()
     mentions = ArrayField(models.UUIDField(), default=list)
     # A card's item. Null once the item or the card is deleted.
@@ -103,3 +107,12 @@ class ReadMarker(models.Model):
         constraints = [
             models.UniqueConstraint(name="readmarker_unique", fields=["session", "user"])
         ]
+
+
+class Cancellation(models.Model):
+    """The id of a message or upload that `user` cancelled. It rejects a request still in flight."""
+
+    pk = models.CompositePrimaryKey("item_id", "user_id")
+    item_id = models.UUIDField()
+    user = models.ForeignKey(User, models.CASCADE, related_name="+")
+    created_at = models.DateTimeField(default=timezone.now)

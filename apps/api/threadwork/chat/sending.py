@@ -9,7 +9,8 @@ from uuid import UUID, uuid4
 from django.db import IntegrityError
 
 from threadwork.accounts.models import User
-from threadwork.chat.models import Message
+from threadwork.chat.cancellations import require_not_cancelled
+from threadwork.chat.models import Cancellation, Message
 from threadwork.chat.services import post_text_message
 from threadwork.core.errors import ApplicationError
 from threadwork.sessions.models import Level
@@ -51,19 +52,24 @@ def _write_single_draft(session_id: UUID, draft: MessageDraft) -> Message | Exce
 
 
 def _write_drafts(session_id: UUID, drafts: Sequence[MessageDraft]) -> list[Message]:
-    with lock_session(drafts[0].user, session_id, Level.COMMENT) as write:
-        stored = Message.objects.filter(id__in=[draft.message_id for draft in drafts])
-        stored_ids = set(stored.values_list("id", flat=True))
+    with lock_session(drafts[0].user, session_id, Level.READ, allow_archived=True) as write:
+        draft_ids = [draft.message_id for draft in drafts]
+        stored = Message.objects.filter(id__in=draft_ids).values_list("id", flat=True)
+        cancelled = Cancellation.objects.filter(item_id__in=draft_ids).values_list("item_id")
+        used_ids = set(stored.union(cancelled, all=True))
         return [
-            _write_draft(write, draft, is_duplicate=draft.message_id in stored_ids)
-            for draft in drafts
+            _write_draft(write, draft, is_id_used=draft.message_id in used_ids) for draft in drafts
         ]
 
 
-def _write_draft(write: SessionWrite, draft: MessageDraft, *, is_duplicate: bool) -> Message:
+def _write_draft(write: SessionWrite, draft: MessageDraft, *, is_id_used: bool) -> Message:
+    if is_id_used:
+        # Acknowledging a duplicate writes nothing, so it needs only what reading the message needs.
+        write.authorize_actor(draft.user, Level.READ, allow_archived=True)
+        if existing := write.find_existing_by_id(Message, draft.message_id):
+            return existing
+        require_not_cancelled(write, draft.message_id)
     write.authorize_actor(draft.user, Level.COMMENT)
-    if is_duplicate and (existing := write.find_existing_by_id(Message, draft.message_id)):
-        return existing
     message = post_text_message(
         write,
         message_id=draft.message_id,

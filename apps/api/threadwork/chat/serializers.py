@@ -3,7 +3,12 @@ from typing import Any
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
-from threadwork.chat.models import MessageKind
+from threadwork.chat.models import (
+    MAX_STORED_BODY_LENGTH,
+    MENTION_TOKEN,
+    UNCOUNTED_TOKEN_LENGTH,
+    MessageKind,
+)
 from threadwork.core import limits
 from threadwork.core.fields import CounterField, IdListField, TextField, TimestampField
 from threadwork.core.rows import RowListField, serialize_rows
@@ -60,14 +65,34 @@ class SessionReadSerializer(CamelCaseSerializer):
     read_sequence = serializers.IntegerField(source="sequence")
 
 
+class MessageBodyField(TextField):
+    """At most limits.MESSAGE_BODY code points, where a mention token counts as one."""
+
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(max_length=MAX_STORED_BODY_LENGTH, **kwargs)
+
+    def to_internal_value(self, data: Any) -> str:
+        body = super().to_internal_value(data)
+        token_count = min(len(MENTION_TOKEN.findall(body)), limits.MESSAGE_MENTIONS)
+        if len(body) - token_count * UNCOUNTED_TOKEN_LENGTH > limits.MESSAGE_BODY:
+            self.fail("max_length", max_length=limits.MESSAGE_BODY)
+        return body
+
+
 class MessageUpdateSerializer(CamelCaseSerializer):
-    body = TextField(max_length=limits.MESSAGE_BODY)
+    body = MessageBodyField(
+        help_text=f"At most {limits.MESSAGE_BODY} code points. A mention token counts as one."
+    )
     mentions = IdListField(max_length=limits.MESSAGE_MENTIONS, required=False)
 
 
 class MessageCreateSerializer(MessageUpdateSerializer):
     id = serializers.UUIDField(required=False, source="message_id")
     reply_to_id = serializers.UUIDField(required=False, allow_null=True)
+
+
+class CancellationSerializer(CamelCaseSerializer):
+    id = serializers.UUIDField(source="item_id", help_text="The id of your message or upload.")
 
 
 class ReadMarkerSerializer(CamelCaseSerializer):

@@ -40,9 +40,10 @@ def post_text_message(
     mentions: Sequence[UUID] = (),
     reply_to_id: UUID | None = None,
 ) -> Message:
-    write.require_user_levels("mentions", mentions)
+    """Omits the `mentions` without access: a queued message can arrive after theirs has ended."""
+    mentions = [user_id for user_id in mentions if user_id in write.levels]
     reply_to = write.get_related("replyToId", Message, reply_to_id) if reply_to_id else None
-    message = Message(id=message_id, body=body, mentions=list(mentions), reply_to=reply_to)
+    message = Message(id=message_id, body=body, mentions=mentions, reply_to=reply_to)
     append_message(write, message)
     _notify_mentioned(write, message, mentions)
     return message
@@ -61,12 +62,15 @@ def edit_message(
     if message.deleted or message.kind != MessageKind.TEXT:
         raise ApplicationError("This message can't be edited.")
     previous_mentions = message.mentions
-    mentions = previous_mentions if mentions is None else list(mentions)
+    mentions = [
+        user_id
+        for user_id in (previous_mentions if mentions is None else mentions)
+        if user_id in write.levels or user_id in previous_mentions
+    ]
     if (body, mentions) == (message.body, previous_mentions):
         return
 
     new_mentions = [user_id for user_id in mentions if user_id not in previous_mentions]
-    write.require_user_levels("mentions", new_mentions)
     message.body = body
     message.mentions = mentions
     message.edited_at = timezone.now()

@@ -8,6 +8,7 @@ session_router.register("messages", views.MessageViewSet, basename="message")
 
 urlpatterns = [
     *session_router.urls,
+    path("sessions/<uuid:session_id>/cancellations", views.CancellationView.as_view()),
     path("sessions/<uuid:session_id>/mentions", views.MentionListView.as_view()),
     path("sessions/<uuid:session_id>/pins", views.PinListView.as_view()),
     path("sessions/<uuid:session_id>/read", views.ReadMarkerView.as_view()),

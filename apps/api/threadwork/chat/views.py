@@ -6,6 +6,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from threadwork.accounts.views.base import SignedInView, SignedInViewSet
+from threadwork.chat.cancellations import cancel_item
 from threadwork.chat.message_edits import delete_message, update_message
 from threadwork.chat.message_pages import list_mentions, list_messages, list_pins, list_replies
 from threadwork.chat.models import Message
@@ -13,6 +14,7 @@ from threadwork.chat.pins import set_pinned
 from threadwork.chat.reactions import add_reaction, remove_reaction
 from threadwork.chat.sending import send_message
 from threadwork.chat.serializers import (
+    CancellationSerializer,
     MessageCreateSerializer,
     MessagePageSerializer,
     MessageQuerySerializer,
@@ -102,6 +104,18 @@ class MessageViewSet(SignedInViewSet):
     def unpin_message(self, request: Request, message_id: UUID) -> Response:
         message = set_pinned(user=self.user, message_id=message_id, is_pinned=False)
         return Response(MessageSerializer(message).data)
+
+
+class CancellationView(SignedInView):
+    @extend_schema(
+        operation_id="cancel_message_or_upload",
+        request=CancellationSerializer,
+        responses={204: None},
+    )
+    def post(self, request: Request, session_id: UUID) -> Response:
+        fields = validate_input(CancellationSerializer, request.data)
+        cancel_item(user=self.user, session_id=session_id, **fields)
+        return Response(status=204)
 
 
 class MentionListView(SignedInView):

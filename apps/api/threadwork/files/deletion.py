@@ -11,6 +11,12 @@ def delete_stored_bytes(files: Iterable[FileItem]) -> None:
     delete_after_commit(path for file in files for path in (file.storage_path, file.thumbnail_path))
 
 
+def erase_file(write: SessionWrite, file: FileItem) -> None:
+    """Delete `file` and its bytes permanently. Its card is left to the caller."""
+    write.delete_item(file)
+    delete_stored_bytes([file])
+
+
 def delete_or_detach_message_file(write: SessionWrite, *, message: Message) -> None:
     """Delete the file of a deleted `message`, unless the file has ever been in a folder."""
     file = FileItem.objects.filter(message=message).first()
@@ -20,5 +26,4 @@ def delete_or_detach_message_file(write: SessionWrite, *, message: Message) -> N
         file.message = None
         write.save_item(file)
     else:
-        write.delete_item(file)
-        delete_stored_bytes([file])
+        erase_file(write, file)

@@ -10,6 +10,7 @@ from django.core.files.uploadedfile import UploadedFile
 from django.db import OperationalError, transaction
 
 from threadwork.accounts.models import User
+from threadwork.chat.cancellations import require_not_cancelled
 from threadwork.chat.cards import post_card
 from threadwork.chat.models import Message
 from threadwork.files.deletion import delete_stored_bytes
@@ -18,8 +19,10 @@ from threadwork.files.images import read_image_info
 from threadwork.files.jobs import create_thumbnail
 from threadwork.files.models import FileItem
 from threadwork.files.services import set_folder
-from threadwork.files.storage import store_bytes
+from threadwork.files.storage import release_connection, store_bytes
+from threadwork.sessions.access import get_session, require_access, require_unarchived
 from threadwork.sessions.models import Level
+from threadwork.sessions.tombstones import find_existing_by_id
 from threadwork.sessions.writes import SessionWrite, lock_session
 from threadwork.tasks.replies import update_reply_count
 
@@ -67,6 +70,14 @@ def upload_file(
     folder_id: UUID | None = None,
     reply_to_id: UUID | None = None,
 ) -> FileItem:
+    """A duplicate of an earlier upload needs only Read, and stores nothing."""
+    require_access(user, session_id)
+    if existing := find_existing_by_id(
+        FileItem, file_id, session_id=session_id, uploader_id=user.id
+    ):
+        return existing
+    require_unarchived(get_session(user, session_id, Level.EDIT))
+    release_connection()
     file = store_upload(
         user=user, file_id=file_id or uuid4(), content=content, name=name or str(content.name)
     )
@@ -75,6 +86,7 @@ def upload_file(
             if existing := write.find_existing_by_id(FileItem, file_id):
                 delete_stored_bytes([file])
                 return existing
+            require_not_cancelled(write, file.id)
             message = post_file(write, file, folder_id=folder_id, reply_to_id=reply_to_id)
             update_reply_count(write, reply=message)
             return file

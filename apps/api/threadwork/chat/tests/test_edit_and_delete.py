@@ -53,6 +53,16 @@ def test_card_cannot_be_edited():
     assert response.status_code == 422
 
 
+def test_edit_omits_a_new_mention_of_a_user_without_access():
+    message = MessageFactory()
+    outsider = create_participant(SessionFactory())
+
+    body = {"body": "New", "mentions": [outsider.id]}
+    response = create_client(message.author).patch(f"/messages/{message.id}", body)
+
+    assert (response.json()["mentions"], Notification.objects.count()) == ([], 0)
+
+
 def test_edit_notifies_only_the_newly_mentioned_users():
     session = SessionFactory()
     earlier, added = create_participant(session), create_participant(session)

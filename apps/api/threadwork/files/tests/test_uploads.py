@@ -9,6 +9,7 @@ from django.db import OperationalError
 from testing.clients import create_client
 from testing.concurrency import run_concurrently
 from testing.factories import (
+    FileItemFactory,
     FolderFactory,
     MessageFactory,
     SessionFactory,
@@ -105,6 +106,22 @@ def test_concurrent_duplicate_uploads_store_one_file():
 
     assert (FileItem.objects.count(), Message.objects.count()) == (1, 1)
     assert len(list_stored_paths()) == 1
+
+
+@pytest.mark.parametrize(("level", "archived"), [(Level.READ, False), (Level.EDIT, True)])
+def test_duplicate_upload_is_acknowledged_without_write_access(level, archived):
+    session = SessionFactory(archived=archived)
+    file = FileItemFactory(session=session, uploader=create_participant(session, level))
+
+    response = post_upload(session, user=file.uploader, id=file.id)
+
+    assert (response.status_code, response.json()["id"]) == (201, str(file.id))
+
+
+def test_duplicate_upload_reveals_nothing_after_access_was_lost():
+    file = FileItemFactory(uploader=UserFactory())
+
+    assert post_upload(file.session, user=file.uploader, id=file.id).status_code == 404
 
 
 def test_duplicate_upload_does_not_restore_a_deleted_file():

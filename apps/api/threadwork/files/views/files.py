@@ -26,8 +26,7 @@ from threadwork.files.serializers import (
 from threadwork.files.services import delete_file, update_file
 from threadwork.files.storage import release_connection
 from threadwork.files.uploads import upload_file
-from threadwork.sessions.access import get_item, get_session, require_unarchived
-from threadwork.sessions.models import Level
+from threadwork.sessions.access import get_item, require_access
 from threadwork.sessions.serializers import DeletionSerializer
 
 
@@ -52,8 +51,8 @@ class SessionFileViewSet(SignedInViewSet):
         responses={201: FileItemSerializer},
     )
     def create(self, request: Request, session_id: UUID) -> Response:
-        # Authorizes before `request.data` copies the body. `upload_file` does so under the lock.
-        require_unarchived(get_session(self.user, session_id, Level.EDIT))
+        # Before `request.data` copies the body. The level depends on the `id` in that body.
+        require_access(self.user, session_id)
         release_connection()
         fields = validate_input(FileUploadSerializer, request.data)
         file = upload_file(user=self.user, session_id=session_id, **fields)
