@@ -687,6 +687,45 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /events/{eventId}/activity:
+    get:
+      operationId: listEventActivity
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+      tags:
+      - events
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ActivityPage'
+          description: ''
+        4XX:
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /files/{fileId}:
     get:
       operationId: downloadFile
@@ -3079,6 +3118,45 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /tasks/{taskId}/activity:
+    get:
+      operationId: listTaskActivity
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+      - in: path
+        name: taskId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tasks
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ActivityPage'
+          description: ''
+        4XX:
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /tasks/{taskId}/approval:
     post:
       operationId: decideApproval
@@ -3431,6 +3509,136 @@ components:
           format: uuid
       required:
       - accountId
+    ActivityAction:
+      enum:
+      - created
+      - changed
+      - deleted
+      - restored
+      type: string
+    ActivityEntry:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        revision:
+          type: integer
+          description: The same for the fields of one save.
+        actorId:
+          type: string
+          format: uuid
+          nullable: true
+        action:
+          $ref: '#/components/schemas/ActivityAction'
+        field:
+          allOf:
+          - $ref: '#/components/schemas/ActivityField'
+          nullable: true
+        before:
+          allOf:
+          - $ref: '#/components/schemas/ActivityValues'
+          nullable: true
+        after:
+          allOf:
+          - $ref: '#/components/schemas/ActivityValues'
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - action
+      - actorId
+      - after
+      - before
+      - createdAt
+      - field
+      - id
+      - revision
+    ActivityField:
+      enum:
+      - title
+      - description
+      - notes
+      - schedule
+      - section
+      - assignee
+      - priority
+      - color
+      - status
+      - needs_approval
+      - approver
+      - approval
+      type: string
+    ActivityPage:
+      type: object
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ActivityEntry'
+      required:
+      - nextCursor
+      - results
+    ActivityValues:
+      type: object
+      description: The values of one field of a task or event. The other keys are
+        absent.
+      properties:
+        name:
+          type: string
+        title:
+          type: string
+        description:
+          type: string
+        notes:
+          type: string
+        text:
+          type: string
+        dueAt:
+          type: string
+          format: date-time
+          nullable: true
+        dueAllDay:
+          type: boolean
+        startAt:
+          type: string
+          format: date-time
+        endAt:
+          type: string
+          format: date-time
+        allDay:
+          type: boolean
+        sectionId:
+          type: string
+          format: uuid
+          nullable: true
+        sectionName:
+          type: string
+          nullable: true
+        assigneeId:
+          type: string
+          format: uuid
+          nullable: true
+        priority:
+          $ref: '#/components/schemas/Priority'
+        color:
+          type: string
+        status:
+          $ref: '#/components/schemas/TaskStatus'
+        needsApproval:
+          type: boolean
+        approverId:
+          type: string
+          format: uuid
+          nullable: true
+        approval:
+          $ref: '#/components/schemas/Approval'
+        approvalReason:
+          type: string
     Approval:
       enum:
       - none
@@ -3443,6 +3651,14 @@ components:
       properties:
         approval:
           $ref: '#/components/schemas/Approval'
+        reason:
+          type: string
+          maxLength: 500
+        contentVersion:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          description: That of the task as the approver saw it.
       required:
       - approval
     AvatarUploadRequest:
@@ -5422,6 +5638,19 @@ components:
           type: string
           format: uuid
           nullable: true
+        approvalDeciderId:
+          type: string
+          format: uuid
+          nullable: true
+        approvalDecidedAt:
+          type: string
+          format: date-time
+          nullable: true
+        approvalReason:
+          type: string
+        contentVersion:
+          type: integer
+          description: Advances when the title, the description or an attachment changes.
         creatorId:
           type: string
           format: uuid
@@ -5438,17 +5667,25 @@ components:
           type: string
           format: date-time
           nullable: true
+        statusBeforeCompletion:
+          allOf:
+          - $ref: '#/components/schemas/TaskStatus'
+          nullable: true
         createdAt:
           type: string
           format: date-time
       required:
       - approval
+      - approvalDecidedAt
+      - approvalDeciderId
+      - approvalReason
       - approvalRequesterId
       - approverId
       - assigneeId
       - boardOrder
       - color
       - completedAt
+      - contentVersion
       - createdAt
       - creatorId
       - description
@@ -5464,6 +5701,7 @@ components:
       - sessionId
       - sourceMessageId
       - status
+      - statusBeforeCompletion
       - title
     TaskCreateRequest:
       type: object
@@ -5723,6 +5961,7 @@ x-limits:
   sectionName: 80
   taskTitle: 200
   taskDescription: 10000
+  approvalReason: 500
   eventTitle: 200
   eventNotes: 10000
   checklistTitle: 200

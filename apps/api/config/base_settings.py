@@ -29,6 +29,7 @@ INSTALLED_APPS = [
     "threadwork.chat",
     "threadwork.tasks",
     "threadwork.events",
+    "threadwork.activity",
     "threadwork.checklists",
     "threadwork.files",
     "threadwork.realtime",
@@ -138,6 +139,8 @@ SPECTACULAR_SETTINGS = {
     "ENUM_NAME_OVERRIDES": {
         "AccessDecisionState": "threadwork.sharing.serializers.DECISIONS",
         "AccessRequestState": "threadwork.sessions.models.AccessRequestState",
+        "ActivityAction": "threadwork.activity.models.ActivityAction",
+        "ActivityField": "threadwork.activity.models.ActivityField",
         "Approval": "threadwork.tasks.models.Approval",
         "ConflictField": "threadwork.core.serializers.CONFLICT_FIELDS",
         "GrantLevel": "threadwork.sessions.serializers.GRANT_LEVEL_NAMES",

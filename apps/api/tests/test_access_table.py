@@ -114,6 +114,7 @@ ROUTES = {
     # Tasks and sections
     "listTasks": READ,
     "getTask": READ,
+    "listTaskActivity": READ,
     "createTask": EDIT,
     "updateTask": EDIT,
     "deleteTask": EDIT,
@@ -126,6 +127,7 @@ ROUTES = {
     # Events and checklists
     "listEvents": READ,
     "getEvent": READ,
+    "listEventActivity": READ,
     "createEvent": EDIT,
     "updateEvent": EDIT,
     "deleteEvent": EDIT,

@@ -29,6 +29,14 @@ def post_card(
     return append_message(write, card)
 
 
+def rename_card(write: SessionWrite, *, message_id: UUID, preview: str) -> None:
+    """Keep a card's `body`, which quotes and previews show, equal to the name of its item."""
+    card = Message.objects.filter(id=message_id, ref_id__isnull=False).exclude(body=preview).first()
+    if card is not None:
+        card.body = preview
+        save_quoted_message(write, card)
+
+
 def detach_card(write: SessionWrite, *, message_id: UUID) -> None:
     """Mark a card's item as deleted."""
     card = Message.objects.get(id=message_id)

@@ -2,7 +2,7 @@ from collections.abc import Collection, Sequence
 from uuid import UUID, uuid4
 
 from threadwork.accounts.models import User
-from threadwork.chat.cards import detach_card, post_card
+from threadwork.chat.cards import detach_card, post_card, rename_card
 from threadwork.checklists.items import (
     ItemInput,
     ItemMove,
@@ -62,6 +62,8 @@ def update_checklist(
             checklist, items=items, item_order=item_order, item_moves=item_moves
         )
         write.save_item(checklist)
+        if title is not None:
+            rename_card(write, message_id=checklist.message_id, preview=title)
         return checklist
 
 

@@ -74,6 +74,12 @@ class EditConflictError(ApplicationError):
         return {**super().to_payload(), "conflicts": self.conflicts}
 
 
+class ContentChangedError(ApplicationError):
+    status = 409
+    code = "content_changed"
+    message = "This task has changed. Look at it again before you decide."
+
+
 class TooLargeError(ApplicationError):
     status = 413
     code = "too_large"

@@ -2,7 +2,7 @@ from datetime import datetime
 from uuid import UUID, uuid4
 
 from threadwork.accounts.models import User
-from threadwork.chat.cards import detach_card, post_card
+from threadwork.chat.cards import detach_card, post_card, rename_card
 from threadwork.events.models import Event
 from threadwork.events.schedule import validate_schedule
 from threadwork.sessions.edit_conflicts import Values, check_edit_conflicts
@@ -51,6 +51,8 @@ def update_event(
             setattr(event, field, value)
         validate_schedule(start_at=event.start_at, end_at=event.end_at, all_day=event.all_day)
         write.save_item(event)
+        if "title" in changes:
+            rename_card(write, message_id=event.message_id, preview=event.title)
         return event
 
 

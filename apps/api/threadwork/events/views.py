@@ -1,10 +1,14 @@
 from uuid import UUID
 
 from drf_spectacular.utils import extend_schema
+from rest_framework.decorators import action
 from rest_framework.request import Request
 from rest_framework.response import Response
 
 from threadwork.accounts.views.base import SignedInView, SignedInViewSet
+from threadwork.activity.selectors import list_activity
+from threadwork.activity.serializers import ActivityPageSerializer
+from threadwork.core.pagination import PageQuerySerializer
 from threadwork.core.serializers import validate_input
 from threadwork.events.models import Event
 from threadwork.events.selectors import list_events, list_my_events
@@ -57,6 +61,17 @@ class EventViewSet(SignedInViewSet):
     def destroy(self, request: Request, event_id: UUID) -> Response:
         deletion = delete_event(user=self.user, event_id=event_id)
         return Response(DeletionSerializer(deletion).data)
+
+    @extend_schema(
+        operation_id="list_event_activity",
+        parameters=[PageQuerySerializer],
+        responses=ActivityPageSerializer,
+    )
+    @action(detail=True, url_path="activity")
+    def list_event_activity(self, request: Request, event_id: UUID) -> Response:
+        query = validate_input(PageQuerySerializer, request.query_params)
+        page = list_activity(user=self.user, model=Event, item_id=event_id, **query)
+        return Response(ActivityPageSerializer(page).data)
 
 
 class MyEventListView(SignedInView):

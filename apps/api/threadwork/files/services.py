@@ -2,13 +2,14 @@ from typing import TypedDict, Unpack
 from uuid import UUID
 
 from threadwork.accounts.models import User
-from threadwork.chat.cards import detach_card
+from threadwork.chat.cards import detach_card, rename_card
 from threadwork.files.deletion import delete_stored_bytes
 from threadwork.files.folders import get_folder
 from threadwork.files.models import FileItem
 from threadwork.sessions.edit_conflicts import Values, check_edit_conflicts
 from threadwork.sessions.models import Level, Tombstone
 from threadwork.sessions.writes import SessionWrite, lock_item
+from threadwork.tasks.attachments import record_attachment_change
 
 
 class FileChanges(TypedDict, total=False):
@@ -26,10 +27,14 @@ def update_file(
 ) -> FileItem:
     with lock_item(user, FileItem, file_id, Level.EDIT) as (write, file):
         check_edit_conflicts(file, changes, previous)
+        original_name = file.name
         file.name = changes.get("name", file.name)
         if "folder_id" in changes:
             set_folder(write, file, changes["folder_id"])
         write.save_item(file)
+        if file.name != original_name and file.message_id is not None:
+            rename_card(write, message_id=file.message_id, preview=file.name)
+            record_attachment_change(write, message_ids=[file.message_id])
         return file
 
 

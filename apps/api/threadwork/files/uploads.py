@@ -24,6 +24,7 @@ from threadwork.sessions.access import get_session, require_access, require_unar
 from threadwork.sessions.models import Level
 from threadwork.sessions.tombstones import find_existing_by_id
 from threadwork.sessions.writes import SessionWrite, lock_session
+from threadwork.tasks.attachments import record_attachment_change
 from threadwork.tasks.replies import update_reply_count
 
 _VALID_MIME = re.compile(r"[a-z0-9.+-]{1,100}/[a-z0-9.+_-]{1,150}")
@@ -48,6 +49,8 @@ def post_file(
     set_folder(write, file, folder_id)
     reply_to = write.get_related("replyToId", Message, reply_to_id) if reply_to_id else None
     message = post_card(write, file, preview=file.name, reply_to=reply_to)
+    if reply_to is not None:
+        record_attachment_change(write, message_ids=[message.id])
     if file.is_image:
         transaction.on_commit(lambda: create_thumbnail.delay(str(file.id)), robust=True)
     return message

@@ -12,6 +12,7 @@ from uuid import UUID
 
 from django.db.models import Model
 
+from threadwork.activity.selectors import find_last_change
 from threadwork.core.errors import EditConflictError
 from threadwork.core.serializers import EditConflictSerializer, FieldValuesSerializer
 
@@ -52,7 +53,10 @@ def find_edit_conflicts(row: Model, changes: Values, previous: Values | None) ->
         initial = {name: previous.get(name, stored[name]) for name in attributes}
         edited = {name: changes.get(name, initial[name]) for name in attributes}
         if _normalize_values(stored) not in (_normalize_values(initial), _normalize_values(edited)):
-            conflicts.append(EditConflict(field, stored))
+            conflict = EditConflict(field, stored)
+            if entry := find_last_change(row, field):
+                conflict.changed_by_id, conflict.changed_at = entry.actor_id, entry.created_at
+            conflicts.append(conflict)
     return conflicts
 
 

@@ -16,6 +16,8 @@ from django.db import transaction
 from django.db.models import QuerySet
 
 from threadwork.accounts.models import User
+from threadwork.activity.models import ActivityAction
+from threadwork.activity.recording import ActivityRecorder
 from threadwork.core.errors import ApplicationError, InvalidFieldError, NotFoundError
 from threadwork.core.realtime import close_room, get_session_room, publish_event
 from threadwork.sessions.access import Item, get_levels, require_level, require_unarchived
@@ -33,9 +35,11 @@ from threadwork.sessions.tombstones import Row, find_existing_by_id
 class SessionWrite:
     """A locked session inside a transaction."""
 
-    def __init__(self, session: Session, actor_id: UUID) -> None:
+    def __init__(self, session: Session, actor_id: UUID | None) -> None:
         self.session = session
-        self.actor_id = actor_id
+        self.actor_id = actor_id or session.owner_id
+        # Has no default, so that activity never names an owner who did nothing.
+        self._activity_actor_id = actor_id
         # Read in a statement after the lock, so it includes a revocation that held the lock.
         self.levels = get_levels(session.id)
         self._initial_revision = session.revision
@@ -46,7 +50,7 @@ class SessionWrite:
         require_level(self.levels.get(user.id), level)
         if not allow_archived:
             require_unarchived(self.session)
-        self.actor_id = user.id
+        self.actor_id = self._activity_actor_id = user.id
 
     def require_full_session(self) -> None:
         if self.session.type != SessionType.FULL:
@@ -77,7 +81,8 @@ class SessionWrite:
         """Insert or update `item`, and publish it as `event`, by default `<kind>:update`."""
         item.session = self.session
         item.revision = self._advance_revision()
-        item.save()
+        with self._create_recorder(item.revision).record_save(item):
+            item.save()
         payload = get_item_type(item.item_kind).serializer(item).data
         publish_event(event or f"{item.item_kind}:update", payload, user_ids=self.levels)
 
@@ -94,8 +99,10 @@ class SessionWrite:
     def update_items(self, items: QuerySet[Item], **fields: Any) -> None:
         """Bulk update under one unpublished revision; clients detect the gap and sync."""
         revision = self.session.revision + 1
-        if items.filter(session=self.session).update(revision=revision, **fields):
-            self.reserve_bulk_revision()
+        items = items.filter(session=self.session)
+        with self._create_recorder(revision).record_changes(items):
+            if items.update(revision=revision, **fields):
+                self.reserve_bulk_revision()
 
     def delete_items(self, items: QuerySet[Item]) -> None:
         """Bulk delete under one unpublished revision; clients detect the gap and sync."""
@@ -108,6 +115,10 @@ class SessionWrite:
             for item_id in item_ids
         )
         items.model._default_manager.filter(id__in=item_ids).delete()
+
+    def record_activity(self, item: SyncedItem, action: ActivityAction) -> None:
+        """For a deletion or restore. `save_item` and `update_items` record everything else."""
+        self._create_recorder(self.session.revision).record_action(item, action)
 
     def reserve_bulk_revision(self) -> int:
         """The revision for rows written with `bulk_create` or `bulk_update`."""
@@ -146,6 +157,11 @@ class SessionWrite:
                 updated_at=session.updated_at,
             )
 
+    def _create_recorder(self, revision: int) -> ActivityRecorder:
+        return ActivityRecorder(
+            session_id=self.session.id, revision=revision, actor_id=self._activity_actor_id
+        )
+
     def _advance_revision(self) -> int:
         self.session.revision += 1
         return self.session.revision
@@ -163,7 +179,7 @@ def lock_sessions(
     """Lock without authorizing, for jobs and account changes. The default actor is the owner."""
     with transaction.atomic():
         locked = select_for_write(sessions)
-        writes = [SessionWrite(session, actor_id or session.owner_id) for session in locked]
+        writes = [SessionWrite(session, actor_id) for session in locked]
         yield writes
         for write in writes:
             write.flush_changes()

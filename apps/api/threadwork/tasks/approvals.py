@@ -2,10 +2,20 @@
 
 from uuid import UUID
 
-from threadwork.core.errors import ApplicationError, ForbiddenError, InvalidFieldError
+from django.db.models import Case, F, QuerySet, Value, When
+from django.utils import timezone
+
+from threadwork.core.errors import (
+    ApplicationError,
+    ContentChangedError,
+    ForbiddenError,
+    InvalidFieldError,
+)
 from threadwork.sessions.models import Level
 from threadwork.sessions.writes import SessionWrite
 from threadwork.tasks.models import Approval, Task, TaskStatus
+
+_NO_DECISION = {"approval_decider": None, "approval_decided_at": None, "approval_reason": ""}
 
 
 def apply_approval_rules(write: SessionWrite, *, previous: Task, task: Task) -> None:
@@ -20,17 +30,42 @@ def apply_approval_rules(write: SessionWrite, *, previous: Task, task: Task) -> 
     task.approval = _get_next_approval(previous, task)
     if task.approval == Approval.NONE:
         task.approval_requester_id = None
-    elif task.approval == Approval.REQUESTED and previous.approval != Approval.REQUESTED:
+    elif task.approval == Approval.REQUESTED and not _continues_request(previous):
         task.approval_requester_id = write.actor_id
+    if task.approval in (Approval.NONE, Approval.REQUESTED):
+        for name, value in _NO_DECISION.items():
+            setattr(task, name, value)
 
 
-def apply_decision(task: Task, *, user_id: UUID, approval: str) -> None:
+def make_owner_approver(write: SessionWrite, tasks: QuerySet[Task]) -> None:
+    """The bulk form of a change of approver, which resets the approval of an open task."""
+    write.update_items(
+        tasks.filter(approval=Approval.APPROVED).exclude(status=TaskStatus.COMPLETED),
+        approver=write.session.owner_id,
+        approval=Case(
+            When(status=TaskStatus.PENDING, then=Value(Approval.REQUESTED)),
+            default=Value(Approval.NONE),
+        ),
+        approval_requester=Case(When(status=TaskStatus.PENDING, then=F("approval_requester"))),
+        **_NO_DECISION,
+    )
+    write.update_items(tasks, approver=write.session.owner_id)
+
+
+def apply_decision(
+    task: Task, *, user_id: UUID, approval: str, reason: str, content_version: int | None
+) -> None:
     """Record the approver's decision. `approval` is APPROVED or REJECTED."""
     if task.needs_approval and task.approver_id != user_id:
         raise ForbiddenError("Only the approver can approve or reject this task.")
     if task.approval != Approval.REQUESTED:
         raise ApplicationError("This task isn't awaiting approval.", code="not_requested")
+    if content_version not in (None, task.content_version):
+        raise ContentChangedError()
     task.approval = approval
+    task.approval_decider_id = user_id
+    task.approval_decided_at = timezone.now()
+    task.approval_reason = reason
     if approval == Approval.REJECTED:
         task.status = TaskStatus.WIP
 
@@ -50,22 +85,34 @@ def _authorize_settings_change(write: SessionWrite, previous: Task, task: Task) 
 def _get_next_approval(previous: Task, task: Task) -> str:
     if not task.needs_approval:
         return Approval.NONE
+    if previous.approval == Approval.APPROVED and _keeps_approval(previous, task):
+        return Approval.APPROVED
     if task.status == TaskStatus.COMPLETED:
-        _require_approved(previous)
-        return Approval.APPROVED
-    if previous.approval == Approval.APPROVED and previous.status != TaskStatus.COMPLETED:
-        return Approval.APPROVED
+        raise _create_completion_error(previous)
     if task.status == TaskStatus.PENDING:
         return Approval.REQUESTED
     return Approval.REJECTED if previous.approval == Approval.REJECTED else Approval.NONE
 
 
-def _require_approved(previous: Task) -> None:
-    if previous.approval == Approval.APPROVED:
-        return
+def _keeps_approval(previous: Task, task: Task) -> bool:
+    """A completed task keeps its approval until reopened, and an open one while it is unchanged."""
+    if previous.status == TaskStatus.COMPLETED:
+        return task.status == TaskStatus.COMPLETED
+    return (
+        task.content_version == previous.content_version
+        and task.approver_id == previous.approver_id
+    )
+
+
+def _continues_request(previous: Task) -> bool:
+    """Whether the task was in Pending on someone's request, granted or not."""
+    return previous.status == TaskStatus.PENDING and previous.approval_requester_id is not None
+
+
+def _create_completion_error(previous: Task) -> InvalidFieldError:
     if previous.status == TaskStatus.COMPLETED:
         message = "Reopen this task before asking for approval."
-        raise InvalidFieldError("needsApproval", message, code="already_completed")
+        return InvalidFieldError("needsApproval", message, code="already_completed")
     if previous.approval == Approval.REQUESTED:
-        raise InvalidFieldError("status", "Awaiting approval", code="awaiting_approval")
-    raise InvalidFieldError("status", "Needs approval first", code="needs_approval")
+        return InvalidFieldError("status", "Awaiting approval", code="awaiting_approval")
+    return InvalidFieldError("status", "Needs approval first", code="needs_approval")

@@ -69,12 +69,19 @@ class Task(SyncedItem):
     approver = models.ForeignKey(User, models.PROTECT, null=True, related_name="+")
     approval = models.CharField(max_length=16, choices=Approval, default=Approval.NONE)
     approval_requester = models.ForeignKey(User, models.PROTECT, null=True, related_name="+")
+    # The decision. Set only while `approval` is APPROVED or REJECTED.
+    approval_decider = models.ForeignKey(User, models.PROTECT, null=True, related_name="+")
+    approval_decided_at = models.DateTimeField(null=True)
+    approval_reason = models.TextField(default="", db_default="")
+    # Advances when the title, the description or an attachment changes.
+    content_version = models.PositiveIntegerField(default=0, db_default=0)
     creator = models.ForeignKey(User, models.PROTECT, related_name="+")
     # The task's card. The undeleted replies to it are the task's discussion.
     message = models.OneToOneField(Message, models.DO_NOTHING, related_name="task")
     source_message = models.ForeignKey(Message, models.DO_NOTHING, null=True, related_name="+")
     reply_count = models.PositiveIntegerField(default=0)
     completed_at = models.DateTimeField(null=True)
+    status_before_completion = models.CharField(max_length=16, choices=TaskStatus, null=True)
 
     class Meta(SyncedItem.Meta):
         indexes = [

@@ -1,6 +1,8 @@
 from collections.abc import Iterable
 from uuid import UUID
 
+from django.db.models import QuerySet
+
 from threadwork.notifications.models import Notification, NotificationKind, RefKind
 from threadwork.notifications.services import create_notifications, publish_feed_update
 from threadwork.sessions.writes import SessionWrite
@@ -24,11 +26,19 @@ def notify_decision(write: SessionWrite, task: Task) -> None:
     _notify_users(write, task, NotificationKind.APPROVAL_DECIDED, user_ids, outcome=task.approval)
 
 
+def refresh_feeds(task: Task) -> None:
+    """Make the users who have a feed entry for `task` refetch their feed."""
+    publish_feed_update(user_ids=set(_list_notifications(task).values_list("user_id", flat=True)))
+
+
 def delete_notifications(task: Task) -> None:
     """Remove the feed entries that would open `task`."""
-    notifications = Notification.objects.filter(ref_kind=RefKind.TASK, ref_id=task.id)
-    publish_feed_update(user_ids=set(notifications.values_list("user_id", flat=True)))
-    notifications.delete()
+    refresh_feeds(task)
+    _list_notifications(task).delete()
+
+
+def _list_notifications(task: Task) -> QuerySet[Notification]:
+    return Notification.objects.filter(ref_kind=RefKind.TASK, ref_id=task.id)
 
 
 def _notify_users(

@@ -54,11 +54,18 @@ class TaskSerializer(SyncedItemSerializer):
     approver_id = serializers.UUIDField(allow_null=True)
     approval = serializers.ChoiceField(Approval.choices)
     approval_requester_id = serializers.UUIDField(allow_null=True)
+    approval_decider_id = serializers.UUIDField(allow_null=True)
+    approval_decided_at = TimestampField(allow_null=True)
+    approval_reason = serializers.CharField()
+    content_version = serializers.IntegerField(
+        help_text="Advances when the title, the description or an attachment changes."
+    )
     creator_id = serializers.UUIDField()
     message_id = serializers.UUIDField()
     source_message_id = serializers.UUIDField(allow_null=True)
     reply_count = serializers.IntegerField()
     completed_at = TimestampField(allow_null=True)
+    status_before_completion = serializers.ChoiceField(TaskStatus.choices, allow_null=True)
     created_at = TimestampField()
 
 
@@ -138,6 +145,10 @@ class TaskCreateSerializer(TaskFieldsSerializer):
 
 class ApprovalDecisionSerializer(CamelCaseSerializer):
     approval = serializers.ChoiceField(Approval.choices, validators=[_validate_decision])
+    reason = TextField(max_length=limits.APPROVAL_REASON, allow_blank=True, required=False)
+    content_version = CounterField(
+        required=False, help_text="That of the task as the approver saw it."
+    )
 
 
 class MyDueTaskQuerySerializer(LargePageQuerySerializer):

@@ -6,14 +6,14 @@ from uuid import UUID, uuid4
 from django.utils import timezone
 
 from threadwork.accounts.models import User
-from threadwork.chat.cards import detach_card, post_card
+from threadwork.chat.cards import detach_card, post_card, rename_card
 from threadwork.chat.models import Message
 from threadwork.core.errors import InvalidFieldError
 from threadwork.sessions.edit_conflicts import Values, check_edit_conflicts
 from threadwork.sessions.models import Level, Tombstone
 from threadwork.sessions.writes import SessionWrite, lock_item, lock_session
 from threadwork.tasks import notifications
-from threadwork.tasks.approvals import apply_approval_rules, apply_decision
+from threadwork.tasks.approvals import apply_approval_rules, apply_decision, make_owner_approver
 from threadwork.tasks.board_order import assign_board_order
 from threadwork.tasks.models import Section, Task, TaskStatus
 from threadwork.tasks.replies import update_reply_count
@@ -60,14 +60,26 @@ def update_task(
         if board_order is not None or task.status != original.status:
             assign_board_order(write, task, board_order)
         write.save_item(task)
+        if task.title != original.title:
+            rename_card(write, message_id=task.message_id, preview=task.title)
+            notifications.refresh_feeds(task)
         notifications.notify_change(write, previous=original, task=task)
         return task
 
 
-def decide_approval(*, user: User, task_id: UUID, approval: str) -> Task:
+def decide_approval(
+    *,
+    user: User,
+    task_id: UUID,
+    approval: str,
+    reason: str = "",
+    content_version: int | None = None,
+) -> Task:
     with lock_item(user, Task, task_id, Level.COMMENT) as (write, task):
         previous_status = task.status
-        apply_decision(task, user_id=user.id, approval=approval)
+        apply_decision(
+            task, user_id=user.id, approval=approval, reason=reason, content_version=content_version
+        )
         if task.status != previous_status:
             assign_board_order(write, task, None)
         write.save_item(task)
@@ -93,9 +105,8 @@ def unassign_tasks(write: SessionWrite) -> None:
         assignee=None,
         reminded_due_at=None,
     )
-    write.update_items(
-        Task.objects.filter(approver__isnull=False).exclude(approver__in=commenter_ids),
-        approver=write.session.owner_id,
+    make_owner_approver(
+        write, Task.objects.filter(approver__isnull=False).exclude(approver__in=commenter_ids)
     )
 
 
@@ -115,9 +126,13 @@ def _apply_fields(write: SessionWrite, task: Task, fields: dict[str, Any]) -> Ta
     if task.due_all_day != previous.due_all_day:
         # A date and an instant can share one `due_at`, so the reminder job cannot see this change.
         task.reminded_due_at = None
+    if (task.title, task.description) != (previous.title, previous.description):
+        task.content_version += 1
     apply_approval_rules(write, previous=previous, task=task)
     if task.status != previous.status:
-        task.completed_at = timezone.now() if task.status == TaskStatus.COMPLETED else None
+        is_completed = task.status == TaskStatus.COMPLETED
+        task.completed_at = timezone.now() if is_completed else None
+        task.status_before_completion = previous.status if is_completed else None
     return previous
 
 

@@ -49,7 +49,7 @@ def list_notified_users(kind):
         ("pending", "requested", {"needsApproval": False}, "none"),
         ("pending", "requested", {"needsApproval": False, "status": "completed"}, "none"),
         ("pending", "requested", {"approval": "approved"}, "requested"),
-        ("pending", "approved", {"title": "Renamed"}, "approved"),
+        ("pending", "approved", {"title": "Renamed"}, "requested"),
         ("pending", "approved", {"status": "wip"}, "approved"),
         ("pending", "approved", {"status": "completed"}, "approved"),
         ("completed", "approved", {"title": "Renamed"}, "approved"),

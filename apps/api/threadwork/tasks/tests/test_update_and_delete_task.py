@@ -97,3 +97,16 @@ def test_deletion_removes_the_notifications_of_the_task():
     create_client(task.session.owner).delete(f"/tasks/{task.id}")
 
     assert not Notification.objects.exists()
+
+
+def test_task_reports_its_status_before_completion_until_it_is_reopened():
+    task = TaskFactory(status="blocked")
+    client = create_client(task.creator)
+
+    completed = client.patch(f"/tasks/{task.id}", {"status": "completed"}).json()
+    reopened = client.patch(f"/tasks/{task.id}", {"status": "blocked"}).json()
+
+    assert (completed["statusBeforeCompletion"], reopened["statusBeforeCompletion"]) == (
+        "blocked",
+        None,
+    )

@@ -6,7 +6,9 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from threadwork.accounts.views.base import SignedInView, SignedInViewSet
-from threadwork.core.pagination import LargePageQuerySerializer
+from threadwork.activity.selectors import list_activity
+from threadwork.activity.serializers import ActivityPageSerializer
+from threadwork.core.pagination import LargePageQuerySerializer, PageQuerySerializer
 from threadwork.core.serializers import validate_input
 from threadwork.sessions.access import get_item
 from threadwork.sessions.serializers import DeletionSerializer
@@ -67,6 +69,17 @@ class TaskViewSet(SignedInViewSet):
         fields = validate_input(ApprovalDecisionSerializer, request.data)
         task = decide_approval(user=self.user, task_id=task_id, **fields)
         return Response(TaskSerializer(task).data)
+
+    @extend_schema(
+        operation_id="list_task_activity",
+        parameters=[PageQuerySerializer],
+        responses=ActivityPageSerializer,
+    )
+    @action(detail=True, url_path="activity")
+    def list_task_activity(self, request: Request, task_id: UUID) -> Response:
+        query = validate_input(PageQuerySerializer, request.query_params)
+        page = list_activity(user=self.user, model=Task, item_id=task_id, **query)
+        return Response(ActivityPageSerializer(page).data)
 
 
 class MyTaskListView(SignedInView):

@@ -1,0 +1,56 @@
+from django.db import models
+from django.db.models import Q
+
+from threadwork.accounts.models import User
+from threadwork.core.models import BaseModel, create_choice_constraint
+from threadwork.events.models import Event
+from threadwork.sessions.models import Session
+from threadwork.tasks.models import Task
+
+
+class ActivityAction(models.TextChoices):
+    CREATED = "created"
+    CHANGED = "changed"
+    DELETED = "deleted"
+    RESTORED = "restored"
+
+
+class ActivityField(models.TextChoices):
+    TITLE = "title"
+    DESCRIPTION = "description"
+    NOTES = "notes"
+    SCHEDULE = "schedule"
+    SECTION = "section"
+    ASSIGNEE = "assignee"
+    PRIORITY = "priority"
+    COLOR = "color"
+    STATUS = "status"
+    NEEDS_APPROVAL = "needs_approval"
+    APPROVER = "approver"
+    APPROVAL = "approval"
+
+
+class ActivityEntry(BaseModel):
+    """Refers to users by id only, so that deleting a user leaves no copy of their name."""
+
+    session = models.ForeignKey(Session, models.CASCADE, related_name="+")
+    # Exactly one is set. Each is named after its `ItemKind`.
+    task = models.ForeignKey(Task, models.CASCADE, null=True, related_name="+")
+    event = models.ForeignKey(Event, models.CASCADE, null=True, related_name="+")
+    # The session's revision at the change.
+    revision = models.PositiveIntegerField()
+    actor = models.ForeignKey(User, models.PROTECT, null=True, related_name="+")
+    action = models.CharField(max_length=16, choices=ActivityAction)
+    # These three are set for CHANGED only. The values are payloads of `ActivityValuesSerializer`.
+    field = models.CharField(max_length=32, choices=ActivityField, null=True)
+    before = models.JSONField(null=True)
+    after = models.JSONField(null=True)
+
+    class Meta:
+        constraints = [
+            create_choice_constraint("action", ActivityAction),
+            models.CheckConstraint(
+                name="activityentry_has_one_item",
+                condition=Q(task__isnull=False, event=None) | Q(task=None, event__isnull=False),
+            ),
+        ]

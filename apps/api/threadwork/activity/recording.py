@@ -1,0 +1,114 @@
+"""Writes activity by comparing rows before and after a write.
+
+`SessionWrite` wraps every save and bulk update in `record_changes`, so no service calls it.
+"""
+
+from collections.abc import Collection, Iterator
+from contextlib import contextmanager
+from dataclasses import dataclass
+from typing import Any
+from uuid import UUID
+
+from django.db.models import QuerySet
+
+from threadwork.activity.models import ActivityAction, ActivityEntry, ActivityField
+from threadwork.activity.serializers import ActivityValuesSerializer
+from threadwork.core.expressions import IsAnyOf
+from threadwork.sessions.models import ItemKind, SyncedItem
+
+# Keeps an INSERT below PostgreSQL's limit of 65,535 parameters.
+INSERT_BATCH_SIZE = 5000
+
+# For each kind that has activity, the columns of each field. One save's entries have this order.
+TRACKED_FIELDS: dict[str, dict[str, tuple[str, ...]]] = {
+    ItemKind.TASK: {
+        ActivityField.TITLE: ("title",),
+        ActivityField.DESCRIPTION: ("description",),
+        ActivityField.SCHEDULE: ("due_at", "due_all_day"),
+        # The name is copied, because the entry outlives a deleted section.
+        ActivityField.SECTION: ("section_id", "section__name"),
+        ActivityField.ASSIGNEE: ("assignee_id",),
+        ActivityField.PRIORITY: ("priority",),
+        ActivityField.COLOR: ("color",),
+        ActivityField.STATUS: ("status",),
+        ActivityField.NEEDS_APPROVAL: ("needs_approval",),
+        ActivityField.APPROVER: ("approver_id",),
+        ActivityField.APPROVAL: ("approval", "approval_reason"),
+    },
+    ItemKind.EVENT: {
+        ActivityField.TITLE: ("title",),
+        ActivityField.NOTES: ("notes",),
+        ActivityField.SCHEDULE: ("start_at", "end_at", "all_day"),
+    },
+}
+
+
+@dataclass(frozen=True, kw_only=True)
+class ActivityRecorder:
+    """Records the activity of one revision. It ignores the kinds that have no activity."""
+
+    session_id: UUID
+    revision: int
+    actor_id: UUID | None
+
+    def record_action(self, item: SyncedItem, action: ActivityAction) -> None:
+        if item.item_kind in TRACKED_FIELDS:
+            self._build_entry(item.item_kind, item.id, action=action).save(force_insert=True)
+
+    @contextmanager
+    def record_save(self, item: SyncedItem) -> Iterator[None]:
+        """Record the creation of `item` inside the block, or else its changes."""
+        if item.item_kind not in TRACKED_FIELDS:
+            yield
+            return
+        with self.record_changes(type(item)._default_manager.filter(id=item.id)) as existing_ids:
+            yield
+        if not existing_ids:
+            self.record_action(item, ActivityAction.CREATED)
+
+    @contextmanager
+    def record_changes(self, items: QuerySet[Any]) -> Iterator[Collection[UUID]]:
+        """Record what the block changes in `items`, with bulk statements. Yields their ids."""
+        kind = items.model.item_kind
+        old_rows = _load_tracked_values(items) if kind in TRACKED_FIELDS else {}
+        yield old_rows.keys()
+        if old_rows:
+            # By id, because the changed rows may no longer match the filter of `items`.
+            changed_items = items.model._base_manager.filter(IsAnyOf("id", old_rows))
+            entries = self._build_change_entries(
+                kind, old_rows, _load_tracked_values(changed_items)
+            )
+            ActivityEntry.objects.bulk_create(entries, batch_size=INSERT_BATCH_SIZE)
+
+    def _build_change_entries(
+        self, kind: str, old_rows: dict[UUID, Any], new_rows: dict[UUID, Any]
+    ) -> Iterator[ActivityEntry]:
+        serializer = ActivityValuesSerializer()
+        for item_id, old_row in old_rows.items():
+            for field, columns in TRACKED_FIELDS[kind].items():
+                before = {column: old_row[column] for column in columns}
+                after = {column: new_rows[item_id][column] for column in columns}
+                if before != after:
+                    yield self._build_entry(
+                        kind,
+                        item_id,
+                        action=ActivityAction.CHANGED,
+                        field=field,
+                        before=serializer.to_representation(before),
+                        after=serializer.to_representation(after),
+                    )
+
+    def _build_entry(self, kind: str, item_id: UUID, **fields: Any) -> ActivityEntry:
+        return ActivityEntry(
+            session_id=self.session_id,
+            revision=self.revision,
+            actor_id=self.actor_id,
+            **{f"{kind}_id": item_id},
+            **fields,
+        )
+
+
+def _load_tracked_values(items: QuerySet[Any]) -> dict[UUID, Any]:
+    fields = TRACKED_FIELDS[items.model.item_kind]
+    columns = [column for field_columns in fields.values() for column in field_columns]
+    return {row["id"]: row for row in items.values("id", *columns)}

@@ -1,0 +1,35 @@
+from uuid import UUID
+
+from django.db.models import Model, QuerySet
+
+from threadwork.accounts.models import User
+from threadwork.activity.models import ActivityEntry
+from threadwork.activity.recording import TRACKED_FIELDS
+from threadwork.core.pagination import Page, paginate_queryset
+from threadwork.sessions.access import get_item
+from threadwork.sessions.models import SyncedItem
+
+NEWEST_FIRST = ["-revision", "-created_at", "-id"]
+
+
+def list_activity(
+    *,
+    user: User,
+    model: type[SyncedItem],
+    item_id: UUID,
+    limit: int = 50,
+    cursor: str | None = None,
+) -> Page[ActivityEntry]:
+    item = get_item(user, model._default_manager.all(), item_id)
+    return paginate_queryset(_list_entries(item), ordering=NEWEST_FIRST, limit=limit, cursor=cursor)
+
+
+def find_last_change(row: Model, field: str) -> ActivityEntry | None:
+    """None if no change of `field` was recorded, or if `row` is of a model without activity."""
+    if not isinstance(row, SyncedItem) or row.item_kind not in TRACKED_FIELDS:
+        return None
+    return _list_entries(row).filter(field=field).order_by(*NEWEST_FIRST).first()
+
+
+def _list_entries(item: SyncedItem) -> QuerySet[ActivityEntry]:
+    return ActivityEntry.objects.filter(session=item.session_id, **{item.item_kind.value: item.id})

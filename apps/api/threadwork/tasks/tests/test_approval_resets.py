@@ -1,0 +1,168 @@
+"""An approval holds only for the title, description and attachments that the approver saw."""
+
+import pytest
+from django.core.files.uploadedfile import SimpleUploadedFile
+
+from testing.clients import create_client
+from testing.factories import MessageFactory, SessionFactory, TaskFactory, create_participant
+from threadwork.notifications.models import Notification
+from threadwork.sessions.models import Grant
+
+pytestmark = pytest.mark.django_db
+
+
+def create_requested_task():
+    """A task whose approval by another participant the owner has requested."""
+    session = SessionFactory()
+    return TaskFactory(
+        session=session,
+        title="Budget 1k",
+        status="pending",
+        needs_approval=True,
+        approval="requested",
+        approver=create_participant(session),
+        approval_requester=session.owner,
+    )
+
+
+def create_approved_task(status="pending"):
+    task = create_requested_task()
+    decide_task(task, approval="approved")
+    patch_task(task, {"status": status})
+    return task
+
+
+def decide_task(task, **body):
+    return create_client(task.approver).post(f"/tasks/{task.id}/approval", body)
+
+
+def patch_task(task, body):
+    return create_client(task.creator).patch(f"/tasks/{task.id}", body)
+
+
+def get_task(task):
+    return create_client(task.creator).get(f"/tasks/{task.id}").json()
+
+
+def upload_reply(task, message, **fields):
+    body = {"file": SimpleUploadedFile("quote.txt", b"1k"), "replyToId": message.id, **fields}
+    path = f"/sessions/{task.session_id}/files"
+    return create_client(task.creator).post(path, body, format="multipart").json()
+
+
+@pytest.mark.parametrize("body", [{"title": "Budget 100k"}, {"description": "More"}])
+@pytest.mark.parametrize(
+    ("status", "expected_approval"),
+    [("pending", "requested"), ("wip", "none"), ("completed", "approved")],
+)
+def test_text_change_resets_the_approval_of_an_open_task(body, status, expected_approval):
+    task = create_approved_task(status)
+
+    assert patch_task(task, body).json()["approval"] == expected_approval
+
+
+def test_new_approver_resets_the_approval():
+    task = create_approved_task()
+
+    assert patch_task(task, {"approverId": task.creator_id}).json()["approval"] == "requested"
+
+
+@pytest.mark.parametrize(
+    ("status", "expected_approval"),
+    [("pending", "requested"), ("wip", "none"), ("completed", "approved")],
+)
+def test_approver_who_loses_access_resets_the_approval_of_an_open_task(status, expected_approval):
+    task = create_approved_task(status)
+
+    create_client(task.creator).delete(f"/grants/{Grant.objects.get(user=task.approver).id}")
+
+    assert get_task(task)["approval"] == expected_approval
+
+
+def test_other_fields_and_unchanged_text_keep_the_approval():
+    task = create_approved_task()
+
+    response = patch_task(task, {"title": "Budget 1k", "priority": "high"})
+
+    assert response.json()["approval"] == "approved"
+
+
+def test_task_cannot_be_renamed_and_completed_in_one_request():
+    task = create_approved_task()
+
+    response = patch_task(task, {"title": "Budget 100k", "status": "completed"})
+
+    assert response.json()["code"] == "needs_approval"
+
+
+def test_reset_asks_the_approver_again():
+    task = create_approved_task()
+
+    patch_task(task, {"title": "Budget 100k"})
+
+    assert Notification.objects.get(kind="approval_requested").user == task.approver
+
+
+def test_reset_clears_the_decision_and_keeps_the_requester():
+    task = create_approved_task()
+
+    changed = create_client(task.approver).patch(f"/tasks/{task.id}", {"title": "100k"}).json()
+
+    assert (changed["approvalDeciderId"], changed["approvalDecidedAt"]) == (None, None)
+    assert changed["approvalRequesterId"] == str(task.creator_id)
+
+
+def test_decision_stores_who_decided_when_and_why():
+    task = create_requested_task()
+
+    decided = decide_task(task, approval="rejected", reason="Too costly").json()
+
+    assert decided["approvalDeciderId"] == str(task.approver_id)
+    assert decided["approvalDecidedAt"] is not None
+    assert decided["approvalReason"] == "Too costly"
+
+
+@pytest.mark.parametrize("approval", ["approved", "rejected"])
+def test_decision_on_changed_content_is_refused(approval):
+    task = create_requested_task()
+    patch_task(task, {"title": "Budget 100k"})
+
+    response = decide_task(task, approval=approval, contentVersion=task.content_version)
+
+    assert (response.status_code, response.json()["code"]) == (409, "content_changed")
+
+
+def test_decision_after_a_change_to_another_field_is_accepted():
+    task = create_requested_task()
+    patch_task(task, {"priority": "high"})
+
+    response = decide_task(task, approval="approved", contentVersion=task.content_version)
+
+    assert response.status_code == 200
+
+
+def test_file_anywhere_below_the_card_resets_the_approval():
+    task = create_approved_task()
+    comment = MessageFactory(session=task.session, reply_to=task.message)
+
+    upload_reply(task, MessageFactory(session=task.session, reply_to=comment))
+
+    assert get_task(task)["approval"] == "requested"
+
+
+def test_file_outside_the_discussion_keeps_the_approval():
+    task = create_approved_task()
+
+    upload_reply(task, MessageFactory(session=task.session))
+
+    assert get_task(task)["approval"] == "approved"
+
+
+def test_renamed_attachment_resets_the_approval():
+    task = create_requested_task()
+    file = upload_reply(task, task.message)
+    decide_task(task, approval="approved")
+
+    create_client(task.creator).patch(f"/files/{file['id']}", {"name": "final.txt"})
+
+    assert get_task(task)["approval"] == "requested"
