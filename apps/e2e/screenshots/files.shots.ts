@@ -9,6 +9,7 @@ import {
   pickFiles,
   setPermission,
 } from "../support";
+import { createPhoto, createTransparentImage } from "../support/photos";
 
 const LAUNCH = { user: "Ana", session: "Q3 Launch" };
 const UPLOAD_ENDPOINT = "POST /sessions/:id/files";
@@ -168,6 +169,36 @@ defineScene("file-photo", LAUNCH, (page, user) => openFileLink(page, user, "Pric
 defineScene("attach-sheet", LAUNCH, async (page) => {
   await getButton(page, "Attach").click();
   await expect(getButton(page, "Camera")).toBeVisible();
+});
+
+defineScene("attach-large-picture", LAUNCH, async (page) => {
+  const plan = await createPhoto(page, "Floor plan.jpg", { width: 6000, height: 4000 });
+  await getButton(page, "Attach").click();
+  await pickFiles(getButton(page, "File"), [plan]);
+  await expect(getButton(page, /^Send original/)).toBeVisible();
+});
+
+defineScene("attach-transparent-image", EMPTY, async (page, user) => {
+  const image = await createTransparentImage(page, "Logo.png");
+  const session = await user.findSession(EMPTY.session);
+  await user.api.upload(`/sessions/${session.id}/files`, image);
+  await expect(getButton(page, "Photo Logo.png").locator("img")).toBeVisible();
+});
+
+defineScene("avatar-transparent-image", { user: EMPTY.user }, async (page) => {
+  const image = await createTransparentImage(page, "Logo.png");
+  await openView(page, "Profile");
+  await getButton(page, "Change photo").click();
+  await pickFiles(getButton(page, "Choose a photo"), [image]);
+  await expect(getButton(page, "Change photo").locator("img")).toBeVisible();
+});
+
+defineScene("files-duplicate-folder", LAUNCH, async (page) => {
+  await openView(page, "Files");
+  await getButton(page, "New folder").click();
+  await page.getByRole("textbox", { name: "Name" }).fill("Press kit");
+  await getButton(page, "Create").click();
+  await expect(page.getByText(/already a folder named/)).toBeVisible();
 });
 
 defineScene("attach-uploads", { user: "Ana", session: "Offsite ideas" }, (page) =>

@@ -14,7 +14,7 @@ export async function openLink(page: Page, link: string): Promise<void> {
 /** Sets a device permission, as the system settings would. */
 export async function setPermission(
   page: Page,
-  name: "camera" | "photos" | "push",
+  name: "camera" | "push",
   status: "granted" | "denied",
 ): Promise<void> {
   await page.evaluate(({ key, value }) => localStorage.setItem(key, value), {

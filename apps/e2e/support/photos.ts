@@ -8,6 +8,10 @@ const ORIENTATION_6_SEGMENT = Buffer.from(
   "hex",
 );
 
+function decodeDataUrl(dataUrl: string): Buffer {
+  return Buffer.from(dataUrl.slice(dataUrl.indexOf(",") + 1), "base64");
+}
+
 /** A JPEG, encoded by the browser, whose left half is red and right half is blue. */
 export async function createPhoto(
   page: Page,
@@ -24,8 +28,21 @@ export async function createPhoto(
     context.fillRect(0, 0, width / 2, height);
     return canvas.toDataURL("image/jpeg");
   }, size);
-  const buffer = Buffer.from(dataUrl.slice(dataUrl.indexOf(",") + 1), "base64");
-  return { name, mimeType: "image/jpeg", buffer };
+  return { name, mimeType: "image/jpeg", buffer: decodeDataUrl(dataUrl) };
+}
+
+/** A PNG of a black ring on transparent pixels. */
+export async function createTransparentImage(page: Page, name: string): Promise<UploadFile> {
+  const dataUrl = await page.evaluate(() => {
+    const canvas = Object.assign(document.createElement("canvas"), { width: 400, height: 400 });
+    const context = canvas.getContext("2d");
+    if (!context) throw new Error("The canvas has no 2d context");
+    context.lineWidth = 30;
+    context.arc(200, 200, 160, 0, 2 * Math.PI);
+    context.stroke();
+    return canvas.toDataURL("image/png");
+  });
+  return { name, mimeType: "image/png", buffer: decodeDataUrl(dataUrl) };
 }
 
 /** Adds EXIF orientation 6 to `photo`: it is displayed rotated 90° clockwise. */

@@ -81,6 +81,38 @@ test("a photo with EXIF orientation 6 arrives upright at 1536×2048", async ({
   expect(buffer.includes("Exif")).toBe(false);
 });
 
+test("“Send original” uploads a large picture unchanged", async ({ createUser, openApp }) => {
+  const ann = await createUser("Ann");
+  const session = await ann.createSession("Q3 Launch");
+  const page = await openApp(ann, { link: getSessionLink(session) });
+  const plan = await createPhoto(page, "Floor plan.jpg", { width: 6000, height: 4000 });
+
+  await attachFiles(page, "File", [plan]);
+  await page.getByRole("button", { name: /^Send original/ }).click();
+
+  await expect
+    .poll(() => listFiles(ann, session))
+    .toMatchObject([{ width: 6000, height: 4000, sizeBytes: plan.buffer.length }]);
+});
+
+test("a thumbnail loads once its requests stop failing", async ({ createUser, openApp }) => {
+  const ann = await createUser("Ann");
+  const session = await ann.createSession("Q3 Launch");
+  const page = await openApp(ann, { link: getSessionLink(session) });
+  const stopFailing = await failRequests(page, "/files/:id/thumbnail");
+  let failureCount = 0;
+  page.on("response", (response) => (failureCount += Number(response.status() === 500)));
+  await ann.api.upload(`/sessions/${session.id}/files`, await createPhoto(page, "IMG_1.jpg"));
+  await expect.poll(() => failureCount).toBeGreaterThan(1);
+
+  stopFailing();
+
+  await expect(getButton(page, "Photo IMG_1.jpg").locator("img")).toHaveJSProperty(
+    "naturalWidth",
+    400,
+  );
+});
+
 test("a failed upload survives a restart, and a retry sends it once", async ({
   createUser,
   openApp,

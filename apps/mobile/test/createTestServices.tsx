@@ -4,6 +4,8 @@ import { FakePager } from "../dev/fakes/FakePager";
 import type { Services } from "../src/platform/services";
 import type { CameraProps, LocalFile } from "../src/platform/types";
 
+const PHOTO_SIZE = { width: 2048, height: 1536 };
+
 export function buildLocalFile(overrides: Partial<LocalFile> = {}): LocalFile {
   return {
     uri: "file:///cache/photo.jpg",
@@ -34,9 +36,9 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
     dateTimePicker: { presentation: "dialog", pickDate: jest.fn().mockResolvedValue(null) },
     media: {
       pickDocuments: jest.fn().mockResolvedValue([]),
-      pickPhotos: jest.fn().mockResolvedValue({ status: "picked", files: [] }),
+      pickPhotos: jest.fn().mockResolvedValue([]),
       requestCameraPermission: jest.fn().mockResolvedValue("granted"),
-      prepareImage: jest.fn(async (file) => ({ ...file, width: 2048, height: 1536 })),
+      prepareImage: jest.fn(async (file) => ({ ...file, ...PHOTO_SIZE, originalSize: PHOTO_SIZE })),
     },
     uploads: {
       saveFile: mockAsyncCommand(),
@@ -70,10 +72,11 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
     },
     connectivity: {
       subscribe: jest.fn((_serverUrl, listener) => {
-        listener(true);
+        listener({ isOnline: true });
         return () => undefined;
       }),
     },
+    runtime: { hasStaleTimeZone: jest.fn(() => false), reloadApp: mockAsyncCommand() },
     hideSplashScreen: jest.fn(),
     ...overrides,
   };

@@ -26,22 +26,22 @@ function chooseFiles(options: { accept: string; multiple: boolean }): Promise<Lo
 
 async function prepareImage(file: LocalFile): Promise<LocalImage> {
   const bitmap = await createImageBitmap(await readBlob(file));
-  if (file.mime === GIF_MIME) return { ...file, width: bitmap.width, height: bitmap.height };
+  const originalSize = { width: bitmap.width, height: bitmap.height };
+  if (file.mime === GIF_MIME) return { ...file, ...originalSize, originalSize };
 
   const { width, height } = limitImageSize(bitmap);
   const { name, mime } = getImageOutput(file);
   const context = createCanvasContext(width, height);
   context.drawImage(bitmap, 0, 0, width, height);
   const blob = await context.canvas.convertToBlob({ type: mime, quality: IMAGE_QUALITY });
-  return { ...toLocalFile(blob, name), width, height };
+  return { ...toLocalFile(blob, name), width, height, originalSize };
 }
 
 export const fakeMedia: Media = {
   pickDocuments: () => chooseFiles({ accept: "", multiple: true }),
   async pickPhotos({ limit }) {
-    if (requestFakePermission("photos") === "denied") return { status: "denied" };
     const files = await chooseFiles({ accept: "image/*", multiple: limit > 1 });
-    return { status: "picked", files: files.slice(0, limit) };
+    return files.slice(0, limit);
   },
   requestCameraPermission: async () => requestFakePermission("camera"),
   prepareImage,

@@ -1,6 +1,6 @@
 import type { PermissionStatus } from "../../src/platform/types";
 
-type PermissionName = "camera" | "photos" | "push";
+type PermissionName = "camera" | "push";
 
 // To deny a permission: localStorage.setItem("fakePermission.camera", "denied").
 function getStorageKey(name: PermissionName): string {

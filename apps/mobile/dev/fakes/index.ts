@@ -21,6 +21,7 @@ export const fakeServices: Services = {
   push: fakePushGateway,
   links: fakeLinks,
   connectivity: fakeConnectivity,
+  runtime: { hasStaleTimeZone: () => false, reloadApp: async () => location.reload() },
   hideSplashScreen: () => undefined,
 };
 

@@ -22,9 +22,24 @@ test("a restored network reconnects without waiting for the backoff", async () =
   const { client, socket } = await createTestClient({ isOffline: true });
   socket.isServerReachable = true;
 
-  client.connection.handleNetworkChange(true);
+  client.connection.handleNetworkChange({ isOnline: true });
 
   expect(client.connection.store.getState().status).toBe("online");
+});
+
+test.each([
+  [["wifi", "cellular"], 1],
+  [["wifi", undefined, "cellular"], 1],
+  [["wifi", "wifi"], 0],
+  [[undefined, "wifi"], 0],
+])("the network types %j reconnect the socket %i times", async (types, expectedCount) => {
+  const { client, socket } = await createTestClient();
+  const onConnect = jest.fn();
+  socket.on("connect", onConnect);
+
+  for (const type of types) client.connection.handleNetworkChange({ isOnline: true, type });
+
+  expect(onConnect).toHaveBeenCalledTimes(expectedCount);
 });
 
 test("a handshake rejected for its token ends the sign-in", async () => {

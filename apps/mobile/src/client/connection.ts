@@ -1,5 +1,6 @@
 import { createStore } from "zustand/vanilla";
 
+import type { NetworkState } from "../platform/types";
 import { createBatch } from "./batch";
 import type { AppSocket } from "./socket";
 
@@ -42,10 +43,15 @@ export function createConnection(
     if (!socket.connected) reconnectSocket();
   }
 
-  function handleNetworkChange(isReachable: boolean) {
+  let networkType: NetworkState["type"];
+
+  function handleNetworkChange({ isOnline, type = networkType }: NetworkState) {
     const { status } = store.getState();
-    if (isReachable && status === "offline") reconnectSocket();
-    if (!isReachable && status !== "offline") {
+    // After a handover, the socket stays bound to the old interface until its ping timeout.
+    const isHandover = networkType !== undefined && type !== networkType;
+    networkType = type;
+    if (isOnline && (status === "offline" || isHandover)) reconnectSocket();
+    if (!isOnline && status !== "offline") {
       store.setState({ status: "offline" });
       reconnectSocket();
     }

@@ -9,6 +9,7 @@ import { usePushDelivery } from "../features/notifications/usePushDelivery";
 import { usePendingLink } from "./links/useLinks";
 import { NavigationRoot } from "./NavigationRoot";
 import { RootStack } from "./RootStack";
+import { useTimeZoneReload } from "./useTimeZoneReload";
 
 const RootNavigator = RootStack.getComponent();
 
@@ -22,6 +23,7 @@ function BackgroundEffects() {
   useProfileSync();
   usePushDelivery();
   usePendingLink();
+  useTimeZoneReload();
   return null;
 }
 

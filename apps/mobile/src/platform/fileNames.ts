@@ -3,7 +3,8 @@ import { format } from "date-fns/format";
 export const DEFAULT_MIME = "application/octet-stream";
 
 const MAX_FILE_NAME_BYTES = 255;
-const EXTENSION_PATTERN = /\.[a-z0-9]{1,16}$/i;
+// Starts with a letter, or resembles "7z" and "3gp". The end of a version or a date is no extension.
+const EXTENSION_PATTERN = /\.([a-z][a-z0-9]{0,15}|7z|3[a-z][a-z0-9])$/i;
 // Path separators, control characters, and the quote that would end a multipart header value.
 const RESERVED_CHARACTERS = /[/\\"\p{Cc}]/gu;
 

@@ -16,7 +16,9 @@ describe("getImageOutput", () => {
   test.each([
     ["IMG_1.HEIC", "image/heic", "IMG_1.jpg", "image/jpeg"],
     ["plan.v2.jpeg", "image/jpeg", "plan.v2.jpg", "image/jpeg"],
-    ["scan", "image/tiff", "scan.jpg", "image/jpeg"],
+    ["scan", "image/tiff", "scan.webp", "image/webp"],
+    ["logo.avif", "image/avif", "logo.webp", "image/webp"],
+    ["Plan v3.1", "image/png", "Plan v3.1.png", "image/png"],
     ["logo.PNG", "image/png", "logo.png", "image/png"],
     ["sticker.webp", "image/webp", "sticker.webp", "image/webp"],
   ])("%s (%s) becomes %s (%s)", (name, mime, expectedName, expectedMime) => {

@@ -1,16 +1,12 @@
 import { splitExtension } from "./fileNames";
+import type { ImageSize } from "./types";
 
-const MAX_IMAGE_EDGE = 2048;
+export const MAX_IMAGE_EDGE = 2048;
 
 export const IMAGE_QUALITY = 0.85;
 export const GIF_MIME = "image/gif";
 
 export type ImageFormat = "jpeg" | "png" | "webp";
-
-export interface ImageSize {
-  width: number;
-  height: number;
-}
 
 /** Scales `size` down to a long edge of MAX_IMAGE_EDGE, keeping the aspect ratio. */
 export function limitImageSize({ width, height }: ImageSize): ImageSize {
@@ -21,18 +17,20 @@ export function limitImageSize({ width, height }: ImageSize): ImageSize {
   };
 }
 
-const FORMATS_WITH_TRANSPARENCY: Record<string, ImageFormat> = {
+const OUTPUT_FORMATS: Record<string, ImageFormat> = {
+  "image/heic": "jpeg",
+  "image/heif": "jpeg",
+  "image/jpeg": "jpeg",
   "image/png": "png",
-  "image/webp": "webp",
 };
 
-/** Formats with transparency are kept; every other format, HEIC included, becomes JPEG. */
+/** Only camera formats become JPEG, in which Android encodes transparent pixels as black. */
 export function getImageOutput(source: { name: string; mime: string }): {
   format: ImageFormat;
   name: string;
   mime: string;
 } {
-  const format = FORMATS_WITH_TRANSPARENCY[source.mime] ?? "jpeg";
+  const format = OUTPUT_FORMATS[source.mime] ?? "webp";
   const extension = format === "jpeg" ? "jpg" : format;
   return {
     format,

@@ -10,6 +10,7 @@ import type {
   Media,
   PagerProps,
   PushGateway,
+  Runtime,
   Uploads,
 } from "./types";
 
@@ -33,6 +34,7 @@ export interface Services {
   push: PushGateway;
   links: Links;
   connectivity: Connectivity;
+  runtime: Runtime;
   hideSplashScreen: () => void;
 }
 

@@ -41,9 +41,14 @@ export interface LocalFile {
   sizeBytes: number;
 }
 
-export interface LocalImage extends LocalFile {
+export interface ImageSize {
   width: number;
   height: number;
+}
+
+export interface LocalImage extends LocalFile, ImageSize {
+  /** The upright size of the image that this one was prepared from. */
+  originalSize: ImageSize;
 }
 
 export interface CameraHandle {
@@ -60,13 +65,11 @@ export interface CameraProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export type PhotoPickResult = { status: "picked"; files: LocalFile[] } | { status: "denied" };
-
 export interface Media {
   /** Resolves to an empty array on cancellation. */
   pickDocuments: () => Promise<LocalFile[]>;
-  /** `files` is empty on cancellation. */
-  pickPhotos: (options: { limit: number }) => Promise<PhotoPickResult>;
+  /** Needs no permission. Resolves to an empty array on cancellation. */
+  pickPhotos: (options: { limit: number }) => Promise<LocalFile[]>;
   requestCameraPermission: () => Promise<PermissionStatus>;
   /**
    * Returns an upright copy of at most 2048 px without location data; a GIF is unchanged.
@@ -127,7 +130,9 @@ export interface DownloadRequest extends SessionScope {
 export interface Downloads {
   /** Resolves to the cached copy if one exists. Rejects on a status other than 2xx. */
   downloadFile: (request: DownloadRequest) => Promise<LocalFile>;
-  /** Shows the system sheet that opens, saves or shares the file. */
+  /** Opens the file in another app. Undefined where the share sheet does that, as on iOS. */
+  viewFile?: (file: LocalFile) => Promise<void>;
+  /** Shows the system sheet that saves or shares the file. */
   shareFile: (file: LocalFile) => Promise<void>;
   /** Removes the session's downloads and every cached image. */
   clearSessionCache: (scope: SessionScope) => Promise<void>;
@@ -169,7 +174,19 @@ export interface Links {
   shareText: (text: string) => Promise<void>;
 }
 
+export interface NetworkState {
+  isOnline: boolean;
+  /** Such as "wifi" or "cellular". Undefined until it is determined. */
+  type?: string;
+}
+
 export interface Connectivity {
   /** `listener` receives the current state and each change. One subscription at a time. */
-  subscribe: (serverUrl: string, listener: (isOnline: boolean) => void) => Unsubscribe;
+  subscribe: (serverUrl: string, listener: (state: NetworkState) => void) => Unsubscribe;
+}
+
+export interface Runtime {
+  /** Whether `Date` still uses a time zone that the device has left. A reload corrects it. */
+  hasStaleTimeZone: () => boolean;
+  reloadApp: () => Promise<void>;
 }

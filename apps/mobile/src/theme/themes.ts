@@ -36,6 +36,8 @@ const lightColors = {
   event: "#6d28d9",
   pressed: "rgba(17, 24, 39, 0.06)",
   backdrop: "rgba(0, 0, 0, 0.45)",
+  /** Behind transparent pixels. Light in both themes, because most such images are dark ink. */
+  imageBackdrop: "#d9d9d9",
   toast: "#1f2937",
   toastAction: "#93cbf7",
 };
@@ -68,6 +70,7 @@ const darkColors: ThemeColors = {
   event: "#c4b5fd",
   pressed: "rgba(255, 255, 255, 0.08)",
   backdrop: "rgba(0, 0, 0, 0.6)",
+  imageBackdrop: lightColors.imageBackdrop,
   toast: "#3a3f47",
   toastAction: "#93cbf7",
 };

@@ -1,8 +1,9 @@
-import { Image, type ImageSource } from "expo-image";
+import type { ImageSource } from "expo-image";
 import { StyleSheet, View } from "react-native";
 
 import { getInitials } from "../lib/text";
 import { getAvatarColor } from "../theme/palettes";
+import { RetryingImage } from "./RetryingImage";
 import { Text } from "./Text";
 
 interface AvatarProps {
@@ -54,15 +55,7 @@ export function Avatar({
       >
         {getInitials(name, initialCount)}
       </Text>
-      {source && (
-        <Image
-          source={source}
-          recyclingKey={id}
-          cachePolicy="memory-disk"
-          accessibilityIgnoresInvertColors
-          style={StyleSheet.absoluteFill}
-        />
-      )}
+      {source && <RetryingImage source={source} />}
     </View>
   );
 }

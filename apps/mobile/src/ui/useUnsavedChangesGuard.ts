@@ -1,7 +1,14 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
-import { useCallback, useRef } from "react";
+import { useCallback, useEffect, useRef } from "react";
 
 import { confirmAction } from "./overlays/confirmAction";
+
+let unsavedScreenCount = 0;
+
+/** Whether any mounted screen has unsaved changes. */
+export function hasUnsavedScreen(): boolean {
+  return unsavedScreenCount > 0;
+}
 
 /**
  * Requests confirmation before the screen is removed while `hasUnsavedChanges`. After a save or
@@ -11,6 +18,14 @@ export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): { allowLeavi
   const navigation = useNavigation();
   // A ref, because navigation follows `allowLeaving` before React renders again.
   const isLeavingAllowedRef = useRef(false);
+
+  useEffect(() => {
+    if (!hasUnsavedChanges) return;
+    unsavedScreenCount += 1;
+    return () => {
+      unsavedScreenCount -= 1;
+    };
+  }, [hasUnsavedChanges]);
 
   usePreventRemove(hasUnsavedChanges, ({ data: { action } }) => {
     if (isLeavingAllowedRef.current) {

@@ -16,6 +16,7 @@ jest.mock("@gorhom/bottom-sheet", () => ({
   __esModule: true,
   ...require("@gorhom/bottom-sheet/mock"),
 }));
+jest.mock("expo-intent-launcher", () => ({ startActivityAsync: jest.fn() }));
 jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID }));
 
 // FlashList's own jestSetup replaces FlashList with an export that version 2.0 lacks.

@@ -7,6 +7,7 @@ import { ActivityIndicator, View } from "react-native";
 
 import { useClient, useIsOffline, useMe } from "../../client/hooks/useClient";
 import { deleteAvatar } from "../../client/mutations/avatar";
+import { useServices } from "../../platform/services";
 import { createStyles } from "../../theme/createStyles";
 import { useTheme } from "../../theme/ThemeProvider";
 import { Icon } from "../../ui/Icon";
@@ -16,7 +17,7 @@ import { showError } from "../../ui/overlays/showError";
 import { Touchable } from "../../ui/Touchable";
 import { UserAvatar } from "../people/UserAvatar";
 import { useAvatarUpload } from "./avatar/useAvatarUpload";
-import { useMediaAccess } from "./uploads/useMediaAccess";
+import { useCameraAccess } from "./camera/useCameraAccess";
 
 const AVATAR_SIZE = 88;
 const BADGE_SIZE = 32;
@@ -29,7 +30,8 @@ export function AvatarEditor() {
   const client = useClient();
   const me = useMe();
   const isOffline = useIsOffline();
-  const { pickPhotos, requestCamera } = useMediaAccess();
+  const { media } = useServices();
+  const requestCamera = useCameraAccess();
   const upload = useMutation({ mutationFn: useAvatarUpload() });
   const removal = useMutation({
     mutationFn: () => deleteAvatar(client),
@@ -38,7 +40,7 @@ export function AvatarEditor() {
   const isSaving = upload.isPending || removal.isPending;
 
   async function choosePhoto() {
-    const [photo] = await pickPhotos(1);
+    const [photo] = await media.pickPhotos({ limit: 1 });
     if (photo) upload.mutate(photo);
   }
 

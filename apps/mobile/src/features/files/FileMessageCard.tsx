@@ -1,3 +1,4 @@
+import ExternalLink from "lucide-react-native/icons/external-link";
 import Share from "lucide-react-native/icons/share";
 import { StyleSheet, View } from "react-native";
 
@@ -12,14 +13,14 @@ import type { MessageCardProps } from "../items/messageCard";
 import { formatTypeAndSize } from "./fileText";
 import { FileTile } from "./FileTile";
 import { PhotoPreview } from "./photos/PhotoPreview";
-import { useShareFile } from "./useShareFile";
+import { useFileDownload } from "./useFileDownload";
 
 const PHOTO_BOUNDS = { width: 260, height: 280 };
 
 function DocumentCard({ file, onLongPress }: { file: FileItem; onLongPress: () => void }) {
-  const shareFile = useShareFile();
+  const { hasViewer, openFile } = useFileDownload();
   return (
-    <Card onPress={() => void shareFile(file)} onLongPress={onLongPress} style={styles.card}>
+    <Card onPress={() => void openFile(file)} onLongPress={onLongPress} style={styles.card}>
       <FileTile file={file} />
       <View style={styles.texts}>
         <Text weight="semibold" numberOfLines={2}>
@@ -29,7 +30,7 @@ function DocumentCard({ file, onLongPress }: { file: FileItem; onLongPress: () =
           {formatTypeAndSize(file)}
         </Text>
       </View>
-      <Icon icon={Share} size={18} color="muted" />
+      <Icon icon={hasViewer ? ExternalLink : Share} size={18} color="muted" />
     </Card>
   );
 }

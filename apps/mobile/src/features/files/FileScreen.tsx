@@ -1,6 +1,7 @@
 import { useNavigation, type StaticScreenProps } from "@react-navigation/native";
 import Clock from "lucide-react-native/icons/clock";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
+import ExternalLink from "lucide-react-native/icons/external-link";
 import FileX from "lucide-react-native/icons/file-x";
 import FolderIcon from "lucide-react-native/icons/folder";
 import Share from "lucide-react-native/icons/share";
@@ -77,7 +78,7 @@ export function FileScreen({ route }: StaticScreenProps<{ sessionId: string; fil
   const navigation = useNavigation();
   const sessionName = useSessionValue(sessionId, (session) => session?.name);
   const { item: file, isDeleted, query } = useItem(sessionId, "file", fileId);
-  const { shareFile, showInChat, showFileActions } = useFileActions(sessionId);
+  const { hasViewer, openFile, showInChat, showFileActions } = useFileActions(sessionId);
   const messageId = file?.messageId;
 
   return (
@@ -100,7 +101,11 @@ export function FileScreen({ route }: StaticScreenProps<{ sessionId: string; fil
         <>
           <FileDetails file={file} />
           <ScreenFooter>
-            <Button label="Open or share" icon={Share} onPress={() => void shareFile(file)} />
+            <Button
+              label={hasViewer ? "Open" : "Open or share"}
+              icon={hasViewer ? ExternalLink : Share}
+              onPress={() => void openFile(file)}
+            />
             {messageId ? (
               <Button
                 label="Show in chat"

@@ -1,4 +1,4 @@
-import { Image, type ImageSource } from "expo-image";
+import type { ImageSource } from "expo-image";
 import type { LucideIcon } from "lucide-react-native";
 import File from "lucide-react-native/icons/file";
 import FileArchive from "lucide-react-native/icons/file-archive";
@@ -8,10 +8,11 @@ import FilePlay from "lucide-react-native/icons/file-play";
 import FileSpreadsheet from "lucide-react-native/icons/file-spreadsheet";
 import FileText from "lucide-react-native/icons/file-text";
 import Presentation from "lucide-react-native/icons/presentation";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
 import type { Tone } from "../../theme/themes";
 import { IconTile } from "../../ui/IconTile";
+import { RetryingImage } from "../../ui/RetryingImage";
 
 /** The first matching MIME type wins. */
 const FILE_TYPES: { mime: RegExp; icon: LucideIcon; tone: Tone }[] = [
@@ -26,7 +27,7 @@ const FILE_TYPES: { mime: RegExp; icon: LucideIcon; tone: Tone }[] = [
 ];
 
 interface FileTileProps {
-  file: { id: string; mime: string };
+  file: { mime: string };
   /** Covers the icon once it has loaded. */
   source?: ImageSource | null;
   size?: number;
@@ -37,15 +38,7 @@ export function FileTile({ file, source, size = 40 }: FileTileProps) {
   return (
     <View aria-hidden>
       <IconTile icon={type?.icon ?? File} tone={type?.tone} size={size} />
-      {source && (
-        <Image
-          source={source}
-          recyclingKey={file.id}
-          cachePolicy="memory-disk"
-          accessibilityIgnoresInvertColors
-          style={[StyleSheet.absoluteFill, { borderRadius: size / 4 }]}
-        />
-      )}
+      {source && <RetryingImage source={source} style={{ borderRadius: size / 4 }} />}
     </View>
   );
 }

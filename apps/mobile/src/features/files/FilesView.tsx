@@ -32,7 +32,7 @@ export function FilesView({ sessionId, isActive }: SessionViewProps) {
   const [sort, setSort] = useState<FileSort>("newest");
   const contents = useFolderContents(sessionId, requestedFolderId, sort);
   const { query, tree, path, folderId, entries } = contents;
-  const { shareFile, showFileActions } = useFileActions(sessionId);
+  const { openFile, showFileActions } = useFileActions(sessionId);
   const { promptNewFolder, showFolderActions } = useFolderActions(sessionId, tree, query.isSuccess);
   const showAttachSheet = useAttachSheet({ sessionId, folderId: folderId ?? undefined });
 
@@ -44,9 +44,9 @@ export function FilesView({ sessionId, isActive }: SessionViewProps) {
     showAttachSheet(folder ? `Upload to ${folder.name}` : "Upload");
   }
 
-  function openFile(file: FileItem) {
+  function showFile(file: FileItem) {
     if (file.isImage) navigation.navigate("Photo", { sessionId, fileId: file.id });
-    else void shareFile(file);
+    else void openFile(file);
   }
 
   function renderEntry({ kind, item }: FolderEntry) {
@@ -66,7 +66,7 @@ export function FilesView({ sessionId, isActive }: SessionViewProps) {
         return (
           <FileRow
             file={item}
-            onPress={() => openFile(item)}
+            onPress={() => showFile(item)}
             onShowActions={() => showFileActions(item)}
           />
         );

@@ -1,5 +1,5 @@
 import { formatFileSize } from "../../lib/fileSize";
-import { splitExtension } from "../../platform/fileNames";
+import { DEFAULT_MIME, splitExtension } from "../../platform/fileNames";
 
 /** "21 of 34 MB", or "300 KB of 34 MB" when the units differ. `progress` is from 0 to 1. */
 export function formatTransfer(progress: number, sizeBytes: number): string {
@@ -13,6 +13,11 @@ export function formatTransfer(progress: number, sizeBytes: number): string {
 export function formatTypeAndSize({ name, sizeBytes }: { name: string; sizeBytes: number }) {
   const type = splitExtension(name).extension.slice(1).toUpperCase() || "File";
   return `${type} · ${formatFileSize(sizeBytes)}`;
+}
+
+/** The name of a file of unknown type is editable whole: its ending may be part of a phrase. */
+export function splitEditableName({ name, mime }: { name: string; mime: string }) {
+  return mime === DEFAULT_MIME ? { stem: name, extension: "" } : splitExtension(name);
 }
 
 /** The OS picks an app by the extension, so a rename keeps it whether or not it is typed. */

@@ -13,23 +13,27 @@ async function pressButton(name) {
   fireEvent.press(await screen.findByRole("button", { name }));
 }
 
-async function renderFiles({ session = buildSession(), folders = [], files = [] }) {
+async function renderFiles({
+  session = buildSession(),
+  folders = [],
+  files = [],
+  services = createTestServices(),
+}) {
   const app = await createTestClient({ sessions: [session] });
   app.server.onGet(`/sessions/${SESSION_ID}/folders`).reply(200, buildPage(folders));
   app.server.onGet(`/sessions/${SESSION_ID}/files`).reply(200, buildPage(files));
-  const { services } = await renderInScreen(<FilesView sessionId={SESSION_ID} isActive />, app);
+  await renderInScreen(<FilesView sessionId={SESSION_ID} isActive />, { ...app, services });
   return { ...app, services };
 }
 
-test.each(["Camera", "Photos"])("denied access to %s offers Settings", async (source) => {
+test("denied access to the camera offers Settings", async () => {
   const services = createTestServices();
   services.media.requestCameraPermission.mockResolvedValue("denied");
-  services.media.pickPhotos.mockResolvedValue({ status: "denied" });
   const { client } = await createTestClient();
   await renderInScreen(<AttachButton sessionId={SESSION_ID} />, { client, services });
 
   await pressButton("Attach");
-  await pressButton(source);
+  await pressButton("Camera");
   await pressButton("Open Settings");
 
   await waitFor(() => expect(services.links.openSettings).toHaveBeenCalled());
@@ -52,6 +56,46 @@ describe.each([{ level: "comment" }, { archived: true }])("a session with %j", (
     await screen.findByRole("button", { name: "Open or share" });
     expect(screen.queryByRole("button", { name: /^(Rename|Move|Delete)$/ })).toBeNull();
   });
+});
+
+describe("on a phone with a viewer", () => {
+  async function renderWithViewer() {
+    const services = createTestServices();
+    services.downloads.viewFile = jest.fn();
+    await renderFiles({ files: [buildFile()], services });
+    return services.downloads;
+  }
+
+  test("tapping a document opens the viewer", async () => {
+    const { viewFile } = await renderWithViewer();
+
+    fireEvent.press(await screen.findByText("Report.pdf"));
+
+    await waitFor(() => expect(viewFile).toHaveBeenCalled());
+  });
+
+  test("a document can still be shared", async () => {
+    const { shareFile } = await renderWithViewer();
+
+    await pressButton("Actions for Report.pdf");
+    await pressButton("Share");
+
+    await waitFor(() => expect(shareFile).toHaveBeenCalled());
+  });
+});
+
+test("renaming “Plan v3.1” to “Final plan” appends nothing", async () => {
+  const file = buildFile({ name: "Plan v3.1" });
+  const { server } = await renderFiles({ files: [file] });
+  server.onPatch(`/files/${file.id}`).reply(200, file);
+  await pressButton("Actions for Plan v3.1");
+  await pressButton("Rename");
+
+  fireEvent.changeText(await screen.findByLabelText("Name"), "Final plan");
+  await pressButton("Save");
+
+  await waitFor(() => expect(server.history.patch).toHaveLength(1));
+  expect(JSON.parse(server.history.patch[0].data).name).toBe("Final plan");
 });
 
 test("a failed download shows an error", async () => {

@@ -1,3 +1,4 @@
+import ExternalLink from "lucide-react-native/icons/external-link";
 import FolderInput from "lucide-react-native/icons/folder-input";
 import Link from "lucide-react-native/icons/link";
 import MessageSquare from "lucide-react-native/icons/message-square";
@@ -11,7 +12,6 @@ import { useClient, useIsOffline } from "../../client/hooks/useClient";
 import { usePermissions, useSessionValue } from "../../client/hooks/useSession";
 import { deleteFile, updateFile } from "../../client/mutations/files";
 import { countCodePoints } from "../../lib/text";
-import { splitExtension } from "../../platform/fileNames";
 import { confirmAction } from "../../ui/overlays/confirmAction";
 import { promptText } from "../../ui/overlays/promptText";
 import { showActionSheet } from "../../ui/overlays/showActionSheet";
@@ -20,8 +20,8 @@ import { showToast } from "../../ui/overlays/showToast";
 import { useOpenMessage } from "../chat/useOpenMessage";
 import { copyLink } from "../items/sessionLinks";
 import { pickFolder } from "./browser/pickFolder";
-import { appendExtension } from "./fileText";
-import { useShareFile } from "./useShareFile";
+import { appendExtension, splitEditableName } from "./fileText";
+import { useFileDownload } from "./useFileDownload";
 
 export function useFileActions(sessionId: string) {
   const client = useClient();
@@ -30,10 +30,10 @@ export function useFileActions(sessionId: string) {
   const { canEdit } = usePermissions(sessionId);
   const hasFolders = useSessionValue(sessionId, (session) => session?.type === "full");
   const isOffline = useIsOffline();
-  const shareFile = useShareFile();
+  const { hasViewer, openFile, shareFile } = useFileDownload();
 
   async function renameFile(file: FileItem) {
-    const { stem, extension } = splitExtension(file.name);
+    const { stem, extension } = splitEditableName(file);
     await promptText({
       title: "Rename file",
       label: "Name",
@@ -66,7 +66,12 @@ export function useFileActions(sessionId: string) {
     showActionSheet({
       title: file.name,
       actions: [
-        { label: "Open or share", icon: Share, onPress: () => shareFile(file) },
+        hasViewer && { label: "Open", icon: ExternalLink, onPress: () => openFile(file) },
+        {
+          label: hasViewer ? "Share" : "Open or share",
+          icon: Share,
+          onPress: () => shareFile(file),
+        },
         messageId !== null && {
           label: "Show in chat",
           icon: MessageSquare,
@@ -101,5 +106,5 @@ export function useFileActions(sessionId: string) {
     });
   }
 
-  return { shareFile, showInChat, showFileActions };
+  return { hasViewer, openFile, shareFile, showInChat, showFileActions };
 }

@@ -24,5 +24,17 @@ test.each([
 
   NetInfo.addEventListener.mock.lastCall[0](state);
 
-  expect(listener).toHaveBeenLastCalledWith(expected);
+  expect(listener).toHaveBeenLastCalledWith({ isOnline: expected });
+});
+
+test.each([
+  ["cellular", "cellular"],
+  ["unknown", undefined],
+])("the network type %s is reported as %s", (type, expectedType) => {
+  const listener = jest.fn();
+  connectivity.subscribe("https://threadwork.test", listener);
+
+  NetInfo.addEventListener.mock.lastCall[0]({ type, isConnected: true });
+
+  expect(listener).toHaveBeenLastCalledWith({ isOnline: true, type: expectedType });
 });

@@ -12,9 +12,12 @@ export const connectivity: Connectivity = {
       // Android's own check fails on a network that reaches the server but not the internet.
       useNativeReachability: false,
     });
-    // Both fields are null until determined, and null must not be treated as offline.
-    return NetInfo.addEventListener(({ isConnected, isInternetReachable }) =>
-      listener(isConnected !== false && isInternetReachable !== false),
+    return NetInfo.addEventListener(({ type, isConnected, isInternetReachable }) =>
+      listener({
+        // Both fields are null until determined, and null must not be treated as offline.
+        isOnline: isConnected !== false && isInternetReachable !== false,
+        type: type === "unknown" ? undefined : type,
+      }),
     );
   },
 };

@@ -1,6 +1,8 @@
 import { File } from "expo-file-system";
 import { Image } from "expo-image";
+import { startActivityAsync } from "expo-intent-launcher";
 import { shareAsync } from "expo-sharing";
+import { Platform } from "react-native";
 
 import { buildLocalFile } from "../../../test/createTestServices";
 import { downloads } from "./downloads";
@@ -101,3 +103,37 @@ test("shareFile passes the type to the share sheet", async () => {
     dialogTitle: "report.pdf",
   });
 });
+
+test("only Android has a viewer apart from the share sheet", () => {
+  expect(downloads.viewFile !== undefined).toBe(Platform.OS === "android");
+});
+
+if (Platform.OS === "android") {
+  describe("viewFile", () => {
+    test("grants the viewer read access to the content URI", async () => {
+      const file = await downloads.downloadFile(buildRequest());
+      jest.spyOn(File.prototype, "contentUri", "get").mockReturnValueOnce("content://report");
+      startActivityAsync.mockResolvedValue({ resultCode: 0 });
+
+      await downloads.viewFile(file);
+
+      expect(startActivityAsync).toHaveBeenCalledWith("android.intent.action.VIEW", {
+        data: "content://report",
+        type: "application/pdf",
+        flags: 1,
+      });
+    });
+
+    test.each([
+      ["no app opens the type", "ERR_UNEXPECTED", 1],
+      ["the viewer is already open", "E_ACTIVITY_ALREADY_STARTED", 0],
+    ])("when %s (%s), shows the share sheet %i times", async (_name, code, expectedCount) => {
+      const file = await downloads.downloadFile(buildRequest());
+      startActivityAsync.mockRejectedValue(Object.assign(new Error("Rejected"), { code }));
+
+      await downloads.viewFile(file);
+
+      expect(shareAsync).toHaveBeenCalledTimes(expectedCount);
+    });
+  });
+}

@@ -1,10 +1,14 @@
 import { randomUUID } from "expo-crypto";
 import { Directory, File, Paths } from "expo-file-system";
 import { Image } from "expo-image";
+import { startActivityAsync } from "expo-intent-launcher";
 import * as Sharing from "expo-sharing";
+import { Platform } from "react-native";
 
 import type { DownloadRequest, Downloads, LocalFile } from "../types";
 import { deleteIfExists, resolveFile } from "./fileSystem";
+
+const FLAG_GRANT_READ_URI_PERMISSION = 1;
 
 function getCacheDirectory(...segments: string[]): Directory {
   return new Directory(Paths.cache, "downloads", ...segments);
@@ -35,6 +39,22 @@ async function downloadFile(request: DownloadRequest): Promise<LocalFile> {
   return { uri: file.uri, name: request.name, mime: request.mime, sizeBytes: file.size };
 }
 
+function shareFile({ uri, name, mime }: LocalFile): Promise<void> {
+  return Sharing.shareAsync(uri, { mimeType: mime, dialogTitle: name });
+}
+
+/** Android's share sheet lists no viewers. It is the fallback when no app opens `file.mime`. */
+async function viewAndroidFile(file: LocalFile): Promise<void> {
+  await startActivityAsync("android.intent.action.VIEW", {
+    data: new File(file.uri).contentUri,
+    type: file.mime,
+    flags: FLAG_GRANT_READ_URI_PERMISSION,
+  }).catch(async (error: { code?: string }) => {
+    // This code means that an earlier tap has opened the viewer.
+    if (error.code !== "E_ACTIVITY_ALREADY_STARTED") await shareFile(file);
+  });
+}
+
 async function clearCache(directory: Directory): Promise<void> {
   deleteIfExists(directory);
   // expo-image cannot evict individual entries.
@@ -43,8 +63,8 @@ async function clearCache(directory: Directory): Promise<void> {
 
 export const downloads: Downloads = {
   downloadFile,
-  shareFile: ({ uri, name, mime }) =>
-    Sharing.shareAsync(uri, { mimeType: mime, dialogTitle: name }),
+  viewFile: Platform.OS === "android" ? viewAndroidFile : undefined,
+  shareFile,
   clearSessionCache: ({ userId, sessionId }) => clearCache(getCacheDirectory(userId, sessionId)),
   clearAllCaches: () => clearCache(getCacheDirectory()),
 };

@@ -2,13 +2,18 @@ import { Camera } from "expo-camera";
 import * as DocumentPicker from "expo-document-picker";
 import { File } from "expo-file-system";
 import * as ImagePicker from "expo-image-picker";
+import { Platform } from "react-native";
 
 import { createPhotoName, DEFAULT_MIME } from "../fileNames";
-import type { LocalFile, Media, PermissionStatus, PhotoPickResult } from "../types";
+import type { LocalFile, Media, PermissionStatus } from "../types";
 import { prepareImage } from "./prepareImage";
 
 async function pickDocuments(): Promise<LocalFile[]> {
-  const { assets } = await DocumentPicker.getDocumentAsync({ multiple: true });
+  const { assets } = await DocumentPicker.getDocumentAsync({
+    multiple: true,
+    // Android's copy is outside the directories that Expo Go lets a project read.
+    copyToCacheDirectory: Platform.OS !== "android",
+  });
   return (assets ?? []).map(({ uri, name, mimeType, size }) => ({
     uri,
     name,
@@ -17,10 +22,7 @@ async function pickDocuments(): Promise<LocalFile[]> {
   }));
 }
 
-async function pickPhotos({ limit }: { limit: number }): Promise<PhotoPickResult> {
-  const { granted } = await ImagePicker.requestMediaLibraryPermissionsAsync();
-  if (!granted) return { status: "denied" };
-
+async function pickPhotos({ limit }: { limit: number }): Promise<LocalFile[]> {
   const { assets } = await ImagePicker.launchImageLibraryAsync({
     mediaTypes: "images",
     allowsMultipleSelection: limit > 1,
@@ -29,13 +31,12 @@ async function pickPhotos({ limit }: { limit: number }): Promise<PhotoPickResult
     // A lower quality makes Android flatten an animated GIF; prepareImage compresses instead.
     quality: 1,
   });
-  const files = (assets ?? []).map(({ uri, fileName, mimeType, fileSize }) => ({
+  return (assets ?? []).map(({ uri, fileName, mimeType, fileSize }) => ({
     uri,
     name: fileName ?? createPhotoName(new Date()),
-    mime: mimeType ?? "image/jpeg",
+    mime: mimeType ?? DEFAULT_MIME,
     sizeBytes: fileSize ?? new File(uri).size,
   }));
-  return { status: "picked", files };
 }
 
 async function requestCameraPermission(): Promise<PermissionStatus> {

@@ -9,6 +9,7 @@ import { createLinks } from "./links";
 import { media } from "./media";
 import { Pager } from "./Pager";
 import { createPushGateway } from "./pushGateway";
+import { createRuntime } from "./runtime";
 import { uploads } from "./uploads";
 
 // Must run at module scope, before the first frame hides the splash screen.
@@ -25,5 +26,6 @@ export const nativeServices: Services = {
   push: createPushGateway(),
   links: createLinks(),
   connectivity,
+  runtime: createRuntime(),
   hideSplashScreen: SplashScreen.hide,
 };

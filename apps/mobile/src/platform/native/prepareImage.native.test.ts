@@ -35,7 +35,11 @@ test("a 4032×3024 photo with EXIF orientation 6 is resized from its upright siz
 
   const image = await prepareImage(buildLocalFile());
 
-  expect(image).toMatchObject({ width: 1536, height: 2048 });
+  expect(image).toMatchObject({
+    width: 1536,
+    height: 2048,
+    originalSize: { width: 3024, height: 4032 },
+  });
 });
 
 test("a HEIC photo is encoded as JPEG with a matching name and type", async () => {
@@ -60,7 +64,7 @@ test("a GIF keeps its bytes", async () => {
   mockManipulator({ width: 320, height: 240 });
   const file = buildLocalFile({ name: "demo.gif", mime: "image/gif" });
 
-  await expect(prepareImage(file)).resolves.toEqual({ ...file, width: 320, height: 240 });
+  await expect(prepareImage(file)).resolves.toMatchObject({ ...file, width: 320, height: 240 });
 });
 
 test("native memory is released when decoding fails", async () => {

@@ -14,17 +14,18 @@ export async function prepareImage(file: LocalFile): Promise<LocalImage> {
   try {
     const original = await context.renderAsync();
     nativeObjects.push(original);
+    const originalSize = { width: original.width, height: original.height };
     // Encoding would keep only the first frame.
-    if (file.mime === GIF_MIME) return { ...file, width: original.width, height: original.height };
+    if (file.mime === GIF_MIME) return { ...file, ...originalSize, originalSize };
 
-    const resized = await context.resize(limitImageSize(original)).renderAsync();
+    const resized = await context.resize(limitImageSize(originalSize)).renderAsync();
     nativeObjects.push(resized);
     const { format, name, mime } = getImageOutput(file);
     const { uri, width, height } = await resized.saveAsync({
       format: SAVE_FORMATS[format],
       compress: IMAGE_QUALITY,
     });
-    return { uri, name, mime, width, height, sizeBytes: new File(uri).size };
+    return { uri, name, mime, width, height, originalSize, sizeBytes: new File(uri).size };
   } finally {
     nativeObjects.forEach((nativeObject) => nativeObject.release());
   }

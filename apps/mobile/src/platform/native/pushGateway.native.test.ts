@@ -8,6 +8,8 @@ import { createPushGateway } from "./pushGateway";
 jest.mock("expo-task-manager", () => ({ defineTask: jest.fn() }));
 jest.mock("expo-background-task", () => ({
   BackgroundTaskResult: { Success: 1, Failed: 2 },
+  BackgroundTaskStatus: { Restricted: 1, Available: 2 },
+  getStatusAsync: jest.fn(async () => 2),
   registerTaskAsync: jest.fn(),
   unregisterTaskAsync: jest.fn(),
 }));
@@ -47,6 +49,8 @@ function mockLaunchTap() {
 function emitTap() {
   Notifications.addNotificationResponseReceivedListener.mock.lastCall[0]({ notification });
 }
+
+beforeEach(() => Notifications.setNotificationChannelAsync.mockResolvedValue(null));
 
 describe("permission", () => {
   test.each([
@@ -88,6 +92,24 @@ describe("registerDevice", () => {
     expect(BackgroundTask.registerTaskAsync).not.toHaveBeenCalled();
   });
 
+  test("is granted without polling where background tasks are restricted", async () => {
+    mockPermission({ granted: true });
+    BackgroundTask.getStatusAsync.mockResolvedValueOnce(
+      BackgroundTask.BackgroundTaskStatus.Restricted,
+    );
+
+    await expect(createPushGateway().registerDevice()).resolves.toBe("granted");
+
+    expect(BackgroundTask.registerTaskAsync).not.toHaveBeenCalled();
+  });
+
+  test("is granted when channel creation rejects", async () => {
+    mockPermission({ granted: true });
+    Notifications.setNotificationChannelAsync.mockRejectedValue(new Error("No channel provider"));
+
+    await expect(createPushGateway().registerDevice()).resolves.toBe("granted");
+  });
+
   test("creates a channel only on Android", async () => {
     mockPermission({ granted: true });
 
@@ -119,6 +141,15 @@ describe("presentPush", () => {
       content: { title: push.title, body: push.body, data: { url: push.url }, sound: true },
       trigger: Platform.select({ android: { channelId: "activity" }, ios: null }),
     });
+  });
+
+  test("raises the notification when channel creation rejects", async () => {
+    mockPermission({ granted: true });
+    Notifications.setNotificationChannelAsync.mockRejectedValue(new Error("No channel provider"));
+
+    await createPushGateway().presentPush(push);
+
+    expect(Notifications.scheduleNotificationAsync).toHaveBeenCalled();
   });
 
   test("does nothing without permission", async () => {

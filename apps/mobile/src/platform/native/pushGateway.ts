@@ -30,6 +30,17 @@ async function createAndroidChannel(): Promise<void> {
   await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
     name: "Mentions, tasks and requests",
     importance: Notifications.AndroidImportance.HIGH,
+  }).catch(() => {
+    // Expo Go can reject. A notification for a missing channel uses the library's fallback channel.
+  });
+}
+
+async function schedulePolling(): Promise<void> {
+  // In Expo Go the status is Restricted, and registering rejects on iOS.
+  const status = await BackgroundTask.getStatusAsync();
+  if (status !== BackgroundTask.BackgroundTaskStatus.Available) return;
+  await BackgroundTask.registerTaskAsync(POLL_TASK_NAME, {
+    minimumInterval: POLL_INTERVAL_MINUTES,
   });
 }
 
@@ -38,9 +49,7 @@ async function registerDevice(): Promise<PermissionStatus> {
   await createAndroidChannel();
   const { granted } = await Notifications.requestPermissionsAsync();
   if (!granted) return "denied";
-  await BackgroundTask.registerTaskAsync(POLL_TASK_NAME, {
-    minimumInterval: POLL_INTERVAL_MINUTES,
-  });
+  await schedulePolling();
   return "granted";
 }
 

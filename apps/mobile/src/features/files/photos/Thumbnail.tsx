@@ -1,13 +1,12 @@
-import { Image, type ImageSource } from "expo-image";
+import type { ImageSource } from "expo-image";
 import ImageIcon from "lucide-react-native/icons/image";
-import { useState } from "react";
-import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import { View, type StyleProp, type ViewStyle } from "react-native";
 
 import type { FileItem } from "../../../api/types";
 import { useImageSource } from "../../../client/hooks/useImageSource";
 import { createStyles } from "../../../theme/createStyles";
 import { Icon } from "../../../ui/Icon";
-import { useImageRetry } from "./useImageRetry";
+import { RetryingImage } from "../../../ui/RetryingImage";
 
 /** Null until the server has made the thumbnail. The original is never a fallback. */
 export function useThumbnailSource(file: FileItem): ImageSource | null {
@@ -18,24 +17,10 @@ export function useThumbnailSource(file: FileItem): ImageSource | null {
 export function Thumbnail({ file, style }: { file: FileItem; style: StyleProp<ViewStyle> }) {
   const styles = useStyles();
   const source = useThumbnailSource(file);
-  const retry = useImageRetry(file.id);
-  // An id rather than a flag, because lists recycle this component.
-  const [loadedId, setLoadedId] = useState<string>();
   return (
     <View aria-hidden style={[styles.frame, style]}>
-      {loadedId !== file.id && <Icon icon={ImageIcon} size={24} color="borderStrong" />}
-      {source && (
-        <Image
-          key={retry.key}
-          source={source}
-          recyclingKey={file.id}
-          cachePolicy="memory-disk"
-          accessibilityIgnoresInvertColors
-          onLoad={() => setLoadedId(file.id)}
-          onError={retry.onError}
-          style={StyleSheet.absoluteFill}
-        />
-      )}
+      <Icon icon={ImageIcon} size={24} color="borderStrong" />
+      {source && <RetryingImage source={source} />}
     </View>
   );
 }

@@ -1,4 +1,3 @@
-import { Image } from "expo-image";
 import { useState } from "react";
 import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from "react-native";
 import { fitContainer } from "react-native-zoom-toolkit";
@@ -8,10 +7,10 @@ import { useIsOffline } from "../../../client/hooks/useClient";
 import { useImageSource } from "../../../client/hooks/useImageSource";
 import { useTheme } from "../../../theme/ThemeProvider";
 import { spacing } from "../../../theme/tokens";
+import { RetryingImage } from "../../../ui/RetryingImage";
 import { Text } from "../../../ui/Text";
 import { getAspectRatio } from "./photoLayout";
 import { useThumbnailSource } from "./Thumbnail";
-import { useImageRetry } from "./useImageRetry";
 
 /** Zooming needs full resolution. A larger image, uploaded through the API, may exhaust memory. */
 const MAX_DECODED_EDGE = 4096;
@@ -23,7 +22,6 @@ export function ViewerPhoto({ photo }: { photo: FileItem }) {
   const size = fitContainer(getAspectRatio(photo), useWindowDimensions());
   const thumbnailSource = useThumbnailSource(photo);
   const source = useImageSource(`/files/${photo.id}`);
-  const retry = useImageRetry(photo.id);
   const [status, setStatus] = useState<"loading" | "loaded" | "failed">("loading");
 
   return (
@@ -31,30 +29,22 @@ export function ViewerPhoto({ photo }: { photo: FileItem }) {
       {status === "loading" && <ActivityIndicator color={colors.onHeaderMuted} />}
       {status === "failed" && (
         <Text color="onHeaderMuted" align="center">
-          {isOffline ? "This photo will load when you're online." : "Couldn't load this photo."}
+          {isOffline
+            ? "This photo will load when you're online."
+            : "Couldn't load this photo. Trying again…"}
         </Text>
       )}
-      {status !== "loaded" && thumbnailSource && (
-        <Image
-          source={thumbnailSource}
-          cachePolicy="memory-disk"
-          accessibilityIgnoresInvertColors
-          style={StyleSheet.absoluteFill}
+      {status !== "loaded" && thumbnailSource && <RetryingImage source={thumbnailSource} />}
+      {source && (
+        <RetryingImage
+          source={source}
+          accessibilityLabel={photo.name}
+          // A decoded full-size photo would evict the thumbnails from the memory cache.
+          cachePolicy="disk"
+          allowDownscaling={Math.max(photo.width ?? 0, photo.height ?? 0) > MAX_DECODED_EDGE}
+          onStatusChange={setStatus}
         />
       )}
-      <Image
-        key={retry.key}
-        source={source}
-        accessibilityLabel={photo.name}
-        accessibilityIgnoresInvertColors
-        allowDownscaling={Math.max(photo.width ?? 0, photo.height ?? 0) > MAX_DECODED_EDGE}
-        onLoad={() => setStatus("loaded")}
-        onError={() => {
-          setStatus("failed");
-          retry.onError();
-        }}
-        style={StyleSheet.absoluteFill}
-      />
     </View>
   );
 }

@@ -1,13 +1,13 @@
 import { LIMITS } from "../../../api/generated/limits";
 import { formatFileSize } from "../../../lib/fileSize";
-import type { LocalFile, Media } from "../../../platform/types";
+import type { LocalFile, LocalImage, Media } from "../../../platform/types";
 
 const PHOTO_MIME = /^image\/(jpeg|png|gif|webp|heic|heif|avif)$/;
 
 /** A file that the app does not upload. `message` is text for the user. */
 export class FileValidationError extends Error {}
 
-function validateFileSize(file: LocalFile, maxBytes: number): LocalFile {
+export function validateFileSize(file: LocalFile, maxBytes: number = LIMITS.fileBytes): LocalFile {
   if (file.sizeBytes <= maxBytes) return file;
   const size = formatFileSize(file.sizeBytes);
   const limit = formatFileSize(maxBytes);
@@ -19,7 +19,7 @@ function validateFileSize(file: LocalFile, maxBytes: number): LocalFile {
 export async function preparePhoto(
   media: Media,
   file: LocalFile,
-  maxBytes: number = LIMITS.fileBytes,
+  maxBytes?: number,
 ): Promise<LocalFile> {
   const photo = await media.prepareImage(file).catch(() => {
     throw new FileValidationError(`“${file.name}” can't be read as a photo.`);
@@ -27,12 +27,18 @@ export async function preparePhoto(
   return validateFileSize(photo, maxBytes);
 }
 
-/** Compresses a document that is a photo. Any other, or an undecodable one, is unchanged. */
-export async function prepareDocument(media: Media, file: LocalFile): Promise<LocalFile> {
-  const document = PHOTO_MIME.test(file.mime)
-    ? await media.prepareImage(file).catch(() => file)
-    : file;
-  return validateFileSize(document, LIMITS.fileBytes);
+export interface PreparedDocument {
+  original: LocalFile;
+  /** Undefined unless `original` is a decodable picture. */
+  compressed?: LocalImage;
+}
+
+export async function prepareDocument(
+  media: Media,
+  original: LocalFile,
+): Promise<PreparedDocument> {
+  if (!PHOTO_MIME.test(original.mime)) return { original };
+  return { original, compressed: await media.prepareImage(original).catch(() => undefined) };
 }
 
 export function getFileErrorMessage(error: unknown, file: LocalFile): string {

@@ -14,8 +14,15 @@ import type { LocalFile } from "../../../platform/types";
 import { showActionSheet } from "../../../ui/overlays/showActionSheet";
 import { showError } from "../../../ui/overlays/showError";
 import { showToast } from "../../../ui/overlays/showToast";
-import { getFileErrorMessage, prepareDocument, preparePhoto } from "./prepareFile";
-import { useMediaAccess } from "./useMediaAccess";
+import { useCameraAccess } from "../camera/useCameraAccess";
+import { chooseDocumentVersions } from "./chooseDocumentVersions";
+import {
+  getFileErrorMessage,
+  prepareDocument,
+  preparePhoto,
+  validateFileSize,
+  type PreparedDocument,
+} from "./prepareFile";
 
 const MAX_PHOTO_COUNT = 20;
 
@@ -31,14 +38,17 @@ export function useAttachSheet(destination: UploadDestination) {
   const navigation = useNavigation();
   const { media } = useServices();
   const { uploads } = useClient();
-  const { pickPhotos, requestCamera } = useMediaAccess();
+  const requestCamera = useCameraAccess();
 
   // One at a time, since a decoded photo takes tens of megabytes.
-  async function enqueueFiles(files: LocalFile[], prepareFile: typeof prepareDocument) {
+  async function enqueueFiles(
+    files: LocalFile[],
+    prepareFile: (file: LocalFile) => LocalFile | Promise<LocalFile>,
+  ) {
     const errorMessages: string[] = [];
     for (const file of files) {
       try {
-        await uploads.enqueueFile(randomUUID(), await prepareFile(media, file), destination);
+        await uploads.enqueueFile(randomUUID(), await prepareFile(file), destination);
       } catch (error) {
         errorMessages.push(getFileErrorMessage(error, file));
       }
@@ -47,11 +57,16 @@ export function useAttachSheet(destination: UploadDestination) {
   }
 
   async function attachPhotos() {
-    await enqueueFiles(await pickPhotos(MAX_PHOTO_COUNT), preparePhoto);
+    const photos = await media.pickPhotos({ limit: MAX_PHOTO_COUNT });
+    await enqueueFiles(photos, (photo) => preparePhoto(media, photo));
   }
 
   async function attachDocuments() {
-    await enqueueFiles(await media.pickDocuments(), prepareDocument);
+    const documents: PreparedDocument[] = [];
+    for (const file of await media.pickDocuments()) {
+      documents.push(await prepareDocument(media, file));
+    }
+    await enqueueFiles(await chooseDocumentVersions(documents), validateFileSize);
   }
 
   async function openCamera() {
@@ -64,7 +79,7 @@ export function useAttachSheet(destination: UploadDestination) {
       actions: [
         {
           label: "Photos",
-          description: `Choose up to ${MAX_PHOTO_COUNT} from your library`,
+          description: `Choose up to ${MAX_PHOTO_COUNT}, sent compressed`,
           icon: Images,
           onPress: () => attachPhotos().catch(showError),
         },

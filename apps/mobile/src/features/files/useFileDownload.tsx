@@ -5,6 +5,7 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 import type { FileItem } from "../../api/types";
 import { useClient } from "../../client/hooks/useClient";
 import { useServices } from "../../platform/services";
+import type { LocalFile } from "../../platform/types";
 import { Button } from "../../ui/Button";
 import { presentOverlay } from "../../ui/overlays/overlayStore";
 import { SheetBody } from "../../ui/overlays/SheetBody";
@@ -49,13 +50,16 @@ async function waitWithProgress(
   return hasSettled ?? false;
 }
 
-/** Returns a function that downloads a file, then lets the OS open, save or share it. */
-export function useShareFile(): (file: FileItem) => Promise<void> {
+/** Downloads a file, then passes it to the OS. Unless `hasViewer`, opening is sharing. */
+export function useFileDownload() {
   const { serverUrl, token, userId } = useClient();
   const { downloads } = useServices();
   const isDownloadingRef = useRef(false);
 
-  return async (file) => {
+  async function downloadAndPresent(
+    file: FileItem,
+    presentFile: (localFile: LocalFile) => Promise<void>,
+  ) {
     if (isDownloadingRef.current) return;
     isDownloadingRef.current = true;
     const request = new AbortController();
@@ -76,10 +80,17 @@ export function useShareFile(): (file: FileItem) => Promise<void> {
     if (!hasSettled) return request.abort();
 
     try {
-      await downloads.shareFile(await download);
+      await presentFile(await download);
     } catch {
       const message = `Couldn't open “${file.name}”. Check your connection and try again.`;
       showToast({ tone: "danger", message });
     }
+  }
+
+  return {
+    hasViewer: downloads.viewFile !== undefined,
+    openFile: (file: FileItem) =>
+      downloadAndPresent(file, downloads.viewFile ?? downloads.shareFile),
+    shareFile: (file: FileItem) => downloadAndPresent(file, downloads.shareFile),
   };
 }
