@@ -1,9 +1,12 @@
 """A pytest plugin, loaded by pyproject.toml before Django is set up."""
 
+from socket import create_server
+
 import pytest
 from django.core.cache import cache
 from hypothesis import settings as hypothesis_settings
 
+from testing import smtp_server
 from threadwork.core.realtime import get_broker
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
@@ -21,6 +24,20 @@ def isolate_test(settings, tmp_path):
 def events():
     """The `RecordingBroker` with the socket events published by committed writes."""
     return get_broker()
+
+
+@pytest.fixture
+def smtp_events(settings):
+    """Sends mail to `testing.smtp_server`, and lists its events."""
+    with create_server((smtp_server.HOST, 0)) as listener:
+        port = listener.getsockname()[1]
+    settings.EMAIL_BACKEND = "django.core.mail.backends.smtp.EmailBackend"
+    settings.EMAIL_HOST, settings.EMAIL_PORT = smtp_server.HOST, port
+    settings.EMAIL_HOST_USER, settings.EMAIL_HOST_PASSWORD = "threadwork", smtp_server.PASSWORD
+    smtp_events = []
+    controller = smtp_server.start_smtp_server(port, smtp_events.append)
+    yield smtp_events
+    controller.stop()
 
 
 @pytest.fixture(scope="session")

@@ -1,13 +1,14 @@
 import logging
+import time
 from datetime import timedelta
-from smtplib import SMTPRecipientsRefused
 from uuid import UUID
 
-from django.db import transaction
+from django.core.cache import cache
 from django.db.models import Q
 from django.utils import timezone
 
 from threadwork.accounts.models import User
+from threadwork.core import mail
 from threadwork.core.scheduling import run_every
 from threadwork.notifications.emails import create_unread_email
 from threadwork.notifications.feed import create_entries
@@ -19,6 +20,11 @@ logger = logging.getLogger(__name__)
 EMAIL_DELAY = timedelta(minutes=10)
 # A failed email is retried until its notifications reach this age.
 MAX_EMAIL_AGE = timedelta(days=1)
+# A run starts no further email after this time, and the next run continues.
+MAX_RUN_SECONDS = 50
+RUN_LOCK_KEY = "digests:lock"
+# Longer than a run whose last email waits mail.JOB_TIMEOUT_SECONDS for each of its 10 SMTP replies.
+RUN_LOCK_SECONDS = MAX_RUN_SECONDS + 11 * mail.JOB_TIMEOUT_SECONDS
 EMAILED_KINDS = [
     NotificationKind.MENTIONED,
     NotificationKind.ASSIGNED,
@@ -31,12 +37,39 @@ EMAILED_KINDS = [
 @run_every(timedelta(minutes=1))
 def email_unread_notifications() -> None:
     """Send each user at most one email per EMAIL_DELAY, listing notifications older than that."""
+    # One run at a time: no email is sent twice, and a hanging mail server occupies only one of the
+    # worker's processes.
+    if not cache.add(RUN_LOCK_KEY, True, RUN_LOCK_SECONDS):
+        return
+    try:
+        _email_due_users()
+    finally:
+        cache.delete(RUN_LOCK_KEY)
+
+
+def _email_due_users() -> None:
+    deadline = time.monotonic() + MAX_RUN_SECONDS
     user_ids = Notification.objects.filter(_build_due_filter()).values_list("user_id", flat=True)
     for user_id in user_ids.distinct():
+        if time.monotonic() > deadline:
+            return
         try:
             _email_user(user_id)
+        except mail.MailServerError as error:
+            logger.error("Notification emails are postponed: %s", error)
+            return
+        except mail.MailTimeoutError:
+            # The email may have arrived, and an immediate retry could starve the other users.
+            cache.set(_get_backoff_key(user_id), True, EMAIL_DELAY.total_seconds())
+            logger.warning("Notification email to user_id=%s timed out", user_id)
+        except mail.TemporaryMailError as error:
+            logger.warning("Notification email to user_id=%s is postponed: %s", user_id, error)
         except Exception:
             logger.exception("Notification email to user_id=%s failed", user_id)
+
+
+def _get_backoff_key(user_id: UUID) -> str:
+    return f"digests:backoff:{user_id}"
 
 
 def _build_due_filter() -> Q:
@@ -50,12 +83,9 @@ def _build_due_filter() -> Q:
     )
 
 
-@transaction.atomic
 def _email_user(user_id: UUID) -> None:
-    # A concurrent run skips the locked user, and a later run finds `emailed_at` set.
-    users = User.objects.select_for_update(skip_locked=True, no_key=True)
-    user = users.filter(id=user_id, is_active=True).first()
-    if user is None or _was_emailed_recently(user):
+    user = User.objects.filter(id=user_id, is_active=True).first()
+    if user is None or _was_emailed_recently(user) or cache.has_key(_get_backoff_key(user_id)):
         return
     notifications = list_notifications(user).filter(_build_due_filter())
     rows = list(notifications.select_related("session", "actor").order_by("-created_at", "-id"))
@@ -63,9 +93,10 @@ def _email_user(user_id: UUID) -> None:
     if not entries:
         return
     try:
-        create_unread_email(user, entries).send()
-    except SMTPRecipientsRefused:
-        logger.warning("The mail server rejected the address of user_id=%s; no retry", user_id)
+        message = create_unread_email(user, entries)
+        mail.send_email(message, timeout_seconds=mail.JOB_TIMEOUT_SECONDS)
+    except mail.PermanentMailError as error:
+        logger.warning("Notification email to user_id=%s is not retried: %s", user_id, error)
     emailed_ids = [entry.notification.id for entry in entries]
     Notification.objects.filter(id__in=emailed_ids).update(emailed_at=timezone.now())
 

@@ -1,13 +1,16 @@
 from datetime import timedelta
-from smtplib import SMTPRecipientsRefused, SMTPServerDisconnected
+from smtplib import SMTPServerDisconnected
 
 import pytest
 from django.core.mail import EmailMessage
 from django.utils import timezone
 
+from testing import smtp_server
 from testing.clients import create_client
 from testing.concurrency import run_concurrently
 from testing.factories import SessionFactory, create_participant
+from threadwork.accounts.models import User
+from threadwork.core import mail
 from threadwork.notifications.emails import MAX_LISTED_ENTRY_COUNT
 from threadwork.notifications.jobs import email_unread_notifications
 from threadwork.notifications.models import Device
@@ -162,13 +165,55 @@ def test_email_is_retried_after_a_connection_failure(run_job_after, mailoutbox, 
     assert len(mailoutbox) == 1
 
 
-def test_email_to_a_rejected_address_is_not_retried(run_job_after, mailoutbox, monkeypatch):
+def create_mentioned_user(email):
     session = SessionFactory()
-    send_mention(session, create_participant(session))
-    fail_next_send(monkeypatch, SMTPRecipientsRefused({}))
+    send_mention(session, create_participant(session, email=email))
+
+
+@pytest.mark.parametrize(
+    ("mailbox", "expected_attempt_count"),
+    [("busy", 2), ("deferred", 2), ("relayed", 2), ("unknown", 1), ("spam", 1)],
+)
+def test_only_a_temporary_failure_is_retried(
+    run_job_after, smtp_events, mailbox, expected_attempt_count
+):
+    create_mentioned_user(f"{mailbox}@example.com")
     run_job_after(10)
 
-    run_job_after(30)
+    run_job_after(1)
+
+    assert len(smtp_events) == expected_attempt_count
+
+
+def test_email_is_sent_after_the_smtp_password_is_corrected(run_job_after, smtp_events, settings):
+    create_mentioned_user("ben@example.com")
+    settings.EMAIL_HOST_PASSWORD = "wrong"
+    run_job_after(10)
+    settings.EMAIL_HOST_PASSWORD = smtp_server.PASSWORD
+
+    run_job_after(1)
+
+    assert [event["type"] for event in smtp_events] == ["recipient", "email"]
+
+
+@pytest.mark.parametrize(("minutes", "expected_attempt_count"), [(9, 1), (11, 2)])
+def test_timeout_is_retried_after_ten_minutes(
+    run_job_after, smtp_events, monkeypatch, minutes, expected_attempt_count
+):
+    monkeypatch.setattr(mail, "JOB_TIMEOUT_SECONDS", 2)
+    create_mentioned_user("hanging@example.com")
+    run_job_after(10)
+
+    run_job_after(minutes)
+
+    assert len(smtp_events) == expected_attempt_count
+
+
+def test_disabled_user_is_not_emailed(run_job_after, mailoutbox):
+    create_mentioned_user("ben@example.com")
+    User.objects.filter(email="ben@example.com").update(is_active=False)
+
+    run_job_after(10)
 
     assert mailoutbox == []
 
