@@ -1316,6 +1316,62 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /me/sign-ins:
+    get:
+      operationId: listSignIns
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+      tags:
+      - me
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ActiveSignInPage'
+          description: ''
+        4XX:
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /me/sign-ins/{signInId}:
+    delete:
+      operationId: endSignIn
+      parameters:
+      - in: path
+        name: signInId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - me
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /me/tasks:
     get:
       operationId: listMyTasks
@@ -3509,6 +3565,44 @@ components:
           format: uuid
       required:
       - accountId
+    ActiveSignIn:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        deviceName:
+          type: string
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+        lastUsedAt:
+          type: string
+          format: date-time
+          description: Up to an hour before the latest request.
+        isCurrent:
+          type: boolean
+          description: Whether this request used its token.
+      required:
+      - createdAt
+      - deviceName
+      - id
+      - isCurrent
+      - lastUsedAt
+    ActiveSignInPage:
+      type: object
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ActiveSignIn'
+      required:
+      - nextCursor
+      - results
     ActivityAction:
       enum:
       - created
@@ -5544,6 +5638,9 @@ components:
           type: string
           minLength: 1
           maxLength: 32
+        deviceName:
+          type: string
+          maxLength: 80
       required:
       - code
       - email
@@ -5970,6 +6067,8 @@ x-limits:
   fileName: 255
   searchQuery: 200
   signInCode: 6
+  longSignInCode: 16
+  deviceName: 80
   inviteCode: 8
   sessionLabels: 20
   sessionSections: 100

@@ -5,9 +5,13 @@ from pathlib import Path
 
 import environ
 
+from config.service_urls import validate_credentials
 from threadwork.core import limits
 
 env = environ.Env()
+
+for variable in ("DATABASE_URL", "EMAIL_URL", "REDIS_URL"):
+    validate_credentials(variable, env.str(variable, default=""))
 
 BASE_DIR = Path(__file__).resolve().parent.parent
 
@@ -65,8 +69,10 @@ DATABASES["default"].setdefault("OPTIONS", {}).update(
 MEDIA_ROOT = env.str("MEDIA_ROOT", default=str(BASE_DIR / "var" / "media"))
 
 DEFAULT_FROM_EMAIL = env.str("DEFAULT_FROM_EMAIL", default="Threadwork <threadwork@localhost>")
-EMAIL_TIMEOUT = 10
 globals().update(env.email("EMAIL_URL", default="smtp://localhost:25"))
+
+# The email domains that may sign up. When it is empty, every domain may.
+SIGNUP_DOMAINS = env.str("SIGNUP_DOMAINS", default="").lower().replace(",", " ").split()
 
 REDIS_URL = env.str("REDIS_URL", default="")
 # Short timeouts keep a Redis outage from stalling requests.
@@ -91,6 +97,7 @@ RATE_LIMITS = {
     "write": (1800, 60),
     "upload": (300, 60),
     "typing": (300, 60),
+    # Emails and wrong guesses. `accounts/sign_in_limits.py` counts these two in PostgreSQL.
     "sign_in_code": (60, 3600),
     "sign_in": (120, 3600),
     "access_request": (20, 3600),

@@ -7,11 +7,13 @@ from datetime import UTC, datetime
 from django.core import mail
 from django.core.files.base import ContentFile
 from django.db import transaction
+from knox.models import AuthToken
 
 from testing import factories
 from testing.factories import create_participant
 from threadwork.accounts.models import Role, User
-from threadwork.accounts.sign_in import send_sign_in_code
+from threadwork.accounts.sign_in_emails import send_sign_in_code
+from threadwork.accounts.tokens import list_sign_ins
 from threadwork.files.storage import store_bytes
 from threadwork.notifications.models import Notification, NotificationKind
 from threadwork.sessions.models import AccessRequest, Level, Session
@@ -70,11 +72,13 @@ def create_scenario():
             thumbnail_path=store_bytes("thumbnails", ContentFile(b"thumbnail")),
         ),
     }
+    auth_token, _ = AuthToken.objects.create(session.owner)
+    sign_in_id = list_sign_ins(current_token=auth_token).results[0].id
     send_sign_in_code(email=SIGN_IN_EMAIL)
     return Scenario(
         session=session,
         users=users,
-        ids={name: str(row.id) for name, row in rows.items()},
+        ids={"signInId": str(sign_in_id), **{name: str(row.id) for name, row in rows.items()}},
         sign_in_code=mail.outbox[-1].subject.split()[0],
     )
 

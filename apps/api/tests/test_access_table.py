@@ -43,6 +43,7 @@ OWNER_EVEN_IF_ARCHIVED = Outcomes(401,      404,      404,   403,  403,     403,
 AUTHOR = APPROVER      = Outcomes(401,      404,      404,   403,  OK,      403,  403,   ARCHIVED)
 AUTHOR_OR_OWNER        = Outcomes(401,      404,      404,   403,  OK,      403,  OK,    ARCHIVED)
 RECIPIENT              = Outcomes(401,      404,      404,   404,  404,     404,  OK,    OK)
+TOKEN_OWNER            = RECIPIENT
 # The access request is for the Edit level.
 BELOW_REQUESTED_LEVEL  = Outcomes(401,      OK,       OK,    OK,   OK,      422,  422,   ARCHIVED)
 # fmt: on
@@ -53,6 +54,8 @@ ROUTES = {
     "sendSignInCode": PUBLIC,
     "signIn": PUBLIC,
     "signOut": SIGNED_IN,
+    "listSignIns": SIGNED_IN,
+    "endSignIn": TOKEN_OWNER,
     "getMe": SIGNED_IN,
     "updateMe": SIGNED_IN,
     "deleteMe": SIGNED_IN,

@@ -3,6 +3,9 @@ import sys
 
 import pytest
 from django.conf import settings
+from django.core.exceptions import ImproperlyConfigured
+
+from config.service_urls import validate_credentials
 
 PRODUCTION_ENVIRONMENT = {
     "SECRET_KEY": "0123456789abcdefghijklmnopqrstuvwxyz" * 2,
@@ -37,3 +40,35 @@ def test_production_passes_the_deployment_checks():
     result = run_python(arguments, PRODUCTION_ENVIRONMENT)
 
     assert result.returncode == 0, result.stderr
+
+
+@pytest.mark.parametrize("password", ["hunter/two", "hunter?two", "hunter#two", "[hunter]two"])
+@pytest.mark.parametrize(
+    ("variable", "scheme"),
+    [("EMAIL_URL", "smtp+tls"), ("DATABASE_URL", "postgres"), ("REDIS_URL", "redis")],
+)
+def test_reserved_character_in_a_password_is_named(variable, scheme, password):
+    with pytest.raises(ImproperlyConfigured, match=f"password in {variable} has a reserved"):
+        validate_credentials(variable, f"{scheme}://user:{password}@127.0.0.1:587")
+
+
+@pytest.mark.parametrize(
+    "url",
+    [
+        "smtp+tls://ana@example.com:a%2Fb@127.0.0.1:587",
+        "smtp://[::1]:25",
+        "filemail:////home/ana@example.com/mail",
+        "postgres://127.0.0.1:5432/threadwork?user=ana@example.com",
+    ],
+)
+def test_valid_url_is_accepted(url):
+    assert validate_credentials("EMAIL_URL", url) is None
+
+
+def test_start_up_error_does_not_print_the_smtp_password():
+    environment = {**PRODUCTION_ENVIRONMENT, "EMAIL_URL": "smtp://user:hunter/two@127.0.0.1:587"}
+
+    result = run_python(["-c", "import config.settings"], environment)
+
+    assert "%2F for /" in result.stderr
+    assert "hunter" not in result.stderr

@@ -34,5 +34,7 @@ class BearerScheme(KnoxTokenScheme):
 
 def find_revoked_digests(digests: set[str]) -> set[str]:
     """The token `digests` that no longer authenticate."""
-    valid_tokens = AuthToken.objects.filter(digest__in=digests, expiry__gt=timezone.now())
+    valid_tokens = AuthToken.objects.filter(
+        digest__in=digests, expiry__gt=timezone.now(), user__is_active=True
+    )
     return digests - set(valid_tokens.values_list("digest", flat=True))

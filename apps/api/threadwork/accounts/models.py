@@ -114,13 +114,56 @@ class TeamMember(BaseModel):
         constraints = [models.UniqueConstraint(name="teammember_unique", fields=["team", "user"])]
 
 
+class TokenDevice(models.Model):
+    """The name that a client gave at sign-in. A token without one has no row."""
+
+    # The migration declares this foreign key with ON DELETE CASCADE, so that deleting tokens in SQL
+    # works, as the restore procedure does.
+    token = models.OneToOneField(
+        "knox.AuthToken",
+        models.DO_NOTHING,
+        primary_key=True,
+        db_constraint=False,
+        related_name="device",
+    )
+    name = models.CharField(max_length=limits.DEVICE_NAME)
+
+
+def generate_seed() -> str:
+    return secrets.token_hex(32)
+
+
 class SignInCode(models.Model):
-    """The latest code mailed to an address, and the number of codes in the current window."""
+    """The seed from which `sign_in_codes.derive_code` computes the codes of an address."""
 
     email = models.EmailField(max_length=limits.EMAIL, primary_key=True)
-    # Empty once the code is used.
-    digest = models.CharField(max_length=64, default="")
+    seed = models.CharField(max_length=64, default=generate_seed)
+    created_at = models.DateTimeField(default=timezone.now)
     expires_at = models.DateTimeField(default=timezone.now)
-    attempt_count = models.PositiveSmallIntegerField(default=0)
-    window_started_at = models.DateTimeField(default=timezone.now)
-    request_count = models.PositiveSmallIntegerField(default=0)
+
+    @property
+    def is_expired(self) -> bool:
+        return self.expires_at <= timezone.now()
+
+
+class SignInEventKind(models.TextChoices):
+    # The mail server has not accepted the email.
+    EMAIL_PENDING = "email_pending"
+    EMAIL_SENT = "email_sent"
+    WRONG_GUESS = "wrong_guess"
+
+
+class SignInEvent(models.Model):
+    """What `sign_in_limits` counts. An empty `email` or `client_key` exempts it from that limit."""
+
+    kind = models.CharField(max_length=16, choices=SignInEventKind)
+    email = models.EmailField(max_length=limits.EMAIL)
+    client_key = models.CharField(max_length=64)
+    created_at = models.DateTimeField(default=timezone.now)
+
+    class Meta:
+        indexes = [
+            models.Index(name="signinevent_email", fields=["email", "created_at"]),
+            models.Index(name="signinevent_client", fields=["client_key", "created_at"]),
+        ]
+        constraints = [create_choice_constraint("kind", SignInEventKind)]

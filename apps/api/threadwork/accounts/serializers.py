@@ -88,6 +88,19 @@ class SignInCodeSerializer(CamelCaseSerializer):
 
 class SignInSerializer(SignInCodeSerializer):
     code = CodeField()
+    device_name = LineField(max_length=limits.DEVICE_NAME, required=False, allow_blank=True)
+
+
+class ActiveSignInSerializer(CamelCaseSerializer):
+    id = serializers.UUIDField()
+    device_name = serializers.CharField(allow_null=True)
+    created_at = TimestampField()
+    last_used_at = TimestampField(help_text="Up to an hour before the latest request.")
+    is_current = serializers.BooleanField(help_text="Whether this request used its token.")
+
+
+class ActiveSignInPageSerializer(PageSerializer):
+    results = ActiveSignInSerializer(many=True)
 
 
 class AccountJoinSerializer(CamelCaseSerializer):

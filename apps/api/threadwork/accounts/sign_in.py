@@ -1,36 +1,18 @@
-"""Sign-in with a mailed code, and sign-out."""
+"""Exchanges a mailed code for a token."""
 
-import logging
-import secrets
 from dataclasses import dataclass
-from datetime import timedelta
 
-from django.core.mail import send_mail
+from django.conf import settings
 from django.db import transaction
-from django.utils import timezone
-from django.utils.crypto import constant_time_compare, salted_hmac
-from knox.models import AuthToken
+from django.utils.crypto import constant_time_compare
 
-from threadwork.accounts.models import SignInCode, User
+from threadwork.accounts import sign_in_limits
+from threadwork.accounts.models import SignInCode, SignInEvent, SignInEventKind, User
 from threadwork.accounts.services import create_user
+from threadwork.accounts.sign_in_codes import derive_code, expire_code
+from threadwork.accounts.tokens import create_token
 from threadwork.core import limits
-from threadwork.core.errors import InvalidFieldError, ThrottledError
-from threadwork.core.realtime import close_room, get_token_room
-
-logger = logging.getLogger(__name__)
-
-CODE_LIFETIME = timedelta(minutes=10)
-MAX_ATTEMPT_COUNT = 5
-# Counted in PostgreSQL, so that this bound on guessing also holds while Redis is down.
-MAX_REQUEST_COUNT = 10
-REQUEST_WINDOW = timedelta(hours=1)
-
-MAIL_BODY = """Enter this code in Threadwork to sign in:
-
-{code}
-
-It works once, for 10 minutes. If you didn't ask for it, you can ignore this email.
-"""
+from threadwork.core.errors import ForbiddenError, InvalidFieldError, ThrottledError
 
 
 @dataclass
@@ -39,75 +21,70 @@ class SignInResult:
     user: User
 
 
-def send_sign_in_code(*, email: str) -> None:
-    code = _create_code(email)
-    try:
-        send_mail(f"{code} is your Threadwork code", MAIL_BODY.format(code=code), None, [email])
-    # ValueError: an address that cannot be encoded in a mail header.
-    except (OSError, ValueError) as error:
-        logger.error("Sign-in mail failed with %s", type(error).__name__)
-        message = "We couldn't send the email. Check the address and try again."
-        raise InvalidFieldError("email", message, code="mail_failed") from error
-
-
-def sign_in(*, email: str, code: str) -> SignInResult:
-    with transaction.atomic():
-        stored_code = SignInCode.objects.select_for_update().filter(email=email).first()
-        if stored_code is None or not _is_usable(stored_code):
-            message = "This code is no longer valid. Ask for a new one."
-            raise InvalidFieldError("code", message, code="code_expired")
-
-        if constant_time_compare(stored_code.digest, _hash_code(email, code)):
-            stored_code.digest = ""
-            stored_code.save()
-            return issue_token(email=email)
-
-        stored_code.attempt_count += 1
-        stored_code.save()
-    # Raised after the commit, so that the failed attempt stays counted.
-    message = "That code isn't right. Check it and try again."
-    raise InvalidFieldError("code", message, code="code_incorrect")
-
-
-def issue_token(*, email: str) -> SignInResult:
-    """Sign in a verified address. Its first sign-in creates the user."""
-    user = User.objects.filter(email=email).first() or create_user(email=email)
-    _, token = AuthToken.objects.create(user)
-    return SignInResult(token, user)
-
-
-def revoke_token(*, auth_token: AuthToken) -> None:
-    room = get_token_room(auth_token.digest)
-    auth_token.delete()
-    close_room(room)
+def sign_in(*, email: str, code: str, client_address: str, device_name: str = "") -> SignInResult:
+    if not _redeem_code(email, code, sign_in_limits.hash_client_address(client_address)):
+        # Raised after the commit, so that the guess stays counted.
+        message = "That code isn't right. Check your newest email, or ask for a new code."
+        raise InvalidFieldError("code", message, code="code_incorrect")
+    return issue_token(email=email, device_name=device_name)
 
 
 @transaction.atomic
-def _create_code(email: str) -> str:
-    now = timezone.now()
-    stored_code, _ = SignInCode.objects.select_for_update().get_or_create(email=email)
-    if stored_code.window_started_at <= now - REQUEST_WINDOW:
-        stored_code.window_started_at = now
-        stored_code.request_count = 0
-    if stored_code.request_count >= MAX_REQUEST_COUNT:
-        raise ThrottledError("Too many codes were requested. Try again in an hour.")
+def issue_token(*, email: str, device_name: str = "") -> SignInResult:
+    """Sign in a verified address. Its first sign-in creates the user.
 
-    code = "".join(secrets.choice("0123456789") for _ in range(limits.SIGN_IN_CODE))
-    stored_code.digest = _hash_code(email, code)
-    stored_code.expires_at = now + CODE_LIFETIME
-    stored_code.attempt_count = 0
-    stored_code.request_count += 1
-    stored_code.save()
-    return code
-
-
-def _is_usable(stored_code: SignInCode) -> bool:
-    return (
-        stored_code.digest != ""
-        and stored_code.expires_at > timezone.now()
-        and stored_code.attempt_count < MAX_ATTEMPT_COUNT
-    )
+    The errors reveal whether the address is registered, so only its owner may see them.
+    """
+    # The lock makes a concurrent `disable_user` revoke this token too.
+    user = User.objects.select_for_update(no_key=True).filter(email=email).first()
+    if user is None and not can_sign_up(email):
+        raise ForbiddenError(
+            "This address can't create an account on this server. Use your work address, or ask "
+            "the person who runs the server.",
+            code="sign_up_restricted",
+        )
+    if user is not None and not user.is_active:
+        message = "Your account is disabled. Ask the person who runs this server."
+        raise ForbiddenError(message, code="user_disabled")
+    user = user or create_user(email=email)
+    return SignInResult(create_token(user=user, device_name=device_name), user)
 
 
-def _hash_code(email: str, code: str) -> str:
-    return salted_hmac("sign-in-code", f"{email}:{code}", algorithm="sha256").hexdigest()
+def can_sign_up(email: str) -> bool:
+    """The one rule for who may become a user."""
+    domain = email.rpartition("@")[2]
+    return not settings.SIGNUP_DOMAINS or domain in settings.SIGNUP_DOMAINS
+
+
+@transaction.atomic
+def _redeem_code(email: str, code: str, client_key: str) -> bool:
+    """Return whether `code` matches, and expire it if so."""
+    stored_code = SignInCode.objects.select_for_update().filter(email=email).first()
+    is_short_code = len(code) != limits.LONG_SIGN_IN_CODE
+    if is_short_code:
+        _enforce_guess_limits(email, client_key)
+
+    length = limits.SIGN_IN_CODE if is_short_code else limits.LONG_SIGN_IN_CODE
+    if stored_code and constant_time_compare(code, derive_code(stored_code, length)):
+        if stored_code.is_expired:
+            message = "This code is no longer valid. Ask for a new one."
+            raise InvalidFieldError("code", message, code="code_expired")
+        expire_code(stored_code)
+        return True
+
+    # Also without a stored code, so that no reply reveals whether one was mailed.
+    if is_short_code:
+        SignInEvent.objects.create(
+            kind=SignInEventKind.WRONG_GUESS, email=email, client_key=client_key
+        )
+    return False
+
+
+def _enforce_guess_limits(email: str, client_key: str) -> None:
+    if sign_in_limits.is_short_code_blocked(email, client_key):
+        raise ThrottledError(
+            "Too many wrong codes were tried. Enter the long code from the email instead."
+        )
+    if not sign_in_limits.has_attempts_left(email, client_key):
+        message = "Too many wrong codes were tried. Ask for a new code, or enter the long code."
+        raise InvalidFieldError("code", message, code="code_expired")

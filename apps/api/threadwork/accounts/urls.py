@@ -6,6 +6,7 @@ from threadwork.core.routers import ResourceRouter
 router = ResourceRouter()
 router.register("accounts", accounts.AccountViewSet, basename="account")
 router.register("accounts/<uuid:account_id>/members", accounts.MemberViewSet, basename="member")
+router.register("me/sign-ins", auth.ActiveSignInViewSet, basename="sign-in")
 
 account_router = ResourceRouter(parent="accounts/<uuid:account_id>/")
 account_router.register("teams", teams.TeamViewSet, basename="team")

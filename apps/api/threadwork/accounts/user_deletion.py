@@ -1,14 +1,14 @@
 from django.db import transaction
 from django.db.models import Q
-from knox.models import AuthToken
 
 from threadwork.accounts.avatars import replace_avatar
 from threadwork.accounts.locks import lock_user
 from threadwork.accounts.memberships import lock_reachable_sessions, transfer_or_delete_account
-from threadwork.accounts.models import Account, SignInCode, User
+from threadwork.accounts.models import Account, User
 from threadwork.accounts.profiles import publish_user_update
 from threadwork.accounts.services import PERSONAL_ACCOUNT_SUFFIX, publish_account_update
-from threadwork.accounts.sign_in import revoke_token
+from threadwork.accounts.sign_in_codes import erase_sign_in_history
+from threadwork.accounts.tokens import revoke_all_tokens
 from threadwork.notifications.models import Device, Notification, RefKind
 from threadwork.notifications.services import publish_feed_update
 from threadwork.sessions.access import list_reachable_session_ids
@@ -56,9 +56,8 @@ def delete_user(*, user: User) -> None:
 
 
 def _erase_personal_data(user: User) -> None:
-    for auth_token in AuthToken.objects.filter(user=user):
-        revoke_token(auth_token=auth_token)
-    SignInCode.objects.filter(email=user.email).delete()
+    revoke_all_tokens(user=user)
+    erase_sign_in_history(user.email)
     Device.objects.filter(user=user).delete()
     user.notifications.all().delete()
     user.read_markers.all().delete()

@@ -94,6 +94,15 @@ class ThrottledError(ApplicationError):
     message = "Too many attempts. Wait a little and try again."
 
 
+class MailUnavailableError(ApplicationError):
+    status = 503
+    code = "mail_unavailable"
+    message = (
+        "The server can't send email right now. Try again in a few minutes, and tell the person "
+        "who runs it if this continues."
+    )
+
+
 class ServerError(ApplicationError):
     status = 500
     code = "server_error"

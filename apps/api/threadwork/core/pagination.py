@@ -22,6 +22,7 @@ LARGE_PAGE_SIZE = 1000
 OLDEST_FIRST = ["created_at", "id"]
 
 Row = TypeVar("Row", bound=Model)
+Result = TypeVar("Result")
 
 
 class PageQuerySerializer(CamelCaseSerializer):
@@ -34,8 +35,8 @@ class LargePageQuerySerializer(PageQuerySerializer):
 
 
 @dataclass
-class Page(Generic[Row]):
-    results: list[Row]
+class Page(Generic[Result]):
+    results: list[Result]
     next_cursor: str | None = None
 
 

@@ -14,7 +14,8 @@ from testing.factories import (
     create_participant,
 )
 from threadwork.accounts.models import Account, Role, SignInCode
-from threadwork.accounts.sign_in import issue_token, send_sign_in_code
+from threadwork.accounts.sign_in import issue_token
+from threadwork.accounts.sign_in_emails import send_sign_in_code
 from threadwork.notifications.models import Device, Notification
 from threadwork.sessions.access import get_levels
 from threadwork.sessions.models import AccessRequest, Level, Session

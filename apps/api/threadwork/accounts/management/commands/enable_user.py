@@ -1,0 +1,20 @@
+from typing import Any
+
+from django.core.management.base import BaseCommand, CommandError, CommandParser
+
+from threadwork.accounts.models import User
+from threadwork.accounts.tokens import set_user_active
+
+
+class Command(BaseCommand):
+    help = "Let a disabled user sign in again."
+
+    def add_arguments(self, parser: CommandParser) -> None:
+        parser.add_argument("email", help="The user's address.")
+
+    def handle(self, *, email: str, **_: Any) -> None:
+        try:
+            set_user_active(email=email, is_active=True)
+        except User.DoesNotExist:
+            raise CommandError(f"No user has the address {email}.") from None
+        self.stdout.write(f"{email} can sign in.")
