@@ -79,6 +79,8 @@ const accessRequest = buildItem({
   createdAt: NOW,
 });
 
+const signIn = { id: "sign-in-1", deviceName: "Pixel 9", createdAt: NOW, lastUsedAt: NOW };
+
 function buildMessagePage(results) {
   const items = { tasks: [task], events: [event], checklists: [checklist], files: [file, photo] };
   return buildPage(results, items);
@@ -96,6 +98,7 @@ const RESPONSES = {
   "/me/calendar/events": buildPage([event]),
   "/me/calendar/tasks": buildPage([task]),
   "/me/device": { pushEnabled: true, prefs: {} },
+  "/me/sign-ins": buildPage([signIn]),
   "/me/tasks": buildPage([task]),
   [`/messages/${card.id}/replies`]: buildMessagePage([reply]),
   "/notifications": buildFeedPage([buildFeedEntry()]),

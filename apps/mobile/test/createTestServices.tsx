@@ -31,6 +31,7 @@ const mockSubscription = () => jest.fn().mockReturnValue(() => undefined);
 export function createTestServices(overrides: Partial<Services> = {}): Services {
   return {
     defaultServerUrl: "https://threadwork.test",
+    deviceName: "iPhone 16",
     Pager: FakePager,
     Camera: TestCamera,
     dateTimePicker: { presentation: "dialog", pickDate: jest.fn().mockResolvedValue(null) },

@@ -12,6 +12,7 @@ import { fakeUploads } from "./fakeUploads";
 /** Browser stand-ins for the device modules. */
 export const fakeServices: Services = {
   defaultServerUrl: undefined,
+  deviceName: "Browser preview",
   Pager: FakePager,
   Camera: FakeCamera,
   dateTimePicker: { presentation: "inline", Picker: FakeDateTimePicker },

@@ -8,6 +8,8 @@ export const ACCOUNTS_KEY = ["accounts"];
 
 export const DEVICE_KEY = ["device"];
 
+export const SIGN_INS_KEY = ["signIns"];
+
 /** The prefix of the keys of the notification queries. */
 export const FEED_KEY = getOverviewKey("notifications");
 

@@ -39,12 +39,16 @@ async function launchSignedIn() {
   await screen.findByText("Q3 Launch");
 }
 
-async function submitCode(text) {
-  server.onPost("/auth/code").reply(204);
+async function submitEmail() {
   launchApp();
   fireEvent.press(await screen.findByRole("button", { name: "Continue with email" }));
   fireEvent.changeText(await screen.findByLabelText("Email"), "ana@example.com");
   fireEvent.press(screen.getByRole("button", { name: "Send code" }));
+}
+
+async function submitCode(text) {
+  server.onPost("/auth/code").reply(204);
+  await submitEmail();
   const codeField = await screen.findByLabelText("Code");
   await act(async () => fireEvent.changeText(codeField, text));
 }
@@ -74,6 +78,38 @@ test("a rejected code shows the server's reason", async () => {
   await submitCode("123456");
 
   expect(await screen.findByText("That code isn't right.")).toBeOnTheScreen();
+});
+
+test("a pasted long code is sent whole", async () => {
+  await submitCode("1234 5678 9012 3456");
+
+  expect(JSON.parse(server.history.post.at(-1).data).code).toBe("1234567890123456");
+});
+
+test("a blocked short code switches the field to the long code", async () => {
+  server.onPost("/auth/signin").reply(429, { code: "throttled", message: "Enter the long code." });
+
+  await submitCode("123456");
+
+  expect(await screen.findByLabelText("Long code")).toHaveDisplayValue("");
+});
+
+test("a throttled code request opens the code field with the server's reason", async () => {
+  server.onPost("/auth/code").reply(429, { code: "throttled", message: "Use your newest email." });
+
+  await submitEmail();
+
+  expect(await screen.findByLabelText("Code")).toBeOnTheScreen();
+  expect(screen.getByText("Use your newest email.")).toBeOnTheScreen();
+});
+
+test("a mail outage is explained, and the address stays in its field", async () => {
+  server.onPost("/auth/code").reply(503, { code: "mail_unavailable", message: "No email now." });
+
+  await submitEmail();
+
+  expect(await screen.findByText("No email now.")).toBeOnTheScreen();
+  expect(screen.getByLabelText("Email")).toHaveDisplayValue("ana@example.com");
 });
 
 test("a first sign-in asks for a name", async () => {

@@ -7,6 +7,7 @@ import { fileScreens } from "../features/files/screens";
 import { linkScreens } from "../features/links/screens";
 import { myTaskScreens } from "../features/myTasks/screens";
 import { notificationScreens } from "../features/notifications/screens";
+import { profileScreens } from "../features/profile/screens";
 import { SearchScreen } from "../features/search/SearchScreen";
 import { sessionScreens } from "../features/sessions/screens";
 import { ChatSlotsProvider } from "../features/sessionScreen/ChatSlotsProvider";
@@ -41,6 +42,7 @@ export const RootStack = createNativeStackNavigator({
     ...linkScreens,
     ...myTaskScreens,
     ...notificationScreens,
+    ...profileScreens,
     ...sessionScreens,
     ...sharingScreens,
     ...taskScreens,

@@ -49,6 +49,7 @@ const STACK_CASES = [
   { name: "LinkNotFound", text: "This link doesn't work" },
   { name: "MyCalendar", text: "Kickoff" },
   { name: "NotificationSettings", text: "Approval requests" },
+  { name: "SignIns", label: "Sign out Pixel 9" },
   { name: "SessionEditor", params: { sessionId }, label: "Manage labels" },
   { name: "Labels", params: { accountId }, label: "Delete Marketing" },
   { name: "Sharing", params: { sessionId }, text: "Design" },

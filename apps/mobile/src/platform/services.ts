@@ -23,6 +23,8 @@ export interface SignInExtrasProps {
 export interface Services {
   /** When undefined, the user enters a server address at sign-in. */
   defaultServerUrl: string | undefined;
+  /** Identifies this phone in the user's list of signed-in phones. */
+  deviceName: string | undefined;
   /** Rendered below the sign-in form. */
   SignInExtras?: ComponentType<SignInExtrasProps>;
   Pager: ComponentType<PagerProps>;

@@ -1,12 +1,12 @@
 import { useState } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
-import { ApiError, getErrorMessage } from "../../api/errors";
+import { ApiError, getErrorMessage, hasStatus } from "../../api/errors";
 import { LIMITS } from "../../api/generated/limits";
 import { exchangeSignInCode, requestSignInCode } from "../../client/mutations/auth";
 import { saveCredentials } from "../../platform/credentialsStore";
+import { useServices } from "../../platform/services";
 import { Button } from "../../ui/Button";
-import { showError } from "../../ui/overlays/showError";
 import { showToast } from "../../ui/overlays/showToast";
 import { TextField } from "../../ui/TextField";
 import type { SignInScreenProps } from "./signInRoutes";
@@ -14,16 +14,25 @@ import { SignInStep } from "./SignInStep";
 
 export function CodeScreen({ route }: SignInScreenProps<"Code">) {
   const { serverUrl, email } = route.params;
+  const { deviceName } = useServices();
   const [code, setCode] = useState("");
+  // The email also has a long code, which the server accepts when it has blocked the short one.
+  const [isLongCode, setIsLongCode] = useState(false);
+  const [hasFailed, setHasFailed] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string>();
+  const [notice, setNotice] = useState(route.params.notice);
   const [pendingRequest, setPendingRequest] = useState<"signIn" | "resend">();
+  const codeLength = isLongCode ? LIMITS.longSignInCode : LIMITS.signInCode;
 
   async function signIn(enteredCode: string) {
     if (pendingRequest) return;
     setPendingRequest("signIn");
     try {
-      saveCredentials(await exchangeSignInCode(serverUrl, { email, code: enteredCode }));
+      const body = { email, code: enteredCode, deviceName };
+      saveCredentials(await exchangeSignInCode(serverUrl, body));
     } catch (error) {
+      if (hasStatus(error, 429)) resetCode({ isLong: true });
+      if (hasStatus(error, 422)) setHasFailed(true);
       const fieldError = error instanceof ApiError ? error.fieldErrors.code?.[0] : undefined;
       setErrorMessage(fieldError ?? getErrorMessage(error));
     } finally {
@@ -33,56 +42,78 @@ export function CodeScreen({ route }: SignInScreenProps<"Code">) {
 
   async function resendCode() {
     setPendingRequest("resend");
+    setNotice(undefined);
     try {
       await requestSignInCode(serverUrl, email);
-      changeCode("");
-      showToast({ message: "We sent you a new code" });
+      resetCode({ isLong: isLongCode });
+      showToast({ message: "We sent you another email" });
     } catch (error) {
-      showError(error);
+      setNotice(getErrorMessage(error));
     } finally {
       setPendingRequest(undefined);
     }
   }
 
+  function resetCode({ isLong }: { isLong: boolean }) {
+    setIsLongCode(isLong);
+    setCode("");
+    setErrorMessage(undefined);
+  }
+
   function changeCode(text: string) {
     // A pasted code may include spaces or surrounding text.
-    const digits = text.replace(/\P{Nd}/gu, "").slice(0, LIMITS.signInCode);
+    const allDigits = text.replace(/\P{Nd}/gu, "");
+    const isLong = isLongCode || allDigits.length === LIMITS.longSignInCode;
+    const length = isLong ? LIMITS.longSignInCode : LIMITS.signInCode;
+    const digits = allDigits.slice(0, length);
+    setIsLongCode(isLong);
     setCode(digits);
     setErrorMessage(undefined);
-    if (digits.length === LIMITS.signInCode && digits !== code) void signIn(digits);
+    if (digits.length === length && digits !== code) void signIn(digits);
   }
 
   return (
     <SignInStep
       title="Check your email"
-      message={`We sent a 6-digit code to ${email}. It works for 10 minutes.`}
+      message={`Enter the ${codeLength}-digit code from the email to ${email}. It works for 10 minutes.`}
+      notice={notice}
     >
       <TextField
-        label="Code"
+        label={isLongCode ? "Long code" : "Code"}
         value={code}
         onChangeText={changeCode}
         error={errorMessage}
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus
-        inputStyle={styles.code}
+        inputStyle={[styles.code, isLongCode && styles.longCode]}
       />
       <Button
         label="Sign in"
         isLoading={pendingRequest === "signIn"}
-        isDisabled={code.length < LIMITS.signInCode}
+        isDisabled={code.length < codeLength}
         onPress={() => signIn(code)}
       />
-      <Button
-        variant="plain"
-        label="Send a new code"
-        isLoading={pendingRequest === "resend"}
-        onPress={resendCode}
-      />
+      <View>
+        <Button
+          variant="plain"
+          label="Send a new code"
+          isLoading={pendingRequest === "resend"}
+          onPress={resendCode}
+        />
+        {(hasFailed || isLongCode) && (
+          <Button
+            variant="plain"
+            label={isLongCode ? "Use the short code" : "Use the long code"}
+            onPress={() => resetCode({ isLong: !isLongCode })}
+          />
+        )}
+      </View>
     </SignInStep>
   );
 }
 
 const styles = StyleSheet.create({
   code: { fontSize: 28, lineHeight: 34, fontWeight: "600", letterSpacing: 10, textAlign: "center" },
+  longCode: { fontSize: 20, letterSpacing: 1 },
 });

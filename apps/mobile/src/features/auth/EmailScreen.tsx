@@ -1,5 +1,7 @@
+import { useState } from "react";
 import { useForm } from "react-hook-form";
 
+import { getErrorMessage, hasStatus } from "../../api/errors";
 import { LIMITS } from "../../api/generated/limits";
 import { requestSignInCode } from "../../client/mutations/auth";
 import { formatServerUrl } from "../../lib/serverUrl";
@@ -12,14 +14,20 @@ import { SignInStep } from "./SignInStep";
 export function EmailScreen({ navigation, route }: SignInScreenProps<"Email">) {
   const { serverUrl } = route.params;
   const form = useForm({ defaultValues: { email: "" } });
+  const [notice, setNotice] = useState<string>();
 
   const requestCode = form.handleSubmit(async (values) => {
     const email = values.email.trim();
+    setNotice(undefined);
     try {
       await requestSignInCode(serverUrl, email);
       navigation.navigate("Code", { serverUrl, email });
     } catch (error) {
-      showFormError(error, form, ["email"]);
+      const message = getErrorMessage(error);
+      // Over a limit, the mailbox has a valid code.
+      if (hasStatus(error, 429)) navigation.navigate("Code", { serverUrl, email, notice: message });
+      else if (hasStatus(error, 422)) showFormError(error, form, ["email"]);
+      else setNotice(message);
     }
   });
 
@@ -27,6 +35,7 @@ export function EmailScreen({ navigation, route }: SignInScreenProps<"Email">) {
     <SignInStep
       title="What's your email?"
       message="We'll send you a code. If you're new here, it creates your account."
+      notice={notice}
     >
       <FormTextField
         control={form.control}
@@ -43,7 +52,6 @@ export function EmailScreen({ navigation, route }: SignInScreenProps<"Email">) {
         autoFocus
         returnKeyType="send"
         onSubmitEditing={() => {
-          // A second request would invalidate the first code.
           if (!form.formState.isSubmitting) void requestCode();
         }}
       />

@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 
 import { createStyles } from "../../theme/createStyles";
+import { Banner } from "../../ui/Banner";
 import { Screen } from "../../ui/Screen";
 import { ScreenHeader } from "../../ui/ScreenHeader";
 import { Text } from "../../ui/Text";
@@ -13,11 +14,13 @@ const KEYBOARD_OFFSET = 120;
 interface SignInStepProps {
   title: string;
   message: string;
+  /** Why the last request failed, when no field is the cause. */
+  notice?: string;
   onBack?: () => void;
   children: ReactNode;
 }
 
-export function SignInStep({ title, message, onBack, children }: SignInStepProps) {
+export function SignInStep({ title, message, notice, onBack, children }: SignInStepProps) {
   const styles = useStyles();
   return (
     <Screen>
@@ -33,13 +36,15 @@ export function SignInStep({ title, message, onBack, children }: SignInStepProps
           </Text>
           <Text color="muted">{message}</Text>
         </View>
+        {notice !== undefined && <Banner message={notice} style={styles.notice} />}
         {children}
       </KeyboardAwareScrollView>
     </Screen>
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const useStyles = createStyles(({ radius, spacing }) => ({
   content: { gap: spacing.xl, padding: spacing.xxl, paddingTop: spacing.md },
   heading: { gap: spacing.sm },
+  notice: { paddingVertical: spacing.xs, borderRadius: radius.input },
 }));

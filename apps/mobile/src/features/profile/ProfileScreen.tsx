@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import Bell from "lucide-react-native/icons/bell";
 import LogIn from "lucide-react-native/icons/log-in";
 import LogOut from "lucide-react-native/icons/log-out";
+import Smartphone from "lucide-react-native/icons/smartphone";
 import SunMoon from "lucide-react-native/icons/sun-moon";
 import Trash from "lucide-react-native/icons/trash";
 import UserRound from "lucide-react-native/icons/user-round";
@@ -138,6 +139,12 @@ export function ProfileScreen() {
           title="Notifications"
           hasChevron
           onPress={() => navigation.navigate("NotificationSettings")}
+        />
+        <ListRow
+          icon={Smartphone}
+          title="Signed-in phones"
+          hasChevron
+          onPress={() => navigation.navigate("SignIns")}
         />
 
         <SectionHeader title="Accounts and teams" />

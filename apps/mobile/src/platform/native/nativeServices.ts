@@ -4,6 +4,7 @@ import type { Services } from "../services";
 import { Camera } from "./Camera";
 import { connectivity } from "./connectivity";
 import { dateTimePicker } from "./dateTimePicker";
+import { getDeviceName } from "./deviceName";
 import { downloads } from "./downloads";
 import { createLinks } from "./links";
 import { media } from "./media";
@@ -17,6 +18,7 @@ void SplashScreen.preventAutoHideAsync();
 
 export const nativeServices: Services = {
   defaultServerUrl: process.env.EXPO_PUBLIC_SERVER_URL || undefined,
+  deviceName: getDeviceName(),
   Pager,
   Camera,
   dateTimePicker,

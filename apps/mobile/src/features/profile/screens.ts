@@ -1,0 +1,5 @@
+import { SignInsScreen } from "./SignInsScreen";
+
+export const profileScreens = {
+  SignIns: SignInsScreen,
+};
