@@ -28,6 +28,9 @@ function createService(spawn, waitUntilReady) {
   let subprocess;
   return {
     getPid: () => subprocess?.pid,
+    /** @param {NodeJS.Signals} signal */
+    sendSignal: (signal) => subprocess?.kill(signal),
+    waitForExit: async () => await subprocess,
     async start() {
       subprocess = spawn();
       await waitUntilReady?.(subprocess);
@@ -47,26 +50,30 @@ function createService(spawn, waitUntilReady) {
  * @param {number} options.workerCount
  * @param {"inherit" | "ignore"} [options.serverLogs]
  * @param {string} [options.application] The ASGI application that the servers run.
+ * @param {NodeJS.ProcessEnv} [options.environment] Additional or replaced settings.
  */
 export async function createCluster({
   databaseName,
   workerCount,
   serverLogs = "inherit",
   application = "config.asgi:application",
+  environment = {},
 }) {
   if (!(await which("redis-server", { nothrow: true }))) {
     throw new CommandError("redis-server is not on PATH: install Redis.");
   }
   const dataDirectory = await mkdtemp(path.join(tmpdir(), "threadwork-cluster-"));
   const redisPort = String(await getPort({ host: HOST }));
-  const runPython = await createPythonRunner({
+  const settings = {
     DATABASE_URL: getDatabaseUrl(databaseName),
     REDIS_URL: `redis://${HOST}:${redisPort}`,
     SECRET_KEY: randomBytes(32).toString("hex"),
     PUBLIC_URL: `http://${HOST}`,
     EMAIL_URL: "dummymail://",
     MEDIA_ROOT: path.join(dataDirectory, "media"),
-  });
+    ...environment,
+  };
+  const runPython = await createPythonRunner(settings);
 
   /** @param {string[]} moduleArguments */
   function runInProduction(moduleArguments) {
@@ -107,13 +114,21 @@ export async function createCluster({
   }
 
   const workers = await Promise.all(Array.from({ length: workerCount }, createWorker));
+  const celeryCommand = ["celery", "--app", "config"];
   const jobWorker = createService(() =>
-    runInProduction(["celery", "--app", "config", "worker", "--pool", "solo"]),
+    runInProduction([...celeryCommand, "worker", "--concurrency", "2"]),
+  );
+  const scheduler = createService(() =>
+    runInProduction([...celeryCommand, "beat", "--schedule", path.join(dataDirectory, "schedule")]),
   );
 
   return {
     redis,
     workers,
+    jobWorker,
+    /** Celery beat, which `start` does not start. */
+    scheduler,
+    settings,
     runPython,
     /** Counts the workers that currently receive events. A worker subscribes at its first socket. */
     async countSubscribers() {
@@ -125,7 +140,7 @@ export async function createCluster({
       await Promise.all([...workers, jobWorker].map((service) => service.start()));
     },
     async stop() {
-      await Promise.all([...workers, jobWorker, redis].map((service) => service.kill()));
+      await Promise.all([...workers, jobWorker, scheduler, redis].map((service) => service.kill()));
       await rm(dataDirectory, { recursive: true, force: true });
     },
   };

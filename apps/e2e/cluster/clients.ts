@@ -80,21 +80,28 @@ async function startClient(credentials) {
   return client;
 }
 
+/** Returns the `{token, user: {id}}` of `count` new members of one account. */
+export async function createMembers(cluster, count) {
+  return JSON.parse(
+    await cluster.runScript(CREATE_MEMBERS_SCRIPT, { MEMBER_COUNT: String(count) }),
+  );
+}
+
 /**
  * Starts `count` of the app's clients, assigned to the workers round-robin, with one session open.
  * The first owns it, and `grants[i]` gives client `i + 1` its access.
  */
 export async function joinSession(cluster, count) {
-  const { stdout } = await cluster.runPython(
-    ["manage.py", "shell", "--verbosity", "0", "--command", CREATE_MEMBERS_SCRIPT],
-    { env: { MEMBER_COUNT: String(count) } },
-  );
+  const { workers } = cluster;
   const clients = await Promise.all(
-    JSON.parse(stdout).map((credentials, index) =>
-      startClient({ ...credentials, serverUrl: cluster.workers[index % 2].url }),
+    (await createMembers(cluster, count)).map((credentials, index) =>
+      startClient({ ...credentials, serverUrl: workers[index % workers.length].url }),
     ),
   );
-  await waitUntil("both workers subscribe", async () => (await cluster.countSubscribers()) >= 2);
+  await waitUntil(
+    "every worker subscribes",
+    async () => (await cluster.countSubscribers()) >= workers.length,
+  );
 
   const [owner, ...members] = clients;
   const session = await owner.api.post("/sessions", { body: { name: "Launch", type: "full" } });

@@ -1,10 +1,7 @@
 import assert from "node:assert/strict";
-import { randomBytes } from "node:crypto";
 import { readFile } from "node:fs/promises";
 import { after, before, describe, test } from "node:test";
 
-import { createCluster } from "../../../scripts/lib/cluster.mjs";
-import { checkPostgres, dropDatabase, prepareDatabase } from "../../../scripts/lib/database.mjs";
 import { createAuthHeaders } from "../../mobile/src/api/http";
 import { createSocket } from "../../mobile/src/client/socket";
 import { dropAcknowledgements, restartService, terminateDatabaseConnections } from "./faults";
@@ -16,6 +13,7 @@ import {
   sendMessage,
   waitUntil,
 } from "./clients";
+import { startCluster } from "./setup";
 
 const CLIENT_COUNT = 10;
 const MESSAGES_PER_CLIENT = 200;
@@ -24,21 +22,10 @@ const MESSAGE_COUNT = CLIENT_COUNT * MESSAGES_PER_CLIENT;
 let cluster;
 
 before(async () => {
-  cluster = await createCluster({
-    databaseName: `threadwork_cluster_${randomBytes(6).toString("hex")}`,
-    workerCount: 2,
-    // The faults fill the logs with expected errors.
-    serverLogs: process.env.SHOW_SERVER_LOGS ? "inherit" : "ignore",
-  });
-  await checkPostgres(cluster.runPython);
-  await prepareDatabase(cluster.runPython, { isSeeded: false, isQuiet: true });
-  await cluster.start();
+  cluster = await startCluster({ workerCount: 2 });
 });
 
-after(async () => {
-  await cluster.stop();
-  await dropDatabase(cluster.runPython);
-});
+after(() => cluster.destroy());
 
 async function createOwnerAndMember(context) {
   const { clients, stop, ...rest } = await joinSession(cluster, 2);
