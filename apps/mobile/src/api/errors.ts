@@ -40,6 +40,10 @@ export function isRetryableStatus(status: number): boolean {
   return status === 0 || status === 429 || status >= 500;
 }
 
+export function isRetryableError(error: unknown): boolean {
+  return error instanceof ApiError && isRetryableStatus(error.status);
+}
+
 export function getErrorMessage(error: unknown): string {
   return error instanceof ApiError ? error.message : UNEXPECTED_MESSAGE;
 }

@@ -7,16 +7,14 @@ import { createStorageArea, type KeyValueStorage } from "../lib/storage";
 import type { Uploads } from "../platform/types";
 import { createConnection } from "./connection";
 import { createContentCache } from "./contentCache";
-import { createDrafts } from "./drafts";
 import { subscribeToEvents } from "./events";
 import { createFileSender } from "./fileSender";
-import { createOutbox } from "./outbox";
 import { createPersistence } from "./persistence";
 import { createQueries } from "./queries";
 import { createSessionList, type RemovalReason } from "./sessionList";
 import { createSocket, type AppSocket } from "./socket";
 import { createSync } from "./sync";
-import { createUploadQueue } from "./uploadQueue";
+import { createUnsentWork } from "./unsentWork";
 import { createUserDirectory } from "./userDirectory";
 
 /** Losing the latest event leaves no revision gap, so revisions are also compared on a timer. */
@@ -73,32 +71,33 @@ export function createClient(options: ClientOptions) {
     api,
     userId: user.id,
     onUsers: users.mergeUsers,
-    onAdded: queries.refetchOverviews,
+    onAdded() {
+      queries.refetchOverviews();
+      unsentWork.handleSessionsAdded();
+    },
     onRemoved(session, reason) {
       content.dropSession(session.id);
       queries.dropSession(session.id);
-      removeUnsentWork(session.id);
+      unsentWork.handleSessionRemoved(session.id);
       for (const listener of removalListeners) listener(session, reason);
     },
   });
   const content = createContentCache(sessions);
   const sync = createSync({ api, sessions, content, queries, signal });
-  const drafts = createDrafts(unsentStorage, signal);
-  const outbox = createOutbox({
+  const unsentWork = createUnsentWork({
+    api,
     socket,
     storage: unsentStorage,
-    signal,
-    onUnauthorized,
-    onDelivered: (message) => content.mergeItem("message", message),
-  });
-  const uploads = createUploadQueue({
-    storage: unsentStorage,
+    cacheStorage,
     signal,
     sessions,
     content,
+    users,
     uploadFiles,
     sendSavedFile,
+    onUnauthorized,
   });
+  const { drafts, outbox, uploads } = unsentWork;
   const persistence = createPersistence({
     storage: cacheStorage,
     sessions,
@@ -108,12 +107,6 @@ export function createClient(options: ClientOptions) {
     signal,
   });
 
-  function removeUnsentWork(sessionId: string) {
-    drafts.removeSessionDrafts(sessionId);
-    void outbox.removeSessionEntries(sessionId);
-    void uploads.removeSessionEntries(sessionId);
-  }
-
   function setMe(updated: Me) {
     me.setState(updated);
     users.mergeUsers([updated]);
@@ -121,25 +114,20 @@ export function createClient(options: ClientOptions) {
 
   /** Reads the phone's storage. Screens can be shown once this resolves. */
   async function restoreState() {
-    await Promise.all([
-      persistence.restoreCache(),
-      outbox.restoreEntries(),
-      uploads.restoreEntries(),
-      drafts.restoreDrafts(),
-    ]);
+    await unsentWork.restoreWork();
+    await persistence.restoreCache();
     users.mergeUsers([me.getState()]);
   }
 
   function startSync() {
     if (signal.aborted) return;
     subscribeToEvents({ socket, sessions, content, users, outbox, queries, sync });
+    unsentWork.startSending();
     socket.on("connect", () => {
       users.refreshUsers();
-      void outbox.sendPendingEntries();
       void sync.syncAll();
     });
     socket.connect();
-    uploads.resumeUploads();
     // The list does not wait for the socket's handshake.
     void sync.syncAll();
     const timer = setInterval(() => void sync.syncAll(), SYNC_INTERVAL_MS);
@@ -187,6 +175,7 @@ export function createClient(options: ClientOptions) {
     outbox,
     uploads,
     drafts,
+    unsentWork,
     sync,
     /** Cleared whenever the sign-in ends. */
     cacheStorage,

@@ -16,7 +16,7 @@ export interface ComposerDraft {
   body: string;
   replyToId: string | null;
   /** An edit of a sent message. `body` and `replyToId` are kept until it ends. */
-  edit: { messageId: string; body: string } | null;
+  edit: { messageId: string; body: string; isChanged: boolean } | null;
 }
 
 /** A create request of quick add that has had no response, and so may have stored its task. */
@@ -36,10 +36,20 @@ interface DraftsState {
 
 const DRAFTS_FORMAT: StoredFormat<DraftsState> = {
   key: "drafts",
-  version: 1,
+  version: 2,
   defaultValue: { composers: {}, quickAddText: "" },
   isIrreplaceable: true,
+  migrations: { 1: markEditsAsChanged },
 };
+
+/** Version 1 had no `isChanged`, so each of its edits may hold typed text. */
+function markEditsAsChanged(state: DraftsState): DraftsState {
+  const composers = Object.entries(state.composers).map(([id, { edit, ...draft }]) => [
+    id,
+    { ...draft, edit: edit && { ...edit, isChanged: true } },
+  ]);
+  return { ...DRAFTS_FORMAT.defaultValue, ...state, composers: Object.fromEntries(composers) };
+}
 
 const EMPTY_DRAFT: ComposerDraft = { body: "", replyToId: null, edit: null };
 
@@ -50,6 +60,26 @@ function getConversationId({ sessionId, cardMessageId }: Conversation): string {
 export function selectDraft(state: DraftsState, conversation: Conversation): ComposerDraft {
   return state.composers[getConversationId(conversation)] ?? EMPTY_DRAFT;
 }
+
+/** One text that the user typed in a composer: a new message, or a change to a sent one. */
+export interface DraftText extends Conversation {
+  id: string;
+  body: string;
+  isEdit: boolean;
+}
+
+export function listDraftTexts({ composers }: DraftsState): DraftText[] {
+  return Object.entries(composers).flatMap(([id, { sessionId, body, edit }]) => {
+    const conversation = { sessionId, cardMessageId: id === sessionId ? undefined : id };
+    const texts = [{ ...conversation, id, body, isEdit: false }];
+    if (edit?.isChanged) {
+      texts.push({ ...conversation, id: `${id}:edit`, body: edit.body, isEdit: true });
+    }
+    return texts.filter((text) => text.body.trim() !== "");
+  });
+}
+
+export type Drafts = ReturnType<typeof createDrafts>;
 
 /** Text that the user has typed and not sent. It survives leaving the screen and a restart. */
 export function createDrafts(storage: StorageArea, signal: AbortSignal) {
@@ -95,11 +125,15 @@ export function createDrafts(storage: StorageArea, signal: AbortSignal) {
     writes.flushValues();
   }
 
-  function removeSessionDrafts(sessionId: string) {
-    const remaining = Object.entries(store.getState().composers).filter(
-      ([, draft]) => draft.sessionId !== sessionId,
-    );
-    applyChanges({ composers: Object.fromEntries(remaining) }, { isRemoval: true });
+  /** Puts `text` above the draft's own, and stores it at once: the caller removes its source. */
+  function prependText(conversation: Conversation, text: string) {
+    const body = [text, getDraft(conversation).body].filter(Boolean).join("\n");
+    updateDraft(conversation, { body });
+    writes.flushValues();
+  }
+
+  function discardText(text: DraftText) {
+    updateDraft(text, text.isEdit ? { edit: null } : { body: "", replyToId: null });
   }
 
   return {
@@ -109,7 +143,8 @@ export function createDrafts(storage: StorageArea, signal: AbortSignal) {
     updateDraft,
     setQuickAddText,
     setQuickAddAttempt,
-    removeSessionDrafts,
+    prependText,
+    discardText,
     flushWrites: writes.flushValues,
   };
 }

@@ -42,7 +42,7 @@ export function subscribeToEvents(dependencies: Dependencies) {
       sync.scheduleSession(message.sessionId);
     }
     mergeMessage(message);
-    outbox.removeMessage(message.id);
+    void outbox.removeEntry(message.id);
   });
 
   socket.on("message:update", (message) => {

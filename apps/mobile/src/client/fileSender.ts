@@ -1,6 +1,11 @@
 import { ApiError } from "../api/errors";
 import type { Schemas } from "../api/types";
-import type { UploadRequest, Uploads } from "../platform/types";
+import type { UploadRequest, UploadResponse, Uploads } from "../platform/types";
+
+/** A request without progress or a response for this long is aborted, and rejects with status 0. */
+export const UPLOAD_IDLE_TIMEOUT_MS = 60_000;
+
+type FileRequest = Omit<UploadRequest, "url" | "token"> & { path: string };
 
 interface Dependencies {
   serverUrl: string;
@@ -10,9 +15,7 @@ interface Dependencies {
 }
 
 /** Sends a file that `Uploads.saveFile` stored. Rejects with ApiError, like `client.api`. */
-export type SendSavedFile = <Result>(
-  request: Omit<UploadRequest, "url" | "token"> & { path: string },
-) => Promise<Result>;
+export type SendSavedFile = <Result>(request: FileRequest) => Promise<Result>;
 
 /** Returns undefined for a body that is not JSON, such as a proxy's error page. */
 function parseBody(body: string): unknown {
@@ -26,10 +29,30 @@ function parseBody(body: string): unknown {
 export function createFileSender(dependencies: Dependencies): SendSavedFile {
   const { serverUrl, token, uploadFiles, onUnauthorized } = dependencies;
 
-  return async <Result>({ path, ...request }: Parameters<SendSavedFile>[0]) => {
-    const { status, body } = await uploadFiles
-      .sendFile({ ...request, url: serverUrl + path, token })
-      .catch(() => ({ status: 0, body: "" }));
+  async function sendUntilIdle({ path, ...request }: FileRequest): Promise<UploadResponse> {
+    const controller = new AbortController();
+    const abortRequest = () => controller.abort();
+    let idleTimer = setTimeout(abortRequest, UPLOAD_IDLE_TIMEOUT_MS);
+    request.signal?.addEventListener("abort", abortRequest);
+    try {
+      return await uploadFiles.sendFile({
+        ...request,
+        url: serverUrl + path,
+        token,
+        signal: controller.signal,
+        onProgress(fraction) {
+          clearTimeout(idleTimer);
+          idleTimer = setTimeout(abortRequest, UPLOAD_IDLE_TIMEOUT_MS);
+          request.onProgress?.(fraction);
+        },
+      });
+    } finally {
+      clearTimeout(idleTimer);
+    }
+  }
+
+  return async <Result>(request: FileRequest) => {
+    const { status, body } = await sendUntilIdle(request).catch(() => ({ status: 0, body: "" }));
     const payload = parseBody(body);
     if (status >= 200 && status < 300 && payload) return payload as Result;
 

@@ -90,11 +90,11 @@ test("a rejected message does not block the next", async () => {
   expect(client.outbox.getEntries()).toMatchObject([{ message: { body: "1" } }]);
 });
 
-test("a message that is removed while it is being stored is not sent", async () => {
+test("a message that is cancelled while it is being stored is not sent", async () => {
   const { client, socket } = await createTestClient();
   client.outbox.enqueueMessage(buildOutgoingMessage("1"));
 
-  client.outbox.removeMessage("id-1");
+  client.unsentWork.cancelEntry({ id: "id-1", sessionId: SESSION_ID });
   await jest.advanceTimersByTimeAsync(0);
 
   expect(listSentBodies(socket)).toEqual([]);
@@ -130,11 +130,21 @@ test("another user on the same phone does not get the outbox", async () => {
   expect(other.client.outbox.getEntries()).toEqual([]);
 });
 
-test("losing a session removes its unsent messages", async () => {
+test("a fetched message clears its entry when the acknowledgement and the event are lost", async () => {
   const { client } = await createTestClient();
-  client.outbox.enqueueMessage({ id: "message-id", sessionId: SESSION_ID, body: "Hello" });
+  client.outbox.enqueueMessage(buildOutgoingMessage("1"));
+  const messages = [buildMessage(buildOutgoingMessage("1"))];
+
+  await client.content.loadItems(SESSION_ID, async () => ({ messages }));
+
+  expect(client.outbox.getEntries()).toEqual([]);
+});
+
+test("losing a session keeps its unsent messages as failed", async () => {
+  const { client } = await createTestClient();
+  client.outbox.enqueueMessage(buildOutgoingMessage("1"));
 
   client.sessions.removeSession(SESSION_ID, "access_lost");
 
-  expect(client.outbox.getEntries()).toEqual([]);
+  expect(client.outbox.getEntries()).toMatchObject([{ message: { body: "1" }, hasFailed: true }]);
 });

@@ -85,9 +85,5 @@ export function createOutbox(dependencies: Dependencies) {
     queue.enqueueEntry(createEntry(message, new Date().toISOString()));
   }
 
-  function removeMessage(messageId: string) {
-    void queue.removeEntry(messageId);
-  }
-
-  return { ...queue, enqueueMessage, removeMessage };
+  return { ...queue, enqueueMessage };
 }

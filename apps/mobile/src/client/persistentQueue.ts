@@ -11,7 +11,7 @@ export interface QueueEntry {
   sessionId: string;
   /** A failed entry stays in the queue, and is skipped until it is retried or removed. */
   hasFailed: boolean;
-  /** The server's text for the user. Null unless the server rejected the entry. */
+  /** The reason for the failure, as text for the user. Null when the server gave none. */
   errorMessage: string | null;
 }
 
@@ -28,8 +28,8 @@ interface QueueOptions<Entry> {
   format: StoredFormat<Entry[]>;
   signal: AbortSignal;
   /** While this returns false, entries wait for the next call of `sendPendingEntries`. */
-  canSend?: () => boolean;
-  /** Must not reject. `signal` aborts when the entry is removed or the client is disposed. */
+  canSend: () => boolean;
+  /** Must not reject. `signal` aborts when the entry is removed or failed, or the client is disposed. */
   sendEntry: (entry: Entry, signal: AbortSignal) => Promise<SendResult<Entry>>;
   /** Releases what a sent or removed entry holds outside the queue. */
   releaseEntry?: (entry: Entry) => Promise<void>;
@@ -40,7 +40,7 @@ interface QueueOptions<Entry> {
  * the entry before it, and retried with the same id, so it arrives once and in order.
  */
 export function createPersistentQueue<Entry extends QueueEntry>(options: QueueOptions<Entry>) {
-  const { storage, format, signal, canSend = () => true, sendEntry, releaseEntry } = options;
+  const { storage, format, signal, canSend, sendEntry, releaseEntry } = options;
   const store = createStore<{ entries: Entry[] }>(() => ({ entries: [] }));
   const retries = createBatch<string>(RETRY_DELAY_MS, signal, () => void sendPendingEntries());
   let lastWrite = Promise.resolve();
@@ -79,12 +79,16 @@ export function createPersistentQueue<Entry extends QueueEntry>(options: QueueOp
     void sendPendingEntries();
   }
 
+  function abortAttempt(entries: Entry[]) {
+    if (entries.some(({ id }) => id === activeAttempt?.entryId)) activeAttempt?.controller.abort();
+  }
+
   /** Removes the matching entries, and aborts the active attempt if it sends one of them. */
   async function removeEntries(predicate: (entry: Entry) => boolean) {
     const removed = getEntries().filter(predicate);
     if (removed.length === 0) return;
     setEntries(getEntries().filter((entry) => !removed.includes(entry)));
-    if (removed.some(({ id }) => id === activeAttempt?.entryId)) activeAttempt?.controller.abort();
+    abortAttempt(removed);
     if (releaseEntry) await Promise.allSettled(removed.map(releaseEntry));
   }
 
@@ -92,8 +96,16 @@ export function createPersistentQueue<Entry extends QueueEntry>(options: QueueOp
     return removeEntries(({ id }) => id === entryId);
   }
 
-  function removeSessionEntries(sessionId: string): Promise<void> {
-    return removeEntries((entry) => entry.sessionId === sessionId);
+  /** Keeps the session's entries as failed, so that only a retry by the user sends them. */
+  function failSessionEntries(sessionId: string, errorMessage: string) {
+    const failed = getEntries().filter((entry) => entry.sessionId === sessionId);
+    if (failed.length === 0) return;
+    setEntries(
+      getEntries().map((entry) =>
+        failed.includes(entry) ? { ...entry, hasFailed: true, errorMessage } : entry,
+      ),
+    );
+    abortAttempt(failed);
   }
 
   /** Resolves to undefined when the attempt was aborted, in which case its result is ignored. */
@@ -129,7 +141,7 @@ export function createPersistentQueue<Entry extends QueueEntry>(options: QueueOp
     retryEntry,
     removeEntry,
     removeEntries,
-    removeSessionEntries,
+    failSessionEntries,
     sendPendingEntries,
   };
 }

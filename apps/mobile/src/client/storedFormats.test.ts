@@ -46,7 +46,15 @@ describe("a cache from another API schema", () => {
 
     await createTestClient({ storage, isOffline: true });
 
-    expect([...storage.values.keys()]).toEqual([`${KEY_PREFIX}unsent:outbox`]);
+    expect([...storage.values.keys()].filter((key) => key.includes(":cache:"))).toEqual([]);
+  });
+
+  test("leaves the name of a session that has unsent work", async () => {
+    const storage = await createOutdatedStorage();
+
+    const { client } = await createTestClient({ storage, isOffline: true });
+
+    expect(client.unsentWork.nameStore.getState()).toEqual({ [SESSION_ID]: "Q3 Launch" });
   });
 
   test("does not stop the outbox from being sent", async () => {
@@ -94,6 +102,17 @@ describe("version 1", () => {
     const { client } = await createTestClient({ storage, isOffline: true });
 
     expect(client.uploads.getEntries()).toEqual([{ ...UPLOAD, ...expectedFields }]);
+  });
+
+  test("of an unfinished edit counts as changed", async () => {
+    const edit = { messageId: "message-id", body: "Corrected" };
+    const composers = { [SESSION_ID]: { sessionId: SESSION_ID, body: "", replyToId: null, edit } };
+    const storage = createStorage(1, { "unsent:drafts": { composers, quickAddText: "" } });
+
+    const { client } = await createTestClient({ storage });
+
+    const draft = client.drafts.getDraft({ sessionId: SESSION_ID });
+    expect(draft.edit).toEqual({ ...edit, isChanged: true });
   });
 
   test("of the drafts is restored", async () => {

@@ -1,6 +1,6 @@
 import { createStore } from "zustand/vanilla";
 
-import { ApiError, hasStatus, isRetryableStatus } from "../api/errors";
+import { ApiError, isRetryableStatus, isUnreachable } from "../api/errors";
 import type { FileItem } from "../api/types";
 import type { StorageArea, StoredFormat } from "../lib/storage";
 import type { LocalFile, Uploads } from "../platform/types";
@@ -12,7 +12,10 @@ import {
   type QueueEntry,
   type SendResult,
 } from "./persistentQueue";
-import type { SessionList } from "./sessionList";
+import type { AppSocket } from "./socket";
+
+/** The server's disk is full. Unlike that of other server errors, its message helps the user. */
+const INSUFFICIENT_STORAGE_STATUS = 507;
 
 export interface UploadDestination {
   sessionId: string;
@@ -43,7 +46,7 @@ const UPLOADS_FORMAT: StoredFormat<Upload[]> = {
 interface Dependencies {
   storage: StorageArea;
   signal: AbortSignal;
-  sessions: SessionList;
+  socket: AppSocket;
   content: ContentCache;
   uploadFiles: Uploads;
   sendSavedFile: SendSavedFile;
@@ -54,20 +57,23 @@ function toFormFields({ id, name, folderId, replyToId }: Upload): Record<string,
 }
 
 function toFailedResult(error: unknown): SendResult<Upload> {
-  if (!(error instanceof ApiError) || isRetryableStatus(error.status)) {
-    return { status: "failed", errorMessage: null };
-  }
+  const hasReason =
+    error instanceof ApiError &&
+    (!isRetryableStatus(error.status) || error.status === INSUFFICIENT_STORAGE_STATUS);
+  if (!hasReason) return { status: "failed", errorMessage: null };
   // An error on `folderId` means that the folder was deleted, so a retry targets the top level.
   const changes = "folderId" in error.fieldErrors ? { folderId: undefined } : {};
   return { status: "failed", errorMessage: error.message, changes };
 }
 
+export type UploadQueue = ReturnType<typeof createUploadQueue>;
+
 /**
- * Files that the server has not confirmed. An interrupted upload resumes at the next launch. A
- * failed one waits for `retryEntry`, because every attempt sends the whole file.
+ * Files that the server has not confirmed. An upload waits while the phone is offline or the app is
+ * closed. One that fails online waits for `retryEntry`, because every attempt sends the whole file.
  */
 export function createUploadQueue(dependencies: Dependencies) {
-  const { storage, signal, sessions, content, uploadFiles, sendSavedFile } = dependencies;
+  const { storage, signal, socket, content, uploadFiles, sendSavedFile } = dependencies;
   /** The upload in flight, with its progress from 0 to 1. */
   const progressStore = createStore<{ uploadId: string | null; progress: number }>(() => ({
     uploadId: null,
@@ -91,7 +97,7 @@ export function createUploadQueue(dependencies: Dependencies) {
       content.mergeItem("file", file);
       return { status: "sent" };
     } catch (error) {
-      if (hasStatus(error, 404)) void removeIfUnreachable(sessionId);
+      if (isUnreachable(error) && !socket.connected) return { status: "retry" };
       return toFailedResult(error);
     } finally {
       progressStore.setState({ uploadId: null });
@@ -102,40 +108,10 @@ export function createUploadQueue(dependencies: Dependencies) {
     storage,
     format: UPLOADS_FORMAT,
     signal,
+    canSend: () => socket.connected,
     sendEntry,
     releaseEntry: ({ id }) => uploadFiles.removeFile(id),
   });
-
-  /** An event or a sync can deliver the file of an upload whose response was lost. */
-  function isUploaded({ id, sessionId }: Upload): boolean {
-    const cached = content.getContent(sessionId);
-    return cached !== undefined && (id in cached.items.file || cached.deletedIds.has(id));
-  }
-
-  function removeUploadedEntries() {
-    // A disposed client cannot update the stored queue, so the saved files must stay too.
-    if (!signal.aborted) void queue.removeEntries(isUploaded);
-  }
-
-  /** Keeps the session's uploads when the request fails. */
-  async function removeIfUnreachable(sessionId: string) {
-    const isUnreachable = await sessions.refreshSession(sessionId).then(
-      (session) => session === undefined,
-      () => false,
-    );
-    if (isUnreachable) await queue.removeSessionEntries(sessionId);
-  }
-
-  /** Sends the restored entries. Call it once, after `restoreEntries`. */
-  function resumeUploads() {
-    // No removal is reported for a session that became unreachable while it was not cached.
-    for (const sessionId of new Set(queue.getEntries().map((upload) => upload.sessionId))) {
-      if (!sessions.getSession(sessionId)) void removeIfUnreachable(sessionId);
-    }
-    removeUploadedEntries();
-    content.store.subscribe(removeUploadedEntries);
-    void queue.sendPendingEntries();
-  }
 
   /** `id` becomes the file's id. Rejects if the phone cannot store a copy of `file`. */
   async function enqueueFile(id: string, file: LocalFile, destination: UploadDestination) {
@@ -150,5 +126,5 @@ export function createUploadQueue(dependencies: Dependencies) {
     return queue.removeEntries(() => true);
   }
 
-  return { ...queue, progressStore, resumeUploads, enqueueFile, removeAllEntries };
+  return { ...queue, progressStore, enqueueFile, removeAllEntries };
 }

@@ -9,6 +9,8 @@ export interface KeyValueStorage {
   multiRemove(keys: readonly string[]): Promise<void>;
 }
 
+const BACKUP_INFIX = ":backup:";
+
 type Version = number | string;
 
 export interface StoredFormat<Value> {
@@ -60,7 +62,7 @@ export function createStorageArea(storage: KeyValueStorage, prefix = "", signal?
       return decodeValue(json, format);
     } catch (error) {
       if (format.isIrreplaceable) {
-        const backupKey = `${format.key}:backup:${Date.now()}`;
+        const backupKey = `${format.key}${BACKUP_INFIX}${Date.now()}`;
         await storage.setItem(prefix + backupKey, json);
         console.warn(`Moved the unreadable value of "${format.key}" to "${backupKey}"`, error);
       }
@@ -95,6 +97,19 @@ export function createStorageArea(storage: KeyValueStorage, prefix = "", signal?
     return keys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));
   }
 
+  /** Resolves to the stored text of each backup, by key. Never rejects. */
+  async function readBackups(): Promise<Record<string, string>> {
+    const backups: Record<string, string> = {};
+    try {
+      for (const key of await listKeys()) {
+        if (key.includes(BACKUP_INFIX)) backups[key] = (await storage.getItem(prefix + key)) ?? "";
+      }
+    } catch (error) {
+      console.warn("Failed to read the backups from storage", error);
+    }
+    return backups;
+  }
+
   async function removeKeys(keys: string[]) {
     if (keys.length > 0) await storage.multiRemove(keys.map((key) => prefix + key));
   }
@@ -103,7 +118,7 @@ export function createStorageArea(storage: KeyValueStorage, prefix = "", signal?
     await removeKeys(await listKeys());
   }
 
-  return { readValue, writeValue, listKeys, removeKeys, removeAllKeys };
+  return { readValue, writeValue, readBackups, listKeys, removeKeys, removeAllKeys };
 }
 
 /** Options for zustand's `persist` middleware that keep the store's state in `format`. */

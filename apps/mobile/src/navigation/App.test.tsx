@@ -143,6 +143,15 @@ test("a 401 returns to Sign-in and leaves no session on the phone", async () => 
   expect(JSON.stringify(stored)).not.toContain("Q3 Launch");
 });
 
+test("a 401 is explained on Sign-in", async () => {
+  saveCredentials({ serverUrl: SERVER_URL, token: "token", user: buildMe() });
+  server.onGet("/sessions").reply(401);
+
+  launchApp();
+
+  expect(await screen.findByText(/^You were signed out/)).toBeOnTheScreen();
+});
+
 test("a 401 leaves no notification id on the phone", async () => {
   await claimEntries([buildFeedEntry()]);
   saveCredentials({ serverUrl: SERVER_URL, token: "token", user: buildMe() });

@@ -1,5 +1,6 @@
 import { useEffect, useState } from "react";
 
+import { usePendingSignOuts } from "../features/auth/pendingSignOuts";
 import { useSignedInClient } from "../features/auth/useSignedInClient";
 import { restoreCredentials, useCredentialsStore } from "../platform/credentialsStore";
 import { Screen } from "../ui/Screen";
@@ -16,6 +17,7 @@ export function App() {
   const token = useCredentialsStore((state) => state.token);
   const [isRestored, setIsRestored] = useState(false);
   useLinkCapture();
+  usePendingSignOuts();
 
   useEffect(() => {
     void restoreCredentials().then(() => setIsRestored(true));

@@ -4,6 +4,7 @@ import { accountScreens } from "../features/accounts/screens";
 import { calendarScreens } from "../features/calendar/screens";
 import { checklistScreens } from "../features/checklists/screens";
 import { fileScreens } from "../features/files/screens";
+import { homeScreens } from "../features/home/screens";
 import { linkScreens } from "../features/links/screens";
 import { myTaskScreens } from "../features/myTasks/screens";
 import { notificationScreens } from "../features/notifications/screens";
@@ -39,6 +40,7 @@ export const RootStack = createNativeStackNavigator({
     ...calendarScreens,
     ...checklistScreens,
     ...fileScreens,
+    ...homeScreens,
     ...linkScreens,
     ...myTaskScreens,
     ...notificationScreens,

@@ -5,6 +5,7 @@ import type { Client } from "../client/createClient";
 import { ClientProvider } from "../client/hooks/useClient";
 import { NameScreen } from "../features/auth/NameScreen";
 import { useProfileSync } from "../features/auth/useProfileSync";
+import { useCancellationErrors } from "../features/chat/unsent/useCancellationErrors";
 import { usePushDelivery } from "../features/notifications/usePushDelivery";
 import { usePendingLink } from "./links/useLinks";
 import { NavigationRoot } from "./NavigationRoot";
@@ -22,6 +23,7 @@ const NameNavigator = createNativeStackNavigator({
 function BackgroundEffects() {
   useProfileSync();
   usePushDelivery();
+  useCancellationErrors();
   usePendingLink();
   useTimeZoneReload();
   return null;

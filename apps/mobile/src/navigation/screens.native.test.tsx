@@ -38,6 +38,7 @@ const STACK_CASES = [
   { name: "Home", text: "Q3 Launch" },
   { name: "Session", params: { sessionId }, text: "2 people" },
   { name: "Search", text: "Search everything" },
+  { name: "UnsentWork", text: "Nothing is waiting" },
   { name: "Account", params: { accountId }, text: "ABCD EFGH" },
   { name: "Team", params: { accountId, teamId: team.id }, text: "Ana Silva (you)" },
   { name: "Event", params: { sessionId, eventId: event.id }, text: "Starts" },

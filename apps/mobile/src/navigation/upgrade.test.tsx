@@ -172,6 +172,17 @@ describe.each(RELEASE_NAMES)("after an upgrade from %s", (releaseName) => {
     expect(listSentMessages()).toHaveLength(3);
   });
 
+  test("a first launch without a connection lists the unsent work by session", async () => {
+    server.reset();
+    server.onAny().networkError();
+    await launchApp({ isOffline: true });
+
+    await pressButton("Review");
+
+    expect(await view.findByText("Launch 🚀")).toBeTruthy();
+    expect(view.getByText("First: merci @Gaël Roux")).toBeTruthy();
+  });
+
   test("the rejected message shows its text and the server's reason", async () => {
     await openChat(hiring);
 

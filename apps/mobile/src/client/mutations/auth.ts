@@ -1,8 +1,10 @@
 /** No client exists before sign-in, so the sign-in requests take `serverUrl`. */
+import { hasStatus, isRetryableError } from "../../api/errors";
 import { LIMITS } from "../../api/generated/limits";
 import { createApi } from "../../api/http";
 import type { Schemas } from "../../api/types";
-import type { Client, Credentials } from "../createClient";
+import { sendCancellation, type Cancellation } from "../cancellations";
+import type { Credentials } from "../createClient";
 
 export async function requestSignInCode(serverUrl: string, email: string): Promise<void> {
   await createApi({ serverUrl }).post("/auth/code", { body: { email } });
@@ -19,6 +21,22 @@ export async function exchangeSignInCode(
   return { serverUrl, token, user };
 }
 
-export async function revokeToken({ api }: Client): Promise<void> {
-  await api.post("/auth/signout");
+export interface SignOut {
+  serverUrl: string;
+  token: string;
+  /** Those that the server had not confirmed. They need the token, so they are sent first. */
+  cancellations: Cancellation[];
+}
+
+/** Resolves once the server no longer accepts `token`. No client exists after sign-out either. */
+export async function revokeToken({ serverUrl, token, cancellations }: SignOut): Promise<void> {
+  const api = createApi({ serverUrl, token });
+  for (const cancellation of cancellations) {
+    await sendCancellation(api, cancellation).catch((error) => {
+      if (isRetryableError(error)) throw error;
+    });
+  }
+  await api.post("/auth/signout").catch((error) => {
+    if (!hasStatus(error, 401)) throw error;
+  });
 }

@@ -2,7 +2,7 @@ import { LIMITS } from "../../api/generated/limits";
 import type { Client } from "../../client/createClient";
 import {
   joinAccount,
-  removeMember,
+  leaveAccount,
   renameAccount,
   rotateInviteCode,
   switchAccount,
@@ -76,6 +76,5 @@ export async function confirmLeaveAccount(client: Client, account: Account): Pro
     isDestructive: true,
   });
   if (!isConfirmed) return false;
-  const request = removeMember(client, { accountId: account.id, userId: client.userId });
-  return reportResult(request, `You left ${account.name}`);
+  return reportResult(leaveAccount(client, account.id), `You left ${account.name}`);
 }

@@ -5,6 +5,7 @@ import type { Schemas } from "../../api/types";
 import { useClient, useMe } from "../../client/hooks/useClient";
 import { ACCOUNTS_KEY } from "../../client/queryKeys";
 import { compareAlphabetically } from "../../lib/text";
+import { showToast } from "../../ui/overlays/showToast";
 
 export type Account = Schemas["Account"];
 export type Member = Schemas["Member"];
@@ -12,11 +13,22 @@ export type Team = Schemas["Team"];
 
 const PAGE_SIZE = 200;
 
+function announceRemoval(previous: Account[], current: Account[]) {
+  const lost = previous.find((account) => !current.some(({ id }) => id === account.id));
+  if (lost) showToast({ message: `You're no longer a member of ${lost.name}.` });
+}
+
 export function useAccounts(): UseQueryResult<Account[]> {
-  const { api } = useClient();
+  const { api, queryClient } = useClient();
   return useQuery({
     queryKey: ACCOUNTS_KEY,
-    queryFn: () => fetchAllResults((cursor) => api.get("/accounts", { query: { cursor } })),
+    async queryFn() {
+      const accounts = await fetchAllResults((cursor) =>
+        api.get("/accounts", { query: { cursor } }),
+      );
+      announceRemoval(queryClient.getQueryData<Account[]>(ACCOUNTS_KEY) ?? [], accounts);
+      return accounts;
+    },
     meta: { refetchOn: ["account:update"], isPersisted: true },
   });
 }

@@ -20,6 +20,7 @@ import { promptText } from "../../ui/overlays/promptText";
 import { Screen } from "../../ui/Screen";
 import { Text } from "../../ui/Text";
 import { Touchable } from "../../ui/Touchable";
+import { SignInEndedNotice } from "./SignInEndedNotice";
 import type { SignInScreenProps } from "./signInRoutes";
 import { WelcomeIllustration } from "./WelcomeIllustration";
 
@@ -72,6 +73,7 @@ export function WelcomeScreen({ navigation }: SignInScreenProps<"Welcome">) {
             Talk it through. Get it done. Keep it all in one place.
           </Text>
         </View>
+        <SignInEndedNotice />
         <View style={[styles.actions, { paddingBottom: insets.bottom }]}>
           <Button icon={Mail} label="Continue with email" onPress={continueWithEmail} />
           <Text variant="secondary" color="muted" align="center">

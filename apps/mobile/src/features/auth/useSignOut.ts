@@ -1,9 +1,10 @@
 import { useClient } from "../../client/hooks/useClient";
-import { revokeToken } from "../../client/mutations/auth";
-import { pluralize } from "../../lib/text";
 import { useServices } from "../../platform/services";
 import { confirmAction } from "../../ui/overlays/confirmAction";
 import { endSignIn } from "./endSignIn";
+import { enqueueSignOut } from "./pendingSignOuts";
+import { setSignInEnded } from "./SignInEndedNotice";
+import { formatSignOutWarning } from "./signOutWarning";
 
 export function useSignOut() {
   const client = useClient();
@@ -11,16 +12,18 @@ export function useSignOut() {
 
   /** Ends the sign-in on this phone and discards its unsent messages, drafts and uploads. */
   async function eraseLocalData() {
+    // Deleting the user causes a 401, which can arrive before that request's own response.
+    setSignInEnded(false);
     await Promise.all([client.uploads.removeAllEntries(), endSignIn(client, services)]);
     await client.unsentStorage.removeAllKeys();
   }
 
   function confirmDiscard(): Promise<boolean> | boolean {
-    const unsentCount = client.outbox.getEntries().length + client.uploads.getEntries().length;
-    if (unsentCount === 0) return true;
+    const message = formatSignOutWarning(client);
+    if (message === undefined) return true;
     return confirmAction({
       title: "Sign out?",
-      message: `You'll lose ${pluralize(unsentCount, "unsent message")}.`,
+      message,
       confirmLabel: "Sign out",
       isDestructive: true,
     });
@@ -28,8 +31,9 @@ export function useSignOut() {
 
   async function signOut() {
     if (!(await confirmDiscard())) return;
-    // Signing out works offline too: the token's only copy is erased, and it then expires.
-    await Promise.allSettled([revokeToken(client), eraseLocalData()]);
+    const { serverUrl, token, unsentWork } = client;
+    enqueueSignOut({ serverUrl, token, cancellations: unsentWork.cancellations.getEntries() });
+    await eraseLocalData();
   }
 
   return { signOut, eraseLocalData };

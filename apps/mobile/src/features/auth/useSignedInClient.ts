@@ -6,13 +6,17 @@ import { createClient, type Client, type Credentials } from "../../client/create
 import { getCredentials, useCredentialsStore } from "../../platform/credentialsStore";
 import { useServices, type Services } from "../../platform/services";
 import { endSignIn } from "./endSignIn";
+import { setSignInEnded } from "./SignInEndedNotice";
 
 function createAppClient(credentials: Credentials, services: Services): Client {
   const client = createClient({
     credentials,
     storage: AsyncStorage,
     uploadFiles: services.uploads,
-    onUnauthorized: () => void endSignIn(client, services),
+    onUnauthorized() {
+      setSignInEnded(true);
+      void endSignIn(client, services);
+    },
   });
   return client;
 }

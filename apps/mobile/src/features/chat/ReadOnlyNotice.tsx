@@ -1,20 +1,45 @@
 import Eye from "lucide-react-native/icons/eye";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
+import type { Conversation } from "../../client/drafts";
 import { useSessionValue } from "../../client/hooks/useSession";
+import { useDraftTexts } from "../../client/hooks/useUnsentWork";
 import { useTheme } from "../../theme/ThemeProvider";
+import { spacing } from "../../theme/tokens";
 import { Banner } from "../../ui/Banner";
 import { useBottomInset } from "../../ui/useBottomInset";
+import { DraftCard } from "./unsent/UnsentTextCard";
 
-/** Replaces the composer. An archived session already has a banner of its own. */
-export function ReadOnlyNotice({ sessionId }: { sessionId: string }) {
+/** Replaces the composer, and shows the text that was in it when the user could last write. */
+export function ReadOnlyNotice({ sessionId, cardMessageId }: Conversation) {
   const paddingBottom = useBottomInset();
   const backgroundColor = useTheme().tones.neutral.background;
   const isArchived = useSessionValue(sessionId, (session) => session?.archived);
-  if (isArchived) return <View style={{ paddingBottom }} />;
+  const drafts = useDraftTexts().filter(
+    (draft) => draft.sessionId === sessionId && draft.cardMessageId === cardMessageId,
+  );
+
+  if (drafts.length === 0 && cardMessageId) return null;
+  // An archived session already has a banner of its own.
+  if (drafts.length === 0 && isArchived) return <View style={{ paddingBottom }} />;
+
+  const reason = isArchived ? "This session was archived" : "Your access was lowered to Read";
+  const message =
+    drafts.length > 0
+      ? `${reason}, so this can't be sent.`
+      : "You can read this chat, but not write in it.";
   return (
     <View style={{ paddingBottom, backgroundColor }}>
-      <Banner tone="neutral" icon={Eye} message="You can read this chat, but not write in it." />
+      <Banner tone="neutral" icon={Eye} message={message} />
+      {drafts.map((draft) => (
+        <View key={draft.id} style={styles.draft}>
+          <DraftCard draft={draft} lineCount={2} />
+        </View>
+      ))}
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  draft: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
+});

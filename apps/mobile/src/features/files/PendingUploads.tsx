@@ -3,10 +3,9 @@ import { View } from "react-native";
 import { useMe } from "../../client/hooks/useClient";
 import { useSessionUploads } from "../../client/hooks/useUploads";
 import { createStyles } from "../../theme/createStyles";
-import { Card } from "../../ui/Card";
 import { Text } from "../../ui/Text";
 import { UserAvatar } from "../people/UserAvatar";
-import { UploadRow } from "./uploads/UploadRow";
+import { UploadCard } from "./uploads/UploadCard";
 
 interface PendingUploadsProps {
   sessionId: string;
@@ -31,11 +30,7 @@ export function PendingUploads({ sessionId, replyToId }: PendingUploadsProps) {
           {me.displayName}
         </Text>
         {uploads.map((upload) => (
-          <Card key={upload.id} style={styles.card}>
-            <View style={styles.inset}>
-              <UploadRow upload={upload} />
-            </View>
-          </Card>
+          <UploadCard key={upload.id} upload={upload} />
         ))}
       </View>
     </View>
@@ -50,7 +45,4 @@ const useStyles = createStyles(({ spacing }) => ({
     paddingVertical: spacing.sm,
   },
   content: { flex: 1, gap: spacing.xs },
-  card: { padding: 0 },
-  // Reduces the row's screen gutters to a card's padding.
-  inset: { marginLeft: -spacing.xs, marginRight: -spacing.md },
 }));

@@ -19,6 +19,7 @@ import { selectSessionIds, type SessionFilters } from "./sessionFilters";
 import { SessionListHeader } from "./SessionListHeader";
 import { SessionListPlaceholder } from "./SessionListPlaceholder";
 import { SessionRow } from "./SessionRow";
+import { UnsentWorkBanner } from "./unsent/UnsentWorkBanner";
 
 /** The Sessions tab. */
 export function SessionListScreen() {
@@ -35,6 +36,7 @@ export function SessionListScreen() {
   const hasSharedSession = useStore(sessions.store, (state) =>
     Object.values(state.sessions).some(({ peopleCount }) => peopleCount > 1),
   );
+  const isLoaded = useStore(sessions.store, (state) => state.isLoaded);
   const listRef = useRef<FlashListRef<string>>(null);
   useScrollToTop(listRef);
 
@@ -52,7 +54,10 @@ export function SessionListScreen() {
   return (
     <Screen>
       <SessionListHeader />
-      <OfflineBanner detail="Showing saved sessions." />
+      <OfflineBanner
+        detail={isLoaded ? "Showing saved sessions." : "Connect to load your sessions."}
+      />
+      <UnsentWorkBanner />
       <RecyclerList
         ref={listRef}
         data={sessionIds}

@@ -1,12 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import CheckCheck from "lucide-react-native/icons/check-check";
+import Clock from "lucide-react-native/icons/clock";
 import { memo } from "react";
 import { View } from "react-native";
 
 import type { Session } from "../../api/types";
 import { useClient } from "../../client/hooks/useClient";
-import { useDraft } from "../../client/hooks/useDraft";
-import { getPermissions, useSession } from "../../client/hooks/useSession";
+import { useSession } from "../../client/hooks/useSession";
 import { getLastSequence } from "../../client/summary";
 import { formatListTimestamp } from "../../lib/dateFormat";
 import { toPlainText } from "../../lib/plainText";
@@ -20,18 +20,19 @@ import { useMessagePreview } from "../chat/useMessagePreview";
 import { useMentionNames } from "../people/useMentionNames";
 import { SessionTags } from "../sessions/SessionTags";
 import { useSessionMenu } from "../sessions/useSessionMenu";
+import { UnsentTag } from "./unsent/UnsentTag";
+import { useUnsentSummary } from "./unsent/useUnsentSummary";
 
 const MAX_LABEL_COUNT = 2;
 
-function Preview({ session }: { session: Session }) {
+function Preview({ session, draft }: { session: Session; draft: string }) {
   const styles = useStyles();
-  const draft = useDraft({ sessionId: session.id }).body.trim();
   const getName = useMentionNames(draft);
   const preview = useMessagePreview(session.lastMessage);
   const isUnread = session.unreadCount > 0;
   return (
     <Text color={isUnread ? "secondary" : "muted"} numberOfLines={1} style={styles.preview}>
-      {draft !== "" && getPermissions(session).canComment ? (
+      {draft !== "" ? (
         <>
           <Text color="danger" weight="medium">
             Draft:{" "}
@@ -75,6 +76,7 @@ export const SessionRow = memo(function SessionRow({
   const { sessions } = useClient();
   const session = useSession(sessionId);
   const showMenu = useSessionMenu(sessionId);
+  const unsent = useUnsentSummary(sessionId);
   if (!session) return null;
 
   const isUnread = session.unreadCount > 0;
@@ -83,13 +85,19 @@ export const SessionRow = memo(function SessionRow({
     icon: CheckCheck,
     onPress: () => sessions.markRead(sessionId, getLastSequence(session)),
   };
+  const hasUnsentWork = unsent.failedCount + unsent.pendingCount > 0 || unsent.draftBody !== "";
+  const unsentWorkAction = hasUnsentWork && {
+    label: "Unsent work",
+    icon: Clock,
+    onPress: () => navigation.navigate("UnsentWork"),
+  };
 
   return (
     <Touchable
       role="button"
       feedback="highlight"
       onPress={() => navigation.navigate("Session", { sessionId })}
-      onLongPress={() => showMenu([markReadAction])}
+      onLongPress={() => showMenu([markReadAction, unsentWorkAction])}
       style={styles.row}
     >
       <Avatar id={sessionId} name={session.name} size={44} initialCount={1} />
@@ -108,7 +116,8 @@ export const SessionRow = memo(function SessionRow({
           </Text>
         </View>
         <View style={styles.line}>
-          <Preview session={session} />
+          <Preview session={session} draft={unsent.draftBody} />
+          <UnsentTag summary={unsent} />
           <CountBadge count={session.unreadCount} />
         </View>
         <View style={[styles.line, styles.lastLine]}>

@@ -2,6 +2,7 @@ import { act, screen } from "@testing-library/react-native";
 
 import { buildUser, OTHER_USER_ID, SESSION_ID, USER_ID } from "../../../../test/factories";
 import { createMessage, pressButton, renderChat, typeMessage } from "../../../../test/renderChat";
+import { getMessageLengthError } from "./messageLength";
 
 async function renderEdit(message) {
   const testClient = await renderChat({ messages: [message] });
@@ -50,6 +51,15 @@ test("text over the limit cannot be sent", async () => {
 
   expect(screen.getByText(/Too long by 2 characters/)).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "Send" })).toBeDisabled();
+});
+
+test.each([
+  [3985, null],
+  [4000, "Too long by 1 character. The limit is 4000."],
+])("%d characters and a mention have the length error %j", (textLength, expectedError) => {
+  const body = `${"a".repeat(textLength)}<@${OTHER_USER_ID}>`;
+
+  expect(getMessageLengthError(body) ?? null).toBe(expectedError);
 });
 
 test("text over the limit stays in the draft", async () => {
@@ -108,6 +118,19 @@ test("deleting a message removes its text from the drafts", async () => {
   );
 
   expect(client.drafts.store.getState().composers).toEqual({});
+});
+
+test("a changed edit becomes a draft when its message is deleted", async () => {
+  const message = createMessage(1, { authorId: USER_ID });
+  const { socket } = await renderEdit(message);
+  typeMessage("Message 1, corrected");
+
+  await act(async () =>
+    socket.receive("message:update", { ...message, revision: 2, body: "", deleted: true }),
+  );
+
+  expect(screen.getByLabelText("Message")).toHaveDisplayValue("Message 1, corrected");
+  expect(screen.getByRole("button", { name: "Send" })).toBeEnabled();
 });
 
 test("replying asks before it discards an unsaved edit", async () => {

@@ -1,17 +1,18 @@
 import { useMutation } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
-import { useEffect } from "react";
+import { useEffect, useEffectEvent } from "react";
 
-import { LIMITS } from "../../../api/generated/limits";
 import type { Conversation } from "../../../client/drafts";
 import { useClient, useIsOffline } from "../../../client/hooks/useClient";
 import { useItem } from "../../../client/hooks/useContent";
 import { useDraft } from "../../../client/hooks/useDraft";
 import { usePeople } from "../../../client/hooks/useSession";
 import { updateMessage } from "../../../client/mutations/messages";
+import type { Upload } from "../../../client/uploadQueue";
 import { listMentionIds } from "../../../lib/mentionTokens";
-import { getLengthError } from "../../../lib/text";
 import { showError } from "../../../ui/overlays/showError";
+import { showToast } from "../../../ui/overlays/showToast";
+import { getMessageLengthError } from "./messageLength";
 
 /** `message` is undefined while it is not cached. `isDeleted` is false without a `messageId`. */
 function useReferencedMessage(sessionId: string, messageId: string | null) {
@@ -23,7 +24,7 @@ function useReferencedMessage(sessionId: string, messageId: string | null) {
 export function useComposer(conversation: Conversation, onSent?: () => void) {
   const { sessionId, cardMessageId } = conversation;
   const client = useClient();
-  const { drafts, outbox } = client;
+  const { drafts, outbox, uploads } = client;
   const isOffline = useIsOffline();
   const people = usePeople(sessionId).data;
   const draft = useDraft(conversation);
@@ -32,22 +33,41 @@ export function useComposer(conversation: Conversation, onSent?: () => void) {
   const replied = useReferencedMessage(sessionId, draft.replyToId);
   const replyToId = cardMessageId ?? draft.replyToId ?? undefined;
   const body = edit?.body ?? draft.body;
-  const lengthError = getLengthError(body, LIMITS.messageBody);
+  const lengthError = getMessageLengthError(body);
+
+  const endEditOfDeletedMessage = useEffectEvent(() => {
+    if (edit?.isChanged) {
+      drafts.prependText(conversation, edit.body);
+      showToast({ message: "That message was deleted. Your text is now a new message." });
+    }
+    drafts.updateDraft(conversation, { edit: null });
+  });
+  useEffect(() => {
+    if (edited.isDeleted) endEditOfDeletedMessage();
+  }, [edited.isDeleted]);
 
   useEffect(() => {
-    if (edited.isDeleted) drafts.updateDraft({ sessionId, cardMessageId }, { edit: null });
     if (replied.isDeleted) drafts.updateDraft({ sessionId, cardMessageId }, { replyToId: null });
-  }, [cardMessageId, drafts, edited.isDeleted, replied.isDeleted, sessionId]);
+  }, [cardMessageId, drafts, replied.isDeleted, sessionId]);
 
-  /** Omits users who lost access after being selected, whose ids the server would reject. */
-  function listMentions(): string[] {
-    return listMentionIds(body).filter((id) => people?.some((person) => person.id === id) ?? true);
-  }
+  // An attachment is queued by the attach sheet or the camera screen, and counts as a send.
+  const handleNewUpload = useEffectEvent((upload: Upload) => {
+    if (upload.sessionId !== sessionId || upload.replyToId !== replyToId) return;
+    drafts.updateDraft(conversation, { replyToId: null });
+    onSent?.();
+  });
+  useEffect(
+    () =>
+      uploads.store.subscribe(({ entries }, previous) =>
+        entries.slice(previous.entries.length).forEach((upload) => handleNewUpload(upload)),
+      ),
+    [uploads],
+  );
 
   function setBody(changed: string) {
     drafts.updateDraft(
       conversation,
-      edit ? { edit: { ...edit, body: changed } } : { body: changed },
+      edit ? { edit: { ...edit, body: changed, isChanged: true } } : { body: changed },
     );
   }
 
@@ -57,7 +77,7 @@ export function useComposer(conversation: Conversation, onSent?: () => void) {
 
   const editMutation = useMutation({
     mutationFn: (messageId: string) =>
-      updateMessage(client, messageId, { body: body.trim(), mentions: listMentions() }),
+      updateMessage(client, messageId, { body: body.trim(), mentions: listMentionIds(body) }),
     onSuccess(message) {
       if (drafts.getDraft(conversation).edit?.messageId === message.id) cancelEdit();
     },
@@ -67,7 +87,7 @@ export function useComposer(conversation: Conversation, onSent?: () => void) {
   function sendMessage() {
     // A second press can arrive before the render that disables the button.
     if (drafts.getDraft(conversation).body === "") return;
-    const mentions = listMentions();
+    const mentions = listMentionIds(body);
     outbox.enqueueMessage({ id: randomUUID(), sessionId, body: body.trim(), mentions, replyToId });
     drafts.updateDraft(conversation, { body: "", replyToId: null });
     onSent?.();

@@ -2,7 +2,7 @@ import Clock from "lucide-react-native/icons/clock";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { useClient } from "../../../client/hooks/useClient";
+import { useClient, useIsOffline } from "../../../client/hooks/useClient";
 import { useCachedItem } from "../../../client/hooks/useContent";
 import { usePermissions } from "../../../client/hooks/useSession";
 import type { OutboxEntry } from "../../../client/outbox";
@@ -10,64 +10,49 @@ import { spacing } from "../../../theme/tokens";
 import { Button } from "../../../ui/Button";
 import { FieldError } from "../../../ui/FieldError";
 import { Icon } from "../../../ui/Icon";
-import { confirmAction } from "../../../ui/overlays/confirmAction";
 import { Text } from "../../../ui/Text";
 import { useConversation } from "./ConversationContext";
 import { MessageFrame } from "./MessageFrame";
 import { MessageText } from "./MessageText";
 import { Quote } from "./Quote";
-import { copyText } from "./showMessageActions";
+import { useUnsentMessageActions } from "./useUnsentMessageActions";
 
-function FailureActions({ entry: { message } }: { entry: OutboxEntry }) {
-  const client = useClient();
-  const { drafts, outbox } = client;
-  const conversation = useConversation();
-  const { canComment } = usePermissions(message.sessionId);
+type Actions = ReturnType<typeof useUnsentMessageActions>;
 
-  function moveToComposer() {
-    const draft = drafts.getDraft(conversation);
-    drafts.updateDraft(conversation, {
-      body: [message.body, draft.body].filter(Boolean).join("\n"),
-      replyToId: conversation.cardMessageId ? null : (message.replyToId ?? draft.replyToId),
-    });
-    drafts.flushWrites();
-    outbox.removeMessage(message.id);
-  }
-
-  async function discardMessage() {
-    const isConfirmed = await confirmAction({
-      title: "Discard this message?",
-      message: "It was never sent, and its text will be lost.",
-      confirmLabel: "Discard",
-      isDestructive: true,
-    });
-    if (isConfirmed) outbox.removeMessage(message.id);
-  }
-
+/** Online, a message is pending too briefly for a button; a long press offers the same. */
+function PendingStatus({ actions }: { actions: Actions }) {
+  const isOffline = useIsOffline();
   return (
-    <View style={styles.actions}>
-      <Button
-        variant="plain"
-        size="small"
-        label="Retry"
-        onPress={() => outbox.enqueueMessage(message)}
-      />
-      {canComment ? (
-        <Button variant="plain" size="small" label="Edit" onPress={moveToComposer} />
-      ) : (
+    <View style={styles.status}>
+      <Icon icon={Clock} size={12} color="muted" />
+      <Text variant="caption" color="muted">
+        Sending…
+      </Text>
+      {isOffline && (
         <Button
           variant="plain"
           size="small"
-          label="Copy"
-          onPress={() => void copyText(client, message.body)}
+          label="Cancel"
+          accessibilityLabel="Cancel sending"
+          onPress={actions.moveToComposer}
+          style={styles.cancel}
         />
       )}
-      <Button
-        variant="plainDanger"
-        size="small"
-        label="Discard"
-        onPress={() => void discardMessage()}
-      />
+    </View>
+  );
+}
+
+function FailureActions({ sessionId, actions }: { sessionId: string; actions: Actions }) {
+  const { canComment } = usePermissions(sessionId);
+  return (
+    <View style={styles.actions}>
+      <Button variant="plain" size="small" label="Retry" onPress={actions.retryMessage} />
+      {canComment ? (
+        <Button variant="plain" size="small" label="Edit" onPress={actions.moveToComposer} />
+      ) : (
+        <Button variant="plain" size="small" label="Copy" onPress={actions.copyMessage} />
+      )}
+      <Button variant="plainDanger" size="small" label="Discard" onPress={actions.discardMessage} />
     </View>
   );
 }
@@ -83,21 +68,17 @@ export const UnsentRow = memo(function UnsentRow({ entry, hasHeader }: UnsentRow
   const { cardMessageId } = useConversation();
   const { sessionId, body, mentions = [], replyToId } = entry.message;
   const quote = useCachedItem(sessionId, "message", cardMessageId ? null : replyToId);
+  const actions = useUnsentMessageActions(entry);
   return (
-    <MessageFrame authorId={userId} hasHeader={hasHeader}>
+    <MessageFrame authorId={userId} hasHeader={hasHeader} onShowActions={actions.showActions}>
       {quote && <Quote quote={quote} />}
-      <MessageText body={body} mentions={mentions} />
+      <MessageText body={body} mentions={mentions} onLongPress={actions.showActions} />
       {!entry.hasFailed ? (
-        <View style={styles.status}>
-          <Icon icon={Clock} size={12} color="muted" />
-          <Text variant="caption" color="muted">
-            Sending…
-          </Text>
-        </View>
+        <PendingStatus actions={actions} />
       ) : (
         <>
           <FieldError message={`Not sent. ${entry.errorMessage}`} style={styles.error} />
-          <FailureActions entry={entry} />
+          <FailureActions sessionId={sessionId} actions={actions} />
         </>
       )}
     </MessageFrame>
@@ -106,6 +87,8 @@ export const UnsentRow = memo(function UnsentRow({ entry, hasHeader }: UnsentRow
 
 const styles = StyleSheet.create({
   status: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
+  // The touch target keeps its height without moving the rows when the connection changes.
+  cancel: { marginVertical: -spacing.md },
   error: { paddingTop: spacing.xs },
   actions: { flexDirection: "row", flexWrap: "wrap", marginLeft: -spacing.md },
 });

@@ -1,4 +1,3 @@
-import { setStringAsync } from "expo-clipboard";
 import Copy from "lucide-react-native/icons/copy";
 import Link from "lucide-react-native/icons/link";
 import Pencil from "lucide-react-native/icons/pencil";
@@ -16,16 +15,15 @@ import { toTypedText } from "../../../lib/plainText";
 import { playHaptic } from "../../../platform/haptics";
 import { confirmAction } from "../../../ui/overlays/confirmAction";
 import { showActionSheet, type SheetAction } from "../../../ui/overlays/showActionSheet";
-import { showToast } from "../../../ui/overlays/showToast";
 import { copyLink } from "../../items/sessionLinks";
+import { copyToClipboard } from "../unsent/unsentActions";
 import { confirmAndDelete, togglePin } from "./messageActions";
 import { QuickReactions } from "./QuickReactions";
 import { showReactors } from "./showReactors";
 
-export async function copyText(client: Client, body: string) {
+function copyText(client: Client, body: string): Promise<void> {
   const users = client.users.store.getState();
-  await setStringAsync(toTypedText(body, (userId) => users[userId]?.displayName));
-  showToast({ message: "Text copied" });
+  return copyToClipboard(toTypedText(body, (userId) => users[userId]?.displayName));
 }
 
 /** Resolves to true immediately unless the composer has an edit with unsaved changes. */
@@ -66,7 +64,9 @@ export function showMessageActions(options: MessageActionOptions) {
   async function startEdit() {
     if (drafts.getDraft(conversation).edit?.messageId === id) return;
     if (await confirmEditDiscard(client, conversation))
-      drafts.updateDraft(conversation, { edit: { messageId: id, body: message.body } });
+      drafts.updateDraft(conversation, {
+        edit: { messageId: id, body: message.body, isChanged: false },
+      });
   }
 
   playHaptic("impact");

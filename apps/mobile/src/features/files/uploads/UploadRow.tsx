@@ -1,8 +1,10 @@
 import { useQuery } from "@tanstack/react-query";
+import Share from "lucide-react-native/icons/share";
 import X from "lucide-react-native/icons/x";
 import { StyleSheet } from "react-native";
 
-import { useClient } from "../../../client/hooks/useClient";
+import { useClient, useIsOffline } from "../../../client/hooks/useClient";
+import { usePermissions } from "../../../client/hooks/useSession";
 import { useUploadProgress } from "../../../client/hooks/useUploads";
 import type { Upload } from "../../../client/uploadQueue";
 import { useServices } from "../../../platform/services";
@@ -10,6 +12,7 @@ import { spacing } from "../../../theme/tokens";
 import { IconButton } from "../../../ui/IconButton";
 import { ListRow } from "../../../ui/ListRow";
 import { confirmAction } from "../../../ui/overlays/confirmAction";
+import { showError } from "../../../ui/overlays/showError";
 import { ProgressBar } from "../../../ui/ProgressBar";
 import { Text } from "../../../ui/Text";
 import { formatTransfer } from "../fileText";
@@ -30,19 +33,35 @@ function UploadTile({ upload }: { upload: Upload }) {
 
 function UploadProgress({ upload }: { upload: Upload }) {
   const progress = useUploadProgress(upload.id);
+  const waitingText = useIsOffline() ? "Waiting for a connection" : "Waiting";
   return (
     <>
       <ProgressBar progress={progress ?? 0} label={`Uploading ${upload.name}`} style={styles.bar} />
       <Text variant="secondary" color="muted">
-        {progress === null ? "Waiting" : formatTransfer(progress, upload.sizeBytes)}
+        {progress === null ? waitingText : formatTransfer(progress, upload.sizeBytes)}
       </Text>
     </>
   );
 }
 
-export function UploadRow({ upload }: { upload: Upload }) {
-  const { uploads } = useClient();
-  const { id, name, hasFailed, errorMessage } = upload;
+interface UploadRowProps {
+  upload: Upload;
+  /** For a list that states the reason once for all of its rows. */
+  isReasonHidden?: boolean;
+}
+
+export function UploadRow({ upload, isReasonHidden = false }: UploadRowProps) {
+  const { uploads, uploadFiles, unsentWork } = useClient();
+  const { downloads } = useServices();
+  const { id, sessionId, name, hasFailed, errorMessage } = upload;
+  const { canEdit } = usePermissions(sessionId);
+
+  /** The saved file may be the only copy, as it is for a photo from the camera. */
+  async function shareSavedFile() {
+    const uri = await uploadFiles.getFileUri(id);
+    if (uri === null) throw new Error(`No saved file has the upload id ${id}`);
+    await downloads.shareFile({ ...upload, uri });
+  }
 
   async function confirmRemoval() {
     const isConfirmed = await confirmAction({
@@ -51,7 +70,7 @@ export function UploadRow({ upload }: { upload: Upload }) {
       confirmLabel: "Remove",
       isDestructive: true,
     });
-    if (isConfirmed) await uploads.removeEntry(id);
+    if (isConfirmed) unsentWork.cancelEntry(upload);
   }
 
   return (
@@ -59,25 +78,36 @@ export function UploadRow({ upload }: { upload: Upload }) {
       title={<Text weight="medium">{name}</Text>}
       lineCount={1}
       leading={<UploadTile upload={upload} />}
-      onPress={hasFailed ? () => uploads.retryEntry(id) : undefined}
+      onPress={hasFailed && canEdit ? () => uploads.retryEntry(id) : undefined}
       trailingControl={
-        <IconButton
-          icon={X}
-          size={20}
-          color="muted"
-          label={hasFailed ? `Remove ${name}` : `Cancel upload of ${name}`}
-          onPress={() => void (hasFailed ? confirmRemoval() : uploads.removeEntry(id))}
-        />
+        <>
+          {!canEdit && (
+            <IconButton
+              icon={Share}
+              size={20}
+              color="muted"
+              label={`Save a copy of ${name}`}
+              onPress={() => void shareSavedFile().catch(showError)}
+            />
+          )}
+          <IconButton
+            icon={X}
+            size={20}
+            color="muted"
+            label={hasFailed ? `Remove ${name}` : `Cancel upload of ${name}`}
+            onPress={() => void (hasFailed ? confirmRemoval() : unsentWork.cancelEntry(upload))}
+          />
+        </>
       }
     >
       {hasFailed ? (
         <Text variant="secondary" weight="semibold" color="danger" aria-live="polite">
-          Failed – retry
+          {canEdit ? "Failed – retry" : "Not sent"}
         </Text>
       ) : (
         <UploadProgress upload={upload} />
       )}
-      {errorMessage !== null && (
+      {errorMessage !== null && !isReasonHidden && (
         <Text variant="secondary" color="muted">
           {errorMessage}
         </Text>

@@ -1,0 +1,69 @@
+import { StyleSheet, View } from "react-native";
+
+import { useClient } from "../../../client/hooks/useClient";
+import { useUnsentText } from "../../../client/hooks/useUnsentWork";
+import type { DraftText } from "../../../client/drafts";
+import { spacing } from "../../../theme/tokens";
+import { Button } from "../../../ui/Button";
+import { Card } from "../../../ui/Card";
+import { Text } from "../../../ui/Text";
+import { confirmDiscard, copyToClipboard } from "./unsentActions";
+
+interface UnsentTextCardProps {
+  /** Names the text in the confirmation, as in "message" or "draft". */
+  noun: string;
+  status: string;
+  hasFailed?: boolean;
+  body: string;
+  lineCount?: number;
+  onRetry?: () => void;
+  onDiscard: () => unknown;
+}
+
+/** Unsent text outside its composer or chat. Copy takes all of it, however many lines show. */
+export function UnsentTextCard(props: UnsentTextCardProps) {
+  const { noun, status, hasFailed, body, lineCount = 6, onRetry, onDiscard } = props;
+  const text = useUnsentText()(body);
+  return (
+    <Card style={styles.card}>
+      <Text variant="secondary" weight="semibold" color={hasFailed ? "danger" : "muted"}>
+        {status}
+      </Text>
+      <Text numberOfLines={lineCount}>{text}</Text>
+      <View style={styles.actions}>
+        {onRetry && <Button variant="plain" size="small" label="Retry" onPress={onRetry} />}
+        <Button
+          variant="plain"
+          size="small"
+          label="Copy"
+          onPress={() => void copyToClipboard(text)}
+        />
+        <Button
+          variant="plainDanger"
+          size="small"
+          label="Discard"
+          onPress={() => void confirmDiscard(noun, onDiscard)}
+        />
+      </View>
+    </Card>
+  );
+}
+
+export function DraftCard({ draft, lineCount }: { draft: DraftText; lineCount?: number }) {
+  const { drafts } = useClient();
+  const label = draft.isEdit ? "Unsaved edit" : "Draft";
+  return (
+    <UnsentTextCard
+      noun={draft.isEdit ? "edit" : "draft"}
+      status={draft.cardMessageId ? `${label} in a task's discussion` : label}
+      body={draft.body}
+      lineCount={lineCount}
+      onDiscard={() => drafts.discardText(draft)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 2, paddingBottom: 0 },
+  actions: { flexDirection: "row", flexWrap: "wrap", marginLeft: -spacing.md },
+});

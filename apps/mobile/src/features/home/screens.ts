@@ -1,0 +1,3 @@
+import { UnsentWorkScreen } from "./unsent/UnsentWorkScreen";
+
+export const homeScreens = { UnsentWork: UnsentWorkScreen };

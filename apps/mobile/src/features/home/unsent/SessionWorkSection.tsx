@@ -1,0 +1,70 @@
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet, View } from "react-native";
+import { useStore } from "zustand";
+
+import { useClient } from "../../../client/hooks/useClient";
+import { useSessionValue } from "../../../client/hooks/useSession";
+import type { OutboxEntry } from "../../../client/outbox";
+import { spacing } from "../../../theme/tokens";
+import { Avatar } from "../../../ui/Avatar";
+import { ListRow } from "../../../ui/ListRow";
+import { Text } from "../../../ui/Text";
+import { DraftCard, UnsentTextCard } from "../../chat/unsent/UnsentTextCard";
+import { UploadCard } from "../../files/uploads/UploadCard";
+import type { SessionWork } from "./sessionWork";
+
+function MessageCard({ entry, isBlocked }: { entry: OutboxEntry; isBlocked: boolean }) {
+  const { outbox, unsentWork } = useClient();
+  const { message, hasFailed, errorMessage } = entry;
+  const failureStatus = isBlocked ? "Not sent" : `Not sent. ${errorMessage}`;
+  return (
+    <UnsentTextCard
+      noun="message"
+      status={hasFailed ? failureStatus : "Sending…"}
+      hasFailed={hasFailed}
+      body={message.body}
+      onRetry={hasFailed && !isBlocked ? () => outbox.enqueueMessage(message) : undefined}
+      onDiscard={() => unsentWork.cancelEntry(entry)}
+    />
+  );
+}
+
+export function SessionWorkSection({ work }: { work: SessionWork }) {
+  const { sessionId, blockReason } = work;
+  const navigation = useNavigation();
+  const name = useStore(useClient().unsentWork.nameStore, (names) => names[sessionId] ?? "Session");
+  const isReachable = useSessionValue(sessionId, (session) => session !== undefined);
+  const isBlocked = blockReason !== undefined;
+
+  return (
+    <View>
+      <ListRow
+        title={
+          <Text variant="row" weight="semibold">
+            {name}
+          </Text>
+        }
+        subtitle={blockReason}
+        lineCount={0}
+        leading={<Avatar id={sessionId} name={name} size={36} initialCount={1} />}
+        hasChevron={isReachable}
+        onPress={isReachable ? () => navigation.navigate("Session", { sessionId }) : undefined}
+      />
+      <View style={styles.cards}>
+        {work.messages.map((entry) => (
+          <MessageCard key={entry.id} entry={entry} isBlocked={isBlocked} />
+        ))}
+        {work.uploads.map((upload) => (
+          <UploadCard key={upload.id} upload={upload} isReasonHidden={isBlocked} />
+        ))}
+        {work.drafts.map((draft) => (
+          <DraftCard key={draft.id} draft={draft} />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cards: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingBottom: spacing.lg },
+});
