@@ -933,6 +933,13 @@ paths:
           type: string
           format: uuid
         required: true
+      - in: query
+        name: maxItemCount
+        schema:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        description: 409 if the folder holds more folders and files, at any depth.
       tags:
       - folders
       security:
@@ -3366,6 +3373,94 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /trash:
+    get:
+      operationId: listTrash
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+      - in: query
+        name: sessionId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - trash
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TrashEntryPage'
+          description: ''
+        4XX:
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /trash/{trashedId}:
+    delete:
+      operationId: eraseFromTrash
+      parameters:
+      - in: path
+        name: trashedId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - trash
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /trash/{trashedId}/restore:
+    post:
+      operationId: restoreFromTrash
+      parameters:
+      - in: path
+        name: trashedId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - trash
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Restoration'
+          description: ''
+        4XX:
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /users:
     get:
       operationId: listUsers
@@ -5289,6 +5384,21 @@ components:
       - task
       - access_request
       type: string
+    Restoration:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/TrashKind'
+        sessionId:
+          type: string
+          format: uuid
+      required:
+      - id
+      - kind
+      - sessionId
     Role:
       enum:
       - admin
@@ -5938,6 +6048,72 @@ components:
       required:
       - isEmphasized
       - text
+    TrashEntry:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: The id of the item or session.
+        kind:
+          $ref: '#/components/schemas/TrashKind'
+        sessionId:
+          type: string
+          format: uuid
+        title:
+          type: string
+        itemCount:
+          type: integer
+          description: The folders and files inside a folder.
+        deletedById:
+          type: string
+          format: uuid
+        deletedAt:
+          type: string
+          format: date-time
+        expiresAt:
+          type: string
+          format: date-time
+      required:
+      - deletedAt
+      - deletedById
+      - expiresAt
+      - id
+      - itemCount
+      - kind
+      - sessionId
+      - title
+    TrashEntryPage:
+      type: object
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/TrashEntry'
+      required:
+      - nextCursor
+      - results
+    TrashKind:
+      enum:
+      - task
+      - event
+      - checklist
+      - folder
+      - file
+      - session
+      type: string
+    TrashUpdate:
+      type: object
+      description: An entry was added to the trash, restored or erased.
+      properties:
+        sessionId:
+          type: string
+          format: uuid
+      required:
+      - sessionId
     Typing:
       type: object
       properties:
@@ -6026,6 +6202,8 @@ x-socket-events:
       $ref: '#/components/schemas/AccessRequestUpdate'
     user:update:
       $ref: '#/components/schemas/User'
+    trash:update:
+      $ref: '#/components/schemas/TrashUpdate'
     typing:
       $ref: '#/components/schemas/Typing'
     notification:update:
@@ -6080,6 +6258,7 @@ x-limits:
   sessionPage: 500
   changedItems: 1000
   unreadCount: 100
+  trashDays: 30
   minYear: 1900
   maxYear: 2999
   fileBytes: 52428800

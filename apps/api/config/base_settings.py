@@ -39,6 +39,7 @@ INSTALLED_APPS = [
     "threadwork.realtime",
     "threadwork.search",
     "threadwork.sharing",
+    "threadwork.trash",
 ]
 MIDDLEWARE = [
     "django.middleware.security.SecurityMiddleware",
@@ -154,6 +155,7 @@ SPECTACULAR_SETTINGS = {
         "ItemKind": "threadwork.sessions.models.ItemKind",
         "Level": "threadwork.sessions.serializers.LEVEL_NAMES",
         "MessageKind": "threadwork.chat.models.MessageKind",
+        "TrashKind": "threadwork.trash.models.TrashKind",
         "NotificationKind": "threadwork.notifications.models.NotificationKind",
         "Priority": "threadwork.tasks.models.Priority",
         "RefKind": "threadwork.notifications.models.RefKind",

@@ -27,6 +27,7 @@ from threadwork.sessions.serializers import (
     SessionUpdateSerializer,
 )
 from threadwork.sharing.serializers import AccessRequestUpdateSerializer
+from threadwork.trash.serializers import TrashUpdateSerializer
 
 SerializerClass = type[Serializer[Any]]
 
@@ -42,6 +43,7 @@ SERVER_EVENTS: dict[str, SerializerClass] = {
     "account:update": AccountUpdateSerializer,
     "access-request:update": AccessRequestUpdateSerializer,
     "user:update": UserSerializer,
+    "trash:update": TrashUpdateSerializer,
     "typing": TypingSerializer,
 }
 CLIENT_EVENTS: dict[str, SerializerClass] = {

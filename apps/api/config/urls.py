@@ -13,6 +13,7 @@ urlpatterns = [
     path("", include("threadwork.files.urls")),
     path("", include("threadwork.search.urls")),
     path("", include("threadwork.sharing.urls")),
+    path("", include("threadwork.trash.urls")),
 ]
 
 handler400 = "threadwork.core.error_handling.handle_bad_request"

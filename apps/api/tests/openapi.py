@@ -14,8 +14,12 @@ class Operation:
     path: str
     success_status: int
     is_multipart: bool
-    # The query parameters of a GET, or else the properties of the body.
+    # The query parameters of a GET or DELETE, or else the properties of the body.
     input_fields: list[str]
+
+    @property
+    def has_body(self):
+        return self.method not in ("GET", "DELETE")
 
 
 def _parse_operation(method, path, definition):

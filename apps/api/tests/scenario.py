@@ -14,6 +14,7 @@ from testing.factories import create_participant
 from threadwork.accounts.models import Role, User
 from threadwork.accounts.sign_in_emails import send_sign_in_code
 from threadwork.accounts.tokens import list_sign_ins
+from threadwork.events.deletion import delete_event
 from threadwork.files.storage import store_bytes
 from threadwork.notifications.models import Notification, NotificationKind
 from threadwork.sessions.models import AccessRequest, Level, Session
@@ -65,6 +66,9 @@ def create_scenario():
         "eventId": factories.EventFactory(session=session),
         "checklistId": checklist,
         "itemId": factories.ChecklistItemFactory(checklist=checklist),
+        "trashedId": delete_event(
+            user=session.owner, event_id=factories.EventFactory(session=session).id
+        ),
         "folderId": factories.FolderFactory(session=session),
         "fileId": factories.FileItemFactory(
             session=session,

@@ -154,6 +154,10 @@ ROUTES = {
     "createFolder": EDIT,
     "updateFolder": EDIT,
     "deleteFolder": EDIT,
+    # Trash
+    "listTrash": SIGNED_IN,
+    "restoreFromTrash": EDIT,
+    "eraseFromTrash": EDIT,
     # Across sessions
     "search": SIGNED_IN,
     "listMyTasks": SIGNED_IN,
@@ -233,6 +237,7 @@ def test_socket_event_authorizes_only_the_expected_callers(connect_socket, event
         "listMyDueTasks",
         "listMyEvents",
         "listNotifications",
+        "listTrash",
         "search",
     ],
 )

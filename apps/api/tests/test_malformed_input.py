@@ -30,9 +30,7 @@ LONE_SURROGATE = "\ud800"
 
 WITH_INPUT = [name for name, operation in OPERATIONS.items() if operation.input_fields]
 WITH_JSON_BODY = [
-    name
-    for name in WITH_INPUT
-    if OPERATIONS[name].method != "GET" and not OPERATIONS[name].is_multipart
+    name for name in WITH_INPUT if OPERATIONS[name].has_body and not OPERATIONS[name].is_multipart
 ]
 
 

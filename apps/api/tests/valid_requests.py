@@ -85,7 +85,10 @@ def send_request(client, scenario, operation_id, data):
     operation = OPERATIONS[operation_id]
     path = operation.path.format(**scenario.ids, emoji="👍")
     send = getattr(client, operation.method.lower())
-    response = send(path, data, format="multipart") if operation.is_multipart else send(path, data)
+    if operation.has_body:
+        response = send(path, data, format="multipart" if operation.is_multipart else "json")
+    else:
+        response = send(path, query_params=data)
     if response.streaming:
         # Reading the stream closes its file.
         read_body(response)

@@ -13,12 +13,13 @@ from threadwork.sessions.models import AccessRequest, SessionAccess
 def list_known_users(*, user: User, ids: Sequence[UUID]) -> QuerySet[User]:
     """Those of `ids` that `user` may know. The others are left out without an error."""
     session_ids = list(list_reachable_session_ids(user))
+    owned_sessions = user.owned_sessions.all()
     candidate = OuterRef("id")
     messages = Message.objects.filter(session__in=session_ids)
     return User.objects.filter(
         Q(id__in=list_co_members(user).values("user"))
         | Exists(SessionAccess.objects.filter(session__in=session_ids, user=candidate))
-        | Exists(AccessRequest.objects.filter(session__owner=user, user=candidate))
+        | Exists(AccessRequest.objects.filter(session__in=owned_sessions, user=candidate))
         # Past participants: those who read, wrote or were mentioned.
         | Exists(ReadMarker.objects.filter(session__in=session_ids, user=candidate))
         | Exists(messages.filter(author=candidate))

@@ -5,6 +5,7 @@ from uuid import UUID
 from django.db import transaction
 from django.db.models import Case, QuerySet, When
 
+from threadwork.accounts.account_deletion import delete_account_if_unused
 from threadwork.accounts.administration import require_other_admin
 from threadwork.accounts.locks import lock_account, lock_user
 from threadwork.accounts.models import (
@@ -22,7 +23,12 @@ from threadwork.sessions.access import list_reachable_session_ids
 from threadwork.sessions.models import Session
 from threadwork.sessions.writes import lock_sessions
 from threadwork.sharing.access_changes import apply_access_change
-from threadwork.sharing.ownership import is_shared, move_to_personal_account, transfer_session
+from threadwork.sharing.ownership import (
+    is_shared,
+    move_to_personal_account,
+    reassign_trashed_sessions,
+    transfer_session,
+)
 
 
 @transaction.atomic
@@ -74,6 +80,7 @@ def remove_member(*, user: User, account_id: UUID, member_id: UUID) -> None:
                 transfer_session(write)
             else:
                 move_to_personal_account(write)
+    reassign_trashed_sessions(account, owner=departing_user)
 
     departing_user.account = departing_user.owned_accounts.get(is_personal=True)
     departing_user.save(update_fields=["account"])
@@ -94,7 +101,7 @@ def transfer_or_delete_account(account: Account) -> None:
     admins_first = Case(When(role=Role.ADMIN, then=0), default=1)
     successor = account.members.order_by(admins_first, "created_at", "id").first()
     if successor is None:
-        account.delete()
+        delete_account_if_unused(account)
         return
     successor.role = Role.ADMIN
     successor.save(update_fields=["role"])

@@ -12,7 +12,7 @@ from threadwork.accounts.tokens import revoke_all_tokens
 from threadwork.notifications.models import Device, Notification, RefKind
 from threadwork.notifications.services import publish_feed_update
 from threadwork.sessions.access import list_reachable_session_ids
-from threadwork.sessions.deletion import destroy_session
+from threadwork.sessions.deletion import erase_trashed_sessions, trash_session
 from threadwork.sessions.models import Session
 from threadwork.sessions.writes import lock_sessions
 from threadwork.sharing.access_changes import apply_access_change, publish_request_update
@@ -48,7 +48,8 @@ def delete_user(*, user: User) -> None:
             elif is_shared(write):
                 transfer_session(write)
             else:
-                destroy_session(write)
+                trash_session(write)
+    erase_trashed_sessions(user)
 
     for account in accounts:
         publish_account_update(account.id)

@@ -30,6 +30,11 @@ class ActivityField(models.TextChoices):
     APPROVAL = "approval"
 
 
+class UntrashedActivityManager(models.Manager["ActivityEntry"]):
+    def get_queryset(self) -> models.QuerySet["ActivityEntry"]:
+        return super().get_queryset().filter(task__trash_entry=None, event__trash_entry=None)
+
+
 class ActivityEntry(BaseModel):
     """Refers to users by id only, so that deleting a user leaves no copy of their name."""
 
@@ -45,6 +50,8 @@ class ActivityEntry(BaseModel):
     field = models.CharField(max_length=32, choices=ActivityField, null=True)
     before = models.JSONField(null=True)
     after = models.JSONField(null=True)
+
+    objects = UntrashedActivityManager()
 
     class Meta:
         constraints = [

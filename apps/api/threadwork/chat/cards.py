@@ -1,10 +1,14 @@
 """Cards: messages that show a task, event, checklist or file."""
 
 from collections.abc import Collection
+from typing import Any
 from uuid import UUID
+
+from django.db.models import OuterRef, QuerySet
 
 from threadwork.chat.models import Message
 from threadwork.chat.services import append_message, save_quoted_message
+from threadwork.core.expressions import IsAnyOf
 from threadwork.sessions.items import get_item_type
 from threadwork.sessions.models import SyncedItem
 from threadwork.sessions.writes import SessionWrite
@@ -48,5 +52,21 @@ def detach_card(write: SessionWrite, *, message_id: UUID) -> None:
 
 def detach_cards(write: SessionWrite, *, message_ids: Collection[UUID]) -> None:
     """`detach_card` as a bulk write."""
-    write.update_items(Message.objects.filter(id__in=message_ids), ref_id=None, body="")
-    write.update_items(Message.objects.filter(reply_to__in=message_ids))
+    write.update_items(Message.objects.filter(IsAnyOf("id", message_ids)), ref_id=None, body="")
+    write.update_items(Message.objects.filter(IsAnyOf("reply_to", message_ids)))
+
+
+def reattach_card(write: SessionWrite, card: Message, *, item_id: UUID, preview: str) -> None:
+    """Reverse `detach_card`, unless the card itself was deleted. Publish its item first."""
+    if not card.deleted:
+        card.ref_id = item_id
+        card.body = preview
+        save_quoted_message(write, card)
+
+
+def reattach_cards(write: SessionWrite, items: QuerySet[Any], *, preview_field: str) -> None:
+    """`reattach_card` as a bulk write, for the `message` of each of `items`."""
+    cards = Message.objects.filter(id__in=items.values("message"), deleted=False)
+    item = items.filter(message=OuterRef("id"))
+    write.update_items(cards, ref_id=item.values("id"), body=item.values(preview_field))
+    write.update_items(Message.objects.filter(reply_to__in=cards))

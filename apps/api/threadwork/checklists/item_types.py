@@ -1,4 +1,5 @@
 from threadwork.chat.models import MessageKind
+from threadwork.checklists.deletion import restore_checklist
 from threadwork.checklists.models import Checklist
 from threadwork.checklists.serializers import ChecklistSerializer
 from threadwork.sessions.items import ItemType, register_item_type
@@ -9,5 +10,6 @@ register_item_type(
         serializer=ChecklistSerializer,
         list_name="checklists",
         card_kind=MessageKind.CHECKLIST_CARD,
+        restore_item=restore_checklist,
     )
 )

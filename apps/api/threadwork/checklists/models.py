@@ -4,22 +4,23 @@ from threadwork.accounts.models import User
 from threadwork.chat.models import Message
 from threadwork.core import limits
 from threadwork.core.models import BaseModel, create_not_empty_constraint
-from threadwork.sessions.models import ItemKind, SyncedItem
+from threadwork.sessions.models import ItemKind
+from threadwork.trash.models import TrashableItem
 
 
-class Checklist(SyncedItem):
+class Checklist(TrashableItem):
     """Items sync as part of their checklist: a change to one advances the checklist's revision."""
 
     item_kind = ItemKind.CHECKLIST
 
     title = models.CharField(max_length=limits.CHECKLIST_TITLE)
     creator = models.ForeignKey(User, models.PROTECT, related_name="+")
-    message = models.OneToOneField(Message, models.DO_NOTHING, related_name="checklist")
+    message = models.OneToOneField(Message, models.DO_NOTHING, related_name="+")
 
     # Set by a write, which has the items in memory before they can be queried.
     loaded_items: list["ChecklistItem"] | None = None
 
-    class Meta(SyncedItem.Meta):
+    class Meta(TrashableItem.Meta):
         constraints = [create_not_empty_constraint("title")]
 
     @property
@@ -27,11 +28,18 @@ class Checklist(SyncedItem):
         return list(self.items.all()) if self.loaded_items is None else self.loaded_items
 
 
+class UntrashedChecklistItemManager(models.Manager["ChecklistItem"]):
+    def get_queryset(self) -> models.QuerySet["ChecklistItem"]:
+        return super().get_queryset().filter(checklist__trash_entry=None)
+
+
 class ChecklistItem(BaseModel):
     checklist = models.ForeignKey(Checklist, models.CASCADE, related_name="items")
     text = models.CharField(max_length=limits.CHECKLIST_ITEM_TEXT)
     done = models.BooleanField(default=False)
     order = models.IntegerField(default=0)
+
+    objects = UntrashedChecklistItemManager()
 
     class Meta:
         ordering = ["order", "id"]

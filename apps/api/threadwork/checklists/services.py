@@ -2,7 +2,7 @@ from collections.abc import Collection, Sequence
 from uuid import UUID, uuid4
 
 from threadwork.accounts.models import User
-from threadwork.chat.cards import detach_card, post_card, rename_card
+from threadwork.chat.cards import post_card, rename_card
 from threadwork.checklists.items import (
     ItemInput,
     ItemMove,
@@ -14,7 +14,7 @@ from threadwork.checklists.items import (
 from threadwork.checklists.models import Checklist
 from threadwork.core.errors import NotFoundError
 from threadwork.sessions.edit_conflicts import Values, find_edit_conflicts, raise_edit_conflicts
-from threadwork.sessions.models import Level, Tombstone
+from threadwork.sessions.models import Level
 from threadwork.sessions.writes import lock_item, lock_session
 
 
@@ -78,9 +78,3 @@ def set_item_done(*, user: User, checklist_id: UUID, item_id: UUID, done: bool) 
             item.save(update_fields=["done"])
             write.save_item(checklist)
         return checklist
-
-
-def delete_checklist(*, user: User, checklist_id: UUID) -> Tombstone:
-    with lock_item(user, Checklist, checklist_id, Level.EDIT) as (write, checklist):
-        detach_card(write, message_id=checklist.message_id)
-        return write.delete_item(checklist)

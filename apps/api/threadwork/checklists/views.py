@@ -6,6 +6,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from threadwork.accounts.views.base import SignedInViewSet
+from threadwork.checklists.deletion import delete_checklist
 from threadwork.checklists.models import Checklist
 from threadwork.checklists.selectors import list_checklists
 from threadwork.checklists.serializers import (
@@ -17,7 +18,6 @@ from threadwork.checklists.serializers import (
 )
 from threadwork.checklists.services import (
     create_checklist,
-    delete_checklist,
     set_item_done,
     update_checklist,
 )

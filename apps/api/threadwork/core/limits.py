@@ -41,6 +41,9 @@ SESSION_PAGE = 500
 CHANGED_ITEMS = 1000
 UNREAD_COUNT = 100
 
+# Days that a deleted item or session can be restored
+TRASH_DAYS = 30
+
 # Years of due dates and events
 MIN_YEAR = 1900
 MAX_YEAR = 2999

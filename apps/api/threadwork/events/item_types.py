@@ -1,4 +1,5 @@
 from threadwork.chat.models import MessageKind
+from threadwork.events.deletion import restore_event
 from threadwork.events.models import Event
 from threadwork.events.serializers import EventSerializer
 from threadwork.sessions.items import ItemType, register_item_type
@@ -9,5 +10,6 @@ register_item_type(
         serializer=EventSerializer,
         list_name="events",
         card_kind=MessageKind.EVENT_CARD,
+        restore_item=restore_event,
     )
 )

@@ -5,10 +5,11 @@ from threadwork.accounts.models import User
 from threadwork.chat.models import Message
 from threadwork.core import limits
 from threadwork.core.models import create_not_empty_constraint
-from threadwork.sessions.models import ItemKind, SyncedItem
+from threadwork.sessions.models import ItemKind
+from threadwork.trash.models import TrashableItem
 
 
-class Event(SyncedItem):
+class Event(TrashableItem):
     item_kind = ItemKind.EVENT
 
     title = models.CharField(max_length=limits.EVENT_TITLE)
@@ -18,11 +19,11 @@ class Event(SyncedItem):
     all_day = models.BooleanField(default=False)
     notes = models.TextField(default="")
     creator = models.ForeignKey(User, models.PROTECT, related_name="+")
-    message = models.OneToOneField(Message, models.DO_NOTHING, related_name="event")
+    message = models.OneToOneField(Message, models.DO_NOTHING, related_name="+")
 
-    class Meta(SyncedItem.Meta):
+    class Meta(TrashableItem.Meta):
         indexes = [
-            *SyncedItem.Meta.indexes,
+            *TrashableItem.Meta.indexes,
             models.Index(name="event_range", fields=["session", "end_at", "start_at"]),
         ]
         constraints = [

@@ -2,11 +2,11 @@ from datetime import datetime
 from uuid import UUID, uuid4
 
 from threadwork.accounts.models import User
-from threadwork.chat.cards import detach_card, post_card, rename_card
+from threadwork.chat.cards import post_card, rename_card
 from threadwork.events.models import Event
 from threadwork.events.schedule import validate_schedule
 from threadwork.sessions.edit_conflicts import Values, check_edit_conflicts
-from threadwork.sessions.models import Level, Tombstone
+from threadwork.sessions.models import Level
 from threadwork.sessions.writes import lock_item, lock_session
 
 
@@ -54,9 +54,3 @@ def update_event(
         if "title" in changes:
             rename_card(write, message_id=event.message_id, preview=event.title)
         return event
-
-
-def delete_event(*, user: User, event_id: UUID) -> Tombstone:
-    with lock_item(user, Event, event_id, Level.EDIT) as (write, event):
-        detach_card(write, message_id=event.message_id)
-        return write.delete_item(event)

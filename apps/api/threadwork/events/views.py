@@ -10,6 +10,7 @@ from threadwork.activity.selectors import list_activity
 from threadwork.activity.serializers import ActivityPageSerializer
 from threadwork.core.pagination import PageQuerySerializer
 from threadwork.core.serializers import validate_input
+from threadwork.events.deletion import delete_event
 from threadwork.events.models import Event
 from threadwork.events.selectors import list_events, list_my_events
 from threadwork.events.serializers import (
@@ -20,7 +21,7 @@ from threadwork.events.serializers import (
     EventUpdateSerializer,
     MyEventQuerySerializer,
 )
-from threadwork.events.services import create_event, delete_event, update_event
+from threadwork.events.services import create_event, update_event
 from threadwork.sessions.access import get_item
 from threadwork.sessions.serializers import DeletionSerializer
 

@@ -1,9 +1,33 @@
 from collections.abc import Iterable
+from uuid import UUID
 
+from django.db.models import QuerySet
+
+from threadwork.accounts.models import User
+from threadwork.chat.cards import (
+    detach_card,
+    detach_cards,
+    post_card,
+    reattach_card,
+    reattach_cards,
+)
 from threadwork.chat.models import Message
-from threadwork.files.models import FileItem
+from threadwork.core.errors import ApplicationError
+from threadwork.core.expressions import IsAnyOf
+from threadwork.files.folders import assign_available_name, list_subtree_ids
+from threadwork.files.models import FileItem, Folder
 from threadwork.files.storage import delete_after_commit
-from threadwork.sessions.writes import SessionWrite
+from threadwork.sessions.models import Level, SessionType, Tombstone
+from threadwork.sessions.writes import SessionWrite, lock_item
+from threadwork.tasks.attachments import record_attachment_change
+from threadwork.trash.models import TrashEntry
+from threadwork.trash.services import trash_contents, trash_item, untrash_contents, untrash_item
+
+
+class FolderChangedError(ApplicationError):
+    status = 409
+    code = "folder_changed"
+    message = "Something was added to this folder."
 
 
 def delete_stored_bytes(files: Iterable[FileItem]) -> None:
@@ -17,13 +41,84 @@ def erase_file(write: SessionWrite, file: FileItem) -> None:
     delete_stored_bytes([file])
 
 
+def delete_file(*, user: User, file_id: UUID) -> Tombstone:
+    with lock_item(user, FileItem, file_id, Level.EDIT) as (write, file):
+        if file.message_id is not None:
+            detach_card(write, message_id=file.message_id)
+        record_attachment_change(write, message_ids=[file.message_id])
+        return trash_item(write, file, title=file.name)
+
+
 def delete_or_detach_message_file(write: SessionWrite, *, message: Message) -> None:
-    """Delete the file of a deleted `message`, unless the file has ever been in a folder."""
+    """Delete the file of a deleted `message`, unless the file can exist without one."""
     file = FileItem.objects.filter(message=message).first()
     if file is None:
         return
-    if file.was_in_folder:
+    if _needs_message(write, file):
+        trash_item(write, file, title=file.name)
+    else:
         file.message = None
         write.save_item(file)
+    record_attachment_change(write, message_ids=[message.id])
+
+
+def restore_file(write: SessionWrite, entry: TrashEntry) -> None:
+    file = untrash_item(FileItem, entry)
+    file.folder = _find_folder(file.folder_id)
+    if file.message is not None and not file.message.deleted:
+        write.save_item(file)
+        reattach_card(write, file.message, item_id=file.id, preview=file.name)
+        record_attachment_change(write, message_ids=[file.message_id])
+    elif _needs_message(write, file):
+        post_card(write, file, preview=file.name)
     else:
-        erase_file(write, file)
+        file.message = None
+        write.save_item(file)
+
+
+def delete_folder(*, user: User, folder_id: UUID, max_item_count: int | None = None) -> Tombstone:
+    """Delete the folder and everything below it, unless that is over `max_item_count` items."""
+    with lock_item(user, Folder, folder_id, Level.EDIT) as (write, folder):
+        subtree_ids = list_subtree_ids(folder)
+        files = FileItem.objects.filter(IsAnyOf("folder", subtree_ids))
+        subfolders = Folder.objects.filter(IsAnyOf("parent", subtree_ids))
+        item_count = files.count() + len(subtree_ids) - 1
+        if max_item_count is not None and item_count > max_item_count:
+            raise FolderChangedError()
+
+        tombstone = trash_item(write, folder, title=folder.name, item_count=item_count)
+        message_ids = _list_message_ids(files)
+        detach_cards(write, message_ids=message_ids)
+        record_attachment_change(write, message_ids=message_ids)
+        trash_contents(write, files, root=folder)
+        trash_contents(write, subfolders, root=folder)
+        return tombstone
+
+
+def restore_folder(write: SessionWrite, entry: TrashEntry) -> None:
+    write.require_full_session()
+    folder = untrash_item(Folder, entry)
+    folder.parent = _find_folder(folder.parent_id)
+    assign_available_name(folder)
+    write.save_item(folder)
+
+    files = FileItem.with_trash.filter(trash_entry=entry)
+    files.filter(message__deleted=True).update(message=None)
+    reattach_cards(write, files, preview_field="name")
+    record_attachment_change(write, message_ids=_list_message_ids(files))
+    untrash_contents(write, Folder, entry)
+    untrash_contents(write, FileItem, entry)
+
+
+def _needs_message(write: SessionWrite, file: FileItem) -> bool:
+    """A Chat session has no Files view. In a Full one, a folder makes a file independent."""
+    return write.session.type == SessionType.CHAT or not file.was_in_folder
+
+
+def _find_folder(folder_id: UUID | None) -> Folder | None:
+    """None, which is the top level, if the folder is in the trash."""
+    return Folder.objects.filter(id=folder_id).first() if folder_id else None
+
+
+def _list_message_ids(files: QuerySet[FileItem]) -> list[UUID]:
+    return list(files.exclude(message=None).values_list("message", flat=True))

@@ -3,13 +3,12 @@ from typing import TypedDict, Unpack
 from uuid import UUID, uuid4
 
 from threadwork.accounts.models import User
-from threadwork.chat.cards import detach_cards, post_card
+from threadwork.chat.cards import post_card
 from threadwork.core import limits
 from threadwork.core.errors import InvalidFieldError
-from threadwork.files.deletion import delete_stored_bytes
 from threadwork.files.models import FileItem, Folder
 from threadwork.sessions.edit_conflicts import Values, check_edit_conflicts
-from threadwork.sessions.models import Level, Tombstone
+from threadwork.sessions.models import Level
 from threadwork.sessions.writes import SessionWrite, lock_item, lock_session
 
 
@@ -52,7 +51,7 @@ def update_folder(
         original_path = (folder.parent_id, folder.name.casefold())
         folder.name = changes.get("name", folder.name)
         if "parent_id" in changes:
-            if changes["parent_id"] in _list_subtree_ids(folder):
+            if changes["parent_id"] in list_subtree_ids(folder):
                 raise InvalidFieldError("parentId", "A folder can't move into itself.")
             folder.parent = get_folder(write, "parentId", changes["parent_id"])
         # Version 1 allowed siblings of one name, so an unchanged path is not checked.
@@ -70,18 +69,6 @@ def assign_available_name(folder: Folder) -> None:
         number += 1
         suffix = f" ({number})"
         folder.name = base_name[: limits.FOLDER_NAME - len(suffix)] + suffix
-
-
-def delete_folder(*, user: User, folder_id: UUID) -> Tombstone:
-    """Delete the folder with every folder and file below it."""
-    with lock_item(user, Folder, folder_id, Level.EDIT) as (write, folder):
-        folder_ids = _list_subtree_ids(folder)
-        files = FileItem.objects.filter(folder__in=folder_ids)
-        delete_stored_bytes(files)
-        detach_cards(write, message_ids=[file.message_id for file in files if file.message_id])
-        write.delete_items(files)
-        write.delete_items(Folder.objects.filter(parent__in=folder_ids))
-        return write.delete_item(folder)
 
 
 def flatten_folders(write: SessionWrite) -> None:
@@ -106,7 +93,7 @@ def _get_sibling_names(folder: Folder) -> set[str]:
     }
 
 
-def _list_subtree_ids(root: Folder) -> list[UUID]:
+def list_subtree_ids(root: Folder) -> list[UUID]:
     """The ids of `root` and its descendants."""
     folders = Folder.objects.filter(session_id=root.session_id)
     child_ids = defaultdict(list)

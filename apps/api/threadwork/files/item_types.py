@@ -1,10 +1,16 @@
 from threadwork.chat.models import MessageKind
+from threadwork.files.deletion import restore_file, restore_folder
 from threadwork.files.models import FileItem, Folder
 from threadwork.files.serializers import FileItemSerializer, FolderSerializer
 from threadwork.sessions.items import ItemType, register_item_type
 
 register_item_type(
-    ItemType(queryset=Folder.objects.all(), serializer=FolderSerializer, list_name="folders")
+    ItemType(
+        queryset=Folder.objects.all(),
+        serializer=FolderSerializer,
+        list_name="folders",
+        restore_item=restore_folder,
+    )
 )
 register_item_type(
     ItemType(
@@ -12,5 +18,6 @@ register_item_type(
         serializer=FileItemSerializer,
         list_name="files",
         card_kind=MessageKind.FILE,
+        restore_item=restore_file,
     )
 )

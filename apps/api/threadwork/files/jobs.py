@@ -3,6 +3,7 @@ from datetime import timedelta
 from celery import shared_task
 from django.core.files.base import ContentFile
 from django.core.files.storage import default_storage
+from django.db.models import QuerySet
 from django.utils import timezone
 
 from threadwork.core.scheduling import run_every
@@ -18,7 +19,7 @@ THUMBNAIL_RETRY_INTERVAL = timedelta(minutes=5)
 @shared_task
 def create_thumbnail(file_id: str) -> None:
     """An image whose pixels cannot be decoded becomes an ordinary file."""
-    pending = FileItem.objects.filter(id=file_id, is_image=True, thumbnail_path="")
+    pending = _list_pending_images().filter(id=file_id)
     file = pending.first()
     if file is None:
         return
@@ -29,7 +30,7 @@ def create_thumbnail(file_id: str) -> None:
 
     with lock_sessions(Session.objects.filter(id=file.session_id)) as writes:
         # The file may have been changed, deleted or given a thumbnail during rendering.
-        file = pending.first()
+        file = pending.first() if writes else None
         if file is None:
             delete_after_commit([thumbnail_path])
             return
@@ -42,8 +43,10 @@ def create_thumbnail(file_id: str) -> None:
 @run_every(THUMBNAIL_RETRY_INTERVAL)
 def enqueue_missing_thumbnails() -> None:
     """Recovers the jobs that were lost while the broker was down."""
-    files = FileItem.objects.filter(
-        is_image=True, thumbnail_path="", created_at__lt=timezone.now() - THUMBNAIL_RETRY_INTERVAL
-    )
+    files = _list_pending_images().filter(created_at__lt=timezone.now() - THUMBNAIL_RETRY_INTERVAL)
     for file_id in files.values_list("id", flat=True):
         create_thumbnail.delay(str(file_id))
+
+
+def _list_pending_images() -> QuerySet[FileItem]:
+    return FileItem.objects.filter(is_image=True, thumbnail_path="", session__is_trashed=False)

@@ -5,29 +5,30 @@ from threadwork.accounts.models import User
 from threadwork.chat.models import Message
 from threadwork.core import limits
 from threadwork.core.models import SearchTextField, create_not_empty_constraint
-from threadwork.sessions.models import ItemKind, SyncedItem
+from threadwork.sessions.models import ItemKind
+from threadwork.trash.models import TrashableItem
 
 
-class Folder(SyncedItem):
+class Folder(TrashableItem):
     item_kind = ItemKind.FOLDER
 
-    parent = models.ForeignKey("self", models.CASCADE, null=True, related_name="children")
+    # SET_NULL, like `FileItem.folder`: a row that was trashed separately outlives its folder.
+    parent = models.ForeignKey("self", models.SET_NULL, null=True, related_name="children")
     name = models.CharField(max_length=limits.FOLDER_NAME)
     creator = models.ForeignKey(User, models.PROTECT, related_name="+")
 
-    class Meta(SyncedItem.Meta):
+    class Meta(TrashableItem.Meta):
         constraints = [
             create_not_empty_constraint("name"),
             models.CheckConstraint(name="folder_not_own_parent", condition=~Q(parent=F("id"))),
         ]
 
 
-class FileItem(SyncedItem):
+class FileItem(TrashableItem):
     item_kind = ItemKind.FILE
     creator_field = "uploader"
 
-    # RESTRICT: a file must be deleted explicitly, together with its stored bytes.
-    folder = models.ForeignKey(Folder, models.RESTRICT, null=True, related_name="files")
+    folder = models.ForeignKey(Folder, models.SET_NULL, null=True, related_name="files")
     # True once the file has been in a folder; it is then kept when its message is deleted.
     was_in_folder = models.BooleanField(default=False)
     name = models.CharField(max_length=limits.FILE_NAME)
@@ -41,11 +42,11 @@ class FileItem(SyncedItem):
     width = models.PositiveIntegerField(null=True)
     height = models.PositiveIntegerField(null=True)
     uploader = models.ForeignKey(User, models.PROTECT, related_name="+")
-    message = models.OneToOneField(Message, models.DO_NOTHING, null=True, related_name="file")
+    message = models.OneToOneField(Message, models.DO_NOTHING, null=True, related_name="+")
 
-    class Meta(SyncedItem.Meta):
+    class Meta(TrashableItem.Meta):
         indexes = [
-            *SyncedItem.Meta.indexes,
+            *TrashableItem.Meta.indexes,
             models.Index(
                 name="fileitem_media",
                 fields=["session", "-created_at", "-id"],

@@ -4,7 +4,7 @@ from rest_framework import serializers
 
 from threadwork.core import limits
 from threadwork.core.errors import TooLargeError
-from threadwork.core.fields import LineField, PreviousLineField, TimestampField
+from threadwork.core.fields import CounterField, LineField, PreviousLineField, TimestampField
 from threadwork.core.pagination import LargePageQuerySerializer
 from threadwork.core.rows import RowListField
 from threadwork.core.serializers import CamelCaseSerializer, PageSerializer
@@ -58,6 +58,12 @@ class FolderUpdateSerializer(FolderFieldsSerializer):
 
 class FolderCreateSerializer(FolderFieldsSerializer):
     id = serializers.UUIDField(required=False, source="folder_id")
+
+
+class FolderDeleteQuerySerializer(CamelCaseSerializer):
+    max_item_count = CounterField(
+        required=False, help_text="409 if the folder holds more folders and files, at any depth."
+    )
 
 
 class PreviousFileSerializer(CamelCaseSerializer):

@@ -2,12 +2,11 @@ from typing import TypedDict, Unpack
 from uuid import UUID
 
 from threadwork.accounts.models import User
-from threadwork.chat.cards import detach_card, rename_card
-from threadwork.files.deletion import delete_stored_bytes
+from threadwork.chat.cards import rename_card
 from threadwork.files.folders import get_folder
 from threadwork.files.models import FileItem
 from threadwork.sessions.edit_conflicts import Values, check_edit_conflicts
-from threadwork.sessions.models import Level, Tombstone
+from threadwork.sessions.models import Level
 from threadwork.sessions.writes import SessionWrite, lock_item
 from threadwork.tasks.attachments import record_attachment_change
 
@@ -36,11 +35,3 @@ def update_file(
             rename_card(write, message_id=file.message_id, preview=file.name)
             record_attachment_change(write, message_ids=[file.message_id])
         return file
-
-
-def delete_file(*, user: User, file_id: UUID) -> Tombstone:
-    with lock_item(user, FileItem, file_id, Level.EDIT) as (write, file):
-        delete_stored_bytes([file])
-        if file.message_id is not None:
-            detach_card(write, message_id=file.message_id)
-        return write.delete_item(file)

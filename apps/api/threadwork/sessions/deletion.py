@@ -1,26 +1,65 @@
+"""A trashed session is absent from `Session.objects` and from the permission view.
+
+Its content is not touched, so deleting and restoring take the same time at any size.
+"""
+
+from collections.abc import Iterator
+from contextlib import contextmanager
 from uuid import UUID
 
-from threadwork.accounts.models import User
-from threadwork.files.deletion import delete_stored_bytes
-from threadwork.files.models import FileItem
+from django.db import transaction
+
+from threadwork.accounts.locks import lock_user
+from threadwork.accounts.models import Account, User
+from threadwork.core.errors import NotFoundError
 from threadwork.notifications.services import publish_feed_update
 from threadwork.sessions.models import Level, Session
 from threadwork.sessions.serializers import SessionDeletionReason
 from threadwork.sessions.tombstones import create_tombstones
-from threadwork.sessions.writes import SessionWrite, lock_session
+from threadwork.sessions.writes import SessionWrite, lock_session, lock_sessions
+from threadwork.sharing.access_changes import apply_missed_access_changes
+from threadwork.trash.jobs import start_erasure
+from threadwork.trash.models import TrashEntry, TrashKind
+from threadwork.trash.services import create_entry
 
 
 def delete_session(*, user: User, session_id: UUID) -> None:
     with lock_session(user, session_id, Level.OWNER, allow_archived=True) as write:
-        destroy_session(write)
+        trash_session(write)
 
 
-def destroy_session(write: SessionWrite) -> None:
-    """Delete a locked session with all of its content. Its files are deleted after commit."""
+def trash_session(write: SessionWrite) -> None:
     session = write.session
-    delete_stored_bytes(FileItem.objects.filter(session=session))
     write.publish_session_delete(write.levels, SessionDeletionReason.DELETED)
     publish_feed_update(user_ids=write.levels)
     create_tombstones([session.id])
-    # Unlike `session.delete()`, this keeps `session.id`, which the lock still needs.
-    Session.objects.filter(id=session.id).delete()
+    create_entry(write, kind=TrashKind.SESSION, item_id=session.id, title=session.name)
+    session.is_trashed = True
+    session.save(update_fields=["is_trashed"])
+
+
+def restore_session(write: SessionWrite) -> None:
+    write.session.is_trashed = False
+    write.session.save(update_fields=["is_trashed"])
+    apply_missed_access_changes(write)
+
+
+def erase_trashed_sessions(owner: User) -> None:
+    start_erasure(TrashEntry.objects.filter(kind=TrashKind.SESSION, session__owner=owner))
+
+
+@contextmanager
+def lock_trashed_session(user: User, session_id: UUID) -> Iterator[SessionWrite]:
+    """Lock a session that `user` owns, whether it is still in the trash or not.
+
+    A change to an account's members or teams locks no trashed session, so this locks the account.
+    """
+    sessions = Session.with_trash.filter(id=session_id, owner=user)
+    with transaction.atomic():
+        lock_user(user.id)
+        accounts = Account.objects.filter(id__in=sessions.values("account"))
+        list(accounts.select_for_update(no_key=True))
+        with lock_sessions(sessions) as writes:
+            if not writes:
+                raise NotFoundError()
+            yield writes[0]

@@ -3,6 +3,7 @@
 Socket events, `/changes`, cards and message pages all read it.
 """
 
+from collections.abc import Callable
 from dataclasses import dataclass
 from typing import Any
 
@@ -28,6 +29,8 @@ class ItemType:
     list_name: str
     # The `MessageKind` of the item's card, whose model then has a one-to-one field `message`.
     card_kind: str = ""
+    # Required for a `TrashableItem`. Its parameters are a `SessionWrite` and a `TrashEntry`.
+    restore_item: Callable[..., None] | None = None
 
     @property
     def model(self) -> type[SyncedItem]:

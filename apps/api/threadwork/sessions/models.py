@@ -75,6 +75,11 @@ class Label(BaseModel):
         ]
 
 
+class UntrashedSessionManager(models.Manager["Session"]):
+    def get_queryset(self) -> models.QuerySet["Session"]:
+        return super().get_queryset().filter(is_trashed=False)
+
+
 class Session(BaseModel):
     account = models.ForeignKey(Account, models.PROTECT, related_name="sessions")
     owner = models.ForeignKey(User, models.PROTECT, related_name="owned_sessions")
@@ -83,6 +88,7 @@ class Session(BaseModel):
     type = models.CharField(max_length=16, choices=SessionType)
     status = models.CharField(max_length=16, choices=SessionStatus, default=SessionStatus.ACTIVE)
     archived = models.BooleanField(default=False)
+    is_trashed = models.BooleanField(default=False, db_default=False)
     search_text = SearchTextField()
     # Advanced once per content event; see `SessionWrite`.
     revision = models.PositiveIntegerField(default=0)
@@ -90,7 +96,13 @@ class Session(BaseModel):
     # The time of the last message, or of the last change to the session's own fields.
     updated_at = models.DateTimeField(default=timezone.now)
 
+    objects = UntrashedSessionManager()
+    with_trash = models.Manager["Session"]()
+
     class Meta:
+        indexes = [
+            models.Index(name="session_trashed", fields=["id"], condition=Q(is_trashed=True))
+        ]
         constraints = [
             create_not_empty_constraint("name"),
             create_choice_constraint("type", SessionType),
@@ -153,8 +165,8 @@ class Grant(BaseModel):
 class SessionAccess(models.Model):
     """Effective permission: a database view with the highest level per session and user.
 
-    Filter it by `session` or by `user`; PostgreSQL applies either inside the view. The SQL is
-    in migration 0002_session_access.
+    Filter it by `session` or by `user`; PostgreSQL applies either inside the view. A trashed
+    session has no rows. The SQL is in the migration `hide_trashed_sessions`.
     """
 
     pk = models.CompositePrimaryKey("session_id", "user_id")

@@ -87,11 +87,15 @@ class SessionWrite:
         publish_event(event or f"{item.item_kind}:update", payload, user_ids=self.levels)
 
     def delete_item(self, item: SyncedItem) -> Tombstone:
-        """Delete `item` and publish `<kind>:delete`. Returns the tombstone."""
+        """Delete `item` permanently, and publish `<kind>:delete`."""
+        type(item)._default_manager.filter(id=item.id).delete()
+        return self.record_deletion(item)
+
+    def record_deletion(self, item: SyncedItem) -> Tombstone:
+        """Create the tombstone of `item` and publish `<kind>:delete`, without changing its row."""
         tombstone = Tombstone.objects.create(
             id=item.id, session=self.session, kind=item.item_kind, revision=self._advance_revision()
         )
-        type(item)._default_manager.filter(id=item.id).delete()
         payload = DeletionSerializer(tombstone).data
         publish_event(f"{item.item_kind}:delete", payload, user_ids=self.levels)
         return tombstone
@@ -105,7 +109,12 @@ class SessionWrite:
                 self.reserve_bulk_revision()
 
     def delete_items(self, items: QuerySet[Item]) -> None:
-        """Bulk delete under one unpublished revision; clients detect the gap and sync."""
+        """Permanent bulk delete."""
+        self.record_deletions(items)
+        items.filter(session=self.session).delete()
+
+    def record_deletions(self, items: QuerySet[Item]) -> None:
+        """Create tombstones under one unpublished revision; clients detect the gap and sync."""
         item_ids = list(items.filter(session=self.session).values_list("id", flat=True))
         if not item_ids:
             return
@@ -114,7 +123,6 @@ class SessionWrite:
             Tombstone(id=item_id, session=self.session, kind=kind, revision=revision)
             for item_id in item_ids
         )
-        items.model._default_manager.filter(id__in=item_ids).delete()
 
     def record_activity(self, item: SyncedItem, action: ActivityAction) -> None:
         """For a deletion or restore. `save_item` and `update_items` record everything else."""
@@ -151,7 +159,7 @@ class SessionWrite:
             payload = SessionUpdateSerializer(session).data
             publish_event("session:update", payload, user_ids=self.levels)
         if session.revision != self._initial_revision:
-            Session.objects.filter(id=session.id).update(
+            Session.with_trash.filter(id=session.id).update(
                 revision=session.revision,
                 last_sequence=session.last_sequence,
                 updated_at=session.updated_at,

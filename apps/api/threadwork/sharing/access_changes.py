@@ -23,6 +23,15 @@ def apply_access_change(write: SessionWrite) -> None:
     notify_shared(write, user_ids=(write.levels.keys() - previous_levels.keys()) | requester_ids)
 
 
+def apply_missed_access_changes(write: SessionWrite) -> None:
+    """Call after a restore: memberships and teams change without locking a trashed session."""
+    write.refresh_access()
+    unassign_tasks(write)
+    Notification.objects.filter(session=write.session).exclude(user__in=list(write.levels)).delete()
+    _approve_satisfied_requests(write)
+    publish_feed_update(user_ids=write.levels)
+
+
 def notify_shared(write: SessionWrite, *, user_ids: Collection[UUID]) -> None:
     if not write.session.archived:
         create_notifications(write, kind=NotificationKind.SHARED, user_ids=user_ids)

@@ -38,9 +38,8 @@ def list_grant_targets(*, user: User, session_id: UUID) -> list[GrantTarget]:
 
 def list_pending_requests(*, user: User) -> QuerySet[AccessRequest]:
     """The requests that `user` can decide: those for the unarchived sessions that they own."""
-    return AccessRequest.objects.filter(
-        state=AccessRequestState.PENDING, session__owner=user, session__archived=False
-    )
+    sessions = user.owned_sessions.filter(archived=False)
+    return AccessRequest.objects.filter(state=AccessRequestState.PENDING, session__in=sessions)
 
 
 def list_session_requests(*, user: User, session_id: UUID) -> QuerySet[AccessRequest]:

@@ -28,9 +28,13 @@ def record_attachment_change(write: SessionWrite, *, message_ids: Collection[UUI
     Advances `content_version` of each task that they are attached to, which resets its approval.
     """
     ancestor_ids = RawSQL(_ANCESTOR_IDS_SQL, [list(message_ids)])  # noqa: S611
-    for task in Task.objects.filter(session=write.session, message__in=ancestor_ids):
+    for task in Task.with_trash.filter(session=write.session, message__in=ancestor_ids):
         previous = copy(task)
         task.content_version += 1
         apply_approval_rules(write, previous=previous, task=task)
-        write.save_item(task)
-        notify_change(write, previous=previous, task=task)
+        if task.trash_entry_id is None:
+            write.save_item(task)
+            notify_change(write, previous=previous, task=task)
+        else:
+            # Unpublished, but a restore must not bring back the outdated approval.
+            task.save()

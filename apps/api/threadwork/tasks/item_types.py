@@ -1,5 +1,6 @@
 from threadwork.chat.models import MessageKind
 from threadwork.sessions.items import ItemType, register_item_type
+from threadwork.tasks.deletion import restore_task
 from threadwork.tasks.models import Section, Task
 from threadwork.tasks.serializers import SectionSerializer, TaskSerializer
 
@@ -9,6 +10,7 @@ register_item_type(
         serializer=TaskSerializer,
         list_name="tasks",
         card_kind=MessageKind.TASK_CARD,
+        restore_item=restore_task,
     )
 )
 register_item_type(

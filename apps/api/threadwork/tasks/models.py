@@ -11,6 +11,7 @@ from threadwork.core.models import (
     create_not_empty_constraint,
 )
 from threadwork.sessions.models import ItemKind, SyncedItem
+from threadwork.trash.models import TrashableItem
 
 DEFAULT_TASK_COLOR = "#1264a3"
 
@@ -48,10 +49,10 @@ class Section(SyncedItem):
         constraints = [create_not_empty_constraint("name")]
 
 
-class Task(SyncedItem):
+class Task(TrashableItem):
     item_kind = ItemKind.TASK
 
-    section = models.ForeignKey(Section, models.SET_NULL, null=True, related_name="tasks")
+    section = models.ForeignKey(Section, models.SET_NULL, null=True, related_name="+")
     title = models.CharField(max_length=limits.TASK_TITLE)
     search_text = SearchTextField()
     description = models.TextField(default="")
@@ -77,15 +78,15 @@ class Task(SyncedItem):
     content_version = models.PositiveIntegerField(default=0, db_default=0)
     creator = models.ForeignKey(User, models.PROTECT, related_name="+")
     # The task's card. The undeleted replies to it are the task's discussion.
-    message = models.OneToOneField(Message, models.DO_NOTHING, related_name="task")
+    message = models.OneToOneField(Message, models.DO_NOTHING, related_name="+")
     source_message = models.ForeignKey(Message, models.DO_NOTHING, null=True, related_name="+")
     reply_count = models.PositiveIntegerField(default=0)
     completed_at = models.DateTimeField(null=True)
     status_before_completion = models.CharField(max_length=16, choices=TaskStatus, null=True)
 
-    class Meta(SyncedItem.Meta):
+    class Meta(TrashableItem.Meta):
         indexes = [
-            *SyncedItem.Meta.indexes,
+            *TrashableItem.Meta.indexes,
             models.Index(name="task_board", fields=["session", "status", "board_order"]),
             models.Index(name="task_due", fields=["due_at"], condition=Q(due_at__isnull=False)),
         ]

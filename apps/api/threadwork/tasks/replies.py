@@ -10,5 +10,9 @@ def update_reply_count(write: SessionWrite, *, reply: Message) -> None:
         return
     task = Task.objects.filter(message=card).first()
     if task is not None:
-        task.reply_count = card.replies.filter(deleted=False).count()
+        task.reply_count = count_replies(card)
         write.save_item(task)
+
+
+def count_replies(card: Message) -> int:
+    return card.replies.filter(deleted=False).count()

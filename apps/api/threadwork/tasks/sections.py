@@ -53,7 +53,7 @@ def update_section(
 def delete_section(*, user: User, section_id: UUID) -> Tombstone:
     """The section's tasks are kept, with `section` set to None."""
     with lock_item(user, Section, section_id, Level.EDIT) as (write, section):
-        write.update_items(section.tasks.all(), section=None)
+        write.update_items(Task.objects.filter(section=section), section=None)
         return write.delete_item(section)
 
 

@@ -6,11 +6,11 @@ from uuid import UUID, uuid4
 from django.utils import timezone
 
 from threadwork.accounts.models import User
-from threadwork.chat.cards import detach_card, post_card, rename_card
+from threadwork.chat.cards import post_card, rename_card
 from threadwork.chat.models import Message
 from threadwork.core.errors import InvalidFieldError
 from threadwork.sessions.edit_conflicts import Values, check_edit_conflicts
-from threadwork.sessions.models import Level, Tombstone
+from threadwork.sessions.models import Level
 from threadwork.sessions.writes import SessionWrite, lock_item, lock_session
 from threadwork.tasks import notifications
 from threadwork.tasks.approvals import apply_approval_rules, apply_decision, make_owner_approver
@@ -85,13 +85,6 @@ def decide_approval(
         write.save_item(task)
         notifications.notify_decision(write, task)
         return task
-
-
-def delete_task(*, user: User, task_id: UUID) -> Tombstone:
-    with lock_item(user, Task, task_id, Level.EDIT) as (write, task):
-        notifications.delete_notifications(task)
-        detach_card(write, message_id=task.message_id)
-        return write.delete_item(task)
 
 
 def unassign_tasks(write: SessionWrite) -> None:

@@ -89,12 +89,13 @@ def test_deleting_a_folder_deletes_only_its_subtree():
     assert (Folder.objects.get(), FileItem.objects.get().name) == (top, "kept")
 
 
-def test_deleting_a_folder_removes_only_the_bytes_of_its_subtree():
+def test_erasing_a_folder_removes_only_the_bytes_of_its_subtree():
     top, middle, bottom = create_nested_folders(3)
     post_upload(top.session, b"kept", folderId=top.id)
     post_upload(top.session, b"deleted", folderId=bottom.id)
-
     create_client(top.creator).delete(f"/folders/{middle.id}")
+
+    create_client(top.creator).delete(f"/trash/{middle.id}")
 
     assert [path.read_bytes() for path in list_stored_paths()] == [b"kept"]
 
@@ -107,6 +108,18 @@ def test_deleting_a_folder_detaches_only_the_messages_of_its_subtree():
     create_client(top.creator).delete(f"/folders/{middle.id}")
 
     assert Message.objects.exclude(ref_id=None).get().body == "kept"
+
+
+@pytest.mark.parametrize(("max_item_count", "status"), [(0, 409), (1, 409), (2, 200), (3, 200)])
+def test_deletion_is_refused_when_the_folder_holds_more_than_was_confirmed(max_item_count, status):
+    parent, child = create_nested_folders(2)
+    FileItemFactory(session=parent.session, folder=child)
+
+    response = create_client(parent.creator).delete(
+        f"/folders/{parent.id}?maxItemCount={max_item_count}"
+    )
+
+    assert (response.status_code, FileItem.objects.exists()) == (status, status == 409)
 
 
 def test_sync_reports_every_item_of_a_deleted_folder():

@@ -108,6 +108,7 @@ def test_file_deleted_during_rendering_leaves_no_thumbnail(monkeypatch):
 
     def delete_file_and_render(content):
         create_client(session.owner).delete(f"/files/{file_id}")
+        create_client(session.owner).delete(f"/trash/{file_id}")
         return images.render_thumbnail(content)
 
     monkeypatch.setattr(jobs, "render_thumbnail", delete_file_and_render)

@@ -12,6 +12,7 @@ from threadwork.accounts.views.base import SignedInView, SignedInViewSet
 from threadwork.core.errors import NotFoundError
 from threadwork.core.pagination import PageQuerySerializer
 from threadwork.core.serializers import validate_input
+from threadwork.files.deletion import delete_file
 from threadwork.files.downloads import BINARY_MIME, create_download_response
 from threadwork.files.images import RENDERED_MIME
 from threadwork.files.models import FileItem
@@ -23,7 +24,7 @@ from threadwork.files.serializers import (
     FileUpdateSerializer,
     FileUploadSerializer,
 )
-from threadwork.files.services import delete_file, update_file
+from threadwork.files.services import update_file
 from threadwork.files.storage import release_connection
 from threadwork.files.uploads import upload_file
 from threadwork.sessions.access import get_item, require_access

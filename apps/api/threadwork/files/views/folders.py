@@ -7,11 +7,13 @@ from rest_framework.response import Response
 from threadwork.accounts.views.base import SignedInViewSet
 from threadwork.core.pagination import LargePageQuerySerializer
 from threadwork.core.serializers import validate_input
-from threadwork.files.folders import create_folder, delete_folder, update_folder
+from threadwork.files.deletion import delete_folder
+from threadwork.files.folders import create_folder, update_folder
 from threadwork.files.models import Folder
 from threadwork.files.selectors import list_folders
 from threadwork.files.serializers import (
     FolderCreateSerializer,
+    FolderDeleteQuerySerializer,
     FolderPageSerializer,
     FolderSerializer,
     FolderUpdateSerializer,
@@ -56,7 +58,12 @@ class FolderViewSet(SignedInViewSet):
         folder = update_folder(user=self.user, folder_id=folder_id, **changes)
         return Response(FolderSerializer(folder).data)
 
-    @extend_schema(operation_id="delete_folder", responses={200: DeletionSerializer})
+    @extend_schema(
+        operation_id="delete_folder",
+        parameters=[FolderDeleteQuerySerializer],
+        responses={200: DeletionSerializer},
+    )
     def destroy(self, request: Request, folder_id: UUID) -> Response:
-        deletion = delete_folder(user=self.user, folder_id=folder_id)
+        query = validate_input(FolderDeleteQuerySerializer, request.query_params)
+        deletion = delete_folder(user=self.user, folder_id=folder_id, **query)
         return Response(DeletionSerializer(deletion).data)

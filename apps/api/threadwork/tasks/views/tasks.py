@@ -12,6 +12,7 @@ from threadwork.core.pagination import LargePageQuerySerializer, PageQuerySerial
 from threadwork.core.serializers import validate_input
 from threadwork.sessions.access import get_item
 from threadwork.sessions.serializers import DeletionSerializer
+from threadwork.tasks.deletion import delete_task
 from threadwork.tasks.models import Task
 from threadwork.tasks.selectors import list_my_due_tasks, list_my_tasks, list_tasks
 from threadwork.tasks.serializers import (
@@ -23,7 +24,7 @@ from threadwork.tasks.serializers import (
     TaskSerializer,
     TaskUpdateSerializer,
 )
-from threadwork.tasks.services import create_task, decide_approval, delete_task, update_task
+from threadwork.tasks.services import create_task, decide_approval, update_task
 
 
 class TaskViewSet(SignedInViewSet):

@@ -1,0 +1,42 @@
+import django.db.models.deletion
+from django.conf import settings
+from django.db import migrations, models
+
+
+class Migration(migrations.Migration):
+    dependencies = [
+        ("chat", "0002_cancellations_and_mention_length"),
+        ("checklists", "0001_initial"),
+        ("trash", "0001_trash"),
+        ("work_sessions", "0004_copy_retired_ids"),
+        migrations.swappable_dependency(settings.AUTH_USER_MODEL),
+    ]
+
+    operations = [
+        migrations.AddField(
+            model_name="checklist",
+            name="trash_entry",
+            field=models.ForeignKey(
+                db_index=False,
+                null=True,
+                on_delete=django.db.models.deletion.RESTRICT,
+                related_name="+",
+                to="trash.trashentry",
+            ),
+        ),
+        migrations.AlterField(
+            model_name="checklist",
+            name="message",
+            field=models.OneToOneField(
+                on_delete=django.db.models.deletion.DO_NOTHING, related_name="+", to="chat.message"
+            ),
+        ),
+        migrations.AddIndex(
+            model_name="checklist",
+            index=models.Index(
+                condition=models.Q(("trash_entry__isnull", False)),
+                fields=["trash_entry"],
+                name="checklist_trashed",
+            ),
+        ),
+    ]

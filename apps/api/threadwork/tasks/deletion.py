@@ -1,0 +1,34 @@
+from uuid import UUID
+
+from threadwork.accounts.models import User
+from threadwork.activity.models import ActivityAction
+from threadwork.chat.cards import detach_card, reattach_card
+from threadwork.sessions.models import Level, Tombstone
+from threadwork.sessions.writes import SessionWrite, lock_item
+from threadwork.tasks.board_order import assign_board_order
+from threadwork.tasks.models import Task
+from threadwork.tasks.notifications import delete_notifications
+from threadwork.tasks.replies import count_replies
+from threadwork.tasks.services import unassign_tasks
+from threadwork.trash.models import TrashEntry
+from threadwork.trash.services import trash_item, untrash_item
+
+
+def delete_task(*, user: User, task_id: UUID) -> Tombstone:
+    with lock_item(user, Task, task_id, Level.EDIT) as (write, task):
+        delete_notifications(task)
+        detach_card(write, message_id=task.message_id)
+        return trash_item(write, task, title=task.title)
+
+
+def restore_task(write: SessionWrite, entry: TrashEntry) -> None:
+    """Apply what the task missed: changes of access, new replies, and a tie in its column."""
+    write.require_full_session()
+    task = untrash_item(Task, entry)
+    unassign_tasks(write)
+    task.refresh_from_db()
+    task.reply_count = count_replies(task.message)
+    assign_board_order(write, task, task.board_order)
+    write.save_item(task)
+    write.record_activity(task, ActivityAction.RESTORED)
+    reattach_card(write, task.message, item_id=task.id, preview=task.title)

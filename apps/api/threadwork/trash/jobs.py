@@ -1,0 +1,35 @@
+from datetime import timedelta
+from functools import partial
+from uuid import UUID
+
+from celery import shared_task
+from django.db import transaction
+from django.db.models import QuerySet
+from django.utils import timezone
+
+from threadwork.core.scheduling import run_every
+from threadwork.trash.erasure import erase_next_batch
+from threadwork.trash.models import RETENTION_PERIOD, TrashEntry
+
+
+def start_erasure(entries: QuerySet[TrashEntry]) -> None:
+    """Make `entries` unrestorable now, and erase them after the commit."""
+    entry_ids = list(entries.filter(is_erasing=False).values_list("id", flat=True))
+    TrashEntry.objects.filter(id__in=entry_ids).update(is_erasing=True)
+    for entry_id in entry_ids:
+        transaction.on_commit(partial(erase_trash_entry.delay, str(entry_id)), robust=True)
+
+
+@shared_task
+def erase_trash_entry(entry_id: str) -> None:
+    while erase_next_batch(UUID(entry_id)):
+        pass
+
+
+@run_every(timedelta(minutes=10))
+def erase_expired_trash() -> None:
+    """Also resumes each erasure whose job was lost or interrupted."""
+    expired = TrashEntry.objects.filter(created_at__lte=timezone.now() - RETENTION_PERIOD)
+    expired.filter(is_erasing=False).update(is_erasing=True)
+    for entry_id in TrashEntry.objects.filter(is_erasing=True).values_list("id", flat=True):
+        erase_trash_entry.delay(str(entry_id))

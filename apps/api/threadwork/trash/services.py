@@ -1,0 +1,70 @@
+"""Moves rows into and out of the trash. Each app's `deletion.py` adds the rules of its kinds."""
+
+from uuid import UUID
+
+from django.db.models import QuerySet
+
+from threadwork.activity.models import ActivityAction
+from threadwork.core.realtime import publish_event
+from threadwork.sessions.models import Level, Tombstone
+from threadwork.sessions.tombstones import list_tombstones
+from threadwork.sessions.writes import SessionWrite
+from threadwork.trash.models import Trashable, TrashableItem, TrashEntry, TrashKind
+from threadwork.trash.serializers import TrashUpdateSerializer
+
+
+def create_entry(
+    write: SessionWrite, *, kind: str, item_id: UUID, title: str, item_count: int = 0
+) -> TrashEntry:
+    entry = TrashEntry.objects.create(
+        kind=kind,
+        item_id=item_id,
+        session=write.session,
+        title=title,
+        item_count=item_count,
+        deleted_by_id=write.actor_id,
+    )
+    publish_trash_update(write, entry)
+    return entry
+
+
+def publish_trash_update(write: SessionWrite, entry: TrashEntry) -> None:
+    """Make those who may restore `entry` refetch their trash."""
+    if entry.kind == TrashKind.SESSION:
+        user_ids = [write.session.owner_id]
+    else:
+        user_ids = [user_id for user_id, level in write.levels.items() if level >= Level.EDIT]
+    publish_event("trash:update", TrashUpdateSerializer(entry).data, user_ids=user_ids)
+
+
+def trash_item(
+    write: SessionWrite, item: TrashableItem, *, title: str, item_count: int = 0
+) -> Tombstone:
+    """Set `item.trash_entry` to a new entry, and publish `<kind>:delete`."""
+    item.trash_entry = create_entry(
+        write, kind=item.item_kind, item_id=item.id, title=title, item_count=item_count
+    )
+    item.save(update_fields=["trash_entry"])
+    tombstone = write.record_deletion(item)
+    write.record_activity(item, ActivityAction.DELETED)
+    return tombstone
+
+
+def trash_contents(write: SessionWrite, items: QuerySet[Trashable], root: TrashableItem) -> None:
+    """Add `items` to the entry of `root`, as a bulk write."""
+    write.record_deletions(items)
+    items.update(trash_entry=root.trash_entry)
+
+
+def untrash_item(model: type[Trashable], entry: TrashEntry) -> Trashable:
+    """Return the item of `entry`, which the caller must publish with `write.save_item`."""
+    list_tombstones(model).filter(id=entry.item_id).delete()
+    model.with_trash.filter(id=entry.item_id).update(trash_entry=None)
+    return model.objects.get(id=entry.item_id)
+
+
+def untrash_contents(write: SessionWrite, model: type[Trashable], entry: TrashEntry) -> None:
+    """Reverse `trash_contents` for the rows of `model`."""
+    items = model.with_trash.filter(trash_entry=entry)
+    list_tombstones(model).filter(id__in=items.values("id")).delete()
+    write.update_items(items, trash_entry=None)
