@@ -1,6 +1,7 @@
 /** chrono's English parser, extended with the phrases that teams use for deadlines. */
 import { casual, type ParsedResult, type Parser } from "chrono-node/en";
 import { addDays } from "date-fns/addDays";
+import { endOfMonth } from "date-fns/endOfMonth";
 import { isFriday } from "date-fns/isFriday";
 
 const WEEKDAY = "(?:mon|tues?|wed(?:nes)?|thu(?:rs)?|fri|sat(?:ur)?|sun)(?:day)?";
@@ -8,6 +9,12 @@ const MONTH_PREFIX = "jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec";
 const WORD_AFTER_HOUR = `(?:[ap]\\.?m|o'?clock|on|in|of|this|next|today|tonight|tomorrow|sharp|please|pls|and|or|so|if|${WEEKDAY})\\b|${MONTH_PREFIX}`;
 
 const DATE_START = `${WEEKDAY}\\b|${MONTH_PREFIX}|today|tomorrow|next |this |\\d+(?:[/.-]\\d|st|nd|rd|th| (?:${MONTH_PREFIX}))`;
+
+const MONTH_NAME =
+  "(?:jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sep(?:t|tember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)";
+
+/** Matches where a phrase ends. A noun after "the 3rd" or "Sun" would make it no date. */
+export const PHRASE_END = String.raw`\s*(?:$|[\n.,;:!?)(–—]|-\s|(?:at|please|pls|thanks|so|and|or|but|if|because|since|as|to|for|with|in|before|then|when|while|unless|otherwise|latest|i|we|you|it|they)\b)`;
 
 export const END_OF_DAY = "eod|cob|end of (?:the )?day|close of business";
 
@@ -20,7 +27,7 @@ const NON_DATE_PATTERNS = [
   // A range of numbers: "rows 10-12".
   new RegExp(`(?<![\\d:-])\\d+-\\d+(?![\\d:-]| ?(?:[ap]\\.?m\\b|${MONTH_PREFIX}))`, "gi"),
   // The verb: "10 may be wrong".
-  /\bmay(?= (?!at\b|please\b)[a-z])/g,
+  /(?<!end of )\bmay(?= (?!at\b|please\b)[a-z])/g,
   // Words that are also time zone abbreviations: "by 5pm get it done".
   /\b(?:art|bot|cat|cot|east|eat|get|met|pet|vet|west|wet)\b/g,
 ];
@@ -28,10 +35,21 @@ const NON_DATE_PATTERNS = [
 const CLOCK_TIME = String.raw`\d{1,2}(?:[:.]\d\d|\s?[ap]\.?m\b)|noon\b|eod\b`;
 const DAY_FIRST_DATE = /(?<![\d/.-])(\d{1,2})(\/|[.-](?=\d{1,2}[.-]\d{4}))(\d{1,2})\b/g;
 
+function toComponents(date: Date) {
+  return { year: date.getFullYear(), month: date.getMonth() + 1, day: date.getDate() };
+}
+
 function findNextDay(start: Date, isMatch: (date: Date) => boolean) {
   let date = start;
   while (!isMatch(date)) date = addDays(date, 1);
-  return { year: date.getFullYear(), month: date.getMonth() + 1, day: date.getDate() };
+  return toComponents(date);
+}
+
+/** Without `year`, the end of the next month that has the name `monthName`. */
+function findMonthEnd(start: Date, monthName: string, year: string | undefined) {
+  const monthIndex = MONTH_PREFIX.split("|").indexOf(monthName.slice(0, 3).toLowerCase());
+  const nextYear = start.getFullYear() + (monthIndex < start.getMonth() ? 1 : 0);
+  return toComponents(endOfMonth(new Date(year ? Number(year) : nextYear, monthIndex)));
 }
 
 const DEADLINE_PARSERS: Parser[] = [
@@ -45,13 +63,23 @@ const DEADLINE_PARSERS: Parser[] = [
     extract: ({ refDate }) => findNextDay(refDate, isFriday),
   },
   {
+    pattern: () => new RegExp(`\\bend of (${MONTH_NAME})(?: (20\\d\\d))?\\b(?! \\d)`, "i"),
+    extract: ({ refDate }, [, monthName = "", year]) => findMonthEnd(refDate, monthName, year),
+  },
+  {
+    pattern: () => /\b(?:eoy|end of (?:the )?year)\b/i,
+    extract: ({ refDate }) => findMonthEnd(refDate, "December", undefined),
+  },
+  {
     pattern: () =>
       new RegExp(
-        `(?:\\b${WEEKDAY},? (?:the )?|(?<=\\b(?:by|on|before|due|until) the ))(3[01]|[12]\\d|[1-9])(?:st|nd|rd|th)(?=\\s*(?:$|[\\n.,;!?)]|at\\b|please\\b))`,
+        `(?:\\b${WEEKDAY},? (?:the )?|(?<=\\b(?:by|on|before|due|until) the ))(3[01]|[12]\\d|[1-9])(?:st|nd|rd|th)( of next month)?(?=${PHRASE_END})`,
         "i",
       ),
-    extract: ({ refDate }, [, day]) =>
-      findNextDay(refDate, (date) => date.getDate() === Number(day)),
+    extract: ({ refDate }, [, day, nextMonth]) => {
+      const start = nextMonth ? addDays(endOfMonth(refDate), 1) : refDate;
+      return findNextDay(start, (date) => date.getDate() === Number(day));
+    },
   },
 ];
 

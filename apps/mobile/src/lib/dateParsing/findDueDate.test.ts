@@ -100,6 +100,15 @@ test.each([
   "meet on the 3rd floor",
   "read https://example.com/2027/04/01/today",
   "rename friday.pdf",
+  "Book a room for Sun Li",
+  "Get it signed by Sun Li",
+  "Call Mon Lee",
+  "Watch Friday Night Lights",
+  "Friday Night Lights tickets",
+  "Write a report on Friday Night Lights",
+  "buy a mount for sat nav",
+  "plan end of June party",
+  "wait by the 3rd floor",
 ])("%s has no due date", (text) => {
   expect(findLocalDueDate(text)).toBeUndefined();
 });

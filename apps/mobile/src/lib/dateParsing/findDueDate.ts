@@ -6,7 +6,7 @@ import { setHours } from "date-fns/setHours";
 import { startOfMinute } from "date-fns/startOfMinute";
 
 import { serializeApiDate } from "../calendarDate";
-import { END_OF_DAY, parseDates, type DateContext } from "./dateParser";
+import { END_OF_DAY, parseDates, PHRASE_END, type DateContext } from "./dateParser";
 
 type ParsedComponents = ParsedResult["start"];
 
@@ -16,18 +16,32 @@ const RECENT_PAST_DAY_COUNT = 30;
 const LAST_IMPLIED_PM_HOUR = 7;
 
 const PREPOSITIONS = new RegExp(
-  `(?:\\b(?:(?:is )?due(?: date)?|deadline(?: is)?|by|before|until|till|no later than|on|at|for|${END_OF_DAY})[: ]+|@ ?)+(?:the )?$`,
+  `(?:\\b(?:(?:is )?due(?: date)?|deadline(?: is)?|by|before|until|till|no later than|on or before|between|on|at|for|${END_OF_DAY})[: ]+|@ ?)+(?:the )?$`,
   "i",
 );
 const DEADLINE_PREPOSITION = /\b(?:due|deadline|by|before|until|till|later than)\b/i;
 /** After these words a date is not a deadline: "the Monday report", "notes from Friday". */
 const NON_DEADLINE_PREFIX =
-  /(?:\b(?:the|an?|our|my|your|from|since|of|about|to|after|every|each|happy|black|cyber|was|were) |[#/_-])$/i;
-const NON_DEADLINE_SUFFIX = /^(?:['’]s\b|[%/_]|-\p{L}| (?:was|is(?! (?:the deadline|fine|ok))) )/u;
+  /(?:\b(?:the|an?|our|my|your|from|since|of|about|to|after|every|each|happy|good|black|cyber|palm|easter|was|were) |[#_-]|(?<!day|mon|tue|wed|thu|fri)\/)$/i;
+const NON_DEADLINE_SUFFIX =
+  /^(?:['’]s\b|[%_]|\/(?!(?:mon|tue|wed|thu|fri|sat|sun|tomorrow))|-\p{L}| (?:was|is(?! (?:the deadline|fine|ok))) )/iu;
 const NON_DEADLINE_PHRASE =
   /^(?:now|morning|afternoon|evening|night|weekday)$|^(?:for|after|[+-])|\b(?:last|past|ago|later|earlier|secs?|seconds?|a min(?:ute)?|(?:this|next) year|this month)\b/i;
 /** These are dates only after a preposition: "sat down", "1/2 cup", "16:10 screens". */
 const AMBIGUOUS_PHRASE = /^(?:sat|sun|weekend|cob|[\d\s/.:-]{1,7})$/i;
+
+/** These are also names and nouns: "Sun Li", "sat nav". */
+const AMBIGUOUS_WEEKDAY = /^(?:sat|sun)$/i;
+const STARTS_WITH_PHRASE_END = new RegExp(`^${PHRASE_END}`, "i");
+const STARTS_WITH_CAPITALIZED_WORD = /^ \p{Lu}\p{Ll}/u;
+const CAPITALIZED_WORDS = /^\p{Lu}\p{Ll}+(?: \p{Lu}\p{Ll}+)*$/u;
+/** Joins two dates into one phrase: "by Thursday or Friday". */
+const ALTERNATIVE_SEPARATOR = /^(?:,? (?:or|and) |, | ?\/ ?)(?:(?:on|by|at|the|early|maybe) )*$/i;
+/** Words after a date that belong to its phrase. */
+const QUALIFIERS = new RegExp(
+  `^(?:,? (?:at the latest|latest|or (?:so|sat|sun|earlier|sooner|before|(?:the )?\\d{1,2}(?:st|nd|rd|th)?))(?=${PHRASE_END}))+`,
+  "i",
+);
 
 export interface DueDateMatch {
   dueAt: string;
@@ -37,15 +51,72 @@ export interface DueDateMatch {
   endIndex: number;
 }
 
-/** The due date that `text` states. An explicit deadline ("by Friday") takes precedence. */
-export function findDueDate(text: string, context: DateContext): DueDateMatch | undefined {
-  const matches = parseDates(text, context).flatMap(
+/**
+ * The due date that `text` states. An explicit deadline ("by Friday") takes precedence. The phrases
+ * in `ignoredPhrases` are read as ordinary text.
+ */
+export function findDueDate(
+  text: string,
+  context: DateContext,
+  ignoredPhrases: readonly string[] = [],
+): DueDateMatch | undefined {
+  const candidates = parseDates(text, context).flatMap(
     (result) => toDueDateMatch(text, result, context.writtenAt) ?? [],
   );
+  const matches = mergeAlternatives(text, candidates)
+    .map((match) => includeQualifiers(text, match))
+    .filter(
+      ({ startIndex, endIndex }) => !ignoredPhrases.includes(text.slice(startIndex, endIndex)),
+    );
   const deadline = matches.find(({ startIndex, endIndex }) =>
     DEADLINE_PREPOSITION.test(text.slice(startIndex, endIndex)),
   );
   return deadline ?? matches[0];
+}
+
+/** Makes "Thursday or Friday" one match. Its date is the first, unless only the second has a time. */
+function mergeAlternatives(text: string, candidates: DueDateMatch[]): DueDateMatch[] {
+  const matches: DueDateMatch[] = [];
+  for (const candidate of candidates) {
+    const previous = matches.at(-1);
+    if (
+      !previous ||
+      !ALTERNATIVE_SEPARATOR.test(text.slice(previous.endIndex, candidate.startIndex))
+    ) {
+      matches.push(candidate);
+      continue;
+    }
+    const due = previous.dueAllDay && !candidate.dueAllDay ? candidate : previous;
+    matches[matches.length - 1] = {
+      ...due,
+      startIndex: previous.startIndex,
+      endIndex: candidate.endIndex,
+    };
+  }
+  return matches;
+}
+
+function includeQualifiers(text: string, match: DueDateMatch): DueDateMatch {
+  const qualifiers = QUALIFIERS.exec(text.slice(match.endIndex))?.[0] ?? "";
+  return { ...match, endIndex: match.endIndex + qualifiers.length };
+}
+
+/** Whether `phrase` is the start of a name: "Sun Li", "Friday Night Lights", "end of June party". */
+function isPartOfName(
+  prefix: string,
+  phrase: string,
+  suffix: string,
+  preposition: string,
+): boolean {
+  const isDeadline = DEADLINE_PREPOSITION.test(preposition);
+  const isBeforeCapital = STARTS_WITH_CAPITALIZED_WORD.test(suffix);
+  if (STARTS_WITH_PHRASE_END.test(suffix) && !isBeforeCapital) return false;
+  if (AMBIGUOUS_WEEKDAY.test(phrase)) return isBeforeCapital || !isDeadline;
+  if (/^end of/i.test(phrase)) return preposition === "";
+  const words = phrase.replace(/^(?:on|this|next) /i, "");
+  // A sentence's first word is capitalized anyway: "Tomorrow Ben presents".
+  const isFirstWord = /(?:^|[\n.!?:])\s*$/.test(prefix) && !words.includes(" ");
+  return isBeforeCapital && CAPITALIZED_WORDS.test(words) && !isDeadline && !isFirstWord;
 }
 
 function toDueDateMatch(
@@ -58,15 +129,16 @@ function toDueDateMatch(
   const phraseIndex = result.index + result.text.indexOf(phrase);
   const endIndex = phraseIndex + phrase.length;
   const prefix = text.slice(0, phraseIndex);
+  const suffix = text.slice(endIndex);
   const preposition = PREPOSITIONS.exec(prefix)?.[0] ?? "";
   // "By the weekend" and "on the 3rd" are dates, but "for the Monday meeting" is not.
   const isArticleAllowed = /^(?:\d+(?:st|nd|rd|th)|end|weekend)\b/i.test(phrase);
   const hasPreposition = preposition !== "" && (isArticleAllowed || !/the $/i.test(preposition));
 
-  if (NON_DEADLINE_PHRASE.test(phrase) || NON_DEADLINE_SUFFIX.test(text.slice(endIndex))) return;
+  if (NON_DEADLINE_PHRASE.test(phrase) || NON_DEADLINE_SUFFIX.test(suffix)) return;
   if (!hasPreposition && (NON_DEADLINE_PREFIX.test(prefix) || AMBIGUOUS_PHRASE.test(phrase)))
     return;
-  if (isMonthName(result)) return;
+  if (isMonthName(result) || isPartOfName(prefix, phrase, suffix, preposition)) return;
 
   const hasTime = result.start.isCertain("hour") && !/midnight/i.test(phrase);
   const components = hasTime ? result.start : (result.end ?? result.start);

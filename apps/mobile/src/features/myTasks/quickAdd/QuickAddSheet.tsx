@@ -16,10 +16,10 @@ import { DateTimeField } from "../../../ui/DateTimeField";
 import { FieldRow } from "../../../ui/FieldRow";
 import { pickOption } from "../../../ui/overlays/pickOption";
 import { SheetBody } from "../../../ui/overlays/SheetBody";
-import { TextField } from "../../../ui/TextField";
 import { getDueDate, type DueFields } from "../../tasks/dueDate";
 import { canCreateTasks, toSessionOptions, useSessionNames } from "../taskSessions";
-import { NO_DUE_DATE, parseQuickTask, type DueOverride } from "./quickTask";
+import { parseQuickTask, type DueCorrections } from "./quickTask";
+import { QuickTaskField } from "./QuickTaskField";
 import { useQuickTaskCreation } from "./useQuickTaskCreation";
 
 interface QuickAddSheetProps {
@@ -34,18 +34,22 @@ export function QuickAddSheet({ initialSessionId, onAdded }: QuickAddSheetProps)
   // The text is a draft, so it persists after the sheet is dismissed.
   const text = useStore(drafts.store, (state) => state.quickAddText);
   const [sessionId, setSessionId] = useState(initialSessionId);
-  const [override, setOverride] = useState<DueOverride>();
+  const [corrections, setCorrections] = useState<DueCorrections>({ ignoredPhrases: [] });
   const creation = useQuickTaskCreation(onAdded);
 
   const dateContext = { writtenAt: new Date(), isDayFirst: isDayFirstLocale() };
-  const { title, due, phrase } = parseQuickTask(text, override, dateContext);
+  const { title, due, phrase, phraseIndex } = parseQuickTask(text, corrections, dateContext);
   const lengthError = getLengthError(title, LIMITS.taskTitle);
   const isValid = title !== "" && !lengthError;
-  const isDueParsed = phrase !== "" && override?.phrase !== phrase;
   const hasTime = due.dueAt !== null && !due.dueAllDay;
 
   function changeDue(nextDue: DueFields) {
-    setOverride({ phrase, due: nextDue });
+    setCorrections({ ...corrections, override: { phrase, due: nextDue } });
+  }
+
+  /** Also clears a picked date. */
+  function ignorePhrase() {
+    setCorrections({ ignoredPhrases: [...corrections.ignoredPhrases, phrase] });
   }
 
   async function pickSession() {
@@ -61,17 +65,14 @@ export function QuickAddSheet({ initialSessionId, onAdded }: QuickAddSheetProps)
   return (
     <SheetBody title="New task">
       <View style={styles.section}>
-        <TextField
-          autoFocus
-          label="Task"
-          placeholder="Send the deck by Friday 5pm"
-          value={text}
-          hint={isDueParsed ? `“${phrase}” sets the due date.` : "It's assigned to you."}
+        <QuickTaskField
+          text={text}
+          phrase={phrase}
+          phraseIndex={phraseIndex}
           error={lengthError}
-          returnKeyType="done"
-          submitBehavior="submit"
           onChangeText={drafts.setQuickAddText}
-          onSubmitEditing={submitTask}
+          onIgnorePhrase={ignorePhrase}
+          onSubmit={submitTask}
         />
       </View>
       <DateTimeField
@@ -82,7 +83,7 @@ export function QuickAddSheet({ initialSessionId, onAdded }: QuickAddSheetProps)
         onChange={(date) =>
           changeDue({ dueAt: serializeApiDate(date, !hasTime), dueAllDay: !hasTime })
         }
-        onClear={() => changeDue(NO_DUE_DATE)}
+        onClear={ignorePhrase}
       />
       <FieldRow
         icon={MessagesSquare}

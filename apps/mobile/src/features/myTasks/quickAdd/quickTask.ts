@@ -11,24 +11,32 @@ export interface DueOverride {
   due: DueFields;
 }
 
+/** The user's corrections to what was parsed. */
+export interface DueCorrections {
+  override?: DueOverride;
+  /** Date phrases that stay in the title. */
+  ignoredPhrases: readonly string[];
+}
+
 export interface QuickTask {
   title: string;
   due: DueFields;
-  /** The substring that was parsed as a date, or "". */
+  /** The substring of the typed text that was parsed as a date and left out of `title`, or "". */
   phrase: string;
+  phraseIndex: number;
 }
 
-/** Splits typed text into a title and a due date. Without a due date, `title` keeps `phrase`. */
+/** Splits typed text into a title and a due date. */
 export function parseQuickTask(
-  typedText: string,
-  override: DueOverride | undefined,
+  text: string,
+  { override, ignoredPhrases }: DueCorrections,
   context: DateContext,
 ): QuickTask {
-  const text = typedText.replace(/\s+/g, " ").trim();
-  const match = findDueDate(text, context);
-  const phrase = match ? text.slice(match.startIndex, match.endIndex) : "";
+  const match = findDueDate(text, context, ignoredPhrases);
+  const { startIndex = 0, endIndex = 0 } = match ?? {};
+  const phrase = text.slice(startIndex, endIndex);
   const parsedDue = match ? { dueAt: match.dueAt, dueAllDay: match.dueAllDay } : NO_DUE_DATE;
   const due = override?.phrase === phrase ? override.due : parsedDue;
-  const title = match && due.dueAt ? removeRange(text, match.startIndex, match.endIndex) : text;
-  return { title, due, phrase };
+  const title = match ? removeRange(text, startIndex, endIndex) : text;
+  return { title: title.replace(/\s+/g, " ").trim(), due, phrase, phraseIndex: startIndex };
 }
