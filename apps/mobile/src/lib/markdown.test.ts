@@ -15,13 +15,37 @@ test.each([
   "[open](javascript:alert(1)) file:///etc/hosts",
   "C:\\temp\\_cache_",
   "*first line\nsecond line*",
+  "aB$*k9#x*!2",
+  "*k9#x*!2 and p@_ss_#1 and x$`y`!2",
+  "(*) and (*)",
+  "count(*) , max(*)",
+  "f(*args) or g(**kwargs) or h(x*)",
+  "^_^ hi ^_^",
+  "-_- fine -_- (*^o^*) *_* ¯\\_(ツ)_/¯",
+  "/* a comment */ and 0 */5 * * *",
+  "$5* or $6*",
+  "_draft_.txt and _a_b_",
+  "don`t and can`t",
+  "长*宽*高",
 ])("%j stays as typed", (body) => {
-  expect(parseMarkdown(body)).toEqual([{ text: body, marks: [] }]);
+  const spans = parseMarkdown(body);
+
+  expect(spans.map(({ text }) => text).join("")).toBe(body);
+  expect(spans.flatMap(({ marks }) => marks)).toEqual([]);
 });
 
 test.each([
   ["a **big** day", "big", ["bold"]],
   ["a *big* day", "big", ["italic"]],
+  ["“*big*”!", "big", ["italic"]],
+  ["**Note:** read it", "Note:", ["bold"]],
+  ["**Ann**'s turn", "Ann", ["bold"]],
+  ["**non**-refundable", "non", ["bold"]],
+  ["it costs **$5**.", "$5", ["bold"]],
+  ["🎉**Launch**🎉", "Launch", ["bold"]],
+  ["注意，**重要**。", "重要", ["bold"]],
+  ["使用`ls`命令", "ls", ["code"]],
+  ["count(*) is *slow*", "slow", ["italic"]],
   ["(_big_)", "big", ["italic"]],
   ["~~Monday~~, Tuesday", "Monday", ["strike"]],
   ["**_both_**", "both", ["bold", "italic"]],
@@ -35,6 +59,7 @@ test.each([
   ["See https://example.com/a_b_c.", "https://example.com/a_b_c"],
   ["(https://example.com/wiki/Go_(game))", "https://example.com/wiki/Go_(game)"],
   ["**https://example.com**", "https://example.com"],
+  ["*example.com/pricing*", "https://example.com/pricing"],
   ["www.example.com, then", "https://www.example.com"],
   ["请看https://example.com，谢谢", "https://example.com"],
   ["![logo](https://example.com/a.png)", "https://example.com/a.png"],
@@ -61,5 +86,23 @@ test("parsing removes nothing but markers", () => {
       expect(removeMarkers(text)).toBe(removeMarkers(body));
     }),
     { seed: 1, numRuns: 500 },
+  );
+});
+
+test("a word that starts with a letter or digit keeps its markers", () => {
+  const unit = fc.constantFrom(..."aZ9*_~$#!()^-.");
+  const word = fc
+    .tuple(fc.constantFrom(..."aZ9"), fc.string({ unit }))
+    .map((parts) => parts.join(""));
+  fc.assert(
+    fc.property(fc.array(word, { maxLength: 4 }), (words) => {
+      const body = words.join(" ");
+      expect(
+        parseMarkdown(body)
+          .map(({ text }) => text)
+          .join(""),
+      ).toBe(body);
+    }),
+    { seed: 1, numRuns: 1000 },
   );
 });

@@ -1,11 +1,13 @@
-import { useState, type Ref } from "react";
+import Pencil from "lucide-react-native/icons/pencil";
+import { useState, type ReactNode, type Ref } from "react";
 import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from "react-native";
 
 import { countCodePoints } from "../lib/text";
 import { createStyles } from "../theme/createStyles";
 import { useTheme } from "../theme/ThemeProvider";
 import { FieldError } from "./FieldError";
-import { Text } from "./Text";
+import { IconButton } from "./IconButton";
+import { Text, type TextProps } from "./Text";
 
 /** The counter appears once the text reaches this fraction of `maxLength`. */
 const COUNTER_THRESHOLD = 0.8;
@@ -22,6 +24,8 @@ export interface TextFieldProps extends Omit<TextInputProps, "style" | "value" |
   error?: string;
   style?: StyleProp<ViewStyle>;
   inputStyle?: TextInputProps["style"];
+  /** Its result, unless null, replaces the input until the user starts to edit. */
+  renderPreview?: (value: string, textProps: TextProps) => ReactNode;
   ref?: Ref<TextInput>;
 }
 
@@ -34,6 +38,7 @@ export function TextField({
   error,
   style,
   inputStyle,
+  renderPreview,
   onChangeText,
   onFocus,
   onBlur,
@@ -45,6 +50,16 @@ export function TextField({
   const isOutlined = variant === "outlined";
   const length = countCodePoints(value.trim());
   const hasCounter = maxLength !== undefined && length >= maxLength * COUNTER_THRESHOLD;
+  const startEditing = inputProps.readOnly ? undefined : () => setIsFocused(true);
+  const preview =
+    !isFocused &&
+    !error &&
+    renderPreview?.(value, {
+      selectable: inputProps.readOnly,
+      suppressHighlighting: true,
+      onPress: startEditing,
+      style: [styles.previewText, styles[variant], inputStyle],
+    });
 
   return (
     <View style={[styles.field, style]}>
@@ -53,40 +68,57 @@ export function TextField({
           {label}
         </Text>
       )}
-      <TextInput
-        aria-label={label}
-        accessibilityHint={error ?? hint}
-        placeholder={isOutlined ? undefined : label}
-        placeholderTextColor={colors.muted}
-        keyboardAppearance={scheme}
-        // A title wraps, but Return ends editing instead of adding a line.
-        {...(variant === "title" && {
-          multiline: true,
-          submitBehavior: "blurAndSubmit",
-          returnKeyType: "done",
-        })}
-        {...inputProps}
-        value={value}
-        onChangeText={(text) =>
-          onChangeText?.(variant === "title" ? text.replace(/[\r\n]+/g, " ") : text)
-        }
-        onFocus={(event) => {
-          setIsFocused(true);
-          onFocus?.(event);
-        }}
-        onBlur={(event) => {
-          setIsFocused(false);
-          onBlur?.(event);
-        }}
-        style={[
-          styles.input,
-          styles[variant],
-          isOutlined && inputProps.multiline && styles.multiline,
-          isFocused && styles.focused,
-          Boolean(error) && styles.invalid,
-          inputStyle,
-        ]}
-      />
+      {preview ? (
+        <View style={styles.preview}>
+          {preview}
+          {startEditing && (
+            <IconButton
+              icon={Pencil}
+              label={`Edit ${label.toLowerCase()}`}
+              size={18}
+              color="muted"
+              onPress={startEditing}
+            />
+          )}
+        </View>
+      ) : (
+        <TextInput
+          // The input replaces the preview when editing starts.
+          autoFocus={isFocused}
+          aria-label={label}
+          accessibilityHint={error ?? hint}
+          placeholder={isOutlined ? undefined : label}
+          placeholderTextColor={colors.muted}
+          keyboardAppearance={scheme}
+          // A title wraps, but Return ends editing instead of adding a line.
+          {...(variant === "title" && {
+            multiline: true,
+            submitBehavior: "blurAndSubmit",
+            returnKeyType: "done",
+          })}
+          {...inputProps}
+          value={value}
+          onChangeText={(text) =>
+            onChangeText?.(variant === "title" ? text.replace(/[\r\n]+/g, " ") : text)
+          }
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[
+            styles.input,
+            styles[variant],
+            isOutlined && inputProps.multiline && styles.multiline,
+            isFocused && styles.focused,
+            Boolean(error) && styles.invalid,
+            inputStyle,
+          ]}
+        />
+      )}
       {Boolean(error || hint || hasCounter) && (
         <View style={[styles.footer, !isOutlined && styles.borderlessFooter]}>
           <View style={styles.message}>
@@ -127,6 +159,8 @@ const useStyles = createStyles(({ colors, radius, spacing, typography }) => ({
     paddingVertical: spacing.md,
     fontSize: typography.body.fontSize,
   },
+  preview: { flexDirection: "row", alignItems: "flex-start" },
+  previewText: { flex: 1 },
   multiline: { minHeight: 96, textAlignVertical: "top" },
   focused: { borderColor: colors.accent },
   invalid: { borderColor: colors.danger },

@@ -13,6 +13,7 @@ import { OfflineBanner } from "../../ui/OfflineBanner";
 import { Text } from "../../ui/Text";
 import { ItemMenuButton } from "../items/ItemMenuButton";
 import { useItemEditor } from "../items/useItemEditor";
+import { renderLinkPreview, TextWithLinks } from "../links/TextWithLinks";
 import {
   getChangedFields,
   getEndError,
@@ -112,6 +113,7 @@ export function EventEditor({ sessionId, event, newEventValues }: EventEditorPro
             control={form.control}
             name="notes"
             label="Notes"
+            renderPreview={renderLinkPreview}
             placeholder="Agenda, place or a link to the call"
             multiline
             maxLength={LIMITS.eventNotes}
@@ -121,9 +123,11 @@ export function EventEditor({ sessionId, event, newEventValues }: EventEditorPro
             <Text variant="secondary" weight="semibold" color="secondary">
               Notes
             </Text>
-            <Text selectable align="content" color={values.notes ? "text" : "muted"}>
-              {values.notes || "None"}
-            </Text>
+            <TextWithLinks
+              selectable
+              text={values.notes || "None"}
+              color={values.notes ? "text" : "muted"}
+            />
           </>
         )}
       </View>

@@ -4,6 +4,7 @@ import { useSession } from "../../client/hooks/useSession";
 import { useUser } from "../../client/hooks/useUser";
 import { formatDate } from "../../lib/dateFormat";
 import { Text } from "../../ui/Text";
+import { TextWithLinks } from "../links/TextWithLinks";
 import { SessionTags } from "../sessions/SessionTags";
 
 export function SessionAbout({ sessionId }: { sessionId: string }) {
@@ -16,9 +17,11 @@ export function SessionAbout({ sessionId }: { sessionId: string }) {
         {session.name}
       </Text>
       <SessionTags session={session} />
-      <Text selectable align="content" color={session.description ? "text" : "muted"}>
-        {session.description || "This session has no description."}
-      </Text>
+      <TextWithLinks
+        selectable
+        text={session.description || "This session has no description."}
+        color={session.description ? "text" : "muted"}
+      />
       <View>
         {owner && (
           <Text variant="secondary" color="muted">

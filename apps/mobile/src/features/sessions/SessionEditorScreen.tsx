@@ -18,6 +18,7 @@ import { FormTextField } from "../../ui/FormTextField";
 import { OfflineBanner } from "../../ui/OfflineBanner";
 import { RadioCards } from "../../ui/RadioCards";
 import { useItemEditor } from "../items/useItemEditor";
+import { renderLinkPreview } from "../links/TextWithLinks";
 import { LabelPicker } from "./LabelPicker";
 import { confirmConversion } from "./sessionActions";
 import { SESSION_TYPES } from "./sessionFields";
@@ -98,6 +99,7 @@ export function SessionEditorScreen({
         control={control}
         name="description"
         label="Description"
+        renderPreview={renderLinkPreview}
         placeholder="What is it for? (optional)"
         maxLength={LIMITS.sessionDescription}
         multiline

@@ -5,11 +5,9 @@ import { useClient } from "../../../client/hooks/useClient";
 import { parseMarkdown, type Span } from "../../../lib/markdown";
 import { formatMention, replaceMentions } from "../../../lib/mentionTokens";
 import { isRightToLeft } from "../../../lib/text";
-import { useServices } from "../../../platform/services";
 import { createStyles } from "../../../theme/createStyles";
-import { showToast } from "../../../ui/overlays/showToast";
 import { Text } from "../../../ui/Text";
-import { openAppLink } from "../../links/openAppLink";
+import { LinkText } from "../../links/LinkText";
 import { useMentionNames } from "../../people/useMentionNames";
 
 interface MessageTextProps {
@@ -24,18 +22,9 @@ interface MessageTextProps {
 export function MessageText(props: MessageTextProps) {
   const { body, mentions, isEdited, previewLineCount, onLongPress } = props;
   const styles = useStyles();
-  const { links } = useServices();
   const { userId: currentUserId } = useClient();
   const getName = useMentionNames(body);
   const spans = useMemo(() => parseMarkdown(body), [body]);
-
-  async function openLink(url: string) {
-    try {
-      if (!openAppLink(url)) await links.openUrl(url);
-    } catch {
-      showToast({ tone: "danger", message: "No app on this phone can open that link." });
-    }
-  }
 
   function renderSpan({ text, marks, url, userId }: Span, index: number) {
     const markStyles = marks.map((mark) => styles[mark]);
@@ -49,15 +38,9 @@ export function MessageText(props: MessageTextProps) {
     }
     if (url && previewLineCount === undefined) {
       return (
-        <Text
-          key={index}
-          role="link"
-          onPress={() => void openLink(url)}
-          onLongPress={onLongPress}
-          style={[markStyles, styles.link]}
-        >
+        <LinkText key={index} url={url} onLongPress={onLongPress} style={markStyles}>
           {text}
-        </Text>
+        </LinkText>
       );
     }
     if (marks.length === 0) return text;
@@ -92,7 +75,6 @@ const useStyles = createStyles(({ colors, tones }) => ({
     fontSize: 13,
     backgroundColor: colors.fill,
   },
-  link: { color: colors.accent, textDecorationLine: "underline" },
   mention: { fontWeight: "600", color: colors.accent, backgroundColor: colors.selected },
   ownMention: {
     fontWeight: "600",

@@ -13,6 +13,7 @@ import { OfflineBanner } from "../../../ui/OfflineBanner";
 import { Discussion } from "../../chat/Discussion";
 import { DiscussionComposer } from "../../chat/DiscussionComposer";
 import { ItemMenuButton } from "../../items/ItemMenuButton";
+import { renderLinkPreview } from "../../links/TextWithLinks";
 import { ApprovalFields } from "./ApprovalFields";
 import { ApprovalPanel } from "./ApprovalPanel";
 import { SourceMessageField } from "./SourceMessageField";
@@ -91,6 +92,7 @@ export function TaskEditor(props: TaskEditorProps) {
             control={control}
             name="description"
             label="Description"
+            renderPreview={renderLinkPreview}
             placeholder="Add a description"
             variant="plain"
             multiline
