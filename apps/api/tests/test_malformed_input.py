@@ -83,3 +83,21 @@ def test_extreme_socket_field_value_causes_no_server_error(connect_socket, event
     ]
 
     assert {ack["error"]["status"] for ack in acks if "error" in ack} == {422}
+
+
+@pytest.mark.django_db
+def test_every_name_and_title_rejects_invisible_text():
+    scenario = create_scenario()
+
+    def send_invisible_text(operation_id, field):
+        client = create_permitted_client(scenario, operation_id)
+        return send_valid_request(client, scenario, operation_id, **{field: "\u200b"})
+
+    accepted_inputs = [
+        (operation_id, field)
+        for operation_id in WITH_INPUT
+        for field in {"name", "displayName", "title"} & set(OPERATIONS[operation_id].input_fields)
+        if field not in send_invisible_text(operation_id, field).json().get("fieldErrors", {})
+    ]
+
+    assert accepted_inputs == []

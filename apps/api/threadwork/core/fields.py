@@ -7,6 +7,7 @@ from typing import Any
 from rest_framework import serializers
 
 from threadwork.core import limits
+from threadwork.core.text import has_visible_character
 
 _UNSTORABLE_CHARACTERS = re.compile("[\x00\ud800-\udfff]")
 _LINE_BREAKS = re.compile(r"[\r\n\v\f\x1c-\x1e\x85\u2028\u2029]+")
@@ -36,10 +37,13 @@ class TextField(serializers.CharField):
 
 
 class LineField(TextField):
-    """A name or title. Pasted line breaks become spaces."""
+    """A name or title. Pasted line breaks become spaces, and invisible text counts as blank."""
 
     def to_internal_value(self, data: Any) -> str:
-        return _LINE_BREAKS.sub(" ", super().to_internal_value(data))
+        text = _LINE_BREAKS.sub(" ", super().to_internal_value(data))
+        if not self.allow_blank and not has_visible_character(text):
+            self.fail("blank")
+        return text
 
 
 class PreviousTextField(TextField):

@@ -6,6 +6,29 @@ import unicodedata
 _ACCENTS = re.compile("[\u0300-\u036f\u0591-\u05bd\u05bf\u05c1\u05c2\u064b-\u065f\ufe00-\ufe0f]")
 # Stroked letters and typographic quotes have no Unicode decomposition.
 _REPLACEMENTS = str.maketrans("øłđħı‘’“”", "oldhi''\"\"")  # noqa: RUF001
+# Hangul fillers and the blank Braille pattern are letters and symbols that draw nothing.
+_BLANK_CHARACTERS = frozenset("\u115f\u1160\u2800\u3164\uffa0")
+# Controls, format characters, separators, and marks, which need a base character.
+_INVISIBLE_CATEGORIES = ("Cc", "Cf", "Z", "M")
+# Honorifics that are also written without a period.
+_HONORIFICS = frozenset(["dr", "miss", "mr", "mrs", "ms", "mx", "prof", "rev", "sir"])
+
+
+def has_visible_character(text: str) -> bool:
+    return any(
+        character not in _BLANK_CHARACTERS
+        and not unicodedata.category(character).startswith(_INVISIBLE_CATEGORIES)
+        for character in text
+    )
+
+
+def get_first_name(name: str) -> str:
+    """The first word of `name`, or all of it if that word is an honorific or an initial."""
+    first_word = name.split(maxsplit=1)[0]
+    is_name = (
+        len(first_word) > 1 and "." not in first_word and first_word.lower() not in _HONORIFICS
+    )
+    return first_word if is_name else name
 
 
 def fold_text(text: str) -> str:

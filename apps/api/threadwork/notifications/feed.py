@@ -43,7 +43,7 @@ def create_entries(user: User, notifications: Sequence[Notification]) -> list[Fe
     names = dict(User.objects.filter(id__in=mentioned_ids).values_list("id", "display_name"))
     session_ids = {notification.session_id for notification in notifications}
     access = SessionAccess.objects.filter(user=user, session__in=session_ids)
-    levels = dict(access.values_list("session_id", "level"))
+    reachable_ids = set(access.values_list("session_id", flat=True))
     device = get_device(user)
 
     def format_preview(notification: Notification, item: Item | None) -> str:
@@ -56,9 +56,7 @@ def create_entries(user: User, notifications: Sequence[Notification]) -> list[Fe
             return formatting.format_request_preview(item)
         if notification.ref_id:
             return formatting.format_deleted_preview(notification)
-        return formatting.format_session_preview(
-            notification, level=levels[notification.session_id]
-        )
+        return formatting.format_session_preview(notification)
 
     def create_entry(notification: Notification) -> FeedEntry:
         item = items.get(notification.ref_id) if notification.ref_id else None
@@ -72,8 +70,8 @@ def create_entries(user: User, notifications: Sequence[Notification]) -> list[Fe
             should_push=is_enabled and not notification.read and not ref_deleted,
         )
 
-    # Access can end between the caller's statement and the one that reads `levels`.
-    return [create_entry(row) for row in notifications if row.session_id in levels]
+    # Access can end between the caller's statement and the one that reads `reachable_ids`.
+    return [create_entry(row) for row in notifications if row.session_id in reachable_ids]
 
 
 def _load_items(notifications: Sequence[Notification]) -> dict[UUID, Item]:

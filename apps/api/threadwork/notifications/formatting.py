@@ -10,6 +10,7 @@ from zoneinfo import ZoneInfo
 from django.utils import timezone
 
 from threadwork.chat.models import MENTION_TOKEN, Message
+from threadwork.core.text import get_first_name
 from threadwork.notifications.models import Notification
 from threadwork.notifications.models import NotificationKind as Kind
 from threadwork.sessions.models import AccessRequest, AccessRequestState, Level, SessionStatus
@@ -33,17 +34,19 @@ _OUTCOME_HEADLINES: dict[str, str] = {
     SessionStatus.DONE: "{actor} marked a session as done",
     Approval.APPROVED: "{actor} approved a task",
     Approval.REJECTED: "{actor} rejected a task",
+    # An owner inherits a session, so the actor did not share it.
+    "owner": "You became the owner of {session}",
 }
 _REQUEST_HEADLINES: dict[int, str] = {
     Level.READ: "{actor} asked to read {session}",
     Level.COMMENT: "{actor} asked to comment in {session}",
     Level.EDIT: "{actor} asked to edit {session}",
 }
-_LEVEL_PHRASES: dict[int, str] = {
-    Level.READ: "you can read",
-    Level.COMMENT: "you can comment",
-    Level.EDIT: "you can edit",
-    Level.OWNER: "you're the owner",
+_OUTCOME_PREVIEWS = {
+    "read": "you can read",
+    "comment": "you can comment",
+    "edit": "you can edit",
+    "owner": "the previous owner left",
 }
 _REQUEST_STATES: dict[str, str] = {
     AccessRequestState.APPROVED: "Approved",
@@ -72,9 +75,8 @@ def format_headline(notification: Notification, item: Item | None) -> list[TextS
     return spans
 
 
-def format_session_preview(notification: Notification, *, level: int) -> str:
-    is_shared = notification.kind == Kind.SHARED
-    return _join_phrases(notification.session.name, _LEVEL_PHRASES[level] if is_shared else "")
+def format_session_preview(notification: Notification) -> str:
+    return _join_phrases(notification.session.name, _OUTCOME_PREVIEWS.get(notification.outcome, ""))
 
 
 def format_deleted_preview(notification: Notification) -> str:
@@ -116,7 +118,7 @@ def _format_actor(notification: Notification) -> str:
     if actor is None or not actor.display_name:
         return "Someone"
     # The first word of a deleted user's placeholder is not a name.
-    return actor.display_name.split()[0] if actor.is_active else actor.display_name
+    return get_first_name(actor.display_name) if actor.is_active else actor.display_name
 
 
 def _join_phrases(*phrases: str) -> str:

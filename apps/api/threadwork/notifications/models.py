@@ -32,7 +32,8 @@ class Notification(BaseModel):
     actor = models.ForeignKey(User, models.PROTECT, null=True, related_name="+")
     ref_kind = models.CharField(max_length=16, choices=RefKind, null=True)
     ref_id = models.UUIDField(null=True)
-    # The new SessionStatus for `status_changed`, and the Approval for `approval_decided`.
+    # The new SessionStatus for `status_changed`, the Approval for `approval_decided`, and the
+    # lowercase name of the user's Level at that time for `shared`.
     outcome = models.CharField(max_length=16, default="")
     read = models.BooleanField(default=False)
     # The decision from the user's `Device` at creation.

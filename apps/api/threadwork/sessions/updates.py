@@ -7,7 +7,7 @@ from threadwork.core.errors import InvalidFieldError
 from threadwork.events.models import Event
 from threadwork.files.folders import flatten_folders
 from threadwork.notifications.models import NotificationKind
-from threadwork.notifications.services import create_notifications
+from threadwork.notifications.services import create_notifications, publish_feed_update
 from threadwork.sessions.edit_conflicts import Values, check_edit_conflicts
 from threadwork.sessions.models import Level, Session, SessionStatus, SessionType
 from threadwork.sessions.services import save_session, set_labels
@@ -48,6 +48,7 @@ def update_session(
         if name is not None and name != session.name:
             session.name = name
             post_system_message(write, phrase=f"renamed this session to “{name}”")
+            publish_feed_update(user_ids=write.levels)
         if description is not None and description != session.description:
             session.description = description
             verb = "updated" if description else "removed"

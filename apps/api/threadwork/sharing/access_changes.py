@@ -6,7 +6,7 @@ from uuid import UUID
 from threadwork.core.realtime import publish_event
 from threadwork.notifications.models import Notification, NotificationKind
 from threadwork.notifications.services import create_notifications, publish_feed_update
-from threadwork.sessions.models import AccessRequest, AccessRequestState
+from threadwork.sessions.models import AccessRequest, AccessRequestState, Level
 from threadwork.sessions.writes import SessionWrite
 from threadwork.sharing.serializers import AccessRequestUpdateSerializer
 from threadwork.tasks.services import unassign_tasks
@@ -33,8 +33,13 @@ def apply_missed_access_changes(write: SessionWrite) -> None:
 
 
 def notify_shared(write: SessionWrite, *, user_ids: Collection[UUID]) -> None:
-    if not write.session.archived:
-        create_notifications(write, kind=NotificationKind.SHARED, user_ids=user_ids)
+    if write.session.archived:
+        return
+    for level in Level:
+        recipient_ids = [user_id for user_id in user_ids if write.levels.get(user_id) == level]
+        create_notifications(
+            write, kind=NotificationKind.SHARED, user_ids=recipient_ids, outcome=level.name.lower()
+        )
 
 
 def close_request(write: SessionWrite, request: AccessRequest, *, state: str) -> None:

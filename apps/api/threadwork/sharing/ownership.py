@@ -34,7 +34,7 @@ def transfer_session(write: SessionWrite) -> None:
     apply_access_change(write)
     notify_shared(write, user_ids=[successor_id])
     write.actor_id = successor_id
-    post_system_message(write, phrase="is now the owner of this session")
+    post_system_message(write, phrase="became the owner of this session")
 
 
 def move_to_personal_account(write: SessionWrite) -> None:

@@ -87,3 +87,10 @@ test.each([
 ])("the length error of %j at a limit of 3 is %s", (text, expected) => {
   expect(getLengthError(text, 3)).toBe(expected);
 });
+
+test.each(["Dr. Olga Petrova", "Dr Olga Petrova", "J. R. Ewing", "J Ewing"])(
+  "getFirstName does not shorten %s",
+  (name) => {
+    expect(getFirstName(name)).toBe(name);
+  },
+);

@@ -58,8 +58,17 @@ export function getInitials(name: string, maxCount: 1 | 2 = 2): string {
   return `${first}${separator}${last}`.toUpperCase();
 }
 
+// Honorifics that are also written without a period.
+const HONORIFICS = new Set(["dr", "miss", "mr", "mrs", "ms", "mx", "prof", "rev", "sir"]);
+
+/** The first word of `name`, or all of it if that word is an honorific or an initial. */
 export function getFirstName(name: string): string {
-  return splitWords(name)[0] ?? "";
+  const firstWord = splitWords(name)[0] ?? "";
+  const isName =
+    countCodePoints(firstWord) > 1 &&
+    !firstWord.includes(".") &&
+    !HONORIFICS.has(firstWord.toLowerCase());
+  return isName ? firstWord : name.trim();
 }
 
 /** Returns the count with its noun: "1 task", "3 people". */

@@ -42,3 +42,16 @@ def test_pasted_line_breaks_in_a_name_become_spaces():
 )
 def test_timestamp_is_utc_with_milliseconds(value, expected):
     assert TimestampField().to_representation(datetime.fromisoformat(value)) == expected
+
+
+@pytest.mark.parametrize(
+    "name", ["\u200b", "\u2060 \ufeff", "\u3164", "\u2800", "\ufe0f", "\u00ad"]
+)
+def test_name_of_only_invisible_characters_is_rejected(name):
+    with pytest.raises(ValidationError, match="can't be empty"):
+        LineField(max_length=20).run_validation(name)
+
+
+@pytest.mark.parametrize("name", ["👩\u200d💻", "?", "李", "\u200fשרה"])
+def test_name_with_a_visible_character_is_kept_as_typed(name):
+    assert LineField(max_length=20).run_validation(name) == name

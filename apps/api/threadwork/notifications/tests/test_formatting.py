@@ -3,7 +3,13 @@ from datetime import UTC, datetime
 import pytest
 
 from testing.clients import create_client
-from testing.factories import SessionFactory, TaskFactory, UserFactory, create_participant
+from testing.factories import (
+    AccountMemberFactory,
+    SessionFactory,
+    TaskFactory,
+    UserFactory,
+    create_participant,
+)
 from threadwork.notifications.tests.helpers import create_notification, send_mention
 from threadwork.sessions.models import AccessRequest, Level
 
@@ -20,14 +26,17 @@ def get_entry(user):
 
 
 def get_headline_and_preview(user):
-    entry = get_entry(user)
+    return format_entry(get_entry(user))
+
+
+def format_entry(entry):
     return "".join(span["text"] for span in entry["headline"]), entry["preview"]
 
 
 @pytest.mark.parametrize(
     ("kind", "outcome", "expected"),
     [
-        ("shared", "", ("Ana shared a session with you", "Launch · you can edit")),
+        ("shared", "edit", ("Ana shared a session with you", "Launch · you can edit")),
         ("status_changed", "on_hold", ("Ana put a session on hold", "Launch")),
         ("status_changed", "done", ("Ana marked a session as done", "Launch")),
         ("status_changed", "active", ("Ana made a session active again", "Launch")),
@@ -111,4 +120,28 @@ def test_headline_has_each_name_verbatim_in_an_emphasized_span():
         {"text": "{0}", "isEmphasized": True},
         {"text": " mentioned you in ", "isEmphasized": False},
         {"text": "{actor} 100%", "isEmphasized": True},
+    ]
+
+
+def test_actor_with_an_honorific_is_named_in_full():
+    session = SessionFactory(name="Launch", owner__display_name="Dr. Olga Petrova")
+    user = create_participant(session)
+    send_mention(session, user)
+
+    assert get_headline_and_preview(user)[0] == "Dr. Olga Petrova mentioned you in Launch"
+
+
+def test_inheriting_a_session_leaves_earlier_entries_as_written():
+    session = create_launch_session()
+    user = AccountMemberFactory(account=session.account).user
+    owner_client = create_client(session.owner)
+    grant = {"targetType": "user", "targetId": user.id, "level": "comment"}
+    owner_client.post(f"/sessions/{session.id}/grants", grant)
+
+    owner_client.delete("/me")
+
+    entries = create_client(user).get("/notifications").json()["results"]
+    assert [format_entry(entry) for entry in entries] == [
+        ("You became the owner of Launch", "Launch · the previous owner left"),
+        ("Deleted user shared a session with you", "Launch · you can comment"),
     ]

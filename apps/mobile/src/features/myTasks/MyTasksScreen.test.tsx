@@ -50,6 +50,26 @@ test("Undo restores the status and the board order of a completed task", async (
   ]);
 });
 
+test("unticking a completed task restores its earlier status", async () => {
+  const context = await createTestClient();
+  const task = buildTask({
+    title: "Send the deck",
+    assigneeId: USER_ID,
+    status: "completed",
+    completedAt: new Date().toISOString(),
+    statusBeforeCompletion: "blocked",
+  });
+  context.server.onGet("/me/tasks").reply(200, buildPage([task]));
+  context.server.onPatch().reply(200, { ...task, status: "blocked", revision: 2 });
+  await renderInScreen(<MyTasksScreen route={{ params: undefined }} />, context);
+  await pressElement(screen.findByLabelText("Show completed tasks"));
+  await waitForTapGuard();
+
+  await pressElement(screen.findByRole("checkbox"));
+
+  expect(listBodies(context.server.history.patch)).toEqual([{ status: "blocked" }]);
+});
+
 test("the toast names the completed task", async () => {
   await renderMyTasks();
 

@@ -53,7 +53,8 @@ export function useTaskCompletion(task: Task) {
   }
 
   function setCompleted(shouldComplete: boolean) {
-    const openStatus = task.status === "completed" ? "wip" : task.status;
+    const openStatus =
+      task.status === "completed" ? (task.statusBeforeCompletion ?? "wip") : task.status;
     void (shouldComplete ? completeTask() : reopenTask({ status: openStatus }));
   }
 

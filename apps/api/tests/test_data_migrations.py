@@ -1,0 +1,72 @@
+"""The SQL of data migrations, run on rows in the state that version 1 left them in."""
+
+from importlib import import_module
+
+import pytest
+from django.db import connection
+
+from testing.clients import create_client
+from testing.factories import (
+    FileItemFactory,
+    MessageFactory,
+    SessionFactory,
+    TaskFactory,
+    create_participant,
+)
+from threadwork.notifications.models import Notification
+from threadwork.sessions.models import Level
+from threadwork.tasks.models import Task
+
+pytestmark = pytest.mark.django_db
+
+
+def run_migration(app, name):
+    [operation] = import_module(f"threadwork.{app}.migrations.{name}").Migration.operations
+    with connection.cursor() as cursor:
+        cursor.execute(operation.sql)
+
+
+def test_outdated_messages_and_their_replies_sync_with_the_current_text():
+    session = SessionFactory()
+    task = TaskFactory(session=session, title="Old")
+    MessageFactory(session=session, body="Reply", reply_to=task.message)
+    MessageFactory(session=session, kind="system", body="is now the owner of this session")
+    FileItemFactory(session=session)
+    Task.objects.update(title="New")
+
+    run_migration("chat", "0003_update_outdated_bodies")
+
+    path = f"/sessions/{session.id}/changes?afterRevision={session.revision}"
+    messages = create_client(session.owner).get(path).json()["messages"]
+    assert {row["body"] for row in messages} == {"New", "Reply", "became the owner of this session"}
+
+
+def test_only_the_newest_shared_notification_takes_the_current_level():
+    session = SessionFactory()
+    user = create_participant(session, Level.COMMENT)
+    for _ in range(2):
+        Notification.objects.create(user=user, session=session, kind="shared")
+
+    run_migration("notifications", "0002_store_shared_levels")
+
+    outcomes = Notification.objects.order_by("created_at").values_list("outcome", flat=True)
+    assert list(outcomes) == ["", "comment"]
+
+
+def test_decision_is_copied_from_its_notification():
+    task = TaskFactory(needs_approval=True, approval="approved")
+    notification = Notification.objects.create(
+        user=task.creator,
+        session=task.session,
+        actor=create_participant(task.session),
+        kind="approval_decided",
+        outcome="approved",
+        ref_kind="task",
+        ref_id=task.id,
+    )
+
+    run_migration("tasks", "0003_copy_approval_decisions")
+
+    task.refresh_from_db()
+    assert task.approval_decider == notification.actor
+    assert task.approval_decided_at == notification.created_at
