@@ -107,6 +107,7 @@ test("after sign-out with a request in flight, the next user has nothing of the 
 
   await page.getByRole("tab", { name: "Profile" }).click();
   await pressButton(page, "Sign out");
+  await pressButton(page.getByRole("dialog"), "Sign out");
   await signIn(page, ben);
   await deliverResponse();
   await colleague.sendMessage(session, `Secret for <@${ann.id}>`, { mentions: [ann.id] });
