@@ -39,6 +39,7 @@ def erase_file(write: SessionWrite, file: FileItem) -> None:
     """Delete `file` and its bytes permanently. Its card is left to the caller."""
     write.delete_item(file)
     delete_stored_bytes([file])
+    record_attachment_change(write, message_ids=[file.message_id])
 
 
 def delete_file(*, user: User, file_id: UUID) -> Tombstone:

@@ -37,11 +37,10 @@ def apply_approval_rules(write: SessionWrite, *, previous: Task, task: Task) -> 
             setattr(task, name, value)
 
 
-def make_owner_approver(write: SessionWrite, tasks: QuerySet[Task]) -> None:
-    """The bulk form of a change of approver, which resets the approval of an open task."""
+def reset_approvals(write: SessionWrite, tasks: QuerySet[Task]) -> None:
+    """The bulk form of the reset that follows a change of content or approver."""
     write.update_items(
         tasks.filter(approval=Approval.APPROVED).exclude(status=TaskStatus.COMPLETED),
-        approver=write.session.owner_id,
         approval=Case(
             When(status=TaskStatus.PENDING, then=Value(Approval.REQUESTED)),
             default=Value(Approval.NONE),
@@ -49,7 +48,6 @@ def make_owner_approver(write: SessionWrite, tasks: QuerySet[Task]) -> None:
         approval_requester=Case(When(status=TaskStatus.PENDING, then=F("approval_requester"))),
         **_NO_DECISION,
     )
-    write.update_items(tasks, approver=write.session.owner_id)
 
 
 def apply_decision(

@@ -7,7 +7,7 @@ from uuid import UUID
 from django.db.models.expressions import RawSQL
 
 from threadwork.sessions.writes import SessionWrite
-from threadwork.tasks.approvals import apply_approval_rules
+from threadwork.tasks.approvals import apply_approval_rules, reset_approvals
 from threadwork.tasks.models import Task
 from threadwork.tasks.notifications import notify_change
 
@@ -29,12 +29,14 @@ def record_attachment_change(write: SessionWrite, *, message_ids: Collection[UUI
     """
     ancestor_ids = RawSQL(_ANCESTOR_IDS_SQL, [list(message_ids)])  # noqa: S611
     for task in Task.with_trash.filter(session=write.session, message__in=ancestor_ids):
-        previous = copy(task)
-        task.content_version += 1
-        apply_approval_rules(write, previous=previous, task=task)
         if task.trash_entry_id is None:
+            previous = copy(task)
+            task.content_version += 1
+            apply_approval_rules(write, previous=previous, task=task)
             write.save_item(task)
             notify_change(write, previous=previous, task=task)
         else:
             # Unpublished, but a restore must not bring back the outdated approval.
-            task.save()
+            trashed_tasks = Task.with_trash.filter(id=task.id)
+            write.update_items(trashed_tasks, content_version=task.content_version + 1)
+            reset_approvals(write, trashed_tasks)

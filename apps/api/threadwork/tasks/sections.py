@@ -53,12 +53,12 @@ def update_section(
 def delete_section(*, user: User, section_id: UUID) -> Tombstone:
     """The section's tasks are kept, with `section` set to None."""
     with lock_item(user, Section, section_id, Level.EDIT) as (write, section):
-        write.update_items(Task.objects.filter(section=section), section=None)
+        write.update_items(Task.with_trash.filter(section=section), section=None)
         return write.delete_item(section)
 
 
 def delete_all_sections(write: SessionWrite) -> None:
-    write.update_items(Task.objects.filter(section__isnull=False), section=None)
+    write.update_items(Task.with_trash.filter(section__isnull=False), section=None)
     write.delete_items(Section.objects.all())
 
 

@@ -13,7 +13,7 @@ from threadwork.sessions.edit_conflicts import Values, check_edit_conflicts
 from threadwork.sessions.models import Level
 from threadwork.sessions.writes import SessionWrite, lock_item, lock_session
 from threadwork.tasks import notifications
-from threadwork.tasks.approvals import apply_approval_rules, apply_decision, make_owner_approver
+from threadwork.tasks.approvals import apply_approval_rules, apply_decision, reset_approvals
 from threadwork.tasks.board_order import assign_board_order
 from threadwork.tasks.models import Section, Task, TaskStatus
 from threadwork.tasks.replies import update_reply_count
@@ -98,9 +98,11 @@ def unassign_tasks(write: SessionWrite) -> None:
         assignee=None,
         reminded_due_at=None,
     )
-    make_owner_approver(
-        write, Task.objects.filter(approver__isnull=False).exclude(approver__in=commenter_ids)
+    unapprovable_tasks = Task.objects.filter(approver__isnull=False).exclude(
+        approver__in=commenter_ids
     )
+    reset_approvals(write, unapprovable_tasks)
+    write.update_items(unapprovable_tasks, approver=write.session.owner_id)
 
 
 def _apply_fields(write: SessionWrite, task: Task, fields: dict[str, Any]) -> Task:

@@ -12,6 +12,7 @@ from testing.factories import (
 from threadwork.activity.models import ActivityEntry
 from threadwork.activity.recording import TRACKED_FIELDS
 from threadwork.events.serializers import EventFieldsSerializer
+from threadwork.files.tests.helpers import post_upload
 from threadwork.sessions.models import Grant
 from threadwork.tasks.serializers import TaskFieldsSerializer
 
@@ -167,3 +168,18 @@ def test_conflict_names_who_last_changed_that_field():
 
     [conflict] = response.json()["conflicts"]
     assert (conflict["changedById"], conflict["changedAt"]) == (str(editor.id), entry["createdAt"])
+
+
+def test_indirect_changes_to_a_trashed_task_are_listed_after_its_restore():
+    section = SectionFactory()
+    task = TaskFactory(
+        session=section.session, section=section, needs_approval=True, approval="approved"
+    )
+    client = create_client(task.creator)
+    client.delete(get_path(task))
+    client.delete(get_path(section))
+    post_upload(task.session, replyToId=task.message_id)
+
+    client.post(f"/trash/{task.id}/restore")
+
+    assert [field for field, _, _ in list_changes(task)] == ["section", "approval"]

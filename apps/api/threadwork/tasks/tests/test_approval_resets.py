@@ -4,7 +4,13 @@ import pytest
 from django.core.files.uploadedfile import SimpleUploadedFile
 
 from testing.clients import create_client
-from testing.factories import MessageFactory, SessionFactory, TaskFactory, create_participant
+from testing.factories import (
+    FolderFactory,
+    MessageFactory,
+    SessionFactory,
+    TaskFactory,
+    create_participant,
+)
 from threadwork.notifications.models import Notification
 from threadwork.sessions.models import Grant
 
@@ -164,5 +170,41 @@ def test_renamed_attachment_resets_the_approval():
     decide_task(task, approval="approved")
 
     create_client(task.creator).patch(f"/files/{file['id']}", {"name": "final.txt"})
+
+    assert get_task(task)["approval"] == "requested"
+
+
+@pytest.mark.parametrize("path", ["/files/{id}", "/messages/{messageId}", "/folders/{folderId}"])
+def test_deleted_attachment_resets_the_approval(path):
+    task = create_requested_task()
+    file = upload_reply(task, task.message, folderId=FolderFactory(session=task.session).id)
+    decide_task(task, approval="approved")
+
+    create_client(task.creator).delete(path.format(**file))
+
+    assert get_task(task)["approval"] == "requested"
+
+
+def test_cancelled_attachment_resets_the_approval():
+    task = create_requested_task()
+    file = upload_reply(task, task.message)
+    decide_task(task, approval="approved")
+
+    create_client(task.creator).post(
+        f"/sessions/{task.session_id}/cancellations", {"id": file["id"]}
+    )
+
+    assert get_task(task)["approval"] == "requested"
+
+
+@pytest.mark.parametrize(("resource", "id_field"), [("files", "id"), ("folders", "folderId")])
+def test_restored_attachment_resets_the_approval(resource, id_field):
+    task = create_requested_task()
+    file = upload_reply(task, task.message, folderId=FolderFactory(session=task.session).id)
+    client = create_client(task.creator)
+    client.delete(f"/{resource}/{file[id_field]}")
+    decide_task(task, approval="approved")
+
+    client.post(f"/trash/{file[id_field]}/restore")
 
     assert get_task(task)["approval"] == "requested"
