@@ -9,6 +9,7 @@ import {
   signInWithEmail,
   test,
 } from "../support";
+import { getRunEnvironment } from "../support/environment";
 
 async function openSignIns(page) {
   await page.getByRole("tab", { name: "Profile" }).click();
@@ -91,11 +92,12 @@ test("the long code signs in after a stranger's requests and guesses", async ({
   request,
 }) => {
   const { email } = (await createUser("Ben Okafor")).me;
+  const { serverUrl } = getRunEnvironment();
   for (let index = 0; index < 10; index += 1) {
-    await request.post("/auth/code", { data: { email } });
+    await request.post(`${serverUrl}/auth/code`, { data: { email } });
   }
   for (let index = 0; index < 5; index += 1) {
-    await request.post("/auth/signin", { data: { email, code: "wrong" } });
+    await request.post(`${serverUrl}/auth/signin`, { data: { email, code: "wrong" } });
   }
   const phone = await openApp(null);
   await signInWithEmail(phone, email);

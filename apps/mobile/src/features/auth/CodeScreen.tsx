@@ -12,6 +12,11 @@ import { TextField } from "../../ui/TextField";
 import type { SignInScreenProps } from "./signInRoutes";
 import { SignInStep } from "./SignInStep";
 
+/** "1234 5678 9", as the email prints the long code. */
+function groupDigits(digits: string): string {
+  return digits.replace(/.{4}(?=.)/gu, "$& ");
+}
+
 export function CodeScreen({ route }: SignInScreenProps<"Code">) {
   const { serverUrl, email } = route.params;
   const { deviceName } = useServices();
@@ -75,12 +80,12 @@ export function CodeScreen({ route }: SignInScreenProps<"Code">) {
   return (
     <SignInStep
       title="Check your email"
-      message={`Enter the ${codeLength}-digit code from the email to ${email}. It works for 10 minutes.`}
+      message={`Enter the ${codeLength}-digit code sent to ${email}. It works for 10 minutes.`}
       notice={notice}
     >
       <TextField
         label={isLongCode ? "Long code" : "Code"}
-        value={code}
+        value={isLongCode ? groupDigits(code) : code}
         onChangeText={changeCode}
         error={errorMessage}
         inputMode="numeric"
@@ -115,5 +120,5 @@ export function CodeScreen({ route }: SignInScreenProps<"Code">) {
 
 const styles = StyleSheet.create({
   code: { fontSize: 28, lineHeight: 34, fontWeight: "600", letterSpacing: 10, textAlign: "center" },
-  longCode: { fontSize: 20, letterSpacing: 1 },
+  longCode: { fontSize: 17, letterSpacing: 0.5 },
 });
