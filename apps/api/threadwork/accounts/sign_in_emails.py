@@ -14,7 +14,13 @@ from threadwork.accounts.models import SignInCode, SignInEvent, SignInEventKind,
 from threadwork.accounts.sign_in_codes import CODE_LIFETIME, derive_code, lock_code, renew_code
 from threadwork.core import limits
 from threadwork.core.errors import InvalidFieldError, MailUnavailableError, ThrottledError
-from threadwork.core.mail import AddressRejectedError, MailError, MailTimeoutError, send_email
+from threadwork.core.mail import (
+    AddressRejectedError,
+    MailError,
+    MailServerError,
+    MailTimeoutError,
+    send_email,
+)
 
 logger = logging.getLogger(__name__)
 
@@ -65,17 +71,19 @@ def _send_counted_email(message: EmailMessage, event: SignInEvent) -> None:
     events = SignInEvent.objects.filter(id=event.id)
     try:
         _send_and_log(message)
-    except AddressRejectedError as error:
-        # Counts against the client only, which bounds the bounces that it can cause.
-        events.update(email="")
-        text = "This address doesn't accept email. Check it and try again."
-        raise InvalidFieldError("email", text, code="mail_failed") from error
-    except MailTimeoutError as error:
-        # It may still arrive, so it counts against the address only.
-        events.update(client_key="")
+    except MailServerError as error:
+        events.delete()
         raise MailUnavailableError() from error
     except MailError as error:
-        events.delete()
+        # A client can cause this failure by its choice of address, so it counts against the client.
+        # Otherwise one client could keep all of the concurrent sends busy.
+        events.update(email="")
+        if isinstance(error, MailTimeoutError):
+            # The email may still arrive, so it also counts against the address.
+            SignInEvent.objects.create(kind=SignInEventKind.EMAIL_PENDING, email=event.email)
+        if isinstance(error, AddressRejectedError):
+            text = "This address doesn't accept email. Check it and try again."
+            raise InvalidFieldError("email", text, code="mail_failed") from error
         raise MailUnavailableError() from error
     events.update(kind=SignInEventKind.EMAIL_SENT)
 

@@ -35,7 +35,7 @@ def test_earlier_code_works_after_a_failure(smtp_events, settings):
     assert submit_code(smtp_events[-1]["subject"].split()[0]).status_code == 200
 
 
-def test_failures_count_against_no_limit(smtp_events, settings):
+def test_failed_logins_count_against_no_limit(smtp_events, settings):
     settings.RATE_LIMITS = {**settings.RATE_LIMITS, "sign_in_code": (1, 3600)}
     settings.EMAIL_HOST_PASSWORD = "wrong"
     for _ in range(MAX_EMAIL_COUNT):
@@ -49,12 +49,21 @@ def test_failures_count_against_no_limit(smtp_events, settings):
     ("timeout_count", "expected_status"),
     [(MAX_EMAIL_COUNT_PER_CLIENT, 204), (MAX_EMAIL_COUNT, 503)],
 )
-def test_unacknowledged_emails_count_against_the_address_only(timeout_count, expected_status):
+def test_unacknowledged_emails_count_against_the_address_total(timeout_count, expected_status):
     with patch("threadwork.accounts.sign_in_emails.send_email", side_effect=MailTimeoutError):
         for _ in range(timeout_count):
             post_code_request()
 
     assert post_code_request().status_code == expected_status
+
+
+@pytest.mark.parametrize("mailbox", ["busy", "unknown"])
+def test_rejected_recipient_counts_against_the_client(smtp_events, settings, mailbox):
+    settings.RATE_LIMITS = {**settings.RATE_LIMITS, "sign_in_code": (1, 3600)}
+
+    post_code_request(f"{mailbox}@example.com")
+
+    assert post_code_request(f"{mailbox}@example.com").status_code == 429
 
 
 def test_outage_gives_a_disabled_user_the_same_reply(smtp_events, settings):
