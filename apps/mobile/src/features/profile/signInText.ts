@@ -1,4 +1,4 @@
-import { differenceInHours } from "date-fns";
+import { differenceInHours } from "date-fns/differenceInHours";
 
 import { formatShortDate } from "../../lib/dateFormat";
 import { pluralize } from "../../lib/text";
