@@ -93,20 +93,29 @@ test("a lost session leaves only its name and the user's words on the phone", as
   expect(await readStorage()).toContain("On the train");
 });
 
-test("a message is sent when its lost session is shared again", async ({ createUser, openApp }) => {
-  const shared = await createSharedSession(createUser);
-  const { ann, ben, session, link } = shared;
-  const page = await openApp(ben, { link });
-  await queueMessageOffline(page);
-  await SESSION_CHANGES.unshared(shared);
-  await goOnline(page);
-  await pressButton(page, "Review");
+const SESSION_RETURNS = {
+  deleted: ({ ann, session }) => ann.api.post(`/trash/${session.id}/restore`),
+  unshared: ({ ann, ben, session }) => ann.shareSession(session, ben, "comment"),
+};
 
-  await ann.shareSession(session, ben, "comment");
-  await pressButton(page, "Retry");
+for (const [state, returnSession] of Object.entries(SESSION_RETURNS)) {
+  test(`a message can be sent when its ${state} session returns`, async ({
+    createUser,
+    openApp,
+  }) => {
+    const shared = await createSharedSession(createUser);
+    const page = await openApp(shared.ben, { link: shared.link });
+    await queueMessageOffline(page);
+    await SESSION_CHANGES[state](shared);
+    await goOnline(page);
+    await pressButton(page, "Review");
 
-  await expect.poll(() => listPostedBodies(ann, session)).toContain("On the train");
-});
+    await returnSession(shared);
+    await pressButton(page, "Retry");
+
+    await expect.poll(() => listPostedBodies(shared.ann, shared.session)).toContain("On the train");
+  });
+}
 
 test("a delivered message that is cancelled offline is removed after a restart", async ({
   createUser,

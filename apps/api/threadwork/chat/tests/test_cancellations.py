@@ -70,7 +70,29 @@ def test_cancelled_upload_into_a_folder_is_erased_with_its_bytes():
 
     post_cancellation(folder.session, file_id)
 
-    assert (FileItem.objects.count(), list_stored_paths()) == (0, [])
+    assert (FileItem.with_trash.count(), list_stored_paths()) == (0, [])
+
+
+def test_cancelled_upload_is_not_in_the_trash():
+    session, file_id = SessionFactory(), uuid4()
+    post_upload(session, id=file_id)
+
+    post_cancellation(session, file_id)
+
+    trash = create_client(session.owner).get("/trash", {"sessionId": session.id})
+    assert trash.json()["results"] == []
+
+
+def test_cancelled_attachment_changes_the_content_version_of_its_task():
+    task, file_id = TaskFactory(), uuid4()
+    post_upload(task.session, id=file_id, replyToId=task.message_id)
+    task.refresh_from_db()
+    previous_version = task.content_version
+
+    post_cancellation(task.session, file_id)
+
+    task.refresh_from_db()
+    assert task.content_version == previous_version + 1
 
 
 @each_item_kind
