@@ -5,10 +5,11 @@ import { View } from "react-native";
 
 import { formatShortDayLabel } from "../../lib/dateFormat";
 import { createStyles } from "../../theme/createStyles";
+import { MIN_TOUCH_SIZE } from "../../theme/tokens";
 import { Touchable } from "../../ui/Touchable";
 import { EntryBlockView } from "./EntryBlockView";
 import type { ModeProps } from "./modeProps";
-import { getMinuteOfDay, layOutDay } from "./timelineLayout";
+import { getFreeMinutes, getMinuteOfDay, layOutDay, type EntryBlock } from "./timelineLayout";
 import { BLOCK_GAP, type TimelineMetrics } from "./useTimelineMetrics";
 
 const NOW_DOT_SIZE = 8;
@@ -32,6 +33,17 @@ export function DayColumn({
   const styles = useStyles();
   const minuteHeight = hourHeight / minutesInHour;
   const dayLabel = formatShortDayLabel(day);
+  const blocks = layOutDay(entries, day, maxLaneCount);
+
+  /** Enlarges a short block's touch target, by at most half of the gap to another block. */
+  function getHitSlop(block: EntryBlock) {
+    const missingHeight = Math.max(0, MIN_TOUCH_SIZE - (block.end - block.start) * minuteHeight);
+    const { before, after } = getFreeMinutes(block, blocks);
+    return {
+      top: (Math.min(missingHeight, before * minuteHeight) + BLOCK_GAP) / 2,
+      bottom: (Math.min(missingHeight, after * minuteHeight) + BLOCK_GAP) / 2,
+    };
+  }
 
   return (
     <View style={{ width: dayWidth, height: hourLabels.length * hourHeight }}>
@@ -47,11 +59,13 @@ export function DayColumn({
             style={styles.slot}
           />
         ))}
-      {layOutDay(entries, day, maxLaneCount).map((block) => (
+      {blocks.map((block) => (
         <EntryBlockView
           key={block.items[0].id}
           entries={block.items}
+          day={day}
           isCompact={isCompact}
+          hitSlop={getHitSlop(block)}
           frame={{
             top: block.start * minuteHeight + BLOCK_GAP / 2,
             left: (block.lane / block.laneCount) * dayWidth + BLOCK_GAP / 2,

@@ -1,8 +1,8 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, type Insets } from "react-native";
 
 import { formatShortDayLabel } from "../../lib/dateFormat";
 import { useTheme } from "../../theme/ThemeProvider";
-import { MIN_TOUCH_SIZE, radius } from "../../theme/tokens";
+import { radius } from "../../theme/tokens";
 import { showActionSheet } from "../../ui/overlays/showActionSheet";
 import { Text } from "../../ui/Text";
 import { Touchable } from "../../ui/Touchable";
@@ -14,7 +14,10 @@ import type { EntryBlock } from "./timelineLayout";
 
 interface EntryBlockViewProps {
   entries: EntryBlock["items"];
+  /** The day of a block on the timeline. Undefined in the all-day row. */
+  day?: Date;
   frame: Frame;
+  hitSlop: Insets;
   isCompact: boolean;
   onEntryPress: (entry: CalendarEntry) => void;
 }
@@ -24,7 +27,8 @@ function formatEntryLabel(entry: CalendarEntry): string {
 }
 
 /** One entry on the timeline, or a count that opens the entries that did not fit. */
-export function EntryBlockView({ entries, frame, isCompact, onEntryPress }: EntryBlockViewProps) {
+export function EntryBlockView(props: EntryBlockViewProps) {
+  const { entries, day, frame, hitSlop, isCompact, onEntryPress } = props;
   const theme = useTheme();
   const [entry] = entries;
   const isOverflow = entries.length > 1;
@@ -33,7 +37,6 @@ export function EntryBlockView({ entries, frame, isCompact, onEntryPress }: Entr
     : getEntryColors(entry, theme);
   const hasStripe = !isOverflow && !entry.isAllDay && !isCompact;
   const Content = isCompact ? CompactBlockContent : BlockContent;
-  const verticalSlop = Math.max(0, (MIN_TOUCH_SIZE - frame.height) / 2);
 
   function showEntries() {
     showActionSheet({
@@ -50,7 +53,7 @@ export function EntryBlockView({ entries, frame, isCompact, onEntryPress }: Entr
     <Touchable
       role="button"
       aria-label={isOverflow ? `${entries.length} more` : formatEntryLabel(entry)}
-      hitSlop={{ top: verticalSlop, bottom: verticalSlop }}
+      hitSlop={hitSlop}
       onPress={isOverflow ? showEntries : () => onEntryPress(entry)}
       style={[styles.block, frame, { backgroundColor: background }]}
     >
@@ -66,7 +69,7 @@ export function EntryBlockView({ entries, frame, isCompact, onEntryPress }: Entr
           {isCompact ? `+${entries.length}` : `${entries.length} more`}
         </Text>
       ) : (
-        <Content entry={entry} frame={frame} color={text} />
+        <Content entry={entry} day={day} frame={frame} color={text} />
       )}
     </Touchable>
   );
@@ -77,10 +80,9 @@ const styles = StyleSheet.create({
     position: "absolute",
     minWidth: 0,
     minHeight: 0,
-    justifyContent: "flex-start",
     overflow: "hidden",
     borderRadius: radius.tag,
   },
   stripe: { position: "absolute", top: 0, bottom: 0, left: 0, width: 3 },
-  count: { paddingTop: 4, letterSpacing: -0.4 },
+  count: { letterSpacing: -0.4 },
 });

@@ -2,7 +2,7 @@ import { isSameDay } from "date-fns/isSameDay";
 import { StyleSheet, View } from "react-native";
 
 import { formatDate, formatLongDate } from "../../lib/dateFormat";
-import { COMPACT_FONT_SCALE, spacing } from "../../theme/tokens";
+import { COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, spacing } from "../../theme/tokens";
 import { Text } from "../../ui/Text";
 import { Touchable } from "../../ui/Touchable";
 import { DayNumber } from "./DayNumber";
@@ -28,7 +28,8 @@ export function TimelineHeader(props: TimelineHeaderProps) {
   const { dayWidth, allDayLaneHeight, isCompact } = metrics;
   const days = listVisibleDays(period);
   const blocks = layOutAllDayRow(entries, days, MAX_ALL_DAY_LANES);
-  const laneCount = Math.max(0, ...blocks.map((block) => block.laneCount));
+  const laneCount = Math.max(0, ...blocks.map(({ lane }) => lane + 1));
+  const laneSlop = Math.max(0, MIN_TOUCH_SIZE - allDayLaneHeight + BLOCK_GAP) / 2;
 
   return (
     <View>
@@ -53,9 +54,14 @@ export function TimelineHeader(props: TimelineHeaderProps) {
       <View style={{ height: laneCount * allDayLaneHeight }}>
         {blocks.map(({ items, start, end, lane }) => (
           <EntryBlockView
-            key={items[0].id}
+            key={`${items[0].id}:${start}`}
             entries={items}
             isCompact={isCompact}
+            // Slop between lanes would take the taps of the block above.
+            hitSlop={{
+              top: lane === 0 ? laneSlop : 0,
+              bottom: lane === laneCount - 1 ? laneSlop : 0,
+            }}
             frame={{
               top: lane * allDayLaneHeight,
               left: start * dayWidth + BLOCK_GAP / 2,

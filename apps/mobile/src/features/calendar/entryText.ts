@@ -30,6 +30,13 @@ export function formatSchedule(entry: CalendarEntry): string {
   return [start, end].map((date) => `${formatShortDate(date)}, ${formatTime(date)}`).join(" – ");
 }
 
+/** The times of a block on `day`: "14:00 – 15:00", or "From 15:00" or "Until 11:00" across midnight. */
+export function formatBlockTime(entry: CalendarEntry, day: Date): string {
+  if (entry.start < day) return `Until ${formatTime(entry.end)}`;
+  if (countDays(entry) > 1) return `From ${formatTime(entry.start)}`;
+  return formatTimeRange(entry.start, entry.end);
+}
+
 /** The time column of the entry's agenda row on `day`. */
 export function formatAgendaTime(entry: CalendarEntry, day: Date): string {
   if (entry.isAllDay) return entry.kind === "task" ? "Due" : "All day";

@@ -32,7 +32,8 @@ export function useTimelineMetrics(mode: CalendarMode): TimelineMetrics {
     axisWidth,
     pageWidth,
     dayWidth,
-    hourHeight: 60 * scale,
+    // A quarter of an hour holds one line of text.
+    hourHeight: (isCompact ? 60 : 72) * scale,
     allDayLaneHeight: (isCompact ? 26 : 30) * scale,
     maxLaneCount: Math.max(2, Math.floor(dayWidth / MIN_LANE_WIDTH)),
   };
