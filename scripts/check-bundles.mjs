@@ -5,15 +5,15 @@ import path from "node:path";
 
 import { CommandError, runCommand } from "./lib/command.mjs";
 import { runExpo } from "./lib/expo.mjs";
+import { HAS_HERMES_COMPILER } from "./lib/hermes.mjs";
 import { MOBILE_DIRECTORY } from "./lib/paths.mjs";
 
 const PLATFORMS = ["ios", "android"];
 const OUTPUT_DIRECTORY = path.join(MOBILE_DIRECTORY, "dist");
 const ENTRY_MODULE = "/apps/mobile/index.ts";
 const FORBIDDEN_MODULE = /^\/apps\/mobile\/((dev|test)\/|src\/.*(\/test\/|\.test\.))/;
+/** Without the Hermes compiler, the limit applies to the JavaScript. */
 const MAX_BUNDLE_BYTES = 7_000_000;
-// The Hermes compiler has no build for Linux on Arm, where the limit applies to the JavaScript.
-const HAS_HERMES_COMPILER = !(process.platform === "linux" && process.arch === "arm64");
 
 /** @param {string} filePath */
 async function readJson(filePath) {
