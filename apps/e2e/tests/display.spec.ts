@@ -1,0 +1,73 @@
+import { expect, getButton, getSessionLink, longPress, test } from "../support";
+
+test("a link to a message taller than the screen lands on its top", async ({
+  createUser,
+  openApp,
+}) => {
+  const ann = await createUser("Ann");
+  const session = await ann.createSession("Q3 Launch");
+  const lines = Array.from({ length: 100 }, (_, index) => `Line ${index}`);
+  await ann.sendMessage(session, "Before");
+  const message = await ann.sendMessage(session, ["**First line**", ...lines].join("\n"));
+  await ann.sendMessage(session, "After");
+
+  const page = await openApp(ann, { link: getSessionLink(session, { message: message.id }) });
+
+  await expect(page.getByText("First line", { exact: true })).toBeInViewport({ ratio: 1 });
+});
+
+test("a toast does not cover an open sheet", async ({ createUser, openApp }) => {
+  const ann = await createUser("Ann");
+  const session = await ann.createSession("Q3 Launch");
+  await ann.sendMessage(session, "Hello");
+  const page = await openApp(ann, { link: getSessionLink(session) });
+  await longPress(page.getByText("Hello", { exact: true }));
+  await getButton(page, "Copy text").click();
+  await expect(page.getByRole("alert")).toBeVisible();
+
+  await longPress(page.getByText("Hello", { exact: true }));
+
+  await expect(getButton(page, "Copy text")).toBeInViewport();
+  const toast = await page.getByTestId("toast").boundingBox();
+  const firstOption = await page.getByRole("dialog").getByRole("button").nth(1).boundingBox();
+  expect(toast.y + toast.height).toBeLessThanOrEqual(firstOption.y);
+});
+
+test("tapping the marked date in quick add keeps its words in the title", async ({
+  createUser,
+  openApp,
+}) => {
+  const ann = await createUser("Ann");
+  await ann.createSession("Q3 Launch");
+  const page = await openApp(ann);
+  await page.getByRole("tab", { name: "My Tasks" }).click();
+  await getButton(page, "New task").click();
+  const field = page.getByRole("textbox", { name: "Task" });
+  await field.fill("Play Ruby Tuesday");
+  const [fieldBox, markBox] = await Promise.all([
+    field.boundingBox(),
+    page.getByTestId("date-phrase").boundingBox(),
+  ]);
+
+  await field.tap({
+    position: { x: markBox.x - fieldBox.x + markBox.width / 2, y: fieldBox.height / 2 },
+  });
+
+  await expect(getButton(page, "Keep in title")).toBeHidden();
+  await getButton(page, "Add task").click();
+  await expect(page.getByRole("checkbox", { name: /Play Ruby Tuesday/ })).toBeVisible();
+});
+
+test("an editor can edit a description that has a link", async ({ createUser, openApp }) => {
+  const ann = await createUser("Ann");
+  const session = await ann.createSession("Q3 Launch");
+  const task = await ann.createTask(session, "Write copy", { description: "example.com/pricing" });
+  const page = await openApp(ann, { link: getSessionLink(session, { task: task.id }) });
+
+  await getButton(page, "Edit description").click();
+  await expect(page.getByRole("textbox", { name: "Description" })).toBeFocused();
+  await page.getByRole("textbox", { name: "Description" }).fill("example.com/plans");
+  await page.getByRole("textbox", { name: "Title" }).click();
+
+  await expect(page.getByRole("link", { name: "example.com/plans" })).toBeVisible();
+});
