@@ -1,6 +1,6 @@
 import { isAxiosError } from "axios";
 
-import type { Schemas } from "./types";
+import type { EditConflict, Schemas } from "./types";
 
 const UNREACHABLE_MESSAGE = "Can't reach the server. Check your connection and try again.";
 const UNEXPECTED_MESSAGE = "Something went wrong. Please try again.";
@@ -10,6 +10,8 @@ export class ApiError extends Error {
   readonly status: number;
   readonly code: string;
   readonly fieldErrors: Record<string, string[]>;
+  /** Empty unless `code` is "edit_conflict". */
+  readonly conflicts: EditConflict[];
 
   constructor(status: number, body: Partial<Schemas["Error"]> = {}) {
     super(body.message ?? (status === 0 ? UNREACHABLE_MESSAGE : UNEXPECTED_MESSAGE));
@@ -17,6 +19,7 @@ export class ApiError extends Error {
     this.status = status;
     this.code = body.code ?? "unknown";
     this.fieldErrors = body.fieldErrors ?? {};
+    this.conflicts = body.conflicts ?? [];
   }
 }
 

@@ -6,6 +6,7 @@ export type Schemas = components["schemas"];
 export type Changes = Schemas["Changes"];
 export type Checklist = Schemas["Checklist"];
 export type Deletion = Schemas["Deletion"];
+export type EditConflict = Schemas["EditConflict"];
 export type CalendarEvent = Schemas["Event"];
 export type FileItem = Schemas["FileItem"];
 export type Folder = Schemas["Folder"];

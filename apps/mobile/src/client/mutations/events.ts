@@ -1,27 +1,26 @@
 import type { CalendarEvent, Schemas } from "../../api/types";
-import { pickChangedFields } from "../../lib/changedFields";
 import type { Client } from "../createClient";
-import { createOrUpdate } from "./createOrUpdate";
+import { getFieldChanges } from "./fieldChanges";
 import { mergeItemResponse } from "./mergeItemResponse";
 
 export type NewEvent = Schemas["EventCreateRequest"] & { id: string };
 export type EventChanges = Schemas["PatchedEventUpdateRequest"];
+
+export function getEventChanges(baseFields: EventChanges, fields: EventChanges): EventChanges {
+  return getFieldChanges(baseFields, fields, [
+    ["title"],
+    ["notes"],
+    ["startAt", "endAt", "allDay"],
+  ]);
+}
 
 export function createEvent(
   client: Client,
   sessionId: string,
   body: NewEvent,
 ): Promise<CalendarEvent> {
-  const { id, ...fields } = body;
-  return createOrUpdate({
-    create() {
-      const options = { path: { sessionId }, body };
-      const request = client.api.post("/sessions/{sessionId}/events", options);
-      return mergeItemResponse(client, "event", request);
-    },
-    getChanges: (stored) => pickChangedFields(stored, fields),
-    update: (changes) => updateEvent(client, id, changes),
-  });
+  const request = client.api.post("/sessions/{sessionId}/events", { path: { sessionId }, body });
+  return mergeItemResponse(client, "event", request);
 }
 
 export function updateEvent(

@@ -1,7 +1,7 @@
 import type { Folder, Schemas } from "../../api/types";
-import { pickChangedFields } from "../../lib/changedFields";
 import type { Client } from "../createClient";
 import { createOrUpdate } from "./createOrUpdate";
+import { getFieldChanges } from "./fieldChanges";
 import { mergeItemResponse } from "./mergeItemResponse";
 
 export function createFolder(
@@ -15,7 +15,7 @@ export function createFolder(
       const request = client.api.post("/sessions/{sessionId}/folders", options);
       return mergeItemResponse(client, "folder", request);
     },
-    getChanges: (stored) => pickChangedFields(stored, { name: body.name }),
+    getChanges: (stored) => getFieldChanges(stored, { name: body.name }, [["name"]]),
     update: (changes) => updateFolder(client, body.id, changes),
   });
 }

@@ -1,7 +1,7 @@
-import type { Section } from "../../api/types";
-import { pickChangedFields } from "../../lib/changedFields";
+import type { Schemas, Section } from "../../api/types";
 import type { Client } from "../createClient";
 import { createOrUpdate } from "./createOrUpdate";
+import { getFieldChanges } from "./fieldChanges";
 import { mergeItemResponse } from "./mergeItemResponse";
 
 export function createSection(
@@ -15,13 +15,17 @@ export function createSection(
       const request = client.api.post("/sessions/{sessionId}/sections", options);
       return mergeItemResponse(client, "section", request);
     },
-    getChanges: (stored) => pickChangedFields(stored, { name: body.name }),
-    update: () => renameSection(client, body.id, body.name),
+    getChanges: (stored) => getFieldChanges(stored, { name: body.name }, [["name"]]),
+    update: (changes) => renameSection(client, body.id, changes),
   });
 }
 
-export function renameSection(client: Client, sectionId: string, name: string): Promise<Section> {
-  const options = { path: { sectionId }, body: { name } };
+export function renameSection(
+  client: Client,
+  sectionId: string,
+  body: Pick<Schemas["PatchedSectionUpdateRequest"], "name" | "previous">,
+): Promise<Section> {
+  const options = { path: { sectionId }, body };
   return mergeItemResponse(client, "section", client.api.patch("/sections/{sectionId}", options));
 }
 

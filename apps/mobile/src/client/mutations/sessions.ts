@@ -1,7 +1,6 @@
 import type { Schemas, Session } from "../../api/types";
-import { pickChangedFields } from "../../lib/changedFields";
 import type { Client } from "../createClient";
-import { createOrUpdate } from "./createOrUpdate";
+import { getFieldChanges } from "./fieldChanges";
 
 export type SessionChanges = Schemas["PatchedSessionEditRequest"];
 
@@ -13,29 +12,24 @@ export function toSessionFields({ name, type, description, labels }: Session): S
   return { name, type, description, labelIds: labels.map(({ id }) => id) };
 }
 
-/** The entries of `fields` that differ from `saved`. The order of `labelIds` is ignored. */
-export function getSessionChanges(saved: SessionFields, fields: SessionFields): SessionChanges {
+/** The order of `labelIds` is ignored. */
+export function getSessionChanges(base: SessionFields, fields: SessionFields): SessionChanges {
   const { labelIds, ...scalarFields } = fields;
   const hasSameLabels =
-    labelIds.length === saved.labelIds.length &&
-    labelIds.every((id) => saved.labelIds.includes(id));
-  return { ...pickChangedFields(saved, scalarFields), ...(!hasSameLabels && { labelIds }) };
+    labelIds.length === base.labelIds.length && labelIds.every((id) => base.labelIds.includes(id));
+  return {
+    ...getFieldChanges(base, scalarFields, [["name"], ["description"]]),
+    ...(!hasSameLabels && { labelIds }),
+  };
 }
 
-export function createSession(
-  client: Client,
+export async function createSession(
+  { api, sessions }: Client,
   body: SessionFields & { id: string },
 ): Promise<Session> {
-  const { id, ...fields } = body;
-  return createOrUpdate({
-    async create() {
-      const session = await client.api.post("/sessions", { body });
-      client.sessions.mergeSession(session);
-      return session;
-    },
-    getChanges: (stored) => getSessionChanges(toSessionFields(stored), fields),
-    update: (changes) => updateSession(client, id, changes),
-  });
+  const session = await api.post("/sessions", { body });
+  sessions.mergeSession(session);
+  return session;
 }
 
 export async function updateSession(

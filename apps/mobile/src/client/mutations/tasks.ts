@@ -1,28 +1,33 @@
 import type { Schemas, Task } from "../../api/types";
-import { pickChangedFields } from "../../lib/changedFields";
 import type { Client } from "../createClient";
 import { createOrUpdate } from "./createOrUpdate";
+import { getFieldChanges } from "./fieldChanges";
 import { mergeItemResponse } from "./mergeItemResponse";
 
 export type NewTask = Schemas["TaskCreateRequest"] & { id: string };
 export type TaskChanges = Schemas["PatchedTaskUpdateRequest"];
-export type ApprovalDecision = "approved" | "rejected";
 
-/** The entries of `fields` that differ from `saved`. `dueAt` and `dueAllDay` are sent together. */
-export function getTaskChanges(saved: TaskChanges, fields: TaskChanges): TaskChanges {
-  const changes = pickChangedFields(saved, fields);
-  const isDueChanged = "dueAt" in changes || "dueAllDay" in changes;
-  return isDueChanged ? { ...changes, dueAt: fields.dueAt, dueAllDay: fields.dueAllDay } : changes;
+export interface Decision {
+  approval: "approved" | "rejected";
+  reason?: string;
+  /** That of the task that the approver saw. */
+  contentVersion: number;
+}
+
+export function getTaskChanges(baseFields: TaskChanges, fields: TaskChanges): TaskChanges {
+  return getFieldChanges(baseFields, fields, [["title"], ["description"], ["dueAt", "dueAllDay"]]);
 }
 
 export function createTask(client: Client, sessionId: string, body: NewTask): Promise<Task> {
+  const request = client.api.post("/sessions/{sessionId}/tasks", { path: { sessionId }, body });
+  return mergeItemResponse(client, "task", request);
+}
+
+export function createOrUpdateTask(client: Client, sessionId: string, body: NewTask) {
   // `sourceMessageId` cannot be updated.
   const { id, sourceMessageId, ...fields } = body;
   return createOrUpdate({
-    create() {
-      const request = client.api.post("/sessions/{sessionId}/tasks", { path: { sessionId }, body });
-      return mergeItemResponse(client, "task", request);
-    },
+    create: () => createTask(client, sessionId, body),
     getChanges: (stored) => getTaskChanges(stored, fields),
     update: (changes) => updateTask(client, id, changes),
   });
@@ -37,12 +42,12 @@ export async function updateTask(client: Client, taskId: string, body: TaskChang
   return task;
 }
 
-export function decideTaskApproval(
-  client: Client,
-  taskId: string,
-  approval: ApprovalDecision,
-): Promise<Task> {
-  const options = { path: { taskId }, body: { approval } };
+export function refreshTask(client: Client, taskId: string): Promise<Task> {
+  return mergeItemResponse(client, "task", client.api.get("/tasks/{taskId}", { path: { taskId } }));
+}
+
+export function decideTaskApproval(client: Client, taskId: string, body: Decision): Promise<Task> {
+  const options = { path: { taskId }, body };
   return mergeItemResponse(client, "task", client.api.post("/tasks/{taskId}/approval", options));
 }
 

@@ -1,3 +1,4 @@
+import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { LIMITS } from "../../api/generated/limits";
@@ -9,18 +10,18 @@ import { playHaptic } from "../../platform/haptics";
 import { spacing } from "../../theme/tokens";
 import { FormScreen } from "../../ui/FormScreen";
 import { FormTextField } from "../../ui/FormTextField";
-import { OfflineBanner } from "../../ui/OfflineBanner";
 import { Text } from "../../ui/Text";
+import { EditorBanner } from "../items/editing/EditorBanner";
 import { ItemMenuButton } from "../items/ItemMenuButton";
 import { useItemEditor } from "../items/useItemEditor";
 import { renderLinkPreview, TextWithLinks } from "../links/TextWithLinks";
+import { toFieldConflict } from "./eventConflicts";
 import {
-  getChangedFields,
+  getChanges,
   getEndError,
   parseEvent,
   serializeEvent,
   type EventValues,
-  type Schedule,
 } from "./eventValues";
 import { ScheduleFields } from "./ScheduleFields";
 
@@ -29,45 +30,45 @@ interface EventEditorProps {
   /** Undefined for a new event. */
   event: CalendarEvent | undefined;
   newEventValues: EventValues;
+  /** Set once the event is deleted. It replaces the editor unless there are unsaved changes. */
+  deletedScreen?: ReactElement;
 }
 
 /** ScheduleFields already displays the error, so an invalid `schedule` only adds a haptic. */
-function validateSchedule(schedule: Schedule): boolean {
+function validateSchedule({ schedule }: EventValues): boolean {
   const isValid = getEndError(schedule) === undefined;
   if (!isValid) playHaptic("error");
   return isValid;
 }
 
-export function EventEditor({ sessionId, event, newEventValues }: EventEditorProps) {
+export function EventEditor({ sessionId, event, newEventValues, deletedScreen }: EventEditorProps) {
   const client = useClient();
   const { canEdit } = usePermissions(sessionId);
   const sessionName = useSessionValue(sessionId, (session) => session?.name);
   const isOffline = useIsOffline();
   const isEditable = canEdit && !isOffline;
-  const { itemId, form, values, hasChanges, isSaving, saveAndClose, closeEditor } = useItemEditor({
+  const editor = useItemEditor({
+    noun: "event",
     item: event,
+    isDeleted: deletedScreen !== undefined,
     newItemValues: newEventValues,
     toValues: parseEvent,
-    getChanges: getChangedFields,
+    getChanges,
+    toFieldConflict,
+    listTexts: ({ title, notes }) => [title, notes],
     create: (id, newValues) => createEvent(client, sessionId, { id, ...serializeEvent(newValues) }),
     update: (id, changes) => updateEvent(client, id, changes),
     shouldSave: validateSchedule,
-    errorFieldNames: ["title", "notes", "startAt", "endAt"],
+    errorFieldNames: ["title", "notes"],
   });
-  const { errors } = form.formState;
-
-  function changeSchedule({ startAt, endAt, allDay }: Schedule) {
-    form.setValue("startAt", startAt, { shouldDirty: true });
-    form.setValue("endAt", endAt, { shouldDirty: true });
-    form.setValue("allDay", allDay, { shouldDirty: true });
-    form.clearErrors(["startAt", "endAt"]);
-  }
+  const { itemId, form, values, hasChanges, isSaving, saveAndClose, closeEditor } = editor;
 
   async function deleteAndClose() {
     await deleteEvent(client, itemId);
     closeEditor();
   }
 
+  if (deletedScreen && !hasChanges) return deletedScreen;
   return (
     <FormScreen
       title={event ? "Event" : "New event"}
@@ -76,9 +77,10 @@ export function EventEditor({ sessionId, event, newEventValues }: EventEditorPro
       onSave={canEdit ? () => void saveAndClose() : undefined}
       isSaving={isSaving}
       isSaveDisabled={isOffline || (event !== undefined && !hasChanges)}
-      banner={<OfflineBanner />}
+      banner={<EditorBanner sessionId={sessionId} editor={editor} canEdit={canEdit} />}
       actions={
-        event && (
+        event &&
+        !deletedScreen && (
           <ItemMenuButton
             kind="event"
             item={event}
@@ -101,10 +103,8 @@ export function EventEditor({ sessionId, event, newEventValues }: EventEditorPro
         style={styles.title}
       />
       <ScheduleFields
-        schedule={values}
-        onChange={changeSchedule}
-        startError={errors.startAt?.message}
-        endError={getEndError(values) ?? errors.endAt?.message}
+        schedule={values.schedule}
+        onChange={(schedule) => editor.setValues({ schedule })}
         isDisabled={!isEditable}
       />
       <View style={styles.notes}>

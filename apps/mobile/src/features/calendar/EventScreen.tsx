@@ -23,13 +23,15 @@ export function EventScreen({ route }: Props) {
     return createEventValues(startAt ? new Date(startAt) : getDefaultStart(now, now));
   }, [startAt]);
 
-  if (eventId && !event) return <ItemScreenPlaceholder kind="event" state={state} />;
+  const placeholder = <ItemScreenPlaceholder kind="event" state={state} />;
+  if (eventId && !event) return placeholder;
   return (
     <EventEditor
       key={eventId}
       sessionId={sessionId}
       event={event}
       newEventValues={newEventValues}
+      deletedScreen={event && state.isDeleted ? placeholder : undefined}
     />
   );
 }

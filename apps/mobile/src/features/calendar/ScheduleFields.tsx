@@ -4,18 +4,15 @@ import Sun from "lucide-react-native/icons/sun";
 
 import { DateTimeField } from "../../ui/DateTimeField";
 import { SwitchRow } from "../../ui/SwitchRow";
-import { setAllDay, setEnd, setStart, type Schedule } from "./eventValues";
+import { getEndError, setAllDay, setEnd, setStart, type Schedule } from "./eventValues";
 
 interface ScheduleFieldsProps {
   schedule: Schedule;
   onChange: (schedule: Schedule) => void;
-  startError?: string;
-  endError?: string;
   isDisabled: boolean;
 }
 
-export function ScheduleFields(props: ScheduleFieldsProps) {
-  const { schedule, onChange, startError, endError, isDisabled } = props;
+export function ScheduleFields({ schedule, onChange, isDisabled }: ScheduleFieldsProps) {
   const mode = schedule.allDay ? "date" : "datetime";
   return (
     <>
@@ -32,7 +29,6 @@ export function ScheduleFields(props: ScheduleFieldsProps) {
         label="Starts"
         mode={mode}
         value={schedule.startAt}
-        error={startError}
         isDisabled={isDisabled}
         onChange={(value) => onChange(setStart(schedule, value))}
       />
@@ -41,7 +37,7 @@ export function ScheduleFields(props: ScheduleFieldsProps) {
         label="Ends"
         mode={mode}
         value={schedule.endAt}
-        error={endError}
+        error={getEndError(schedule)}
         isDisabled={isDisabled}
         onChange={(value) => onChange(setEnd(schedule, value))}
       />

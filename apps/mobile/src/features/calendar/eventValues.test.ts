@@ -1,6 +1,6 @@
 import { setTimeZone } from "../../../test/setTimeZone";
 import {
-  getChangedFields,
+  getChanges,
   getDefaultStart,
   getEndError,
   parseEvent,
@@ -15,7 +15,7 @@ function buildSchedule(start, end, allDay = false) {
 }
 
 function buildValues(schedule) {
-  return { title: "Review", notes: "", ...schedule };
+  return { title: "Review", notes: "", schedule };
 }
 
 test("moving the start keeps the duration", () => {
@@ -74,11 +74,13 @@ test.each(["America/New_York", "America/Santiago", "Pacific/Auckland"])(
   "an all-day event is unchanged by the editor in %s",
   (timeZone) => {
     setTimeZone(timeZone);
-    const fields = buildValues({
+    const fields = {
+      title: "Review",
+      notes: "",
       startAt: "2027-03-14T00:00:00.000Z",
       endAt: "2027-09-06T00:00:00.000Z",
       allDay: true,
-    });
+    };
 
     expect(serializeEvent(parseEvent(fields))).toEqual(fields);
   },
@@ -87,9 +89,23 @@ test.each(["America/New_York", "America/Santiago", "Pacific/Auckland"])(
 test("only the changed fields are sent", () => {
   const saved = buildValues(buildSchedule("2027-03-12T09:00", "2027-03-12T10:00"));
 
-  const changes = getChangedFields(saved, { ...saved, title: " Review ", notes: "Room 2" });
+  const changes = getChanges(saved, { ...saved, notes: "Room 2" });
 
-  expect(changes).toEqual({ notes: "Room 2" });
+  expect(changes).toEqual({ notes: "Room 2", previous: { notes: "" } });
+});
+
+test("a new end is sent with the whole schedule", () => {
+  const saved = buildValues(buildSchedule("2027-03-12T09:00", "2027-03-12T10:00"));
+  const extended = buildValues(buildSchedule("2027-03-12T09:00", "2027-03-12T11:00"));
+
+  const changes = getChanges(saved, extended);
+
+  const unchangedFields = { startAt: "2027-03-12T09:00:00.000Z", allDay: false };
+  expect(changes).toEqual({
+    ...unchangedFields,
+    endAt: "2027-03-12T11:00:00.000Z",
+    previous: { ...unchangedFields, endAt: "2027-03-12T10:00:00.000Z" },
+  });
 });
 
 test.each([

@@ -8,8 +8,8 @@ import { startOfHour } from "date-fns/startOfHour";
 import { subMinutes } from "date-fns/subMinutes";
 
 import type { CalendarEvent } from "../../api/types";
+import { getEventChanges, type EventChanges } from "../../client/mutations/events";
 import { parseCalendarDate, serializeApiDate } from "../../lib/calendarDate";
-import { pickChangedFields } from "../../lib/changedFields";
 
 const DEFAULT_START_TIME = { hours: 9, minutes: 0, seconds: 0, milliseconds: 0 };
 
@@ -23,12 +23,15 @@ export interface Schedule {
   allDay: boolean;
 }
 
-export interface EventValues extends Schedule {
+export interface EventValues {
   title: string;
   notes: string;
+  /** One field, so that it is never combined with a part of another user's schedule. */
+  schedule: Schedule;
 }
 
-export type EventFields = Pick<CalendarEvent, keyof EventValues>;
+export type ApiSchedule = Pick<CalendarEvent, keyof Schedule>;
+type EventFields = ApiSchedule & Pick<CalendarEvent, "title" | "notes">;
 
 /** The next full hour when `day` is today, and otherwise 9:00. */
 export function getDefaultStart(day: Date, now: Date): Date {
@@ -36,37 +39,40 @@ export function getDefaultStart(day: Date, now: Date): Date {
 }
 
 export function createEventValues(startAt: Date): EventValues {
-  return { title: "", notes: "", startAt, endAt: addHours(startAt, 1), allDay: false };
+  return {
+    title: "",
+    notes: "",
+    schedule: { startAt, endAt: addHours(startAt, 1), allDay: false },
+  };
 }
 
-export function parseEvent({ title, notes, startAt, endAt, allDay }: EventFields): EventValues {
-  if (!allDay) return { title, notes, allDay, startAt: new Date(startAt), endAt: new Date(endAt) };
+export function parseSchedule({ startAt, endAt, allDay }: ApiSchedule): Schedule {
+  if (!allDay) return { allDay, startAt: new Date(startAt), endAt: new Date(endAt) };
   const lastDay = addDays(parseCalendarDate(endAt), -1);
   return {
-    title,
-    notes,
     allDay,
     startAt: set(parseCalendarDate(startAt), DEFAULT_START_TIME),
     endAt: addHours(set(lastDay, DEFAULT_START_TIME), 1),
   };
 }
 
-export function serializeEvent({ title, notes, startAt, endAt, allDay }: EventValues): EventFields {
+export function parseEvent(event: EventFields): EventValues {
+  return { title: event.title, notes: event.notes, schedule: parseSchedule(event) };
+}
+
+export function serializeEvent({ title, notes, schedule }: EventValues): EventFields {
+  const { startAt, endAt, allDay } = schedule;
   return {
-    title: title.trim(),
-    notes: notes.trim(),
+    title,
+    notes,
     allDay,
     startAt: serializeApiDate(startAt, allDay),
     endAt: serializeApiDate(allDay ? addDays(endAt, 1) : endAt, allDay),
   };
 }
 
-/** Returns the API fields in which `values` differ from `savedValues`. */
-export function getChangedFields(
-  savedValues: EventValues,
-  values: EventValues,
-): Partial<EventFields> {
-  return pickChangedFields(serializeEvent(savedValues), serializeEvent(values));
+export function getChanges(baseValues: EventValues, values: EventValues): EventChanges {
+  return getEventChanges(serializeEvent(baseValues), serializeEvent(values));
 }
 
 export function getEndError({ startAt, endAt, allDay }: Schedule): string | undefined {

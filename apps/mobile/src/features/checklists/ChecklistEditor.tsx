@@ -1,4 +1,5 @@
-import { useState } from "react";
+import { randomUUID } from "expo-crypto";
+import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { LIMITS } from "../../api/generated/limits";
@@ -9,7 +10,6 @@ import {
   createChecklist,
   deleteChecklist,
   updateChecklist,
-  type ChecklistFields,
 } from "../../client/mutations/checklists";
 import { playHaptic } from "../../platform/haptics";
 import { spacing } from "../../theme/tokens";
@@ -17,67 +17,81 @@ import { Checkbox } from "../../ui/Checkbox";
 import { FieldError } from "../../ui/FieldError";
 import { FormScreen } from "../../ui/FormScreen";
 import { FormTextField } from "../../ui/FormTextField";
-import { OfflineBanner } from "../../ui/OfflineBanner";
 import { showToast } from "../../ui/overlays/showToast";
 import { ProgressBar } from "../../ui/ProgressBar";
 import { Text } from "../../ui/Text";
+import { EditorBanner } from "../items/editing/EditorBanner";
 import { ItemMenuButton } from "../items/ItemMenuButton";
 import { useItemEditor } from "../items/useItemEditor";
 import {
-  editRow,
-  EMPTY_DRAFT,
   getChanges,
   getRowsError,
   hasText,
-  insertRows,
   listRows,
+  setRowDone,
   toChecklistFields,
+  toChecklistValues,
+  toFieldConflict,
+  type ChecklistValues,
   type Row,
-} from "./draft";
+} from "./checklistForm";
 import { createBlankRow, ItemListEditor } from "./ItemListEditor";
 import { getProgress } from "./progress";
 import { useChecklistToggles } from "./useChecklistToggles";
 
-const NEW_CHECKLIST: ChecklistFields = { title: "", items: [] };
+function copyValues(values: ChecklistValues): ChecklistValues {
+  const items = listRows(values).map((row) => ({ ...row, id: randomUUID() }));
+  return toChecklistValues({ title: values.title, items });
+}
 
 interface ChecklistEditorProps {
   sessionId: string;
   /** Undefined for a new checklist. */
   checklist: Checklist | undefined;
+  /** Set once the checklist is deleted. It replaces the editor unless there are unsaved changes. */
+  deletedScreen?: ReactElement;
 }
 
-export function ChecklistEditor({ sessionId, checklist }: ChecklistEditorProps) {
+export function ChecklistEditor({ sessionId, checklist, deletedScreen }: ChecklistEditorProps) {
   const client = useClient();
   const { canEdit } = usePermissions(sessionId);
   const sessionName = useSessionValue(sessionId, (session) => session?.name);
   const isOffline = useIsOffline();
   const isEditable = canEdit && !isOffline;
-  const saved = checklist ?? NEW_CHECKLIST;
-  const [draft, setDraft] = useState(() =>
-    checklist ? EMPTY_DRAFT : insertRows(EMPTY_DRAFT, [], 0, [createBlankRow()]),
-  );
   const [activeId, setActiveId] = useState<string>();
-  const { itemId, form, hasChanges, isSaving, saveAndClose, closeEditor } = useItemEditor({
+  const editor = useItemEditor({
+    noun: "checklist",
     item: checklist,
-    newItemValues: { title: "" },
-    toValues: ({ title }) => ({ title }),
-    getChanges: (_savedValues, { title }) => getChanges(saved, title, draft),
-    create: (id, { title }) =>
-      createChecklist(client, sessionId, { id, ...toChecklistFields([], title, draft) }),
+    isDeleted: deletedScreen !== undefined,
+    newItemValues: toChecklistValues({ title: "", items: [createBlankRow()] }),
+    toValues: toChecklistValues,
+    getChanges,
+    toFieldConflict: (conflict) => toFieldConflict(conflict, randomUUID),
+    listTexts: (values) => [values.title, ...listRows(values).map(({ text }) => text)],
+    create: (id, values) =>
+      createChecklist(client, sessionId, { id, ...toChecklistFields(values) }),
+    copyValues,
     update: (id, changes) => updateChecklist(client, id, changes),
     shouldSave: validateRows,
     errorFieldNames: ["title"],
   });
-  const { items, canToggle, toggleItem } = useChecklistToggles(sessionId, itemId, saved.items);
+  const { itemId, form, values, hasChanges, isSaving, saveAndClose, closeEditor } = editor;
+  const storedItems = checklist && !deletedScreen ? checklist.items : [];
+  const { items, canToggle, toggleItem } = useChecklistToggles(sessionId, itemId, storedItems);
 
-  const rows = listRows(items, draft);
+  // A stored item is toggled at once, and a new one when it is saved.
+  const storedDoneById = new Map(items.map(({ id, done }) => [id, done]));
+  const rows = listRows(values).map((row) => ({
+    ...row,
+    done: storedDoneById.get(row.id) ?? row.done,
+  }));
   const filledRows = rows.filter(hasText);
   const rowsError = getRowsError(filledRows);
   const progress = getProgress(filledRows);
 
-  function changeDone(row: Row, done: boolean) {
-    if (items.some(({ id }) => id === row.id)) toggleItem(row.id, done);
-    else setDraft(editRow(draft, { ...row, done }));
+  function changeDone({ id }: Row, done: boolean) {
+    if (storedDoneById.has(id)) toggleItem(id, done);
+    else editor.setValues(setRowDone(id, done));
   }
 
   function validateRows(): boolean {
@@ -92,6 +106,7 @@ export function ChecklistEditor({ sessionId, checklist }: ChecklistEditorProps) 
     closeEditor();
   }
 
+  if (deletedScreen && !hasChanges) return deletedScreen;
   return (
     <FormScreen
       title={checklist ? "Checklist" : "New checklist"}
@@ -100,9 +115,10 @@ export function ChecklistEditor({ sessionId, checklist }: ChecklistEditorProps) 
       onSave={canEdit ? () => void saveAndClose() : undefined}
       isSaving={isSaving}
       isSaveDisabled={isOffline || (checklist !== undefined && !hasChanges)}
-      banner={<OfflineBanner />}
+      banner={<EditorBanner sessionId={sessionId} editor={editor} canEdit={canEdit} />}
       actions={
-        checklist && (
+        checklist &&
+        !deletedScreen && (
           <ItemMenuButton
             kind="checklist"
             item={checklist}
@@ -138,8 +154,7 @@ export function ChecklistEditor({ sessionId, checklist }: ChecklistEditorProps) 
         <View style={styles.editableItems}>
           <ItemListEditor
             rows={rows}
-            draft={draft}
-            onDraftChange={setDraft}
+            onEdit={editor.setValues}
             activeId={activeId}
             onActiveIdChange={setActiveId}
             onChangeDone={changeDone}

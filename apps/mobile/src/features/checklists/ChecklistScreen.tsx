@@ -10,6 +10,14 @@ type Props = StaticScreenProps<{ sessionId: string; checklistId?: string }>;
 export function ChecklistScreen({ route }: Props) {
   const { sessionId, checklistId } = route.params;
   const state = useEditedItem(sessionId, "checklist", checklistId);
-  if (checklistId && !state.item) return <ItemScreenPlaceholder kind="checklist" state={state} />;
-  return <ChecklistEditor key={checklistId} sessionId={sessionId} checklist={state.item} />;
+  const placeholder = <ItemScreenPlaceholder kind="checklist" state={state} />;
+  if (checklistId && !state.item) return placeholder;
+  return (
+    <ChecklistEditor
+      key={checklistId}
+      sessionId={sessionId}
+      checklist={state.item}
+      deletedScreen={state.item && state.isDeleted ? placeholder : undefined}
+    />
+  );
 }

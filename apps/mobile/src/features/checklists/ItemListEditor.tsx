@@ -7,7 +7,15 @@ import { Icon } from "../../ui/Icon";
 import { ReorderableList } from "../../ui/ReorderableList";
 import { Text } from "../../ui/Text";
 import { Touchable } from "../../ui/Touchable";
-import { deleteRow, editRow, insertRows, reorderRows, type Draft, type Row } from "./draft";
+import {
+  deleteRow,
+  insertRows,
+  reorderRows,
+  setRowDone,
+  setRowText,
+  type ChecklistEdit,
+  type Row,
+} from "./checklistForm";
 import { ItemRow } from "./ItemRow";
 import { hasLineBreak, parseLines } from "./parseLines";
 
@@ -15,8 +23,7 @@ const ICON_SIZE = 22;
 
 interface ItemListEditorProps {
   rows: Row[];
-  draft: Draft;
-  onDraftChange: (draft: Draft) => void;
+  onEdit: (edit: ChecklistEdit) => void;
   activeId: string | undefined;
   onActiveIdChange: (id: string | undefined) => void;
   onChangeDone: (row: Row, done: boolean) => void;
@@ -28,29 +35,31 @@ export function createBlankRow(): Row {
 
 export function ItemListEditor({
   rows,
-  draft,
-  onDraftChange,
+  onEdit,
   activeId,
   onActiveIdChange,
   onChangeDone,
 }: ItemListEditorProps) {
   function insertBlankRow(index: number) {
     const row = createBlankRow();
-    onDraftChange(insertRows(draft, rows, index, [row]));
+    onEdit(insertRows(rows, index, [row]));
     onActiveIdChange(row.id);
   }
 
   function changeText(row: Row, index: number, text: string) {
-    if (!hasLineBreak(text)) return onDraftChange(editRow(draft, { ...row, text }));
+    if (!hasLineBreak(text)) return onEdit(setRowText(row.id, text));
     const [firstLine, ...otherLines] = parseLines(text);
-    const edited = editRow(draft, { ...row, ...firstLine, done: row.done || !!firstLine?.done });
     const newRows = otherLines.map((line) => ({ ...line, id: randomUUID() }));
-    onDraftChange(insertRows(edited, rows, index + 1, newRows));
+    onEdit({
+      ...setRowText(row.id, firstLine?.text ?? row.text),
+      ...(firstLine?.done && setRowDone(row.id, true)),
+      ...insertRows(rows, index + 1, newRows),
+    });
     onActiveIdChange(newRows.at(-1)?.id ?? row.id);
   }
 
   function removeRow(row: Row, index: number) {
-    onDraftChange(deleteRow(draft, row.id));
+    onEdit(deleteRow(row.id));
     onActiveIdChange((rows[index - 1] ?? rows[index + 1])?.id);
   }
 
@@ -60,7 +69,7 @@ export function ItemListEditor({
         items={rows}
         getKey={(row) => row.id}
         getLabel={(row) => row.text || "empty item"}
-        onReorder={(reordered) => onDraftChange(reorderRows(draft, reordered))}
+        onReorder={(reordered) => onEdit(reorderRows(reordered))}
         renderItem={(row, index) => (
           <ItemRow
             row={row}

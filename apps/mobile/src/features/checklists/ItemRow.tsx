@@ -8,7 +8,7 @@ import { createStyles } from "../../theme/createStyles";
 import { Checkbox } from "../../ui/Checkbox";
 import { IconButton } from "../../ui/IconButton";
 import { TextField } from "../../ui/TextField";
-import type { Row } from "./draft";
+import type { Row } from "./checklistForm";
 
 interface ItemRowProps {
   row: Row;

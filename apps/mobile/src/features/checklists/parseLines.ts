@@ -1,4 +1,4 @@
-import type { Row } from "./draft";
+import type { Row } from "./checklistForm";
 
 const LINE_BREAK = /\r\n|[\n\r\u2028\u2029]/;
 /** A bullet or a number. A `+` or a dash before a phone number is part of it: "+ 44 20 7946 0000". */

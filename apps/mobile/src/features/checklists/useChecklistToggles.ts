@@ -3,7 +3,8 @@ import { useMutation } from "@tanstack/react-query";
 import { usePendingVariables } from "../../client/hooks/mutations";
 import { useClient, useIsOffline } from "../../client/hooks/useClient";
 import { usePermissions } from "../../client/hooks/useSession";
-import { toggleChecklistItem, type ChecklistItemFields } from "../../client/mutations/checklists";
+import type { ChecklistItemFields } from "../../client/mutations/checklistChanges";
+import { toggleChecklistItem } from "../../client/mutations/checklists";
 import { showError } from "../../ui/overlays/showError";
 
 interface Toggle {

@@ -13,11 +13,11 @@ import { usePermissions, useSessionValue } from "../../client/hooks/useSession";
 import { deleteFile, updateFile } from "../../client/mutations/files";
 import { countCodePoints } from "../../lib/text";
 import { confirmAction } from "../../ui/overlays/confirmAction";
-import { promptText } from "../../ui/overlays/promptText";
 import { showActionSheet } from "../../ui/overlays/showActionSheet";
 import { showError } from "../../ui/overlays/showError";
 import { showToast } from "../../ui/overlays/showToast";
 import { useOpenMessage } from "../chat/useOpenMessage";
+import { promptRename } from "../items/editing/promptRename";
 import { copyLink } from "../items/sessionLinks";
 import { pickFolder } from "./browser/pickFolder";
 import { appendExtension, splitEditableName } from "./fileText";
@@ -33,14 +33,15 @@ export function useFileActions(sessionId: string) {
   const { hasViewer, openFile, shareFile } = useFileDownload();
 
   async function renameFile(file: FileItem) {
-    const { stem, extension } = splitEditableName(file);
-    await promptText({
+    const { extension } = splitEditableName(file);
+    await promptRename({
       title: "Rename file",
-      label: "Name",
-      initialValue: stem,
+      name: file.name,
+      toText: (name) => splitEditableName({ ...file, name }).stem,
+      toName: (text) => appendExtension(text, extension),
       maxLength: LIMITS.fileName - countCodePoints(extension),
       inputProps: { hint: extension ? `The name keeps its ${extension} ending.` : undefined },
-      onSubmit: (name) => updateFile(client, file.id, { name: appendExtension(name, extension) }),
+      update: (changes) => updateFile(client, file.id, changes),
     });
   }
 

@@ -4,8 +4,8 @@ import { useItem, type ItemState } from "../../client/hooks/useContent";
 import type { CardKind } from "./itemPresentations";
 
 /**
- * `useItem` for an editor. A full reload of the session empties the cache briefly, which must
- * not unmount the form, so the last known item is returned until it is fetched again or deleted.
+ * `useItem` for an editor. The last known item is returned after a deletion, and while a full
+ * reload of the session empties the cache, because unmounting the form would discard its edits.
  */
 export function useEditedItem<Kind extends CardKind>(
   sessionId: string,
@@ -15,6 +15,5 @@ export function useEditedItem<Kind extends CardKind>(
   const state = useItem(sessionId, kind, id ?? null);
   const [lastItem, setLastItem] = useState(state.item);
   if (state.item && state.item !== lastItem) setLastItem(state.item);
-  const isReloading = !state.item && !state.isDeleted && lastItem?.id === id;
-  return isReloading ? { ...state, item: lastItem } : state;
+  return !state.item && lastItem?.id === id ? { ...state, item: lastItem } : state;
 }

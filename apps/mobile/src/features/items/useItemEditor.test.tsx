@@ -1,6 +1,7 @@
 import { createNavigationContainerRef, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { useState } from "react";
 
 import { pickChangedFields } from "../../lib/changedFields";
 import { Button } from "../../ui/Button";
@@ -12,12 +13,17 @@ const Stack = createNativeStackNavigator();
 const NOTE = { id: "note-1", title: "Saved title" };
 
 function NoteEditor({ update, shouldSave }) {
-  const { form, saveItem, saveAndClose } = useItemEditor({
-    item: NOTE,
+  const [note, setNote] = useState(NOTE);
+  const { form, saveAndClose } = useItemEditor({
+    item: note,
     newItemValues: { title: "" },
     toValues: ({ title }) => ({ title }),
     getChanges: pickChangedFields,
-    update,
+    async update(id, changes) {
+      const savedNote = await update(id, changes);
+      setNote(savedNote);
+      return savedNote;
+    },
     shouldSave,
     errorFieldNames: ["title"],
   });
@@ -25,7 +31,6 @@ function NoteEditor({ update, shouldSave }) {
     <>
       <FormTextField control={form.control} name="title" label="Title" />
       <Button label="Save" onPress={() => void saveAndClose()} />
-      <Button label="Apply" onPress={() => void saveItem()} />
     </>
   );
 }
@@ -82,11 +87,11 @@ test("a save that finishes after the user has left closes no other screen", asyn
   expect(listRouteNames(navigation)).toEqual(["Home", "Editor", "Other"]);
 });
 
-test("text that is typed during a save is kept", async () => {
+test("text that is typed during a save is kept, in the open editor", async () => {
   let resolveUpdate;
   await openEditor({ update: () => new Promise((resolve) => (resolveUpdate = resolve)) });
   fireEvent.changeText(screen.getByLabelText("Title"), "New");
-  await act(async () => fireEvent.press(screen.getByText("Apply")));
+  await pressSave();
   fireEvent.changeText(screen.getByLabelText("Title"), "New title");
 
   await act(async () => resolveUpdate({ ...NOTE, title: "New" }));

@@ -1,22 +1,46 @@
 import { CommonActions, useNavigation, type NavigationAction } from "@react-navigation/native";
 import { randomUUID } from "expo-crypto";
-import { useState } from "react";
-import { useForm, type FieldPath, type FieldValues } from "react-hook-form";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
+import type { FieldPath, FieldValues } from "react-hook-form";
 
-import { pickChangedFields } from "../../lib/changedFields";
-import { showFormError } from "../../ui/overlays/showError";
+import { hasStatus } from "../../api/errors";
+import type { EditConflict } from "../../api/types";
+import { showError, showFormError } from "../../ui/overlays/showError";
+import { showToast } from "../../ui/overlays/showToast";
 import { useUnsavedChangesGuard } from "../../ui/useUnsavedChangesGuard";
+import { chooseVersion } from "./editing/chooseVersion";
+import { toTextConflict, type FieldConflict } from "./editing/conflicts";
+import {
+  getEdits,
+  isSameValue,
+  rebaseEdits,
+  trimValues,
+  type EditState,
+} from "./editing/editState";
+import { saveEdits, saveNewItem } from "./editing/saveEdits";
+import { showUnsavedText } from "./editing/showUnsavedText";
+import { useEditForm } from "./editing/useEditForm";
 
 interface ItemEditorOptions<Item, Values extends FieldValues, Changes> {
+  /** Names the item in a sentence: "task". */
+  noun: string;
   /** Undefined while creating. Fields that the user has not edited follow its changes. */
   item: Item | undefined;
+  /** `item` is then its last known state. */
+  isDeleted?: boolean;
   /** The form's values while `item` is undefined. */
   newItemValues: Values;
   toValues: (item: Item) => Values;
-  /** The PATCH body that turns `savedValues` into `values`. Empty when nothing changed. */
-  getChanges: (savedValues: Values, values: Values) => Changes;
+  /** The PATCH body that turns `baseValues` into `values`, with `previous`. Empty if they are equal. */
+  getChanges: (baseValues: Values, values: Values) => Changes;
+  /** Needed for a schedule, and for text whose name in the form differs from the API's. */
+  toFieldConflict?: (conflict: EditConflict) => FieldConflict<Values>;
+  /** The texts to copy when the values cannot be saved. */
+  listTexts: (values: Values) => string[];
   /** `id` is the same in every attempt, so a retry cannot create a second item. */
   create: (id: string, values: Values) => Promise<Item>;
+  /** Replaces the ids inside `values`, before they are saved in place of a deleted item. */
+  copyValues?: (values: Values) => Values;
   update: (id: string, changes: Changes) => Promise<Item>;
   /** Runs after the fields' own rules have passed. False cancels the save. */
   shouldSave?: (values: Values) => boolean | Promise<boolean>;
@@ -29,53 +53,88 @@ function isEmpty(changes: object): boolean {
 }
 
 /**
- * The form of a screen that creates or edits one item. It sends only the changed fields, shows
- * server errors on their fields, and asks for confirmation before unsaved changes are discarded.
+ * The form of a screen that creates or edits one item. It sends only the changed fields, lets the
+ * user resolve conflicts, shows server errors on their fields, and asks for confirmation before
+ * unsaved changes are discarded.
  */
 export function useItemEditor<
   Item extends { id: string },
   Values extends FieldValues,
   Changes extends object,
 >(options: ItemEditorOptions<Item, Values, Changes>) {
-  const { item, newItemValues, toValues, getChanges, shouldSave, errorFieldNames } = options;
+  const { noun, item, isDeleted = false, toValues, getChanges, shouldSave } = options;
   const navigation = useNavigation();
   const [newItemId] = useState(() => randomUUID());
   const itemId = item?.id ?? newItemId;
-  const savedValues = item ? toValues(item) : newItemValues;
-  const form = useForm<Values>({
-    values: savedValues,
-    resetOptions: { keepDirtyValues: true, keepErrors: true },
-  });
-  const values = form.watch();
-  const hasChanges = !isEmpty(getChanges(savedValues, values));
+  const isCreatedRef = useRef(false);
+  const copyAttemptRef = useRef<{ id: string; values: Values }>(null);
+  const { form, store, state, setValues } = useEditForm(
+    item ? toValues(item) : options.newItemValues,
+  );
+  const isSaving = form.formState.isSubmitting;
+  const hasChanges = hasUnsavedChanges(state);
   const { allowLeaving } = useUnsavedChangesGuard(hasChanges);
 
-  async function writeItem(submittedValues: Values): Promise<Item> {
-    if (!item) return options.create(itemId, submittedValues);
-    const changes = getChanges(savedValues, submittedValues);
-    return isEmpty(changes) ? item : options.update(itemId, changes);
+  const followItem = useEffectEvent(() => {
+    if (item) store.setState(rebaseEdits(store.getState(), toValues(item)));
+  });
+  // `item` can be newer than the response that ends a save.
+  useEffect(() => followItem(), [item, isSaving]);
+
+  function hasUnsavedChanges(editState: EditState<Values>): boolean {
+    const { baseValues } = editState;
+    return !isEmpty(getChanges(baseValues, { ...baseValues, ...getEdits(editState) }));
   }
 
-  /** Shows `savedItem`, except in the fields that have changed since they held `previousValues`. */
-  function resetForm(savedItem: Item, previousValues: Values) {
-    const laterEdits = pickChangedFields(previousValues, form.getValues());
-    form.reset(toValues(savedItem), { keepDirtyValues: false });
-    for (const [name, value] of Object.entries(laterEdits)) {
-      form.setValue(name as FieldPath<Values>, value, { shouldDirty: true });
+  function getUnsavedText(): string {
+    return options.listTexts(trimValues(form.getValues())).filter(Boolean).join("\n");
+  }
+
+  async function saveCopy() {
+    const values = trimValues(form.getValues());
+    // A retry repeats the id only for the same values, because the server would ignore new ones.
+    if (!copyAttemptRef.current || !isSameValue(copyAttemptRef.current.values, values)) {
+      copyAttemptRef.current = { id: randomUUID(), values };
     }
+    await options.create(copyAttemptRef.current.id, options.copyValues?.(values) ?? values);
+    showToast({ message: `Saved as a new ${noun}` });
+    closeEditor();
+  }
+
+  function showDeletedOptions(): Promise<void> {
+    return showUnsavedText({
+      title: `This ${noun} was deleted`,
+      text: getUnsavedText(),
+      actions: [{ label: `Save as a new ${noun}`, onPress: () => saveCopy().catch(showError) }],
+    });
+  }
+
+  async function writeValues(submittedValues: Values, overrides: Partial<Values>) {
+    if (!item && !isCreatedRef.current) {
+      const createItem = async (values: Values) => toValues(await options.create(itemId, values));
+      await saveNewItem(store, submittedValues, createItem);
+      isCreatedRef.current = true;
+    }
+    return saveEdits(store, submittedValues, {
+      async update(baseValues, values) {
+        const changes = getChanges(baseValues, { ...values, ...overrides });
+        return isEmpty(changes) ? values : toValues(await options.update(itemId, changes));
+      },
+      toFieldConflict: options.toFieldConflict ?? toTextConflict,
+      chooseVersion,
+    });
   }
 
   /** Saves the form's values with `overrides`. Resolves to false when they were not saved. */
   async function saveItem(overrides: Partial<Values> = {}): Promise<boolean> {
     let isSaved = false;
-    await form.handleSubmit(async (validValues) => {
-      const submittedValues = { ...validValues, ...overrides };
+    await form.handleSubmit(async (submittedValues) => {
       if (shouldSave && !(await shouldSave(submittedValues))) return;
       try {
-        resetForm(await writeItem(submittedValues), validValues);
-        isSaved = true;
+        isSaved = await writeValues(submittedValues, overrides);
       } catch (error) {
-        showFormError(error, form, errorFieldNames);
+        if (item && hasStatus(error, 404)) void showDeletedOptions();
+        else showFormError(error, form, options.errorFieldNames);
       }
     })();
     return isSaved;
@@ -89,9 +148,27 @@ export function useItemEditor<
   }
 
   async function saveAndClose(action?: NavigationAction) {
-    if (await saveItem()) closeEditor(action);
+    if (!(await saveItem())) return;
+    if (hasUnsavedChanges(store.getState())) {
+      showToast({ message: "Saved. Save again to keep what you changed since." });
+    } else {
+      closeEditor(action);
+    }
   }
 
-  const isSaving = form.formState.isSubmitting;
-  return { itemId, form, values, hasChanges, isSaving, saveItem, saveAndClose, closeEditor };
+  return {
+    noun,
+    itemId,
+    form,
+    values: state.values,
+    hasChanges,
+    isSaving,
+    isDeleted,
+    setValues,
+    saveItem,
+    saveAndClose,
+    closeEditor,
+    getUnsavedText,
+    showDeletedOptions,
+  };
 }

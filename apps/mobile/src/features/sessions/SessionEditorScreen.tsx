@@ -1,11 +1,11 @@
 import { StackActions, type StaticScreenProps } from "@react-navigation/native";
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import SquareKanban from "lucide-react-native/icons/square-kanban";
-import { useState } from "react";
 import { Controller } from "react-hook-form";
 
 import { LIMITS } from "../../api/generated/limits";
 import { useClient, useIsOffline, useMe } from "../../client/hooks/useClient";
+import { getPermissions, useSession } from "../../client/hooks/useSession";
 import {
   createSession,
   getSessionChanges,
@@ -15,8 +15,8 @@ import {
 } from "../../client/mutations/sessions";
 import { FormScreen } from "../../ui/FormScreen";
 import { FormTextField } from "../../ui/FormTextField";
-import { OfflineBanner } from "../../ui/OfflineBanner";
 import { RadioCards } from "../../ui/RadioCards";
+import { EditorBanner } from "../items/editing/EditorBanner";
 import { useItemEditor } from "../items/useItemEditor";
 import { renderLinkPreview } from "../links/TextWithLinks";
 import { LabelPicker } from "./LabelPicker";
@@ -37,9 +37,7 @@ export function SessionEditorScreen({
   const client = useClient();
   const isOffline = useIsOffline();
   const currentAccountId = useMe().accountId;
-  const sessionId = route.params?.sessionId;
-  // A snapshot: changes are computed against the values that the editor was opened with.
-  const [session] = useState(() => (sessionId ? client.sessions.getSession(sessionId) : undefined));
+  const session = useSession(route.params?.sessionId ?? "");
   const accountId = session?.accountId ?? currentAccountId;
   const labels = useLabels(accountId).data;
 
@@ -48,18 +46,22 @@ export function SessionEditorScreen({
     return !isConvertingToChat || confirmConversion("chat");
   }
 
-  const { itemId, form, isSaving, saveAndClose } = useItemEditor({
+  const editor = useItemEditor({
+    noun: "session",
     item: session,
     newItemValues: NEW_SESSION_VALUES,
     toValues: toSessionFields,
-    getChanges: (savedValues, values) =>
-      getSessionChanges(normalizeValues(savedValues, labels), normalizeValues(values, labels)),
+    getChanges: (baseValues, values) =>
+      getSessionChanges(normalizeValues(baseValues, labels), normalizeValues(values, labels)),
+    listTexts: ({ name, description }) => [name, description],
     create: (id, values) => createSession(client, { id, ...normalizeValues(values, labels) }),
     update: (id, changes) => updateSession(client, id, changes),
     shouldSave,
     errorFieldNames: ["name", "type", "description", "labelIds"],
   });
+  const { itemId, form, isSaving, saveAndClose } = editor;
   const { control } = form;
+  const canEdit = !session || getPermissions(session).canManage;
   // Returns to the session's screen, or replaces the editor with it if it is not in the stack.
   const openSessionAction = StackActions.popTo("Session", { sessionId: itemId }, { merge: true });
 
@@ -69,8 +71,15 @@ export function SessionEditorScreen({
       saveLabel={session ? "Save" : "Create"}
       onSave={() => void saveAndClose(openSessionAction)}
       isSaving={isSaving}
-      isSaveDisabled={isOffline}
-      banner={<OfflineBanner detail="Reconnect to save." />}
+      isSaveDisabled={isOffline || !canEdit}
+      banner={
+        <EditorBanner
+          sessionId={itemId}
+          editor={editor}
+          canEdit={canEdit}
+          offlineDetail="Reconnect to save."
+        />
+      }
     >
       <FormTextField
         control={control}

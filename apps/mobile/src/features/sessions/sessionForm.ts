@@ -8,12 +8,8 @@ export const NEW_SESSION_VALUES: SessionFields = {
   labelIds: [],
 };
 
-/** Trims the text, and drops the ids of labels deleted while the form was open. */
+/** Drops the ids of labels deleted while the form was open. */
 export function normalizeValues(values: SessionFields, labels: Label[] | undefined): SessionFields {
-  return {
-    name: values.name.trim(),
-    type: values.type,
-    description: values.description.trim(),
-    labelIds: values.labelIds.filter((id) => labels?.some((label) => label.id === id) ?? true),
-  };
+  const labelIds = values.labelIds.filter((id) => labels?.some((label) => label.id === id) ?? true);
+  return { ...values, labelIds };
 }

@@ -1,8 +1,9 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { createTestClient } from "../../../test/createTestClient";
 import { buildSession, SESSION_ID } from "../../../test/factories";
-import { renderInScreen } from "../../../test/renderApp";
+import { mockLostCreateResponse } from "../../../test/mockLostCreateResponse";
+import { renderRoute, renderInScreen } from "../../../test/renderApp";
 import { SessionEditorScreen } from "./SessionEditorScreen";
 
 async function renderWithSessions(element, sessions) {
@@ -34,6 +35,20 @@ describe("session editor", () => {
 
     expect(await screen.findByText(/Can't reach the server/)).toBeOnTheScreen();
     expect(screen.getByLabelText("Name")).toHaveDisplayValue("Q3 Launch");
+  });
+
+  test("a create that is repeated after a timeout saves the name typed since", async () => {
+    const testClient = await createTestClient({ sessions: [] });
+    const storedSessions = mockLostCreateResponse(testClient.server, buildSession);
+    await renderRoute("SessionEditor", undefined, testClient);
+    fireEvent.changeText(screen.getByLabelText("Name"), "First attempt");
+    fireEvent.press(screen.getByRole("button", { name: "Create" }));
+    await screen.findByText(/Can't reach the server/);
+
+    fireEvent.changeText(screen.getByLabelText("Name"), "Second");
+    fireEvent.press(screen.getByRole("button", { name: "Create" }));
+
+    await waitFor(() => expect([...storedSessions.values()]).toMatchObject([{ name: "Second" }]));
   });
 
   test("converting to a Chat session asks for confirmation before it saves", async () => {

@@ -10,6 +10,7 @@ import {
   USER_ID,
 } from "../../../test/factories";
 import { renderRoute } from "../../../test/renderApp";
+import { waitForTapGuard } from "../../../test/waitForTapGuard";
 // Loads every screen before the first test's timeout starts.
 import "../../navigation/RootStack";
 
@@ -33,12 +34,16 @@ test("after a concurrent update, Save sends only the edited field", async () => 
   server.onPatch(`/tasks/${task.id}`).reply(200, task);
   fireEvent.changeText(screen.getByLabelText("Title"), "My title");
 
-  const update = { ...task, title: "Their title", priority: "critical", revision: 2 };
+  const update = { ...task, description: "Their text", priority: "critical", revision: 2 };
   await act(async () => socket.receive("task:update", update));
   await screen.findByLabelText("Priority: Critical");
   await pressSave();
 
-  await waitFor(() => expect(listBodies(server.history.patch)).toEqual([{ title: "My title" }]));
+  await waitFor(() =>
+    expect(listBodies(server.history.patch)).toEqual([
+      { title: "My title", previous: { title: task.title } },
+    ]),
+  );
 });
 
 test("initial values are saved, except those that were cleared", async () => {
@@ -75,7 +80,9 @@ test("after a lost response, Save repeats the id and then sends the later edit",
   await pressSave();
 
   await waitFor(() =>
-    expect(listBodies(server.history.patch)).toEqual([{ title: "Second title" }]),
+    expect(listBodies(server.history.patch)).toEqual([
+      { title: "Second title", previous: { title: "First title" } },
+    ]),
   );
   expect(listBodies(server.history.post).map(({ id }) => id)).toEqual([task.id, task.id]);
 });
@@ -104,20 +111,100 @@ test("a rejected save keeps the typed text", async () => {
 
 async function renderForCommentingApprover() {
   const approvalFields = { needsApproval: true, approval: "requested", approverId: USER_ID };
-  const task = buildTask({ status: "pending", ...approvalFields });
-  const { server } = await renderTaskScreen({ task, sessionFields: { level: "comment" } });
-  return { task, server };
+  const task = buildTask({ status: "pending", contentVersion: 3, ...approvalFields });
+  const context = await renderTaskScreen({ task, sessionFields: { level: "comment" } });
+  await waitForTapGuard();
+  return { ...context, task, approvalPath: `/tasks/${task.id}/approval` };
 }
 
 test("an approver with Comment can decide", async () => {
-  const { task, server } = await renderForCommentingApprover();
+  const { task, server, approvalPath } = await renderForCommentingApprover();
   server
-    .onPost(`/tasks/${task.id}/approval`, { approval: "approved" })
-    .reply(200, { ...task, approval: "approved", revision: 2 });
+    .onPost(approvalPath, { approval: "approved", contentVersion: 3 })
+    .reply(200, { ...task, approval: "approved", approvalDeciderId: USER_ID, revision: 2 });
 
   fireEvent.press(screen.getByText("Approve"));
 
-  expect(await screen.findByText("Approved")).toBeOnTheScreen();
+  expect(await screen.findByText("Approved by you")).toBeOnTheScreen();
+});
+
+test("Reject sends the reason that it asks for", async () => {
+  const { task, server, approvalPath } = await renderForCommentingApprover();
+  server.onPost(approvalPath).reply(200, task);
+
+  fireEvent.press(screen.getByText("Reject"));
+  fireEvent.changeText(await screen.findByLabelText("Reason"), "Over budget");
+  await act(async () => fireEvent.press(screen.getByText("Reject")));
+
+  expect(listBodies(server.history.post)).toEqual([
+    { approval: "rejected", reason: "Over budget", contentVersion: 3 },
+  ]);
+});
+
+describe("a task that is renamed while the approver decides", () => {
+  async function approveRenamedTask() {
+    const { task, server, socket, approvalPath } = await renderForCommentingApprover();
+    const renamed = { ...task, title: "Budget 100k", contentVersion: 4, revision: 2 };
+    server.onGet(`/tasks/${task.id}`).reply(200, renamed);
+    server
+      .onPost(approvalPath)
+      .reply(({ data }) =>
+        JSON.parse(data).contentVersion === 4
+          ? [200, { ...renamed, approval: "approved", revision: 3 }]
+          : [409, { code: "content_changed", message: "Changed." }],
+      );
+    await act(async () => socket.receive("task:update", renamed));
+    await waitForTapGuard();
+    fireEvent.press(screen.getByText("Approve"));
+  }
+
+  test("is not approved, and the approver is told why", async () => {
+    await approveRenamedTask();
+
+    expect(await screen.findByText(/changed after you opened it/)).toBeOnTheScreen();
+  });
+
+  test("can be approved after that", async () => {
+    await approveRenamedTask();
+    await screen.findByText(/changed after you opened it/);
+    await waitForTapGuard();
+
+    fireEvent.press(screen.getByText("Approve"));
+
+    expect(await screen.findByText("Approved")).toBeOnTheScreen();
+  });
+});
+
+test("a decided task shows who decided, when and why", async () => {
+  const task = buildTask({
+    needsApproval: true,
+    approval: "rejected",
+    approvalDeciderId: OTHER_USER_ID,
+    approvalDecidedAt: "2026-03-12T09:40:00.000Z",
+    approvalReason: "Over budget",
+  });
+
+  await renderTaskScreen({ task });
+
+  expect(await screen.findByText("Rejected by Ben")).toBeOnTheScreen();
+  expect(screen.getByText(/Mar 12.*9:40/)).toBeOnTheScreen();
+  expect(screen.getByText("“Over budget”")).toBeOnTheScreen();
+});
+
+test("the second tap of a double tap on Approve does not complete the task", async () => {
+  const approvalFields = { needsApproval: true, approval: "requested", approverId: USER_ID };
+  const task = buildTask({ status: "pending", ...approvalFields });
+  const { server } = await renderTaskScreen({ task });
+  server
+    .onPost(`/tasks/${task.id}/approval`)
+    .reply(200, { ...task, approval: "approved", revision: 2 });
+  await waitForTapGuard();
+  fireEvent.press(screen.getByText("Approve"));
+
+  const button = await screen.findByText("Mark as completed");
+  await act(async () => fireEvent.press(button));
+
+  expect(server.history.patch).toEqual([]);
 });
 
 test("an approver with Comment cannot save", async () => {

@@ -33,6 +33,8 @@ function NewTask({ sessionId, initialValues }: Props["route"]["params"]) {
 
 function SavedTask({ sessionId, taskId }: { sessionId: string; taskId: string }) {
   const state = useEditedItem(sessionId, "task", taskId);
-  if (!state.item) return <ItemScreenPlaceholder kind="task" state={state} />;
-  return <TaskEditor sessionId={sessionId} task={state.item} />;
+  const placeholder = <ItemScreenPlaceholder kind="task" state={state} />;
+  if (!state.item) return placeholder;
+  const deletedScreen = state.isDeleted ? placeholder : undefined;
+  return <TaskEditor sessionId={sessionId} task={state.item} deletedScreen={deletedScreen} />;
 }

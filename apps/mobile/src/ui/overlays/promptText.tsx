@@ -10,7 +10,7 @@ import { presentOverlay } from "./overlayStore";
 import { SheetBody } from "./SheetBody";
 import { showToast } from "./showToast";
 
-interface PromptOptions {
+export interface PromptOptions {
   title: string;
   message?: string;
   label: string;
@@ -23,8 +23,11 @@ interface PromptOptions {
     TextFieldProps,
     "placeholder" | "hint" | "autoCapitalize" | "autoCorrect" | "keyboardType" | "multiline"
   >;
-  /** Receives the trimmed text. If it throws, the sheet stays open and shows the error's message. */
-  onSubmit?: (text: string) => unknown;
+  /**
+   * Receives the trimmed text. The sheet stays open if it throws, with the error's message, or if
+   * it calls `keepEditing`, with that text.
+   */
+  onSubmit?: (text: string, keepEditing: (text: string) => void) => unknown;
 }
 
 function TextPrompt({
@@ -61,8 +64,11 @@ function TextPrompt({
 
     setIsSubmitting(true);
     try {
-      await onSubmit?.(trimmedText);
-      close(trimmedText);
+      let nextText: string | undefined;
+      await onSubmit?.(trimmedText, (editedText) => (nextText = editedText));
+      if (nextText === undefined) return close(trimmedText);
+      setText(nextText);
+      setIsSubmitting(false);
     } catch (failure) {
       const failureMessage =
         failure instanceof Error ? failure.message : "That didn't work. Try again.";

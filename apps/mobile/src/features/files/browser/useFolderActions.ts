@@ -13,6 +13,7 @@ import { promptText } from "../../../ui/overlays/promptText";
 import { showActionSheet } from "../../../ui/overlays/showActionSheet";
 import { showError } from "../../../ui/overlays/showError";
 import { showToast } from "../../../ui/overlays/showToast";
+import { promptRename } from "../../items/editing/promptRename";
 import { countDescendants, type FolderTree } from "./folderTree";
 import { pickFolder } from "./pickFolder";
 
@@ -34,11 +35,11 @@ export function useFolderActions(sessionId: string, tree: FolderTree, isTreeComp
   }
 
   async function renameFolder(folder: Folder) {
-    await promptText({
+    await promptRename({
       ...NAME_FIELD,
       title: "Rename folder",
-      initialValue: folder.name,
-      onSubmit: (name) => updateFolder(client, folder.id, { name }),
+      name: folder.name,
+      update: (changes) => updateFolder(client, folder.id, changes),
     });
   }
 

@@ -7,7 +7,7 @@ import type { Task } from "../../../api/types";
 import type { Client } from "../../../client/createClient";
 import type { QuickAddAttempt } from "../../../client/drafts";
 import { useClient } from "../../../client/hooks/useClient";
-import { createTask, deleteTask } from "../../../client/mutations/tasks";
+import { createOrUpdateTask, deleteTask } from "../../../client/mutations/tasks";
 import { showError } from "../../../ui/overlays/showError";
 import type { DueFields } from "../../tasks/dueDate";
 import { refetchMyTasks } from "../useMyTasks";
@@ -46,7 +46,8 @@ export function useQuickTaskCreation(onCreated: (task: Task) => void) {
       await deleteTaskIfStored(client, attempt.taskId);
     const taskId = attempt?.sessionId === sessionId ? attempt.taskId : randomUUID();
     client.drafts.setQuickAddAttempt({ taskId, sessionId, title });
-    return createTask(client, sessionId, { id: taskId, title, assigneeId: client.userId, ...due });
+    const body = { id: taskId, title, assigneeId: client.userId, ...due };
+    return createOrUpdateTask(client, sessionId, body);
   }
 
   return useMutation({

@@ -1,4 +1,3 @@
-import { useMutation } from "@tanstack/react-query";
 import Stamp from "lucide-react-native/icons/stamp";
 import { View } from "react-native";
 
@@ -6,15 +5,17 @@ import type { Task } from "../../../api/types";
 import { useClient, useIsOffline } from "../../../client/hooks/useClient";
 import { usePermissions } from "../../../client/hooks/useSession";
 import { useUsers } from "../../../client/hooks/useUser";
-import { decideTaskApproval, type ApprovalDecision } from "../../../client/mutations/tasks";
+import { formatDateTime } from "../../../lib/dateFormat";
 import { getFirstName, isolateName } from "../../../lib/text";
-import { playHaptic } from "../../../platform/haptics";
 import { createStyles } from "../../../theme/createStyles";
 import { useTheme } from "../../../theme/ThemeProvider";
 import { Button } from "../../../ui/Button";
-import { showError } from "../../../ui/overlays/showError";
+import { TapGuard } from "../../../ui/TapGuard";
 import { Text } from "../../../ui/Text";
 import { APPROVAL_APPEARANCE, type TaskStatus } from "../taskLabels";
+import { DecisionButtons } from "./DecisionButtons";
+
+const ICON_SIZE = 18;
 
 interface ApprovalPanelProps {
   task: Task;
@@ -38,32 +39,47 @@ export function ApprovalPanel({ task, isSaving, onSaveWithStatus }: ApprovalPane
   return (
     <View style={[styles.panel, { backgroundColor: background }]}>
       <View style={styles.heading}>
-        <Stamp size={18} color={text} aria-hidden />
+        <Stamp size={ICON_SIZE} color={text} aria-hidden />
         <Text aria-live="polite" weight="semibold" style={[styles.message, { color: text }]}>
           {message}
         </Text>
       </View>
-      {canDecide && !isOffline && <DecisionButtons taskId={task.id} />}
-      {onSaveWithStatus && (canRequest || canComplete) && (
-        <Button
-          label={canRequest ? "Ask for approval" : "Mark as completed"}
-          variant="secondary"
-          size="small"
-          isDisabled={isSaving}
-          onPress={() => onSaveWithStatus(canRequest ? "pending" : "completed")}
-        />
+      {task.approvalDecidedAt !== null && (
+        <Text variant="secondary" style={[styles.detail, { color: text }]}>
+          {formatDateTime(task.approvalDecidedAt)}
+        </Text>
       )}
+      {task.approvalReason !== "" && (
+        <Text selectable align="content" style={styles.detail}>{`“${task.approvalReason}”`}</Text>
+      )}
+      <TapGuard layoutKey={`${task.approval} ${task.status} ${task.contentVersion}`}>
+        {canDecide && !isOffline && <DecisionButtons task={task} />}
+        {onSaveWithStatus && (canRequest || canComplete) && (
+          <Button
+            label={canRequest ? "Ask for approval" : "Mark as completed"}
+            variant="secondary"
+            size="small"
+            isDisabled={isSaving}
+            onPress={() => onSaveWithStatus(canRequest ? "pending" : "completed")}
+          />
+        )}
+      </TapGuard>
     </View>
   );
 }
 
-function useApprovalMessage({ approval, approverId, approvalRequesterId }: Task): string {
+function useApprovalMessage(task: Task): string {
+  const { approval, approverId, approvalRequesterId, approvalDeciderId } = task;
   const { userId } = useClient();
-  const users = useUsers([approverId ?? userId, approvalRequesterId ?? userId]);
-  const [approverName, requesterName] = users.map(
+  const users = useUsers(
+    [approverId, approvalRequesterId, approvalDeciderId].map((id) => id ?? userId),
+  );
+  const [approverName, requesterName, deciderName] = users.map(
     (user) => user && isolateName(getFirstName(user.displayName)),
   );
   const approverLabel = approverId === userId ? "your" : approverName ? `${approverName}’s` : "an";
+  const deciderLabel = approvalDeciderId === userId ? "you" : deciderName;
+  const byDecider = approvalDeciderId !== null && deciderLabel ? ` by ${deciderLabel}` : "";
 
   switch (approval) {
     case "none":
@@ -73,49 +89,16 @@ function useApprovalMessage({ approval, approverId, approvalRequesterId }: Task)
         ? `${requesterName} asks for your approval`
         : `Waiting for ${approverLabel} approval`;
     case "approved":
-      return "Approved";
+      return `Approved${byDecider}`;
     case "rejected":
-      return "Rejected. It needs another approval.";
+      return `Rejected${byDecider}`;
   }
-}
-
-function DecisionButtons({ taskId }: { taskId: string }) {
-  const styles = useStyles();
-  const client = useClient();
-  const decision = useMutation({
-    mutationFn: (approval: ApprovalDecision) => decideTaskApproval(client, taskId, approval),
-    onSuccess: () => playHaptic("success"),
-    onError: showError,
-  });
-  const pendingApproval = decision.isPending ? decision.variables : undefined;
-
-  return (
-    <View style={styles.buttons}>
-      <Button
-        label="Reject"
-        variant="secondary"
-        size="small"
-        isLoading={pendingApproval === "rejected"}
-        isDisabled={pendingApproval === "approved"}
-        onPress={() => decision.mutate("rejected")}
-        style={styles.button}
-      />
-      <Button
-        label="Approve"
-        size="small"
-        isLoading={pendingApproval === "approved"}
-        isDisabled={pendingApproval === "rejected"}
-        onPress={() => decision.mutate("approved")}
-        style={styles.button}
-      />
-    </View>
-  );
 }
 
 const useStyles = createStyles(({ radius, spacing }) => ({
   panel: { gap: spacing.sm, padding: spacing.md, borderRadius: radius.card },
   heading: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   message: { flex: 1 },
-  buttons: { flexDirection: "row", gap: spacing.sm },
-  button: { flex: 1 },
+  // Aligns with the heading's text, directly under it.
+  detail: { marginTop: -spacing.xs, paddingLeft: ICON_SIZE + spacing.sm },
 }));

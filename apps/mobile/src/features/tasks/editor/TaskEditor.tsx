@@ -9,9 +9,9 @@ import { deleteTask } from "../../../client/mutations/tasks";
 import { spacing } from "../../../theme/tokens";
 import { FormScreen } from "../../../ui/FormScreen";
 import { FormTextField } from "../../../ui/FormTextField";
-import { OfflineBanner } from "../../../ui/OfflineBanner";
 import { Discussion } from "../../chat/Discussion";
 import { DiscussionComposer } from "../../chat/DiscussionComposer";
+import { EditorBanner } from "../../items/editing/EditorBanner";
 import { ItemMenuButton } from "../../items/ItemMenuButton";
 import { renderLinkPreview } from "../../links/TextWithLinks";
 import { ApprovalFields } from "./ApprovalFields";
@@ -24,17 +24,20 @@ import { useTaskEditor, type TaskEditorProps } from "./useTaskEditor";
 const MemoizedDiscussion = memo(Discussion);
 
 export function TaskEditor(props: TaskEditorProps) {
-  const { sessionId, task, initialValues } = props;
+  const { sessionId, initialValues, deletedScreen } = props;
+  // A deleted task has no menu, approval or discussion.
+  const task = deletedScreen ? undefined : props.task;
   const client = useClient();
   const sessionName = useSessionValue(sessionId, (session) => session?.name);
-  const { isOwner } = usePermissions(sessionId);
+  const permissions = usePermissions(sessionId);
   const canEdit = useIsEditable(sessionId);
-  const { form, values, isSaving, saveItem, saveAndClose, closeEditor } = useTaskEditor(props);
+  const editor = useTaskEditor(props);
+  const { form, values, isSaving, saveItem, saveAndClose, closeEditor } = editor;
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const { control } = form;
   const fieldProps = { sessionId, control, isDisabled: !canEdit };
   const isApprovalLocked =
-    task?.needsApproval === true && task.approverId !== client.userId && !isOwner;
+    task?.needsApproval === true && task.approverId !== client.userId && !permissions.isOwner;
 
   function showSentReply() {
     // The reply is laid out in the next frame.
@@ -46,9 +49,10 @@ export function TaskEditor(props: TaskEditorProps) {
     closeEditor();
   }
 
+  if (deletedScreen && !editor.hasChanges) return deletedScreen;
   return (
     <FormScreen
-      title={task ? "Task" : "New task"}
+      title={props.task ? "Task" : "New task"}
       subtitle={sessionName}
       isPadded={false}
       onSave={canEdit ? () => void saveAndClose() : undefined}
@@ -63,7 +67,7 @@ export function TaskEditor(props: TaskEditorProps) {
           />
         )
       }
-      banner={<OfflineBanner />}
+      banner={<EditorBanner sessionId={sessionId} editor={editor} canEdit={permissions.canEdit} />}
       footer={
         task && (
           <DiscussionComposer
@@ -84,7 +88,7 @@ export function TaskEditor(props: TaskEditorProps) {
           variant="title"
           requiredMessage="Give the task a title."
           maxLength={LIMITS.taskTitle}
-          autoFocus={!task && !initialValues?.title}
+          autoFocus={!props.task && !initialValues?.title}
           readOnly={!canEdit}
         />
         {(canEdit || values.description !== "") && (

@@ -11,7 +11,7 @@ function getChangesAfter(taskFields, editedValues) {
 
 test.each([
   [{}, {}],
-  [{ title: " Lock pricing " }, {}],
+  [{ title: "Prices" }, { title: "Prices", previous: { title: "Lock pricing" } }],
   [{ priority: "high" }, { priority: "high" }],
   [{ approverId: OTHER_USER_ID }, {}],
   [{ needsApproval: true }, { needsApproval: true, approverId: USER_ID }],
@@ -26,7 +26,10 @@ test.each([
 ])("changing the due date to %s sends both due fields", (dueAt, expectedChanges) => {
   const taskFields = { dueAt: "2027-03-12T00:00:00.000Z", dueAllDay: true };
 
-  expect(getChangesAfter(taskFields, { dueAt })).toEqual(expectedChanges);
+  expect(getChangesAfter(taskFields, { dueAt })).toEqual({
+    ...expectedChanges,
+    previous: taskFields,
+  });
 });
 
 test("in Los Angeles, a task due on the 12th at 23:30 stays on the 12th when saved again", () => {

@@ -27,13 +27,17 @@ export interface TaskFormValues extends Pick<
   dueAt: string | null;
 }
 
+export function parseDueFields({ dueAt, dueAllDay }: Partial<DueFields>): string | null {
+  return (dueAllDay ? dueAt?.slice(0, DAY_KEY_LENGTH) : dueAt) ?? null;
+}
+
 export function toFormValues(task: Partial<Task>, ownerId: string): TaskFormValues {
   return {
     title: task.title ?? "",
     description: task.description ?? "",
     status: task.status ?? "created",
     assigneeId: task.assigneeId ?? null,
-    dueAt: (task.dueAllDay ? task.dueAt?.slice(0, DAY_KEY_LENGTH) : task.dueAt) ?? null,
+    dueAt: parseDueFields(task),
     priority: task.priority ?? "medium",
     sectionId: task.sectionId ?? null,
     color: task.color ?? DEFAULT_ITEM_COLOR,
@@ -55,16 +59,14 @@ export function toDueFields(dueValue: string | null): DueFields {
 }
 
 export function toRequestFields(values: TaskFormValues) {
-  const { title, description, dueAt, approverId, sourceMessageId, ...otherValues } = values;
+  const { dueAt, approverId, sourceMessageId, ...otherValues } = values;
   return {
     ...otherValues,
     ...toDueFields(dueAt),
-    title: title.trim(),
-    description: description.trim(),
     ...(values.needsApproval && { approverId }),
   };
 }
 
-export function getChanges(savedValues: TaskFormValues, values: TaskFormValues): TaskChanges {
-  return getTaskChanges(toRequestFields(savedValues), toRequestFields(values));
+export function getChanges(baseValues: TaskFormValues, values: TaskFormValues): TaskChanges {
+  return getTaskChanges(toRequestFields(baseValues), toRequestFields(values));
 }

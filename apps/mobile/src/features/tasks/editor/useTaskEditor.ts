@@ -1,9 +1,20 @@
-import type { Task } from "../../../api/types";
+import type { ReactElement } from "react";
+
+import type { EditConflict, Task } from "../../../api/types";
 import { useClient } from "../../../client/hooks/useClient";
 import { useSessionValue } from "../../../client/hooks/useSession";
 import { createTask, updateTask } from "../../../client/mutations/tasks";
+import { toTextConflict, type FieldConflict } from "../../items/editing/conflicts";
 import { useItemEditor } from "../../items/useItemEditor";
-import { getChanges, toFormValues, toRequestFields } from "./taskForm";
+import { formatDueDate } from "../formatDueDate";
+import {
+  getChanges,
+  parseDueFields,
+  toDueFields,
+  toFormValues,
+  toRequestFields,
+  type TaskFormValues,
+} from "./taskForm";
 
 const ERROR_FIELD_NAMES = [
   "title",
@@ -21,16 +32,33 @@ export interface TaskEditorProps {
   /** Undefined while creating. */
   task?: Task;
   initialValues?: Partial<Task>;
+  /** Set once the task is deleted. It replaces the editor unless there are unsaved changes. */
+  deletedScreen?: ReactElement;
 }
 
-export function useTaskEditor({ sessionId, task, initialValues = {} }: TaskEditorProps) {
+function toFieldConflict(conflict: EditConflict): FieldConflict<TaskFormValues> {
+  if (conflict.field !== "schedule") return toTextConflict(conflict);
+  return {
+    name: "dueAt",
+    storedValue: parseDueFields(conflict.stored ?? {}),
+    label: "due date",
+    formatValue: ({ dueAt }) => formatDueDate(toDueFields(dueAt)) ?? "No due date",
+  };
+}
+
+export function useTaskEditor(props: TaskEditorProps) {
+  const { sessionId, task, initialValues = {}, deletedScreen } = props;
   const client = useClient();
   const ownerId = useSessionValue(sessionId, (session) => session?.ownerId ?? "");
   return useItemEditor({
+    noun: "task",
     item: task,
+    isDeleted: deletedScreen !== undefined,
     newItemValues: toFormValues(initialValues, ownerId),
     toValues: (savedTask) => toFormValues(savedTask, ownerId),
     getChanges,
+    toFieldConflict,
+    listTexts: ({ title, description }) => [title, description],
     create(id, values) {
       const { sourceMessageId } = values;
       return createTask(client, sessionId, { ...toRequestFields(values), id, sourceMessageId });

@@ -2,7 +2,9 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { createTestClient } from "../../../../test/createTestClient";
 import { buildItem, buildPage, buildSession, SESSION_ID } from "../../../../test/factories";
+import { mockEditableItem } from "../../../../test/mockEditableItem";
 import { renderInScreen } from "../../../../test/renderApp";
+import { waitForTapGuard } from "../../../../test/waitForTapGuard";
 import { SectionsScreen } from "./SectionsScreen";
 
 const SECTIONS_PATH = `/sessions/${SESSION_ID}/sections`;
@@ -49,13 +51,41 @@ test("a new section is listed last", async () => {
 test("a renamed section keeps its position", async () => {
   const { server } = await renderSections();
   server
-    .onPatch(`/sections/${design.id}`, { name: "Press" })
+    .onPatch(`/sections/${design.id}`, { name: "Press", previous: { name: "Design" } })
     .reply(200, { ...design, name: "Press", revision: 2 });
 
   await pressButton("Rename Design");
   await submitName("Press");
 
   await waitFor(() => expect(listNames()).toEqual(["Press", "Legal"]));
+});
+
+describe("a section that another user renames meanwhile", () => {
+  async function renameAndChoose(buttonName) {
+    const { server } = await renderSections();
+    const stored = mockEditableItem(server, `/sections/${design.id}`, design);
+    await pressButton("Rename Design");
+    stored.applyPatch({ name: "Brand" });
+    await submitName("Press");
+    await screen.findByText("Ben changed the name too");
+    await waitForTapGuard();
+    await pressButton(buttonName);
+  }
+
+  test("has the user's name after Keep mine", async () => {
+    await renameAndChoose("Keep mine");
+
+    await waitFor(() => expect(listNames()).toEqual(["Press", "Legal"]));
+  });
+
+  test.each([
+    ["Keep both and edit", "Brand + Press"],
+    ["Close", "Press"],
+  ])("is edited again after %s, as %j", async (buttonName, expectedText) => {
+    await renameAndChoose(buttonName);
+
+    await waitFor(() => expect(screen.getByLabelText("Name")).toHaveDisplayValue(expectedText));
+  });
 });
 
 test("a move shows before the response arrives", async () => {

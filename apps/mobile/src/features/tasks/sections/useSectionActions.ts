@@ -7,6 +7,7 @@ import { createSection, deleteSection, renameSection } from "../../../client/mut
 import { confirmAction } from "../../../ui/overlays/confirmAction";
 import { promptText } from "../../../ui/overlays/promptText";
 import { showError } from "../../../ui/overlays/showError";
+import { promptRename } from "../../items/editing/promptRename";
 
 const NAME_PROMPT = { label: "Name", maxLength: LIMITS.sectionName };
 
@@ -28,13 +29,11 @@ export function useSectionActions(sessionId: string) {
   }
 
   async function promptRenameSection(section: Section) {
-    await promptText({
+    await promptRename({
       ...NAME_PROMPT,
       title: "Rename section",
-      initialValue: section.name,
-      async onSubmit(name) {
-        await renameSection(client, section.id, name);
-      },
+      name: section.name,
+      update: (changes) => renameSection(client, section.id, changes),
     });
   }
 

@@ -1,0 +1,211 @@
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { setStringAsync } from "expo-clipboard";
+
+import { createTestClient } from "../../../../test/createTestClient";
+import {
+  buildItem,
+  buildPage,
+  buildSession,
+  buildTask,
+  SESSION_ID,
+} from "../../../../test/factories";
+import { mockEditableItem } from "../../../../test/mockEditableItem";
+import { renderRoute } from "../../../../test/renderApp";
+import { waitForTapGuard } from "../../../../test/waitForTapGuard";
+// Loads every screen before the first test's timeout starts.
+import "../../../navigation/RootStack";
+
+jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn() }));
+
+const TASK = {
+  kind: "task",
+  screenName: "Task",
+  label: "Description",
+  item: buildTask({ title: "Launch", description: "Draft" }),
+  toChanges: (description) => ({ description }),
+};
+const EVENT = {
+  kind: "event",
+  screenName: "Event",
+  label: "Notes",
+  item: buildItem({
+    title: "Launch",
+    notes: "Draft",
+    startAt: "2027-03-12T09:00:00.000Z",
+    endAt: "2027-03-12T10:00:00.000Z",
+    allDay: false,
+  }),
+  toChanges: (notes) => ({ notes }),
+};
+const CHECKLIST = {
+  kind: "checklist",
+  screenName: "Checklist",
+  label: "Item 1",
+  item: buildItem({ title: "Launch", items: [{ id: "row-1", text: "Draft", done: false }] }),
+  toChanges: (text) => ({ items: [{ id: "row-1", text }] }),
+};
+const SESSION = {
+  kind: "session",
+  screenName: "SessionEditor",
+  label: "Description",
+  item: buildSession({ name: "Launch", description: "Draft" }),
+  toChanges: (description) => ({ description }),
+};
+
+async function openEditor({ kind, screenName, item }) {
+  const context = await createTestClient({ sessions: [SESSION.item] });
+  context.server.onGet(`/sessions/${SESSION_ID}/sections`).reply(200, buildPage());
+  const stored = mockEditableItem(context.server, `/${kind}s/${item.id}`, item);
+  const params = { sessionId: SESSION_ID, [`${kind}Id`]: item.id };
+  const { navigation } = await renderRoute(screenName, params, context);
+  await screen.findByText("Save");
+
+  async function editAsOtherUser(changes) {
+    const [, updated] = stored.applyPatch(changes);
+    await act(async () => context.socket.receive(`${kind}:update`, updated));
+  }
+
+  async function deleteAsOtherUser() {
+    context.server.onPatch(`/${kind}s/${item.id}`).reply(404, { code: "not_found", message: "" });
+    const deletion = { id: item.id, sessionId: SESSION_ID, kind, revision: 2 };
+    await act(async () => context.socket.receive(`${kind}:delete`, deletion));
+  }
+
+  return { ...context, navigation, stored, editAsOtherUser, deleteAsOtherUser };
+}
+
+function typeText(label, text) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+}
+
+async function pressText(text) {
+  await screen.findByText(text);
+  await waitForTapGuard();
+  await act(async () => fireEvent.press(screen.getByText(text)));
+}
+
+describe.each([TASK, EVENT, CHECKLIST, SESSION])("the $kind editor", (editorType) => {
+  const { label, toChanges } = editorType;
+
+  async function saveConflictingText() {
+    const context = await openEditor(editorType);
+    typeText(label, "My text");
+    await context.editAsOtherUser(toChanges("Their text"));
+    await pressText("Save");
+    return context;
+  }
+
+  test("shows both versions of a text that two people changed", async () => {
+    await saveConflictingText();
+
+    expect(await screen.findByText(/^Ben changed the \w+ too$/)).toBeOnTheScreen();
+    expect(screen.getByText("Their text")).toBeOnTheScreen();
+    expect(screen.getByText("My text")).toBeOnTheScreen();
+  });
+
+  test("stores the user's text after Keep mine", async () => {
+    const { stored } = await saveConflictingText();
+
+    await pressText("Keep mine");
+
+    await waitFor(() => expect(stored.getItem()).toMatchObject(toChanges("My text")));
+  });
+
+  test("holds both texts after Keep both and edit", async () => {
+    await saveConflictingText();
+
+    await pressText("Keep both and edit");
+
+    await waitFor(() =>
+      expect(screen.getByLabelText(label)).toHaveDisplayValue(/Their text.+My text/),
+    );
+  });
+
+  test("offers to copy the text when the user's level is lowered", async () => {
+    const { client } = await openEditor(editorType);
+    typeText(label, "My text");
+
+    act(() => client.sessions.mergeSession({ ...SESSION.item, level: "read", revision: 5 }));
+    await pressText("Copy text");
+
+    expect(screen.getByText(/^Your access was lowered/)).toBeOnTheScreen();
+    expect(setStringAsync).toHaveBeenCalledWith("Launch\nMy text");
+  });
+});
+
+describe.each([TASK, EVENT, CHECKLIST])("a $kind that is deleted during an edit", (editorType) => {
+  async function editDeletedItem() {
+    const context = await openEditor(editorType);
+    typeText(editorType.label, "My text");
+    await context.deleteAsOtherUser();
+    return context;
+  }
+
+  test("lets the user copy the text", async () => {
+    await editDeletedItem();
+
+    await pressText("Keep my text");
+    await pressText("Copy my text");
+
+    await waitFor(() => expect(setStringAsync).toHaveBeenCalledWith("Launch\nMy text"));
+  });
+
+  test("is saved as a new one, without its ids", async () => {
+    const { server } = await editDeletedItem();
+    const path = `/sessions/${SESSION_ID}/${editorType.kind}s`;
+    server.onPost(path).reply(({ data }) => [201, { ...editorType.item, ...JSON.parse(data) }]);
+
+    await pressText("Save");
+    await pressText(`Save as a new ${editorType.kind}`);
+
+    await screen.findByText(`Saved as a new ${editorType.kind}`);
+    const [{ data }] = server.history.post;
+    expect(data).toContain("My text");
+    expect(data).not.toMatch(new RegExp(`${editorType.item.id}|row-1`));
+  });
+});
+
+test("unsaved text can be copied after its session is deleted", async () => {
+  const { client } = await openEditor(TASK);
+  typeText("Description", "My text");
+
+  await act(async () => client.sessions.removeSession(SESSION_ID, "deleted"));
+  await pressText("Copy my text");
+
+  await waitFor(() => expect(setStringAsync).toHaveBeenCalledWith("Launch\nMy text"));
+});
+
+test("a rewritten checklist item that another user deleted can be kept", async () => {
+  const { stored, editAsOtherUser } = await openEditor(CHECKLIST);
+  typeText("Item 1", "My text");
+  await editAsOtherUser({ deletedItemIds: ["row-1"] });
+
+  await pressText("Save");
+  await pressText("Keep mine");
+
+  await waitFor(() => expect(stored.getItem().items).toMatchObject([{ text: "My text" }]));
+});
+
+test("a schedule that two people changed is one conflict, without Keep both", async () => {
+  const { editAsOtherUser } = await openEditor(EVENT);
+  fireEvent.press(screen.getByLabelText("All day"));
+  await editAsOtherUser({ startAt: "2027-03-10T09:00:00.000Z", endAt: "2027-03-10T10:00:00.000Z" });
+
+  await pressText("Save");
+
+  expect(await screen.findByText(/Mar 10.*09:00 – 10:00$/)).toBeOnTheScreen();
+  expect(screen.getByText(/Mar 12.*, all day$/)).toBeOnTheScreen();
+  expect(screen.queryByText("Keep both and edit")).toBeNull();
+});
+
+test("a task's unsaved edits are kept while another task is created from its + menu", async () => {
+  const { navigation } = await openEditor(TASK);
+  typeText("Description", "My text");
+
+  fireEvent.press(screen.getByLabelText("Add to session"));
+  await pressText("Assign work and track it on the board");
+  await screen.findByText("New task");
+  await act(async () => navigation.goBack());
+
+  expect(screen.getByLabelText("Description")).toHaveDisplayValue("My text");
+});
