@@ -82,7 +82,8 @@ def flatten_folders(write: SessionWrite) -> None:
 
 def _require_unique_name(folder: Folder, *, field: str) -> None:
     if folder.name.casefold() in _get_sibling_names(folder):
-        raise InvalidFieldError(field, f"There's already a folder named “{folder.name}” there.")
+        message = f"There's already a folder named “{folder.name}” in this location."
+        raise InvalidFieldError(field, message)
 
 
 def _get_sibling_names(folder: Folder) -> set[str]:

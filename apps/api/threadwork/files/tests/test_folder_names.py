@@ -11,7 +11,7 @@ from threadwork.files.models import Folder
 
 pytestmark = pytest.mark.django_db
 
-DUPLICATE_ERROR = ["There's already a folder named “Logos” there."]
+DUPLICATE_ERROR = ["There's already a folder named “Logos” in this location."]
 
 
 def post_folder(session, **body):
