@@ -2875,6 +2875,38 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /sessions/{sessionId}/preferences:
+    patch:
+      operationId: updateSessionPreferences
+      parameters:
+      - in: path
+        name: sessionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sessions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedPreferencesUpdateRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SessionPreferences'
+          description: ''
+        4XX:
+          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /sessions/{sessionId}/read:
     post:
       operationId: markRead
@@ -4926,6 +4958,12 @@ components:
       - approval_decided
       - due_soon
       type: string
+    NotifyLevel:
+      enum:
+      - all
+      - relevant
+      - none
+      type: string
     OutgoingMessageRequest:
       type: object
       properties:
@@ -5124,6 +5162,13 @@ components:
             type: string
             format: uuid
           maxItems: 200
+    PatchedPreferencesUpdateRequest:
+      type: object
+      properties:
+        notify:
+          $ref: '#/components/schemas/NotifyLevel'
+        pinned:
+          type: boolean
     PatchedSectionUpdateRequest:
       type: object
       properties:
@@ -5503,6 +5548,10 @@ components:
             $ref: '#/components/schemas/Label'
         level:
           $ref: '#/components/schemas/Level'
+        notify:
+          $ref: '#/components/schemas/NotifyLevel'
+        pinned:
+          type: boolean
         peopleCount:
           type: integer
         unreadCount:
@@ -5529,8 +5578,10 @@ components:
       - lastMessage
       - level
       - name
+      - notify
       - ownerId
       - peopleCount
+      - pinned
       - readSequence
       - revision
       - status
@@ -5653,6 +5704,21 @@ components:
       - nextCursor
       - results
       - users
+    SessionPreferences:
+      type: object
+      description: One user's settings for one session.
+      properties:
+        notify:
+          $ref: '#/components/schemas/NotifyLevel'
+        pinned:
+          type: boolean
+        sessionId:
+          type: string
+          format: uuid
+      required:
+      - notify
+      - pinned
+      - sessionId
     SessionRead:
       type: object
       properties:
@@ -6194,6 +6260,8 @@ x-socket-events:
       $ref: '#/components/schemas/SessionDelete'
     session:read:
       $ref: '#/components/schemas/SessionRead'
+    session:preferences:
+      $ref: '#/components/schemas/SessionPreferences'
     notification:new:
       $ref: '#/components/schemas/Notification'
     account:update:

@@ -157,6 +157,7 @@ SPECTACULAR_SETTINGS = {
         "MessageKind": "threadwork.chat.models.MessageKind",
         "TrashKind": "threadwork.trash.models.TrashKind",
         "NotificationKind": "threadwork.notifications.models.NotificationKind",
+        "NotifyLevel": "threadwork.notifications.models.NotifyLevel",
         "Priority": "threadwork.tasks.models.Priority",
         "RefKind": "threadwork.notifications.models.RefKind",
         "Role": "threadwork.accounts.models.Role",

@@ -12,7 +12,10 @@ from threadwork.accounts.serializers import AccountUpdateSerializer, UserSeriali
 from threadwork.chat.serializers import MessageSerializer, SessionReadSerializer
 from threadwork.core import limits
 from threadwork.core.serializers import ErrorSerializer, to_camel_case
-from threadwork.notifications.serializers import NotificationSerializer
+from threadwork.notifications.serializers import (
+    NotificationSerializer,
+    SessionPreferencesSerializer,
+)
 from threadwork.realtime.serializers import (
     MessageAckSerializer,
     OutgoingMessageSerializer,
@@ -39,6 +42,7 @@ SERVER_EVENTS: dict[str, SerializerClass] = {
     "session:update": SessionUpdateSerializer,
     "session:delete": SessionDeleteSerializer,
     "session:read": SessionReadSerializer,
+    "session:preferences": SessionPreferencesSerializer,
     "notification:new": NotificationSerializer,
     "account:update": AccountUpdateSerializer,
     "access-request:update": AccessRequestUpdateSerializer,

@@ -87,6 +87,7 @@ ROUTES = {
     "getSession": READ,
     "updateSession": OWNER,
     "deleteSession": OWNER_EVEN_IF_ARCHIVED,
+    "updateSessionPreferences": READ,
     "getChanges": READ,
     "listPeople": READ,
     "listGrantTargets": OWNER_EVEN_IF_ARCHIVED,

@@ -64,6 +64,7 @@ def build_valid_input(scenario, operation_id):
         "updateMessage": {"body": "Edited"},
         "updateSection": {"name": "Renamed"},
         "updateSession": {"name": "Renamed"},
+        "updateSessionPreferences": {"notify": "none", "pinned": True},
         "updateTask": {"title": "Renamed"},
         "uploadFile": {"file": SimpleUploadedFile("notes.txt", b"Notes")},
     }

@@ -40,6 +40,8 @@ export function buildSession(fields = {}) {
     labels: [],
     revision: 0,
     level: "owner",
+    notify: "relevant",
+    pinned: false,
     peopleCount: 2,
     unreadCount: 0,
     readSequence: 0,

@@ -3,7 +3,7 @@ from django.db.models import Q
 
 from threadwork.accounts.models import User
 from threadwork.core.models import BaseModel, create_choice_constraint
-from threadwork.sessions.models import Session
+from threadwork.sessions.models import Session, SessionType
 
 
 class NotificationKind(models.TextChoices):
@@ -21,6 +21,12 @@ class RefKind(models.TextChoices):
     MESSAGE = "message"
     TASK = "task"
     ACCESS_REQUEST = "access_request"
+
+
+class NotifyLevel(models.TextChoices):
+    ALL = "all"
+    RELEVANT = "relevant"
+    NONE = "none"
 
 
 class Notification(BaseModel):
@@ -75,3 +81,25 @@ class Device(models.Model):
 
     def allows_push(self, kind: str) -> bool:
         return self.push_enabled and self.prefs_by_kind[kind]
+
+
+class SessionPreference(models.Model):
+    """One user's settings for one session. A user without a row has the defaults."""
+
+    session = models.ForeignKey(Session, models.CASCADE, related_name="preferences", db_index=False)
+    user = models.ForeignKey(User, models.CASCADE, related_name="session_preferences")
+    # Null until the user chooses a level, so that the default follows the session's type.
+    notify = models.CharField(max_length=16, choices=NotifyLevel, null=True)
+    pinned = models.BooleanField(default=False)
+
+    class Meta:
+        constraints = [
+            create_choice_constraint("notify", NotifyLevel),
+            models.UniqueConstraint(name="sessionpreference_unique", fields=["session", "user"]),
+        ]
+
+
+def get_notify_level(session: Session, chosen_level: str | None) -> str:
+    """`chosen_level` is the user's `SessionPreference.notify`, or None without a row."""
+    default_level = NotifyLevel.ALL if session.type == SessionType.CHAT else NotifyLevel.RELEVANT
+    return chosen_level or default_level

@@ -3,7 +3,7 @@ from rest_framework import serializers
 from threadwork.core.fields import TimestampField
 from threadwork.core.pagination import PageQuerySerializer
 from threadwork.core.serializers import CamelCaseSerializer, PageSerializer
-from threadwork.notifications.models import NotificationKind, RefKind
+from threadwork.notifications.models import NotificationKind, NotifyLevel, RefKind
 
 
 class NotificationSerializer(CamelCaseSerializer):
@@ -38,6 +38,17 @@ class DeviceUpdateSerializer(CamelCaseSerializer):
         validators=[validate_kinds],
         help_text="By NotificationKind. Omitted kinds keep their value.",
     )
+
+
+class PreferencesUpdateSerializer(CamelCaseSerializer):
+    notify = serializers.ChoiceField(NotifyLevel.choices)
+    pinned = serializers.BooleanField()
+
+
+class SessionPreferencesSerializer(PreferencesUpdateSerializer):
+    """One user's settings for one session."""
+
+    session_id = serializers.UUIDField()
 
 
 class FeedQuerySerializer(PageQuerySerializer):

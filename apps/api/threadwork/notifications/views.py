@@ -8,12 +8,15 @@ from rest_framework.response import Response
 from threadwork.accounts.views.base import SignedInView, SignedInViewSet
 from threadwork.core.serializers import validate_input
 from threadwork.notifications.feed import get_feed_page
+from threadwork.notifications.preferences import update_session_preferences
 from threadwork.notifications.selectors import get_device
 from threadwork.notifications.serializers import (
     DeviceSerializer,
     DeviceUpdateSerializer,
     FeedPageSerializer,
     FeedQuerySerializer,
+    PreferencesUpdateSerializer,
+    SessionPreferencesSerializer,
 )
 from threadwork.notifications.services import (
     mark_all_notifications_read,
@@ -61,3 +64,15 @@ class DeviceView(SignedInView):
         fields = validate_input(DeviceUpdateSerializer, request.data, partial=True)
         device = update_device(user=self.user, **fields)
         return Response(DeviceSerializer(device).data)
+
+
+class SessionPreferencesView(SignedInView):
+    @extend_schema(
+        operation_id="update_session_preferences",
+        request=PreferencesUpdateSerializer,
+        responses=SessionPreferencesSerializer,
+    )
+    def patch(self, request: Request, session_id: UUID) -> Response:
+        fields = validate_input(PreferencesUpdateSerializer, request.data, partial=True)
+        preferences = update_session_preferences(user=self.user, session_id=session_id, **fields)
+        return Response(SessionPreferencesSerializer(preferences).data)

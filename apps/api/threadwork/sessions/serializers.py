@@ -17,6 +17,7 @@ from threadwork.core.fields import (
 )
 from threadwork.core.pagination import PageQuerySerializer
 from threadwork.core.serializers import CamelCaseSerializer, PageSerializer
+from threadwork.notifications.models import NotifyLevel
 from threadwork.sessions.items import SyncedItemSerializer
 from threadwork.sessions.models import (
     ItemKind,
@@ -149,6 +150,8 @@ class SessionSerializer(SessionFieldsSerializer):
     id = serializers.UUIDField()
     labels = LabelSerializer(many=True)
     level = LevelField()
+    notify = serializers.ChoiceField(NotifyLevel.choices)
+    pinned = serializers.BooleanField()
     people_count = serializers.IntegerField()
     unread_count = serializers.IntegerField(help_text=f"Capped at {limits.UNREAD_COUNT}.")
     read_sequence = serializers.IntegerField()

@@ -6,7 +6,7 @@ from typing import Any
 from uuid import UUID
 
 from django.contrib.postgres.expressions import ArraySubquery
-from django.db.models import Count, F, OuterRef, QuerySet, Subquery
+from django.db.models import Count, Exists, F, OuterRef, QuerySet, Subquery
 from django.db.models.functions import Coalesce, JSONObject
 
 from threadwork.accounts.models import User
@@ -16,6 +16,7 @@ from threadwork.core import limits
 from threadwork.core.errors import NotFoundError
 from threadwork.core.expressions import IsAnyOf, SubqueryCount
 from threadwork.core.pagination import Page, paginate_queryset
+from threadwork.notifications.models import SessionPreference, get_notify_level
 from threadwork.sessions.models import Label, Session, SessionAccess
 from threadwork.tasks.models import Task, TaskStatus
 
@@ -45,7 +46,7 @@ def list_sessions(
         **{lookup: value for lookup, value in filters.items() if value is not None}
     )
     page = paginate_queryset(sessions, ordering=["id"], limit=limit, cursor=cursor)
-    summaries = _add_people_counts_and_last_messages(page.results)
+    summaries = _add_derived_fields(page.results)
     last_messages = [summary.last_message for summary in summaries if summary.last_message]
     user_ids = {
         user_id for message in last_messages for user_id in (message.author_id, *message.mentions)
@@ -58,7 +59,7 @@ def get_session_summary(*, user: User, session_id: UUID) -> Session:
     sessions = list(_list_summaries(user).filter(id=session_id))
     if not sessions:
         raise NotFoundError()
-    summary: Session = _add_people_counts_and_last_messages(sessions)[0]
+    summary: Session = _add_derived_fields(sessions)[0]
     return summary
 
 
@@ -78,6 +79,7 @@ def _build_summary_queryset() -> QuerySet[Any]:
     markers = ReadMarker.objects.filter(session=OuterRef("id"), user=viewer_id)
     unread = messages.filter(sequence__gt=OuterRef("read_sequence"), deleted=False)
     unread = unread.exclude(author=viewer_id).order_by("-sequence")
+    preferences = SessionPreference.objects.filter(session=OuterRef("id"), user=viewer_id)
     tasks = Task.objects.filter(session=OuterRef("id")).values("status")
     labels = Label.objects.filter(session_labels__session=OuterRef("id")).order_by("name")
     label_json = JSONObject(id="id", account_id="account_id", name="name", color="color")
@@ -88,11 +90,13 @@ def _build_summary_queryset() -> QuerySet[Any]:
         last_message_id=Subquery(messages.filter(sequence=OuterRef("last_sequence")).values("id")),
         task_count=SubqueryCount(tasks),
         completed_task_count=SubqueryCount(tasks.filter(status=TaskStatus.COMPLETED)),
+        chosen_notify=Subquery(preferences.values("notify")),
+        pinned=Exists(preferences.filter(pinned=True)),
         labels=ArraySubquery(labels.values(json=label_json)),
     )
 
 
-def _add_people_counts_and_last_messages(sessions: list[Any]) -> list[Any]:
+def _add_derived_fields(sessions: list[Any]) -> list[Any]:
     # A separate statement: as a subquery, the view would be evaluated once per session.
     access = SessionAccess.objects.filter(IsAnyOf("session_id", [row.id for row in sessions]))
     people_counts = dict(access.values_list("session_id").annotate(Count("user_id")))
@@ -100,5 +104,6 @@ def _add_people_counts_and_last_messages(sessions: list[Any]) -> list[Any]:
     for session in sessions:
         # The default is for a session that was deleted between the two statements.
         session.people_count = people_counts.get(session.id, 0)
+        session.notify = get_notify_level(session, session.chosen_notify)
         session.last_message = messages.get(session.last_message_id)
     return sessions

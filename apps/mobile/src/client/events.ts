@@ -81,6 +81,8 @@ export function subscribeToEvents(dependencies: Dependencies) {
     if (sessions.getSession(sessionId)?.unreadCount) sync.scheduleSession(sessionId);
   });
 
+  socket.on("session:preferences", sessions.mergePreferences);
+
   socket.on("user:update", (user) => users.mergeUsers([user]));
 
   socket.onAny((eventName: ServerEventName, payload?: { sessionId?: string }) => {

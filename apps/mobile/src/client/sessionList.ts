@@ -2,7 +2,7 @@ import { createStore } from "zustand/vanilla";
 
 import { hasStatus } from "../api/errors";
 import { fetchAllPages, type Api } from "../api/http";
-import type { Message, Session, User } from "../api/types";
+import type { Message, Schemas, Session, User } from "../api/types";
 import { applyMessage, applyReadMarker, mergeSummary } from "./summary";
 
 export type RemovalReason = "deleted" | "access_lost";
@@ -41,6 +41,17 @@ export function createSessionList({ api, userId, onUsers, onAdded, onRemoved }: 
     return (accessChangeTimes.get(sessionId) ?? 0) > time;
   }
 
+  // Preferences have no revision either.
+  const preferenceChangeTimes = new Map<string, number>();
+
+  function keepNewerPreferences(fetched: Session, requestTime: number): Session {
+    const cached = getSession(fetched.id);
+    const isStale = (preferenceChangeTimes.get(fetched.id) ?? 0) > requestTime;
+    return cached && isStale
+      ? { ...fetched, notify: cached.notify, pinned: cached.pinned }
+      : fetched;
+  }
+
   function getSession(sessionId: string): Session | undefined {
     return store.getState().sessions[sessionId];
   }
@@ -74,7 +85,9 @@ export function createSessionList({ api, userId, onUsers, onAdded, onRemoved }: 
 
   function applyFetchedSessions(fetched: Session[], missingIds: string[], requestTime: number) {
     mergeSessions(
-      fetched.filter(({ id }) => getSession(id) || !hasAccessChangedSince(id, requestTime)),
+      fetched
+        .filter(({ id }) => getSession(id) || !hasAccessChangedSince(id, requestTime))
+        .map((session) => keepNewerPreferences(session, requestTime)),
     );
     for (const sessionId of missingIds) {
       if (!hasAccessChangedSince(sessionId, requestTime)) removeSession(sessionId, "access_lost");
@@ -136,6 +149,11 @@ export function createSessionList({ api, userId, onUsers, onAdded, onRemoved }: 
     sendReadMarker(sessionId, sequence);
   }
 
+  function mergePreferences({ sessionId, notify, pinned }: Schemas["SessionPreferences"]) {
+    preferenceChangeTimes.set(sessionId, ++logicalTime);
+    updateSession(sessionId, (session) => ({ ...session, notify, pinned }));
+  }
+
   function mergeMessage(message: Message) {
     updateSession(message.sessionId, (session) => applyMessage(session, message, userId));
   }
@@ -145,6 +163,7 @@ export function createSessionList({ api, userId, onUsers, onAdded, onRemoved }: 
     getSession,
     mergeSession: (session: Session) => mergeSessions([session]),
     mergeMessage,
+    mergePreferences,
     mergeReadMarker,
     markRead,
     removeSession,

@@ -17,6 +17,7 @@ interface ServerPayloads extends ItemUpdatePayloads, ItemDeletePayloads {
   "session:update": Schemas["SessionUpdate"];
   "session:delete": Schemas["SessionDelete"];
   "session:read": Schemas["SessionRead"];
+  "session:preferences": Schemas["SessionPreferences"];
   "notification:new": Notification;
   "notification:update": object;
   "account:update": Schemas["AccountUpdate"];

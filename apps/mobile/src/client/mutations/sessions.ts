@@ -42,6 +42,15 @@ export async function updateSession(
   return session;
 }
 
+export async function updateSessionPreferences(
+  { api, sessions }: Client,
+  sessionId: string,
+  body: Schemas["PatchedPreferencesUpdateRequest"],
+): Promise<void> {
+  const path = { sessionId };
+  sessions.mergePreferences(await api.patch("/sessions/{sessionId}/preferences", { path, body }));
+}
+
 export async function deleteSession({ api, sessions }: Client, sessionId: string): Promise<void> {
   await api.delete("/sessions/{sessionId}", { path: { sessionId } });
   sessions.removeSession(sessionId, "deleted");

@@ -1,0 +1,39 @@
+from dataclasses import dataclass
+from uuid import UUID
+
+from django.db import transaction
+
+from threadwork.accounts.models import User
+from threadwork.core.realtime import publish_event
+from threadwork.notifications.models import SessionPreference, get_notify_level
+from threadwork.notifications.serializers import SessionPreferencesSerializer
+from threadwork.sessions.access import get_session
+
+
+@dataclass
+class EffectivePreferences:
+    session_id: UUID
+    notify: str
+    pinned: bool
+
+
+@transaction.atomic
+def update_session_preferences(
+    *, user: User, session_id: UUID, notify: str | None = None, pinned: bool | None = None
+) -> EffectivePreferences:
+    """An omitted field keeps its value."""
+    session = get_session(user, session_id)
+    rows = SessionPreference.objects.select_for_update()
+    row, _ = rows.get_or_create(session=session, user=user)
+    if notify is not None:
+        row.notify = notify
+    if pinned is not None:
+        row.pinned = pinned
+    row.save()
+
+    preferences = EffectivePreferences(
+        session.id, get_notify_level(session, row.notify), row.pinned
+    )
+    payload = SessionPreferencesSerializer(preferences).data
+    publish_event("session:preferences", payload, user_ids=[user.id])
+    return preferences
