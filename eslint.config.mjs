@@ -32,7 +32,7 @@ const FEATURE_ORDER = [
   // Screens that compose other features.
   ...["home", "sessionScreen"],
   // Views across sessions or item kinds.
-  ...["myTasks", "search", "profile", "calendar"],
+  ...["myTasks", "search", "profile", "calendar", "trash"],
   // One resource each.
   ...["auth", "tasks", "checklists", "files", "sharing", "accounts", "notifications", "sessions"],
   "chat",

@@ -127,7 +127,6 @@ test("a deleted event leaves a placeholder in the chat", async ({ createUser, cr
 
   await page.getByRole("button", { name: "More actions" }).click();
   await page.getByRole("button", { name: "Delete event" }).click();
-  await page.getByRole("button", { name: "Delete", exact: true }).click();
 
   await expect(page.getByRole("button", { name: "This event was deleted" })).toBeVisible();
 });

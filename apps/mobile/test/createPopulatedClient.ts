@@ -1,4 +1,5 @@
 import { buildFeedEntry, buildFeedPage } from "./buildFeedEntry";
+import { buildTrashEntry } from "./buildTrashEntry";
 import { createTestClient } from "./createTestClient";
 import {
   ACCOUNT_ID,
@@ -121,6 +122,7 @@ const RESPONSES = {
   [`/sessions/${SESSION_ID}/sections`]: buildPage([section]),
   [`/sessions/${SESSION_ID}/tasks`]: buildPage([task]),
   [`/tasks/${task.id}`]: task,
+  "/trash": buildPage([buildTrashEntry()]),
 };
 
 /** A test client whose server returns at least one item for every screen's requests. */

@@ -67,6 +67,7 @@ def reattach_card(write: SessionWrite, card: Message, *, item_id: UUID, preview:
 def reattach_cards(write: SessionWrite, items: QuerySet[Any], *, preview_field: str) -> None:
     """`reattach_card` as a bulk write, for the `message` of each of `items`."""
     cards = Message.objects.filter(id__in=items.values("message"), deleted=False)
-    item = items.filter(message=OuterRef("id"))
+    # Without the filters of `items`, whose index PostgreSQL might otherwise scan once per card.
+    item = items.model._base_manager.filter(message=OuterRef("id"))
     write.update_items(cards, ref_id=item.values("id"), body=item.values(preview_field))
     write.update_items(Message.objects.filter(reply_to__in=cards))

@@ -18,4 +18,5 @@ export type Person = Schemas["Person"];
 export type Section = Schemas["Section"];
 export type Session = Schemas["Session"];
 export type Task = Schemas["Task"];
+export type TrashEntry = Schemas["TrashEntry"];
 export type User = Schemas["User"];

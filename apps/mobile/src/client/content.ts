@@ -1,7 +1,7 @@
 /** Pure merge functions for one session's cached items. Responses and events both use them. */
 import { hashKey } from "@tanstack/react-query";
 
-import type { Changes } from "../api/types";
+import type { Changes, Deletion } from "../api/types";
 import {
   ITEM_DEFINITIONS,
   ITEM_KINDS,
@@ -27,29 +27,37 @@ export interface SessionContent {
   items: { [Kind in ItemKind]: ItemsById<Kind> };
   /** Least recently loaded first. */
   completeLists: CompleteList[];
-  /** Stops a late response or event from restoring a deleted item. */
-  deletedIds: ReadonlySet<string>;
+  /** By the id of each deleted item. Only a higher revision, which is a restore, brings it back. */
+  deletionRevisions: ReadonlyMap<string, number>;
 }
 
 export function createContent(syncedRevision: number): SessionContent {
   const items = Object.fromEntries(ITEM_KINDS.map((kind) => [kind, {}])) as SessionContent["items"];
-  return { syncedRevision, earlyRevisions: [], items, completeLists: [], deletedIds: new Set() };
+  return {
+    syncedRevision,
+    earlyRevisions: [],
+    items,
+    completeLists: [],
+    deletionRevisions: new Map(),
+  };
 }
 
 /** Keeps the higher revision of each item. Unchanged items and kinds keep their identity. */
 export function mergeItems(content: SessionContent, lists: ItemLists): SessionContent {
-  let items = content.items;
+  let { items, deletionRevisions } = content;
   for (const kind of ITEM_KINDS) {
     const cached = items[kind];
     const newer = listItems(lists, kind).filter(
-      ({ id, revision }) => !content.deletedIds.has(id) && revision > (cached[id]?.revision ?? -1),
+      ({ id, revision }) => revision > (cached[id]?.revision ?? deletionRevisions.get(id) ?? -1),
     );
-    if (newer.length > 0) {
-      const newerById = Object.fromEntries(newer.map((item) => [item.id, item]));
-      items = { ...items, [kind]: { ...cached, ...newerById } };
+    if (newer.length === 0) continue;
+    const newerById = Object.fromEntries(newer.map((item) => [item.id, item]));
+    items = { ...items, [kind]: { ...cached, ...newerById } };
+    if (newer.some(({ id }) => deletionRevisions.has(id))) {
+      deletionRevisions = new Map([...deletionRevisions].filter(([id]) => !(id in newerById)));
     }
   }
-  return items === content.items ? content : { ...content, items };
+  return items === content.items ? content : { ...content, items, deletionRevisions };
 }
 
 /**
@@ -79,17 +87,28 @@ export function mergeCompleteList(
   return { ...mergeItems(content, lists), completeLists };
 }
 
-export function removeItems(content: SessionContent, ids: string[]): SessionContent {
-  if (ids.length === 0) return content;
-  const deletedIds = new Set([...content.deletedIds, ...ids]);
+/** Ignores a deletion that is older than the cached item, which has been restored since. */
+export function removeItems(
+  content: SessionContent,
+  deletions: Pick<Deletion, "id" | "revision">[],
+): SessionContent {
+  const newer = deletions.filter(({ id, revision }) => revision >= getKnownRevision(content, id));
+  if (newer.length === 0) return content;
+  const deletionRevisions = new Map(content.deletionRevisions);
+  for (const { id, revision } of newer) deletionRevisions.set(id, revision);
   let items = content.items;
   for (const kind of ITEM_KINDS) {
-    if (ids.some((id) => id in items[kind])) {
-      const remaining = Object.entries(items[kind]).filter(([id]) => !deletedIds.has(id));
+    if (newer.some(({ id }) => id in items[kind])) {
+      const remaining = Object.entries(items[kind]).filter(([id]) => !deletionRevisions.has(id));
       items = { ...items, [kind]: Object.fromEntries(remaining) };
     }
   }
-  return { ...content, items, deletedIds };
+  return { ...content, items, deletionRevisions };
+}
+
+function getKnownRevision({ items, deletionRevisions }: SessionContent, id: string): number {
+  const item = ITEM_KINDS.map((kind) => items[kind][id]).find(Boolean);
+  return item?.revision ?? deletionRevisions.get(id) ?? -1;
 }
 
 /** Records that the event with `revision` arrived. */
@@ -98,8 +117,7 @@ export function recordRevision(content: SessionContent, revision: number): Sessi
 }
 
 export function mergeChanges(content: SessionContent, changes: Changes): SessionContent {
-  const deletedIds = changes.deletions.map((deletion) => deletion.id);
-  const merged = mergeItems(removeItems(content, deletedIds), changes);
+  const merged = mergeItems(removeItems(content, changes.deletions), changes);
   const syncedRevision = Math.max(content.syncedRevision, changes.revision);
   return advanceRevision(merged, syncedRevision, content.earlyRevisions);
 }

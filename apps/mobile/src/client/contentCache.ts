@@ -1,5 +1,6 @@
 import { createStore } from "zustand/vanilla";
 
+import type { Deletion } from "../api/types";
 import {
   createContent,
   mergeCompleteList,
@@ -104,8 +105,8 @@ export function createContentCache(sessions: SessionList) {
     updateContent(item.sessionId, (content) => mergeItems(content, toItemLists(kind, item)));
   }
 
-  function removeItem({ id, sessionId }: { id: string; sessionId: string }) {
-    updateContent(sessionId, (content) => removeItems(content, [id]));
+  function removeItem(deletion: Omit<Deletion, "kind">) {
+    updateContent(deletion.sessionId, (content) => removeItems(content, [deletion]));
   }
 
   function dropSession(sessionId: string) {

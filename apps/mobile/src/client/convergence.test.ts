@@ -13,7 +13,7 @@ import {
 beforeEach(() => jest.useFakeTimers());
 
 const writeArbitrary = fc.record({
-  action: fc.constantFrom("sendMessage", "editMessage", "saveTask", "deleteTask"),
+  action: fc.constantFrom("sendMessage", "editMessage", "saveTask", "deleteTask", "restoreTask"),
   target: fc.nat(3),
 });
 
@@ -39,6 +39,9 @@ function simulateServer(writes) {
     } else if (action === "deleteTask" && tasks.delete(id)) {
       deletions.set(id, { id, kind: "task", sessionId: SESSION_ID, revision });
       events.push(["task:delete", deletions.get(id)]);
+    } else if (action === "restoreTask" && deletions.delete(id)) {
+      tasks.set(id, buildTask({ id, revision, title: `title ${revision}` }));
+      events.push(["task:update", tasks.get(id)]);
     }
   }
 
@@ -84,7 +87,7 @@ function indexById(items) {
 test("any reordering, duplication or loss of events, then a sync, equals a fresh fetch", async () => {
   const indexesArbitrary = fc.array(fc.nat(40), { maxLength: 40, size: "max" });
   const property = fc.asyncProperty(
-    fc.array(writeArbitrary, { maxLength: 25, size: "max" }),
+    fc.array(writeArbitrary, { maxLength: 40, size: "max" }),
     indexesArbitrary,
     indexesArbitrary,
     async (writes, indexesBeforeSync, indexesAfterSync) => {
@@ -97,8 +100,12 @@ test("any reordering, duplication or loss of events, then a sync, equals a fresh
       await client.sync.syncAll();
       deliverEvents(socket, model.events, indexesAfterSync);
 
-      const { message, task } = client.content.getContent(SESSION_ID).items;
-      expect({ session: client.sessions.getSession(SESSION_ID), message, task }).toEqual({
+      const { items, deletionRevisions } = client.content.getContent(SESSION_ID);
+      const { message, task } = items;
+      const deletedIds = new Set(deletionRevisions.keys());
+      const session = client.sessions.getSession(SESSION_ID);
+      expect({ session, message, task, deletedIds }).toEqual({
+        deletedIds: new Set(model.deletions.map(({ id }) => id)),
         session: model.session,
         message: indexById(model.messages),
         task: indexById(model.tasks),

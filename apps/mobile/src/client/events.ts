@@ -72,8 +72,8 @@ export function subscribeToEvents(dependencies: Dependencies) {
 
   socket.on("session:delete", ({ sessionId, reason }) => {
     sessions.removeSession(sessionId, reason);
-    // Access may have been granted again by the time this event arrives.
-    if (reason === "access_lost") sync.scheduleSession(sessionId);
+    // By the time this event arrives, the session may have been restored or shared again.
+    sync.scheduleSession(sessionId);
   });
 
   socket.on("session:read", ({ sessionId, readSequence }) => {

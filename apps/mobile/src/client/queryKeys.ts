@@ -15,6 +15,9 @@ export const FEED_KEY = getOverviewKey("notifications");
 
 export const PENDING_REQUESTS_KEY = getOverviewKey("accessRequests");
 
+/** The prefix of the keys of the trash lists. */
+export const TRASH_KEY = getOverviewKey("trash");
+
 export function getLabelsKey(accountId: string): unknown[] {
   return ["labels", accountId];
 }

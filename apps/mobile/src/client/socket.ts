@@ -22,6 +22,7 @@ interface ServerPayloads extends ItemUpdatePayloads, ItemDeletePayloads {
   "notification:update": object;
   "account:update": Schemas["AccountUpdate"];
   "access-request:update": Schemas["AccessRequestUpdate"];
+  "trash:update": Schemas["TrashUpdate"];
   "user:update": User;
   typing: Schemas["Typing"];
 }

@@ -58,7 +58,9 @@ export function createUnsentWork(dependencies: Dependencies) {
   function isDelivered({ id, sessionId }: QueueEntry): boolean {
     const cached = content.getContent(sessionId);
     if (!cached) return false;
-    return id in cached.items.message || id in cached.items.file || cached.deletedIds.has(id);
+    return (
+      id in cached.items.message || id in cached.items.file || cached.deletionRevisions.has(id)
+    );
   }
 
   function removeDeliveredEntries() {

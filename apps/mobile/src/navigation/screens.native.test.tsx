@@ -58,6 +58,7 @@ const STACK_CASES = [
   { name: "RequestAccess", params: { sessionId }, level: "read", text: "You have Read access" },
   { name: "Task", params: { sessionId, taskId: task.id }, text: "Numbers attached" },
   { name: "Sections", params: { sessionId }, text: "Website" },
+  { name: "Trash", params: { sessionId }, text: "Order lanyards" },
 ];
 
 const TAB_CASES = [

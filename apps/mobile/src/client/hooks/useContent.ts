@@ -110,11 +110,13 @@ export function useItem<Kind extends LinkedItemKind>(
   const item = useCachedItem(sessionId, kind, id);
   const isDeleted = useStore(
     content.store,
-    (state) => id === null || (state[sessionId]?.deletedIds.has(id) ?? false),
+    (state) => id === null || (state[sessionId]?.deletionRevisions.has(id) ?? false),
   );
 
   async function loadItem(): Promise<ItemLists> {
     if (id === null) return {};
+    // A 404 has no revision. Any restore that follows it has a higher one than this.
+    const revision = content.getContent(sessionId)?.syncedRevision ?? 0;
     try {
       const fetched = await fetchItem(api, kind, id);
       // A link can pair this session with an item of another one.
@@ -122,7 +124,7 @@ export function useItem<Kind extends LinkedItemKind>(
     } catch (error) {
       if (!hasStatus(error, 404)) throw error;
     }
-    content.removeItem({ id, sessionId });
+    content.removeItem({ id, sessionId, revision });
     return {};
   }
 

@@ -29,6 +29,15 @@ export function updateFolder(
   return mergeItemResponse(client, "folder", request);
 }
 
-export async function deleteFolder({ api, content }: Client, folderId: string): Promise<void> {
-  content.removeItem(await api.delete("/folders/{folderId}", { path: { folderId } }));
+/** Rejects with 409 if the folder holds more than `maxItemCount` folders and files. */
+export async function deleteFolder(
+  { api, content, sync }: Client,
+  folderId: string,
+  maxItemCount: number,
+): Promise<void> {
+  const options = { path: { folderId }, query: { maxItemCount } };
+  const deletion = await api.delete("/folders/{folderId}", options);
+  content.removeItem(deletion);
+  // The deletions of its contents are a bulk write, which only a sync delivers.
+  sync.scheduleSession(deletion.sessionId);
 }

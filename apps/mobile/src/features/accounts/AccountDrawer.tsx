@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import Check from "lucide-react-native/icons/check";
 import LogIn from "lucide-react-native/icons/log-in";
+import Trash from "lucide-react-native/icons/trash";
 import UserPlus from "lucide-react-native/icons/user-plus";
 import Users from "lucide-react-native/icons/users";
 import { ScrollView, View } from "react-native";
@@ -90,6 +91,11 @@ export function AccountDrawer({ closeAndRun }: { closeAndRun: (action: () => voi
           icon={Users}
           title="Account and Teams"
           onPress={() => closeAndRun(() => navigation.navigate("Account", { accountId }))}
+        />
+        <ListRow
+          icon={Trash}
+          title="Trash"
+          onPress={() => closeAndRun(() => navigation.navigate("Trash"))}
         />
       </View>
     </>

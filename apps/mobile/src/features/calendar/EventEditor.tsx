@@ -84,7 +84,6 @@ export function EventEditor({ sessionId, event, newEventValues, deletedScreen }:
           <ItemMenuButton
             kind="event"
             item={event}
-            deleteWarning="It's removed from everyone's calendar, with its notes. This can't be undone."
             onDelete={isEditable ? deleteAndClose : undefined}
           />
         )

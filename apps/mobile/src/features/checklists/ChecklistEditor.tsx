@@ -122,7 +122,6 @@ export function ChecklistEditor({ sessionId, checklist, deletedScreen }: Checkli
           <ItemMenuButton
             kind="checklist"
             item={checklist}
-            deleteWarning="It's removed for everyone, with all of its items. This can't be undone."
             onDelete={isEditable ? deleteAndClose : undefined}
           />
         )

@@ -33,7 +33,7 @@ export function FilesView({ sessionId, isActive }: SessionViewProps) {
   const contents = useFolderContents(sessionId, requestedFolderId, sort);
   const { query, tree, path, folderId, entries } = contents;
   const { openFile, showFileActions } = useFileActions(sessionId);
-  const { promptNewFolder, showFolderActions } = useFolderActions(sessionId, tree, query.isSuccess);
+  const { promptNewFolder, showFolderActions } = useFolderActions(sessionId, query.isSuccess);
   const showAttachSheet = useAttachSheet({ sessionId, folderId: folderId ?? undefined });
 
   const folder = path.at(-1);

@@ -12,13 +12,13 @@ import { useClient, useIsOffline } from "../../client/hooks/useClient";
 import { usePermissions, useSessionValue } from "../../client/hooks/useSession";
 import { deleteFile, updateFile } from "../../client/mutations/files";
 import { countCodePoints } from "../../lib/text";
-import { confirmAction } from "../../ui/overlays/confirmAction";
 import { showActionSheet } from "../../ui/overlays/showActionSheet";
 import { showError } from "../../ui/overlays/showError";
 import { showToast } from "../../ui/overlays/showToast";
 import { useOpenMessage } from "../chat/useOpenMessage";
 import { promptRename } from "../items/editing/promptRename";
 import { copyLink } from "../items/sessionLinks";
+import { showUndoToast } from "../items/showUndoToast";
 import { pickFolder } from "./browser/pickFolder";
 import { appendExtension, splitEditableName } from "./fileText";
 import { useFileDownload } from "./useFileDownload";
@@ -52,14 +52,9 @@ export function useFileActions(sessionId: string) {
     showToast({ message: `Moved to ${target.name}` });
   }
 
-  async function confirmDeletion(file: FileItem) {
-    const isConfirmed = await confirmAction({
-      title: file.isImage ? "Delete this photo?" : "Delete this file?",
-      message: `“${file.name}” will be deleted for everyone. This can't be undone.`,
-      confirmLabel: "Delete",
-      isDestructive: true,
-    });
-    if (isConfirmed) await deleteFile(client, file.id);
+  async function deleteWithUndo(file: FileItem) {
+    await deleteFile(client, file.id);
+    showUndoToast(client, { id: file.id, title: file.name });
   }
 
   function showFileActions(file: FileItem) {
@@ -101,7 +96,7 @@ export function useFileActions(sessionId: string) {
           icon: Trash,
           isDestructive: true,
           isDisabled: isOffline,
-          onPress: () => confirmDeletion(file).catch(showError),
+          onPress: () => deleteWithUndo(file).catch(showError),
         },
       ],
     });

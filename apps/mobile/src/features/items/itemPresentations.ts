@@ -90,8 +90,7 @@ export const ITEM_PRESENTATIONS: Record<CardKind, ItemPresentation> = {
       if (fileName === null) return "shared a file";
       return `shared ${PHOTO_NAME_PATTERN.test(fileName) ? "a photo" : fileName}`;
     },
-    cardDeleteWarning:
-      "The file is deleted too, unless it was moved into a folder. This can't be undone.",
+    cardDeleteWarning: "The file moves to Trash too, unless you keep it in a folder.",
   },
 };
 

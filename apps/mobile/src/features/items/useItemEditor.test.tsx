@@ -3,6 +3,8 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { useState } from "react";
 
+import { createTestClient } from "../../../test/createTestClient";
+import { ClientProvider } from "../../client/hooks/useClient";
 import { pickChangedFields } from "../../lib/changedFields";
 import { Button } from "../../ui/Button";
 import { FormTextField } from "../../ui/FormTextField";
@@ -40,18 +42,22 @@ async function openEditor({
   shouldSave,
 } = {}) {
   const navigation = createNavigationContainerRef();
+  const { client } = await createTestClient();
   render(
-    <NavigationContainer ref={navigation}>
-      <UiProvider>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
-          <Stack.Screen name="Home">{() => null}</Stack.Screen>
-          <Stack.Screen name="Other">{() => null}</Stack.Screen>
-          <Stack.Screen name="Editor">
-            {() => <NoteEditor update={update} shouldSave={shouldSave} />}
-          </Stack.Screen>
-        </Stack.Navigator>
-      </UiProvider>
-    </NavigationContainer>,
+    <ClientProvider client={client}>
+      {" "}
+      <NavigationContainer ref={navigation}>
+        <UiProvider>
+          <Stack.Navigator screenOptions={{ headerShown: false }}>
+            <Stack.Screen name="Home">{() => null}</Stack.Screen>
+            <Stack.Screen name="Other">{() => null}</Stack.Screen>
+            <Stack.Screen name="Editor">
+              {() => <NoteEditor update={update} shouldSave={shouldSave} />}
+            </Stack.Screen>
+          </Stack.Navigator>
+        </UiProvider>
+      </NavigationContainer>
+    </ClientProvider>,
   );
   await act(async () => navigation.navigate("Editor"));
   return navigation;

@@ -5,6 +5,8 @@ import type { FieldPath, FieldValues } from "react-hook-form";
 
 import { hasStatus } from "../../api/errors";
 import type { EditConflict } from "../../api/types";
+import { useClient } from "../../client/hooks/useClient";
+import { restoreFromTrash } from "../../client/mutations/trash";
 import { showError, showFormError } from "../../ui/overlays/showError";
 import { showToast } from "../../ui/overlays/showToast";
 import { useUnsavedChangesGuard } from "../../ui/useUnsavedChangesGuard";
@@ -63,6 +65,7 @@ export function useItemEditor<
   Changes extends object,
 >(options: ItemEditorOptions<Item, Values, Changes>) {
   const { noun, item, isDeleted = false, toValues, getChanges, shouldSave } = options;
+  const client = useClient();
   const navigation = useNavigation();
   const [newItemId] = useState(() => randomUUID());
   const itemId = item?.id ?? newItemId;
@@ -101,11 +104,19 @@ export function useItemEditor<
     closeEditor();
   }
 
+  async function restoreItem() {
+    await restoreFromTrash(client, itemId);
+    showToast({ message: "Restored. Save to keep your changes." });
+  }
+
   function showDeletedOptions(): Promise<void> {
     return showUnsavedText({
       title: `This ${noun} was deleted`,
       text: getUnsavedText(),
-      actions: [{ label: `Save as a new ${noun}`, onPress: () => saveCopy().catch(showError) }],
+      actions: [
+        { label: `Restore the ${noun}`, onPress: () => restoreItem().catch(showError) },
+        { label: `Save as a new ${noun}`, onPress: () => saveCopy().catch(showError) },
+      ],
     });
   }
 

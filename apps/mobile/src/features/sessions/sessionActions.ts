@@ -1,9 +1,11 @@
+import { LIMITS } from "../../api/generated/limits";
 import type { Session } from "../../api/types";
 import type { Client } from "../../client/createClient";
 import { deleteSession, updateSession, type SessionChanges } from "../../client/mutations/sessions";
 import { confirmAction } from "../../ui/overlays/confirmAction";
 import { showError } from "../../ui/overlays/showError";
 import { showToast } from "../../ui/overlays/showToast";
+import { showUndoToast } from "../items/showUndoToast";
 import type { SessionType } from "./sessionFields";
 
 const CONVERSION_PROMPTS = {
@@ -62,10 +64,10 @@ export async function setSessionArchived(client: Client, sessionId: string, arch
 export async function confirmDeleteSession(client: Client, { id, name }: Session) {
   const isConfirmed = await confirmAction({
     title: `Delete “${name}”?`,
-    message:
-      "Its messages, tasks, events, checklists and files will be deleted for everyone. This can't be undone.",
+    message: `It will be deleted for everyone, with all that is in it. You can restore it from Trash for ${LIMITS.trashDays} days.`,
     confirmLabel: "Delete session",
     isDestructive: true,
   });
-  if (isConfirmed) await deleteSession(client, id).catch(showError);
+  if (!isConfirmed) return;
+  await deleteSession(client, id).then(() => showUndoToast(client, { id, title: name }), showError);
 }

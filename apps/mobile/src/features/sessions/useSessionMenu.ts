@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import Archive from "lucide-react-native/icons/archive";
 import ArchiveRestore from "lucide-react-native/icons/archive-restore";
 import ArrowLeftRight from "lucide-react-native/icons/arrow-left-right";
+import History from "lucide-react-native/icons/history";
 import KeyRound from "lucide-react-native/icons/key-round";
 import Link from "lucide-react-native/icons/link";
 import Pencil from "lucide-react-native/icons/pencil";
@@ -41,6 +42,12 @@ export function useSessionMenu(sessionId: string) {
           label: "Copy link",
           icon: Link,
           onPress: () => void copyLink(client.serverUrl, { sessionId }),
+        },
+        (isOwner || session.level === "edit") && {
+          label: "Trash",
+          description: "Restore deleted items",
+          icon: History,
+          onPress: () => navigation.navigate("Trash", { sessionId }),
         },
         !canEdit &&
           !session.archived && {

@@ -6,21 +6,19 @@ import Trash from "lucide-react-native/icons/trash-2";
 import { LIMITS } from "../../../api/generated/limits";
 import type { Folder } from "../../../api/types";
 import { useClient, useIsOffline } from "../../../client/hooks/useClient";
-import { createFolder, deleteFolder, updateFolder } from "../../../client/mutations/folders";
-import { pluralize } from "../../../lib/text";
-import { confirmAction } from "../../../ui/overlays/confirmAction";
+import { createFolder, updateFolder } from "../../../client/mutations/folders";
 import { promptText } from "../../../ui/overlays/promptText";
 import { showActionSheet } from "../../../ui/overlays/showActionSheet";
 import { showError } from "../../../ui/overlays/showError";
 import { showToast } from "../../../ui/overlays/showToast";
 import { promptRename } from "../../items/editing/promptRename";
-import { countDescendants, type FolderTree } from "./folderTree";
 import { pickFolder } from "./pickFolder";
+import { requestFolderDeletion } from "./requestFolderDeletion";
 
 const NAME_FIELD = { label: "Name", maxLength: LIMITS.folderName };
 
 /** Until `isTreeComplete`, Delete is disabled: its confirmation could count too few items. */
-export function useFolderActions(sessionId: string, tree: FolderTree, isTreeComplete: boolean) {
+export function useFolderActions(sessionId: string, isTreeComplete: boolean) {
   const client = useClient();
   const isOffline = useIsOffline();
 
@@ -50,20 +48,6 @@ export function useFolderActions(sessionId: string, tree: FolderTree, isTreeComp
     showToast({ message: `Moved to ${target.name}` });
   }
 
-  async function confirmDeletion(folder: Folder) {
-    const itemCount = countDescendants(tree, folder.id);
-    const isConfirmed = await confirmAction({
-      title: `Delete “${folder.name}”?`,
-      message:
-        itemCount === 0
-          ? "This folder is empty."
-          : `The ${pluralize(itemCount, "item")} in it will be deleted too, for everyone. This can't be undone.`,
-      confirmLabel: "Delete",
-      isDestructive: true,
-    });
-    if (isConfirmed) await deleteFolder(client, folder.id);
-  }
-
   function showFolderActions(folder: Folder) {
     showActionSheet({
       title: folder.name,
@@ -85,7 +69,7 @@ export function useFolderActions(sessionId: string, tree: FolderTree, isTreeComp
           icon: Trash,
           isDestructive: true,
           isDisabled: isOffline || !isTreeComplete,
-          onPress: () => confirmDeletion(folder).catch(showError),
+          onPress: () => requestFolderDeletion(client, folder).catch(showError),
         },
       ],
     });

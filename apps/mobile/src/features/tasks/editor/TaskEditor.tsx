@@ -62,7 +62,6 @@ export function TaskEditor(props: TaskEditorProps) {
           <ItemMenuButton
             kind="task"
             item={task}
-            deleteWarning="It will be deleted for everyone. Its discussion stays in the chat."
             onDelete={canEdit ? () => deleteAndClose(task.id) : undefined}
           />
         )

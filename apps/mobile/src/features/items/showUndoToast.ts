@@ -1,0 +1,25 @@
+import type { Client } from "../../client/createClient";
+import { restoreFromTrash } from "../../client/mutations/trash";
+import { truncateText } from "../../lib/text";
+import { showError } from "../../ui/overlays/showError";
+import { showToast } from "../../ui/overlays/showToast";
+
+const MAX_TITLE_LENGTH = 60;
+
+/** A title in quotes, short enough for a toast. */
+export function quoteTitle(title: string): string {
+  return `“${truncateText(title, MAX_TITLE_LENGTH)}”`;
+}
+
+/** Reports that the item or session with `id` was moved to the trash, and offers to restore it. */
+export function showUndoToast(client: Client, { id, title }: { id: string; title: string }) {
+  async function undoDeletion() {
+    await restoreFromTrash(client, id);
+    showToast({ message: `Restored ${quoteTitle(title)}` });
+  }
+
+  showToast({
+    message: `Deleted ${quoteTitle(title)}`,
+    action: { label: "Undo", onPress: () => undoDeletion().catch(showError) },
+  });
+}

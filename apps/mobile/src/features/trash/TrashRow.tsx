@@ -1,0 +1,73 @@
+import { useWindowDimensions } from "react-native";
+
+import type { TrashEntry } from "../../api/types";
+import { useClient } from "../../client/hooks/useClient";
+import { useSessionValue } from "../../client/hooks/useSession";
+import { useUser } from "../../client/hooks/useUser";
+import { formatListTimestamp } from "../../lib/dateFormat";
+import { isolateName } from "../../lib/text";
+import { COMPACT_FONT_SCALE } from "../../theme/tokens";
+import { Button } from "../../ui/Button";
+import { IconTile } from "../../ui/IconTile";
+import { ListRow } from "../../ui/ListRow";
+import { Text } from "../../ui/Text";
+import { countDaysLeft, describeKind, formatDaysLeft, getKindPresentation } from "./trashText";
+
+const EXPIRY_WARNING_DAYS = 3;
+
+interface TrashRowProps {
+  entry: TrashEntry;
+  now: Date;
+  hasSessionName: boolean;
+  isRestoring: boolean;
+  /** Both are omitted when the entry cannot be changed now. */
+  onRestore?: (entry: TrashEntry) => void;
+  onShowActions?: (entry: TrashEntry) => void;
+}
+
+export function TrashRow(props: TrashRowProps) {
+  const { entry, now, hasSessionName, isRestoring, onRestore, onShowActions } = props;
+  const { userId } = useClient();
+  const sessionName = useSessionValue(entry.sessionId, (session) => session?.name);
+  const deleter = useUser(entry.deletedById);
+  const deleterName = entry.deletedById === userId ? "you" : (deleter?.displayName ?? "someone");
+  const daysLeft = countDaysLeft(entry, now);
+  // With large text the button would leave no width for the title. The row's sheet has Restore too.
+  const hasButton = useWindowDimensions().fontScale <= COMPACT_FONT_SCALE;
+
+  return (
+    <ListRow
+      title={entry.title}
+      subtitle={
+        <>
+          {describeKind(entry, hasSessionName ? sessionName : undefined)}
+          {" · "}
+          <Text variant="secondary" color={daysLeft <= EXPIRY_WARNING_DAYS ? "danger" : "muted"}>
+            {formatDaysLeft(daysLeft)}
+          </Text>
+        </>
+      }
+      lineCount={3}
+      leading={<IconTile icon={getKindPresentation(entry).icon} />}
+      hasDivider
+      onPress={onShowActions && (() => onShowActions(entry))}
+      trailingControl={
+        onRestore &&
+        hasButton && (
+          <Button
+            label="Restore"
+            accessibilityLabel={`Restore ${entry.title}`}
+            variant="plain"
+            size="small"
+            isLoading={isRestoring}
+            onPress={() => onRestore(entry)}
+          />
+        )
+      }
+    >
+      <Text variant="secondary" color="muted">
+        {`Deleted by ${isolateName(deleterName)} · ${formatListTimestamp(entry.deletedAt, now)}`}
+      </Text>
+    </ListRow>
+  );
+}

@@ -1,0 +1,3 @@
+import { TrashScreen } from "./TrashScreen";
+
+export const trashScreens = { Trash: TrashScreen };
