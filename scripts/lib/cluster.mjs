@@ -104,10 +104,8 @@ export async function createCluster({
     const port = String(await getPort({ host: HOST }));
     const url = `http://${HOST}:${port}`;
     const serverArguments = ["--host", HOST, "--port", port, "--log-level", "warning"];
-    // Compression would encode each event again for every socket.
-    serverArguments.push("--ws-per-message-deflate", "false");
     const service = createService(
-      () => runInProduction(["uvicorn", application, ...serverArguments]),
+      () => runInProduction(["config.server", application, ...serverArguments]),
       (subprocess) => waitForServer(url, subprocess),
     );
     return { url, ...service };

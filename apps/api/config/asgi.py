@@ -10,12 +10,12 @@ django.setup(set_prefix=False)
 import socketio
 from channels.routing import ProtocolTypeRouter
 
-from config.http import route_request
-from threadwork.core.body_limit import BodyLimitMiddleware
+from config.http import http_application
+from threadwork.realtime.handshakes import HandshakeTimeoutMiddleware
 from threadwork.realtime.sockets import server
 
 application = ProtocolTypeRouter(
-    {"http": BodyLimitMiddleware(route_request), "websocket": socketio.ASGIApp(server)}
+    {"http": http_application, "websocket": HandshakeTimeoutMiddleware(socketio.ASGIApp(server))}
 )
 
 # By default, a list of a few hundred rows triggers several collections, some of which traverse

@@ -66,8 +66,13 @@ DATABASES["default"].setdefault("OPTIONS", {}).update(
     server_side_binding=True,
     prepare_threshold=2,
 )
+# Ends the wait for a host that does not answer. DATABASE_URL's query string overrides these.
+for option, value in {"connect_timeout": 5, "tcp_user_timeout": 30_000, "keepalives_idle": 30}.items():
+    DATABASES["default"]["OPTIONS"].setdefault(option, value)
 
 MEDIA_ROOT = env.str("MEDIA_ROOT", default=str(BASE_DIR / "var" / "media"))
+STORAGE_QUOTA_MB = env.int("STORAGE_QUOTA_MB", default=5120)
+MIN_FREE_DISK_MB = env.int("MIN_FREE_DISK_MB", default=1024)
 
 DEFAULT_FROM_EMAIL = env.str("DEFAULT_FROM_EMAIL", default="Threadwork <threadwork@localhost>")
 globals().update(env.email("EMAIL_URL", default="smtp://localhost:25"))
@@ -76,8 +81,12 @@ globals().update(env.email("EMAIL_URL", default="smtp://localhost:25"))
 SIGNUP_DOMAINS = env.str("SIGNUP_DOMAINS", default="").lower().replace(",", " ").split()
 
 REDIS_URL = env.str("REDIS_URL", default="")
-# Short timeouts keep a Redis outage from stalling requests.
-REDIS_OPTIONS = {"socket_connect_timeout": 0.5, "socket_timeout": 0.5}
+# For the calls that a request makes, through `core.redis.call_redis`.
+REDIS_TIMEOUT_SECONDS = 0.5
+REDIS_OPTIONS = {
+    "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
+    "socket_timeout": REDIS_TIMEOUT_SECONDS,
+}
 CACHES = {
     "default": {
         # Keeps one connection pool per process. Under ASGI, Django's backend connects per request.
@@ -88,6 +97,7 @@ CACHES = {
 }
 REALTIME_BROKER = "threadwork.realtime.brokers.RedisBroker"
 CELERY_BROKER_URL = REDIS_URL
+CELERY_BROKER_TRANSPORT_OPTIONS = {"socket_connect_timeout": 5, "socket_timeout": 5}
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_TASK_ACKS_LATE = True
 # Workers log through LOGGING below.
@@ -112,6 +122,22 @@ UPLOAD_BODY_LIMITS = {
 }
 # Path patterns whose response is streamed. See config/http.py.
 DOWNLOAD_PATHS = [r"/files/[^/]+(/thumbnail)?", r"/users/[^/]+/avatar"]
+# "METHOD path" pattern: threads per process. A request runs in the first pool that matches. The
+# threads that can wait for a session lock, SOCKET_THREAD_COUNT included, are fewer than the
+# database connections, so some always remain for reads.
+REQUEST_POOLS = {
+    r"GET /health": 4,
+    r"(GET|HEAD|OPTIONS) .*": DATABASE_POOL_SIZE,
+    # Waits for the mail server, without a database connection.
+    r"POST /auth/code": 24,
+    # A process decodes one image at a time.
+    r"PUT /me/avatar": 1,
+    r"POST /sessions/[^/]+/files": max(1, DATABASE_POOL_SIZE * 3 // 16),
+    r".*": max(1, DATABASE_POOL_SIZE * 3 // 8),
+}
+SOCKET_THREAD_COUNT = max(1, DATABASE_POOL_SIZE // 4)
+# How long a client may stall in a request, a response or a socket's handshake.
+CLIENT_TIMEOUT_SECONDS = env.float("CLIENT_TIMEOUT_SECONDS", default=30)
 
 REST_FRAMEWORK = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["threadwork.accounts.authentication.BearerAuthentication"],
@@ -159,11 +185,13 @@ SPECTACULAR_SETTINGS = {
         "NotificationKind": "threadwork.notifications.models.NotificationKind",
         "NotifyLevel": "threadwork.notifications.models.NotifyLevel",
         "Priority": "threadwork.tasks.models.Priority",
+        "RedisStatus": "threadwork.core.health.RedisStatus",
         "RefKind": "threadwork.notifications.models.RefKind",
         "Role": "threadwork.accounts.models.Role",
         "SessionDeletionReason": "threadwork.sessions.serializers.SessionDeletionReason",
         "SessionStatus": "threadwork.sessions.models.SessionStatus",
         "SessionType": "threadwork.sessions.models.SessionType",
+        "StorageStatus": "threadwork.core.health.StorageStatus",
         "TargetType": "threadwork.sessions.models.TargetType",
         "TaskStatus": "threadwork.tasks.models.TaskStatus",
     },

@@ -70,7 +70,7 @@ def add_shared_definitions(
         return inspector.resolve_serializer(serializer(), direction).ref
 
     error_response = {
-        "description": "A client error: 401, 403, 404, 409, 413, 422 or 429.",
+        "description": "A client error: 401, 403, 404, 408, 409, 413, 422 or 429.",
         "content": {"application/json": {"schema": get_reference(ErrorSerializer)}},
     }
     for operations in result["paths"].values():

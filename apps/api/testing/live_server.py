@@ -8,7 +8,7 @@ from threading import Thread
 import socketio
 import uvicorn
 
-from config.asgi import application
+from config.server import DEFAULT_OPTIONS
 
 TIMEOUT_SECONDS = 20
 
@@ -23,7 +23,7 @@ class LiveServer:
         self.port = listener.getsockname()[1]
         self._loop = asyncio.new_event_loop()
         Thread(target=self._loop.run_forever, daemon=True).start()
-        self._server = uvicorn.Server(uvicorn.Config(application, lifespan="off", log_config=None))
+        self._server = uvicorn.Server(uvicorn.Config(**DEFAULT_OPTIONS, log_config=None))
         self._serving = asyncio.run_coroutine_threadsafe(self._server.serve([listener]), self._loop)
 
     def run_coroutine(self, coroutine):

@@ -1,10 +1,12 @@
 """Converts exceptions to the API's error format."""
 
+import errno
+import logging
 from typing import Any
 
-from django.db import IntegrityError
+from django.db import IntegrityError, OperationalError
 from django.http import Http404, HttpRequest, JsonResponse
-from psycopg.errors import ForeignKeyViolation, UniqueViolation
+from psycopg.errors import DiskFull, ForeignKeyViolation, UniqueViolation
 from rest_framework import exceptions
 from rest_framework.response import Response
 
@@ -13,12 +15,15 @@ from threadwork.core.errors import (
     MalformedRequestError,
     NotFoundError,
     ServerError,
+    StorageUnavailableError,
     UnauthorizedError,
 )
 
+logger = logging.getLogger(__name__)
+
 
 def convert_exception(exception: Exception) -> ApplicationError | None:
-    """Return the client error that `exception` represents, or None for a server error."""
+    """Return the API error that `exception` represents, or None for an unexpected one."""
     match exception:
         case ApplicationError():
             return exception
@@ -40,6 +45,9 @@ def convert_exception(exception: Exception) -> ApplicationError | None:
         # A concurrent request deleted a row that this one refers to.
         case IntegrityError(__cause__=ForeignKeyViolation()):
             return NotFoundError()
+        case OSError(errno=errno.ENOSPC | errno.EDQUOT | errno.EFBIG | errno.EROFS) | OperationalError(__cause__=DiskFull()):
+            logger.error("A disk is full or read-only", exc_info=exception)
+            return StorageUnavailableError()
     return None
 
 

@@ -59,6 +59,12 @@ class NotFoundError(ApplicationError):
     message = "This was deleted, or you don't have access to it."
 
 
+class RequestTimeoutError(ApplicationError):
+    status = 408
+    code = "request_timeout"
+    message = "The connection was too slow. Check it and try again."
+
+
 class EditConflictError(ApplicationError):
     """`conflicts` holds payloads of `EditConflictSerializer`."""
 
@@ -88,6 +94,18 @@ class TooLargeError(ApplicationError):
         super().__init__(f"This is too large. The limit is {max_bytes // 2**20} MB.")
 
 
+class QuotaExceededError(ApplicationError):
+    status = 413
+    code = "quota_exceeded"
+
+    def __init__(self, quota_megabytes: int) -> None:
+        quota = f"{quota_megabytes} MB" if quota_megabytes % 1024 else f"{quota_megabytes // 1024} GB"
+        super().__init__(
+            f"This doesn't fit in your {quota} of storage. To make room, delete files that you "
+            "uploaded, then erase them from the trash."
+        )
+
+
 class ThrottledError(ApplicationError):
     status = 429
     code = "throttled"
@@ -101,6 +119,18 @@ class MailUnavailableError(ApplicationError):
         "The server can't send email right now. Try again in a few minutes, and tell the person "
         "who runs it if this continues."
     )
+
+
+class ServerBusyError(ApplicationError):
+    status = 503
+    code = "server_busy"
+    message = "The server is busy with other uploads. Try again in a minute."
+
+
+class StorageUnavailableError(ApplicationError):
+    status = 507
+    code = "storage_unavailable"
+    message = "The server's storage is full or unavailable. Tell the person who runs it."
 
 
 class ServerError(ApplicationError):

@@ -3,35 +3,28 @@
 DRF's throttles rewrite a list of request times without a lock, and cannot count socket events.
 """
 
-import logging
 import time
 from typing import TYPE_CHECKING
 
 from django.conf import settings
 from django.core.cache import cache
-from redis import RedisError
 from rest_framework.permissions import SAFE_METHODS
 from rest_framework.request import Request
 from rest_framework.throttling import BaseThrottle
 
 from threadwork.core.errors import ThrottledError
+from threadwork.core.redis import call_redis
 
 if TYPE_CHECKING:
     from rest_framework.views import APIView
-
-logger = logging.getLogger(__name__)
 
 
 def enforce_rate_limit(scope: str, identity: object) -> None:
     """Count one request and raise 429 over the limit. Allows the request if Redis is down."""
     max_count, window_seconds = settings.RATE_LIMITS[scope]
     key = f"rate:{scope}:{identity}:{int(time.time() // window_seconds)}"
-    try:
-        request_count = _increment_counter(key, timeout=window_seconds)
-    except RedisError as error:
-        logger.warning("Rate limit %r not enforced: %s", scope, error)
-        return
-    if request_count > max_count:
+    request_count = call_redis(lambda: _increment_counter(key, timeout=window_seconds))
+    if request_count is not None and request_count > max_count:
         raise ThrottledError()
 
 

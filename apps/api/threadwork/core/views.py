@@ -6,6 +6,8 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
+from threadwork.core.connections import release_connection
+from threadwork.core.health import RedisStatus, StorageStatus, get_redis_status, get_storage_status
 from threadwork.core.serializers import CamelCaseSerializer
 
 
@@ -18,10 +20,14 @@ class PublicView(APIView):
 class HealthSerializer(CamelCaseSerializer):
     service = serializers.CharField(help_text='Always "threadwork".')
     status = serializers.CharField(help_text='Always "ok".')
+    redis = serializers.ChoiceField(RedisStatus.choices)
+    storage = serializers.ChoiceField(StorageStatus.choices)
 
 
 class HealthView(PublicView):
     @extend_schema(operation_id="get_health", responses=HealthSerializer)
     def get(self, request: Request) -> Response:
         connection.ensure_connection()
-        return Response(HealthSerializer({"service": "threadwork", "status": "ok"}).data)
+        release_connection()
+        health = {"service": "threadwork", "status": "ok", "redis": get_redis_status(), "storage": get_storage_status()}
+        return Response(HealthSerializer(health).data)

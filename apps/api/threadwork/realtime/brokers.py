@@ -1,9 +1,13 @@
 """Carries events from synchronous code, in any process, to the Socket.IO servers."""
 
+from typing import Any
+
 import socketio
 from django.conf import settings
+from redis import Redis
 
 from threadwork.core.realtime import TOKEN_ROOM_PREFIX
+from threadwork.core.redis import call_redis
 from threadwork.core.serializers import Payload
 
 
@@ -22,15 +26,26 @@ class RedisClientManager(socketio.AsyncRedisManager, ClientManager):  # type: ig
     """In this base order, a room closed through Redis reaches `ClientManager` on each worker."""
 
 
+class RedisPublisher(socketio.PubSubManager):  # type: ignore[misc]
+    """Socket.IO's RedisManager retries each message and hides its failure from `call_redis`."""
+
+    def __init__(self, channel: str) -> None:
+        super().__init__(channel, write_only=True)
+        self.redis = Redis.from_url(settings.REDIS_URL, **settings.REDIS_OPTIONS)
+
+    def _publish(self, data: dict[str, Any]) -> None:
+        """The abstract method of `PubSubManager`."""
+        call_redis(lambda: self.redis.publish(self.channel, self.json.dumps(data)))
+
+
 class RedisBroker:
     def __init__(self) -> None:
         # Redis channels ignore the database number, so the name includes the PostgreSQL database's.
         self.channel = f"socketio:{settings.DATABASES['default']['NAME']}"
-        self.publisher = socketio.RedisManager(
-            settings.REDIS_URL, self.channel, write_only=True, redis_options=settings.REDIS_OPTIONS
-        )
+        self.publisher = RedisPublisher(self.channel)
 
     def create_client_manager(self) -> ClientManager:
+        # Calls from the event loop hold no thread, and time out after redis-py's default of 5 s.
         return RedisClientManager(settings.REDIS_URL, self.channel)
 
     def emit(self, event: str, payload: Payload, rooms: list[str]) -> None:

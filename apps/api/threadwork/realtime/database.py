@@ -8,8 +8,8 @@ from django.conf import settings
 Result = TypeVar("Result")
 
 # By default, channels runs all calls in one thread, where one locked session would block every
-# socket of the process. Half of the connection pool stays available to HTTP requests.
-_executor = ThreadPoolExecutor(max(1, settings.DATABASE_POOL_SIZE // 2), "socket")
+# socket of the process.
+_executor = ThreadPoolExecutor(settings.SOCKET_THREAD_COUNT, "socket")
 
 
 async def call_with_database(function: Callable[..., Result], *arguments: object) -> Result:

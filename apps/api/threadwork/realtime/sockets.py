@@ -26,6 +26,7 @@ from threadwork.core.realtime import (
 from threadwork.core.serializers import Payload, validate_input
 from threadwork.core.throttling import enforce_rate_limit
 from threadwork.realtime.database import call_with_database
+from threadwork.realtime.handshakes import mark_authenticated, mark_unauthenticated
 from threadwork.realtime.send_queue import SendQueue
 from threadwork.realtime.serializers import (
     OutgoingMessageSerializer,
@@ -80,7 +81,7 @@ def _create_error_ack(error: ApplicationError) -> Payload:
     return {"error": {"status": error.status, **error.to_payload()}}
 
 
-async def handle_connect(socket_id: str, environ: object, auth: object = None) -> None:
+async def handle_connect(socket_id: str, environ: dict[str, Any], auth: object = None) -> None:
     token = str(auth.get("token")) if isinstance(auth, dict) else ""
     authenticate = BearerAuthentication().authenticate_credentials
     try:
@@ -91,10 +92,17 @@ async def handle_connect(socket_id: str, environ: object, auth: object = None) -
         # Clients sign out on "unauthorized" and retry on anything else.
         logger.exception("Socket handshake failed")
         raise socketio.exceptions.ConnectionRefusedError("unavailable") from None
+    mark_authenticated(environ)
     await server.save_session(socket_id, {"user": user})
     await server.enter_room(socket_id, get_user_room(user.id))
     await server.enter_room(socket_id, get_token_room(auth_token.digest))
     _start_token_checks()
+
+
+async def handle_disconnect(socket_id: str, reason: str) -> None:
+    # A disconnection ends the Socket.IO session, and leaves it to the client to close its socket.
+    if environ := server.get_environ(socket_id):
+        mark_unauthenticated(environ)
 
 
 @cache
@@ -121,6 +129,7 @@ async def _check_tokens_periodically() -> None:
 
 
 server.on("connect", handle_connect)
+server.on("disconnect", handle_disconnect)
 
 
 @_handle_event("message:send")

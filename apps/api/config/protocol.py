@@ -1,0 +1,55 @@
+import asyncio
+
+from uvicorn.protocols.http.httptools_impl import HttpToolsProtocol
+
+from threadwork.core.timeouts import IdleConnections
+
+MAX_IDLE_CONNECTIONS = 500
+
+_idle_connections = IdleConnections(MAX_IDLE_CONNECTIONS)
+
+
+class TimeoutProtocol(HttpToolsProtocol):
+    """Closes a connection whose client stalls where no application code is waiting for it.
+
+    uvicorn's only timeout runs between a response and the next byte. It has none for request
+    headers, for the rest of a body that was refused, or for a response that is not being read.
+    """
+
+    def connection_made(self, transport: asyncio.Transport) -> None:  # type: ignore[override]
+        super().connection_made(transport)
+        _idle_connections.start_timer(self._abort_request)
+
+    def on_headers_complete(self) -> None:
+        _idle_connections.cancel_timer(self._abort_request)
+        super().on_headers_complete()
+
+    def on_body(self, body: bytes) -> None:
+        # Many clients read a refusal only after they have sent the whole body.
+        _idle_connections.extend_timer(self._abort_request, len(body))
+        super().on_body(body)
+
+    def on_response_complete(self) -> None:
+        # The response's last bytes may still be buffered, which `_abort_response` covers.
+        if not self.pipeline and not self.transport.is_closing():
+            _idle_connections.start_timer(self._abort_request)
+        super().on_response_complete()
+
+    def pause_writing(self) -> None:
+        super().pause_writing()
+        _idle_connections.start_timer(self._abort_response)
+
+    def resume_writing(self) -> None:
+        _idle_connections.cancel_timer(self._abort_response)
+        super().resume_writing()
+
+    def connection_lost(self, exc: Exception | None) -> None:
+        _idle_connections.cancel_timer(self._abort_request)
+        _idle_connections.cancel_timer(self._abort_response)
+        super().connection_lost(exc)
+
+    def _abort_request(self) -> None:
+        self.transport.close()
+
+    def _abort_response(self) -> None:
+        self.transport.abort()

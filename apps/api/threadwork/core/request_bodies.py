@@ -1,0 +1,154 @@
+"""Receives each request body on the event loop, so that a slow sender occupies no thread.
+
+A body is limited in size and time. One over SMALL_BODY_BYTES is read only after its sender is
+authenticated, and counts against limits per user and per process until its request ends.
+"""
+
+import asyncio
+import logging
+import re
+from collections.abc import AsyncIterator, Awaitable, Callable
+from contextlib import AsyncExitStack, asynccontextmanager, suppress
+from tempfile import SpooledTemporaryFile
+from typing import IO
+from uuid import UUID
+from weakref import WeakValueDictionary
+
+import orjson
+from django.conf import settings
+
+from threadwork.core import limits
+from threadwork.core.asgi import Application, Receive, Scope, Send
+from threadwork.core.error_handling import convert_exception
+from threadwork.core.errors import (
+    ApplicationError,
+    RequestTimeoutError,
+    ServerBusyError,
+    ServerError,
+    ThrottledError,
+    TooLargeError,
+)
+from threadwork.core.timeouts import extend_deadline, get_client_deadline
+
+logger = logging.getLogger(__name__)
+
+# The scope key of the received body, a file at offset 0.
+BODY_KEY = "threadwork.body"
+# uvicorn buffers as much for any request, whether or not the application reads it.
+SMALL_BODY_BYTES = 65_536
+# Allowance for the boundaries and the other fields around an uploaded file.
+MULTIPART_OVERHEAD_BYTES = 65_536
+MAX_LARGE_BODIES_PER_USER = 4
+MAX_QUEUE_SECONDS = 60
+MAX_STORED_BYTES_PER_PROCESS = 2**30
+
+# Takes the request and its body size so far as known. Returns the sender's id, or raises.
+AuthorizeBody = Callable[[Scope, int], Awaitable[UUID]]
+
+
+class RequestBodyMiddleware:
+    def __init__(self, application: Application, authorize_body: AuthorizeBody) -> None:
+        self._application = application
+        self._authorize_body = authorize_body
+        self._semaphores: WeakValueDictionary[UUID, asyncio.Semaphore] = WeakValueDictionary()
+        self._stored_bytes = 0
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        async with AsyncExitStack() as resources:
+            try:
+                body = await self._receive_body(scope, receive, resources)
+            except ConnectionAbortedError:
+                return
+            except Exception as exception:
+                error = convert_exception(exception)
+                if error is None:
+                    logger.exception("Receiving a request body failed")
+                await _send_error(send, error or ServerError())
+                return
+            await self._application({**scope, BODY_KEY: body}, receive, send)
+
+    async def _receive_body(
+        self, scope: Scope, receive: Receive, resources: AsyncExitStack
+    ) -> IO[bytes]:
+        body = SpooledTemporaryFile(limits.JSON_BODY_BYTES)  # noqa: SIM115
+        resources.callback(_discard_file, body)
+        max_bytes = get_upload_limit(scope["path"]) or limits.JSON_BODY_BYTES
+        declared_bytes = int(dict(scope["headers"]).get(b"content-length", 0))
+        is_large, has_more, deadline = False, True, get_client_deadline()
+        while True:
+            # A chunked body declares no length, so it is counted as it arrives.
+            size_bytes = max(declared_bytes, body.tell())
+            if size_bytes > max_bytes:
+                raise TooLargeError(max_bytes)
+            if size_bytes > SMALL_BODY_BYTES and not is_large:
+                user_id = await self._authorize_body(scope, size_bytes)
+                await resources.enter_async_context(self._acquire_user_slot(user_id))
+                is_large, deadline = True, get_client_deadline()
+            if not has_more:
+                body.seek(0)
+                return body
+            chunk, has_more = await _receive_chunk(receive, deadline)
+            deadline = extend_deadline(deadline, len(chunk))
+            if is_large:
+                self._reserve_bytes(len(chunk), resources)
+            body.write(chunk)
+
+    @asynccontextmanager
+    async def _acquire_user_slot(self, user_id: UUID) -> AsyncIterator[None]:
+        slots = self._semaphores.setdefault(user_id, asyncio.Semaphore(MAX_LARGE_BODIES_PER_USER))
+        try:
+            async with asyncio.timeout(MAX_QUEUE_SECONDS):
+                await slots.acquire()
+        except TimeoutError:
+            raise ThrottledError("Your other uploads are still running. Try again.") from None
+        try:
+            yield
+        finally:
+            slots.release()
+
+    def _reserve_bytes(self, byte_count: int, resources: AsyncExitStack) -> None:
+        if self._stored_bytes + byte_count > MAX_STORED_BYTES_PER_PROCESS:
+            raise ServerBusyError()
+        self._stored_bytes += byte_count
+        resources.callback(self._release_bytes, byte_count)
+
+    def _release_bytes(self, byte_count: int) -> None:
+        self._stored_bytes -= byte_count
+
+
+def get_upload_limit(path: str) -> int | None:
+    """The largest body of an upload to `path`, or None if `path` takes no upload."""
+    for pattern, file_bytes in settings.UPLOAD_BODY_LIMITS.items():
+        if re.fullmatch(pattern, path):
+            return file_bytes + MULTIPART_OVERHEAD_BYTES
+    return None
+
+
+async def _receive_chunk(receive: Receive, deadline: float) -> tuple[bytes, bool]:
+    """The next part of the body, and whether more follows."""
+    try:
+        async with asyncio.timeout_at(deadline):
+            message = await receive()
+    except TimeoutError:
+        raise RequestTimeoutError() from None
+    if message["type"] == "http.disconnect":
+        raise ConnectionAbortedError
+    return message.get("body", b""), message.get("more_body", False)
+
+
+def _discard_file(file: IO[bytes]) -> None:
+    # On a full disk, `close` closes the file, then raises for the bytes that it could not flush.
+    with suppress(OSError):
+        file.close()
+
+
+async def _send_error(send: Send, error: ApplicationError) -> None:
+    body = orjson.dumps(error.to_payload())
+    headers = [(b"content-type", b"application/json"), (b"content-length", b"%d" % len(body))]
+    if error.status == 401:
+        headers.append((b"www-authenticate", b"Bearer"))
+    # After any other error, a client that is still uploading would lose the response.
+    if isinstance(error, RequestTimeoutError):
+        headers.append((b"connection", b"close"))
+    await send({"type": "http.response.start", "status": error.status, "headers": headers})
+    await send({"type": "http.response.body", "body": body})
