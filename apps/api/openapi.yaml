@@ -31,7 +31,7 @@ paths:
                 $ref: '#/components/schemas/AccessRequestPage'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -63,7 +63,7 @@ paths:
                 $ref: '#/components/schemas/AccessRequest'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -96,7 +96,7 @@ paths:
                 $ref: '#/components/schemas/AccountPage'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -128,7 +128,7 @@ paths:
                 $ref: '#/components/schemas/Account'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -155,7 +155,7 @@ paths:
                 $ref: '#/components/schemas/Account'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -182,7 +182,7 @@ paths:
                 $ref: '#/components/schemas/LabelPage'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -214,7 +214,7 @@ paths:
                 $ref: '#/components/schemas/Label'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -253,7 +253,7 @@ paths:
                 $ref: '#/components/schemas/MemberPage'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -291,7 +291,7 @@ paths:
                 $ref: '#/components/schemas/Member'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -319,7 +319,7 @@ paths:
         '204':
           description: No response body
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -358,7 +358,7 @@ paths:
                 $ref: '#/components/schemas/TeamPage'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -390,7 +390,7 @@ paths:
                 $ref: '#/components/schemas/Team'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -416,7 +416,7 @@ paths:
                 $ref: '#/components/schemas/Account'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -436,7 +436,7 @@ paths:
         '204':
           description: No response body
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -460,7 +460,7 @@ paths:
                 $ref: '#/components/schemas/SignInResult'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -476,7 +476,7 @@ paths:
         '204':
           description: No response body
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -503,7 +503,7 @@ paths:
                 $ref: '#/components/schemas/Checklist'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -534,7 +534,7 @@ paths:
                 $ref: '#/components/schemas/Checklist'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -560,7 +560,7 @@ paths:
                 $ref: '#/components/schemas/Deletion'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -598,7 +598,7 @@ paths:
                 $ref: '#/components/schemas/Checklist'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -625,7 +625,7 @@ paths:
                 $ref: '#/components/schemas/Event'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -656,7 +656,7 @@ paths:
                 $ref: '#/components/schemas/Event'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -682,7 +682,7 @@ paths:
                 $ref: '#/components/schemas/Deletion'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -721,7 +721,7 @@ paths:
                 $ref: '#/components/schemas/ActivityPage'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -749,7 +749,7 @@ paths:
                 format: binary
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -780,7 +780,7 @@ paths:
                 $ref: '#/components/schemas/FileItem'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -806,7 +806,7 @@ paths:
                 $ref: '#/components/schemas/Deletion'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -833,7 +833,7 @@ paths:
                 $ref: '#/components/schemas/FileItem'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -861,7 +861,7 @@ paths:
                 format: binary
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -888,7 +888,7 @@ paths:
                 $ref: '#/components/schemas/Folder'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -919,7 +919,7 @@ paths:
                 $ref: '#/components/schemas/Folder'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -952,7 +952,7 @@ paths:
                 $ref: '#/components/schemas/Deletion'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -984,7 +984,7 @@ paths:
                 $ref: '#/components/schemas/Grant'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -1006,7 +1006,7 @@ paths:
         '204':
           description: No response body
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -1024,7 +1024,7 @@ paths:
                 $ref: '#/components/schemas/Health'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -1056,7 +1056,7 @@ paths:
                 $ref: '#/components/schemas/Label'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -1078,7 +1078,7 @@ paths:
         '204':
           description: No response body
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -1098,7 +1098,7 @@ paths:
                 $ref: '#/components/schemas/Me'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -1122,7 +1122,7 @@ paths:
                 $ref: '#/components/schemas/Me'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -1137,7 +1137,7 @@ paths:
         '204':
           description: No response body
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -1163,7 +1163,7 @@ paths:
                 $ref: '#/components/schemas/Me'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -1182,7 +1182,7 @@ paths:
                 $ref: '#/components/schemas/Me'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -1227,7 +1227,7 @@ paths:
                 $ref: '#/components/schemas/EventPage'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -1274,7 +1274,7 @@ paths:
                 $ref: '#/components/schemas/TaskPage'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -1294,7 +1294,7 @@ paths:
                 $ref: '#/components/schemas/Device'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -1318,7 +1318,7 @@ paths:
                 $ref: '#/components/schemas/Device'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -1351,7 +1351,7 @@ paths:
                 $ref: '#/components/schemas/ActiveSignInPage'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -1374,7 +1374,7 @@ paths:
         '204':
           description: No response body
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -1407,7 +1407,7 @@ paths:
                 $ref: '#/components/schemas/TaskPage'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -1434,7 +1434,7 @@ paths:
                 $ref: '#/components/schemas/Message'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -1465,7 +1465,7 @@ paths:
                 $ref: '#/components/schemas/Message'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -1491,7 +1491,7 @@ paths:
                 $ref: '#/components/schemas/Message'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -1518,7 +1518,7 @@ paths:
                 $ref: '#/components/schemas/Message'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -1544,7 +1544,7 @@ paths:
                 $ref: '#/components/schemas/Message'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -1576,7 +1576,7 @@ paths:
                 $ref: '#/components/schemas/Message'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -1607,7 +1607,7 @@ paths:
                 $ref: '#/components/schemas/Message'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -1646,7 +1646,7 @@ paths:
                 $ref: '#/components/schemas/MessagePage'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -1698,7 +1698,7 @@ paths:
                 $ref: '#/components/schemas/FeedPage'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -1721,7 +1721,7 @@ paths:
         '204':
           description: No response body
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -1737,7 +1737,7 @@ paths:
         '204':
           description: No response body
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -1834,7 +1834,7 @@ paths:
                 $ref: '#/components/schemas/SearchResults'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -1861,7 +1861,7 @@ paths:
                 $ref: '#/components/schemas/Section'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -1892,7 +1892,7 @@ paths:
                 $ref: '#/components/schemas/Section'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -1918,7 +1918,7 @@ paths:
                 $ref: '#/components/schemas/Deletion'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -1978,7 +1978,7 @@ paths:
                 $ref: '#/components/schemas/SessionPage'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -2003,7 +2003,7 @@ paths:
                 $ref: '#/components/schemas/Session'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -2030,7 +2030,7 @@ paths:
                 $ref: '#/components/schemas/Session'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -2061,7 +2061,7 @@ paths:
                 $ref: '#/components/schemas/Session'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -2083,7 +2083,7 @@ paths:
         '204':
           description: No response body
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -2122,7 +2122,7 @@ paths:
                 $ref: '#/components/schemas/AccessRequestPage'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -2154,7 +2154,7 @@ paths:
                 $ref: '#/components/schemas/AccessRequest'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -2181,7 +2181,7 @@ paths:
                 $ref: '#/components/schemas/OwnAccessRequest'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -2210,7 +2210,7 @@ paths:
         '204':
           description: No response body
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -2244,7 +2244,7 @@ paths:
                 $ref: '#/components/schemas/Changes'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -2283,7 +2283,7 @@ paths:
                 $ref: '#/components/schemas/ChecklistPage'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -2315,7 +2315,7 @@ paths:
                 $ref: '#/components/schemas/Checklist'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -2364,7 +2364,7 @@ paths:
                 $ref: '#/components/schemas/EventPage'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -2396,7 +2396,7 @@ paths:
                 $ref: '#/components/schemas/Event'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -2441,7 +2441,7 @@ paths:
                 $ref: '#/components/schemas/FileItemPage'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -2473,7 +2473,7 @@ paths:
                 $ref: '#/components/schemas/FileItem'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -2512,7 +2512,7 @@ paths:
                 $ref: '#/components/schemas/FolderPage'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -2544,7 +2544,7 @@ paths:
                 $ref: '#/components/schemas/Folder'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -2571,7 +2571,7 @@ paths:
                 $ref: '#/components/schemas/GrantTargetPage'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -2598,7 +2598,7 @@ paths:
                 $ref: '#/components/schemas/GrantPage'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -2630,7 +2630,7 @@ paths:
                 $ref: '#/components/schemas/Grant'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -2669,7 +2669,7 @@ paths:
                 $ref: '#/components/schemas/FileItemPage'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -2708,7 +2708,7 @@ paths:
                 $ref: '#/components/schemas/MessagePage'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -2772,7 +2772,7 @@ paths:
                 $ref: '#/components/schemas/MessagePage'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -2804,7 +2804,7 @@ paths:
                 $ref: '#/components/schemas/Message'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -2831,7 +2831,7 @@ paths:
                 $ref: '#/components/schemas/PersonPage'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -2870,7 +2870,7 @@ paths:
                 $ref: '#/components/schemas/MessagePage'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -2902,7 +2902,7 @@ paths:
                 $ref: '#/components/schemas/SessionPreferences'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -2935,7 +2935,7 @@ paths:
                 $ref: '#/components/schemas/SessionRead'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -2962,7 +2962,7 @@ paths:
                 $ref: '#/components/schemas/SectionPage'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -2994,7 +2994,7 @@ paths:
                 $ref: '#/components/schemas/Section'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -3092,7 +3092,7 @@ paths:
                 $ref: '#/components/schemas/TaskPage'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -3124,7 +3124,7 @@ paths:
                 $ref: '#/components/schemas/Task'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -3151,7 +3151,7 @@ paths:
                 $ref: '#/components/schemas/Task'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -3182,7 +3182,7 @@ paths:
                 $ref: '#/components/schemas/Task'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -3208,7 +3208,7 @@ paths:
                 $ref: '#/components/schemas/Deletion'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -3247,7 +3247,7 @@ paths:
                 $ref: '#/components/schemas/ActivityPage'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -3280,7 +3280,7 @@ paths:
                 $ref: '#/components/schemas/Task'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -3312,7 +3312,7 @@ paths:
                 $ref: '#/components/schemas/Team'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -3334,7 +3334,7 @@ paths:
         '204':
           description: No response body
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -3367,7 +3367,7 @@ paths:
                 $ref: '#/components/schemas/Team'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -3400,7 +3400,7 @@ paths:
                 $ref: '#/components/schemas/Team'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -3438,7 +3438,7 @@ paths:
                 $ref: '#/components/schemas/TrashEntryPage'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -3461,7 +3461,7 @@ paths:
         '204':
           description: No response body
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -3488,7 +3488,7 @@ paths:
                 $ref: '#/components/schemas/Restoration'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -3516,7 +3516,7 @@ paths:
                 $ref: '#/components/schemas/UserPage'
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -3544,7 +3544,7 @@ paths:
                 format: binary
           description: ''
         4XX:
-          description: 'A client error: 401, 403, 404, 409, 413, 422 or 429.'
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
             application/json:
               schema:
@@ -4611,9 +4611,15 @@ components:
         status:
           type: string
           description: Always "ok".
+        redis:
+          $ref: '#/components/schemas/RedisStatus'
+        storage:
+          $ref: '#/components/schemas/StorageStatus'
       required:
+      - redis
       - service
       - status
+      - storage
     ItemKind:
       enum:
       - message
@@ -5423,6 +5429,11 @@ components:
           minimum: 0
       required:
       - sequence
+    RedisStatus:
+      enum:
+      - ok
+      - unavailable
+      type: string
     RefKind:
       enum:
       - message
@@ -5855,6 +5866,12 @@ components:
       - fieldErrors
       - message
       - status
+    StorageStatus:
+      enum:
+      - ok
+      - full
+      - unavailable
+      type: string
     TargetType:
       enum:
       - user

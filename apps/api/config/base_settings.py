@@ -67,7 +67,11 @@ DATABASES["default"].setdefault("OPTIONS", {}).update(
     prepare_threshold=2,
 )
 # Ends the wait for a host that does not answer. DATABASE_URL's query string overrides these.
-for option, value in {"connect_timeout": 5, "tcp_user_timeout": 30_000, "keepalives_idle": 30}.items():
+for option, value in {
+    "connect_timeout": 5,
+    "tcp_user_timeout": 30_000,
+    "keepalives_idle": 30,
+}.items():
     DATABASES["default"]["OPTIONS"].setdefault(option, value)
 
 MEDIA_ROOT = env.str("MEDIA_ROOT", default=str(BASE_DIR / "var" / "media"))

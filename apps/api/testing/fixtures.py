@@ -1,6 +1,6 @@
 """A pytest plugin, loaded by pyproject.toml before Django is set up."""
 
-from socket import create_server
+from socket import create_connection, create_server
 
 import pytest
 from django.core.cache import cache
@@ -47,6 +47,21 @@ def asgi_server(django_db_setup):
     server = LiveServer()
     yield server
     server.stop()
+
+
+@pytest.fixture
+def open_connection(asgi_server, transactional_db):
+    """`open_connection(request)` sends raw bytes on a connection that closes after the test."""
+    connections = []
+
+    def open_connection(request):
+        connections.append(create_connection(("127.0.0.1", asgi_server.port), timeout=20))
+        connections[-1].sendall(request)
+        return connections[-1]
+
+    yield open_connection
+    for connection in connections:
+        connection.close()
 
 
 @pytest.fixture

@@ -6,6 +6,7 @@ from datetime import UTC, datetime
 
 from django.core import mail
 from django.core.files.base import ContentFile
+from django.core.files.storage import default_storage
 from django.db import transaction
 from knox.models import AuthToken
 
@@ -15,7 +16,6 @@ from threadwork.accounts.models import Role, User
 from threadwork.accounts.sign_in_emails import send_sign_in_code
 from threadwork.accounts.tokens import list_sign_ins
 from threadwork.events.deletion import delete_event
-from threadwork.files.storage import store_bytes
 from threadwork.notifications.models import Notification, NotificationKind
 from threadwork.sessions.models import AccessRequest, Level, Session
 from threadwork.tasks.models import Approval, TaskStatus
@@ -44,7 +44,9 @@ def create_scenario():
         "edit": create_participant(session, Level.EDIT),
         "owner": session.owner,
     }
-    requester = factories.UserFactory(avatar=store_bytes("avatars", ContentFile(b"avatar")))
+    requester = factories.UserFactory(
+        avatar=default_storage.save("avatars/content", ContentFile(b"avatar"))
+    )
     factories.AccountMemberFactory(account=account, user=requester)
     checklist = factories.ChecklistFactory(session=session)
     rows = {
@@ -72,8 +74,8 @@ def create_scenario():
         "folderId": factories.FolderFactory(session=session),
         "fileId": factories.FileItemFactory(
             session=session,
-            storage_path=store_bytes("files", ContentFile(b"file")),
-            thumbnail_path=store_bytes("thumbnails", ContentFile(b"thumbnail")),
+            storage_path=default_storage.save("files/content", ContentFile(b"file")),
+            thumbnail_path=default_storage.save("thumbnails/content", ContentFile(b"thumbnail")),
         ),
     }
     auth_token, _ = AuthToken.objects.create(session.owner)

@@ -1,35 +1,20 @@
 import json
 import re
-import socket
 from contextlib import closing
 from http.client import HTTPConnection
 
-import pytest
 import yaml
 from django.conf import settings
 
 from config.http import is_download_path
 from testing.clients import create_token
-from testing.factories import SessionFactory
+from testing.factories import SessionFactory, UserFactory
 from threadwork.files.tests.helpers import post_upload
+from threadwork.sessions.models import Level
+from threadwork.sessions.writes import lock_session
 
 # More than the threads that serve reads.
 SLOW_CLIENT_COUNT = settings.DATABASE_POOL_SIZE + 1
-
-
-@pytest.fixture
-def open_connection(asgi_server, transactional_db):
-    """`open_connection(request)` sends raw bytes on a connection that closes after the test."""
-    connections = []
-
-    def open_connection(request):
-        connections.append(socket.create_connection(("127.0.0.1", asgi_server.port), timeout=20))
-        connections[-1].sendall(request)
-        return connections[-1]
-
-    yield open_connection
-    for connection in connections:
-        connection.close()
 
 
 def send_request(server, token, method, path, body=None):
@@ -74,5 +59,29 @@ def test_stalled_request_bodies_do_not_block_a_write(asgi_server, open_connectio
         open_connection(request.encode())
 
     _, user = send_request(asgi_server, token, "PATCH", "/me", '{"displayName": "Ann"}')
+
+    assert user["displayName"] == "Ann"
+
+
+def test_writes_that_wait_for_a_lock_do_not_block_a_read(asgi_server, open_connection):
+    session, reader_token = SessionFactory(), create_token(UserFactory())
+    request = (
+        f"PATCH /sessions/{session.id} HTTP/1.1\r\nHost: a\r\n"
+        f"Authorization: Bearer {create_token(session.owner)}\r\n"
+        'Content-Type: application/json\r\nContent-Length: 12\r\n\r\n{"name":"b"}'
+    )
+
+    with lock_session(session.owner, session.id, Level.OWNER):
+        writers = [open_connection(request.encode()) for _ in range(SLOW_CLIENT_COUNT)]
+        statuses = [send_request(asgi_server, reader_token, "GET", "/me")[0] for _ in range(10)]
+
+    assert statuses == [200] * 10
+    assert {writer.recv(12) for writer in writers} == {b"HTTP/1.1 200"}
+
+
+def test_chunked_body_reaches_the_view(asgi_server, transactional_db):
+    chunks = [b'{"displayName"', b': "Ann"}']
+
+    _, user = send_request(asgi_server, create_token(UserFactory()), "PATCH", "/me", chunks)
 
     assert user["displayName"] == "Ann"

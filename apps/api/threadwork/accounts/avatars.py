@@ -2,16 +2,16 @@ from typing import IO
 from uuid import UUID
 
 from django.core.files.base import ContentFile
-from django.core.files.storage import default_storage
 from django.db import transaction
 
 from threadwork.accounts.directory import list_known_users
 from threadwork.accounts.locks import lock_user
 from threadwork.accounts.models import User
 from threadwork.accounts.profiles import publish_user_update
+from threadwork.core.connections import release_connection
 from threadwork.core.errors import InvalidFieldError, NotFoundError
 from threadwork.files.images import render_avatar
-from threadwork.files.storage import delete_after_commit, release_connection, store_bytes
+from threadwork.files.storage import delete_after_commit, keep_bytes, stage_bytes
 
 
 def get_avatar_path(*, user: User, owner_id: UUID) -> str:
@@ -23,12 +23,15 @@ def get_avatar_path(*, user: User, owner_id: UUID) -> str:
 
 
 def update_avatar(*, user: User, content: IO[bytes]) -> User:
-    path = store_avatar(content)
-    try:
+    """Store a square copy of `content` without metadata."""
+    release_connection()
+    avatar = render_avatar(content)
+    if avatar is None:
+        message = "This picture can't be read. Choose a JPEG, PNG, GIF or WebP picture."
+        raise InvalidFieldError("file", message)
+    with stage_bytes("avatars", ContentFile(avatar)) as path, transaction.atomic():
+        keep_bytes(path)
         return _set_avatar(user.id, path)
-    except Exception:
-        default_storage.delete(path)
-        raise
 
 
 def delete_avatar(*, user: User) -> User:
@@ -41,16 +44,6 @@ def _set_avatar(user_id: UUID, path: str) -> User:
     replace_avatar(user, path)
     publish_user_update(user)
     return user
-
-
-def store_avatar(content: IO[bytes]) -> str:
-    """Store a square copy of `content` without metadata, and return its path."""
-    release_connection()
-    avatar = render_avatar(content)
-    if avatar is None:
-        message = "This picture can't be read. Choose a JPEG, PNG, GIF or WebP picture."
-        raise InvalidFieldError("file", message)
-    return store_bytes("avatars", ContentFile(avatar))
 
 
 def replace_avatar(user: User, path: str = "") -> None:

@@ -16,7 +16,7 @@ def has_free_space(size_bytes: int = 0) -> bool:
     """Whether MIN_FREE_DISK_MB would remain after storing `size_bytes`."""
     os.makedirs(settings.MEDIA_ROOT, exist_ok=True)
     free_bytes = shutil.disk_usage(settings.MEDIA_ROOT).free
-    return free_bytes - size_bytes >= settings.MIN_FREE_DISK_MB * 2**20
+    return free_bytes - size_bytes >= int(settings.MIN_FREE_DISK_MB) * 2**20
 
 
 def require_free_space(size_bytes: int) -> None:

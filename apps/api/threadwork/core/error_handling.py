@@ -45,7 +45,10 @@ def convert_exception(exception: Exception) -> ApplicationError | None:
         # A concurrent request deleted a row that this one refers to.
         case IntegrityError(__cause__=ForeignKeyViolation()):
             return NotFoundError()
-        case OSError(errno=errno.ENOSPC | errno.EDQUOT | errno.EFBIG | errno.EROFS) | OperationalError(__cause__=DiskFull()):
+        case (
+            OSError(errno=errno.ENOSPC | errno.EDQUOT | errno.EFBIG | errno.EROFS | errno.EACCES)
+            | OperationalError(__cause__=DiskFull())
+        ):
             logger.error("A disk is full or read-only", exc_info=exception)
             return StorageUnavailableError()
     return None

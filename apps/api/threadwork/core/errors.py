@@ -99,7 +99,9 @@ class QuotaExceededError(ApplicationError):
     code = "quota_exceeded"
 
     def __init__(self, quota_megabytes: int) -> None:
-        quota = f"{quota_megabytes} MB" if quota_megabytes % 1024 else f"{quota_megabytes // 1024} GB"
+        quota = (
+            f"{quota_megabytes} MB" if quota_megabytes % 1024 else f"{quota_megabytes // 1024} GB"
+        )
         super().__init__(
             f"This doesn't fit in your {quota} of storage. To make room, delete files that you "
             "uploaded, then erase them from the trash."

@@ -5,6 +5,7 @@ from typing import Any
 from celery import Task, current_app, shared_task
 from django.conf import settings
 from django.db import transaction
+from kombu import Producer
 
 from threadwork.core.redis import call_redis
 
@@ -33,6 +34,6 @@ def enqueue_job(task: "Task[Any, Any]", *arguments: object) -> None:
     def publish_task() -> None:
         options = {**settings.REDIS_OPTIONS, "max_retries": 0}
         with current_app.connection_for_write(transport_options=options) as connection:
-            task.apply_async(arguments, connection=connection, retry=False)
+            task.apply_async(arguments, producer=Producer(connection), retry=False)
 
     transaction.on_commit(lambda: call_redis(publish_task), robust=True)

@@ -10,7 +10,7 @@ MIN_TRANSFER_BYTES_PER_SECOND = 1024
 
 def get_client_deadline() -> float:
     """CLIENT_TIMEOUT_SECONDS from now, in the event loop's time."""
-    return asyncio.get_running_loop().time() + settings.CLIENT_TIMEOUT_SECONDS
+    return asyncio.get_running_loop().time() + float(settings.CLIENT_TIMEOUT_SECONDS)
 
 
 def extend_deadline(deadline: float, byte_count: int) -> float:

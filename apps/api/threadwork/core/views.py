@@ -29,5 +29,10 @@ class HealthView(PublicView):
     def get(self, request: Request) -> Response:
         connection.ensure_connection()
         release_connection()
-        health = {"service": "threadwork", "status": "ok", "redis": get_redis_status(), "storage": get_storage_status()}
+        health = {
+            "service": "threadwork",
+            "status": "ok",
+            "redis": get_redis_status(),
+            "storage": get_storage_status(),
+        }
         return Response(HealthSerializer(health).data)

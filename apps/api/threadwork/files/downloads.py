@@ -11,8 +11,8 @@ from django.http import HttpResponse, HttpResponseBase, StreamingHttpResponse
 from django.utils.http import content_disposition_header, parse_etags
 from rest_framework.request import Request
 
+from threadwork.core.connections import release_connection
 from threadwork.core.errors import NotFoundError
-from threadwork.files.storage import release_connection
 
 CHUNK_BYTES = 262_144
 BINARY_MIME = "application/octet-stream"

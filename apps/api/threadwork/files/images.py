@@ -1,6 +1,7 @@
 """Reads untrusted images. Every function returns None for content that it cannot decode."""
 
-from collections.abc import Callable
+import math
+from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
 from io import BytesIO
 from typing import IO
@@ -9,6 +10,10 @@ from PIL import ExifTags, Image, ImageOps
 
 # A decoded pixel takes 4 bytes. The limit admits the 50-megapixel photos of current phones.
 MAX_PIXEL_COUNT = 52_000_000
+# The WebP decoder keeps four copies of each pixel.
+MAX_WEBP_PIXEL_COUNT = 25_000_000
+# JPEG's own maximum. Decoders allocate memory per row and per column.
+MAX_EDGE_PIXELS = 65_535
 THUMBNAIL_EDGE_PIXELS = 720
 AVATAR_EDGE_PIXELS = 384
 RENDERED_MIME = "image/webp"
@@ -17,6 +22,10 @@ RENDERED_MIME = "image/webp"
 _FORMATS = ("JPEG", "PNG", "GIF", "WEBP")
 _EXIF_QUARTER_TURNS = (5, 6, 7, 8)
 _DECODING_ERRORS = (OSError, ValueError, SyntaxError, EOFError, Image.DecompressionBombError)
+_STRIP_PIXEL_COUNT = 1_000_000
+
+# One decoded image per process. With a lock, each thread's allocator could retain that much memory.
+_executor = ThreadPoolExecutor(1, "image")
 
 
 @dataclass(frozen=True)
@@ -45,40 +54,61 @@ def read_image_info(content: IO[bytes]) -> ImageInfo | None:
 
 
 def render_thumbnail(content: IO[bytes]) -> bytes | None:
-    def downscale_image(image: Image.Image) -> Image.Image:
-        image.thumbnail((THUMBNAIL_EDGE_PIXELS, THUMBNAIL_EDGE_PIXELS))
-        return image
-
-    return _render_image(content, THUMBNAIL_EDGE_PIXELS, downscale_image)
+    return _executor.submit(_render_image, content, THUMBNAIL_EDGE_PIXELS, is_square=False).result()
 
 
 def render_avatar(content: IO[bytes]) -> bytes | None:
     """Crop to the central square."""
-    size = (AVATAR_EDGE_PIXELS, AVATAR_EDGE_PIXELS)
-    return _render_image(content, AVATAR_EDGE_PIXELS, lambda image: ImageOps.fit(image, size))
+    return _executor.submit(_render_image, content, AVATAR_EDGE_PIXELS, is_square=True).result()
 
 
 def _open_image(content: IO[bytes]) -> Image.Image:
     image = Image.open(content, formats=_FORMATS)
-    if image.width * image.height > MAX_PIXEL_COUNT:
-        raise Image.DecompressionBombError(f"size {image.size} exceeds MAX_PIXEL_COUNT")
+    max_pixel_count = MAX_WEBP_PIXEL_COUNT if image.format == "WEBP" else MAX_PIXEL_COUNT
+    if image.width * image.height > max_pixel_count or max(image.size) > MAX_EDGE_PIXELS:
+        raise Image.DecompressionBombError(
+            f"size {image.size} exceeds the limit for {image.format}"
+        )
     return image
 
 
-def _render_image(
-    content: IO[bytes], edge_pixels: int, resize: Callable[[Image.Image], Image.Image]
-) -> bytes | None:
+def _render_image(content: IO[bytes], edge_pixels: int, *, is_square: bool) -> bytes | None:
     """Return upright WebP bytes without EXIF data."""
-    output = BytesIO()
+    output, size = BytesIO(), (edge_pixels, edge_pixels)
     try:
-        image = _open_image(content)
+        source = _open_image(content)
         # Lets a JPEG decode at a reduced scale.
-        image.draft(None, (edge_pixels, edge_pixels))
-        ImageOps.exif_transpose(image, in_place=True)
+        source.draft(None, size)
         # The profile of a CMYK or grayscale image does not describe the converted pixels.
-        profile = image.info.get("icc_profile") if image.mode in ("RGB", "RGBA") else None
-        image = image.convert("RGBA" if image.has_transparency_data else "RGB")
-        resize(image).save(output, "WEBP", quality=80, method=2, icc_profile=profile)
+        profile = source.info.get("icc_profile") if source.mode in ("RGB", "RGBA") else None
+        # Leaves at least twice the final size, for the resampling below.
+        source_edge_pixels = min(source.size) if is_square else max(source.size)
+        image = _reduce_image(source, max(1, source_edge_pixels // (2 * edge_pixels)), is_square)
+        image.getexif()[ExifTags.Base.Orientation] = source.getexif().get(
+            ExifTags.Base.Orientation, 1
+        )
+        ImageOps.exif_transpose(image, in_place=True)
+        if is_square:
+            image = image.resize(size)
+        else:
+            image.thumbnail(size)
+        image.save(output, "WEBP", quality=80, method=2, icc_profile=profile)
     except _DECODING_ERRORS:
         return None
     return output.getvalue()
+
+
+def _reduce_image(source: Image.Image, factor: int, is_square: bool) -> Image.Image:
+    """An RGB or RGBA copy of `source`, or of its central square, `factor` times smaller.
+
+    It works in strips, because `crop`, `convert` and `reduce` each copy all the pixels they get.
+    """
+    width, height = (min(source.size),) * 2 if is_square else source.size
+    left, top = (source.width - width) // 2, (source.height - height) // 2
+    mode = "RGBA" if source.has_transparency_data else "RGB"
+    reduced = Image.new(mode, (math.ceil(width / factor), math.ceil(height / factor)))
+    strip_height = factor * math.ceil(_STRIP_PIXEL_COUNT / (width * factor))
+    for offset in range(0, height, strip_height):
+        box = (left, top + offset, left + width, top + min(offset + strip_height, height))
+        reduced.paste(source.crop(box).convert(mode).reduce(factor), (0, offset // factor))
+    return reduced

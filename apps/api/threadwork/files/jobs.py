@@ -6,46 +6,67 @@ from django.core.files.storage import default_storage
 from django.db.models import QuerySet
 from django.utils import timezone
 
+from threadwork.core.connections import release_connection
+from threadwork.core.health import StorageStatus, get_storage_status
 from threadwork.core.scheduling import run_every
 from threadwork.files.images import render_thumbnail
 from threadwork.files.models import FileItem
-from threadwork.files.storage import delete_after_commit, release_connection, store_bytes
+from threadwork.files.storage import delete_due_paths, keep_bytes, stage_bytes
 from threadwork.sessions.models import Session
 from threadwork.sessions.writes import lock_sessions
 
-THUMBNAIL_RETRY_INTERVAL = timedelta(minutes=5)
+THUMBNAIL_RETRY_INTERVAL = timedelta(seconds=20)
+THUMBNAIL_RETRY_BATCH_SIZE = 200
 
 
 @shared_task
 def create_thumbnail(file_id: str) -> None:
     """An image whose pixels cannot be decoded becomes an ordinary file."""
-    pending = _list_pending_images().filter(id=file_id)
-    file = pending.first()
+    file = _list_pending_images().filter(id=file_id).first()
     if file is None:
         return
     release_connection()
     with default_storage.open(file.storage_path) as content:
         thumbnail = render_thumbnail(content)
-    thumbnail_path = store_bytes("thumbnails", ContentFile(thumbnail)) if thumbnail else ""
+    if thumbnail is None:
+        _set_thumbnail(file, None)
+        return
+    with stage_bytes("thumbnails", ContentFile(thumbnail)) as path:
+        _set_thumbnail(file, path)
 
-    with lock_sessions(Session.objects.filter(id=file.session_id)) as writes:
+
+def _set_thumbnail(rendered_file: FileItem, staged_path: str | None) -> None:
+    with lock_sessions(Session.objects.filter(id=rendered_file.session_id)) as writes:
         # The file may have been changed, deleted or given a thumbnail during rendering.
-        file = pending.first() if writes else None
+        file = _list_pending_images().filter(id=rendered_file.id).first() if writes else None
         if file is None:
-            delete_after_commit([thumbnail_path])
             return
-        file.thumbnail_path = thumbnail_path
-        if thumbnail is None:
+        if staged_path is None:
             file.is_image, file.width, file.height = False, None, None
+        else:
+            keep_bytes(staged_path)
+            file.thumbnail_path = staged_path
         writes[0].save_item(file)
 
 
 @run_every(THUMBNAIL_RETRY_INTERVAL)
 def enqueue_missing_thumbnails() -> None:
-    """Recovers the jobs that were lost while the broker was down."""
+    """Recovers the jobs that were lost while Redis was down, or that failed on a full disk."""
+    if get_storage_status() != StorageStatus.OK:
+        return
     files = _list_pending_images().filter(created_at__lt=timezone.now() - THUMBNAIL_RETRY_INTERVAL)
-    for file_id in files.values_list("id", flat=True):
-        create_thumbnail.delay(str(file_id))
+    # Newest first, so that files whose job always fails cannot fill the batch.
+    file_ids = files.order_by("-created_at").values_list("id", flat=True)
+    for file_id in file_ids[:THUMBNAIL_RETRY_BATCH_SIZE]:
+        # With `expires`, a backlog does not accumulate copies of each job.
+        expires = THUMBNAIL_RETRY_INTERVAL.total_seconds()
+        create_thumbnail.apply_async((str(file_id),), expires=expires)
+
+
+@run_every(timedelta(minutes=1))
+def sweep_deleted_bytes() -> None:
+    """Finishes the removals that failed, were suspended by a backup, or exceeded one batch."""
+    delete_due_paths()
 
 
 def _list_pending_images() -> QuerySet[FileItem]:

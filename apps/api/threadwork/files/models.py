@@ -72,3 +72,10 @@ class FileItem(TrashableItem):
     @property
     def has_thumbnail(self) -> bool:
         return bool(self.thumbnail_path)
+
+
+class PendingDeletion(models.Model):
+    """A storage path that no row refers to. See `files/storage.py`."""
+
+    path = models.CharField(max_length=255, primary_key=True)
+    due_at = models.DateTimeField(db_index=True)

@@ -5,21 +5,21 @@ import re
 from typing import Any
 from uuid import UUID, uuid4
 
-from django.core.files.storage import default_storage
 from django.core.files.uploadedfile import UploadedFile
-from django.db import OperationalError, transaction
 
 from threadwork.accounts.models import User
 from threadwork.chat.cancellations import require_not_cancelled
 from threadwork.chat.cards import post_card
 from threadwork.chat.models import Message
-from threadwork.files.deletion import delete_stored_bytes
+from threadwork.core.connections import release_connection
+from threadwork.core.scheduling import enqueue_job
 from threadwork.files.downloads import BINARY_MIME
 from threadwork.files.images import read_image_info
 from threadwork.files.jobs import create_thumbnail
 from threadwork.files.models import FileItem
+from threadwork.files.quota import lock_quota, require_quota
 from threadwork.files.services import set_folder
-from threadwork.files.storage import release_connection, store_bytes
+from threadwork.files.storage import keep_bytes, stage_bytes
 from threadwork.sessions.access import get_session, require_access, require_unarchived
 from threadwork.sessions.models import Level
 from threadwork.sessions.tombstones import find_existing_by_id
@@ -30,19 +30,18 @@ from threadwork.tasks.replies import update_reply_count
 _VALID_MIME = re.compile(r"[a-z0-9.+-]{1,100}/[a-z0-9.+_-]{1,150}")
 
 
-def store_upload(*, user: User, file_id: UUID, content: "UploadedFile[Any]", name: str) -> FileItem:
-    """Store `content` and return its unsaved row."""
+def _build_file(*, user: User, file_id: UUID, content: "UploadedFile[Any]", name: str) -> FileItem:
+    """The unsaved row for `content`, without a `storage_path`."""
     file = FileItem(id=file_id, uploader=user, name=name, size_bytes=content.size or 0)
     if image := read_image_info(content):
         file.is_image = True
         file.mime, file.width, file.height = image.mime, image.width, image.height
     else:
         file.mime = _choose_mime(content.content_type or "", name)
-    file.storage_path = store_bytes("files", content)
     return file
 
 
-def post_file(
+def _post_file(
     write: SessionWrite, file: FileItem, *, folder_id: UUID | None, reply_to_id: UUID | None
 ) -> Message:
     """Save `file` with its message, and enqueue the thumbnail of an image."""
@@ -52,7 +51,7 @@ def post_file(
     if reply_to is not None:
         record_attachment_change(write, message_ids=[message.id])
     if file.is_image:
-        transaction.on_commit(lambda: create_thumbnail.delay(str(file.id)), robust=True)
+        enqueue_job(create_thumbnail, str(file.id))
     return message
 
 
@@ -80,22 +79,20 @@ def upload_file(
     ):
         return existing
     require_unarchived(get_session(user, session_id, Level.EDIT))
+    # Checked again under the locks. Here it saves storing the bytes.
+    require_quota(user, content.size or 0)
     release_connection()
-    file = store_upload(
+    file = _build_file(
         user=user, file_id=file_id or uuid4(), content=content, name=name or str(content.name)
     )
-    try:
-        with lock_session(user, session_id, Level.EDIT) as write:
-            if existing := write.find_existing_by_id(FileItem, file_id):
-                delete_stored_bytes([file])
-                return existing
-            require_not_cancelled(write, file.id)
-            message = post_file(write, file, folder_id=folder_id, reply_to_id=reply_to_id)
-            update_reply_count(write, reply=message)
-            return file
-    except OperationalError:
-        # The connection may have failed after the commit, in which case the row needs its bytes.
-        raise
-    except Exception:
-        default_storage.delete(file.storage_path)
-        raise
+    with stage_bytes("files", content) as path, lock_session(user, session_id, Level.EDIT) as write:
+        if existing := write.find_existing_by_id(FileItem, file_id):
+            return existing
+        require_not_cancelled(write, file.id)
+        lock_quota(user)
+        require_quota(user, file.size_bytes)
+        keep_bytes(path)
+        file.storage_path = path
+        message = _post_file(write, file, folder_id=folder_id, reply_to_id=reply_to_id)
+        update_reply_count(write, reply=message)
+        return file

@@ -4,7 +4,7 @@ from unittest.mock import patch
 
 import pytest
 from django.utils import timezone
-from PIL import Image
+from PIL import Image, ImageChops
 
 from testing.clients import create_client, run_commit_hooks
 from testing.factories import FileItemFactory, SessionFactory
@@ -25,7 +25,7 @@ FORMATS_AND_MODES = [
 
 def upload_image_and_drop_its_job(session):
     """Returns the file's id. The thumbnail job is never enqueued, as in a broker outage."""
-    with patch.object(jobs.create_thumbnail, "delay"):
+    with patch.object(jobs.create_thumbnail, "apply_async"):
         return post_upload(session, encode_image()).json()["id"]
 
 
@@ -90,6 +90,38 @@ def test_image_over_the_pixel_limit_is_stored_as_a_non_image_file():
     content = encode_image((8000, images.MAX_PIXEL_COUNT // 8000 + 1), "PNG", mode="1")
 
     assert post_upload(SessionFactory(), content).json()["isImage"] is False
+
+
+@pytest.mark.parametrize(
+    ("size", "image_format"), [((images.MAX_EDGE_PIXELS + 1, 1), "PNG"), ((40, 30), "WEBP")]
+)
+def test_image_over_a_decoder_limit_is_not_an_image(monkeypatch, size, image_format):
+    monkeypatch.setattr(images, "MAX_WEBP_PIXEL_COUNT", 1000)
+
+    assert images.read_image_info(BytesIO(encode_image(size, image_format))) is None
+
+
+@pytest.mark.parametrize(
+    ("render", "source_box"),
+    [(images.render_thumbnail, (0, 0, 2999, 3601)), (images.render_avatar, (0, 301, 2999, 3300))],
+)
+def test_image_reduced_in_strips_matches_a_direct_resize(render, source_box):
+    source, content = Image.radial_gradient("L").resize((2999, 3601)), BytesIO()
+    source.save(content, "PNG", compress_level=1)
+
+    rendered = Image.open(BytesIO(render(content))).convert("L")
+
+    expected = source.resize(rendered.size, box=source_box)
+    assert ImageChops.difference(rendered, expected).getextrema()[1] < 16
+
+
+def test_thumbnail_keeps_a_palettes_transparency():
+    content = BytesIO()
+    Image.new("P", (3000, 2000)).save(content, "PNG", transparency=0)
+
+    thumbnail = Image.open(BytesIO(images.render_thumbnail(content)))
+
+    assert thumbnail.getchannel("A").getextrema() == (0, 0)
 
 
 def test_dropped_thumbnail_job_is_enqueued_again():

@@ -9,6 +9,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from threadwork.accounts.views.base import SignedInView, SignedInViewSet
+from threadwork.core.connections import release_connection
 from threadwork.core.errors import NotFoundError
 from threadwork.core.pagination import PageQuerySerializer
 from threadwork.core.serializers import validate_input
@@ -25,7 +26,6 @@ from threadwork.files.serializers import (
     FileUploadSerializer,
 )
 from threadwork.files.services import update_file
-from threadwork.files.storage import release_connection
 from threadwork.files.uploads import upload_file
 from threadwork.sessions.access import get_item, require_access
 from threadwork.sessions.serializers import DeletionSerializer

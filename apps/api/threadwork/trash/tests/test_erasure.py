@@ -25,7 +25,6 @@ from threadwork.accounts.models import Account
 from threadwork.accounts.user_deletion import delete_user
 from threadwork.chat.models import Message
 from threadwork.files.models import FileItem
-from threadwork.files.storage import store_bytes
 from threadwork.sessions.models import Session
 from threadwork.tasks.models import Task
 from threadwork.trash import erasure
@@ -39,7 +38,7 @@ pytestmark = pytest.mark.django_db
 
 def create_stored_file():
     folder = FolderFactory()
-    path = store_bytes("files", ContentFile(b"file"))
+    path = default_storage.save("files/content", ContentFile(b"file"))
     return FileItemFactory(session=folder.session, folder=folder, storage_path=path)
 
 

@@ -1,0 +1,94 @@
+import time
+
+import pytest
+from websockets.exceptions import ConnectionClosedError
+from websockets.sync.client import connect
+
+from testing.clients import ApiClient, create_token
+from testing.factories import SessionFactory, UserFactory
+from threadwork.files.tests.helpers import post_upload
+
+TIMEOUT_SECONDS = 2
+
+
+@pytest.fixture(autouse=True)
+def shorten_client_timeout(settings):
+    settings.CLIENT_TIMEOUT_SECONDS = TIMEOUT_SECONDS
+
+
+@pytest.fixture
+def websocket(asgi_server, transactional_db):
+    url = f"ws://127.0.0.1:{asgi_server.port}/socket.io/?EIO=4&transport=websocket"
+    with connect(url, proxy=None) as connection:
+        connection.recv(20)
+        yield connection
+
+
+def read_until_closed(connection):
+    return b"".join(iter(lambda: connection.recv(2**20), b""))
+
+
+def read_close_code(websocket):
+    try:
+        while True:
+            websocket.recv(20)
+    except ConnectionClosedError as error:
+        return error.rcvd.code
+
+
+@pytest.mark.parametrize("request_start", [b"", b"GET /health HTTP/1.1\r\nHost:"])
+def test_connection_without_complete_headers_is_closed(open_connection, request_start):
+    assert read_until_closed(open_connection(request_start)) == b""
+
+
+def test_connection_that_stalls_in_a_rejected_body_is_closed(open_connection):
+    head = b"PUT /me/avatar HTTP/1.1\r\nHost: a\r\nContent-Length: 1000000\r\n\r\n"
+    connection = open_connection(head)
+    status_line = connection.recv(12)
+
+    connection.sendall(b"more of the body")
+
+    assert (status_line, read_until_closed(connection)[-1:]) == (b"HTTP/1.1 401", b"}")
+
+
+def test_download_that_is_not_read_is_closed(open_connection):
+    session, size_bytes = SessionFactory(), 40 * 2**20
+    file_id = post_upload(session, bytes(size_bytes)).json()["id"]
+    authorization = f"Authorization: Bearer {create_token(session.owner)}"
+    connection = open_connection(
+        f"GET /files/{file_id} HTTP/1.1\r\nHost: a\r\n{authorization}\r\n\r\n".encode()
+    )
+    connection.recv(1)
+
+    time.sleep(3 * TIMEOUT_SECONDS)
+
+    assert len(read_until_closed(connection)) < size_bytes
+
+
+def test_socket_that_never_authenticates_is_closed(websocket):
+    assert read_close_code(websocket) == 1008
+
+
+def test_socket_with_a_rejected_token_is_closed(websocket):
+    websocket.send('40{"token":"unknown"}')
+
+    assert read_close_code(websocket) == 1008
+
+
+def test_socket_that_stays_open_after_sign_out_is_closed(websocket):
+    token = create_token(UserFactory())
+    websocket.send(f'40{{"token":"{token}"}}')
+    websocket.recv(20)
+
+    ApiClient(token).post("/auth/signout")
+
+    assert read_close_code(websocket) == 1008
+
+
+def test_authenticated_socket_outlasts_the_timeout(connect_socket):
+    session = SessionFactory()
+    socket = connect_socket(create_token(session.owner))
+
+    time.sleep(TIMEOUT_SECONDS + 0.5)
+
+    assert socket.call("session:join", {"sessionId": str(session.id)}) == {}
