@@ -1,5 +1,7 @@
 import { setTimeout as sleep } from "node:timers/promises";
 
+import { execa } from "execa";
+
 const OUTAGE_MS = 1_500;
 
 const TERMINATE_CONNECTIONS_SCRIPT = `
@@ -27,4 +29,20 @@ export function dropAcknowledgements(client, interval) {
     sendCount += 1;
     if (sendCount % interval === 0) setImmediate(() => client.socket.io.engine.close());
   });
+}
+
+/**
+ * Sets a soft resource limit, named as in prlimit(1), on a service's process and its children.
+ * Later children inherit it. Returns a function that removes it.
+ */
+export async function limitResource(service, resource, byteCount) {
+  async function setLimit(value) {
+    const pid = String(service.getPid());
+    const children = await execa("ps", ["-o", "pid=", "--ppid", pid], { reject: false });
+    for (const targetPid of [pid, ...(children.stdout.match(/\d+/g) ?? [])]) {
+      await execa("prlimit", ["--pid", targetPid, `--${resource}=${value}:`]);
+    }
+  }
+  await setLimit(byteCount);
+  return () => setLimit("unlimited");
 }

@@ -1,13 +1,11 @@
 from datetime import timedelta
-from functools import partial
 from uuid import UUID
 
 from celery import shared_task
-from django.db import transaction
 from django.db.models import QuerySet
 from django.utils import timezone
 
-from threadwork.core.scheduling import run_every
+from threadwork.core.scheduling import enqueue_job, run_every
 from threadwork.trash.erasure import erase_next_batch
 from threadwork.trash.models import RETENTION_PERIOD, TrashEntry
 
@@ -17,7 +15,7 @@ def start_erasure(entries: QuerySet[TrashEntry]) -> None:
     entry_ids = list(entries.filter(is_erasing=False).values_list("id", flat=True))
     TrashEntry.objects.filter(id__in=entry_ids).update(is_erasing=True)
     for entry_id in entry_ids:
-        transaction.on_commit(partial(erase_trash_entry.delay, str(entry_id)), robust=True)
+        enqueue_job(erase_trash_entry, str(entry_id))
 
 
 @shared_task
