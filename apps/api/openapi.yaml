@@ -603,6 +603,32 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /direct-sessions:
+    post:
+      operationId: openDirectSession
+      tags:
+      - direct-sessions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DirectSessionCreateRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
+        4XX:
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /events/{eventId}:
     get:
       operationId: getEvent
@@ -4115,6 +4141,14 @@ components:
       required:
       - prefs
       - pushEnabled
+    DirectSessionCreateRequest:
+      type: object
+      properties:
+        userId:
+          type: string
+          format: uuid
+      required:
+      - userId
     EditConflict:
       type: object
       properties:
@@ -5529,11 +5563,21 @@ components:
         accountId:
           type: string
           format: uuid
+          readOnly: true
+          description: The nil UUID for a direct session, which belongs to no account.
         ownerId:
           type: string
           format: uuid
+          description: For a direct session, the user who started it, who has no further
+            rights.
+        directUserId:
+          type: string
+          format: uuid
+          nullable: true
+          description: The other user of a direct session. Null for any other session.
         name:
           type: string
+          description: For a direct session, the other user's name.
         description:
           type: string
         type:
@@ -5584,6 +5628,7 @@ components:
       - completedTaskCount
       - createdAt
       - description
+      - directUserId
       - id
       - labels
       - lastMessage
@@ -5647,11 +5692,21 @@ components:
         accountId:
           type: string
           format: uuid
+          readOnly: true
+          description: The nil UUID for a direct session, which belongs to no account.
         ownerId:
           type: string
           format: uuid
+          description: For a direct session, the user who started it, who has no further
+            rights.
+        directUserId:
+          type: string
+          format: uuid
+          nullable: true
+          description: The other user of a direct session. Null for any other session.
         name:
           type: string
+          description: For a direct session, the other user's name.
         description:
           type: string
         type:
@@ -5676,6 +5731,7 @@ components:
       - archived
       - createdAt
       - description
+      - directUserId
       - id
       - name
       - ownerId
@@ -5710,7 +5766,7 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/User'
-          description: The last messages' authors and mentions.
+          description: The last messages' authors and mentions, and direct users.
       required:
       - nextCursor
       - results
@@ -5767,11 +5823,21 @@ components:
         accountId:
           type: string
           format: uuid
+          readOnly: true
+          description: The nil UUID for a direct session, which belongs to no account.
         ownerId:
           type: string
           format: uuid
+          description: For a direct session, the user who started it, who has no further
+            rights.
+        directUserId:
+          type: string
+          format: uuid
+          nullable: true
+          description: The other user of a direct session. Null for any other session.
         name:
           type: string
+          description: For a direct session, the other user's name.
         description:
           type: string
         type:
@@ -5796,6 +5862,7 @@ components:
       - archived
       - createdAt
       - description
+      - directUserId
       - name
       - ownerId
       - revision

@@ -13,6 +13,7 @@ from threadwork.chat.services import append_message
 from threadwork.checklists.models import Checklist, ChecklistItem
 from threadwork.events.models import Event
 from threadwork.files.models import FileItem, Folder
+from threadwork.sessions.direct_sessions import get_or_create_direct_session
 from threadwork.sessions.items import get_item_type
 from threadwork.sessions.models import Grant, Label, Level, Session, SessionType
 from threadwork.sessions.writes import lock_sessions
@@ -89,6 +90,13 @@ def create_participant(session, level=Level.EDIT, **user_fields):
     AccountMemberFactory(account=session.account, user=user)
     GrantFactory(session=session, user=user, level=level)
     return user
+
+
+def create_direct_session(**peer_fields):
+    """Between two members of one account, who are its `owner` and its `peer`."""
+    user, peer = UserFactory(), UserFactory(**peer_fields)
+    AccountMemberFactory(account=user.account, user=peer)
+    return get_or_create_direct_session(user=user, peer_id=peer.id)
 
 
 class SyncedItemFactory(DjangoModelFactory):

@@ -46,6 +46,8 @@ RECIPIENT              = Outcomes(401,      404,      404,   404,  404,     404,
 TOKEN_OWNER            = RECIPIENT
 # The access request is for the Edit level.
 BELOW_REQUESTED_LEVEL  = Outcomes(401,      OK,       OK,    OK,   OK,      422,  422,   ARCHIVED)
+# With the user whom the request names.
+SHARES_ACCOUNT         = Outcomes(401,      422,      OK,    OK,   OK,      OK,   OK,    OK)
 # fmt: on
 
 ROUTES = {
@@ -84,6 +86,7 @@ ROUTES = {
     # Sessions and sharing
     "listSessions": SIGNED_IN,
     "createSession": SIGNED_IN,
+    "openDirectSession": SHARES_ACCOUNT,
     "getSession": READ,
     "updateSession": OWNER,
     "deleteSession": OWNER_EVEN_IF_ARCHIVED,

@@ -32,6 +32,7 @@ export function buildSession(fields = {}) {
     id: SESSION_ID,
     accountId: ACCOUNT_ID,
     ownerId: USER_ID,
+    directUserId: null,
     name: "Q3 Launch",
     description: "",
     type: "full",

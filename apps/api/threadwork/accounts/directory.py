@@ -7,19 +7,22 @@ from threadwork.accounts.models import User
 from threadwork.accounts.selectors import list_co_members
 from threadwork.chat.models import Message, ReadMarker
 from threadwork.sessions.access import list_reachable_session_ids
+from threadwork.sessions.direct_names import list_direct_sessions
 from threadwork.sessions.models import AccessRequest, SessionAccess
 
 
 def list_known_users(*, user: User, ids: Sequence[UUID]) -> QuerySet[User]:
     """Those of `ids` that `user` may know. The others are left out without an error."""
     session_ids = list(list_reachable_session_ids(user))
-    owned_sessions = user.owned_sessions.all()
+    owned_sessions = user.owned_sessions.filter(peer=None)
+    direct_sessions = list_direct_sessions(user)
     candidate = OuterRef("id")
     messages = Message.objects.filter(session__in=session_ids)
     return User.objects.filter(
         Q(id__in=list_co_members(user).values("user"))
         | Exists(SessionAccess.objects.filter(session__in=session_ids, user=candidate))
         | Exists(AccessRequest.objects.filter(session__in=owned_sessions, user=candidate))
+        | Exists(direct_sessions.filter(Q(owner=candidate) | Q(peer=candidate)))
         # Past participants: those who read, wrote or were mentioned.
         | Exists(ReadMarker.objects.filter(session__in=session_ids, user=candidate))
         | Exists(messages.filter(author=candidate))

@@ -13,6 +13,7 @@ from threadwork.notifications.models import Device, Notification, RefKind
 from threadwork.notifications.services import publish_feed_update
 from threadwork.sessions.access import list_reachable_session_ids
 from threadwork.sessions.deletion import erase_trashed_sessions, trash_session
+from threadwork.sessions.direct_sessions import close_direct_session
 from threadwork.sessions.models import Session
 from threadwork.sessions.writes import lock_sessions
 from threadwork.sharing.access_changes import apply_access_change, publish_request_update
@@ -43,7 +44,9 @@ def delete_user(*, user: User) -> None:
         user.team_memberships.all().delete()
         user.grants.all().delete()
         for write in writes:
-            if write.session.owner_id != user.id:
+            if write.session.is_direct:
+                close_direct_session(write)
+            elif write.session.owner_id != user.id:
                 apply_access_change(write)
             elif is_shared(write):
                 transfer_session(write)

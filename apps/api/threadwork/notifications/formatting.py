@@ -65,7 +65,7 @@ def format_headline(notification: Notification, item: Item | None) -> list[TextS
         template = _REQUEST_HEADLINES[item.level]
     else:
         template = _OUTCOME_HEADLINES.get(notification.outcome, _HEADLINES[notification.kind])
-    names = {"actor": _format_actor(notification), "session": notification.session.name}
+    names = {"actor": _format_actor(notification), "session": notification.session_name}
     spans = []
     for literal, field_name, _, _ in Formatter().parse(template):
         if literal:
@@ -76,7 +76,7 @@ def format_headline(notification: Notification, item: Item | None) -> list[TextS
 
 
 def format_session_preview(notification: Notification) -> str:
-    return _join_phrases(notification.session.name, _OUTCOME_PREVIEWS.get(notification.outcome, ""))
+    return _join_phrases(notification.session_name, _OUTCOME_PREVIEWS.get(notification.outcome, ""))
 
 
 def format_deleted_preview(notification: Notification) -> str:
@@ -103,7 +103,7 @@ def format_task_preview(notification: Notification, task: Task, *, time_zone: Zo
         due_at = task.due_at if task.due_all_day else task.due_at.astimezone(time_zone)
         today = timezone.localdate(timezone=time_zone)
         return _join_phrases(task.title, _format_due_date(due_at.date(), today=today))
-    return _join_phrases(task.title, notification.session.name)
+    return _join_phrases(task.title, notification.session_name)
 
 
 def _format_due_date(due_date: date, *, today: date) -> str:

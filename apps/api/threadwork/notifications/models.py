@@ -66,6 +66,13 @@ class Notification(BaseModel):
             ),
         ]
 
+    @property
+    def session_name(self) -> str:
+        """In a direct session the actor is the other user, after whom the session is named."""
+        if self.session.is_direct and self.actor is not None:
+            return self.actor.display_name
+        return self.session.name
+
 
 class Device(models.Model):
     """A user's push and email preferences. A user without a row has everything enabled."""

@@ -10,7 +10,7 @@ class NotificationSerializer(CamelCaseSerializer):
     id = serializers.UUIDField()
     kind = serializers.ChoiceField(NotificationKind.choices)
     session_id = serializers.UUIDField()
-    session_name = serializers.CharField(source="session.name")
+    session_name = serializers.CharField()
     actor_id = serializers.UUIDField(allow_null=True)
     ref_id = serializers.UUIDField(allow_null=True)
     ref_kind = serializers.ChoiceField(RefKind.choices, allow_null=True)
@@ -67,7 +67,7 @@ class FeedEntrySerializer(CamelCaseSerializer):
     id = serializers.UUIDField(source="notification.id")
     kind = serializers.ChoiceField(NotificationKind.choices, source="notification.kind")
     session_id = serializers.UUIDField(source="notification.session_id")
-    session_name = serializers.CharField(source="notification.session.name")
+    session_name = serializers.CharField(source="notification.session_name")
     actor_id = serializers.UUIDField(source="notification.actor_id", allow_null=True)
     ref_id = serializers.UUIDField(source="notification.ref_id", allow_null=True)
     ref_kind = serializers.ChoiceField(

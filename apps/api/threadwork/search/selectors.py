@@ -18,6 +18,7 @@ from threadwork.files.selectors import select_file_rows
 from threadwork.search.messages import NEWEST_FIRST, search_messages
 from threadwork.search.serializers import SEARCH_PAGE_SIZE, SearchKind
 from threadwork.sessions.access import list_reachable_session_ids
+from threadwork.sessions.direct_names import find_direct_session_ids, personalize_sessions
 from threadwork.sessions.models import Session
 from threadwork.tasks.models import Task
 from threadwork.tasks.serializers import TaskSerializer
@@ -64,7 +65,7 @@ def search_content(*, user: User, query: SearchQuery) -> SearchResults:
     if not session_ids:
         return SearchResults()
     with _disable_prepared_statements():
-        return _search_sessions(query, text, session_ids)
+        return _search_sessions(user, query, text, session_ids)
 
 
 @contextmanager
@@ -80,22 +81,30 @@ def _disable_prepared_statements() -> Iterator[None]:
         driver_connection.prepare_threshold = prepare_threshold
 
 
-def _search_sessions(query: SearchQuery, text: str, session_ids: list[UUID]) -> SearchResults:
+def _search_sessions(
+    user: User, query: SearchQuery, text: str, session_ids: list[UUID]
+) -> SearchResults:
     results = SearchResults()
     is_reachable = Q(IsAnyOf("session_id", session_ids))
     period = _build_filter(created_at__gte=query.created_from, created_at__lt=query.created_to)
     person_id = query.person_id
 
-    def find_page(rows: QuerySet[Row]) -> Page[Row]:
-        matches = rows.filter(period, search_text__contains=text)
+    contains_text = Q(search_text__contains=text)
+
+    def find_page(rows: QuerySet[Row], condition: Q = contains_text) -> Page[Row]:
+        matches = rows.filter(period, condition)
         return paginate_queryset(
             matches, ordering=NEWEST_FIRST, limit=query.limit, cursor=query.cursor
         )
 
     if query.includes_kind(SearchKind.SESSIONS):
-        results.sessions = find_page(
-            Session.objects.filter(IsAnyOf("id", session_ids), _build_filter(owner_id=person_id))
+        sessions = Session.objects.filter(
+            IsAnyOf("id", session_ids),
+            _build_filter(owner_id=person_id) | _build_filter(peer_id=person_id),
         )
+        is_direct_match = Q(id__in=find_direct_session_ids(user, folded_name=text))
+        page = find_page(sessions, (contains_text & Q(peer=None)) | is_direct_match)
+        results.sessions = Page(personalize_sessions(page.results, user.id), page.next_cursor)
     if query.includes_kind(SearchKind.MESSAGES):
         scope = is_reachable & _build_filter(author_id=person_id)
         results.messages = search_messages(

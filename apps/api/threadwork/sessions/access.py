@@ -31,6 +31,11 @@ def require_unarchived(session: Session) -> None:
         raise ForbiddenError("This session is archived.", code="archived")
 
 
+def require_not_direct(session: Session) -> None:
+    if session.is_direct:
+        raise ForbiddenError("This isn't possible in a direct conversation.")
+
+
 def list_reachable_sessions(user: User) -> QuerySet[Session]:
     """Each session is annotated with the user's `level`."""
     return Session.objects.filter(access__user=user).annotate(level=F("access__level"))

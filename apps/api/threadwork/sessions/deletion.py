@@ -8,6 +8,7 @@ from contextlib import contextmanager
 from uuid import UUID
 
 from django.db import transaction
+from django.db.models import Q
 
 from threadwork.accounts.locks import lock_user
 from threadwork.accounts.models import Account, User
@@ -44,8 +45,9 @@ def restore_session(write: SessionWrite) -> None:
     apply_missed_access_changes(write)
 
 
-def erase_trashed_sessions(owner: User) -> None:
-    start_erasure(TrashEntry.objects.filter(kind=TrashKind.SESSION, session__owner=owner))
+def erase_trashed_sessions(user: User) -> None:
+    is_own = Q(session__owner=user) | Q(session__peer=user)
+    start_erasure(TrashEntry.objects.filter(is_own, kind=TrashKind.SESSION))
 
 
 @contextmanager

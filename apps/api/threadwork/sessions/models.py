@@ -3,7 +3,7 @@ from uuid import UUID
 
 from django.db import models
 from django.db.models import Q
-from django.db.models.functions import Lower
+from django.db.models.functions import Greatest, Least, Lower
 from django.utils import timezone
 
 from threadwork.accounts.models import Account, Team, User
@@ -81,8 +81,13 @@ class UntrashedSessionManager(models.Manager["Session"]):
 
 
 class Session(BaseModel):
-    account = models.ForeignKey(Account, models.PROTECT, related_name="sessions")
+    """A direct session has a `peer` and no `account`. Its `owner` is the user who started it, and
+    has no owner's rights: both users have access through a grant.
+    """
+
+    account = models.ForeignKey(Account, models.PROTECT, null=True, related_name="sessions")
     owner = models.ForeignKey(User, models.PROTECT, related_name="owned_sessions")
+    peer = models.ForeignKey(User, models.PROTECT, null=True, related_name="+")
     name = models.CharField(max_length=limits.SESSION_NAME)
     description = models.TextField(default="")
     type = models.CharField(max_length=16, choices=SessionType)
@@ -107,7 +112,32 @@ class Session(BaseModel):
             create_not_empty_constraint("name"),
             create_choice_constraint("type", SessionType),
             create_choice_constraint("status", SessionStatus),
+            models.CheckConstraint(
+                name="session_has_account_or_peer",
+                condition=Q(account__isnull=False, peer=None)
+                | Q(account=None, peer__isnull=False, type=SessionType.CHAT),
+            ),
+            models.UniqueConstraint(
+                Least("owner", "peer"),
+                Greatest("owner", "peer"),
+                name="session_unique_direct_pair",
+                condition=Q(peer__isnull=False),
+            ),
         ]
+
+    @property
+    def is_direct(self) -> bool:
+        return self.peer_id is not None
+
+    def get_account(self) -> Account:
+        """Not for a direct session. A caller with the Owner level never has one."""
+        if self.account is None:
+            raise ValueError(f"Session {self.id} is direct, so it has no account.")
+        return self.account
+
+    def get_direct_user_id(self, viewer_id: UUID) -> UUID | None:
+        """The user other than `viewer_id` in a direct session, and None in any other session."""
+        return self.owner_id if viewer_id == self.peer_id else self.peer_id
 
     @property
     def searchable_text(self) -> str:
@@ -166,7 +196,7 @@ class SessionAccess(models.Model):
     """Effective permission: a database view with the highest level per session and user.
 
     Filter it by `session` or by `user`; PostgreSQL applies either inside the view. A trashed
-    session has no rows. The SQL is in the migration `hide_trashed_sessions`.
+    session has no rows. The SQL is in the migration `direct_sessions`.
     """
 
     pk = models.CompositePrimaryKey("session_id", "user_id")

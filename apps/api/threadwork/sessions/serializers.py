@@ -1,6 +1,8 @@
 from typing import Any
+from uuid import UUID
 
 from django.db import models
+from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from threadwork.accounts.serializers import UserSerializer
@@ -22,12 +24,14 @@ from threadwork.sessions.items import SyncedItemSerializer
 from threadwork.sessions.models import (
     ItemKind,
     Level,
+    Session,
     SessionStatus,
     SessionType,
 )
 
 LEVEL_NAMES = [level.name.lower() for level in Level]
 GRANT_LEVEL_NAMES = [level.name.lower() for level in Level if level < Level.OWNER]
+NIL_UUID = UUID(int=0)
 
 
 class SessionDeletionReason(models.TextChoices):
@@ -66,11 +70,19 @@ class LabelSerializer(CamelCaseSerializer):
 
 
 class SessionFieldsSerializer(CamelCaseSerializer):
-    """The fields of a session that are the same for every user."""
+    """The fields of a session that `session:update` carries."""
 
-    account_id = serializers.UUIDField()
-    owner_id = serializers.UUIDField()
-    name = serializers.CharField()
+    # A direct session comes from `sessions.direct_names`.
+    account_id = serializers.SerializerMethodField(
+        help_text="The nil UUID for a direct session, which belongs to no account."
+    )
+    owner_id = serializers.UUIDField(
+        help_text="For a direct session, the user who started it, who has no further rights."
+    )
+    direct_user_id = serializers.UUIDField(
+        allow_null=True, help_text="The other user of a direct session. Null for any other session."
+    )
+    name = serializers.CharField(help_text="For a direct session, the other user's name.")
     description = serializers.CharField()
     type = serializers.ChoiceField(SessionType.choices)
     status = serializers.ChoiceField(SessionStatus.choices)
@@ -78,6 +90,10 @@ class SessionFieldsSerializer(CamelCaseSerializer):
     revision = serializers.IntegerField()
     updated_at = TimestampField()
     created_at = TimestampField()
+
+    @extend_schema_field(serializers.UUIDField)
+    def get_account_id(self, session: Session) -> str:
+        return str(session.account_id or NIL_UUID)
 
 
 class SessionUpdateSerializer(SessionFieldsSerializer):
@@ -105,6 +121,10 @@ class SessionCreateSerializer(CamelCaseSerializer):
     type = serializers.ChoiceField(SessionType.choices, source="session_type")
     description = TextField(max_length=limits.SESSION_DESCRIPTION, required=False, allow_blank=True)
     label_ids = IdListField(max_length=limits.SESSION_LABELS, required=False)
+
+
+class DirectSessionCreateSerializer(CamelCaseSerializer):
+    user_id = serializers.UUIDField(source="peer_id")
 
 
 class PreviousSessionSerializer(CamelCaseSerializer):
@@ -162,4 +182,6 @@ class SessionSerializer(SessionFieldsSerializer):
 
 class SessionPageSerializer(PageSerializer):
     results = SessionSerializer(many=True)
-    users = UserSerializer(many=True, help_text="The last messages' authors and mentions.")
+    users = UserSerializer(
+        many=True, help_text="The last messages' authors and mentions, and direct users."
+    )

@@ -50,7 +50,7 @@ def save_session(write: SessionWrite) -> None:
 
 def set_labels(write: SessionWrite, *, label_ids: Sequence[UUID]) -> None:
     session = write.session
-    labels = Label.objects.filter(id__in=label_ids, account_id=session.account_id)
+    labels = Label.objects.filter(id__in=label_ids, account=session.account)
     if labels.count() != len(label_ids):
         raise InvalidFieldError("labelIds", "One of these labels no longer exists.")
     session.session_labels.all().delete()

@@ -17,6 +17,7 @@ from threadwork.core.errors import NotFoundError
 from threadwork.core.expressions import IsAnyOf, SubqueryCount
 from threadwork.core.pagination import Page, paginate_queryset
 from threadwork.notifications.models import SessionPreference, get_notify_level
+from threadwork.sessions.direct_names import personalize_sessions
 from threadwork.sessions.models import Label, Session, SessionAccess
 from threadwork.tasks.models import Task, TaskStatus
 
@@ -46,17 +47,18 @@ def list_sessions(
         **{lookup: value for lookup, value in filters.items() if value is not None}
     )
     page = paginate_queryset(sessions, ordering=["id"], limit=limit, cursor=cursor)
-    summaries = _add_derived_fields(page.results)
+    summaries = _add_derived_fields(personalize_sessions(page.results, user.id))
     last_messages = [summary.last_message for summary in summaries if summary.last_message]
     user_ids = {
         user_id for message in last_messages for user_id in (message.author_id, *message.mentions)
     }
+    user_ids.update(summary.direct_user_id for summary in summaries if summary.is_direct)
     users = User.objects.filter(IsAnyOf("id", user_ids))
     return SessionPage(summaries, page.next_cursor, users=users)
 
 
 def get_session_summary(*, user: User, session_id: UUID) -> Session:
-    sessions = list(_list_summaries(user).filter(id=session_id))
+    sessions = personalize_sessions(list(_list_summaries(user).filter(id=session_id)), user.id)
     if not sessions:
         raise NotFoundError()
     summary: Session = _add_derived_fields(sessions)[0]

@@ -21,6 +21,7 @@ from threadwork.activity.recording import ActivityRecorder
 from threadwork.core.errors import ApplicationError, InvalidFieldError, NotFoundError
 from threadwork.core.realtime import close_room, get_session_room, publish_event
 from threadwork.sessions.access import Item, get_levels, require_level, require_unarchived
+from threadwork.sessions.direct_names import personalize_sessions
 from threadwork.sessions.items import get_item_type
 from threadwork.sessions.models import Level, Session, SessionType, SyncedItem, Tombstone
 from threadwork.sessions.serializers import (
@@ -156,14 +157,23 @@ class SessionWrite:
         session = self.session
         if self._has_pending_session_update:
             self._advance_revision()
-            payload = SessionUpdateSerializer(session).data
-            publish_event("session:update", payload, user_ids=self.levels)
+            self._publish_session_fields()
         if session.revision != self._initial_revision:
             Session.with_trash.filter(id=session.id).update(
                 revision=session.revision,
                 last_sequence=session.last_sequence,
                 updated_at=session.updated_at,
             )
+
+    def _publish_session_fields(self) -> None:
+        if not self.session.is_direct:
+            payload = SessionUpdateSerializer(self.session).data
+            publish_event("session:update", payload, user_ids=self.levels)
+            return
+        for user_id in self.levels:
+            [session] = personalize_sessions([self.session], user_id)
+            payload = SessionUpdateSerializer(session).data
+            publish_event("session:update", payload, user_ids=[user_id])
 
     def _create_recorder(self, revision: int) -> ActivityRecorder:
         return ActivityRecorder(

@@ -4,7 +4,7 @@ from threadwork.accounts.models import User
 from threadwork.core.errors import ApplicationError, InvalidFieldError
 from threadwork.notifications.models import NotificationKind, RefKind
 from threadwork.notifications.services import create_notifications
-from threadwork.sessions.access import require_unarchived
+from threadwork.sessions.access import require_not_direct, require_unarchived
 from threadwork.sessions.models import AccessRequest, AccessRequestState, Level, Session
 from threadwork.sessions.tombstones import find_existing_by_id
 from threadwork.sessions.writes import SessionWrite, lock_item, lock_sessions
@@ -27,6 +27,7 @@ def create_access_request(
             return existing
         write = writes[0] if writes else None
         if write and user.id in write.levels:
+            require_not_direct(write.session)
             require_unarchived(write.session)
             if write.levels[user.id] >= level:
                 raise InvalidFieldError("level", "You already have this access.")
@@ -41,7 +42,7 @@ def create_access_request(
             raise ApplicationError(message, code="conflict")
 
         publish_request_update(session_id, user_ids=[user.id])
-        if write and not write.session.archived:
+        if write and not write.session.archived and not write.session.is_direct:
             _notify_owner(write, request)
         return request
 

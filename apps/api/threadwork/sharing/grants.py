@@ -23,7 +23,7 @@ def create_grant(
     grant_id: UUID | None = None,
 ) -> Grant:
     # A concurrent team or membership change locks only the sessions that already have its grant.
-    lock_account(user, get_session(user, session_id, Level.OWNER).account_id, Role.MEMBER)
+    lock_account(user, get_session(user, session_id, Level.OWNER).get_account().id, Role.MEMBER)
     with lock_session(user, session_id, Level.OWNER) as write:
         if existing := find_existing_by_id(Grant, grant_id, session_id=session_id):
             return existing
@@ -59,8 +59,8 @@ def delete_grant(*, user: User, grant_id: UUID) -> None:
 
 def _is_valid_target(session: Session, target_type: str, target_id: UUID) -> bool:
     if target_type == TargetType.USER:
-        members = AccountMember.objects.filter(account_id=session.account_id)
+        members = AccountMember.objects.filter(account=session.account)
         return target_id != session.owner_id and members.filter(user_id=target_id).exists()
     if target_type == TargetType.TEAM:
-        return Team.objects.filter(account_id=session.account_id, id=target_id).exists()
+        return Team.objects.filter(account=session.account, id=target_id).exists()
     return target_id == session.account_id

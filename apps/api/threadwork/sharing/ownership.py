@@ -28,7 +28,7 @@ def transfer_session(write: SessionWrite) -> None:
     session.grants.filter(user_id=successor_id).delete()
     session.access_requests.filter(user_id=successor_id).delete()
     # An owner sees the members and teams of the session's account, so must be a member of it.
-    successor = AccountMember.objects.filter(account_id=session.account_id, user_id=successor_id)
+    successor = AccountMember.objects.filter(account=session.account, user_id=successor_id)
     if not successor.exists():
         move_to_personal_account(write)
     apply_access_change(write)

@@ -22,7 +22,7 @@ def list_grants(*, user: User, session_id: UUID) -> QuerySet[Grant]:
 
 def list_grant_targets(*, user: User, session_id: UUID) -> list[GrantTarget]:
     """The session's account, its teams, and its members other than the owner."""
-    account = get_session(user, session_id, Level.OWNER).account
+    account = get_session(user, session_id, Level.OWNER).get_account()
     teams = account.teams.annotate(member_count=Count("members")).order_by("name", "id")
     members = list(User.objects.filter(memberships__account=account).order_by("display_name", "id"))
     return [
@@ -38,7 +38,7 @@ def list_grant_targets(*, user: User, session_id: UUID) -> list[GrantTarget]:
 
 def list_pending_requests(*, user: User) -> QuerySet[AccessRequest]:
     """The requests that `user` can decide: those for the unarchived sessions that they own."""
-    sessions = user.owned_sessions.filter(archived=False)
+    sessions = user.owned_sessions.filter(archived=False, peer=None)
     return AccessRequest.objects.filter(state=AccessRequestState.PENDING, session__in=sessions)
 
 

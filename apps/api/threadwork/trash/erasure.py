@@ -78,6 +78,9 @@ def _delete_batch(rows: QuerySet[Any]) -> bool:
 
 
 def _delete_empty_session(session: Session) -> None:
+    if session.account_id is None:
+        session.delete()
+        return
     # Locked before the session's row, in the order of `accounts.locks`.
     account = Account.objects.select_for_update(no_key=True).get(id=session.account_id)
     session.delete()

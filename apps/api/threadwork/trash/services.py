@@ -5,6 +5,7 @@ from uuid import UUID
 from django.db.models import QuerySet
 
 from threadwork.activity.models import ActivityAction
+from threadwork.core.errors import ForbiddenError
 from threadwork.core.realtime import publish_event
 from threadwork.sessions.models import Level, Tombstone
 from threadwork.sessions.tombstones import list_tombstones
@@ -41,6 +42,9 @@ def trash_item(
     write: SessionWrite, item: TrashableItem, *, title: str, item_count: int = 0
 ) -> Tombstone:
     """Set `item.trash_entry` to a new entry, and publish `<kind>:delete`."""
+    # In a direct session every item is shown as a message of its creator.
+    if write.session.is_direct and getattr(item, f"{item.creator_field}_id") != write.actor_id:
+        raise ForbiddenError("You can only delete what you sent yourself.")
     item.trash_entry = create_entry(
         write, kind=item.item_kind, item_id=item.id, title=title, item_count=item_count
     )
