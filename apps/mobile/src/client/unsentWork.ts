@@ -4,6 +4,7 @@ import type { Api } from "../api/http";
 import type { StorageArea } from "../lib/storage";
 import type { Uploads } from "../platform/types";
 import { createCancellationQueue, type Cancellation } from "./cancellations";
+import { createToggleQueue } from "./checklistToggles";
 import type { ContentCache } from "./contentCache";
 import { createDrafts } from "./drafts";
 import type { SendSavedFile } from "./fileSender";
@@ -42,7 +43,8 @@ export function createUnsentWork(dependencies: Dependencies) {
   });
   const uploads = createUploadQueue(dependencies);
   const cancellations = createCancellationQueue(dependencies);
-  const queues = [cancellations, outbox, uploads];
+  const toggles = createToggleQueue(dependencies);
+  const queues = [cancellations, outbox, uploads, toggles];
   const names = createUnsentNames({ ...dependencies, drafts, outbox, uploads });
   /** The stored text, by storage key, of unsent work that is corrupt or from a newer app. */
   const backupStore = createStore<Readonly<Record<string, string>>>(() => ({}));
@@ -107,6 +109,7 @@ export function createUnsentWork(dependencies: Dependencies) {
     outbox,
     uploads,
     cancellations,
+    toggles,
     nameStore: names.store,
     backupStore,
     restoreWork,

@@ -6,6 +6,7 @@ import { ClientProvider } from "../client/hooks/useClient";
 import { NameScreen } from "../features/auth/NameScreen";
 import { useProfileSync } from "../features/auth/useProfileSync";
 import { useCancellationErrors } from "../features/chat/unsent/useCancellationErrors";
+import { useToggleErrors } from "../features/checklists/useToggleErrors";
 import { usePushDelivery } from "../features/notifications/usePushDelivery";
 import { usePendingLink } from "./links/useLinks";
 import { NavigationRoot } from "./NavigationRoot";
@@ -24,6 +25,7 @@ function BackgroundEffects() {
   useProfileSync();
   usePushDelivery();
   useCancellationErrors();
+  useToggleErrors();
   usePendingLink();
   useTimeZoneReload();
   return null;

@@ -1,19 +1,22 @@
+import type { LucideIcon } from "lucide-react-native";
 import { useEffect, useRef, useState } from "react";
 import { ScrollView, View, useWindowDimensions } from "react-native";
 
 import { createStyles } from "../theme/createStyles";
 import { COMPACT_FONT_SCALE } from "../theme/tokens";
 import { CountBadge } from "./CountBadge";
+import { Icon } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
 interface ViewTabsProps<Value extends string> {
-  tabs: readonly { value: Value; label: string; count?: number }[];
+  /** `badge` is a count of unread entries. */
+  tabs: readonly { value: Value; label: string; icon: LucideIcon; badge?: number }[];
   value: Value;
   onChange: (value: Value) => void;
 }
 
-/** Underlined tabs that scroll to keep the selected one in view. */
+/** Tabs that share the width. When they do not fit, the bar scrolls to the selected one. */
 export function ViewTabs<Value extends string>({ tabs, value, onChange }: ViewTabsProps<Value>) {
   const styles = useStyles();
   const { width: windowWidth } = useWindowDimensions();
@@ -38,6 +41,7 @@ export function ViewTabs<Value extends string>({ tabs, value, onChange }: ViewTa
       >
         {tabs.map((tab) => {
           const isSelected = tab.value === value;
+          const color = isSelected ? "accent" : "muted";
           return (
             <Touchable
               key={tab.value}
@@ -52,14 +56,18 @@ export function ViewTabs<Value extends string>({ tabs, value, onChange }: ViewTa
               }
               style={styles.tab}
             >
+              <Icon icon={tab.icon} color={color} />
               <Text
-                weight={isSelected ? "semibold" : "medium"}
-                color={isSelected ? "accent" : "muted"}
+                variant="caption"
+                weight="medium"
+                color={color}
                 maxFontSizeMultiplier={COMPACT_FONT_SCALE}
               >
                 {tab.label}
               </Text>
-              <CountBadge count={tab.count ?? 0} />
+              <View style={styles.badge}>
+                <CountBadge count={tab.badge ?? 0} />
+              </View>
               {isSelected && <View style={styles.underline} />}
             </Touchable>
           );
@@ -69,22 +77,15 @@ export function ViewTabs<Value extends string>({ tabs, value, onChange }: ViewTa
   );
 }
 
-/** At 390 pt this leaves the last session tab partly visible, which shows that the bar scrolls. */
-const TAB_PADDING = 8;
-
 const useStyles = createStyles(({ colors, spacing }) => ({
   bar: { borderBottomWidth: 1, borderBottomColor: colors.border },
-  content: { paddingHorizontal: spacing.gutter - TAB_PADDING },
-  tab: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: spacing.xs,
-    paddingHorizontal: TAB_PADDING,
-  },
+  content: { flexGrow: 1, paddingHorizontal: spacing.xs },
+  tab: { flexGrow: 1, alignItems: "center", gap: 2, padding: spacing.xs, paddingBottom: 6 },
+  badge: { position: "absolute", top: 0, left: "50%", marginLeft: 2 },
   underline: {
     position: "absolute",
-    left: TAB_PADDING,
-    right: TAB_PADDING,
+    left: 0,
+    right: 0,
     bottom: 0,
     height: 2,
     backgroundColor: colors.accent,

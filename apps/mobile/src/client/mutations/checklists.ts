@@ -24,16 +24,6 @@ export function updateChecklist(
   return mergeItemResponse(client, "checklist", request);
 }
 
-export function toggleChecklistItem(
-  client: Client,
-  checklistId: string,
-  { itemId, done }: { itemId: string; done: boolean },
-): Promise<Checklist> {
-  const options = { path: { checklistId, itemId }, body: { done } };
-  const request = client.api.patch("/checklists/{checklistId}/items/{itemId}", options);
-  return mergeItemResponse(client, "checklist", request);
-}
-
 export async function deleteChecklist(client: Client, checklistId: string): Promise<void> {
   const options = { path: { checklistId } };
   client.content.removeItem(await client.api.delete("/checklists/{checklistId}", options));

@@ -9,6 +9,7 @@ import { Checkbox } from "../../ui/Checkbox";
 import { ProgressBar } from "../../ui/ProgressBar";
 import { Text } from "../../ui/Text";
 import { Touchable } from "../../ui/Touchable";
+import { OfflineToggleTag } from "./OfflineToggleTag";
 import { getProgress } from "./progress";
 import { useChecklistToggles } from "./useChecklistToggles";
 
@@ -23,7 +24,7 @@ interface ChecklistCardProps {
 export function ChecklistCard({ checklist, maxItemCount, onLongPress }: ChecklistCardProps) {
   const { id: checklistId, sessionId, title } = checklist;
   const navigation = useNavigation();
-  const { items, canToggle, toggleItem } = useChecklistToggles(
+  const { items, offlineCount, canToggle, toggleItem } = useChecklistToggles(
     sessionId,
     checklistId,
     checklist.items,
@@ -49,6 +50,7 @@ export function ChecklistCard({ checklist, maxItemCount, onLongPress }: Checklis
           <Text weight="semibold" numberOfLines={2} style={styles.title}>
             {title}
           </Text>
+          <OfflineToggleTag count={offlineCount} />
           <Text variant="secondary" color={progress.isComplete ? "success" : "muted"}>
             {progress.label}
           </Text>
@@ -79,6 +81,6 @@ export function ChecklistCard({ checklist, maxItemCount, onLongPress }: Checklis
 const styles = StyleSheet.create({
   card: { gap: 0, paddingTop: 0, paddingBottom: spacing.xs },
   header: { gap: spacing.sm, paddingTop: 10, paddingBottom: 6 },
-  titleRow: { flexDirection: "row", alignItems: "baseline", gap: spacing.md },
+  titleRow: { flexDirection: "row", alignItems: "baseline", gap: spacing.sm },
   title: { flex: 1 },
 });

@@ -36,6 +36,7 @@ import {
   type Row,
 } from "./checklistForm";
 import { createBlankRow, ItemListEditor } from "./ItemListEditor";
+import { OfflineToggleTag } from "./OfflineToggleTag";
 import { getProgress } from "./progress";
 import { useChecklistToggles } from "./useChecklistToggles";
 
@@ -77,7 +78,11 @@ export function ChecklistEditor({ sessionId, checklist, deletedScreen }: Checkli
   });
   const { itemId, form, values, hasChanges, isSaving, saveAndClose, closeEditor } = editor;
   const storedItems = checklist && !deletedScreen ? checklist.items : [];
-  const { items, canToggle, toggleItem } = useChecklistToggles(sessionId, itemId, storedItems);
+  const { items, offlineCount, canToggle, toggleItem } = useChecklistToggles(
+    sessionId,
+    itemId,
+    storedItems,
+  );
 
   // A stored item is toggled at once, and a new one when it is saved.
   const storedDoneById = new Map(items.map(({ id, done }) => [id, done]));
@@ -143,6 +148,7 @@ export function ChecklistEditor({ sessionId, checklist, deletedScreen }: Checkli
         />
         <View style={styles.progress}>
           <ProgressBar progress={progress.fraction} label="Progress" style={styles.progressBar} />
+          <OfflineToggleTag count={offlineCount} />
           <Text variant="secondary" color={progress.isComplete ? "success" : "muted"}>
             {progress.label}
           </Text>

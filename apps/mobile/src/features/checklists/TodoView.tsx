@@ -2,8 +2,11 @@ import { useNavigation } from "@react-navigation/native";
 import ListChecks from "lucide-react-native/icons/list-checks";
 import Plus from "lucide-react-native/icons/plus";
 import { StyleSheet, View } from "react-native";
+import { useStore } from "zustand";
 
 import type { Checklist } from "../../api/types";
+import { applyToggles } from "../../client/checklistToggles";
+import { useClient } from "../../client/hooks/useClient";
 import { useIsEditable } from "../../client/hooks/useSession";
 import { pluralize } from "../../lib/text";
 import { spacing } from "../../theme/tokens";
@@ -19,11 +22,17 @@ import { useChecklists } from "./useChecklists";
 
 const MAX_ITEM_COUNT = 8;
 
-function formatSummary(checklists: Checklist[]): string {
-  const openCount = checklists.flatMap(({ items }) => items).filter(({ done }) => !done).length;
+function Summary({ checklists }: { checklists: Checklist[] }) {
+  const toggles = useStore(useClient().unsentWork.toggles.store, ({ entries }) => entries);
+  const savedItems = checklists.flatMap(({ items }) => items);
+  const openCount = applyToggles(savedItems, toggles).filter(({ done }) => !done).length;
   const remainder =
     openCount === 0 ? "Nothing left to do" : `${pluralize(openCount, "item")} to do`;
-  return `${pluralize(checklists.length, "checklist")} · ${remainder}`;
+  return (
+    <Text variant="secondary" weight="semibold" color="muted" style={styles.summary}>
+      {`${pluralize(checklists.length, "checklist")} · ${remainder}`}
+    </Text>
+  );
 }
 
 /** All checklists of the session, newest first. */
@@ -61,11 +70,7 @@ export function TodoView({ sessionId }: SessionViewProps) {
             <ChecklistCard checklist={item} maxItemCount={MAX_ITEM_COUNT} />
           </View>
         )}
-        ListHeaderComponent={
-          <Text variant="secondary" weight="semibold" color="muted" style={styles.summary}>
-            {formatSummary(checklists)}
-          </Text>
-        }
+        ListHeaderComponent={<Summary checklists={checklists} />}
         // A new checklist is inserted at the top, and must not be scrolled out of view.
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}

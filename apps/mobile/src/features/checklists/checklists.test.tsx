@@ -8,6 +8,7 @@ import { renderInScreen, renderRoute } from "../../../test/renderApp";
 import "../../navigation/RootStack";
 import { ChecklistMessageCard } from "./ChecklistMessageCard";
 import { ChecklistScreen } from "./ChecklistScreen";
+import { useToggleErrors } from "./useToggleErrors";
 
 function buildChecklist(itemCount) {
   const items = Array.from({ length: itemCount }, (_, order) => ({
@@ -27,9 +28,13 @@ async function renderWithChecklist(element, checklist, level) {
   return testClient;
 }
 
+function CardWithErrors({ itemId }) {
+  useToggleErrors();
+  return <ChecklistMessageCard sessionId={SESSION_ID} itemId={itemId} />;
+}
+
 function renderCard(checklist, level = "comment") {
-  const card = <ChecklistMessageCard sessionId={SESSION_ID} itemId={checklist.id} />;
-  return renderWithChecklist(card, checklist, level);
+  return renderWithChecklist(<CardWithErrors itemId={checklist.id} />, checklist, level);
 }
 
 function renderEditor(checklist, level = "edit") {
@@ -62,7 +67,7 @@ test("a rejected toggle reverts with the server's message", async () => {
 
   await act(async () => sendResponse([403, { code: "archived", message: "It is archived." }]));
 
-  await screen.findByText("It is archived.");
+  await screen.findByText(/^Couldn't tick “.?Step 1.?”\. It is archived\.$/);
   await waitFor(() => expect(screen.getByRole("checkbox")).not.toBeChecked());
 });
 

@@ -1,20 +1,16 @@
-import { useMutation } from "@tanstack/react-query";
+import { useStore } from "zustand";
+import { useShallow } from "zustand/react/shallow";
 
-import { usePendingVariables } from "../../client/hooks/mutations";
+import { applyToggles } from "../../client/checklistToggles";
 import { useClient, useIsOffline } from "../../client/hooks/useClient";
 import { usePermissions } from "../../client/hooks/useSession";
 import type { ChecklistItemFields } from "../../client/mutations/checklistChanges";
-import { toggleChecklistItem } from "../../client/mutations/checklists";
-import { showError } from "../../ui/overlays/showError";
-
-interface Toggle {
-  itemId: string;
-  done: boolean;
-}
 
 export interface ChecklistToggles {
   /** `savedItems` with the pending toggles applied. A rejected toggle is no longer applied. */
   items: ChecklistItemFields[];
+  /** The number of toggles that wait for a connection. Always 0 while online. */
+  offlineCount: number;
   canToggle: boolean;
   toggleItem: (itemId: string, done: boolean) => void;
 }
@@ -24,24 +20,23 @@ export function useChecklistToggles(
   checklistId: string,
   savedItems: ChecklistItemFields[],
 ): ChecklistToggles {
-  const client = useClient();
+  const { toggles } = useClient().unsentWork;
   const { canComment } = usePermissions(sessionId);
   const isOffline = useIsOffline();
-  const mutationKey = ["toggleChecklistItem", checklistId];
+  const entries = useStore(
+    toggles.store,
+    useShallow((state) => state.entries.filter((entry) => entry.checklistId === checklistId)),
+  );
 
-  const { mutate } = useMutation({
-    mutationKey,
-    // The scope serializes the requests, so consecutive toggles reach the server in order.
-    scope: { id: checklistId },
-    mutationFn: (toggle: Toggle) => toggleChecklistItem(client, checklistId, toggle),
-    onError: showError,
-  });
-  const pendingToggles = usePendingVariables<Toggle>(mutationKey);
+  function toggleItem(itemId: string, done: boolean) {
+    const text = savedItems.find(({ id }) => id === itemId)?.text ?? "";
+    toggles.enqueueToggle({ id: itemId, sessionId, checklistId, done, text });
+  }
 
-  const pendingStates = new Map(pendingToggles.map(({ itemId, done }) => [itemId, done]));
   return {
-    items: savedItems.map((item) => ({ ...item, done: pendingStates.get(item.id) ?? item.done })),
-    canToggle: canComment && !isOffline,
-    toggleItem: (itemId, done) => mutate({ itemId, done }),
+    items: applyToggles(savedItems, entries),
+    offlineCount: isOffline ? entries.length : 0,
+    canToggle: canComment,
+    toggleItem,
   };
 }

@@ -16,6 +16,11 @@ import { getSessionViews, type SessionView } from "./views";
 
 type Props = StaticScreenProps<{ sessionId: string; view?: SessionViewName; messageId?: string }>;
 
+const OFFLINE_DETAILS: Partial<Record<SessionViewName, string>> = {
+  chat: "Messages will send later.",
+  todo: "Ticks will send later.",
+};
+
 /** Mounts its view when it is first shown, and keeps it mounted afterwards. */
 function LazyPage({ view, ...viewProps }: SessionViewProps & { view: SessionView }) {
   const [wasActive, setWasActive] = useState(viewProps.isActive);
@@ -47,7 +52,7 @@ export function SessionScreen({ route }: Props) {
       {isArchived ? (
         <Banner tone="neutral" icon={Archive} message="This session is archived and read-only." />
       ) : (
-        <OfflineBanner detail={currentName === "chat" ? "Messages will send later." : undefined} />
+        <OfflineBanner detail={OFFLINE_DETAILS[currentName]} />
       )}
       <Pager
         // The native pager cannot change its set of pages.

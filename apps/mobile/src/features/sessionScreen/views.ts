@@ -1,3 +1,11 @@
+import type { LucideIcon } from "lucide-react-native";
+import AtSign from "lucide-react-native/icons/at-sign";
+import CalendarDays from "lucide-react-native/icons/calendar-days";
+import Folder from "lucide-react-native/icons/folder";
+import Image from "lucide-react-native/icons/image";
+import ListChecks from "lucide-react-native/icons/list-checks";
+import MessageCircle from "lucide-react-native/icons/message-circle";
+import SquareKanban from "lucide-react-native/icons/square-kanban";
 import type { ComponentType } from "react";
 
 import type { Session } from "../../api/types";
@@ -13,6 +21,7 @@ import { BoardView } from "../tasks/BoardView";
 export interface SessionView {
   value: SessionViewName;
   label: string;
+  icon: LucideIcon;
   Component: ComponentType<SessionViewProps>;
   isFullOnly?: boolean;
   /** The pager does not swipe on a view that scrolls sideways itself. */
@@ -20,10 +29,11 @@ export interface SessionView {
 }
 
 const FULL_VIEWS: SessionView[] = [
-  { value: "chat", label: "Chat", Component: ChatView },
+  { value: "chat", label: "Chat", icon: MessageCircle, Component: ChatView },
   {
     value: "tasks",
     label: "Tasks",
+    icon: SquareKanban,
     Component: BoardView,
     isFullOnly: true,
     hasHorizontalGestures: true,
@@ -31,14 +41,15 @@ const FULL_VIEWS: SessionView[] = [
   {
     value: "calendar",
     label: "Calendar",
+    icon: CalendarDays,
     Component: CalendarView,
     isFullOnly: true,
     hasHorizontalGestures: true,
   },
-  { value: "files", label: "Files", Component: FilesView, isFullOnly: true },
-  { value: "media", label: "Media", Component: MediaView },
-  { value: "todo", label: "ToDo", Component: TodoView },
-  { value: "mentions", label: "Mentions", Component: MentionsView },
+  { value: "files", label: "Files", icon: Folder, Component: FilesView, isFullOnly: true },
+  { value: "media", label: "Media", icon: Image, Component: MediaView },
+  { value: "todo", label: "ToDo", icon: ListChecks, Component: TodoView },
+  { value: "mentions", label: "Mentions", icon: AtSign, Component: MentionsView },
 ];
 
 const CHAT_VIEWS = FULL_VIEWS.filter((view) => !view.isFullOnly);
