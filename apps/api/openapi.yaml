@@ -3155,6 +3155,72 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /sessions/{sessionId}/unread:
+    get:
+      operationId: countUnread
+      parameters:
+      - in: query
+        name: afterSequence
+        schema:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        required: true
+      - in: path
+        name: sessionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sessions
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UnreadCount'
+          description: ''
+        4XX:
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: markUnread
+      parameters:
+      - in: path
+        name: sessionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sessions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/UnreadMarkerRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SessionRead'
+          description: ''
+        4XX:
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /tasks/{taskId}:
     get:
       operationId: getTask
@@ -5461,6 +5527,19 @@ components:
           type: integer
           maximum: 2147483647
           minimum: 0
+        version:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          description: The `readVersion` that you know. An outdated one is ignored.
+        mentionSequences:
+          type: array
+          items:
+            type: integer
+            maximum: 2147483647
+            minimum: 0
+          description: The mentions that were seen. By default, all up to `sequence`.
+          maxItems: 100
       required:
       - sequence
     RedisStatus:
@@ -5612,8 +5691,16 @@ components:
         unreadCount:
           type: integer
           description: Capped at 100.
+        unreadMentionSequences:
+          type: array
+          items:
+            type: integer
+          description: The newest 100 mentions that you have not seen.
         readSequence:
           type: integer
+        readVersion:
+          type: integer
+          description: Advances with each mark as unread.
         lastMessage:
           allOf:
           - $ref: '#/components/schemas/Message'
@@ -5639,11 +5726,13 @@ components:
       - peopleCount
       - pinned
       - readSequence
+      - readVersion
       - revision
       - status
       - taskCount
       - type
       - unreadCount
+      - unreadMentionSequences
       - updatedAt
     SessionCreateRequest:
       type: object
@@ -5794,8 +5883,11 @@ components:
           format: uuid
         readSequence:
           type: integer
+        readVersion:
+          type: integer
       required:
       - readSequence
+      - readVersion
       - sessionId
     SessionRoomRequest:
       type: object
@@ -6276,6 +6368,32 @@ components:
       required:
       - sessionId
       - userId
+    UnreadCount:
+      type: object
+      properties:
+        count:
+          type: integer
+          description: Capped at 10000.
+        lastSequence:
+          type: integer
+          description: The end of the counted range.
+      required:
+      - count
+      - lastSequence
+    UnreadMarkerRequest:
+      type: object
+      properties:
+        sequence:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        version:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          description: The `readVersion` that you know. An outdated one is ignored.
+      required:
+      - sequence
     User:
       type: object
       properties:
@@ -6410,6 +6528,9 @@ x-limits:
   sessionPage: 500
   changedItems: 1000
   unreadCount: 100
+  fullUnreadCount: 10000
+  unreadMentions: 100
+  cardGroupMinutes: 60
   trashDays: 30
   minYear: 1900
   maxYear: 2999

@@ -110,6 +110,8 @@ ROUTES = {
     "listReplies": READ,
     "getMessage": READ,
     "markRead": READ,
+    "markUnread": READ,
+    "countUnread": READ,
     "sendMessage": COMMENT,
     "cancelMessageOrUpload": READ,  # The id is of nothing that was posted.
     "updateMessage": AUTHOR,

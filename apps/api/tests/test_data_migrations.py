@@ -41,6 +41,19 @@ def test_outdated_messages_and_their_replies_sync_with_the_current_text():
     assert {row["body"] for row in messages} == {"New", "Reply", "became the owner of this session"}
 
 
+def test_mentions_after_the_read_marker_become_unread_mentions():
+    session = SessionFactory()
+    user = create_participant(session)
+    MessageFactory.create_batch(2, session=session, mentions=[user.id])
+    MessageFactory(session=session, author=user, mentions=[user.id])
+    session.read_markers.create(user=user, sequence=1)
+
+    run_migration("chat", "0005_create_unread_mentions")
+
+    summary = create_client(user).get(f"/sessions/{session.id}").json()
+    assert summary["unreadMentionSequences"] == [2]
+
+
 def test_only_the_newest_shared_notification_takes_the_current_level():
     session = SessionFactory()
     user = create_participant(session, Level.COMMENT)

@@ -51,6 +51,7 @@ READS = {
     "listSessionAccessRequests": SESSION,
     # Chat
     "listMessages": [*SESSION, *CARDS],
+    "countUnread": SESSION,
     "listMentions": [*SESSION, "task"],
     "listPins": [*SESSION, *CARDS],
     "listReplies": [*SESSION, "task"],

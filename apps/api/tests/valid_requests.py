@@ -28,6 +28,7 @@ def build_valid_input(scenario, operation_id):
     inputs = {
         "addTeamMembers": {"userIds": [user_id]},
         "cancelMessageOrUpload": {"id": str(uuid4())},
+        "countUnread": {"afterSequence": 0},
         "createAccessRequest": {"level": "edit"},
         "createChecklist": {"title": "Packing", "items": [{"text": "Badges"}]},
         "createEvent": {"title": "Review", "startAt": START_AT, "endAt": END_AT},
@@ -47,6 +48,7 @@ def build_valid_input(scenario, operation_id):
         "listUsers": {"ids": user_id},
         "markRead": {"sequence": 1},
         "openDirectSession": {"userId": user_id},
+        "markUnread": {"sequence": 1},
         "renameAccount": {"name": "Studio"},
         "renameTeam": {"name": "Design"},
         "search": {"q": scenario.session.name},

@@ -39,6 +39,7 @@ export async function createTestClient({
       server.onGet(`/sessions/${session.id}`).reply(200, session);
       server.onGet(`/sessions/${session.id}/people`).reply(200, buildPage(people));
       server.onPost(`/sessions/${session.id}/read`).reply(204);
+      server.onPost(`/sessions/${session.id}/unread`).reply(204);
     }
   }
 

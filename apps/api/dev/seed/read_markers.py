@@ -4,7 +4,7 @@ from django.utils import timezone
 
 from dev.seed.timeline import Studio
 from threadwork.chat.models import Message
-from threadwork.chat.services import mark_read
+from threadwork.chat.read_state import mark_read
 from threadwork.notifications.models import Notification
 from threadwork.sessions.access import list_reachable_session_ids
 

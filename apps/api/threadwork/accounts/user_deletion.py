@@ -65,6 +65,7 @@ def _erase_personal_data(user: User) -> None:
     Device.objects.filter(user=user).delete()
     user.notifications.all().delete()
     user.read_markers.all().delete()
+    user.unread_mentions.all().delete()
     user.session_preferences.all().delete()
     # The default name of a personal account contains its owner's name.
     user.owned_accounts.filter(is_personal=True, name__endswith=PERSONAL_ACCOUNT_SUFFIX).update(

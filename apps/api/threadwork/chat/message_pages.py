@@ -7,7 +7,8 @@ from uuid import UUID
 from django.db.models import Q, QuerySet, Subquery
 
 from threadwork.accounts.models import User
-from threadwork.chat.models import HAS_MENTIONS, Message, MessageKind
+from threadwork.chat.mentions import get_mention_filter
+from threadwork.chat.models import Message, MessageKind
 from threadwork.chat.selectors import attach_quotes
 from threadwork.chat.serializers import MessageSerializer
 from threadwork.core.errors import NotFoundError
@@ -66,9 +67,7 @@ def list_mentions(
     *, user: User, session_id: UUID, limit: int = 50, cursor: str | None = None
 ) -> MessagePage:
     require_access(user, session_id)
-    mentions = Message.objects.filter(
-        HAS_MENTIONS, session=session_id, mentions__contains=[user.id]
-    )
+    mentions = Message.objects.filter(get_mention_filter(user.id), session=session_id)
     return _paginate_messages(mentions, limit, cursor)
 
 

@@ -102,10 +102,29 @@ class ReadMarker(models.Model):
     )
     user = models.ForeignKey(User, models.CASCADE, related_name="read_markers")
     sequence = models.PositiveIntegerField(default=0)
+    # Incremented by each "mark as unread". A request that carries an older version is ignored.
+    version = models.PositiveIntegerField(default=0, db_default=0)
+    # Until `sequence` advances, the unread count is at least 1, even after the user's own message.
+    is_marked_unread = models.BooleanField(default=False, db_default=False)
 
     class Meta:
         constraints = [
             models.UniqueConstraint(name="readmarker_unique", fields=["session", "user"])
+        ]
+
+
+class UnreadMention(models.Model):
+    """A message that mentions `user`, who has not seen it. It can precede their read marker."""
+
+    session = models.ForeignKey(Session, models.CASCADE, related_name="+", db_index=False)
+    user = models.ForeignKey(User, models.CASCADE, related_name="unread_mentions")
+    sequence = models.PositiveIntegerField()
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(
+                name="unreadmention_unique", fields=["session", "user", "sequence"]
+            )
         ]
 
 

@@ -63,6 +63,7 @@ class MessageRowField(serializers.Field[Any, Any, Payload, Any]):
 class SessionReadSerializer(CamelCaseSerializer):
     session_id = serializers.UUIDField()
     read_sequence = serializers.IntegerField(source="sequence")
+    read_version = serializers.IntegerField(source="version")
 
 
 class MessageBodyField(TextField):
@@ -95,8 +96,29 @@ class CancellationSerializer(CamelCaseSerializer):
     id = serializers.UUIDField(source="item_id", help_text="The id of your message or upload.")
 
 
-class ReadMarkerSerializer(CamelCaseSerializer):
+class UnreadMarkerSerializer(CamelCaseSerializer):
     sequence = CounterField()
+    version = CounterField(
+        required=False, help_text="The `readVersion` that you know. An outdated one is ignored."
+    )
+
+
+class ReadMarkerSerializer(UnreadMarkerSerializer):
+    mention_sequences = serializers.ListField(
+        child=CounterField(),
+        max_length=limits.UNREAD_MENTIONS,
+        required=False,
+        help_text="The mentions that were seen. By default, all up to `sequence`.",
+    )
+
+
+class UnreadCountQuerySerializer(CamelCaseSerializer):
+    after_sequence = CounterField()
+
+
+class UnreadCountSerializer(CamelCaseSerializer):
+    count = serializers.IntegerField(help_text=f"Capped at {limits.FULL_UNREAD_COUNT}.")
+    last_sequence = serializers.IntegerField(help_text="The end of the counted range.")
 
 
 class MessagePageSerializer(PageSerializer):

@@ -3,21 +3,16 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from django.db import transaction
 from django.utils import timezone
 
-from threadwork.accounts.models import User
-from threadwork.chat.models import Message, MessageKind, ReadMarker
-from threadwork.chat.serializers import SessionReadSerializer
+from threadwork.chat.mentions import list_mentioned_user_ids, update_unread_mentions
+from threadwork.chat.models import Message, MessageKind
 from threadwork.core.errors import ApplicationError, ForbiddenError
-from threadwork.core.realtime import publish_event
 from threadwork.notifications.models import NotificationKind, RefKind
 from threadwork.notifications.services import (
     create_notifications,
-    mark_mentions_read,
     publish_feed_update,
 )
-from threadwork.sessions.access import get_session
 from threadwork.sessions.models import Level
 from threadwork.sessions.writes import SessionWrite
 
@@ -45,6 +40,7 @@ def post_text_message(
     reply_to = write.get_related("replyToId", Message, reply_to_id) if reply_to_id else None
     message = Message(id=message_id, body=body, mentions=mentions, reply_to=reply_to)
     append_message(write, message)
+    update_unread_mentions(write, message)
     _notify_mentioned(write, message, mentions)
     return message
 
@@ -71,10 +67,12 @@ def edit_message(
         return
 
     new_mentions = [user_id for user_id in mentions if user_id not in previous_mentions]
+    previous_user_ids = list_mentioned_user_ids(write, message)
     message.body = body
     message.mentions = mentions
     message.edited_at = timezone.now()
     save_quoted_message(write, message)
+    update_unread_mentions(write, message, previous_user_ids=previous_user_ids)
     publish_feed_update(user_ids=write.levels.keys() & previous_mentions)
     _notify_mentioned(write, message, new_mentions)
 
@@ -87,6 +85,7 @@ def require_delete_permission(write: SessionWrite, message: Message) -> None:
 def soft_delete_message(write: SessionWrite, message: Message) -> None:
     """Clear the content of `message` and set `deleted`. The row keeps its `sequence`."""
     publish_feed_update(user_ids=write.levels.keys() & message.mentions)
+    previous_user_ids = list_mentioned_user_ids(write, message)
     message.deleted = True
     message.body = ""
     message.mentions = []
@@ -94,31 +93,13 @@ def soft_delete_message(write: SessionWrite, message: Message) -> None:
     message.ref_id = None
     message.pinned_at = None
     save_quoted_message(write, message)
+    update_unread_mentions(write, message, previous_user_ids=previous_user_ids)
 
 
 def save_quoted_message(write: SessionWrite, message: Message) -> None:
     """Save `message`, and advance the revision of its replies, whose payloads quote it."""
     write.save_item(message)
     write.update_items(message.replies.all())
-
-
-@transaction.atomic
-def mark_read(*, user: User, session_id: UUID, sequence: int) -> ReadMarker:
-    """Move the marker forward only, so that a delayed request from another device is harmless."""
-    session = get_session(user, session_id)
-    marker, _ = ReadMarker.objects.select_for_update().get_or_create(session=session, user=user)
-    sequence = min(sequence, session.last_sequence)
-    if sequence > marker.sequence:
-        mentions = Message.objects.filter(
-            session=session,
-            sequence__range=(marker.sequence + 1, sequence),
-            mentions__contains=[user.id],
-        )
-        mark_mentions_read(user=user, message_ids=mentions.values_list("id", flat=True))
-        marker.sequence = sequence
-        marker.save(update_fields=["sequence"])
-        publish_event("session:read", SessionReadSerializer(marker).data, user_ids=[user.id])
-    return marker
 
 
 def _notify_mentioned(write: SessionWrite, message: Message, user_ids: Sequence[UUID]) -> None:

@@ -12,4 +12,5 @@ urlpatterns = [
     path("sessions/<uuid:session_id>/mentions", views.MentionListView.as_view()),
     path("sessions/<uuid:session_id>/pins", views.PinListView.as_view()),
     path("sessions/<uuid:session_id>/read", views.ReadMarkerView.as_view()),
+    path("sessions/<uuid:session_id>/unread", views.UnreadView.as_view()),
 ]

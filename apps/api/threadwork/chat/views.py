@@ -12,6 +12,7 @@ from threadwork.chat.message_pages import list_mentions, list_messages, list_pin
 from threadwork.chat.models import Message
 from threadwork.chat.pins import set_pinned
 from threadwork.chat.reactions import add_reaction, remove_reaction
+from threadwork.chat.read_state import mark_read, mark_unread
 from threadwork.chat.sending import send_message
 from threadwork.chat.serializers import (
     CancellationSerializer,
@@ -22,8 +23,11 @@ from threadwork.chat.serializers import (
     MessageUpdateSerializer,
     ReadMarkerSerializer,
     SessionReadSerializer,
+    UnreadCountQuerySerializer,
+    UnreadCountSerializer,
+    UnreadMarkerSerializer,
 )
-from threadwork.chat.services import mark_read
+from threadwork.chat.unread_counts import count_unread
 from threadwork.core.pagination import PageQuerySerializer
 from threadwork.core.serializers import validate_input
 from threadwork.sessions.access import get_item
@@ -147,4 +151,24 @@ class ReadMarkerView(SignedInView):
     def post(self, request: Request, session_id: UUID) -> Response:
         fields = validate_input(ReadMarkerSerializer, request.data)
         marker = mark_read(user=self.user, session_id=session_id, **fields)
+        return Response(SessionReadSerializer(marker).data)
+
+
+class UnreadView(SignedInView):
+    @extend_schema(
+        operation_id="count_unread",
+        parameters=[UnreadCountQuerySerializer],
+        responses=UnreadCountSerializer,
+    )
+    def get(self, request: Request, session_id: UUID) -> Response:
+        query = validate_input(UnreadCountQuerySerializer, request.query_params)
+        result = count_unread(user=self.user, session_id=session_id, **query)
+        return Response(UnreadCountSerializer(result).data)
+
+    @extend_schema(
+        operation_id="mark_unread", request=UnreadMarkerSerializer, responses=SessionReadSerializer
+    )
+    def post(self, request: Request, session_id: UUID) -> Response:
+        fields = validate_input(UnreadMarkerSerializer, request.data)
+        marker = mark_unread(user=self.user, session_id=session_id, **fields)
         return Response(SessionReadSerializer(marker).data)

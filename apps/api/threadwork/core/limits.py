@@ -40,6 +40,11 @@ MESSAGE_PAGE = 200
 SESSION_PAGE = 500
 CHANGED_ITEMS = 1000
 UNREAD_COUNT = 100
+FULL_UNREAD_COUNT = 10_000
+UNREAD_MENTIONS = 100
+
+# The longest interval between two cards of one group
+CARD_GROUP_MINUTES = 60
 
 # Days that a deleted item or session can be restored
 TRASH_DAYS = 30

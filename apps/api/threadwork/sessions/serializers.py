@@ -174,7 +174,12 @@ class SessionSerializer(SessionFieldsSerializer):
     pinned = serializers.BooleanField()
     people_count = serializers.IntegerField()
     unread_count = serializers.IntegerField(help_text=f"Capped at {limits.UNREAD_COUNT}.")
+    unread_mention_sequences = serializers.ListField(
+        child=serializers.IntegerField(),
+        help_text=f"The newest {limits.UNREAD_MENTIONS} mentions that you have not seen.",
+    )
     read_sequence = serializers.IntegerField()
+    read_version = serializers.IntegerField(help_text="Advances with each mark as unread.")
     last_message = MessageRowField(allow_null=True)
     task_count = serializers.IntegerField()
     completed_task_count = serializers.IntegerField()

@@ -10,8 +10,9 @@ from django.db.models import Count, Exists, F, OuterRef, QuerySet, Subquery
 from django.db.models.functions import Coalesce, JSONObject
 
 from threadwork.accounts.models import User
-from threadwork.chat.models import Message, ReadMarker
+from threadwork.chat.models import Message, ReadMarker, UnreadMention
 from threadwork.chat.selectors import load_message_rows
+from threadwork.chat.unread_counts import filter_unread
 from threadwork.core import limits
 from threadwork.core.errors import NotFoundError
 from threadwork.core.expressions import IsAnyOf, SubqueryCount
@@ -79,8 +80,9 @@ def _build_summary_queryset() -> QuerySet[Any]:
     viewer_id = OuterRef("viewer_id")
     messages = Message.objects.filter(session=OuterRef("id"))
     markers = ReadMarker.objects.filter(session=OuterRef("id"), user=viewer_id)
-    unread = messages.filter(sequence__gt=OuterRef("read_sequence"), deleted=False)
-    unread = unread.exclude(author=viewer_id).order_by("-sequence")
+    unread = filter_unread(messages, user_id=viewer_id, read_sequence=OuterRef("read_sequence"))
+    mentions = UnreadMention.objects.filter(session=OuterRef("id"), user=viewer_id)
+    mentions = mentions.order_by("-sequence")[: limits.UNREAD_MENTIONS]
     preferences = SessionPreference.objects.filter(session=OuterRef("id"), user=viewer_id)
     tasks = Task.objects.filter(session=OuterRef("id")).values("status")
     labels = Label.objects.filter(session_labels__session=OuterRef("id")).order_by("name")
@@ -88,7 +90,10 @@ def _build_summary_queryset() -> QuerySet[Any]:
     return Session.objects.alias(viewer_id=F("access__user")).annotate(
         level=F("access__level"),
         read_sequence=Coalesce(Subquery(markers.values("sequence")), 0),
+        read_version=Coalesce(Subquery(markers.values("version")), 0),
+        is_marked_unread=Subquery(markers.values("is_marked_unread")),
         unread_count=SubqueryCount(unread.values("sequence")[: limits.UNREAD_COUNT]),
+        unread_mention_sequences=ArraySubquery(mentions.values("sequence")),
         last_message_id=Subquery(messages.filter(sequence=OuterRef("last_sequence")).values("id")),
         task_count=SubqueryCount(tasks),
         completed_task_count=SubqueryCount(tasks.filter(status=TaskStatus.COMPLETED)),
@@ -107,5 +112,7 @@ def _add_derived_fields(sessions: list[Any]) -> list[Any]:
         # The default is for a session that was deleted between the two statements.
         session.people_count = people_counts.get(session.id, 0)
         session.notify = get_notify_level(session, session.chosen_notify)
+        if session.is_marked_unread:
+            session.unread_count = max(session.unread_count, 1)
         session.last_message = messages.get(session.last_message_id)
     return sessions

@@ -11,6 +11,7 @@ import { subscribeToEvents } from "./events";
 import { createFileSender } from "./fileSender";
 import { createPersistence } from "./persistence";
 import { createQueries } from "./queries";
+import { createReadChangeQueue } from "./readChanges";
 import { createSessionList, type RemovalReason } from "./sessionList";
 import { createSocket, type AppSocket } from "./socket";
 import { createSync } from "./sync";
@@ -67,9 +68,17 @@ export function createClient(options: ClientOptions) {
   const users = createUserDirectory(api, signal);
   const me = createStore<Me>(() => user);
 
+  const readChanges = createReadChangeQueue({
+    api,
+    socket,
+    storage: cacheStorage,
+    signal,
+    onSent: (sessionId): void => sessions.recordReadChange(sessionId),
+  });
   const sessions = createSessionList({
     api,
     userId: user.id,
+    listReadChanges: readChanges.getEntries,
     onUsers: users.mergeUsers,
     onAdded() {
       queries.refetchOverviews();
@@ -115,16 +124,18 @@ export function createClient(options: ClientOptions) {
   /** Reads the phone's storage. Screens can be shown once this resolves. */
   async function restoreState() {
     await unsentWork.restoreWork();
+    await readChanges.restoreEntries();
     await persistence.restoreCache();
     users.mergeUsers([me.getState()]);
   }
 
   function startSync() {
     if (signal.aborted) return;
-    subscribeToEvents({ socket, sessions, content, users, outbox, queries, sync });
+    subscribeToEvents({ userId: user.id, socket, sessions, content, users, outbox, queries, sync });
     unsentWork.startSending();
     socket.on("connect", () => {
       users.refreshUsers();
+      void readChanges.sendPendingEntries();
       void sync.syncAll();
     });
     socket.connect();
@@ -171,6 +182,7 @@ export function createClient(options: ClientOptions) {
     me,
     users,
     sessions,
+    readChanges,
     content,
     outbox,
     uploads,

@@ -8,9 +8,11 @@ import type { SessionList } from "./sessionList";
 import type { AppSocket, ServerEventName } from "./socket";
 import { getLastSequence } from "./summary";
 import type { Sync } from "./sync";
+import { isMentionByOther } from "./unread";
 import type { UserDirectory } from "./userDirectory";
 
 interface Dependencies {
+  userId: string;
   socket: AppSocket;
   sessions: SessionList;
   content: ContentCache;
@@ -22,7 +24,7 @@ interface Dependencies {
 
 /** Applies the server's events to the stores. */
 export function subscribeToEvents(dependencies: Dependencies) {
-  const { socket, sessions, content, users, outbox, queries, sync } = dependencies;
+  const { userId, socket, sessions, content, users, outbox, queries, sync } = dependencies;
 
   function trackRevision({ sessionId, revision }: { sessionId: string; revision: number }) {
     content.updateContent(sessionId, (cached) => recordRevision(cached, revision));
@@ -33,6 +35,12 @@ export function subscribeToEvents(dependencies: Dependencies) {
     content.mergeItem("message", message);
     sessions.mergeMessage(message);
     trackRevision(message);
+  }
+
+  function mayChangeUnreadMentions(message: Message): boolean {
+    const sequences = sessions.getSession(message.sessionId)?.unreadMentionSequences ?? [];
+    const isListed = sequences.includes(message.sequence);
+    return message.editedAt !== null && isMentionByOther(message, userId) !== isListed;
   }
 
   socket.on("message:new", (message) => {
@@ -47,7 +55,8 @@ export function subscribeToEvents(dependencies: Dependencies) {
 
   socket.on("message:update", (message) => {
     mergeMessage(message);
-    if (message.deleted) sync.scheduleSession(message.sessionId);
+    if (message.deleted || mayChangeUnreadMentions(message))
+      sync.scheduleSession(message.sessionId);
   });
 
   for (const kind of ITEM_KINDS.filter((itemKind) => itemKind !== "message")) {
@@ -76,9 +85,12 @@ export function subscribeToEvents(dependencies: Dependencies) {
     sync.scheduleSession(sessionId);
   });
 
-  socket.on("session:read", ({ sessionId, readSequence }) => {
-    sessions.mergeReadMarker(sessionId, readSequence);
-    if (sessions.getSession(sessionId)?.unreadCount) sync.scheduleSession(sessionId);
+  socket.on("session:read", ({ sessionId, ...marker }) => {
+    sessions.mergeReadMarker(sessionId, marker);
+    const session = sessions.getSession(sessionId);
+    if (session?.unreadCount || session?.unreadMentionSequences.length) {
+      sync.scheduleSession(sessionId);
+    }
   });
 
   socket.on("session:preferences", sessions.mergePreferences);

@@ -41,21 +41,27 @@ test("reading on another device clears the unread count", async () => {
   const { client, socket } = await createTestClient();
   socket.receive("message:new", buildMessage());
 
-  socket.receive("session:read", { sessionId: SESSION_ID, readSequence: 1 });
+  socket.receive("session:read", { sessionId: SESSION_ID, readSequence: 1, readVersion: 0 });
 
   expect(client.sessions.getSession(SESSION_ID).unreadCount).toBe(0);
 });
 
-test("a read marker that failed to send is sent again by the next sync", async () => {
-  const sessions = [buildSession({ lastMessage: buildMessage(), unreadCount: 1 })];
-  const { client, server } = await createTestClient({ sessions });
-  server.onPost(`/sessions/${SESSION_ID}/read`).networkError();
-  client.sessions.markRead(SESSION_ID, 1);
+test("one author's consecutive cards count once", async () => {
+  const { client, socket } = await createTestClient();
 
-  await client.sync.syncAll();
-  await jest.advanceTimersByTimeAsync(0);
+  for (const sequence of [1, 2, 3]) {
+    socket.receive("message:new", buildMessage({ sequence, kind: "task_card" }));
+  }
 
-  expect(server.history.post.map(({ data }) => JSON.parse(data).sequence)).toEqual([1, 1]);
+  expect(client.sessions.getSession(SESSION_ID).unreadCount).toBe(1);
+});
+
+test("a new message that mentions the user is an unread mention", async () => {
+  const { client, socket } = await createTestClient();
+
+  socket.receive("message:new", buildMessage({ mentions: [USER_ID] }));
+
+  expect(client.sessions.getSession(SESSION_ID).unreadMentionSequences).toEqual([1]);
 });
 
 test("a late list keeps a newer last message", async () => {

@@ -1,9 +1,18 @@
+import { replaceEqualDeep } from "@tanstack/react-query";
 import { createStore } from "zustand/vanilla";
 
 import { hasStatus } from "../api/errors";
 import { fetchAllPages, type Api } from "../api/http";
 import type { Message, Schemas, Session, User } from "../api/types";
-import { applyMessage, applyReadMarker, mergeSummary } from "./summary";
+import {
+  applyMessage,
+  applyReadChange,
+  applyReadMarker,
+  keepReadState,
+  mergeSummary,
+  type ReadChange,
+  type ReadMarker,
+} from "./summary";
 
 export type RemovalReason = "deleted" | "access_lost";
 
@@ -17,6 +26,8 @@ export interface SessionListState {
 interface Dependencies {
   api: Api;
   userId: string;
+  /** The changes that the server has not confirmed. They are applied over every response. */
+  listReadChanges: () => ReadChange[];
   onUsers: (users: User[]) => void;
   onAdded: () => void;
   onRemoved: (session: Session, reason: RemovalReason) => void;
@@ -25,7 +36,8 @@ interface Dependencies {
 export type SessionList = ReturnType<typeof createSessionList>;
 
 /** Every session that the user can reach, archived ones included. */
-export function createSessionList({ api, userId, onUsers, onAdded, onRemoved }: Dependencies) {
+export function createSessionList(dependencies: Dependencies) {
+  const { api, userId, listReadChanges, onUsers, onAdded, onRemoved } = dependencies;
   const store = createStore<SessionListState>(() => ({
     sessions: {},
     isLoaded: false,
@@ -52,6 +64,22 @@ export function createSessionList({ api, userId, onUsers, onAdded, onRemoved }: 
       : fetched;
   }
 
+  const readChangeTimes = new Map<string, number>();
+
+  function recordReadChange(sessionId: string) {
+    readChangeTimes.set(sessionId, ++logicalTime);
+  }
+
+  function mergeWithCached(fetched: Session, requestTime: number): Session {
+    const cached = getSession(fetched.id);
+    const isStale = (readChangeTimes.get(fetched.id) ?? 0) > requestTime;
+    const current = cached && isStale ? keepReadState(cached, fetched) : fetched;
+    const merged = listReadChanges()
+      .filter(({ sessionId }) => sessionId === fetched.id)
+      .reduce(applyReadChange, mergeSummary(cached, current, userId));
+    return replaceEqualDeep(cached, merged);
+  }
+
   function getSession(sessionId: string): Session | undefined {
     return store.getState().sessions[sessionId];
   }
@@ -68,10 +96,10 @@ export function createSessionList({ api, userId, onUsers, onAdded, onRemoved }: 
     if (session) setSessions([transform(session)]);
   }
 
-  function mergeSessions(fetched: Session[]) {
+  function mergeSessions(fetched: Session[], requestTime = 0) {
     const added = fetched.filter(({ id }) => !getSession(id));
     for (const { id } of added) accessChangeTimes.set(id, ++logicalTime);
-    setSessions(fetched.map((session) => mergeSummary(getSession(session.id), session, userId)));
+    setSessions(fetched.map((session) => mergeWithCached(session, requestTime)));
     if (added.length > 0) onAdded();
   }
 
@@ -88,6 +116,7 @@ export function createSessionList({ api, userId, onUsers, onAdded, onRemoved }: 
       fetched
         .filter(({ id }) => getSession(id) || !hasAccessChangedSince(id, requestTime))
         .map((session) => keepNewerPreferences(session, requestTime)),
+      requestTime,
     );
     for (const sessionId of missingIds) {
       if (!hasAccessChangedSince(sessionId, requestTime)) removeSession(sessionId, "access_lost");
@@ -117,36 +146,19 @@ export function createSessionList({ api, userId, onUsers, onAdded, onRemoved }: 
       onUsers(pages.flatMap((page) => page.users));
       applyFetchedSessions(fetched, missingIds, requestTime);
       store.setState({ isLoaded: true, loadError: null });
-      resendReadMarkers(fetched);
     } catch (loadError) {
       store.setState({ loadError });
       throw loadError;
     }
   }
 
-  function resendReadMarkers(fetched: Session[]) {
-    for (const { id, readSequence } of fetched) {
-      const localSequence = getSession(id)?.readSequence ?? 0;
-      if (localSequence > readSequence) sendReadMarker(id, localSequence);
-    }
+  function mergeReadMarker(sessionId: string, marker: ReadMarker) {
+    recordReadChange(sessionId);
+    updateSession(sessionId, (session) => applyReadMarker(session, marker));
   }
 
-  function sendReadMarker(sessionId: string, sequence: number) {
-    api
-      .post("/sessions/{sessionId}/read", { path: { sessionId }, body: { sequence } })
-      .catch(() => {
-        // The marker stays ahead of the server's, so the next refreshSessions sends it again.
-      });
-  }
-
-  function mergeReadMarker(sessionId: string, sequence: number) {
-    updateSession(sessionId, (session) => applyReadMarker(session, sequence));
-  }
-
-  function markRead(sessionId: string, sequence: number) {
-    if (sequence <= (getSession(sessionId)?.readSequence ?? Infinity)) return;
-    mergeReadMarker(sessionId, sequence);
-    sendReadMarker(sessionId, sequence);
+  function mergeReadChange(change: ReadChange) {
+    updateSession(change.sessionId, (session) => applyReadChange(session, change));
   }
 
   function mergePreferences({ sessionId, notify, pinned }: Schemas["SessionPreferences"]) {
@@ -165,7 +177,8 @@ export function createSessionList({ api, userId, onUsers, onAdded, onRemoved }: 
     mergeMessage,
     mergePreferences,
     mergeReadMarker,
-    markRead,
+    mergeReadChange,
+    recordReadChange,
     removeSession,
     refreshSession,
     refreshSessions,

@@ -11,7 +11,7 @@ from testing.factories import (
     UserFactory,
     create_participant,
 )
-from threadwork.chat.services import mark_read
+from threadwork.chat.read_state import mark_read
 from threadwork.core import limits
 from threadwork.sessions.models import Level, Session
 from threadwork.tasks.models import TaskStatus

@@ -7,7 +7,7 @@ import { View } from "react-native";
 import type { Session } from "../../api/types";
 import { useClient } from "../../client/hooks/useClient";
 import { useSession } from "../../client/hooks/useSession";
-import { getLastSequence } from "../../client/summary";
+import { markSessionRead } from "../../client/mutations/readState";
 import { formatListTimestamp } from "../../lib/dateFormat";
 import { toPlainText } from "../../lib/plainText";
 import { createStyles } from "../../theme/createStyles";
@@ -73,7 +73,7 @@ export const SessionRow = memo(function SessionRow({
 }) {
   const styles = useStyles();
   const navigation = useNavigation();
-  const { sessions } = useClient();
+  const client = useClient();
   const session = useSession(sessionId);
   const showMenu = useSessionMenu(sessionId);
   const unsent = useUnsentSummary(sessionId);
@@ -83,7 +83,7 @@ export const SessionRow = memo(function SessionRow({
   const markReadAction = isUnread && {
     label: "Mark as read",
     icon: CheckCheck,
-    onPress: () => sessions.markRead(sessionId, getLastSequence(session)),
+    onPress: () => markSessionRead(client, sessionId),
   };
   const hasUnsentWork = unsent.failedCount + unsent.pendingCount > 0 || unsent.draftBody !== "";
   const unsentWorkAction = hasUnsentWork && {

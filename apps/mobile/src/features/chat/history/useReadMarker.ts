@@ -3,6 +3,7 @@ import { AppState } from "react-native";
 
 import type { Message, Session } from "../../../api/types";
 import { useClient } from "../../../client/hooks/useClient";
+import { markSessionRead } from "../../../client/mutations/readState";
 import { getLastSequence } from "../../../client/summary";
 
 function subscribeToAppState(onChange: () => void): () => void {
@@ -38,7 +39,8 @@ interface ReadMarkerOptions {
  */
 export function useReadMarker(options: ReadMarkerOptions): string | undefined {
   const { sessionId, messages, isActive, isAtLatest } = options;
-  const { sessions, userId } = useClient();
+  const client = useClient();
+  const { sessions, userId } = client;
   const isVisible = useIsForeground() && isActive;
   const [initialState, setInitialState] = useState(() =>
     snapshotReadState(sessions.getSession(sessionId)),
@@ -51,8 +53,8 @@ export function useReadMarker(options: ReadMarkerOptions): string | undefined {
 
   const newestSequence = messages.at(-1)?.sequence ?? 0;
   useEffect(() => {
-    if (isVisible && isAtLatest) sessions.markRead(sessionId, newestSequence);
-  }, [isAtLatest, isVisible, newestSequence, sessionId, sessions]);
+    if (isVisible && isAtLatest) markSessionRead(client, sessionId);
+  }, [client, isAtLatest, isVisible, newestSequence, sessionId]);
 
   // The first unread message is in a page that has not loaded.
   if ((messages[0]?.sequence ?? 0) > initialState.readSequence + 1) return undefined;

@@ -1,0 +1,32 @@
+"""Whom a message mentions, and who has not seen it yet."""
+
+from collections.abc import Set
+from uuid import UUID
+
+from django.db.models import Q
+
+from threadwork.chat.models import HAS_MENTIONS, Message, UnreadMention
+from threadwork.core.expressions import IsAnyOf
+from threadwork.sessions.writes import SessionWrite
+
+
+def get_mention_filter(user_id: UUID) -> Q:
+    return HAS_MENTIONS & Q(mentions__contains=[user_id])
+
+
+def list_mentioned_user_ids(write: SessionWrite, message: Message) -> set[UUID]:
+    return set(message.mentions) - {message.author_id}
+
+
+def update_unread_mentions(
+    write: SessionWrite, message: Message, *, previous_user_ids: Set[UUID] = frozenset()
+) -> None:
+    """`previous_user_ids` is the result of `list_mentioned_user_ids` before `message` changed."""
+    user_ids = list_mentioned_user_ids(write, message)
+    key = {"session": write.session, "sequence": message.sequence}
+    if removed_ids := previous_user_ids - user_ids:
+        UnreadMention.objects.filter(IsAnyOf("user", removed_ids), **key).delete()
+    UnreadMention.objects.bulk_create(
+        (UnreadMention(user_id=user_id, **key) for user_id in user_ids - previous_user_ids),
+        ignore_conflicts=True,
+    )

@@ -1,0 +1,55 @@
+/** These apply at once, also offline, and reach the server through `client.readChanges`. */
+import type { Client } from "../createClient";
+import { applyReadChange, getLastSequence, type ReadChange } from "../summary";
+import { isMentionByOther, listUnread } from "../unread";
+
+function submitChange({ sessions, readChanges }: Client, change: ReadChange) {
+  const session = sessions.getSession(change.sessionId);
+  if (!session || applyReadChange(session, change) === session) return;
+  readChanges.enqueueChange(change);
+  sessions.mergeReadChange(change);
+}
+
+/** Marks every message and mention read. */
+export function markSessionRead(client: Client, sessionId: string) {
+  const session = client.sessions.getSession(sessionId);
+  if (!session) return;
+  const sequence = getLastSequence(session);
+  submitChange(client, { type: "read", sessionId, sequence, version: session.readVersion });
+}
+
+/** Moves the marker forward to `sequence`. Only the mentions in `visibleSequences` become read. */
+export function markSeen(
+  client: Client,
+  sessionId: string,
+  { sequence = 0, visibleSequences = [] }: { sequence?: number; visibleSequences?: number[] },
+) {
+  const session = client.sessions.getSession(sessionId);
+  if (!session) return;
+  const { readVersion: version, unreadMentionSequences } = session;
+  const mentionSequences = unreadMentionSequences.filter((value) =>
+    visibleSequences.includes(value),
+  );
+  submitChange(client, { type: "seen", sessionId, sequence, version, mentionSequences });
+}
+
+/** Makes the message at `fromSequence`, by default the last one, and all later ones unread. */
+export function markSessionUnread(client: Client, sessionId: string, fromSequence?: number) {
+  const { sessions, content, userId } = client;
+  const session = sessions.getSession(sessionId);
+  if (!session?.lastMessage) return;
+  const sequence = fromSequence ?? session.lastMessage.sequence;
+  const messages = Object.values(content.getContent(sessionId)?.items.message ?? {})
+    .filter((message) => message.sequence >= sequence)
+    .sort((a, b) => a.sequence - b.sequence);
+  submitChange(client, {
+    type: "unread",
+    sessionId,
+    sequence,
+    version: session.readVersion,
+    unreadCount: listUnread(messages, sequence - 1, userId).length,
+    mentionSequences: messages
+      .filter((message) => isMentionByOther(message, userId))
+      .map((message) => message.sequence),
+  });
+}
