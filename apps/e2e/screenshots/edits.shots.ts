@@ -11,8 +11,8 @@ function defineSharedScene(name, createItem, runSteps) {
     const ana = await createUser("Ana Silva");
     await ana.joinAccount(dana);
     const session = await dana.createSession("Q3 Launch");
-    await dana.shareSession(session, ana, "edit");
-    context = { dana, ana, session };
+    const grant = await dana.shareSession(session, ana, "edit");
+    context = { dana, ana, session, grant };
     return ana;
   }
   defineScene(name, { user: createUsers }, async (page) => {
@@ -79,9 +79,9 @@ defineSharedScene("edit-deleted", createTask, async (page, { dana, id }) => {
   await expect(page.getByText("Copy my text")).toBeVisible();
 });
 
-defineSharedScene("edit-level-lowered", createTask, async (page, { dana, ana, session }) => {
+defineSharedScene("edit-level-lowered", createTask, async (page, { dana, grant }) => {
   await editDescription(page);
-  await dana.shareSession(session, ana, "comment");
+  await dana.api.patch(`/grants/${grant.id}`, { level: "comment" });
   await expect(page.getByText("Your access was lowered")).toBeVisible();
 });
 

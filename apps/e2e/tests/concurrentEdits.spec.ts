@@ -44,6 +44,7 @@ test("an inserted checklist item and another person's reordering both hold", asy
   });
   const page = await openApp(ann, { link: getSessionLink(session, { checklist: id }) });
   await page.getByRole("textbox", { name: "Item 1" }).press("Enter");
+  await expect(page.getByRole("textbox", { name: "Item 2" })).toHaveValue("");
   await fillField(page, "Item 2", "Fact sheet");
   await ben.api.patch(`/checklists/${id}`, { itemMoves: [{ id: items[2].id, afterId: null }] });
 

@@ -12,14 +12,14 @@ import { UiProvider } from "../../ui/UiProvider";
 import { useItemEditor } from "./useItemEditor";
 
 const Stack = createNativeStackNavigator();
-const NOTE = { id: "note-1", title: "Saved title" };
+const NOTE = { id: "note-1", title: "Saved title", isPinned: false };
 
 function NoteEditor({ update, shouldSave }) {
   const [note, setNote] = useState(NOTE);
-  const { form, saveAndClose } = useItemEditor({
+  const { form, saveFields, saveAndClose } = useItemEditor({
     item: note,
     newItemValues: { title: "" },
-    toValues: ({ title }) => ({ title }),
+    toValues: ({ title, isPinned }) => ({ title, isPinned }),
     getChanges: pickChangedFields,
     async update(id, changes) {
       const savedNote = await update(id, changes);
@@ -33,12 +33,13 @@ function NoteEditor({ update, shouldSave }) {
     <>
       <FormTextField control={form.control} name="title" label="Title" />
       <Button label="Save" onPress={() => void saveAndClose()} />
+      <Button label="Pin" onPress={() => void saveFields({ isPinned: true })} />
     </>
   );
 }
 
 async function openEditor({
-  update = async (id, changes) => ({ id, ...changes }),
+  update = async (id, changes) => ({ ...NOTE, ...changes }),
   shouldSave,
 } = {}) {
   const navigation = createNavigationContainerRef();
@@ -103,6 +104,17 @@ test("text that is typed during a save is kept, in the open editor", async () =>
   await act(async () => resolveUpdate({ ...NOTE, title: "New" }));
 
   expect(screen.getByLabelText("Title")).toHaveDisplayValue("New title");
+});
+
+test("saving one field neither sends nor discards the unsaved text of another", async () => {
+  const update = jest.fn(async (id, changes) => ({ ...NOTE, ...changes }));
+  await openEditor({ update });
+  fireEvent.changeText(screen.getByLabelText("Title"), "Unfinished");
+
+  await act(async () => fireEvent.press(screen.getByText("Pin")));
+
+  expect(update.mock.calls).toEqual([[NOTE.id, { isPinned: true }]]);
+  expect(screen.getByLabelText("Title")).toHaveDisplayValue("Unfinished");
 });
 
 test("a save without changes sends no update", async () => {

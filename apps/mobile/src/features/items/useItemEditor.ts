@@ -19,7 +19,7 @@ import {
   trimValues,
   type EditState,
 } from "./editing/editState";
-import { saveEdits, saveNewItem } from "./editing/saveEdits";
+import { saveEdits, saveNewItem, type SaveSteps } from "./editing/saveEdits";
 import { showUnsavedText } from "./editing/showUnsavedText";
 import { useEditForm } from "./editing/useEditForm";
 
@@ -120,35 +120,46 @@ export function useItemEditor<
     });
   }
 
-  async function writeValues(submittedValues: Values, overrides: Partial<Values>) {
-    if (!item && !isCreatedRef.current) {
-      const createItem = async (values: Values) => toValues(await options.create(itemId, values));
-      await saveNewItem(store, submittedValues, createItem);
-      isCreatedRef.current = true;
-    }
-    return saveEdits(store, submittedValues, {
+  function createSaveSteps(overrides: Partial<Values> = {}): SaveSteps<Values> {
+    return {
       async update(baseValues, values) {
         const changes = getChanges(baseValues, { ...values, ...overrides });
         return isEmpty(changes) ? values : toValues(await options.update(itemId, changes));
       },
       toFieldConflict: options.toFieldConflict ?? toTextConflict,
       chooseVersion,
-    });
+    };
+  }
+
+  function showSaveError(error: unknown): false {
+    if (item && hasStatus(error, 404)) void showDeletedOptions();
+    else showFormError(error, form, options.errorFieldNames);
+    return false;
+  }
+
+  async function writeValues(submittedValues: Values, overrides?: Partial<Values>) {
+    if (!item && !isCreatedRef.current) {
+      const createItem = async (values: Values) => toValues(await options.create(itemId, values));
+      await saveNewItem(store, submittedValues, createItem);
+      isCreatedRef.current = true;
+    }
+    return saveEdits(store, submittedValues, createSaveSteps(overrides));
   }
 
   /** Saves the form's values with `overrides`. Resolves to false when they were not saved. */
-  async function saveItem(overrides: Partial<Values> = {}): Promise<boolean> {
+  async function saveItem(overrides?: Partial<Values>): Promise<boolean> {
     let isSaved = false;
     await form.handleSubmit(async (submittedValues) => {
       if (shouldSave && !(await shouldSave(submittedValues))) return;
-      try {
-        isSaved = await writeValues(submittedValues, overrides);
-      } catch (error) {
-        if (item && hasStatus(error, 404)) void showDeletedOptions();
-        else showFormError(error, form, options.errorFieldNames);
-      }
+      isSaved = await writeValues(submittedValues, overrides).catch(showSaveError);
     })();
     return isSaved;
+  }
+
+  /** Sets and saves only these fields of an existing `item`. After a failure they stay unsaved. */
+  function saveFields(values: Partial<Values>): Promise<boolean> {
+    setValues(values);
+    return saveEdits(store, values, createSaveSteps()).catch(showSaveError);
   }
 
   /** Dispatches `action` without the unsaved-changes confirmation. */
@@ -177,6 +188,7 @@ export function useItemEditor<
     isDeleted,
     setValues,
     saveItem,
+    saveFields,
     saveAndClose,
     closeEditor,
     getUnsavedText,

@@ -3,7 +3,8 @@ import { useForm, type DefaultValues, type FieldValues, type Path } from "react-
 import { useStore } from "zustand";
 import { createStore } from "zustand/vanilla";
 
-import { createEditState, listFieldNames, type EditState } from "./editState";
+import { pickChangedFields } from "../../../lib/changedFields";
+import { createEditState, type EditState } from "./editState";
 import type { EditStore } from "./saveEdits";
 
 /** A form, and an EditStore whose `values` are the form's. */
@@ -20,11 +21,7 @@ export function useEditForm<Values extends FieldValues>(initialValues: Values) {
   const store: EditStore<Values> = {
     getState: () => ({ ...baseStore.getState(), values: form.getValues() }),
     setState({ values, ...baseState }) {
-      const currentValues = form.getValues();
-      const changedNames = listFieldNames(values).filter(
-        (name) => values[name] !== currentValues[name],
-      );
-      for (const name of changedNames) setValues({ [name]: values[name] } as Partial<Values>);
+      setValues(pickChangedFields(form.getValues(), values));
       baseStore.setState(baseState, true);
     },
   };
