@@ -43,7 +43,8 @@ test("an inserted checklist item and another person's reordering both hold", asy
     items: ["Logos", "Photos", "Quotes"].map((text) => ({ text })),
   });
   const page = await openApp(ann, { link: getSessionLink(session, { checklist: id }) });
-  await page.getByRole("textbox", { name: "Item 1" }).press("Enter");
+  await page.getByRole("textbox", { name: "Item 1" }).press("End");
+  await page.keyboard.press("Enter");
   await expect(page.getByRole("textbox", { name: "Item 2" })).toHaveValue("");
   await fillField(page, "Item 2", "Fact sheet");
   await ben.api.patch(`/checklists/${id}`, { itemMoves: [{ id: items[2].id, afterId: null }] });
