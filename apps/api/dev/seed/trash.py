@@ -11,7 +11,8 @@ from threadwork.checklists.deletion import delete_checklist
 from threadwork.checklists.services import create_checklist
 from threadwork.events.deletion import delete_event
 from threadwork.events.services import create_event
-from threadwork.files.deletion import delete_file, delete_folder
+from threadwork.files.deletion import delete_file
+from threadwork.files.folder_deletion import delete_folder
 from threadwork.files.folders import create_folder
 from threadwork.files.uploads import upload_file
 from threadwork.sessions.deletion import delete_session

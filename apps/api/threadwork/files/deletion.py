@@ -6,28 +6,20 @@ from django.db.models import QuerySet
 from threadwork.accounts.models import User
 from threadwork.chat.cards import (
     detach_card,
-    detach_cards,
     post_card,
     reattach_card,
     reattach_cards,
 )
 from threadwork.chat.models import Message
-from threadwork.core.errors import ApplicationError
-from threadwork.core.expressions import IsAnyOf
-from threadwork.files.folders import assign_available_name, list_subtree_ids
+from threadwork.files.folder_contents import trash_next_files
+from threadwork.files.folders import assign_available_name
 from threadwork.files.models import FileItem, Folder
 from threadwork.files.storage import delete_after_commit
 from threadwork.sessions.models import Level, SessionType, Tombstone
 from threadwork.sessions.writes import SessionWrite, lock_item
 from threadwork.tasks.attachments import record_attachment_change
 from threadwork.trash.models import TrashEntry
-from threadwork.trash.services import trash_contents, trash_item, untrash_contents, untrash_item
-
-
-class FolderChangedError(ApplicationError):
-    status = 409
-    code = "folder_changed"
-    message = "Something was added to this folder."
+from threadwork.trash.services import trash_item, untrash_contents, untrash_item
 
 
 def delete_stored_bytes(files: Iterable[FileItem]) -> None:
@@ -77,27 +69,12 @@ def restore_file(write: SessionWrite, entry: TrashEntry) -> None:
         write.save_item(file)
 
 
-def delete_folder(*, user: User, folder_id: UUID, max_item_count: int | None = None) -> Tombstone:
-    """Delete the folder and everything below it, unless that is over `max_item_count` items."""
-    with lock_item(user, Folder, folder_id, Level.EDIT) as (write, folder):
-        subtree_ids = list_subtree_ids(folder)
-        files = FileItem.objects.filter(IsAnyOf("folder", subtree_ids))
-        subfolders = Folder.objects.filter(IsAnyOf("parent", subtree_ids))
-        item_count = files.count() + len(subtree_ids) - 1
-        if max_item_count is not None and item_count > max_item_count:
-            raise FolderChangedError()
-
-        tombstone = trash_item(write, folder, title=folder.name, item_count=item_count)
-        message_ids = _list_message_ids(files)
-        detach_cards(write, message_ids=message_ids)
-        record_attachment_change(write, message_ids=message_ids)
-        trash_contents(write, files, root=folder)
-        trash_contents(write, subfolders, root=folder)
-        return tombstone
-
-
 def restore_folder(write: SessionWrite, entry: TrashEntry) -> None:
     write.require_full_session()
+    # A client may have dropped a file that the deletion's job has not reached, so each needs a
+    # new revision.
+    while trash_next_files(write, entry.id):
+        pass
     folder = untrash_item(Folder, entry)
     folder.parent = _find_folder(folder.parent_id)
     assign_available_name(folder)
@@ -106,9 +83,15 @@ def restore_folder(write: SessionWrite, entry: TrashEntry) -> None:
     files = FileItem.with_trash.filter(trash_entry=entry)
     files.filter(message__deleted=True).update(message=None)
     reattach_cards(write, files, preview_field="name")
-    record_attachment_change(write, message_ids=_list_message_ids(files))
+    record_attachment_changes(write, files)
     untrash_contents(write, Folder, entry)
     untrash_contents(write, FileItem, entry)
+
+
+def record_attachment_changes(write: SessionWrite, files: QuerySet[FileItem]) -> None:
+    """`record_attachment_change` for `files`. Only one whose message is a reply is attached."""
+    replies = files.filter(message__reply_to__isnull=False)
+    record_attachment_change(write, message_ids=list(replies.values_list("message", flat=True)))
 
 
 def _needs_message(write: SessionWrite, file: FileItem) -> bool:
@@ -119,7 +102,3 @@ def _needs_message(write: SessionWrite, file: FileItem) -> bool:
 def _find_folder(folder_id: UUID | None) -> Folder | None:
     """None, which is the top level, if the folder is in the trash."""
     return Folder.objects.filter(id=folder_id).first() if folder_id else None
-
-
-def _list_message_ids(files: QuerySet[FileItem]) -> list[UUID]:
-    return list(files.exclude(message=None).values_list("message", flat=True))

@@ -1,4 +1,5 @@
 from datetime import timedelta
+from uuid import UUID
 
 from celery import shared_task
 from django.core.files.base import ContentFile
@@ -9,6 +10,7 @@ from django.utils import timezone
 from threadwork.core.connections import release_connection
 from threadwork.core.health import StorageStatus, get_storage_status
 from threadwork.core.scheduling import run_every
+from threadwork.files.folder_contents import list_pending_files, trash_remaining_files
 from threadwork.files.images import render_thumbnail
 from threadwork.files.models import FileItem
 from threadwork.files.storage import delete_due_paths, keep_bytes, stage_bytes
@@ -67,6 +69,18 @@ def enqueue_missing_thumbnails() -> None:
 def sweep_deleted_bytes() -> None:
     """Finishes the removals that failed, were suspended by a backup, or exceeded one batch."""
     delete_due_paths()
+
+
+@shared_task
+def finish_folder_deletion(entry_id: str) -> None:
+    trash_remaining_files(UUID(entry_id))
+
+
+@run_every(timedelta(minutes=5))
+def resume_folder_deletions() -> None:
+    """Recovers the jobs that were lost or interrupted."""
+    for entry_id in list_pending_files().values_list("folder__trash_entry", flat=True).distinct():
+        finish_folder_deletion.delay(str(entry_id))
 
 
 def _list_pending_images() -> QuerySet[FileItem]:

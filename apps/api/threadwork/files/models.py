@@ -1,3 +1,5 @@
+from typing import ClassVar
+
 from django.db import models
 from django.db.models import F, Q
 
@@ -6,7 +8,7 @@ from threadwork.chat.models import Message
 from threadwork.core import limits
 from threadwork.core.models import SearchTextField, create_not_empty_constraint
 from threadwork.sessions.models import ItemKind
-from threadwork.trash.models import TrashableItem
+from threadwork.trash.models import TrashableItem, UntrashedItemManager
 
 
 class Folder(TrashableItem):
@@ -22,6 +24,12 @@ class Folder(TrashableItem):
             create_not_empty_constraint("name"),
             models.CheckConstraint(name="folder_not_own_parent", condition=~Q(parent=F("id"))),
         ]
+
+
+class UntrashedFileManager(UntrashedItemManager["FileItem"]):
+    def get_queryset(self) -> models.QuerySet["FileItem"]:
+        # The files of a trashed folder get their own `trash_entry` later; see `folder_contents`.
+        return super().get_queryset().filter(folder__trash_entry=None)
 
 
 class FileItem(TrashableItem):
@@ -43,6 +51,8 @@ class FileItem(TrashableItem):
     height = models.PositiveIntegerField(null=True)
     uploader = models.ForeignKey(User, models.PROTECT, related_name="+")
     message = models.OneToOneField(Message, models.DO_NOTHING, null=True, related_name="+")
+
+    objects: ClassVar[UntrashedFileManager] = UntrashedFileManager()
 
     class Meta(TrashableItem.Meta):
         indexes = [

@@ -6,6 +6,7 @@ from django.db.models import QuerySet
 from django.utils import timezone
 
 from threadwork.core.scheduling import enqueue_job, run_every
+from threadwork.files.folder_contents import trash_remaining_files
 from threadwork.trash.erasure import erase_next_batch
 from threadwork.trash.models import RETENTION_PERIOD, TrashEntry
 
@@ -20,6 +21,8 @@ def start_erasure(entries: QuerySet[TrashEntry]) -> None:
 
 @shared_task
 def erase_trash_entry(entry_id: str) -> None:
+    # A file that is not yet in the entry would outlive its folder, at the top level.
+    trash_remaining_files(UUID(entry_id))
     while erase_next_batch(UUID(entry_id)):
         pass
 

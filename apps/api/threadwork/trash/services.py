@@ -54,17 +54,17 @@ def trash_item(
     return tombstone
 
 
-def trash_contents(write: SessionWrite, items: QuerySet[Trashable], root: TrashableItem) -> None:
-    """Add `items` to the entry of `root`, as a bulk write."""
+def trash_contents(write: SessionWrite, items: QuerySet[Trashable], entry_id: UUID) -> None:
+    """Add `items` to the entry of their container, as a bulk write."""
     write.record_deletions(items)
-    items.update(trash_entry=root.trash_entry)
+    items.update(trash_entry=entry_id)
 
 
 def untrash_item(model: type[Trashable], entry: TrashEntry) -> Trashable:
     """Return the item of `entry`, which the caller must publish with `write.save_item`."""
     list_tombstones(model).filter(id=entry.item_id).delete()
     model.with_trash.filter(id=entry.item_id).update(trash_entry=None)
-    return model.objects.get(id=entry.item_id)
+    return model.with_trash.get(id=entry.item_id)
 
 
 def untrash_contents(write: SessionWrite, model: type[Trashable], entry: TrashEntry) -> None:

@@ -7,7 +7,7 @@ from rest_framework.response import Response
 from threadwork.accounts.views.base import SignedInViewSet
 from threadwork.core.pagination import LargePageQuerySerializer
 from threadwork.core.serializers import validate_input
-from threadwork.files.deletion import delete_folder
+from threadwork.files.folder_deletion import delete_folder
 from threadwork.files.folders import create_folder, update_folder
 from threadwork.files.models import Folder
 from threadwork.files.selectors import list_folders
