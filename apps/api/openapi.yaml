@@ -3998,8 +3998,8 @@ components:
           type: integer
         isComplete:
           type: boolean
-          description: 'False when too much changed: the lists are empty and the client
-            must reload.'
+          description: 'False when the client is too far behind: the lists are empty,
+            and it reloads.'
         deletions:
           type: array
           items:
@@ -6528,10 +6528,14 @@ x-limits:
   sessionPage: 500
   changedItems: 1000
   unreadCount: 100
+  sharedNotifications: 10
   fullUnreadCount: 10000
   unreadMentions: 100
   cardGroupMinutes: 60
   trashDays: 30
+  notificationDays: 90
+  accessRequestDays: 90
+  tombstoneDays: 180
   minYear: 1900
   maxYear: 2999
   fileBytes: 52428800

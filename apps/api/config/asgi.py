@@ -9,10 +9,16 @@ django.setup(set_prefix=False)
 
 import socketio
 from channels.routing import ProtocolTypeRouter
+from django.conf import settings
 
 from config.http import http_application
 from threadwork.realtime.handshakes import HandshakeTimeoutMiddleware
 from threadwork.realtime.sockets import server
+
+# Not in the settings, because jobs and migrations must wait for as long as a lock is held.
+settings.DATABASES["default"]["OPTIONS"]["options"] += (
+    f" -c lock_timeout={settings.REQUEST_LOCK_TIMEOUT_SECONDS}s"
+)
 
 application = ProtocolTypeRouter(
     {"http": http_application, "websocket": HandshakeTimeoutMiddleware(socketio.ASGIApp(server))}

@@ -66,6 +66,8 @@ DATABASES["default"].setdefault("OPTIONS", {}).update(
     server_side_binding=True,
     prepare_threshold=2,
 )
+# How long a request may hold a connection while it waits for one lock. Below the pool's timeout.
+REQUEST_LOCK_TIMEOUT_SECONDS = 5
 # Ends the wait for a host that does not answer. DATABASE_URL's query string overrides these.
 for option, value in {
     "connect_timeout": 5,

@@ -72,7 +72,7 @@ def test_user_deleted_while_their_request_is_approved_keeps_no_grant():
     delete_requester = partial(create_client(requester).delete, "/me")
     client = create_client(session.owner)
 
-    with interleave_request(access_requests, "close_request", delete_requester):
+    with interleave_request(access_requests, "close_requests", delete_requester):
         response = client.patch(f"/access-requests/{request.id}", {"state": "approved"})
 
     assert (response.status_code, session.grants.count()) == (200, 0)

@@ -21,13 +21,11 @@ from threadwork.accounts.services import publish_account_update
 from threadwork.core.errors import ApplicationError, InvalidFieldError
 from threadwork.sessions.access import list_reachable_session_ids
 from threadwork.sessions.models import Session
-from threadwork.sessions.writes import lock_sessions
-from threadwork.sharing.access_changes import apply_access_change
+from threadwork.sharing.access_changes import change_access
 from threadwork.sharing.ownership import (
-    is_shared,
-    move_to_personal_account,
+    move_unshared_sessions,
     reassign_trashed_sessions,
-    transfer_session,
+    transfer_shared_sessions,
 )
 
 
@@ -42,10 +40,8 @@ def join_account(*, user: User, invite_code: str) -> AccountMember:
 
     if not account.members.filter(user=user).exists():
         shared_sessions = Session.objects.filter(grants__account=account)
-        with lock_sessions(shared_sessions, actor_id=user.id) as writes:
+        with change_access(shared_sessions, user_ids=[user.id], actor_id=user.id):
             account.members.create(user=user)
-            for write in writes:
-                apply_access_change(write)
 
     user.account = account
     user.save(update_fields=["account"])
@@ -69,17 +65,13 @@ def remove_member(*, user: User, account_id: UUID, member_id: UUID) -> None:
         require_other_admin(member)
 
     publish_account_update(account_id)
-    with lock_sessions(lock_reachable_sessions(departing_user, account.sessions.all())) as writes:
+    sessions = lock_reachable_sessions(departing_user, account.sessions.all())
+    with change_access(sessions, user_ids=[member_id]) as batch:
         member.delete()
         TeamMember.objects.filter(team__account=account, user=departing_user).delete()
         departing_user.grants.filter(session__account=account).delete()
-        for write in writes:
-            if write.session.owner_id != member_id:
-                apply_access_change(write)
-            elif is_shared(write):
-                transfer_session(write)
-            else:
-                move_to_personal_account(write)
+        unshared_sessions = transfer_shared_sessions(batch, owner=departing_user)
+        move_unshared_sessions(batch, unshared_sessions)
     reassign_trashed_sessions(account, owner=departing_user)
 
     departing_user.account = departing_user.owned_accounts.get(is_personal=True)

@@ -1,6 +1,6 @@
 """Teams. A change to the members also changes access to the sessions shared with the team."""
 
-from collections.abc import Iterator, Sequence
+from collections.abc import Collection, Iterator, Sequence
 from contextlib import contextmanager
 from uuid import UUID, uuid4
 
@@ -18,12 +18,11 @@ from threadwork.accounts.services import publish_account_update
 from threadwork.core.errors import InvalidFieldError
 from threadwork.sessions.models import Session
 from threadwork.sessions.tombstones import create_tombstones, find_existing_by_id
-from threadwork.sessions.writes import lock_sessions
-from threadwork.sharing.access_changes import apply_access_change
+from threadwork.sharing.access_changes import change_access
 
 
 def add_team_members(*, user: User, team_id: UUID, user_ids: Sequence[UUID]) -> Team:
-    with _change_team(user, team_id) as team:
+    with _change_team(user, team_id, user_ids) as team:
         if list_members(team.account_id).filter(user_id__in=user_ids).count() != len(user_ids):
             raise InvalidFieldError("userIds", "Choose people from this account.")
         members = [TeamMember(team=team, user_id=user_id) for user_id in user_ids]
@@ -32,7 +31,7 @@ def add_team_members(*, user: User, team_id: UUID, user_ids: Sequence[UUID]) -> 
 
 
 def remove_team_member(*, user: User, team_id: UUID, member_id: UUID) -> Team:
-    with _change_team(user, team_id) as team:
+    with _change_team(user, team_id, [member_id]) as team:
         team.members.filter(user_id=member_id).delete()
         return list_teams(team.account_id).get(id=team_id)
 
@@ -44,14 +43,19 @@ def delete_team(*, user: User, team_id: UUID) -> None:
 
 
 @contextmanager
-def _change_team(user: User, team_id: UUID) -> Iterator[Team]:
+def _change_team(
+    user: User, team_id: UUID, user_ids: Collection[UUID] | None = None
+) -> Iterator[Team]:
+    """The block may change the membership of `user_ids`, by default of all current members."""
     with transaction.atomic():
         team = lock_team(user, team_id)
+        if user_ids is None:
+            user_ids = list(team.members.values_list("user_id", flat=True))
         shared_sessions = Session.objects.filter(grants__team=team)
-        with lock_sessions(shared_sessions, actor_id=user.id) as writes:
+        with change_access(shared_sessions, user_ids=user_ids, actor_id=user.id) as batch:
             yield team
-            for write in writes:
-                apply_access_change(write)
+            # A session's grants can change although no user's level does.
+            batch.publish_session_updates(batch.sessions)
         publish_account_update(team.account_id)
 
 

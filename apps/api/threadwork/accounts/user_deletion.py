@@ -9,15 +9,15 @@ from threadwork.accounts.profiles import publish_user_update
 from threadwork.accounts.services import PERSONAL_ACCOUNT_SUFFIX, publish_account_update
 from threadwork.accounts.sign_in_codes import erase_sign_in_history
 from threadwork.accounts.tokens import revoke_all_tokens
+from threadwork.chat.models import Cancellation
 from threadwork.notifications.models import Device, Notification, RefKind
 from threadwork.notifications.services import publish_feed_update
 from threadwork.sessions.access import list_reachable_session_ids
-from threadwork.sessions.deletion import erase_trashed_sessions, trash_session
-from threadwork.sessions.direct_sessions import close_direct_session
+from threadwork.sessions.deletion import erase_owned_sessions
+from threadwork.sessions.direct_sessions import close_direct_sessions
 from threadwork.sessions.models import Session
-from threadwork.sessions.writes import lock_sessions
-from threadwork.sharing.access_changes import apply_access_change, publish_request_update
-from threadwork.sharing.ownership import is_shared, transfer_session
+from threadwork.sharing.access_changes import change_access, publish_request_update
+from threadwork.sharing.ownership import transfer_shared_sessions
 
 DELETED_USER_NAME = "Deleted user"
 INHERITED_ACCOUNT_NAME = "Shared account"
@@ -36,23 +36,17 @@ def delete_user(*, user: User) -> None:
         | Q(id__in=user.access_requests.values("session"))
     )
 
-    with lock_sessions(lock_reachable_sessions(user, sessions)) as writes:
+    account_sessions = lock_reachable_sessions(user, sessions).filter(peer=None)
+    with change_access(account_sessions, user_ids=[user.id]) as batch:
         _delete_access_requests(user)
         # Before the memberships end, because they determine who receives `user:update`.
         _erase_personal_data(user)
         user.memberships.all().delete()
         user.team_memberships.all().delete()
         user.grants.all().delete()
-        for write in writes:
-            if write.session.is_direct:
-                close_direct_session(write)
-            elif write.session.owner_id != user.id:
-                apply_access_change(write)
-            elif is_shared(write):
-                transfer_session(write)
-            else:
-                trash_session(write)
-    erase_trashed_sessions(user)
+        transfer_shared_sessions(batch, owner=user)
+    close_direct_sessions(user)
+    erase_owned_sessions(user)
 
     for account in accounts:
         publish_account_update(account.id)
@@ -67,6 +61,7 @@ def _erase_personal_data(user: User) -> None:
     user.read_markers.all().delete()
     user.unread_mentions.all().delete()
     user.session_preferences.all().delete()
+    Cancellation.objects.filter(user=user).delete()
     # The default name of a personal account contains its owner's name.
     user.owned_accounts.filter(is_personal=True, name__endswith=PERSONAL_ACCOUNT_SUFFIX).update(
         name=INHERITED_ACCOUNT_NAME

@@ -6,6 +6,7 @@
 from collections.abc import Collection, Iterator
 from contextlib import contextmanager
 from dataclasses import dataclass
+from functools import cache
 from typing import Any
 from uuid import UUID
 
@@ -14,10 +15,8 @@ from django.db.models import QuerySet
 from threadwork.activity.models import ActivityAction, ActivityEntry, ActivityField
 from threadwork.activity.serializers import ActivityValuesSerializer
 from threadwork.core.expressions import IsAnyOf
+from threadwork.core.models import INSERT_BATCH_SIZE
 from threadwork.sessions.models import ItemKind, SyncedItem
-
-# Keeps an INSERT below PostgreSQL's limit of 65,535 parameters.
-INSERT_BATCH_SIZE = 5000
 
 # For each kind that has activity, the columns of each field. One save's entries have this order.
 TRACKED_FIELDS: dict[str, dict[str, tuple[str, ...]]] = {
@@ -45,15 +44,20 @@ TRACKED_FIELDS: dict[str, dict[str, tuple[str, ...]]] = {
 
 @dataclass(frozen=True, kw_only=True)
 class ActivityRecorder:
-    """Records the activity of one revision. It ignores the kinds that have no activity."""
+    """Records the activity of one actor. It ignores the kinds that have no activity."""
 
-    session_id: UUID
-    revision: int
     actor_id: UUID | None
 
-    def record_action(self, item: SyncedItem, action: ActivityAction) -> None:
+    def record_action(self, item: SyncedItem, action: ActivityAction, revision: int) -> None:
         if item.item_kind in TRACKED_FIELDS:
-            self._build_entry(item.item_kind, item.id, action=action).save(force_insert=True)
+            entry = self._build_entry(
+                item.item_kind,
+                item.id,
+                session_id=item.session_id,
+                revision=revision,
+                action=action,
+            )
+            entry.save(force_insert=True)
 
     @contextmanager
     def record_save(self, item: SyncedItem) -> Iterator[None]:
@@ -64,7 +68,7 @@ class ActivityRecorder:
         with self.record_changes(type(item)._default_manager.filter(id=item.id)) as existing_ids:
             yield
         if not existing_ids:
-            self.record_action(item, ActivityAction.CREATED)
+            self.record_action(item, ActivityAction.CREATED, item.revision)
 
     @contextmanager
     def record_changes(self, items: QuerySet[Any]) -> Iterator[Collection[UUID]]:
@@ -84,31 +88,34 @@ class ActivityRecorder:
         self, kind: str, old_rows: dict[UUID, Any], new_rows: dict[UUID, Any]
     ) -> Iterator[ActivityEntry]:
         serializer = ActivityValuesSerializer()
+
+        # The rows of a bulk update have few distinct values.
+        @cache
+        def serialize_values(columns: tuple[str, ...], values: tuple[Any, ...]) -> Any:
+            return serializer.to_representation(dict(zip(columns, values, strict=True)))
+
         for item_id, old_row in old_rows.items():
+            new_row = new_rows[item_id]
             for field, columns in TRACKED_FIELDS[kind].items():
-                before = {column: old_row[column] for column in columns}
-                after = {column: new_rows[item_id][column] for column in columns}
+                before = tuple(map(old_row.get, columns))
+                after = tuple(map(new_row.get, columns))
                 if before != after:
                     yield self._build_entry(
                         kind,
                         item_id,
+                        session_id=new_row["session_id"],
+                        revision=new_row["revision"],
                         action=ActivityAction.CHANGED,
                         field=field,
-                        before=serializer.to_representation(before),
-                        after=serializer.to_representation(after),
+                        before=serialize_values(columns, before),
+                        after=serialize_values(columns, after),
                     )
 
     def _build_entry(self, kind: str, item_id: UUID, **fields: Any) -> ActivityEntry:
-        return ActivityEntry(
-            session_id=self.session_id,
-            revision=self.revision,
-            actor_id=self.actor_id,
-            **{f"{kind}_id": item_id},
-            **fields,
-        )
+        return ActivityEntry(actor_id=self.actor_id, **{f"{kind}_id": item_id}, **fields)
 
 
 def _load_tracked_values(items: QuerySet[Any]) -> dict[UUID, Any]:
     fields = TRACKED_FIELDS[items.model.item_kind]
     columns = [column for field_columns in fields.values() for column in field_columns]
-    return {row["id"]: row for row in items.values("id", *columns)}
+    return {row["id"]: row for row in items.values("id", "session_id", "revision", *columns)}

@@ -4,11 +4,11 @@ from collections.abc import Collection
 from typing import Any
 from uuid import UUID
 
-from django.db.models import OuterRef, QuerySet
+from django.db.models import OuterRef, QuerySet, UUIDField
 
 from threadwork.chat.models import Message
-from threadwork.chat.services import append_message, save_quoted_message
-from threadwork.core.expressions import IsAnyOf
+from threadwork.chat.services import append_message, append_messages, save_quoted_message
+from threadwork.core.expressions import IsAnyOf, ValueById
 from threadwork.sessions.items import get_item_type
 from threadwork.sessions.models import SyncedItem
 from threadwork.sessions.writes import SessionWrite
@@ -31,6 +31,19 @@ def post_card(
     item.message_id = card.id  # type: ignore[attr-defined]
     write.save_item(item)
     return append_message(write, card)
+
+
+def post_cards(write: SessionWrite, items: QuerySet[Any], *, preview_field: str) -> None:
+    """`post_card` as a bulk write, in the order of `items`, which are already saved."""
+    card_kind = get_item_type(items.model.item_kind).card_kind
+    cards = {
+        item_id: Message(kind=card_kind, ref_id=item_id, body=preview)
+        for item_id, preview in items.values_list("id", preview_field)
+    }
+    if cards:
+        card_ids = {item_id: card.id for item_id, card in cards.items()}
+        write.update_items(items, message=ValueById("id", card_ids, UUIDField()))
+        append_messages(write, list(cards.values()))
 
 
 def rename_card(write: SessionWrite, *, message_id: UUID, preview: str) -> None:

@@ -6,6 +6,7 @@ from uuid import UUID
 from django.db import transaction
 from django.db.models import Q
 
+from threadwork.accounts.locks import lock_user
 from threadwork.accounts.models import User
 from threadwork.chat.mentions import get_mention_filter
 from threadwork.chat.models import Message, ReadMarker, UnreadMention
@@ -88,7 +89,12 @@ def mark_unread(
 
 
 def _lock_marker(user: User, session: Session) -> ReadMarker:
-    return ReadMarker.objects.select_for_update().get_or_create(session=session, user=user)[0]
+    markers = ReadMarker.objects.select_for_update()
+    marker, is_created = markers.get_or_create(session=session, user=user)
+    if is_created:
+        # A concurrent deletion of `user` cannot see the uncommitted row.
+        lock_user(user.id)
+    return marker
 
 
 def _publish_marker(marker: ReadMarker) -> None:

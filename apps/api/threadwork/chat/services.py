@@ -1,30 +1,42 @@
 """Writes to the chat. `sending` and `message_edits` add their effects on tasks and files."""
 
-from collections.abc import Sequence
+from collections.abc import Collection, Sequence
 from uuid import UUID
 
 from django.utils import timezone
 
 from threadwork.chat.mentions import list_mentioned_user_ids, update_unread_mentions
 from threadwork.chat.models import Message, MessageKind
+from threadwork.chat.serializers import MessageSerializer
 from threadwork.core.errors import ApplicationError, ForbiddenError
+from threadwork.core.models import INSERT_BATCH_SIZE
 from threadwork.notifications.models import NotificationKind, RefKind
 from threadwork.notifications.services import (
     create_notifications,
     publish_feed_update,
 )
-from threadwork.sessions.models import Level
+from threadwork.sessions.batches import SessionBatch
+from threadwork.sessions.bulk_events import SessionEvent
+from threadwork.sessions.models import Level, Session
 from threadwork.sessions.writes import SessionWrite
 
 
 def append_message(write: SessionWrite, message: Message) -> Message:
     """Save a new message by the actor at the end of the chat, and publish `message:new`."""
-    write.session.last_sequence += 1
-    write.session.updated_at = message.created_at
-    message.sequence = write.session.last_sequence
+    _assign_sequence(write.session, message)
     message.author_id = write.actor_id
     write.save_item(message, event="message:new")
     return message
+
+
+def append_messages(write: SessionWrite, messages: Collection[Message]) -> None:
+    """`append_message` as a bulk write."""
+    revision = write.reserve_bulk_revision()
+    for message in messages:
+        _assign_sequence(write.session, message)
+        message.author_id = write.actor_id
+        message.revision = revision
+    Message.objects.bulk_create(messages, batch_size=INSERT_BATCH_SIZE)
 
 
 def post_text_message(
@@ -48,6 +60,25 @@ def post_text_message(
 def post_system_message(write: SessionWrite, *, phrase: str) -> Message:
     """`phrase` follows the actor's name, as in "put this session on hold"."""
     return append_message(write, Message(kind=MessageKind.SYSTEM, body=phrase))
+
+
+def post_owner_messages(batch: SessionBatch, sessions: Collection[Session], *, phrase: str) -> None:
+    """`post_system_message` in each of `sessions`, with the session's owner as the actor."""
+    messages = []
+    for session in sessions:
+        message = Message(
+            kind=MessageKind.SYSTEM,
+            body=phrase,
+            author_id=session.owner_id,
+            revision=batch.reserve_revision(session.id),
+        )
+        _assign_sequence(session, message)
+        messages.append(message)
+    Message.objects.bulk_create(messages, batch_size=INSERT_BATCH_SIZE)
+    serialize = MessageSerializer().to_representation
+    batch.publish_content_events(
+        SessionEvent(message.session_id, "message:new", serialize(message)) for message in messages
+    )
 
 
 def edit_message(
@@ -100,6 +131,13 @@ def save_quoted_message(write: SessionWrite, message: Message) -> None:
     """Save `message`, and advance the revision of its replies, whose payloads quote it."""
     write.save_item(message)
     write.update_items(message.replies.all())
+
+
+def _assign_sequence(session: Session, message: Message) -> None:
+    session.last_sequence += 1
+    session.updated_at = message.created_at
+    message.session = session
+    message.sequence = session.last_sequence
 
 
 def _notify_mentioned(write: SessionWrite, message: Message, user_ids: Sequence[UUID]) -> None:

@@ -6,12 +6,19 @@ from typing import Any
 
 from django.db import IntegrityError, OperationalError
 from django.http import Http404, HttpRequest, JsonResponse
-from psycopg.errors import DiskFull, ForeignKeyViolation, UniqueViolation
+from psycopg.errors import (
+    DeadlockDetected,
+    DiskFull,
+    ForeignKeyViolation,
+    LockNotAvailable,
+    UniqueViolation,
+)
 from rest_framework import exceptions
 from rest_framework.response import Response
 
 from threadwork.core.errors import (
     ApplicationError,
+    LockTimeoutError,
     MalformedRequestError,
     NotFoundError,
     ServerError,
@@ -45,6 +52,9 @@ def convert_exception(exception: Exception) -> ApplicationError | None:
         # A concurrent request deleted a row that this one refers to.
         case IntegrityError(__cause__=ForeignKeyViolation()):
             return NotFoundError()
+        case OperationalError(__cause__=LockNotAvailable() | DeadlockDetected()):
+            logger.warning("A request was rolled back while waiting for a lock: %s", exception)
+            return LockTimeoutError()
         case (
             OSError(errno=errno.ENOSPC | errno.EDQUOT | errno.EFBIG | errno.EROFS | errno.EACCES)
             | OperationalError(__cause__=DiskFull())

@@ -129,6 +129,12 @@ class ServerBusyError(ApplicationError):
     message = "The server is busy with other uploads. Try again in a minute."
 
 
+class LockTimeoutError(ApplicationError):
+    status = 503
+    code = "server_busy"
+    message = "The server is busy with another change. Nothing was saved. Try again in a moment."
+
+
 class StorageUnavailableError(ApplicationError):
     status = 507
     code = "storage_unavailable"

@@ -1,7 +1,18 @@
-from collections.abc import Iterable
+from collections.abc import Collection, Iterable, Mapping
+from typing import Any
 from uuid import UUID
 
-from django.db.models import BooleanField, Func, IntegerField, Subquery, Value
+from django.db.models import (
+    BooleanField,
+    Field,
+    Func,
+    IntegerField,
+    JSONField,
+    Subquery,
+    TextField,
+    Value,
+)
+from django.db.models.functions import Cast
 
 
 class SubqueryCount(Subquery):
@@ -23,4 +34,43 @@ class IsAnyOf(Func):
     output_field = BooleanField()
 
     def __init__(self, column: str, ids: Iterable[UUID]) -> None:
-        super().__init__(column, Value("{" + ",".join(row_id.hex for row_id in ids) + "}"))
+        super().__init__(column, _build_array_literal(ids))
+
+
+class IsAnyPairOf(Func):
+    """`(first_column, second_column) IN id_pairs`, for a long list of pairs of UUIDs."""
+
+    template = "(%(expressions)s)"
+    arg_joiner = " IN "
+    output_field = BooleanField()
+
+    def __init__(
+        self, first_column: str, second_column: str, id_pairs: Collection[tuple[UUID, UUID]]
+    ) -> None:
+        arrays = Func(
+            _build_array_literal(first_id for first_id, _ in id_pairs),
+            _build_array_literal(second_id for _, second_id in id_pairs),
+            template="(SELECT * FROM unnest(%(expressions)s::uuid[]))",
+            arg_joiner="::uuid[], ",
+        )
+        super().__init__(Func(first_column, second_column, function="ROW"), arrays)
+
+
+class ValueById(Cast):
+    """`values[column]`, for an UPDATE that gives each of many rows its own non-null value."""
+
+    def __init__(
+        self, column: str, values: Mapping[UUID, object], output_field: "Field[Any, Any]"
+    ) -> None:
+        texts = {str(row_id): str(value) for row_id, value in values.items()}
+        text = Func(
+            Value(texts, JSONField()),
+            Cast(column, TextField()),
+            function="jsonb_extract_path_text",
+            output_field=TextField(),
+        )
+        super().__init__(text, output_field)
+
+
+def _build_array_literal(ids: Iterable[UUID]) -> Value:
+    return Value("{" + ",".join(row_id.hex for row_id in ids) + "}")

@@ -40,6 +40,8 @@ MESSAGE_PAGE = 200
 SESSION_PAGE = 500
 CHANGED_ITEMS = 1000
 UNREAD_COUNT = 100
+# Per user, for one change of access to many sessions
+SHARED_NOTIFICATIONS = 10
 FULL_UNREAD_COUNT = 10_000
 UNREAD_MENTIONS = 100
 
@@ -48,6 +50,11 @@ CARD_GROUP_MINUTES = 60
 
 # Days that a deleted item or session can be restored
 TRASH_DAYS = 30
+# Days until a notification or an undecided access request is deleted
+NOTIFICATION_DAYS = 90
+ACCESS_REQUEST_DAYS = 90
+# Days that a deletion syncs, and rejects a create with the same id. Must exceed TRASH_DAYS.
+TOMBSTONE_DAYS = 180
 
 # Years of due dates and events
 MIN_YEAR = 1900

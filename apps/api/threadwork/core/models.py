@@ -6,6 +6,9 @@ from django.utils import timezone
 
 from threadwork.core.text import fold_text
 
+# Keeps an INSERT of up to 21 columns below PostgreSQL's limit of 65,535 parameters.
+INSERT_BATCH_SIZE = 3000
+
 
 class BaseModel(models.Model):
     id = models.UUIDField(primary_key=True, default=uuid4)

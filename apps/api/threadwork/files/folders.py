@@ -3,7 +3,7 @@ from typing import TypedDict, Unpack
 from uuid import UUID, uuid4
 
 from threadwork.accounts.models import User
-from threadwork.chat.cards import post_card
+from threadwork.chat.cards import post_cards
 from threadwork.core import limits
 from threadwork.core.errors import InvalidFieldError
 from threadwork.files.models import FileItem, Folder
@@ -76,8 +76,7 @@ def flatten_folders(write: SessionWrite) -> None:
     files = FileItem.objects.filter(session=write.session)
     write.update_items(files.exclude(folder=None), folder=None)
     write.delete_items(Folder.objects.all())
-    for file in files.filter(message=None).order_by("created_at"):
-        post_card(write, file, preview=file.name)
+    post_cards(write, files.filter(message=None).order_by("created_at"), preview_field="name")
 
 
 def _require_unique_name(folder: Folder, *, field: str) -> None:

@@ -8,7 +8,8 @@ from django.db.models import Q
 from django.utils import timezone
 
 from threadwork.accounts.models import User
-from threadwork.core import mail
+from threadwork.core import limits, mail
+from threadwork.core.pruning import delete_in_batches
 from threadwork.core.scheduling import run_every
 from threadwork.notifications.emails import create_unread_email
 from threadwork.notifications.feed import create_entries
@@ -32,6 +33,12 @@ EMAILED_KINDS = [
     NotificationKind.APPROVAL_DECIDED,
     NotificationKind.ACCESS_REQUEST,
 ]
+
+
+@run_every(timedelta(hours=6))
+def delete_expired_notifications() -> None:
+    cutoff = timezone.now() - timedelta(days=limits.NOTIFICATION_DAYS)
+    delete_in_batches(Notification.objects.filter(created_at__lt=cutoff))
 
 
 @run_every(timedelta(minutes=1))

@@ -3,6 +3,7 @@ from uuid import UUID
 
 from django.db import transaction
 
+from threadwork.accounts.locks import lock_user
 from threadwork.accounts.models import User
 from threadwork.core.realtime import publish_event
 from threadwork.notifications.models import SessionPreference, get_notify_level
@@ -22,6 +23,7 @@ def update_session_preferences(
     *, user: User, session_id: UUID, notify: str | None = None, pinned: bool | None = None
 ) -> EffectivePreferences:
     """An omitted field keeps its value."""
+    lock_user(user.id)
     session = get_session(user, session_id)
     rows = SessionPreference.objects.select_for_update()
     row, _ = rows.get_or_create(session=session, user=user)

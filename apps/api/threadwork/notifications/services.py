@@ -3,12 +3,15 @@ from uuid import UUID
 
 from django.db import transaction
 
+from threadwork.accounts.locks import lock_user
 from threadwork.accounts.models import User
 from threadwork.core.errors import NotFoundError
 from threadwork.core.expressions import IsAnyOf
+from threadwork.core.models import INSERT_BATCH_SIZE
 from threadwork.core.realtime import publish_event
 from threadwork.notifications.models import Device, Notification, NotificationKind, RefKind
 from threadwork.notifications.serializers import NotificationSerializer
+from threadwork.sessions.bulk_events import SessionEvent, publish_events
 from threadwork.sessions.writes import SessionWrite
 
 
@@ -25,31 +28,40 @@ def create_notifications(
     # A periodic job creates reminders, so they have no actor.
     actor_id = None if kind == NotificationKind.DUE_SOON else write.actor_id
     recipient_ids = (write.levels.keys() & user_ids) - {actor_id}
-    if not recipient_ids:
-        return
-
-    muted_user_ids = _find_muted_user_ids(recipient_ids, kind)
-    notifications = Notification.objects.bulk_create(
-        Notification(
-            user_id=user_id,
-            kind=kind,
-            session=write.session,
-            actor_id=actor_id,
-            ref_kind=ref_kind,
-            ref_id=ref_id,
-            outcome=outcome,
-            should_push=user_id not in muted_user_ids,
-        )
-        for user_id in recipient_ids
+    save_notifications(
+        [
+            Notification(
+                user_id=user_id,
+                kind=kind,
+                session=write.session,
+                actor_id=actor_id,
+                ref_kind=ref_kind,
+                ref_id=ref_id,
+                outcome=outcome,
+            )
+            for user_id in recipient_ids
+        ]
     )
+
+
+def save_notifications(notifications: Collection[Notification]) -> None:
+    """Insert and publish `notifications`, whose sessions are locked and whose users have access."""
+    if not notifications:
+        return
+    user_ids = {notification.user_id for notification in notifications}
+    devices = {row.user_id: row for row in Device.objects.filter(IsAnyOf("user", user_ids))}
     for notification in notifications:
-        payload = NotificationSerializer(notification).data
-        publish_event("notification:new", payload, user_ids=[notification.user_id])
+        device = devices.get(notification.user_id)
+        notification.should_push = device is None or device.allows_push(notification.kind)
+    Notification.objects.bulk_create(notifications, batch_size=INSERT_BATCH_SIZE)
 
-
-def _find_muted_user_ids(user_ids: Collection[UUID], kind: str) -> set[UUID]:
-    devices = Device.objects.filter(IsAnyOf("user", user_ids))
-    return {device.user_id for device in devices if not device.allows_push(kind)}
+    serialize = NotificationSerializer().to_representation
+    publish_events(
+        [
+            SessionEvent(row.session_id, "notification:new", serialize(row), [row.user_id])
+            for row in notifications
+        ]
+    )
 
 
 def publish_feed_update(*, user_ids: Iterable[UUID]) -> None:
@@ -79,7 +91,8 @@ def update_device(
     *, user: User, push_enabled: bool | None = None, prefs: Mapping[str, bool] | None = None
 ) -> Device:
     """`prefs` is merged, so that changes to different kinds from two phones both apply."""
-    device, _ = Device.objects.select_for_update().get_or_create(user=user)
+    lock_user(user.id)
+    device, _ = Device.objects.get_or_create(user=user)
     if push_enabled is not None:
         device.push_enabled = push_enabled
     device.prefs.update(prefs or {})

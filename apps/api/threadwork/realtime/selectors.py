@@ -7,7 +7,7 @@ from threadwork.accounts.models import User
 from threadwork.core import limits
 from threadwork.sessions.access import get_session
 from threadwork.sessions.items import list_item_types
-from threadwork.sessions.models import Tombstone
+from threadwork.sessions.models import Session, Tombstone
 
 
 def get_changes(*, user: User, session_id: UUID, after_revision: int) -> dict[str, Any]:
@@ -29,4 +29,7 @@ def get_changes(*, user: User, session_id: UUID, after_revision: int) -> dict[st
         changes[name] = list(rows.order_by("revision")[: limits.CHANGED_ITEMS + 1])
         if len(changes[name]) > limits.CHANGED_ITEMS:
             return {**no_changes, "is_complete": False}
+    # Read after the tombstones, so it includes each one that expired during this request.
+    if Session.objects.filter(id=session_id, pruned_revision__gt=after_revision).exists():
+        return {**no_changes, "is_complete": False}
     return {"revision": revision, "is_complete": True, **changes}

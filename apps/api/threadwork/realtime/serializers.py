@@ -15,7 +15,7 @@ from threadwork.sessions.serializers import DeletionSerializer
 class ChangesSerializer(CamelCaseSerializer):
     revision = serializers.IntegerField()
     is_complete = serializers.BooleanField(
-        help_text="False when too much changed: the lists are empty and the client must reload."
+        help_text="False when the client is too far behind: the lists are empty, and it reloads."
     )
     deletions = DeletionSerializer(many=True)
 

@@ -1,5 +1,6 @@
 """Effective permission. Reads use these functions, and writes use `sessions.writes`."""
 
+from collections.abc import Collection
 from typing import TypeVar
 from uuid import UUID
 
@@ -7,6 +8,7 @@ from django.db.models import F, QuerySet
 
 from threadwork.accounts.models import User
 from threadwork.core.errors import ForbiddenError, NotFoundError
+from threadwork.core.expressions import IsAnyOf
 from threadwork.sessions.models import Level, Session, SessionAccess, SyncedItem
 
 Item = TypeVar("Item", bound=SyncedItem)
@@ -49,6 +51,19 @@ def list_reachable_session_ids(user: User) -> QuerySet[SessionAccess, UUID]:
 def get_levels(session_id: UUID) -> dict[UUID, int]:
     """The level of every user with access, by user id."""
     return dict(SessionAccess.objects.filter(session_id=session_id).values_list("user_id", "level"))
+
+
+def get_levels_by_session(
+    session_ids: Collection[UUID], user_ids: Collection[UUID] | None = None
+) -> dict[UUID, dict[UUID, int]]:
+    """`get_levels` for each of `session_ids` in one statement, optionally for `user_ids` only."""
+    access = SessionAccess.objects.filter(IsAnyOf("session_id", session_ids))
+    if user_ids is not None:
+        access = access.filter(IsAnyOf("user_id", user_ids))
+    levels: dict[UUID, dict[UUID, int]] = {session_id: {} for session_id in session_ids}
+    for session_id, user_id, level in access.values_list("session_id", "user_id", "level"):
+        levels[session_id][user_id] = level
+    return levels
 
 
 def require_access(user: User, session_id: UUID, level: Level = Level.READ) -> None:

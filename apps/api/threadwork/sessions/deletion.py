@@ -13,7 +13,9 @@ from django.db.models import Q
 from threadwork.accounts.locks import lock_user
 from threadwork.accounts.models import Account, User
 from threadwork.core.errors import NotFoundError
+from threadwork.core.models import INSERT_BATCH_SIZE
 from threadwork.notifications.services import publish_feed_update
+from threadwork.sessions.direct_names import list_direct_sessions
 from threadwork.sessions.models import Level, Session
 from threadwork.sessions.serializers import SessionDeletionReason
 from threadwork.sessions.tombstones import create_tombstones
@@ -45,7 +47,23 @@ def restore_session(write: SessionWrite) -> None:
     apply_missed_access_changes(write)
 
 
-def erase_trashed_sessions(user: User) -> None:
+def erase_owned_sessions(user: User) -> None:
+    """Erase the sessions that the deleted `user` left without participants, and their trashed ones.
+
+    Call after transferring their shared sessions, with the others still locked.
+    """
+    sessions = Session.objects.filter(
+        Q(owner=user, peer=None) | Q(id__in=list_direct_sessions(user).filter(grants=None))
+    )
+    entries = [
+        TrashEntry(
+            kind=TrashKind.SESSION, item_id=session_id, session_id=session_id, deleted_by=user
+        )
+        for session_id in sessions.values_list("id", flat=True)
+    ]
+    TrashEntry.objects.bulk_create(entries, batch_size=INSERT_BATCH_SIZE)
+    create_tombstones(entry.item_id for entry in entries)
+    sessions.update(is_trashed=True)
     is_own = Q(session__owner=user) | Q(session__peer=user)
     start_erasure(TrashEntry.objects.filter(is_own, kind=TrashKind.SESSION))
 

@@ -12,11 +12,12 @@ from django.db.models import Q
 from threadwork.accounts.models import User
 from threadwork.accounts.selectors import list_co_members
 from threadwork.core.errors import InvalidFieldError
+from threadwork.core.expressions import IsAnyOf
 from threadwork.sessions.access import list_reachable_session_ids
-from threadwork.sessions.deletion import trash_session
+from threadwork.sessions.batches import lock_session_batch
 from threadwork.sessions.direct_names import DIRECT_SESSION_NAME, list_direct_sessions
 from threadwork.sessions.models import Grant, Level, Session, SessionAccess, SessionType
-from threadwork.sessions.writes import SessionWrite, lock_session
+from threadwork.sessions.writes import lock_session
 
 
 @transaction.atomic
@@ -43,12 +44,15 @@ def get_or_create_direct_session(*, user: User, peer_id: UUID) -> Session:
     return write.session
 
 
-def close_direct_session(write: SessionWrite) -> None:
-    """Call after deleting a user and their grant. The other user keeps the history, read-only."""
-    write.session.grants.update(level=Level.READ)
-    write.refresh_access()
-    if not write.levels:
-        trash_session(write)
+def close_direct_sessions(user: User) -> None:
+    """Call after deleting `user` and their grants. The other users keep the history, read-only."""
+    with lock_session_batch(list_direct_sessions(user)) as batch:
+        Grant.objects.filter(IsAnyOf("session", batch.sessions)).update(level=Level.READ)
+        for session in batch.sessions.values():
+            # Unsaved: these are for the event, whose only recipient is the other user.
+            vars(session)["direct_user_id"] = user.id
+            session.name = user.display_name
+        batch.publish_session_updates(batch.sessions)
 
 
 def _shares_account_or_session(user: User, peer_id: UUID) -> bool:

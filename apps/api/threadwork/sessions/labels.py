@@ -8,9 +8,9 @@ from threadwork.accounts.models import User
 from threadwork.accounts.selectors import get_membership
 from threadwork.accounts.services import publish_account_update
 from threadwork.core.errors import InvalidFieldError, NotFoundError
+from threadwork.sessions.batches import lock_session_batch
 from threadwork.sessions.models import Label, Session
 from threadwork.sessions.tombstones import create_tombstones, find_existing_by_id
-from threadwork.sessions.writes import lock_sessions
 
 
 @transaction.atomic
@@ -63,7 +63,6 @@ def _require_unique_name(label: Label) -> None:
 
 def _publish_label_change(label: Label) -> None:
     """Sessions embed their labels, so each one that has `label` gets a new revision."""
-    with lock_sessions(Session.objects.filter(session_labels__label=label)) as writes:
-        for write in writes:
-            write.publish_session_update()
+    with lock_session_batch(Session.objects.filter(session_labels__label=label)) as batch:
+        batch.publish_session_updates(batch.sessions)
     publish_account_update(label.account_id)

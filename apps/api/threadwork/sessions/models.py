@@ -3,7 +3,7 @@ from uuid import UUID
 
 from django.db import models
 from django.db.models import Q
-from django.db.models.functions import Greatest, Least, Lower
+from django.db.models.functions import Greatest, Least, Lower, Now
 from django.utils import timezone
 
 from threadwork.accounts.models import Account, Team, User
@@ -97,6 +97,8 @@ class Session(BaseModel):
     search_text = SearchTextField()
     # Advanced once per content event; see `SessionWrite`.
     revision = models.PositiveIntegerField(default=0)
+    # The highest revision of an expired tombstone. A client below it cannot sync, and reloads.
+    pruned_revision = models.PositiveIntegerField(default=0, db_default=0)
     last_sequence = models.PositiveIntegerField(default=0)
     # The time of the last message, or of the last change to the session's own fields.
     updated_at = models.DateTimeField(default=timezone.now)
@@ -266,6 +268,7 @@ class Tombstone(models.Model):
     )
     kind = models.CharField(max_length=16, choices=ItemKind)
     revision = models.PositiveIntegerField(null=True)
+    created_at = models.DateTimeField(default=timezone.now, db_default=Now())
 
     class Meta:
         indexes = [models.Index(name="tombstone_revision", fields=["session", "revision"])]

@@ -9,6 +9,7 @@ from uuid import UUID
 from django.db.models import Model, QuerySet
 
 from threadwork.core.errors import InvalidFieldError, NotFoundError
+from threadwork.core.models import INSERT_BATCH_SIZE
 from threadwork.sessions.models import UNSYNCED_KIND, SyncedItem, Tombstone
 
 Row = TypeVar("Row", bound=Model)
@@ -39,4 +40,11 @@ def list_tombstones(model: type[Model]) -> QuerySet[Tombstone]:
 def create_tombstones(row_ids: Iterable[UUID]) -> None:
     """Call when deleting rows other than a `SyncedItem`, for which `SessionWrite` does this."""
     tombstones = [Tombstone(id=row_id, kind=UNSYNCED_KIND) for row_id in row_ids]
-    Tombstone.objects.bulk_create(tombstones, ignore_conflicts=True)
+    # A restored session keeps its tombstone, whose retention restarts at the next deletion.
+    Tombstone.objects.bulk_create(
+        tombstones,
+        batch_size=INSERT_BATCH_SIZE,
+        update_conflicts=True,
+        unique_fields=["id", "kind"],
+        update_fields=["created_at"],
+    )

@@ -19,6 +19,7 @@ from threadwork.accounts.models import User
 from threadwork.activity.models import ActivityAction
 from threadwork.activity.recording import ActivityRecorder
 from threadwork.core.errors import ApplicationError, InvalidFieldError, NotFoundError
+from threadwork.core.models import INSERT_BATCH_SIZE
 from threadwork.core.realtime import close_room, get_session_room, publish_event
 from threadwork.sessions.access import Item, get_levels, require_level, require_unarchived
 from threadwork.sessions.direct_names import personalize_sessions
@@ -82,7 +83,7 @@ class SessionWrite:
         """Insert or update `item`, and publish it as `event`, by default `<kind>:update`."""
         item.session = self.session
         item.revision = self._advance_revision()
-        with self._create_recorder(item.revision).record_save(item):
+        with self._create_recorder().record_save(item):
             item.save()
         payload = get_item_type(item.item_kind).serializer(item).data
         publish_event(event or f"{item.item_kind}:update", payload, user_ids=self.levels)
@@ -105,7 +106,7 @@ class SessionWrite:
         """Bulk update under one unpublished revision; clients detect the gap and sync."""
         revision = self.session.revision + 1
         items = items.filter(session=self.session)
-        with self._create_recorder(revision).record_changes(items):
+        with self._create_recorder().record_changes(items):
             if items.update(revision=revision, **fields):
                 self.reserve_bulk_revision()
 
@@ -121,13 +122,16 @@ class SessionWrite:
             return
         kind, revision = items.model.item_kind, self.reserve_bulk_revision()
         Tombstone.objects.bulk_create(
-            Tombstone(id=item_id, session=self.session, kind=kind, revision=revision)
-            for item_id in item_ids
+            (
+                Tombstone(id=item_id, session=self.session, kind=kind, revision=revision)
+                for item_id in item_ids
+            ),
+            batch_size=INSERT_BATCH_SIZE,
         )
 
     def record_activity(self, item: SyncedItem, action: ActivityAction) -> None:
         """For a deletion or restore. `save_item` and `update_items` record everything else."""
-        self._create_recorder(self.session.revision).record_action(item, action)
+        self._create_recorder().record_action(item, action, self.session.revision)
 
     def reserve_bulk_revision(self) -> int:
         """The revision for rows written with `bulk_create` or `bulk_update`."""
@@ -175,10 +179,8 @@ class SessionWrite:
             payload = SessionUpdateSerializer(session).data
             publish_event("session:update", payload, user_ids=[user_id])
 
-    def _create_recorder(self, revision: int) -> ActivityRecorder:
-        return ActivityRecorder(
-            session_id=self.session.id, revision=revision, actor_id=self._activity_actor_id
-        )
+    def _create_recorder(self) -> ActivityRecorder:
+        return ActivityRecorder(actor_id=self._activity_actor_id)
 
     def _advance_revision(self) -> int:
         self.session.revision += 1
@@ -194,7 +196,7 @@ def select_for_write(sessions: QuerySet[Session]) -> QuerySet[Session]:
 def lock_sessions(
     sessions: QuerySet[Session], *, actor_id: UUID | None = None
 ) -> Iterator[list[SessionWrite]]:
-    """Lock without authorizing, for jobs and account changes. The default actor is the owner."""
+    """Lock without authorizing, at a statement per session. The default actor is the owner."""
     with transaction.atomic():
         locked = select_for_write(sessions)
         writes = [SessionWrite(session, actor_id) for session in locked]

@@ -1,54 +1,110 @@
-"""The consequences of a change to a session's grants, memberships or owner."""
+"""The consequences of a change to the grants, memberships or owner of one or many sessions."""
 
-from collections.abc import Collection, Iterable
+from collections import defaultdict
+from collections.abc import Collection, Iterable, Iterator, Mapping
+from contextlib import contextmanager
 from uuid import UUID
 
+from django.db.models import QuerySet
+
+from threadwork.core import limits
+from threadwork.core.expressions import IsAnyOf, IsAnyPairOf
 from threadwork.core.realtime import publish_event
 from threadwork.notifications.models import Notification, NotificationKind
-from threadwork.notifications.services import create_notifications, publish_feed_update
-from threadwork.sessions.models import AccessRequest, AccessRequestState, Level
+from threadwork.notifications.services import publish_feed_update, save_notifications
+from threadwork.sessions.access import get_levels_by_session
+from threadwork.sessions.batches import SessionBatch, lock_session_batch
+from threadwork.sessions.models import AccessRequest, AccessRequestState, Level, Session
 from threadwork.sessions.writes import SessionWrite
 from threadwork.sharing.serializers import AccessRequestUpdateSerializer
-from threadwork.tasks.services import unassign_tasks
+from threadwork.tasks.unassignment import unassign_tasks, unassign_tasks_in_batch
+
+# Levels by session id and user id.
+Levels = Mapping[tuple[UUID, UUID], int]
+NO_ACCESS = 0
 
 
 def apply_access_change(write: SessionWrite) -> None:
     """Call after the change. The session must have been locked before it."""
-    previous_levels = write.refresh_access()
-    if write.levels == previous_levels:
-        return
-    unassign_tasks(write)
-    _remove_notifications(write, user_ids=previous_levels.keys() - write.levels.keys())
-    requester_ids = _approve_satisfied_requests(write)
-    notify_shared(write, user_ids=(write.levels.keys() - previous_levels.keys()) | requester_ids)
+    session = write.session
+    previous_levels = _flatten_levels({session.id: write.refresh_access()})
+    changes = _diff_levels(previous_levels, _flatten_levels({session.id: write.levels}))
+    if changes:
+        unassign_tasks(write)
+        _update_feeds({session.id: session}, previous_levels, changes, actor_id=write.actor_id)
+
+
+@contextmanager
+def change_access(
+    sessions: QuerySet[Session], *, user_ids: Collection[UUID], actor_id: UUID | None = None
+) -> Iterator[SessionBatch]:
+    """Lock `sessions`, and apply the changes that the block makes to the access of `user_ids`."""
+    with lock_session_batch(sessions, actor_id=actor_id) as batch:
+        previous_levels = _flatten_levels(get_levels_by_session(batch.sessions, user_ids))
+        yield batch
+        levels = _flatten_levels(get_levels_by_session(batch.sessions, user_ids))
+        changes = _diff_levels(previous_levels, levels)
+
+        lost_user_ids = defaultdict(list)
+        for session_id, user_id in _list_losses(changes):
+            lost_user_ids[session_id].append(user_id)
+        batch.publish_access_losses(lost_user_ids)
+        batch.publish_session_updates(session_id for session_id, _ in changes)
+        unassign_tasks_in_batch(batch, changes)
+        _update_feeds(batch.sessions, previous_levels, changes, actor_id=actor_id)
 
 
 def apply_missed_access_changes(write: SessionWrite) -> None:
     """Call after a restore: memberships and teams change without locking a trashed session."""
+    session = write.session
     write.refresh_access()
     unassign_tasks(write)
-    Notification.objects.filter(session=write.session).exclude(user__in=list(write.levels)).delete()
-    _approve_satisfied_requests(write)
+    Notification.objects.filter(session=session).exclude(IsAnyOf("user", write.levels)).delete()
+    _approve_satisfied_requests({session.id: session}, _flatten_levels({session.id: write.levels}))
     publish_feed_update(user_ids=write.levels)
 
 
-def notify_shared(write: SessionWrite, *, user_ids: Collection[UUID]) -> None:
-    if write.session.archived:
+def notify_shared(sessions: Mapping[UUID, Session], levels: Levels, actor_id: UUID | None) -> None:
+    """Notify each user of their most recently active sessions. The default actor is the owner."""
+    sessions_by_user = defaultdict(list)
+    for session_id, user_id in levels:
+        session = sessions[session_id]
+        if not session.archived and user_id != (actor_id or session.owner_id):
+            sessions_by_user[user_id].append(session)
+
+    notifications = []
+    for user_id, user_sessions in sessions_by_user.items():
+        user_sessions.sort(key=lambda session: session.updated_at, reverse=True)
+        notifications += [
+            Notification(
+                user_id=user_id,
+                kind=NotificationKind.SHARED,
+                session=session,
+                actor_id=actor_id or session.owner_id,
+                outcome=Level(levels[session.id, user_id]).name.lower(),
+            )
+            for session in user_sessions[: limits.SHARED_NOTIFICATIONS]
+        ]
+    save_notifications(notifications)
+
+
+def close_requests(
+    sessions: Mapping[UUID, Session], requests: Collection[AccessRequest], *, state: str
+) -> None:
+    if not requests:
         return
-    for level in Level:
-        recipient_ids = [user_id for user_id in user_ids if write.levels.get(user_id) == level]
-        create_notifications(
-            write, kind=NotificationKind.SHARED, user_ids=recipient_ids, outcome=level.name.lower()
-        )
-
-
-def close_request(write: SessionWrite, request: AccessRequest, *, state: str) -> None:
-    request.state = state
-    request.save(update_fields=["state"])
-    notifications = Notification.objects.filter(ref_id=request.id, session=write.session)
-    if notifications.filter(read=False).update(read=True):
-        publish_feed_update(user_ids=[write.session.owner_id])
-    publish_request_update(write.session.id, user_ids=[write.session.owner_id, request.user_id])
+    request_ids = [request.id for request in requests]
+    session_ids = {request.session_id for request in requests}
+    AccessRequest.objects.filter(IsAnyOf("id", request_ids)).update(state=state)
+    unread_notifications = Notification.objects.filter(
+        IsAnyOf("ref_id", request_ids), IsAnyOf("session", session_ids), read=False
+    )
+    if unread_notifications.update(read=True):
+        publish_feed_update(user_ids={sessions[session_id].owner_id for session_id in session_ids})
+    for request in requests:
+        request.state = state
+        owner_id = sessions[request.session_id].owner_id
+        publish_request_update(request.session_id, user_ids=[owner_id, request.user_id])
 
 
 def publish_request_update(session_id: UUID, *, user_ids: Iterable[UUID]) -> None:
@@ -56,18 +112,47 @@ def publish_request_update(session_id: UUID, *, user_ids: Iterable[UUID]) -> Non
     publish_event("access-request:update", payload, user_ids=user_ids)
 
 
-def _remove_notifications(write: SessionWrite, *, user_ids: Collection[UUID]) -> None:
-    if user_ids:
-        Notification.objects.filter(session=write.session, user_id__in=user_ids).delete()
-        publish_feed_update(user_ids=user_ids)
+def _flatten_levels(levels_by_session: Mapping[UUID, Mapping[UUID, int]]) -> Levels:
+    return {
+        (session_id, user_id): level
+        for session_id, levels in levels_by_session.items()
+        for user_id, level in levels.items()
+    }
 
 
-def _approve_satisfied_requests(write: SessionWrite) -> set[UUID]:
-    """Close the pending requests of users who now have the level. Returns those users' ids."""
-    pending = write.session.access_requests.filter(state=AccessRequestState.PENDING)
-    satisfied = [
-        request for request in pending if write.levels.get(request.user_id, 0) >= request.level
-    ]
-    for request in satisfied:
-        close_request(write, request, state=AccessRequestState.APPROVED)
-    return {request.user_id for request in satisfied}
+def _diff_levels(previous_levels: Levels, levels: Levels) -> Levels:
+    """The entries that changed, with their new level or NO_ACCESS."""
+    losses = dict.fromkeys(previous_levels.keys() - levels.keys(), NO_ACCESS)
+    return losses | dict(levels.items() - previous_levels.items())
+
+
+def _list_losses(changes: Levels) -> list[tuple[UUID, UUID]]:
+    return [key for key, level in changes.items() if level == NO_ACCESS]
+
+
+def _update_feeds(
+    sessions: Mapping[UUID, Session],
+    previous_levels: Levels,
+    changes: Levels,
+    *,
+    actor_id: UUID | None,
+) -> None:
+    if losses := _list_losses(changes):
+        Notification.objects.filter(IsAnyPairOf("session", "user", losses)).delete()
+        publish_feed_update(user_ids={user_id for _, user_id in losses})
+    gains = {key: level for key, level in changes.items() if key not in previous_levels}
+    notify_shared(sessions, gains | _approve_satisfied_requests(sessions, changes), actor_id)
+
+
+def _approve_satisfied_requests(
+    sessions: Mapping[UUID, Session], levels: Levels
+) -> dict[tuple[UUID, UUID], int]:
+    """Close the pending requests that `levels` satisfy. Returns the requesters' `levels`."""
+    pending_requests = AccessRequest.objects.filter(
+        IsAnyOf("session", sessions), state=AccessRequestState.PENDING
+    )
+    requests = {(request.session_id, request.user_id): request for request in pending_requests}
+    satisfied_keys = [key for key in requests if levels.get(key, NO_ACCESS) >= requests[key].level]
+    satisfied_requests = [requests[key] for key in satisfied_keys]
+    close_requests(sessions, satisfied_requests, state=AccessRequestState.APPROVED)
+    return {key: levels[key] for key in satisfied_keys}

@@ -1,5 +1,8 @@
 from uuid import UUID, uuid4
 
+from django.db import transaction
+
+from threadwork.accounts.locks import lock_user
 from threadwork.accounts.models import User
 from threadwork.core.errors import ApplicationError, InvalidFieldError
 from threadwork.notifications.models import NotificationKind, RefKind
@@ -10,16 +13,19 @@ from threadwork.sessions.tombstones import find_existing_by_id
 from threadwork.sessions.writes import SessionWrite, lock_item, lock_sessions
 from threadwork.sharing.access_changes import (
     apply_access_change,
-    close_request,
+    close_requests,
     notify_shared,
     publish_request_update,
 )
 
 
+@transaction.atomic
 def create_access_request(
     *, user: User, session_id: UUID, level: Level, note: str = "", request_id: UUID | None = None
 ) -> AccessRequest:
     """For a user without access, the result does not reveal if the session exists."""
+    # A concurrent deletion of `user` locks only the sessions that they have already requested.
+    lock_user(user.id)
     with lock_sessions(Session.objects.filter(id=session_id), actor_id=user.id) as writes:
         if existing := find_existing_by_id(
             AccessRequest, request_id, session_id=session_id, user_id=user.id
@@ -57,7 +63,7 @@ def decide_access_request(
         if request.state != AccessRequestState.PENDING:
             raise ApplicationError(f"This request was already {request.state}.", code="conflict")
 
-        close_request(write, request, state=state)
+        close_requests({write.session.id: write.session}, [request], state=state)
         if state == AccessRequestState.APPROVED:
             _increase_user_level(write, user_id=request.user_id, level=level or request.level)
         return request
@@ -84,4 +90,5 @@ def _increase_user_level(write: SessionWrite, *, user_id: UUID, level: int) -> N
     apply_access_change(write)
     # `apply_access_change` notifies only the users who had no access.
     if previous_level:
-        notify_shared(write, user_ids=[user_id])
+        session = write.session
+        notify_shared({session.id: session}, {(session.id, user_id): level}, write.actor_id)

@@ -11,6 +11,7 @@ from threadwork.core.errors import (
     ForbiddenError,
     InvalidFieldError,
 )
+from threadwork.sessions.batches import SessionBatch
 from threadwork.sessions.models import Level
 from threadwork.sessions.writes import SessionWrite
 from threadwork.tasks.models import Approval, Task, TaskStatus
@@ -37,7 +38,7 @@ def apply_approval_rules(write: SessionWrite, *, previous: Task, task: Task) -> 
             setattr(task, name, value)
 
 
-def reset_approvals(write: SessionWrite, tasks: QuerySet[Task]) -> None:
+def reset_approvals(write: SessionWrite | SessionBatch, tasks: QuerySet[Task]) -> None:
     """The bulk form of the reset that follows a change of content or approver."""
     write.update_items(
         tasks.filter(approval=Approval.APPROVED).exclude(status=TaskStatus.COMPLETED),

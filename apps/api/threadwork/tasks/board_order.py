@@ -1,9 +1,10 @@
 """A column is sorted by `board_order`, which is distinct within it."""
 
-from bisect import bisect_right
+from uuid import UUID
 
-from django.db.models import Min, QuerySet
+from django.db.models import FloatField, Max, Min, QuerySet
 
+from threadwork.core.expressions import IsAnyOf, ValueById
 from threadwork.sessions.writes import SessionWrite
 from threadwork.tasks.models import Task
 
@@ -11,6 +12,8 @@ ORDER_STEP = 1024.0
 # Within MAX_ORDER, a double has a distinct midpoint for any two orders MIN_GAP apart.
 MIN_GAP = 1e-6
 MAX_ORDER = 1e9
+# The smallest gap that resolving a tie leaves. It admits 10 further midpoints.
+MIN_RENUMBERED_GAP = MIN_GAP * 2**10
 
 
 def assign_board_order(write: SessionWrite, task: Task, requested_order: float | None) -> None:
@@ -20,25 +23,49 @@ def assign_board_order(write: SessionWrite, task: Task, requested_order: float |
     """
     column = Task.objects.filter(session=write.session, status=task.status).exclude(id=task.id)
     if requested_order is None:
-        first_order = column.aggregate(order=Min("board_order"))["order"]
-        task.board_order = ORDER_STEP if first_order is None else first_order - ORDER_STEP
+        task.board_order = _get_order_before(column)
         return
 
-    task.board_order = requested_order
     collision_range = (requested_order - MIN_GAP, requested_order + MIN_GAP)
     if (
-        abs(requested_order) > MAX_ORDER
-        or column.filter(board_order__range=collision_range).exists()
+        abs(requested_order) <= MAX_ORDER
+        and not column.filter(board_order__range=collision_range).exists()
     ):
-        _renumber_column(write, column, task)
+        task.board_order = requested_order
+        return
+
+    preceding_tasks = column.filter(board_order__lte=requested_order)
+    preceding_order = preceding_tasks.aggregate(order=Max("board_order"))["order"]
+    if preceding_order is None:
+        task.board_order = _get_order_before(column)
+    else:
+        task.board_order = _open_gap_after(write, column, preceding_order)
 
 
-def _renumber_column(write: SessionWrite, column: QuerySet[Task], task: Task) -> None:
-    other_tasks = list(column.order_by("board_order", "id").only("board_order"))
-    task_index = bisect_right(other_tasks, task.board_order, key=lambda other: other.board_order)
-    revision = write.reserve_bulk_revision()
-    ordered_tasks = [*other_tasks[:task_index], task, *other_tasks[task_index:]]
-    for index, ordered_task in enumerate(ordered_tasks):
-        ordered_task.board_order = (index + 1) * ORDER_STEP
-        ordered_task.revision = revision
-    Task.objects.bulk_update(other_tasks, ["board_order", "revision"])
+def _get_order_before(column: QuerySet[Task]) -> float:
+    first_order: float | None = column.aggregate(order=Min("board_order"))["order"]
+    return ORDER_STEP if first_order is None else first_order - ORDER_STEP
+
+
+def _open_gap_after(write: SessionWrite, column: QuerySet[Task], preceding_order: float) -> float:
+    """Return a free order after `preceding_order`, renumbering as few tasks as that needs."""
+    following_tasks = column.filter(board_order__gt=preceding_order).order_by("board_order", "id")
+    renumbered_ids: list[UUID] = []
+    gap = ORDER_STEP
+    for task_id, order in following_tasks.values_list("id", "board_order").iterator(100):
+        # The range up to `order` must hold the renumbered tasks and the moved one.
+        available_gap = (order - preceding_order) / (len(renumbered_ids) + 2)
+        if available_gap >= MIN_RENUMBERED_GAP:
+            gap = available_gap
+            break
+        renumbered_ids.append(task_id)
+
+    if renumbered_ids:
+        orders = {
+            task_id: preceding_order + (index + 2) * gap
+            for index, task_id in enumerate(renumbered_ids)
+        }
+        write.update_items(
+            column.filter(IsAnyOf("id", orders)), board_order=ValueById("id", orders, FloatField())
+        )
+    return preceding_order + gap

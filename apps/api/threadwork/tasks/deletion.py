@@ -9,7 +9,7 @@ from threadwork.tasks.board_order import assign_board_order
 from threadwork.tasks.models import Task
 from threadwork.tasks.notifications import delete_notifications
 from threadwork.tasks.replies import count_replies
-from threadwork.tasks.services import unassign_tasks
+from threadwork.tasks.unassignment import unassign_tasks
 from threadwork.trash.models import TrashEntry
 from threadwork.trash.services import trash_item, untrash_item
 

@@ -13,7 +13,7 @@ from threadwork.sessions.edit_conflicts import Values, check_edit_conflicts
 from threadwork.sessions.models import Level
 from threadwork.sessions.writes import SessionWrite, lock_item, lock_session
 from threadwork.tasks import notifications
-from threadwork.tasks.approvals import apply_approval_rules, apply_decision, reset_approvals
+from threadwork.tasks.approvals import apply_approval_rules, apply_decision
 from threadwork.tasks.board_order import assign_board_order
 from threadwork.tasks.models import Section, Task, TaskStatus
 from threadwork.tasks.replies import update_reply_count
@@ -85,24 +85,6 @@ def decide_approval(
         write.save_item(task)
         notifications.notify_decision(write, task)
         return task
-
-
-def unassign_tasks(write: SessionWrite) -> None:
-    """Call after `write.refresh_access()`.
-
-    Unassigns users without access, and replaces approvers below Comment with the owner.
-    """
-    commenter_ids = [user_id for user_id, level in write.levels.items() if level >= Level.COMMENT]
-    write.update_items(
-        Task.objects.filter(assignee__isnull=False).exclude(assignee__in=list(write.levels)),
-        assignee=None,
-        reminded_due_at=None,
-    )
-    unapprovable_tasks = Task.objects.filter(approver__isnull=False).exclude(
-        approver__in=commenter_ids
-    )
-    reset_approvals(write, unapprovable_tasks)
-    write.update_items(unapprovable_tasks, approver=write.session.owner_id)
 
 
 def _apply_fields(write: SessionWrite, task: Task, fields: dict[str, Any]) -> Task:

@@ -9,7 +9,7 @@ from testing.factories import (
 from threadwork.sessions.models import Grant, Level, Session
 from threadwork.sessions.writes import lock_sessions
 from threadwork.tasks.models import Task
-from threadwork.tasks.services import unassign_tasks
+from threadwork.tasks.unassignment import unassign_tasks
 
 pytestmark = pytest.mark.django_db
 

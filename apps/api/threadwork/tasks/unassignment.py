@@ -1,0 +1,42 @@
+"""Unassigns users without access, and replaces approvers below Comment with the owner."""
+
+from collections.abc import Mapping
+from uuid import UUID
+
+from django.db.models import OuterRef, QuerySet
+
+from threadwork.core.expressions import IsAnyOf, IsAnyPairOf
+from threadwork.sessions.batches import SessionBatch
+from threadwork.sessions.models import Level, Session
+from threadwork.sessions.writes import SessionWrite
+from threadwork.tasks.approvals import reset_approvals
+from threadwork.tasks.models import Task
+
+
+def unassign_tasks(write: SessionWrite) -> None:
+    """Call after `write.refresh_access()`."""
+    commenter_ids = [user_id for user_id, level in write.levels.items() if level >= Level.COMMENT]
+    _clear_assignees(
+        write, Task.objects.exclude(assignee=None).exclude(IsAnyOf("assignee", write.levels))
+    )
+    _replace_approvers(
+        write, Task.objects.exclude(approver=None).exclude(IsAnyOf("approver", commenter_ids))
+    )
+
+
+def unassign_tasks_in_batch(batch: SessionBatch, levels: Mapping[tuple[UUID, UUID], int]) -> None:
+    """`levels` holds the changed levels by session id and user id, with 0 for no access."""
+    if keys := [key for key, level in levels.items() if level < Level.READ]:
+        _clear_assignees(batch, Task.objects.filter(IsAnyPairOf("session", "assignee", keys)))
+    if keys := [key for key, level in levels.items() if level < Level.COMMENT]:
+        _replace_approvers(batch, Task.objects.filter(IsAnyPairOf("session", "approver", keys)))
+
+
+def _clear_assignees(write: SessionWrite | SessionBatch, tasks: QuerySet[Task]) -> None:
+    write.update_items(tasks, assignee=None, reminded_due_at=None)
+
+
+def _replace_approvers(write: SessionWrite | SessionBatch, tasks: QuerySet[Task]) -> None:
+    reset_approvals(write, tasks)
+    owner_id = Session.objects.filter(id=OuterRef("session_id")).values("owner")
+    write.update_items(tasks, approver=owner_id)
