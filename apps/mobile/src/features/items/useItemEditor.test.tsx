@@ -46,7 +46,6 @@ async function openEditor({
   const { client } = await createTestClient();
   render(
     <ClientProvider client={client}>
-      {" "}
       <NavigationContainer ref={navigation}>
         <UiProvider>
           <Stack.Navigator screenOptions={{ headerShown: false }}>

@@ -39,13 +39,13 @@ export function TrashRow(props: TrashRowProps) {
     <ListRow
       title={entry.title}
       subtitle={
-        <>
+        <Text variant="secondary" color="muted">
           {describeKind(entry, hasSessionName ? sessionName : undefined)}
           {" · "}
           <Text variant="secondary" color={daysLeft <= EXPIRY_WARNING_DAYS ? "danger" : "muted"}>
             {formatDaysLeft(daysLeft)}
           </Text>
-        </>
+        </Text>
       }
       lineCount={3}
       leading={<IconTile icon={getKindPresentation(entry).icon} />}
