@@ -104,6 +104,8 @@ CACHES = {
 REALTIME_BROKER = "threadwork.realtime.brokers.RedisBroker"
 CELERY_BROKER_URL = REDIS_URL
 CELERY_BROKER_TRANSPORT_OPTIONS = {"socket_connect_timeout": 5, "socket_timeout": 5}
+# 9 is the lowest priority in Redis, so a backlog of images delays no reminder or email.
+CELERY_TASK_ROUTES = {"threadwork.files.jobs.create_thumbnail": {"priority": 9}}
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_TASK_ACKS_LATE = True
 # Workers log through LOGGING below.
@@ -126,6 +128,10 @@ UPLOAD_BODY_LIMITS = {
     r"/sessions/[^/]+/files": limits.FILE_BYTES,
     r"/me/avatar": limits.AVATAR_BYTES,
 }
+FILE_UPLOAD_HANDLERS = [
+    "django.core.files.uploadhandler.MemoryFileUploadHandler",
+    "threadwork.core.upload_handlers.CleanupUploadHandler",
+]
 # Path patterns whose response is streamed. See config/http.py.
 DOWNLOAD_PATHS = [r"/files/[^/]+(/thumbnail)?", r"/users/[^/]+/avatar"]
 # "METHOD path" pattern: threads per process. A request runs in the first pool that matches. The

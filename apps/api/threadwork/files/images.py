@@ -88,14 +88,17 @@ def _render_image(content: IO[bytes], edge_pixels: int, *, is_square: bool) -> b
             ExifTags.Base.Orientation, 1
         )
         ImageOps.exif_transpose(image, in_place=True)
-        if is_square:
-            image = image.resize(size)
-        else:
-            image.thumbnail(size)
+        image = image.resize(size if is_square else _fit_size(image.size, edge_pixels))
         image.save(output, "WEBP", quality=80, method=2, icc_profile=profile)
     except _DECODING_ERRORS:
         return None
     return output.getvalue()
+
+
+def _fit_size(size: tuple[int, int], edge_pixels: int) -> tuple[int, int]:
+    """Unlike `Image.thumbnail`, never rounds a side to 0, which WebP cannot encode."""
+    scale = min(1, edge_pixels / max(size))
+    return max(1, round(size[0] * scale)), max(1, round(size[1] * scale))
 
 
 def _reduce_image(source: Image.Image, factor: int, is_square: bool) -> Image.Image:

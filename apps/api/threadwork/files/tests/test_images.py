@@ -115,6 +115,12 @@ def test_image_reduced_in_strips_matches_a_direct_resize(render, source_box):
     assert ImageChops.difference(rendered, expected).getextrema()[1] < 16
 
 
+def test_thumbnail_of_a_thin_image_is_one_pixel_high():
+    thumbnail = images.render_thumbnail(BytesIO(encode_image((3000, 1), "PNG")))
+
+    assert Image.open(BytesIO(thumbnail)).size == (720, 1)
+
+
 def test_thumbnail_keeps_a_palettes_transparency():
     content = BytesIO()
     Image.new("P", (3000, 2000)).save(content, "PNG", transparency=0)

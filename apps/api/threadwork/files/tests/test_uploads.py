@@ -1,10 +1,11 @@
 import errno
 from contextlib import contextmanager
-from unittest.mock import patch
+from unittest.mock import Mock, patch
 from uuid import uuid4
 
 import pytest
 from django.core.files.storage import FileSystemStorage
+from django.core.files.uploadedfile import TemporaryUploadedFile
 from django.db import OperationalError
 
 from testing.clients import create_client
@@ -209,6 +210,16 @@ def test_failed_write_leaves_no_partial_file(monkeypatch):
     response = post_upload(SessionFactory())
 
     assert (response.json()["code"], list_stored_paths()) == ("storage_unavailable", [])
+
+
+def test_full_temporary_directory_keeps_no_partial_file(settings, tmp_path):
+    settings.FILE_UPLOAD_TEMP_DIR, settings.FILE_UPLOAD_MAX_MEMORY_SIZE = tmp_path, 0
+    write = Mock(side_effect=OSError(errno.ENOSPC, "No space left on device"))
+
+    with patch.object(TemporaryUploadedFile, "write", write):
+        response = post_upload(SessionFactory())
+
+    assert (response.status_code, list(tmp_path.iterdir())) == (507, [])
 
 
 def test_bytes_are_kept_when_the_connection_fails_after_the_commit():
