@@ -47,6 +47,10 @@ export class TestUser {
     return this.api.post("/sessions", { name, type: "full", ...fields });
   }
 
+  openDirectSession(peer: TestUser): Promise<Session> {
+    return this.api.post("/direct-sessions", { userId: peer.id });
+  }
+
   async findSession(name: string): Promise<Session> {
     const { results } = await this.api.get<{ results: Session[] }>("/sessions");
     const session = results.find((candidate) => candidate.name === name);

@@ -3,6 +3,7 @@ from typing import Any, NamedTuple
 from uuid import UUID
 
 from dev.seed.timeline import Step, Studio, get_past_time
+from threadwork.sessions.direct_sessions import get_or_create_direct_session
 from threadwork.sessions.models import Level, SessionStatus, SessionType, TargetType
 from threadwork.sessions.services import create_session
 from threadwork.sessions.updates import update_session
@@ -102,6 +103,9 @@ def create_sessions(studio: Studio) -> None:
                 target_id=target_id,
                 level=level,
             )
+    studio.sessions["direct"] = get_or_create_direct_session(
+        user=studio.users["ben"], peer_id=studio.users["ana"].id
+    )
 
 
 def list_session_steps(studio: Studio) -> list[Step]:

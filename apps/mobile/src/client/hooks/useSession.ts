@@ -44,6 +44,18 @@ export function useSession(sessionId: string): Session | undefined {
   return useSessionValue(sessionId, (session) => session);
 }
 
+/** The other user of a direct session, and null for any other session. */
+export function useDirectUserId(sessionId: string): string | null {
+  return useSessionValue(sessionId, (session) => session?.directUserId ?? null);
+}
+
+/** Edit allows deleting any item, except the other user's in a direct session. */
+export function useCanDeleteItem(sessionId: string): (creatorId: string) => boolean {
+  const { canEdit } = usePermissions(sessionId);
+  const directUserId = useDirectUserId(sessionId);
+  return (creatorId) => canEdit && creatorId !== directUserId;
+}
+
 export function usePermissions(sessionId: string): Permissions {
   return useSessionValue(sessionId, getPermissions);
 }

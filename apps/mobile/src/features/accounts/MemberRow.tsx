@@ -6,6 +6,7 @@ import { formatShortDate } from "../../lib/dateFormat";
 import { ListRow } from "../../ui/ListRow";
 import { Tag } from "../../ui/Tag";
 import { formatPersonName } from "../people/personOptions";
+import { showProfile } from "../people/showProfile";
 import { UserAvatar } from "../people/UserAvatar";
 import type { Member } from "./useAccounts";
 
@@ -16,6 +17,7 @@ export function MemberRow({ member, control }: { member: Member; control?: React
       title={formatPersonName(member, userId)}
       subtitle={`Joined ${formatShortDate(member.joinedAt)}`}
       leading={<UserAvatar userId={member.id} size={40} />}
+      onPress={() => showProfile(member.id)}
       trailing={
         member.role === "admin" && (
           <View>

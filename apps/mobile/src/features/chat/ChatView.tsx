@@ -4,6 +4,7 @@ import { useCallback, useEffect, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { usePermissions, useSessionValue } from "../../client/hooks/useSession";
+import { isEmptyDirectSession } from "../../client/directSessions";
 import type { SessionViewProps } from "../items/sessionViews";
 import { Composer } from "./composer/Composer";
 import { ChatHistory } from "./history/ChatHistory";
@@ -40,6 +41,7 @@ function useTarget(requestedId: string | undefined) {
 /** The session's conversation. `messageId` opens the history around that message. */
 export function ChatView({ sessionId, isActive, messageId }: SessionViewProps) {
   const sessionName = useSessionValue(sessionId, (session) => session?.name ?? "");
+  const isEmptyDirect = useSessionValue(sessionId, isEmptyDirectSession);
   const { canComment } = usePermissions(sessionId);
   const { target, clearTarget } = useTarget(messageId);
   const listRef = useRef<MessageListHandle>(null);
@@ -67,6 +69,7 @@ export function ChatView({ sessionId, isActive, messageId }: SessionViewProps) {
           sessionId={sessionId}
           label="Message"
           placeholder={`Message ${sessionName}`}
+          autoFocus={isEmptyDirect}
           onSent={showLatest}
         />
       ) : (

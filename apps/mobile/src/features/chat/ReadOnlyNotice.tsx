@@ -2,7 +2,7 @@ import Eye from "lucide-react-native/icons/eye";
 import { StyleSheet, View } from "react-native";
 
 import type { Conversation } from "../../client/drafts";
-import { useSessionValue } from "../../client/hooks/useSession";
+import { useDirectUserId, useSessionValue } from "../../client/hooks/useSession";
 import { useDraftTexts } from "../../client/hooks/useUnsentWork";
 import { useTheme } from "../../theme/ThemeProvider";
 import { spacing } from "../../theme/tokens";
@@ -15,6 +15,7 @@ export function ReadOnlyNotice({ sessionId, cardMessageId }: Conversation) {
   const paddingBottom = useBottomInset();
   const backgroundColor = useTheme().tones.neutral.background;
   const isArchived = useSessionValue(sessionId, (session) => session?.archived);
+  const isDirect = useDirectUserId(sessionId) !== null;
   const drafts = useDraftTexts().filter(
     (draft) => draft.sessionId === sessionId && draft.cardMessageId === cardMessageId,
   );
@@ -23,14 +24,16 @@ export function ReadOnlyNotice({ sessionId, cardMessageId }: Conversation) {
   // An archived session already has a banner of its own.
   if (drafts.length === 0 && isArchived) return <View style={{ paddingBottom }} />;
 
-  const reason = isArchived ? "This session was archived" : "Your access was lowered to Read";
-  const message =
-    drafts.length > 0
-      ? `${reason}, so this can't be sent.`
-      : "You can read this chat, but not write in it.";
+  function formatMessage() {
+    if (isDirect) return "This person has left Threadwork, so you can't write to them.";
+    if (drafts.length === 0) return "You can read this chat, but not write in it.";
+    const reason = isArchived ? "This session was archived" : "Your access was lowered to Read";
+    return `${reason}, so this can't be sent.`;
+  }
+
   return (
     <View style={{ paddingBottom, backgroundColor }}>
-      <Banner tone="neutral" icon={Eye} message={message} />
+      <Banner tone="neutral" icon={Eye} message={formatMessage()} />
       {drafts.map((draft) => (
         <View key={draft.id} style={styles.draft}>
           <DraftCard draft={draft} lineCount={2} />

@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { LIMITS } from "../../api/generated/limits";
 import type { Checklist } from "../../api/types";
 import { useClient, useIsOffline } from "../../client/hooks/useClient";
-import { usePermissions, useSessionValue } from "../../client/hooks/useSession";
+import { useCanDeleteItem, usePermissions, useSessionValue } from "../../client/hooks/useSession";
 import {
   createChecklist,
   deleteChecklist,
@@ -58,6 +58,7 @@ export function ChecklistEditor({ sessionId, checklist, deletedScreen }: Checkli
   const { canEdit } = usePermissions(sessionId);
   const sessionName = useSessionValue(sessionId, (session) => session?.name);
   const isOffline = useIsOffline();
+  const canDeleteItem = useCanDeleteItem(sessionId);
   const isEditable = canEdit && !isOffline;
   const [activeId, setActiveId] = useState<string>();
   const editor = useItemEditor({
@@ -127,7 +128,7 @@ export function ChecklistEditor({ sessionId, checklist, deletedScreen }: Checkli
           <ItemMenuButton
             kind="checklist"
             item={checklist}
-            onDelete={isEditable ? deleteAndClose : undefined}
+            onDelete={isEditable && canDeleteItem(checklist.creatorId) ? deleteAndClose : undefined}
           />
         )
       }

@@ -9,7 +9,7 @@ import Trash from "lucide-react-native/icons/trash-2";
 import { LIMITS } from "../../api/generated/limits";
 import type { FileItem } from "../../api/types";
 import { useClient, useIsOffline } from "../../client/hooks/useClient";
-import { usePermissions, useSessionValue } from "../../client/hooks/useSession";
+import { useCanDeleteItem, usePermissions, useSessionValue } from "../../client/hooks/useSession";
 import { deleteFile, updateFile } from "../../client/mutations/files";
 import { countCodePoints } from "../../lib/text";
 import { showActionSheet } from "../../ui/overlays/showActionSheet";
@@ -28,6 +28,7 @@ export function useFileActions(sessionId: string) {
   const { serverUrl } = client;
   const showInChat = useOpenMessage(sessionId);
   const { canEdit } = usePermissions(sessionId);
+  const canDeleteItem = useCanDeleteItem(sessionId);
   const hasFolders = useSessionValue(sessionId, (session) => session?.type === "full");
   const isOffline = useIsOffline();
   const { hasViewer, openFile, shareFile } = useFileDownload();
@@ -91,7 +92,7 @@ export function useFileActions(sessionId: string) {
             isDisabled: isOffline,
             onPress: () => moveFile(file).catch(showError),
           },
-        canEdit && {
+        canDeleteItem(file.uploaderId) && {
           label: "Delete",
           icon: Trash,
           isDestructive: true,

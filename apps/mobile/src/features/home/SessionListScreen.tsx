@@ -20,6 +20,7 @@ import { SessionListHeader } from "./SessionListHeader";
 import { SessionListPlaceholder } from "./SessionListPlaceholder";
 import { SessionRow } from "./SessionRow";
 import { UnsentWorkBanner } from "./unsent/UnsentWorkBanner";
+import { useIsSessionListed } from "./useIsSessionListed";
 
 /** The Sessions tab. */
 export function SessionListScreen() {
@@ -28,9 +29,12 @@ export function SessionListScreen() {
   const now = useNow();
   const [filters, setFilters] = useState<SessionFilters>({ isArchived: false });
   const [isRefreshing, setIsRefreshing] = useState(false);
+  const isListed = useIsSessionListed();
   const sessionIds = useStore(
     sessions.store,
-    useShallow((state) => selectSessionIds(Object.values(state.sessions), filters)),
+    useShallow((state) =>
+      selectSessionIds(Object.values(state.sessions).filter(isListed), filters),
+    ),
   );
   // A push needs another user as its actor, so the permission prompt requires a shared session.
   const hasSharedSession = useStore(sessions.store, (state) =>

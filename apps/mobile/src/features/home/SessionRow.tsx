@@ -11,12 +11,12 @@ import { markSessionRead } from "../../client/mutations/readState";
 import { formatListTimestamp } from "../../lib/dateFormat";
 import { toPlainText } from "../../lib/plainText";
 import { createStyles } from "../../theme/createStyles";
-import { Avatar } from "../../ui/Avatar";
 import { CountBadge } from "../../ui/CountBadge";
 import { ProgressBar } from "../../ui/ProgressBar";
 import { Text } from "../../ui/Text";
 import { Touchable } from "../../ui/Touchable";
 import { useMessagePreview } from "../chat/useMessagePreview";
+import { SessionAvatar } from "../people/SessionAvatar";
 import { useMentionNames } from "../people/useMentionNames";
 import { SessionTags } from "../sessions/SessionTags";
 import { useSessionMenu } from "../sessions/useSessionMenu";
@@ -28,7 +28,7 @@ const MAX_LABEL_COUNT = 2;
 function Preview({ session, draft }: { session: Session; draft: string }) {
   const styles = useStyles();
   const getName = useMentionNames(draft);
-  const preview = useMessagePreview(session.lastMessage);
+  const preview = useMessagePreview(session.lastMessage, session.directUserId);
   const isUnread = session.unreadCount > 0;
   return (
     <Text color={isUnread ? "secondary" : "muted"} numberOfLines={1} style={styles.preview}>
@@ -100,7 +100,7 @@ export const SessionRow = memo(function SessionRow({
       onLongPress={() => showMenu([markReadAction, unsentWorkAction])}
       style={styles.row}
     >
-      <Avatar id={sessionId} name={session.name} size={44} initialCount={1} />
+      <SessionAvatar session={session} size={44} />
       <View style={styles.lines}>
         <View style={styles.line}>
           <Text
@@ -120,10 +120,12 @@ export const SessionRow = memo(function SessionRow({
           <UnsentTag summary={unsent} />
           <CountBadge count={session.unreadCount} />
         </View>
-        <View style={[styles.line, styles.lastLine]}>
-          <SessionTags session={session} maxLabelCount={MAX_LABEL_COUNT} />
-          <TaskProgress session={session} />
-        </View>
+        {!session.directUserId && (
+          <View style={[styles.line, styles.lastLine]}>
+            <SessionTags session={session} maxLabelCount={MAX_LABEL_COUNT} />
+            <TaskProgress session={session} />
+          </View>
+        )}
       </View>
     </Touchable>
   );

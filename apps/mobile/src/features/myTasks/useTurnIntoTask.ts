@@ -1,35 +1,54 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
 
-import type { Message } from "../../api/types";
+import type { Message, Task } from "../../api/types";
 import { useClient } from "../../client/hooks/useClient";
-import { usePeople, useSessionValue } from "../../client/hooks/useSession";
+import { useDirectUserId, usePeople, useSessionValue } from "../../client/hooks/useSession";
 import { isDayFirstLocale } from "../../lib/dateParsing/dateOrder";
+import { pickOption } from "../../ui/overlays/pickOption";
 import { useConvertToFull } from "../sessions/useConvertToFull";
 import { parseTaskFields } from "./parsing/parseTaskFields";
-import { canCreateTasks } from "./taskSessions";
+import { canCreateTasks, getSessionNames, toSessionOptions } from "./taskSessions";
 
-/** Returns the action, or undefined when the user cannot create tasks in the session. */
+/** Returns the action, or undefined when the user cannot create a task from the session. */
 export function useTurnIntoTask(sessionId: string): ((message: Message) => void) | undefined {
   const navigation = useNavigation();
-  const { users } = useClient();
+  const { sessions, users, userId: currentUserId } = useClient();
   const people = usePeople(sessionId).data;
   const canCreate = useSessionValue(sessionId, canCreateTasks);
+  const isDirect = useDirectUserId(sessionId) !== null;
   const convertToFull = useConvertToFull(sessionId);
 
-  async function turnIntoTask(message: Message) {
-    if (convertToFull && !(await convertToFull())) return;
-    // Until the people load, use the mentions: they had access when the message was sent.
-    const assignableIds = people?.map((person) => person.id) ?? message.mentions;
-    const fields = parseTaskFields(message.body, {
+  function parseMessage(message: Message, assignableIds: string[]) {
+    return parseTaskFields(message.body, {
       writtenAt: new Date(message.createdAt),
       isDayFirst: isDayFirstLocale(),
       getName: (userId) => users.store.getState()[userId]?.displayName,
       canBeAssigned: (userId) => assignableIds.includes(userId),
     });
-    const initialValues = { ...fields, sourceMessageId: message.id };
-    // In a task's discussion, `navigate` would replace that task and its unsaved edits.
-    navigation.dispatch(StackActions.push("Task", { sessionId, initialValues }));
   }
 
-  return canCreate || convertToFull ? (message) => void turnIntoTask(message) : undefined;
+  function openEditor(targetId: string, initialValues: Partial<Task>) {
+    // In a task's discussion, `navigate` would replace that task and its unsaved edits.
+    navigation.dispatch(StackActions.push("Task", { sessionId: targetId, initialValues }));
+  }
+
+  async function createInSameSession(message: Message) {
+    if (convertToFull && !(await convertToFull())) return;
+    // Until the people load, use the mentions: they had access when the message was sent.
+    const assignableIds = people?.map((person) => person.id) ?? message.mentions;
+    openEditor(sessionId, { ...parseMessage(message, assignableIds), sourceMessageId: message.id });
+  }
+
+  /** The task has no `sourceMessageId`: its readers get only the text that the user saves. */
+  async function createInPickedSession(message: Message) {
+    const targetId = await pickOption({
+      title: "Add the task to",
+      options: toSessionOptions(getSessionNames(sessions.store.getState(), canCreateTasks)),
+      emptyMessage: "Tasks live in Full sessions. Create one, or ask for Edit access to one.",
+    });
+    if (targetId !== undefined) openEditor(targetId, parseMessage(message, [currentUserId]));
+  }
+
+  if (isDirect) return (message) => void createInPickedSession(message);
+  return canCreate || convertToFull ? (message) => void createInSameSession(message) : undefined;
 }

@@ -10,13 +10,13 @@ import { formatFileSize } from "../../lib/fileSize";
 import { toPlainText } from "../../lib/plainText";
 import { isRightToLeft, pluralize } from "../../lib/text";
 import { spacing } from "../../theme/tokens";
-import { Avatar } from "../../ui/Avatar";
 import { IconTile } from "../../ui/IconTile";
 import { ListRow } from "../../ui/ListRow";
 import { Text } from "../../ui/Text";
 import { Touchable } from "../../ui/Touchable";
 import { FileTile } from "../files/FileTile";
 import { useMentionNames } from "../people/useMentionNames";
+import { SessionAvatar } from "../people/SessionAvatar";
 import { UserAvatar } from "../people/UserAvatar";
 import { STATUS_APPEARANCE } from "../tasks/taskLabels";
 import { DueTag, PriorityTag, StatusTag } from "../tasks/TaskTags";
@@ -44,12 +44,16 @@ function SessionHit({ sessionId, query, onPress }: RowProps) {
   return (
     <ListRow
       title={<HighlightedText text={session.name} query={query} />}
-      subtitle={joinDetails(
-        session.archived && "Archived",
-        session.type === "chat" ? "Chat session" : "Full session",
-        pluralize(session.peopleCount, "person", "people"),
-      )}
-      leading={<Avatar id={sessionId} name={session.name} size={LEADING_SIZE} initialCount={1} />}
+      subtitle={
+        session.directUserId
+          ? "Direct conversation"
+          : joinDetails(
+              session.archived && "Archived",
+              session.type === "chat" ? "Chat session" : "Full session",
+              pluralize(session.peopleCount, "person", "people"),
+            )
+      }
+      leading={<SessionAvatar session={session} size={LEADING_SIZE} />}
       onPress={onPress}
     />
   );

@@ -3,7 +3,8 @@ import { useStore } from "zustand";
 
 import { useClient, useMe } from "../../client/hooks/useClient";
 import { useSessionValue } from "../../client/hooks/useSession";
-import { Avatar } from "../../ui/Avatar";
+import { SessionAvatar } from "../people/SessionAvatar";
+import { isEmptyDirectSession } from "../../client/directSessions";
 import { ChipRow } from "../../ui/ChipRow";
 import { FilterChip } from "../../ui/FilterChip";
 import { pickOption } from "../../ui/overlays/pickOption";
@@ -26,12 +27,13 @@ function SessionChip({ filters, onChange }: ChipProps) {
 
   async function pickSession() {
     const options = Object.values(sessions.store.getState().sessions)
+      .filter((session) => !isEmptyDirectSession(session))
       .sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt))
       .map((session) => ({
         value: session.id,
         label: session.name,
         description: session.archived ? "Archived" : undefined,
-        leading: <Avatar id={session.id} name={session.name} size={28} initialCount={1} />,
+        leading: <SessionAvatar session={session} size={28} />,
       }));
     const sessionId = await pickOption({
       title: "Session",

@@ -6,12 +6,13 @@ import Search from "lucide-react-native/icons/search";
 import UserRoundPlus from "lucide-react-native/icons/user-round-plus";
 import { useState } from "react";
 
-import { usePermissions, useSessionValue } from "../../client/hooks/useSession";
+import { useDirectUserId, usePermissions, useSessionValue } from "../../client/hooks/useSession";
 import { IconButton } from "../../ui/IconButton";
 import { Sheet } from "../../ui/overlays/Sheet";
 import { ScreenHeader } from "../../ui/ScreenHeader";
 import { PinnedSheet } from "../chat/PinnedSheet";
 import { useSessionMenu } from "../sessions/useSessionMenu";
+import { DirectTitle } from "./DirectTitle";
 import { SessionAbout } from "./SessionAbout";
 import { SessionSubtitle } from "./SessionSubtitle";
 
@@ -20,12 +21,17 @@ export function SessionHeader({ sessionId }: { sessionId: string }) {
   const navigation = useNavigation();
   const name = useSessionValue(sessionId, (session) => session?.name);
   const { canManage } = usePermissions(sessionId);
+  const directUserId = useDirectUserId(sessionId);
   const showMenu = useSessionMenu(sessionId);
   const [openSheet, setOpenSheet] = useState<"about" | "pinned" | null>(null);
 
   function openMenu() {
     showMenu([
-      { label: "About this session", icon: Info, onPress: () => setOpenSheet("about") },
+      !directUserId && {
+        label: "About this session",
+        icon: Info,
+        onPress: () => setOpenSheet("about"),
+      },
       { label: "Pinned messages", icon: Pin, onPress: () => setOpenSheet("pinned") },
     ]);
   }
@@ -37,7 +43,7 @@ export function SessionHeader({ sessionId }: { sessionId: string }) {
   return (
     <>
       <ScreenHeader
-        title={name}
+        title={directUserId ? undefined : name}
         hasDivider={false}
         actions={
           <>
@@ -57,7 +63,11 @@ export function SessionHeader({ sessionId }: { sessionId: string }) {
           </>
         }
       >
-        <SessionSubtitle sessionId={sessionId} />
+        {directUserId ? (
+          <DirectTitle userId={directUserId} name={name} />
+        ) : (
+          <SessionSubtitle sessionId={sessionId} />
+        )}
       </ScreenHeader>
       <Sheet
         isOpen={openSheet === "about"}

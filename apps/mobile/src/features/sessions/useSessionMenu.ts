@@ -25,6 +25,7 @@ export function useSessionMenu(sessionId: string) {
     const session = client.sessions.getSession(sessionId);
     if (!session) return;
     const { canEdit, canManage, isOwner } = getPermissions(session);
+    const isDirect = session.directUserId !== null;
     const otherType = session.type === "chat" ? "full" : "chat";
     const hasTasks = session.taskCount > 0;
 
@@ -38,7 +39,7 @@ export function useSessionMenu(sessionId: string) {
           isDisabled,
           onPress: () => navigation.navigate("SessionEditor", { sessionId }),
         },
-        {
+        !isDirect && {
           label: "Copy link",
           icon: Link,
           onPress: () => void copyLink(client.serverUrl, { sessionId }),
@@ -50,6 +51,7 @@ export function useSessionMenu(sessionId: string) {
           onPress: () => navigation.navigate("Trash", { sessionId }),
         },
         !canEdit &&
+          !isDirect &&
           !session.archived && {
             label: "Ask for more access",
             icon: KeyRound,

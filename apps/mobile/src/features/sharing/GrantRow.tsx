@@ -21,6 +21,7 @@ import {
   type GrantLevel,
   type Level,
 } from "../people/levels";
+import { showProfile } from "../people/showProfile";
 import { describeTarget, TargetAvatar } from "./grantTargets";
 import { toLevelOptions } from "./levelOptions";
 import type { Grant, GrantTarget } from "./useGrants";
@@ -105,6 +106,7 @@ export function GrantRow({ grant, target, effectiveLevel }: GrantRowProps) {
       title={name}
       subtitle={describeGrant({ grant, target, effectiveLevel })}
       leading={<TargetAvatar target={grant} />}
+      onPress={user && (() => showProfile(user.id))}
       trailingControl={
         <FilterChip
           label={`Access for ${name}`}

@@ -7,6 +7,7 @@ import { RecyclerList } from "../../ui/RecyclerList";
 import { Text } from "../../ui/Text";
 import { LEVELS } from "../people/levels";
 import { formatPersonName } from "../people/personOptions";
+import { showProfile } from "../people/showProfile";
 import { UserAvatar } from "../people/UserAvatar";
 
 export function PersonRow({ person }: { person: Person }) {
@@ -17,6 +18,7 @@ export function PersonRow({ person }: { person: Person }) {
       title={formatPersonName(person, userId)}
       subtitle={description}
       leading={<UserAvatar userId={person.id} />}
+      onPress={() => showProfile(person.id)}
       trailing={
         <Text variant="secondary" color="muted">
           {label}

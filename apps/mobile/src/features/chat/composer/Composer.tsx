@@ -29,10 +29,17 @@ interface ComposerProps extends Conversation {
   /** The input's accessible name. */
   label: string;
   placeholder: string;
+  autoFocus?: boolean;
   onSent?: () => void;
 }
 
-export function Composer({ label, placeholder, onSent, ...conversation }: ComposerProps) {
+export function Composer({
+  label,
+  placeholder,
+  autoFocus,
+  onSent,
+  ...conversation
+}: ComposerProps) {
   const { sessionId, cardMessageId } = conversation;
   const styles = useStyles();
   const { colors, scheme } = useTheme();
@@ -110,6 +117,7 @@ export function Composer({ label, placeholder, onSent, ...conversation }: Compos
               {...inputProps}
               ref={inputRef}
               aria-label={label}
+              autoFocus={autoFocus}
               multiline
               readOnly={composer.isSaving}
               keyboardAppearance={scheme}

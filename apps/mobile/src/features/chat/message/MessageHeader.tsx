@@ -3,23 +3,68 @@ import { StyleSheet, View } from "react-native";
 import { useUser } from "../../../client/hooks/useUser";
 import { COMPACT_FONT_SCALE, spacing } from "../../../theme/tokens";
 import { Text } from "../../../ui/Text";
+import { Touchable } from "../../../ui/Touchable";
 
-export function MessageHeader({ authorId, time }: { authorId: string; time?: string }) {
-  const author = useUser(authorId);
+interface MessageHeaderProps {
+  authorId: string;
+  time?: string;
+  onShowProfile?: () => void;
+  onShowActions?: () => void;
+}
+
+/** Brings a one-line control to 44 pt without making the header taller. */
+const HIT_SLOP = { top: 11, bottom: 11 };
+
+/** The name opens the author's profile, and the time opens the message's actions. */
+export function MessageHeader({
+  authorId,
+  time,
+  onShowProfile,
+  onShowActions,
+}: MessageHeaderProps) {
+  const name = useUser(authorId)?.displayName ?? "\u00a0";
+  const nameText = (
+    <Text weight="bold" numberOfLines={1} style={styles.name}>
+      {name}
+    </Text>
+  );
+  const timeText = (
+    <Text
+      variant="caption"
+      color="muted"
+      maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+      style={styles.time}
+    >
+      {time ?? "\u00a0"}
+    </Text>
+  );
   return (
     <View style={styles.header}>
-      <Text weight="bold" numberOfLines={1} style={styles.name}>
-        {author?.displayName ?? "\u00a0"}
-      </Text>
-      {time !== undefined && (
-        <Text
-          variant="caption"
-          color="muted"
-          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+      {onShowProfile ? (
+        <Touchable accessibilityRole="button"
+          aria-label={`Profile of ${name}`}
+          hitSlop={HIT_SLOP}
+          onPress={onShowProfile}
+          onLongPress={onShowActions}
+          style={styles.name}
+        >
+          {nameText}
+        </Touchable>
+      ) : (
+        nameText
+      )}
+      {onShowActions ? (
+        <Touchable accessibilityRole="button"
+          aria-label="Message actions"
+          accessibilityHint={time}
+          hitSlop={HIT_SLOP}
+          onPress={onShowActions}
           style={styles.time}
         >
-          {time}
-        </Text>
+          {timeText}
+        </Touchable>
+      ) : (
+        timeText
       )}
     </View>
   );
@@ -27,6 +72,6 @@ export function MessageHeader({ authorId, time }: { authorId: string; time?: str
 
 const styles = StyleSheet.create({
   header: { flexDirection: "row", alignItems: "baseline", gap: spacing.sm },
-  name: { flexShrink: 1 },
-  time: { flexShrink: 0 },
+  name: { minHeight: 0, minWidth: 0, flexShrink: 1 },
+  time: { minHeight: 0, flexShrink: 0 },
 });

@@ -6,6 +6,7 @@ import { presentOverlay } from "../../../ui/overlays/overlayStore";
 import { SheetBody } from "../../../ui/overlays/SheetBody";
 import { Text } from "../../../ui/Text";
 import { formatPersonName } from "../../people/personOptions";
+import { showProfile } from "../../people/showProfile";
 import { UserAvatar } from "../../people/UserAvatar";
 
 function ReactorRow({ userId, message }: { userId: string; message: Message }) {
@@ -18,6 +19,7 @@ function ReactorRow({ userId, message }: { userId: string; message: Message }) {
     <ListRow
       title={user ? formatPersonName(user, currentUserId) : ""}
       leading={<UserAvatar userId={userId} />}
+      onPress={() => showProfile(userId)}
       subtitle={
         <Text variant="row" color="text">
           {emojis.join(" ")}

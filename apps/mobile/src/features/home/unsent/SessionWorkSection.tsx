@@ -3,14 +3,14 @@ import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 
 import { useClient } from "../../../client/hooks/useClient";
-import { useSessionValue } from "../../../client/hooks/useSession";
+import { useDirectUserId, useSessionValue } from "../../../client/hooks/useSession";
 import type { OutboxEntry } from "../../../client/outbox";
 import { spacing } from "../../../theme/tokens";
-import { Avatar } from "../../../ui/Avatar";
 import { ListRow } from "../../../ui/ListRow";
 import { Text } from "../../../ui/Text";
 import { DraftCard, UnsentTextCard } from "../../chat/unsent/UnsentTextCard";
 import { UploadCard } from "../../files/uploads/UploadCard";
+import { SessionAvatar } from "../../people/SessionAvatar";
 import type { SessionWork } from "./sessionWork";
 
 function MessageCard({ entry, isBlocked }: { entry: OutboxEntry; isBlocked: boolean }) {
@@ -34,6 +34,7 @@ export function SessionWorkSection({ work }: { work: SessionWork }) {
   const navigation = useNavigation();
   const name = useStore(useClient().unsentWork.nameStore, (names) => names[sessionId] ?? "Session");
   const isReachable = useSessionValue(sessionId, (session) => session !== undefined);
+  const directUserId = useDirectUserId(sessionId);
   const isBlocked = blockReason !== undefined;
 
   return (
@@ -46,7 +47,7 @@ export function SessionWorkSection({ work }: { work: SessionWork }) {
         }
         subtitle={blockReason}
         lineCount={0}
-        leading={<Avatar id={sessionId} name={name} size={36} initialCount={1} />}
+        leading={<SessionAvatar session={{ id: sessionId, name, directUserId }} />}
         hasChevron={isReachable}
         onPress={isReachable ? () => navigation.navigate("Session", { sessionId }) : undefined}
       />
