@@ -45,9 +45,13 @@ def list_trashable_models() -> list[type[TrashableItem]]:
 
 
 def _list_entries(user: User, level: Level) -> QuerySet[TrashEntry]:
-    """The trashed sessions that `user` owns, and the items of sessions where they have `level`."""
+    """The trashed sessions that `user` owns, and the items of sessions where they have `level`.
+
+    In a direct session each user has only what they deleted, which is what they sent.
+    """
     trashed_sessions = Session.with_trash.filter(owner=user, is_trashed=True)
     return list_restorable_entries().filter(
         Q(kind=TrashKind.SESSION, session__in=trashed_sessions)
-        | Q(session__in=list_reachable_session_ids(user).filter(level__gte=level))
+        | Q(session__in=list_reachable_session_ids(user).filter(level__gte=level)),
+        Q(session__peer=None) | Q(deleted_by=user),
     )

@@ -7,6 +7,7 @@ from testing.clients import create_client
 from testing.concurrency import run_concurrently
 from testing.factories import (
     AccountMemberFactory,
+    FileItemFactory,
     GrantFactory,
     MessageFactory,
     SessionFactory,
@@ -136,6 +137,18 @@ def test_access_request_of_an_outsider_reaches_neither_user():
     for user in (session.owner, session.peer):
         assert create_client(user).get("/access-requests").json()["results"] == []
         assert not user.notifications.exists()
+
+
+def test_only_its_sender_can_restore_a_deleted_file():
+    session = create_direct_session()
+    file = FileItemFactory(session=session, uploader=session.peer)
+    sender, recipient = create_client(session.peer), create_client(session.owner)
+
+    sender.delete(f"/messages/{file.message_id}")
+
+    assert recipient.get("/trash").json()["results"] == []
+    assert recipient.post(f"/trash/{file.id}/restore").status_code == 404
+    assert sender.post(f"/trash/{file.id}/restore").status_code == 200
 
 
 def test_removal_from_the_shared_account_keeps_the_conversation():

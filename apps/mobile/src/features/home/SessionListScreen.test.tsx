@@ -1,7 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
 
 import { createTestClient } from "../../../test/createTestClient";
-import { buildMessage, buildSession, SESSION_ID } from "../../../test/factories";
+import { buildMessage, buildSession, OTHER_USER_ID, SESSION_ID } from "../../../test/factories";
 import { renderInScreen } from "../../../test/renderApp";
 import * as sessionTags from "../sessions/SessionTags";
 import { SessionListScreen } from "./SessionListScreen";
@@ -28,6 +28,16 @@ describe("Session List", () => {
 
     expect(screen.getByText("Ben: Hello")).toBeOnTheScreen();
     expect(tagsSpy.mock.calls.map(([props]) => props.session.id)).toEqual(["c"]);
+  });
+
+  test("a direct session without messages is listed only while it has a draft", async () => {
+    const session = buildSession({ name: "Ben Okafor", directUserId: OTHER_USER_ID });
+    const { client } = await renderWithSessions(<SessionListScreen />, [session]);
+    expect(screen.queryByText("Ben Okafor")).toBeNull();
+
+    await act(async () => client.drafts.updateDraft({ sessionId: SESSION_ID }, { body: "Hi" }));
+
+    expect(screen.getByText("Ben Okafor")).toBeOnTheScreen();
   });
 
   test("a capped unread count reads 99+", async () => {
