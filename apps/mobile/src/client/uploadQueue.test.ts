@@ -247,6 +247,32 @@ test("an upload that going offline interrupts is sent again on reconnecting", as
   expect(device.requests[1].id).toBe(device.requests[0].id);
 });
 
+test("an upload that fails before the socket disconnects is sent again on reconnecting", async () => {
+  const device = createDevice();
+  const { socket, enqueueFile } = await startApp(device);
+  await enqueueFile("a.pdf");
+  await failRequest(device.requests[0]);
+
+  socket.goOffline();
+  socket.goOnline();
+  await waitForPromises();
+
+  expect(device.requests.map(({ fields }) => fields.name)).toEqual(["a.pdf", "a.pdf"]);
+});
+
+test("an upload that the server failed is not sent again on reconnecting", async () => {
+  const device = createDevice();
+  const { socket, enqueueFile } = await startApp(device);
+  await enqueueFile("a.pdf");
+  await answerRequest(device.requests[0], 502, "<html>Bad gateway</html>");
+
+  socket.goOffline();
+  socket.goOnline();
+  await waitForPromises();
+
+  expect(device.requests).toHaveLength(1);
+});
+
 describe("the idle timeout", () => {
   beforeEach(() => jest.useFakeTimers({ doNotFake: ["setImmediate"] }));
   afterEach(() => jest.useRealTimers());

@@ -80,8 +80,12 @@ export function createUploadQueue(dependencies: Dependencies) {
     progress: 0,
   }));
 
+  /** The uploads whose last request had no response, while the socket still seemed connected. */
+  const unansweredIds = new Set<string>();
+
   async function sendEntry(upload: Upload, signal: AbortSignal): Promise<SendResult<Upload>> {
     const { id, sessionId, mime } = upload;
+    unansweredIds.delete(id);
     progressStore.setState({ uploadId: id, progress: 0 });
     try {
       const file = await sendSavedFile<FileItem>({
@@ -98,6 +102,7 @@ export function createUploadQueue(dependencies: Dependencies) {
       return { status: "sent" };
     } catch (error) {
       if (isUnreachable(error) && !socket.connected) return { status: "retry" };
+      if (isUnreachable(error) && !signal.aborted) unansweredIds.add(id);
       return toFailedResult(error);
     } finally {
       progressStore.setState({ uploadId: null });
@@ -111,6 +116,14 @@ export function createUploadQueue(dependencies: Dependencies) {
     canSend: () => socket.connected,
     sendEntry,
     releaseEntry: ({ id }) => uploadFiles.removeFile(id),
+  });
+
+  // A request can fail before the socket detects that the network is down. Its upload then waits too.
+  socket.on("disconnect", () => {
+    for (const { id, errorMessage } of queue.getEntries()) {
+      if (unansweredIds.has(id) && errorMessage === null) queue.retryEntry(id);
+    }
+    unansweredIds.clear();
   });
 
   /** `id` becomes the file's id. Rejects if the phone cannot store a copy of `file`. */
