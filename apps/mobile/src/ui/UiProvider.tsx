@@ -5,7 +5,7 @@ import { clearDateFormatters } from "../lib/deviceLocale";
 import { createStyles } from "../theme/createStyles";
 import { OverlayHost } from "./overlays/OverlayHost";
 import { dismissAllOverlays, useOverlayStore } from "./overlays/overlayStore";
-import { hideToast } from "./overlays/showToast";
+import { clearToasts } from "./overlays/showToast";
 
 /** Hosts sheets and toasts above `children`. Mount it inside every provider that a sheet reads. */
 export function UiProvider({ children }: { children: ReactNode }) {
@@ -21,7 +21,7 @@ export function UiProvider({ children }: { children: ReactNode }) {
   useEffect(
     () => () => {
       dismissAllOverlays();
-      hideToast();
+      clearToasts();
     },
     [],
   );

@@ -133,6 +133,17 @@ test("a prompt resolves with the trimmed text", async () => {
   expect(await result).toBe("Logos");
 });
 
+test("a prompt takes no text during its request, which closing would discard", () => {
+  const onSubmit = () => new Promise(() => {});
+  void openOverlay(() =>
+    promptText({ title: "Rename", label: "Name", initialValue: "Logos", onSubmit }),
+  );
+
+  pressControl("Save");
+
+  expect(screen.getByLabelText("Name")).toHaveProp("readOnly", true);
+});
+
 test("a rejected prompt stays open with its text and the error", async () => {
   const onSubmit = jest.fn().mockRejectedValue(new Error("That name is taken."));
   void openOverlay(() =>
@@ -179,4 +190,34 @@ test("a toast disappears after its timeout", async () => {
   await advanceTimers(3500);
 
   expect(screen.queryByRole("alert")).toBeNull();
+});
+
+describe("a toast with an action", () => {
+  function showToastsAfterUndo(...toasts) {
+    const action = { label: "Undo", onPress: jest.fn() };
+    openOverlay(() => showToast({ message: "Deleted “Pricing”", action }));
+    act(() => toasts.forEach(showToast));
+  }
+
+  test("does not delay an error", () => {
+    showToastsAfterUndo({ message: "Not saved", tone: "danger" });
+
+    expect(screen.getByRole("alert")).toHaveTextContent("Not saved");
+  });
+
+  test("returns after newer toasts without an action", async () => {
+    showToastsAfterUndo({ message: "Copied" }, { message: "Moved" });
+
+    await advanceTimers(3500);
+
+    expect(screen.getByRole("alert")).toHaveTextContent("Deleted “Pricing”");
+  });
+
+  test("does not return after a newer toast with an action", async () => {
+    showToastsAfterUndo({ message: "Task added", action: { label: "Open", onPress: jest.fn() } });
+
+    await advanceTimers(7000);
+
+    expect(screen.queryByRole("alert")).toBeNull();
+  });
 });

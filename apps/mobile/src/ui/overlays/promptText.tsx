@@ -89,6 +89,7 @@ function TextPrompt({
         value={text}
         maxLength={maxLength}
         error={error}
+        readOnly={isSubmitting}
         onChangeText={(nextText) => {
           setText(nextText);
           setError(undefined);
