@@ -47,6 +47,11 @@ export function isRetryableError(error: unknown): boolean {
   return error instanceof ApiError && isRetryableStatus(error.status);
 }
 
+/** Whether the server answered and changed nothing. */
+export function isPermanentError(error: unknown): boolean {
+  return error instanceof ApiError && !isRetryableStatus(error.status);
+}
+
 export function getErrorMessage(error: unknown): string {
   return error instanceof ApiError ? error.message : UNEXPECTED_MESSAGE;
 }

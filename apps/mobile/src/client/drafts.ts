@@ -19,11 +19,18 @@ export interface ComposerDraft {
   edit: { messageId: string; body: string; isChanged: boolean } | null;
 }
 
-/** A create request of quick add that has had no response, and so may have stored its task. */
+export interface QuickAddValues {
+  title: string;
+  /** "yyyy-mm-dd" for a date-only value, and an ISO instant otherwise. */
+  dueAt: string | null;
+}
+
+/** A task of quick add whose requests have had no response, and so may have stored it. */
 export interface QuickAddAttempt {
   taskId: string;
   sessionId: string;
-  title: string;
+  /** The values of each request, oldest first. */
+  submissions: QuickAddValues[];
 }
 
 /** A stored type: a change to it needs a new version and a migration in DRAFTS_FORMAT. */

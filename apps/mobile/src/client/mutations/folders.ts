@@ -1,7 +1,5 @@
 import type { Folder, Schemas } from "../../api/types";
 import type { Client } from "../createClient";
-import { createOrUpdate } from "./createOrUpdate";
-import { getFieldChanges } from "./fieldChanges";
 import { mergeItemResponse } from "./mergeItemResponse";
 
 export function createFolder(
@@ -9,15 +7,8 @@ export function createFolder(
   sessionId: string,
   body: Pick<Folder, "id" | "name" | "parentId">,
 ): Promise<Folder> {
-  return createOrUpdate({
-    create() {
-      const options = { path: { sessionId }, body };
-      const request = client.api.post("/sessions/{sessionId}/folders", options);
-      return mergeItemResponse(client, "folder", request);
-    },
-    getChanges: (stored) => getFieldChanges(stored, { name: body.name }, [["name"]]),
-    update: (changes) => updateFolder(client, body.id, changes),
-  });
+  const request = client.api.post("/sessions/{sessionId}/folders", { path: { sessionId }, body });
+  return mergeItemResponse(client, "folder", request);
 }
 
 export function updateFolder(

@@ -1,8 +1,6 @@
 import type { Label } from "../../api/types";
-import { pickChangedFields } from "../../lib/changedFields";
 import type { Client } from "../createClient";
 import { getLabelsKey } from "../queryKeys";
-import { createOrUpdate } from "./createOrUpdate";
 
 export type LabelFields = Pick<Label, "name" | "color">;
 
@@ -10,22 +8,17 @@ function refetchLabels({ queryClient }: Client, accountId: string): Promise<void
   return queryClient.invalidateQueries({ queryKey: getLabelsKey(accountId) });
 }
 
-export function createLabel(
+export async function createLabel(
   client: Client,
   accountId: string,
   body: LabelFields & { id: string },
 ): Promise<Label> {
-  const { id, ...fields } = body;
-  return createOrUpdate({
-    async create() {
-      const options = { path: { accountId }, body };
-      const label = await client.api.post("/accounts/{accountId}/labels", options);
-      await refetchLabels(client, accountId);
-      return label;
-    },
-    getChanges: (stored) => pickChangedFields(stored, fields),
-    update: (changes) => updateLabel(client, id, changes),
+  const label = await client.api.post("/accounts/{accountId}/labels", {
+    path: { accountId },
+    body,
   });
+  await refetchLabels(client, accountId);
+  return label;
 }
 
 export async function updateLabel(

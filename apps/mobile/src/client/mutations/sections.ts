@@ -1,7 +1,5 @@
 import type { Schemas, Section } from "../../api/types";
 import type { Client } from "../createClient";
-import { createOrUpdate } from "./createOrUpdate";
-import { getFieldChanges } from "./fieldChanges";
 import { mergeItemResponse } from "./mergeItemResponse";
 
 export function createSection(
@@ -9,15 +7,8 @@ export function createSection(
   sessionId: string,
   body: Pick<Section, "id" | "name">,
 ): Promise<Section> {
-  return createOrUpdate({
-    create() {
-      const options = { path: { sessionId }, body };
-      const request = client.api.post("/sessions/{sessionId}/sections", options);
-      return mergeItemResponse(client, "section", request);
-    },
-    getChanges: (stored) => getFieldChanges(stored, { name: body.name }, [["name"]]),
-    update: (changes) => renameSection(client, body.id, changes),
-  });
+  const request = client.api.post("/sessions/{sessionId}/sections", { path: { sessionId }, body });
+  return mergeItemResponse(client, "section", request);
 }
 
 export function renameSection(

@@ -1,6 +1,5 @@
 import type { Schemas, Task } from "../../api/types";
 import type { Client } from "../createClient";
-import { createOrUpdate } from "./createOrUpdate";
 import { getFieldChanges } from "./fieldChanges";
 import { mergeItemResponse } from "./mergeItemResponse";
 
@@ -21,16 +20,6 @@ export function getTaskChanges(baseFields: TaskChanges, fields: TaskChanges): Ta
 export function createTask(client: Client, sessionId: string, body: NewTask): Promise<Task> {
   const request = client.api.post("/sessions/{sessionId}/tasks", { path: { sessionId }, body });
   return mergeItemResponse(client, "task", request);
-}
-
-export function createOrUpdateTask(client: Client, sessionId: string, body: NewTask) {
-  // `sourceMessageId` cannot be updated.
-  const { id, sourceMessageId, ...fields } = body;
-  return createOrUpdate({
-    create: () => createTask(client, sessionId, body),
-    getChanges: (stored) => getTaskChanges(stored, fields),
-    update: (changes) => updateTask(client, id, changes),
-  });
 }
 
 export async function updateTask(client: Client, taskId: string, body: TaskChanges): Promise<Task> {

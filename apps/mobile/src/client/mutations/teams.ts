@@ -1,27 +1,18 @@
 import { LIMITS } from "../../api/generated/limits";
 import type { Schemas } from "../../api/types";
-import { pickChangedFields } from "../../lib/changedFields";
 import type { Client } from "../createClient";
 import { refetchAccounts, refetchAccountsAfter } from "./accounts";
-import { createOrUpdate } from "./createOrUpdate";
 
 type Team = Schemas["Team"];
 
-export function createTeam(
+export async function createTeam(
   client: Client,
   accountId: string,
   body: Pick<Team, "id" | "name">,
 ): Promise<Team> {
-  return createOrUpdate({
-    async create() {
-      const options = { path: { accountId }, body };
-      const team = await client.api.post("/accounts/{accountId}/teams", options);
-      await refetchAccounts(client);
-      return team;
-    },
-    getChanges: (stored) => pickChangedFields(stored, { name: body.name }),
-    update: () => renameTeam(client, body.id, body.name),
-  });
+  const team = await client.api.post("/accounts/{accountId}/teams", { path: { accountId }, body });
+  await refetchAccounts(client);
+  return team;
 }
 
 export async function renameTeam(client: Client, teamId: string, name: string): Promise<Team> {

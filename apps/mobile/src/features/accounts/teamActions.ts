@@ -1,5 +1,3 @@
-import { randomUUID } from "expo-crypto";
-
 import { LIMITS } from "../../api/generated/limits";
 import type { Client } from "../../client/createClient";
 import {
@@ -12,39 +10,31 @@ import {
 import { pluralize } from "../../lib/text";
 import { confirmAction } from "../../ui/overlays/confirmAction";
 import { pickOptions } from "../../ui/overlays/pickOption";
-import { promptText } from "../../ui/overlays/promptText";
+import { promptNewName, promptRename } from "../items/editing/promptName";
 import { toPersonOptions } from "../people/personOptions";
 import { reportResult } from "./accountActions";
 import type { Member, Team } from "./useAccounts";
 
 /** Resolves to the new team's id, or undefined if the user cancels. */
-export async function promptNewTeam(
-  client: Client,
-  accountId: string,
-): Promise<string | undefined> {
-  const id = randomUUID();
-  const submittedName = await promptText({
+export function promptNewTeam(client: Client, accountId: string): Promise<string | undefined> {
+  return promptNewName({
     title: "New team",
     label: "Team name",
     confirmLabel: "Create",
     maxLength: LIMITS.teamName,
     inputProps: { placeholder: "Design, Sales, Family…" },
-    async onSubmit(name) {
-      await createTeam(client, accountId, { id, name });
-    },
+    create: (id, name) => createTeam(client, accountId, { id, name }),
+    update: (id, { name }) => renameTeam(client, id, name),
   });
-  return submittedName === undefined ? undefined : id;
 }
 
 export async function promptRenameTeam(client: Client, team: Team) {
-  await promptText({
+  await promptRename({
     title: "Rename team",
     label: "Team name",
-    initialValue: team.name,
+    name: team.name,
     maxLength: LIMITS.teamName,
-    async onSubmit(name) {
-      await renameTeam(client, team.id, name);
-    },
+    update: ({ name }) => renameTeam(client, team.id, name),
   });
 }
 

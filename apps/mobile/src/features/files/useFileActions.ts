@@ -16,7 +16,7 @@ import { showActionSheet } from "../../ui/overlays/showActionSheet";
 import { showError } from "../../ui/overlays/showError";
 import { showToast } from "../../ui/overlays/showToast";
 import { useOpenMessage } from "../chat/useOpenMessage";
-import { promptRename } from "../items/editing/promptRename";
+import { promptRename } from "../items/editing/promptName";
 import { copyLink } from "../items/sessionLinks";
 import { showUndoToast } from "../items/showUndoToast";
 import { pickFolder } from "./browser/pickFolder";

@@ -69,7 +69,6 @@ export function useItemEditor<
   const navigation = useNavigation();
   const [newItemId] = useState(() => randomUUID());
   const itemId = item?.id ?? newItemId;
-  const isCreatedRef = useRef(false);
   const copyAttemptRef = useRef<{ id: string; values: Values }>(null);
   const { form, store, state, setValues } = useEditForm(
     item ? toValues(item) : options.newItemValues,
@@ -138,10 +137,9 @@ export function useItemEditor<
   }
 
   async function writeValues(submittedValues: Values, overrides?: Partial<Values>) {
-    if (!item && !isCreatedRef.current) {
+    if (!item) {
       const createItem = async (values: Values) => toValues(await options.create(itemId, values));
       await saveNewItem(store, submittedValues, createItem);
-      isCreatedRef.current = true;
     }
     return saveEdits(store, submittedValues, createSaveSteps(overrides));
   }

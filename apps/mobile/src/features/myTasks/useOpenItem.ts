@@ -5,7 +5,7 @@ import type { CalendarEvent, Task } from "../../api/types";
 export function useOpenItem() {
   const navigation = useNavigation();
 
-  function openTask({ sessionId, id }: Task) {
+  function openTask({ sessionId, id }: Pick<Task, "sessionId" | "id">) {
     navigation.navigate("Task", { sessionId, taskId: id });
   }
 

@@ -64,8 +64,8 @@ export function LabelPicker({ accountId, value, onChange, error }: LabelPickerPr
   }
 
   async function createLabel() {
-    const label = await showLabelEditor(accountId);
-    if (label) toggleLabel(label.id);
+    const labelId = await showLabelEditor(accountId);
+    if (labelId) toggleLabel(labelId);
   }
 
   return (

@@ -1,11 +1,12 @@
 import { randomUUID } from "expo-crypto";
 import { useState } from "react";
-import { Controller, useForm } from "react-hook-form";
+import { Controller } from "react-hook-form";
 
 import { LIMITS } from "../../api/generated/limits";
 import type { Label } from "../../api/types";
 import { useClient } from "../../client/hooks/useClient";
 import { createLabel, updateLabel, type LabelFields } from "../../client/mutations/labels";
+import { pickChangedFields } from "../../lib/changedFields";
 import { DEFAULT_ITEM_COLOR } from "../../theme/palettes";
 import { Button } from "../../ui/Button";
 import { ColorPicker } from "../../ui/ColorPicker";
@@ -13,27 +14,47 @@ import { FormTextField } from "../../ui/FormTextField";
 import { presentOverlay } from "../../ui/overlays/overlayStore";
 import { SheetBody } from "../../ui/overlays/SheetBody";
 import { showFormError } from "../../ui/overlays/showError";
+import { chooseVersion } from "../items/editing/chooseVersion";
+import { toTextConflict } from "../items/editing/conflicts";
+import { saveEdits, saveNewItem } from "../items/editing/saveEdits";
+import { useEditForm } from "../items/editing/useEditForm";
+
+const NEW_LABEL_FIELDS: LabelFields = { name: "", color: DEFAULT_ITEM_COLOR };
 
 interface LabelFormProps {
   accountId: string;
   label?: Label;
-  onSaved: (label: Label) => void;
+  onSaved: (labelId: string) => void;
+}
+
+function toFields({ name, color }: Label): LabelFields {
+  return { name, color };
 }
 
 function LabelForm({ accountId, label, onSaved }: LabelFormProps) {
   const client = useClient();
-  const [newLabelId] = useState(() => randomUUID());
-  const form = useForm<LabelFields>({
-    defaultValues: { name: label?.name ?? "", color: label?.color ?? DEFAULT_ITEM_COLOR },
-  });
+  const [labelId] = useState(() => label?.id ?? randomUUID());
+  const { form, store } = useEditForm(label ? toFields(label) : NEW_LABEL_FIELDS);
 
-  async function saveLabel({ name, color }: LabelFields) {
-    const fields = { name: name.trim(), color };
+  async function sendNewLabel(fields: LabelFields) {
+    return toFields(await createLabel(client, accountId, { id: labelId, ...fields }));
+  }
+
+  async function sendChanges(baseFields: LabelFields, fields: LabelFields) {
+    const changes = pickChangedFields(baseFields, fields);
+    if (Object.keys(changes).length === 0) return fields;
+    return toFields(await updateLabel(client, labelId, changes));
+  }
+
+  async function saveLabel(fields: LabelFields) {
     try {
-      const saved = label
-        ? await updateLabel(client, label.id, fields)
-        : await createLabel(client, accountId, { id: newLabelId, ...fields });
-      onSaved(saved);
+      if (!label) await saveNewItem(store, fields, sendNewLabel);
+      const steps = {
+        update: sendChanges,
+        toFieldConflict: toTextConflict<LabelFields>,
+        chooseVersion,
+      };
+      if (await saveEdits(store, fields, steps)) onSaved(labelId);
     } catch (error) {
       showFormError(error, form, ["name"]);
     }
@@ -48,6 +69,7 @@ function LabelForm({ accountId, label, onSaved }: LabelFormProps) {
         requiredMessage="Give the label a name."
         maxLength={LIMITS.labelName}
         autoFocus={!label}
+        readOnly={form.formState.isSubmitting}
         returnKeyType="done"
       />
       <Controller
@@ -64,10 +86,10 @@ function LabelForm({ accountId, label, onSaved }: LabelFormProps) {
   );
 }
 
-/** Edits `label`, or creates one. Resolves to the saved label, or undefined if dismissed. */
-export function showLabelEditor(accountId: string, label?: Label): Promise<Label | undefined> {
+/** Edits `label`, or creates one. Resolves to the label's id, or undefined if dismissed. */
+export function showLabelEditor(accountId: string, label?: Label): Promise<string | undefined> {
   const title = label ? "Edit label" : "New label";
-  return presentOverlay<Label>({ label: title }, (close) => (
+  return presentOverlay<string>({ label: title }, (close) => (
     <SheetBody title={title} isPadded>
       <LabelForm accountId={accountId} label={label} onSaved={close} />
     </SheetBody>

@@ -1,4 +1,3 @@
-import { randomUUID } from "expo-crypto";
 import FolderInput from "lucide-react-native/icons/folder-input";
 import Pencil from "lucide-react-native/icons/pencil";
 import Trash from "lucide-react-native/icons/trash-2";
@@ -7,15 +6,12 @@ import { LIMITS } from "../../../api/generated/limits";
 import type { Folder } from "../../../api/types";
 import { useClient, useIsOffline } from "../../../client/hooks/useClient";
 import { createFolder, updateFolder } from "../../../client/mutations/folders";
-import { promptText } from "../../../ui/overlays/promptText";
 import { showActionSheet } from "../../../ui/overlays/showActionSheet";
 import { showError } from "../../../ui/overlays/showError";
 import { showToast } from "../../../ui/overlays/showToast";
-import { promptRename } from "../../items/editing/promptRename";
+import { promptNewName, promptRename } from "../../items/editing/promptName";
 import { pickFolder } from "./pickFolder";
 import { requestFolderDeletion } from "./requestFolderDeletion";
-
-const NAME_FIELD = { label: "Name", maxLength: LIMITS.folderName };
 
 /** Until `isTreeComplete`, Delete is disabled: its confirmation could count too few items. */
 export function useFolderActions(sessionId: string, isTreeComplete: boolean) {
@@ -23,19 +19,19 @@ export function useFolderActions(sessionId: string, isTreeComplete: boolean) {
   const isOffline = useIsOffline();
 
   async function promptNewFolder(parentId: string | null) {
-    const id = randomUUID();
-    await promptText({
-      ...NAME_FIELD,
+    await promptNewName({
       title: "New folder",
       confirmLabel: "Create",
-      onSubmit: (name) => createFolder(client, sessionId, { id, name, parentId }),
+      maxLength: LIMITS.folderName,
+      create: (id, name) => createFolder(client, sessionId, { id, name, parentId }),
+      update: (id, changes) => updateFolder(client, id, changes),
     });
   }
 
   async function renameFolder(folder: Folder) {
     await promptRename({
-      ...NAME_FIELD,
       title: "Rename folder",
+      maxLength: LIMITS.folderName,
       name: folder.name,
       update: (changes) => updateFolder(client, folder.id, changes),
     });

@@ -15,10 +15,25 @@ export interface EditState<Values> {
   sentValues: readonly SentValue[];
   /** The values of the first create request that had no response. */
   firstCreateValues?: Values;
+  /** Whether a create request has had its response. */
+  isCreated?: boolean;
 }
 
 export function createEditState<Values>(values: Values): EditState<Values> {
   return { baseValues: values, values, sentValues: [] };
+}
+
+export function toSentValues(values: object): SentValue[] {
+  return Object.entries(values).map(([name, value]: [string, unknown]) => ({ name, value }));
+}
+
+/** The state of a new item after create requests with `submissions`, which had no response. */
+export function createRetryState<Values extends object>(
+  submissions: Values[],
+  values: Values,
+): EditState<Values> {
+  const sentValues = submissions.flatMap(toSentValues);
+  return { ...createEditState(values), sentValues, firstCreateValues: submissions[0] };
 }
 
 function trimValue(value: unknown): unknown {

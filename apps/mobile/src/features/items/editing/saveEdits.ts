@@ -1,5 +1,5 @@
 /** Saves an editor's edits, and resolves their conflicts with the user. No React and no UI. */
-import { ApiError, isRetryableStatus } from "../../../api/errors";
+import { ApiError, isPermanentError } from "../../../api/errors";
 import type { EditConflict } from "../../../api/types";
 import {
   getChosenValues,
@@ -14,6 +14,7 @@ import {
   listFieldNames,
   rebaseEdits,
   setBaseValues,
+  toSentValues,
   trimValues,
   wasSent,
   type EditState,
@@ -33,23 +34,19 @@ export interface SaveSteps<Values> {
   chooseVersion: (versions: ConflictVersions) => Promise<ConflictChoice | undefined>;
 }
 
-function isRefusal(error: unknown): boolean {
-  return error instanceof ApiError && !isRetryableStatus(error.status);
-}
-
 /** Runs `request`, and keeps `edits` in `sentValues` unless the server refuses it. */
 async function trackRequest<Values, Result>(
   store: EditStore<Values>,
   edits: Partial<Values>,
   request: () => Promise<Result>,
 ): Promise<Result> {
-  const newSentValues = Object.entries(edits).map(([name, value]) => ({ name, value }));
+  const newSentValues = toSentValues(edits);
   const stateBefore = store.getState();
   store.setState({ ...stateBefore, sentValues: [...stateBefore.sentValues, ...newSentValues] });
   try {
     return await request();
   } catch (error) {
-    if (isRefusal(error)) {
+    if (isPermanentError(error)) {
       const state = store.getState();
       const sentValues = state.sentValues.filter((sent) => !newSentValues.includes(sent));
       store.setState({ ...state, sentValues });
@@ -59,22 +56,24 @@ async function trackRequest<Values, Result>(
 }
 
 /**
- * Creates the item. The server answers a repeated id with the item of an earlier attempt, so edits
- * can remain afterwards; `saveEdits` then saves them like any others.
+ * Creates the item, unless an earlier call did. The server answers a repeated id with the item of
+ * an earlier attempt, so edits can remain afterwards; `saveEdits` then saves them like any others.
  */
 export async function saveNewItem<Values extends object>(
   store: EditStore<Values>,
   submittedValues: Values,
   create: (values: Values) => Promise<Values>,
 ): Promise<void> {
+  if (store.getState().isCreated) return;
   const values = trimValues(submittedValues);
   const baseValues = store.getState().firstCreateValues ?? values;
   try {
     const storedValues = await trackRequest(store, values, () => create(values));
     const state = rebaseEdits({ ...store.getState(), baseValues }, storedValues);
-    store.setState({ ...state, sentValues: [] });
+    store.setState({ ...state, sentValues: [], isCreated: true });
   } catch (error) {
-    if (!isRefusal(error)) store.setState({ ...store.getState(), firstCreateValues: baseValues });
+    if (!isPermanentError(error))
+      store.setState({ ...store.getState(), firstCreateValues: baseValues });
     throw error;
   }
 }

@@ -4,6 +4,7 @@ import { createTestClient } from "../../../../test/createTestClient";
 import { buildSession, buildTask, SESSION_ID } from "../../../../test/factories";
 import { mockLostCreateResponse } from "../../../../test/mockLostCreateResponse";
 import { renderInScreen } from "../../../../test/renderApp";
+import { waitForTapGuard } from "../../../../test/waitForTapGuard";
 import { dismissAllOverlays, presentOverlay } from "../../../ui/overlays/overlayStore";
 import { QuickAddSheet } from "./QuickAddSheet";
 
@@ -23,14 +24,19 @@ function openSheet(onAdded) {
   });
 }
 
-async function addTaskAndLoseResponse(text) {
-  const context = await createTestClient({ sessions: [buildSession(), OTHER_SESSION] });
-  const storedTasks = mockLostCreateResponse(context.server, buildTask);
+async function addTask(context, text) {
   const onAdded = jest.fn();
   await renderInScreen(null, context);
   await openSheet(onAdded);
   fireEvent.changeText(await screen.findByLabelText("Task"), text);
   await pressText("Add task");
+  return onAdded;
+}
+
+async function addTaskAndLoseResponse(text) {
+  const context = await createTestClient({ sessions: [buildSession(), OTHER_SESSION] });
+  const storedTasks = mockLostCreateResponse(context.server, buildTask);
+  const onAdded = await addTask(context, text);
   await screen.findByText(/Can't reach the server/);
   return { storedTasks, onAdded };
 }
@@ -103,4 +109,78 @@ test("text that is typed after clearing the field is a new task", async () => {
   await retryAdding(onAdded);
 
   expect([...storedTasks.values()].map(({ title }) => title)).toEqual(["Call Ben", "Book flights"]);
+});
+
+test("a retry creates the task again when another user has deleted it", async () => {
+  const { storedTasks, onAdded } = await addTaskAndLoseResponse("Call Ben");
+  storedTasks.clear();
+
+  await retryAdding(onAdded);
+
+  expect([...storedTasks.values()]).toMatchObject([{ title: "Call Ben" }]);
+});
+
+describe("after another user has renamed the task of a lost response", () => {
+  async function addTaskAndRename() {
+    const { storedTasks, onAdded } = await addTaskAndLoseResponse("Call Ben tomorrow 3pm");
+    const [task] = storedTasks.values();
+    storedTasks.set(task.id, { ...task, title: "Call Ben's office" });
+    return { getStoredTask: () => storedTasks.get(task.id), onAdded };
+  }
+
+  test("a retry with a changed time keeps their title", async () => {
+    const { getStoredTask, onAdded } = await addTaskAndRename();
+
+    fireEvent.changeText(screen.getByLabelText("Task"), "Call Ben tomorrow 4pm");
+    await retryAdding(onAdded);
+
+    const { title, dueAt } = getStoredTask();
+    expect([title, new Date(dueAt).getHours()]).toEqual(["Call Ben's office", 16]);
+  });
+
+  test.each([
+    ["Keep mine", "Email Ben"],
+    ["Keep Ben’s", "Call Ben's office"],
+  ])("a retry with another title asks, and %s stores %j", async (choice, expectedTitle) => {
+    const { getStoredTask, onAdded } = await addTaskAndRename();
+    fireEvent.changeText(screen.getByLabelText("Task"), "Email Ben tomorrow 3pm");
+    await pressText("Add task");
+    await screen.findByText("Ben changed the title too");
+    await waitForTapGuard();
+
+    await pressText(choice);
+
+    await waitFor(() => expect(onAdded).toHaveBeenCalled());
+    expect(getStoredTask().title).toBe(expectedTitle);
+  });
+});
+
+describe("during a slow request", () => {
+  async function addTaskSlowly() {
+    const context = await createTestClient();
+    let sendResponse;
+    context.server
+      .onPost()
+      .reply(() => new Promise((resolve) => (sendResponse = () => resolve([201, buildTask()]))));
+    const onAdded = await addTask(context, "Call Ben");
+    await waitFor(() => expect(sendResponse).toBeDefined());
+    return { onAdded, sendResponse };
+  }
+
+  test("the field takes no text, which the closing sheet would discard", async () => {
+    await addTaskSlowly();
+
+    await waitFor(() => expect(screen.getByLabelText("Task")).toHaveProp("readOnly", true));
+  });
+
+  test("text that is typed in a reopened sheet is kept", async () => {
+    const { onAdded, sendResponse } = await addTaskSlowly();
+    await openSheet(jest.fn());
+    fireEvent.changeText(screen.getByLabelText("Task"), "Book flights");
+
+    await act(async () => sendResponse());
+
+    await waitFor(() => expect(onAdded).toHaveBeenCalled());
+    expect(screen.getByLabelText("Task")).toHaveDisplayValue("Book flights");
+  });
 });

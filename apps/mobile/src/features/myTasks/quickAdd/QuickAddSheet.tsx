@@ -5,7 +5,6 @@ import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 
 import { LIMITS } from "../../../api/generated/limits";
-import type { Task } from "../../../api/types";
 import { useClient } from "../../../client/hooks/useClient";
 import { serializeApiDate } from "../../../lib/calendarDate";
 import { isDayFirstLocale } from "../../../lib/dateParsing/dateOrder";
@@ -20,11 +19,11 @@ import { getDueDate, type DueFields } from "../../tasks/dueDate";
 import { canCreateTasks, toSessionOptions, useSessionNames } from "../taskSessions";
 import { parseQuickTask, type DueCorrections } from "./quickTask";
 import { QuickTaskField } from "./QuickTaskField";
-import { useQuickTaskCreation } from "./useQuickTaskCreation";
+import { useQuickTaskCreation, type CreatedTask } from "./useQuickTaskCreation";
 
 interface QuickAddSheetProps {
   initialSessionId: string;
-  onAdded: (task: Task) => void;
+  onAdded: (task: CreatedTask) => void;
 }
 
 /** Creates a task assigned to the user from one line of text. */
@@ -70,6 +69,7 @@ export function QuickAddSheet({ initialSessionId, onAdded }: QuickAddSheetProps)
           phrase={phrase}
           phraseIndex={phraseIndex}
           error={lengthError}
+          isReadOnly={creation.isPending}
           onChangeText={drafts.setQuickAddText}
           onIgnorePhrase={ignorePhrase}
           onSubmit={submitTask}

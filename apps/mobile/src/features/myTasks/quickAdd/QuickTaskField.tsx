@@ -13,6 +13,7 @@ interface QuickTaskFieldProps {
   phrase: string;
   phraseIndex: number;
   error: string | undefined;
+  isReadOnly: boolean;
   onChangeText: (text: string) => void;
   onIgnorePhrase: () => void;
   onSubmit: () => void;
@@ -20,7 +21,8 @@ interface QuickTaskFieldProps {
 
 /** The input of quick add. It marks `phrase`, and a tap on the mark keeps those words in the title. */
 export function QuickTaskField(props: QuickTaskFieldProps) {
-  const { text, phrase, phraseIndex, error, onChangeText, onIgnorePhrase, onSubmit } = props;
+  const { text, phrase, phraseIndex, error, isReadOnly } = props;
+  const { onChangeText, onIgnorePhrase, onSubmit } = props;
   const styles = useStyles();
   const phraseEndIndex = phraseIndex + phrase.length;
   // Text inside an input has no press events, so a tap is a touch that then moves the caret.
@@ -53,6 +55,7 @@ export function QuickTaskField(props: QuickTaskFieldProps) {
           placeholder="Send the deck by Friday 5pm"
           value={text}
           error={error}
+          readOnly={isReadOnly}
           scrollEnabled={false}
           textBreakStrategy="simple"
           submitBehavior="submit"

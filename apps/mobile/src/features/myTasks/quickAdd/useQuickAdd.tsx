@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 
-import type { Task } from "../../../api/types";
 import { useClient } from "../../../client/hooks/useClient";
 import type { StoredFormat } from "../../../lib/storage";
 import { confirmAction } from "../../../ui/overlays/confirmAction";
@@ -9,6 +8,7 @@ import { showToast } from "../../../ui/overlays/showToast";
 import { canCreateTasks } from "../taskSessions";
 import { useOpenItem } from "../useOpenItem";
 import { QuickAddSheet } from "./QuickAddSheet";
+import type { CreatedTask } from "./useQuickTaskCreation";
 
 const LAST_SESSION_FORMAT: StoredFormat<string | null> = {
   key: "quickAddSessionId",
@@ -45,7 +45,7 @@ export function useQuickAdd(): () => Promise<void> {
   return async function openQuickAdd() {
     const session = await findDefaultSession();
     if (!session) return offerNewSession();
-    const task = await presentOverlay<Task>({ label: "New task" }, (close) => (
+    const task = await presentOverlay<CreatedTask>({ label: "New task" }, (close) => (
       <QuickAddSheet initialSessionId={session.id} onAdded={close} />
     ));
     if (!task) return;

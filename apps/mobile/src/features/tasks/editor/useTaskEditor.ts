@@ -1,20 +1,12 @@
 import type { ReactElement } from "react";
 
-import type { EditConflict, Task } from "../../../api/types";
+import type { Task } from "../../../api/types";
 import { useClient } from "../../../client/hooks/useClient";
 import { useSessionValue } from "../../../client/hooks/useSession";
 import { createTask, updateTask } from "../../../client/mutations/tasks";
-import { toTextConflict, type FieldConflict } from "../../items/editing/conflicts";
 import { useItemEditor } from "../../items/useItemEditor";
-import { formatDueDate } from "../formatDueDate";
-import {
-  getChanges,
-  parseDueFields,
-  toDueFields,
-  toFormValues,
-  toRequestFields,
-  type TaskFormValues,
-} from "./taskForm";
+import { toTaskConflict } from "./taskConflicts";
+import { getChanges, toFormValues, toRequestFields } from "./taskForm";
 
 const ERROR_FIELD_NAMES = [
   "title",
@@ -36,16 +28,6 @@ export interface TaskEditorProps {
   deletedScreen?: ReactElement;
 }
 
-function toFieldConflict(conflict: EditConflict): FieldConflict<TaskFormValues> {
-  if (conflict.field !== "schedule") return toTextConflict(conflict);
-  return {
-    name: "dueAt",
-    storedValue: parseDueFields(conflict.stored ?? {}),
-    label: "due date",
-    formatValue: ({ dueAt }) => formatDueDate(toDueFields(dueAt)) ?? "No due date",
-  };
-}
-
 export function useTaskEditor(props: TaskEditorProps) {
   const { sessionId, task, initialValues = {}, deletedScreen } = props;
   const client = useClient();
@@ -57,7 +39,7 @@ export function useTaskEditor(props: TaskEditorProps) {
     newItemValues: toFormValues(initialValues, ownerId),
     toValues: (savedTask) => toFormValues(savedTask, ownerId),
     getChanges,
-    toFieldConflict,
+    toFieldConflict: toTaskConflict,
     listTexts: ({ title, description }) => [title, description],
     create(id, values) {
       const { sourceMessageId } = values;

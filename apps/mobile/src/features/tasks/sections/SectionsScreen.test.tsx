@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { createTestClient } from "../../../../test/createTestClient";
 import { buildItem, buildPage, buildSession, SESSION_ID } from "../../../../test/factories";
 import { mockEditableItem } from "../../../../test/mockEditableItem";
+import { mockLostCreateResponse } from "../../../../test/mockLostCreateResponse";
 import { renderInScreen } from "../../../../test/renderApp";
 import { waitForTapGuard } from "../../../../test/waitForTapGuard";
 import { SectionsScreen } from "./SectionsScreen";
@@ -46,6 +47,52 @@ test("a new section is listed last", async () => {
   await submitName("Press");
 
   await waitFor(() => expect(listNames()).toEqual(["Design", "Legal", "Press"]));
+});
+
+describe("a new section whose response was lost", () => {
+  async function addSectionAndLoseResponse() {
+    const { server } = await renderSections();
+    const storedSections = mockLostCreateResponse(server);
+    await pressButton("New section");
+    await submitName("Pres");
+    await screen.findByText(/Can't reach the server/);
+    return storedSections;
+  }
+
+  async function retryWithName(name) {
+    await submitName(name);
+    await waitFor(() => expect(screen.queryByLabelText("Name")).toBeNull());
+  }
+
+  function renameAsOtherUser(storedSections) {
+    const [section] = storedSections.values();
+    storedSections.set(section.id, { ...section, name: "Media" });
+  }
+
+  test("is stored once, with the name of the retry", async () => {
+    const storedSections = await addSectionAndLoseResponse();
+
+    await retryWithName("Press");
+
+    expect([...storedSections.values()]).toMatchObject([{ name: "Press" }]);
+  });
+
+  test("keeps another user's rename after an unchanged retry", async () => {
+    const storedSections = await addSectionAndLoseResponse();
+    renameAsOtherUser(storedSections);
+
+    await retryWithName("Pres");
+
+    expect([...storedSections.values()]).toMatchObject([{ name: "Media" }]);
+  });
+
+  test("shows both names when another user and the retry change it", async () => {
+    renameAsOtherUser(await addSectionAndLoseResponse());
+
+    await submitName("Press");
+
+    expect(await screen.findByText("Ben changed the name too")).toBeOnTheScreen();
+  });
 });
 
 test("a renamed section keeps its position", async () => {
