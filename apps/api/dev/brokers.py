@@ -26,6 +26,6 @@ class InProcessBroker:
         if loop := self.manager.loop:
             asyncio.run_coroutine_threadsafe(self.manager.emit(event, payload, "/", rooms), loop)
 
-    def close_room(self, room: str) -> None:
+    def close_rooms(self, rooms: list[str]) -> None:
         if loop := self.manager.loop:
-            asyncio.run_coroutine_threadsafe(self.manager.close_room(room, "/"), loop)
+            asyncio.run_coroutine_threadsafe(self.manager.close_room(rooms, "/"), loop)

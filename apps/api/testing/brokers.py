@@ -15,9 +15,9 @@ class RecordingBroker(InProcessBroker):
         self.emitted.append((event, payload, rooms))
         super().emit(event, payload, rooms)
 
-    def close_room(self, room):
-        self.closed_rooms.append(room)
-        super().close_room(room)
+    def close_rooms(self, rooms):
+        self.closed_rooms += rooms
+        super().close_rooms(rooms)
 
     def list_names(self, user):
         """The names of the events sent to `user`, in order."""

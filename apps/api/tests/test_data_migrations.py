@@ -13,8 +13,9 @@ from testing.factories import (
     TaskFactory,
     create_participant,
 )
+from threadwork.accounts.models import User
 from threadwork.notifications.models import Notification
-from threadwork.sessions.models import Level
+from threadwork.sessions.models import AccessRequest, Level
 from threadwork.tasks.models import Task
 
 pytestmark = pytest.mark.django_db
@@ -83,3 +84,19 @@ def test_decision_is_copied_from_its_notification():
     task.refresh_from_db()
     assert task.approval_decider == notification.actor
     assert task.approval_decided_at == notification.created_at
+
+
+def test_rows_that_survived_the_deletion_of_their_user_are_erased():
+    session = SessionFactory()
+    deleted_user, other_user = create_participant(session), create_participant(session)
+    for user in (deleted_user, other_user):
+        body = {"level": "edit"}
+        user.grants.update(level=Level.READ)
+        create_client(user).post(f"/sessions/{session.id}/access-requests", body)
+    User.objects.filter(id=deleted_user.id).update(email=None, account=None, is_active=False)
+
+    run_migration("sessions", "0009_erase_rows_of_deleted_users")
+
+    assert session.grants.get().user == other_user
+    assert AccessRequest.objects.get().user == other_user
+    assert session.owner.notifications.get().actor == other_user

@@ -14,13 +14,18 @@ from testing.concurrency import run_concurrently
 from testing.factories import (
     AccountMemberFactory,
     LabelFactory,
+    MessageFactory,
     SessionFactory,
     TeamFactory,
     TeamMemberFactory,
     UserFactory,
+    create_participant,
 )
+from threadwork.chat import read_state
+from threadwork.chat.models import Message
 from threadwork.sessions import updates as session_updates
 from threadwork.sessions.models import AccessRequest, Level
+from threadwork.sessions.writes import lock_session
 from threadwork.sharing import access_requests, grants
 
 pytestmark = pytest.mark.django_db(transaction=True)
@@ -76,6 +81,56 @@ def test_user_deleted_while_their_request_is_approved_keeps_no_grant():
         response = client.patch(f"/access-requests/{request.id}", {"state": "approved"})
 
     assert (response.status_code, session.grants.count()) == (200, 0)
+
+
+def test_user_deleted_while_they_request_access_leaves_no_request():
+    session, requester = SessionFactory(), UserFactory()
+    client = create_client(requester)
+
+    with interleave_request(access_requests, "_notify_owner", partial(client.delete, "/me")):
+        create_client(requester).post(f"/sessions/{session.id}/access-requests", {"level": "read"})
+
+    assert (AccessRequest.objects.count(), session.owner.notifications.count()) == (0, 0)
+
+
+def test_user_deleted_before_their_access_request_is_stored_leaves_no_request():
+    session, requester = SessionFactory(), UserFactory()
+    client = create_client(requester)
+
+    with interleave_request(access_requests, "lock_user", partial(client.delete, "/me")):
+        create_client(requester).post(f"/sessions/{session.id}/access-requests", {"level": "read"})
+
+    assert AccessRequest.objects.count() == 0
+
+
+def test_user_deleted_while_they_first_read_a_session_leaves_no_marker():
+    session = MessageFactory().session
+    reader = create_participant(session)
+    delete_reader = partial(create_client(reader).delete, "/me")
+
+    with interleave_request(read_state, "_publish_marker", delete_reader):
+        create_client(reader).post(f"/sessions/{session.id}/read", {"sequence": 1})
+
+    assert reader.read_markers.count() == 0
+
+
+def test_write_that_exceeds_the_lock_timeout_gets_503_and_changes_nothing():
+    session = SessionFactory()
+    client = create_client(session.owner)
+
+    def send_message():
+        with connection.cursor() as cursor:
+            cursor.execute("SET lock_timeout = '10ms'")
+        response = client.post(f"/sessions/{session.id}/messages", {"body": "Hello"})
+        with connection.cursor() as cursor:
+            cursor.execute("RESET lock_timeout")
+        return response
+
+    with lock_session(session.owner, session.id, Level.EDIT):
+        [response] = run_concurrently(send_message)
+
+    assert (response.status_code, response.json()["code"]) == (503, "server_busy")
+    assert Message.objects.count() == 0
 
 
 def test_label_deleted_while_it_is_added_to_a_session_is_not_found():

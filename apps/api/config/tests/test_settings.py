@@ -42,6 +42,21 @@ def test_production_passes_the_deployment_checks():
     assert result.returncode == 0, result.stderr
 
 
+@pytest.mark.parametrize(
+    ("module", "has_timeout"), [("config.asgi", True), ("config.celery", False)]
+)
+def test_only_the_web_process_has_a_lock_timeout(module, has_timeout):
+    script = (
+        f"import {module}; from django.db import connection;"
+        "print(connection.get_connection_params()['options'])"
+    )
+
+    result = run_python(["-c", script], PRODUCTION_ENVIRONMENT)
+
+    assert result.returncode == 0, result.stderr
+    assert ("lock_timeout" in result.stdout) is has_timeout
+
+
 @pytest.mark.parametrize("password", ["hunter/two", "hunter?two", "hunter#two", "[hunter]two"])
 @pytest.mark.parametrize(
     ("variable", "scheme"),

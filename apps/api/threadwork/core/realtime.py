@@ -23,7 +23,7 @@ class Broker(Protocol):
 
     def emit(self, event: str, payload: Payload, rooms: list[str]) -> None: ...
 
-    def close_room(self, room: str) -> None: ...
+    def close_rooms(self, rooms: list[str]) -> None: ...
 
 
 @cache
@@ -52,4 +52,10 @@ def publish_event(event: str, payload: Payload, *, user_ids: Iterable[UUID]) -> 
 
 
 def close_room(room: str) -> None:
-    transaction.on_commit(lambda: get_broker().close_room(room), robust=True)
+    close_rooms([room])
+
+
+def close_rooms(rooms: list[str]) -> None:
+    """One message to the broker, for any number of rooms."""
+    if rooms:
+        transaction.on_commit(lambda: get_broker().close_rooms(rooms), robust=True)

@@ -14,12 +14,13 @@ from threadwork.core.serializers import Payload
 class ClientManager(socketio.AsyncManager):  # type: ignore[misc]
     """Adds sign-out. Socket.IO can close a room on every worker, but not disconnect its members."""
 
-    async def close_room(self, room: str, namespace: str) -> None:
-        """Closing a token's room also disconnects its members."""
-        if room.startswith(TOKEN_ROOM_PREFIX):
-            for socket_id, _ in list(self.get_participants(namespace, room)):
-                await self.server.disconnect(socket_id, ignore_queue=True)
-        await super().close_room(room, namespace)
+    async def close_room(self, room: str | list[str], namespace: str) -> None:
+        """Like `emit`, accepts a list. Closing a token's room also disconnects its members."""
+        for name in [room] if isinstance(room, str) else room:
+            if name.startswith(TOKEN_ROOM_PREFIX):
+                for socket_id, _ in list(self.get_participants(namespace, name)):
+                    await self.server.disconnect(socket_id, ignore_queue=True)
+            await super().close_room(name, namespace)
 
 
 class RedisClientManager(socketio.AsyncRedisManager, ClientManager):  # type: ignore[misc]
@@ -32,6 +33,10 @@ class RedisPublisher(socketio.PubSubManager):  # type: ignore[misc]
     def __init__(self, channel: str) -> None:
         super().__init__(channel, write_only=True)
         self.redis = Redis.from_url(settings.REDIS_URL, **settings.REDIS_OPTIONS)
+
+    def close_rooms(self, rooms: list[str]) -> None:
+        """`close_room` would also look `rooms` up in this manager, as the name of one room."""
+        self._publish({"method": "close_room", "room": rooms, "namespace": "/"})
 
     def _publish(self, data: dict[str, Any]) -> None:
         """The abstract method of `PubSubManager`."""
@@ -51,5 +56,5 @@ class RedisBroker:
     def emit(self, event: str, payload: Payload, rooms: list[str]) -> None:
         self.publisher.emit(event, payload, room=rooms)
 
-    def close_room(self, room: str) -> None:
-        self.publisher.close_room(room, namespace="/")
+    def close_rooms(self, rooms: list[str]) -> None:
+        self.publisher.close_rooms(rooms)

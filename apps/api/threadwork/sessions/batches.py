@@ -16,7 +16,7 @@ from django.db.models import IntegerField, QuerySet
 
 from threadwork.activity.recording import ActivityRecorder
 from threadwork.core.expressions import IsAnyOf, ValueById
-from threadwork.core.realtime import close_room, get_session_room
+from threadwork.core.realtime import close_rooms, get_session_room
 from threadwork.sessions.access import Item
 from threadwork.sessions.bulk_events import SessionEvent, publish_events
 from threadwork.sessions.models import Session
@@ -62,10 +62,10 @@ class SessionBatch:
         self._updated_ids.update(session_ids)
 
     def publish_access_losses(self, user_ids_by_session: Mapping[UUID, Collection[UUID]]) -> None:
+        # Not left to a job: a room carries `typing` events until it is closed.
+        close_rooms([get_session_room(session_id) for session_id in user_ids_by_session])
         serializer = SessionDeleteSerializer()
         for session_id in filter(user_ids_by_session.__contains__, self.sessions):
-            # Not left to a job: the room carries `typing` events until it is closed.
-            close_room(get_session_room(session_id))
             deletion = {"session_id": session_id, "reason": SessionDeletionReason.ACCESS_LOST}
             payload = serializer.to_representation(deletion)
             user_ids = list(user_ids_by_session[session_id])

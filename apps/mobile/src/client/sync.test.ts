@@ -103,6 +103,19 @@ test("a session that is no longer listed loses its cached content", async () => 
   expect(client.content.getContent(SESSION_ID)).toBeUndefined();
 });
 
+test("updates to many sessions are fetched with one request for the list", async () => {
+  const { server, socket } = await createTestClient();
+  server.resetHistory();
+
+  for (let index = 0; index < 100; index++) {
+    socket.receive("session:update", { sessionId: `session-${index}`, revision: 1 });
+  }
+  await jest.advanceTimersByTimeAsync(1_000);
+
+  const urls = server.history.get.map((request) => request.url);
+  expect(urls.filter((url) => url.startsWith("/sessions"))).toEqual(["/sessions"]);
+});
+
 test("changes with an unknown item kind are merged without it", async () => {
   const { client, server } = await openSession();
   const poll = { id: "poll-id", sessionId: SESSION_ID, revision: 2 };

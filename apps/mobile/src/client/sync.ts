@@ -7,6 +7,8 @@ import type { SessionList } from "./sessionList";
 
 /** Long enough for an event from another worker to fill a gap without a request. */
 const SYNC_DELAY_MS = 200;
+/** For more stale sessions than this, as after joining an account, fetching the list is cheaper. */
+const MAX_SEPARATE_SYNC_COUNT = 20;
 
 interface Dependencies {
   api: Api;
@@ -56,7 +58,8 @@ export function createSync({ api, sessions, content, queries, signal }: Dependen
   }
 
   const staleSessions = createBatch<string>(SYNC_DELAY_MS, signal, (sessionIds) => {
-    void Promise.allSettled(sessionIds.map(syncSession));
+    if (sessionIds.length > MAX_SEPARATE_SYNC_COUNT) void syncAll();
+    else void Promise.allSettled(sessionIds.map(syncSession));
   });
 
   const gapChecks = createBatch<string>(SYNC_DELAY_MS, signal, (sessionIds) => {

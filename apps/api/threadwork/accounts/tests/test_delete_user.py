@@ -203,3 +203,13 @@ def test_access_requests_are_deleted_with_their_notifications():
     delete_user(requester)
 
     assert (AccessRequest.objects.count(), Notification.objects.count()) == (0, 0)
+
+
+def test_session_shared_only_with_a_deleted_user_is_erased():
+    session, deleted_user = SessionFactory(), UserFactory()
+    create_client(deleted_user).delete("/me")
+    GrantFactory(session=session, user=deleted_user)
+
+    response = create_client(session.owner).delete("/me")
+
+    assert (response.status_code, Session.with_trash.count()) == (204, 0)
