@@ -132,7 +132,7 @@ class ServerBusyError(ApplicationError):
 class LockTimeoutError(ApplicationError):
     status = 503
     code = "server_busy"
-    message = "The server is busy with another change. Nothing was saved. Try again in a moment."
+    message = "The server is busy with another change. Try again in a moment."
 
 
 class StorageUnavailableError(ApplicationError):

@@ -3,10 +3,13 @@ from uuid import UUID, uuid4
 from threadwork.accounts.models import User
 from threadwork.core import limits
 from threadwork.core.errors import ApplicationError, InvalidFieldError
+from threadwork.core.expressions import IsAnyOf
 from threadwork.sessions.edit_conflicts import Values, check_edit_conflicts
 from threadwork.sessions.models import Level, Tombstone
 from threadwork.sessions.writes import SessionWrite, lock_item, lock_session
 from threadwork.tasks.models import Section, Task
+
+TASK_BATCH_SIZE = 2000
 
 
 def create_section(
@@ -51,10 +54,17 @@ def update_section(
 
 
 def delete_section(*, user: User, section_id: UUID) -> Tombstone:
-    """The section's tasks are kept, with `section` set to None."""
-    with lock_item(user, Section, section_id, Level.EDIT) as (write, section):
-        write.update_items(Task.with_trash.filter(section=section), section=None)
-        return write.delete_item(section)
+    """The section's tasks are kept, with `section` set to None.
+
+    Each batch of tasks commits and releases the session lock. Repeating the call resumes it.
+    """
+    while True:
+        with lock_item(user, Section, section_id, Level.EDIT) as (write, section):
+            tasks = Task.with_trash.filter(section=section)
+            task_ids = list(tasks.values_list("id", flat=True)[:TASK_BATCH_SIZE])
+            write.update_items(tasks.filter(IsAnyOf("id", task_ids)), section=None)
+            if len(task_ids) < TASK_BATCH_SIZE:
+                return write.delete_item(section)
 
 
 def delete_all_sections(write: SessionWrite) -> None:
