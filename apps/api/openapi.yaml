@@ -2346,6 +2346,55 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /sessions/{sessionId}/departure:
+    get:
+      operationId: previewDeparture
+      parameters:
+      - in: path
+        name: sessionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sessions
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeparturePreview'
+          description: ''
+        4XX:
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: leaveSession
+      parameters:
+      - in: path
+        name: sessionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sessions
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /sessions/{sessionId}/events:
     get:
       operationId: listEvents
@@ -4193,6 +4242,18 @@ components:
       - kind
       - revision
       - sessionId
+    DeparturePreview:
+      type: object
+      properties:
+        assignedTaskCount:
+          type: integer
+          description: Open tasks assigned to you.
+        approverTaskCount:
+          type: integer
+          description: Open tasks with you as approver.
+      required:
+      - approverTaskCount
+      - assignedTaskCount
     Device:
       type: object
       properties:

@@ -44,6 +44,8 @@ AUTHOR = APPROVER      = Outcomes(401,      404,      404,   403,  OK,      403,
 AUTHOR_OR_OWNER        = Outcomes(401,      404,      404,   403,  OK,      403,  OK,    ARCHIVED)
 RECIPIENT              = Outcomes(401,      404,      404,   404,  404,     404,  OK,    OK)
 TOKEN_OWNER            = RECIPIENT
+# The other users have only their own grants.
+NON_OWNER              = Outcomes(401,      404,      404,   OK,   OK,      OK,   403,   403)
 # The access request is for the Edit level.
 BELOW_REQUESTED_LEVEL  = Outcomes(401,      OK,       OK,    OK,   OK,      422,  422,   ARCHIVED)
 # With the user whom the request names.
@@ -98,6 +100,8 @@ ROUTES = {
     "createGrant": OWNER,
     "updateGrant": OWNER,  # The request raises the level.
     "deleteGrant": OWNER_EVEN_IF_ARCHIVED,
+    "previewDeparture": NON_OWNER,
+    "leaveSession": NON_OWNER,
     "createAccessRequest": BELOW_REQUESTED_LEVEL,
     "getOwnAccessRequest": SIGNED_IN,
     "listAccessRequests": SIGNED_IN,

@@ -29,6 +29,8 @@ PARTICIPANT_OUTCOMES = {
     "createGrant": 403,
     "updateGrant": 403,
     "deleteGrant": 403,
+    "previewDeparture": 403,
+    "leaveSession": 403,
     "listSessionAccessRequests": 403,
     "updateMessage": 403,
     "deleteMessage": 403,

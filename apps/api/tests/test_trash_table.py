@@ -46,6 +46,7 @@ READS = {
     "listPeople": SESSION,
     "listGrantTargets": SESSION,
     "listGrants": SESSION,
+    "previewDeparture": SESSION,
     "getOwnAccessRequest": [],
     "listAccessRequests": SESSION,
     "listSessionAccessRequests": SESSION,

@@ -20,6 +20,11 @@ class GrantSerializer(CamelCaseSerializer):
     level = GrantLevelField()
 
 
+class DeparturePreviewSerializer(CamelCaseSerializer):
+    assigned_task_count = serializers.IntegerField(help_text="Open tasks assigned to you.")
+    approver_task_count = serializers.IntegerField(help_text="Open tasks with you as approver.")
+
+
 class AccessRequestSerializer(CamelCaseSerializer):
     id = serializers.UUIDField()
     session_id = serializers.UUIDField()

@@ -1,7 +1,7 @@
 from django.urls import path
 
 from threadwork.core.routers import ResourceRouter
-from threadwork.sharing.views import access_requests, grants
+from threadwork.sharing.views import access_requests, departures, grants
 
 router = ResourceRouter()
 router.register("access-requests", access_requests.AccessRequestViewSet, basename="access-request")
@@ -17,5 +17,6 @@ session_router.register(
 urlpatterns = [
     *router.urls,
     *session_router.urls,
+    path("sessions/<uuid:session_id>/departure", departures.DepartureView.as_view()),
     path("sessions/<uuid:session_id>/grant-targets", grants.GrantTargetListView.as_view()),
 ]
