@@ -35,6 +35,7 @@ defineScene("sessions-offline", { user: "Ana" }, async (page) => {
 
 defineScene("sessions-no-match", { user: "Ana" }, async (page) => {
   await page.getByRole("tab", { name: "Archived" }).click();
+  await pressButton(page, "Filter");
   await pressButton(page, "Label");
   await page.getByRole("radio", { name: "Design" }).click();
   await expect(page.getByText("No sessions match")).toBeVisible();

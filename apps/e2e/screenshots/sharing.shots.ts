@@ -75,12 +75,20 @@ defineScene("sharing-offline", { user: "Ana", session: "Q3 Launch" }, async (pag
 });
 
 defineScene("access-requests", { user: "Ana" }, async (page) => {
-  await page.getByRole("button", { name: /^Requests/ }).click();
+  await page.getByRole("button", { name: /access requests?$/ }).click();
   await expect(page.getByRole("button", { name: "Approve Gaël Moreau" })).toBeVisible();
 });
 
-defineScene("access-requests-empty", { user: "Ben" }, async (page) => {
-  await page.getByRole("button", { name: /^Requests/ }).click();
+async function createOwnerWithRequest(createUser) {
+  const [owner, requester] = [await createUser("Sam Reed"), await createUser("Kim Lee")];
+  const session = await owner.createSession("Offsite");
+  await requester.api.post(`/sessions/${session.id}/access-requests`, { level: "read" });
+  return owner;
+}
+
+defineScene("access-requests-empty", { user: createOwnerWithRequest }, async (page) => {
+  await page.getByRole("button", { name: "1 access request" }).click();
+  await page.getByRole("button", { name: "Approve Kim Lee" }).click();
   await expect(page.getByText("No requests waiting")).toBeVisible();
 });
 

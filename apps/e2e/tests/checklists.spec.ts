@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 
-import { expect, getSessionLink, test, type TestUser } from "../support";
+import { expect, getSessionLink, goOffline, goOnline, test, type TestUser } from "../support";
 
 async function createSharedChecklist(owner: TestUser, commenter: TestUser) {
   await commenter.joinAccount(owner);
@@ -85,4 +85,20 @@ test("saving the editor keeps a concurrent toggle", async ({ createUser, openApp
 
   await expect(getCardHeader(page, "Launch day, 1 of 2")).toBeVisible();
   await expect(page.getByRole("checkbox", { name: "Brief sales" })).toBeChecked();
+});
+
+test("an item that is ticked offline is saved on reconnecting", async ({ createUser, openApp }) => {
+  const [ann, ben] = [await createUser("Ann"), await createUser("Ben")];
+  const { session, checklist } = await createSharedChecklist(ann, ben);
+  const page = await openApp(ben, { link: getSessionLink(session) });
+  await expect(getCardHeader(page, "Launch day, 0 of 2")).toBeVisible();
+  await goOffline(page);
+
+  await page.getByRole("checkbox", { name: "Brief support" }).click();
+  await expect(getCardHeader(page, "Launch day, 1 of 2, 1 to send")).toBeVisible();
+  await goOnline(page);
+
+  await expect
+    .poll(() => ann.api.get(`/checklists/${checklist.id}`))
+    .toMatchObject({ items: [{ done: false }, { done: true }] });
 });

@@ -85,17 +85,18 @@ test("quick add reads the due date and remembers the session", async ({ createUs
   await expect(getButton(page, "Session: Personal")).toBeVisible();
 });
 
-test("the Today count is live and scrolls to today's tasks", async ({ createUser, openApp }) => {
+test("the Today chip is live and scrolls to today's tasks", async ({ createUser, openApp }) => {
   const ann = await createUser("Ann");
   const session = await ann.createSession("Q3 Launch");
   const overdueFields = { assigneeId: ann.id, dueAt: "2020-01-01T09:00:00Z" };
   for (let index = 0; index < 15; index++) await ann.createTask(session, "Late", overdueFields);
   const page = await openApp(ann);
-  await expect(getButton(page, "Today: 15 overdue")).toBeVisible();
+  await expect(getButton(page, "15 overdue")).toBeVisible();
+  await expect(getButton(page, /^\d+ today$/)).toBeHidden();
 
   const dueAt = `${new Date().toISOString().slice(0, 10)}T00:00:00Z`;
   await ann.createTask(session, "Pay the venue", { assigneeId: ann.id, dueAt, dueAllDay: true });
-  await getButton(page, "Today: 1 due").click();
+  await getButton(page, "1 today").click();
 
   await expect(getButton(page, /^Pay the venue/)).toBeInViewport();
 });

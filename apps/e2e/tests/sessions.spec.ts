@@ -1,4 +1,4 @@
-import { expect, getSessionLink, pressButton, test } from "../support";
+import { expect, getSessionLink, longPress, pressButton, test } from "../support";
 
 function getSessionRow(page, name) {
   return page.getByRole("button", { name: new RegExp(name) });
@@ -25,6 +25,7 @@ test("a new user creates a Full session and sees its seven views @acceptance", a
     "ToDo",
     "Mentions",
   ]);
+  await expect(page.getByRole("tab", { name: "Mentions" })).toBeInViewport({ ratio: 1 });
 });
 
 test("a label created in the editor filters the list", async ({ createUser, openApp }) => {
@@ -41,6 +42,7 @@ test("a label created in the editor filters the list", async ({ createUser, open
   await expect(page.getByRole("tab", { name: "Chat" })).toBeVisible();
   await pressButton(page, "Back");
 
+  await pressButton(page, "Filter");
   await pressButton(page, "Label");
   await page.getByRole("radio", { name: "Marketing" }).click();
 
@@ -79,4 +81,77 @@ test("deleting a session returns to the list", async ({ createUser, openApp }) =
     .click();
 
   await expect(page.getByText("No sessions yet")).toBeVisible();
+});
+
+test("a pinned session stays above a more recent one after a restart", async ({
+  createUser,
+  openApp,
+}) => {
+  const ann = await createUser("Ann");
+  await ann.createSession("Hiring");
+  await ann.createSession("Q3 Launch");
+  const page = await openApp(ann);
+
+  await longPress(getSessionRow(page, "Hiring"));
+  await pressButton(page, "Pin to top");
+  await expect.poll(() => ann.findSession("Hiring")).toMatchObject({ pinned: true });
+  await page.reload();
+
+  await expect(page.getByRole("heading", { name: "Pinned" })).toBeVisible();
+  await expect(getSessionRow(page, "Hiring|Q3 Launch")).toContainText(["Hiring", "Q3 Launch"]);
+});
+
+test("a session that is marked unread from its header is unread in the list", async ({
+  createUser,
+  openApp,
+}) => {
+  const ann = await createUser("Ann");
+  const session = await ann.createSession("Q3 Launch");
+  await ann.sendMessage(session, "Call the venue");
+  const page = await openApp(ann, { link: getSessionLink(session) });
+
+  await pressButton(page, "Session menu");
+  await pressButton(page, "Mark as unread");
+
+  await expect(getSessionRow(page, "Q3 Launch").getByLabel("1 unread")).toBeVisible();
+});
+
+test("leaving a session removes it and unassigns the user's task", async ({
+  createUser,
+  openApp,
+}) => {
+  const [ann, ben] = [await createUser("Ann"), await createUser("Ben")];
+  await ben.joinAccount(ann);
+  const session = await ann.createSession("Q3 Launch");
+  await ann.shareSession(session, ben, "edit");
+  const task = await ann.createTask(session, "Book the venue", { assigneeId: ben.id });
+  const page = await openApp(ben, { link: getSessionLink(session) });
+
+  await pressButton(page, "Session menu");
+  await pressButton(page, "Leave session");
+  const dialog = page.getByRole("dialog", { name: "Leave “Q3 Launch”?" });
+  await expect(dialog).toContainText("Your 1 open task will be unassigned.");
+  await pressButton(dialog, "Leave session");
+
+  await expect(page.getByText("You left “Q3 Launch”")).toBeVisible();
+  await expect(page.getByText("No sessions yet")).toBeVisible();
+  expect(await ann.api.get(`/tasks/${task.id}`)).toMatchObject({ assigneeId: null });
+});
+
+test("a session that the whole account has is muted instead of left", async ({
+  createUser,
+  openApp,
+}) => {
+  const [ann, ben] = [await createUser("Ann"), await createUser("Ben")];
+  await ben.joinAccount(ann);
+  const session = await ann.createSession("Office banter");
+  const grant = { targetType: "account", targetId: ann.me.accountId, level: "comment" };
+  await ann.api.post(`/sessions/${session.id}/grants`, grant);
+  const page = await openApp(ben);
+
+  await longPress(getSessionRow(page, "Office banter"));
+  await pressButton(page, "Leave session");
+  await pressButton(page, "Mute session");
+
+  await expect(getSessionRow(page, "Office banter").getByLabel("Muted")).toBeVisible();
 });

@@ -14,6 +14,10 @@ export type ReadChange = { sessionId: string; sequence: number; version: number 
   | { type: "unread"; unreadCount: number; mentionSequences: number[] }
 );
 
+export function hasUnread({ unreadCount, unreadMentionSequences }: Session): boolean {
+  return unreadCount > 0 || unreadMentionSequences.length > 0;
+}
+
 export function getLastSequence(session: Session): number {
   return session.lastMessage?.sequence ?? 0;
 }

@@ -14,9 +14,11 @@ interface CountBadgeProps {
   count: number;
   /** Follows the count for screen readers: "4 unread". */
   description?: string;
+  /** Shown before the count. */
+  prefix?: string;
 }
 
-export function CountBadge({ count, description = "unread" }: CountBadgeProps) {
+export function CountBadge({ count, description = "unread", prefix = "" }: CountBadgeProps) {
   const styles = useStyles();
   if (count <= 0) return null;
 
@@ -29,7 +31,7 @@ export function CountBadge({ count, description = "unread" }: CountBadgeProps) {
         color="onPrimary"
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
       >
-        {text}
+        {prefix + text}
       </Text>
     </View>
   );

@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import Clock from "lucide-react-native/icons/clock";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -6,10 +7,10 @@ import type { Checklist } from "../../api/types";
 import { spacing } from "../../theme/tokens";
 import { Card } from "../../ui/Card";
 import { Checkbox } from "../../ui/Checkbox";
+import { Icon } from "../../ui/Icon";
 import { ProgressBar } from "../../ui/ProgressBar";
 import { Text } from "../../ui/Text";
 import { Touchable } from "../../ui/Touchable";
-import { OfflineToggleTag } from "./OfflineToggleTag";
 import { getProgress } from "./progress";
 import { useChecklistToggles } from "./useChecklistToggles";
 
@@ -36,12 +37,13 @@ export function ChecklistCard({ checklist, maxItemCount, onLongPress }: Checklis
   const isCollapsible = items.length > maxItemCount + 1;
   const visibleItems = isCollapsible && !isExpanded ? items.slice(0, maxItemCount) : items;
   const progress = getProgress(items);
+  const offlineText = offlineCount > 0 ? `, ${offlineCount} to send` : "";
 
   return (
     <Card style={styles.card}>
       <Touchable
         role="button"
-        aria-label={`Checklist: ${title}, ${progress.label}`}
+        aria-label={`Checklist: ${title}, ${progress.label}${offlineText}`}
         onPress={() => navigation.navigate("Checklist", { sessionId, checklistId })}
         onLongPress={onLongPress}
         style={styles.header}
@@ -50,7 +52,8 @@ export function ChecklistCard({ checklist, maxItemCount, onLongPress }: Checklis
           <Text weight="semibold" numberOfLines={2} style={styles.title}>
             {title}
           </Text>
-          <OfflineToggleTag count={offlineCount} />
+          {/* An icon, because a tag could wrap the title and move the items during a tap. */}
+          {offlineCount > 0 && <Icon icon={Clock} size={14} color="warning" />}
           <Text variant="secondary" color={progress.isComplete ? "success" : "muted"}>
             {progress.label}
           </Text>

@@ -1,4 +1,5 @@
 import { randomUUID } from "expo-crypto";
+import Clock from "lucide-react-native/icons/clock";
 import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -19,6 +20,7 @@ import { FormScreen } from "../../ui/FormScreen";
 import { FormTextField } from "../../ui/FormTextField";
 import { showToast } from "../../ui/overlays/showToast";
 import { ProgressBar } from "../../ui/ProgressBar";
+import { Tag } from "../../ui/Tag";
 import { Text } from "../../ui/Text";
 import { EditorBanner } from "../items/editing/EditorBanner";
 import { ItemMenuButton } from "../items/ItemMenuButton";
@@ -36,7 +38,6 @@ import {
   type Row,
 } from "./checklistForm";
 import { createBlankRow, ItemListEditor } from "./ItemListEditor";
-import { OfflineToggleTag } from "./OfflineToggleTag";
 import { getProgress } from "./progress";
 import { useChecklistToggles } from "./useChecklistToggles";
 
@@ -149,7 +150,9 @@ export function ChecklistEditor({ sessionId, checklist, deletedScreen }: Checkli
         />
         <View style={styles.progress}>
           <ProgressBar progress={progress.fraction} label="Progress" style={styles.progressBar} />
-          <OfflineToggleTag count={offlineCount} />
+          {offlineCount > 0 && (
+            <Tag tone="warning" icon={Clock} label={`${offlineCount} to send`} />
+          )}
           <Text variant="secondary" color={progress.isComplete ? "success" : "muted"}>
             {progress.label}
           </Text>

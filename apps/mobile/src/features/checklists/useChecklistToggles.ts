@@ -35,7 +35,7 @@ export function useChecklistToggles(
 
   return {
     items: applyToggles(savedItems, entries),
-    offlineCount: isOffline ? entries.length : 0,
+    offlineCount: isOffline ? entries.filter(({ hasFailed }) => !hasFailed).length : 0,
     canToggle: canComment,
     toggleItem,
   };

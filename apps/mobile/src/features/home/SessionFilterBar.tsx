@@ -1,12 +1,15 @@
+import ListFilter from "lucide-react-native/icons/list-filter";
+import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 
 import { useClient } from "../../client/hooks/useClient";
+import { spacing } from "../../theme/tokens";
 import { ChipRow } from "../../ui/ChipRow";
 import { FilterChip } from "../../ui/FilterChip";
 import { pickOption } from "../../ui/overlays/pickOption";
+import { showActionSheet } from "../../ui/overlays/showActionSheet";
 import { SegmentedControl } from "../../ui/SegmentedControl";
-import { SelectChip } from "../../ui/SelectChip";
-import { SESSION_TYPES, TYPE_VALUES } from "../sessions/sessionFields";
+import { SESSION_STATUSES, SESSION_TYPES, TYPE_VALUES } from "../sessions/sessionFields";
 import { useStatusOptions } from "../sessions/useStatusOptions";
 import { findLabelName, listUsedLabels, type SessionFilters } from "./sessionFilters";
 
@@ -22,6 +25,7 @@ interface SessionFilterBarProps {
   onChange: (filters: SessionFilters) => void;
 }
 
+/** The Active and Archived tabs, the Filter menu, and a chip for each filter that is set. */
 export function SessionFilterBar({ filters, onChange }: SessionFilterBarProps) {
   const { sessions } = useClient();
   const statusOptions = useStatusOptions();
@@ -41,37 +45,73 @@ export function SessionFilterBar({ filters, onChange }: SessionFilterBarProps) {
       selected: filters.labelId,
       emptyMessage: "No session has a label yet. Add one when you create or edit a session.",
     });
-    if (labelId !== undefined) updateFilters({ labelId });
+    if (labelId) updateFilters({ labelId });
+  }
+
+  async function pickStatus() {
+    const selected = filters.status;
+    const status = await pickOption({ title: "Status", options: statusOptions, selected });
+    if (status) updateFilters({ status });
+  }
+
+  async function pickType() {
+    const type = await pickOption({ title: "Type", options: TYPE_OPTIONS, selected: filters.type });
+    if (type) updateFilters({ type });
+  }
+
+  const statusName = filters.status && SESSION_STATUSES[filters.status].label;
+  const typeName = filters.type && SESSION_TYPES[filters.type].label;
+  const fields = [
+    { key: "labelId", label: "Label", value: labelName, pickValue: pickLabel },
+    { key: "status", label: "Status", value: statusName, pickValue: pickStatus },
+    { key: "type", label: "Type", value: typeName, pickValue: pickType },
+  ] as const;
+  const activeFields = fields.filter(({ value }) => value);
+
+  function showFilterMenu() {
+    showActionSheet({
+      title: "Filter sessions",
+      actions: fields.map(({ label, value, pickValue }) => ({
+        label,
+        description: value ?? "Any",
+        onPress: pickValue,
+      })),
+    });
   }
 
   return (
-    <ChipRow>
-      <SegmentedControl
-        label="Sessions to show"
-        options={TABS}
-        value={filters.isArchived ? "archived" : "active"}
-        onChange={(tab) => updateFilters({ isArchived: tab === "archived" })}
-      />
-      <FilterChip
-        label="Label"
-        value={labelName}
-        onPress={() => void pickLabel()}
-        onClear={() => updateFilters({ labelId: undefined })}
-      />
-      <SelectChip
-        label="Status"
-        options={statusOptions}
-        value={filters.status}
-        onChange={(status) => updateFilters({ status })}
-        onClear={() => updateFilters({ status: undefined })}
-      />
-      <SelectChip
-        label="Type"
-        options={TYPE_OPTIONS}
-        value={filters.type}
-        onChange={(type) => updateFilters({ type })}
-        onClear={() => updateFilters({ type: undefined })}
-      />
-    </ChipRow>
+    <>
+      <View style={styles.bar}>
+        <SegmentedControl
+          label="Sessions to show"
+          options={TABS}
+          value={filters.isArchived ? "archived" : "active"}
+          onChange={(tab) => updateFilters({ isArchived: tab === "archived" })}
+        />
+        <FilterChip label="Filter" icon={ListFilter} onPress={showFilterMenu} />
+      </View>
+      {activeFields.length > 0 && (
+        <ChipRow>
+          {activeFields.map(({ key, label, value, pickValue }) => (
+            <FilterChip
+              key={key}
+              label={label}
+              value={value}
+              onPress={() => void pickValue()}
+              onClear={() => updateFilters({ [key]: undefined })}
+            />
+          ))}
+        </ChipRow>
+      )}
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-between",
+    paddingHorizontal: spacing.gutter,
+  },
+});

@@ -3,7 +3,7 @@ import { act, screen } from "@testing-library/react-native";
 import { createTestClient } from "../../../test/createTestClient";
 import { buildMessage, buildSession, OTHER_USER_ID, SESSION_ID } from "../../../test/factories";
 import { renderInScreen } from "../../../test/renderApp";
-import * as sessionTags from "../sessions/SessionTags";
+import * as sessionDetails from "./SessionDetails";
 import { SessionListScreen } from "./SessionListScreen";
 
 async function renderWithSessions(element, sessions) {
@@ -14,10 +14,10 @@ async function renderWithSessions(element, sessions) {
 
 describe("Session List", () => {
   test("a new message renders only its own row, even as that row moves to the top", async () => {
-    const tagsSpy = jest.spyOn(sessionTags, "SessionTags");
+    const detailsSpy = jest.spyOn(sessionDetails, "SessionDetails");
     const sessions = ["a", "b", "c"].map((id) => buildSession({ id, name: id }));
     const { socket } = await renderWithSessions(<SessionListScreen />, sessions);
-    tagsSpy.mockClear();
+    detailsSpy.mockClear();
 
     await act(async () => {
       socket.receive(
@@ -27,7 +27,7 @@ describe("Session List", () => {
     });
 
     expect(screen.getByText("Ben: Hello")).toBeOnTheScreen();
-    expect(tagsSpy.mock.calls.map(([props]) => props.session.id)).toEqual(["c"]);
+    expect(detailsSpy.mock.calls.map(([props]) => props.session.id)).toEqual(["c"]);
   });
 
   test("a direct session without messages is listed only while it has a draft", async () => {
@@ -44,6 +44,21 @@ describe("Session List", () => {
     await renderWithSessions(<SessionListScreen />, [buildSession({ unreadCount: 100 })]);
 
     expect(screen.getByText("99+")).toBeOnTheScreen();
+  });
+
+  test("an unread mention marks the unread count", async () => {
+    const session = buildSession({ unreadCount: 4, unreadMentionSequences: [2] });
+    await renderWithSessions(<SessionListScreen />, [session]);
+
+    expect(screen.getByText("@ 4")).toBeOnTheScreen();
+  });
+
+  test("a muted session has a mark in place of its unread count", async () => {
+    const session = buildSession({ unreadCount: 4, notify: "none" });
+    await renderWithSessions(<SessionListScreen />, [session]);
+
+    expect(screen.getByLabelText("Muted")).toBeOnTheScreen();
+    expect(screen.queryByLabelText(/unread/)).toBeNull();
   });
 
   test.each([

@@ -6,21 +6,32 @@ import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 
 import { useClient } from "../../client/hooks/useClient";
+import { spacing } from "../../theme/tokens";
 import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from "../../ui/FloatingButton";
 import { OfflineBanner } from "../../ui/OfflineBanner";
 import { showToast } from "../../ui/overlays/showToast";
 import { RecyclerList } from "../../ui/RecyclerList";
 import { Screen } from "../../ui/Screen";
+import { Text } from "../../ui/Text";
 import { useNow } from "../../ui/useNow";
 import { PushPermissionCard } from "../notifications/PushPermissionCard";
-import { QuickActions } from "./QuickActions";
+import { applyPreferences, usePendingPreferences } from "../sessions/useSessionPreferences";
+import { AttentionChips } from "./AttentionChips";
 import { SessionFilterBar } from "./SessionFilterBar";
-import { selectSessionIds, type SessionFilters } from "./sessionFilters";
+import { GROUP_TITLES, selectListEntries, type SessionFilters } from "./sessionFilters";
 import { SessionListHeader } from "./SessionListHeader";
 import { SessionListPlaceholder } from "./SessionListPlaceholder";
 import { SessionRow } from "./SessionRow";
 import { UnsentWorkBanner } from "./unsent/UnsentWorkBanner";
 import { useIsSessionListed } from "./useIsSessionListed";
+
+function GroupTitle({ title }: { title: string }) {
+  return (
+    <Text role="heading" variant="secondary" weight="semibold" color="muted" style={styles.title}>
+      {title}
+    </Text>
+  );
+}
 
 /** The Sessions tab. */
 export function SessionListScreen() {
@@ -30,11 +41,16 @@ export function SessionListScreen() {
   const [filters, setFilters] = useState<SessionFilters>({ isArchived: false });
   const [isRefreshing, setIsRefreshing] = useState(false);
   const isListed = useIsSessionListed();
-  const sessionIds = useStore(
+  const pendingPreferences = usePendingPreferences();
+  const entries = useStore(
     sessions.store,
-    useShallow((state) =>
-      selectSessionIds(Object.values(state.sessions).filter(isListed), filters),
-    ),
+    useShallow((state) => {
+      const listed = Object.values(state.sessions).filter(isListed);
+      return selectListEntries(
+        listed.map((session) => applyPreferences(session, pendingPreferences)),
+        filters,
+      );
+    }),
   );
   // A push needs another user as its actor, so the permission prompt requires a shared session.
   const hasSharedSession = useStore(sessions.store, (state) =>
@@ -64,14 +80,21 @@ export function SessionListScreen() {
       <UnsentWorkBanner />
       <RecyclerList
         ref={listRef}
-        data={sessionIds}
-        keyExtractor={(sessionId) => sessionId}
-        renderItem={({ item }) => <SessionRow sessionId={item} now={now} />}
+        data={entries}
+        keyExtractor={(entry) => entry}
+        getItemType={(entry) => (GROUP_TITLES.includes(entry) ? "title" : "session")}
+        renderItem={({ item }) =>
+          GROUP_TITLES.includes(item) ? (
+            <GroupTitle title={item} />
+          ) : (
+            <SessionRow sessionId={item} now={now} />
+          )
+        }
         // A session that moves to the top must not scroll the list with it.
         maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={
           <>
-            <QuickActions />
+            <AttentionChips />
             {hasSharedSession && <PushPermissionCard />}
             <SessionFilterBar filters={filters} onChange={setFilters} />
           </>
@@ -88,11 +111,14 @@ export function SessionListScreen() {
         contentContainerStyle={styles.content}
       />
       {/* Empty and error states have their own button, which this one would cover. */}
-      {sessionIds.length > 0 && (
+      {entries.length > 0 && (
         <FloatingButton label="New" accessibilityLabel="New session" onPress={openEditor} />
       )}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ content: { paddingBottom: FLOATING_BUTTON_CLEARANCE } });
+const styles = StyleSheet.create({
+  title: { paddingTop: spacing.sm, paddingHorizontal: spacing.gutter },
+  content: { paddingBottom: FLOATING_BUTTON_CLEARANCE },
+});

@@ -1,5 +1,5 @@
 import { buildSession } from "../../../test/factories";
-import { listUsedLabels, selectSessionIds } from "./sessionFilters";
+import { listUsedLabels, selectListEntries, selectSessionIds } from "./sessionFilters";
 
 const SESSIONS = [
   buildSession({
@@ -27,6 +27,23 @@ test.each([
   [{ labelId: "3" }, []],
 ])("filters %j select %j, most recent first", (filters, expectedIds) => {
   expect(selectSessionIds(SESSIONS, { isArchived: false, ...filters })).toEqual(expectedIds);
+});
+
+test.each([
+  [[], ["offsite", "hiring", "launch"]],
+  [["launch"], ["Pinned", "launch", "Recent", "offsite", "hiring"]],
+  [
+    ["launch", "offsite", "hiring"],
+    ["Pinned", "offsite", "hiring", "launch"],
+  ],
+  [["move"], ["offsite", "hiring", "launch"]],
+])("with %j pinned, the active list is %j", (pinnedIds, expectedEntries) => {
+  const sessions = SESSIONS.map((session) => ({
+    ...session,
+    pinned: pinnedIds.includes(session.id),
+  }));
+
+  expect(selectListEntries(sessions, { isArchived: false })).toEqual(expectedEntries);
 });
 
 test("labels that share a name are offered once", () => {

@@ -42,6 +42,18 @@ export function selectSessionIds(sessions: Session[], filters: SessionFilters): 
     .map(({ id }) => id);
 }
 
+export const GROUP_TITLES = ["Pinned", "Recent"];
+
+/** Session ids, with the entries of GROUP_TITLES before their groups when a session is pinned. */
+export function selectListEntries(sessions: Session[], filters: SessionFilters): string[] {
+  const sessionIds = selectSessionIds(sessions, filters);
+  const allPinnedIds = new Set(sessions.filter(({ pinned }) => pinned).map(({ id }) => id));
+  const pinnedIds = sessionIds.filter((id) => allPinnedIds.has(id));
+  const recentIds = sessionIds.filter((id) => !allPinnedIds.has(id));
+  if (pinnedIds.length === 0) return recentIds;
+  return ["Pinned", ...pinnedIds, ...(recentIds.length > 0 ? ["Recent", ...recentIds] : [])];
+}
+
 /** One label per name, in alphabetical order. */
 export function listUsedLabels(sessions: Session[]): Label[] {
   const labels = sessions.flatMap((session) => session.labels);

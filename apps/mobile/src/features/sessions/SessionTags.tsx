@@ -5,22 +5,14 @@ import { spacing } from "../../theme/tokens";
 import { Tag } from "../../ui/Tag";
 import { getStatusAppearance, SESSION_TYPES } from "./sessionFields";
 
-interface SessionTagsProps {
-  session: Session;
-  /** Further labels are shown as a count. */
-  maxLabelCount?: number;
-}
-
-export function SessionTags({ session, maxLabelCount = Infinity }: SessionTagsProps) {
-  const hiddenCount = session.labels.length - maxLabelCount;
+export function SessionTags({ session }: { session: Session }) {
   return (
     <View style={styles.tags}>
       <Tag label={SESSION_TYPES[session.type].label} />
       <Tag {...getStatusAppearance(session.status, session.archived)} />
-      {session.labels.slice(0, maxLabelCount).map(({ id, name, color }) => (
+      {session.labels.map(({ id, name, color }) => (
         <Tag key={id} label={name} color={color} />
       ))}
-      {hiddenCount > 0 && <Tag label={`+${hiddenCount}`} />}
     </View>
   );
 }

@@ -17,14 +17,16 @@ export interface SheetAction {
 
 interface ActionSheetOptions {
   title?: string;
+  /** The accessible name of a sheet without a `title`. */
+  label?: string;
   /** Drawn above the actions. `closeAndRun(callback)` closes the sheet, then runs `callback`. */
   header?: (closeAndRun: (callback?: () => unknown) => void) => ReactNode;
   /** Falsy entries are skipped, so that `canEdit && {...}` works. */
   actions: readonly (SheetAction | false | null | undefined)[];
 }
 
-export function showActionSheet({ title, header, actions }: ActionSheetOptions): void {
-  void presentOverlay<() => unknown>({ label: title ?? "Actions" }, (close) => (
+export function showActionSheet({ title, label, header, actions }: ActionSheetOptions): void {
+  void presentOverlay<() => unknown>({ label: title ?? label ?? "Actions" }, (close) => (
     <SheetBody title={title}>
       {header?.(close)}
       {actions.map(

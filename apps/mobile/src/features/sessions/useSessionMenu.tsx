@@ -1,27 +1,73 @@
-import { useNavigation } from "@react-navigation/native";
+import { useNavigation, useRoute } from "@react-navigation/native";
 import Archive from "lucide-react-native/icons/archive";
 import ArchiveRestore from "lucide-react-native/icons/archive-restore";
 import ArrowLeftRight from "lucide-react-native/icons/arrow-left-right";
 import History from "lucide-react-native/icons/history";
 import KeyRound from "lucide-react-native/icons/key-round";
 import Link from "lucide-react-native/icons/link";
+import LogOut from "lucide-react-native/icons/log-out";
+import Mail from "lucide-react-native/icons/mail";
+import MailOpen from "lucide-react-native/icons/mail-open";
 import Pencil from "lucide-react-native/icons/pencil";
+import Pin from "lucide-react-native/icons/pin";
+import PinOff from "lucide-react-native/icons/pin-off";
 import Trash from "lucide-react-native/icons/trash";
 
+import type { Session } from "../../api/types";
 import { useClient, useIsOffline } from "../../client/hooks/useClient";
 import { getPermissions } from "../../client/hooks/useSession";
+import { markSessionRead, markSessionUnread } from "../../client/mutations/readState";
+import { hasUnread } from "../../client/summary";
 import { showActionSheet, type SheetAction } from "../../ui/overlays/showActionSheet";
 import { copyLink } from "../items/sessionLinks";
+import { confirmLeaveSession } from "./confirmLeaveSession";
 import { confirmDeleteSession, convertSession, setSessionArchived } from "./sessionActions";
 import { SESSION_TYPES } from "./sessionFields";
+import { SessionMenuHeader } from "./SessionMenuHeader";
+import {
+  applyPreferences,
+  changePreferences,
+  usePendingPreferences,
+} from "./useSessionPreferences";
 
-/** Returns a function that shows the session's actions, after the caller's `leadingActions`. */
+/** Returns a function that shows the session's menu, which includes the caller's `extraActions`. */
 export function useSessionMenu(sessionId: string) {
   const client = useClient();
   const navigation = useNavigation();
+  const route = useRoute();
   const isDisabled = useIsOffline();
+  const pendingPreferences = usePendingPreferences();
 
-  return function showMenu(leadingActions: (SheetAction | false)[]) {
+  function markUnread() {
+    // An open chat would mark its messages read again.
+    if (route.name === "Session") navigation.goBack();
+    markSessionUnread(client, sessionId);
+  }
+
+  function listPersonalActions(session: Session): (SheetAction | false)[] {
+    const { pinned } = applyPreferences(session, pendingPreferences);
+    return [
+      {
+        label: pinned ? "Unpin" : "Pin to top",
+        icon: pinned ? PinOff : Pin,
+        isDisabled,
+        onPress: () => changePreferences(client, { sessionId, changes: { pinned: !pinned } }),
+      },
+      hasUnread(session)
+        ? {
+            label: "Mark as read",
+            icon: MailOpen,
+            onPress: () => markSessionRead(client, sessionId),
+          }
+        : session.lastMessage !== null && {
+            label: "Mark as unread",
+            icon: Mail,
+            onPress: markUnread,
+          },
+    ];
+  }
+
+  return function showMenu(extraActions: (SheetAction | false)[]) {
     const session = client.sessions.getSession(sessionId);
     if (!session) return;
     const { canEdit, canManage, isOwner } = getPermissions(session);
@@ -30,9 +76,11 @@ export function useSessionMenu(sessionId: string) {
     const hasTasks = session.taskCount > 0;
 
     void showActionSheet({
-      title: session.name,
+      label: session.name,
+      header: () => <SessionMenuHeader session={session} />,
       actions: [
-        ...leadingActions,
+        ...listPersonalActions(session),
+        ...extraActions,
         canManage && {
           label: "Edit session",
           icon: Pencil,
@@ -71,6 +119,13 @@ export function useSessionMenu(sessionId: string) {
           isDisabled,
           onPress: () => void setSessionArchived(client, sessionId, !session.archived),
         },
+        !isOwner &&
+          !isDirect && {
+            label: "Leave session",
+            icon: LogOut,
+            isDisabled,
+            onPress: () => confirmLeaveSession(client, session),
+          },
         isOwner && {
           label: "Delete session",
           icon: Trash,

@@ -1,0 +1,62 @@
+import { StyleSheet, View } from "react-native";
+
+import type { Session } from "../../api/types";
+import { spacing } from "../../theme/tokens";
+import { Dot } from "../../ui/Dot";
+import { ProgressBar } from "../../ui/ProgressBar";
+import { Text } from "../../ui/Text";
+import { getStatusAppearance, SESSION_TYPES } from "../sessions/sessionFields";
+
+const MAX_LABEL_COUNT = 2;
+
+/** The last line of a session's row: its type, status, labels and task progress. */
+export function SessionDetails({ session }: { session: Session }) {
+  const { type, status, archived, labels, taskCount, completedTaskCount } = session;
+  const isOnHold = status === "on_hold" && !archived;
+  const hiddenLabelCount = labels.length - MAX_LABEL_COUNT;
+
+  return (
+    <View style={styles.line}>
+      <View style={styles.fields}>
+        <Text variant="caption" color="muted">
+          {`${SESSION_TYPES[type].label} · `}
+          <Text color={isOnHold ? "warning" : "muted"} weight={isOnHold ? "semibold" : "regular"}>
+            {getStatusAppearance(status, archived).label}
+          </Text>
+        </Text>
+        {labels.slice(0, MAX_LABEL_COUNT).map(({ id, name, color }) => (
+          <View key={id} style={styles.label}>
+            <Dot color={color} size={7} />
+            <Text variant="caption" color="muted" numberOfLines={1} style={styles.labelName}>
+              {name}
+            </Text>
+          </View>
+        ))}
+        {hiddenLabelCount > 0 && (
+          <Text variant="caption" color="muted">{`+${hiddenLabelCount}`}</Text>
+        )}
+      </View>
+      {taskCount > 0 && (
+        <View style={styles.progress}>
+          <ProgressBar
+            progress={completedTaskCount / taskCount}
+            label={`${completedTaskCount} of ${taskCount} tasks completed`}
+            style={styles.progressBar}
+          />
+          <Text variant="caption" color="muted" aria-hidden>
+            {completedTaskCount}/{taskCount}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: "row", alignItems: "flex-start", gap: spacing.sm },
+  fields: { flex: 1, flexDirection: "row", flexWrap: "wrap", columnGap: spacing.sm },
+  label: { flexDirection: "row", alignItems: "center", gap: spacing.xs, maxWidth: "100%" },
+  labelName: { flexShrink: 1 },
+  progress: { flexDirection: "row", alignItems: "center", gap: 6 },
+  progressBar: { width: 32 },
+});
