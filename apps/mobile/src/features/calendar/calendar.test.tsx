@@ -115,7 +115,10 @@ async function saveNotesWithServerError(notes) {
 test("a save sends only the changed field", async () => {
   const server = await saveNotesWithServerError("Room 2");
 
-  expect(JSON.parse(server.history.patch[0].data)).toEqual({ notes: "Room 2" });
+  expect(JSON.parse(server.history.patch[0].data)).toEqual({
+    notes: "Room 2",
+    previous: { notes: "" },
+  });
 });
 
 test("a failed save keeps the typed text", async () => {
