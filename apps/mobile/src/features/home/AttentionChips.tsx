@@ -73,7 +73,7 @@ function Chip({ count, unit, icon: Glyph, tone, onPress }: ChipProps) {
   const { text, background } = useTheme().tones[tone];
   if (count === 0) return null;
   return (
-    <Touchable onPress={onPress}>
+    <Touchable role="button" onPress={onPress}>
       <View style={[styles.chip, { backgroundColor: background }]}>
         <Glyph size={16} color={text} aria-hidden />
         <Text
