@@ -114,6 +114,7 @@ def _create_upload_step(
         user=studio.users[user_key],
         session_id=studio.sessions[session_key].id,
         content=SimpleUploadedFile(name, content, mime),
+        name=name,
         folder_id=folder_id,
     )
     return Step(at, upload)

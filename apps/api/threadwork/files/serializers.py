@@ -104,6 +104,15 @@ class FileUploadSerializer(CamelCaseSerializer):
     folder_id = serializers.UUIDField(required=False, allow_null=True)
     reply_to_id = serializers.UUIDField(required=False, allow_null=True)
 
+    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
+        """Without `name`, the part's file name is used and must pass the same checks."""
+        if "name" not in attrs:
+            try:
+                attrs["name"] = self.fields["name"].run_validation(attrs["content"].name)
+            except serializers.ValidationError as error:
+                raise serializers.ValidationError({"name": error.detail}) from error
+        return attrs
+
 
 class AvatarUploadSerializer(CamelCaseSerializer):
     file = UploadField(max_bytes=limits.AVATAR_BYTES, source="content")

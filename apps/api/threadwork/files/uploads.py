@@ -67,8 +67,8 @@ def upload_file(
     user: User,
     session_id: UUID,
     content: "UploadedFile[Any]",
+    name: str,
     file_id: UUID | None = None,
-    name: str | None = None,
     folder_id: UUID | None = None,
     reply_to_id: UUID | None = None,
 ) -> FileItem:
@@ -82,9 +82,7 @@ def upload_file(
     # Checked again under the locks. Here it saves storing the bytes.
     require_quota(user, content.size or 0)
     release_connection()
-    file = _build_file(
-        user=user, file_id=file_id or uuid4(), content=content, name=name or str(content.name)
-    )
+    file = _build_file(user=user, file_id=file_id or uuid4(), content=content, name=name)
     with stage_bytes("files", content) as path, lock_session(user, session_id, Level.EDIT) as write:
         if existing := write.find_existing_by_id(FileItem, file_id):
             return existing

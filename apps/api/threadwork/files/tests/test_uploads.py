@@ -59,6 +59,13 @@ def test_name_field_overrides_the_part_name():
     assert response.json()["name"] == '"a/b".txt'
 
 
+@pytest.mark.parametrize("part_name", [" ", "\u3164"])
+def test_invisible_part_name_is_rejected(part_name):
+    response = post_upload(SessionFactory(), part_name=part_name)
+
+    assert response.json()["fieldErrors"] == {"name": ["This can't be empty."]}
+
+
 def test_storage_path_does_not_depend_on_the_name():
     post_upload(SessionFactory(), name="../../report.txt")
 
