@@ -1,22 +1,34 @@
-"""Moves the files of a trashed folder into its trash entry, in batches.
+"""Moves the files of a folder into and out of its trash entry, in batches.
 
-`FileItem.objects` excludes them from the start. A batch adds their tombstones and detaches their
-cards, which for all files of a large folder would hold the session lock for too long.
+Each file needs a tombstone and a change to its card, which for all files of a large folder would
+hold the session lock for too long. A request processes the first batch, and a job the others.
+A file is pending while its folder is in the trash and no batch has reached it. `FileItem.objects`
+excludes it from the start.
 """
 
 from uuid import UUID
 
 from django.db.models import QuerySet
 
-from threadwork.chat.cards import detach_cards
+from threadwork.chat.cards import detach_cards, reattach_cards
+from threadwork.core import limits
+from threadwork.core.errors import ApplicationError
 from threadwork.core.expressions import IsAnyOf
 from threadwork.files.models import FileItem
 from threadwork.sessions.models import Session
 from threadwork.sessions.writes import SessionWrite, lock_sessions
 from threadwork.trash.models import TrashEntry
-from threadwork.trash.services import trash_contents
+from threadwork.trash.services import trash_contents, untrash_contents
 
-BATCH_SIZE = 2000
+# Above CHANGED_ITEMS, so that a restored batch makes every client reload the session. That also
+# returns the files that were still pending, which get no new revision.
+BATCH_SIZE = 2 * limits.CHANGED_ITEMS
+
+
+class FolderRestoringError(ApplicationError):
+    status = 409
+    code = "folder_restoring"
+    message = "A large folder is still being restored. Try again in a moment."
 
 
 def list_pending_files() -> QuerySet[FileItem]:
@@ -34,9 +46,40 @@ def trash_next_files(write: SessionWrite, entry_id: UUID) -> bool:
 
 def trash_remaining_files(entry_id: UUID) -> None:
     """Each batch commits, and releases the session lock."""
-    entries = TrashEntry.objects.filter(id=entry_id)
-    sessions = Session.with_trash.filter(id__in=entries.values("session"))
     while list_pending_files().filter(folder__trash_entry=entry_id).exists():
-        with lock_sessions(sessions) as writes:
+        with lock_sessions(_list_entry_sessions(entry_id)) as writes:
             for write in writes:
                 trash_next_files(write, entry_id)
+
+
+def untrash_next_files(write: SessionWrite, entry_id: UUID) -> bool:
+    """Process one batch. Returns whether files remain."""
+    trashed = FileItem.with_trash.filter(trash_entry=entry_id)
+    # Attachments first, so that they return together with the reset of their task's approval.
+    file_ids = trashed.order_by("message__reply_to").values_list("id", flat=True)[:BATCH_SIZE]
+    batch = FileItem.with_trash.filter(IsAnyOf("id", file_ids))
+    batch.filter(message__deleted=True).update(message=None)
+    reattach_cards(write, batch, preview_field="name")
+    untrash_contents(write, batch)
+    return trashed.exists()
+
+
+def untrash_remaining_files(entry_id: UUID) -> None:
+    """Each batch commits, and releases the session lock. The last one deletes the entry."""
+    entries = TrashEntry.objects.filter(id=entry_id, is_restoring=True)
+    while entries.exists():
+        with lock_sessions(_list_entry_sessions(entry_id)) as writes:
+            for write in writes:
+                if not untrash_next_files(write, entry_id):
+                    entries.delete()
+
+
+def require_no_restoration(write: SessionWrite) -> None:
+    """Call before deleting folders, which would leave out the files that have yet to return."""
+    if TrashEntry.objects.filter(session=write.session, is_restoring=True).exists():
+        raise FolderRestoringError()
+
+
+def _list_entry_sessions(entry_id: UUID) -> QuerySet[Session]:
+    entries = TrashEntry.objects.filter(id=entry_id)
+    return Session.with_trash.filter(id__in=entries.values("session"))

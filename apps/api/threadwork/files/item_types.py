@@ -1,5 +1,6 @@
 from threadwork.chat.models import MessageKind
-from threadwork.files.deletion import restore_file, restore_folder
+from threadwork.files.deletion import restore_file
+from threadwork.files.folder_deletion import restore_folder
 from threadwork.files.models import FileItem, Folder
 from threadwork.files.serializers import FileItemSerializer, FolderSerializer
 from threadwork.sessions.items import ItemType, register_item_type

@@ -10,12 +10,17 @@ from django.utils import timezone
 from threadwork.core.connections import release_connection
 from threadwork.core.health import StorageStatus, get_storage_status
 from threadwork.core.scheduling import run_every
-from threadwork.files.folder_contents import list_pending_files, trash_remaining_files
+from threadwork.files.folder_contents import (
+    list_pending_files,
+    trash_remaining_files,
+    untrash_remaining_files,
+)
 from threadwork.files.images import render_thumbnail
 from threadwork.files.models import FileItem
 from threadwork.files.storage import delete_due_paths, keep_bytes, stage_bytes
 from threadwork.sessions.models import Session
 from threadwork.sessions.writes import lock_sessions
+from threadwork.trash.models import TrashEntry
 
 THUMBNAIL_RETRY_INTERVAL = timedelta(seconds=20)
 THUMBNAIL_RETRY_BATCH_SIZE = 200
@@ -81,6 +86,18 @@ def resume_folder_deletions() -> None:
     """Recovers the jobs that were lost or interrupted."""
     for entry_id in list_pending_files().values_list("folder__trash_entry", flat=True).distinct():
         finish_folder_deletion.delay(str(entry_id))
+
+
+@shared_task
+def finish_folder_restoration(entry_id: str) -> None:
+    untrash_remaining_files(UUID(entry_id))
+
+
+@run_every(timedelta(minutes=1))
+def resume_folder_restorations() -> None:
+    """Recovers the jobs that were lost or interrupted."""
+    for entry_id in TrashEntry.objects.filter(is_restoring=True).values_list("id", flat=True):
+        finish_folder_restoration.delay(str(entry_id))
 
 
 def _list_pending_images() -> QuerySet[FileItem]:

@@ -39,7 +39,8 @@ def restore_entry(*, user: User, item_id: UUID) -> Restoration:
                 raise TypeError(f"The ItemType of kind={entry.kind} has no restore_item")
             restore_item(write, entry)
         publish_trash_update(write, entry)
-        entry.delete()
+        if not entry.is_restoring:
+            entry.delete()
         return Restoration(item_id, entry.kind, entry.session_id)
 
 

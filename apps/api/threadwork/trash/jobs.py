@@ -39,6 +39,6 @@ def erase_trash_entry(entry_id: str) -> None:
 def erase_expired_trash() -> None:
     """Also resumes each erasure whose job was lost or interrupted."""
     expired = TrashEntry.objects.filter(created_at__lte=timezone.now() - RETENTION_PERIOD)
-    expired.filter(is_erasing=False).update(is_erasing=True)
+    expired.filter(is_erasing=False, is_restoring=False).update(is_erasing=True)
     erasing_entries = TrashEntry.objects.filter(is_erasing=True)
     erase_trash_entries(list(erasing_entries.values_list("id", flat=True)))

@@ -36,12 +36,17 @@ class TrashEntry(BaseModel):
     deleted_by = models.ForeignKey(User, models.PROTECT, related_name="+")
     # Once set, the entry is unlisted and cannot be restored. It is erased after its rows.
     is_erasing = models.BooleanField(default=False)
+    # Set while a job returns the last files of a restored folder. The entry is unlisted.
+    is_restoring = models.BooleanField(default=False, db_default=False)
 
     class Meta:
         indexes = [
             models.Index(name="trashentry_session", fields=["session", "-created_at", "-id"]),
             models.Index(name="trashentry_created", fields=["created_at"]),
             models.Index(name="trashentry_erasing", fields=["id"], condition=Q(is_erasing=True)),
+            models.Index(
+                name="trashentry_restoring", fields=["session"], condition=Q(is_restoring=True)
+            ),
         ]
         constraints = [
             create_choice_constraint("kind", TrashKind),

@@ -36,7 +36,7 @@ def find_entry(*, user: User, item_id: UUID) -> TrashEntry | None:
 
 def list_restorable_entries() -> QuerySet[TrashEntry]:
     cutoff = timezone.now() - RETENTION_PERIOD
-    return TrashEntry.objects.filter(is_erasing=False, created_at__gt=cutoff)
+    return TrashEntry.objects.filter(is_erasing=False, is_restoring=False, created_at__gt=cutoff)
 
 
 def list_trashable_models() -> list[type[TrashableItem]]:

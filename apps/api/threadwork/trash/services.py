@@ -6,6 +6,7 @@ from django.db.models import QuerySet
 
 from threadwork.activity.models import ActivityAction
 from threadwork.core.errors import ForbiddenError
+from threadwork.core.expressions import IsAnyOf
 from threadwork.core.realtime import publish_event
 from threadwork.sessions.models import Level, Tombstone
 from threadwork.sessions.tombstones import list_tombstones
@@ -67,8 +68,9 @@ def untrash_item(model: type[Trashable], entry: TrashEntry) -> Trashable:
     return model.with_trash.get(id=entry.item_id)
 
 
-def untrash_contents(write: SessionWrite, model: type[Trashable], entry: TrashEntry) -> None:
-    """Reverse `trash_contents` for the rows of `model`."""
-    items = model.with_trash.filter(trash_entry=entry)
-    list_tombstones(model).filter(id__in=items.values("id")).delete()
+def untrash_contents(write: SessionWrite, items: QuerySet[Trashable]) -> None:
+    """Reverse `trash_contents`."""
+    # Not a subquery, which PostgreSQL runs once per tombstone until it has analyzed the new ones.
+    item_ids = items.values_list("id", flat=True)
+    list_tombstones(items.model).filter(IsAnyOf("id", item_ids)).delete()
     write.update_items(items, trash_entry=None)

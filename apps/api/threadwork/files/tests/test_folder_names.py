@@ -31,6 +31,14 @@ def test_create_rejects_the_name_of_a_sibling(sibling_name):
     assert response.json()["fieldErrors"] == {"name": DUPLICATE_ERROR}
 
 
+def test_create_rejects_a_sibling_name_in_another_unicode_form():
+    sibling = FolderFactory(name="Caf\u00e9")
+
+    response = post_folder(sibling.session, name="Cafe\u0301")
+
+    assert response.status_code == 422
+
+
 def test_create_accepts_a_name_that_another_parent_holds():
     parent = FolderFactory(name="Logos")
 
