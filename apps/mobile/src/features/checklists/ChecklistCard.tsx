@@ -84,6 +84,6 @@ export function ChecklistCard({ checklist, maxItemCount, onLongPress }: Checklis
 const styles = StyleSheet.create({
   card: { gap: 0, paddingTop: 0, paddingBottom: spacing.xs },
   header: { gap: spacing.sm, paddingTop: 10, paddingBottom: 6 },
-  titleRow: { flexDirection: "row", alignItems: "baseline", gap: spacing.sm },
+  titleRow: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   title: { flex: 1 },
 });
