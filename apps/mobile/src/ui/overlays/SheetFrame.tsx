@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { createStyles } from "../../theme/createStyles";
 import { spacing } from "../../theme/tokens";
+import { TapGuard, useIsTapBlocked } from "../TapGuard";
 import { useAndroidBack } from "../useAndroidBack";
 import { dismissOverlay, removeOverlay, type Overlay } from "./overlayStore";
 import { useToastInset } from "./showToast";
@@ -28,6 +29,19 @@ function SheetHandle() {
     <View style={styles.handleArea}>
       <View style={styles.handle} />
     </View>
+  );
+}
+
+function CloseArea({ onPress }: { onPress: () => void }) {
+  const isTapBlocked = useIsTapBlocked();
+  return (
+    <Pressable
+      role="button"
+      aria-label="Close"
+      disabled={isTapBlocked}
+      onPress={onPress}
+      style={StyleSheet.absoluteFill}
+    />
   );
 }
 
@@ -60,12 +74,10 @@ export function SheetFrame({ overlay, isTopmost }: { overlay: Overlay; isTopmost
       style={StyleSheet.absoluteFill}
     >
       <Animated.View style={[styles.backdrop, backdropStyle]} />
-      <Pressable
-        role="button"
-        aria-label="Close"
-        onPress={() => dismissOverlay(id)}
-        style={StyleSheet.absoluteFill}
-      />
+      {/* The second tap of a double tap would close the sheet that the first one opened. */}
+      <TapGuard layoutKey={id}>
+        <CloseArea onPress={() => dismissOverlay(id)} />
+      </TapGuard>
       <BottomSheet
         ref={sheetRef}
         accessible={false}
