@@ -11,8 +11,8 @@ function acceptMessage(outgoing) {
   return { message: buildMessage(outgoing) };
 }
 
-function mockErrorAck(status, message) {
-  return () => ({ error: { status, code: "rejected", message, fieldErrors: {} } });
+function mockErrorAck(status, message, code = "rejected") {
+  return () => ({ error: { status, code, message, fieldErrors: {} } });
 }
 
 function listSentBodies(socket) {
@@ -76,6 +76,16 @@ test("a rejected message keeps its text and the server's error message", async (
   expect(client.outbox.getEntries()).toMatchObject([
     { message: { body: "1" }, hasFailed: true, errorMessage: "This session is archived." },
   ]);
+});
+
+test("a rejection by an archived session is stored in the past tense", async () => {
+  const { client, socket } = await createTestClient();
+  socket.acknowledge.mockImplementation(mockErrorAck(403, "This session is archived.", "archived"));
+
+  client.outbox.enqueueMessage(buildOutgoingMessage("1"));
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(client.outbox.getEntries()).toMatchObject([{ errorMessage: "The session was archived." }]);
 });
 
 test("a rejected message does not block the next", async () => {

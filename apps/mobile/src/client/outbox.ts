@@ -10,6 +10,9 @@ import {
 } from "./persistentQueue";
 import type { AppSocket, OutgoingMessage } from "./socket";
 
+/** In the past tense, because the entry keeps it after the session is unarchived. */
+const ARCHIVED_MESSAGE = "The session was archived.";
+
 /** A stored type: a change to it needs a new version and a migration in OUTBOX_FORMAT. */
 export interface OutboxEntry extends QueueEntry {
   message: OutgoingMessage;
@@ -69,7 +72,8 @@ export function createOutbox(dependencies: Dependencies) {
       onUnauthorized();
       return { status: "retry" };
     }
-    return { status: "failed", errorMessage: ack.error.message };
+    const isArchived = ack.error.code === "archived";
+    return { status: "failed", errorMessage: isArchived ? ARCHIVED_MESSAGE : ack.error.message };
   }
 
   const queue = createPersistentQueue({

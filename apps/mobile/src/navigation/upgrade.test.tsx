@@ -3,6 +3,7 @@ import { FakeSocket } from "../../test/FakeSocket";
 import { buildChanges, buildMessage, buildPage } from "../../test/factories";
 import { buildFile } from "../../test/fileFactories";
 import { readRelease, RELEASE_NAMES } from "../../test/releases";
+import { TAP_GUARD_DURATION_MS } from "../ui/TapGuard";
 
 /** With a cold cache, loading the app transpiles every screen. */
 const MODULE_LOAD_TIMEOUT_MS = 300_000;
@@ -192,6 +193,7 @@ describe.each(RELEASE_NAMES)("after an upgrade from %s", (releaseName) => {
 
   test("the rejected message can be sent again", async () => {
     await openChat(hiring);
+    await act(() => jest.advanceTimersByTimeAsync(TAP_GUARD_DURATION_MS));
 
     await pressButton("Retry");
 

@@ -2,6 +2,7 @@ import { act, screen } from "@testing-library/react-native";
 
 import { buildUser, OTHER_USER_ID, SESSION_ID, USER_ID } from "../../../../test/factories";
 import { createMessage, pressButton, renderChat, typeMessage } from "../../../../test/renderChat";
+import { waitForTapGuard } from "../../../../test/waitForTapGuard";
 import { getMessageLengthError } from "./messageLength";
 
 async function renderEdit(message) {
@@ -79,6 +80,7 @@ test("a rejected message shows the server's reason", async () => {
 test("editing a rejected message returns it to the input", async () => {
   await renderRejectedMessage("Are you in?");
   await screen.findByText(/^Not sent/);
+  await waitForTapGuard();
 
   await pressButton("Edit");
 

@@ -11,6 +11,7 @@ import { Button } from "../../../ui/Button";
 import { FieldError } from "../../../ui/FieldError";
 import { Icon } from "../../../ui/Icon";
 import { Text } from "../../../ui/Text";
+import { UnsentTapGuard } from "../unsent/UnsentTapGuard";
 import { useConversation } from "./ConversationContext";
 import { MessageFrame } from "./MessageFrame";
 import { MessageText } from "./MessageText";
@@ -46,9 +47,11 @@ function FailureActions({ sessionId, actions }: { sessionId: string; actions: Ac
   const { canComment } = usePermissions(sessionId);
   return (
     <View style={styles.actions}>
-      <Button variant="plain" size="small" label="Retry" onPress={actions.retryMessage} />
       {canComment ? (
-        <Button variant="plain" size="small" label="Edit" onPress={actions.moveToComposer} />
+        <>
+          <Button variant="plain" size="small" label="Retry" onPress={actions.retryMessage} />
+          <Button variant="plain" size="small" label="Edit" onPress={actions.moveToComposer} />
+        </>
       ) : (
         <Button variant="plain" size="small" label="Copy" onPress={actions.copyMessage} />
       )}
@@ -73,14 +76,16 @@ export const UnsentRow = memo(function UnsentRow({ entry, hasHeader }: UnsentRow
     <MessageFrame authorId={userId} hasHeader={hasHeader} onShowActions={actions.showActions}>
       {quote && <Quote quote={quote} />}
       <MessageText body={body} mentions={mentions} onLongPress={actions.showActions} />
-      {!entry.hasFailed ? (
-        <PendingStatus actions={actions} />
-      ) : (
-        <>
-          <FieldError message={`Not sent. ${entry.errorMessage}`} style={styles.error} />
-          <FailureActions sessionId={sessionId} actions={actions} />
-        </>
-      )}
+      <UnsentTapGuard>
+        {!entry.hasFailed ? (
+          <PendingStatus actions={actions} />
+        ) : (
+          <>
+            <FieldError message={`Not sent. ${entry.errorMessage}`} style={styles.error} />
+            <FailureActions sessionId={sessionId} actions={actions} />
+          </>
+        )}
+      </UnsentTapGuard>
     </MessageFrame>
   );
 });

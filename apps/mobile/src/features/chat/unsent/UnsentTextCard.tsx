@@ -8,6 +8,7 @@ import { Button } from "../../../ui/Button";
 import { Card } from "../../../ui/Card";
 import { Text } from "../../../ui/Text";
 import { confirmDiscard, copyToClipboard } from "./unsentActions";
+import { UnsentTapGuard } from "./UnsentTapGuard";
 
 interface UnsentTextCardProps {
   /** Names the text in the confirmation, as in "message" or "draft". */
@@ -31,7 +32,11 @@ export function UnsentTextCard(props: UnsentTextCardProps) {
       </Text>
       <Text numberOfLines={lineCount}>{text}</Text>
       <View style={styles.actions}>
-        {onRetry && <Button variant="plain" size="small" label="Retry" onPress={onRetry} />}
+        {onRetry && (
+          <UnsentTapGuard>
+            <Button variant="plain" size="small" label="Retry" onPress={onRetry} />
+          </UnsentTapGuard>
+        )}
         <Button
           variant="plain"
           size="small"

@@ -6,6 +6,7 @@ import { buildLocalFile } from "../../../../test/createTestServices";
 import { buildMessage, SESSION_ID } from "../../../../test/factories";
 import { renderInScreen } from "../../../../test/renderApp";
 import { createMessage, pressButton, renderChat, typeMessage } from "../../../../test/renderChat";
+import { waitForTapGuard } from "../../../../test/waitForTapGuard";
 import { useCancellationErrors } from "./useCancellationErrors";
 
 jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn() }));
@@ -48,6 +49,35 @@ test("a message that is delivered while its sheet is open is still cancelled", a
   await screen.findByDisplayValue("On the train");
   const request = server.history.post.find(({ url }) => url === CANCELLATION_ROUTE);
   expect(JSON.parse(request.data)).toEqual({ id: message.id });
+});
+
+test("an upload that moves under a second tap on Cancel is not cancelled", async () => {
+  const { client } = await renderChat();
+  for (const name of ["First.pdf", "Second.pdf"]) {
+    const file = buildLocalFile({ name });
+    await act(() => client.uploads.enqueueFile(name, file, { sessionId: SESSION_ID }));
+  }
+  await waitForTapGuard();
+
+  await pressButton("Cancel upload of Second.pdf");
+  await pressButton("Cancel upload of First.pdf");
+
+  expect(client.uploads.getEntries()).toMatchObject([{ name: "First.pdf" }]);
+});
+
+test("a rejected message that moves under a second tap on Edit stays in the outbox", async () => {
+  const { client, socket } = await renderChat();
+  socket.acknowledge.mockResolvedValue({ error: { status: 422, message: "Rejected." } });
+  for (const text of ["First", "Second"]) {
+    typeMessage(text);
+    await pressButton("Send");
+  }
+  await waitForTapGuard();
+
+  await act(async () => fireEvent.press(screen.getAllByRole("button", { name: "Edit" })[0]));
+  await pressButton("Edit");
+
+  expect(client.outbox.getEntries()).toHaveLength(1);
 });
 
 test("a cancellation that the server rejects is reported", async () => {

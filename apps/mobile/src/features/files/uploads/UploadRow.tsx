@@ -15,6 +15,7 @@ import { confirmAction } from "../../../ui/overlays/confirmAction";
 import { showError } from "../../../ui/overlays/showError";
 import { ProgressBar } from "../../../ui/ProgressBar";
 import { Text } from "../../../ui/Text";
+import { UnsentTapGuard } from "../../chat/unsent/UnsentTapGuard";
 import { formatTransfer } from "../fileText";
 import { FileTile } from "../FileTile";
 
@@ -90,13 +91,15 @@ export function UploadRow({ upload, isReasonHidden = false }: UploadRowProps) {
               onPress={() => void shareSavedFile().catch(showError)}
             />
           )}
-          <IconButton
-            icon={X}
-            size={20}
-            color="muted"
-            label={hasFailed ? `Remove ${name}` : `Cancel upload of ${name}`}
-            onPress={() => void (hasFailed ? confirmRemoval() : unsentWork.cancelEntry(upload))}
-          />
+          <UnsentTapGuard>
+            <IconButton
+              icon={X}
+              size={20}
+              color="muted"
+              label={hasFailed ? `Remove ${name}` : `Cancel upload of ${name}`}
+              onPress={() => void (hasFailed ? confirmRemoval() : unsentWork.cancelEntry(upload))}
+            />
+          </UnsentTapGuard>
         </>
       }
     >

@@ -14,6 +14,7 @@ import {
 } from "../../../../test/factories";
 import { renderInScreen } from "../../../../test/renderApp";
 import { pressButton } from "../../../../test/renderChat";
+import { waitForTapGuard } from "../../../../test/waitForTapGuard";
 import { SessionListScreen } from "../SessionListScreen";
 import { UnsentWorkScreen } from "./UnsentWorkScreen";
 
@@ -155,6 +156,7 @@ describe("the work of a lost session", () => {
     socket.acknowledge.mockResolvedValue({ message: buildMessage(MESSAGE) });
     await renderInScreen(<UnsentWorkScreen />, { client });
     await act(async () => client.sessions.mergeSession(buildSession()));
+    await waitForTapGuard();
 
     await pressButton("Retry");
 
