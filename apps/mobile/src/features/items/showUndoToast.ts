@@ -1,3 +1,4 @@
+import { getErrorMessage, isPermanentError } from "../../api/errors";
 import type { Client } from "../../client/createClient";
 import { restoreFromTrash } from "../../client/mutations/trash";
 import { truncateText } from "../../lib/text";
@@ -18,8 +19,11 @@ export function showUndoToast(client: Client, { id, title }: { id: string; title
     showToast({ message: `Restored ${quoteTitle(title)}` });
   }
 
-  showToast({
-    message: `Deleted ${quoteTitle(title)}`,
-    action: { label: "Undo", onPress: () => undoDeletion().catch(showError) },
-  });
+  function showUndoError(error: unknown) {
+    if (isPermanentError(error)) return showError(error);
+    showToast({ tone: "danger", message: getErrorMessage(error), action: undoAction });
+  }
+
+  const undoAction = { label: "Undo", onPress: () => undoDeletion().catch(showUndoError) };
+  showToast({ message: `Deleted ${quoteTitle(title)}`, action: undoAction });
 }

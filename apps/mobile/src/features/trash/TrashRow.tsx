@@ -5,13 +5,19 @@ import { useClient } from "../../client/hooks/useClient";
 import { useSessionValue } from "../../client/hooks/useSession";
 import { useUser } from "../../client/hooks/useUser";
 import { formatListTimestamp } from "../../lib/dateFormat";
-import { isolateName } from "../../lib/text";
+import { getFirstName, isolateName } from "../../lib/text";
 import { COMPACT_FONT_SCALE } from "../../theme/tokens";
 import { Button } from "../../ui/Button";
 import { IconTile } from "../../ui/IconTile";
 import { ListRow } from "../../ui/ListRow";
 import { Text } from "../../ui/Text";
-import { countDaysLeft, describeKind, formatDaysLeft, getKindPresentation } from "./trashText";
+import {
+  countDaysLeft,
+  describeKind,
+  formatDaysLeft,
+  getKindPresentation,
+  preventLineBreaks,
+} from "./trashText";
 
 const EXPIRY_WARNING_DAYS = 3;
 
@@ -30,7 +36,9 @@ export function TrashRow(props: TrashRowProps) {
   const { userId } = useClient();
   const sessionName = useSessionValue(entry.sessionId, (session) => session?.name);
   const deleter = useUser(entry.deletedById);
-  const deleterName = entry.deletedById === userId ? "you" : (deleter?.displayName ?? "someone");
+  const deleterName =
+    entry.deletedById === userId ? "you" : getFirstName(deleter?.displayName ?? "someone");
+  const deletionTime = preventLineBreaks(formatListTimestamp(entry.deletedAt, now));
   const daysLeft = countDaysLeft(entry, now);
   // With large text the button would leave no width for the title. The row's sheet has Restore too.
   const hasButton = useWindowDimensions().fontScale <= COMPACT_FONT_SCALE;
@@ -66,7 +74,7 @@ export function TrashRow(props: TrashRowProps) {
       }
     >
       <Text variant="secondary" color="muted">
-        {`Deleted by ${isolateName(deleterName)} · ${formatListTimestamp(entry.deletedAt, now)}`}
+        {`Deleted by ${isolateName(deleterName)} · ${deletionTime}`}
       </Text>
     </ListRow>
   );

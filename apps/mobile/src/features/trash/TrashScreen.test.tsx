@@ -71,6 +71,18 @@ test("a refused restore shows the reason and keeps the entry", async () => {
   expect(screen.getByText("Order lanyards")).toBeOnTheScreen();
 });
 
+test("erasing an entry that someone has restored says that it left the trash", async () => {
+  const { server } = await renderTrash();
+  server.onDelete("/trash/trashed-task").reply(404, { code: "not_found", message: "Not found." });
+  await pressButton(/^Order lanyards/);
+  await pressButton("Delete forever");
+  await screen.findByText("Delete “Order lanyards” forever?");
+
+  await pressButton("Delete forever");
+
+  expect(await screen.findByText("“Order lanyards” is no longer in Trash.")).toBeOnTheScreen();
+});
+
 test.each([
   ["Delete forever", 1],
   ["Cancel", 0],

@@ -44,10 +44,14 @@ export function countDaysLeft({ expiresAt }: TrashEntry, now: Date): number {
   return Math.max(0, differenceInDays(expiresAt, now));
 }
 
-/** With no-break spaces, so that the phrase wraps as a whole. */
+/** Uses no-break spaces, so that `phrase` wraps as a whole. */
+export function preventLineBreaks(phrase: string): string {
+  return phrase.replaceAll(" ", "\u00a0");
+}
+
 export function formatDaysLeft(dayCount: number): string {
   const text = dayCount === 0 ? "Last day" : `${pluralize(dayCount, "day")} left`;
-  return text.replaceAll(" ", "\u00a0");
+  return preventLineBreaks(text);
 }
 
 export function describeErasure({ kind, itemCount }: TrashEntry): string {

@@ -3,6 +3,7 @@ import { useMutation } from "@tanstack/react-query";
 import Trash from "lucide-react-native/icons/trash";
 import Undo from "lucide-react-native/icons/undo-2";
 
+import { hasStatus } from "../../api/errors";
 import type { TrashEntry } from "../../api/types";
 import { useClient } from "../../client/hooks/useClient";
 import { usePendingVariables } from "../../client/hooks/mutations";
@@ -23,6 +24,12 @@ function findRoute({ kind, id, sessionId }: TrashEntry) {
   return kind === "folder" ? undefined : ITEM_PRESENTATIONS[kind]?.getRoute(sessionId, id);
 }
 
+/** Status 404 means that another request has restored or erased `entry`. */
+function showEntryError(error: unknown, entry: TrashEntry) {
+  if (!hasStatus(error, 404)) return showError(error);
+  showToast({ tone: "danger", message: `${quoteTitle(entry.title)} is no longer in Trash.` });
+}
+
 export function useTrashActions() {
   const client = useClient();
   const navigation = useNavigation();
@@ -41,7 +48,7 @@ export function useTrashActions() {
         },
       });
     },
-    onError: showError,
+    onError: showEntryError,
   });
 
   async function confirmErasure(entry: TrashEntry) {
@@ -65,7 +72,7 @@ export function useTrashActions() {
           label: "Delete forever",
           icon: Trash,
           isDestructive: true,
-          onPress: () => confirmErasure(entry).catch(showError),
+          onPress: () => confirmErasure(entry).catch((error) => showEntryError(error, entry)),
         },
       ],
     });

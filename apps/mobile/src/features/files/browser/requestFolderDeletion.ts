@@ -3,7 +3,6 @@ import { LIMITS } from "../../../api/generated/limits";
 import type { Folder } from "../../../api/types";
 import type { Client } from "../../../client/createClient";
 import { deleteFolder } from "../../../client/mutations/folders";
-import { pluralize } from "../../../lib/text";
 import { confirmAction } from "../../../ui/overlays/confirmAction";
 import { quoteTitle, showUndoToast } from "../../items/showUndoToast";
 import { buildFolderTree, countDescendants } from "./folderTree";
@@ -17,9 +16,10 @@ function countCachedContents({ content }: Client, folder: Folder): number {
 
 function confirmDeletion(folder: Folder, itemCount: number, hasGrown: boolean): Promise<boolean> {
   const notice = hasGrown ? "Something was just added to this folder. " : "";
+  const contents = itemCount === 1 ? "item" : `${itemCount} items`;
   return confirmAction({
     title: `Delete ${quoteTitle(folder.name)}?`,
-    message: `${notice}The ${pluralize(itemCount, "item")} in it will be deleted too, for everyone. You can restore it from Trash for ${LIMITS.trashDays} days.`,
+    message: `${notice}The ${contents} in it will be deleted too, for everyone. You can restore it from Trash for ${LIMITS.trashDays} days.`,
     confirmLabel: "Delete",
     isDestructive: true,
   });
