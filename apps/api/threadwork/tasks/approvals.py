@@ -114,4 +114,7 @@ def _create_completion_error(previous: Task) -> InvalidFieldError:
         return InvalidFieldError("needsApproval", message, code="already_completed")
     if previous.approval == Approval.REQUESTED:
         return InvalidFieldError("status", "Awaiting approval", code="awaiting_approval")
+    if previous.approval == Approval.APPROVED:
+        message = "Your changes need a new approval. Save them first."
+        return InvalidFieldError("status", message, code="needs_approval")
     return InvalidFieldError("status", "Needs approval first", code="needs_approval")

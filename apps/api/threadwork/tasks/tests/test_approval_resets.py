@@ -99,6 +99,7 @@ def test_task_cannot_be_renamed_and_completed_in_one_request():
     response = patch_task(task, {"title": "Budget 100k", "status": "completed"})
 
     assert response.json()["code"] == "needs_approval"
+    assert response.json()["message"] == "Your changes need a new approval. Save them first."
 
 
 def test_reset_asks_the_approver_again():
