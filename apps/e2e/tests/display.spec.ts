@@ -71,3 +71,25 @@ test("an editor can edit a description that has a link", async ({ createUser, op
 
   await expect(page.getByRole("link", { name: "example.com/plans" })).toBeVisible();
 });
+
+const SECOND_TAP_POINTS = {
+  backdrop: { x: 195, y: 100 },
+  "last option": { x: 195, y: 805 },
+};
+
+for (const [target, { x, y }] of Object.entries(SECOND_TAP_POINTS)) {
+  test(`a new sheet ignores a tap on its ${target}`, async ({ createUser, openApp }) => {
+    const ann = await createUser("Ann");
+    const page = await openApp(ann, { link: getSessionLink(await ann.createSession("Q3 Launch")) });
+    await getButton(page, "Add to session").click({ trial: true });
+    await page.clock.install();
+    await page.clock.pauseAt(Date.now() + 10_000);
+    await getButton(page, "Add to session").click();
+    await page.clock.runFor(400);
+
+    await page.mouse.click(x, y);
+    await page.clock.runFor(1_000);
+
+    await expect(page.getByRole("dialog")).toBeVisible();
+  });
+}

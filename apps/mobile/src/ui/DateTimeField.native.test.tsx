@@ -2,7 +2,6 @@ import { fireEvent, render, screen, waitFor } from "@testing-library/react-nativ
 import { act } from "react";
 
 import { createTestServices } from "../../test/createTestServices";
-import { waitForTapGuard } from "../../test/waitForTapGuard";
 import { ServicesProvider } from "../platform/services";
 import { DateTimeField } from "./DateTimeField";
 import { UiProvider } from "./UiProvider";
@@ -98,7 +97,6 @@ describe("with an inline picker", () => {
   test("closing the sheet discards the selection", async () => {
     const onChange = renderField({}, { presentation: "inline", Picker });
     await selectDate(pickedDate);
-    await waitForTapGuard();
 
     fireEvent.press(screen.getByRole("button", { name: "Close" }));
 

@@ -32,17 +32,9 @@ function SheetHandle() {
   );
 }
 
-function CloseArea({ onPress }: { onPress: () => void }) {
-  const isTapBlocked = useIsTapBlocked();
-  return (
-    <Pressable
-      role="button"
-      aria-label="Close"
-      disabled={isTapBlocked}
-      onPress={onPress}
-      style={StyleSheet.absoluteFill}
-    />
-  );
+/** Covers a new sheet and its backdrop, so that a double tap cannot answer or close the sheet. */
+function TapBlocker() {
+  return useIsTapBlocked() ? <View collapsable={false} style={StyleSheet.absoluteFill} /> : null;
 }
 
 export function SheetFrame({ overlay, isTopmost }: { overlay: Overlay; isTopmost: boolean }) {
@@ -74,10 +66,12 @@ export function SheetFrame({ overlay, isTopmost }: { overlay: Overlay; isTopmost
       style={StyleSheet.absoluteFill}
     >
       <Animated.View style={[styles.backdrop, backdropStyle]} />
-      {/* The second tap of a double tap would close the sheet that the first one opened. */}
-      <TapGuard layoutKey={id}>
-        <CloseArea onPress={() => dismissOverlay(id)} />
-      </TapGuard>
+      <Pressable
+        role="button"
+        aria-label="Close"
+        onPress={() => dismissOverlay(id)}
+        style={StyleSheet.absoluteFill}
+      />
       <BottomSheet
         ref={sheetRef}
         accessible={false}
@@ -98,6 +92,9 @@ export function SheetFrame({ overlay, isTopmost }: { overlay: Overlay; isTopmost
       >
         {content}
       </BottomSheet>
+      <TapGuard layoutKey={id}>
+        <TapBlocker />
+      </TapGuard>
     </View>
   );
 }
