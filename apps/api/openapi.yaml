@@ -1699,6 +1699,10 @@ paths:
           - approval_requested
           - approval_decided
           - due_soon
+          - new_messages
+          - replied
+          - task_changed
+          - access_denied
           type: string
           minLength: 1
       - in: query
@@ -2206,6 +2210,28 @@ paths:
               schema:
                 $ref: '#/components/schemas/OwnAccessRequest'
           description: ''
+        4XX:
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: cancelAccessRequest
+      parameters:
+      - in: path
+        name: sessionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sessions
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
         4XX:
           description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
@@ -3426,6 +3452,77 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /tasks/{taskId}/follow:
+    get:
+      operationId: getFollowState
+      parameters:
+      - in: path
+        name: taskId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tasks
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FollowState'
+          description: ''
+        4XX:
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    put:
+      operationId: followTask
+      parameters:
+      - in: path
+        name: taskId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tasks
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: unfollowTask
+      parameters:
+      - in: path
+        name: taskId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tasks
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /teams/{teamId}:
     patch:
       operationId: renameTeam
@@ -4257,6 +4354,10 @@ components:
     Device:
       type: object
       properties:
+        quietHours:
+          allOf:
+          - $ref: '#/components/schemas/QuietHours'
+          nullable: true
         pushEnabled:
           type: boolean
           description: False stops every push and email.
@@ -4268,6 +4369,7 @@ components:
       required:
       - prefs
       - pushEnabled
+      - quietHours
     DirectSessionCreateRequest:
       type: object
       properties:
@@ -4447,8 +4549,8 @@ components:
           description: One line about the item's current state.
         shouldPush:
           type: boolean
-          description: False once read, once the item is deleted, or when the Device
-            disables it.
+          description: False once read, in quiet hours, or when the Device or the
+            level disables it.
       required:
       - actorId
       - createdAt
@@ -4479,7 +4581,11 @@ components:
         unreadMentionCount:
           type: integer
           description: Ignores the filters.
+        isQuietTime:
+          type: boolean
+          description: Pushes are held back until it is false.
       required:
+      - isQuietTime
       - nextCursor
       - results
       - unreadCount
@@ -4675,6 +4781,13 @@ components:
       required:
       - nextCursor
       - results
+    FollowState:
+      type: object
+      properties:
+        isFollowing:
+          type: boolean
+      required:
+      - isFollowing
     Grant:
       type: object
       properties:
@@ -4942,6 +5055,8 @@ components:
           items:
             type: string
             format: uuid
+        mentionsEveryone:
+          type: boolean
         refId:
           type: string
           format: uuid
@@ -4976,6 +5091,7 @@ components:
       - id
       - kind
       - mentions
+      - mentionsEveryone
       - pinnedAt
       - reactions
       - refId
@@ -5005,6 +5121,9 @@ components:
             type: string
             format: uuid
           maxItems: 200
+        mentionsEveryone:
+          type: boolean
+          description: Mentions everyone with access. Needs Edit.
         id:
           type: string
           format: uuid
@@ -5124,7 +5243,21 @@ components:
       - approval_requested
       - approval_decided
       - due_soon
+      - new_messages
+      - replied
+      - task_changed
+      - access_denied
       type: string
+    NotificationRenewal:
+      type: object
+      description: The session's unread `new_messages` entry now refers to a newer
+        message.
+      properties:
+        sessionId:
+          type: string
+          format: uuid
+      required:
+      - sessionId
     NotifyLevel:
       enum:
       - all
@@ -5145,6 +5278,9 @@ components:
             type: string
             format: uuid
           maxItems: 200
+        mentionsEveryone:
+          type: boolean
+          description: Mentions everyone with access. Needs Edit.
         id:
           type: string
           format: uuid
@@ -5227,6 +5363,10 @@ components:
     PatchedDeviceUpdateRequest:
       type: object
       properties:
+        quietHours:
+          allOf:
+          - $ref: '#/components/schemas/QuietHoursRequest'
+          nullable: true
         pushEnabled:
           type: boolean
         prefs:
@@ -5329,6 +5469,9 @@ components:
             type: string
             format: uuid
           maxItems: 200
+        mentionsEveryone:
+          type: boolean
+          description: Mentions everyone with access. Needs Edit.
     PatchedPreferencesUpdateRequest:
       type: object
       properties:
@@ -5539,6 +5682,34 @@ components:
       - high
       - critical
       type: string
+    QuietHours:
+      type: object
+      description: Each day from `start` until `end`, as HH:MM in the user's time
+        zone.
+      properties:
+        start:
+          type: string
+          example: '22:00'
+        end:
+          type: string
+          example: '22:00'
+      required:
+      - end
+      - start
+    QuietHoursRequest:
+      type: object
+      description: Each day from `start` until `end`, as HH:MM in the user's time
+        zone.
+      properties:
+        start:
+          type: string
+          example: '22:00'
+        end:
+          type: string
+          example: '22:00'
+      required:
+      - end
+      - start
     Quote:
       type: object
       properties:
@@ -6527,6 +6698,8 @@ x-socket-events:
       $ref: '#/components/schemas/SessionPreferences'
     notification:new:
       $ref: '#/components/schemas/Notification'
+    notification:renew:
+      $ref: '#/components/schemas/NotificationRenewal'
     account:update:
       $ref: '#/components/schemas/AccountUpdate'
     access-request:update:
@@ -6589,7 +6762,6 @@ x-limits:
   sessionPage: 500
   changedItems: 1000
   unreadCount: 100
-  sharedNotifications: 10
   fullUnreadCount: 10000
   unreadMentions: 100
   cardGroupMinutes: 60

@@ -13,6 +13,7 @@ from threadwork.chat.serializers import MessageSerializer, SessionReadSerializer
 from threadwork.core import limits
 from threadwork.core.serializers import ErrorSerializer, to_camel_case
 from threadwork.notifications.serializers import (
+    NotificationRenewalSerializer,
     NotificationSerializer,
     SessionPreferencesSerializer,
 )
@@ -44,6 +45,7 @@ SERVER_EVENTS: dict[str, SerializerClass] = {
     "session:read": SessionReadSerializer,
     "session:preferences": SessionPreferencesSerializer,
     "notification:new": NotificationSerializer,
+    "notification:renew": NotificationRenewalSerializer,
     "account:update": AccountUpdateSerializer,
     "access-request:update": AccessRequestUpdateSerializer,
     "user:update": UserSerializer,

@@ -16,6 +16,7 @@ from testing.factories import (
 from threadwork.accounts.models import User
 from threadwork.notifications.models import Notification
 from threadwork.sessions.models import AccessRequest, Level
+from threadwork.tasks.followers import list_follower_ids
 from threadwork.tasks.models import Task
 
 pytestmark = pytest.mark.django_db
@@ -100,3 +101,16 @@ def test_rows_that_survived_the_deletion_of_their_user_are_erased():
     assert session.grants.get().user == other_user
     assert AccessRequest.objects.get().user == other_user
     assert session.owner.notifications.get().actor == other_user
+
+
+def test_authors_in_a_discussion_follow_its_task():
+    task = TaskFactory()
+    session = task.session
+    commenter, replier, bystander = (create_participant(session) for _ in range(3))
+    comment = MessageFactory(session=session, author=commenter, reply_to=task.message)
+    MessageFactory.create_batch(2, session=session, author=replier, reply_to=comment)
+    MessageFactory(session=session, author=bystander)
+
+    run_migration("tasks", "0006_follow_commented_tasks")
+
+    assert list_follower_ids([task]) == {task.creator_id, commenter.id, replier.id}

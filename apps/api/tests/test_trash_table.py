@@ -60,6 +60,7 @@ READS = {
     # Items
     "listTasks": [*SESSION, "task"],
     "getTask": [*SESSION, "task"],
+    "getFollowState": [*SESSION, "task"],
     "listTaskActivity": [*SESSION, "task"],
     "listEventActivity": [*SESSION, "event"],
     "listSections": SESSION,

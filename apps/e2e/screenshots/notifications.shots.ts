@@ -63,3 +63,18 @@ defineScene("notifications-settings-denied", { user: "Ana" }, async (page) => {
   await openSettings(page);
   await expect(page.getByText("Push is blocked")).toBeVisible();
 });
+
+defineScene(
+  "notifications-quiet-hours",
+  { user: (createUser) => createUser("Sam") },
+  async (page) => {
+    await openSettings(page);
+    await page.getByRole("switch", { name: "Quiet hours" }).click();
+    await expect(page.getByRole("button", { name: /^Until/ })).toBeVisible();
+  },
+);
+
+defineScene("notifications-everyone", { user: "Ana", session: "Q3 Launch" }, async (page) => {
+  await page.getByRole("textbox", { name: "Message" }).pressSequentially("Doors open at 9 @e");
+  await page.getByRole("button", { name: "Mention everyone" }).scrollIntoViewIfNeeded();
+});

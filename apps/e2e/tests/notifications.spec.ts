@@ -133,6 +133,77 @@ test("the chat on screen gets no push", async ({ team, openConnectedApp }) => {
   expect(await countPushes(page)).toBe(1);
 });
 
+test("a reply sends a push that opens it", async ({ team, openConnectedApp }) => {
+  const question = await team.ben.sendMessage(team.session, "Is the venue booked?");
+  const page = await openConnectedApp(team.ben);
+
+  await team.ann.sendMessage(team.session, "Yes, for Friday", { replyToId: question.id });
+  await page.getByTestId("push-banner").getByText("Ann replied to you in Q3 Launch").click();
+
+  await expect(page.getByTestId("highlighted-message")).toContainText("Yes, for Friday");
+});
+
+test("each message sends a push and updates one entry", async ({ team, openConnectedApp }) => {
+  await team.ben.api.patch(`/sessions/${team.session.id}/preferences`, { notify: "all" });
+  const page = await openConnectedApp(team.ben);
+  await getFeedTab(page).click();
+  await team.ann.sendMessage(team.session, "Call me now");
+  await expect(page.getByTestId("push-banner")).toContainText("Call me now");
+
+  await team.ann.sendMessage(team.session, "The venue cancelled");
+
+  await expect(page.getByTestId("push-banner")).toContainText("The venue cancelled");
+  await expect(page.getByRole("button", { name: /^Unread, Ann wrote in Q3 Launch/ })).toHaveText([
+    /The venue cancelled/,
+  ]);
+});
+
+test("a muted session sends no push, and its mention stays in the feed", async ({
+  team,
+  openConnectedApp,
+}) => {
+  const question = await team.ben.sendMessage(team.session, "Is the venue booked?");
+  await team.ben.api.patch(`/sessions/${team.session.id}/preferences`, { notify: "none" });
+  const page = await openConnectedApp(team.ben);
+  await getFeedTab(page).click();
+
+  await team.ann.sendMessage(team.session, "Yes, for Friday", { replyToId: question.id });
+  await team.sendMention("pricing is ready");
+
+  await expect(page.getByRole("button", { name: /^Unread, / })).toHaveText([/Ann mentioned you/]);
+  expect(await countPushes(page)).toBe(0);
+});
+
+test("@everyone from the suggestions notifies the others", async ({
+  team,
+  createUser,
+  openApp,
+  openConnectedApp,
+}) => {
+  const cara = await createUser("Cara");
+  await cara.joinAccount(team.ann);
+  await team.ann.shareSession(team.session, cara, "read");
+  const benPage = await openConnectedApp(team.ben);
+  const annPage = await openApp(team.ann, { link: getSessionLink(team.session) });
+
+  await annPage.getByRole("textbox", { name: "Message" }).pressSequentially("Doors open @ev");
+  await annPage.getByRole("button", { name: "Mention everyone" }).click();
+  await annPage.getByRole("button", { name: "Send", exact: true }).click();
+
+  await expect(benPage.getByTestId("push-banner")).toContainText("Ann mentioned everyone");
+});
+
+test("a follower is notified when the task is completed", async ({ team, openConnectedApp }) => {
+  const task = await team.ann.createTask(team.session, "Write copy");
+  const page = await openConnectedApp(team.ben, getSessionLink(team.session, { task: task.id }));
+  await page.getByRole("button", { name: "Follow task" }).click();
+  await expect(page.getByRole("button", { name: "Unfollow task" })).toBeEnabled();
+
+  await team.ann.api.patch(`/tasks/${task.id}`, { status: "completed" });
+
+  await expect(page.getByTestId("push-banner")).toContainText("Ann completed a task");
+});
+
 test("a kind that is turned off reaches only the feed", async ({ team, openConnectedApp }) => {
   const page = await openConnectedApp(team.ben);
   await getFeedTab(page).click();

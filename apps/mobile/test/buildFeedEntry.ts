@@ -26,5 +26,5 @@ export function buildFeedEntry(fields = {}) {
 
 export function buildFeedPage(entries, fields = {}) {
   const unreadCount = entries.filter((entry) => !entry.read).length;
-  return buildPage(entries, { unreadCount, unreadMentionCount: 0, ...fields });
+  return buildPage(entries, { unreadCount, unreadMentionCount: 0, isQuietTime: false, ...fields });
 }

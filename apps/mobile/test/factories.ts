@@ -64,6 +64,7 @@ export function buildMessage(fields = {}) {
     kind: "text",
     body: "Hello",
     mentions: [],
+    mentionsEveryone: false,
     refId: null,
     replyTo: null,
     reactions: [],

@@ -42,9 +42,19 @@ def omit_added_fields(actual, expected):
     return actual
 
 
+def add_session_names(feed):
+    """Version 1 omitted the session from a task's preview that had a due date or "completed"."""
+    for entry in feed["results"]:
+        has_name = entry["kind"] == "due_soon" or entry["preview"].endswith(entry["sessionName"])
+        if entry["refKind"] == "task" and not has_name:
+            entry["preview"] += f" · {entry['sessionName']}"
+
+
 @pytest.mark.parametrize(("release", "recorded"), list_cases("body"))
 def test_response_contains_the_released_one(server, recorded):
     expected = sort_unordered_lists(recorded["body"])
+    if recorded["path"].startswith("/notifications"):
+        add_session_names(expected)
 
     response = server.send_request(recorded["user"], "GET", recorded["path"])
 

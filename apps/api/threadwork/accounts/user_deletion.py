@@ -18,6 +18,7 @@ from threadwork.sessions.direct_sessions import close_direct_sessions
 from threadwork.sessions.models import Session
 from threadwork.sharing.access_changes import change_access, publish_request_update
 from threadwork.sharing.ownership import transfer_shared_sessions
+from threadwork.tasks.models import FollowState
 
 DELETED_USER_NAME = "Deleted user"
 INHERITED_ACCOUNT_NAME = "Shared account"
@@ -62,6 +63,7 @@ def _erase_personal_data(user: User) -> None:
     user.unread_mentions.all().delete()
     user.session_preferences.all().delete()
     Cancellation.objects.filter(user=user).delete()
+    FollowState.with_trash.filter(user=user).delete()
     # The default name of a personal account contains its owner's name.
     user.owned_accounts.filter(is_personal=True, name__endswith=PERSONAL_ACCOUNT_SUFFIX).update(
         name=INHERITED_ACCOUNT_NAME

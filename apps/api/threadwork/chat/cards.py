@@ -7,6 +7,7 @@ from uuid import UUID
 from django.db.models import OuterRef, QuerySet, UUIDField
 
 from threadwork.chat.models import Message
+from threadwork.chat.notifications import withdraw_message_notifications
 from threadwork.chat.services import append_message, append_messages, save_quoted_message
 from threadwork.core.expressions import IsAnyOf, ValueById
 from threadwork.sessions.items import get_item_type
@@ -61,12 +62,14 @@ def detach_card(write: SessionWrite, *, message_id: UUID) -> None:
         card.ref_id = None
         card.body = ""
         save_quoted_message(write, card)
+        withdraw_message_notifications(write, [card.id])
 
 
 def detach_cards(write: SessionWrite, *, message_ids: Collection[UUID]) -> None:
     """`detach_card` as a bulk write."""
     write.update_items(Message.objects.filter(IsAnyOf("id", message_ids)), ref_id=None, body="")
     write.update_items(Message.objects.filter(IsAnyOf("reply_to", message_ids)))
+    withdraw_message_notifications(write, message_ids)
 
 
 def reattach_card(write: SessionWrite, card: Message, *, item_id: UUID, preview: str) -> None:

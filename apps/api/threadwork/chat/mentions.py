@@ -11,11 +11,14 @@ from threadwork.sessions.writes import SessionWrite
 
 
 def get_mention_filter(user_id: UUID) -> Q:
-    return HAS_MENTIONS & Q(mentions__contains=[user_id])
+    mentions_user = HAS_MENTIONS & Q(mentions__contains=[user_id])
+    return mentions_user | (Q(mentions_everyone=True) & ~Q(author=user_id))
 
 
 def list_mentioned_user_ids(write: SessionWrite, message: Message) -> set[UUID]:
-    return set(message.mentions) - {message.author_id}
+    return set(write.levels if message.mentions_everyone else message.mentions) - {
+        message.author_id
+    }
 
 
 def update_unread_mentions(

@@ -13,10 +13,17 @@ from threadwork.tasks.replies import update_reply_count
 
 
 def update_message(
-    *, user: User, message_id: UUID, body: str, mentions: Sequence[UUID] | None = None
+    *,
+    user: User,
+    message_id: UUID,
+    body: str,
+    mentions: Sequence[UUID] | None = None,
+    mentions_everyone: bool | None = None,
 ) -> Message:
     with lock_item(user, Message, message_id, Level.COMMENT) as (write, message):
-        chat.edit_message(write, message, body=body, mentions=mentions)
+        chat.edit_message(
+            write, message, body=body, mentions=mentions, mentions_everyone=mentions_everyone
+        )
         return message
 
 

@@ -44,6 +44,7 @@ class Message(SyncedItem):
     body = models.CharField(max_length=MAX_STORED_BODY_LENGTH)
     search_text = SearchTextField()
     mentions = ArrayField(models.UUIDField(), default=list)
+    mentions_everyone = models.BooleanField(default=False, db_default=False)
     # A card's item. Null once the item or the card is deleted.
     ref_id = models.UUIDField(null=True)
     reply_to = models.ForeignKey(
@@ -70,6 +71,11 @@ class Message(SyncedItem):
             ),
             models.Index(
                 name="message_with_mentions", fields=["session", "sequence"], condition=HAS_MENTIONS
+            ),
+            models.Index(
+                name="message_to_everyone",
+                fields=["session", "sequence"],
+                condition=Q(mentions_everyone=True),
             ),
             GinIndex(name="message_mentions", fields=["mentions"]),
         ]

@@ -13,7 +13,7 @@ from threadwork.chat.models import Message, ReadMarker, UnreadMention
 from threadwork.chat.serializers import SessionReadSerializer
 from threadwork.core.errors import InvalidFieldError
 from threadwork.core.realtime import publish_event
-from threadwork.notifications.services import mark_mentions_read
+from threadwork.notifications.services import mark_message_notifications_read
 from threadwork.sessions.access import get_session
 from threadwork.sessions.models import Session
 
@@ -53,7 +53,9 @@ def mark_read(
         read_messages = Message.objects.filter(
             Q(sequence__lte=marker.sequence) | is_seen, session=session
         ).exclude(sequence__in=unread_mentions.values("sequence"))
-        mark_mentions_read(user=user, message_ids=read_messages.values_list("id", flat=True))
+        mark_message_notifications_read(
+            user=user, message_ids=read_messages.values_list("id", flat=True)
+        )
         _publish_marker(marker)
     return marker
 

@@ -11,6 +11,7 @@ from django.db import IntegrityError
 from threadwork.accounts.models import User
 from threadwork.chat.cancellations import require_not_cancelled
 from threadwork.chat.models import Cancellation, Message
+from threadwork.chat.notifications import notify_posted
 from threadwork.chat.services import post_text_message
 from threadwork.core.errors import ApplicationError
 from threadwork.sessions.models import Level
@@ -24,6 +25,7 @@ class MessageDraft:
     body: str
     message_id: UUID = field(default_factory=uuid4)
     mentions: Sequence[UUID] = ()
+    mentions_everyone: bool = False
     reply_to_id: UUID | None = None
 
 
@@ -57,9 +59,12 @@ def _write_drafts(session_id: UUID, drafts: Sequence[MessageDraft]) -> list[Mess
         stored = Message.objects.filter(id__in=draft_ids).values_list("id", flat=True)
         cancelled = Cancellation.objects.filter(item_id__in=draft_ids).values_list("item_id")
         used_ids = set(stored.union(cancelled, all=True))
-        return [
+        previous_sequence = write.session.last_sequence
+        messages = [
             _write_draft(write, draft, is_id_used=draft.message_id in used_ids) for draft in drafts
         ]
+        notify_posted(write, [row for row in messages if row.sequence > previous_sequence])
+        return messages
 
 
 def _write_draft(write: SessionWrite, draft: MessageDraft, *, is_id_used: bool) -> Message:
@@ -75,6 +80,7 @@ def _write_draft(write: SessionWrite, draft: MessageDraft, *, is_id_used: bool) 
         message_id=draft.message_id,
         body=draft.body,
         mentions=draft.mentions,
+        mentions_everyone=draft.mentions_everyone,
         reply_to_id=draft.reply_to_id,
     )
     update_reply_count(write, reply=message)

@@ -37,6 +37,7 @@ class MessageSerializer(SyncedItemSerializer):
     kind = serializers.ChoiceField(MessageKind.choices)
     body = serializers.CharField(help_text="A mention appears as <@userId>.")
     mentions = serializers.ListField(child=serializers.UUIDField())
+    mentions_everyone = serializers.BooleanField()
     ref_id = serializers.UUIDField(allow_null=True)
     # Load lists with select_related("reply_to").
     reply_to = QuoteSerializer(allow_null=True)
@@ -85,6 +86,9 @@ class MessageUpdateSerializer(CamelCaseSerializer):
         help_text=f"At most {limits.MESSAGE_BODY} code points. A mention token counts as one."
     )
     mentions = IdListField(max_length=limits.MESSAGE_MENTIONS, required=False)
+    mentions_everyone = serializers.BooleanField(
+        required=False, help_text="Mentions everyone with access. Needs Edit."
+    )
 
 
 class MessageCreateSerializer(MessageUpdateSerializer):

@@ -7,14 +7,10 @@ from django.utils import timezone
 
 from threadwork.chat.mentions import list_mentioned_user_ids, update_unread_mentions
 from threadwork.chat.models import Message, MessageKind
+from threadwork.chat.notifications import notify_edited, withdraw_message_notifications
 from threadwork.chat.serializers import MessageSerializer
 from threadwork.core.errors import ApplicationError, ForbiddenError
 from threadwork.core.models import INSERT_BATCH_SIZE
-from threadwork.notifications.models import NotificationKind, RefKind
-from threadwork.notifications.services import (
-    create_notifications,
-    publish_feed_update,
-)
 from threadwork.sessions.batches import SessionBatch
 from threadwork.sessions.bulk_events import SessionEvent
 from threadwork.sessions.models import Level, Session
@@ -45,15 +41,23 @@ def post_text_message(
     message_id: UUID,
     body: str,
     mentions: Sequence[UUID] = (),
+    mentions_everyone: bool = False,
     reply_to_id: UUID | None = None,
 ) -> Message:
     """Omits the `mentions` without access: a queued message can arrive after theirs has ended."""
+    if mentions_everyone:
+        _authorize_everyone_mention(write)
     mentions = [user_id for user_id in mentions if user_id in write.levels]
     reply_to = write.get_related("replyToId", Message, reply_to_id) if reply_to_id else None
-    message = Message(id=message_id, body=body, mentions=mentions, reply_to=reply_to)
+    message = Message(
+        id=message_id,
+        body=body,
+        mentions=mentions,
+        mentions_everyone=mentions_everyone,
+        reply_to=reply_to,
+    )
     append_message(write, message)
     update_unread_mentions(write, message)
-    _notify_mentioned(write, message, mentions)
     return message
 
 
@@ -82,30 +86,41 @@ def post_owner_messages(batch: SessionBatch, sessions: Collection[Session], *, p
 
 
 def edit_message(
-    write: SessionWrite, message: Message, *, body: str, mentions: Sequence[UUID] | None = None
+    write: SessionWrite,
+    message: Message,
+    *,
+    body: str,
+    mentions: Sequence[UUID] | None = None,
+    mentions_everyone: bool | None = None,
 ) -> None:
     if message.author_id != write.actor_id:
         raise ForbiddenError("You can only edit your own messages.")
     if message.deleted or message.kind != MessageKind.TEXT:
         raise ApplicationError("This message can't be edited.")
-    previous_mentions = message.mentions
+    if mentions_everyone is None:
+        mentions_everyone = message.mentions_everyone
+    elif mentions_everyone and not message.mentions_everyone:
+        _authorize_everyone_mention(write)
     mentions = [
         user_id
-        for user_id in (previous_mentions if mentions is None else mentions)
-        if user_id in write.levels or user_id in previous_mentions
+        for user_id in (message.mentions if mentions is None else mentions)
+        if user_id in write.levels or user_id in message.mentions
     ]
-    if (body, mentions) == (message.body, previous_mentions):
+    if (body, mentions, mentions_everyone) == (
+        message.body,
+        message.mentions,
+        message.mentions_everyone,
+    ):
         return
 
-    new_mentions = [user_id for user_id in mentions if user_id not in previous_mentions]
     previous_user_ids = list_mentioned_user_ids(write, message)
     message.body = body
     message.mentions = mentions
+    message.mentions_everyone = mentions_everyone
     message.edited_at = timezone.now()
     save_quoted_message(write, message)
     update_unread_mentions(write, message, previous_user_ids=previous_user_ids)
-    publish_feed_update(user_ids=write.levels.keys() & previous_mentions)
-    _notify_mentioned(write, message, new_mentions)
+    notify_edited(write, message, previous_user_ids=previous_user_ids)
 
 
 def require_delete_permission(write: SessionWrite, message: Message) -> None:
@@ -115,16 +130,17 @@ def require_delete_permission(write: SessionWrite, message: Message) -> None:
 
 def soft_delete_message(write: SessionWrite, message: Message) -> None:
     """Clear the content of `message` and set `deleted`. The row keeps its `sequence`."""
-    publish_feed_update(user_ids=write.levels.keys() & message.mentions)
     previous_user_ids = list_mentioned_user_ids(write, message)
     message.deleted = True
     message.body = ""
     message.mentions = []
+    message.mentions_everyone = False
     message.reactions = []
     message.ref_id = None
     message.pinned_at = None
     save_quoted_message(write, message)
     update_unread_mentions(write, message, previous_user_ids=previous_user_ids)
+    withdraw_message_notifications(write, [message.id])
 
 
 def save_quoted_message(write: SessionWrite, message: Message) -> None:
@@ -140,11 +156,6 @@ def _assign_sequence(session: Session, message: Message) -> None:
     message.sequence = session.last_sequence
 
 
-def _notify_mentioned(write: SessionWrite, message: Message, user_ids: Sequence[UUID]) -> None:
-    create_notifications(
-        write,
-        kind=NotificationKind.MENTIONED,
-        user_ids=user_ids,
-        ref_kind=RefKind.MESSAGE,
-        ref_id=message.id,
-    )
+def _authorize_everyone_mention(write: SessionWrite) -> None:
+    if write.levels[write.actor_id] < Level.EDIT:
+        raise ForbiddenError("You need Edit access to mention everyone.")

@@ -3,6 +3,7 @@ from uuid import UUID, uuid4
 
 from threadwork.accounts.models import User
 from threadwork.chat.cards import post_card, rename_card
+from threadwork.chat.notifications import notify_posted
 from threadwork.checklists.items import (
     ItemInput,
     ItemMove,
@@ -32,7 +33,7 @@ def create_checklist(
         checklist = Checklist(id=checklist_id or uuid4(), creator=user, title=title)
         # The items' foreign key is checked at commit, so they can precede their checklist.
         checklist.loaded_items = save_items(checklist, items=items)
-        post_card(write, checklist, preview=title)
+        notify_posted(write, [post_card(write, checklist, preview=title)])
         return checklist
 
 

@@ -3,6 +3,7 @@ from uuid import UUID, uuid4
 
 from threadwork.accounts.models import User
 from threadwork.chat.cards import post_card, rename_card
+from threadwork.chat.notifications import notify_posted
 from threadwork.events.models import Event
 from threadwork.events.schedule import validate_schedule
 from threadwork.sessions.edit_conflicts import Values, check_edit_conflicts
@@ -35,7 +36,7 @@ def create_event(
             all_day=all_day,
             notes=notes,
         )
-        post_card(write, event, preview=title)
+        notify_posted(write, [post_card(write, event, preview=title)])
         return event
 
 

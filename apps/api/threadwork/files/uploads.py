@@ -11,6 +11,7 @@ from threadwork.accounts.models import User
 from threadwork.chat.cancellations import require_not_cancelled
 from threadwork.chat.cards import post_card
 from threadwork.chat.models import Message
+from threadwork.chat.notifications import notify_posted
 from threadwork.core.connections import release_connection
 from threadwork.core.scheduling import enqueue_job
 from threadwork.files.downloads import BINARY_MIME
@@ -48,8 +49,8 @@ def _post_file(
     set_folder(write, file, folder_id)
     reply_to = write.get_related("replyToId", Message, reply_to_id) if reply_to_id else None
     message = post_card(write, file, preview=file.name, reply_to=reply_to)
-    if reply_to is not None:
-        record_attachment_change(write, message_ids=[message.id])
+    notified_ids = record_attachment_change(write, message_ids=[message.id]) if reply_to else set()
+    notify_posted(write, [message], notified_ids=notified_ids)
     if file.is_image:
         enqueue_job(create_thumbnail, str(file.id))
     return message

@@ -5,7 +5,7 @@ from django.core.mail import EmailMessage
 
 from threadwork.accounts.models import User
 from threadwork.notifications.feed import FeedEntry
-from threadwork.notifications.models import Notification, RefKind
+from threadwork.notifications.models import Notification, NotificationKind, RefKind
 
 MAX_LISTED_ENTRY_COUNT = 20
 FOOTER = "To choose what Threadwork emails you, open Profile, then Notifications."
@@ -41,6 +41,7 @@ def _format_subject(entries: Sequence[FeedEntry]) -> str:
 
 def _build_link(notification: Notification) -> str:
     session_url = f"{settings.PUBLIC_URL}/s/{notification.session_id}"
-    if notification.ref_kind is None:
+    # The session opens at the first unread message, which precedes that of `new_messages`.
+    if notification.ref_kind is None or notification.kind == NotificationKind.NEW_MESSAGES:
         return session_url
     return f"{session_url}?{_LINK_PARAMETERS[notification.ref_kind]}={notification.ref_id}"

@@ -10,8 +10,15 @@ from threadwork.accounts.models import User
 from threadwork.chat.models import Message
 from threadwork.core.pagination import paginate_queryset
 from threadwork.notifications import formatting
+from threadwork.notifications.delivery import find_muted_keys
 from threadwork.notifications.formatting import Item, TextSpan
-from threadwork.notifications.models import Notification, RefKind
+from threadwork.notifications.models import (
+    Device,
+    Notification,
+    NotificationKind,
+    RefKind,
+    TaskChange,
+)
 from threadwork.notifications.selectors import (
     count_unread_notifications,
     get_device,
@@ -34,8 +41,9 @@ class FeedEntry:
         return "".join(span.text for span in self.headline)
 
 
-def create_entries(user: User, notifications: Sequence[Notification]) -> list[FeedEntry]:
-    """Takes at most six statements. Select `session` and `actor` with `notifications`."""
+def create_entries(device: Device, notifications: Sequence[Notification]) -> list[FeedEntry]:
+    """Takes a constant number of statements. Select `session` and `actor` with `notifications`."""
+    user = device.user
     items = _load_items(notifications)
     mentioned_ids = {
         user_id for item in items.values() if isinstance(item, Message) for user_id in item.mentions
@@ -44,7 +52,8 @@ def create_entries(user: User, notifications: Sequence[Notification]) -> list[Fe
     session_ids = {notification.session_id for notification in notifications}
     access = SessionAccess.objects.filter(user=user, session__in=session_ids)
     reachable_ids = set(access.values_list("session_id", flat=True))
-    device = get_device(user)
+    is_quiet_time = device.is_quiet_time()
+    muted_keys = find_muted_keys(notifications)
 
     def format_preview(notification: Notification, item: Item | None) -> str:
         if isinstance(item, Message):
@@ -60,26 +69,41 @@ def create_entries(user: User, notifications: Sequence[Notification]) -> list[Fe
 
     def create_entry(notification: Notification) -> FeedEntry:
         item = items.get(notification.ref_id) if notification.ref_id else None
-        ref_deleted = notification.ref_id is not None and item is None
-        is_enabled = notification.should_push and device.allows_push(notification.kind)
+        reports_deletion = notification.outcome == TaskChange.DELETED
+        ref_deleted = reports_deletion or (notification.ref_id is not None and item is None)
+        is_enabled = (
+            notification.should_push
+            and device.allows_push(notification.kind)
+            and (notification.session_id, user.id) not in muted_keys
+        )
+        is_current = not notification.read and (reports_deletion or not ref_deleted)
         return FeedEntry(
             notification=notification,
             headline=formatting.format_headline(notification, item),
             preview=format_preview(notification, item),
             ref_deleted=ref_deleted,
-            should_push=is_enabled and not notification.read and not ref_deleted,
+            should_push=is_enabled and is_current and not is_quiet_time,
         )
 
     # Access can end between the caller's statement and the one that reads `reachable_ids`.
-    return [create_entry(row) for row in notifications if row.session_id in reachable_ids]
+    return [
+        create_entry(row)
+        for row in notifications
+        if row.session_id in reachable_ids or row.kind == NotificationKind.ACCESS_DENIED
+    ]
 
 
 def _load_items(notifications: Sequence[Notification]) -> dict[UUID, Item]:
     def list_ref_ids(ref_kind: RefKind) -> list[UUID | None]:
         return [row.ref_id for row in notifications if row.ref_kind == ref_kind]
 
+    # A deleted message, and the card of a deleted item, have no body.
+    messages = Message.objects.exclude(body="").select_related("reply_to")
+    # Only the entry that reports a task's deletion names it, until the task is erased.
+    deleted_ids = [row.ref_id for row in notifications if row.outcome == TaskChange.DELETED]
     return {
-        **Message.objects.filter(deleted=False).in_bulk(list_ref_ids(RefKind.MESSAGE)),
+        **messages.in_bulk(list_ref_ids(RefKind.MESSAGE)),
+        **Task.with_trash.in_bulk(deleted_ids),
         **Task.objects.in_bulk(list_ref_ids(RefKind.TASK)),
         **AccessRequest.objects.in_bulk(list_ref_ids(RefKind.ACCESS_REQUEST)),
     }
@@ -91,6 +115,7 @@ class FeedPage:
     next_cursor: str | None
     unread_count: int
     unread_mention_count: int
+    is_quiet_time: bool
 
 
 def get_feed_page(
@@ -102,5 +127,11 @@ def get_feed_page(
     if kind:
         notifications = notifications.filter(kind=kind)
     page = paginate_queryset(notifications, ordering=["-created_at", "-id"], **page_options)
-    entries = create_entries(user, page.results)
-    return FeedPage(entries, page.next_cursor, **count_unread_notifications(user))
+    device = get_device(user)
+    entries = create_entries(device, page.results)
+    return FeedPage(
+        entries,
+        page.next_cursor,
+        is_quiet_time=device.is_quiet_time(),
+        **count_unread_notifications(user),
+    )

@@ -9,9 +9,9 @@ from zoneinfo import ZoneInfo
 
 from django.utils import timezone
 
-from threadwork.chat.models import MENTION_TOKEN, Message
+from threadwork.chat.models import MENTION_TOKEN, Message, MessageKind
 from threadwork.core.text import get_first_name
-from threadwork.notifications.models import Notification
+from threadwork.notifications.models import COMMENTED_OUTCOME, Notification, TaskChange
 from threadwork.notifications.models import NotificationKind as Kind
 from threadwork.sessions.models import AccessRequest, AccessRequestState, Level, SessionStatus
 from threadwork.tasks.models import Approval, Task, TaskStatus
@@ -27,6 +27,15 @@ _HEADLINES: dict[str, str] = {
     Kind.APPROVAL_REQUESTED: "{actor} asked for your approval",
     Kind.APPROVAL_DECIDED: "{actor} reviewed a task",
     Kind.DUE_SOON: "A task in {session} is due soon",
+    Kind.NEW_MESSAGES: "{actor} wrote in {session}",
+    Kind.REPLIED: "{actor} replied to you in {session}",
+    Kind.TASK_CHANGED: "{actor} changed a task",
+    Kind.ACCESS_DENIED: "Your request for access was denied",
+}
+_DIRECT_HEADLINES: dict[str, str] = {
+    Kind.NEW_MESSAGES: "{session} sent you a message",
+    Kind.REPLIED: "{session} replied to you",
+    Kind.MENTIONED: "{session} mentioned you",
 }
 _OUTCOME_HEADLINES: dict[str, str] = {
     SessionStatus.ACTIVE: "{actor} made a session active again",
@@ -34,6 +43,10 @@ _OUTCOME_HEADLINES: dict[str, str] = {
     SessionStatus.DONE: "{actor} marked a session as done",
     Approval.APPROVED: "{actor} approved a task",
     Approval.REJECTED: "{actor} rejected a task",
+    TaskChange.COMPLETED: "{actor} completed a task",
+    TaskChange.DELETED: "{actor} deleted a task",
+    TaskChange.RESCHEDULED: "{actor} rescheduled a task",
+    COMMENTED_OUTCOME: "{actor} commented on {task} in {session}",
     # An owner inherits a session, so the actor did not share it.
     "owner": "You became the owner of {session}",
 }
@@ -61,11 +74,13 @@ class TextSpan:
 
 
 def format_headline(notification: Notification, item: Item | None) -> list[TextSpan]:
-    if isinstance(item, AccessRequest):
-        template = _REQUEST_HEADLINES[item.level]
-    else:
-        template = _OUTCOME_HEADLINES.get(notification.outcome, _HEADLINES[notification.kind])
-    names = {"actor": _format_actor(notification), "session": notification.session_name}
+    template = _choose_template(notification, item)
+    names = {
+        "actor": _format_actor(notification),
+        "session": notification.session_name,
+        "session_count": f"{notification.session_count} sessions",
+        "task": _format_discussed_task(item),
+    }
     spans = []
     for literal, field_name, _, _ in Formatter().parse(template):
         if literal:
@@ -75,12 +90,45 @@ def format_headline(notification: Notification, item: Item | None) -> list[TextS
     return spans
 
 
+def _choose_template(notification: Notification, item: Item | None) -> str:
+    if isinstance(item, AccessRequest):
+        return _REQUEST_HEADLINES[item.level]
+    if notification.session_count > 1:
+        if notification.outcome == "owner":
+            return "You became the owner of {session_count}"
+        return "{actor} shared {session_count} with you"
+    if notification.session.is_direct and notification.kind in _DIRECT_HEADLINES:
+        return _DIRECT_HEADLINES[notification.kind]
+    if (
+        notification.kind == Kind.MENTIONED
+        and isinstance(item, Message)
+        and notification.user_id not in item.mentions
+        and item.mentions_everyone
+    ):
+        return "{actor} mentioned everyone in {session}"
+    return _OUTCOME_HEADLINES.get(notification.outcome, _HEADLINES[notification.kind])
+
+
+def _format_discussed_task(item: Item | None) -> str:
+    """A card's body is the title of its task."""
+    parent = item.reply_to if isinstance(item, Message) else None
+    return (
+        parent.body if parent and parent.kind == MessageKind.TASK_CARD and parent.body else "a task"
+    )
+
+
 def format_session_preview(notification: Notification) -> str:
+    if notification.kind == Kind.ACCESS_DENIED:
+        return "You can ask again, with a note"
+    if notification.session_count > 1:
+        return f"{notification.session_name} and {notification.session_count - 1} more"
     return _join_phrases(notification.session_name, _OUTCOME_PREVIEWS.get(notification.outcome, ""))
 
 
 def format_deleted_preview(notification: Notification) -> str:
-    return f"This {notification.get_ref_kind_display().lower()} was deleted"
+    preview = f"This {notification.get_ref_kind_display().lower()} was deleted"
+    is_session_named = notification.kind != Kind.TASK_CHANGED
+    return preview if is_session_named else _join_phrases(preview, notification.session_name)
 
 
 def format_message_preview(message: Message, *, names: Mapping[UUID, str]) -> str:
@@ -96,14 +144,24 @@ def format_request_preview(request: AccessRequest) -> str:
 
 
 def format_task_preview(notification: Notification, task: Task, *, time_zone: ZoneInfo) -> str:
-    shows_due_date = notification.kind in (Kind.ASSIGNED, Kind.DUE_SOON)
+    # The headline of a reminder names the session.
+    session_name = "" if notification.kind == Kind.DUE_SOON else notification.session_name
+    return _join_phrases(
+        task.title, _format_task_state(notification, task, time_zone), session_name
+    )
+
+
+def _format_task_state(notification: Notification, task: Task, time_zone: ZoneInfo) -> str:
+    if notification.outcome in (TaskChange.COMPLETED, TaskChange.DELETED):
+        return ""
     if task.status == TaskStatus.COMPLETED:
-        return _join_phrases(task.title, "completed")
-    if shows_due_date and task.due_at:
-        due_at = task.due_at if task.due_all_day else task.due_at.astimezone(time_zone)
-        today = timezone.localdate(timezone=time_zone)
-        return _join_phrases(task.title, _format_due_date(due_at.date(), today=today))
-    return _join_phrases(task.title, notification.session_name)
+        return "completed"
+    if task.due_at is None:
+        return "no due date" if notification.outcome == TaskChange.RESCHEDULED else ""
+    if notification.kind not in (Kind.ASSIGNED, Kind.DUE_SOON, Kind.TASK_CHANGED):
+        return ""
+    due_at = task.due_at if task.due_all_day else task.due_at.astimezone(time_zone)
+    return _format_due_date(due_at.date(), today=timezone.localdate(timezone=time_zone))
 
 
 def _format_due_date(due_date: date, *, today: date) -> str:

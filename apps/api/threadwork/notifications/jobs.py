@@ -11,10 +11,11 @@ from threadwork.accounts.models import User
 from threadwork.core import limits, mail
 from threadwork.core.pruning import delete_in_batches
 from threadwork.core.scheduling import run_every
+from threadwork.notifications.delivery import IS_EMAILED
 from threadwork.notifications.emails import create_unread_email
 from threadwork.notifications.feed import create_entries
-from threadwork.notifications.models import Notification, NotificationKind
-from threadwork.notifications.selectors import list_notifications
+from threadwork.notifications.models import Device, Notification
+from threadwork.notifications.selectors import get_device, list_notifications
 
 logger = logging.getLogger(__name__)
 
@@ -26,13 +27,6 @@ MAX_RUN_SECONDS = 50
 RUN_LOCK_KEY = "digests:lock"
 # Longer than a run whose last email waits mail.JOB_TIMEOUT_SECONDS for each of its 10 SMTP replies.
 RUN_LOCK_SECONDS = MAX_RUN_SECONDS + 11 * mail.JOB_TIMEOUT_SECONDS
-EMAILED_KINDS = [
-    NotificationKind.MENTIONED,
-    NotificationKind.ASSIGNED,
-    NotificationKind.APPROVAL_REQUESTED,
-    NotificationKind.APPROVAL_DECIDED,
-    NotificationKind.ACCESS_REQUEST,
-]
 
 
 @run_every(timedelta(hours=6))
@@ -81,22 +75,24 @@ def _get_backoff_key(user_id: UUID) -> str:
 
 def _build_due_filter() -> Q:
     now = timezone.now()
-    return Q(
+    return IS_EMAILED & Q(
         read=False,
         emailed_at=None,
         should_push=True,
-        kind__in=EMAILED_KINDS,
         created_at__range=(now - MAX_EMAIL_AGE, now - EMAIL_DELAY),
     )
 
 
 def _email_user(user_id: UUID) -> None:
     user = User.objects.filter(id=user_id, is_active=True).first()
-    if user is None or _was_emailed_recently(user) or cache.has_key(_get_backoff_key(user_id)):
+    if user is None:
+        return
+    device = get_device(user)
+    if not _can_email_now(device):
         return
     notifications = list_notifications(user).filter(_build_due_filter())
     rows = list(notifications.select_related("session", "actor").order_by("-created_at", "-id"))
-    entries = [entry for entry in create_entries(user, rows) if entry.should_push]
+    entries = [entry for entry in create_entries(device, rows) if entry.should_push]
     if not entries:
         return
     try:
@@ -105,13 +101,12 @@ def _email_user(user_id: UUID) -> None:
     except mail.PermanentMailError as error:
         logger.warning("Notification email to user_id=%s is not retried: %s", user_id, error)
     emailed_ids = [entry.notification.id for entry in entries]
-    Notification.objects.filter(id__in=emailed_ids).update(emailed_at=timezone.now())
+    # The filter omits a `new_messages` entry that was renewed meanwhile.
+    notifications.filter(id__in=emailed_ids).update(emailed_at=timezone.now())
+    Device.objects.update_or_create(user=user, defaults={"last_emailed_at": timezone.now()})
 
 
-def _was_emailed_recently(user: User) -> bool:
-    now = timezone.now()
-    return user.notifications.filter(
-        # The bound on `created_at` keeps the statement on the feed index.
-        created_at__gt=now - MAX_EMAIL_AGE - EMAIL_DELAY,
-        emailed_at__gt=now - EMAIL_DELAY,
-    ).exists()
+def _can_email_now(device: Device) -> bool:
+    if device.last_emailed_at and device.last_emailed_at > timezone.now() - EMAIL_DELAY:
+        return False
+    return not device.is_quiet_time() and not cache.has_key(_get_backoff_key(device.user_id))

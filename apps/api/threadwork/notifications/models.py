@@ -1,9 +1,17 @@
+from datetime import time
+from typing import TypedDict
+from zoneinfo import ZoneInfo
+
 from django.db import models
-from django.db.models import Q
+from django.db.models import F, Q
+from django.utils import timezone
 
 from threadwork.accounts.models import User
 from threadwork.core.models import BaseModel, create_choice_constraint
 from threadwork.sessions.models import Session, SessionType
+
+# The `Notification.outcome` of a `replied` entry for a follower of the discussed task.
+COMMENTED_OUTCOME = "commented"
 
 
 class NotificationKind(models.TextChoices):
@@ -15,6 +23,16 @@ class NotificationKind(models.TextChoices):
     APPROVAL_REQUESTED = "approval_requested"
     APPROVAL_DECIDED = "approval_decided"
     DUE_SOON = "due_soon"
+    NEW_MESSAGES = "new_messages"
+    REPLIED = "replied"
+    TASK_CHANGED = "task_changed"
+    ACCESS_DENIED = "access_denied"
+
+
+class TaskChange(models.TextChoices):
+    COMPLETED = "completed"
+    DELETED = "deleted"
+    RESCHEDULED = "rescheduled"
 
 
 class RefKind(models.TextChoices):
@@ -38,11 +56,13 @@ class Notification(BaseModel):
     actor = models.ForeignKey(User, models.PROTECT, null=True, related_name="+")
     ref_kind = models.CharField(max_length=16, choices=RefKind, null=True)
     ref_id = models.UUIDField(null=True)
-    # The new SessionStatus for `status_changed`, the Approval for `approval_decided`, and the
-    # lowercase name of the user's Level at that time for `shared`.
+    # The new SessionStatus for `status_changed`, the Approval for `approval_decided`, the
+    # TaskChange for `task_changed`, and the lowercase name of the user's Level for `shared`.
     outcome = models.CharField(max_length=16, default="")
+    # Above 1 for the summary of one action on many sessions, of which `session` is one.
+    session_count = models.PositiveIntegerField(default=1, db_default=1)
     read = models.BooleanField(default=False)
-    # The decision from the user's `Device` at creation.
+    # The decision from the user's level and `Device` at creation, without quiet hours.
     should_push = models.BooleanField(db_default=True)
     emailed_at = models.DateTimeField(null=True)
 
@@ -59,6 +79,11 @@ class Notification(BaseModel):
         ]
         constraints = [
             create_choice_constraint("kind", NotificationKind),
+            models.UniqueConstraint(
+                name="notification_one_new_messages",
+                fields=["session", "user"],
+                condition=Q(kind=NotificationKind.NEW_MESSAGES),
+            ),
             models.CheckConstraint(
                 name="notification_ref_complete",
                 condition=Q(ref_kind=None, ref_id=None)
@@ -69,9 +94,17 @@ class Notification(BaseModel):
     @property
     def session_name(self) -> str:
         """In a direct session the actor is the other user, after whom the session is named."""
+        if self.kind == NotificationKind.ACCESS_DENIED:
+            # The requester may have no access to the session.
+            return ""
         if self.session.is_direct and self.actor is not None:
             return self.actor.display_name
         return self.session.name
+
+
+class QuietHours(TypedDict):
+    start: time
+    end: time
 
 
 class Device(models.Model):
@@ -81,6 +114,26 @@ class Device(models.Model):
     push_enabled = models.BooleanField(default=True)
     # {NotificationKind: bool}. A missing kind is enabled.
     prefs = models.JSONField(default=dict)
+    # Times of day in the user's time zone. An end before the start is on the next day.
+    quiet_start = models.TimeField(null=True)
+    quiet_end = models.TimeField(null=True)
+    last_emailed_at = models.DateTimeField(null=True)
+
+    class Meta:
+        constraints = [
+            models.CheckConstraint(
+                name="device_quiet_hours_valid",
+                condition=Q(quiet_start=None, quiet_end=None)
+                | Q(quiet_start__isnull=False, quiet_end__isnull=False)
+                & ~Q(quiet_start=F("quiet_end")),
+            )
+        ]
+
+    @property
+    def quiet_hours(self) -> QuietHours | None:
+        if self.quiet_start is None or self.quiet_end is None:
+            return None
+        return {"start": self.quiet_start, "end": self.quiet_end}
 
     @property
     def prefs_by_kind(self) -> dict[str, bool]:
@@ -88,6 +141,13 @@ class Device(models.Model):
 
     def allows_push(self, kind: str) -> bool:
         return self.push_enabled and self.prefs_by_kind[kind]
+
+    def is_quiet_time(self) -> bool:
+        if self.quiet_hours is None:
+            return False
+        start, end = self.quiet_hours["start"], self.quiet_hours["end"]
+        now = timezone.localtime(timezone=ZoneInfo(self.user.time_zone)).time()
+        return start <= now < end if start < end else not end <= now < start
 
 
 class SessionPreference(models.Model):

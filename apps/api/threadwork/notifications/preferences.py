@@ -6,7 +6,13 @@ from django.db import transaction
 from threadwork.accounts.locks import lock_user
 from threadwork.accounts.models import User
 from threadwork.core.realtime import publish_event
-from threadwork.notifications.models import SessionPreference, get_notify_level
+from threadwork.notifications.delivery import withdraw_notifications
+from threadwork.notifications.models import (
+    NotificationKind,
+    NotifyLevel,
+    SessionPreference,
+    get_notify_level,
+)
 from threadwork.notifications.serializers import SessionPreferencesSerializer
 from threadwork.sessions.access import get_session
 
@@ -32,6 +38,9 @@ def update_session_preferences(
     if pinned is not None:
         row.pinned = pinned
     row.save()
+    if notify not in (None, NotifyLevel.ALL):
+        entries = user.notifications.filter(session=session, kind=NotificationKind.NEW_MESSAGES)
+        withdraw_notifications(entries)
 
     preferences = EffectivePreferences(
         session.id, get_notify_level(session, row.notify), row.pinned

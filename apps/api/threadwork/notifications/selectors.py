@@ -6,8 +6,9 @@ from threadwork.sessions.access import list_reachable_session_ids
 
 
 def list_notifications(user: User) -> QuerySet[Notification]:
-    """Only those of sessions that `user` can still reach."""
-    return Notification.objects.filter(user=user, session__in=list_reachable_session_ids(user))
+    """Those of sessions that `user` can still reach, and denials, which name no session."""
+    is_reachable = Q(session__in=list_reachable_session_ids(user))
+    return user.notifications.filter(is_reachable | Q(kind=NotificationKind.ACCESS_DENIED))
 
 
 def count_unread_notifications(user: User) -> dict[str, int]:
@@ -22,4 +23,6 @@ def count_unread_notifications(user: User) -> dict[str, int]:
 
 
 def get_device(user: User) -> Device:
-    return Device.objects.filter(user=user).first() or Device(user_id=user.id)
+    device = Device.objects.filter(user=user).first() or Device()
+    device.user = user
+    return device

@@ -1,3 +1,6 @@
+from datetime import time
+
+from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from threadwork.core.fields import TimestampField
@@ -19,7 +22,33 @@ class NotificationSerializer(CamelCaseSerializer):
     should_push = serializers.BooleanField()
 
 
+class NotificationRenewalSerializer(CamelCaseSerializer):
+    """The session's unread `new_messages` entry now refers to a newer message."""
+
+    session_id = serializers.UUIDField()
+
+
+@extend_schema_field({"type": "string", "example": "22:00"})
+class TimeOfDayField(serializers.TimeField):
+    def __init__(self) -> None:
+        super().__init__(format="%H:%M", input_formats=["%H:%M"])
+
+
+class QuietHoursSerializer(CamelCaseSerializer):
+    """Each day from `start` until `end`, as HH:MM in the user's time zone."""
+
+    start = TimeOfDayField()
+    end = TimeOfDayField()
+
+    def validate(self, attrs: dict[str, time]) -> dict[str, time]:
+        # A PATCH makes nested fields optional too.
+        if attrs.keys() != {"start", "end"} or attrs["start"] == attrs["end"]:
+            raise serializers.ValidationError("Quiet hours need a start and a different end.")
+        return attrs
+
+
 class DeviceSerializer(CamelCaseSerializer):
+    quiet_hours = QuietHoursSerializer(allow_null=True)
     push_enabled = serializers.BooleanField(help_text="False stops every push and email.")
     prefs = serializers.DictField(
         child=serializers.BooleanField(), source="prefs_by_kind", help_text="By NotificationKind."
@@ -32,6 +61,7 @@ def validate_kinds(prefs: dict[str, bool]) -> None:
 
 
 class DeviceUpdateSerializer(CamelCaseSerializer):
+    quiet_hours = QuietHoursSerializer(allow_null=True)
     push_enabled = serializers.BooleanField()
     prefs = serializers.DictField(
         child=serializers.BooleanField(),
@@ -79,7 +109,7 @@ class FeedEntrySerializer(CamelCaseSerializer):
     headline = TextSpanSerializer(many=True)
     preview = serializers.CharField(help_text="One line about the item's current state.")
     should_push = serializers.BooleanField(
-        help_text="False once read, once the item is deleted, or when the Device disables it."
+        help_text="False once read, in quiet hours, or when the Device or the level disables it."
     )
 
 
@@ -87,3 +117,4 @@ class FeedPageSerializer(PageSerializer):
     results = FeedEntrySerializer(many=True)
     unread_count = serializers.IntegerField(help_text="Ignores the filters.")
     unread_mention_count = serializers.IntegerField(help_text="Ignores the filters.")
+    is_quiet_time = serializers.BooleanField(help_text="Pushes are held back until it is false.")

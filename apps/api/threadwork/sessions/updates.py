@@ -6,8 +6,9 @@ from threadwork.chat.services import post_system_message
 from threadwork.core.errors import InvalidFieldError
 from threadwork.events.models import Event
 from threadwork.files.folders import flatten_folders
-from threadwork.notifications.models import NotificationKind
-from threadwork.notifications.services import create_notifications, publish_feed_update
+from threadwork.notifications.delivery import create_notifications, withdraw_notifications
+from threadwork.notifications.models import Notification, NotificationKind
+from threadwork.notifications.services import publish_feed_update
 from threadwork.sessions.edit_conflicts import Values, check_edit_conflicts
 from threadwork.sessions.models import Level, Session, SessionStatus, SessionType
 from threadwork.sessions.services import save_session, set_labels
@@ -71,9 +72,9 @@ def _get_label_ids(session: Session) -> set[UUID]:
 def _change_status(write: SessionWrite, *, status: str) -> None:
     write.session.status = status
     post_system_message(write, phrase=_STATUS_PHRASES[status])
-    create_notifications(
-        write, kind=NotificationKind.STATUS_CHANGED, user_ids=write.levels, outcome=status
-    )
+    kind = NotificationKind.STATUS_CHANGED
+    withdraw_notifications(Notification.objects.filter(session=write.session, kind=kind))
+    create_notifications(write, kind=kind, user_ids=write.levels, outcome=status)
 
 
 def _convert_session(write: SessionWrite, *, session_type: SessionType) -> None:

@@ -7,11 +7,11 @@ from uuid import UUID
 
 from django.db.models import QuerySet
 
-from threadwork.core import limits
 from threadwork.core.expressions import IsAnyOf, IsAnyPairOf
 from threadwork.core.realtime import publish_event
+from threadwork.notifications.delivery import save_notifications, withdraw_notifications
 from threadwork.notifications.models import Notification, NotificationKind
-from threadwork.notifications.services import publish_feed_update, save_notifications
+from threadwork.notifications.services import publish_feed_update
 from threadwork.sessions.access import get_levels_by_session
 from threadwork.sessions.batches import SessionBatch, lock_session_batch
 from threadwork.sessions.models import AccessRequest, AccessRequestState, Level, Session
@@ -65,7 +65,7 @@ def apply_missed_access_changes(write: SessionWrite) -> None:
 
 
 def notify_shared(sessions: Mapping[UUID, Session], levels: Levels, actor_id: UUID | None) -> None:
-    """Notify each user of their most recently active sessions. The default actor is the owner."""
+    """Give each user one notification of all their sessions. The default actor is the owner."""
     sessions_by_user = defaultdict(list)
     for session_id, user_id in levels:
         session = sessions[session_id]
@@ -74,17 +74,17 @@ def notify_shared(sessions: Mapping[UUID, Session], levels: Levels, actor_id: UU
 
     notifications = []
     for user_id, user_sessions in sessions_by_user.items():
-        user_sessions.sort(key=lambda session: session.updated_at, reverse=True)
-        notifications += [
+        session = max(user_sessions, key=lambda session: session.updated_at)
+        notifications.append(
             Notification(
                 user_id=user_id,
                 kind=NotificationKind.SHARED,
                 session=session,
+                session_count=len(user_sessions),
                 actor_id=actor_id or session.owner_id,
                 outcome=Level(levels[session.id, user_id]).name.lower(),
             )
-            for session in user_sessions[: limits.SHARED_NOTIFICATIONS]
-        ]
+        )
     save_notifications(notifications)
 
 
@@ -141,6 +141,9 @@ def _update_feeds(
         Notification.objects.filter(IsAnyPairOf("session", "user", losses)).delete()
         publish_feed_update(user_ids={user_id for _, user_id in losses})
     gains = {key: level for key, level in changes.items() if key not in previous_levels}
+    if gains:
+        denials = Notification.objects.filter(kind=NotificationKind.ACCESS_DENIED)
+        withdraw_notifications(denials.filter(IsAnyPairOf("session", "user", gains)))
     notify_shared(sessions, gains | _approve_satisfied_requests(sessions, changes), actor_id)
 
 

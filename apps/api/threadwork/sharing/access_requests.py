@@ -5,11 +5,16 @@ from django.db import transaction
 from threadwork.accounts.locks import lock_user
 from threadwork.accounts.models import User
 from threadwork.core.errors import ApplicationError, InvalidFieldError
-from threadwork.notifications.models import NotificationKind, RefKind
-from threadwork.notifications.services import create_notifications
+from threadwork.notifications.delivery import (
+    create_notifications,
+    delete_notifications,
+    save_notifications,
+    withdraw_notifications,
+)
+from threadwork.notifications.models import Notification, NotificationKind, RefKind
 from threadwork.sessions.access import require_not_direct, require_unarchived
 from threadwork.sessions.models import AccessRequest, AccessRequestState, Level, Session
-from threadwork.sessions.tombstones import find_existing_by_id
+from threadwork.sessions.tombstones import create_tombstones, find_existing_by_id
 from threadwork.sessions.writes import SessionWrite, lock_item, lock_sessions
 from threadwork.sharing.access_changes import (
     apply_access_change,
@@ -47,6 +52,9 @@ def create_access_request(
             message = "You've already asked for access. The owner hasn't decided yet."
             raise ApplicationError(message, code="conflict")
 
+        withdraw_notifications(
+            user.notifications.filter(session=session_id, kind=NotificationKind.ACCESS_DENIED)
+        )
         publish_request_update(session_id, user_ids=[user.id])
         if write and not write.session.archived and not write.session.is_direct:
             _notify_owner(write, request)
@@ -66,7 +74,34 @@ def decide_access_request(
         close_requests({write.session.id: write.session}, [request], state=state)
         if state == AccessRequestState.APPROVED:
             _increase_user_level(write, user_id=request.user_id, level=level or request.level)
+        else:
+            # Without an actor: the requester may not know who owns the session.
+            kind = NotificationKind.ACCESS_DENIED
+            save_notifications(
+                [Notification(user_id=request.user_id, kind=kind, session=write.session)]
+            )
         return request
+
+
+def cancel_access_request(*, user: User, session_id: UUID) -> None:
+    """Does nothing without a pending request, so the result does not reveal the session."""
+    with lock_sessions(Session.objects.filter(id=session_id), actor_id=user.id):
+        delete_pending_request(user, session_id)
+
+
+def delete_pending_request(user: User, session_id: UUID) -> None:
+    """The caller has locked the session, if it exists."""
+    requests = user.access_requests.filter(session_id=session_id, state=AccessRequestState.PENDING)
+    request_ids = list(requests.values_list("id", flat=True))
+    if not request_ids:
+        return
+    create_tombstones(request_ids)
+    requests.delete()
+    delete_notifications(
+        Notification.objects.filter(ref_kind=RefKind.ACCESS_REQUEST, ref_id__in=request_ids)
+    )
+    owner_ids = Session.objects.filter(id=session_id).values_list("owner_id", flat=True)
+    publish_request_update(session_id, user_ids=[user.id, *owner_ids])
 
 
 def _notify_owner(write: SessionWrite, request: AccessRequest) -> None:

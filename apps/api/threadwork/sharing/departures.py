@@ -10,6 +10,7 @@ from threadwork.sessions.models import Level, Session
 from threadwork.sessions.tombstones import create_tombstones
 from threadwork.sessions.writes import lock_session
 from threadwork.sharing.access_changes import apply_access_change
+from threadwork.sharing.access_requests import delete_pending_request
 from threadwork.tasks.models import Task, TaskStatus
 
 
@@ -36,6 +37,7 @@ def leave_session(*, user: User, session_id: UUID) -> None:
         grant = write.session.grants.get(user=user)
         create_tombstones([grant.id])
         grant.delete()
+        delete_pending_request(user, session_id)
         apply_access_change(write)
 
 

@@ -7,7 +7,7 @@ from threadwork.sessions.models import Level, Tombstone
 from threadwork.sessions.writes import SessionWrite, lock_item
 from threadwork.tasks.board_order import assign_board_order
 from threadwork.tasks.models import Task
-from threadwork.tasks.notifications import delete_notifications
+from threadwork.tasks.notifications import notify_deletion, remove_notifications
 from threadwork.tasks.replies import count_replies
 from threadwork.tasks.unassignment import unassign_tasks
 from threadwork.trash.models import TrashEntry
@@ -16,7 +16,7 @@ from threadwork.trash.services import trash_item, untrash_item
 
 def delete_task(*, user: User, task_id: UUID) -> Tombstone:
     with lock_item(user, Task, task_id, Level.EDIT) as (write, task):
-        delete_notifications(task)
+        notify_deletion(write, task)
         detach_card(write, message_id=task.message_id)
         return trash_item(write, task, title=task.title)
 
@@ -25,6 +25,7 @@ def restore_task(write: SessionWrite, entry: TrashEntry) -> None:
     """Apply what the task missed: changes of access, new replies, and a tie in its column."""
     write.require_full_session()
     task = untrash_item(Task, entry)
+    remove_notifications(task)
     unassign_tasks(write)
     task.refresh_from_db()
     task.reply_count = count_replies(task.message)

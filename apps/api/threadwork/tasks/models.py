@@ -115,3 +115,22 @@ class Task(TrashableItem):
     @property
     def searchable_text(self) -> str:
         return self.title
+
+
+class UntrashedFollowStateManager(models.Manager["FollowState"]):
+    def get_queryset(self) -> models.QuerySet["FollowState"]:
+        return super().get_queryset().filter(task__trash_entry=None)
+
+
+class FollowState(models.Model):
+    """Overrides whether `user` follows `task`. Without a row, their role in the task decides."""
+
+    task = models.ForeignKey(Task, models.CASCADE, related_name="+", db_index=False)
+    user = models.ForeignKey(User, models.CASCADE, related_name="+")
+    is_following = models.BooleanField()
+
+    objects = UntrashedFollowStateManager()
+    with_trash = models.Manager["FollowState"]()
+
+    class Meta:
+        constraints = [models.UniqueConstraint(name="followstate_unique", fields=["task", "user"])]

@@ -9,8 +9,8 @@ from zoneinfo import ZoneInfo
 
 from django.db.models import Exists, F, OuterRef, Q, QuerySet
 
+from threadwork.notifications.delivery import create_notifications
 from threadwork.notifications.models import Notification, NotificationKind, RefKind
-from threadwork.notifications.services import create_notifications
 from threadwork.sessions.models import Session
 from threadwork.sessions.writes import lock_sessions
 from threadwork.tasks.models import Task, TaskStatus
@@ -35,7 +35,7 @@ def _create_session_reminders(session_id: UUID, now: datetime) -> None:
                 create_notifications(
                     write,
                     kind=NotificationKind.DUE_SOON,
-                    user_ids=[task.assignee_id] if task.assignee_id else [],
+                    user_ids=[task.assignee_id],
                     ref_kind=RefKind.TASK,
                     ref_id=task.id,
                 )

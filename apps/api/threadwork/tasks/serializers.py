@@ -154,3 +154,7 @@ class ApprovalDecisionSerializer(CamelCaseSerializer):
 class MyDueTaskQuerySerializer(LargePageQuerySerializer):
     due_from = TimestampField(help_text="Inclusive.")
     due_to = TimestampField(help_text="Exclusive.")
+
+
+class FollowStateSerializer(CamelCaseSerializer):
+    is_following = serializers.BooleanField()

@@ -8,6 +8,7 @@ from django.utils import timezone
 from threadwork.accounts.models import User
 from threadwork.chat.cards import post_card, rename_card
 from threadwork.chat.models import Message
+from threadwork.chat.notifications import notify_posted
 from threadwork.core.errors import InvalidFieldError
 from threadwork.sessions.edit_conflicts import Values, check_edit_conflicts
 from threadwork.sessions.models import Level
@@ -41,7 +42,8 @@ def create_task(
 
         card = post_card(write, task, preview=task.title, reply_to=task.source_message)
         update_reply_count(write, reply=card)
-        notifications.notify_change(write, previous=original, task=task)
+        notified_ids = notifications.notify_roles(write, previous=original, task=task)
+        notify_posted(write, [card], notified_ids=notified_ids)
         return task
 
 

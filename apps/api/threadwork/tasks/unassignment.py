@@ -11,6 +11,7 @@ from threadwork.sessions.models import Level, Session
 from threadwork.sessions.writes import SessionWrite
 from threadwork.tasks.approvals import reset_approvals
 from threadwork.tasks.models import Task
+from threadwork.tasks.notifications import withdraw_approval_requests
 
 
 def unassign_tasks(write: SessionWrite) -> None:
@@ -19,9 +20,8 @@ def unassign_tasks(write: SessionWrite) -> None:
     _clear_assignees(
         write, Task.objects.exclude(assignee=None).exclude(IsAnyOf("assignee", write.levels))
     )
-    _replace_approvers(
-        write, Task.objects.exclude(approver=None).exclude(IsAnyOf("approver", commenter_ids))
-    )
+    tasks = Task.objects.filter(session=write.session).exclude(approver=None)
+    _replace_approvers(write, tasks.exclude(IsAnyOf("approver", commenter_ids)))
 
 
 def unassign_tasks_in_batch(batch: SessionBatch, levels: Mapping[tuple[UUID, UUID], int]) -> None:
@@ -37,6 +37,7 @@ def _clear_assignees(write: SessionWrite | SessionBatch, tasks: QuerySet[Task]) 
 
 
 def _replace_approvers(write: SessionWrite | SessionBatch, tasks: QuerySet[Task]) -> None:
+    withdraw_approval_requests(tasks)
     reset_approvals(write, tasks)
     owner_id = Session.objects.filter(id=OuterRef("session_id")).values("owner")
     write.update_items(tasks, approver=owner_id)

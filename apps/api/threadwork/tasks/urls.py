@@ -9,6 +9,7 @@ session_router.register("sections", sections.SectionViewSet, basename="section")
 
 urlpatterns = [
     *session_router.urls,
+    path("tasks/<uuid:task_id>/follow", tasks.TaskFollowView.as_view()),
     path("me/tasks", tasks.MyTaskListView.as_view()),
     path("me/calendar/tasks", tasks.MyDueTaskListView.as_view()),
 ]

@@ -34,14 +34,16 @@ export function FakeDateTimePicker({
   const inputStyle = { ...INPUT_STYLE, colorScheme };
   return (
     <div style={ROW_STYLE}>
-      <input
-        type="date"
-        aria-label="Picker date"
-        style={inputStyle}
-        defaultValue={dateText}
-        onChange={(event) => emitChange(event.target.value, timeText)}
-      />
-      {mode === "datetime" && (
+      {mode !== "time" && (
+        <input
+          type="date"
+          aria-label="Picker date"
+          style={inputStyle}
+          defaultValue={dateText}
+          onChange={(event) => emitChange(event.target.value, timeText)}
+        />
+      )}
+      {mode !== "date" && (
         <input
           type="time"
           aria-label="Picker time"

@@ -30,6 +30,10 @@ export function getPeopleKey(sessionId: string): unknown[] {
   return getSessionKey(sessionId, "people");
 }
 
+export function getFollowingKey(sessionId: string, taskId: string): unknown[] {
+  return getSessionKey(sessionId, "following", taskId);
+}
+
 export function getOwnRequestKey(sessionId: string): unknown[] {
   return getSessionKey(sessionId, "ownRequest");
 }

@@ -19,6 +19,7 @@ interface ServerPayloads extends ItemUpdatePayloads, ItemDeletePayloads {
   "session:read": Schemas["SessionRead"];
   "session:preferences": Schemas["SessionPreferences"];
   "notification:new": Notification;
+  "notification:renew": Schemas["NotificationRenewal"];
   "notification:update": object;
   "account:update": Schemas["AccountUpdate"];
   "access-request:update": Schemas["AccessRequestUpdate"];

@@ -6,7 +6,9 @@ const GROUPABLE_KINDS: Message["kind"][] = ["task_card", "event_card", "checklis
 const CARD_GROUP_INTERVAL_MS = LIMITS.cardGroupMinutes * 60_000;
 
 export function mentionsUser(message: Message, userId: string): boolean {
-  return message.mentions.includes(userId);
+  return (
+    message.mentions.includes(userId) || (message.mentionsEveryone && message.authorId !== userId)
+  );
 }
 
 /** Whether `message` counts as an unread mention until the user has seen it. */

@@ -1,7 +1,7 @@
 import fc from "fast-check";
 
 import { OTHER_USER_ID } from "../../test/factories";
-import { parseMarkdown } from "./markdown";
+import { hasEveryoneMention, parseMarkdown } from "./markdown";
 
 test.each([
   "2*3*4",
@@ -105,4 +105,15 @@ test("a word that starts with a letter or digit keeps its markers", () => {
     }),
     { seed: 1, numRuns: 1000 },
   );
+});
+
+test.each([
+  ["@everyone call me", true],
+  ["Thanks, **@Everyone**.", true],
+  ["Type `@everyone` to reach the team", false],
+  ["team@everyone.com", false],
+  ["https://example.com/@everyone", false],
+  ["@everyones", false],
+])("%j mentions everyone: %s", (body, expected) => {
+  expect(hasEveryoneMention(body)).toBe(expected);
 });

@@ -15,6 +15,8 @@ export interface Span {
   url?: string;
   /** Set for a mention, whose `text` is its token. */
   userId?: string;
+  /** Set for the word "@everyone" outside code and links. */
+  isEveryone?: boolean;
 }
 
 interface RuleMatch {
@@ -68,6 +70,11 @@ const MENTION_RULE = createPatternRule(MENTION_TOKEN, ([text, userId], marks) =>
   { text, marks, userId },
 ]);
 
+const EVERYONE_RULE = createPatternRule(
+  /(?<![\p{L}\p{N}@])@everyone(?![\p{L}\p{N}_@-]|\.\p{L})/giu,
+  ([text], marks) => [{ text, marks, isEveryone: true }],
+);
+
 const LINK_RULE: Rule = (text) =>
   findLinks(text).map(({ startIndex, endIndex, url }) => ({
     startIndex,
@@ -81,6 +88,7 @@ const RULES: Rule[] = [
   createCodeRule(/(?<![\p{Lu}\p{Ll}\p{N}`$%^&#@!+\\])`([^`\n]+)`(?![\p{Lu}\p{Ll}\p{N}`$%^&#@])/gu),
   MENTION_RULE,
   LINK_RULE,
+  EVERYONE_RULE,
   createMarkRule("**", "bold"),
   createMarkRule("~~", "strike"),
   createMarkRule("*", "italic"),
@@ -102,6 +110,10 @@ function parseSpans(text: string, rules: Rule[], marks: Mark[]): Span[] {
 
 export function parseMarkdown(body: string): Span[] {
   return parseSpans(body, RULES, []);
+}
+
+export function hasEveryoneMention(body: string): boolean {
+  return parseMarkdown(body).some((span) => span.isEveryone);
 }
 
 /** Splits text that has no formatting, such as a description, into links and the text between. */

@@ -15,8 +15,8 @@ export interface PagerProps {
 }
 
 export interface DateTimeOptions {
-  /** In "date" mode the result keeps the time of day of `value`. */
-  mode: "date" | "datetime";
+  /** In "date" mode the result keeps the time of day of `value`, and in "time" mode its day. */
+  mode: "date" | "time" | "datetime";
   value: Date;
 }
 

@@ -4,7 +4,7 @@ import type { LucideIcon } from "lucide-react-native";
 import { useState } from "react";
 import { Keyboard, View } from "react-native";
 
-import { formatDateTime, formatShortDayLabel } from "../lib/dateFormat";
+import { formatDateTime, formatShortDayLabel, formatTime } from "../lib/dateFormat";
 import { useServices } from "../platform/services";
 import type { DateTimeOptions, InlinePicker } from "../platform/types";
 import { createStyles } from "../theme/createStyles";
@@ -14,7 +14,7 @@ import { FieldRow } from "./FieldRow";
 import { presentOverlay } from "./overlays/overlayStore";
 import { SheetBody } from "./overlays/SheetBody";
 
-const FORMATTERS = { date: formatShortDayLabel, datetime: formatDateTime };
+const FORMATTERS = { date: formatShortDayLabel, time: formatTime, datetime: formatDateTime };
 
 interface DateTimeFieldProps {
   label: string;

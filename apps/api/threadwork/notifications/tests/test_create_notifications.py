@@ -3,8 +3,8 @@ import pytest
 from testing.assertions import assert_constant_statement_count
 from testing.clients import capture_statements, run_commit_hooks
 from testing.factories import SessionFactory, UserFactory, create_participant
+from threadwork.notifications.delivery import create_notifications
 from threadwork.notifications.models import Device, Notification, NotificationKind
-from threadwork.notifications.services import create_notifications
 from threadwork.sessions.models import Level
 from threadwork.sessions.writes import lock_session
 

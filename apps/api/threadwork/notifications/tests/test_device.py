@@ -12,7 +12,7 @@ ALL_ENABLED = dict.fromkeys(NotificationKind.values, True)
 def test_every_preference_is_enabled_by_default():
     response = create_client(UserFactory()).get("/me/device")
 
-    assert response.json() == {"pushEnabled": True, "prefs": ALL_ENABLED}
+    assert response.json() == {"pushEnabled": True, "quietHours": None, "prefs": ALL_ENABLED}
 
 
 def test_update_keeps_omitted_preferences():
@@ -24,6 +24,7 @@ def test_update_keeps_omitted_preferences():
 
     assert client.get("/me/device").json() == {
         "pushEnabled": False,
+        "quietHours": None,
         "prefs": {**ALL_ENABLED, "shared": False, "due_soon": False},
     }
 

@@ -91,10 +91,11 @@ def test_preview_shows_the_edited_body():
     assert entry["preview"] == "@Ben Okafor the new price"
 
 
-def test_entry_of_a_deleted_message_omits_its_text():
+def test_read_entry_of_a_deleted_message_omits_its_text():
     session = SessionFactory()
     user = create_participant(session)
     message = send_mention(session, user, "secret")
+    user.notifications.update(read=True)
     create_client(session.owner).delete(f"/messages/{message.id}")
 
     [entry] = get_feed(user)["results"]
@@ -102,15 +103,14 @@ def test_entry_of_a_deleted_message_omits_its_text():
     assert (entry["preview"], entry["refDeleted"]) == ("This message was deleted", True)
 
 
-def test_entry_of_a_deleted_message_is_not_pushed():
+def test_unread_entry_of_a_deleted_message_is_withdrawn():
     session = SessionFactory()
     user = create_participant(session)
     message = send_mention(session, user)
+
     create_client(session.owner).delete(f"/messages/{message.id}")
 
-    [entry] = get_feed(user)["results"]
-
-    assert entry["shouldPush"] is False
+    assert get_feed(user)["results"] == []
 
 
 def test_entry_of_a_deleted_task_omits_its_title():

@@ -10,7 +10,11 @@ from threadwork.accounts.views.base import SignedInViewSet
 from threadwork.core.pagination import PageQuerySerializer, paginate_queryset
 from threadwork.core.serializers import validate_input
 from threadwork.sessions.models import AccessRequest
-from threadwork.sharing.access_requests import create_access_request, decide_access_request
+from threadwork.sharing.access_requests import (
+    cancel_access_request,
+    create_access_request,
+    decide_access_request,
+)
 from threadwork.sharing.selectors import (
     find_own_request,
     list_pending_requests,
@@ -74,6 +78,12 @@ class SessionAccessRequestViewSet(SignedInViewSet):
     def get_own_access_request(self, request: Request, session_id: UUID) -> Response:
         access_request = find_own_request(user=self.user, session_id=session_id)
         return Response(OwnAccessRequestSerializer({"request": access_request}).data)
+
+    @extend_schema(operation_id="cancel_access_request", responses={204: None})
+    @get_own_access_request.mapping.delete
+    def cancel_access_request(self, request: Request, session_id: UUID) -> Response:
+        cancel_access_request(user=self.user, session_id=session_id)
+        return Response(status=204)
 
 
 def _create_page_response(request: Request, access_requests: QuerySet[AccessRequest]) -> Response:

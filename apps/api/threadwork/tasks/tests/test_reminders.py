@@ -27,6 +27,12 @@ def create_date_only_task(due_date, time_zone):
     return create_assigned_task(time_zone=time_zone, due_at=due_at, due_all_day=True)
 
 
+def create_read_reminders(*, now):
+    """An unread reminder is withdrawn when its task changes, so it could not be counted."""
+    create_due_reminders(now=now)
+    Notification.objects.update(read=True)
+
+
 def list_reminded_user_ids():
     reminders = Notification.objects.filter(kind=NotificationKind.DUE_SOON).order_by("created_at")
     return list(reminders.values_list("user_id", flat=True))
@@ -135,12 +141,21 @@ def test_concurrent_runs_send_one_reminder():
 )
 def test_reminder_is_sent_again_only_for_a_new_due_date(changes, expected_count):
     task = create_assigned_task()
-    create_due_reminders(now=REMINDER_AT)
+    create_read_reminders(now=REMINDER_AT)
     update_task(user=task.creator, task_id=task.id, **changes)
 
     create_due_reminders(now=REMINDER_AT)
 
     assert len(list_reminded_user_ids()) == expected_count
+
+
+def test_new_due_date_withdraws_an_unread_reminder():
+    task = create_assigned_task()
+    create_due_reminders(now=REMINDER_AT)
+
+    update_task(user=task.creator, task_id=task.id, due_at=DUE_AT + timedelta(days=1))
+
+    assert list_reminded_user_ids() == []
 
 
 def test_changing_to_a_later_time_zone_sends_no_duplicate_reminder():
@@ -157,10 +172,10 @@ def test_changing_to_a_later_time_zone_sends_no_duplicate_reminder():
 def test_each_assignee_of_a_reassigned_task_is_reminded_once():
     task = create_assigned_task()
     other_participant = create_participant(task.session)
-    create_due_reminders(now=REMINDER_AT)
+    create_read_reminders(now=REMINDER_AT)
 
     update_task(user=task.creator, task_id=task.id, assignee_id=other_participant.id)
-    create_due_reminders(now=REMINDER_AT)
+    create_read_reminders(now=REMINDER_AT)
     update_task(user=task.creator, task_id=task.id, assignee_id=task.assignee_id)
     create_due_reminders(now=REMINDER_AT)
 
@@ -170,7 +185,7 @@ def test_each_assignee_of_a_reassigned_task_is_reminded_once():
 def test_changing_a_timed_task_to_date_only_with_the_same_due_at_sends_a_new_reminder():
     utc_midnight = datetime.fromisoformat("2027-01-12T00:00Z")
     task = create_assigned_task(time_zone="America/New_York", due_at=utc_midnight)
-    create_due_reminders(now=utc_midnight - timedelta(hours=1))
+    create_read_reminders(now=utc_midnight - timedelta(hours=1))
     update_task(user=task.creator, task_id=task.id, due_all_day=True)
 
     create_due_reminders(now=datetime.fromisoformat("2027-01-12T14:00Z"))

@@ -13,10 +13,12 @@ from threadwork.core.serializers import validate_input
 from threadwork.sessions.access import get_item
 from threadwork.sessions.serializers import DeletionSerializer
 from threadwork.tasks.deletion import delete_task
+from threadwork.tasks.followers import is_following_task, set_following
 from threadwork.tasks.models import Task
 from threadwork.tasks.selectors import list_my_due_tasks, list_my_tasks, list_tasks
 from threadwork.tasks.serializers import (
     ApprovalDecisionSerializer,
+    FollowStateSerializer,
     MyDueTaskQuerySerializer,
     TaskCreateSerializer,
     TaskPageSerializer,
@@ -81,6 +83,23 @@ class TaskViewSet(SignedInViewSet):
         query = validate_input(PageQuerySerializer, request.query_params)
         page = list_activity(user=self.user, model=Task, item_id=task_id, **query)
         return Response(ActivityPageSerializer(page).data)
+
+
+class TaskFollowView(SignedInView):
+    @extend_schema(operation_id="get_follow_state", responses=FollowStateSerializer)
+    def get(self, request: Request, task_id: UUID) -> Response:
+        is_following = is_following_task(user=self.user, task_id=task_id)
+        return Response(FollowStateSerializer({"is_following": is_following}).data)
+
+    @extend_schema(operation_id="follow_task", request=None, responses={204: None})
+    def put(self, request: Request, task_id: UUID) -> Response:
+        set_following(user=self.user, task_id=task_id, is_following=True)
+        return Response(status=204)
+
+    @extend_schema(operation_id="unfollow_task", responses={204: None})
+    def delete(self, request: Request, task_id: UUID) -> Response:
+        set_following(user=self.user, task_id=task_id, is_following=False)
+        return Response(status=204)
 
 
 class MyTaskListView(SignedInView):

@@ -55,6 +55,15 @@ export async function createAccessRequest(
   queryClient.setQueryData(getOwnRequestKey(sessionId), request);
 }
 
+/** A request that was decided meanwhile stays, so the result is refetched. */
+export async function cancelAccessRequest(
+  { api, queryClient }: Client,
+  sessionId: string,
+): Promise<void> {
+  await api.delete("/sessions/{sessionId}/access-requests/mine", { path: { sessionId } });
+  await queryClient.invalidateQueries({ queryKey: getOwnRequestKey(sessionId) });
+}
+
 export async function decideAccessRequest(
   client: Client,
   { id, sessionId }: AccessRequest,

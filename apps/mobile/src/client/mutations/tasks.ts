@@ -1,5 +1,6 @@
 import type { Schemas, Task } from "../../api/types";
 import type { Client } from "../createClient";
+import { getFollowingKey } from "../queryKeys";
 import { getFieldChanges } from "./fieldChanges";
 import { mergeItemResponse } from "./mergeItemResponse";
 
@@ -38,6 +39,21 @@ export function refreshTask(client: Client, taskId: string): Promise<Task> {
 export function decideTaskApproval(client: Client, taskId: string, body: Decision): Promise<Task> {
   const options = { path: { taskId }, body };
   return mergeItemResponse(client, "task", client.api.post("/tasks/{taskId}/approval", options));
+}
+
+export async function setTaskFollowing(
+  { api, queryClient }: Client,
+  task: Task,
+  isFollowing: boolean,
+): Promise<void> {
+  const options = { path: { taskId: task.id } };
+  await (isFollowing
+    ? api.put("/tasks/{taskId}/follow", options)
+    : api.delete("/tasks/{taskId}/follow", options));
+  const queryKey = getFollowingKey(task.sessionId, task.id);
+  // A read in flight may predate the update.
+  await queryClient.cancelQueries({ queryKey });
+  queryClient.setQueryData(queryKey, { isFollowing });
 }
 
 export async function deleteTask({ api, content }: Client, taskId: string): Promise<void> {

@@ -4,6 +4,7 @@ import { useMemo } from "react";
 import { useClient } from "../../client/hooks/useClient";
 import { useItems } from "../../client/hooks/useContent";
 import { getSessionKey } from "../../client/queries";
+import { mentionsUser } from "../../client/unread";
 import { collectItems } from "./history/messagePages";
 
 export function useMentions(sessionId: string) {
@@ -30,7 +31,7 @@ export function useMentions(sessionId: string) {
   const mentions = useMemo(
     () =>
       Object.values(messagesById)
-        .filter(({ mentions, sequence }) => mentions.includes(userId) && sequence >= minSequence)
+        .filter((message) => mentionsUser(message, userId) && message.sequence >= minSequence)
         .sort((a, b) => b.sequence - a.sequence),
     [messagesById, minSequence, userId],
   );

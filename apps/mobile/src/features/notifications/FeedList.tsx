@@ -24,7 +24,7 @@ const EMPTY_STATES = {
   all: {
     icon: Bell,
     title: "No notifications yet",
-    message: "Mentions, tasks, approvals and shared sessions show up here.",
+    message: "Messages, mentions, replies, tasks and shared sessions show up here.",
   },
   unread: {
     icon: CheckCheck,

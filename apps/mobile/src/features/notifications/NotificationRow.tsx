@@ -1,5 +1,6 @@
 import AlarmClock from "lucide-react-native/icons/alarm-clock";
 import Bell from "lucide-react-native/icons/bell";
+import Lock from "lucide-react-native/icons/lock";
 import { View } from "react-native";
 
 import { formatCompactAge, formatRelativeTime } from "../../lib/dateFormat";
@@ -25,6 +26,7 @@ interface NotificationRowProps {
 function EntryIcon({ entry: { actorId, kind } }: { entry: FeedEntry }) {
   if (actorId) return <UserAvatar userId={actorId} size={AVATAR_SIZE} />;
   if (kind === "due_soon") return <IconTile icon={AlarmClock} tone="warning" size={AVATAR_SIZE} />;
+  if (kind === "access_denied") return <IconTile icon={Lock} tone="danger" size={AVATAR_SIZE} />;
   return <IconTile icon={Bell} tone="neutral" size={AVATAR_SIZE} />;
 }
 
@@ -60,7 +62,7 @@ export function NotificationRow({ entry, now, onPress, onLongPress }: Notificati
         <View style={styles.previewRow}>
           <Text
             color="muted"
-            numberOfLines={1}
+            numberOfLines={2}
             align="content"
             style={[styles.fill, entry.refDeleted && styles.deleted]}
           >

@@ -5,7 +5,11 @@ import BadgeCheck from "lucide-react-native/icons/badge-check";
 import Bell from "lucide-react-native/icons/bell";
 import CircleCheckBig from "lucide-react-native/icons/circle-check-big";
 import CircleDot from "lucide-react-native/icons/circle-dot";
+import Eye from "lucide-react-native/icons/eye";
 import KeyRound from "lucide-react-native/icons/key-round";
+import Lock from "lucide-react-native/icons/lock";
+import MessageCircle from "lucide-react-native/icons/message-circle";
+import Reply from "lucide-react-native/icons/reply";
 import Stamp from "lucide-react-native/icons/stamp";
 import UserPlus from "lucide-react-native/icons/user-plus";
 import { ScrollView, StyleSheet } from "react-native";
@@ -22,17 +26,22 @@ import { SwitchRow } from "../../ui/SwitchRow";
 import { Text } from "../../ui/Text";
 import { useBottomInset } from "../../ui/useBottomInset";
 import { PushPermissionRow } from "./PushPermissionRow";
+import { QuietHoursFields } from "./QuietHoursFields";
 import { useDevice } from "./useDevice";
 
 const KIND_ROWS: Record<Notification["kind"], { label: string; icon: LucideIcon }> = {
+  new_messages: { label: "New messages", icon: MessageCircle },
   mentioned: { label: "Mentions", icon: AtSign },
+  replied: { label: "Replies and task comments", icon: Reply },
   assigned: { label: "Tasks assigned to me", icon: CircleCheckBig },
+  task_changed: { label: "Changes to tasks I follow", icon: Eye },
   due_soon: { label: "Tasks due soon", icon: AlarmClock },
   approval_requested: { label: "Approval requests", icon: Stamp },
   approval_decided: { label: "Approval decisions", icon: BadgeCheck },
   shared: { label: "Sessions shared with me", icon: UserPlus },
   status_changed: { label: "Session status changes", icon: CircleDot },
   access_request: { label: "Access requests", icon: KeyRound },
+  access_denied: { label: "My denied requests", icon: Lock },
 };
 
 /** Push and email toggles for each kind of notification. */
@@ -50,13 +59,18 @@ export function NotificationSettingsScreen() {
           <SwitchRow
             icon={Bell}
             label="Push and email"
-            description="Your feed always shows everything."
+            description="These settings don't change your feed."
             value={device.pushEnabled}
             isDisabled={isOffline}
             onChange={(pushEnabled) => updateDevice({ pushEnabled })}
           />
           {device.pushEnabled && (
             <>
+              <QuietHoursFields
+                value={device.quietHours}
+                isDisabled={isOffline}
+                onChange={(quietHours) => updateDevice({ quietHours })}
+              />
               <SectionHeader title="This phone" />
               <PushPermissionRow />
               <SectionHeader title="Notify me about" />
@@ -70,8 +84,9 @@ export function NotificationSettingsScreen() {
                 />
               ))}
               <Text variant="secondary" color="muted" style={styles.note}>
-                Pushes can arrive late while the app is closed. So we also email mentions,
-                assignments, approvals and access requests that stay unread for 10 minutes.
+                Pushes can arrive late while the app is closed. So we also email direct messages,
+                mentions, replies, assignments, approvals and access requests that stay unread for
+                10 minutes. Each session has its own notification level, in its menu.
               </Text>
             </>
           )}

@@ -39,7 +39,7 @@ export function PushPermissionCard() {
         <View style={styles.texts}>
           <Text weight="semibold">Know when someone needs you</Text>
           <Text variant="secondary" color="muted">
-            Get a push for mentions and tasks.
+            Get a push for messages and tasks.
           </Text>
         </View>
       </View>

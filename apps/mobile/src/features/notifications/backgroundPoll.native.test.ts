@@ -51,6 +51,17 @@ test("entries with shouldPush are presented oldest first", async () => {
   expect(listPresentedIds()).toEqual(["old", "new"]);
 });
 
+test("an entry from quiet hours is presented by the first poll after them", async () => {
+  const heldEntry = buildFeedEntry({ shouldPush: false });
+  server.onGet("/notifications").reply(200, buildFeedPage([heldEntry], { isQuietTime: true }));
+  await pollNotifications({ push });
+  serveEntries([buildFeedEntry()]);
+
+  await pollNotifications({ push });
+
+  expect(listPresentedIds()).toEqual([heldEntry.id]);
+});
+
 test("the badge shows the unread count", async () => {
   serveEntries([buildFeedEntry({ shouldPush: false })]);
 

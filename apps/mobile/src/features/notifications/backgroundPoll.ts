@@ -10,7 +10,8 @@ export async function pollNotifications({ push }: Pick<Services, "push">): Promi
   if (!credentials) return;
   const { serverUrl, token } = credentials;
   const page = await fetchLatestPage(createApi({ serverUrl, token }));
-  const entries = await claimEntries(page.results);
+  // Entries stay unclaimed during quiet hours, so the first poll after them presents those unread.
+  const entries = page.isQuietTime ? [] : await claimEntries(page.results);
 
   // The user can sign out during any await.
   const isSignedIn = () => getCredentials()?.token === token;

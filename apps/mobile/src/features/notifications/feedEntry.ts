@@ -18,8 +18,10 @@ export function formatEntryPreview({ refKind, preview }: FeedEntry): string {
 }
 
 /** A `refKind` that only a newer server knows leads to the session. */
-export function getEntryDestination({ sessionId, refKind, refId }: FeedEntry): Destination {
-  if (!refKind || !refId) return { sessionId };
+export function getEntryDestination(entry: FeedEntry): Destination {
+  const { sessionId, refKind, refId } = entry;
+  // `new_messages` refers to the newest message, and the session opens at the first unread one.
+  if (!refKind || !refId || entry.refDeleted || entry.kind === "new_messages") return { sessionId };
   const kind = refKind === "access_request" ? "request" : refKind;
   return isLinkKind(kind) ? { sessionId, item: { kind, id: refId } } : { sessionId };
 }

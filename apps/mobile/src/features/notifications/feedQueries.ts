@@ -9,6 +9,7 @@ import {
 import { FEED_KEY } from "../../client/queryKeys";
 
 const LATEST_ENTRY_COUNT = 20;
+const FEED_EVENTS = ["notification:new", "notification:renew", "notification:update"] as const;
 const FILTER_QUERIES = {
   all: {},
   unread: { unread: true },
@@ -27,7 +28,7 @@ export function useLatestPage() {
   return useQuery({
     queryKey: [...FEED_KEY, "latest"],
     queryFn: () => fetchLatestPage(api),
-    meta: { refetchOn: ["notification:new", "notification:update"], isPersisted: true },
+    meta: { refetchOn: [...FEED_EVENTS], isPersisted: true },
   }).data;
 }
 
@@ -40,7 +41,7 @@ export function useFeed(filter: FeedFilter) {
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
     meta: {
-      refetchOn: ["notification:new", "notification:update", "task:delete", "user:update"],
+      refetchOn: [...FEED_EVENTS, "task:delete", "user:update"],
       isPersisted: true,
     },
   });

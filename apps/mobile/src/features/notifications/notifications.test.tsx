@@ -49,6 +49,18 @@ describe("push delivery", () => {
     expect(push.presentPush).toHaveBeenCalledTimes(1);
   });
 
+  test("an entry that is renewed is presented again under the same id", async () => {
+    const entry = buildFeedEntry({ kind: "new_messages" });
+    const { server, socket, push } = await renderPushDelivery({ entries: [entry] });
+    const renewed = { ...entry, preview: "Call me", createdAt: "2027-03-12T09:01:00.000Z" };
+    server.onGet("/notifications").reply(200, buildFeedPage([renewed]));
+
+    await act(async () => socket.receive("notification:renew", { sessionId: SESSION_ID }));
+
+    await waitFor(() => expect(push.presentPush).toHaveBeenCalledTimes(1));
+    expect(push.presentPush.mock.lastCall[0]).toMatchObject({ id: entry.id, body: "Call me" });
+  });
+
   test("a response that arrives after sign-out is not presented", async () => {
     const { client, server, socket, push } = await renderPushDelivery();
     server.onGet("/notifications").reply(() => {
@@ -146,7 +158,9 @@ describe("feed", () => {
 describe("settings", () => {
   async function renderSettings(permission = "granted") {
     const { client, server } = await createTestClient();
-    server.onGet("/me/device").reply(200, { pushEnabled: true, prefs: { mentioned: true } });
+    server
+      .onGet("/me/device")
+      .reply(200, { pushEnabled: true, quietHours: null, prefs: { mentioned: true } });
     const services = createServices(permission);
     await renderInScreen(<NotificationSettingsScreen />, { client, services });
     return { server, services };
@@ -162,6 +176,17 @@ describe("settings", () => {
     resolveResponse([500]);
 
     expect(await screen.findByRole("switch", { name: "Mentions", checked: true })).toBeTruthy();
+  });
+
+  test("turning quiet hours on saves a night", async () => {
+    const { server } = await renderSettings();
+    const quietHours = { start: "22:00", end: "07:00" };
+    server.onPatch("/me/device").reply(200, { pushEnabled: true, quietHours, prefs: {} });
+
+    fireEvent.press(await screen.findByRole("switch", { name: "Quiet hours" }));
+
+    expect(await screen.findByRole("button", { name: /^Until: 7:00/ })).toBeOnTheScreen();
+    expect(JSON.parse(server.history.patch[0].data)).toEqual({ quietHours });
   });
 
   test("a denied permission leads to the phone's Settings", async () => {

@@ -20,11 +20,22 @@ const MAX_STORED_ID_COUNT = 200;
 const storage = createStorageArea(AsyncStorage);
 let lastClaim: Promise<unknown> = Promise.resolve();
 
+/** A `new_messages` entry keeps its id when it is renewed, and each renewal needs a push. */
+function getClaimId({ id, kind, createdAt }: FeedEntry): string {
+  return kind === "new_messages" ? `${id}:${createdAt}` : id;
+}
+
 async function storeUnhandledIds(entries: FeedEntry[]): Promise<FeedEntry[]> {
   const handledIds = await storage.readValue(HANDLED_IDS_FORMAT);
-  const unhandledEntries = entries.filter(({ id }) => !handledIds.includes(id));
+  const unhandledEntries = entries.filter((entry) => !handledIds.includes(getClaimId(entry)));
   if (unhandledEntries.length === 0) return [];
-  const ids = [...unhandledEntries.map(({ id }) => id), ...handledIds];
+  // Only an entry's latest claim is kept, so that a busy chat does not evict the other ids.
+  const isSuperseded = (claimId: string) =>
+    unhandledEntries.some(({ id }) => claimId.startsWith(`${id}:`));
+  const ids = [
+    ...unhandledEntries.map(getClaimId),
+    ...handledIds.filter((id) => !isSuperseded(id)),
+  ];
   await storage.writeValue(HANDLED_IDS_FORMAT, ids.slice(0, MAX_STORED_ID_COUNT));
   return unhandledEntries;
 }

@@ -22,7 +22,8 @@ export function useEntryActions() {
   function openEntry(entry: FeedEntry) {
     // Errors are ignored: the entry stays unread, and the cached item still opens offline.
     if (!entry.read) markRead({ notificationId: entry.id });
-    if (!entry.refDeleted) return openDestination(getEntryDestination(entry));
+    if (!entry.refDeleted || entry.kind === "new_messages")
+      return openDestination(getEntryDestination(entry));
     showToast({
       message: entry.preview,
       action: {
@@ -43,7 +44,7 @@ export function useEntryActions() {
         },
         {
           label: "Open session",
-          description: entry.sessionName,
+          description: entry.sessionName || undefined,
           icon: ArrowUpRight,
           onPress: () => openDestination({ sessionId: entry.sessionId }),
         },

@@ -5,15 +5,28 @@ import { AppState } from "react-native";
 import type { Notification } from "../../api/types";
 import { useClient } from "../../client/hooks/useClient";
 import { useServices } from "../../platform/services";
+import type { FeedEntry } from "./feedEntry";
 import { fetchLatestPage, refetchFeed, useLatestPage } from "./feedQueries";
 import { claimEntries, presentEntry } from "./pushes";
 import { usePushPermission } from "./usePushPermission";
 
 /** The kinds that an open chat already shows, as a message. */
-const CHAT_KINDS: Notification["kind"][] = ["mentioned", "status_changed"];
+const CHAT_KINDS: Notification["kind"][] = [
+  "new_messages",
+  "mentioned",
+  "replied",
+  "status_changed",
+];
+
+/** What an event announces. A renewal has no `id`: a session has one `new_messages` entry. */
+type PushSubject = Pick<Notification, "kind" | "sessionId"> & { id?: string };
+
+function isSubjectOf({ id, kind, sessionId }: PushSubject, entry: FeedEntry): boolean {
+  return id ? entry.id === id : entry.kind === kind && entry.sessionId === sessionId;
+}
 
 function isShownInChat(
-  { kind, sessionId }: Notification,
+  { kind, sessionId }: PushSubject,
   route: { name: string; params?: object } | undefined,
 ): boolean {
   if (AppState.currentState !== "active" || route?.name !== "Session") return false;
@@ -29,33 +42,38 @@ export function usePushDelivery(): void {
   const { permission } = usePushPermission();
   const latestPage = useLatestPage();
   const unreadCount = latestPage?.unreadCount;
-  const deliveringIdsRef = useRef(new Set<string>());
+  const pendingSubjectsRef = useRef(new Set<PushSubject>());
 
   // A direct request, because Android pauses TanStack Query's timers in the background.
-  async function deliverPush(notificationId: string) {
+  async function deliverPush(subject: PushSubject) {
     const page = await fetchLatestPage(api);
     if (signal.aborted) return;
-    const [entry] = await claimEntries(page.results.filter(({ id }) => id === notificationId));
+    const matches = page.results.filter((entry) => entry.shouldPush && isSubjectOf(subject, entry));
+    const [entry] = await claimEntries(matches);
     if (signal.aborted) return;
     await Promise.all([
-      entry?.shouldPush && presentEntry(push, serverUrl, entry),
+      entry && presentEntry(push, serverUrl, entry),
       push.setBadgeCount(page.unreadCount),
     ]);
   }
 
-  const handleNotification = useEffectEvent(async (notification: Notification) => {
-    const { id, shouldPush } = notification;
-    if (!shouldPush || isShownInChat(notification, navigation?.getCurrentRoute())) return;
-    deliveringIdsRef.current.add(id);
+  const handleSubject = useEffectEvent(async (subject: PushSubject) => {
+    if (isShownInChat(subject, navigation?.getCurrentRoute())) return;
+    pendingSubjectsRef.current.add(subject);
     // After a failure the entry is unclaimed, so the badge or the next poll reports it.
-    await Promise.allSettled([deliverPush(id)]);
-    deliveringIdsRef.current.delete(id);
+    await Promise.allSettled([deliverPush(subject)]);
+    pendingSubjectsRef.current.delete(subject);
   });
 
   useEffect(() => {
-    const listener = (notification: Notification) => void handleNotification(notification);
-    socket.on("notification:new", listener);
-    return () => void socket.off("notification:new", listener);
+    const handleNew = (notification: Notification) => {
+      if (notification.shouldPush) void handleSubject(notification);
+    };
+    const handleRenewal = ({ sessionId }: { sessionId: string }) =>
+      void handleSubject({ kind: "new_messages", sessionId });
+    socket.on("notification:new", handleNew).on("notification:renew", handleRenewal);
+    return () =>
+      void socket.off("notification:new", handleNew).off("notification:renew", handleRenewal);
   }, [socket]);
 
   // The poll presents pushes without a socket event, so nothing else would update the feed.
@@ -64,7 +82,9 @@ export function usePushDelivery(): void {
   // Entries that the tab badge has counted are claimed, so that a later poll skips them.
   useEffect(() => {
     if (!latestPage || AppState.currentState !== "active") return;
-    void claimEntries(latestPage.results.filter(({ id }) => !deliveringIdsRef.current.has(id)));
+    const subjects = [...pendingSubjectsRef.current];
+    const isPending = (entry: FeedEntry) => subjects.some((subject) => isSubjectOf(subject, entry));
+    void claimEntries(latestPage.results.filter((entry) => !isPending(entry)));
   }, [latestPage]);
 
   useEffect(() => {

@@ -35,3 +35,16 @@ test("a denied user can request access again", async () => {
 
   expect(await screen.findByText("Request sent")).toBeOnTheScreen();
 });
+
+test("cancelling a pending request returns to the form", async () => {
+  const server = await renderWithoutAccess("pending");
+  const cancelButton = await screen.findByRole("button", { name: "Cancel request" });
+  server.onDelete(`${REQUESTS_PATH}/mine`).reply(() => {
+    server.onGet(`${REQUESTS_PATH}/mine`).reply(200, { request: null });
+    return [204];
+  });
+
+  fireEvent.press(cancelButton);
+
+  expect(await screen.findByText("You need access")).toBeOnTheScreen();
+});

@@ -37,6 +37,14 @@ if (Platform.OS === "ios") {
     await expect(dateTimePicker.pickDate({ mode: "date", value })).resolves.toBe(pickedDay);
   });
 
+  test("time mode opens only the time dialog", async () => {
+    const open = mockDialogs(pickedTime);
+
+    await dateTimePicker.pickDate({ mode: "time", value });
+
+    expect(open.mock.calls.map(([{ mode }]) => mode)).toEqual(["time"]);
+  });
+
   test("datetime mode opens the time dialog on the picked day", async () => {
     const open = mockDialogs(pickedDay, pickedTime);
 

@@ -18,7 +18,7 @@ function InlinePicker({
   return (
     <NativePicker
       accessibilityLabel={label}
-      display="inline"
+      display={mode === "time" ? "spinner" : "inline"}
       mode={mode}
       value={value}
       themeVariant={colorScheme}
@@ -44,6 +44,7 @@ function openAndroidDialog(mode: "date" | "time", value: Date): Promise<Date | n
 
 // Android has no combined dialog.
 async function pickDate({ mode, value }: DateTimeOptions): Promise<Date | null> {
+  if (mode === "time") return openAndroidDialog("time", value);
   const date = await openAndroidDialog("date", value);
   return date && mode === "datetime" ? openAndroidDialog("time", date) : date;
 }

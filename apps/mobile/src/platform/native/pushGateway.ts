@@ -28,7 +28,7 @@ async function getPermission(): Promise<PermissionStatus> {
 async function createAndroidChannel(): Promise<void> {
   if (Platform.OS !== "android") return;
   await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
-    name: "Mentions, tasks and requests",
+    name: "Messages, tasks and requests",
     importance: Notifications.AndroidImportance.HIGH,
   }).catch(() => {
     // Expo Go can reject. A notification for a missing channel uses the library's fallback channel.

@@ -7,6 +7,7 @@ import type { Person } from "../../../api/types";
 import { selectDraft, type Conversation } from "../../../client/drafts";
 import { useClient } from "../../../client/hooks/useClient";
 import { usePermissions } from "../../../client/hooks/useSession";
+import { EVERYONE_MENTION } from "../../../lib/mentionTokens";
 import { createStyles } from "../../../theme/createStyles";
 import { useTheme } from "../../../theme/ThemeProvider";
 import { MIN_TOUCH_SIZE } from "../../../theme/tokens";
@@ -69,8 +70,8 @@ export function Composer({
     [cardMessageId, drafts, sessionId],
   );
 
-  function handlePick(person: Person) {
-    pickMention(person);
+  function handlePick(target: Person | "everyone") {
+    pickMention(target);
     inputRef.current?.focus();
   }
 
@@ -79,6 +80,11 @@ export function Composer({
       {mentionQuery !== undefined && (
         <MentionSuggestions
           people={suggestPeople(composer.people, mentionQuery)}
+          hasEveryone={
+            canEdit &&
+            composer.people.length > 2 &&
+            EVERYONE_MENTION.startsWith(`@${mentionQuery.toLowerCase()}`)
+          }
           onPick={handlePick}
         />
       )}

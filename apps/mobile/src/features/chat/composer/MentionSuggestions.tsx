@@ -1,9 +1,12 @@
+import Megaphone from "lucide-react-native/icons/megaphone";
 import { FlatList } from "react-native";
 
 import type { Person } from "../../../api/types";
 import { useClient } from "../../../client/hooks/useClient";
+import { EVERYONE_MENTION } from "../../../lib/mentionTokens";
 import { createStyles } from "../../../theme/createStyles";
 import { MIN_TOUCH_SIZE } from "../../../theme/tokens";
+import { IconTile } from "../../../ui/IconTile";
 import { Text } from "../../../ui/Text";
 import { Touchable } from "../../../ui/Touchable";
 import { LEVELS } from "../../people/levels";
@@ -12,13 +15,14 @@ import { UserAvatar } from "../../people/UserAvatar";
 
 interface MentionSuggestionsProps {
   people: Person[];
-  onPick: (person: Person) => void;
+  hasEveryone: boolean;
+  onPick: (target: Person | "everyone") => void;
 }
 
-export function MentionSuggestions({ people, onPick }: MentionSuggestionsProps) {
+export function MentionSuggestions({ people, hasEveryone, onPick }: MentionSuggestionsProps) {
   const styles = useStyles();
   const { userId } = useClient();
-  if (people.length === 0) return null;
+  if (people.length === 0 && !hasEveryone) return null;
   const sortedPeople = [...people].sort(
     (a, b) => Number(a.id === userId) - Number(b.id === userId),
   );
@@ -27,6 +31,25 @@ export function MentionSuggestions({ people, onPick }: MentionSuggestionsProps) 
       data={sortedPeople}
       keyboardShouldPersistTaps="always"
       style={styles.list}
+      ListFooterComponent={
+        hasEveryone ? (
+          <Touchable
+            role="button"
+            aria-label="Mention everyone"
+            feedback="highlight"
+            onPress={() => onPick("everyone")}
+            style={styles.row}
+          >
+            <IconTile icon={Megaphone} tone="warning" size={28} />
+            <Text weight="semibold" numberOfLines={1} style={styles.name}>
+              {EVERYONE_MENTION}
+            </Text>
+            <Text variant="secondary" color="muted">
+              Notify all
+            </Text>
+          </Touchable>
+        ) : null
+      }
       renderItem={({ item: person }) => (
         <Touchable
           role="button"

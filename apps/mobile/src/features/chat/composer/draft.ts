@@ -110,10 +110,15 @@ export function findMentionQuery(draft: Draft, cursor: number): MentionQuery | u
   return draft.mentions.some((mention) => isOverlapping(mention, query)) ? undefined : query;
 }
 
+/** Replaces `query` with `label` and one space. */
+export function completeQuery(draft: Draft, query: TextRange, label: string): DraftChange {
+  const range = { start: query.start, end: query.end + Number(draft.text[query.end] === " ") };
+  return replaceRange(draft, range, `${label} `);
+}
+
 export function insertMention(draft: Draft, query: TextRange, user: User): DraftChange {
   const label = formatMention(user.displayName);
-  const range = { start: query.start, end: query.end + Number(draft.text[query.end] === " ") };
-  const { draft: replaced, cursor } = replaceRange(draft, range, `${label} `);
+  const { draft: replaced, cursor } = completeQuery(draft, query, label);
   const mention = { start: query.start, end: query.start + label.length, userId: user.id };
   const mentions = [...replaced.mentions, mention].sort((a, b) => a.start - b.start);
   return { draft: { text: replaced.text, mentions }, cursor };

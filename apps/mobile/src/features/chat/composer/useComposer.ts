@@ -6,9 +6,10 @@ import type { Conversation } from "../../../client/drafts";
 import { useClient, useIsOffline } from "../../../client/hooks/useClient";
 import { useItem } from "../../../client/hooks/useContent";
 import { useDraft } from "../../../client/hooks/useDraft";
-import { usePeople } from "../../../client/hooks/useSession";
+import { usePeople, usePermissions } from "../../../client/hooks/useSession";
 import { updateMessage } from "../../../client/mutations/messages";
 import type { Upload } from "../../../client/uploadQueue";
+import { hasEveryoneMention } from "../../../lib/markdown";
 import { listMentionIds } from "../../../lib/mentionTokens";
 import { showError } from "../../../ui/overlays/showError";
 import { showToast } from "../../../ui/overlays/showToast";
@@ -27,6 +28,7 @@ export function useComposer(conversation: Conversation, onSent?: () => void) {
   const { drafts, outbox, uploads } = client;
   const isOffline = useIsOffline();
   const people = usePeople(sessionId).data;
+  const { canEdit } = usePermissions(sessionId);
   const draft = useDraft(conversation);
   const { edit } = draft;
   const edited = useReferencedMessage(sessionId, edit?.messageId ?? null);
@@ -75,9 +77,15 @@ export function useComposer(conversation: Conversation, onSent?: () => void) {
     drafts.updateDraft(conversation, { edit: null });
   }
 
+  /** Below Edit, "@everyone" is plain text, unless the edited message already had that mention. */
+  function getContent() {
+    const canMentionEveryone = canEdit || edited.message?.mentionsEveryone === true;
+    const mentionsEveryone = canMentionEveryone && hasEveryoneMention(body);
+    return { body: body.trim(), mentions: listMentionIds(body), mentionsEveryone };
+  }
+
   const editMutation = useMutation({
-    mutationFn: (messageId: string) =>
-      updateMessage(client, messageId, { body: body.trim(), mentions: listMentionIds(body) }),
+    mutationFn: (messageId: string) => updateMessage(client, messageId, getContent()),
     onSuccess(message) {
       if (drafts.getDraft(conversation).edit?.messageId === message.id) cancelEdit();
     },
@@ -87,8 +95,7 @@ export function useComposer(conversation: Conversation, onSent?: () => void) {
   function sendMessage() {
     // A second press can arrive before the render that disables the button.
     if (drafts.getDraft(conversation).body === "") return;
-    const mentions = listMentionIds(body);
-    outbox.enqueueMessage({ id: randomUUID(), sessionId, body: body.trim(), mentions, replyToId });
+    outbox.enqueueMessage({ id: randomUUID(), sessionId, ...getContent(), replyToId });
     drafts.updateDraft(conversation, { body: "", replyToId: null });
     onSent?.();
   }

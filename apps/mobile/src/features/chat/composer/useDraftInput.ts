@@ -2,9 +2,11 @@ import { useState } from "react";
 import type { TextInputSelectionChangeEvent } from "react-native";
 
 import type { User } from "../../../api/types";
+import { EVERYONE_MENTION } from "../../../lib/mentionTokens";
 import { useMentionNames } from "../../people/useMentionNames";
 import {
   applyTextChange,
+  completeQuery,
   findMentionQuery,
   insertMention,
   parseDraft,
@@ -25,9 +27,13 @@ export function useDraftInput(body: string, setBody: (body: string) => void) {
     setSelection({ start: cursor, end: cursor });
   }
 
-  function pickMention(user: User) {
+  function pickMention(target: User | "everyone") {
     if (!mentionQuery) return;
-    applyChange(insertMention(draft, mentionQuery, user));
+    applyChange(
+      target === "everyone"
+        ? completeQuery(draft, mentionQuery, EVERYONE_MENTION)
+        : insertMention(draft, mentionQuery, target),
+    );
     setIsSelectionControlled(true);
   }
 

@@ -27,7 +27,12 @@ export function MessageLinkRow({ message, onPress, action }: MessageLinkRowProps
         <View style={styles.content}>
           <MessageHeader authorId={message.authorId} time={formatDateTime(message.createdAt)} />
           {message.kind === "text" ? (
-            <MessageText body={message.body} mentions={message.mentions} previewLineCount={4} />
+            <MessageText
+              body={message.body}
+              mentions={message.mentions}
+              mentionsEveryone={message.mentionsEveryone}
+              previewLineCount={4}
+            />
           ) : (
             <Text numberOfLines={2}>{summarizeMessage(message, () => undefined)}</Text>
           )}

@@ -75,6 +75,7 @@ export const MessageRow = memo(function MessageRow({ message, ...props }: Messag
         <MessageText
           body={message.body}
           mentions={message.mentions}
+          mentionsEveryone={message.mentionsEveryone}
           isEdited={message.editedAt !== null}
           onLongPress={onLongPress}
         />

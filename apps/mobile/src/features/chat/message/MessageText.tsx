@@ -13,6 +13,7 @@ import { useMentionNames } from "../../people/useMentionNames";
 interface MessageTextProps {
   body: string;
   mentions: string[];
+  mentionsEveryone?: boolean;
   isEdited?: boolean;
   /** Shortens the text and leaves its links inert, for use inside a button. */
   previewLineCount?: number;
@@ -20,19 +21,26 @@ interface MessageTextProps {
 }
 
 export function MessageText(props: MessageTextProps) {
-  const { body, mentions, isEdited, previewLineCount, onLongPress } = props;
+  const { body, mentions, mentionsEveryone, isEdited, previewLineCount, onLongPress } = props;
   const styles = useStyles();
   const { userId: currentUserId } = useClient();
   const getName = useMentionNames(body);
   const spans = useMemo(() => parseMarkdown(body), [body]);
 
-  function renderSpan({ text, marks, url, userId }: Span, index: number) {
+  function renderSpan({ text, marks, url, userId, isEveryone }: Span, index: number) {
     const markStyles = marks.map((mark) => styles[mark]);
     if (userId) {
       const highlight = userId === currentUserId ? styles.ownMention : styles.mention;
       return (
         <Text key={index} style={[markStyles, mentions.includes(userId) && highlight]}>
           {formatMention(getName(userId))}
+        </Text>
+      );
+    }
+    if (isEveryone && mentionsEveryone) {
+      return (
+        <Text key={index} style={[markStyles, styles.ownMention]}>
+          {text}
         </Text>
       );
     }

@@ -69,13 +69,18 @@ interface UnsentRowProps {
 export const UnsentRow = memo(function UnsentRow({ entry, hasHeader }: UnsentRowProps) {
   const { userId } = useClient();
   const { cardMessageId } = useConversation();
-  const { sessionId, body, mentions = [], replyToId } = entry.message;
+  const { sessionId, body, mentions = [], mentionsEveryone, replyToId } = entry.message;
   const quote = useCachedItem(sessionId, "message", cardMessageId ? null : replyToId);
   const actions = useUnsentMessageActions(entry);
   return (
     <MessageFrame authorId={userId} hasHeader={hasHeader} onShowActions={actions.showActions}>
       {quote && <Quote quote={quote} />}
-      <MessageText body={body} mentions={mentions} onLongPress={actions.showActions} />
+      <MessageText
+        body={body}
+        mentions={mentions}
+        mentionsEveryone={mentionsEveryone}
+        onLongPress={actions.showActions}
+      />
       <UnsentTapGuard>
         {!entry.hasFailed ? (
           <PendingStatus actions={actions} />

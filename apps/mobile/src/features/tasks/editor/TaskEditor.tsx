@@ -14,6 +14,7 @@ import { DiscussionComposer } from "../../chat/DiscussionComposer";
 import { EditorBanner } from "../../items/editing/EditorBanner";
 import { ItemMenuButton } from "../../items/ItemMenuButton";
 import { renderLinkPreview } from "../../links/TextWithLinks";
+import { FollowButton } from "../FollowButton";
 import { ApprovalFields } from "./ApprovalFields";
 import { ApprovalPanel } from "./ApprovalPanel";
 import { SourceMessageField } from "./SourceMessageField";
@@ -59,11 +60,14 @@ export function TaskEditor(props: TaskEditorProps) {
       isSaving={isSaving}
       actions={
         task && (
-          <ItemMenuButton
-            kind="task"
-            item={task}
-            onDelete={canEdit ? () => deleteAndClose(task.id) : undefined}
-          />
+          <>
+            <FollowButton task={task} />
+            <ItemMenuButton
+              kind="task"
+              item={task}
+              onDelete={canEdit ? () => deleteAndClose(task.id) : undefined}
+            />
+          </>
         )
       }
       banner={<EditorBanner sessionId={sessionId} editor={editor} canEdit={permissions.canEdit} />}

@@ -1,0 +1,111 @@
+"""The users whom a message concerns: mentioned, replied to, or subscribed to the whole chat."""
+
+from collections.abc import Collection, Sequence
+from uuid import UUID
+
+from django.db.models import Exists, OuterRef
+from django.db.models.functions import Coalesce
+
+from threadwork.chat.mentions import list_mentioned_user_ids
+from threadwork.chat.models import Message, MessageKind, ReadMarker
+from threadwork.core.expressions import IsAnyOf
+from threadwork.notifications.delivery import (
+    create_notifications,
+    list_subscriber_ids,
+    upsert_new_messages,
+    withdraw_notifications,
+)
+from threadwork.notifications.models import COMMENTED_OUTCOME, Notification, RefKind
+from threadwork.notifications.models import NotificationKind as Kind
+from threadwork.notifications.services import publish_feed_update
+from threadwork.sessions.writes import SessionWrite
+from threadwork.tasks.followers import add_follower, list_follower_ids
+from threadwork.tasks.replies import list_discussed_tasks
+
+
+def notify_posted(
+    write: SessionWrite, messages: Sequence[Message], *, notified_ids: Collection[UUID] = ()
+) -> None:
+    """Call for `messages` that users just posted, oldest first.
+
+    `notified_ids` already have a more specific notification of the same action.
+    """
+    handled_ids = {row.id: _notify_addressees(write, row, set(notified_ids)) for row in messages}
+    # A subscriber's entry shows the newest message that has no other notification for them.
+    subscriber_ids = list_subscriber_ids(write)
+    for message in reversed(messages):
+        if user_ids := subscriber_ids - handled_ids[message.id]:
+            upsert_new_messages(
+                write, user_ids=user_ids, message_id=message.id, author_id=message.author_id
+            )
+            subscriber_ids -= user_ids
+
+
+def notify_edited(write: SessionWrite, message: Message, *, previous_user_ids: set[UUID]) -> None:
+    """Notify the users whom the edit adds as mentions, and withdraw from those that it removes."""
+    user_ids = list_mentioned_user_ids(write, message)
+    added_ids = user_ids - previous_user_ids
+    entries = Notification.objects.filter(ref_kind=RefKind.MESSAGE, ref_id=message.id)
+    withdraw_notifications(
+        entries.filter(IsAnyOf("user", previous_user_ids - user_ids), kind=Kind.MENTIONED)
+        | entries.filter(IsAnyOf("user", added_ids), kind=Kind.REPLIED)
+    )
+    publish_feed_update(user_ids=set(entries.values_list("user_id", flat=True)))
+    _notify_users(write, message, Kind.MENTIONED, added_ids)
+
+
+def withdraw_message_notifications(write: SessionWrite, message_ids: Collection[UUID]) -> None:
+    """Call after the messages of `message_ids`, or the items of those cards, were deleted."""
+    entries = Notification.objects.filter(IsAnyOf("ref_id", message_ids), ref_kind=RefKind.MESSAGE)
+    user_ids = set(entries.values_list("user_id", flat=True))
+    if not user_ids:
+        return
+    marker = ReadMarker.objects.filter(session=write.session, user=OuterRef(OuterRef("user")))
+    unread_messages = (
+        Message.objects.filter(session=write.session)
+        .filter(sequence__gt=Coalesce(marker.values("sequence"), 0))
+        .exclude(author=OuterRef("user"))
+        .exclude(kind=MessageKind.SYSTEM)
+        .exclude(body="")
+        .order_by("-sequence")
+    )
+    # A `new_messages` entry stays true while an earlier message is unread.
+    entries.filter(Exists(unread_messages), kind=Kind.NEW_MESSAGES, read=False).update(
+        ref_id=unread_messages.values("id")[:1], actor=unread_messages.values("author")[:1]
+    )
+    entries.filter(read=False).delete()
+    publish_feed_update(user_ids=user_ids)
+
+
+def _notify_addressees(write: SessionWrite, message: Message, notified_ids: set[UUID]) -> set[UUID]:
+    """Create the mentions and replies. Returns the users who need no further notification."""
+    handled_ids = notified_ids | {message.author_id}
+    mentioned_ids = list_mentioned_user_ids(write, message) - handled_ids
+    handled_ids |= _notify_users(write, message, Kind.MENTIONED, mentioned_ids)
+    parent = message.reply_to
+    if parent is None:
+        return handled_ids
+
+    tasks = list(list_discussed_tasks(write, [message.id]).filter(trash_entry=None))
+    add_follower(tasks, message.author_id)
+    # The author of a task's card is one of its followers, and may have unfollowed it.
+    if parent.kind != MessageKind.TASK_CARD:
+        handled_ids |= _notify_users(write, message, Kind.REPLIED, {parent.author_id} - handled_ids)
+    follower_ids = list_follower_ids(tasks) - handled_ids
+    return handled_ids | _notify_users(
+        write, message, Kind.REPLIED, follower_ids, COMMENTED_OUTCOME
+    )
+
+
+def _notify_users(
+    write: SessionWrite, message: Message, kind: Kind, user_ids: set[UUID], outcome: str = ""
+) -> set[UUID]:
+    return create_notifications(
+        write,
+        kind=kind,
+        user_ids=user_ids,
+        ref_kind=RefKind.MESSAGE,
+        ref_id=message.id,
+        outcome=outcome,
+        actor_id=message.author_id,
+    )

@@ -1,0 +1,178 @@
+"""Decides who is notified, and whether by push and email as well as in the feed.
+
+A service names the users whom its action concerns. This module applies their access, their level
+for the session and their `Device`, in a number of statements that is independent of their count.
+"""
+
+from collections.abc import Collection, Iterable, Mapping
+from uuid import UUID
+
+from django.db.models import Q, QuerySet
+from django.utils import timezone
+
+from threadwork.core.expressions import IsAnyOf
+from threadwork.core.models import INSERT_BATCH_SIZE
+from threadwork.core.realtime import publish_event
+from threadwork.notifications.models import (
+    Device,
+    Notification,
+    NotifyLevel,
+    RefKind,
+    SessionPreference,
+    get_notify_level,
+)
+from threadwork.notifications.models import NotificationKind as Kind
+from threadwork.notifications.serializers import (
+    NotificationRenewalSerializer,
+    NotificationSerializer,
+)
+from threadwork.notifications.services import publish_feed_update
+from threadwork.sessions.writes import SessionWrite
+
+# At the level NONE these kinds are not created. The others reach only the feed.
+KINDS_OMITTED_WHEN_MUTED = {
+    Kind.NEW_MESSAGES,
+    Kind.REPLIED,
+    Kind.TASK_CHANGED,
+    Kind.APPROVAL_DECIDED,
+    Kind.STATUS_CHANGED,
+}
+# The notifications that are emailed while unread, if they are also pushed.
+IS_EMAILED = Q(
+    kind__in=[
+        Kind.MENTIONED,
+        Kind.REPLIED,
+        Kind.ASSIGNED,
+        Kind.APPROVAL_REQUESTED,
+        Kind.APPROVAL_DECIDED,
+        Kind.ACCESS_REQUEST,
+        Kind.ACCESS_DENIED,
+    ]
+) | Q(kind=Kind.NEW_MESSAGES, session__peer__isnull=False)
+
+
+def create_notifications(
+    write: SessionWrite,
+    *,
+    kind: Kind,
+    user_ids: Iterable[UUID | None],
+    ref_kind: RefKind | None = None,
+    ref_id: UUID | None = None,
+    outcome: str = "",
+    actor_id: UUID | None = None,
+) -> set[UUID]:
+    """Notify those of `user_ids` who have access, except the actor, and return their ids.
+
+    An action with several kinds starts with the most specific, and omits the returned ids from the
+    next. `actor_id` replaces the actor of `write`.
+    """
+    # A periodic job creates reminders, so they have no actor.
+    actor_id = None if kind == Kind.DUE_SOON else actor_id or write.actor_id
+    recipient_ids = (write.levels.keys() & user_ids) - {actor_id}
+    save_notifications(
+        [
+            Notification(
+                user_id=user_id,
+                kind=kind,
+                session=write.session,
+                actor_id=actor_id,
+                ref_kind=ref_kind,
+                ref_id=ref_id,
+                outcome=outcome,
+            )
+            for user_id in recipient_ids
+        ]
+    )
+    return recipient_ids
+
+
+def save_notifications(notifications: Collection[Notification]) -> None:
+    """Insert and publish `notifications`. The caller has locked and authorized their sessions."""
+    if not notifications:
+        return
+    muted_keys = find_muted_keys(notifications)
+    devices = _load_devices({row.user_id for row in notifications})
+    rows = []
+    for row in notifications:
+        is_muted = (row.session_id, row.user_id) in muted_keys
+        row.should_push = not is_muted and devices[row.user_id].allows_push(row.kind)
+        if not (is_muted and row.kind in KINDS_OMITTED_WHEN_MUTED):
+            rows.append(row)
+    Notification.objects.bulk_create(rows, batch_size=INSERT_BATCH_SIZE)
+
+    serialize = NotificationSerializer().to_representation
+    for row in rows:
+        should_push_now = row.should_push and not devices[row.user_id].is_quiet_time()
+        payload = {**serialize(row), "shouldPush": should_push_now}
+        publish_event("notification:new", payload, user_ids=[row.user_id])
+
+
+def list_subscriber_ids(write: SessionWrite) -> set[UUID]:
+    """The users with access whose level for the session is ALL."""
+    preferences = SessionPreference.objects.filter(session=write.session)
+    chosen_levels = dict(preferences.values_list("user_id", "notify"))
+    return {
+        user_id
+        for user_id in write.levels
+        if get_notify_level(write.session, chosen_levels.get(user_id)) == NotifyLevel.ALL
+    }
+
+
+def upsert_new_messages(
+    write: SessionWrite, *, user_ids: set[UUID], message_id: UUID, author_id: UUID
+) -> None:
+    """Point each user's one `new_messages` entry for the session at `message_id`."""
+    entries = Notification.objects.filter(session=write.session, kind=Kind.NEW_MESSAGES)
+    unread_entries = entries.filter(IsAnyOf("user", user_ids), read=False)
+    renewed_ids = set(unread_entries.values_list("user_id", flat=True))
+    if renewed_ids:
+        devices = _load_devices(renewed_ids)
+        enabled_ids = [key for key in devices if devices[key].allows_push(Kind.NEW_MESSAGES)]
+        entries.filter(IsAnyOf("user", renewed_ids)).update(
+            ref_id=message_id,
+            actor=author_id,
+            created_at=timezone.now(),
+            # A user may have read the entry since the previous statement.
+            read=False,
+            emailed_at=None,
+            should_push=IsAnyOf("user", enabled_ids),
+        )
+        # One event for all recipients, because this runs for each message of a busy chat.
+        payload = NotificationRenewalSerializer({"session_id": write.session.id}).data
+        publish_event("notification:renew", payload, user_ids=renewed_ids)
+    if other_ids := user_ids - renewed_ids:
+        entries.filter(IsAnyOf("user", other_ids)).delete()
+        create_notifications(
+            write,
+            kind=Kind.NEW_MESSAGES,
+            user_ids=other_ids,
+            ref_kind=RefKind.MESSAGE,
+            ref_id=message_id,
+            actor_id=author_id,
+        )
+
+
+def withdraw_notifications(notifications: QuerySet[Notification]) -> None:
+    """Delete the unread ones of `notifications`, which are no longer true."""
+    delete_notifications(notifications.filter(read=False))
+
+
+def delete_notifications(notifications: QuerySet[Notification]) -> None:
+    if user_ids := set(notifications.values_list("user_id", flat=True)):
+        notifications.delete()
+        publish_feed_update(user_ids=user_ids)
+
+
+def find_muted_keys(notifications: Collection[Notification]) -> set[tuple[UUID, UUID]]:
+    """The (session id, user id) pairs at the level NONE, among those of `notifications`."""
+    preferences = SessionPreference.objects.filter(
+        IsAnyOf("session", {row.session_id for row in notifications}),
+        IsAnyOf("user", {row.user_id for row in notifications}),
+        notify=NotifyLevel.NONE,
+    )
+    return set(preferences.values_list("session_id", "user_id"))
+
+
+def _load_devices(user_ids: Collection[UUID]) -> Mapping[UUID, Device]:
+    devices = Device.objects.filter(IsAnyOf("user", user_ids)).select_related("user")
+    return dict.fromkeys(user_ids, Device()) | {device.user_id: device for device in devices}

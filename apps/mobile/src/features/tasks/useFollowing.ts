@@ -1,0 +1,24 @@
+import { useMutation, useQuery } from "@tanstack/react-query";
+
+import type { Task } from "../../api/types";
+import { useClient } from "../../client/hooks/useClient";
+import { setTaskFollowing } from "../../client/mutations/tasks";
+import { getFollowingKey } from "../../client/queryKeys";
+
+/** Whether the user follows `task`. `isFollowing` is undefined until it has loaded. */
+export function useFollowing(task: Task) {
+  const client = useClient();
+  const query = useQuery({
+    queryKey: getFollowingKey(task.sessionId, task.id),
+    queryFn: () => client.api.get("/tasks/{taskId}/follow", { path: { taskId: task.id } }),
+    // Another phone can change it, and no event reports that.
+    staleTime: 0,
+    // An assignment or a comment makes the user a follower.
+    meta: { refetchOn: ["task:update"] },
+  });
+  const mutation = useMutation({
+    mutationFn: (isFollowing: boolean) => setTaskFollowing(client, task, isFollowing),
+  });
+  const isFollowing = mutation.isPending ? mutation.variables : query.data?.isFollowing;
+  return { isFollowing, mutation };
+}
