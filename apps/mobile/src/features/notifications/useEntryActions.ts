@@ -25,7 +25,7 @@ export function useEntryActions() {
     if (!entry.refDeleted || entry.kind === "new_messages")
       return openDestination(getEntryDestination(entry));
     showToast({
-      message: entry.preview,
+      message: entry.refKind === "task" ? "This task was deleted" : entry.preview,
       action: {
         label: "Open session",
         onPress: () => openDestination({ sessionId: entry.sessionId }),
