@@ -15,6 +15,7 @@ SCOPES = {
     "sendSignInCode": "sign_in_code",
     "signIn": "sign_in",
     "createAccessRequest": "access_request",
+    "cancelAccessRequest": "access_request",
     "joinAccount": "join_account",
 }
 

@@ -185,7 +185,7 @@ describe("settings", () => {
 
     fireEvent.press(await screen.findByRole("switch", { name: "Quiet hours" }));
 
-    expect(await screen.findByRole("button", { name: /^Until: 7:00/ })).toBeOnTheScreen();
+    expect(await screen.findByRole("button", { name: /^Until: 0?7:00/ })).toBeOnTheScreen();
     expect(JSON.parse(server.history.patch[0].data)).toEqual({ quietHours });
   });
 
