@@ -62,3 +62,9 @@ describe("Android", () => {
     expect(applicationAttributes["android:allowBackup"]).toBe("false");
   });
 });
+
+test("the pager is 8.0.4 or later, which does not shrink for the iPhone's keyboard", () => {
+  const { version } = require("react-native-pager-view/package.json");
+
+  expect(version.localeCompare("8.0.4", "en", { numeric: true })).toBeGreaterThanOrEqual(0);
+});
