@@ -1,4 +1,3 @@
-import { setStringAsync } from "expo-clipboard";
 import Copy from "lucide-react-native/icons/copy";
 import Pencil from "lucide-react-native/icons/pencil";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
@@ -11,17 +10,16 @@ import { COMPACT_FONT_SCALE } from "../../theme/tokens";
 import { Avatar } from "../../ui/Avatar";
 import { Button } from "../../ui/Button";
 import { Card } from "../../ui/Card";
+import { copyToClipboard } from "../../ui/copyToClipboard";
 import { IconButton } from "../../ui/IconButton";
-import { showToast } from "../../ui/overlays/showToast";
 import { Text } from "../../ui/Text";
 import { promptRenameAccount, confirmRotateInviteCode } from "./accountActions";
 import { describeAccount, formatInviteCode } from "./accountText";
 import type { Account } from "./useAccounts";
 import { useShareInvitation } from "./useShareInvitation";
 
-async function copyInviteCode(inviteCode: string) {
-  await setStringAsync(inviteCode);
-  showToast({ message: "Invite code copied" });
+function copyInviteCode(inviteCode: string): Promise<void> {
+  return copyToClipboard(inviteCode, "Invite code copied");
 }
 
 /** The account's name and, for an admin, its invite code. */

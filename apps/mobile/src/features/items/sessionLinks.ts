@@ -1,7 +1,5 @@
-import { setStringAsync } from "expo-clipboard";
-
 import type { LinkedItemKind } from "../../client/items";
-import { showToast } from "../../ui/overlays/showToast";
+import { copyToClipboard } from "../../ui/copyToClipboard";
 
 export interface LinkTarget {
   sessionId: string;
@@ -14,6 +12,5 @@ export function buildShareUrl(serverUrl: string, { sessionId, item }: LinkTarget
 }
 
 export async function copyLink(serverUrl: string, target: LinkTarget) {
-  await setStringAsync(buildShareUrl(serverUrl, target));
-  showToast({ message: "Link copied" });
+  await copyToClipboard(buildShareUrl(serverUrl, target), "Link copied");
 }

@@ -2,12 +2,10 @@ import type { Task } from "../../api/types";
 import { useClient } from "../../client/hooks/useClient";
 import { useUser } from "../../client/hooks/useUser";
 import type { TaskChanges } from "../../client/mutations/tasks";
-import { truncateText } from "../../lib/text";
 import { confirmAction } from "../../ui/overlays/confirmAction";
 import { showToast } from "../../ui/overlays/showToast";
+import { quoteTitle } from "../items/showUndoToast";
 import { applyTaskUpdates, usePendingTaskUpdates, useUpdateTask } from "../tasks/useUpdateTask";
-
-const MAX_TOAST_TITLE_LENGTH = 60;
 
 /** The state and the action of a task's checkbox. */
 export function useTaskCompletion(task: Task) {
@@ -47,7 +45,7 @@ export function useTaskCompletion(task: Task) {
     if (!(await updateTask(task.id, { status: "completed" }))) return;
     const previousPosition = { status: task.status, boardOrder: task.boardOrder };
     showToast({
-      message: `Completed “${truncateText(task.title, MAX_TOAST_TITLE_LENGTH)}”`,
+      message: `Completed ${quoteTitle(task.title)}`,
       action: { label: "Undo", onPress: () => void reopenTask(previousPosition) },
     });
   }

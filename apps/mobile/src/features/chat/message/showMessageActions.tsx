@@ -16,7 +16,7 @@ import { playHaptic } from "../../../platform/haptics";
 import { confirmAction } from "../../../ui/overlays/confirmAction";
 import { showActionSheet, type SheetAction } from "../../../ui/overlays/showActionSheet";
 import { copyLink } from "../../items/sessionLinks";
-import { copyToClipboard } from "../unsent/unsentActions";
+import { copyToClipboard } from "../../../ui/copyToClipboard";
 import { confirmAndDelete, togglePin } from "./messageActions";
 import { QuickReactions } from "./QuickReactions";
 import { showReactors } from "./showReactors";

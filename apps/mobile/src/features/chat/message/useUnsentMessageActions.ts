@@ -7,7 +7,8 @@ import { useUnsentText } from "../../../client/hooks/useUnsentWork";
 import type { OutboxEntry } from "../../../client/outbox";
 import { playHaptic } from "../../../platform/haptics";
 import { showActionSheet } from "../../../ui/overlays/showActionSheet";
-import { confirmDiscard, copyToClipboard } from "../unsent/unsentActions";
+import { copyToClipboard } from "../../../ui/copyToClipboard";
+import { confirmDiscard } from "../unsent/confirmDiscard";
 import { useConversation } from "./ConversationContext";
 
 /** Each action also holds when the message is delivered while its sheet is open. */

@@ -6,8 +6,9 @@ import type { DraftText } from "../../../client/drafts";
 import { spacing } from "../../../theme/tokens";
 import { Button } from "../../../ui/Button";
 import { Card } from "../../../ui/Card";
+import { copyToClipboard } from "../../../ui/copyToClipboard";
 import { Text } from "../../../ui/Text";
-import { confirmDiscard, copyToClipboard } from "./unsentActions";
+import { confirmDiscard } from "./confirmDiscard";
 import { UnsentTapGuard } from "./UnsentTapGuard";
 
 interface UnsentTextCardProps {

@@ -6,7 +6,8 @@ import { useClient } from "../../../client/hooks/useClient";
 import { useSessionValue } from "../../../client/hooks/useSession";
 import { Banner } from "../../../ui/Banner";
 import { OfflineBanner } from "../../../ui/OfflineBanner";
-import { copyUnsavedText, showUnsavedText } from "./showUnsavedText";
+import { copyToClipboard } from "../../../ui/copyToClipboard";
+import { showUnsavedText } from "./showUnsavedText";
 
 interface EditorBannerProps {
   sessionId: string;
@@ -46,7 +47,7 @@ export function EditorBanner({ sessionId, editor, canEdit, offlineDetail }: Edit
         message={`${reason}, so your changes can’t be saved.`}
         action={{
           label: "Copy text",
-          onPress: () => void copyUnsavedText(editor.getUnsavedText()),
+          onPress: () => void copyToClipboard(editor.getUnsavedText()),
         }}
       />
     );

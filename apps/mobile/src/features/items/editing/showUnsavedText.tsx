@@ -1,11 +1,10 @@
-import { setStringAsync } from "expo-clipboard";
 import { StyleSheet, View } from "react-native";
 
 import { spacing } from "../../../theme/tokens";
 import { Button } from "../../../ui/Button";
 import { presentOverlay } from "../../../ui/overlays/overlayStore";
 import { SheetBody } from "../../../ui/overlays/SheetBody";
-import { showToast } from "../../../ui/overlays/showToast";
+import { copyToClipboard } from "../../../ui/copyToClipboard";
 import { Text } from "../../../ui/Text";
 import { VersionCard } from "./VersionCard";
 
@@ -23,14 +22,9 @@ interface UnsavedTextOptions {
   actions?: UnsavedTextAction[];
 }
 
-export async function copyUnsavedText(text: string): Promise<void> {
-  await setStringAsync(text);
-  showToast({ message: "Your text is copied" });
-}
-
 /** Shows text that can no longer be saved to its item, and offers to copy it. */
 export async function showUnsavedText({ title, text, actions = [] }: UnsavedTextOptions) {
-  const buttons = [...actions, { label: "Copy my text", onPress: () => copyUnsavedText(text) }];
+  const buttons = [...actions, { label: "Copy my text", onPress: () => copyToClipboard(text) }];
   const options = { label: title, isDraggedByHandleOnly: true };
   const action = await presentOverlay<UnsavedTextAction>(options, (close) => (
     <SheetBody title={title} isPadded>
