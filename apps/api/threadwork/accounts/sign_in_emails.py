@@ -33,6 +33,16 @@ It works once, for 10 minutes. If you didn't ask for it, you can ignore this ema
 If Threadwork asks for the long code, enter {long_code}.
 """
 
+LONG_CODE_EMAIL_BODY = """Enter this long code in Threadwork to sign in:
+
+{long_code}
+
+Too many wrong codes were tried, so you get a long one. Enter all 16 digits, even if Threadwork \
+first asks for 6.
+
+It works once, for 10 minutes. If you didn't ask for it, you can ignore this email.
+"""
+
 
 def send_sign_in_code(*, email: str, client_address: str = "") -> None:
     client_key = sign_in_limits.hash_client_address(client_address)
@@ -120,5 +130,6 @@ def _create_email(stored_code: SignInCode, client_key: str) -> EmailMessage:
     long_code = derive_code(stored_code, limits.LONG_SIGN_IN_CODE)
     is_blocked = sign_in_limits.is_short_code_blocked(stored_code.email, client_key)
     code = long_code if is_blocked else derive_code(stored_code, limits.SIGN_IN_CODE)
-    body = EMAIL_BODY.format(code=code, long_code=" ".join(textwrap.wrap(long_code, 4)))
+    template = LONG_CODE_EMAIL_BODY if is_blocked else EMAIL_BODY
+    body = template.format(code=code, long_code=" ".join(textwrap.wrap(long_code, 4)))
     return EmailMessage(f"{code} is your Threadwork code", body, to=[stored_code.email])

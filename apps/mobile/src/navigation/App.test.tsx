@@ -80,18 +80,35 @@ test("a rejected code shows the server's reason", async () => {
   expect(await screen.findByText("That code isn't right.")).toBeOnTheScreen();
 });
 
+test("the code screen says what to do when no email arrives", async () => {
+  server.onPost("/auth/code").reply(204);
+
+  await submitEmail();
+
+  expect(await screen.findByText(/^No email\? Check your spam folder/)).toBeOnTheScreen();
+});
+
 test("a pasted long code is sent whole", async () => {
   await submitCode("1234 5678 9012 3456");
 
   expect(JSON.parse(server.history.post.at(-1).data).code).toBe("1234567890123456");
 });
 
-test("a blocked short code switches the field to the long code", async () => {
+test("a blocked short code switches the field to the long code, and keeps its digits", async () => {
   server.onPost("/auth/signin").reply(429, { code: "throttled", message: "Enter the long code." });
 
   await submitCode("123456");
 
-  expect(await screen.findByLabelText("Long code")).toHaveDisplayValue("");
+  expect(await screen.findByLabelText("Long code")).toHaveDisplayValue("1234 56");
+});
+
+test("a digit typed during the sign-in request continues the long code", async () => {
+  server.onPost("/auth/signin").reply(() => new Promise(() => {}));
+  await submitCode("123456");
+
+  fireEvent.changeText(screen.getByLabelText("Code"), "1234567");
+
+  expect(screen.getByLabelText("Long code")).toHaveDisplayValue("1234 567");
 });
 
 test("a throttled code request opens the code field with the server's reason", async () => {

@@ -104,6 +104,16 @@ def test_subject_has_the_long_code_for_thirty_days_after_the_guesses(
     assert len(request_code()) == expected_length
 
 
+def test_email_leads_with_the_grouped_long_code_after_the_guesses(time_machine, mailoutbox):
+    time_machine.move_to("2027-03-12T09:00:00Z")
+    request_and_guess(list_addresses(limits.MAX_GUESS_COUNT))
+    time_machine.shift(timedelta(days=1))
+
+    post_code_request()
+
+    assert mailoutbox[-1].body.split("\n\n")[1] == read_long_code()
+
+
 @pytest.mark.django_db(transaction=True)
 def test_concurrent_guesses_do_not_exceed_the_limit():
     request_code()

@@ -36,7 +36,8 @@ export function CodeScreen({ route }: SignInScreenProps<"Code">) {
       const body = { email, code: enteredCode, deviceName };
       saveCredentials(await exchangeSignInCode(serverUrl, body));
     } catch (error) {
-      if (hasStatus(error, 429)) resetCode({ isLong: true });
+      // The digits stay: while the short code is blocked, new emails have only the long code.
+      if (hasStatus(error, 429)) setIsLongCode(true);
       if (hasStatus(error, 422)) setHasFailed(true);
       const fieldError = error instanceof ApiError ? error.fieldErrors.code?.[0] : undefined;
       setErrorMessage(fieldError ?? getErrorMessage(error));
@@ -68,7 +69,9 @@ export function CodeScreen({ route }: SignInScreenProps<"Code">) {
   function changeCode(text: string) {
     // A pasted code may include spaces or surrounding text.
     const allDigits = text.replace(/\P{Nd}/gu, "");
-    const isLong = isLongCode || allDigits.length === LIMITS.longSignInCode;
+    // The first digits of a typed long code are submitted as a short code.
+    const isStillTyping = pendingRequest === "signIn" && allDigits.length > LIMITS.signInCode;
+    const isLong = isLongCode || isStillTyping || allDigits.length === LIMITS.longSignInCode;
     const length = isLong ? LIMITS.longSignInCode : LIMITS.signInCode;
     const digits = allDigits.slice(0, length);
     setIsLongCode(isLong);
@@ -88,6 +91,7 @@ export function CodeScreen({ route }: SignInScreenProps<"Code">) {
         value={isLongCode ? groupDigits(code) : code}
         onChangeText={changeCode}
         error={errorMessage}
+        hint="No email? Check your spam folder, or ask the person who runs this server."
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus
