@@ -17,7 +17,7 @@ from threadwork.files.jobs import finish_folder_deletion, finish_folder_restorat
 from threadwork.files.models import FileItem, Folder
 from threadwork.sessions.models import Level, Tombstone
 from threadwork.sessions.writes import SessionWrite, lock_item
-from threadwork.tasks.attachments import record_attachment_change
+from threadwork.tasks.attachments import record_attachment_changes
 from threadwork.trash.models import TrashEntry
 from threadwork.trash.services import trash_contents, trash_item, untrash_contents, untrash_item
 
@@ -38,7 +38,7 @@ def delete_folder(*, user: User, folder_id: UUID, max_item_count: int | None = N
         if max_item_count is not None and item_count > max_item_count:
             raise FolderChangedError()
 
-        _record_attachment_changes(write, files)
+        _update_attached_tasks(write, files)
         tombstone = trash_item(write, folder, title=folder.name, item_count=item_count)
         entry_id = TrashEntry.objects.get(kind=folder.item_kind, item_id=folder.id).id
         trash_contents(write, Folder.objects.filter(IsAnyOf("parent", subtree_ids)), entry_id)
@@ -51,8 +51,8 @@ def restore_folder(write: SessionWrite, entry: TrashEntry) -> None:
     write.require_full_session()
     pending_files = list_pending_files().filter(folder__trash_entry=entry)
     write.update_items(pending_files.filter(message__deleted=True), message=None)
-    _record_attachment_changes(write, pending_files)
-    _record_attachment_changes(write, FileItem.with_trash.filter(trash_entry=entry))
+    _update_attached_tasks(write, pending_files)
+    _update_attached_tasks(write, FileItem.with_trash.filter(trash_entry=entry))
 
     folder = untrash_item(Folder, entry)
     folder.parent = find_folder(folder.parent_id)
@@ -65,7 +65,7 @@ def restore_folder(write: SessionWrite, entry: TrashEntry) -> None:
         enqueue_job(finish_folder_restoration, str(entry.id))
 
 
-def _record_attachment_changes(write: SessionWrite, files: QuerySet[FileItem]) -> None:
-    """`record_attachment_change` for `files`. Only one whose message is a reply is attached."""
+def _update_attached_tasks(write: SessionWrite, files: QuerySet[FileItem]) -> None:
+    """Only a file whose message is a reply can be attached to a task."""
     replies = files.filter(message__reply_to__isnull=False, message__deleted=False)
-    record_attachment_change(write, message_ids=list(replies.values_list("message", flat=True)))
+    record_attachment_changes(write, message_ids=list(replies.values_list("message", flat=True)))

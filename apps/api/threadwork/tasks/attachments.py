@@ -4,10 +4,13 @@ from collections.abc import Collection
 from copy import copy
 from uuid import UUID
 
+from django.db.models import F, QuerySet
+
+from threadwork.core.expressions import IsAnyOf
 from threadwork.sessions.writes import SessionWrite
 from threadwork.tasks.approvals import apply_approval_rules, reset_approvals
-from threadwork.tasks.models import Task
-from threadwork.tasks.notifications import notify_change
+from threadwork.tasks.models import Approval, Task
+from threadwork.tasks.notifications import notify_approvers, notify_change, withdraw_reset_approvals
 from threadwork.tasks.replies import list_discussed_tasks
 
 
@@ -29,7 +32,21 @@ def record_attachment_change(
             notified_ids |= notify_change(write, previous=previous, task=task)
         else:
             # Unpublished, but a restore must not bring back the outdated approval.
-            trashed_tasks = Task.with_trash.filter(id=task.id)
-            write.update_items(trashed_tasks, content_version=task.content_version + 1)
-            reset_approvals(write, trashed_tasks)
+            _advance_content_versions(write, Task.with_trash.filter(id=task.id))
     return notified_ids
+
+
+def record_attachment_changes(write: SessionWrite, *, message_ids: Collection[UUID]) -> None:
+    """`record_attachment_change` as a bulk write, for files of any number of tasks."""
+    tasks = list(list_discussed_tasks(write, message_ids))
+    approved_ids = [task.id for task in tasks if task.approval == Approval.APPROVED]
+    task_ids = [task.id for task in tasks]
+    _advance_content_versions(write, Task.with_trash.filter(IsAnyOf("id", task_ids)))
+    previously_approved = Task.objects.filter(IsAnyOf("id", approved_ids))
+    withdraw_reset_approvals(previously_approved)
+    notify_approvers(previously_approved.exclude(approver=write.actor_id))
+
+
+def _advance_content_versions(write: SessionWrite, tasks: QuerySet[Task]) -> None:
+    write.update_items(tasks, content_version=F("content_version") + 1)
+    reset_approvals(write, tasks)

@@ -1,11 +1,12 @@
 from collections.abc import Iterable
 from uuid import UUID
 
-from django.db.models import Q, QuerySet
+from django.db.models import F, Q, QuerySet
 
 from threadwork.notifications.delivery import (
     create_notifications,
     delete_notifications,
+    save_notifications,
     withdraw_notifications,
 )
 from threadwork.notifications.models import Notification, RefKind, TaskChange
@@ -60,6 +61,33 @@ def withdraw_approval_requests(tasks: QuerySet[Task]) -> None:
     """Call before a bulk write replaces the approver of `tasks`."""
     requests = Notification.objects.filter(ref_kind=RefKind.TASK, kind=Kind.APPROVAL_REQUESTED)
     withdraw_notifications(requests.filter(ref_id__in=tasks.values("id")))
+
+
+def withdraw_reset_approvals(tasks: QuerySet[Task]) -> None:
+    """Call after a bulk write resets the approval of `tasks`."""
+    approvals = Notification.objects.filter(kind=Kind.APPROVAL_DECIDED, outcome=Approval.APPROVED)
+    reset_ids = tasks.exclude(approval=Approval.APPROVED).values("id")
+    withdraw_notifications(approvals.filter(ref_kind=RefKind.TASK, ref_id__in=reset_ids))
+
+
+def notify_approvers(tasks: QuerySet[Task]) -> None:
+    """After a bulk write, send each approver one request: that of their newest task in `tasks`."""
+    requested = tasks.filter(approval=Approval.REQUESTED, session__archived=False)
+    requested = requested.exclude(approver=F("approval_requester")).select_related("session")
+    save_notifications(
+        [
+            Notification(
+                user_id=task.approver_id,
+                kind=Kind.APPROVAL_REQUESTED,
+                session=task.session,
+                actor_id=task.approval_requester_id,
+                ref_kind=RefKind.TASK,
+                ref_id=task.id,
+            )
+            for task in requested.order_by("approver", "-created_at").distinct("approver")
+            if task.approver_id is not None
+        ]
+    )
 
 
 def refresh_feeds(task: Task) -> None:

@@ -3,7 +3,7 @@
 from collections.abc import Mapping
 from uuid import UUID
 
-from django.db.models import OuterRef, QuerySet
+from django.db.models import F, OuterRef, QuerySet
 
 from threadwork.core.expressions import IsAnyOf, IsAnyPairOf
 from threadwork.sessions.batches import SessionBatch
@@ -11,7 +11,11 @@ from threadwork.sessions.models import Level, Session
 from threadwork.sessions.writes import SessionWrite
 from threadwork.tasks.approvals import reset_approvals
 from threadwork.tasks.models import Task
-from threadwork.tasks.notifications import withdraw_approval_requests
+from threadwork.tasks.notifications import (
+    notify_approvers,
+    withdraw_approval_requests,
+    withdraw_reset_approvals,
+)
 
 
 def unassign_tasks(write: SessionWrite) -> None:
@@ -39,5 +43,8 @@ def _clear_assignees(write: SessionWrite | SessionBatch, tasks: QuerySet[Task]) 
 def _replace_approvers(write: SessionWrite | SessionBatch, tasks: QuerySet[Task]) -> None:
     withdraw_approval_requests(tasks)
     reset_approvals(write, tasks)
+    withdraw_reset_approvals(tasks)
+    reassigned_ids = list(tasks.exclude(approver=F("session__owner")).values_list("id", flat=True))
     owner_id = Session.objects.filter(id=OuterRef("session_id")).values("owner")
     write.update_items(tasks, approver=owner_id)
+    notify_approvers(Task.objects.filter(IsAnyOf("id", reassigned_ids)))

@@ -85,6 +85,54 @@ def test_approver_who_loses_access_resets_the_approval_of_an_open_task(status, e
     assert get_task(task)["approval"] == expected_approval
 
 
+def list_requested_task_ids(user):
+    requests = Notification.objects.filter(user=user, kind="approval_requested")
+    return list(requests.values_list("ref_id", flat=True))
+
+
+def create_foreign_request(session, approver):
+    """A task whose approval someone other than the owner has requested."""
+    return TaskFactory(
+        session=session,
+        status="pending",
+        needs_approval=True,
+        approval="requested",
+        approver=approver,
+        approval_requester=create_participant(session),
+    )
+
+
+def revoke_grant(session, user):
+    create_client(session.owner).delete(f"/grants/{Grant.objects.get(user=user).id}")
+
+
+def test_owner_who_takes_over_a_request_is_asked_for_approval():
+    session = SessionFactory()
+    task = create_foreign_request(session, create_participant(session))
+
+    revoke_grant(session, task.approver)
+
+    assert list_requested_task_ids(session.owner) == [task.id]
+
+
+def test_owner_is_asked_once_when_the_approver_of_several_tasks_is_deleted():
+    session = SessionFactory()
+    approver = create_participant(session)
+    _, newest_task = (create_foreign_request(session, approver) for _ in range(2))
+
+    create_client(approver).delete("/me")
+
+    assert list_requested_task_ids(session.owner) == [newest_task.id]
+
+
+def test_owner_is_not_notified_of_their_own_request():
+    task = create_requested_task()
+
+    revoke_grant(task.session, task.approver)
+
+    assert list_requested_task_ids(task.session.owner) == []
+
+
 def test_other_fields_and_unchanged_text_keep_the_approval():
     task = create_approved_task()
 
@@ -184,6 +232,27 @@ def test_deleted_attachment_resets_the_approval(path):
     create_client(task.creator).delete(path.format(**file))
 
     assert get_task(task)["approval"] == "requested"
+
+
+def test_folder_deletion_asks_the_approver_again():
+    task = create_requested_task()
+    file = upload_reply(task, task.message, folderId=FolderFactory(session=task.session).id)
+    decide_task(task, approval="approved")
+
+    create_client(task.creator).delete(f"/folders/{file['folderId']}")
+
+    assert list_requested_task_ids(task.approver) == [task.id]
+
+
+def count_folder_deletion_statements(task_count):
+    folder = FolderFactory()
+    for task in TaskFactory.create_batch(task_count, session=folder.session):
+        upload_reply(task, task.message, folderId=folder.id)
+    return len(create_client(folder.creator).delete(f"/folders/{folder.id}").statements)
+
+
+def test_statement_count_of_a_folder_deletion_is_independent_of_the_attached_tasks():
+    assert count_folder_deletion_statements(1) == count_folder_deletion_statements(4)
 
 
 def test_cancelled_attachment_resets_the_approval():
