@@ -40,3 +40,10 @@ export function typeMessage(text) {
 export function pressButton(name) {
   return act(async () => fireEvent.press(screen.getByRole("button", { name })));
 }
+
+/** Reports `messages` as the rows on screen. The test renderer has no layout. */
+export function showMessages(messages) {
+  const viewableItems = messages.map(({ id }) => ({ key: id }));
+  const list = screen.getByTestId("message-list");
+  return act(async () => fireEvent(list, "viewableItemsChanged", { viewableItems }));
+}

@@ -73,6 +73,14 @@ export function formatListTimestamp(date: DateInput, now = new Date()): string {
   return ageDays < 7 ? formatDate(date, { weekday: "short" }) : formatShortDate(date, now);
 }
 
+/** For use in a sentence: "9:38" today, then "yesterday", "Friday" within a week, and "2 Jul". */
+export function formatPastTime(date: DateInput, now = new Date()): string {
+  const ageDays = differenceInCalendarDays(now, date);
+  if (ageDays === 1) return "yesterday";
+  const isThisWeek = ageDays > 1 && ageDays < 7;
+  return isThisWeek ? formatDate(date, { weekday: "long" }) : formatListTimestamp(date, now);
+}
+
 /** "Just now", "10 minutes ago", "3 hours ago", then the day. Hermes has no RelativeTimeFormat. */
 export function formatRelativeTime(date: DateInput, now = new Date()): string {
   const ageMinutes = differenceInMinutes(now, date);

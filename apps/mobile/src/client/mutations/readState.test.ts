@@ -1,5 +1,11 @@
 import { createTestClient } from "../../../test/createTestClient";
-import { buildMessage, buildPage, buildSession, SESSION_ID } from "../../../test/factories";
+import {
+  buildMessage,
+  buildPage,
+  buildSession,
+  SESSION_ID,
+  USER_ID,
+} from "../../../test/factories";
 import { markSeen, markSessionRead, markSessionUnread } from "./readState";
 
 beforeEach(() => jest.useFakeTimers());
@@ -25,16 +31,27 @@ test("marking a session read clears its count and its mentions", async () => {
 test("a mention that the marker skips stays unread", async () => {
   const { client } = await createTestClient({ sessions: [UNREAD] });
 
-  markSeen(client, SESSION_ID, { sequence: 9, visibleSequences: [8, 9] });
+  markSeen(client, SESSION_ID, { sequence: 9, messages: [buildMessage({ sequence: 8 })] });
 
   expect(getSession(client)).toMatchObject({ unreadCount: 0, unreadMentionSequences: [4] });
+});
+
+test("a mention older than a full list of unread mentions is sent when it is seen", async () => {
+  const unreadMentionSequences = Array.from({ length: 100 }, (_, index) => 200 - index);
+  const sessions = [buildSession({ unreadMentionSequences })];
+  const { client, server } = await createTestClient({ sessions });
+
+  markSeen(client, SESSION_ID, { messages: [buildMessage({ sequence: 7, mentions: [USER_ID] })] });
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(listPosts(server)).toEqual([["read", { sequence: 0, version: 0, mentionSequences: [7] }]]);
 });
 
 test("markers that queue behind a request are sent as one", async () => {
   const { client, server } = await createTestClient({ sessions: [UNREAD] });
 
   for (const sequence of [2, 4, 6, 8]) {
-    markSeen(client, SESSION_ID, { sequence, visibleSequences: [sequence] });
+    markSeen(client, SESSION_ID, { sequence, messages: [buildMessage({ sequence })] });
   }
   await jest.advanceTimersByTimeAsync(0);
 

@@ -1,11 +1,11 @@
 /** These apply at once, also offline, and reach the server through `client.readChanges`. */
+import { LIMITS } from "../../api/generated/limits";
+import type { Message } from "../../api/types";
 import type { Client } from "../createClient";
-import { applyReadChange, getLastSequence, type ReadChange } from "../summary";
+import { getLastSequence, type ReadChange } from "../summary";
 import { isMentionByOther, listUnread } from "../unread";
 
 function submitChange({ sessions, readChanges }: Client, change: ReadChange) {
-  const session = sessions.getSession(change.sessionId);
-  if (!session || applyReadChange(session, change) === session) return;
   readChanges.enqueueChange(change);
   sessions.mergeReadChange(change);
 }
@@ -18,18 +18,22 @@ export function markSessionRead(client: Client, sessionId: string) {
   submitChange(client, { type: "read", sessionId, sequence, version: session.readVersion });
 }
 
-/** Moves the marker forward to `sequence`. Only the mentions in `visibleSequences` become read. */
+/** Moves the marker forward to `sequence`. Only the mentions among `messages` become read. */
 export function markSeen(
   client: Client,
   sessionId: string,
-  { sequence = 0, visibleSequences = [] }: { sequence?: number; visibleSequences?: number[] },
+  { sequence = 0, messages = [] }: { sequence?: number; messages?: Message[] },
 ) {
   const session = client.sessions.getSession(sessionId);
   if (!session) return;
-  const { readVersion: version, unreadMentionSequences } = session;
-  const mentionSequences = unreadMentionSequences.filter((value) =>
-    visibleSequences.includes(value),
-  );
+  const { readSequence, readVersion: version, unreadMentionSequences: listed } = session;
+  // A full list omits the oldest unread mentions.
+  const oldestListed = listed.length < LIMITS.unreadMentions ? 0 : Math.min(...listed);
+  const mayBeUnread = (message: Message) =>
+    listed.includes(message.sequence) ||
+    (message.sequence < oldestListed && isMentionByOther(message, client.userId));
+  const mentionSequences = messages.filter(mayBeUnread).map((message) => message.sequence);
+  if (sequence <= readSequence && mentionSequences.length === 0) return;
   submitChange(client, { type: "seen", sessionId, sequence, version, mentionSequences });
 }
 

@@ -1,6 +1,4 @@
-import { useNavigation } from "@react-navigation/native";
-import type { NativeStackNavigationProp } from "@react-navigation/native-stack";
-import { useCallback, useEffect, useRef, useState } from "react";
+import { useRef } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { usePermissions, useSessionValue } from "../../client/hooks/useSession";
@@ -9,58 +7,41 @@ import type { SessionViewProps } from "../items/sessionViews";
 import { Composer } from "./composer/Composer";
 import { ChatHistory } from "./history/ChatHistory";
 import type { MessageListHandle } from "./history/MessageList";
+import { useChatTarget } from "./history/useChatTarget";
 import { ConversationProvider } from "./message/ConversationContext";
 import { ReadOnlyNotice } from "./ReadOnlyNotice";
 import { TypingIndicator } from "./TypingIndicator";
+import { useIsForeground } from "./useIsForeground";
 
-type Navigation = NativeStackNavigationProp<{ Session: { messageId?: string } }>;
-
-/** The message to open the history around. `key` changes with every jump, even a repeated one. */
-function useTarget(requestedId: string | undefined) {
-  const navigation = useNavigation<Navigation>();
-  const [target, setTarget] = useState({ messageId: requestedId, key: 0 });
-  const jumpToMessage = useCallback(
-    (messageId?: string) => setTarget(({ key }) => ({ messageId, key: key + 1 })),
-    [],
-  );
-  const clearTarget = useCallback(() => jumpToMessage(undefined), [jumpToMessage]);
-
-  const [previousId, setPreviousId] = useState(requestedId);
-  if (requestedId !== previousId) {
-    setPreviousId(requestedId);
-    if (requestedId) jumpToMessage(requestedId);
-  }
-  // Clearing the parameter makes a repeated link to the same message change it again.
-  useEffect(() => {
-    if (requestedId) navigation.setParams({ messageId: undefined });
-  }, [navigation, requestedId]);
-
-  return { target, clearTarget };
-}
-
-/** The session's conversation. `messageId` opens the history around that message. */
+/** The session's conversation. It opens at `messageId`, or else at the first unread message. */
 export function ChatView({ sessionId, isActive, messageId }: SessionViewProps) {
   const sessionName = useSessionValue(sessionId, (session) => session?.name ?? "");
   const isEmptyDirect = useSessionValue(sessionId, isEmptyDirectSession);
   const { canComment } = usePermissions(sessionId);
-  const { target, clearTarget } = useTarget(messageId);
   const listRef = useRef<MessageListHandle>(null);
+  const isVisible = useIsForeground() && isActive;
+  const { target, key, jumpToTarget } = useChatTarget({
+    sessionId,
+    requestedId: messageId,
+    isVisible,
+    isAtLatest: () => listRef.current?.isAtLatest ?? true,
+  });
 
   function showLatest() {
     if (listRef.current) listRef.current.showLatest();
-    else clearTarget();
+    else jumpToTarget({ type: "latest" });
   }
 
   return (
     <View style={styles.chat}>
       <ConversationProvider sessionId={sessionId}>
         <ChatHistory
-          key={target.key}
+          key={key}
           listRef={listRef}
           sessionId={sessionId}
-          targetId={target.messageId}
-          isActive={isActive}
-          onClearTarget={clearTarget}
+          target={target}
+          isVisible={isVisible}
+          onJump={jumpToTarget}
         />
       </ConversationProvider>
       <TypingIndicator sessionId={sessionId} isActive={isActive} />

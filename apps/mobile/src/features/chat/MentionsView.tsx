@@ -10,12 +10,14 @@ import { PageStatus } from "./history/PageStatus";
 import { MessageLinkRow } from "./message/MessageLinkRow";
 import { useMentions } from "./useMentions";
 import { useOpenMessage } from "./useOpenMessage";
+import { useSeenMentions } from "./useSeenMentions";
 
 /** The session's messages that mention the user, newest first. */
-export function MentionsView({ sessionId }: SessionViewProps) {
+export function MentionsView({ sessionId, isActive }: SessionViewProps) {
   const paddingBottom = useBottomInset();
   const openMessage = useOpenMessage(sessionId);
   const { mentions, query } = useMentions(sessionId);
+  const { newSequences, viewabilityProps } = useSeenMentions(sessionId, mentions, isActive);
 
   if (mentions.length === 0) {
     if (!query.data) return <LoadState query={query} />;
@@ -30,10 +32,16 @@ export function MentionsView({ sessionId }: SessionViewProps) {
   const pageQuery = { ...query, refetch: query.data ? query.fetchNextPage : query.refetch };
   return (
     <RecyclerList
+      {...viewabilityProps}
       data={mentions}
+      extraData={newSequences}
       keyExtractor={(message) => message.id}
       renderItem={({ item }) => (
-        <MessageLinkRow message={item} onPress={() => openMessage(item.id)} />
+        <MessageLinkRow
+          message={item}
+          isUnread={newSequences.includes(item.sequence)}
+          onPress={() => openMessage(item.id)}
+        />
       )}
       ItemSeparatorComponent={Divider}
       ListFooterComponent={

@@ -2,6 +2,7 @@ import { createContext, use, type ComponentType } from "react";
 
 import type { Message } from "../../api/types";
 import type { SheetAction } from "../../ui/overlays/showActionSheet";
+import type { ItemLineProps } from "../items/ItemLine";
 import type { CardKind } from "../items/itemPresentations";
 import type { MessageCardProps } from "../items/messageCard";
 
@@ -15,6 +16,8 @@ export type ListMessageActions = (message: Message) => SheetAction[];
 /** The parts of a conversation that other features supply, so that chat imports none of them. */
 export interface ChatSlots {
   cards: Record<CardKind, ComponentType<MessageCardProps>>;
+  /** A task in a folded group of cards. */
+  TaskLine: ComponentType<ItemLineProps>;
   /** Rendered below the body of a text message. */
   MessageFooter: ComponentType<{ message: Message }>;
   AttachButton: ComponentType<AttachmentProps>;

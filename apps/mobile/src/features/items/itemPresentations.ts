@@ -1,6 +1,8 @@
 import type { LucideIcon } from "lucide-react-native";
+import Calendar from "lucide-react-native/icons/calendar";
 import CalendarPlus from "lucide-react-native/icons/calendar-plus";
 import CircleCheckBig from "lucide-react-native/icons/circle-check-big";
+import File from "lucide-react-native/icons/file";
 import ListChecks from "lucide-react-native/icons/list-checks";
 
 import type { Message } from "../../api/types";
@@ -18,6 +20,7 @@ type ScreenRoute = {
 
 interface ItemPresentation {
   label: string;
+  icon: LucideIcon;
   getRoute: (sessionId: string, itemId: string) => ScreenRoute;
   /** The `kind` of the messages that show this kind's card. */
   messageKind: Message["kind"];
@@ -42,6 +45,7 @@ function appendTitle(phrase: string, title: string | null): string {
 export const ITEM_PRESENTATIONS: Record<CardKind, ItemPresentation> = {
   task: {
     label: "Task",
+    icon: CircleCheckBig,
     getRoute: (sessionId, taskId) => ({ name: "Task", params: { sessionId, taskId } }),
     messageKind: "task_card",
     formatPreview: (title) => appendTitle("created a task", title),
@@ -55,6 +59,7 @@ export const ITEM_PRESENTATIONS: Record<CardKind, ItemPresentation> = {
   },
   event: {
     label: "Event",
+    icon: Calendar,
     getRoute: (sessionId, eventId) => ({ name: "Event", params: { sessionId, eventId } }),
     messageKind: "event_card",
     formatPreview: (title) => appendTitle("scheduled an event", title),
@@ -68,6 +73,7 @@ export const ITEM_PRESENTATIONS: Record<CardKind, ItemPresentation> = {
   },
   checklist: {
     label: "Checklist",
+    icon: ListChecks,
     getRoute: (sessionId, checklistId) => ({
       name: "Checklist",
       params: { sessionId, checklistId },
@@ -84,6 +90,7 @@ export const ITEM_PRESENTATIONS: Record<CardKind, ItemPresentation> = {
   },
   file: {
     label: "File",
+    icon: File,
     getRoute: (sessionId, fileId) => ({ name: "File", params: { sessionId, fileId } }),
     messageKind: "file",
     formatPreview(fileName) {

@@ -8,6 +8,7 @@ import { ChecklistMessageCard } from "../checklists/ChecklistMessageCard";
 import { AttachButton } from "../files/AttachButton";
 import { FileMessageCard } from "../files/FileMessageCard";
 import { PendingUploads } from "../files/PendingUploads";
+import { TaskLine } from "../myTasks/TaskLine";
 import { useTurnIntoTask } from "../myTasks/useTurnIntoTask";
 import { SourceTaskLinks } from "../tasks/SourceTaskLinks";
 import { TaskMessageCard } from "../tasks/TaskMessageCard";
@@ -29,6 +30,7 @@ const CHAT_SLOTS: ChatSlots = {
     checklist: ChecklistMessageCard,
     file: FileMessageCard,
   },
+  TaskLine,
   MessageFooter: SourceTaskLinks,
   AttachButton,
   PendingUploads,

@@ -35,8 +35,15 @@ export function SessionScreen({ route }: Props) {
   const { Pager } = useServices();
   const type = useSessionValue(sessionId, (session) => session?.type);
   const isArchived = useSessionValue(sessionId, (session) => session?.archived);
+  const mentionCount = useSessionValue(
+    sessionId,
+    (session) => session?.unreadMentionSequences.length,
+  );
 
   const views = getSessionViews(type);
+  const tabs = views.map((view) =>
+    view.value === "mentions" ? { ...view, badge: mentionCount } : view,
+  );
   const currentView = views.find(({ value }) => value === requestedView);
   const currentName = currentView?.value ?? "chat";
 
@@ -48,7 +55,7 @@ export function SessionScreen({ route }: Props) {
   return (
     <Screen>
       <SessionHeader sessionId={sessionId} />
-      <ViewTabs tabs={views} value={currentName} onChange={showView} />
+      <ViewTabs tabs={tabs} value={currentName} onChange={showView} />
       {isArchived ? (
         <Banner tone="neutral" icon={Archive} message="This session is archived and read-only." />
       ) : (

@@ -1,10 +1,11 @@
 import { memo } from "react";
 import { View } from "react-native";
 
-import { formatDayLabel } from "../../../lib/dateFormat";
+import { formatDayLabel, formatPastTime } from "../../../lib/dateFormat";
 import { createStyles } from "../../../theme/createStyles";
 import { Text } from "../../../ui/Text";
 import { useNow } from "../../../ui/useNow";
+import type { UnreadDividerState } from "./useUnreadDivider";
 
 function LabeledDivider({ label, isUnread = false }: { label: string; isUnread?: boolean }) {
   const styles = useStyles();
@@ -24,8 +25,10 @@ export const DayDivider = memo(function DayDivider({ time }: { time: number }) {
   return <LabeledDivider label={formatDayLabel(new Date(time), useNow())} />;
 });
 
-export function UnreadDivider() {
-  return <LabeledDivider label="New" isUnread />;
+export function UnreadDivider({ countLabel, since }: UnreadDividerState) {
+  const now = useNow();
+  const suffix = since ? ` since ${formatPastTime(since, now)}` : "";
+  return <LabeledDivider label={`${countLabel} new${suffix}`} isUnread />;
 }
 
 const useStyles = createStyles(({ colors, spacing }) => ({

@@ -1,28 +1,22 @@
-import {
-  useEffect,
-  useEffectEvent,
-  useImperativeHandle,
-  useMemo,
-  useRef,
-  useState,
-  type Ref,
-} from "react";
+import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState, type Ref } from "react";
 import { StyleSheet, View } from "react-native";
 import type { FlatList } from "react-native-gesture-handler";
 import { disableMaintenanceNotice, GiftedChat } from "react-native-gifted-chat";
 
-import { useClient } from "../../../client/hooks/useClient";
 import type { OutboxEntry } from "../../../client/outbox";
 import { spacing } from "../../../theme/tokens";
 import { useChatSlots } from "../chatSlots";
 import { ConversationRow } from "../message/ConversationRow";
-import { DayDivider } from "./Dividers";
-import { JumpToLatestButton } from "./JumpToLatestButton";
+import { useViewableKeys } from "../useViewableKeys";
+import type { ChatTarget } from "./chatTarget";
+import { DayDivider, UnreadDivider } from "./Dividers";
 import { PageStatus } from "./PageStatus";
-import { buildRows, type Row } from "./rows";
+import type { Row } from "./rows";
+import { UnreadControls } from "./UnreadControls";
 import { NEWER_BATCH_SIZE, type History } from "./useHistory";
-import { useReadMarker } from "./useReadMarker";
+import { useRows } from "./useRows";
 import { useTargetScroll } from "./useTargetScroll";
+import { useUnreadDivider } from "./useUnreadDivider";
 
 disableMaintenanceNotice();
 
@@ -32,6 +26,7 @@ const LOAD_NEWER_OFFSET_THRESHOLD = 400;
 const NO_ENTRIES: OutboxEntry[] = [];
 
 export interface MessageListHandle {
+  isAtLatest: boolean;
   showLatest: () => void;
 }
 
@@ -40,34 +35,38 @@ interface MessageListProps {
   sessionId: string;
   history: History;
   entries: OutboxEntry[];
-  targetId: string | undefined;
-  isActive: boolean;
-  onClearTarget: () => void;
+  target: ChatTarget;
+  isVisible: boolean;
+  onJump: (target: ChatTarget) => void;
 }
 
 export function MessageList(props: MessageListProps) {
-  const { ref, sessionId, history, entries, targetId, isActive, onClearTarget } = props;
+  const { ref, sessionId, history, target, isVisible, onJump } = props;
   const { messages, hasNewer, loadNewer } = history;
-  const { userId } = useClient();
   const { PendingUploads } = useChatSlots();
-  const unsentEntries = hasNewer ? NO_ENTRIES : entries;
   const listRef = useRef<FlatList<Row>>(null!);
   const [isNearEnd, setIsNearEnd] = useState(true);
-  // The list is inverted: index 0 is the newest row.
-  const targetMessageIndex = messages.findIndex((message) => message.id === targetId);
-  const targetIndex =
-    targetMessageIndex < 0
-      ? undefined
-      : messages.length + unsentEntries.length - 1 - targetMessageIndex;
-  const { isPositioned, isHighlighted, onListLayout, onTargetLayout, targetListProps } =
-    useTargetScroll(listRef, targetIndex);
-  const isAtLatest = isPositioned && isNearEnd && !hasNewer;
-  const firstUnreadId = useReadMarker({ sessionId, messages, isActive, isAtLatest });
+  const { viewableKeys, viewabilityProps } = useViewableKeys();
+  const { divider, countUnreadAfter } = useUnreadDivider(sessionId, history, isVisible);
+  const firstUnreadId = divider?.messageId;
+  const linkedId = target.type === "message" ? target.messageId : undefined;
+  const entries = hasNewer ? NO_ENTRIES : props.entries;
+  const { rows, expandedId, expandGroup } = useRows({ messages, entries, firstUnreadId, linkedId });
 
-  const rows = useMemo(
-    () => buildRows({ messages, entries: unsentEntries, userId, firstUnreadId }).reverse(),
-    [firstUnreadId, messages, unsentEntries, userId],
-  );
+  const [initialId] = useState(target.type === "unread" ? firstUnreadId : linkedId);
+  // An inverted list grows upward, so it scrolls back to the first card that an expansion added.
+  const targetId = expandedId ?? initialId;
+  // The list is inverted: index 0 is the newest row.
+  const targetIndex = rows.findIndex((row) => row._id === targetId);
+  const { isPositioned, isHighlighted, onListLayout, onTargetLayout, targetListProps } =
+    useTargetScroll(listRef, {
+      id: targetId,
+      index: targetIndex < 0 ? undefined : targetIndex,
+      position: target.type === "unread" && !expandedId ? "top" : "center",
+    });
+  // The target must be among the first rows, which are always measured.
+  const [initialRowCount] = useState(Math.max(targetIndex, 0) + NEWER_BATCH_SIZE);
+  const isAtLatest = isPositioned && isNearEnd && !hasNewer;
 
   // A list that reached its end while it was being positioned sends no further scroll event.
   const loadNewerAtEnd = useEffectEvent(() => isNearEnd && loadNewer());
@@ -76,12 +75,12 @@ export function MessageList(props: MessageListProps) {
   }, [isPositioned]);
 
   function showLatest() {
-    if (hasNewer) return onClearTarget();
+    if (hasNewer) return onJump({ type: "latest" });
     // Set ahead of the scroll event, so that a message sent in the same render scrolls in too.
     setIsNearEnd(true);
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }
-  useImperativeHandle(ref, () => ({ showLatest }));
+  useImperativeHandle(ref, () => ({ isAtLatest, showLatest }));
 
   return (
     <View onLayout={onListLayout} style={styles.list}>
@@ -90,15 +89,16 @@ export function MessageList(props: MessageListProps) {
         messagesContainerRef={listRef}
         isDayAnimationEnabled={false}
         renderDay={({ createdAt }) => <DayDivider time={Number(createdAt)} />}
-        renderMessage={({ currentMessage: row }) =>
-          row._id === targetId ? (
-            <View onLayout={onTargetLayout}>
-              <ConversationRow row={row} isHighlighted={isHighlighted} />
-            </View>
-          ) : (
-            <ConversationRow row={row} />
-          )
-        }
+        renderMessage={({ currentMessage: row }) => (
+          <View onLayout={row._id === initialId ? onTargetLayout : undefined}>
+            {row._id === divider?.messageId && <UnreadDivider {...divider} />}
+            <ConversationRow
+              row={row}
+              isHighlighted={isHighlighted && row._id === linkedId && !expandedId}
+              onExpandGroup={expandGroup}
+            />
+          </View>
+        )}
         renderLoadEarlier={() => (
           <PageStatus query={history.olderQuery} failureMessage="Earlier messages didn't load." />
         )}
@@ -118,8 +118,7 @@ export function MessageList(props: MessageListProps) {
         listProps={{
           testID: "message-list",
           contentContainerStyle: styles.content,
-          // The target must be among the first rows, which are always measured.
-          initialNumToRender: targetId ? NEWER_BATCH_SIZE * 2 : NEWER_BATCH_SIZE,
+          initialNumToRender: initialRowCount,
           onEndReachedThreshold: 1,
           // On Android, the default can detach the row that anchors the scroll position.
           removeClippedSubviews: false,
@@ -129,6 +128,7 @@ export function MessageList(props: MessageListProps) {
             autoscrollToTopThreshold: isAtLatest ? LATEST_OFFSET_THRESHOLD : undefined,
           },
           ...targetListProps,
+          ...viewabilityProps,
           onScroll({ contentOffset }) {
             setIsNearEnd(contentOffset.y <= LATEST_OFFSET_THRESHOLD);
             if (isPositioned && contentOffset.y <= LOAD_NEWER_OFFSET_THRESHOLD) loadNewer();
@@ -139,9 +139,19 @@ export function MessageList(props: MessageListProps) {
         keyboardAvoidingViewProps={{ enabled: false }}
         disableKeyboardProvider
       />
-      {isPositioned && !isAtLatest && (
-        <JumpToLatestButton sessionId={sessionId} onPress={showLatest} />
-      )}
+      <UnreadControls
+        sessionId={sessionId}
+        history={history}
+        rows={rows}
+        viewableKeys={viewableKeys}
+        target={target}
+        targetId={initialId}
+        isVisible={isVisible}
+        canJumpToLatest={isPositioned && !isAtLatest}
+        countUnreadAfter={countUnreadAfter}
+        onShowLatest={showLatest}
+        onJump={onJump}
+      />
     </View>
   );
 }

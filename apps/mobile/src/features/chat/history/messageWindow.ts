@@ -4,6 +4,7 @@
  */
 import type { Message } from "../../../api/types";
 import type { SessionContent } from "../../../client/content";
+import type { ChatTarget } from "./chatTarget";
 
 interface WindowBounds {
   /** A sequence inside the window. */
@@ -42,4 +43,22 @@ export function findCachedAnchor(
   const synced = messages.filter(({ revision }) => revision <= syncedRevision);
   const candidates = synced.length > 0 ? synced : messages;
   return candidates.reduce((max, { sequence }) => Math.max(max, sequence), 0) || undefined;
+}
+
+/** The sequence of `target`, or undefined until the cache holds it. */
+export function findAnchor(
+  content: SessionContent | undefined,
+  target: ChatTarget,
+  lastMessage: Message | null,
+): number | undefined {
+  if (target.type === "latest") return findCachedAnchor(content, lastMessage);
+  const messages = content?.items.message ?? {};
+  if (target.type === "message") return messages[target.messageId]?.sequence;
+  return Object.values(messages).find(({ sequence }) => sequence === target.readSequence + 1)
+    ?.sequence;
+}
+
+/** Whether no message after `readSequence` precedes the window `messages`. */
+export function startsByMarker(messages: Message[], readSequence: number): boolean {
+  return (messages[0]?.sequence ?? Infinity) <= readSequence + 1;
 }

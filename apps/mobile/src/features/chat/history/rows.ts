@@ -2,6 +2,7 @@ import { isSameDay } from "date-fns/isSameDay";
 
 import type { Message } from "../../../api/types";
 import type { OutboxEntry } from "../../../client/outbox";
+import { foldCardGroups, type GroupLine, type ListEntry } from "./cardGroups";
 
 const GROUP_INTERVAL_MS = 5 * 60_000;
 
@@ -12,7 +13,7 @@ export type Row = {
   createdAt: number;
   user: { _id: string };
   hasHeader: boolean;
-  isFirstUnread: boolean;
+  groupLine?: GroupLine;
 } & ({ message: Message; entry?: undefined } | { message?: undefined; entry: OutboxEntry });
 
 interface RowSources {
@@ -22,6 +23,8 @@ interface RowSources {
   entries: OutboxEntry[];
   userId: string;
   firstUnreadId?: string;
+  /** If set, groups of cards are folded, and these cards stay shown. */
+  shownIds?: ReadonlySet<string>;
   /** In a discussion every message replies to this card, so none shows a quote. */
   cardMessageId?: string;
 }
@@ -37,19 +40,27 @@ function isSameGroup(previous: Row | undefined, authorId: string, createdAt: num
 
 /** The rows of a conversation, oldest first. */
 export function buildRows(sources: RowSources): Row[] {
-  const { messages, entries, userId, firstUnreadId, cardMessageId } = sources;
+  const { messages, entries, userId, firstUnreadId, shownIds, cardMessageId } = sources;
   const rows: Row[] = [];
 
   function createRow(id: string, authorId: string, createdAt: number, replyToId?: string | null) {
     const isFirstUnread = id === firstUnreadId;
     const hasQuote = Boolean(replyToId) && replyToId !== cardMessageId;
     const hasHeader = isFirstUnread || hasQuote || !isSameGroup(rows.at(-1), authorId, createdAt);
-    return { _id: id, text: "", createdAt, user: { _id: authorId }, hasHeader, isFirstUnread };
+    return { _id: id, text: "", createdAt, user: { _id: authorId }, hasHeader };
   }
 
-  for (const message of messages) {
+  const listEntries: ListEntry[] = shownIds
+    ? foldCardGroups(messages, { shownIds, firstUnreadId })
+    : messages.map((message) => ({ message }));
+  for (const { message, groupLine } of listEntries) {
     const { id, authorId, createdAt, replyTo } = message;
-    rows.push({ ...createRow(id, authorId, Date.parse(createdAt), replyTo?.id), message });
+    const previous = rows.at(-1);
+    const row = createRow(id, authorId, Date.parse(createdAt), replyTo?.id);
+    // No header or day divider may split a group.
+    const isInsideGroup = previous && groupLine && groupLine.title === undefined;
+    const overrides = isInsideGroup && { hasHeader: false, createdAt: previous.createdAt };
+    rows.push({ ...row, ...overrides, message, groupLine });
   }
   const deliveredIds = new Set(messages.map((message) => message.id));
   for (const entry of entries.filter(({ message }) => !deliveredIds.has(message.id))) {

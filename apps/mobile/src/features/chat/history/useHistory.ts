@@ -2,15 +2,20 @@ import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { useMemo, useState } from "react";
 import { useStore } from "zustand";
 
+import type { Message } from "../../../api/types";
 import { useClient } from "../../../client/hooks/useClient";
 import { useItems } from "../../../client/hooks/useContent";
 import { useSessionValue } from "../../../client/hooks/useSession";
 import { getSessionKey } from "../../../client/queries";
+import { continuesCardGroup, listUnread } from "../../../client/unread";
+import type { ChatTarget } from "./chatTarget";
 import { collectItems } from "./messagePages";
-import { findCachedAnchor, selectWindow } from "./messageWindow";
+import { findAnchor, selectWindow } from "./messageWindow";
 
-/** How many newer messages are shown after a linked one, and added by each scroll toward them. */
+/** How many newer messages are shown after the target, and added by each scroll toward them. */
 export const NEWER_BATCH_SIZE = 20;
+/** How many read messages the first page holds before the first unread one. */
+const READ_CONTEXT_SIZE = 10;
 
 interface PageParameters {
   around?: string;
@@ -35,27 +40,40 @@ function usePage(sessionId: string, query: PageParameters, enabled = true): UseQ
   });
 }
 
+function getFirstPage(target: ChatTarget): PageParameters {
+  if (target.type === "message") return { around: target.messageId };
+  if (target.type === "latest") return {};
+  return { afterSequence: Math.max(target.readSequence - READ_CONTEXT_SIZE, 0) };
+}
+
+/** A window must not cut a group of cards, and needs a screenful of unread rows to open at one. */
+function isWindowTooShort(messages: Message[], target: ChatTarget, userId: string): boolean {
+  const newest = messages.at(-1);
+  if (newest && continuesCardGroup(messages.at(-2), newest)) return true;
+  return (
+    target.type === "unread" &&
+    listUnread(messages, target.readSequence, userId).length < NEWER_BATCH_SIZE
+  );
+}
+
 export type History = ReturnType<typeof useHistory>;
 
-/**
- * The latest messages or, with `targetId`, those around one message. Remount it when `targetId`
- * changes.
- */
-export function useHistory(sessionId: string, targetId: string | undefined) {
-  const { content } = useClient();
+/** The messages around `target`. Remount it when `target` changes. */
+export function useHistory(sessionId: string, target: ChatTarget) {
+  const { content, userId } = useClient();
   const messagesById = useItems(sessionId, "message");
   const lastMessage = useSessionValue(sessionId, (session) => session?.lastMessage ?? null);
   const lastSequence = lastMessage?.sequence ?? 0;
-  const query = usePage(sessionId, { around: targetId });
-  const anchorSequence = useStore(content.store, (state) =>
-    targetId
-      ? state[sessionId]?.items.message[targetId]?.sequence
-      : (query.data ?? findCachedAnchor(state[sessionId], lastMessage)),
+  const query = usePage(sessionId, getFirstPage(target));
+  const latestSequence = target.type === "latest" ? query.data : undefined;
+  const anchorSequence = useStore(
+    content.store,
+    (state) => latestSequence ?? findAnchor(state[sessionId], target, lastMessage),
   );
 
   const [newerCount, setNewerCount] = useState(NEWER_BATCH_SIZE);
   const [hasReachedLatest, setHasReachedLatest] = useState(false);
-  const isFollowingLatest = targetId === undefined || hasReachedLatest;
+  const isFollowingLatest = target.type === "latest" || hasReachedLatest;
   const maxSequence = isFollowingLatest ? undefined : (anchorSequence ?? 0) + newerCount;
   const messages = useMemo(
     () =>
@@ -71,19 +89,30 @@ export function useHistory(sessionId: string, targetId: string | undefined) {
   // The cache was dropped, and the page around the target is loading again.
   if (hasReachedLatest && messages.length === 0) setHasReachedLatest(false);
 
-  const [requestedSequence, setRequestedSequence] = useState<number>();
-  const hasOlder = oldestSequence > 1;
-  const shouldLoadOlder = hasOlder && query.isSuccess && requestedSequence === oldestSequence;
-  const olderQuery = usePage(sessionId, { beforeSequence: oldestSequence }, shouldLoadOlder);
   const isNewerMissing = maxSequence !== undefined && newestSequence < maxSequence;
+  const canExtend = !isFollowingLatest && !isNewerMissing;
+  const mustExtend = canExtend && isWindowTooShort(messages, target, userId);
+  if (mustExtend) setNewerCount(newerCount + NEWER_BATCH_SIZE);
   const shouldLoadNewer = isNewerMissing && query.isSuccess && messages.length > 0;
   const newerQuery = usePage(sessionId, { afterSequence: newestSequence }, shouldLoadNewer);
 
+  const [requestedSequence, setRequestedSequence] = useState<number>();
+  const hasOlder = oldestSequence > 1;
+  const startsInGroup = messages[1] !== undefined && continuesCardGroup(messages[0], messages[1]);
+  const shouldLoadOlder =
+    hasOlder && query.isSuccess && (requestedSequence === oldestSequence || startsInGroup);
+  const olderQuery = usePage(sessionId, { beforeSequence: oldestSequence }, shouldLoadOlder);
+
+  // The list is positioned only once, so it waits for the rows that follow its target.
+  const pendingQuery = query.isSuccess ? newerQuery : query;
+  const isExtending = mustExtend || (isNewerMissing && !pendingQuery.isFetched);
+  const [wasReady, setWasReady] = useState(false);
+  const isReady = anchorSequence !== undefined && (wasReady || !isExtending);
+  if (isReady !== wasReady) setWasReady(isReady);
+
   return {
     query,
-    /** False for a cached target until its page loads, so that the list is positioned only once. */
-    isReady:
-      anchorSequence !== undefined && !(isNewerMissing && query.isPending && !query.isFetched),
+    isReady,
     messages,
     hasOlder,
     hasNewer: !isFollowingLatest,
@@ -91,7 +120,7 @@ export function useHistory(sessionId: string, targetId: string | undefined) {
     newerQuery: query.isError ? query : newerQuery,
     loadOlder: () => setRequestedSequence(oldestSequence),
     loadNewer() {
-      if (!isFollowingLatest && !isNewerMissing) setNewerCount(newerCount + NEWER_BATCH_SIZE);
+      if (canExtend) setNewerCount(newerCount + NEWER_BATCH_SIZE);
     },
   };
 }

@@ -11,15 +11,28 @@ const HIGHLIGHT_DURATION_MS = 4_000;
 
 type Phase = "mounting" | "measuring" | "scrolling" | "highlighting" | "done";
 
+/** The space above a row at the "top" position, which shows the end of the previous row. */
+const TOP_INSET = 56;
+
+interface ScrollTarget {
+  id: string | undefined;
+  index: number | undefined;
+  position: "center" | "top";
+}
+
 /**
- * Scrolls to the row at `targetIndex` once it has been measured, then highlights it temporarily.
- * The row is centered, unless it is taller than the list: then its top is at the top of the list.
+ * Scrolls to the target row once it has been measured, then highlights it temporarily. The top of a
+ * row that is taller than the list is always at the top. It starts again when `target.id` changes.
  */
-export function useTargetScroll(
-  listRef: RefObject<FlatList<Row>>,
-  targetIndex: number | undefined,
-) {
-  const [phase, setPhase] = useState<Phase>(targetIndex === undefined ? "done" : "mounting");
+export function useTargetScroll(listRef: RefObject<FlatList<Row>>, target: ScrollTarget) {
+  const { id, index: targetIndex, position } = target;
+  const initialPhase = targetIndex === undefined ? "done" : "mounting";
+  const [phase, setPhase] = useState<Phase>(initialPhase);
+  const [previousId, setPreviousId] = useState(id);
+  if (id !== previousId) {
+    setPreviousId(id);
+    setPhase(initialPhase);
+  }
   const [failureCount, setFailureCount] = useState(0);
   const listHeightRef = useRef(0);
   const targetHeightRef = useRef(0);
@@ -29,7 +42,9 @@ export function useTargetScroll(
     const options = { index: targetIndex, animated: false };
     function scrollToTarget() {
       // In an inverted list, a `viewPosition` of 1 is the top.
-      const viewPosition = targetHeightRef.current > listHeightRef.current ? 1 : 0.5;
+      const freeHeight = listHeightRef.current - targetHeightRef.current;
+      const inset = position === "top" ? Math.min(TOP_INSET, freeHeight / 2) : freeHeight / 2;
+      const viewPosition = freeHeight > 0 ? 1 - inset / freeHeight : 1;
       setPhase("scrolling");
       listRef.current?.scrollToIndex({ ...options, viewPosition });
     }
@@ -42,10 +57,10 @@ export function useTargetScroll(
       timer = setTimeout(() => setPhase("done"), HIGHLIGHT_DURATION_MS);
     }
     return () => clearTimeout(timer);
-  }, [failureCount, listRef, phase, targetIndex]);
+  }, [failureCount, listRef, phase, position, targetIndex]);
 
   return {
-    /** While false, the scroll offset must not be used to mark messages as read. */
+    /** While false, the scroll offset is not the user's. */
     isPositioned: phase === "highlighting" || phase === "done",
     isHighlighted: phase !== "done",
     onListLayout({ nativeEvent }: LayoutChangeEvent) {

@@ -3,7 +3,9 @@ import { StyleSheet, View } from "react-native";
 
 import type { Message } from "../../../api/types";
 import { formatDateTime } from "../../../lib/dateFormat";
+import { useTheme } from "../../../theme/ThemeProvider";
 import { spacing } from "../../../theme/tokens";
+import { Dot } from "../../../ui/Dot";
 import { Text } from "../../../ui/Text";
 import { Touchable } from "../../../ui/Touchable";
 import { UserAvatar } from "../../people/UserAvatar";
@@ -13,13 +15,15 @@ import { MessageText } from "./MessageText";
 
 interface MessageLinkRowProps {
   message: Message;
+  isUnread?: boolean;
   onPress: () => void;
   /** A control beside the row. */
   action?: ReactNode;
 }
 
 /** A message outside the chat, which opens it there. */
-export function MessageLinkRow({ message, onPress, action }: MessageLinkRowProps) {
+export function MessageLinkRow({ message, isUnread, onPress, action }: MessageLinkRowProps) {
+  const { colors } = useTheme();
   return (
     <View style={styles.container}>
       <Touchable role="button" feedback="highlight" onPress={onPress} style={styles.row}>
@@ -37,6 +41,11 @@ export function MessageLinkRow({ message, onPress, action }: MessageLinkRowProps
             <Text numberOfLines={2}>{summarizeMessage(message, () => undefined)}</Text>
           )}
         </View>
+        {isUnread && (
+          <View accessible role="img" aria-label="Unread" style={styles.unread}>
+            <Dot color={colors.accent} />
+          </View>
+        )}
       </Touchable>
       {action && <View style={styles.action}>{action}</View>}
     </View>
@@ -53,5 +62,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
   },
   content: { flex: 1 },
+  unread: { paddingTop: 6 },
   action: { paddingRight: spacing.xs },
 });

@@ -28,6 +28,17 @@ function SystemRow({ message }: { message: Message }) {
   );
 }
 
+export function PinnedLabel() {
+  return (
+    <View style={styles.pinned}>
+      <Icon icon={Pin} size={12} color="warning" />
+      <Text variant="caption" weight="medium" color="warning">
+        Pinned
+      </Text>
+    </View>
+  );
+}
+
 interface MessageRowProps {
   message: Message;
   hasHeader: boolean;
@@ -80,14 +91,7 @@ export const MessageRow = memo(function MessageRow({ message, ...props }: Messag
           onLongPress={onLongPress}
         />
       )}
-      {message.pinnedAt && (
-        <View style={styles.pinned}>
-          <Icon icon={Pin} size={12} color="warning" />
-          <Text variant="caption" weight="medium" color="warning">
-            Pinned
-          </Text>
-        </View>
-      )}
+      {message.pinnedAt && <PinnedLabel />}
       {kind === "text" && <MessageFooter message={message} />}
       <Reactions message={message} />
     </MessageFrame>

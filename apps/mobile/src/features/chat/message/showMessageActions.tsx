@@ -1,5 +1,6 @@
 import Copy from "lucide-react-native/icons/copy";
 import Link from "lucide-react-native/icons/link";
+import Mail from "lucide-react-native/icons/mail";
 import Pencil from "lucide-react-native/icons/pencil";
 import Pin from "lucide-react-native/icons/pin";
 import PinOff from "lucide-react-native/icons/pin-off";
@@ -11,6 +12,7 @@ import type { Message } from "../../../api/types";
 import type { Client } from "../../../client/createClient";
 import type { Conversation } from "../../../client/drafts";
 import { getPermissions } from "../../../client/hooks/useSession";
+import { markSessionUnread } from "../../../client/mutations/readState";
 import { toTypedText } from "../../../lib/plainText";
 import { playHaptic } from "../../../platform/haptics";
 import { confirmAction } from "../../../ui/overlays/confirmAction";
@@ -87,6 +89,11 @@ export function showMessageActions(options: MessageActionOptions) {
         label: "See who reacted",
         icon: Users,
         onPress: () => showReactors(message),
+      },
+      !conversation.cardMessageId && {
+        label: "Mark unread from here",
+        icon: Mail,
+        onPress: () => markSessionUnread(client, sessionId, message.sequence),
       },
       isText && { label: "Copy text", icon: Copy, onPress: () => copyText(client, message.body) },
       {

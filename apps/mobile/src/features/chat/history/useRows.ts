@@ -1,0 +1,39 @@
+import { useCallback, useEffect, useMemo, useRef, useState } from "react";
+
+import type { Message } from "../../../api/types";
+import { useClient } from "../../../client/hooks/useClient";
+import type { OutboxEntry } from "../../../client/outbox";
+import { EXPANSION_SIZE } from "./cardGroups";
+import { buildRows } from "./rows";
+
+interface RowOptions {
+  messages: Message[];
+  entries: OutboxEntry[];
+  firstUnreadId: string | undefined;
+  /** Shown even if it is a folded card. */
+  linkedId: string | undefined;
+}
+
+/** The list's rows, newest first, and the expansion of its folded groups. */
+export function useRows({ messages, entries, firstUnreadId, linkedId }: RowOptions) {
+  const { userId } = useClient();
+  const [shownIds, setShownIds] = useState(() => new Set(linkedId ? [linkedId] : []));
+  const [expandedId, setExpandedId] = useState<string>();
+  const rows = useMemo(
+    () => buildRows({ messages, entries, userId, firstUnreadId, shownIds }).reverse(),
+    [entries, firstUnreadId, messages, shownIds, userId],
+  );
+
+  const rowsRef = useRef(rows);
+  useEffect(() => {
+    rowsRef.current = rows;
+  });
+  const expandGroup = useCallback((messageId: string) => {
+    const hiddenIds = rowsRef.current.find(({ _id }) => _id === messageId)?.groupLine?.hiddenIds;
+    setShownIds((ids) => new Set([...ids, ...(hiddenIds ?? []).slice(0, EXPANSION_SIZE)]));
+    setExpandedId(hiddenIds?.[0]);
+  }, []);
+
+  /** `expandedId` is the first card that the last expansion added. */
+  return { rows, expandedId, expandGroup };
+}

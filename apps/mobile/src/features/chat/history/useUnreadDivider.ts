@@ -1,0 +1,112 @@
+import { keepPreviousData, useQuery } from "@tanstack/react-query";
+import { useState } from "react";
+
+import { LIMITS } from "../../../api/generated/limits";
+import type { Message, Session } from "../../../api/types";
+import { useClient } from "../../../client/hooks/useClient";
+import { useSessionValue } from "../../../client/hooks/useSession";
+import { getSessionKey } from "../../../client/queries";
+import { getLastSequence } from "../../../client/summary";
+import { listUnread } from "../../../client/unread";
+import { startsByMarker } from "./messageWindow";
+import type { History } from "./useHistory";
+
+function snapshotReadState(session: Session | undefined) {
+  return {
+    readSequence: session?.readSequence ?? 0,
+    readVersion: session?.readVersion ?? 0,
+    unreadCount: session?.unreadCount ?? 0,
+    lastSequence: session ? getLastSequence(session) : 0,
+    capturedAt: Date.now(),
+  };
+}
+
+/** The read state when the chat opened, was marked unread, or was shown again after being read. */
+function useReadSnapshot(sessionId: string, isVisible: boolean) {
+  const { sessions } = useClient();
+  const readVersion = useSessionValue(sessionId, (session) => session?.readVersion ?? 0);
+  const [snapshot, setSnapshot] = useState(() => snapshotReadState(sessions.getSession(sessionId)));
+  const [wasVisible, setWasVisible] = useState(isVisible);
+  if (isVisible !== wasVisible || readVersion !== snapshot.readVersion) {
+    const current = snapshotReadState(sessions.getSession(sessionId));
+    const wasFinished = isVisible && current.readSequence >= snapshot.lastSequence;
+    setWasVisible(isVisible);
+    if (wasFinished || readVersion !== snapshot.readVersion) setSnapshot(current);
+  }
+  return snapshot;
+}
+
+/** The server's count of the unread messages after `afterSequence`, which are not loaded. */
+function useUnloadedCount(sessionId: string, afterSequence: number, enabled: boolean) {
+  const { api } = useClient();
+  const { data } = useQuery({
+    queryKey: getSessionKey(sessionId, "unreadCount", afterSequence),
+    async queryFn() {
+      const options = { path: { sessionId }, query: { afterSequence } };
+      const { count } = await api.get("/sessions/{sessionId}/unread", options);
+      return { afterSequence, count };
+    },
+    enabled,
+    gcTime: 0,
+    placeholderData: keepPreviousData,
+    meta: { refetchOn: ["message:new"] },
+  });
+  return data;
+}
+
+/** "31", "5,000", or "99+" when only the Session List's capped `fallbackCount` is known. */
+export function formatUnreadCount(count: number | undefined, fallbackCount: number): string {
+  const limit = count === undefined ? LIMITS.unreadCount : LIMITS.fullUnreadCount;
+  // The user's own message counts when it was marked unread.
+  const value = Math.max(count ?? fallbackCount, 1);
+  return value >= limit ? `${(limit - 1).toLocaleString()}+` : value.toLocaleString();
+}
+
+export interface UnreadDividerState {
+  /** The message below the divider. */
+  messageId: string;
+  countLabel: string;
+  /** When the last read message was sent. */
+  since: string | undefined;
+}
+
+/** The divider above the first unread message. It stays there while the messages become read. */
+export function useUnreadDivider(sessionId: string, history: History, isVisible: boolean) {
+  const { userId } = useClient();
+  const { messages, hasNewer } = history;
+  const snapshot = useReadSnapshot(sessionId, isVisible);
+  const { readSequence, lastSequence, unreadCount, capturedAt } = snapshot;
+  const hasStart = startsByMarker(messages, readSequence);
+  const unloaded = useUnloadedCount(
+    sessionId,
+    hasStart ? Math.max(messages.at(-1)?.sequence ?? 0, readSequence) : readSequence,
+    unreadCount > 0 && (hasNewer || !hasStart),
+  );
+
+  /** Undefined when it depends on messages that are neither loaded nor counted by the server. */
+  function countUnreadAfter(sequence: number, loaded: Message[] = messages): number | undefined {
+    const isLoaded = startsByMarker(messages, sequence);
+    if (isLoaded && !hasNewer) return listUnread(loaded, sequence, userId).length;
+    if (sequence === unloaded?.afterSequence) return unloaded.count;
+    if (!isLoaded || !unloaded || sequence > unloaded.afterSequence) return undefined;
+    const uncounted = loaded.filter((message) => message.sequence <= unloaded.afterSequence);
+    return listUnread(uncounted, sequence, userId).length + unloaded.count;
+  }
+
+  // After a cold start, sync delivers messages that the cached session did not count.
+  const initial = messages.filter(
+    ({ sequence, createdAt }) =>
+      sequence > readSequence && (sequence <= lastSequence || Date.parse(createdAt) < capturedAt),
+  );
+  const first =
+    listUnread(initial, readSequence, userId)[0] ?? (unreadCount > 0 ? initial[0] : undefined);
+  const divider: UnreadDividerState | undefined =
+    first && hasStart
+      ? {
+          messageId: first.id,
+          countLabel: formatUnreadCount(countUnreadAfter(readSequence, initial), unreadCount),
+          since: messages[messages.indexOf(first) - 1]?.createdAt,
+        }
+      : undefined;
+  return { divider, countUnreadAfter };
+}
