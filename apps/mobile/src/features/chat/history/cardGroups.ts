@@ -1,7 +1,6 @@
 import type { Message } from "../../../api/types";
 import { continuesCardGroup } from "../../../client/unread";
 import { pluralize } from "../../../lib/text";
-import { findCardKind, ITEM_PRESENTATIONS } from "../../items/itemPresentations";
 
 /** A folded group shows this many cards. Shorter groups keep their full cards. */
 const PREVIEW_SIZE = 3;
@@ -24,12 +23,9 @@ export interface ListEntry {
 }
 
 function formatGroupTitle(cards: Message[]): string {
-  const kinds = cards.flatMap(({ kind }) => findCardKind(kind) ?? []);
-  const phrases = [...new Set(kinds)].map((kind) =>
-    pluralize(
-      kinds.filter((other) => other === kind).length,
-      ITEM_PRESENTATIONS[kind].label.toLowerCase(),
-    ),
+  const nouns = cards.map(({ kind }) => kind.replace("_card", ""));
+  const phrases = [...new Set(nouns)].map((noun) =>
+    pluralize(nouns.filter((other) => other === noun).length, noun),
   );
   const leading = phrases.slice(0, -1).join(", ");
   return `Added ${leading && `${leading} and `}${phrases.at(-1)}`;
