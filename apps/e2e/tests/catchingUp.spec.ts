@@ -75,7 +75,7 @@ test("scrolling to the end reads every message", async ({ createUser, openApp })
     await page.mouse.move(200, 400);
     await page.mouse.wheel(0, 300);
     await expect(getMessage(page, "Note 70.")).toBeInViewport({ timeout: 200 });
-  }).toPass({ intervals: [0] });
+  }).toPass({ intervals: [0], timeout: 30_000 });
 
   await expect.poll(getSummary).toMatchObject({ unreadCount: 0 });
 });

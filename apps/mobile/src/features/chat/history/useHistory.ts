@@ -16,8 +16,11 @@ import { findAnchor, selectWindow } from "./messageWindow";
 export const NEWER_BATCH_SIZE = 20;
 /** How many read messages the first page holds before the first unread one. */
 const READ_CONTEXT_SIZE = 10;
+/** More one-line rows than a screen holds, so that the first unread one can be at the top. */
+const MIN_UNREAD_ROW_COUNT = 40;
 
 interface PageParameters {
+  limit?: number;
   around?: string;
   beforeSequence?: number;
   afterSequence?: number;
@@ -43,7 +46,8 @@ function usePage(sessionId: string, query: PageParameters, enabled = true): UseQ
 function getFirstPage(target: ChatTarget): PageParameters {
   if (target.type === "message") return { around: target.messageId };
   if (target.type === "latest") return {};
-  return { afterSequence: Math.max(target.readSequence - READ_CONTEXT_SIZE, 0) };
+  const afterSequence = Math.max(target.readSequence - READ_CONTEXT_SIZE, 0);
+  return { afterSequence, limit: READ_CONTEXT_SIZE + MIN_UNREAD_ROW_COUNT + NEWER_BATCH_SIZE };
 }
 
 /** A window must not cut a group of cards, and needs a screenful of unread rows to open at one. */
@@ -52,7 +56,7 @@ function isWindowTooShort(messages: Message[], target: ChatTarget, userId: strin
   if (newest && continuesCardGroup(messages.at(-2), newest)) return true;
   return (
     target.type === "unread" &&
-    listUnread(messages, target.readSequence, userId).length < NEWER_BATCH_SIZE
+    listUnread(messages, target.readSequence, userId).length < MIN_UNREAD_ROW_COUNT
   );
 }
 
