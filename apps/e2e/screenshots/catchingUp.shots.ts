@@ -54,6 +54,7 @@ defineScene("catching-up-expanded-group", OPEN_SESSION, async (page) => {
 defineScene("catching-up-mentions", OPEN_SESSION, async (page) => {
   await page.getByRole("tab", { name: /Mentions/ }).click();
   await expect(page.getByLabel("Unread", { exact: true })).toHaveCount(2);
+  await expect(page.getByRole("tab", { name: /Mentions/ }).getByLabel(/unread/)).toBeHidden();
 });
 
 const linked = createBacklog(70);

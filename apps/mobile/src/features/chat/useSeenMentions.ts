@@ -1,4 +1,5 @@
-import { useEffect, useState } from "react";
+import type { FlashListRef } from "@shopify/flash-list";
+import { useEffect, useRef, useState } from "react";
 
 import type { Message } from "../../api/types";
 import { useClient } from "../../client/hooks/useClient";
@@ -14,7 +15,10 @@ import { useViewableKeys } from "./useViewableKeys";
 export function useSeenMentions(sessionId: string, mentions: Message[], isActive: boolean) {
   const client = useClient();
   const isVisible = useIsForeground() && isActive;
-  const { viewableKeys, viewabilityProps } = useViewableKeys();
+  const { viewableKeys, viewabilityProps } = useViewableKeys({ itemVisiblePercentThreshold: 50 });
+  const listRef = useRef<FlashListRef<Message>>(null);
+  // FlashList reports only changes of the viewable indices, which a new first row leaves alone.
+  useEffect(() => listRef.current?.recomputeViewableItems(), [mentions]);
   const unread = useSessionValue(sessionId, (session) => session?.unreadMentionSequences ?? []);
   const [newSequences, setNewSequences] = useState(unread);
   if (!isVisible && newSequences !== unread) setNewSequences(unread);
@@ -32,5 +36,5 @@ export function useSeenMentions(sessionId: string, mentions: Message[], isActive
     return viewableKeys.subscribe(markViewableMentions);
   }, [client, isVisible, mentions, newSequences, sessionId, viewableKeys]);
 
-  return { newSequences, viewabilityProps };
+  return { newSequences, viewabilityProps: { ...viewabilityProps, ref: listRef } };
 }

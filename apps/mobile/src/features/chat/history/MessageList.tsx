@@ -23,6 +23,8 @@ disableMaintenanceNotice();
 /** Up to this scroll offset, the latest message is on screen and new ones scroll in. */
 const LATEST_OFFSET_THRESHOLD = 80;
 const LOAD_NEWER_OFFSET_THRESHOLD = 400;
+/** A row can be taller than the list. One that is wholly on screen is always viewable. */
+const VIEWABILITY_THRESHOLD = { viewAreaCoveragePercentThreshold: 15 };
 const NO_ENTRIES: OutboxEntry[] = [];
 
 export interface MessageListHandle {
@@ -46,7 +48,7 @@ export function MessageList(props: MessageListProps) {
   const { PendingUploads } = useChatSlots();
   const listRef = useRef<FlatList<Row>>(null!);
   const [isNearEnd, setIsNearEnd] = useState(true);
-  const { viewableKeys, viewabilityProps } = useViewableKeys();
+  const { viewableKeys, viewabilityProps } = useViewableKeys(VIEWABILITY_THRESHOLD);
   const { divider, countUnreadAfter } = useUnreadDivider(sessionId, history, isVisible);
   const firstUnreadId = divider?.messageId;
   const linkedId = target.type === "message" ? target.messageId : undefined;
