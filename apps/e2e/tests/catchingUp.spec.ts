@@ -4,6 +4,7 @@ import {
   getSessionLink,
   goOffline,
   goOnline,
+  holdRequests,
   launchApp,
   longPress,
   pressButton,
@@ -78,6 +79,21 @@ test("scrolling to the end reads every message", async ({ createUser, openApp })
   }).toPass({ intervals: [0], timeout: 30_000 });
 
   await expect.poll(getSummary).toMatchObject({ unreadCount: 0 });
+});
+
+test("Mentions clears a mention that loads above a cached one", async ({ createUser, openApp }) => {
+  const { ben, link, sendNotes, getSummary } = await createReadSession(createUser);
+  await sendNotes(35, 35);
+  await sendNotes(45, 45);
+  const page = await openApp(ben, { link });
+  await expect(getMessage(page, "Note 1.").first()).toBeAttached();
+  const releaseRequests = await holdRequests(page, "GET /sessions/:id/mentions");
+  await getMentionsTab(page).click();
+  await expect(getMentionsTab(page).getByLabel("1 unread")).toBeVisible();
+
+  releaseRequests();
+
+  await expect.poll(getSummary).toMatchObject({ unreadMentionSequences: [] });
 });
 
 test("a link to a later message leaves the earlier ones unread", async ({

@@ -52,7 +52,8 @@ export function MentionsView({ sessionId, isActive }: SessionViewProps) {
       onEndReached={() => {
         if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
       }}
-      maintainVisibleContentPosition={{ autoscrollToTopThreshold: 40 }}
+      // Its offset correction can put a new first row outside the viewable range of a short list.
+      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingBottom }}
     />
   );
