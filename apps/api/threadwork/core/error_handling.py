@@ -18,9 +18,9 @@ from rest_framework.response import Response
 
 from threadwork.core.errors import (
     ApplicationError,
-    LockTimeoutError,
     MalformedRequestError,
     NotFoundError,
+    ServerBusyError,
     ServerError,
     StorageUnavailableError,
     UnauthorizedError,
@@ -54,7 +54,7 @@ def convert_exception(exception: Exception) -> ApplicationError | None:
             return NotFoundError()
         case OperationalError(__cause__=LockNotAvailable() | DeadlockDetected()):
             logger.warning("A request was rolled back while waiting for a lock: %s", exception)
-            return LockTimeoutError()
+            return ServerBusyError()
         case (
             OSError(errno=errno.ENOSPC | errno.EDQUOT | errno.EFBIG | errno.EROFS | errno.EACCES)
             | OperationalError(__cause__=DiskFull())

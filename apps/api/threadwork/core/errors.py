@@ -126,13 +126,7 @@ class MailUnavailableError(ApplicationError):
 class ServerBusyError(ApplicationError):
     status = 503
     code = "server_busy"
-    message = "The server is busy with other uploads. Try again in a minute."
-
-
-class LockTimeoutError(ApplicationError):
-    status = 503
-    code = "server_busy"
-    message = "The server is busy with another change. Try again in a moment."
+    message = "The server is busy. Try again in a moment."
 
 
 class StorageUnavailableError(ApplicationError):
