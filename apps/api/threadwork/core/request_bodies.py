@@ -7,8 +7,9 @@ authenticated, and counts against limits per user and per process until its requ
 import asyncio
 import logging
 import re
+from collections import Counter
 from collections.abc import AsyncIterator, Awaitable, Callable
-from contextlib import AsyncExitStack, asynccontextmanager, suppress
+from contextlib import AbstractAsyncContextManager, AsyncExitStack, asynccontextmanager, suppress
 from tempfile import SpooledTemporaryFile
 from typing import IO
 from uuid import UUID
@@ -28,7 +29,7 @@ from threadwork.core.errors import (
     ThrottledError,
     TooLargeError,
 )
-from threadwork.core.timeouts import extend_deadline, get_client_deadline
+from threadwork.core.timeouts import IdleConnections, extend_deadline, get_client_deadline
 
 logger = logging.getLogger(__name__)
 
@@ -41,9 +42,14 @@ MULTIPART_OVERHEAD_BYTES = 65_536
 MAX_LARGE_BODIES_PER_USER = 4
 MAX_QUEUE_SECONDS = 60
 MAX_STORED_BYTES_PER_PROCESS = 2**30
+MAX_WAITING_REQUESTS = 500
 
 # Takes the request and its body size so far as known. Returns the sender's id, or raises.
 AuthorizeBody = Callable[[Scope, int], Awaitable[UUID]]
+
+# Without these limits, one client's requests could take all of the process's connections.
+stalled_small_bodies = IdleConnections(MAX_WAITING_REQUESTS)
+queued_large_bodies = IdleConnections(MAX_WAITING_REQUESTS)
 
 
 class RequestBodyMiddleware:
@@ -51,7 +57,7 @@ class RequestBodyMiddleware:
         self._application = application
         self._authorize_body = authorize_body
         self._semaphores: WeakValueDictionary[UUID, asyncio.Semaphore] = WeakValueDictionary()
-        self._stored_bytes = 0
+        self._stored_bytes: Counter[IO[bytes]] = Counter()
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
         async with AsyncExitStack() as resources:
@@ -83,21 +89,24 @@ class RequestBodyMiddleware:
             if size_bytes > SMALL_BODY_BYTES and not is_large:
                 user_id = await self._authorize_body(scope, size_bytes)
                 await resources.enter_async_context(self._acquire_user_slot(user_id))
+                resources.callback(self._stored_bytes.pop, body, None)
                 is_large, deadline = True, get_client_deadline()
             if not has_more:
                 body.seek(0)
                 return body
-            chunk, has_more = await _receive_chunk(receive, deadline)
+            limit_wait = asyncio.timeout_at if is_large else stalled_small_bodies.limit_wait
+            chunk, has_more = await _receive_chunk(receive, limit_wait(deadline))
             deadline = extend_deadline(deadline, len(chunk))
             if is_large:
-                self._reserve_bytes(len(chunk), resources)
+                self._reserve_bytes(body, len(chunk))
             body.write(chunk)
 
     @asynccontextmanager
     async def _acquire_user_slot(self, user_id: UUID) -> AsyncIterator[None]:
         slots = self._semaphores.setdefault(user_id, asyncio.Semaphore(MAX_LARGE_BODIES_PER_USER))
+        deadline = asyncio.get_running_loop().time() + MAX_QUEUE_SECONDS
         try:
-            async with asyncio.timeout(MAX_QUEUE_SECONDS):
+            async with queued_large_bodies.limit_wait(deadline):
                 await slots.acquire()
         except TimeoutError:
             raise ThrottledError("Your other uploads are still running. Try again.") from None
@@ -106,14 +115,10 @@ class RequestBodyMiddleware:
         finally:
             slots.release()
 
-    def _reserve_bytes(self, byte_count: int, resources: AsyncExitStack) -> None:
-        if self._stored_bytes + byte_count > MAX_STORED_BYTES_PER_PROCESS:
-            raise ServerBusyError()
-        self._stored_bytes += byte_count
-        resources.callback(self._release_bytes, byte_count)
-
-    def _release_bytes(self, byte_count: int) -> None:
-        self._stored_bytes -= byte_count
+    def _reserve_bytes(self, body: IO[bytes], byte_count: int) -> None:
+        if self._stored_bytes.total() + byte_count > MAX_STORED_BYTES_PER_PROCESS:
+            raise ServerBusyError("The server is busy with other uploads. Try again in a minute.")
+        self._stored_bytes[body] += byte_count
 
 
 def get_upload_limit(path: str) -> int | None:
@@ -124,10 +129,12 @@ def get_upload_limit(path: str) -> int | None:
     return None
 
 
-async def _receive_chunk(receive: Receive, deadline: float) -> tuple[bytes, bool]:
+async def _receive_chunk(
+    receive: Receive, timeout: AbstractAsyncContextManager[object]
+) -> tuple[bytes, bool]:
     """The next part of the body, and whether more follows."""
     try:
-        async with asyncio.timeout_at(deadline):
+        async with timeout:
             message = await receive()
     except TimeoutError:
         raise RequestTimeoutError() from None

@@ -1,7 +1,8 @@
 """Timeouts for clients that hold a connection without making progress."""
 
 import asyncio
-from collections.abc import Callable
+from collections.abc import AsyncIterator, Callable
+from contextlib import asynccontextmanager
 
 from django.conf import settings
 
@@ -26,7 +27,7 @@ class IdleConnections:
     """
 
     def __init__(self, max_count: int) -> None:
-        self._max_count = max_count
+        self.max_count = max_count
         self._timers: dict[Callable[[], None], asyncio.TimerHandle] = {}
 
     def start_timer(self, close: Callable[[], None], deadline: float | None = None) -> None:
@@ -34,7 +35,7 @@ class IdleConnections:
         self._timers[close] = asyncio.get_running_loop().call_at(
             deadline or get_client_deadline(), self._close_connection, close
         )
-        if len(self._timers) > self._max_count:
+        if len(self._timers) > self.max_count:
             self._close_connection(next(iter(self._timers)))
 
     def extend_timer(self, close: Callable[[], None], byte_count: int) -> None:
@@ -44,6 +45,20 @@ class IdleConnections:
     def cancel_timer(self, close: Callable[[], None]) -> None:
         if timer := self._timers.pop(close, None):
             timer.cancel()
+
+    @asynccontextmanager
+    async def limit_wait(self, deadline: float) -> AsyncIterator[None]:
+        """Like `asyncio.timeout_at`. It also expires once it is the oldest over `max_count`."""
+        async with asyncio.timeout(None) as timeout:
+
+            def expire_timeout() -> None:
+                timeout.reschedule(0)
+
+            self.start_timer(expire_timeout, deadline)
+            try:
+                yield
+            finally:
+                self.cancel_timer(expire_timeout)
 
     def _close_connection(self, close: Callable[[], None]) -> None:
         self.cancel_timer(close)

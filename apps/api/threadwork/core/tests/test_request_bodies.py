@@ -1,6 +1,7 @@
 import errno
 import json
 from http.client import HTTPResponse
+from select import select
 from tempfile import SpooledTemporaryFile
 from unittest.mock import patch
 
@@ -89,6 +90,38 @@ def test_stalled_body_times_out(open_connection, settings):
     settings.CLIENT_TIMEOUT_SECONDS = 0.5
 
     assert read_result(open_connection(encode_head(100) + b"{")) == (408, "request_timeout")
+
+
+def test_oldest_stalled_small_body_is_rejected_over_the_limit(open_connection, monkeypatch):
+    monkeypatch.setattr(request_bodies.stalled_small_bodies, "max_count", 1)
+    oldest_connection = open_connection(encode_head(100))
+    oldest_connection.recv(len(CONTINUE_RESPONSE))
+
+    open_connection(encode_head(100))
+
+    assert read_result(oldest_connection) == (408, "request_timeout")
+
+
+def test_stalled_small_bodies_do_not_evict_a_large_body(open_connection, monkeypatch):
+    monkeypatch.setattr(request_bodies.stalled_small_bodies, "max_count", 1)
+    connection = open_connection(encode_head(len(LARGE_BODY), token=create_token(UserFactory())))
+    connection.recv(len(CONTINUE_RESPONSE))
+    open_connection(encode_head(100)).recv(len(CONTINUE_RESPONSE))
+
+    connection.sendall(LARGE_BODY)
+
+    assert read_result(connection) == (200, None)
+
+
+def test_queued_large_body_is_rejected_over_the_limit(open_connection, monkeypatch):
+    monkeypatch.setattr(request_bodies.queued_large_bodies, "max_count", 1)
+    token = create_token(UserFactory())
+    start_large_bodies(open_connection, token, MAX_LARGE_BODIES_PER_USER)
+
+    connections = [open_connection(encode_head(len(LARGE_BODY), token=token)) for _ in range(2)]
+
+    answered_connections, _, _ = select(connections, [], [], 20)
+    assert [read_result(connection) for connection in answered_connections] == [(429, "throttled")]
 
 
 def test_one_users_concurrent_large_bodies_are_limited(open_connection, monkeypatch):
