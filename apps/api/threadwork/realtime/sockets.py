@@ -39,6 +39,8 @@ from threadwork.sessions.models import Level
 logger = logging.getLogger(__name__)
 
 TOKEN_CHECK_INTERVAL_SECONDS = 10
+# Per process. Sockets count against its connection limit, which one user must not exhaust.
+MAX_SOCKETS_PER_USER = 100
 
 Handler = Callable[[str, User, dict[str, Any]], Awaitable[Payload]]
 
@@ -92,9 +94,12 @@ async def handle_connect(socket_id: str, environ: dict[str, Any], auth: object =
         # Clients sign out on "unauthorized" and retry on anything else.
         logger.exception("Socket handshake failed")
         raise socketio.exceptions.ConnectionRefusedError("unavailable") from None
+    user_room = get_user_room(user.id)
+    if len(list(server.manager.get_participants("/", user_room))) >= MAX_SOCKETS_PER_USER:
+        raise socketio.exceptions.ConnectionRefusedError("throttled")
     mark_authenticated(environ)
     await server.save_session(socket_id, {"user": user})
-    await server.enter_room(socket_id, get_user_room(user.id))
+    await server.enter_room(socket_id, user_room)
     await server.enter_room(socket_id, get_token_room(auth_token.digest))
     _start_token_checks()
 

@@ -6,6 +6,7 @@ import pytest
 from testing.clients import ApiClient, create_token
 from testing.factories import MessageFactory, SessionFactory, UserFactory, create_participant
 from testing.live_server import HandshakeRejectedError
+from threadwork.realtime import sockets
 from threadwork.sessions.models import Level
 from threadwork.sessions.writes import lock_session
 
@@ -27,6 +28,25 @@ def test_handshake_during_a_server_fault_is_not_unauthorized(connect_socket):
         pytest.raises(HandshakeRejectedError, match="unavailable"),
     ):
         connect_socket(token)
+
+
+def test_handshake_over_the_users_socket_limit_is_throttled(connect_socket, monkeypatch):
+    monkeypatch.setattr(sockets, "MAX_SOCKETS_PER_USER", 1)
+    user = UserFactory()
+    connect_socket(create_token(user))
+
+    with pytest.raises(HandshakeRejectedError, match="throttled"):
+        connect_socket(create_token(user))
+
+
+def test_another_users_sockets_do_not_count_against_the_limit(connect_socket, monkeypatch):
+    monkeypatch.setattr(sockets, "MAX_SOCKETS_PER_USER", 1)
+    session = SessionFactory()
+    connect_socket(create_token(UserFactory()))
+
+    socket = connect_socket(create_token(session.owner))
+
+    assert socket.call("session:join", {"sessionId": str(session.id)}) == {}
 
 
 def test_sent_message_is_acknowledged_and_delivered(connect_socket):
