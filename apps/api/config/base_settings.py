@@ -134,6 +134,8 @@ FILE_UPLOAD_HANDLERS = [
 ]
 # Path patterns whose response is streamed. See config/http.py.
 DOWNLOAD_PATHS = [r"/files/[^/]+(/thumbnail)?", r"/users/[^/]+/avatar"]
+# Downloads that a process authorizes at a time, each with a thread and a database connection.
+DOWNLOAD_VIEW_COUNT = max(1, DATABASE_POOL_SIZE // 2)
 # "METHOD path" pattern: threads per process. A request runs in the first pool that matches. The
 # threads that can wait for a session lock, SOCKET_THREAD_COUNT included, are fewer than the
 # database connections, so some always remain for reads.

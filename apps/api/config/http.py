@@ -10,6 +10,7 @@ import asyncio
 import os
 import re
 from collections.abc import Iterable
+from contextlib import AsyncExitStack
 from typing import Any, cast
 from uuid import UUID
 
@@ -43,15 +44,28 @@ _pools: dict[re.Pattern[str], Any] = {
     re.compile(pattern, re.DOTALL): WSGIMiddleware(cast(Any, _call_wsgi_handler), thread_count)
     for pattern, thread_count in settings.REQUEST_POOLS.items()
 }
+_download_slots = asyncio.Semaphore(settings.DOWNLOAD_VIEW_COUNT)
 
 
 async def _route_request(scope: Scope, receive: Receive, send: Send) -> None:
     if scope["method"] in ("GET", "HEAD") and is_download_path(scope["path"]):
-        await _asgi_handler(scope, _prepend_empty_body(receive), send)
+        await _serve_download(scope, receive, send)
     else:
         request_line = f"{scope['method']} {scope['path']}"
         pool = next(pool for pattern, pool in _pools.items() if pattern.fullmatch(request_line))
         await pool(scope, receive, send)
+
+
+async def _serve_download(scope: Scope, receive: Receive, send: Send) -> None:
+    """Holds a slot while the view runs. Streaming holds none, so a slow reader delays nobody."""
+    async with AsyncExitStack() as slot:
+
+        async def release_and_send(message: AsgiMessage) -> None:
+            await slot.aclose()
+            await send(message)
+
+        await slot.enter_async_context(_download_slots)
+        await _asgi_handler(scope, _prepend_empty_body(receive), release_and_send)
 
 
 def is_download_path(path: str) -> bool:

@@ -1,7 +1,10 @@
 import json
 import re
+import time
 from contextlib import closing
 from http.client import HTTPConnection
+from unittest.mock import patch
+from uuid import uuid4
 
 import yaml
 from django.conf import settings
@@ -47,6 +50,24 @@ def test_stalled_downloads_do_not_block_a_read(asgi_server, open_connection):
     status, _ = send_request(asgi_server, token, "GET", "/me")
 
     assert status == 200
+
+
+def test_concurrent_download_views_are_limited(open_connection):
+    request = f"GET /files/{uuid4()} HTTP/1.1\r\nHost: a\r\nAuthorization: Bearer a\r\n\r\n"
+    running_calls, concurrent_counts = [], []
+
+    def hash_slowly(token):
+        running_calls.append(token)
+        concurrent_counts.append(len(running_calls))
+        time.sleep(0.2)
+        return running_calls.pop()
+
+    with patch("threadwork.accounts.authentication.hash_token", hash_slowly):
+        connections = [open_connection(request.encode()) for _ in range(SLOW_CLIENT_COUNT)]
+        status_lines = {connection.recv(12) for connection in connections}
+
+    assert status_lines == {b"HTTP/1.1 401"}
+    assert max(concurrent_counts) <= settings.DOWNLOAD_VIEW_COUNT
 
 
 def test_stalled_request_bodies_do_not_block_a_write(asgi_server, open_connection):
