@@ -14,6 +14,8 @@ export function getServerArguments(host, port) {
   return [
     ...["-m", "uvicorn", "dev.asgi:application"],
     ...["--host", host, "--port", String(port), "--timeout-graceful-shutdown", "2"],
+    // As in config/server.py.
+    ...["--timeout-keep-alive", "75"],
   ];
 }
 

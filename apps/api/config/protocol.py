@@ -6,7 +6,9 @@ from threadwork.core.timeouts import IdleConnections
 
 MAX_IDLE_CONNECTIONS = 500
 
-_idle_connections = IdleConnections(MAX_IDLE_CONNECTIONS)
+idle_connections = IdleConnections(MAX_IDLE_CONNECTIONS)
+# Counted separately, so that idle connections cannot evict a slow download.
+_stalled_responses = IdleConnections(MAX_IDLE_CONNECTIONS)
 
 
 class TimeoutProtocol(HttpToolsProtocol):
@@ -18,34 +20,35 @@ class TimeoutProtocol(HttpToolsProtocol):
 
     def connection_made(self, transport: asyncio.Transport) -> None:  # type: ignore[override]
         super().connection_made(transport)
-        _idle_connections.start_timer(self._abort_request)
+        idle_connections.start_timer(self._abort_request)
 
     def on_headers_complete(self) -> None:
-        _idle_connections.cancel_timer(self._abort_request)
+        idle_connections.cancel_timer(self._abort_request)
         super().on_headers_complete()
 
     def on_body(self, body: bytes) -> None:
         # Many clients read a refusal only after they have sent the whole body.
-        _idle_connections.extend_timer(self._abort_request, len(body))
+        idle_connections.extend_timer(self._abort_request, len(body))
         super().on_body(body)
 
     def on_response_complete(self) -> None:
         # The response's last bytes may still be buffered, which `_abort_response` covers.
         if not self.pipeline and not self.transport.is_closing():
-            _idle_connections.start_timer(self._abort_request)
+            deadline = self.loop.time() + self.config.timeout_keep_alive
+            idle_connections.start_timer(self._abort_request, deadline)
         super().on_response_complete()
 
     def pause_writing(self) -> None:
         super().pause_writing()
-        _idle_connections.start_timer(self._abort_response)
+        _stalled_responses.start_timer(self._abort_response)
 
     def resume_writing(self) -> None:
-        _idle_connections.cancel_timer(self._abort_response)
+        _stalled_responses.cancel_timer(self._abort_response)
         super().resume_writing()
 
     def connection_lost(self, exc: Exception | None) -> None:
-        _idle_connections.cancel_timer(self._abort_request)
-        _idle_connections.cancel_timer(self._abort_response)
+        idle_connections.cancel_timer(self._abort_request)
+        _stalled_responses.cancel_timer(self._abort_response)
         super().connection_lost(exc)
 
     def _abort_request(self) -> None:

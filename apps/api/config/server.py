@@ -11,6 +11,8 @@ DEFAULT_OPTIONS = {
     # Connections and sockets per worker. Further requests get 503.
     "limit_concurrency": 10_000,
     "timeout_graceful_shutdown": 8,
+    # Closing an idle connection can reset its next request, so the client should close first.
+    "timeout_keep_alive": 75,
     "ws_max_size": limits.JSON_BODY_BYTES,
     # Compression would encode each event again for every socket.
     "ws_per_message_deflate": False,

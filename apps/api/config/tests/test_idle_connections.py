@@ -1,14 +1,19 @@
 import time
+from contextlib import closing
+from http.client import HTTPConnection
 
 import pytest
 from websockets.exceptions import ConnectionClosedError
 from websockets.sync.client import connect
 
+from config import protocol
 from testing.clients import ApiClient, create_token
 from testing.factories import SessionFactory, UserFactory
 from threadwork.files.tests.helpers import post_upload
 
 TIMEOUT_SECONDS = 2
+# More than the socket buffers hold.
+DOWNLOAD_BYTES = 40 * 2**20
 
 
 @pytest.fixture(autouse=True)
@@ -26,6 +31,17 @@ def websocket(asgi_server, transactional_db):
 
 def read_until_closed(connection):
     return b"".join(iter(lambda: connection.recv(2**20), b""))
+
+
+def start_download(open_connection):
+    session = SessionFactory()
+    file_id = post_upload(session, bytes(DOWNLOAD_BYTES)).json()["id"]
+    connection = open_connection(
+        f"GET /files/{file_id} HTTP/1.1\r\nHost: a\r\nConnection: close\r\n"
+        f"Authorization: Bearer {create_token(session.owner)}\r\n\r\n".encode()
+    )
+    connection.recv(1)
+    return connection
 
 
 def read_close_code(websocket):
@@ -51,18 +67,37 @@ def test_connection_that_stalls_in_a_rejected_body_is_closed(open_connection):
     assert (status_line, read_until_closed(connection)[-1:]) == (b"HTTP/1.1 401", b"}")
 
 
+def test_connection_is_reusable_after_a_pause(asgi_server, transactional_db):
+    with closing(HTTPConnection("127.0.0.1", asgi_server.port, timeout=20)) as connection:
+        connection.request("GET", "/health")
+        connection.getresponse().read()
+
+        # Over TIMEOUT_SECONDS, and over uvicorn's default keep-alive timeout.
+        time.sleep(5.5)
+        connection.request("GET", "/health")
+
+        assert connection.getresponse().status == 200
+
+
 def test_download_that_is_not_read_is_closed(open_connection):
-    session, size_bytes = SessionFactory(), 40 * 2**20
-    file_id = post_upload(session, bytes(size_bytes)).json()["id"]
-    authorization = f"Authorization: Bearer {create_token(session.owner)}"
-    connection = open_connection(
-        f"GET /files/{file_id} HTTP/1.1\r\nHost: a\r\n{authorization}\r\n\r\n".encode()
-    )
-    connection.recv(1)
+    connection = start_download(open_connection)
 
     time.sleep(3 * TIMEOUT_SECONDS)
 
-    assert len(read_until_closed(connection)) < size_bytes
+    assert len(read_until_closed(connection)) < DOWNLOAD_BYTES
+
+
+def test_idle_connections_do_not_evict_a_slow_download(open_connection, monkeypatch, settings):
+    settings.CLIENT_TIMEOUT_SECONDS = 60
+    monkeypatch.setattr(protocol.idle_connections, "max_count", 1)
+    connection = start_download(open_connection)
+    # Lets the socket buffers fill.
+    time.sleep(0.5)
+
+    oldest_idle_connection, _ = open_connection(b""), open_connection(b"")
+    read_until_closed(oldest_idle_connection)
+
+    assert len(read_until_closed(connection)) > DOWNLOAD_BYTES
 
 
 def test_socket_that_never_authenticates_is_closed(websocket):
