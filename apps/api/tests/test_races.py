@@ -7,7 +7,7 @@ from time import monotonic
 from unittest.mock import patch
 
 import pytest
-from django.db import connection
+from django.db import connection, transaction
 
 from testing.clients import create_client
 from testing.concurrency import run_concurrently
@@ -118,13 +118,12 @@ def test_write_that_exceeds_the_lock_timeout_gets_503_and_changes_nothing():
     session = SessionFactory()
     client = create_client(session.owner)
 
+    # Outside a transaction, the request can switch to another connection of the pool.
+    @transaction.atomic
     def send_message():
         with connection.cursor() as cursor:
-            cursor.execute("SET lock_timeout = '10ms'")
-        response = client.post(f"/sessions/{session.id}/messages", {"body": "Hello"})
-        with connection.cursor() as cursor:
-            cursor.execute("RESET lock_timeout")
-        return response
+            cursor.execute("SET LOCAL lock_timeout = '10ms'")
+        return client.post(f"/sessions/{session.id}/messages", {"body": "Hello"})
 
     with lock_session(session.owner, session.id, Level.EDIT):
         [response] = run_concurrently(send_message)
