@@ -53,6 +53,16 @@ def test_leaving_unassigns_tasks_and_passes_approvals_to_the_owner():
     assert (task.assignee, task.approver) == (None, session.owner)
 
 
+def test_leaving_withdraws_a_pending_access_request():
+    session = SessionFactory()
+    user = create_participant(session, Level.READ)
+    create_client(user).post(f"/sessions/{session.id}/access-requests", {"level": "edit"})
+
+    post_departure(user, session)
+
+    assert create_client(session.owner).get("/access-requests").json()["results"] == []
+
+
 def test_access_through_a_team_prevents_leaving_and_keeps_the_own_grant():
     session = SessionFactory()
     user = create_participant(session)
