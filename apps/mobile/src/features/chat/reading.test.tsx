@@ -2,7 +2,13 @@ import { act, screen } from "@testing-library/react-native";
 import { AppState } from "react-native";
 
 import { SESSION_ID, USER_ID } from "../../../test/factories";
-import { createMessage, pressButton, renderChat, showMessages } from "../../../test/renderChat";
+import {
+  createMessage,
+  pressButton,
+  renderChat,
+  showMessages,
+  typeMessage,
+} from "../../../test/renderChat";
 import { markSessionUnread } from "../../client/mutations/readState";
 
 const MESSAGES = [1, 2, 3, 4, 5, 6].map((sequence) =>
@@ -48,6 +54,17 @@ test("messages that newer ones pushed past the screen stay unread", async () => 
 
   expect(getSession(client).readSequence).toBe(2);
   expect(await screen.findByText("4 unread")).toBeOnTheScreen();
+});
+
+test("messages that sending scrolls past stay unread", async () => {
+  const { client } = await renderChat({ messages: MESSAGES, session: UNREAD });
+  await showRange(1, 2);
+  typeMessage("On it");
+
+  await pressButton("Send");
+  await showRange(5, 6);
+
+  expect(getSession(client).readSequence).toBe(2);
 });
 
 test("the divider keeps its count after the messages are read", async () => {

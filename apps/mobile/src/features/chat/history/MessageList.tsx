@@ -48,6 +48,7 @@ export function MessageList(props: MessageListProps) {
   const { PendingUploads } = useChatSlots();
   const listRef = useRef<FlatList<Row>>(null!);
   const [isNearEnd, setIsNearEnd] = useState(true);
+  const [jumpCount, setJumpCount] = useState(0);
   const { viewableKeys, viewabilityProps } = useViewableKeys(VIEWABILITY_THRESHOLD);
   const { divider, countUnreadAfter } = useUnreadDivider(sessionId, history, isVisible);
   const firstUnreadId = divider?.messageId;
@@ -80,6 +81,7 @@ export function MessageList(props: MessageListProps) {
     if (hasNewer) return onJump({ type: "latest" });
     // Set ahead of the scroll event, so that a message sent in the same render scrolls in too.
     setIsNearEnd(true);
+    setJumpCount((count) => count + 1);
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }
   useImperativeHandle(ref, () => ({ isAtLatest, showLatest }));
@@ -148,6 +150,7 @@ export function MessageList(props: MessageListProps) {
         viewableKeys={viewableKeys}
         target={target}
         targetId={initialId}
+        jumpCount={jumpCount}
         isVisible={isVisible}
         canJumpToLatest={isPositioned && !isAtLatest}
         countUnreadAfter={countUnreadAfter}

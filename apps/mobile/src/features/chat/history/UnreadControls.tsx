@@ -5,8 +5,7 @@ import { View } from "react-native";
 
 import { useClient } from "../../../client/hooks/useClient";
 import { useSession } from "../../../client/hooks/useSession";
-import { markSeen, markSessionRead } from "../../../client/mutations/readState";
-import { getLastSequence } from "../../../client/summary";
+import { markSessionRead } from "../../../client/mutations/readState";
 import { createStyles } from "../../../theme/createStyles";
 import { COMPACT_FONT_SCALE } from "../../../theme/tokens";
 import { Icon } from "../../../ui/Icon";
@@ -101,11 +100,6 @@ function SessionControls(props: ControlProps) {
     if (isOutdated) reopenHistory();
   }, [isOutdated]);
 
-  function jumpToLatest() {
-    if (remainingLabel) markSeen(client, id, { sequence: getLastSequence(session) });
-    props.onShowLatest();
-  }
-
   return (
     <>
       {isUnreadAbove && countLabel && (
@@ -115,7 +109,7 @@ function SessionControls(props: ControlProps) {
           onMarkRead={() => markSessionRead(client, id)}
         />
       )}
-      {canJumpToLatest && <JumpButton countLabel={remainingLabel} onPress={jumpToLatest} />}
+      {canJumpToLatest && <JumpButton countLabel={remainingLabel} onPress={props.onShowLatest} />}
     </>
   );
 }

@@ -7,7 +7,7 @@ export interface SequenceRange {
 }
 
 export interface SeenRange extends SequenceRange {
-  /** The newest message was on screen, so later ones can arrive without the user scrolling. */
+  /** The list was at its end or jumped there, so later rows can appear without a scroll. */
   isAtLatest: boolean;
 }
 
@@ -24,7 +24,7 @@ export function getVisibleRange(rows: Row[], messages: Message[]): SequenceRange
   return { first, last };
 }
 
-/** Includes the rows that the user scrolled over, but not those that new messages pushed past. */
+/** Includes the rows that the user scrolled over, but not those that a jump or new messages skipped. */
 export function extendSeenRange(seen: SeenRange | undefined, visible: SeenRange): SeenRange {
   if (!seen || (seen.isAtLatest && visible.first > seen.last + 1)) return visible;
   return {

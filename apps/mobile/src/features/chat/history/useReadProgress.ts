@@ -20,6 +20,8 @@ export interface ReadProgressOptions {
   viewableKeys: ViewableKeys;
   /** The row that the list opens at. Nothing is read until it has been on screen. */
   targetId: string | undefined;
+  /** Increases when the list jumps to its end, without showing the rows in between. */
+  jumpCount: number;
   isVisible: boolean;
 }
 
@@ -46,7 +48,7 @@ function useIsMarkedUnread({ readVersion, unreadCount }: Session, isVisible: boo
  * seen. Returns whether that message is above the screen.
  */
 export function useReadProgress(options: ReadProgressOptions): boolean {
-  const { session, history, rows, viewableKeys, targetId, isVisible } = options;
+  const { session, history, rows, viewableKeys, targetId, jumpCount, isVisible } = options;
   const { messages, hasNewer } = history;
   const client = useClient();
   const keys = useStore(viewableKeys, (state) => state.keys);
@@ -59,6 +61,10 @@ export function useReadProgress(options: ReadProgressOptions): boolean {
   const visible = getVisibleRange(visibleRows, messages);
   const firstUnreadSequence = findFirstUnreadSequence(session, messages, client.userId);
   const seenRef = useRef<SeenRange>(undefined);
+
+  useEffect(() => {
+    if (seenRef.current) seenRef.current = { ...seenRef.current, isAtLatest: true };
+  }, [jumpCount]);
 
   const recordVisibleRange = useEffectEvent(() => {
     if (!canRead) seenRef.current = undefined;
