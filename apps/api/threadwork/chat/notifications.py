@@ -61,15 +61,19 @@ def withdraw_message_notifications(write: SessionWrite, message_ids: Collection[
     if not user_ids:
         return
     marker = ReadMarker.objects.filter(session=write.session, user=OuterRef(OuterRef("user")))
+    own_entries = Notification.objects.filter(
+        ref_id=OuterRef("id"), user=OuterRef(OuterRef("user"))
+    )
     unread_messages = (
         Message.objects.filter(session=write.session)
         .filter(sequence__gt=Coalesce(marker.values("sequence"), 0))
+        .exclude(Exists(own_entries))
         .exclude(author=OuterRef("user"))
         .exclude(kind=MessageKind.SYSTEM)
         .exclude(body="")
         .order_by("-sequence")
     )
-    # A `new_messages` entry stays true while an earlier message is unread.
+    # A `new_messages` entry stays true while an earlier unread message has no entry of its own.
     entries.filter(Exists(unread_messages), kind=Kind.NEW_MESSAGES, read=False).update(
         ref_id=unread_messages.values("id")[:1], actor=unread_messages.values("author")[:1]
     )

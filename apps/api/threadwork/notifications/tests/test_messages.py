@@ -122,6 +122,16 @@ def test_deleting_the_only_unread_message_withdraws_the_entry():
     assert list_entries(user) == []
 
 
+def test_deleting_the_newest_message_does_not_list_an_earlier_mention_twice():
+    session, user = create_chat()
+    send_text(session, mentions=[user.id])
+    message = send_text(session)
+
+    create_client(session.owner).delete(f"/messages/{message['id']}")
+
+    assert list_kinds(user) == ["mentioned"]
+
+
 def test_lowering_the_level_withdraws_the_entry():
     session, user = create_chat()
     send_text(session)
