@@ -10,7 +10,7 @@ from django.db.models import QuerySet
 from threadwork.core.expressions import IsAnyOf, IsAnyPairOf
 from threadwork.core.realtime import publish_event
 from threadwork.notifications.delivery import save_notifications, withdraw_notifications
-from threadwork.notifications.models import Notification, NotificationKind
+from threadwork.notifications.models import Notification, NotificationKind, SessionPreference
 from threadwork.notifications.services import publish_feed_update
 from threadwork.sessions.access import get_levels_by_session
 from threadwork.sessions.batches import SessionBatch, lock_session_batch
@@ -138,7 +138,10 @@ def _update_feeds(
     actor_id: UUID | None,
 ) -> None:
     if losses := _list_losses(changes):
-        Notification.objects.filter(IsAnyPairOf("session", "user", losses)).delete()
+        is_lost = IsAnyPairOf("session", "user", losses)
+        # A user without access cannot unmute, and would miss the push of a later share or denial.
+        SessionPreference.objects.filter(is_lost).delete()
+        Notification.objects.filter(is_lost).delete()
         publish_feed_update(user_ids={user_id for _, user_id in losses})
     gains = {key: level for key, level in changes.items() if key not in previous_levels}
     if gains:

@@ -2,6 +2,7 @@ import pytest
 
 from testing.clients import create_client
 from testing.factories import SessionFactory, create_participant
+from threadwork.notifications.tests.helpers import list_entries
 from threadwork.sessions.models import Level
 
 pytestmark = pytest.mark.django_db
@@ -58,3 +59,15 @@ def test_change_is_published_to_its_user_only(events):
 
     payload = {"sessionId": str(session.id), "notify": "relevant", "pinned": True}
     assert events.emitted == [("session:preferences", payload, [f"user:{reader.id}"])]
+
+
+def test_mute_ends_with_access_so_a_later_share_is_pushed():
+    session = SessionFactory()
+    user = create_participant(session, Level.READ)
+    patch_preferences(user, session, notify="none")
+    create_client(user).post(f"/sessions/{session.id}/departure")
+
+    grant = {"targetType": "user", "targetId": user.id, "level": "read"}
+    create_client(session.owner).post(f"/sessions/{session.id}/grants", grant)
+
+    assert [entry["shouldPush"] for entry in list_entries(user)] == [True]
