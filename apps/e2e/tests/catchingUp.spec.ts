@@ -72,6 +72,15 @@ test("a return to 300 unread messages keeps the unseen mention unread", async ({
   await expect.poll(getSummary).toMatchObject({ unreadCount: 0 });
 });
 
+test("the Mentions badge is on screen at 320 pt", async ({ createUser, openApp }) => {
+  const { ben, link, sendNotes } = await createReadSession(createUser);
+  await sendNotes(40, 40);
+
+  const page = await openApp(ben, { link, width: 320 });
+
+  await expect(getMentionsTab(page).getByLabel("1 unread")).toBeInViewport({ ratio: 0.9 });
+});
+
 test("scrolling to the end reads every message", async ({ createUser, openApp }) => {
   const { ben, link, sendNotes, getSummary } = await createReadSession(createUser);
   await sendNotes(70);

@@ -79,9 +79,17 @@ export function ViewTabs<Value extends string>({ tabs, value, onChange }: ViewTa
 
 const useStyles = createStyles(({ colors, spacing }) => ({
   bar: { borderBottomWidth: 1, borderBottomColor: colors.border },
-  content: { flexGrow: 1, paddingHorizontal: spacing.xs },
-  tab: { flexGrow: 1, alignItems: "center", gap: 2, padding: spacing.xs, paddingBottom: 6 },
-  badge: { position: "absolute", top: 0, left: "50%", marginLeft: 2 },
+  content: { flexGrow: 1 },
+  // `paddingHorizontal` is small, so that the seventh tab's badge is on screen at 320 pt.
+  tab: {
+    flexGrow: 1,
+    alignItems: "center",
+    gap: 2,
+    paddingHorizontal: 2,
+    paddingTop: spacing.xs,
+    paddingBottom: 6,
+  },
+  badge: { position: "absolute", top: 0, left: "50%" },
   underline: {
     position: "absolute",
     left: 0,
