@@ -55,6 +55,23 @@ test("a private message becomes a task that does not refer to the conversation",
     .toMatchObject([{ title: "Sign the contract", description: "", sourceMessageId: null }]);
 });
 
+test("a task made from a private message opens from its toast", async ({ createUser, openApp }) => {
+  const { ann, ben } = await createColleagues(createUser);
+  const direct = await ben.openDirectSession(ann);
+  await ben.sendMessage(direct, "Sign the contract");
+  const page = await openApp(ann, { link: getSessionLink(direct) });
+  await longPress(page.getByTestId("message").getByText("Sign the contract"));
+  await pressButton(page, "Turn into task");
+  await page.getByRole("radio", { name: "Q3 Launch" }).click();
+  await pressButton(page, "Save");
+  await expect(page.getByText("Task added")).toBeVisible();
+
+  await pressButton(page, "Open");
+
+  await expect(getButton(page, "Unfollow task")).toBeVisible();
+  await expect(page.getByRole("textbox", { name: "Title" })).toHaveValue("Sign the contract");
+});
+
 test("a conversation offers neither user an owner's actions", async ({ createUser, openApp }) => {
   const { ann, ben } = await createColleagues(createUser);
   const page = await openApp(ann, { link: getSessionLink(await ann.openDirectSession(ben)) });

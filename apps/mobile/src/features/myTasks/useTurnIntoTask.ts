@@ -28,8 +28,9 @@ export function useTurnIntoTask(sessionId: string): ((message: Message) => void)
   }
 
   function openEditor(targetId: string, initialValues: Partial<Task>) {
+    const params = { sessionId: targetId, initialValues, shouldAnnounceCreation: isDirect };
     // In a task's discussion, `navigate` would replace that task and its unsaved edits.
-    navigation.dispatch(StackActions.push("Task", { sessionId: targetId, initialValues }));
+    navigation.dispatch(StackActions.push("Task", params));
   }
 
   async function createInSameSession(message: Message) {

@@ -1,7 +1,13 @@
-import type { StaticScreenProps } from "@react-navigation/native";
+import {
+  NavigationContainerRefContext,
+  StackActions,
+  type StaticScreenProps,
+} from "@react-navigation/native";
+import { use } from "react";
 
 import type { Task } from "../../api/types";
 import { useSessionValue } from "../../client/hooks/useSession";
+import { showToast } from "../../ui/overlays/showToast";
 import { ItemScreenPlaceholder } from "../items/ItemPlaceholders";
 import { useEditedItem } from "../items/useEditedItem";
 import { TaskEditor } from "./editor/TaskEditor";
@@ -10,25 +16,41 @@ type Props = StaticScreenProps<{
   sessionId: string;
   taskId?: string;
   initialValues?: Partial<Task>;
+  /** Shows a toast for the new task. Set it when the previous screen will not show that task. */
+  shouldAnnounceCreation?: boolean;
 }>;
 
 /** Shows and edits a task. Without `taskId` it creates one. */
 export function TaskScreen({ route }: Props) {
-  const { sessionId, taskId, initialValues } = route.params;
+  const { sessionId, taskId } = route.params;
   return taskId === undefined ? (
-    <NewTask sessionId={sessionId} initialValues={initialValues} />
+    <NewTask {...route.params} />
   ) : (
     <SavedTask key={taskId} sessionId={sessionId} taskId={taskId} />
   );
 }
 
-function NewTask({ sessionId, initialValues }: Props["route"]["params"]) {
+function NewTask({ sessionId, initialValues, shouldAnnounceCreation }: Props["route"]["params"]) {
+  // The toast outlives this screen and its `navigation` object.
+  const navigation = use(NavigationContainerRefContext);
   // A session's only user is the default assignee, so the task is in My Tasks and has a reminder.
   const soleUserId = useSessionValue(sessionId, (session) =>
     session?.peopleCount === 1 ? session.ownerId : null,
   );
   const assigneeId = initialValues?.assigneeId ?? soleUserId;
-  return <TaskEditor sessionId={sessionId} initialValues={{ ...initialValues, assigneeId }} />;
+
+  function announceCreation(taskId: string) {
+    const openTask = () => navigation?.dispatch(StackActions.push("Task", { sessionId, taskId }));
+    showToast({ message: "Task added", action: { label: "Open", onPress: openTask } });
+  }
+
+  return (
+    <TaskEditor
+      sessionId={sessionId}
+      initialValues={{ ...initialValues, assigneeId }}
+      onCreated={shouldAnnounceCreation ? announceCreation : undefined}
+    />
+  );
 }
 
 function SavedTask({ sessionId, taskId }: { sessionId: string; taskId: string }) {

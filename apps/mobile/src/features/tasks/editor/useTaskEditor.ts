@@ -26,10 +26,11 @@ export interface TaskEditorProps {
   initialValues?: Partial<Task>;
   /** Set once the task is deleted. It replaces the editor unless there are unsaved changes. */
   deletedScreen?: ReactElement;
+  onCreated?: (taskId: string) => void;
 }
 
 export function useTaskEditor(props: TaskEditorProps) {
-  const { sessionId, task, initialValues = {}, deletedScreen } = props;
+  const { sessionId, task, initialValues = {}, deletedScreen, onCreated } = props;
   const client = useClient();
   const ownerId = useSessionValue(sessionId, (session) => session?.ownerId ?? "");
   return useItemEditor({
@@ -41,9 +42,12 @@ export function useTaskEditor(props: TaskEditorProps) {
     getChanges,
     toFieldConflict: toTaskConflict,
     listTexts: ({ title, description }) => [title, description],
-    create(id, values) {
+    async create(id, values) {
       const { sourceMessageId } = values;
-      return createTask(client, sessionId, { ...toRequestFields(values), id, sourceMessageId });
+      const fields = { ...toRequestFields(values), id, sourceMessageId };
+      const createdTask = await createTask(client, sessionId, fields);
+      onCreated?.(id);
+      return createdTask;
     },
     update: (id, changes) => updateTask(client, id, changes),
     errorFieldNames: ERROR_FIELD_NAMES,
