@@ -81,7 +81,8 @@ def test_mail_failure_is_logged_without_the_code(log_output):
     assert "Rejected" not in log_output.getvalue()
 
 
-def test_failed_handshake_is_logged_without_the_token(log_output, connect_socket):
+def test_failed_handshake_is_logged_without_the_token(connect_socket, log_output):
+    # `connect_socket` comes first: loading the application replaces the log handler.
     token = create_token(UserFactory())
 
     with (

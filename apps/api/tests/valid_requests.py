@@ -14,6 +14,8 @@ START_AT, END_AT = "2027-03-12T00:00:00Z", "2027-03-13T00:00:00Z"
 PERMITTED_ROLES = {
     "createAccessRequest": "read",
     "decideApproval": "comment",
+    "leaveSession": "read",
+    "previewDeparture": "read",
     "updateMessage": "comment",
 }
 
