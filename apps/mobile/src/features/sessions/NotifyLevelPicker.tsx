@@ -18,7 +18,7 @@ const LEVELS: { value: Session["notify"]; label: string; description: string }[]
   {
     value: "none",
     label: "Nothing",
-    description: "No sound, email or badge. The feed keeps mentions.",
+    description: "No sound or email. The feed keeps mentions.",
   },
 ];
 
