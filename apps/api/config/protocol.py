@@ -27,7 +27,7 @@ class TimeoutProtocol(HttpToolsProtocol):
         super().on_headers_complete()
 
     def on_body(self, body: bytes) -> None:
-        # Many clients read a refusal only after they have sent the whole body.
+        # Many clients read an error response only after they have sent the whole body.
         idle_connections.extend_timer(self._abort_request, len(body))
         super().on_body(body)
 

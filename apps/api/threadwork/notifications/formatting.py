@@ -1,4 +1,4 @@
-"""The wording of a notification. The feed, pushes and emails all show this text."""
+"""The text of a notification. The feed, pushes and emails all show it."""
 
 from collections.abc import Mapping
 from dataclasses import dataclass

@@ -87,7 +87,7 @@ test("a folder that received a file meanwhile asks again, with the new count", a
   expect(server.history.delete.map(({ params }) => params.maxItemCount)).toEqual([0, 1]);
 });
 
-test("a refusal that no sync explains is shown, not retried", async () => {
+test("an error that no sync explains is shown, not retried", async () => {
   const folder = buildFolder();
   const { server } = await renderFiles({ folders: [folder] });
   server.onDelete(`/folders/${folder.id}`).reply(409, FOLDER_CHANGED);

@@ -42,7 +42,14 @@ export function MessageFrame(props: MessageFrameProps) {
       );
     }
     if (!onShowActions) return <View style={styles.gutter} />;
-    return <Touchable accessibilityRole="button" aria-label="Message actions" onPress={onShowActions} style={styles.gutter} />;
+    return (
+      <Touchable
+        accessibilityRole="button"
+        aria-label="Message actions"
+        onPress={onShowActions}
+        style={styles.gutter}
+      />
+    );
   }
 
   return (

@@ -41,7 +41,8 @@ export function MessageHeader({
   return (
     <View style={styles.header}>
       {onShowProfile ? (
-        <Touchable accessibilityRole="button"
+        <Touchable
+          accessibilityRole="button"
           aria-label={`Profile of ${name}`}
           hitSlop={HIT_SLOP}
           onPress={onShowProfile}
@@ -54,7 +55,8 @@ export function MessageHeader({
         nameText
       )}
       {onShowActions ? (
-        <Touchable accessibilityRole="button"
+        <Touchable
+          accessibilityRole="button"
           aria-label="Message actions"
           accessibilityHint={time}
           hitSlop={HIT_SLOP}
