@@ -50,6 +50,7 @@ export function createClient(options: ClientOptions) {
   const abortController = new AbortController();
   const { signal } = abortController;
   const removalListeners = new Set<RemovalListener>();
+  const disposalListeners = new Set<() => void>();
 
   function onUnauthorized() {
     if (!signal.aborted) options.onUnauthorized();
@@ -158,8 +159,15 @@ export function createClient(options: ClientOptions) {
 
   /** Closes the socket, and stops all timers, uploads and storage writes. */
   function dispose() {
+    for (const listener of disposalListeners) listener();
     flushWrites();
     abortController.abort();
+  }
+
+  /** `listener` runs while storage is still writable, unlike a listener of `signal`. */
+  function onBeforeDispose(listener: () => void): () => void {
+    disposalListeners.add(listener);
+    return () => disposalListeners.delete(listener);
   }
 
   function onSessionRemoved(listener: RemovalListener): () => void {
@@ -199,6 +207,7 @@ export function createClient(options: ClientOptions) {
     handleForeground,
     flushWrites,
     dispose,
+    onBeforeDispose,
     onSessionRemoved,
     onUnauthorized,
   };

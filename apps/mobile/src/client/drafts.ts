@@ -33,12 +33,25 @@ export interface QuickAddAttempt {
   submissions: QuickAddValues[];
 }
 
+/** The `sessionId` of an EditorText that was typed for a session that does not exist yet. */
+export const NEW_SESSION_ID = "new-session";
+
+/** The unsaved text of an item editor that was closed by a 401 or by the loss of its session. */
+interface EditorText {
+  id: string;
+  sessionId: string;
+  /** Names the item in a sentence: "task". */
+  itemNoun: string;
+  body: string;
+}
+
 /** A stored type: a change to it needs a new version and a migration in DRAFTS_FORMAT. */
 interface DraftsState {
   /** By `cardMessageId` for a discussion, and by `sessionId` for a chat. */
   composers: Readonly<Record<string, ComposerDraft & { sessionId: string }>>;
   quickAddText: string;
   quickAddAttempt?: QuickAddAttempt;
+  editorTexts?: readonly EditorText[];
 }
 
 const DRAFTS_FORMAT: StoredFormat<DraftsState> = {
@@ -68,15 +81,17 @@ export function selectDraft(state: DraftsState, conversation: Conversation): Com
   return state.composers[getConversationId(conversation)] ?? EMPTY_DRAFT;
 }
 
-/** One text that the user typed in a composer: a new message, or a change to a sent one. */
+/** One text that the user typed: a new message, a change to a sent one, or an EditorText. */
 export interface DraftText extends Conversation {
   id: string;
   body: string;
   isEdit: boolean;
+  /** Set only for an EditorText. */
+  itemNoun?: string;
 }
 
-export function listDraftTexts({ composers }: DraftsState): DraftText[] {
-  return Object.entries(composers).flatMap(([id, { sessionId, body, edit }]) => {
+export function listDraftTexts({ composers, editorTexts = [] }: DraftsState): DraftText[] {
+  const composerTexts = Object.entries(composers).flatMap(([id, { sessionId, body, edit }]) => {
     const conversation = { sessionId, cardMessageId: id === sessionId ? undefined : id };
     const texts = [{ ...conversation, id, body, isEdit: false }];
     if (edit?.isChanged) {
@@ -84,6 +99,7 @@ export function listDraftTexts({ composers }: DraftsState): DraftText[] {
     }
     return texts.filter((text) => text.body.trim() !== "");
   });
+  return [...composerTexts, ...editorTexts.map((text) => ({ ...text, isEdit: true }))];
 }
 
 export type Drafts = ReturnType<typeof createDrafts>;
@@ -139,8 +155,20 @@ export function createDrafts(storage: StorageArea, signal: AbortSignal) {
     writes.flushValues();
   }
 
+  /** Written at once, because the editor that holds the only other copy is closing. */
+  function addEditorText(text: EditorText) {
+    const { editorTexts = [] } = store.getState();
+    applyChanges({ editorTexts: [...editorTexts, text] }, { isRemoval: false });
+    writes.flushValues();
+  }
+
   function discardText(text: DraftText) {
-    updateDraft(text, text.isEdit ? { edit: null } : { body: "", replyToId: null });
+    if (text.itemNoun) {
+      const editorTexts = store.getState().editorTexts?.filter(({ id }) => id !== text.id);
+      applyChanges({ editorTexts }, { isRemoval: true });
+    } else {
+      updateDraft(text, text.isEdit ? { edit: null } : { body: "", replyToId: null });
+    }
   }
 
   return {
@@ -151,6 +179,7 @@ export function createDrafts(storage: StorageArea, signal: AbortSignal) {
     setQuickAddText,
     setQuickAddAttempt,
     prependText,
+    addEditorText,
     discardText,
     flushWrites: writes.flushValues,
   };

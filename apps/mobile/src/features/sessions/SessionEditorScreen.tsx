@@ -4,6 +4,7 @@ import SquareKanban from "lucide-react-native/icons/square-kanban";
 import { Controller } from "react-hook-form";
 
 import { LIMITS } from "../../api/generated/limits";
+import { NEW_SESSION_ID } from "../../client/drafts";
 import { useClient, useIsOffline, useMe } from "../../client/hooks/useClient";
 import { getPermissions, useSession } from "../../client/hooks/useSession";
 import {
@@ -74,7 +75,7 @@ export function SessionEditorScreen({
       isSaveDisabled={isOffline || !canEdit}
       banner={
         <EditorBanner
-          sessionId={itemId}
+          sessionId={session?.id ?? NEW_SESSION_ID}
           editor={editor}
           canEdit={canEdit}
           offlineDetail="Reconnect to save."

@@ -57,7 +57,7 @@ export function UnsentTextCard(props: UnsentTextCardProps) {
 
 export function DraftCard({ draft, lineCount }: { draft: DraftText; lineCount?: number }) {
   const { drafts } = useClient();
-  const label = draft.isEdit ? "Unsaved edit" : "Draft";
+  const label = draft.isEdit ? `Unsaved ${draft.itemNoun ?? "edit"}` : "Draft";
   return (
     <UnsentTextCard
       noun={draft.isEdit ? "edit" : "draft"}

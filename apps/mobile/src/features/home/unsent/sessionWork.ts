@@ -1,5 +1,5 @@
 import type { Session } from "../../../api/types";
-import type { DraftText } from "../../../client/drafts";
+import { NEW_SESSION_ID, type DraftText } from "../../../client/drafts";
 import { getPermissions } from "../../../client/hooks/useSession";
 import type { OutboxEntry } from "../../../client/outbox";
 import type { Upload } from "../../../client/uploadQueue";
@@ -7,6 +7,7 @@ import type { Upload } from "../../../client/uploadQueue";
 /** Why nothing can be sent to a session, as text for the user. */
 const BLOCK_REASONS = {
   notLoaded: "This session will load when you're back online.",
+  notCreated: "This session wasn't created.",
   lost: "This session was deleted, or you no longer have access to it.",
   archived: "This session is archived.",
   readOnly: "You can now only read this session.",
@@ -33,7 +34,12 @@ interface WorkContext {
   orphanedDraftIds: string[];
 }
 
-function getBlockReason(session: Session | undefined, isListLoaded: boolean): string | undefined {
+function getBlockReason(
+  sessionId: string,
+  { sessions, isListLoaded }: WorkContext,
+): string | undefined {
+  if (sessionId === NEW_SESSION_ID) return BLOCK_REASONS.notCreated;
+  const session = sessions[sessionId];
   if (!session) return isListLoaded ? BLOCK_REASONS.lost : BLOCK_REASONS.notLoaded;
   if (session.archived) return BLOCK_REASONS.archived;
   return getPermissions(session).canComment ? undefined : BLOCK_REASONS.readOnly;
@@ -44,11 +50,13 @@ function selectSessionWork(work: UnsentWork, sessionId: string, context: WorkCon
   const messages = work.messages.filter(isInSession);
   const uploads = work.uploads.filter(isInSession);
   const drafts = work.drafts.filter(isInSession);
-  const blockReason = getBlockReason(context.sessions[sessionId], context.isListLoaded);
+  const blockReason = getBlockReason(sessionId, context);
   const isBlocked = blockReason !== undefined;
   const blockedCount =
     [...messages, ...uploads].filter(({ hasFailed }) => isBlocked || hasFailed).length +
-    drafts.filter(({ id }) => isBlocked || context.orphanedDraftIds.includes(id)).length;
+    drafts.filter(
+      ({ id, itemNoun }) => isBlocked || itemNoun || context.orphanedDraftIds.includes(id),
+    ).length;
   return { sessionId, messages, uploads, drafts, blockReason, blockedCount };
 }
 

@@ -15,6 +15,7 @@ import {
 import { renderInScreen } from "../../../../test/renderApp";
 import { pressButton } from "../../../../test/renderChat";
 import { waitForTapGuard } from "../../../../test/waitForTapGuard";
+import { NEW_SESSION_ID } from "../../../client/drafts";
 import { SessionListScreen } from "../SessionListScreen";
 import { UnsentWorkScreen } from "./UnsentWorkScreen";
 
@@ -186,5 +187,43 @@ describe("unreadable work", () => {
     await pressButton("Copy");
 
     expect(setStringAsync).toHaveBeenLastCalledWith(STORED_TEXT);
+  });
+});
+
+describe("the text of a closed editor", () => {
+  const EDITOR_TEXT = {
+    id: "text-id",
+    sessionId: SESSION_ID,
+    itemNoun: "task",
+    body: "Book a van",
+  };
+
+  test("is announced on the Session List while its session is writable", async () => {
+    const testClient = await createTestClient();
+    testClient.client.drafts.addEditorText(EDITOR_TEXT);
+
+    await renderInScreen(<SessionListScreen />, testClient);
+
+    expect(screen.getByRole("button", { name: "Review" })).toBeOnTheScreen();
+  });
+
+  test("does not report a session that was never created as deleted", async () => {
+    const testClient = await createTestClient();
+    testClient.client.drafts.addEditorText({ ...EDITOR_TEXT, sessionId: NEW_SESSION_ID });
+
+    await renderInScreen(<UnsentWorkScreen />, testClient);
+
+    expect(screen.getByText("This session wasn't created.")).toBeOnTheScreen();
+  });
+
+  test("is discarded without the other texts", async () => {
+    const { drafts } = (await createTestClient()).client;
+    const otherText = { ...EDITOR_TEXT, id: "other-id" };
+    drafts.addEditorText(EDITOR_TEXT);
+    drafts.addEditorText(otherText);
+
+    drafts.discardText({ ...EDITOR_TEXT, isEdit: true });
+
+    expect(drafts.store.getState().editorTexts).toEqual([otherText]);
   });
 });

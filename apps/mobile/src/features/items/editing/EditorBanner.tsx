@@ -1,3 +1,4 @@
+import { randomUUID } from "expo-crypto";
 import Lock from "lucide-react-native/icons/lock";
 import Trash from "lucide-react-native/icons/trash";
 import { useEffect, useEffectEvent } from "react";
@@ -25,11 +26,20 @@ interface EditorBannerProps {
 
 /** Says why an editor's changes cannot be saved, and offers a way to keep their text. */
 export function EditorBanner({ sessionId, editor, canEdit, offlineDetail }: EditorBannerProps) {
-  const { onSessionRemoved } = useClient();
+  const { drafts, onBeforeDispose, onSessionRemoved } = useClient();
   const isArchived = useSessionValue(sessionId, (session) => session?.archived);
+
+  const storeUnsavedText = useEffectEvent(() => {
+    const body = editor.getUnsavedText();
+    if (!editor.hasChanges || body === "") return;
+    drafts.addEditorText({ id: randomUUID(), sessionId, itemNoun: editor.noun, body });
+  });
+  // A 401 disposes the client and then unmounts every screen, without a confirmation.
+  useEffect(() => onBeforeDispose(() => storeUnsavedText()), [onBeforeDispose]);
 
   const offerUnsavedText = useEffectEvent(() => {
     if (!editor.hasChanges) return;
+    storeUnsavedText();
     const text = editor.getUnsavedText();
     // SessionGate closes the editor and every open sheet in its own listener, which runs later.
     queueMicrotask(() => void showUnsavedText({ title: "You can’t open this session now", text }));

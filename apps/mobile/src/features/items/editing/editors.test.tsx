@@ -12,6 +12,7 @@ import {
 import { mockEditableItem } from "../../../../test/mockEditableItem";
 import { renderRoute } from "../../../../test/renderApp";
 import { waitForTapGuard } from "../../../../test/waitForTapGuard";
+import { listDraftTexts } from "../../../client/drafts";
 // Loads every screen before the first test's timeout starts.
 import "../../../navigation/RootStack";
 
@@ -121,6 +122,18 @@ describe.each([TASK, EVENT, CHECKLIST, SESSION])("the $kind editor", (editorType
     );
   });
 
+  test("leaves its unsaved text in the unsent work after a 401", async () => {
+    const { client, storage } = await openEditor(editorType);
+    typeText(label, "My text");
+
+    act(() => client.dispose());
+    screen.unmount();
+    await renderRoute("UnsentWork", undefined, await createTestClient({ storage }));
+
+    expect(await screen.findByText(`Unsaved ${editorType.kind}`)).toBeOnTheScreen();
+    expect(screen.getByText("Launch My text")).toBeOnTheScreen();
+  });
+
   test("offers to copy the text when the user's level is lowered", async () => {
     const { client } = await openEditor(editorType);
     typeText(label, "My text");
@@ -173,6 +186,25 @@ test("unsaved text can be copied after its session is deleted", async () => {
   await pressText("Copy my text");
 
   await waitFor(() => expect(setStringAsync).toHaveBeenCalledWith("Launch\nMy text"));
+});
+
+test("unsaved text stays in the unsent work after its session is deleted", async () => {
+  const { client } = await openEditor(TASK);
+  typeText("Description", "My text");
+
+  await act(async () => client.sessions.removeSession(SESSION_ID, "deleted"));
+
+  expect(listDraftTexts(client.drafts.store.getState())).toMatchObject([
+    { body: "Launch\nMy text" },
+  ]);
+});
+
+test("an editor without changes leaves no unsent work after a 401", async () => {
+  const { client } = await openEditor(TASK);
+
+  act(() => client.dispose());
+
+  expect(listDraftTexts(client.drafts.store.getState())).toEqual([]);
 });
 
 test("a rewritten checklist item that another user deleted can be kept", async () => {
