@@ -30,6 +30,7 @@ import {
   getRowsError,
   hasText,
   listRows,
+  rebaseChecklistEdits,
   setRowDone,
   toChecklistFields,
   toChecklistValues,
@@ -69,6 +70,7 @@ export function ChecklistEditor({ sessionId, checklist, deletedScreen }: Checkli
     newItemValues: toChecklistValues({ title: "", items: [createBlankRow()] }),
     toValues: toChecklistValues,
     getChanges,
+    rebaseEdits: rebaseChecklistEdits,
     toFieldConflict: (conflict) => toFieldConflict(conflict, randomUUID),
     listTexts: (values) => [values.title, ...listRows(values).map(({ text }) => text)],
     create: (id, values) =>

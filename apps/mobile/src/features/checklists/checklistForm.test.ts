@@ -2,13 +2,14 @@ import fc from "fast-check";
 
 import { buildItem } from "../../../test/factories";
 import { createEditableItem } from "../../../test/mockEditableItem";
-import { createEditState, rebaseEdits } from "../items/editing/editState";
+import { createEditState } from "../items/editing/editState";
 import {
   deleteRow,
   getChanges,
   getRowsError,
   insertRows,
   listRows,
+  rebaseChecklistEdits,
   reorderRows,
   setRowText,
   toChecklistValues,
@@ -32,7 +33,7 @@ function receiveAfterEdit(items, edit, storedItems) {
     ...createEditState(buildValues(items)),
     values: { ...buildValues(items), ...edit },
   };
-  return rebaseEdits(state, buildValues(storedItems));
+  return rebaseChecklistEdits(state, buildValues(storedItems));
 }
 
 function listIdsAfter(storedItems, changes) {
@@ -110,7 +111,7 @@ test("an item that another user added follows the reordered rows", () => {
 });
 
 test.each([
-  ["an edited row stays", setRowText("a", "Edited"), [B, { ...A, text: "Edited" }]],
+  ["an edited row keeps its index", setRowText("a", "Edited"), [{ ...A, text: "Edited" }, B]],
   ["an unedited row goes", {}, [B]],
 ])("when another user deletes it, %s", (_name, edit, expectedRows) => {
   expect(listRows(receiveAfterEdit([A, B], edit, [B]).values)).toEqual(expectedRows);

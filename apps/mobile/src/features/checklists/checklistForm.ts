@@ -12,6 +12,7 @@ import {
 } from "../../client/mutations/checklistChanges";
 import { getLengthError } from "../../lib/text";
 import { toTextConflict, type FieldConflict } from "../items/editing/conflicts";
+import { getEdits, rebaseEdits, type EditState } from "../items/editing/editState";
 
 const TEXT_PREFIX = "text_";
 
@@ -101,16 +102,35 @@ export function getChanges(baseValues: ChecklistValues, values: ChecklistValues)
   return getChecklistChanges(toChecklistFields(baseValues), toChecklistFields(values));
 }
 
+/** `rebaseEdits`, in which an edited row that another user deleted stays after its previous row. */
+export function rebaseChecklistEdits(
+  state: EditState<ChecklistValues>,
+  storedValues: ChecklistValues,
+): EditState<ChecklistValues> {
+  const edits = getEdits(state);
+  const order = [...storedValues.order];
+  let insertionIndex = 0;
+  for (const id of state.baseValues.order) {
+    if (!order.includes(id) && edits[`text_${id}`]) order.splice(insertionIndex, 0, id);
+    if (order.includes(id)) insertionIndex = order.indexOf(id) + 1;
+  }
+  return rebaseEdits(state, { ...storedValues, order });
+}
+
 export function toFieldConflict(
   conflict: EditConflict,
   createId: () => string,
 ): FieldConflict<ChecklistValues> {
   const { itemId, stored } = conflict;
   if (itemId === null) return toTextConflict(conflict);
-  const recreateRow = (text: string) => ({
-    ...deleteRow(itemId),
-    ...setRowText(createId(), text),
-  });
+  const recreateRow = (values: ChecklistValues): ChecklistEdit => {
+    const newId = createId();
+    return {
+      ...deleteRow(itemId),
+      ...setRowText(newId, values[`text_${itemId}`] ?? ""),
+      order: listRows(values).map(({ id }) => (id === itemId ? newId : id)),
+    };
+  };
   return {
     name: `text_${itemId}`,
     storedValue: stored?.text,

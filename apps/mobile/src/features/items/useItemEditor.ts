@@ -35,6 +35,8 @@ interface ItemEditorOptions<Item, Values extends FieldValues, Changes> {
   toValues: (item: Item) => Values;
   /** The PATCH body that turns `baseValues` into `values`, with `previous`. Empty if they are equal. */
   getChanges: (baseValues: Values, values: Values) => Changes;
+  /** Replaces `rebaseEdits` when `item` changes, for fields that depend on each other. */
+  rebaseEdits?: (state: EditState<Values>, storedValues: Values) => EditState<Values>;
   /** Needed for a schedule, and for text whose name in the form differs from the API's. */
   toFieldConflict?: (conflict: EditConflict) => FieldConflict<Values>;
   /** The texts to copy when the values cannot be saved. */
@@ -78,7 +80,8 @@ export function useItemEditor<
   const { allowLeaving } = useUnsavedChangesGuard(hasChanges);
 
   const followItem = useEffectEvent(() => {
-    if (item) store.setState(rebaseEdits(store.getState(), toValues(item)));
+    const rebaseState = options.rebaseEdits ?? rebaseEdits;
+    if (item) store.setState(rebaseState(store.getState(), toValues(item)));
   });
   // `item` can be newer than the response that ends a save.
   useEffect(() => followItem(), [item, isSaving]);

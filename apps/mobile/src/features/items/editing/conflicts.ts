@@ -14,8 +14,8 @@ export interface FieldConflict<Values> {
   isMultiline?: boolean;
   /** For a value that is not text, and so cannot be combined with another. */
   formatValue?: (values: Values) => string;
-  /** For a deleted row, whose id cannot be reused: the values that add `text` as a new row. */
-  recreateRow?: (text: string) => Partial<Values>;
+  /** For a deleted row, whose id cannot be reused: the changes that replace it with a new row. */
+  recreateRow?: (values: Values) => Partial<Values>;
 }
 
 /** The two versions that the user chooses from. A version is undefined when it is a deletion. */
@@ -66,7 +66,7 @@ export function getChosenValues<Values>(
     case "theirs":
       return toValues(storedValue);
     case "mine":
-      return recreateRow?.(String(myValue)) ?? toValues(myValue);
+      return recreateRow?.(values) ?? toValues(myValue);
     case "both": {
       const [theirText, myText] = [String(storedValue), String(myValue).trim()];
       return toValues(

@@ -218,6 +218,21 @@ test("a rewritten checklist item that another user deleted can be kept", async (
   await waitFor(() => expect(stored.getItem().items).toMatchObject([{ text: "My text" }]));
 });
 
+test("a kept checklist item that another user deleted is saved at its index", async () => {
+  const items = ["a", "b", "c"].map((id) => ({ id, text: id, done: false }));
+  const item = { ...CHECKLIST.item, items };
+  const { stored, editAsOtherUser } = await openEditor({ ...CHECKLIST, item });
+  typeText("Item 2", "My text");
+  await editAsOtherUser({ deletedItemIds: ["b"] });
+
+  await pressText("Save");
+  await pressText("Keep mine");
+
+  await waitFor(() =>
+    expect(stored.getItem().items.map(({ text }) => text)).toEqual(["a", "My text", "c"]),
+  );
+});
+
 test("a schedule that two people changed is one conflict, without Keep both", async () => {
   const { editAsOtherUser } = await openEditor(EVENT);
   fireEvent.press(screen.getByLabelText("All day"));
