@@ -4,14 +4,12 @@ import type { Message } from "../api/types";
 import type { StorageArea, StoredFormat } from "../lib/storage";
 import {
   createPersistentQueue,
+  getFailureMessage,
   PENDING_STATE,
   type QueueEntry,
   type SendResult,
 } from "./persistentQueue";
 import type { AppSocket, OutgoingMessage } from "./socket";
-
-/** In the past tense, because the entry keeps it after the session is unarchived. */
-const ARCHIVED_MESSAGE = "The session was archived.";
 
 /** A stored type: a change to it needs a new version and a migration in OUTBOX_FORMAT. */
 export interface OutboxEntry extends QueueEntry {
@@ -72,8 +70,7 @@ export function createOutbox(dependencies: Dependencies) {
       onUnauthorized();
       return { status: "retry" };
     }
-    const isArchived = ack.error.code === "archived";
-    return { status: "failed", errorMessage: isArchived ? ARCHIVED_MESSAGE : ack.error.message };
+    return { status: "failed", errorMessage: getFailureMessage(ack.error) };
   }
 
   const queue = createPersistentQueue({

@@ -17,6 +17,11 @@ export interface QueueEntry {
 
 export const PENDING_STATE = { hasFailed: false, errorMessage: null } as const;
 
+/** "archived" is in the past tense, because the entry keeps its message after unarchiving. */
+export function getFailureMessage({ code, message }: { code: string; message: string }): string {
+  return code === "archived" ? "The session was archived." : message;
+}
+
 export type SendResult<Entry> =
   | { status: "sent" }
   /** The entry is sent again after RETRY_DELAY_MS, and blocks the later entries until then. */

@@ -102,7 +102,7 @@ test("cancelling aborts the request and removes the copy", async () => {
 });
 
 test.each([
-  [403, { code: "archived", message: "This session is archived." }, "This session is archived."],
+  [403, { code: "archived", message: "This session is archived." }, "The session was archived."],
   [507, { code: "storage_unavailable", message: "The disk is full." }, "The disk is full."],
   [502, "<html>Bad gateway</html>", null],
 ])("status %i fails the upload", async (status, body, expectedMessage) => {

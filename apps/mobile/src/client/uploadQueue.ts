@@ -8,6 +8,7 @@ import type { ContentCache } from "./contentCache";
 import type { SendSavedFile } from "./fileSender";
 import {
   createPersistentQueue,
+  getFailureMessage,
   PENDING_STATE,
   type QueueEntry,
   type SendResult,
@@ -63,7 +64,7 @@ function toFailedResult(error: unknown): SendResult<Upload> {
   if (!hasReason) return { status: "failed", errorMessage: null };
   // An error on `folderId` means that the folder was deleted, so a retry targets the top level.
   const changes = "folderId" in error.fieldErrors ? { folderId: undefined } : {};
-  return { status: "failed", errorMessage: error.message, changes };
+  return { status: "failed", errorMessage: getFailureMessage(error), changes };
 }
 
 export type UploadQueue = ReturnType<typeof createUploadQueue>;
