@@ -7,7 +7,8 @@ for the session and their `Device`, in a number of statements that is independen
 from collections.abc import Collection, Iterable, Mapping
 from uuid import UUID
 
-from django.db.models import Q, QuerySet
+from django.db.models import Case, Q, QuerySet, When
+from django.db.models.functions import Coalesce
 from django.utils import timezone
 
 from threadwork.core.expressions import IsAnyOf
@@ -135,6 +136,11 @@ def upsert_new_messages(
             # A user may have read the entry since the previous statement.
             read=False,
             emailed_at=None,
+            email_pending_since=Case(
+                When(
+                    read=False, emailed_at=None, then=Coalesce("email_pending_since", "created_at")
+                )
+            ),
             should_push=IsAnyOf("user", enabled_ids),
         )
         # One event for all recipients, because this runs for each message of a busy chat.

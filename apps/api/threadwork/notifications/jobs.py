@@ -75,12 +75,12 @@ def _get_backoff_key(user_id: UUID) -> str:
 
 def _build_due_filter() -> Q:
     now = timezone.now()
-    return IS_EMAILED & Q(
-        read=False,
-        emailed_at=None,
-        should_push=True,
-        created_at__range=(now - MAX_EMAIL_AGE, now - EMAIL_DELAY),
+    cutoff = now - EMAIL_DELAY
+    is_pending = Q(
+        read=False, emailed_at=None, should_push=True, created_at__gte=now - MAX_EMAIL_AGE
     )
+    has_delay_elapsed = Q(created_at__lte=cutoff) | Q(email_pending_since__lte=cutoff)
+    return IS_EMAILED & is_pending & has_delay_elapsed
 
 
 def _email_user(user_id: UUID) -> None:
@@ -90,7 +90,9 @@ def _email_user(user_id: UUID) -> None:
     device = get_device(user)
     if not _can_email_now(device):
         return
-    notifications = list_notifications(user).filter(_build_due_filter())
+    notifications = list_notifications(user).filter(
+        _build_due_filter(), created_at__lte=timezone.now()
+    )
     rows = list(notifications.select_related("session", "actor").order_by("-created_at", "-id"))
     entries = [entry for entry in create_entries(device, rows) if entry.should_push]
     if not entries:
@@ -101,7 +103,7 @@ def _email_user(user_id: UUID) -> None:
     except mail.PermanentMailError as error:
         logger.warning("Notification email to user_id=%s is not retried: %s", user_id, error)
     emailed_ids = [entry.notification.id for entry in entries]
-    # The filter omits a `new_messages` entry that was renewed meanwhile.
+    # The `created_at` filter omits a `new_messages` entry that was renewed meanwhile.
     notifications.filter(id__in=emailed_ids).update(emailed_at=timezone.now())
     Device.objects.update_or_create(user=user, defaults={"last_emailed_at": timezone.now()})
 

@@ -65,6 +65,9 @@ class Notification(BaseModel):
     # The decision from the user's level and `Device` at creation, without quiet hours.
     should_push = models.BooleanField(db_default=True)
     emailed_at = models.DateTimeField(null=True)
+    # For a renewed `new_messages` entry, the time of its first message that was not emailed.
+    # Null when that is `created_at`.
+    email_pending_since = models.DateTimeField(null=True)
 
     class Meta:
         indexes = [

@@ -8,13 +8,13 @@ from django.utils import timezone
 from testing import smtp_server
 from testing.clients import create_client
 from testing.concurrency import run_concurrently
-from testing.factories import SessionFactory, create_participant
+from testing.factories import SessionFactory, create_direct_session, create_participant
 from threadwork.accounts.models import User
 from threadwork.core import mail
 from threadwork.notifications.emails import MAX_LISTED_ENTRY_COUNT
 from threadwork.notifications.jobs import email_unread_notifications
 from threadwork.notifications.models import Device
-from threadwork.notifications.tests.helpers import create_notification, send_mention
+from threadwork.notifications.tests.helpers import create_notification, send_mention, send_text
 from threadwork.sessions.models import Grant
 
 pytestmark = pytest.mark.django_db
@@ -227,3 +227,41 @@ def test_line_break_in_a_name_adds_no_header(run_job_after, mailoutbox):
     [email] = mailoutbox
     assert email.subject == "Ana mentioned you in Launch Bcc: eve@example.com"
     assert email.message()["Bcc"] is None
+
+
+def test_later_direct_messages_do_not_postpone_the_email(run_job_after, mailoutbox):
+    session = create_direct_session()
+
+    for _ in range(3):
+        send_text(session)
+        run_job_after(4)
+
+    assert len(mailoutbox) == 1
+
+
+def test_delay_restarts_at_the_first_direct_message_after_an_email(run_job_after, mailoutbox):
+    session = create_direct_session()
+    send_text(session)
+    send_text(session)
+    run_job_after(10)
+    run_job_after(30)
+    send_text(session)
+
+    run_job_after(9)
+
+    assert len(mailoutbox) == 1
+
+
+def test_direct_message_that_arrives_during_the_email_is_emailed_later(
+    run_job_after, mailoutbox, monkeypatch
+):
+    session = create_direct_session()
+    send_text(session)
+    monkeypatch.setattr(EmailMessage, "send", lambda _: send_text(session, body="Second"))
+    run_job_after(10)
+    monkeypatch.undo()
+
+    run_job_after(10)
+
+    [email] = mailoutbox
+    assert "Second" in email.body
