@@ -20,6 +20,7 @@ from threadwork.notifications.models import NotificationKind as Kind
 from threadwork.notifications.services import publish_feed_update
 from threadwork.sessions.writes import SessionWrite
 from threadwork.tasks.followers import add_follower, list_follower_ids
+from threadwork.tasks.models import Task
 from threadwork.tasks.replies import list_discussed_tasks
 
 
@@ -42,16 +43,28 @@ def notify_posted(
 
 
 def notify_edited(write: SessionWrite, message: Message, *, previous_user_ids: set[UUID]) -> None:
-    """Notify the users whom the edit adds as mentions, and withdraw from those that it removes."""
+    """Notify the users whom the edit adds as mentions, and withdraw from those that it removes.
+
+    A withdrawn mention falls back to the `replied` entry that the user would have had without it.
+    """
     user_ids = list_mentioned_user_ids(write, message)
     added_ids = user_ids - previous_user_ids
     entries = Notification.objects.filter(ref_kind=RefKind.MESSAGE, ref_id=message.id)
-    withdraw_notifications(
-        entries.filter(IsAnyOf("user", previous_user_ids - user_ids), kind=Kind.MENTIONED)
-        | entries.filter(IsAnyOf("user", added_ids), kind=Kind.REPLIED)
+    removed_mentions = entries.filter(
+        IsAnyOf("user", previous_user_ids - user_ids), kind=Kind.MENTIONED
     )
+    replies = entries.filter(kind=Kind.REPLIED)
+    fallback_ids = set(
+        removed_mentions.filter(read=False)
+        .exclude(user__in=replies.values("user"))
+        .values_list("user_id", flat=True)
+    )
+    withdraw_notifications(removed_mentions | replies.filter(IsAnyOf("user", added_ids)))
     publish_feed_update(user_ids=set(entries.values_list("user_id", flat=True)))
     _notify_users(write, message, Kind.MENTIONED, added_ids)
+    if fallback_ids and message.reply_to is not None:
+        tasks = _list_active_tasks(write, message)
+        _notify_replied(write, message, tasks, candidate_ids=fallback_ids)
 
 
 def withdraw_message_notifications(write: SessionWrite, message_ids: Collection[UUID]) -> None:
@@ -86,17 +99,29 @@ def _notify_addressees(write: SessionWrite, message: Message, notified_ids: set[
     handled_ids = notified_ids | {message.author_id}
     mentioned_ids = list_mentioned_user_ids(write, message) - handled_ids
     handled_ids |= _notify_users(write, message, Kind.MENTIONED, mentioned_ids)
-    parent = message.reply_to
-    if parent is None:
+    if message.reply_to is None:
         return handled_ids
 
-    tasks = list(list_discussed_tasks(write, [message.id]).filter(trash_entry=None))
+    tasks = _list_active_tasks(write, message)
     add_follower(tasks, message.author_id)
+    candidate_ids = write.levels.keys() - handled_ids
+    return handled_ids | _notify_replied(write, message, tasks, candidate_ids=candidate_ids)
+
+
+def _list_active_tasks(write: SessionWrite, message: Message) -> list[Task]:
+    return list(list_discussed_tasks(write, [message.id]).filter(trash_entry=None))
+
+
+def _notify_replied(
+    write: SessionWrite, message: Message, tasks: Collection[Task], *, candidate_ids: set[UUID]
+) -> set[UUID]:
+    """Notify those of `candidate_ids` who wrote `message.reply_to` or follow one of `tasks`."""
+    parent = message.reply_to
     # The author of a task's card is one of its followers, and may have unfollowed it.
-    if parent.kind != MessageKind.TASK_CARD:
-        handled_ids |= _notify_users(write, message, Kind.REPLIED, {parent.author_id} - handled_ids)
-    follower_ids = list_follower_ids(tasks) - handled_ids
-    return handled_ids | _notify_users(
+    author_ids = {parent.author_id} if parent and parent.kind != MessageKind.TASK_CARD else set()
+    notified_ids = _notify_users(write, message, Kind.REPLIED, author_ids & candidate_ids)
+    follower_ids = (list_follower_ids(tasks) & candidate_ids) - notified_ids
+    return notified_ids | _notify_users(
         write, message, Kind.REPLIED, follower_ids, COMMENTED_OUTCOME
     )
 
