@@ -5770,7 +5770,8 @@ components:
             type: integer
             maximum: 2147483647
             minimum: 0
-          description: The mentions that were seen. By default, all up to `sequence`.
+          description: The mentions and replies that were seen. By default, all up
+            to `sequence`.
           maxItems: 100
       required:
       - sequence

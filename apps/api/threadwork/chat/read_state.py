@@ -13,7 +13,10 @@ from threadwork.chat.models import Message, ReadMarker, UnreadMention
 from threadwork.chat.serializers import SessionReadSerializer
 from threadwork.core.errors import InvalidFieldError
 from threadwork.core.realtime import publish_event
-from threadwork.notifications.services import mark_message_notifications_read
+from threadwork.notifications.services import (
+    mark_addressed_notifications_read,
+    mark_message_notifications_read,
+)
 from threadwork.sessions.access import get_session
 from threadwork.sessions.models import Session
 
@@ -29,7 +32,8 @@ def mark_read(
 ) -> ReadMarker:
     """Move the marker forward only, so that a delayed request from another device is harmless.
 
-    The mentions in `mention_sequences` become read. By default, all up to `sequence` do.
+    The mentions and replies in `mention_sequences` become read, also after the marker. By default,
+    all up to `sequence` do.
     """
     session = get_session(user, session_id)
     marker = _lock_marker(user, session)
@@ -49,10 +53,14 @@ def mark_read(
         marker.sequence = sequence
         marker.is_marked_unread = False
         marker.save(update_fields=["sequence", "is_marked_unread"])
+    messages = Message.objects.filter(session=session)
+    if mention_sequences:
+        seen_ids = messages.filter(is_seen).values_list("id", flat=True)
+        mark_addressed_notifications_read(user=user, message_ids=seen_ids)
     if has_advanced or seen_mention_count:
-        read_messages = Message.objects.filter(
-            Q(sequence__lte=marker.sequence) | is_seen, session=session
-        ).exclude(sequence__in=unread_mentions.values("sequence"))
+        read_messages = messages.filter(sequence__lte=marker.sequence).exclude(
+            sequence__in=unread_mentions.values("sequence")
+        )
         mark_message_notifications_read(
             user=user, message_ids=read_messages.values_list("id", flat=True)
         )

@@ -112,7 +112,7 @@ class ReadMarkerSerializer(UnreadMarkerSerializer):
         child=CounterField(),
         max_length=limits.UNREAD_MENTIONS,
         required=False,
-        help_text="The mentions that were seen. By default, all up to `sequence`.",
+        help_text="The mentions and replies that were seen. By default, all up to `sequence`.",
     )
 
 

@@ -8,7 +8,7 @@ from threadwork.accounts.locks import lock_user
 from threadwork.accounts.models import User
 from threadwork.core.errors import NotFoundError
 from threadwork.core.realtime import publish_event
-from threadwork.notifications.models import Device, Notification, QuietHours
+from threadwork.notifications.models import Device, Notification, NotificationKind, QuietHours
 
 
 def publish_feed_update(*, user_ids: Iterable[UUID]) -> None:
@@ -30,6 +30,13 @@ def mark_all_notifications_read(*, user: User) -> None:
 def mark_message_notifications_read(*, user: User, message_ids: Iterable[UUID]) -> None:
     """Takes one statement when `message_ids` is an unevaluated queryset."""
     if Notification.objects.filter(user=user, read=False, ref_id__in=message_ids).update(read=True):
+        publish_feed_update(user_ids=[user.id])
+
+
+def mark_addressed_notifications_read(*, user: User, message_ids: Iterable[UUID]) -> None:
+    """Omits `new_messages`, which also stands for the messages before its `ref_id`."""
+    entries = Notification.objects.filter(user=user, read=False, ref_id__in=message_ids)
+    if entries.exclude(kind=NotificationKind.NEW_MESSAGES).update(read=True):
         publish_feed_update(user_ids=[user.id])
 
 

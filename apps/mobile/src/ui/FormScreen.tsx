@@ -10,6 +10,7 @@ import { Button } from "./Button";
 import { Screen } from "./Screen";
 import { ScreenHeader } from "./ScreenHeader";
 import { useBottomInset } from "./useBottomInset";
+import type { ViewportHandlers } from "./useScrollViewport";
 
 /** Space between the caret and the keyboard, enough for the field's error. */
 const KEYBOARD_OFFSET = 72;
@@ -31,6 +32,7 @@ interface FormScreenProps {
   /** Set to false for full-width rows such as FieldRow. */
   isPadded?: boolean;
   scrollViewRef?: Ref<KeyboardAwareScrollViewRef>;
+  viewportHandlers?: ViewportHandlers;
   children: ReactNode;
 }
 
@@ -46,6 +48,7 @@ export function FormScreen({
   footer,
   isPadded = true,
   scrollViewRef,
+  viewportHandlers,
   children,
 }: FormScreenProps) {
   const bottomInset = useBottomInset();
@@ -74,6 +77,7 @@ export function FormScreen({
       {banner}
       <KeyboardAwareScrollView
         ref={scrollViewRef}
+        {...viewportHandlers}
         // Above a raised footer, a keyboard inset would make `scrollToEnd` show blank space on iOS.
         enabled={!isFooterFocused}
         bottomOffset={KEYBOARD_OFFSET}

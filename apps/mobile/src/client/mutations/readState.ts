@@ -37,6 +37,19 @@ export function markSeen(
   submitChange(client, { type: "seen", sessionId, sequence, version, mentionSequences });
 }
 
+/** Reads the mentions and notifications of `replies`, without moving the marker. */
+export function markRepliesSeen(client: Client, sessionId: string, replies: Message[]) {
+  const session = client.sessions.getSession(sessionId);
+  if (!session) return;
+  const { readSequence, readVersion: version, unreadMentionSequences } = session;
+  const mentionSequences = replies
+    .filter(({ authorId }) => authorId !== client.userId)
+    .map(({ sequence }) => sequence)
+    .filter((sequence) => sequence > readSequence || unreadMentionSequences.includes(sequence));
+  if (mentionSequences.length === 0) return;
+  submitChange(client, { type: "seen", sessionId, sequence: 0, version, mentionSequences });
+}
+
 /** Makes the message at `fromSequence`, by default the last one, and all later ones unread. */
 export function markSessionUnread(client: Client, sessionId: string, fromSequence?: number) {
   const { sessions, content, userId } = client;

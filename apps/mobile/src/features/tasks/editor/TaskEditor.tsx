@@ -9,6 +9,7 @@ import { deleteTask } from "../../../client/mutations/tasks";
 import { spacing } from "../../../theme/tokens";
 import { FormScreen } from "../../../ui/FormScreen";
 import { FormTextField } from "../../../ui/FormTextField";
+import { useScrollViewport } from "../../../ui/useScrollViewport";
 import { Discussion } from "../../chat/Discussion";
 import { DiscussionComposer } from "../../chat/DiscussionComposer";
 import { EditorBanner } from "../../items/editing/EditorBanner";
@@ -35,6 +36,7 @@ export function TaskEditor(props: TaskEditorProps) {
   const editor = useTaskEditor(props);
   const { form, values, isSaving, saveItem, saveAndClose, closeEditor } = editor;
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const { viewport, viewportHandlers } = useScrollViewport();
   const { control } = form;
   const fieldProps = { sessionId, control, isDisabled: !canEdit };
   const isApprovalLocked =
@@ -81,6 +83,7 @@ export function TaskEditor(props: TaskEditorProps) {
         )
       }
       scrollViewRef={scrollViewRef}
+      viewportHandlers={viewportHandlers}
     >
       <View style={styles.summary}>
         <FormTextField
@@ -120,7 +123,13 @@ export function TaskEditor(props: TaskEditorProps) {
       <TaskFields {...fieldProps} />
       <ApprovalFields {...fieldProps} isLocked={isApprovalLocked} />
       <SourceMessageField sessionId={sessionId} control={control} isNew={!task} />
-      {task && <MemoizedDiscussion sessionId={sessionId} cardMessageId={task.messageId} />}
+      {task && (
+        <MemoizedDiscussion
+          sessionId={sessionId}
+          cardMessageId={task.messageId}
+          viewport={viewport}
+        />
+      )}
     </FormScreen>
   );
 }
