@@ -88,6 +88,12 @@ class Task(TrashableItem):
         indexes = [
             *TrashableItem.Meta.indexes,
             models.Index(name="task_board", fields=["session", "status", "board_order"]),
+            # Lets the Session List count tasks without reading their rows.
+            models.Index(
+                name="task_untrashed_status",
+                fields=["session", "status"],
+                condition=Q(trash_entry=None),
+            ),
             models.Index(name="task_due", fields=["due_at"], condition=Q(due_at__isnull=False)),
         ]
         constraints = [
