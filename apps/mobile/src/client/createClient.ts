@@ -90,6 +90,8 @@ export function createClient(options: ClientOptions) {
       queries.dropSession(session.id);
       unsentWork.handleSessionRemoved(session.id);
       for (const listener of removalListeners) listener(session, reason);
+      // An open editor adds its unsaved text in a listener.
+      unsentWork.copySessionName(session);
     },
   });
   const content = createContentCache(sessions);

@@ -1,6 +1,7 @@
 import { shallow } from "zustand/shallow";
 import { createStore } from "zustand/vanilla";
 
+import type { Session } from "../api/types";
 import { listMentionIds } from "../lib/mentionTokens";
 import type { StorageArea, StoredFormat } from "../lib/storage";
 import { SESSIONS_FORMAT, USERS_FORMAT } from "./cacheFormats";
@@ -78,6 +79,11 @@ export function createUnsentNames(dependencies: Dependencies) {
     updateNames((id) => sessions.getSession(id)?.name ?? users.store.getState()[id]?.displayName);
   }
 
+  /** For work that was added after `session` left the session list. */
+  function copySessionName(session: Session) {
+    updateNames((id) => (id === session.id ? session.name : undefined));
+  }
+
   function trackNames() {
     copyCurrentNames();
     for (const source of [sessions, users, drafts, outbox, uploads]) {
@@ -85,5 +91,5 @@ export function createUnsentNames(dependencies: Dependencies) {
     }
   }
 
-  return { store, restoreNames, trackNames };
+  return { store, restoreNames, copySessionName, trackNames };
 }

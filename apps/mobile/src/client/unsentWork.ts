@@ -111,6 +111,7 @@ export function createUnsentWork(dependencies: Dependencies) {
     cancellations,
     toggles,
     nameStore: names.store,
+    copySessionName: names.copySessionName,
     backupStore,
     restoreWork,
     startSending,

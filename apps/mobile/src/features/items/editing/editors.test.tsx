@@ -188,6 +188,16 @@ test("unsaved text can be copied after its session is deleted", async () => {
   await waitFor(() => expect(setStringAsync).toHaveBeenCalledWith("Launch\nMy text"));
 });
 
+test("unsaved text keeps the name of its deleted session", async () => {
+  const { client } = await openEditor(TASK);
+  const { name } = client.sessions.getSession(SESSION_ID);
+  typeText("Description", "My text");
+
+  await act(async () => client.sessions.removeSession(SESSION_ID, "deleted"));
+
+  expect(client.unsentWork.nameStore.getState()).toEqual({ [SESSION_ID]: name });
+});
+
 test("unsaved text stays in the unsent work after its session is deleted", async () => {
   const { client } = await openEditor(TASK);
   typeText("Description", "My text");
