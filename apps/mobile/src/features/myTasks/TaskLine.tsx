@@ -10,7 +10,7 @@ import { Checkbox } from "../../ui/Checkbox";
 import { Tag } from "../../ui/Tag";
 import { ItemLine, type ItemLineProps } from "../items/ItemLine";
 import { UserAvatar } from "../people/UserAvatar";
-import { useTaskCompletion } from "./useTaskCompletion";
+import { useTaskCompletion } from "../tasks/useTaskCompletion";
 
 function LoadedTaskLine({ task, ...props }: ItemLineProps & { task: Task }) {
   const isEditable = useIsEditable(task.sessionId);

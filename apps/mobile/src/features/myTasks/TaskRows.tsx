@@ -16,9 +16,9 @@ import { ListRow } from "../../ui/ListRow";
 import { TapGuard } from "../../ui/TapGuard";
 import { formatDueDate } from "../tasks/formatDueDate";
 import { ApprovalTag, PriorityTag, StatusTag } from "../tasks/TaskTags";
+import { useTaskCompletion } from "../tasks/useTaskCompletion";
 import type { GroupName } from "./taskGroups";
 import { useOpenItem } from "./useOpenItem";
-import { useTaskCompletion } from "./useTaskCompletion";
 
 /** Below this width, in unscaled points, a trailing tag would truncate the title. */
 const MIN_WIDTH_FOR_TRAILING_TAG = 340;

@@ -5,7 +5,7 @@ import type { TaskChanges } from "../../client/mutations/tasks";
 import { confirmAction } from "../../ui/overlays/confirmAction";
 import { showToast } from "../../ui/overlays/showToast";
 import { quoteTitle } from "../items/showUndoToast";
-import { applyTaskUpdates, usePendingTaskUpdates, useUpdateTask } from "../tasks/useUpdateTask";
+import { applyTaskUpdates, usePendingTaskUpdates, useUpdateTask } from "./useUpdateTask";
 
 /** The state and the action of a task's checkbox. */
 export function useTaskCompletion(task: Task) {
