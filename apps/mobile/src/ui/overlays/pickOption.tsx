@@ -4,8 +4,8 @@ import { Button } from "../Button";
 import { OptionList, type Option } from "./OptionList";
 import { presentOverlay } from "./overlayStore";
 
-/** Longer lists always get a search field and virtualization. */
-const MAX_UNSEARCHABLE_COUNT = 12;
+/** By default, longer lists get a search field and virtualization. */
+export const MAX_UNSEARCHABLE_COUNT = 12;
 
 interface PickerOptions<Value> {
   title: string;
@@ -14,11 +14,14 @@ interface PickerOptions<Value> {
   emptyMessage?: string;
 }
 
-function isPickerSearchable<Value>({ options, searchable = false }: PickerOptions<Value>): boolean {
-  return searchable || options.length > MAX_UNSEARCHABLE_COUNT;
+function isPickerSearchable<Value>({ options, searchable }: PickerOptions<Value>): boolean {
+  return searchable ?? options.length > MAX_UNSEARCHABLE_COUNT;
 }
 
-/** Resolves with the picked value, or undefined if dismissed. Use a null value for "None". */
+/**
+ * Resolves with the picked value, or undefined if dismissed. Use a null value for "None". The
+ * sheet keeps the `options` that it opened with, so load them first.
+ */
 export function pickOption<Value extends string | number | null>({
   selected,
   ...picker
@@ -43,7 +46,7 @@ interface MultiPickerOptions<Value> extends PickerOptions<Value> {
   confirmLabel?: string;
 }
 
-function MultiPicker<Value>({
+export function MultiPicker<Value>({
   selected,
   confirmLabel = "Done",
   onConfirm,
