@@ -22,7 +22,7 @@ const SAMPLE_MESSAGES = [
 
 /** Runs the parser that reaches the markdown, link, date and title modules. */
 async function parseSampleMessages() {
-  const modulePath = path.join(SOURCE_DIRECTORY, "features/myTasks/parsing/parseTaskFields.ts");
+  const modulePath = path.join(SOURCE_DIRECTORY, "features/tasks/parsing/parseTaskFields.ts");
   const { parseTaskFields } = await import(pathToFileURL(modulePath).href);
   const context = {
     writtenAt: new Date(),

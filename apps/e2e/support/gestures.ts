@@ -1,4 +1,4 @@
-import type { Locator } from "@playwright/test";
+import type { Locator, Page } from "@playwright/test";
 
 /** Longer than React Native's 500 ms long-press delay and any drag's activation delay. */
 const HOLD_DURATION_MS = 800;
@@ -28,4 +28,24 @@ export async function dragAndDrop(source: Locator, target: Locator): Promise<voi
   await startDrag(source);
   await movePointerTo(target);
   await source.page().mouse.up();
+}
+
+/**
+ * Counts the touches that the page receives during `performSteps`. A tap, a long press, a swipe
+ * and the keyboard's return key are one each. Typed characters are not counted.
+ */
+export async function countTouches(page: Page, performSteps: () => Promise<void>): Promise<number> {
+  const counter = await page.evaluateHandle(() => {
+    const state = { touchCount: 0 };
+    const options = { capture: true };
+    window.addEventListener("pointerdown", () => (state.touchCount += 1), options);
+    window.addEventListener(
+      "keydown",
+      ({ key }) => (state.touchCount += key === "Enter" ? 1 : 0),
+      options,
+    );
+    return state;
+  });
+  await performSteps();
+  return counter.evaluate(({ touchCount }) => touchCount);
 }

@@ -7,7 +7,7 @@ import { pickOption } from "../../ui/overlays/pickOption";
 import { Screen } from "../../ui/Screen";
 import { ScreenHeader } from "../../ui/ScreenHeader";
 import { Calendar, type CalendarRange } from "../calendar/Calendar";
-import { canCreateTasks, toSessionOptions, useSessionNames } from "./taskSessions";
+import { canCreateTasks, toSessionOptions, useSessionNames } from "../tasks/taskSessions";
 import { useMyCalendar } from "./useMyCalendar";
 import { useOpenItem } from "./useOpenItem";
 

@@ -10,7 +10,7 @@ import { OfflineBanner } from "../../ui/OfflineBanner";
 import { showError } from "../../ui/overlays/showError";
 import { Screen } from "../../ui/Screen";
 import { TabHeader } from "../../ui/TabHeader";
-import { useQuickAdd } from "./quickAdd/useQuickAdd";
+import { useQuickAdd } from "../tasks/quickAdd/useQuickAdd";
 import type { GroupName } from "./taskGroups";
 import { TaskList } from "./TaskList";
 import { useMyTasks } from "./useMyTasks";

@@ -3,7 +3,7 @@ import { ChipRow } from "../../ui/ChipRow";
 import { SelectChip } from "../../ui/SelectChip";
 import { PRIORITY_OPTIONS, STATUS_OPTIONS } from "../tasks/taskLabels";
 import type { TaskFilters } from "./taskGroups";
-import { toSessionOptions, useSessionNames } from "./taskSessions";
+import { toSessionOptions, useSessionNames } from "../tasks/taskSessions";
 
 interface TaskFilterBarProps {
   /** The unfiltered tasks. Only their sessions are offered. */

@@ -2,7 +2,6 @@ import { useQuery } from "@tanstack/react-query";
 
 import { fetchAllResults, type Api } from "../../api/http";
 import type { Task } from "../../api/types";
-import type { Client } from "../../client/createClient";
 import { useClient } from "../../client/hooks/useClient";
 import { useReferencedItems } from "../../client/hooks/useContent";
 import { toItemReferences } from "../../client/itemReferences";
@@ -31,9 +30,4 @@ export function useMyTasks() {
     },
   });
   return { query, tasks: useReferencedItems("task", query.data) };
-}
-
-/** Adds a newly created task to the list without waiting for its event. */
-export function refetchMyTasks({ queryClient }: Client): Promise<void> {
-  return queryClient.invalidateQueries({ queryKey: MY_TASKS_KEY });
 }

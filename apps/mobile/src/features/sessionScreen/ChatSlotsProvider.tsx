@@ -9,7 +9,7 @@ import { AttachButton } from "../files/AttachButton";
 import { FileMessageCard } from "../files/FileMessageCard";
 import { PendingUploads } from "../files/PendingUploads";
 import { TaskLine } from "../myTasks/TaskLine";
-import { useTurnIntoTask } from "../myTasks/useTurnIntoTask";
+import { useTurnIntoTask } from "../tasks/useTurnIntoTask";
 import { SourceTaskLinks } from "../tasks/SourceTaskLinks";
 import { TaskMessageCard } from "../tasks/TaskMessageCard";
 

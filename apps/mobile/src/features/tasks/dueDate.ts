@@ -5,6 +5,8 @@ import { parseApiDate } from "../../lib/calendarDate";
 
 export type DueFields = Pick<Task, "dueAt" | "dueAllDay">;
 
+export const NO_DUE_DATE: DueFields = { dueAt: null, dueAllDay: false };
+
 /** The due date in the device's zone. A date-only one is local midnight of its day. */
 export function getDueDate({ dueAt, dueAllDay }: DueFields): Date | null {
   return dueAt === null ? null : parseApiDate(dueAt, dueAllDay);

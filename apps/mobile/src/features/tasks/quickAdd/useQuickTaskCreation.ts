@@ -4,9 +4,9 @@ import { useRef } from "react";
 import type { Task } from "../../../api/types";
 import type { QuickAddAttempt } from "../../../client/drafts";
 import { useClient } from "../../../client/hooks/useClient";
+import { getOverviewKey } from "../../../client/queries";
 import { showError } from "../../../ui/overlays/showError";
-import type { DueFields } from "../../tasks/dueDate";
-import { refetchMyTasks } from "../useMyTasks";
+import type { DueFields } from "../dueDate";
 import { saveQuickTask, toQuickAddValues } from "./saveQuickTask";
 
 export type CreatedTask = Pick<Task, "id" | "sessionId">;
@@ -36,7 +36,7 @@ export function useQuickTaskCreation(onCreated: (task: CreatedTask) => void) {
     hasSubmittedRef.current = true;
     const id = await saveQuickTask(client, sessionId, toQuickAddValues({ title, ...due }), attempt);
     if (id === undefined) return;
-    void refetchMyTasks(client);
+    void client.queryClient.invalidateQueries({ queryKey: getOverviewKey("myTasks") });
     // During the request, the user can reopen the sheet and type another task.
     if (drafts.store.getState().quickAddText === submittedText) drafts.setQuickAddText("");
     onCreated({ id, sessionId });

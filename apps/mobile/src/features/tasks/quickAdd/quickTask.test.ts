@@ -1,6 +1,7 @@
 import fc from "fast-check";
 
-import { NO_DUE_DATE, parseQuickTask } from "./quickTask";
+import { NO_DUE_DATE } from "../dueDate";
+import { parseQuickTask } from "./quickTask";
 
 const CONTEXT = { writtenAt: new Date("2027-03-10T14:00Z"), isDayFirst: false };
 const TOMORROW = { dueAt: "2027-03-11T00:00:00.000Z", dueAllDay: true };

@@ -1,12 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 
+import type { Task } from "../../../api/types";
 import { useClient } from "../../../client/hooks/useClient";
 import type { StoredFormat } from "../../../lib/storage";
 import { confirmAction } from "../../../ui/overlays/confirmAction";
 import { presentOverlay } from "../../../ui/overlays/overlayStore";
 import { showToast } from "../../../ui/overlays/showToast";
 import { canCreateTasks } from "../taskSessions";
-import { useOpenItem } from "../useOpenItem";
 import { QuickAddSheet } from "./QuickAddSheet";
 import type { CreatedTask } from "./useQuickTaskCreation";
 
@@ -16,11 +16,18 @@ const LAST_SESSION_FORMAT: StoredFormat<string | null> = {
   defaultValue: null,
 };
 
+/** The values that a new task has unless the user types or picks others. */
+export type QuickAddContext = Partial<
+  Pick<
+    Task,
+    "sessionId" | "sectionId" | "status" | "priority" | "assigneeId" | "dueAt" | "dueAllDay"
+  >
+>;
+
 /** Returns the action that opens the quick add sheet. */
-export function useQuickAdd(): () => Promise<void> {
+export function useQuickAdd(): (context?: QuickAddContext) => Promise<void> {
   const navigation = useNavigation();
   const { cacheStorage, drafts, sessions } = useClient();
-  const { openTask } = useOpenItem();
 
   /** The session of the last quick add, even an unanswered one, or else the most recently active one. */
   async function findDefaultSession() {
@@ -42,14 +49,16 @@ export function useQuickAdd(): () => Promise<void> {
     if (isConfirmed) navigation.navigate("SessionEditor");
   }
 
-  return async function openQuickAdd() {
-    const session = await findDefaultSession();
-    if (!session) return offerNewSession();
+  return async function openQuickAdd(context = {}) {
+    const sessionId = context.sessionId ?? (await findDefaultSession())?.id;
+    if (!sessionId) return offerNewSession();
     const task = await presentOverlay<CreatedTask>({ label: "New task" }, (close) => (
-      <QuickAddSheet initialSessionId={session.id} onAdded={close} />
+      <QuickAddSheet initialSessionId={sessionId} onAdded={close} />
     ));
     if (!task) return;
-    showToast({ message: "Task added", action: { label: "Open", onPress: () => openTask(task) } });
+    const openTask = () =>
+      navigation.navigate("Task", { sessionId: task.sessionId, taskId: task.id });
+    showToast({ message: "Task added", action: { label: "Open", onPress: openTask } });
     await cacheStorage.writeValue(LAST_SESSION_FORMAT, task.sessionId);
   };
 }

@@ -15,8 +15,8 @@ import { chooseVersion } from "../../items/editing/chooseVersion";
 import type { FieldConflict } from "../../items/editing/conflicts";
 import { createRetryState } from "../../items/editing/editState";
 import { saveEdits, saveNewItem } from "../../items/editing/saveEdits";
-import { parseDueFields, toDueFields } from "../../tasks/editor/taskForm";
-import { toTaskConflict } from "../../tasks/editor/taskConflicts";
+import { parseDueFields, toDueFields } from "../editor/taskForm";
+import { toTaskConflict } from "../editor/taskConflicts";
 
 export function toQuickAddValues(
   task: Pick<Task, "title" | "dueAt" | "dueAllDay">,

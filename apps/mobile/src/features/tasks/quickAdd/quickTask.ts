@@ -1,9 +1,7 @@
 import type { DateContext } from "../../../lib/dateParsing/dateParser";
 import { findDueDate } from "../../../lib/dateParsing/findDueDate";
-import type { DueFields } from "../../tasks/dueDate";
+import { NO_DUE_DATE, type DueFields } from "../dueDate";
 import { removeRange } from "../parsing/titleText";
-
-export const NO_DUE_DATE: DueFields = { dueAt: null, dueAllDay: false };
 
 /** Replaces the parsed due date while the date phrase in the text equals `phrase`. */
 export interface DueOverride {

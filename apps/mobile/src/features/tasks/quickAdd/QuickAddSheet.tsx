@@ -15,7 +15,7 @@ import { DateTimeField } from "../../../ui/DateTimeField";
 import { FieldRow } from "../../../ui/FieldRow";
 import { pickOption } from "../../../ui/overlays/pickOption";
 import { SheetBody } from "../../../ui/overlays/SheetBody";
-import { getDueDate, type DueFields } from "../../tasks/dueDate";
+import { getDueDate, type DueFields } from "../dueDate";
 import { canCreateTasks, toSessionOptions, useSessionNames } from "../taskSessions";
 import { parseQuickTask, type DueCorrections } from "./quickTask";
 import { QuickTaskField } from "./QuickTaskField";

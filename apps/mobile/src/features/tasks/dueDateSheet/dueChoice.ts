@@ -1,0 +1,29 @@
+import { addDays } from "date-fns/addDays";
+import { nextMonday } from "date-fns/nextMonday";
+import { set } from "date-fns/set";
+
+import { serializeApiDate } from "../../../lib/calendarDate";
+import { getDueDate, type DueFields } from "../dueDate";
+
+/** A `day` moves a task and keeps its time of day. A `due` replaces both. */
+export type DueChoice = { day: Date } | { due: DueFields };
+
+export function applyDueChoice(task: DueFields, choice: DueChoice): DueFields {
+  if ("due" in choice) return choice.due;
+  const { day } = choice;
+  const dueTime = task.dueAllDay ? null : getDueDate(task);
+  if (dueTime === null) return { dueAt: serializeApiDate(day, true), dueAllDay: true };
+  const date = set(day, {
+    hours: dueTime.getHours(),
+    minutes: dueTime.getMinutes(),
+    seconds: 0,
+    milliseconds: 0,
+  });
+  return { dueAt: serializeApiDate(date, false), dueAllDay: false };
+}
+
+/** `nextWeek` is the first Monday after `tomorrow`, so the three days always differ. */
+export function getShortcutDays(today: Date) {
+  const tomorrow = addDays(today, 1);
+  return { today, tomorrow, nextWeek: nextMonday(tomorrow) };
+}
