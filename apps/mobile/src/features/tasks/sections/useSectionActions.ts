@@ -1,24 +1,14 @@
 import { LIMITS } from "../../../api/generated/limits";
 import type { Section } from "../../../api/types";
 import { useClient } from "../../../client/hooks/useClient";
-import { createSection, deleteSection, renameSection } from "../../../client/mutations/sections";
+import { deleteSection, renameSection } from "../../../client/mutations/sections";
 import { confirmAction } from "../../../ui/overlays/confirmAction";
 import { showError } from "../../../ui/overlays/showError";
-import { promptNewName, promptRename } from "../../items/editing/promptName";
+import { promptRename } from "../../items/editing/promptName";
+import { promptNewSection } from "../properties/pickProperties";
 
 export function useSectionActions(sessionId: string) {
   const client = useClient();
-
-  /** Resolves to the new section's id, or to undefined when dismissed. */
-  function promptNewSection(): Promise<string | undefined> {
-    return promptNewName({
-      title: "New section",
-      confirmLabel: "Add",
-      maxLength: LIMITS.sectionName,
-      create: (id, name) => createSection(client, sessionId, { id, name }),
-      update: (id, changes) => renameSection(client, id, changes),
-    });
-  }
 
   async function promptRenameSection(section: Section) {
     await promptRename({
@@ -39,5 +29,9 @@ export function useSectionActions(sessionId: string) {
     if (isConfirmed) await deleteSection(client, section.id).catch(showError);
   }
 
-  return { promptNewSection, promptRenameSection, confirmDeleteSection };
+  return {
+    promptNewSection: () => promptNewSection(client, sessionId),
+    promptRenameSection,
+    confirmDeleteSection,
+  };
 }
