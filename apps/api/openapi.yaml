@@ -6772,6 +6772,10 @@ x-limits:
   tombstoneDays: 180
   minYear: 1900
   maxYear: 2999
+  recurrenceRule: 500
+  recurrenceInterval: 999
+  recurrenceCount: 999
+  recurrenceYears: 100
   fileBytes: 52428800
   avatarBytes: 10485760
   jsonBodyBytes: 1048576

@@ -1,17 +1,19 @@
 import unicodedata
-from functools import cache
 from typing import Any
-from zoneinfo import available_timezones
 
 from django.core.validators import EmailValidator
 from rest_framework import serializers
 
 from threadwork.accounts.models import Role
 from threadwork.core import limits
-from threadwork.core.fields import IdListField, LineField, TextField, TimestampField
+from threadwork.core.fields import (
+    IdListField,
+    LineField,
+    TextField,
+    TimestampField,
+    validate_time_zone,
+)
 from threadwork.core.serializers import CamelCaseSerializer, PageSerializer
-
-_get_time_zones = cache(available_timezones)
 
 
 class UserSerializer(CamelCaseSerializer):
@@ -105,11 +107,6 @@ class ActiveSignInPageSerializer(PageSerializer):
 
 class AccountJoinSerializer(CamelCaseSerializer):
     invite_code = CodeField()
-
-
-def validate_time_zone(name: str) -> None:
-    if name not in _get_time_zones():
-        raise serializers.ValidationError("This time zone isn't recognized.")
 
 
 class MeUpdateSerializer(CamelCaseSerializer):

@@ -2,7 +2,9 @@
 
 import re
 from datetime import UTC, datetime
+from functools import cache
 from typing import Any
+from zoneinfo import available_timezones
 
 from rest_framework import serializers
 
@@ -12,6 +14,13 @@ from threadwork.core.text import has_visible_character
 _UNSTORABLE_CHARACTERS = re.compile("[\x00\ud800-\udfff]")
 _LINE_BREAKS = re.compile(r"[\r\n\v\f\x1c-\x1e\x85\u2028\u2029]+")
 MAX_COUNTER = 2**31 - 1
+
+_get_time_zones = cache(available_timezones)
+
+
+def validate_time_zone(name: str) -> None:
+    if name not in _get_time_zones():
+        raise serializers.ValidationError("This time zone isn't recognized.")
 
 
 class TextField(serializers.CharField):

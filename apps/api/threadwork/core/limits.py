@@ -58,6 +58,13 @@ TOMBSTONE_DAYS = 180
 MIN_YEAR = 1900
 MAX_YEAR = 2999
 
+# Repeat rules: their length, INTERVAL and COUNT
+RECURRENCE_RULE = 500
+RECURRENCE_INTERVAL = 999
+RECURRENCE_COUNT = 999
+# Years that are searched for the next occurrence, and within which a COUNT must end
+RECURRENCE_YEARS = 100
+
 # Sizes
 FILE_BYTES = 52_428_800
 AVATAR_BYTES = 10_485_760

@@ -2,7 +2,6 @@ import math
 
 from rest_framework import serializers
 
-from threadwork.accounts.serializers import validate_time_zone
 from threadwork.core import limits
 from threadwork.core.fields import (
     ColorField,
@@ -14,6 +13,7 @@ from threadwork.core.fields import (
     ScheduleField,
     TextField,
     TimestampField,
+    validate_time_zone,
 )
 from threadwork.core.pagination import LargePageQuerySerializer, PageQuerySerializer
 from threadwork.core.rows import RowListField
