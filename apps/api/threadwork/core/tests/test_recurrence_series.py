@@ -119,10 +119,10 @@ def test_a_series_that_cannot_run_is_rejected(rule, message):
 def test_a_distant_range_expands_only_its_own_month():
     series = build_series("FREQ=DAILY;INTERVAL=2", "1900-01-01")
 
-    with patch.object(dates, "rrule", wraps=rrule) as dateutil_spy:
+    with patch.object(dates, "_expand_period", wraps=dates._expand_period) as expand_period:
         days = list(series.iterate_occurrences(parse_utc("2999-06-10"), parse_utc("2999-06-20")))
 
-    assert (len(days), dateutil_spy.rrule.call_count) == (5, 1)
+    assert (len(days), expand_period.call_count) == (5, 1)
 
 
 def test_a_range_can_span_every_datetime():
