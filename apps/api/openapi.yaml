@@ -3452,6 +3452,84 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /tasks/{taskId}/attachments:
+    get:
+      operationId: listAttachments
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+      - in: path
+        name: taskId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tasks
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FileItemPage'
+          description: ''
+        4XX:
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /tasks/{taskId}/discussion:
+    get:
+      operationId: listDiscussion
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+      - in: path
+        name: taskId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tasks
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MessagePage'
+          description: ''
+        4XX:
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /tasks/{taskId}/follow:
     get:
       operationId: getFollowState
@@ -3517,6 +3595,64 @@ paths:
       responses:
         '204':
           description: No response body
+        4XX:
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /tasks/{taskId}/subtasks:
+    get:
+      operationId: listSubtasks
+      parameters:
+      - in: path
+        name: taskId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tasks
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChecklistPage'
+          description: ''
+        4XX:
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: updateSubtasks
+      parameters:
+      - in: path
+        name: taskId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tasks
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedSubtasksUpdateRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Checklist'
+          description: ''
         4XX:
           description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
@@ -4209,9 +4345,15 @@ components:
         creatorId:
           type: string
           format: uuid
+        taskId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Set for a task's subtasks.
         messageId:
           type: string
           format: uuid
+          description: For subtasks, the card of their task.
         createdAt:
           type: string
           format: date-time
@@ -4223,6 +4365,7 @@ components:
       - messageId
       - revision
       - sessionId
+      - taskId
       - title
     ChecklistCreateRequest:
       type: object
@@ -5328,10 +5471,6 @@ components:
     PatchedChecklistUpdateRequest:
       type: object
       properties:
-        title:
-          type: string
-          minLength: 1
-          maxLength: 200
         items:
           type: array
           items:
@@ -5360,6 +5499,10 @@ components:
           maxItems: 200
         previous:
           $ref: '#/components/schemas/PreviousChecklistRequest'
+        title:
+          type: string
+          minLength: 1
+          maxLength: 200
     PatchedDeviceUpdateRequest:
       type: object
       properties:
@@ -5517,6 +5660,37 @@ components:
           type: boolean
         previous:
           $ref: '#/components/schemas/PreviousSessionRequest'
+    PatchedSubtasksUpdateRequest:
+      type: object
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChecklistItemInputRequest'
+          description: Items to add or change. Items that are not listed are kept.
+          maxItems: 200
+        deletedItemIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 200
+        itemOrder:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: Item ids in their new order. Items that are not listed follow
+            them.
+          maxItems: 200
+        itemMoves:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChecklistItemMoveRequest'
+          description: Applied last, in order. Each changes the position of one item.
+          maxItems: 200
+        previous:
+          $ref: '#/components/schemas/PreviousSubtasksRequest'
     PatchedTaskUpdateRequest:
       type: object
       properties:
@@ -5607,15 +5781,15 @@ components:
     PreviousChecklistRequest:
       type: object
       properties:
-        title:
-          type: string
-          maxLength: 200
         deletedItems:
           type: array
           items:
             $ref: '#/components/schemas/DeletedChecklistItemRequest'
           description: The text that the editor saw for each of `deletedItemIds`.
           maxItems: 200
+        title:
+          type: string
+          maxLength: 200
     PreviousEventRequest:
       type: object
       properties:
@@ -5660,6 +5834,15 @@ components:
         description:
           type: string
           maxLength: 2000
+    PreviousSubtasksRequest:
+      type: object
+      properties:
+        deletedItems:
+          type: array
+          items:
+            $ref: '#/components/schemas/DeletedChecklistItemRequest'
+          description: The text that the editor saw for each of `deletedItemIds`.
+          maxItems: 200
     PreviousTaskRequest:
       type: object
       properties:
@@ -6345,6 +6528,14 @@ components:
           nullable: true
         replyCount:
           type: integer
+          description: The undeleted messages that descend from the card, those of
+            files included.
+        attachmentCount:
+          type: integer
+        subtaskCount:
+          type: integer
+        doneSubtaskCount:
+          type: integer
         completedAt:
           type: string
           format: date-time
@@ -6364,6 +6555,7 @@ components:
       - approvalRequesterId
       - approverId
       - assigneeId
+      - attachmentCount
       - boardOrder
       - color
       - completedAt
@@ -6371,6 +6563,7 @@ components:
       - createdAt
       - creatorId
       - description
+      - doneSubtaskCount
       - dueAllDay
       - dueAt
       - id
@@ -6384,6 +6577,7 @@ components:
       - sourceMessageId
       - status
       - statusBeforeCompletion
+      - subtaskCount
       - title
     TaskCreateRequest:
       type: object

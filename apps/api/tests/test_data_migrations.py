@@ -114,3 +114,17 @@ def test_authors_in_a_discussion_follow_its_task():
     run_migration("tasks", "0006_follow_commented_tasks")
 
     assert list_follower_ids([task]) == {task.creator_id, commenter.id, replier.id}
+
+
+def test_nested_replies_and_attachments_of_existing_tasks_are_counted():
+    task = TaskFactory()
+    reply = MessageFactory(session=task.session, reply_to=task.message)
+    MessageFactory(session=task.session, reply_to=reply, deleted=True, body="")
+    file = FileItemFactory(session=task.session)
+    file.message.reply_to = reply
+    file.message.save()
+
+    run_migration("tasks", "0009_count_discussions")
+
+    task.refresh_from_db()
+    assert (task.reply_count, task.attachment_count) == (2, 1)

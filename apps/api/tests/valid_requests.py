@@ -70,6 +70,7 @@ def build_valid_input(scenario, operation_id):
         "updateSection": {"name": "Renamed"},
         "updateSession": {"name": "Renamed"},
         "updateSessionPreferences": {"notify": "none", "pinned": True},
+        "updateSubtasks": {"items": [{"text": "Proofread"}]},
         "updateTask": {"title": "Renamed"},
         "uploadFile": {"file": SimpleUploadedFile("notes.txt", b"Notes")},
     }

@@ -3,7 +3,7 @@
 `SessionWrite` wraps every save and bulk update in `record_changes`, so no service calls it.
 """
 
-from collections.abc import Collection, Iterator
+from collections.abc import Collection, Iterable, Iterator
 from contextlib import contextmanager
 from dataclasses import dataclass
 from functools import cache
@@ -48,16 +48,21 @@ class ActivityRecorder:
 
     actor_id: UUID | None
 
-    def record_action(self, item: SyncedItem, action: ActivityAction, revision: int) -> None:
-        if item.item_kind in TRACKED_FIELDS:
-            entry = self._build_entry(
+    def record_actions(
+        self, items: Iterable[SyncedItem], action: ActivityAction, revision: int
+    ) -> None:
+        entries = [
+            self._build_entry(
                 item.item_kind,
                 item.id,
                 session_id=item.session_id,
                 revision=revision,
                 action=action,
             )
-            entry.save(force_insert=True)
+            for item in items
+            if item.item_kind in TRACKED_FIELDS
+        ]
+        ActivityEntry.objects.bulk_create(entries, batch_size=INSERT_BATCH_SIZE)
 
     @contextmanager
     def record_save(self, item: SyncedItem) -> Iterator[None]:
@@ -68,7 +73,7 @@ class ActivityRecorder:
         with self.record_changes(type(item)._default_manager.filter(id=item.id)) as existing_ids:
             yield
         if not existing_ids:
-            self.record_action(item, ActivityAction.CREATED, item.revision)
+            self.record_actions([item], ActivityAction.CREATED, item.revision)
 
     @contextmanager
     def record_changes(self, items: QuerySet[Any]) -> Iterator[Collection[UUID]]:

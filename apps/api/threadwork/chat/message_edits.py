@@ -9,7 +9,7 @@ from threadwork.chat.models import Message
 from threadwork.files.deletion import delete_or_detach_message_file
 from threadwork.sessions.models import Level
 from threadwork.sessions.writes import SessionWrite, lock_item
-from threadwork.tasks.replies import update_reply_count
+from threadwork.tasks.discussions import update_discussion_counts
 
 
 def update_message(
@@ -38,4 +38,4 @@ def erase_message(write: SessionWrite, message: Message) -> None:
     if not message.deleted:
         delete_or_detach_message_file(write, message=message)
         chat.soft_delete_message(write, message)
-        update_reply_count(write, reply=message)
+        update_discussion_counts(write, reply=message)

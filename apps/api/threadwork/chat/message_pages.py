@@ -17,6 +17,8 @@ from threadwork.core.pagination import paginate_queryset
 from threadwork.core.rows import select_rows
 from threadwork.sessions.access import get_item, require_access
 from threadwork.sessions.items import ItemType, list_card_types
+from threadwork.tasks.discussions import select_discussion_ids
+from threadwork.tasks.models import Task
 
 
 @dataclass
@@ -84,6 +86,14 @@ def list_replies(
 ) -> MessagePage:
     message = get_item(user, Message.objects.all(), message_id)
     return _paginate_messages(Message.objects.filter(reply_to=message), limit, cursor)
+
+
+def list_discussion(
+    *, user: User, task_id: UUID, limit: int = 50, cursor: str | None = None
+) -> MessagePage:
+    task = get_item(user, Task.objects.all(), task_id)
+    replies = Message.objects.filter(id__in=select_discussion_ids(task))
+    return _paginate_messages(replies, limit, cursor)
 
 
 def _paginate_messages(messages: QuerySet[Message], limit: int, cursor: str | None) -> MessagePage:

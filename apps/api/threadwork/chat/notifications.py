@@ -19,9 +19,9 @@ from threadwork.notifications.models import COMMENTED_OUTCOME, Notification, Ref
 from threadwork.notifications.models import NotificationKind as Kind
 from threadwork.notifications.services import publish_feed_update
 from threadwork.sessions.writes import SessionWrite
+from threadwork.tasks.discussions import list_discussed_tasks
 from threadwork.tasks.followers import add_follower, list_follower_ids
 from threadwork.tasks.models import Task
-from threadwork.tasks.replies import list_discussed_tasks
 
 
 def notify_posted(

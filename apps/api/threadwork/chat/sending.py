@@ -16,7 +16,7 @@ from threadwork.chat.services import post_text_message
 from threadwork.core.errors import ApplicationError
 from threadwork.sessions.models import Level
 from threadwork.sessions.writes import SessionWrite, lock_session
-from threadwork.tasks.replies import update_reply_count
+from threadwork.tasks.discussions import update_discussion_counts
 
 
 @dataclass(kw_only=True)
@@ -83,5 +83,5 @@ def _write_draft(write: SessionWrite, draft: MessageDraft, *, is_id_used: bool) 
         mentions_everyone=draft.mentions_everyone,
         reply_to_id=draft.reply_to_id,
     )
-    update_reply_count(write, reply=message)
+    update_discussion_counts(write, reply=message)
     return message

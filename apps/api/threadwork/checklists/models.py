@@ -5,6 +5,7 @@ from threadwork.chat.models import Message
 from threadwork.core import limits
 from threadwork.core.models import BaseModel, create_not_empty_constraint
 from threadwork.sessions.models import ItemKind
+from threadwork.tasks.models import Task
 from threadwork.trash.models import TrashableItem
 
 
@@ -15,6 +16,8 @@ class Checklist(TrashableItem):
 
     title = models.CharField(max_length=limits.CHECKLIST_TITLE)
     creator = models.ForeignKey(User, models.PROTECT, related_name="+")
+    # Set for subtasks, which have no card of their own: `message` is then the task's card.
+    task = models.OneToOneField(Task, models.CASCADE, null=True, related_name="+")
     message = models.OneToOneField(Message, models.DO_NOTHING, related_name="+")
 
     # Set by a write, which has the items in memory before they can be queried.

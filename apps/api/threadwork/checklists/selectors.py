@@ -2,8 +2,10 @@ from uuid import UUID
 
 from threadwork.accounts.models import User
 from threadwork.checklists.models import Checklist
+from threadwork.checklists.subtasks import list_subtask_checklists
 from threadwork.core.pagination import Page, paginate_queryset
-from threadwork.sessions.access import require_access
+from threadwork.sessions.access import get_item, require_access
+from threadwork.tasks.models import Task
 
 
 def list_checklists(
@@ -15,3 +17,9 @@ def list_checklists(
     return paginate_queryset(
         checklists, ordering=["-created_at", "-id"], limit=limit, cursor=cursor
     )
+
+
+def list_subtasks(*, user: User, task_id: UUID) -> Page[Checklist]:
+    """The task's one checklist, or none if it never had a subtask."""
+    task = get_item(user, Task.objects.all(), task_id)
+    return Page(list(list_subtask_checklists([task])))

@@ -18,7 +18,8 @@ class ChecklistSerializer(SyncedItemSerializer):
     # Load lists with prefetch_related("items").
     items = ChecklistItemSerializer(many=True, source="ordered_items")
     creator_id = serializers.UUIDField()
-    message_id = serializers.UUIDField()
+    task_id = serializers.UUIDField(allow_null=True, help_text="Set for a task's subtasks.")
+    message_id = serializers.UUIDField(help_text="For subtasks, the card of their task.")
     created_at = TimestampField()
 
 
@@ -34,14 +35,17 @@ class DeletedChecklistItemSerializer(PreviousChecklistItemSerializer):
     id = serializers.UUIDField()
 
 
-class PreviousChecklistSerializer(CamelCaseSerializer):
-    title = PreviousLineField(max_length=limits.CHECKLIST_TITLE)
+class PreviousSubtasksSerializer(CamelCaseSerializer):
     deleted_items = serializers.ListField(
         child=DeletedChecklistItemSerializer(),
         max_length=limits.CHECKLIST_ITEMS,
         required=False,
         help_text="The text that the editor saw for each of `deletedItemIds`.",
     )
+
+
+class PreviousChecklistSerializer(PreviousSubtasksSerializer):
+    title = PreviousLineField(max_length=limits.CHECKLIST_TITLE)
 
 
 class ChecklistItemMoveSerializer(CamelCaseSerializer):
@@ -67,8 +71,7 @@ class ChecklistCreateSerializer(CamelCaseSerializer):
     items = ItemListField(max_length=limits.CHECKLIST_ITEMS, required=False)
 
 
-class ChecklistUpdateSerializer(CamelCaseSerializer):
-    title = LineField(max_length=limits.CHECKLIST_TITLE, required=False)
+class SubtasksUpdateSerializer(CamelCaseSerializer):
     items = ItemListField(
         max_length=limits.CHECKLIST_ITEMS,
         required=False,
@@ -86,6 +89,11 @@ class ChecklistUpdateSerializer(CamelCaseSerializer):
         required=False,
         help_text="Applied last, in order. Each changes the position of one item.",
     )
+    previous = PreviousSubtasksSerializer(required=False)
+
+
+class ChecklistUpdateSerializer(SubtasksUpdateSerializer):
+    title = LineField(max_length=limits.CHECKLIST_TITLE, required=False)
     previous = PreviousChecklistSerializer(required=False)
 
 

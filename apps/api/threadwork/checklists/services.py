@@ -1,4 +1,5 @@
 from collections.abc import Collection, Sequence
+from typing import Any
 from uuid import UUID, uuid4
 
 from threadwork.accounts.models import User
@@ -13,10 +14,17 @@ from threadwork.checklists.items import (
     save_items,
 )
 from threadwork.checklists.models import Checklist
+from threadwork.checklists.subtasks import (
+    build_subtask_checklist,
+    list_subtask_checklists,
+    require_no_task,
+    update_subtask_counts,
+)
 from threadwork.core.errors import NotFoundError
 from threadwork.sessions.edit_conflicts import Values, find_edit_conflicts, raise_edit_conflicts
 from threadwork.sessions.models import Level
-from threadwork.sessions.writes import lock_item, lock_session
+from threadwork.sessions.writes import SessionWrite, lock_item, lock_session
+from threadwork.tasks.models import Task
 
 
 def create_checklist(
@@ -37,34 +45,19 @@ def create_checklist(
         return checklist
 
 
-def update_checklist(
-    *,
-    user: User,
-    checklist_id: UUID,
-    title: str | None = None,
-    items: Sequence[ItemInput] = (),
-    deleted_item_ids: Collection[UUID] = (),
-    item_order: Sequence[UUID] = (),
-    item_moves: Sequence[ItemMove] = (),
-    previous: Values | None = None,
-) -> Checklist:
-    """Apply a diff, so that concurrent changes to other items and fields are kept."""
+def update_checklist(*, user: User, checklist_id: UUID, **changes: Any) -> Checklist:
+    """`changes` are the fields of `ChecklistUpdateSerializer`."""
     with lock_item(user, Checklist, checklist_id, Level.EDIT) as (write, checklist):
-        previous_items = (previous or {}).get("deleted_items", [])
-        deleted_items = [item for item in previous_items if item["id"] in deleted_item_ids]
-        raise_edit_conflicts(
-            find_edit_conflicts(checklist, {"title": title} if title else {}, previous)
-            + find_item_conflicts(checklist, items=items, deleted_items=deleted_items)
-        )
-        checklist.title = title or checklist.title
-        delete_items(checklist, deleted_item_ids)
-        items = exclude_deleted_items(checklist, items)
-        checklist.loaded_items = save_items(
-            checklist, items=items, item_order=item_order, item_moves=item_moves
-        )
-        write.save_item(checklist)
-        if title is not None:
-            rename_card(write, message_id=checklist.message_id, preview=title)
+        _apply_changes(write, checklist, **changes)
+        return checklist
+
+
+def update_subtasks(*, user: User, task_id: UUID, **changes: Any) -> Checklist:
+    """Creates the checklist on first use. `changes` are those of `SubtasksUpdateSerializer`."""
+    with lock_item(user, Task, task_id, Level.EDIT) as (write, task):
+        checklist = list_subtask_checklists([task]).first()
+        checklist = checklist or build_subtask_checklist(task, creator_id=user.id)
+        _apply_changes(write, checklist, **changes)
         return checklist
 
 
@@ -78,4 +71,37 @@ def set_item_done(*, user: User, checklist_id: UUID, item_id: UUID, done: bool) 
             item.done = done
             item.save(update_fields=["done"])
             write.save_item(checklist)
+            update_subtask_counts(write, checklist)
         return checklist
+
+
+def _apply_changes(
+    write: SessionWrite,
+    checklist: Checklist,
+    *,
+    title: str | None = None,
+    items: Sequence[ItemInput] = (),
+    deleted_item_ids: Collection[UUID] = (),
+    item_order: Sequence[UUID] = (),
+    item_moves: Sequence[ItemMove] = (),
+    previous: Values | None = None,
+) -> None:
+    """Apply a diff, so that concurrent changes to other items and fields are kept."""
+    if title not in (None, checklist.title):
+        require_no_task(checklist)
+    previous_items = (previous or {}).get("deleted_items", [])
+    deleted_items = [item for item in previous_items if item["id"] in deleted_item_ids]
+    raise_edit_conflicts(
+        find_edit_conflicts(checklist, {"title": title} if title else {}, previous)
+        + find_item_conflicts(checklist, items=items, deleted_items=deleted_items)
+    )
+    checklist.title = title or checklist.title
+    delete_items(checklist, deleted_item_ids)
+    items = exclude_deleted_items(checklist, items)
+    checklist.loaded_items = save_items(
+        checklist, items=items, item_order=item_order, item_moves=item_moves
+    )
+    write.save_item(checklist)
+    update_subtask_counts(write, checklist)
+    if title is not None:
+        rename_card(write, message_id=checklist.message_id, preview=title)

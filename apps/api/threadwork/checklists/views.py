@@ -5,21 +5,23 @@ from rest_framework.decorators import action
 from rest_framework.request import Request
 from rest_framework.response import Response
 
-from threadwork.accounts.views.base import SignedInViewSet
+from threadwork.accounts.views.base import SignedInView, SignedInViewSet
 from threadwork.checklists.deletion import delete_checklist
 from threadwork.checklists.models import Checklist
-from threadwork.checklists.selectors import list_checklists
+from threadwork.checklists.selectors import list_checklists, list_subtasks
 from threadwork.checklists.serializers import (
     ChecklistCreateSerializer,
     ChecklistItemUpdateSerializer,
     ChecklistPageSerializer,
     ChecklistSerializer,
     ChecklistUpdateSerializer,
+    SubtasksUpdateSerializer,
 )
 from threadwork.checklists.services import (
     create_checklist,
     set_item_done,
     update_checklist,
+    update_subtasks,
 )
 from threadwork.core.pagination import PageQuerySerializer
 from threadwork.core.serializers import validate_input
@@ -84,4 +86,21 @@ class ChecklistViewSet(SignedInViewSet):
         checklist = set_item_done(
             user=self.user, checklist_id=checklist_id, item_id=item_id, **fields
         )
+        return Response(ChecklistSerializer(checklist).data)
+
+
+class SubtasksView(SignedInView):
+    @extend_schema(operation_id="list_subtasks", responses=ChecklistPageSerializer)
+    def get(self, request: Request, task_id: UUID) -> Response:
+        page = list_subtasks(user=self.user, task_id=task_id)
+        return Response(ChecklistPageSerializer(page).data)
+
+    @extend_schema(
+        operation_id="update_subtasks",
+        request=SubtasksUpdateSerializer,
+        responses=ChecklistSerializer,
+    )
+    def patch(self, request: Request, task_id: UUID) -> Response:
+        changes = validate_input(SubtasksUpdateSerializer, request.data)
+        checklist = update_subtasks(user=self.user, task_id=task_id, **changes)
         return Response(ChecklistSerializer(checklist).data)

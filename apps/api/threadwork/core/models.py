@@ -8,6 +8,8 @@ from threadwork.core.text import fold_text
 
 # Keeps an INSERT of up to 21 columns below PostgreSQL's limit of 65,535 parameters.
 INSERT_BATCH_SIZE = 3000
+# The same for up to 65 columns.
+WIDE_INSERT_BATCH_SIZE = 1000
 
 
 class BaseModel(models.Model):

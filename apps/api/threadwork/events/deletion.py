@@ -20,5 +20,5 @@ def restore_event(write: SessionWrite, entry: TrashEntry) -> None:
     write.require_full_session()
     event = untrash_item(Event, entry)
     write.save_item(event)
-    write.record_activity(event, ActivityAction.RESTORED)
+    write.record_activity([event], ActivityAction.RESTORED)
     reattach_card(write, event.message, item_id=event.id, preview=event.title)

@@ -10,6 +10,7 @@ from threadwork.files.storage import delete_after_commit
 from threadwork.sessions.models import Level, SessionType, Tombstone
 from threadwork.sessions.writes import SessionWrite, lock_item
 from threadwork.tasks.attachments import record_attachment_change
+from threadwork.tasks.discussions import update_discussion_counts
 from threadwork.trash.models import TrashEntry
 from threadwork.trash.services import trash_item, untrash_item
 
@@ -31,7 +32,9 @@ def delete_file(*, user: User, file_id: UUID) -> Tombstone:
         if file.message_id is not None:
             detach_card(write, message_id=file.message_id)
         record_attachment_change(write, message_ids=[file.message_id])
-        return trash_item(write, file, title=file.name)
+        tombstone = trash_item(write, file, title=file.name)
+        update_discussion_counts(write, reply=file.message)
+        return tombstone
 
 
 def delete_or_detach_message_file(write: SessionWrite, *, message: Message) -> None:
@@ -54,6 +57,7 @@ def restore_file(write: SessionWrite, entry: TrashEntry) -> None:
         write.save_item(file)
         reattach_card(write, file.message, item_id=file.id, preview=file.name)
         record_attachment_change(write, message_ids=[file.message_id])
+        update_discussion_counts(write, reply=file.message)
     elif _needs_message(write, file):
         post_card(write, file, preview=file.name)
     else:

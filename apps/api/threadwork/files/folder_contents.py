@@ -17,6 +17,7 @@ from threadwork.core.expressions import IsAnyOf
 from threadwork.files.models import FileItem
 from threadwork.sessions.models import Session
 from threadwork.sessions.writes import SessionWrite, lock_sessions
+from threadwork.tasks.discussions import update_attachment_counts
 from threadwork.trash.models import TrashEntry
 from threadwork.trash.services import trash_contents, untrash_contents
 
@@ -33,6 +34,12 @@ class FolderRestoringError(ApplicationError):
 
 def list_pending_files() -> QuerySet[FileItem]:
     return FileItem.with_trash.filter(trash_entry=None, folder__trash_entry__isnull=False)
+
+
+def list_reply_ids(files: QuerySet[FileItem]) -> list[UUID]:
+    """The messages of `files` that are replies. Only their files can be attached to a task."""
+    replies = files.filter(message__reply_to__isnull=False, message__deleted=False)
+    return list(replies.values_list("message", flat=True))
 
 
 def trash_next_files(write: SessionWrite, entry_id: UUID) -> bool:
@@ -61,6 +68,7 @@ def untrash_next_files(write: SessionWrite, entry_id: UUID) -> bool:
     batch.filter(message__deleted=True).update(message=None)
     reattach_cards(write, batch, preview_field="name")
     untrash_contents(write, batch)
+    update_attachment_counts(write, message_ids=list_reply_ids(batch))
     return trashed.exists()
 
 

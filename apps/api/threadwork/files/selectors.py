@@ -8,7 +8,9 @@ from threadwork.core.pagination import Page, paginate_queryset
 from threadwork.core.rows import select_rows
 from threadwork.files.models import FileItem, Folder
 from threadwork.files.serializers import FileItemSerializer
-from threadwork.sessions.access import require_access
+from threadwork.sessions.access import get_item, require_access
+from threadwork.tasks.discussions import select_discussion_ids
+from threadwork.tasks.models import Task
 
 NEWEST_FIRST = ["-created_at", "-id"]
 
@@ -33,6 +35,12 @@ def list_media(*, user: User, session_id: UUID, **page: Any) -> Page[Any]:
     require_access(user, session_id)
     images = FileItem.objects.filter(session=session_id, is_image=True)
     return paginate_queryset(select_file_rows(images), ordering=NEWEST_FIRST, **page)
+
+
+def list_attachments(*, user: User, task_id: UUID, **page: Any) -> Page[Any]:
+    task = get_item(user, Task.objects.all(), task_id)
+    files = FileItem.objects.filter(message__in=select_discussion_ids(task))
+    return paginate_queryset(select_file_rows(files), ordering=NEWEST_FIRST, **page)
 
 
 def select_file_rows(files: QuerySet[FileItem]) -> QuerySet[Any, Any]:

@@ -26,7 +26,7 @@ from threadwork.sessions.models import Level
 from threadwork.sessions.tombstones import find_existing_by_id
 from threadwork.sessions.writes import SessionWrite, lock_session
 from threadwork.tasks.attachments import record_attachment_change
-from threadwork.tasks.replies import update_reply_count
+from threadwork.tasks.discussions import update_discussion_counts
 
 _VALID_MIME = re.compile(r"[a-z0-9.+-]{1,100}/[a-z0-9.+_-]{1,150}")
 
@@ -93,5 +93,5 @@ def upload_file(
         keep_bytes(path)
         file.storage_path = path
         message = _post_file(write, file, folder_id=folder_id, reply_to_id=reply_to_id)
-        update_reply_count(write, reply=message)
+        update_discussion_counts(write, reply=message)
         return file

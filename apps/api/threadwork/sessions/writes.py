@@ -7,7 +7,7 @@ Each content event takes one revision, so a client detects a missed event as a g
 two locks on one session: pass `write` down instead.
 """
 
-from collections.abc import Iterable, Iterator
+from collections.abc import Iterable, Iterator, Sequence
 from contextlib import contextmanager
 from typing import Any
 from uuid import UUID
@@ -19,7 +19,8 @@ from threadwork.accounts.models import User
 from threadwork.activity.models import ActivityAction
 from threadwork.activity.recording import ActivityRecorder
 from threadwork.core.errors import ApplicationError, InvalidFieldError, NotFoundError
-from threadwork.core.models import INSERT_BATCH_SIZE
+from threadwork.core.expressions import IsAnyOf
+from threadwork.core.models import INSERT_BATCH_SIZE, WIDE_INSERT_BATCH_SIZE
 from threadwork.core.realtime import close_room, get_session_room, publish_event
 from threadwork.sessions.access import Item, get_levels, require_level, require_unarchived
 from threadwork.sessions.direct_names import personalize_sessions
@@ -88,6 +89,35 @@ class SessionWrite:
         payload = get_item_type(item.item_kind).serializer(item).data
         publish_event(event or f"{item.item_kind}:update", payload, user_ids=self.levels)
 
+    def insert_items(self, items: Sequence[Item]) -> None:
+        """Insert `items` of one kind. One is published, and several are a bulk write."""
+        if len(items) == 1:
+            self.save_item(items[0])
+        elif items:
+            self._assign_bulk_revision(items)
+            type(items[0])._base_manager.bulk_create(items, batch_size=WIDE_INSERT_BATCH_SIZE)
+            self.record_activity(items, ActivityAction.CREATED)
+
+    def save_items(self, items: Sequence[Item]) -> None:
+        """Update `items` of one kind, loaded under this lock. Published like `insert_items`."""
+        if len(items) == 1:
+            self.save_item(items[0])
+        elif items:
+            self._assign_bulk_revision(items)
+            model = type(items[0])
+            stored_items = model._base_manager.filter(IsAnyOf("id", [item.id for item in items]))
+            with self._create_recorder().record_changes(stored_items):
+                # An upsert, because `bulk_update` takes time quadratic in the number of rows.
+                model._base_manager.bulk_create(
+                    items,
+                    batch_size=WIDE_INSERT_BATCH_SIZE,
+                    update_conflicts=True,
+                    unique_fields=["id"],
+                    update_fields=[
+                        field.name for field in model._meta.fields if not field.primary_key
+                    ],
+                )
+
     def delete_item(self, item: SyncedItem) -> Tombstone:
         """Delete `item` permanently, and publish `<kind>:delete`."""
         type(item)._default_manager.filter(id=item.id).delete()
@@ -129,9 +159,9 @@ class SessionWrite:
             batch_size=INSERT_BATCH_SIZE,
         )
 
-    def record_activity(self, item: SyncedItem, action: ActivityAction) -> None:
-        """For a deletion or restore. `save_item` and `update_items` record everything else."""
-        self._create_recorder().record_action(item, action, self.session.revision)
+    def record_activity(self, items: Iterable[SyncedItem], action: ActivityAction) -> None:
+        """For a deletion, restore or move. The methods that save record everything else."""
+        self._create_recorder().record_actions(items, action, self.session.revision)
 
     def reserve_bulk_revision(self) -> int:
         """The revision for rows written with `bulk_create` or `bulk_update`."""
@@ -178,6 +208,11 @@ class SessionWrite:
             [session] = personalize_sessions([self.session], user_id)
             payload = SessionUpdateSerializer(session).data
             publish_event("session:update", payload, user_ids=[user_id])
+
+    def _assign_bulk_revision(self, items: Iterable[SyncedItem]) -> None:
+        revision = self.reserve_bulk_revision()
+        for item in items:
+            item.session, item.revision = self.session, revision
 
     def _create_recorder(self) -> ActivityRecorder:
         return ActivityRecorder(actor_id=self._activity_actor_id)

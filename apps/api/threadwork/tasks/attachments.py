@@ -9,9 +9,9 @@ from django.db.models import F, QuerySet
 from threadwork.core.expressions import IsAnyOf
 from threadwork.sessions.writes import SessionWrite
 from threadwork.tasks.approvals import apply_approval_rules, reset_approvals
+from threadwork.tasks.discussions import list_discussed_tasks
 from threadwork.tasks.models import Approval, Task
 from threadwork.tasks.notifications import notify_approvers, notify_change, withdraw_reset_approvals
-from threadwork.tasks.replies import list_discussed_tasks
 
 
 def record_attachment_change(

@@ -77,10 +77,14 @@ class Task(TrashableItem):
     # Advances when the title, the description or an attachment changes.
     content_version = models.PositiveIntegerField(default=0, db_default=0)
     creator = models.ForeignKey(User, models.PROTECT, related_name="+")
-    # The task's card. The undeleted replies to it are the task's discussion.
+    # The task's card. The replies that descend from it are the task's discussion.
     message = models.OneToOneField(Message, models.DO_NOTHING, related_name="+")
     source_message = models.ForeignKey(Message, models.DO_NOTHING, null=True, related_name="+")
+    # Stored, so that a list needs no statement for them. See `discussions` and `subtasks`.
     reply_count = models.PositiveIntegerField(default=0)
+    attachment_count = models.PositiveIntegerField(default=0, db_default=0)
+    subtask_count = models.PositiveIntegerField(default=0, db_default=0)
+    done_subtask_count = models.PositiveIntegerField(default=0, db_default=0)
     completed_at = models.DateTimeField(null=True)
     status_before_completion = models.CharField(max_length=16, choices=TaskStatus, null=True)
 

@@ -63,7 +63,12 @@ class TaskSerializer(SyncedItemSerializer):
     creator_id = serializers.UUIDField()
     message_id = serializers.UUIDField()
     source_message_id = serializers.UUIDField(allow_null=True)
-    reply_count = serializers.IntegerField()
+    reply_count = serializers.IntegerField(
+        help_text="The undeleted messages that descend from the card, those of files included."
+    )
+    attachment_count = serializers.IntegerField()
+    subtask_count = serializers.IntegerField()
+    done_subtask_count = serializers.IntegerField()
     completed_at = TimestampField(allow_null=True)
     status_before_completion = serializers.ChoiceField(TaskStatus.choices, allow_null=True)
     created_at = TimestampField()

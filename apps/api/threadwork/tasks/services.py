@@ -9,6 +9,7 @@ from threadwork.accounts.models import User
 from threadwork.chat.cards import post_card, rename_card
 from threadwork.chat.models import Message
 from threadwork.chat.notifications import notify_posted
+from threadwork.checklists.subtasks import rename_subtasks
 from threadwork.core.errors import InvalidFieldError
 from threadwork.sessions.edit_conflicts import Values, check_edit_conflicts
 from threadwork.sessions.models import Level
@@ -16,8 +17,8 @@ from threadwork.sessions.writes import SessionWrite, lock_item, lock_session
 from threadwork.tasks import notifications
 from threadwork.tasks.approvals import apply_approval_rules, apply_decision
 from threadwork.tasks.board_order import assign_board_order
+from threadwork.tasks.discussions import update_discussion_counts
 from threadwork.tasks.models import Section, Task, TaskStatus
-from threadwork.tasks.replies import update_reply_count
 
 
 def create_task(
@@ -41,7 +42,7 @@ def create_task(
         assign_board_order(write, task, board_order)
 
         card = post_card(write, task, preview=task.title, reply_to=task.source_message)
-        update_reply_count(write, reply=card)
+        update_discussion_counts(write, reply=card)
         notified_ids = notifications.notify_roles(write, previous=original, task=task)
         notify_posted(write, [card], notified_ids=notified_ids)
         return task
@@ -64,6 +65,7 @@ def update_task(
         write.save_item(task)
         if task.title != original.title:
             rename_card(write, message_id=task.message_id, preview=task.title)
+            rename_subtasks(write, task)
             notifications.refresh_feeds(task)
         notifications.notify_change(write, previous=original, task=task)
         return task

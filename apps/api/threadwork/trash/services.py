@@ -51,7 +51,7 @@ def trash_item(
     )
     item.save(update_fields=["trash_entry"])
     tombstone = write.record_deletion(item)
-    write.record_activity(item, ActivityAction.DELETED)
+    write.record_activity([item], ActivityAction.DELETED)
     return tombstone
 
 

@@ -8,8 +8,12 @@ from rest_framework.response import Response
 from threadwork.accounts.views.base import SignedInView, SignedInViewSet
 from threadwork.activity.selectors import list_activity
 from threadwork.activity.serializers import ActivityPageSerializer
+from threadwork.chat.message_pages import list_discussion
+from threadwork.chat.serializers import MessagePageSerializer
 from threadwork.core.pagination import LargePageQuerySerializer, PageQuerySerializer
 from threadwork.core.serializers import validate_input
+from threadwork.files.selectors import list_attachments
+from threadwork.files.serializers import FileItemPageSerializer
 from threadwork.sessions.access import get_item
 from threadwork.sessions.serializers import DeletionSerializer
 from threadwork.tasks.deletion import delete_task
@@ -83,6 +87,28 @@ class TaskViewSet(SignedInViewSet):
         query = validate_input(PageQuerySerializer, request.query_params)
         page = list_activity(user=self.user, model=Task, item_id=task_id, **query)
         return Response(ActivityPageSerializer(page).data)
+
+    @extend_schema(
+        operation_id="list_discussion",
+        parameters=[PageQuerySerializer],
+        responses=MessagePageSerializer,
+    )
+    @action(detail=True, url_path="discussion")
+    def list_discussion(self, request: Request, task_id: UUID) -> Response:
+        query = validate_input(PageQuerySerializer, request.query_params)
+        page = list_discussion(user=self.user, task_id=task_id, **query)
+        return Response(MessagePageSerializer(page).data)
+
+    @extend_schema(
+        operation_id="list_attachments",
+        parameters=[PageQuerySerializer],
+        responses=FileItemPageSerializer,
+    )
+    @action(detail=True, url_path="attachments")
+    def list_attachments(self, request: Request, task_id: UUID) -> Response:
+        query = validate_input(PageQuerySerializer, request.query_params)
+        page = list_attachments(user=self.user, task_id=task_id, **query)
+        return Response(FileItemPageSerializer(page).data)
 
 
 class TaskFollowView(SignedInView):
