@@ -68,6 +68,7 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
       getInitialUrl: jest.fn().mockResolvedValue(null),
       subscribe: mockSubscription(),
       openUrl: mockAsyncCommand(),
+      openMap: mockAsyncCommand(),
       openSettings: mockAsyncCommand(),
       shareText: mockAsyncCommand(),
     },

@@ -25,6 +25,9 @@ export const fakeLinks: Links = {
     if (url.startsWith("threadwork://")) emitLink(url);
     else window.open(url, "_blank", "noopener");
   },
+  async openMap(query) {
+    showSystemBanner({ testId: "maps-banner", title: "Maps", body: query });
+  },
   async openSettings() {
     linkRecords.settingsOpenCount += 1;
     showSystemBanner({

@@ -1,10 +1,10 @@
-/** The entries of `fields` that are not identical in `savedFields`. */
+/** The entries of `fields` that differ in `savedFields`. Arrays and objects are compared by content. */
 export function pickChangedFields<Fields extends object>(
   savedFields: NoInfer<Fields>,
   fields: Fields,
 ): Partial<Fields> {
   const entries = Object.entries(fields).filter(
-    ([name, value]) => value !== savedFields[name as keyof Fields],
+    ([name, value]) => JSON.stringify(value) !== JSON.stringify(savedFields[name as keyof Fields]),
   );
   return Object.fromEntries(entries) as Partial<Fields>;
 }

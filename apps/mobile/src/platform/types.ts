@@ -170,6 +170,8 @@ export interface Links {
   getInitialUrl: () => Promise<string | null>;
   subscribe: (listener: (url: string) => void) => Unsubscribe;
   openUrl: (url: string) => Promise<void>;
+  /** Searches for `query`, an address or the name of a place, in the maps app. */
+  openMap: (query: string) => Promise<void>;
   openSettings: () => Promise<void>;
   shareText: (text: string) => Promise<void>;
 }

@@ -4,7 +4,7 @@ import Trash from "lucide-react-native/icons/trash";
 
 import { useClient } from "../../client/hooks/useClient";
 import { IconButton } from "../../ui/IconButton";
-import { showActionSheet } from "../../ui/overlays/showActionSheet";
+import { showActionSheet, type SheetAction } from "../../ui/overlays/showActionSheet";
 import { showError } from "../../ui/overlays/showError";
 import type { CardKind } from "./itemPresentations";
 import { copyLink } from "./sessionLinks";
@@ -13,12 +13,14 @@ import { showUndoToast } from "./showUndoToast";
 interface ItemMenuButtonProps {
   kind: CardKind;
   item: { id: string; sessionId: string; title: string };
+  /** Listed between Copy link and Delete. */
+  actions?: readonly (SheetAction | false)[];
   /** Omit when the user cannot delete the item. */
   onDelete?: () => Promise<void>;
 }
 
-/** The header menu of an item's screen: Copy link and Delete. */
-export function ItemMenuButton({ kind, item, onDelete }: ItemMenuButtonProps) {
+/** The header menu of an item's screen: Copy link, `actions` and Delete. */
+export function ItemMenuButton({ kind, item, actions = [], onDelete }: ItemMenuButtonProps) {
   const client = useClient();
 
   async function deleteWithUndo(deleteItem: () => Promise<void>) {
@@ -31,6 +33,7 @@ export function ItemMenuButton({ kind, item, onDelete }: ItemMenuButtonProps) {
     showActionSheet({
       actions: [
         { label: "Copy link", icon: Link, onPress: () => void copyLink(client.serverUrl, target) },
+        ...actions,
         onDelete !== undefined && {
           label: `Delete ${kind}`,
           icon: Trash,

@@ -52,6 +52,9 @@ interface ItemEditorOptions<Item, Values extends FieldValues, Changes> {
   errorFieldNames: readonly FieldPath<Values>[];
 }
 
+/** A function is called after the save, so the action can depend on its result. */
+type CloseAction = NavigationAction | (() => NavigationAction);
+
 function isEmpty(changes: object): boolean {
   return Object.keys(changes).length === 0;
 }
@@ -164,13 +167,13 @@ export function useItemEditor<
   }
 
   /** Dispatches `action` without the unsaved-changes confirmation. */
-  function closeEditor(action: NavigationAction = CommonActions.goBack()) {
+  function closeEditor(action: CloseAction = CommonActions.goBack()) {
     allowLeaving();
     // If the user left during a request, `action` would close the screen that is focused now.
     if (navigation.isFocused()) navigation.dispatch(action);
   }
 
-  async function saveAndClose(action?: NavigationAction) {
+  async function saveAndClose(action?: CloseAction) {
     if (!(await saveItem())) return;
     if (hasUnsavedChanges(store.getState())) {
       showToast({ message: "Saved. Save again to keep what you changed since." });

@@ -1,4 +1,4 @@
-import { Linking, Share } from "react-native";
+import { Linking, Platform, Share } from "react-native";
 
 import { createLinks } from "./links";
 
@@ -20,6 +20,15 @@ test("a subscriber receives links while the app runs", () => {
   Linking.addEventListener.mock.lastCall[1]({ url });
 
   expect(listener).toHaveBeenCalledWith(url);
+});
+
+test("openMap searches the platform's maps app for the encoded query", async () => {
+  await createLinks().openMap("Café & Bar (2nd floor)");
+
+  const searchUrl = { ios: "https://maps.apple.com/?q=", android: "geo:0,0?q=" }[Platform.OS];
+  expect(Linking.openURL).toHaveBeenLastCalledWith(
+    `${searchUrl}Caf%C3%A9%20%26%20Bar%20%282nd%20floor%29`,
+  );
 });
 
 test("shareText opens the share sheet", async () => {

@@ -1,4 +1,4 @@
-import { Linking, Share } from "react-native";
+import { Linking, Platform, Share } from "react-native";
 
 import type { Links } from "../types";
 
@@ -18,6 +18,12 @@ export function createLinks(): Links {
     },
     async openUrl(url) {
       await Linking.openURL(url);
+    },
+    async openMap(query) {
+      const searchUrl = Platform.OS === "ios" ? "https://maps.apple.com/?q=" : "geo:0,0?q=";
+      // Android reads text in parentheses as the label of a coordinate.
+      const encodedQuery = encodeURIComponent(query).replaceAll("(", "%28").replaceAll(")", "%29");
+      await Linking.openURL(searchUrl + encodedQuery);
     },
     openSettings: () => Linking.openSettings(),
     async shareText(text) {
