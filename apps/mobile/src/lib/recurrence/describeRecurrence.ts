@@ -1,0 +1,101 @@
+import { formatDate } from "../dateFormat";
+import { getFirstDayOfWeek } from "../deviceLocale";
+import type { Recurrence } from "./recurrence";
+import {
+  getYearlyDate,
+  LAST_MONTH_DAY,
+  LAST_ORDINAL,
+  readRule,
+  WORKDAYS,
+  type Frequency,
+  type RepeatEnd,
+  type RepeatPattern,
+} from "./repeatPattern";
+
+const UNITS = { daily: "day", weekly: "week", monthly: "month", yearly: "year" };
+const ADVERBS = { daily: "Daily", weekly: "Weekly", monthly: "Monthly", yearly: "Yearly" };
+const DAY_SUFFIXES: Record<number, string> = { 1: "st", 2: "nd", 3: "rd" };
+const ORDINAL_NAMES = ["first", "second", "third", "fourth"];
+
+/** The weekdays in the order of the device's calendar. 0 is Sunday. */
+export function listWeekdays(): number[] {
+  return [0, 1, 2, 3, 4, 5, 6].map((offset) => (getFirstDayOfWeek() + offset) % 7);
+}
+
+export function formatWeekday(weekday: number, width: "long" | "short" | "narrow" = "long") {
+  // 1 January 2023 was a Sunday.
+  return formatDate(new Date(2023, 0, 1 + weekday), { weekday: width });
+}
+
+/** "1st", "22nd" or "last day". */
+export function formatMonthDay(monthDay: number): string {
+  if (monthDay === LAST_MONTH_DAY) return "last day";
+  const isTeen = monthDay > 10 && monthDay < 20;
+  return `${monthDay}${(!isTeen && DAY_SUFFIXES[monthDay % 10]) || "th"}`;
+}
+
+/** "second" or "last". */
+export function formatOrdinal(ordinal: number): string {
+  return (ordinal !== LAST_ORDINAL && ORDINAL_NAMES[ordinal - 1]) || "last";
+}
+
+/** "week" or "2 weeks". */
+export function formatInterval(frequency: Frequency, interval: number): string {
+  return interval === 1 ? UNITS[frequency] : `${interval} ${UNITS[frequency]}s`;
+}
+
+function isEveryWorkday({ frequency, interval, weekdays }: RepeatPattern): boolean {
+  return frequency === "weekly" && interval === 1 && weekdays.join() === WORKDAYS.join();
+}
+
+function describeWeekdays(weekdays: number[]): string {
+  const names = listWeekdays()
+    .filter((weekday) => weekdays.includes(weekday))
+    .map((weekday) => formatWeekday(weekday, weekdays.length > 2 ? "short" : "long"));
+  return names.length > 1 ? `${names.slice(0, -1).join(", ")} and ${names.at(-1)}` : names.join();
+}
+
+function describeDays(pattern: RepeatPattern): string {
+  switch (pattern.frequency) {
+    case "daily":
+      return "";
+    case "weekly":
+      return ` on ${describeWeekdays(pattern.weekdays)}`;
+    case "monthly":
+      return pattern.monthlyBy === "date"
+        ? ` on the ${formatMonthDay(pattern.monthDay)}`
+        : ` on the ${formatOrdinal(pattern.ordinal)} ${formatWeekday(pattern.ordinalWeekday)}`;
+    case "yearly":
+      return ` on ${formatDate(getYearlyDate(pattern), { day: "numeric", month: "long" })}`;
+  }
+}
+
+function describeEnd(end: RepeatEnd, now: Date): string {
+  if (end.type === "never") return "";
+  if (end.type === "count") return end.count === 1 ? ", once" : `, ${end.count} times`;
+  const year = end.lastDay.getFullYear() === now.getFullYear() ? undefined : "numeric";
+  return `, until ${formatDate(end.lastDay, { day: "numeric", month: "long", year })}`;
+}
+
+/** "Every 2 weeks on Monday, until 30 August". */
+export function describePattern(pattern: RepeatPattern, now = new Date()): string {
+  const schedule = isEveryWorkday(pattern)
+    ? "weekday"
+    : formatInterval(pattern.frequency, pattern.interval) + describeDays(pattern);
+  return `Every ${schedule}${describeEnd(pattern.end, now)}`;
+}
+
+/** `startDate` is the due date or start, from which a rule that names no days takes them. */
+export function describeRecurrence({ rule }: Recurrence, startDate: Date, now = new Date()) {
+  const pattern = readRule(rule, startDate);
+  return pattern ? describePattern(pattern, now) : "Repeats on a custom schedule";
+}
+
+/** "Weekly", "Weekdays" or "Every 2 weeks". */
+export function describeRecurrenceShort({ rule }: Recurrence): string {
+  const pattern = readRule(rule, new Date());
+  if (!pattern) return "Repeats";
+  if (isEveryWorkday(pattern)) return "Weekdays";
+  const { frequency, interval } = pattern;
+  return interval === 1 ? ADVERBS[frequency] : `Every ${formatInterval(frequency, interval)}`;
+}
