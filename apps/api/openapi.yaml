@@ -1405,6 +1405,26 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /me/task-session:
+    post:
+      operationId: openTaskSession
+      tags:
+      - me
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
+        4XX:
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /me/tasks:
     get:
       operationId: listMyTasks
@@ -3137,6 +3157,11 @@ paths:
           maximum: 2000
           minimum: 1
       - in: query
+        name: overdue
+        schema:
+          type: boolean
+        description: Only open tasks whose due time, or whole due day, has passed.
+      - in: query
         name: priority
         schema:
           type: array
@@ -3223,6 +3248,39 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Task'
+          description: ''
+        4XX:
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sessions/{sessionId}/tasks/bulk:
+    post:
+      operationId: createTasks
+      parameters:
+      - in: path
+        name: sessionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sessions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TasksCreateRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TaskChanges'
           description: ''
         4XX:
           description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
@@ -3530,6 +3588,38 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /tasks/{taskId}/duplicate:
+    post:
+      operationId: duplicateTask
+      parameters:
+      - in: path
+        name: taskId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tasks
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TaskDuplicateRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TaskChanges'
+          description: ''
+        4XX:
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /tasks/{taskId}/follow:
     get:
       operationId: getFollowState
@@ -3652,6 +3742,110 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Checklist'
+          description: ''
+        4XX:
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /tasks/bulk-delete:
+    post:
+      operationId: deleteTasks
+      tags:
+      - tasks
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TaskIdsRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TaskChanges'
+          description: ''
+        4XX:
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /tasks/bulk-move:
+    post:
+      operationId: moveTasks
+      tags:
+      - tasks
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TasksMoveRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TaskChanges'
+          description: ''
+        4XX:
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /tasks/bulk-restore:
+    post:
+      operationId: restoreTasks
+      tags:
+      - tasks
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TaskIdsRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TaskChanges'
+          description: ''
+        4XX:
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /tasks/bulk-update:
+    post:
+      operationId: updateTasks
+      tags:
+      - tasks
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TasksUpdateRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TaskChanges'
           description: ''
         4XX:
           description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
@@ -4110,6 +4304,7 @@ components:
       - changed
       - deleted
       - restored
+      - moved
       type: string
     ActivityEntry:
       type: object
@@ -5333,6 +5528,50 @@ components:
       - nextCursor
       - results
       - tasks
+    NewTaskRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 200
+        description:
+          type: string
+          maxLength: 10000
+        sectionId:
+          type: string
+          format: uuid
+          nullable: true
+        assigneeId:
+          type: string
+          format: uuid
+          nullable: true
+        priority:
+          $ref: '#/components/schemas/Priority'
+        dueAt:
+          type: string
+          format: date-time
+          nullable: true
+        dueAllDay:
+          type: boolean
+        status:
+          $ref: '#/components/schemas/TaskStatus'
+        color:
+          type: string
+          minLength: 1
+          pattern: ^#[0-9a-fA-F]{6}$
+        needsApproval:
+          type: boolean
+        approverId:
+          type: string
+          format: uuid
+          nullable: true
+        id:
+          type: string
+          format: uuid
+      required:
+      - id
+      - title
     Notification:
       type: object
       properties:
@@ -6579,6 +6818,27 @@ components:
       - statusBeforeCompletion
       - subtaskCount
       - title
+    TaskChanges:
+      type: object
+      description: The tasks of a request, the checklists of their subtasks, and what
+        left a session.
+      properties:
+        tasks:
+          type: array
+          items:
+            $ref: '#/components/schemas/Task'
+        checklists:
+          type: array
+          items:
+            $ref: '#/components/schemas/Checklist'
+        deletions:
+          type: array
+          items:
+            $ref: '#/components/schemas/Deletion'
+      required:
+      - checklists
+      - deletions
+      - tasks
     TaskCreateRequest:
       type: object
       properties:
@@ -6629,6 +6889,48 @@ components:
           nullable: true
       required:
       - title
+    TaskDuplicateRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: The id of the copy.
+    TaskIdsRequest:
+      type: object
+      properties:
+        taskIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 500
+          minItems: 1
+      required:
+      - taskIds
+    TaskMoveRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        sessionId:
+          type: string
+          format: uuid
+          description: The target.
+        sectionId:
+          type: string
+          format: uuid
+          nullable: true
+          description: By default, the section of the same name.
+        assigneeId:
+          type: string
+          format: uuid
+          nullable: true
+          description: One without access to the target becomes null.
+      required:
+      - id
+      - sessionId
     TaskPage:
       type: object
       properties:
@@ -6650,6 +6952,65 @@ components:
       - blocked
       - completed
       type: string
+    TaskValuesRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        sectionId:
+          type: string
+          format: uuid
+          nullable: true
+        assigneeId:
+          type: string
+          format: uuid
+          nullable: true
+        priority:
+          $ref: '#/components/schemas/Priority'
+        dueAt:
+          type: string
+          format: date-time
+          nullable: true
+        dueAllDay:
+          type: boolean
+        status:
+          $ref: '#/components/schemas/TaskStatus'
+      required:
+      - id
+    TasksCreateRequest:
+      type: object
+      properties:
+        tasks:
+          type: array
+          items:
+            $ref: '#/components/schemas/NewTaskRequest'
+          maxItems: 500
+          minItems: 1
+      required:
+      - tasks
+    TasksMoveRequest:
+      type: object
+      properties:
+        tasks:
+          type: array
+          items:
+            $ref: '#/components/schemas/TaskMoveRequest'
+          maxItems: 500
+          minItems: 1
+      required:
+      - tasks
+    TasksUpdateRequest:
+      type: object
+      properties:
+        tasks:
+          type: array
+          items:
+            $ref: '#/components/schemas/TaskValuesRequest'
+          maxItems: 500
+          minItems: 1
+      required:
+      - tasks
     Team:
       type: object
       properties:
@@ -6953,6 +7314,8 @@ x-limits:
   messageReactions: 50
   checklistItems: 200
   userIds: 100
+  bulkTasks: 500
+  bulkSessions: 50
   messagePage: 200
   sessionPage: 500
   changedItems: 1000

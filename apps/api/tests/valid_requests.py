@@ -27,6 +27,8 @@ def create_permitted_client(scenario, operation_id):
 def build_valid_input(scenario, operation_id):
     """The body, or the query of a GET. Operations that require no input have no entry."""
     user_id = scenario.ids["userId"]
+    # A direct session has no task.
+    task_id = scenario.ids.get("taskId")
     inputs = {
         "addTeamMembers": {"userIds": [user_id]},
         "cancelMessageOrUpload": {"id": str(uuid4())},
@@ -40,9 +42,11 @@ def build_valid_input(scenario, operation_id):
         "createSection": {"name": "Design"},
         "createSession": {"name": "Offsite", "type": "full"},
         "createTask": {"title": "Write copy"},
+        "createTasks": {"tasks": [{"id": str(uuid4()), "title": "Write copy"}]},
         "createTeam": {"name": "Design"},
         "decideAccessRequest": {"state": "approved"},
         "decideApproval": {"approval": "approved"},
+        "deleteTasks": {"taskIds": [task_id]},
         "getChanges": {"afterRevision": 0},
         "joinAccount": {"inviteCode": scenario.session.owner.account.invite_code},
         "listMyDueTasks": {"dueFrom": START_AT, "dueTo": END_AT},
@@ -51,8 +55,10 @@ def build_valid_input(scenario, operation_id):
         "markRead": {"sequence": 1},
         "openDirectSession": {"userId": user_id},
         "markUnread": {"sequence": 1},
+        "moveTasks": {"tasks": [{"id": task_id, "sessionId": scenario.ids["sessionId"]}]},
         "renameAccount": {"name": "Studio"},
         "renameTeam": {"name": "Design"},
+        "restoreTasks": {"taskIds": [task_id]},
         "search": {"q": scenario.session.name},
         "sendMessage": {"body": "Hello"},
         "sendSignInCode": {"email": SIGN_IN_EMAIL},
@@ -72,6 +78,7 @@ def build_valid_input(scenario, operation_id):
         "updateSessionPreferences": {"notify": "none", "pinned": True},
         "updateSubtasks": {"items": [{"text": "Proofread"}]},
         "updateTask": {"title": "Renamed"},
+        "updateTasks": {"tasks": [{"id": task_id, "priority": "high"}]},
         "uploadFile": {"file": SimpleUploadedFile("notes.txt", b"Notes")},
     }
     return inputs.get(operation_id, {})

@@ -13,6 +13,7 @@ class ActivityAction(models.TextChoices):
     CHANGED = "changed"
     DELETED = "deleted"
     RESTORED = "restored"
+    MOVED = "moved"
 
 
 class ActivityField(models.TextChoices):

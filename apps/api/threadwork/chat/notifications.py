@@ -31,6 +31,8 @@ def notify_posted(
 
     `notified_ids` already have a more specific notification of the same action.
     """
+    if not messages:
+        return
     handled_ids = {row.id: _notify_addressees(write, row, set(notified_ids)) for row in messages}
     # A subscriber's entry shows the newest message that has no other notification for them.
     subscriber_ids = list_subscriber_ids(write)

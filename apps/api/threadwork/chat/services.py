@@ -27,6 +27,8 @@ def append_message(write: SessionWrite, message: Message) -> Message:
 
 def append_messages(write: SessionWrite, messages: Collection[Message]) -> None:
     """`append_message` as a bulk write."""
+    if not messages:
+        return
     revision = write.reserve_bulk_revision()
     for message in messages:
         _assign_sequence(write.session, message)

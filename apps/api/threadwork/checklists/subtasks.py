@@ -1,13 +1,14 @@
 """Subtasks are the items of a checklist that has a `task`, and shares its title and its card."""
 
-from collections.abc import Collection
+from collections.abc import Collection, Mapping
 from uuid import UUID
 
 from django.db.models import OuterRef, QuerySet
 
-from threadwork.checklists.models import Checklist
+from threadwork.checklists.models import Checklist, ChecklistItem
 from threadwork.core.errors import ApplicationError
 from threadwork.core.expressions import IsAnyOf
+from threadwork.core.models import INSERT_BATCH_SIZE
 from threadwork.sessions.writes import SessionWrite
 from threadwork.tasks.models import Task
 from threadwork.trash.services import untrash_contents
@@ -43,6 +44,38 @@ def rename_subtasks(write: SessionWrite, task: Task) -> None:
     if checklist := list_subtask_checklists([task]).first():
         checklist.title = task.title
         write.save_item(checklist)
+
+
+def copy_subtasks(write: SessionWrite, copies: Mapping[UUID, Task]) -> None:
+    """Give each of `copies`, keyed by the id of its original, the original's subtasks unticked."""
+    checklists = {
+        original_id: build_subtask_checklist(task, creator_id=task.creator_id)
+        for original_id, task in copies.items()
+        if task.subtask_count
+    }
+    if not checklists:
+        return
+    originals = ChecklistItem.objects.filter(IsAnyOf("checklist__task", checklists))
+    # The items precede their checklists, whose payloads hold them. The key is checked at commit.
+    ChecklistItem.objects.bulk_create(
+        (
+            ChecklistItem(checklist=checklists[original_id], text=text, order=order)
+            for original_id, text, order in originals.values_list(
+                "checklist__task", "text", "order"
+            )
+        ),
+        batch_size=INSERT_BATCH_SIZE,
+    )
+    write.insert_items(list(checklists.values()))
+
+
+def move_subtasks(target: SessionWrite, tasks: Collection[Task]) -> None:
+    """Call after `tasks` got their cards in `target`."""
+    card_ids: dict[UUID | None, UUID] = {task.id: task.message_id for task in tasks}
+    checklists = list(list_subtask_checklists(tasks))
+    for checklist in checklists:
+        checklist.message_id = card_ids[checklist.task_id]
+    target.save_moved_items(checklists)
 
 
 def trash_subtasks(write: SessionWrite, tasks: Collection[Task]) -> None:

@@ -50,6 +50,14 @@ _OUTCOME_HEADLINES: dict[str, str] = {
     # An owner inherits a session, so the actor did not share it.
     "owner": "You became the owner of {session}",
 }
+# By outcome, or by kind where there is none.
+_SUMMARY_HEADLINES: dict[str, str] = {
+    Kind.ASSIGNED: "{actor} assigned you {task_count}",
+    Kind.APPROVAL_REQUESTED: "{actor} asked you to approve {task_count}",
+    TaskChange.COMPLETED: "{actor} completed {task_count}",
+    TaskChange.DELETED: "{actor} deleted {task_count}",
+    TaskChange.RESCHEDULED: "{actor} rescheduled {task_count}",
+}
 _REQUEST_HEADLINES: dict[int, str] = {
     Level.READ: "{actor} asked to read {session}",
     Level.COMMENT: "{actor} asked to comment in {session}",
@@ -79,6 +87,7 @@ def format_headline(notification: Notification, item: Item | None) -> list[TextS
         "actor": _format_actor(notification),
         "session": notification.session_name,
         "session_count": f"{notification.session_count} sessions",
+        "task_count": f"{len(notification.task_ids)} tasks",
         "task": _format_discussed_task(item),
     }
     spans = []
@@ -93,6 +102,8 @@ def format_headline(notification: Notification, item: Item | None) -> list[TextS
 def _choose_template(notification: Notification, item: Item | None) -> str:
     if isinstance(item, AccessRequest):
         return _REQUEST_HEADLINES[item.level]
+    if notification.summary_ids:
+        return _SUMMARY_HEADLINES[notification.outcome or notification.kind]
     if notification.session_count > 1:
         if notification.outcome == "owner":
             return "You became the owner of {session_count}"
@@ -144,6 +155,8 @@ def format_request_preview(request: AccessRequest) -> str:
 
 
 def format_task_preview(notification: Notification, task: Task, *, time_zone: ZoneInfo) -> str:
+    if notification.summary_ids:
+        return _join_phrases(f"{task.title} and {len(notification.summary_ids) - 1} more")
     # The headline of a reminder names the session.
     session_name = "" if notification.kind == Kind.DUE_SOON else notification.session_name
     return _join_phrases(

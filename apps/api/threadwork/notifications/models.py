@@ -1,7 +1,10 @@
 from datetime import time
 from typing import TypedDict
+from uuid import UUID
 from zoneinfo import ZoneInfo
 
+from django.contrib.postgres.fields import ArrayField
+from django.contrib.postgres.indexes import GinIndex
 from django.db import models
 from django.db.models import F, Q
 from django.utils import timezone
@@ -61,6 +64,8 @@ class Notification(BaseModel):
     outcome = models.CharField(max_length=16, default="")
     # Above 1 for the summary of one action on many sessions, of which `session` is one.
     session_count = models.PositiveIntegerField(default=1, db_default=1)
+    # For the summary of one action on several tasks, their ids. The first is `ref_id`.
+    summary_ids = ArrayField(models.UUIDField(), null=True)
     read = models.BooleanField(default=False)
     # The decision from the user's level and `Device` at creation, without quiet hours.
     should_push = models.BooleanField(db_default=True)
@@ -74,6 +79,11 @@ class Notification(BaseModel):
             models.Index(name="notification_feed", fields=["user", "-created_at", "-id"]),
             models.Index(name="notification_unread", fields=["user"], condition=Q(read=False)),
             models.Index(name="notification_ref", fields=["ref_id"]),
+            GinIndex(
+                name="notification_summary",
+                fields=["summary_ids"],
+                condition=Q(summary_ids__isnull=False),
+            ),
             models.Index(
                 name="notification_not_emailed",
                 fields=["created_at"],
@@ -93,6 +103,16 @@ class Notification(BaseModel):
                 | Q(ref_kind__isnull=False, ref_id__isnull=False),
             ),
         ]
+
+    @property
+    def task_ids(self) -> list[UUID]:
+        """The tasks that this is about. Only for the `ref_kind` TASK."""
+        return self.summary_ids or ([self.ref_id] if self.ref_id else [])
+
+    @task_ids.setter
+    def task_ids(self, task_ids: list[UUID]) -> None:
+        self.ref_id = task_ids[0]
+        self.summary_ids = task_ids if len(task_ids) > 1 else None
 
     @property
     def session_name(self) -> str:

@@ -7,7 +7,7 @@ from threadwork.accounts.models import User
 from threadwork.core import limits
 from threadwork.sessions.access import get_session
 from threadwork.sessions.items import list_item_types
-from threadwork.sessions.models import Session, Tombstone
+from threadwork.sessions.models import MoveTombstone, Session, Tombstone
 
 
 def get_changes(*, user: User, session_id: UUID, after_revision: int) -> dict[str, Any]:
@@ -17,6 +17,7 @@ def get_changes(*, user: User, session_id: UUID, after_revision: int) -> dict[st
     sources: dict[str, QuerySet[Any]] = {
         **{item_type.list_name: item_type.get_queryset() for item_type in list_item_types()},
         "deletions": Tombstone.objects.all(),
+        "moves": MoveTombstone.objects.all(),
     }
     no_changes = {"revision": revision, **{name: [] for name in sources}}
     # A client ahead of the server holds state from before a restore, and must reload.
@@ -32,4 +33,5 @@ def get_changes(*, user: User, session_id: UUID, after_revision: int) -> dict[st
     # Read after the tombstones, so it includes each one that expired during this request.
     if Session.objects.filter(id=session_id, pruned_revision__gt=after_revision).exists():
         return {**no_changes, "is_complete": False}
+    changes["deletions"] += changes.pop("moves")
     return {"revision": revision, "is_complete": True, **changes}

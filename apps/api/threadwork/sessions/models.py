@@ -279,3 +279,21 @@ class Tombstone(models.Model):
                 | (~Q(kind=UNSYNCED_KIND) & Q(session__isnull=False, revision__isnull=False)),
             )
         ]
+
+
+class MoveTombstone(models.Model):
+    """The id of an item that moved from `session` to another one. It syncs like a `Tombstone`.
+
+    It never expires, because an item that returns finds its card through it.
+    """
+
+    pk = models.CompositePrimaryKey("id", "kind", "session_id")
+    id = models.UUIDField()
+    session = models.ForeignKey(Session, models.CASCADE, related_name="+", db_index=False)
+    kind = models.CharField(max_length=16, choices=ItemKind)
+    revision = models.PositiveIntegerField()
+    # The item's `message` in `session`.
+    card_id = models.UUIDField()
+
+    class Meta:
+        indexes = [models.Index(name="movetombstone_revision", fields=["session", "revision"])]

@@ -15,6 +15,11 @@ from threadwork.sessions.models import UNSYNCED_KIND, SyncedItem, Tombstone
 Row = TypeVar("Row", bound=Model)
 
 
+class IdConflictError(InvalidFieldError):
+    def __init__(self) -> None:
+        super().__init__("id", "This couldn't be saved.", code="conflict")
+
+
 def find_existing_by_id(model: type[Row], row_id: UUID | None, **expected: object) -> Row | None:
     """Return the row that an earlier request created with `row_id`, if any.
 
@@ -28,7 +33,7 @@ def find_existing_by_id(model: type[Row], row_id: UUID | None, **expected: objec
             raise NotFoundError()
         return None
     if any(getattr(row, attribute) != value for attribute, value in expected.items()):
-        raise InvalidFieldError("id", "This couldn't be saved.", code="conflict")
+        raise IdConflictError()
     return row
 
 

@@ -25,7 +25,14 @@ from threadwork.core.realtime import close_room, get_session_room, publish_event
 from threadwork.sessions.access import Item, get_levels, require_level, require_unarchived
 from threadwork.sessions.direct_names import personalize_sessions
 from threadwork.sessions.items import get_item_type
-from threadwork.sessions.models import Level, Session, SessionType, SyncedItem, Tombstone
+from threadwork.sessions.models import (
+    Level,
+    MoveTombstone,
+    Session,
+    SessionType,
+    SyncedItem,
+    Tombstone,
+)
 from threadwork.sessions.serializers import (
     DeletionSerializer,
     SessionDeleteSerializer,
@@ -103,20 +110,38 @@ class SessionWrite:
         if len(items) == 1:
             self.save_item(items[0])
         elif items:
-            self._assign_bulk_revision(items)
-            model = type(items[0])
-            stored_items = model._base_manager.filter(IsAnyOf("id", [item.id for item in items]))
+            item_ids = [item.id for item in items]
+            stored_items = type(items[0])._base_manager.filter(IsAnyOf("id", item_ids))
             with self._create_recorder().record_changes(stored_items):
-                # An upsert, because `bulk_update` takes time quadratic in the number of rows.
-                model._base_manager.bulk_create(
-                    items,
-                    batch_size=WIDE_INSERT_BATCH_SIZE,
-                    update_conflicts=True,
-                    unique_fields=["id"],
-                    update_fields=[
-                        field.name for field in model._meta.fields if not field.primary_key
-                    ],
-                )
+                self._upsert_items(items)
+
+    def save_moved_items(self, items: Sequence[Item]) -> None:
+        """Bulk write of `items` of one kind, after `record_moves` in their previous session.
+
+        Their changes are not recorded, because the old values belong to the previous session.
+        """
+        if items:
+            self._upsert_items(items)
+            self.record_activity(items, ActivityAction.MOVED)
+            MoveTombstone.objects.filter(
+                IsAnyOf("id", [item.id for item in items]),
+                kind=items[0].item_kind,
+                session=self.session,
+            ).delete()
+
+    def record_moves(self, items: Iterable[Any]) -> None:
+        """`record_deletions` for `items` that move to another session. Each has a `message`."""
+        revision = self.reserve_bulk_revision()
+        MoveTombstone.objects.bulk_create(
+            MoveTombstone(
+                id=item.id,
+                session=self.session,
+                kind=item.item_kind,
+                revision=revision,
+                card_id=item.message_id,
+            )
+            for item in items
+        )
 
     def delete_item(self, item: SyncedItem) -> Tombstone:
         """Delete `item` permanently, and publish `<kind>:delete`."""
@@ -209,6 +234,18 @@ class SessionWrite:
             payload = SessionUpdateSerializer(session).data
             publish_event("session:update", payload, user_ids=[user_id])
 
+    def _upsert_items(self, items: Sequence[Item]) -> None:
+        """Like `bulk_update`, whose CASE expressions take time quadratic in the number of rows."""
+        self._assign_bulk_revision(items)
+        model = type(items[0])
+        model._base_manager.bulk_create(
+            items,
+            batch_size=WIDE_INSERT_BATCH_SIZE,
+            update_conflicts=True,
+            unique_fields=["id"],
+            update_fields=[field.name for field in model._meta.fields if not field.primary_key],
+        )
+
     def _assign_bulk_revision(self, items: Iterable[SyncedItem]) -> None:
         revision = self.reserve_bulk_revision()
         for item in items:
@@ -259,11 +296,10 @@ def lock_item(
 ) -> Iterator[tuple[SessionWrite, Row]]:
     """`lock_session` for the `session` of a row of `model`. The row is loaded under the lock."""
     matches = model._default_manager.filter(id=item_id)
-    session_id = matches.values_list("session_id", flat=True).first()
-    if session_id is None:
-        raise NotFoundError()
-    with lock_session(user, session_id, level, allow_archived=allow_archived) as write:
-        item = matches.first()
-        if item is None:
-            raise NotFoundError()
-        yield write, item
+    # Repeats if the row was deleted or moved to another session while the lock was awaited.
+    while session_id := matches.values_list("session_id", flat=True).first():
+        with lock_session(user, session_id, level, allow_archived=allow_archived) as write:
+            if item := matches.filter(session=session_id).first():
+                yield write, item
+                return
+    raise NotFoundError()

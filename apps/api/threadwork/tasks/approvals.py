@@ -38,6 +38,20 @@ def apply_approval_rules(write: SessionWrite, *, previous: Task, task: Task) -> 
             setattr(task, name, value)
 
 
+def apply_approval_rules_to_move(
+    source: SessionWrite, target: SessionWrite, *, previous: Task, task: Task
+) -> None:
+    """The owner of `target` replaces an approver who is below Comment there."""
+    if task.approver_id and target.levels.get(task.approver_id, 0) < Level.COMMENT:
+        if task.needs_approval and not _can_change_settings(source, previous):
+            raise ForbiddenError(
+                "Its approver can't comment in that session, "
+                "so only the approver or the owner can move it there."
+            )
+        task.approver_id = target.session.owner_id if task.needs_approval else None
+    apply_approval_rules(source, previous=previous, task=task)
+
+
 def reset_approvals(write: SessionWrite | SessionBatch, tasks: QuerySet[Task]) -> None:
     """The bulk form of the reset that follows a change of content or approver."""
     write.update_items(
@@ -69,11 +83,12 @@ def apply_decision(
         task.status = TaskStatus.WIP
 
 
+def _can_change_settings(write: SessionWrite, task: Task) -> bool:
+    return write.actor_id == task.approver_id or write.levels[write.actor_id] == Level.OWNER
+
+
 def _authorize_settings_change(write: SessionWrite, previous: Task, task: Task) -> None:
-    is_privileged = (
-        write.actor_id == previous.approver_id or write.levels[write.actor_id] == Level.OWNER
-    )
-    if not previous.needs_approval or is_privileged:
+    if not previous.needs_approval or _can_change_settings(write, previous):
         return
     if not task.needs_approval:
         raise ForbiddenError("Only the approver or the owner can turn approval off.")

@@ -10,8 +10,9 @@ from threadwork.core.expressions import IsAnyOf
 from threadwork.sessions.writes import SessionWrite
 from threadwork.tasks.approvals import apply_approval_rules, reset_approvals
 from threadwork.tasks.discussions import list_discussed_tasks
+from threadwork.tasks.edits import TaskEdit
 from threadwork.tasks.models import Approval, Task
-from threadwork.tasks.notifications import notify_approvers, notify_change, withdraw_reset_approvals
+from threadwork.tasks.notifications import notify_approvers, notify_edits, withdraw_reset_approvals
 
 
 def record_attachment_change(
@@ -29,7 +30,7 @@ def record_attachment_change(
             task.content_version += 1
             apply_approval_rules(write, previous=previous, task=task)
             write.save_item(task)
-            notified_ids |= notify_change(write, previous=previous, task=task)
+            notified_ids |= notify_edits([write], [TaskEdit(previous, task)])
         else:
             # Unpublished, but a restore must not bring back the outdated approval.
             _advance_content_versions(write, Task.with_trash.filter(id=task.id))

@@ -1,5 +1,6 @@
 """A column is sorted by `board_order`, which is distinct within it."""
 
+from collections.abc import Sequence
 from uuid import UUID
 
 from django.db.models import FloatField, Max, Min, QuerySet
@@ -40,6 +41,36 @@ def assign_board_order(write: SessionWrite, task: Task, requested_order: float |
         task.board_order = _get_order_before(column)
     else:
         task.board_order = _open_gap_after(write, column, preceding_order)
+
+
+def assign_first_orders(write: SessionWrite, tasks: Sequence[Task]) -> None:
+    """Position `tasks` first in the columns of their statuses, in the order of `tasks`."""
+    if not tasks:
+        return
+    other_tasks = _list_other_tasks(write, tasks)
+    first_orders = dict(other_tasks.values_list("status").annotate(Min("board_order")))
+    for task in reversed(tasks):
+        task.board_order = first_orders.get(task.status, 2 * ORDER_STEP) - ORDER_STEP
+        first_orders[task.status] = task.board_order
+
+
+def list_tied_tasks(write: SessionWrite, tasks: Sequence[Task]) -> list[Task]:
+    """Those of `tasks` whose order another task of their column has."""
+    orders = [task.board_order for task in tasks]
+    other_tasks = _list_other_tasks(write, tasks).filter(board_order__in=orders)
+    used_positions = set(other_tasks.values_list("status", "board_order"))
+    tied_tasks = []
+    for task in tasks:
+        if (task.status, task.board_order) in used_positions:
+            tied_tasks.append(task)
+        used_positions.add((task.status, task.board_order))
+    return tied_tasks
+
+
+def _list_other_tasks(write: SessionWrite, tasks: Sequence[Task]) -> QuerySet[Task]:
+    """The other tasks in the columns of `tasks`."""
+    columns = Task.objects.filter(session=write.session, status__in={task.status for task in tasks})
+    return columns.exclude(IsAnyOf("id", [task.id for task in tasks]))
 
 
 def _get_order_before(column: QuerySet[Task]) -> float:

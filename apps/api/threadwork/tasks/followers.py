@@ -1,24 +1,36 @@
 """A task's followers: its creator, assignee and approver, as amended by `FollowState` rows."""
 
-from collections.abc import Collection
+from collections.abc import Collection, Iterable
 from uuid import UUID
 
 from django.db import transaction
 
 from threadwork.accounts.locks import lock_user
 from threadwork.accounts.models import User
+from threadwork.core.expressions import IsAnyPairOf
 from threadwork.sessions.access import get_item
 from threadwork.sessions.models import Level
 from threadwork.sessions.writes import lock_item
+from threadwork.tasks.edits import TaskEdit
 from threadwork.tasks.models import FollowState, Task
 
 
 def list_follower_ids(tasks: Collection[Task]) -> set[UUID]:
     """The followers of any of `tasks`, including those who have lost access."""
-    states = {(task.id, user_id): True for task in tasks for user_id in _list_role_holder_ids(task)}
+    return {user_id for _, user_id in list_follower_keys(tasks)}
+
+
+def list_follower_keys(tasks: Collection[Task]) -> list[tuple[UUID, UUID]]:
+    """`list_follower_ids` as pairs of task id and user id, in the order of `tasks`."""
+    states = {task.id: dict.fromkeys(_list_role_holder_ids(task), True) for task in tasks}
     for row in FollowState.objects.filter(task__in=tasks):
-        states[row.task_id, row.user_id] = row.is_following
-    return {user_id for (_, user_id), is_following in states.items() if is_following}
+        states[row.task_id][row.user_id] = row.is_following
+    return [
+        (task_id, user_id)
+        for task_id, task_states in states.items()
+        for user_id, is_following in task_states.items()
+        if is_following
+    ]
 
 
 def _list_role_holder_ids(task: Task) -> set[UUID]:
@@ -41,11 +53,16 @@ def add_follower(tasks: Collection[Task], user_id: UUID) -> None:
     _save_states(tasks, user_id, is_following=True)
 
 
-def refollow_new_role_holders(*, previous: Task, task: Task) -> None:
-    """A user who becomes the assignee or approver follows `task`, even after unfollowing it."""
-    changes = [(previous.assignee_id, task.assignee_id), (previous.approver_id, task.approver_id)]
-    user_ids = [new_id for old_id, new_id in changes if new_id and new_id != old_id]
-    FollowState.objects.filter(task=task, user__in=user_ids, is_following=False).delete()
+def refollow_new_role_holders(edits: Iterable[TaskEdit]) -> None:
+    """A user who becomes the assignee or approver follows the task, even after unfollowing it."""
+    keys = [
+        (edit.task.id, user_id)
+        for edit in edits
+        for role in ("assignee_id", "approver_id")
+        if edit.has_changed(role) and (user_id := getattr(edit.task, role))
+    ]
+    if keys:
+        FollowState.objects.filter(IsAnyPairOf("task", "user", keys), is_following=False).delete()
 
 
 def _save_states(tasks: Collection[Task], user_id: UUID, *, is_following: bool) -> None:

@@ -1,60 +1,82 @@
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
+from typing import NamedTuple
 from uuid import UUID
 
-from django.db.models import F, Q, QuerySet
+from django.db.models import F, QuerySet
 
+from threadwork.core.expressions import IsAnyOf
 from threadwork.notifications.delivery import (
-    create_notifications,
-    delete_notifications,
     save_notifications,
     withdraw_notifications,
 )
 from threadwork.notifications.models import Notification, RefKind, TaskChange
 from threadwork.notifications.models import NotificationKind as Kind
 from threadwork.notifications.services import publish_feed_update
+from threadwork.notifications.summaries import (
+    list_task_notifications,
+    remove_tasks_from_notifications,
+    save_summaries,
+)
 from threadwork.sessions.writes import SessionWrite
-from threadwork.tasks.followers import list_follower_ids, refollow_new_role_holders
+from threadwork.tasks.edits import TaskEdit
+from threadwork.tasks.followers import list_follower_keys, refollow_new_role_holders
 from threadwork.tasks.models import Approval, Task, TaskStatus
 
 
-def notify_change(write: SessionWrite, *, previous: Task, task: Task) -> set[UUID]:
-    """Withdraw what the change outdates, notify its users, and return their ids."""
-    refollow_new_role_holders(previous=previous, task=task)
-    _withdraw_outdated(previous=previous, task=task)
-    notified_ids = notify_roles(write, previous=previous, task=task)
-    if change := _classify_change(previous, task):
-        follower_ids = list_follower_ids([task]) - notified_ids
-        notified_ids |= _notify_users(write, task, Kind.TASK_CHANGED, follower_ids, change)
-    return notified_ids
+class _Notice(NamedTuple):
+    task: Task
+    user_id: UUID | None
+    kind: Kind
+    outcome: str = ""
 
 
-def notify_roles(write: SessionWrite, *, previous: Task, task: Task) -> set[UUID]:
-    """Notify an approver who has no open request and a new assignee, and return their ids."""
-    notified_ids: set[UUID] = set()
-    was_requested = (
-        previous.approval == Approval.REQUESTED and previous.approver_id == task.approver_id
+def notify_edits(writes: Iterable[SessionWrite], edits: Sequence[TaskEdit]) -> set[UUID]:
+    """Withdraw what `edits` outdate, notify each of their users once, and return the users' ids."""
+    refollow_new_role_holders(edits)
+    edits_by_id = {edit.task.id: edit for edit in edits}
+    remove_tasks_from_notifications(
+        edits_by_id, lambda row, task_id: not row.read and _is_outdated(row, edits_by_id[task_id])
     )
-    if task.approval == Approval.REQUESTED and not was_requested:
-        notified_ids |= _notify_users(write, task, Kind.APPROVAL_REQUESTED, [task.approver_id])
-    if task.assignee_id != previous.assignee_id and task.assignee_id not in notified_ids:
-        notified_ids |= _notify_users(write, task, Kind.ASSIGNED, [task.assignee_id])
-    return notified_ids
+    notices = _list_role_notices(edits)
+    for change in (TaskChange.COMPLETED, TaskChange.RESCHEDULED):
+        tasks = [edit.task for edit in edits if _classify_change(edit) == change]
+        notices += _list_follower_notices(tasks, change)
+    return _send_notices(writes, notices)
+
+
+def notify_creations(write: SessionWrite, tasks: Sequence[Task]) -> set[UUID]:
+    """Notify the approvers and assignees of new `tasks`, and return their ids."""
+    default_task = Task()
+    edits = [TaskEdit(default_task, task) for task in tasks]
+    return _send_notices([write], _list_role_notices(edits))
 
 
 def notify_decision(write: SessionWrite, task: Task) -> None:
-    withdraw_notifications(_list_notifications(task).filter(kind=Kind.APPROVAL_REQUESTED))
-    user_ids = [task.approval_requester_id, task.assignee_id]
-    _notify_users(write, task, Kind.APPROVAL_DECIDED, user_ids, task.approval)
+    remove_tasks_from_notifications(
+        [task.id], lambda row, _: not row.read and row.kind == Kind.APPROVAL_REQUESTED
+    )
+    user_ids = {task.approval_requester_id, task.assignee_id}
+    notices = [_Notice(task, user_id, Kind.APPROVAL_DECIDED, task.approval) for user_id in user_ids]
+    _send_notices([write], notices)
 
 
-def notify_deletion(write: SessionWrite, task: Task) -> None:
-    """Replace the entries that would open `task` with one for each follower."""
-    remove_notifications(task)
-    _notify_users(write, task, Kind.TASK_CHANGED, list_follower_ids([task]), TaskChange.DELETED)
+def notify_deletions(writes: Iterable[SessionWrite], tasks: Sequence[Task]) -> None:
+    """Call before trashing `tasks`. Replaces the entries that would open them."""
+    remove_notifications(tasks)
+    _send_notices(writes, _list_follower_notices(tasks, TaskChange.DELETED))
 
 
-def remove_notifications(task: Task) -> None:
-    delete_notifications(_list_notifications(task))
+def remove_notifications(tasks: Sequence[Task]) -> None:
+    remove_tasks_from_notifications([task.id for task in tasks], lambda _row, _task_id: True)
+
+
+def transfer_notifications(target: SessionWrite, tasks: Sequence[Task]) -> None:
+    """Make the entries of `tasks` name their new session, for the users who have access to it."""
+    task_ids = [task.id for task in tasks]
+    remove_tasks_from_notifications(task_ids, lambda row, _: row.user_id not in target.levels)
+    entries = Notification.objects.filter(IsAnyOf("ref_id", task_ids), ref_kind=RefKind.TASK)
+    if entries.update(session=target.session):
+        refresh_feeds(tasks)
 
 
 def withdraw_approval_requests(tasks: QuerySet[Task]) -> None:
@@ -90,42 +112,80 @@ def notify_approvers(tasks: QuerySet[Task]) -> None:
     )
 
 
-def refresh_feeds(task: Task) -> None:
-    """Make the users who have a feed entry for `task` refetch their feed."""
-    publish_feed_update(user_ids=set(_list_notifications(task).values_list("user_id", flat=True)))
+def refresh_feeds(tasks: Sequence[Task]) -> None:
+    """Make the users who have a feed entry for one of `tasks` refetch their feed."""
+    entries = list_task_notifications([task.id for task in tasks])
+    publish_feed_update(user_ids=set(entries.values_list("user_id", flat=True)))
 
 
-def _classify_change(previous: Task, task: Task) -> TaskChange | None:
-    if task.status == TaskStatus.COMPLETED:
-        return None if previous.status == TaskStatus.COMPLETED else TaskChange.COMPLETED
-    return TaskChange.RESCHEDULED if _is_rescheduled(previous, task) else None
+def _list_role_notices(edits: Sequence[TaskEdit]) -> list[_Notice]:
+    """For each approver who has no open request, and then for each new assignee."""
+    requests = [
+        _Notice(edit.task, edit.task.approver_id, Kind.APPROVAL_REQUESTED)
+        for edit in edits
+        if edit.task.approval == Approval.REQUESTED and edit.has_changed("approval", "approver_id")
+    ]
+    assignments = [
+        _Notice(edit.task, edit.task.assignee_id, Kind.ASSIGNED)
+        for edit in edits
+        if edit.has_changed("assignee_id")
+    ]
+    return requests + assignments
 
 
-def _is_rescheduled(previous: Task, task: Task) -> bool:
-    return (previous.due_at, previous.due_all_day) != (task.due_at, task.due_all_day)
+def _list_follower_notices(tasks: Sequence[Task], change: TaskChange) -> list[_Notice]:
+    tasks_by_id = {task.id: task for task in tasks}
+    return [
+        _Notice(tasks_by_id[task_id], user_id, Kind.TASK_CHANGED, change)
+        for task_id, user_id in list_follower_keys(tasks)
+    ]
 
 
-def _withdraw_outdated(*, previous: Task, task: Task) -> None:
+def _classify_change(edit: TaskEdit) -> TaskChange | None:
+    if edit.task.status == TaskStatus.COMPLETED:
+        return TaskChange.COMPLETED if edit.has_changed("status") else None
+    return TaskChange.RESCHEDULED if _is_rescheduled(edit) else None
+
+
+def _is_rescheduled(edit: TaskEdit) -> bool:
+    return edit.has_changed("due_at", "due_all_day")
+
+
+def _is_outdated(notification: Notification, edit: TaskEdit) -> bool:
+    task = edit.task
     is_completed = task.status == TaskStatus.COMPLETED
-    is_outdated = Q(kind=Kind.APPROVAL_DECIDED) & ~Q(outcome=task.approval)
-    if task.approval != Approval.REQUESTED or task.approver_id != previous.approver_id:
-        is_outdated |= Q(kind=Kind.APPROVAL_REQUESTED)
-    if is_completed or task.assignee_id != previous.assignee_id:
-        is_outdated |= Q(kind__in=[Kind.ASSIGNED, Kind.DUE_SOON])
-    if is_completed or _is_rescheduled(previous, task):
-        is_outdated |= Q(kind=Kind.DUE_SOON) | Q(outcome=TaskChange.RESCHEDULED)
-    if not is_completed:
-        is_outdated |= Q(outcome=TaskChange.COMPLETED)
-    withdraw_notifications(_list_notifications(task).filter(is_outdated))
+    match notification.kind, notification.outcome:
+        case Kind.APPROVAL_DECIDED, outcome:
+            return outcome != task.approval
+        case Kind.APPROVAL_REQUESTED, _:
+            return task.approval != Approval.REQUESTED or edit.has_changed("approver_id")
+        case Kind.ASSIGNED, _:
+            return is_completed or edit.has_changed("assignee_id")
+        case Kind.DUE_SOON, _:
+            return is_completed or edit.has_changed("assignee_id") or _is_rescheduled(edit)
+        case Kind.TASK_CHANGED, TaskChange.RESCHEDULED:
+            return is_completed or _is_rescheduled(edit)
+        case Kind.TASK_CHANGED, TaskChange.COMPLETED:
+            return not is_completed
+    return False
 
 
-def _list_notifications(task: Task) -> QuerySet[Notification]:
-    return Notification.objects.filter(ref_kind=RefKind.TASK, ref_id=task.id)
-
-
-def _notify_users(
-    write: SessionWrite, task: Task, kind: Kind, user_ids: Iterable[UUID | None], outcome: str = ""
-) -> set[UUID]:
-    return create_notifications(
-        write, kind=kind, user_ids=user_ids, ref_kind=RefKind.TASK, ref_id=task.id, outcome=outcome
-    )
+def _send_notices(writes: Iterable[SessionWrite], notices: Sequence[_Notice]) -> set[UUID]:
+    """Omits the actor and users without access. `notices` have the most specific kind first."""
+    writes_by_session = {write.session.id: write for write in writes}
+    candidates = []
+    for task, user_id, kind, outcome in notices:
+        write = writes_by_session[task.session_id]
+        if user_id in write.levels and user_id != write.actor_id:
+            candidates.append(
+                Notification(
+                    user_id=user_id,
+                    kind=kind,
+                    session=write.session,
+                    actor_id=write.actor_id,
+                    ref_kind=RefKind.TASK,
+                    ref_id=task.id,
+                    outcome=outcome,
+                )
+            )
+    return save_summaries(candidates)

@@ -1,4 +1,4 @@
-from datetime import UTC, datetime, timedelta
+from datetime import UTC, datetime, time, timedelta
 from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
@@ -22,6 +22,7 @@ def list_tasks(
     session_id: UUID,
     due_from: datetime | None = None,
     due_to: datetime | None = None,
+    overdue: bool = False,
     time_zone: str | None = None,
     limit: int = TASK_PAGE_SIZE,
     cursor: str | None = None,
@@ -32,8 +33,10 @@ def list_tasks(
     Pages are in creation order, so a task that moves between two requests is never skipped.
     """
     require_access(user, session_id)
+    zone = ZoneInfo(time_zone or user.time_zone)
     tasks = Task.objects.filter(
-        build_due_filter(due_from, due_to, ZoneInfo(time_zone or user.time_zone)),
+        build_due_filter(due_from, due_to, zone),
+        _build_overdue_filter(zone) if overdue else Q(),
         session=session_id,
         **{f"{field}__in": values for field, values in filters.items() if values},
     )
@@ -49,6 +52,14 @@ def build_due_filter(due_from: datetime | None, due_to: datetime | None, time_zo
             date_only = Q(due_all_day=True, **{lookup: wall_clock_bound})
             condition &= date_only | Q(due_all_day=False, **{lookup: bound})
     return condition
+
+
+def _build_overdue_filter(time_zone: ZoneInfo) -> Q:
+    today = datetime.combine(timezone.localdate(timezone=time_zone), time.min, UTC)
+    is_past = Q(due_all_day=True, due_at__lt=today) | Q(
+        due_all_day=False, due_at__lt=timezone.now()
+    )
+    return is_past & ~Q(status=TaskStatus.COMPLETED)
 
 
 def list_sections(*, user: User, session_id: UUID) -> Page[Section]:

@@ -109,6 +109,9 @@ class TaskQuerySerializer(PageQuerySerializer):
     section_id = IdListField(max_length=limits.USER_IDS, required=False)
     due_from = ScheduleField(required=False, help_text="Inclusive.")
     due_to = ScheduleField(required=False, help_text="Exclusive.")
+    overdue = serializers.BooleanField(
+        required=False, help_text="Only open tasks whose due time, or whole due day, has passed."
+    )
     time_zone = LineField(
         max_length=limits.TIME_ZONE,
         validators=[validate_time_zone],

@@ -1,12 +1,14 @@
 """Moves rows into and out of the trash. Each app's `deletion.py` adds the rules of its kinds."""
 
+from collections.abc import Sequence
+from typing import Any
 from uuid import UUID
 
-from django.db.models import QuerySet
+from django.db.models import QuerySet, UUIDField
 
 from threadwork.activity.models import ActivityAction
 from threadwork.core.errors import ForbiddenError
-from threadwork.core.expressions import IsAnyOf
+from threadwork.core.expressions import IsAnyOf, ValueById
 from threadwork.core.realtime import publish_event
 from threadwork.sessions.models import Level, Tombstone
 from threadwork.sessions.tombstones import list_tombstones
@@ -53,6 +55,26 @@ def trash_item(
     tombstone = write.record_deletion(item)
     write.record_activity([item], ActivityAction.DELETED)
     return tombstone
+
+
+def trash_items(write: SessionWrite, items: Sequence[Any], *, title_field: str) -> None:
+    """`trash_item` as a bulk write, with an entry for each of `items`. Not for direct sessions."""
+    entries = TrashEntry.objects.bulk_create(
+        TrashEntry(
+            kind=item.item_kind,
+            item_id=item.id,
+            session=write.session,
+            title=getattr(item, title_field),
+            deleted_by_id=write.actor_id,
+        )
+        for item in items
+    )
+    entry_ids = {entry.item_id: entry.id for entry in entries}
+    rows = type(items[0]).objects.filter(IsAnyOf("id", entry_ids))
+    write.record_deletions(rows)
+    rows.update(trash_entry=ValueById("id", entry_ids, UUIDField()))
+    write.record_activity(items, ActivityAction.DELETED)
+    publish_trash_update(write, entries[0])
 
 
 def trash_contents(write: SessionWrite, items: QuerySet[Trashable], entry_id: UUID) -> None:

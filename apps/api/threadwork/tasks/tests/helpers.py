@@ -12,3 +12,40 @@ def post_reply(session, parent_id, *, user=None):
     body = {"body": "Comment", "replyToId": str(parent_id)}
     client = create_client(user or session.owner)
     return client.post(f"/sessions/{session.id}/messages", body).json()["id"]
+
+
+def update_tasks(user, tasks, **fields):
+    body = {"tasks": [{"id": str(task.id), **fields} for task in tasks]}
+    return create_client(user).post("/tasks/bulk-update", body)
+
+
+def move_tasks(user, tasks, target, **fields):
+    moves = [{"id": str(task.id), "sessionId": str(target.id), **fields} for task in tasks]
+    return create_client(user).post("/tasks/bulk-move", {"tasks": moves})
+
+
+def delete_tasks(user, tasks):
+    return create_client(user).post("/tasks/bulk-delete", {"taskIds": [task.id for task in tasks]})
+
+
+def restore_tasks(user, tasks):
+    return create_client(user).post("/tasks/bulk-restore", {"taskIds": [task.id for task in tasks]})
+
+
+def fetch_changes(session, after_revision=0):
+    path = f"/sessions/{session.id}/changes"
+    return create_client(session.owner).get(path, {"afterRevision": after_revision}).json()
+
+
+def fetch_feed(user):
+    return create_client(user).get("/notifications").json()["results"]
+
+
+def list_headlines(user):
+    return ["".join(span["text"] for span in entry["headline"]) for entry in fetch_feed(user)]
+
+
+def list_activity(task):
+    """Each entry's field, or else its action, oldest first."""
+    entries = create_client(task.creator).get(f"/tasks/{task.id}/activity").json()["results"]
+    return [entry["field"] or entry["action"] for entry in reversed(entries)]

@@ -15,10 +15,13 @@ from threadwork.core.serializers import validate_input
 from threadwork.files.selectors import list_attachments
 from threadwork.files.serializers import FileItemPageSerializer
 from threadwork.sessions.access import get_item
-from threadwork.sessions.serializers import DeletionSerializer
+from threadwork.sessions.serializers import DeletionSerializer, SessionSerializer
+from threadwork.sessions.summaries import get_session_summary
+from threadwork.tasks.bulk_serializers import TaskChangesSerializer, TaskDuplicateSerializer
 from threadwork.tasks.deletion import delete_task
 from threadwork.tasks.followers import is_following_task, set_following
 from threadwork.tasks.models import Task
+from threadwork.tasks.personal_sessions import get_or_create_personal_session
 from threadwork.tasks.selectors import list_my_due_tasks, list_my_tasks, list_tasks
 from threadwork.tasks.serializers import (
     ApprovalDecisionSerializer,
@@ -30,7 +33,7 @@ from threadwork.tasks.serializers import (
     TaskSerializer,
     TaskUpdateSerializer,
 )
-from threadwork.tasks.services import create_task, decide_approval, update_task
+from threadwork.tasks.services import create_task, decide_approval, duplicate_task, update_task
 
 
 class TaskViewSet(SignedInViewSet):
@@ -67,6 +70,17 @@ class TaskViewSet(SignedInViewSet):
     @extend_schema(operation_id="delete_task", responses={200: DeletionSerializer})
     def destroy(self, request: Request, task_id: UUID) -> Response:
         return Response(DeletionSerializer(delete_task(user=self.user, task_id=task_id)).data)
+
+    @extend_schema(
+        operation_id="duplicate_task",
+        request=TaskDuplicateSerializer,
+        responses={201: TaskChangesSerializer},
+    )
+    @action(detail=True, methods=["post"], url_path="duplicate")
+    def duplicate_task(self, request: Request, task_id: UUID) -> Response:
+        fields = validate_input(TaskDuplicateSerializer, request.data)
+        changes = duplicate_task(user=self.user, task_id=task_id, **fields)
+        return Response(TaskChangesSerializer(changes).data, status=201)
 
     @extend_schema(
         operation_id="decide_approval", request=ApprovalDecisionSerializer, responses=TaskSerializer
@@ -150,3 +164,11 @@ class MyDueTaskListView(SignedInView):
     def get(self, request: Request) -> Response:
         query = validate_input(MyDueTaskQuerySerializer, request.query_params)
         return Response(TaskPageSerializer(list_my_due_tasks(user=self.user, **query)).data)
+
+
+class PersonalSessionView(SignedInView):
+    @extend_schema(operation_id="open_task_session", request=None, responses=SessionSerializer)
+    def post(self, request: Request) -> Response:
+        session = get_or_create_personal_session(user=self.user)
+        summary = get_session_summary(user=self.user, session_id=session.id)
+        return Response(SessionSerializer(summary).data)
