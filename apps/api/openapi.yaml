@@ -5554,6 +5554,10 @@ components:
           nullable: true
         dueAllDay:
           type: boolean
+        recurrence:
+          allOf:
+          - $ref: '#/components/schemas/RecurrenceRequest'
+          nullable: true
         status:
           $ref: '#/components/schemas/TaskStatus'
         color:
@@ -5956,6 +5960,10 @@ components:
           nullable: true
         dueAllDay:
           type: boolean
+        recurrence:
+          allOf:
+          - $ref: '#/components/schemas/RecurrenceRequest'
+          nullable: true
         status:
           $ref: '#/components/schemas/TaskStatus'
         color:
@@ -6197,6 +6205,36 @@ components:
           maxItems: 100
       required:
       - sequence
+    Recurrence:
+      type: object
+      properties:
+        rule:
+          type: string
+          description: An RFC 5545 RRULE, daily or less often, such as FREQ=WEEKLY;BYDAY=MO.
+          maxLength: 500
+        timeZone:
+          type: string
+          description: The zone in which the time of day stays the same.
+          maxLength: 64
+      required:
+      - rule
+      - timeZone
+    RecurrenceRequest:
+      type: object
+      properties:
+        rule:
+          type: string
+          minLength: 1
+          description: An RFC 5545 RRULE, daily or less often, such as FREQ=WEEKLY;BYDAY=MO.
+          maxLength: 500
+        timeZone:
+          type: string
+          minLength: 1
+          description: The zone in which the time of day stays the same.
+          maxLength: 64
+      required:
+      - rule
+      - timeZone
     RedisStatus:
       enum:
       - ok
@@ -6723,6 +6761,15 @@ components:
           nullable: true
         dueAllDay:
           type: boolean
+        recurrence:
+          allOf:
+          - $ref: '#/components/schemas/Recurrence'
+          nullable: true
+        nextOccurrenceId:
+          type: string
+          format: uuid
+          nullable: true
+          description: The task that completing this one created.
         status:
           $ref: '#/components/schemas/TaskStatus'
         color:
@@ -6808,7 +6855,9 @@ components:
       - id
       - messageId
       - needsApproval
+      - nextOccurrenceId
       - priority
+      - recurrence
       - replyCount
       - revision
       - sectionId
@@ -6865,6 +6914,10 @@ components:
           nullable: true
         dueAllDay:
           type: boolean
+        recurrence:
+          allOf:
+          - $ref: '#/components/schemas/RecurrenceRequest'
+          nullable: true
         status:
           $ref: '#/components/schemas/TaskStatus'
         color:

@@ -85,6 +85,8 @@ export function buildTask(fields = {}) {
     priority: "medium",
     dueAt: null,
     dueAllDay: false,
+    recurrence: null,
+    nextOccurrenceId: null,
     status: "created",
     color: "#1264a3",
     boardOrder: 1024,

@@ -18,7 +18,9 @@ class Checklist(TrashableItem):
     creator = models.ForeignKey(User, models.PROTECT, related_name="+")
     # Set for subtasks, which have no card of their own: `message` is then the task's card.
     task = models.OneToOneField(Task, models.CASCADE, null=True, related_name="+")
-    message = models.OneToOneField(Message, models.DO_NOTHING, related_name="+")
+    message = models.OneToOneField(
+        Message, models.DO_NOTHING, related_name="+", db_constraint=False
+    )
 
     # Set by a write, which has the items in memory before they can be queried.
     loaded_items: list["ChecklistItem"] | None = None

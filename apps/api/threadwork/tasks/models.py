@@ -78,7 +78,10 @@ class Task(TrashableItem):
     content_version = models.PositiveIntegerField(default=0, db_default=0)
     creator = models.ForeignKey(User, models.PROTECT, related_name="+")
     # The task's card. The replies that descend from it are the task's discussion.
-    message = models.OneToOneField(Message, models.DO_NOTHING, related_name="+")
+    # An occurrence has only the id until the first reply: see `reserve_cards`.
+    message = models.OneToOneField(
+        Message, models.DO_NOTHING, related_name="+", db_constraint=False
+    )
     source_message = models.ForeignKey(Message, models.DO_NOTHING, null=True, related_name="+")
     # Stored, so that a list needs no statement for them. See `discussions` and `subtasks`.
     reply_count = models.PositiveIntegerField(default=0)
@@ -87,6 +90,14 @@ class Task(TrashableItem):
     done_subtask_count = models.PositiveIntegerField(default=0, db_default=0)
     completed_at = models.DateTimeField(null=True)
     status_before_completion = models.CharField(max_length=16, choices=TaskStatus, null=True)
+    recurrence = models.JSONField(null=True)
+    # The local date and time that the rule gave this occurrence. Without a time it is all-day.
+    occurrence_date = models.DateField(null=True)
+    occurrence_time = models.TimeField(null=True)
+    # Not a foreign key, so that erasing the next occurrence does not allow a second one.
+    next_occurrence_id = models.UUIDField(null=True)
+    # For an occurrence, the session's revision once it and its subtasks were created.
+    generated_revision = models.PositiveIntegerField(null=True)
 
     class Meta(TrashableItem.Meta):
         indexes = [

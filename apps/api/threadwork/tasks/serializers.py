@@ -16,6 +16,7 @@ from threadwork.core.fields import (
     validate_time_zone,
 )
 from threadwork.core.pagination import LargePageQuerySerializer, PageQuerySerializer
+from threadwork.core.recurrence.serializers import RecurrenceSerializer
 from threadwork.core.rows import RowListField
 from threadwork.core.serializers import CamelCaseSerializer, PageSerializer
 from threadwork.sessions.items import SyncedItemSerializer
@@ -47,6 +48,10 @@ class TaskSerializer(SyncedItemSerializer):
     priority = serializers.ChoiceField(Priority.choices)
     due_at = TimestampField(allow_null=True)
     due_all_day = serializers.BooleanField()
+    recurrence = RecurrenceSerializer(allow_null=True)
+    next_occurrence_id = serializers.UUIDField(
+        allow_null=True, help_text="The task that completing this one created."
+    )
     status = serializers.ChoiceField(TaskStatus.choices)
     color = serializers.CharField()
     board_order = serializers.FloatField()
@@ -128,6 +133,7 @@ class TaskFieldsSerializer(CamelCaseSerializer):
     priority = serializers.ChoiceField(Priority.choices, required=False)
     due_at = ScheduleField(allow_null=True, required=False)
     due_all_day = serializers.BooleanField(required=False)
+    recurrence = RecurrenceSerializer(allow_null=True, required=False)
     status = serializers.ChoiceField(TaskStatus.choices, required=False)
     color = ColorField(required=False)
     board_order = serializers.FloatField(validators=[_validate_finite], required=False)

@@ -4,6 +4,7 @@ A dateutil rrule iterates from its start, and searches until the year 9999 for a
 So it is given one month or year at a time, and INTERVAL is applied to the result.
 """
 
+from calendar import isleap, monthrange
 from collections.abc import Iterator
 from dataclasses import replace
 from datetime import MAXYEAR, date, timedelta
@@ -23,8 +24,14 @@ def iterate_dates(rule: Rule, *, start: date, first: date, last: date) -> Iterat
     """
     first = max(first, start)
     explicit_rule = _add_implied_days(rule, start)
+    offsets_by_layout: dict[tuple[int, ...], list[timedelta]] = {}
     for period_start in _iterate_period_starts(rule, first, last):
-        for day in _expand_period(explicit_rule, period_start):
+        layout = _get_layout(rule, period_start)
+        if layout not in offsets_by_layout:
+            days = _expand_period(explicit_rule, period_start)
+            offsets_by_layout[layout] = [day - period_start for day in days]
+        for offset in offsets_by_layout[layout]:
+            day = period_start + offset
             if first <= day <= last and _count_periods(rule, start, day) % rule.interval == 0:
                 yield day
 
@@ -50,6 +57,15 @@ def _iterate_period_starts(rule: Rule, first: date, last: date) -> Iterator[date
         for month in rule.months or range(1, 13):
             if (first.year, first.month) <= (year, month) <= (last.year, last.month):
                 yield date(year, month, 1)
+
+
+def _get_layout(rule: Rule, period_start: date) -> tuple[int, ...]:
+    """Periods with the same layout match the same days, so dateutil runs at most 28 times."""
+    year = period_start.year
+    if rule.frequency == Frequency.YEARLY:
+        # The previous year decides the week number of the first days of January.
+        return (period_start.weekday(), isleap(year), isleap(year - 1))
+    return monthrange(year, period_start.month)
 
 
 def _expand_period(rule: Rule, period_start: date) -> Iterator[date]:

@@ -14,8 +14,8 @@ class RecurrenceSerializer(CamelCaseSerializer):
         max_length=limits.RECURRENCE_RULE,
         help_text="An RFC 5545 RRULE, daily or less often, such as FREQ=WEEKLY;BYDAY=MO.",
     )
-    time_zone = LineField(
-        source="timeZone",
+    # In camelCase, because the validated value is stored as it is on the wire.
+    timeZone = LineField(  # noqa: N815
         max_length=limits.TIME_ZONE,
         validators=[validate_time_zone],
         help_text="The zone in which the time of day stays the same.",

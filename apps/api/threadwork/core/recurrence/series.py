@@ -37,12 +37,26 @@ class Series:
     zone: tzinfo
     start_at: datetime
     all_day: bool
+    # Differs from the local time of `start_at` only when a clock change skipped it on that day.
+    wall_clock: time
 
     @classmethod
     def from_recurrence(cls, recurrence: Recurrence, *, start_at: datetime, all_day: bool) -> Self:
         # A date-only value is stored as UTC midnight, and is never converted.
         zone = UTC if all_day else ZoneInfo(recurrence["timeZone"])
-        return cls(parse_rule(recurrence["rule"]), zone, start_at.astimezone(UTC), all_day)
+        wall_clock = start_at.astimezone(zone).time().replace(fold=0)
+        rule = parse_rule(recurrence["rule"])
+        return cls(rule, zone, start_at.astimezone(UTC), all_day, wall_clock)
+
+    @classmethod
+    def from_local_start(cls, recurrence: Recurrence, day: date, wall_clock: time | None) -> Self:
+        """Without `wall_clock`, the series is all-day."""
+        if wall_clock is None:
+            start_at = datetime.combine(day, time.min, UTC)
+            return cls.from_recurrence(recurrence, start_at=start_at, all_day=True)
+        start_at = datetime.combine(day, wall_clock, ZoneInfo(recurrence["timeZone"]))
+        series = cls.from_recurrence(recurrence, start_at=start_at, all_day=False)
+        return replace(series, wall_clock=wall_clock)
 
     def validate(self) -> datetime:
         """Return the first occurrence, or raise InvalidFieldError for `recurrence`."""
@@ -107,13 +121,11 @@ class Series:
         return format_rule(replace(self.rule, until=until))
 
     def _get_instant(self, day: date) -> datetime:
-        local_start = self.start_at.astimezone(self.zone)
-        if day == local_start.date():
+        if day == self.get_local_date(self.start_at):
             return self.start_at
         # With fold=0, a repeated time is the first of the two, and a skipped time has the offset
         # from before the gap, as in section 3.3.5 of RFC 5545.
-        wall_clock = local_start.time().replace(fold=0)
-        return datetime.combine(day, wall_clock, self.zone).astimezone(UTC)
+        return datetime.combine(day, self.wall_clock, self.zone).astimezone(UTC)
 
     def _get_until_at(self) -> datetime | None:
         until = self.rule.until
