@@ -103,6 +103,7 @@ defineScene("tasks-board-error", { ...LAUNCH, fail: "/sessions/:id/tasks" }, asy
 
 defineScene("tasks-sections", LAUNCH, async (page) => {
   await showBoard(page);
+  await getButton(page, "View options").click();
   await getButton(page, "Manage sections").click();
   await expect(getButton(page, "Rename Checkout")).toBeVisible();
 });

@@ -3,6 +3,7 @@ import type { Locator, Page } from "@playwright/test";
 /** Longer than React Native's 500 ms long-press delay and any drag's activation delay. */
 const HOLD_DURATION_MS = 800;
 const DRAG_STEP_COUNT = 12;
+const SWIPE_DISTANCE = 140;
 
 export async function longPress(target: Locator): Promise<void> {
   await target.click({ delay: HOLD_DURATION_MS });
@@ -48,4 +49,21 @@ export async function countTouches(page: Page, performSteps: () => Promise<void>
   });
   await performSteps();
   return counter.evaluate(({ touchCount }) => touchCount);
+}
+
+/** Drags `target` sideways by `distance` points from its center, and leaves the pointer down. */
+export async function startSwipe(target: Locator, distance: number): Promise<void> {
+  await target.hover();
+  const box = await target.boundingBox();
+  if (!box) throw new Error(`${target.toString()} has no bounding box`);
+  const { mouse } = target.page();
+  await mouse.down();
+  await mouse.move(box.x + box.width / 2 + distance, box.y + box.height / 2, {
+    steps: DRAG_STEP_COUNT,
+  });
+}
+
+export async function swipeRow(target: Locator, direction: "left" | "right"): Promise<void> {
+  await startSwipe(target, direction === "left" ? -SWIPE_DISTANCE : SWIPE_DISTANCE);
+  await target.page().mouse.up();
 }

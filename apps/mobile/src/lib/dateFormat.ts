@@ -60,6 +60,13 @@ export function formatShortDayLabel(date: DateInput, now = new Date()): string {
   );
 }
 
+/** "Today", "Yesterday", "Tomorrow", "Fri" within the coming week, and "12 Jul". */
+export function formatCompactDay(date: DateInput, now = new Date()): string {
+  const dayCount = differenceInCalendarDays(date, now);
+  if (dayCount > 1 && dayCount < 7) return formatDate(date, { weekday: "short" });
+  return getAdjacentDayName(date, now) ?? formatShortDate(date, now);
+}
+
 /** "Today, 11:00" or "Mon 12 Jul, 11:00". */
 export function formatDateTime(date: DateInput, now = new Date()): string {
   return `${formatShortDayLabel(date, now)}, ${formatTime(date)}`;

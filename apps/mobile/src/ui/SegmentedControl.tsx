@@ -1,15 +1,18 @@
+import type { LucideIcon } from "lucide-react-native";
 import { View, type StyleProp, type ViewStyle } from "react-native";
 
 import { playHaptic } from "../platform/haptics";
 import { createStyles } from "../theme/createStyles";
 import { COMPACT_FONT_SCALE } from "../theme/tokens";
+import { Icon } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
 interface SegmentedControlProps<Value extends string> {
   /** Names the group for screen readers. */
   label: string;
-  options: readonly { value: Value; label: string }[];
+  /** An `icon` replaces the label, which screen readers still announce. */
+  options: readonly { value: Value; label: string; icon?: LucideIcon }[];
   value: Value;
   onChange: (value: Value) => void;
   /** Gives the segments equal widths across the parent. */
@@ -42,20 +45,25 @@ export function SegmentedControl<Value extends string>({
           <Touchable
             key={option.value}
             role="tab"
+            aria-label={option.icon && option.label}
             aria-selected={isSelected}
             onPress={() => selectValue(option.value)}
             style={isFullWidth ? styles.equalSegment : styles.segment}
           >
             <View style={[styles.thumb, isSelected && styles.selectedThumb]}>
-              <Text
-                variant="secondary"
-                weight="semibold"
-                color={isSelected ? "text" : "muted"}
-                numberOfLines={1}
-                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-              >
-                {option.label}
-              </Text>
+              {option.icon ? (
+                <Icon icon={option.icon} size={18} color={isSelected ? "text" : "muted"} />
+              ) : (
+                <Text
+                  variant="secondary"
+                  weight="semibold"
+                  color={isSelected ? "text" : "muted"}
+                  numberOfLines={1}
+                  maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+                >
+                  {option.label}
+                </Text>
+              )}
             </View>
           </Touchable>
         );

@@ -3,7 +3,7 @@ import { createContext, use, useEffect, useState, type ReactNode } from "react";
 /** Longer than the interval of a double tap, and shorter than reading a control and aiming at it. */
 export const TAP_GUARD_DURATION_MS = 500;
 
-const IsTapBlockedContext = createContext(false);
+export const IsTapBlockedContext = createContext(false);
 
 interface TapGuardProps {
   /** Must change whenever the controls move, or start to act on something else. */

@@ -1,8 +1,9 @@
-import { useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { queryOptions, useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 
 import type { Person, Session } from "../../api/types";
+import type { Client } from "../createClient";
 import { getPeopleKey } from "../queryKeys";
 import { useClient, useIsOffline } from "./useClient";
 
@@ -67,10 +68,8 @@ export function useIsEditable(sessionId: string): boolean {
   return canEdit && !isOffline;
 }
 
-/** Everyone with access to the session, with their levels. */
-export function usePeople(sessionId: string): UseQueryResult<Person[]> {
-  const { api, users } = useClient();
-  return useQuery({
+export function getPeopleQuery({ api, users }: Client, sessionId: string) {
+  return queryOptions({
     queryKey: getPeopleKey(sessionId),
     async queryFn() {
       const page = await api.get("/sessions/{sessionId}/people", { path: { sessionId } });
@@ -79,4 +78,9 @@ export function usePeople(sessionId: string): UseQueryResult<Person[]> {
     },
     meta: { refetchOn: ["session:update", "user:update"], isPersisted: true },
   });
+}
+
+/** Everyone with access to the session, with their levels. */
+export function usePeople(sessionId: string): UseQueryResult<Person[]> {
+  return useQuery(getPeopleQuery(useClient(), sessionId));
 }

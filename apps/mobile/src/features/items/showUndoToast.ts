@@ -12,18 +12,21 @@ export function quoteTitle(title: string): string {
   return `“${truncateText(title, MAX_TITLE_LENGTH)}”`;
 }
 
-/** Reports that the item or session with `id` was moved to the trash, and offers to restore it. */
-export function showUndoToast(client: Client, { id, title }: { id: string; title: string }) {
-  async function undoDeletion() {
-    await restoreFromTrash(client, id);
-    showToast({ message: `Restored ${quoteTitle(title)}` });
-  }
-
+/** Shows `message` with Undo. After a temporary failure of `undo`, Undo is offered again. */
+export function showToastWithUndo(message: string, undo: () => Promise<unknown>) {
   function showUndoError(error: unknown) {
     if (isPermanentError(error)) return showError(error);
     showToast({ tone: "danger", message: getErrorMessage(error), action: undoAction });
   }
 
-  const undoAction = { label: "Undo", onPress: () => undoDeletion().catch(showUndoError) };
-  showToast({ message: `Deleted ${quoteTitle(title)}`, action: undoAction });
+  const undoAction = { label: "Undo", onPress: () => undo().catch(showUndoError) };
+  showToast({ message, action: undoAction });
+}
+
+/** Reports that the item or session with `id` was moved to the trash, and offers to restore it. */
+export function showUndoToast(client: Client, { id, title }: { id: string; title: string }) {
+  showToastWithUndo(`Deleted ${quoteTitle(title)}`, async () => {
+    await restoreFromTrash(client, id);
+    showToast({ message: `Restored ${quoteTitle(title)}` });
+  });
 }

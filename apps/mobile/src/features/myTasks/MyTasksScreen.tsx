@@ -44,17 +44,19 @@ export function MyTasksScreen({ route: { params } }: Props) {
           key={params?.requestedAt}
           tasks={tasks}
           initialGroupName={params?.groupName}
+          floatingButton={
+            !isOffline && (
+              <FloatingButton
+                label="Task"
+                accessibilityLabel="New task"
+                onPress={() => void openQuickAdd()}
+              />
+            )
+          }
           onRefresh={() => query.refetch({ throwOnError: true }).catch(showError)}
         />
       ) : (
         <LoadState query={query} skeleton={<ListSkeleton avatarSize={22} />} />
-      )}
-      {tasks && !isOffline && (
-        <FloatingButton
-          label="Task"
-          accessibilityLabel="New task"
-          onPress={() => void openQuickAdd()}
-        />
       )}
     </Screen>
   );

@@ -1,19 +1,22 @@
-import { useScrollToTop } from "@react-navigation/native";
+import { useIsFocused, useScrollToTop } from "@react-navigation/native";
 import type { FlashListRef } from "@shopify/flash-list";
 import CircleCheckBig from "lucide-react-native/icons/circle-check-big";
 import SearchX from "lucide-react-native/icons/search-x";
-import { useMemo, useRef, useState } from "react";
+import { useMemo, useRef, useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import type { Task } from "../../api/types";
 import { useClient } from "../../client/hooks/useClient";
 import type { ColorRole } from "../../theme/themes";
-import { Button } from "../../ui/Button";
 import { EmptyState } from "../../ui/EmptyState";
 import { FLOATING_BUTTON_CLEARANCE } from "../../ui/FloatingButton";
 import { RecyclerList } from "../../ui/RecyclerList";
 import { SectionHeader } from "../../ui/SectionHeader";
 import { useNow } from "../../ui/useNow";
+import { CompletedToggle } from "../tasks/list/CompletedToggle";
+import { TaskRow } from "../tasks/list/TaskRow";
+import { TaskSelection } from "../tasks/selection/TaskSelection";
+import { ApprovalRow } from "./ApprovalRow";
 import { TaskFilterBar } from "./TaskFilterBar";
 import {
   filterTasks,
@@ -23,7 +26,6 @@ import {
   type ListItem,
   type TaskFilters,
 } from "./taskGroups";
-import { ApprovalRow, AssignedTaskRow } from "./TaskRows";
 
 const GROUP_HEADERS: Record<GroupName, { title: string; color?: ColorRole }> = {
   approvals: { title: "Waiting for your approval", color: "warning" },
@@ -38,11 +40,13 @@ interface TaskListProps {
   tasks: Task[];
   /** The group to show first, if it has tasks. */
   initialGroupName?: GroupName;
+  floatingButton: ReactNode;
   onRefresh: () => Promise<unknown>;
 }
 
-export function TaskList({ tasks, initialGroupName, onRefresh }: TaskListProps) {
+export function TaskList({ tasks, initialGroupName, floatingButton, onRefresh }: TaskListProps) {
   const { userId } = useClient();
+  const isFocused = useIsFocused();
   const now = useNow();
   const [filters, setFilters] = useState<TaskFilters>({});
   const [isCompletedExpanded, setIsCompletedExpanded] = useState(false);
@@ -75,18 +79,17 @@ export function TaskList({ tasks, initialGroupName, onRefresh }: TaskListProps) 
       return groupName === "approvals" ? (
         <ApprovalRow task={item.task} />
       ) : (
-        <AssignedTaskRow task={item.task} index={index} groupName={groupName} now={now} />
+        <TaskRow
+          task={item.task}
+          index={index}
+          hasSession
+          hasAssignee={false}
+          hasDueDay={groupName !== "today"}
+        />
       );
     }
-    const toggleLabel = isCompletedExpanded ? "Hide" : "Show";
     const toggle = groupName === "completed" && !isCompletedFilter && (
-      <Button
-        label={toggleLabel}
-        accessibilityLabel={`${toggleLabel} completed tasks`}
-        variant="plain"
-        size="small"
-        onPress={() => setIsCompletedExpanded(!isCompletedExpanded)}
-      />
+      <CompletedToggle isExpanded={isCompletedExpanded} onChange={setIsCompletedExpanded} />
     );
     return <SectionHeader {...GROUP_HEADERS[groupName]} count={item.taskCount} action={toggle} />;
   }
@@ -115,10 +118,18 @@ export function TaskList({ tasks, initialGroupName, onRefresh }: TaskListProps) 
   }
 
   return (
-    <>
-      {(tasks.length > 0 || hasFilter) && (
-        <TaskFilterBar tasks={tasks} filters={filters} onChange={setFilters} />
+    <TaskSelection
+      tasks={items.flatMap((item) =>
+        item.type === "task" && item.groupName !== "approvals" ? item.task : [],
       )}
+      isActive={isFocused}
+      toolbar={
+        (tasks.length > 0 || hasFilter) && (
+          <TaskFilterBar tasks={tasks} filters={filters} onChange={setFilters} />
+        )
+      }
+      floatingButton={floatingButton}
+    >
       {items.length === 0 ? (
         renderPlaceholder()
       ) : (
@@ -137,7 +148,7 @@ export function TaskList({ tasks, initialGroupName, onRefresh }: TaskListProps) 
           contentContainerStyle={styles.content}
         />
       )}
-    </>
+    </TaskSelection>
   );
 }
 

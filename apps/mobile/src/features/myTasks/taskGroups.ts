@@ -1,9 +1,5 @@
-import { isSameDay } from "date-fns/isSameDay";
-import { endOfDay } from "date-fns/endOfDay";
-
 import type { Task } from "../../api/types";
-import { getDueDate, isOverdue } from "../tasks/dueDate";
-import { PRIORITIES } from "../tasks/taskLabels";
+import { getDueGroupName, sortByCompletion, sortByUrgency } from "../tasks/taskOrder";
 
 /** In display order. */
 const GROUP_NAMES = ["approvals", "overdue", "today", "upcoming", "undated", "completed"] as const;
@@ -27,26 +23,7 @@ export function filterTasks(tasks: Task[], { sessionId, status, priority }: Task
 
 function getGroupName(task: Task, userId: string, now: Date): GroupName {
   if (task.approval === "requested" && task.approverId === userId) return "approvals";
-  if (task.status === "completed") return "completed";
-  const dueDate = getDueDate(task);
-  if (dueDate === null) return "undated";
-  if (isOverdue(task, now)) return "overdue";
-  return isSameDay(dueDate, now) ? "today" : "upcoming";
-}
-
-/** A date-only task is due at the end of its day, after that day's timed tasks. */
-function getDeadline(task: Task): number {
-  const dueDate = getDueDate(task);
-  if (dueDate === null) return Number.MAX_SAFE_INTEGER;
-  return (task.dueAllDay ? endOfDay(dueDate) : dueDate).getTime();
-}
-
-function compareByUrgency(a: Task, b: Task): number {
-  return (
-    getDeadline(a) - getDeadline(b) ||
-    PRIORITIES.indexOf(a.priority) - PRIORITIES.indexOf(b.priority) ||
-    Date.parse(a.createdAt) - Date.parse(b.createdAt)
-  );
+  return task.status === "completed" ? "completed" : getDueGroupName(task, now);
 }
 
 /** Puts each task in one group, by the device's day at `now`. */
@@ -59,13 +36,10 @@ export function groupTasks(tasks: Task[], userId: string, now: Date): TaskGroups
     undated: [],
     completed: [],
   };
-  for (const task of [...tasks].sort(compareByUrgency)) {
+  for (const task of sortByUrgency(tasks)) {
     groups[getGroupName(task, userId, now)].push(task);
   }
-  groups.completed.sort(
-    (a, b) => Date.parse(b.completedAt ?? "") - Date.parse(a.completedAt ?? ""),
-  );
-  return groups;
+  return { ...groups, completed: sortByCompletion(groups.completed) };
 }
 
 export function toListItems(groups: TaskGroups, isCompletedExpanded: boolean): ListItem[] {

@@ -16,7 +16,7 @@ import { TodoView } from "../checklists/TodoView";
 import { FilesView } from "../files/FilesView";
 import { MediaView } from "../files/MediaView";
 import type { SessionViewName, SessionViewProps } from "../items/sessionViews";
-import { BoardView } from "../tasks/BoardView";
+import { TasksView } from "../tasks/TasksView";
 
 export interface SessionView {
   value: SessionViewName;
@@ -34,7 +34,7 @@ const FULL_VIEWS: SessionView[] = [
     value: "tasks",
     label: "Tasks",
     icon: SquareKanban,
-    Component: BoardView,
+    Component: TasksView,
     isFullOnly: true,
     hasHorizontalGestures: true,
   },

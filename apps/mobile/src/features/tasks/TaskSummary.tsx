@@ -1,13 +1,15 @@
-import MessageSquare from "lucide-react-native/icons/message-square";
 import { StyleSheet, View, type StyleProp, type TextStyle } from "react-native";
 
 import type { Task } from "../../api/types";
-import { pluralize } from "../../lib/text";
 import { spacing } from "../../theme/tokens";
 import { Tag } from "../../ui/Tag";
 import { Text } from "../../ui/Text";
+import { useNow } from "../../ui/useNow";
 import { UserAvatar } from "../people/UserAvatar";
-import { ApprovalTag, DueTag, PriorityTag, StatusTag } from "./TaskTags";
+import { listTaskDetails } from "./taskDetails";
+import { useSectionName } from "./useTaskContent";
+
+const AVATAR_SIZE = 22;
 
 interface TaskSummaryProps {
   task: Task;
@@ -17,47 +19,37 @@ interface TaskSummaryProps {
 
 /** The content of a task's card, on the board and in the chat. */
 export function TaskSummary({ task, hasStatus = false, titleStyle }: TaskSummaryProps) {
-  const isCompleted = task.status === "completed";
+  const now = useNow();
+  const sectionName = useSectionName(task.sessionId, task.sectionId);
+  const details = listTaskDetails(task, { now, hasStatus, sectionName });
   return (
     <>
       <Text
         weight="semibold"
-        color={isCompleted ? "muted" : "text"}
+        color={task.status === "completed" ? "muted" : "text"}
         align="content"
         numberOfLines={3}
         style={titleStyle}
       >
         {task.title}
       </Text>
-      <View style={styles.details}>
-        {hasStatus && <StatusTag status={task.status} />}
-        {task.needsApproval && !isCompleted && <ApprovalTag approval={task.approval} />}
-        <PriorityTag priority={task.priority} />
-        {task.dueAt !== null && <DueTag task={task} />}
-        {task.replyCount > 0 && (
-          <Tag
-            icon={MessageSquare}
-            label={String(task.replyCount)}
-            accessibilityLabel={pluralize(task.replyCount, "reply", "replies")}
-          />
-        )}
-        {task.assigneeId !== null && (
-          <View style={styles.assignee}>
-            <UserAvatar userId={task.assigneeId} size={22} isLabeled />
+      {(details.length > 0 || task.assigneeId !== null) && (
+        <View style={styles.footer}>
+          <View style={styles.details}>
+            {details.map(({ key, ...detail }) => (
+              <Tag key={key} {...detail} />
+            ))}
           </View>
-        )}
-      </View>
+          {task.assigneeId !== null && (
+            <UserAvatar userId={task.assigneeId} size={AVATAR_SIZE} isLabeled />
+          )}
+        </View>
+      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  details: {
-    minHeight: 22,
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    gap: spacing.xs,
-  },
-  assignee: { marginLeft: "auto" },
+  footer: { flexDirection: "row", alignItems: "flex-end", gap: spacing.sm },
+  details: { flex: 1, flexDirection: "row", flexWrap: "wrap", gap: spacing.xs, paddingVertical: 1 },
 });

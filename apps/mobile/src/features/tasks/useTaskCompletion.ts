@@ -5,14 +5,14 @@ import type { TaskChanges } from "../../client/mutations/tasks";
 import { confirmAction } from "../../ui/overlays/confirmAction";
 import { showToast } from "../../ui/overlays/showToast";
 import { quoteTitle } from "../items/showUndoToast";
-import { applyTaskUpdates, usePendingTaskUpdates, useUpdateTask } from "./useUpdateTask";
+import { usePendingStatus, useUpdateTask } from "./useUpdateTask";
 
 /** The state and the action of a task's checkbox. */
 export function useTaskCompletion(task: Task) {
   const { userId } = useClient();
   const updateTask = useUpdateTask();
   const approverName = useUser(task.approverId)?.displayName ?? "the approver";
-  const isCompleted = applyTaskUpdates(task, usePendingTaskUpdates()).status === "completed";
+  const isCompleted = usePendingStatus(task) === "completed";
 
   async function requestApproval() {
     const isApprover = task.approverId === userId;

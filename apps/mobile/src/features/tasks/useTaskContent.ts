@@ -2,7 +2,7 @@ import { useMemo } from "react";
 
 import { fetchAllResults } from "../../api/http";
 import type { Section } from "../../api/types";
-import { useContentQuery, useItems } from "../../client/hooks/useContent";
+import { useCachedItem, useContentQuery, useItems } from "../../client/hooks/useContent";
 
 /** Loads every task of the session into the cache. */
 export function useTasksQuery(sessionId: string) {
@@ -18,16 +18,28 @@ export function useTasksQuery(sessionId: string) {
   });
 }
 
-/** The session's sections in their order. */
-export function useSections(sessionId: string) {
-  const query = useContentQuery({
+function useSectionsQuery(sessionId: string, enabled = true) {
+  return useContentQuery({
     sessionId,
+    enabled,
     key: ["sections"],
     async load(api) {
       const page = await api.get("/sessions/{sessionId}/sections", { path: { sessionId } });
       return { sections: page.results };
     },
   });
+}
+
+/** Loads the session's sections only for a `sectionId` that is not cached. */
+export function useSectionName(sessionId: string, sectionId: string | null): string | undefined {
+  const section = useCachedItem(sessionId, "section", sectionId);
+  useSectionsQuery(sessionId, sectionId !== null && !section);
+  return section?.name;
+}
+
+/** The session's sections in their order. */
+export function useSections(sessionId: string) {
+  const query = useSectionsQuery(sessionId);
   const sectionsById = useItems(sessionId, "section");
   const sections: Section[] = useMemo(
     () => Object.values(sectionsById).sort((a, b) => a.order - b.order),

@@ -1,4 +1,4 @@
-import { useCallback } from "react";
+import { useCallback, useSyncExternalStore } from "react";
 
 import type { Task } from "../../api/types";
 import { executeInOrder, usePendingVariables } from "../../client/hooks/mutations";
@@ -35,6 +35,16 @@ export function useUpdateTask() {
 /** The pending updates, oldest first. */
 export function usePendingTaskUpdates(): TaskUpdate[] {
   return usePendingVariables<TaskUpdate>(MUTATION_KEY);
+}
+
+/** The status of `task` with its pending updates. An update of another task causes no render. */
+export function usePendingStatus(task: Task): Task["status"] {
+  const cache = useClient().queryClient.getMutationCache();
+  return useSyncExternalStore(cache.subscribe, () => {
+    const mutations = cache.findAll({ mutationKey: MUTATION_KEY, status: "pending" });
+    const updates = mutations.map(({ state }) => state.variables as TaskUpdate);
+    return applyTaskUpdates(task, updates).status;
+  });
 }
 
 /** Overlays `updates` on `task`. Returns the same object when none applies. */

@@ -6,11 +6,19 @@ import Animated, { useAnimatedScrollHandler } from "react-native-reanimated";
 
 import type { Task } from "../../../api/types";
 import { useItems } from "../../../client/hooks/useContent";
+import { useNow } from "../../../ui/useNow";
+import { useIsSelecting } from "../selection/selectionStore";
 import { TASK_STATUSES, type TaskStatus } from "../taskLabels";
+import {
+  hasFilters,
+  matchesFilters,
+  type TaskDefaults,
+  type TaskFilters,
+} from "../toolbar/taskFilters";
 import { applyTaskUpdates, usePendingTaskUpdates } from "../useUpdateTask";
 import { BoardColumn } from "./BoardColumn";
 import { BoardStatusBar } from "./BoardStatusBar";
-import { groupIntoColumns, matchesFilters, type TaskFilters } from "./columns";
+import { groupIntoColumns } from "./columns";
 import { DraggedCard } from "./DraggedCard";
 import { BOARD_GUTTER, COLUMN_GAP, getColumnWidth } from "./dragGeometry";
 import { useDragState } from "./dragState";
@@ -21,14 +29,16 @@ interface BoardProps {
   sessionId: string;
   filters: TaskFilters;
   canEdit: boolean;
-  onAdd: (status: TaskStatus) => void;
+  /** Omitted on a read-only board. */
+  onAdd?: (defaults: TaskDefaults) => void;
 }
 
 export function Board({ sessionId, filters, canEdit, onAdd }: BoardProps) {
   const navigation = useNavigation();
   const { allColumns, visibleColumns } = useColumns(sessionId, filters);
   const { dropTask, showMoveActions } = useBoardMoves(allColumns, visibleColumns);
-  const isFiltered = Object.values(filters).some((value) => value !== undefined);
+  const isFiltered = hasFilters(filters);
+  const isSelecting = useIsSelecting();
 
   const { width } = useWindowDimensions();
   const [height, setHeight] = useState(0);
@@ -50,7 +60,7 @@ export function Board({ sessionId, filters, canEdit, onAdd }: BoardProps) {
   const { gesture, draggedTask, registerList, measureColumns, isDragging } = useCardDrag({
     drag,
     size,
-    isEnabled: canEdit,
+    isEnabled: canEdit && !isSelecting,
     showColumn,
     onDrop: dropTask,
   });
@@ -92,7 +102,7 @@ export function Board({ sessionId, filters, canEdit, onAdd }: BoardProps) {
                 onCellsLayout={measureColumns}
                 onOpen={openTask}
                 onMove={canEdit ? showMoveActions : undefined}
-                onAdd={canEdit ? onAdd : undefined}
+                onAdd={onAdd}
               />
             ))}
           </Animated.ScrollView>
@@ -113,13 +123,14 @@ export function Board({ sessionId, filters, canEdit, onAdd }: BoardProps) {
 function useColumns(sessionId: string, filters: TaskFilters) {
   const tasksById = useItems(sessionId, "task");
   const updates = usePendingTaskUpdates();
+  const now = useNow();
   return useMemo(() => {
     const tasks = Object.values(tasksById).map((task) => applyTaskUpdates(task, updates));
     return {
       allColumns: groupIntoColumns(tasks),
-      visibleColumns: groupIntoColumns(tasks.filter((task) => matchesFilters(task, filters))),
+      visibleColumns: groupIntoColumns(tasks.filter((task) => matchesFilters(task, filters, now))),
     };
-  }, [tasksById, updates, filters]);
+  }, [tasksById, updates, filters, now]);
 }
 
 const EMPTY_MESSAGES: Record<TaskStatus, string> = {

@@ -13,6 +13,7 @@ import { IconButton } from "../../../ui/IconButton";
 import { RecyclerList } from "../../../ui/RecyclerList";
 import { Text } from "../../../ui/Text";
 import { STATUS_APPEARANCE, TASK_STATUSES, type TaskStatus } from "../taskLabels";
+import type { TaskDefaults } from "../toolbar/taskFilters";
 import { BoardCard } from "./BoardCard";
 import { COLUMN_BOTTOM_PADDING, COLUMN_HEADER_HEIGHT } from "./dragGeometry";
 import type { DragState } from "./dragState";
@@ -33,7 +34,7 @@ interface BoardColumnProps {
   onOpen: (task: Task) => void;
   /** Omitted on a read-only board, like `onAdd`. */
   onMove?: (task: Task) => void;
-  onAdd?: (status: TaskStatus) => void;
+  onAdd?: (defaults: TaskDefaults) => void;
 }
 
 function Column(props: BoardColumnProps) {
@@ -81,7 +82,7 @@ function Column(props: BoardColumnProps) {
             label={`Add task to ${label}`}
             size={20}
             color="muted"
-            onPress={() => onAdd(status)}
+            onPress={() => onAdd({ status })}
           />
         )}
       </View>

@@ -10,6 +10,7 @@ import { COMPACT_FONT_SCALE, spacing } from "../../../theme/tokens";
 import { Text } from "../../../ui/Text";
 import { Touchable } from "../../../ui/Touchable";
 import { useBottomInset } from "../../../ui/useBottomInset";
+import { useIsSelecting } from "../selection/selectionStore";
 import { STATUS_APPEARANCE, TASK_STATUSES, type TaskStatus } from "../taskLabels";
 import type { Columns } from "./columns";
 import { clampColumnIndex, COLUMN_GAP } from "./dragGeometry";
@@ -25,7 +26,9 @@ interface BoardStatusBarProps {
 /** One button per column, with its task count. It scrolls to the column, and is a drop target. */
 export function BoardStatusBar({ columns, columnWidth, drag, onPress }: BoardStatusBarProps) {
   const styles = useStyles();
-  const paddingBottom = Math.max(useBottomInset(), spacing.sm);
+  const bottomInset = useBottomInset();
+  // In selection mode the selection's actions are below this bar.
+  const paddingBottom = useIsSelecting() ? spacing.sm : Math.max(bottomInset, spacing.sm);
   const [currentIndex, setCurrentIndex] = useState(0);
   const { scrollX } = drag;
 

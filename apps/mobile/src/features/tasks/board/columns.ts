@@ -1,18 +1,8 @@
 /** Pure functions that sort tasks into columns and compute the order of a moved one. */
 import type { Task } from "../../../api/types";
-import type { Priority, TaskStatus } from "../taskLabels";
+import type { TaskStatus } from "../taskLabels";
 
 const ORDER_STEP = 1024;
-
-/** The filter value that matches tasks without an assignee, or without a section. */
-export const NO_VALUE = "none";
-
-export interface TaskFilters {
-  assigneeId?: string;
-  sectionId?: string;
-  status?: TaskStatus;
-  priority?: Priority;
-}
 
 export type Columns = Record<TaskStatus, Task[]>;
 
@@ -24,12 +14,6 @@ export function groupIntoColumns(tasks: Task[]): Columns {
   );
   for (const task of sortedTasks) columns[task.status].push(task);
   return columns;
-}
-
-export function matchesFilters(task: Task, filters: TaskFilters): boolean {
-  return (["assigneeId", "sectionId", "status", "priority"] as const).every(
-    (field) => filters[field] === undefined || filters[field] === (task[field] ?? NO_VALUE),
-  );
 }
 
 /**

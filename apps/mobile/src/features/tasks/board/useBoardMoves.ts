@@ -1,11 +1,13 @@
 import ArrowDown from "lucide-react-native/icons/arrow-down";
 import ArrowRight from "lucide-react-native/icons/arrow-right";
 import ArrowUp from "lucide-react-native/icons/arrow-up";
+import SquareCheck from "lucide-react-native/icons/square-check";
 import { useCallback, useLayoutEffect, useRef } from "react";
 
 import type { Task } from "../../../api/types";
 import { showActionSheet } from "../../../ui/overlays/showActionSheet";
 import { showToast } from "../../../ui/overlays/showToast";
+import { useSelectionStore } from "../selection/selectionStore";
 import { STATUS_APPEARANCE, TASK_STATUSES, type TaskStatus } from "../taskLabels";
 import { useUpdateTask } from "../useUpdateTask";
 import { getOrderBefore, type Columns } from "./columns";
@@ -14,6 +16,7 @@ import type { DropTarget } from "./dragGeometry";
 /** The move handlers. `showMoveActions` is stable, so that memoized cards do not re-render. */
 export function useBoardMoves(allColumns: Columns, visibleColumns: Columns) {
   const updateTask = useUpdateTask();
+  const { selectTasks } = useSelectionStore().getState();
   const columnsRef = useRef({ allColumns, visibleColumns });
   useLayoutEffect(() => {
     columnsRef.current = { allColumns, visibleColumns };
@@ -78,10 +81,11 @@ export function useBoardMoves(allColumns: Columns, visibleColumns: Columns) {
             icon: ArrowDown,
             onPress: () => moveBeforeIndex(index + 2),
           },
+          { label: "Select", icon: SquareCheck, onPress: () => selectTasks([task.id]) },
         ],
       });
     },
-    [moveBefore, moveToColumn],
+    [moveBefore, moveToColumn, selectTasks],
   );
 
   return { dropTask, showMoveActions };

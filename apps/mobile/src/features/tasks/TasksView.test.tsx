@@ -9,7 +9,7 @@ import {
   SESSION_ID,
 } from "../../../test/factories";
 import { renderInScreen } from "../../../test/renderApp";
-import { BoardView } from "./BoardView";
+import { TasksView } from "./TasksView";
 import { TASK_STATUSES } from "./taskLabels";
 
 // Spies that record which cards and columns render. Each column renders one DropGap.
@@ -29,7 +29,7 @@ async function renderBoard(tasks, sessionFields = {}) {
   const context = await createTestClient({ sessions: [buildSession(sessionFields)] });
   context.server.onGet(`/sessions/${SESSION_ID}/tasks`).reply(200, buildPage(tasks));
   context.server.onGet(`/sessions/${SESSION_ID}/sections`).reply(200, buildPage());
-  await renderInScreen(<BoardView sessionId={SESSION_ID} isActive />, context);
+  await renderInScreen(<TasksView sessionId={SESSION_ID} isActive />, context);
   await screen.findByText(tasks[0].title);
   return context;
 }
@@ -127,7 +127,7 @@ test.each([{ level: "comment" }, { archived: true }])(
   async (sessionFields) => {
     await renderBoard([buildTask()], sessionFields);
 
-    expect(screen.queryByLabelText(/Move to|Add task|Manage sections/)).toBeNull();
+    expect(screen.queryByLabelText(/Move to|Add task|View options/)).toBeNull();
   },
 );
 
@@ -144,7 +144,7 @@ describe("before its tasks have loaded", () => {
       isOffline,
     });
     if (!isOffline) restarted.server.onGet(/tasks|sections/).reply(() => new Promise(() => {}));
-    await renderInScreen(<BoardView sessionId={SESSION_ID} isActive />, restarted);
+    await renderInScreen(<TasksView sessionId={SESSION_ID} isActive />, restarted);
     await act(() => jest.advanceTimersByTimeAsync(5_000));
   }
 

@@ -4,7 +4,7 @@ import { useEffect } from "react";
 import { useClient } from "../../../client/hooks/useClient";
 import { truncateText } from "../../../lib/text";
 import { showToast } from "../../../ui/overlays/showToast";
-import { matchesFilters, type TaskFilters } from "./columns";
+import { matchesFilters, type TaskFilters } from "./taskFilters";
 
 const MAX_TITLE_LENGTH = 40;
 
@@ -30,7 +30,7 @@ export function useHiddenTaskToast(
         (task) =>
           !(task.id in previousTasks) &&
           task.creatorId === userId &&
-          !matchesFilters(task, filters),
+          !matchesFilters(task, filters, new Date()),
       );
       if (!hiddenTask) return;
       showToast({
