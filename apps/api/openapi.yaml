@@ -665,6 +665,21 @@ paths:
           type: string
           format: uuid
         required: true
+      - in: query
+        name: occurrenceDate
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: scope
+        schema:
+          enum:
+          - this
+          - following
+          - all
+          type: string
+          minLength: 1
+        description: By default `this`, or `all` for a series without `occurrenceDate`.
       tags:
       - events
       requestBody:
@@ -696,6 +711,21 @@ paths:
           type: string
           format: uuid
         required: true
+      - in: query
+        name: occurrenceDate
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: scope
+        schema:
+          enum:
+          - this
+          - following
+          - all
+          type: string
+          minLength: 1
+        description: By default `this`, or `all` for a series without `occurrenceDate`.
       tags:
       - events
       security:
@@ -745,6 +775,38 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ActivityPage'
+          description: ''
+        4XX:
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /events/{eventId}/occurrence:
+    get:
+      operationId: getEventOccurrence
+      parameters:
+      - in: path
+        name: eventId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: occurrenceDate
+        schema:
+          type: string
+          format: date
+      tags:
+      - events
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EventOccurrence'
           description: ''
         4XX:
           description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
@@ -1349,6 +1411,26 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /me/reminders:
+    get:
+      operationId: listMyReminders
+      tags:
+      - me
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReminderList'
+          description: ''
+        4XX:
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /me/sign-ins:
     get:
       operationId: listSignIns
@@ -1723,6 +1805,9 @@ paths:
           - replied
           - task_changed
           - access_denied
+          - event_invited
+          - event_changed
+          - event_soon
           type: string
           minLength: 1
       - in: query
@@ -4359,6 +4444,10 @@ components:
       - needs_approval
       - approver
       - approval
+      - recurrence
+      - location
+      - attendees
+      - reminder
       type: string
     ActivityPage:
       type: object
@@ -4385,6 +4474,8 @@ components:
         description:
           type: string
         notes:
+          type: string
+        location:
           type: string
         text:
           type: string
@@ -4429,6 +4520,18 @@ components:
           $ref: '#/components/schemas/Approval'
         approvalReason:
           type: string
+        recurrence:
+          allOf:
+          - $ref: '#/components/schemas/Recurrence'
+          nullable: true
+        attendeeIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        reminderMinutes:
+          type: integer
+          nullable: true
     Approval:
       enum:
       - none
@@ -4645,6 +4748,7 @@ components:
       - title
       - description
       - notes
+      - location
       - text
       - schedule
       type: string
@@ -4790,6 +4894,31 @@ components:
           type: boolean
         notes:
           type: string
+        location:
+          type: string
+        attendeeIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: Empty for everyone with access.
+        reminderMinutes:
+          type: integer
+          nullable: true
+        recurrence:
+          allOf:
+          - $ref: '#/components/schemas/Recurrence'
+          nullable: true
+        seriesId:
+          type: string
+          format: uuid
+          nullable: true
+          description: For an occurrence that was edited individually.
+        occurrenceDate:
+          type: string
+          format: date
+          nullable: true
+          description: The date that the rule of its series gives this occurrence.
         creatorId:
           type: string
           format: uuid
@@ -4798,12 +4927,18 @@ components:
           format: uuid
       required:
       - allDay
+      - attendeeIds
       - creatorId
       - endAt
       - id
+      - location
       - messageId
       - notes
+      - occurrenceDate
+      - recurrence
+      - reminderMinutes
       - revision
+      - seriesId
       - sessionId
       - startAt
       - title
@@ -4825,11 +4960,112 @@ components:
         notes:
           type: string
           maxLength: 10000
+        location:
+          type: string
+          maxLength: 500
+        attendeeIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 200
+        reminderMinutes:
+          type: integer
+          maximum: 40320
+          minimum: 0
+          nullable: true
+        recurrence:
+          allOf:
+          - $ref: '#/components/schemas/RecurrenceRequest'
+          nullable: true
         id:
           type: string
           format: uuid
       required:
       - endAt
+      - startAt
+      - title
+    EventOccurrence:
+      type: object
+      description: An Event with the `startAt`, `endAt` and `occurrenceDate` of one
+        of its occurrences.
+      properties:
+        id:
+          type: string
+          format: uuid
+        sessionId:
+          type: string
+          format: uuid
+        revision:
+          type: integer
+        title:
+          type: string
+        startAt:
+          type: string
+          format: date-time
+        endAt:
+          type: string
+          format: date-time
+        allDay:
+          type: boolean
+        notes:
+          type: string
+        location:
+          type: string
+        attendeeIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: Empty for everyone with access.
+        reminderMinutes:
+          type: integer
+          nullable: true
+        recurrence:
+          allOf:
+          - $ref: '#/components/schemas/Recurrence'
+          nullable: true
+        seriesId:
+          type: string
+          format: uuid
+          nullable: true
+          description: For an occurrence that was edited individually.
+        occurrenceDate:
+          type: string
+          format: date
+          nullable: true
+          description: The date that the rule of its series gives this occurrence.
+        creatorId:
+          type: string
+          format: uuid
+        messageId:
+          type: string
+          format: uuid
+        firstStartAt:
+          type: string
+          format: date-time
+          description: The `startAt` of the Event itself.
+        firstEndAt:
+          type: string
+          format: date-time
+          description: The `endAt` of the Event itself.
+      required:
+      - allDay
+      - attendeeIds
+      - creatorId
+      - endAt
+      - firstEndAt
+      - firstStartAt
+      - id
+      - location
+      - messageId
+      - notes
+      - occurrenceDate
+      - recurrence
+      - reminderMinutes
+      - revision
+      - seriesId
+      - sessionId
       - startAt
       - title
     EventPage:
@@ -4841,7 +5077,7 @@ components:
         results:
           type: array
           items:
-            $ref: '#/components/schemas/Event'
+            $ref: '#/components/schemas/EventOccurrence'
       required:
       - nextCursor
       - results
@@ -4871,6 +5107,14 @@ components:
           allOf:
           - $ref: '#/components/schemas/RefKind'
           nullable: true
+        occurrenceDate:
+          type: string
+          format: date
+          nullable: true
+        reminderKey:
+          type: string
+          nullable: true
+          description: The `key` of the same reminder in /me/reminders.
         read:
           type: boolean
         createdAt:
@@ -4895,11 +5139,13 @@ components:
       - headline
       - id
       - kind
+      - occurrenceDate
       - preview
       - read
       - refDeleted
       - refId
       - refKind
+      - reminderKey
       - sessionId
       - sessionName
       - shouldPush
@@ -4940,6 +5186,8 @@ components:
         description:
           type: string
         notes:
+          type: string
+        location:
           type: string
         text:
           type: string
@@ -5601,6 +5849,13 @@ components:
           allOf:
           - $ref: '#/components/schemas/RefKind'
           nullable: true
+        occurrenceDate:
+          type: string
+          format: date
+          nullable: true
+        reminderKey:
+          type: string
+          nullable: true
         read:
           type: boolean
         createdAt:
@@ -5613,9 +5868,11 @@ components:
       - createdAt
       - id
       - kind
+      - occurrenceDate
       - read
       - refId
       - refKind
+      - reminderKey
       - sessionId
       - sessionName
       - shouldPush
@@ -5633,6 +5890,9 @@ components:
       - replied
       - task_changed
       - access_denied
+      - event_invited
+      - event_changed
+      - event_soon
       type: string
     NotificationRenewal:
       type: object
@@ -5778,6 +6038,24 @@ components:
         notes:
           type: string
           maxLength: 10000
+        location:
+          type: string
+          maxLength: 500
+        attendeeIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 200
+        reminderMinutes:
+          type: integer
+          maximum: 40320
+          minimum: 0
+          nullable: true
+        recurrence:
+          allOf:
+          - $ref: '#/components/schemas/RecurrenceRequest'
+          nullable: true
         previous:
           $ref: '#/components/schemas/PreviousEventRequest'
     PatchedFileUpdateRequest:
@@ -6054,6 +6332,9 @@ components:
         notes:
           type: string
           maxLength: 10000
+        location:
+          type: string
+          maxLength: 500
     PreviousFileRequest:
       type: object
       properties:
@@ -6244,8 +6525,55 @@ components:
       enum:
       - message
       - task
+      - event
       - access_request
       type: string
+    Reminder:
+      type: object
+      properties:
+        key:
+          type: string
+          description: The `reminderKey` of the matching Notification.
+        remindAt:
+          type: string
+          format: date-time
+        title:
+          type: string
+        body:
+          type: string
+        kind:
+          $ref: '#/components/schemas/NotificationKind'
+        sessionId:
+          type: string
+          format: uuid
+        refKind:
+          $ref: '#/components/schemas/RefKind'
+        refId:
+          type: string
+          format: uuid
+        occurrenceDate:
+          type: string
+          format: date
+          nullable: true
+      required:
+      - body
+      - key
+      - kind
+      - occurrenceDate
+      - refId
+      - refKind
+      - remindAt
+      - sessionId
+      - title
+    ReminderList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Reminder'
+      required:
+      - results
     Restoration:
       type: object
       properties:
@@ -7352,6 +7680,7 @@ x-limits:
   approvalReason: 500
   eventTitle: 200
   eventNotes: 10000
+  eventLocation: 500
   checklistTitle: 200
   checklistItemText: 500
   folderName: 255
@@ -7366,6 +7695,10 @@ x-limits:
   messageMentions: 200
   messageReactions: 50
   checklistItems: 200
+  eventAttendees: 200
+  eventExceptions: 1000
+  sessionRepeatingEvents: 500
+  upcomingReminders: 60
   userIds: 100
   bulkTasks: 500
   bulkSessions: 50
@@ -7380,6 +7713,8 @@ x-limits:
   notificationDays: 90
   accessRequestDays: 90
   tombstoneDays: 180
+  eventReminderMinutes: 40320
+  upcomingReminderDays: 30
   minYear: 1900
   maxYear: 2999
   recurrenceRule: 500

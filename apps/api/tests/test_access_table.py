@@ -155,6 +155,7 @@ ROUTES = {
     # Events and checklists
     "listEvents": READ,
     "getEvent": READ,
+    "getEventOccurrence": READ,
     "listEventActivity": READ,
     "createEvent": EDIT,
     "updateEvent": EDIT,
@@ -188,6 +189,7 @@ ROUTES = {
     "listMyTasks": SIGNED_IN,
     "listMyDueTasks": SIGNED_IN,
     "listMyEvents": SIGNED_IN,
+    "listMyReminders": SIGNED_IN,
     "listNotifications": SIGNED_IN,
     "markNotificationRead": RECIPIENT,
     "markAllNotificationsRead": SIGNED_IN,

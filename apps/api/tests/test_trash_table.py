@@ -70,6 +70,7 @@ READS = {
     "getSection": SESSION,
     "listEvents": [*SESSION, "event"],
     "getEvent": [*SESSION, "event"],
+    "getEventOccurrence": [*SESSION, "event"],
     "listChecklists": [*SESSION, "checklist"],
     "getChecklist": [*SESSION, "checklist"],
     "listFiles": [*SESSION, "file", "folder"],
@@ -85,6 +86,7 @@ READS = {
     "listMyDueTasks": [*SESSION, "task"],
     "listMyEvents": [*SESSION, "event"],
     "listNotifications": [*SESSION, "task"],
+    "listMyReminders": [],
     "getDevice": [],
 }
 # The one read that exists to show the trash.

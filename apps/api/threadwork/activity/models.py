@@ -29,6 +29,10 @@ class ActivityField(models.TextChoices):
     NEEDS_APPROVAL = "needs_approval"
     APPROVER = "approver"
     APPROVAL = "approval"
+    RECURRENCE = "recurrence"
+    LOCATION = "location"
+    ATTENDEES = "attendees"
+    REMINDER = "reminder"
 
 
 class UntrashedActivityManager(models.Manager["ActivityEntry"]):

@@ -6,7 +6,6 @@
 from collections.abc import Collection, Iterable, Iterator
 from contextlib import contextmanager
 from dataclasses import dataclass
-from functools import cache
 from typing import Any
 from uuid import UUID
 
@@ -24,6 +23,7 @@ TRACKED_FIELDS: dict[str, dict[str, tuple[str, ...]]] = {
         ActivityField.TITLE: ("title",),
         ActivityField.DESCRIPTION: ("description",),
         ActivityField.SCHEDULE: ("due_at", "due_all_day"),
+        ActivityField.RECURRENCE: ("recurrence",),
         # The name is copied, because the entry outlives a deleted section.
         ActivityField.SECTION: ("section_id", "section__name"),
         ActivityField.ASSIGNEE: ("assignee_id",),
@@ -38,6 +38,10 @@ TRACKED_FIELDS: dict[str, dict[str, tuple[str, ...]]] = {
         ActivityField.TITLE: ("title",),
         ActivityField.NOTES: ("notes",),
         ActivityField.SCHEDULE: ("start_at", "end_at", "all_day"),
+        ActivityField.RECURRENCE: ("recurrence",),
+        ActivityField.LOCATION: ("location",),
+        ActivityField.ATTENDEES: ("attendee_ids",),
+        ActivityField.REMINDER: ("reminder_minutes",),
     },
 }
 
@@ -93,11 +97,16 @@ class ActivityRecorder:
         self, kind: str, old_rows: dict[UUID, Any], new_rows: dict[UUID, Any]
     ) -> Iterator[ActivityEntry]:
         serializer = ActivityValuesSerializer()
+        # The rows of a bulk update have few distinct values. By `repr`, as some are unhashable.
+        payloads: dict[str, Any] = {}
 
-        # The rows of a bulk update have few distinct values.
-        @cache
         def serialize_values(columns: tuple[str, ...], values: tuple[Any, ...]) -> Any:
-            return serializer.to_representation(dict(zip(columns, values, strict=True)))
+            key = repr((columns, values))
+            if key not in payloads:
+                payloads[key] = serializer.to_representation(
+                    dict(zip(columns, values, strict=True))
+                )
+            return payloads[key]
 
         for item_id, old_row in old_rows.items():
             new_row = new_rows[item_id]

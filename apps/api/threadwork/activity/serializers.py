@@ -3,6 +3,7 @@ from rest_framework import serializers
 
 from threadwork.activity.models import ActivityAction, ActivityField
 from threadwork.core.fields import TimestampField
+from threadwork.core.recurrence.serializers import RecurrenceSerializer
 from threadwork.core.serializers import CamelCaseSerializer, FieldValuesSerializer, PageSerializer
 from threadwork.tasks.models import Approval, Priority, TaskStatus
 
@@ -20,6 +21,9 @@ class ActivityValuesSerializer(FieldValuesSerializer):
     approver_id = serializers.UUIDField(required=False, allow_null=True)
     approval = serializers.ChoiceField(Approval.choices, required=False)
     approval_reason = serializers.CharField(required=False)
+    recurrence = RecurrenceSerializer(required=False, allow_null=True)
+    attendee_ids = serializers.ListField(child=serializers.UUIDField(), required=False)
+    reminder_minutes = serializers.IntegerField(required=False, allow_null=True)
 
 
 @extend_schema_field(ActivityValuesSerializer)

@@ -34,6 +34,11 @@ class LargePageQuerySerializer(PageQuerySerializer):
     limit = serializers.IntegerField(min_value=1, max_value=LARGE_PAGE_SIZE, required=False)
 
 
+class InvalidCursorError(InvalidFieldError):
+    def __init__(self) -> None:
+        super().__init__("cursor", "This list is out of date. Reload it.")
+
+
 @dataclass
 class Page(Generic[Result]):
     results: list[Result]
@@ -46,17 +51,24 @@ def paginate_queryset(
     """`ordering` names non-null fields that are unique together, e.g. ["-created_at", "-id"]."""
     if cursor is not None:
         try:
-            values = orjson.loads(urlsafe_b64decode(cursor))
-            queryset = queryset.filter(_build_cursor_filter(ordering, values))
+            queryset = queryset.filter(_build_cursor_filter(ordering, decode_cursor(cursor)))
         except (ValueError, TypeError, ValidationError) as error:
-            message = "This list is out of date. Reload it."
-            raise InvalidFieldError("cursor", message) from error
+            raise InvalidCursorError() from error
 
     rows = list(queryset.order_by(*ordering)[: limit + 1])
     if len(rows) <= limit:
         return Page(rows, None)
-    values = [str(getattr(rows[limit - 1], field.removeprefix("-"))) for field in ordering]
-    return Page(rows[:limit], urlsafe_b64encode(orjson.dumps(values)).decode())
+    return Page(rows[:limit], encode_cursor(rows[limit - 1], ordering))
+
+
+def encode_cursor(last_row: object, ordering: Sequence[str]) -> str:
+    values = [str(getattr(last_row, field.removeprefix("-"))) for field in ordering]
+    return urlsafe_b64encode(orjson.dumps(values)).decode()
+
+
+def decode_cursor(cursor: str) -> Any:
+    """The unchecked values of `encode_cursor`. Raises ValueError."""
+    return orjson.loads(urlsafe_b64decode(cursor))
 
 
 def _build_cursor_filter(ordering: Sequence[str], values: Any) -> Q:

@@ -8,7 +8,7 @@ from rest_framework import serializers
 from threadwork.core.fields import TimestampField
 
 Payload = dict[str, Any]
-CONFLICT_FIELDS = ["name", "title", "description", "notes", "text", "schedule"]
+CONFLICT_FIELDS = ["name", "title", "description", "notes", "location", "text", "schedule"]
 
 
 def to_camel_case(name: str) -> str:
@@ -52,6 +52,7 @@ class FieldValuesSerializer(CamelCaseSerializer):
     title = serializers.CharField(required=False)
     description = serializers.CharField(required=False)
     notes = serializers.CharField(required=False)
+    location = serializers.CharField(required=False)
     text = serializers.CharField(required=False)
     due_at = TimestampField(required=False, allow_null=True)
     due_all_day = serializers.BooleanField(required=False)

@@ -1,7 +1,10 @@
+from datetime import date
+
 from rest_framework import serializers
 
 from threadwork.core import limits
 from threadwork.core.fields import (
+    IdListField,
     LineField,
     PreviousLineField,
     PreviousTextField,
@@ -10,8 +13,10 @@ from threadwork.core.fields import (
     TimestampField,
 )
 from threadwork.core.pagination import LargePageQuerySerializer
+from threadwork.core.recurrence.serializers import RecurrenceSerializer
 from threadwork.core.rows import RowListField
 from threadwork.core.serializers import CamelCaseSerializer, PageSerializer
+from threadwork.events.models import EventScope
 from threadwork.sessions.items import SyncedItemSerializer
 
 
@@ -21,17 +26,53 @@ class EventSerializer(SyncedItemSerializer):
     end_at = TimestampField()
     all_day = serializers.BooleanField()
     notes = serializers.CharField()
+    location = serializers.CharField()
+    attendee_ids = serializers.ListField(
+        child=serializers.UUIDField(), help_text="Empty for everyone with access."
+    )
+    reminder_minutes = serializers.IntegerField(allow_null=True)
+    recurrence = RecurrenceSerializer(allow_null=True)
+    series_id = serializers.UUIDField(
+        allow_null=True, help_text="For an occurrence that was edited individually."
+    )
+    occurrence_date = serializers.DateField(
+        allow_null=True, help_text="The date that the rule of its series gives this occurrence."
+    )
     creator_id = serializers.UUIDField()
     message_id = serializers.UUIDField()
 
 
+class EventOccurrenceSerializer(EventSerializer):
+    """An Event with the `startAt`, `endAt` and `occurrenceDate` of one of its occurrences."""
+
+    first_start_at = TimestampField(help_text="The `startAt` of the Event itself.")
+    first_end_at = TimestampField(help_text="The `endAt` of the Event itself.")
+
+
 class EventPageSerializer(PageSerializer):
-    results = RowListField(child=EventSerializer())
+    results = RowListField(child=EventOccurrenceSerializer())
 
 
 class EventQuerySerializer(LargePageQuerySerializer):
     ends_after = TimestampField(required=False)
     starts_before = TimestampField(required=False)
+
+
+class OccurrenceQuerySerializer(CamelCaseSerializer):
+    occurrence_date = serializers.DateField(required=False)
+
+    def validate_occurrence_date(self, value: date) -> date:
+        if not limits.MIN_YEAR <= value.year <= limits.MAX_YEAR:
+            raise serializers.ValidationError(ScheduleField.default_error_messages["year"])
+        return value
+
+
+class EventScopeQuerySerializer(OccurrenceQuerySerializer):
+    scope = serializers.ChoiceField(
+        EventScope.choices,
+        required=False,
+        help_text="By default `this`, or `all` for a series without `occurrenceDate`.",
+    )
 
 
 class EventFieldsSerializer(CamelCaseSerializer):
@@ -40,6 +81,12 @@ class EventFieldsSerializer(CamelCaseSerializer):
     end_at = ScheduleField()
     all_day = serializers.BooleanField(required=False)
     notes = TextField(max_length=limits.EVENT_NOTES, allow_blank=True, required=False)
+    location = LineField(max_length=limits.EVENT_LOCATION, allow_blank=True, required=False)
+    attendee_ids = IdListField(max_length=limits.EVENT_ATTENDEES, required=False)
+    reminder_minutes = serializers.IntegerField(
+        min_value=0, max_value=limits.EVENT_REMINDER_MINUTES, allow_null=True, required=False
+    )
+    recurrence = RecurrenceSerializer(allow_null=True, required=False)
 
 
 class PreviousEventSerializer(CamelCaseSerializer):
@@ -48,6 +95,7 @@ class PreviousEventSerializer(CamelCaseSerializer):
     end_at = ScheduleField(required=False)
     all_day = serializers.BooleanField(required=False)
     notes = PreviousTextField(max_length=limits.EVENT_NOTES)
+    location = PreviousLineField(max_length=limits.EVENT_LOCATION)
 
 
 class EventUpdateSerializer(EventFieldsSerializer):

@@ -12,14 +12,17 @@ from threadwork.core.pagination import PageQuerySerializer
 from threadwork.core.serializers import validate_input
 from threadwork.events.deletion import delete_event
 from threadwork.events.models import Event
-from threadwork.events.selectors import list_events, list_my_events
+from threadwork.events.selectors import get_event_occurrence, list_events, list_my_events
 from threadwork.events.serializers import (
     EventCreateSerializer,
+    EventOccurrenceSerializer,
     EventPageSerializer,
     EventQuerySerializer,
+    EventScopeQuerySerializer,
     EventSerializer,
     EventUpdateSerializer,
     MyEventQuerySerializer,
+    OccurrenceQuerySerializer,
 )
 from threadwork.events.services import create_event, update_event
 from threadwork.sessions.access import get_item
@@ -51,16 +54,36 @@ class EventViewSet(SignedInViewSet):
         return Response(EventSerializer(event).data)
 
     @extend_schema(
-        operation_id="update_event", request=EventUpdateSerializer, responses=EventSerializer
+        operation_id="get_event_occurrence",
+        parameters=[OccurrenceQuerySerializer],
+        responses=EventOccurrenceSerializer,
+    )
+    @action(detail=True, url_path="occurrence")
+    def get_event_occurrence(self, request: Request, event_id: UUID) -> Response:
+        query = validate_input(OccurrenceQuerySerializer, request.query_params)
+        occurrence = get_event_occurrence(user=self.user, event_id=event_id, **query)
+        return Response(EventOccurrenceSerializer(occurrence).data)
+
+    @extend_schema(
+        operation_id="update_event",
+        parameters=[EventScopeQuerySerializer],
+        request=EventUpdateSerializer,
+        responses=EventSerializer,
     )
     def partial_update(self, request: Request, event_id: UUID) -> Response:
+        query = validate_input(EventScopeQuerySerializer, request.query_params)
         changes = validate_input(EventUpdateSerializer, request.data, partial=True)
-        event = update_event(user=self.user, event_id=event_id, **changes)
+        event = update_event(user=self.user, event_id=event_id, **query, **changes)
         return Response(EventSerializer(event).data)
 
-    @extend_schema(operation_id="delete_event", responses={200: DeletionSerializer})
+    @extend_schema(
+        operation_id="delete_event",
+        parameters=[EventScopeQuerySerializer],
+        responses={200: DeletionSerializer},
+    )
     def destroy(self, request: Request, event_id: UUID) -> Response:
-        deletion = delete_event(user=self.user, event_id=event_id)
+        query = validate_input(EventScopeQuerySerializer, request.query_params)
+        deletion = delete_event(user=self.user, event_id=event_id, **query)
         return Response(DeletionSerializer(deletion).data)
 
     @extend_schema(

@@ -5,6 +5,7 @@ for the session and their `Device`, in a number of statements that is independen
 """
 
 from collections.abc import Collection, Iterable, Mapping
+from datetime import date
 from uuid import UUID
 
 from django.db.models import Case, Q, QuerySet, When
@@ -35,6 +36,7 @@ KINDS_OMITTED_WHEN_MUTED = {
     Kind.NEW_MESSAGES,
     Kind.REPLIED,
     Kind.TASK_CHANGED,
+    Kind.EVENT_CHANGED,
     Kind.APPROVAL_DECIDED,
     Kind.STATUS_CHANGED,
 }
@@ -48,6 +50,8 @@ IS_EMAILED = Q(
         Kind.APPROVAL_DECIDED,
         Kind.ACCESS_REQUEST,
         Kind.ACCESS_DENIED,
+        Kind.EVENT_INVITED,
+        Kind.EVENT_CHANGED,
     ]
 ) | Q(kind=Kind.NEW_MESSAGES, session__peer__isnull=False)
 
@@ -61,6 +65,8 @@ def create_notifications(
     ref_id: UUID | None = None,
     outcome: str = "",
     actor_id: UUID | None = None,
+    occurrence_date: date | None = None,
+    reminder_key: str | None = None,
 ) -> set[UUID]:
     """Notify those of `user_ids` who have access, except the actor, and return their ids.
 
@@ -68,7 +74,7 @@ def create_notifications(
     next. `actor_id` replaces the actor of `write`.
     """
     # A periodic job creates reminders, so they have no actor.
-    actor_id = None if kind == Kind.DUE_SOON else actor_id or write.actor_id
+    actor_id = None if kind in (Kind.DUE_SOON, Kind.EVENT_SOON) else actor_id or write.actor_id
     recipient_ids = (write.levels.keys() & user_ids) - {actor_id}
     save_notifications(
         [
@@ -80,6 +86,8 @@ def create_notifications(
                 ref_kind=ref_kind,
                 ref_id=ref_id,
                 outcome=outcome,
+                occurrence_date=occurrence_date,
+                reminder_key=reminder_key,
             )
             for user_id in recipient_ids
         ]

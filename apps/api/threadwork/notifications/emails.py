@@ -5,7 +5,12 @@ from django.core.mail import EmailMessage
 
 from threadwork.accounts.models import User
 from threadwork.notifications.feed import FeedEntry
-from threadwork.notifications.models import Notification, NotificationKind, RefKind
+from threadwork.notifications.models import (
+    DELETION_OUTCOMES,
+    Notification,
+    NotificationKind,
+    RefKind,
+)
 
 MAX_LISTED_ENTRY_COUNT = 20
 FOOTER = "To choose what Threadwork emails you, open Profile, then Notifications."
@@ -13,6 +18,7 @@ FOOTER = "To choose what Threadwork emails you, open Profile, then Notifications
 _LINK_PARAMETERS: dict[str, str] = {
     RefKind.MESSAGE: "message",
     RefKind.TASK: "task",
+    RefKind.EVENT: "event",
     RefKind.ACCESS_REQUEST: "request",
 }
 
@@ -43,5 +49,7 @@ def _build_link(notification: Notification) -> str:
     session_url = f"{settings.PUBLIC_URL}/s/{notification.session_id}"
     # The session opens at the first unread message, which precedes that of `new_messages`.
     if notification.ref_kind is None or notification.kind == NotificationKind.NEW_MESSAGES:
+        return session_url
+    if notification.outcome in DELETION_OUTCOMES:
         return session_url
     return f"{session_url}?{_LINK_PARAMETERS[notification.ref_kind]}={notification.ref_id}"

@@ -2,22 +2,27 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
+from datetime import datetime
 from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
+from django.utils import timezone
+
 from threadwork.accounts.models import User
 from threadwork.chat.models import Message
 from threadwork.core.pagination import paginate_queryset
+from threadwork.events.models import Event
 from threadwork.notifications import formatting
 from threadwork.notifications.delivery import find_muted_keys
+from threadwork.notifications.event_formatting import find_notified_occurrence
 from threadwork.notifications.formatting import Item, TextSpan
 from threadwork.notifications.models import (
+    DELETION_OUTCOMES,
     Device,
     Notification,
     NotificationKind,
     RefKind,
-    TaskChange,
 )
 from threadwork.notifications.selectors import (
     count_unread_notifications,
@@ -54,13 +59,15 @@ def create_entries(device: Device, notifications: Sequence[Notification]) -> lis
     reachable_ids = set(access.values_list("session_id", flat=True))
     is_quiet_time = device.is_quiet_time()
     muted_keys = find_muted_keys(notifications)
+    time_zone, now = ZoneInfo(user.time_zone), timezone.now()
 
     def format_preview(notification: Notification, item: Item | None) -> str:
         if isinstance(item, Message):
             return formatting.format_message_preview(item, names=names)
         if isinstance(item, Task):
-            time_zone = ZoneInfo(user.time_zone)
             return formatting.format_task_preview(notification, item, time_zone=time_zone)
+        if isinstance(item, Event):
+            return formatting.format_event_preview(notification, item, time_zone=time_zone, now=now)
         if isinstance(item, AccessRequest):
             return formatting.format_request_preview(item)
         if notification.ref_id:
@@ -69,7 +76,7 @@ def create_entries(device: Device, notifications: Sequence[Notification]) -> lis
 
     def create_entry(notification: Notification) -> FeedEntry:
         item = items.get(notification.ref_id) if notification.ref_id else None
-        reports_deletion = notification.outcome == TaskChange.DELETED
+        reports_deletion = notification.outcome in DELETION_OUTCOMES
         ref_deleted = reports_deletion or (notification.ref_id is not None and item is None)
         is_enabled = (
             notification.should_push
@@ -77,6 +84,8 @@ def create_entries(device: Device, notifications: Sequence[Notification]) -> lis
             and (notification.session_id, user.id) not in muted_keys
         )
         is_current = not notification.read and (reports_deletion or not ref_deleted)
+        if notification.kind == NotificationKind.EVENT_SOON and isinstance(item, Event):
+            is_current = is_current and not _has_ended(notification, item, now)
         return FeedEntry(
             notification=notification,
             headline=formatting.format_headline(notification, item),
@@ -93,18 +102,25 @@ def create_entries(device: Device, notifications: Sequence[Notification]) -> lis
     ]
 
 
+def _has_ended(notification: Notification, event: Event, now: datetime) -> bool:
+    occurrence = find_notified_occurrence(notification, event, now)
+    return occurrence is None or occurrence.end_at <= now
+
+
 def _load_items(notifications: Sequence[Notification]) -> dict[UUID, Item]:
     def list_ref_ids(ref_kind: RefKind) -> list[UUID | None]:
         return [row.ref_id for row in notifications if row.ref_kind == ref_kind]
 
     # A deleted message, and the card of a deleted item, have no body.
     messages = Message.objects.exclude(body="").select_related("reply_to")
-    # Only the entry that reports a task's deletion names it, until the task is erased.
-    deleted_ids = [row.ref_id for row in notifications if row.outcome == TaskChange.DELETED]
+    # Only the entry that reports an item's deletion names it, until the item is erased.
+    deleted_ids = [row.ref_id for row in notifications if row.outcome in DELETION_OUTCOMES]
     return {
         **messages.in_bulk(list_ref_ids(RefKind.MESSAGE)),
         **Task.with_trash.in_bulk(deleted_ids),
         **Task.objects.in_bulk(list_ref_ids(RefKind.TASK)),
+        **Event.with_trash.in_bulk(deleted_ids),
+        **Event.objects.in_bulk(list_ref_ids(RefKind.EVENT)),
         **AccessRequest.objects.in_bulk(list_ref_ids(RefKind.ACCESS_REQUEST)),
     }
 

@@ -2,7 +2,7 @@
 
 from collections.abc import Mapping
 from dataclasses import dataclass
-from datetime import date
+from datetime import date, datetime
 from string import Formatter
 from uuid import UUID
 from zoneinfo import ZoneInfo
@@ -11,12 +11,14 @@ from django.utils import timezone
 
 from threadwork.chat.models import MENTION_TOKEN, Message, MessageKind
 from threadwork.core.text import get_first_name
+from threadwork.events.models import Event
+from threadwork.notifications.event_formatting import EVENT_CHANGE_HEADLINES, list_event_phrases
 from threadwork.notifications.models import COMMENTED_OUTCOME, Notification, TaskChange
 from threadwork.notifications.models import NotificationKind as Kind
 from threadwork.sessions.models import AccessRequest, AccessRequestState, Level, SessionStatus
 from threadwork.tasks.models import Approval, Task, TaskStatus
 
-Item = Message | Task | AccessRequest
+Item = Message | Task | Event | AccessRequest
 
 _HEADLINES: dict[str, str] = {
     Kind.SHARED: "{actor} shared a session with you",
@@ -31,6 +33,8 @@ _HEADLINES: dict[str, str] = {
     Kind.REPLIED: "{actor} replied to you in {session}",
     Kind.TASK_CHANGED: "{actor} changed a task",
     Kind.ACCESS_DENIED: "Your request for access was denied",
+    Kind.EVENT_INVITED: "{actor} invited you to an event",
+    Kind.EVENT_SOON: "An event in {session} is coming up",
 }
 _DIRECT_HEADLINES: dict[str, str] = {
     Kind.NEW_MESSAGES: "{session} sent you a message",
@@ -104,6 +108,8 @@ def _choose_template(notification: Notification, item: Item | None) -> str:
         return _REQUEST_HEADLINES[item.level]
     if notification.summary_ids:
         return _SUMMARY_HEADLINES[notification.outcome or notification.kind]
+    if notification.kind == Kind.EVENT_CHANGED:
+        return EVENT_CHANGE_HEADLINES[notification.outcome]
     if notification.session_count > 1:
         if notification.outcome == "owner":
             return "You became the owner of {session_count}"
@@ -138,7 +144,7 @@ def format_session_preview(notification: Notification) -> str:
 
 def format_deleted_preview(notification: Notification) -> str:
     preview = f"This {notification.get_ref_kind_display().lower()} was deleted"
-    is_session_named = notification.kind != Kind.TASK_CHANGED
+    is_session_named = notification.kind not in (Kind.TASK_CHANGED, Kind.EVENT_CHANGED)
     return preview if is_session_named else _join_phrases(preview, notification.session_name)
 
 
@@ -152,6 +158,12 @@ def format_message_preview(message: Message, *, names: Mapping[UUID, str]) -> st
 def format_request_preview(request: AccessRequest) -> str:
     preview = _join_phrases(_REQUEST_STATES.get(request.state, ""), request.note)
     return preview or "Waiting for your answer"
+
+
+def format_event_preview(
+    notification: Notification, event: Event, *, time_zone: ZoneInfo, now: datetime
+) -> str:
+    return _join_phrases(*list_event_phrases(notification, event, time_zone=time_zone, now=now))
 
 
 def format_task_preview(notification: Notification, task: Task, *, time_zone: ZoneInfo) -> str:

@@ -1,4 +1,4 @@
-from datetime import time
+from datetime import UTC, datetime, time, timedelta
 from typing import TypedDict
 from uuid import UUID
 from zoneinfo import ZoneInfo
@@ -30,6 +30,9 @@ class NotificationKind(models.TextChoices):
     REPLIED = "replied"
     TASK_CHANGED = "task_changed"
     ACCESS_DENIED = "access_denied"
+    EVENT_INVITED = "event_invited"
+    EVENT_CHANGED = "event_changed"
+    EVENT_SOON = "event_soon"
 
 
 class TaskChange(models.TextChoices):
@@ -38,9 +41,23 @@ class TaskChange(models.TextChoices):
     RESCHEDULED = "rescheduled"
 
 
+class EventChange(models.TextChoices):
+    RESCHEDULED = "rescheduled"
+    RELOCATED = "relocated"
+    DELETED = "deleted"
+    # An occurrence was deleted together with the following ones.
+    ENDED = "ended"
+    RESTORED = "restored"
+
+
+# The outcomes of the entries that report the deletion of their item.
+DELETION_OUTCOMES = (TaskChange.DELETED, EventChange.DELETED, EventChange.ENDED)
+
+
 class RefKind(models.TextChoices):
     MESSAGE = "message"
     TASK = "task"
+    EVENT = "event"
     ACCESS_REQUEST = "access_request"
 
 
@@ -59,8 +76,13 @@ class Notification(BaseModel):
     actor = models.ForeignKey(User, models.PROTECT, null=True, related_name="+")
     ref_kind = models.CharField(max_length=16, choices=RefKind, null=True)
     ref_id = models.UUIDField(null=True)
+    # For one occurrence of a repeating event, its `occurrenceDate`.
+    occurrence_date = models.DateField(null=True)
+    # For `due_soon` and `event_soon`, the `key` that /me/reminders lists for the same reminder.
+    reminder_key = models.CharField(max_length=64, null=True)
     # The new SessionStatus for `status_changed`, the Approval for `approval_decided`, the
-    # TaskChange for `task_changed`, and the lowercase name of the user's Level for `shared`.
+    # TaskChange for `task_changed`, the EventChange for `event_changed`, and the lowercase name of
+    # the user's Level for `shared`.
     outcome = models.CharField(max_length=16, default="")
     # Above 1 for the summary of one action on many sessions, of which `session` is one.
     session_count = models.PositiveIntegerField(default=1, db_default=1)
@@ -83,6 +105,11 @@ class Notification(BaseModel):
                 name="notification_summary",
                 fields=["summary_ids"],
                 condition=Q(summary_ids__isnull=False),
+            ),
+            models.Index(
+                name="notification_reminder",
+                fields=["reminder_key"],
+                condition=Q(reminder_key__isnull=False),
             ),
             models.Index(
                 name="notification_not_emailed",
@@ -166,11 +193,20 @@ class Device(models.Model):
         return self.push_enabled and self.prefs_by_kind[kind]
 
     def is_quiet_time(self) -> bool:
+        return self.find_quiet_end(timezone.now()) is not None
+
+    def find_quiet_end(self, instant: datetime) -> datetime | None:
+        """When the quiet hours that contain `instant` end, or None if it is outside them."""
         if self.quiet_hours is None:
-            return False
+            return None
         start, end = self.quiet_hours["start"], self.quiet_hours["end"]
-        now = timezone.localtime(timezone=ZoneInfo(self.user.time_zone)).time()
-        return start <= now < end if start < end else not end <= now < start
+        local = instant.astimezone(ZoneInfo(self.user.time_zone))
+        clock = local.time()
+        is_quiet = start <= clock < end if start < end else not end <= clock < start
+        if not is_quiet:
+            return None
+        day = local.date() if clock < end else local.date() + timedelta(days=1)
+        return datetime.combine(day, end, local.tzinfo).astimezone(UTC)
 
 
 class SessionPreference(models.Model):

@@ -17,6 +17,8 @@ class NotificationSerializer(CamelCaseSerializer):
     actor_id = serializers.UUIDField(allow_null=True)
     ref_id = serializers.UUIDField(allow_null=True)
     ref_kind = serializers.ChoiceField(RefKind.choices, allow_null=True)
+    occurrence_date = serializers.DateField(allow_null=True)
+    reminder_key = serializers.CharField(allow_null=True)
     read = serializers.BooleanField()
     created_at = TimestampField()
     should_push = serializers.BooleanField()
@@ -103,6 +105,12 @@ class FeedEntrySerializer(CamelCaseSerializer):
     ref_kind = serializers.ChoiceField(
         RefKind.choices, source="notification.ref_kind", allow_null=True
     )
+    occurrence_date = serializers.DateField(source="notification.occurrence_date", allow_null=True)
+    reminder_key = serializers.CharField(
+        source="notification.reminder_key",
+        allow_null=True,
+        help_text="The `key` of the same reminder in /me/reminders.",
+    )
     read = serializers.BooleanField(source="notification.read")
     created_at = TimestampField(source="notification.created_at")
     ref_deleted = serializers.BooleanField()
@@ -118,3 +126,19 @@ class FeedPageSerializer(PageSerializer):
     unread_count = serializers.IntegerField(help_text="Ignores the filters.")
     unread_mention_count = serializers.IntegerField(help_text="Ignores the filters.")
     is_quiet_time = serializers.BooleanField(help_text="Pushes are held back until it is false.")
+
+
+class ReminderSerializer(CamelCaseSerializer):
+    key = serializers.CharField(help_text="The `reminderKey` of the matching Notification.")
+    remind_at = TimestampField()
+    title = serializers.CharField()
+    body = serializers.CharField()
+    kind = serializers.ChoiceField(NotificationKind.choices)
+    session_id = serializers.UUIDField()
+    ref_kind = serializers.ChoiceField(RefKind.choices)
+    ref_id = serializers.UUIDField()
+    occurrence_date = serializers.DateField(allow_null=True)
+
+
+class ReminderListSerializer(CamelCaseSerializer):
+    results = ReminderSerializer(many=True)

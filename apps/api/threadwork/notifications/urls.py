@@ -9,5 +9,6 @@ router.register("notifications", views.NotificationViewSet, basename="notificati
 urlpatterns = [
     *router.urls,
     path("me/device", views.DeviceView.as_view()),
+    path("me/reminders", views.ReminderListView.as_view()),
     path("sessions/<uuid:session_id>/preferences", views.SessionPreferencesView.as_view()),
 ]

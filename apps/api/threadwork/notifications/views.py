@@ -16,6 +16,7 @@ from threadwork.notifications.serializers import (
     FeedPageSerializer,
     FeedQuerySerializer,
     PreferencesUpdateSerializer,
+    ReminderListSerializer,
     SessionPreferencesSerializer,
 )
 from threadwork.notifications.services import (
@@ -23,6 +24,7 @@ from threadwork.notifications.services import (
     mark_notification_read,
     update_device,
 )
+from threadwork.notifications.upcoming_reminders import list_upcoming_reminders
 
 
 class NotificationViewSet(SignedInViewSet):
@@ -64,6 +66,13 @@ class DeviceView(SignedInView):
         fields = validate_input(DeviceUpdateSerializer, request.data, partial=True)
         device = update_device(user=self.user, **fields)
         return Response(DeviceSerializer(device).data)
+
+
+class ReminderListView(SignedInView):
+    @extend_schema(operation_id="list_my_reminders", responses=ReminderListSerializer)
+    def get(self, request: Request) -> Response:
+        reminders = list_upcoming_reminders(user=self.user)
+        return Response(ReminderListSerializer({"results": reminders}).data)
 
 
 class SessionPreferencesView(SignedInView):

@@ -9,6 +9,7 @@ from django.db.models import QuerySet
 
 from threadwork.core.expressions import IsAnyOf, IsAnyPairOf
 from threadwork.core.realtime import publish_event
+from threadwork.events.attendees import drop_attendees
 from threadwork.notifications.delivery import save_notifications, withdraw_notifications
 from threadwork.notifications.models import Notification, NotificationKind, SessionPreference
 from threadwork.notifications.services import publish_feed_update
@@ -31,6 +32,7 @@ def apply_access_change(write: SessionWrite) -> None:
     changes = _diff_levels(previous_levels, _flatten_levels({session.id: write.levels}))
     if changes:
         unassign_tasks(write)
+        drop_attendees(write)
         _update_feeds({session.id: session}, previous_levels, changes, actor_id=write.actor_id)
 
 
@@ -51,6 +53,7 @@ def change_access(
         batch.publish_access_losses(lost_user_ids)
         batch.publish_session_updates(session_id for session_id, _ in changes)
         unassign_tasks_in_batch(batch, changes)
+        drop_attendees(batch)
         _update_feeds(batch.sessions, previous_levels, changes, actor_id=actor_id)
 
 
@@ -59,6 +62,7 @@ def apply_missed_access_changes(write: SessionWrite) -> None:
     session = write.session
     write.refresh_access()
     unassign_tasks(write)
+    drop_attendees(write)
     Notification.objects.filter(session=session).exclude(IsAnyOf("user", write.levels)).delete()
     _approve_satisfied_requests({session.id: session}, _flatten_levels({session.id: write.levels}))
     publish_feed_update(user_ids=write.levels)

@@ -20,6 +20,12 @@ DATE_ONLY_REMINDER_TIME = time(9)
 MAX_UTC_OFFSET = timedelta(hours=14)
 
 
+def build_due_reminder_key(task: Task) -> str:
+    if task.due_at is None:
+        raise TypeError(f"The task with id={task.id} has no due_at")
+    return f"task:{task.id}:{int(task.due_at.timestamp())}"
+
+
 def create_due_reminders(*, now: datetime) -> None:
     # One transaction per session, so that a run blocks each session's writes only briefly.
     for session_id in {task.session_id for task in _list_tasks_to_remind(Task.objects.all(), now)}:
@@ -38,6 +44,7 @@ def _create_session_reminders(session_id: UUID, now: datetime) -> None:
                     user_ids=[task.assignee_id],
                     ref_kind=RefKind.TASK,
                     ref_id=task.id,
+                    reminder_key=build_due_reminder_key(task),
                 )
 
 

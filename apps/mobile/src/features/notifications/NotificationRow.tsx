@@ -1,5 +1,6 @@
 import AlarmClock from "lucide-react-native/icons/alarm-clock";
 import Bell from "lucide-react-native/icons/bell";
+import CalendarClock from "lucide-react-native/icons/calendar-clock";
 import Lock from "lucide-react-native/icons/lock";
 import { View } from "react-native";
 
@@ -26,6 +27,8 @@ interface NotificationRowProps {
 function EntryIcon({ entry: { actorId, kind } }: { entry: FeedEntry }) {
   if (actorId) return <UserAvatar userId={actorId} size={AVATAR_SIZE} />;
   if (kind === "due_soon") return <IconTile icon={AlarmClock} tone="warning" size={AVATAR_SIZE} />;
+  if (kind === "event_soon")
+    return <IconTile icon={CalendarClock} tone="warning" size={AVATAR_SIZE} />;
   if (kind === "access_denied") return <IconTile icon={Lock} tone="danger" size={AVATAR_SIZE} />;
   return <IconTile icon={Bell} tone="neutral" size={AVATAR_SIZE} />;
 }

@@ -3,6 +3,9 @@ import AlarmClock from "lucide-react-native/icons/alarm-clock";
 import AtSign from "lucide-react-native/icons/at-sign";
 import BadgeCheck from "lucide-react-native/icons/badge-check";
 import Bell from "lucide-react-native/icons/bell";
+import CalendarClock from "lucide-react-native/icons/calendar-clock";
+import CalendarPlus from "lucide-react-native/icons/calendar-plus";
+import CalendarSync from "lucide-react-native/icons/calendar-sync";
 import CircleCheckBig from "lucide-react-native/icons/circle-check-big";
 import CircleDot from "lucide-react-native/icons/circle-dot";
 import Eye from "lucide-react-native/icons/eye";
@@ -36,6 +39,9 @@ const KIND_ROWS: Record<Notification["kind"], { label: string; icon: LucideIcon 
   assigned: { label: "Tasks assigned to me", icon: CircleCheckBig },
   task_changed: { label: "Changes to tasks I follow", icon: Eye },
   due_soon: { label: "Tasks due soon", icon: AlarmClock },
+  event_invited: { label: "Invitations to events", icon: CalendarPlus },
+  event_changed: { label: "Changes to my events", icon: CalendarSync },
+  event_soon: { label: "Event reminders", icon: CalendarClock },
   approval_requested: { label: "Approval requests", icon: Stamp },
   approval_decided: { label: "Approval decisions", icon: BadgeCheck },
   shared: { label: "Sessions shared with me", icon: UserPlus },

@@ -25,7 +25,10 @@ export function useEntryActions() {
     if (!entry.refDeleted || entry.kind === "new_messages")
       return openDestination(getEntryDestination(entry));
     showToast({
-      message: entry.refKind === "task" ? "This task was deleted" : entry.preview,
+      message:
+        entry.refKind === "task" || entry.refKind === "event"
+          ? `This ${entry.refKind} was deleted`
+          : entry.preview,
       action: {
         label: "Open session",
         onPress: () => openDestination({ sessionId: entry.sessionId }),
