@@ -1,20 +1,36 @@
-"""Tasks, their sections and their discussions."""
+"""Tasks, with their sections, subtasks, discussions and attachments."""
 
-from collections.abc import Iterator
+from collections.abc import Callable, Iterator
 from datetime import datetime, timedelta
 from functools import partial
 from typing import NamedTuple
 from uuid import UUID, uuid4
 
+from django.core.files.uploadedfile import SimpleUploadedFile
+
+from dev.seed import pictures
+from dev.seed.chat import REPLY_PREFIX
+from dev.seed.documents import create_pdf
 from dev.seed.sessions import SESSIONS
 from dev.seed.timeline import Step, Studio, get_past_time, get_recent_time
+from threadwork.chat.models import Message
 from threadwork.chat.sending import send_message
+from threadwork.checklists.items import ItemInput
+from threadwork.checklists.services import update_subtasks
+from threadwork.files.uploads import upload_file
+from threadwork.tasks.discussions import select_discussion_ids
 from threadwork.tasks.models import Section, Task
 from threadwork.tasks.sections import create_section
 from threadwork.tasks.services import create_task
 
 BLUE, TEAL, AMBER, RED, VIOLET = "#1264a3", "#0f766e", "#d97706", "#dc2626", "#7c3aed"
-REPLY_INTERVAL = timedelta(minutes=3)
+REPLY_INTERVAL = timedelta(minutes=1)
+DONE_PREFIX = "[x] "
+ATTACHMENTS: dict[str, Callable[[], bytes]] = {
+    "Plans draft.jpg": pictures.draw_pricing_page,
+    "Pricing copy v3.pdf": lambda: create_pdf("Pricing", ["Solo", "Team", "Studio"]),
+    "Tour script.pdf": lambda: create_pdf("Product tour", ["The chat", "The board", "Sharing"]),
+}
 
 
 class SeedTask(NamedTuple):
@@ -31,7 +47,10 @@ class SeedTask(NamedTuple):
     color: str = BLUE
     description: str = ""
     needs_approval: bool = False
-    # Each is "author: text".
+    # One that starts with DONE_PREFIX is ticked.
+    subtasks: tuple[str, ...] = ()
+    # Each is "author: text". A text that starts with REPLY_PREFIX replies to the comment before
+    # it, and one that is a key of ATTACHMENTS uploads that file.
     replies: tuple[str, ...] = ()
 
 
@@ -52,10 +71,14 @@ TASKS = {
                  "completed", "low", "Press", color=VIOLET),
         SeedTask(get_past_time(13, "15:10"), "ben>dana", "Record the product tour",
                  "wip", "medium", "Website", color=VIOLET,
-                 replies=("dana: Two minutes, or five?", "ben: Two. Nobody finishes five.")),
+                 subtasks=("[x] Write the script", "[x] Fill the demo workspace",
+                           "Record the screen", "Record the voice", "Add captions"),
+                 replies=("dana: Two minutes, or five?", "ben: > Two. Nobody finishes five.",
+                          "dana: > Then I'll cut the settings part.", "dana: Tour script.pdf")),
         SeedTask(get_past_time(13, "15:25"), "ana>ana", "Update help center",
                  "wip", "low", "Website", 5, color=TEAL,
-                 description="New plans, the refund policy and how to invite guests."),
+                 description="New plans, the refund policy and how to invite guests.",
+                 subtasks=("[x] New plans", "Refund policy", "Inviting guests")),
         SeedTask(get_past_time(10, "10:30"), "dana>dana", "Schedule the newsletter",
                  "created", "medium", "Press", 8, color=AMBER),
         SeedTask(get_past_time(10, "10:35"), "ana>ben", "Get legal's sign-off on the terms",
@@ -81,7 +104,14 @@ TASKS = {
                  "Final copy for the wire. Legal has seen the quotes.", needs_approval=True,
                  replies=("dana: Second paragraph is shorter now.",)),
         SeedTask(get_recent_time(63), "ben>ben", "Finalize pricing page",
-                 "wip", "high", "Website", 2),
+                 "wip", "high", "Website", 2,
+                 description="Three plans, yearly first. Copy is in "
+                             "https://docs.example.com/pricing",
+                 subtasks=("[x] Agree the discount", "Update the comparison table",
+                           "Check on small screens"),
+                 replies=("ben: Plans draft.jpg", "ben: Pricing copy v3.pdf",
+                          "dana: The yearly price is right now.",
+                          "ben: > Thanks. I'll do the table next.")),
     ],
     "website": [
         SeedTask(get_past_time(29, "10:15"), "dana>gael", "Wireframe the three main pages",
@@ -170,14 +200,30 @@ def _create_task(studio: Studio, session_id: UUID, task_id: UUID, seed: SeedTask
         due_all_day=seed.due_time is None,
         needs_approval=seed.needs_approval,
     )
+    if seed.subtasks:
+        items = [
+            ItemInput(text=text.removeprefix(DONE_PREFIX), done=text.startswith(DONE_PREFIX))
+            for text in seed.subtasks
+        ]
+        update_subtasks(user=studio.users[creator_key], task_id=task_id, items=items)
 
 
 def _send_reply(studio: Studio, task_id: UUID, line: str) -> None:
     author_key, text = line.split(": ", maxsplit=1)
-    task = Task.objects.get(id=task_id)
-    send_message(
-        user=studio.users[author_key],
-        session_id=task.session_id,
-        body=text,
-        reply_to_id=task.message_id,
-    )
+    user, task = studio.users[author_key], Task.objects.get(id=task_id)
+    reply_to_id = task.message_id
+    if text.startswith(REPLY_PREFIX):
+        text = text.removeprefix(REPLY_PREFIX)
+        discussion = Message.objects.filter(id__in=select_discussion_ids(task))
+        reply_to_id = discussion.latest("sequence").id
+    if text in ATTACHMENTS:
+        content = SimpleUploadedFile(text, ATTACHMENTS[text](), "")
+        upload_file(
+            user=user,
+            session_id=task.session_id,
+            content=content,
+            name=text,
+            reply_to_id=reply_to_id,
+        )
+    else:
+        send_message(user=user, session_id=task.session_id, body=text, reply_to_id=reply_to_id)
