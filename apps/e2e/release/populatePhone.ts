@@ -62,8 +62,7 @@ async function storePreferences(page) {
   await pressButton(page, "New task");
   await fillField(page, "Task", "Book flights");
   await pressButton(page, "Add task");
-  await expect(page.getByText("Task added")).toBeVisible();
-  await pressButton(page, "New task");
+  await expect(page.getByText("1 added")).toBeVisible();
   await fillField(page, "Task", "Call the crêperie");
   await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toContain("crêperie");
   await launchApp(page);

@@ -18,7 +18,7 @@ defineScene("my-tasks-quick-add", ANA, async (page) => {
   await openFilledList(page);
   await page.getByRole("button", { name: "New task" }).click();
   await page.getByRole("textbox", { name: "Task" }).fill("Book the photographer by Friday 5pm");
-  await expect(page.getByRole("button", { name: "Clear Due" })).toBeVisible();
+  await expect(page.getByRole("button", { name: /^Due: / })).toBeVisible();
 });
 
 defineScene("my-tasks-calendar", ANA, async (page) => {

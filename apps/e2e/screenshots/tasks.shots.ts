@@ -125,6 +125,7 @@ defineScene("tasks-task-read-only", { user: "Chen", session: "Website redesign" 
 defineScene("tasks-task-new", LAUNCH, async (page) => {
   await showBoard(page);
   await getButton(page, "Add task to Created").click();
+  await getButton(page, "More details").click();
   await getButton(page, "Save").click();
   await expect(page.getByText("Give the task a title.")).toBeVisible();
 });

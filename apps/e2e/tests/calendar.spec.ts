@@ -2,6 +2,7 @@ import type { Page } from "@playwright/test";
 
 import { expect, getSessionLink, launchApp, test, type TestUser } from "../support";
 import { fillDateField, openCalendar, selectCalendarMode } from "../support/calendar";
+import { addQuickTask } from "../support/quickAdd";
 
 const NOW = new Date("2027-03-10T18:00:00Z");
 
@@ -35,9 +36,12 @@ test("a task due on the 12th is in the Created column and on day 12 @acceptance"
   const { page } = await openLaunchSession(await createUser("Ann"), createPhone);
 
   await addToSession(page, "Task");
-  await page.getByRole("textbox", { name: "Title" }).fill("Press release");
-  await fillDateField(page, "Due", "2027-03-12");
-  await page.getByRole("button", { name: "Save" }).click();
+  await page.getByRole("button", { name: "Due", exact: true }).click();
+  await page.getByRole("button", { name: "Date: Pick a date" }).click();
+  await page.getByLabel("Picker date").fill("2027-03-12");
+  await page.getByRole("button", { name: "Done" }).click();
+  await expect(page.getByRole("button", { name: /^Due: .*12/ })).toBeVisible();
+  await addQuickTask(page, "Press release");
 
   await page.getByRole("tab", { name: "Tasks" }).click();
   await expect(page.getByRole("group", { name: /^Created/ })).toContainText("Press release");

@@ -1,4 +1,5 @@
 import { expect, getButton, getSessionLink, longPress, test } from "../support";
+import { closeQuickAdd } from "../support/quickAdd";
 
 test("a link to a message taller than the screen lands on its top", async ({
   createUser,
@@ -46,15 +47,19 @@ test("tapping the marked date in quick add keeps its words in the title", async 
   await field.fill("Play Ruby Tuesday");
   const [fieldBox, markBox] = await Promise.all([
     field.boundingBox(),
-    page.getByTestId("date-phrase").boundingBox(),
+    page.getByTestId("due-phrase").boundingBox(),
   ]);
 
   await field.tap({
-    position: { x: markBox.x - fieldBox.x + markBox.width / 2, y: fieldBox.height / 2 },
+    position: {
+      x: markBox.x - fieldBox.x + markBox.width / 2,
+      y: markBox.y - fieldBox.y + markBox.height / 2,
+    },
   });
 
-  await expect(getButton(page, "Keep in title")).toBeHidden();
+  await expect(page.getByTestId("due-phrase")).toBeHidden();
   await getButton(page, "Add task").click();
+  await closeQuickAdd(page);
   await expect(page.getByRole("checkbox", { name: /Play Ruby Tuesday/ })).toBeVisible();
 });
 

@@ -9,6 +9,7 @@ import {
   signInWithEmail,
   test,
 } from "../support";
+import { addQuickTask } from "../support/quickAdd";
 
 function getMessage(page, text) {
   return page.getByTestId("message").filter({ hasText: text });
@@ -67,8 +68,7 @@ test("a new user signs in, starts a project with a teammate and works through an
   await test.step("create a task that both see as a card and on the board", async () => {
     await pressButton(annPage, "Add to session");
     await pressButton(annPage, "Task");
-    await fillField(annPage, "Title", "Lock pricing");
-    await pressButton(annPage, "Save");
+    await addQuickTask(annPage, "Lock pricing");
     for (const page of [annPage, benPage]) {
       await expect(getButton(page, /^Lock pricing/)).toBeVisible();
       await page.getByRole("tab", { name: "Tasks", exact: true }).click();

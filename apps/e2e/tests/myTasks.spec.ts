@@ -1,6 +1,15 @@
 import type { Page } from "@playwright/test";
 
-import { expect, getButton, getSessionLink, goOffline, longPress, test } from "../support";
+import {
+  countTouches,
+  expect,
+  getButton,
+  getSessionLink,
+  goOffline,
+  longPress,
+  test,
+} from "../support";
+import { addQuickTask } from "../support/quickAdd";
 
 const openMyTasks = (page: Page) => page.getByRole("tab", { name: "My Tasks" }).click();
 
@@ -24,12 +33,15 @@ test("a message becomes a task in three touches, and its assignee replies and co
   await getButton(annPage, "Send").click();
   await expect(getButton(annPage, "Message actions")).toBeVisible();
 
-  await longPress(
-    annPage.getByText("send the deck by Friday 5pm").filter({ visible: true }).last(),
-  );
-  await getButton(annPage, "Turn into task").click();
-  await getButton(annPage, "Save").click();
+  const touchCount = await countTouches(annPage, async () => {
+    await longPress(
+      annPage.getByText("send the deck by Friday 5pm").filter({ visible: true }).last(),
+    );
+    await getButton(annPage, "Turn into task").click();
+    await getButton(annPage, "Save").click();
+  });
 
+  expect(touchCount).toBe(3);
   const card = getButton(annPage, /^Send the deck/).last();
   await expect(card).toBeVisible();
   const [task] = (await ben.api.get("/me/tasks")).results;
@@ -74,12 +86,11 @@ test("quick add reads the due date and remembers the session", async ({ createUs
   await openMyTasks(page);
 
   await getButton(page, "New task").click();
-  await page.getByRole("textbox", { name: "Task" }).fill("Book flights tomorrow at 5pm");
   await getButton(page, "Session: Q3 Launch").click();
   await page.getByRole("radio", { name: "Personal" }).click();
-  await getButton(page, "Add task").click();
+  await addQuickTask(page, "Book flights tomorrow at 5pm");
 
-  await expect(getButton(page, /^Book flights/)).toContainText(/Personal · Tomorrow, 5:00\sPM/);
+  await expect(getButton(page, /^Book flights/)).toContainText(/Personal.*Tomorrow, 5:00\sPM/);
   await ann.sendMessage(newerSession, "Now the most recently active session");
   await getButton(page, "New task").click();
   await expect(getButton(page, "Session: Personal")).toBeVisible();

@@ -7,6 +7,7 @@ import {
   startDrag,
   test,
 } from "../support";
+import { addQuickTask } from "../support/quickAdd";
 
 const getColumn = (page, name) => page.getByRole("group", { name });
 const getCard = (scope, title) => scope.getByRole("button", { name: title });
@@ -48,8 +49,7 @@ test("a new task reaches two people as a card and on the board", async ({
 
   await annPage.getByRole("button", { name: "Add to session" }).click();
   await annPage.getByRole("button", { name: "Task", exact: true }).click();
-  await annPage.getByRole("textbox", { name: "Title" }).fill("Lock pricing");
-  await annPage.getByRole("button", { name: "Save" }).click();
+  await addQuickTask(annPage, "Lock pricing");
 
   for (const page of [annPage, benPage]) {
     await expect(getCard(page, /^Lock pricing/)).toBeVisible();

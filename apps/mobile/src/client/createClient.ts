@@ -108,6 +108,7 @@ export function createClient(options: ClientOptions) {
     uploadFiles,
     sendSavedFile,
     onUnauthorized,
+    onTasksCreated: queries.refetchOverviews,
   });
   const { drafts, outbox, uploads } = unsentWork;
   const persistence = createPersistence({

@@ -19,20 +19,6 @@ export interface ComposerDraft {
   edit: { messageId: string; body: string; isChanged: boolean } | null;
 }
 
-export interface QuickAddValues {
-  title: string;
-  /** "yyyy-mm-dd" for a date-only value, and an ISO instant otherwise. */
-  dueAt: string | null;
-}
-
-/** A task of quick add whose requests have had no response, and so may have stored it. */
-export interface QuickAddAttempt {
-  taskId: string;
-  sessionId: string;
-  /** The values of each request, oldest first. */
-  submissions: QuickAddValues[];
-}
-
 /** The `sessionId` of an EditorText that was typed for a session that does not exist yet. */
 export const NEW_SESSION_ID = "new-session";
 
@@ -50,7 +36,6 @@ interface DraftsState {
   /** By `cardMessageId` for a discussion, and by `sessionId` for a chat. */
   composers: Readonly<Record<string, ComposerDraft & { sessionId: string }>>;
   quickAddText: string;
-  quickAddAttempt?: QuickAddAttempt;
   editorTexts?: readonly EditorText[];
 }
 
@@ -138,14 +123,7 @@ export function createDrafts(storage: StorageArea, signal: AbortSignal) {
   }
 
   function setQuickAddText(quickAddText: string) {
-    const isRemoval = quickAddText === "";
-    applyChanges({ quickAddText, ...(isRemoval && { quickAddAttempt: undefined }) }, { isRemoval });
-  }
-
-  /** Written at once, because the app can be killed while the request is in flight. */
-  function setQuickAddAttempt(quickAddAttempt: QuickAddAttempt) {
-    applyChanges({ quickAddAttempt }, { isRemoval: false });
-    writes.flushValues();
+    applyChanges({ quickAddText }, { isRemoval: quickAddText === "" });
   }
 
   /** Puts `text` above the draft's own, and stores it at once: the caller removes its source. */
@@ -177,7 +155,6 @@ export function createDrafts(storage: StorageArea, signal: AbortSignal) {
     getDraft,
     updateDraft,
     setQuickAddText,
-    setQuickAddAttempt,
     prependText,
     addEditorText,
     discardText,

@@ -8,6 +8,7 @@ import { SESSIONS_FORMAT, USERS_FORMAT } from "./cacheFormats";
 import { listDraftTexts, type Drafts } from "./drafts";
 import type { Outbox } from "./outbox";
 import type { SessionList } from "./sessionList";
+import type { TaskQueue } from "./taskQueue";
 import type { UploadQueue } from "./uploadQueue";
 import type { UserDirectory } from "./userDirectory";
 
@@ -25,6 +26,7 @@ interface Dependencies {
   drafts: Drafts;
   outbox: Outbox;
   uploads: UploadQueue;
+  taskQueue: TaskQueue;
 }
 
 /**
@@ -32,14 +34,15 @@ interface Dependencies {
  * the cache and the user's access, and each is removed with the last work that needs it.
  */
 export function createUnsentNames(dependencies: Dependencies) {
-  const { storage, cacheStorage, sessions, users, drafts, outbox, uploads } = dependencies;
+  const { storage, cacheStorage, sessions, users, drafts, outbox, uploads, taskQueue } =
+    dependencies;
   const store = createStore<Names>(() => ({}));
 
   function listReferencedIds(): string[] {
     const messages = outbox.getEntries().map(({ message }) => message);
     const texts = [...messages, ...listDraftTexts(drafts.store.getState())];
     return [
-      ...uploads.getEntries().map(({ sessionId }) => sessionId),
+      ...[...uploads.getEntries(), ...taskQueue.getEntries()].map(({ sessionId }) => sessionId),
       ...texts.flatMap(({ sessionId, body }) => [sessionId, ...listMentionIds(body)]),
     ];
   }
@@ -86,7 +89,7 @@ export function createUnsentNames(dependencies: Dependencies) {
 
   function trackNames() {
     copyCurrentNames();
-    for (const source of [sessions, users, drafts, outbox, uploads]) {
+    for (const source of [sessions, users, drafts, outbox, uploads, taskQueue]) {
       source.store.subscribe(copyCurrentNames);
     }
   }

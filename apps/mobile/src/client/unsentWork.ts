@@ -12,6 +12,7 @@ import { createOutbox } from "./outbox";
 import { PENDING_STATE, type QueueEntry } from "./persistentQueue";
 import type { SessionList } from "./sessionList";
 import type { AppSocket } from "./socket";
+import { createTaskQueue } from "./taskQueue";
 import { createUnsentNames } from "./unsentNames";
 import { createUploadQueue } from "./uploadQueue";
 import type { UserDirectory } from "./userDirectory";
@@ -31,6 +32,7 @@ interface Dependencies {
   uploadFiles: Uploads;
   sendSavedFile: SendSavedFile;
   onUnauthorized: () => void;
+  onTasksCreated: () => void;
 }
 
 /** What the user wrote or attached and the server has not confirmed. Only the user discards it. */
@@ -44,8 +46,9 @@ export function createUnsentWork(dependencies: Dependencies) {
   const uploads = createUploadQueue(dependencies);
   const cancellations = createCancellationQueue(dependencies);
   const toggles = createToggleQueue(dependencies);
-  const queues = [cancellations, outbox, uploads, toggles];
-  const names = createUnsentNames({ ...dependencies, drafts, outbox, uploads });
+  const taskQueue = createTaskQueue(dependencies);
+  const queues = [cancellations, outbox, uploads, toggles, taskQueue];
+  const names = createUnsentNames({ ...dependencies, drafts, outbox, uploads, taskQueue });
   /** The stored text, by storage key, of unsent work that is corrupt or from a newer app. */
   const backupStore = createStore<Readonly<Record<string, string>>>(() => ({}));
 
@@ -91,6 +94,7 @@ export function createUnsentWork(dependencies: Dependencies) {
   function handleSessionRemoved(sessionId: string) {
     outbox.failSessionEntries(sessionId, LOST_SESSION_MESSAGE);
     uploads.failSessionEntries(sessionId, LOST_SESSION_MESSAGE);
+    taskQueue.failSessionEntries(sessionId, LOST_SESSION_MESSAGE);
   }
 
   function handleSessionsAdded() {
@@ -110,6 +114,7 @@ export function createUnsentWork(dependencies: Dependencies) {
     uploads,
     cancellations,
     toggles,
+    taskQueue,
     nameStore: names.store,
     copySessionName: names.copySessionName,
     backupStore,

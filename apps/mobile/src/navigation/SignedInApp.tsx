@@ -6,6 +6,7 @@ import { ClientProvider } from "../client/hooks/useClient";
 import { NameScreen } from "../features/auth/NameScreen";
 import { useProfileSync } from "../features/auth/useProfileSync";
 import { useCancellationErrors } from "../features/chat/unsent/useCancellationErrors";
+import { useTaskQueueErrors } from "../features/tasks/quickAdd/useTaskQueueErrors";
 import { useToggleErrors } from "../features/checklists/useToggleErrors";
 import { usePushDelivery } from "../features/notifications/usePushDelivery";
 import { usePendingLink } from "./links/useLinks";
@@ -25,6 +26,7 @@ function BackgroundEffects() {
   useProfileSync();
   usePushDelivery();
   useCancellationErrors();
+  useTaskQueueErrors();
   useToggleErrors();
   usePendingLink();
   useTimeZoneReload();

@@ -33,6 +33,13 @@ export async function createSession(
   return session;
 }
 
+/** The user's private session for tasks, which the server creates on the first call. */
+export async function ensureTaskSession({ api, sessions }: Client): Promise<Session> {
+  const session = await api.post("/me/task-session");
+  sessions.mergeSession(session);
+  return session;
+}
+
 export async function updateSession(
   { api, sessions }: Client,
   sessionId: string,

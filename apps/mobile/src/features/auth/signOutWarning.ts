@@ -10,6 +10,7 @@ export function formatSignOutWarning(client: Client): string | undefined {
     "unsent message": client.outbox.getEntries().length,
     draft: listDraftTexts(drafts).length + Number(hasQuickAddText),
     upload: client.uploads.getEntries().length,
+    "unsent task": client.unsentWork.taskQueue.getEntries().flatMap(({ tasks }) => tasks).length,
     "checklist tick": client.unsentWork.toggles.getEntries().length,
   };
   const parts = Object.entries(counts)

@@ -22,6 +22,8 @@ export interface ChatSlots {
   MessageFooter: ComponentType<{ message: Message }>;
   AttachButton: ComponentType<AttachmentProps>;
   PendingUploads: ComponentType<AttachmentProps>;
+  /** Returns the action of "Task" in the "+" menu. */
+  useQuickAdd: () => (context: { sessionId: string }) => unknown;
   /** Its actions are listed before chat's own. */
   useMessageActions: (sessionId: string) => ListMessageActions;
 }

@@ -33,7 +33,8 @@ interface ItemPresentation {
     icon: LucideIcon;
     description: string;
     isFullOnly: boolean;
-    getRoute: (sessionId: string) => ScreenRoute;
+    /** The editor of a new item. A task has none here, because it opens quick add. */
+    getRoute?: (sessionId: string) => ScreenRoute;
   };
 }
 
@@ -54,7 +55,6 @@ export const ITEM_PRESENTATIONS: Record<CardKind, ItemPresentation> = {
       icon: CircleCheckBig,
       description: "Assign work and track it on the board",
       isFullOnly: true,
-      getRoute: (sessionId) => ({ name: "Task", params: { sessionId } }),
     },
   },
   event: {

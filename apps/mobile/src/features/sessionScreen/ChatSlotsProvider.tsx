@@ -9,9 +9,10 @@ import { AttachButton } from "../files/AttachButton";
 import { FileMessageCard } from "../files/FileMessageCard";
 import { PendingUploads } from "../files/PendingUploads";
 import { TaskLine } from "../myTasks/TaskLine";
-import { useTurnIntoTask } from "../tasks/useTurnIntoTask";
+import { useQuickAdd } from "../tasks/quickAdd/useQuickAdd";
 import { SourceTaskLinks } from "../tasks/SourceTaskLinks";
 import { TaskMessageCard } from "../tasks/TaskMessageCard";
+import { useTurnIntoTask } from "../tasks/useTurnIntoTask";
 
 function useMessageActions(sessionId: string): ListMessageActions {
   const isOffline = useIsOffline();
@@ -34,6 +35,7 @@ const CHAT_SLOTS: ChatSlots = {
   MessageFooter: SourceTaskLinks,
   AttachButton,
   PendingUploads,
+  useQuickAdd,
   useMessageActions,
 };
 

@@ -6,6 +6,7 @@ import {
 import { use } from "react";
 
 import type { Task } from "../../api/types";
+import { useClient } from "../../client/hooks/useClient";
 import { useSessionValue } from "../../client/hooks/useSession";
 import { showToast } from "../../ui/overlays/showToast";
 import { ItemScreenPlaceholder } from "../items/ItemPlaceholders";
@@ -18,6 +19,8 @@ type Props = StaticScreenProps<{
   initialValues?: Partial<Task>;
   /** Shows a toast for the new task. Set it when the previous screen will not show that task. */
   shouldAnnounceCreation?: boolean;
+  /** Clears the text of quick add once the task is created. */
+  isFromQuickAdd?: boolean;
 }>;
 
 /** Shows and edits a task. Without `taskId` it creates one. */
@@ -30,7 +33,9 @@ export function TaskScreen({ route }: Props) {
   );
 }
 
-function NewTask({ sessionId, initialValues, shouldAnnounceCreation }: Props["route"]["params"]) {
+function NewTask(params: Props["route"]["params"]) {
+  const { sessionId, initialValues, shouldAnnounceCreation, isFromQuickAdd } = params;
+  const { drafts } = useClient();
   // The toast outlives this screen and its `navigation` object.
   const navigation = use(NavigationContainerRefContext);
   // A session's only user is the default assignee, so the task is in My Tasks and has a reminder.
@@ -40,6 +45,7 @@ function NewTask({ sessionId, initialValues, shouldAnnounceCreation }: Props["ro
   const assigneeId = initialValues?.assigneeId ?? soleUserId;
 
   function announceCreation(taskId: string) {
+    if (isFromQuickAdd) drafts.setQuickAddText("");
     const openTask = () => navigation?.dispatch(StackActions.push("Task", { sessionId, taskId }));
     showToast({ message: "Task added", action: { label: "Open", onPress: openTask } });
   }
@@ -48,7 +54,7 @@ function NewTask({ sessionId, initialValues, shouldAnnounceCreation }: Props["ro
     <TaskEditor
       sessionId={sessionId}
       initialValues={{ ...initialValues, assigneeId }}
-      onCreated={shouldAnnounceCreation ? announceCreation : undefined}
+      onCreated={shouldAnnounceCreation || isFromQuickAdd ? announceCreation : undefined}
     />
   );
 }

@@ -3,8 +3,10 @@ import { StackActions, useNavigation } from "@react-navigation/native";
 import type { Message, Task } from "../../api/types";
 import { useClient } from "../../client/hooks/useClient";
 import { useDirectUserId, usePeople, useSessionValue } from "../../client/hooks/useSession";
+import { ensureTaskSession } from "../../client/mutations/sessions";
 import { isDayFirstLocale } from "../../lib/dateParsing/dateOrder";
 import { pickOption } from "../../ui/overlays/pickOption";
+import { showError } from "../../ui/overlays/showError";
 import { useConvertToFull } from "../sessions/useConvertToFull";
 import { parseTaskFields } from "./parsing/parseTaskFields";
 import { canCreateTasks, getSessionNames, toSessionOptions } from "./taskSessions";
@@ -12,7 +14,8 @@ import { canCreateTasks, getSessionNames, toSessionOptions } from "./taskSession
 /** Returns the action, or undefined when the user cannot create a task from the session. */
 export function useTurnIntoTask(sessionId: string): ((message: Message) => void) | undefined {
   const navigation = useNavigation();
-  const { sessions, users, userId: currentUserId } = useClient();
+  const client = useClient();
+  const { sessions, users, userId: currentUserId } = client;
   const people = usePeople(sessionId).data;
   const canCreate = useSessionValue(sessionId, canCreateTasks);
   const isDirect = useDirectUserId(sessionId) !== null;
@@ -42,14 +45,14 @@ export function useTurnIntoTask(sessionId: string): ((message: Message) => void)
 
   /** The task has no `sourceMessageId`: its readers get only the text that the user saves. */
   async function createInPickedSession(message: Message) {
-    const targetId = await pickOption({
-      title: "Add the task to",
-      options: toSessionOptions(getSessionNames(sessions.store.getState(), canCreateTasks)),
-      emptyMessage: "Tasks live in Full sessions. Create one, or ask for Edit access to one.",
-    });
+    const options = toSessionOptions(getSessionNames(sessions.store.getState(), canCreateTasks));
+    const targetId =
+      options.length === 0
+        ? (await ensureTaskSession(client)).id
+        : await pickOption({ title: "Add the task to", options });
     if (targetId !== undefined) openEditor(targetId, parseMessage(message, [currentUserId]));
   }
 
-  if (isDirect) return (message) => void createInPickedSession(message);
+  if (isDirect) return (message) => void createInPickedSession(message).catch(showError);
   return canCreate || convertToFull ? (message) => void createInSameSession(message) : undefined;
 }

@@ -22,6 +22,8 @@ export const END_OF_DAY = "eod|cob|end of (?:the )?day|close of business";
 const NON_DATE_PATTERNS = [
   // Mention tokens, links, email addresses and file names.
   /<@[^>]+>|(?<!\S)\S+(?:\w@\w|:\/\/|\w\.[a-z]{2})\S*/g,
+  // A quoted name: 'watch "Friday Night Dinner"'.
+  /(?<!\w)["“][^"“”\n]{1,40}["”]/g,
   // A quantity: "look at 3 options", "by Friday 10 copies".
   new RegExp(`(?<=(?:\\bat|day|tomorrow) )\\d+(?= (?!${WORD_AFTER_HOUR})[a-z])`, "gi"),
   // A range of numbers: "rows 10-12".

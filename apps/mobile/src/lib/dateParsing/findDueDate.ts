@@ -35,6 +35,10 @@ const AMBIGUOUS_WEEKDAY = /^(?:sat|sun)$/i;
 const STARTS_WITH_PHRASE_END = new RegExp(`^${PHRASE_END}`, "i");
 const STARTS_WITH_CAPITALIZED_WORD = /^ \p{Lu}\p{Ll}/u;
 const CAPITALIZED_WORDS = /^\p{Lu}\p{Ll}+(?: \p{Lu}\p{Ll}+)*$/u;
+/** A capitalized word that does not start a sentence. */
+const ENDS_WITH_PROPER_NOUN = /[^.!?:\n] \p{Lu}\p{L}+ $/u;
+const ENDS_WITH_ACRONYM = /\b[A-Z]{2,} $/;
+const HAS_LOWERCASE_WORD = /(?:^|\s)\p{Ll}/u;
 /** Joins two dates into one phrase: "by Thursday or Friday". */
 const ALTERNATIVE_SEPARATOR = /^(?:,? (?:or|and) |, | ?\/ ?)(?:(?:on|by|at|the|early|maybe) )*$/i;
 /** Words after a date that belong to its phrase. */
@@ -71,7 +75,13 @@ export function findDueDate(
   const deadline = matches.find(({ startIndex, endIndex }) =>
     DEADLINE_PREPOSITION.test(text.slice(startIndex, endIndex)),
   );
-  return deadline ?? matches[0];
+  // "Tuesday" yields to the other date in "Book Ruby Tuesday for Friday".
+  const standalone = matches.find(
+    ({ startIndex, endIndex }) =>
+      !ENDS_WITH_PROPER_NOUN.test(text.slice(0, startIndex)) ||
+      !/^[A-Z][a-z]+day$/.test(text.slice(startIndex, endIndex)),
+  );
+  return deadline ?? standalone ?? matches[0];
 }
 
 /** Makes "Thursday or Friday" one match. Its date is the first, unless only the second has a time. */
@@ -119,6 +129,18 @@ function isPartOfName(
   return isBeforeCapital && CAPITALIZED_WORDS.test(words) && !isDeadline && !isFirstWord;
 }
 
+/**
+ * Whether `phrase` ends a name: "USA Today", "an ad in Psychology Today". These words are otherwise
+ * capitalized only in title case. A weekday always is, so "Call Ben Friday" stays a date.
+ */
+function isEndOfName(prefix: string, phrase: string): boolean {
+  if (!/^To(?:day|morrow|night)$/.test(phrase)) return false;
+  return (
+    ENDS_WITH_ACRONYM.test(prefix) ||
+    (ENDS_WITH_PROPER_NOUN.test(prefix) && HAS_LOWERCASE_WORD.test(prefix))
+  );
+}
+
 function toDueDateMatch(
   text: string,
   result: ParsedResult,
@@ -139,6 +161,7 @@ function toDueDateMatch(
   if (!hasPreposition && (NON_DEADLINE_PREFIX.test(prefix) || AMBIGUOUS_PHRASE.test(phrase)))
     return;
   if (isMonthName(result) || isPartOfName(prefix, phrase, suffix, preposition)) return;
+  if (isEndOfName(prefix, phrase)) return;
 
   const hasTime = result.start.isCertain("hour") && !/midnight/i.test(phrase);
   const components = hasTime ? result.start : (result.end ?? result.start);

@@ -17,6 +17,7 @@ const BARE_HOUR = String.raw`(?<=(?:at|by) )\d{1,2}(?:\.\d\d)?(?=\s*$|[,;!?]|\.(
 const TIME = `(?:(?:at|by) |@ ?)?(${CLOCK_TIME}|${BARE_HOUR})`;
 const TIME_AFTER = new RegExp(`^(?: (morning|afternoon|evening|night)s?)?,? ${TIME}`, "i");
 const TIME_BEFORE = new RegExp(String.raw`(?<!\S)${TIME},? $`, "i");
+const DEADLINE_PREFIX = /(?<!\S)(?:due by|due|by) $/i;
 const COUNT = new RegExp(String.raw`^,? (?:for )?(${NUMBER}) times\b`, "i");
 const DURATION = new RegExp(String.raw`^,? for (${NUMBER}) (day|week|month|year)s?\b`, "i");
 const START = /^,? (?:starting|beginning|from)(?: on| from)? /i;
@@ -71,6 +72,7 @@ function readDetails(text: string, schedule: ScheduleMatch, context: DateContext
   const [timeBefore = "", clockTime] = TIME_BEFORE.exec(text.slice(0, details.startIndex)) ?? [];
   details.time = clockTime ? parseTime(clockTime, context) : undefined;
   if (details.time) details.startIndex -= timeBefore.length;
+  details.startIndex -= DEADLINE_PREFIX.exec(text.slice(0, details.startIndex))?.[0].length ?? 0;
 
   const isEvening = /(?:evening|night)(?:s|ly)?$/i.test(text.slice(0, schedule.endIndex));
   for (;;) {

@@ -19,12 +19,13 @@ interface UnsentTextCardProps {
   body: string;
   lineCount?: number;
   onRetry?: () => void;
+  onEdit?: () => void;
   onDiscard: () => unknown;
 }
 
 /** Unsent text outside its composer or chat. Copy takes all of it, however many lines show. */
 export function UnsentTextCard(props: UnsentTextCardProps) {
-  const { noun, status, hasFailed, body, lineCount = 6, onRetry, onDiscard } = props;
+  const { noun, status, hasFailed, body, lineCount = 6, onRetry, onEdit, onDiscard } = props;
   const text = useUnsentText()(body);
   return (
     <Card style={styles.card}>
@@ -38,6 +39,7 @@ export function UnsentTextCard(props: UnsentTextCardProps) {
             <Button variant="plain" size="small" label="Retry" onPress={onRetry} />
           </UnsentTapGuard>
         )}
+        {onEdit && <Button variant="plain" size="small" label="Edit" onPress={onEdit} />}
         <Button
           variant="plain"
           size="small"

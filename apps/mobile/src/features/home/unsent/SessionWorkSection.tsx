@@ -11,6 +11,7 @@ import { Text } from "../../../ui/Text";
 import { DraftCard, UnsentTextCard } from "../../chat/unsent/UnsentTextCard";
 import { UploadCard } from "../../files/uploads/UploadCard";
 import { SessionAvatar } from "../../people/SessionAvatar";
+import { UnsentTasksCard } from "../../tasks/quickAdd/UnsentTasksCard";
 import type { SessionWork } from "./sessionWork";
 
 function MessageCard({ entry, isBlocked }: { entry: OutboxEntry; isBlocked: boolean }) {
@@ -32,7 +33,8 @@ function MessageCard({ entry, isBlocked }: { entry: OutboxEntry; isBlocked: bool
 export function SessionWorkSection({ work }: { work: SessionWork }) {
   const { sessionId, blockReason } = work;
   const navigation = useNavigation();
-  const name = useStore(useClient().unsentWork.nameStore, (names) => names[sessionId] ?? "Session");
+  const { nameStore, taskQueue } = useClient().unsentWork;
+  const name = useStore(nameStore, (names) => names[sessionId] ?? "Session");
   const isReachable = useSessionValue(sessionId, (session) => session !== undefined);
   const directUserId = useDirectUserId(sessionId);
   const isBlocked = blockReason !== undefined;
@@ -57,6 +59,14 @@ export function SessionWorkSection({ work }: { work: SessionWork }) {
         ))}
         {work.uploads.map((upload) => (
           <UploadCard key={upload.id} upload={upload} isReasonHidden={isBlocked} />
+        ))}
+        {work.taskEntries.map((entry) => (
+          <UnsentTasksCard
+            key={entry.id}
+            entry={entry}
+            isBlocked={isBlocked}
+            onDiscard={() => taskQueue.removeEntry(entry.id)}
+          />
         ))}
         {work.drafts.map((draft) => (
           <DraftCard key={draft.id} draft={draft} />

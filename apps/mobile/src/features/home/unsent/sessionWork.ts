@@ -2,6 +2,7 @@ import type { Session } from "../../../api/types";
 import { NEW_SESSION_ID, type DraftText } from "../../../client/drafts";
 import { getPermissions } from "../../../client/hooks/useSession";
 import type { OutboxEntry } from "../../../client/outbox";
+import type { TaskQueueEntry } from "../../../client/taskQueue";
 import type { Upload } from "../../../client/uploadQueue";
 
 /** Why nothing can be sent to a session, as text for the user. */
@@ -16,6 +17,7 @@ const BLOCK_REASONS = {
 export interface UnsentWork {
   messages: OutboxEntry[];
   uploads: Upload[];
+  taskEntries: TaskQueueEntry[];
   drafts: DraftText[];
 }
 
@@ -49,20 +51,22 @@ function selectSessionWork(work: UnsentWork, sessionId: string, context: WorkCon
   const isInSession = (item: { sessionId: string }) => item.sessionId === sessionId;
   const messages = work.messages.filter(isInSession);
   const uploads = work.uploads.filter(isInSession);
+  const taskEntries = work.taskEntries.filter(isInSession);
   const drafts = work.drafts.filter(isInSession);
   const blockReason = getBlockReason(sessionId, context);
   const isBlocked = blockReason !== undefined;
   const blockedCount =
-    [...messages, ...uploads].filter(({ hasFailed }) => isBlocked || hasFailed).length +
+    [...messages, ...uploads, ...taskEntries].filter(({ hasFailed }) => isBlocked || hasFailed)
+      .length +
     drafts.filter(
       ({ id, itemNoun }) => isBlocked || itemNoun || context.orphanedDraftIds.includes(id),
     ).length;
-  return { sessionId, messages, uploads, drafts, blockReason, blockedCount };
+  return { sessionId, messages, uploads, taskEntries, drafts, blockReason, blockedCount };
 }
 
 /** Sessions with blocked items come first. */
 export function groupWorkBySession(work: UnsentWork, context: WorkContext): SessionWork[] {
-  const items = [...work.messages, ...work.uploads, ...work.drafts];
+  const items = [...work.messages, ...work.uploads, ...work.taskEntries, ...work.drafts];
   return [...new Set(items.map(({ sessionId }) => sessionId))]
     .sort()
     .map((sessionId) => selectSessionWork(work, sessionId, context))

@@ -10,6 +10,7 @@ export function useSessionWork(): SessionWork[] {
   const client = useClient();
   const messages = useStore(client.outbox.store, ({ entries }) => entries);
   const uploads = useStore(client.uploads.store, ({ entries }) => entries);
+  const taskEntries = useStore(client.unsentWork.taskQueue.store, ({ entries }) => entries);
   const drafts = useDraftTexts();
   const { sessions, isLoaded } = useStore(client.sessions.store);
   const orphanedDraftIds = useStore(
@@ -24,7 +25,7 @@ export function useSessionWork(): SessionWork[] {
     ),
   );
   return groupWorkBySession(
-    { messages, uploads, drafts },
+    { messages, uploads, taskEntries, drafts },
     { sessions, isListLoaded: isLoaded, orphanedDraftIds },
   );
 }

@@ -14,12 +14,13 @@ export interface UnsentSummary {
 
 /** Renders again only when this session's summary changes. */
 export function useUnsentSummary(sessionId: string): UnsentSummary {
-  const { outbox, uploads, drafts } = useClient();
+  const { outbox, uploads, drafts, unsentWork } = useClient();
   const selectEntries = ({ entries }: { entries: QueueEntry[] }) =>
     entries.filter((entry) => entry.sessionId === sessionId);
   const entries = [
     ...useStore(outbox.store, useShallow(selectEntries)),
     ...useStore(uploads.store, useShallow(selectEntries)),
+    ...useStore(unsentWork.taskQueue.store, useShallow(selectEntries)),
   ];
   const draftBody = useStore(drafts.store, (state) => {
     const texts = listDraftTexts(state).filter((text) => text.sessionId === sessionId);

@@ -27,15 +27,6 @@ export function toSentValues(values: object): SentValue[] {
   return Object.entries(values).map(([name, value]: [string, unknown]) => ({ name, value }));
 }
 
-/** The state of a new item after create requests with `submissions`, which had no response. */
-export function createRetryState<Values extends object>(
-  submissions: Values[],
-  values: Values,
-): EditState<Values> {
-  const sentValues = submissions.flatMap(toSentValues);
-  return { ...createEditState(values), sentValues, firstCreateValues: submissions[0] };
-}
-
 function trimValue(value: unknown): unknown {
   return typeof value === "string" ? value.trim() : value;
 }

@@ -5,6 +5,7 @@ import CalendarOff from "lucide-react-native/icons/calendar-off";
 import Clock from "lucide-react-native/icons/clock";
 import Sun from "lucide-react-native/icons/sun";
 import Sunrise from "lucide-react-native/icons/sunrise";
+import type { ReactNode } from "react";
 
 import { serializeApiDate } from "../../../lib/calendarDate";
 import { formatDate } from "../../../lib/dateFormat";
@@ -29,23 +30,31 @@ interface DueDateOptions {
   title?: string;
   /** The current value. Omit it for several tasks. */
   due?: DueFields;
+  /** Rows after the time. `dismissSheet` closes the sheet without a choice. */
+  renderExtraRows?: (dismissSheet: () => void) => ReactNode;
 }
 
 /** Resolves with the choice for `applyDueChoice`, or with undefined if dismissed. */
 export function pickDueDate({
   title = "Due date",
   due = NO_DUE_DATE,
+  renderExtraRows,
 }: DueDateOptions = {}): Promise<DueChoice | undefined> {
   return presentOverlay<DueChoice>({ label: title }, (close) => (
-    <DueDateSheet title={title} due={due} onChoose={close} />
+    <DueDateSheet title={title} due={due} onChoose={close}>
+      {renderExtraRows?.(() => close())}
+    </DueDateSheet>
   ));
 }
 
-interface DueDateSheetProps extends Required<DueDateOptions> {
+interface DueDateSheetProps {
+  title: string;
+  due: DueFields;
+  children: ReactNode;
   onChoose: (choice: DueChoice) => void;
 }
 
-function DueDateSheet({ title, due, onChoose }: DueDateSheetProps) {
+function DueDateSheet({ title, due, children, onChoose }: DueDateSheetProps) {
   const days = getShortcutDays(new Date());
   const dueDate = getDueDate(due);
 
@@ -89,6 +98,7 @@ function DueDateSheet({ title, due, onChoose }: DueDateSheetProps) {
         onChange={(date) => chooseDue(date, false)}
         onClear={dueDate ? () => chooseDue(dueDate, true) : undefined}
       />
+      {children}
     </SheetBody>
   );
 }

@@ -1,186 +1,249 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { createTestClient } from "../../../../test/createTestClient";
-import { buildSession, buildTask, SESSION_ID } from "../../../../test/factories";
-import { mockLostCreateResponse } from "../../../../test/mockLostCreateResponse";
+import {
+  buildPage,
+  buildSession,
+  buildTask,
+  buildUser,
+  OTHER_USER_ID,
+  SESSION_ID,
+  USER_ID,
+} from "../../../../test/factories";
 import { renderInScreen } from "../../../../test/renderApp";
 import { waitForTapGuard } from "../../../../test/waitForTapGuard";
-import { dismissAllOverlays, presentOverlay } from "../../../ui/overlays/overlayStore";
-import { QuickAddSheet } from "./QuickAddSheet";
+import { LIMITS } from "../../../api/generated/limits";
+import { Button } from "../../../ui/Button";
+import { dismissAllOverlays } from "../../../ui/overlays/overlayStore";
+import { useQuickAdd } from "./useQuickAdd";
+import { useTaskQueueErrors } from "./useTaskQueueErrors";
 
-const OTHER_SESSION = buildSession({ id: "00000000-0000-4000-8000-00000000000c", name: "Hiring" });
+const TASKS_URL = `/sessions/${SESSION_ID}/tasks`;
+const PEOPLE_URL = `/sessions/${SESSION_ID}/people`;
+const REJECTION = [422, { code: "invalid", message: "Ben no longer has access." }];
 
-async function pressText(text) {
-  const element = await screen.findByText(text);
+function Opener({ context }) {
+  const openQuickAdd = useQuickAdd();
+  useTaskQueueErrors();
+  return <Button label="Open" onPress={() => void openQuickAdd(context)} />;
+}
+
+async function pressLabel(label) {
+  const element = await screen.findByLabelText(label);
   await act(async () => fireEvent.press(element));
 }
 
-function openSheet(onAdded) {
-  return act(async () => {
-    dismissAllOverlays();
-    void presentOverlay({ label: "New task" }, () => (
-      <QuickAddSheet initialSessionId={SESSION_ID} onAdded={onAdded} />
-    ));
+function typeText(text) {
+  fireEvent.changeText(screen.getByLabelText("Task"), text);
+}
+
+async function addTask(text) {
+  typeText(text);
+  await pressLabel("Add task");
+}
+
+function createDeferredReply() {
+  let sendReply;
+  const reply = new Promise((resolve) => (sendReply = resolve));
+  return { getReply: () => reply, sendReply: (value) => act(async () => sendReply(value)) };
+}
+
+async function openSheet({ context = { sessionId: SESSION_ID }, mockRoutes, ...options } = {}) {
+  const sessions = [buildSession({ peopleCount: 2 })];
+  const testClient = await createTestClient({ sessions, ...options });
+  const { server } = testClient;
+  server.onGet(/sections$/).reply(200, buildPage([]));
+  server.onPost(TASKS_URL).reply(({ data }) => [201, buildTask(JSON.parse(data))]);
+  mockRoutes?.(server);
+  await renderInScreen(<Opener context={context} />, testClient);
+  await pressLabel("Open");
+  await screen.findByLabelText("Task");
+  const listBodies = (url = TASKS_URL) =>
+    server.history.post
+      .filter((request) => request.url === url)
+      .map(({ data }) => JSON.parse(data));
+  return { ...testClient, listBodies };
+}
+
+test("a task gets the context's values, except those that are typed", async () => {
+  const context = { sessionId: SESSION_ID, status: "wip", sectionId: "web", assigneeId: USER_ID };
+  const { listBodies } = await openSheet({ context });
+
+  await addTask("Fix checkout @Ben");
+
+  await screen.findByText("1 added");
+  expect(listBodies()).toMatchObject([
+    { title: "Fix checkout", status: "wip", sectionId: "web", assigneeId: OTHER_USER_ID },
+  ]);
+});
+
+test("the next task can be added while the first is being saved", async () => {
+  const { getReply, sendReply } = createDeferredReply();
+  const { listBodies } = await openSheet({
+    mockRoutes: (server) => server.onPost(TASKS_URL).reply(getReply),
   });
-}
 
-async function addTask(context, text) {
-  const onAdded = jest.fn();
-  await renderInScreen(null, context);
-  await openSheet(onAdded);
-  fireEvent.changeText(await screen.findByLabelText("Task"), text);
-  await pressText("Add task");
-  return onAdded;
-}
+  await addTask("Book venue");
+  await addTask("Order food");
+  await screen.findByText("Adding 2…");
+  await sendReply([201, buildTask()]);
 
-async function addTaskAndLoseResponse(text) {
-  const context = await createTestClient({ sessions: [buildSession(), OTHER_SESSION] });
-  const storedTasks = mockLostCreateResponse(context.server, buildTask);
-  const onAdded = await addTask(context, text);
+  await screen.findByText("2 added");
+  expect(listBodies().map(({ title }) => title)).toEqual(["Book venue", "Order food"]);
+});
+
+test("a double tap adds one task", async () => {
+  const { listBodies } = await openSheet();
+  typeText("Book venue");
+
+  await act(async () => {
+    fireEvent.press(screen.getByLabelText("Add task"));
+    fireEvent.press(screen.getByLabelText("Add task"));
+  });
+
+  await screen.findByText("1 added");
+  expect(listBodies()).toHaveLength(1);
+});
+
+test("an @name that is submitted before the people have loaded is assigned", async () => {
+  const { getReply, sendReply } = createDeferredReply();
+  const { listBodies } = await openSheet({
+    mockRoutes: (server) => server.onGet(PEOPLE_URL).reply(getReply),
+  });
+
+  await addTask("Book venue @Ben");
+  await sendReply([200, buildPage([buildUser()])]);
+
+  await screen.findByText("1 added");
+  expect(listBodies()).toMatchObject([{ title: "Book venue", assigneeId: OTHER_USER_ID }]);
+});
+
+test("a suggestion completes an ambiguous @name", async () => {
+  const users = [buildUser(), buildUser({ id: "ben-wu", displayName: "Ben Wu" })];
+  const { listBodies } = await openSheet({ users });
+  typeText("Book venue @Ben");
+
+  await pressLabel("Assign to: Ben Wu");
+  await pressLabel("Add task");
+
+  await screen.findByText("1 added");
+  expect(listBodies()).toMatchObject([{ title: "Book venue", assigneeId: "ben-wu" }]);
+});
+
+test.each([
+  ["Tomorrow", "Book venue", expect.any(String)],
+  ["None", "Book venue Friday", null],
+])("picking %s for a typed date gives the title %j", async (choice, title, dueAt) => {
+  const { listBodies } = await openSheet();
+  typeText("Book venue Friday");
+  await pressLabel(/^Due: /);
+  await waitForTapGuard();
+
+  fireEvent.press(screen.getAllByText(choice).at(-1));
+  await screen.findByLabelText(dueAt ? "Due: Tomorrow" : "Due");
+  await pressLabel("Add task");
+
+  await screen.findByText("1 added");
+  expect(listBodies()).toMatchObject([{ title, dueAt }]);
+});
+
+test("a second typed date does not override a picked one", async () => {
+  await openSheet();
+  typeText("Move 3 March 2099 lunch by 9 March 2099");
+  await pressLabel(/^Due: /);
+  await waitForTapGuard();
+
+  await pressLabel("Tomorrow");
+
+  expect(await screen.findByLabelText("Due: Tomorrow")).toBeOnTheScreen();
+});
+
+test("picking another day for a typed repeat keeps the repeat", async () => {
+  const { listBodies } = await openSheet();
+  typeText("Water the plants every day");
+  await pressLabel("Due: Daily, from today");
+  await waitForTapGuard();
+
+  await pressLabel("Tomorrow");
+  await screen.findByLabelText("Due: Daily, from tomorrow");
+  await pressLabel("Add task");
+
+  await screen.findByText("1 added");
+  expect(listBodies()).toMatchObject([
+    { title: "Water the plants", recurrence: { rule: "FREQ=DAILY" } },
+  ]);
+});
+
+test("pasted lines are created by one request", async () => {
+  const bulkUrl = `${TASKS_URL}/bulk`;
+  const { listBodies } = await openSheet({
+    mockRoutes: (server) => server.onPost(bulkUrl).reply(201, { tasks: [] }),
+  });
+  typeText("- Book venue @Ben\r\n- Order food\r\n");
+
+  await pressLabel("Add 2 tasks");
+
+  await screen.findByText("2 added");
+  expect(listBodies(bulkUrl)).toMatchObject([
+    {
+      tasks: [
+        { title: "Book venue", assigneeId: OTHER_USER_ID },
+        { title: "Order food", assigneeId: null },
+      ],
+    },
+  ]);
+});
+
+test("more lines than one request takes name the limit", async () => {
+  await openSheet();
+
+  typeText("Task\n".repeat(LIMITS.bulkTasks + 1));
+
+  expect(screen.getByText(/Add up to 500 at a time/)).toBeOnTheScreen();
+});
+
+test("a rejected task can be edited without losing the text typed since", async () => {
+  await openSheet({ mockRoutes: (server) => server.onPost(TASKS_URL).reply(...REJECTION) });
+  await addTask("Book venue @Ben");
+  await screen.findByText("Task not added. Ben no longer has access.");
+  typeText("Order food");
+
+  await pressLabel("Edit");
+
+  expect(screen.getByLabelText("Task")).toHaveDisplayValue(/^Book venue @Ben\sOrder food$/);
+});
+
+test("a task that is rejected after the sheet has closed is reported", async () => {
+  const { getReply, sendReply } = createDeferredReply();
+  await openSheet({ mockRoutes: (server) => server.onPost(TASKS_URL).reply(getReply) });
+  await addTask("Book venue");
+  await act(async () => dismissAllOverlays());
+
+  await sendReply(REJECTION);
+
+  expect(await screen.findByText(/^A task wasn't added\. Ben no longer/)).toBeOnTheScreen();
+});
+
+test("typed text is still there when the sheet is opened again", async () => {
+  await openSheet();
+  typeText("Book venue");
+  await act(async () => dismissAllOverlays());
+
+  await pressLabel("Open");
+
+  expect(await screen.findByLabelText("Task")).toHaveDisplayValue("Book venue");
+});
+
+test("the text stays when the private session cannot be created", async () => {
+  await openSheet({
+    context: {},
+    sessions: [],
+    mockRoutes: (server) => server.onPost("/me/task-session").networkError(),
+  });
+
+  await addTask("Book venue");
+
   await screen.findByText(/Can't reach the server/);
-  return { storedTasks, onAdded };
-}
-
-async function retryAdding(onAdded) {
-  await pressText("Add task");
-  await waitFor(() => expect(onAdded).toHaveBeenCalled());
-}
-
-async function selectOtherSession() {
-  await pressText("Q3 Launch");
-  await pressText(OTHER_SESSION.name);
-}
-
-test("a retry with a changed time stores one task, due at that time", async () => {
-  const { storedTasks, onAdded } = await addTaskAndLoseResponse("Call Ben tomorrow 3pm");
-
-  fireEvent.changeText(screen.getByLabelText("Task"), "Call Ben tomorrow 4pm");
-  await retryAdding(onAdded);
-
-  const dueHours = [...storedTasks.values()].map(({ dueAt }) => new Date(dueAt).getHours());
-  expect(dueHours).toEqual([16]);
-});
-
-test("a retry in another session leaves one task, in that session", async () => {
-  const { storedTasks, onAdded } = await addTaskAndLoseResponse("Call Ben");
-
-  await selectOtherSession();
-  await retryAdding(onAdded);
-
-  expect([...storedTasks.values()]).toMatchObject([{ sessionId: OTHER_SESSION.id }]);
-});
-
-test("a retry in another session succeeds when the first attempt was never stored", async () => {
-  const { storedTasks, onAdded } = await addTaskAndLoseResponse("Call Ben");
-  storedTasks.clear();
-
-  await selectOtherSession();
-  await retryAdding(onAdded);
-
-  expect([...storedTasks.values()]).toMatchObject([{ sessionId: OTHER_SESSION.id }]);
-});
-
-test("a retry with a changed time in a reopened sheet stores one task", async () => {
-  const { storedTasks, onAdded } = await addTaskAndLoseResponse("Call Ben tomorrow 3pm");
-
-  await openSheet(onAdded);
-  fireEvent.changeText(screen.getByLabelText("Task"), "Call Ben tomorrow 4pm");
-  await retryAdding(onAdded);
-
-  const dueHours = [...storedTasks.values()].map(({ dueAt }) => new Date(dueAt).getHours());
-  expect(dueHours).toEqual([16]);
-});
-
-test("another title in a reopened sheet does not overwrite the first task", async () => {
-  const { storedTasks, onAdded } = await addTaskAndLoseResponse("Call Ben");
-
-  await openSheet(onAdded);
-  fireEvent.changeText(screen.getByLabelText("Task"), "Book flights");
-  await retryAdding(onAdded);
-
-  expect([...storedTasks.values()].map(({ title }) => title)).toEqual(["Call Ben", "Book flights"]);
-});
-
-test("text that is typed after clearing the field is a new task", async () => {
-  const { storedTasks, onAdded } = await addTaskAndLoseResponse("Call Ben");
-
-  fireEvent.changeText(screen.getByLabelText("Task"), "");
-  fireEvent.changeText(screen.getByLabelText("Task"), "Book flights");
-  await retryAdding(onAdded);
-
-  expect([...storedTasks.values()].map(({ title }) => title)).toEqual(["Call Ben", "Book flights"]);
-});
-
-test("a retry creates the task again when another user has deleted it", async () => {
-  const { storedTasks, onAdded } = await addTaskAndLoseResponse("Call Ben");
-  storedTasks.clear();
-
-  await retryAdding(onAdded);
-
-  expect([...storedTasks.values()]).toMatchObject([{ title: "Call Ben" }]);
-});
-
-describe("after another user has renamed the task of a lost response", () => {
-  async function addTaskAndRename() {
-    const { storedTasks, onAdded } = await addTaskAndLoseResponse("Call Ben tomorrow 3pm");
-    const [task] = storedTasks.values();
-    storedTasks.set(task.id, { ...task, title: "Call Ben's office" });
-    return { getStoredTask: () => storedTasks.get(task.id), onAdded };
-  }
-
-  test("a retry with a changed time keeps their title", async () => {
-    const { getStoredTask, onAdded } = await addTaskAndRename();
-
-    fireEvent.changeText(screen.getByLabelText("Task"), "Call Ben tomorrow 4pm");
-    await retryAdding(onAdded);
-
-    const { title, dueAt } = getStoredTask();
-    expect([title, new Date(dueAt).getHours()]).toEqual(["Call Ben's office", 16]);
-  });
-
-  test.each([
-    ["Keep mine", "Email Ben"],
-    ["Keep Ben’s", "Call Ben's office"],
-  ])("a retry with another title asks, and %s stores %j", async (choice, expectedTitle) => {
-    const { getStoredTask, onAdded } = await addTaskAndRename();
-    fireEvent.changeText(screen.getByLabelText("Task"), "Email Ben tomorrow 3pm");
-    await pressText("Add task");
-    await screen.findByText("Ben changed the title too");
-    await waitForTapGuard();
-
-    await pressText(choice);
-
-    await waitFor(() => expect(onAdded).toHaveBeenCalled());
-    expect(getStoredTask().title).toBe(expectedTitle);
-  });
-});
-
-describe("during a slow request", () => {
-  async function addTaskSlowly() {
-    const context = await createTestClient();
-    let sendResponse;
-    context.server
-      .onPost()
-      .reply(() => new Promise((resolve) => (sendResponse = () => resolve([201, buildTask()]))));
-    const onAdded = await addTask(context, "Call Ben");
-    await waitFor(() => expect(sendResponse).toBeDefined());
-    return { onAdded, sendResponse };
-  }
-
-  test("the field takes no text, which the closing sheet would discard", async () => {
-    await addTaskSlowly();
-
-    await waitFor(() => expect(screen.getByLabelText("Task")).toHaveProp("readOnly", true));
-  });
-
-  test("text that is typed in a reopened sheet is kept", async () => {
-    const { onAdded, sendResponse } = await addTaskSlowly();
-    await openSheet(jest.fn());
-    fireEvent.changeText(screen.getByLabelText("Task"), "Book flights");
-
-    await act(async () => sendResponse());
-
-    await waitFor(() => expect(onAdded).toHaveBeenCalled());
-    expect(screen.getByLabelText("Task")).toHaveDisplayValue("Book flights");
-  });
+  await waitFor(() => expect(screen.getByLabelText("Add task")).toBeEnabled());
+  expect(screen.getByLabelText("Task")).toHaveDisplayValue("Book venue");
 });

@@ -1,108 +1,126 @@
-import Calendar from "lucide-react-native/icons/calendar";
-import MessagesSquare from "lucide-react-native/icons/messages-square";
-import { useState } from "react";
-import { StyleSheet, View } from "react-native";
-import { useStore } from "zustand";
+import ArrowUp from "lucide-react-native/icons/arrow-up";
+import { useEffect, useRef } from "react";
+import { StyleSheet, View, type TextInput } from "react-native";
 
-import { LIMITS } from "../../../api/generated/limits";
-import { useClient } from "../../../client/hooks/useClient";
-import { serializeApiDate } from "../../../lib/calendarDate";
-import { isDayFirstLocale } from "../../../lib/dateParsing/dateOrder";
-import { getLengthError } from "../../../lib/text";
 import { spacing } from "../../../theme/tokens";
 import { Button } from "../../../ui/Button";
-import { DateTimeField } from "../../../ui/DateTimeField";
-import { FieldRow } from "../../../ui/FieldRow";
-import { pickOption } from "../../../ui/overlays/pickOption";
+import { FieldError } from "../../../ui/FieldError";
+import { IconButton } from "../../../ui/IconButton";
 import { SheetBody } from "../../../ui/overlays/SheetBody";
-import { getDueDate, type DueFields } from "../dueDate";
-import { canCreateTasks, toSessionOptions, useSessionNames } from "../taskSessions";
-import { parseQuickTask, type DueCorrections } from "./quickTask";
+import { AssigneeSuggestions } from "./AssigneeSuggestions";
+import { QuickAddChips } from "./QuickAddChips";
+import { useIsQuickAddTopmost } from "./quickAddOverlay";
 import { QuickTaskField } from "./QuickTaskField";
-import { useQuickTaskCreation, type CreatedTask } from "./useQuickTaskCreation";
+import { SubmissionStatus } from "./SubmissionStatus";
+import { UnsentTasksCard } from "./UnsentTasksCard";
+import { useQuickAddForm, type QuickAddContext } from "./useQuickAddForm";
+import { useQuickAddSubmission, type DetailsRequest } from "./useQuickAddSubmission";
 
 interface QuickAddSheetProps {
-  initialSessionId: string;
-  onAdded: (task: CreatedTask) => void;
+  context: QuickAddContext;
+  /** The default session when `context` has none. */
+  lastSessionId: string | null;
+  onOpenDetails: (request: DetailsRequest) => void;
 }
 
-/** Creates a task assigned to the user from one line of text. */
-export function QuickAddSheet({ initialSessionId, onAdded }: QuickAddSheetProps) {
-  const { drafts } = useClient();
-  const sessionNames = useSessionNames(canCreateTasks);
-  // The text is a draft, so it persists after the sheet is dismissed.
-  const text = useStore(drafts.store, (state) => state.quickAddText);
-  const [sessionId, setSessionId] = useState(initialSessionId);
-  const [corrections, setCorrections] = useState<DueCorrections>({ ignoredPhrases: [] });
-  const creation = useQuickTaskCreation(onAdded);
+/** Creates tasks from typed or pasted lines, and stays open for more. */
+export function QuickAddSheet({ context, lastSessionId, onOpenDetails }: QuickAddSheetProps) {
+  const form = useQuickAddForm(context, lastSessionId);
+  const submission = useQuickAddSubmission(form, onOpenDetails);
+  const { ambiguousMention, lineCount, isOneTask } = form;
+  const hasSeveralTasks = lineCount > 1 && !isOneTask;
+  const isSubmitDisabled = !form.isValid || submission.isPreparing;
+  const inputRef = useRef<TextInput>(null);
 
-  const dateContext = { writtenAt: new Date(), isDayFirst: isDayFirstLocale() };
-  const { title, due, phrase, phraseIndex } = parseQuickTask(text, corrections, dateContext);
-  const lengthError = getLengthError(title, LIMITS.taskTitle);
-  const isValid = title !== "" && !lengthError;
-  const hasTime = due.dueAt !== null && !due.dueAllDay;
+  // A picker dismisses the keyboard, which returns when that picker has closed.
+  const isTopmost = useIsQuickAddTopmost();
+  useEffect(() => {
+    if (isTopmost) inputRef.current?.focus();
+  }, [isTopmost]);
 
-  function changeDue(nextDue: DueFields) {
-    setCorrections({ ...corrections, override: { phrase, due: nextDue } });
-  }
-
-  /** Also clears a picked date. */
-  function ignorePhrase() {
-    setCorrections({ ignoredPhrases: [...corrections.ignoredPhrases, phrase] });
-  }
-
-  async function pickSession() {
-    const options = toSessionOptions(sessionNames);
-    const pickedId = await pickOption({ title: "Session", options, selected: sessionId });
-    if (pickedId !== undefined) setSessionId(pickedId);
-  }
-
-  function submitTask() {
-    if (isValid && !creation.isPending) creation.mutate({ sessionId, title, due });
+  function submitTasks() {
+    submission.submitTasks();
+    inputRef.current?.focus();
   }
 
   return (
-    <SheetBody title="New task">
-      <View style={styles.section}>
+    <SheetBody>
+      <View style={styles.content}>
+        {submission.failedEntries.map((entry) => (
+          <UnsentTasksCard
+            key={entry.id}
+            entry={entry}
+            onEdit={() => submission.editEntry(entry)}
+            onDiscard={() => submission.discardEntry(entry)}
+          />
+        ))}
         <QuickTaskField
-          text={text}
-          phrase={phrase}
-          phraseIndex={phraseIndex}
-          error={lengthError}
-          isReadOnly={creation.isPending}
-          onChangeText={drafts.setQuickAddText}
-          onIgnorePhrase={ignorePhrase}
-          onSubmit={submitTask}
+          ref={inputRef}
+          text={form.text}
+          phrases={form.tasks.flatMap(({ phrases }) => phrases)}
+          onChangeText={form.changeText}
+          onIgnorePhrase={form.ignorePhrase}
+          onSubmit={submitTasks}
         />
-      </View>
-      <DateTimeField
-        icon={Calendar}
-        label="Due"
-        mode={hasTime ? "datetime" : "date"}
-        value={getDueDate(due)}
-        onChange={(date) =>
-          changeDue({ dueAt: serializeApiDate(date, !hasTime), dueAllDay: !hasTime })
-        }
-        onClear={ignorePhrase}
-      />
-      <FieldRow
-        icon={MessagesSquare}
-        label="Session"
-        value={sessionNames[sessionId]}
-        onPress={() => void pickSession()}
-      />
-      <View style={styles.section}>
-        <Button
-          label="Add task"
-          isLoading={creation.isPending}
-          isDisabled={!isValid}
-          onPress={submitTask}
-        />
+        <FieldError message={form.error} />
+        {ambiguousMention ? (
+          <AssigneeSuggestions
+            people={ambiguousMention.candidates}
+            onPick={(person) => form.completeMention(ambiguousMention, person)}
+            onIgnore={() => form.ignorePhrase(ambiguousMention)}
+          />
+        ) : (
+          <QuickAddChips form={form} hasSessionChip={context.sessionId === undefined} />
+        )}
+        <View style={styles.footer}>
+          <SubmissionStatus
+            addedCount={submission.addedCount}
+            pendingCount={submission.pendingCount}
+          />
+          {lineCount > 1 && (
+            <Button
+              variant="plain"
+              size="small"
+              label={isOneTask ? `Split into ${lineCount}` : "Keep as one"}
+              onPress={() => form.setIsOneTask(!isOneTask)}
+            />
+          )}
+          {hasSeveralTasks ? (
+            <Button
+              size="small"
+              label={`Add ${lineCount} tasks`}
+              isDisabled={isSubmitDisabled}
+              onPress={submitTasks}
+            />
+          ) : (
+            <>
+              <Button
+                variant="plain"
+                size="small"
+                label="More details"
+                onPress={submission.requestDetails}
+              />
+              <IconButton
+                icon={ArrowUp}
+                label="Add task"
+                variant="primary"
+                isDisabled={isSubmitDisabled}
+                onPress={submitTasks}
+              />
+            </>
+          )}
+        </View>
       </View>
     </SheetBody>
   );
 }
 
 const styles = StyleSheet.create({
-  section: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
+  content: { gap: spacing.xs, paddingHorizontal: spacing.gutter },
+  footer: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "flex-end",
+  },
 });

@@ -9,8 +9,7 @@ function renderField() {
   render(
     <QuickTaskField
       text={TEXT}
-      phrase="by Friday"
-      phraseIndex={9}
+      phrases={[{ kind: "due", startIndex: 9, endIndex: TEXT.length }]}
       onIgnorePhrase={onIgnorePhrase}
     />,
   );

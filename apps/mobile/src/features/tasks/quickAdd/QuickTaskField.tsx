@@ -1,103 +1,93 @@
-import { useRef } from "react";
-import { View, type TextInputSelectionChangeEvent } from "react-native";
+import { Fragment, useRef, type Ref } from "react";
+import { ScrollView, View, type TextInput, type TextInputSelectionChangeEvent } from "react-native";
 
 import { createStyles } from "../../../theme/createStyles";
-import { MIN_TOUCH_SIZE } from "../../../theme/tokens";
 import { Text } from "../../../ui/Text";
 import { TextField } from "../../../ui/TextField";
-import { Touchable } from "../../../ui/Touchable";
+import type { Phrase } from "./quickTask";
+
+const LINE_HEIGHT = 26;
+/** Half a line shows that the text scrolls. */
+const VISIBLE_LINE_COUNT = 5.5;
 
 interface QuickTaskFieldProps {
   text: string;
-  /** The part of `text` at `phraseIndex` that was parsed as a date, or "". */
-  phrase: string;
-  phraseIndex: number;
-  error: string | undefined;
-  isReadOnly: boolean;
+  /** In text order. */
+  phrases: Phrase[];
   onChangeText: (text: string) => void;
-  onIgnorePhrase: () => void;
+  onIgnorePhrase: (phrase: Phrase) => void;
   onSubmit: () => void;
+  ref?: Ref<TextInput>;
 }
 
-/** The input of quick add. It marks `phrase`, and a tap on the mark keeps those words in the title. */
+/** The input of quick add. It marks `phrases`, and a tap on one keeps its words in the title. */
 export function QuickTaskField(props: QuickTaskFieldProps) {
-  const { text, phrase, phraseIndex, error, isReadOnly } = props;
-  const { onChangeText, onIgnorePhrase, onSubmit } = props;
+  const { text, phrases, onChangeText, onIgnorePhrase, onSubmit, ref } = props;
   const styles = useStyles();
-  const phraseEndIndex = phraseIndex + phrase.length;
   // Text inside an input has no press events, so a tap is a touch that then moves the caret.
   const isTouchedRef = useRef(false);
 
   function ignoreTappedPhrase({ nativeEvent: { selection } }: TextInputSelectionChangeEvent) {
     const { start, end } = selection;
-    // iOS moves the caret to the nearest word boundary. At the end of `text`, the user continues typing.
-    const isInPhrase =
-      phrase !== "" && start >= phraseIndex && start <= phraseEndIndex && start < text.length;
-    if (isTouchedRef.current && start === end && isInPhrase) onIgnorePhrase();
+    // iOS moves the caret to the nearest word boundary. At the end of a line, the user continues typing.
+    const isAtLineEnd = /^[\r\n]?$/.test(text.charAt(start));
+    const phrase = phrases.find(
+      ({ startIndex, endIndex }) => start >= startIndex && start <= endIndex,
+    );
+    if (isTouchedRef.current && start === end && phrase && !isAtLineEnd) onIgnorePhrase(phrase);
     isTouchedRef.current = false;
   }
 
   return (
-    <View>
+    <ScrollView nestedScrollEnabled keyboardShouldPersistTaps="always" style={styles.viewport}>
       <View onTouchStart={() => (isTouchedRef.current = true)}>
-        {/* The mark is the background of an invisible copy of `text`, behind the input. */}
+        {/* The marks are backgrounds in an invisible copy of `text`, which also sizes the input. */}
         <Text aria-hidden textBreakStrategy="simple" style={[styles.text, styles.copy]}>
-          {text.slice(0, phraseIndex)}
-          <Text testID="date-phrase" style={styles.mark}>
-            {phrase}
-          </Text>
-          {text.slice(phraseEndIndex)}
+          {phrases.map(({ kind, startIndex, endIndex }, index) => (
+            <Fragment key={startIndex}>
+              {text.slice(phrases[index - 1]?.endIndex ?? 0, startIndex)}
+              <Text testID={`${kind}-phrase`} style={styles.mark}>
+                {text.slice(startIndex, endIndex)}
+              </Text>
+            </Fragment>
+          ))}
+          {/* The space gives a final empty line its height. */}
+          {`${text.slice(phrases.at(-1)?.endIndex ?? 0)} `}
         </Text>
         <TextField
+          ref={ref}
           autoFocus
-          variant="title"
+          multiline
+          variant="plain"
           label="Task"
-          placeholder="Send the deck by Friday 5pm"
+          placeholder="Send the deck @name by Friday"
           value={text}
-          error={error}
-          readOnly={isReadOnly}
           scrollEnabled={false}
           textBreakStrategy="simple"
           submitBehavior="submit"
-          inputStyle={styles.text}
+          returnKeyType="send"
+          style={styles.field}
+          inputStyle={[styles.text, styles.input]}
           onChangeText={onChangeText}
           onKeyPress={() => (isTouchedRef.current = false)}
           onSelectionChange={ignoreTappedPhrase}
           onSubmitEditing={onSubmit}
         />
       </View>
-      <View style={styles.footer}>
-        <Text variant="secondary" color="muted" style={styles.hint}>
-          {phrase === "" ? "It's assigned to you." : `“${phrase}” sets the due date.`}
-        </Text>
-        {phrase !== "" && (
-          <Touchable role="button" onPress={onIgnorePhrase}>
-            <Text variant="secondary" weight="semibold" color="accent">
-              Keep in title
-            </Text>
-          </Touchable>
-        )}
-      </View>
-    </View>
+    </ScrollView>
   );
 }
 
 const useStyles = createStyles(({ spacing, tones }) => ({
-  text: { fontSize: 18, lineHeight: 26, fontWeight: "400", paddingVertical: spacing.sm },
+  viewport: { flexGrow: 0, maxHeight: LINE_HEIGHT * VISIBLE_LINE_COUNT + spacing.sm },
+  text: { fontSize: 18, lineHeight: LINE_HEIGHT },
+  // Two lines from the start, so that the sheet does not move when a title wraps.
   copy: {
-    position: "absolute",
-    top: 0,
-    left: 0,
-    right: 0,
+    minHeight: LINE_HEIGHT * 2 + spacing.sm * 2,
+    paddingVertical: spacing.sm,
     color: "transparent",
-    pointerEvents: "none",
   },
   mark: { backgroundColor: tones.accent.background },
-  footer: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: spacing.md,
-    minHeight: MIN_TOUCH_SIZE,
-  },
-  hint: { flex: 1 },
+  field: { position: "absolute", top: 0, right: 0, bottom: 0, left: 0 },
+  input: { flex: 1, paddingVertical: spacing.sm, textAlignVertical: "top" },
 }));
