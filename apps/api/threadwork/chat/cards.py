@@ -75,8 +75,8 @@ def rename_card(write: SessionWrite, *, message_id: UUID, preview: str) -> None:
 
 def detach_card(write: SessionWrite, *, message_id: UUID) -> None:
     """Mark a card's item as deleted."""
-    card = Message.objects.get(id=message_id)
-    if card.ref_id is not None:
+    card = Message.objects.filter(id=message_id, ref_id__isnull=False).first()
+    if card is not None:
         card.ref_id = None
         card.body = ""
         save_quoted_message(write, card)

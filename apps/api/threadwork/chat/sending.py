@@ -17,6 +17,11 @@ from threadwork.core.errors import ApplicationError
 from threadwork.sessions.models import Level
 from threadwork.sessions.writes import SessionWrite, lock_session
 from threadwork.tasks.discussions import update_discussion_counts
+from threadwork.tasks.reserved_cards import (
+    post_reserved_card,
+    require_unreserved_id,
+    select_card_ids,
+)
 
 
 @dataclass(kw_only=True)
@@ -58,7 +63,7 @@ def _write_drafts(session_id: UUID, drafts: Sequence[MessageDraft]) -> list[Mess
         draft_ids = [draft.message_id for draft in drafts]
         stored = Message.objects.filter(id__in=draft_ids).values_list("id", flat=True)
         cancelled = Cancellation.objects.filter(item_id__in=draft_ids).values_list("item_id")
-        used_ids = set(stored.union(cancelled, all=True))
+        used_ids = set(stored.union(cancelled, select_card_ids(draft_ids), all=True))
         previous_sequence = write.session.last_sequence
         messages = [
             _write_draft(write, draft, is_id_used=draft.message_id in used_ids) for draft in drafts
@@ -74,7 +79,9 @@ def _write_draft(write: SessionWrite, draft: MessageDraft, *, is_id_used: bool) 
         if existing := write.find_existing_by_id(Message, draft.message_id):
             return existing
         require_not_cancelled(write, draft.message_id)
+        require_unreserved_id(draft.message_id)
     write.authorize_actor(draft.user, Level.COMMENT)
+    post_reserved_card(write, draft.reply_to_id)
     message = post_text_message(
         write,
         message_id=draft.message_id,

@@ -27,6 +27,7 @@ from threadwork.sessions.tombstones import find_existing_by_id
 from threadwork.sessions.writes import SessionWrite, lock_session
 from threadwork.tasks.attachments import record_attachment_change
 from threadwork.tasks.discussions import update_discussion_counts
+from threadwork.tasks.reserved_cards import post_reserved_card
 
 _VALID_MIME = re.compile(r"[a-z0-9.+-]{1,100}/[a-z0-9.+_-]{1,150}")
 
@@ -47,6 +48,7 @@ def _post_file(
 ) -> Message:
     """Save `file` with its message, and enqueue the thumbnail of an image."""
     set_folder(write, file, folder_id)
+    post_reserved_card(write, reply_to_id)
     reply_to = write.get_related("replyToId", Message, reply_to_id) if reply_to_id else None
     message = post_card(write, file, preview=file.name, reply_to=reply_to)
     notified_ids = record_attachment_change(write, message_ids=[message.id]) if reply_to else set()

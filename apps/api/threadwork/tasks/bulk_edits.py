@@ -11,9 +11,10 @@ from threadwork.sessions.models import Level
 from threadwork.sessions.tombstones import IdConflictError, list_tombstones
 from threadwork.sessions.writes import SessionWrite, lock_session
 from threadwork.tasks.board_order import assign_first_orders
-from threadwork.tasks.edits import TaskFields, apply_fields, require_sections, save_edits
+from threadwork.tasks.edits import TaskFields, apply_fields, require_sections
 from threadwork.tasks.models import Task
 from threadwork.tasks.notifications import notify_creations, notify_edits
+from threadwork.tasks.saving import save_edits
 from threadwork.tasks.selections import TaskChanges, lock_selection, name_task_in_errors
 
 

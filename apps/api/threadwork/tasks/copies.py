@@ -18,6 +18,7 @@ COPIED_ATTRIBUTES = [
     "priority",
     "due_at",
     "due_all_day",
+    "recurrence",
     "color",
     "needs_approval",
     "approver_id",

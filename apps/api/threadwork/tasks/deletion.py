@@ -4,6 +4,7 @@ from uuid import UUID
 from threadwork.accounts.models import User
 from threadwork.activity.models import ActivityAction
 from threadwork.chat.cards import detach_card, detach_cards, reattach_card, reattach_cards
+from threadwork.chat.models import Message
 from threadwork.checklists.models import Checklist
 from threadwork.checklists.subtasks import list_subtask_checklists, trash_subtasks, untrash_subtasks
 from threadwork.core.expressions import IsAnyOf
@@ -47,7 +48,8 @@ def restore_task(write: SessionWrite, entry: TrashEntry) -> None:
     assign_board_order(write, task, task.board_order)
     write.save_item(task)
     write.record_activity([task], ActivityAction.RESTORED)
-    reattach_card(write, task.message, item_id=task.id, preview=task.title)
+    if card := Message.objects.filter(id=task.message_id).first():
+        reattach_card(write, card, item_id=task.id, preview=task.title)
     untrash_subtasks(write, [task])
 
 

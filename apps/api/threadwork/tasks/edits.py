@@ -1,6 +1,6 @@
-"""The rules of a task's fields, and the one path that saves an edit, single or bulk."""
+"""The rules of a task's fields. `saving` stores the edits that they allow."""
 
-from collections.abc import Iterable, Mapping, Sequence
+from collections.abc import Iterable, Mapping
 from copy import copy
 from dataclasses import dataclass
 from datetime import UTC, time
@@ -13,8 +13,8 @@ from threadwork.core.expressions import IsAnyOf
 from threadwork.sessions.models import Level
 from threadwork.sessions.writes import SessionWrite
 from threadwork.tasks.approvals import apply_approval_rules
-from threadwork.tasks.board_order import assign_board_order, assign_first_orders
 from threadwork.tasks.models import Section, Task, TaskStatus
+from threadwork.tasks.repeat_schedule import apply_repeat_rules
 
 # Those of `TaskFieldsSerializer`, except `board_order`.
 TaskFields = Mapping[str, Any]
@@ -51,6 +51,7 @@ def apply_fields(write: SessionWrite, task: Task, fields: TaskFields) -> TaskEdi
     for name, value in fields.items():
         setattr(task, name, value)
     _validate_due_date(task)
+    apply_repeat_rules(previous=edit.previous, task=task)
     if edit.has_changed("due_all_day"):
         # A date and an instant can share one `due_at`, so the reminder job cannot see this change.
         task.reminded_due_at = None
@@ -62,18 +63,6 @@ def apply_fields(write: SessionWrite, task: Task, fields: TaskFields) -> TaskEdi
         task.completed_at = timezone.now() if is_completed else None
         task.status_before_completion = edit.previous.status if is_completed else None
     return edit
-
-
-def save_edits(write: SessionWrite, edits: Sequence[TaskEdit]) -> None:
-    """Save the edits of existing tasks. Every completion and reopening passes through here."""
-    tasks_in_new_columns = []
-    for edit in edits:
-        if edit.requested_order is not None:
-            assign_board_order(write, edit.task, edit.requested_order)
-        elif edit.has_changed("status"):
-            tasks_in_new_columns.append(edit.task)
-    assign_first_orders(write, tasks_in_new_columns)
-    write.save_items([edit.task for edit in edits])
 
 
 def _validate_due_date(task: Task) -> None:

@@ -130,7 +130,11 @@ def _assign_cards(target: SessionWrite, tasks: Sequence[Task]) -> list[Message]:
     tombstones = MoveTombstone.objects.filter(
         IsAnyOf("id", [task.id for task in tasks]), kind=Task.item_kind, session=target.session
     )
-    card_ids = dict(tombstones.values_list("id", "card_id"))
+    # A card that was only reserved has no row to return to.
+    posted = tombstones.filter(
+        card_id__in=Message.objects.filter(session=target.session).values("id")
+    )
+    card_ids = dict(posted.values_list("id", "card_id"))
     earlier_cards = Message.objects.filter(IsAnyOf("id", card_ids.values())).in_bulk()
     for task in tasks:
         is_returning = task.id in card_ids

@@ -14,8 +14,9 @@ from threadwork.tasks.approvals import apply_decision
 from threadwork.tasks.board_order import assign_board_order
 from threadwork.tasks.copies import build_copy, save_copies
 from threadwork.tasks.discussions import update_discussion_counts
-from threadwork.tasks.edits import apply_fields, require_sections, save_edits
+from threadwork.tasks.edits import apply_fields, require_sections
 from threadwork.tasks.models import Task
+from threadwork.tasks.saving import save_edits
 from threadwork.tasks.selections import TaskChanges
 
 

@@ -1,0 +1,271 @@
+from datetime import UTC, datetime
+from functools import partial
+
+import pytest
+
+from testing.assertions import assert_constant_statement_count
+from testing.clients import create_client
+from testing.concurrency import run_concurrently
+from testing.factories import SectionFactory, SessionFactory, create_participant
+from threadwork.chat.models import Message
+from threadwork.checklists.models import Checklist
+from threadwork.files.tests.helpers import post_upload
+from threadwork.notifications.models import Notification
+from threadwork.tasks.models import Task
+from threadwork.tasks.reminders import create_due_reminders
+from threadwork.tasks.services import update_task
+from threadwork.tasks.tests.helpers import add_subtasks, post_reply
+from threadwork.tasks.tests.repeat_helpers import (
+    TODAY,
+    complete_task,
+    create_repeating_task,
+    patch_task,
+)
+from threadwork.trash.tests.helpers import delete_row, fetch_row, restore_row
+
+pytestmark = pytest.mark.django_db
+
+RULE = "FREQ=WEEKLY;BYDAY=MO"
+
+
+@pytest.fixture(autouse=True)
+def set_today(time_machine):
+    time_machine.move_to(f"{TODAY}T07:00Z")
+
+
+@pytest.fixture
+def task():
+    return create_repeating_task(RULE)
+
+
+def count_open_tasks():
+    return Task.objects.exclude(status="completed").count()
+
+
+def set_statuses(tasks, status):
+    body = {"tasks": [{"id": str(task.id), "status": status} for task in tasks]}
+    return create_client(tasks[0].session.owner).post("/tasks/bulk-update", body)
+
+
+def move_task(task, target):
+    body = {"tasks": [{"id": str(task.id), "sessionId": str(target.id)}]}
+    return create_client(target.owner).post("/tasks/bulk-move", body)
+
+
+def fetch_subtasks(task):
+    response = create_client(task.session.owner).get(f"/tasks/{task.id}/subtasks")
+    return response.json()["results"][0]["items"]
+
+
+def tick_subtask(task):
+    checklist = Checklist.objects.get(task=task)
+    path = f"/checklists/{checklist.id}/items/{checklist.items.get().id}"
+    create_client(task.session.owner).patch(path, {"done": True})
+
+
+def test_next_occurrence_has_the_same_fields():
+    session = SessionFactory()
+    fields = {
+        "title": "Send the invoice",
+        "description": "With the hours",
+        "sectionId": str(SectionFactory(session=session).id),
+        "assigneeId": str(create_participant(session).id),
+        "priority": "high",
+        "color": "#dc2626",
+    }
+    task = create_repeating_task(RULE, session=session, status="wip", **fields)
+
+    payload = fetch_row(complete_task(task)).json()
+
+    expected = {**fields, "recurrence": task.recurrence, "status": "created"}
+    assert {name: payload[name] for name in expected} == expected
+
+
+def test_next_occurrence_has_unticked_subtasks(task):
+    add_subtasks(task, "Hours", "Expenses", done=True)
+
+    subtasks = fetch_subtasks(complete_task(task))
+
+    assert [(row["text"], row["done"]) for row in subtasks] == [
+        ("Hours", False),
+        ("Expenses", False),
+    ]
+
+
+def test_next_occurrence_needs_its_own_approval():
+    task = create_repeating_task(RULE, needsApproval=True, status="pending")
+    create_client(task.session.owner).post(f"/tasks/{task.id}/approval", {"approval": "approved"})
+
+    next_task = complete_task(task)
+
+    assert (next_task.needs_approval, next_task.approval) == (True, "none")
+
+
+def test_next_occurrence_keeps_the_followers(task):
+    client = create_client(create_participant(task.session))
+    client.put(f"/tasks/{task.id}/follow")
+
+    next_task = complete_task(task)
+
+    assert client.get(f"/tasks/{next_task.id}/follow").json() == {"isFollowing": True}
+
+
+def test_next_occurrence_is_published_without_a_card(task, events):
+    events.clear()
+
+    complete_task(task)
+
+    assert events.list_names(task.session.owner) == ["task:update", "task:update"]
+
+
+def test_second_completion_returns_the_same_occurrence(task):
+    assert complete_task(task) == complete_task(task)
+
+
+@pytest.mark.django_db(transaction=True)
+def test_two_people_completing_at_once_create_one_occurrence(task):
+    users = [task.session.owner, create_participant(task.session)]
+
+    run_concurrently(
+        *(partial(update_task, user=user, task_id=task.id, status="completed") for user in users)
+    )
+
+    assert count_open_tasks() == 1
+
+
+def test_repeated_bulk_completion_creates_one_occurrence_each(task):
+    tasks = [task, create_repeating_task(RULE, session=task.session)]
+
+    set_statuses(tasks, "completed")
+    set_statuses(tasks, "completed")
+
+    assert count_open_tasks() == 2
+
+
+@pytest.mark.parametrize("is_next_edited", [False, True])
+def test_completing_after_reopening_leaves_one_occurrence(task, is_next_edited):
+    next_task = complete_task(task)
+    if is_next_edited:
+        patch_task(next_task, title="Edited")
+    patch_task(task, status="wip")
+
+    complete_task(task)
+
+    assert count_open_tasks() == 1
+
+
+def test_deleted_occurrence_is_not_created_again(task):
+    delete_row(complete_task(task))
+    patch_task(task, status="wip")
+
+    patch_task(task, status="completed")
+
+    assert count_open_tasks() == 0
+
+
+def test_undo_syncs_the_deletion_of_an_untouched_occurrence(task):
+    add_subtasks(task, "Hours")
+    next_task = complete_task(task)
+    expected_ids = {str(next_task.id), str(Checklist.objects.get(task=next_task).id)}
+
+    patch_task(task, status="created")
+
+    client = create_client(task.session.owner)
+    changes = client.get(f"/sessions/{task.session_id}/changes", {"since": next_task.revision})
+    assert {row["id"] for row in changes.json()["deletions"]} == expected_ids
+    assert list(Task.with_trash.all()) == [task]
+
+
+def test_undo_withdraws_the_reminder_of_the_occurrence(task):
+    patch_task(task, assigneeId=str(task.session.owner_id))
+    next_task = complete_task(task)
+    create_due_reminders(now=datetime(2027, 3, 15, 10, tzinfo=UTC))
+    reminder = Notification.objects.get(ref_id=next_task.id)
+
+    patch_task(task, status="created")
+
+    assert not Notification.objects.filter(id=reminder.id).exists()
+
+
+@pytest.mark.parametrize(
+    "touch",
+    [
+        pytest.param(partial(patch_task, priority="high"), id="edit"),
+        pytest.param(tick_subtask, id="tick"),
+        pytest.param(lambda task: post_reply(task.session, task.message_id), id="comment"),
+        pytest.param(lambda task: post_upload(task.session, replyToId=task.message_id), id="file"),
+        pytest.param(lambda task: move_task(task, SessionFactory(owner=task.creator)), id="move"),
+    ],
+)
+def test_undo_keeps_a_touched_occurrence(task, touch):
+    add_subtasks(task, "Hours")
+    next_task = complete_task(task)
+    touch(next_task)
+
+    patch_task(task, status="created")
+
+    assert Task.objects.filter(id=next_task.id).exists()
+
+
+def test_bulk_statement_counts_are_constant():
+    session = SessionFactory()
+    tasks = [create_repeating_task(RULE, session=session) for _ in range(7)]
+    for task in tasks:
+        add_subtasks(task, "Hours")
+
+    for status, expected_count in (("completed", 14), ("created", 7)):
+        small, large = set_statuses(tasks[:2], status), set_statuses(tasks[2:], status)
+
+        assert Task.objects.count() == expected_count
+        assert_constant_statement_count(small.statements, large.statements)
+
+
+def test_first_comment_posts_the_card_before_it(task):
+    next_task = complete_task(task)
+
+    post_reply(task.session, next_task.message_id)
+    post_reply(task.session, next_task.message_id)
+
+    messages = Message.objects.filter(sequence__gt=1).order_by("sequence")
+    assert [(row.kind, row.ref_id) for row in messages] == [
+        ("task_card", next_task.id),
+        ("text", None),
+        ("text", None),
+    ]
+
+
+def test_occurrence_counts_its_own_comments_and_attachments(task):
+    post_reply(task.session, task.message_id)
+    next_task = complete_task(task)
+
+    post_upload(task.session, replyToId=next_task.message_id)
+    post_reply(task.session, next_task.message_id)
+
+    payload = fetch_row(next_task).json()
+    assert (payload["replyCount"], payload["attachmentCount"]) == (2, 1)
+
+
+def test_message_cannot_take_the_id_of_a_reserved_card(task):
+    body = {"id": str(complete_task(task).message_id), "body": "Hello"}
+
+    response = create_client(task.creator).post(f"/sessions/{task.session_id}/messages", body)
+
+    assert response.json()["code"] == "id_conflict"
+
+
+def test_occurrence_without_a_card_is_restored(task):
+    next_task = complete_task(task)
+
+    delete_row(next_task)
+    restore_row(next_task)
+
+    assert fetch_row(next_task).status_code == 200
+
+
+def test_occurrence_without_a_card_moves_away_and_back(task):
+    next_task = complete_task(task)
+
+    move_task(next_task, SessionFactory(owner=task.creator))
+    response = move_task(next_task, task.session)
+
+    assert response.json()["tasks"][0]["sessionId"] == str(task.session_id)
