@@ -47,6 +47,7 @@ class SeedTask(NamedTuple):
     color: str = BLUE
     description: str = ""
     needs_approval: bool = False
+    repeat_rule: str | None = None
     # One that starts with DONE_PREFIX is ticked.
     subtasks: tuple[str, ...] = ()
     # Each is "author: text". A text that starts with REPLY_PREFIX replies to the comment before
@@ -80,7 +81,8 @@ TASKS = {
                  description="New plans, the refund policy and how to invite guests.",
                  subtasks=("[x] New plans", "Refund policy", "Inviting guests")),
         SeedTask(get_past_time(10, "10:30"), "dana>dana", "Schedule the newsletter",
-                 "created", "medium", "Press", 8, color=AMBER),
+                 "created", "medium", "Press", 8, color=AMBER,
+                 repeat_rule="FREQ=WEEKLY;INTERVAL=2"),
         SeedTask(get_past_time(10, "10:35"), "ana>ben", "Get legal's sign-off on the terms",
                  "completed", "high", None, -1),
         SeedTask(get_past_time(6, "13:56"), "ana>chen", "Fix 3-D Secure in Safari",
@@ -128,7 +130,7 @@ TASKS = {
         SeedTask(get_past_time(7, "10:00"), "gael>gael", "Design the 404 page",
                  "created", "low", "Design", color=VIOLET),
         SeedTask(get_past_time(2, "13:30"), "dana", "Write three customer stories",
-                 "created", "medium", "Content", 13, color=AMBER),
+                 "created", "medium", "Content", 13, color=AMBER, repeat_rule="FREQ=MONTHLY"),
         SeedTask(get_past_time(2, "13:40"), "gael>gael", "About page layout",
                  "pending", "medium", "Design", 4, color=VIOLET, needs_approval=True),
     ],
@@ -198,6 +200,7 @@ def _create_task(studio: Studio, session_id: UUID, task_id: UUID, seed: SeedTask
         assignee_id=studio.users[assignee_key].id if assignee_key else None,
         due_at=due_at,
         due_all_day=seed.due_time is None,
+        recurrence=seed.repeat_rule and {"rule": seed.repeat_rule, "timeZone": "UTC"},
         needs_approval=seed.needs_approval,
     )
     if seed.subtasks:
