@@ -27,14 +27,14 @@ def apply_repeat_rules(*, previous: Task, task: Task) -> None:
         if (task.due_at, task.due_all_day) != (previous.due_at, previous.due_all_day):
             _apply_due_date(task, task.recurrence, _get_start(previous, task.recurrence))
         if task.recurrence != previous.recurrence:
-            _get_series(task, task.recurrence).validate()
+            get_series(task, task.recurrence).validate()
 
 
 def get_next_schedule(task: Task) -> dict[str, Any] | None:
     """The attributes of the occurrence that follows `task`, or None if it has none."""
     if task.recurrence is None:
         return None
-    series = _get_series(task, task.recurrence)
+    series = get_series(task, task.recurrence)
     last_day = max(_get_due(task, task.recurrence)[0], _get_today(task.recurrence))
     due_at = series.get_next_occurrence(datetime.combine(last_day, time.max, series.zone))
     if due_at is None:
@@ -76,7 +76,7 @@ def _has_same_days(first: Recurrence, second: Recurrence) -> bool:
     return len(rules) == 1 and first["timeZone"] == second["timeZone"]
 
 
-def _get_series(task: Task, recurrence: Recurrence) -> Series:
+def get_series(task: Task, recurrence: Recurrence) -> Series:
     return Series.from_local_start(recurrence, *_get_start(task, recurrence))
 
 
