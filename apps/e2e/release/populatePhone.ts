@@ -129,9 +129,9 @@ async function storeOutboxAndDrafts(page, { sessions, messages, task }) {
   await pressButton(page, "Send");
 
   await openSession(page, sessions.launch, { task: task.id });
-  await fillField(page, "Reply", "Second: 六人分です");
+  await fillField(page, "Comment", "Second: 六人分です");
   await pressButton(page, "Send");
-  await fillField(page, "Reply", "Draft: add a vegan dish");
+  await fillField(page, "Comment", "Draft: add a vegan dish");
 
   await openChat();
   await sendMessage(page, "Third: see you there");

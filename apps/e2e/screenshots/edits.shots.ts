@@ -56,7 +56,8 @@ defineSharedScene("edit-conflict", createTask, async (page, { dana, id }) => {
   await editDescription(page);
   const description = "Three plans, yearly first. Legal wants the VAT note.";
   await dana.api.patch(`/tasks/${id}`, { description });
-  await saveAndWaitFor(page, "Dana changed the description too");
+  await pressButton(page, "Done");
+  await expect(page.getByText("Dana changed the description too")).toBeVisible();
 });
 
 defineSharedScene("edit-conflict-long", createEvent, async (page, { dana, id }) => {

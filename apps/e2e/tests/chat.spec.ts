@@ -156,7 +156,7 @@ test("a task's discussion and the chat are one conversation", async ({ createUse
   const page = await openApp(ann, { link });
 
   await getMessage(page, "We need a deck").getByRole("link", { name: "Send the deck" }).click();
-  await page.getByRole("textbox", { name: "Reply" }).fill("First draft tonight");
+  await page.getByRole("textbox", { name: "Comment" }).fill("First draft tonight");
   await page.getByRole("button", { name: "Send", exact: true }).click();
   const reply = getMessage(page, "First draft tonight").filter({ visible: true });
   await expect(reply).toBeVisible();

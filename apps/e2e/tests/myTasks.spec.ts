@@ -51,7 +51,7 @@ test("a message becomes a task in three touches, and its assignee replies and co
   ).toMatch(/^Friday,? 5\sPM$/);
 
   await getButton(benPage, /^Send the deck/).click();
-  await benPage.getByRole("textbox", { name: "Reply" }).fill("Sent it just now");
+  await benPage.getByRole("textbox", { name: "Comment" }).fill("Sent it just now");
   await getButton(benPage, "Send").click();
   await expect(annPage.getByText("Sent it just now").filter({ visible: true })).toBeVisible();
   await getButton(benPage, "Back").click();
@@ -75,7 +75,7 @@ test("the owner of a Chat session converts it on the way to a task", async ({
   await getButton(page, "Convert").click();
 
   await expect(page.getByRole("textbox", { name: "Title" })).toHaveValue("Book the venue");
-  await expect(getButton(page, "Due: Tomorrow")).toBeVisible();
+  await expect(getButton(page, "Due date: Tomorrow")).toBeVisible();
 });
 
 test("quick add reads the due date and remembers the session", async ({ createUser, openApp }) => {

@@ -100,9 +100,9 @@ test("an assignment appears in the open feed and opens the task @acceptance", as
   await getFeedTab(benPage).click();
   const link = getSessionLink(team.session, { task: task.id });
   const annPage = await openApp(team.ann, { link });
-  await annPage.getByRole("button", { name: /^Assignee/ }).click();
+  await annPage.getByRole("button", { name: "More", exact: true }).click();
+  await annPage.getByRole("button", { name: "Assignee" }).click();
   await annPage.getByRole("radio", { name: "Ben" }).click();
-  await annPage.getByRole("button", { name: "Save" }).click();
 
   await benPage.getByRole("button", { name: /^Unread, Ann assigned you a task/ }).click();
 

@@ -164,7 +164,7 @@ test("a reply sent from a long task scrolls into view", async ({ createUser, ope
   });
   const page = await openApp(ann, { link: getSessionLink(session, { task: task.id }) });
 
-  await page.getByRole("textbox", { name: "Reply" }).fill("Shorter now");
+  await page.getByRole("textbox", { name: "Comment" }).fill("Shorter now");
   await page.getByRole("button", { name: "Send" }).click();
 
   await expect(page.getByText("Shorter now").filter({ visible: true })).toBeInViewport();

@@ -123,15 +123,15 @@ test("two people edit one description, then delete and restore its task", async 
   const [annPage, benPage] = [await openApp(ann, { link }), await openApp(ben, { link })];
   await fillField(annPage, "Description", "200 blue\nWith clips");
   await fillField(benPage, "Description", "200 blue\nBy Friday");
-  await pressButton(benPage, "Save");
-  await expect(getButton(benPage, "Save")).toBeHidden();
-  await pressButton(annPage, "Save");
+  await pressButton(benPage, "Done");
+  await expect(annPage.getByText("Ben edited the description")).toBeVisible();
+  await pressButton(annPage, "Done");
   await expect(annPage.getByText("Ben changed the description too")).toBeVisible();
   await pressButton(annPage, "Keep both and edit");
   await pressButton(annPage, "Save");
-  await expect(getButton(annPage, "Save")).toBeHidden();
+  await expect(benPage.getByText("Ann edited the description")).toBeVisible();
+  await pressButton(annPage, "Back");
 
-  await getTaskCard(benPage).click();
   await deleteOpenTask(benPage);
   await expect(getButton(annPage, "This task was deleted")).toBeVisible();
   await openSessionTrash(annPage);

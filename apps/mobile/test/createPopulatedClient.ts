@@ -101,7 +101,6 @@ const RESPONSES = {
   "/me/device": { pushEnabled: true, prefs: {} },
   "/me/sign-ins": buildPage([signIn]),
   "/me/tasks": buildPage([task]),
-  [`/messages/${card.id}/replies`]: buildMessagePage([reply]),
   "/notifications": buildFeedPage([buildFeedEntry()]),
   "/search": {
     sessions: buildPage(),
@@ -122,6 +121,8 @@ const RESPONSES = {
   [`/sessions/${SESSION_ID}/sections`]: buildPage([section]),
   [`/sessions/${SESSION_ID}/tasks`]: buildPage([task]),
   [`/tasks/${task.id}`]: task,
+  [`/tasks/${task.id}/activity`]: buildPage(),
+  [`/tasks/${task.id}/discussion`]: buildMessagePage([reply]),
   "/trash": buildPage([buildTrashEntry()]),
 };
 

@@ -36,6 +36,7 @@ describe.each(RELEASE_NAMES)("after an upgrade from %s", (releaseName) => {
     adapter.onGet("/users").reply(200, buildPage(release.people));
     adapter.onGet("/sessions").reply(200, buildPage(release.sessions, { users: release.users }));
     adapter.onGet(`/tasks/${task.id}`).reply(200, task);
+    adapter.onGet(`/tasks/${task.id}/discussion`).reply(200, buildPage([], buildChanges()));
     for (const session of release.sessions) {
       const { id, revision } = session;
       const isInSession = ({ sessionId }) => sessionId === id;
@@ -47,7 +48,6 @@ describe.each(RELEASE_NAMES)("after an upgrade from %s", (releaseName) => {
     }
     for (const message of release.messages) {
       adapter.onGet(`/messages/${message.id}`).reply(200, message);
-      adapter.onGet(`/messages/${message.id}/replies`).reply(200, buildPage([], buildChanges()));
     }
     // Other requests stay pending: a 404 would tell the app that something was deleted.
     adapter.onAny().reply(() => new Promise(() => {}));

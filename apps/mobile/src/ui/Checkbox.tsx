@@ -15,6 +15,7 @@ interface CheckboxProps {
   /** Draws `label` beside the circle, struck through when checked. */
   isLabelVisible?: boolean;
   isDisabled?: boolean;
+  size?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -24,6 +25,7 @@ export function Checkbox({
   onChange,
   isLabelVisible,
   isDisabled,
+  size = 22,
   style,
 }: CheckboxProps) {
   function toggleChecked() {
@@ -43,7 +45,7 @@ export function Checkbox({
     >
       <Icon
         icon={isChecked ? CircleCheck : Circle}
-        size={22}
+        size={size}
         color={isChecked ? "success" : uncheckedColor}
       />
       {isLabelVisible && (

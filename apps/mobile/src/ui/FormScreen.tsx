@@ -16,7 +16,8 @@ import type { ViewportHandlers } from "./useScrollViewport";
 const KEYBOARD_OFFSET = 72;
 
 interface FormScreenProps {
-  title: string;
+  /** Omit when the content starts with its own title. */
+  title?: string;
   subtitle?: string;
   /** Omit for a read-only screen. */
   onSave?: () => void;
@@ -58,6 +59,7 @@ export function FormScreen({
       <ScreenHeader
         title={title}
         subtitle={subtitle}
+        hasDivider={title !== undefined}
         actions={
           <>
             {actions}

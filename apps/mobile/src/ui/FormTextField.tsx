@@ -10,7 +10,7 @@ import { TextField, type TextFieldProps } from "./TextField";
 
 interface FormTextFieldProps<Values extends FieldValues> extends Omit<
   TextFieldProps,
-  "value" | "error" | "onChangeText" | "onBlur" | "ref"
+  "value" | "error" | "onChangeText" | "ref"
 > {
   control: Control<Values>;
   name: FieldPathByValue<Values, string>;
@@ -44,7 +44,10 @@ export function FormTextField<Values extends FieldValues>({
       ref={ref}
       value={value}
       onChangeText={onChange}
-      onBlur={onBlur}
+      onBlur={(event) => {
+        onBlur();
+        fieldProps.onBlur?.(event);
+      }}
       error={fieldState.error?.message}
     />
   );

@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
-import { useCallback, useEffect, useRef } from "react";
+import { useCallback, useEffect, useRef, useState } from "react";
 
 import { confirmAction } from "./overlays/confirmAction";
 
@@ -12,12 +12,17 @@ export function hasUnsavedScreen(): boolean {
 
 /**
  * Requests confirmation before the screen is removed while `hasUnsavedChanges`. After a save or
- * delete, call the returned `allowLeaving` and then navigate.
+ * delete, call the returned `allowLeaving` and then navigate. `saveChanges` is tried first, and
+ * needs no confirmation if it resolves to true.
  */
-export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): { allowLeaving: () => void } {
+export function useUnsavedChangesGuard(
+  hasUnsavedChanges: boolean,
+  saveChanges?: () => Promise<boolean>,
+) {
   const navigation = useNavigation();
   // A ref, because navigation follows `allowLeaving` before React renders again.
   const isLeavingAllowedRef = useRef(false);
+  const [isSavingToLeave, setIsSavingToLeave] = useState(false);
 
   useEffect(() => {
     if (!hasUnsavedChanges) return;
@@ -27,24 +32,30 @@ export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): { allowLeavi
     };
   }, [hasUnsavedChanges]);
 
-  usePreventRemove(hasUnsavedChanges, ({ data: { action } }) => {
-    if (isLeavingAllowedRef.current) {
-      navigation.dispatch(action);
-      return;
+  async function confirmLeaving(): Promise<boolean> {
+    if (saveChanges) {
+      setIsSavingToLeave(true);
+      if (await saveChanges().finally(() => setIsSavingToLeave(false))) return true;
     }
-    void confirmAction({
+    return confirmAction({
       title: "Discard changes?",
       message: "What you changed here hasn't been saved.",
       confirmLabel: "Discard",
       cancelLabel: "Keep editing",
       isDestructive: true,
-    }).then((isConfirmed) => {
-      if (isConfirmed) navigation.dispatch(action);
     });
+  }
+
+  usePreventRemove(hasUnsavedChanges, ({ data: { action } }) => {
+    if (isLeavingAllowedRef.current) {
+      navigation.dispatch(action);
+    } else if (!isSavingToLeave) {
+      void confirmLeaving().then((isConfirmed) => isConfirmed && navigation.dispatch(action));
+    }
   });
 
   const allowLeaving = useCallback(() => {
     isLeavingAllowedRef.current = true;
   }, []);
-  return { allowLeaving };
+  return { allowLeaving, isSavingToLeave };
 }

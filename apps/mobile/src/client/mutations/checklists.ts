@@ -28,3 +28,13 @@ export async function deleteChecklist(client: Client, checklistId: string): Prom
   const options = { path: { checklistId } };
   client.content.removeItem(await client.api.delete("/checklists/{checklistId}", options));
 }
+
+/** Creates the task's checklist on first use. */
+export function updateSubtasks(
+  client: Client,
+  taskId: string,
+  body: Omit<ChecklistChanges, "title">,
+): Promise<Checklist> {
+  const request = client.api.patch("/tasks/{taskId}/subtasks", { path: { taskId }, body });
+  return mergeItemResponse(client, "checklist", request);
+}

@@ -13,11 +13,13 @@ import {
 import { renderInScreen } from "../../../test/renderApp";
 import { createMessage } from "../../../test/renderChat";
 import { FormScreen } from "../../ui/FormScreen";
+import { Text } from "../../ui/Text";
 import { useScrollViewport } from "../../ui/useScrollViewport";
 import { ChatSlotsProvider } from "../sessionScreen/ChatSlotsProvider";
 import { Discussion } from "./Discussion";
 
 const CARD = createMessage(1, { kind: "task_card" });
+const TASK = { id: "task-1", sessionId: SESSION_ID, messageId: CARD.id };
 const COMMENT = createMessage(3, { authorId: OTHER_USER_ID, replyTo: CARD });
 const MENTION = createMessage(4, { authorId: OTHER_USER_ID, replyTo: CARD, mentions: [USER_ID] });
 
@@ -26,7 +28,9 @@ function DiscussionScreen() {
   return (
     <ChatSlotsProvider>
       <FormScreen title="Task" viewportHandlers={viewportHandlers}>
-        <Discussion sessionId={SESSION_ID} cardMessageId={CARD.id} viewport={viewport} />
+        <Discussion task={TASK} lines={[]} viewport={viewport}>
+          <Text>Discussion</Text>
+        </Discussion>
       </FormScreen>
     </ChatSlotsProvider>
   );
@@ -47,7 +51,7 @@ async function renderDiscussion() {
   const testClient = await createTestClient({ sessions: [buildSession(session)] });
   const { server } = testClient;
   const page = buildPage([COMMENT, MENTION], buildChanges());
-  server.onGet(`/messages/${CARD.id}/replies`).reply(200, page);
+  server.onGet(`/tasks/${TASK.id}/discussion`).reply(200, page);
   server.onPost(`/sessions/${SESSION_ID}/read`).reply(200, {});
   await renderInScreen(<DiscussionScreen />, testClient);
   fireLayout(await screen.findByText(COMMENT.body), 0, 100);

@@ -7,7 +7,7 @@ import { ReadOnlyNotice } from "./ReadOnlyNotice";
 export function DiscussionComposer(props: Required<Conversation> & { onSent?: () => void }) {
   const { canComment } = usePermissions(props.sessionId);
   return canComment ? (
-    <Composer {...props} label="Reply" placeholder="Reply in chat" />
+    <Composer {...props} label="Comment" placeholder="Comment" />
   ) : (
     <ReadOnlyNotice {...props} />
   );

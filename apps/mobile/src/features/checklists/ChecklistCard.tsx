@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import Clock from "lucide-react-native/icons/clock";
+import SquareCheckBig from "lucide-react-native/icons/square-check-big";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -21,9 +22,9 @@ interface ChecklistCardProps {
   onLongPress?: () => void;
 }
 
-/** A checklist's title, progress and items, which can be toggled inline. */
+/** A checklist's title, progress and items, which can be toggled inline. Subtasks open their task. */
 export function ChecklistCard({ checklist, maxItemCount, onLongPress }: ChecklistCardProps) {
-  const { id: checklistId, sessionId, title } = checklist;
+  const { id: checklistId, sessionId, taskId, title } = checklist;
   const navigation = useNavigation();
   const { items, offlineCount, canToggle, toggleItem } = useChecklistToggles(
     sessionId,
@@ -39,16 +40,22 @@ export function ChecklistCard({ checklist, maxItemCount, onLongPress }: Checklis
   const progress = getProgress(items);
   const offlineText = offlineCount > 0 ? `, ${offlineCount} to send` : "";
 
+  function openItem() {
+    if (taskId) navigation.navigate("Task", { sessionId, taskId });
+    else navigation.navigate("Checklist", { sessionId, checklistId });
+  }
+
   return (
     <Card style={styles.card}>
       <Touchable
         role="button"
-        aria-label={`Checklist: ${title}, ${progress.label}${offlineText}`}
-        onPress={() => navigation.navigate("Checklist", { sessionId, checklistId })}
+        aria-label={`${taskId ? "Subtasks" : "Checklist"}: ${title}, ${progress.label}${offlineText}`}
+        onPress={openItem}
         onLongPress={onLongPress}
         style={styles.header}
       >
         <View style={styles.titleRow}>
+          {taskId && <Icon icon={SquareCheckBig} size={16} color="muted" />}
           <Text weight="semibold" numberOfLines={2} style={styles.title}>
             {title}
           </Text>

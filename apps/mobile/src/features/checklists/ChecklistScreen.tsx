@@ -1,4 +1,5 @@
-import type { StaticScreenProps } from "@react-navigation/native";
+import { StackActions, useNavigation, type StaticScreenProps } from "@react-navigation/native";
+import { useEffect } from "react";
 
 import { ItemScreenPlaceholder } from "../items/ItemPlaceholders";
 import { useEditedItem } from "../items/useEditedItem";
@@ -11,7 +12,15 @@ export function ChecklistScreen({ route }: Props) {
   const { sessionId, checklistId } = route.params;
   const state = useEditedItem(sessionId, "checklist", checklistId);
   const placeholder = <ItemScreenPlaceholder kind="checklist" state={state} />;
-  if (checklistId && !state.item) return placeholder;
+  const navigation = useNavigation();
+  const taskId = state.item?.taskId;
+
+  // A link or a search result can name a task's subtasks, which are edited on the task's screen.
+  useEffect(() => {
+    if (taskId) navigation.dispatch(StackActions.replace("Task", { sessionId, taskId }));
+  }, [navigation, sessionId, taskId]);
+
+  if (taskId || (checklistId && !state.item)) return placeholder;
   return (
     <ChecklistEditor
       key={checklistId}

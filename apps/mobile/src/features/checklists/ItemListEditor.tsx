@@ -1,12 +1,7 @@
 import { randomUUID } from "expo-crypto";
-import Plus from "lucide-react-native/icons/plus";
-import { StyleSheet } from "react-native";
 
-import { MIN_TOUCH_SIZE } from "../../theme/tokens";
-import { Icon } from "../../ui/Icon";
+import { AddRow } from "../../ui/AddRow";
 import { ReorderableList } from "../../ui/ReorderableList";
-import { Text } from "../../ui/Text";
-import { Touchable } from "../../ui/Touchable";
 import {
   deleteRow,
   insertRows,
@@ -19,14 +14,24 @@ import {
 import { ItemRow } from "./ItemRow";
 import { hasLineBreak, parseLines } from "./parseLines";
 
-const ICON_SIZE = 22;
+const TEXTS = {
+  item: { label: "Item", placeholder: "List item", addLabel: "Add item" },
+  subtask: { label: "Subtask", placeholder: "Subtask", addLabel: "Add subtask" },
+};
 
 interface ItemListEditorProps {
+  noun?: keyof typeof TEXTS;
   rows: Row[];
   onEdit: (edit: ChecklistEdit) => void;
   activeId: string | undefined;
   onActiveIdChange: (id: string | undefined) => void;
   onChangeDone: (row: Row, done: boolean) => void;
+  onRowFocus?: () => void;
+  onRowBlur?: (row: Row) => void;
+  /** Called after the `onEdit` of a paste or a move, which no blur follows. */
+  onRowsChanged?: () => void;
+  /** Called after the `onEdit` that deletes `row`. */
+  onRowDeleted?: (row: Row) => void;
 }
 
 export function createBlankRow(): Row {
@@ -34,12 +39,19 @@ export function createBlankRow(): Row {
 }
 
 export function ItemListEditor({
+  noun = "item",
   rows,
   onEdit,
   activeId,
   onActiveIdChange,
   onChangeDone,
+  onRowFocus,
+  onRowBlur,
+  onRowsChanged,
+  onRowDeleted,
 }: ItemListEditorProps) {
+  const { label, placeholder, addLabel } = TEXTS[noun];
+
   function insertBlankRow(index: number) {
     const row = createBlankRow();
     onEdit(insertRows(rows, index, [row]));
@@ -56,11 +68,18 @@ export function ItemListEditor({
       ...insertRows(rows, index + 1, newRows),
     });
     onActiveIdChange(newRows.at(-1)?.id ?? row.id);
+    onRowsChanged?.();
   }
 
   function removeRow(row: Row, index: number) {
     onEdit(deleteRow(row.id));
     onActiveIdChange((rows[index - 1] ?? rows[index + 1])?.id);
+    onRowDeleted?.(row);
+  }
+
+  function moveRows(reorderedRows: Row[]) {
+    onEdit(reorderRows(reorderedRows));
+    onRowsChanged?.();
   }
 
   return (
@@ -68,14 +87,19 @@ export function ItemListEditor({
       <ReorderableList
         items={rows}
         getKey={(row) => row.id}
-        getLabel={(row) => row.text || "empty item"}
-        onReorder={(reordered) => onEdit(reorderRows(reordered))}
+        getLabel={(row) => row.text || `empty ${noun}`}
+        onReorder={moveRows}
         renderItem={(row, index) => (
           <ItemRow
             row={row}
-            index={index}
+            label={`${label} ${index + 1}`}
+            placeholder={placeholder}
             isActive={row.id === activeId}
-            onFocus={() => onActiveIdChange(row.id)}
+            onFocus={() => {
+              onActiveIdChange(row.id);
+              onRowFocus?.();
+            }}
+            onBlur={() => onRowBlur?.(row)}
             onChangeText={(text) => changeText(row, index, text)}
             onChangeDone={(done) => onChangeDone(row, done)}
             onSubmit={() => row.text.trim() !== "" && insertBlankRow(index + 1)}
@@ -83,23 +107,7 @@ export function ItemListEditor({
           />
         )}
       />
-      <Touchable role="button" onPress={() => insertBlankRow(rows.length)} style={styles.addButton}>
-        <Icon icon={Plus} size={ICON_SIZE} color="accent" />
-        <Text weight="medium" color="accent">
-          Add item
-        </Text>
-      </Touchable>
+      <AddRow label={addLabel} onPress={() => insertBlankRow(rows.length)} />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  // Aligns the icon with the checkboxes, and the label with the items' text.
-  addButton: {
-    flexDirection: "row",
-    alignItems: "center",
-    justifyContent: "flex-start",
-    gap: (MIN_TOUCH_SIZE - ICON_SIZE) / 2,
-    paddingLeft: (MIN_TOUCH_SIZE - ICON_SIZE) / 2,
-  },
-});

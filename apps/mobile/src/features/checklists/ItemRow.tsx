@@ -12,10 +12,12 @@ import type { Row } from "./checklistForm";
 
 interface ItemRowProps {
   row: Row;
-  index: number;
+  label: string;
+  placeholder: string;
   /** The active row takes the focus and shows its delete button. */
   isActive: boolean;
   onFocus: () => void;
+  onBlur: () => void;
   onChangeText: (text: string) => void;
   onChangeDone: (done: boolean) => void;
   onSubmit: () => void;
@@ -24,9 +26,11 @@ interface ItemRowProps {
 
 export function ItemRow({
   row: { text, done },
-  index,
+  label,
+  placeholder,
   isActive,
   onFocus,
+  onBlur,
   onChangeText,
   onChangeDone,
   onSubmit,
@@ -34,7 +38,6 @@ export function ItemRow({
 }: ItemRowProps) {
   const styles = useStyles();
   const inputRef = useRef<TextInput>(null);
-  const label = `Item ${index + 1}`;
 
   useEffect(() => {
     if (isActive) inputRef.current?.focus();
@@ -48,12 +51,12 @@ export function ItemRow({
 
   return (
     <View style={styles.row}>
-      <Checkbox label={text || label} isChecked={done} onChange={onChangeDone} />
+      <Checkbox label={text || `${label}, empty`} isChecked={done} onChange={onChangeDone} />
       <TextField
         ref={inputRef}
         variant="plain"
         label={label}
-        placeholder="List item"
+        placeholder={placeholder}
         value={text}
         multiline
         submitBehavior="submit"
@@ -61,6 +64,7 @@ export function ItemRow({
         maxLength={LIMITS.checklistItemText}
         error={getLengthError(text, LIMITS.checklistItemText)}
         onFocus={onFocus}
+        onBlur={onBlur}
         onChangeText={onChangeText}
         onSubmitEditing={onSubmit}
         onKeyPress={handleKeyPress}

@@ -51,7 +51,7 @@ export function TodoView({ sessionId }: SessionViewProps) {
       <EmptyState
         icon={ListChecks}
         title="No checklists yet"
-        message="Checklists from this session's chat collect here, ready to tick off."
+        message="Checklists and subtasks from this session collect here, ready to tick off."
         action={
           canCreate ? { label: "New checklist", icon: Plus, onPress: openNewChecklist } : undefined
         }

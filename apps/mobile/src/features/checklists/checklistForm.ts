@@ -84,13 +84,13 @@ export function hasText({ text }: Row): boolean {
 }
 
 /** Returns the user-facing reason why `rows` cannot be saved, if there is one. */
-export function getRowsError(rows: readonly Row[]): string | undefined {
+export function getRowsError(rows: readonly Row[], rowLabel = "Item"): string | undefined {
   const excessCount = rows.length - LIMITS.checklistItems;
   if (excessCount > 0) {
     return `A checklist holds at most ${LIMITS.checklistItems} items. Remove ${excessCount}.`;
   }
   const index = rows.findIndex(({ text }) => getLengthError(text, LIMITS.checklistItemText));
-  return index === -1 ? undefined : `Item ${index + 1} is too long.`;
+  return index === -1 ? undefined : `${rowLabel} ${index + 1} is too long.`;
 }
 
 /** Blank rows are dropped. */
@@ -103,11 +103,11 @@ export function getChanges(baseValues: ChecklistValues, values: ChecklistValues)
 }
 
 /** `rebaseEdits`, in which an edited row that another user deleted stays after its previous row. */
-export function rebaseChecklistEdits(
-  state: EditState<ChecklistValues>,
-  storedValues: ChecklistValues,
-): EditState<ChecklistValues> {
-  const edits = getEdits(state);
+export function rebaseChecklistEdits<Values extends ChecklistValues>(
+  state: EditState<Values>,
+  storedValues: Values,
+): EditState<Values> {
+  const edits: ChecklistEdit = getEdits(state);
   const order = [...storedValues.order];
   let insertionIndex = 0;
   for (const id of state.baseValues.order) {

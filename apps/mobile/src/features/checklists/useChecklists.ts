@@ -5,7 +5,7 @@ import { useContentQuery, useItems } from "../../client/hooks/useContent";
 
 const PAGE_SIZE = 200;
 
-/** All checklists of the session, newest first. */
+/** The session's checklists, and the subtasks of each task that has any, newest first. */
 export function useChecklists(sessionId: string) {
   const query = useContentQuery({
     sessionId,
@@ -22,7 +22,10 @@ export function useChecklists(sessionId: string) {
   });
   const checklistsById = useItems(sessionId, "checklist");
   const checklists = useMemo(
-    () => Object.values(checklistsById).sort((a, b) => (a.createdAt < b.createdAt ? 1 : -1)),
+    () =>
+      Object.values(checklistsById)
+        .filter(({ taskId, items }) => !taskId || items.length > 0)
+        .sort((a, b) => (a.createdAt < b.createdAt ? 1 : -1)),
     [checklistsById],
   );
   return { checklists, query };

@@ -16,12 +16,14 @@ import {
   getEdits,
   isSameValue,
   rebaseEdits,
+  revertEdits,
   trimValues,
   type EditState,
 } from "./editing/editState";
 import { saveEdits, saveNewItem, type SaveSteps } from "./editing/saveEdits";
 import { showUnsavedText } from "./editing/showUnsavedText";
 import { useEditForm } from "./editing/useEditForm";
+import { useSaveQueue } from "./editing/useSaveQueue";
 
 interface ItemEditorOptions<Item, Values extends FieldValues, Changes> {
   /** Names the item in a sentence: "task". */
@@ -30,6 +32,8 @@ interface ItemEditorOptions<Item, Values extends FieldValues, Changes> {
   item: Item | undefined;
   /** `item` is then its last known state. */
   isDeleted?: boolean;
+  /** Leaving the screen saves the changes, and asks only if that fails. */
+  shouldSaveOnLeave?: boolean;
   /** The form's values while `item` is undefined. */
   newItemValues: Values;
   toValues: (item: Item) => Values;
@@ -78,9 +82,13 @@ export function useItemEditor<
   const { form, store, state, setValues } = useEditForm(
     item ? toValues(item) : options.newItemValues,
   );
-  const isSaving = form.formState.isSubmitting;
+  const saveQueue = useSaveQueue();
+  const isSaving = form.formState.isSubmitting || saveQueue.isPending;
   const hasChanges = hasUnsavedChanges(state);
-  const { allowLeaving } = useUnsavedChangesGuard(hasChanges);
+  const { allowLeaving, isSavingToLeave } = useUnsavedChangesGuard(
+    hasChanges,
+    options.shouldSaveOnLeave ? saveRemainingEdits : undefined,
+  );
 
   const followItem = useEffectEvent(() => {
     const rebaseState = options.rebaseEdits ?? rebaseEdits;
@@ -160,10 +168,31 @@ export function useItemEditor<
     return isSaved;
   }
 
-  /** Sets and saves only these fields of an existing `item`. After a failure they stay unsaved. */
+  function writeFields(values: Partial<Values>): Promise<boolean> {
+    return saveEdits(store, values, createSaveSteps()).catch(showSaveError);
+  }
+
+  /** Sets and saves choices of an existing `item`. After a failure they have their stored values. */
   function saveFields(values: Partial<Values>): Promise<boolean> {
     setValues(values);
-    return saveEdits(store, values, createSaveSteps()).catch(showSaveError);
+    return saveQueue.enqueueSave(async () => {
+      const isSaved = await writeFields(values);
+      if (!isSaved) store.setState(revertEdits(store.getState(), values));
+      return isSaved;
+    });
+  }
+
+  /** Validates and saves what was typed in the fields `names`. After a failure it stays unsaved. */
+  function saveEnteredFields(names: FieldPath<Values>[]): Promise<boolean> {
+    const entries = names.map((name) => [name, form.getValues(name)]);
+    const values = Object.fromEntries(entries) as Partial<Values>;
+    return saveQueue.enqueueSave(async () => (await form.trigger(names)) && writeFields(values));
+  }
+
+  /** Resolves to whether everything is saved. A save in progress that fails is not repeated. */
+  async function saveRemainingEdits(): Promise<boolean> {
+    if (!(await saveQueue.waitForSaves())) return false;
+    return (await saveQueue.enqueueSave(saveItem)) && !hasUnsavedChanges(store.getState());
   }
 
   /** Dispatches `action` without the unsaved-changes confirmation. */
@@ -189,10 +218,13 @@ export function useItemEditor<
     values: state.values,
     hasChanges,
     isSaving,
+    isSavingToLeave,
     isDeleted,
     setValues,
     saveItem,
     saveFields,
+    saveEnteredFields,
+    saveRemainingEdits,
     saveAndClose,
     closeEditor,
     getUnsavedText,

@@ -1,9 +1,11 @@
 import {
+  CommonActions,
   NavigationContainerRefContext,
   StackActions,
+  useNavigation,
   type StaticScreenProps,
 } from "@react-navigation/native";
-import { use } from "react";
+import { use, useEffect } from "react";
 
 import type { Task } from "../../api/types";
 import { useClient } from "../../client/hooks/useClient";
@@ -11,6 +13,7 @@ import { useSessionValue } from "../../client/hooks/useSession";
 import { showToast } from "../../ui/overlays/showToast";
 import { ItemScreenPlaceholder } from "../items/ItemPlaceholders";
 import { useEditedItem } from "../items/useEditedItem";
+import { useMovedTask } from "./actions/useMovedTask";
 import { TaskEditor } from "./editor/TaskEditor";
 
 type Props = StaticScreenProps<{
@@ -60,7 +63,15 @@ function NewTask(params: Props["route"]["params"]) {
 }
 
 function SavedTask({ sessionId, taskId }: { sessionId: string; taskId: string }) {
-  const state = useEditedItem(sessionId, "task", taskId);
+  const navigation = useNavigation();
+  const itemState = useEditedItem(sessionId, "task", taskId);
+  const { newSessionId, isPending } = useMovedTask(sessionId, taskId);
+  useEffect(() => {
+    if (newSessionId) navigation.dispatch(CommonActions.setParams({ sessionId: newSessionId }));
+  }, [navigation, newSessionId]);
+
+  // To its old session, a task that moved looks deleted.
+  const state = { ...itemState, isDeleted: itemState.isDeleted && !isPending && !newSessionId };
   const placeholder = <ItemScreenPlaceholder kind="task" state={state} />;
   if (!state.item) return placeholder;
   const deletedScreen = state.isDeleted ? placeholder : undefined;

@@ -63,6 +63,8 @@ export function ActivityLine({ entry, noun, describeEntry }: ActivityLineProps) 
   }
 
   const { icon, text, versions } = describeEntry?.(entry, getName) ?? describeActivity(entry, noun);
+  // No-break spaces keep the time on one line.
+  const time = formatListTimestamp(entry.createdAt, now).replaceAll(" ", "\u00a0");
   const content = (
     <View style={styles.line}>
       <View style={styles.icon}>
@@ -70,7 +72,7 @@ export function ActivityLine({ entry, noun, describeEntry }: ActivityLineProps) 
       </View>
       <Text variant="secondary" color="muted" style={styles.text}>
         <Text weight="semibold">{entry.actorId ? getName(entry.actorId) : "Threadwork"}</Text>
-        {` ${text} · ${formatListTimestamp(entry.createdAt, now)}`}
+        {` ${text} · ${time}`}
         {versions && <Text color="accent"> · Show</Text>}
       </Text>
     </View>
@@ -78,7 +80,8 @@ export function ActivityLine({ entry, noun, describeEntry }: ActivityLineProps) 
 
   if (!versions) return content;
   return (
-    <Touchable accessibilityRole="button"
+    <Touchable
+      accessibilityRole="button"
       feedback="highlight"
       hitSlop={spacing.sm}
       onPress={() => showVersions(versions)}

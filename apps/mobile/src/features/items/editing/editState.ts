@@ -98,3 +98,15 @@ export function setBaseValues<Values>(
     sentValues: state.sentValues.filter(({ name }) => !(name in baseValues)),
   };
 }
+
+/** Returns the fields of `edits` to their base values, except those that were edited again since. */
+export function revertEdits<Values extends object>(
+  state: EditState<Values>,
+  edits: Partial<Values>,
+): EditState<Values> {
+  const entries = listFieldNames(edits)
+    .filter((name) => isSameValue(edits[name], state.values[name]))
+    .map((name) => [name, state.baseValues[name]]);
+  const baseValues = Object.fromEntries(entries) as Partial<Values>;
+  return { ...setBaseValues(state, baseValues), values: { ...state.values, ...baseValues } };
+}

@@ -59,7 +59,7 @@ async function openEditor({ kind, screenName, item }) {
   const stored = mockEditableItem(context.server, `/${kind}s/${item.id}`, item);
   const params = { sessionId: SESSION_ID, [`${kind}Id`]: item.id };
   const { navigation } = await renderRoute(screenName, params, context);
-  await screen.findByText("Save");
+  await screen.findByDisplayValue("Launch");
 
   async function editAsOtherUser(changes) {
     const [, updated] = stored.applyPatch(changes);

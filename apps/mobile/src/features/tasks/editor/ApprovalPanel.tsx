@@ -19,13 +19,14 @@ const ICON_SIZE = 18;
 
 interface ApprovalPanelProps {
   task: Task;
-  isSaving: boolean;
-  /** Saves the form with this status. Omitted when the user cannot edit. */
-  onSaveWithStatus?: (status: TaskStatus) => void;
+  ownContentVersions: readonly number[];
+  /** Omitted when the user cannot edit. */
+  onChangeStatus?: (status: TaskStatus) => void;
 }
 
 /** A task's approval state, with the actions available to the user. */
-export function ApprovalPanel({ task, isSaving, onSaveWithStatus }: ApprovalPanelProps) {
+export function ApprovalPanel(props: ApprovalPanelProps) {
+  const { task, ownContentVersions, onChangeStatus } = props;
   const styles = useStyles();
   const { userId } = useClient();
   const { canComment } = usePermissions(task.sessionId);
@@ -53,14 +54,15 @@ export function ApprovalPanel({ task, isSaving, onSaveWithStatus }: ApprovalPane
         <Text selectable align="content" style={styles.detail}>{`“${task.approvalReason}”`}</Text>
       )}
       <TapGuard layoutKey={`${task.approval} ${task.status} ${task.contentVersion}`}>
-        {canDecide && !isOffline && <DecisionButtons task={task} />}
-        {onSaveWithStatus && (canRequest || canComplete) && (
+        {canDecide && !isOffline && (
+          <DecisionButtons task={task} ownContentVersions={ownContentVersions} />
+        )}
+        {onChangeStatus && (canRequest || canComplete) && (
           <Button
             label={canRequest ? "Ask for approval" : "Mark as completed"}
             variant="secondary"
             size="small"
-            isDisabled={isSaving}
-            onPress={() => onSaveWithStatus(canRequest ? "pending" : "completed")}
+            onPress={() => onChangeStatus(canRequest ? "pending" : "completed")}
           />
         )}
       </TapGuard>
@@ -96,7 +98,12 @@ function useApprovalMessage(task: Task): string {
 }
 
 const useStyles = createStyles(({ radius, spacing }) => ({
-  panel: { gap: spacing.sm, padding: spacing.md, borderRadius: radius.card },
+  panel: {
+    gap: spacing.sm,
+    marginBottom: spacing.xs,
+    padding: spacing.md,
+    borderRadius: radius.card,
+  },
   heading: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   message: { flex: 1 },
   // Aligns with the heading's text, directly under it.

@@ -17,12 +17,19 @@ import { showError } from "../../../ui/overlays/showError";
 const CONTENT_CHANGED_MESSAGE =
   "This task changed after you opened it. Read it again, then decide.";
 
+interface DecisionButtonsProps {
+  task: Task;
+  /** The values of `contentVersion` that the user's own edits produced. They count as seen. */
+  ownContentVersions: readonly number[];
+}
+
 /** Approve and Reject. A decision is for the task's content as it was when they appeared. */
-export function DecisionButtons({ task }: { task: Task }) {
+export function DecisionButtons({ task, ownContentVersions }: DecisionButtonsProps) {
   const client = useClient();
   const [seenVersion, setSeenVersion] = useState(task.contentVersion);
   const [isRefused, setIsRefused] = useState(false);
   const lastReasonRef = useRef("");
+  if (ownContentVersions.includes(seenVersion + 1)) setSeenVersion(seenVersion + 1);
 
   async function sendDecision(decision: Omit<Decision, "contentVersion">) {
     try {
@@ -62,7 +69,8 @@ export function DecisionButtons({ task }: { task: Task }) {
       <FieldError message={isRefused ? CONTENT_CHANGED_MESSAGE : undefined} />
       <View style={styles.buttons}>
         <Button
-          label="Reject"
+          label="Reject…"
+          accessibilityLabel="Reject"
           variant="secondary"
           size="small"
           isDisabled={approval.isPending}

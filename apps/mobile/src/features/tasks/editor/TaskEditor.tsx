@@ -1,140 +1,127 @@
-import { memo, useRef } from "react";
+import { useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 
-import { LIMITS } from "../../../api/generated/limits";
-import { useClient } from "../../../client/hooks/useClient";
-import { useIsEditable, usePermissions, useSessionValue } from "../../../client/hooks/useSession";
-import { deleteTask } from "../../../client/mutations/tasks";
+import type { Task } from "../../../api/types";
+import { useSessionValue } from "../../../client/hooks/useSession";
 import { spacing } from "../../../theme/tokens";
+import { Button } from "../../../ui/Button";
 import { FormScreen } from "../../../ui/FormScreen";
-import { FormTextField } from "../../../ui/FormTextField";
 import { useScrollViewport } from "../../../ui/useScrollViewport";
-import { Discussion } from "../../chat/Discussion";
 import { DiscussionComposer } from "../../chat/DiscussionComposer";
-import { EditorBanner } from "../../items/editing/EditorBanner";
-import { ItemMenuButton } from "../../items/ItemMenuButton";
-import { renderLinkPreview } from "../../links/TextWithLinks";
 import { FollowButton } from "../FollowButton";
-import { ApprovalFields } from "./ApprovalFields";
+import { Subtasks } from "../subtasks/Subtasks";
+import type { TaskStatus } from "../taskLabels";
+import { Attachments } from "../timeline/Attachments";
+import { Timeline } from "../timeline/Timeline";
+import { useTaskCompletion } from "../useTaskCompletion";
 import { ApprovalPanel } from "./ApprovalPanel";
-import { SourceMessageField } from "./SourceMessageField";
-import { TaskFields } from "./TaskFields";
-import { useTaskEditor, type TaskEditorProps } from "./useTaskEditor";
+import { SourceMessageChip, SourceMessageField } from "./SourceMessageField";
+import { TaskBanner } from "./TaskBanner";
+import { TaskMenuButton } from "./TaskMenuButton";
+import { TaskProperties } from "./TaskProperties";
+import { TaskText } from "./TaskText";
+import { useTaskEditor, type TaskEditorProps, type TaskEditorState } from "./useTaskEditor";
 
-/** The editor renders on every keystroke, and a discussion can have hundreds of replies. */
-const MemoizedDiscussion = memo(Discussion);
+function SavedProperties({ task, editor }: { task: Task; editor: TaskEditorState }) {
+  const { setCompleted } = useTaskCompletion(task);
 
-export function TaskEditor(props: TaskEditorProps) {
-  const { sessionId, initialValues, deletedScreen } = props;
-  // A deleted task has no menu, approval or discussion.
-  const task = deletedScreen ? undefined : props.task;
-  const client = useClient();
-  const sessionName = useSessionValue(sessionId, (session) => session?.name);
-  const permissions = usePermissions(sessionId);
-  const canEdit = useIsEditable(sessionId);
-  const editor = useTaskEditor(props);
-  const { form, values, isSaving, saveItem, saveAndClose, closeEditor } = editor;
-  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
-  const { viewport, viewportHandlers } = useScrollViewport();
-  const { control } = form;
-  const fieldProps = { sessionId, control, isDisabled: !canEdit };
-  const isApprovalLocked =
-    task?.needsApproval === true && task.approverId !== client.userId && !permissions.isOwner;
-
-  function showSentReply() {
-    // The reply is laid out in the next frame.
-    requestAnimationFrame(() => scrollViewRef.current?.scrollToEnd());
+  function changeStatus(status: TaskStatus) {
+    if (status === editor.values.status) return;
+    if (status === "completed") setCompleted(true);
+    else editor.changeProperties({ status });
   }
 
-  async function deleteAndClose(taskId: string) {
-    await deleteTask(client, taskId);
-    closeEditor();
+  return (
+    <>
+      {task.needsApproval && (
+        <ApprovalPanel
+          task={task}
+          ownContentVersions={editor.ownContentVersions}
+          onChangeStatus={editor.canEdit ? changeStatus : undefined}
+        />
+      )}
+      <TaskProperties editor={editor} onChangeStatus={changeStatus}>
+        {task.sourceMessageId !== null && (
+          <SourceMessageChip sessionId={task.sessionId} messageId={task.sourceMessageId} />
+        )}
+      </TaskProperties>
+    </>
+  );
+}
+
+/** The screen of a saved task, or of a new one. */
+export function TaskEditor(props: TaskEditorProps) {
+  const { sessionId, deletedScreen } = props;
+  const sessionName = useSessionValue(sessionId, (session) => session?.name);
+  const editor = useTaskEditor(props);
+  const { task, values, isNew, canEdit, typing, changeProperties } = editor;
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const { viewport, viewportHandlers } = useScrollViewport();
+
+  function showSentComment() {
+    // The comment is laid out in the next frame.
+    requestAnimationFrame(() => scrollViewRef.current?.scrollToEnd());
   }
 
   if (deletedScreen && !editor.hasChanges) return deletedScreen;
   return (
     <FormScreen
-      title={props.task ? "Task" : "New task"}
-      subtitle={sessionName}
+      title={isNew ? "New task" : undefined}
+      subtitle={editor.isSavingToLeave ? "Saving…" : sessionName}
       isPadded={false}
-      onSave={canEdit ? () => void saveAndClose() : undefined}
-      isSaving={isSaving}
+      onSave={canEdit && !task ? () => void editor.saveAndClose() : undefined}
+      isSaving={editor.isSaving}
       actions={
         task && (
           <>
+            {canEdit && typing.isTyping && (
+              <Button variant="plain" size="small" label="Done" onPress={typing.finishTyping} />
+            )}
             <FollowButton task={task} />
-            <ItemMenuButton
-              kind="task"
-              item={task}
-              onDelete={canEdit ? () => deleteAndClose(task.id) : undefined}
-            />
+            <TaskMenuButton task={task} editor={editor} />
           </>
         )
       }
-      banner={<EditorBanner sessionId={sessionId} editor={editor} canEdit={permissions.canEdit} />}
+      banner={<TaskBanner editor={editor} />}
       footer={
         task && (
           <DiscussionComposer
             sessionId={sessionId}
             cardMessageId={task.messageId}
-            onSent={showSentReply}
+            onSent={showSentComment}
           />
         )
       }
       scrollViewRef={scrollViewRef}
       viewportHandlers={viewportHandlers}
     >
-      <View style={styles.summary}>
-        <FormTextField
-          control={control}
-          name="title"
-          label="Title"
-          placeholder="Task title"
-          variant="title"
-          requiredMessage="Give the task a title."
-          maxLength={LIMITS.taskTitle}
-          autoFocus={!props.task && !initialValues?.title}
-          readOnly={!canEdit}
-        />
-        {(canEdit || values.description !== "") && (
-          <FormTextField
-            control={control}
-            name="description"
-            label="Description"
-            renderPreview={renderLinkPreview}
-            placeholder="Add a description"
-            variant="plain"
-            multiline
-            scrollEnabled={false}
-            maxLength={LIMITS.taskDescription}
-            readOnly={!canEdit}
-            inputStyle={styles.description}
-          />
-        )}
-        {task?.needsApproval && (
-          <ApprovalPanel
-            task={task}
-            isSaving={isSaving}
-            onSaveWithStatus={canEdit ? (status) => void saveItem({ status }) : undefined}
+      <View style={[styles.summary, isNew && styles.belowDivider]}>
+        <TaskText editor={editor} />
+        {task ? (
+          <SavedProperties task={task} editor={editor} />
+        ) : (
+          <TaskProperties
+            editor={editor}
+            onChangeStatus={(status) => changeProperties({ status })}
           />
         )}
       </View>
-      <TaskFields {...fieldProps} />
-      <ApprovalFields {...fieldProps} isLocked={isApprovalLocked} />
-      <SourceMessageField sessionId={sessionId} control={control} isNew={!task} />
-      {task && (
-        <MemoizedDiscussion
+      {isNew && values.sourceMessageId !== null && (
+        <SourceMessageField
           sessionId={sessionId}
-          cardMessageId={task.messageId}
-          viewport={viewport}
+          messageId={values.sourceMessageId}
+          onClear={() => changeProperties({ sourceMessageId: null })}
         />
       )}
+      <Subtasks editor={editor} />
+      {task && <Attachments task={task} />}
+      {task && <Timeline task={task} viewport={viewport} />}
     </FormScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  summary: { paddingVertical: spacing.sm, paddingHorizontal: spacing.gutter },
-  description: { paddingTop: 0, textAlignVertical: "top" },
+  summary: { gap: spacing.xs, paddingHorizontal: spacing.gutter },
+  belowDivider: { paddingTop: spacing.sm },
 });

@@ -1,0 +1,85 @@
+import X from "lucide-react-native/icons/x";
+
+import type { Person } from "../../../api/types";
+import { useClient } from "../../../client/hooks/useClient";
+import { usePermissions } from "../../../client/hooks/useSession";
+import { ITEM_COLORS } from "../../../theme/palettes";
+import { pickOption } from "../../../ui/overlays/pickOption";
+import { showToast } from "../../../ui/overlays/showToast";
+import { toPersonOptions } from "../../people/personOptions";
+import { pickPerson } from "../../people/pickPerson";
+import { applyDueChoice } from "../dueDateSheet/dueChoice";
+import { pickDueDate } from "../dueDateSheet/pickDueDate";
+import { pickAssignee, pickPriority, pickSection } from "../properties/pickProperties";
+import { parseDueFields, toDueFields, type TaskFormValues } from "./taskForm";
+import type { TaskEditorState } from "./useTaskEditor";
+
+const COLOR_OPTIONS = ITEM_COLORS.map(({ name, value }) => ({ value, label: name, color: value }));
+const NO_APPROVAL_OPTION = { value: null, label: "No approval needed", icon: X };
+
+function toApproverOptions(people: Person[], currentUserId: string) {
+  const eligiblePeople = people.filter(({ level }) => level !== "read");
+  return toPersonOptions(eligiblePeople, currentUserId);
+}
+
+/** Each action opens the picker of one property, and changes the property to the result. */
+export function usePropertyActions(editor: TaskEditorState) {
+  const { sessionId, task, values, changeProperties } = editor;
+  const client = useClient();
+  const { isOwner } = usePermissions(sessionId);
+
+  function changeIfPicked<Name extends keyof TaskFormValues>(
+    name: Name,
+    value: TaskFormValues[Name] | undefined,
+  ) {
+    if (value !== undefined) changeProperties({ [name]: value });
+  }
+
+  async function editDueDate() {
+    const due = toDueFields(values.dueAt);
+    const choice = await pickDueDate({ due });
+    if (choice) changeProperties({ dueAt: parseDueFields(applyDueChoice(due, choice)) });
+  }
+
+  async function editColor() {
+    const selected = values.color.toLowerCase();
+    const options = COLOR_OPTIONS;
+    changeIfPicked("color", await pickOption<string>({ title: "Color", options, selected }));
+  }
+
+  async function editApprover() {
+    if (task?.needsApproval && task.approverId !== client.userId && !isOwner) {
+      return showToast({ message: "Only the approver or the owner can change this." });
+    }
+    const approverId = await pickPerson(client, {
+      title: "Approver",
+      sessionId,
+      toOptions: toApproverOptions,
+      ...(values.needsApproval && {
+        selected: values.approverId,
+        extraOptions: [NO_APPROVAL_OPTION],
+      }),
+    });
+    if (approverId === undefined) return;
+    changeProperties(approverId ? { needsApproval: true, approverId } : { needsApproval: false });
+  }
+
+  /** Turns approval on and requests it, in one request. */
+  async function askForApproval() {
+    const title = "Ask for approval from";
+    const approverId = await pickPerson(client, { title, sessionId, toOptions: toApproverOptions });
+    if (approverId) changeProperties({ needsApproval: true, approverId, status: "pending" });
+  }
+
+  return {
+    editAssignee: async () =>
+      changeIfPicked("assigneeId", await pickAssignee(client, sessionId, values.assigneeId)),
+    editPriority: async () => changeIfPicked("priority", await pickPriority(values.priority)),
+    editSection: async () =>
+      changeIfPicked("sectionId", await pickSection(client, sessionId, values.sectionId)),
+    editDueDate,
+    editColor,
+    editApprover,
+    askForApproval,
+  };
+}
