@@ -71,6 +71,7 @@ def save_items(
 ) -> list[ChecklistItem]:
     """Upsert `items`, sort by `item_order` and apply `item_moves`. Returns all items in order."""
     stored_rows = list(checklist.items.all())
+    stored_values = {row.id: _get_values(row) for row in stored_rows}
     rows = {row.id: row for row in stored_rows}
     for item in items:
         item_id = item.get("id") or uuid4()
@@ -87,10 +88,15 @@ def save_items(
         _apply_move(ordered_ids, move)
     for order, item_id in enumerate(ordered_ids):
         rows[item_id].order = order
-    ChecklistItem.objects.bulk_update(stored_rows, ["text", "done", "order"])
+    changed_rows = [row for row in stored_rows if _get_values(row) != stored_values[row.id]]
+    ChecklistItem.objects.bulk_update(changed_rows, ["text", "done", "order"])
     # A plain insert: the id of another checklist's item is a conflict, never an overwrite.
     ChecklistItem.objects.bulk_create(list(rows.values())[len(stored_rows) :])
     return [rows[item_id] for item_id in ordered_ids]
+
+
+def _get_values(row: ChecklistItem) -> tuple[str, bool, int]:
+    return row.text, row.done, row.order
 
 
 def _apply_move(ordered_ids: list[UUID], move: ItemMove) -> None:

@@ -110,3 +110,14 @@ def test_task_reports_its_status_before_completion_until_it_is_reopened():
         "blocked",
         None,
     )
+
+
+def test_one_request_asks_for_approval():
+    task = TaskFactory()
+    approver = create_participant(task.session)
+    body = {"needsApproval": True, "approverId": approver.id, "status": "pending"}
+
+    response = create_client(task.creator).patch(f"/tasks/{task.id}", body)
+
+    assert response.json()["approval"] == "requested"
+    assert approver.notifications.get().kind == "approval_requested"
