@@ -3,8 +3,8 @@ import type { Row } from "./checklistForm";
 const LINE_BREAK = /\r\n|[\n\r\u2028\u2029]/;
 /** A bullet or a number. A `+` or a dash before a phone number is part of it: "+ 44 20 7946 0000". */
 const LIST_MARKER = /^(?:([*•◦▪]|[-+–](?!\s+\d[\d\s]{6}))|(\d{1,3})[.)])\s+/;
-/** A Markdown checkbox, with or without a bullet or number. It is never ordinary text. */
-const CHECKBOX = /^(?:(?:[-*+•–]|\d{1,3}[.)])\s+)?\[([ xX])\](?:\s+|$)/;
+/** A Markdown or Unicode checkbox, with or without a bullet or number. It is never ordinary text. */
+const CHECKBOX = /^(?:(?:[-*+•–]|\d{1,3}[.)])\s+)?(\[[ xX]\]|[☐☑☒]\ufe0f?)(?:\s+|$)/;
 
 export function hasLineBreak(text: string): boolean {
   return LINE_BREAK.test(text);
@@ -43,7 +43,7 @@ export function parseLines(text: string): Omit<Row, "id">[] {
     const checkbox = CHECKBOX.exec(line);
     return {
       text: line.slice(checkbox?.[0].length ?? markerLengths[index]),
-      done: checkbox?.[1]?.toLowerCase() === "x",
+      done: /[xX☑☒]/.test(checkbox?.[1] ?? ""),
     };
   });
 }

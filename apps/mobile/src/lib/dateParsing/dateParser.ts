@@ -24,6 +24,8 @@ const NON_DATE_PATTERNS = [
   /<@[^>]+>|(?<!\S)\S+(?:\w@\w|:\/\/|\w\.[a-z]{2})\S*/g,
   // A quoted name: 'watch "Friday Night Dinner"'.
   /(?<!\w)["“][^"“”\n]{1,40}["”]/g,
+  // The end of a name, before the real date: "Ruby Tuesday tomorrow".
+  /(?<=[A-Z][a-z]+ )[A-Z][a-z]+day(?= (?:today|tonight|tomorrow)\b)/g,
   // A quantity: "look at 3 options", "by Friday 10 copies".
   new RegExp(`(?<=(?:\\bat|day|tomorrow) )\\d+(?= (?!${WORD_AFTER_HOUR})[a-z])`, "gi"),
   // A range of numbers: "rows 10-12".

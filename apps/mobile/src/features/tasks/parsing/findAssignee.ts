@@ -27,12 +27,19 @@ function toWordKey(text: string): string {
   return Array.from(foldText(text).matchAll(WORD), ([word]) => ` ${word}`).join("");
 }
 
+/** Every line of a pasted list compares every name, so each is folded once. */
+const nameKeys = new WeakMap<User, string>();
+
+function getNameKey(person: User): string {
+  const key = nameKeys.get(person) ?? `${toWordKey(person.displayName)} `;
+  nameKeys.set(person, key);
+  return key;
+}
+
 /** The people whom the start of `text` names: by the most whole words, or else by a word's start. */
 function matchName(text: string, { people, currentUserId }: PeopleContext) {
   if (text === "") return { length: 0, candidates: [...people] };
-  const names = people.map((person) => ({ person, key: `${toWordKey(person.displayName)} ` }));
-  const findPeople = (key: string) =>
-    names.filter((name) => name.key.includes(key)).map(({ person }) => person);
+  const findPeople = (key: string) => people.filter((person) => getNameKey(person).includes(key));
 
   const lengths = Array.from(text.matchAll(WORD), (word) => word.index + word[0].length);
   for (const length of [...lengths].reverse()) {

@@ -60,6 +60,8 @@ test.each([
   ["Call Ben Today", "Call Ben", "2027-03-10"],
   ["Book Ruby Tuesday for Friday", "Book Ruby Tuesday", "2027-03-12"],
   ["Play Ruby Tuesday loudly tomorrow", "Play Ruby Tuesday loudly", "2027-03-11"],
+  ["Lunch at Ruby Tuesday tomorrow", "Lunch at Ruby Tuesday", "2027-03-11"],
+  ["• Book flights tomorrow", "Book flights", "2027-03-11"],
   ["Pitch USA Today by Friday", "Pitch USA Today", "2027-03-12"],
 ])("%j is %j, due on %s", (text, expectedTitle, expectedDay) => {
   const { title, properties } = parseTask(text);
@@ -124,6 +126,13 @@ test("a time apart from the repeat is the time of its first date", () => {
   expect(new Date(dueAt)).toEqual(new Date(2027, 2, 15, 16));
 });
 
+test("an @name after a preposition is assigned and stays in the title", () => {
+  expect(parseTask("Send it to @Ben tomorrow")).toMatchObject({
+    title: "Send it to Ben",
+    properties: { assigneeId: "ben" },
+  });
+});
+
 test("a second @name stays in the title", () => {
   expect(parseTask("@Ben call @Ana")).toMatchObject({
     title: "call @Ana",
@@ -163,6 +172,7 @@ test.each([
   "\r\n- Book venue\r\n\r\n- Order food\r\n",
   "1. Book venue\n2) Order food",
   "\t• Book venue\n\t• Order food",
+  "☐ Book venue\n☐ Order food",
   "- [ ] Book venue\n- [ ] Order food",
 ])("%j is two tasks", (text) => {
   const titles = parseQuickTasks(text, CONTEXT).map(({ title }) => title);

@@ -16,6 +16,9 @@ import { removeRange } from "../parsing/titleText";
 
 /** A longer line is over the title's limit whatever it states, so it is not searched. */
 const MAX_PARSED_LENGTH = LIMITS.taskTitle * 4;
+const ENDS_WITH_PREPOSITION = /\b(?:to|for|with|from) $/i;
+/** `parseLines` keeps the bullet of a line that has no list around it. */
+const LONE_BULLET = /^[-*•] +(?=\p{L})/u;
 
 export type TaskProperties = Omit<QueuedTask, "id" | "title" | "description">;
 
@@ -98,11 +101,15 @@ export function removePhrase(text: string, { startIndex, endIndex }: TextRange):
 }
 
 /** `phrases` must be in text order: a removal keeps the indexes of the ranges before it. */
-function getTitle(line: string, phrases: readonly TextRange[]): string {
-  const title = phrases.reduceRight(
-    (remainder, { startIndex, endIndex }) => removeRange(remainder, startIndex, endIndex),
-    line,
-  );
+function getTitle(line: string, phrases: readonly Phrase[]): string {
+  const title = phrases.reduceRight((remainder, { kind, startIndex, endIndex }) => {
+    // "Send it to @Ben" needs the name, so only its "@" is removed.
+    const prefix = remainder.slice(0, startIndex);
+    const isObject = kind === "assignee" && ENDS_WITH_PREPOSITION.test(prefix);
+    return isObject
+      ? prefix + remainder.slice(startIndex + 1)
+      : removeRange(remainder, startIndex, endIndex);
+  }, line);
   return title.replace(/\s+/g, " ").trim();
 }
 
@@ -124,7 +131,9 @@ function parseLine(line: string, lineIndex: number, context: ParsingContext): Qu
 
 /** The lines of `text` that are not blank, without their list markers. */
 export function listLines(text: string) {
-  return parseLines(text).filter((line) => line.text !== "");
+  return parseLines(text)
+    .filter((line) => line.text !== "")
+    .map((line) => ({ ...line, text: line.text.replace(LONE_BULLET, "") }));
 }
 
 /** One task for each line. A ticked checkbox gives a completed task. */
