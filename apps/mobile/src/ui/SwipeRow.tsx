@@ -79,7 +79,12 @@ export function SwipeRow({ itemKey, leftAction, rightAction, children }: SwipeRo
       if (isCompleted && isTriggerOffset(translationX) && swipedKey.get() === itemKey) {
         scheduleOnRN(triggerAction, translationX > 0);
       }
-      offset.set(withTiming(0, RETURN_ANIMATION, () => scheduleOnRN(setIsSwiping, false)));
+      offset.set(
+        withTiming(0, RETURN_ANIMATION, (isFinished) => {
+          // A new swipe interrupts the animation.
+          if (isFinished) scheduleOnRN(setIsSwiping, false);
+        }),
+      );
     });
   const contentStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
 

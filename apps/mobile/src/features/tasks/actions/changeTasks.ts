@@ -2,6 +2,7 @@ import type { Task } from "../../../api/types";
 import type { Client } from "../../../client/createClient";
 import { updateTasks, type TaskValues } from "../../../client/mutations/bulkTasks";
 import { getTaskChanges, updateTask } from "../../../client/mutations/tasks";
+import { pluralize } from "../../../lib/text";
 import { showToast } from "../../../ui/overlays/showToast";
 import { showToastWithUndo } from "../../items/showUndoToast";
 
@@ -52,8 +53,7 @@ async function undoEdits(client: Client, edits: TaskEdit[], savedTasks: Task[]):
   await saveEdits(client, reverseEdits);
   const skippedCount = savedTasks.length - reverseEdits.length;
   if (skippedCount > 0) {
-    const subject = skippedCount === 1 ? "1 task has" : `${skippedCount} tasks have`;
-    showToast({ message: `${subject} changed again, so Undo left that as it is.` });
+    showToast({ message: `Undo skipped ${pluralize(skippedCount, "task")} that changed again` });
   }
 }
 

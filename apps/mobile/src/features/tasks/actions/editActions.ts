@@ -16,7 +16,7 @@ import { STATUS_APPEARANCE } from "../taskLabels";
 import { changeTasks } from "./changeTasks";
 import { describeTasks } from "./describeTasks";
 
-export function listSessionIds(tasks: Task[]): string[] {
+function listSessionIds(tasks: Task[]): string[] {
   return [...new Set(tasks.map(({ sessionId }) => sessionId))];
 }
 
@@ -70,7 +70,7 @@ function describeDueChoice(choice: DueChoice, tasks: Task[]): string {
   const label = "day" in choice ? formatShortDayLabel(choice.day) : formatDueDate(choice.due);
   return label === null
     ? `Removed the due date of ${describeTasks(tasks)}`
-    : `Moved ${describeTasks(tasks)} to ${label}`;
+    : `Rescheduled ${describeTasks(tasks)} to ${label}`;
 }
 
 export async function postponeTasks(client: Client, tasks: Task[]) {
