@@ -1,13 +1,12 @@
 import Calendar from "lucide-react-native/icons/calendar";
 import Flag from "lucide-react-native/icons/flag";
-import Stamp from "lucide-react-native/icons/stamp";
 
 import type { Task } from "../../api/types";
 import { Tag } from "../../ui/Tag";
 import { useNow } from "../../ui/useNow";
 import { isOverdue, type DueFields } from "./dueDate";
 import { formatDueDate } from "./formatDueDate";
-import { APPROVAL_APPEARANCE, PRIORITY_APPEARANCE, STATUS_APPEARANCE } from "./taskLabels";
+import { PRIORITY_APPEARANCE, STATUS_APPEARANCE } from "./taskLabels";
 
 export function StatusTag({ status }: Pick<Task, "status">) {
   const { label, tone } = STATUS_APPEARANCE[status];
@@ -17,11 +16,6 @@ export function StatusTag({ status }: Pick<Task, "status">) {
 export function PriorityTag({ priority }: Pick<Task, "priority">) {
   const { label, tone } = PRIORITY_APPEARANCE[priority];
   return <Tag label={label} tone={tone} icon={Flag} accessibilityLabel={`${label} priority`} />;
-}
-
-export function ApprovalTag({ approval }: Pick<Task, "approval">) {
-  const { label, tone } = APPROVAL_APPEARANCE[approval];
-  return <Tag label={label} tone={tone} icon={Stamp} />;
 }
 
 /** Renders nothing when `dueAt` is null. */
