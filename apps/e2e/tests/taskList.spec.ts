@@ -90,3 +90,18 @@ test("selected tasks move to another session, and Undo brings them back", async 
   await getButton(page, "Undo").click();
   await expect(getHeading(page, "Open · 3")).toBeVisible();
 });
+
+test("a link to a task opens it after it has moved to another session", async ({
+  createUser,
+  openApp,
+}) => {
+  const ann = await createUser("Ann");
+  const session = await ann.createSession("Q3 Launch");
+  const target = await ann.createSession("Offsite");
+  const task = await ann.createTask(session, "Pay the venue");
+  await ann.api.post("/tasks/bulk-move", { tasks: [{ id: task.id, sessionId: target.id }] });
+
+  const page = await openApp(ann, { link: getSessionLink(session, { task: task.id }) });
+
+  await expect(page.getByRole("textbox", { name: "Title" })).toHaveValue("Pay the venue");
+});

@@ -6,23 +6,34 @@ import type { ColumnGeometry } from "./dragState";
 
 export type ColumnList = FlashListRef<Task>;
 
-/** The number of cells measured outside the viewport, so that slots exist during auto-scroll. */
-const OVERSCAN_COUNT = 10;
-
-/** The layouts of the cells in and near the viewport. */
-export function measureCells(list: ColumnList) {
+/**
+ * The layouts of the cells within one viewport's height of the viewport at `scrollOffset`. The
+ * list's own visible indices follow its scroll events, which lag behind auto-scroll.
+ */
+export function measureCells(list: ColumnList, scrollOffset: number) {
   const tasks = list.props.data ?? [];
-  const { startIndex, endIndex } = list.computeVisibleIndices();
-  const firstIndex = Math.max(startIndex - OVERSCAN_COUNT, 0);
-  return tasks.slice(firstIndex, endIndex + OVERSCAN_COUNT).flatMap((task, offset) => {
+  const { height: viewportHeight } = list.getWindowSize();
+  const top = scrollOffset - viewportHeight;
+  const bottom = scrollOffset + 2 * viewportHeight;
+
+  let firstIndex = Math.max(list.computeVisibleIndices().startIndex, 0);
+  while (firstIndex > 0 && (list.getLayout(firstIndex)?.y ?? 0) > top) firstIndex -= 1;
+  const cells = [];
+  for (const [offset, task] of tasks.slice(firstIndex).entries()) {
     const layout = list.getLayout(firstIndex + offset);
-    return layout ? [{ task, y: layout.y, height: layout.height }] : [];
-  });
+    if (!layout || layout.y > bottom) break;
+    cells.push({ task, y: layout.y, height: layout.height });
+  }
+  return cells;
 }
 
 /** `source` is null unless the dragged card is in this column. */
-export function measureColumn(list: ColumnList, source: DragSource | null): ColumnGeometry {
-  const cells = measureCells(list);
+export function measureColumn(
+  list: ColumnList,
+  scrollOffset: number,
+  source: DragSource | null,
+): ColumnGeometry {
+  const cells = measureCells(list, scrollOffset);
   const endsColumn = cells.at(-1)?.task === list.props.data?.at(-1);
   const contentHeight = list.getChildContainerDimensions().height + COLUMN_BOTTOM_PADDING;
   return {

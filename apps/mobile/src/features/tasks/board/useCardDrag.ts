@@ -41,6 +41,8 @@ export function useCardDrag({ drag, size, isEnabled, showColumn, onDrop }: CardD
     drag;
   const listsRef = useRef<(ColumnList | null)[]>([]);
   const sourceRef = useRef<DragSource | null>(null);
+  // The JS thread's copy of `scrollOffsets`, which it writes asynchronously.
+  const offsetsRef = useRef<number[]>([]);
   const [draggedTask, setDraggedTask] = useState<Task | null>(null);
 
   const registerList = useCallback((columnIndex: number, list: ColumnList | null) => {
@@ -53,7 +55,11 @@ export function useCardDrag({ drag, size, isEnabled, showColumn, onDrop }: CardD
     geometries.set(
       listsRef.current.map((list, index) =>
         list
-          ? measureColumn(list, index === currentSource.columnIndex ? currentSource : null)
+          ? measureColumn(
+              list,
+              offsetsRef.current[index] ?? 0,
+              index === currentSource.columnIndex ? currentSource : null,
+            )
           : { slots: [], maxScrollOffset: 0 },
       ),
     );
@@ -65,8 +71,11 @@ export function useCardDrag({ drag, size, isEnabled, showColumn, onDrop }: CardD
     const columnIndex = findColumnIndex(x, size, scrollX.get());
     const list = listsRef.current[columnIndex];
     if (!list || y < COLUMN_HEADER_HEIGHT) return;
-    const contentY = y - COLUMN_HEADER_HEIGHT + list.getAbsoluteLastScrollOffset();
-    const cell = measureCells(list).find((other) => contentY < other.y + other.height);
+    const scrollOffset = list.getAbsoluteLastScrollOffset();
+    const contentY = y - COLUMN_HEADER_HEIGHT + scrollOffset;
+    const cell = measureCells(list, scrollOffset).find(
+      (other) => contentY < other.y + other.height,
+    );
     if (!cell) return;
 
     sourceRef.current = {
@@ -76,7 +85,8 @@ export function useCardDrag({ drag, size, isEnabled, showColumn, onDrop }: CardD
       cellHeight: cell.height,
       grabOffset: { x: x - getColumnLeft(columnIndex, size, scrollX.get()), y: contentY - cell.y },
     };
-    scrollOffsets.set(listsRef.current.map((other) => other?.getAbsoluteLastScrollOffset() ?? 0));
+    offsetsRef.current = listsRef.current.map((other) => other?.getAbsoluteLastScrollOffset() ?? 0);
+    scrollOffsets.set([...offsetsRef.current]);
     measureColumns();
     setDraggedTask(cell.task);
     playHaptic("impact");
@@ -100,8 +110,11 @@ export function useCardDrag({ drag, size, isEnabled, showColumn, onDrop }: CardD
     size,
     isActive: draggedTask !== null,
     showColumn,
-    scrollColumn: (columnIndex, offset) =>
-      listsRef.current[columnIndex]?.scrollToOffset({ offset, animated: false }),
+    scrollColumn: (columnIndex, offset) => {
+      listsRef.current[columnIndex]?.scrollToOffset({ offset, animated: false });
+      offsetsRef.current[columnIndex] = offset;
+      measureColumns();
+    },
   });
 
   const gesture = Gesture.Pan()
