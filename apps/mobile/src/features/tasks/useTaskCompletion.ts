@@ -4,18 +4,18 @@ import { useUser } from "../../client/hooks/useUser";
 import type { TaskChanges } from "../../client/mutations/tasks";
 import { confirmAction } from "../../ui/overlays/confirmAction";
 import { showToast } from "../../ui/overlays/showToast";
-import { quoteTitle } from "../items/showUndoToast";
+import { describeCompletion } from "./describeCompletion";
 import { usePendingStatus, useUpdateTask } from "./useUpdateTask";
 
 /** The state and the action of a task's checkbox. */
 export function useTaskCompletion(task: Task) {
-  const { userId } = useClient();
+  const client = useClient();
   const updateTask = useUpdateTask();
   const approverName = useUser(task.approverId)?.displayName ?? "the approver";
   const isCompleted = usePendingStatus(task) === "completed";
 
   async function requestApproval() {
-    const isApprover = task.approverId === userId;
+    const isApprover = task.approverId === client.userId;
     const isConfirmed = await confirmAction({
       title: "Needs approval first",
       message: `“${task.title}” can be completed once ${isApprover ? "you approve" : `${approverName} approves`} it.`,
@@ -42,10 +42,11 @@ export function useTaskCompletion(task: Task) {
       return showToast({ message: `Awaiting approval from ${approverName}` });
     }
     if (task.needsApproval && task.approval !== "approved") return requestApproval();
-    if (!(await updateTask(task.id, { status: "completed" }))) return;
+    const completedTask = await updateTask(task.id, { status: "completed" });
+    if (!completedTask) return;
     const previousPosition = { status: task.status, boardOrder: task.boardOrder };
     showToast({
-      message: `Completed ${quoteTitle(task.title)}`,
+      message: await describeCompletion(client, completedTask),
       action: { label: "Undo", onPress: () => void reopenTask(previousPosition) },
     });
   }

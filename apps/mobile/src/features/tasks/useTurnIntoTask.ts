@@ -5,6 +5,7 @@ import { useClient } from "../../client/hooks/useClient";
 import { useDirectUserId, usePeople, useSessionValue } from "../../client/hooks/useSession";
 import { ensureTaskSession } from "../../client/mutations/sessions";
 import { isDayFirstLocale } from "../../lib/dateParsing/dateOrder";
+import { createRecurrence } from "../../lib/recurrence/recurrence";
 import { pickOption } from "../../ui/overlays/pickOption";
 import { showError } from "../../ui/overlays/showError";
 import { useConvertToFull } from "../sessions/useConvertToFull";
@@ -22,12 +23,13 @@ export function useTurnIntoTask(sessionId: string): ((message: Message) => void)
   const convertToFull = useConvertToFull(sessionId);
 
   function parseMessage(message: Message, assignableIds: string[]) {
-    return parseTaskFields(message.body, {
+    const { repeatRule, ...fields } = parseTaskFields(message.body, {
       writtenAt: new Date(message.createdAt),
       isDayFirst: isDayFirstLocale(),
       getName: (userId) => users.store.getState()[userId]?.displayName,
       canBeAssigned: (userId) => assignableIds.includes(userId),
     });
+    return { ...fields, recurrence: repeatRule ? createRecurrence(repeatRule) : null };
   }
 
   function openEditor(targetId: string, initialValues: Partial<Task>) {

@@ -70,6 +70,11 @@ function describeDays(pattern: RepeatPattern): string {
   }
 }
 
+function describeSchedule(pattern: RepeatPattern): string {
+  if (isEveryWorkday(pattern)) return "weekday";
+  return formatInterval(pattern.frequency, pattern.interval) + describeDays(pattern);
+}
+
 function describeEnd(end: RepeatEnd, now: Date): string {
   if (end.type === "never") return "";
   if (end.type === "count") return end.count === 1 ? ", once" : `, ${end.count} times`;
@@ -79,10 +84,7 @@ function describeEnd(end: RepeatEnd, now: Date): string {
 
 /** "Every 2 weeks on Monday, until 30 August". */
 export function describePattern(pattern: RepeatPattern, now = new Date()): string {
-  const schedule = isEveryWorkday(pattern)
-    ? "weekday"
-    : formatInterval(pattern.frequency, pattern.interval) + describeDays(pattern);
-  return `Every ${schedule}${describeEnd(pattern.end, now)}`;
+  return `Every ${describeSchedule(pattern)}${describeEnd(pattern.end, now)}`;
 }
 
 /** `startDate` is the due date or start, from which a rule that names no days takes them. */
@@ -98,4 +100,15 @@ export function describeRecurrenceShort({ rule }: Recurrence): string {
   if (isEveryWorkday(pattern)) return "Weekdays";
   const { frequency, interval } = pattern;
   return interval === 1 ? ADVERBS[frequency] : `Every ${formatInterval(frequency, interval)}`;
+}
+
+/** Completes "Ben …". The start is unknown here, so only days that the rule names are stated. */
+export function describeRecurrenceChange(recurrence: Recurrence | null, now = new Date()): string {
+  if (!recurrence) return "stopped it from repeating";
+  const pattern = readRule(recurrence.rule, now);
+  if (!pattern) return "set it to repeat on a custom schedule";
+  const schedule = recurrence.rule.includes(";BY")
+    ? describeSchedule(pattern)
+    : formatInterval(pattern.frequency, pattern.interval);
+  return `set it to repeat every ${schedule}${describeEnd(pattern.end, now)}`;
 }

@@ -1,4 +1,8 @@
-import { describeRecurrence, describeRecurrenceShort } from "./describeRecurrence";
+import {
+  describeRecurrence,
+  describeRecurrenceChange,
+  describeRecurrenceShort,
+} from "./describeRecurrence";
 import { moveRecurrence } from "./recurrence";
 import { buildRule, readRule } from "./repeatPattern";
 
@@ -75,4 +79,13 @@ test.each([
   const moved = moveRecurrence(toRecurrence(rule), MONDAY, new Date(2027, 2, 9));
 
   expect(moved).toEqual(toRecurrence(expected));
+});
+
+test.each([
+  ["FREQ=WEEKLY;BYDAY=FR;COUNT=3", "set it to repeat every week on Friday, 3 times"],
+  ["FREQ=WEEKLY", "set it to repeat every week"],
+  ["FREQ=MONTHLY;BYMONTHDAY=2,15", "set it to repeat on a custom schedule"],
+  [null, "stopped it from repeating"],
+])("the activity line for %s is “%s”", (rule, expected) => {
+  expect(describeRecurrenceChange(rule && toRecurrence(rule))).toBe(expected);
 });

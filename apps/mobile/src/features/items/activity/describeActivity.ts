@@ -4,6 +4,7 @@ import type { LucideIcon } from "lucide-react-native";
 import Calendar from "lucide-react-native/icons/calendar";
 import Pencil from "lucide-react-native/icons/pencil";
 import Plus from "lucide-react-native/icons/plus";
+import Repeat from "lucide-react-native/icons/repeat";
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import TextAlignStart from "lucide-react-native/icons/text-align-start";
 import Trash from "lucide-react-native/icons/trash";
@@ -11,6 +12,7 @@ import Trash from "lucide-react-native/icons/trash";
 import type { Schemas } from "../../../api/types";
 import { parseApiDate } from "../../../lib/calendarDate";
 import { formatShortDate, formatTime } from "../../../lib/dateFormat";
+import { describeRecurrenceChange } from "../../../lib/recurrence/describeRecurrence";
 import { quoteTitle } from "../showUndoToast";
 
 export type ActivityEntry = Schemas["ActivityEntry"];
@@ -73,6 +75,8 @@ function describeChange(entry: ActivityEntry, noun: string): ActivityPhrase {
     }
     case "schedule":
       return { icon: Calendar, text: describeScheduleChange(before, after) };
+    case "recurrence":
+      return { icon: Repeat, text: describeRecurrenceChange(after.recurrence ?? null) };
     default:
       return { icon: Pencil, text: `changed this ${noun}` };
   }

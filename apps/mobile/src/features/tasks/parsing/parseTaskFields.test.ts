@@ -94,3 +94,11 @@ test.each([
   expect(countCodePoints(title)).toBeLessThanOrEqual(LIMITS.taskTitle);
   expect(description).toBe(text);
 });
+
+test("a repeat phrase gives the rule and the first due date", () => {
+  expect(parseText("@Ben send the invoice every month on the 1st")).toMatchObject({
+    title: "Send the invoice",
+    repeatRule: "FREQ=MONTHLY;BYMONTHDAY=1",
+    dueAt: "2027-04-01T00:00:00.000Z",
+  });
+});

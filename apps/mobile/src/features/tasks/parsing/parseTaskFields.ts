@@ -3,6 +3,7 @@ import type { DateContext } from "../../../lib/dateParsing/dateParser";
 import { findDueDate } from "../../../lib/dateParsing/findDueDate";
 import { parseMarkdown } from "../../../lib/markdown";
 import { listMentionIds, replaceMentions, type GetName } from "../../../lib/mentionTokens";
+import { parseRepeatPhrase } from "../../../lib/recurrence/parseRepeatPhrase";
 import { capitalizeTitle, removeRange, splitLongLine } from "./titleText";
 
 const MENTION = "<@[^>]+>(?!['’]s)";
@@ -21,7 +22,7 @@ const REQUEST_SUFFIX = /(?:[ ,]+(?:please|pls|plz)|[,.?!] ?(?:thanks|thank you|t
 export type ParsedTaskFields = Pick<
   Task,
   "title" | "description" | "assigneeId" | "dueAt" | "dueAllDay"
->;
+> & { repeatRule?: string };
 
 export interface MessageContext extends DateContext {
   getName: GetName;
@@ -39,7 +40,8 @@ export function parseTaskFields(body: string, context: MessageContext): ParsedTa
 
   // The address and courtesies are extracted twice, because they stand on either side of the date.
   const dated = extractRequest(firstLine.replace(/\s+/g, " ").trim());
-  const due = findDueDate([dated.request, ...otherLines].join("\n"), context);
+  const repeat = parseRepeatPhrase(dated.request, context);
+  const due = repeat ?? findDueDate([dated.request, ...otherLines].join("\n"), context);
   const isDateInTitle = due !== undefined && due.endIndex <= dated.request.length;
   const { request, address } = isDateInTitle
     ? extractRequest(removeRange(dated.request, due.startIndex, due.endIndex))
@@ -57,6 +59,7 @@ export function parseTaskFields(body: string, context: MessageContext): ParsedTa
     assigneeId: mentionIds.find(context.canBeAssigned) ?? null,
     dueAt: due?.dueAt ?? null,
     dueAllDay: due?.dueAllDay ?? false,
+    repeatRule: repeat?.rule,
   };
 }
 
