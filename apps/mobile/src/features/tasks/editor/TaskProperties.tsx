@@ -4,19 +4,21 @@ import Flag from "lucide-react-native/icons/flag";
 import Layers from "lucide-react-native/icons/layers";
 import Palette from "lucide-react-native/icons/palette";
 import Plus from "lucide-react-native/icons/plus";
+import Repeat from "lucide-react-native/icons/repeat";
 import Stamp from "lucide-react-native/icons/stamp";
 import User from "lucide-react-native/icons/user";
 import UserCheck from "lucide-react-native/icons/user-check";
 import { Fragment, type ReactElement } from "react";
 
 import { useUser } from "../../../client/hooks/useUser";
+import { describeRecurrence } from "../../../lib/recurrence/describeRecurrence";
 import { getFirstName } from "../../../lib/text";
 import { DEFAULT_ITEM_COLOR, ITEM_COLORS } from "../../../theme/palettes";
 import { Dot } from "../../../ui/Dot";
 import { showActionSheet } from "../../../ui/overlays/showActionSheet";
 import { PropertyChip, PropertyChipGroup } from "../../../ui/PropertyChip";
 import { useNow } from "../../../ui/useNow";
-import { isOverdue } from "../dueDate";
+import { getDueDate, isOverdue } from "../dueDate";
 import { formatDueDate } from "../formatDueDate";
 import { AssigneeChip, PriorityChip, SectionChip, StatusChip } from "../properties/PropertyChips";
 import type { TaskStatus } from "../taskLabels";
@@ -52,6 +54,12 @@ function DueChip({ values, onPress }: ValueChipProps) {
       onPress={onPress}
     />
   );
+}
+
+function RepeatChip({ values: { recurrence, dueAt }, onPress }: ValueChipProps) {
+  const startDate = getDueDate(toDueFields(dueAt)) ?? new Date();
+  const description = recurrence && describeRecurrence(recurrence, startDate);
+  return <PropertyChip label="Repeat" value={description} icon={Repeat} onPress={onPress} />;
 }
 
 function ColorChip({ values: { color }, onPress }: ValueChipProps) {
@@ -92,6 +100,13 @@ function useProperties(editor: TaskEditorState, actions: ReturnType<typeof usePr
       isShown: isNew || values.dueAt !== null,
       onPress: actions.editDueDate,
       chip: <DueChip {...getValueChipProps(actions.editDueDate)} />,
+    },
+    {
+      label: "Repeat",
+      icon: Repeat,
+      isShown: values.recurrence !== null,
+      onPress: actions.editRecurrence,
+      chip: <RepeatChip {...getValueChipProps(actions.editRecurrence)} />,
     },
     {
       label: "Priority",

@@ -13,6 +13,7 @@ export interface TaskFormValues extends Pick<
   | "description"
   | "status"
   | "assigneeId"
+  | "recurrence"
   | "priority"
   | "sectionId"
   | "color"
@@ -38,6 +39,7 @@ export function toFormValues(task: Partial<Task>, ownerId: string): TaskFormValu
     status: task.status ?? "created",
     assigneeId: task.assigneeId ?? null,
     dueAt: parseDueFields(task),
+    recurrence: task.recurrence ?? null,
     priority: task.priority ?? "medium",
     sectionId: task.sectionId ?? null,
     color: task.color ?? DEFAULT_ITEM_COLOR,

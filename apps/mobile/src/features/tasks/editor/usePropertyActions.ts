@@ -6,8 +6,10 @@ import { usePermissions } from "../../../client/hooks/useSession";
 import { ITEM_COLORS } from "../../../theme/palettes";
 import { pickOption } from "../../../ui/overlays/pickOption";
 import { showToast } from "../../../ui/overlays/showToast";
+import { pickRecurrence } from "../../items/repeat/pickRecurrence";
 import { toPersonOptions } from "../../people/personOptions";
 import { pickPerson } from "../../people/pickPerson";
+import { getDueDate } from "../dueDate";
 import { applyDueChoice } from "../dueDateSheet/dueChoice";
 import { pickDueDate } from "../dueDateSheet/pickDueDate";
 import { pickAssignee, pickPriority, pickSection } from "../properties/pickProperties";
@@ -39,6 +41,11 @@ export function usePropertyActions(editor: TaskEditorState) {
     const due = toDueFields(values.dueAt);
     const choice = await pickDueDate({ due });
     if (choice) changeProperties({ dueAt: parseDueFields(applyDueChoice(due, choice)) });
+  }
+
+  async function editRecurrence() {
+    const startDate = getDueDate(toDueFields(values.dueAt)) ?? new Date();
+    changeIfPicked("recurrence", await pickRecurrence({ recurrence: values.recurrence, startDate }));
   }
 
   async function editColor() {
@@ -78,6 +85,7 @@ export function usePropertyActions(editor: TaskEditorState) {
     editSection: async () =>
       changeIfPicked("sectionId", await pickSection(client, sessionId, values.sectionId)),
     editDueDate,
+    editRecurrence,
     editColor,
     editApprover,
     askForApproval,
