@@ -41,7 +41,10 @@ defineScene("repeat-custom-weekly", LAUNCH, async (page) => {
 
 defineScene("repeat-custom-monthly", LAUNCH, async (page) => {
   await openCustomSheet(page);
-  await page.getByRole("tablist", { name: "Repeat by" }).getByRole("tab", { name: "Month" }).click();
+  await page
+    .getByRole("tablist", { name: "Repeat by" })
+    .getByRole("tab", { name: "Month" })
+    .click();
   await chooseOption(page, "On", "A weekday");
   await chooseOption(page, "Ends", "After a number of times");
 });

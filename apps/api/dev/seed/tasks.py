@@ -17,6 +17,7 @@ from threadwork.chat.models import Message
 from threadwork.chat.sending import send_message
 from threadwork.checklists.items import ItemInput
 from threadwork.checklists.services import update_subtasks
+from threadwork.core.recurrence.rules import WEEKDAY_CODES
 from threadwork.files.uploads import upload_file
 from threadwork.tasks.discussions import select_discussion_ids
 from threadwork.tasks.models import Section, Task
@@ -47,7 +48,8 @@ class SeedTask(NamedTuple):
     color: str = BLUE
     description: str = ""
     needs_approval: bool = False
-    repeat_rule: str | None = None
+    # Repeats on the weekday of its due date, at this interval.
+    repeat_weeks: int | None = None
     # One that starts with DONE_PREFIX is ticked.
     subtasks: tuple[str, ...] = ()
     # Each is "author: text". A text that starts with REPLY_PREFIX replies to the comment before
@@ -82,7 +84,7 @@ TASKS = {
                  subtasks=("[x] New plans", "Refund policy", "Inviting guests")),
         SeedTask(get_past_time(10, "10:30"), "dana>dana", "Schedule the newsletter",
                  "created", "medium", "Press", 8, color=AMBER,
-                 repeat_rule="FREQ=WEEKLY;INTERVAL=2"),
+                 repeat_weeks=2),
         SeedTask(get_past_time(10, "10:35"), "ana>ben", "Get legal's sign-off on the terms",
                  "completed", "high", None, -1),
         SeedTask(get_past_time(6, "13:56"), "ana>chen", "Fix 3-D Secure in Safari",
@@ -130,7 +132,7 @@ TASKS = {
         SeedTask(get_past_time(7, "10:00"), "gael>gael", "Design the 404 page",
                  "created", "low", "Design", color=VIOLET),
         SeedTask(get_past_time(2, "13:30"), "dana", "Write three customer stories",
-                 "created", "medium", "Content", 13, color=AMBER, repeat_rule="FREQ=MONTHLY"),
+                 "created", "medium", "Content", 13, color=AMBER, repeat_weeks=4),
         SeedTask(get_past_time(2, "13:40"), "gael>gael", "About page layout",
                  "pending", "medium", "Design", 4, color=VIOLET, needs_approval=True),
     ],
@@ -187,6 +189,10 @@ def _create_task(studio: Studio, session_id: UUID, task_id: UUID, seed: SeedTask
     due_at = None
     if seed.due_in_days is not None:
         due_at = get_past_time(-seed.due_in_days, seed.due_time or "00:00")
+    recurrence = None
+    if due_at and seed.repeat_weeks:
+        rule = f"FREQ=WEEKLY;INTERVAL={seed.repeat_weeks};BYDAY={WEEKDAY_CODES[due_at.weekday()]}"
+        recurrence = {"rule": rule, "timeZone": "UTC"}
     create_task(
         user=studio.users[creator_key],
         session_id=session_id,
@@ -200,7 +206,7 @@ def _create_task(studio: Studio, session_id: UUID, task_id: UUID, seed: SeedTask
         assignee_id=studio.users[assignee_key].id if assignee_key else None,
         due_at=due_at,
         due_all_day=seed.due_time is None,
-        recurrence=seed.repeat_rule and {"rule": seed.repeat_rule, "timeZone": "UTC"},
+        recurrence=recurrence,
         needs_approval=seed.needs_approval,
     )
     if seed.subtasks:

@@ -280,3 +280,13 @@ def test_activity_records_a_change_of_the_rule(task):
         {"recurrence": task.recurrence},
         {"recurrence": None},
     )
+
+
+def test_occurrence_without_a_card_is_erased(task):
+    add_subtasks(task, "Hours")
+    next_task = complete_task(task)
+    delete_row(next_task)
+
+    create_client(task.creator).delete(f"/trash/{next_task.id}")
+
+    assert list(Task.with_trash.all()) == [task]

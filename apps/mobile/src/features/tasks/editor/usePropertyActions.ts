@@ -45,7 +45,10 @@ export function usePropertyActions(editor: TaskEditorState) {
 
   async function editRecurrence() {
     const startDate = getDueDate(toDueFields(values.dueAt)) ?? new Date();
-    changeIfPicked("recurrence", await pickRecurrence({ recurrence: values.recurrence, startDate }));
+    changeIfPicked(
+      "recurrence",
+      await pickRecurrence({ recurrence: values.recurrence, startDate }),
+    );
   }
 
   async function editColor() {
