@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 
-import { defineScene, expect, goOffline, type TestUser } from "../support";
+import { defineScene, expect, goOffline, pressButton, type TestUser } from "../support";
 import { fillDateField, openCalendar, selectCalendarMode } from "../support/calendar";
 
 const LAUNCH = { user: "Ana", session: "Q3 Launch" } as const;
@@ -27,7 +27,18 @@ async function goToReviewDay(page: Page) {
 async function openReview(page: Page) {
   await goToReviewDay(page);
   await page.getByRole("button", { name: /^Go \/ no-go review/ }).click();
-  await expect(page.getByRole("heading", { name: "Event" })).toBeVisible();
+  await expect(page.getByRole("heading", { name: "Activity" })).toBeVisible();
+}
+
+async function openReviewEditor(page: Page) {
+  await openReview(page);
+  await pressButton(page, "Edit event");
+  await expect(page.getByRole("heading", { name: "Edit event" })).toBeVisible();
+}
+
+async function openAgenda(page: Page) {
+  await openCalendar(page);
+  await selectCalendarMode(page, "Agenda");
 }
 
 defineScene("calendar-month", LAUNCH, goToReviewDay);
@@ -36,9 +47,35 @@ for (const mode of ["Week", "Day"] as const) {
   defineScene(`calendar-${mode.toLowerCase()}`, LAUNCH, async (page) => {
     await goToReviewDay(page);
     await selectCalendarMode(page, mode);
-    await page.getByRole("button", { name: /^Stand-up/ }).scrollIntoViewIfNeeded();
+    await page
+      .getByRole("button", { name: /^Stand-up/ })
+      .first()
+      .scrollIntoViewIfNeeded();
   });
 }
+
+defineScene("calendar-agenda", LAUNCH, async (page) => {
+  await openAgenda(page);
+  await expect(page.getByRole("heading", { name: "Overdue" })).toBeVisible();
+  await expect(page.getByRole("button", { name: /^Pricing workshop/ })).toBeAttached();
+});
+
+defineScene("calendar-agenda-scrolled", LAUNCH, async (page) => {
+  await openAgenda(page);
+  await page.getByRole("button", { name: /^Pricing workshop/ }).hover();
+  await page.mouse.wheel(0, 1100);
+  await expect(page.getByRole("button", { name: "Today", exact: true })).toBeVisible();
+});
+
+defineScene("calendar-agenda-empty", { user: "Ana", session: "Brand refresh" }, async (page) => {
+  await openAgenda(page);
+  await expect(page.getByText("Nothing planned")).toBeVisible();
+});
+
+defineScene("calendar-agenda-error", { ...LAUNCH, fail: EVENTS_ENDPOINT }, async (page) => {
+  await openAgenda(page);
+  await expect(page.getByRole("button", { name: "Retry" })).toBeVisible();
+});
 
 defineScene("calendar-go-to-day", LAUNCH, async (page) => {
   await openCalendar(page);
@@ -67,10 +104,25 @@ defineScene("calendar-error", { ...LAUNCH, fail: EVENTS_ENDPOINT }, async (page)
 
 defineScene("event", LAUNCH, openReview);
 
+defineScene("event-editor", LAUNCH, openReviewEditor);
+
+defineScene("event-reminder", LAUNCH, async (page) => {
+  await openReviewEditor(page);
+  await page.getByRole("button", { name: /^Reminder: / }).click();
+  await expect(page.getByRole("radio", { name: "No reminder" })).toBeInViewport();
+});
+
+defineScene("event-scope", LAUNCH, async (page) => {
+  await openReview(page);
+  await pressButton(page, "More actions");
+  await pressButton(page, "Delete event");
+  await expect(page.getByRole("radio", { name: "All events" })).toBeInViewport();
+});
+
 defineScene("event-offline", LAUNCH, async (page) => {
   await openReview(page);
   await goOffline(page);
-  await expect(page.getByRole("switch", { name: "All day" })).toBeHidden();
+  await expect(page.getByRole("button", { name: "Edit event" })).toBeHidden();
 });
 
 defineScene("event-invalid", LAUNCH, async (page) => {
@@ -112,7 +164,7 @@ defineScene("calendar-archived-day", ARCHIVED, async (page) => {
 
 defineScene("event-read-only", ARCHIVED, async (page) => {
   await page.getByRole("button", { name: /^Event: Keynote/ }).click();
-  await expect(page.getByRole("heading", { name: "Event" })).toBeVisible();
+  await expect(page.getByRole("heading", { name: /^Keynote/ })).toBeVisible();
 });
 
 defineScene("event-and-checklist-cards", LAUNCH, async (page) => {

@@ -61,12 +61,14 @@ defineSharedScene("edit-conflict", createTask, async (page, { dana, id }) => {
 });
 
 defineSharedScene("edit-conflict-long", createEvent, async (page, { dana, id }) => {
+  await pressButton(page, "Edit event");
   await fillField(page, "Notes", [...AGENDA, "Book the room"].join("\n"));
   await dana.api.patch(`/events/${id}`, { notes: [...AGENDA, "Invite legal"].join("\n") });
   await saveAndWaitFor(page, "Dana changed the notes too");
 });
 
 defineSharedScene("edit-conflict-schedule", createEvent, async (page, { dana, id }) => {
+  await pressButton(page, "Edit event");
   await page.getByRole("switch", { name: "All day" }).click();
   const schedule = { startAt: "2027-07-12T13:00:00Z", endAt: "2027-07-12T14:00:00Z" };
   await dana.api.patch(`/events/${id}`, schedule);

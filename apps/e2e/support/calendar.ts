@@ -2,13 +2,16 @@ import { expect, type Page } from "@playwright/test";
 
 export async function openCalendar(page: Page): Promise<void> {
   await page.getByRole("tab", { name: "Calendar" }).click();
-  await expect(page.getByRole("button", { name: "Today", exact: true })).toBeVisible();
+  const modeControl = page
+    .getByRole("tab", { name: "Agenda" })
+    .or(page.getByRole("button", { name: /^View: (Agenda|Month|Week|Day)$/ }));
+  await expect(modeControl).toBeVisible();
 }
 
 /** The modes are tabs on a wide phone, and a menu on a narrow one. */
 export async function selectCalendarMode(
   page: Page,
-  mode: "Month" | "Week" | "Day",
+  mode: "Agenda" | "Month" | "Week" | "Day",
 ): Promise<void> {
   const menuButton = page.getByRole("button", { name: /^View: / });
   if (await menuButton.isVisible()) await menuButton.click();

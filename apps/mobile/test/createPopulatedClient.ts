@@ -1,6 +1,7 @@
 import { buildFeedEntry, buildFeedPage } from "./buildFeedEntry";
 import { buildTrashEntry } from "./buildTrashEntry";
 import { createTestClient } from "./createTestClient";
+import { buildEvent } from "./eventFactories";
 import {
   ACCOUNT_ID,
   buildItem,
@@ -23,7 +24,7 @@ const label = { id: "label-1", accountId: ACCOUNT_ID, name: "Marketing", color: 
 export const team = { id: "team-1", accountId: ACCOUNT_ID, name: "Design", memberIds: [USER_ID] };
 const section = buildItem({ name: "Website", order: 0 });
 export const task = buildTask({ assigneeId: USER_ID, dueAt: NOW, needsApproval: true });
-export const event = buildItem({
+export const event = buildEvent({
   title: "Kickoff",
   notes: "",
   startAt: NOW,

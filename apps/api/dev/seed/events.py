@@ -18,6 +18,11 @@ class SeedEvent(NamedTuple):
     hours: str | None = None
     day_count: int = 1
     notes: str = ""
+    location: str = ""
+    # An RRULE, in UTC.
+    rule: str | None = None
+    attendees: tuple[str, ...] = ()
+    reminder_minutes: int | None = None
 
 
 # fmt: off
@@ -26,13 +31,18 @@ EVENTS = {
         SeedEvent(get_past_time(34, "10:10"), "ana", "Kickoff", -33, "10:00-11:30"),
         SeedEvent(get_past_time(27, "10:30"), "ben", "Beta week", -18, day_count=5),
         SeedEvent(get_past_time(20, "09:40"), "chen", "Pairing with support", -17, "13:00-15:00"),
-        SeedEvent(get_past_time(20, "09:45"), "ana", "Weekly check-in", -6, "09:00-09:30"),
+        SeedEvent(get_past_time(20, "09:45"), "ana", "Weekly check-in", -6, "09:00-09:30",
+                  rule="FREQ=WEEKLY"),
         SeedEvent(get_past_time(17, "11:55"), "dana", "Press briefing", -3, "15:00-15:45",
                   notes="Under embargo. Twenty minutes of demo, then questions."),
         SeedEvent(get_past_time(13, "15:30"), "ben", "Pricing workshop", 0, "10:00-11:30",
                   notes="Decide the annual discount."),
-        SeedEvent(get_past_time(13, "15:35"), "chen", "Checkout demo", 0, "11:00-12:00"),
-        SeedEvent(get_past_time(10, "10:40"), "dana", "Tour recording", 1, "13:00-16:00"),
+        SeedEvent(get_past_time(13, "15:35"), "chen", "Checkout demo", 0, "11:00-12:00",
+                  location="meet.example.com/checkout", attendees=("ana", "chen")),
+        SeedEvent(get_past_time(13, "15:40"), "ben", "Call with the Sydney reseller", 0,
+                  "23:00-23:45", location="meet.example.com/reseller"),
+        SeedEvent(get_past_time(10, "10:40"), "dana", "Tour recording", 1, "13:00-16:00",
+                  location="Studio, 2nd floor", attendees=("ana", "dana")),
         SeedEvent(get_past_time(10, "10:45"), "ana", "Launch day", 8),
         SeedEvent(get_past_time(10, "10:50"), "ana", "Launch party", 8, "18:00-22:00",
                   notes="Top floor of the Canal House. Partners are welcome."),
@@ -43,7 +53,10 @@ EVENTS = {
         SeedEvent(get_past_time(4, "10:20"), "ana", "Retrospective", 14, "15:00-16:00"),
         SeedEvent(get_past_time(2, "11:05"), "ben", "Partner call", 5, "14:30-16:00"),
         SeedEvent(get_recent_time(30), "dana", "Go / no-go review", 5, "14:00-15:00",
-                  notes="Each lead gives a yes or a no: checkout, pricing, press and support."),
+                  notes="Each lead gives a yes or a no: checkout, pricing, press and support. "
+                        "Dial in at meet.example.com/launch",
+                  location="12 Example Street, Lisbon", rule="FREQ=WEEKLY;INTERVAL=2;COUNT=4",
+                  attendees=("ana", "ben", "dana"), reminder_minutes=15),
     ],
     "website": [
         SeedEvent(get_past_time(25, "14:50"), "dana", "Usability tests", -20, day_count=2),
@@ -77,4 +90,8 @@ def _create_seed_event(studio: Studio, session_key: str, event: SeedEvent) -> No
         end_at=end_at,
         all_day=event.hours is None,
         notes=event.notes,
+        location=event.location,
+        recurrence={"rule": event.rule, "timeZone": "UTC"} if event.rule else None,
+        attendee_ids=[studio.users[name].id for name in event.attendees],
+        reminder_minutes=event.reminder_minutes,
     )

@@ -1,25 +1,26 @@
-import { startOfDay } from "date-fns/startOfDay";
-import { useEffect, useMemo, useState } from "react";
+import { useEffect, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import type { CalendarEvent, Task } from "../../api/types";
 import { useIsOffline } from "../../client/hooks/useClient";
-import { getFirstDayOfWeek } from "../../lib/deviceLocale";
 import { Banner } from "../../ui/Banner";
 import { ListSkeleton } from "../../ui/ListSkeleton";
 import { LoadState } from "../../ui/LoadState";
 import { useNow } from "../../ui/useNow";
+import { AgendaMode } from "./agenda/AgendaMode";
 import { CalendarToolbar } from "./CalendarToolbar";
 import { filterByDay, listEntries } from "./entries";
 import type { ModeProps } from "./modeProps";
 import { MonthMode } from "./MonthMode";
-import { getVisibleRange, type CalendarMode, type CalendarRange } from "./periods";
+import type { CalendarRange } from "./periods";
 import { TimelineMode } from "./TimelineMode";
+import { TodayButton } from "./TodayButton";
+import { useCalendarPosition } from "./useCalendarPosition";
 
 export type { CalendarRange };
 
 export interface CalendarProps {
-  /** Events and tasks outside the visible range are ignored. */
+  /** Outside the visible range, only overdue tasks are shown. */
   events: readonly CalendarEvent[];
   tasks: readonly Task[];
   /** The request for the visible range. */
@@ -36,7 +37,7 @@ export interface CalendarProps {
   getSessionName?: (sessionId: string) => string | undefined;
 }
 
-/** Events and due tasks by month, week and day. The caller loads them. */
+/** Events and due tasks as an agenda, and by month, week and day. The caller loads them. */
 export function Calendar({
   events,
   tasks,
@@ -50,22 +51,12 @@ export function Calendar({
 }: CalendarProps) {
   const now = useNow();
   const isOffline = useIsOffline();
-  const [mode, setMode] = useState<CalendarMode>("month");
-  const [selectedDay, setSelectedDay] = useState(() => startOfDay(now));
+  const position = useCalendarPosition(now);
+  const { period, selectDay } = position;
   const entries = useMemo(() => listEntries(events, tasks), [events, tasks]);
-  const period = { mode, date: selectedDay, weekStartsOn: getFirstDayOfWeek() };
 
-  const { from, to } = getVisibleRange(period);
+  const { from, to } = position.range;
   useEffect(() => onRangeChange({ from, to }), [from, to, onRangeChange]);
-
-  function selectDay(date: Date) {
-    setSelectedDay(startOfDay(date));
-  }
-
-  function showDay(day: Date) {
-    selectDay(day);
-    setMode("day");
-  }
 
   const modeProps: ModeProps = {
     period,
@@ -76,9 +67,46 @@ export function Calendar({
       entry.kind === "event" ? onEventPress(entry.event) : onTaskPress(entry.task),
     onCreateEvent,
   };
-  // The empty agenda of an incomplete month renders the error itself.
-  const isAgendaEmpty = mode === "month" && filterByDay(entries, selectedDay).length === 0;
-  const hasErrorBanner = Boolean(query.error) && (isComplete || !isAgendaEmpty);
+  const isLoading = !isComplete && !query.error;
+  const loadState = <LoadState query={query} skeleton={<ListSkeleton rowCount={3} />} />;
+  // The empty list of an incomplete month renders the error itself.
+  const isDayListEmpty = period.mode === "month" && filterByDay(entries, period.date).length === 0;
+  const hasErrorBanner = Boolean(query.error) && (isComplete || !isDayListEmpty);
+
+  function renderMode() {
+    switch (period.mode) {
+      case "agenda":
+        return (
+          <AgendaMode
+            {...modeProps}
+            key={position.selectionCount}
+            dayCount={position.agendaDayCount}
+            isComplete={isComplete}
+            isLoading={isLoading}
+            getSessionName={getSessionName}
+            onLoadMore={position.extendAgenda}
+            onTopDayChange={position.setAgendaTopDay}
+          />
+        );
+      case "month":
+        return (
+          <MonthMode
+            {...modeProps}
+            getSessionName={getSessionName}
+            loadState={isComplete ? undefined : loadState}
+          />
+        );
+      default:
+        return (
+          <TimelineMode
+            {...modeProps}
+            key={period.mode}
+            isLoading={isLoading}
+            onDayPress={position.openDay}
+          />
+        );
+    }
+  }
 
   return (
     <View style={styles.calendar}>
@@ -94,25 +122,13 @@ export function Calendar({
           action={{ label: "Retry", onPress: () => void query.refetch() }}
         />
       )}
-      <CalendarToolbar period={period} onModeChange={setMode} onDateChange={selectDay} />
-      {mode === "month" ? (
-        <MonthMode
-          {...modeProps}
-          getSessionName={getSessionName}
-          loadState={
-            isComplete ? undefined : (
-              <LoadState query={query} skeleton={<ListSkeleton rowCount={3} />} />
-            )
-          }
-        />
-      ) : (
-        <TimelineMode
-          {...modeProps}
-          key={mode}
-          isLoading={!isComplete && !query.error}
-          onDayPress={showDay}
-        />
-      )}
+      <CalendarToolbar
+        period={position.scrolledPeriod}
+        onModeChange={position.selectMode}
+        onDateChange={selectDay}
+      />
+      {renderMode()}
+      {!position.isTodayVisible && <TodayButton onPress={() => selectDay(now)} />}
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import { isThisYear } from "date-fns/isThisYear";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
@@ -12,6 +13,7 @@ import { shiftPeriod, type CalendarMode, type Period } from "./periods";
 import { pickDay } from "./pickDay";
 
 const MODE_OPTIONS: { value: CalendarMode; label: string }[] = [
+  { value: "agenda", label: "Agenda" },
   { value: "month", label: "Month" },
   { value: "week", label: "Week" },
   { value: "day", label: "Day" },
@@ -19,8 +21,6 @@ const MODE_OPTIONS: { value: CalendarMode; label: string }[] = [
 
 /** In a narrower window, or with large text, the modes move into a menu. */
 const MIN_SEGMENTED_WIDTH = 385;
-/** A longer month title is abbreviated. */
-const MAX_TITLE_LENGTH = 10;
 
 interface CalendarToolbarProps {
   period: Period;
@@ -30,14 +30,16 @@ interface CalendarToolbarProps {
 
 function formatTitle({ mode, date }: Period): string {
   if (mode === "day") return formatDate(date, { weekday: "short", day: "numeric", month: "short" });
-  const title = formatMonth(date);
-  if (title.length <= MAX_TITLE_LENGTH) return title;
-  return formatDate(date, { month: "short", year: "numeric" });
+  return formatDate(
+    date,
+    isThisYear(date) ? { month: "long" } : { month: "short", year: "numeric" },
+  );
 }
 
 export function CalendarToolbar({ period, onModeChange, onDateChange }: CalendarToolbarProps) {
   const { width, fontScale } = useWindowDimensions();
   const ModeControl = width / fontScale < MIN_SEGMENTED_WIDTH ? SelectChip : SegmentedControl;
+  const stepName = period.mode === "agenda" ? "day" : period.mode;
 
   async function goToDay() {
     const day = await pickDay(period);
@@ -53,11 +55,12 @@ export function CalendarToolbar({ period, onModeChange, onDateChange }: Calendar
     <View style={styles.toolbar}>
       <Touchable
         role="button"
+        aria-label={period.mode === "day" ? undefined : formatMonth(period.date)}
         accessibilityHint="Goes to another day"
         accessibilityActions={[
           { name: "activate" },
-          { name: "previous", label: `Previous ${period.mode}` },
-          { name: "next", label: `Next ${period.mode}` },
+          { name: "previous", label: `Previous ${stepName}` },
+          { name: "next", label: `Next ${stepName}` },
         ]}
         onAccessibilityAction={({ nativeEvent }) =>
           handleAccessibilityAction(nativeEvent.actionName)
@@ -75,16 +78,6 @@ export function CalendarToolbar({ period, onModeChange, onDateChange }: Calendar
           {formatTitle(period)}
         </Text>
         <Icon icon={ChevronDown} size={14} color="muted" />
-      </Touchable>
-      <Touchable role="button" onPress={() => onDateChange(new Date())} style={styles.todayButton}>
-        <Text
-          variant="secondary"
-          weight="semibold"
-          color="accent"
-          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-        >
-          Today
-        </Text>
       </Touchable>
       <ModeControl
         label="View"
@@ -109,7 +102,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "flex-start",
     gap: 2,
+    paddingRight: spacing.xs,
   },
   title: { flexShrink: 1 },
-  todayButton: { paddingLeft: 6, paddingRight: 10 },
 });

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
 import { useIsEditable } from "../../client/hooks/useSession";
+import { getOccurrenceTarget } from "../../client/occurrences";
 import type { SessionViewProps } from "../items/sessionViews";
 import { Calendar, type CalendarRange } from "./Calendar";
 import { useCalendarItems } from "./useCalendarItems";
@@ -11,10 +12,10 @@ export function CalendarView({ sessionId }: SessionViewProps) {
   const navigation = useNavigation();
   const isEditable = useIsEditable(sessionId);
   const [range, setRange] = useState<CalendarRange | null>(null);
-  const { events, tasks, query } = useCalendarItems(sessionId, range);
+  const { events, tasks, query, isComplete } = useCalendarItems(sessionId, range);
 
   function openNewEvent(startAt: Date) {
-    navigation.navigate("Event", { sessionId, startAt: startAt.toISOString() });
+    navigation.navigate("EventEditor", { sessionId, startAt: startAt.toISOString() });
   }
 
   return (
@@ -22,9 +23,9 @@ export function CalendarView({ sessionId }: SessionViewProps) {
       events={events}
       tasks={tasks}
       query={query}
-      isComplete={query.isSuccess}
+      isComplete={isComplete}
       onRangeChange={setRange}
-      onEventPress={(event) => navigation.navigate("Event", { sessionId, eventId: event.id })}
+      onEventPress={(event) => navigation.navigate("Event", getOccurrenceTarget(event))}
       onTaskPress={(task) => navigation.navigate("Task", { sessionId, taskId: task.id })}
       onCreateEvent={isEditable ? openNewEvent : undefined}
     />

@@ -2,92 +2,54 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { LIMITS } from "../../api/generated/limits";
-import type { CalendarEvent } from "../../api/types";
-import { useClient, useIsOffline } from "../../client/hooks/useClient";
+import { useIsOffline } from "../../client/hooks/useClient";
 import { usePermissions, useSessionValue } from "../../client/hooks/useSession";
-import { createEvent, deleteEvent, updateEvent } from "../../client/mutations/events";
-import { playHaptic } from "../../platform/haptics";
+import { isRepeating } from "../../client/occurrences";
 import { spacing } from "../../theme/tokens";
 import { FormScreen } from "../../ui/FormScreen";
 import { FormTextField } from "../../ui/FormTextField";
-import { Text } from "../../ui/Text";
 import { EditorBanner } from "../items/editing/EditorBanner";
-import { ItemMenuButton } from "../items/ItemMenuButton";
-import { useItemEditor } from "../items/useItemEditor";
-import { renderLinkPreview, TextWithLinks } from "../links/TextWithLinks";
-import { toFieldConflict } from "./eventConflicts";
-import {
-  getChanges,
-  getEndError,
-  parseEvent,
-  serializeEvent,
-  type EventValues,
-} from "./eventValues";
+import { isSameValue } from "../items/editing/editState";
+import { EventOptionFields } from "./EventOptionFields";
+import type { Schedule } from "./eventValues";
 import { ScheduleFields } from "./ScheduleFields";
+import { moveSchedule } from "./seriesEdits";
+import { useEventEditor, type EventEditorOptions } from "./useEventEditor";
 
-interface EventEditorProps {
-  sessionId: string;
-  /** Undefined for a new event. */
-  event: CalendarEvent | undefined;
-  newEventValues: EventValues;
+interface EventEditorProps extends Omit<EventEditorOptions, "isDeleted"> {
   /** Set once the event is deleted. It replaces the editor unless there are unsaved changes. */
   deletedScreen?: ReactElement;
 }
 
-/** ScheduleFields already displays the error, so an invalid `schedule` only adds a haptic. */
-function validateSchedule({ schedule }: EventValues): boolean {
-  const isValid = getEndError(schedule) === undefined;
-  if (!isValid) playHaptic("error");
-  return isValid;
-}
-
-export function EventEditor({ sessionId, event, newEventValues, deletedScreen }: EventEditorProps) {
-  const client = useClient();
+export function EventEditor({ deletedScreen, ...options }: EventEditorProps) {
+  const { sessionId, event } = options;
   const { canEdit } = usePermissions(sessionId);
   const sessionName = useSessionValue(sessionId, (session) => session?.name);
   const isOffline = useIsOffline();
   const isEditable = canEdit && !isOffline;
-  const editor = useItemEditor({
-    noun: "event",
-    item: event,
+  const { editor, saveAndClose } = useEventEditor({
+    ...options,
     isDeleted: deletedScreen !== undefined,
-    newItemValues: newEventValues,
-    toValues: parseEvent,
-    getChanges,
-    toFieldConflict,
-    listTexts: ({ title, notes }) => [title, notes],
-    create: (id, newValues) => createEvent(client, sessionId, { id, ...serializeEvent(newValues) }),
-    update: (id, changes) => updateEvent(client, id, changes),
-    shouldSave: validateSchedule,
-    errorFieldNames: ["title", "notes"],
   });
-  const { itemId, form, values, hasChanges, isSaving, saveAndClose, closeEditor } = editor;
+  const { form, values, hasChanges, isSaving } = editor;
 
-  async function deleteAndClose() {
-    await deleteEvent(client, itemId);
-    closeEditor();
+  function setSchedule(schedule: Schedule) {
+    // A stored rule moves on saving, and only if more than this occurrence changes.
+    const hasStoredRule =
+      event && isRepeating(event) && isSameValue(values.recurrence, event.recurrence);
+    editor.setValues(hasStoredRule ? { schedule } : moveSchedule(values, schedule));
   }
 
-  if (deletedScreen && !hasChanges) return deletedScreen;
+  if (deletedScreen && !hasChanges && !isSaving) return deletedScreen;
   return (
     <FormScreen
-      title={event ? "Event" : "New event"}
+      title={event ? "Edit event" : "New event"}
       subtitle={sessionName}
       isPadded={false}
       onSave={canEdit ? () => void saveAndClose() : undefined}
       isSaving={isSaving}
       isSaveDisabled={isOffline || (event !== undefined && !hasChanges)}
       banner={<EditorBanner sessionId={sessionId} editor={editor} canEdit={canEdit} />}
-      actions={
-        event &&
-        !deletedScreen && (
-          <ItemMenuButton
-            kind="event"
-            item={event}
-            onDelete={isEditable ? deleteAndClose : undefined}
-          />
-        )
-      }
     >
       <FormTextField
         control={form.control}
@@ -97,38 +59,36 @@ export function EventEditor({ sessionId, event, newEventValues, deletedScreen }:
         variant="title"
         requiredMessage="Give the event a title."
         maxLength={LIMITS.eventTitle}
-        autoFocus={!event}
+        autoFocus={!event && !options.isCopy}
         readOnly={!isEditable}
         style={styles.title}
       />
-      <ScheduleFields
-        schedule={values.schedule}
-        onChange={(schedule) => editor.setValues({ schedule })}
+      <ScheduleFields schedule={values.schedule} onChange={setSchedule} isDisabled={!isEditable} />
+      <EventOptionFields
+        sessionId={sessionId}
+        values={values}
+        recurrenceError={form.formState.errors.recurrence?.message}
+        onChange={editor.setValues}
         isDisabled={!isEditable}
       />
-      <View style={styles.notes}>
-        {isEditable ? (
-          <FormTextField
-            control={form.control}
-            name="notes"
-            label="Notes"
-            renderPreview={renderLinkPreview}
-            placeholder="Agenda, place or a link to the call"
-            multiline
-            maxLength={LIMITS.eventNotes}
-          />
-        ) : (
-          <>
-            <Text variant="secondary" weight="semibold" color="secondary">
-              Notes
-            </Text>
-            <TextWithLinks
-              selectable
-              text={values.notes || "None"}
-              color={values.notes ? "text" : "muted"}
-            />
-          </>
-        )}
+      <View style={styles.texts}>
+        <FormTextField
+          control={form.control}
+          name="location"
+          label="Location"
+          placeholder="An address, a room or a call link"
+          maxLength={LIMITS.eventLocation}
+          readOnly={!isEditable}
+        />
+        <FormTextField
+          control={form.control}
+          name="notes"
+          label="Notes"
+          placeholder="Agenda, or what to bring"
+          multiline
+          maxLength={LIMITS.eventNotes}
+          readOnly={!isEditable}
+        />
       </View>
     </FormScreen>
   );
@@ -136,5 +96,5 @@ export function EventEditor({ sessionId, event, newEventValues, deletedScreen }:
 
 const styles = StyleSheet.create({
   title: { paddingVertical: spacing.sm, paddingHorizontal: spacing.gutter },
-  notes: { gap: 6, paddingTop: spacing.xl, paddingHorizontal: spacing.gutter },
+  texts: { gap: spacing.lg, paddingTop: spacing.xl, paddingHorizontal: spacing.gutter },
 });

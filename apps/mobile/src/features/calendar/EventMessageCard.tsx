@@ -1,45 +1,45 @@
 import { useNavigation } from "@react-navigation/native";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
-import { useItem } from "../../client/hooks/useContent";
 import { formatDate, formatLongDate } from "../../lib/dateFormat";
-import { createStyles } from "../../theme/createStyles";
-import { COMPACT_FONT_SCALE } from "../../theme/tokens";
+import { describeRecurrenceShort } from "../../lib/recurrence/describeRecurrence";
+import { spacing } from "../../theme/tokens";
 import { Card } from "../../ui/Card";
 import { Text } from "../../ui/Text";
 import { ItemCardPlaceholder } from "../items/ItemPlaceholders";
 import type { MessageCardProps } from "../items/messageCard";
+import { AttendeeAvatars } from "./AttendeeAvatars";
+import { DateTile } from "./DateTile";
 import { createEventEntry } from "./entries";
 import { countDays, formatSchedule } from "./entryText";
+import { formatShortLocation } from "./eventLinks";
+import { useEventOccurrence } from "./useEventOccurrence";
 
-/** An event's card in the chat, rendered from the content cache. */
+/** An event's card in the chat. A series shows its next occurrence, or its first if that is unknown. */
 export function EventMessageCard({ sessionId, itemId, onLongPress }: MessageCardProps) {
-  const styles = useStyles();
   const navigation = useNavigation();
-  const state = useItem(sessionId, "event", itemId);
-  if (!state.item) {
+  const state = useEventOccurrence(sessionId, itemId);
+  const event = state.event ?? (state.query.isPending ? undefined : state.series);
+  if (!event || itemId === null) {
     return <ItemCardPlaceholder kind="event" state={state} onLongPress={onLongPress} />;
   }
 
-  const entry = createEventEntry(state.item);
+  const entry = createEventEntry(event);
   const schedule = formatSchedule(entry);
   const weekday = formatDate(entry.start, { weekday: "short" });
-  const tileProps = { color: "event", maxFontSizeMultiplier: COMPACT_FONT_SCALE } as const;
+  const details = [
+    event.recurrence && describeRecurrenceShort(event.recurrence),
+    formatShortLocation(event.location),
+  ].filter(Boolean);
+  const label = [entry.title, formatLongDate(entry.start), schedule, ...details].join(", ");
   return (
     <Card
-      accessibilityLabel={`Event: ${entry.title}, ${formatLongDate(entry.start)}, ${schedule}`}
-      onPress={() => navigation.navigate("Event", { sessionId, eventId: entry.id })}
+      accessibilityLabel={`Event: ${label}`}
+      onPress={() => navigation.navigate("Event", { sessionId, eventId: itemId })}
       onLongPress={onLongPress}
       style={styles.card}
     >
-      <View style={styles.tile}>
-        <Text {...tileProps} weight="bold" style={styles.month}>
-          {formatDate(entry.start, { month: "short" })}
-        </Text>
-        <Text {...tileProps} variant="header">
-          {String(entry.start.getDate())}
-        </Text>
-      </View>
+      <DateTile date={entry.start} />
       <View style={styles.texts}>
         <Text weight="semibold" numberOfLines={2}>
           {entry.title}
@@ -47,21 +47,18 @@ export function EventMessageCard({ sessionId, itemId, onLongPress }: MessageCard
         <Text variant="secondary" color="muted">
           {countDays(entry) === 1 ? `${weekday} · ${schedule}` : schedule}
         </Text>
+        {details.length > 0 && (
+          <Text variant="secondary" color="muted" numberOfLines={1}>
+            {details.join(" · ")}
+          </Text>
+        )}
       </View>
+      <AttendeeAvatars userIds={event.attendeeIds} maxCount={1} size={22} hasOverflowCount />
     </Card>
   );
 }
 
-const useStyles = createStyles(({ radius, spacing, tones }) => ({
+const styles = StyleSheet.create({
   card: { flexDirection: "row", alignItems: "center", gap: spacing.md, paddingVertical: 10 },
-  tile: {
-    minWidth: 42,
-    alignItems: "center",
-    padding: spacing.xs,
-    paddingBottom: 2,
-    borderRadius: radius.input,
-    backgroundColor: tones.event.background,
-  },
-  month: { fontSize: 11, lineHeight: 13, textTransform: "uppercase" },
   texts: { flex: 1 },
-}));
+});

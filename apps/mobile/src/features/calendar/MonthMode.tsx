@@ -11,7 +11,7 @@ import { IconTile } from "../../ui/IconTile";
 import { ListRow } from "../../ui/ListRow";
 import { RecyclerList } from "../../ui/RecyclerList";
 import { Text } from "../../ui/Text";
-import { AgendaRow } from "./AgendaRow";
+import { AgendaRow } from "./agenda/AgendaRow";
 import { filterByDay } from "./entries";
 import { getDefaultStart } from "./eventValues";
 import type { ModeProps } from "./modeProps";
@@ -84,6 +84,7 @@ export function MonthMode({
           <AgendaRow
             entry={item}
             day={selectedDay}
+            now={now}
             sessionName={getSessionName?.(item.sessionId)}
             onPress={onEntryPress}
           />

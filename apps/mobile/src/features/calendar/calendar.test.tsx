@@ -1,24 +1,18 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { createTestClient } from "../../../test/createTestClient";
-import { buildItem, buildPage, buildSession, SESSION_ID } from "../../../test/factories";
+import { buildEvent } from "../../../test/eventFactories";
+import { buildPage, buildSession, SESSION_ID } from "../../../test/factories";
 import { renderInScreen } from "../../../test/renderApp";
+import { useCalendarModeStore } from "./calendarModeStore";
 import { CalendarView } from "./CalendarView";
+import { EventEditorScreen } from "./EventEditorScreen";
 import { EventScreen } from "./EventScreen";
 
 const EVENTS_PATH = `/sessions/${SESSION_ID}/events`;
 const HOUR_MS = 3_600_000;
 
-function buildEvent(fields = {}) {
-  return buildItem({
-    title: "Review",
-    notes: "",
-    startAt: "2027-03-12T09:00:00.000Z",
-    endAt: "2027-03-12T10:00:00.000Z",
-    allDay: false,
-    ...fields,
-  });
-}
+beforeEach(() => useCalendarModeStore.setState({ mode: "month" }));
 
 function buildEventToday(index) {
   const startMs = new Date().setHours(9, 0, 0, 0);
@@ -43,12 +37,12 @@ async function selectDayMode() {
   await screen.findByRole("button", { name: "View: Day" });
 }
 
-async function renderEvent(event, level = "edit") {
+async function renderEvent(event, { level = "edit", Screen = EventEditorScreen } = {}) {
   const testClient = await createTestClient({ sessions: [buildSession({ level })] });
   testClient.server.onGet(`/events/${event.id}`).reply(200, event);
   const route = { params: { sessionId: SESSION_ID, eventId: event.id } };
-  await renderInScreen(<EventScreen route={route} />, testClient);
-  await screen.findByLabelText("Title");
+  await renderInScreen(<Screen route={route} />, testClient);
+  await screen.findByText("Q3 Launch");
   return testClient;
 }
 
@@ -128,14 +122,14 @@ test("a failed save keeps the typed text", async () => {
 });
 
 test("a commenter sees an event without its editing controls", async () => {
-  await renderEvent(buildEvent(), "comment");
+  await renderEvent(buildEvent(), { level: "comment", Screen: EventScreen });
 
-  expect(screen.queryByRole("button", { name: /^(Save|Starts|Ends)/ })).toBeNull();
+  expect(screen.queryByRole("button", { name: "Edit event" })).toBeNull();
 });
 
 test("an open event shows that it was deleted", async () => {
   const event = buildEvent();
-  const { socket } = await renderEvent(event);
+  const { socket } = await renderEvent(event, { Screen: EventScreen });
 
   const deletion = { id: event.id, kind: "event", sessionId: SESSION_ID, revision: 2 };
   await act(async () => socket.receive("event:delete", deletion));

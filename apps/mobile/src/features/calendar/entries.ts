@@ -13,7 +13,9 @@ export type CalendarEntry = {
 } & ({ kind: "event"; event: CalendarEvent } | { kind: "task"; task: Task });
 
 export function createEventEntry(event: CalendarEvent): CalendarEntry {
-  const { id, sessionId, title, allDay: isAllDay } = event;
+  const { sessionId, title, allDay: isAllDay, occurrenceDate } = event;
+  // The occurrences of a series share its id.
+  const id = occurrenceDate ? `${event.id}:${occurrenceDate}` : event.id;
   const start = parseApiDate(event.startAt, isAllDay);
   const end = parseApiDate(event.endAt, isAllDay);
   return { kind: "event", event, id, sessionId, title, start, end, isAllDay };

@@ -3,7 +3,7 @@ import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { differenceInMinutes } from "date-fns/differenceInMinutes";
 import { isSameDay } from "date-fns/isSameDay";
 
-import { formatShortDate, formatTime, formatTimeRange } from "../../lib/dateFormat";
+import { formatLongDate, formatShortDate, formatTime, formatTimeRange } from "../../lib/dateFormat";
 import { pluralize } from "../../lib/text";
 import { getInclusiveEnd, type CalendarEntry } from "./entries";
 
@@ -28,6 +28,16 @@ export function formatSchedule(entry: CalendarEntry): string {
   if (countDays(entry) === 1) return isAllDay ? "All day" : formatTimeRange(start, end);
   if (isAllDay) return `${formatShortDate(start)} – ${formatShortDate(getInclusiveEnd(entry))}`;
   return [start, end].map((date) => `${formatShortDate(date)}, ${formatTime(date)}`).join(" – ");
+}
+
+/** "Monday 12 July, 14:00 – 15:00", "Monday 12 July, all day" or "Monday 12 July – Friday 16 July". */
+export function formatFullSchedule(entry: CalendarEntry): string {
+  const { start, end, isAllDay } = entry;
+  if (countDays(entry) === 1) {
+    return `${formatLongDate(start)}, ${isAllDay ? "all day" : formatTimeRange(start, end)}`;
+  }
+  if (isAllDay) return `${formatLongDate(start)} – ${formatLongDate(getInclusiveEnd(entry))}`;
+  return [start, end].map((date) => `${formatLongDate(date)}, ${formatTime(date)}`).join(" – ");
 }
 
 /** The times of a block on `day`: "14:00 – 15:00", or "From 15:00" or "Until 11:00" across midnight. */

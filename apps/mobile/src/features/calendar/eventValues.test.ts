@@ -1,3 +1,4 @@
+import { buildSeries } from "../../../test/eventFactories";
 import { setTimeZone } from "../../../test/setTimeZone";
 import {
   getChanges,
@@ -115,4 +116,10 @@ test.each([
   const start = getDefaultStart(new Date(day), new Date("2027-03-12T14:20"));
 
   expect(start).toEqual(new Date(expectedStart));
+});
+
+test("an unchanged rule and unchanged attendees are not sent", () => {
+  const values = parseEvent(buildSeries({ attendeeIds: ["ana"] }));
+
+  expect(getChanges(values, structuredClone(values))).toEqual({});
 });

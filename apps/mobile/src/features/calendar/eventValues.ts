@@ -23,15 +23,18 @@ export interface Schedule {
   allDay: boolean;
 }
 
-export interface EventValues {
-  title: string;
-  notes: string;
+type PlainFields = Pick<
+  CalendarEvent,
+  "title" | "notes" | "location" | "attendeeIds" | "reminderMinutes" | "recurrence"
+>;
+
+export interface EventValues extends PlainFields {
   /** One field, so that it is never combined with a part of another user's schedule. */
   schedule: Schedule;
 }
 
 export type ApiSchedule = Pick<CalendarEvent, keyof Schedule>;
-type EventFields = ApiSchedule & Pick<CalendarEvent, "title" | "notes">;
+export type EventFields = ApiSchedule & PlainFields;
 
 /** The next full hour when `day` is today, and otherwise 9:00. */
 export function getDefaultStart(day: Date, now: Date): Date {
@@ -42,6 +45,10 @@ export function createEventValues(startAt: Date): EventValues {
   return {
     title: "",
     notes: "",
+    location: "",
+    attendeeIds: [],
+    reminderMinutes: null,
+    recurrence: null,
     schedule: { startAt, endAt: addHours(startAt, 1), allDay: false },
   };
 }
@@ -57,14 +64,15 @@ export function parseSchedule({ startAt, endAt, allDay }: ApiSchedule): Schedule
 }
 
 export function parseEvent(event: EventFields): EventValues {
-  return { title: event.title, notes: event.notes, schedule: parseSchedule(event) };
+  const { title, notes, location, attendeeIds, reminderMinutes, recurrence } = event;
+  const schedule = parseSchedule(event);
+  return { title, notes, location, attendeeIds, reminderMinutes, recurrence, schedule };
 }
 
-export function serializeEvent({ title, notes, schedule }: EventValues): EventFields {
+export function serializeEvent({ schedule, ...fields }: EventValues): EventFields {
   const { startAt, endAt, allDay } = schedule;
   return {
-    title,
-    notes,
+    ...fields,
     allDay,
     startAt: serializeApiDate(startAt, allDay),
     endAt: serializeApiDate(allDay ? addDays(endAt, 1) : endAt, allDay),

@@ -1,20 +1,23 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { createTestClient } from "../../../test/createTestClient";
-import { buildItem, buildPage, buildTask, SESSION_ID } from "../../../test/factories";
+import { buildEvent } from "../../../test/eventFactories";
+import { buildPage, buildTask, SESSION_ID } from "../../../test/factories";
 import { renderInScreen } from "../../../test/renderApp";
 import { MyCalendarScreen } from "../myTasks/MyCalendarScreen";
+import { useCalendarModeStore } from "./calendarModeStore";
 import { CalendarView } from "./CalendarView";
 
 const NOT_SAVED = /not saved on your phone/;
-const EVENT = buildItem({
-  title: "Review",
+const EVENT = buildEvent({
   startAt: "2027-03-10T09:00:00.000Z",
   endAt: "2027-03-10T10:00:00.000Z",
-  allDay: false,
 });
 
-beforeEach(() => jest.setSystemTime(new Date("2027-03-10T12:00Z")));
+beforeEach(() => {
+  jest.setSystemTime(new Date("2027-03-10T12:00Z"));
+  useCalendarModeStore.setState({ mode: "month" });
+});
 
 async function selectMode(name) {
   fireEvent.press(screen.getByRole("button", { name: "View: Month" }));

@@ -14,12 +14,14 @@ import { serializeCalendarDate } from "../../lib/calendarDate";
 import type { WeekdayIndex } from "../../lib/deviceLocale";
 
 export const DAYS_PER_WEEK = 7;
+export const INITIAL_AGENDA_DAY_COUNT = 46;
+export const MAX_AGENDA_DAY_COUNT = 365;
 
 const INDEX_ORIGIN = new Date(2000, 0, 1);
 
-export type CalendarMode = "month" | "week" | "day";
+export type CalendarMode = "agenda" | "month" | "week" | "day";
 
-/** The month, week or day that contains `date`. */
+/** The month, week or day that contains `date`. The period of an agenda is its first day. */
 export interface Period {
   mode: CalendarMode;
   date: Date;
@@ -51,7 +53,7 @@ export function shiftPeriod(period: Period, offset: number): Period {
 }
 
 function getVisibleSpan({ mode, date, weekStartsOn }: Period) {
-  if (mode === "day") return { firstDay: startOfDay(date), dayCount: 1 };
+  if (mode === "day" || mode === "agenda") return { firstDay: startOfDay(date), dayCount: 1 };
   if (mode === "week") {
     return { firstDay: startOfWeek(date, { weekStartsOn }), dayCount: DAYS_PER_WEEK };
   }
@@ -67,9 +69,13 @@ export function listVisibleDays(period: Period): Date[] {
   return Array.from({ length: dayCount }, (_, index) => shiftDay(firstDay, index));
 }
 
-/** Covers the visible days both as local instants and as stored calendar dates (UTC midnight). */
 export function getVisibleRange(period: Period): CalendarRange {
   const { firstDay, dayCount } = getVisibleSpan(period);
+  return getDayRange(firstDay, dayCount);
+}
+
+/** Covers the days both as local instants and as stored calendar dates (UTC midnight). */
+export function getDayRange(firstDay: Date, dayCount: number): CalendarRange {
   const endDay = shiftDay(firstDay, dayCount);
   return {
     from: min([firstDay, serializeCalendarDate(firstDay)]).toISOString(),

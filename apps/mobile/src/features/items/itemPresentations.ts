@@ -68,7 +68,7 @@ export const ITEM_PRESENTATIONS: Record<CardKind, ItemPresentation> = {
       icon: CalendarPlus,
       description: "Put a time on the calendar",
       isFullOnly: true,
-      getRoute: (sessionId) => ({ name: "Event", params: { sessionId } }),
+      getRoute: (sessionId) => ({ name: "EventEditor", params: { sessionId } }),
     },
   },
   checklist: {

@@ -34,6 +34,8 @@ interface ItemEditorOptions<Item, Values extends FieldValues, Changes> {
   isDeleted?: boolean;
   /** Leaving the screen saves the changes, and asks only if that fails. */
   shouldSaveOnLeave?: boolean;
+  /** False when the trash does not hold the deleted `item` under its own id. */
+  isRestorable?: boolean;
   /** The form's values while `item` is undefined. */
   newItemValues: Values;
   toValues: (item: Item) => Values;
@@ -123,11 +125,15 @@ export function useItemEditor<
   }
 
   function showDeletedOptions(): Promise<void> {
+    const restoreAction = {
+      label: `Restore the ${noun}`,
+      onPress: () => restoreItem().catch(showError),
+    };
     return showUnsavedText({
       title: `This ${noun} was deleted`,
       text: getUnsavedText(),
       actions: [
-        { label: `Restore the ${noun}`, onPress: () => restoreItem().catch(showError) },
+        ...(options.isRestorable === false ? [] : [restoreAction]),
         { label: `Save as a new ${noun}`, onPress: () => saveCopy().catch(showError) },
       ],
     });

@@ -60,3 +60,12 @@ test.each([
 ])("isSameServer(%s, %s) is %s", (firstUrl, secondUrl, expected) => {
   expect(isSameServer(firstUrl, secondUrl)).toBe(expected);
 });
+
+test("a link to one occurrence of an event keeps its date", () => {
+  const id = "00000000-0000-4000-8000-00000000000e";
+  const item = { kind: "event", id, occurrenceDate: "2027-03-15" };
+
+  const url = buildAppUrl("https://example.com", { sessionId: id, item });
+
+  expect(parseAppLink(url).destination.item).toEqual(item);
+});

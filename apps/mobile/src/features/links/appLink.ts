@@ -4,6 +4,7 @@ import { parseServerUrl } from "../../lib/serverUrl";
 const APP_SCHEME = "threadwork";
 const LINK_KINDS = [...LINKED_ITEM_KINDS, "request"] as const;
 const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i;
+const DATE_PATTERN = /^\d{4}-\d\d-\d\d$/;
 const SESSION_LINK_PATTERN =
   /^(?:threadwork:\/{1,2}|(https?:\/\/[^/?#]+))\/s\/([^?#]*)(?:\?([^#]*))?/i;
 const LOOPBACK_HOSTNAMES = ["localhost", "127.0.0.1", "[::1]"];
@@ -12,7 +13,8 @@ type LinkKind = (typeof LINK_KINDS)[number];
 
 export interface Destination {
   sessionId: string;
-  item?: { kind: LinkKind; id: string };
+  /** `occurrenceDate` selects one occurrence of a repeating event. */
+  item?: { kind: LinkKind; id: string; occurrenceDate?: string };
 }
 
 export interface AppLink {
@@ -33,7 +35,9 @@ function parseDestination(path: string, query: URLSearchParams): Destination | n
   const kind = LINK_KINDS.find((name) => query.has(name));
   if (!kind) return { sessionId };
   const id = query.get(kind)?.toLowerCase() ?? "";
-  return UUID_PATTERN.test(id) ? { sessionId, item: { kind, id } } : null;
+  if (!UUID_PATTERN.test(id)) return null;
+  const occurrenceDate = DATE_PATTERN.exec(query.get("date") ?? "")?.[0];
+  return { sessionId, item: { kind, id, occurrenceDate } };
 }
 
 /**
@@ -54,6 +58,7 @@ export function parseAppLink(url: string): AppLink | undefined {
 
 export function buildAppUrl(serverUrl: string, { sessionId, item }: Destination): string {
   const query = new URLSearchParams({ ...(item && { [item.kind]: item.id }), server: serverUrl });
+  if (item?.occurrenceDate) query.set("date", item.occurrenceDate);
   return `${APP_SCHEME}://s/${sessionId}?${query}`;
 }
 

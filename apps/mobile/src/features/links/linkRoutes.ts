@@ -15,6 +15,10 @@ export function getDestinationRoute({ sessionId, item }: Destination): Route {
       return { name: "Session", params: { sessionId, view: "chat", messageId: item.id } };
     case "request":
       return { name: "Sharing", params: { sessionId } };
+    case "event": {
+      const { id: eventId, occurrenceDate } = item;
+      return { name: "Event", params: { sessionId, eventId, occurrenceDate } };
+    }
     default:
       return ITEM_PRESENTATIONS[item.kind].getRoute(sessionId, item.id);
   }

@@ -23,7 +23,8 @@ export function MyCalendarScreen() {
 
   async function createEvent(startAt: Date) {
     const sessionId = await pickOption({ title: "New event in", options: editableSessions });
-    if (sessionId) navigation.navigate("Event", { sessionId, startAt: startAt.toISOString() });
+    if (sessionId)
+      navigation.navigate("EventEditor", { sessionId, startAt: startAt.toISOString() });
   }
 
   const canCreateEvent = editableSessions.length > 0 && !isOffline;

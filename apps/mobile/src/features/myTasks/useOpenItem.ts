@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 
 import type { CalendarEvent, Task } from "../../api/types";
+import { getOccurrenceTarget } from "../../client/occurrences";
 
 export function useOpenItem() {
   const navigation = useNavigation();
@@ -9,8 +10,8 @@ export function useOpenItem() {
     navigation.navigate("Task", { sessionId, taskId: id });
   }
 
-  function openEvent({ sessionId, id }: CalendarEvent) {
-    navigation.navigate("Event", { sessionId, eventId: id });
+  function openEvent(event: CalendarEvent) {
+    navigation.navigate("Event", getOccurrenceTarget(event));
   }
 
   return { openTask, openEvent };

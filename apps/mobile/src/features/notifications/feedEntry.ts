@@ -23,7 +23,10 @@ export function getEntryDestination(entry: FeedEntry): Destination {
   // `new_messages` refers to the newest message, and the session opens at the first unread one.
   if (!refKind || !refId || entry.refDeleted || entry.kind === "new_messages") return { sessionId };
   const kind = refKind === "access_request" ? "request" : refKind;
-  return isLinkKind(kind) ? { sessionId, item: { kind, id: refId } } : { sessionId };
+  const occurrenceDate = entry.occurrenceDate ?? undefined;
+  return isLinkKind(kind)
+    ? { sessionId, item: { kind, id: refId, occurrenceDate } }
+    : { sessionId };
 }
 
 /** Inserts a heading row before the first entry of each local day. */

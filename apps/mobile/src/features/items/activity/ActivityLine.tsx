@@ -26,6 +26,7 @@ interface ActivityLineProps {
 
 function listUserIds({ actorId, before, after }: ActivityEntry): string[] {
   const userIds = [actorId, before?.assigneeId, after?.assigneeId, after?.approverId];
+  userIds.push(...(before?.attendeeIds ?? []), ...(after?.attendeeIds ?? []));
   return userIds.filter((userId) => typeof userId === "string");
 }
 

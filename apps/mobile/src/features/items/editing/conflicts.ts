@@ -35,7 +35,7 @@ export type ConflictChoice = "both" | "theirs" | "mine";
 export function toTextConflict<Values>({ field, stored }: EditConflict): FieldConflict<Values> {
   return {
     name: field as FieldName<Values>,
-    storedValue: stored?.[field as "name" | "title" | "description" | "notes"],
+    storedValue: stored?.[field as "name" | "title" | "description" | "notes" | "location"],
     label: field,
     isMultiline: field === "description" || field === "notes",
   };

@@ -9,6 +9,7 @@ import {
   buildTask,
   SESSION_ID,
 } from "../../../../test/factories";
+import { buildEvent } from "../../../../test/eventFactories";
 import { mockEditableItem } from "../../../../test/mockEditableItem";
 import { renderRoute } from "../../../../test/renderApp";
 import { waitForTapGuard } from "../../../../test/waitForTapGuard";
@@ -27,9 +28,9 @@ const TASK = {
 };
 const EVENT = {
   kind: "event",
-  screenName: "Event",
+  screenName: "EventEditor",
   label: "Notes",
-  item: buildItem({
+  item: buildEvent({
     title: "Launch",
     notes: "Draft",
     startAt: "2027-03-12T09:00:00.000Z",

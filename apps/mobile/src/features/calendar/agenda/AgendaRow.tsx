@@ -1,0 +1,114 @@
+import { isSameDay } from "date-fns/isSameDay";
+import Repeat from "lucide-react-native/icons/repeat";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+
+import { isRepeating } from "../../../client/occurrences";
+import { useTheme } from "../../../theme/ThemeProvider";
+import { COMPACT_FONT_SCALE, spacing } from "../../../theme/tokens";
+import { Icon } from "../../../ui/Icon";
+import { Text } from "../../../ui/Text";
+import { Touchable } from "../../../ui/Touchable";
+import { AttendeeAvatars } from "../AttendeeAvatars";
+import type { CalendarEntry } from "../entries";
+import { getEntryColors, isCompleted } from "../entryColors";
+import { formatAgendaTime } from "../entryText";
+import { findCallUrl } from "../eventLinks";
+import { JoinButton } from "./JoinButton";
+import { formatOverdueTime, formatRowDetails } from "./rowText";
+
+const TIME_WIDTH = 64;
+
+interface AgendaRowProps {
+  entry: CalendarEntry;
+  day: Date;
+  now: Date;
+  /** Whether the row is listed under "Overdue" instead of its day. */
+  isOverdue?: boolean;
+  sessionName?: string;
+  onPress: (entry: CalendarEntry) => void;
+}
+
+/** A call can be joined from its row on its day, until it ends. */
+function findJoinUrl({ entry, day, now }: AgendaRowProps): string | undefined {
+  const isJoinable = entry.kind === "event" && isSameDay(day, now) && entry.end > now;
+  return isJoinable ? findCallUrl(entry.event) : undefined;
+}
+
+function listUserIds(entry: CalendarEntry): string[] {
+  if (entry.kind === "event") return entry.event.attendeeIds;
+  return entry.task.assigneeId ? [entry.task.assigneeId] : [];
+}
+
+export function AgendaRow(props: AgendaRowProps) {
+  const { entry, day, now, isOverdue = false, sessionName, onPress } = props;
+  const theme = useTheme();
+  const timeWidth = TIME_WIDTH * Math.min(useWindowDimensions().fontScale, COMPACT_FONT_SCALE);
+  const time = isOverdue ? formatOverdueTime(entry, now) : formatAgendaTime(entry, day);
+  const details = formatRowDetails(entry, day, sessionName);
+  const hasRepeat =
+    entry.kind === "event" ? isRepeating(entry.event) : Boolean(entry.task.recurrence);
+  const joinUrl = findJoinUrl(props);
+  const stripeColor = isOverdue ? theme.tones.danger.solid : getEntryColors(entry, theme).solid;
+  const label = [entry.title, isOverdue && "overdue", time, details, hasRepeat && "repeats"];
+
+  return (
+    <View style={styles.row}>
+      <Touchable
+        role="button"
+        aria-label={label.filter(Boolean).join(", ")}
+        feedback="highlight"
+        onPress={() => onPress(entry)}
+        style={[styles.main, joinUrl !== undefined && styles.beforeJoin]}
+      >
+        <Text
+          variant="secondary"
+          color="muted"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          style={{ width: timeWidth }}
+        >
+          {time}
+        </Text>
+        <View style={[styles.stripe, { backgroundColor: stripeColor }]} />
+        <View style={styles.texts}>
+          <Text
+            weight="semibold"
+            color={isCompleted(entry) ? "muted" : "text"}
+            numberOfLines={2}
+            style={isCompleted(entry) && styles.struck}
+          >
+            {entry.title}
+          </Text>
+          {details !== "" && (
+            <Text variant="secondary" color="muted" numberOfLines={1}>
+              {details}
+            </Text>
+          )}
+        </View>
+        {joinUrl === undefined && (
+          <View style={styles.marks}>
+            {hasRepeat && <Icon icon={Repeat} size={16} color="muted" />}
+            <AttendeeAvatars userIds={listUserIds(entry)} maxCount={2} size={22} hasOverflowCount />
+          </View>
+        )}
+      </Touchable>
+      {joinUrl !== undefined && <JoinButton title={entry.title} url={joinUrl} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row" },
+  main: {
+    flex: 1,
+    minHeight: 56,
+    flexDirection: "row",
+    alignItems: "center",
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: 11,
+  },
+  beforeJoin: { paddingRight: 0 },
+  stripe: { width: 4, alignSelf: "stretch", marginLeft: 2, borderRadius: 2 },
+  texts: { flex: 1, paddingLeft: spacing.md, paddingRight: spacing.sm },
+  marks: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  struck: { textDecorationLine: "line-through" },
+});

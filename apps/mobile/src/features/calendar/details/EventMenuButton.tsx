@@ -1,0 +1,49 @@
+import { useNavigation } from "@react-navigation/native";
+import Copy from "lucide-react-native/icons/copy";
+import Trash from "lucide-react-native/icons/trash";
+
+import type { CalendarEvent } from "../../../api/types";
+import { useClient } from "../../../client/hooks/useClient";
+import { useIsEditable } from "../../../client/hooks/useSession";
+import { deleteEvent } from "../../../client/mutations/events";
+import { isRepeating } from "../../../client/occurrences";
+import { showError } from "../../../ui/overlays/showError";
+import { ItemMenuButton } from "../../items/ItemMenuButton";
+import { showUndoToast } from "../../items/showUndoToast";
+import { parseEvent, serializeEvent } from "../eventValues";
+import { pickScope } from "../pickScope";
+
+export function EventMenuButton({ event }: { event: CalendarEvent }) {
+  const client = useClient();
+  const navigation = useNavigation();
+  const isEditable = useIsEditable(event.sessionId);
+
+  function openCopy() {
+    const copiedFields = serializeEvent({ ...parseEvent(event), recurrence: null });
+    navigation.navigate("EventEditor", { sessionId: event.sessionId, copiedFields });
+  }
+
+  async function deleteWithUndo() {
+    const scope = isRepeating(event) ? await pickScope("Delete a repeating event") : undefined;
+    if (isRepeating(event) && !scope) return;
+    const trashedId = await deleteEvent(client, event, scope);
+    if (navigation.isFocused()) navigation.goBack();
+    showUndoToast(client, { id: trashedId, title: event.title });
+  }
+
+  return (
+    <ItemMenuButton
+      kind="event"
+      item={event}
+      actions={[
+        isEditable && { label: "Duplicate", icon: Copy, onPress: openCopy },
+        isEditable && {
+          label: "Delete event",
+          icon: Trash,
+          isDestructive: true,
+          onPress: () => deleteWithUndo().catch(showError),
+        },
+      ]}
+    />
+  );
+}
