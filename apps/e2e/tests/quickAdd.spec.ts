@@ -9,6 +9,7 @@ import {
   pressButton,
   test,
 } from "../support";
+import { openCalendar } from "../support/calendar";
 import { addQuickTask } from "../support/quickAdd";
 
 async function createTeamSession(createUser) {
@@ -76,6 +77,23 @@ test("a pasted list becomes several tasks", async ({ createUser, openApp }) => {
     { title: "Book the venue", assigneeId: ben.id },
     { title: "Order food", recurrence: { rule: "FREQ=WEEKLY;BYDAY=MO" } },
     { title: "Print badges", assigneeId: null },
+  ]);
+});
+
+test("a task that is added on a day of the calendar is due on that day", async ({
+  createUser,
+  openApp,
+}) => {
+  const { ann, link, listTasks } = await createTeamSession(createUser);
+  const page = await openApp(ann, { link });
+  await openCalendar(page);
+  await pressButton(page, /^\w+, \w+ 15\b/);
+
+  await pressButton(page, "Add a task on this day");
+  await addQuickTask(page, "Book the venue");
+
+  expect(await listTasks()).toMatchObject([
+    { dueAt: expect.stringContaining("-15T00:00"), dueAllDay: true },
   ]);
 });
 

@@ -33,6 +33,8 @@ export interface CalendarProps {
   onTaskPress: (task: Task) => void;
   /** Omit for a read-only calendar. */
   onCreateEvent?: (startAt: Date) => void;
+  /** Omit where the user cannot add a task. */
+  onCreateTask?: (day: Date) => void;
   /** For a calendar that spans sessions: the session name in each agenda row. */
   getSessionName?: (sessionId: string) => string | undefined;
 }
@@ -47,6 +49,7 @@ export function Calendar({
   onEventPress,
   onTaskPress,
   onCreateEvent,
+  onCreateTask,
   getSessionName,
 }: CalendarProps) {
   const now = useNow();
@@ -92,6 +95,7 @@ export function Calendar({
         return (
           <MonthMode
             {...modeProps}
+            onCreateTask={onCreateTask}
             getSessionName={getSessionName}
             loadState={isComplete ? undefined : loadState}
           />

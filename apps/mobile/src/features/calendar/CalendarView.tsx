@@ -3,7 +3,9 @@ import { useState } from "react";
 
 import { useIsEditable } from "../../client/hooks/useSession";
 import { getOccurrenceTarget } from "../../client/occurrences";
+import { serializeCalendarDate } from "../../lib/calendarDate";
 import type { SessionViewProps } from "../items/sessionViews";
+import { useQuickAdd } from "../tasks/quickAdd/useQuickAdd";
 import { Calendar, type CalendarRange } from "./Calendar";
 import { useCalendarItems } from "./useCalendarItems";
 
@@ -11,11 +13,16 @@ import { useCalendarItems } from "./useCalendarItems";
 export function CalendarView({ sessionId }: SessionViewProps) {
   const navigation = useNavigation();
   const isEditable = useIsEditable(sessionId);
+  const openQuickAdd = useQuickAdd();
   const [range, setRange] = useState<CalendarRange | null>(null);
   const { events, tasks, query, isComplete } = useCalendarItems(sessionId, range);
 
   function openNewEvent(startAt: Date) {
     navigation.navigate("EventEditor", { sessionId, startAt: startAt.toISOString() });
+  }
+
+  function addTask(day: Date) {
+    void openQuickAdd({ sessionId, dueAt: serializeCalendarDate(day), dueAllDay: true });
   }
 
   return (
@@ -28,6 +35,7 @@ export function CalendarView({ sessionId }: SessionViewProps) {
       onEventPress={(event) => navigation.navigate("Event", getOccurrenceTarget(event))}
       onTaskPress={(task) => navigation.navigate("Task", { sessionId, taskId: task.id })}
       onCreateEvent={isEditable ? openNewEvent : undefined}
+      onCreateTask={isEditable ? addTask : undefined}
     />
   );
 }

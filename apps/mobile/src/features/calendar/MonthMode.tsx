@@ -1,10 +1,12 @@
 import CalendarDays from "lucide-react-native/icons/calendar-days";
+import Plus from "lucide-react-native/icons/plus";
 import type { ReactElement } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 
 import { formatLongDate } from "../../lib/dateFormat";
-import { spacing } from "../../theme/tokens";
+import { MIN_TOUCH_SIZE, spacing } from "../../theme/tokens";
+import { Button } from "../../ui/Button";
 import { Divider } from "../../ui/Divider";
 import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from "../../ui/FloatingButton";
 import { IconTile } from "../../ui/IconTile";
@@ -23,6 +25,7 @@ interface MonthModeProps extends ModeProps {
   /** Replaces the empty agenda while the month has not loaded. */
   loadState?: ReactElement;
   getSessionName?: (sessionId: string) => string | undefined;
+  onCreateTask?: (day: Date) => void;
 }
 
 /** The month grid above the agenda of the selected day. */
@@ -35,6 +38,7 @@ export function MonthMode({
   onDateChange,
   onEntryPress,
   onCreateEvent,
+  onCreateTask,
 }: MonthModeProps) {
   const swipe = usePeriodSwipe(period, useWindowDimensions().width, onDateChange);
   const selectedDay = period.date;
@@ -61,9 +65,21 @@ export function MonthMode({
         </View>
       </GestureDetector>
       <Divider />
-      <Text role="heading" variant="secondary" weight="semibold" color="muted" style={styles.day}>
-        {formatLongDate(selectedDay)}
-      </Text>
+      <View style={styles.dayRow}>
+        <Text role="heading" variant="secondary" weight="semibold" color="muted" style={styles.day}>
+          {formatLongDate(selectedDay)}
+        </Text>
+        {onCreateTask && (
+          <Button
+            variant="plain"
+            size="small"
+            icon={Plus}
+            label="Task"
+            accessibilityLabel="Add a task on this day"
+            onPress={() => onCreateTask(selectedDay)}
+          />
+        )}
+      </View>
     </>
   );
   const emptyAgenda = (
@@ -107,5 +123,11 @@ export function MonthMode({
 
 const styles = StyleSheet.create({
   content: { paddingBottom: FLOATING_BUTTON_CLEARANCE },
-  day: { paddingTop: spacing.lg, paddingBottom: spacing.xs, paddingHorizontal: spacing.gutter },
+  dayRow: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: "row",
+    alignItems: "center",
+    paddingRight: spacing.xs,
+  },
+  day: { flex: 1, paddingHorizontal: spacing.gutter },
 });

@@ -2,11 +2,13 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
 import { useIsOffline } from "../../client/hooks/useClient";
+import { serializeCalendarDate } from "../../lib/calendarDate";
 import { OfflineBanner } from "../../ui/OfflineBanner";
 import { pickOption } from "../../ui/overlays/pickOption";
 import { Screen } from "../../ui/Screen";
 import { ScreenHeader } from "../../ui/ScreenHeader";
 import { Calendar, type CalendarRange } from "../calendar/Calendar";
+import { useQuickAdd } from "../tasks/quickAdd/useQuickAdd";
 import { canCreateTasks, toSessionOptions, useSessionNames } from "../tasks/taskSessions";
 import { useMyCalendar } from "./useMyCalendar";
 import { useOpenItem } from "./useOpenItem";
@@ -18,6 +20,7 @@ export function MyCalendarScreen() {
   const { openEvent, openTask } = useOpenItem();
   const sessionNames = useSessionNames(({ type }) => type === "full");
   const editableSessions = toSessionOptions(useSessionNames(canCreateTasks));
+  const openQuickAdd = useQuickAdd();
   const [range, setRange] = useState<CalendarRange | null>(null);
   const { query, events, tasks, isComplete } = useMyCalendar(range);
 
@@ -25,6 +28,10 @@ export function MyCalendarScreen() {
     const sessionId = await pickOption({ title: "New event in", options: editableSessions });
     if (sessionId)
       navigation.navigate("EventEditor", { sessionId, startAt: startAt.toISOString() });
+  }
+
+  function addTask(day: Date) {
+    void openQuickAdd({ dueAt: serializeCalendarDate(day), dueAllDay: true });
   }
 
   const canCreateEvent = editableSessions.length > 0 && !isOffline;
@@ -41,6 +48,7 @@ export function MyCalendarScreen() {
         onEventPress={openEvent}
         onTaskPress={openTask}
         onCreateEvent={canCreateEvent ? (startAt) => void createEvent(startAt) : undefined}
+        onCreateTask={isOffline ? undefined : addTask}
         getSessionName={(sessionId) => sessionNames[sessionId]}
       />
     </Screen>
