@@ -1,5 +1,6 @@
 """Each action, crossed with each level, follower state and toggle of one observer."""
 
+from datetime import datetime
 from itertools import product
 
 import pytest
@@ -8,7 +9,7 @@ from django.core.files.uploadedfile import SimpleUploadedFile
 from django.utils import timezone
 
 from testing.clients import create_client
-from testing.factories import MessageFactory, SessionFactory, TaskFactory, create_participant
+from testing.factories import EventFactory, MessageFactory, SessionFactory, TaskFactory, create_participant
 from threadwork.notifications.jobs import EMAIL_DELAY, email_unread_notifications
 from threadwork.notifications.models import Device, SessionPreference
 from threadwork.sessions.models import AccessRequest, Level
@@ -17,7 +18,7 @@ from threadwork.tasks.models import FollowState
 pytestmark = pytest.mark.django_db
 
 LEVELS = ["all", "relevant", "none"]
-EMAILED_KINDS = {"mentioned", "replied", "assigned", "approval_requested", "access_denied"}
+EMAILED_KINDS = {"mentioned", "replied", "assigned", "approval_requested", "access_denied", "event_invited", "event_changed"}
 DUE_AT, END_AT = "2030-03-12T09:00:00Z", "2030-03-12T10:00:00Z"
 
 
@@ -58,6 +59,10 @@ class Actions:
             needsApproval=True, approverId=approver_id, status="pending", **fields
         )
 
+    def update_event(self, **fields):
+        event = EventFactory(session=self.session, start_at=datetime.fromisoformat(DUE_AT))
+        return self.client.patch(f"/events/{event.id}", fields)
+
     def update_session(self, **fields):
         return self.client.patch(f"/sessions/{self.session.id}", fields)
 
@@ -77,6 +82,8 @@ CHANGE = ("task_changed", "task_changed", None)
 STATUS = ("status_changed", "status_changed", None)
 ASSIGNMENT = ("assigned", "assigned", "assigned")
 APPROVAL = ("approval_requested", "approval_requested", "approval_requested")
+INVITATION = ("event_invited", "event_invited", "event_invited")
+EVENT_CHANGE = ("event_changed", "event_changed", None)
 DENIAL = ("access_denied", "access_denied", "access_denied")
 
 # (action, expected for a follower of the task, expected for anyone else)
@@ -99,6 +106,15 @@ CASES = {
         MESSAGE,
         MESSAGE,
     ),
+    "new event with attendee": (
+        lambda act: act.post(
+            "events", title="Demo", startAt=DUE_AT, endAt=END_AT, attendeeIds=[act.observer.id]
+        ),
+        INVITATION,
+        INVITATION,
+    ),
+    "event location": (lambda act: act.update_event(location="Roof"), EVENT_CHANGE, EVENT_CHANGE),
+    "event notes": (lambda act: act.update_event(notes="Agenda"), SILENT, SILENT),
     "new task": (lambda act: act.post("tasks", title="Copy", dueAt=DUE_AT), MESSAGE, MESSAGE),
     "new assigned task": (
         lambda act: act.post("tasks", title="Copy", assigneeId=act.observer.id),
