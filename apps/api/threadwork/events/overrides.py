@@ -84,7 +84,9 @@ def _list_added_dates(
     """Dates that only `series` has, within half an interval of the moved `day`; nearest first."""
     old_series, new_series = build_series(previous), build_series(series)
     endless = replace(old_series, rule=replace(old_series.rule, count=None, until=None))
-    start_at = get_rule_occurrence(previous, day).start_at
+    start_at = next(iterate_starts(old_series, day, day), None)
+    if start_at is None:
+        return []
     interval = (endless.get_next_occurrence(start_at) or start_at) - start_at
     radius = timedelta(days=min(interval.days // 2 + 1, _MAX_SEARCH_DAYS))
     center = day + day_shift

@@ -89,7 +89,7 @@ def _convert_session(write: SessionWrite, *, session_type: SessionType) -> None:
 def _require_no_tasks_or_events(session: Session) -> None:
     counts = {
         "task": Task.objects.filter(session=session).count(),
-        "event": Event.objects.filter(session=session).count(),
+        "event": Event.objects.filter(session=session, series=None).count(),
     }
     items = [f"{count} {noun}{'s' if count > 1 else ''}" for noun, count in counts.items() if count]
     if items:

@@ -9,7 +9,13 @@ from django.core.files.uploadedfile import SimpleUploadedFile
 from django.utils import timezone
 
 from testing.clients import create_client
-from testing.factories import EventFactory, MessageFactory, SessionFactory, TaskFactory, create_participant
+from testing.factories import (
+    EventFactory,
+    MessageFactory,
+    SessionFactory,
+    TaskFactory,
+    create_participant,
+)
 from threadwork.notifications.jobs import EMAIL_DELAY, email_unread_notifications
 from threadwork.notifications.models import Device, SessionPreference
 from threadwork.sessions.models import AccessRequest, Level
@@ -18,7 +24,15 @@ from threadwork.tasks.models import FollowState
 pytestmark = pytest.mark.django_db
 
 LEVELS = ["all", "relevant", "none"]
-EMAILED_KINDS = {"mentioned", "replied", "assigned", "approval_requested", "access_denied", "event_invited", "event_changed"}
+EMAILED_KINDS = {
+    "mentioned",
+    "replied",
+    "assigned",
+    "approval_requested",
+    "access_denied",
+    "event_invited",
+    "event_changed",
+}
 DUE_AT, END_AT = "2030-03-12T09:00:00Z", "2030-03-12T10:00:00Z"
 
 
