@@ -1,6 +1,7 @@
 import {
   defineScene,
   expect,
+  failRequests,
   fillField,
   getButton,
   getSessionLink,
@@ -81,6 +82,19 @@ defineTaskScene("task-offline", { createTask: createBusyTask }, async (page) => 
   await goOffline(page);
   await expect(getButton(page, "Add subtask")).toBeHidden();
   await page.getByRole("checkbox", { name: "Check on small screens" }).click();
+});
+
+defineTaskScene("task-todo", { createTask: createBusyTask }, async (page) => {
+  await pressButton(page, "Back");
+  await page.getByRole("tab", { name: "ToDo" }).click();
+  await expect(getButton(page, /^Subtasks: Finalize/)).toBeVisible();
+});
+
+defineTaskScene("task-unsaved", { createTask: createBareTask }, async (page) => {
+  await failRequests(page, "/tasks/:id");
+  await fillField(page, "Description", "200 blue, with clips");
+  await pressButton(page, "Done");
+  await expect(getButton(page, "Save")).toBeVisible();
 });
 
 defineTaskScene("task-archived", { createTask: createBusyTask }, async (page, { ana, session }) => {

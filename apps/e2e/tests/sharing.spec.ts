@@ -1,4 +1,4 @@
-import { expect, getSessionLink, pressButton, test } from "../support";
+import { addQuickTask, expect, getSessionLink, pressButton, test } from "../support";
 
 /** Ann owns "Q3 Launch". Ben is in her account, with a grant if `level` is given. */
 async function createTeam(createUser, level?) {
@@ -49,8 +49,7 @@ test("an approved non-member can create tasks and is notified @acceptance", asyn
 
   await pressButton(camPage, "Add to session");
   await camPage.getByRole("dialog").getByRole("button", { name: /^Task/ }).click();
-  await camPage.getByRole("textbox", { name: "Title" }).fill("Build checkout");
-  await camPage.getByRole("button", { name: /^(Save|Create)$/ }).click();
+  await addQuickTask(camPage, "Build checkout");
   await expect(camPage.getByRole("button", { name: /Build checkout/ })).toBeVisible();
   await pressButton(camPage, "Back");
   await camPage.getByRole("tab", { name: /Notifications/ }).click();

@@ -11,7 +11,7 @@ import { Discussion } from "../../chat/Discussion";
 import { PageStatus } from "../../chat/history/PageStatus";
 import { ActivityLine } from "../../items/activity/ActivityLine";
 import { useActivity } from "../../items/activity/useActivity";
-import { describeTaskEntry, listTimelineEntries } from "./taskActivity";
+import { describeEntryFromMessage, describeTaskEntry, listTimelineEntries } from "./taskActivity";
 
 /** Earlier changes are folded, so that they do not push the comments off the screen. */
 const RECENT_ENTRY_COUNT = 5;
@@ -28,10 +28,11 @@ export const Timeline = memo(function Timeline({ task, viewport }: TimelineProps
   const [isExpanded, setIsExpanded] = useState(false);
   const entries = listTimelineEntries(allEntries, task.approverId);
   const isFolded = !isExpanded && entries.length > RECENT_ENTRY_COUNT + 1;
+  const describeEntry = task.sourceMessageId ? describeEntryFromMessage : describeTaskEntry;
   const lines = (isFolded ? entries.slice(-RECENT_ENTRY_COUNT) : entries).map((entry) => ({
     id: entry.id,
     createdAt: entry.createdAt,
-    element: <ActivityLine entry={entry} noun="task" describeEntry={describeTaskEntry} />,
+    element: <ActivityLine entry={entry} noun="task" describeEntry={describeEntry} />,
   }));
 
   function showEarlierEntries() {

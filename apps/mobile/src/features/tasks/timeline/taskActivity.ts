@@ -2,6 +2,7 @@
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import CircleDot from "lucide-react-native/icons/circle-dot";
 import CircleX from "lucide-react-native/icons/circle-x";
+import CornerDownRight from "lucide-react-native/icons/corner-down-right";
 import Flag from "lucide-react-native/icons/flag";
 import FolderInput from "lucide-react-native/icons/folder-input";
 import Layers from "lucide-react-native/icons/layers";
@@ -108,3 +109,9 @@ export const describeTaskEntry: DescribeEntry = (entry, getName) => {
       return undefined;
   }
 };
+
+/** `describeTaskEntry` for a task that has a `sourceMessageId`. */
+export const describeEntryFromMessage: DescribeEntry = (entry, getName) =>
+  entry.action === "created"
+    ? { icon: CornerDownRight, text: "made this from a message" }
+    : describeTaskEntry(entry, getName);
