@@ -20,6 +20,7 @@ const CONTEXT = {
   currentUserId: "ana",
   pickedUserIds: [],
   ignoredPhrases: [],
+  defaultDay: null,
 };
 const TOMORROW = { dueAt: "2027-03-11T00:00:00.000Z", dueAllDay: true };
 
@@ -131,6 +132,15 @@ test("an @name after a preposition is assigned and stays in the title", () => {
     title: "Send it to Ben",
     properties: { assigneeId: "ben" },
   });
+});
+
+test.each([
+  ["Call at 3pm", 20],
+  ["Call tomorrow at 3pm", 11],
+])("with the 20th as the default day, %j is due on the %ith", (text, dayOfMonth) => {
+  const { dueAt } = parseTask(text, { defaultDay: new Date(2027, 2, 20) }).properties;
+
+  expect(new Date(dueAt)).toEqual(new Date(2027, 2, dayOfMonth, 15));
 });
 
 test("a second @name stays in the title", () => {

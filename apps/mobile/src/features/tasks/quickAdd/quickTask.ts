@@ -16,6 +16,7 @@ import { removeRange } from "../parsing/titleText";
 
 /** A longer line is over the title's limit whatever it states, so it is not searched. */
 const MAX_PARSED_LENGTH = LIMITS.taskTitle * 4;
+const TIME_ONLY = /^(?:(?:at|by) |@ ?)?(?:\d{1,2}(?:[:.]\d\d)? ?(?:[ap]\.?m\.?)?|noon)$/i;
 const ENDS_WITH_PREPOSITION = /\b(?:to|for|with|from) $/i;
 /** `parseLines` keeps the bullet of a line that has no list around it. */
 const LONE_BULLET = /^[-*•] +(?=\p{L})/u;
@@ -36,6 +37,8 @@ export interface Phrase extends TextRange {
 export interface ParsingContext extends DateContext, PeopleContext {
   /** Phrases that the user keeps in the title. */
   ignoredPhrases: readonly string[];
+  /** The day of a time that is typed without one. Null means the next time that it occurs. */
+  defaultDay: Date | null;
 }
 
 export interface QuickTask {
@@ -69,7 +72,11 @@ function findDuePhrases(line: string, context: ParsingContext): Phrase[] {
   const repeat = parseRepeatPhrase(line, context, ignoredPhrases);
   const date = findDueDate(maskRange(line, repeat), context, ignoredPhrases);
   if (!repeat) {
-    return date ? [toPhrase("due", date, { dueAt: date.dueAt, dueAllDay: date.dueAllDay })] : [];
+    if (!date) return [];
+    const due = { dueAt: date.dueAt, dueAllDay: date.dueAllDay };
+    const isTimeOnly = !due.dueAllDay && TIME_ONLY.test(line.slice(date.startIndex, date.endIndex));
+    const day = isTimeOnly ? context.defaultDay : null;
+    return [toPhrase("due", date, day ? applyDueChoice(due, { day }) : due)];
   }
 
   const writtenAt = date ? startOfDay(parseApiDate(date.dueAt, date.dueAllDay)) : context.writtenAt;

@@ -8,6 +8,7 @@ import { useClient } from "../../../client/hooks/useClient";
 import { getPeopleQuery, useSessionValue } from "../../../client/hooks/useSession";
 import { isDayFirstLocale } from "../../../lib/dateParsing/dateOrder";
 import { formatMention } from "../../../lib/mentionTokens";
+import { getDueDate } from "../dueDate";
 import {
   getTasksError,
   ignoreAllPhrases,
@@ -65,7 +66,8 @@ export function useQuickAddForm(context: QuickAddContext, lastSessionId: string 
 
   function getParsingContext(people: readonly User[] = peopleQuery.data ?? []): ParsingContext {
     const dateContext = { writtenAt: new Date(), isDayFirst: isDayFirstLocale() };
-    return { ...dateContext, people, currentUserId, pickedUserIds, ignoredPhrases };
+    const defaultDay = getDueDate(defaults);
+    return { ...dateContext, people, currentUserId, pickedUserIds, ignoredPhrases, defaultDay };
   }
 
   function parseText(people?: readonly User[]) {
