@@ -1,4 +1,5 @@
-import { addQuickTask, expect, getSessionLink, pressButton, test } from "../support";
+import { expect, getSessionLink, pressButton, test } from "../support";
+import { addQuickTask } from "../support/quickAdd";
 
 /** Ann owns "Q3 Launch". Ben is in her account, with a grant if `level` is given. */
 async function createTeam(createUser, level?) {
