@@ -116,7 +116,7 @@ defineScene("event-scope", LAUNCH, async (page) => {
   await openReview(page);
   await pressButton(page, "More actions");
   await pressButton(page, "Delete event");
-  await expect(page.getByRole("radio", { name: "All events" })).toBeInViewport();
+  await expect(page.getByRole("radio", { name: /^All events/ })).toBeInViewport();
 });
 
 defineScene("event-offline", LAUNCH, async (page) => {
@@ -163,7 +163,7 @@ defineScene("calendar-archived-day", ARCHIVED, async (page) => {
 });
 
 defineScene("event-read-only", ARCHIVED, async (page) => {
-  await page.getByRole("button", { name: /^Event: Keynote/ }).click();
+  await page.getByRole("button", { name: /^Keynote/ }).click();
   await expect(page.getByRole("heading", { name: /^Keynote/ })).toBeVisible();
 });
 

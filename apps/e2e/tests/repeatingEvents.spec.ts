@@ -31,7 +31,7 @@ function getRows(page: Page, name: RegExp) {
 }
 
 async function chooseOption(page: Page, name: string) {
-  await page.getByRole("radio", { name, exact: true }).click();
+  await page.getByRole("radio", { name }).click();
   await expect(page.getByRole("dialog")).toBeHidden();
 }
 

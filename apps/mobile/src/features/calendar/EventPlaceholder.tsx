@@ -29,7 +29,7 @@ export function EventPlaceholder({ state }: { state: ReturnType<typeof useEventO
         tone="neutral"
         title="This date was moved or deleted"
         message={`${quoteTitle(series.title)} no longer takes place on this day.`}
-        action={showNextAction}
+        action={state.occurrenceDate ? showNextAction : undefined}
       />
     </Screen>
   );

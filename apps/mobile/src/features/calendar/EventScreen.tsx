@@ -1,5 +1,6 @@
 import type { StaticScreenProps } from "@react-navigation/native";
 
+import { useIsOffline } from "../../client/hooks/useClient";
 import { EventDetails } from "./details/EventDetails";
 import { EventPlaceholder } from "./EventPlaceholder";
 import { useEventOccurrence } from "./useEventOccurrence";
@@ -14,5 +15,8 @@ type Props = StaticScreenProps<{
 export function EventScreen({ route }: Props) {
   const { sessionId, eventId, occurrenceDate } = route.params;
   const state = useEventOccurrence(sessionId, eventId, occurrenceDate);
-  return state.event ? <EventDetails event={state.event} /> : <EventPlaceholder state={state} />;
+  // Offline, the next occurrence can be unknown. The series then shows with its first one.
+  const isSeriesShown = useIsOffline() && occurrenceDate === undefined && state.query.isError;
+  const event = state.event ?? (isSeriesShown ? state.series : undefined);
+  return event ? <EventDetails event={event} /> : <EventPlaceholder state={state} />;
 }

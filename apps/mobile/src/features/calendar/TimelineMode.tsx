@@ -15,6 +15,7 @@ import { PeriodPages } from "./PeriodPages";
 import { listVisibleDays } from "./periods";
 import { MAX_ALL_DAY_LANES, TimelineHeader } from "./TimelineHeader";
 import { layOutAllDayRow } from "./timelineLayout";
+import { TODAY_BUTTON_CLEARANCE } from "./TodayButton";
 import { usePeriodSwipe } from "./usePeriodSwipe";
 import { useTimelineMetrics } from "./useTimelineMetrics";
 
@@ -109,7 +110,7 @@ export function TimelineMode({
         <ScrollView
           ref={scrollRef}
           onContentSizeChange={scrollToInitialHour}
-          contentContainerStyle={[styles.content, { paddingBottom: bottomInset }]}
+          contentContainerStyle={[styles.content, { paddingBottom: bottomInset + TODAY_BUTTON_CLEARANCE }]}
         >
           <View style={styles.hours}>
             {hourLabels.map((label, hour) => (

@@ -4,6 +4,9 @@ import { Text } from "../../ui/Text";
 import { Touchable } from "../../ui/Touchable";
 import { useBottomInset } from "../../ui/useBottomInset";
 
+/** Bottom padding that lets content scroll clear of the button. */
+export const TODAY_BUTTON_CLEARANCE = 68;
+
 /** Floats opposite the FloatingButton. */
 export function TodayButton({ onPress }: { onPress: () => void }) {
   const styles = useStyles();

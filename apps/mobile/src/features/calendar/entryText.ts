@@ -7,6 +7,8 @@ import { formatLongDate, formatShortDate, formatTime, formatTimeRange } from "..
 import { pluralize } from "../../lib/text";
 import { getInclusiveEnd, type CalendarEntry } from "./entries";
 
+const NO_BREAK_SPACE = "\u00a0";
+
 /** The number of calendar days that `entry` overlaps. */
 export function countDays(entry: CalendarEntry): number {
   return differenceInCalendarDays(getInclusiveEnd(entry), entry.start) + 1;
@@ -34,7 +36,9 @@ export function formatSchedule(entry: CalendarEntry): string {
 export function formatFullSchedule(entry: CalendarEntry): string {
   const { start, end, isAllDay } = entry;
   if (countDays(entry) === 1) {
-    return `${formatLongDate(start)}, ${isAllDay ? "all day" : formatTimeRange(start, end)}`;
+    const time = isAllDay ? "all day" : formatTimeRange(start, end);
+    // The line wraps before the time, never inside it.
+    return `${formatLongDate(start)}, ${time.replaceAll(" ", NO_BREAK_SPACE)}`;
   }
   if (isAllDay) return `${formatLongDate(start)} – ${formatLongDate(getInclusiveEnd(entry))}`;
   return [start, end].map((date) => `${formatLongDate(date)}, ${formatTime(date)}`).join(" – ");

@@ -115,6 +115,7 @@ export function useEventOccurrence(
     event,
     /** The series itself, which is known before its occurrence is. */
     series,
+    occurrenceDate,
     isDeleted: state.isDeleted,
     /** Whether the series exists, but no longer has this occurrence. */
     isOccurrenceMissing: series !== undefined && !event && query.isSuccess,

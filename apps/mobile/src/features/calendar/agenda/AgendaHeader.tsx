@@ -4,10 +4,17 @@ import { createStyles } from "../../../theme/createStyles";
 import type { ColorRole } from "../../../theme/themes";
 import { Text } from "../../../ui/Text";
 
-export function AgendaHeader({ title, color = "muted" }: { title: string; color?: ColorRole }) {
+interface AgendaHeaderProps {
+  title: string;
+  color?: ColorRole;
+  /** Whether this is the copy at the top of the list, which screen readers skip. */
+  isPinned: boolean;
+}
+
+export function AgendaHeader({ title, color = "muted", isPinned }: AgendaHeaderProps) {
   const styles = useStyles();
   return (
-    <View style={styles.header}>
+    <View aria-hidden={isPinned} style={styles.header}>
       <Text role="heading" variant="secondary" weight="semibold" color={color}>
         {title}
       </Text>

@@ -47,6 +47,10 @@ export function AgendaMode(props: AgendaModeProps) {
     () => listAgendaItems({ entries, firstDay, dayCount, now, isOverdueExpanded }),
     [entries, firstDay, dayCount, now, isOverdueExpanded],
   );
+  const headerIndices = useMemo(
+    () => items.flatMap(({ type }, index) => (type === "dayHeader" || type === "overdueHeader" ? index : [])),
+    [items],
+  );
   const isEmpty = !items.some(({ type }) => type === "entry");
   const hasMoreDays = dayCount < MAX_AGENDA_DAY_COUNT;
   const isLoading = props.isLoading || (isComplete && hasMoreDays);
@@ -62,12 +66,13 @@ export function AgendaMode(props: AgendaModeProps) {
     setIsEndVisible(viewableItems.some(({ type }) => type === "footer"));
   }
 
-  function renderItem({ item }: { item: AgendaItem }) {
+  function renderItem({ item, target }: { item: AgendaItem; target: string }) {
+    const isPinned = target === "StickyHeader";
     switch (item.type) {
       case "overdueHeader":
-        return <AgendaHeader title="Overdue" color="danger" />;
+        return <AgendaHeader title="Overdue" color="danger" isPinned={isPinned} />;
       case "dayHeader":
-        return <AgendaHeader title={formatDayHeader(item.day, now)} />;
+        return <AgendaHeader title={formatDayHeader(item.day, now)} isPinned={isPinned} />;
       case "entry":
         return (
           <AgendaRow
@@ -125,6 +130,7 @@ export function AgendaMode(props: AgendaModeProps) {
         keyExtractor={({ key }) => key}
         getItemType={({ type }) => type}
         renderItem={renderItem}
+        stickyHeaderIndices={headerIndices}
         onViewableItemsChanged={({ viewableItems }) =>
           trackViewableItems(viewableItems.map(({ item }) => item))
         }

@@ -19,7 +19,7 @@ function listTaskDetails({ approval, status, priority, subtaskCount, doneSubtask
     "Task",
     approval === "requested"
       ? APPROVAL_APPEARANCE.requested.label
-      : status !== "created" && STATUS_APPEARANCE[status].label,
+      : status !== "created" && STATUS_APPEARANCE[status].shortLabel,
     (priority === "critical" || priority === "high") && PRIORITY_APPEARANCE[priority].label,
     subtaskCount > 0 && `${doneSubtaskCount} of ${pluralize(subtaskCount, "subtask")}`,
   ];
