@@ -110,7 +110,10 @@ export function TimelineMode({
         <ScrollView
           ref={scrollRef}
           onContentSizeChange={scrollToInitialHour}
-          contentContainerStyle={[styles.content, { paddingBottom: bottomInset + TODAY_BUTTON_CLEARANCE }]}
+          contentContainerStyle={[
+            styles.content,
+            { paddingBottom: bottomInset + TODAY_BUTTON_CLEARANCE },
+          ]}
         >
           <View style={styles.hours}>
             {hourLabels.map((label, hour) => (

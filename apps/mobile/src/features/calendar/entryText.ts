@@ -7,7 +7,10 @@ import { formatLongDate, formatShortDate, formatTime, formatTimeRange } from "..
 import { pluralize } from "../../lib/text";
 import { getInclusiveEnd, type CalendarEntry } from "./entries";
 
-const NO_BREAK_SPACE = "\u00a0";
+/** Replaces each space with a no-break space, and adds a word joiner after the dash. */
+function preventLineBreaks(text: string): string {
+  return text.replaceAll(" ", "\u00a0").replace("–", "–\u2060");
+}
 
 /** The number of calendar days that `entry` overlaps. */
 export function countDays(entry: CalendarEntry): number {
@@ -37,8 +40,7 @@ export function formatFullSchedule(entry: CalendarEntry): string {
   const { start, end, isAllDay } = entry;
   if (countDays(entry) === 1) {
     const time = isAllDay ? "all day" : formatTimeRange(start, end);
-    // The line wraps before the time, never inside it.
-    return `${formatLongDate(start)}, ${time.replaceAll(" ", NO_BREAK_SPACE)}`;
+    return `${formatLongDate(start)}, ${preventLineBreaks(time)}`;
   }
   if (isAllDay) return `${formatLongDate(start)} – ${formatLongDate(getInclusiveEnd(entry))}`;
   return [start, end].map((date) => `${formatLongDate(date)}, ${formatTime(date)}`).join(" – ");

@@ -14,7 +14,12 @@ export function pickScope(title: string, event: CalendarEvent, excludedScope?: E
   const day = formatLongDate(parseApiDate(event.startAt, event.allDay));
   const options: Option<EventScope>[] = [
     { value: "this", icon: Calendar, label: "This event", description: `Only ${day}` },
-    { value: "following", icon: CalendarRange, label: "This and following events", description: `From ${day} on` },
+    {
+      value: "following",
+      icon: CalendarRange,
+      label: "This and following events",
+      description: `From ${day} on`,
+    },
     { value: "all", icon: Repeat, label: "All events", description: "Past dates too" },
   ];
   return pickOption({ title, options: options.filter(({ value }) => value !== excludedScope) });

@@ -57,7 +57,11 @@ export function useEventEditor(options: EventEditorOptions) {
     scopeRef.current = undefined;
     if (!event || !isRepeating(event) || options.isDeleted) return true;
     const isRuleChanged = !isSameValue(recurrence, event.recurrence);
-    scopeRef.current = await pickScope("Save changes for", event, isRuleChanged ? "this" : undefined);
+    scopeRef.current = await pickScope(
+      "Save changes for",
+      event,
+      isRuleChanged ? "this" : undefined,
+    );
     return scopeRef.current !== undefined;
   }
 

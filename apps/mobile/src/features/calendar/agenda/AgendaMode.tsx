@@ -48,7 +48,10 @@ export function AgendaMode(props: AgendaModeProps) {
     [entries, firstDay, dayCount, now, isOverdueExpanded],
   );
   const headerIndices = useMemo(
-    () => items.flatMap(({ type }, index) => (type === "dayHeader" || type === "overdueHeader" ? index : [])),
+    () =>
+      items.flatMap(({ type }, index) =>
+        type === "dayHeader" || type === "overdueHeader" ? index : [],
+      ),
     [items],
   );
   const isEmpty = !items.some(({ type }) => type === "entry");

@@ -24,7 +24,9 @@ export function EventMenuButton({ event }: { event: CalendarEvent }) {
   }
 
   async function deleteWithUndo() {
-    const scope = isRepeating(event) ? await pickScope("Delete a repeating event", event) : undefined;
+    const scope = isRepeating(event)
+      ? await pickScope("Delete a repeating event", event)
+      : undefined;
     if (isRepeating(event) && !scope) return;
     const trashedId = await deleteEvent(client, event, scope);
     if (navigation.isFocused()) navigation.goBack();
