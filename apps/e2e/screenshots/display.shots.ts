@@ -55,7 +55,7 @@ for (const mode of ["Week", "Day"] as const) {
 }
 
 defineScene("calendar-not-saved", BUSY, async (page) => {
-  await expect(page.getByRole("button", { name: /^Pricing page/ })).toBeVisible();
+  await expect(page.getByRole("button", { name: /^Show \d+ more$/ })).toBeVisible();
   await goOffline(page);
   await openCalendar(page);
   await selectCalendarMode(page, "Week");
