@@ -51,7 +51,7 @@ describe("Android", () => {
       .filter((element) => element.$["tools:node"] !== "remove")
       .map((element) => element.$["android:name"].replace("android.permission.", ""));
 
-    expect(permissions.sort()).toEqual(["CAMERA", "INTERNET", "VIBRATE"]);
+    expect(permissions.sort()).toEqual(["CAMERA", "INTERNET", "SCHEDULE_EXACT_ALARM", "VIBRATE"]);
   });
 
   test("does not allow http", () => {

@@ -6,7 +6,7 @@ import { fakeDownloads } from "./fakeDownloads";
 import { emitLink, fakeLinks, linkRecords } from "./fakeLinks";
 import { fakeMedia } from "./fakeMedia";
 import { FakePager } from "./FakePager";
-import { emitPush, fakePushGateway, pushRecords, runPoll } from "./fakePushGateway";
+import { emitPush, fakePushGateway, listScheduledPushes, pushRecords, runPoll } from "./fakePushGateway";
 import { fakeUploads } from "./fakeUploads";
 
 /** Browser stand-ins for the device modules. */
@@ -28,5 +28,5 @@ export const fakeServices: Services = {
 
 // For the browser console and end-to-end tests.
 Object.assign(window, {
-  threadworkFakes: { emitPush, runPoll, pushRecords, emitLink, linkRecords },
+  threadworkFakes: { emitPush, runPoll, pushRecords, listScheduledPushes, emitLink, linkRecords },
 });

@@ -8,6 +8,7 @@ import { useProfileSync } from "../features/auth/useProfileSync";
 import { useCancellationErrors } from "../features/chat/unsent/useCancellationErrors";
 import { useTaskQueueErrors } from "../features/tasks/quickAdd/useTaskQueueErrors";
 import { useToggleErrors } from "../features/checklists/useToggleErrors";
+import { useLocalReminders } from "../features/notifications/reminders/useLocalReminders";
 import { usePushDelivery } from "../features/notifications/usePushDelivery";
 import { usePendingLink } from "./links/useLinks";
 import { NavigationRoot } from "./NavigationRoot";
@@ -25,6 +26,7 @@ const NameNavigator = createNativeStackNavigator({
 function BackgroundEffects() {
   useProfileSync();
   usePushDelivery();
+  useLocalReminders();
   useCancellationErrors();
   useTaskQueueErrors();
   useToggleErrors();

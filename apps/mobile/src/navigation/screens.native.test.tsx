@@ -26,6 +26,8 @@ import { SignedOutApp } from "./SignedOutApp";
 // jest-expo has no mock of the library's Android modules.
 jest.mock("expo-notifications", () => ({
   dismissAllNotificationsAsync: jest.fn(),
+  getAllScheduledNotificationsAsync: async () => [],
+  getPresentedNotificationsAsync: async () => [],
   getPermissionsAsync: async () => ({ granted: false, canAskAgain: true }),
   setBadgeCountAsync: jest.fn(),
   setNotificationHandler: jest.fn(),

@@ -155,6 +155,16 @@ export interface PushGateway {
   unregisterDevice: () => Promise<void>;
   /** Does nothing without permission. A push replaces an earlier one with the same id. */
   presentPush: (push: Push) => Promise<void>;
+  /** The OS presents `push` at `date`, which must be in the future. It replaces one with its id. */
+  schedulePush: (push: Push, date: Date) => Promise<void>;
+  /** The scheduled pushes that have not fired yet. */
+  listScheduledIds: () => Promise<string[]>;
+  /** Cancels a scheduled push. A presented one stays in the tray. */
+  cancelPush: (id: string) => Promise<void>;
+  cancelAll: () => Promise<void>;
+  /** The pushes in the tray. */
+  listPresentedIds: () => Promise<string[]>;
+  dismissPush: (id: string) => Promise<void>;
   /** `handler` runs for each push that is presented while the app is in the foreground. */
   onReceive: (handler: (push: Push) => void) => Unsubscribe;
   /** `handler` runs exactly once per tap, including a tap that preceded the subscription. */

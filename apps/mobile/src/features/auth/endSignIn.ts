@@ -2,6 +2,7 @@ import type { Client } from "../../client/createClient";
 import { clearCredentials } from "../../platform/credentialsStore";
 import type { Services } from "../../platform/services";
 import { clearClaims } from "../notifications/pushes";
+import { reminderScheduler } from "../notifications/reminders/scheduler";
 
 /** Clears the credentials and every cache, which opens Sign-in. `unsentStorage` is kept. */
 export async function endSignIn(client: Client, { downloads, push }: Services) {
@@ -12,5 +13,6 @@ export async function endSignIn(client: Client, { downloads, push }: Services) {
     downloads.clearAllCaches(),
     push.unregisterDevice(),
     clearClaims(),
+    reminderScheduler.clearReminders(push),
   ]);
 }

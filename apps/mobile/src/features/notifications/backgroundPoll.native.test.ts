@@ -3,6 +3,8 @@ import axios from "axios";
 import MockAdapter from "axios-mock-adapter";
 
 import { buildFeedEntry, buildFeedPage, MENTION_MESSAGE_ID } from "../../../test/buildFeedEntry";
+import { buildReminder } from "../../../test/buildReminder";
+import { createTestServices } from "../../../test/createTestServices";
 import { buildMe, OTHER_USER_ID, SESSION_ID } from "../../../test/factories";
 import { clearCredentials, saveCredentials } from "../../platform/credentialsStore";
 import { pollNotifications } from "./backgroundPoll";
@@ -10,10 +12,12 @@ import { claimEntries } from "./pushes";
 
 const serverUrl = "https://threadwork.test";
 const server = new MockAdapter(axios);
-const push = { presentPush: jest.fn(), setBadgeCount: jest.fn() };
+let push;
 
 beforeEach(async () => {
+  push = createTestServices().push;
   server.reset();
+  server.onGet("/me/reminders").reply(200, { results: [] });
   await AsyncStorage.clear();
   saveCredentials({ serverUrl, token: "ana-token", user: buildMe() });
 });
@@ -105,4 +109,50 @@ test("a response that arrives after another user signs in shows nothing", async 
 
   expect(push.presentPush).not.toHaveBeenCalled();
   expect(push.setBadgeCount).not.toHaveBeenCalled();
+});
+
+test("the next reminders are scheduled", async () => {
+  serveEntries([]);
+  server.onGet("/me/reminders").reply(200, { results: [buildReminder()] });
+
+  await pollNotifications({ push });
+
+  expect(push.schedulePush).toHaveBeenCalledTimes(1);
+});
+
+test("a 401 cancels the scheduled reminders", async () => {
+  server.onGet("/notifications").reply(401);
+
+  await expect(pollNotifications({ push })).rejects.toThrow();
+
+  expect(push.cancelAll).toHaveBeenCalled();
+});
+
+test("the push of a withdrawn entry is dismissed, and that of an unread one stays", async () => {
+  serveEntries([buildFeedEntry({ id: "unread" })]);
+  push.listPresentedIds.mockResolvedValue(["unread", "withdrawn"]);
+
+  await pollNotifications({ push });
+
+  expect(push.dismissPush.mock.calls.map(([id]) => id)).toEqual(["withdrawn"]);
+});
+
+test("no push is dismissed when the unread entries exceed one page", async () => {
+  server.onGet("/notifications").reply(200, buildFeedPage([], { nextCursor: "older" }));
+  push.listPresentedIds.mockResolvedValue(["older"]);
+
+  await pollNotifications({ push });
+
+  expect(push.dismissPush).not.toHaveBeenCalled();
+});
+
+test("a reminder that fired before the server's job ran stays in the tray", async () => {
+  const reminder = buildReminder({ remindAt: new Date(Date.now() + 30_000).toISOString() });
+  serveEntries([]);
+  server.onGet("/me/reminders").reply(200, { results: [reminder] });
+  push.listPresentedIds.mockResolvedValue([`reminder:${reminder.key}`]);
+
+  await pollNotifications({ push });
+
+  expect(push.dismissPush).not.toHaveBeenCalled();
 });

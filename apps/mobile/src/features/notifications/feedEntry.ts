@@ -2,11 +2,16 @@ import type { Schemas } from "../../api/types";
 import { getDayKey } from "../../lib/calendarDate";
 import { toPlainText } from "../../lib/plainText";
 import { isLinkKind, type Destination } from "../links/appLink";
+import { getReminderPushId } from "./reminders/ledger";
 
 export type FeedEntry = Schemas["FeedEntry"];
 
 export type FeedRow =
   { type: "day"; key: string; date: Date } | { type: "entry"; key: string; entry: FeedEntry };
+
+export function getPushId({ id, reminderKey }: FeedEntry): string {
+  return reminderKey ? getReminderPushId(reminderKey) : id;
+}
 
 export function formatHeadline({ headline }: FeedEntry): string {
   return headline.map(({ text }) => text).join("");

@@ -7,6 +7,8 @@ import {
   markNotificationRead,
 } from "../../client/mutations/notifications";
 import { FEED_KEY } from "../../client/queryKeys";
+import { getPushId } from "./feedEntry";
+import { isReminderPushId } from "./reminders/ledger";
 
 const LATEST_ENTRY_COUNT = 20;
 const FEED_EVENTS = ["notification:new", "notification:renew", "notification:update"] as const;
@@ -59,5 +61,23 @@ export function useMarkRead() {
       target === "all"
         ? markAllNotificationsRead(client)
         : markNotificationRead(client, target.notificationId),
+  });
+}
+
+/** A reminder's push is scheduled before its notification exists, so it has another id. */
+async function findNotificationId(api: Api, pushId: string): Promise<string | undefined> {
+  if (!isReminderPushId(pushId)) return pushId;
+  const { results } = await api.get("/notifications", { query: FILTER_QUERIES.unread });
+  return results.find((entry) => getPushId(entry) === pushId)?.id;
+}
+
+/** Marks the notification of a tapped push read. */
+export function useMarkPushRead() {
+  const client = useClient();
+  return useMutation({
+    async mutationFn(pushId: string) {
+      const notificationId = await findNotificationId(client.api, pushId);
+      if (notificationId) await markNotificationRead(client, notificationId);
+    },
   });
 }

@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
+import type { Api } from "../../api/http";
 import { createStorageArea, type StoredFormat } from "../../lib/storage";
 import type { PushGateway } from "../../platform/types";
 import { buildAppUrl } from "../links/appLink";
@@ -7,8 +8,10 @@ import {
   formatEntryPreview,
   formatHeadline,
   getEntryDestination,
+  getPushId,
   type FeedEntry,
 } from "./feedEntry";
+import { reminderScheduler } from "./reminders/scheduler";
 
 const HANDLED_IDS_FORMAT: StoredFormat<string[]> = {
   key: "threadwork:handledNotificationIds",
@@ -57,10 +60,26 @@ export async function clearClaims() {
 }
 
 export function presentEntry(push: PushGateway, serverUrl: string, entry: FeedEntry) {
-  return push.presentPush({
-    id: entry.id,
+  const content = {
+    id: getPushId(entry),
     title: formatHeadline(entry),
     body: formatEntryPreview(entry),
     url: buildAppUrl(serverUrl, getEntryDestination(entry)),
-  });
+  };
+  return entry.reminderKey
+    ? reminderScheduler.presentReminder(push, entry.reminderKey, content)
+    : push.presentPush(content);
+}
+
+/** Removes from the tray each push whose notification has been read or withdrawn. */
+export async function dismissStalePushes(push: PushGateway, api: Api): Promise<void> {
+  // Listed before the request, so that the response is newer than each of these pushes.
+  const presentedIds = await push.listPresentedIds();
+  if (presentedIds.length === 0) return;
+  const unconfirmedIds = await reminderScheduler.listUnconfirmedPushIds(push);
+  const { results, nextCursor } = await api.get("/notifications", { query: { unread: true } });
+  // A push that is missing from an incomplete list may still be unread.
+  if (nextCursor) return;
+  const currentIds = new Set([...results.map(getPushId), ...unconfirmedIds]);
+  await Promise.all(presentedIds.filter((id) => !currentIds.has(id)).map(push.dismissPush));
 }

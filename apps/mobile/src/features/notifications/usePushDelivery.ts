@@ -7,7 +7,7 @@ import { useClient } from "../../client/hooks/useClient";
 import { useServices } from "../../platform/services";
 import type { FeedEntry } from "./feedEntry";
 import { fetchLatestPage, refetchFeed, useLatestPage } from "./feedQueries";
-import { claimEntries, presentEntry } from "./pushes";
+import { claimEntries, dismissStalePushes, presentEntry } from "./pushes";
 import { usePushPermission } from "./usePushPermission";
 
 /** The kinds that an open chat already shows, as a message. */
@@ -90,8 +90,12 @@ export function usePushDelivery(): void {
   useEffect(() => {
     if (unreadCount === undefined || signal.aborted) return;
     void push.setBadgeCount(unreadCount);
-    if (unreadCount === 0) void push.dismissAll();
   }, [push, signal, unreadCount]);
+
+  // After a failure, the next change of the feed or the next poll tries again.
+  useEffect(() => {
+    if (latestPage && !signal.aborted) void Promise.allSettled([dismissStalePushes(push, api)]);
+  }, [api, latestPage, push, signal]);
 
   // Signing out stops the poll. With permission, `registerDevice` restarts it without a prompt.
   useEffect(() => {

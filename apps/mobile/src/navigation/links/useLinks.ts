@@ -10,7 +10,7 @@ import {
   usePendingLinkStore,
   type PendingLink,
 } from "../../features/links/pendingLinkStore";
-import { useMarkRead } from "../../features/notifications/feedQueries";
+import { useMarkPushRead } from "../../features/notifications/feedQueries";
 import { useServices } from "../../platform/services";
 import { dismissAllOverlays } from "../../ui/overlays/overlayStore";
 import { useServerSwitch } from "./useServerSwitch";
@@ -35,7 +35,7 @@ export function usePendingLink(): void {
   const client = useClient();
   const navigation = use(NavigationContainerRefContext);
   const offerServerSwitch = useServerSwitch();
-  const { mutate: markRead } = useMarkRead();
+  const { mutate: markPushRead } = useMarkPushRead();
   const pendingLink = usePendingLinkStore((state) => state.link);
 
   /** Without access, the item's screen would stack a second Request Access on the session's. */
@@ -71,7 +71,7 @@ export function usePendingLink(): void {
     ) {
       return offerServerSwitch({ destination, serverUrl });
     }
-    if (notificationId) markRead({ notificationId });
+    if (notificationId) markPushRead(notificationId);
     resetStack(await resolveDestination(destination));
   });
 

@@ -15,6 +15,7 @@ jest.mock("expo-background-task", () => ({
 }));
 jest.mock("expo-notifications", () => ({
   AndroidImportance: { HIGH: 6 },
+  SchedulableTriggerInputTypes: { DATE: "date" },
   addNotificationReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
   addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
   clearLastNotificationResponse: jest.fn(),
@@ -166,6 +167,18 @@ describe("presentPush", () => {
     const [{ handleNotification }] = Notifications.setNotificationHandler.mock.lastCall;
 
     await expect(handleNotification()).resolves.toMatchObject({ shouldShowBanner: true });
+  });
+});
+
+test("schedulePush sets a date trigger under the push's id", async () => {
+  const date = new Date("2027-03-12T09:00:00Z");
+
+  await createPushGateway().schedulePush(push, date);
+
+  expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledWith({
+    identifier: push.id,
+    content: { title: push.title, body: push.body, data: { url: push.url }, sound: true },
+    trigger: { type: "date", date, channelId: "activity" },
   });
 });
 

@@ -77,6 +77,25 @@ async function presentPush({ id, title, body, url }: Push): Promise<void> {
   });
 }
 
+async function schedulePush({ id, title, body, url }: Push, date: Date): Promise<void> {
+  await createAndroidChannel();
+  await Notifications.scheduleNotificationAsync({
+    identifier: id,
+    content: { title, body, data: { url }, sound: true },
+    trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date, channelId: CHANNEL_ID },
+  });
+}
+
+async function listScheduledIds(): Promise<string[]> {
+  const requests = await Notifications.getAllScheduledNotificationsAsync();
+  return requests.map(({ identifier }) => identifier);
+}
+
+async function listPresentedIds(): Promise<string[]> {
+  const notifications = await Notifications.getPresentedNotificationsAsync();
+  return notifications.map(({ request }) => request.identifier);
+}
+
 function onReceive(handler: (push: Push) => void): Unsubscribe {
   const subscription = Notifications.addNotificationReceivedListener((notification) =>
     handler(toPush(notification)),
@@ -128,6 +147,12 @@ export function createPushGateway(): PushGateway {
     registerDevice,
     unregisterDevice,
     presentPush,
+    schedulePush,
+    listScheduledIds,
+    cancelPush: Notifications.cancelScheduledNotificationAsync,
+    cancelAll: Notifications.cancelAllScheduledNotificationsAsync,
+    listPresentedIds,
+    dismissPush: Notifications.dismissNotificationAsync,
     onReceive,
     onOpen,
     setBadgeCount,

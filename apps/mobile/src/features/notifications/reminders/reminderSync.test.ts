@@ -1,0 +1,136 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { AppState } from "react-native";
+
+import { buildReminder } from "../../../../test/buildReminder";
+import { createMemoryPushGateway } from "../../../../test/createMemoryPushGateway";
+import { createTestClient } from "../../../../test/createTestClient";
+import { createTestServices } from "../../../../test/createTestServices";
+import { buildMe, buildTask, OTHER_USER_ID, SESSION_ID } from "../../../../test/factories";
+import { DEVICE_KEY } from "../../../client/queryKeys";
+import { endSignIn } from "../../auth/endSignIn";
+import { startReminderSync } from "./reminderSync";
+
+const task = buildTask({
+  assigneeId: buildMe().id,
+  dueAt: "2099-03-12T17:00:00.000Z",
+  dueAllDay: false,
+  revision: 1,
+});
+
+let stopSync;
+
+afterEach(() => {
+  stopSync();
+  jest.useRealTimers();
+});
+
+/** Starts with the reminder of `task` scheduled. */
+async function startSync() {
+  await AsyncStorage.clear();
+  AppState.currentState = "active";
+  const addAppStateListener = jest.spyOn(AppState, "addEventListener");
+  const { client, server, socket } = await createTestClient();
+  await client.content.loadItems(SESSION_ID, async () => ({ tasks: [task] }));
+  const push = createMemoryPushGateway();
+  server.onGet("/me/reminders").reply(200, { results: [buildReminder({ refId: task.id })] });
+  jest.useFakeTimers();
+  stopSync = startReminderSync(client, push);
+  await jest.advanceTimersByTimeAsync(5000);
+  expect(push.scheduled.size).toBe(1);
+  server.resetHistory();
+  const countRequests = () => server.history.get.filter(({ url }) => url === "/me/reminders").length;
+  const emitAppState = addAppStateListener.mock.lastCall[1];
+  return { client, server, socket, push, countRequests, emitAppState };
+}
+
+const editTask =
+  (fields) =>
+  ({ client }) =>
+    client.content.mergeItem("task", { ...task, revision: 2, ...fields });
+
+const saveDevice =
+  (fields) =>
+  ({ client }) =>
+    client.queryClient.setQueryData(DEVICE_KEY, { pushEnabled: true, prefs: {}, ...fields });
+
+const receiveEvent =
+  (name, payload) =>
+  ({ socket }) =>
+    socket.receive(name, { sessionId: SESSION_ID, ...payload });
+
+test.each([
+  ["completion", editTask({ status: "completed" })],
+  ["reassignment", editTask({ assigneeId: OTHER_USER_ID })],
+  ["a new due time", editTask({ dueAt: "2099-03-13T17:00:00.000Z" })],
+  ["deletion", receiveEvent("task:delete", { id: task.id, revision: 2 })],
+  ["muting", receiveEvent("session:preferences", { notify: "none", pinned: false })],
+  ["loss of access", receiveEvent("session:delete", { reason: "access_lost" })],
+  ["turning the kind off", saveDevice({ prefs: { due_soon: false } })],
+  ["turning pushes off", saveDevice({ pushEnabled: false })],
+  ["sign-out", ({ client, push }) => endSignIn(client, withPush(push))],
+])("%s cancels the reminder while the server is unreachable", async (_name, applyChange) => {
+  const context = await startSync();
+  context.server.onGet("/me/reminders").networkError();
+
+  await applyChange(context);
+  await jest.advanceTimersByTimeAsync(5000);
+
+  expect(context.push.scheduled.size).toBe(0);
+});
+
+function withPush(push) {
+  const services = createTestServices();
+  return { ...services, push: { ...services.push, ...push } };
+}
+
+test("a new title keeps the reminder while the server is unreachable", async () => {
+  const context = await startSync();
+  context.server.onGet("/me/reminders").networkError();
+
+  editTask({ title: "Renamed" })(context);
+  await jest.advanceTimersByTimeAsync(5000);
+
+  expect(context.push.scheduled.size).toBe(1);
+});
+
+test("a burst of changes sends one request, and an idle app sends none", async () => {
+  const { socket, countRequests } = await startSync();
+
+  for (let revision = 2; revision < 50; revision++) {
+    socket.receive("task:update", { ...task, revision });
+  }
+  await jest.advanceTimersByTimeAsync(600_000);
+
+  expect(countRequests()).toBe(1);
+});
+
+test("a change of another user's task sends no request", async () => {
+  const { socket, countRequests } = await startSync();
+
+  socket.receive("task:update", { ...task, id: "other", assigneeId: OTHER_USER_ID, revision: 2 });
+  await jest.advanceTimersByTimeAsync(5000);
+
+  expect(countRequests()).toBe(0);
+});
+
+test("leaving the app sends the pending request at once", async () => {
+  const context = await startSync();
+  editTask({ title: "Renamed" })(context);
+
+  context.emitAppState("background");
+  await jest.advanceTimersByTimeAsync(10);
+
+  expect(context.countRequests()).toBe(1);
+});
+
+test("a failed refresh is retried", async () => {
+  const { server, push, emitAppState } = await startSync();
+  server.onGet("/me/reminders").networkError();
+  emitAppState("active");
+  await jest.advanceTimersByTimeAsync(5000);
+  server.onGet("/me/reminders").reply(200, { results: [] });
+
+  await jest.advanceTimersByTimeAsync(65_000);
+
+  expect(push.scheduled.size).toBe(0);
+});
