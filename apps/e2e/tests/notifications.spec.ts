@@ -11,6 +11,7 @@ import {
 
 declare const threadworkFakes: {
   runPoll: () => Promise<void>;
+  listScheduledPushes: () => { body: string }[];
   pushRecords: { presented: unknown[] };
 };
 
@@ -227,6 +228,33 @@ test("the poll does not repeat a push from the socket", async ({ team, openConne
   await page.evaluate(() => threadworkFakes.runPoll());
 
   expect(await countPushes(page)).toBe(1);
+});
+
+test("the phone schedules a reminder, follows changes, and opens its task", async ({
+  team,
+  createPhone,
+}) => {
+  const hourMs = 3_600_000;
+  const dueTime = Date.now() + 3 * hourMs;
+  const fields = { assigneeId: team.ben.id, dueAt: new Date(dueTime).toISOString() };
+  const createTask = (title) =>
+    team.ann.createTask(team.session, title, { ...fields, dueAllDay: false });
+  await createTask("Send the invoice");
+  const deletedTask = await createTask("Book the venue");
+  const page = await createPhone(team.ben);
+  await page.addInitScript(() => localStorage.setItem("fakePermission.push", "granted"));
+  await launchApp(page);
+  const listScheduled = () => page.evaluate(() => threadworkFakes.listScheduledPushes());
+  await expect.poll(listScheduled).toHaveLength(2);
+
+  await team.ann.api.delete(`/tasks/${deletedTask.id}`);
+  await expect.poll(listScheduled).toEqual([
+    expect.objectContaining({ body: expect.stringContaining("Send the invoice") }),
+  ]);
+
+  await page.clock.setSystemTime(dueTime - hourMs);
+  await page.getByTestId("push-banner").getByText("Send the invoice").click();
+  await expect(page.getByRole("textbox", { name: "Title" })).toHaveValue("Send the invoice");
 });
 
 test("a tapped push does not navigate again after the app returns", async ({

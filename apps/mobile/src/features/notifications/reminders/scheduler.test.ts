@@ -157,6 +157,15 @@ test("a reminder that the OS lost is scheduled again", async () => {
   expect(push.scheduled.size).toBe(1);
 });
 
+test("a scheduled push without a record is cancelled", async () => {
+  const { push, refreshReminders } = createPhone();
+  await push.schedulePush({ id: getReminderPushId("unknown") }, new Date(START_TIME + MINUTE_MS));
+
+  await refreshReminders([]);
+
+  expect(push.scheduled.size).toBe(0);
+});
+
 test("alarms are set again only by the first refresh after a launch", async () => {
   const { push, refreshReminders, restartApp } = createPhone();
   await refreshReminders([buildReminderAt(5)]);

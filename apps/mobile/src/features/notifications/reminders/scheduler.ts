@@ -8,6 +8,7 @@ import {
   canSchedule,
   EMPTY_LEDGER,
   getReminderPushId,
+  isReminderPushId,
   isShown,
   listAdditions,
   listOutdated,
@@ -72,6 +73,12 @@ export function createReminderScheduler(keyValueStorage: KeyValueStorage) {
     const ledger = await cancelScheduled(push, stored, listOutdated(stored, upcoming, Date.now()));
     const additions = listAdditions(ledger, upcoming, Date.now());
     const updated = { ...ledger, scheduled: [...ledger.scheduled, ...additions] };
+    // After a failed storage write, the OS can hold pushes that the ledger does not list.
+    const knownIds = updated.scheduled.map(({ key }) => getReminderPushId(key));
+    const unknownIds = (await push.listScheduledIds()).filter(
+      (id) => isReminderPushId(id) && !knownIds.includes(id),
+    );
+    await Promise.all(unknownIds.map((id) => push.cancelPush(id)));
     // Stored first: a reminder that fires without a record would be shown again by the poll.
     await storage.writeValue(LEDGER_FORMAT, updated);
 

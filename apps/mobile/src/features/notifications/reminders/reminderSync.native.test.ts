@@ -5,7 +5,7 @@ import { buildReminder } from "../../../../test/buildReminder";
 import { createMemoryPushGateway } from "../../../../test/createMemoryPushGateway";
 import { createTestClient } from "../../../../test/createTestClient";
 import { createTestServices } from "../../../../test/createTestServices";
-import { buildMe, buildTask, OTHER_USER_ID, SESSION_ID } from "../../../../test/factories";
+import { buildEvent, buildMe, buildTask, OTHER_USER_ID, SESSION_ID } from "../../../../test/factories";
 import { DEVICE_KEY } from "../../../client/queryKeys";
 import { endSignIn } from "../../auth/endSignIn";
 import { startReminderSync } from "./reminderSync";
@@ -82,6 +82,26 @@ function withPush(push) {
   const services = createTestServices();
   return { ...services, push: { ...services.push, ...push } };
 }
+
+test.each([
+  ["a move", { startAt: "2099-03-13T09:00:00.000Z" }],
+  ["removing the reminder", { reminderMinutes: null }],
+  ["removing the user from the attendees", { attendeeIds: [OTHER_USER_ID] }],
+])("%s cancels an event's reminder while the server is unreachable", async (_name, fields) => {
+  const { client, server, push } = await startSync();
+  const event = buildEvent({ reminderMinutes: 10, attendeeIds: [], revision: 2 });
+  const reminder = buildReminder({ key: "event:1", refKind: "event", refId: event.id });
+  server.onGet("/me/reminders").reply(200, { results: [reminder] });
+  client.content.mergeItem("event", event);
+  await jest.advanceTimersByTimeAsync(5000);
+  expect([...push.scheduled.keys()]).toEqual(["reminder:event:1"]);
+  server.onGet("/me/reminders").networkError();
+
+  client.content.mergeItem("event", { ...event, revision: 3, ...fields });
+  await jest.advanceTimersByTimeAsync(5000);
+
+  expect(push.scheduled.size).toBe(0);
+});
 
 test("a new title keeps the reminder while the server is unreachable", async () => {
   const context = await startSync();
