@@ -248,9 +248,9 @@ test("the phone schedules a reminder, follows changes, and opens its task", asyn
   await expect.poll(listScheduled).toHaveLength(2);
 
   await team.ann.api.delete(`/tasks/${deletedTask.id}`);
-  await expect.poll(listScheduled).toEqual([
-    expect.objectContaining({ body: expect.stringContaining("Send the invoice") }),
-  ]);
+  await expect
+    .poll(listScheduled)
+    .toEqual([expect.objectContaining({ body: expect.stringContaining("Send the invoice") })]);
 
   await page.clock.setSystemTime(dueTime - hourMs);
   await page.getByTestId("push-banner").getByText("Send the invoice").click();

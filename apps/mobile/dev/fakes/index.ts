@@ -6,7 +6,13 @@ import { fakeDownloads } from "./fakeDownloads";
 import { emitLink, fakeLinks, linkRecords } from "./fakeLinks";
 import { fakeMedia } from "./fakeMedia";
 import { FakePager } from "./FakePager";
-import { emitPush, fakePushGateway, listScheduledPushes, pushRecords, runPoll } from "./fakePushGateway";
+import {
+  emitPush,
+  fakePushGateway,
+  listScheduledPushes,
+  pushRecords,
+  runPoll,
+} from "./fakePushGateway";
 import { fakeUploads } from "./fakeUploads";
 
 /** Browser stand-ins for the device modules. */

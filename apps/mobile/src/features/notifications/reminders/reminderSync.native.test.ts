@@ -5,7 +5,13 @@ import { buildReminder } from "../../../../test/buildReminder";
 import { createMemoryPushGateway } from "../../../../test/createMemoryPushGateway";
 import { createTestClient } from "../../../../test/createTestClient";
 import { createTestServices } from "../../../../test/createTestServices";
-import { buildEvent, buildMe, buildTask, OTHER_USER_ID, SESSION_ID } from "../../../../test/factories";
+import {
+  buildEvent,
+  buildMe,
+  buildTask,
+  OTHER_USER_ID,
+  SESSION_ID,
+} from "../../../../test/factories";
 import { DEVICE_KEY } from "../../../client/queryKeys";
 import { endSignIn } from "../../auth/endSignIn";
 import { startReminderSync } from "./reminderSync";
@@ -38,7 +44,8 @@ async function startSync() {
   await jest.advanceTimersByTimeAsync(5000);
   expect(push.scheduled.size).toBe(1);
   server.resetHistory();
-  const countRequests = () => server.history.get.filter(({ url }) => url === "/me/reminders").length;
+  const countRequests = () =>
+    server.history.get.filter(({ url }) => url === "/me/reminders").length;
   const emitAppState = addAppStateListener.mock.lastCall[1];
   return { client, server, socket, push, countRequests, emitAppState };
 }
