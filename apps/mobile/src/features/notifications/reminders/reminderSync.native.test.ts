@@ -5,13 +5,8 @@ import { buildReminder } from "../../../../test/buildReminder";
 import { createMemoryPushGateway } from "../../../../test/createMemoryPushGateway";
 import { createTestClient } from "../../../../test/createTestClient";
 import { createTestServices } from "../../../../test/createTestServices";
-import {
-  buildEvent,
-  buildMe,
-  buildTask,
-  OTHER_USER_ID,
-  SESSION_ID,
-} from "../../../../test/factories";
+import { buildEvent } from "../../../../test/eventFactories";
+import { buildMe, buildTask, OTHER_USER_ID, SESSION_ID } from "../../../../test/factories";
 import { DEVICE_KEY } from "../../../client/queryKeys";
 import { endSignIn } from "../../auth/endSignIn";
 import { startReminderSync } from "./reminderSync";
