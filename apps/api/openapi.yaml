@@ -1275,6 +1275,60 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /me/calendar-feed:
+    get:
+      operationId: getCalendarFeed
+      tags:
+      - me
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CalendarFeedStatus'
+          description: ''
+        4XX:
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: createCalendarFeed
+      tags:
+      - me
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NewCalendarFeed'
+          description: ''
+        4XX:
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: deleteCalendarFeed
+      tags:
+      - me
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /me/calendar/events:
     get:
       operationId: listMyEvents
@@ -2520,6 +2574,39 @@ paths:
       responses:
         '204':
           description: No response body
+        4XX:
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sessions/{sessionId}/duplicate:
+    post:
+      operationId: duplicateSession
+      parameters:
+      - in: path
+        name: sessionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sessions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SessionDuplicateRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
         4XX:
           description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
           content:
@@ -4562,6 +4649,21 @@ components:
           format: binary
       required:
       - file
+    CalendarFeedStatus:
+      type: object
+      properties:
+        createdAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: Null while the feed is off.
+        lastFetchedAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - createdAt
+      - lastFetchedAt
     CancellationRequest:
       type: object
       properties:
@@ -5776,6 +5878,18 @@ components:
       - nextCursor
       - results
       - tasks
+    NewCalendarFeed:
+      type: object
+      properties:
+        url:
+          type: string
+          description: No other response holds it.
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - createdAt
+      - url
     NewTaskRequest:
       type: object
       properties:
@@ -6795,6 +6909,26 @@ components:
       - deleted
       - access_lost
       type: string
+    SessionDuplicateRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 80
+        startDate:
+          type: string
+          format: date
+          description: The day to which the earliest task or event moves.
+        includePeople:
+          type: boolean
+          description: Also copy grants, assignees, approvers and attendees.
+      required:
+      - name
+      - startDate
     SessionHit:
       type: object
       description: A session without its per-user fields.
@@ -7715,6 +7849,12 @@ x-limits:
   tombstoneDays: 180
   eventReminderMinutes: 40320
   upcomingReminderDays: 30
+  calendarFeedEvents: 2000
+  calendarFeedTasks: 1000
+  calendarFeedPastDays: 366
+  calendarFeedNotes: 2000
+  duplicatedItems: 5000
+  duplicatedChecklistItems: 20000
   minYear: 1900
   maxYear: 2999
   recurrenceRule: 500

@@ -40,6 +40,8 @@ INSTALLED_APPS = [
     "threadwork.search",
     "threadwork.sharing",
     "threadwork.trash",
+    "threadwork.calendar_feed",
+    "threadwork.duplication",
 ]
 MIDDLEWARE = [
     "django.middleware.security.SecurityMiddleware",
@@ -121,6 +123,9 @@ RATE_LIMITS = {
     "sign_in": (120, 3600),
     "access_request": (20, 3600),
     "join_account": (20, 3600),
+    "duplicate_session": (60, 3600),
+    # Per feed address.
+    "calendar_feed": (120, 3600),
 }
 
 # path pattern: body size in bytes. Every other path takes limits.JSON_BODY_BYTES.
@@ -141,6 +146,8 @@ DOWNLOAD_VIEW_COUNT = max(1, DATABASE_POOL_SIZE // 2)
 # database connections, so some always remain for reads.
 REQUEST_POOLS = {
     r"GET /health": 4,
+    # Nobody waits for a calendar's fetch, and writing a large feed takes the processor.
+    r"(GET|HEAD) /calendar\.ics": 1,
     r"(GET|HEAD|OPTIONS) .*": DATABASE_POOL_SIZE,
     # Waits for the mail server, without a database connection.
     r"POST /auth/code": 24,
@@ -228,7 +235,7 @@ LOGGING = {
     "root": {"handlers": ["console"], "level": "WARNING"},
     "loggers": {
         "django": {"handlers": [], "level": "ERROR"},
-        # Off: its lines include the query string, which holds search terms.
+        # Off: its lines include the query string, which holds search terms and feed secrets.
         "uvicorn.access": {"handlers": [], "propagate": False},
     },
 }

@@ -14,6 +14,8 @@ urlpatterns = [
     path("", include("threadwork.search.urls")),
     path("", include("threadwork.sharing.urls")),
     path("", include("threadwork.trash.urls")),
+    path("", include("threadwork.calendar_feed.urls")),
+    path("", include("threadwork.duplication.urls")),
 ]
 
 handler400 = "threadwork.core.error_handling.handle_bad_request"

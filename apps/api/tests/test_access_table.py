@@ -37,6 +37,7 @@ ACCOUNT_ADMIN          = Outcomes(401,      404,      OK,    403,  403,     403,
 READ                   = Outcomes(401,      404,      404,   OK,   OK,      OK,   OK,    OK)
 COMMENT                = Outcomes(401,      404,      404,   403,  OK,      OK,   OK,    ARCHIVED)
 EDIT                   = Outcomes(401,      404,      404,   403,  403,     OK,   OK,    ARCHIVED)
+EDIT_EVEN_IF_ARCHIVED  = Outcomes(401,      404,      404,   403,  403,     OK,   OK,    OK)
 OWNER                  = Outcomes(401,      404,      404,   403,  403,     403,  OK,    ARCHIVED)
 OWNER_EVEN_IF_ARCHIVED = Outcomes(401,      404,      404,   403,  403,     403,  OK,    OK)
 # The Comment user is the author and the approver. The owner is the recipient.
@@ -92,6 +93,7 @@ ROUTES = {
     "getSession": READ,
     "updateSession": OWNER,
     "deleteSession": OWNER_EVEN_IF_ARCHIVED,
+    "duplicateSession": EDIT_EVEN_IF_ARCHIVED,
     "updateSessionPreferences": READ,
     "getChanges": READ,
     "listPeople": READ,
@@ -195,6 +197,9 @@ ROUTES = {
     "markAllNotificationsRead": SIGNED_IN,
     "getDevice": SIGNED_IN,
     "updateDevice": SIGNED_IN,
+    "getCalendarFeed": SIGNED_IN,
+    "createCalendarFeed": SIGNED_IN,
+    "deleteCalendarFeed": SIGNED_IN,
 }
 
 SOCKET_EVENTS = {

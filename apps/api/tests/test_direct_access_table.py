@@ -24,6 +24,7 @@ PARTICIPANT_OUTCOMES = {
     "createChecklist": OK,
     "updateSession": 403,
     "deleteSession": 403,
+    "duplicateSession": 403,
     "listGrantTargets": 403,
     "listGrants": 403,
     "createGrant": 403,

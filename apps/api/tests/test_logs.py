@@ -15,6 +15,7 @@ from django.db import transaction
 from testing.clients import ApiClient, create_client, create_token
 from testing.factories import MessageFactory, UserFactory
 from testing.live_server import HandshakeRejectedError
+from threadwork.calendar_feed.tests.helpers import create_feed_path
 from threadwork.chat.models import Message
 from threadwork.core.log_formatting import RedactingFormatter
 
@@ -93,6 +94,18 @@ def test_failed_handshake_is_logged_without_the_token(connect_socket, log_output
 
     assert "Socket handshake failed" in log_output.getvalue()
     assert token not in log_output.getvalue()
+
+
+def test_failed_calendar_feed_is_logged_without_its_secret(log_output):
+    path = create_feed_path(UserFactory())
+    client = ApiClient()
+    client.raise_request_exception = False
+
+    with patch("threadwork.calendar_feed.views.render_feed", side_effect=OSError):
+        client.get(path)
+
+    assert "/calendar.ics" in log_output.getvalue()
+    assert path.partition("=")[2] not in log_output.getvalue()
 
 
 def test_access_log_does_not_record_search_queries():

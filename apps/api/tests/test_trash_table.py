@@ -88,6 +88,7 @@ READS = {
     "listNotifications": [*SESSION, "task"],
     "listMyReminders": [],
     "getDevice": [],
+    "getCalendarFeed": [],
 }
 # The one read that exists to show the trash.
 TRASH_READ = "listTrash"

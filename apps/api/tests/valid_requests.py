@@ -47,6 +47,7 @@ def build_valid_input(scenario, operation_id):
         "decideAccessRequest": {"state": "approved"},
         "decideApproval": {"approval": "approved"},
         "deleteTasks": {"taskIds": [task_id]},
+        "duplicateSession": {"name": "Relaunch", "startDate": "2027-09-06"},
         "getChanges": {"afterRevision": 0},
         "joinAccount": {"inviteCode": scenario.session.owner.account.invite_code},
         "listMyDueTasks": {"dueFrom": START_AT, "dueTo": END_AT},

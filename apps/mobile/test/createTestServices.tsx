@@ -78,6 +78,7 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
       openSettings: mockAsyncCommand(),
       shareText: mockAsyncCommand(),
     },
+    calendar: { showEventForm: jest.fn().mockResolvedValue("closed") },
     connectivity: {
       subscribe: jest.fn((_serverUrl, listener) => {
         listener({ isOnline: true });

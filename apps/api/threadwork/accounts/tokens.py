@@ -12,6 +12,7 @@ from knox.models import AuthToken
 from knox.settings import knox_settings
 
 from threadwork.accounts.models import TokenDevice, User
+from threadwork.calendar_feed.services import delete_feed
 from threadwork.core.errors import NotFoundError
 from threadwork.core.pagination import Page, paginate_queryset
 from threadwork.core.realtime import close_room, get_token_room
@@ -74,6 +75,8 @@ def revoke_token(*, auth_token: AuthToken) -> None:
 
 
 def revoke_all_tokens(*, user: User) -> None:
+    """The secret of the calendar feed counts as a token."""
+    delete_feed(user=user)
     auth_tokens = AuthToken.objects.filter(user=user)
     for digest in auth_tokens.values_list("digest", flat=True):
         close_room(get_token_room(digest))

@@ -65,6 +65,16 @@ TOMBSTONE_DAYS = 180
 EVENT_REMINDER_MINUTES = 40_320
 UPCOMING_REMINDER_DAYS = 30
 
+# What a calendar feed holds: events, tasks, days of past events, and characters of each one's notes
+CALENDAR_FEED_EVENTS = 2000
+CALENDAR_FEED_TASKS = 1000
+CALENDAR_FEED_PAST_DAYS = 366
+CALENDAR_FEED_NOTES = 2000
+
+# What a duplicated session holds: tasks, events, checklists and folders, and checklist items
+DUPLICATED_ITEMS = 5000
+DUPLICATED_CHECKLIST_ITEMS = 20_000
+
 # Years of due dates and events
 MIN_YEAR = 1900
 MAX_YEAR = 2999

@@ -1,4 +1,5 @@
 import type { Services } from "../../src/platform/services";
+import { fakeCalendar } from "./fakeCalendar";
 import { FakeCamera } from "./FakeCamera";
 import { fakeConnectivity } from "./fakeConnectivity";
 import { FakeDateTimePicker } from "./FakeDateTimePicker";
@@ -27,6 +28,7 @@ export const fakeServices: Services = {
   downloads: fakeDownloads,
   push: fakePushGateway,
   links: fakeLinks,
+  calendar: fakeCalendar,
   connectivity: fakeConnectivity,
   runtime: { hasStaleTimeZone: () => false, reloadApp: async () => location.reload() },
   hideSplashScreen: () => undefined,

@@ -10,6 +10,8 @@ export const DEVICE_KEY = ["device"];
 
 export const SIGN_INS_KEY = ["signIns"];
 
+export const CALENDAR_FEED_KEY = ["calendarFeed"];
+
 /** The prefix of the keys of the notification queries. */
 export const FEED_KEY = getOverviewKey("notifications");
 

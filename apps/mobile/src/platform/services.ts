@@ -5,6 +5,7 @@ import type {
   CameraProps,
   Connectivity,
   DateTimePicker,
+  DeviceCalendar,
   Downloads,
   Links,
   Media,
@@ -35,6 +36,7 @@ export interface Services {
   downloads: Downloads;
   push: PushGateway;
   links: Links;
+  calendar: DeviceCalendar;
   connectivity: Connectivity;
   runtime: Runtime;
   hideSplashScreen: () => void;

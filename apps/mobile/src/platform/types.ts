@@ -186,6 +186,32 @@ export interface Links {
   shareText: (text: string) => Promise<void>;
 }
 
+export interface DeviceEvent {
+  title: string;
+  notes: string;
+  location: string;
+  url: string;
+  /** `start` and `end` are then local midnights. */
+  isAllDay: boolean;
+  start: Date;
+  /** Exclusive. */
+  end: Date;
+  /** From `start`, so negative before it. Android's form takes no alarm. */
+  alarmOffsetMinutes: number | null;
+  /** An RFC 5545 RRULE. */
+  rule: string | null;
+  /** The zone in which `rule` keeps the time of day. */
+  timeZone: string | null;
+}
+
+/** "closed" is also the result where the system does not tell whether the user saved. */
+export type EventFormResult = "saved" | "closed" | "denied";
+
+export interface DeviceCalendar {
+  /** Shows the system's form for a new event. Rejects if no app has one. */
+  showEventForm: (event: DeviceEvent) => Promise<EventFormResult>;
+}
+
 export interface NetworkState {
   isOnline: boolean;
   /** Such as "wifi" or "cellular". Undefined until it is determined. */

@@ -40,6 +40,15 @@ export async function ensureTaskSession({ api, sessions }: Client): Promise<Sess
   return session;
 }
 
+export async function duplicateSession(
+  { api, sessions }: Client,
+  sessionId: string,
+  body: Schemas["SessionDuplicateRequest"] & { id: string },
+): Promise<void> {
+  const path = { sessionId };
+  sessions.mergeSession(await api.post("/sessions/{sessionId}/duplicate", { path, body }));
+}
+
 export async function updateSession(
   { api, sessions }: Client,
   sessionId: string,

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import Bell from "lucide-react-native/icons/bell";
+import CalendarSync from "lucide-react-native/icons/calendar-sync";
 import LogIn from "lucide-react-native/icons/log-in";
 import LogOut from "lucide-react-native/icons/log-out";
 import Smartphone from "lucide-react-native/icons/smartphone";
@@ -139,6 +140,12 @@ export function ProfileScreen() {
           title="Notifications"
           hasChevron
           onPress={() => navigation.navigate("NotificationSettings")}
+        />
+        <ListRow
+          icon={CalendarSync}
+          title="Calendar feed"
+          hasChevron
+          onPress={() => navigation.navigate("CalendarFeed")}
         />
         <ListRow
           icon={Smartphone}

@@ -1,5 +1,8 @@
+import { LIMITS } from "../../api/generated/limits";
 import type { Label } from "../../api/types";
 import type { SessionFields } from "../../client/mutations/sessions";
+
+const COPY_SUFFIX = " (copy)";
 
 export const NEW_SESSION_VALUES: SessionFields = {
   name: "",
@@ -12,4 +15,10 @@ export const NEW_SESSION_VALUES: SessionFields = {
 export function normalizeValues(values: SessionFields, labels: Label[] | undefined): SessionFields {
   const labelIds = values.labelIds.filter((id) => labels?.some((label) => label.id === id) ?? true);
   return { ...values, labelIds };
+}
+
+/** The suggested name of a session's copy. A name with no room for the suffix stays whole. */
+export function getCopyName(name: string): string {
+  const copyName = name + COPY_SUFFIX;
+  return [...copyName].length > LIMITS.sessionName ? name : copyName;
 }

@@ -2,6 +2,7 @@ import { useNavigation, useRoute } from "@react-navigation/native";
 import Archive from "lucide-react-native/icons/archive";
 import ArchiveRestore from "lucide-react-native/icons/archive-restore";
 import ArrowLeftRight from "lucide-react-native/icons/arrow-left-right";
+import Copy from "lucide-react-native/icons/copy";
 import History from "lucide-react-native/icons/history";
 import KeyRound from "lucide-react-native/icons/key-round";
 import Link from "lucide-react-native/icons/link";
@@ -71,6 +72,8 @@ export function useSessionMenu(sessionId: string) {
     const session = client.sessions.getSession(sessionId);
     if (!session) return;
     const { canEdit, canManage, isOwner } = getPermissions(session);
+    // Unlike `canEdit`, also true while the session is archived.
+    const hasEditLevel = isOwner || session.level === "edit";
     const isDirect = session.directUserId !== null;
     const otherType = session.type === "chat" ? "full" : "chat";
     const hasTasks = session.taskCount > 0;
@@ -92,7 +95,14 @@ export function useSessionMenu(sessionId: string) {
           icon: Link,
           onPress: () => void copyLink(client.serverUrl, { sessionId }),
         },
-        (isOwner || session.level === "edit") && {
+        hasEditLevel &&
+          !isDirect && {
+            label: "Duplicate…",
+            icon: Copy,
+            isDisabled,
+            onPress: () => navigation.navigate("DuplicateSession", { sessionId }),
+          },
+        hasEditLevel && {
           label: "Trash",
           description: "Restore deleted items",
           icon: History,

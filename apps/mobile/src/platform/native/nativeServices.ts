@@ -1,6 +1,7 @@
 import * as SplashScreen from "expo-splash-screen";
 
 import type { Services } from "../services";
+import { calendar } from "./calendar";
 import { Camera } from "./Camera";
 import { connectivity } from "./connectivity";
 import { dateTimePicker } from "./dateTimePicker";
@@ -27,6 +28,7 @@ export const nativeServices: Services = {
   downloads,
   push: createPushGateway(),
   links: createLinks(),
+  calendar,
   connectivity,
   runtime: createRuntime(),
   hideSplashScreen: SplashScreen.hide,

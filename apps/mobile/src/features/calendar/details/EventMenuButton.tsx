@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import CalendarPlus from "lucide-react-native/icons/calendar-plus";
 import Copy from "lucide-react-native/icons/copy";
 import Trash from "lucide-react-native/icons/trash";
 
@@ -12,11 +13,13 @@ import { ItemMenuButton } from "../../items/ItemMenuButton";
 import { showUndoToast } from "../../items/showUndoToast";
 import { parseEvent, serializeEvent } from "../eventValues";
 import { pickScope } from "../pickScope";
+import { useAddToCalendar } from "../useAddToCalendar";
 
 export function EventMenuButton({ event }: { event: CalendarEvent }) {
   const client = useClient();
   const navigation = useNavigation();
   const isEditable = useIsEditable(event.sessionId);
+  const addToCalendar = useAddToCalendar();
 
   function openCopy() {
     const copiedFields = serializeEvent({ ...parseEvent(event), recurrence: null });
@@ -38,6 +41,7 @@ export function EventMenuButton({ event }: { event: CalendarEvent }) {
       kind="event"
       item={event}
       actions={[
+        { label: "Add to calendar", icon: CalendarPlus, onPress: () => addToCalendar(event) },
         isEditable && { label: "Duplicate", icon: Copy, onPress: openCopy },
         isEditable && {
           label: "Delete event",

@@ -1,0 +1,76 @@
+from datetime import date
+from uuid import UUID, uuid4
+from zoneinfo import ZoneInfo
+
+from django.db import transaction
+
+from threadwork.accounts.locks import lock_account, lock_user
+from threadwork.accounts.models import Role, User
+from threadwork.chat.services import post_system_message
+from threadwork.core.errors import ForbiddenError
+from threadwork.duplication.content import load_content
+from threadwork.duplication.copies import copy_content
+from threadwork.duplication.date_shifts import create_shift
+from threadwork.sessions.access import get_session, require_not_direct
+from threadwork.sessions.models import Grant, Level, Session, SessionLabel
+from threadwork.sessions.tombstones import find_existing_by_id
+from threadwork.sessions.writes import SessionWrite, lock_session
+from threadwork.sharing.access_changes import apply_access_change
+
+
+@transaction.atomic
+def duplicate_session(
+    *,
+    user: User,
+    session_id: UUID,
+    name: str,
+    start_date: date,
+    copy_id: UUID | None = None,
+    include_people: bool = False,
+) -> Session:
+    """The original is only read, so it is not locked, and may be archived."""
+    # The lock serializes repeats of the request.
+    user = lock_user(user.id)
+    if existing := find_existing_by_id(Session, copy_id, owner_id=user.id):
+        return existing
+    original = get_session(user, session_id, Level.EDIT)
+    require_not_direct(original)
+    if include_people and original.owner_id != user.id:
+        raise ForbiddenError("Only the session's owner can bring its people along.")
+    content = load_content(original)
+    shift = create_shift(content, start_date=start_date, zone=ZoneInfo(user.time_zone))
+
+    is_member = user.memberships.filter(account=original.account_id).exists()
+    account_id = original.get_account().id if is_member else user.current_account_id
+    # A concurrent change of members or teams locks only the sessions that already exist.
+    account = lock_account(user, account_id, Role.MEMBER)
+    copy = Session.objects.create(
+        id=copy_id or uuid4(),
+        account=account,
+        owner=user,
+        name=name,
+        type=original.type,
+        description=original.description,
+    )
+    with lock_session(user, copy.id, Level.OWNER) as write:
+        _copy_labels(write, original)
+        if include_people:
+            _copy_grants(write, original)
+        copy_content(write, content, shift, user_ids=write.levels if include_people else ())
+        post_system_message(write, phrase=f"made this session as a copy of “{original.name}”")
+        write.publish_session_update()
+    return write.session
+
+
+def _copy_labels(write: SessionWrite, original: Session) -> None:
+    labels = original.session_labels.filter(label__account=write.session.account_id)
+    SessionLabel.objects.bulk_create(
+        SessionLabel(session=write.session, label_id=label_id)
+        for label_id in labels.values_list("label", flat=True)
+    )
+
+
+def _copy_grants(write: SessionWrite, original: Session) -> None:
+    grants = original.grants.values("user_id", "team_id", "account_id", "level")
+    Grant.objects.bulk_create(Grant(session=write.session, **fields) for fields in grants)
+    apply_access_change(write)
