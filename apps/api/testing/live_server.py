@@ -23,7 +23,10 @@ class LiveServer:
         self.port = listener.getsockname()[1]
         self._loop = asyncio.new_event_loop()
         Thread(target=self._loop.run_forever, daemon=True).start()
-        self._server = uvicorn.Server(uvicorn.Config(**DEFAULT_OPTIONS, log_config=None))
+        config = uvicorn.Config(**DEFAULT_OPTIONS, log_config=None)
+        # Loading replaces the log handlers, which in the server's thread would race with a test.
+        config.load()
+        self._server = uvicorn.Server(config)
         self._serving = asyncio.run_coroutine_threadsafe(self._server.serve([listener]), self._loop)
 
     def run_coroutine(self, coroutine):
