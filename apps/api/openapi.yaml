@@ -1117,6 +1117,171 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /imports:
+    post:
+      operationId: createImport
+      tags:
+      - imports
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/ImportUploadRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Import'
+          description: ''
+        4XX:
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /imports/{importId}:
+    get:
+      operationId: getImport
+      parameters:
+      - in: path
+        name: importId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - imports
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Import'
+          description: ''
+        4XX:
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: updateImport
+      parameters:
+      - in: path
+        name: importId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - imports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedImportCorrectionsRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Import'
+          description: ''
+        4XX:
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: deleteImport
+      parameters:
+      - in: path
+        name: importId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - imports
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /imports/{importId}/confirm:
+    post:
+      operationId: confirmImport
+      parameters:
+      - in: path
+        name: importId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - imports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ImportCorrectionsRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Import'
+          description: ''
+        4XX:
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /imports/{importId}/undo:
+    post:
+      operationId: undoImport
+      parameters:
+      - in: path
+        name: importId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - imports
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Import'
+          description: ''
+        4XX:
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /labels/{labelId}:
     patch:
       operationId: updateLabel
@@ -2928,6 +3093,39 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /sessions/{sessionId}/imports:
+    post:
+      operationId: createSessionImport
+      parameters:
+      - in: path
+        name: sessionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sessions
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/ImportUploadRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Import'
+          description: ''
+        4XX:
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /sessions/{sessionId}/media:
     get:
       operationId: listMedia
@@ -4619,6 +4817,20 @@ components:
         reminderMinutes:
           type: integer
           nullable: true
+    AnswerRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          minLength: 1
+          maxLength: 200
+        value:
+          type: string
+          minLength: 1
+          maxLength: 200
+      required:
+      - id
+      - value
     Approval:
       enum:
       - none
@@ -4844,6 +5056,18 @@ components:
       required:
       - nextCursor
       - results
+    ColumnCorrectionRequest:
+      type: object
+      properties:
+        index:
+          type: integer
+          maximum: 499
+          minimum: 0
+        field:
+          $ref: '#/components/schemas/ImportField'
+      required:
+      - field
+      - index
     ConflictField:
       enum:
       - name
@@ -5582,6 +5806,285 @@ components:
       - service
       - status
       - storage
+    Import:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        state:
+          $ref: '#/components/schemas/ImportState'
+        format:
+          $ref: '#/components/schemas/ImportFormat'
+        fileName:
+          type: string
+        sessionId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null until a new one exists.
+        accountId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Only for a new session.
+        sessionName:
+          type: string
+        progress:
+          type: integer
+          description: From 0 to 100.
+        error:
+          type: string
+          nullable: true
+          description: Why it failed.
+        blocker:
+          type: string
+          nullable: true
+          description: Why it can't be confirmed yet.
+        counts:
+          $ref: '#/components/schemas/ImportCounts'
+        questions:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportQuestion'
+        columns:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportColumn'
+        statuses:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportStatus'
+        people:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportPerson'
+        report:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportReportEntry'
+      required:
+      - accountId
+      - blocker
+      - columns
+      - counts
+      - error
+      - fileName
+      - format
+      - id
+      - people
+      - progress
+      - questions
+      - report
+      - sessionId
+      - sessionName
+      - state
+      - statuses
+    ImportColumn:
+      type: object
+      properties:
+        index:
+          type: integer
+        name:
+          type: string
+        examples:
+          type: array
+          items:
+            type: string
+        field:
+          $ref: '#/components/schemas/ImportField'
+      required:
+      - examples
+      - field
+      - index
+      - name
+    ImportCorrectionsRequest:
+      type: object
+      properties:
+        columns:
+          type: array
+          items:
+            $ref: '#/components/schemas/ColumnCorrectionRequest'
+          maxItems: 500
+        statuses:
+          type: array
+          items:
+            $ref: '#/components/schemas/StatusCorrectionRequest'
+          maxItems: 200
+        people:
+          type: array
+          items:
+            $ref: '#/components/schemas/PersonCorrectionRequest'
+          maxItems: 200
+        answers:
+          type: array
+          items:
+            $ref: '#/components/schemas/AnswerRequest'
+          maxItems: 3
+        sessionName:
+          type: string
+          minLength: 1
+          description: Only for a new session.
+          maxLength: 80
+    ImportCounts:
+      type: object
+      properties:
+        tasks:
+          type: integer
+        sections:
+          type: integer
+        people:
+          type: integer
+        subtasks:
+          type: integer
+        comments:
+          type: integer
+        skipped:
+          type: integer
+          description: Rows and cards that become no task.
+      required:
+      - comments
+      - people
+      - sections
+      - skipped
+      - subtasks
+      - tasks
+    ImportField:
+      enum:
+      - title
+      - description
+      - status
+      - completed
+      - priority
+      - section
+      - assignee
+      - assignee_email
+      - due
+      - time_zone
+      - repeat
+      - subtasks
+      - parent
+      - needs_approval
+      - approver
+      - approver_email
+      - approval
+      - color
+      - extra
+      - ignore
+      type: string
+    ImportFormat:
+      enum:
+      - trello
+      - asana
+      - todoist
+      - spreadsheet
+      type: string
+    ImportOption:
+      type: object
+      properties:
+        value:
+          type: string
+        label:
+          type: string
+      required:
+      - label
+      - value
+    ImportPerson:
+      type: object
+      properties:
+        name:
+          type: string
+        taskCount:
+          type: integer
+        userId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - name
+      - taskCount
+      - userId
+    ImportQuestion:
+      type: object
+      properties:
+        id:
+          type: string
+        kind:
+          $ref: '#/components/schemas/ImportQuestionKind'
+        text:
+          type: string
+        options:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportOption'
+        answer:
+          type: string
+          nullable: true
+      required:
+      - answer
+      - id
+      - kind
+      - options
+      - text
+    ImportQuestionKind:
+      enum:
+      - sheet
+      - header
+      - date_order
+      type: string
+    ImportReportEntry:
+      type: object
+      properties:
+        kind:
+          type: string
+        message:
+          type: string
+        count:
+          type: integer
+        examples:
+          type: array
+          items:
+            type: string
+      required:
+      - count
+      - examples
+      - kind
+      - message
+    ImportState:
+      enum:
+      - preview
+      - running
+      - done
+      - failed
+      - undoing
+      - undone
+      type: string
+    ImportStatus:
+      type: object
+      properties:
+        value:
+          type: string
+        taskCount:
+          type: integer
+        status:
+          allOf:
+          - $ref: '#/components/schemas/TaskStatus'
+          nullable: true
+      required:
+      - status
+      - taskCount
+      - value
+    ImportUploadRequest:
+      type: object
+      properties:
+        file:
+          type: string
+          format: binary
+        id:
+          type: string
+          format: uuid
+      required:
+      - file
     ItemKind:
       enum:
       - message
@@ -6203,6 +6706,34 @@ components:
       properties:
         level:
           $ref: '#/components/schemas/GrantLevel'
+    PatchedImportCorrectionsRequest:
+      type: object
+      properties:
+        columns:
+          type: array
+          items:
+            $ref: '#/components/schemas/ColumnCorrectionRequest'
+          maxItems: 500
+        statuses:
+          type: array
+          items:
+            $ref: '#/components/schemas/StatusCorrectionRequest'
+          maxItems: 200
+        people:
+          type: array
+          items:
+            $ref: '#/components/schemas/PersonCorrectionRequest'
+          maxItems: 200
+        answers:
+          type: array
+          items:
+            $ref: '#/components/schemas/AnswerRequest'
+          maxItems: 3
+        sessionName:
+          type: string
+          minLength: 1
+          description: Only for a new session.
+          maxLength: 80
     PatchedLabelUpdateRequest:
       type: object
       properties:
@@ -6398,6 +6929,20 @@ components:
       - displayName
       - id
       - level
+    PersonCorrectionRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        userId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - name
+      - userId
     PersonPage:
       type: object
       properties:
@@ -7180,6 +7725,20 @@ components:
       - fieldErrors
       - message
       - status
+    StatusCorrectionRequest:
+      type: object
+      properties:
+        value:
+          type: string
+          minLength: 1
+          maxLength: 200
+        status:
+          allOf:
+          - $ref: '#/components/schemas/TaskStatus'
+          nullable: true
+      required:
+      - status
+      - value
     StorageStatus:
       enum:
       - ok
@@ -7861,6 +8420,20 @@ x-limits:
   recurrenceInterval: 999
   recurrenceCount: 999
   recurrenceYears: 100
+  importTasks: 20000
+  importSubtasks: 100000
+  importComments: 5000
+  importRepeats: 2000
+  importSheets: 100
+  importRows: 120000
+  importColumns: 500
+  importCells: 2000000
+  importMappings: 200
+  importValue: 200
+  importReportExamples: 20
+  importPreviews: 5
+  importPreviewHours: 24
   fileBytes: 52428800
+  importBytes: 52428800
   avatarBytes: 10485760
   jsonBodyBytes: 1048576

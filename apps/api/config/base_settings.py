@@ -40,6 +40,7 @@ INSTALLED_APPS = [
     "threadwork.search",
     "threadwork.sharing",
     "threadwork.trash",
+    "threadwork.transfers",
     "threadwork.calendar_feed",
     "threadwork.duplication",
 ]
@@ -117,6 +118,7 @@ CELERY_WORKER_HIJACK_ROOT_LOGGER = False
 RATE_LIMITS = {
     "write": (1800, 60),
     "upload": (300, 60),
+    "import": (120, 60),
     "typing": (300, 60),
     # Emails and wrong guesses. `accounts/sign_in_limits.py` counts these two in PostgreSQL.
     "sign_in_code": (60, 3600),
@@ -132,6 +134,7 @@ RATE_LIMITS = {
 UPLOAD_BODY_LIMITS = {
     r"/sessions/[^/]+/files": limits.FILE_BYTES,
     r"/me/avatar": limits.AVATAR_BYTES,
+    r"(/sessions/[^/]+)?/imports": limits.IMPORT_BYTES,
 }
 FILE_UPLOAD_HANDLERS = [
     "django.core.files.uploadhandler.MemoryFileUploadHandler",
@@ -154,6 +157,8 @@ REQUEST_POOLS = {
     # A process decodes one image at a time.
     r"PUT /me/avatar": 1,
     r"POST /sessions/[^/]+/files": max(1, DATABASE_POOL_SIZE * 3 // 16),
+    # Reads a file or computes its preview, without a session lock.
+    r"(POST|PATCH) (/sessions/[^/]+)?/imports(/[^/]+(/confirm)?)?": 2,
     r".*": max(1, DATABASE_POOL_SIZE * 3 // 8),
 }
 SOCKET_THREAD_COUNT = max(1, DATABASE_POOL_SIZE // 4)
@@ -199,6 +204,10 @@ SPECTACULAR_SETTINGS = {
         "Approval": "threadwork.tasks.models.Approval",
         "ConflictField": "threadwork.core.serializers.CONFLICT_FIELDS",
         "GrantLevel": "threadwork.sessions.serializers.GRANT_LEVEL_NAMES",
+        "ImportField": "threadwork.transfers.models.ImportField",
+        "ImportFormat": "threadwork.transfers.models.ImportFormat",
+        "ImportQuestionKind": "threadwork.transfers.models.QuestionKind",
+        "ImportState": "threadwork.transfers.models.ImportState",
         "ItemKind": "threadwork.sessions.models.ItemKind",
         "Level": "threadwork.sessions.serializers.LEVEL_NAMES",
         "MessageKind": "threadwork.chat.models.MessageKind",

@@ -14,6 +14,7 @@ urlpatterns = [
     path("", include("threadwork.search.urls")),
     path("", include("threadwork.sharing.urls")),
     path("", include("threadwork.trash.urls")),
+    path("", include("threadwork.transfers.urls")),
     path("", include("threadwork.calendar_feed.urls")),
     path("", include("threadwork.duplication.urls")),
 ]

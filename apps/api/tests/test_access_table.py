@@ -45,6 +45,9 @@ AUTHOR = APPROVER      = Outcomes(401,      404,      404,   403,  OK,      403,
 AUTHOR_OR_OWNER        = Outcomes(401,      404,      404,   403,  OK,      403,  OK,    ARCHIVED)
 RECIPIENT              = Outcomes(401,      404,      404,   404,  404,     404,  OK,    OK)
 TOKEN_OWNER            = RECIPIENT
+# The owner made the import.
+IMPORTER               = RECIPIENT
+IMPORTER_WITH_EDIT     = Outcomes(401,      404,      404,   404,  404,     404,  OK,    ARCHIVED)
 # The other users have only their own grants.
 NON_OWNER              = Outcomes(401,      404,      404,   OK,   OK,      OK,   403,   403)
 # The access request is for the Edit level.
@@ -182,6 +185,14 @@ ROUTES = {
     "createFolder": EDIT,
     "updateFolder": EDIT,
     "deleteFolder": EDIT,
+    # Imports
+    "createImport": SIGNED_IN,
+    "createSessionImport": EDIT,
+    "getImport": IMPORTER,
+    "updateImport": IMPORTER_WITH_EDIT,
+    "confirmImport": IMPORTER_WITH_EDIT,
+    "undoImport": IMPORTER_WITH_EDIT,
+    "deleteImport": IMPORTER,
     # Trash
     "listTrash": SIGNED_IN,
     "restoreFromTrash": EDIT,

@@ -22,6 +22,7 @@ PARTICIPANT_OUTCOMES = {
     "pinMessage": OK,
     "uploadFile": OK,
     "createChecklist": OK,
+    "createSessionImport": 422,
     "updateSession": 403,
     "deleteSession": 403,
     "duplicateSession": 403,

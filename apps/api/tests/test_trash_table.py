@@ -80,6 +80,7 @@ READS = {
     "downloadThumbnail": [*SESSION, "file"],
     "listFolders": [*SESSION, "folder"],
     "getFolder": [*SESSION, "folder"],
+    "getImport": SESSION,
     # Across sessions
     "search": [*SESSION, "task", "file", "folder"],
     "listMyTasks": [*SESSION, "task"],

@@ -10,6 +10,7 @@ from tests.scenario import SIGN_IN_EMAIL
 from threadwork.files.tests.helpers import encode_image, read_body
 
 START_AT, END_AT = "2027-03-12T00:00:00Z", "2027-03-13T00:00:00Z"
+TASKS_CSV = b"Task,Due\nWrite copy,2027-03-12\n"
 # For each operation that the owner may not call, the key in `Scenario.users` of a user who may.
 PERMITTED_ROLES = {
     "createAccessRequest": "read",
@@ -38,9 +39,11 @@ def build_valid_input(scenario, operation_id):
         "createEvent": {"title": "Review", "startAt": START_AT, "endAt": END_AT},
         "createFolder": {"name": "Drafts"},
         "createGrant": {"targetType": "user", "targetId": user_id, "level": "read"},
+        "createImport": {"file": SimpleUploadedFile("tasks.csv", TASKS_CSV)},
         "createLabel": {"name": "Client", "color": "#1264a3"},
         "createSection": {"name": "Design"},
         "createSession": {"name": "Offsite", "type": "full"},
+        "createSessionImport": {"file": SimpleUploadedFile("tasks.csv", TASKS_CSV)},
         "createTask": {"title": "Write copy"},
         "createTasks": {"tasks": [{"id": str(uuid4()), "title": "Write copy"}]},
         "createTeam": {"name": "Design"},

@@ -62,6 +62,7 @@ def _erase_personal_data(user: User) -> None:
     user.read_markers.all().delete()
     user.unread_mentions.all().delete()
     user.session_preferences.all().delete()
+    user.imports.all().delete()
     Cancellation.objects.filter(user=user).delete()
     FollowState.with_trash.filter(user=user).delete()
     # The default name of a personal account contains its owner's name.

@@ -86,7 +86,25 @@ RECURRENCE_COUNT = 999
 # Years that are searched for the next occurrence, and within which a COUNT must end
 RECURRENCE_YEARS = 100
 
+# Imports: the contents of one file. IMPORT_ROWS and IMPORT_CELLS cover all sheets.
+IMPORT_TASKS = 20_000
+IMPORT_SUBTASKS = 100_000
+IMPORT_COMMENTS = 5000
+IMPORT_REPEATS = 2000
+IMPORT_SHEETS = 100
+IMPORT_ROWS = 120_000
+IMPORT_COLUMNS = 500
+IMPORT_CELLS = 2_000_000
+# The people or statuses that a preview lists, and the length of each
+IMPORT_MAPPINGS = 200
+IMPORT_VALUE = 200
+IMPORT_REPORT_EXAMPLES = 20
+# Unconfirmed imports: how many a user keeps, and for how long
+IMPORT_PREVIEWS = 5
+IMPORT_PREVIEW_HOURS = 24
+
 # Sizes
 FILE_BYTES = 52_428_800
+IMPORT_BYTES = 52_428_800
 AVATAR_BYTES = 10_485_760
 JSON_BODY_BYTES = 1_048_576

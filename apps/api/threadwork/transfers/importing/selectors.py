@@ -1,0 +1,29 @@
+from uuid import UUID
+
+from django.db.models import QuerySet
+
+from threadwork.accounts.models import User
+from threadwork.core.errors import ApplicationError, NotFoundError
+from threadwork.sessions.access import get_session, require_access, require_unarchived
+from threadwork.sessions.models import Level, Session, SessionType
+from threadwork.transfers.models import Import
+
+
+def get_import(user: User, import_id: UUID, imports: QuerySet[Import] | None = None) -> Import:
+    """Raise 404 unless `user` made the import and can still read its session."""
+    imports = Import.objects.defer("task_ids") if imports is None else imports
+    task_import = imports.filter(id=import_id, user=user).first()
+    if task_import is None:
+        raise NotFoundError()
+    if task_import.session_id is not None:
+        require_access(user, task_import.session_id)
+    return task_import
+
+
+def get_target_session(user: User, session_id: UUID) -> Session:
+    """Raise unless `user` can add tasks to the session. The job checks again under the lock."""
+    session = get_session(user, session_id, Level.EDIT)
+    require_unarchived(session)
+    if session.type != SessionType.FULL:
+        raise ApplicationError("This needs a Full session.", code="chat_session")
+    return session
