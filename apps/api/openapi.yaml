@@ -101,6 +101,31 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+    post:
+      operationId: createAccount
+      tags:
+      - accounts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AccountCreateRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Account'
+          description: ''
+        4XX:
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /accounts/{accountId}:
     patch:
       operationId: renameAccount
@@ -126,6 +151,77 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Account'
+          description: ''
+        4XX:
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /accounts/{accountId}/invitations:
+    get:
+      operationId: listAccountInvitations
+      parameters:
+      - in: path
+        name: accountId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+      tags:
+      - accounts
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InvitationPage'
+          description: ''
+        4XX:
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: inviteToAccount
+      parameters:
+      - in: path
+        name: accountId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - accounts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AccountInvitationCreateRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Invitation'
           description: ''
         4XX:
           description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
@@ -414,6 +510,32 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Account'
+          description: ''
+        4XX:
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /accounts/preview:
+    post:
+      operationId: previewAccount
+      tags:
+      - accounts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AccountJoinRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AccountPreview'
           description: ''
         4XX:
           description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
@@ -1282,6 +1404,132 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /invitations/{invitationId}:
+    get:
+      operationId: getInvitation
+      parameters:
+      - in: path
+        name: invitationId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - invitations
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReceivedInvitation'
+          description: ''
+        4XX:
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: withdrawInvitation
+      parameters:
+      - in: path
+        name: invitationId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - invitations
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /invitations/{invitationId}/accept:
+    post:
+      operationId: acceptInvitation
+      parameters:
+      - in: path
+        name: invitationId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - invitations
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReceivedInvitation'
+          description: ''
+        4XX:
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /invitations/{invitationId}/decline:
+    post:
+      operationId: declineInvitation
+      parameters:
+      - in: path
+        name: invitationId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - invitations
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /invitations/{invitationId}/resend:
+    post:
+      operationId: resendInvitation
+      parameters:
+      - in: path
+        name: invitationId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - invitations
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Invitation'
+          description: ''
+        4XX:
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /labels/{labelId}:
     patch:
       operationId: updateLabel
@@ -1623,6 +1871,39 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Device'
+          description: ''
+        4XX:
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /me/invitations:
+    get:
+      operationId: listMyInvitations
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+      tags:
+      - me
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReceivedInvitationPage'
           description: ''
         4XX:
           description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
@@ -3126,6 +3407,77 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /sessions/{sessionId}/invitations:
+    get:
+      operationId: listSessionInvitations
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+      - in: path
+        name: sessionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sessions
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InvitationPage'
+          description: ''
+        4XX:
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: inviteToSession
+      parameters:
+      - in: path
+        name: sessionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sessions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SessionInvitationCreateRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Invitation'
+          description: ''
+        4XX:
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /sessions/{sessionId}/media:
     get:
       operationId: listMedia
@@ -4600,6 +4952,34 @@ components:
       - name
       - ownerId
       - role
+    AccountCreateRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 80
+        id:
+          type: string
+          format: uuid
+      required:
+      - name
+    AccountInvitationCreateRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          minLength: 1
+          maxLength: 254
+          format: email
+        teamIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 50
+      required:
+      - email
     AccountJoinRequest:
       type: object
       properties:
@@ -4622,6 +5002,24 @@ components:
       required:
       - nextCursor
       - results
+    AccountPreview:
+      type: object
+      description: An account as the holder of its invite code sees it.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        memberCount:
+          type: integer
+        isMember:
+          type: boolean
+      required:
+      - id
+      - isMember
+      - memberCount
+      - name
     AccountUpdate:
       type: object
       properties:
@@ -6085,6 +6483,79 @@ components:
           format: uuid
       required:
       - file
+    Invitation:
+      type: object
+      description: An invitation as an admin of its account, or the owner of its session,
+        sees it.
+      properties:
+        id:
+          type: string
+          format: uuid
+        accountId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null for a session.
+        sessionId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null for an account.
+        level:
+          allOf:
+          - $ref: '#/components/schemas/GrantLevel'
+          nullable: true
+          description: Null for an account.
+        state:
+          $ref: '#/components/schemas/InvitationState'
+        sentAt:
+          type: string
+          format: date-time
+        expiresAt:
+          type: string
+          format: date-time
+        email:
+          type: string
+          format: email
+        teamIds:
+          type: array
+          items:
+            type: string
+          readOnly: true
+        isUndeliverable:
+          type: boolean
+          description: Whether its latest email failed.
+      required:
+      - accountId
+      - email
+      - expiresAt
+      - id
+      - isUndeliverable
+      - level
+      - sentAt
+      - sessionId
+      - state
+      - teamIds
+    InvitationPage:
+      type: object
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Invitation'
+      required:
+      - nextCursor
+      - results
+    InvitationState:
+      enum:
+      - pending
+      - accepted
+      - declined
+      - expired
+      type: string
     ItemKind:
       enum:
       - message
@@ -7145,6 +7616,68 @@ components:
           maxItems: 100
       required:
       - sequence
+    ReceivedInvitation:
+      type: object
+      description: An invitation as its recipient sees it.
+      properties:
+        id:
+          type: string
+          format: uuid
+        accountId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null for a session.
+        sessionId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null for an account.
+        level:
+          allOf:
+          - $ref: '#/components/schemas/GrantLevel'
+          nullable: true
+          description: Null for an account.
+        state:
+          $ref: '#/components/schemas/InvitationState'
+        sentAt:
+          type: string
+          format: date-time
+        expiresAt:
+          type: string
+          format: date-time
+        name:
+          type: string
+          description: Of the account or session.
+        senderName:
+          type: string
+        senderEmail:
+          type: string
+          format: email
+      required:
+      - accountId
+      - expiresAt
+      - id
+      - level
+      - name
+      - senderEmail
+      - senderName
+      - sentAt
+      - sessionId
+      - state
+    ReceivedInvitationPage:
+      type: object
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReceivedInvitation'
+      required:
+      - nextCursor
+      - results
     Recurrence:
       type: object
       properties:
@@ -7541,6 +8074,19 @@ components:
       required:
       - nextCursor
       - results
+    SessionInvitationCreateRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          minLength: 1
+          maxLength: 254
+          format: email
+        level:
+          $ref: '#/components/schemas/GrantLevel'
+      required:
+      - email
+      - level
     SessionPage:
       type: object
       properties:
@@ -8340,6 +8886,8 @@ x-socket-events:
       $ref: '#/components/schemas/TrashUpdate'
     typing:
       $ref: '#/components/schemas/Typing'
+    invitation:update:
+      type: object
     notification:update:
       type: object
   clientToServer:
@@ -8393,6 +8941,8 @@ x-limits:
   sessionRepeatingEvents: 500
   upcomingReminders: 60
   userIds: 100
+  ownedAccounts: 20
+  invitationTeams: 50
   bulkTasks: 500
   bulkSessions: 50
   messagePage: 200
@@ -8406,6 +8956,11 @@ x-limits:
   notificationDays: 90
   accessRequestDays: 90
   tombstoneDays: 180
+  invitationDays: 14
+  invitationRetentionDays: 60
+  dailySentInvitations: 100
+  dailyReceivedInvitations: 15
+  dailyReceivedInvitationsPerSender: 5
   eventReminderMinutes: 40320
   upcomingReminderDays: 30
   calendarFeedEvents: 2000

@@ -39,6 +39,7 @@ INSTALLED_APPS = [
     "threadwork.realtime",
     "threadwork.search",
     "threadwork.sharing",
+    "threadwork.invitations",
     "threadwork.trash",
     "threadwork.transfers",
     "threadwork.calendar_feed",
@@ -86,8 +87,11 @@ MIN_FREE_DISK_MB = env.int("MIN_FREE_DISK_MB", default=1024)
 DEFAULT_FROM_EMAIL = env.str("DEFAULT_FROM_EMAIL", default="Threadwork <threadwork@localhost>")
 globals().update(env.email("EMAIL_URL", default="smtp://localhost:25"))
 
-# The email domains that may sign up. When it is empty, every domain may.
+# The email domains that may sign up uninvited. When it is empty, every domain may.
 SIGNUP_DOMAINS = env.str("SIGNUP_DOMAINS", default="").lower().replace(",", " ").split()
+
+# Where to get the app. The page behind a link names it.
+APP_DOWNLOAD_URL = env.str("APP_DOWNLOAD_URL", default="")
 
 REDIS_URL = env.str("REDIS_URL", default="")
 # For the calls that a request makes, through `core.redis.call_redis`.
@@ -208,6 +212,7 @@ SPECTACULAR_SETTINGS = {
         "ImportFormat": "threadwork.transfers.models.ImportFormat",
         "ImportQuestionKind": "threadwork.transfers.models.QuestionKind",
         "ImportState": "threadwork.transfers.models.ImportState",
+        "InvitationState": "threadwork.invitations.models.InvitationState",
         "ItemKind": "threadwork.sessions.models.ItemKind",
         "Level": "threadwork.sessions.serializers.LEVEL_NAMES",
         "MessageKind": "threadwork.chat.models.MessageKind",

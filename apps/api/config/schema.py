@@ -82,6 +82,7 @@ def add_shared_definitions(
     result["x-socket-events"] = {
         "serverToClient": {
             **{name: get_reference(payload) for name, payload in SERVER_EVENTS.items()},
+            "invitation:update": {"type": "object"},
             "notification:update": {"type": "object"},
         },
         "clientToServer": {

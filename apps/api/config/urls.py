@@ -13,6 +13,7 @@ urlpatterns = [
     path("", include("threadwork.files.urls")),
     path("", include("threadwork.search.urls")),
     path("", include("threadwork.sharing.urls")),
+    path("", include("threadwork.invitations.urls")),
     path("", include("threadwork.trash.urls")),
     path("", include("threadwork.transfers.urls")),
     path("", include("threadwork.calendar_feed.urls")),

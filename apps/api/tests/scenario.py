@@ -16,6 +16,7 @@ from threadwork.accounts.models import Role, User
 from threadwork.accounts.sign_in_emails import send_sign_in_code
 from threadwork.accounts.tokens import list_sign_ins
 from threadwork.events.deletion import delete_event
+from threadwork.invitations.models import Invitation
 from threadwork.notifications.models import Notification, NotificationKind
 from threadwork.sessions.models import AccessRequest, Level, Session
 from threadwork.tasks.models import Approval, TaskStatus
@@ -58,6 +59,9 @@ def create_scenario():
         "grantId": users["read"].grants.get(),
         "requestId": AccessRequest.objects.create(
             session=session, user=requester, level=Level.READ
+        ),
+        "invitationId": Invitation.objects.create(
+            session=session, sender=session.owner, email=users["read"].email, level=Level.EDIT
         ),
         "notificationId": Notification.objects.create(
             session=session, user=session.owner, kind=NotificationKind.SHARED

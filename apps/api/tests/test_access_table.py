@@ -54,6 +54,8 @@ NON_OWNER              = Outcomes(401,      404,      404,   OK,   OK,      OK, 
 BELOW_REQUESTED_LEVEL  = Outcomes(401,      OK,       OK,    OK,   OK,      422,  422,   ARCHIVED)
 # With the user whom the request names.
 SHARES_ACCOUNT         = Outcomes(401,      422,      OK,    OK,   OK,      OK,   OK,    OK)
+# The Read user is invited to the session, at the Edit level.
+INVITEE                = Outcomes(401,      403,      403,   OK,   403,     403,  403,   404)
 # fmt: on
 
 ROUTES = {
@@ -73,6 +75,8 @@ ROUTES = {
     "listUsers": SIGNED_IN,
     # Accounts, teams and labels
     "listAccounts": SIGNED_IN,
+    "createAccount": SIGNED_IN,
+    "previewAccount": SIGNED_IN,
     "joinAccount": SIGNED_IN,
     "renameAccount": ACCOUNT_ADMIN,
     "rotateInviteCode": ACCOUNT_ADMIN,
@@ -113,6 +117,17 @@ ROUTES = {
     "listAccessRequests": SIGNED_IN,
     "listSessionAccessRequests": OWNER_EVEN_IF_ARCHIVED,
     "decideAccessRequest": OWNER,
+    # Invitations
+    "listAccountInvitations": ACCOUNT_ADMIN,
+    "inviteToAccount": ACCOUNT_ADMIN,
+    "listSessionInvitations": OWNER_EVEN_IF_ARCHIVED,
+    "inviteToSession": OWNER,
+    "resendInvitation": OWNER,
+    "withdrawInvitation": OWNER_EVEN_IF_ARCHIVED,
+    "listMyInvitations": SIGNED_IN,
+    "getInvitation": INVITEE,
+    "acceptInvitation": INVITEE,
+    "declineInvitation": INVITEE,
     # Chat
     "listMessages": READ,
     "listMentions": READ,

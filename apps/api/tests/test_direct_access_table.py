@@ -34,6 +34,8 @@ PARTICIPANT_OUTCOMES = {
     "previewDeparture": 403,
     "leaveSession": 403,
     "listSessionAccessRequests": 403,
+    "listSessionInvitations": 403,
+    "inviteToSession": 403,
     "updateMessage": 403,
     "deleteMessage": 403,
     "deleteFile": 403,

@@ -16,6 +16,7 @@ SCOPES = {
     "signIn": "sign_in",
     "createAccessRequest": "access_request",
     "cancelAccessRequest": "access_request",
+    "previewAccount": "join_account",
     "joinAccount": "join_account",
 }
 

@@ -50,6 +50,10 @@ READS = {
     "getOwnAccessRequest": [],
     "listAccessRequests": SESSION,
     "listSessionAccessRequests": SESSION,
+    "listAccountInvitations": [],
+    "listSessionInvitations": SESSION,
+    "listMyInvitations": [],
+    "getInvitation": [],
     # Chat
     "listMessages": [*SESSION, *CARDS],
     "countUnread": SESSION,

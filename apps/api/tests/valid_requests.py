@@ -13,7 +13,10 @@ START_AT, END_AT = "2027-03-12T00:00:00Z", "2027-03-13T00:00:00Z"
 TASKS_CSV = b"Task,Due\nWrite copy,2027-03-12\n"
 # For each operation that the owner may not call, the key in `Scenario.users` of a user who may.
 PERMITTED_ROLES = {
+    "acceptInvitation": "read",
     "createAccessRequest": "read",
+    "declineInvitation": "read",
+    "getInvitation": "read",
     "decideApproval": "comment",
     "leaveSession": "read",
     "previewDeparture": "read",
@@ -35,6 +38,7 @@ def build_valid_input(scenario, operation_id):
         "cancelMessageOrUpload": {"id": str(uuid4())},
         "countUnread": {"afterSequence": 0},
         "createAccessRequest": {"level": "edit"},
+        "createAccount": {"name": "Studio"},
         "createChecklist": {"title": "Packing", "items": [{"text": "Badges"}]},
         "createEvent": {"title": "Review", "startAt": START_AT, "endAt": END_AT},
         "createFolder": {"name": "Drafts"},
@@ -52,6 +56,8 @@ def build_valid_input(scenario, operation_id):
         "deleteTasks": {"taskIds": [task_id]},
         "duplicateSession": {"name": "Relaunch", "startDate": "2027-09-06"},
         "getChanges": {"afterRevision": 0},
+        "inviteToAccount": {"email": "guest@example.com"},
+        "inviteToSession": {"email": "guest@example.com", "level": "read"},
         "joinAccount": {"inviteCode": scenario.session.owner.account.invite_code},
         "listMyDueTasks": {"dueFrom": START_AT, "dueTo": END_AT},
         "listMyEvents": {"endsAfter": START_AT, "startsBefore": END_AT},
@@ -60,6 +66,7 @@ def build_valid_input(scenario, operation_id):
         "openDirectSession": {"userId": user_id},
         "markUnread": {"sequence": 1},
         "moveTasks": {"tasks": [{"id": task_id, "sessionId": scenario.ids["sessionId"]}]},
+        "previewAccount": {"inviteCode": scenario.session.owner.account.invite_code},
         "renameAccount": {"name": "Studio"},
         "renameTeam": {"name": "Design"},
         "restoreTasks": {"taskIds": [task_id]},

@@ -9,6 +9,7 @@ from threadwork.accounts.models import AccountMember, Role, User, generate_invit
 from threadwork.accounts.selectors import get_member, get_membership
 from threadwork.accounts.services import publish_account_update
 from threadwork.core.errors import ApplicationError
+from threadwork.invitations.changes import delete_invitations
 
 
 @transaction.atomic
@@ -38,6 +39,7 @@ def set_member_role(*, user: User, account_id: UUID, member_id: UUID, role: str)
             message = "Everyone stays an admin of their own personal account."
             raise ApplicationError(message, code="personal_account")
         require_other_admin(member)
+        delete_invitations(member.account.invitations.filter(sender=member_id))
     member.role = role
     member.save(update_fields=["role"])
     publish_account_update(account_id)

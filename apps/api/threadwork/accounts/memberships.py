@@ -3,7 +3,7 @@
 from uuid import UUID
 
 from django.db import transaction
-from django.db.models import Case, QuerySet, When
+from django.db.models import Case, Q, QuerySet, When
 
 from threadwork.accounts.account_deletion import delete_account_if_unused
 from threadwork.accounts.administration import require_other_admin
@@ -16,11 +16,14 @@ from threadwork.accounts.models import (
     User,
     generate_invite_code,
 )
-from threadwork.accounts.selectors import get_member, get_membership
+from threadwork.accounts.selectors import get_account_by_code, get_member, get_membership
 from threadwork.accounts.services import publish_account_update
-from threadwork.core.errors import ApplicationError, InvalidFieldError
+from threadwork.core.errors import ApplicationError
+from threadwork.invitations.changes import delete_member_invitations, publish_invitation_update
+from threadwork.invitations.models import InvitationState
+from threadwork.invitations.selectors import list_pending_invitations
 from threadwork.sessions.access import list_reachable_session_ids
-from threadwork.sessions.models import Session
+from threadwork.sessions.models import Grant, Session
 from threadwork.sharing.access_changes import change_access
 from threadwork.sharing.ownership import (
     move_unshared_sessions,
@@ -33,20 +36,28 @@ from threadwork.sharing.ownership import (
 def join_account(*, user: User, invite_code: str) -> AccountMember:
     """Add `user` to the account with `invite_code` and make it their current account."""
     lock_user(user.id)
-    account = Account.objects.select_for_update(no_key=True).filter(invite_code=invite_code).first()
-    if account is None:
-        message = "No account has this invite code. Check it, or ask an admin for the current one."
-        raise InvalidFieldError("inviteCode", message)
+    account = get_account_by_code(Account.objects.select_for_update(no_key=True), invite_code)
+    admit_member(account, user)
+    return get_membership(user, account.id)
 
-    if not account.members.filter(user=user).exists():
-        shared_sessions = Session.objects.filter(grants__account=account)
-        with change_access(shared_sessions, user_ids=[user.id], actor_id=user.id):
-            account.members.create(user=user)
+
+def admit_member(account: Account, user: User) -> None:
+    """Add the locked `user` to the locked `account`, and to the teams of their invitation to it."""
+    invitations = account.invitations.filter(email=user.email)
+    invitation = list_pending_invitations().filter(id__in=invitations).first()
+    teams = list(invitation.teams.all()) if invitation else []
+    grants = Grant.objects.filter(Q(account=account) | Q(team__in=teams))
+    shared_sessions = Session.objects.filter(id__in=grants.values("session"))
+    with change_access(shared_sessions, user_ids=[user.id], actor_id=user.id):
+        account.members.get_or_create(user=user)
+        team_members = [TeamMember(team=team, user=user) for team in teams]
+        TeamMember.objects.bulk_create(team_members, ignore_conflicts=True)
+    if invitations.update(state=InvitationState.ACCEPTED):
+        publish_invitation_update(invitations)
 
     user.account = account
     user.save(update_fields=["account"])
     publish_account_update(account.id)
-    return get_membership(user, account.id)
 
 
 @transaction.atomic
@@ -67,6 +78,7 @@ def remove_member(*, user: User, account_id: UUID, member_id: UUID) -> None:
     publish_account_update(account_id)
     sessions = lock_reachable_sessions(departing_user, account.sessions.all())
     with change_access(sessions, user_ids=[member_id]) as batch:
+        delete_member_invitations(account, departing_user)
         member.delete()
         TeamMember.objects.filter(team__account=account, user=departing_user).delete()
         departing_user.grants.filter(session__account=account).delete()

@@ -1,10 +1,10 @@
 from uuid import UUID
 
 from django.contrib.postgres.expressions import ArraySubquery
-from django.db.models import Case, F, OuterRef, Q, QuerySet, When
+from django.db.models import Case, Exists, F, OuterRef, Q, QuerySet, When
 
-from threadwork.accounts.models import AccountMember, Role, Team, TeamMember, User
-from threadwork.core.errors import NotFoundError
+from threadwork.accounts.models import Account, AccountMember, Role, Team, TeamMember, User
+from threadwork.core.errors import InvalidFieldError, NotFoundError
 from threadwork.core.expressions import SubqueryCount
 
 
@@ -33,6 +33,24 @@ def get_membership(user: User, account_id: UUID) -> AccountMember:
     if membership is None:
         raise NotFoundError("You aren't a member of this account.")
     return membership
+
+
+def get_account_by_code(accounts: QuerySet[Account], invite_code: str) -> Account:
+    account = accounts.filter(invite_code=invite_code).first()
+    if account is None:
+        message = "No account has this invite code. Check it, or ask an admin for the current one."
+        raise InvalidFieldError("inviteCode", message)
+    return account
+
+
+def preview_account(*, user: User, invite_code: str) -> Account:
+    """Annotated for `AccountPreviewSerializer`."""
+    members = AccountMember.objects.filter(account=OuterRef("id"))
+    accounts = Account.objects.annotate(
+        member_count=SubqueryCount(members.values("id")),
+        is_member=Exists(members.filter(user=user)),
+    )
+    return get_account_by_code(accounts, invite_code)
 
 
 def list_members(account_id: UUID) -> QuerySet[AccountMember]:

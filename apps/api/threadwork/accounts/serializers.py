@@ -119,6 +119,19 @@ class AccountRenameSerializer(CamelCaseSerializer):
     name = LineField(max_length=limits.ACCOUNT_NAME)
 
 
+class AccountCreateSerializer(AccountRenameSerializer):
+    id = serializers.UUIDField(required=False, source="account_id")
+
+
+class AccountPreviewSerializer(CamelCaseSerializer):
+    """An account as the holder of its invite code sees it."""
+
+    id = serializers.UUIDField()
+    name = serializers.CharField()
+    member_count = serializers.IntegerField()
+    is_member = serializers.BooleanField()
+
+
 class MemberSerializer(CamelCaseSerializer):
     id = serializers.UUIDField(source="user_id")
     display_name = serializers.CharField(source="user.display_name")

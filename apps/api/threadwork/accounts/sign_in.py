@@ -13,6 +13,7 @@ from threadwork.accounts.sign_in_codes import derive_code, expire_code
 from threadwork.accounts.tokens import create_token
 from threadwork.core import limits
 from threadwork.core.errors import ForbiddenError, InvalidFieldError, ThrottledError
+from threadwork.invitations.selectors import list_pending_invitations
 
 
 @dataclass
@@ -40,7 +41,7 @@ def issue_token(*, email: str, device_name: str = "") -> SignInResult:
     if user is None and not can_sign_up(email):
         raise ForbiddenError(
             "This address can't create an account on this server. Use your work address, or ask "
-            "the person who runs the server.",
+            "someone there to invite you by email.",
             code="sign_up_restricted",
         )
     if user is not None and not user.is_active:
@@ -53,7 +54,9 @@ def issue_token(*, email: str, device_name: str = "") -> SignInResult:
 def can_sign_up(email: str) -> bool:
     """The one rule for who may become a user."""
     domain = email.rpartition("@")[2]
-    return not settings.SIGNUP_DOMAINS or domain in settings.SIGNUP_DOMAINS
+    if not settings.SIGNUP_DOMAINS or domain in settings.SIGNUP_DOMAINS:
+        return True
+    return list_pending_invitations().filter(email=email).exists()
 
 
 @transaction.atomic

@@ -10,6 +10,8 @@ from threadwork.accounts.services import PERSONAL_ACCOUNT_SUFFIX, publish_accoun
 from threadwork.accounts.sign_in_codes import erase_sign_in_history
 from threadwork.accounts.tokens import revoke_all_tokens
 from threadwork.chat.models import Cancellation
+from threadwork.invitations.changes import delete_invitations
+from threadwork.invitations.models import Invitation
 from threadwork.notifications.models import Device, Notification, RefKind
 from threadwork.notifications.services import publish_feed_update
 from threadwork.sessions.access import list_reachable_session_ids
@@ -57,6 +59,7 @@ def delete_user(*, user: User) -> None:
 def _erase_personal_data(user: User) -> None:
     revoke_all_tokens(user=user)
     erase_sign_in_history(user.email)
+    delete_invitations(Invitation.objects.filter(Q(sender=user) | Q(email=user.email)))
     Device.objects.filter(user=user).delete()
     user.notifications.all().delete()
     user.read_markers.all().delete()

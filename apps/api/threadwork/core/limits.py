@@ -41,6 +41,8 @@ EVENT_EXCEPTIONS = 1000
 SESSION_REPEATING_EVENTS = 500
 UPCOMING_REMINDERS = 60
 USER_IDS = 100
+OWNED_ACCOUNTS = 20
+INVITATION_TEAMS = 50
 BULK_TASKS = 500
 BULK_SESSIONS = 50
 MESSAGE_PAGE = 200
@@ -60,6 +62,14 @@ NOTIFICATION_DAYS = 90
 ACCESS_REQUEST_DAYS = 90
 # Days that a deletion syncs, and rejects a create with the same id. Must exceed TRASH_DAYS.
 TOMBSTONE_DAYS = 180
+
+# Days that an invitation can be accepted, and until it is deleted
+INVITATION_DAYS = 14
+INVITATION_RETENTION_DAYS = 60
+# Invitation emails in 24 hours. One sender cannot use up a recipient's limit.
+DAILY_SENT_INVITATIONS = 100
+DAILY_RECEIVED_INVITATIONS = 15
+DAILY_RECEIVED_INVITATIONS_PER_SENDER = 5
 
 # The longest lead time of an event's reminder, and how far ahead reminders are listed
 EVENT_REMINDER_MINUTES = 40_320

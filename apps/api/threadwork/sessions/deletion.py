@@ -14,6 +14,7 @@ from threadwork.accounts.locks import lock_user
 from threadwork.accounts.models import Account, User
 from threadwork.core.errors import NotFoundError
 from threadwork.core.models import INSERT_BATCH_SIZE
+from threadwork.invitations.changes import delete_invitations
 from threadwork.notifications.services import publish_feed_update
 from threadwork.sessions.direct_names import list_direct_sessions
 from threadwork.sessions.models import Level, Session
@@ -35,6 +36,7 @@ def trash_session(write: SessionWrite) -> None:
     session = write.session
     write.publish_session_delete(write.levels, SessionDeletionReason.DELETED)
     publish_feed_update(user_ids=write.levels)
+    delete_invitations(session.invitations.all())
     create_tombstones([session.id])
     create_entry(write, kind=TrashKind.SESSION, item_id=session.id, title=session.name)
     session.is_trashed = True

@@ -15,6 +15,8 @@ from threadwork.accounts.models import Account, AccountMember, User
 from threadwork.chat.services import post_owner_messages
 from threadwork.core.expressions import IsAnyOf, IsAnyPairOf
 from threadwork.core.models import INSERT_BATCH_SIZE
+from threadwork.invitations.changes import delete_invitations
+from threadwork.invitations.models import Invitation
 from threadwork.sessions.access import get_levels_by_session
 from threadwork.sessions.batches import SessionBatch, save_session_fields
 from threadwork.sessions.models import AccessRequest, Grant, Level, Session, SessionLabel
@@ -68,6 +70,7 @@ def _assign_owners(sessions: Collection[Session], owner_ids: dict[UUID, UUID]) -
     is_of_owner = IsAnyPairOf("session", "user", owner_ids.items())
     Grant.objects.filter(is_of_owner).delete()
     AccessRequest.objects.filter(is_of_owner).delete()
+    delete_invitations(Invitation.objects.filter(IsAnyOf("session", [row.id for row in sessions])))
 
 
 def _move_sessions_of_nonmembers(sessions: Collection[Session]) -> None:

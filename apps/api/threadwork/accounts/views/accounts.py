@@ -6,11 +6,19 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from threadwork.accounts.administration import rename_account, rotate_invite_code, set_member_role
+from threadwork.accounts.companies import create_company
 from threadwork.accounts.memberships import join_account, remove_member
-from threadwork.accounts.selectors import get_membership, list_members, list_memberships
+from threadwork.accounts.selectors import (
+    get_membership,
+    list_members,
+    list_memberships,
+    preview_account,
+)
 from threadwork.accounts.serializers import (
+    AccountCreateSerializer,
     AccountJoinSerializer,
     AccountPageSerializer,
+    AccountPreviewSerializer,
     AccountRenameSerializer,
     AccountSerializer,
     MemberPageSerializer,
@@ -34,6 +42,27 @@ class AccountViewSet(SignedInViewSet):
         query = validate_input(PageQuerySerializer, request.query_params)
         page = paginate_queryset(list_memberships(self.user), ordering=OLDEST_FIRST, **query)
         return Response(AccountPageSerializer(page).data)
+
+    @extend_schema(
+        operation_id="create_account",
+        request=AccountCreateSerializer,
+        responses={201: AccountSerializer},
+    )
+    def create(self, request: Request) -> Response:
+        fields = validate_input(AccountCreateSerializer, request.data)
+        membership = create_company(user=self.user, **fields)
+        return Response(AccountSerializer(membership).data, status=201)
+
+    # A POST, so that it shares the limit on guessing codes.
+    @extend_schema(
+        operation_id="preview_account",
+        request=AccountJoinSerializer,
+        responses=AccountPreviewSerializer,
+    )
+    @action(detail=False, methods=["post"], url_path="preview", throttle_scope="join_account")
+    def preview_account(self, request: Request) -> Response:
+        fields = validate_input(AccountJoinSerializer, request.data)
+        return Response(AccountPreviewSerializer(preview_account(user=self.user, **fields)).data)
 
     @extend_schema(
         operation_id="rename_account", request=AccountRenameSerializer, responses=AccountSerializer

@@ -16,9 +16,21 @@ ITEM_PARAMETERS = ["message", *(card_type.kind for card_type in list_card_types(
 
 @require_safe
 def show_link_page(request: HttpRequest, session_id: str) -> HttpResponse:
-    app_url = _build_app_url(session_id.removesuffix("/"), request.GET)
+    return render_link_page(request, _build_app_url(session_id.removesuffix("/"), request.GET))
+
+
+def render_link_page(
+    request: HttpRequest, app_url: str | None, *, is_invitation: bool = False
+) -> HttpResponse:
+    """`app_url` is None for a malformed link."""
     nonce = secrets.token_urlsafe(16)
-    context = {"app_url": app_url, "server_url": settings.PUBLIC_URL, "nonce": nonce}
+    context = {
+        "app_url": app_url,
+        "is_invitation": is_invitation,
+        "download_url": settings.APP_DOWNLOAD_URL,
+        "server_url": settings.PUBLIC_URL,
+        "nonce": nonce,
+    }
     response = render(request, "sessions/link_page.html", context, status=200 if app_url else 404)
     response["Content-Security-Policy"] = (
         f"default-src 'none'; style-src 'nonce-{nonce}'; "

@@ -4,7 +4,8 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <meta name="robots" content="noindex" />
-    {% if app_url %}
+    {# An invited person may lack the app, and a failed redirect shows them a browser error. #}
+    {% if app_url and not is_invitation %}
     <meta http-equiv="refresh" content="0; url={{ app_url }}" />
     {% endif %}
     <title>Threadwork</title>
@@ -33,6 +34,10 @@
         font-size: 1.5rem;
         line-height: 1.25;
       }
+      h2 {
+        margin: 0 0 4px;
+        font-size: 1rem;
+      }
       p {
         margin: 0;
         color: #d1d5db;
@@ -47,11 +52,16 @@
         font-weight: 600;
         text-decoration: none;
       }
+      a.secondary {
+        margin: 16px 0 0;
+        background: #374151;
+      }
       a:active {
         opacity: 0.7;
       }
       small {
         display: block;
+        margin-top: 28px;
         color: #9ca3af;
         overflow-wrap: anywhere;
       }
@@ -73,11 +83,23 @@
         </g>
       </svg>
       {% if app_url %}
+      {% if is_invitation %}
+      <h1>You're invited</h1>
+      <p>Open Threadwork on your phone to see the invitation. You sign in with your email address.</p>
+      {% else %}
       <h1>Continue in the app</h1>
       <p>This link leads to a Threadwork session. If you don't have access, you can ask for it.</p>
+      {% endif %}
       <a href="{{ app_url }}">Open Threadwork</a>
+      <h2>Don't have the app?</h2>
+      {% if download_url %}
+      <p>Install it on your phone, then open this link again.</p>
+      <a class="secondary" href="{{ download_url }}" rel="noreferrer">Get Threadwork</a>
+      {% else %}
+      <p>Ask the sender where to get it. Install it on your phone, then open this link again.</p>
+      {% endif %}
       <small>
-        Nothing happened? Open this link on a phone that has Threadwork. The server's address is
+        The server's address is
         <strong>{{ server_url }}</strong>
       </small>
       {% else %}
