@@ -97,6 +97,14 @@ const RESPONSES = {
   [`/checklists/${checklist.id}`]: checklist,
   [`/events/${event.id}`]: event,
   [`/files/${file.id}/metadata`]: file,
+  "/invitations/invitation-1": {
+    id: "invitation-1",
+    name: "Brand refresh",
+    state: "pending",
+    level: "edit",
+    senderName: "Ben",
+    senderEmail: "ben@example.com",
+  },
   "/me/calendar/events": buildPage([event]),
   "/me/calendar/tasks": buildPage([task]),
   "/me/device": { pushEnabled: true, prefs: {} },
@@ -132,5 +140,6 @@ export async function createPopulatedClient(sessionFields = {}) {
   const session = buildSession({ labels: [label], lastMessage: messages[0], ...sessionFields });
   const { client, server } = await createTestClient({ sessions: [session] });
   for (const [path, body] of Object.entries(RESPONSES)) server.onGet(path).reply(200, body);
+  server.onPost("/accounts/preview").reply(200, { ...account, isMember: false });
   return client;
 }

@@ -36,7 +36,8 @@ def enforce_email_limits(*, sender_key: str, recipient_key: str) -> None:
         len(sender_keys) >= limits.DAILY_RECEIVED_INVITATIONS
         or sender_keys.count(sender_key) >= limits.DAILY_RECEIVED_INVITATIONS_PER_SENDER
     ):
-        raise ThrottledError(
+        message = (
             "This address has had too many invitations today. "
             "Share the link instead, or try again tomorrow."
         )
+        raise ThrottledError(message, field_errors={"email": [message]})

@@ -3,6 +3,7 @@
 from uuid import UUID
 
 from django.db import transaction
+from django.db.models import QuerySet
 
 from threadwork.accounts.locks import lock_user
 from threadwork.accounts.memberships import admit_member
@@ -28,8 +29,8 @@ def accept_invitation(*, user: User, invitation_id: UUID) -> Invitation:
     _require_pending(invitation)
     if invitation.account:
         admit_member(invitation.account, user)
-    else:
-        _grant_session_access(user, invitation)
+    elif invitation.level:
+        _grant_access(user, Session.objects.filter(invitations=invitation), invitation.level)
     return _set_state(invitation, InvitationState.ACCEPTED)
 
 
@@ -64,13 +65,12 @@ def _has_access(user: User, invitation: Invitation) -> bool:
     return list_reachable_session_ids(user).filter(session=invitation.session).exists()
 
 
-def _grant_session_access(user: User, invitation: Invitation) -> None:
+def _grant_access(user: User, sessions: QuerySet[Session], level: int) -> None:
     """Never lowers a grant that the user already has."""
-    sessions = Session.objects.filter(invitations=invitation)
     with lock_sessions(sessions, actor_id=user.id) as [write]:
         grants = write.session.grants
-        grants.get_or_create(user=user, defaults={"level": invitation.level})
-        grants.filter(user=user, level__lt=invitation.level).update(level=invitation.level)
+        grants.get_or_create(user=user, defaults={"level": level})
+        grants.filter(user=user, level__lt=level).update(level=level)
         apply_access_change(write)
 
 

@@ -35,12 +35,13 @@ def invite_to_account(
     account = lock_account(user, account_id, Role.ADMIN)
     if account.members.filter(user__email=email).exists():
         raise InvalidFieldError("email", "Already a member.", code="has_access")
-    if account.teams.filter(id__in=team_ids).count() != len(team_ids):
+    teams = list(account.teams.filter(id__in=team_ids))
+    if len(teams) != len(team_ids):
         raise InvalidFieldError("teamIds", "One of these teams was deleted. Choose again.")
     invitation = account.invitations.filter(email=email).first()
     invitation = invitation or Invitation(account=account, email=email)
     _send_invitation(invitation, sender=user)
-    invitation.teams.set(team_ids)
+    invitation.teams.set(teams)
     return invitation
 
 

@@ -6,6 +6,9 @@ export const ME_KEY = ["me"];
 /** Also the prefix of the keys of each account's members and teams. */
 export const ACCOUNTS_KEY = ["accounts"];
 
+/** The prefix of the keys of sent and received invitations. */
+export const INVITATIONS_KEY = ["invitations"];
+
 export const DEVICE_KEY = ["device"];
 
 export const SIGN_INS_KEY = ["signIns"];

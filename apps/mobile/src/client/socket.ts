@@ -20,6 +20,7 @@ interface ServerPayloads extends ItemUpdatePayloads, ItemDeletePayloads {
   "session:preferences": Schemas["SessionPreferences"];
   "notification:new": Notification;
   "notification:renew": Schemas["NotificationRenewal"];
+  "invitation:update": object;
   "notification:update": object;
   "account:update": Schemas["AccountUpdate"];
   "access-request:update": Schemas["AccessRequestUpdate"];

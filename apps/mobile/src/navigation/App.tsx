@@ -2,6 +2,7 @@ import { useEffect, useState } from "react";
 
 import { usePendingSignOuts } from "../features/auth/pendingSignOuts";
 import { useSignedInClient } from "../features/auth/useSignedInClient";
+import { restorePendingLink } from "../features/links/pendingLinkStore";
 import { restoreCredentials, useCredentialsStore } from "../platform/credentialsStore";
 import { Screen } from "../ui/Screen";
 import { useLinkCapture } from "./links/useLinks";
@@ -20,7 +21,7 @@ export function App() {
   usePendingSignOuts();
 
   useEffect(() => {
-    void restoreCredentials().then(() => setIsRestored(true));
+    void Promise.all([restoreCredentials(), restorePendingLink()]).then(() => setIsRestored(true));
   }, []);
 
   if (!isRestored) return null;

@@ -5,6 +5,7 @@ import { calendarScreens } from "../features/calendar/screens";
 import { checklistScreens } from "../features/checklists/screens";
 import { fileScreens } from "../features/files/screens";
 import { homeScreens } from "../features/home/screens";
+import { invitationScreens } from "../features/invitations/screens";
 import { linkScreens } from "../features/links/screens";
 import { myTaskScreens } from "../features/myTasks/screens";
 import { notificationScreens } from "../features/notifications/screens";
@@ -42,6 +43,7 @@ export const RootStack = createNativeStackNavigator({
     ...checklistScreens,
     ...fileScreens,
     ...homeScreens,
+    ...invitationScreens,
     ...linkScreens,
     ...myTaskScreens,
     ...notificationScreens,

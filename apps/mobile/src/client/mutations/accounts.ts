@@ -26,9 +26,27 @@ export async function refetchAccountsAfter(client: Client, request: Promise<unkn
   }
 }
 
+/** The new account becomes the user's current one. */
+export async function createAccount(
+  client: Client,
+  body: { id: string; name: string },
+): Promise<Schemas["Account"]> {
+  const account = await client.api.post("/accounts", { body });
+  await refetchAccounts(client);
+  return account;
+}
+
+export function previewAccount(
+  client: Client,
+  inviteCode: string,
+): Promise<Schemas["AccountPreview"]> {
+  return client.api.post("/accounts/preview", { body: { inviteCode } });
+}
+
+/** Resolves once the accounts and the sessions are loaded again. */
 export async function joinAccount(client: Client, inviteCode: string): Promise<Schemas["Account"]> {
   const account = await client.api.post("/accounts/join", { body: { inviteCode } });
-  await refetchAccounts(client);
+  await Promise.allSettled([refetchAccounts(client), client.sessions.refreshSessions()]);
   return account;
 }
 
@@ -38,9 +56,17 @@ export function switchAccount(client: Client, accountId: string): Promise<void> 
   return refetchAccountsAfter(client, request);
 }
 
-export async function renameAccount(client: Client, accountId: string, name: string) {
-  await client.api.patch("/accounts/{accountId}", { path: { accountId }, body: { name } });
+export async function renameAccount(
+  client: Client,
+  accountId: string,
+  name: string,
+): Promise<Schemas["Account"]> {
+  const account = await client.api.patch("/accounts/{accountId}", {
+    path: { accountId },
+    body: { name },
+  });
   await refetchAccounts(client);
+  return account;
 }
 
 export function rotateInviteCode(client: Client, accountId: string): Promise<void> {

@@ -22,6 +22,7 @@ import { Text } from "../../ui/Text";
 import { useBottomInset } from "../../ui/useBottomInset";
 import { confirmLeaveAccount } from "./accountActions";
 import { AccountSummary } from "./AccountSummary";
+import { InvitedList } from "./InvitedList";
 import { showMemberActions } from "./memberActions";
 import { MemberRow } from "./MemberRow";
 import { promptNewTeam } from "./teamActions";
@@ -101,6 +102,7 @@ export function AccountDirectory({ account, members, teams, searchText }: Accoun
   const header = (
     <>
       <AccountSummary account={account} canManage={canManage} />
+      {account.role === "admin" && <InvitedList target={{ accountId: account.id }} teams={teams} />}
       <TeamSection accountId={account.id} teams={teams} canManage={canManage} />
       <SectionHeader title="Members" count={members.length} />
     </>

@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import Building from "lucide-react-native/icons/building";
 import Check from "lucide-react-native/icons/check";
 import LogIn from "lucide-react-native/icons/log-in";
 import Trash from "lucide-react-native/icons/trash";
@@ -16,10 +17,9 @@ import { ListSkeleton } from "../../ui/ListSkeleton";
 import { LoadState } from "../../ui/LoadState";
 import { OfflineBanner } from "../../ui/OfflineBanner";
 import { Text } from "../../ui/Text";
-import { promptJoinAccount, selectAccount } from "./accountActions";
+import { promptJoinAccount, promptNewCompany, selectAccount } from "./accountActions";
 import { describeAccount } from "./accountText";
 import { useAccounts, useCurrentAccount } from "./useAccounts";
-import { useShareInvitation } from "./useShareInvitation";
 
 /** `closeAndRun` runs its action after the drawer has closed. */
 export function AccountDrawer({ closeAndRun }: { closeAndRun: (action: () => void) => void }) {
@@ -29,7 +29,12 @@ export function AccountDrawer({ closeAndRun }: { closeAndRun: (action: () => voi
   const { accountId, email } = useMe();
   const isOffline = useIsOffline();
   const accounts = useAccounts();
-  const shareInvitation = useShareInvitation(useCurrentAccount());
+  const isAdmin = useCurrentAccount()?.role === "admin";
+
+  async function createCompany() {
+    const companyId = await promptNewCompany(client);
+    if (companyId) navigation.navigate("Account", { accountId: companyId });
+  }
 
   return (
     <>
@@ -69,18 +74,25 @@ export function AccountDrawer({ closeAndRun }: { closeAndRun: (action: () => voi
           <Text variant="secondary" color="muted" style={styles.hint}>
             {accounts.data.length > 1
               ? "New sessions go to the selected account. Your list still shows sessions from every account."
-              : "To work together, invite people to your account or join theirs with a code."}
+              : "To work together, create a company and invite your team, or join theirs with a code."}
           </Text>
         )}
       </ScrollView>
       <View style={styles.footer}>
-        {shareInvitation && (
+        {isAdmin && (
           <ListRow
             icon={UserPlus}
             title="Invite people"
-            onPress={() => closeAndRun(shareInvitation)}
+            isDisabled={isOffline}
+            onPress={() => closeAndRun(() => navigation.navigate("Invite", { accountId }))}
           />
         )}
+        <ListRow
+          icon={Building}
+          title="Create a company"
+          isDisabled={isOffline}
+          onPress={() => closeAndRun(() => void createCompany())}
+        />
         <ListRow
           icon={LogIn}
           title="Join an account"

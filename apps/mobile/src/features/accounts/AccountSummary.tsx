@@ -1,34 +1,100 @@
+import { useNavigation } from "@react-navigation/native";
 import Copy from "lucide-react-native/icons/copy";
+import Link from "lucide-react-native/icons/link";
+import MailPlus from "lucide-react-native/icons/mail-plus";
 import Pencil from "lucide-react-native/icons/pencil";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
-import Share from "lucide-react-native/icons/share";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { useClient } from "../../client/hooks/useClient";
-import { createStyles } from "../../theme/createStyles";
-import { COMPACT_FONT_SCALE } from "../../theme/tokens";
+import { spacing } from "../../theme/tokens";
 import { Avatar } from "../../ui/Avatar";
 import { Button } from "../../ui/Button";
-import { Card } from "../../ui/Card";
 import { copyToClipboard } from "../../ui/copyToClipboard";
 import { IconButton } from "../../ui/IconButton";
+import { showActionSheet } from "../../ui/overlays/showActionSheet";
 import { Text } from "../../ui/Text";
 import { promptRenameAccount, confirmRotateInviteCode } from "./accountActions";
-import { describeAccount, formatInviteCode } from "./accountText";
+import { buildJoinUrl, describeAccount, formatInviteCode } from "./accountText";
 import type { Account } from "./useAccounts";
 import { useShareInvitation } from "./useShareInvitation";
 
-function copyInviteCode(inviteCode: string): Promise<void> {
-  return copyToClipboard(inviteCode, "Invite code copied");
+interface AccountSummaryProps {
+  account: Account;
+  canManage: boolean;
 }
 
-/** The account's name and, for an admin, its invite code. */
-export function AccountSummary({ account, canManage }: { account: Account; canManage: boolean }) {
-  const styles = useStyles();
+function InviteButtons({ account, canManage }: AccountSummaryProps) {
+  const navigation = useNavigation();
   const client = useClient();
   const shareInvitation = useShareInvitation(account);
-  const { inviteCode } = account;
+  const { id: accountId, inviteCode } = account;
+  if (!inviteCode || !shareInvitation) {
+    return (
+      <Text variant="secondary" color="muted">
+        To invite someone or change a team, ask an admin.
+      </Text>
+    );
+  }
 
+  const showCodeActions = () =>
+    showActionSheet({
+      title: "Invite code",
+      actions: [
+        {
+          label: "Copy code",
+          description: "Anyone with the code or the link can join.",
+          icon: Copy,
+          onPress: () => copyToClipboard(inviteCode, "Invite code copied"),
+        },
+        {
+          label: "Copy link",
+          icon: Link,
+          onPress: () => copyToClipboard(buildJoinUrl(client.serverUrl, inviteCode), "Link copied"),
+        },
+        {
+          label: "Replace code and link",
+          icon: RefreshCw,
+          isDisabled: !canManage,
+          onPress: () => confirmRotateInviteCode(client, accountId),
+        },
+      ],
+    });
+
+  return (
+    <View style={styles.buttons}>
+      <Button
+        icon={MailPlus}
+        label="Invite by email"
+        isDisabled={!canManage}
+        onPress={() => navigation.navigate("Invite", { accountId })}
+      />
+      <View style={styles.buttonRow}>
+        <Button
+          variant="secondary"
+          size="small"
+          icon={Link}
+          label="Share link"
+          onPress={shareInvitation}
+          style={styles.halfButton}
+        />
+        <Button
+          variant="secondary"
+          size="small"
+          icon={Copy}
+          label={formatInviteCode(inviteCode)}
+          accessibilityLabel={`Invite code ${formatInviteCode(inviteCode)}`}
+          onPress={showCodeActions}
+          style={styles.halfButton}
+        />
+      </View>
+    </View>
+  );
+}
+
+/** The account's name and, for an admin, the ways to invite. */
+export function AccountSummary({ account, canManage }: AccountSummaryProps) {
+  const client = useClient();
   return (
     <View style={styles.summary}>
       <View style={styles.identity}>
@@ -51,62 +117,17 @@ export function AccountSummary({ account, canManage }: { account: Account; canMa
           />
         )}
       </View>
-      {inviteCode && shareInvitation ? (
-        <Card style={styles.card}>
-          <Text variant="secondary" weight="semibold" color="muted">
-            Invite code
-          </Text>
-          <View style={styles.codeRow}>
-            <Text
-              selectable
-              variant="title"
-              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-              style={[styles.fill, styles.code]}
-            >
-              {formatInviteCode(inviteCode)}
-            </Text>
-            <IconButton
-              icon={Copy}
-              label="Copy invite code"
-              size={20}
-              color="secondary"
-              onPress={() => void copyInviteCode(inviteCode)}
-            />
-            <IconButton
-              icon={RefreshCw}
-              label="Replace invite code"
-              size={20}
-              color="secondary"
-              isDisabled={!canManage}
-              onPress={() => void confirmRotateInviteCode(client, account.id)}
-            />
-          </View>
-          <Text variant="secondary" color="muted">
-            Anyone with this code can join. They see only the sessions shared with them or with the
-            whole account.
-          </Text>
-          <Button
-            icon={Share}
-            label="Share invitation"
-            onPress={shareInvitation}
-            style={styles.shareButton}
-          />
-        </Card>
-      ) : (
-        <Text variant="secondary" color="muted">
-          To invite someone or change a team, ask an admin.
-        </Text>
-      )}
+      <InviteButtons account={account} canManage={canManage} />
     </View>
   );
 }
 
-const useStyles = createStyles(({ colors, spacing }) => ({
+const styles = StyleSheet.create({
   summary: { gap: spacing.lg, paddingHorizontal: spacing.gutter, paddingTop: spacing.lg },
   identity: { flexDirection: "row", alignItems: "center", gap: spacing.md },
   fill: { flex: 1 },
-  card: { gap: 0, backgroundColor: colors.raised },
-  codeRow: { flexDirection: "row", alignItems: "center", marginRight: -spacing.sm },
-  code: { letterSpacing: 2, fontVariant: ["tabular-nums"] },
-  shareButton: { marginTop: spacing.md },
-}));
+  buttons: { gap: spacing.sm },
+  // The buttons stack when large text makes them wider than the row.
+  buttonRow: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+  halfButton: { flexGrow: 1, minWidth: "45%" },
+});

@@ -8,13 +8,23 @@ import { formatServerUrl } from "../../lib/serverUrl";
 import { Button } from "../../ui/Button";
 import { FormTextField } from "../../ui/FormTextField";
 import { showFormError } from "../../ui/overlays/showError";
+import type { AppLink } from "../links/appLink";
+import { usePendingLinkStore } from "../links/pendingLinkStore";
 import type { SignInScreenProps } from "./signInRoutes";
 import { SignInStep } from "./SignInStep";
+
+function getMessage(invitation: AppLink["invitation"]): string {
+  if (!invitation) return "We'll send you a code. If you're new here, it creates your account.";
+  const address =
+    "invitationId" in invitation ? "the address that got the invitation" : "your work address";
+  return `You're invited. Enter ${address}, and we'll send you a code.`;
+}
 
 export function EmailScreen({ navigation, route }: SignInScreenProps<"Email">) {
   const { serverUrl } = route.params;
   const form = useForm({ defaultValues: { email: "" } });
   const [notice, setNotice] = useState<string>();
+  const invitation = usePendingLinkStore((state) => state.link?.invitation);
 
   const requestCode = form.handleSubmit(async (values) => {
     const email = values.email.trim();
@@ -32,11 +42,7 @@ export function EmailScreen({ navigation, route }: SignInScreenProps<"Email">) {
   });
 
   return (
-    <SignInStep
-      title="What's your email?"
-      message="We'll send you a code. If you're new here, it creates your account."
-      notice={notice}
-    >
+    <SignInStep title="What's your email?" message={getMessage(invitation)} notice={notice}>
       <FormTextField
         control={form.control}
         name="email"

@@ -29,7 +29,7 @@ async function promptForServer(currentUrl: string | undefined): Promise<string |
   let serverUrl: string | undefined;
   await promptText({
     title: "Choose a server",
-    message: "Enter the address of your team's Threadwork server, or paste a session link.",
+    message: "Enter the address of your team's Threadwork server, or paste a link from it.",
     label: "Server address",
     initialValue: currentUrl && formatServerUrl(currentUrl),
     confirmLabel: "Connect",

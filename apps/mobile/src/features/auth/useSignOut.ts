@@ -36,5 +36,13 @@ export function useSignOut() {
     await eraseLocalData();
   }
 
-  return { signOut, eraseLocalData };
+  /** Runs `onSignedOut` as soon as the sign-in ends, and not if the user cancels. */
+  async function signOutAndRun(onSignedOut: () => void) {
+    // `signOut` resolves long after the sign-in ends on a slow network.
+    client.signal.addEventListener("abort", onSignedOut);
+    await signOut();
+    client.signal.removeEventListener("abort", onSignedOut);
+  }
+
+  return { signOut, signOutAndRun, eraseLocalData };
 }

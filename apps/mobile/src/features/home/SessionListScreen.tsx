@@ -14,6 +14,7 @@ import { RecyclerList } from "../../ui/RecyclerList";
 import { Screen } from "../../ui/Screen";
 import { Text } from "../../ui/Text";
 import { useNow } from "../../ui/useNow";
+import { InvitationCards } from "../invitations/InvitationCards";
 import { PushPermissionCard } from "../notifications/PushPermissionCard";
 import { applyPreferences, usePendingPreferences } from "../sessions/useSessionPreferences";
 import { AttentionChips } from "./AttentionChips";
@@ -94,6 +95,7 @@ export function SessionListScreen() {
         maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={
           <>
+            <InvitationCards />
             <AttentionChips />
             {hasSharedSession && <PushPermissionCard />}
             <SessionFilterBar filters={filters} onChange={setFilters} />

@@ -26,6 +26,22 @@ describe("parseAppLink", () => {
     expect(parseAppLink(url)).toEqual({ destination: { sessionId }, serverUrl });
   });
 
+  test.each([
+    [`${serverUrl}/i/${id}`, { invitationId: id }],
+    [`threadwork://i/${id}?server=${serverUrl}`, { invitationId: id }],
+    [`${serverUrl}/join?code=ABCD2345`, { inviteCode: "ABCD2345" }],
+    [`threadwork://join/?code=ABCD2345&server=${serverUrl}`, { inviteCode: "ABCD2345" }],
+  ])("reads the invitation and the server of %s", (url, invitation) => {
+    expect(parseAppLink(url)).toEqual({ destination: null, invitation, serverUrl });
+  });
+
+  test.each(["threadwork://i/3f2b8c1e", "threadwork://join", "threadwork://join?code=ABCD"])(
+    "finds no invitation in the malformed %s",
+    (url) => {
+      expect(parseAppLink(url)).toEqual({ destination: null });
+    },
+  );
+
   test("leaves the server undefined when the link names none", () => {
     expect(parseAppLink(`threadwork://s/${sessionId}`)).toEqual({ destination: { sessionId } });
   });
@@ -46,6 +62,7 @@ describe("parseAppLink", () => {
     "threadwork://expo-development-client/?url=http://192.168.1.5:8081",
     "exp://192.168.1.5:8081",
     `${serverUrl}/docs`,
+    `${serverUrl}/joined`,
   ])("ignores %s", (url) => {
     expect(parseAppLink(url)).toBeUndefined();
   });

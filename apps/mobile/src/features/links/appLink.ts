@@ -5,8 +5,9 @@ const APP_SCHEME = "threadwork";
 const LINK_KINDS = [...LINKED_ITEM_KINDS, "request"] as const;
 const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i;
 const DATE_PATTERN = /^\d{4}-\d\d-\d\d$/;
-const SESSION_LINK_PATTERN =
-  /^(?:threadwork:\/{1,2}|(https?:\/\/[^/?#]+))\/s\/([^?#]*)(?:\?([^#]*))?/i;
+const INVITE_CODE_PATTERN = /^[a-z0-9]{8}$/i;
+const LINK_PATTERN =
+  /^(?:threadwork:\/{1,2}|(https?:\/\/[^/?#]+))\/(s\/|i\/|join(?=\/?(?:[?#]|$)))([^?#]*)(?:\?([^#]*))?/i;
 const LOOPBACK_HOSTNAMES = ["localhost", "127.0.0.1", "[::1]"];
 
 type LinkKind = (typeof LINK_KINDS)[number];
@@ -18,8 +19,10 @@ export interface Destination {
 }
 
 export interface AppLink {
-  /** Null when the link is malformed. */
+  /** Null for an invitation, and when the link is malformed. */
   destination: Destination | null;
+  /** From a mailed link or a join link. */
+  invitation?: { invitationId: string } | { inviteCode: string };
   /** Undefined when the link has no server address, which means the current one. */
   serverUrl?: string;
 }
@@ -40,20 +43,30 @@ function parseDestination(path: string, query: URLSearchParams): Destination | n
   return { sessionId, item: { kind, id, occurrenceDate } };
 }
 
+function parseTarget(prefix: string, path: string, query: URLSearchParams): AppLink {
+  if (prefix === "s/") return { destination: parseDestination(path, query) };
+  if (prefix === "i/") {
+    const invitationId = UUID_PATTERN.exec(path.replace(/\/$/, "").toLowerCase())?.[0];
+    return { destination: null, invitation: invitationId ? { invitationId } : undefined };
+  }
+  const inviteCode = INVITE_CODE_PATTERN.exec(query.get("code") ?? "")?.[0];
+  return { destination: null, invitation: inviteCode ? { inviteCode } : undefined };
+}
+
 /**
- * Parses `threadwork://s/<id>?…` and `<server>/s/<id>?…`. Returns undefined for any other URL, such
- * as the one with which a development build launches.
+ * Parses `s/<id>`, `i/<id>` and `join?code=<code>`, after `threadwork://` or a server's origin.
+ * Returns undefined for any other URL, such as the one with which a development build launches.
  */
 export function parseAppLink(url: string): AppLink | undefined {
-  const match = SESSION_LINK_PATTERN.exec(url.trim());
+  const match = LINK_PATTERN.exec(url.trim());
   if (!match) return undefined;
-  const [, origin, path = "", queryString] = match;
+  const [, origin, prefix = "", path = "", queryString] = match;
   const query = new URLSearchParams(queryString);
-  const destination = parseDestination(path, query);
+  const target = parseTarget(prefix.toLowerCase(), path, query);
   const address = origin ?? query.get("server");
-  if (address === null) return { destination };
+  if (address === null) return target;
   const serverUrl = parseServerUrl(address);
-  return serverUrl ? { destination, serverUrl } : { destination: null };
+  return serverUrl ? { ...target, serverUrl } : { destination: null };
 }
 
 export function buildAppUrl(serverUrl: string, { sessionId, item }: Destination): string {

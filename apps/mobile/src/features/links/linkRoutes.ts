@@ -1,5 +1,5 @@
 import { ITEM_PRESENTATIONS } from "../items/itemPresentations";
-import type { Destination } from "./appLink";
+import type { AppLink, Destination } from "./appLink";
 
 interface Route {
   name: string;
@@ -22,6 +22,12 @@ export function getDestinationRoute({ sessionId, item }: Destination): Route {
     default:
       return ITEM_PRESENTATIONS[item.kind].getRoute(sessionId, item.id);
   }
+}
+
+export function getInvitationRoute(
+  invitation: NonNullable<AppLink["invitation"]>,
+): Required<Omit<Route, "key">> {
+  return { name: "invitationId" in invitation ? "Invitation" : "Join", params: invitation };
 }
 
 function matchesRoute(openRoute: Route, { name, params = {} }: Route): boolean {

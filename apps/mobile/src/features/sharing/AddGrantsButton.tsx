@@ -27,7 +27,7 @@ async function pickTargets(candidates: GrantTarget[]): Promise<GrantTarget[]> {
     })),
     selected: [],
     confirmLabel: "Next",
-    emptyMessage: "Everyone in the account is already added. Send anyone else the link.",
+    emptyMessage: "Everyone in the account is already added. Invite anyone else by email.",
   });
   return candidates.filter(({ targetId }) => targetIds?.includes(targetId));
 }

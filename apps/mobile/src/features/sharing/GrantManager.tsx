@@ -3,10 +3,11 @@ import { usePermissions } from "../../client/hooks/useSession";
 import { LoadState } from "../../ui/LoadState";
 import { SectionHeader } from "../../ui/SectionHeader";
 import { TapGuard } from "../../ui/TapGuard";
+import { InvitedList } from "../accounts/InvitedList";
 import { AccessRequestCard } from "./AccessRequestCard";
 import { AddGrantsButton } from "./AddGrantsButton";
 import { GrantRow } from "./GrantRow";
-import { InvitePrompt } from "./InvitePrompt";
+import { InviteByEmailButton, InvitePrompt } from "./InvitePrompt";
 import { PeopleList, PersonRow } from "./PeopleList";
 import { usePendingRequests } from "./useAccessRequests";
 import { useGrants, type Sharing } from "./useGrants";
@@ -14,8 +15,14 @@ import { useGrants, type Sharing } from "./useGrants";
 function AddPeople({ sessionId, sharing }: { sessionId: string; sharing: Sharing }) {
   const account = sharing.targets.find(({ targetType }) => targetType === "account");
   const hasOtherMembers = sharing.targets.some(({ targetType }) => targetType === "user");
-  if (account && !hasOtherMembers) return <InvitePrompt accountId={account.targetId} />;
-  return <AddGrantsButton sessionId={sessionId} sharing={sharing} />;
+  if (account && !hasOtherMembers)
+    return <InvitePrompt accountId={account.targetId} sessionId={sessionId} />;
+  return (
+    <>
+      <AddGrantsButton sessionId={sessionId} sharing={sharing} />
+      <InviteByEmailButton sessionId={sessionId} />
+    </>
+  );
 }
 
 function PendingRequests({ sessionId }: { sessionId: string }) {
@@ -51,6 +58,7 @@ export function GrantManager({ sessionId, people }: { sessionId: string; people:
         <>
           {canManage && <AddPeople sessionId={sessionId} sharing={query.data} />}
           <PendingRequests sessionId={sessionId} />
+          <InvitedList target={{ sessionId }} canResend={canManage} />
           <SectionHeader title="Who has access" />
           {owner && <PersonRow person={owner} />}
           {grants.map((grant) => (

@@ -1,28 +1,53 @@
 import { useNavigation } from "@react-navigation/native";
-import UserRoundPlus from "lucide-react-native/icons/user-round-plus";
+import MailPlus from "lucide-react-native/icons/mail-plus";
 import { StyleSheet } from "react-native";
 
+import { useIsOffline } from "../../client/hooks/useClient";
 import { spacing } from "../../theme/tokens";
 import { Button } from "../../ui/Button";
 import { Card } from "../../ui/Card";
 import { Text } from "../../ui/Text";
 
-/** Shown to an owner whose account has no other member. */
-export function InvitePrompt({ accountId }: { accountId: string }) {
+export function InviteByEmailButton({ sessionId }: { sessionId: string }) {
   const navigation = useNavigation();
+  const isOffline = useIsOffline();
+  return (
+    <Button
+      variant="secondary"
+      size="small"
+      label="Invite by email"
+      icon={MailPlus}
+      isDisabled={isOffline}
+      style={styles.rowButton}
+      onPress={() => navigation.navigate("InviteToSession", { sessionId })}
+    />
+  );
+}
+
+/** Shown to an owner whose account has no other member. */
+export function InvitePrompt({ accountId, sessionId }: { accountId: string; sessionId: string }) {
+  const navigation = useNavigation();
+  const isOffline = useIsOffline();
   return (
     <Card style={styles.card}>
       <Text role="heading" variant="header">
         Bring someone in
       </Text>
       <Text color="muted">
-        You’re the only one in this account. Give teammates its invite code, or send anyone this
-        session’s link so they can ask for access.
+        You’re the only one in this account. Invite anyone to just this session, or add your
+        teammates to the account.
       </Text>
       <Button
-        label="Get the invite code"
-        icon={UserRoundPlus}
+        label="Invite by email"
+        icon={MailPlus}
+        isDisabled={isOffline}
         style={styles.button}
+        onPress={() => navigation.navigate("InviteToSession", { sessionId })}
+      />
+      <Button
+        variant="plain"
+        size="small"
+        label="Add teammates to the account"
         onPress={() => navigation.navigate("Account", { accountId })}
       />
     </Card>
@@ -32,4 +57,5 @@ export function InvitePrompt({ accountId }: { accountId: string }) {
 const styles = StyleSheet.create({
   card: { marginTop: spacing.lg, marginHorizontal: spacing.gutter, padding: spacing.lg },
   button: { marginTop: spacing.xs },
+  rowButton: { marginTop: spacing.sm, marginHorizontal: spacing.gutter },
 });

@@ -17,14 +17,7 @@ export function SignedOutLinkHandler() {
   const currentUrl = useCredentialsStore((state) => state.serverUrl) ?? defaultServerUrl;
   const pendingLink = usePendingLinkStore((state) => state.link);
 
-  async function offerServer(serverUrl: string) {
-    const isConfirmed = await confirmAction({
-      title: "Use this link's server?",
-      message: `The link opens a session on ${formatServerUrl(serverUrl)}. Sign in there only if you know that server.`,
-      confirmLabel: "Use this server",
-    });
-    if (!isConfirmed || !(await checkServer(serverUrl))) return setPendingLink(null);
-    selectServer(serverUrl);
+  function openEmailScreen(serverUrl: string) {
     navigation.dispatch(
       CommonActions.reset({
         routes: [{ name: "Welcome" }, { name: "Email", params: { serverUrl } }],
@@ -32,12 +25,27 @@ export function SignedOutLinkHandler() {
     );
   }
 
-  const handleLink = useEffectEvent(({ destination, serverUrl }: AppLink) => {
-    if (!destination) {
+  async function offerServer(serverUrl: string, isInvitation: boolean) {
+    const isConfirmed = await confirmAction({
+      title: "Use this link's server?",
+      message: `The link opens ${isInvitation ? "an invitation" : "a session"} on ${formatServerUrl(serverUrl)}. Sign in there only if you know that server.`,
+      confirmLabel: "Use this server",
+    });
+    if (!isConfirmed || !(await checkServer(serverUrl))) return setPendingLink(null);
+    selectServer(serverUrl);
+    openEmailScreen(serverUrl);
+  }
+
+  const handleLink = useEffectEvent(({ destination, invitation, serverUrl }: AppLink) => {
+    if (!destination && !invitation) {
       setPendingLink(null);
       showToast({ tone: "danger", message: "That link is incomplete. Ask for a new one." });
     } else if (serverUrl && !(currentUrl && isSameServer(serverUrl, currentUrl))) {
-      void offerServer(serverUrl);
+      void offerServer(serverUrl, invitation !== undefined);
+    } else if (invitation && currentUrl) {
+      // A user who reopens the link from their mailbox may be about to enter the code.
+      const isWelcomeShown = (navigation.getState()?.index ?? 0) === 0;
+      if (isWelcomeShown) openEmailScreen(currentUrl);
     } else {
       showToast({ message: "Sign in to open the link" });
     }

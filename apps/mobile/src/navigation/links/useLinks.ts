@@ -3,7 +3,7 @@ import { use, useEffect, useEffectEvent } from "react";
 
 import { useClient } from "../../client/hooks/useClient";
 import { isSameServer, parseAppLink, type Destination } from "../../features/links/appLink";
-import { buildLinkRoutes } from "../../features/links/linkRoutes";
+import { buildLinkRoutes, getInvitationRoute } from "../../features/links/linkRoutes";
 import {
   setPendingLink,
   takePendingLink,
@@ -61,8 +61,14 @@ export function usePendingLink(): void {
   }
 
   const openLink = useEffectEvent(async (link: PendingLink) => {
-    const { destination, serverUrl = client.serverUrl, notificationId } = link;
+    const { destination, invitation, serverUrl = client.serverUrl, notificationId } = link;
     dismissAllOverlays();
+    if (invitation) {
+      if (!isSameServer(serverUrl, client.serverUrl))
+        return offerServerSwitch({ ...link, serverUrl });
+      const { name, params } = getInvitationRoute(invitation);
+      return navigation?.dispatch(CommonActions.navigate(name, params));
+    }
     if (!destination) return navigation?.dispatch(CommonActions.navigate("LinkNotFound"));
     // Session ids are unique across servers, so a known id identifies the server under any address.
     if (

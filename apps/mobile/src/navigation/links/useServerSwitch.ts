@@ -20,26 +20,21 @@ export function checkServer(serverUrl: string): Promise<boolean> {
 }
 
 /** Returns a function that offers to sign out, then stores the link as the pending link. */
-export function useServerSwitch(): (link: Required<AppLink>) => Promise<void> {
+export function useServerSwitch(): (link: AppLink & { serverUrl: string }) => Promise<void> {
   const client = useClient();
-  const { signOut } = useSignOut();
+  const { signOutAndRun } = useSignOut();
 
   return async (link) => {
     const isConfirmed = await confirmAction({
       title: "This link is for another server",
-      message: `It opens a session on ${formatServerUrl(link.serverUrl)}, and you're signed in to ${formatServerUrl(client.serverUrl)}. Switch only if you know that server.`,
+      message: `It opens ${link.invitation ? "an invitation" : "a session"} on ${formatServerUrl(link.serverUrl)}, and you're signed in to ${formatServerUrl(client.serverUrl)}. Switch only if you know that server.`,
       confirmLabel: "Sign out and switch",
     });
     if (!isConfirmed || !(await checkServer(link.serverUrl))) return;
 
-    function switchServer() {
+    await signOutAndRun(() => {
       selectServer(link.serverUrl);
       setPendingLink(link);
-    }
-
-    // `signOut` can be cancelled, and resolves long after the sign-in ends on a slow network.
-    client.signal.addEventListener("abort", switchServer);
-    await signOut();
-    client.signal.removeEventListener("abort", switchServer);
+    });
   };
 }

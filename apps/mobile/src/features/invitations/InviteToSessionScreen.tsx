@@ -1,0 +1,47 @@
+import type { StaticScreenProps } from "@react-navigation/native";
+import Eye from "lucide-react-native/icons/eye";
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+
+import { useClient } from "../../client/hooks/useClient";
+import { useSessionValue } from "../../client/hooks/useSession";
+import { inviteToSession } from "../../client/mutations/invitations";
+import { radius, spacing } from "../../theme/tokens";
+import { Banner } from "../../ui/Banner";
+import { RadioCards } from "../../ui/RadioCards";
+import { GRANT_LEVELS, type GrantLevel } from "../people/levels";
+import { toLevelOptions } from "../sharing/levelOptions";
+import { InviteForm } from "./InviteForm";
+
+/** Invites people to one session, without adding them to its account. */
+export function InviteToSessionScreen({ route }: StaticScreenProps<{ sessionId: string }>) {
+  const { sessionId } = route.params;
+  const client = useClient();
+  const name = useSessionValue(sessionId, (session) => session?.name);
+  const [level, setLevel] = useState<GrantLevel>("comment");
+
+  return (
+    <InviteForm
+      targetName={name}
+      invite={(email) => inviteToSession(client, sessionId, { email, level })}
+      notice={
+        <Banner
+          icon={Eye}
+          message="They'll see this session's whole history: every earlier message, task and file. They won't join your account."
+          style={styles.notice}
+        />
+      }
+    >
+      <RadioCards
+        label="What can they do?"
+        options={toLevelOptions(GRANT_LEVELS)}
+        value={level}
+        onChange={setLevel}
+      />
+    </InviteForm>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { paddingVertical: spacing.xs, borderRadius: radius.input },
+});
