@@ -20,6 +20,7 @@ from threadwork.invitations.models import Invitation
 from threadwork.notifications.models import Notification, NotificationKind
 from threadwork.sessions.models import AccessRequest, Level, Session
 from threadwork.tasks.models import Approval, TaskStatus
+from threadwork.transfers.tests.import_helpers import create_file_preview
 
 SIGN_IN_EMAIL = "new@example.com"
 
@@ -75,6 +76,7 @@ def create_scenario():
         "trashedId": delete_event(
             user=session.owner, event_id=factories.EventFactory(session=session).id
         ),
+        "importId": create_file_preview(session, "Task,Due\nWrite copy,2027-03-12"),
         "folderId": factories.FolderFactory(session=session),
         "fileId": factories.FileItemFactory(
             session=session,

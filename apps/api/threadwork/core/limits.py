@@ -112,6 +112,10 @@ IMPORT_REPORT_EXAMPLES = 20
 # Unconfirmed imports: how many a user keeps, and for how long
 IMPORT_PREVIEWS = 5
 IMPORT_PREVIEW_HOURS = 24
+# Imports that run or are undone at a time, per user
+ACTIVE_IMPORTS = 3
+# Days that an import keeps its report and can be undone
+IMPORT_DAYS = 30
 
 # Sizes
 FILE_BYTES = 52_428_800

@@ -101,9 +101,7 @@ class SessionWrite:
         if len(items) == 1:
             self.save_item(items[0])
         elif items:
-            self._assign_bulk_revision(items)
-            type(items[0])._base_manager.bulk_create(items, batch_size=WIDE_INSERT_BATCH_SIZE)
-            self.record_activity(items, ActivityAction.CREATED)
+            self._insert_in_bulk(items)
 
     def save_items(self, items: Sequence[Item]) -> None:
         """Update `items` of one kind, loaded under this lock. Published like `insert_items`."""
@@ -233,6 +231,11 @@ class SessionWrite:
             [session] = personalize_sessions([self.session], user_id)
             payload = SessionUpdateSerializer(session).data
             publish_event("session:update", payload, user_ids=[user_id])
+
+    def _insert_in_bulk(self, items: Sequence[Item]) -> None:
+        self._assign_bulk_revision(items)
+        type(items[0])._base_manager.bulk_create(items, batch_size=WIDE_INSERT_BATCH_SIZE)
+        self.record_activity(items, ActivityAction.CREATED)
 
     def _upsert_items(self, items: Sequence[Item]) -> None:
         """Like `bulk_update`, whose CASE expressions take time quadratic in the number of rows."""

@@ -52,6 +52,24 @@ def apply_approval_rules_to_move(
     apply_approval_rules(source, previous=previous, task=task)
 
 
+def apply_imported_approval(write: SessionWrite, task: Task, approval: str) -> None:
+    """For a new `task` whose file states `approval`. A decision is recorded as the actor's own,
+    because a file cannot prove who made it.
+    """
+    if not task.needs_approval:
+        return
+    task.approver_id = task.approver_id or write.session.owner_id
+    is_pending = task.status == TaskStatus.PENDING
+    if approval == Approval.APPROVED or (approval == Approval.REJECTED and not is_pending):
+        task.approval = approval
+        task.approval_decider_id, task.approval_decided_at = write.actor_id, timezone.now()
+        task.approval_reason = "Imported from a file"
+    elif is_pending:
+        task.approval = Approval.REQUESTED
+    if task.approval != Approval.NONE:
+        task.approval_requester_id = write.actor_id
+
+
 def reset_approvals(write: SessionWrite | SessionBatch, tasks: QuerySet[Task]) -> None:
     """The bulk form of the reset that follows a change of content or approver."""
     write.update_items(

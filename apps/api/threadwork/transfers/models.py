@@ -1,3 +1,5 @@
+from uuid import UUID
+
 from django.contrib.postgres.fields import ArrayField
 from django.db import models
 from django.db.models import Q
@@ -95,6 +97,11 @@ class Import(BaseModel):
                 condition=Q(session__isnull=False) | Q(account__isnull=False),
             ),
         ]
+
+    def get_session_id(self) -> UUID:
+        if self.session_id is None:
+            raise ValueError(f"The import with id={self.id} has no session yet")
+        return self.session_id
 
 
 class ImportContent(models.Model):

@@ -1,18 +1,17 @@
 from uuid import UUID
 
-from django.db.models import QuerySet
-
 from threadwork.accounts.models import User
 from threadwork.core.errors import ApplicationError, NotFoundError
 from threadwork.sessions.access import get_session, require_access, require_unarchived
 from threadwork.sessions.models import Level, Session, SessionType
-from threadwork.transfers.models import Import
+from threadwork.transfers.importing.reading.documents import Document, decode_document
+from threadwork.transfers.models import Import, ImportContent
 
 
-def get_import(user: User, import_id: UUID, imports: QuerySet[Import] | None = None) -> Import:
+def get_import(user: User, import_id: UUID, *, for_update: bool = False) -> Import:
     """Raise 404 unless `user` made the import and can still read its session."""
-    imports = Import.objects.defer("task_ids") if imports is None else imports
-    task_import = imports.filter(id=import_id, user=user).first()
+    imports = Import.objects.filter(id=import_id, user=user).defer("task_ids")
+    task_import = (imports.select_for_update(no_key=True) if for_update else imports).first()
     if task_import is None:
         raise NotFoundError()
     if task_import.session_id is not None:
@@ -27,3 +26,7 @@ def get_target_session(user: User, session_id: UUID) -> Session:
     if session.type != SessionType.FULL:
         raise ApplicationError("This needs a Full session.", code="chat_session")
     return session
+
+
+def load_document(task_import: Import) -> Document:
+    return decode_document(bytes(ImportContent.objects.get(task_import=task_import).data))

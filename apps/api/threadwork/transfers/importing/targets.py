@@ -1,0 +1,44 @@
+from dataclasses import dataclass
+from zoneinfo import ZoneInfo
+
+from threadwork.accounts.models import User
+from threadwork.accounts.selectors import get_membership
+from threadwork.sessions.models import Level, SessionAccess
+from threadwork.tasks.models import Section
+from threadwork.transfers.importing.people import Candidate
+from threadwork.transfers.importing.selectors import get_target_session
+from threadwork.transfers.models import Import
+
+
+@dataclass
+class Target:
+    """The session that an import goes into, as far as a plan depends on it."""
+
+    # None for a new session.
+    session_name: str | None
+    section_names: list[str]
+    candidates: list[Candidate]
+    # The importer's, for times that name no zone.
+    zone: ZoneInfo
+
+
+def load_target(task_import: Import) -> Target:
+    """Raise unless the importer can still import into the session or account."""
+    user = task_import.user
+    zone = ZoneInfo(user.time_zone)
+    if task_import.account_id is not None:
+        get_membership(user, task_import.account_id)
+        members = User.objects.filter(memberships__account=task_import.account_id)
+        rows = members.values_list("id", "display_name", "email")
+        return Target(None, [], [Candidate(*row, can_approve=True) for row in rows], zone)
+
+    session = get_target_session(user, task_import.get_session_id())
+    access = SessionAccess.objects.filter(session=session)
+    candidates = [
+        Candidate(user_id, name, email, can_approve=level >= Level.COMMENT)
+        for user_id, name, email, level in access.values_list(
+            "user_id", "user__display_name", "user__email", "level"
+        )
+    ]
+    section_names = Section.objects.filter(session=session).values_list("name", flat=True)
+    return Target(session.name, list(section_names), candidates, zone)

@@ -1,0 +1,32 @@
+import re
+from functools import lru_cache
+
+from threadwork.core import limits
+from threadwork.core.text import fold_text
+
+_LINE_BREAKS = re.compile(r"[\r\n\v\f\x1c-\x1e\x85\u2028\u2029]+")
+_WORD = re.compile(r"[^\W_]+")
+
+
+def join_lines(text: str) -> str:
+    return _LINE_BREAKS.sub(" ", text).strip()
+
+
+def shorten_line(text: str, max_length: int) -> str:
+    """`text` on one line of at most `max_length` code points, with an ellipsis if it was cut."""
+    line = join_lines(text)
+    return line if len(line) <= max_length else line[: max_length - 1].rstrip() + "…"
+
+
+def split_text(text: str, max_length: int) -> list[str]:
+    return [text[start : start + max_length] for start in range(0, len(text), max_length)]
+
+
+def normalize_words(text: str) -> str:
+    """The words of `text` without case, accents, punctuation and emoji, for comparing names."""
+    return _normalize_prefix(text[: limits.IMPORT_VALUE])
+
+
+@lru_cache(maxsize=1024)
+def _normalize_prefix(text: str) -> str:
+    return " ".join(_WORD.findall(fold_text(text)))
