@@ -32,7 +32,7 @@ const FEATURE_ORDER = [
   // Screens that compose other features.
   ...["home", "sessionScreen"],
   // Views across sessions or item kinds.
-  ...["myTasks", "search", "profile", "calendar", "trash", "invitations"],
+  ...["myTasks", "search", "profile", "calendar", "trash", "invitations", "transfers"],
   // One resource each.
   ...["auth", "tasks", "checklists", "files", "sharing", "accounts", "notifications", "sessions"],
   "chat",

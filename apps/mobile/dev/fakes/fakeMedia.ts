@@ -38,7 +38,7 @@ async function prepareImage(file: LocalFile): Promise<LocalImage> {
 }
 
 export const fakeMedia: Media = {
-  pickDocuments: () => chooseFiles({ accept: "", multiple: true }),
+  pickDocuments: ({ isMultiple = true } = {}) => chooseFiles({ accept: "", multiple: isMultiple }),
   async pickPhotos({ limit }) {
     const files = await chooseFiles({ accept: "image/*", multiple: limit > 1 });
     return files.slice(0, limit);

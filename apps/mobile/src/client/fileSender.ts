@@ -5,7 +5,11 @@ import type { UploadRequest, UploadResponse, Uploads } from "../platform/types";
 /** A request without progress or a response for this long is aborted, and rejects with status 0. */
 export const UPLOAD_IDLE_TIMEOUT_MS = 60_000;
 
-type FileRequest = Omit<UploadRequest, "url" | "token"> & { path: string };
+type FileRequest = Omit<UploadRequest, "url" | "token"> & {
+  path: string;
+  /** Defaults to UPLOAD_IDLE_TIMEOUT_MS. */
+  idleTimeoutMs?: number;
+};
 
 interface Dependencies {
   serverUrl: string;
@@ -29,10 +33,11 @@ function parseBody(body: string): unknown {
 export function createFileSender(dependencies: Dependencies): SendSavedFile {
   const { serverUrl, token, uploadFiles, onUnauthorized } = dependencies;
 
-  async function sendUntilIdle({ path, ...request }: FileRequest): Promise<UploadResponse> {
+  async function sendUntilIdle(fileRequest: FileRequest): Promise<UploadResponse> {
+    const { path, idleTimeoutMs = UPLOAD_IDLE_TIMEOUT_MS, ...request } = fileRequest;
     const controller = new AbortController();
     const abortRequest = () => controller.abort();
-    let idleTimer = setTimeout(abortRequest, UPLOAD_IDLE_TIMEOUT_MS);
+    let idleTimer = setTimeout(abortRequest, idleTimeoutMs);
     request.signal?.addEventListener("abort", abortRequest);
     try {
       return await uploadFiles.sendFile({
@@ -42,7 +47,7 @@ export function createFileSender(dependencies: Dependencies): SendSavedFile {
         signal: controller.signal,
         onProgress(fraction) {
           clearTimeout(idleTimer);
-          idleTimer = setTimeout(abortRequest, UPLOAD_IDLE_TIMEOUT_MS);
+          idleTimer = setTimeout(abortRequest, idleTimeoutMs);
           request.onProgress?.(fraction);
         },
       });

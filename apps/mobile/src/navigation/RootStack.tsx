@@ -17,6 +17,7 @@ import { getRouteSessionId, SessionGate } from "../features/sessionScreen/Sessio
 import { SessionScreen } from "../features/sessionScreen/SessionScreen";
 import { sharingScreens } from "../features/sharing/screens";
 import { taskScreens } from "../features/tasks/screens";
+import { transferScreens } from "../features/transfers/screens";
 import { trashScreens } from "../features/trash/screens";
 import { ErrorBoundary } from "../ui/ErrorBoundary";
 import { HomeTabs } from "./HomeTabs";
@@ -51,6 +52,7 @@ export const RootStack = createNativeStackNavigator({
     ...sessionScreens,
     ...sharingScreens,
     ...taskScreens,
+    ...transferScreens,
     ...trashScreens,
   },
 });

@@ -10,6 +10,7 @@ import { useTaskQueueErrors } from "../features/tasks/quickAdd/useTaskQueueError
 import { useToggleErrors } from "../features/checklists/useToggleErrors";
 import { useLocalReminders } from "../features/notifications/reminders/useLocalReminders";
 import { usePushDelivery } from "../features/notifications/usePushDelivery";
+import { useImportUpdates } from "../features/transfers/import/useImportUpdates";
 import { usePendingLink } from "./links/useLinks";
 import { NavigationRoot } from "./NavigationRoot";
 import { RootStack } from "./RootStack";
@@ -30,6 +31,7 @@ function BackgroundEffects() {
   useCancellationErrors();
   useTaskQueueErrors();
   useToggleErrors();
+  useImportUpdates();
   usePendingLink();
   useTimeZoneReload();
   return null;

@@ -65,6 +65,7 @@ const STACK_CASES = [
   { name: "RequestAccess", params: { sessionId }, level: "read", text: "You have Read access" },
   { name: "Task", params: { sessionId, taskId: task.id }, text: "Numbers attached" },
   { name: "Sections", params: { sessionId }, text: "Website" },
+  { name: "Import", params: { sessionId }, text: "Choose a file" },
   { name: "Trash", params: { sessionId }, text: "Order lanyards" },
 ];
 

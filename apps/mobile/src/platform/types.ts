@@ -66,8 +66,8 @@ export interface CameraProps {
 }
 
 export interface Media {
-  /** Resolves to an empty array on cancellation. */
-  pickDocuments: () => Promise<LocalFile[]>;
+  /** Offers every type of file, and several by default. Resolves to an empty array on cancellation. */
+  pickDocuments: (options?: { isMultiple?: boolean }) => Promise<LocalFile[]>;
   /** Needs no permission. Resolves to an empty array on cancellation. */
   pickPhotos: (options: { limit: number }) => Promise<LocalFile[]>;
   requestCameraPermission: () => Promise<PermissionStatus>;

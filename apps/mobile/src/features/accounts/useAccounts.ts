@@ -1,7 +1,8 @@
-import { useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { queryOptions, useQuery, type UseQueryResult } from "@tanstack/react-query";
 
 import { fetchAllResults } from "../../api/http";
 import type { Schemas } from "../../api/types";
+import type { Client } from "../../client/createClient";
 import { useClient, useMe } from "../../client/hooks/useClient";
 import { ACCOUNTS_KEY } from "../../client/queryKeys";
 import { compareAlphabetically } from "../../lib/text";
@@ -42,9 +43,8 @@ export function useCurrentAccount(): Account | undefined {
 }
 
 /** The current user first, then by name. */
-export function useMembers(accountId: string): UseQueryResult<Member[]> {
-  const { api, users, userId } = useClient();
-  return useQuery({
+export function getMembersQuery({ api, users, userId }: Client, accountId: string) {
+  return queryOptions({
     queryKey: [...ACCOUNTS_KEY, accountId, "members"],
     async queryFn() {
       const members = await fetchAllResults((cursor) =>
@@ -62,6 +62,10 @@ export function useMembers(accountId: string): UseQueryResult<Member[]> {
     },
     meta: { refetchOn: ["account:update", "user:update"], isPersisted: true },
   });
+}
+
+export function useMembers(accountId: string): UseQueryResult<Member[]> {
+  return useQuery(getMembersQuery(useClient(), accountId));
 }
 
 export function useTeams(accountId: string): UseQueryResult<Team[]> {

@@ -17,6 +17,7 @@ import { useNow } from "../../ui/useNow";
 import { InvitationCards } from "../invitations/InvitationCards";
 import { PushPermissionCard } from "../notifications/PushPermissionCard";
 import { applyPreferences, usePendingPreferences } from "../sessions/useSessionPreferences";
+import { ImportBanner } from "../transfers/import/ImportBanner";
 import { AttentionChips } from "./AttentionChips";
 import { SessionFilterBar } from "./SessionFilterBar";
 import { GROUP_TITLES, selectListEntries, type SessionFilters } from "./sessionFilters";
@@ -79,6 +80,7 @@ export function SessionListScreen() {
         detail={isLoaded ? "Showing saved sessions." : "Connect to load your sessions."}
       />
       <UnsentWorkBanner />
+      <ImportBanner />
       <RecyclerList
         ref={listRef}
         data={entries}

@@ -11,6 +11,7 @@ import { OfflineBanner } from "../../ui/OfflineBanner";
 import { Screen } from "../../ui/Screen";
 import { ViewTabs } from "../../ui/ViewTabs";
 import type { SessionViewName, SessionViewProps } from "../items/sessionViews";
+import { ImportBanner } from "../transfers/import/ImportBanner";
 import { SessionHeader } from "./SessionHeader";
 import { getSessionViews, type SessionView } from "./views";
 
@@ -61,6 +62,7 @@ export function SessionScreen({ route }: Props) {
       ) : (
         <OfflineBanner detail={OFFLINE_DETAILS[currentName]} />
       )}
+      <ImportBanner sessionId={sessionId} />
       <Pager
         // The native pager cannot change its set of pages.
         key={type}

@@ -20,6 +20,7 @@ import { RadioCards } from "../../ui/RadioCards";
 import { EditorBanner } from "../items/editing/EditorBanner";
 import { useItemEditor } from "../items/useItemEditor";
 import { renderLinkPreview } from "../links/TextWithLinks";
+import { ImportCard } from "./ImportCard";
 import { LabelPicker } from "./LabelPicker";
 import { confirmConversion } from "./sessionActions";
 import { SESSION_TYPES } from "./sessionFields";
@@ -105,6 +106,7 @@ export function SessionEditorScreen({
           />
         )}
       />
+      {!session && <ImportCard />}
       <FormTextField
         control={control}
         name="description"

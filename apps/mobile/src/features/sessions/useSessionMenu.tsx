@@ -3,6 +3,7 @@ import Archive from "lucide-react-native/icons/archive";
 import ArchiveRestore from "lucide-react-native/icons/archive-restore";
 import ArrowLeftRight from "lucide-react-native/icons/arrow-left-right";
 import Copy from "lucide-react-native/icons/copy";
+import FileUp from "lucide-react-native/icons/file-up";
 import History from "lucide-react-native/icons/history";
 import KeyRound from "lucide-react-native/icons/key-round";
 import Link from "lucide-react-native/icons/link";
@@ -101,6 +102,13 @@ export function useSessionMenu(sessionId: string) {
             icon: Copy,
             isDisabled,
             onPress: () => navigation.navigate("DuplicateSession", { sessionId }),
+          },
+        canEdit &&
+          session.type === "full" && {
+            label: "Import tasks…",
+            icon: FileUp,
+            isDisabled,
+            onPress: () => navigation.navigate("Import", { sessionId }),
           },
         hasEditLevel && {
           label: "Trash",

@@ -12,6 +12,7 @@ import { ListSkeleton } from "../../ui/ListSkeleton";
 import { LoadState } from "../../ui/LoadState";
 import { PartialListBanner } from "../../ui/PartialListBanner";
 import { useNow } from "../../ui/useNow";
+import { ImportButton } from "../items/ImportButton";
 import type { SessionViewProps } from "../items/sessionViews";
 import { Board } from "./board/Board";
 import { BoardSkeleton } from "./board/BoardSkeleton";
@@ -87,7 +88,9 @@ export function TasksView({ sessionId, isActive }: SessionViewProps) {
             : "Tasks that people add to this session appear here."
         }
         action={canEdit ? { label: "New task", icon: Plus, onPress: () => addTask() } : undefined}
-      />
+      >
+        {canEdit && <ImportButton sessionId={sessionId} />}
+      </EmptyState>
     );
   }
 

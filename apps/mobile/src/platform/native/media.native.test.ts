@@ -24,6 +24,15 @@ describe("pickDocuments", () => {
     ]);
   });
 
+  test("offers one file of any type when isMultiple is false", async () => {
+    getDocumentAsync.mockResolvedValue(CANCELLED);
+
+    await media.pickDocuments({ isMultiple: false });
+
+    const { multiple, type } = getDocumentAsync.mock.lastCall[0];
+    expect({ multiple, type }).toEqual({ multiple: false, type: undefined });
+  });
+
   test("makes no cache copy on Android", async () => {
     getDocumentAsync.mockResolvedValue(CANCELLED);
 

@@ -8,9 +8,11 @@ import { createPhotoName, DEFAULT_MIME } from "../fileNames";
 import type { LocalFile, Media, PermissionStatus } from "../types";
 import { prepareImage } from "./prepareImage";
 
-async function pickDocuments(): Promise<LocalFile[]> {
+// No `type` filter: it would rely on the MIME type that a provider reports, which for a CSV or JSON
+// file can be text/comma-separated-values, application/vnd.ms-excel or application/octet-stream.
+async function pickDocuments({ isMultiple = true } = {}): Promise<LocalFile[]> {
   const { assets } = await DocumentPicker.getDocumentAsync({
-    multiple: true,
+    multiple: isMultiple,
     // Android's copy is outside the directories that Expo Go lets a project read.
     copyToCacheDirectory: Platform.OS !== "android",
   });

@@ -1,0 +1,5 @@
+import { ImportScreen } from "./ImportScreen";
+
+export const transferScreens = {
+  Import: ImportScreen,
+};
