@@ -37,7 +37,6 @@ def serialize_item(serializer_class, item):
     ("factory", "fields", "list_name", "serializer_class"),
     [
         (TaskFactory, {"due_at": DUE_AT}, "tasks", TaskSerializer),
-        (EventFactory, {}, "events", EventSerializer),
         (FileItemFactory, {}, "files", FileItemSerializer),
         (FileItemFactory, {"thumbnail_path": "thumbnails/a"}, "files", FileItemSerializer),
     ],
@@ -46,6 +45,14 @@ def test_listed_row_equals_the_serialized_item(factory, fields, list_name, seria
     item = factory(**fields)
 
     assert fetch_first_result(item, list_name) == serialize_item(serializer_class, item)
+
+
+def test_listed_occurrence_equals_the_serialized_event_with_its_first_times():
+    event = EventFactory()
+    payload = serialize_item(EventSerializer, event)
+
+    first_times = {"firstStartAt": payload["startAt"], "firstEndAt": payload["endAt"]}
+    assert fetch_first_result(event, "events") == payload | first_times
 
 
 def test_listed_reply_with_reactions_equals_the_serialized_message():
