@@ -105,6 +105,7 @@ const RESPONSES = {
     senderName: "Ben",
     senderEmail: "ben@example.com",
   },
+  "/me/calendar-feed": { createdAt: null, lastFetchedAt: null },
   "/me/calendar/events": buildPage([event]),
   "/me/calendar/tasks": buildPage([task]),
   "/me/device": { pushEnabled: true, prefs: {} },

@@ -58,6 +58,8 @@ const STACK_CASES = [
   { name: "MyCalendar", text: "Kickoff" },
   { name: "NotificationSettings", text: "Approval requests" },
   { name: "SignIns", label: "Sign out Pixel 9" },
+  { name: "CalendarFeed", text: "Create my link" },
+  { name: "DuplicateSession", params: { sessionId }, text: "Start date" },
   { name: "SessionEditor", params: { sessionId }, label: "Manage labels" },
   { name: "Labels", params: { accountId }, label: "Delete Marketing" },
   { name: "Sharing", params: { sessionId }, text: "Design" },
