@@ -17,21 +17,22 @@ export function useImportUpdates(): void {
   const client = useClient();
   const navigation = useNavigation();
   const entries = useRecentEntries();
-  const activeIdsRef = useRef<string[]>([]);
+  const previousEntriesRef = useRef(entries);
   useImportPolling();
 
   useEffect(() => {
-    const endedEntries = entries.filter(
-      ({ id, state }) => activeIdsRef.current.includes(id) && !isJobActive(state),
-    );
-    activeIdsRef.current = entries.filter(({ state }) => isJobActive(state)).map(({ id }) => id);
+    const previousEntries = previousEntriesRef.current;
+    previousEntriesRef.current = entries;
 
-    for (const { id, state } of endedEntries) {
+    for (const { id, state } of entries) {
+      const previousState = previousEntries.find((entry) => entry.id === id)?.state;
+      if (!previousState || !isJobActive(previousState) || isJobActive(state)) continue;
       const taskImport = client.queryClient.getQueryData(getImportQuery(client, id).queryKey);
       if (!taskImport || getVisibleImportId(navigation.getState()) === id) continue;
+      const hasUndoFailed = previousState === "undoing" && state === "done";
       showToast({
-        tone: state === "failed" ? "danger" : "success",
-        message: describeState({ state, counts: taskImport.counts }),
+        tone: hasUndoFailed || state === "failed" ? "danger" : "success",
+        message: hasUndoFailed ? "Undo didn't finish" : describeState({ ...taskImport, state }),
         action: {
           label: "View",
           onPress: () => navigation.dispatch(StackActions.push("Import", { importId: id })),
