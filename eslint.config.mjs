@@ -34,7 +34,7 @@ const FEATURE_ORDER = [
   // Views across sessions or item kinds.
   ...["myTasks", "search", "profile", "calendar", "trash", "invitations", "transfers"],
   // One resource each.
-  ...["auth", "tasks", "checklists", "files", "sharing", "accounts", "notifications", "sessions"],
+  ...["auth", "tasks", "checklists", "files", "sessions", "sharing", "accounts", "notifications"],
   "chat",
   // Parts that other features share.
   ...["links", "items", "people"],

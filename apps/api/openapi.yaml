@@ -420,6 +420,78 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /accounts/{accountId}/members/{userId}/departure:
+    get:
+      operationId: previewMemberRemoval
+      parameters:
+      - in: path
+        name: accountId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: successorId
+        schema:
+          type: string
+          format: uuid
+        description: Takes over in each session to which they have access.
+      - in: path
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - accounts
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeparturePreview'
+          description: ''
+        4XX:
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: removeMemberWithHandover
+      parameters:
+      - in: path
+        name: accountId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - accounts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DepartureRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /accounts/{accountId}/teams:
     get:
       operationId: listTeams
@@ -1834,6 +1906,53 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /me/departure:
+    get:
+      operationId: previewUserDeletion
+      parameters:
+      - in: query
+        name: successorId
+        schema:
+          type: string
+          format: uuid
+        description: Takes over in each session to which they have access.
+      tags:
+      - me
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeparturePreview'
+          description: ''
+        4XX:
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: deleteMeWithHandover
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DepartureRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /me/device:
     get:
       operationId: getDevice
@@ -2987,6 +3106,12 @@ paths:
           type: string
           format: uuid
         required: true
+      - in: query
+        name: successorId
+        schema:
+          type: string
+          format: uuid
+        description: Takes over in each session to which they have access.
       tags:
       - sessions
       security:
@@ -3015,6 +3140,11 @@ paths:
         required: true
       tags:
       - sessions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DepartureRequest'
       security:
       - bearerToken: []
       responses:
@@ -4010,6 +4140,39 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /sessions/{sessionId}/transfer:
+    post:
+      operationId: transferSession
+      parameters:
+      - in: path
+        name: sessionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sessions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SessionTransferRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
+        4XX:
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /sessions/{sessionId}/unread:
     get:
       operationId: countUnread
@@ -4897,7 +5060,7 @@ components:
         results:
           type: array
           items:
-            $ref: '#/components/schemas/AccessRequest'
+            $ref: '#/components/schemas/PendingAccessRequest'
         users:
           type: array
           items:
@@ -5507,16 +5670,56 @@ components:
       - sessionId
     DeparturePreview:
       type: object
+      description: Covers only the sessions that the caller can reach.
       properties:
+        version:
+          type: string
+          description: Send it as `previewVersion`.
         assignedTaskCount:
           type: integer
-          description: Open tasks assigned to you.
+          description: Open tasks assigned to the user.
         approverTaskCount:
           type: integer
-          description: Open tasks with you as approver.
+          description: Open tasks that the user approves.
+        sessions:
+          type: array
+          items:
+            $ref: '#/components/schemas/SessionHandover'
+          description: The first 500 by name.
+        unlistedSessionCount:
+          type: integer
+        candidates:
+          type: array
+          items:
+            $ref: '#/components/schemas/SuccessorCandidate'
       required:
       - approverTaskCount
       - assignedTaskCount
+      - candidates
+      - sessions
+      - unlistedSessionCount
+      - version
+    DepartureRequest:
+      type: object
+      properties:
+        successorId:
+          type: string
+          format: uuid
+          description: Takes over in each session to which they have access.
+        sessions:
+          type: array
+          items:
+            $ref: '#/components/schemas/SessionSuccessorRequest'
+          description: Overrides `successorId` for these sessions.
+          maxItems: 500
+        reassignTasks:
+          type: boolean
+          description: False unassigns the open tasks. By default, true if a successor
+            is named.
+        previewVersion:
+          type: string
+          minLength: 1
+          maxLength: 64
     Device:
       type: object
       properties:
@@ -6168,7 +6371,13 @@ components:
           type: string
         memberCount:
           type: integer
+        email:
+          type: string
+          format: email
+          nullable: true
+          description: For a member of your account.
       required:
+      - email
       - memberCount
       - name
       - targetId
@@ -6186,6 +6395,13 @@ components:
       required:
       - nextCursor
       - results
+    HandoverOutcome:
+      enum:
+      - transferred
+      - kept
+      - moved
+      - deleted
+      type: string
     Health:
       type: object
       properties:
@@ -6483,6 +6699,20 @@ components:
           format: uuid
       required:
       - file
+    InitialGrantRequest:
+      type: object
+      properties:
+        targetType:
+          $ref: '#/components/schemas/TargetType'
+        targetId:
+          type: string
+          format: uuid
+        level:
+          $ref: '#/components/schemas/GrantLevel'
+      required:
+      - level
+      - targetId
+      - targetType
     Invitation:
       type: object
       description: An invitation as an admin of its account, or the owner of its session,
@@ -6659,6 +6889,9 @@ components:
           format: uuid
         displayName:
           type: string
+        email:
+          type: string
+          format: email
         avatarUrl:
           type: string
           nullable: true
@@ -6674,6 +6907,7 @@ components:
       required:
       - avatarUrl
       - displayName
+      - email
       - id
       - isPermanent
       - joinedAt
@@ -7382,8 +7616,47 @@ components:
           type: string
           minLength: 1
           maxLength: 80
+    PendingAccessRequest:
+      type: object
+      description: A request as the session's owner sees it.
+      properties:
+        id:
+          type: string
+          format: uuid
+        sessionId:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+        level:
+          $ref: '#/components/schemas/GrantLevel'
+        note:
+          type: string
+        state:
+          $ref: '#/components/schemas/AccessRequestState'
+        createdAt:
+          type: string
+          format: date-time
+        email:
+          type: string
+          format: email
+        isOutside:
+          type: boolean
+          description: Not a member of the session's account.
+      required:
+      - createdAt
+      - email
+      - id
+      - isOutside
+      - level
+      - note
+      - sessionId
+      - state
+      - userId
     Person:
       type: object
+      description: A user as one viewer sees them, so never the payload of an event.
       properties:
         id:
           type: string
@@ -7393,12 +7666,22 @@ components:
         avatarUrl:
           type: string
           nullable: true
+        email:
+          type: string
+          format: email
+          nullable: true
+          description: Null unless you may see it.
+        isOutside:
+          type: boolean
+          description: Not a member of the session's account.
         level:
           $ref: '#/components/schemas/Level'
       required:
       - avatarUrl
       - displayName
+      - email
       - id
+      - isOutside
       - level
     PersonCorrectionRequest:
       type: object
@@ -7968,6 +8251,11 @@ components:
             type: string
             format: uuid
           maxItems: 20
+        grants:
+          type: array
+          items:
+            $ref: '#/components/schemas/InitialGrantRequest'
+          maxItems: 100
       required:
       - name
       - type
@@ -8007,6 +8295,36 @@ components:
       required:
       - name
       - startDate
+    SessionHandover:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        outcome:
+          $ref: '#/components/schemas/HandoverOutcome'
+        successorId:
+          type: string
+          format: uuid
+          nullable: true
+        leavesAccount:
+          type: boolean
+          description: Whether it moves to the successor's account, because no member
+            has access.
+        assignedTaskCount:
+          type: integer
+        approverTaskCount:
+          type: integer
+      required:
+      - approverTaskCount
+      - assignedTaskCount
+      - id
+      - leavesAccount
+      - name
+      - outcome
+      - successorId
     SessionHit:
       type: object
       description: A session without its per-user fields.
@@ -8149,6 +8467,26 @@ components:
       - on_hold
       - done
       type: string
+    SessionSuccessorRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        successorId:
+          type: string
+          format: uuid
+      required:
+      - id
+      - successorId
+    SessionTransferRequest:
+      type: object
+      properties:
+        userId:
+          type: string
+          format: uuid
+      required:
+      - userId
     SessionType:
       enum:
       - chat
@@ -8291,6 +8629,36 @@ components:
       - full
       - unavailable
       type: string
+    SuccessorCandidate:
+      type: object
+      description: A user as one viewer sees them, so never the payload of an event.
+      properties:
+        id:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+        avatarUrl:
+          type: string
+          nullable: true
+        email:
+          type: string
+          format: email
+          nullable: true
+          description: Null unless you may see it.
+        isOutside:
+          type: boolean
+          description: Not a member of the session's account.
+        sessionCount:
+          type: integer
+          description: How many of the sessions they can reach.
+      required:
+      - avatarUrl
+      - displayName
+      - email
+      - id
+      - isOutside
+      - sessionCount
     TargetType:
       enum:
       - user
@@ -8931,6 +9299,7 @@ x-limits:
   longSignInCode: 16
   deviceName: 80
   inviteCode: 8
+  previewVersion: 64
   sessionLabels: 20
   sessionSections: 100
   messageMentions: 200
@@ -8945,6 +9314,8 @@ x-limits:
   invitationTeams: 50
   bulkTasks: 500
   bulkSessions: 50
+  handoverSessions: 500
+  initialGrants: 100
   messagePage: 200
   sessionPage: 500
   changedItems: 1000

@@ -209,6 +209,7 @@ SPECTACULAR_SETTINGS = {
         "ConflictField": "threadwork.core.serializers.CONFLICT_FIELDS",
         "GrantLevel": "threadwork.sessions.serializers.GRANT_LEVEL_NAMES",
         "ImportField": "threadwork.transfers.models.ImportField",
+        "HandoverOutcome": "threadwork.sharing.serializers.HandoverOutcome",
         "ImportFormat": "threadwork.transfers.models.ImportFormat",
         "ImportQuestionKind": "threadwork.transfers.models.QuestionKind",
         "ImportState": "threadwork.transfers.models.ImportState",

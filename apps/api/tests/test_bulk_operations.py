@@ -92,6 +92,36 @@ def delete_owner(count):
     return create_client(owner).delete("/me")
 
 
+def hand_over_member(count):
+    account, client = create_account()
+    owner = create_owned_sessions(count, account)
+    sessions = create_sessions(count, account, assignee=owner)
+    share_with_account(sessions)
+    for session in owner.owned_sessions.all():
+        AccessRequest.objects.create(session=session, user=UserFactory(), level=Level.READ)
+    body = {
+        "successorId": AccountMemberFactory(account=account).user_id,
+        "sessions": [
+            {"id": session.id, "successorId": AccountMemberFactory(account=account).user_id}
+            for session in sessions
+        ],
+    }
+    return client.post(f"/accounts/{account.id}/members/{owner.id}/departure", body)
+
+
+def preview_own_deletion(count):
+    return create_client(create_owned_sessions(count, UserFactory().account)).get("/me/departure")
+
+
+def create_shared_session(count):
+    account, client = create_account()
+    grants = [
+        {"targetType": "user", "targetId": member.user_id, "level": "edit"}
+        for member in AccountMemberFactory.create_batch(count, account=account)
+    ]
+    return client.post("/sessions", {"name": "Launch", "type": "full", "grants": grants})
+
+
 def add_team_members(count):
     account, client = create_account()
     team = TeamFactory(account=account)
@@ -161,6 +191,9 @@ def move_task_into_dense_column(count):
         leave_account,
         remove_owner,
         delete_owner,
+        hand_over_member,
+        preview_own_deletion,
+        create_shared_session,
         add_team_members,
         remove_team_member,
         delete_team,

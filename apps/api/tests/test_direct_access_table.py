@@ -33,6 +33,7 @@ PARTICIPANT_OUTCOMES = {
     "deleteGrant": 403,
     "previewDeparture": 403,
     "leaveSession": 403,
+    "transferSession": 403,
     "listSessionAccessRequests": 403,
     "listSessionInvitations": 403,
     "inviteToSession": 403,

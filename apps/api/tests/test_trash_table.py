@@ -47,6 +47,8 @@ READS = {
     "listGrantTargets": SESSION,
     "listGrants": SESSION,
     "previewDeparture": SESSION,
+    "previewMemberRemoval": [],
+    "previewUserDeletion": SESSION,
     "getOwnAccessRequest": [],
     "listAccessRequests": SESSION,
     "listSessionAccessRequests": SESSION,

@@ -75,6 +75,7 @@ def build_valid_input(scenario, operation_id):
         "sendSignInCode": {"email": SIGN_IN_EMAIL},
         "setMemberRole": {"role": "admin"},
         "signIn": {"email": SIGN_IN_EMAIL, "code": scenario.sign_in_code},
+        "transferSession": {"userId": scenario.users.get("edit", scenario.session.owner).id},
         "updateAvatar": {"file": SimpleUploadedFile("me.jpg", encode_image())},
         "updateChecklist": {"title": "Renamed"},
         "updateChecklistItem": {"done": True},

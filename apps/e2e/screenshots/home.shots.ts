@@ -70,7 +70,7 @@ defineScene("home-menu-offline", { user: "Ben" }, async (page) => {
 defineScene("home-leave", { user: createBusyUser }, async (page) => {
   await openMenu(page);
   await pressButton(page, "Leave session");
-  await expect(page.getByText("will be unassigned")).toBeVisible();
+  await expect(page.getByText("Who takes what")).toBeVisible();
 });
 
 defineScene("home-offline-tick", { user: "Ana", session: "Q3 Launch" }, async (page) => {

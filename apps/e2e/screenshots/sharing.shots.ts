@@ -89,6 +89,7 @@ async function createOwnerWithRequest(createUser) {
 defineScene("access-requests-empty", { user: createOwnerWithRequest }, async (page) => {
   await page.getByRole("button", { name: "1 access request" }).click();
   await page.getByRole("button", { name: "Approve Kim Lee" }).click();
+  await page.getByRole("button", { name: "Give Read access" }).click();
   await expect(page.getByText("No requests waiting")).toBeVisible();
 });
 

@@ -47,6 +47,8 @@ test("an approved non-member can create tasks and is notified @acceptance", asyn
 
   await pressButton(annPage, "Share");
   await pressButton(annPage, "Approve Cam");
+  await expect(annPage.getByRole("dialog")).toContainText("whole history");
+  await pressButton(annPage, "Give Edit access");
 
   await pressButton(camPage, "Add to session");
   await camPage.getByRole("dialog").getByRole("button", { name: /^Task/ }).click();

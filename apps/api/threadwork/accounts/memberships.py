@@ -18,18 +18,22 @@ from threadwork.accounts.models import (
 )
 from threadwork.accounts.selectors import get_account_by_code, get_member, get_membership
 from threadwork.accounts.services import publish_account_update
-from threadwork.core.errors import ApplicationError
+from threadwork.core.errors import ApplicationError, ForbiddenError
 from threadwork.invitations.changes import delete_member_invitations, publish_invitation_update
 from threadwork.invitations.models import InvitationState
 from threadwork.invitations.selectors import list_pending_invitations
-from threadwork.sessions.access import list_reachable_session_ids
+from threadwork.sessions.access import list_reachable_session_ids, list_reachable_sessions
 from threadwork.sessions.models import Grant, Session
 from threadwork.sharing.access_changes import change_access
-from threadwork.sharing.ownership import (
-    move_unshared_sessions,
-    reassign_trashed_sessions,
-    transfer_shared_sessions,
+from threadwork.sharing.handover_plans import (
+    DEFAULT_CHOICES,
+    HandoverChoices,
+    HandoverPreview,
+    plan_handover,
+    preview_handover,
 )
+from threadwork.sharing.handovers import apply_handover
+from threadwork.sharing.ownership import move_unshared_sessions, reassign_trashed_sessions
 
 
 @transaction.atomic
@@ -60,30 +64,49 @@ def admit_member(account: Account, user: User) -> None:
     publish_account_update(account.id)
 
 
+def preview_member_removal(
+    *, user: User, account_id: UUID, member_id: UUID, successor_id: UUID | None = None
+) -> HandoverPreview:
+    """Raises the same errors as `remove_member`."""
+    if get_membership(user, account_id).role != Role.ADMIN and member_id != user.id:
+        raise ForbiddenError("Only an admin of this account can do this.")
+    member = _get_removable_member(account_id, member_id)
+    sessions = list(list_reachable_sessions(member.user).filter(account=account_id))
+    return preview_handover(
+        sessions, departing_user=member.user, caller=user, successor_id=successor_id
+    )
+
+
 @transaction.atomic
-def remove_member(*, user: User, account_id: UUID, member_id: UUID) -> None:
+def remove_member(
+    *, user: User, account_id: UUID, member_id: UUID, choices: HandoverChoices = DEFAULT_CHOICES
+) -> None:
     """End the membership of `member_id`. Removing anyone but oneself needs the admin role."""
     is_leaving = member_id == user.id
     # Checked before `lock_user`, whose 404 would tell a non-member which user ids exist.
     get_membership(user, account_id)
     departing_user = lock_user(member_id)
     account = lock_account(user, account_id, Role.MEMBER if is_leaving else Role.ADMIN)
-    member = get_member(account_id, member_id)
-    if member.is_permanent:
-        message = "Nobody can leave or be removed from their own personal account."
-        raise ApplicationError(message, code="personal_account")
-    if account.members.count() > 1:
-        require_other_admin(member)
+    member = _get_removable_member(account_id, member_id)
 
     publish_account_update(account_id)
     sessions = lock_reachable_sessions(departing_user, account.sessions.all())
     with change_access(sessions, user_ids=[member_id]) as batch:
         delete_member_invitations(account, departing_user)
+        plan = plan_handover(
+            batch.sessions.values(), departing_user=departing_user, caller=user, choices=choices
+        )
         member.delete()
         TeamMember.objects.filter(team__account=account, user=departing_user).delete()
         departing_user.grants.filter(session__account=account).delete()
-        unshared_sessions = transfer_shared_sessions(batch, owner=departing_user)
-        move_unshared_sessions(batch, unshared_sessions)
+        apply_handover(
+            batch,
+            plan,
+            departing_user=departing_user,
+            caller=user,
+            reassign_tasks=choices.reassign_tasks,
+        )
+        move_unshared_sessions(batch, [row.session for row in plan if row.successor_id is None])
     reassign_trashed_sessions(account, owner=departing_user)
 
     departing_user.account = departing_user.owned_accounts.get(is_personal=True)
@@ -92,6 +115,16 @@ def remove_member(*, user: User, account_id: UUID, member_id: UUID) -> None:
         account.invite_code = generate_invite_code()
         account.save(update_fields=["invite_code"])
     transfer_or_delete_account(account)
+
+
+def _get_removable_member(account_id: UUID, member_id: UUID) -> AccountMember:
+    member = get_member(account_id, member_id)
+    if member.is_permanent:
+        message = "Nobody can leave or be removed from their own personal account."
+        raise ApplicationError(message, code="personal_account")
+    if member.account.members.count() > 1:
+        require_other_admin(member)
+    return member
 
 
 def lock_reachable_sessions(user: User, sessions: QuerySet[Session]) -> QuerySet[Session]:

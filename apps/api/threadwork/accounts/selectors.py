@@ -70,3 +70,12 @@ def list_teams(account_id: UUID) -> QuerySet[Team]:
     members = TeamMember.objects.filter(team=OuterRef("id")).order_by("created_at", "id")
     teams = Team.objects.filter(account_id=account_id)
     return teams.annotate(member_ids=ArraySubquery(members.values("user_id")))
+
+
+def annotate_visible_email(
+    users: QuerySet[User], *, viewer: User, is_also_visible: Q | None = None
+) -> QuerySet[User]:
+    """`visible_email` is null unless the user shares an account with `viewer`."""
+    is_co_member = Q(id__in=list_co_members(viewer).values("user"))
+    is_visible = is_co_member | is_also_visible if is_also_visible else is_co_member
+    return users.annotate(visible_email=Case(When(is_visible, then=F("email"))))

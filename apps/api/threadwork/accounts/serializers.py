@@ -22,6 +22,15 @@ class UserSerializer(CamelCaseSerializer):
     avatar_url = serializers.CharField(allow_null=True)
 
 
+class IdentifiedUserSerializer(UserSerializer):
+    """A user as one viewer sees them, so never the payload of an event."""
+
+    email = serializers.EmailField(
+        source="visible_email", allow_null=True, help_text="Null unless you may see it."
+    )
+    is_outside = serializers.BooleanField(help_text="Not a member of the session's account.")
+
+
 class UserPageSerializer(PageSerializer):
     results = UserSerializer(many=True)
 
@@ -135,6 +144,7 @@ class AccountPreviewSerializer(CamelCaseSerializer):
 class MemberSerializer(CamelCaseSerializer):
     id = serializers.UUIDField(source="user_id")
     display_name = serializers.CharField(source="user.display_name")
+    email = serializers.EmailField(source="user.email")
     avatar_url = serializers.CharField(source="user.avatar_url", allow_null=True)
     role = serializers.ChoiceField(Role.choices)
     joined_at = TimestampField(source="created_at")

@@ -1,3 +1,5 @@
+from uuid import UUID
+
 from django.db import transaction
 from django.db.models import Q
 
@@ -14,20 +16,38 @@ from threadwork.invitations.changes import delete_invitations
 from threadwork.invitations.models import Invitation
 from threadwork.notifications.models import Device, Notification, RefKind
 from threadwork.notifications.services import publish_feed_update
-from threadwork.sessions.access import list_reachable_session_ids
+from threadwork.sessions.access import list_reachable_session_ids, list_reachable_sessions
 from threadwork.sessions.deletion import erase_owned_sessions
 from threadwork.sessions.direct_sessions import close_direct_sessions
 from threadwork.sessions.models import Session
 from threadwork.sharing.access_changes import change_access, publish_request_update
-from threadwork.sharing.ownership import transfer_shared_sessions
+from threadwork.sharing.handover_plans import (
+    DEFAULT_CHOICES,
+    HandoverChoices,
+    HandoverPreview,
+    plan_handover,
+    preview_handover,
+)
+from threadwork.sharing.handovers import apply_handover
+from threadwork.sharing.serializers import HandoverOutcome
 from threadwork.tasks.models import FollowState
 
 DELETED_USER_NAME = "Deleted user"
 INHERITED_ACCOUNT_NAME = "Shared account"
 
 
+def preview_user_deletion(*, user: User, successor_id: UUID | None = None) -> HandoverPreview:
+    return preview_handover(
+        list(list_reachable_sessions(user).filter(peer=None)),
+        departing_user=user,
+        caller=user,
+        successor_id=successor_id,
+        private_outcome=HandoverOutcome.DELETED,
+    )
+
+
 @transaction.atomic
-def delete_user(*, user: User) -> None:
+def delete_user(*, user: User, choices: HandoverChoices = DEFAULT_CHOICES) -> None:
     """The row stays, without personal data, as the author of the user's messages."""
     user = lock_user(user.id)
     memberships = Account.objects.filter(id__in=user.memberships.values("account"))
@@ -41,13 +61,22 @@ def delete_user(*, user: User) -> None:
 
     account_sessions = lock_reachable_sessions(user, sessions).filter(peer=None)
     with change_access(account_sessions, user_ids=[user.id]) as batch:
+        plan = plan_handover(
+            batch.sessions.values(),
+            departing_user=user,
+            caller=user,
+            choices=choices,
+            private_outcome=HandoverOutcome.DELETED,
+        )
         _delete_access_requests(user)
         # Before the memberships end, because they determine who receives `user:update`.
         _erase_personal_data(user)
         user.memberships.all().delete()
         user.team_memberships.all().delete()
         user.grants.all().delete()
-        transfer_shared_sessions(batch, owner=user)
+        apply_handover(
+            batch, plan, departing_user=user, caller=user, reassign_tasks=choices.reassign_tasks
+        )
     close_direct_sessions(user)
     erase_owned_sessions(user)
 

@@ -13,7 +13,12 @@ from threadwork.chat.models import MENTION_TOKEN, Message, MessageKind
 from threadwork.core.text import get_first_name
 from threadwork.events.models import Event
 from threadwork.notifications.event_formatting import EVENT_CHANGE_HEADLINES, list_event_phrases
-from threadwork.notifications.models import COMMENTED_OUTCOME, Notification, TaskChange
+from threadwork.notifications.models import (
+    COMMENTED_OUTCOME,
+    HANDED_OVER_OUTCOME,
+    Notification,
+    TaskChange,
+)
 from threadwork.notifications.models import NotificationKind as Kind
 from threadwork.sessions.models import AccessRequest, AccessRequestState, Level, SessionStatus
 from threadwork.tasks.models import Approval, Task, TaskStatus
@@ -51,13 +56,13 @@ _OUTCOME_HEADLINES: dict[str, str] = {
     TaskChange.DELETED: "{actor} deleted a task",
     TaskChange.RESCHEDULED: "{actor} rescheduled a task",
     COMMENTED_OUTCOME: "{actor} commented on {task} in {session}",
-    # An owner inherits a session, so the actor did not share it.
-    "owner": "You became the owner of {session}",
+    HANDED_OVER_OUTCOME: "{actor} handed a task over to you",
 }
 # By outcome, or by kind where there is none.
 _SUMMARY_HEADLINES: dict[str, str] = {
     Kind.ASSIGNED: "{actor} assigned you {task_count}",
     Kind.APPROVAL_REQUESTED: "{actor} asked you to approve {task_count}",
+    HANDED_OVER_OUTCOME: "{actor} handed {task_count} over to you",
     TaskChange.COMPLETED: "{actor} completed {task_count}",
     TaskChange.DELETED: "{actor} deleted {task_count}",
     TaskChange.RESCHEDULED: "{actor} rescheduled {task_count}",
@@ -71,7 +76,7 @@ _OUTCOME_PREVIEWS = {
     "read": "you can read",
     "comment": "you can comment",
     "edit": "you can edit",
-    "owner": "the previous owner left",
+    "owner": "handed over to you",
 }
 _REQUEST_STATES: dict[str, str] = {
     AccessRequestState.APPROVED: "Approved",
@@ -87,11 +92,12 @@ class TextSpan:
 
 def format_headline(notification: Notification, item: Item | None) -> list[TextSpan]:
     template = _choose_template(notification, item)
+    task_count = len(notification.task_ids)
     names = {
         "actor": _format_actor(notification),
         "session": notification.session_name,
         "session_count": f"{notification.session_count} sessions",
-        "task_count": f"{len(notification.task_ids)} tasks",
+        "task_count": "1 task" if task_count == 1 else f"{task_count} tasks",
         "task": _format_discussed_task(item),
     }
     spans = []
@@ -106,13 +112,15 @@ def format_headline(notification: Notification, item: Item | None) -> list[TextS
 def _choose_template(notification: Notification, item: Item | None) -> str:
     if isinstance(item, AccessRequest):
         return _REQUEST_HEADLINES[item.level]
+    if notification.outcome == "owner":
+        sessions = "{session_count}" if notification.session_count > 1 else "{session}"
+        tasks = " and took over {task_count}" if notification.summary_ids else ""
+        return f"You became the owner of {sessions}{tasks}"
     if notification.summary_ids:
         return _SUMMARY_HEADLINES[notification.outcome or notification.kind]
     if notification.kind == Kind.EVENT_CHANGED:
         return EVENT_CHANGE_HEADLINES[notification.outcome]
     if notification.session_count > 1:
-        if notification.outcome == "owner":
-            return "You became the owner of {session_count}"
         return "{actor} shared {session_count} with you"
     if notification.session.is_direct and notification.kind in _DIRECT_HEADLINES:
         return _DIRECT_HEADLINES[notification.kind]

@@ -15,6 +15,8 @@ from threadwork.sessions.models import Session, SessionType
 
 # The `Notification.outcome` of a `replied` entry for a follower of the discussed task.
 COMMENTED_OUTCOME = "commented"
+# The `Notification.outcome` of an `assigned` entry for the tasks of a departing user.
+HANDED_OVER_OUTCOME = "handed_over"
 
 
 class NotificationKind(models.TextChoices):
@@ -87,6 +89,7 @@ class Notification(BaseModel):
     # Above 1 for the summary of one action on many sessions, of which `session` is one.
     session_count = models.PositiveIntegerField(default=1, db_default=1)
     # For the summary of one action on several tasks, their ids. The first is `ref_id`.
+    # For a new owner's `shared` entry, which has no `ref_id`, the tasks that they took over.
     summary_ids = ArrayField(models.UUIDField(), null=True)
     read = models.BooleanField(default=False)
     # The decision from the user's level and `Device` at creation, without quiet hours.

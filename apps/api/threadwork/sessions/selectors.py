@@ -1,19 +1,29 @@
 from uuid import UUID
 
-from django.db.models import F, QuerySet
+from django.db.models import Exists, F, OuterRef, Q, QuerySet, Value
 from django.db.models.functions import Lower
 
-from threadwork.accounts.models import User
-from threadwork.accounts.selectors import get_membership
-from threadwork.sessions.access import require_access
+from threadwork.accounts.models import AccountMember, User
+from threadwork.accounts.selectors import annotate_visible_email, get_membership
+from threadwork.invitations.models import InvitationState
+from threadwork.sessions.access import get_session
 from threadwork.sessions.models import Label
 
 
 def list_people(*, user: User, session_id: UUID) -> QuerySet[User]:
-    """Everyone with access, annotated with `level`."""
-    require_access(user, session_id)
-    people = User.objects.filter(access__session=session_id).annotate(level=F("access__level"))
-    return people.order_by("display_name", "id")
+    """Everyone with access, annotated for `PersonSerializer`."""
+    session = get_session(user, session_id)
+    members = AccountMember.objects.filter(account=session.account_id, user=OuterRef("id"))
+    people = User.objects.filter(access__session=session_id).annotate(
+        level=F("access__level"),
+        is_outside=Value(False) if session.is_direct else ~Exists(members),
+    )
+    is_owner = session.owner_id == user.id and not session.is_direct
+    requests = session.access_requests.filter(user=OuterRef("id"))
+    invitations = session.invitations.filter(email=OuterRef("email"), state=InvitationState.ACCEPTED)
+    is_admitted = Q(Exists(requests)) | Q(Exists(invitations)) if is_owner else None
+    people = people.order_by("display_name", "id")
+    return annotate_visible_email(people, viewer=user, is_also_visible=is_admitted)
 
 
 def list_labels(*, user: User, account_id: UUID) -> QuerySet[Label]:

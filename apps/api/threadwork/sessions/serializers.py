@@ -5,7 +5,7 @@ from django.db import models
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
-from threadwork.accounts.serializers import UserSerializer
+from threadwork.accounts.serializers import IdentifiedUserSerializer, UserSerializer
 from threadwork.chat.serializers import MessageRowField
 from threadwork.core import limits
 from threadwork.core.fields import (
@@ -27,6 +27,7 @@ from threadwork.sessions.models import (
     Session,
     SessionStatus,
     SessionType,
+    TargetType,
 )
 
 LEVEL_NAMES = [level.name.lower() for level in Level]
@@ -107,12 +108,18 @@ class SessionDeleteSerializer(CamelCaseSerializer):
     reason = serializers.ChoiceField(SessionDeletionReason.choices)
 
 
-class PersonSerializer(UserSerializer):
+class PersonSerializer(IdentifiedUserSerializer):
     level = LevelField()
 
 
 class PersonPageSerializer(PageSerializer):
     results = PersonSerializer(many=True)
+
+
+class InitialGrantSerializer(CamelCaseSerializer):
+    target_type = serializers.ChoiceField(TargetType.choices)
+    target_id = serializers.UUIDField()
+    level = GrantLevelField()
 
 
 class SessionCreateSerializer(CamelCaseSerializer):
@@ -121,6 +128,9 @@ class SessionCreateSerializer(CamelCaseSerializer):
     type = serializers.ChoiceField(SessionType.choices, source="session_type")
     description = TextField(max_length=limits.SESSION_DESCRIPTION, required=False, allow_blank=True)
     label_ids = IdListField(max_length=limits.SESSION_LABELS, required=False)
+    grants = serializers.ListField(
+        child=InitialGrantSerializer(), max_length=limits.INITIAL_GRANTS, required=False
+    )
 
 
 class DirectSessionCreateSerializer(CamelCaseSerializer):

@@ -13,6 +13,7 @@ from threadwork.sessions.edit_conflicts import Values, check_edit_conflicts
 from threadwork.sessions.models import Level, Session, SessionStatus, SessionType
 from threadwork.sessions.services import save_session, set_labels
 from threadwork.sessions.writes import SessionWrite, lock_session
+from threadwork.sharing.request_notifications import announce_pending_requests
 from threadwork.tasks.models import Task
 from threadwork.tasks.sections import delete_all_sections
 
@@ -46,6 +47,8 @@ def update_session(
             session.archived = archived
             verb = "archived" if archived else "unarchived"
             post_system_message(write, phrase=f"{verb} this session")
+            if not archived:
+                announce_pending_requests([session])
         if name is not None and name != session.name:
             session.name = name
             post_system_message(write, phrase=f"renamed this session to “{name}”")

@@ -1,44 +1,46 @@
 """A user ending their own access to a session."""
 
-from dataclasses import dataclass
 from uuid import UUID
 
 from threadwork.accounts.models import Account, Team, User
 from threadwork.core.errors import ForbiddenError
 from threadwork.sessions.access import get_session, require_not_direct
-from threadwork.sessions.models import Level, Session
+from threadwork.sessions.models import Session
 from threadwork.sessions.tombstones import create_tombstones
-from threadwork.sessions.writes import lock_session
-from threadwork.sharing.access_changes import apply_access_change
+from threadwork.sharing.access_changes import change_access
 from threadwork.sharing.access_requests import delete_pending_request
-from threadwork.tasks.models import Task, TaskStatus
+from threadwork.sharing.handover_plans import (
+    HandoverChoices,
+    HandoverPreview,
+    plan_handover,
+    preview_handover,
+)
+from threadwork.sharing.handovers import apply_handover
 
 
-@dataclass(frozen=True)
-class DeparturePreview:
-    assigned_task_count: int
-    approver_task_count: int
-
-
-def preview_departure(*, user: User, session_id: UUID) -> DeparturePreview:
-    """Count the open tasks that `leave_session` would change. Raises the same errors."""
+def preview_departure(
+    *, user: User, session_id: UUID, successor_id: UUID | None = None
+) -> HandoverPreview:
+    """Raises the same errors as `leave_session`."""
     session = get_session(user, session_id)
     _require_only_user_grant(user, session)
-    open_tasks = Task.objects.filter(session=session).exclude(status=TaskStatus.COMPLETED)
-    return DeparturePreview(
-        assigned_task_count=open_tasks.filter(assignee=user).count(),
-        approver_task_count=open_tasks.filter(approver=user).count(),
-    )
+    return preview_handover([session], departing_user=user, caller=user, successor_id=successor_id)
 
 
-def leave_session(*, user: User, session_id: UUID) -> None:
-    with lock_session(user, session_id, Level.READ, allow_archived=True) as write:
-        _require_only_user_grant(user, write.session)
-        grant = write.session.grants.get(user=user)
+def leave_session(*, user: User, session_id: UUID, choices: HandoverChoices) -> None:
+    sessions = Session.objects.filter(id=session_id)
+    with change_access(sessions, user_ids=[user.id], actor_id=user.id) as batch:
+        _require_only_user_grant(user, get_session(user, session_id))
+        plan = plan_handover(
+            batch.sessions.values(), departing_user=user, caller=user, choices=choices
+        )
+        grant = user.grants.get(session=session_id)
         create_tombstones([grant.id])
         grant.delete()
         delete_pending_request(user, session_id)
-        apply_access_change(write)
+        apply_handover(
+            batch, plan, departing_user=user, caller=user, reassign_tasks=choices.reassign_tasks
+        )
 
 
 def _require_only_user_grant(user: User, session: Session) -> None:

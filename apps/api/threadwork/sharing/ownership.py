@@ -1,10 +1,7 @@
-"""Transfers or moves the sessions of an owner who leaves their account. No user gains access.
-
-Call these functions after deleting the owner's memberships and grants.
-"""
+"""Changes the owner or the account of sessions. No user gains access."""
 
 from collections.abc import Collection
-from typing import Any
+from typing import Any, NamedTuple
 from uuid import UUID
 
 from django.db.models import Exists, F, Max, OuterRef, Q, QuerySet, Window
@@ -12,31 +9,55 @@ from django.db.models.functions import Coalesce, Greatest
 from django.utils import timezone
 
 from threadwork.accounts.models import Account, AccountMember, User
-from threadwork.chat.services import post_owner_messages
 from threadwork.core.expressions import IsAnyOf, IsAnyPairOf
 from threadwork.core.models import INSERT_BATCH_SIZE
 from threadwork.invitations.changes import delete_invitations
 from threadwork.invitations.models import Invitation
 from threadwork.sessions.access import get_levels_by_session
 from threadwork.sessions.batches import SessionBatch, save_session_fields
-from threadwork.sessions.models import AccessRequest, Grant, Level, Session, SessionLabel
+from threadwork.sessions.models import (
+    AccessRequest,
+    Grant,
+    Level,
+    Session,
+    SessionAccess,
+    SessionLabel,
+)
 from threadwork.sessions.writes import select_for_write
-from threadwork.sharing.access_changes import notify_shared
 
 
-def transfer_shared_sessions(batch: SessionBatch, *, owner: User) -> list[Session]:
-    """Give each shared session of `owner` to the user with the highest level and oldest access.
+class Successor(NamedTuple):
+    user_id: UUID
+    # Whether the user is a member of the session's account.
+    is_member: bool
 
-    Returns the sessions of `owner` that are not shared, unchanged.
+
+def select_default_successors(
+    sessions: Collection[Session], *, owner: User
+) -> dict[UUID, Successor]:
+    """By session id, for those of `sessions` that `owner` shares, including trashed ones.
+
+    Members of the session's account come first, then users who can sign in, the highest level and
+    the oldest access. Access starts when both the grant and the membership that it applies through
+    exist.
     """
-    owned_sessions = [row for row in batch.sessions.values() if row.owner_id == owner.id]
-    successor_ids = _select_successor_ids(_list_grantees(owned_sessions), "-highest_level")
-    shared_sessions = [session for session in owned_sessions if session.id in successor_ids]
-    _assign_owners(shared_sessions, successor_ids)
-    _move_sessions_of_nonmembers(shared_sessions)
-    notify_shared(batch.sessions, dict.fromkeys(successor_ids.items(), Level.OWNER), owner.id)
-    post_owner_messages(batch, shared_sessions, phrase="became the owner of this session")
-    return [session for session in owned_sessions if session.id not in successor_ids]
+    if not sessions:
+        return {}
+    grantee_id = OuterRef("grantee_id")
+    members = AccountMember.objects.filter(account=OuterRef("session__account"), user=grantee_id)
+    grantees = (
+        _list_grantees(sessions)
+        .exclude(grantee_id=owner.id)
+        .annotate(
+            is_member=Exists(members),
+            is_active=Exists(User.objects.filter(id=grantee_id, is_active=True)),
+        )
+    )
+    starts_at = Greatest("created_at", "joined_at")
+    ordering = ("-is_member", "-is_active", "-highest_level", starts_at, "joined_at", "grantee_id")
+    successors = grantees.order_by("session_id", *ordering).distinct("session_id")
+    rows = successors.values_list("session_id", "grantee_id", "is_member")
+    return {session_id: Successor(user_id, is_member) for session_id, user_id, is_member in rows}
 
 
 def move_unshared_sessions(batch: SessionBatch, sessions: Collection[Session]) -> None:
@@ -54,14 +75,13 @@ def reassign_trashed_sessions(account: Account, *, owner: User) -> None:
     """
     trashed_sessions = Session.with_trash.filter(account=account, owner=owner, is_trashed=True)
     sessions = list(select_for_write(trashed_sessions))
-    is_member = Exists(account.members.filter(user=OuterRef("grantee_id")))
-    grantees = _list_grantees(sessions).alias(is_member=is_member)
-    successor_ids = _select_successor_ids(grantees, "-is_member", "-highest_level")
-    _assign_owners([session for session in sessions if session.id in successor_ids], successor_ids)
-    _move_sessions_of_nonmembers(sessions)
+    successors = select_default_successors(sessions, owner=owner)
+    owner_ids = {session_id: successor.user_id for session_id, successor in successors.items()}
+    assign_owners([session for session in sessions if session.id in owner_ids], owner_ids)
+    move_sessions_without_members(sessions)
 
 
-def _assign_owners(sessions: Collection[Session], owner_ids: dict[UUID, UUID]) -> None:
+def assign_owners(sessions: Collection[Session], owner_ids: dict[UUID, UUID]) -> None:
     if not sessions:
         return
     for session in sessions:
@@ -73,16 +93,22 @@ def _assign_owners(sessions: Collection[Session], owner_ids: dict[UUID, UUID]) -
     delete_invitations(Invitation.objects.filter(IsAnyOf("session", [row.id for row in sessions])))
 
 
-def _move_sessions_of_nonmembers(sessions: Collection[Session]) -> None:
-    """An owner sees the members and teams of the session's account, so must be a member of it."""
+def move_sessions_without_members(sessions: Collection[Session]) -> None:
+    """Move those that no member of their account can reach to their owner's personal account."""
     if not sessions:
         return
     keys = {(row.account_id, row.owner_id) for row in sessions if row.account_id is not None}
     members = AccountMember.objects.filter(IsAnyPairOf("account", "user", keys))
     member_keys = set(members.values_list("account_id", "user_id"))
-    _move_to_personal_accounts(
-        [row for row in sessions if (row.account_id, row.owner_id) not in member_keys]
+    candidates = [row for row in sessions if (row.account_id, row.owner_id) not in member_keys]
+    if not candidates:
+        return
+    member_access = SessionAccess.objects.filter(
+        IsAnyOf("session_id", [session.id for session in candidates]),
+        user__memberships__account=F("session__account"),
     )
+    kept_ids = set(member_access.values_list("session_id", flat=True))
+    _move_to_personal_accounts([session for session in candidates if session.id not in kept_ids])
 
 
 def _move_to_personal_accounts(sessions: Collection[Session]) -> None:
@@ -125,14 +151,3 @@ def _list_grantees(sessions: Collection[Session]) -> QuerySet[Any]:
     )
     highest_level = Window(Max("level"), partition_by=[F("session_id"), F("grantee_id")])
     return grants.filter(grantee_id__isnull=False).alias(highest_level=highest_level)
-
-
-def _select_successor_ids(grantees: QuerySet[Any], *ordering: str) -> dict[UUID, UUID]:
-    """By session id, the first of `grantees` in `ordering`, and on a tie the oldest access.
-
-    Access starts when both the grant and the membership that it applies through exist.
-    """
-    starts_at = Greatest("created_at", "joined_at")
-    grantees = grantees.order_by("session_id", *ordering, starts_at, "joined_at", "grantee_id")
-    successors = grantees.distinct("session_id")
-    return dict(successors.values_list("session_id", "grantee_id"))

@@ -1,6 +1,9 @@
+from typing import Any
+
+from django.db import models
 from rest_framework import serializers
 
-from threadwork.accounts.serializers import UserSerializer
+from threadwork.accounts.serializers import IdentifiedUserSerializer, UserSerializer
 from threadwork.core import limits
 from threadwork.core.fields import TextField, TimestampField
 from threadwork.core.serializers import CamelCaseSerializer, PageSerializer
@@ -20,9 +23,77 @@ class GrantSerializer(CamelCaseSerializer):
     level = GrantLevelField()
 
 
+class HandoverOutcome(models.TextChoices):
+    # The successor becomes its owner.
+    TRANSFERRED = "transferred"
+    # It keeps its owner, and only tasks pass on.
+    KEPT = "kept"
+    # Nobody else has access, so it moves to its owner's personal account, or is deleted with them.
+    MOVED = "moved"
+    DELETED = "deleted"
+
+
+class SessionHandoverSerializer(CamelCaseSerializer):
+    id = serializers.UUIDField(source="session.id")
+    name = serializers.CharField(source="session.name")
+    outcome = serializers.ChoiceField(HandoverOutcome.choices)
+    successor_id = serializers.UUIDField(allow_null=True)
+    leaves_account = serializers.BooleanField(
+        help_text="Whether it moves to the successor's account, because no member has access."
+    )
+    assigned_task_count = serializers.IntegerField()
+    approver_task_count = serializers.IntegerField()
+
+
+class SuccessorCandidateSerializer(IdentifiedUserSerializer):
+    session_count = serializers.IntegerField(help_text="How many of the sessions they can reach.")
+
+
 class DeparturePreviewSerializer(CamelCaseSerializer):
-    assigned_task_count = serializers.IntegerField(help_text="Open tasks assigned to you.")
-    approver_task_count = serializers.IntegerField(help_text="Open tasks with you as approver.")
+    """Covers only the sessions that the caller can reach."""
+
+    version = serializers.CharField(help_text="Send it as `previewVersion`.")
+    assigned_task_count = serializers.IntegerField(help_text="Open tasks assigned to the user.")
+    approver_task_count = serializers.IntegerField(help_text="Open tasks that the user approves.")
+    sessions = SessionHandoverSerializer(
+        many=True, help_text=f"The first {limits.HANDOVER_SESSIONS} by name."
+    )
+    unlisted_session_count = serializers.IntegerField()
+    candidates = SuccessorCandidateSerializer(many=True)
+
+
+class DepartureQuerySerializer(CamelCaseSerializer):
+    successor_id = serializers.UUIDField(
+        required=False, help_text="Takes over in each session to which they have access."
+    )
+
+
+class SessionSuccessorSerializer(CamelCaseSerializer):
+    id = serializers.UUIDField()
+    successor_id = serializers.UUIDField()
+
+
+class DepartureSerializer(DepartureQuerySerializer):
+    sessions = serializers.ListField(
+        child=SessionSuccessorSerializer(),
+        max_length=limits.HANDOVER_SESSIONS,
+        required=False,
+        help_text="Overrides `successorId` for these sessions.",
+    )
+    reassign_tasks = serializers.BooleanField(
+        required=False,
+        help_text="False unassigns the open tasks. By default, true if a successor is named.",
+    )
+    preview_version = TextField(max_length=limits.PREVIEW_VERSION, required=False)
+
+    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
+        successor_ids = {row["id"]: row["successor_id"] for row in attrs.pop("sessions", [])}
+        attrs.setdefault("reassign_tasks", "successor_id" in attrs or bool(successor_ids))
+        return {**attrs, "successor_ids_by_session": successor_ids}
+
+
+class SessionTransferSerializer(CamelCaseSerializer):
+    user_id = serializers.UUIDField(source="successor_id")
 
 
 class AccessRequestSerializer(CamelCaseSerializer):
@@ -59,6 +130,7 @@ class GrantTargetSerializer(CamelCaseSerializer):
     target_id = serializers.UUIDField()
     name = serializers.CharField()
     member_count = serializers.IntegerField()
+    email = serializers.EmailField(allow_null=True, help_text="For a member of your account.")
 
 
 class GrantTargetPageSerializer(PageSerializer):
@@ -76,8 +148,15 @@ class AccessDecisionSerializer(CamelCaseSerializer):
     level = GrantLevelField(required=False, help_text="Defaults to the requested level.")
 
 
+class PendingAccessRequestSerializer(AccessRequestSerializer):
+    """A request as the session's owner sees it."""
+
+    email = serializers.EmailField(source="user.email")
+    is_outside = serializers.BooleanField(help_text="Not a member of the session's account.")
+
+
 class AccessRequestPageSerializer(PageSerializer):
-    results = AccessRequestSerializer(many=True)
+    results = PendingAccessRequestSerializer(many=True)
     users = UserSerializer(many=True, help_text="The requesters.")
 
 

@@ -17,6 +17,12 @@ session_router.register(
 urlpatterns = [
     *router.urls,
     *session_router.urls,
-    path("sessions/<uuid:session_id>/departure", departures.DepartureView.as_view()),
+    path("sessions/<uuid:session_id>/departure", departures.SessionDepartureView.as_view()),
+    path("sessions/<uuid:session_id>/transfer", departures.SessionTransferView.as_view()),
+    path(
+        "accounts/<uuid:account_id>/members/<uuid:user_id>/departure",
+        departures.MemberDepartureView.as_view(),
+    ),
+    path("me/departure", departures.UserDepartureView.as_view()),
     path("sessions/<uuid:session_id>/grant-targets", grants.GrantTargetListView.as_view()),
 ]

@@ -1,11 +1,11 @@
-"""Unassigns users without access, and replaces approvers below Comment with the owner."""
+"""Replaces the assignees who lose access, and the approvers who fall below Comment."""
 
 from collections.abc import Mapping
 from uuid import UUID
 
-from django.db.models import F, OuterRef, QuerySet
+from django.db.models import F, OuterRef, QuerySet, UUIDField
 
-from threadwork.core.expressions import IsAnyOf, IsAnyPairOf
+from threadwork.core.expressions import IsAnyOf, IsAnyPairOf, ValueById
 from threadwork.sessions.batches import SessionBatch
 from threadwork.sessions.models import Level, Session
 from threadwork.sessions.writes import SessionWrite
@@ -36,14 +36,34 @@ def unassign_tasks_in_batch(batch: SessionBatch, levels: Mapping[tuple[UUID, UUI
         _replace_approvers(batch, Task.objects.filter(IsAnyPairOf("session", "approver", keys)))
 
 
+def set_assignees_by_session(
+    batch: SessionBatch, tasks: QuerySet[Task], user_ids: Mapping[UUID, UUID]
+) -> None:
+    """`user_ids` holds the new assignee by session id. Notifies nobody."""
+    assignee_id = ValueById("session", user_ids, UUIDField())
+    batch.update_items(tasks, assignee=assignee_id, reminded_due_at=None)
+
+
+def set_approvers_by_session(
+    batch: SessionBatch, tasks: QuerySet[Task], user_ids: Mapping[UUID, UUID]
+) -> None:
+    """`user_ids` holds the new approver by session id. Notifies nobody."""
+    _reset_for_new_approver(batch, tasks)
+    batch.update_items(tasks, approver=ValueById("session", user_ids, UUIDField()))
+
+
+def _reset_for_new_approver(write: SessionWrite | SessionBatch, tasks: QuerySet[Task]) -> None:
+    withdraw_approval_requests(tasks)
+    reset_approvals(write, tasks)
+    withdraw_reset_approvals(tasks)
+
+
 def _clear_assignees(write: SessionWrite | SessionBatch, tasks: QuerySet[Task]) -> None:
     write.update_items(tasks, assignee=None, reminded_due_at=None)
 
 
 def _replace_approvers(write: SessionWrite | SessionBatch, tasks: QuerySet[Task]) -> None:
-    withdraw_approval_requests(tasks)
-    reset_approvals(write, tasks)
-    withdraw_reset_approvals(tasks)
+    _reset_for_new_approver(write, tasks)
     reassigned_ids = list(tasks.exclude(approver=F("session__owner")).values_list("id", flat=True))
     owner_id = Session.objects.filter(id=OuterRef("session_id")).values("owner")
     write.update_items(tasks, approver=owner_id)

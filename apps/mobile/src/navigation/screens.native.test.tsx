@@ -12,7 +12,12 @@ import {
   team,
 } from "../../test/createPopulatedClient";
 import { createTestClient } from "../../test/createTestClient";
-import { ACCOUNT_ID as accountId, buildMe, SESSION_ID as sessionId } from "../../test/factories";
+import {
+  ACCOUNT_ID as accountId,
+  buildMe,
+  buildUser,
+  SESSION_ID as sessionId,
+} from "../../test/factories";
 import { renderRoute } from "../../test/renderApp";
 import { getSessionViews } from "../features/sessionScreen/views";
 import { selectServer } from "../platform/credentialsStore";
@@ -65,6 +70,14 @@ const STACK_CASES = [
   { name: "Sharing", params: { sessionId }, text: "Design" },
   { name: "AccessRequests", text: "“For the launch”" },
   { name: "RequestAccess", params: { sessionId }, level: "read", text: "You have Read access" },
+  {
+    name: "RemoveMember",
+    params: { accountId, userId: buildUser().id },
+    text: "Ownership · 2 tasks",
+  },
+  { name: "LeaveAccount", params: { accountId }, text: "Ownership · 2 tasks" },
+  { name: "LeaveSession", params: { sessionId }, level: "edit", text: "Hand over to" },
+  { name: "DeleteUser", text: "Ownership · 2 tasks" },
   { name: "Task", params: { sessionId, taskId: task.id }, text: "Numbers attached" },
   { name: "Sections", params: { sessionId }, text: "Website" },
   { name: "Import", params: { sessionId }, text: "Choose a file" },

@@ -1,4 +1,5 @@
 import type { LucideIcon } from "lucide-react-native";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
 import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
 import { View } from "react-native";
@@ -21,6 +22,7 @@ interface FieldRowProps {
   /** Drawn instead of `value`, such as a Tag or a ColorPicker. */
   children?: ReactNode;
   error?: string;
+  hasChevron?: boolean;
   /** Omit for a read-only row, or when `children` are controls. */
   onPress?: () => void;
   /** Shows a clear button while the row has a value. */
@@ -35,6 +37,7 @@ export function FieldRow({
   valuePrefix,
   children,
   error,
+  hasChevron,
   onPress,
   onClear,
 }: FieldRowProps) {
@@ -62,6 +65,7 @@ export function FieldRow({
             {value || placeholder}
           </Text>
         )}
+        {hasChevron && <Icon icon={ChevronRight} size={18} color="muted" />}
       </View>
     </>
   );

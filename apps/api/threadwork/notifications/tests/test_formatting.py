@@ -150,6 +150,6 @@ def test_inheriting_a_session_leaves_earlier_entries_as_written():
 
     entries = create_client(user).get("/notifications").json()["results"]
     assert [format_entry(entry) for entry in entries] == [
-        ("You became the owner of Launch", "Launch · the previous owner left"),
+        ("You became the owner of Launch", "Launch · handed over to you"),
         ("Deleted user shared a session with you", "Launch · you can comment"),
     ]

@@ -18,9 +18,9 @@ from threadwork.sessions.serializers import (
     SessionQuerySerializer,
     SessionSerializer,
 )
-from threadwork.sessions.services import create_session
 from threadwork.sessions.summaries import get_session_summary, list_sessions
 from threadwork.sessions.updates import update_session
+from threadwork.sharing.grants import create_shared_session
 
 
 class SessionViewSet(SignedInViewSet):
@@ -43,7 +43,7 @@ class SessionViewSet(SignedInViewSet):
         responses={201: SessionSerializer},
     )
     def create(self, request: Request) -> Response:
-        session = create_session(
+        session = create_shared_session(
             user=self.user, **validate_input(SessionCreateSerializer, request.data)
         )
         summary = get_session_summary(user=self.user, session_id=session.id)

@@ -76,7 +76,8 @@ export function getPeopleQuery({ api, users }: Client, sessionId: string) {
       users.mergeUsers(page.results);
       return page.results;
     },
-    meta: { refetchOn: ["session:update", "user:update"], isPersisted: true },
+    // Account memberships decide which addresses it holds.
+    meta: { refetchOn: ["session:update", "user:update", "account:update"], isPersisted: true },
   });
 }
 

@@ -82,19 +82,3 @@ export function setMemberRole(
   const request = client.api.patch(MEMBER_ROUTE, { path: { accountId, userId }, body: { role } });
   return refetchAccountsAfter(client, request);
 }
-
-export function removeMember(client: Client, { accountId, userId }: Membership): Promise<void> {
-  const request = client.api.delete(MEMBER_ROUTE, { path: { accountId, userId } });
-  return refetchAccountsAfter(client, request);
-}
-
-/** Removes the account from the cache first, so that the refetch reports no removal by an admin. */
-export function leaveAccount(client: Client, accountId: string): Promise<void> {
-  const path = { accountId, userId: client.userId };
-  const request = client.api.delete(MEMBER_ROUTE, { path }).then(() => {
-    client.queryClient.setQueryData<Schemas["Account"][]>(ACCOUNTS_KEY, (accounts) =>
-      accounts?.filter(({ id }) => id !== accountId),
-    );
-  });
-  return refetchAccountsAfter(client, request);
-}

@@ -8,7 +8,3 @@ export async function updateDisplayName({ api, setMe }: Client, displayName: str
 export async function updateTimeZone({ api }: Client, timeZone: string): Promise<void> {
   await api.patch("/me", { body: { timeZone } });
 }
-
-export async function deleteUser({ api }: Client): Promise<void> {
-  await api.delete("/me");
-}

@@ -1,4 +1,3 @@
-import { hasStatus } from "../../api/errors";
 import type { Schemas, Session } from "../../api/types";
 import type { Client } from "../createClient";
 import { getFieldChanges } from "./fieldChanges";
@@ -26,7 +25,7 @@ export function getSessionChanges(base: SessionFields, fields: SessionFields): S
 
 export async function createSession(
   { api, sessions }: Client,
-  body: SessionFields & { id: string },
+  body: SessionFields & Pick<Schemas["SessionCreateRequest"], "id" | "grants">,
 ): Promise<Session> {
   const session = await api.post("/sessions", { body });
   sessions.mergeSession(session);
@@ -66,16 +65,6 @@ export async function updateSessionPreferences(
 ): Promise<void> {
   const path = { sessionId };
   sessions.mergePreferences(await api.patch("/sessions/{sessionId}/preferences", { path, body }));
-}
-
-export async function leaveSession({ api, sessions }: Client, sessionId: string): Promise<void> {
-  try {
-    await api.post("/sessions/{sessionId}/departure", { path: { sessionId } });
-  } catch (error) {
-    // A 404 means that access has already ended, such as after a lost response.
-    if (!hasStatus(error, 404)) throw error;
-  }
-  sessions.removeSession(sessionId, "access_lost");
 }
 
 export async function deleteSession({ api, sessions }: Client, sessionId: string): Promise<void> {

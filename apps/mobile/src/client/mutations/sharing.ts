@@ -1,10 +1,12 @@
 /** Changes to grants refetch after a rejection too, which suggests that the cache is stale. */
+import { hasStatus } from "../../api/errors";
 import type { Schemas } from "../../api/types";
 import type { Client } from "../createClient";
 import { getGrantsKey, getOwnRequestKey, getPeopleKey, PENDING_REQUESTS_KEY } from "../queryKeys";
 
 type AccessRequest = Schemas["AccessRequest"];
 type Grant = Schemas["Grant"];
+export type InitialGrant = Schemas["InitialGrantRequest"];
 
 async function refetchAccess({ queryClient }: Client, sessionId: string): Promise<void> {
   await Promise.all([
@@ -26,6 +28,33 @@ export async function createGrants(
     }
   } finally {
     await refetchAccess(client, sessionId);
+  }
+}
+
+/** Makes `grants` the session's only grants. It removes the others first. */
+export async function replaceGrants(client: Client, sessionId: string, grants: InitialGrant[]) {
+  const path = { sessionId };
+  const { results: storedGrants } = await client.api.get("/sessions/{sessionId}/grants", { path });
+  const includesGrant = (list: InitialGrant[], { targetId, level }: InitialGrant) =>
+    list.some((grant) => grant.targetId === targetId && grant.level === level);
+  for (const { id } of storedGrants.filter((grant) => !includesGrant(grants, grant))) {
+    await client.api.delete("/grants/{grantId}", { path: { grantId: id } });
+  }
+  for (const body of grants.filter((grant) => !includesGrant(storedGrants, grant))) {
+    await client.api.post("/sessions/{sessionId}/grants", { path, body });
+  }
+}
+
+export async function transferSession(client: Client, sessionId: string, userId: string) {
+  try {
+    const options = { path: { sessionId }, body: { userId } };
+    client.sessions.mergeSession(await client.api.post("/sessions/{sessionId}/transfer", options));
+  } catch (error) {
+    // After a lost response, the user is no longer the owner when they try again.
+    const session = hasStatus(error, 403) && (await client.sessions.refreshSession(sessionId));
+    if (!session || session.ownerId !== userId) throw error;
+  } finally {
+    await client.queryClient.invalidateQueries({ queryKey: getPeopleKey(sessionId) });
   }
 }
 

@@ -20,7 +20,6 @@ import { RecyclerList } from "../../ui/RecyclerList";
 import { SectionHeader } from "../../ui/SectionHeader";
 import { Text } from "../../ui/Text";
 import { useBottomInset } from "../../ui/useBottomInset";
-import { confirmLeaveAccount } from "./accountActions";
 import { AccountSummary } from "./AccountSummary";
 import { InvitedList } from "./InvitedList";
 import { showMemberActions } from "./memberActions";
@@ -83,7 +82,7 @@ interface AccountDirectoryProps {
   account: Account;
   members: Member[];
   teams: Team[];
-  /** While set, the list shows only the members whose name matches. */
+  /** While set, the list shows only the members whose name or address matches. */
   searchText: string | null;
 }
 
@@ -95,8 +94,10 @@ export function AccountDirectory({ account, members, teams, searchText }: Accoun
   const canManage = account.role === "admin" && !isOffline;
   const isSearching = searchText !== null;
 
-  async function leaveAndGoBack() {
-    if ((await confirmLeaveAccount(client, account)) && navigation.isFocused()) navigation.goBack();
+  function manageMember(member: Member) {
+    showMemberActions(client, account, member, () =>
+      navigation.navigate("RemoveMember", { accountId: account.id, userId: member.id }),
+    );
   }
 
   const header = (
@@ -122,7 +123,7 @@ export function AccountDirectory({ account, members, teams, searchText }: Accoun
           title="Leave account"
           isDestructive
           isDisabled={isOffline}
-          onPress={() => void leaveAndGoBack()}
+          onPress={() => navigation.navigate("LeaveAccount", { accountId: account.id })}
         />
       )}
     </>
@@ -132,7 +133,9 @@ export function AccountDirectory({ account, members, teams, searchText }: Accoun
     <RecyclerList
       data={
         isSearching
-          ? members.filter(({ displayName }) => matchesQuery(displayName, searchText))
+          ? members.filter(({ displayName, email }) =>
+              matchesQuery(`${displayName} ${email}`, searchText),
+            )
           : members
       }
       keyExtractor={({ id }) => id}
@@ -146,7 +149,7 @@ export function AccountDirectory({ account, members, teams, searchText }: Accoun
                 icon={Ellipsis}
                 label={`Manage ${member.displayName}`}
                 color="muted"
-                onPress={() => showMemberActions(client, account, member)}
+                onPress={() => manageMember(member)}
               />
             )
           }

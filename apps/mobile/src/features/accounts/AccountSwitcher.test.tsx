@@ -4,7 +4,7 @@ import { BackHandler, Platform } from "react-native";
 import { createTestClient } from "../../../test/createTestClient";
 import { ACCOUNT_ID, buildMe, buildPage } from "../../../test/factories";
 import { renderInScreen } from "../../../test/renderApp";
-import { leaveAccount } from "../../client/mutations/accounts";
+import { leaveAccount } from "../../client/mutations/departures";
 import { AccountSwitcher } from "./AccountSwitcher";
 
 async function openDrawer() {
@@ -53,9 +53,9 @@ describe("an account that leaves the list", () => {
 
   test("is not announced when the user left it", async () => {
     const { client, server } = await renderBeforeRemoval();
-    server.onDelete().reply(204);
+    server.onPost().reply(204);
 
-    await act(() => leaveAccount(client, "studio"));
+    await act(() => leaveAccount(client, "studio", {}));
     await act(() => jest.advanceTimersByTimeAsync(1_000));
 
     expect(screen.queryByText(/no longer a member/)).toBeNull();

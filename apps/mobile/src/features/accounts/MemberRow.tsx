@@ -2,7 +2,6 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { useClient } from "../../client/hooks/useClient";
-import { formatShortDate } from "../../lib/dateFormat";
 import { ListRow } from "../../ui/ListRow";
 import { Tag } from "../../ui/Tag";
 import { formatPersonName } from "../people/personOptions";
@@ -15,7 +14,7 @@ export function MemberRow({ member, control }: { member: Member; control?: React
   return (
     <ListRow
       title={formatPersonName(member, userId)}
-      subtitle={`Joined ${formatShortDate(member.joinedAt)}`}
+      subtitle={member.email}
       leading={<UserAvatar userId={member.id} size={40} />}
       onPress={() => showProfile(member.id)}
       trailing={

@@ -3,7 +3,6 @@ import type { Client } from "../../client/createClient";
 import {
   createAccount,
   joinAccount,
-  leaveAccount,
   renameAccount,
   rotateInviteCode,
   switchAccount,
@@ -83,18 +82,4 @@ export async function confirmRotateInviteCode(client: Client, accountId: string)
     confirmLabel: "Replace code",
   });
   if (isConfirmed) await reportResult(rotateInviteCode(client, accountId), "Invite code replaced");
-}
-
-/** Resolves to whether the user left. */
-export async function confirmLeaveAccount(client: Client, account: Account): Promise<boolean> {
-  const isConfirmed = await confirmAction({
-    title: `Leave ${account.name}?`,
-    message:
-      "You'll lose its teams and the sessions shared with you there. Sessions that you share " +
-      "pass to someone in them; your private ones move to your personal account.",
-    confirmLabel: "Leave",
-    isDestructive: true,
-  });
-  if (!isConfirmed) return false;
-  return reportResult(leaveAccount(client, account.id), `You left ${account.name}`);
 }

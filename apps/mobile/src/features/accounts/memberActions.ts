@@ -3,7 +3,7 @@ import ShieldOff from "lucide-react-native/icons/shield-off";
 import UserMinus from "lucide-react-native/icons/user-minus";
 
 import type { Client } from "../../client/createClient";
-import { removeMember, setMemberRole } from "../../client/mutations/accounts";
+import { setMemberRole } from "../../client/mutations/accounts";
 import { confirmAction } from "../../ui/overlays/confirmAction";
 import { showActionSheet } from "../../ui/overlays/showActionSheet";
 import { reportResult } from "./accountActions";
@@ -25,21 +25,12 @@ async function changeRole(client: Client, account: Account, member: Member, role
   await reportResult(request, `${subject} now ${role === "admin" ? "an admin" : "a member"}`);
 }
 
-async function confirmRemoveMember(client: Client, account: Account, member: Member) {
-  const isConfirmed = await confirmAction({
-    title: `Remove ${member.displayName}?`,
-    message:
-      "They'll lose this account's teams and the sessions shared with them here. Sessions " +
-      "that they share pass to someone in them. The invite code is replaced.",
-    confirmLabel: "Remove",
-    isDestructive: true,
-  });
-  if (!isConfirmed) return;
-  const request = removeMember(client, { accountId: account.id, userId: member.id });
-  await reportResult(request, `${member.displayName} was removed`);
-}
-
-export function showMemberActions(client: Client, account: Account, member: Member) {
+export function showMemberActions(
+  client: Client,
+  account: Account,
+  member: Member,
+  onRemove: () => void,
+) {
   showActionSheet({
     title: member.displayName,
     actions: [
@@ -57,9 +48,10 @@ export function showMemberActions(client: Client, account: Account, member: Memb
       },
       member.id !== client.userId && {
         label: "Remove from account",
+        description: "Choose who takes over their work",
         icon: UserMinus,
         isDestructive: true,
-        onPress: () => void confirmRemoveMember(client, account, member),
+        onPress: onRemove,
       },
     ],
   });

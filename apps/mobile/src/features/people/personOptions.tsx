@@ -1,6 +1,7 @@
 import type { User } from "../../api/types";
 import { compareAlphabetically } from "../../lib/text";
 import type { Option } from "../../ui/overlays/OptionList";
+import { describeIdentity, findNamesakeIds, type IdentifiedUser } from "./identity";
 import { UserAvatar } from "./UserAvatar";
 
 export function formatPersonName(user: User, currentUserId: string): string {
@@ -8,7 +9,8 @@ export function formatPersonName(user: User, currentUserId: string): string {
 }
 
 /** Picker options for `users`: the current user first, then by name. */
-export function toPersonOptions(users: User[], currentUserId: string): Option<string>[] {
+export function toPersonOptions(users: IdentifiedUser[], currentUserId: string): Option<string>[] {
+  const namesakeIds = findNamesakeIds(users);
   return [...users]
     .sort(
       (a, b) =>
@@ -18,6 +20,7 @@ export function toPersonOptions(users: User[], currentUserId: string): Option<st
     .map((user) => ({
       value: user.id,
       label: formatPersonName(user, currentUserId),
+      description: describeIdentity(user, namesakeIds),
       leading: <UserAvatar userId={user.id} size={28} />,
     }));
 }

@@ -7,7 +7,7 @@ import Smartphone from "lucide-react-native/icons/smartphone";
 import SunMoon from "lucide-react-native/icons/sun-moon";
 import Trash from "lucide-react-native/icons/trash";
 import UserRound from "lucide-react-native/icons/user-round";
-import { ActivityIndicator, ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 
 import appConfig from "../../../app.json";
 import { LIMITS } from "../../api/generated/limits";
@@ -32,7 +32,6 @@ import { describeAccount } from "../accounts/accountText";
 import { useAccounts } from "../accounts/useAccounts";
 import { useSignOut } from "../auth/useSignOut";
 import { AvatarEditor } from "../files/AvatarEditor";
-import { useDeleteUser } from "./useDeleteUser";
 
 const APPEARANCE_OPTIONS = [
   { value: "system", label: "System", description: "Follows your phone's setting" },
@@ -89,7 +88,6 @@ export function ProfileScreen() {
   const me = useMe();
   const isOffline = useIsOffline();
   const { signOut } = useSignOut();
-  const { confirmDeleteUser, isDeleting } = useDeleteUser();
 
   async function editName() {
     await promptText({
@@ -167,11 +165,10 @@ export function ProfileScreen() {
         <ListRow icon={LogOut} title="Sign out" onPress={() => void signOut()} />
         <ListRow
           icon={Trash}
-          title={isDeleting ? "Deleting your account…" : "Delete my account"}
-          trailing={isDeleting && <ActivityIndicator />}
+          title="Delete my account"
           isDestructive
-          isDisabled={isOffline || isDeleting}
-          onPress={() => void confirmDeleteUser()}
+          isDisabled={isOffline}
+          onPress={() => navigation.navigate("DeleteUser")}
         />
         <Text selectable variant="caption" color="muted" align="center" style={styles.about}>
           {`Threadwork ${appConfig.expo.version} · ${client.serverUrl}`}

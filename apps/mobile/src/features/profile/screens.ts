@@ -1,7 +1,9 @@
 import { CalendarFeedScreen } from "./CalendarFeedScreen";
+import { DeleteUserScreen } from "./DeleteUserScreen";
 import { SignInsScreen } from "./SignInsScreen";
 
 export const profileScreens = {
   CalendarFeed: CalendarFeedScreen,
+  DeleteUser: DeleteUserScreen,
   SignIns: SignInsScreen,
 };

@@ -58,11 +58,12 @@ function SessionChip({ filters, onChange }: ChipProps) {
 function PersonChip({ filters: { personId }, onChange }: ChipProps) {
   const { users, userId } = useClient();
   const name = useStore(users.store, (usersById) => personId && usersById[personId]?.displayName);
-  // Adds the account's members to the user directory.
-  useMembers(useMe().accountId);
+  const members = useMembers(useMe().accountId).data ?? [];
 
   async function pickPerson() {
-    const options = toPersonOptions(Object.values(users.store.getState()), userId);
+    const membersById = Object.fromEntries(members.map((member) => [member.id, member]));
+    const people = Object.values({ ...users.store.getState(), ...membersById });
+    const options = toPersonOptions(people, userId);
     const picked = await pickOption({ title: "Person", options, selected: personId });
     if (picked) onChange({ personId: picked });
   }

@@ -1,6 +1,7 @@
 import { StackActions, type StaticScreenProps } from "@react-navigation/native";
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import SquareKanban from "lucide-react-native/icons/square-kanban";
+import { useRef } from "react";
 import { Controller } from "react-hook-form";
 
 import { LIMITS } from "../../api/generated/limits";
@@ -14,12 +15,15 @@ import {
   updateSession,
   type SessionFields,
 } from "../../client/mutations/sessions";
+import { replaceGrants } from "../../client/mutations/sharing";
 import { FormScreen } from "../../ui/FormScreen";
 import { FormTextField } from "../../ui/FormTextField";
 import { RadioCards } from "../../ui/RadioCards";
 import { EditorBanner } from "../items/editing/EditorBanner";
 import { useItemEditor } from "../items/useItemEditor";
 import { renderLinkPreview } from "../links/TextWithLinks";
+import { InitialSharingField } from "../sharing/InitialSharingField";
+import { useInitialSharing, type InitialSharing } from "../sharing/useInitialSharing";
 import { ImportCard } from "./ImportCard";
 import { LabelPicker } from "./LabelPicker";
 import { confirmConversion } from "./sessionActions";
@@ -32,16 +36,31 @@ const TYPE_OPTIONS = [
   { ...SESSION_TYPES.chat, value: "chat", icon: MessageCircle },
 ] as const;
 
-/** Edits a session. Without `sessionId` it creates one. */
-export function SessionEditorScreen({
-  route,
-}: StaticScreenProps<{ sessionId?: string } | undefined>) {
+interface SessionEditorProps {
+  sessionId?: string;
+  /** Only for a new session. */
+  sharing?: InitialSharing;
+}
+
+function SessionEditor({ sessionId, sharing }: SessionEditorProps) {
   const client = useClient();
   const isOffline = useIsOffline();
   const currentAccountId = useMe().accountId;
-  const session = useSession(route.params?.sessionId ?? "");
+  const session = useSession(sessionId ?? "");
   const accountId = session?.accountId ?? currentAccountId;
   const labels = useLabels(accountId).data;
+
+  const attemptedGrantsRef = useRef(new Set<string>());
+
+  async function createSharedSession(id: string, values: SessionFields) {
+    const grants = sharing?.grants ?? [];
+    attemptedGrantsRef.current.add(JSON.stringify(grants));
+    const created = await createSession(client, { id, ...normalizeValues(values, labels), grants });
+    // The server may have answered with an earlier attempt, which had other grants.
+    if (attemptedGrantsRef.current.size > 1) await replaceGrants(client, id, grants);
+    sharing?.rememberChoice();
+    return created;
+  }
 
   function shouldSave({ type }: SessionFields): boolean | Promise<boolean> {
     const isConvertingToChat = session?.type === "full" && type === "chat";
@@ -56,7 +75,7 @@ export function SessionEditorScreen({
     getChanges: (baseValues, values) =>
       getSessionChanges(normalizeValues(baseValues, labels), normalizeValues(values, labels)),
     listTexts: ({ name, description }) => [name, description],
-    create: (id, values) => createSession(client, { id, ...normalizeValues(values, labels) }),
+    create: createSharedSession,
     update: (id, changes) => updateSession(client, id, changes),
     shouldSave,
     errorFieldNames: ["name", "type", "description", "labelIds"],
@@ -73,7 +92,7 @@ export function SessionEditorScreen({
       saveLabel={session ? "Save" : "Create"}
       onSave={() => void saveAndClose(openSessionAction)}
       isSaving={isSaving}
-      isSaveDisabled={isOffline || !canEdit}
+      isSaveDisabled={isOffline || !canEdit || sharing?.isRestoring}
       banner={
         <EditorBanner
           sessionId={session?.id ?? NEW_SESSION_ID}
@@ -93,6 +112,7 @@ export function SessionEditorScreen({
         autoFocus={!session}
         returnKeyType="done"
       />
+      {sharing && <InitialSharingField sharing={sharing} />}
       <Controller
         control={control}
         name="type"
@@ -130,4 +150,17 @@ export function SessionEditorScreen({
       />
     </FormScreen>
   );
+}
+
+function NewSessionEditor() {
+  const sharing = useInitialSharing(useMe().accountId);
+  return <SessionEditor sharing={sharing} />;
+}
+
+/** Edits a session. Without `sessionId` it creates one. */
+export function SessionEditorScreen({
+  route,
+}: StaticScreenProps<{ sessionId?: string } | undefined>) {
+  const sessionId = route.params?.sessionId;
+  return sessionId ? <SessionEditor sessionId={sessionId} /> : <NewSessionEditor />;
 }

@@ -1,24 +1,14 @@
 import { ApiError } from "../../api/errors";
-import type { Schemas, Session } from "../../api/types";
+import type { Session } from "../../api/types";
 import type { Client } from "../../client/createClient";
-import { leaveSession } from "../../client/mutations/sessions";
-import { isolateName, pluralize } from "../../lib/text";
+import { leaveSession } from "../../client/mutations/departures";
+import { isolateName } from "../../lib/text";
 import { confirmAction } from "../../ui/overlays/confirmAction";
 import { showError } from "../../ui/overlays/showError";
 import { showToast } from "../../ui/overlays/showToast";
+import { LEAVE_SESSION_MESSAGE } from "../sharing/handover/LeaveSessionScreen";
+import { fetchDeparturePreview, isPreviewOutdated } from "../sharing/handover/useHandover";
 import { changePreferences } from "./useSessionPreferences";
-
-function formatConsequences(preview: Schemas["DeparturePreview"]): string {
-  const { assignedTaskCount, approverTaskCount } = preview;
-  const sentences = [
-    "You'll lose access until the owner lets you back in. Your messages stay.",
-    assignedTaskCount > 0 &&
-      `Your ${pluralize(assignedTaskCount, "open task")} will be unassigned.`,
-    approverTaskCount > 0 &&
-      `The owner will become the approver of ${pluralize(approverTaskCount, "task")}.`,
-  ];
-  return sentences.filter(Boolean).join(" ");
-}
 
 /** `reason` is the server's message, which names the team or account that has the grant. */
 async function offerMuting(client: Client, { id, notify }: Session, reason: string) {
@@ -32,25 +22,30 @@ async function offerMuting(client: Client, { id, notify }: Session, reason: stri
   if (isConfirmed) changePreferences(client, { sessionId: id, changes: { notify: "none" } });
 }
 
-export async function confirmLeaveSession(client: Client, session: Session) {
+/** Calls `openHandover` instead of confirming when the user has open tasks or approvals. */
+export async function confirmLeaveSession(
+  client: Client,
+  session: Session,
+  openHandover: () => void,
+) {
   const { id: sessionId } = session;
   const name = isolateName(session.name);
   try {
-    const preview = await client.api.get("/sessions/{sessionId}/departure", {
-      path: { sessionId },
-    });
+    const preview = await fetchDeparturePreview(client, { kind: "session", sessionId });
+    if (preview.sessions.length > 0) return openHandover();
     const isConfirmed = await confirmAction({
       title: `Leave “${name}”?`,
-      message: formatConsequences(preview),
+      message: LEAVE_SESSION_MESSAGE,
       confirmLabel: "Leave session",
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await leaveSession(client, sessionId);
+    await leaveSession(client, sessionId, { previewVersion: preview.version });
     showToast({ message: `You left “${name}”` });
   } catch (error) {
     const isInherited = error instanceof ApiError && error.code === "inherited_access";
     if (isInherited) await offerMuting(client, session, error.message);
+    else if (isPreviewOutdated(error)) openHandover();
     else showError(error);
   }
 }

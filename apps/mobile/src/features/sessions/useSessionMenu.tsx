@@ -14,6 +14,7 @@ import Pencil from "lucide-react-native/icons/pencil";
 import Pin from "lucide-react-native/icons/pin";
 import PinOff from "lucide-react-native/icons/pin-off";
 import Trash from "lucide-react-native/icons/trash";
+import UserRoundCheck from "lucide-react-native/icons/user-round-check";
 
 import type { Session } from "../../api/types";
 import { useClient, useIsOffline } from "../../client/hooks/useClient";
@@ -22,6 +23,7 @@ import { markSessionRead, markSessionUnread } from "../../client/mutations/readS
 import { hasUnread } from "../../client/summary";
 import { showActionSheet, type SheetAction } from "../../ui/overlays/showActionSheet";
 import { copyLink } from "../items/sessionLinks";
+import { confirmTransfer } from "../sharing/handover/confirmTransfer";
 import { confirmLeaveSession } from "./confirmLeaveSession";
 import { confirmDeleteSession, convertSession, setSessionArchived } from "./sessionActions";
 import { SESSION_TYPES } from "./sessionFields";
@@ -142,7 +144,17 @@ export function useSessionMenu(sessionId: string) {
             label: "Leave session",
             icon: LogOut,
             isDisabled,
-            onPress: () => confirmLeaveSession(client, session),
+            onPress: () =>
+              confirmLeaveSession(client, session, () =>
+                navigation.navigate("LeaveSession", { sessionId }),
+              ),
+          },
+        isOwner &&
+          session.peopleCount > 1 && {
+            label: "Transfer ownership",
+            icon: UserRoundCheck,
+            isDisabled,
+            onPress: () => void confirmTransfer(client, sessionId),
           },
         isOwner && {
           label: "Delete session",

@@ -11,14 +11,14 @@ import { SectionHeader } from "../../ui/SectionHeader";
 import { TapGuard } from "../../ui/TapGuard";
 import { useBottomInset } from "../../ui/useBottomInset";
 import { AccessRequestCard } from "./AccessRequestCard";
-import { usePendingRequests, type AccessRequest } from "./useAccessRequests";
+import { usePendingRequests, type PendingRequest } from "./useAccessRequests";
 
 function SessionRequests({
   sessionId,
   requests,
 }: {
   sessionId: string;
-  requests: AccessRequest[];
+  requests: PendingRequest[];
 }) {
   const name = useSessionValue(sessionId, (session) => session?.name ?? "Session");
   return (
@@ -31,7 +31,7 @@ function SessionRequests({
   );
 }
 
-function RequestList({ requests }: { requests: AccessRequest[] }) {
+function RequestList({ requests }: { requests: PendingRequest[] }) {
   const paddingBottom = useBottomInset();
   if (requests.length === 0) {
     return (

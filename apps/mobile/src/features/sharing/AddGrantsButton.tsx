@@ -10,7 +10,7 @@ import { showError } from "../../ui/overlays/showError";
 import { Text } from "../../ui/Text";
 import { Touchable } from "../../ui/Touchable";
 import { GRANT_LEVELS, type GrantLevel } from "../people/levels";
-import { describeTarget, TargetAvatar } from "./grantTargets";
+import { toTargetOptions } from "./grantTargets";
 import { toLevelOptions } from "./levelOptions";
 import type { GrantTarget, Sharing } from "./useGrants";
 
@@ -19,12 +19,7 @@ const LABEL = "Add people or teams";
 async function pickTargets(candidates: GrantTarget[]): Promise<GrantTarget[]> {
   const targetIds = await pickOptions({
     title: LABEL,
-    options: candidates.map((target) => ({
-      value: target.targetId,
-      label: target.name,
-      description: describeTarget(target),
-      leading: <TargetAvatar target={target} />,
-    })),
+    options: toTargetOptions(candidates),
     selected: [],
     confirmLabel: "Next",
     emptyMessage: "Everyone in the account is already added. Invite anyone else by email.",

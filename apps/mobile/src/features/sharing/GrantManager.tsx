@@ -7,6 +7,7 @@ import { InvitedList } from "../accounts/InvitedList";
 import { AccessRequestCard } from "./AccessRequestCard";
 import { AddGrantsButton } from "./AddGrantsButton";
 import { GrantRow } from "./GrantRow";
+import { TransferButton } from "./handover/TransferButton";
 import { InviteByEmailButton, InvitePrompt } from "./InvitePrompt";
 import { PeopleList, PersonRow } from "./PeopleList";
 import { usePendingRequests } from "./useAccessRequests";
@@ -47,7 +48,7 @@ export function GrantManager({ sessionId, people }: { sessionId: string; people:
   const { grants, targets } = query.data;
   const grantedIds = new Set(grants.map(({ targetId }) => targetId));
   const targetsById = new Map(targets.map((target) => [target.targetId, target]));
-  const levelsByUserId = new Map(people.map(({ id, level }) => [id, level]));
+  const peopleById = new Map(people.map((person) => [person.id, person]));
   const owner = people.find(({ level }) => level === "owner");
   const indirectPeople = people.filter((person) => person !== owner && !grantedIds.has(person.id));
 
@@ -56,17 +57,25 @@ export function GrantManager({ sessionId, people }: { sessionId: string; people:
       people={indirectPeople}
       header={
         <>
-          {canManage && <AddPeople sessionId={sessionId} sharing={query.data} />}
+          {canManage && owner?.isOutside && <InviteByEmailButton sessionId={sessionId} />}
+          {canManage && !owner?.isOutside && (
+            <AddPeople sessionId={sessionId} sharing={query.data} />
+          )}
           <PendingRequests sessionId={sessionId} />
           <InvitedList target={{ sessionId }} canResend={canManage} />
           <SectionHeader title="Who has access" />
-          {owner && <PersonRow person={owner} />}
+          {owner && (
+            <PersonRow
+              person={owner}
+              control={people.length > 1 && <TransferButton sessionId={sessionId} />}
+            />
+          )}
           {grants.map((grant) => (
             <GrantRow
               key={grant.id}
               grant={grant}
               target={targetsById.get(grant.targetId)}
-              effectiveLevel={levelsByUserId.get(grant.targetId)}
+              person={peopleById.get(grant.targetId)}
             />
           ))}
           {indirectPeople.length > 0 && (

@@ -2,6 +2,7 @@ import { useMutation } from "@tanstack/react-query";
 import Check from "lucide-react-native/icons/check";
 import UserRoundMinus from "lucide-react-native/icons/user-round-minus";
 
+import type { Person } from "../../api/types";
 import { useClient, useIsOffline } from "../../client/hooks/useClient";
 import { usePermissions } from "../../client/hooks/useSession";
 import { useUser } from "../../client/hooks/useUser";
@@ -14,13 +15,8 @@ import { confirmAction } from "../../ui/overlays/confirmAction";
 import { presentOverlay } from "../../ui/overlays/overlayStore";
 import { SheetBody } from "../../ui/overlays/SheetBody";
 import { showError } from "../../ui/overlays/showError";
-import {
-  GRANT_LEVELS,
-  LEVELS,
-  listHigherLevels,
-  type GrantLevel,
-  type Level,
-} from "../people/levels";
+import { GRANT_LEVELS, LEVELS, listHigherLevels, type GrantLevel } from "../people/levels";
+import { OutsideTag } from "../people/OutsideTag";
 import { showProfile } from "../people/showProfile";
 import { describeTarget, TargetAvatar } from "./grantTargets";
 import { toLevelOptions } from "./levelOptions";
@@ -69,19 +65,19 @@ interface GrantRowProps {
   grant: Grant;
   /** Undefined for a user outside the account. */
   target: GrantTarget | undefined;
-  /** A user's highest level from all grants. */
-  effectiveLevel: Level | undefined;
+  /** Undefined for a team or the account. */
+  person: Person | undefined;
 }
 
-function describeGrant({ grant, target, effectiveLevel }: GrantRowProps): string {
-  if (!target) return "From outside the account";
-  if (effectiveLevel && listHigherLevels(grant.level).some((level) => level === effectiveLevel)) {
-    return `Has ${LEVELS[effectiveLevel].label} through a team or the account`;
+function describeGrant({ grant, target, person }: GrantRowProps): string {
+  if (person && listHigherLevels(grant.level).some((level) => level === person.level)) {
+    const inheritance = `Has ${LEVELS[person.level].label} through a team or the account`;
+    return [person.email, inheritance].filter(Boolean).join("\n");
   }
-  return describeTarget(target) ?? LEVELS[grant.level].description;
+  return person?.email ?? (target && describeTarget(target)) ?? LEVELS[grant.level].description;
 }
 
-export function GrantRow({ grant, target, effectiveLevel }: GrantRowProps) {
+export function GrantRow({ grant, target, person }: GrantRowProps) {
   const client = useClient();
   const isOffline = useIsOffline();
   const { canManage } = usePermissions(grant.sessionId);
@@ -104,7 +100,8 @@ export function GrantRow({ grant, target, effectiveLevel }: GrantRowProps) {
   return (
     <ListRow
       title={name}
-      subtitle={describeGrant({ grant, target, effectiveLevel })}
+      subtitle={describeGrant({ grant, target, person })}
+      lineCount={3}
       leading={<TargetAvatar target={grant} />}
       onPress={user && (() => showProfile(user.id))}
       trailingControl={
@@ -115,6 +112,8 @@ export function GrantRow({ grant, target, effectiveLevel }: GrantRowProps) {
           onPress={() => void changeGrant()}
         />
       }
-    />
+    >
+      {person?.isOutside && <OutsideTag />}
+    </ListRow>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 
 import type { Person } from "../../api/types";
 import { useClient } from "../../client/hooks/useClient";
@@ -6,17 +6,18 @@ import { ListRow } from "../../ui/ListRow";
 import { RecyclerList } from "../../ui/RecyclerList";
 import { Text } from "../../ui/Text";
 import { LEVELS } from "../people/levels";
+import { OutsideTag } from "../people/OutsideTag";
 import { formatPersonName } from "../people/personOptions";
 import { showProfile } from "../people/showProfile";
 import { UserAvatar } from "../people/UserAvatar";
 
-export function PersonRow({ person }: { person: Person }) {
+export function PersonRow({ person, control }: { person: Person; control?: ReactNode }) {
   const { userId } = useClient();
   const { label, description } = LEVELS[person.level];
   return (
     <ListRow
       title={formatPersonName(person, userId)}
-      subtitle={description}
+      subtitle={person.email ?? description}
       leading={<UserAvatar userId={person.id} />}
       onPress={() => showProfile(person.id)}
       trailing={
@@ -24,7 +25,10 @@ export function PersonRow({ person }: { person: Person }) {
           {label}
         </Text>
       }
-    />
+      trailingControl={control}
+    >
+      {person.isOutside && <OutsideTag />}
+    </ListRow>
   );
 }
 

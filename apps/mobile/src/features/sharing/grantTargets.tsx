@@ -3,13 +3,20 @@ import UsersRound from "lucide-react-native/icons/users-round";
 
 import { pluralize } from "../../lib/text";
 import { IconTile } from "../../ui/IconTile";
+import type { Option } from "../../ui/overlays/OptionList";
 import { UserAvatar } from "../people/UserAvatar";
 import type { GrantTarget } from "./useGrants";
 
-/** The subtitle of a team or an account. Undefined when `targetType` is "user". */
-export function describeTarget({ targetType, memberCount }: GrantTarget): string | undefined {
+/** The subtitle of a team or an account, or the address of a user. */
+export function describeTarget({
+  targetType,
+  memberCount,
+  email,
+}: GrantTarget): string | undefined {
   if (targetType === "account") return "Everyone in the account";
-  return targetType === "team" ? `Team · ${pluralize(memberCount, "person", "people")}` : undefined;
+  return targetType === "team"
+    ? `Team · ${pluralize(memberCount, "person", "people")}`
+    : (email ?? undefined);
 }
 
 export function TargetAvatar({ target }: { target: Pick<GrantTarget, "targetType" | "targetId"> }) {
@@ -21,4 +28,13 @@ export function TargetAvatar({ target }: { target: Pick<GrantTarget, "targetType
       size={36}
     />
   );
+}
+
+export function toTargetOptions(targets: GrantTarget[]): Option<string>[] {
+  return targets.map((target) => ({
+    value: target.targetId,
+    label: target.name,
+    description: describeTarget(target),
+    leading: <TargetAvatar target={target} />,
+  }));
 }

@@ -6,21 +6,25 @@ import { useClient } from "../../client/hooks/useClient";
 import { getOwnRequestKey, PENDING_REQUESTS_KEY } from "../../client/queryKeys";
 
 export type AccessRequest = Schemas["AccessRequest"];
+export type PendingRequest = Schemas["PendingAccessRequest"];
 
 /** The requests that the user can decide, across their sessions, newest first. */
 export function usePendingRequests() {
   const { api, users } = useClient();
   return useQuery({
     queryKey: PENDING_REQUESTS_KEY,
-    async queryFn(): Promise<AccessRequest[]> {
+    async queryFn(): Promise<PendingRequest[]> {
       const pages = await fetchAllPages((cursor) =>
         api.get("/access-requests", { query: { cursor } }),
       );
       users.mergeUsers(pages.flatMap((page) => page.users));
       return pages.flatMap((page) => page.results);
     },
-    // Archiving a session or transferring its ownership also changes the list.
-    meta: { refetchOn: ["access-request:update", "session:update"], isPersisted: true },
+    // Archiving, a new owner and a requester's joining the account also change the list.
+    meta: {
+      refetchOn: ["access-request:update", "session:update", "account:update"],
+      isPersisted: true,
+    },
   });
 }
 

@@ -80,6 +80,7 @@ export function Composer({
       {mentionQuery !== undefined && (
         <MentionSuggestions
           people={suggestPeople(composer.people, mentionQuery)}
+          sessionPeople={composer.people}
           hasEveryone={
             canEdit &&
             composer.people.length > 2 &&

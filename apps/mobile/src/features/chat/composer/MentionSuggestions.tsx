@@ -1,5 +1,6 @@
 import Megaphone from "lucide-react-native/icons/megaphone";
-import { FlatList } from "react-native";
+import { useMemo } from "react";
+import { FlatList, View } from "react-native";
 
 import type { Person } from "../../../api/types";
 import { useClient } from "../../../client/hooks/useClient";
@@ -9,19 +10,24 @@ import { MIN_TOUCH_SIZE } from "../../../theme/tokens";
 import { IconTile } from "../../../ui/IconTile";
 import { Text } from "../../../ui/Text";
 import { Touchable } from "../../../ui/Touchable";
+import { describeIdentity, findNamesakeIds, formatNamesakeSuffix } from "../../people/identity";
 import { LEVELS } from "../../people/levels";
 import { formatPersonName } from "../../people/personOptions";
 import { UserAvatar } from "../../people/UserAvatar";
 
 interface MentionSuggestionsProps {
   people: Person[];
+  /** Everyone with access, among whom a suggested person may have a namesake. */
+  sessionPeople: Person[];
   hasEveryone: boolean;
   onPick: (target: Person | "everyone") => void;
 }
 
-export function MentionSuggestions({ people, hasEveryone, onPick }: MentionSuggestionsProps) {
+export function MentionSuggestions(props: MentionSuggestionsProps) {
+  const { people, sessionPeople, hasEveryone, onPick } = props;
   const styles = useStyles();
   const { userId } = useClient();
+  const namesakeIds = useMemo(() => findNamesakeIds(sessionPeople), [sessionPeople]);
   if (people.length === 0 && !hasEveryone) return null;
   const sortedPeople = [...people].sort(
     (a, b) => Number(a.id === userId) - Number(b.id === userId),
@@ -53,15 +59,22 @@ export function MentionSuggestions({ people, hasEveryone, onPick }: MentionSugge
       renderItem={({ item: person }) => (
         <Touchable
           role="button"
-          aria-label={`Mention ${person.displayName}`}
+          aria-label={`Mention ${person.displayName}${formatNamesakeSuffix(person, namesakeIds)}`}
           feedback="highlight"
           onPress={() => onPick(person)}
           style={styles.row}
         >
           <UserAvatar userId={person.id} size={28} />
-          <Text weight="semibold" numberOfLines={1} style={styles.name}>
-            {formatPersonName(person, userId)}
-          </Text>
+          <View style={styles.name}>
+            <Text weight="semibold" numberOfLines={1}>
+              {formatPersonName(person, userId)}
+            </Text>
+            {describeIdentity(person, namesakeIds) !== undefined && (
+              <Text variant="caption" color="muted" numberOfLines={1}>
+                {describeIdentity(person, namesakeIds)}
+              </Text>
+            )}
+          </View>
           <Text variant="secondary" color="muted">
             {LEVELS[person.level].label}
           </Text>

@@ -17,11 +17,21 @@ import { parseDueFields, toDueFields, type TaskFormValues } from "./taskForm";
 import type { TaskEditorState } from "./useTaskEditor";
 
 const COLOR_OPTIONS = ITEM_COLORS.map(({ name, value }) => ({ value, label: name, color: value }));
+const READER_EXPLANATION = "Can only read. Approving needs Comment access.";
 const NO_APPROVAL_OPTION = { value: null, label: "No approval needed", icon: X };
 
+/** People at Read come last, disabled and with the reason. */
 function toApproverOptions(people: Person[], currentUserId: string) {
-  const eligiblePeople = people.filter(({ level }) => level !== "read");
-  return toPersonOptions(eligiblePeople, currentUserId);
+  const readerIds = new Set(people.filter(({ level }) => level === "read").map(({ id }) => id));
+  const options = toPersonOptions(people, currentUserId);
+  const readerOptions = options
+    .filter(({ value }) => readerIds.has(value))
+    .map((option) => ({
+      ...option,
+      description: [option.description, READER_EXPLANATION].filter(Boolean).join(" · "),
+      isDisabled: true,
+    }));
+  return [...options.filter(({ value }) => !readerIds.has(value)), ...readerOptions];
 }
 
 /** Each action opens the picker of one property, and changes the property to the result. */

@@ -6,6 +6,7 @@ import { StyleSheet } from "react-native";
 
 import type { Task } from "../../../api/types";
 import { useClient } from "../../../client/hooks/useClient";
+import { usePeople } from "../../../client/hooks/useSession";
 import { useUsers } from "../../../client/hooks/useUser";
 import { EmptyState } from "../../../ui/EmptyState";
 import { FLOATING_BUTTON_CLEARANCE } from "../../../ui/FloatingButton";
@@ -56,12 +57,15 @@ function useTaskGroups(sessionId: string, tasks: Task[], grouping: Grouping): Ta
     [tasks],
   );
   const users = useUsers(assigneeIds);
+  const people = usePeople(sessionId).data;
   return useMemo(() => {
     const assignees = assigneeIds.map(
-      (id, index) => users[index] ?? { id, displayName: "…", avatarUrl: null },
+      (id, index) =>
+        people?.find((person) => person.id === id) ??
+        users[index] ?? { id, displayName: "…", avatarUrl: null },
     );
     return groupSessionTasks(tasks, { grouping, sections, assignees, userId, now });
-  }, [assigneeIds, grouping, now, sections, tasks, userId, users]);
+  }, [assigneeIds, grouping, now, people, sections, tasks, userId, users]);
 }
 
 export function SessionTaskList(props: SessionTaskListProps) {

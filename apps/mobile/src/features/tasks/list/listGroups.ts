@@ -5,6 +5,7 @@ import type { Section, Task, User } from "../../../api/types";
 import { serializeCalendarDate } from "../../../lib/calendarDate";
 import { compareAlphabetically } from "../../../lib/text";
 import type { ColorRole } from "../../../theme/themes";
+import { findNamesakeIds, formatNamesakeSuffix } from "../../people/identity";
 import { formatPersonName } from "../../people/personOptions";
 import { getDueGroupName, sortByCompletion, sortByUrgency } from "../taskOrder";
 import { NO_VALUE, type TaskDefaults } from "../toolbar/taskFilters";
@@ -46,6 +47,7 @@ function listSectionHeaders(sections: Section[]): GroupHeader[] {
 }
 
 function listAssigneeHeaders(assignees: User[], userId: string): GroupHeader[] {
+  const namesakeIds = findNamesakeIds(assignees);
   const sortedAssignees = [...assignees].sort(
     (a, b) =>
       Number(b.id === userId) - Number(a.id === userId) ||
@@ -54,7 +56,7 @@ function listAssigneeHeaders(assignees: User[], userId: string): GroupHeader[] {
   return [
     ...sortedAssignees.map((user) => ({
       key: user.id,
-      title: formatPersonName(user, userId),
+      title: formatPersonName(user, userId) + formatNamesakeSuffix(user, namesakeIds),
       defaults: { assigneeId: user.id },
     })),
     { key: NO_VALUE, title: "Unassigned", defaults: { assigneeId: null } },

@@ -1,6 +1,7 @@
 import type { User } from "../../../api/types";
 import { useClient } from "../../../client/hooks/useClient";
 import { PropertyChip, PropertyChipGroup } from "../../../ui/PropertyChip";
+import { findNamesakeIds, formatNamesakeSuffix } from "../../people/identity";
 import { formatPersonName } from "../../people/personOptions";
 import { UserAvatar } from "../../people/UserAvatar";
 
@@ -15,13 +16,14 @@ interface AssigneeSuggestionsProps {
 /** Takes the place of the chips while an "@name" matches several people. */
 export function AssigneeSuggestions({ people, onPick, onIgnore }: AssigneeSuggestionsProps) {
   const { userId } = useClient();
+  const namesakeIds = findNamesakeIds(people);
   return (
     <PropertyChipGroup>
       {people.slice(0, MAX_SUGGESTION_COUNT).map((person) => (
         <PropertyChip
           key={person.id}
           label="Assign to"
-          value={formatPersonName(person, userId)}
+          value={formatPersonName(person, userId) + formatNamesakeSuffix(person, namesakeIds)}
           tone="accent"
           leading={<UserAvatar userId={person.id} size={22} />}
           onPress={() => onPick(person)}

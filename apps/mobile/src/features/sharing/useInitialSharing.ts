@@ -1,0 +1,89 @@
+import { useQuery } from "@tanstack/react-query";
+import { useState } from "react";
+
+import { useClient } from "../../client/hooks/useClient";
+import type { InitialGrant } from "../../client/mutations/sharing";
+import type { StoredFormat } from "../../lib/storage";
+import { useAccounts, useMembers, useTeams } from "../accounts/useAccounts";
+import type { GrantLevel } from "../people/levels";
+import type { GrantTarget } from "./useGrants";
+
+interface SharingChoice {
+  targetIds: string[];
+  level: GrantLevel;
+}
+
+const PRIVATE_CHOICE: SharingChoice = { targetIds: [], level: "edit" };
+const QUERY_KEY = ["lastSharingChoices"];
+
+/** By account id. */
+const CHOICES_FORMAT: StoredFormat<Record<string, SharingChoice>> = {
+  key: "lastSharingChoices",
+  version: 1,
+  defaultValue: {},
+};
+
+/** The account, its teams and its other members. `targets` is undefined until all have loaded. */
+function useAccountTargets(accountId: string) {
+  const { userId } = useClient();
+  const [accounts, teams, members] = [useAccounts(), useTeams(accountId), useMembers(accountId)];
+  const account = accounts.data?.find(({ id }) => id === accountId);
+  const failedQuery = [accounts, teams, members].find((query) => query.isLoadingError);
+  const isOnlyMember = account?.memberCount === 1;
+  if (!account || !teams.data || !members.data) return { failedQuery, isOnlyMember };
+
+  const { name, memberCount } = account;
+  const targets: GrantTarget[] = [
+    { targetType: "account", targetId: accountId, name, memberCount, email: null },
+    ...teams.data.map(({ id, name, memberIds }): GrantTarget => {
+      return { targetType: "team", targetId: id, name, memberCount: memberIds.length, email: null };
+    }),
+    ...members.data
+      .filter(({ id }) => id !== userId)
+      .map(({ id, displayName, email }): GrantTarget => {
+        return { targetType: "user", targetId: id, name: displayName, memberCount: 1, email };
+      }),
+  ];
+  return { targets, failedQuery, isOnlyMember };
+}
+
+/** Who a new session in `accountId` is shared with. It starts as the last choice on this phone. */
+export function useInitialSharing(accountId: string) {
+  const { cacheStorage, queryClient } = useClient();
+  const { targets, failedQuery, isOnlyMember } = useAccountTargets(accountId);
+  const { data: lastChoices } = useQuery({
+    queryKey: QUERY_KEY,
+    queryFn: () => cacheStorage.readValue(CHOICES_FORMAT),
+  });
+  const [editedChoice, setChoice] = useState<SharingChoice>();
+  const choice = editedChoice ?? lastChoices?.[accountId] ?? PRIVATE_CHOICE;
+  const offeredTargets = isOnlyMember ? [] : targets;
+  // A remembered team or member may no longer exist.
+  const selectedTargets =
+    offeredTargets?.filter(({ targetId }) => choice.targetIds.includes(targetId)) ?? [];
+
+  function rememberChoice() {
+    if (!editedChoice) return;
+    const choices = { ...lastChoices, [accountId]: editedChoice };
+    queryClient.setQueryData(QUERY_KEY, choices);
+    void cacheStorage.writeValue(CHOICES_FORMAT, choices);
+  }
+
+  return {
+    targets: offeredTargets,
+    failedQuery,
+    selectedTargets,
+    level: choice.level,
+    /** Whether `grants` does not hold the remembered choice yet. */
+    isRestoring: !offeredTargets && !failedQuery && choice.targetIds.length > 0,
+    grants: selectedTargets.map(({ targetType, targetId }): InitialGrant => ({
+      targetType,
+      targetId,
+      level: choice.level,
+    })),
+    changeChoice: (changes: Partial<SharingChoice>) => setChoice({ ...choice, ...changes }),
+    rememberChoice,
+  };
+}
+
+export type InitialSharing = ReturnType<typeof useInitialSharing>;
