@@ -52,64 +52,68 @@ export function AccountDrawer({ closeAndRun }: { closeAndRun: (action: () => voi
         </Text>
       </View>
       <OfflineBanner detail="Switching is paused." />
-      <ScrollView contentContainerStyle={styles.list}>
-        {accounts.data?.map((account) => {
-          const isCurrent = account.id === accountId;
-          return (
-            <View key={account.id} style={[styles.account, isCurrent && styles.currentAccount]}>
-              <ListRow
-                role="radio"
-                aria-checked={isCurrent}
-                title={account.name}
-                subtitle={describeAccount(account)}
-                leading={<Avatar id={account.id} name={account.name} size={44} initialCount={1} />}
-                trailing={isCurrent && <Icon icon={Check} color="accent" />}
-                isDisabled={isOffline && !isCurrent}
-                onPress={() => closeAndRun(() => void selectAccount(client, account))}
-              />
-            </View>
-          );
-        }) ?? <LoadState query={accounts} skeleton={<ListSkeleton rowCount={2} />} />}
-        {accounts.data && (
-          <Text variant="secondary" color="muted" style={styles.hint}>
-            {accounts.data.length > 1
-              ? "New sessions go to the selected account. Your list still shows sessions from every account."
-              : "To work together, create a company and invite your team, or join theirs with a code."}
-          </Text>
-        )}
-      </ScrollView>
-      <View style={styles.footer}>
-        {isAdmin && (
+      <ScrollView contentContainerStyle={styles.content}>
+        <View style={styles.list}>
+          {accounts.data?.map((account) => {
+            const isCurrent = account.id === accountId;
+            return (
+              <View key={account.id} style={[styles.account, isCurrent && styles.currentAccount]}>
+                <ListRow
+                  role="radio"
+                  aria-checked={isCurrent}
+                  title={account.name}
+                  subtitle={describeAccount(account)}
+                  leading={
+                    <Avatar id={account.id} name={account.name} size={44} initialCount={1} />
+                  }
+                  trailing={isCurrent && <Icon icon={Check} color="accent" />}
+                  isDisabled={isOffline && !isCurrent}
+                  onPress={() => closeAndRun(() => void selectAccount(client, account))}
+                />
+              </View>
+            );
+          }) ?? <LoadState query={accounts} skeleton={<ListSkeleton rowCount={2} />} />}
+          {accounts.data && (
+            <Text variant="secondary" color="muted" style={styles.hint}>
+              {accounts.data.length > 1
+                ? "New sessions go to the selected account. Your list still shows sessions from every account."
+                : "To work together, create a company and invite your team, or join theirs with a code."}
+            </Text>
+          )}
+        </View>
+        <View style={styles.footer}>
+          {isAdmin && (
+            <ListRow
+              icon={UserPlus}
+              title="Invite people"
+              isDisabled={isOffline}
+              onPress={() => closeAndRun(() => navigation.navigate("Invite", { accountId }))}
+            />
+          )}
           <ListRow
-            icon={UserPlus}
-            title="Invite people"
+            icon={Building}
+            title="Create a company"
             isDisabled={isOffline}
-            onPress={() => closeAndRun(() => navigation.navigate("Invite", { accountId }))}
+            onPress={() => closeAndRun(() => void createCompany())}
           />
-        )}
-        <ListRow
-          icon={Building}
-          title="Create a company"
-          isDisabled={isOffline}
-          onPress={() => closeAndRun(() => void createCompany())}
-        />
-        <ListRow
-          icon={LogIn}
-          title="Join an account"
-          isDisabled={isOffline}
-          onPress={() => closeAndRun(() => void promptJoinAccount(client))}
-        />
-        <ListRow
-          icon={Users}
-          title="Account and Teams"
-          onPress={() => closeAndRun(() => navigation.navigate("Account", { accountId }))}
-        />
-        <ListRow
-          icon={Trash}
-          title="Trash"
-          onPress={() => closeAndRun(() => navigation.navigate("Trash"))}
-        />
-      </View>
+          <ListRow
+            icon={LogIn}
+            title="Join an account"
+            isDisabled={isOffline}
+            onPress={() => closeAndRun(() => void promptJoinAccount(client))}
+          />
+          <ListRow
+            icon={Users}
+            title="Account and Teams"
+            onPress={() => closeAndRun(() => navigation.navigate("Account", { accountId }))}
+          />
+          <ListRow
+            icon={Trash}
+            title="Trash"
+            onPress={() => closeAndRun(() => navigation.navigate("Trash"))}
+          />
+        </View>
+      </ScrollView>
     </>
   );
 }
@@ -122,7 +126,8 @@ const useStyles = createStyles(({ colors, radius, spacing }) => ({
     paddingBottom: spacing.lg,
     backgroundColor: colors.header,
   },
-  list: { gap: spacing.xs, padding: spacing.sm },
+  content: { flexGrow: 1 },
+  list: { flexGrow: 1, gap: spacing.xs, padding: spacing.sm },
   account: { overflow: "hidden", borderRadius: radius.card },
   currentAccount: { backgroundColor: colors.selected },
   hint: { padding: spacing.sm },

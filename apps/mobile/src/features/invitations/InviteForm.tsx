@@ -83,6 +83,10 @@ export function InviteForm({ targetName, invite, notice, children }: InviteFormP
     <FormScreen
       title="Invite by email"
       subtitle={targetName}
+      // The keyboard can cover the button below the fields.
+      onSave={submitForm}
+      saveLabel="Send"
+      isSaveDisabled={isOffline || isSubmitting}
       banner={<OfflineBanner detail="Connect to send invitations." />}
     >
       {notice}
@@ -91,7 +95,7 @@ export function InviteForm({ targetName, invite, notice, children }: InviteFormP
         name="addresses"
         label="Email addresses"
         placeholder="name@company.com"
-        hint="Type or paste several, with commas or new lines between them."
+        hint="Separate several with commas or new lines."
         validate={validateAddresses}
         readOnly={isSubmitting}
         multiline

@@ -42,9 +42,9 @@ export function InviteScreen({ route }: StaticScreenProps<{ accountId: string }>
           </View>
         </View>
       )}
-      <Text color="secondary">
-        They become members, and see the sessions shared with the whole account or with their teams.
-        To bring in a client, invite them from one session&apos;s Share screen instead.
+      <Text variant="secondary" color="secondary">
+        Members see the sessions shared with the account or their teams. For a client, invite from
+        one session&apos;s Share screen.
       </Text>
     </InviteForm>
   );

@@ -1,5 +1,4 @@
 import type { StaticScreenProps } from "@react-navigation/native";
-import Eye from "lucide-react-native/icons/eye";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 
@@ -26,7 +25,6 @@ export function InviteToSessionScreen({ route }: StaticScreenProps<{ sessionId: 
       invite={(email) => inviteToSession(client, sessionId, { email, level })}
       notice={
         <Banner
-          icon={Eye}
           message="They'll see this session's whole history: every earlier message, task and file. They won't join your account."
           style={styles.notice}
         />
