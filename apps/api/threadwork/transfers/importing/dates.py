@@ -46,7 +46,9 @@ def build_order_question(texts: Iterable[str]) -> Question | None:
     for text in texts:
         match = _NUMERIC_DATE.match(text)
         first, second = (int(match[1]), int(match[3])) if match else (0, 0)
-        if match and first != second and 1 <= first <= 12 and 1 <= second <= 12:
+        is_ambiguous = first != second and 1 <= first <= 12 and 1 <= second <= 12
+        # "1-2 weeks" starts like a date.
+        if match and is_ambiguous and parse_date(text, order=None, zone=UTC, year=2000):
             first_month, second_month = (f"{date(2000, month, 1):%B}" for month in (first, second))
             options = [
                 Option(DateOrder.MONTH_FIRST, f"{second} {first_month}"),

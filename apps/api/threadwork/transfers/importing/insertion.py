@@ -64,6 +64,8 @@ def insert_plan(task_import: Import, plan: Plan, report_progress: ReportProgress
         if task_import.account_id is not None:
             _share_with_people(write, plan)
         _apply_concurrent_changes(write, staged)
+        for message in rows.messages:
+            message.created_at = timezone.now()
         append_messages(write, rows.messages)
         post_system_message(write, phrase=_describe_import(plan))
         notify_creations(write, _select_notified_tasks(rows.tasks))

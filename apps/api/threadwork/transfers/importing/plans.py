@@ -41,8 +41,9 @@ class Plan:
         for question in self.source.questions:
             if question.answer is None:
                 return f"Answer this first: {question.text}"
-        fields = [column.field for column in self.source.columns if column.examples]
-        if fields and ImportField.TITLE not in (column.field for column in self.source.columns):
+        columns = self.source.columns
+        has_title = any(column.field == ImportField.TITLE for column in columns)
+        if not has_title and any(column.examples for column in columns):
             return "Choose the column that holds the task titles."
         return self.content_error
 

@@ -17,7 +17,7 @@ MESSAGES = {
     "missing_comments": (
         "Trello exports only a board's newest 1,000 actions, so older comments may be missing."
     ),
-    "attachment": "Attachments are kept as links in the description. They may need Trello.",
+    "attachment": "Attachments stay links in the description, and may need a Trello sign-in.",
     "unreadable_date": f"Some dates can't be read. {_KEPT}",
     "assumed_year": "Dates without a year are taken to be this year's.",
     "unreadable_repeat": f"Some repeats can't be read. {_KEPT}",

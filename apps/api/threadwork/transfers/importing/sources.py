@@ -1,5 +1,6 @@
 """The form that every format is mapped to. Values are still the file's text."""
 
+from collections.abc import Mapping
 from dataclasses import dataclass, field
 from typing import NamedTuple
 
@@ -91,5 +92,5 @@ class Source:
         return question.answer
 
 
-def format_details(values: dict[str, str | None]) -> list[str]:
+def format_details(values: Mapping[str, str | None]) -> list[str]:
     return [f"{label}: {value}" for label, value in values.items() if value]

@@ -136,9 +136,8 @@ class TaskPlanner:
         self._attributes["approver_id"] = approver_id
         needs_approval = parse_flag(source.needs_approval)
         if not needs_approval:
-            self._keep_value(
-                "Needs approval", "" if needs_approval is False else source.needs_approval
-            )
+            if needs_approval is None:
+                self._keep_value("Needs approval", source.needs_approval)
             self._keep_value("Approval", source.approval)
             return Approval.NONE
 

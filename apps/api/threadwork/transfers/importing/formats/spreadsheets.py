@@ -11,7 +11,7 @@ from threadwork.transfers.importing.formats.tables import Table, format_row, get
 from threadwork.transfers.importing.reading.documents import Row
 from threadwork.transfers.importing.sources import Column, Person, Source, SourceTask, Subtask
 from threadwork.transfers.importing.text import shorten_line
-from threadwork.transfers.importing.vocabulary import HEADERS
+from threadwork.transfers.importing.vocabulary import HEADERS, get_lookup_key
 from threadwork.transfers.models import ImportField as Field
 from threadwork.transfers.models import ImportFormat
 
@@ -20,6 +20,7 @@ EXAMPLE_SEARCH_ROW_COUNT = 200
 MAX_EXAMPLE_LENGTH = 80
 # Asana's own bookkeeping, which would fill every description.
 _ASANA_IGNORED_HEADERS = ("taskid", "createdat", "lastmodified")
+_TOTAL_KEYS = ("total", "totals", "subtotal", "grandtotal")
 _HEADER_RANKS = {key: rank for rank, key in enumerate(HEADERS)}
 
 
@@ -27,7 +28,7 @@ def map_spreadsheet(table: Table, chosen_fields: dict[int, str], source: Source)
     if table.has_headers("Task ID", "Created At", "Completed At", "Name"):
         source.format = ImportFormat.ASANA
     source.columns = [_build_column(table, index) for index in range(len(table.headers))]
-    _assign_fields(source, chosen_fields)
+    _assign_fields(source, _guess_fields(source, table), chosen_fields)
     # A column without a name or a value only separates others.
     source.columns = [
         column
@@ -41,7 +42,9 @@ def map_spreadsheet(table: Table, chosen_fields: dict[int, str], source: Source)
     tasks, parent_titles = [], []
     for row in table.rows:
         values = {column.field: row.get_cell(column.index) for column in source.columns}
-        if has_visible_character(values.get(Field.TITLE, "")):
+        if _is_total_row(values):
+            source.report.add_entry("unknown_row", format_row(row))
+        elif has_visible_character(values.get(Field.TITLE, "")):
             tasks.append(_build_task(row, values, source.columns))
             parent_titles.append(values.get(Field.PARENT, ""))
         else:
@@ -56,8 +59,9 @@ def _build_column(table: Table, index: int) -> Column:
     return Column(index, name, list(islice(examples, EXAMPLE_COUNT)), Field.EXTRA)
 
 
-def _assign_fields(source: Source, chosen_fields: dict[int, str]) -> None:
-    guessed_fields = _guess_fields(source)
+def _assign_fields(
+    source: Source, guessed_fields: dict[int, Field], chosen_fields: dict[int, str]
+) -> None:
     taken_fields = set(chosen_fields.values()) - set(REPEATABLE_FIELDS)
     for column in source.columns:
         if column.index in chosen_fields:
@@ -66,7 +70,7 @@ def _assign_fields(source: Source, chosen_fields: dict[int, str]) -> None:
             column.field = field
 
 
-def _guess_fields(source: Source) -> dict[int, Field]:
+def _guess_fields(source: Source, table: Table) -> dict[int, Field]:
     keys = {column.index: get_header_key(column.name) for column in source.columns}
     known_columns = [column for column in source.columns if keys[column.index] in HEADERS]
     # A column with values outranks an empty one with a better name.
@@ -85,6 +89,7 @@ def _guess_fields(source: Source) -> dict[int, Field]:
             if _has_words(column)
             and HEADERS.get(keys[column.index]) in (None, Field.DESCRIPTION)
             and not keys[column.index].endswith("id")
+            and _is_mostly_filled(table, column)
         ]
         if free_columns:
             indexes[Field.TITLE] = free_columns[0].index
@@ -96,6 +101,17 @@ def _guess_fields(source: Source) -> dict[int, Field]:
 
 def _has_words(column: Column) -> bool:
     return any(character.isalpha() for example in column.examples for character in example)
+
+
+def _is_mostly_filled(table: Table, column: Column) -> bool:
+    return 2 * sum(bool(row.get_cell(column.index)) for row in table.rows) > len(table.rows)
+
+
+def _is_total_row(values: dict[Field, str]) -> bool:
+    """A sum under the table: it has a name such as "Total", and nothing that a task has."""
+    return get_lookup_key(values.get(Field.TITLE, "")) in _TOTAL_KEYS and not any(
+        values.get(field) for field in (Field.STATUS, Field.ASSIGNEE, Field.DUE, Field.DESCRIPTION)
+    )
 
 
 def _build_task(row: Row, values: dict[Field, str], columns: list[Column]) -> SourceTask:

@@ -11,6 +11,7 @@ from threadwork.transfers.importing.vocabulary import HEADERS, STATUSES, get_loo
 from threadwork.transfers.models import ImportField, QuestionKind
 
 HEADER_SEARCH_ROW_COUNT = 50
+MAX_TITLE_ROW_COUNT = 3
 MAX_QUOTE_LENGTH = 60
 # A hint or unit after a column's name, as in "Due date (dd/mm/yyyy)".
 _HEADER_HINT = re.compile(r"\s*[(\[].*", re.DOTALL)
@@ -50,45 +51,54 @@ def find_table(sheets: list[Sheet], answers: dict[str, str], source: Source) -> 
 
 
 def _choose_sheet(sheets: list[Sheet], answers: dict[str, str], source: Source) -> Sheet:
-    """Until the user answers, the sheet that looks most like a list of tasks."""
+    """The question is already answered if only one sheet looks like a list of tasks."""
     offered_sheets = [sheet for sheet in sheets if not sheet.is_hidden] or sheets
-    chosen = max(
-        offered_sheets, key=lambda sheet: _count_fields(sheet.rows[_find_header_index(sheet.rows)])
-    )
+    field_counts = [
+        _count_fields(sheet.rows[_find_header_index(sheet.rows)]) for sheet in offered_sheets
+    ]
+    index = field_counts.index(max(field_counts))
     if len(offered_sheets) > 1:
         options = [
-            Option(str(index), shorten_line(sheet.name, MAX_QUOTE_LENGTH))
-            for index, sheet in enumerate(offered_sheets)
+            Option(str(option_index), shorten_line(sheet.name, MAX_QUOTE_LENGTH))
+            for option_index, sheet in enumerate(offered_sheets)
         ]
         question = Question(QuestionKind.SHEET, "Which sheet has your tasks?", options)
-        if answer := source.ask_question(question, answers):
-            chosen = offered_sheets[int(answer)]
+        if max(field_counts) > 1 and sum(map(bool, field_counts)) == 1:
+            question.answer = str(index)
+        index = int(source.ask_question(question, answers) or index)
     for sheet in sheets:
-        if sheet is not chosen:
+        if sheet is not offered_sheets[index]:
             source.report.add_entry("other_sheet", sheet.name)
-    return chosen
+    return offered_sheets[index]
 
 
 def _find_header_index(rows: list[Row]) -> int:
-    """The first row that names the most fields, or else the first that is no lone title."""
+    """The first row that names the most fields. The rows above it are a title or notes."""
     first_rows = rows[:HEADER_SEARCH_ROW_COUNT]
     field_counts = [_count_fields(row) for row in first_rows]
     if max(field_counts) > 1:
         return field_counts.index(max(field_counts))
-    if _is_header_certain(rows[0]) and not any(map(_is_header_certain, first_rows[1:4])):
-        return 0
     widths = [sum(map(bool, row.cells)) for row in first_rows]
+    top_rows = rows[: MAX_TITLE_ROW_COUNT + 1]
+    if indexes := [index for index, row in enumerate(top_rows) if _is_header_certain(row)]:
+        return max(indexes, key=widths.__getitem__)
+    # A title has one cell.
     return next(index for index, width in enumerate(widths) if width >= min(2, max(widths)))
 
 
+def _list_fields(row: Row) -> set[ImportField]:
+    """Ignores names such as "Done", which a task's row can also hold."""
+    keys = map(get_header_key, row.cells)
+    return {HEADERS[key] for key in keys if key in HEADERS and key not in STATUSES}
+
+
 def _count_fields(row: Row) -> int:
-    return len({HEADERS.get(get_header_key(cell)) for cell in row.cells} - {None})
+    return len(_list_fields(row))
 
 
 def _is_header_certain(row: Row) -> bool:
-    """One known name can also be a value, such as "Done", unless it names the title."""
-    fields = {HEADERS.get(key) for key in map(get_header_key, row.cells) if key not in STATUSES}
-    return _count_fields(row) > 1 or ImportField.TITLE in fields
+    fields = _list_fields(row)
+    return len(fields) > 1 or ImportField.TITLE in fields
 
 
 def _ask_header(row: Row, answers: dict[str, str], source: Source) -> str | None:

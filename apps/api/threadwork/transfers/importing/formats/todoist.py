@@ -18,7 +18,7 @@ from threadwork.transfers.importing.vocabulary import get_lookup_key
 from threadwork.transfers.models import ImportFormat
 
 # 4 means no priority.
-_PRIORITIES = {"1": "Critical", "2": "High", "3": "Medium", "4": ""}
+_PRIORITIES: dict[float | None, str] = {1: "Critical", 2: "High", 3: "Medium", 4: ""}
 _USER_ID_SUFFIX = re.compile(r" ?\([0-9]+\)$")
 _KNOWN_HEADERS = {
     *("type", "content", "description", "priority", "indent", "author", "responsible"),
@@ -39,7 +39,7 @@ def map_todoist(table: Table, source: Source) -> None:
     section, project_notes = "", []
     for row in table.rows:
         values = {key: row.get_cell(index) for index, key in enumerate(keys)}
-        row_type, content = values["type"].lower(), values["content"]
+        row_type, content = get_lookup_key(values["type"]), values["content"]
         if row_type == "section":
             section = content
             source.sections.append(section)
@@ -47,7 +47,7 @@ def map_todoist(table: Table, source: Source) -> None:
         elif row_type == "task" and has_visible_character(content):
             task = _build_task(row, values, section)
             task.details += _list_other_values(row, table.headers, keys)
-            if families and values["indent"] not in ("", "1"):
+            if families and (_parse_number(values["indent"]) or 1) > 1:
                 families[-1].append(task)
             else:
                 families.append([task])
@@ -85,7 +85,7 @@ def _build_task(row: Row, values: dict[str, str], section: str) -> SourceTask:
         location=f"Row {row.number}",
         title=title,
         description=values.get("description", ""),
-        priority=_PRIORITIES.get(priority, priority),
+        priority=_PRIORITIES.get(_parse_number(priority), priority),
         section=section,
         assignee=Person(responsible) if responsible else None,
         due="" if is_repeating else date or deadline,
@@ -93,6 +93,14 @@ def _build_task(row: Row, values: dict[str, str], section: str) -> SourceTask:
         repeat=date if is_repeating else "",
         details=format_details(details),
     )
+
+
+def _parse_number(text: str) -> float | None:
+    """A spreadsheet program can save 1 as 1.0."""
+    try:
+        return float(text)
+    except ValueError:
+        return None
 
 
 def _split_labels(content: str) -> tuple[str, list[str]]:

@@ -16,8 +16,8 @@ from threadwork.transfers.importing.sources import (
 from threadwork.transfers.models import ImportFormat
 
 MAX_EXPORTED_ACTION_COUNT = 1000
-DEFAULT_CHECKLIST_NAME = "Checklist"
 UNTITLED_CARD_TITLE = "Untitled card"
+_DEFAULT_CHECKLIST_NAMES = ("", "Checklist")
 _COMMENT_ACTION_TYPES = ("commentCard", "copyCommentCard")
 
 
@@ -70,7 +70,9 @@ class CardMapper:
         title = card.name if has_visible_character(card.name) else UNTITLED_CARD_TITLE
         members = [self._get_member(member_id) for member_id in card.id_members or []]
         checklists = self._checklists.pop(card.id, [])
-        checklist_names = [row.name for row in checklists if row.name != DEFAULT_CHECKLIST_NAME]
+        checklist_names = [
+            row.name for row in checklists if row.name not in _DEFAULT_CHECKLIST_NAMES
+        ]
         details = {
             "Other members": ", ".join(member.name for member in members[1:]),
             "Labels": ", ".join(label.name or label.color or "" for label in card.labels or []),

@@ -49,7 +49,7 @@ def _decode_text(data: bytes) -> str:
     if detection["encoding"] is None:
         raise UnreadableFileError(_WRONG_KIND_MESSAGE)
     try:
-        return data.decode(detection["encoding"])
+        return data.decode(detection["encoding"]).replace("\0", "")
     except UnicodeDecodeError:
         message = "Some of this file's characters can't be read. Save it again as CSV UTF-8."
         raise UnreadableFileError(message) from None
