@@ -108,6 +108,8 @@ IMPORT_SHEETS = 100
 IMPORT_ROWS = 120_000
 IMPORT_COLUMNS = 500
 IMPORT_CELLS = 2_000_000
+# The length of one cell. It admits a full list of subtasks.
+IMPORT_CELL_TEXT = 120_000
 # The people or statuses that a preview lists, and the length of each
 IMPORT_MAPPINGS = 200
 IMPORT_VALUE = 200

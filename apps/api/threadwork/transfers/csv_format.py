@@ -43,5 +43,5 @@ def format_subtasks(subtasks: Iterable[tuple[str, bool]]) -> str:
 
 def parse_subtasks(cell: str) -> list[tuple[str, bool]]:
     """Reverse `format_subtasks`. A line without a checkbox is not done."""
-    matches = (_SUBTASK_LINE.match(line.strip()) for line in cell.splitlines())
+    matches = (_SUBTASK_LINE.match(line.strip()) for line in cell.split("\n"))
     return [(match[2], match[1] in ("x", "X")) for match in matches if match and match[2]]

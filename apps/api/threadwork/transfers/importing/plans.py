@@ -24,6 +24,10 @@ from threadwork.transfers.importing.text import shorten_line
 from threadwork.transfers.models import ImportField
 
 DEFAULT_SESSION_NAME = "Imported tasks"
+_TOO_MANY_COMMENTS_MESSAGE = (
+    f"This file has more than {limits.IMPORT_COMMENTS:,} comments, counting those that long "
+    "descriptions need. Split the file and import each part."
+)
 
 
 @dataclass
@@ -77,17 +81,21 @@ def build_plan(
     schedules = ScheduleReader(choose_date_order(source, corrections.answers))
     mappings = Mappings(source, corrections, target)
     content_error = _check_source_counts(source)
-    tasks = [
-        TaskPlanner(
+    tasks, comment_count = [], 0
+    for task in [] if content_error else source.tasks:
+        planner = TaskPlanner(
             task,
             mappings=mappings,
             schedules=schedules,
             report=source.report,
             default_zone=target.zone,
-        ).plan_task()
-        for task in ([] if content_error else source.tasks)
-    ]
-    comment_count = sum(len(task.comments) for task in tasks)
+        )
+        tasks.append(planner.plan_task())
+        # Stopping here also bounds memory, because overlong descriptions become comments.
+        comment_count += len(tasks[-1].comments)
+        if comment_count > limits.IMPORT_COMMENTS:
+            content_error = _TOO_MANY_COMMENTS_MESSAGE
+            break
     names = [target.session_name, corrections.session_name, source.name, PurePath(file_name).stem]
     name = next((name for name in names if has_visible_character(name or "")), None)
     return Plan(
@@ -96,8 +104,7 @@ def build_plan(
         tasks=tasks,
         session_name=shorten_line(name or DEFAULT_SESSION_NAME, limits.SESSION_NAME),
         session_description=_plan_session_description(source, target),
-        content_error=content_error
-        or _check_count(comment_count, limits.IMPORT_COMMENTS, "comments"),
+        content_error=content_error,
     )
 
 

@@ -13,6 +13,7 @@ from threadwork.sessions.models import Session
 from threadwork.transfers.importing.reading import reader_process
 from threadwork.transfers.importing.reading.documents import UnreadableFileError
 from threadwork.transfers.importing.reading.files import read_document
+from threadwork.transfers.importing.reading.workbooks import COMPOUND_FILE_SIGNATURE
 from threadwork.transfers.models import Import
 from threadwork.transfers.tests.import_helpers import build_workbook, upload_file
 
@@ -73,6 +74,12 @@ def test_merged_cell_belongs_to_each_of_its_rows():
     assert read_cells(build_workbook({"Plan": rows}, sheet_suffix=merge))[1] == ["Print", "Signs"]
 
 
+def test_error_cell_keeps_its_text():
+    rows = '<row><c t="e"><v>#N/A</v></c></row>'
+
+    assert read_cells(build_workbook({"Plan": rows})) == [["#N/A"]]
+
+
 def test_escaped_formula_loses_its_apostrophe():
     assert read_cells(b"'=1+1,''=2,'tis") == [["=1+1", "'=2", "'tis"]]
 
@@ -93,6 +100,11 @@ UNREADABLE_FILES = {
     "archive": (build_archive("Notes"), "isn't an Excel workbook"),
     "truncated workbook": (build_workbook({"Plan": ROWS})[:300], "damaged"),
     "encrypted archive": (build_encrypted_archive(), "password"),
+    "encrypted workbook": (
+        COMPOUND_FILE_SIGNATURE + bytes(512) + "EncryptedPackage".encode("utf-16-le"),
+        "password",
+    ),
+    "overlong cell": (b"Task\n" + b"a" * (limits.IMPORT_CELL_TEXT + 1), "Row 2 has a cell"),
     "too many columns": (b"a," * limits.IMPORT_COLUMNS + b"a", "columns"),
 }
 
@@ -110,7 +122,7 @@ def test_size_limit_applies_after_decompression():
         read_document(build_archive(b" " * (limits.IMPORT_BYTES + 1)))
 
 
-def test_workbook_with_a_cell_in_the_far_corner_ends_only_the_child_process():
+def test_workbook_with_a_cell_in_the_far_corner_is_too_large():
     rows = '<row r="1"><c r="A1"><v>1</v></c></row>'
     rows += '<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>'
 
@@ -132,8 +144,10 @@ def test_reader_that_exceeds_its_timeout_is_ended(monkeypatch):
         ("", "This file is empty."),
         ("Task,Due\n", "This file has no tasks."),
         ("Task\n" + "One\n" * (limits.IMPORT_TASKS + 1), "This file has 20,001 tasks"),
+        ("Task,Subtasks" + ('\nOne,"' + "a\n" * 1000 + '"') * 101, "The column “Subtasks”"),
+        ("TYPE,CONTENT,INDENT\ntask,Pay" + "\nnote,Hi" * 5001, "This file has more than 5,000"),
     ],
-    ids=["empty", "only a header", "too many tasks"],
+    ids=["empty", "only a header", "too many tasks", "too many subtasks", "too many comments"],
 )
 def test_rejected_upload_creates_nothing(content, message):
     response = upload_file(create_client(factories.UserFactory()), None, content)

@@ -8,7 +8,7 @@ from threadwork.transfers.csv_format import parse_subtasks
 from threadwork.transfers.importing.corrections import REPEATABLE_FIELDS
 from threadwork.transfers.importing.formats.subtasks import nest_subtasks
 from threadwork.transfers.importing.formats.tables import Table, format_row, get_header_key
-from threadwork.transfers.importing.reading.documents import Row
+from threadwork.transfers.importing.reading.documents import Row, UnreadableFileError
 from threadwork.transfers.importing.sources import Column, Person, Source, SourceTask, Subtask
 from threadwork.transfers.importing.text import shorten_line
 from threadwork.transfers.importing.vocabulary import HEADERS, get_lookup_key
@@ -38,6 +38,8 @@ def map_spreadsheet(table: Table, chosen_fields: dict[int, str], source: Source)
     for column in source.columns:
         if column.field == Field.IGNORE:
             source.report.add_entry("ignored_column", column.name)
+        elif column.field == Field.SUBTASKS:
+            _check_subtask_lines(table, column)
 
     tasks, parent_titles = [], []
     for row in table.rows:
@@ -52,10 +54,19 @@ def map_spreadsheet(table: Table, chosen_fields: dict[int, str], source: Source)
     source.tasks = nest_subtasks(tasks, parent_titles, source.report)
 
 
+def _check_subtask_lines(table: Table, column: Column) -> None:
+    """Before the cells are split, because a parsed line takes far more memory than its text."""
+    if sum(row.get_cell(column.index).count("\n") for row in table.rows) > limits.IMPORT_SUBTASKS:
+        raise UnreadableFileError(
+            f"The column “{column.name}” has more than {limits.IMPORT_SUBTASKS:,} subtasks. "
+            "Split the file and import each part."
+        )
+
+
 def _build_column(table: Table, index: int) -> Column:
     cells = (row.get_cell(index) for row in table.rows[:EXAMPLE_SEARCH_ROW_COUNT])
     examples = dict.fromkeys(shorten_line(cell, MAX_EXAMPLE_LENGTH) for cell in cells if cell)
-    name = shorten_line(table.headers[index], limits.IMPORT_VALUE) or f"Column {index + 1}"
+    name = table.headers[index] or f"Column {index + 1}"
     return Column(index, name, list(islice(examples, EXAMPLE_COUNT)), Field.EXTRA)
 
 

@@ -12,6 +12,8 @@ from threadwork.transfers.models import ImportField, QuestionKind
 
 HEADER_SEARCH_ROW_COUNT = 50
 MAX_TITLE_ROW_COUNT = 3
+# A header is repeated in the description of each task.
+MAX_HEADER_LENGTH = 80
 MAX_QUOTE_LENGTH = 60
 # A hint or unit after a column's name, as in "Due date (dd/mm/yyyy)".
 _HEADER_HINT = re.compile(r"\s*[(\[].*", re.DOTALL)
@@ -47,7 +49,8 @@ def find_table(sheets: list[Sheet], answers: dict[str, str], source: Source) -> 
     if len(headers) > 1:
         data_rows = [row for row in data_rows if row.cells != headers]
     column_count = max((len(row.cells) for row in data_rows), default=0)
-    return Table(headers + [""] * (column_count - len(headers)), data_rows)
+    names = [shorten_line(header, MAX_HEADER_LENGTH) for header in headers]
+    return Table(names + [""] * (column_count - len(names)), data_rows)
 
 
 def _choose_sheet(sheets: list[Sheet], answers: dict[str, str], source: Source) -> Sheet:

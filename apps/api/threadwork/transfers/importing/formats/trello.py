@@ -3,6 +3,7 @@
 from collections import defaultdict
 from typing import Protocol
 
+from threadwork.core import limits
 from threadwork.core.text import has_visible_character
 from threadwork.transfers.importing.formats.subtasks import add_subtask
 from threadwork.transfers.importing.reading import trello_board as trello
@@ -13,6 +14,7 @@ from threadwork.transfers.importing.sources import (
     SourceTask,
     format_details,
 )
+from threadwork.transfers.importing.text import shorten_line
 from threadwork.transfers.models import ImportFormat
 
 MAX_EXPORTED_ACTION_COUNT = 1000
@@ -40,7 +42,7 @@ def map_trello(board: trello.Board, source: Source) -> None:
         if card.closed or (board_list and board_list.closed):
             source.report.add_entry("archived", card.name)
         else:
-            source.tasks.append(mapper.map_card(card, board_list.name if board_list else ""))
+            source.tasks.append(mapper.map_card(card))
 
 
 class CardMapper:
@@ -52,9 +54,12 @@ class CardMapper:
         self._checklists: dict[str, list[trello.Checklist]] = defaultdict(list)
         self._names = {member.id: _get_name(member) for member in board.members or []}
         fields = board.custom_fields or []
-        self._field_names = {field.id: field.name for field in fields}
+        self._list_names = {row.id: _shorten_name(row.name) for row in board.lists}
+        self._field_names = {field.id: _shorten_name(field.name) for field in fields}
         self._options = {
-            option.id: option.value for field in fields for option in field.options or []
+            option.id: _shorten_name(_format_field_value(option.value))
+            for field in fields
+            for option in field.options or []
         }
         for checklist in sorted(board.checklists or [], key=_get_position):
             self._checklists[checklist.id_card].append(checklist)
@@ -66,7 +71,7 @@ class CardMapper:
                 comment = Comment(data.text, _get_name(author), action.date)
                 self._comments[data.card.id].append(comment)
 
-    def map_card(self, card: trello.Card, list_name: str) -> SourceTask:
+    def map_card(self, card: trello.Card) -> SourceTask:
         title = card.name if has_visible_character(card.name) else UNTITLED_CARD_TITLE
         members = [self._get_member(member_id) for member_id in card.id_members or []]
         checklists = self._checklists.pop(card.id, [])
@@ -84,7 +89,7 @@ class CardMapper:
             location=f"“{title[:60]}”",
             title=title,
             description=(card.desc or "").strip(),
-            status=list_name.strip(),
+            status=self._list_names.get(card.id_list, ""),
             completed="Yes" if card.due_complete else "",
             assignee=members[0] if members else None,
             due=card.due or "",
@@ -116,10 +121,8 @@ class CardMapper:
     def _list_field_values(self, card: trello.Card) -> list[str]:
         lines = []
         for item in card.custom_field_items or []:
-            if value := item.value or self._options.get(item.id_value or ""):
-                name = self._field_names.get(item.id_custom_field, "Field")
-                text = value.text or value.number or value.date or value.checked
-                lines.append(f"{name}: {text or ''}".replace("\0", ""))
+            if text := _format_field_value(item.value) or self._options.get(item.id_value or ""):
+                lines.append(f"{self._field_names.get(item.id_custom_field, 'Field')}: {text}")
         return lines
 
 
@@ -128,4 +131,13 @@ def _get_position(row: Positioned) -> float:
 
 
 def _get_name(member: trello.Member) -> str:
-    return (member.full_name or member.username or "").strip()
+    return _shorten_name(member.full_name or member.username or "")
+
+
+def _shorten_name(name: str) -> str:
+    """For a name that the export stores once, and that any number of cards can repeat."""
+    return shorten_line(name, limits.IMPORT_VALUE)
+
+
+def _format_field_value(value: trello.FieldValue | None) -> str:
+    return str(value.text or value.number or value.date or value.checked or "") if value else ""

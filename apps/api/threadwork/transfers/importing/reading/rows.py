@@ -3,6 +3,8 @@
 from collections.abc import Iterable, Sequence
 from datetime import datetime, time
 
+from python_calamine import CellError
+
 from threadwork.core import limits
 from threadwork.transfers.csv_format import unescape_cell
 from threadwork.transfers.importing.reading.documents import Row, UnreadableFileError
@@ -14,11 +16,13 @@ TOO_LARGE_MESSAGE = (
 
 
 class RowCollector:
-    """Counts rows and cells across the sheets of one file."""
+    """Counts rows, cells and text across the sheets of one file."""
 
     def __init__(self) -> None:
         self._row_count = 0
         self._cell_count = 0
+        # A workbook stores a repeated text once, so this can exceed the size of the file.
+        self._text_length = 0
 
     def collect_rows(self, records: Iterable[Sequence[object]]) -> list[Row]:
         rows = []
@@ -37,9 +41,18 @@ class RowCollector:
                 f"Row {row.number} has more than {limits.IMPORT_COLUMNS} columns. "
                 "Remove the ones that you don't need."
             )
+        if max(map(len, row.cells)) > limits.IMPORT_CELL_TEXT:
+            raise UnreadableFileError(
+                f"Row {row.number} has a cell of more than {limits.IMPORT_CELL_TEXT:,} characters."
+            )
         self._row_count += 1
+        self._text_length += sum(map(len, row.cells))
         self._cell_count += len(row.cells)
-        if self._row_count > limits.IMPORT_ROWS or self._cell_count > limits.IMPORT_CELLS:
+        if (
+            self._row_count > limits.IMPORT_ROWS
+            or self._cell_count > limits.IMPORT_CELLS
+            or self._text_length > limits.IMPORT_BYTES
+        ):
             raise UnreadableFileError(TOO_LARGE_MESSAGE)
 
 
@@ -48,6 +61,8 @@ def _format_cell(value: object) -> str:
         case str():
             text = value.replace("\0", "").replace("\r\n", "\n").replace("\r", "\n")
             return unescape_cell(text.strip()).strip()
+        case CellError():
+            return value.value
         case bool():
             return "Yes" if value else "No"
         case float():

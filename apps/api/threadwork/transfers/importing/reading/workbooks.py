@@ -12,6 +12,8 @@ from threadwork.transfers.importing.reading.rows import TOO_LARGE_MESSAGE, RowCo
 ZIP_SIGNATURE = b"PK\x03\x04"
 # The container of an .xls, and of an .xlsx with a password.
 COMPOUND_FILE_SIGNATURE = b"\xd0\xcf\x11\xe0"
+# For such a file, `from_filelike` raises no PasswordError, only that the format is unknown.
+_ENCRYPTED_STREAM_NAME = "EncryptedPackage".encode("utf-16-le")
 _ZIP_ENCRYPTION_FLAG = 0x1
 _PASSWORD_MESSAGE = "This file has a password. Save a copy without one, and import that."  # noqa: S105
 
@@ -20,14 +22,14 @@ def read_workbook(data: bytes) -> list[Sheet]:
     try:
         if data.startswith(ZIP_SIGNATURE):
             _check_archive(data)
+        elif _ENCRYPTED_STREAM_NAME in data:
+            raise UnreadableFileError(_PASSWORD_MESSAGE)
         with calamine.CalamineWorkbook.from_filelike(BytesIO(data)) as workbook:
             return _read_sheets(workbook)
-    except calamine.PasswordError:
-        raise UnreadableFileError(_PASSWORD_MESSAGE) from None
     except (calamine.CalamineError, BadZipFile):
         raise UnreadableFileError(
-            "This isn't an Excel workbook, or it is damaged. If it is a ZIP archive, unpack it "
-            "first. Otherwise save it again as .xlsx or CSV."
+            "This isn't an Excel workbook, or it is damaged or protected. If it is a ZIP archive, "
+            "unpack it first. Otherwise save it again as .xlsx or CSV."
         ) from None
 
 
@@ -53,11 +55,11 @@ def _read_sheets(workbook: calamine.CalamineWorkbook) -> list[Sheet]:
     for index, metadata in enumerate(workbook.sheets_metadata):
         if metadata.typ != calamine.SheetTypeEnum.WorkSheet:
             continue
-        sheet = workbook.get_sheet_by_index(index, load_merged_cells=True, load_hyperlinks=True)
+        sheet = _load_sheet(workbook, index)
         # `to_python` allocates every cell from A1 to the last one that is used.
         if sheet.end and (sheet.end[0] + 1) * (sheet.end[1] + 1) > 10 * limits.IMPORT_CELLS:
             raise UnreadableFileError(TOO_LARGE_MESSAGE)
-        values: list[list[Any]] = sheet.to_python(skip_empty_area=False)
+        values: list[list[Any]] = sheet.to_python(skip_empty_area=False, preserve_errors=True)
         with suppress(calamine.MergedCellsNotSupported):
             _fill_merged_cells(sheet, values)
         rows = collector.collect_rows(values)
@@ -66,6 +68,16 @@ def _read_sheets(workbook: calamine.CalamineWorkbook) -> list[Sheet]:
         is_hidden = metadata.visible != calamine.SheetVisibleEnum.Visible
         sheets.append(Sheet(metadata.name.replace("\0", ""), rows, is_hidden))
     return sheets
+
+
+def _load_sheet(workbook: calamine.CalamineWorkbook, index: int) -> calamine.CalamineSheet:
+    try:
+        return workbook.get_sheet_by_index(index, load_merged_cells=True, load_hyperlinks=True)
+    except calamine.CalamineError:
+        raise UnreadableFileError(
+            f"The sheet “{workbook.sheet_names[index]}” is damaged or too large to read. "
+            "Save the sheet with your tasks as CSV, and import that."
+        ) from None
 
 
 def _fill_merged_cells(sheet: calamine.CalamineSheet, values: list[list[Any]]) -> None:
