@@ -6049,6 +6049,9 @@ components:
           format: date-time
         refDeleted:
           type: boolean
+        isSummary:
+          type: boolean
+          description: Whether it counts several tasks, of which `refId` is the first.
         headline:
           type: array
           items:
@@ -6065,6 +6068,7 @@ components:
       - createdAt
       - headline
       - id
+      - isSummary
       - kind
       - occurrenceDate
       - preview
@@ -9354,11 +9358,14 @@ x-limits:
   importRows: 120000
   importColumns: 500
   importCells: 2000000
+  importCellText: 120000
   importMappings: 200
   importValue: 200
   importReportExamples: 20
   importPreviews: 5
   importPreviewHours: 24
+  activeImports: 3
+  importDays: 30
   fileBytes: 52428800
   importBytes: 52428800
   avatarBytes: 10485760

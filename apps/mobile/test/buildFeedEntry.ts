@@ -12,6 +12,7 @@ export function buildFeedEntry(fields = {}) {
     refKind: "message",
     refId: MENTION_MESSAGE_ID,
     refDeleted: false,
+    isSummary: false,
     headline: [
       { text: "Ben", isEmphasized: true },
       { text: " mentioned you", isEmphasized: false },

@@ -145,6 +145,10 @@ class Notification(BaseModel):
         self.summary_ids = task_ids if len(task_ids) > 1 else None
 
     @property
+    def is_summary(self) -> bool:
+        return bool(self.summary_ids)
+
+    @property
     def session_name(self) -> str:
         """In a direct session the actor is the other user, after whom the session is named."""
         if self.kind == NotificationKind.ACCESS_DENIED:

@@ -114,6 +114,10 @@ class FeedEntrySerializer(CamelCaseSerializer):
     read = serializers.BooleanField(source="notification.read")
     created_at = TimestampField(source="notification.created_at")
     ref_deleted = serializers.BooleanField()
+    is_summary = serializers.BooleanField(
+        source="notification.is_summary",
+        help_text="Whether it counts several tasks, of which `refId` is the first.",
+    )
     headline = TextSpanSerializer(many=True)
     preview = serializers.CharField(help_text="One line about the item's current state.")
     should_push = serializers.BooleanField(

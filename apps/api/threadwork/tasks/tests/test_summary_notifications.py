@@ -40,6 +40,15 @@ def test_assignment_across_sessions_is_one_summary(session, user):
     assert fetch_feed(user)[0]["preview"] == "Copy and 2 more"
 
 
+@pytest.mark.parametrize(("task_count", "expected"), [(1, False), (2, True)])
+def test_feed_entry_is_a_summary_only_for_several_tasks(session, user, task_count, expected):
+    tasks = TaskFactory.create_batch(task_count, session=session)
+
+    update_tasks(session.owner, tasks, assigneeId=user.id)
+
+    assert fetch_feed(user)[0]["isSummary"] is expected
+
+
 @pytest.mark.parametrize(
     ("fields", "expected"),
     [

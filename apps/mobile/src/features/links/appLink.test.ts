@@ -14,6 +14,12 @@ describe("parseAppLink", () => {
     },
   );
 
+  test("reads a built link to a session's tasks", () => {
+    const destination = { sessionId, view: "tasks" };
+
+    expect(parseAppLink(buildAppUrl(serverUrl, destination))).toEqual({ destination, serverUrl });
+  });
+
   test.each([
     `${serverUrl}/s/${sessionId}`,
     ` ${serverUrl}/s/${sessionId}/ `,

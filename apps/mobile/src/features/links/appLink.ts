@@ -14,6 +14,8 @@ type LinkKind = (typeof LINK_KINDS)[number];
 
 export interface Destination {
   sessionId: string;
+  /** The session's view, for a destination without `item`. */
+  view?: "tasks";
   /** `occurrenceDate` selects one occurrence of a repeating event. */
   item?: { kind: LinkKind; id: string; occurrenceDate?: string };
 }
@@ -36,7 +38,7 @@ function parseDestination(path: string, query: URLSearchParams): Destination | n
   const sessionId = path.replace(/\/$/, "").toLowerCase();
   if (!UUID_PATTERN.test(sessionId)) return null;
   const kind = LINK_KINDS.find((name) => query.has(name));
-  if (!kind) return { sessionId };
+  if (!kind) return query.get("view") === "tasks" ? { sessionId, view: "tasks" } : { sessionId };
   const id = query.get(kind)?.toLowerCase() ?? "";
   if (!UUID_PATTERN.test(id)) return null;
   const occurrenceDate = DATE_PATTERN.exec(query.get("date") ?? "")?.[0];
@@ -69,8 +71,9 @@ export function parseAppLink(url: string): AppLink | undefined {
   return serverUrl ? { ...target, serverUrl } : { destination: null };
 }
 
-export function buildAppUrl(serverUrl: string, { sessionId, item }: Destination): string {
+export function buildAppUrl(serverUrl: string, { sessionId, view, item }: Destination): string {
   const query = new URLSearchParams({ ...(item && { [item.kind]: item.id }), server: serverUrl });
+  if (view) query.set("view", view);
   if (item?.occurrenceDate) query.set("date", item.occurrenceDate);
   return `${APP_SCHEME}://s/${sessionId}?${query}`;
 }

@@ -39,3 +39,11 @@ test("a message switches the open session to its chat", () => {
   const params = { sessionId, view: "chat", messageId: "item" };
   expect(routes).toEqual([tabsRoute, { ...sessionRoute, params }]);
 });
+
+test("a link with a view switches the open session to it", () => {
+  const chatRoute = { ...sessionRoute, params: { sessionId, view: "chat" } };
+
+  const routes = buildLinkRoutes([tabsRoute, chatRoute], { sessionId, view: "tasks" });
+
+  expect(routes).toEqual([tabsRoute, sessionRoute]);
+});

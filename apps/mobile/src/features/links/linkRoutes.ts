@@ -8,8 +8,8 @@ interface Route {
 }
 
 /** The screen that shows `destination`, with its parameters. */
-export function getDestinationRoute({ sessionId, item }: Destination): Route {
-  if (!item) return { name: "Session", params: { sessionId } };
+export function getDestinationRoute({ sessionId, view, item }: Destination): Route {
+  if (!item) return { name: "Session", params: { sessionId, ...(view && { view }) } };
   switch (item.kind) {
     case "message":
       return { name: "Session", params: { sessionId, view: "chat", messageId: item.id } };
@@ -44,9 +44,9 @@ export function buildLinkRoutes(openRoutes: Route[], destination: Destination): 
     openRoutes.find((open) => matchesRoute(open, route)) ?? route;
   const tabsRoute = reuseRoute({ name: "Home" });
   const sessionRoute = reuseRoute(getDestinationRoute({ sessionId: destination.sessionId }));
-  if (!destination.item) return [tabsRoute, sessionRoute];
+  if (!destination.item && !destination.view) return [tabsRoute, sessionRoute];
   const itemRoute = getDestinationRoute(destination);
-  return destination.item.kind === "message"
+  return itemRoute.name === "Session"
     ? [tabsRoute, { ...sessionRoute, params: itemRoute.params }]
     : [tabsRoute, sessionRoute, reuseRoute(itemRoute)];
 }

@@ -30,6 +30,12 @@ test.each([
   expect(getEntryDestination(buildFeedEntry(fields)).item).toEqual(expectedItem);
 });
 
+test("an assignment of several tasks leads to the session's tasks", () => {
+  const entry = buildFeedEntry({ kind: "assigned", refKind: "task", isSummary: true });
+
+  expect(getEntryDestination(entry)).toEqual({ sessionId: entry.sessionId, view: "tasks" });
+});
+
 test.each([
   ["message", "Ship it today"],
   ["task", "Ship it **today**"],

@@ -27,6 +27,8 @@ export function getEntryDestination(entry: FeedEntry): Destination {
   const { sessionId, refKind, refId } = entry;
   // `new_messages` refers to the newest message, and the session opens at the first unread one.
   if (!refKind || !refId || entry.refDeleted || entry.kind === "new_messages") return { sessionId };
+  // An import can assign hundreds of tasks, of which the first says little.
+  if (entry.isSummary && entry.kind === "assigned") return { sessionId, view: "tasks" };
   const kind = refKind === "access_request" ? "request" : refKind;
   const occurrenceDate = entry.occurrenceDate ?? undefined;
   return isLinkKind(kind)

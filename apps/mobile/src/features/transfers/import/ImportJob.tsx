@@ -85,7 +85,7 @@ function FinishedJob({ taskImport }: ImportJobProps) {
         <FileSummary taskImport={taskImport} />
         <ImportReport title="Skipped or changed" entries={report} />
       </ScrollView>
-      <ScreenFooter>
+      <ScreenFooter hasDivider>
         <Button label="Open tasks" onPress={openTasks} />
         <Button
           label="Undo import"

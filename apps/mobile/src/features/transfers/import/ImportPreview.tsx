@@ -3,6 +3,7 @@ import { useState } from "react";
 
 import { useIsOffline } from "../../../client/hooks/useClient";
 import { confirmImport, type TaskImport } from "../../../client/mutations/imports";
+import { COMPACT_FONT_SCALE } from "../../../theme/tokens";
 import { Button } from "../../../ui/Button";
 import { IconButton } from "../../../ui/IconButton";
 import { OfflineBanner } from "../../../ui/OfflineBanner";
@@ -84,9 +85,15 @@ export function ImportPreview({ saved, onChooseFile }: ImportPreviewProps) {
       />
       {/* The button appears where the upload's Cancel was. */}
       <TapGuard layoutKey={preview.id}>
-        <ScreenFooter>
+        <ScreenFooter hasDivider>
           {preview.blocker !== null && (
-            <Text role="status" variant="secondary" color="muted" align="center">
+            <Text
+              role="status"
+              variant="secondary"
+              color="muted"
+              align="center"
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            >
               {preview.blocker}
             </Text>
           )}

@@ -23,14 +23,7 @@ import { useImportUpload, type Upload } from "./useImportUpload";
 function UploadStatus({ upload }: { upload: Upload }) {
   const { name, sizeBytes } = upload.file;
   if (upload.status === "failed") {
-    return (
-      <EmptyState
-        icon={FileX}
-        tone="danger"
-        title={`“${isolateName(name)}” ${upload.isRetryable ? "wasn't sent" : "can't be imported"}`}
-        message={upload.message}
-      />
-    );
+    return <EmptyState icon={FileX} tone="danger" title={name} message={upload.message} />;
   }
   return (
     <ImportProgress
@@ -65,7 +58,7 @@ export function ImportStart({ sessionId, onOpenImport }: ImportStartProps) {
           <RecentImports sessionId={sessionId} onOpen={onOpenImport} />
         </ScrollView>
       )}
-      <ScreenFooter>
+      <ScreenFooter hasDivider={!upload}>
         {canRetry && (
           <Button
             label="Retry"

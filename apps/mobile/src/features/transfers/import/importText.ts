@@ -1,6 +1,8 @@
 import type { TaskImport } from "../../../client/mutations/imports";
 import { isolateName } from "../../../lib/text";
 
+const NO_BREAK_SPACE = "\u00a0";
+
 export const IMPORT_TITLE = "Import tasks";
 
 /** `pluralize` with digit grouping: "5,000 tasks". */
@@ -18,8 +20,9 @@ export function describeCounts(counts: TaskImport["counts"]): string {
     counts.comments > 0 && formatCount(counts.comments, "comment"),
     counts.skipped > 0 && `${counts.skipped.toLocaleString()} skipped`,
   ]
-    .filter(Boolean)
-    .join(" · ");
+    .filter((phrase) => phrase !== false)
+    .map((phrase) => phrase.replace(" ", NO_BREAK_SPACE))
+    .join(`${NO_BREAK_SPACE}· `);
 }
 
 export function describeState({ state, counts }: Pick<TaskImport, "state" | "counts">): string {

@@ -18,7 +18,7 @@ interface Source {
 export const SOURCES: Record<TaskImport["format"], Source> = {
   trello: {
     name: "Trello",
-    instructions: "Board menu › Print, export, and share › Export as JSON",
+    instructions: "Board menu › Print, export, and share › JSON",
     icon: SquareKanban,
     tone: "accent",
   },
