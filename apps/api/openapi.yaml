@@ -1997,6 +1997,27 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /me/export:
+    get:
+      operationId: exportMyData
+      tags:
+      - me
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/zip:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /me/invitations:
     get:
       operationId: listMyInvitations
@@ -3263,6 +3284,47 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Event'
+          description: ''
+        4XX:
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sessions/{sessionId}/export:
+    get:
+      operationId: exportSession
+      parameters:
+      - in: query
+        name: format
+        schema:
+          enum:
+          - csv
+          - zip
+          type: string
+          default: csv
+          minLength: 1
+      - in: path
+        name: sessionId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - sessions
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            text/csv:
+              schema:
+                type: string
+                format: binary
+            application/zip:
+              schema:
+                type: string
+                format: binary
           description: ''
         4XX:
           description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'

@@ -130,6 +130,7 @@ RATE_LIMITS = {
     "access_request": (20, 3600),
     "join_account": (20, 3600),
     "duplicate_session": (60, 3600),
+    "export": (60, 3600),
     # Per feed address.
     "calendar_feed": (120, 3600),
 }
@@ -145,7 +146,15 @@ FILE_UPLOAD_HANDLERS = [
     "threadwork.core.upload_handlers.CleanupUploadHandler",
 ]
 # Path patterns whose response is streamed. See config/http.py.
-DOWNLOAD_PATHS = [r"/files/[^/]+(/thumbnail)?", r"/users/[^/]+/avatar"]
+DOWNLOAD_PATHS = [
+    r"/files/[^/]+(/thumbnail)?",
+    r"/users/[^/]+/avatar",
+    r"/sessions/[^/]+/export",
+    r"/me/export",
+]
+# Exports that a process sends at a time, in all and to one user.
+EXPORT_COUNT = 6
+USER_EXPORT_COUNT = 2
 # Downloads that a process authorizes at a time, each with a thread and a database connection.
 DOWNLOAD_VIEW_COUNT = max(1, DATABASE_POOL_SIZE // 2)
 # "METHOD path" pattern: threads per process. A request runs in the first pool that matches. The

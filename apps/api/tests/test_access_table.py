@@ -228,6 +228,8 @@ ROUTES = {
     "markAllNotificationsRead": SIGNED_IN,
     "getDevice": SIGNED_IN,
     "updateDevice": SIGNED_IN,
+    "exportSession": READ,
+    "exportMyData": SIGNED_IN,
     "getCalendarFeed": SIGNED_IN,
     "createCalendarFeed": SIGNED_IN,
     "deleteCalendarFeed": SIGNED_IN,

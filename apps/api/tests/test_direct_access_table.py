@@ -16,6 +16,7 @@ PARTICIPANT_OUTCOMES = {
     "getSession": OK,
     "getChanges": OK,
     "listPeople": OK,
+    "exportSession": OK,
     "listMessages": OK,
     "sendMessage": OK,
     "addReaction": OK,

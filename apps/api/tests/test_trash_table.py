@@ -96,6 +96,9 @@ READS = {
     "listMyReminders": [],
     "getDevice": [],
     "getCalendarFeed": [],
+    # The tests of `transfers` read the streams.
+    "exportSession": SESSION,
+    "exportMyData": [],
 }
 # The one read that exists to show the trash.
 TRASH_READ = "listTrash"

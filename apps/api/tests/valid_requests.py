@@ -115,7 +115,8 @@ def send_request(client, scenario, operation_id, data):
         response = send(path, data, format="multipart" if operation.is_multipart else "json")
     else:
         response = send(path, query_params=data)
-    if response.streaming:
-        # Reading the stream closes its file.
+    # Reading a download closes its file. An export, which has no length, has opened nothing yet,
+    # and is written in a thread that cannot see the test's transaction.
+    if response.streaming and response.has_header("Content-Length"):
         read_body(response)
     return response

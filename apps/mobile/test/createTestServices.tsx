@@ -49,6 +49,7 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
     },
     downloads: {
       downloadFile: jest.fn(async ({ name, mime }) => buildLocalFile({ name, mime })),
+      downloadExport: jest.fn(async ({ name, mime }) => buildLocalFile({ name, mime })),
       shareFile: mockAsyncCommand(),
       clearSessionCache: mockAsyncCommand(),
       clearAllCaches: mockAsyncCommand(),

@@ -1,7 +1,13 @@
 import axios from "axios";
 
+import { toApiError } from "../../src/api/errors";
 import { sanitizeFileName } from "../../src/platform/fileNames";
-import type { DownloadRequest, Downloads, LocalFile } from "../../src/platform/types";
+import type {
+  DownloadRequest,
+  Downloads,
+  ExportRequest,
+  LocalFile,
+} from "../../src/platform/types";
 import { toLocalFile } from "./blobs";
 
 const filesByPath = new Map<string, LocalFile>();
@@ -22,6 +28,24 @@ async function downloadFile(request: DownloadRequest): Promise<LocalFile> {
   return file;
 }
 
+async function downloadExport(request: ExportRequest): Promise<LocalFile> {
+  const path = [request.userId, request.sessionId ?? "me", "export"].join("/");
+  await removeFiles(path);
+  try {
+    const { data } = await axios.get<Blob>(request.url, {
+      headers: { Authorization: `Bearer ${request.token}` },
+      responseType: "blob",
+      signal: request.signal,
+      onDownloadProgress: ({ loaded }) => request.onBytesReceived(loaded),
+    });
+    const file = toLocalFile(data, request.name);
+    filesByPath.set(path, file);
+    return file;
+  } catch (error) {
+    throw toApiError(error);
+  }
+}
+
 async function removeFiles(pathPrefix: string): Promise<void> {
   for (const [path, file] of filesByPath) {
     if (!path.startsWith(pathPrefix)) continue;
@@ -32,6 +56,7 @@ async function removeFiles(pathPrefix: string): Promise<void> {
 
 export const fakeDownloads: Downloads = {
   downloadFile,
+  downloadExport,
   async shareFile({ uri, name }) {
     const anchor = document.createElement("a");
     anchor.href = uri;

@@ -81,6 +81,8 @@ const STACK_CASES = [
   { name: "Task", params: { sessionId, taskId: task.id }, text: "Numbers attached" },
   { name: "Sections", params: { sessionId }, text: "Website" },
   { name: "Import", params: { sessionId }, text: "Choose a file" },
+  { name: "ExportSession", params: { sessionId }, text: "Complete archive" },
+  { name: "ExportMyData", text: "In the archive" },
   { name: "Trash", params: { sessionId }, text: "Order lanyards" },
 ];
 

@@ -127,9 +127,23 @@ export interface DownloadRequest extends SessionScope {
   signal?: AbortSignal;
 }
 
+export interface ExportRequest extends Omit<
+  DownloadRequest,
+  "fileId" | "sessionId" | "onProgress"
+> {
+  /** Undefined for the user's own data. */
+  sessionId?: string;
+  onBytesReceived: (byteCount: number) => void;
+}
+
 export interface Downloads {
   /** Resolves to the cached copy if one exists. Rejects on a status other than 2xx. */
   downloadFile: (request: DownloadRequest) => Promise<LocalFile>;
+  /**
+   * Always downloads, and replaces the previous export of the same session. Rejects with an
+   * `ApiError` on a status other than 2xx.
+   */
+  downloadExport: (request: ExportRequest) => Promise<LocalFile>;
   /** Opens the file in another app. Undefined where the share sheet does that, as on iOS. */
   viewFile?: (file: LocalFile) => Promise<void>;
   /** Shows the system sheet that saves or shares the file. */

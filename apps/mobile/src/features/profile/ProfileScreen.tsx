@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import Bell from "lucide-react-native/icons/bell";
 import CalendarSync from "lucide-react-native/icons/calendar-sync";
+import FileDown from "lucide-react-native/icons/file-down";
 import LogIn from "lucide-react-native/icons/log-in";
 import LogOut from "lucide-react-native/icons/log-out";
 import Smartphone from "lucide-react-native/icons/smartphone";
@@ -162,6 +163,12 @@ export function ProfileScreen() {
         />
 
         <Divider style={styles.divider} />
+        <ListRow
+          icon={FileDown}
+          title="Export my data"
+          hasChevron
+          onPress={() => navigation.navigate("ExportMyData")}
+        />
         <ListRow icon={LogOut} title="Sign out" onPress={() => void signOut()} />
         <ListRow
           icon={Trash}

@@ -3,6 +3,7 @@ import Archive from "lucide-react-native/icons/archive";
 import ArchiveRestore from "lucide-react-native/icons/archive-restore";
 import ArrowLeftRight from "lucide-react-native/icons/arrow-left-right";
 import Copy from "lucide-react-native/icons/copy";
+import FileDown from "lucide-react-native/icons/file-down";
 import FileUp from "lucide-react-native/icons/file-up";
 import History from "lucide-react-native/icons/history";
 import KeyRound from "lucide-react-native/icons/key-round";
@@ -112,6 +113,12 @@ export function useSessionMenu(sessionId: string) {
             isDisabled,
             onPress: () => navigation.navigate("Import", { sessionId }),
           },
+        {
+          label: "Export…",
+          icon: FileDown,
+          isDisabled,
+          onPress: () => navigation.navigate("ExportSession", { sessionId }),
+        },
         hasEditLevel && {
           label: "Trash",
           description: "Restore deleted items",

@@ -65,6 +65,23 @@ test.each(["userId", "fileId"])("a request with another %s is downloaded again",
   expect(download).toHaveBeenCalledTimes(2);
 });
 
+test("an export is downloaded again, and replaces the previous one", async () => {
+  const previous = await downloads.downloadExport(buildRequest({ name: "Monday.zip" }));
+
+  const latest = await downloads.downloadExport(buildRequest({ name: "Tuesday.zip" }));
+
+  expect([previous, latest].map(({ uri }) => new File(uri).exists)).toEqual([false, true]);
+});
+
+test.each(["response has status 429", "response has status: 429"])(
+  "an export that fails with “%s” rejects with that status",
+  async (reason) => {
+    download.mockRejectedValueOnce(new Error(`Unable to download a file: ${reason}`));
+
+    await expect(downloads.downloadExport(buildRequest())).rejects.toMatchObject({ status: 429 });
+  },
+);
+
 test("an interrupted download leaves no file", async () => {
   download.mockImplementationOnce(async (_url, destination) => {
     destination.write("partial");

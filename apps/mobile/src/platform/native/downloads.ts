@@ -1,30 +1,35 @@
 import { randomUUID } from "expo-crypto";
-import { Directory, File, Paths } from "expo-file-system";
+import { Directory, File, Paths, type DownloadProgress } from "expo-file-system";
 import { Image } from "expo-image";
 import { startActivityAsync } from "expo-intent-launcher";
 import * as Sharing from "expo-sharing";
 import { Platform } from "react-native";
 
-import type { DownloadRequest, Downloads, LocalFile } from "../types";
+import { ApiError } from "../../api/errors";
+import type { DownloadRequest, Downloads, ExportRequest, LocalFile } from "../types";
 import { deleteIfExists, resolveFile } from "./fileSystem";
 
 const FLAG_GRANT_READ_URI_PERMISSION = 1;
+// expo-file-system reports the HTTP status only in its message, with a colon on Android.
+const STATUS_PATTERN = /response has status:? (\d{3})/;
 
 function getCacheDirectory(...segments: string[]): Directory {
   return new Directory(Paths.cache, "downloads", ...segments);
 }
 
 // Android leaves a partial file after a failure, so the file is renamed only when complete.
-async function downloadAtomically(request: DownloadRequest, directory: Directory): Promise<void> {
+async function downloadAtomically(
+  request: DownloadRequest | ExportRequest,
+  directory: Directory,
+  onProgress: (progress: DownloadProgress) => void,
+): Promise<void> {
   directory.create({ intermediates: true, idempotent: true });
   const partialUri = Paths.join(directory, `${randomUUID()}.partial`);
   try {
     const file = await File.downloadFileAsync(request.url, new File(partialUri), {
       headers: { Authorization: `Bearer ${request.token}` },
       signal: request.signal,
-      onProgress: ({ bytesWritten, totalBytes }) => {
-        if (totalBytes > 0) request.onProgress?.(bytesWritten / totalBytes);
-      },
+      onProgress,
     });
     await file.move(resolveFile(directory, request.name), { overwrite: true });
   } finally {
@@ -35,7 +40,26 @@ async function downloadAtomically(request: DownloadRequest, directory: Directory
 async function downloadFile(request: DownloadRequest): Promise<LocalFile> {
   const directory = getCacheDirectory(request.userId, request.sessionId, request.fileId);
   const file = resolveFile(directory, request.name);
-  if (!file.exists) await downloadAtomically(request, directory);
+  if (!file.exists) {
+    await downloadAtomically(request, directory, ({ bytesWritten, totalBytes }) => {
+      if (totalBytes > 0) request.onProgress?.(bytesWritten / totalBytes);
+    });
+  }
+  return { uri: file.uri, name: request.name, mime: request.mime, sizeBytes: file.size };
+}
+
+async function downloadExport(request: ExportRequest): Promise<LocalFile> {
+  const directory = getCacheDirectory(request.userId, request.sessionId ?? "me", "export");
+  deleteIfExists(directory);
+  try {
+    await downloadAtomically(request, directory, ({ bytesWritten }) =>
+      request.onBytesReceived(bytesWritten),
+    );
+  } catch (error) {
+    const status = STATUS_PATTERN.exec(String(error))?.[1];
+    throw status ? new ApiError(Number(status)) : error;
+  }
+  const file = resolveFile(directory, request.name);
   return { uri: file.uri, name: request.name, mime: request.mime, sizeBytes: file.size };
 }
 
@@ -63,6 +87,7 @@ async function clearCache(directory: Directory): Promise<void> {
 
 export const downloads: Downloads = {
   downloadFile,
+  downloadExport,
   viewFile: Platform.OS === "android" ? viewAndroidFile : undefined,
   shareFile,
   clearSessionCache: ({ userId, sessionId }) => clearCache(getCacheDirectory(userId, sessionId)),
