@@ -193,16 +193,22 @@ def test_account_invitation_ends_when_its_sender_loses_the_right(guest, loss):
     assert list_received(guest) == []
 
 
-@pytest.mark.parametrize("loss", ["trashed_and_restored", "archived", "left", "deleted"])
+@pytest.mark.parametrize(
+    "loss", ["transferred_and_returned", "trashed_and_restored", "archived", "left", "deleted"]
+)
 def test_session_invitation_ends_when_its_sender_loses_the_right(guest, loss):
     account = factories.UserFactory().account
     owner = factories.AccountMemberFactory(account=account).user
     session = factories.SessionFactory(account=account, owner=owner)
-    factories.create_participant(session)
+    colleague = factories.create_participant(session)
     invitation = invite_to_session(session).json()
     client = create_client(owner)
 
     match loss:
+        case "transferred_and_returned":
+            path = f"/sessions/{session.id}/transfer"
+            client.post(path, {"userId": colleague.id})
+            assert create_client(colleague).post(path, {"userId": owner.id}).status_code < 300
         case "trashed_and_restored":
             client.delete(f"/sessions/{session.id}")
             assert client.post(f"/trash/{session.id}/restore").status_code < 300
