@@ -18,6 +18,7 @@ SCOPES = {
     "confirmImport": "import",
     "undoImport": "import",
     "deleteImport": "import",
+    "duplicateSession": "duplicate_session",
     "sendSignInCode": "sign_in_code",
     "signIn": "sign_in",
     "createAccessRequest": "access_request",
