@@ -80,7 +80,7 @@ export function useItemEditor<
   const navigation = useNavigation();
   const [newItemId] = useState(() => randomUUID());
   const itemId = item?.id ?? newItemId;
-  const copyAttemptRef = useRef<{ id: string; values: Values }>(null);
+  const copyAttemptRef = useRef<{ id: string; values: Values; copiedValues: Values }>(null);
   const { form, store, state, setValues } = useEditForm(
     item ? toValues(item) : options.newItemValues,
   );
@@ -110,11 +110,12 @@ export function useItemEditor<
 
   async function saveCopy() {
     const values = trimValues(form.getValues());
-    // A retry repeats the id only for the same values, because the server would ignore new ones.
+    // A retry repeats the ids only for the same values, because the server would ignore new ones.
     if (!copyAttemptRef.current || !isSameValue(copyAttemptRef.current.values, values)) {
-      copyAttemptRef.current = { id: randomUUID(), values };
+      const copiedValues = options.copyValues?.(values) ?? values;
+      copyAttemptRef.current = { id: randomUUID(), values, copiedValues };
     }
-    await options.create(copyAttemptRef.current.id, options.copyValues?.(values) ?? values);
+    await options.create(copyAttemptRef.current.id, copyAttemptRef.current.copiedValues);
     showToast({ message: `Saved as a new ${noun}` });
     closeEditor();
   }

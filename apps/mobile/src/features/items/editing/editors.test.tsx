@@ -179,6 +179,24 @@ describe.each([TASK, EVENT, CHECKLIST])("a $kind that is deleted during an edit"
   });
 });
 
+test("a retry of Save as a new task repeats the ids of its subtasks", async () => {
+  const { server, deleteAsOtherUser } = await openEditor(TASK);
+  server.onPost(`/sessions/${SESSION_ID}/tasks`).reply(201, buildTask());
+  server.onPatch(/\/subtasks$/).networkError();
+  await pressText("Add subtask");
+  typeText("Subtask 1", "Book venue");
+  await deleteAsOtherUser();
+
+  for (let attempt = 0; attempt < 2; attempt++) {
+    await pressText("Keep my text");
+    await pressText("Save as a new task");
+    await waitFor(() => expect(server.history.patch).toHaveLength(attempt + 1));
+  }
+
+  const [firstRequest, retryRequest] = server.history.patch;
+  expect(retryRequest.data).toBe(firstRequest.data);
+});
+
 test("unsaved text can be copied after its session is deleted", async () => {
   const { client } = await openEditor(TASK);
   typeText("Description", "My text");
@@ -262,6 +280,7 @@ test("a task's unsaved edits are kept while another task is created from its + m
 
   fireEvent.press(screen.getByLabelText("Add to session"));
   await pressText("Assign work and track it on the board");
+  await pressText("More details");
   await screen.findByText("New task");
   await act(async () => navigation.goBack());
 
