@@ -1,6 +1,7 @@
 import {
   countTouches,
   expect,
+  failRequests,
   fillField,
   getButton,
   getSessionLink,
@@ -119,11 +120,14 @@ test("a task that is added as the connection drops arrives after a restart", asy
   const page = await openApp(ann, { link });
   await openFromChat(page);
   await fillField(page, "Task", "Book the venue");
-  await goOffline(page);
+  const stopFailing = await failRequests(page, "POST /sessions/:id/tasks");
 
   await pressButton(page, "Add task");
+  await expect(page.getByText("Adding 1…")).toBeVisible();
+  await goOffline(page);
   await expect(page.getByText("1 waiting to send")).toBeVisible();
   await page.reload();
+  stopFailing();
   await goOnline(page);
 
   await expect.poll(listTasks).toMatchObject([{ title: "Book the venue" }]);

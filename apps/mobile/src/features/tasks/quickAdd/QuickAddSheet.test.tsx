@@ -247,3 +247,22 @@ test("the text stays when the private session cannot be created", async () => {
   await waitFor(() => expect(screen.getByLabelText("Add task")).toBeEnabled());
   expect(screen.getByLabelText("Task")).toHaveDisplayValue("Book venue");
 });
+
+test("Return adds no task while offline, and keeps the text", async () => {
+  const { client } = await openSheet({ isOffline: true });
+  typeText("Book venue");
+
+  await act(async () => fireEvent(screen.getByLabelText("Task"), "submitEditing"));
+
+  expect(client.unsentWork.taskQueue.store.getState().entries).toEqual([]);
+  expect(screen.getByLabelText("Task")).toHaveDisplayValue("Book venue");
+});
+
+test("the sheet says why its buttons are disabled while offline", async () => {
+  await openSheet({ isOffline: true });
+
+  typeText("Book venue");
+
+  expect(screen.getByLabelText("Add task")).toBeDisabled();
+  expect(screen.getByText(/^You're offline/)).toBeOnTheScreen();
+});

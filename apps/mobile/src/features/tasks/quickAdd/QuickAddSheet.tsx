@@ -2,11 +2,13 @@ import ArrowUp from "lucide-react-native/icons/arrow-up";
 import { useEffect, useRef } from "react";
 import { StyleSheet, View, type TextInput } from "react-native";
 
+import { useIsOffline } from "../../../client/hooks/useClient";
 import { spacing } from "../../../theme/tokens";
 import { Button } from "../../../ui/Button";
 import { FieldError } from "../../../ui/FieldError";
 import { IconButton } from "../../../ui/IconButton";
 import { SheetBody } from "../../../ui/overlays/SheetBody";
+import { Text } from "../../../ui/Text";
 import { AssigneeSuggestions } from "./AssigneeSuggestions";
 import { QuickAddChips } from "./QuickAddChips";
 import { useIsQuickAddTopmost } from "./quickAddOverlay";
@@ -29,7 +31,8 @@ export function QuickAddSheet({ context, lastSessionId, onOpenDetails }: QuickAd
   const submission = useQuickAddSubmission(form, onOpenDetails);
   const { ambiguousMention, lineCount, isOneTask } = form;
   const hasSeveralTasks = lineCount > 1 && !isOneTask;
-  const isSubmitDisabled = !form.isValid || submission.isPreparing;
+  const isOffline = useIsOffline();
+  const isSubmitDisabled = !form.isValid || submission.isPreparing || isOffline;
   const inputRef = useRef<TextInput>(null);
 
   // A picker dismisses the keyboard, which returns when that picker has closed.
@@ -39,7 +42,7 @@ export function QuickAddSheet({ context, lastSessionId, onOpenDetails }: QuickAd
   }, [isTopmost]);
 
   function submitTasks() {
-    submission.submitTasks();
+    if (!isSubmitDisabled) submission.submitTasks();
     inputRef.current?.focus();
   }
 
@@ -54,6 +57,11 @@ export function QuickAddSheet({ context, lastSessionId, onOpenDetails }: QuickAd
             onDiscard={() => submission.discardEntry(entry)}
           />
         ))}
+        {isOffline && (
+          <Text role="status" variant="secondary" color="muted">
+            You're offline. Your text is kept, so you can add it when you reconnect.
+          </Text>
+        )}
         <QuickTaskField
           ref={inputRef}
           text={form.text}
@@ -98,6 +106,7 @@ export function QuickAddSheet({ context, lastSessionId, onOpenDetails }: QuickAd
                 variant="plain"
                 size="small"
                 label="More details"
+                isDisabled={isOffline}
                 onPress={submission.requestDetails}
               />
               <IconButton

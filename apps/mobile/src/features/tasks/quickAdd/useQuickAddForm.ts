@@ -1,5 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
-import { useState } from "react";
+import { useMemo, useState } from "react";
 import { useStore } from "zustand";
 
 import { LIMITS } from "../../../api/generated/limits";
@@ -8,6 +8,7 @@ import { useClient } from "../../../client/hooks/useClient";
 import { getPeopleQuery, useSessionValue } from "../../../client/hooks/useSession";
 import { isDayFirstLocale } from "../../../lib/dateParsing/dateOrder";
 import { formatMention } from "../../../lib/mentionTokens";
+import { useNow } from "../../../ui/useNow";
 import { getDueDate } from "../dueDate";
 import {
   getTasksError,
@@ -27,6 +28,19 @@ import { useQuickAddSession } from "./useQuickAddSession";
 export type QuickAddContext = Partial<TaskProperties> & { sessionId?: string };
 
 export type QuickAddForm = ReturnType<typeof useQuickAddForm>;
+
+function parseForm(text: string, isOneTask: boolean, context: ParsingContext) {
+  const lineCount = listLines(text).length;
+  const hasTooManyLines = !isOneTask && lineCount > LIMITS.bulkTasks;
+  const parseTasks = isOneTask || hasTooManyLines ? parseAsOneTask : parseQuickTasks;
+  const tasks = parseTasks(text, context);
+  const error = hasTooManyLines
+    ? `That's ${lineCount} tasks. Add up to ${LIMITS.bulkTasks} at a time.`
+    : getTasksError(tasks);
+  const ambiguousMention = tasks.find((task) => task.ambiguousMention)?.ambiguousMention;
+  const isValid = Boolean(tasks[0]?.title) && !error && !ambiguousMention;
+  return { tasks, lineCount, error, ambiguousMention, isValid };
+}
 
 /** The text of quick add, the user's corrections to how it is read, and the tasks that result. */
 export function useQuickAddForm(context: QuickAddContext, lastSessionId: string | null) {
@@ -61,27 +75,31 @@ export function useQuickAddForm(context: QuickAddContext, lastSessionId: string 
     ...pickedProperties,
   };
 
-  const lineCount = listLines(text).length;
-  const hasTooManyLines = !isOneTask && lineCount > LIMITS.bulkTasks;
+  const now = useNow();
+  const { dueAt, dueAllDay } = defaults;
+  const parsingContext = useMemo<ParsingContext>(
+    () => ({
+      writtenAt: now,
+      isDayFirst: isDayFirstLocale(),
+      defaultDay: getDueDate({ dueAt, dueAllDay }),
+      people: peopleQuery.data ?? [],
+      currentUserId,
+      pickedUserIds,
+      ignoredPhrases,
+    }),
+    [now, dueAt, dueAllDay, peopleQuery.data, currentUserId, pickedUserIds, ignoredPhrases],
+  );
 
-  function getParsingContext(people: readonly User[] = peopleQuery.data ?? []): ParsingContext {
-    const dateContext = { writtenAt: new Date(), isDayFirst: isDayFirstLocale() };
-    const defaultDay = getDueDate(defaults);
-    return { ...dateContext, people, currentUserId, pickedUserIds, ignoredPhrases, defaultDay };
+  /** For a submission, which needs the exact time and may have newer `people`. */
+  function parseText(people: readonly User[]) {
+    return parseForm(text, isOneTask, { ...parsingContext, writtenAt: new Date(), people });
   }
 
-  function parseText(people?: readonly User[]) {
-    const parseTasks = isOneTask || hasTooManyLines ? parseAsOneTask : parseQuickTasks;
-    const tasks = parseTasks(text, getParsingContext(people));
-    const error = hasTooManyLines
-      ? `That's ${lineCount} tasks. Add up to ${LIMITS.bulkTasks} at a time.`
-      : getTasksError(tasks);
-    const ambiguousMention = tasks.find((task) => task.ambiguousMention)?.ambiguousMention;
-    const isValid = Boolean(tasks[0]?.title) && !error && !ambiguousMention;
-    return { tasks, error, ambiguousMention, isValid };
-  }
-
-  const parsed = parseText();
+  // A paste can have hundreds of lines.
+  const parsed = useMemo(
+    () => parseForm(text, isOneTask, parsingContext),
+    [text, isOneTask, parsingContext],
+  );
   const onlyTask = parsed.tasks.length === 1 ? parsed.tasks[0] : undefined;
 
   function changeText(nextText: string) {
@@ -112,13 +130,13 @@ export function useQuickAddForm(context: QuickAddContext, lastSessionId: string 
     const phrases = onlyTask.phrases.filter((phrase) => phrase.kind === kind);
     const nextText = phrases.reduceRight(removePhrase, text);
     drafts.setQuickAddText(nextText);
-    setIgnoredPhrases(ignoreAllPhrases(nextText, kind, getParsingContext()));
+    setIgnoredPhrases(ignoreAllPhrases(nextText, kind, parsingContext));
   }
 
   /** Picks `emptyProperties`, and keeps the typed phrases of `kind` in the title. */
   function cancelPhrases(kind: Phrase["kind"], emptyProperties: Partial<TaskProperties>) {
     pickProperties(emptyProperties);
-    if (onlyTask) setIgnoredPhrases(ignoreAllPhrases(text, kind, getParsingContext()));
+    if (onlyTask) setIgnoredPhrases(ignoreAllPhrases(text, kind, parsingContext));
   }
 
   function changeSession(nextSessionId: string) {
@@ -138,7 +156,6 @@ export function useQuickAddForm(context: QuickAddContext, lastSessionId: string 
   return {
     ...parsed,
     text,
-    lineCount,
     sessionId,
     peopleQuery,
     defaults,

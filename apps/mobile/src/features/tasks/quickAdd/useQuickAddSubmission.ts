@@ -104,7 +104,7 @@ export function useQuickAddSubmission(
     addedCount: countTasks(submittedEntries.filter((entry) => !isQueued(entry))),
     pendingCount: countTasks(queuedEntries.filter(({ hasFailed }) => !hasFailed)),
     failedEntries: queuedEntries.filter(({ hasFailed }) => hasFailed),
-    submitTasks: () => form.isValid && startAction(enqueueTasks),
+    submitTasks: () => startAction(enqueueTasks),
     requestDetails: () => startAction(openDetails),
     editEntry,
     discardEntry,
