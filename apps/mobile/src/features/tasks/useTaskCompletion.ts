@@ -1,16 +1,51 @@
+import { useCallback } from "react";
+
 import type { Task } from "../../api/types";
 import { useClient } from "../../client/hooks/useClient";
 import { useUser } from "../../client/hooks/useUser";
-import type { TaskChanges } from "../../client/mutations/tasks";
 import { confirmAction } from "../../ui/overlays/confirmAction";
 import { showToast } from "../../ui/overlays/showToast";
 import { describeCompletion } from "./describeCompletion";
 import { usePendingStatus, useUpdateTask } from "./useUpdateTask";
 
+/** Reopening resets the approval, so a `task` that needs one asks first. */
+async function confirmReopening(task: Task): Promise<boolean> {
+  if (!task.needsApproval) return true;
+  return confirmAction({
+    title: "Reopen this task?",
+    message: "It will need to be approved again.",
+    confirmLabel: "Reopen",
+  });
+}
+
+/** Returns a stable function that completes `task` and offers Undo, or shows the error. */
+export function useCompleteTask() {
+  const client = useClient();
+  const updateTask = useUpdateTask();
+
+  return useCallback(
+    async (task: Task, position?: Pick<Task, "boardOrder">): Promise<void> => {
+      async function undoCompletion() {
+        const previousPosition = { status: task.status, boardOrder: task.boardOrder };
+        if (await confirmReopening(task)) await updateTask(task.id, previousPosition);
+      }
+
+      const completedTask = await updateTask(task.id, { status: "completed", ...position });
+      if (!completedTask) return;
+      showToast({
+        message: await describeCompletion(client, completedTask),
+        action: { label: "Undo", onPress: () => void undoCompletion() },
+      });
+    },
+    [client, updateTask],
+  );
+}
+
 /** The state and the action of a task's checkbox. */
 export function useTaskCompletion(task: Task) {
   const client = useClient();
   const updateTask = useUpdateTask();
+  const completeTask = useCompleteTask();
   const approverName = useUser(task.approverId)?.displayName ?? "the approver";
   const isCompleted = usePendingStatus(task) === "completed";
 
@@ -26,35 +61,22 @@ export function useTaskCompletion(task: Task) {
     }
   }
 
-  async function reopenTask(changes: TaskChanges) {
-    const isConfirmed =
-      !task.needsApproval ||
-      (await confirmAction({
-        title: "Reopen this task?",
-        message: "It will need to be approved again.",
-        confirmLabel: "Reopen",
-      }));
-    if (isConfirmed) await updateTask(task.id, changes);
+  async function reopenTask() {
+    const status =
+      task.status === "completed" ? (task.statusBeforeCompletion ?? "wip") : task.status;
+    if (await confirmReopening(task)) await updateTask(task.id, { status });
   }
 
-  async function completeTask() {
+  async function completeIfApproved() {
     if (task.approval === "requested") {
       return showToast({ message: `Awaiting approval from ${approverName}` });
     }
     if (task.needsApproval && task.approval !== "approved") return requestApproval();
-    const completedTask = await updateTask(task.id, { status: "completed" });
-    if (!completedTask) return;
-    const previousPosition = { status: task.status, boardOrder: task.boardOrder };
-    showToast({
-      message: await describeCompletion(client, completedTask),
-      action: { label: "Undo", onPress: () => void reopenTask(previousPosition) },
-    });
+    return completeTask(task);
   }
 
   function setCompleted(shouldComplete: boolean) {
-    const openStatus =
-      task.status === "completed" ? (task.statusBeforeCompletion ?? "wip") : task.status;
-    void (shouldComplete ? completeTask() : reopenTask({ status: openStatus }));
+    void (shouldComplete ? completeIfApproved() : reopenTask());
   }
 
   return { isCompleted, setCompleted };

@@ -9,6 +9,7 @@ import { showActionSheet } from "../../../ui/overlays/showActionSheet";
 import { showToast } from "../../../ui/overlays/showToast";
 import { useSelectionStore } from "../selection/selectionStore";
 import { STATUS_APPEARANCE, TASK_STATUSES, type TaskStatus } from "../taskLabels";
+import { useCompleteTask } from "../useTaskCompletion";
 import { useUpdateTask } from "../useUpdateTask";
 import { getOrderBefore, type Columns } from "./columns";
 import type { DropTarget } from "./dragGeometry";
@@ -16,6 +17,7 @@ import type { DropTarget } from "./dragGeometry";
 /** The move handlers. `showMoveActions` is stable, so that memoized cards do not re-render. */
 export function useBoardMoves(allColumns: Columns, visibleColumns: Columns) {
   const updateTask = useUpdateTask();
+  const completeTask = useCompleteTask();
   const { selectTasks } = useSelectionStore().getState();
   const columnsRef = useRef({ allColumns, visibleColumns });
   useLayoutEffect(() => {
@@ -23,20 +25,22 @@ export function useBoardMoves(allColumns: Columns, visibleColumns: Columns) {
   });
 
   const moveBefore = useCallback(
-    (task: Task, status: TaskStatus, nextTaskId: string | null) => {
+    async (task: Task, status: TaskStatus, nextTaskId: string | null, toastMessage?: string) => {
       const boardOrder = getOrderBefore(columnsRef.current.allColumns[status], task.id, nextTaskId);
-      return updateTask(task.id, status === task.status ? { boardOrder } : { status, boardOrder });
+      const isNewStatus = status !== task.status;
+      if (isNewStatus && status === "completed") return completeTask(task, { boardOrder });
+      const changes = isNewStatus ? { status, boardOrder } : { boardOrder };
+      const savedTask = await updateTask(task.id, changes);
+      if (savedTask && toastMessage) showToast({ message: toastMessage });
     },
-    [updateTask],
+    [updateTask, completeTask],
   );
 
   /** The card leaves the viewport, so a toast confirms the move. */
   const moveToColumn = useCallback(
-    async (task: Task, status: TaskStatus) => {
+    (task: Task, status: TaskStatus) => {
       const firstTaskId = columnsRef.current.allColumns[status][0]?.id ?? null;
-      if (await moveBefore(task, status, firstTaskId)) {
-        showToast({ message: `Moved to ${STATUS_APPEARANCE[status].label}` });
-      }
+      return moveBefore(task, status, firstTaskId, `Moved to ${STATUS_APPEARANCE[status].label}`);
     },
     [moveBefore],
   );
