@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { AppState } from "react-native";
 
 import { buildTask, OTHER_USER_ID } from "../../../../test/factories";
 import {
@@ -56,6 +57,25 @@ test("leaving saves the text that is being typed", async () => {
 
   await waitFor(() => expect(screen.queryByLabelText("Description")).toBeNull());
   expect(storedTask.getItem().description).toBe("My text");
+});
+
+async function changeAppState(state) {
+  AppState.currentState = state;
+  const { calls } = jest.mocked(AppState.addEventListener).mock;
+  await act(async () => calls.forEach(([type, listener]) => type === "change" && listener(state)));
+}
+
+describe("when the app goes to the background", () => {
+  afterEach(() => (AppState.currentState = "active"));
+
+  test("the text that is being typed is saved", async () => {
+    const { storedTask } = await renderTaskScreen({ task: TASK });
+    typeText("Description", "My text");
+
+    await changeAppState("background");
+
+    await waitFor(() => expect(storedTask.getItem().description).toBe("My text"));
+  });
 });
 
 test("leaving asks when the text cannot be saved", async () => {
