@@ -32,7 +32,16 @@ const FEATURE_ORDER = [
   // Screens that compose other features.
   ...["home", "sessionScreen"],
   // Views across sessions or item kinds.
-  ...["myTasks", "search", "profile", "calendar", "trash", "invitations", "transfers"],
+  ...[
+    "myTasks",
+    "teamOverview",
+    "search",
+    "profile",
+    "calendar",
+    "trash",
+    "invitations",
+    "transfers",
+  ],
   // One resource each.
   ...["auth", "tasks", "checklists", "files", "sessions", "sharing", "accounts", "notifications"],
   "chat",

@@ -2051,6 +2051,123 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /me/overview:
+    get:
+      operationId: getOverview
+      parameters:
+      - in: query
+        name: accountId
+        schema:
+          type: string
+          format: uuid
+        description: Only this account's sessions.
+      - in: query
+        name: firstWeekday
+        schema:
+          type: integer
+          maximum: 7
+          minimum: 1
+        description: 1 (Monday, the default) to 7 (Sunday).
+      - in: query
+        name: timeZone
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 64
+        description: The zone of today and of this week. Defaults to the user's.
+      tags:
+      - me
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Overview'
+          description: ''
+        4XX:
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /me/overview/tasks:
+    get:
+      operationId: listOverviewTasks
+      parameters:
+      - in: query
+        name: accountId
+        schema:
+          type: string
+          format: uuid
+        description: Only this account's sessions.
+      - in: query
+        name: assigneeId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      - in: query
+        name: figure
+        schema:
+          enum:
+          - open
+          - overdue
+          - thisWeek
+          - blocked
+          - unassigned
+          - completed
+          type: string
+          minLength: 1
+        description: Defaults to open.
+      - in: query
+        name: firstWeekday
+        schema:
+          type: integer
+          maximum: 7
+          minimum: 1
+        description: 1 (Monday, the default) to 7 (Sunday).
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+      - in: query
+        name: sessionId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: timeZone
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 64
+        description: The zone of today and of this week. Defaults to the user's.
+      tags:
+      - me
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OverviewTaskPage'
+          description: ''
+        4XX:
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /me/reminders:
     get:
       operationId: listMyReminders
@@ -7329,6 +7446,54 @@ components:
       - body
       - id
       - sessionId
+    Overview:
+      type: object
+      properties:
+        counts:
+          $ref: '#/components/schemas/TaskCounts'
+        people:
+          type: array
+          items:
+            $ref: '#/components/schemas/PersonLoad'
+        personCount:
+          type: integer
+          description: '`people` has the first 500.'
+        sessions:
+          type: array
+          items:
+            $ref: '#/components/schemas/SessionProgress'
+        sessionCount:
+          type: integer
+          description: '`sessions` has the first 500.'
+        users:
+          type: array
+          items:
+            $ref: '#/components/schemas/User'
+      required:
+      - counts
+      - people
+      - personCount
+      - sessionCount
+      - sessions
+      - users
+    OverviewTaskPage:
+      type: object
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Task'
+        counts:
+          allOf:
+          - $ref: '#/components/schemas/TaskCounts'
+          description: Every figure of the same account, person and session.
+      required:
+      - counts
+      - nextCursor
+      - results
     OwnAccessRequest:
       type: object
       properties:
@@ -7762,6 +7927,24 @@ components:
           nullable: true
       required:
       - name
+      - userId
+    PersonLoad:
+      type: object
+      properties:
+        open:
+          type: integer
+        overdue:
+          type: integer
+        thisWeek:
+          type: integer
+          description: Open, not overdue, and due before next week.
+        userId:
+          type: string
+          format: uuid
+      required:
+      - open
+      - overdue
+      - thisWeek
       - userId
     PersonPage:
       type: object
@@ -8505,6 +8688,39 @@ components:
       - notify
       - pinned
       - sessionId
+    SessionProgress:
+      type: object
+      properties:
+        open:
+          type: integer
+        overdue:
+          type: integer
+        thisWeek:
+          type: integer
+          description: Open, not overdue, and due before next week.
+        blocked:
+          type: integer
+        unassigned:
+          type: integer
+        completed:
+          type: integer
+        sessionId:
+          type: string
+          format: uuid
+        nextDueDate:
+          type: string
+          format: date
+          nullable: true
+          description: The first local date with an open task that is not overdue.
+      required:
+      - blocked
+      - completed
+      - nextDueDate
+      - open
+      - overdue
+      - sessionId
+      - thisWeek
+      - unassigned
     SessionRead:
       type: object
       properties:
@@ -8889,6 +9105,29 @@ components:
       - checklists
       - deletions
       - tasks
+    TaskCounts:
+      type: object
+      properties:
+        open:
+          type: integer
+        overdue:
+          type: integer
+        thisWeek:
+          type: integer
+          description: Open, not overdue, and due before next week.
+        blocked:
+          type: integer
+        unassigned:
+          type: integer
+        completed:
+          type: integer
+      required:
+      - blocked
+      - completed
+      - open
+      - overdue
+      - thisWeek
+      - unassigned
     TaskCreateRequest:
       type: object
       properties:
@@ -9388,6 +9627,7 @@ x-limits:
   unreadCount: 100
   fullUnreadCount: 10000
   unreadMentions: 100
+  overviewRows: 500
   cardGroupMinutes: 60
   trashDays: 30
   notificationDays: 90

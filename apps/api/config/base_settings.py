@@ -44,6 +44,7 @@ INSTALLED_APPS = [
     "threadwork.transfers",
     "threadwork.calendar_feed",
     "threadwork.duplication",
+    "threadwork.overview",
 ]
 MIDDLEWARE = [
     "django.middleware.security.SecurityMiddleware",

@@ -18,6 +18,7 @@ urlpatterns = [
     path("", include("threadwork.transfers.urls")),
     path("", include("threadwork.calendar_feed.urls")),
     path("", include("threadwork.duplication.urls")),
+    path("", include("threadwork.overview.urls")),
 ]
 
 handler400 = "threadwork.core.error_handling.handle_bad_request"

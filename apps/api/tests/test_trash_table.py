@@ -91,6 +91,8 @@ READS = {
     "search": [*SESSION, "task", "file", "folder"],
     "listMyTasks": [*SESSION, "task"],
     "listMyDueTasks": [*SESSION, "task"],
+    "getOverview": SESSION,
+    "listOverviewTasks": [*SESSION, "task"],
     "listMyEvents": [*SESSION, "event"],
     "listNotifications": [*SESSION, "task"],
     "listMyReminders": [],

@@ -31,10 +31,10 @@ _UNCONVERTED_FIELD_TYPES = {
 
 
 def select_rows(
-    queryset: QuerySet[Any], serializer_class: type[serializers.Serializer[Any]]
+    queryset: QuerySet[Any], serializer_class: type[serializers.Serializer[Any]], *extra_names: str
 ) -> QuerySet[Any, Any]:
-    """Named tuples of the columns that `serializer_class` outputs."""
-    return queryset.values_list(*_list_sources(serializer_class), named=True)
+    """Named tuples of the columns that `serializer_class` outputs, and of `extra_names`."""
+    return queryset.values_list(*_list_sources(serializer_class), *extra_names, named=True)
 
 
 def serialize_rows(rows: Sequence[Any], serializer: Any) -> list[Payload]:

@@ -36,7 +36,7 @@ def list_tasks(
     zone = ZoneInfo(time_zone or user.time_zone)
     tasks = Task.objects.filter(
         build_due_filter(due_from, due_to, zone),
-        _build_overdue_filter(zone) if overdue else Q(),
+        build_overdue_filter(zone) if overdue else Q(),
         session=session_id,
         **{f"{field}__in": values for field, values in filters.items() if values},
     )
@@ -54,7 +54,7 @@ def build_due_filter(due_from: datetime | None, due_to: datetime | None, time_zo
     return condition
 
 
-def _build_overdue_filter(time_zone: ZoneInfo) -> Q:
+def build_overdue_filter(time_zone: ZoneInfo) -> Q:
     today = datetime.combine(timezone.localdate(timezone=time_zone), time.min, UTC)
     is_past = Q(due_all_day=True, due_at__lt=today) | Q(
         due_all_day=False, due_at__lt=timezone.now()

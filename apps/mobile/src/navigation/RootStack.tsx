@@ -17,6 +17,7 @@ import { getRouteSessionId, SessionGate } from "../features/sessionScreen/Sessio
 import { SessionScreen } from "../features/sessionScreen/SessionScreen";
 import { sharingScreens } from "../features/sharing/screens";
 import { taskScreens } from "../features/tasks/screens";
+import { teamOverviewScreens } from "../features/teamOverview/screens";
 import { transferScreens } from "../features/transfers/screens";
 import { trashScreens } from "../features/trash/screens";
 import { ErrorBoundary } from "../ui/ErrorBoundary";
@@ -52,6 +53,7 @@ export const RootStack = createNativeStackNavigator({
     ...sessionScreens,
     ...sharingScreens,
     ...taskScreens,
+    ...teamOverviewScreens,
     ...transferScreens,
     ...trashScreens,
   },

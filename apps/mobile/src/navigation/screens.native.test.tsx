@@ -79,6 +79,7 @@ const STACK_CASES = [
   { name: "LeaveSession", params: { sessionId }, level: "edit", text: "Hand over to" },
   { name: "DeleteUser", text: "Ownership · 2 tasks" },
   { name: "Task", params: { sessionId, taskId: task.id }, text: "Numbers attached" },
+  { name: "TeamTasks", params: { figure: "overdue" }, text: "Lock pricing" },
   { name: "Sections", params: { sessionId }, text: "Website" },
   { name: "Import", params: { sessionId }, text: "Choose a file" },
   { name: "ExportSession", params: { sessionId }, text: "Complete archive" },

@@ -1,17 +1,21 @@
+import Building2 from "lucide-react-native/icons/building-2";
 import { StyleSheet, View } from "react-native";
 
 import type { Session } from "../../api/types";
 import { spacing } from "../../theme/tokens";
 import { Dot } from "../../ui/Dot";
+import { Icon } from "../../ui/Icon";
 import { ProgressBar } from "../../ui/ProgressBar";
 import { Text } from "../../ui/Text";
 import { getStatusAppearance, SESSION_TYPES } from "../sessions/sessionFields";
+import { useOtherAccountName } from "./useOtherAccountName";
 
 const MAX_LABEL_COUNT = 2;
 
-/** The last line of a session's row: its type, status, labels and task progress. */
+/** The last line of a session's row: its type, status, account, labels and task progress. */
 export function SessionDetails({ session }: { session: Session }) {
   const { type, status, archived, labels, taskCount, completedTaskCount } = session;
+  const otherAccountName = useOtherAccountName(session.accountId);
   const isOnHold = status === "on_hold" && !archived;
   const hiddenLabelCount = labels.length - MAX_LABEL_COUNT;
 
@@ -24,6 +28,14 @@ export function SessionDetails({ session }: { session: Session }) {
             {getStatusAppearance(status, archived).label}
           </Text>
         </Text>
+        {otherAccountName !== undefined && (
+          <View style={styles.label}>
+            <Icon icon={Building2} size={12} color="muted" />
+            <Text variant="caption" color="muted" numberOfLines={1} style={styles.labelName}>
+              {otherAccountName}
+            </Text>
+          </View>
+        )}
         {labels.slice(0, MAX_LABEL_COUNT).map(({ id, name, color }) => (
           <View key={id} style={styles.label}>
             <Dot color={color} size={7} />

@@ -9,7 +9,6 @@ import { useClient } from "../../client/hooks/useClient";
 import { EmptyState } from "../../ui/EmptyState";
 import { ListSkeleton } from "../../ui/ListSkeleton";
 import { LoadState } from "../../ui/LoadState";
-import { TeamPrompt } from "../accounts/TeamPrompt";
 import { hasFieldFilter, type SessionFilters } from "./sessionFilters";
 
 interface SessionListPlaceholderProps {
@@ -69,8 +68,6 @@ export function SessionListPlaceholder({
       title={hasSessions ? "No active sessions" : "No sessions yet"}
       message="A session keeps a project's chat, tasks, calendar and files in one place."
       action={{ label: "Create a session", icon: Plus, onPress: onCreate }}
-    >
-      <TeamPrompt />
-    </EmptyState>
+    />
   );
 }

@@ -15,12 +15,19 @@ import { Screen } from "../../ui/Screen";
 import { Text } from "../../ui/Text";
 import { useNow } from "../../ui/useNow";
 import { InvitationCards } from "../invitations/InvitationCards";
+import { TeamPrompt } from "../accounts/TeamPrompt";
 import { PushPermissionCard } from "../notifications/PushPermissionCard";
 import { applyPreferences, usePendingPreferences } from "../sessions/useSessionPreferences";
 import { ImportBanner } from "../transfers/import/ImportBanner";
 import { AttentionChips } from "./AttentionChips";
+import { NextSteps } from "./NextSteps";
 import { SessionFilterBar } from "./SessionFilterBar";
-import { GROUP_TITLES, selectListEntries, type SessionFilters } from "./sessionFilters";
+import {
+  GROUP_TITLES,
+  hasFieldFilter,
+  selectListEntries,
+  type SessionFilters,
+} from "./sessionFilters";
 import { SessionListHeader } from "./SessionListHeader";
 import { SessionListPlaceholder } from "./SessionListPlaceholder";
 import { SessionRow } from "./SessionRow";
@@ -59,6 +66,7 @@ export function SessionListScreen() {
     Object.values(state.sessions).some(({ peopleCount }) => peopleCount > 1),
   );
   const isLoaded = useStore(sessions.store, (state) => state.isLoaded);
+  const isUnfiltered = !filters.isArchived && !hasFieldFilter(filters);
   const listRef = useRef<FlashListRef<string>>(null);
   useScrollToTop(listRef);
 
@@ -109,6 +117,14 @@ export function SessionListScreen() {
             onClearFilters={() => setFilters({ isArchived: filters.isArchived })}
             onCreate={openEditor}
           />
+        }
+        ListFooterComponent={
+          isLoaded && isUnfiltered ? (
+            <>
+              <NextSteps />
+              {entries.length === 0 && <TeamPrompt />}
+            </>
+          ) : null
         }
         refreshing={isRefreshing}
         onRefresh={() => void refreshList()}

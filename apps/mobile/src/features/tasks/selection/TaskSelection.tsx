@@ -16,6 +16,8 @@ interface TaskSelectionProps {
   tasks: Task[];
   /** Whether the view is in front, and so handles Android's back button. */
   isActive: boolean;
+  /** Stays above the toolbar, for a screen header that starts the selection. */
+  header?: ReactNode;
   /** Replaced by the selection's header in selection mode. */
   toolbar: ReactNode;
   /** Hidden in selection mode. */
@@ -25,7 +27,7 @@ interface TaskSelectionProps {
 
 /** Gives the rows or cards in `children` a selection mode, with its header and its actions. */
 export function TaskSelection(props: TaskSelectionProps) {
-  const { tasks, isActive, toolbar, floatingButton, children } = props;
+  const { tasks, isActive, header, toolbar, floatingButton, children } = props;
   const [store] = useState(createSelectionStore);
   const { selectedIds, selectTasks, endSelection } = useStore(store);
   // Empty outside selection mode, so that a change of a session costs no pass over the tasks.
@@ -40,6 +42,7 @@ export function TaskSelection(props: TaskSelectionProps) {
 
   return (
     <SelectionContext value={store}>
+      {header}
       {selectedTasks ? (
         <SelectionHeader
           tasks={editableTasks}

@@ -1,0 +1,5 @@
+import { TeamTasksScreen } from "./TeamTasksScreen";
+
+export const teamOverviewScreens = {
+  TeamTasks: TeamTasksScreen,
+};

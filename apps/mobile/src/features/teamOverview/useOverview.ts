@@ -1,0 +1,87 @@
+import { useIsFocused } from "@react-navigation/native";
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+  type QueryMeta,
+} from "@tanstack/react-query";
+import { getCalendars } from "expo-localization";
+import { useMemo } from "react";
+
+import type { Client } from "../../client/createClient";
+import { useClient } from "../../client/hooks/useClient";
+import { useReferencedItems } from "../../client/hooks/useContent";
+import { toItemReferences, type ItemReference } from "../../client/itemReferences";
+import { getOverviewKey } from "../../client/queries";
+import { getFirstDayOfWeek } from "../../lib/deviceLocale";
+import type { Figure, Scope } from "./figures";
+
+const ISO_SUNDAY = 7;
+
+// A bulk edit, archiving and a change of access send only session:update. Every sync refetches
+// too, which covers a task that becomes overdue as time passes.
+const QUERY_META: QueryMeta = {
+  refetchOn: ["task:update", "task:delete", "session:update"],
+  isPersisted: true,
+};
+
+/** The device's zone and week, by which the server decides "overdue" and "this week". */
+function getCalendarQuery() {
+  return {
+    timeZone: getCalendars()[0].timeZone ?? undefined,
+    firstWeekday: getFirstDayOfWeek() || ISO_SUNDAY,
+  };
+}
+
+/** While its screen is not in front, an event only marks the result as stale. */
+export function useOverview(accountId: string | undefined) {
+  const { api, users } = useClient();
+  return useQuery({
+    queryKey: getOverviewKey("team", { accountId }),
+    async queryFn() {
+      const query = { accountId, ...getCalendarQuery() };
+      const { users: people, ...overview } = await api.get("/me/overview", { query });
+      users.mergeUsers(people);
+      return overview;
+    },
+    enabled: useIsFocused(),
+    meta: QUERY_META,
+  });
+}
+
+async function fetchTaskPage(
+  { api, content }: Client,
+  query: Scope & { figure: Figure; cursor: string | undefined },
+) {
+  const { tasks, counts, nextCursor } = await content.loadItemsAcrossSessions(async () => {
+    const { results, ...page } = await api.get("/me/overview/tasks", {
+      query: { ...query, ...getCalendarQuery() },
+    });
+    return { tasks: results, ...page };
+  });
+  return { references: toItemReferences({ tasks }), counts, nextCursor };
+}
+
+/** A task whose due date changes between two requests can be on both pages. */
+function listUniqueReferences(pages: { references: ItemReference[] }[]): ItemReference[] {
+  const references = pages.flatMap((page) => page.references);
+  return [...new Map(references.map((reference) => [reference.id, reference])).values()];
+}
+
+/** `tasks` is undefined until the list has loaded. `counts` stays while another figure loads. */
+export function useFigureTasks(scope: Scope, figure: Figure) {
+  const client = useClient();
+  const query = useInfiniteQuery({
+    queryKey: getOverviewKey("teamTasks", scope, figure),
+    queryFn: ({ pageParam: cursor }) => fetchTaskPage(client, { ...scope, figure, cursor }),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: ({ nextCursor }) => nextCursor ?? undefined,
+    placeholderData: keepPreviousData,
+    enabled: useIsFocused(),
+    meta: QUERY_META,
+  });
+  const pages = query.isPlaceholderData ? undefined : query.data?.pages;
+  const references = useMemo(() => pages && listUniqueReferences(pages), [pages]);
+  const tasks = useReferencedItems("task", references);
+  return { query, tasks, counts: query.data?.pages[0]?.counts };
+}
