@@ -4,10 +4,11 @@ from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from django.db.models import Count, Min, Q, QuerySet, Value
+from django.db.models import Case, Count, F, Min, Q, QuerySet, Value, When
 from django.db.models.functions import Coalesce
 
 from threadwork.accounts.models import User
+from threadwork.accounts.selectors import list_co_members
 from threadwork.core import limits
 from threadwork.core.expressions import IsAnyOf
 from threadwork.core.pagination import Page, paginate_queryset
@@ -63,7 +64,7 @@ def get_overview(
         person_count=len(people),
         sessions=sessions[: limits.OVERVIEW_ROWS],
         session_count=len(sessions),
-        users=User.objects.filter(IsAnyOf("id", [row["user_id"] for row in listed_people])),
+        users=_list_users(user, [row["user_id"] for row in listed_people]),
     )
 
 
@@ -90,6 +91,13 @@ def list_overview_tasks(
     )
     counts = tasks.aggregate(**_build_counts(filters, list(Figure)))
     return OverviewTaskPage(page.results, page.next_cursor, counts=counts)
+
+
+def _list_users(viewer: User, user_ids: list[UUID]) -> QuerySet[User]:
+    """Annotated with `visible_email`, which is null unless they share an account with `viewer`."""
+    is_co_member = Q(id__in=list_co_members(viewer).values("user_id"))
+    users = User.objects.filter(IsAnyOf("id", user_ids))
+    return users.annotate(visible_email=Case(When(is_co_member, then=F("email"))))
 
 
 def _list_visible_tasks(user: User, account_id: UUID | None) -> QuerySet[Task]:

@@ -51,6 +51,12 @@ class SessionProgressSerializer(TaskCountsSerializer):
     )
 
 
+class OverviewUserSerializer(UserSerializer):
+    email = serializers.EmailField(
+        source="visible_email", allow_null=True, help_text="Null unless you share an account."
+    )
+
+
 class OverviewSerializer(CamelCaseSerializer):
     counts = TaskCountsSerializer()
     people = PersonLoadSerializer(many=True)
@@ -61,7 +67,7 @@ class OverviewSerializer(CamelCaseSerializer):
     session_count = serializers.IntegerField(
         help_text=f"`sessions` has the first {limits.OVERVIEW_ROWS}."
     )
-    users = UserSerializer(many=True)
+    users = OverviewUserSerializer(many=True)
 
 
 class OverviewTaskPageSerializer(TaskPageSerializer):

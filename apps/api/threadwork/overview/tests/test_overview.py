@@ -156,6 +156,16 @@ def test_next_due_date_is_the_first_local_date_of_an_upcoming_task(due_fields, e
     assert row["nextDueDate"] == expected_date
 
 
+def test_outside_viewer_gets_no_address_of_a_member():
+    session = TaskFactory().session
+    outsider = SessionFactory().owner
+    GrantFactory(session=session, user=outsider)
+
+    emails = {user["id"]: user["email"] for user in get_overview(outsider)["users"]}
+
+    assert emails == {str(session.owner_id): None, str(outsider.id): outsider.email}
+
+
 def test_counts_include_sessions_beyond_the_row_limit(monkeypatch):
     monkeypatch.setattr(limits, "OVERVIEW_ROWS", 1)
     late_task = TaskFactory(**build_due_date(1))

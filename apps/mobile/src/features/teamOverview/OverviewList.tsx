@@ -3,13 +3,12 @@ import type { FlashListRef } from "@shopify/flash-list";
 import { useRef, useState } from "react";
 import { StyleSheet } from "react-native";
 
-import type { Schemas } from "../../api/types";
 import { spacing } from "../../theme/tokens";
 import { Button } from "../../ui/Button";
 import { RecyclerList } from "../../ui/RecyclerList";
 import { SectionHeader } from "../../ui/SectionHeader";
 import { useNow } from "../../ui/useNow";
-import type { Figure, PersonLoad, Scope, SessionProgress } from "./figures";
+import type { Figure, Overview, PersonLoad, Scope, SessionProgress } from "./figures";
 import { PersonRow } from "./PersonRow";
 import { SessionProgressRow } from "./SessionProgressRow";
 import { TotalTiles } from "./TotalTiles";
@@ -25,7 +24,7 @@ type ListItem =
   | { type: "session"; key: string; progress: SessionProgress };
 
 interface OverviewListProps {
-  overview: Omit<Schemas["Overview"], "users">;
+  overview: Overview;
   accountId: string | undefined;
   onRefresh: () => Promise<unknown>;
 }

@@ -34,11 +34,12 @@ function LoadBar({ load: { open, overdue, thisWeek }, fullCount }: LoadBarProps)
 
 export function PersonRow({ load, fullCount, onPress }: LoadBarProps & { onPress: () => void }) {
   const name = useUser(load.userId)?.displayName ?? "";
+  const spokenName = load.identity === undefined ? name : `${name}, ${load.identity}`;
   return (
     <Touchable
       accessibilityRole="button"
       feedback="highlight"
-      aria-label={`${name}: ${load.open} open, ${load.overdue} overdue, ${load.thisWeek} this week`}
+      aria-label={`${spokenName}: ${load.open} open, ${load.overdue} overdue, ${load.thisWeek} this week`}
       onPress={onPress}
       style={styles.row}
     >
@@ -50,6 +51,11 @@ export function PersonRow({ load, fullCount, onPress }: LoadBarProps & { onPress
           </Text>
           <FigureLine overdueCount={load.overdue} detail={describeLoad(load)} />
         </View>
+        {load.identity !== undefined && (
+          <Text variant="secondary" color="muted" numberOfLines={1}>
+            {load.identity}
+          </Text>
+        )}
         {load.open > 0 && <LoadBar load={load} fullCount={fullCount} />}
       </View>
     </Touchable>

@@ -3,8 +3,10 @@ import { parseCalendarDate } from "../../lib/calendarDate";
 import { formatCompactDay } from "../../lib/dateFormat";
 
 export type TaskCounts = Schemas["TaskCounts"];
-export type PersonLoad = Schemas["PersonLoad"];
+/** `identity` tells the person from another of the same name. */
+export type PersonLoad = Schemas["PersonLoad"] & { identity?: string };
 export type SessionProgress = Schemas["SessionProgress"];
+export type Overview = Omit<Schemas["Overview"], "users" | "people"> & { people: PersonLoad[] };
 export type Figure = keyof TaskCounts;
 
 /** Whose tasks a figure counts. Without a field, those of every session that the user can reach. */

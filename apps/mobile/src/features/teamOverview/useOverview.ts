@@ -8,13 +8,15 @@ import {
 import { getCalendars } from "expo-localization";
 import { useMemo } from "react";
 
+import type { Schemas } from "../../api/types";
 import type { Client } from "../../client/createClient";
 import { useClient } from "../../client/hooks/useClient";
 import { useReferencedItems } from "../../client/hooks/useContent";
 import { toItemReferences, type ItemReference } from "../../client/itemReferences";
 import { getOverviewKey } from "../../client/queries";
 import { getFirstDayOfWeek } from "../../lib/deviceLocale";
-import type { Figure, Scope } from "./figures";
+import { describeIdentity, findNamesakeIds } from "../people/identity";
+import type { Figure, Overview, Scope } from "./figures";
 
 const ISO_SUNDAY = 7;
 
@@ -33,6 +35,15 @@ function getCalendarQuery() {
   };
 }
 
+function toOverview({ users, people, ...overview }: Schemas["Overview"]): Overview {
+  const namesakeIds = findNamesakeIds(users);
+  const identities = new Map(users.map((user) => [user.id, describeIdentity(user, namesakeIds)]));
+  return {
+    ...overview,
+    people: people.map((load) => ({ ...load, identity: identities.get(load.userId) })),
+  };
+}
+
 /** While its screen is not in front, an event only marks the result as stale. */
 export function useOverview(accountId: string | undefined) {
   const { api, users } = useClient();
@@ -40,9 +51,9 @@ export function useOverview(accountId: string | undefined) {
     queryKey: getOverviewKey("team", { accountId }),
     async queryFn() {
       const query = { accountId, ...getCalendarQuery() };
-      const { users: people, ...overview } = await api.get("/me/overview", { query });
-      users.mergeUsers(people);
-      return overview;
+      const response = await api.get("/me/overview", { query });
+      users.mergeUsers(response.users);
+      return toOverview(response);
     },
     enabled: useIsFocused(),
     meta: QUERY_META,
