@@ -7468,7 +7468,7 @@ components:
         users:
           type: array
           items:
-            $ref: '#/components/schemas/User'
+            $ref: '#/components/schemas/OverviewUser'
       required:
       - counts
       - people
@@ -7494,6 +7494,27 @@ components:
       - counts
       - nextCursor
       - results
+    OverviewUser:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+        avatarUrl:
+          type: string
+          nullable: true
+        email:
+          type: string
+          format: email
+          nullable: true
+          description: Null unless you share an account.
+      required:
+      - avatarUrl
+      - displayName
+      - email
+      - id
     OwnAccessRequest:
       type: object
       properties:
