@@ -2663,6 +2663,8 @@ paths:
           - sessions
           - messages
           - tasks
+          - events
+          - checklists
           - files
           type: string
           minLength: 1
@@ -2678,7 +2680,7 @@ paths:
         schema:
           type: string
           format: uuid
-        description: The owner, author or uploader; a task's assignee or creator.
+        description: The owner, author, creator, uploader, assignee or attendee.
       - in: query
         name: priority
         schema:
@@ -2694,9 +2696,8 @@ paths:
         name: q
         schema:
           type: string
-          minLength: 1
           maxLength: 200
-        required: true
+        description: Required without a filter.
       - in: query
         name: sessionId
         schema:
@@ -6091,6 +6092,19 @@ components:
       - endAt
       - startAt
       - title
+    EventHitPage:
+      type: object
+      properties:
+        nextCursor:
+          type: string
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Event'
+      required:
+      - nextCursor
+      - results
     EventOccurrence:
       type: object
       description: An Event with the `startAt`, `endAt` and `occurrenceDate` of one
@@ -8348,9 +8362,15 @@ components:
           $ref: '#/components/schemas/MessageHitPage'
         tasks:
           $ref: '#/components/schemas/TaskPage'
+        events:
+          $ref: '#/components/schemas/EventHitPage'
+        checklists:
+          $ref: '#/components/schemas/ChecklistPage'
         files:
           $ref: '#/components/schemas/FileHitPage'
       required:
+      - checklists
+      - events
       - files
       - messages
       - sessions

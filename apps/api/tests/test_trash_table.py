@@ -14,6 +14,8 @@ from tests.openapi import OPERATIONS
 from tests.scenario import create_scenario
 from tests.valid_requests import send_valid_request
 from threadwork.chat.models import Message
+from threadwork.checklists.models import Checklist
+from threadwork.events.models import Event
 from threadwork.files.models import FileItem
 from threadwork.notifications.jobs import email_unread_notifications
 from threadwork.notifications.models import Notification, NotificationKind, RefKind
@@ -88,7 +90,7 @@ READS = {
     "getFolder": [*SESSION, "folder"],
     "getImport": SESSION,
     # Across sessions
-    "search": [*SESSION, "task", "file", "folder"],
+    "search": [*SESSION, "task", "event", "checklist", "file", "folder"],
     "listMyTasks": [*SESSION, "task"],
     "listMyDueTasks": [*SESSION, "task"],
     "getOverview": SESSION,
@@ -111,7 +113,8 @@ def create_linked_scenario():
     scenario = create_scenario()
     session, ids = scenario.session, scenario.ids
     task = Task.objects.get(id=ids["taskId"])
-    Task.objects.update(search_text=session.search_text)
+    for model in (Task, Event, Checklist):
+        model.objects.update(search_text=session.search_text)
     FileItem.objects.update(search_text=session.search_text, is_image=True, folder=ids["folderId"])
     Message.objects.update(pinned_at=timezone.now())
     Message.objects.filter(id=ids["messageId"]).update(

@@ -16,6 +16,27 @@ async function createMultilingualUser(createUser) {
   return user;
 }
 
+async function createPlanningUser(createUser) {
+  const user = await createUser("Marta Reis");
+  const session = await user.createSession("Spring offsite");
+  await user.sendMessage(session, "The **contract** for Lisbon is final");
+  await user.createTask(session, "Book the venue", {
+    description: `We chose Lisbon over Porto. ${"The hall seats 80. ".repeat(20)}Legal has the contract until Friday.`,
+  });
+  await user.api.post(`/sessions/${session.id}/events`, {
+    title: "Venue walk-through",
+    location: "LX Factory, Lisbon",
+    notes: "Bring the signed contract and the floor plan",
+    startAt: "2030-03-04T10:00:00Z",
+    endAt: "2030-03-04T11:00:00Z",
+  });
+  await user.api.post(`/sessions/${session.id}/checklists`, {
+    title: "Before Lisbon",
+    items: [{ text: "Book flights", done: true }, { text: "Print the catering contract" }],
+  });
+  return user;
+}
+
 defineScene("search-start", { user: "Ana" }, async (page) => {
   await enterSearchQuery(page, "");
   await expectHeading(page, "Search everything");
@@ -43,6 +64,24 @@ defineScene("search-in-session", { user: "Ana", session: "Q3 Launch" }, async (p
 defineScene("search-snippets", { user: createMultilingualUser }, async (page) => {
   await enterSearchQuery(page, "budget");
   await expectHeading(page, "Messages");
+});
+
+defineScene("search-details", { user: createPlanningUser }, async (page) => {
+  await enterSearchQuery(page, "lisbon contract");
+  await expectHeading(page, "Tasks");
+});
+
+defineScene("search-filters-only", { user: "Ana" }, async (page) => {
+  await enterSearchQuery(page, "");
+  await page.getByRole("button", { name: "Kind" }).click();
+  await page.getByRole("radio", { name: "Events" }).click();
+  await expectHeading(page, "Events");
+});
+
+defineScene("search-person", { user: "Ana" }, async (page) => {
+  await enterSearchQuery(page, "");
+  await page.getByRole("button", { name: "Person" }).click();
+  await expect(page.getByRole("radio", { name: "Chen Wei" })).toBeVisible();
 });
 
 defineScene("search-dates", { user: "Ana" }, async (page) => {

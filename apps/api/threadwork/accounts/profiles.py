@@ -9,6 +9,7 @@ from threadwork.accounts.serializers import UserSerializer
 from threadwork.accounts.services import publish_account_update, set_personal_account_name
 from threadwork.core.errors import InvalidFieldError
 from threadwork.core.realtime import publish_event
+from threadwork.search.name_changes import record_name_change
 from threadwork.sessions.access import list_reachable_session_ids
 from threadwork.sessions.models import SessionAccess
 
@@ -30,6 +31,8 @@ def update_profile(
     if time_zone is not None:
         user.time_zone = time_zone
     if display_name is not None:
+        if display_name != user.display_name:
+            record_name_change(user)
         user.display_name = display_name
         set_personal_account_name(user=user)
         publish_user_update(user)

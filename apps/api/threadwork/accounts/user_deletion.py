@@ -16,6 +16,7 @@ from threadwork.invitations.changes import delete_invitations
 from threadwork.invitations.models import Invitation
 from threadwork.notifications.models import Device, Notification, RefKind
 from threadwork.notifications.services import publish_feed_update
+from threadwork.search.name_changes import record_name_change
 from threadwork.sessions.access import list_reachable_session_ids, list_reachable_sessions
 from threadwork.sessions.deletion import erase_owned_sessions
 from threadwork.sessions.direct_sessions import close_direct_sessions
@@ -108,6 +109,7 @@ def _erase_personal_data(user: User) -> None:
     user.account = None
     user.is_active = False
     user.save()
+    record_name_change(user)
     publish_user_update(user)
 
 

@@ -1,4 +1,5 @@
-import re
+from collections.abc import Collection
+from uuid import UUID
 
 from django.contrib.postgres.fields import ArrayField
 from django.contrib.postgres.indexes import GinIndex
@@ -7,16 +8,22 @@ from django.db.models import Q
 from django.utils import timezone
 
 from threadwork.accounts.models import User
+from threadwork.chat.plain_text import MENTION_TOKEN, to_plain_text
 from threadwork.core import limits
 from threadwork.core.models import SearchTextField, create_choice_constraint
 from threadwork.sessions.models import ItemKind, Session, SyncedItem
 
-MENTION_TOKEN = re.compile(r"<@([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})>")
 # Filtering on this lets PostgreSQL use the `message_with_mentions` index.
 HAS_MENTIONS = ~Q(mentions=[])
 # A token has 39 code points, and up to MESSAGE_MENTIONS tokens count as one each in MESSAGE_BODY.
 UNCOUNTED_TOKEN_LENGTH = 38
 MAX_STORED_BODY_LENGTH = limits.MESSAGE_BODY + limits.MESSAGE_MENTIONS * UNCOUNTED_TOKEN_LENGTH
+
+
+def load_display_names(user_ids: Collection[UUID]) -> dict[UUID, str]:
+    if not user_ids:
+        return {}
+    return dict(User.objects.filter(id__in=user_ids).values_list("id", "display_name"))
 
 
 class MessageKind(models.TextChoices):
@@ -89,8 +96,11 @@ class Message(SyncedItem):
         ]
 
     @property
-    def searchable_text(self) -> str:
-        return MENTION_TOKEN.sub(" ", self.body) if self.kind == MessageKind.TEXT else ""
+    def searchable_texts(self) -> list[str]:
+        """Takes one statement if the message has `mentions`. See `search/name_changes.py`."""
+        if self.kind != MessageKind.TEXT:
+            return []
+        return [to_plain_text(self.body, self.mentions, load_display_names(self.mentions))]
 
     @property
     def preview(self) -> str:

@@ -7,6 +7,7 @@ from uuid import UUID, uuid4
 from threadwork.checklists.models import Checklist, ChecklistItem
 from threadwork.core import limits
 from threadwork.core.errors import InvalidFieldError
+from threadwork.core.models import bulk_update_searchable
 from threadwork.sessions.edit_conflicts import EditConflict, Values, find_edit_conflicts
 from threadwork.sessions.tombstones import create_tombstones, list_tombstones
 
@@ -89,7 +90,7 @@ def save_items(
     for order, item_id in enumerate(ordered_ids):
         rows[item_id].order = order
     changed_rows = [row for row in stored_rows if _get_values(row) != stored_values[row.id]]
-    ChecklistItem.objects.bulk_update(changed_rows, ["text", "done", "order"])
+    bulk_update_searchable(ChecklistItem.objects, changed_rows, ["text", "done", "order"])
     # A plain insert: the id of another checklist's item is a conflict, never an overwrite.
     ChecklistItem.objects.bulk_create(list(rows.values())[len(stored_rows) :])
     return [rows[item_id] for item_id in ordered_ids]

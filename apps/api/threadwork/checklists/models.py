@@ -3,7 +3,7 @@ from django.db import models
 from threadwork.accounts.models import User
 from threadwork.chat.models import Message
 from threadwork.core import limits
-from threadwork.core.models import BaseModel, create_not_empty_constraint
+from threadwork.core.models import BaseModel, SearchTextField, create_not_empty_constraint
 from threadwork.sessions.models import ItemKind
 from threadwork.tasks.models import Task
 from threadwork.trash.models import TrashableItem
@@ -15,6 +15,7 @@ class Checklist(TrashableItem):
     item_kind = ItemKind.CHECKLIST
 
     title = models.CharField(max_length=limits.CHECKLIST_TITLE)
+    search_text = SearchTextField(db_default="")
     creator = models.ForeignKey(User, models.PROTECT, related_name="+")
     # Set for subtasks, which have no card of their own: `message` is then the task's card.
     task = models.OneToOneField(Task, models.CASCADE, null=True, related_name="+")
@@ -29,6 +30,10 @@ class Checklist(TrashableItem):
         constraints = [create_not_empty_constraint("title")]
 
     @property
+    def searchable_texts(self) -> list[str]:
+        return [self.title]
+
+    @property
     def ordered_items(self) -> list["ChecklistItem"]:
         return list(self.items.all()) if self.loaded_items is None else self.loaded_items
 
@@ -41,11 +46,17 @@ class UntrashedChecklistItemManager(models.Manager["ChecklistItem"]):
 class ChecklistItem(BaseModel):
     checklist = models.ForeignKey(Checklist, models.CASCADE, related_name="items")
     text = models.CharField(max_length=limits.CHECKLIST_ITEM_TEXT)
+    search_text = SearchTextField(db_default="")
     done = models.BooleanField(default=False)
     order = models.IntegerField(default=0)
 
     objects = UntrashedChecklistItemManager()
+    with_trash = models.Manager()
 
     class Meta:
         ordering = ["order", "id"]
         constraints = [create_not_empty_constraint("text")]
+
+    @property
+    def searchable_texts(self) -> list[str]:
+        return [self.text]

@@ -1,10 +1,11 @@
+from collections.abc import Sequence
 from typing import Any
 from uuid import uuid4
 
 from django.db import models
 from django.utils import timezone
 
-from threadwork.core.text import fold_text
+from threadwork.core.text import build_search_text
 
 # Keeps an INSERT of up to 21 columns below PostgreSQL's limit of 65,535 parameters.
 INSERT_BATCH_SIZE = 3000
@@ -21,12 +22,27 @@ class BaseModel(models.Model):
 
 
 class SearchTextField(models.TextField):
-    """Stores the folded `searchable_text` of its model on `save()` and `bulk_create()`."""
+    """Stores the folded `searchable_texts` of its model on `save()` and `bulk_create()`.
+
+    `update()` and `bulk_update()` bypass it: use `bulk_update_searchable` for those texts.
+    """
 
     def pre_save(self, model_instance: Any, add: bool) -> str:
-        folded_text = fold_text(model_instance.searchable_text)
-        setattr(model_instance, self.attname, folded_text)
-        return folded_text
+        search_text = build_search_text(model_instance.searchable_texts)
+        setattr(model_instance, self.attname, search_text)
+        return search_text
+
+
+def bulk_update_searchable(
+    manager: "models.Manager[Any]",
+    rows: Sequence[Any],
+    fields: Sequence[str],
+    batch_size: int | None = None,
+) -> None:
+    """`bulk_update` of `fields` and `search_text`."""
+    for row in rows:
+        row.search_text = build_search_text(row.searchable_texts)
+    manager.bulk_update(rows, [*fields, "search_text"], batch_size=batch_size)
 
 
 def create_choice_constraint(field: str, choices: type[models.Choices]) -> models.CheckConstraint:

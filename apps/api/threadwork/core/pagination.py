@@ -49,13 +49,24 @@ def paginate_queryset(
     queryset: QuerySet[Row], *, ordering: Sequence[str], limit: int = 50, cursor: str | None = None
 ) -> Page[Row]:
     """`ordering` names non-null fields that are unique together, e.g. ["-created_at", "-id"]."""
-    if cursor is not None:
-        try:
-            queryset = queryset.filter(_build_cursor_filter(ordering, decode_cursor(cursor)))
-        except (ValueError, TypeError, ValidationError) as error:
-            raise InvalidCursorError() from error
-
+    queryset = filter_after_cursor(queryset, ordering=ordering, cursor=cursor)
     rows = list(queryset.order_by(*ordering)[: limit + 1])
+    return build_page(rows, ordering=ordering, limit=limit)
+
+
+def filter_after_cursor(
+    queryset: QuerySet[Row], *, ordering: Sequence[str], cursor: str | None
+) -> QuerySet[Row]:
+    if cursor is None:
+        return queryset
+    try:
+        return queryset.filter(_build_cursor_filter(ordering, decode_cursor(cursor)))
+    except (ValueError, TypeError, ValidationError) as error:
+        raise InvalidCursorError() from error
+
+
+def build_page(rows: list[Result], *, ordering: Sequence[str], limit: int) -> Page[Result]:
+    """`rows` is sorted by `ordering`, and longer than `limit` if another page follows."""
     if len(rows) <= limit:
         return Page(rows, None)
     return Page(rows[:limit], encode_cursor(rows[limit - 1], ordering))

@@ -1,5 +1,6 @@
 import re
 import unicodedata
+from collections.abc import Iterable
 
 # Latin, Greek and Cyrillic accents, Hebrew points, Arabic vowel marks and variation selectors.
 # Marks that distinguish letters, such as Japanese voicing and Indic vowel signs, are kept.
@@ -36,3 +37,8 @@ def fold_text(text: str) -> str:
     decomposed = unicodedata.normalize("NFKD", unicodedata.normalize("NFKD", text).casefold())
     folded = _ACCENTS.sub("", decomposed).translate(_REPLACEMENTS)
     return " ".join(unicodedata.normalize("NFC", folded).split())
+
+
+def build_search_text(texts: Iterable[str]) -> str:
+    """One folded line per text. A folded query has no newline, so no phrase spans two texts."""
+    return "\n".join(fold_text(text) for text in texts if text)

@@ -5,7 +5,7 @@ from django.db.models import F, Q
 from threadwork.accounts.models import User
 from threadwork.chat.models import Message
 from threadwork.core import limits
-from threadwork.core.models import create_not_empty_constraint
+from threadwork.core.models import SearchTextField, create_not_empty_constraint
 from threadwork.sessions.models import ItemKind
 from threadwork.trash.models import TrashableItem
 
@@ -37,6 +37,7 @@ class Event(TrashableItem):
     all_day = models.BooleanField(default=False)
     notes = models.TextField(default="")
     location = models.CharField(max_length=limits.EVENT_LOCATION, default="", db_default="")
+    search_text = SearchTextField(db_default="")
     attendee_ids = ArrayField(models.UUIDField(), default=list, db_default=[])
     reminder_minutes = models.PositiveIntegerField(null=True)
     # When the reminder job next reads this row. Null if no reminder is left.
@@ -91,6 +92,10 @@ class Event(TrashableItem):
                 deferrable=models.Deferrable.DEFERRED,
             ),
         ]
+
+    @property
+    def searchable_texts(self) -> list[str]:
+        return [self.title, self.location, self.notes]
 
     def get_values(self, fields: tuple[str, ...]) -> dict[str, object]:
         return {field: getattr(self, field) for field in fields}

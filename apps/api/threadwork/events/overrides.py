@@ -6,6 +6,7 @@ from datetime import date, timedelta
 from threadwork.core import limits
 from threadwork.core.errors import ApplicationError
 from threadwork.core.expressions import IsAnyOf
+from threadwork.core.models import bulk_update_searchable
 from threadwork.events.models import DETAIL_FIELDS, SCHEDULE_FIELDS, Event
 from threadwork.events.notifications import redirect_notifications
 from threadwork.events.occurrences import (
@@ -146,7 +147,8 @@ def _save_overrides(write: SessionWrite, overrides: list[Event]) -> None:
         normalize_schedule(override)
     write.save_items([override for override in overrides if not override.trash_entry_id])
     # Not published: these are deleted until they are restored.
-    Event.with_trash.bulk_update(
+    bulk_update_searchable(
+        Event.with_trash,
         [override for override in overrides if override.trash_entry_id],
         [*_INHERITED_FIELDS, "series", "occurrence_date"],
         batch_size=_TRASHED_BATCH_SIZE,

@@ -76,8 +76,8 @@ class FileItem(TrashableItem):
         ]
 
     @property
-    def searchable_text(self) -> str:
-        return self.name
+    def searchable_texts(self) -> list[str]:
+        return [self.name]
 
     @property
     def has_thumbnail(self) -> bool:

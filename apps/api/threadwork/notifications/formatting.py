@@ -9,7 +9,8 @@ from zoneinfo import ZoneInfo
 
 from django.utils import timezone
 
-from threadwork.chat.models import MENTION_TOKEN, Message, MessageKind
+from threadwork.chat.models import Message, MessageKind
+from threadwork.chat.plain_text import MENTION_TOKEN
 from threadwork.core.text import get_first_name
 from threadwork.events.models import Event
 from threadwork.notifications.event_formatting import EVENT_CHANGE_HEADLINES, list_event_phrases

@@ -1,47 +1,43 @@
-from collections.abc import Iterator, Sequence
+"""One statement finds the ids of every kind's hits, and only the kinds with hits are loaded."""
+
+from collections.abc import Iterator
 from contextlib import contextmanager
 from dataclasses import dataclass, field
-from datetime import datetime
 from typing import Any
 from uuid import UUID
 
 from django.db import connection
-from django.db.models import Q, QuerySet
+from django.db.models import Q, QuerySet, Value
 
 from threadwork.accounts.models import User
+from threadwork.chat.models import Message
+from threadwork.chat.selectors import attach_quotes
+from threadwork.chat.serializers import MessageSerializer
+from threadwork.checklists.models import Checklist
 from threadwork.core.expressions import IsAnyOf
-from threadwork.core.pagination import Page, Row, paginate_queryset
+from threadwork.core.pagination import Page, build_page
 from threadwork.core.rows import select_rows
-from threadwork.core.text import fold_text
+from threadwork.events.models import Event
+from threadwork.events.serializers import EventSerializer
 from threadwork.files.models import FileItem
 from threadwork.files.selectors import select_file_rows
-from threadwork.search.messages import NEWEST_FIRST, search_messages
-from threadwork.search.serializers import SEARCH_PAGE_SIZE, SearchKind
+from threadwork.search import matches
+from threadwork.search.messages import find_indexed_messages, match_recent_messages
+from threadwork.search.queries import NEWEST_FIRST, SearchQuery
+from threadwork.search.serializers import SearchKind
 from threadwork.sessions.access import list_reachable_session_ids
-from threadwork.sessions.direct_names import find_direct_session_ids, personalize_sessions
+from threadwork.sessions.direct_names import personalize_sessions
 from threadwork.sessions.models import Session
 from threadwork.tasks.models import Task
 from threadwork.tasks.serializers import TaskSerializer
 
-
-@dataclass(kw_only=True)
-class SearchQuery:
-    text: str
-    kind: str | None = None
-    session_id: UUID | None = None
-    person_id: UUID | None = None
-    created_from: datetime | None = None
-    created_to: datetime | None = None
-    status: Sequence[str] = ()
-    priority: Sequence[str] = ()
-    limit: int = SEARCH_PAGE_SIZE
-    cursor: str | None = None
-
-    def includes_kind(self, kind: SearchKind) -> bool:
-        """Only tasks have a status and a priority, so those filters exclude the other kinds."""
-        if (self.status or self.priority) and kind != SearchKind.TASKS:
-            return False
-        return self.kind in (None, kind)
+_ITEM_MATCHERS = {
+    SearchKind.MESSAGES: match_recent_messages,
+    SearchKind.TASKS: matches.match_tasks,
+    SearchKind.EVENTS: matches.match_events,
+    SearchKind.CHECKLISTS: matches.match_checklists,
+    SearchKind.FILES: matches.match_files,
+}
 
 
 @dataclass
@@ -49,13 +45,14 @@ class SearchResults:
     sessions: Page[Session] = field(default_factory=lambda: Page([]))
     messages: Page[Any] = field(default_factory=lambda: Page([]))
     tasks: Page[Any] = field(default_factory=lambda: Page([]))
+    events: Page[Any] = field(default_factory=lambda: Page([]))
+    checklists: Page[Checklist] = field(default_factory=lambda: Page([]))
     files: Page[Any] = field(default_factory=lambda: Page([]))
 
 
 def search_content(*, user: User, query: SearchQuery) -> SearchResults:
-    """Match a substring, ignoring case and accents, in the sessions that `user` can reach."""
-    text = fold_text(query.text)
-    if not text:
+    """Match every term, ignoring case and accents, in the sessions that `user` can reach."""
+    if not query.terms and not query.has_filter:
         return SearchResults()
 
     # Evaluated, so that the planner knows which share of each table is reachable.
@@ -64,8 +61,31 @@ def search_content(*, user: User, query: SearchQuery) -> SearchResults:
         session_ids = [query.session_id] if query.session_id in session_ids else []
     if not session_ids:
         return SearchResults()
+
+    is_reachable = Q(IsAnyOf("session_id", session_ids))
+    querysets: dict[str, QuerySet[Any]] = {
+        kind: match_items(query, is_reachable)
+        for kind, match_items in _ITEM_MATCHERS.items()
+        if query.includes_kind(kind)
+    }
+    if query.includes_kind(SearchKind.SESSIONS):
+        querysets[SearchKind.SESSIONS] = matches.match_sessions(query, session_ids, user)
+    if not querysets:
+        return SearchResults()
+
     with _disable_prepared_statements():
-        return _search_sessions(user, query, text, session_ids)
+        hits = _find_hits(querysets, query)
+        message_hits = hits.get(SearchKind.MESSAGES)
+        if query.terms and message_hits is not None and len(message_hits) <= query.limit:
+            hits[SearchKind.MESSAGES] = find_indexed_messages(query, is_reachable)
+
+    pages = {}
+    for kind, kind_hits in hits.items():
+        kind_hits.sort(key=lambda hit: (hit.created_at, hit.id), reverse=True)
+        page = build_page(kind_hits, ordering=NEWEST_FIRST, limit=query.limit)
+        if hit_ids := [hit.id for hit in page.results]:
+            pages[kind] = Page(_load_rows(kind, hit_ids, is_reachable, user), page.next_cursor)
+    return SearchResults(**pages)
 
 
 @contextmanager
@@ -81,48 +101,38 @@ def _disable_prepared_statements() -> Iterator[None]:
         driver_connection.prepare_threshold = prepare_threshold
 
 
-def _search_sessions(
-    user: User, query: SearchQuery, text: str, session_ids: list[UUID]
-) -> SearchResults:
-    results = SearchResults()
-    is_reachable = Q(IsAnyOf("session_id", session_ids))
-    period = _build_filter(created_at__gte=query.created_from, created_at__lt=query.created_to)
-    person_id = query.person_id
-
-    contains_text = Q(search_text__contains=text)
-
-    def find_page(rows: QuerySet[Row], condition: Q = contains_text) -> Page[Row]:
-        matches = rows.filter(period, condition)
-        return paginate_queryset(
-            matches, ordering=NEWEST_FIRST, limit=query.limit, cursor=query.cursor
-        )
-
-    if query.includes_kind(SearchKind.SESSIONS):
-        sessions = Session.objects.filter(
-            IsAnyOf("id", session_ids),
-            _build_filter(owner_id=person_id) | _build_filter(peer_id=person_id),
-        )
-        is_direct_match = Q(id__in=find_direct_session_ids(user, folded_name=text))
-        page = find_page(sessions, (contains_text & Q(peer=None)) | is_direct_match)
-        results.sessions = Page(personalize_sessions(page.results, user.id), page.next_cursor)
-    if query.includes_kind(SearchKind.MESSAGES):
-        scope = is_reachable & _build_filter(author_id=person_id)
-        results.messages = search_messages(
-            text=text, scope=scope, period=period, limit=query.limit, cursor=query.cursor
-        )
-    if query.includes_kind(SearchKind.TASKS):
-        tasks = Task.objects.filter(
-            _build_filter(assignee_id=person_id) | _build_filter(creator_id=person_id),
-            _build_filter(status__in=query.status or None, priority__in=query.priority or None),
-            is_reachable,
-        )
-        results.tasks = find_page(select_rows(tasks, TaskSerializer))
-    if query.includes_kind(SearchKind.FILES):
-        files = FileItem.objects.filter(is_reachable, _build_filter(uploader_id=person_id))
-        results.files = find_page(select_file_rows(files))
-    return results
+def _find_hits(querysets: dict[str, QuerySet[Any]], query: SearchQuery) -> dict[str, list[Any]]:
+    """For each kind, `created_at` and `id` of its newest `query.limit + 1` rows, unsorted."""
+    first, *others = (
+        query.filter_time_range(rows)
+        .annotate(hit_kind=Value(str(kind)))
+        .values_list("hit_kind", "created_at", "id", named=True)
+        .order_by(*NEWEST_FIRST)[: query.limit + 1]
+        for kind, rows in querysets.items()
+    )
+    hits: dict[str, list[Any]] = {kind: [] for kind in querysets}
+    for hit in first.union(*others, all=True) if others else first:
+        hits[hit.hit_kind].append(hit)
+    return hits
 
 
-def _build_filter(**lookups: object) -> Q:
-    """A filter of the `lookups` whose value is not None."""
-    return Q(**{lookup: value for lookup, value in lookups.items() if value is not None})
+def _load_rows(kind: str, hit_ids: list[UUID], is_reachable: Q, user: User) -> list[Any]:
+    def filter_hits(rows: QuerySet[Any]) -> QuerySet[Any]:
+        return rows.filter(IsAnyOf("id", hit_ids)).order_by(*NEWEST_FIRST)
+
+    match kind:
+        case SearchKind.SESSIONS:
+            return personalize_sessions(list(filter_hits(Session.objects.all())), user.id)
+        case SearchKind.MESSAGES:
+            messages = filter_hits(Message.objects.filter(deleted=False))
+            return attach_quotes(list(select_rows(messages, MessageSerializer)))
+        case SearchKind.EVENTS:
+            return list(select_rows(filter_hits(Event.objects.all()), EventSerializer))
+        case SearchKind.FILES:
+            return list(select_file_rows(filter_hits(FileItem.objects.all())))
+        # Since it matched, a task may have moved to another session, together with its subtasks.
+        case SearchKind.TASKS:
+            return list(select_rows(filter_hits(Task.objects.filter(is_reachable)), TaskSerializer))
+        case _:
+            checklists = filter_hits(Checklist.objects.filter(is_reachable))
+            return list(checklists.prefetch_related("items"))

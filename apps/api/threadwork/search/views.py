@@ -4,7 +4,8 @@ from rest_framework.response import Response
 
 from threadwork.accounts.views.base import SignedInView
 from threadwork.core.serializers import validate_input
-from threadwork.search.selectors import SearchQuery, search_content
+from threadwork.search.queries import SearchQuery
+from threadwork.search.selectors import search_content
 from threadwork.search.serializers import SearchQuerySerializer, SearchResultsSerializer
 
 

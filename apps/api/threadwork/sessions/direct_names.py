@@ -41,8 +41,9 @@ def personalize_sessions(sessions: Sequence[Session], viewer_id: UUID) -> list[S
     return [personalize_session(session) for session in sessions]
 
 
-def find_direct_session_ids(user: User, *, folded_name: str) -> list[UUID]:
-    """The direct sessions with messages whose other user's name contains `folded_name`."""
+def find_direct_session_ids(user: User, *, terms: Sequence[str]) -> list[UUID]:
+    """The direct sessions with messages whose other user's folded name contains all `terms`."""
     other_name = Case(When(owner=user, then="peer__display_name"), default="owner__display_name")
     rows = list_direct_sessions(user).filter(last_sequence__gt=0).values_list("id", other_name)
-    return [session_id for session_id, name in rows if folded_name in fold_text(name)]
+    names = {session_id: fold_text(name) for session_id, name in rows}
+    return [session_id for session_id, name in names.items() if all(term in name for term in terms)]

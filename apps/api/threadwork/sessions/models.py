@@ -142,8 +142,8 @@ class Session(BaseModel):
         return self.owner_id if viewer_id == self.peer_id else self.peer_id
 
     @property
-    def searchable_text(self) -> str:
-        return self.name
+    def searchable_texts(self) -> list[str]:
+        return [self.name]
 
 
 class SessionLabel(models.Model):

@@ -134,8 +134,8 @@ class Task(TrashableItem):
         ]
 
     @property
-    def searchable_text(self) -> str:
-        return self.title
+    def searchable_texts(self) -> list[str]:
+        return [self.title, self.description]
 
 
 class UntrashedFollowStateManager(models.Manager["FollowState"]):

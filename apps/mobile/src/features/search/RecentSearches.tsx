@@ -28,8 +28,8 @@ export function RecentSearches({ isInSession, onSelect }: RecentSearchesProps) {
           title={isInSession ? "Search this session" : "Search everything"}
           message={
             isInSession
-              ? "Find messages, tasks and files by any part of a word."
-              : "Find sessions, messages, tasks and files, including archived ones."
+              ? "Type words in any order, use “quotes” for a phrase, or just choose a filter."
+              : "Find sessions, messages, tasks, events, checklists and files. Use “quotes” for a phrase, or just choose a filter."
           }
         />
       ) : (

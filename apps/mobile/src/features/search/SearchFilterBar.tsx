@@ -1,19 +1,19 @@
 import { StyleSheet } from "react-native";
-import { useStore } from "zustand";
 
-import { useClient, useMe } from "../../client/hooks/useClient";
+import { useClient } from "../../client/hooks/useClient";
 import { useSessionValue } from "../../client/hooks/useSession";
-import { SessionAvatar } from "../people/SessionAvatar";
+import { useUser } from "../../client/hooks/useUser";
 import { isEmptyDirectSession } from "../../client/directSessions";
 import { ChipRow } from "../../ui/ChipRow";
 import { FilterChip } from "../../ui/FilterChip";
 import { pickOption } from "../../ui/overlays/pickOption";
 import { SelectChip } from "../../ui/SelectChip";
 import { Text } from "../../ui/Text";
-import { useMembers } from "../accounts/useAccounts";
-import { toPersonOptions } from "../people/personOptions";
+import { pickPerson } from "../people/pickPerson";
+import { SessionAvatar } from "../people/SessionAvatar";
 import { PRIORITY_OPTIONS, STATUS_OPTIONS } from "../tasks/taskLabels";
 import { pickDateRange } from "./pickDateRange";
+import { pickSearchPerson } from "./pickSearchPerson";
 import { KIND_OPTIONS, type SearchFilters } from "./searchFilters";
 
 interface ChipProps {
@@ -54,25 +54,23 @@ function SessionChip({ filters, onChange }: ChipProps) {
   );
 }
 
-/** Offers every user in the user directory, including the current account's members. */
-function PersonChip({ filters: { personId }, onChange }: ChipProps) {
-  const { users, userId } = useClient();
-  const name = useStore(users.store, (usersById) => personId && usersById[personId]?.displayName);
-  const members = useMembers(useMe().accountId).data ?? [];
+function PersonChip({ filters, onChange, sessionId }: ChipProps & { sessionId?: string }) {
+  const client = useClient();
+  const { personId: selected } = filters;
+  const person = useUser(selected);
 
-  async function pickPerson() {
-    const membersById = Object.fromEntries(members.map((member) => [member.id, member]));
-    const people = Object.values({ ...users.store.getState(), ...membersById });
-    const options = toPersonOptions(people, userId);
-    const picked = await pickOption({ title: "Person", options, selected: personId });
-    if (picked) onChange({ personId: picked });
+  async function choosePerson() {
+    const personId = await (sessionId
+      ? pickPerson(client, { title: "Person", sessionId, selected })
+      : pickSearchPerson(selected));
+    if (personId) onChange({ personId });
   }
 
   return (
     <FilterChip
       label="Person"
-      value={name}
-      onPress={() => void pickPerson()}
+      value={selected && (person?.displayName ?? "Someone")}
+      onPress={() => void choosePerson()}
       onClear={() => onChange({ personId: undefined })}
     />
   );
@@ -81,9 +79,16 @@ function PersonChip({ filters: { personId }, onChange }: ChipProps) {
 /** `sessionId` is set when the whole screen searches one session. */
 export function SearchFilterBar({ sessionId, ...props }: ChipProps & { sessionId?: string }) {
   const { filters, onChange } = props;
-  const hasTasks = useSessionValue(sessionId ?? "", (session) => session?.type !== "chat");
+  const isFull = useSessionValue(sessionId ?? "", (session) => session?.type !== "chat");
   const sessionName = useSessionValue(sessionId ?? "", (session) => session?.name);
-  const isKindAvailable = { sessions: !sessionId, messages: true, tasks: hasTasks, files: true };
+  const isKindAvailable = {
+    sessions: !sessionId,
+    messages: true,
+    tasks: isFull,
+    events: isFull,
+    checklists: true,
+    files: true,
+  };
 
   async function pickDates() {
     const dateRange = await pickDateRange(filters.dateRange);
@@ -111,14 +116,14 @@ export function SearchFilterBar({ sessionId, ...props }: ChipProps & { sessionId
         onClear={() => onChange({ kind: undefined })}
       />
       {!sessionId && <SessionChip {...props} />}
-      <PersonChip {...props} />
+      <PersonChip {...props} sessionId={sessionId} />
       <FilterChip
         label="Date"
         value={filters.dateRange?.label}
         onPress={() => void pickDates()}
         onClear={() => onChange({ dateRange: undefined })}
       />
-      {hasTasks && (filters.kind ?? "tasks") === "tasks" && (
+      {isFull && (filters.kind ?? "tasks") === "tasks" && (
         <>
           <SelectChip
             label="Task status"

@@ -24,6 +24,14 @@ interface SearchResultListProps {
   onClearFilters: (() => void) | undefined;
 }
 
+function formatEmptyMessage(query: string, hasFilters: boolean): string {
+  if (query === "") return "Nothing matches these filters.";
+  const quotedQuery = /["“”]/.test(query) ? query : `“${query}”`;
+  return hasFilters
+    ? `Nothing matches ${quotedQuery} with these filters.`
+    : `Nothing matches ${quotedQuery}. Check the spelling or try fewer words.`;
+}
+
 export function SearchResultList(props: SearchResultListProps) {
   const { parameters, onShowAll, onOpenHit, onClearFilters } = props;
   const bottomInset = useBottomInset();
@@ -74,11 +82,7 @@ export function SearchResultList(props: SearchResultListProps) {
             icon={SearchX}
             tone="neutral"
             title="No results"
-            message={
-              onClearFilters
-                ? `Nothing matches “${parameters.q}” with these filters.`
-                : `Nothing matches “${parameters.q}”. Check the spelling or try fewer words.`
-            }
+            message={formatEmptyMessage(parameters.q, onClearFilters !== undefined)}
             action={onClearFilters && { label: "Clear filters", onPress: onClearFilters }}
           />
         ) : (

@@ -1,14 +1,27 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { createTestClient } from "../../../test/createTestClient";
-import { buildMessage, buildPage, SESSION_ID } from "../../../test/factories";
+import { buildEvent } from "../../../test/eventFactories";
+import {
+  buildMessage,
+  buildPage,
+  buildTask,
+  buildUser,
+  OTHER_USER_ID,
+  SESSION_ID,
+} from "../../../test/factories";
+import { buildFile, buildFolder } from "../../../test/fileFactories";
 import { renderInScreen } from "../../../test/renderApp";
+import { KIND_OPTIONS } from "./searchFilters";
 import { SearchScreen } from "./SearchScreen";
 
+function buildGroups(groups) {
+  const kinds = KIND_OPTIONS.map(({ value }) => value);
+  return Object.fromEntries(kinds.map((kind) => [kind, buildPage(groups[kind])]));
+}
+
 function buildResults(body) {
-  const emptyPage = buildPage([]);
-  const messages = buildPage([buildMessage({ body })]);
-  return { sessions: emptyPage, messages, tasks: emptyPage, files: emptyPage };
+  return buildGroups({ messages: [buildMessage({ body })] });
 }
 
 async function searchFor(text, { client }, params) {
@@ -68,4 +81,75 @@ test("a failed search can be retried", async () => {
   fireEvent.press(await screen.findByRole("button", { name: "Retry" }));
 
   expect(await screen.findByText("The budget is final")).toBeOnTheScreen();
+});
+
+test.each([
+  ["description", { tasks: [buildTask({ description: "Ask the caterer" })] }],
+  ["location", { events: [buildEvent({ location: "Ask the caterer" })] }],
+  ["notes", { events: [buildEvent({ notes: "Ask the caterer" })] }],
+])("a hit shows the %s that matched", async (_field, groups) => {
+  const app = await createTestClient();
+  app.server.onGet("/search").reply(200, buildGroups(groups));
+
+  await searchFor("caterer", app);
+
+  expect(await screen.findByText("Ask the caterer")).toBeOnTheScreen();
+});
+
+test("a hit that no longer matches after an edit disappears", async () => {
+  const app = await createTestClient();
+  const event = buildEvent({ title: "Budget review" });
+  app.server.onGet("/search").replyOnce(200, buildGroups({ events: [event] }));
+  app.server.onGet("/search").reply(200, buildGroups({}));
+  await searchFor("budget", app);
+  await screen.findByText("Budget review");
+
+  await act(async () => {
+    app.socket.receive("event:update", { ...event, title: "Lunch", revision: event.revision + 1 });
+  });
+
+  expect(await screen.findByText("No results")).toBeOnTheScreen();
+});
+
+test("a file hit disappears when its folder is deleted", async () => {
+  const app = await createTestClient();
+  const [folder, file] = [buildFolder(), buildFile({ name: "Budget.pdf" })];
+  app.server.onGet("/search").replyOnce(200, buildGroups({ files: [file] }));
+  app.server.onGet("/search").reply(200, buildGroups({}));
+  await searchFor("budget", app);
+  await screen.findByText("Budget.pdf");
+
+  await act(async () => {
+    const deletion = { kind: "folder", id: folder.id, sessionId: SESSION_ID, revision: 99 };
+    app.socket.receive("folder:delete", deletion);
+  });
+
+  expect(await screen.findByText("No results")).toBeOnTheScreen();
+});
+
+test("a filter searches without any word", async () => {
+  const app = await createTestClient();
+  app.server.onGet("/search").reply(200, buildResults("The budget is final"));
+  await searchFor("", app);
+
+  fireEvent.press(screen.getByRole("button", { name: "Kind" }));
+  fireEvent.press(await screen.findByRole("radio", { name: "Messages" }));
+
+  expect(await screen.findByText("The budget is final")).toBeOnTheScreen();
+});
+
+test("the Person filter lists members that load after it opens", async () => {
+  const app = await createTestClient();
+  const pendingReplies = [];
+  app.server
+    .onGet(/\/members$/)
+    .reply(() => new Promise((resolve) => pendingReplies.push(resolve)));
+  await searchFor("", app);
+  fireEvent.press(screen.getByRole("button", { name: "Person" }));
+  await waitFor(() => expect(pendingReplies).toHaveLength(1));
+
+  const member = buildUser({ id: OTHER_USER_ID, displayName: "Chen Wei" });
+  await act(async () => pendingReplies[0]([200, buildPage([member])]));
+
+  expect(await screen.findByRole("radio", { name: /Chen Wei/ })).toBeOnTheScreen();
 });

@@ -33,7 +33,8 @@ export function SearchScreen({ route }: StaticScreenProps<{ sessionId?: string }
   const [text, setText] = useState("");
   const [filters, setFilters] = useState<SearchFilters>({});
   const trimmedText = text.trim();
-  const [query] = useDebounce(trimmedText, DEBOUNCE_MS);
+  const [debouncedText] = useDebounce(trimmedText, DEBOUNCE_MS);
+  const query = trimmedText === "" ? "" : debouncedText;
   const lengthError = getLengthError(query, LIMITS.searchQuery);
 
   function changeFilters(changes: SearchFilters) {
@@ -47,7 +48,7 @@ export function SearchScreen({ route }: StaticScreenProps<{ sessionId?: string }
   }
 
   function renderContent() {
-    if (trimmedText === "" || query === "") {
+    if (query === "" && !hasFilters(filters)) {
       return <RecentSearches isInSession={sessionId !== undefined} onSelect={commitSearch} />;
     }
     if (lengthError) return <Banner message={lengthError} />;

@@ -21,7 +21,10 @@ test.each([
   ["下周讨论预算", "预算", "下周讨论[预算]"],
   ["It’s ready", "it's", "[It’s] ready"],
   ["Nice 👍🏽 work", "👍", "Nice [👍🏽] work"],
-  ["press\n  kit", "press kit", "[press kit]"],
+  ["press\n  kit", "“press kit”", "[press kit]"],
+  ["The venue contract for Lisbon", "lisbon contract", "The venue [contract] for [Lisbon]"],
+  ["A contract, a venue contract", '"venue contract"', "A contract, a [venue contract]"],
+  ["Relaunch", "relau launch", "[Relaunch]"],
   ["Plan the plan", "plan", "[Plan] the [plan]"],
   ["abc", "a.c", "abc"],
   ["école", "\u0301", "école"],
@@ -33,6 +36,14 @@ test("a long text is truncated to whole words before its first match", () => {
   const text = `${"lorem ipsum ".repeat(100)}budget`;
 
   expect(markMatches(text, "budget")).toBe("…ipsum lorem ipsum [budget]");
+});
+
+test("terms that are far apart each get an excerpt", () => {
+  const text = `Lisbon ${"lorem ipsum ".repeat(100)}contract`;
+
+  expect(markMatches(text, "contract lisbon")).toBe(
+    "[Lisbon] lorem ipsum lorem ipsum … ipsum lorem ipsum [contract]",
+  );
 });
 
 test("a long text without spaces is truncated at both ends", () => {

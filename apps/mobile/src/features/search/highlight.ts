@@ -1,15 +1,19 @@
-import { foldText } from "../../lib/text";
+import { foldSearchText, parseTerms } from "./searchTerms";
 
 export interface Segment {
   text: string;
   isMatch: boolean;
 }
 
+/** Cluster indexes. `end` is exclusive. */
+interface Range {
+  start: number;
+  end: number;
+}
+
 // A character with its combining marks, or an emoji sequence. A highlight never splits one.
 const CLUSTER = /.(?:\p{M}|\uff9e|\uff9f|[\u{1f3fb}-\u{1f3ff}]|\u200d.)*/gsu;
-// Hebrew points, Arabic vowel marks and variation selectors, which the server also ignores.
-const IGNORED_MARKS = /[\u0591-\u05bd]|\u05bf|\u05c1|\u05c2|[\u064b-\u065f]|[\ufe00-\ufe0f]/g;
-/** The clusters kept before the first match of a snippet, and the clusters of a whole snippet. */
+/** The clusters kept beside a match, and the clusters of a snippet that is one excerpt. */
 const CONTEXT_LENGTH = 24;
 const SNIPPET_LENGTH = 240;
 
@@ -17,46 +21,67 @@ function splitClusters(text: string): string[] {
   return text.normalize("NFC").replace(/\s+/g, " ").trim().match(CLUSTER) ?? [];
 }
 
-/** Mirrors `fold_text` in the server's core/text.py. */
-function foldCluster(cluster: string): string {
-  return foldText(cluster.normalize("NFKD").replace(IGNORED_MARKS, ""))
-    .replace(/ħ/g, "h")
-    .replace(/[‘’]/g, "'")
-    .replace(/[“”]/g, '"');
-}
-
-/** Folding changes lengths ("ß" becomes "ss"), so each folded offset is mapped to its cluster. */
-function findMatches(clusters: string[], query: string): boolean[] {
-  const foldedQuery = splitClusters(query).map(foldCluster).join("");
-  const foldedClusters = clusters.map(foldCluster);
+/** The matches of each term. Folding changes lengths ("ß" is "ss"), so offsets map to clusters. */
+function findMatches(clusters: string[], terms: string[]): Range[][] {
+  const folds = new Map(
+    [...new Set(clusters)].map((cluster) => [cluster, foldSearchText(cluster)]),
+  );
+  const foldedClusters = clusters.map((cluster) => folds.get(cluster) ?? cluster);
   const foldedText = foldedClusters.join("");
   const clusterIndexes = foldedClusters.flatMap(({ length }, index) =>
     Array<number>(length).fill(index),
   );
-  const matches = clusters.map(() => false);
-  let start = foldedQuery === "" ? -1 : foldedText.indexOf(foldedQuery);
-  while (start !== -1) {
-    const end = start + foldedQuery.length;
-    for (const index of clusterIndexes.slice(start, end)) matches[index] = true;
-    start = foldedText.indexOf(foldedQuery, end);
+  return terms.map((term) => {
+    const matches: Range[] = [];
+    let offset = foldedText.indexOf(term);
+    while (offset !== -1) {
+      const indexes = clusterIndexes.slice(offset, offset + term.length);
+      matches.push({ start: Math.min(...indexes), end: Math.max(...indexes) + 1 });
+      offset = foldedText.indexOf(term, offset + term.length);
+    }
+    return matches;
+  });
+}
+
+/** `match` with its context, in whole words if the text has spaces, as Chinese does not. */
+function addContext(clusters: string[], match: Range): Range {
+  const start = match.start - CONTEXT_LENGTH;
+  const end = match.end + CONTEXT_LENGTH;
+  const firstSpaceIndex = clusters.indexOf(" ", start);
+  const lastSpaceIndex = clusters.lastIndexOf(" ", end);
+  const wordStart =
+    firstSpaceIndex !== -1 && firstSpaceIndex < match.start ? firstSpaceIndex + 1 : start;
+  const wordEnd = lastSpaceIndex >= match.end ? lastSpaceIndex : end;
+  return {
+    start: start < CONTEXT_LENGTH / 2 ? 0 : wordStart,
+    end: end >= clusters.length ? clusters.length : wordEnd,
+  };
+}
+
+/** The parts of the text that show each of `matches`, in order. */
+function selectExcerpts(clusters: string[], matches: Range[]): Range[] {
+  const excerpts: Range[] = [];
+  for (const match of [...matches].sort((first, second) => first.start - second.start)) {
+    const excerpt = addContext(clusters, match);
+    const last = excerpts.at(-1);
+    if (last && excerpt.start <= last.end + CONTEXT_LENGTH / 2) {
+      last.end = Math.max(last.end, excerpt.end);
+    } else {
+      excerpts.push(excerpt);
+    }
   }
-  return matches;
+  if (excerpts.length > 1) return excerpts;
+  const { start, end } = excerpts[0] ?? { start: 0, end: 0 };
+  return [{ start, end: Math.max(end, start + SNIPPET_LENGTH) }];
 }
 
-/** Returns the start of a word if the text has spaces, which Chinese and Japanese do not. */
-function findSnippetStart(clusters: string[], matchIndex: number): number {
-  const earliestIndex = matchIndex - CONTEXT_LENGTH;
-  if (earliestIndex < CONTEXT_LENGTH / 2) return 0;
-  const spaceIndex = clusters.indexOf(" ", earliestIndex);
-  return spaceIndex !== -1 && spaceIndex < matchIndex ? spaceIndex + 1 : earliestIndex;
-}
-
-/** Splits `text` at the matches of `query`. A long text is truncated to the part around the first one. */
+/** Splits `text` at the matches of `query`. A long text is cut to the first match of each term. */
 export function buildSnippet(text: string, query: string): Segment[] {
   const clusters = splitClusters(text);
-  const matches = findMatches(clusters, query);
-  const start = findSnippetStart(clusters, matches.indexOf(true));
-  const end = start + SNIPPET_LENGTH;
+  const matchesByTerm = findMatches(clusters, parseTerms(query));
+  const isMatched = clusters.map(() => false);
+  for (const { start, end } of matchesByTerm.flat()) isMatched.fill(true, start, end);
+  const firstMatches = matchesByTerm.flatMap((matches) => matches.slice(0, 1));
   const segments: Segment[] = [];
 
   function appendText(addedText: string, isMatch: boolean) {
@@ -65,10 +90,19 @@ export function buildSnippet(text: string, query: string): Segment[] {
     else segments.push({ text: addedText, isMatch });
   }
 
-  if (start > 0) appendText("…", false);
-  clusters
-    .slice(start, end)
-    .forEach((cluster, offset) => appendText(cluster, matches[start + offset] ?? false));
-  if (end < clusters.length) appendText("…", false);
+  let position = 0;
+  for (const { start, end } of selectExcerpts(clusters, firstMatches)) {
+    if (start > 0) appendText(position === 0 ? "…" : " … ", false);
+    clusters
+      .slice(start, end)
+      .forEach((cluster, offset) => appendText(cluster, isMatched[start + offset] ?? false));
+    position = end;
+  }
+  if (position < clusters.length) appendText("…", false);
   return segments;
+}
+
+/** Enough lines for the excerpt of each term. */
+export function getSnippetLineCount(query: string): number {
+  return 1 + 2 * Math.max(1, parseTerms(query).length);
 }

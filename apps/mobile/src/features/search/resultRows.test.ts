@@ -8,6 +8,8 @@ function buildResults({ messageCount = 0, taskCount = 0, nextCursor = null }) {
     sessions: buildPage([]),
     messages: buildPage(messages, { nextCursor }),
     tasks: buildPage(tasks),
+    events: buildPage([]),
+    checklists: buildPage([]),
     files: buildPage([]),
   };
 }

@@ -7,6 +7,8 @@ const HIT_TYPES = {
   sessions: "session",
   messages: "message",
   tasks: "task",
+  events: "event",
+  checklists: "checklist",
   files: "file",
 } as const;
 
@@ -31,12 +33,15 @@ export interface NextPage {
   cursor: string;
 }
 
-export function toHitPage({ sessions, messages, tasks, files }: SearchResults): HitPage {
+export function toHitPage(results: SearchResults): HitPage {
+  const { sessions, messages, tasks, events, checklists, files } = results;
   const toReference = ({ id, sessionId }: HitReference) => ({ id, sessionId });
   return {
     sessions: { ...sessions, results: sessions.results.map(({ id }) => ({ id, sessionId: id })) },
     messages: { ...messages, results: messages.results.map(toReference) },
     tasks: { ...tasks, results: tasks.results.map(toReference) },
+    events: { ...events, results: events.results.map(toReference) },
+    checklists: { ...checklists, results: checklists.results.map(toReference) },
     files: { ...files, results: files.results.map(toReference) },
   };
 }

@@ -6,12 +6,14 @@ import type { Schemas, Task } from "../../api/types";
 
 export type SearchResults = Schemas["SearchResults"];
 export type SearchKind = keyof SearchResults;
-export type SearchParameters = operations["search"]["parameters"]["query"];
+export type SearchParameters = operations["search"]["parameters"]["query"] & { q: string };
 
 export const KIND_OPTIONS: readonly { value: SearchKind; label: string }[] = [
   { value: "sessions", label: "Sessions" },
   { value: "messages", label: "Messages" },
   { value: "tasks", label: "Tasks" },
+  { value: "events", label: "Events" },
+  { value: "checklists", label: "Checklists" },
   { value: "files", label: "Files" },
 ];
 

@@ -3,8 +3,26 @@ import { keepPreviousData, useInfiniteQuery } from "@tanstack/react-query";
 
 import { useClient } from "../../client/hooks/useClient";
 import { getOverviewKey } from "../../client/queries";
+import type { ServerEventName } from "../../client/socket";
 import { getNextPage, toHitPage, type NextPage } from "./resultRows";
 import type { SearchParameters } from "./searchFilters";
+
+const OUTDATING_EVENTS: ServerEventName[] = [
+  "message:update",
+  "task:update",
+  "task:delete",
+  "event:update",
+  "event:delete",
+  "checklist:update",
+  "checklist:delete",
+  "file:update",
+  "file:delete",
+  "folder:delete",
+  // A bulk write publishes only this.
+  "session:update",
+  // A message matches by the names that it mentions.
+  "user:update",
+];
 
 /** Each set of parameters has its own cache entry, so a late response cannot replace a newer one. */
 export function useSearch(parameters: SearchParameters) {
@@ -19,6 +37,8 @@ export function useSearch(parameters: SearchParameters) {
         return {
           messages: results.messages.results,
           tasks: results.tasks.results,
+          events: results.events.results,
+          checklists: results.checklists.results,
           files: results.files.results,
           hitPage: toHitPage(results),
         };
@@ -31,8 +51,6 @@ export function useSearch(parameters: SearchParameters) {
     placeholderData: keepPreviousData,
     enabled: isFocused,
     gcTime: 0,
-    meta: {
-      refetchOn: ["message:update", "task:update", "task:delete", "file:update", "file:delete"],
-    },
+    meta: { refetchOn: OUTDATING_EVENTS },
   });
 }
