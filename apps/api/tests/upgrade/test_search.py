@@ -6,7 +6,7 @@ import pytest
 @pytest.mark.parametrize(
     ("text", "kind"),
     [
-        ("zurich premiere", "tasks"),
+        ("brulee menu", "tasks"),
         ("salle 2", "events"),
         ("badges packing", "checklists"),
         ('"the cafe booked"', "messages"),

@@ -5,10 +5,10 @@ from rest_framework import serializers
 
 from threadwork.chat.models import (
     MAX_STORED_BODY_LENGTH,
-    MENTION_TOKEN,
     UNCOUNTED_TOKEN_LENGTH,
     MessageKind,
 )
+from threadwork.chat.plain_text import MENTION_TOKEN
 from threadwork.core import limits
 from threadwork.core.fields import CounterField, IdListField, TextField, TimestampField
 from threadwork.core.rows import RowListField, serialize_rows

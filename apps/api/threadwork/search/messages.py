@@ -60,7 +60,9 @@ def match_recent_messages(query: SearchQuery, is_reachable: Q) -> QuerySet[Messa
 def find_indexed_messages(query: SearchQuery, is_reachable: Q) -> list[Any]:
     """Steps 2 and 3. Unsorted rows of `created_at` and `id`, with the newest `query.limit + 1`."""
     messages = query.filter_time_range(_list_messages(query, is_reachable))
-    matches = _filter_by_index(messages, query.terms).values_list("created_at", "id", named=True)
+    matches: QuerySet[Message, Any] = _filter_by_index(messages, query.terms).values_list(
+        "created_at", "id", named=True
+    )
     max_count = max(MAX_UNSORTED_MATCHES, query.limit + 1)
     with _force_bitmap_scans():
         rows = list(matches[:max_count])

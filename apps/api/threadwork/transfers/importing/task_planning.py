@@ -7,7 +7,7 @@ from typing import Any, TypeVar
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from threadwork.chat.models import MENTION_TOKEN
+from threadwork.chat.plain_text import MENTION_TOKEN
 from threadwork.core import limits
 from threadwork.core.text import has_visible_character
 from threadwork.tasks.models import Approval, TaskStatus

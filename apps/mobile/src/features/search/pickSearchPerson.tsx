@@ -27,12 +27,12 @@ function PersonList({ selected, onPress }: PersonListProps) {
       </SheetBody>
     );
   }
-  const otherMembers = members.data.filter(({ id }) => !usersById[id]);
+  const membersById = Object.fromEntries(members.data.map((member) => [member.id, member]));
   return (
     <OptionList
       title={TITLE}
       role="radio"
-      options={toPersonOptions([...Object.values(usersById), ...otherMembers], userId)}
+      options={toPersonOptions(Object.values({ ...usersById, ...membersById }), userId)}
       isSearchable
       selectedValues={selected === undefined ? [] : [selected]}
       onPress={onPress}
