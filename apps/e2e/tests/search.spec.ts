@@ -36,6 +36,7 @@ test("search finds each kind without accents, pages, opens a hit and remembers t
   await expect(page.getByText("École note 1.").filter({ visible: true })).toBeInViewport();
 
   await getButton("Back").click();
+  await getButton("Clear Kind").click();
   await getButton("Clear search").click();
   await expect(getButton(/^ecole$/)).toBeVisible();
 });
