@@ -117,6 +117,8 @@ const RESPONSES = {
     sessions: buildPage(),
     messages: buildPage([mention]),
     tasks: buildPage([task]),
+    events: buildPage([]),
+    checklists: buildPage([]),
     files: buildPage([file]),
   },
   [`/sessions/${SESSION_ID}/access-requests/mine`]: { request: null },

@@ -10,7 +10,8 @@ from zoneinfo import ZoneInfo
 
 from django.template.defaultfilters import filesizeformat
 
-from threadwork.chat.models import MENTION_TOKEN, MessageKind
+from threadwork.chat.models import MessageKind
+from threadwork.chat.plain_text import MENTION_TOKEN
 from threadwork.core import limits
 from threadwork.events.models import Event
 from threadwork.tasks.models import Approval, Priority, Task
