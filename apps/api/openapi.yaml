@@ -5936,7 +5936,7 @@ components:
           type: string
           format: uuid
           nullable: true
-          description: The checklist item, for `text`.
+          description: The checklist item for `text`, or the task of a bulk update.
         stored:
           allOf:
           - $ref: '#/components/schemas/FieldValues'
@@ -8012,6 +8012,15 @@ components:
         title:
           type: string
           maxLength: 200
+    PreviousDueDateRequest:
+      type: object
+      properties:
+        dueAt:
+          type: string
+          format: date-time
+          nullable: true
+        dueAllDay:
+          type: boolean
     PreviousEventRequest:
       type: object
       properties:
@@ -9310,6 +9319,8 @@ components:
           type: boolean
         status:
           $ref: '#/components/schemas/TaskStatus'
+        previous:
+          $ref: '#/components/schemas/PreviousDueDateRequest'
       required:
       - id
     TasksCreateRequest:

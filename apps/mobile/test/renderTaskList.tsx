@@ -35,6 +35,9 @@ export async function pressByRole(role, name) {
 
 export async function runRowAction(title, actionName) {
   const row = screen.getByRole("button", { name: new RegExp(`^${title}`) });
-  await act(async () => fireEvent(row, "accessibilityAction", { nativeEvent: { actionName } }));
+  // The handler's promise is not awaited, because it can wait for a sheet.
+  await act(
+    async () => void fireEvent(row, "accessibilityAction", { nativeEvent: { actionName } }),
+  );
   await waitForTapGuard();
 }

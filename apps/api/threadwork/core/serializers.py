@@ -68,7 +68,9 @@ class FieldValuesSerializer(CamelCaseSerializer):
 
 class EditConflictSerializer(CamelCaseSerializer):
     field = serializers.ChoiceField(CONFLICT_FIELDS)
-    item_id = serializers.UUIDField(allow_null=True, help_text="The checklist item, for `text`.")
+    item_id = serializers.UUIDField(
+        allow_null=True, help_text="The checklist item for `text`, or the task of a bulk update."
+    )
     stored = FieldValuesSerializer(allow_null=True, help_text="Null for a deleted checklist item.")
     changed_by_id = serializers.UUIDField(allow_null=True)
     changed_at = TimestampField(allow_null=True)

@@ -5,7 +5,7 @@ model attribute names as keys.
 """
 
 from collections.abc import Mapping, Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import datetime
 from typing import Any
 from uuid import UUID
@@ -36,15 +36,37 @@ def check_edit_conflicts(row: Model, changes: Values, previous: Values | None) -
     raise_edit_conflicts(find_edit_conflicts(row, changes, previous))
 
 
+def check_bulk_edit_conflicts(
+    rows: Sequence[Model], changes: Mapping[UUID, Values], previous: Mapping[UUID, Values]
+) -> None:
+    """`check_edit_conflicts` for `rows`, with `changes` and `previous` by row id.
+
+    Each conflict has its row's id, and no author, which would take a statement per row.
+    """
+    raise_edit_conflicts(
+        [
+            replace(conflict, item_id=row.pk)
+            for row in rows
+            for conflict in _compare_fields(row, changes[row.pk], previous[row.pk])
+        ]
+    )
+
+
 def raise_edit_conflicts(conflicts: Sequence[EditConflict]) -> None:
     if conflicts:
         raise EditConflictError(list(EditConflictSerializer(conflicts, many=True).data))
 
 
 def find_edit_conflicts(row: Model, changes: Values, previous: Values | None) -> list[EditConflict]:
+    conflicts = _compare_fields(row, changes, previous or {})
+    for conflict in conflicts:
+        if entry := find_last_change(row, conflict.field):
+            conflict.changed_by_id, conflict.changed_at = entry.actor_id, entry.created_at
+    return conflicts
+
+
+def _compare_fields(row: Model, changes: Values, previous: Values) -> list[EditConflict]:
     """A stored value that equals the new one is no conflict, so a retry succeeds."""
-    if not previous:
-        return []
     conflicts = []
     for field, attributes in dict(map(_get_field_group, previous)).items():
         if changes.keys().isdisjoint(attributes):
@@ -53,10 +75,7 @@ def find_edit_conflicts(row: Model, changes: Values, previous: Values | None) ->
         initial = {name: previous.get(name, stored[name]) for name in attributes}
         edited = {name: changes.get(name, initial[name]) for name in attributes}
         if _normalize_values(stored) not in (_normalize_values(initial), _normalize_values(edited)):
-            conflict = EditConflict(field, stored)
-            if entry := find_last_change(row, field):
-                conflict.changed_by_id, conflict.changed_at = entry.actor_id, entry.created_at
-            conflicts.append(conflict)
+            conflicts.append(EditConflict(field, stored))
     return conflicts
 
 

@@ -7,6 +7,7 @@ from threadwork.accounts.models import User
 from threadwork.chat.cards import insert_with_cards
 from threadwork.chat.notifications import notify_posted
 from threadwork.core.expressions import IsAnyOf
+from threadwork.sessions.edit_conflicts import check_bulk_edit_conflicts
 from threadwork.sessions.models import Level
 from threadwork.sessions.tombstones import IdConflictError, list_tombstones
 from threadwork.sessions.writes import SessionWrite, lock_session
@@ -31,8 +32,10 @@ def create_tasks(*, user: User, session_id: UUID, tasks: Sequence[TaskFields]) -
 
 def update_tasks(*, user: User, tasks: Sequence[TaskFields]) -> TaskChanges:
     """Each of `tasks` has an `id` and its own values. A task that has them is not written."""
-    fields_by_id = {fields["id"]: fields for fields in tasks}
+    fields_by_id = {fields["id"]: dict(fields) for fields in tasks}
+    previous_by_id = {key: fields.pop("previous", {}) for key, fields in fields_by_id.items()}
     with lock_selection(user, list(fields_by_id)) as selection:
+        check_bulk_edit_conflicts(selection.tasks, fields_by_id, previous_by_id)
         all_edits = []
         for write, session_tasks in selection.group_by_session(selection.tasks):
             require_sections(write, [fields_by_id[task.id] for task in session_tasks])

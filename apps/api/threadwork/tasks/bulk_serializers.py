@@ -38,6 +38,11 @@ class TasksCreateSerializer(CamelCaseSerializer):
     tasks = TaskListField(child=NewTaskSerializer())
 
 
+class PreviousDueDateSerializer(CamelCaseSerializer):
+    due_at = ScheduleField(allow_null=True, required=False)
+    due_all_day = serializers.BooleanField(required=False)
+
+
 class TaskValuesSerializer(CamelCaseSerializer):
     id = serializers.UUIDField()
     section_id = serializers.UUIDField(allow_null=True, required=False)
@@ -46,6 +51,7 @@ class TaskValuesSerializer(CamelCaseSerializer):
     due_at = ScheduleField(allow_null=True, required=False)
     due_all_day = serializers.BooleanField(required=False)
     status = serializers.ChoiceField(TaskStatus.choices, required=False)
+    previous = PreviousDueDateSerializer(required=False)
 
 
 class TasksUpdateSerializer(CamelCaseSerializer):

@@ -22,6 +22,7 @@ from threadwork.trash.tests.helpers import delete_row
 pytestmark = pytest.mark.django_db
 
 DUE_AT = "2027-03-12T00:00:00Z"
+FIRST_DUE_DATE = {"dueAt": DUE_AT, "dueAllDay": True, "previous": {"dueAt": None}}
 
 
 @pytest.fixture
@@ -132,6 +133,23 @@ class TestUpdate:
             (None, False),
             (12, True),
         ]
+
+    def test_due_date_that_differs_from_previous_stops_the_update_of_all(self, session):
+        unchanged = TaskFactory(session=session)
+        changed = TaskFactory(session=session, due_at=timezone.now())
+
+        response = update_tasks(session.owner, [unchanged, changed], **FIRST_DUE_DATE)
+
+        assert response.status_code == 409
+        assert [row["itemId"] for row in response.json()["conflicts"]] == [str(changed.id)]
+        assert Task.objects.get(id=unchanged.id).due_at is None
+
+    def test_retry_with_previous_is_no_conflict(self, session):
+        tasks = TaskFactory.create_batch(2, session=session)
+
+        responses = [update_tasks(session.owner, tasks, **FIRST_DUE_DATE) for _ in range(2)]
+
+        assert [response.status_code for response in responses] == [200, 200]
 
     def test_changes_sync_by_revision(self, session):
         tasks = TaskFactory.create_batch(2, session=session)

@@ -8,11 +8,12 @@ import { formatShortDayLabel } from "../../../lib/dateFormat";
 import { isolateName } from "../../../lib/text";
 import { pickOption } from "../../../ui/overlays/pickOption";
 import { toPersonOptions } from "../../people/personOptions";
+import { describeCompletion } from "../describeCompletion";
 import { applyDueChoice, type DueChoice } from "../dueDateSheet/dueChoice";
 import { pickDueDate } from "../dueDateSheet/pickDueDate";
 import { formatDueDate } from "../formatDueDate";
 import { pickAssignee, pickSection, pickStatus } from "../properties/pickProperties";
-import { STATUS_APPEARANCE } from "../taskLabels";
+import { STATUS_APPEARANCE, type TaskStatus } from "../taskLabels";
 import { changeTasks } from "./changeTasks";
 import { describeTasks } from "./describeTasks";
 
@@ -87,6 +88,13 @@ export async function postponeTasks(client: Client, tasks: Task[]) {
   );
 }
 
+async function describeStatusChange(client: Client, status: TaskStatus, tasks: Task[]) {
+  const onlyTask = getOnlyTask(tasks);
+  return onlyTask && status === "completed"
+    ? describeCompletion(client, onlyTask)
+    : `Moved ${describeTasks(tasks)} to ${STATUS_APPEARANCE[status].label}`;
+}
+
 export async function moveToStatus(client: Client, tasks: Task[]) {
   const status = await pickStatus(getOnlyTask(tasks)?.status);
   if (!status) return undefined;
@@ -94,7 +102,7 @@ export async function moveToStatus(client: Client, tasks: Task[]) {
     client,
     tasks,
     () => ({ status }),
-    (savedTasks) => `Moved ${describeTasks(savedTasks)} to ${STATUS_APPEARANCE[status].label}`,
+    (savedTasks) => describeStatusChange(client, status, savedTasks),
   );
 }
 
