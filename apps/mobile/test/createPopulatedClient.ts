@@ -83,6 +83,23 @@ const accessRequest = buildItem({
 
 const signIn = { id: "sign-in-1", deviceName: "Pixel 9", createdAt: NOW, lastUsedAt: NOW };
 
+const departurePreview = {
+  version: "1",
+  assignedTaskCount: 2,
+  approverTaskCount: 0,
+  unlistedSessionCount: 0,
+  candidates: users,
+  sessions: [
+    {
+      id: SESSION_ID,
+      name: "Q3 Launch",
+      outcome: "transferred",
+      successorId: OTHER_USER_ID,
+      assignedTaskCount: 2,
+    },
+  ],
+};
+
 function buildMessagePage(results) {
   const items = { tasks: [task], events: [event], checklists: [checklist], files: [file, photo] };
   return buildPage(results, items);
@@ -144,6 +161,7 @@ export async function createPopulatedClient(sessionFields = {}) {
   const session = buildSession({ labels: [label], lastMessage: messages[0], ...sessionFields });
   const { client, server } = await createTestClient({ sessions: [session] });
   for (const [path, body] of Object.entries(RESPONSES)) server.onGet(path).reply(200, body);
+  server.onGet(/\/departure$/).reply(200, departurePreview);
   server.onPost("/accounts/preview").reply(200, { ...account, isMember: false });
   return client;
 }

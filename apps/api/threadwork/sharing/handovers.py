@@ -4,11 +4,13 @@ from collections import defaultdict
 from collections.abc import Collection, Sequence
 from uuid import UUID
 
+from django.db.models import Q
+
 from threadwork.accounts.models import User
 from threadwork.chat.services import post_owner_messages
 from threadwork.core.errors import InvalidFieldError
 from threadwork.core.expressions import IsAnyOf, IsAnyPairOf
-from threadwork.notifications.delivery import save_notifications
+from threadwork.notifications.delivery import save_notifications, withdraw_notifications
 from threadwork.notifications.models import (
     HANDED_OVER_OUTCOME,
     Notification,
@@ -28,6 +30,8 @@ from threadwork.tasks.models import FollowState, Task
 from threadwork.tasks.notifications import notify_approvers
 from threadwork.tasks.unassignment import set_approvers_by_session, set_assignees_by_session
 
+_OWNER_OUTCOME = Level.OWNER.name.lower()
+
 
 def transfer_session(*, user: User, session_id: UUID, successor_id: UUID) -> None:
     """`user` keeps Edit access, and their tasks."""
@@ -39,6 +43,10 @@ def transfer_session(*, user: User, session_id: UUID, successor_id: UUID) -> Non
             raise InvalidFieldError("userId", "Choose someone else with access to this session.")
         session = batch.sessions[session_id]
         session.grants.update_or_create(user=user, defaults={"level": Level.EDIT})
+        is_only_this_session = Q(session=session, session_count=1, summary_ids=None)
+        withdraw_notifications(
+            user.notifications.filter(is_only_this_session, outcome=_OWNER_OUTCOME)
+        )
         _change_owners(batch, {session_id: successor_id})
         move_sessions_without_members([session])
         _notify_owners([session], {}, actor_id=user.id)
@@ -137,7 +145,7 @@ def _notify_owners(
                 session_count=len(owned_sessions),
                 summary_ids=list(tasks_by_user.get(owner_id, ())) or None,
                 actor_id=actor_id,
-                outcome=Level.OWNER.name.lower(),
+                outcome=_OWNER_OUTCOME,
             )
             for owner_id, owned_sessions in sessions_by_owner.items()
         ]

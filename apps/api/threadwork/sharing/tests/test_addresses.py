@@ -65,7 +65,9 @@ def test_owner_sees_the_address_of_an_admitted_requester():
 
 def test_owner_sees_the_address_of_someone_who_accepted_their_invitation():
     session, guest = SessionFactory(), UserFactory()
-    invitation = Invitation.objects.create(sender=session.owner, email=guest.email, session=session, level=Level.READ)
+    invitation = Invitation.objects.create(
+        sender=session.owner, email=guest.email, session=session, level=Level.READ
+    )
     create_client(guest).post(f"/invitations/{invitation.id}/accept")
 
     assert get_identity(session.owner, session, guest) == (guest.email, True)

@@ -61,6 +61,16 @@ def test_successor_is_notified():
     assert list(successor.notifications.values_list("kind", "outcome")) == [("shared", "owner")]
 
 
+def test_unread_notification_of_ownership_is_withdrawn_by_the_next_transfer():
+    session = SessionFactory()
+    owner, successor = session.owner, create_participant(session)
+    transfer_session(session, successor)
+
+    transfer_session(session, owner)
+
+    assert not successor.notifications.exists()
+
+
 def test_member_without_access_cannot_become_the_owner():
     session = SessionFactory()
 

@@ -7,27 +7,40 @@ import { ListRow } from "../../../ui/ListRow";
 import { presentOverlay } from "../../../ui/overlays/overlayStore";
 import { SheetBody } from "../../../ui/overlays/SheetBody";
 import { Text } from "../../../ui/Text";
+import { useNamesakeSuffix } from "../../people/useNamesakeSuffix";
 import { UserAvatar } from "../../people/UserAvatar";
 import { AttendeeAvatars } from "../AttendeeAvatars";
 import { useAttendeeNames } from "../useAttendeeNames";
 import { DetailRow } from "./DetailRow";
 
-function Attendee({ userId }: { userId: string }) {
+function Attendee({ sessionId, userId }: { sessionId: string; userId: string }) {
   const user = useUser(userId);
-  return <ListRow leading={<UserAvatar userId={userId} />} title={user?.displayName ?? "…"} />;
+  const suffix = useNamesakeSuffix(sessionId, userId);
+  return (
+    <ListRow
+      leading={<UserAvatar userId={userId} />}
+      title={user ? user.displayName + suffix : "…"}
+    />
+  );
 }
 
-function showAttendees(userIds: readonly string[]) {
+function showAttendees(sessionId: string, userIds: readonly string[]) {
   void presentOverlay({ label: "Attendees" }, () => (
     <SheetBody title="Attendees">
       {userIds.map((userId) => (
-        <Attendee key={userId} userId={userId} />
+        <Attendee key={userId} sessionId={sessionId} userId={userId} />
       ))}
     </SheetBody>
   ));
 }
 
-export function AttendeesRow({ userIds }: { userIds: readonly string[] }) {
+export function AttendeesRow({
+  sessionId,
+  userIds,
+}: {
+  sessionId: string;
+  userIds: readonly string[];
+}) {
   const names = useAttendeeNames(userIds);
   if (userIds.length === 0) {
     return (
@@ -40,7 +53,7 @@ export function AttendeesRow({ userIds }: { userIds: readonly string[] }) {
     <DetailRow
       icon={Users}
       accessibilityLabel={`Attendees: ${names}`}
-      onPress={() => showAttendees(userIds)}
+      onPress={() => showAttendees(sessionId, userIds)}
     >
       <View style={styles.people}>
         <AttendeeAvatars userIds={userIds} maxCount={3} size={26} />

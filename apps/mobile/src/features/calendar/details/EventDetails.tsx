@@ -80,7 +80,7 @@ export function EventDetails({ event }: { event: CalendarEvent }) {
             <Text variant="row">{formatReminder(event.reminderMinutes, event.allDay)}</Text>
           </DetailRow>
         )}
-        <AttendeesRow userIds={event.attendeeIds} />
+        <AttendeesRow sessionId={event.sessionId} userIds={event.attendeeIds} />
         {event.notes !== "" && (
           <DetailRow icon={TextAlignStart}>
             <TextWithLinks selectable variant="row" text={event.notes} />

@@ -7,17 +7,19 @@ import { SheetBody } from "../../../ui/overlays/SheetBody";
 import { Text } from "../../../ui/Text";
 import { formatPersonName } from "../../people/personOptions";
 import { showProfile } from "../../people/showProfile";
+import { useNamesakeSuffix } from "../../people/useNamesakeSuffix";
 import { UserAvatar } from "../../people/UserAvatar";
 
 function ReactorRow({ userId, message }: { userId: string; message: Message }) {
   const { userId: currentUserId } = useClient();
   const user = useUser(userId);
+  const suffix = useNamesakeSuffix(message.sessionId, userId);
   const emojis = message.reactions
     .filter((reaction) => reaction.userIds.includes(userId))
     .map((reaction) => reaction.emoji);
   return (
     <ListRow
-      title={user ? formatPersonName(user, currentUserId) : ""}
+      title={user ? formatPersonName(user, currentUserId) + suffix : ""}
       leading={<UserAvatar userId={userId} />}
       onPress={() => showProfile(userId)}
       subtitle={

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { AppState } from "react-native";
 
-import { buildTask, OTHER_USER_ID } from "../../../../test/factories";
+import { buildPage, buildTask, buildUser, OTHER_USER_ID } from "../../../../test/factories";
 import {
   chooseOption,
   enterText,
@@ -9,6 +9,7 @@ import {
   renderTaskScreen,
   typeText,
 } from "../../../../test/renderTaskScreen";
+import { waitForTapGuard } from "../../../../test/waitForTapGuard";
 // Loads every screen before the first test's timeout starts.
 import "../../../navigation/RootStack";
 
@@ -105,6 +106,19 @@ test("a rejected property returns to its stored value, with the server's message
 
   expect(await screen.findByText("Not now")).toBeOnTheScreen();
   expect(await screen.findByLabelText("Status: Created")).toBeOnTheScreen();
+});
+
+test("the approver picker says why a person at Read cannot be chosen", async () => {
+  const { server, socket } = await renderTaskScreen({ task: TASK });
+  const reader = buildUser({ level: "read" });
+  server.onGet(`/sessions/${TASK.sessionId}/people`).reply(200, buildPage([reader]));
+  await act(async () => socket.receive("user:update", reader));
+
+  await chooseOption("More", "Ask for approval");
+
+  await screen.findByText(/Approving needs Comment access/);
+  await waitForTapGuard();
+  expect(screen.getByRole("radio", { name: /^Ben/ })).toBeDisabled();
 });
 
 test("Ask for approval is one request", async () => {
