@@ -32,7 +32,8 @@ export function describeIdentity(
   { id, email, isOutside }: IdentifiedUser,
   namesakeIds: ReadonlySet<string>,
 ): string | undefined {
-  const details = [namesakeIds.has(id) && email, isOutside && OUTSIDE_LABEL];
+  // The mark is first, so that a long address cannot push it out of a truncated line.
+  const details = [isOutside && OUTSIDE_LABEL, namesakeIds.has(id) && email];
   return details.filter(Boolean).join(" · ") || undefined;
 }
 

@@ -20,6 +20,10 @@ import type { GrantTarget } from "./useGrants";
 import type { InitialSharing } from "./useInitialSharing";
 
 const LABEL = "Share with";
+const LEVEL_OPTIONS = toLevelOptions(GRANT_LEVELS).map((option) => ({
+  ...option,
+  label: `Can ${option.value}`,
+}));
 
 function formatTargets(targets: GrantTarget[]): string {
   const names = targets.map(({ targetType, name }) =>
@@ -71,7 +75,7 @@ export function InitialSharingField({ sharing }: { sharing: InitialSharing }) {
         {isShared && (
           <SelectChip
             label="What can they do?"
-            options={toLevelOptions(GRANT_LEVELS)}
+            options={LEVEL_OPTIONS}
             value={level}
             onChange={(pickedLevel) => changeChoice({ level: pickedLevel })}
           />

@@ -73,7 +73,7 @@ export function HandoverSummary({
   return (
     <>
       <View style={styles.figures}>
-        {ownedCount > 0 && <Figure count={ownedCount} singular="Session" />}
+        {ownedCount > 0 && <Figure count={ownedCount} singular="Owned session" />}
         <Figure count={preview.assignedTaskCount} singular="Open task" />
         <Figure count={preview.approverTaskCount} singular="Approval" />
       </View>

@@ -59,6 +59,7 @@ function listRows(
 
 interface HandoverViewProps {
   title: string;
+  subtitle?: string;
   departure: Departure;
   /** What happens besides the handover. */
   introduction: string;
@@ -155,7 +156,7 @@ export function HandoverView(props: HandoverViewProps) {
 
   return (
     <Screen>
-      <ScreenHeader title={props.title} />
+      <ScreenHeader title={props.title} subtitle={props.subtitle} />
       <OfflineBanner detail="Reconnect to continue." />
       {preview && isPreviewOutdated(confirmation.error) && (
         <Banner icon={RefreshCw} message="Something changed meanwhile. Check this list again." />

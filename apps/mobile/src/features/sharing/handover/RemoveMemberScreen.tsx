@@ -27,8 +27,9 @@ export function RemoveMemberScreen({
   return (
     <HandoverView
       title={`Remove ${name}`}
+      subtitle={email}
       departure={{ kind: "member", accountId, userId }}
-      introduction={`${email ?? name} loses the teams and sessions of ${accountName}. Their messages stay, and the invite code is replaced.`}
+      introduction={`They'll lose the teams and sessions of ${accountName}. Their messages stay, and the invite code is replaced.`}
       note="If they have work in sessions that you can't open, it passes to people in those sessions. Sessions that only they can open go with them."
       confirmLabel="Remove"
       onConfirm={removeAndGoBack}
