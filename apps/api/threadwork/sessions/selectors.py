@@ -20,7 +20,9 @@ def list_people(*, user: User, session_id: UUID) -> QuerySet[User]:
     )
     is_owner = session.owner_id == user.id and not session.is_direct
     requests = session.access_requests.filter(user=OuterRef("id"))
-    invitations = session.invitations.filter(email=OuterRef("email"), state=InvitationState.ACCEPTED)
+    invitations = session.invitations.filter(
+        email=OuterRef("email"), state=InvitationState.ACCEPTED
+    )
     is_admitted = Q(Exists(requests)) | Q(Exists(invitations)) if is_owner else None
     people = people.order_by("display_name", "id")
     return annotate_visible_email(people, viewer=user, is_also_visible=is_admitted)
