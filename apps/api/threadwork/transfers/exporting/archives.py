@@ -138,7 +138,9 @@ class ArchiveWriter:
         yield from self._write_files()
         missing_ids = [file_id for file_id, path in self._file_paths.items() if path is None]
         if missing_ids:
-            logger.warning("%d files have no stored bytes, such as %s", len(missing_ids), missing_ids[0])
+            logger.warning(
+                "%d files have no stored bytes, such as %s", len(missing_ids), missing_ids[0]
+            )
 
         for name, data in list_item_documents(self._content, self.people, self._file_paths).items():
             yield from self.write_entry(f"data/{name}", data)

@@ -89,8 +89,8 @@ def _guess_fields(source: Source, table: Table) -> dict[int, Field]:
     indexes: dict[Field, int] = {}
     for column in known_columns:
         field = HEADERS[keys[column.index]]
-        # "Item" or "Task #" can be a row number.
-        if field != Field.TITLE or _has_words(column):
+        # "Item" or "Task #" can be a row number. "Title", which an export writes, cannot.
+        if field != Field.TITLE or keys[column.index] == "title" or _has_words(column):
             indexes.setdefault(field, column.index)
 
     if Field.TITLE not in indexes:
