@@ -53,7 +53,7 @@ test("a workbook is imported with the answer and corrections of its preview", as
   await page.getByRole("tab", { name: "Tasks" }).click();
   await pressButton(page, "Import tasks");
   await chooseImportFile(page, readWorkbookFile());
-  await expect(page.getByText("Is 03/04/2030 in March or April?").first()).toBeVisible();
+  await expect(page.getByText("Is 03/04/2030 in March or April?", { exact: true })).toBeVisible();
   await expect(getButton(page, "Import 4 tasks")).toBeDisabled();
   await page.getByRole("radio", { name: "3 April" }).click();
   await chooseMapping(page, /^With the printer:/, "Blocked");

@@ -7,7 +7,11 @@ export function FakePager({ index, children }: PagerProps): ReactNode {
   return Children.toArray(children)
     .filter(isValidElement)
     .map((page, pageIndex) => (
-      <View key={page.key} style={pageIndex === index ? styles.activePage : styles.inactivePage}>
+      <View
+        key={page.key}
+        testID={pageIndex === index ? undefined : "inactive-page"}
+        style={pageIndex === index ? styles.activePage : styles.inactivePage}
+      >
         {page}
       </View>
     ));
