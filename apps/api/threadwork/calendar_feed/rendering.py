@@ -86,6 +86,11 @@ def _build_series(
         return day if event.all_day else datetime.combine(day, series.wall_clock, series.zone)
 
     component = _build_event(content, event, uid=event.id, zone=series.zone)
+    local_start = event.start_at.astimezone(series.zone)
+    if local_start.time() != series.wall_clock:
+        # A clock change skipped the first start. Calendars would disagree on its distance to DTEND.
+        component.DTSTART = get_original_start(local_start.date())
+        component.DURATION = event.end_at - event.start_at
     years = range(content.now.year - 1, content.now.year + _HORIZON_YEARS + 1)
     rule, added_dates = format_portable_rule(series, years)
     component.add("RRULE", icalendar.vRecur.from_ical(rule))

@@ -1,6 +1,7 @@
 from collections import defaultdict
 from collections.abc import Collection, Iterator
 from dataclasses import replace
+from datetime import UTC, datetime
 from uuid import UUID
 
 from threadwork.core.errors import InvalidFieldError
@@ -43,6 +44,11 @@ def _copy_series(series: Event, overrides: list[Event], shift: DateShift) -> Ite
     rule_shift = RuleShift(build_series(series), shift.offset)
     copy = _copy_single_event(series, shift)
     copy.recurrence = {"rule": format_rule(rule_shift.shift_rule()), "timeZone": shift.zone.key}
+    copy.wall_clock = rule_shift.series.wall_clock
+    if not series.all_day:
+        first_date = shift.get_date(copy.start_at, all_day=False)
+        copy.start_at = datetime.combine(first_date, copy.wall_clock, shift.zone).astimezone(UTC)
+        copy.end_at = copy.start_at + (series.end_at - series.start_at)
     dates = {day: new for day in series.excluded_dates if (new := rule_shift.shift_date(day))}
     copy.excluded_dates = sorted(dates.values())
     try:

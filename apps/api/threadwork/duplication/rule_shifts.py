@@ -80,9 +80,8 @@ class RuleShift:
         until_at = self.series.get_end_bound()
         if self.series.rule.until is None or until_at is None:
             return None
-        zone = self.series.zone
         last = self.series.get_local_date(until_at)
-        if until_at.astimezone(zone).time() < self.series.start_at.astimezone(zone).time():
+        if until_at.astimezone(self.series.zone).time() < self.series.wall_clock:
             last -= timedelta(days=1)
         if self._is_once_per_month:
             # The last occurrence is moved, so that the copy has as many as the original.

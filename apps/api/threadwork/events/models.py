@@ -48,6 +48,8 @@ class Event(TrashableItem):
     owns_card = models.BooleanField(default=True, db_default=True)
 
     recurrence = models.JSONField(null=True)
+    # The local start time of the series, which `start_at` lacks if a clock change skipped it.
+    wall_clock = models.TimeField(null=True)
     # The dates that have or had an override. A rule gives each date at most one occurrence.
     excluded_dates = ArrayField(models.DateField(), default=list, db_default=[])
     # No occurrence of the series ends later. Null if it has no end.
@@ -56,6 +58,8 @@ class Event(TrashableItem):
     series = models.ForeignKey("self", models.SET_NULL, null=True, related_name="+", db_index=False)
     # The date of the occurrence that the override replaces, in the time zone of its series.
     occurrence_date = models.DateField(null=True)
+    # For a series whose repeat was removed: the deleted override whose values it took.
+    merged_override_id = models.UUIDField(null=True)
 
     # For the later part of a split: the earlier part, the date of the split and the unsplit rule.
     split_from = models.ForeignKey("self", models.SET_NULL, null=True, related_name="+")
@@ -73,6 +77,11 @@ class Event(TrashableItem):
                 name="event_reminder_check",
                 fields=["reminder_check_at"],
                 condition=Q(reminder_check_at__isnull=False),
+            ),
+            models.Index(
+                name="event_merged_override",
+                fields=["merged_override_id"],
+                condition=Q(merged_override_id__isnull=False),
             ),
         ]
         constraints = [

@@ -28,7 +28,12 @@ class Occurrence(NamedTuple):
 def build_series(event: Event) -> Series:
     if event.recurrence is None:
         raise TypeError(f"The event with id={event.id} has no recurrence")
-    return Series.from_recurrence(event.recurrence, start_at=event.start_at, all_day=event.all_day)
+    return Series.from_recurrence(
+        event.recurrence,
+        start_at=event.start_at,
+        all_day=event.all_day,
+        wall_clock=event.wall_clock,
+    )
 
 
 def get_first_date(series: Event) -> date:

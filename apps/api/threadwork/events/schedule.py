@@ -28,7 +28,8 @@ def normalize_schedule(event: Event) -> None:
         event.excluded_dates = []
         return
     duration = event.end_at - event.start_at
-    event.start_at = build_series(event).validate()
+    series = build_series(event)
+    event.start_at, event.wall_clock = series.validate(), series.wall_clock
     event.end_at = event.start_at + duration
     if last_start_at := build_series(event).get_end_bound():
         event.last_end_at = last_start_at + duration

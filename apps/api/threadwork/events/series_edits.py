@@ -5,7 +5,9 @@ from datetime import UTC, date, datetime, timedelta
 from zoneinfo import ZoneInfo
 
 from threadwork.core.errors import InvalidFieldError
+from threadwork.core.recurrence.series import resolve_wall_clock
 from threadwork.events.models import DETAIL_FIELDS, SCHEDULE_FIELDS, Event
+from threadwork.events.notifications import redirect_notifications
 from threadwork.events.occurrences import find_rule_occurrence, get_first_date
 from threadwork.events.overrides import map_excluded_dates, update_overrides
 from threadwork.events.schedule import normalize_schedule
@@ -34,9 +36,11 @@ def edit_series(
 
     dates = map_excluded_dates(previous, series, edited_date=day, day_shift=day_shift)
     series.excluded_dates = sorted(dates.values())
-    write.save_item(series)
     if shown.series_id and series.recurrence is None:
+        series.merged_override_id = shown.id
+        redirect_notifications(shown, series)
         write.delete_item(shown)
+    write.save_item(series)
     update_overrides(write, previous=previous, series=series, dates=dates)
 
 
@@ -54,8 +58,9 @@ def _move_series(
         and find_rule_occurrence(previous, day + day_shift)
     ):
         day_shift = timedelta()
-    start_at = datetime.combine(first_date + day_shift, edited_start.timetz())
-    series.start_at = start_at.astimezone(UTC)
+    series.wall_clock = resolve_wall_clock(edited_start, previous.wall_clock)
+    start_at = datetime.combine(first_date + day_shift, series.wall_clock, edited_start.tzinfo)
+    series.start_at = start_at.replace(fold=edited_start.fold).astimezone(UTC)
     series.end_at = series.start_at + (edited.end_at - edited.start_at)
     series.all_day = edited.all_day
     return day_shift

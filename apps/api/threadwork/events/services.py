@@ -67,6 +67,10 @@ def update_event(
 
     Returns the row that was written: the event, an override, or the later part of a split.
     """
+    if "recurrence" in changes and changes["recurrence"] is None:
+        # The first attempt of this request may have merged the override `event_id` into its series.
+        merged_events = Event.objects.filter(merged_override_id=event_id)
+        event_id = merged_events.values_list("id", flat=True).first() or event_id
     with lock_item(user, Event, event_id, Level.EDIT) as (write, event):
         target = resolve_target(event, scope=scope, day=occurrence_date)
         write.require_user_levels("attendeeIds", changes.get("attendee_ids", []))

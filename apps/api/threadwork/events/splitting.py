@@ -68,6 +68,7 @@ def _divide_series(series: Event, day: date) -> Event:
 
     later_part = build_row(occurrence)
     later_part.recurrence = {**recurrence, "rule": later_rule}
+    later_part.wall_clock = build_series(series).wall_clock
     later_part.excluded_dates = [other for other in series.excluded_dates if other >= day]
     later_part.split_from_id, later_part.split_date = series.id, day
     later_part.unsplit_recurrence = recurrence

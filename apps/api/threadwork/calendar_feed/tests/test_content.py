@@ -168,6 +168,17 @@ def test_series_has_its_zone_and_a_utc_until():
     }
 
 
+def test_series_that_starts_in_a_skipped_hour_has_its_usual_time():
+    session = SessionFactory()
+    times = {"startAt": "2027-03-27T01:30:00Z", "endAt": "2027-03-27T01:45:00Z"}
+    create_series(session, "FREQ=WEEKLY;BYDAY=SU", **times)
+
+    assert set(list_lines(session.owner)) >= {
+        "DTSTART;TZID=Europe/Berlin:20270328T023000",
+        "DURATION:PT15M",
+    }
+
+
 def test_edited_date_has_a_recurrence_id_and_a_deleted_date_an_exdate():
     session = SessionFactory()
     path, client = f"/events/{create_series(session)['id']}", create_client(session.owner)

@@ -26,6 +26,15 @@ class Recurrence(TypedDict):
     timeZone: str
 
 
+def resolve_wall_clock(local_start: datetime, wall_clock: time | None) -> time:
+    """`wall_clock` if a clock change moved it to `local_start`, else the time of `local_start`."""
+    if wall_clock is not None:
+        start = datetime.combine(local_start.date(), wall_clock, local_start.tzinfo)
+        if start.timestamp() == local_start.timestamp():
+            return wall_clock
+    return local_start.time().replace(fold=0)
+
+
 @dataclass(frozen=True)
 class Series:
     """The dates that `rule` matches from `start_at` on, each at the wall-clock time of `start_at`.
@@ -41,10 +50,18 @@ class Series:
     wall_clock: time
 
     @classmethod
-    def from_recurrence(cls, recurrence: Recurrence, *, start_at: datetime, all_day: bool) -> Self:
+    def from_recurrence(
+        cls,
+        recurrence: Recurrence,
+        *,
+        start_at: datetime,
+        all_day: bool,
+        wall_clock: time | None = None,
+    ) -> Self:
+        """`wall_clock` is ignored unless it gives `start_at` on that day."""
         # A date-only value is stored as UTC midnight, and is never converted.
         zone = UTC if all_day else ZoneInfo(recurrence["timeZone"])
-        wall_clock = start_at.astimezone(zone).time().replace(fold=0)
+        wall_clock = resolve_wall_clock(start_at.astimezone(zone), wall_clock)
         rule = parse_rule(recurrence["rule"])
         return cls(rule, zone, start_at.astimezone(UTC), all_day, wall_clock)
 

@@ -53,6 +53,15 @@ def test_date_only_value_is_not_converted():
     assert list_copied(session, "tasks")[0]["dueAt"] == "2028-06-05T00:00:00.000Z"
 
 
+def test_series_that_moves_into_a_skipped_hour_keeps_its_time_of_day():
+    session = SessionFactory()
+    path = create_series(session, "FREQ=DAILY;COUNT=2")
+    times = {"startAt": "2027-03-01T02:30+01:00", "endAt": "2027-03-01T02:45+01:00"}
+    create_client(session.owner).patch(path, times)
+
+    assert list_starts(session, "2028-03-26") == ["03-26T01:30 Stand-up", "03-27T00:30 Stand-up"]
+
+
 def test_event_that_moves_into_a_clock_change_still_ends_after_its_start():
     session = SessionFactory(owner__time_zone="Europe/Berlin")
     start_at, end_at = parse_time("2027-01-11T02:30+01:00"), parse_time("2027-01-11T03:00+01:00")

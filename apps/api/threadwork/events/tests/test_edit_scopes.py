@@ -235,6 +235,15 @@ def test_removing_the_repeat_keeps_the_edited_occurrence(calendar, scope, expect
     assert calendar.list_days() == expected
 
 
+@pytest.mark.parametrize("scope", ["following", "all"])
+def test_retried_removal_of_the_repeat_from_an_override_returns_the_same_event(calendar, scope):
+    override = calendar.update_event(calendar.create_series(), "this", "03-15", title="Own")
+    changes = {"recurrence": None, "title": "Last", "previous": {"title": "Own"}}
+    event = calendar.update_event(override, scope, **changes)
+
+    assert calendar.update_event(override, scope, **changes) == event
+
+
 def test_single_event_becomes_a_series(calendar):
     calendar.update_event(calendar.create_event(), recurrence=build_recurrence("FREQ=WEEKLY"))
 
