@@ -15,6 +15,7 @@ from threadwork.tasks.board_order import assign_first_orders
 from threadwork.tasks.edits import TaskFields, apply_fields, require_sections
 from threadwork.tasks.models import Task
 from threadwork.tasks.notifications import notify_creations, notify_edits
+from threadwork.tasks.repeats import create_next_occurrences
 from threadwork.tasks.saving import save_edits
 from threadwork.tasks.selections import TaskChanges, lock_selection, name_task_in_errors
 
@@ -67,6 +68,7 @@ def _insert_tasks(write: SessionWrite, field_sets: Sequence[TaskFields]) -> None
         with name_task_in_errors(fields["title"]):
             edits.append(apply_fields(write, Task(creator_id=write.actor_id), fields))
     tasks = [edit.task for edit in edits]
+    create_next_occurrences(write, tasks)
     assign_first_orders(write, tasks)
     cards = insert_with_cards(write, tasks, preview_field="title")
     notify_posted(write, cards[-1:], notified_ids=notify_creations(write, tasks))

@@ -22,11 +22,12 @@ from threadwork.tasks.repeat_schedule import get_next_schedule
 from threadwork.tasks.reserved_cards import HAS_POSTED_CARD, reserve_cards
 
 
-def create_next_occurrences(write: SessionWrite, completed_tasks: Sequence[Task]) -> None:
-    """Sets `next_occurrence_id` on `completed_tasks`, which the caller then saves."""
+def create_next_occurrences(write: SessionWrite, tasks: Sequence[Task]) -> None:
+    """Sets `next_occurrence_id` on the completed ones of `tasks`, which the caller then saves."""
     occurrences = {}
-    for task in completed_tasks:
-        if task.next_occurrence_id is None and (schedule := get_next_schedule(task)):
+    for task in tasks:
+        needs_occurrence = task.completed_at and task.next_occurrence_id is None
+        if needs_occurrence and (schedule := get_next_schedule(task)):
             occurrences[task.id] = build_copy(task, **schedule)
             task.next_occurrence_id = occurrences[task.id].id
     if not occurrences:

@@ -16,6 +16,7 @@ from threadwork.tasks.copies import build_copy, save_copies
 from threadwork.tasks.discussions import update_discussion_counts
 from threadwork.tasks.edits import apply_fields, require_sections
 from threadwork.tasks.models import Task
+from threadwork.tasks.repeats import create_next_occurrences
 from threadwork.tasks.saving import save_edits
 from threadwork.tasks.selections import TaskChanges
 
@@ -40,6 +41,7 @@ def create_task(
         require_sections(write, [fields])
         apply_fields(write, task, fields)
         assign_board_order(write, task, board_order)
+        create_next_occurrences(write, [task])
 
         card = post_card(write, task, preview=task.title, reply_to=task.source_message)
         update_discussion_counts(write, reply=card)

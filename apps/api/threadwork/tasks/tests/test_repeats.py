@@ -1,5 +1,6 @@
 from datetime import UTC, datetime
 from functools import partial
+from uuid import uuid4
 
 import pytest
 
@@ -17,8 +18,10 @@ from threadwork.tasks.services import update_task
 from threadwork.tasks.tests.helpers import add_subtasks, fetch_changes, post_reply
 from threadwork.tasks.tests.repeat_helpers import (
     TODAY,
+    build_recurrence,
     complete_task,
     create_repeating_task,
+    format_due,
     patch_task,
 )
 from threadwork.trash.tests.helpers import delete_row, fetch_row, restore_row
@@ -116,6 +119,22 @@ def test_next_occurrence_is_published_without_a_card(task, events):
     complete_task(task)
 
     assert events.list_names(task.session.owner) == ["task:update", "task:update"]
+
+
+def test_task_that_is_created_completed_gets_its_next_occurrence():
+    task = create_repeating_task(RULE, status="completed")
+
+    assert format_due(Task.objects.get(id=task.next_occurrence_id)) == "2027-03-15"
+
+
+def test_bulk_creation_of_completed_tasks_creates_one_occurrence_each():
+    session = SessionFactory()
+    fields = {"title": "Invoice", "status": "completed", "recurrence": build_recurrence(RULE)}
+    body = {"tasks": [{"id": uuid4(), **fields} for _ in range(2)]}
+
+    create_client(session.owner).post(f"/sessions/{session.id}/tasks/bulk", body)
+
+    assert count_open_tasks() == 2
 
 
 def test_second_completion_returns_the_same_occurrence(task):
