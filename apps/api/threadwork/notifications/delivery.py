@@ -8,13 +8,14 @@ from collections.abc import Collection, Iterable, Mapping
 from datetime import date
 from uuid import UUID
 
-from django.db.models import Case, Q, QuerySet, When
+from django.db.models import Case, Exists, OuterRef, Q, QuerySet, When
 from django.db.models.functions import Coalesce
 from django.utils import timezone
 
 from threadwork.core.expressions import IsAnyOf
 from threadwork.core.models import INSERT_BATCH_SIZE
 from threadwork.core.realtime import publish_event
+from threadwork.events.models import Event
 from threadwork.notifications.models import (
     Device,
     Notification,
@@ -40,20 +41,25 @@ KINDS_OMITTED_WHEN_MUTED = {
     Kind.APPROVAL_DECIDED,
     Kind.STATUS_CHANGED,
 }
+# An event without attendees invites nobody, so its changes are not emailed either.
+_HAS_ATTENDEES = Exists(Event.with_trash.filter(id=OuterRef("ref_id"), attendee_ids__len__gt=0))
 # The notifications that are emailed while unread, if they are also pushed.
-IS_EMAILED = Q(
-    kind__in=[
-        Kind.MENTIONED,
-        Kind.REPLIED,
-        Kind.ASSIGNED,
-        Kind.APPROVAL_REQUESTED,
-        Kind.APPROVAL_DECIDED,
-        Kind.ACCESS_REQUEST,
-        Kind.ACCESS_DENIED,
-        Kind.EVENT_INVITED,
-        Kind.EVENT_CHANGED,
-    ]
-) | Q(kind=Kind.NEW_MESSAGES, session__peer__isnull=False)
+IS_EMAILED = (
+    Q(
+        kind__in=[
+            Kind.MENTIONED,
+            Kind.REPLIED,
+            Kind.ASSIGNED,
+            Kind.APPROVAL_REQUESTED,
+            Kind.APPROVAL_DECIDED,
+            Kind.ACCESS_REQUEST,
+            Kind.ACCESS_DENIED,
+            Kind.EVENT_INVITED,
+        ]
+    )
+    | Q(kind=Kind.NEW_MESSAGES, session__peer__isnull=False)
+    | Q(_HAS_ATTENDEES, kind=Kind.EVENT_CHANGED)
+)
 
 
 def create_notifications(

@@ -81,6 +81,32 @@ def test_change_does_not_reach_a_user_outside_the_attendees(calendar, reader):
     assert list_kinds(reader) == []
 
 
+@pytest.mark.parametrize(("is_attendee", "email_count"), [(True, 1), (False, 0)])
+@pytest.mark.parametrize("is_deletion", [False, True])
+def test_change_is_emailed_only_to_named_attendees(
+    calendar, reader, time_machine, is_attendee, email_count, is_deletion
+):
+    event = calendar.create_event(attendeeIds=[reader.id] if is_attendee else [])
+    reader.notifications.all().delete()
+    if is_deletion:
+        calendar.delete_event(event)
+    else:
+        calendar.update_event(event, **build_times("03-02"))
+    time_machine.shift(EMAIL_DELAY)
+
+    email_unread_notifications()
+
+    assert (list_kinds(reader), len(mail.outbox)) == (["event_changed"], email_count)
+
+
+def test_entry_of_an_override_follows_it_when_the_repeat_is_removed(calendar, reader):
+    override = calendar.update_event(calendar.create_series(), "this", "03-15", location="Roof")
+
+    event = calendar.update_event(override, "all", recurrence=None)
+
+    assert {entry["refId"] for entry in list_entries(reader)} == {event["id"]}
+
+
 def test_change_to_a_past_event_notifies_nobody(calendar, reader):
     calendar.update_event(calendar.create_event(**build_times("02-01")), **build_times("02-02"))
 
