@@ -1,6 +1,6 @@
 """Writes the content of a session's copy. It notifies nobody."""
 
-from collections.abc import Collection
+from collections.abc import Mapping
 from uuid import UUID
 
 from threadwork.chat.cards import insert_with_cards
@@ -21,12 +21,12 @@ from threadwork.tasks.repeat_schedule import get_series
 
 
 def copy_content(
-    write: SessionWrite, content: SessionContent, shift: DateShift, *, user_ids: Collection[UUID]
+    write: SessionWrite, content: SessionContent, shift: DateShift, *, levels: Mapping[UUID, int]
 ) -> None:
-    """Only `user_ids`, who have access to the copy, stay assignees, approvers and attendees."""
+    """Only the users in `levels` stay assignees, approvers and attendees."""
     _insert_folders(write, content)
-    _insert_tasks(write, content, shift, user_ids)
-    _insert_events(write, content, shift, user_ids)
+    _insert_tasks(write, content, shift, levels)
+    _insert_events(write, content, shift, levels)
     _insert_checklists(write, content)
 
 
@@ -40,7 +40,7 @@ def _insert_folders(write: SessionWrite, content: SessionContent) -> None:
 
 
 def _insert_tasks(
-    write: SessionWrite, content: SessionContent, shift: DateShift, user_ids: Collection[UUID]
+    write: SessionWrite, content: SessionContent, shift: DateShift, levels: Mapping[UUID, int]
 ) -> None:
     sections: dict[UUID | None, Section] = {
         section.id: Section(name=section.name, order=section.order, creator_id=write.actor_id)
@@ -50,18 +50,18 @@ def _insert_tasks(
     for original in content.tasks:
         task = build_copy(original, creator_id=write.actor_id)
         task.section = sections.get(original.section_id)
-        _limit_people(write, task, user_ids)
+        _limit_people(write, task, levels)
         _shift_schedule(task, original, shift.adopt_zone(original.recurrence))
         tasks.append(task)
         subtasks[task.id] = [ChecklistItem(text=text) for text in content.subtasks[original.id]]
     insert_tasks(write, tasks, sections=list(sections.values()), subtasks=subtasks)
 
 
-def _limit_people(write: SessionWrite, task: Task, user_ids: Collection[UUID]) -> None:
-    if task.assignee_id not in user_ids:
+def _limit_people(write: SessionWrite, task: Task, levels: Mapping[UUID, int]) -> None:
+    if task.assignee_id not in levels:
         task.assignee_id = None
     approver_id = task.approver_id
-    if not (approver_id and approver_id in user_ids and write.levels[approver_id] >= Level.COMMENT):
+    if approver_id is None or levels.get(approver_id, 0) < Level.COMMENT:
         task.approver_id = write.actor_id if task.needs_approval else None
 
 
@@ -80,12 +80,12 @@ def _shift_schedule(task: Task, original: Task, shift: DateShift) -> None:
 
 
 def _insert_events(
-    write: SessionWrite, content: SessionContent, shift: DateShift, user_ids: Collection[UUID]
+    write: SessionWrite, content: SessionContent, shift: DateShift, levels: Mapping[UUID, int]
 ) -> None:
     events = list(copy_events(content.events, shift))
     for event in events:
         event.creator_id = write.actor_id
-        event.attendee_ids = [user_id for user_id in event.attendee_ids if user_id in user_ids]
+        event.attendee_ids = [user_id for user_id in event.attendee_ids if user_id in levels]
     insert_with_cards(write, [event for event in events if event.owns_card], preview_field="title")
     overrides = []
     for event in events:

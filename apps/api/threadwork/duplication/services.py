@@ -2,7 +2,7 @@ from datetime import date
 from uuid import UUID, uuid4
 from zoneinfo import ZoneInfo
 
-from django.db import transaction
+from django.db import connection, transaction
 
 from threadwork.accounts.locks import lock_account, lock_user
 from threadwork.accounts.models import Role, User
@@ -11,11 +11,13 @@ from threadwork.core.errors import ForbiddenError
 from threadwork.duplication.content import load_content
 from threadwork.duplication.copies import copy_content
 from threadwork.duplication.date_shifts import create_shift
-from threadwork.sessions.access import get_session, require_not_direct
+from threadwork.events.attendees import drop_attendees
+from threadwork.sessions.access import get_levels, get_session, require_not_direct
 from threadwork.sessions.models import Grant, Level, Session, SessionLabel
 from threadwork.sessions.tombstones import find_existing_by_id
 from threadwork.sessions.writes import SessionWrite, lock_session
 from threadwork.sharing.access_changes import apply_access_change
+from threadwork.tasks.unassignment import unassign_tasks
 
 
 @transaction.atomic
@@ -35,29 +37,39 @@ def duplicate_session(
         return existing
     original = get_session(user, session_id, Level.EDIT)
     require_not_direct(original)
+    is_member = user.memberships.filter(account=original.account_id).exists()
     if include_people and original.owner_id != user.id:
         raise ForbiddenError("Only the session's owner can bring its people along.")
+    if include_people and not is_member:
+        raise ForbiddenError(
+            "You're outside this session's account, so you can't bring its people along."
+        )
     content = load_content(original)
     shift = create_shift(content, start_date=start_date, zone=ZoneInfo(user.time_zone))
 
-    is_member = user.memberships.filter(account=original.account_id).exists()
     account_id = original.get_account().id if is_member else user.current_account_id
-    # A concurrent change of members or teams locks only the sessions that already exist.
-    account = lock_account(user, account_id, Role.MEMBER)
     copy = Session.objects.create(
         id=copy_id or uuid4(),
-        account=account,
+        account_id=account_id,
         owner=user,
         name=name,
         type=original.type,
         description=original.description,
     )
     with lock_session(user, copy.id, Level.OWNER) as write:
+        levels = get_levels(original.id) if include_people else {}
+        copy_content(write, content, shift, levels=levels)
+        # Without the original's name, because the copy can be shared with other people.
+        post_system_message(write, phrase="made this session as a copy")
+        # The commit would otherwise check the deferred foreign keys under the account lock.
+        connection.check_constraints()
+
+        # A concurrent change of members or teams locks only the sessions that already exist.
+        # No other transaction can wait for the uncommitted copy, so this order cannot deadlock.
+        lock_account(user, account_id, Role.MEMBER)
         _copy_labels(write, original)
         if include_people:
             _copy_grants(write, original)
-        copy_content(write, content, shift, user_ids=write.levels if include_people else ())
-        post_system_message(write, phrase=f"made this session as a copy of “{original.name}”")
         write.publish_session_update()
     return write.session
 
@@ -74,3 +86,6 @@ def _copy_grants(write: SessionWrite, original: Session) -> None:
     grants = original.grants.values("user_id", "team_id", "account_id", "level")
     Grant.objects.bulk_create(Grant(session=write.session, **fields) for fields in grants)
     apply_access_change(write)
+    # The content can name a user who lost access to the original while it was being written.
+    unassign_tasks(write)
+    drop_attendees(write)

@@ -1,13 +1,20 @@
+import re
+from itertools import takewhile
+
 import pytest
 
 from testing import factories
 from testing.assertions import assert_constant_statement_count
 from testing.clients import create_client
 from testing.factories import SessionFactory, TaskFactory, create_participant
+from threadwork.accounts.locks import lock_account
+from threadwork.accounts.models import Account
 from threadwork.core import limits
+from threadwork.duplication import services
 from threadwork.duplication.tests.helpers import list_copied, list_results, send_duplicate
 from threadwork.notifications.models import Notification
 from threadwork.sessions.models import Level, Session, SessionLabel
+from threadwork.tasks.models import Task
 
 pytestmark = pytest.mark.django_db
 
@@ -173,6 +180,36 @@ def test_editor_cannot_bring_the_people():
     assert response.status_code == 403
 
 
+def test_owner_outside_the_account_cannot_bring_the_people():
+    session = SessionFactory()
+    session.owner = factories.UserFactory()
+    session.save()
+
+    assert send_duplicate(session, includePeople=True).status_code == 403
+
+
+def test_person_who_loses_access_during_the_copy_stays_behind(monkeypatch):
+    session = SessionFactory()
+    member = add_every_kind(session)
+
+    def revoke_and_lock_account(*arguments):
+        session.grants.all().delete()
+        return lock_account(*arguments)
+
+    monkeypatch.setattr(services, "lock_account", revoke_and_lock_account)
+
+    path = f"/sessions/{send_duplicate(session, includePeople=True).json()['id']}"
+
+    rows = [list_results(session.owner, f"{path}/{resource}") for resource in ("tasks", "events")]
+    assert str(member.id) not in str(rows)
+
+
+def test_chat_of_the_copy_does_not_name_the_original():
+    session = SessionFactory(name="Acme onboarding")
+
+    assert "Acme" not in str(list_copied(session, "messages"))
+
+
 def test_each_person_gets_one_notification_and_one_group_of_cards():
     session = SessionFactory()
     member = add_every_kind(session)
@@ -207,6 +244,17 @@ def test_original_is_not_locked():
     locks = [sql for sql in statements if "FOR NO KEY UPDATE" in sql]
     assert locks
     assert not any(session.id.hex in sql.replace("-", "") for sql in locks)
+
+
+def test_account_is_locked_only_after_the_content_is_written():
+    session = SessionFactory()
+    add_every_kind(session)
+
+    statements = send_duplicate(session, includePeople=True).statements
+
+    is_account_lock = re.compile(rf'FROM "{Account._meta.db_table}".*FOR NO KEY UPDATE').search
+    unlocked = "".join(takewhile(lambda sql: not is_account_lock(sql), statements))
+    assert f'INSERT INTO "{Task._meta.db_table}"' in unlocked
 
 
 @pytest.mark.parametrize("limit", ["DUPLICATED_ITEMS", "DUPLICATED_CHECKLIST_ITEMS"])

@@ -9,7 +9,7 @@ import { StyleSheet, View } from "react-native";
 import { LIMITS } from "../../api/generated/limits";
 import type { Session } from "../../api/types";
 import { useClient, useIsOffline } from "../../client/hooks/useClient";
-import { getPermissions, useSession } from "../../client/hooks/useSession";
+import { getPermissions, usePeople, useSession } from "../../client/hooks/useSession";
 import { duplicateSession } from "../../client/mutations/sessions";
 import { getDayKey } from "../../lib/calendarDate";
 import { spacing } from "../../theme/tokens";
@@ -35,6 +35,8 @@ function DuplicationForm({ session }: { session: Session }) {
   const navigation = useNavigation();
   const isOffline = useIsOffline();
   const { isOwner } = getPermissions(session);
+  const owner = usePeople(session.id).data?.find(({ id }) => id === session.ownerId);
+  const canBringPeople = isOwner && !owner?.isOutside;
   const isFull = session.type === "full";
   const form = useForm<DuplicationValues>({
     defaultValues: { name: getCopyName(session.name), startDate: new Date(), includePeople: false },
@@ -47,7 +49,7 @@ function DuplicationForm({ session }: { session: Session }) {
     const fields = {
       name: name.trim(),
       startDate: getDayKey(startDate),
-      includePeople: includePeople && isOwner,
+      includePeople: includePeople && canBringPeople,
     };
     // A retry repeats the id only for the same fields, because the server would ignore new ones.
     if (!attemptRef.current || !isSameValue(attemptRef.current.fields, fields)) {
@@ -107,7 +109,7 @@ function DuplicationForm({ session }: { session: Session }) {
           )}
         />
       )}
-      {isOwner && (
+      {canBringPeople && (
         <Controller
           control={control}
           name="includePeople"
@@ -126,7 +128,7 @@ function DuplicationForm({ session }: { session: Session }) {
           )}
         />
       )}
-      <DuplicationSummary isFull={isFull} isOwner={isOwner} />
+      <DuplicationSummary isFull={isFull} canBringPeople={canBringPeople} />
     </FormScreen>
   );
 }

@@ -4,8 +4,13 @@ import { spacing } from "../../theme/tokens";
 import { SectionHeader } from "../../ui/SectionHeader";
 import { SummaryLine } from "../../ui/SummaryLine";
 
+interface DuplicationSummaryProps {
+  isFull: boolean;
+  canBringPeople: boolean;
+}
+
 /** Says what a session's copy has and lacks. */
-export function DuplicationSummary({ isFull, isOwner }: { isFull: boolean; isOwner: boolean }) {
+export function DuplicationSummary({ isFull, canBringPeople }: DuplicationSummaryProps) {
   return (
     <View style={styles.summary}>
       <SectionHeader title="In the copy" />
@@ -18,7 +23,11 @@ export function DuplicationSummary({ isFull, isOwner }: { isFull: boolean; isOwn
       <SummaryLine text={isFull ? "Subtasks and checklists, unticked" : "Checklists, unticked"} />
       <SummaryLine
         isExcluded
-        text={isOwner ? "No messages or files" : "No messages, files or people. You own the copy."}
+        text={
+          canBringPeople
+            ? "No messages or files"
+            : "No messages, files or people. You own the copy."
+        }
       />
     </View>
   );

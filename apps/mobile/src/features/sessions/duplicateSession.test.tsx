@@ -1,15 +1,17 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { createTestClient } from "../../../test/createTestClient";
-import { buildSession, SESSION_ID } from "../../../test/factories";
+import { buildSession, buildUser, SESSION_ID } from "../../../test/factories";
 import { renderInScreen } from "../../../test/renderApp";
 import { DuplicateSessionScreen } from "./DuplicateSessionScreen";
 
 const ROUTE = `/sessions/${SESSION_ID}/duplicate`;
 
-async function renderForm(fields = {}) {
+async function renderForm(fields = {}, { isOwnerOutside = false } = {}) {
   const session = buildSession({ name: "Summit", level: "owner", type: "full", ...fields });
   const testClient = await createTestClient({ sessions: [session] });
+  const owner = { ...buildUser({ id: session.ownerId }), isOutside: isOwnerOutside };
+  testClient.server.onGet(`/sessions/${SESSION_ID}/people`).reply(200, { results: [owner] });
   const route = { params: { sessionId: SESSION_ID } };
   await renderInScreen(<DuplicateSessionScreen route={route} />, testClient);
   return testClient;
@@ -24,6 +26,13 @@ const listSentIds = (server) => server.history.post.map(({ data }) => JSON.parse
 test("an editor is not offered the people", async () => {
   await renderForm({ level: "edit" });
 
+  expect(screen.queryByRole("switch", { name: "Bring people" })).toBeNull();
+});
+
+test("an owner outside the account is not offered the people", async () => {
+  await renderForm({}, { isOwnerOutside: true });
+
+  await screen.findByText(/No messages, files or people/);
   expect(screen.queryByRole("switch", { name: "Bring people" })).toBeNull();
 });
 
