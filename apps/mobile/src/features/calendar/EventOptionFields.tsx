@@ -52,7 +52,7 @@ export function EventOptionFields(props: EventOptionFieldsProps) {
       <FieldRow
         icon={Repeat}
         label="Repeat"
-        value={recurrence && describeRecurrence(recurrence, schedule.startAt)}
+        value={recurrence && describeRecurrence(recurrence)}
         placeholder="Never"
         error={recurrenceError}
         onPress={isDisabled ? undefined : () => void editRecurrence()}

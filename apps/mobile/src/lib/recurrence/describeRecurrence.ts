@@ -3,6 +3,7 @@ import { getFirstDayOfWeek } from "../deviceLocale";
 import type { Recurrence } from "./recurrence";
 import {
   getYearlyDate,
+  hasExplicitDays,
   LAST_MONTH_DAY,
   LAST_ORDINAL,
   readRule,
@@ -87,10 +88,22 @@ export function describePattern(pattern: RepeatPattern, now = new Date()): strin
   return `Every ${describeSchedule(pattern)}${describeEnd(pattern.end, now)}`;
 }
 
-/** `startDate` is the due date or start, from which a rule that names no days takes them. */
-export function describeRecurrence({ rule }: Recurrence, startDate: Date, now = new Date()) {
-  const pattern = readRule(rule, startDate);
-  return pattern ? describePattern(pattern, now) : "Repeats on a custom schedule";
+/**
+ * "week on Monday, 3 times", or undefined for a rule that the app cannot edit. States only the days
+ * that `rule` names, because a postponed or moved occurrence is not on the day that it implies.
+ */
+function describeRule(rule: string, now: Date): string | undefined {
+  const pattern = readRule(rule, now);
+  if (!pattern) return undefined;
+  const schedule = hasExplicitDays(rule)
+    ? describeSchedule(pattern)
+    : formatInterval(pattern.frequency, pattern.interval);
+  return schedule + describeEnd(pattern.end, now);
+}
+
+export function describeRecurrence({ rule }: Recurrence, now = new Date()): string {
+  const description = describeRule(rule, now);
+  return description ? `Every ${description}` : "Repeats on a custom schedule";
 }
 
 /** "Weekly", "Weekdays" or "Every 2 weeks". */
@@ -102,13 +115,9 @@ export function describeRecurrenceShort({ rule }: Recurrence): string {
   return interval === 1 ? ADVERBS[frequency] : `Every ${formatInterval(frequency, interval)}`;
 }
 
-/** Completes "Ben …". The start is unknown here, so only days that the rule names are stated. */
+/** Completes "Ben …". */
 export function describeRecurrenceChange(recurrence: Recurrence | null, now = new Date()): string {
   if (!recurrence) return "stopped it from repeating";
-  const pattern = readRule(recurrence.rule, now);
-  if (!pattern) return "set it to repeat on a custom schedule";
-  const schedule = recurrence.rule.includes(";BY")
-    ? describeSchedule(pattern)
-    : formatInterval(pattern.frequency, pattern.interval);
-  return `set it to repeat every ${schedule}${describeEnd(pattern.end, now)}`;
+  const description = describeRule(recurrence.rule, now);
+  return `set it to repeat ${description ? `every ${description}` : "on a custom schedule"}`;
 }

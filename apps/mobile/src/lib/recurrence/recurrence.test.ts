@@ -39,7 +39,7 @@ const EDITABLE_RULES = [
 const toRecurrence = (rule) => ({ rule, timeZone: "Europe/Berlin" });
 
 test.each(EDITABLE_RULES)("%s is described", (rule, long, short) => {
-  expect(describeRecurrence(toRecurrence(rule), MONDAY, MONDAY)).toBe(long);
+  expect(describeRecurrence(toRecurrence(rule), MONDAY)).toBe(long);
   expect(describeRecurrenceShort(toRecurrence(rule))).toBe(short);
 });
 
@@ -47,8 +47,8 @@ test.each(EDITABLE_RULES)("%s is built again from its pattern", (rule) => {
   expect(buildRule(readRule(rule, MONDAY))).toBe(rule);
 });
 
-test("a rule without days takes them from its start", () => {
-  expect(describeRecurrence(toRecurrence("FREQ=WEEKLY"), MONDAY)).toBe("Every week on Monday");
+test("a rule without days is described without a day", () => {
+  expect(describeRecurrence(toRecurrence("FREQ=WEEKLY"), MONDAY)).toBe("Every week");
 });
 
 test("an end in UTC is read as an instant", () => {

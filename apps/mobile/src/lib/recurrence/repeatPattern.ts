@@ -105,6 +105,11 @@ export function buildRule(pattern: RepeatPattern): string {
     .join(";");
 }
 
+/** Whether `rule` names its days. Otherwise it takes them from the start of its series. */
+export function hasExplicitDays(rule: string): boolean {
+  return rule.includes(";BY");
+}
+
 function readEnd({ COUNT, UNTIL }: Record<string, string | undefined>): RepeatEnd {
   if (COUNT) return { type: "count", count: Number(COUNT) };
   if (!UNTIL) return { type: "never" };

@@ -65,7 +65,7 @@ export function EventDetails({ event }: { event: CalendarEvent }) {
           <Text variant="row">{formatFullSchedule(entry)}</Text>
           {event.recurrence && (
             <Text variant="secondary" color="muted">
-              {describeRecurrence(event.recurrence, entry.start)}
+              {describeRecurrence(event.recurrence)}
             </Text>
           )}
           {event.seriesId !== null && (

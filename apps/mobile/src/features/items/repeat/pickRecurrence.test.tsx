@@ -61,6 +61,12 @@ test("a rule that the app cannot edit is kept", async () => {
   await waitFor(() => expect(onPicked).toHaveBeenCalledWith(undefined));
 });
 
+test("a rule without days is not shown as the weekday of a postponed date", async () => {
+  await openPicker("FREQ=WEEKLY");
+
+  expect(await screen.findByRole("radio", { checked: true })).toHaveTextContent("Every week");
+});
+
 test("“Doesn't repeat” removes the rule", async () => {
   const onPicked = await openPicker("FREQ=DAILY");
 

@@ -7,6 +7,7 @@ import { createRecurrence, type Recurrence } from "../../../lib/recurrence/recur
 import {
   buildRule,
   createPattern,
+  hasExplicitDays,
   readRule,
   WORKDAYS,
   type RepeatPattern,
@@ -40,7 +41,10 @@ export async function pickRecurrence({
   startDate,
 }: RecurrenceOptions): Promise<Recurrence | null | undefined> {
   const pattern = recurrence ? readRule(recurrence.rule, startDate) : undefined;
-  const currentRule = pattern ? buildRule(pattern) : (recurrence?.rule ?? null);
+  const storedRule = recurrence?.rule ?? null;
+  const editableRule = pattern ? buildRule(pattern) : storedRule;
+  // `startDate` can be a postponed date, so a rule without days matches no suggestion with days.
+  const currentRule = storedRule && hasExplicitDays(storedRule) ? editableRule : storedRule;
   const rule = await presentOverlay<string | null>({ label: "Repeat" }, (close) => (
     <RepeatSheet
       recurrence={recurrence}
@@ -53,7 +57,7 @@ export async function pickRecurrence({
   if (rule === undefined || rule === currentRule) return undefined;
   if (rule === null) return null;
   // A new end keeps the time zone. New days were chosen from this device's calendar.
-  const hasSameDays = recurrence && removeEnd(rule) === removeEnd(currentRule ?? "");
+  const hasSameDays = recurrence && removeEnd(rule) === removeEnd(editableRule ?? "");
   return hasSameDays ? { ...recurrence, rule } : createRecurrence(rule);
 }
 
@@ -77,7 +81,7 @@ function RepeatSheet({ recurrence, startDate, pattern, currentRule, onChoose }: 
     })),
   ];
   if (recurrence && !options.some(({ rule }) => rule === currentRule)) {
-    options.push({ rule: currentRule ?? "", label: describeRecurrence(recurrence, startDate) });
+    options.push({ rule: currentRule ?? "", label: describeRecurrence(recurrence) });
   }
 
   async function customizeRule() {

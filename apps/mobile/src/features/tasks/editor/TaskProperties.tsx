@@ -18,7 +18,7 @@ import { Dot } from "../../../ui/Dot";
 import { showActionSheet } from "../../../ui/overlays/showActionSheet";
 import { PropertyChip, PropertyChipGroup } from "../../../ui/PropertyChip";
 import { useNow } from "../../../ui/useNow";
-import { getDueDate, isOverdue } from "../dueDate";
+import { isOverdue } from "../dueDate";
 import { formatDueDate } from "../formatDueDate";
 import { AssigneeChip, PriorityChip, SectionChip, StatusChip } from "../properties/PropertyChips";
 import type { TaskStatus } from "../taskLabels";
@@ -56,9 +56,8 @@ function DueChip({ values, onPress }: ValueChipProps) {
   );
 }
 
-function RepeatChip({ values: { recurrence, dueAt }, onPress }: ValueChipProps) {
-  const startDate = getDueDate(toDueFields(dueAt)) ?? new Date();
-  const description = recurrence && describeRecurrence(recurrence, startDate);
+function RepeatChip({ values: { recurrence }, onPress }: ValueChipProps) {
+  const description = recurrence && describeRecurrence(recurrence);
   return <PropertyChip label="Repeat" value={description} icon={Repeat} onPress={onPress} />;
 }
 
