@@ -6,13 +6,13 @@ To prevent deadlocks, every caller locks in the same order: user, accounts, sess
 from uuid import UUID
 
 from threadwork.accounts.models import Account, Role, Team, User
-from threadwork.accounts.selectors import get_membership
-from threadwork.core.errors import ForbiddenError, NotFoundError
+from threadwork.accounts.selectors import get_membership, require_admin
+from threadwork.core.errors import NotFoundError
 
 
-def lock_user(user_id: UUID) -> User:
-    user = User.objects.select_for_update(no_key=True).filter(id=user_id, is_active=True).first()
-    if user is None:
+def lock_user(user_id: UUID, *, allow_inactive: bool = False) -> User:
+    user = User.objects.select_for_update(no_key=True).filter(id=user_id).first()
+    if user is None or not (user.is_active or allow_inactive):
         raise NotFoundError()
     return user
 
@@ -24,8 +24,8 @@ def lock_account(user: User, account_id: UUID, role: Role) -> Account:
     membership = get_membership(user, account_id)
     if account is None:
         raise NotFoundError()
-    if role == Role.ADMIN and membership.role != Role.ADMIN:
-        raise ForbiddenError("Only an admin of this account can do this.")
+    if role == Role.ADMIN:
+        require_admin(membership)
     return account
 
 

@@ -16,9 +16,14 @@ from threadwork.accounts.models import (
     User,
     generate_invite_code,
 )
-from threadwork.accounts.selectors import get_account_by_code, get_member, get_membership
+from threadwork.accounts.selectors import (
+    get_account_by_code,
+    get_member,
+    get_membership,
+    require_admin,
+)
 from threadwork.accounts.services import publish_account_update
-from threadwork.core.errors import ApplicationError, ForbiddenError
+from threadwork.core.errors import ApplicationError
 from threadwork.invitations.changes import delete_member_invitations, publish_invitation_update
 from threadwork.invitations.models import InvitationState
 from threadwork.invitations.selectors import list_pending_invitations
@@ -68,8 +73,9 @@ def preview_member_removal(
     *, user: User, account_id: UUID, member_id: UUID, successor_id: UUID | None = None
 ) -> HandoverPreview:
     """Raises the same errors as `remove_member`."""
-    if get_membership(user, account_id).role != Role.ADMIN and member_id != user.id:
-        raise ForbiddenError("Only an admin of this account can do this.")
+    membership = get_membership(user, account_id)
+    if member_id != user.id:
+        require_admin(membership)
     member = _get_removable_member(account_id, member_id)
     sessions = list(list_reachable_sessions(member.user).filter(account=account_id))
     return preview_handover(
@@ -85,7 +91,7 @@ def remove_member(
     is_leaving = member_id == user.id
     # Checked before `lock_user`, whose 404 would tell a non-member which user ids exist.
     get_membership(user, account_id)
-    departing_user = lock_user(member_id)
+    departing_user = lock_user(member_id, allow_inactive=True)
     account = lock_account(user, account_id, Role.MEMBER if is_leaving else Role.ADMIN)
     member = _get_removable_member(account_id, member_id)
 

@@ -4,7 +4,7 @@ from django.contrib.postgres.expressions import ArraySubquery
 from django.db.models import Case, Exists, F, OuterRef, Q, QuerySet, When
 
 from threadwork.accounts.models import Account, AccountMember, Role, Team, TeamMember, User
-from threadwork.core.errors import InvalidFieldError, NotFoundError
+from threadwork.core.errors import ForbiddenError, InvalidFieldError, NotFoundError
 from threadwork.core.expressions import SubqueryCount
 
 
@@ -33,6 +33,11 @@ def get_membership(user: User, account_id: UUID) -> AccountMember:
     if membership is None:
         raise NotFoundError("You aren't a member of this account.")
     return membership
+
+
+def require_admin(membership: AccountMember) -> None:
+    if membership.role != Role.ADMIN:
+        raise ForbiddenError("Only an admin of this account can do this.")
 
 
 def get_account_by_code(accounts: QuerySet[Account], invite_code: str) -> Account:

@@ -4,7 +4,7 @@ from django.db.models import Exists, F, OuterRef, Q, QuerySet
 from django.utils import timezone
 
 from threadwork.accounts.models import AccountMember, Role, User
-from threadwork.accounts.selectors import get_membership
+from threadwork.accounts.selectors import get_membership, require_admin
 from threadwork.core.errors import ForbiddenError, NotFoundError
 from threadwork.invitations.models import LIFETIME, Invitation, InvitationState
 from threadwork.sessions.access import require_access
@@ -45,8 +45,7 @@ def get_received_invitation(*, user: User, invitation_id: UUID) -> Invitation:
 
 
 def list_account_invitations(*, user: User, account_id: UUID) -> QuerySet[Invitation]:
-    if get_membership(user, account_id).role != Role.ADMIN:
-        raise ForbiddenError("Only an admin of this account can do this.")
+    require_admin(get_membership(user, account_id))
     return _list_unaccepted_invitations().filter(account=account_id)
 
 
