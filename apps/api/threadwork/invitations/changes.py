@@ -4,7 +4,8 @@ from django.db.models import Q, QuerySet
 
 from threadwork.accounts.models import Account, AccountMember, Role, User
 from threadwork.core.realtime import publish_event
-from threadwork.invitations.models import Invitation
+from threadwork.invitations.models import Invitation, InvitationState
+from threadwork.sessions.models import Grant
 
 
 def delete_invitations(invitations: QuerySet[Invitation]) -> None:
@@ -18,6 +19,13 @@ def delete_member_invitations(account: Account, user: User) -> None:
     is_in_account = Q(account=account) | Q(session__account=account)
     is_of_user = Q(sender=user) | Q(email=user.email)
     delete_invitations(Invitation.objects.filter(is_in_account, is_of_user))
+
+
+def delete_grantee_invitations(grant: Grant) -> None:
+    """For a lowered or deleted `grant`: those by which its user could regain the level."""
+    if grant.user:
+        invitations = Invitation.objects.filter(session=grant.session_id, email=grant.user.email)
+        delete_invitations(invitations.exclude(state=InvitationState.ACCEPTED))
 
 
 def publish_invitation_update(invitations: QuerySet[Invitation]) -> bool:

@@ -1,6 +1,7 @@
 """The invitation email goes to strangers, so it holds no name or other text that a user chose."""
 
 import re
+import unicodedata
 
 from django.conf import settings
 from django.core.mail import EmailMessage
@@ -23,7 +24,8 @@ The invitation lasts {day_count} days. If you don't know the sender, ignore this
 
 
 def is_plain_address(email: str) -> bool:
-    return _PLAIN_ADDRESS.fullmatch(email) is not None
+    # IDNA encoding applies NFKC, so other forms are further aliases of the same mailbox.
+    return unicodedata.is_normalized("NFKC", email) and _PLAIN_ADDRESS.fullmatch(email) is not None
 
 
 def create_invitation_email(invitation: Invitation) -> EmailMessage:

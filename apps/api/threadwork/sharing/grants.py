@@ -7,6 +7,7 @@ from django.db import transaction
 from threadwork.accounts.locks import lock_account, lock_user
 from threadwork.accounts.models import AccountMember, Role, Team, User
 from threadwork.core.errors import ForbiddenError, InvalidFieldError
+from threadwork.invitations.changes import delete_grantee_invitations
 from threadwork.sessions.access import get_session, require_unarchived
 from threadwork.sessions.models import Grant, Level, Session, TargetType
 from threadwork.sessions.services import create_session
@@ -79,6 +80,8 @@ def update_grant(*, user: User, grant_id: UUID, level: Level) -> Grant:
     with lock_item(user, Grant, grant_id, Level.OWNER, allow_archived=True) as (write, grant):
         if level > grant.level:
             require_unarchived(write.session)
+        if level < grant.level:
+            delete_grantee_invitations(grant)
         grant.level = level
         grant.save(update_fields=["level"])
         apply_access_change(write)
@@ -87,6 +90,7 @@ def update_grant(*, user: User, grant_id: UUID, level: Level) -> Grant:
 
 def delete_grant(*, user: User, grant_id: UUID) -> None:
     with lock_item(user, Grant, grant_id, Level.OWNER, allow_archived=True) as (write, grant):
+        delete_grantee_invitations(grant)
         create_tombstones([grant.id])
         grant.delete()
         apply_access_change(write)

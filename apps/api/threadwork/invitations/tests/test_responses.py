@@ -115,6 +115,37 @@ def test_accepted_invitation_does_not_restore_revoked_access(guest):
     assert get_level(guest, session) is None
 
 
+def test_pending_invitation_does_not_restore_a_removed_grant(guest):
+    session = factories.SessionFactory()
+    invitation = invite_to_session(session).json()
+    grant = factories.GrantFactory(session=session, user=guest)
+
+    create_client(session.owner).delete(f"/grants/{grant.id}")
+
+    assert post_action(guest, invitation, "accept").status_code == 404
+
+
+def test_pending_invitation_does_not_raise_a_lowered_grant(guest):
+    session = factories.SessionFactory()
+    invitation = invite_to_session(session, level="edit").json()
+    grant = factories.GrantFactory(session=session, user=guest, level=Level.EDIT)
+    create_client(session.owner).patch(f"/grants/{grant.id}", {"level": "read"})
+
+    post_action(guest, invitation, "accept")
+
+    assert get_level(guest, session) == "read"
+
+
+def test_removing_a_grant_keeps_the_invitations_of_others(guest):
+    session = factories.SessionFactory()
+    invitation = invite_to_session(session).json()
+    grant = factories.GrantFactory(session=session, account=session.account)
+
+    create_client(session.owner).delete(f"/grants/{grant.id}")
+
+    assert post_action(guest, invitation, "accept").status_code == 200
+
+
 def test_removed_member_cannot_return_through_a_session_invitation(guest):
     session = factories.SessionFactory()
     factories.AccountMemberFactory(account=session.account, user=guest)

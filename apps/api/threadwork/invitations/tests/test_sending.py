@@ -150,6 +150,13 @@ def test_recipient_is_limited_across_senders_and_aliases(monkeypatch):
     assert statuses == [200, 200, 429]
 
 
+def test_fullwidth_spelling_of_a_domain_does_not_bypass_the_limit():
+    # IDNA encoding turns this domain into example.org.
+    response = invite_to_account(factories.UserFactory(), "guest@\uff45xample.org")
+
+    assert (response.status_code, mail.outbox) == (422, [])
+
+
 def test_withdrawing_does_not_reset_the_limit(monkeypatch):
     monkeypatch.setattr(limits, "DAILY_RECEIVED_INVITATIONS_PER_SENDER", 1)
     admin = factories.UserFactory()
