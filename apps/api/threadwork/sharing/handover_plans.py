@@ -15,7 +15,11 @@ from threadwork.core.errors import ContentChangedError, InvalidFieldError
 from threadwork.core.expressions import IsAnyOf
 from threadwork.sessions.access import get_levels_by_session
 from threadwork.sessions.models import Session, SessionAccess
-from threadwork.sharing.ownership import Successor, select_default_successors
+from threadwork.sharing.ownership import (
+    Successor,
+    select_default_successors,
+    select_task_successor_ids,
+)
 from threadwork.sharing.serializers import HandoverOutcome
 from threadwork.tasks.models import Task, TaskStatus
 
@@ -112,6 +116,10 @@ def _create_plan(
     task_counts = _count_open_tasks(session_ids, departing_user)
     owned_sessions = [session for session in sessions if session.owner_id == departing_user.id]
     default_successors = select_default_successors(owned_sessions, owner=departing_user)
+    task_successor_ids = select_task_successor_ids(
+        [row for row in sessions if row.id in task_counts and row.owner_id != departing_user.id],
+        departing_user=departing_user,
+    )
     eligible_ids = _filter_eligible_ids([successor_id] if successor_id else [], departing_user)
     levels = get_levels_by_session(session_ids, [caller.id, *eligible_ids])
 
@@ -121,8 +129,9 @@ def _create_plan(
             outcome, default = HandoverOutcome.TRANSFERRED, default_successors[session.id]
         elif session.owner_id == departing_user.id:
             outcome, default = private_outcome, None
-        elif session.id in task_counts:
-            outcome, default = HandoverOutcome.KEPT, Successor(session.owner_id, is_member=True)
+        elif session.id in task_successor_ids:
+            outcome = HandoverOutcome.KEPT
+            default = Successor(task_successor_ids[session.id], is_member=True)
         else:
             continue
         is_visible = caller.id in levels[session.id]

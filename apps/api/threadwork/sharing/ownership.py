@@ -60,6 +60,17 @@ def select_default_successors(
     return {session_id: Successor(user_id, is_member) for session_id, user_id, is_member in rows}
 
 
+def select_task_successor_ids(
+    sessions: Collection[Session], *, departing_user: User
+) -> dict[UUID, UUID]:
+    """By session id, its owner. A member with access replaces an owner outside the account."""
+    successors = select_default_successors(_filter_outside_owned(sessions), owner=departing_user)
+    member_ids = {
+        session_id: row.user_id for session_id, row in successors.items() if row.is_member
+    }
+    return {session.id: member_ids.get(session.id, session.owner_id) for session in sessions}
+
+
 def move_unshared_sessions(batch: SessionBatch, sessions: Collection[Session]) -> None:
     _move_to_personal_accounts(sessions)
     for session in sessions:
@@ -95,12 +106,7 @@ def assign_owners(sessions: Collection[Session], owner_ids: dict[UUID, UUID]) ->
 
 def move_sessions_without_members(sessions: Collection[Session]) -> None:
     """Move those that no member of their account can reach to their owner's personal account."""
-    if not sessions:
-        return
-    keys = {(row.account_id, row.owner_id) for row in sessions if row.account_id is not None}
-    members = AccountMember.objects.filter(IsAnyPairOf("account", "user", keys))
-    member_keys = set(members.values_list("account_id", "user_id"))
-    candidates = [row for row in sessions if (row.account_id, row.owner_id) not in member_keys]
+    candidates = _filter_outside_owned(sessions)
     if not candidates:
         return
     member_access = SessionAccess.objects.filter(
@@ -109,6 +115,16 @@ def move_sessions_without_members(sessions: Collection[Session]) -> None:
     )
     kept_ids = set(member_access.values_list("session_id", flat=True))
     _move_to_personal_accounts([session for session in candidates if session.id not in kept_ids])
+
+
+def _filter_outside_owned(sessions: Collection[Session]) -> list[Session]:
+    """Those whose owner is not a member of their account."""
+    if not sessions:
+        return []
+    keys = {(row.account_id, row.owner_id) for row in sessions if row.account_id is not None}
+    members = AccountMember.objects.filter(IsAnyPairOf("account", "user", keys))
+    member_keys = set(members.values_list("account_id", "user_id"))
+    return [row for row in sessions if (row.account_id, row.owner_id) not in member_keys]
 
 
 def _move_to_personal_accounts(sessions: Collection[Session]) -> None:

@@ -9,6 +9,7 @@ from testing.factories import (
     UserFactory,
     create_participant,
 )
+from threadwork.accounts.tokens import set_user_active
 from threadwork.sessions.models import Level
 from threadwork.tasks.models import TaskStatus
 
@@ -137,6 +138,41 @@ def test_owner_takes_the_tasks_where_the_successor_has_no_access():
 
     task.refresh_from_db()
     assert task.assignee == company.admin
+
+
+def test_member_takes_the_tasks_in_a_session_of_an_owner_outside_the_account():
+    company = Company()
+    session = company.create_shared_session(UserFactory())
+    task = TaskFactory(session=session, assignee=company.member)
+
+    company.remove_member(reassignTasks=True)
+
+    task.refresh_from_db()
+    assert task.assignee == company.admin
+
+
+def test_owner_outside_the_account_takes_the_tasks_when_no_other_member_has_access():
+    company = Company()
+    session = SessionFactory(owner=UserFactory(), account=company.account)
+    GrantFactory(session=session, user=company.member)
+    GrantFactory(session=session, user=UserFactory())
+    task = TaskFactory(session=session, assignee=company.member)
+
+    company.remove_member(reassignTasks=True)
+
+    task.refresh_from_db()
+    assert task.assignee == session.owner
+
+
+def test_disabled_member_is_removed_with_a_handover():
+    company = Company()
+    session = company.create_shared_session(company.member)
+    set_user_active(email=company.member.email, is_active=False)
+
+    response = company.remove_member(successorId=company.colleague.id)
+
+    session.refresh_from_db()
+    assert (response.status_code, session.owner) == (204, company.colleague)
 
 
 def test_owner_takes_the_approvals_when_the_successor_can_only_read():
