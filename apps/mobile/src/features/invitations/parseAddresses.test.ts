@@ -26,6 +26,7 @@ test.each([
   ["ana@x, ben@y.com", "ana@x"],
   ["ana@@x.com ben@y.com", "ana@@x.com"],
   ["ana.x.com ben@y.com", "ana.x.com"],
+  ["ana. silva@x.com, ben@y.com", "ana. silva@x.com"],
   ["Ana Silva\nben@y.com", "Ana Silva"],
 ])("reports the invalid entry of %j", (text, entry) => {
   expect(parseAddresses(text)).toEqual({ emails: ["ben@y.com"], invalidEntries: [entry] });

@@ -3,6 +3,8 @@ const DOMAIN_PATTERN = /\w\.[a-z]{2,}$/i;
 const QUOTED_NAME_PATTERN = /["“][^"”<>]*["”](?=\s*<)/g;
 // Outlook writes "Silva, Ana <ana@example.com>".
 const SURNAME_PATTERN = /(^|[,;\n])[^,;\n@.<>]+,(?=[^,;\n@<>]+<)/g;
+// A keyboard can add a space after punctuation: "ana. silva@example.com".
+const SPLIT_ADDRESS_PATTERN = /^[^\s@]+[._] +[^\s@<]+@\S+$/;
 
 export interface ParsedAddresses {
   /** In lowercase, without duplicates. */
@@ -13,6 +15,7 @@ export interface ParsedAddresses {
 
 /** The words of `entry` that are meant as addresses, or all of it if there are none. */
 function listCandidates(entry: string): string[] {
+  if (SPLIT_ADDRESS_PATTERN.test(entry)) return [entry];
   const words = entry
     .split(/[\s<>()[\]"“”|]+|mailto:/i)
     .map((word) => word.replace(/^'+|['.:]+$/g, "").replaceAll("’", "'"));
