@@ -5,7 +5,6 @@ from django.db.models.functions import Lower
 
 from threadwork.accounts.models import AccountMember, User
 from threadwork.accounts.selectors import annotate_visible_email, get_membership
-from threadwork.invitations.models import InvitationState
 from threadwork.sessions.access import get_session
 from threadwork.sessions.models import Label
 
@@ -20,10 +19,7 @@ def list_people(*, user: User, session_id: UUID) -> QuerySet[User]:
     )
     is_owner = session.owner_id == user.id and not session.is_direct
     requests = session.access_requests.filter(user=OuterRef("id"))
-    invitations = session.invitations.filter(
-        email=OuterRef("email"), state=InvitationState.ACCEPTED
-    )
-    is_admitted = Q(Exists(requests)) | Q(Exists(invitations)) if is_owner else None
+    is_admitted = Q(is_outside=True) | Q(Exists(requests)) if is_owner else None
     people = people.order_by("display_name", "id")
     return annotate_visible_email(people, viewer=user, is_also_visible=is_admitted)
 

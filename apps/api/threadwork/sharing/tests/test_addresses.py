@@ -2,8 +2,7 @@ import pytest
 
 from testing.clients import create_client
 from testing.factories import AccountMemberFactory, GrantFactory, SessionFactory, UserFactory
-from threadwork.invitations.models import Invitation
-from threadwork.sessions.models import Level
+from threadwork.invitations.tests.helpers import invite_to_session, post_action
 
 pytestmark = pytest.mark.django_db
 
@@ -65,12 +64,29 @@ def test_owner_sees_the_address_of_an_admitted_requester():
 
 def test_owner_sees_the_address_of_someone_who_accepted_their_invitation():
     session, guest = SessionFactory(), UserFactory()
-    invitation = Invitation.objects.create(
-        sender=session.owner, email=guest.email, session=session, level=Level.READ
-    )
-    create_client(guest).post(f"/invitations/{invitation.id}/accept")
+    post_action(guest, invite_to_session(session, guest.email).json(), "accept")
 
     assert get_identity(session.owner, session, guest) == (guest.email, True)
+
+
+def test_new_owner_sees_the_address_of_an_outsider_whom_the_previous_owner_invited():
+    session, guest = SessionFactory(), UserFactory()
+    invitation = invite_to_session(session, guest.email).json()
+    post_action(guest, invitation, "accept")
+    successor = add_member(session)
+
+    create_client(session.owner).post(f"/sessions/{session.id}/transfer", {"userId": successor.id})
+
+    assert get_identity(successor, session, guest) == (guest.email, True)
+
+
+def test_owner_outside_the_account_does_not_see_the_address_of_a_member():
+    session = SessionFactory()
+    member, outsider = add_member(session), admit_outsider(session)
+
+    create_client(session.owner).post(f"/sessions/{session.id}/transfer", {"userId": outsider.id})
+
+    assert get_identity(outsider, session, member) == (None, False)
 
 
 @pytest.mark.parametrize("is_outside", [False, True])

@@ -1,9 +1,13 @@
 from dataclasses import dataclass
+from typing import Any
 from zoneinfo import ZoneInfo
+
+from django.db.models import QuerySet
 
 from threadwork.accounts.models import User
 from threadwork.accounts.selectors import get_membership
-from threadwork.sessions.models import Level, SessionAccess
+from threadwork.sessions.models import Level
+from threadwork.sessions.selectors import list_people
 from threadwork.tasks.models import Section
 from threadwork.transfers.importing.people import Candidate
 from threadwork.transfers.importing.selectors import get_target_session
@@ -33,11 +37,12 @@ def load_target(task_import: Import) -> Target:
         return Target(None, [], [Candidate(*row, can_approve=True) for row in rows], zone)
 
     session = get_target_session(user, task_import.get_session_id())
-    access = SessionAccess.objects.filter(session=session)
+    # Matching an address that the importer may not see would confirm a guess of it.
+    people: QuerySet[Any] = list_people(user=user, session_id=session.id)
     candidates = [
         Candidate(user_id, name, email, can_approve=level >= Level.COMMENT)
-        for user_id, name, email, level in access.values_list(
-            "user_id", "user__display_name", "user__email", "level"
+        for user_id, name, email, level in people.values_list(
+            "id", "display_name", "visible_email", "level"
         )
     ]
     section_names = Section.objects.filter(session=session).values_list("name", flat=True)
