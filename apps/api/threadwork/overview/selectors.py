@@ -4,11 +4,11 @@ from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from django.db.models import Case, Count, F, Min, Q, QuerySet, Value, When
+from django.db.models import Count, Min, Q, QuerySet, Value
 from django.db.models.functions import Coalesce
 
 from threadwork.accounts.models import User
-from threadwork.accounts.selectors import list_co_members
+from threadwork.accounts.selectors import annotate_visible_email
 from threadwork.core import limits
 from threadwork.core.expressions import IsAnyOf
 from threadwork.core.pagination import Page, paginate_queryset
@@ -58,13 +58,14 @@ def get_overview(
     sessions = _count_by_session(tasks, filters, zone)
     people = _count_by_person(tasks, filters, [row["session_id"] for row in sessions])
     listed_people = people[: limits.OVERVIEW_ROWS]
+    users = User.objects.filter(IsAnyOf("id", [row["user_id"] for row in listed_people]))
     return Overview(
         counts={key: sum(row[key] for row in sessions) for key in map(_get_count_key, Figure)},
         people=listed_people,
         person_count=len(people),
         sessions=sessions[: limits.OVERVIEW_ROWS],
         session_count=len(sessions),
-        users=_list_users(user, [row["user_id"] for row in listed_people]),
+        users=annotate_visible_email(users, viewer=user),
     )
 
 
@@ -91,13 +92,6 @@ def list_overview_tasks(
     )
     counts = tasks.aggregate(**_build_counts(filters, list(Figure)))
     return OverviewTaskPage(page.results, page.next_cursor, counts=counts)
-
-
-def _list_users(viewer: User, user_ids: list[UUID]) -> QuerySet[User]:
-    """Annotated with `visible_email`, which is null unless they share an account with `viewer`."""
-    is_co_member = Q(id__in=list_co_members(viewer).values("user_id"))
-    users = User.objects.filter(IsAnyOf("id", user_ids))
-    return users.annotate(visible_email=Case(When(is_co_member, then=F("email"))))
 
 
 def _list_visible_tasks(user: User, account_id: UUID | None) -> QuerySet[Task]:
@@ -135,7 +129,8 @@ def _count_by_person(
     """Every assignee of an open task, and with counts of 0 every other editor of `session_ids`."""
     counts = _build_counts(filters, PERSON_FIGURES)
     access = SessionAccess.objects.filter(IsAnyOf("session_id", session_ids), level__gte=Level.EDIT)
-    editors = User.objects.filter(id__in=access.values("user_id")).order_by("display_name", "id")
+    editors = User.objects.filter(id__in=access.values("user_id"), is_active=True)
+    editors = editors.order_by("display_name", "id")
     counts_by_user_id: dict[UUID, TaskCounts] = {
         user_id: dict.fromkeys(counts, 0) for user_id in editors.values_list("id", flat=True)
     }

@@ -137,6 +137,15 @@ def test_people_are_ordered_by_overdue_tasks_and_end_with_idle_editors():
     ]
 
 
+def test_disabled_editor_is_not_listed_as_idle():
+    session = TaskFactory().session
+    create_participant(session, is_active=False)
+
+    people = get_overview(session.owner)["people"]
+
+    assert [person["userId"] for person in people] == [str(session.owner_id)]
+
+
 @pytest.mark.parametrize(
     ("due_fields", "expected_date"),
     [
