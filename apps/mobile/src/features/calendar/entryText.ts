@@ -3,7 +3,8 @@ import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { differenceInMinutes } from "date-fns/differenceInMinutes";
 import { isSameDay } from "date-fns/isSameDay";
 
-import { formatLongDate, formatShortDate, formatTime, formatTimeRange } from "../../lib/dateFormat";
+import type { CalendarEvent } from "../../api/types";
+import { formatDate, formatLongDate, formatShortDate, formatTime, formatTimeRange } from "../../lib/dateFormat";
 import { pluralize } from "../../lib/text";
 import { getInclusiveEnd, type CalendarEntry } from "./entries";
 
@@ -44,6 +45,23 @@ export function formatFullSchedule(entry: CalendarEntry): string {
   }
   if (isAllDay) return `${formatLongDate(start)} – ${formatLongDate(getInclusiveEnd(entry))}`;
   return [start, end].map((date) => `${formatLongDate(date)}, ${formatTime(date)}`).join(" – ");
+}
+
+/** "New York" for "America/New_York". */
+function formatTimeZoneName(timeZone: string): string {
+  return timeZone.slice(timeZone.lastIndexOf("/") + 1).replaceAll("_", " ");
+}
+
+/**
+ * "Mon 9:00, New York time": the start in `recurrence.timeZone`, whose weekdays and clock changes
+ * the series follows. Undefined if the device shows the same day and time.
+ */
+export function formatSeriesZoneStart({ startAt, allDay, recurrence }: CalendarEvent) {
+  if (!recurrence || allDay) return undefined;
+  const options = { weekday: "short", hour: "numeric", minute: "2-digit" } as const;
+  const zonedStart = formatDate(startAt, { ...options, timeZone: recurrence.timeZone });
+  if (zonedStart === formatDate(startAt, options)) return undefined;
+  return `${zonedStart}, ${formatTimeZoneName(recurrence.timeZone)} time`;
 }
 
 /** The times of a block on `day`: "14:00 – 15:00", or "From 15:00" or "Until 11:00" across midnight. */

@@ -19,7 +19,7 @@ import { useBottomInset } from "../../../ui/useBottomInset";
 import { TextWithLinks } from "../../links/TextWithLinks";
 import { DateTile } from "../DateTile";
 import { createEventEntry } from "../entries";
-import { formatFullSchedule } from "../entryText";
+import { formatFullSchedule, formatSeriesZoneStart } from "../entryText";
 import { formatReminder } from "../reminders";
 import { AttendeesRow } from "./AttendeesRow";
 import { DetailRow } from "./DetailRow";
@@ -34,6 +34,7 @@ export function EventDetails({ event }: { event: CalendarEvent }) {
   const isEditable = useIsEditable(event.sessionId);
   const sessionName = useSessionValue(event.sessionId, (session) => session?.name);
   const entry = createEventEntry(event);
+  const seriesZoneStart = formatSeriesZoneStart(event);
 
   return (
     <Screen>
@@ -63,6 +64,11 @@ export function EventDetails({ event }: { event: CalendarEvent }) {
         </View>
         <DetailRow icon={Clock}>
           <Text variant="row">{formatFullSchedule(entry)}</Text>
+          {seriesZoneStart !== undefined && (
+            <Text variant="secondary" color="muted">
+              {seriesZoneStart}
+            </Text>
+          )}
           {event.recurrence && (
             <Text variant="secondary" color="muted">
               {describeRecurrence(event.recurrence)}
