@@ -1,7 +1,8 @@
 import type { CalendarEvent } from "../../api/types";
-import { parseApiDate } from "../../lib/calendarDate";
+import { getDayKey, parseApiDate } from "../../lib/calendarDate";
 import type { DeviceEvent } from "../../platform/types";
 import { buildShareUrl } from "../items/sessionLinks";
+import { getZonedDay } from "./zonedDay";
 
 const HOUR_MS = 3_600_000;
 /** The reminder of an all-day event counts back from 09:00 of its first day. */
@@ -9,17 +10,11 @@ const ALL_DAY_REMINDER_MINUTES = 9 * 60;
 /** Exceeds any clock change, and is less than the time to the next occurrence. */
 const UNTIL_MARGIN_MS = 3 * HOUR_MS;
 
-/** UTC midnight of the day that `instant` has in `timeZone`. */
-function getZonedDayMs(instant: string, timeZone: string): number {
-  const text = new Date(instant).toLocaleDateString("en-US", { timeZone });
-  const [month = 1, day = 1, year = 0] = text.split("/").map(Number);
-  return Date.UTC(year, month - 1, day);
-}
-
 /** RFC 5545 requires the UNTIL of a timed series to be a UTC time. The server also takes a date. */
 function convertUntil(rule: string, startAt: string, timeZone: string): string {
   return rule.replace(/UNTIL=(\d{4})(\d\d)(\d\d)(?!T)/, (_, year, month, day) => {
-    const spanMs = Date.parse(`${year}-${month}-${day}`) - getZonedDayMs(startAt, timeZone);
+    const firstDay = getDayKey(getZonedDay(startAt, timeZone));
+    const spanMs = Date.parse(`${year}-${month}-${day}`) - Date.parse(firstDay);
     const until = new Date(Date.parse(startAt) + spanMs + UNTIL_MARGIN_MS);
     return `UNTIL=${until.toISOString().replace(/[-:]|\.\d+/g, "")}`;
   });

@@ -25,3 +25,16 @@ test.each([
 ])("moving a series to %s", (_name, startAt, expectedRule) => {
   expect(getSeriesChanges(buildSeries(), { startAt }).recurrence?.rule).toBe(expectedRule);
 });
+
+test.each([
+  ["the same device day", "2027-03-02T14:00:00.000Z", "FREQ=WEEKLY;BYDAY=TU"],
+  ["another device day", "2027-03-01T14:00:00.000Z", undefined],
+])("a move to %s counts days in the zone of the series", (_name, startAt, expectedRule) => {
+  // Monday 20:00 in New York, and Tuesday on the device.
+  const series = buildSeries({
+    startAt: "2027-03-02T01:00:00.000Z",
+    recurrence: { rule: "FREQ=WEEKLY;BYDAY=MO", timeZone: "America/New_York" },
+  });
+
+  expect(getSeriesChanges(series, { startAt }).recurrence?.rule).toBe(expectedRule);
+});

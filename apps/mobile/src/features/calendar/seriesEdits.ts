@@ -4,27 +4,40 @@ import { isSameDay } from "date-fns/isSameDay";
 import type { CalendarEvent } from "../../api/types";
 import type { EventChanges } from "../../client/mutations/events";
 import { parseApiDate } from "../../lib/calendarDate";
-import { moveRecurrence } from "../../lib/recurrence/recurrence";
+import { moveRecurrence, type Recurrence } from "../../lib/recurrence/recurrence";
 import type { EventValues, Schedule } from "./eventValues";
+import { getZonedDay } from "./zonedDay";
+
+type Start = Pick<Schedule, "startAt" | "allDay">;
+
+/** A rule's days are those of `recurrence.timeZone`, which can differ from the device's. */
+function getRuleDay({ startAt, allDay }: Start, recurrence: Recurrence): Date {
+  return allDay ? startAt : getZonedDay(startAt, recurrence.timeZone);
+}
+
+function moveRule(recurrence: Recurrence, oldStart: Start, newStart: Start): Recurrence {
+  return moveRecurrence(
+    recurrence,
+    getRuleDay(oldStart, recurrence),
+    getRuleDay(newStart, recurrence),
+  );
+}
+
+function parseStart(event: CalendarEvent, changes: EventChanges = {}): Start {
+  const { startAt = event.startAt, allDay = event.allDay } = changes;
+  return { startAt: parseApiDate(startAt, allDay), allDay };
+}
 
 /** Sets `schedule`, and moves the rule along: "every Monday" becomes "every Tuesday". */
 export function moveSchedule(values: EventValues, schedule: Schedule): Partial<EventValues> {
-  const {
-    recurrence,
-    schedule: { startAt },
-  } = values;
-  return {
-    schedule,
-    recurrence: recurrence && moveRecurrence(recurrence, startAt, schedule.startAt),
-  };
+  const { recurrence } = values;
+  return { schedule, recurrence: recurrence && moveRule(recurrence, values.schedule, schedule) };
 }
 
 /** `changes` for more than one occurrence: if they move `event` to another day, its rule follows. */
 export function getSeriesChanges(event: CalendarEvent, changes: EventChanges): EventChanges {
-  const { startAt, allDay = event.allDay } = changes;
-  if (!event.recurrence || startAt === undefined || "recurrence" in changes) return changes;
-  const oldStart = parseApiDate(event.startAt, event.allDay);
-  const recurrence = moveRecurrence(event.recurrence, oldStart, parseApiDate(startAt, allDay));
+  if (!event.recurrence || changes.startAt === undefined || "recurrence" in changes) return changes;
+  const recurrence = moveRule(event.recurrence, parseStart(event), parseStart(event, changes));
   return recurrence.rule === event.recurrence.rule ? changes : { ...changes, recurrence };
 }
 
@@ -33,10 +46,11 @@ export function getKeptOccurrenceDate(
   event: CalendarEvent,
   changes: EventChanges,
 ): string | undefined {
-  const { startAt = event.startAt, allDay = event.allDay } = changes;
+  const { recurrence, occurrenceDate } = event;
+  if (!recurrence || "recurrence" in changes) return undefined;
   const isDayKept = isSameDay(
-    parseApiDate(startAt, allDay),
-    parseApiDate(event.startAt, event.allDay),
+    getRuleDay(parseStart(event), recurrence),
+    getRuleDay(parseStart(event, changes), recurrence),
   );
-  return isDayKept && !("recurrence" in changes) ? (event.occurrenceDate ?? undefined) : undefined;
+  return isDayKept ? (occurrenceDate ?? undefined) : undefined;
 }
