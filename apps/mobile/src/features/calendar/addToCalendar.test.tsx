@@ -49,6 +49,21 @@ test.each([
   await waitFor(() => expect(showEventForm.mock.calls).toMatchObject([[expected]]));
 });
 
+test("a cached series is added while the server is unreachable", async () => {
+  const testClient = await createTestClient();
+  testClient.client.content.mergeItem("event", SERIES);
+  testClient.server.onGet(`/events/${SERIES.id}`).networkError();
+  const { services } = await renderInScreen(<AddButton event={OCCURRENCE} />, testClient);
+  await pressButton("Add");
+
+  await pressButton("Every date");
+
+  const expected = { start: new Date(SERIES.startAt), rule: SERIES.recurrence.rule };
+  await waitFor(() =>
+    expect(services.calendar.showEventForm.mock.calls).toMatchObject([[expected]]),
+  );
+});
+
 test.each([
   ["saved", () => Promise.resolve("saved"), "Added to your calendar"],
   ["denied", () => Promise.resolve("denied"), "Allow Threadwork to use your calendar."],

@@ -8,11 +8,13 @@ import { useServices } from "../../platform/services";
 import { showActionSheet } from "../../ui/overlays/showActionSheet";
 import { showError } from "../../ui/overlays/showError";
 import { showToast } from "../../ui/overlays/showToast";
+import { getCachedSeries } from "./cachedSeries";
 import { toDeviceEvent } from "./deviceEvent";
 
 /** Returns a function that copies an event, with the times of one occurrence, to the phone. */
 export function useAddToCalendar(): (occurrence: CalendarEvent) => void {
-  const { api, serverUrl } = useClient();
+  const client = useClient();
+  const { api, serverUrl } = client;
   const { calendar, links } = useServices();
 
   async function showEventForm(event: CalendarEvent) {
@@ -28,7 +30,10 @@ export function useAddToCalendar(): (occurrence: CalendarEvent) => void {
     }
   }
 
-  function addSeries(eventId: string) {
+  function addSeries(occurrence: CalendarEvent) {
+    const series = getCachedSeries(client, occurrence);
+    if (series) return showEventForm(series);
+    const eventId = occurrence.seriesId ?? occurrence.id;
     return api.get("/events/{eventId}", { path: { eventId } }).then(showEventForm, showError);
   }
 
@@ -41,9 +46,9 @@ export function useAddToCalendar(): (occurrence: CalendarEvent) => void {
         { label: "Only this date", icon: CalendarPlus, onPress: addOccurrence },
         {
           label: "Every date",
-          description: "Without changes to single dates. The feed in Profile has those too.",
+          description: "Edits to single dates aren't copied",
           icon: Repeat,
-          onPress: () => addSeries(occurrence.seriesId ?? occurrence.id),
+          onPress: () => addSeries(occurrence),
         },
       ],
     });
