@@ -48,6 +48,30 @@ test.each([
   expect(server.history.patch[0].params).toEqual({ scope, occurrenceDate: OCCURRENCE_DATE });
 });
 
+test("the scope of all events names the first date of the series", async () => {
+  await openOccurrence("EventEditor");
+  fireEvent.changeText(screen.getByLabelText("Title"), "Planning");
+
+  fireEvent.press(screen.getByText("Save"));
+
+  expect(await screen.findByText(/^From the first, on 1 Mar/)).toBeOnTheScreen();
+});
+
+test.each([
+  ["This event", /^Deleted “Stand-up” on 15 Mar/],
+  ["This and following events", /^Deleted “Stand-up” from 15 Mar.* on$/],
+  ["All events", "Deleted “Stand-up” on all dates"],
+])("deleting %s reports which dates were deleted", async (label, expected) => {
+  const { server } = await openOccurrence("Event");
+  server.onDelete(SERIES_PATH).reply(200, { id: SERIES.id, sessionId: SESSION_ID, revision: 2 });
+  fireEvent.press(screen.getByRole("button", { name: "More actions" }));
+  await pressInSheet("Delete event");
+
+  await pressInSheet(label);
+
+  expect(await screen.findByText(expected)).toBeOnTheScreen();
+});
+
 test("a new rule cannot be saved for one occurrence", async () => {
   await openOccurrence("EventEditor");
   fireEvent.press(screen.getByRole("button", { name: /^Repeat: / }));

@@ -57,11 +57,11 @@ export function useEventEditor(options: EventEditorOptions) {
     scopeRef.current = undefined;
     if (!event || !isRepeating(event) || options.isDeleted) return true;
     const isRuleChanged = !isSameValue(recurrence, event.recurrence);
-    scopeRef.current = await pickScope(
-      "Save changes for",
+    scopeRef.current = await pickScope(client, {
+      title: "Save changes for",
       event,
-      isRuleChanged ? "this" : undefined,
-    );
+      excludedScope: isRuleChanged ? "this" : undefined,
+    });
     return scopeRef.current !== undefined;
   }
 

@@ -23,10 +23,18 @@ export function showToastWithUndo(message: string, undo: () => Promise<unknown>)
   showToast({ message, action: undoAction });
 }
 
-/** Reports that the item or session with `id` was moved to the trash, and offers to restore it. */
-export function showUndoToast(client: Client, { id, title }: { id: string; title: string }) {
-  showToastWithUndo(`Deleted ${quoteTitle(title)}`, async () => {
+/**
+ * Reports that the item or session with `id` was moved to the trash, and offers to restore it.
+ * `qualifier` follows the title, such as "on 15 Mar" for one occurrence.
+ */
+export function showUndoToast(
+  client: Client,
+  { id, title }: { id: string; title: string },
+  qualifier?: string,
+) {
+  const subject = qualifier ? `${quoteTitle(title)} ${qualifier}` : quoteTitle(title);
+  showToastWithUndo(`Deleted ${subject}`, async () => {
     await restoreFromTrash(client, id);
-    showToast({ message: `Restored ${quoteTitle(title)}` });
+    showToast({ message: `Restored ${subject}` });
   });
 }

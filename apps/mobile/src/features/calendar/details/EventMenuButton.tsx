@@ -12,7 +12,7 @@ import { showError } from "../../../ui/overlays/showError";
 import { ItemMenuButton } from "../../items/ItemMenuButton";
 import { showUndoToast } from "../../items/showUndoToast";
 import { parseEvent, serializeEvent } from "../eventValues";
-import { pickScope } from "../pickScope";
+import { describeScope, pickScope } from "../pickScope";
 import { useAddToCalendar } from "../useAddToCalendar";
 
 export function EventMenuButton({ event }: { event: CalendarEvent }) {
@@ -28,12 +28,16 @@ export function EventMenuButton({ event }: { event: CalendarEvent }) {
 
   async function deleteWithUndo() {
     const scope = isRepeating(event)
-      ? await pickScope("Delete a repeating event", event)
+      ? await pickScope(client, { title: "Delete a repeating event", event })
       : undefined;
     if (isRepeating(event) && !scope) return;
     const trashedId = await deleteEvent(client, event, scope);
     if (navigation.isFocused()) navigation.goBack();
-    showUndoToast(client, { id: trashedId, title: event.title });
+    showUndoToast(
+      client,
+      { id: trashedId, title: event.title },
+      scope && describeScope(scope, event),
+    );
   }
 
   return (
