@@ -42,7 +42,8 @@ export function EventOptionFields(props: EventOptionFieldsProps) {
     const picked = await pickPeople(client, {
       title: "Attendees",
       sessionId,
-      selected: attendeeIds,
+      // Only attendees get the reminder, so a new list starts with the user who makes it.
+      selected: attendeeIds.length > 0 ? attendeeIds : [client.userId],
     });
     if (picked !== undefined) onChange({ attendeeIds: picked });
   }
