@@ -42,12 +42,16 @@ function listUserIds(entry: CalendarEntry): string[] {
 export function AgendaRow(props: AgendaRowProps) {
   const { entry, day, now, isOverdue = false, sessionName, onPress } = props;
   const theme = useTheme();
-  const timeWidth = TIME_WIDTH * Math.min(useWindowDimensions().fontScale, COMPACT_FONT_SCALE);
+  const { fontScale } = useWindowDimensions();
+  const timeWidth = TIME_WIDTH * Math.min(fontScale, COMPACT_FONT_SCALE);
   const time = isOverdue ? formatOverdueTime(entry, now) : formatAgendaTime(entry, day);
   const details = formatRowDetails(entry, day, sessionName);
   const hasRepeat =
     entry.kind === "event" ? isRepeating(entry.event) : Boolean(entry.task.recurrence);
   const joinUrl = findJoinUrl(props);
+  const userIds = listUserIds(entry);
+  // A row has one trailing element, so that the title keeps its width on a narrow phone.
+  const hasRepeatIcon = hasRepeat && joinUrl === undefined && userIds.length === 0;
   const stripeColor = isOverdue ? theme.tones.danger.solid : getEntryColors(entry, theme).solid;
   const label = [entry.title, isOverdue && "overdue", time, details, hasRepeat && "repeats"];
 
@@ -79,17 +83,19 @@ export function AgendaRow(props: AgendaRowProps) {
             {entry.title}
           </Text>
           {details !== "" && (
-            <Text variant="secondary" color="muted" numberOfLines={1}>
+            <Text
+              variant="secondary"
+              color="muted"
+              numberOfLines={fontScale > COMPACT_FONT_SCALE ? 2 : 1}
+            >
               {details}
             </Text>
           )}
         </View>
         {joinUrl === undefined && (
-          <View style={styles.marks}>
-            {hasRepeat && <Icon icon={Repeat} size={16} color="muted" />}
-            <AttendeeAvatars userIds={listUserIds(entry)} maxCount={2} size={22} hasOverflowCount />
-          </View>
+          <AttendeeAvatars userIds={userIds} maxCount={2} size={22} hasOverflowCount />
         )}
+        {hasRepeatIcon && <Icon icon={Repeat} size={16} color="muted" />}
       </Touchable>
       {joinUrl !== undefined && <JoinButton title={entry.title} url={joinUrl} />}
     </View>
@@ -109,6 +115,5 @@ const styles = StyleSheet.create({
   beforeJoin: { paddingRight: 0 },
   stripe: { width: 4, alignSelf: "stretch", marginLeft: 2, borderRadius: 2 },
   texts: { flex: 1, paddingLeft: spacing.md, paddingRight: spacing.sm },
-  marks: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   struck: { textDecorationLine: "line-through" },
 });

@@ -14,13 +14,15 @@ import { formatAgendaTime, formatEventLength } from "../entryText";
 import { formatShortLocation } from "../eventLinks";
 
 /** Omits the default status and priority. */
-function listTaskDetails({ approval, status, priority, subtaskCount, doneSubtaskCount }: Task) {
+function listTaskDetails(task: Task) {
+  const { approval, status, priority, recurrence, subtaskCount, doneSubtaskCount } = task;
   return [
     "Task",
     approval === "requested"
       ? APPROVAL_APPEARANCE.requested.label
       : status !== "created" && STATUS_APPEARANCE[status].shortLabel,
     (priority === "critical" || priority === "high") && PRIORITY_APPEARANCE[priority].label,
+    recurrence && describeRecurrenceShort(recurrence),
     subtaskCount > 0 && `${doneSubtaskCount} of ${pluralize(subtaskCount, "subtask")}`,
   ];
 }
