@@ -51,7 +51,7 @@ test.each([
 
 test("a cached series is added while the server is unreachable", async () => {
   const testClient = await createTestClient();
-  testClient.client.content.mergeItem("event", SERIES);
+  await testClient.client.content.loadItems(SERIES.sessionId, async () => ({ events: [SERIES] }));
   testClient.server.onGet(`/events/${SERIES.id}`).networkError();
   const { services } = await renderInScreen(<AddButton event={OCCURRENCE} />, testClient);
   await pressButton("Add");

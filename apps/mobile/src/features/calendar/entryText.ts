@@ -4,7 +4,13 @@ import { differenceInMinutes } from "date-fns/differenceInMinutes";
 import { isSameDay } from "date-fns/isSameDay";
 
 import type { CalendarEvent } from "../../api/types";
-import { formatDate, formatLongDate, formatShortDate, formatTime, formatTimeRange } from "../../lib/dateFormat";
+import {
+  formatDate,
+  formatLongDate,
+  formatShortDate,
+  formatTime,
+  formatTimeRange,
+} from "../../lib/dateFormat";
 import { pluralize } from "../../lib/text";
 import { getInclusiveEnd, type CalendarEntry } from "./entries";
 

@@ -54,12 +54,12 @@ test("the scope of all events names the first date of the series", async () => {
 
   fireEvent.press(screen.getByText("Save"));
 
-  expect(await screen.findByText(/^From the first, on 1 Mar/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^From the first, on Mar 1\b/)).toBeOnTheScreen();
 });
 
 test.each([
-  ["This event", /^Deleted “Stand-up” on 15 Mar/],
-  ["This and following events", /^Deleted “Stand-up” from 15 Mar.* on$/],
+  ["This event", /^Deleted “Stand-up” on Mar 15/],
+  ["This and following events", /^Deleted “Stand-up” from Mar 15.* on$/],
   ["All events", "Deleted “Stand-up” on all dates"],
 ])("deleting %s reports which dates were deleted", async (label, expected) => {
   const { server } = await openOccurrence("Event");
