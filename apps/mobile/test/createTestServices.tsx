@@ -1,6 +1,7 @@
 import { useEffect, useImperativeHandle } from "react";
 
 import { FakePager } from "../dev/fakes/FakePager";
+import { FakeSpanInput } from "../dev/fakes/FakeSpanInput";
 import type { Services } from "../src/platform/services";
 import type { CameraProps, LocalFile } from "../src/platform/types";
 
@@ -34,6 +35,7 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
     deviceName: "iPhone 16",
     Pager: FakePager,
     Camera: TestCamera,
+    SpanInput: FakeSpanInput,
     dateTimePicker: { presentation: "dialog", pickDate: jest.fn().mockResolvedValue(null) },
     media: {
       pickDocuments: jest.fn().mockResolvedValue([]),

@@ -14,6 +14,7 @@ import {
   pushRecords,
   runPoll,
 } from "./fakePushGateway";
+import { FakeSpanInput } from "./FakeSpanInput";
 import { fakeUploads } from "./fakeUploads";
 
 /** Browser stand-ins for the device modules. */
@@ -22,6 +23,7 @@ export const fakeServices: Services = {
   deviceName: "Browser preview",
   Pager: FakePager,
   Camera: FakeCamera,
+  SpanInput: FakeSpanInput,
   dateTimePicker: { presentation: "inline", Picker: FakeDateTimePicker },
   media: fakeMedia,
   uploads: fakeUploads,

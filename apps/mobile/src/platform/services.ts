@@ -12,6 +12,7 @@ import type {
   PagerProps,
   PushGateway,
   Runtime,
+  SpanInputProps,
   Uploads,
 } from "./types";
 
@@ -30,6 +31,7 @@ export interface Services {
   SignInExtras?: ComponentType<SignInExtrasProps>;
   Pager: ComponentType<PagerProps>;
   Camera: ComponentType<CameraProps>;
+  SpanInput: ComponentType<SpanInputProps>;
   dateTimePicker: DateTimePicker;
   media: Media;
   uploads: Uploads;

@@ -1,5 +1,5 @@
 import type { ReactNode, Ref } from "react";
-import type { StyleProp, ViewStyle } from "react-native";
+import type { StyleProp, TextInput, TextInputProps, TextStyle, ViewStyle } from "react-native";
 
 export type Unsubscribe = () => void;
 
@@ -12,6 +12,24 @@ export interface PagerProps {
   scrollEnabled?: boolean;
   /** One keyed element per page. Every page stays mounted. */
   children: ReactNode;
+}
+
+export interface TextSpan {
+  text: string;
+  style?: StyleProp<TextStyle>;
+  testID?: string;
+}
+
+/** A multiline input that grows with its text, and styles parts of it. */
+export interface SpanInputProps extends Omit<
+  TextInputProps,
+  "value" | "children" | "multiline" | "submitBehavior" | "onSubmitEditing"
+> {
+  /** Their concatenated text is the input's value. */
+  spans: TextSpan[];
+  /** Called by the return key, which adds no line and keeps the focus. */
+  onSubmitEditing: () => void;
+  ref?: Ref<TextInput>;
 }
 
 export interface DateTimeOptions {

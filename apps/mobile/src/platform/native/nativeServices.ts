@@ -12,6 +12,7 @@ import { media } from "./media";
 import { Pager } from "./Pager";
 import { createPushGateway } from "./pushGateway";
 import { createRuntime } from "./runtime";
+import { SpanInput } from "./SpanInput";
 import { uploads } from "./uploads";
 
 // Must run at module scope, before the first frame hides the splash screen.
@@ -22,6 +23,7 @@ export const nativeServices: Services = {
   deviceName: getDeviceName(),
   Pager,
   Camera,
+  SpanInput,
   dateTimePicker,
   media,
   uploads,

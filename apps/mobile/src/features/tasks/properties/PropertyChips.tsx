@@ -65,13 +65,18 @@ export function PriorityChip(props: ChipProps<Priority>) {
   );
 }
 
-export function AssigneeChip({ sessionId, ...props }: SessionChipProps) {
+export function AssigneeChip({
+  sessionId,
+  tone,
+  ...props
+}: SessionChipProps & { tone?: "accent" }) {
   const client = useClient();
   const assignee = useUser(props.value);
   return (
     <PropertyChip
       label="Assignee"
       value={assignee && getFirstName(assignee.displayName)}
+      tone={tone}
       icon={User}
       leading={props.value !== null && <UserAvatar userId={props.value} size={22} />}
       isCompact={props.isCompact}

@@ -54,6 +54,7 @@ export function QuickAddChips({ form, hasSessionChip }: QuickAddChipsProps) {
         <AssigneeChip
           sessionId={sessionId}
           value={properties.assigneeId}
+          tone={properties.assigneeId === null ? undefined : "accent"}
           onChange={changeAssignee}
         />
       )}

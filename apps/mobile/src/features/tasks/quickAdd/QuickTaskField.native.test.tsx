@@ -1,5 +1,7 @@
-import { fireEvent, render, screen } from "@testing-library/react-native";
+import { fireEvent, render, screen, within } from "@testing-library/react-native";
 
+import { SpanInput } from "../../../platform/native/SpanInput";
+import { ServicesProvider } from "../../../platform/services";
 import { QuickTaskField } from "./QuickTaskField";
 
 const TEXT = "Call Ben by Friday";
@@ -7,11 +9,13 @@ const TEXT = "Call Ben by Friday";
 function renderField() {
   const onIgnorePhrase = jest.fn();
   render(
-    <QuickTaskField
-      text={TEXT}
-      phrases={[{ kind: "due", startIndex: 9, endIndex: TEXT.length }]}
-      onIgnorePhrase={onIgnorePhrase}
-    />,
+    <ServicesProvider value={{ SpanInput }}>
+      <QuickTaskField
+        text={TEXT}
+        phrases={[{ kind: "due", startIndex: 9, endIndex: TEXT.length }]}
+        onIgnorePhrase={onIgnorePhrase}
+      />
+    </ServicesProvider>,
   );
   return onIgnorePhrase;
 }
@@ -20,6 +24,14 @@ function moveCaret(index) {
   const nativeEvent = { selection: { start: index, end: index } };
   fireEvent(screen.getByLabelText("Task"), "selectionChange", { nativeEvent });
 }
+
+test("the input itself holds the text, with the phrase as a span of its own", () => {
+  renderField();
+
+  const input = screen.getByLabelText("Task");
+  expect(input).toHaveTextContent(TEXT);
+  expect(within(input).getByTestId("due-phrase")).toHaveTextContent("by Friday");
+});
 
 test.each([
   ["in the phrase undoes it", 12, 1],

@@ -1,9 +1,10 @@
-import { Fragment, useRef, type Ref } from "react";
+import { useRef, type Ref } from "react";
 import { ScrollView, View, type TextInput, type TextInputSelectionChangeEvent } from "react-native";
 
+import { useServices } from "../../../platform/services";
+import type { TextSpan } from "../../../platform/types";
 import { createStyles } from "../../../theme/createStyles";
-import { Text } from "../../../ui/Text";
-import { TextField } from "../../../ui/TextField";
+import { useTheme } from "../../../theme/ThemeProvider";
 import type { Phrase } from "./quickTask";
 
 const LINE_HEIGHT = 26;
@@ -20,10 +21,20 @@ interface QuickTaskFieldProps {
   ref?: Ref<TextInput>;
 }
 
+function splitIntoSpans(text: string, phrases: Phrase[], markStyle: TextSpan["style"]): TextSpan[] {
+  const spans = phrases.flatMap(({ kind, startIndex, endIndex }, index) => [
+    { text: text.slice(phrases[index - 1]?.endIndex ?? 0, startIndex) },
+    { text: text.slice(startIndex, endIndex), style: markStyle, testID: `${kind}-phrase` },
+  ]);
+  return [...spans, { text: text.slice(phrases.at(-1)?.endIndex ?? 0) }];
+}
+
 /** The input of quick add. It marks `phrases`, and a tap on one keeps its words in the title. */
 export function QuickTaskField(props: QuickTaskFieldProps) {
   const { text, phrases, onChangeText, onIgnorePhrase, onSubmit, ref } = props;
   const styles = useStyles();
+  const { colors, scheme } = useTheme();
+  const { SpanInput } = useServices();
   // Text inside an input has no press events, so a tap is a touch that then moves the caret.
   const isTouchedRef = useRef(false);
 
@@ -41,33 +52,16 @@ export function QuickTaskField(props: QuickTaskFieldProps) {
   return (
     <ScrollView nestedScrollEnabled keyboardShouldPersistTaps="always" style={styles.viewport}>
       <View onTouchStart={() => (isTouchedRef.current = true)}>
-        {/* The marks are backgrounds in an invisible copy of `text`, which also sizes the input. */}
-        <Text aria-hidden textBreakStrategy="simple" style={[styles.text, styles.copy]}>
-          {phrases.map(({ kind, startIndex, endIndex }, index) => (
-            <Fragment key={startIndex}>
-              {text.slice(phrases[index - 1]?.endIndex ?? 0, startIndex)}
-              <Text testID={`${kind}-phrase`} style={styles.mark}>
-                {text.slice(startIndex, endIndex)}
-              </Text>
-            </Fragment>
-          ))}
-          {/* The space gives a final empty line its height. */}
-          {`${text.slice(phrases.at(-1)?.endIndex ?? 0)} `}
-        </Text>
-        <TextField
+        <SpanInput
           ref={ref}
           autoFocus
-          multiline
-          variant="plain"
-          label="Task"
+          spans={splitIntoSpans(text, phrases, styles.mark)}
+          aria-label="Task"
           placeholder="Send the deck @name by Friday"
-          value={text}
-          scrollEnabled={false}
-          textBreakStrategy="simple"
-          submitBehavior="submit"
+          placeholderTextColor={colors.muted}
+          keyboardAppearance={scheme}
           returnKeyType="send"
-          style={styles.field}
-          inputStyle={[styles.text, styles.input]}
+          style={styles.input}
           onChangeText={onChangeText}
           onKeyPress={() => (isTouchedRef.current = false)}
           onSelectionChange={ignoreTappedPhrase}
@@ -78,16 +72,17 @@ export function QuickTaskField(props: QuickTaskFieldProps) {
   );
 }
 
-const useStyles = createStyles(({ spacing, tones }) => ({
+const useStyles = createStyles(({ colors, spacing, tones }) => ({
   viewport: { flexGrow: 0, maxHeight: LINE_HEIGHT * VISIBLE_LINE_COUNT + spacing.sm },
-  text: { fontSize: 18, lineHeight: LINE_HEIGHT },
-  // Two lines from the start, so that the sheet does not move when a title wraps.
-  copy: {
+  input: {
+    // Two lines from the start, so that the sheet does not move when a title wraps.
     minHeight: LINE_HEIGHT * 2 + spacing.sm * 2,
+    paddingHorizontal: 0,
     paddingVertical: spacing.sm,
-    color: "transparent",
+    fontSize: 18,
+    lineHeight: LINE_HEIGHT,
+    color: colors.text,
+    textAlignVertical: "top",
   },
-  mark: { backgroundColor: tones.accent.background },
-  field: { position: "absolute", top: 0, right: 0, bottom: 0, left: 0 },
-  input: { flex: 1, paddingVertical: spacing.sm, textAlignVertical: "top" },
+  mark: { color: tones.accent.text, backgroundColor: tones.accent.background },
 }));
