@@ -1,4 +1,6 @@
+import { useNavigation } from "@react-navigation/native";
 import ExternalLink from "lucide-react-native/icons/external-link";
+import Paperclip from "lucide-react-native/icons/paperclip";
 import Share from "lucide-react-native/icons/share";
 import { StyleSheet, View } from "react-native";
 
@@ -8,6 +10,7 @@ import { spacing } from "../../theme/tokens";
 import { Card } from "../../ui/Card";
 import { Icon } from "../../ui/Icon";
 import { Text } from "../../ui/Text";
+import { Touchable } from "../../ui/Touchable";
 import { ItemCardPlaceholder } from "../items/ItemPlaceholders";
 import type { MessageCardProps } from "../items/messageCard";
 import { formatTypeAndSize } from "./fileText";
@@ -35,11 +38,37 @@ function DocumentCard({ file, onLongPress }: { file: FileItem; onLongPress: () =
   );
 }
 
+function FileLink({ file, onLongPress }: { file: FileItem; onLongPress: () => void }) {
+  const navigation = useNavigation();
+  const { openFile } = useFileDownload();
+
+  function showFile() {
+    if (file.isImage) navigation.navigate("Photo", { sessionId: file.sessionId, fileId: file.id });
+    else void openFile(file);
+  }
+
+  return (
+    <Touchable
+      hitSlop={spacing.sm}
+      onPress={showFile}
+      onLongPress={onLongPress}
+      style={styles.link}
+    >
+      <Icon icon={Paperclip} size={15} color="accent" />
+      <Text color="accent" numberOfLines={1} ellipsizeMode="middle" style={styles.linkText}>
+        {file.name}
+      </Text>
+    </Touchable>
+  );
+}
+
 /** The live card of a file in the chat. */
-export function FileMessageCard({ sessionId, itemId, onLongPress }: MessageCardProps) {
+export function FileMessageCard(props: MessageCardProps) {
+  const { sessionId, itemId, isInDiscussion, onLongPress } = props;
   const state = useItem(sessionId, "file", itemId);
   const file = state.item;
 
+  if (file && isInDiscussion) return <FileLink file={file} onLongPress={onLongPress} />;
   if (file?.isImage) {
     return <PhotoPreview photo={file} bounds={PHOTO_BOUNDS} onLongPress={onLongPress} />;
   }
@@ -50,4 +79,13 @@ export function FileMessageCard({ sessionId, itemId, onLongPress }: MessageCardP
 const styles = StyleSheet.create({
   card: { flexDirection: "row", alignItems: "center", gap: spacing.md },
   texts: { flex: 1 },
+  // With `hitSlop`, the target is 44 pt high.
+  link: {
+    minHeight: 28,
+    flexDirection: "row",
+    alignSelf: "flex-start",
+    alignItems: "center",
+    gap: 6,
+  },
+  linkText: { flexShrink: 1 },
 });

@@ -12,7 +12,8 @@ function listLabels(fields, options = {}) {
 test.each([
   [{ status: "created", priority: "medium" }, []],
   [{ status: "blocked", priority: "low" }, ["Blocked", "Low"]],
-  [{ subtaskCount: 3, doneSubtaskCount: 1, attachmentCount: 2, replyCount: 4 }, ["1/3", "2", "4"]],
+  [{ subtaskCount: 3, doneSubtaskCount: 1, attachmentCount: 2, replyCount: 6 }, ["1/3", "2", "4"]],
+  [{ attachmentCount: 2, replyCount: 2 }, ["2"]],
   [{ status: "pending", needsApproval: true, approval: "requested" }, ["Awaiting approval"]],
   [{ status: "completed", priority: "critical", needsApproval: true }, ["Completed"]],
   [{ ...DUE_TODAY, recurrence: { rule: "FREQ=WEEKLY", timeZone: "UTC" } }, ["Today", "Weekly"]],

@@ -62,6 +62,8 @@ function getStatusDetail(status: Task["status"], isCompact = false): TaskDetail 
 export function listTaskDetails(task: Task, options: DetailOptions): TaskDetail[] {
   const { hasStatus, isCompact, sectionName } = options;
   const { status, priority, subtaskCount, doneSubtaskCount, attachmentCount } = task;
+  // `replyCount` includes the messages of attachments, which have their own detail.
+  const commentCount = task.replyCount - attachmentCount;
   const isOpen = status !== "completed";
   // "Awaiting approval" implies Pending.
   const isStatusShown = hasStatus && status !== "created" && task.approval !== "requested";
@@ -95,11 +97,11 @@ export function listTaskDetails(task: Task, options: DetailOptions): TaskDetail[
       label: String(attachmentCount),
       accessibilityLabel: pluralize(attachmentCount, "attachment"),
     },
-    task.replyCount > 0 && {
+    commentCount > 0 && {
       key: "replies",
       icon: MessageSquare,
-      label: String(task.replyCount),
-      accessibilityLabel: pluralize(task.replyCount, "reply", "replies"),
+      label: String(commentCount),
+      accessibilityLabel: pluralize(commentCount, "reply", "replies"),
     },
     sectionName !== undefined && {
       key: "section",

@@ -80,7 +80,12 @@ export const MessageRow = memo(function MessageRow({ message, ...props }: Messag
       )}
       {Card ? (
         <View style={styles.card}>
-          <Card sessionId={sessionId} itemId={message.refId} onLongPress={onLongPress} />
+          <Card
+            sessionId={sessionId}
+            itemId={message.refId}
+            isInDiscussion={Boolean(cardMessageId)}
+            onLongPress={onLongPress}
+          />
         </View>
       ) : (
         <MessageText
