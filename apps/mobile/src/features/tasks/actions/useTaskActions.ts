@@ -30,7 +30,8 @@ async function deleteWithUndo(client: Client, tasks: Task[]): Promise<Task[]> {
 function bindAction(client: Client, action: BulkAction) {
   return async (tasks: Task[]): Promise<Task[] | undefined> => {
     if (tasks.length > LIMITS.bulkTasks) {
-      showToast({ tone: "danger", message: `Select up to ${LIMITS.bulkTasks} tasks at a time.` });
+      const message = `Select up to ${LIMITS.bulkTasks} tasks at a time. Filter them first, then select all.`;
+      showToast({ tone: "danger", message });
       return undefined;
     }
     return action(client, tasks).catch((error: unknown) => void showError(error));

@@ -183,12 +183,12 @@ export function ignoreAllPhrases(
   return ignoreAllPhrases(text, kind, { ...context, ignoredPhrases });
 }
 
-/** Why `tasks` cannot be created, as text for the user. */
-export function getTasksError(tasks: QuickTask[]): string | undefined {
-  for (const [index, { title, description }] of tasks.entries()) {
+/** Why `tasks`, parsed from `text`, cannot be created, as text for the user. */
+export function getTasksError(tasks: QuickTask[], text: string): string | undefined {
+  for (const [index, { title, description, phrases }] of tasks.entries()) {
     const isUntitled = title === "" && tasks.length > 1;
     const error = isUntitled
-      ? "Add a title."
+      ? `Add a title to “${text.slice(phrases[0]?.startIndex, phrases.at(-1)?.endIndex)}”.`
       : (getLengthError(title, LIMITS.taskTitle) ??
         getLengthError(description, LIMITS.taskDescription));
     if (error) return tasks.length > 1 ? `Task ${index + 1}: ${error}` : error;

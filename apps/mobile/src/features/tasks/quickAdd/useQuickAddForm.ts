@@ -36,7 +36,7 @@ function parseForm(text: string, isOneTask: boolean, context: ParsingContext) {
   const tasks = parseTasks(text, context);
   const error = hasTooManyLines
     ? `That's ${lineCount} tasks. Add up to ${LIMITS.bulkTasks} at a time.`
-    : getTasksError(tasks);
+    : getTasksError(tasks, text);
   const ambiguousMention = tasks.find((task) => task.ambiguousMention)?.ambiguousMention;
   const isValid = Boolean(tasks[0]?.title) && !error && !ambiguousMention;
   return { tasks, lineCount, error, ambiguousMention, isValid };

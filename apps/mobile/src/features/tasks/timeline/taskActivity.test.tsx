@@ -39,6 +39,14 @@ test("a request names the approver of its time", () => {
   ]);
 });
 
+test("an edit that cancels an approval does not read as a request", () => {
+  const entry = buildEntry(4, "approval", { approval: "approved" }, { approval: "requested" });
+
+  expect(listTexts([entry], "Ben")).toEqual([
+    "changed it after its approval, so Ben has to decide again",
+  ]);
+});
+
 test("a rejection is one line, with its reason", () => {
   const entries = [
     buildEntry(3, "status", { status: "pending" }, { status: "wip" }),

@@ -58,8 +58,15 @@ function describeApproval({ before, after }: ActivityEntry, getName: GetName): A
       return { icon: CircleCheck, text: `approved it${reason}` };
     case "rejected":
       return { icon: CircleX, text: `rejected it${reason}` };
-    case "requested":
-      return { icon: Stamp, text: `asked ${getName(after.approverId)} for approval` };
+    case "requested": {
+      const approverName = getName(after.approverId);
+      // An edit returns an approved task to "requested" without anyone asking.
+      const text =
+        before?.approval === "approved"
+          ? `changed it after its approval, so ${approverName} has to decide again`
+          : `asked ${approverName} for approval`;
+      return { icon: Stamp, text };
+    }
     default: {
       const wasRequested = before?.approval === "requested";
       const text = wasRequested ? "withdrew the approval request" : "reset the approval";
