@@ -63,7 +63,8 @@ defineScene("calendar-not-saved", BUSY, async (page) => {
 });
 
 defineScene("task-with-link", BUSY, async (page) => {
-  await page.getByRole("button", { name: /Pricing page/ }).click();
+  await page.getByRole("tab", { name: "Tasks", exact: true }).click();
+  await pressButton(page.getByRole("group", { name: "Created" }), /^Pricing page/);
   await expect(page.getByRole("link", { name: "docs.example.com/pricing" })).toBeVisible();
 });
 
