@@ -47,6 +47,7 @@ describe.each(["America/Los_Angeles", "Europe/Vienna", "Pacific/Auckland"])("in 
     ["review it by sat", "2027-03-13"],
     ["review it by the weekend", "2027-03-13"],
     ["review it next Friday", "2027-03-19"],
+    ["review it next week", "2027-03-15"],
     ["review it next week friday", "2027-03-19"],
     ["review it this week", "2027-03-12"],
     ["review it by the end of the week", "2027-03-12"],

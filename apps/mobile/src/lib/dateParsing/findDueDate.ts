@@ -7,6 +7,7 @@ import { startOfMinute } from "date-fns/startOfMinute";
 
 import { serializeApiDate } from "../calendarDate";
 import { END_OF_DAY, parseDates, PHRASE_END, type DateContext } from "./dateParser";
+import { getNextWeekDay } from "./nextWeek";
 
 type ParsedComponents = ParsedResult["start"];
 
@@ -167,7 +168,7 @@ function toDueDateMatch(
   const components = hasTime ? result.start : (result.end ?? result.start);
   const parsedDate = hasTime
     ? getParsedTime(components, phrase)
-    : getParsedDay(components, writtenAt);
+    : getParsedDay(components, phrase, writtenAt);
   const date = getNextOccurrence(parsedDate, components, hasTime, writtenAt);
   if (!date) return;
   return {
@@ -185,7 +186,8 @@ function isMonthName({ start }: ParsedResult): boolean {
 }
 
 /** A phrase that names no day, such as "midnight", means the day on which it was written. */
-function getParsedDay(components: ParsedComponents, writtenAt: Date): Date {
+function getParsedDay(components: ParsedComponents, phrase: string, writtenAt: Date): Date {
+  if (/^next week$/i.test(phrase)) return getNextWeekDay(writtenAt);
   const units = ["day", "weekday", "month"] as const;
   return units.some((unit) => components.isCertain(unit)) ? components.date() : writtenAt;
 }

@@ -1,8 +1,8 @@
 import { addDays } from "date-fns/addDays";
-import { nextMonday } from "date-fns/nextMonday";
 import { set } from "date-fns/set";
 
 import { serializeApiDate } from "../../../lib/calendarDate";
+import { getNextWeekDay } from "../../../lib/dateParsing/nextWeek";
 import { getDueDate, type DueFields } from "../dueDate";
 
 /** A `day` moves a task and keeps its time of day. A `due` replaces both. */
@@ -22,8 +22,7 @@ export function applyDueChoice(task: DueFields, choice: DueChoice): DueFields {
   return { dueAt: serializeApiDate(date, false), dueAllDay: false };
 }
 
-/** `nextWeek` is the first Monday after `tomorrow`, so the three days always differ. */
+/** The three days always differ. */
 export function getShortcutDays(today: Date) {
-  const tomorrow = addDays(today, 1);
-  return { today, tomorrow, nextWeek: nextMonday(tomorrow) };
+  return { today, tomorrow: addDays(today, 1), nextWeek: getNextWeekDay(today) };
 }
