@@ -10,7 +10,7 @@ import { FileMessageCard } from "./FileMessageCard";
 async function renderInDiscussion(file) {
   const app = await createTestClient({ sessions: [buildSession()] });
   const services = createTestServices();
-  app.server.onGet(`/files/${file.id}`).reply(200, file);
+  app.server.onGet(`/files/${file.id}/metadata`).reply(200, file);
   const card = <FileMessageCard sessionId={SESSION_ID} itemId={file.id} isInDiscussion />;
   await renderInScreen(card, { ...app, services });
   return services;

@@ -49,6 +49,7 @@ function FileLink({ file, onLongPress }: { file: FileItem; onLongPress: () => vo
 
   return (
     <Touchable
+      accessibilityRole="button"
       hitSlop={spacing.sm}
       onPress={showFile}
       onLongPress={onLongPress}
