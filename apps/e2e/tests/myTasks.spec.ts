@@ -32,6 +32,8 @@ test("a message becomes a task in three touches, and its assignee replies and co
   await composer.pressSequentially("send the deck by Friday 5pm");
   await getButton(annPage, "Send").click();
   await expect(getButton(annPage, "Message actions")).toBeVisible();
+  // The stored message replaces the pending row, which would cancel a press on it.
+  await expect(annPage.getByText("Sending…")).toBeHidden();
 
   const touchCount = await countTouches(annPage, async () => {
     await longPress(
