@@ -85,8 +85,12 @@ def notify_restoration(write: SessionWrite, event: Event) -> None:
     """Remove the entries that report the deletion, and correct those that were read or emailed."""
     entries = _list_notifications([event.id]).filter(outcome__in=DELETION_OUTCOMES)
     delivered = entries.filter(Q(read=True) | Q(emailed_at__isnull=False))
-    user_ids = list(delivered.values_list("user_id", flat=True))
+    user_ids = set(delivered.values_list("user_id", flat=True))
     delete_notifications(entries)
+    if event.series_id is None:
+        # The deletion withdrew unread invitations, which can leave an attendee with no entry.
+        informed_ids = set(_list_notifications([event.id]).values_list("user_id", flat=True))
+        user_ids |= set(event.attendee_ids) - informed_ids
     _notify_users(write, event, Kind.EVENT_CHANGED, user_ids, EventChange.RESTORED)
 
 

@@ -149,6 +149,23 @@ def test_undo_withdraws_the_unread_cancellation(calendar, reader, scope):
     assert list_kinds(reader) == []
 
 
+def test_undo_informs_an_attendee_whose_invitation_was_withdrawn(calendar, reader):
+    deletion = calendar.delete_event(calendar.create_event(attendeeIds=[reader.id]))
+
+    calendar.restore_event(deletion)
+
+    assert [headline for headline, _ in list_texts(reader)] == ["Ana restored an event"]
+
+
+def test_undo_adds_no_entry_after_an_invitation_was_read(calendar, reader):
+    event = calendar.create_event(attendeeIds=[reader.id])
+    reader.notifications.update(read=True)
+
+    calendar.restore_event(calendar.delete_event(event))
+
+    assert list_kinds(reader) == ["event_invited"]
+
+
 def test_restore_corrects_a_cancellation_that_was_read(calendar, reader):
     deletion = calendar.delete_event(calendar.create_event())
     reader.notifications.update(read=True)
