@@ -127,6 +127,12 @@ describe("the preview", () => {
     await waitFor(() => expect(screen.getByRole("radio", { name: "3 April" })).not.toBeChecked());
   });
 
+  test("says how to assign the tasks of a person without a match", async () => {
+    await openImport({ people: [{ name: "Priya", taskCount: 6, userId: null }] });
+
+    expect(screen.getByText(/Have them join this session before you import/)).toBeOnTheScreen();
+  });
+
   test("is deleted when its screen closes", async () => {
     const { server, navigation } = await openImport();
 

@@ -26,7 +26,7 @@ export function ExportMyDataScreen() {
         <SummaryLine text="Your profile, accounts and settings" />
         <SummaryLine text="The messages you wrote and the files you uploaded" />
         <SummaryLine text="The tasks, events and checklists you created, and the tasks assigned to you" />
-        <SummaryLine isExcluded text="Nothing from the trash, or from sessions you've left" />
+        <SummaryLine isExcluded text="The trash and your former sessions are left out" />
         <Text variant="secondary" color="muted" style={styles.introduction}>
           For everyone&apos;s messages and files in a session, choose Export in its menu.
         </Text>

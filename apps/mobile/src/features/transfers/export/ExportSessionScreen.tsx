@@ -40,7 +40,7 @@ function ArchiveSummary({ isFull }: { isFull: boolean }) {
       />
       <SummaryLine text="Every file and photo" />
       <SummaryLine text="Pages to read in a browser, and the same data as JSON" />
-      <SummaryLine isExcluded text="Nothing deleted or in the trash" />
+      <SummaryLine isExcluded text="Deleted items and the trash are left out" />
     </>
   );
 }
@@ -50,7 +50,7 @@ function SpreadsheetSummary() {
     <>
       <SectionHeader title="In the spreadsheet" />
       <SummaryLine text="A row for each task, with its status, people, dates and subtasks" />
-      <SummaryLine isExcluded text="No comments, files or deleted tasks" />
+      <SummaryLine isExcluded text="Comments, files and deleted tasks are left out" />
     </>
   );
 }

@@ -8,7 +8,7 @@ import { ProgressBar } from "../../../ui/ProgressBar";
 interface ImportProgressProps {
   title: string;
   message: string;
-  /** From 0 to 1. At 1, a spinner shows that the work continues. */
+  /** From 0 to 1. At both ends the bar stands still, so a spinner shows that the work continues. */
   progress: number;
 }
 
@@ -17,7 +17,11 @@ export function ImportProgress({ title, message, progress }: ImportProgressProps
   return (
     <EmptyState icon={FileUp} title={title} message={message}>
       <ProgressBar label={title} progress={progress} style={styles.bar} />
-      <ActivityIndicator aria-hidden animating={progress >= 1} color={colors.muted} />
+      <ActivityIndicator
+        aria-hidden
+        animating={progress <= 0 || progress >= 1}
+        color={colors.muted}
+      />
     </EmptyState>
   );
 }

@@ -23,7 +23,8 @@ import { useImportUpload, type Upload } from "./useImportUpload";
 function UploadStatus({ upload }: { upload: Upload }) {
   const { name, sizeBytes } = upload.file;
   if (upload.status === "failed") {
-    return <EmptyState icon={FileX} tone="danger" title={name} message={upload.message} />;
+    const title = `Couldn't import “${isolateName(name)}”`;
+    return <EmptyState icon={FileX} tone="danger" title={title} message={upload.message} />;
   }
   return (
     <ImportProgress

@@ -65,7 +65,7 @@ export function ColumnRow({ column, onCorrect }: RowProps & { column: Schemas["I
   return (
     <MappingRow
       name={name}
-      detail={examples.join(", ").replaceAll("\n", " ") || "Empty"}
+      detail={examples.join(" · ").replaceAll("\n", " ") || "Empty"}
       target={FIELD_OPTIONS.find(({ value }) => value === selected)?.label}
       onPick={pickField}
     />

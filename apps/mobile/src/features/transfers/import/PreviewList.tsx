@@ -12,15 +12,28 @@ import { ColumnRow, PersonRow, StatusRow } from "./MappingRow";
 import { PreviewHeader } from "./PreviewHeader";
 import { buildPreviewRows, type GroupName, type PreviewRow } from "./previewRows";
 
+function describePeople({ sessionId, people }: TaskImport): string {
+  const isNewSession = sessionId === null;
+  const hasUnmatchedPerson = people.some(({ userId }) => userId === null);
+  const joinTarget = isNewSession ? "your account" : "this session";
+  return [
+    isNewSession && "Everyone chosen here can edit the new session.",
+    hasUnmatchedPerson && `Missing someone? Have them join ${joinTarget} before you import.`,
+  ]
+    .filter(Boolean)
+    .join(" ");
+}
+
 function GroupHeading({ preview, group }: { preview: TaskImport; group: GroupName }) {
   const statusTitle = preview.format === "trello" ? "Lists" : "Statuses";
   const titles = { columns: "Columns", statuses: statusTitle, people: "People" };
+  const note = group === "people" ? describePeople(preview) : "";
   return (
     <>
       <SectionHeader title={titles[group]} />
-      {group === "people" && preview.sessionId === null && (
+      {note !== "" && (
         <Text variant="secondary" color="muted" style={styles.note}>
-          Everyone chosen here can edit the new session.
+          {note}
         </Text>
       )}
     </>

@@ -8,7 +8,7 @@ type ImportField = Schemas["ImportField"];
 /** In the picker's order: the most common fields first. */
 const FIELDS: Record<ImportField, { label: string; description?: string }> = {
   title: { label: "Title" },
-  description: { label: "Description" },
+  description: { label: "Description", description: "The task's main text" },
   extra: { label: "In description", description: "Added as a line, with the column's name" },
   ignore: { label: "Leave out", description: "Not imported" },
   assignee: { label: "Assignee" },

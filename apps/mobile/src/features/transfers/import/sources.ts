@@ -18,7 +18,7 @@ interface Source {
 export const SOURCES: Record<TaskImport["format"], Source> = {
   trello: {
     name: "Trello",
-    instructions: "Board menu › Print, export, and share › JSON",
+    instructions: "Board menu › Print, export, and share › Export as JSON",
     icon: SquareKanban,
     tone: "accent",
   },
@@ -30,7 +30,7 @@ export const SOURCES: Record<TaskImport["format"], Source> = {
   },
   todoist: {
     name: "Todoist",
-    instructions: "The project's ••• menu › Export as CSV",
+    instructions: "The project's ••• menu › Manage data › Export as CSV",
     icon: ListChecks,
     tone: "warning",
   },
