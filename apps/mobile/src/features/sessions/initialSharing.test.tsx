@@ -7,12 +7,12 @@ import { waitForTapGuard } from "../../../test/waitForTapGuard";
 
 const ACCOUNT_GRANT = { targetType: "account", targetId: ACCOUNT_ID, level: "edit" };
 
-async function renderEditor(rememberedTargetIds) {
+async function renderEditor(rememberedTargetIds, memberCount = 2) {
   const context = await createTestClient({ sessions: [] });
   const { client, server } = context;
   server
     .onGet("/accounts")
-    .reply(200, buildPage([{ id: ACCOUNT_ID, name: "Studio", memberCount: 2 }]));
+    .reply(200, buildPage([{ id: ACCOUNT_ID, name: "Studio", isPersonal: false, memberCount }]));
   server.onGet(/\/(members|teams)$/).reply(200, buildPage([]));
   await client.cacheStorage.writeValue(
     { key: "lastSharingChoices", version: 1 },
@@ -32,6 +32,12 @@ test("the remembered choice is sent with the session, without a deleted team", a
 
   await screen.findByText(/Can't reach the server/);
   expect(JSON.parse(server.history.post[0].data).grants).toEqual([ACCOUNT_GRANT]);
+});
+
+test("a company's only member can share with the account", async () => {
+  await renderEditor([ACCOUNT_ID], 1);
+
+  expect(screen.getByRole("button", { name: "Share with: Everyone in Studio" })).toBeEnabled();
 });
 
 test("a session that is made private after a lost response loses its first grants", async () => {

@@ -4,6 +4,7 @@ import { LoadState } from "../../ui/LoadState";
 import { SectionHeader } from "../../ui/SectionHeader";
 import { TapGuard } from "../../ui/TapGuard";
 import { InvitedList } from "../accounts/InvitedList";
+import { useAccounts } from "../accounts/useAccounts";
 import { AccessRequestCard } from "./AccessRequestCard";
 import { AddGrantsButton } from "./AddGrantsButton";
 import { GrantRow } from "./GrantRow";
@@ -16,7 +17,10 @@ import { useGrants, type Sharing } from "./useGrants";
 function AddPeople({ sessionId, sharing }: { sessionId: string; sharing: Sharing }) {
   const account = sharing.targets.find(({ targetType }) => targetType === "account");
   const hasOtherMembers = sharing.targets.some(({ targetType }) => targetType === "user");
-  if (account && !hasOtherMembers)
+  const isCompany = useAccounts().data?.some(
+    ({ id, isPersonal }) => id === account?.targetId && !isPersonal,
+  );
+  if (account && !hasOtherMembers && !isCompany)
     return <InvitePrompt accountId={account.targetId} sessionId={sessionId} />;
   return (
     <>

@@ -32,7 +32,7 @@ function formatTargets(targets: GrantTarget[]): string {
   return names.join(", ") || "Only me";
 }
 
-/** Renders nothing for the only member of an account. */
+/** Renders nothing for the only member of a personal account. */
 export function InitialSharingField({ sharing }: { sharing: InitialSharing }) {
   const styles = useStyles();
   const { targets, failedQuery, selectedTargets, level, isRestoring, changeChoice } = sharing;

@@ -24,7 +24,7 @@ export function InviteByEmailButton({ sessionId }: { sessionId: string }) {
   );
 }
 
-/** Shown to an owner whose account has no other member. */
+/** Shown to an owner whose personal account has no other member. */
 export function InvitePrompt({ accountId, sessionId }: { accountId: string; sessionId: string }) {
   const navigation = useNavigation();
   const isOffline = useIsOffline();

@@ -29,8 +29,9 @@ function useAccountTargets(accountId: string) {
   const [accounts, teams, members] = [useAccounts(), useTeams(accountId), useMembers(accountId)];
   const account = accounts.data?.find(({ id }) => id === accountId);
   const failedQuery = [accounts, teams, members].find((query) => query.isLoadingError);
-  const isOnlyMember = account?.memberCount === 1;
-  if (!account || !teams.data || !members.data) return { failedQuery, isOnlyMember };
+  // A company's first member can share with the account before anyone has accepted.
+  const isPrivateAccount = account?.memberCount === 1 && account.isPersonal;
+  if (!account || !teams.data || !members.data) return { failedQuery, isPrivateAccount };
 
   const { name, memberCount } = account;
   const targets: GrantTarget[] = [
@@ -44,20 +45,20 @@ function useAccountTargets(accountId: string) {
         return { targetType: "user", targetId: id, name: displayName, memberCount: 1, email };
       }),
   ];
-  return { targets, failedQuery, isOnlyMember };
+  return { targets, failedQuery, isPrivateAccount };
 }
 
 /** Who a new session in `accountId` is shared with. It starts as the last choice on this phone. */
 export function useInitialSharing(accountId: string) {
   const { cacheStorage, queryClient } = useClient();
-  const { targets, failedQuery, isOnlyMember } = useAccountTargets(accountId);
+  const { targets, failedQuery, isPrivateAccount } = useAccountTargets(accountId);
   const { data: lastChoices } = useQuery({
     queryKey: QUERY_KEY,
     queryFn: () => cacheStorage.readValue(CHOICES_FORMAT),
   });
   const [editedChoice, setChoice] = useState<SharingChoice>();
   const choice = editedChoice ?? lastChoices?.[accountId] ?? PRIVATE_CHOICE;
-  const offeredTargets = isOnlyMember ? [] : targets;
+  const offeredTargets = isPrivateAccount ? [] : targets;
   // A remembered team or member may no longer exist.
   const selectedTargets =
     offeredTargets?.filter(({ targetId }) => choice.targetIds.includes(targetId)) ?? [];
