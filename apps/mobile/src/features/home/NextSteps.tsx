@@ -12,6 +12,7 @@ import { IconButton } from "../../ui/IconButton";
 import { IconTile } from "../../ui/IconTile";
 import { ListRow } from "../../ui/ListRow";
 import { SectionHeader } from "../../ui/SectionHeader";
+import { promptNewCompany } from "../accounts/accountActions";
 import { useCurrentAccount, type Account } from "../accounts/useAccounts";
 import { useSentInvitations } from "../accounts/useSentInvitations";
 import { dismissSteps, useAreStepsDismissed } from "./dismissedSteps";
@@ -23,14 +24,26 @@ interface StepCardProps {
 
 function StepCard({ account, hasInviteStep }: StepCardProps) {
   const navigation = useNavigation();
+  const client = useClient();
+  const hasSessions = useStore(
+    client.sessions.store,
+    ({ sessions }) => Object.keys(sessions).length > 0,
+  );
   const hasImportStep = useStore(
-    useClient().sessions.store,
+    client.sessions.store,
     ({ sessions }) =>
       !Object.values(sessions).some(
         ({ accountId, taskCount }) => accountId === account.id && taskCount > 0,
       ),
   );
   if (!hasInviteStep && !hasImportStep) return null;
+  // Existing sessions would stay behind in the personal account, so their owner invites to that.
+  const needsCompany = account.isPersonal && !hasSessions;
+
+  async function openInviteScreen() {
+    const accountId = needsCompany ? await promptNewCompany(client) : account.id;
+    if (accountId) navigation.navigate("Invite", { accountId });
+  }
 
   return (
     <Card style={styles.card}>
@@ -49,10 +62,12 @@ function StepCard({ account, hasInviteStep }: StepCardProps) {
       {hasInviteStep && (
         <ListRow
           title="Bring in your team"
-          subtitle={`Invite them to ${account.name}`}
+          subtitle={
+            needsCompany ? "Name your company, then invite" : `Invite them to ${account.name}`
+          }
           leading={<IconTile icon={MailPlus} tone="accent" />}
           hasChevron
-          onPress={() => navigation.navigate("Invite", { accountId: account.id })}
+          onPress={() => void openInviteScreen()}
         />
       )}
       {hasImportStep && (
@@ -76,12 +91,17 @@ function SoleMemberStepCard({ account }: { account: Account }) {
 
 /**
  * What an admin has yet to do in the current account. Inviting is done with the first invitation
- * or second member, and importing with the first task.
+ * or second member, and importing with the first task. A guest of other accounts gets no steps.
  */
 export function NextSteps() {
   const account = useCurrentAccount();
   const isDismissed = useAreStepsDismissed(account?.id ?? "");
-  if (account?.role !== "admin" || isDismissed) return null;
+  const hasOnlyOtherSessions = useStore(useClient().sessions.store, ({ sessions }) => {
+    const accountIds = Object.values(sessions).map(({ accountId }) => accountId);
+    return accountIds.length > 0 && !accountIds.includes(account?.id ?? "");
+  });
+  const isGuest = account?.isPersonal && hasOnlyOtherSessions;
+  if (account?.role !== "admin" || isDismissed || isGuest) return null;
   if (account.memberCount === 1) return <SoleMemberStepCard account={account} />;
   return <StepCard account={account} hasInviteStep={false} />;
 }

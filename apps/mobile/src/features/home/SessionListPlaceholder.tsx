@@ -6,9 +6,11 @@ import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 
 import { useClient } from "../../client/hooks/useClient";
+import { isolateName } from "../../lib/text";
 import { EmptyState } from "../../ui/EmptyState";
 import { ListSkeleton } from "../../ui/ListSkeleton";
 import { LoadState } from "../../ui/LoadState";
+import { useCurrentAccount } from "../accounts/useAccounts";
 import { hasFieldFilter, type SessionFilters } from "./sessionFilters";
 
 interface SessionListPlaceholderProps {
@@ -24,6 +26,7 @@ export function SessionListPlaceholder({
   onCreate,
 }: SessionListPlaceholderProps) {
   const { sessions, sync } = useClient();
+  const account = useCurrentAccount();
   const { isLoaded, error, hasSessions } = useStore(
     sessions.store,
     useShallow((state) => ({
@@ -66,7 +69,11 @@ export function SessionListPlaceholder({
     <EmptyState
       icon={MessagesSquare}
       title={hasSessions ? "No active sessions" : "No sessions yet"}
-      message="A session keeps a project's chat, tasks, calendar and files in one place."
+      message={
+        account?.role === "member"
+          ? `Sessions appear here when someone in ${isolateName(account.name)} shares them with you.`
+          : "A session keeps a project's chat, tasks, calendar and files in one place."
+      }
       action={{ label: "Create a session", icon: Plus, onPress: onCreate }}
     />
   );

@@ -34,10 +34,29 @@ test.each([
   ["an account with a second member", { accountFields: { memberCount: 2 } }, [IMPORT]],
   ["an account with a task", { sessions: [buildSession({ taskCount: 1 })] }, [INVITE]],
   ["a member who is no admin", { accountFields: { role: "member", memberCount: 2 } }, []],
+  [
+    "a guest of another account",
+    { accountFields: { isPersonal: true }, sessions: [buildSession({ accountId: "outside" })] },
+    [],
+  ],
 ])("%s gets only the steps that remain", async (_name, state, expectedSteps) => {
   await renderSessionList(state);
 
   expect(listSteps()).toEqual(expectedSteps);
+});
+
+test("inviting from an empty personal account starts with the company's name", async () => {
+  await renderSessionList({ accountFields: { isPersonal: true } });
+
+  await pressByRole("button", /^Bring in your team/);
+
+  expect(await screen.findByLabelText("Company name")).toBeOnTheScreen();
+});
+
+test("a member without sessions is told how they arrive", async () => {
+  await renderSessionList({ accountFields: { role: "member", memberCount: 2 } });
+
+  expect(screen.getByText(/shares them with you/)).toBeOnTheScreen();
 });
 
 test("dismissed steps stay away when the list is opened again", async () => {
