@@ -56,8 +56,10 @@ export function ListRow({
     styles.main,
     Boolean(leadingControl) && styles.afterControl,
     Boolean(trailingControl) && styles.beforeControl,
-    isDisabled && styles.disabled,
+    isDisabled && !subtitle && styles.disabled,
   ];
+  // A subtitle can say why the row is disabled, so it keeps its contrast and only the title fades.
+  const titleStyle = isDisabled && Boolean(subtitle) && styles.disabled;
   const content = (
     <>
       {icon && <Icon icon={icon} color={isDestructive ? "danger" : "secondary"} />}
@@ -68,6 +70,7 @@ export function ListRow({
           weight={subtitle ? "medium" : "regular"}
           color={isDestructive ? "danger" : "text"}
           numberOfLines={lineCount}
+          style={titleStyle}
         >
           {title}
         </Text>

@@ -33,6 +33,7 @@ export function showMemberActions(
 ) {
   showActionSheet({
     title: member.displayName,
+    subtitle: member.email,
     actions: [
       member.role === "member" && {
         label: "Make admin",

@@ -66,6 +66,8 @@ function OpenInvitation({ invitation }: { invitation: ReceivedInvitation }) {
     mutationFn: () => acceptInvitation(client, id),
     onSuccess() {
       playHaptic("success");
+      // A session opens at its chat, whose message input a toast would cover.
+      if (!level) showToast({ tone: "success", message: `You're in ${isolateName(name)}` });
       if (navigation.isFocused()) openTarget(invitation);
     },
     onError: showError,
@@ -100,8 +102,8 @@ function OpenInvitation({ invitation }: { invitation: ReceivedInvitation }) {
       ]}
       explanation={
         level
-          ? `You get ${LEVELS[level].label} access to this session. Its people see your name and what you post.`
-          : "You see the sessions shared with you there. Its members see your name and email address."
+          ? `You'll have ${LEVELS[level].label} access. People in the session will see your name and what you post.`
+          : "Members will see your name and email address. You'll see the sessions that they share with you."
       }
     >
       <Button

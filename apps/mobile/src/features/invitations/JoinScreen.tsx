@@ -5,13 +5,14 @@ import Link2Off from "lucide-react-native/icons/link-2-off";
 import { getErrorMessage, hasStatus } from "../../api/errors";
 import { useClient, useIsOffline } from "../../client/hooks/useClient";
 import { joinAccount } from "../../client/mutations/accounts";
-import { pluralize } from "../../lib/text";
+import { isolateName, pluralize } from "../../lib/text";
 import { playHaptic } from "../../platform/haptics";
 import { Button } from "../../ui/Button";
 import { EmptyState } from "../../ui/EmptyState";
 import { LoadState } from "../../ui/LoadState";
 import { OfflineBanner } from "../../ui/OfflineBanner";
 import { showError } from "../../ui/overlays/showError";
+import { showToast } from "../../ui/overlays/showToast";
 import { Screen } from "../../ui/Screen";
 import { ScreenHeader } from "../../ui/ScreenHeader";
 import { InvitationOffer } from "./InvitationOffer";
@@ -28,8 +29,9 @@ function JoinContent({ inviteCode }: { inviteCode: string }) {
 
   const joining = useMutation({
     mutationFn: () => joinAccount(client, inviteCode),
-    onSuccess({ id }) {
+    onSuccess({ id, name }) {
       playHaptic("success");
+      showToast({ tone: "success", message: `You're in ${isolateName(name)}` });
       if (navigation.isFocused()) openTarget({ accountId: id });
     },
     onError: showError,
@@ -58,7 +60,7 @@ function JoinContent({ inviteCode }: { inviteCode: string }) {
       target={account}
       heading={account.isMember ? "You're already in" : "You're invited to join"}
       details={[pluralize(account.memberCount, "member")]}
-      explanation="You see the sessions shared with you there. Its members see your name and email address."
+      explanation="Members will see your name and email address. You'll see the sessions that they share with you."
     >
       <Button
         label={account.isMember ? "Open" : "Join"}

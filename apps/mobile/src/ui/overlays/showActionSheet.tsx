@@ -1,7 +1,10 @@
 import type { LucideIcon } from "lucide-react-native";
 import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
 
+import { spacing } from "../../theme/tokens";
 import { ListRow } from "../ListRow";
+import { Text } from "../Text";
 import { presentOverlay } from "./overlayStore";
 import { SheetBody } from "./SheetBody";
 
@@ -17,6 +20,7 @@ export interface SheetAction {
 
 interface ActionSheetOptions {
   title?: string;
+  subtitle?: string;
   /** The accessible name of a sheet without a `title`. */
   label?: string;
   /** Drawn above the actions. `closeAndRun(callback)` closes the sheet, then runs `callback`. */
@@ -25,9 +29,15 @@ interface ActionSheetOptions {
   actions: readonly (SheetAction | false | null | undefined)[];
 }
 
-export function showActionSheet({ title, label, header, actions }: ActionSheetOptions): void {
+export function showActionSheet(options: ActionSheetOptions): void {
+  const { title, subtitle, label, header, actions } = options;
   void presentOverlay<() => unknown>({ label: title ?? label ?? "Actions" }, (close) => (
     <SheetBody title={title}>
+      {subtitle !== undefined && (
+        <Text variant="secondary" color="muted" style={styles.subtitle}>
+          {subtitle}
+        </Text>
+      )}
       {header?.(close)}
       {actions.map(
         (action, index) =>
@@ -47,3 +57,11 @@ export function showActionSheet({ title, label, header, actions }: ActionSheetOp
     </SheetBody>
   )).then((callback) => callback?.());
 }
+
+const styles = StyleSheet.create({
+  subtitle: {
+    marginTop: -spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    paddingBottom: spacing.sm,
+  },
+});

@@ -1,3 +1,5 @@
+import { useNavigation } from "@react-navigation/native";
+import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import { StyleSheet, View } from "react-native";
@@ -21,7 +23,6 @@ import { ScreenHeader } from "../../../ui/ScreenHeader";
 import { SectionHeader } from "../../../ui/SectionHeader";
 import { TapGuard } from "../../../ui/TapGuard";
 import { Text } from "../../../ui/Text";
-import CircleAlert from "lucide-react-native/icons/circle-alert";
 import { findNamesakeIds } from "../../people/identity";
 import { toPersonOptions } from "../../people/personOptions";
 import { pickPerson } from "../../people/pickPerson";
@@ -140,6 +141,7 @@ function SessionList(props: HandoverViewProps & { preview: DeparturePreview; han
 
 /** Shows what a departure will do, lets the user choose successors, and confirms it. */
 export function HandoverView(props: HandoverViewProps) {
+  const navigation = useNavigation();
   const isOffline = useIsOffline();
   const handover = useHandover(props.departure, props.onConfirm);
   const { query, confirmation } = handover;
@@ -148,8 +150,15 @@ export function HandoverView(props: HandoverViewProps) {
   function renderContent() {
     if (preview) return <SessionList {...props} preview={preview} handover={handover} />;
     if (query.error && isPermanentError(query.error)) {
-      const message = getErrorMessage(query.error);
-      return <EmptyState icon={CircleAlert} title="This isn't possible now" message={message} />;
+      return (
+        <EmptyState
+          icon={CircleAlert}
+          tone="warning"
+          title="This isn't possible now"
+          message={getErrorMessage(query.error)}
+          action={{ label: "Go back", onPress: () => navigation.goBack() }}
+        />
+      );
     }
     return <LoadState query={query} offlineMessage="Reconnect to see what will happen." />;
   }
