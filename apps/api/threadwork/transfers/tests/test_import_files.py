@@ -15,7 +15,11 @@ from threadwork.transfers.importing.reading.documents import UnreadableFileError
 from threadwork.transfers.importing.reading.files import read_document
 from threadwork.transfers.importing.reading.workbooks import COMPOUND_FILE_SIGNATURE
 from threadwork.transfers.models import Import
-from threadwork.transfers.tests.import_helpers import build_workbook, upload_file
+from threadwork.transfers.tests.import_helpers import (
+    build_workbook,
+    create_file_preview,
+    upload_file,
+)
 
 ROWS = [
     ["Task", "Due", "Notes"],
@@ -24,9 +28,9 @@ ROWS = [
 ]
 
 
-def write_csv(**options):
+def write_csv(rows=ROWS, **options):
     output = StringIO()
-    csv.writer(output, **options).writerows(ROWS)
+    csv.writer(output, **options).writerows(rows)
     return output.getvalue()
 
 
@@ -55,6 +59,15 @@ def test_csv_has_the_same_cells_however_it_is_saved(encoding, delimiter, line_en
     text = write_csv(delimiter=delimiter, lineterminator="\n").replace("\n", line_end)
 
     assert read_cells(text.encode(encoding)) == ROWS
+
+
+@pytest.mark.parametrize("delimiter", [",", ";", "\t"])
+@pytest.mark.parametrize("quoting", [csv.QUOTE_MINIMAL, csv.QUOTE_ALL])
+@pytest.mark.parametrize("row_count", [2, 12])
+def test_table_inside_a_cell_does_not_change_the_separator(delimiter, quoting, row_count):
+    rows = [["Task", "Notes"], *[["Order", "a|b|c|d\n" * 1200 + "End"]] * row_count]
+
+    assert read_cells(write_csv(rows, delimiter=delimiter, quoting=quoting).encode()) == rows
 
 
 def test_workbook_has_the_same_cells_as_csv():
@@ -135,6 +148,15 @@ def test_reader_that_exceeds_its_timeout_is_ended(monkeypatch):
 
     with pytest.raises(UnreadableFileError, match="too complex"):
         reader_process.read_in_child_process(b"Task\nOne")
+
+
+@pytest.mark.django_db
+def test_size_limit_counts_the_headers_that_descriptions_repeat(monkeypatch):
+    monkeypatch.setattr(limits, "IMPORT_BYTES", 1000)
+    content = f"Task,{'a' * 80}" + "\nOne,1" * 20
+
+    with pytest.raises(UnreadableFileError, match="too much"):
+        create_file_preview(factories.SessionFactory(), content)
 
 
 @pytest.mark.django_db

@@ -2,9 +2,11 @@
 
 import re
 from dataclasses import dataclass
+from itertools import compress
 
 from threadwork.core import limits
-from threadwork.transfers.importing.reading.documents import Row, Sheet
+from threadwork.transfers.importing.reading.documents import Row, Sheet, UnreadableFileError
+from threadwork.transfers.importing.reading.rows import TOO_LARGE_MESSAGE
 from threadwork.transfers.importing.sources import Option, Question, Source
 from threadwork.transfers.importing.text import shorten_line
 from threadwork.transfers.importing.vocabulary import HEADERS, STATUSES, get_lookup_key
@@ -50,7 +52,15 @@ def find_table(sheets: list[Sheet], answers: dict[str, str], source: Source) -> 
         data_rows = [row for row in data_rows if row.cells != headers]
     column_count = max((len(row.cells) for row in data_rows), default=0)
     names = [shorten_line(header, MAX_HEADER_LENGTH) for header in headers]
+    _check_header_repetitions(names, data_rows)
     return Table(names + [""] * (column_count - len(names)), data_rows)
+
+
+def _check_header_repetitions(headers: list[str], rows: list[Row]) -> None:
+    """Descriptions repeat the header of each filled cell, which can multiply a file's size."""
+    sizes = [len(header.encode()) for header in headers]
+    if sum(sum(compress(sizes, row.cells)) for row in rows) > limits.IMPORT_BYTES:
+        raise UnreadableFileError(TOO_LARGE_MESSAGE)
 
 
 def _choose_sheet(sheets: list[Sheet], answers: dict[str, str], source: Source) -> Sheet:

@@ -21,6 +21,8 @@ from threadwork.transfers.importing.reading.workbooks import (
 ENCODINGS = ["utf-8", "utf-8-sig", "utf-16", "utf-16-le", "utf-16-be", "cp1252"]
 DELIMITERS = [",", ";", "\t", "|"]
 DELIMITER_SAMPLE_LENGTH = 50_000
+# The sample can end before the closing quote.
+_QUOTED_TEXT = re.compile(r'"[^"]*"?')
 _JSON_START = re.compile(r"""\s*(\{\s*["}]|\[\s*[\[{"]|\[\]\s*$)""")
 _DOCUMENT_START = re.compile(r"\s*(<[!?]|<html|%PDF|\{\\rtf)", re.IGNORECASE)
 _WRONG_KIND_MESSAGE = (
@@ -56,7 +58,9 @@ def _decode_text(data: bytes) -> str:
 
 
 def _read_csv(text: str) -> Sheet:
-    dialect = Detector().detect(text[:DELIMITER_SAMPLE_LENGTH], delimiters=DELIMITERS)
+    # Without the content of quoted cells, in which a pasted table would outweigh the file's rows.
+    sample = _QUOTED_TEXT.sub('""', text[:DELIMITER_SAMPLE_LENGTH])
+    dialect = Detector().detect(sample, delimiters=DELIMITERS)
     # A file with one column has no delimiter.
     delimiter = dialect.delimiter if dialect and dialect.delimiter else ","
     csv.field_size_limit(limits.IMPORT_BYTES)

@@ -46,8 +46,12 @@ class RowCollector:
                 f"Row {row.number} has a cell of more than {limits.IMPORT_CELL_TEXT:,} characters."
             )
         self._row_count += 1
-        self._text_length += sum(map(len, row.cells))
-        self._cell_count += len(row.cells)
+        self.count_texts(row.cells)
+
+    def count_texts(self, texts: Sequence[str]) -> None:
+        """Count each of `texts` as a cell."""
+        self._text_length += sum(map(len, texts))
+        self._cell_count += len(texts)
         if (
             self._row_count > limits.IMPORT_ROWS
             or self._cell_count > limits.IMPORT_CELLS

@@ -64,7 +64,7 @@ def _read_sheets(workbook: calamine.CalamineWorkbook) -> list[Sheet]:
             _fill_merged_cells(sheet, values)
         rows = collector.collect_rows(values)
         with suppress(calamine.HyperlinksNotSupported):
-            _add_links(sheet, rows)
+            _add_links(sheet, rows, collector)
         is_hidden = metadata.visible != calamine.SheetVisibleEnum.Visible
         sheets.append(Sheet(metadata.name.replace("\0", ""), rows, is_hidden))
     return sheets
@@ -88,9 +88,10 @@ def _fill_merged_cells(sheet: calamine.CalamineSheet, values: list[list[Any]]) -
                 row[column] = values[first_row][column]
 
 
-def _add_links(sheet: calamine.CalamineSheet, rows: list[Row]) -> None:
+def _add_links(sheet: calamine.CalamineSheet, rows: list[Row], collector: RowCollector) -> None:
     rows_by_number = {row.number: row for row in rows}
     for link in sheet.hyperlinks:
         row = rows_by_number.get(link.range[0][0] + 1)
         if row and link.target and link.target.removeprefix("mailto:") not in row.cells:
+            collector.count_texts([link.target])
             row.links.append(link.target.replace("\0", ""))
