@@ -88,7 +88,7 @@ def build_plan(
             mappings=mappings,
             schedules=schedules,
             report=source.report,
-            default_zone=target.zone,
+            target=target,
         )
         tasks.append(planner.plan_task())
         # Stopping here also bounds memory, because overlong descriptions become comments.

@@ -35,6 +35,9 @@ MESSAGES = {
         "The other names are kept in the description."
     ),
     "approval": "Approval decisions are recorded under your name.",
+    "unauthorized_approval": (
+        f"Only a task's approver or the session's owner can import approval decisions. {_KEPT}"
+    ),
 }
 # The kinds whose entries are rows or cards that become no task.
 SKIPPED_KINDS = ("archived", "no_title", "unknown_row")

@@ -1,5 +1,6 @@
 from dataclasses import dataclass
 from typing import Any
+from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from django.db.models import QuerySet
@@ -24,6 +25,8 @@ class Target:
     candidates: list[Candidate]
     # The importer's, for times that name no zone.
     zone: ZoneInfo
+    importer_id: UUID
+    owner_id: UUID
 
 
 def load_target(task_import: Import) -> Target:
@@ -34,7 +37,8 @@ def load_target(task_import: Import) -> Target:
         get_membership(user, task_import.account_id)
         members = User.objects.filter(memberships__account=task_import.account_id)
         rows = members.values_list("id", "display_name", "email")
-        return Target(None, [], [Candidate(*row, can_approve=True) for row in rows], zone)
+        candidates = [Candidate(*row, can_approve=True) for row in rows]
+        return Target(None, [], candidates, zone, importer_id=user.id, owner_id=user.id)
 
     session = get_target_session(user, task_import.get_session_id())
     # Matching an address that the importer may not see would confirm a guess of it.
@@ -46,4 +50,11 @@ def load_target(task_import: Import) -> Target:
         )
     ]
     section_names = Section.objects.filter(session=session).values_list("name", flat=True)
-    return Target(session.name, list(section_names), candidates, zone)
+    return Target(
+        session.name,
+        list(section_names),
+        candidates,
+        zone,
+        importer_id=user.id,
+        owner_id=session.owner_id,
+    )

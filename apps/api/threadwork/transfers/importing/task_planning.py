@@ -16,6 +16,7 @@ from threadwork.transfers.importing.people import format_person, names_several_p
 from threadwork.transfers.importing.report import Report
 from threadwork.transfers.importing.schedules import ScheduleReader, is_time_zone
 from threadwork.transfers.importing.sources import Comment, Person, SourceTask, Subtask
+from threadwork.transfers.importing.targets import Target
 from threadwork.transfers.importing.text import join_lines, shorten_line, split_text
 from threadwork.transfers.importing.vocabulary import (
     APPROVALS,
@@ -51,13 +52,14 @@ class TaskPlanner:
         mappings: Mappings,
         schedules: ScheduleReader,
         report: Report,
-        default_zone: ZoneInfo,
+        target: Target,
     ) -> None:
         self._source = source
         self._mappings = mappings
         self._schedules = schedules
         self._report = report
-        self._user_zone = self._zone = default_zone
+        self._target = target
+        self._zone = target.zone
         self._attributes: dict[str, Any] = {}
         self._kept_lines: list[str] = []
 
@@ -142,11 +144,19 @@ class TaskPlanner:
             return Approval.NONE
 
         approval = self._look_up_value("Approval", source.approval, APPROVALS) or Approval.NONE
-        if self._attributes["status"] == TaskStatus.COMPLETED and approval != Approval.APPROVED:
+        is_completed = self._attributes["status"] == TaskStatus.COMPLETED
+        if approval in (Approval.APPROVED, Approval.REJECTED):
+            # The owner can always decide, by becoming the approver.
+            if self._target.importer_id not in (approver_id, self._target.owner_id):
+                self._keep_value("Approval", source.approval, "unauthorized_approval")
+                approval = Approval.NONE
+            elif is_completed and approval == Approval.REJECTED:
+                self._keep_value("Approval", source.approval)
+            else:
+                self._report.add_entry("approval", f"{source.location}: {source.approval}")
+        if is_completed and approval != Approval.APPROVED:
             self._keep_value("Needs approval", source.needs_approval)
             return Approval.NONE
-        if approval in (Approval.APPROVED, Approval.REJECTED):
-            self._report.add_entry("approval", f"{source.location}: {source.approval}")
         self._attributes["needs_approval"] = True
         return approval
 
@@ -172,7 +182,7 @@ class TaskPlanner:
     def _format_comment(self, comment: Comment) -> str:
         date_text = comment.date
         if parsed := self._schedules.read_date(comment.date, self._zone):
-            day = parsed.instant.astimezone(UTC if parsed.is_all_day else self._user_zone)
+            day = parsed.instant.astimezone(UTC if parsed.is_all_day else self._target.zone)
             date_text = f"{day.day} {day:%b %Y}"
         byline = " on ".join(filter(None, [f"{comment.author or 'Someone'} wrote", date_text]))
         return _break_mentions(f"{byline}:\n{comment.text.strip()}")

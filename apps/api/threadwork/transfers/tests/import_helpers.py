@@ -45,10 +45,10 @@ def preview_file(session, content, **corrections):
     return create_client(session.owner).patch(path, corrections).json()
 
 
-def import_file(session, content, **corrections):
+def import_file(session, content, user=None, **corrections):
     """Returns the finished import's payload."""
-    client = create_client(session.owner)
-    path = f"/imports/{create_file_preview(session, content).id}"
+    client = create_client(user or session.owner)
+    path = f"/imports/{create_file_preview(session, content, user).id}"
     response = client.post(f"{path}/confirm", corrections)
     assert response.status_code == 200, response.json()
     payload = client.get(path).json()
@@ -56,8 +56,8 @@ def import_file(session, content, **corrections):
     return payload
 
 
-def import_task(session, content, **corrections):
-    import_file(session, content, **corrections)
+def import_task(session, content, user=None, **corrections):
+    import_file(session, content, user, **corrections)
     return Task.objects.get(session=session)
 
 
