@@ -44,6 +44,8 @@ class Message(SyncedItem):
 
     item_kind = ItemKind.MESSAGE
     creator_field = "author"
+    # Not stored. A staged message is inserted without `search_text`: see `staged_messages.py`.
+    is_staged = False
 
     sequence = models.PositiveIntegerField()
     author = models.ForeignKey(User, models.PROTECT, related_name="+", db_index=False)
@@ -98,7 +100,7 @@ class Message(SyncedItem):
     @property
     def searchable_texts(self) -> list[str]:
         """Takes one statement if the message has `mentions`. See `search/name_changes.py`."""
-        if self.kind != MessageKind.TEXT:
+        if self.kind != MessageKind.TEXT or self.is_staged:
             return []
         return [to_plain_text(self.body, self.mentions, load_display_names(self.mentions))]
 
