@@ -8,6 +8,9 @@ from threadwork.search.queries import SearchQuery
 from threadwork.search.selectors import search_content
 from threadwork.search.serializers import SearchQuerySerializer, SearchResultsSerializer
 
+# Shared by all requests, because building its nested fields takes longer than using them.
+_RESULTS_SERIALIZER = SearchResultsSerializer()
+
 
 class SearchView(SignedInView):
     @extend_schema(
@@ -16,4 +19,4 @@ class SearchView(SignedInView):
     def get(self, request: Request) -> Response:
         query = SearchQuery(**validate_input(SearchQuerySerializer, request.query_params))
         results = search_content(user=self.user, query=query)
-        return Response(SearchResultsSerializer(results).data)
+        return Response(_RESULTS_SERIALIZER.to_representation(results))

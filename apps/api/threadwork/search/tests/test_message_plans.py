@@ -3,7 +3,7 @@ from datetime import UTC, datetime, timedelta
 import pytest
 from django.db import connection
 
-from testing.clients import capture_statements
+from testing.clients import capture_statements, create_client
 from testing.factories import SessionFactory
 from threadwork.chat.models import Message
 from threadwork.search import messages
@@ -41,7 +41,9 @@ def fetch_search_page(user, text, cursor=None):
     return search_content(user=user, query=query).messages
 
 
-@pytest.mark.parametrize("text", ["launch", "q3", "7", "预算", "🚀", "%_", "launch q3", '"a b"'])
+@pytest.mark.parametrize(
+    "text", ["launch", "q3", "7", "预算", "🚀", "%_", "launch q3", '"a b"', 'launch "a b"']
+)
 @pytest.mark.parametrize(
     "match_indexes",
     [range(30), range(5), range(25, 30), range(0, 30, 7), [0, 29], []],
@@ -86,6 +88,35 @@ def test_query_that_is_common_only_in_old_messages_uses_the_text_index(text):
         statement = next(statement for statement in statements if "search_week" in statement)
         cursor.execute(f"EXPLAIN {statement}")
         assert "Bitmap Index Scan on message_search" in str(cursor.fetchall())
+
+
+def test_phrase_of_short_words_reads_no_message_that_only_has_its_words():
+    rows = create_messages(["launch toe bed"] * 200 + ["other"] * 3000)
+    with connection.cursor() as cursor:
+        cursor.execute("SELECT gin_clean_pending_list('message_search')")
+        cursor.execute("ANALYZE chat_message")
+
+        with capture_statements() as statements:
+            fetch_search_page(rows[0].author, 'launch "to be"')
+
+        statement = next(statement for statement in statements if "search_bigrams" in statement)
+        cursor.execute(f"EXPLAIN (ANALYZE, COSTS off, TIMING off) {statement}")
+        assert "Scan on message_search (actual rows=0 " in str(cursor.fetchall())
+
+
+def test_index_scan_over_the_timeout_is_reported_on_the_query(monkeypatch):
+    [message] = create_messages(["venue"])
+    monkeypatch.setattr(messages, "INDEX_SCAN_TIMEOUT_MS", 50)
+
+    def delay_index_scan(execute, statement, parameters, many, context):
+        if "search_bigrams" in statement:
+            execute("SELECT pg_sleep(5)", None, many, context)
+        return execute(statement, parameters, many, context)
+
+    with connection.execute_wrapper(delay_index_scan):
+        response = create_client(message.author).get("/search", {"q": "q3"})
+
+    assert (response.status_code, response.json()["code"]) == (422, "search_timeout")
 
 
 def test_repeated_search_prepares_no_text_matching_statement():

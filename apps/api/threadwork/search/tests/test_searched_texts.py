@@ -100,6 +100,17 @@ def test_checklist_matches_words_of_its_title_and_several_items():
     assert found_ids == [str(checklist.id)]
 
 
+@pytest.mark.parametrize("text", ["passport visa", '"passport charger"', '"packing passport"'])
+def test_checklist_needs_every_word_and_each_phrase_within_one_text(text):
+    checklist = ChecklistFactory(title="Packing")
+    ChecklistItem.objects.bulk_create(
+        ChecklistItem(checklist=checklist, text=text) for text in ("Passport", "Charger")
+    )
+    ChecklistItem.objects.create(checklist=ChecklistFactory(session=checklist.session), text="Visa")
+
+    assert find_ids(checklist.session, text, "checklists") == []
+
+
 def test_edited_checklist_item_is_found_by_its_new_text_only():
     checklist = ChecklistFactory()
     item = ChecklistItem.objects.create(checklist=checklist, text="Passport")
