@@ -63,12 +63,15 @@ def move_tasks(*, user: User, tasks: Sequence[TaskMove]) -> TaskChanges:
 
 
 def _leave_session(source: SessionWrite, tasks: Sequence[Task]) -> None:
-    """No text names the target, which the readers of `source` may not know."""
+    """No text names the target, which the readers of `source` may not know.
+
+    The author of a card may not be the creator: a move and the first comment also post one.
+    """
     source.record_moves([*tasks, *list_subtask_checklists(tasks)])
     convert_cards_to_system_messages(
         source,
         {
-            task.message_id: f"created the task “{task.title}”, which moved to another session"
+            task.message_id: f"posted the task “{task.title}”, which moved to another session"
             for task in tasks
         },
     )

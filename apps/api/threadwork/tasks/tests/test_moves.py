@@ -83,7 +83,7 @@ def test_source_chat_says_that_the_task_moved_but_not_where(task, source, target
     page = create_client(source.owner).get(f"/sessions/{source.id}/messages").json()
     assert [(row["kind"], row["body"]) for row in page["results"]] == [
         ("system", "moved “Pricing” to another session"),
-        ("system", "created the task “Pricing”, which moved to another session"),
+        ("system", "posted the task “Pricing”, which moved to another session"),
     ]
     assert page["tasks"] == []
 
