@@ -1,6 +1,13 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
-import { buildItem, buildTask, OTHER_USER_ID, SESSION_ID, USER_ID } from "../../../test/factories";
+import {
+  buildItem,
+  buildPage,
+  buildTask,
+  OTHER_USER_ID,
+  SESSION_ID,
+  USER_ID,
+} from "../../../test/factories";
 import {
   chooseOption,
   enterText,
@@ -38,6 +45,28 @@ test.each([
   await renderTaskScreen({ sessionFields: { peopleCount } });
 
   expect(await screen.findByLabelText(expectedLabel)).toBeOnTheScreen();
+});
+
+test("the timeline shows a change that a bulk write made", async () => {
+  const { server, socket } = await renderTaskScreen({ task: buildTask() });
+  await waitFor(() =>
+    expect(server.history.get.some(({ url }) => /activity$/.test(url))).toBe(true),
+  );
+  const entry = {
+    id: "entry",
+    revision: 2,
+    actorId: OTHER_USER_ID,
+    action: "changed",
+    field: "priority",
+    before: { priority: "medium" },
+    after: { priority: "high" },
+    createdAt: "2027-03-12T09:00:00.000Z",
+  };
+  server.onGet(/\/activity$/).reply(200, buildPage([entry]));
+
+  await act(async () => socket.receive("session:update", { sessionId: SESSION_ID, revision: 2 }));
+
+  expect(await screen.findByText(/set the priority to High/)).toBeOnTheScreen();
 });
 
 test("after a lost response, Save repeats the id and then sends the later edit", async () => {

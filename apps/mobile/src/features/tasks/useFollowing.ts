@@ -14,7 +14,7 @@ export function useFollowing(task: Task) {
     // Another phone can change it, and no event reports that.
     staleTime: 0,
     // An assignment or a comment makes the user a follower.
-    meta: { refetchOn: ["task:update"] },
+    meta: { refetchOn: ["task:update", "session:update"] },
   });
   const mutation = useMutation({
     mutationFn: (isFollowing: boolean) => setTaskFollowing(client, task, isFollowing),

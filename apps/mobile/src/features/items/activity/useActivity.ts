@@ -23,7 +23,8 @@ export function useActivity(kind: "task" | "event", item: { id: string; sessionI
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
     select: listOldestFirst,
-    meta: { refetchOn: [`${kind}:update`] },
+    // A bulk write publishes only session:update.
+    meta: { refetchOn: [`${kind}:update`, "session:update"] },
   });
   return { entries: query.data ?? NO_ENTRIES, query };
 }
