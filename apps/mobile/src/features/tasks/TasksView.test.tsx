@@ -9,6 +9,7 @@ import {
   SESSION_ID,
 } from "../../../test/factories";
 import { renderInScreen } from "../../../test/renderApp";
+import { pressByRole } from "../../../test/renderTaskList";
 import { TasksView } from "./TasksView";
 import { TASK_STATUSES } from "./taskLabels";
 
@@ -102,6 +103,33 @@ test("a rejected move rolls back with the server's message", async () => {
 
   expect(await screen.findByText("Needs approval first")).toBeOnTheScreen();
   expect(await getColumn("Pending").findByText(task.title)).toBeOnTheScreen();
+});
+
+describe("moving an approved card out of Completed", () => {
+  async function startReopening() {
+    const task = buildTask({ status: "completed", needsApproval: true, approval: "approved" });
+    const { server } = await renderBoard([task]);
+    acceptUpdates(server, task);
+    await moveCard(task.title, "Move to Blocked");
+    await screen.findByText("It will need to be approved again.");
+    return server;
+  }
+
+  test("sends nothing after Cancel", async () => {
+    const server = await startReopening();
+
+    await pressByRole("button", "Cancel");
+
+    expect(server.history.patch).toEqual([]);
+  });
+
+  test("moves it after Reopen", async () => {
+    await startReopening();
+
+    await pressByRole("button", "Reopen");
+
+    expect(await screen.findByText("Moved to Blocked")).toBeOnTheScreen();
+  });
 });
 
 test("under a filter, a moved card is ordered between the visible card and the hidden one", async () => {

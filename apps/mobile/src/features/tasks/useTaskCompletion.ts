@@ -5,18 +5,9 @@ import { useClient } from "../../client/hooks/useClient";
 import { useUser } from "../../client/hooks/useUser";
 import { confirmAction } from "../../ui/overlays/confirmAction";
 import { showToast } from "../../ui/overlays/showToast";
+import { confirmReopening } from "./confirmReopening";
 import { describeCompletion } from "./describeCompletion";
 import { usePendingStatus, useUpdateTask } from "./useUpdateTask";
-
-/** Reopening resets the approval, so a `task` that needs one asks first. */
-async function confirmReopening(task: Task): Promise<boolean> {
-  if (!task.needsApproval) return true;
-  return confirmAction({
-    title: "Reopen this task?",
-    message: "It will need to be approved again.",
-    confirmLabel: "Reopen",
-  });
-}
 
 /** Returns a stable function that completes `task` and offers Undo, or shows the error. */
 export function useCompleteTask() {
@@ -25,16 +16,16 @@ export function useCompleteTask() {
 
   return useCallback(
     async (task: Task, position?: Pick<Task, "boardOrder">): Promise<void> => {
-      async function undoCompletion() {
+      async function undoCompletion(completedTask: Task) {
         const previousPosition = { status: task.status, boardOrder: task.boardOrder };
-        if (await confirmReopening(task)) await updateTask(task.id, previousPosition);
+        if (await confirmReopening([completedTask])) await updateTask(task.id, previousPosition);
       }
 
       const completedTask = await updateTask(task.id, { status: "completed", ...position });
       if (!completedTask) return;
       showToast({
         message: await describeCompletion(client, completedTask),
-        action: { label: "Undo", onPress: () => void undoCompletion() },
+        action: { label: "Undo", onPress: () => void undoCompletion(completedTask) },
       });
     },
     [client, updateTask],
@@ -64,7 +55,9 @@ export function useTaskCompletion(task: Task) {
   async function reopenTask() {
     const status =
       task.status === "completed" ? (task.statusBeforeCompletion ?? "wip") : task.status;
-    if (await confirmReopening(task)) await updateTask(task.id, { status });
+    // While the completion is in flight, `task` still has its earlier status.
+    const completedTask: Task = { ...task, status: "completed" };
+    if (await confirmReopening([completedTask])) await updateTask(task.id, { status });
   }
 
   async function completeIfApproved() {

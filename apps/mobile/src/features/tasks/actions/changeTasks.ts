@@ -3,7 +3,14 @@ import type { Client } from "../../../client/createClient";
 import { pluralize } from "../../../lib/text";
 import { showToast } from "../../../ui/overlays/showToast";
 import { showToastWithUndo } from "../../items/showUndoToast";
-import { pickFields, saveTaskEdits, type SavedEdit, type TaskFields } from "./saveTaskEdits";
+import { confirmReopening } from "../confirmReopening";
+import {
+  pickFields,
+  saveTaskEdits,
+  type SavedEdit,
+  type TaskEdit,
+  type TaskFields,
+} from "./saveTaskEdits";
 
 /** The cached versions of `tasks`, without those that have been deleted or moved. */
 export function getCurrentTasks({ content }: Client, tasks: Task[]): Task[] {
@@ -14,6 +21,10 @@ function hasFields(task: Task, fields: TaskFields): boolean {
   return Object.entries(fields).every(([name, value]) => task[name as keyof TaskFields] === value);
 }
 
+function confirmStatusEdits(edits: TaskEdit[]): Promise<boolean> {
+  return confirmReopening(edits.flatMap(({ task, fields }) => (fields.status ? task : [])));
+}
+
 /** Restores the fields of `edits`, except on a task where they have changed again since. */
 async function undoEdits(client: Client, edits: SavedEdit[]): Promise<void> {
   const reverseEdits = edits.flatMap(({ task: originalTask, savedTask, fields }) => {
@@ -21,6 +32,7 @@ async function undoEdits(client: Client, edits: SavedEdit[]): Promise<void> {
     if (!task || !hasFields(task, pickFields(savedTask, fields))) return [];
     return [{ task, fields: pickFields(originalTask, fields) }];
   });
+  if (!(await confirmStatusEdits(reverseEdits))) return;
   await saveTaskEdits(client, reverseEdits);
   const skippedCount = edits.length - reverseEdits.length;
   if (skippedCount > 0) {
@@ -30,7 +42,7 @@ async function undoEdits(client: Client, edits: SavedEdit[]): Promise<void> {
 
 /**
  * Saves the fields of every task in one request, and offers Undo. Rejects if the request fails,
- * and resolves to undefined if the user dismisses a conflict.
+ * and resolves to undefined if the user dismisses a conflict or a confirmation.
  */
 export async function changeTasks(
   client: Client,
@@ -41,6 +53,7 @@ export async function changeTasks(
   const edits = getCurrentTasks(client, tasks)
     .map((task) => ({ task, fields: getFields(task) }))
     .filter(({ task, fields }) => !hasFields(task, fields));
+  if (!(await confirmStatusEdits(edits))) return undefined;
   const savedEdits = await saveTaskEdits(client, edits);
   if (!savedEdits) return undefined;
   const savedTasks = savedEdits.map(({ savedTask }) => savedTask);

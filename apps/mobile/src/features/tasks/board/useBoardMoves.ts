@@ -7,6 +7,7 @@ import { useCallback, useLayoutEffect, useRef } from "react";
 import type { Task } from "../../../api/types";
 import { showActionSheet } from "../../../ui/overlays/showActionSheet";
 import { showToast } from "../../../ui/overlays/showToast";
+import { confirmReopening } from "../confirmReopening";
 import { useSelectionStore } from "../selection/selectionStore";
 import { STATUS_APPEARANCE, TASK_STATUSES, type TaskStatus } from "../taskLabels";
 import { useCompleteTask } from "../useTaskCompletion";
@@ -29,6 +30,7 @@ export function useBoardMoves(allColumns: Columns, visibleColumns: Columns) {
       const boardOrder = getOrderBefore(columnsRef.current.allColumns[status], task.id, nextTaskId);
       const isNewStatus = status !== task.status;
       if (isNewStatus && status === "completed") return completeTask(task, { boardOrder });
+      if (isNewStatus && !(await confirmReopening([task]))) return;
       const changes = isNewStatus ? { status, boardOrder } : { boardOrder };
       const savedTask = await updateTask(task.id, changes);
       if (savedTask && toastMessage) showToast({ message: toastMessage });

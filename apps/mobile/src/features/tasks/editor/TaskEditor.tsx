@@ -9,6 +9,7 @@ import { Button } from "../../../ui/Button";
 import { FormScreen } from "../../../ui/FormScreen";
 import { useScrollViewport } from "../../../ui/useScrollViewport";
 import { DiscussionComposer } from "../../chat/DiscussionComposer";
+import { confirmReopening } from "../confirmReopening";
 import { FollowButton } from "../FollowButton";
 import { Subtasks } from "../subtasks/Subtasks";
 import type { TaskStatus } from "../taskLabels";
@@ -26,10 +27,10 @@ import { useTaskEditor, type TaskEditorProps, type TaskEditorState } from "./use
 function SavedProperties({ task, editor }: { task: Task; editor: TaskEditorState }) {
   const { setCompleted } = useTaskCompletion(task);
 
-  function changeStatus(status: TaskStatus) {
+  async function changeStatus(status: TaskStatus) {
     if (status === editor.values.status) return;
     if (status === "completed") setCompleted(true);
-    else editor.changeProperties({ status });
+    else if (await confirmReopening([task])) editor.changeProperties({ status });
   }
 
   return (

@@ -65,6 +65,18 @@ test("the selected tasks are assigned in one request", async () => {
   ]);
 });
 
+test("moving an approved task out of Completed asks before any request", async () => {
+  const task = { ...FIRST, status: "completed", needsApproval: true, approval: "approved" };
+  const { server } = await renderTaskList([task]);
+  await pressByRole("button", /^Show/);
+  await runRowAction("First", "Select");
+
+  await moveToBlocked();
+
+  expect(await screen.findByText("Reopen “First”?")).toBeOnTheScreen();
+  expect(server.history.patch).toEqual([]);
+});
+
 test("Undo gives each task its own earlier value in one request", async () => {
   const { server } = await selectTwoTasks();
   await moveToBlocked();
