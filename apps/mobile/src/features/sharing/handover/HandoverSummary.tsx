@@ -18,18 +18,17 @@ const LABEL = "Hand over to";
 const DEFAULT_OPTION = {
   value: null,
   label: "Suggested people",
-  description: "Each session's owner, or its longest-standing member with the most access",
+  description: "Each session's owner, or a colleague who works in it",
   icon: Users,
 };
 
 function Figure({ count, singular }: { count: number; singular: string }) {
   const styles = useStyles();
+  if (count === 0) return null;
   const label = count === 1 ? singular : `${singular}s`;
   return (
     <View accessible aria-label={`${count} ${label}`} style={styles.figure}>
-      <Text variant="title" color={count > 0 ? "text" : "muted"}>
-        {count}
-      </Text>
+      <Text variant="title">{count}</Text>
       <Text variant="secondary" color="muted">
         {label}
       </Text>
@@ -73,7 +72,7 @@ export function HandoverSummary({
   return (
     <>
       <View style={styles.figures}>
-        {ownedCount > 0 && <Figure count={ownedCount} singular="Owned session" />}
+        <Figure count={ownedCount} singular="Owned session" />
         <Figure count={preview.assignedTaskCount} singular="Open task" />
         <Figure count={preview.approverTaskCount} singular="Approval" />
       </View>
