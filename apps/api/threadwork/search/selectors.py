@@ -38,6 +38,11 @@ _ITEM_MATCHERS = {
     SearchKind.CHECKLISTS: matches.match_checklists,
     SearchKind.FILES: matches.match_files,
 }
+# Built once, because resolving their columns takes longer than reading a page of hits.
+_MESSAGE_ROWS = select_rows(Message.objects.filter(deleted=False), MessageSerializer)
+_TASK_ROWS = select_rows(Task.objects.all(), TaskSerializer)
+_EVENT_ROWS = select_rows(Event.objects.all(), EventSerializer)
+_FILE_ROWS = select_file_rows(FileItem.objects.all())
 
 
 @dataclass
@@ -124,15 +129,14 @@ def _load_rows(kind: str, hit_ids: list[UUID], is_reachable: Q, user: User) -> l
         case SearchKind.SESSIONS:
             return personalize_sessions(list(filter_hits(Session.objects.all())), user.id)
         case SearchKind.MESSAGES:
-            messages = filter_hits(Message.objects.filter(deleted=False))
-            return attach_quotes(list(select_rows(messages, MessageSerializer)))
+            return attach_quotes(list(filter_hits(_MESSAGE_ROWS)))
         case SearchKind.EVENTS:
-            return list(select_rows(filter_hits(Event.objects.all()), EventSerializer))
+            return list(filter_hits(_EVENT_ROWS))
         case SearchKind.FILES:
-            return list(select_file_rows(filter_hits(FileItem.objects.all())))
+            return list(filter_hits(_FILE_ROWS))
         # Since it matched, a task may have moved to another session, together with its subtasks.
         case SearchKind.TASKS:
-            return list(select_rows(filter_hits(Task.objects.filter(is_reachable)), TaskSerializer))
+            return list(filter_hits(_TASK_ROWS.filter(is_reachable)))
         case _:
             checklists = filter_hits(Checklist.objects.filter(is_reachable))
             return list(checklists.prefetch_related("items"))
