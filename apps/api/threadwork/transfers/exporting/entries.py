@@ -41,7 +41,7 @@ _CARD_LABELS = {
 class Entry:
     title: str
     details: str
-    # The index labels each page with the `index_label` of its first and last entry.
+    # The index labels each page with the `index_label` of its entries.
     index_label: str = ""
     quote: str = ""
     text: str = ""

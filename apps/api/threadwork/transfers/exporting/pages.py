@@ -36,6 +36,13 @@ def render_pages(reader: EntryReader, context: dict[str, Any]) -> Iterator[tuple
     yield "index.html", render_to_string("transfers/index.html", {**context, "chapters": chapters})
 
 
+def _format_page_label(chapter: Chapter, entries: list[Entry]) -> str:
+    if chapter.title == "Tasks":
+        # Statuses form no range.
+        return ", ".join(dict.fromkeys(entry.index_label for entry in entries))
+    return format_range(entries[0].index_label, entries[-1].index_label)
+
+
 def _render_chapter(
     chapter: Chapter, batches: Iterator[list[Entry]], context: dict[str, Any]
 ) -> Iterator[tuple[str, str]]:
@@ -45,7 +52,7 @@ def _render_chapter(
     for number, (entries, next_entries) in enumerate(pairwise(chain(batches, [[]])), start=1):
         path = f"pages/{get_file_name(number)}"
         chapter.entry_count += len(entries)
-        chapter.links.append((path, format_range(entries[0].index_label, entries[-1].index_label)))
+        chapter.links.append((path, _format_page_label(chapter, entries)))
         page = {
             "chapter_title": chapter.title,
             "number": number,
