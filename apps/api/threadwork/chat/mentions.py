@@ -25,6 +25,9 @@ def update_unread_mentions(
     write: SessionWrite, message: Message, *, previous_user_ids: Set[UUID] = frozenset()
 ) -> None:
     """`previous_user_ids` is the result of `list_mentioned_user_ids` before `message` changed."""
+    # An imported comment, which is never unread.
+    if message.sequence < 0:
+        return
     user_ids = list_mentioned_user_ids(write, message)
     key = {"session": write.session, "sequence": message.sequence}
     if removed_ids := previous_user_ids - user_ids:

@@ -43,7 +43,10 @@ def list_messages(
 ) -> MessagePage:
     """`next_cursor` continues toward older messages."""
     require_access(user, session_id)
-    messages = Message.objects.filter(session=session_id)
+    is_in_chat = Q(sequence__gt=0)
+    # A client that follows a link to an imported comment needs it, to find its task.
+    is_listed = is_in_chat if around is None else is_in_chat | Q(id=around)
+    messages = Message.objects.filter(is_listed, session=session_id)
     if after_revision is not None:
         messages = messages.filter(revision__gt=after_revision)
 

@@ -44,10 +44,9 @@ class Message(SyncedItem):
 
     item_kind = ItemKind.MESSAGE
     creator_field = "author"
-    # Not stored. A staged message is inserted without `search_text`: see `staged_messages.py`.
-    is_staged = False
 
-    sequence = models.PositiveIntegerField()
+    # Negative for a message that is not in the chat: see `imported_messages.py`.
+    sequence = models.IntegerField()
     author = models.ForeignKey(User, models.PROTECT, related_name="+", db_index=False)
     kind = models.CharField(max_length=16, choices=MessageKind, default=MessageKind.TEXT)
     body = models.CharField(max_length=MAX_STORED_BODY_LENGTH)
@@ -100,7 +99,7 @@ class Message(SyncedItem):
     @property
     def searchable_texts(self) -> list[str]:
         """Takes one statement if the message has `mentions`. See `search/name_changes.py`."""
-        if self.kind != MessageKind.TEXT or self.is_staged:
+        if self.kind != MessageKind.TEXT:
             return []
         return [to_plain_text(self.body, self.mentions, load_display_names(self.mentions))]
 

@@ -12,7 +12,6 @@ from threadwork.chat.mentions import get_mention_filter
 from threadwork.chat.models import Message, ReadMarker, UnreadMention
 from threadwork.chat.serializers import SessionReadSerializer
 from threadwork.core.errors import InvalidFieldError
-from threadwork.core.expressions import IsAnyOf
 from threadwork.core.realtime import publish_event
 from threadwork.notifications.services import (
     mark_addressed_notifications_read,
@@ -20,7 +19,6 @@ from threadwork.notifications.services import (
 )
 from threadwork.sessions.access import get_session
 from threadwork.sessions.models import Session
-from threadwork.sessions.writes import SessionWrite
 
 
 @transaction.atomic
@@ -98,26 +96,6 @@ def mark_unread(
     )
     _publish_marker(marker)
     return marker
-
-
-def advance_read_markers(write: SessionWrite, *, from_sequence: int) -> None:
-    """Move the other users' markers that are at `from_sequence` to the end of the chat."""
-    session = write.session
-    user_ids = write.levels.keys() - {write.actor_id}
-    if from_sequence == 0:
-        ReadMarker.objects.bulk_create(
-            (ReadMarker(session=session, user_id=user_id) for user_id in user_ids),
-            ignore_conflicts=True,
-        )
-    matches = ReadMarker.objects.filter(
-        IsAnyOf("user", user_ids), session=session, sequence=from_sequence, is_marked_unread=False
-    )
-    markers = list(matches.select_for_update())
-    marker_ids = [marker.id for marker in markers]
-    ReadMarker.objects.filter(id__in=marker_ids).update(sequence=session.last_sequence)
-    for marker in markers:
-        marker.sequence = session.last_sequence
-        _publish_marker(marker)
 
 
 def _lock_marker(user: User, session: Session) -> ReadMarker:

@@ -2,13 +2,12 @@ from datetime import timedelta
 from uuid import UUID
 
 from celery import shared_task
-from django.db.models import Q
 from django.utils import timezone
 
 from threadwork.core import limits
 from threadwork.core.pruning import delete_in_batches
 from threadwork.core.scheduling import run_every
-from threadwork.transfers.importing.execution import index_comments, run_import
+from threadwork.transfers.importing.execution import run_import
 from threadwork.transfers.importing.undo import run_undo
 from threadwork.transfers.models import ACTIVE_STATES, EDITABLE_STATES, Import
 
@@ -21,14 +20,14 @@ def run_import_job(import_id: str) -> None:
     """Each function acts only on an import in its own state."""
     run_import(UUID(import_id))
     run_undo(UUID(import_id))
-    index_comments(UUID(import_id))
 
 
 @run_every(timedelta(minutes=1))
 def resume_stalled_imports() -> None:
     """Recovers each import and undo whose job was lost or interrupted."""
-    is_unfinished = Q(state__in=ACTIVE_STATES) | Q(unindexed_message_ids__isnull=False)
-    stalled = Import.objects.filter(is_unfinished, updated_at__lt=timezone.now() - STALL_TIMEOUT)
+    stalled = Import.objects.filter(
+        state__in=ACTIVE_STATES, updated_at__lt=timezone.now() - STALL_TIMEOUT
+    )
     for import_id in list(stalled.values_list("id", flat=True)):
         run_import_job.delay(str(import_id))
 

@@ -82,8 +82,6 @@ class Import(BaseModel):
     # What Undo removes. Not foreign keys, because the rows can be erased meanwhile.
     task_ids = ArrayField(models.UUIDField(), default=list)
     section_ids = ArrayField(models.UUIDField(), default=list)
-    # The comments that search cannot find yet. Null once the job has indexed them.
-    unindexed_message_ids = ArrayField(models.UUIDField(), null=True)
     updated_at = models.DateTimeField(default=timezone.now)
 
     class Meta:

@@ -7,7 +7,6 @@ from django.db import connection, transaction
 from django.db.models import F
 from django.utils import timezone
 
-from threadwork.chat.staged_messages import index_messages
 from threadwork.core.errors import ApplicationError
 from threadwork.transfers.importing.corrections import load_corrections
 from threadwork.transfers.importing.insertion import insert_plan
@@ -34,13 +33,6 @@ def run_import(import_id: UUID) -> None:
         task_import = running.select_related("user").first()
         if task_import is not None and (error := _attempt_import(task_import)):
             running.update(state=ImportState.FAILED, error=error, updated_at=timezone.now())
-
-
-def index_comments(import_id: UUID) -> None:
-    unindexed = Import.objects.filter(id=import_id, unindexed_message_ids__isnull=False)
-    if task_import := unindexed.only("unindexed_message_ids").first():
-        index_messages(task_import.unindexed_message_ids or [])
-        unindexed.update(unindexed_message_ids=None)
 
 
 def _attempt_import(task_import: Import) -> str | None:

@@ -8,10 +8,9 @@ from django.utils import timezone
 from threadwork.accounts.locks import lock_account, lock_user
 from threadwork.accounts.models import Role
 from threadwork.chat.cards import build_card
+from threadwork.chat.imported_messages import insert_imported_messages
 from threadwork.chat.models import Message
-from threadwork.chat.read_state import advance_read_markers
 from threadwork.chat.services import post_system_message
-from threadwork.chat.staged_messages import append_staged_messages, stage_messages
 from threadwork.checklists.models import ChecklistItem
 from threadwork.core import limits
 from threadwork.core.errors import ApplicationError
@@ -39,12 +38,10 @@ STAGED_PERCENT = 95
 class StagedRows:
     new_sections: list[Section] = field(default_factory=list)
     tasks: list[Task] = field(default_factory=list)
-    # Cards and comments.
-    messages: list[Message] = field(default_factory=list)
 
 
 def insert_plan(task_import: Import, plan: Plan, report_progress: ReportProgress) -> None:
-    """Sets the import's `session_id` and its lists of ids, unsaved."""
+    """Sets the import's `session_id`, `task_ids` and `section_ids`, unsaved."""
     user = task_import.user
     if task_import.account_id is not None:
         task_import.session = Session.objects.create(
@@ -66,13 +63,10 @@ def insert_plan(task_import: Import, plan: Plan, report_progress: ReportProgress
         if task_import.account_id is not None:
             _share_with_people(write, plan)
         _apply_concurrent_changes(write, staged)
-        if rows.messages:
-            _append_comments(write)
         post_system_message(write, phrase=_describe_import(plan))
         notify_creations(write, _select_notified_tasks(rows.tasks))
     task_import.task_ids = [task.id for task in rows.tasks]
     task_import.section_ids = [section.id for section in rows.new_sections]
-    task_import.unindexed_message_ids = [row.id for row in rows.messages if row.reply_to_id]
 
 
 def _stage_rows(staged: StagedWrite, plan: Plan, report_progress: ReportProgress) -> StagedRows:
@@ -99,16 +93,18 @@ def _stage_rows(staged: StagedWrite, plan: Plan, report_progress: ReportProgress
         insert_tasks(staged, [task for task, _ in batch], sections=[], subtasks=subtasks)
         report_progress(STAGED_PERCENT * (len(pairs) - start) // len(pairs))
 
-    for task, planned in pairs:
-        if planned.comments:
-            card = build_card(task, task.title)
-            card.id = task.message_id
-            rows.messages += [
-                card,
-                *(Message(body=body, reply_to=card) for body in planned.comments),
-            ]
-    stage_messages(staged, rows.messages)
+    messages = [row for task, planned in pairs for row in _build_discussion(task, planned.comments)]
+    insert_imported_messages(staged, messages)
     return rows
+
+
+def _build_discussion(task: Task, comments: list[str]) -> list[Message]:
+    """The card of `task` and its replies. Empty without `comments`."""
+    if not comments:
+        return []
+    card = build_card(task, task.title)
+    card.id = task.message_id
+    return [card, *(Message(body=body, reply_to=card) for body in comments)]
 
 
 def _build_task(staged: StagedWrite, planned: PlannedTask, section_ids: dict[str, UUID]) -> Task:
@@ -148,13 +144,6 @@ def _apply_concurrent_changes(write: SessionWrite, staged: StagedWrite) -> None:
     tied_tasks = list_tied_tasks(write, list(changed_tasks))
     assign_first_orders(write, tied_tasks)
     write.save_items(tied_tasks)
-
-
-def _append_comments(write: SessionWrite) -> None:
-    """They are history, so they stay read for each user who had no unread message."""
-    previous_sequence = write.session.last_sequence
-    append_staged_messages(write)
-    advance_read_markers(write, from_sequence=previous_sequence)
 
 
 def _select_notified_tasks(tasks: list[Task]) -> list[Task]:

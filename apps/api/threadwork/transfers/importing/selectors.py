@@ -10,9 +10,7 @@ from threadwork.transfers.models import Import, ImportContent
 
 def get_import(user: User, import_id: UUID, *, for_update: bool = False) -> Import:
     """Raise 404 unless `user` made the import and can still read its session."""
-    imports = Import.objects.filter(id=import_id, user=user).defer(
-        "task_ids", "unindexed_message_ids"
-    )
+    imports = Import.objects.filter(id=import_id, user=user).defer("task_ids")
     task_import = (imports.select_for_update(no_key=True) if for_update else imports).first()
     if task_import is None:
         raise NotFoundError()

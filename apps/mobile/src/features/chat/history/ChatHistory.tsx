@@ -11,6 +11,7 @@ import { getDefaultTarget, type ChatTarget } from "./chatTarget";
 import { EmptyChat } from "./EmptyChat";
 import { MessageList, type MessageListHandle } from "./MessageList";
 import { useHistory } from "./useHistory";
+import { useImportedTarget } from "./useImportedTarget";
 import { useOutboxEntries } from "./useOutboxEntries";
 
 interface ChatHistoryProps {
@@ -31,6 +32,7 @@ export function ChatHistory({ listRef, ...listProps }: ChatHistoryProps) {
   const { isReady, messages, query } = history;
 
   const targetId = target.type === "message" ? target.messageId : undefined;
+  useImportedTarget(sessionId, targetId, onJump);
   const isLatest = target.type === "latest";
   const targetError = !isLatest && !isReady && !query.isFetching ? query.error : null;
   useEffect(() => {

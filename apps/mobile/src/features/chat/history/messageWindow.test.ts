@@ -16,6 +16,7 @@ test.each([
   ],
   ["messages above maxSequence", [3, 4, 5, 6], { anchorSequence: 4, maxSequence: 5 }, [3, 4, 5]],
   ["the first messages of a new session", [1, 2], { anchorSequence: 0 }, [1, 2]],
+  ["imported comments", [-2, -1, 1], { anchorSequence: 0 }, [1]],
 ])("the window of a cache with %s", (_name, sequences, bounds, expected) => {
   const messages = selectWindow(sequences.map(createMessage), bounds);
 

@@ -13,10 +13,15 @@ interface WindowBounds {
   maxSequence?: number;
 }
 
+/** Imported comments and their cards have negative sequences, and show only in discussions. */
+export function isInChat({ sequence }: Message): boolean {
+  return sequence > 0;
+}
+
 /** The window's messages, oldest first. */
 export function selectWindow(messages: Message[], bounds: WindowBounds): Message[] {
   const { anchorSequence, maxSequence } = bounds;
-  const sequences = new Set(messages.map((message) => message.sequence));
+  const sequences = new Set(messages.filter(isInChat).map((message) => message.sequence));
   let first = anchorSequence;
   while (sequences.has(first - 1)) first -= 1;
   let last = maxSequence === undefined ? Infinity : anchorSequence;
@@ -53,7 +58,10 @@ export function findAnchor(
 ): number | undefined {
   if (target.type === "latest") return findCachedAnchor(content, lastMessage);
   const messages = content?.items.message ?? {};
-  if (target.type === "message") return messages[target.messageId]?.sequence;
+  if (target.type === "message") {
+    const message = messages[target.messageId];
+    return message && isInChat(message) ? message.sequence : undefined;
+  }
   return Object.values(messages).find(({ sequence }) => sequence === target.readSequence + 1)
     ?.sequence;
 }
