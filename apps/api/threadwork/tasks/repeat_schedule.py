@@ -14,7 +14,7 @@ from django.utils import timezone
 
 from threadwork.core.recurrence.rules import parse_rule
 from threadwork.core.recurrence.series import Recurrence, Series
-from threadwork.tasks.models import Task
+from threadwork.tasks.models import Task, TaskStatus
 
 
 def apply_repeat_rules(*, previous: Task, task: Task) -> None:
@@ -22,7 +22,8 @@ def apply_repeat_rules(*, previous: Task, task: Task) -> None:
     if task.recurrence is None:
         task.occurrence_date = task.occurrence_time = None
     elif previous.recurrence is None or not _has_same_days(previous.recurrence, task.recurrence):
-        _start_series(task, task.recurrence)
+        was_completed = previous.status == task.status == TaskStatus.COMPLETED
+        _start_series(task, task.recurrence, keeps_due_date=was_completed)
     else:
         if (task.due_at, task.due_all_day) != (previous.due_at, previous.due_all_day):
             _apply_due_date(task, task.recurrence, _get_start(previous, task.recurrence))
@@ -49,13 +50,16 @@ def get_next_schedule(task: Task) -> dict[str, Any] | None:
     }
 
 
-def _start_series(task: Task, recurrence: Recurrence) -> None:
-    """Move the due date to the rule's first date, from the due date or else from today."""
+def _start_series(task: Task, recurrence: Recurrence, *, keeps_due_date: bool) -> None:
+    """Move the due date to the rule's first date, from the due date or else from today.
+
+    With `keeps_due_date` it stays, so that a completed task does not use up that first date.
+    """
     day, wall_clock = _get_due(task, recurrence)
     series = Series.from_local_start(recurrence, day, wall_clock)
     first_at = series.validate()
     task.occurrence_date, task.occurrence_time = series.get_local_date(first_at), wall_clock
-    if task.due_at is None or task.occurrence_date != day:
+    if not keeps_due_date and (task.due_at is None or task.occurrence_date != day):
         task.due_at, task.due_all_day = first_at, series.all_day
 
 

@@ -19,5 +19,7 @@ def save_edits(write: SessionWrite, edits: Sequence[TaskEdit]) -> None:
     assign_first_orders(write, tasks_in_new_columns)
     toggled_tasks = [edit.task for edit in edits if edit.has_changed("completed_at")]
     remove_next_occurrences(write, [task for task in toggled_tasks if not task.completed_at])
-    create_next_occurrences(write, toggled_tasks)
+    # A task that is already completed can gain a repeat.
+    candidates = [edit.task for edit in edits if edit.has_changed("completed_at", "recurrence")]
+    create_next_occurrences(write, candidates)
     write.save_items([edit.task for edit in edits])

@@ -309,3 +309,14 @@ def test_occurrence_without_a_card_is_erased(task):
     create_client(task.creator).delete(f"/trash/{next_task.id}")
 
     assert list(Task.with_trash.all()) == [task]
+
+
+@pytest.mark.parametrize(
+    ("rule", "expected"), [(RULE, "2027-03-15"), ("FREQ=WEEKLY;BYDAY=WE", "2027-03-10")]
+)
+def test_repeat_added_to_a_completed_task_creates_the_next_occurrence(task, rule, expected):
+    patch_task(task, recurrence=None, status="completed")
+
+    patch_task(task, recurrence=build_recurrence(rule))
+
+    assert [format_due(row) for row in Task.objects.order_by("due_at")] == [TODAY, expected]
