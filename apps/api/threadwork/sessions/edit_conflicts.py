@@ -12,7 +12,7 @@ from uuid import UUID
 
 from django.db.models import Model
 
-from threadwork.activity.selectors import find_last_change
+from threadwork.activity.selectors import load_last_changes
 from threadwork.core.errors import EditConflictError
 from threadwork.core.serializers import EditConflictSerializer, FieldValuesSerializer
 
@@ -41,15 +41,14 @@ def check_bulk_edit_conflicts(
 ) -> None:
     """`check_edit_conflicts` for `rows`, with `changes` and `previous` by row id.
 
-    Each conflict has its row's id, and no author, which would take a statement per row.
+    Each conflict has its row's id.
     """
-    raise_edit_conflicts(
-        [
-            replace(conflict, item_id=row.pk)
-            for row in rows
-            for conflict in _compare_fields(row, changes[row.pk], previous[row.pk])
-        ]
-    )
+    pairs = [
+        (row, replace(conflict, item_id=row.pk))
+        for row in rows
+        for conflict in _compare_fields(row, changes[row.pk], previous[row.pk])
+    ]
+    raise_edit_conflicts(_add_authors(pairs))
 
 
 def raise_edit_conflicts(conflicts: Sequence[EditConflict]) -> None:
@@ -59,10 +58,15 @@ def raise_edit_conflicts(conflicts: Sequence[EditConflict]) -> None:
 
 def find_edit_conflicts(row: Model, changes: Values, previous: Values | None) -> list[EditConflict]:
     conflicts = _compare_fields(row, changes, previous or {})
-    for conflict in conflicts:
-        if entry := find_last_change(row, conflict.field):
+    return _add_authors([(row, conflict) for conflict in conflicts])
+
+
+def _add_authors(pairs: Sequence[tuple[Model, EditConflict]]) -> list[EditConflict]:
+    last_changes = load_last_changes([row for row, _ in pairs])
+    for row, conflict in pairs:
+        if entry := last_changes.get((row.pk, conflict.field)):
             conflict.changed_by_id, conflict.changed_at = entry.actor_id, entry.created_at
-    return conflicts
+    return [conflict for _, conflict in pairs]
 
 
 def _compare_fields(row: Model, changes: Values, previous: Values) -> list[EditConflict]:

@@ -231,3 +231,15 @@ class TestUpdate:
 
         assert len(list_column("wip")) == 10
         assert_constant_statement_count(small.statements, large.statements)
+
+
+def test_conflict_names_who_changed_the_due_date():
+    task = TaskFactory()
+    editor = create_participant(task.session)
+    update_tasks(editor, [task], dueAt="2030-03-12T09:00:00Z")
+
+    response = update_tasks(
+        task.session.owner, [task], dueAt="2030-03-13T09:00:00Z", previous={"dueAt": None}
+    )
+
+    assert response.json()["conflicts"][0]["changedById"] == str(editor.id)
