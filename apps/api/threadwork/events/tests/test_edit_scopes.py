@@ -260,3 +260,14 @@ def test_activity_of_an_override_lists_its_changes(calendar):
         "location": {"location": "Room 2"},
         "reminder": {"reminderMinutes": 5},
     }
+
+
+def test_move_of_the_following_occurrences_is_in_the_activity_of_the_new_part(calendar):
+    series = calendar.create_series()
+
+    later_part = calendar.update_event(series, "following", "03-15", **build_times("03-15", 11))
+
+    entries = calendar.client.get(f"/events/{later_part['id']}/activity").json()["results"]
+    assert [(row["field"], row["actorId"]) for row in entries] == [
+        ("schedule", str(calendar.session.owner_id))
+    ]

@@ -74,7 +74,11 @@ class Actions:
         )
 
     def update_event(self, **fields):
-        event = EventFactory(session=self.session, start_at=datetime.fromisoformat(DUE_AT))
+        event = EventFactory(
+            session=self.session,
+            start_at=datetime.fromisoformat(DUE_AT),
+            attendee_ids=[self.observer.id],
+        )
         return self.client.patch(f"/events/{event.id}", fields)
 
     def update_session(self, **fields):
