@@ -6252,6 +6252,10 @@ components:
         preview:
           type: string
           description: One line about the item's current state.
+        previewParts:
+          allOf:
+          - $ref: '#/components/schemas/PreviewParts'
+          nullable: true
         shouldPush:
           type: boolean
           description: False once read, in quiet hours, or when the Device or the
@@ -7994,6 +7998,26 @@ components:
       required:
       - nextCursor
       - results
+    PreviewParts:
+      type: object
+      description: A text as `prefix`, then `at` in the client's own date and clock
+        format, then `suffix`.
+      properties:
+        prefix:
+          type: string
+        at:
+          type: string
+          format: date-time
+        allDay:
+          type: boolean
+          description: '`at` is a calendar date, as midnight UTC.'
+        suffix:
+          type: string
+      required:
+      - allDay
+      - at
+      - prefix
+      - suffix
     PreviousChecklistItemRequest:
       type: object
       properties:
@@ -8309,6 +8333,10 @@ components:
           type: string
         body:
           type: string
+        bodyParts:
+          allOf:
+          - $ref: '#/components/schemas/PreviewParts'
+          nullable: true
         kind:
           $ref: '#/components/schemas/NotificationKind'
         sessionId:

@@ -49,6 +49,7 @@ def restore_event(write: SessionWrite, entry: TrashEntry) -> None:
     event = untrash_item(Event, entry)
     contents = Event.with_trash.filter(trash_entry=entry)
     later_part_id = contents.filter(recurrence__isnull=False).values_list("id", flat=True).first()
+    row_ids = [event.id, *contents.values_list("id", flat=True)]
     untrash_contents(write, contents)
 
     if event.series is None or event.series.trash_entry_id:
@@ -59,7 +60,7 @@ def restore_event(write: SessionWrite, entry: TrashEntry) -> None:
     drop_attendees(write)
     if event.owns_card:
         reattach_card(write, event.message, item_id=event.id, preview=event.title)
-    notify_restoration(write, event)
+    notify_restoration(write, event, row_ids=row_ids)
     if later_part_id:
         rejoin_series(write, Event.objects.get(id=later_part_id))
 

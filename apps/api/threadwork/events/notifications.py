@@ -16,6 +16,7 @@ from threadwork.events.targets import list_with_overrides
 from threadwork.notifications.delivery import (
     create_notifications,
     delete_notifications,
+    set_suspended,
     withdraw_notifications,
 )
 from threadwork.notifications.models import (
@@ -75,22 +76,26 @@ def notify_deletion(
     write: SessionWrite, event: Event, *, rows: Collection[Event], change: EventChange
 ) -> None:
     """`rows` are all that the deletion moves to the trash, including `event`."""
-    withdraw_notifications(_list_notifications([row.id for row in rows]))
+    set_suspended(_list_notifications([row.id for row in rows]), is_suspended=True)
     if _has_future_occurrence(rows):
         user_ids = set().union(*(list_audience_ids(write, row) for row in rows))
         _notify_users(write, event, Kind.EVENT_CHANGED, user_ids, change)
 
 
-def notify_restoration(write: SessionWrite, event: Event) -> None:
-    """Remove the entries that report the deletion, and correct those that were read or emailed."""
-    entries = _list_notifications([event.id]).filter(outcome__in=DELETION_OUTCOMES)
-    delivered = entries.filter(Q(read=True) | Q(emailed_at__isnull=False))
-    user_ids = set(delivered.values_list("user_id", flat=True))
-    delete_notifications(entries)
-    if event.series_id is None:
-        # The deletion withdrew unread invitations, which can leave an attendee with no entry.
-        informed_ids = set(_list_notifications([event.id]).values_list("user_id", flat=True))
-        user_ids |= set(event.attendee_ids) - informed_ids
+def notify_restoration(write: SessionWrite, event: Event, *, row_ids: Collection[UUID]) -> None:
+    """Replace the entries that report the deletion with those that it suspended for `row_ids`.
+
+    A user who read the deletion's entry, or got its email, is notified of the restore.
+    """
+    entries = _list_notifications([event.id])
+    deletions = entries.filter(outcome__in=DELETION_OUTCOMES)
+    delivered = deletions.filter(Q(read=True) | Q(emailed_at__isnull=False))
+    user_ids = list(delivered.values_list("user_id", flat=True))
+    delete_notifications(deletions)
+    withdraw_notifications(entries.filter(IsAnyOf("user", user_ids), outcome=EventChange.RESTORED))
+    set_suspended(_list_notifications(row_ids), is_suspended=False)
+    # A trashed override inherits the changes of its series.
+    withdraw_outdated(event)
     _notify_users(write, event, Kind.EVENT_CHANGED, user_ids, EventChange.RESTORED)
 
 

@@ -183,6 +183,16 @@ def delete_notifications(notifications: QuerySet[Notification]) -> None:
         publish_feed_update(user_ids=user_ids)
 
 
+def set_suspended(notifications: QuerySet[Notification], *, is_suspended: bool) -> None:
+    """Call when the items of `notifications` enter or leave the trash. Read entries stay listed."""
+    entries = notifications.filter(is_suspended=not is_suspended)
+    if is_suspended:
+        entries = entries.filter(read=False)
+    if user_ids := set(entries.values_list("user_id", flat=True)):
+        entries.update(is_suspended=is_suspended)
+        publish_feed_update(user_ids=user_ids)
+
+
 def find_muted_keys(notifications: Collection[Notification]) -> set[tuple[UUID, UUID]]:
     """The (session id, user id) pairs at the level NONE, among those of `notifications`."""
     preferences = SessionPreference.objects.filter(

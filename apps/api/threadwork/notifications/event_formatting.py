@@ -1,5 +1,6 @@
 """The text of the notifications that refer to an event."""
 
+from dataclasses import dataclass
 from datetime import date, datetime
 from zoneinfo import ZoneInfo
 
@@ -17,38 +18,54 @@ EVENT_CHANGE_HEADLINES: dict[str, str] = {
 }
 
 
+@dataclass(frozen=True)
+class PreviewParts:
+    """A preview divided at its date and time, which a client formats in its own locale."""
+
+    prefix: str
+    at: datetime
+    all_day: bool = False
+    suffix: str = ""
+
+
 def find_notified_occurrence(
     notification: Notification, event: Event, now: datetime
 ) -> Occurrence | None:
     """A notification of a whole series shows its next occurrence."""
-    if event.recurrence and notification.occurrence_date is None:
+    if _is_whole_series(notification, event):
         return find_next_occurrence(event, now)
     return find_occurrence(event, notification.occurrence_date)
 
 
-def list_event_phrases(
-    notification: Notification, event: Event, *, time_zone: ZoneInfo, now: datetime
-) -> list[str]:
-    occurrence = find_notified_occurrence(notification, event, now)
-    start = _format_start(occurrence, time_zone, now) if occurrence else ""
-    is_whole_series = event.recurrence and notification.occurrence_date is None
+def get_start_label(notification: Notification, event: Event) -> str:
+    """The words before the start of the notified occurrence."""
     if notification.outcome == EventChange.ENDED:
-        start = f"canceled from {start}"
-    elif is_whole_series and notification.outcome == EventChange.DELETED:
-        start = "all dates"
-    elif is_whole_series and start:
-        start = f"repeats, next {start}"
+        return "canceled from "
+    return "repeats, next " if _is_whole_series(notification, event) else ""
+
+
+def is_series_deletion(notification: Notification, event: Event) -> bool:
+    return notification.outcome == EventChange.DELETED and _is_whole_series(notification, event)
+
+
+def list_detail_phrases(notification: Notification, event: Event) -> list[str]:
     # The headline of a reminder names the session.
     session_name = "" if notification.kind == Kind.EVENT_SOON else notification.session_name
-    return [event.title, start, event.location, session_name]
+    return [event.location, session_name]
 
 
-def _format_start(occurrence: Occurrence, time_zone: ZoneInfo, now: datetime) -> str:
+def format_parts(parts: PreviewParts, *, time_zone: ZoneInfo, now: datetime) -> str:
     today = now.astimezone(time_zone).date()
-    if occurrence.event.all_day:
-        return _format_day(occurrence.start_at.date(), today=today)
-    start_at = occurrence.start_at.astimezone(time_zone)
-    return f"{_format_day(start_at.date(), today=today)} at {start_at:%H:%M}"
+    if parts.all_day:
+        start = _format_day(parts.at.date(), today=today)
+    else:
+        local_at = parts.at.astimezone(time_zone)
+        start = f"{_format_day(local_at.date(), today=today)} at {local_at:%H:%M}"
+    return f"{parts.prefix}{start}{parts.suffix}"
+
+
+def _is_whole_series(notification: Notification, event: Event) -> bool:
+    return bool(event.recurrence) and notification.occurrence_date is None
 
 
 def _format_day(day: date, *, today: date) -> str:

@@ -15,7 +15,7 @@ from threadwork.core.pagination import paginate_queryset
 from threadwork.events.models import Event
 from threadwork.notifications import formatting
 from threadwork.notifications.delivery import find_muted_keys
-from threadwork.notifications.event_formatting import find_notified_occurrence
+from threadwork.notifications.event_formatting import PreviewParts, find_notified_occurrence
 from threadwork.notifications.formatting import Item, TextSpan
 from threadwork.notifications.models import (
     DELETION_OUTCOMES,
@@ -38,6 +38,7 @@ class FeedEntry:
     notification: Notification
     headline: list[TextSpan]
     preview: str
+    preview_parts: PreviewParts | None
     ref_deleted: bool
     should_push: bool
 
@@ -90,6 +91,11 @@ def create_entries(device: Device, notifications: Sequence[Notification]) -> lis
             notification=notification,
             headline=formatting.format_headline(notification, item),
             preview=format_preview(notification, item),
+            preview_parts=(
+                formatting.build_event_parts(notification, item, now=now)
+                if isinstance(item, Event)
+                else None
+            ),
             ref_deleted=ref_deleted,
             should_push=is_enabled and is_current and not is_quiet_time,
         )

@@ -13,7 +13,15 @@ from threadwork.chat.models import Message, MessageKind
 from threadwork.chat.plain_text import MENTION_TOKEN
 from threadwork.core.text import get_first_name
 from threadwork.events.models import Event
-from threadwork.notifications.event_formatting import EVENT_CHANGE_HEADLINES, list_event_phrases
+from threadwork.notifications.event_formatting import (
+    EVENT_CHANGE_HEADLINES,
+    PreviewParts,
+    find_notified_occurrence,
+    format_parts,
+    get_start_label,
+    is_series_deletion,
+    list_detail_phrases,
+)
 from threadwork.notifications.models import (
     COMMENTED_OUTCOME,
     HANDED_OVER_OUTCOME,
@@ -172,7 +180,26 @@ def format_request_preview(request: AccessRequest) -> str:
 def format_event_preview(
     notification: Notification, event: Event, *, time_zone: ZoneInfo, now: datetime
 ) -> str:
-    return _join_phrases(*list_event_phrases(notification, event, time_zone=time_zone, now=now))
+    if parts := build_event_parts(notification, event, now=now):
+        return format_parts(parts, time_zone=time_zone, now=now)
+    dates = "all dates" if is_series_deletion(notification, event) else ""
+    return _join_phrases(event.title, dates, *list_detail_phrases(notification, event))
+
+
+def build_event_parts(
+    notification: Notification, event: Event, *, now: datetime
+) -> PreviewParts | None:
+    """None if the preview names no date."""
+    occurrence = find_notified_occurrence(notification, event, now)
+    if occurrence is None or is_series_deletion(notification, event):
+        return None
+    details = _join_phrases(*list_detail_phrases(notification, event))
+    return PreviewParts(
+        prefix=f"{_join_phrases(event.title)} · {get_start_label(notification, event)}",
+        at=occurrence.start_at,
+        all_day=occurrence.event.all_day,
+        suffix=f" · {details}" if details else "",
+    )
 
 
 def format_task_preview(notification: Notification, task: Task, *, time_zone: ZoneInfo) -> str:

@@ -80,7 +80,7 @@ def _build_due_filter() -> Q:
         read=False, emailed_at=None, should_push=True, created_at__gte=now - MAX_EMAIL_AGE
     )
     has_delay_elapsed = Q(created_at__lte=cutoff) | Q(email_pending_since__lte=cutoff)
-    return IS_EMAILED & is_pending & has_delay_elapsed
+    return IS_EMAILED & is_pending & has_delay_elapsed & Q(is_suspended=False)
 
 
 def _email_user(user_id: UUID) -> None:

@@ -92,6 +92,8 @@ class Notification(BaseModel):
     # For a new owner's `shared` entry, which has no `ref_id`, the tasks that they took over.
     summary_ids = ArrayField(models.UUIDField(), null=True)
     read = models.BooleanField(default=False)
+    # Set on an unread entry while its item is in the trash. It is not listed, counted or emailed.
+    is_suspended = models.BooleanField(default=False, db_default=False)
     # The decision from the user's level and `Device` at creation, without quiet hours.
     should_push = models.BooleanField(db_default=True)
     emailed_at = models.DateTimeField(null=True)

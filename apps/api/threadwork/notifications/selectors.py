@@ -8,7 +8,8 @@ from threadwork.sessions.access import list_reachable_session_ids
 def list_notifications(user: User) -> QuerySet[Notification]:
     """Those of sessions that `user` can still reach, and denials, which name no session."""
     is_reachable = Q(session__in=list_reachable_session_ids(user))
-    return user.notifications.filter(is_reachable | Q(kind=NotificationKind.ACCESS_DENIED))
+    is_denial = Q(kind=NotificationKind.ACCESS_DENIED)
+    return user.notifications.filter(is_reachable | is_denial, is_suspended=False)
 
 
 def count_unread_notifications(user: User) -> dict[str, int]:

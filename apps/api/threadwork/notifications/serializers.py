@@ -93,6 +93,15 @@ class TextSpanSerializer(CamelCaseSerializer):
     is_emphasized = serializers.BooleanField()
 
 
+class PreviewPartsSerializer(CamelCaseSerializer):
+    """A text as `prefix`, then `at` in the client's own date and clock format, then `suffix`."""
+
+    prefix = serializers.CharField()
+    at = TimestampField()
+    all_day = serializers.BooleanField(help_text="`at` is a calendar date, as midnight UTC.")
+    suffix = serializers.CharField()
+
+
 class FeedEntrySerializer(CamelCaseSerializer):
     """A Notification with its display text."""
 
@@ -120,6 +129,7 @@ class FeedEntrySerializer(CamelCaseSerializer):
     )
     headline = TextSpanSerializer(many=True)
     preview = serializers.CharField(help_text="One line about the item's current state.")
+    preview_parts = PreviewPartsSerializer(required=False, allow_null=True)
     should_push = serializers.BooleanField(
         help_text="False once read, in quiet hours, or when the Device or the level disables it."
     )
@@ -137,6 +147,7 @@ class ReminderSerializer(CamelCaseSerializer):
     remind_at = TimestampField()
     title = serializers.CharField()
     body = serializers.CharField()
+    body_parts = PreviewPartsSerializer(required=False, allow_null=True)
     kind = serializers.ChoiceField(NotificationKind.choices)
     session_id = serializers.UUIDField()
     ref_kind = serializers.ChoiceField(RefKind.choices)

@@ -23,7 +23,7 @@ def mark_notification_read(*, user: User, notification_id: UUID) -> None:
 
 
 def mark_all_notifications_read(*, user: User) -> None:
-    if Notification.objects.filter(user=user, read=False).update(read=True):
+    if Notification.objects.filter(user=user, read=False, is_suspended=False).update(read=True):
         publish_feed_update(user_ids=[user.id])
 
 

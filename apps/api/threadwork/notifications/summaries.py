@@ -2,12 +2,14 @@
 
 from collections import defaultdict
 from collections.abc import Callable, Collection, Sequence
-from uuid import UUID
+from copy import copy
+from uuid import UUID, uuid4
 
 from django.db.models import Q, QuerySet
 
 from threadwork.core.expressions import IsAnyOf
-from threadwork.notifications.delivery import find_muted_keys, save_notifications
+from threadwork.core.models import INSERT_BATCH_SIZE
+from threadwork.notifications.delivery import find_muted_keys, save_notifications, set_suspended
 from threadwork.notifications.models import Notification, RefKind
 from threadwork.notifications.services import publish_feed_update
 from threadwork.tasks.models import Task
@@ -66,6 +68,29 @@ def remove_tasks_from_notifications(
         _save_reduced_summaries(reduced)
     if emptied or reduced:
         publish_feed_update(user_ids={row.user_id for row in emptied + reduced})
+
+
+def set_tasks_suspended(task_ids: Collection[UUID], *, is_suspended: bool) -> None:
+    """`set_suspended` for the notifications of `task_ids`. A summary keeps its other tasks."""
+    entries = list_task_notifications(task_ids)
+    summaries = entries.filter(read=False, is_suspended=not is_suspended, summary_ids__isnull=False)
+    _split_summaries(summaries.exclude(summary_ids__contained_by=list(task_ids)), set(task_ids))
+    set_suspended(entries, is_suspended=is_suspended)
+
+
+def _split_summaries(summaries: QuerySet[Notification], task_ids: set[UUID]) -> None:
+    """Move `task_ids` out of each of `summaries` into a copy of it."""
+    rows, copies = list(summaries), []
+    if not rows:
+        return
+    for row in rows:
+        part = copy(row)
+        part.id = uuid4()
+        part.task_ids = [task_id for task_id in row.task_ids if task_id in task_ids]
+        row.task_ids = [task_id for task_id in row.task_ids if task_id not in task_ids]
+        copies.append(part)
+    Notification.objects.bulk_create(copies, batch_size=INSERT_BATCH_SIZE)
+    _save_reduced_summaries(rows + copies)
 
 
 def _save_reduced_summaries(rows: Sequence[Notification]) -> None:

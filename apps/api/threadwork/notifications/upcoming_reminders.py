@@ -17,6 +17,7 @@ from threadwork.events.models import Event
 from threadwork.events.reminders import build_reminder_key, iterate_reminders
 from threadwork.events.selectors import filter_by_range
 from threadwork.notifications import formatting
+from threadwork.notifications.event_formatting import PreviewParts
 from threadwork.notifications.models import Device, Notification, NotifyLevel, RefKind
 from threadwork.notifications.models import NotificationKind as Kind
 from threadwork.notifications.selectors import get_device
@@ -35,6 +36,7 @@ class UpcomingReminder:
     remind_at: datetime
     title: str
     body: str
+    body_parts: PreviewParts | None
     kind: str
     session_id: UUID
     ref_kind: str | None
@@ -131,13 +133,16 @@ def _build_reminder(
         body = formatting.format_event_preview(
             notification, item, time_zone=time_zone, now=remind_at
         )
+        body_parts = formatting.build_event_parts(notification, item, now=remind_at)
     else:
         body = f"{item.title} · due at {candidate.expires_at.astimezone(time_zone):%H:%M}"
+        body_parts = PreviewParts(prefix=f"{item.title} · due ", at=candidate.expires_at)
     return UpcomingReminder(
         key=str(notification.reminder_key),
         remind_at=remind_at,
         title="".join(span.text for span in formatting.format_headline(notification, item)),
         body=body,
+        body_parts=body_parts,
         kind=notification.kind,
         session_id=item.session_id,
         ref_kind=notification.ref_kind,

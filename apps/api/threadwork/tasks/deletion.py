@@ -14,7 +14,7 @@ from threadwork.sessions.writes import SessionWrite, lock_item
 from threadwork.tasks.board_order import assign_board_order, assign_first_orders, list_tied_tasks
 from threadwork.tasks.discussions import assign_discussion_counts
 from threadwork.tasks.models import Task
-from threadwork.tasks.notifications import notify_deletions, remove_notifications
+from threadwork.tasks.notifications import notify_deletions, notify_restorations
 from threadwork.tasks.selections import TaskChanges, TaskMissingError, lock_selection
 from threadwork.tasks.unassignment import unassign_tasks
 from threadwork.trash.models import TrashEntry, TrashKind
@@ -41,7 +41,7 @@ def restore_task(write: SessionWrite, entry: TrashEntry) -> None:
     """Apply what the task missed: changes of access, new replies, and a tie in its column."""
     write.require_full_session()
     task = untrash_item(Task, entry)
-    remove_notifications([task])
+    notify_restorations([task])
     unassign_tasks(write)
     task.refresh_from_db()
     assign_discussion_counts([task])
@@ -74,7 +74,7 @@ def restore_tasks(*, user: User, task_ids: Sequence[UUID]) -> TaskChanges:
     """`restore_task` as a bulk write. Tasks outside the trash are returned as they are."""
     with lock_selection(user, task_ids, allow_trashed=True) as selection:
         trashed = [task for task in selection.tasks if task.trash_entry_id is not None]
-        remove_notifications(trashed)
+        notify_restorations(trashed)
         for write, tasks in selection.group_by_session(trashed):
             _restore_session_tasks(write, [task.id for task in tasks])
         checklists = list_subtask_checklists(selection.tasks).prefetch_related("items")

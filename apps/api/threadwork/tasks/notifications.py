@@ -16,6 +16,7 @@ from threadwork.notifications.summaries import (
     list_task_notifications,
     remove_tasks_from_notifications,
     save_summaries,
+    set_tasks_suspended,
 )
 from threadwork.sessions.writes import SessionWrite
 from threadwork.tasks.edits import TaskEdit
@@ -62,8 +63,17 @@ def notify_decision(write: SessionWrite, task: Task) -> None:
 
 def notify_deletions(writes: Iterable[SessionWrite], tasks: Sequence[Task]) -> None:
     """Call before trashing `tasks`. Replaces the entries that would open them."""
-    remove_notifications(tasks)
+    task_ids = [task.id for task in tasks]
+    set_tasks_suspended(task_ids, is_suspended=True)
+    remove_tasks_from_notifications(task_ids, lambda row, _: not row.is_suspended)
     _send_notices(writes, _list_follower_notices(tasks, TaskChange.DELETED))
+
+
+def notify_restorations(tasks: Sequence[Task]) -> None:
+    """Replace the entries that report the deletion of `tasks` with those that it suspended."""
+    task_ids = [task.id for task in tasks]
+    remove_tasks_from_notifications(task_ids, lambda row, _: row.outcome == TaskChange.DELETED)
+    set_tasks_suspended(task_ids, is_suspended=False)
 
 
 def remove_notifications(tasks: Sequence[Task]) -> None:

@@ -72,6 +72,11 @@ export function formatDateTime(date: DateInput, now = new Date()): string {
   return `${formatShortDayLabel(date, now)}, ${formatTime(date)}`;
 }
 
+/** For use in a sentence: "today", "yesterday", "tomorrow" or "Mon 12 Jul". */
+export function formatInlineDay(date: DateInput, now = new Date()): string {
+  return getAdjacentDayName(date, now)?.toLowerCase() ?? formatShortDayLabel(date, now);
+}
+
 /** "9:38" today, then "Yesterday", "Mon" within a week, and "2 Jul". */
 export function formatListTimestamp(date: DateInput, now = new Date()): string {
   const ageDays = differenceInCalendarDays(now, date);

@@ -1,6 +1,7 @@
 import pytest
 from django.core import mail
 
+from testing.clients import create_client
 from testing.factories import create_participant
 from threadwork.events.tests.helpers import build_times
 from threadwork.notifications.jobs import EMAIL_DELAY, email_unread_notifications
@@ -149,14 +150,6 @@ def test_undo_withdraws_the_unread_cancellation(calendar, reader, scope):
     assert list_kinds(reader) == []
 
 
-def test_undo_informs_an_attendee_whose_invitation_was_withdrawn(calendar, reader):
-    deletion = calendar.delete_event(calendar.create_event(attendeeIds=[reader.id]))
-
-    calendar.restore_event(deletion)
-
-    assert [headline for headline, _ in list_texts(reader)] == ["Ana restored an event"]
-
-
 def test_undo_adds_no_entry_after_an_invitation_was_read(calendar, reader):
     event = calendar.create_event(attendeeIds=[reader.id])
     reader.notifications.update(read=True)
@@ -181,3 +174,34 @@ def test_erased_event_leaves_no_title_in_the_feed(calendar, reader):
     calendar.client.delete(f"/trash/{deletion['id']}")
 
     assert list_texts(reader) == [("Ana canceled an event", "This event was deleted · Launch")]
+
+
+@pytest.mark.parametrize("scope", ["this", "following", "all"])
+def test_undo_brings_back_the_unread_entries(calendar, reader, scope):
+    series = calendar.create_series(attendeeIds=[reader.id])
+    calendar.update_event(series, "this", "03-15", **build_times("03-15", hour=11))
+    expected = list_entries(reader)
+
+    calendar.restore_event(calendar.delete_event(series, scope, "03-15"))
+
+    assert (len(expected), list_entries(reader)) == (2, expected)
+
+
+def test_marking_all_read_leaves_the_invitation_of_a_trashed_event_unread(calendar, reader):
+    deletion = calendar.delete_event(calendar.create_event(attendeeIds=[reader.id]))
+    create_client(reader).post("/notifications/read")
+
+    calendar.restore_event(deletion)
+
+    assert ("event_invited", False) in [(row["kind"], row["read"]) for row in list_entries(reader)]
+
+
+def test_preview_parts_leave_the_start_for_the_device_to_format(calendar, reader):
+    calendar.create_series(attendeeIds=[reader.id], location="Room 2")
+
+    assert list_entries(reader)[0]["previewParts"] == {
+        "prefix": "Stand-up · repeats, next ",
+        "at": "2027-03-01T09:00:00.000Z",
+        "allDay": False,
+        "suffix": " · Room 2 · Launch",
+    }

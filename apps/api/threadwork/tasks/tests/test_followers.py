@@ -167,3 +167,15 @@ def test_approval_request_is_withdrawn_from_an_approver_lowered_to_read():
     create_client(task.creator).patch(f"/grants/{user.grants.get().id}", {"level": "read"})
 
     assert list_entries(user) == []
+
+
+@pytest.mark.parametrize("kind", ["assigned", "approval_requested"])
+def test_restore_brings_back_the_unread_entry(kind):
+    task, user = create_task_and_user()
+    approval = {"needsApproval": True, "approverId": user.id, "status": "pending"}
+    update_task(task, **({"assigneeId": user.id} if kind == "assigned" else approval))
+    create_client(task.creator).delete(f"/tasks/{task.id}")
+
+    create_client(task.creator).post(f"/trash/{task.id}/restore")
+
+    assert list_kinds(user) == [kind]

@@ -108,3 +108,13 @@ def test_deletion_summary_lasts_until_the_restore(session, user):
     restore_tasks(session.owner, tasks)
 
     assert (headlines_after_deletion, list_headlines(user)) == (["Ana deleted 3 tasks"], [])
+
+
+def test_restore_brings_back_the_restored_part_of_an_unread_summary(session, user):
+    tasks = create_tasks_in_two_sessions(session, user)
+    update_tasks(session.owner, tasks, assigneeId=user.id)
+    delete_tasks(session.owner, tasks)
+
+    restore_tasks(session.owner, tasks[1:])
+
+    assert sorted(list_headlines(user)) == ["Ana assigned you 2 tasks", "Ana deleted a task"]

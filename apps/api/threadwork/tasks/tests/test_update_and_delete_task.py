@@ -96,7 +96,7 @@ def test_deletion_replaces_the_notifications_of_the_task():
 
     create_client(task.session.owner).delete(f"/tasks/{task.id}")
 
-    assert Notification.objects.get().outcome == "deleted"
+    assert Notification.objects.get(is_suspended=False).outcome == "deleted"
 
 
 def test_task_reports_its_status_before_completion_until_it_is_reopened():

@@ -2,6 +2,8 @@ import { buildFeedEntry } from "../../../test/buildFeedEntry";
 import { setTimeZone } from "../../../test/setTimeZone";
 import { buildFeedRows, formatEntryPreview, getEntryDestination } from "./feedEntry";
 
+jest.mock("expo-localization", () => ({}));
+
 test.each([
   ["UTC", ["2027-03-13", "late", "2027-03-12", "early"]],
   ["America/Los_Angeles", ["2027-03-12", "late", "early"]],

@@ -2,6 +2,7 @@ import type { Schemas } from "../../api/types";
 import { getDayKey } from "../../lib/calendarDate";
 import { toPlainText } from "../../lib/plainText";
 import { isLinkKind, type Destination } from "../links/appLink";
+import { formatPreviewParts } from "./previewParts";
 import { getReminderPushId } from "./reminders/ledger";
 
 export type FeedEntry = Schemas["FeedEntry"];
@@ -18,7 +19,8 @@ export function formatHeadline({ headline }: FeedEntry): string {
 }
 
 /** The server has replaced the mention tokens of a message, but not its markdown. */
-export function formatEntryPreview({ refKind, preview }: FeedEntry): string {
+export function formatEntryPreview({ refKind, preview, previewParts }: FeedEntry): string {
+  if (previewParts) return formatPreviewParts(previewParts);
   return refKind === "message" ? toPlainText(preview, () => "someone") : preview;
 }
 

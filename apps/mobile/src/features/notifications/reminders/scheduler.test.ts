@@ -7,6 +7,8 @@ import { parseAppLink } from "../../links/appLink";
 import { getReminderPushId, MAX_SCHEDULED_COUNT } from "./ledger";
 import { createReminderScheduler } from "./scheduler";
 
+jest.mock("expo-localization", () => ({}));
+
 const MINUTE_MS = 60_000;
 const START_TIME = Date.parse("2027-03-12T09:00:00Z");
 

@@ -4,6 +4,7 @@ import type { Api } from "../../../api/http";
 import { createStorageArea, type KeyValueStorage, type StoredFormat } from "../../../lib/storage";
 import type { Push, PushGateway } from "../../../platform/types";
 import { buildAppUrl, isLinkKind } from "../../links/appLink";
+import { localizeReminder } from "../previewParts";
 import {
   canSchedule,
   EMPTY_LEDGER,
@@ -108,7 +109,7 @@ export function createReminderScheduler(keyValueStorage: KeyValueStorage) {
         if (requestNumber < appliedRequestNumber) return;
         appliedRequestNumber = requestNumber;
         const upcoming = listed.filter((reminder) => !exclusions.some((test) => test(reminder)));
-        await applyUpcoming(push, serverUrl, upcoming);
+        await applyUpcoming(push, serverUrl, upcoming.map(localizeReminder));
       });
     } finally {
       requestExclusions.delete(exclusions);
