@@ -35,6 +35,7 @@ test("a Trello board becomes a new session, and its assignee is notified", async
   await expect(getButton(page, /Book the movers/)).toBeVisible();
   await page.getByRole("tab", { name: "Chat" }).click();
   await expect(page.getByText(/imported 3 tasks from Trello/).last()).toBeVisible();
+  await expect(page.getByText(/The deposit is paid/)).toBeHidden();
 
   const benPage = await openApp(ben);
   await benPage.getByRole("tab", { name: /Notifications/ }).click();
