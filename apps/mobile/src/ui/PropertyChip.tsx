@@ -46,7 +46,12 @@ export function PropertyChip(props: PropertyChipProps) {
   );
 
   return onPress ? (
-    <Touchable accessibilityRole="button" aria-label={accessibleName} onPress={() => onPress()} style={styles.target}>
+    <Touchable
+      accessibilityRole="button"
+      aria-label={accessibleName}
+      onPress={() => onPress()}
+      style={styles.target}
+    >
       {chip}
     </Touchable>
   ) : (

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { useTheme } from "../theme/ThemeProvider";
+import { createStyles } from "../theme/createStyles";
 import { spacing } from "../theme/tokens";
 import { useBottomInset } from "./useBottomInset";
 
@@ -13,20 +13,14 @@ interface ScreenFooterProps {
 
 /** Holds buttons at the bottom of a screen, above the home indicator. */
 export function ScreenFooter({ children, hasDivider }: ScreenFooterProps) {
-  const { colors } = useTheme();
+  const styles = useStyles();
   const paddingBottom = Math.max(useBottomInset(), spacing.lg);
   return (
-    <View
-      style={{
-        gap: spacing.sm,
-        paddingTop: spacing.sm,
-        paddingHorizontal: spacing.gutter,
-        paddingBottom,
-        borderTopWidth: hasDivider ? 1 : 0,
-        borderTopColor: colors.border,
-      }}
-    >
-      {children}
-    </View>
+    <View style={[styles.footer, hasDivider && styles.divider, { paddingBottom }]}>{children}</View>
   );
 }
+
+const useStyles = createStyles(({ colors }) => ({
+  footer: { gap: spacing.sm, paddingTop: spacing.sm, paddingHorizontal: spacing.gutter },
+  divider: { borderTopWidth: 1, borderTopColor: colors.border },
+}));
