@@ -51,5 +51,5 @@ defineScene("checklist-new", WITHOUT_CHECKLISTS, async (page) => {
 defineScene("checklist-offline", LAUNCH, async (page) => {
   await openPressKit(page);
   await goOffline(page);
-  await expect(page.getByRole("checkbox", { name: "Fact sheet" })).toBeDisabled();
+  await expect(page.getByText("You're offline").last()).toBeVisible();
 });
