@@ -2832,6 +2832,12 @@ paths:
           minLength: 1
           maxLength: 2000
       - in: query
+        name: ids
+        schema:
+          type: string
+          minLength: 1
+        description: At most 100 ids, separated by commas.
+      - in: query
         name: labelId
         schema:
           type: string
@@ -9703,6 +9709,7 @@ x-limits:
   initialGrants: 100
   messagePage: 200
   sessionPage: 500
+  sessionIds: 100
   changedItems: 1000
   unreadCount: 100
   fullUnreadCount: 10000

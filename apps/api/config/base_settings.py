@@ -48,6 +48,7 @@ INSTALLED_APPS = [
 ]
 MIDDLEWARE = [
     "django.middleware.security.SecurityMiddleware",
+    "threadwork.core.middleware.JsonCompressionMiddleware",
     "threadwork.core.middleware.NoStoreMiddleware",
 ]
 ROOT_URLCONF = "config.urls"

@@ -7,6 +7,7 @@ from rest_framework import serializers
 from threadwork.accounts.models import Role
 from threadwork.core import limits
 from threadwork.core.fields import (
+    CommaSeparatedIdsField,
     IdListField,
     LineField,
     TextField,
@@ -185,7 +186,4 @@ class TeamMembersAddSerializer(CamelCaseSerializer):
 
 
 class UserQuerySerializer(CamelCaseSerializer):
-    ids = serializers.CharField(help_text=f"At most {limits.USER_IDS} ids, separated by commas.")
-
-    def validate_ids(self, ids: str) -> Any:
-        return IdListField(max_length=limits.USER_IDS).run_validation(ids.split(","))
+    ids = CommaSeparatedIdsField(max_count=limits.USER_IDS)

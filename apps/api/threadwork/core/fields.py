@@ -115,3 +115,14 @@ class IdListField(serializers.ListField):
 
     def to_internal_value(self, data: Any) -> list[Any]:
         return list(dict.fromkeys(super().to_internal_value(data)))
+
+
+class CommaSeparatedIdsField(serializers.CharField):
+    """A list of UUIDs in one query parameter."""
+
+    def __init__(self, *, max_count: int, **kwargs: Any) -> None:
+        super().__init__(help_text=f"At most {max_count} ids, separated by commas.", **kwargs)
+        self._list_field = IdListField(max_length=max_count)
+
+    def to_internal_value(self, data: Any) -> Any:
+        return self._list_field.run_validation(super().to_internal_value(data).split(","))

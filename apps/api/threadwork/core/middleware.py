@@ -1,5 +1,10 @@
 from django.http import HttpRequest, HttpResponseBase
+from django.middleware.gzip import GZipMiddleware
 from django.utils.deprecation import MiddlewareMixin
+from rest_framework.response import Response
+
+# A smaller body fits in about one packet either way.
+MIN_COMPRESSED_BYTES = 1400
 
 
 class NoStoreMiddleware(MiddlewareMixin):
@@ -13,3 +18,20 @@ class NoStoreMiddleware(MiddlewareMixin):
     ) -> HttpResponseBase:
         response.setdefault("Cache-Control", "no-store")
         return response
+
+
+class JsonCompressionMiddleware(GZipMiddleware):
+    """Compresses the large JSON responses to GET, and never a download or a stream.
+
+    Tokens and feed addresses are returned only by POST, so their length reveals nothing (BREACH).
+    For the rest, Django pads each body by a random length.
+    """
+
+    def process_response(
+        self, request: HttpRequest, response: HttpResponseBase
+    ) -> HttpResponseBase:
+        if request.method != "GET" or not isinstance(response, Response):
+            return response
+        if len(response.content) < MIN_COMPRESSED_BYTES:
+            return response
+        return super().process_response(request, response)

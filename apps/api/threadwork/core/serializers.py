@@ -1,5 +1,6 @@
 """Base serializers. Fields are declared in snake_case and are camelCase on the wire."""
 
+from functools import cache
 from typing import Any
 
 from drf_spectacular.utils import extend_schema_serializer
@@ -87,6 +88,20 @@ def validate_input(
     serializer_class: type[CamelCaseSerializer], data: object, *, partial: bool = False
 ) -> dict[str, Any]:
     """Return the `validated_data` of a body, query string or socket payload, or raise 422."""
-    serializer = serializer_class(data=data, partial=partial)
-    serializer.is_valid(raise_exception=True)
-    return dict(serializer.validated_data)
+    return dict(_get_shared_serializer(serializer_class, partial).run_validation(data))
+
+
+def serialize_output(serializer_class: type[CamelCaseSerializer], instance: object) -> Payload:
+    """Equals `serializer_class(instance).data`, without building the fields on each call."""
+    return _get_shared_serializer(serializer_class, False).to_representation(instance)
+
+
+@cache
+def _get_shared_serializer(
+    serializer_class: type[CamelCaseSerializer], partial: bool
+) -> CamelCaseSerializer:
+    """DRF copies every field for each instance, which takes longer than using them once.
+
+    All threads share the result, so a serializer must not store a request's values on `self`.
+    """
+    return serializer_class(partial=partial)

@@ -10,6 +10,7 @@ from threadwork.chat.serializers import MessageRowField
 from threadwork.core import limits
 from threadwork.core.fields import (
     ColorField,
+    CommaSeparatedIdsField,
     IdListField,
     LineField,
     PreviousLineField,
@@ -171,6 +172,7 @@ class SessionQuerySerializer(PageQuerySerializer):
     status = serializers.ChoiceField(SessionStatus.choices, required=False)
     type = serializers.ChoiceField(SessionType.choices, required=False, source="session_type")
     label_id = serializers.UUIDField(required=False)
+    ids = CommaSeparatedIdsField(max_count=limits.SESSION_IDS, required=False)
 
 
 class SessionSerializer(SessionFieldsSerializer):

@@ -37,6 +37,7 @@ def list_sessions(
     status: str | None = None,
     session_type: str | None = None,
     label_id: UUID | None = None,
+    ids: list[UUID] | None = None,
 ) -> SessionPage:
     filters = {
         "archived": archived,
@@ -47,6 +48,8 @@ def list_sessions(
     sessions = _list_summaries(user).filter(
         **{lookup: value for lookup, value in filters.items() if value is not None}
     )
+    if ids is not None:
+        sessions = sessions.filter(IsAnyOf("id", ids))
     page = paginate_queryset(sessions, ordering=["id"], limit=limit, cursor=cursor)
     summaries = _add_derived_fields(personalize_sessions(page.results, user.id))
     last_messages = [summary.last_message for summary in summaries if summary.last_message]

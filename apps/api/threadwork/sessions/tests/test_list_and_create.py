@@ -186,3 +186,13 @@ def test_statement_count_does_not_grow_with_the_sessions():
 
     assert len(large.json()["results"]) == 5
     assert_constant_statement_count(small.statements, large.statements)
+
+
+def test_ids_filter_lists_only_the_reachable_sessions_among_them():
+    user = UserFactory()
+    requested, _ = SessionFactory.create_batch(2, owner=user)
+    unreachable = SessionFactory()
+
+    page = create_client(user).get("/sessions", {"ids": f"{requested.id},{unreachable.id}"}).json()
+
+    assert [session["id"] for session in page["results"]] == [str(requested.id)]
