@@ -8468,6 +8468,10 @@ components:
       type: object
       description: A session as one user sees it.
       properties:
+        taskCount:
+          type: integer
+        completedTaskCount:
+          type: integer
         accountId:
           type: string
           format: uuid
@@ -8534,10 +8538,6 @@ components:
           allOf:
           - $ref: '#/components/schemas/Message'
           nullable: true
-        taskCount:
-          type: integer
-        completedTaskCount:
-          type: integer
       required:
       - accountId
       - archived
@@ -8563,6 +8563,17 @@ components:
       - unreadCount
       - unreadMentionSequences
       - updatedAt
+    SessionCounts:
+      type: object
+      description: A session's task counts at the `revision` of the event.
+      properties:
+        taskCount:
+          type: integer
+        completedTaskCount:
+          type: integer
+      required:
+      - completedTaskCount
+      - taskCount
     SessionCreateRequest:
       type: object
       properties:
@@ -8662,6 +8673,10 @@ components:
       type: object
       description: A session without its per-user fields.
       properties:
+        taskCount:
+          type: integer
+        completedTaskCount:
+          type: integer
         accountId:
           type: string
           format: uuid
@@ -8702,6 +8717,7 @@ components:
       required:
       - accountId
       - archived
+      - completedTaskCount
       - createdAt
       - description
       - directUserId
@@ -8710,6 +8726,7 @@ components:
       - ownerId
       - revision
       - status
+      - taskCount
       - type
       - updatedAt
     SessionHitPage:
@@ -8862,6 +8879,10 @@ components:
       type: object
       description: The session's own fields or its access changed.
       properties:
+        taskCount:
+          type: integer
+        completedTaskCount:
+          type: integer
         accountId:
           type: string
           format: uuid
@@ -8902,6 +8923,7 @@ components:
       required:
       - accountId
       - archived
+      - completedTaskCount
       - createdAt
       - description
       - directUserId
@@ -8910,6 +8932,7 @@ components:
       - revision
       - sessionId
       - status
+      - taskCount
       - type
       - updatedAt
     SignInCodeRequest:
@@ -9266,6 +9289,27 @@ components:
           nullable: true
       required:
       - title
+    TaskDeleteEvent:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        sessionId:
+          type: string
+          format: uuid
+        revision:
+          type: integer
+        kind:
+          $ref: '#/components/schemas/ItemKind'
+        sessionCounts:
+          $ref: '#/components/schemas/SessionCounts'
+      required:
+      - id
+      - kind
+      - revision
+      - sessionCounts
+      - sessionId
     TaskDuplicateRequest:
       type: object
       properties:
@@ -9329,6 +9373,146 @@ components:
       - blocked
       - completed
       type: string
+    TaskUpdateEvent:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        sessionId:
+          type: string
+          format: uuid
+        revision:
+          type: integer
+        sectionId:
+          type: string
+          format: uuid
+          nullable: true
+        title:
+          type: string
+        description:
+          type: string
+        assigneeId:
+          type: string
+          format: uuid
+          nullable: true
+        priority:
+          $ref: '#/components/schemas/Priority'
+        dueAt:
+          type: string
+          format: date-time
+          nullable: true
+        dueAllDay:
+          type: boolean
+        recurrence:
+          allOf:
+          - $ref: '#/components/schemas/Recurrence'
+          nullable: true
+        nextOccurrenceId:
+          type: string
+          format: uuid
+          nullable: true
+          description: The task that completing this one created.
+        status:
+          $ref: '#/components/schemas/TaskStatus'
+        color:
+          type: string
+        boardOrder:
+          type: number
+          format: double
+        needsApproval:
+          type: boolean
+        approverId:
+          type: string
+          format: uuid
+          nullable: true
+        approval:
+          $ref: '#/components/schemas/Approval'
+        approvalRequesterId:
+          type: string
+          format: uuid
+          nullable: true
+        approvalDeciderId:
+          type: string
+          format: uuid
+          nullable: true
+        approvalDecidedAt:
+          type: string
+          format: date-time
+          nullable: true
+        approvalReason:
+          type: string
+        contentVersion:
+          type: integer
+          description: Advances when the title, the description or an attachment changes.
+        creatorId:
+          type: string
+          format: uuid
+        messageId:
+          type: string
+          format: uuid
+        sourceMessageId:
+          type: string
+          format: uuid
+          nullable: true
+        replyCount:
+          type: integer
+          description: The undeleted messages that descend from the card, those of
+            files included.
+        attachmentCount:
+          type: integer
+        subtaskCount:
+          type: integer
+        doneSubtaskCount:
+          type: integer
+        completedAt:
+          type: string
+          format: date-time
+          nullable: true
+        statusBeforeCompletion:
+          allOf:
+          - $ref: '#/components/schemas/TaskStatus'
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+        sessionCounts:
+          $ref: '#/components/schemas/SessionCounts'
+      required:
+      - approval
+      - approvalDecidedAt
+      - approvalDeciderId
+      - approvalReason
+      - approvalRequesterId
+      - approverId
+      - assigneeId
+      - attachmentCount
+      - boardOrder
+      - color
+      - completedAt
+      - contentVersion
+      - createdAt
+      - creatorId
+      - description
+      - doneSubtaskCount
+      - dueAllDay
+      - dueAt
+      - id
+      - messageId
+      - needsApproval
+      - nextOccurrenceId
+      - priority
+      - recurrence
+      - replyCount
+      - revision
+      - sectionId
+      - sessionCounts
+      - sessionId
+      - sourceMessageId
+      - status
+      - statusBeforeCompletion
+      - subtaskCount
+      - title
     TaskValuesRequest:
       type: object
       properties:
@@ -9600,7 +9784,7 @@ x-socket-events:
     message:update:
       $ref: '#/components/schemas/Message'
     task:update:
-      $ref: '#/components/schemas/Task'
+      $ref: '#/components/schemas/TaskUpdateEvent'
     section:update:
       $ref: '#/components/schemas/Section'
     event:update:
@@ -9612,7 +9796,7 @@ x-socket-events:
     file:update:
       $ref: '#/components/schemas/FileItem'
     task:delete:
-      $ref: '#/components/schemas/Deletion'
+      $ref: '#/components/schemas/TaskDeleteEvent'
     section:delete:
       $ref: '#/components/schemas/Deletion'
     event:delete:

@@ -31,6 +31,7 @@ from threadwork.sessions.serializers import (
     SessionUpdateSerializer,
 )
 from threadwork.sharing.serializers import AccessRequestUpdateSerializer
+from threadwork.tasks.serializers import TaskDeleteEventSerializer, TaskUpdateEventSerializer
 from threadwork.trash.serializers import TrashUpdateSerializer
 
 SerializerClass = type[Serializer[Any]]
@@ -40,6 +41,8 @@ SERVER_EVENTS: dict[str, SerializerClass] = {
     **{f"{item_type.kind}:update": item_type.serializer for item_type in list_item_types()},
     # A deleted message stays as a placeholder, so its deletion is a `message:update`.
     **{f"{kind}:delete": DeletionSerializer for kind in ItemKind if kind != ItemKind.MESSAGE},
+    "task:update": TaskUpdateEventSerializer,
+    "task:delete": TaskDeleteEventSerializer,
     "session:update": SessionUpdateSerializer,
     "session:delete": SessionDeleteSerializer,
     "session:read": SessionReadSerializer,

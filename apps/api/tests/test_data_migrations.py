@@ -15,7 +15,8 @@ from testing.factories import (
 )
 from threadwork.accounts.models import User
 from threadwork.notifications.models import Notification
-from threadwork.sessions.models import AccessRequest, Level
+from threadwork.sessions.models import AccessRequest, Level, Session
+from threadwork.tasks.deletion import delete_task
 from threadwork.tasks.followers import list_follower_ids
 from threadwork.tasks.models import Task
 
@@ -128,3 +129,16 @@ def test_nested_replies_and_attachments_of_existing_tasks_are_counted():
 
     task.refresh_from_db()
     assert (task.reply_count, task.attachment_count) == (2, 1)
+
+
+def test_tasks_outside_the_trash_are_counted_for_their_session():
+    session = SessionFactory()
+    TaskFactory(session=session)
+    TaskFactory(session=session, status="completed")
+    delete_task(user=session.owner, task_id=TaskFactory(session=session, status="completed").id)
+    Session.objects.update(task_count=0, completed_task_count=0)
+
+    run_migration("sessions", "0012_count_tasks")
+
+    session.refresh_from_db()
+    assert (session.task_count, session.completed_task_count) == (2, 1)

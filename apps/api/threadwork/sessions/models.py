@@ -100,6 +100,9 @@ class Session(BaseModel):
     # The highest revision of an expired tombstone. A client below it cannot sync, and reloads.
     pruned_revision = models.PositiveIntegerField(default=0, db_default=0)
     last_sequence = models.PositiveIntegerField(default=0)
+    # Of the tasks outside the trash. `SessionWrite` keeps them current.
+    task_count = models.PositiveIntegerField(default=0, db_default=0)
+    completed_task_count = models.PositiveIntegerField(default=0, db_default=0)
     # The time of the last message, or of the last change to the session's own fields.
     updated_at = models.DateTimeField(default=timezone.now)
 

@@ -71,7 +71,14 @@ class LabelSerializer(CamelCaseSerializer):
     color = serializers.CharField()
 
 
-class SessionFieldsSerializer(CamelCaseSerializer):
+class SessionCountsSerializer(CamelCaseSerializer):
+    """A session's task counts at the `revision` of the event."""
+
+    task_count = serializers.IntegerField()
+    completed_task_count = serializers.IntegerField()
+
+
+class SessionFieldsSerializer(SessionCountsSerializer):
     """The fields of a session that `session:update` carries."""
 
     # A direct session comes from `sessions.direct_names`.
@@ -193,8 +200,6 @@ class SessionSerializer(SessionFieldsSerializer):
     read_sequence = serializers.IntegerField()
     read_version = serializers.IntegerField(help_text="Advances with each mark as unread.")
     last_message = MessageRowField(allow_null=True)
-    task_count = serializers.IntegerField()
-    completed_task_count = serializers.IntegerField()
 
 
 class SessionPageSerializer(PageSerializer):

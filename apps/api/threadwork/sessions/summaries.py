@@ -20,7 +20,6 @@ from threadwork.core.pagination import Page, paginate_queryset
 from threadwork.notifications.models import SessionPreference, get_notify_level
 from threadwork.sessions.direct_names import personalize_sessions
 from threadwork.sessions.models import Label, Session, SessionAccess
-from threadwork.tasks.models import Task, TaskStatus
 
 
 @dataclass(kw_only=True)
@@ -87,7 +86,6 @@ def _build_summary_queryset() -> QuerySet[Any]:
     mentions = UnreadMention.objects.filter(session=OuterRef("id"), user=viewer_id)
     mentions = mentions.order_by("-sequence")[: limits.UNREAD_MENTIONS]
     preferences = SessionPreference.objects.filter(session=OuterRef("id"), user=viewer_id)
-    tasks = Task.objects.filter(session=OuterRef("id")).values("status")
     labels = Label.objects.filter(session_labels__session=OuterRef("id")).order_by("name")
     label_json = JSONObject(id="id", account_id="account_id", name="name", color="color")
     return Session.objects.alias(viewer_id=F("access__user")).annotate(
@@ -98,8 +96,6 @@ def _build_summary_queryset() -> QuerySet[Any]:
         unread_count=SubqueryCount(unread.values("sequence")[: limits.UNREAD_COUNT]),
         unread_mention_sequences=ArraySubquery(mentions.values("sequence")),
         last_message_id=Subquery(messages.filter(sequence=OuterRef("last_sequence")).values("id")),
-        task_count=SubqueryCount(tasks),
-        completed_task_count=SubqueryCount(tasks.filter(status=TaskStatus.COMPLETED)),
         chosen_notify=Subquery(preferences.values("notify")),
         pinned=Exists(preferences.filter(pinned=True)),
         labels=ArraySubquery(labels.values(json=label_json)),

@@ -18,61 +18,28 @@ from django.db.models import QuerySet
 from threadwork.accounts.models import User
 from threadwork.activity.models import ActivityAction
 from threadwork.activity.recording import ActivityRecorder
-from threadwork.core.errors import ApplicationError, InvalidFieldError, NotFoundError
+from threadwork.core.errors import InvalidFieldError, NotFoundError
 from threadwork.core.expressions import IsAnyOf
 from threadwork.core.models import INSERT_BATCH_SIZE, WIDE_INSERT_BATCH_SIZE
-from threadwork.core.realtime import close_room, get_session_room, publish_event
-from threadwork.sessions.access import Item, get_levels, require_level, require_unarchived
-from threadwork.sessions.direct_names import personalize_sessions
+from threadwork.core.realtime import publish_event
+from threadwork.core.serializers import Payload
+from threadwork.sessions.access import Item
 from threadwork.sessions.items import get_item_type
+from threadwork.sessions.locked_sessions import LockedSession
 from threadwork.sessions.models import (
+    ItemKind,
     Level,
     MoveTombstone,
     Session,
-    SessionType,
     SyncedItem,
     Tombstone,
 )
-from threadwork.sessions.serializers import (
-    DeletionSerializer,
-    SessionDeleteSerializer,
-    SessionDeletionReason,
-    SessionUpdateSerializer,
-)
+from threadwork.sessions.serializers import DeletionSerializer, SessionCountsSerializer
 from threadwork.sessions.tombstones import Row, find_existing_by_id
 
 
-class SessionWrite:
-    """A locked session inside a transaction."""
-
-    def __init__(self, session: Session, actor_id: UUID | None) -> None:
-        self.session = session
-        self.actor_id = actor_id or session.owner_id
-        # Has no default, so that activity never names an owner who did nothing.
-        self._activity_actor_id = actor_id
-        # Read in a statement after the lock, so it includes a revocation that held the lock.
-        self.levels = get_levels(session.id)
-        self._initial_revision = session.revision
-        self._has_pending_session_update = False
-
-    def authorize_actor(self, user: User, level: Level, *, allow_archived: bool = False) -> None:
-        """Require `level` of `user`, and make `user` the actor of the writes that follow."""
-        require_level(self.levels.get(user.id), level)
-        if not allow_archived:
-            require_unarchived(self.session)
-        self.actor_id = self._activity_actor_id = user.id
-
-    def require_full_session(self) -> None:
-        if self.session.type != SessionType.FULL:
-            raise ApplicationError("This needs a Full session.", code="chat_session")
-
-    def require_user_levels(
-        self, field: str, user_ids: Iterable[UUID], level: Level = Level.READ
-    ) -> None:
-        """Reject the input `field` unless each of `user_ids` has `level`."""
-        if any(self.levels.get(user_id, 0) < level for user_id in user_ids):
-            access = "access to" if level == Level.READ else f"{level.label} access to"
-            raise InvalidFieldError(field, f"Choose people with {access} this session.")
+class SessionWrite(LockedSession):
+    """Writes the items of a locked session."""
 
     def get_related(self, field: str, model: type[Item], item_id: UUID) -> Item:
         """Load the item that the input `field` refers to. It must be in this session."""
@@ -94,7 +61,7 @@ class SessionWrite:
         with self._create_recorder().record_save(item):
             item.save()
         payload = get_item_type(item.item_kind).serializer(item).data
-        publish_event(event or f"{item.item_kind}:update", payload, user_ids=self.levels)
+        self._publish_item_event(event or f"{item.item_kind}:update", item, payload)
 
     def insert_items(self, items: Sequence[Item]) -> None:
         """Insert `items` of one kind. One is published, and several are a bulk write."""
@@ -152,7 +119,7 @@ class SessionWrite:
             id=item.id, session=self.session, kind=item.item_kind, revision=self._advance_revision()
         )
         payload = DeletionSerializer(tombstone).data
-        publish_event(f"{item.item_kind}:delete", payload, user_ids=self.levels)
+        self._publish_item_event(f"{item.item_kind}:delete", item, payload)
         return tombstone
 
     def update_items(self, items: QuerySet[Item], **fields: Any) -> None:
@@ -186,51 +153,11 @@ class SessionWrite:
         """For a deletion, restore or move. The methods that save record everything else."""
         self._create_recorder().record_actions(items, action, self.session.revision)
 
-    def reserve_bulk_revision(self) -> int:
-        """The revision for rows written with `bulk_create` or `bulk_update`."""
-        self.publish_session_update()
-        return self._advance_revision()
-
-    def publish_session_update(self) -> None:
-        """Publish one `session:update` as the last event of this write."""
-        self._has_pending_session_update = True
-
-    def refresh_access(self) -> dict[UUID, int]:
-        """Call after changing grants, memberships or the owner. Returns the previous levels."""
-        previous_levels, self.levels = self.levels, get_levels(self.session.id)
-        lost_user_ids = previous_levels.keys() - self.levels.keys()
-        if lost_user_ids:
-            self.publish_session_delete(lost_user_ids, SessionDeletionReason.ACCESS_LOST)
-        self.publish_session_update()
-        return previous_levels
-
-    def publish_session_delete(self, user_ids: Iterable[UUID], reason: str) -> None:
-        close_room(get_session_room(self.session.id))
-        payload = {"session_id": self.session.id, "reason": reason}
-        publish_event("session:delete", SessionDeleteSerializer(payload).data, user_ids=user_ids)
-
-    def flush_changes(self) -> None:
-        """Store the counters. The lock functions call this when their block ends."""
-        session = self.session
-        if self._has_pending_session_update:
-            self._advance_revision()
-            self._publish_session_fields()
-        if session.revision != self._initial_revision:
-            Session.with_trash.filter(id=session.id).update(
-                revision=session.revision,
-                last_sequence=session.last_sequence,
-                updated_at=session.updated_at,
-            )
-
-    def _publish_session_fields(self) -> None:
-        if not self.session.is_direct:
-            payload = SessionUpdateSerializer(self.session).data
-            publish_event("session:update", payload, user_ids=self.levels)
-            return
-        for user_id in self.levels:
-            [session] = personalize_sessions([self.session], user_id)
-            payload = SessionUpdateSerializer(session).data
-            publish_event("session:update", payload, user_ids=[user_id])
+    def _publish_item_event(self, event: str, item: SyncedItem, payload: Payload) -> None:
+        if item.item_kind == ItemKind.TASK:
+            self._count_tasks()
+            payload = {**payload, "sessionCounts": SessionCountsSerializer(self.session).data}
+        publish_event(event, payload, user_ids=self.levels)
 
     def _insert_in_bulk(self, items: Sequence[Item]) -> None:
         self._assign_bulk_revision(items)
@@ -256,10 +183,6 @@ class SessionWrite:
 
     def _create_recorder(self) -> ActivityRecorder:
         return ActivityRecorder(actor_id=self._activity_actor_id)
-
-    def _advance_revision(self) -> int:
-        self.session.revision += 1
-        return self.session.revision
 
 
 def select_for_write(sessions: QuerySet[Session]) -> QuerySet[Session]:

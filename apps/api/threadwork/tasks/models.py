@@ -103,7 +103,7 @@ class Task(TrashableItem):
         indexes = [
             *TrashableItem.Meta.indexes,
             models.Index(name="task_board", fields=["session", "status", "board_order"]),
-            # Lets the Session List count tasks without reading their rows.
+            # Lets a write count the tasks of its session without reading their rows.
             models.Index(
                 name="task_untrashed_status",
                 fields=["session", "status"],

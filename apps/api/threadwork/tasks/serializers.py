@@ -20,6 +20,7 @@ from threadwork.core.recurrence.serializers import RecurrenceSerializer
 from threadwork.core.rows import RowListField
 from threadwork.core.serializers import CamelCaseSerializer, PageSerializer
 from threadwork.sessions.items import SyncedItemSerializer
+from threadwork.sessions.serializers import DeletionSerializer, SessionCountsSerializer
 from threadwork.tasks.models import Approval, Priority, TaskStatus
 
 TASK_PAGE_SIZE = 2000
@@ -77,6 +78,14 @@ class TaskSerializer(SyncedItemSerializer):
     completed_at = TimestampField(allow_null=True)
     status_before_completion = serializers.ChoiceField(TaskStatus.choices, allow_null=True)
     created_at = TimestampField()
+
+
+class TaskUpdateEventSerializer(TaskSerializer):
+    session_counts = SessionCountsSerializer()
+
+
+class TaskDeleteEventSerializer(DeletionSerializer):
+    session_counts = SessionCountsSerializer()
 
 
 class SectionPageSerializer(PageSerializer):
