@@ -42,7 +42,7 @@ def load_feed_content(user: User) -> FeedContent:
     events = (
         Event.objects.alias(final_end=final_end)
         .filter(is_reachable, Q(final_end=None) | Q(final_end__gt=oldest_end))
-        .defer("notes")
+        .defer("notes", "search_text", "created_at", "creator", "message")
         .annotate(excerpt=Left("notes", _EXCERPT_LENGTH))
         .order_by(event_distance, "id")
     )

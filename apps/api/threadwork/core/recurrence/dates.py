@@ -8,6 +8,7 @@ from calendar import isleap, monthrange
 from collections.abc import Iterator
 from dataclasses import replace
 from datetime import MAXYEAR, date, timedelta
+from functools import lru_cache
 
 from dateutil import rrule
 
@@ -24,12 +25,11 @@ def iterate_dates(rule: Rule, *, start: date, first: date, last: date) -> Iterat
     """
     first = max(first, start)
     explicit_rule = _add_implied_days(rule, start)
-    offsets_by_layout: dict[tuple[int, ...], list[timedelta]] = {}
+    offsets_by_layout: dict[tuple[int, ...], tuple[timedelta, ...]] = {}
     for period_start in _iterate_period_starts(rule, first, last):
         layout = _get_layout(rule, period_start)
         if layout not in offsets_by_layout:
-            days = _expand_period(explicit_rule, period_start)
-            offsets_by_layout[layout] = [day - period_start for day in days]
+            offsets_by_layout[layout] = _list_day_offsets(explicit_rule, period_start)
         for offset in offsets_by_layout[layout]:
             day = period_start + offset
             if first <= day <= last and _count_periods(rule, start, day) % rule.interval == 0:
@@ -68,7 +68,9 @@ def _get_layout(rule: Rule, period_start: date) -> tuple[int, ...]:
     return monthrange(year, period_start.month)
 
 
-def _expand_period(rule: Rule, period_start: date) -> Iterator[date]:
+# Cached because most series have one of a few rules, and most requests ask for the same months.
+@lru_cache(maxsize=1024)
+def _list_day_offsets(rule: Rule, period_start: date) -> tuple[timedelta, ...]:
     # The BY parts of a daily or weekly rule select the same days of a month as a monthly rule's.
     midnights = rrule.rrule(
         rrule.YEARLY if rule.frequency == Frequency.YEARLY else rrule.MONTHLY,
@@ -82,7 +84,7 @@ def _expand_period(rule: Rule, period_start: date) -> Iterator[date]:
         byweekday=[rrule.weekday(day.index, day.ordinal) for day in rule.weekdays] or None,
         bysetpos=rule.set_positions or None,
     )
-    return (midnight.date() for midnight in midnights)
+    return tuple(midnight.date() - period_start for midnight in midnights)
 
 
 def _count_periods(rule: Rule, start: date, day: date) -> int:
