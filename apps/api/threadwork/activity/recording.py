@@ -1,9 +1,9 @@
 """Writes activity by comparing rows before and after a write.
 
-`SessionWrite` wraps every save and bulk update in `record_changes`, so no service calls it.
+`SessionWrite` wraps every save and bulk update in a recorder, so no service calls one.
 """
 
-from collections.abc import Collection, Iterable, Iterator
+from collections.abc import Callable, Iterable, Iterator, Mapping, Sequence
 from contextlib import contextmanager
 from dataclasses import dataclass
 from typing import Any
@@ -15,17 +15,21 @@ from threadwork.activity.models import ActivityAction, ActivityEntry, ActivityFi
 from threadwork.activity.serializers import ActivityValuesSerializer
 from threadwork.core.expressions import IsAnyOf
 from threadwork.core.models import INSERT_BATCH_SIZE
+from threadwork.core.serializers import Payload
 from threadwork.sessions.models import ItemKind, SyncedItem
+from threadwork.tasks.models import Section
+
+ColumnsByField = dict[str, tuple[str, ...]]
+RowsById = Mapping[UUID, Mapping[str, Any]]
 
 # For each kind that has activity, the columns of each field. One save's entries have this order.
-TRACKED_FIELDS: dict[str, dict[str, tuple[str, ...]]] = {
+TRACKED_FIELDS: dict[str, ColumnsByField] = {
     ItemKind.TASK: {
         ActivityField.TITLE: ("title",),
         ActivityField.DESCRIPTION: ("description",),
         ActivityField.SCHEDULE: ("due_at", "due_all_day"),
         ActivityField.RECURRENCE: ("recurrence",),
-        # The name is copied, because the entry outlives a deleted section.
-        ActivityField.SECTION: ("section_id", "section__name"),
+        ActivityField.SECTION: ("section_id",),
         ActivityField.ASSIGNEE: ("assignee_id",),
         ActivityField.PRIORITY: ("priority",),
         ActivityField.COLOR: ("color",),
@@ -69,67 +73,97 @@ class ActivityRecorder:
         ActivityEntry.objects.bulk_create(entries, batch_size=INSERT_BATCH_SIZE)
 
     @contextmanager
-    def record_save(self, item: SyncedItem) -> Iterator[None]:
-        """Record the creation of `item` inside the block, or else its changes."""
-        if item.item_kind not in TRACKED_FIELDS:
+    def record_saves(self, items: Sequence[SyncedItem]) -> Iterator[None]:
+        """Record the creation or the changes of `items` of one kind, which the block saves."""
+        kind = items[0].item_kind
+        if kind not in TRACKED_FIELDS:
             yield
             return
-        with self.record_changes(type(item)._default_manager.filter(id=item.id)) as existing_ids:
-            yield
-        if not existing_ids:
-            self.record_actions([item], ActivityAction.CREATED, item.revision)
+        fields = TRACKED_FIELDS[kind]
+        stored_items = type(items[0])._base_manager.filter(IsAnyOf("id", [row.id for row in items]))
+        old_rows = _load_rows(stored_items, fields)
+        yield
+        new_rows = {
+            item.id: {column: getattr(item, column) for column in old_rows.get(item.id, ())}
+            for item in items
+        }
+        self._record_differences(kind, fields, old_rows, new_rows)
+        created_items = [item for item in items if item.id not in old_rows]
+        self.record_actions(created_items, ActivityAction.CREATED, items[0].revision)
 
     @contextmanager
-    def record_changes(self, items: QuerySet[Any]) -> Iterator[Collection[UUID]]:
-        """Record what the block changes in `items`, with bulk statements. Yields their ids."""
-        kind = items.model.item_kind
-        old_rows = _load_tracked_values(items) if kind in TRACKED_FIELDS else {}
-        yield old_rows.keys()
+    def record_update(self, items: QuerySet[Any], field_names: Iterable[str]) -> Iterator[None]:
+        """Record the changes of the block, which updates `field_names` of `items` in bulk."""
+        model = items.model
+        updated_columns = {model._meta.get_field(name).attname for name in field_names}
+        fields = {
+            field: columns
+            for field, columns in TRACKED_FIELDS.get(model.item_kind, {}).items()
+            if updated_columns.intersection(columns)
+        }
+        old_rows = _load_rows(items, fields) if fields else {}
+        yield
         if old_rows:
             # By id, because the changed rows may no longer match the filter of `items`.
-            changed_items = items.model._base_manager.filter(IsAnyOf("id", old_rows))
-            entries = self._build_change_entries(
-                kind, old_rows, _load_tracked_values(changed_items)
-            )
-            ActivityEntry.objects.bulk_create(entries, batch_size=INSERT_BATCH_SIZE)
+            new_rows = _load_rows(model._base_manager.filter(IsAnyOf("id", old_rows)), fields)
+            self._record_differences(model.item_kind, fields, old_rows, new_rows)
 
-    def _build_change_entries(
-        self, kind: str, old_rows: dict[UUID, Any], new_rows: dict[UUID, Any]
-    ) -> Iterator[ActivityEntry]:
-        serializer = ActivityValuesSerializer()
-        # The rows of a bulk update have few distinct values. By `repr`, as some are unhashable.
-        payloads: dict[str, Any] = {}
-
-        def serialize_values(columns: tuple[str, ...], values: tuple[Any, ...]) -> Any:
-            key = repr((columns, values))
-            if key not in payloads:
-                payloads[key] = serializer.to_representation(
-                    dict(zip(columns, values, strict=True))
-                )
-            return payloads[key]
-
+    def _record_differences(
+        self, kind: str, fields: ColumnsByField, old_rows: RowsById, new_rows: RowsById
+    ) -> None:
+        serialize_values = _create_values_serializer()
+        entries = []
         for item_id, old_row in old_rows.items():
             new_row = new_rows[item_id]
-            for field, columns in TRACKED_FIELDS[kind].items():
-                before = tuple(map(old_row.get, columns))
-                after = tuple(map(new_row.get, columns))
+            for field, columns in fields.items():
+                before = {column: old_row[column] for column in columns}
+                after = {column: new_row[column] for column in columns}
                 if before != after:
-                    yield self._build_entry(
+                    entry = self._build_entry(
                         kind,
                         item_id,
                         session_id=new_row["session_id"],
                         revision=new_row["revision"],
                         action=ActivityAction.CHANGED,
                         field=field,
-                        before=serialize_values(columns, before),
-                        after=serialize_values(columns, after),
+                        before=serialize_values(before),
+                        after=serialize_values(after),
                     )
+                    entries.append(entry)
+        _add_section_names(entries)
+        ActivityEntry.objects.bulk_create(entries, batch_size=INSERT_BATCH_SIZE)
 
     def _build_entry(self, kind: str, item_id: UUID, **fields: Any) -> ActivityEntry:
         return ActivityEntry(actor_id=self.actor_id, **{f"{kind}_id": item_id}, **fields)
 
 
-def _load_tracked_values(items: QuerySet[Any]) -> dict[UUID, Any]:
-    fields = TRACKED_FIELDS[items.model.item_kind]
+def _load_rows(items: QuerySet[Any], fields: ColumnsByField) -> RowsById:
     columns = [column for field_columns in fields.values() for column in field_columns]
     return {row["id"]: row for row in items.values("id", "session_id", "revision", *columns)}
+
+
+def _create_values_serializer() -> Callable[[dict[str, Any]], Payload]:
+    """The rows of a bulk update have few distinct values, and each is serialized once."""
+    serializer = ActivityValuesSerializer()
+    # By `repr`, as some values are unhashable.
+    payloads: dict[str, Payload] = {}
+
+    def serialize_values(values: dict[str, Any]) -> Payload:
+        key = repr(values)
+        if key not in payloads:
+            payloads[key] = serializer.to_representation(values)
+        return payloads[key]
+
+    return serialize_values
+
+
+def _add_section_names(entries: Iterable[ActivityEntry]) -> None:
+    """The name is copied, because the entry outlives a deleted section."""
+    section_entries = [entry for entry in entries if entry.field == ActivityField.SECTION]
+    if not section_entries:
+        return
+    payloads: list[Any] = [row for entry in section_entries for row in (entry.before, entry.after)]
+    sections = Section.objects.filter(id__in={payload["sectionId"] for payload in payloads})
+    names = {str(section.id): section.name for section in sections}
+    for payload in payloads:
+        payload["sectionName"] = names.get(payload["sectionId"])

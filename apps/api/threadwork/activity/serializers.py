@@ -12,7 +12,7 @@ class ActivityValuesSerializer(FieldValuesSerializer):
     """The values of one field of a task or event. The other keys are absent."""
 
     section_id = serializers.UUIDField(required=False, allow_null=True)
-    section_name = serializers.CharField(required=False, allow_null=True, source="section__name")
+    section_name = serializers.CharField(required=False, allow_null=True)
     assignee_id = serializers.UUIDField(required=False, allow_null=True)
     priority = serializers.ChoiceField(Priority.choices, required=False)
     color = serializers.CharField(required=False)

@@ -23,7 +23,7 @@ class Checklist(TrashableItem):
         Message, models.DO_NOTHING, related_name="+", db_constraint=False
     )
 
-    # Set by a write, which has the items in memory before they can be queried.
+    # Set by a page, and by a write, which has the items in memory before they can be queried.
     loaded_items: list["ChecklistItem"] | None = None
 
     class Meta(TrashableItem.Meta):

@@ -1,8 +1,9 @@
 from uuid import UUID
 
 from threadwork.accounts.models import User
-from threadwork.checklists.models import Checklist
+from threadwork.checklists.models import Checklist, ChecklistItem
 from threadwork.checklists.subtasks import list_subtask_checklists
+from threadwork.core.expressions import IsAnyOf
 from threadwork.core.pagination import Page, paginate_queryset
 from threadwork.sessions.access import get_item, require_access
 from threadwork.tasks.models import Task
@@ -13,13 +14,24 @@ def list_checklists(
 ) -> Page[Checklist]:
     """List a session's checklists with their items, newest first."""
     require_access(user, session_id)
-    checklists = Checklist.objects.filter(session=session_id).prefetch_related("items")
-    return paginate_queryset(
+    checklists = Checklist.objects.filter(session=session_id)
+    page = paginate_queryset(
         checklists, ordering=["-created_at", "-id"], limit=limit, cursor=cursor
     )
+    _load_items(page.results)
+    return page
 
 
 def list_subtasks(*, user: User, task_id: UUID) -> Page[Checklist]:
     """The task's one checklist, or none if it never had a subtask."""
     task = get_item(user, Task.objects.all(), task_id)
     return Page(list(list_subtask_checklists([task])))
+
+
+def _load_items(checklists: list[Checklist]) -> None:
+    """`prefetch_related` would build a queryset for each checklist, which takes most of a page."""
+    items_by_id: dict[UUID, list[ChecklistItem]] = {checklist.id: [] for checklist in checklists}
+    for item in ChecklistItem.with_trash.filter(IsAnyOf("checklist", items_by_id)):
+        items_by_id[item.checklist_id].append(item)
+    for checklist in checklists:
+        checklist.loaded_items = items_by_id[checklist.id]

@@ -2,6 +2,7 @@ from collections.abc import Collection, Iterable, Mapping
 from typing import Any
 from uuid import UUID
 
+from django.contrib.postgres.fields import ArrayField
 from django.db.models import (
     BooleanField,
     Field,
@@ -10,6 +11,7 @@ from django.db.models import (
     JSONField,
     Subquery,
     TextField,
+    UUIDField,
     Value,
 )
 from django.db.models.functions import Cast
@@ -54,6 +56,16 @@ class IsAnyPairOf(Func):
             arg_joiner="::uuid[], ",
         )
         super().__init__(Func(first_column, second_column, function="ROW"), arrays)
+
+
+class IdArray(Func):
+    """`ids` for an array lookup such as `__overlap`, which compiles each element of a list."""
+
+    template = "%(expressions)s::uuid[]"
+    output_field = ArrayField(UUIDField())
+
+    def __init__(self, ids: Iterable[UUID]) -> None:
+        super().__init__(_build_array_literal(ids))
 
 
 class ValueById(Cast):

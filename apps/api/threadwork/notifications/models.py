@@ -199,7 +199,7 @@ class Device(models.Model):
         return {kind: self.prefs.get(kind, True) for kind in NotificationKind.values}
 
     def allows_push(self, kind: str) -> bool:
-        return self.push_enabled and self.prefs_by_kind[kind]
+        return self.push_enabled and self.prefs.get(kind, True)
 
     def is_quiet_time(self) -> bool:
         return self.find_quiet_end(timezone.now()) is not None

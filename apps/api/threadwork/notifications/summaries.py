@@ -7,7 +7,7 @@ from uuid import UUID, uuid4
 
 from django.db.models import Q, QuerySet
 
-from threadwork.core.expressions import IsAnyOf
+from threadwork.core.expressions import IdArray, IsAnyOf
 from threadwork.core.models import INSERT_BATCH_SIZE
 from threadwork.notifications.delivery import find_muted_keys, save_notifications, set_suspended
 from threadwork.notifications.models import Notification, RefKind
@@ -37,7 +37,7 @@ def save_summaries(candidates: Sequence[Notification]) -> set[UUID]:
 
 def list_task_notifications(task_ids: Collection[UUID]) -> QuerySet[Notification]:
     """The notifications of any of `task_ids`, and the summaries that include one."""
-    includes_task = Q(IsAnyOf("ref_id", task_ids)) | Q(summary_ids__overlap=list(task_ids))
+    includes_task = Q(IsAnyOf("ref_id", task_ids)) | Q(summary_ids__overlap=IdArray(task_ids))
     return Notification.objects.filter(includes_task, ref_kind=RefKind.TASK)
 
 
@@ -74,7 +74,7 @@ def set_tasks_suspended(task_ids: Collection[UUID], *, is_suspended: bool) -> No
     """`set_suspended` for the notifications of `task_ids`. A summary keeps its other tasks."""
     entries = list_task_notifications(task_ids)
     summaries = entries.filter(read=False, is_suspended=not is_suspended, summary_ids__isnull=False)
-    _split_summaries(summaries.exclude(summary_ids__contained_by=list(task_ids)), set(task_ids))
+    _split_summaries(summaries.exclude(summary_ids__contained_by=IdArray(task_ids)), set(task_ids))
     set_suspended(entries, is_suspended=is_suspended)
 
 

@@ -46,7 +46,7 @@ class SessionBatch:
         session_ids = items.values_list("session_id", flat=True).distinct()
         revisions = {session_id: self.reserve_revision(session_id) for session_id in session_ids}
         if revisions:
-            with ActivityRecorder(actor_id=self.actor_id).record_changes(items):
+            with ActivityRecorder(actor_id=self.actor_id).record_update(items, fields):
                 items.update(revision=ValueById("session", revisions, IntegerField()), **fields)
 
     def reserve_revision(self, session_id: UUID) -> int:

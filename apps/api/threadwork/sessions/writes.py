@@ -58,7 +58,7 @@ class SessionWrite(LockedSession):
         """Insert or update `item`, and publish it as `event`, by default `<kind>:update`."""
         item.session = self.session
         item.revision = self._advance_revision()
-        with self._create_recorder().record_save(item):
+        with self._create_recorder().record_saves([item]):
             item.save()
         payload = get_item_type(item.item_kind).serializer(item).data
         self._publish_item_event(event or f"{item.item_kind}:update", item, payload)
@@ -75,9 +75,7 @@ class SessionWrite(LockedSession):
         if len(items) == 1:
             self.save_item(items[0])
         elif items:
-            item_ids = [item.id for item in items]
-            stored_items = type(items[0])._base_manager.filter(IsAnyOf("id", item_ids))
-            with self._create_recorder().record_changes(stored_items):
+            with self._create_recorder().record_saves(items):
                 self._upsert_items(items)
 
     def save_moved_items(self, items: Sequence[Item]) -> None:
@@ -126,7 +124,7 @@ class SessionWrite(LockedSession):
         """Bulk update under one unpublished revision; clients detect the gap and sync."""
         revision = self.session.revision + 1
         items = items.filter(session=self.session)
-        with self._create_recorder().record_changes(items):
+        with self._create_recorder().record_update(items, fields):
             if items.update(revision=revision, **fields):
                 self.reserve_bulk_revision()
 

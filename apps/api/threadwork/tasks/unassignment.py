@@ -63,6 +63,8 @@ def _clear_assignees(write: SessionWrite | SessionBatch, tasks: QuerySet[Task]) 
 
 
 def _replace_approvers(write: SessionWrite | SessionBatch, tasks: QuerySet[Task]) -> None:
+    if not tasks.exists():
+        return
     _reset_for_new_approver(write, tasks)
     reassigned_ids = list(tasks.exclude(approver=F("session__owner")).values_list("id", flat=True))
     owner_id = Session.objects.filter(id=OuterRef("session_id")).values("owner")
