@@ -47,6 +47,7 @@ from threadwork.transfers.exporting.task_csv import write_task_csv
 logger = logging.getLogger(__name__)
 
 FORMAT_VERSION = 1
+FASTEST_COMPRESSION = 1
 FILES_DIRECTORY = PurePosixPath("files")
 
 
@@ -108,7 +109,7 @@ class ArchiveWriter:
         self._user = user
         self._content = content
         self._session_names = session_names
-        self._zip = ZipStream(compress_type=ZIP_DEFLATED)
+        self._zip = ZipStream(compress_type=ZIP_DEFLATED, compress_level=FASTEST_COMPRESSION)
         self._allocator = PathAllocator()
         # None for a file whose bytes are not in the storage.
         self._file_paths: dict[UUID, str | None] = {}

@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from typing import Any
 from uuid import UUID
 
-from django.db.models import Case, Q, QuerySet, Value, When
+from django.db.models import Case, OuterRef, Q, QuerySet, Subquery, Value, When
 
 from threadwork.accounts.models import User
 from threadwork.chat.models import Message, MessageKind
@@ -43,8 +43,9 @@ def select_session_content(session: Session) -> Content:
     # A card repeats the name of its item, and can keep it until the item's deletion job has run.
     is_shown = Q(kind__in=[MessageKind.TEXT, MessageKind.SYSTEM])
     for card_type in list_card_types():
-        item_ids = card_type.get_queryset().filter(session=session).values("id")
-        is_shown |= Q(kind=card_type.card_kind, ref_id__in=item_ids)
+        # A lookup per card. For IN or EXISTS, PostgreSQL reads all the items again in each batch.
+        item = card_type.get_queryset().filter(id=OuterRef("ref_id"), session=session)
+        is_shown |= Q(kind=card_type.card_kind, ref_id=Subquery(item.values("id")))
     return Content(
         messages=Message.objects.filter(
             is_shown, session=session, deleted=False, sequence__lte=session.last_sequence

@@ -6,6 +6,8 @@ from itertools import chain, pairwise
 from typing import Any
 
 from django.template.loader import render_to_string
+from django.utils.html import format_html, format_html_join
+from django.utils.safestring import SafeString
 
 from threadwork.transfers.exporting.entries import Entry, EntryReader, format_range
 
@@ -43,6 +45,23 @@ def _format_page_label(chapter: Chapter, entries: list[Entry]) -> str:
     return format_range(entries[0].index_label, entries[-1].index_label)
 
 
+def _format_article(entry: Entry) -> SafeString:
+    """Not a loop in the template, which would take half the time of a long chat's archive."""
+    html = format_html("<article><b>{}</b> <small>{}</small>\n", entry.title, entry.details)
+    if entry.quote:
+        html += format_html("<blockquote>{}</blockquote>\n", entry.quote)
+    if entry.text:
+        html += format_html("<p>{}</p>\n", entry.text)
+    if entry.file_url:
+        html += format_html('<p><a href="../{}">{}</a></p>\n', entry.file_url, entry.file_name)
+    if entry.items:
+        rows = (("☑" if done else "☐", text) for text, done in entry.items)
+        html += format_html(
+            "<ul>{}</ul>\n", format_html_join("", "<li>{} <bdi>{}</bdi></li>", rows)
+        )
+    return html + SafeString("</article>")
+
+
 def _render_chapter(
     chapter: Chapter, batches: Iterator[list[Entry]], context: dict[str, Any]
 ) -> Iterator[tuple[str, str]]:
@@ -56,7 +75,7 @@ def _render_chapter(
         page = {
             "chapter_title": chapter.title,
             "number": number,
-            "entries": entries,
+            "articles": SafeString("".join(map(_format_article, entries))),
             "previous_url": get_file_name(number - 1) if number > 1 else "",
             "next_url": get_file_name(number + 1) if next_entries else "",
         }

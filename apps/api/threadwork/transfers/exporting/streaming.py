@@ -19,7 +19,8 @@ from threadwork.core.connections import release_connection
 from threadwork.core.errors import ServerBusyError, ThrottledError
 from threadwork.core.throttling import enforce_rate_limit
 
-MIN_CHUNK_BYTES = 65_536
+# Each chunk costs a permission check and a switch of threads.
+MIN_CHUNK_BYTES = 1_048_576
 
 # Writing takes the processor, so a second thread would only slow the other requests.
 _executor = ThreadPoolExecutor(1, "export")
