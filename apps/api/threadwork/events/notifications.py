@@ -67,7 +67,8 @@ def withdraw_outdated(event: Event) -> None:
     outdated_ids = [
         entry.id for entry in entries if entry.ref_id and is_outdated(entry, rows[entry.ref_id])
     ]
-    withdraw_notifications(Notification.objects.filter(IsAnyOf("id", outdated_ids)))
+    if outdated_ids:
+        withdraw_notifications(Notification.objects.filter(IsAnyOf("id", outdated_ids)))
     # The remaining entries show the event's new title, time and location.
     publish_feed_update(user_ids={entry.user_id for entry in entries})
 

@@ -7,7 +7,7 @@ from django.db import transaction
 
 from threadwork.accounts.locks import lock_user
 from threadwork.accounts.models import User
-from threadwork.core.expressions import IsAnyPairOf
+from threadwork.core.expressions import IsAnyOf, IsAnyPairOf
 from threadwork.sessions.access import get_item
 from threadwork.sessions.models import Level
 from threadwork.sessions.writes import lock_item
@@ -22,8 +22,10 @@ def list_follower_ids(tasks: Collection[Task]) -> set[UUID]:
 
 def list_follower_keys(tasks: Collection[Task]) -> list[tuple[UUID, UUID]]:
     """`list_follower_ids` as pairs of task id and user id, in the order of `tasks`."""
+    if not tasks:
+        return []
     states = {task.id: dict.fromkeys(_list_role_holder_ids(task), True) for task in tasks}
-    for row in FollowState.objects.filter(task__in=tasks):
+    for row in FollowState.objects.filter(IsAnyOf("task", states)):
         states[row.task_id][row.user_id] = row.is_following
     return [
         (task_id, user_id)

@@ -8,6 +8,7 @@ import re
 from dataclasses import dataclass
 from datetime import UTC, date, datetime
 from enum import StrEnum
+from functools import lru_cache
 
 from threadwork.core import limits
 
@@ -52,6 +53,7 @@ class Rule:
     until: date | datetime | None = None
 
 
+@lru_cache(maxsize=1024)
 def parse_rule(text: str) -> Rule:
     """Ignores case, whitespace and an "RRULE:" prefix. Raises InvalidRuleError."""
     parts = _split_parts(text)
