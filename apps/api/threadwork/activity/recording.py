@@ -15,7 +15,7 @@ from threadwork.activity.models import ActivityAction, ActivityEntry, ActivityFi
 from threadwork.activity.serializers import ActivityValuesSerializer
 from threadwork.core.expressions import IsAnyOf
 from threadwork.core.models import INSERT_BATCH_SIZE
-from threadwork.core.serializers import Payload
+from threadwork.core.serializers import Payload, serialize_output
 from threadwork.sessions.models import ItemKind, SyncedItem
 from threadwork.tasks.models import Section
 
@@ -144,14 +144,13 @@ def _load_rows(items: QuerySet[Any], fields: ColumnsByField) -> RowsById:
 
 def _create_values_serializer() -> Callable[[dict[str, Any]], Payload]:
     """The rows of a bulk update have few distinct values, and each is serialized once."""
-    serializer = ActivityValuesSerializer()
     # By `repr`, as some values are unhashable.
     payloads: dict[str, Payload] = {}
 
     def serialize_values(values: dict[str, Any]) -> Payload:
         key = repr(values)
         if key not in payloads:
-            payloads[key] = serializer.to_representation(values)
+            payloads[key] = serialize_output(ActivityValuesSerializer, values)
         return payloads[key]
 
     return serialize_values

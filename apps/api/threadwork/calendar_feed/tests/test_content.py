@@ -228,3 +228,12 @@ def test_statement_count_is_constant():
 
     assert large.text.count("BEGIN:VEVENT") == 6
     assert_constant_statement_count(small.statements, large.statements)
+
+
+def test_second_fetch_shows_the_new_name_of_a_session():
+    event = EventFactory(session__name="Old name", start_at=NOW, end_at=NOW + DAY)
+    fetch_feed(event.session.owner)
+
+    Session.objects.update(name="New name")
+
+    assert any("New name" in line for line in list_lines(event.session.owner))
