@@ -29,7 +29,7 @@ def iterate_dates(rule: Rule, *, start: date, first: date, last: date) -> Iterat
     for period_start in _iterate_period_starts(rule, first, last):
         layout = _get_layout(rule, period_start)
         if layout not in offsets_by_layout:
-            offsets_by_layout[layout] = _list_day_offsets(explicit_rule, period_start)
+            offsets_by_layout[layout] = _expand_period(explicit_rule, period_start)
         for offset in offsets_by_layout[layout]:
             day = period_start + offset
             if first <= day <= last and _count_periods(rule, start, day) % rule.interval == 0:
@@ -70,7 +70,8 @@ def _get_layout(rule: Rule, period_start: date) -> tuple[int, ...]:
 
 # Cached because most series have one of a few rules, and most requests ask for the same months.
 @lru_cache(maxsize=1024)
-def _list_day_offsets(rule: Rule, period_start: date) -> tuple[timedelta, ...]:
+def _expand_period(rule: Rule, period_start: date) -> tuple[timedelta, ...]:
+    """The days that `rule` matches in a month or year, as offsets from `period_start`."""
     # The BY parts of a daily or weekly rule select the same days of a month as a monthly rule's.
     midnights = rrule.rrule(
         rrule.YEARLY if rule.frequency == Frequency.YEARLY else rrule.MONTHLY,
