@@ -9,6 +9,7 @@ from threadwork.accounts.serializers import UserSerializer
 from threadwork.accounts.services import publish_account_update, set_personal_account_name
 from threadwork.core.errors import InvalidFieldError
 from threadwork.core.realtime import publish_event
+from threadwork.core.serializers import serialize_output
 from threadwork.search.name_changes import record_name_change
 from threadwork.sessions.access import list_reachable_session_ids
 from threadwork.sessions.models import SessionAccess
@@ -45,4 +46,4 @@ def publish_user_update(user: User) -> None:
     access = SessionAccess.objects.filter(session__in=list(list_reachable_session_ids(user)))
     members = list_co_members(user).values_list("user_id", flat=True)
     user_ids = members.union(access.values_list("user_id", flat=True))
-    publish_event("user:update", UserSerializer(user).data, user_ids=user_ids)
+    publish_event("user:update", serialize_output(UserSerializer, user), user_ids=user_ids)

@@ -6,6 +6,7 @@ from threadwork.accounts.models import Account, AccountMember, Role, User
 from threadwork.accounts.serializers import AccountUpdateSerializer
 from threadwork.core import limits
 from threadwork.core.realtime import publish_event
+from threadwork.core.serializers import serialize_output
 
 UNNAMED_ACCOUNT = "My account"
 PERSONAL_ACCOUNT_SUFFIX = "'s account"
@@ -36,5 +37,5 @@ def publish_account_update(account_id: UUID, *, user_ids: list[UUID] | None = No
     if user_ids is None:
         members = AccountMember.objects.filter(account_id=account_id)
         user_ids = list(members.values_list("user_id", flat=True))
-    payload = AccountUpdateSerializer({"account_id": account_id}).data
+    payload = serialize_output(AccountUpdateSerializer, {"account_id": account_id})
     publish_event("account:update", payload, user_ids=user_ids)

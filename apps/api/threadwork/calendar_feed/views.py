@@ -18,6 +18,7 @@ from threadwork.calendar_feed.services import (
     record_fetch,
 )
 from threadwork.core.connections import release_connection
+from threadwork.core.serializers import serialize_output
 from threadwork.core.throttling import enforce_rate_limit
 from threadwork.core.views import PublicView
 
@@ -25,13 +26,15 @@ from threadwork.core.views import PublicView
 class MyCalendarFeedView(SignedInView):
     @extend_schema(operation_id="get_calendar_feed", responses=CalendarFeedStatusSerializer)
     def get(self, request: Request) -> Response:
-        return Response(CalendarFeedStatusSerializer(get_feed_status(user=self.user)).data)
+        return Response(
+            serialize_output(CalendarFeedStatusSerializer, get_feed_status(user=self.user))
+        )
 
     @extend_schema(
         operation_id="create_calendar_feed", request=None, responses=NewCalendarFeedSerializer
     )
     def post(self, request: Request) -> Response:
-        return Response(NewCalendarFeedSerializer(create_feed(user=self.user)).data)
+        return Response(serialize_output(NewCalendarFeedSerializer, create_feed(user=self.user)))
 
     @extend_schema(operation_id="delete_calendar_feed", responses={204: None})
     def delete(self, request: Request) -> Response:

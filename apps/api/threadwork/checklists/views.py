@@ -24,7 +24,7 @@ from threadwork.checklists.services import (
     update_subtasks,
 )
 from threadwork.core.pagination import PageQuerySerializer
-from threadwork.core.serializers import validate_input
+from threadwork.core.serializers import serialize_output, validate_input
 from threadwork.sessions.access import get_item
 from threadwork.sessions.serializers import DeletionSerializer
 
@@ -40,7 +40,7 @@ class ChecklistViewSet(SignedInViewSet):
     def list(self, request: Request, session_id: UUID) -> Response:
         query = validate_input(PageQuerySerializer, request.query_params)
         page = list_checklists(user=self.user, session_id=session_id, **query)
-        return Response(ChecklistPageSerializer(page).data)
+        return Response(serialize_output(ChecklistPageSerializer, page))
 
     @extend_schema(
         operation_id="create_checklist",
@@ -50,12 +50,12 @@ class ChecklistViewSet(SignedInViewSet):
     def create(self, request: Request, session_id: UUID) -> Response:
         fields = validate_input(ChecklistCreateSerializer, request.data)
         checklist = create_checklist(user=self.user, session_id=session_id, **fields)
-        return Response(ChecklistSerializer(checklist).data, status=201)
+        return Response(serialize_output(ChecklistSerializer, checklist), status=201)
 
     @extend_schema(operation_id="get_checklist", responses=ChecklistSerializer)
     def retrieve(self, request: Request, checklist_id: UUID) -> Response:
         checklist = get_item(self.user, Checklist.objects.all(), checklist_id)
-        return Response(ChecklistSerializer(checklist).data)
+        return Response(serialize_output(ChecklistSerializer, checklist))
 
     @extend_schema(
         operation_id="update_checklist",
@@ -66,12 +66,12 @@ class ChecklistViewSet(SignedInViewSet):
         # Not `partial`, which would also make the `text` of each item optional.
         changes = validate_input(ChecklistUpdateSerializer, request.data)
         checklist = update_checklist(user=self.user, checklist_id=checklist_id, **changes)
-        return Response(ChecklistSerializer(checklist).data)
+        return Response(serialize_output(ChecklistSerializer, checklist))
 
     @extend_schema(operation_id="delete_checklist", responses={200: DeletionSerializer})
     def destroy(self, request: Request, checklist_id: UUID) -> Response:
         deletion = delete_checklist(user=self.user, checklist_id=checklist_id)
-        return Response(DeletionSerializer(deletion).data)
+        return Response(serialize_output(DeletionSerializer, deletion))
 
     @extend_schema(
         operation_id="update_checklist_item",
@@ -86,14 +86,14 @@ class ChecklistViewSet(SignedInViewSet):
         checklist = set_item_done(
             user=self.user, checklist_id=checklist_id, item_id=item_id, **fields
         )
-        return Response(ChecklistSerializer(checklist).data)
+        return Response(serialize_output(ChecklistSerializer, checklist))
 
 
 class SubtasksView(SignedInView):
     @extend_schema(operation_id="list_subtasks", responses=ChecklistPageSerializer)
     def get(self, request: Request, task_id: UUID) -> Response:
         page = list_subtasks(user=self.user, task_id=task_id)
-        return Response(ChecklistPageSerializer(page).data)
+        return Response(serialize_output(ChecklistPageSerializer, page))
 
     @extend_schema(
         operation_id="update_subtasks",
@@ -103,4 +103,4 @@ class SubtasksView(SignedInView):
     def patch(self, request: Request, task_id: UUID) -> Response:
         changes = validate_input(SubtasksUpdateSerializer, request.data)
         checklist = update_subtasks(user=self.user, task_id=task_id, **changes)
-        return Response(ChecklistSerializer(checklist).data)
+        return Response(serialize_output(ChecklistSerializer, checklist))

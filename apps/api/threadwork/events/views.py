@@ -9,7 +9,7 @@ from threadwork.accounts.views.base import SignedInView, SignedInViewSet
 from threadwork.activity.selectors import list_activity
 from threadwork.activity.serializers import ActivityPageSerializer
 from threadwork.core.pagination import PageQuerySerializer
-from threadwork.core.serializers import validate_input
+from threadwork.core.serializers import serialize_output, validate_input
 from threadwork.events.deletion import delete_event
 from threadwork.events.models import Event
 from threadwork.events.selectors import get_event_occurrence, list_events, list_my_events
@@ -38,7 +38,7 @@ class EventViewSet(SignedInViewSet):
     def list(self, request: Request, session_id: UUID) -> Response:
         query = validate_input(EventQuerySerializer, request.query_params)
         page = list_events(user=self.user, session_id=session_id, **query)
-        return Response(EventPageSerializer(page).data)
+        return Response(serialize_output(EventPageSerializer, page))
 
     @extend_schema(
         operation_id="create_event", request=EventCreateSerializer, responses={201: EventSerializer}
@@ -46,12 +46,12 @@ class EventViewSet(SignedInViewSet):
     def create(self, request: Request, session_id: UUID) -> Response:
         fields = validate_input(EventCreateSerializer, request.data)
         event = create_event(user=self.user, session_id=session_id, **fields)
-        return Response(EventSerializer(event).data, status=201)
+        return Response(serialize_output(EventSerializer, event), status=201)
 
     @extend_schema(operation_id="get_event", responses=EventSerializer)
     def retrieve(self, request: Request, event_id: UUID) -> Response:
         event = get_item(self.user, Event.objects.all(), event_id)
-        return Response(EventSerializer(event).data)
+        return Response(serialize_output(EventSerializer, event))
 
     @extend_schema(
         operation_id="get_event_occurrence",
@@ -62,7 +62,7 @@ class EventViewSet(SignedInViewSet):
     def get_event_occurrence(self, request: Request, event_id: UUID) -> Response:
         query = validate_input(OccurrenceQuerySerializer, request.query_params)
         occurrence = get_event_occurrence(user=self.user, event_id=event_id, **query)
-        return Response(EventOccurrenceSerializer(occurrence).data)
+        return Response(serialize_output(EventOccurrenceSerializer, occurrence))
 
     @extend_schema(
         operation_id="update_event",
@@ -74,7 +74,7 @@ class EventViewSet(SignedInViewSet):
         query = validate_input(EventScopeQuerySerializer, request.query_params)
         changes = validate_input(EventUpdateSerializer, request.data, partial=True)
         event = update_event(user=self.user, event_id=event_id, **query, **changes)
-        return Response(EventSerializer(event).data)
+        return Response(serialize_output(EventSerializer, event))
 
     @extend_schema(
         operation_id="delete_event",
@@ -84,7 +84,7 @@ class EventViewSet(SignedInViewSet):
     def destroy(self, request: Request, event_id: UUID) -> Response:
         query = validate_input(EventScopeQuerySerializer, request.query_params)
         deletion = delete_event(user=self.user, event_id=event_id, **query)
-        return Response(DeletionSerializer(deletion).data)
+        return Response(serialize_output(DeletionSerializer, deletion))
 
     @extend_schema(
         operation_id="list_event_activity",
@@ -95,7 +95,7 @@ class EventViewSet(SignedInViewSet):
     def list_event_activity(self, request: Request, event_id: UUID) -> Response:
         query = validate_input(PageQuerySerializer, request.query_params)
         page = list_activity(user=self.user, model=Event, item_id=event_id, **query)
-        return Response(ActivityPageSerializer(page).data)
+        return Response(serialize_output(ActivityPageSerializer, page))
 
 
 class MyEventListView(SignedInView):
@@ -106,4 +106,6 @@ class MyEventListView(SignedInView):
     )
     def get(self, request: Request) -> Response:
         query = validate_input(MyEventQuerySerializer, request.query_params)
-        return Response(EventPageSerializer(list_my_events(user=self.user, **query)).data)
+        return Response(
+            serialize_output(EventPageSerializer, list_my_events(user=self.user, **query))
+        )

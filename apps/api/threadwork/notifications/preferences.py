@@ -6,6 +6,7 @@ from django.db import transaction
 from threadwork.accounts.locks import lock_user
 from threadwork.accounts.models import User
 from threadwork.core.realtime import publish_event
+from threadwork.core.serializers import serialize_output
 from threadwork.notifications.delivery import withdraw_notifications
 from threadwork.notifications.models import (
     NotificationKind,
@@ -45,6 +46,6 @@ def update_session_preferences(
     preferences = EffectivePreferences(
         session.id, get_notify_level(session, row.notify), row.pinned
     )
-    payload = SessionPreferencesSerializer(preferences).data
+    payload = serialize_output(SessionPreferencesSerializer, preferences)
     publish_event("session:preferences", payload, user_ids=[user.id])
     return preferences

@@ -6,7 +6,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from threadwork.accounts.views.base import SignedInView, SignedInViewSet
-from threadwork.core.serializers import validate_input
+from threadwork.core.serializers import serialize_output, validate_input
 from threadwork.notifications.feed import get_feed_page
 from threadwork.notifications.preferences import update_session_preferences
 from threadwork.notifications.selectors import get_device
@@ -39,7 +39,7 @@ class NotificationViewSet(SignedInViewSet):
         page = get_feed_page(
             user=self.user, **validate_input(FeedQuerySerializer, request.query_params)
         )
-        return Response(FeedPageSerializer(page).data)
+        return Response(serialize_output(FeedPageSerializer, page))
 
     @extend_schema(operation_id="mark_notification_read", request=None, responses={204: None})
     @action(detail=True, methods=["post"], url_path="read")
@@ -57,7 +57,7 @@ class NotificationViewSet(SignedInViewSet):
 class DeviceView(SignedInView):
     @extend_schema(operation_id="get_device", responses=DeviceSerializer)
     def get(self, request: Request) -> Response:
-        return Response(DeviceSerializer(get_device(self.user)).data)
+        return Response(serialize_output(DeviceSerializer, get_device(self.user)))
 
     @extend_schema(
         operation_id="update_device", request=DeviceUpdateSerializer, responses=DeviceSerializer
@@ -65,14 +65,14 @@ class DeviceView(SignedInView):
     def patch(self, request: Request) -> Response:
         fields = validate_input(DeviceUpdateSerializer, request.data, partial=True)
         device = update_device(user=self.user, **fields)
-        return Response(DeviceSerializer(device).data)
+        return Response(serialize_output(DeviceSerializer, device))
 
 
 class ReminderListView(SignedInView):
     @extend_schema(operation_id="list_my_reminders", responses=ReminderListSerializer)
     def get(self, request: Request) -> Response:
         reminders = list_upcoming_reminders(user=self.user)
-        return Response(ReminderListSerializer({"results": reminders}).data)
+        return Response(serialize_output(ReminderListSerializer, {"results": reminders}))
 
 
 class SessionPreferencesView(SignedInView):
@@ -84,4 +84,4 @@ class SessionPreferencesView(SignedInView):
     def patch(self, request: Request, session_id: UUID) -> Response:
         fields = validate_input(PreferencesUpdateSerializer, request.data, partial=True)
         preferences = update_session_preferences(user=self.user, session_id=session_id, **fields)
-        return Response(SessionPreferencesSerializer(preferences).data)
+        return Response(serialize_output(SessionPreferencesSerializer, preferences))

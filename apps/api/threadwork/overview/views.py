@@ -3,7 +3,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from threadwork.accounts.views.base import SignedInView
-from threadwork.core.serializers import validate_input
+from threadwork.core.serializers import serialize_output, validate_input
 from threadwork.overview.selectors import get_overview, list_overview_tasks
 from threadwork.overview.serializers import (
     OverviewQuerySerializer,
@@ -21,7 +21,7 @@ class OverviewView(SignedInView):
     )
     def get(self, request: Request) -> Response:
         query = validate_input(OverviewQuerySerializer, request.query_params)
-        return Response(OverviewSerializer(get_overview(user=self.user, **query)).data)
+        return Response(serialize_output(OverviewSerializer, get_overview(user=self.user, **query)))
 
 
 class OverviewTaskListView(SignedInView):
@@ -33,4 +33,4 @@ class OverviewTaskListView(SignedInView):
     def get(self, request: Request) -> Response:
         query = validate_input(OverviewTaskQuerySerializer, request.query_params)
         page = list_overview_tasks(user=self.user, **query)
-        return Response(OverviewTaskPageSerializer(page).data)
+        return Response(serialize_output(OverviewTaskPageSerializer, page))

@@ -9,6 +9,7 @@ from django.db.models import QuerySet
 
 from threadwork.core.expressions import IsAnyOf, IsAnyPairOf
 from threadwork.core.realtime import publish_event
+from threadwork.core.serializers import serialize_output
 from threadwork.events.attendees import drop_attendees
 from threadwork.notifications.delivery import save_notifications, withdraw_notifications
 from threadwork.notifications.models import Notification, NotificationKind, SessionPreference
@@ -112,7 +113,7 @@ def close_requests(
 
 
 def publish_request_update(session_id: UUID, *, user_ids: Iterable[UUID]) -> None:
-    payload = AccessRequestUpdateSerializer({"session_id": session_id}).data
+    payload = serialize_output(AccessRequestUpdateSerializer, {"session_id": session_id})
     publish_event("access-request:update", payload, user_ids=user_ids)
 
 

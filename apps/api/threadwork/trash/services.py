@@ -10,6 +10,7 @@ from threadwork.activity.models import ActivityAction
 from threadwork.core.errors import ForbiddenError
 from threadwork.core.expressions import IsAnyOf, ValueById
 from threadwork.core.realtime import publish_event
+from threadwork.core.serializers import serialize_output
 from threadwork.sessions.models import Level, Tombstone
 from threadwork.sessions.tombstones import list_tombstones
 from threadwork.sessions.writes import SessionWrite
@@ -38,7 +39,7 @@ def publish_trash_update(write: SessionWrite, entry: TrashEntry) -> None:
         user_ids = [write.session.owner_id]
     else:
         user_ids = [user_id for user_id, level in write.levels.items() if level >= Level.EDIT]
-    publish_event("trash:update", TrashUpdateSerializer(entry).data, user_ids=user_ids)
+    publish_event("trash:update", serialize_output(TrashUpdateSerializer, entry), user_ids=user_ids)
 
 
 def trash_item(

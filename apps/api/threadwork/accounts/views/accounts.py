@@ -27,7 +27,7 @@ from threadwork.accounts.serializers import (
 )
 from threadwork.accounts.views.base import SignedInViewSet
 from threadwork.core.pagination import OLDEST_FIRST, PageQuerySerializer, paginate_queryset
-from threadwork.core.serializers import validate_input
+from threadwork.core.serializers import serialize_output, validate_input
 
 
 class AccountViewSet(SignedInViewSet):
@@ -41,7 +41,7 @@ class AccountViewSet(SignedInViewSet):
     def list(self, request: Request) -> Response:
         query = validate_input(PageQuerySerializer, request.query_params)
         page = paginate_queryset(list_memberships(self.user), ordering=OLDEST_FIRST, **query)
-        return Response(AccountPageSerializer(page).data)
+        return Response(serialize_output(AccountPageSerializer, page))
 
     @extend_schema(
         operation_id="create_account",
@@ -51,7 +51,7 @@ class AccountViewSet(SignedInViewSet):
     def create(self, request: Request) -> Response:
         fields = validate_input(AccountCreateSerializer, request.data)
         membership = create_company(user=self.user, **fields)
-        return Response(AccountSerializer(membership).data, status=201)
+        return Response(serialize_output(AccountSerializer, membership), status=201)
 
     # A POST, so that it shares the limit on guessing codes.
     @extend_schema(
@@ -62,7 +62,9 @@ class AccountViewSet(SignedInViewSet):
     @action(detail=False, methods=["post"], url_path="preview", throttle_scope="join_account")
     def preview_account(self, request: Request) -> Response:
         fields = validate_input(AccountJoinSerializer, request.data)
-        return Response(AccountPreviewSerializer(preview_account(user=self.user, **fields)).data)
+        return Response(
+            serialize_output(AccountPreviewSerializer, preview_account(user=self.user, **fields))
+        )
 
     @extend_schema(
         operation_id="rename_account", request=AccountRenameSerializer, responses=AccountSerializer
@@ -70,7 +72,7 @@ class AccountViewSet(SignedInViewSet):
     def partial_update(self, request: Request, account_id: UUID) -> Response:
         fields = validate_input(AccountRenameSerializer, request.data)
         membership = rename_account(user=self.user, account_id=account_id, **fields)
-        return Response(AccountSerializer(membership).data)
+        return Response(serialize_output(AccountSerializer, membership))
 
     @extend_schema(
         operation_id="join_account", request=AccountJoinSerializer, responses=AccountSerializer
@@ -80,13 +82,13 @@ class AccountViewSet(SignedInViewSet):
         membership = join_account(
             user=self.user, **validate_input(AccountJoinSerializer, request.data)
         )
-        return Response(AccountSerializer(membership).data)
+        return Response(serialize_output(AccountSerializer, membership))
 
     @extend_schema(operation_id="rotate_invite_code", request=None, responses=AccountSerializer)
     @action(detail=True, methods=["post"], url_path="invite-code")
     def rotate_invite_code(self, request: Request, account_id: UUID) -> Response:
         membership = rotate_invite_code(user=self.user, account_id=account_id)
-        return Response(AccountSerializer(membership).data)
+        return Response(serialize_output(AccountSerializer, membership))
 
 
 class MemberViewSet(SignedInViewSet):
@@ -101,7 +103,7 @@ class MemberViewSet(SignedInViewSet):
         query = validate_input(PageQuerySerializer, request.query_params)
         get_membership(self.user, account_id)
         page = paginate_queryset(list_members(account_id), ordering=OLDEST_FIRST, **query)
-        return Response(MemberPageSerializer(page).data)
+        return Response(serialize_output(MemberPageSerializer, page))
 
     @extend_schema(
         operation_id="set_member_role", request=MemberUpdateSerializer, responses=MemberSerializer
@@ -109,7 +111,7 @@ class MemberViewSet(SignedInViewSet):
     def partial_update(self, request: Request, account_id: UUID, user_id: UUID) -> Response:
         fields = validate_input(MemberUpdateSerializer, request.data)
         member = set_member_role(user=self.user, account_id=account_id, member_id=user_id, **fields)
-        return Response(MemberSerializer(member).data)
+        return Response(serialize_output(MemberSerializer, member))
 
     @extend_schema(operation_id="remove_member", responses={204: None})
     def destroy(self, request: Request, account_id: UUID, user_id: UUID) -> Response:

@@ -15,7 +15,7 @@ from threadwork.accounts.sign_in_emails import send_sign_in_code
 from threadwork.accounts.tokens import end_sign_in, list_sign_ins, revoke_token
 from threadwork.accounts.views.base import SignedInView, SignedInViewSet
 from threadwork.core.pagination import PageQuerySerializer
-from threadwork.core.serializers import validate_input
+from threadwork.core.serializers import serialize_output, validate_input
 from threadwork.core.views import PublicView
 
 
@@ -41,7 +41,7 @@ class SignInView(PublicView):
     def post(self, request: Request) -> Response:
         fields = validate_input(SignInSerializer, request.data)
         result = sign_in(client_address=request.META.get("REMOTE_ADDR", ""), **fields)
-        return Response(SignInResultSerializer(result).data)
+        return Response(serialize_output(SignInResultSerializer, result))
 
 
 class SignOutView(SignedInView):
@@ -62,7 +62,7 @@ class ActiveSignInViewSet(SignedInViewSet):
     def list(self, request: Request) -> Response:
         query = validate_input(PageQuerySerializer, request.query_params)
         page = list_sign_ins(current_token=request.auth, **query)
-        return Response(ActiveSignInPageSerializer(page).data)
+        return Response(serialize_output(ActiveSignInPageSerializer, page))
 
     @extend_schema(operation_id="end_sign_in", responses={204: None})
     def destroy(self, request: Request, sign_in_id: UUID) -> Response:

@@ -22,7 +22,7 @@ from threadwork.accounts.teams import (
 )
 from threadwork.accounts.views.base import SignedInViewSet
 from threadwork.core.pagination import OLDEST_FIRST, PageQuerySerializer, paginate_queryset
-from threadwork.core.serializers import validate_input
+from threadwork.core.serializers import serialize_output, validate_input
 
 
 class TeamViewSet(SignedInViewSet):
@@ -35,7 +35,7 @@ class TeamViewSet(SignedInViewSet):
         query = validate_input(PageQuerySerializer, request.query_params)
         get_membership(self.user, account_id)
         page = paginate_queryset(list_teams(account_id), ordering=OLDEST_FIRST, **query)
-        return Response(TeamPageSerializer(page).data)
+        return Response(serialize_output(TeamPageSerializer, page))
 
     @extend_schema(
         operation_id="create_team", request=TeamCreateSerializer, responses={201: TeamSerializer}
@@ -43,7 +43,7 @@ class TeamViewSet(SignedInViewSet):
     def create(self, request: Request, account_id: UUID) -> Response:
         fields = validate_input(TeamCreateSerializer, request.data)
         team = create_team(user=self.user, account_id=account_id, **fields)
-        return Response(TeamSerializer(team).data, status=201)
+        return Response(serialize_output(TeamSerializer, team), status=201)
 
     @extend_schema(
         operation_id="rename_team", request=TeamRenameSerializer, responses=TeamSerializer
@@ -51,7 +51,7 @@ class TeamViewSet(SignedInViewSet):
     def partial_update(self, request: Request, team_id: UUID) -> Response:
         fields = validate_input(TeamRenameSerializer, request.data)
         team = rename_team(user=self.user, team_id=team_id, **fields)
-        return Response(TeamSerializer(team).data)
+        return Response(serialize_output(TeamSerializer, team))
 
     @extend_schema(operation_id="delete_team", responses={204: None})
     def destroy(self, request: Request, team_id: UUID) -> Response:
@@ -65,10 +65,10 @@ class TeamViewSet(SignedInViewSet):
     def add_team_members(self, request: Request, team_id: UUID) -> Response:
         fields = validate_input(TeamMembersAddSerializer, request.data)
         team = add_team_members(user=self.user, team_id=team_id, **fields)
-        return Response(TeamSerializer(team).data)
+        return Response(serialize_output(TeamSerializer, team))
 
     @extend_schema(operation_id="remove_team_member", responses={200: TeamSerializer})
     @action(detail=True, methods=["delete"], url_path="members/<uuid:user_id>")
     def remove_team_member(self, request: Request, team_id: UUID, user_id: UUID) -> Response:
         team = remove_team_member(user=self.user, team_id=team_id, member_id=user_id)
-        return Response(TeamSerializer(team).data)
+        return Response(serialize_output(TeamSerializer, team))

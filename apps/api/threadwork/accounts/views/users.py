@@ -19,7 +19,7 @@ from threadwork.accounts.serializers import (
 from threadwork.accounts.user_deletion import delete_user
 from threadwork.accounts.views.base import SignedInView
 from threadwork.core.pagination import Page
-from threadwork.core.serializers import validate_input
+from threadwork.core.serializers import serialize_output, validate_input
 from threadwork.files.downloads import create_download_response
 from threadwork.files.images import RENDERED_MIME
 from threadwork.files.serializers import AvatarUploadSerializer
@@ -28,12 +28,12 @@ from threadwork.files.serializers import AvatarUploadSerializer
 class MeView(SignedInView):
     @extend_schema(operation_id="get_me", responses=MeSerializer)
     def get(self, request: Request) -> Response:
-        return Response(MeSerializer(self.user).data)
+        return Response(serialize_output(MeSerializer, self.user))
 
     @extend_schema(operation_id="update_me", request=MeUpdateSerializer, responses=MeSerializer)
     def patch(self, request: Request) -> Response:
         fields = validate_input(MeUpdateSerializer, request.data, partial=True)
-        return Response(MeSerializer(update_profile(user=self.user, **fields)).data)
+        return Response(serialize_output(MeSerializer, update_profile(user=self.user, **fields)))
 
     @extend_schema(operation_id="delete_me", responses={204: None})
     def delete(self, request: Request) -> Response:
@@ -50,11 +50,11 @@ class MyAvatarView(SignedInView):
     )
     def put(self, request: Request) -> Response:
         fields = validate_input(AvatarUploadSerializer, request.data)
-        return Response(MeSerializer(update_avatar(user=self.user, **fields)).data)
+        return Response(serialize_output(MeSerializer, update_avatar(user=self.user, **fields)))
 
     @extend_schema(operation_id="delete_avatar", responses={200: MeSerializer})
     def delete(self, request: Request) -> Response:
-        return Response(MeSerializer(delete_avatar(user=self.user)).data)
+        return Response(serialize_output(MeSerializer, delete_avatar(user=self.user)))
 
 
 class UserListView(SignedInView):
@@ -67,7 +67,7 @@ class UserListView(SignedInView):
         users = list_known_users(
             user=self.user, **validate_input(UserQuerySerializer, request.query_params)
         )
-        return Response(UserPageSerializer(Page(list(users))).data)
+        return Response(serialize_output(UserPageSerializer, Page(list(users))))
 
 
 class AvatarView(SignedInView):

@@ -12,7 +12,7 @@ from threadwork.accounts.views.base import SignedInView, SignedInViewSet
 from threadwork.core.connections import release_connection
 from threadwork.core.errors import NotFoundError
 from threadwork.core.pagination import PageQuerySerializer
-from threadwork.core.serializers import validate_input
+from threadwork.core.serializers import serialize_output, validate_input
 from threadwork.files.deletion import delete_file
 from threadwork.files.downloads import BINARY_MIME, create_download_response
 from threadwork.files.images import RENDERED_MIME
@@ -44,7 +44,7 @@ class SessionFileViewSet(SignedInViewSet):
     def list(self, request: Request, session_id: UUID) -> Response:
         query = validate_input(FileQuerySerializer, request.query_params)
         page = list_files(user=self.user, session_id=session_id, **query)
-        return Response(FileItemPageSerializer(page).data)
+        return Response(serialize_output(FileItemPageSerializer, page))
 
     @extend_schema(
         operation_id="upload_file",
@@ -57,7 +57,7 @@ class SessionFileViewSet(SignedInViewSet):
         release_connection()
         fields = validate_input(FileUploadSerializer, request.data)
         file = upload_file(user=self.user, session_id=session_id, **fields)
-        return Response(FileItemSerializer(file).data, status=201)
+        return Response(serialize_output(FileItemSerializer, file), status=201)
 
 
 class FileViewSet(SignedInViewSet):
@@ -78,17 +78,19 @@ class FileViewSet(SignedInViewSet):
     def partial_update(self, request: Request, file_id: UUID) -> Response:
         changes = validate_input(FileUpdateSerializer, request.data, partial=True)
         file = update_file(user=self.user, file_id=file_id, **changes)
-        return Response(FileItemSerializer(file).data)
+        return Response(serialize_output(FileItemSerializer, file))
 
     @extend_schema(operation_id="delete_file", responses={200: DeletionSerializer})
     def destroy(self, request: Request, file_id: UUID) -> Response:
-        return Response(DeletionSerializer(delete_file(user=self.user, file_id=file_id)).data)
+        return Response(
+            serialize_output(DeletionSerializer, delete_file(user=self.user, file_id=file_id))
+        )
 
     @extend_schema(operation_id="get_file", responses=FileItemSerializer)
     @action(detail=True, url_path="metadata")
     def get_file(self, request: Request, file_id: UUID) -> Response:
         file = get_item(self.user, FileItem.objects.all(), file_id)
-        return Response(FileItemSerializer(file).data)
+        return Response(serialize_output(FileItemSerializer, file))
 
     @extend_schema(
         operation_id="download_thumbnail", responses={(200, RENDERED_MIME): OpenApiTypes.BINARY}
@@ -112,4 +114,4 @@ class MediaListView(SignedInView):
     def get(self, request: Request, session_id: UUID) -> Response:
         query = validate_input(PageQuerySerializer, request.query_params)
         page = list_media(user=self.user, session_id=session_id, **query)
-        return Response(FileItemPageSerializer(page).data)
+        return Response(serialize_output(FileItemPageSerializer, page))

@@ -7,7 +7,7 @@ from rest_framework.response import Response
 
 from threadwork.accounts.views.base import SignedInView, SignedInViewSet
 from threadwork.core.pagination import OLDEST_FIRST, PageQuerySerializer, paginate_queryset
-from threadwork.core.serializers import validate_input
+from threadwork.core.serializers import serialize_output, validate_input
 from threadwork.invitations import responses, selectors, sending
 from threadwork.invitations.serializers import (
     AccountInvitationCreateSerializer,
@@ -29,7 +29,7 @@ class AccountInvitationViewSet(SignedInViewSet):
         query = validate_input(PageQuerySerializer, request.query_params)
         invitations = selectors.list_account_invitations(user=self.user, account_id=account_id)
         page = paginate_queryset(invitations, ordering=OLDEST_FIRST, **query)
-        return Response(InvitationPageSerializer(page).data)
+        return Response(serialize_output(InvitationPageSerializer, page))
 
     @extend_schema(
         operation_id="invite_to_account",
@@ -39,7 +39,7 @@ class AccountInvitationViewSet(SignedInViewSet):
     def create(self, request: Request, account_id: UUID) -> Response:
         fields = validate_input(AccountInvitationCreateSerializer, request.data)
         invitation = sending.invite_to_account(user=self.user, account_id=account_id, **fields)
-        return Response(InvitationSerializer(invitation).data)
+        return Response(serialize_output(InvitationSerializer, invitation))
 
 
 class SessionInvitationViewSet(SignedInViewSet):
@@ -52,7 +52,7 @@ class SessionInvitationViewSet(SignedInViewSet):
         query = validate_input(PageQuerySerializer, request.query_params)
         invitations = selectors.list_session_invitations(user=self.user, session_id=session_id)
         page = paginate_queryset(invitations, ordering=OLDEST_FIRST, **query)
-        return Response(InvitationPageSerializer(page).data)
+        return Response(serialize_output(InvitationPageSerializer, page))
 
     @extend_schema(
         operation_id="invite_to_session",
@@ -62,7 +62,7 @@ class SessionInvitationViewSet(SignedInViewSet):
     def create(self, request: Request, session_id: UUID) -> Response:
         fields = validate_input(SessionInvitationCreateSerializer, request.data)
         invitation = sending.invite_to_session(user=self.user, session_id=session_id, **fields)
-        return Response(InvitationSerializer(invitation).data)
+        return Response(serialize_output(InvitationSerializer, invitation))
 
 
 class InvitationViewSet(SignedInViewSet):
@@ -71,7 +71,7 @@ class InvitationViewSet(SignedInViewSet):
     @extend_schema(operation_id="get_invitation", responses=ReceivedInvitationSerializer)
     def retrieve(self, request: Request, invitation_id: UUID) -> Response:
         invitation = selectors.get_received_invitation(user=self.user, invitation_id=invitation_id)
-        return Response(ReceivedInvitationSerializer(invitation).data)
+        return Response(serialize_output(ReceivedInvitationSerializer, invitation))
 
     @extend_schema(
         operation_id="accept_invitation", request=None, responses=ReceivedInvitationSerializer
@@ -79,7 +79,7 @@ class InvitationViewSet(SignedInViewSet):
     @action(detail=True, methods=["post"], url_path="accept")
     def accept_invitation(self, request: Request, invitation_id: UUID) -> Response:
         invitation = responses.accept_invitation(user=self.user, invitation_id=invitation_id)
-        return Response(ReceivedInvitationSerializer(invitation).data)
+        return Response(serialize_output(ReceivedInvitationSerializer, invitation))
 
     @extend_schema(operation_id="decline_invitation", request=None, responses={204: None})
     @action(detail=True, methods=["post"], url_path="decline")
@@ -91,7 +91,7 @@ class InvitationViewSet(SignedInViewSet):
     @action(detail=True, methods=["post"], url_path="resend")
     def resend_invitation(self, request: Request, invitation_id: UUID) -> Response:
         invitation = sending.resend_invitation(user=self.user, invitation_id=invitation_id)
-        return Response(InvitationSerializer(invitation).data)
+        return Response(serialize_output(InvitationSerializer, invitation))
 
     @extend_schema(operation_id="withdraw_invitation", responses={204: None})
     def destroy(self, request: Request, invitation_id: UUID) -> Response:
@@ -109,4 +109,4 @@ class MyInvitationListView(SignedInView):
         query = validate_input(PageQuerySerializer, request.query_params)
         invitations = selectors.list_pending_invitations().filter(email=self.user.email)
         page = paginate_queryset(invitations, ordering=OLDEST_FIRST, **query)
-        return Response(ReceivedInvitationPageSerializer(page).data)
+        return Response(serialize_output(ReceivedInvitationPageSerializer, page))

@@ -8,7 +8,7 @@ from rest_framework.response import Response
 
 from threadwork.accounts.views.base import SignedInViewSet
 from threadwork.core.pagination import PageQuerySerializer, paginate_queryset
-from threadwork.core.serializers import validate_input
+from threadwork.core.serializers import serialize_output, validate_input
 from threadwork.sessions.models import AccessRequest
 from threadwork.sharing.access_requests import (
     cancel_access_request,
@@ -48,7 +48,7 @@ class AccessRequestViewSet(SignedInViewSet):
     def partial_update(self, request: Request, request_id: UUID) -> Response:
         fields = validate_input(AccessDecisionSerializer, request.data)
         access_request = decide_access_request(user=self.user, request_id=request_id, **fields)
-        return Response(AccessRequestSerializer(access_request).data)
+        return Response(serialize_output(AccessRequestSerializer, access_request))
 
 
 class SessionAccessRequestViewSet(SignedInViewSet):
@@ -71,13 +71,13 @@ class SessionAccessRequestViewSet(SignedInViewSet):
     def create(self, request: Request, session_id: UUID) -> Response:
         fields = validate_input(AccessRequestCreateSerializer, request.data)
         access_request = create_access_request(user=self.user, session_id=session_id, **fields)
-        return Response(AccessRequestSerializer(access_request).data, status=201)
+        return Response(serialize_output(AccessRequestSerializer, access_request), status=201)
 
     @extend_schema(operation_id="get_own_access_request", responses=OwnAccessRequestSerializer)
     @action(detail=False, url_path="mine")
     def get_own_access_request(self, request: Request, session_id: UUID) -> Response:
         access_request = find_own_request(user=self.user, session_id=session_id)
-        return Response(OwnAccessRequestSerializer({"request": access_request}).data)
+        return Response(serialize_output(OwnAccessRequestSerializer, {"request": access_request}))
 
     @extend_schema(operation_id="cancel_access_request", responses={204: None})
     @get_own_access_request.mapping.delete
@@ -92,4 +92,4 @@ def _create_page_response(request: Request, access_requests: QuerySet[AccessRequ
         access_requests.select_related("user"), ordering=["-created_at", "-id"], **query
     )
     users = {access_request.user for access_request in page.results}
-    return Response(AccessRequestPageSerializer({**vars(page), "users": users}).data)
+    return Response(serialize_output(AccessRequestPageSerializer, {**vars(page), "users": users}))

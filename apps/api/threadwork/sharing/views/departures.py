@@ -7,7 +7,7 @@ from rest_framework.response import Response
 from threadwork.accounts.memberships import preview_member_removal, remove_member
 from threadwork.accounts.user_deletion import delete_user, preview_user_deletion
 from threadwork.accounts.views.base import SignedInView
-from threadwork.core.serializers import validate_input
+from threadwork.core.serializers import serialize_output, validate_input
 from threadwork.sessions.serializers import SessionSerializer
 from threadwork.sessions.summaries import get_session_summary
 from threadwork.sharing.departures import leave_session, preview_departure
@@ -30,7 +30,7 @@ class SessionDepartureView(SignedInView):
     def get(self, request: Request, session_id: UUID) -> Response:
         query = validate_input(DepartureQuerySerializer, request.query_params)
         preview = preview_departure(user=self.user, session_id=session_id, **query)
-        return Response(DeparturePreviewSerializer(preview).data)
+        return Response(serialize_output(DeparturePreviewSerializer, preview))
 
     @extend_schema(operation_id="leave_session", request=DepartureSerializer, responses={204: None})
     def post(self, request: Request, session_id: UUID) -> Response:
@@ -50,7 +50,7 @@ class MemberDepartureView(SignedInView):
         preview = preview_member_removal(
             user=self.user, account_id=account_id, member_id=user_id, **query
         )
-        return Response(DeparturePreviewSerializer(preview).data)
+        return Response(serialize_output(DeparturePreviewSerializer, preview))
 
     @extend_schema(
         operation_id="remove_member_with_handover",
@@ -72,7 +72,7 @@ class UserDepartureView(SignedInView):
     def get(self, request: Request) -> Response:
         query = validate_input(DepartureQuerySerializer, request.query_params)
         preview = preview_user_deletion(user=self.user, **query)
-        return Response(DeparturePreviewSerializer(preview).data)
+        return Response(serialize_output(DeparturePreviewSerializer, preview))
 
     @extend_schema(
         operation_id="delete_me_with_handover", request=DepartureSerializer, responses={204: None}
@@ -93,4 +93,4 @@ class SessionTransferView(SignedInView):
         fields = validate_input(SessionTransferSerializer, request.data)
         transfer_session(user=self.user, session_id=session_id, **fields)
         session = get_session_summary(user=self.user, session_id=session_id)
-        return Response(SessionSerializer(session).data)
+        return Response(serialize_output(SessionSerializer, session))

@@ -5,7 +5,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from threadwork.accounts.views.base import SignedInView
-from threadwork.core.serializers import validate_input
+from threadwork.core.serializers import serialize_output, validate_input
 from threadwork.tasks.bulk_edits import create_tasks, update_tasks
 from threadwork.tasks.bulk_serializers import (
     TaskChangesSerializer,
@@ -27,7 +27,7 @@ class BulkCreateView(SignedInView):
     def post(self, request: Request, session_id: UUID) -> Response:
         fields = validate_input(TasksCreateSerializer, request.data)
         changes = create_tasks(user=self.user, session_id=session_id, **fields)
-        return Response(TaskChangesSerializer(changes).data, status=201)
+        return Response(serialize_output(TaskChangesSerializer, changes), status=201)
 
 
 class BulkUpdateView(SignedInView):
@@ -36,7 +36,9 @@ class BulkUpdateView(SignedInView):
     )
     def post(self, request: Request) -> Response:
         fields = validate_input(TasksUpdateSerializer, request.data)
-        return Response(TaskChangesSerializer(update_tasks(user=self.user, **fields)).data)
+        return Response(
+            serialize_output(TaskChangesSerializer, update_tasks(user=self.user, **fields))
+        )
 
 
 class BulkMoveView(SignedInView):
@@ -45,7 +47,9 @@ class BulkMoveView(SignedInView):
     )
     def post(self, request: Request) -> Response:
         fields = validate_input(TasksMoveSerializer, request.data)
-        return Response(TaskChangesSerializer(move_tasks(user=self.user, **fields)).data)
+        return Response(
+            serialize_output(TaskChangesSerializer, move_tasks(user=self.user, **fields))
+        )
 
 
 class BulkDeleteView(SignedInView):
@@ -54,7 +58,9 @@ class BulkDeleteView(SignedInView):
     )
     def post(self, request: Request) -> Response:
         fields = validate_input(TaskIdsSerializer, request.data)
-        return Response(TaskChangesSerializer(delete_tasks(user=self.user, **fields)).data)
+        return Response(
+            serialize_output(TaskChangesSerializer, delete_tasks(user=self.user, **fields))
+        )
 
 
 class BulkRestoreView(SignedInView):
@@ -63,4 +69,6 @@ class BulkRestoreView(SignedInView):
     )
     def post(self, request: Request) -> Response:
         fields = validate_input(TaskIdsSerializer, request.data)
-        return Response(TaskChangesSerializer(restore_tasks(user=self.user, **fields)).data)
+        return Response(
+            serialize_output(TaskChangesSerializer, restore_tasks(user=self.user, **fields))
+        )

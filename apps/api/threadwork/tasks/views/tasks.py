@@ -11,7 +11,7 @@ from threadwork.activity.serializers import ActivityPageSerializer
 from threadwork.chat.message_pages import list_discussion
 from threadwork.chat.serializers import MessagePageSerializer
 from threadwork.core.pagination import LargePageQuerySerializer, PageQuerySerializer
-from threadwork.core.serializers import validate_input
+from threadwork.core.serializers import serialize_output, validate_input
 from threadwork.files.selectors import list_attachments
 from threadwork.files.serializers import FileItemPageSerializer
 from threadwork.sessions.access import get_item
@@ -45,7 +45,7 @@ class TaskViewSet(SignedInViewSet):
     def list(self, request: Request, session_id: UUID) -> Response:
         query = validate_input(TaskQuerySerializer, request.query_params)
         page = list_tasks(user=self.user, session_id=session_id, **query)
-        return Response(TaskPageSerializer(page).data)
+        return Response(serialize_output(TaskPageSerializer, page))
 
     @extend_schema(
         operation_id="create_task", request=TaskCreateSerializer, responses={201: TaskSerializer}
@@ -53,11 +53,13 @@ class TaskViewSet(SignedInViewSet):
     def create(self, request: Request, session_id: UUID) -> Response:
         fields = validate_input(TaskCreateSerializer, request.data)
         task = create_task(user=self.user, session_id=session_id, **fields)
-        return Response(TaskSerializer(task).data, status=201)
+        return Response(serialize_output(TaskSerializer, task), status=201)
 
     @extend_schema(operation_id="get_task", responses=TaskSerializer)
     def retrieve(self, request: Request, task_id: UUID) -> Response:
-        return Response(TaskSerializer(get_item(self.user, Task.objects.all(), task_id)).data)
+        return Response(
+            serialize_output(TaskSerializer, get_item(self.user, Task.objects.all(), task_id))
+        )
 
     @extend_schema(
         operation_id="update_task", request=TaskUpdateSerializer, responses=TaskSerializer
@@ -65,11 +67,13 @@ class TaskViewSet(SignedInViewSet):
     def partial_update(self, request: Request, task_id: UUID) -> Response:
         fields = validate_input(TaskUpdateSerializer, request.data, partial=True)
         task = update_task(user=self.user, task_id=task_id, **fields)
-        return Response(TaskSerializer(task).data)
+        return Response(serialize_output(TaskSerializer, task))
 
     @extend_schema(operation_id="delete_task", responses={200: DeletionSerializer})
     def destroy(self, request: Request, task_id: UUID) -> Response:
-        return Response(DeletionSerializer(delete_task(user=self.user, task_id=task_id)).data)
+        return Response(
+            serialize_output(DeletionSerializer, delete_task(user=self.user, task_id=task_id))
+        )
 
     @extend_schema(
         operation_id="duplicate_task",
@@ -80,7 +84,7 @@ class TaskViewSet(SignedInViewSet):
     def duplicate_task(self, request: Request, task_id: UUID) -> Response:
         fields = validate_input(TaskDuplicateSerializer, request.data)
         changes = duplicate_task(user=self.user, task_id=task_id, **fields)
-        return Response(TaskChangesSerializer(changes).data, status=201)
+        return Response(serialize_output(TaskChangesSerializer, changes), status=201)
 
     @extend_schema(
         operation_id="decide_approval", request=ApprovalDecisionSerializer, responses=TaskSerializer
@@ -89,7 +93,7 @@ class TaskViewSet(SignedInViewSet):
     def decide_approval(self, request: Request, task_id: UUID) -> Response:
         fields = validate_input(ApprovalDecisionSerializer, request.data)
         task = decide_approval(user=self.user, task_id=task_id, **fields)
-        return Response(TaskSerializer(task).data)
+        return Response(serialize_output(TaskSerializer, task))
 
     @extend_schema(
         operation_id="list_task_activity",
@@ -100,7 +104,7 @@ class TaskViewSet(SignedInViewSet):
     def list_task_activity(self, request: Request, task_id: UUID) -> Response:
         query = validate_input(PageQuerySerializer, request.query_params)
         page = list_activity(user=self.user, model=Task, item_id=task_id, **query)
-        return Response(ActivityPageSerializer(page).data)
+        return Response(serialize_output(ActivityPageSerializer, page))
 
     @extend_schema(
         operation_id="list_discussion",
@@ -111,7 +115,7 @@ class TaskViewSet(SignedInViewSet):
     def list_discussion(self, request: Request, task_id: UUID) -> Response:
         query = validate_input(PageQuerySerializer, request.query_params)
         page = list_discussion(user=self.user, task_id=task_id, **query)
-        return Response(MessagePageSerializer(page).data)
+        return Response(serialize_output(MessagePageSerializer, page))
 
     @extend_schema(
         operation_id="list_attachments",
@@ -122,14 +126,14 @@ class TaskViewSet(SignedInViewSet):
     def list_attachments(self, request: Request, task_id: UUID) -> Response:
         query = validate_input(PageQuerySerializer, request.query_params)
         page = list_attachments(user=self.user, task_id=task_id, **query)
-        return Response(FileItemPageSerializer(page).data)
+        return Response(serialize_output(FileItemPageSerializer, page))
 
 
 class TaskFollowView(SignedInView):
     @extend_schema(operation_id="get_follow_state", responses=FollowStateSerializer)
     def get(self, request: Request, task_id: UUID) -> Response:
         is_following = is_following_task(user=self.user, task_id=task_id)
-        return Response(FollowStateSerializer({"is_following": is_following}).data)
+        return Response(serialize_output(FollowStateSerializer, {"is_following": is_following}))
 
     @extend_schema(operation_id="follow_task", request=None, responses={204: None})
     def put(self, request: Request, task_id: UUID) -> Response:
@@ -152,7 +156,7 @@ class MyTaskListView(SignedInView):
         page = list_my_tasks(
             user=self.user, **validate_input(LargePageQuerySerializer, request.query_params)
         )
-        return Response(TaskPageSerializer(page).data)
+        return Response(serialize_output(TaskPageSerializer, page))
 
 
 class MyDueTaskListView(SignedInView):
@@ -163,7 +167,9 @@ class MyDueTaskListView(SignedInView):
     )
     def get(self, request: Request) -> Response:
         query = validate_input(MyDueTaskQuerySerializer, request.query_params)
-        return Response(TaskPageSerializer(list_my_due_tasks(user=self.user, **query)).data)
+        return Response(
+            serialize_output(TaskPageSerializer, list_my_due_tasks(user=self.user, **query))
+        )
 
 
 class PersonalSessionView(SignedInView):
@@ -171,4 +177,4 @@ class PersonalSessionView(SignedInView):
     def post(self, request: Request) -> Response:
         session = get_or_create_personal_session(user=self.user)
         summary = get_session_summary(user=self.user, session_id=session.id)
-        return Response(SessionSerializer(summary).data)
+        return Response(serialize_output(SessionSerializer, summary))

@@ -16,7 +16,7 @@ from zipstream import ZIP_DEFLATED, ZipStream
 from threadwork.accounts.models import User
 from threadwork.accounts.serializers import MeSerializer
 from threadwork.core.fields import TimestampField
-from threadwork.core.serializers import Payload
+from threadwork.core.serializers import Payload, serialize_output
 from threadwork.files.downloads import CHUNK_BYTES
 from threadwork.files.models import Folder
 from threadwork.notifications.selectors import get_device
@@ -55,7 +55,7 @@ def write_session_archive(*, user: User, session: Session) -> Iterator[bytes]:
     """`session` is the result of `get_session`, personalized for `user`."""
     content = select_session_content(session)
     writer = ArchiveWriter(user, content, session_names={})
-    payload = serializers.ArchivedSessionSerializer(session).data
+    payload = serialize_output(serializers.ArchivedSessionSerializer, session)
     yield from writer.write_entry("data/session.json", encode_document(payload))
     yield from writer.write_entry("tasks.csv", write_task_csv(content.tasks, user=user))
     writer.people.load_names(session.access.values_list("user_id", flat=True))
@@ -91,10 +91,10 @@ def _serialize_profile(user: User) -> Payload:
     team_memberships = user.team_memberships.select_related("team")
     preferences = user.session_preferences.filter(session__in=list_reachable_session_ids(user))
     return {
-        **MeSerializer(user).data,
+        **serialize_output(MeSerializer, user),
         "accounts": serializers.ArchivedAccountSerializer(memberships, many=True).data,
         "teams": serializers.ArchivedTeamSerializer(team_memberships, many=True).data,
-        "notificationSettings": DeviceSerializer(get_device(user)).data,
+        "notificationSettings": serialize_output(DeviceSerializer, get_device(user)),
         "sessionPreferences": serializers.ArchivedPreferenceSerializer(preferences, many=True).data,
         "accessRequests": AccessRequestSerializer(user.access_requests.all(), many=True).data,
     }

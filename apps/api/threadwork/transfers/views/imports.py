@@ -8,7 +8,7 @@ from rest_framework.response import Response
 
 from threadwork.accounts.views.base import SignedInView, SignedInViewSet
 from threadwork.core.connections import release_connection
-from threadwork.core.serializers import validate_input
+from threadwork.core.serializers import serialize_output, validate_input
 from threadwork.transfers.importing import services
 from threadwork.transfers.importing.selectors import get_import, get_target_session
 from threadwork.transfers.importing.serializers import (
@@ -27,7 +27,7 @@ class ImportUploadView(SignedInView):
         release_connection()
         fields = validate_input(ImportUploadSerializer, request.data)
         task_import = services.create_import(user=self.user, session_id=session_id, **fields)
-        return Response(ImportSerializer(task_import).data, status=201)
+        return Response(serialize_output(ImportSerializer, task_import), status=201)
 
 
 class NewSessionImportView(ImportUploadView):
@@ -57,7 +57,7 @@ class ImportViewSet(SignedInViewSet):
 
     @extend_schema(operation_id="get_import", responses=ImportSerializer)
     def retrieve(self, request: Request, import_id: UUID) -> Response:
-        return Response(ImportSerializer(get_import(self.user, import_id)).data)
+        return Response(serialize_output(ImportSerializer, get_import(self.user, import_id)))
 
     @extend_schema(
         operation_id="update_import",
@@ -67,7 +67,7 @@ class ImportViewSet(SignedInViewSet):
     def partial_update(self, request: Request, import_id: UUID) -> Response:
         changes = validate_input(ImportCorrectionsSerializer, request.data)
         task_import = services.correct_import(user=self.user, import_id=import_id, changes=changes)
-        return Response(ImportSerializer(task_import).data)
+        return Response(serialize_output(ImportSerializer, task_import))
 
     @extend_schema(operation_id="delete_import", responses={204: None})
     def destroy(self, request: Request, import_id: UUID) -> Response:
