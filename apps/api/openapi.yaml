@@ -4425,6 +4425,33 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /sync:
+    get:
+      operationId: checkSync
+      parameters:
+      - in: query
+        name: digests
+        schema:
+          type: string
+          minLength: 1
+        description: The CRC-32 of each of 1 to 256 buckets, separated by commas.
+      tags:
+      - sync
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Sync'
+          description: ''
+        4XX:
+          description: 'A client error: 401, 403, 404, 408, 409, 413, 422 or 429.'
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /tasks/{taskId}:
     get:
       operationId: getTask
@@ -5608,6 +5635,18 @@ components:
           format: binary
       required:
       - file
+    Bucket:
+      type: object
+      properties:
+        index:
+          type: integer
+        fingerprints:
+          type: array
+          items:
+            type: string
+      required:
+      - fingerprints
+      - index
     CalendarFeedStatus:
       type: object
       properties:
@@ -9048,6 +9087,23 @@ components:
       - id
       - isOutside
       - sessionCount
+    Sync:
+      type: object
+      properties:
+        buckets:
+          type: array
+          items:
+            $ref: '#/components/schemas/Bucket'
+          description: Only those whose digest differs.
+        versions:
+          type: object
+          additionalProperties:
+            type: string
+          description: By event name. A version changes whenever you are sent that
+            event.
+      required:
+      - buckets
+      - versions
     TargetType:
       enum:
       - user

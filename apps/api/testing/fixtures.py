@@ -7,22 +7,23 @@ from django.core.cache import cache
 from hypothesis import settings as hypothesis_settings
 
 from testing import smtp_server
-from threadwork.core.realtime import get_broker
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis_settings.load_profile("seeded")
 
 
 @pytest.fixture(autouse=True)
-def isolate_test(settings, tmp_path):
+def isolate_test(settings, tmp_path, events):
     cache.clear()
-    get_broker().clear()
+    events.clear()
     settings.MEDIA_ROOT = tmp_path / "media"
 
 
 @pytest.fixture
 def events():
     """The `RecordingBroker` with the socket events published by committed writes."""
+    from threadwork.core.realtime import get_broker
+
     return get_broker()
 
 

@@ -75,6 +75,7 @@ ROUTES = {
     "deleteAvatar": SIGNED_IN,
     "downloadAvatar": ACCOUNT_MEMBER,
     "listUsers": SIGNED_IN,
+    "checkSync": SIGNED_IN,
     # Accounts, teams and labels
     "listAccounts": SIGNED_IN,
     "createAccount": SIGNED_IN,

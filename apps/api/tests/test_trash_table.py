@@ -37,6 +37,7 @@ READS = {
     "listSignIns": [],
     "downloadAvatar": [],
     "listUsers": [],
+    "checkSync": SESSION,
     "listAccounts": [],
     "listMembers": [],
     "listTeams": [],

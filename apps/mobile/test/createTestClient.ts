@@ -6,6 +6,7 @@ import { createMemoryStorage } from "./createMemoryStorage";
 import { createMemoryUploadFiles } from "./createMemoryUploadFiles";
 import { buildMe, buildPage, buildSession, buildUser } from "./factories";
 import { FakeSocket } from "./FakeSocket";
+import { serveSessions } from "./serveSessions";
 
 const startedClients = [];
 
@@ -34,7 +35,7 @@ export async function createTestClient({
     const people = users.map((person) => ({ ...person, level: "edit" }));
     server.onGet("/me").reply(200, user);
     server.onGet("/users").reply(200, buildPage(users));
-    server.onGet("/sessions").reply(200, buildPage(sessions, { users }));
+    serveSessions(server, sessions, { users });
     for (const session of sessions) {
       server.onGet(`/sessions/${session.id}`).reply(200, session);
       server.onGet(`/sessions/${session.id}/people`).reply(200, buildPage(people));

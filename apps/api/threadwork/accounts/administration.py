@@ -9,7 +9,8 @@ from threadwork.accounts.models import AccountMember, Role, User, generate_invit
 from threadwork.accounts.selectors import get_member, get_membership
 from threadwork.accounts.services import publish_account_update
 from threadwork.core.errors import ApplicationError
-from threadwork.invitations.changes import delete_invitations
+from threadwork.invitations.changes import delete_invitations, publish_invitation_update
+from threadwork.invitations.models import Invitation
 
 
 @transaction.atomic
@@ -18,6 +19,7 @@ def rename_account(*, user: User, account_id: UUID, name: str) -> AccountMember:
     account.name = name
     account.save(update_fields=["name"])
     publish_account_update(account_id)
+    publish_invitation_update(Invitation.objects.filter(account=account_id))
     return get_membership(user, account_id)
 
 

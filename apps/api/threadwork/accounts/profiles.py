@@ -10,6 +10,8 @@ from threadwork.accounts.services import publish_account_update, set_personal_ac
 from threadwork.core.errors import InvalidFieldError
 from threadwork.core.realtime import publish_event
 from threadwork.core.serializers import serialize_output
+from threadwork.invitations.changes import publish_invitation_update
+from threadwork.invitations.models import Invitation
 from threadwork.search.name_changes import record_name_change
 from threadwork.sessions.access import list_reachable_session_ids
 from threadwork.sessions.models import SessionAccess
@@ -29,11 +31,13 @@ def update_profile(
             raise InvalidFieldError("accountId", "You aren't a member of this account.")
         user.account_id = account_id
         publish_account_update(account_id, user_ids=[user.id])
-    if time_zone is not None:
+    if time_zone is not None and time_zone != user.time_zone:
         user.time_zone = time_zone
+        publish_event("user:update", UserSerializer(user).data, user_ids=[user.id])
     if display_name is not None:
         if display_name != user.display_name:
             record_name_change(user)
+            publish_invitation_update(Invitation.objects.filter(sender=user))
         user.display_name = display_name
         set_personal_account_name(user=user)
         publish_user_update(user)

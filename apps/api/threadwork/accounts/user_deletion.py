@@ -21,7 +21,7 @@ from threadwork.sessions.access import list_reachable_session_ids, list_reachabl
 from threadwork.sessions.deletion import erase_owned_sessions
 from threadwork.sessions.direct_sessions import close_direct_sessions
 from threadwork.sessions.models import Session
-from threadwork.sharing.access_changes import change_access, publish_request_update
+from threadwork.sharing.access_changes import change_access, publish_request_updates
 from threadwork.sharing.handover_plans import (
     DEFAULT_CHOICES,
     HandoverChoices,
@@ -117,8 +117,7 @@ def _delete_access_requests(user: User) -> None:
     """A request holds the user's note, and has a notification in the owner's feed."""
     requested_sessions = Session.objects.filter(access_requests__user=user).distinct()
     owner_ids = dict(requested_sessions.values_list("id", "owner_id"))
-    for session_id, owner_id in owner_ids.items():
-        publish_request_update(session_id, user_ids=[owner_id])
+    publish_request_updates((session_id, [owner_id]) for session_id, owner_id in owner_ids.items())
     publish_feed_update(user_ids=set(owner_ids.values()))
     request_ids = user.access_requests.values("id")
     Notification.objects.filter(ref_kind=RefKind.ACCESS_REQUEST, ref_id__in=request_ids).delete()

@@ -21,6 +21,19 @@ class BaseModel(models.Model):
         abstract = True
 
 
+class EventCount(models.Model):
+    """The sum of `count` over a user's rows is the number of `event`s published to that user.
+
+    A write only inserts, so it waits for no other write, and the sum rises in any commit order.
+    `realtime.jobs` merges the rows.
+    """
+
+    id = models.BigAutoField(primary_key=True)
+    user_id = models.UUIDField(db_index=True)
+    event = models.CharField(max_length=32)
+    count = models.PositiveBigIntegerField(default=1)
+
+
 class SearchTextField(models.TextField):
     """Stores the folded `searchable_texts` of its model on `save()` and `bulk_create()`.
 

@@ -1,9 +1,10 @@
 """Publishes socket events after the current transaction commits.
 
-A delivery failure never fails the write: clients recover through `/sessions/:id/changes`.
+A delivery failure never fails the write: clients recover through `/sync`.
 """
 
-from collections.abc import Iterable
+from collections import Counter
+from collections.abc import Iterable, Sequence
 from functools import cache
 from typing import Protocol
 from uuid import UUID
@@ -13,9 +14,19 @@ from django.conf import settings
 from django.db import transaction
 from django.utils.module_loading import import_string
 
+from threadwork.core.models import INSERT_BATCH_SIZE, EventCount
 from threadwork.core.serializers import Payload
 
 TOKEN_ROOM_PREFIX = "token:"  # noqa: S105
+# The events of lists without revisions. `/sync` reports how many of each a user was sent.
+COUNTED_EVENTS = (
+    "access-request:update",
+    "account:update",
+    "invitation:update",
+    "notification:update",
+    "trash:update",
+    "user:update",
+)
 
 
 class Broker(Protocol):
@@ -45,6 +56,21 @@ def get_token_room(token_digest: str) -> str:
 
 
 def publish_event(event: str, payload: Payload, *, user_ids: Iterable[UUID]) -> None:
+    """Call inside the transaction of the write, which then also stores the event's count."""
+    publish_event_batch(event, [(payload, list(user_ids))])
+
+
+def publish_event_batch(event: str, deliveries: Sequence[tuple[Payload, list[UUID]]]) -> None:
+    """`publish_event` for each payload and its recipients' ids, with one statement for all."""
+    if event in COUNTED_EVENTS:
+        counts = Counter(user_id for _, user_ids in deliveries for user_id in user_ids)
+        rows = (EventCount(user_id=key, event=event, count=count) for key, count in counts.items())
+        EventCount.objects.bulk_create(rows, batch_size=INSERT_BATCH_SIZE)
+    for payload, user_ids in deliveries:
+        _emit_after_commit(event, payload, user_ids)
+
+
+def _emit_after_commit(event: str, payload: Payload, user_ids: list[UUID]) -> None:
     rooms = [get_user_room(user_id) for user_id in user_ids]
     # Socket.IO treats an empty room list as a broadcast.
     if rooms:

@@ -4,6 +4,7 @@ from datetime import timedelta
 
 from celery import shared_task
 from django.core.cache import cache
+from django.db import transaction
 from django.db.models import QuerySet
 from django.utils import timezone
 
@@ -79,6 +80,7 @@ def _send_email(email: InvitationEmail) -> None:
                 matches.update(next_attempt_at=timezone.now() + TIMEOUT_RETRY_DELAY)
             return
         invitations = Invitation.objects.filter(emails=email)
-        invitations.update(is_undeliverable=True)
-        publish_invitation_update(invitations)
+        with transaction.atomic():
+            invitations.update(is_undeliverable=True)
+            publish_invitation_update(invitations)
     matches.update(next_attempt_at=None)

@@ -16,12 +16,14 @@ def publish_feed_update(*, user_ids: Iterable[UUID]) -> None:
     publish_event("notification:update", {}, user_ids=user_ids)
 
 
+@transaction.atomic
 def mark_notification_read(*, user: User, notification_id: UUID) -> None:
     if not Notification.objects.filter(user=user, id=notification_id).update(read=True):
         raise NotFoundError()
     publish_feed_update(user_ids=[user.id])
 
 
+@transaction.atomic
 def mark_all_notifications_read(*, user: User) -> None:
     if Notification.objects.filter(user=user, read=False, is_suspended=False).update(read=True):
         publish_feed_update(user_ids=[user.id])

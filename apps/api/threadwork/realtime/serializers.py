@@ -11,6 +11,8 @@ from threadwork.core.serializers import (
 from threadwork.sessions.items import list_item_types
 from threadwork.sessions.serializers import DeletionSerializer
 
+MAX_BUCKET_COUNT = 256
+
 
 class ChangesSerializer(CamelCaseSerializer):
     revision = serializers.IntegerField()
@@ -24,6 +26,31 @@ class ChangesSerializer(CamelCaseSerializer):
             item_type.list_name: item_type.serializer(many=True) for item_type in list_item_types()
         }
         return {**super().get_declared_fields(), **item_fields}
+
+
+class SyncQuerySerializer(CamelCaseSerializer):
+    digests = serializers.CharField(
+        required=False,
+        help_text=f"The CRC-32 of each of 1 to {MAX_BUCKET_COUNT} buckets, separated by commas.",
+    )
+
+    def validate_digests(self, digests: str) -> Any:
+        digest = serializers.IntegerField(min_value=0, max_value=2**32 - 1)
+        field = serializers.ListField(child=digest, max_length=MAX_BUCKET_COUNT)
+        return field.run_validation(digests.split(","))
+
+
+class BucketSerializer(CamelCaseSerializer):
+    index = serializers.IntegerField()
+    fingerprints = serializers.ListField(child=serializers.CharField())
+
+
+class SyncSerializer(CamelCaseSerializer):
+    buckets = BucketSerializer(many=True, help_text="Only those whose digest differs.")
+    versions = serializers.DictField(
+        child=serializers.CharField(),
+        help_text="By event name. A version changes whenever you are sent that event.",
+    )
 
 
 class TypingSerializer(CamelCaseSerializer):

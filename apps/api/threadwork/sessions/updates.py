@@ -6,6 +6,8 @@ from threadwork.chat.services import post_system_message
 from threadwork.core.errors import InvalidFieldError
 from threadwork.events.models import Event
 from threadwork.files.folders import flatten_folders
+from threadwork.invitations.changes import publish_invitation_update
+from threadwork.invitations.models import Invitation
 from threadwork.notifications.delivery import create_notifications, withdraw_notifications
 from threadwork.notifications.models import Notification, NotificationKind
 from threadwork.notifications.services import publish_feed_update
@@ -43,6 +45,8 @@ def update_session(
         changes = {field: text for field, text in texts.items() if text is not None}
         check_edit_conflicts(session, changes, previous)
         initial_revision = session.revision
+        if archived not in (None, session.archived) or name not in (None, session.name):
+            publish_invitation_update(Invitation.objects.filter(session=session))
         if archived is not None and archived != session.archived:
             session.archived = archived
             verb = "archived" if archived else "unarchived"

@@ -8,7 +8,7 @@ from uuid import UUID
 from django.db.models import QuerySet
 
 from threadwork.core.expressions import IsAnyOf, IsAnyPairOf
-from threadwork.core.realtime import publish_event
+from threadwork.core.realtime import publish_event_batch
 from threadwork.core.serializers import serialize_output
 from threadwork.events.attendees import drop_attendees
 from threadwork.notifications.delivery import save_notifications, withdraw_notifications
@@ -108,13 +108,22 @@ def close_requests(
         publish_feed_update(user_ids={sessions[session_id].owner_id for session_id in session_ids})
     for request in requests:
         request.state = state
-        owner_id = sessions[request.session_id].owner_id
-        publish_request_update(request.session_id, user_ids=[owner_id, request.user_id])
+    publish_request_updates(
+        (row.session_id, [sessions[row.session_id].owner_id, row.user_id]) for row in requests
+    )
 
 
 def publish_request_update(session_id: UUID, *, user_ids: Iterable[UUID]) -> None:
-    payload = serialize_output(AccessRequestUpdateSerializer, {"session_id": session_id})
-    publish_event("access-request:update", payload, user_ids=user_ids)
+    publish_request_updates([(session_id, list(user_ids))])
+
+
+def publish_request_updates(updates: Iterable[tuple[UUID, list[UUID]]]) -> None:
+    """Each of `updates` has the id of a session and those of the recipients."""
+    deliveries = [
+        (serialize_output(AccessRequestUpdateSerializer, {"session_id": session_id}), user_ids)
+        for session_id, user_ids in updates
+    ]
+    publish_event_batch("access-request:update", deliveries)
 
 
 def _flatten_levels(levels_by_session: Mapping[UUID, Mapping[UUID, int]]) -> Levels:

@@ -7,6 +7,7 @@ from uuid import UUID
 
 from threadwork.accounts.models import User
 from threadwork.core.errors import NotFoundError
+from threadwork.notifications.services import publish_feed_update
 from threadwork.sessions.access import get_session, list_reachable_session_ids, require_access
 from threadwork.sessions.deletion import lock_trashed_session, restore_session
 from threadwork.sessions.items import get_item_type
@@ -50,6 +51,8 @@ def erase_entry(*, user: User, item_id: UUID) -> None:
             raise NotFoundError()
         write, entry = locked
         publish_trash_update(write, entry)
+        # The notification of a deletion stops showing the item's title.
+        publish_feed_update(user_ids=write.levels)
         start_erasure(TrashEntry.objects.filter(id=entry.id))
 
 

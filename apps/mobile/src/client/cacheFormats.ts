@@ -5,6 +5,7 @@ import { API_SCHEMA_HASH } from "../api/generated/schemaHash";
 import type { Session, User } from "../api/types";
 import type { StoredFormat } from "../lib/storage";
 import type { ContentSnapshot, ReferencedItemsSnapshot } from "./snapshots";
+import type { EventVersions } from "./sync";
 
 /** Increment it when the app changes the shape of a snapshot or of a persisted query's data. */
 const CACHE_LAYOUT_VERSION = 3;
@@ -15,7 +16,10 @@ function createCacheFormat<Value>(key: string, defaultValue: Value): StoredForma
   return { key, version: `${CACHE_LAYOUT_VERSION}:${API_SCHEMA_HASH}`, defaultValue };
 }
 
-export const SESSIONS_FORMAT = createCacheFormat<Session[] | null>("sessions", null);
+type StoredSession = Session & { isOutdated?: true };
+
+export const SESSIONS_FORMAT = createCacheFormat<StoredSession[] | null>("sessions", null);
+export const EVENT_VERSIONS_FORMAT = createCacheFormat<EventVersions>("eventVersions", {});
 export const USERS_FORMAT = createCacheFormat<User[]>("users", []);
 export const QUERIES_FORMAT = createCacheFormat<DehydratedState["queries"]>("queries", []);
 export const REFERENCED_ITEMS_FORMAT = createCacheFormat<ReferencedItemsSnapshot>(

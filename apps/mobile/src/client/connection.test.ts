@@ -62,7 +62,7 @@ test("a handshake rejected for another reason is retried", async () => {
 
 test("a 401 response ends the sign-in", async () => {
   const { client, server, onUnauthorized } = await createTestClient();
-  server.onGet("/sessions").reply(401);
+  server.onGet("/sync").reply(401);
 
   await client.sync.syncAll();
 
@@ -71,7 +71,7 @@ test("a 401 response ends the sign-in", async () => {
 
 test("a 401 that arrives after sign-out does not end the next sign-in", async () => {
   const { client, server, onUnauthorized } = await createTestClient();
-  server.onGet("/sessions").reply(401);
+  server.onGet("/sync").reply(401);
   const sync = client.sync.syncAll();
 
   client.dispose();

@@ -1,5 +1,6 @@
 import { createTestClient } from "../../test/createTestClient";
-import { buildChanges, buildPage, buildSession, buildTask, SESSION_ID } from "../../test/factories";
+import { buildChanges, buildSession, buildTask, SESSION_ID } from "../../test/factories";
+import { serveSessions } from "../../test/serveSessions";
 import { selectReferencedItems, toItemReferences } from "./itemReferences";
 import { getOverviewKey } from "./queries";
 
@@ -25,7 +26,7 @@ function listTitles({ content, queryClient }) {
 
 function serveRenamedTask(server, task, revision) {
   const changes = buildChanges({ revision, tasks: [{ ...task, title: "New title", revision }] });
-  server.onGet("/sessions").reply(200, buildPage([buildSession({ revision })], { users: [] }));
+  serveSessions(server, [buildSession({ revision })]);
   server
     .onGet(`/sessions/${SESSION_ID}/changes`, { params: { afterRevision: revision - 1 } })
     .reply(200, changes);
@@ -69,7 +70,7 @@ test("the next sync updates a stale task, even in a cache that was already curre
 test("a list that loads before the Session List has its tasks", async () => {
   const { client, server } = await createTestClient({ isOffline: true });
   server.reset();
-  server.onGet("/sessions").reply(200, buildPage([buildSession()], { users: [] }));
+  serveSessions(server, [buildSession()]);
 
   await loadTaskList(client, () => [buildTask({ title: "Send the deck" })]);
 
@@ -101,7 +102,7 @@ test("a late response does not cache the items of a session whose access was los
 test("a list is outdated when too many changes drop the content of a session", async () => {
   const { client, server } = await createTestClient();
   await loadTaskList(client, () => [buildTask()]);
-  server.onGet("/sessions").reply(200, buildPage([buildSession({ revision: 9 })], { users: [] }));
+  serveSessions(server, [buildSession({ revision: 9 })]);
   server.onGet(`/sessions/${SESSION_ID}/changes`).reply(200, buildChanges({ isComplete: false }));
 
   await client.sync.syncAll();

@@ -77,7 +77,7 @@ export function createContentCache(sessions: SessionList) {
    * session that was not in the Session List are skipped; adding it refetches the overview queries.
    */
   async function loadItemsAcrossSessions<Lists extends ItemLists>(request: () => Promise<Lists>) {
-    if (!sessions.store.getState().isLoaded) await sessions.refreshSessions();
+    await sessions.ensureLoaded();
     const sessionsBefore = sessions.store.getState().sessions;
     const contentBefore = store.getState();
     const dropCountsBefore = new Map(dropCounts);

@@ -18,9 +18,6 @@ import { createSync } from "./sync";
 import { createUnsentWork } from "./unsentWork";
 import { createUserDirectory } from "./userDirectory";
 
-/** Losing the latest event leaves no revision gap, so revisions are also compared on a timer. */
-const SYNC_INTERVAL_MS = 30_000;
-
 export interface Credentials {
   serverUrl: string;
   token: string;
@@ -85,9 +82,11 @@ export function createClient(options: ClientOptions) {
       queries.refetchOverviews();
       unsentWork.handleSessionsAdded();
     },
+    onEventsMissed: queries.refetchForSessions,
     onRemoved(session, reason) {
       content.dropSession(session.id);
       queries.dropSession(session.id);
+      queries.refetchForSessions([session.id]);
       unsentWork.handleSessionRemoved(session.id);
       for (const listener of removalListeners) listener(session, reason);
       // An open editor adds its unsaved text in a listener.
@@ -95,7 +94,7 @@ export function createClient(options: ClientOptions) {
     },
   });
   const content = createContentCache(sessions);
-  const sync = createSync({ api, sessions, content, queries, signal });
+  const sync = createSync({ api, sessions, content, users, queries, signal });
   const unsentWork = createUnsentWork({
     api,
     socket,
@@ -116,6 +115,7 @@ export function createClient(options: ClientOptions) {
     sessions,
     content,
     users,
+    eventVersions: sync.eventVersions,
     queryClient,
     signal,
   });
@@ -138,19 +138,17 @@ export function createClient(options: ClientOptions) {
     subscribeToEvents({ userId: user.id, socket, sessions, content, users, outbox, queries, sync });
     unsentWork.startSending();
     socket.on("connect", () => {
-      users.refreshUsers();
       void readChanges.sendPendingEntries();
       void sync.syncAll();
     });
     socket.connect();
     // The list does not wait for the socket's handshake.
     void sync.syncAll();
-    const timer = setInterval(() => void sync.syncAll(), SYNC_INTERVAL_MS);
-    signal.addEventListener("abort", () => clearInterval(timer));
   }
 
   function handleForeground() {
     connection.ensureConnected();
+    queries.refetchListsWithoutEvents();
     void sync.syncAll();
   }
 

@@ -1,12 +1,11 @@
 import type { Message } from "../api/types";
-import { recordRevision } from "./content";
 import type { ContentCache } from "./contentCache";
 import { ITEM_KINDS, type Item } from "./items";
 import type { Outbox } from "./outbox";
 import type { Queries } from "./queries";
 import type { SessionList } from "./sessionList";
 import type { AppSocket, ServerEventName } from "./socket";
-import { getLastSequence } from "./summary";
+import { applyMessage, getLastSequence } from "./summary";
 import type { Sync } from "./sync";
 import { isMentionByOther } from "./unread";
 import type { UserDirectory } from "./userDirectory";
@@ -26,15 +25,10 @@ interface Dependencies {
 export function subscribeToEvents(dependencies: Dependencies) {
   const { userId, socket, sessions, content, users, outbox, queries, sync } = dependencies;
 
-  function trackRevision({ sessionId, revision }: { sessionId: string; revision: number }) {
-    content.updateContent(sessionId, (cached) => recordRevision(cached, revision));
-    sync.checkForGap(sessionId);
-  }
-
   function mergeMessage(message: Message) {
     content.mergeItem("message", message);
     sessions.mergeMessage(message);
-    trackRevision(message);
+    sync.recordEvent(message, (session) => applyMessage(session, message, userId));
   }
 
   function mayChangeUnreadMentions(message: Message): boolean {
@@ -62,11 +56,11 @@ export function subscribeToEvents(dependencies: Dependencies) {
   for (const kind of ITEM_KINDS.filter((itemKind) => itemKind !== "message")) {
     socket.on(`${kind}:update`, (item: Item<typeof kind>) => {
       content.mergeItem(kind, item);
-      trackRevision(item);
+      sync.recordEvent(item);
     });
     socket.on(`${kind}:delete`, (deletion) => {
       content.removeItem(deletion);
-      trackRevision(deletion);
+      sync.recordEvent(deletion);
     });
   }
 
@@ -75,7 +69,7 @@ export function subscribeToEvents(dependencies: Dependencies) {
   socket.on("task:delete", ({ sessionId }) => sync.scheduleSession(sessionId));
 
   socket.on("session:update", (event) => {
-    trackRevision(event);
+    sync.recordEvent(event);
     sync.scheduleSession(event.sessionId);
   });
 

@@ -1,9 +1,11 @@
 import { dehydrate, hydrate, type QueryClient } from "@tanstack/react-query";
+import type { StoreApi } from "zustand/vanilla";
 
 import type { StorageArea } from "../lib/storage";
 import { createBatch } from "./batch";
 import {
   CONTENT_KEY_PREFIX,
+  EVENT_VERSIONS_FORMAT,
   getContentFormat,
   QUERIES_FORMAT,
   REFERENCED_ITEMS_FORMAT,
@@ -22,6 +24,7 @@ import {
   createSnapshot,
   takeWithinLimit,
 } from "./snapshots";
+import type { EventVersions } from "./sync";
 import type { UserDirectory } from "./userDirectory";
 
 const WRITE_DELAY_MS = 500;
@@ -33,23 +36,27 @@ interface Dependencies {
   sessions: SessionList;
   content: ContentCache;
   users: UserDirectory;
+  eventVersions: StoreApi<EventVersions>;
   queryClient: QueryClient;
   signal: AbortSignal;
 }
 
 /** Keeps a bounded copy of the cache on the phone, for cold starts and offline reading. */
 export function createPersistence(dependencies: Dependencies) {
-  const { storage, sessions, content, users, queryClient, signal } = dependencies;
+  const { storage, sessions, content, users, eventVersions, queryClient, signal } = dependencies;
   /** The stored size of each session's content, least recently written first. */
   const contentByteCounts = new Map<string, number>();
 
-  function writeSessions() {
+  async function writeSessions() {
     const { sessions: sessionsById, isLoaded } = sessions.store.getState();
     if (!isLoaded) return;
-    const newestFirst = Object.values(sessionsById).sort((a, b) =>
-      a.updatedAt < b.updatedAt ? 1 : -1,
-    );
-    return storage.writeValue(SESSIONS_FORMAT, takeWithinLimit(newestFirst, BYTE_LIMITS.sessions));
+    const newestFirst = Object.values(sessionsById)
+      .sort((a, b) => (a.updatedAt < b.updatedAt ? 1 : -1))
+      .map((row) => (sessions.isOutdated(row.id) ? { ...row, isOutdated: true as const } : row));
+    const versions = eventVersions.getState();
+    await storage.writeValue(SESSIONS_FORMAT, takeWithinLimit(newestFirst, BYTE_LIMITS.sessions));
+    // Written second, because a new version can mark sessions as outdated.
+    await storage.writeValue(EVENT_VERSIONS_FORMAT, versions);
   }
 
   function writeUsers() {
@@ -103,13 +110,17 @@ export function createPersistence(dependencies: Dependencies) {
   });
 
   async function restoreLists() {
-    const [storedSessions, storedUsers, queries] = await Promise.all([
+    const [storedSessions, storedVersions, storedUsers, queries] = await Promise.all([
       storage.readValue(SESSIONS_FORMAT),
+      storage.readValue(EVENT_VERSIONS_FORMAT),
       storage.readValue(USERS_FORMAT),
       storage.readValue(QUERIES_FORMAT),
     ]);
     if (storedSessions) {
-      sessions.store.setState({ sessions: indexById(storedSessions), isLoaded: true });
+      const rows = storedSessions.map(({ isOutdated: _isOutdated, ...session }) => session);
+      for (const { id, isOutdated } of storedSessions) if (isOutdated) sessions.markOutdated(id);
+      sessions.store.setState({ sessions: indexById(rows), isLoaded: true });
+      eventVersions.setState(storedVersions);
     }
     users.store.setState(indexById(storedUsers));
     hydrate(queryClient, { queries, mutations: [] });
@@ -141,6 +152,7 @@ export function createPersistence(dependencies: Dependencies) {
 
   function subscribeToChanges() {
     sessions.store.subscribe(() => listWrites.addValue(writeSessions));
+    eventVersions.subscribe(() => listWrites.addValue(writeSessions));
     users.store.subscribe(() => listWrites.addValue(writeUsers));
     queryClient.getQueryCache().subscribe(({ type, query }) => {
       if (type !== "updated" && type !== "removed") return;

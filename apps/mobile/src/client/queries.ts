@@ -1,16 +1,31 @@
 import { QueryClient, type Query } from "@tanstack/react-query";
 
+import { isPermanentError } from "../api/errors";
 import { createBatch } from "./batch";
 import type { ItemReference } from "./itemReferences";
+import { ITEM_KINDS } from "./items";
 import type { ServerEventName } from "./socket";
 
 const REFETCH_DELAY_MS = 150;
 
+/** The events that a session's skipped revision, its addition or its removal can stand for. */
+const SESSION_EVENT_NAMES = [
+  "message:new",
+  "session:update",
+  "session:delete",
+  ...ITEM_KINDS.flatMap((kind) => [`${kind}:update`, `${kind}:delete`]),
+];
+
 declare module "@tanstack/react-query" {
   interface Register {
     queryMeta: {
-      /** Events that outdate the result. Such a query is also refetched by every sync. */
+      /**
+       * Events that outdate the result, whether they arrive or a sync finds them missed. With an
+       * empty list, the query is refetched on each return to the foreground.
+       */
       refetchOn?: ServerEventName[];
+      /** Events that are applied to the result without a request, so only a missed one outdates it. */
+      refetchOnMissed?: ServerEventName[];
       /** Whether the result is kept on the phone for offline reading. */
       isPersisted?: boolean;
       /** Whether the result is an `ItemReference[]`, whose items are stored along with it. */
@@ -34,6 +49,14 @@ export function listItemReferences(queryClient: QueryClient): ItemReference[] {
   return queryClient
     .getQueriesData<ItemReference[]>({ predicate: ({ meta }) => meta?.hasItemReferences === true })
     .flatMap(([, references]) => references ?? []);
+}
+
+function isList({ meta }: Query): boolean {
+  return meta?.refetchOn !== undefined || meta?.refetchOnMissed !== undefined;
+}
+
+function listEventNames({ meta }: Query): ServerEventName[] {
+  return [...(meta?.refetchOn ?? []), ...(meta?.refetchOnMissed ?? [])];
 }
 
 export type Queries = ReturnType<typeof createQueries>;
@@ -75,10 +98,34 @@ export function createQueries(signal: AbortSignal) {
     });
   }
 
+  /** Without `sessionIds`, the events can concern any session. */
+  function refetchForMissedEvents(eventNames: string[], sessionIds?: unknown[]) {
+    refetchMatchingQueries((query) => {
+      const [scope, scopeId] = query.queryKey;
+      const isOtherSession = scope === "session" && sessionIds?.includes(scopeId) === false;
+      return !isOtherSession && listEventNames(query).some((name) => eventNames.includes(name));
+    });
+  }
+
+  function refetchForSessions(sessionIds: string[]) {
+    refetchForMissedEvents(SESSION_EVENT_NAMES, sessionIds);
+  }
+
+  /** Retries failed queries. Unused lists become stale, so they reload when a screen opens. */
   function refetchAfterSync() {
-    refetchMatchingQueries(
-      (query) => query.meta?.refetchOn !== undefined || query.state.status === "error",
+    refetchMatchingQueries((query) =>
+      query.isActive()
+        ? query.state.status === "error" && !isPermanentError(query.state.error)
+        : isList(query) && !query.state.isInvalidated,
     );
+  }
+
+  function refetchListsWithoutEvents() {
+    refetchMatchingQueries((query) => isList(query) && listEventNames(query).length === 0);
+  }
+
+  function refetchAllLists() {
+    refetchMatchingQueries(isList);
   }
 
   function refetchOverviews() {
@@ -99,7 +146,11 @@ export function createQueries(signal: AbortSignal) {
   return {
     queryClient,
     refetchForEvent,
+    refetchForMissedEvents,
+    refetchForSessions,
     refetchAfterSync,
+    refetchListsWithoutEvents,
+    refetchAllLists,
     refetchOverviews,
     reloadSession,
     dropSession,

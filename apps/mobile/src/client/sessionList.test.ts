@@ -74,6 +74,18 @@ test("a late list keeps a newer last message", async () => {
   expect(context.client.sessions.getSession(SESSION_ID).lastMessage.body).toBe("Newer");
 });
 
+test("a late list keeps the count of the messages that arrived meanwhile", async () => {
+  const context = await createTestClient();
+  const deliverList = await deferListResponse(context, [buildSession()]);
+  context.socket.receive("message:new", buildMessage({ sequence: 1, revision: 1 }));
+  context.socket.receive("message:new", buildMessage({ sequence: 2, revision: 2 }));
+
+  await deliverList();
+
+  const session = context.client.sessions.getSession(SESSION_ID);
+  expect(session).toMatchObject({ revision: 2, unreadCount: 2 });
+});
+
 test("a late list does not restore a session whose access was lost", async () => {
   const context = await createTestClient();
   const deliverList = await deferListResponse(context, [buildSession()]);

@@ -2,17 +2,20 @@ import { replaceEqualDeep } from "@tanstack/react-query";
 import { createStore } from "zustand/vanilla";
 
 import { hasStatus } from "../api/errors";
+import { LIMITS } from "../api/generated/limits";
 import { fetchAllPages, type Api } from "../api/http";
 import type { Message, Schemas, Session, User } from "../api/types";
 import {
   applyMessage,
   applyReadChange,
   applyReadMarker,
+  getLastSequence,
   keepReadState,
   mergeSummary,
   type ReadChange,
   type ReadMarker,
 } from "./summary";
+import { createSummaryEvents, type RevisionEvent, type SummaryTransform } from "./summaryEvents";
 
 export type RemovalReason = "deleted" | "access_lost";
 
@@ -30,19 +33,27 @@ interface Dependencies {
   listReadChanges: () => ReadChange[];
   onUsers: (users: User[]) => void;
   onAdded: () => void;
+  /** Responses added these sessions, or advanced them past events that have not arrived. */
+  onEventsMissed: (sessionIds: string[]) => void;
   onRemoved: (session: Session, reason: RemovalReason) => void;
 }
 
 export type SessionList = ReturnType<typeof createSessionList>;
 
-/** Every session that the user can reach, archived ones included. */
+/**
+ * Every session that the user can reach, archived ones included. Each includes all changes up to
+ * its `revision`, unless it is marked as outdated.
+ */
 export function createSessionList(dependencies: Dependencies) {
-  const { api, userId, listReadChanges, onUsers, onAdded, onRemoved } = dependencies;
+  const { api, userId, listReadChanges, onUsers, onAdded, onEventsMissed, onRemoved } =
+    dependencies;
   const store = createStore<SessionListState>(() => ({
     sessions: {},
     isLoaded: false,
     loadError: null,
   }));
+
+  const events = createSummaryEvents();
 
   // Access has no revision. A logical clock stops a response that was requested before a session
   // was added or removed from undoing that change.
@@ -70,13 +81,30 @@ export function createSessionList(dependencies: Dependencies) {
     readChangeTimes.set(sessionId, ++logicalTime);
   }
 
-  function mergeWithCached(fetched: Session, requestTime: number): Session {
-    const cached = getSession(fetched.id);
-    const isStale = (readChangeTimes.get(fetched.id) ?? 0) > requestTime;
+  const outdatedTimes = new Map<string, number>();
+
+  /** For a change that the phone cannot compute. It lasts until a later request succeeds. */
+  function markOutdated(sessionId: string) {
+    outdatedTimes.set(sessionId, ++logicalTime);
+  }
+
+  /** After a change of the read marker, only an unread count of 0 is exact. */
+  function markEstimateOutdated(session: Session | undefined) {
+    if (session && session.unreadCount > 0) markOutdated(session.id);
+  }
+
+  function mergeWithCached(response: Session, requestTime: number): Session {
+    const { id } = response;
+    const cached = getSession(id);
+    const fetched = events.applyEvents(response);
+    const isStale = (readChangeTimes.get(id) ?? 0) > requestTime;
     const current = cached && isStale ? keepReadState(cached, fetched) : fetched;
-    const merged = listReadChanges()
-      .filter(({ sessionId }) => sessionId === fetched.id)
-      .reduce(applyReadChange, mergeSummary(cached, current, userId));
+    const readChanges = listReadChanges().filter(({ sessionId }) => sessionId === id);
+    const merged = readChanges.reduce(applyReadChange, mergeSummary(cached, current, userId));
+
+    const isAccepted = fetched.revision >= (cached?.revision ?? 0);
+    if (isAccepted && (outdatedTimes.get(id) ?? 0) <= requestTime) outdatedTimes.delete(id);
+    if (isStale || readChanges.length > 0) markEstimateOutdated(merged);
     return replaceEqualDeep(cached, merged);
   }
 
@@ -98,13 +126,19 @@ export function createSessionList(dependencies: Dependencies) {
 
   function mergeSessions(fetched: Session[], requestTime = 0) {
     const added = fetched.filter(({ id }) => !getSession(id));
+    const advanced = fetched.filter(
+      ({ id, revision }) => revision > (getSession(id)?.revision ?? -1),
+    );
     for (const { id } of added) accessChangeTimes.set(id, ++logicalTime);
     setSessions(fetched.map((session) => mergeWithCached(session, requestTime)));
     if (added.length > 0) onAdded();
+    if (advanced.length > 0) onEventsMissed(advanced.map(({ id }) => id));
   }
 
   function removeSession(sessionId: string, reason: RemovalReason) {
     accessChangeTimes.set(sessionId, ++logicalTime);
+    outdatedTimes.delete(sessionId);
+    events.dropSession(sessionId);
     const { [sessionId]: removed, ...sessions } = store.getState().sessions;
     if (!removed) return;
     store.setState({ sessions });
@@ -136,15 +170,26 @@ export function createSessionList(dependencies: Dependencies) {
     return getSession(sessionId);
   }
 
-  async function refreshSessions() {
+  async function fetchSessions(expectedIds: string[], ids?: string) {
     const requestTime = logicalTime;
+    const pages = await fetchAllPages((cursor) => api.get("/sessions", { query: { ids, cursor } }));
+    const fetched = pages.flatMap((page) => page.results);
+    const fetchedIds = new Set(fetched.map((session) => session.id));
+    const missingIds = expectedIds.filter((id) => !fetchedIds.has(id));
+    onUsers(pages.flatMap((page) => page.users));
+    applyFetchedSessions(fetched, missingIds, requestTime);
+  }
+
+  async function refreshSessionsById(sessionIds: string[]) {
+    for (let index = 0; index < sessionIds.length; index += LIMITS.sessionIds) {
+      const ids = sessionIds.slice(index, index + LIMITS.sessionIds);
+      await fetchSessions(ids, ids.join(","));
+    }
+  }
+
+  async function refreshSessions() {
     try {
-      const pages = await fetchAllPages((cursor) => api.get("/sessions", { query: { cursor } }));
-      const fetched = pages.flatMap((page) => page.results);
-      const fetchedIds = new Set(fetched.map((session) => session.id));
-      const missingIds = Object.keys(store.getState().sessions).filter((id) => !fetchedIds.has(id));
-      onUsers(pages.flatMap((page) => page.users));
-      applyFetchedSessions(fetched, missingIds, requestTime);
+      await fetchSessions(Object.keys(store.getState().sessions));
       store.setState({ isLoaded: true, loadError: null });
     } catch (loadError) {
       store.setState({ loadError });
@@ -152,13 +197,33 @@ export function createSessionList(dependencies: Dependencies) {
     }
   }
 
+  let firstLoad: Promise<void> | undefined;
+
+  /** Fetches the list unless it is loaded. Concurrent callers share the request. */
+  async function ensureLoaded() {
+    if (store.getState().isLoaded) return;
+    await (firstLoad ??= refreshSessions().finally(() => (firstLoad = undefined)));
+  }
+
+  function recordEvent(event: RevisionEvent, transform?: SummaryTransform) {
+    events.addEvent(event, transform);
+    updateSession(event.sessionId, events.applyEvents);
+  }
+
+  function hasGap(sessionId: string): boolean {
+    const session = getSession(sessionId);
+    return session !== undefined && events.hasLaterEvent(session);
+  }
+
   function mergeReadMarker(sessionId: string, marker: ReadMarker) {
     recordReadChange(sessionId);
     updateSession(sessionId, (session) => applyReadMarker(session, marker));
+    markEstimateOutdated(getSession(sessionId));
   }
 
   function mergeReadChange(change: ReadChange) {
     updateSession(change.sessionId, (session) => applyReadChange(session, change));
+    markEstimateOutdated(getSession(change.sessionId));
   }
 
   function mergePreferences({ sessionId, notify, pinned }: Schemas["SessionPreferences"]) {
@@ -167,7 +232,11 @@ export function createSessionList(dependencies: Dependencies) {
   }
 
   function mergeMessage(message: Message) {
-    updateSession(message.sessionId, (session) => applyMessage(session, message, userId));
+    const session = getSession(message.sessionId);
+    if (!session) return;
+    // After a skipped message, only the server knows the unread count.
+    if (message.sequence > getLastSequence(session) + 1) markOutdated(session.id);
+    setSessions([applyMessage(session, message, userId)]);
   }
 
   return {
@@ -179,8 +248,15 @@ export function createSessionList(dependencies: Dependencies) {
     mergeReadMarker,
     mergeReadChange,
     recordReadChange,
+    recordEvent,
+    hasGap,
+    markOutdated,
+    isOutdated: (sessionId: string) => outdatedTimes.has(sessionId),
+    listOutdatedIds: () => [...outdatedTimes.keys()],
     removeSession,
+    ensureLoaded,
     refreshSession,
+    refreshSessionsById,
     refreshSessions,
   };
 }

@@ -1,11 +1,7 @@
 import { createTestClient } from "../../test/createTestClient";
-import {
-  buildChanges,
-  buildMessage,
-  buildPage,
-  buildSession,
-  SESSION_ID,
-} from "../../test/factories";
+import { buildChanges, buildMessage, buildSession, SESSION_ID } from "../../test/factories";
+import { serveSessions } from "../../test/serveSessions";
+import { MAX_INTERVAL_MS } from "./sync";
 
 const CHANGES_ROUTE = `/sessions/${SESSION_ID}/changes`;
 
@@ -31,7 +27,7 @@ function listBodies(client) {
 
 function serveChanges(server, changes) {
   const session = buildSession({ revision: changes.revision });
-  server.onGet("/sessions").reply(200, buildPage([session], { users: [] }));
+  serveSessions(server, [session]);
   server.onGet(`/sessions/${SESSION_ID}`).reply(200, session);
   server.onGet(CHANGES_ROUTE).reply(200, buildChanges(changes));
 }
@@ -76,11 +72,11 @@ test("events that arrive out of order need no request for changes", async () => 
   expect(server.history.get.map((request) => request.url)).not.toContain(CHANGES_ROUTE);
 });
 
-test("a lost last event is recovered within 30 seconds", async () => {
+test("a lost last event is recovered by the next timed sync", async () => {
   const { client, server } = await openSession();
   serveChanges(server, { revision: 1, messages: [buildNthMessage(1)] });
 
-  await jest.advanceTimersByTimeAsync(30_000);
+  await jest.advanceTimersByTimeAsync(MAX_INTERVAL_MS);
 
   expect(listBodies(client)).toEqual(["message 1"]);
 });
@@ -96,14 +92,14 @@ test("too many changes drop the cached content, so that views load it again", as
 
 test("a session that is no longer listed loses its cached content", async () => {
   const { client, server } = await openSession([buildNthMessage(1)]);
-  server.onGet("/sessions").reply(200, buildPage([], { users: [] }));
+  serveSessions(server, []);
 
   await client.sync.syncAll();
 
   expect(client.content.getContent(SESSION_ID)).toBeUndefined();
 });
 
-test("updates to many sessions are fetched with one request for the list", async () => {
+test("updates to many sessions are fetched with one request", async () => {
   const { server, socket } = await createTestClient();
   server.resetHistory();
 

@@ -1,27 +1,45 @@
+import { createStore } from "zustand/vanilla";
+
+import { hasStatus } from "../api/errors";
 import type { Api } from "../api/http";
+import type { Schemas } from "../api/types";
 import { createBatch } from "./batch";
-import { hasGap, mergeChanges } from "./content";
+import { hasGap, mergeChanges, recordRevision } from "./content";
 import type { ContentCache } from "./contentCache";
+import { getDigest, groupFingerprints, listChangedIds } from "./fingerprints";
 import type { Queries } from "./queries";
 import type { SessionList } from "./sessionList";
+import type { RevisionEvent, SummaryTransform } from "./summaryEvents";
+import type { UserDirectory } from "./userDirectory";
 
 /** Long enough for an event from another worker to fill a gap without a request. */
 const SYNC_DELAY_MS = 200;
-/** For more stale sessions than this, as after joining an account, fetching the list is cheaper. */
-const MAX_SEPARATE_SYNC_COUNT = 20;
+/** More outdated sessions than this, as after joining an account, are fetched as a list. */
+const MAX_SEPARATE_SYNC_COUNT = 3;
+/** Losing the latest event leaves no gap, so a timer also syncs. Jitter keeps phones apart. */
+const MIN_INTERVAL_MS = 45_000;
+export const MAX_INTERVAL_MS = 75_000;
+
+export type EventVersions = Schemas["Sync"]["versions"];
 
 interface Dependencies {
   api: Api;
   sessions: SessionList;
   content: ContentCache;
+  users: UserDirectory;
   queries: Queries;
   signal: AbortSignal;
 }
 
 export type Sync = ReturnType<typeof createSync>;
 
-/** Recovers the events that the socket did not deliver, by comparing revisions with the server's. */
-export function createSync({ api, sessions, content, queries, signal }: Dependencies) {
+/** Recovers the events that the socket did not deliver, by comparing its state with the server's. */
+export function createSync({ api, sessions, content, users, queries, signal }: Dependencies) {
+  const eventVersions = createStore<EventVersions>(() => ({}));
+  let lastSyncDate = new Date().toDateString();
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  signal.addEventListener("abort", () => clearTimeout(timer));
+
   async function syncContent(sessionId: string) {
     const cached = content.getContent(sessionId);
     const session = sessions.getSession(sessionId);
@@ -45,35 +63,95 @@ export function createSync({ api, sessions, content, queries, signal }: Dependen
     await syncContent(sessionId);
   }
 
-  async function syncSessionsAndContent() {
-    await sessions.refreshSessions();
+  function listSessions() {
+    return Object.values(sessions.store.getState().sessions);
+  }
+
+  function applyEventVersions(versions: EventVersions) {
+    const previous = eventVersions.getState();
+    const eventNames = Object.keys(versions).filter((name) => versions[name] !== previous[name]);
+    if (eventNames.length === 0) return;
+    queries.refetchForMissedEvents(eventNames);
+    if (eventNames.includes("user:update")) {
+      users.refreshUsers();
+      // A direct session has the other user's name.
+      for (const { id, directUserId } of listSessions())
+        if (directUserId) sessions.markOutdated(id);
+    }
+    eventVersions.setState(versions);
+  }
+
+  async function fetchDifferences() {
+    const sentBuckets = groupFingerprints(listSessions());
+    const query = { digests: sentBuckets.map(getDigest).join(",") };
+    const { buckets, versions } = await api.get("/sync", { query });
+    applyEventVersions(versions);
+    listChangedIds(sentBuckets, buckets, sessions.getSession).forEach(sessions.markOutdated);
+    await sessions.refreshSessionsById(sessions.listOutdatedIds());
+  }
+
+  async function syncLists() {
+    await sessions.ensureLoaded();
+    try {
+      await fetchDifferences();
+    } catch (error) {
+      // A server of version 1 has no /sync.
+      if (!hasStatus(error, 404)) throw error;
+      await sessions.refreshSessions();
+      users.refreshUsers();
+      queries.refetchAllLists();
+    }
+    users.retryUsers();
     queries.refetchAfterSync();
+    // Lists such as the overdue tasks depend on the date.
+    const date = new Date().toDateString();
+    if (date !== lastSyncDate) queries.refetchAllLists();
+    lastSyncDate = date;
+  }
+
+  async function syncListsAndContent() {
+    await syncLists();
     await Promise.all(Object.keys(content.store.getState()).map(syncContent));
   }
 
-  /** Resolves to whether it succeeded. The next sync repeats any failed request. */
+  /** Resolves to whether it succeeded, and schedules the next, which repeats any failed request. */
   async function syncAll(): Promise<boolean> {
-    const [result] = await Promise.allSettled([syncSessionsAndContent()]);
+    if (signal.aborted) return false;
+    clearTimeout(timer);
+    const intervalMs = MIN_INTERVAL_MS + Math.random() * (MAX_INTERVAL_MS - MIN_INTERVAL_MS);
+    timer = setTimeout(() => void syncAll(), intervalMs);
+    const [result] = await Promise.allSettled([syncListsAndContent()]);
     return result.status === "fulfilled";
   }
 
-  const staleSessions = createBatch<string>(SYNC_DELAY_MS, signal, (sessionIds) => {
-    if (sessionIds.length > MAX_SEPARATE_SYNC_COUNT) void syncAll();
-    else void Promise.allSettled(sessionIds.map(syncSession));
+  async function syncScheduledSessions(sessionIds: string[]) {
+    const outdatedIds = sessionIds.filter((id) => sessions.isOutdated(id) || sessions.hasGap(id));
+    if (outdatedIds.length > MAX_SEPARATE_SYNC_COUNT)
+      await sessions.refreshSessionsById(outdatedIds);
+    else await Promise.allSettled(outdatedIds.map(sessions.refreshSession));
+    await Promise.all(sessionIds.map(syncContent));
+  }
+
+  const scheduledSessions = createBatch<string>(SYNC_DELAY_MS, signal, (sessionIds) => {
+    void Promise.allSettled([syncScheduledSessions(sessionIds)]);
   });
 
-  const gapChecks = createBatch<string>(SYNC_DELAY_MS, signal, (sessionIds) => {
-    void Promise.allSettled(sessionIds.filter(hasContentGap).map(syncSession));
-  });
+  /** Fetches the session soon. If that fails, the next sync does. */
+  function scheduleSession(sessionId: string) {
+    sessions.markOutdated(sessionId);
+    scheduledSessions.addValue(sessionId);
+  }
 
-  function hasContentGap(sessionId: string): boolean {
+  /** Call for every event that has a revision. `transform` runs in revision order. */
+  function recordEvent(event: RevisionEvent, transform?: SummaryTransform) {
+    const { sessionId, revision } = event;
+    content.updateContent(sessionId, (cached) => recordRevision(cached, revision));
+    sessions.recordEvent(event, transform);
     const cached = content.getContent(sessionId);
-    return cached !== undefined && hasGap(cached);
+    if (sessions.hasGap(sessionId) || (cached && hasGap(cached))) {
+      scheduledSessions.addValue(sessionId);
+    }
   }
 
-  function checkForGap(sessionId: string) {
-    if (hasContentGap(sessionId)) gapChecks.addValue(sessionId);
-  }
-
-  return { syncAll, syncSession, scheduleSession: staleSessions.addValue, checkForGap };
+  return { eventVersions, syncAll, syncSession, scheduleSession, recordEvent };
 }

@@ -29,8 +29,10 @@ export function createUserDirectory(api: Api, signal: AbortSignal) {
   async function fetchUsers(ids: string[]) {
     try {
       mergeUsers((await api.get("/users", { query: { ids: ids.join(",") } })).results);
+      // The response omits a user whom the viewer may not see.
+      for (const id of ids) freshIds.add(id);
     } catch {
-      // These ids are not fresh, so the next call of refreshUsers requests them again.
+      // These ids are not fresh, so the next call of retryUsers requests them again.
     }
   }
 
@@ -48,11 +50,16 @@ export function createUserDirectory(api: Api, signal: AbortSignal) {
     pendingIds.addValue(userId);
   }
 
-  /** Fetches every requested user again: renames are missed while disconnected. */
-  function refreshUsers() {
-    freshIds.clear();
+  /** Fetches the requested users whose request failed. */
+  function retryUsers() {
     requestedIds.forEach(pendingIds.addValue);
   }
 
-  return { store, mergeUsers, requestUser, refreshUsers };
+  /** Fetches every requested user again, after a rename may have been missed. */
+  function refreshUsers() {
+    freshIds.clear();
+    retryUsers();
+  }
+
+  return { store, mergeUsers, requestUser, retryUsers, refreshUsers };
 }

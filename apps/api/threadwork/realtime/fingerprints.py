@@ -1,0 +1,69 @@
+"""Finds the sessions that differ from a client's copy. The app's twin is `fingerprints.ts`."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from zlib import crc32
+
+from django.db.models import FilteredRelation, OuterRef, Q, TextField
+from django.db.models.functions import Cast
+
+from threadwork.accounts.models import User
+from threadwork.chat.models import UnreadMention
+from threadwork.core import limits
+from threadwork.core.expressions import SubqueryCount
+from threadwork.notifications.models import get_notify_level
+from threadwork.sessions.access import list_reachable_sessions
+from threadwork.sessions.serializers import LEVEL_NAMES
+
+
+@dataclass
+class Bucket:
+    index: int
+    fingerprints: list[str]
+
+
+def list_changed_buckets(*, user: User, digests: Sequence[int] = (0,)) -> list[Bucket]:
+    """`digests` has one value for each bucket. The default is that of a client with no session."""
+    buckets = [Bucket(index, []) for index in range(len(digests))]
+    for session_id, fingerprint in sorted(_get_fingerprints(user).items()):
+        buckets[crc32(session_id.encode()) % len(buckets)].fingerprints.append(fingerprint)
+    return [
+        bucket
+        for bucket, digest in zip(buckets, digests, strict=True)
+        if crc32(",".join(bucket.fingerprints).encode()) != digest
+    ]
+
+
+def _get_fingerprints(user: User) -> dict[str, str]:
+    """By session id: the revision, and the fields of `user` that change without a revision."""
+    mentions = UnreadMention.objects.filter(session=OuterRef("id"), user=user)
+    rows = (
+        list_reachable_sessions(user)
+        .annotate(
+            marker=FilteredRelation("read_markers", condition=Q(read_markers__user=user)),
+            preference=FilteredRelation("preferences", condition=Q(preferences__user=user)),
+            text_id=Cast("id", TextField()),
+            mention_count=SubqueryCount(mentions.values("sequence")),
+        )
+        .values_list(
+            "text_id",
+            "type",
+            "revision",
+            "level",
+            "marker__sequence",
+            "marker__version",
+            "mention_count",
+            "preference__notify",
+            "preference__pinned",
+            named=True,
+        )
+    )
+    return {
+        row.text_id: (
+            f"{row.text_id}:{row.revision}:{LEVEL_NAMES[row.level - 1]}"
+            f":{row.marker__sequence or 0}:{row.marker__version or 0}"
+            f":{min(row.mention_count, limits.UNREAD_MENTIONS)}"
+            f":{get_notify_level(row, row.preference__notify)}:{int(bool(row.preference__pinned))}"
+        )
+        for row in rows
+    }
