@@ -1,4 +1,3 @@
-import gc
 import os
 
 import django
@@ -11,6 +10,7 @@ import socketio
 from channels.routing import ProtocolTypeRouter
 from django.conf import settings
 
+from config.garbage_collection import tune_garbage_collector
 from config.http import http_application
 from threadwork.realtime.handshakes import HandshakeTimeoutMiddleware
 from threadwork.realtime.sockets import server
@@ -24,7 +24,4 @@ application = ProtocolTypeRouter(
     {"http": http_application, "websocket": HandshakeTimeoutMiddleware(socketio.ASGIApp(server))}
 )
 
-# By default, a list of a few hundred rows triggers several collections, some of which traverse
-# every module loaded above.
-gc.freeze()
-gc.set_threshold(20_000)
+tune_garbage_collector()
