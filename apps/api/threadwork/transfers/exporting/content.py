@@ -31,6 +31,8 @@ _STATUS_INDEX = Case(
 @dataclass(frozen=True, kw_only=True)
 class Content:
     messages: QuerySet[Message]
+    # The sessions that `messages` are in.
+    message_session_ids: Iterable[UUID]
     tasks: QuerySet[Task]
     sections: QuerySet[Section]
     events: QuerySet[Event]
@@ -50,6 +52,7 @@ def select_session_content(session: Session) -> Content:
         messages=Message.objects.filter(
             is_shown, session=session, deleted=False, sequence__lte=session.last_sequence
         ),
+        message_session_ids=[session.id],
         tasks=Task.objects.filter(session=session),
         sections=Section.objects.filter(session=session),
         events=Event.objects.filter(session=session),
@@ -63,10 +66,13 @@ def select_user_content(user: User) -> Content:
     """What `user` created or is assigned, in the sessions that they can read at each batch."""
     is_readable = Q(session__in=list_reachable_session_ids(user))
     tasks = Task.objects.filter(is_readable, Q(creator=user) | Q(assignee=user))
+    messages = Message.objects.filter(
+        is_readable, author=user, kind=MessageKind.TEXT, deleted=False
+    )
+    session_ids = messages.order_by("session_id").values_list("session_id", flat=True).distinct()
     return Content(
-        messages=Message.objects.filter(
-            is_readable, author=user, kind=MessageKind.TEXT, deleted=False
-        ),
+        messages=messages,
+        message_session_ids=session_ids,
         tasks=tasks,
         sections=Section.objects.filter(id__in=tasks.values("section")),
         events=Event.objects.filter(is_readable, creator=user),
@@ -78,10 +84,11 @@ def select_user_content(user: User) -> Content:
     )
 
 
-def iterate_messages(messages: QuerySet[Message, Any]) -> Iterator[list[Any]]:
+def iterate_messages(
+    messages: QuerySet[Message, Any], session_ids: Iterable[UUID]
+) -> Iterator[list[Any]]:
     """One session at a time, because only then does an index bound a batch by `sequence`."""
-    session_ids = messages.order_by("session_id").values_list("session_id", flat=True).distinct()
-    for session_id in list(session_ids):
+    for session_id in session_ids:
         yield from iterate_batches(
             messages.filter(session=session_id),
             ordering=["sequence"],

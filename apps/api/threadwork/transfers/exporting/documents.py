@@ -53,7 +53,9 @@ def list_item_documents(
     content: Content, people: People, file_paths: Mapping[UUID, str | None]
 ) -> dict[str, Iterator[bytes]]:
     """Lazy documents by file name. Reading one adds the users whom it refers to to `people`."""
-    messages = iterate_messages(select_rows(content.messages, ArchivedMessageSerializer))
+    messages = iterate_messages(
+        select_rows(content.messages, ArchivedMessageSerializer), content.message_session_ids
+    )
     tasks = iterate_batches(select_rows(content.tasks, TaskSerializer))
     checklists = iterate_batches(content.checklists.prefetch_related("items"))
     batches_by_name: dict[str, Batches] = {

@@ -63,7 +63,7 @@ class EntryReader:
 
     def iterate_chat(self) -> Iterator[list[Entry]]:
         messages = self.content.messages.values_list(*_MESSAGE_COLUMNS, named=True)
-        for batch in iterate_messages(messages):
+        for batch in iterate_messages(messages, self.content.message_session_ids):
             parent_ids = {message.reply_to_id for message in batch} - {None}
             parents = {parent.id: parent for parent in messages.filter(id__in=parent_ids)}
             self.people.load_names(
