@@ -7,7 +7,6 @@ authenticated, and counts against limits per user and per process until its requ
 import asyncio
 import logging
 import re
-from collections import Counter
 from collections.abc import AsyncIterator, Awaitable, Callable
 from contextlib import AbstractAsyncContextManager, AsyncExitStack, asynccontextmanager, suppress
 from tempfile import SpooledTemporaryFile
@@ -52,12 +51,46 @@ stalled_small_bodies = IdleConnections(MAX_WAITING_REQUESTS)
 queued_large_bodies = IdleConnections(MAX_WAITING_REQUESTS)
 
 
+class BodyBudget:
+    """Keeps the large bodies of a process within MAX_STORED_BYTES_PER_PROCESS.
+
+    It makes room by discarding the incomplete bodies that started first. Rejecting the newest
+    instead would let a few slow senders keep every other user from uploading.
+    """
+
+    def __init__(self) -> None:
+        # Byte counts, oldest body first.
+        self._incomplete_bodies: dict[IO[bytes], int] = {}
+        self._complete_bodies: dict[IO[bytes], int] = {}
+
+    def reserve_bytes(self, body: IO[bytes], byte_count: int, *, is_complete: bool) -> None:
+        """Raises ServerBusyError if `body` was discarded, by this call or an earlier one."""
+        if not body.closed:
+            self._incomplete_bodies[body] = self._incomplete_bodies.get(body, 0) + byte_count
+        while not body.closed and self._count_bytes() > MAX_STORED_BYTES_PER_PROCESS:
+            self.discard_body(next(iter(self._incomplete_bodies)))
+        if body.closed:
+            raise ServerBusyError("The server is busy with other uploads. Try again in a minute.")
+        if is_complete:
+            self._complete_bodies[body] = self._incomplete_bodies.pop(body)
+
+    def discard_body(self, body: IO[bytes]) -> None:
+        self._incomplete_bodies.pop(body, None)
+        self._complete_bodies.pop(body, None)
+        # On a full disk, `close` closes the file, then raises for the bytes that it cannot flush.
+        with suppress(OSError):
+            body.close()
+
+    def _count_bytes(self) -> int:
+        return sum(self._incomplete_bodies.values()) + sum(self._complete_bodies.values())
+
+
 class RequestBodyMiddleware:
     def __init__(self, application: Application, authorize_body: AuthorizeBody) -> None:
         self._application = application
         self._authorize_body = authorize_body
         self._semaphores: WeakValueDictionary[UUID, asyncio.Semaphore] = WeakValueDictionary()
-        self._stored_bytes: Counter[IO[bytes]] = Counter()
+        self._budget = BodyBudget()
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
         async with AsyncExitStack() as resources:
@@ -77,7 +110,7 @@ class RequestBodyMiddleware:
         self, scope: Scope, receive: Receive, resources: AsyncExitStack
     ) -> IO[bytes]:
         body = SpooledTemporaryFile(limits.JSON_BODY_BYTES)  # noqa: SIM115
-        resources.callback(_discard_file, body)
+        resources.callback(self._budget.discard_body, body)
         max_bytes = get_upload_limit(scope["path"]) or limits.JSON_BODY_BYTES
         declared_bytes = int(dict(scope["headers"]).get(b"content-length", 0))
         is_large, has_more, deadline = False, True, get_client_deadline()
@@ -89,7 +122,6 @@ class RequestBodyMiddleware:
             if size_bytes > SMALL_BODY_BYTES and not is_large:
                 user_id = await self._authorize_body(scope, size_bytes)
                 await resources.enter_async_context(self._acquire_user_slot(user_id))
-                resources.callback(self._stored_bytes.pop, body, None)
                 is_large, deadline = True, get_client_deadline()
             if not has_more:
                 body.seek(0)
@@ -98,7 +130,7 @@ class RequestBodyMiddleware:
             chunk, has_more = await _receive_chunk(receive, limit_wait(deadline))
             deadline = extend_deadline(deadline, len(chunk))
             if is_large:
-                self._reserve_bytes(body, len(chunk))
+                self._budget.reserve_bytes(body, len(chunk), is_complete=not has_more)
             body.write(chunk)
 
     @asynccontextmanager
@@ -114,11 +146,6 @@ class RequestBodyMiddleware:
             yield
         finally:
             slots.release()
-
-    def _reserve_bytes(self, body: IO[bytes], byte_count: int) -> None:
-        if self._stored_bytes.total() + byte_count > MAX_STORED_BYTES_PER_PROCESS:
-            raise ServerBusyError("The server is busy with other uploads. Try again in a minute.")
-        self._stored_bytes[body] += byte_count
 
 
 def get_upload_limit(path: str) -> int | None:
@@ -141,12 +168,6 @@ async def _receive_chunk(
     if message["type"] == "http.disconnect":
         raise ConnectionAbortedError
     return message.get("body", b""), message.get("more_body", False)
-
-
-def _discard_file(file: IO[bytes]) -> None:
-    # On a full disk, `close` closes the file, then raises for the bytes that it could not flush.
-    with suppress(OSError):
-        file.close()
 
 
 async def _send_error(send: Send, error: ApplicationError) -> None:

@@ -1,6 +1,7 @@
 import errno
 import json
 from http.client import HTTPResponse
+from io import BytesIO
 from select import select
 from tempfile import SpooledTemporaryFile
 from unittest.mock import patch
@@ -10,7 +11,8 @@ import pytest
 from testing.clients import create_token
 from testing.factories import UserFactory
 from threadwork.core import limits, request_bodies
-from threadwork.core.request_bodies import MAX_LARGE_BODIES_PER_USER, SMALL_BODY_BYTES
+from threadwork.core.errors import ServerBusyError
+from threadwork.core.request_bodies import MAX_STORED_BYTES_PER_PROCESS, BodyBudget, MAX_LARGE_BODIES_PER_USER, SMALL_BODY_BYTES
 
 LARGE_BODY = b"{}".ljust(2 * SMALL_BODY_BYTES)
 CONTINUE_RESPONSE = b"HTTP/1.1 100 Continue\r\n\r\n"
@@ -153,3 +155,31 @@ def test_finished_bodies_count_against_no_limit(open_connection, monkeypatch):
     }
 
     assert results == {(200, None)}
+
+
+def test_oldest_incomplete_body_is_discarded_to_make_room():
+    budget, bodies = BodyBudget(), [BytesIO() for _ in range(3)]
+
+    for body in bodies:
+        budget.reserve_bytes(body, MAX_STORED_BYTES_PER_PROCESS // 2, is_complete=False)
+
+    assert [body.closed for body in bodies] == [True, False, False]
+
+
+def test_discarded_body_is_rejected_at_its_next_chunk():
+    budget, slow_body = BodyBudget(), BytesIO()
+    budget.reserve_bytes(slow_body, MAX_STORED_BYTES_PER_PROCESS, is_complete=False)
+    budget.reserve_bytes(BytesIO(), 1, is_complete=True)
+
+    with pytest.raises(ServerBusyError):
+        budget.reserve_bytes(slow_body, 1, is_complete=False)
+
+
+def test_complete_body_is_never_discarded_to_make_room():
+    budget, complete_body = BodyBudget(), BytesIO()
+    budget.reserve_bytes(complete_body, MAX_STORED_BYTES_PER_PROCESS, is_complete=True)
+
+    with pytest.raises(ServerBusyError):
+        budget.reserve_bytes(BytesIO(), 1, is_complete=False)
+
+    assert not complete_body.closed
