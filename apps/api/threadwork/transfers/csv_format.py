@@ -20,6 +20,7 @@ EXPORT_HEADERS = (
     "Approver email",
     "Approval",
     "Color",
+    "Section order",
 )
 
 # Includes leading apostrophes, so that escaping is reversible for text that is already escaped.

@@ -42,6 +42,7 @@ class ImportField(models.TextChoices):
     COMPLETED = "completed"
     PRIORITY = "priority"
     SECTION = "section"
+    SECTION_ORDER = "section_order"
     ASSIGNEE = "assignee"
     ASSIGNEE_EMAIL = "assignee_email"
     DUE = "due"

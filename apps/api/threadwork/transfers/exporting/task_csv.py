@@ -63,6 +63,7 @@ def _build_row(
         "Approver email": get_email(task.approver),
         "Approval": "" if task.approval == Approval.NONE else task.get_approval_display(),
         "Color": task.color,
+        "Section order": str(task.section.order + 1) if task.section else "",
     }
 
 

@@ -113,12 +113,20 @@ def _map_document(document: Document, corrections: Corrections) -> Source:
     if document.board is not None:
         map_trello(document.board, source)
         return source
+    if document.is_legacy_encoding:
+        _report_decoded_cells(document, source)
     table = find_table(document.sheets, corrections.answers, source)
     if is_todoist_table(table):
         map_todoist(table, source)
     else:
         map_spreadsheet(table, corrections.columns, source)
     return source
+
+
+def _report_decoded_cells(document: Document, source: Source) -> None:
+    for row in document.sheets[0].rows:
+        if cells := [cell for cell in row.cells if not cell.isascii()]:
+            source.report.add_entry("legacy_encoding", f"Row {row.number}: {', '.join(cells)}")
 
 
 def _plan_session_description(source: Source, target: Target) -> str:

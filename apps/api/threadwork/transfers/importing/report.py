@@ -7,6 +7,10 @@ from threadwork.transfers.importing.text import shorten_line
 
 _KEPT = "They are kept in the description."
 MESSAGES = {
+    "legacy_encoding": (
+        "This file doesn't say which alphabet it uses. If these letters look wrong, save it again "
+        "as CSV UTF-8 or as an Excel file."
+    ),
     "archived": "Archived cards, and cards in archived lists, are skipped.",
     "no_title": "Rows without a title are skipped.",
     "unknown_row": "Rows that belong to no task are skipped.",

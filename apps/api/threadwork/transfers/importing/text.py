@@ -5,6 +5,12 @@ from threadwork.core import limits
 from threadwork.core.text import fold_text
 
 _LINE_BREAKS = re.compile(r"[\r\n\v\f\x1c-\x1e\x85\u2028\u2029]+")
+_MARKDOWN = re.compile(
+    r"```.*?```|`[^`\n]+`"
+    r"|(?<![\w*])\*\*(?!\s)(?P<bold>[^*\n]+)(?<!\s)\*\*(?![\w*])"
+    r'|!?\[(?P<label>[^\[\]\n]*)\]\((?P<url>https?://[^\s()]+)(?: "[^"\n]*")?\)',
+    re.DOTALL,
+)
 _WORD = re.compile(r"[^\W_]+")
 
 
@@ -20,6 +26,21 @@ def shorten_line(text: str, max_length: int) -> str:
 
 def split_text(text: str, max_length: int) -> list[str]:
     return [text[start : start + max_length] for start in range(0, len(text), max_length)]
+
+
+def convert_markdown(text: str) -> str:
+    """For a description, which is plain text: removes bold marks and spells out links.
+
+    Code and all other marks stay, because they carry meaning, as `~~struck out~~` does.
+    """
+    return _MARKDOWN.sub(_convert_markdown_match, text)
+
+
+def _convert_markdown_match(match: re.Match[str]) -> str:
+    if url := match["url"]:
+        label = convert_markdown(match["label"])
+        return url if label in ("", url) else f"{label} ({url})"
+    return convert_markdown(match["bold"]) if match["bold"] else match[0]
 
 
 def normalize_words(text: str) -> str:

@@ -46,6 +46,7 @@ HEADERS = _index_phrases(
             "section, section column, phase, list name, list, bucket name, bucket, group, "
             "category, workstream, area, column, categorie, kategorie, fase"
         ),
+        ImportField.SECTION_ORDER: "section order",
         ImportField.ASSIGNEE: (
             "assignee, assigned to, assignees, assignee name, assigned, owner, task owner, "
             "owners, responsible, who, person, members, lead, responsable, verantwortlich"

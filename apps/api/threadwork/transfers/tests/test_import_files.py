@@ -18,6 +18,8 @@ from threadwork.transfers.models import Import
 from threadwork.transfers.tests.import_helpers import (
     build_workbook,
     create_file_preview,
+    get_examples,
+    preview_file,
     upload_file,
 )
 
@@ -68,6 +70,53 @@ def test_table_inside_a_cell_does_not_change_the_separator(delimiter, quoting, r
     rows = [["Task", "Notes"], *[["Order", "a|b|c|d\n" * 1200 + "End"]] * row_count]
 
     assert read_cells(write_csv(rows, delimiter=delimiter, quoting=quoting).encode()) == rows
+
+
+@pytest.mark.parametrize(
+    ("encoding", "title"),
+    [
+        ("cp1252", "Pay £40"),
+        ("cp1252", "Città più bella"),
+        ("cp1250", "Wysłać fakturę"),
+        ("cp1251", "Отправить счёт"),
+        ("cp1253", "Κράτηση αίθουσας"),
+        ("cp1254", "Toplantı odası ayır"),
+        ("cp1256", "حجز القاعة"),
+        ("cp932", "会場を予約する"),
+        ("cp949", "장소 예약하기"),
+        ("gbk", "预订场地并发送发票"),
+        ("mac-roman", "Größe prüfen und Büro räumen"),
+    ],
+)
+def test_legacy_encoding_gives_the_right_text(encoding, title):
+    rows = [["Task", "Due"], [title, "2027-03-15"]]
+
+    assert read_cells(write_csv(rows).encode(encoding)) == rows
+
+
+@pytest.mark.django_db
+def test_preview_lists_the_text_whose_encoding_was_guessed():
+    content = "Task,Notes\nOrder badges,Soon\nОтправить счёт,Soon\n".encode("cp1251")
+
+    preview = preview_file(factories.SessionFactory(), content)
+
+    assert get_examples(preview, "legacy_encoding") == ["Row 3: Отправить счёт"]
+
+
+@pytest.mark.parametrize("data", [b"Task\nOrder badges", "Task\nRépéter".encode()])
+def test_unicode_is_no_legacy_encoding(data):
+    assert not read_document(data).is_legacy_encoding
+
+
+@pytest.mark.parametrize("language", ["", "csv"])
+def test_table_in_a_markdown_code_block_has_the_same_cells(language):
+    assert read_cells(f"```{language}\n{write_csv()}```\n".encode()) == ROWS
+
+
+def test_commas_in_a_tiny_tab_separated_file_stay_text():
+    rows = [["Task", "Due"], ["Buy milk, eggs, bread", "March 15, 2027"]]
+
+    assert read_cells(write_csv(rows, delimiter="\t").encode()) == rows
 
 
 def test_workbook_has_the_same_cells_as_csv():

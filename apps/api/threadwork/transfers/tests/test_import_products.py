@@ -222,3 +222,18 @@ def test_todoist_repeat_starts_on_its_next_day_in_its_zone(session):
 
     assert task.recurrence == {"rule": "FREQ=WEEKLY;BYDAY=MO", "timeZone": "Asia/Tokyo"}
     assert task.due_at == datetime(2027, 3, 15, 0, tzinfo=UTC)
+
+
+@pytest.mark.parametrize(
+    ("markdown", "expected_description"),
+    [
+        ("Ask for **two quotes**.", "Ask for two quotes."),
+        ("See [the plan](https://example.com/a)", "See the plan (https://example.com/a)"),
+        ('[https://example.com](https://example.com "smartCard-inline")', "https://example.com"),
+        ("2**3**4, `**code**` and ~~cancelled~~", "2**3**4, `**code**` and ~~cancelled~~"),
+    ],
+)
+def test_trello_description_has_no_bold_or_link_marks(markdown, expected_description):
+    board = {"lists": [], "cards": [{"id": "card", "name": "Book", "desc": markdown}]}
+
+    assert import_task(factories.SessionFactory(), board).description == expected_description

@@ -289,3 +289,22 @@ def test_completed_task_without_a_decision_needs_no_approval(session):
     task = import_task(session, "Title,Status,Needs approval\nPay,Completed,Yes")
 
     assert (task.needs_approval, task.description) == (False, "Needs approval: Yes")
+
+
+@pytest.mark.parametrize("separator", [", ", ",", "; ", " | "])
+def test_separator_in_a_list_of_one_column_stays_in_the_title(separator):
+    session = factories.SessionFactory()
+    titles = [f"Buy milk{separator}eggs", f"Call Ana{separator}Ben{separator}Cleo"]
+
+    import_file(session, "\n".join(["Task", *titles]))
+
+    assert sorted(Task.objects.values_list("title", flat=True)) == titles
+
+
+def test_separator_in_a_list_without_a_header_stays_in_the_title():
+    session = factories.SessionFactory()
+    titles = ["Book the venue", "Buy milk, eggs", "Call Ana"]
+
+    import_file(session, "\n".join(titles), answers=[{"id": "header", "value": "no"}])
+
+    assert sorted(Task.objects.values_list("title", flat=True)) == titles

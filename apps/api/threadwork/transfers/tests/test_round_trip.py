@@ -9,7 +9,7 @@ from hypothesis import strategies as st
 from testing import factories
 from testing.clients import create_client
 from threadwork.core.text import has_visible_character
-from threadwork.tasks.models import Priority, Task, TaskStatus
+from threadwork.tasks.models import Priority, Section, Task, TaskStatus
 from threadwork.transfers.tests.exports import export_csv
 from threadwork.transfers.tests.import_helpers import import_file, list_subtasks
 
@@ -124,3 +124,14 @@ def test_people_with_one_name_and_the_approval_come_back_unchanged(status, appro
     factories.TaskFactory(session=source, assignee=assignee, approver=approver, **fields)
 
     assert describe_tasks(import_export(source, target)) == describe_tasks(source)
+
+
+def test_sections_come_back_in_their_order():
+    source = factories.SessionFactory()
+    for order, (name, status) in enumerate([("Plan", "completed"), ("Build", "created")]):
+        section = factories.SectionFactory(session=source, name=name, order=order)
+        factories.TaskFactory(session=source, section=section, status=status)
+
+    sections = Section.objects.filter(session=import_export(source)).order_by("order")
+
+    assert [section.name for section in sections] == ["Plan", "Build"]

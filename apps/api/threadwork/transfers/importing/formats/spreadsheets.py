@@ -1,5 +1,6 @@
 """Any table with a task in each row, which includes Asana's export and our own."""
 
+import re
 from itertools import islice
 
 from threadwork.core import limits
@@ -21,6 +22,7 @@ MAX_EXAMPLE_LENGTH = 80
 # Asana's own bookkeeping, which would fill every description.
 _ASANA_IGNORED_HEADERS = ("taskid", "createdat", "lastmodified")
 _TOTAL_KEYS = ("total", "totals", "subtotal", "grandtotal")
+_NUMBER = re.compile(r"[0-9]+(\.[0-9]+)?")
 _HEADER_RANKS = {key: rank for rank, key in enumerate(HEADERS)}
 
 
@@ -42,6 +44,7 @@ def map_spreadsheet(table: Table, chosen_fields: dict[int, str], source: Source)
             _check_subtask_lines(table, column)
 
     tasks, parent_titles = [], []
+    section_orders: dict[str, float] = {}
     for row in table.rows:
         values = {column.field: row.get_cell(column.index) for column in source.columns}
         if _is_total_row(values):
@@ -49,8 +52,13 @@ def map_spreadsheet(table: Table, chosen_fields: dict[int, str], source: Source)
         elif has_visible_character(values.get(Field.TITLE, "")):
             tasks.append(_build_task(row, values, source.columns))
             parent_titles.append(values.get(Field.PARENT, ""))
+            if _NUMBER.fullmatch(order := values.get(Field.SECTION_ORDER, "")):
+                section_orders.setdefault(tasks[-1].section, float(order))
+            elif order:
+                tasks[-1].details.append(f"Section order: {order}")
         else:
             source.report.add_entry("no_title", format_row(row))
+    source.sections = sorted(section_orders, key=section_orders.__getitem__)
     source.tasks = nest_subtasks(tasks, parent_titles, source.report)
 
 

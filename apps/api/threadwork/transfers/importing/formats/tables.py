@@ -40,7 +40,8 @@ def format_row(row: Row) -> str:
 
 
 def find_table(sheets: list[Sheet], answers: dict[str, str], source: Source) -> Table:
-    rows = _choose_sheet(sheets, answers, source).rows
+    sheet = _choose_sheet(sheets, answers, source)
+    rows = sheet.unsplit_rows if sheet.unsplit_rows and _is_list(sheet.rows) else sheet.rows
     index = _find_header_index(rows)
     for row in rows[:index]:
         source.report.add_entry("above_header", format_row(row))
@@ -54,6 +55,14 @@ def find_table(sheets: list[Sheet], answers: dict[str, str], source: Source) -> 
     names = [shorten_line(header, MAX_HEADER_LENGTH) for header in headers]
     _check_header_repetitions(names, data_rows)
     return Table(names + [""] * (column_count - len(names)), data_rows)
+
+
+def _is_list(rows: list[Row]) -> bool:
+    """Whether `rows` are one column, although the delimiter has split some of them."""
+    header = rows[_find_header_index(rows)]
+    if _is_header_certain(header):
+        return len(header.cells) == 1
+    return 2 * sum(len(row.cells) == 1 for row in rows) > len(rows)
 
 
 def _check_header_repetitions(headers: list[str], rows: list[Row]) -> None:

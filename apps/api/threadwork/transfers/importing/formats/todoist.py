@@ -14,6 +14,7 @@ from threadwork.transfers.importing.sources import (
     SourceTask,
     format_details,
 )
+from threadwork.transfers.importing.text import convert_markdown
 from threadwork.transfers.importing.vocabulary import get_lookup_key
 from threadwork.transfers.models import ImportFormat
 
@@ -84,7 +85,7 @@ def _build_task(row: Row, values: dict[str, str], section: str) -> SourceTask:
     return SourceTask(
         location=f"Row {row.number}",
         title=title,
-        description=values.get("description", ""),
+        description=convert_markdown(values.get("description", "")),
         priority=_PRIORITIES.get(_parse_number(priority), priority),
         section=section,
         assignee=Person(responsible) if responsible else None,

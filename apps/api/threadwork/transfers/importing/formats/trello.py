@@ -14,7 +14,7 @@ from threadwork.transfers.importing.sources import (
     SourceTask,
     format_details,
 )
-from threadwork.transfers.importing.text import shorten_line
+from threadwork.transfers.importing.text import convert_markdown, shorten_line
 from threadwork.transfers.models import ImportFormat
 
 MAX_EXPORTED_ACTION_COUNT = 1000
@@ -29,7 +29,7 @@ class Positioned(Protocol):
 
 def map_trello(board: trello.Board, source: Source) -> None:
     source.format, source.name = ImportFormat.TRELLO, board.name
-    source.description = (board.desc or "").strip()
+    source.description = convert_markdown(board.desc or "").strip()
     if len(board.actions or []) == MAX_EXPORTED_ACTION_COUNT:
         source.report.add_entry("missing_comments")
 
@@ -88,7 +88,7 @@ class CardMapper:
         task = SourceTask(
             location=f"“{title[:60]}”",
             title=title,
-            description=(card.desc or "").strip(),
+            description=convert_markdown(card.desc or "").strip(),
             status=self._list_names.get(card.id_list, ""),
             completed="Yes" if card.due_complete else "",
             assignee=members[0] if members else None,

@@ -30,6 +30,8 @@ class Sheet(msgspec.Struct):
     # Without the empty rows.
     rows: list[Row]
     is_hidden: bool = False
+    # Each line as one cell, for text that may be a list whose entries contain the delimiter.
+    unsplit_rows: list[Row] = []
 
 
 class Document(msgspec.Struct):
@@ -37,6 +39,8 @@ class Document(msgspec.Struct):
 
     sheets: list[Sheet] = []
     board: Board | None = None
+    # Whether the text was not Unicode, so that its encoding is a statistical guess.
+    is_legacy_encoding: bool = False
 
 
 def encode_document(document: Document) -> bytes:

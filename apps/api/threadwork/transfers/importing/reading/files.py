@@ -1,16 +1,14 @@
 """Reads a file by its content, whatever its name says."""
 
-import csv
 import re
-from io import StringIO
 
 import chardet
 import msgspec
-from clevercsv import Detector
 
 from threadwork.core import limits
+from threadwork.transfers.importing.reading.csv_text import read_csv
 from threadwork.transfers.importing.reading.documents import Document, Sheet, UnreadableFileError
-from threadwork.transfers.importing.reading.rows import TOO_LARGE_MESSAGE, RowCollector
+from threadwork.transfers.importing.reading.rows import TOO_LARGE_MESSAGE
 from threadwork.transfers.importing.reading.trello_board import Board
 from threadwork.transfers.importing.reading.workbooks import (
     COMPOUND_FILE_SIGNATURE,
@@ -18,11 +16,15 @@ from threadwork.transfers.importing.reading.workbooks import (
     read_workbook,
 )
 
-ENCODINGS = ["utf-8", "utf-8-sig", "utf-16", "utf-16-le", "utf-16-be", "cp1252"]
-DELIMITERS = [",", ";", "\t", "|"]
-DELIMITER_SAMPLE_LENGTH = 50_000
-# The sample can end before the closing quote.
-_QUOTED_TEXT = re.compile(r'"[^"]*"?')
+# Unicode, and the code pages in which spreadsheet programs save CSV. With every encoding as a
+# candidate, a lone "£" or "€" is taken for a letter of a DOS code page.
+ENCODINGS = [
+    *("utf-8", "utf-8-sig", "utf-16", "utf-16-le", "utf-16-be"),
+    *("cp1252", "cp1250", "cp1251", "cp1253", "cp1254", "cp1255", "cp1256", "cp1257", "cp874"),
+    *("cp932", "cp949", "gb18030", "big5hkscs", "euc-jp", "koi8-r", "mac-roman"),
+]
+# A file that is one Markdown code block. The group starts with a line break, to keep row numbers.
+_CODE_BLOCK = re.compile(r"```\w* *([\r\n].*)```", re.DOTALL)
 _JSON_START = re.compile(r"""\s*(\{\s*["}]|\[\s*[\[{"]|\[\]\s*$)""")
 _DOCUMENT_START = re.compile(r"\s*(<[!?]|<html|%PDF|\{\\rtf)", re.IGNORECASE)
 _WRONG_KIND_MESSAGE = (
@@ -33,48 +35,37 @@ _WRONG_KIND_MESSAGE = (
 def read_document(data: bytes) -> Document:
     """Raises UnreadableFileError. Call it through `reader_process`, which bounds its cost."""
     if data.startswith((ZIP_SIGNATURE, COMPOUND_FILE_SIGNATURE)):
-        sheets = read_workbook(data)
-    else:
-        text = _decode_text(data)
-        if _JSON_START.match(text):
-            return Document(board=_read_board(text))
-        if _DOCUMENT_START.match(text):
-            raise UnreadableFileError(_WRONG_KIND_MESSAGE)
-        sheets = [_read_csv(text)]
+        return Document(sheets=_select_filled_sheets(read_workbook(data)))
+    text, encoding = _decode_text(data)
+    if fenced := _CODE_BLOCK.fullmatch(text.strip()):
+        text = fenced[1]
+    if _JSON_START.match(text):
+        return Document(board=_read_board(text))
+    if _DOCUMENT_START.match(text):
+        raise UnreadableFileError(_WRONG_KIND_MESSAGE)
+    return Document(
+        sheets=_select_filled_sheets([read_csv(text)]),
+        is_legacy_encoding=not (text.isascii() or encoding.lower().startswith("utf")),
+    )
+
+
+def _select_filled_sheets(sheets: list[Sheet]) -> list[Sheet]:
     if not any(sheet.rows for sheet in sheets):
         raise UnreadableFileError("This file is empty.")
-    return Document(sheets=[sheet for sheet in sheets if sheet.rows])
+    return [sheet for sheet in sheets if sheet.rows]
 
 
-def _decode_text(data: bytes) -> str:
+def _decode_text(data: bytes) -> tuple[str, str]:
+    """The text, and the name of its encoding."""
     detection = chardet.detect(data, max_bytes=limits.IMPORT_BYTES, include_encodings=ENCODINGS)
-    if detection["encoding"] is None:
+    encoding = detection["encoding"]
+    if encoding is None:
         raise UnreadableFileError(_WRONG_KIND_MESSAGE)
     try:
-        return data.decode(detection["encoding"]).replace("\0", "")
+        return data.decode(encoding).replace("\0", ""), encoding
     except UnicodeDecodeError:
         message = "Some of this file's characters can't be read. Save it again as CSV UTF-8."
         raise UnreadableFileError(message) from None
-
-
-def _read_csv(text: str) -> Sheet:
-    # Without the content of quoted cells, in which a pasted table would outweigh the file's rows.
-    sample = _QUOTED_TEXT.sub('""', text[:DELIMITER_SAMPLE_LENGTH])
-    dialect = Detector().detect(sample, delimiters=DELIMITERS)
-    # A file with one column has no delimiter.
-    delimiter = dialect.delimiter if dialect and dialect.delimiter else ","
-    csv.field_size_limit(limits.IMPORT_BYTES)
-    # Without `strict`, an unclosed quote would silently join all later rows into one cell.
-    reader = csv.reader(
-        StringIO(text, newline=""), delimiter=delimiter, skipinitialspace=True, strict=True
-    )
-    try:
-        return Sheet("", RowCollector().collect_rows(reader))
-    except csv.Error:
-        raise UnreadableFileError(
-            f"A quotation mark is out of place on or before line {reader.line_num}. "
-            "Open the file in a spreadsheet program, check it, and save it again."
-        ) from None
 
 
 def _read_board(text: str) -> Board:

@@ -20,6 +20,7 @@ const FIELDS: Record<ImportField, { label: string; description?: string }> = {
   subtasks: { label: "Subtasks", description: "One on each line" },
   parent: { label: "Parent task", description: "Makes the row a subtask of that task" },
   repeat: { label: "Repeat" },
+  section_order: { label: "Section order" },
   time_zone: { label: "Time zone" },
   assignee_email: { label: "Assignee email" },
   needs_approval: { label: "Needs approval" },
