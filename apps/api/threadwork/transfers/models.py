@@ -60,6 +60,7 @@ class ImportField(models.TextChoices):
 
 
 class QuestionKind(models.TextChoices):
+    ENCODING = "encoding"
     SHEET = "sheet"
     HEADER = "header"
     DATE_ORDER = "date_order"

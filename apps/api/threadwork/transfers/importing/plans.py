@@ -10,6 +10,7 @@ import orjson
 from threadwork.core import limits
 from threadwork.core.text import has_visible_character
 from threadwork.transfers.importing.corrections import Corrections
+from threadwork.transfers.importing.formats.encodings import choose_decoded_sheets
 from threadwork.transfers.importing.formats.spreadsheets import map_spreadsheet
 from threadwork.transfers.importing.formats.tables import find_table
 from threadwork.transfers.importing.formats.todoist import is_todoist_table, map_todoist
@@ -113,20 +114,13 @@ def _map_document(document: Document, corrections: Corrections) -> Source:
     if document.board is not None:
         map_trello(document.board, source)
         return source
-    if document.is_legacy_encoding:
-        _report_decoded_cells(document, source)
-    table = find_table(document.sheets, corrections.answers, source)
+    sheets = choose_decoded_sheets(document, corrections.answers, source)
+    table = find_table(sheets, corrections.answers, source)
     if is_todoist_table(table):
         map_todoist(table, source)
     else:
         map_spreadsheet(table, corrections.columns, source)
     return source
-
-
-def _report_decoded_cells(document: Document, source: Source) -> None:
-    for row in document.sheets[0].rows:
-        if cells := [cell for cell in row.cells if not cell.isascii()]:
-            source.report.add_entry("legacy_encoding", f"Row {row.number}: {', '.join(cells)}")
 
 
 def _plan_session_description(source: Source, target: Target) -> str:

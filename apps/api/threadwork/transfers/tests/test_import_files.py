@@ -19,6 +19,7 @@ from threadwork.transfers.tests.import_helpers import (
     build_workbook,
     create_file_preview,
     get_examples,
+    import_task,
     preview_file,
     upload_file,
 )
@@ -75,8 +76,6 @@ def test_table_inside_a_cell_does_not_change_the_separator(delimiter, quoting, r
 @pytest.mark.parametrize(
     ("encoding", "title"),
     [
-        ("cp1252", "Pay £40"),
-        ("cp1252", "Città più bella"),
         ("cp1250", "Wysłać fakturę"),
         ("cp1251", "Отправить счёт"),
         ("cp1253", "Κράτηση αίθουσας"),
@@ -88,10 +87,31 @@ def test_table_inside_a_cell_does_not_change_the_separator(delimiter, quoting, r
         ("mac-roman", "Größe prüfen und Büro räumen"),
     ],
 )
-def test_legacy_encoding_gives_the_right_text(encoding, title):
+def test_detected_code_page_gives_the_right_text(encoding, title):
     rows = [["Task", "Due"], [title, "2027-03-15"]]
 
     assert read_cells(write_csv(rows).encode(encoding)) == rows
+
+
+@pytest.mark.django_db
+@pytest.mark.parametrize("title", ["Pay £40", "Città più bella", "naïve résumé"])
+def test_western_answer_corrects_a_wrong_detection(title):
+    content = f"Task,Due\r\n{title},2027-03-15\r\n".encode("cp1252")
+    answers = [{"id": "encoding", "value": "western"}]
+
+    assert import_task(factories.SessionFactory(), content, answers=answers).title == title
+
+
+@pytest.mark.django_db
+def test_preview_asks_which_spelling_is_right():
+    content = "Task\nPlease wysłać fakturę\n".encode("cp1250")
+
+    preview = preview_file(factories.SessionFactory(), content)
+
+    [question] = preview["questions"]
+    labels = [option["label"] for option in question["options"]]
+    assert labels == ["wysłać fakturę", "wys³aæ fakturê"]
+    assert preview["blocker"] == "Answer this first: Which spelling is right?"
 
 
 @pytest.mark.django_db

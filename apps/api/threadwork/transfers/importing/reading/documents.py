@@ -41,6 +41,8 @@ class Document(msgspec.Struct):
     board: Board | None = None
     # Whether the text was not Unicode, so that its encoding is a statistical guess.
     is_legacy_encoding: bool = False
+    # The same bytes read as Windows-1252, if that gives other text than the guess.
+    western_sheet: Sheet | None = None
 
 
 def encode_document(document: Document) -> bytes:

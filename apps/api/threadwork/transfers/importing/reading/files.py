@@ -1,6 +1,7 @@
 """Reads a file by its content, whatever its name says."""
 
 import re
+from contextlib import suppress
 
 import chardet
 import msgspec
@@ -37,16 +38,17 @@ def read_document(data: bytes) -> Document:
     if data.startswith((ZIP_SIGNATURE, COMPOUND_FILE_SIGNATURE)):
         return Document(sheets=_select_filled_sheets(read_workbook(data)))
     text, encoding = _decode_text(data)
-    if fenced := _CODE_BLOCK.fullmatch(text.strip()):
-        text = fenced[1]
     if _JSON_START.match(text):
         return Document(board=_read_board(text))
     if _DOCUMENT_START.match(text):
         raise UnreadableFileError(_WRONG_KIND_MESSAGE)
-    return Document(
-        sheets=_select_filled_sheets([read_csv(text)]),
-        is_legacy_encoding=not (text.isascii() or encoding.lower().startswith("utf")),
-    )
+    document = Document(sheets=_select_filled_sheets([read_csv(text)]))
+    if not (text.isascii() or encoding.lower().startswith("utf")):
+        document.is_legacy_encoding = True
+        with suppress(UnicodeDecodeError, UnreadableFileError):
+            if (western_text := _clean_text(data.decode("cp1252"))) != text:
+                document.western_sheet = read_csv(western_text)
+    return document
 
 
 def _select_filled_sheets(sheets: list[Sheet]) -> list[Sheet]:
@@ -62,10 +64,15 @@ def _decode_text(data: bytes) -> tuple[str, str]:
     if encoding is None:
         raise UnreadableFileError(_WRONG_KIND_MESSAGE)
     try:
-        return data.decode(encoding).replace("\0", ""), encoding
+        return _clean_text(data.decode(encoding)), encoding
     except UnicodeDecodeError:
         message = "Some of this file's characters can't be read. Save it again as CSV UTF-8."
         raise UnreadableFileError(message) from None
+
+
+def _clean_text(text: str) -> str:
+    code_block = _CODE_BLOCK.fullmatch(text.strip())
+    return (code_block[1] if code_block else text).replace("\0", "")
 
 
 def _read_board(text: str) -> Board:
