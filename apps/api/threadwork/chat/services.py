@@ -17,10 +17,12 @@ from threadwork.sessions.models import Level, Session
 from threadwork.sessions.writes import SessionWrite
 
 
-def append_message(write: SessionWrite, message: Message) -> Message:
-    """Save a new message by the actor at the end of the chat, and publish `message:new`."""
+def append_message(
+    write: SessionWrite, message: Message, *, author_id: UUID | None = None
+) -> Message:
+    """Save and publish a new message at the end of the chat. Its default author is the actor."""
     _assign_sequence(write.session, message)
-    message.author_id = write.actor_id
+    message.author_id = author_id or write.actor_id
     write.save_item(message, event="message:new")
     return message
 

@@ -33,7 +33,7 @@ def post_reserved_card(write: SessionWrite, message_id: UUID | None) -> None:
     if task is not None:
         card = build_card(task, task.title)
         card.id = message_id
-        append_message(write, card)
+        append_message(write, card, author_id=task.creator_id)
 
 
 def select_card_ids(message_ids: Collection[UUID]) -> QuerySet[Task, Any]:

@@ -252,6 +252,13 @@ def test_first_comment_posts_the_card_before_it(task):
     ]
 
 
+def test_first_commenter_cannot_delete_the_card(task):
+    card_id, commenter = complete_task(task).message_id, create_participant(task.session)
+    post_reply(task.session, card_id, user=commenter)
+
+    assert create_client(commenter).delete(f"/messages/{card_id}").status_code == 403
+
+
 def test_occurrence_counts_its_own_comments_and_attachments(task):
     post_reply(task.session, task.message_id)
     next_task = complete_task(task)
