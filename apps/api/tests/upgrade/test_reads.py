@@ -14,6 +14,8 @@ GROUPED_UNREAD_COUNTS = {
     ("mei", "Launch 🚀"): 11,
     ("guest", "Launch 🚀"): 15,
 }
+# Version 1 left the address out of a pending access request's preview. By the request's note.
+REQUESTER_ADDRESSES = {"請給我權限": "mei@example.com"}
 
 
 def list_cases(field):
@@ -56,11 +58,18 @@ def add_session_names(feed):
             entry["preview"] += f" · {entry['sessionName']}"
 
 
+def add_requester_addresses(feed):
+    for entry in feed["results"]:
+        if address := REQUESTER_ADDRESSES.get(entry["preview"]):
+            entry["preview"] = f"{address} · {entry['preview']}"
+
+
 @pytest.mark.parametrize(("release", "recorded"), list_cases("body"))
 def test_response_contains_the_released_one(server, recorded):
     expected = sort_unordered_lists(recorded["body"])
     if recorded["path"].startswith("/notifications"):
         add_session_names(expected)
+        add_requester_addresses(expected)
     for session in expected["results"] if recorded["path"] == "/sessions" else []:
         key = (recorded["user"], session["name"])
         session["unreadCount"] = GROUPED_UNREAD_COUNTS.get(key, session["unreadCount"])

@@ -70,7 +70,7 @@ def create_entries(device: Device, notifications: Sequence[Notification]) -> lis
         if isinstance(item, Event):
             return formatting.format_event_preview(notification, item, time_zone=time_zone, now=now)
         if isinstance(item, AccessRequest):
-            return formatting.format_request_preview(item)
+            return formatting.format_request_preview(notification, item)
         if notification.ref_id:
             return formatting.format_deleted_preview(notification)
         return formatting.format_session_preview(notification)

@@ -172,9 +172,13 @@ def format_message_preview(message: Message, *, names: Mapping[UUID, str]) -> st
     return _join_phrases(text)
 
 
-def format_request_preview(request: AccessRequest) -> str:
-    preview = _join_phrases(_REQUEST_STATES.get(request.state, ""), request.note)
-    return preview or "Waiting for your answer"
+def format_request_preview(notification: Notification, request: AccessRequest) -> str:
+    """Anyone can choose any name, so the owner sees the address of a pending request."""
+    if state := _REQUEST_STATES.get(request.state):
+        return _join_phrases(state, request.note)
+    requester, is_owner = notification.actor, notification.user_id == notification.session.owner_id
+    address = requester.email if requester and is_owner else None
+    return _join_phrases(address or "", request.note) or "Waiting for your answer"
 
 
 def format_event_preview(

@@ -101,17 +101,20 @@ def test_due_date_is_relative_to_the_users_day(time_machine, due_at, due_all_day
 @pytest.mark.parametrize(
     ("fields", "expected"),
     [
-        ({"level": Level.EDIT, "note": "For QA"}, ("Chen asked to edit Launch", "For QA")),
-        ({"level": Level.READ}, ("Chen asked to read Launch", "Waiting for your answer")),
+        (
+            {"level": Level.EDIT, "note": "For QA"},
+            ("Chen asked to edit Launch", "chen@example.com · For QA"),
+        ),
+        ({"level": Level.READ}, ("Chen asked to read Launch", "chen@example.com")),
         (
             {"level": Level.COMMENT, "note": "For QA", "state": "denied"},
             ("Chen asked to comment in Launch", "Denied · For QA"),
         ),
     ],
 )
-def test_access_request_notification_describes_the_level_and_state(fields, expected):
+def test_access_request_notification_describes_the_level_address_and_state(fields, expected):
     session = create_launch_session()
-    requester = UserFactory(display_name="Chen Wei")
+    requester = UserFactory(display_name="Chen Wei", email="chen@example.com")
     request = AccessRequest.objects.create(session=session, user=requester, **fields)
     ref = {"ref_kind": "access_request", "ref_id": request.id}
     create_notification(session, session.owner, "access_request", actor=requester, **ref)
