@@ -26,6 +26,12 @@ export async function refetchAccountsAfter(client: Client, request: Promise<unkn
   }
 }
 
+/** Await it before an account leaves the cache. Its sessions would otherwise show as a guest's. */
+export async function refreshSessionsOfLostAccount({ sessions }: Client): Promise<void> {
+  // After a failure, the next sync removes them.
+  await sessions.refreshSessions().catch(() => {});
+}
+
 /** The new account becomes the user's current one. */
 export async function createAccount(
   client: Client,

@@ -3,13 +3,13 @@ import { hasStatus } from "../../api/errors";
 import type { Schemas } from "../../api/types";
 import type { Client } from "../createClient";
 import { ACCOUNTS_KEY } from "../queryKeys";
-import { refetchAccountsAfter } from "./accounts";
+import { refetchAccountsAfter, refreshSessionsOfLostAccount } from "./accounts";
 
 export type HandoverChoices = Schemas["DepartureRequest"];
 
 const MEMBER_ROUTE = "/accounts/{accountId}/members/{userId}/departure";
 
-/** A 404 means that the user's own access has already ended, such as after a lost response. */
+/** A 404 means that the access has already ended, such as after a lost response. */
 function ignoreNotFound(error: unknown): void {
   if (!hasStatus(error, 404)) throw error;
 }
@@ -29,7 +29,8 @@ export function removeMember(
   path: { accountId: string; userId: string },
   choices: HandoverChoices,
 ): Promise<void> {
-  return refetchAccountsAfter(client, client.api.post(MEMBER_ROUTE, { path, body: choices }));
+  const request = client.api.post(MEMBER_ROUTE, { path, body: choices }).catch(ignoreNotFound);
+  return refetchAccountsAfter(client, request);
 }
 
 /** Removes the account from the cache first, so that the refetch reports no removal by an admin. */
@@ -42,7 +43,8 @@ export function leaveAccount(
   const request = client.api
     .post(MEMBER_ROUTE, { path, body: choices })
     .catch(ignoreNotFound)
-    .then(() => {
+    .then(async () => {
+      await refreshSessionsOfLostAccount(client);
       client.queryClient.setQueryData<Schemas["Account"][]>(ACCOUNTS_KEY, (accounts) =>
         accounts?.filter(({ id }) => id !== accountId),
       );

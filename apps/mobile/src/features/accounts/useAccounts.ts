@@ -4,6 +4,7 @@ import { fetchAllResults } from "../../api/http";
 import type { Schemas } from "../../api/types";
 import type { Client } from "../../client/createClient";
 import { useClient, useMe } from "../../client/hooks/useClient";
+import { refreshSessionsOfLostAccount } from "../../client/mutations/accounts";
 import { ACCOUNTS_KEY } from "../../client/queryKeys";
 import { compareAlphabetically } from "../../lib/text";
 import { showToast } from "../../ui/overlays/showToast";
@@ -14,20 +15,23 @@ export type Team = Schemas["Team"];
 
 const PAGE_SIZE = 200;
 
-function announceRemoval(previous: Account[], current: Account[]) {
-  const lost = previous.find((account) => !current.some(({ id }) => id === account.id));
-  if (lost) showToast({ message: `You're no longer a member of ${lost.name}.` });
+function findLostAccount({ queryClient }: Client, accounts: Account[]): Account | undefined {
+  const cachedAccounts = queryClient.getQueryData<Account[]>(ACCOUNTS_KEY) ?? [];
+  return cachedAccounts.find((cached) => !accounts.some(({ id }) => id === cached.id));
 }
 
 export function useAccounts(): UseQueryResult<Account[]> {
-  const { api, queryClient } = useClient();
+  const client = useClient();
   return useQuery({
     queryKey: ACCOUNTS_KEY,
     async queryFn() {
       const accounts = await fetchAllResults((cursor) =>
-        api.get("/accounts", { query: { cursor } }),
+        client.api.get("/accounts", { query: { cursor } }),
       );
-      announceRemoval(queryClient.getQueryData<Account[]>(ACCOUNTS_KEY) ?? [], accounts);
+      if (findLostAccount(client, accounts)) await refreshSessionsOfLostAccount(client);
+      // Read again: `leaveAccount` or a newer fetch may have removed it meanwhile.
+      const lost = findLostAccount(client, accounts);
+      if (lost) showToast({ message: `You're no longer a member of ${lost.name}.` });
       return accounts;
     },
     meta: { refetchOn: ["account:update"], isPersisted: true },
