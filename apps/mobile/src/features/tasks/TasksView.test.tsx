@@ -203,8 +203,10 @@ describe("before its tasks have loaded", () => {
 });
 
 describe("with the priority filter on High", () => {
+  const REPEAT = { title: "Send invoices", recurrence: { rule: "FREQ=DAILY", timeZone: "UTC" } };
+
   async function receiveNewTask(getFields) {
-    const { client, socket } = await renderBoard([buildTask({ priority: "high" })]);
+    const { client, socket } = await renderBoard([buildTask({ ...REPEAT, priority: "high" })]);
     fireEvent.press(screen.getByRole("button", { name: "Priority" }));
     fireEvent.press(await screen.findByRole("radio", { name: "High" }));
     await act(() => jest.advanceTimersByTimeAsync(1_000));
@@ -221,6 +223,7 @@ describe("with the priority filter on High", () => {
 
   test.each([
     ["a visible task", (userId) => ({ creatorId: userId, priority: "high" })],
+    ["a next occurrence", (userId) => ({ ...REPEAT, creatorId: userId, priority: "low" })],
     ["another user's task", () => ({ creatorId: OTHER_USER_ID, priority: "low" })],
   ])("%s gets no toast", async (_name, getFields) => {
     await receiveNewTask(getFields);

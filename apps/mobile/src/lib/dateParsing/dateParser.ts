@@ -26,6 +26,8 @@ const NON_DATE_PATTERNS = [
   /(?<!\w)["“][^"“”\n]{1,40}["”]/g,
   // The end of a name, before the real date: "Ruby Tuesday tomorrow".
   /(?<=[A-Z][a-z]+ )[A-Z][a-z]+day(?= (?:today|tonight|tomorrow)\b)/g,
+  // Well-known names with a weekday. No rule tells them from "at Starbucks Tuesday".
+  /\b(?:(?<=\bat )Ruby Tuesday|TGI Fridays?|(?:Shrove|Giving) Tuesday|Maundy Thursday)\b/gi,
   // A quantity: "look at 3 options", "by Friday 10 copies".
   new RegExp(`(?<=(?:\\bat|day|tomorrow) )\\d+(?= (?!${WORD_AFTER_HOUR})[a-z])`, "gi"),
   // A range of numbers: "rows 10-12".

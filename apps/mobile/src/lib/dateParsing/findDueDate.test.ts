@@ -107,6 +107,8 @@ test.each([
   "Pitch USA Today",
   "Buy an ad in Psychology Today",
   'Play "Ruby Tuesday"',
+  "Lunch at Ruby Tuesday",
+  "Plan Giving Tuesday",
   "Play “Friday” again",
   "Watch Friday Night Lights",
   "Friday Night Lights tickets",

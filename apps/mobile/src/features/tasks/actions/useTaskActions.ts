@@ -30,7 +30,7 @@ async function deleteWithUndo(client: Client, tasks: Task[]): Promise<Task[]> {
 function bindAction(client: Client, action: BulkAction) {
   return async (tasks: Task[]): Promise<Task[] | undefined> => {
     if (tasks.length > LIMITS.bulkTasks) {
-      const message = `Select up to ${LIMITS.bulkTasks} tasks at a time. Filter them first, then select all.`;
+      const message = `Select up to ${LIMITS.bulkTasks} tasks at a time.`;
       showToast({ tone: "danger", message });
       return undefined;
     }

@@ -1,6 +1,7 @@
 import X from "lucide-react-native/icons/x";
 import { StyleSheet, View } from "react-native";
 
+import { LIMITS } from "../../../api/generated/limits";
 import type { Task } from "../../../api/types";
 import { COMPACT_FONT_SCALE, spacing } from "../../../theme/tokens";
 import { Button } from "../../../ui/Button";
@@ -15,7 +16,9 @@ interface SelectionHeaderProps {
 }
 
 export function SelectionHeader({ tasks, selectedCount, onSelect, onClose }: SelectionHeaderProps) {
-  const isAllSelected = selectedCount > 0 && selectedCount === tasks.length;
+  const selectableTasks = tasks.slice(0, LIMITS.bulkTasks);
+  const isAllSelected = selectedCount > 0 && selectedCount >= selectableTasks.length;
+  const selectLabel = tasks.length > LIMITS.bulkTasks ? `Select ${LIMITS.bulkTasks}` : "Select all";
   return (
     <View style={styles.header}>
       <IconButton icon={X} label="Cancel selection" onPress={onClose} />
@@ -31,10 +34,10 @@ export function SelectionHeader({ tasks, selectedCount, onSelect, onClose }: Sel
         {selectedCount === 0 ? "Select tasks" : `${selectedCount} selected`}
       </Text>
       <Button
-        label={isAllSelected ? "Clear" : "Select all"}
+        label={isAllSelected ? "Clear" : selectLabel}
         variant="plain"
         size="small"
-        onPress={() => onSelect(isAllSelected ? [] : tasks.map(({ id }) => id))}
+        onPress={() => onSelect(isAllSelected ? [] : selectableTasks.map(({ id }) => id))}
       />
     </View>
   );

@@ -1,12 +1,21 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
 
+import type { Task } from "../../../api/types";
 import { useClient } from "../../../client/hooks/useClient";
 import { truncateText } from "../../../lib/text";
 import { showToast } from "../../../ui/overlays/showToast";
 import { matchesFilters, type TaskFilters } from "./taskFilters";
 
 const MAX_TITLE_LENGTH = 40;
+
+/** A next occurrence arrives before the completed task that names it, so its title identifies it. */
+function continuesRepeat(task: Task, otherTasks: Task[]): boolean {
+  return (
+    task.recurrence !== null &&
+    otherTasks.some(({ title, recurrence }) => recurrence !== null && title === task.title)
+  );
+}
 
 /**
  * Shows a toast that opens a task which the user has just created and `filters` hide. `isEnabled`
@@ -30,7 +39,8 @@ export function useHiddenTaskToast(
         (task) =>
           !(task.id in previousTasks) &&
           task.creatorId === userId &&
-          !matchesFilters(task, filters, new Date()),
+          !matchesFilters(task, filters, new Date()) &&
+          !continuesRepeat(task, Object.values(previousTasks)),
       );
       if (!hiddenTask) return;
       showToast({
