@@ -9,6 +9,7 @@ export function buildEvent(fields = {}) {
     reminderMinutes: null,
     recurrence: null,
     seriesId: null,
+    mergedOverrideId: null,
     occurrenceDate: null,
     startAt: "2027-03-12T09:00:00.000Z",
     endAt: "2027-03-12T10:00:00.000Z",

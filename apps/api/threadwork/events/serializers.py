@@ -38,6 +38,10 @@ class EventSerializer(SyncedItemSerializer):
     occurrence_date = serializers.DateField(
         allow_null=True, help_text="The date that the rule of its series gives this occurrence."
     )
+    merged_override_id = serializers.UUIDField(
+        allow_null=True,
+        help_text="The edited occurrence that this event replaced when its repeat was removed.",
+    )
     creator_id = serializers.UUIDField()
     message_id = serializers.UUIDField()
 

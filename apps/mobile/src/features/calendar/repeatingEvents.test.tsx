@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { createTestClient } from "../../../test/createTestClient";
-import { buildOccurrenceRow, buildSeries } from "../../../test/eventFactories";
+import { buildEvent, buildOccurrenceRow, buildSeries } from "../../../test/eventFactories";
 import { buildPage, SESSION_ID } from "../../../test/factories";
 import { renderRoute } from "../../../test/renderApp";
 import { waitForTapGuard } from "../../../test/waitForTapGuard";
@@ -102,4 +102,23 @@ test("typed text survives the deletion of its occurrence", async () => {
 
   await screen.findByText("Keep my text");
   expect(screen.getByLabelText("Notes")).toHaveDisplayValue("Mine");
+});
+
+test("an open edited occurrence stays open when its repeat is removed", async () => {
+  const context = await createTestClient();
+  const override = buildEvent({ seriesId: SERIES.id, occurrenceDate: OCCURRENCE_DATE });
+  context.server.onGet(SERIES_PATH).reply(200, SERIES);
+  context.server.onGet(`/events/${override.id}`).reply(200, override);
+  context.server.onGet(/activity$/).reply(200, buildPage());
+  await renderRoute("Event", { sessionId: SESSION_ID, eventId: override.id }, context);
+  await screen.findByText("Every week on Monday");
+  const deletion = { id: override.id, sessionId: SESSION_ID, kind: "event", revision: 2 };
+  const fields = { title: "Last review", recurrence: null, mergedOverrideId: override.id };
+
+  await act(async () => context.socket.receive("event:delete", deletion));
+  await act(async () =>
+    context.socket.receive("event:update", { ...SERIES, ...fields, revision: 3 }),
+  );
+
+  expect(await screen.findByText("Last review")).toBeOnTheScreen();
 });

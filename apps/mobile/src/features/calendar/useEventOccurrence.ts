@@ -97,10 +97,15 @@ export function useEventOccurrence(
   eventId: string | null,
   occurrenceDate?: string,
 ) {
-  const state = useItem(sessionId, "event", eventId);
+  const eventsById = useItems(sessionId, "event");
+  // Removing the repeat of an edited occurrence deletes its id, and its series takes its values.
+  const mergedEvent = useMemo(
+    () => Object.values(eventsById).find(({ mergedOverrideId }) => mergedOverrideId === eventId),
+    [eventsById, eventId],
+  );
+  const state = useItem(sessionId, "event", eventId && (mergedEvent?.id ?? eventId));
   const series = state.item?.recurrence ? state.item : undefined;
   const { query, occurrence } = useOccurrenceQuery(series, occurrenceDate);
-  const eventsById = useItems(sessionId, "event");
   const storedEvent = series ? occurrence && eventsById[occurrence.eventId] : state.item;
   const parentRule = useItem(sessionId, "event", storedEvent?.seriesId ?? null).item?.recurrence;
 
