@@ -6071,6 +6071,12 @@ components:
           format: date
           nullable: true
           description: The date that the rule of its series gives this occurrence.
+        mergedOverrideId:
+          type: string
+          format: uuid
+          nullable: true
+          description: The edited occurrence that this event replaced when its repeat
+            was removed.
         creatorId:
           type: string
           format: uuid
@@ -6084,6 +6090,7 @@ components:
       - endAt
       - id
       - location
+      - mergedOverrideId
       - messageId
       - notes
       - occurrenceDate
@@ -6200,6 +6207,12 @@ components:
           format: date
           nullable: true
           description: The date that the rule of its series gives this occurrence.
+        mergedOverrideId:
+          type: string
+          format: uuid
+          nullable: true
+          description: The edited occurrence that this event replaced when its repeat
+            was removed.
         creatorId:
           type: string
           format: uuid
@@ -6223,6 +6236,7 @@ components:
       - firstStartAt
       - id
       - location
+      - mergedOverrideId
       - messageId
       - notes
       - occurrenceDate
@@ -6780,7 +6794,7 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/AnswerRequest'
-          maxItems: 3
+          maxItems: 4
         sessionName:
           type: string
           minLength: 1
@@ -6817,6 +6831,7 @@ components:
       - completed
       - priority
       - section
+      - section_order
       - assignee
       - assignee_email
       - due
@@ -6888,6 +6903,7 @@ components:
       - text
     ImportQuestionKind:
       enum:
+      - encoding
       - sheet
       - header
       - date_order
@@ -7748,7 +7764,7 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/AnswerRequest'
-          maxItems: 3
+          maxItems: 4
         sessionName:
           type: string
           minLength: 1
@@ -7765,6 +7781,8 @@ components:
           type: string
           minLength: 1
           pattern: ^#[0-9a-fA-F]{6}$
+        previous:
+          $ref: '#/components/schemas/PreviousLabelRequest'
     PatchedMeUpdateRequest:
       type: object
       properties:
@@ -7931,6 +7949,8 @@ components:
           type: string
           minLength: 1
           maxLength: 80
+        previous:
+          $ref: '#/components/schemas/PreviousTeamRequest'
     PendingAccessRequest:
       type: object
       description: A request as the session's owner sees it.
@@ -8122,6 +8142,12 @@ components:
         name:
           type: string
           maxLength: 255
+    PreviousLabelRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          maxLength: 40
     PreviousSectionRequest:
       type: object
       properties:
@@ -8161,6 +8187,12 @@ components:
           nullable: true
         dueAllDay:
           type: boolean
+    PreviousTeamRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          maxLength: 80
     Priority:
       enum:
       - low

@@ -9,12 +9,16 @@ from hypothesis import strategies as st
 from testing.clients import create_client
 from testing.factories import (
     ChecklistFactory,
+    ChecklistItemFactory,
     EventFactory,
     FileItemFactory,
     FolderFactory,
+    LabelFactory,
     SectionFactory,
     SessionFactory,
     TaskFactory,
+    TeamFactory,
+    create_participant,
 )
 from tests.scenario import roll_back_changes
 
@@ -28,28 +32,32 @@ FACTORIES = {
     "sections": SectionFactory,
     "folders": FolderFactory,
     "files": FileItemFactory,
+    "labels": LabelFactory,
+    "teams": TeamFactory,
 }
+SESSION_TEXT_FIELDS = [
+    ("tasks", "title"),
+    ("tasks", "description"),
+    ("events", "title"),
+    ("events", "notes"),
+    ("checklists", "title"),
+    ("sessions", "name"),
+    ("sessions", "description"),
+    ("sections", "name"),
+    ("folders", "name"),
+    ("files", "name"),
+]
 for_each_text_field = pytest.mark.parametrize(
-    ("resource", "field"),
-    [
-        ("tasks", "title"),
-        ("tasks", "description"),
-        ("events", "title"),
-        ("events", "notes"),
-        ("checklists", "title"),
-        ("sessions", "name"),
-        ("sessions", "description"),
-        ("sections", "name"),
-        ("folders", "name"),
-        ("files", "name"),
-    ],
+    ("resource", "field"), [*SESSION_TEXT_FIELDS, ("labels", "name"), ("teams", "name")]
 )
 
 
 def create_row(resource, **fields):
-    """Returns the row, and a function that patches it as the session's owner."""
+    """Returns the row, and a function that patches it as the session's or account's owner."""
+    if resource in ("labels", "teams"):
+        fields["account"] = SessionFactory().account
     row = FACTORIES[resource](**fields)
-    client = create_client(getattr(row, "session", row).owner)
+    client = create_client((fields.get("account") or getattr(row, "session", row)).owner)
     return row, lambda body: client.patch(f"/{resource}/{row.id}", body)
 
 
@@ -172,3 +180,61 @@ def test_save_overwrites_only_text_that_its_editor_saw(saves):
                 ]
                 assert task.description == stored_text
             seen_texts[editor] = task.description
+
+
+def get_editor_id(response):
+    [conflict] = response.json()["conflicts"]
+    return conflict["changedById"]
+
+
+@pytest.mark.parametrize(("resource", "field"), SESSION_TEXT_FIELDS)
+def test_conflict_names_who_changed_the_text(resource, field):
+    row, patch = create_row(resource, **{field: "Old"})
+    patch({field: "Theirs"})
+
+    response = patch({field: "Mine", "previous": {field: "Old"}})
+
+    assert get_editor_id(response) == str(getattr(row, "session", row).owner_id)
+
+
+@pytest.mark.parametrize("is_deleted", [False, True])
+def test_conflict_names_who_changed_or_deleted_a_checklist_item(is_deleted):
+    checklist, patch = create_row("checklists")
+    item_id = str(ChecklistItemFactory(checklist=checklist, text="Old").id)
+    editor = create_participant(checklist.session)
+    edit = {"items": [{"id": item_id, "text": "Theirs"}]}
+    body = {"deletedItemIds": [item_id]} if is_deleted else edit
+    create_client(editor).patch(f"/checklists/{checklist.id}", body)
+
+    response = patch({"items": [{"id": item_id, "text": "Mine", "previous": {"text": "Old"}}]})
+
+    assert get_editor_id(response) == str(editor.id)
+
+
+def test_saving_an_unchanged_text_does_not_make_its_sender_the_editor():
+    checklist, patch = create_row("checklists", title="Old")
+    patch({"title": "Theirs"})
+    sender = create_client(create_participant(checklist.session))
+    sender.patch(f"/checklists/{checklist.id}", {"title": "Theirs"})
+
+    response = patch({"title": "Mine", "previous": {"title": "Old"}})
+
+    assert get_editor_id(response) == str(checklist.session.owner_id)
+
+
+@pytest.mark.parametrize("scope", ["this", "following"])
+def test_conflict_names_who_changed_the_series_that_an_event_was_copied_from(scope):
+    series, patch = create_row(
+        "events",
+        title="Old",
+        start_at=datetime(2027, 3, 1, 9, tzinfo=UTC),
+        end_at=datetime(2027, 3, 1, 10, tzinfo=UTC),
+    )
+    patch({"title": "Theirs", "recurrence": {"rule": "FREQ=DAILY", "timeZone": "UTC"}})
+    client = create_client(create_participant(series.session))
+    path = f"/events/{series.id}?scope={scope}&occurrenceDate=2027-03-05"
+    client.patch(path, {"notes": "Bring slides"})
+
+    response = client.patch(path, {"title": "Mine", "previous": {"title": "Old"}})
+
+    assert get_editor_id(response) == str(series.session.owner_id)

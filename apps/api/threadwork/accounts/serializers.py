@@ -10,6 +10,7 @@ from threadwork.core.fields import (
     CommaSeparatedIdsField,
     IdListField,
     LineField,
+    PreviousLineField,
     TextField,
     TimestampField,
     validate_time_zone,
@@ -173,11 +174,17 @@ class TeamPageSerializer(PageSerializer):
     results = TeamSerializer(many=True)
 
 
+class PreviousTeamSerializer(CamelCaseSerializer):
+    name = PreviousLineField(max_length=limits.TEAM_NAME)
+
+
 class TeamRenameSerializer(CamelCaseSerializer):
     name = LineField(max_length=limits.TEAM_NAME)
+    previous = PreviousTeamSerializer(required=False)
 
 
-class TeamCreateSerializer(TeamRenameSerializer):
+class TeamCreateSerializer(CamelCaseSerializer):
+    name = LineField(max_length=limits.TEAM_NAME)
     id = serializers.UUIDField(required=False, source="team_id")
 
 

@@ -16,6 +16,7 @@ from threadwork.accounts.models import (
 from threadwork.accounts.selectors import list_members, list_teams
 from threadwork.accounts.services import publish_account_update
 from threadwork.core.errors import InvalidFieldError
+from threadwork.sessions.edit_conflicts import Values, check_edit_conflicts
 from threadwork.sessions.models import Session
 from threadwork.sessions.tombstones import create_tombstones, find_existing_by_id
 from threadwork.sharing.access_changes import change_access
@@ -70,8 +71,9 @@ def create_team(*, user: User, account_id: UUID, name: str, team_id: UUID | None
 
 
 @transaction.atomic
-def rename_team(*, user: User, team_id: UUID, name: str) -> Team:
+def rename_team(*, user: User, team_id: UUID, name: str, previous: Values | None = None) -> Team:
     team = lock_team(user, team_id)
+    check_edit_conflicts(team, {"name": name}, previous)
     team.name = name
     _save_team(team)
     return list_teams(team.account_id).get(id=team.id)

@@ -66,3 +66,21 @@ class ActivityEntry(BaseModel):
                 condition=Q(task__isnull=False, event=None) | Q(task=None, event__isnull=False),
             ),
         ]
+
+
+class TextEdit(BaseModel):
+    """The last change of one text of a row that has no activity. An edit conflict names it."""
+
+    session = models.ForeignKey(Session, models.CASCADE, related_name="+")
+    # Clients generate ids, so rows of two models can share one.
+    model_label = models.CharField(max_length=64)
+    row_id = models.UUIDField()
+    field = models.CharField(max_length=32)
+    actor = models.ForeignKey(User, models.PROTECT, related_name="+")
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(
+                name="textedit_unique_field", fields=["row_id", "field", "model_label"]
+            )
+        ]

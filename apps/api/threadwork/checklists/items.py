@@ -8,7 +8,12 @@ from threadwork.checklists.models import Checklist, ChecklistItem
 from threadwork.core import limits
 from threadwork.core.errors import InvalidFieldError
 from threadwork.core.models import bulk_update_searchable
-from threadwork.sessions.edit_conflicts import EditConflict, Values, find_edit_conflicts
+from threadwork.sessions.edit_conflicts import (
+    EditConflict,
+    Values,
+    add_editors,
+    find_edit_conflicts,
+)
 from threadwork.sessions.tombstones import create_tombstones, list_tombstones
 
 
@@ -34,11 +39,13 @@ def find_item_conflicts(
         if "id" in item and "text" in item.get("previous", {})
     ]
     deleted_ids = _find_deleted_ids(checklist, [item_id for item_id, _, _ in edits])
-    conflicts = [
-        EditConflict("text", stored=None, item_id=item_id)
-        for item_id, _, _ in edits
-        if item_id in deleted_ids
-    ]
+    conflicts = add_editors(
+        [
+            (ChecklistItem(id=item_id), EditConflict("text", stored=None, item_id=item_id))
+            for item_id, _, _ in edits
+            if item_id in deleted_ids
+        ]
+    )
     # A deletion discards the stored text, like an edit to the empty string.
     edits += [(item["id"], "", item["text"]) for item in deleted_items if "text" in item]
     rows = checklist.items.in_bulk([item_id for item_id, _, _ in edits])
@@ -49,6 +56,15 @@ def find_item_conflicts(
             conflict.item_id = item_id
             conflicts.append(conflict)
     return conflicts
+
+
+def list_item_edits(
+    checklist: Checklist, *, items: Sequence[ItemInput], deleted_item_ids: Collection[UUID]
+) -> list[tuple[ChecklistItem, Values]]:
+    """Each stored item that the request names, with its new text. A deleted one's is empty."""
+    texts = {item["id"]: item["text"] for item in items if "id" in item}
+    texts |= dict.fromkeys(deleted_item_ids, "")
+    return [(row, {"text": texts[row.id]}) for row in checklist.items.filter(id__in=texts)]
 
 
 def delete_items(checklist: Checklist, item_ids: Collection[UUID]) -> None:

@@ -3,6 +3,7 @@ from typing import Any
 from uuid import UUID, uuid4
 
 from threadwork.accounts.models import User
+from threadwork.activity.last_changes import record_text_edits
 from threadwork.chat.cards import post_card, rename_card
 from threadwork.chat.notifications import notify_posted
 from threadwork.checklists.items import (
@@ -11,6 +12,7 @@ from threadwork.checklists.items import (
     delete_items,
     exclude_deleted_items,
     find_item_conflicts,
+    list_item_edits,
     save_items,
 )
 from threadwork.checklists.models import Checklist
@@ -91,10 +93,13 @@ def _apply_changes(
         require_no_task(checklist)
     previous_items = (previous or {}).get("deleted_items", [])
     deleted_items = [item for item in previous_items if item["id"] in deleted_item_ids]
+    changes = {"title": title} if title else {}
     raise_edit_conflicts(
-        find_edit_conflicts(checklist, {"title": title} if title else {}, previous)
+        find_edit_conflicts(checklist, changes, previous)
         + find_item_conflicts(checklist, items=items, deleted_items=deleted_items)
     )
+    item_edits = list_item_edits(checklist, items=items, deleted_item_ids=deleted_item_ids)
+    record_text_edits(write, [(checklist, changes), *item_edits])
     checklist.title = title or checklist.title
     delete_items(checklist, deleted_item_ids)
     items = exclude_deleted_items(checklist, items)

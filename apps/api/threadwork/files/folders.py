@@ -4,6 +4,7 @@ from typing import TypedDict, Unpack
 from uuid import UUID, uuid4
 
 from threadwork.accounts.models import User
+from threadwork.activity.last_changes import record_text_edits
 from threadwork.chat.cards import post_cards
 from threadwork.core import limits
 from threadwork.core.errors import InvalidFieldError
@@ -55,6 +56,7 @@ def update_folder(
 ) -> Folder:
     with lock_item(user, Folder, folder_id, Level.EDIT) as (write, folder):
         check_edit_conflicts(folder, changes, previous)
+        record_text_edits(write, [(folder, changes)])
         original_path = (folder.parent_id, _normalize_name(folder.name))
         folder.name = changes.get("name", folder.name)
         if "parent_id" in changes:

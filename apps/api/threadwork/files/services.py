@@ -2,6 +2,7 @@ from typing import TypedDict, Unpack
 from uuid import UUID
 
 from threadwork.accounts.models import User
+from threadwork.activity.last_changes import record_text_edits
 from threadwork.chat.cards import rename_card
 from threadwork.files.folders import get_folder
 from threadwork.files.models import FileItem
@@ -26,6 +27,7 @@ def update_file(
 ) -> FileItem:
     with lock_item(user, FileItem, file_id, Level.EDIT) as (write, file):
         check_edit_conflicts(file, changes, previous)
+        record_text_edits(write, [(file, changes)])
         original_name = file.name
         file.name = changes.get("name", file.name)
         if "folder_id" in changes:

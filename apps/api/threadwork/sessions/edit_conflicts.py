@@ -1,4 +1,4 @@
-"""Detects concurrent edits of text fields and schedules. Call these under the session lock.
+"""Detects concurrent edits of text fields and schedules. Call these under the row's lock.
 
 `previous` holds the values that the editor started from, and `changes` those to write. Both have
 model attribute names as keys.
@@ -12,7 +12,7 @@ from uuid import UUID
 
 from django.db.models import Model
 
-from threadwork.activity.selectors import load_last_changes
+from threadwork.activity.last_changes import load_last_changes
 from threadwork.core.errors import EditConflictError
 from threadwork.core.serializers import EditConflictSerializer, FieldValuesSerializer
 
@@ -48,7 +48,7 @@ def check_bulk_edit_conflicts(
         for row in rows
         for conflict in _compare_fields(row, changes[row.pk], previous[row.pk])
     ]
-    raise_edit_conflicts(_add_authors(pairs))
+    raise_edit_conflicts(add_editors(pairs))
 
 
 def raise_edit_conflicts(conflicts: Sequence[EditConflict]) -> None:
@@ -58,10 +58,11 @@ def raise_edit_conflicts(conflicts: Sequence[EditConflict]) -> None:
 
 def find_edit_conflicts(row: Model, changes: Values, previous: Values | None) -> list[EditConflict]:
     conflicts = _compare_fields(row, changes, previous or {})
-    return _add_authors([(row, conflict) for conflict in conflicts])
+    return add_editors([(row, conflict) for conflict in conflicts])
 
 
-def _add_authors(pairs: Sequence[tuple[Model, EditConflict]]) -> list[EditConflict]:
+def add_editors(pairs: Sequence[tuple[Model, EditConflict]]) -> list[EditConflict]:
+    """Set `changed_by_id` and `changed_at` of the conflicts of rows of one model."""
     last_changes = load_last_changes([row for row, _ in pairs])
     for row, conflict in pairs:
         if entry := last_changes.get((row.pk, conflict.field)):

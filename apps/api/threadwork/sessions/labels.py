@@ -9,6 +9,7 @@ from threadwork.accounts.selectors import get_membership
 from threadwork.accounts.services import publish_account_update
 from threadwork.core.errors import InvalidFieldError, NotFoundError
 from threadwork.sessions.batches import lock_session_batch
+from threadwork.sessions.edit_conflicts import Values, check_edit_conflicts
 from threadwork.sessions.models import Label, Session
 from threadwork.sessions.tombstones import create_tombstones, find_existing_by_id
 
@@ -28,10 +29,16 @@ def create_label(
 
 
 @transaction.atomic
-def update_label(*, user: User, label_id: UUID, **fields: str) -> Label:
+def update_label(
+    *, user: User, label_id: UUID, previous: Values | None = None, **fields: str
+) -> Label:
     """`fields` holds `name`, `color` or both."""
-    label = _get_label(user, label_id)
-    _publish_label_change(label)
+    _publish_label_change(_get_label(user, label_id))
+    # Locked after its sessions, in the order of every other write.
+    label = Label.objects.select_for_update(no_key=True).filter(id=label_id).first()
+    if label is None:
+        raise NotFoundError()
+    check_edit_conflicts(label, fields, previous)
     for field, value in fields.items():
         setattr(label, field, value)
     _require_unique_name(label)

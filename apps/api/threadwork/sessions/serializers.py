@@ -164,12 +164,20 @@ class LabelPageSerializer(PageSerializer):
     results = LabelSerializer(many=True)
 
 
-class LabelUpdateSerializer(CamelCaseSerializer):
+class PreviousLabelSerializer(CamelCaseSerializer):
+    name = PreviousLineField(max_length=limits.LABEL_NAME)
+
+
+class LabelFieldsSerializer(CamelCaseSerializer):
     name = LineField(max_length=limits.LABEL_NAME)
     color = ColorField()
 
 
-class LabelCreateSerializer(LabelUpdateSerializer):
+class LabelUpdateSerializer(LabelFieldsSerializer):
+    previous = PreviousLabelSerializer(required=False)
+
+
+class LabelCreateSerializer(LabelFieldsSerializer):
     id = serializers.UUIDField(required=False, source="label_id")
 
 

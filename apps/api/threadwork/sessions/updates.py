@@ -2,6 +2,7 @@ from collections.abc import Sequence
 from uuid import UUID
 
 from threadwork.accounts.models import User
+from threadwork.activity.last_changes import record_text_edits
 from threadwork.chat.services import post_system_message
 from threadwork.core.errors import InvalidFieldError
 from threadwork.events.models import Event
@@ -44,6 +45,7 @@ def update_session(
         texts = {"name": name, "description": description}
         changes = {field: text for field, text in texts.items() if text is not None}
         check_edit_conflicts(session, changes, previous)
+        record_text_edits(write, [(session, changes)])
         initial_revision = session.revision
         if archived not in (None, session.archived) or name not in (None, session.name):
             publish_invitation_update(Invitation.objects.filter(session=session))

@@ -1,6 +1,7 @@
 from uuid import UUID, uuid4
 
 from threadwork.accounts.models import User
+from threadwork.activity.last_changes import record_text_edits
 from threadwork.core import limits
 from threadwork.core.errors import ApplicationError, InvalidFieldError
 from threadwork.core.expressions import IsAnyOf
@@ -44,6 +45,7 @@ def update_section(
         other_sections = [other for other in _list_ordered_sections(write) if other != section]
         if name is not None:
             check_edit_conflicts(section, {"name": name}, previous)
+            record_text_edits(write, [(section, {"name": name})])
             _require_unique_name(name, other_sections)
             section.name = name
         if order is not None:

@@ -12,7 +12,12 @@ from testing.clients import create_token
 from testing.factories import UserFactory
 from threadwork.core import limits, request_bodies
 from threadwork.core.errors import ServerBusyError
-from threadwork.core.request_bodies import MAX_STORED_BYTES_PER_PROCESS, BodyBudget, MAX_LARGE_BODIES_PER_USER, SMALL_BODY_BYTES
+from threadwork.core.request_bodies import (
+    MAX_LARGE_BODIES_PER_USER,
+    MAX_STORED_BYTES_PER_PROCESS,
+    SMALL_BODY_BYTES,
+    BodyBudget,
+)
 
 LARGE_BODY = b"{}".ljust(2 * SMALL_BODY_BYTES)
 CONTINUE_RESPONSE = b"HTTP/1.1 100 Continue\r\n\r\n"

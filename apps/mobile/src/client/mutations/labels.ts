@@ -1,4 +1,4 @@
-import type { Label } from "../../api/types";
+import type { Label, Schemas } from "../../api/types";
 import type { Client } from "../createClient";
 import { getLabelsKey } from "../queryKeys";
 
@@ -24,7 +24,7 @@ export async function createLabel(
 export async function updateLabel(
   client: Client,
   labelId: string,
-  body: Partial<LabelFields>,
+  body: Schemas["PatchedLabelUpdateRequest"],
 ): Promise<Label> {
   const label = await client.api.patch("/labels/{labelId}", { path: { labelId }, body });
   await refetchLabels(client, label.accountId);

@@ -15,8 +15,12 @@ export async function createTeam(
   return team;
 }
 
-export async function renameTeam(client: Client, teamId: string, name: string): Promise<Team> {
-  const team = await client.api.patch("/teams/{teamId}", { path: { teamId }, body: { name } });
+export async function renameTeam(
+  client: Client,
+  teamId: string,
+  body: Required<Schemas["PatchedTeamRenameRequest"]>,
+): Promise<Team> {
+  const team = await client.api.patch("/teams/{teamId}", { path: { teamId }, body });
   await refetchAccounts(client);
   return team;
 }

@@ -24,7 +24,7 @@ export function promptNewTeam(client: Client, accountId: string): Promise<string
     maxLength: LIMITS.teamName,
     inputProps: { placeholder: "Design, Sales, Family…" },
     create: (id, name) => createTeam(client, accountId, { id, name }),
-    update: (id, { name }) => renameTeam(client, id, name),
+    update: (id, changes) => renameTeam(client, id, changes),
   });
 }
 
@@ -34,7 +34,7 @@ export async function promptRenameTeam(client: Client, team: Team) {
     label: "Team name",
     name: team.name,
     maxLength: LIMITS.teamName,
-    update: ({ name }) => renameTeam(client, team.id, name),
+    update: (changes) => renameTeam(client, team.id, changes),
   });
 }
 

@@ -5,8 +5,8 @@ import { Controller } from "react-hook-form";
 import { LIMITS } from "../../api/generated/limits";
 import type { Label } from "../../api/types";
 import { useClient } from "../../client/hooks/useClient";
+import { getFieldChanges } from "../../client/mutations/fieldChanges";
 import { createLabel, updateLabel, type LabelFields } from "../../client/mutations/labels";
-import { pickChangedFields } from "../../lib/changedFields";
 import { DEFAULT_ITEM_COLOR } from "../../theme/palettes";
 import { Button } from "../../ui/Button";
 import { ColorPicker } from "../../ui/ColorPicker";
@@ -41,7 +41,7 @@ function LabelForm({ accountId, label, onSaved }: LabelFormProps) {
   }
 
   async function sendChanges(baseFields: LabelFields, fields: LabelFields) {
-    const changes = pickChangedFields(baseFields, fields);
+    const changes = getFieldChanges(baseFields, fields, [["name"]]);
     if (Object.keys(changes).length === 0) return fields;
     return toFields(await updateLabel(client, labelId, changes));
   }
