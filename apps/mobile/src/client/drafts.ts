@@ -22,7 +22,7 @@ export interface ComposerDraft {
 /** The `sessionId` of an EditorText that was typed for a session that does not exist yet. */
 export const NEW_SESSION_ID = "new-session";
 
-/** The unsaved text of an item editor that was closed by a 401 or by the loss of its session. */
+/** The unsaved text of an item editor that a 401, the loss of its session or an app kill closed. */
 interface EditorText {
   id: string;
   sessionId: string;
@@ -92,15 +92,23 @@ export type Drafts = ReturnType<typeof createDrafts>;
 /** Text that the user has typed and not sent. It survives leaving the screen and a restart. */
 export function createDrafts(storage: StorageArea, signal: AbortSignal) {
   const store = createStore<DraftsState>(() => DRAFTS_FORMAT.defaultValue);
+  /** Written with `editorTexts` but absent from `store`, so they are listed only after a restart. */
+  const openEditorTexts = new Map<string, EditorText>();
   const writes = createBatch<string>(WRITE_DELAY_MS, signal, () => {
-    void storage.writeValue(DRAFTS_FORMAT, store.getState());
+    const state = store.getState();
+    const editorTexts = [...(state.editorTexts ?? []), ...openEditorTexts.values()];
+    void storage.writeValue(DRAFTS_FORMAT, { ...state, editorTexts });
   });
 
   /** A removal is written at once: sent text must not be restored if the app is killed. */
-  function applyChanges(changes: Partial<DraftsState>, { isRemoval }: { isRemoval: boolean }) {
-    store.setState(changes);
+  function requestWrite({ isRemoval }: { isRemoval: boolean }) {
     writes.addValue(DRAFTS_FORMAT.key);
     if (isRemoval) writes.flushValues();
+  }
+
+  function applyChanges(changes: Partial<DraftsState>, options: { isRemoval: boolean }) {
+    store.setState(changes);
+    requestWrite(options);
   }
 
   async function restoreDrafts() {
@@ -133,8 +141,20 @@ export function createDrafts(storage: StorageArea, signal: AbortSignal) {
     writes.flushValues();
   }
 
-  /** Written at once, because the editor that holds the only other copy is closing. */
-  function addEditorText(text: EditorText) {
+  function setOpenEditorText(text: EditorText) {
+    openEditorTexts.set(text.id, text);
+    requestWrite({ isRemoval: false });
+  }
+
+  function removeOpenEditorText(id: string) {
+    if (openEditorTexts.delete(id)) requestWrite({ isRemoval: true });
+  }
+
+  /** Lists the open editor's text `id` as unsent work. Written at once: that editor is closing. */
+  function retainEditorText(id: string) {
+    const text = openEditorTexts.get(id);
+    if (!text) return;
+    openEditorTexts.delete(id);
     const { editorTexts = [] } = store.getState();
     applyChanges({ editorTexts: [...editorTexts, text] }, { isRemoval: false });
     writes.flushValues();
@@ -156,7 +176,9 @@ export function createDrafts(storage: StorageArea, signal: AbortSignal) {
     updateDraft,
     setQuickAddText,
     prependText,
-    addEditorText,
+    setOpenEditorText,
+    removeOpenEditorText,
+    retainEditorText,
     discardText,
     flushWrites: writes.flushValues,
   };

@@ -26,6 +26,7 @@ function NoteEditor({ update, shouldSave }) {
       setNote(savedNote);
       return savedNote;
     },
+    listTexts: ({ title }) => [title],
     shouldSave,
     errorFieldNames: ["title"],
   });

@@ -104,8 +104,12 @@ export function useItemEditor<
     return !isEmpty(getChanges(baseValues, { ...baseValues, ...getEdits(editState) }));
   }
 
+  function joinTexts(values: Values): string {
+    return options.listTexts(trimValues(values)).filter(Boolean).join("\n");
+  }
+
   function getUnsavedText(): string {
-    return options.listTexts(trimValues(form.getValues())).filter(Boolean).join("\n");
+    return joinTexts(form.getValues());
   }
 
   async function saveCopy() {
@@ -224,6 +228,7 @@ export function useItemEditor<
     form,
     values: state.values,
     hasChanges,
+    hasTextChanges: hasChanges && joinTexts(state.values) !== joinTexts(state.baseValues),
     isSaving,
     isSavingToLeave,
     isDeleted,

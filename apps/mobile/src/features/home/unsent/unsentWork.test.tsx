@@ -198,9 +198,14 @@ describe("the text of a closed editor", () => {
     body: "Book a van",
   };
 
+  function addEditorText(drafts, text) {
+    drafts.setOpenEditorText(text);
+    drafts.retainEditorText(text.id);
+  }
+
   test("is announced on the Session List while its session is writable", async () => {
     const testClient = await createTestClient();
-    testClient.client.drafts.addEditorText(EDITOR_TEXT);
+    addEditorText(testClient.client.drafts, EDITOR_TEXT);
 
     await renderInScreen(<SessionListScreen />, testClient);
 
@@ -209,7 +214,7 @@ describe("the text of a closed editor", () => {
 
   test("does not report a session that was never created as deleted", async () => {
     const testClient = await createTestClient();
-    testClient.client.drafts.addEditorText({ ...EDITOR_TEXT, sessionId: NEW_SESSION_ID });
+    addEditorText(testClient.client.drafts, { ...EDITOR_TEXT, sessionId: NEW_SESSION_ID });
 
     await renderInScreen(<UnsentWorkScreen />, testClient);
 
@@ -219,8 +224,8 @@ describe("the text of a closed editor", () => {
   test("is discarded without the other texts", async () => {
     const { drafts } = (await createTestClient()).client;
     const otherText = { ...EDITOR_TEXT, id: "other-id" };
-    drafts.addEditorText(EDITOR_TEXT);
-    drafts.addEditorText(otherText);
+    addEditorText(drafts, EDITOR_TEXT);
+    addEditorText(drafts, otherText);
 
     drafts.discardText({ ...EDITOR_TEXT, isEdit: true });
 

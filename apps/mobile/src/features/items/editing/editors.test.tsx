@@ -86,6 +86,13 @@ async function pressText(text) {
   await act(async () => fireEvent.press(screen.getByText(text)));
 }
 
+/** The texts that the next launch lists if the OS kills the app in the background now. */
+async function listTextsAfterKill({ client, storage }) {
+  await act(async () => client.flushWrites());
+  const restarted = await createTestClient({ storage });
+  return listDraftTexts(restarted.client.drafts.store.getState()).map(({ body }) => body);
+}
+
 describe.each([TASK, EVENT, CHECKLIST, SESSION])("the $kind editor", (editorType) => {
   const { label, toChanges } = editorType;
 
@@ -133,6 +140,22 @@ describe.each([TASK, EVENT, CHECKLIST, SESSION])("the $kind editor", (editorType
 
     expect(await screen.findByText(`Unsaved ${editorType.kind}`)).toBeOnTheScreen();
     expect(screen.getByText("Launch My text")).toBeOnTheScreen();
+  });
+
+  test("leaves its unsaved text in the unsent work after an app kill", async () => {
+    const context = await openEditor(editorType);
+    typeText(label, "My text");
+
+    expect(await listTextsAfterKill(context)).toEqual(["Launch\nMy text"]);
+  });
+
+  test("leaves no unsent work after a save", async () => {
+    const context = await openEditor(editorType);
+    typeText(label, "My text");
+
+    await pressText("Save");
+
+    expect(await listTextsAfterKill(context)).toEqual([]);
   });
 
   test("offers to copy the text when the user's level is lowered", async () => {
@@ -234,6 +257,35 @@ test("an editor without changes leaves no unsent work after a 401", async () => 
   act(() => client.dispose());
 
   expect(listDraftTexts(client.drafts.store.getState())).toEqual([]);
+});
+
+test("the text of an open editor is not listed as unsent work", async () => {
+  const { client } = await openEditor(EVENT);
+
+  typeText("Notes", "My text");
+
+  expect(listDraftTexts(client.drafts.store.getState())).toEqual([]);
+});
+
+test("discarded text leaves no unsent work", async () => {
+  const context = await openEditor(EVENT);
+  typeText("Notes", "My text");
+
+  await act(async () => context.navigation.goBack());
+  await pressText("Discard");
+  await waitFor(() =>
+    expect(screen.queryByLabelText("Notes", { includeHiddenElements: true })).toBeNull(),
+  );
+
+  expect(await listTextsAfterKill(context)).toEqual([]);
+});
+
+test("a change without typed text leaves no unsent work after an app kill", async () => {
+  const context = await openEditor(EVENT);
+
+  fireEvent.press(screen.getByLabelText("All day"));
+
+  expect(await listTextsAfterKill(context)).toEqual([]);
 });
 
 test("a rewritten checklist item that another user deleted can be kept", async () => {
