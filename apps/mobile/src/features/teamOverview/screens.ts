@@ -1,5 +1,6 @@
 import { TeamTasksScreen } from "./TeamTasksScreen";
 
 export const teamOverviewScreens = {
-  TeamTasks: TeamTasksScreen,
+  // From iOS 26, a swipe anywhere goes back by default, which conflicts with a row's.
+  TeamTasks: { screen: TeamTasksScreen, options: { fullScreenGestureEnabled: false } },
 };
