@@ -24,6 +24,23 @@ defineScene("notifications-push-prompt", { user: "Ana", hasPushPrompt: true }, a
   await expect(page.getByRole("button", { name: "Turn on push notifications" })).toBeVisible();
 });
 
+async function emulateExactAlarmSetting(page: Page) {
+  await setPermission(page, "push", "granted");
+  await page.evaluate(() => localStorage.setItem("fakeExactAlarmSetting", "1"));
+  await page.reload();
+}
+
+defineScene("notifications-exact-alarm-prompt", { user: "Ana" }, async (page) => {
+  await emulateExactAlarmSetting(page);
+  await expect(page.getByText("Get reminders on time")).toBeVisible();
+});
+
+defineScene("notifications-exact-alarm-setting", { user: "Ana" }, async (page) => {
+  await emulateExactAlarmSetting(page);
+  await openSettings(page);
+  await page.getByText("On-time reminders").scrollIntoViewIfNeeded();
+});
+
 defineScene("notifications-menu", { user: "Ana" }, async (page) => {
   await openFeed(page);
   await longPress(getFirstMention(page));

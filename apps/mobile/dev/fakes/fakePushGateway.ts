@@ -75,6 +75,10 @@ export const fakePushGateway: PushGateway = {
     removeScheduledPush(push.id);
     storeScheduledPushes([...listScheduledPushes(), { ...push, time: date.getTime() }]);
   },
+  // To emulate Android 14: localStorage.setItem("fakeExactAlarmSetting", "1"), then reload.
+  openExactAlarmSettings: localStorage.getItem("fakeExactAlarmSetting")
+    ? async () => undefined
+    : undefined,
   listScheduledIds: async () => listScheduledPushes().map(({ id }) => id),
   cancelPush: async (id) => removeScheduledPush(id),
   cancelAll: async () => storeScheduledPushes([]),

@@ -189,6 +189,11 @@ export interface PushGateway {
   presentPush: (push: Push) => Promise<void>;
   /** The OS presents `push` at `date`, which must be in the future. It replaces one with its id. */
   schedulePush: (push: Push, date: Date) => Promise<void>;
+  /**
+   * Opens the system setting without which a scheduled push can be an hour late, and resolves when
+   * the user returns. It applies to pushes scheduled afterwards. Undefined where none is needed.
+   */
+  openExactAlarmSettings?: () => Promise<void>;
   /** The scheduled pushes that have not fired yet. */
   listScheduledIds: () => Promise<string[]>;
   /** Cancels a scheduled push. A presented one stays in the tray. */

@@ -16,7 +16,10 @@ jest.mock("@gorhom/bottom-sheet", () => ({
   __esModule: true,
   ...require("@gorhom/bottom-sheet/mock"),
 }));
-jest.mock("expo-intent-launcher", () => ({ startActivityAsync: jest.fn() }));
+jest.mock("expo-intent-launcher", () => ({
+  ActivityAction: { REQUEST_SCHEDULE_EXACT_ALARM: "android.settings.REQUEST_SCHEDULE_EXACT_ALARM" },
+  startActivityAsync: jest.fn(),
+}));
 jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID }));
 
 // FlashList's own jestSetup replaces FlashList with an export that version 2.0 lacks.

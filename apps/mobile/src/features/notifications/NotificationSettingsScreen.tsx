@@ -28,6 +28,7 @@ import { SectionHeader } from "../../ui/SectionHeader";
 import { SwitchRow } from "../../ui/SwitchRow";
 import { Text } from "../../ui/Text";
 import { useBottomInset } from "../../ui/useBottomInset";
+import { ExactAlarmRow } from "./ExactAlarmRow";
 import { PushPermissionRow } from "./PushPermissionRow";
 import { QuietHoursFields } from "./QuietHoursFields";
 import { useDevice } from "./useDevice";
@@ -79,6 +80,7 @@ export function NotificationSettingsScreen() {
               />
               <SectionHeader title="This phone" />
               <PushPermissionRow />
+              <ExactAlarmRow />
               <SectionHeader title="Notify me about" />
               {Object.entries(KIND_ROWS).map(([kind, row]) => (
                 <SwitchRow

@@ -1,18 +1,15 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import AlarmClock from "lucide-react-native/icons/alarm-clock";
 import BellRing from "lucide-react-native/icons/bell-ring";
-import { StyleSheet, View } from "react-native";
 import { create } from "zustand";
 import { persist } from "zustand/middleware";
 
 import { createPersistOptions, type StoredFormat } from "../../lib/storage";
-import { spacing } from "../../theme/tokens";
-import { Button } from "../../ui/Button";
-import { Card } from "../../ui/Card";
-import { IconTile } from "../../ui/IconTile";
-import { Text } from "../../ui/Text";
+import { PermissionCard } from "./PermissionCard";
+import { useExactAlarmSettings } from "./reminders/useExactAlarmSettings";
 import { usePushPermission } from "./usePushPermission";
 
-const PROMPT_FORMAT: StoredFormat<{ isAnswered: boolean }> = {
+const PROMPT_FORMAT: StoredFormat<{ isAnswered: boolean; isExactAlarmAnswered?: boolean }> = {
   key: "threadwork:pushPrompt",
   version: 0,
   defaultValue: { isAnswered: false },
@@ -26,47 +23,40 @@ function recordAnswer() {
   usePromptStore.setState({ isAnswered: true });
 }
 
-/** Explains pushes before the OS asks for permission, once per phone. */
-export function PushPermissionCard() {
-  const { permission, requestPermission } = usePushPermission();
-  const isAnswered = usePromptStore((state) => state.isAnswered);
-  if (isAnswered || permission !== "undetermined") return null;
-
-  return (
-    <Card style={styles.card}>
-      <View style={styles.row}>
-        <IconTile icon={BellRing} tone="accent" />
-        <View style={styles.texts}>
-          <Text weight="semibold">Know when someone needs you</Text>
-          <Text variant="secondary" color="muted">
-            Get a push for messages and tasks.
-          </Text>
-        </View>
-      </View>
-      <View style={styles.buttons}>
-        <Button
-          variant="secondary"
-          size="small"
-          label="Not now"
-          onPress={recordAnswer}
-          style={styles.button}
-        />
-        <Button
-          size="small"
-          label="Turn on"
-          accessibilityLabel="Turn on push notifications"
-          onPress={() => requestPermission(undefined, { onSuccess: recordAnswer })}
-          style={styles.button}
-        />
-      </View>
-    </Card>
-  );
+function recordExactAlarmAnswer() {
+  usePromptStore.setState({ isExactAlarmAnswered: true });
 }
 
-const styles = StyleSheet.create({
-  card: { marginHorizontal: spacing.gutter, marginTop: spacing.sm, gap: spacing.md },
-  row: { flexDirection: "row", alignItems: "center", gap: spacing.md },
-  texts: { flex: 1 },
-  buttons: { flexDirection: "row", gap: spacing.sm },
-  button: { flex: 1 },
-});
+/** Offers pushes and then, where the OS withholds them, exact alarms. Each once per phone. */
+export function PushPermissionCard() {
+  const { permission, requestPermission } = usePushPermission();
+  const exactAlarms = useExactAlarmSettings();
+  const { isAnswered, isExactAlarmAnswered } = usePromptStore();
+
+  if (permission === "undetermined" && !isAnswered) {
+    return (
+      <PermissionCard
+        icon={BellRing}
+        title="Know when someone needs you"
+        message="Get a push for messages and tasks."
+        acceptAccessibilityLabel="Turn on push notifications"
+        onAccept={() => requestPermission(undefined, { onSuccess: recordAnswer })}
+        onDecline={recordAnswer}
+      />
+    );
+  }
+  if (exactAlarms.isAvailable && !isExactAlarmAnswered) {
+    return (
+      <PermissionCard
+        icon={AlarmClock}
+        title="Get reminders on time"
+        message="Allow “Alarms & reminders”, or your phone can delay them by an hour."
+        acceptAccessibilityLabel="Turn on Alarms & reminders"
+        isPending={exactAlarms.isPending}
+        onAccept={() => exactAlarms.openSettings(undefined, { onSuccess: recordExactAlarmAnswer })}
+        onDecline={recordExactAlarmAnswer}
+      />
+    );
+  }
+  return null;
+}

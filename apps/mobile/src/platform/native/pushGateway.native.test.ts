@@ -1,10 +1,12 @@
 import * as BackgroundTask from "expo-background-task";
+import { startActivityAsync } from "expo-intent-launcher";
 import * as Notifications from "expo-notifications";
 import { defineTask } from "expo-task-manager";
 import { Platform } from "react-native";
 
 import { createPushGateway } from "./pushGateway";
 
+jest.mock("expo-application", () => ({ applicationId: "app.threadwork.mobile" }));
 jest.mock("expo-task-manager", () => ({ defineTask: jest.fn() }));
 jest.mock("expo-background-task", () => ({
   BackgroundTaskResult: { Success: 1, Failed: 2 },
@@ -243,4 +245,27 @@ test.each([
   const [, runTask] = defineTask.mock.lastCall;
 
   await expect(runTask()).resolves.toBe(BackgroundTask.BackgroundTaskResult[expectedResult]);
+});
+
+describe("the exact alarm setting", () => {
+  function createGatewayOnVersion(version) {
+    const versionSpy = jest.spyOn(Platform, "Version", "get").mockReturnValue(version);
+    const gateway = createPushGateway();
+    versionSpy.mockRestore();
+    return gateway;
+  }
+
+  test("is not offered before API level 34", () => {
+    expect(createGatewayOnVersion(33).openExactAlarmSettings).toBeUndefined();
+  });
+
+  test("opens for this app from API level 34, on Android only", async () => {
+    await createGatewayOnVersion(34).openExactAlarmSettings?.();
+
+    const call = [
+      "android.settings.REQUEST_SCHEDULE_EXACT_ALARM",
+      { data: "package:app.threadwork.mobile" },
+    ];
+    expect(startActivityAsync.mock.calls).toEqual(Platform.OS === "android" ? [call] : []);
+  });
 });

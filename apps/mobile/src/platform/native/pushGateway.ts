@@ -1,4 +1,6 @@
+import { applicationId } from "expo-application";
 import * as BackgroundTask from "expo-background-task";
+import { ActivityAction, startActivityAsync } from "expo-intent-launcher";
 import * as Notifications from "expo-notifications";
 import * as TaskManager from "expo-task-manager";
 import { Platform } from "react-native";
@@ -8,6 +10,8 @@ import type { PermissionStatus, Push, PushGateway, Unsubscribe } from "../types"
 const CHANNEL_ID = "activity";
 const POLL_TASK_NAME = "poll-notifications";
 const POLL_INTERVAL_MINUTES = 15;
+/** Android 14. Earlier versions grant SCHEDULE_EXACT_ALARM at installation. */
+const FIRST_API_LEVEL_WITHOUT_EXACT_ALARMS = 34;
 
 function toPush({ request: { identifier, content } }: Notifications.Notification): Push {
   return {
@@ -86,6 +90,17 @@ async function schedulePush({ id, title, body, url }: Push, date: Date): Promise
   });
 }
 
+function needsExactAlarmPermission(): boolean {
+  return Platform.OS === "android" && Platform.Version >= FIRST_API_LEVEL_WITHOUT_EXACT_ALARMS;
+}
+
+/** No Expo module exposes `AlarmManager.canScheduleExactAlarms`, so the status cannot be read. */
+async function openExactAlarmSettings(): Promise<void> {
+  await startActivityAsync(ActivityAction.REQUEST_SCHEDULE_EXACT_ALARM, {
+    data: `package:${applicationId}`,
+  });
+}
+
 async function listScheduledIds(): Promise<string[]> {
   const requests = await Notifications.getAllScheduledNotificationsAsync();
   return requests.map(({ identifier }) => identifier);
@@ -148,6 +163,7 @@ export function createPushGateway(): PushGateway {
     unregisterDevice,
     presentPush,
     schedulePush,
+    openExactAlarmSettings: needsExactAlarmPermission() ? openExactAlarmSettings : undefined,
     listScheduledIds,
     cancelPush: Notifications.cancelScheduledNotificationAsync,
     cancelAll: Notifications.cancelAllScheduledNotificationsAsync,

@@ -37,6 +37,7 @@ function createPhone() {
     receiveNotification: (key) =>
       scheduler.presentReminder(push, key, { id: getReminderPushId(key) }),
     cancelReminders: (predicate) => scheduler.cancelReminders(push, predicate),
+    invalidateAlarms: () => scheduler.invalidateAlarms(),
     clearReminders: () => scheduler.clearReminders(push),
   };
 }
@@ -166,6 +167,17 @@ test("a scheduled push without a record is cancelled", async () => {
   await refreshReminders([]);
 
   expect(push.scheduled.size).toBe(0);
+});
+
+test("invalidated alarms are set again by the next refresh", async () => {
+  const { push, refreshReminders, invalidateAlarms } = createPhone();
+  await refreshReminders([buildReminderAt(5)]);
+  jest.spyOn(push, "schedulePush");
+
+  await invalidateAlarms();
+  await refreshReminders([buildReminderAt(5)]);
+
+  expect(push.schedulePush).toHaveBeenCalledTimes(1);
 });
 
 test("alarms are set again only by the first refresh after a launch", async () => {

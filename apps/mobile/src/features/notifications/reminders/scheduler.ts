@@ -145,6 +145,13 @@ export function createReminderScheduler(keyValueStorage: KeyValueStorage) {
     return enqueueOperation(async () => listUnconfirmedIds(await readLedger(push), Date.now()));
   }
 
+  /** Makes the next refresh set every alarm again. */
+  function invalidateAlarms(): Promise<void> {
+    return enqueueOperation(async () => {
+      hasRestoredAlarms = false;
+    });
+  }
+
   /** Removes every reminder of the sign-in, and discards the responses in flight. */
   function clearReminders(push: PushGateway): Promise<void> {
     appliedRequestNumber = ++lastRequestNumber;
@@ -162,6 +169,7 @@ export function createReminderScheduler(keyValueStorage: KeyValueStorage) {
     cancelReminders,
     presentReminder,
     listUnconfirmedPushIds,
+    invalidateAlarms,
     clearReminders,
   };
 }
