@@ -21,11 +21,10 @@ textarea:focus {
   touch-action: pan-y !important;
 }
 
-/* A hidden page or screen with a session's tasks keeps its layout, as on a phone. Under
-   `display: none` every row measures 0 px, and FlashList renders all of them. */
-:is([data-testid="inactive-page"], [aria-hidden="true"][style*="display: none"]):has(
-  [aria-label="Layout"]
-) {
+/* A hidden page or screen keeps its layout, as on a phone. Under `display: none` every row
+   measures 0 px, and FlashList renders all of them. */
+[data-testid="inactive-page"],
+[aria-hidden="true"][style*="display: none"] {
   display: flex !important;
   position: absolute;
   inset: 0;
