@@ -22,23 +22,33 @@ export interface ListEntry {
   groupLine?: GroupLine;
 }
 
-function formatGroupTitle(cards: Message[]): string {
+/** Whether `messages` (oldest first) begin with a group that older messages may belong to. */
+export function isGroupStartMissing([oldest, next]: Message[]): boolean {
+  return (oldest?.sequence ?? 0) > 1 && next !== undefined && continuesCardGroup(oldest, next);
+}
+
+function formatGroupTitle(cards: Message[], isPartial: boolean): string {
   const nouns = cards.map(({ kind }) => kind.replace("_card", ""));
-  const phrases = [...new Set(nouns)].map((noun) =>
-    pluralize(nouns.filter((other) => other === noun).length, noun),
-  );
+  const phrases = [...new Set(nouns)].map((noun) => {
+    const count = nouns.filter((other) => other === noun).length;
+    return isPartial ? `${count}+ ${noun}s` : pluralize(count, noun);
+  });
   const leading = phrases.slice(0, -1).join(", ");
   return `Added ${leading && `${leading} and `}${phrases.at(-1)}`;
 }
 
-function foldGroup(cards: Message[], isKept: (card: Message) => boolean): ListEntry[] {
+function foldGroup(
+  cards: Message[],
+  title: string,
+  isKept: (card: Message) => boolean,
+): ListEntry[] {
   const lines: Required<ListEntry>[] = [];
   const hiddenIds: string[] = [];
   cards.forEach((message, index) => {
     const previous = lines.at(-1);
     if (!previous || index < PREVIEW_SIZE || isKept(message)) {
-      const title = previous ? undefined : formatGroupTitle(cards);
-      lines.push({ message, groupLine: { title, endSequence: message.sequence } });
+      const groupLine = { title: previous ? undefined : title, endSequence: message.sequence };
+      lines.push({ message, groupLine });
     } else {
       previous.groupLine.endSequence = message.sequence;
       hiddenIds.push(message.id);
@@ -69,7 +79,9 @@ export function foldCardGroups(
   const quotedIds = new Set(messages.map(({ replyTo }) => replyTo?.id));
   const isKept = ({ id, pinnedAt, reactions }: Message) =>
     shownIds.has(id) || quotedIds.has(id) || pinnedAt !== null || reactions.length > 0;
-  return groups.flatMap((group) =>
-    group.length < PREVIEW_SIZE ? group.map((message) => ({ message })) : foldGroup(group, isKept),
-  );
+  return groups.flatMap((group, index) => {
+    if (group.length < PREVIEW_SIZE) return group.map((message) => ({ message }));
+    const isPartial = index === 0 && isGroupStartMissing(group);
+    return foldGroup(group, formatGroupTitle(group, isPartial), isKept);
+  });
 }

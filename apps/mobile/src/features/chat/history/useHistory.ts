@@ -8,8 +8,9 @@ import { useItems } from "../../../client/hooks/useContent";
 import { useSessionValue } from "../../../client/hooks/useSession";
 import { getSessionKey } from "../../../client/queries";
 import { continuesCardGroup, listUnread } from "../../../client/unread";
+import { isGroupStartMissing } from "./cardGroups";
 import type { ChatTarget } from "./chatTarget";
-import { collectItems } from "./messagePages";
+import { collectItems, fetchMessagePages, type PageParameters } from "./messagePages";
 import { findAnchor, selectWindow } from "./messageWindow";
 
 /** How many newer messages are shown after the target, and added by each scroll toward them. */
@@ -19,13 +20,6 @@ const READ_CONTEXT_SIZE = 10;
 /** More one-line rows than a screen holds, so that the first unread one can be at the top. */
 const MIN_UNREAD_ROW_COUNT = 40;
 
-interface PageParameters {
-  limit?: number;
-  around?: string;
-  beforeSequence?: number;
-  afterSequence?: number;
-}
-
 /** Loads a page into the cache. The query's data is the page's highest sequence. */
 function usePage(sessionId: string, query: PageParameters, enabled = true): UseQueryResult<number> {
   const { api, content } = useClient();
@@ -33,9 +27,7 @@ function usePage(sessionId: string, query: PageParameters, enabled = true): UseQ
     queryKey: getSessionKey(sessionId, "messages", query),
     async queryFn() {
       const { messages } = await content.loadItems(sessionId, async () =>
-        collectItems([
-          await api.get("/sessions/{sessionId}/messages", { path: { sessionId }, query }),
-        ]),
+        collectItems(await fetchMessagePages(api, sessionId, query)),
       );
       return messages[0]?.sequence ?? 0;
     },
@@ -58,6 +50,20 @@ function isWindowTooShort(messages: Message[], target: ChatTarget, userId: strin
     target.type === "unread" &&
     listUnread(messages, target.readSequence, userId).length < MIN_UNREAD_ROW_COUNT
   );
+}
+
+/**
+ * How many messages to add to a window of `windowLength`, in whole batches, so that it is long
+ * enough or exceeds `cached`. React allows too few renders in a row to add one batch in each.
+ */
+function getExtensionSize(
+  cached: Message[],
+  windowLength: number,
+  isTooShort: (messages: Message[]) => boolean,
+): number {
+  let length = windowLength + NEWER_BATCH_SIZE;
+  while (length <= cached.length && isTooShort(cached.slice(0, length))) length += NEWER_BATCH_SIZE;
+  return length - windowLength;
 }
 
 export type History = ReturnType<typeof useHistory>;
@@ -95,16 +101,22 @@ export function useHistory(sessionId: string, target: ChatTarget) {
 
   const isNewerMissing = maxSequence !== undefined && newestSequence < maxSequence;
   const canExtend = !isFollowingLatest && !isNewerMissing;
-  const mustExtend = canExtend && isWindowTooShort(messages, target, userId);
-  if (mustExtend) setNewerCount(newerCount + NEWER_BATCH_SIZE);
+  const isTooShort = (candidates: Message[]) => isWindowTooShort(candidates, target, userId);
+  const mustExtend = canExtend && isTooShort(messages);
+  if (mustExtend) {
+    const bounds = { anchorSequence: newestSequence, maxSequence: Infinity };
+    const cached = selectWindow(Object.values(messagesById), bounds);
+    setNewerCount(newerCount + getExtensionSize(cached, messages.length, isTooShort));
+  }
   const shouldLoadNewer = isNewerMissing && query.isSuccess && messages.length > 0;
   const newerQuery = usePage(sessionId, { afterSequence: newestSequence }, shouldLoadNewer);
 
   const [requestedSequence, setRequestedSequence] = useState<number>();
   const hasOlder = oldestSequence > 1;
-  const startsInGroup = messages[1] !== undefined && continuesCardGroup(messages[0], messages[1]);
   const shouldLoadOlder =
-    hasOlder && query.isSuccess && (requestedSequence === oldestSequence || startsInGroup);
+    hasOlder &&
+    query.isSuccess &&
+    (requestedSequence === oldestSequence || isGroupStartMissing(messages));
   const olderQuery = usePage(sessionId, { beforeSequence: oldestSequence }, shouldLoadOlder);
 
   // The list is positioned only once, so it waits for the rows that follow its target.
