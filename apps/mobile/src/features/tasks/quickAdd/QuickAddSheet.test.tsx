@@ -13,10 +13,16 @@ import {
 import { renderInScreen } from "../../../../test/renderApp";
 import { waitForTapGuard } from "../../../../test/waitForTapGuard";
 import { LIMITS } from "../../../api/generated/limits";
+import { findDueDate } from "../../../lib/dateParsing/findDueDate";
 import { Button } from "../../../ui/Button";
 import { dismissAllOverlays } from "../../../ui/overlays/overlayStore";
 import { useQuickAdd } from "./useQuickAdd";
 import { useTaskQueueErrors } from "./useTaskQueueErrors";
+
+jest.mock("../../../lib/dateParsing/findDueDate", () => {
+  const actual = jest.requireActual("../../../lib/dateParsing/findDueDate");
+  return { ...actual, findDueDate: jest.fn(actual.findDueDate) };
+});
 
 const TASKS_URL = `/sessions/${SESSION_ID}/tasks`;
 const PEOPLE_URL = `/sessions/${SESSION_ID}/people`;
@@ -265,4 +271,14 @@ test("the sheet says why its buttons are disabled while offline", async () => {
 
   expect(screen.getByLabelText("Add task")).toBeDisabled();
   expect(screen.getByText(/^You're offline/)).toBeOnTheScreen();
+});
+
+test("a keystroke after a paste parses only its own line", async () => {
+  await openSheet();
+  typeText("Book the hall tomorrow\nPrint badges\nCall Be");
+  findDueDate.mockClear();
+
+  typeText("Book the hall tomorrow\nPrint badges\nCall Ben");
+
+  expect(findDueDate.mock.calls.map(([line]) => line)).toEqual(["Call Ben"]);
 });

@@ -51,6 +51,10 @@ export interface QuickTask {
   ambiguousMention?: AssigneeMatch;
 }
 
+type LinePhrases = Pick<QuickTask, "phrases" | "ambiguousMention">;
+
+const phraseCaches = new WeakMap<ParsingContext, Map<string, LinePhrases>>();
+
 /** Keeps every index. Semicolons are no part of a date, and they end the phrase before them. */
 function maskRange(text: string, range: TextRange | undefined): string {
   if (!range) return text;
@@ -90,7 +94,7 @@ function findDuePhrases(line: string, context: ParsingContext): Phrase[] {
   return date ? [repeatPhrase, toPhrase("due", date, {})] : [repeatPhrase];
 }
 
-function findPhrases(line: string, context: ParsingContext) {
+function findPhrases(line: string, context: ParsingContext): LinePhrases {
   const phrases: Phrase[] = [];
   if (line.length > MAX_PARSED_LENGTH) return { phrases };
 
@@ -120,8 +124,16 @@ function getTitle(line: string, phrases: readonly Phrase[]): string {
   return title.replace(/\s+/g, " ").trim();
 }
 
+/** A keystroke changes one line of a paste, so the others are searched once for each `context`. */
+function findCachedPhrases(line: string, context: ParsingContext): LinePhrases {
+  const cache = phraseCaches.get(context) ?? new Map<string, LinePhrases>();
+  const linePhrases = cache.get(line) ?? findPhrases(line, context);
+  phraseCaches.set(context, cache.set(line, linePhrases));
+  return linePhrases;
+}
+
 function parseLine(line: string, lineIndex: number, context: ParsingContext): QuickTask {
-  const { phrases, ambiguousMention } = findPhrases(line, context);
+  const { phrases, ambiguousMention } = findCachedPhrases(line, context);
   const shiftRange = <Range extends TextRange>(range: Range): Range => ({
     ...range,
     startIndex: lineIndex + range.startIndex,

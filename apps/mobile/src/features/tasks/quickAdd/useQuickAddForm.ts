@@ -104,7 +104,11 @@ export function useQuickAddForm(context: QuickAddContext, lastSessionId: string 
 
   function changeText(nextText: string) {
     drafts.setQuickAddText(nextText);
-    setIgnoredPhrases((phrases) => phrases.filter((phrase) => nextText.includes(phrase)));
+    setIgnoredPhrases((phrases) => {
+      const remaining = phrases.filter((phrase) => nextText.includes(phrase));
+      // A new array changes `parsingContext`, and every line is then parsed again.
+      return remaining.length === phrases.length ? phrases : remaining;
+    });
     if (listLines(nextText).length <= 1) setIsOneTask(false);
   }
 
