@@ -57,12 +57,14 @@ interface ContentQueryOptions {
   key: unknown[];
   load: (api: Api) => Promise<ItemLists>;
   enabled?: boolean;
+  /** Pass `[]` where the result is unused. Otherwise each change of its state causes a render. */
+  notifyOnChangeProps?: [];
   /** Whether the cache has the whole list, given the keys of its complete lists. Defaults to `key` being one. */
   isCached?: (completeKeys: unknown[][]) => boolean;
 }
 
 function useLoadQuery(
-  { sessionId, key, enabled = true }: Pick<ContentQueryOptions, "sessionId" | "key" | "enabled">,
+  { sessionId, key, enabled = true, notifyOnChangeProps }: Omit<ContentQueryOptions, "load">,
   loadItems: () => Promise<unknown>,
 ): UseQueryResult<true> {
   const hasSession = useSessionValue(sessionId, (session) => session !== undefined);
@@ -73,6 +75,7 @@ function useLoadQuery(
       return true as const;
     },
     enabled: enabled && hasSession,
+    notifyOnChangeProps,
   });
 }
 

@@ -1,5 +1,6 @@
 import { useEffect, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
+import useLatestCallback from "use-latest-callback";
 
 import type { CalendarEvent, Task } from "../../api/types";
 import { useIsOffline } from "../../client/hooks/useClient";
@@ -9,7 +10,7 @@ import { LoadState } from "../../ui/LoadState";
 import { useNow } from "../../ui/useNow";
 import { AgendaMode } from "./agenda/AgendaMode";
 import { CalendarToolbar } from "./CalendarToolbar";
-import { filterByDay, listEntries } from "./entries";
+import { filterByDay, listEntries, type CalendarEntry } from "./entries";
 import type { ModeProps } from "./modeProps";
 import { MonthMode } from "./MonthMode";
 import type { CalendarRange } from "./periods";
@@ -61,13 +62,15 @@ export function Calendar({
   const { from, to } = position.range;
   useEffect(() => onRangeChange({ from, to }), [from, to, onRangeChange]);
 
+  const openEntry = useLatestCallback((entry: CalendarEntry) =>
+    entry.kind === "event" ? onEventPress(entry.event) : onTaskPress(entry.task),
+  );
   const modeProps: ModeProps = {
     period,
     now,
     entries,
     onDateChange: selectDay,
-    onEntryPress: (entry) =>
-      entry.kind === "event" ? onEventPress(entry.event) : onTaskPress(entry.task),
+    onEntryPress: openEntry,
     onCreateEvent,
   };
   const isLoading = !isComplete && !query.error;

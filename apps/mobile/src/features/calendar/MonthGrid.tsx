@@ -1,6 +1,9 @@
 import { isSameDay } from "date-fns/isSameDay";
 import { isSameMonth } from "date-fns/isSameMonth";
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
+import useLatestCallback from "use-latest-callback";
+import { shallow } from "zustand/shallow";
 
 import { formatDate, formatLongDate } from "../../lib/dateFormat";
 import { pluralize } from "../../lib/text";
@@ -26,7 +29,10 @@ interface MonthGridProps {
   onDayLongPress?: (day: Date) => void;
 }
 
-export function MonthGrid({ month, entries = [], ...cellProps }: MonthGridProps) {
+export function MonthGrid(props: MonthGridProps) {
+  const { month, selectedDay, today, entries = [], onDayLongPress } = props;
+  const handlePress = useLatestCallback(props.onDayPress);
+  const handleLongPress = useLatestCallback((day: Date) => onDayLongPress?.(day));
   const days = listVisibleDays(month);
   const weeks = Array.from({ length: days.length / DAYS_PER_WEEK }, (_, index) =>
     days.slice(index * DAYS_PER_WEEK, (index + 1) * DAYS_PER_WEEK),
@@ -52,11 +58,14 @@ export function MonthGrid({ month, entries = [], ...cellProps }: MonthGridProps)
         <View key={weekIndex} style={styles.week}>
           {week.map((day) => (
             <DayCell
-              {...cellProps}
               key={day.getDay()}
               day={day}
               isInMonth={isSameMonth(day, month.date)}
+              isToday={isSameDay(day, today)}
+              isSelected={isSameDay(day, selectedDay)}
               dayEntries={filterByDay(entries, day)}
+              onDayPress={handlePress}
+              onDayLongPress={onDayLongPress && handleLongPress}
             />
           ))}
         </View>
@@ -65,17 +74,17 @@ export function MonthGrid({ month, entries = [], ...cellProps }: MonthGridProps)
   );
 }
 
-interface DayCellProps extends Omit<MonthGridProps, "month" | "entries"> {
+interface DayCellProps extends Pick<MonthGridProps, "onDayPress" | "onDayLongPress"> {
   day: Date;
   isInMonth: boolean;
+  isToday: boolean;
+  isSelected: boolean;
   dayEntries: CalendarEntry[];
 }
 
-function DayCell(props: DayCellProps) {
-  const { day, isInMonth, dayEntries, selectedDay, today, onDayPress, onDayLongPress } = props;
+function Cell(props: DayCellProps) {
+  const { day, isInMonth, isToday, isSelected, dayEntries, onDayPress, onDayLongPress } = props;
   const theme = useTheme();
-  const isToday = isSameDay(day, today);
-  const isSelected = isSameDay(day, selectedDay);
   const taskCount = dayEntries.filter(({ kind }) => kind === "task").length;
   const eventCount = dayEntries.length - taskCount;
   const labelParts = [
@@ -103,6 +112,18 @@ function DayCell(props: DayCellProps) {
     </Touchable>
   );
 }
+
+/** `day` and `dayEntries` are new objects in each render of the grid. */
+const DayCell = memo(
+  Cell,
+  (
+    { day: previousDay, dayEntries: previousEntries, ...previousProps },
+    { day, dayEntries, ...props },
+  ) =>
+    previousDay.getTime() === day.getTime() &&
+    shallow(previousEntries, dayEntries) &&
+    shallow(previousProps, props),
+);
 
 const styles = StyleSheet.create({
   grid: { paddingHorizontal: 6, paddingBottom: spacing.xs },

@@ -29,6 +29,15 @@ function createTaskEntry(task: Task, dueAt: string): CalendarEntry {
   return { kind: "task", task, id, sessionId, title, start, end, isAllDay };
 }
 
+const entriesByItem = new WeakMap<CalendarEvent | Task, CalendarEntry>();
+
+/** An unchanged `item` keeps its entry, so its dates are parsed once and its row stays memoized. */
+function getEntry(item: CalendarEvent | Task, createEntry: () => CalendarEntry): CalendarEntry {
+  const entry = entriesByItem.get(item) ?? createEntry();
+  entriesByItem.set(item, entry);
+  return entry;
+}
+
 function compareEntries(first: CalendarEntry, second: CalendarEntry): number {
   return (
     Number(second.isAllDay) - Number(first.isAllDay) ||
@@ -43,10 +52,12 @@ export function listEntries(
   events: readonly CalendarEvent[],
   tasks: readonly Task[],
 ): CalendarEntry[] {
-  const taskEntries = tasks.flatMap((task) =>
-    task.dueAt ? createTaskEntry(task, task.dueAt) : [],
-  );
-  return [...events.map(createEventEntry), ...taskEntries].sort(compareEntries);
+  const eventEntries = events.map((event) => getEntry(event, () => createEventEntry(event)));
+  const taskEntries = tasks.flatMap((task) => {
+    const { dueAt } = task;
+    return dueAt ? getEntry(task, () => createTaskEntry(task, dueAt)) : [];
+  });
+  return [...eventEntries, ...taskEntries].sort(compareEntries);
 }
 
 /** Returns the entries that overlap `day`, which is the start of a local day. */

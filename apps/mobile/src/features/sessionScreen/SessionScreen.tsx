@@ -1,6 +1,6 @@
 import { useIsFocused, useNavigation, type StaticScreenProps } from "@react-navigation/native";
 import Archive from "lucide-react-native/icons/archive";
-import { useState } from "react";
+import { memo, useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 
 import { useSessionValue } from "../../client/hooks/useSession";
@@ -23,11 +23,14 @@ const OFFLINE_DETAILS: Partial<Record<SessionViewName, string>> = {
 };
 
 /** Mounts its view when it is first shown, and keeps it mounted afterwards. */
-function LazyPage({ view, ...viewProps }: SessionViewProps & { view: SessionView }) {
+const LazyPage = memo(function LazyPage({
+  view,
+  ...viewProps
+}: SessionViewProps & { view: SessionView }) {
   const [wasActive, setWasActive] = useState(viewProps.isActive);
   if (viewProps.isActive && !wasActive) setWasActive(true);
   return <ErrorBoundary>{wasActive && <view.Component {...viewProps} />}</ErrorBoundary>;
-}
+});
 
 export function SessionScreen({ route }: Props) {
   const { sessionId, view: requestedView, messageId } = route.params;

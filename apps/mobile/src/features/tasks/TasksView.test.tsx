@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor, within } from "@testing-library/react-
 
 import { createTestClient } from "../../../test/createTestClient";
 import {
+  buildItem,
   buildPage,
   buildSession,
   buildTask,
@@ -59,6 +60,23 @@ test("a board of 2,000 tasks mounts only the first cards of each column", async 
 
   expect(screen.getByLabelText("Blocked, 400 cards")).toBeOnTheScreen();
   expect(listDistinctCalls(mockRenderCard).length).toBeLessThanOrEqual(5 * 25);
+});
+
+test("a section that loads late renders each of its cards once more", async () => {
+  const section = buildItem({ name: "Venue", order: 1 });
+  const context = await createTestClient();
+  let sendSections;
+  const sectionsReply = new Promise((resolve) => (sendSections = resolve));
+  context.server.onGet(/tasks$/).reply(200, buildPage([buildTask({ sectionId: section.id })]));
+  context.server.onGet(/sections$/).reply(() => sectionsReply);
+  await renderInScreen(<TasksView sessionId={SESSION_ID} isActive />, context);
+  await screen.findByText("Lock pricing");
+
+  sendSections([200, buildPage([section])]);
+  await screen.findByText("Venue");
+  await act(() => jest.advanceTimersByTimeAsync(100));
+
+  expect(mockRenderCard).toHaveBeenCalledTimes(2);
 });
 
 test("a move renders only the moved card and its two columns", async () => {

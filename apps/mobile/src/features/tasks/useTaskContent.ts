@@ -1,6 +1,6 @@
 import { useMemo } from "react";
 
-import { fetchAllResults } from "../../api/http";
+import { fetchAllResults, type Api } from "../../api/http";
 import type { Section } from "../../api/types";
 import { useCachedItem, useContentQuery, useItems } from "../../client/hooks/useContent";
 
@@ -18,28 +18,28 @@ export function useTasksQuery(sessionId: string) {
   });
 }
 
-function useSectionsQuery(sessionId: string, enabled = true) {
-  return useContentQuery({
+function getSectionsOptions(sessionId: string) {
+  return {
     sessionId,
-    enabled,
     key: ["sections"],
-    async load(api) {
+    async load(api: Api) {
       const page = await api.get("/sessions/{sessionId}/sections", { path: { sessionId } });
       return { sections: page.results };
     },
-  });
+  };
 }
 
 /** Loads the session's sections only for a `sectionId` that is not cached. */
 export function useSectionName(sessionId: string, sectionId: string | null): string | undefined {
   const section = useCachedItem(sessionId, "section", sectionId);
-  useSectionsQuery(sessionId, sectionId !== null && !section);
+  const enabled = sectionId !== null && !section;
+  useContentQuery({ ...getSectionsOptions(sessionId), enabled, notifyOnChangeProps: [] });
   return section?.name;
 }
 
 /** The session's sections in their order. */
 export function useSections(sessionId: string) {
-  const query = useSectionsQuery(sessionId);
+  const query = useContentQuery(getSectionsOptions(sessionId));
   const sectionsById = useItems(sessionId, "section");
   const sections: Section[] = useMemo(
     () => Object.values(sectionsById).sort((a, b) => a.order - b.order),

@@ -1,6 +1,8 @@
 import { isSameDay } from "date-fns/isSameDay";
 import Repeat from "lucide-react-native/icons/repeat";
+import { memo } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { shallow } from "zustand/shallow";
 
 import { isRepeating } from "../../../client/occurrences";
 import { useTheme } from "../../../theme/ThemeProvider";
@@ -39,7 +41,7 @@ function listUserIds(entry: CalendarEntry): string[] {
   return entry.task.assigneeId ? [entry.task.assigneeId] : [];
 }
 
-export function AgendaRow(props: AgendaRowProps) {
+function Row(props: AgendaRowProps) {
   const { entry, day, now, isOverdue = false, sessionName, onPress } = props;
   const theme = useTheme();
   const { fontScale } = useWindowDimensions();
@@ -101,6 +103,13 @@ export function AgendaRow(props: AgendaRowProps) {
     </View>
   );
 }
+
+/** `day` is a new Date whenever the list is rebuilt, so it is compared by its time. */
+export const AgendaRow = memo(
+  Row,
+  ({ day: previousDay, ...previousProps }, { day, ...props }) =>
+    previousDay.getTime() === day.getTime() && shallow(previousProps, props),
+);
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row" },

@@ -28,7 +28,8 @@ interface AgendaOptions {
 /** The entries of each of the `dayCount` days from `firstDay`. */
 function groupByDay(entries: readonly CalendarEntry[], firstDay: Date, dayCount: number) {
   const groups = Array.from({ length: dayCount }, (): CalendarEntry[] => []);
-  for (const entry of entries) {
+  const rangeEnd = shiftDay(firstDay, dayCount);
+  for (const entry of entries.filter(({ start, end }) => start < rangeEnd && end > firstDay)) {
     const firstIndex = Math.max(0, differenceInCalendarDays(entry.start, firstDay));
     const endIndex = Math.max(0, differenceInCalendarDays(getInclusiveEnd(entry), firstDay) + 1);
     for (const group of groups.slice(firstIndex, endIndex)) group.push(entry);

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useCallback, useEffect, useMemo, useRef, useState } from "react";
+import { useCallback, useDeferredValue, useEffect, useMemo, useRef, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedScrollHandler } from "react-native-reanimated";
@@ -44,6 +44,10 @@ export function Board({ sessionId, filters, canEdit, onAdd }: BoardProps) {
   const [height, setHeight] = useState(0);
   const columnWidth = getColumnWidth(width);
   const size = useMemo(() => ({ width, height, columnWidth }), [width, height, columnWidth]);
+
+  // The columns beyond the screen's edge mount after the first paint.
+  const onScreenCount = filters.status ? TASK_STATUSES.length : Math.ceil(width / columnWidth);
+  const mountedCount = useDeferredValue(TASK_STATUSES.length, onScreenCount);
 
   const drag = useDragState();
   const { scrollX } = drag;
@@ -90,7 +94,7 @@ export function Board({ sessionId, filters, canEdit, onAdd }: BoardProps) {
             onScroll={handleScroll}
             contentContainerStyle={styles.columns}
           >
-            {TASK_STATUSES.map((status) => (
+            {TASK_STATUSES.slice(0, mountedCount).map((status) => (
               <BoardColumn
                 key={status}
                 status={status}
@@ -126,10 +130,11 @@ function useColumns(sessionId: string, filters: TaskFilters) {
   const now = useNow();
   return useMemo(() => {
     const tasks = Object.values(tasksById).map((task) => applyTaskUpdates(task, updates));
-    return {
-      allColumns: groupIntoColumns(tasks),
-      visibleColumns: groupIntoColumns(tasks.filter((task) => matchesFilters(task, filters, now))),
-    };
+    const allColumns = groupIntoColumns(tasks);
+    const visibleColumns = hasFilters(filters)
+      ? groupIntoColumns(tasks.filter((task) => matchesFilters(task, filters, now)))
+      : allColumns;
+    return { allColumns, visibleColumns };
   }, [tasksById, updates, filters, now]);
 }
 
