@@ -66,6 +66,48 @@ test("losing access removes the session from the phone's storage", async () => {
   expect(JSON.stringify([...storage.values])).not.toContain(SESSION_ID);
 });
 
+async function storeLargeSession() {
+  const context = await createTestClient();
+  const tasks = buildLongTasks(100, SESSION_ID);
+  await context.client.content.loadItems(SESSION_ID, async () => ({ tasks }));
+  await jest.advanceTimersByTimeAsync(1_000);
+  return context;
+}
+
+test("a large session is stored once for a run of messages", async () => {
+  const { client, storage } = await storeLargeSession();
+  const setItem = jest.spyOn(storage, "setItem");
+
+  for (let sequence = 1; sequence <= 10; sequence += 1) {
+    const messages = [buildMessage({ sequence })];
+    await client.content.loadItems(SESSION_ID, async () => ({ messages }));
+    await jest.advanceTimersByTimeAsync(1_000);
+  }
+  await jest.advanceTimersByTimeAsync(10_000);
+
+  expect(setItem.mock.calls.filter(([key]) => key.endsWith(SESSION_ID))).toHaveLength(1);
+});
+
+test("a large session's latest message is stored when the app closes", async () => {
+  const context = await storeLargeSession();
+  const message = buildMessage();
+  await context.client.content.loadItems(SESSION_ID, async () => ({ messages: [message] }));
+
+  const restarted = await restartOffline(context);
+
+  expect(restarted.content.getContent(SESSION_ID).items.message).toEqual({ [message.id]: message });
+});
+
+test("losing access removes a large session from storage without the longer delay", async () => {
+  const { server, socket, storage } = await storeLargeSession();
+  server.onGet(`/sessions/${SESSION_ID}`).reply(404);
+
+  socket.receive("session:delete", { sessionId: SESSION_ID, reason: "access_lost" });
+  await jest.advanceTimersByTimeAsync(1_000);
+
+  expect(JSON.stringify([...storage.values])).not.toContain(SESSION_ID);
+});
+
 test("a very large session is stored within Android's limit for one value", async () => {
   const { client, storage } = await createTestClient();
   await client.content.loadItems(SESSION_ID, async () => ({

@@ -20,6 +20,7 @@ import { listItemReferences } from "./queries";
 import type { SessionList } from "./sessionList";
 import {
   countBytes,
+  countSnapshotBytes,
   createReferencedItemsSnapshot,
   createSnapshot,
   takeWithinLimit,
@@ -28,6 +29,8 @@ import type { EventVersions } from "./sync";
 import type { UserDirectory } from "./userDirectory";
 
 const WRITE_DELAY_MS = 500;
+/** A snapshot is written whole, so a large one is not rewritten for each message. */
+const LARGE_SNAPSHOT = { minByteCount: 200_000, writeDelayMs: 15_000 };
 const MAX_QUERY_AGE_MS = 30 * 24 * 60 * 60 * 1000;
 const BYTE_LIMITS = { sessions: 700_000, users: 200_000, queries: 400_000, content: 3_000_000 };
 
@@ -90,7 +93,7 @@ export function createPersistence(dependencies: Dependencies) {
     const cached = content.getContent(sessionId);
     if (!cached) return storage.removeKeys([format.key]);
     const snapshot = createSnapshot(cached);
-    contentByteCounts.set(sessionId, countBytes(snapshot));
+    contentByteCounts.set(sessionId, countSnapshotBytes(snapshot));
     await Promise.all([evictContent(), storage.writeValue(format, snapshot)]);
   }
 
@@ -105,9 +108,17 @@ export function createPersistence(dependencies: Dependencies) {
   const listWrites = createBatch<() => unknown>(WRITE_DELAY_MS, signal, (writeFunctions) => {
     for (const writeList of writeFunctions) writeList();
   });
-  const contentWrites = createBatch<string>(WRITE_DELAY_MS, signal, (sessionIds) => {
+  const writeContents = (sessionIds: string[]) =>
     void Promise.allSettled(sessionIds.map(writeContent));
-  });
+  const contentWrites = createBatch(WRITE_DELAY_MS, signal, writeContents);
+  const largeContentWrites = createBatch(LARGE_SNAPSHOT.writeDelayMs, signal, writeContents);
+
+  /** A removal is never delayed further: it follows a loss of access. */
+  function scheduleContentWrite(sessionId: string) {
+    const isLarge = (contentByteCounts.get(sessionId) ?? 0) >= LARGE_SNAPSHOT.minByteCount;
+    const batch = isLarge && content.getContent(sessionId) ? largeContentWrites : contentWrites;
+    batch.addValue(sessionId);
+  }
 
   async function restoreLists() {
     const [storedSessions, storedVersions, storedUsers, queries] = await Promise.all([
@@ -136,7 +147,7 @@ export function createPersistence(dependencies: Dependencies) {
     const snapshot =
       sessions.getSession(sessionId) && (await storage.readValue(getContentFormat(sessionId)));
     if (!snapshot) return storage.removeKeys([key]);
-    contentByteCounts.set(sessionId, countBytes(snapshot));
+    contentByteCounts.set(sessionId, countSnapshotBytes(snapshot));
     const { syncedRevision, completeLists } = snapshot;
     restoreItems(sessionId, snapshot, syncedRevision);
     content.updateContent(sessionId, (restored) => ({ ...restored, completeLists }));
@@ -161,7 +172,7 @@ export function createPersistence(dependencies: Dependencies) {
     });
     content.store.subscribe((current, previous) => {
       for (const sessionId of Object.keys({ ...previous, ...current })) {
-        if (current[sessionId] !== previous[sessionId]) contentWrites.addValue(sessionId);
+        if (current[sessionId] !== previous[sessionId]) scheduleContentWrite(sessionId);
         if (!current[sessionId]) listWrites.addValue(writeReferencedItems);
       }
     });
@@ -180,6 +191,7 @@ export function createPersistence(dependencies: Dependencies) {
   function flushWrites() {
     listWrites.flushValues();
     contentWrites.flushValues();
+    largeContentWrites.flushValues();
   }
 
   return { restoreCache, flushWrites };

@@ -5,6 +5,7 @@ import { selectReferencedItems, type ItemReference } from "./itemReferences";
 import {
   buildItemLists,
   ITEM_DEFINITIONS,
+  ITEM_KINDS,
   listItems,
   type Item,
   type ItemKind,
@@ -48,6 +49,12 @@ export function createSnapshot(content: SessionContent): ContentSnapshot {
     listItems(lists, kind).length === Object.keys(items[kind]).length;
   const completeLists = content.completeLists.filter(({ kinds }) => kinds.every(isStoredWhole));
   return { syncedRevision, completeLists, ...lists };
+}
+
+/** The size of the snapshot's items. It serializes only those that were not counted before. */
+export function countSnapshotBytes(snapshot: ContentSnapshot): number {
+  const items = ITEM_KINDS.flatMap((kind) => listItems(snapshot, kind));
+  return items.reduce((total, item) => total + countBytes(item), 0);
 }
 
 /** The items that cross-session lists refer to, with the `syncedRevision` of their sessions. */
