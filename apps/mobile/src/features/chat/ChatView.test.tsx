@@ -29,6 +29,15 @@ describe("render counts", () => {
     expect(listRenderedBodies()).toEqual(["Message 4"]);
   });
 
+  test("a new message renders no row of a hidden chat", async () => {
+    const { socket } = await renderChat({ isActive: false });
+    MessageText.mockClear();
+
+    await act(async () => socket.receive("message:new", createMessage(4)));
+
+    expect(listRenderedBodies()).toEqual([]);
+  });
+
   test("reading renders no row", async () => {
     const messages = [1, 2, 3].map((sequence) => createMessage(sequence));
     await renderChat({ messages, session: { unreadCount: 3 } });

@@ -5,6 +5,7 @@ import { disableMaintenanceNotice, GiftedChat } from "react-native-gifted-chat";
 
 import type { OutboxEntry } from "../../../client/outbox";
 import { spacing } from "../../../theme/tokens";
+import { Frozen } from "../../../ui/Frozen";
 import { useChatSlots } from "../chatSlots";
 import { ConversationRow } from "../message/ConversationRow";
 import { useViewableKeys } from "../useViewableKeys";
@@ -88,61 +89,64 @@ export function MessageList(props: MessageListProps) {
 
   return (
     <View onLayout={onListLayout} style={styles.list}>
-      <GiftedChat<Row>
-        messages={rows}
-        messagesContainerRef={listRef}
-        isDayAnimationEnabled={false}
-        renderDay={({ createdAt }) => <DayDivider time={Number(createdAt)} />}
-        renderMessage={({ currentMessage: row }) => (
-          <View onLayout={row._id === initialId ? onTargetLayout : undefined}>
-            {row._id === divider?.messageId && <UnreadDivider {...divider} />}
-            <ConversationRow
-              row={row}
-              isHighlighted={isHighlighted && row._id === linkedId && !expandedId}
-              onExpandGroup={expandGroup}
-            />
-          </View>
-        )}
-        renderLoadEarlier={() => (
-          <PageStatus query={history.olderQuery} failureMessage="Earlier messages didn't load." />
-        )}
-        renderFooter={() =>
-          hasNewer ? (
-            <PageStatus query={history.newerQuery} failureMessage="Newer messages didn't load." />
-          ) : (
-            <PendingUploads sessionId={sessionId} />
-          )
-        }
-        loadEarlierMessagesProps={{
-          isAvailable: history.hasOlder,
-          isLoading: false,
-          isInfiniteScrollEnabled: true,
-          onPress: history.loadOlder,
-        }}
-        listProps={{
-          testID: "message-list",
-          contentContainerStyle: styles.content,
-          initialNumToRender: initialRowCount,
-          onEndReachedThreshold: 1,
-          // On Android, the default can detach the row that anchors the scroll position.
-          removeClippedSubviews: false,
-          keyboardDismissMode: "on-drag",
-          maintainVisibleContentPosition: {
-            minIndexForVisible: 0,
-            autoscrollToTopThreshold: isAtLatest ? LATEST_OFFSET_THRESHOLD : undefined,
-          },
-          ...targetListProps,
-          ...viewabilityProps,
-          onScroll({ contentOffset }) {
-            setIsNearEnd(contentOffset.y <= LATEST_OFFSET_THRESHOLD);
-            if (isPositioned && contentOffset.y <= LOAD_NEWER_OFFSET_THRESHOLD) loadNewer();
-          },
-        }}
-        // This list remounts on a jump, so the composer and its keyboard inset are outside it.
-        renderInputToolbar={() => null}
-        keyboardAvoidingViewProps={{ enabled: false }}
-        disableKeyboardProvider
-      />
+      {/* GiftedChat renders every row's wrapper for any change, so a hidden chat skips them. */}
+      <Frozen isFrozen={!isVisible && isPositioned}>
+        <GiftedChat<Row>
+          messages={rows}
+          messagesContainerRef={listRef}
+          isDayAnimationEnabled={false}
+          renderDay={({ createdAt }) => <DayDivider time={Number(createdAt)} />}
+          renderMessage={({ currentMessage: row }) => (
+            <View onLayout={row._id === initialId ? onTargetLayout : undefined}>
+              {row._id === divider?.messageId && <UnreadDivider {...divider} />}
+              <ConversationRow
+                row={row}
+                isHighlighted={isHighlighted && row._id === linkedId && !expandedId}
+                onExpandGroup={expandGroup}
+              />
+            </View>
+          )}
+          renderLoadEarlier={() => (
+            <PageStatus query={history.olderQuery} failureMessage="Earlier messages didn't load." />
+          )}
+          renderFooter={() =>
+            hasNewer ? (
+              <PageStatus query={history.newerQuery} failureMessage="Newer messages didn't load." />
+            ) : (
+              <PendingUploads sessionId={sessionId} />
+            )
+          }
+          loadEarlierMessagesProps={{
+            isAvailable: history.hasOlder,
+            isLoading: false,
+            isInfiniteScrollEnabled: true,
+            onPress: history.loadOlder,
+          }}
+          listProps={{
+            testID: "message-list",
+            contentContainerStyle: styles.content,
+            initialNumToRender: initialRowCount,
+            onEndReachedThreshold: 1,
+            // On Android, the default can detach the row that anchors the scroll position.
+            removeClippedSubviews: false,
+            keyboardDismissMode: "on-drag",
+            maintainVisibleContentPosition: {
+              minIndexForVisible: 0,
+              autoscrollToTopThreshold: isAtLatest ? LATEST_OFFSET_THRESHOLD : undefined,
+            },
+            ...targetListProps,
+            ...viewabilityProps,
+            onScroll({ contentOffset }) {
+              setIsNearEnd(contentOffset.y <= LATEST_OFFSET_THRESHOLD);
+              if (isPositioned && contentOffset.y <= LOAD_NEWER_OFFSET_THRESHOLD) loadNewer();
+            },
+          }}
+          // This list remounts on a jump, so the composer and its keyboard inset are outside it.
+          renderInputToolbar={() => null}
+          keyboardAvoidingViewProps={{ enabled: false }}
+          disableKeyboardProvider
+        />
+      </Frozen>
       <UnreadControls
         sessionId={sessionId}
         history={history}
