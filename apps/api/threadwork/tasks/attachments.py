@@ -40,6 +40,8 @@ def record_attachment_change(
 def record_attachment_changes(write: SessionWrite, *, message_ids: Collection[UUID]) -> None:
     """`record_attachment_change` as a bulk write, for files of any number of tasks."""
     tasks = list(list_discussed_tasks(write, message_ids))
+    if not tasks:
+        return
     approved_ids = [task.id for task in tasks if task.approval == Approval.APPROVED]
     task_ids = [task.id for task in tasks]
     _advance_content_versions(write, Task.with_trash.filter(IsAnyOf("id", task_ids)))
