@@ -29,7 +29,7 @@ def list_subtasks(*, user: User, task_id: UUID) -> Page[Checklist]:
 
 
 def _load_items(checklists: list[Checklist]) -> None:
-    """`prefetch_related` would build a queryset for each checklist, which takes most of a page."""
+    """`prefetch_related` would build a queryset for each checklist, which is slower."""
     items_by_id: dict[UUID, list[ChecklistItem]] = {checklist.id: [] for checklist in checklists}
     for item in ChecklistItem.with_trash.filter(IsAnyOf("checklist", items_by_id)):
         items_by_id[item.checklist_id].append(item)

@@ -46,7 +46,7 @@ def _format_page_label(chapter: Chapter, entries: list[Entry]) -> str:
 
 
 def _format_article(entry: Entry) -> SafeString:
-    """Not a loop in the template, which would take half the time of a long chat's archive."""
+    """Not a loop in the template, which is the slowest step of a long chat's archive."""
     html = format_html("<article><b>{}</b> <small>{}</small>\n", entry.title, entry.details)
     if entry.quote:
         html += format_html("<blockquote>{}</blockquote>\n", entry.quote)
