@@ -53,8 +53,12 @@ def issue_token(*, email: str, device_name: str = "") -> SignInResult:
 
 def can_sign_up(email: str) -> bool:
     """The one rule for who may become a user."""
-    domain = email.rpartition("@")[2]
-    if not settings.SIGNUP_DOMAINS or domain in settings.SIGNUP_DOMAINS:
+    return not settings.SIGNUP_DOMAINS or _is_expected_address(email)
+
+
+def _is_expected_address(email: str) -> bool:
+    """Whether the domain of `email` is in SIGNUP_DOMAINS, or it has a pending invitation."""
+    if email.rpartition("@")[2] in settings.SIGNUP_DOMAINS:
         return True
     return list_pending_invitations().filter(email=email).exists()
 
@@ -73,6 +77,8 @@ def _redeem_code(email: str, code: str, client_key: str) -> bool:
             message = "This code is no longer valid. Ask for a new one."
             raise InvalidFieldError("code", message, code="code_expired")
         expire_code(stored_code)
+        if _is_expected_address(email):
+            sign_in_limits.exempt_emails_from_client_limit(email, client_key)
         return True
 
     # Also without a stored code, so that no reply reveals whether one was mailed.

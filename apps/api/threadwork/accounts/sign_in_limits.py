@@ -56,6 +56,12 @@ def is_client_email_limited(client_key: str) -> bool:
     return _is_at_rate_limit("sign_in_code", _EMAIL_KINDS, client_key)
 
 
+def exempt_emails_from_client_limit(email: str, client_key: str) -> None:
+    """Lets an office behind one IP address sign up more users than that limit allows."""
+    emails = _list_events(_EMAIL_KINDS, EMAIL_WINDOW).filter(email=email, client_key=client_key)
+    emails.update(client_key="")
+
+
 def is_short_code_blocked(email: str, client_key: str) -> bool:
     kinds = [SignInEventKind.WRONG_GUESS]
     guesses = _list_events(kinds, GUESS_WINDOW).filter(email=email)

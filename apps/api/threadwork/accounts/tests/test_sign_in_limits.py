@@ -183,6 +183,20 @@ def test_user_signs_in_from_a_network_that_is_over_its_limit(settings):
     assert submit_code(read_code()).status_code == 200
 
 
+@pytest.mark.parametrize(("has_listed_domain", "expected_status"), [(True, 204), (False, 429)])
+def test_sign_up_in_a_listed_domain_does_not_count_against_its_network(
+    settings, has_listed_domain, expected_status
+):
+    domain = EMAIL.partition("@")[2]
+    settings.SIGNUP_DOMAINS = [domain] if has_listed_domain else []
+    settings.RATE_LIMITS = {**settings.RATE_LIMITS, "sign_in_code": (1, 3600)}
+    submit_code(request_code())
+
+    response = post_code_request(email=f"colleague@{domain}")
+
+    assert response.status_code == expected_status
+
+
 def test_network_over_its_limit_causes_one_email_to_a_user_and_none_to_others(settings, mailoutbox):
     settings.RATE_LIMITS = {**settings.RATE_LIMITS, "sign_in_code": (0, 3600)}
     UserFactory(email=EMAIL)
