@@ -1,6 +1,7 @@
 """Stands in for Redis when one process serves every socket."""
 
 import asyncio
+from contextlib import AbstractContextManager, nullcontext
 
 from threadwork.core.serializers import Payload
 from threadwork.realtime.brokers import ClientManager
@@ -29,3 +30,6 @@ class InProcessBroker:
     def close_rooms(self, rooms: list[str]) -> None:
         if loop := self.manager.loop:
             asyncio.run_coroutine_threadsafe(self.manager.close_room(rooms, "/"), loop)
+
+    def batch_events(self) -> AbstractContextManager[None]:
+        return nullcontext()

@@ -3,6 +3,7 @@ from contextlib import closing
 from http.client import HTTPConnection
 
 import pytest
+from knox.crypto import hash_token
 from websockets.exceptions import ConnectionClosedError
 from websockets.sync.client import connect
 
@@ -108,6 +109,19 @@ def test_socket_with_a_rejected_token_is_closed(websocket):
     websocket.send('40{"token":"unknown"}')
 
     assert read_close_code(websocket) == 1008
+
+
+def test_socket_that_waits_for_its_token_lookup_is_not_closed(connect_socket, monkeypatch):
+    session = SessionFactory()
+    token = create_token(session.owner)
+
+    def hash_slowly(value):
+        time.sleep(TIMEOUT_SECONDS + 0.5)
+        return hash_token(value)
+
+    monkeypatch.setattr("threadwork.accounts.authentication.hash_token", hash_slowly)
+
+    assert connect_socket(token).call("session:join", {"sessionId": str(session.id)}) == {}
 
 
 def test_socket_that_stays_open_after_sign_out_is_closed(websocket):

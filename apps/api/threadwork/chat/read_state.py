@@ -13,6 +13,7 @@ from threadwork.chat.models import Message, ReadMarker, UnreadMention
 from threadwork.chat.serializers import SessionReadSerializer
 from threadwork.core.errors import InvalidFieldError
 from threadwork.core.realtime import publish_event
+from threadwork.core.serializers import serialize_output
 from threadwork.notifications.services import (
     mark_addressed_notifications_read,
     mark_message_notifications_read,
@@ -108,4 +109,5 @@ def _lock_marker(user: User, session: Session) -> ReadMarker:
 
 
 def _publish_marker(marker: ReadMarker) -> None:
-    publish_event("session:read", SessionReadSerializer(marker).data, user_ids=[marker.user_id])
+    payload = serialize_output(SessionReadSerializer, marker)
+    publish_event("session:read", payload, user_ids=[marker.user_id])

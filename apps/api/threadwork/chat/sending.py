@@ -6,22 +6,25 @@ from dataclasses import dataclass, field
 from typing import Any
 from uuid import UUID, uuid4
 
-from django.db import IntegrityError
+from django.db import IntegrityError, connection
 
 from threadwork.accounts.models import User
 from threadwork.chat.cancellations import require_not_cancelled
-from threadwork.chat.models import Cancellation, Message
+from threadwork.chat.models import Message
 from threadwork.chat.notifications import notify_posted
-from threadwork.chat.services import post_text_message
+from threadwork.chat.services import build_text_message, post_text_messages
 from threadwork.core.errors import ApplicationError
 from threadwork.sessions.models import Level
 from threadwork.sessions.writes import SessionWrite, lock_session
 from threadwork.tasks.discussions import update_discussion_counts
-from threadwork.tasks.reserved_cards import (
-    post_reserved_card,
-    require_unreserved_id,
-    select_card_ids,
-)
+from threadwork.tasks.reserved_cards import post_reserved_card, require_unreserved_id
+
+# The ORM takes several times longer to build this union than PostgreSQL takes to run it.
+_USED_IDS_SQL = """
+    SELECT id FROM chat_message WHERE id = ANY(%(ids)s)
+    UNION ALL SELECT item_id FROM chat_cancellation WHERE item_id = ANY(%(ids)s)
+    UNION ALL SELECT message_id FROM tasks_task WHERE message_id = ANY(%(ids)s)
+"""
 
 
 @dataclass(kw_only=True)
@@ -60,29 +63,42 @@ def _write_single_draft(session_id: UUID, draft: MessageDraft) -> Message | Exce
 
 def _write_drafts(session_id: UUID, drafts: Sequence[MessageDraft]) -> list[Message]:
     with lock_session(drafts[0].user, session_id, Level.READ, allow_archived=True) as write:
-        draft_ids = [draft.message_id for draft in drafts]
-        stored = Message.objects.filter(id__in=draft_ids).values_list("id", flat=True)
-        cancelled = Cancellation.objects.filter(item_id__in=draft_ids).values_list("item_id")
-        used_ids = set(stored.union(cancelled, select_card_ids(draft_ids), all=True))
-        previous_sequence = write.session.last_sequence
-        messages = [
-            _write_draft(write, draft, is_id_used=draft.message_id in used_ids) for draft in drafts
-        ]
-        notify_posted(write, [row for row in messages if row.sequence > previous_sequence])
+        used_ids = _find_used_ids([draft.message_id for draft in drafts])
+        messages, new_messages = [], []
+        for draft in drafts:
+            message = _find_duplicate(write, draft) if draft.message_id in used_ids else None
+            if message is None:
+                message = _build_message(write, draft)
+                new_messages.append(message)
+            messages.append(message)
+        post_text_messages(write, new_messages)
+        for message in new_messages:
+            update_discussion_counts(write, reply=message)
+        notify_posted(write, new_messages)
         return messages
 
 
-def _write_draft(write: SessionWrite, draft: MessageDraft, *, is_id_used: bool) -> Message:
-    if is_id_used:
-        # Acknowledging a duplicate writes nothing, so it needs only what reading the message needs.
-        write.authorize_actor(draft.user, Level.READ, allow_archived=True)
-        if existing := write.find_existing_by_id(Message, draft.message_id):
-            return existing
-        require_not_cancelled(write, draft.message_id)
-        require_unreserved_id(draft.message_id)
+def _find_used_ids(ids: list[UUID]) -> set[UUID]:
+    with connection.cursor() as cursor:
+        cursor.execute(_USED_IDS_SQL, {"ids": ids})
+        return {used_id for (used_id,) in cursor.fetchall()}
+
+
+def _find_duplicate(write: SessionWrite, draft: MessageDraft) -> Message | None:
+    """The message that `draft` already created. Raises if its id is cancelled or reserved."""
+    # Acknowledging a duplicate writes nothing, so it needs only what reading the message needs.
+    write.authorize_actor(draft.user, Level.READ, allow_archived=True)
+    if existing := write.find_existing_by_id(Message, draft.message_id):
+        return existing
+    require_not_cancelled(write, draft.message_id)
+    require_unreserved_id(draft.message_id)
+    return None
+
+
+def _build_message(write: SessionWrite, draft: MessageDraft) -> Message:
     write.authorize_actor(draft.user, Level.COMMENT)
     post_reserved_card(write, draft.reply_to_id)
-    message = post_text_message(
+    return build_text_message(
         write,
         message_id=draft.message_id,
         body=draft.body,
@@ -90,5 +106,3 @@ def _write_draft(write: SessionWrite, draft: MessageDraft, *, is_id_used: bool) 
         mentions_everyone=draft.mentions_everyone,
         reply_to_id=draft.reply_to_id,
     )
-    update_discussion_counts(write, reply=message)
-    return message

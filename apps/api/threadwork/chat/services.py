@@ -39,7 +39,7 @@ def append_messages(write: SessionWrite, messages: Collection[Message]) -> None:
     Message.objects.bulk_create(messages, batch_size=INSERT_BATCH_SIZE)
 
 
-def post_text_message(
+def build_text_message(
     write: SessionWrite,
     *,
     message_id: UUID,
@@ -48,21 +48,31 @@ def post_text_message(
     mentions_everyone: bool = False,
     reply_to_id: UUID | None = None,
 ) -> Message:
-    """Omits the `mentions` without access: a queued message can arrive after theirs has ended."""
+    """An unsaved message by the actor, for `post_text_messages`.
+
+    Omits the `mentions` without access: a queued message can arrive after theirs has ended.
+    """
     if mentions_everyone:
         _authorize_everyone_mention(write)
     mentions = [user_id for user_id in mentions if user_id in write.levels]
     reply_to = write.get_related("replyToId", Message, reply_to_id) if reply_to_id else None
-    message = Message(
+    return Message(
         id=message_id,
+        author_id=write.actor_id,
         body=body,
         mentions=mentions,
         mentions_everyone=mentions_everyone,
         reply_to=reply_to,
     )
-    append_message(write, message)
-    update_unread_mentions(write, message)
-    return message
+
+
+def post_text_messages(write: SessionWrite, messages: Sequence[Message]) -> None:
+    """Save `messages` at the end of the chat, and publish `message:new` for each."""
+    for message in messages:
+        _assign_sequence(write.session, message)
+    write.insert_and_publish(messages, event="message:new")
+    for message in messages:
+        update_unread_mentions(write, message)
 
 
 def post_system_message(write: SessionWrite, *, phrase: str) -> Message:

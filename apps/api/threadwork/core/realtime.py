@@ -5,6 +5,7 @@ A delivery failure never fails the write: clients recover through `/sync`.
 
 from collections import Counter
 from collections.abc import Iterable, Sequence
+from contextlib import AbstractContextManager
 from functools import cache
 from typing import Protocol
 from uuid import UUID
@@ -35,6 +36,8 @@ class Broker(Protocol):
     def emit(self, event: str, payload: Payload, rooms: list[str]) -> None: ...
 
     def close_rooms(self, rooms: list[str]) -> None: ...
+
+    def batch_events(self) -> AbstractContextManager[None]: ...
 
 
 @cache
@@ -75,6 +78,11 @@ def _emit_after_commit(event: str, payload: Payload, user_ids: list[UUID]) -> No
     # Socket.IO treats an empty room list as a broadcast.
     if rooms:
         transaction.on_commit(lambda: get_broker().emit(event, payload, rooms), robust=True)
+
+
+def batch_events() -> AbstractContextManager[None]:
+    """Enter this around a transaction: its events then reach the broker together, in order."""
+    return get_broker().batch_events()
 
 
 def close_room(room: str) -> None:

@@ -1,9 +1,10 @@
-"""Fixed-window rate limits (settings.RATE_LIMITS), counted in the cache that workers share.
+"""Fixed-window rate limits (settings.RATE_LIMITS).
 
 DRF's throttles rewrite a list of request times without a lock, and cannot count socket events.
 """
 
 import time
+from collections import Counter
 from typing import TYPE_CHECKING
 
 from django.conf import settings
@@ -20,7 +21,7 @@ if TYPE_CHECKING:
 
 
 def enforce_rate_limit(scope: str, identity: object) -> None:
-    """Count one request and raise 429 over the limit. Allows the request if Redis is down."""
+    """Count one request in Redis, and raise 429 over the limit. Allows it if Redis is down."""
     max_count, window_seconds = settings.RATE_LIMITS[scope]
     key = f"rate:{scope}:{identity}:{int(time.time() // window_seconds)}"
     request_count = call_redis(lambda: _increment_counter(key, timeout=window_seconds))
@@ -33,6 +34,28 @@ def _increment_counter(key: str, *, timeout: int) -> int:
         return cache.incr(key)
     except ValueError:
         return 1 if cache.add(key, 1, timeout) else cache.incr(key)
+
+
+class SocketRateLimit:
+    """Counts in this process, without a Redis call: a socket stays on one worker.
+
+    Use it only on the event loop, because it takes no lock.
+    """
+
+    def __init__(self, scope: str) -> None:
+        self._scope = scope
+        self._window_index = 0
+        self._counts: Counter[object] = Counter()
+
+    def count_event(self, identity: object) -> None:
+        """Raise 429 over the limit."""
+        max_count, window_seconds = settings.RATE_LIMITS[self._scope]
+        window_index = int(time.time() // window_seconds)
+        if window_index != self._window_index:
+            self._window_index, self._counts = window_index, Counter()
+        self._counts[identity] += 1
+        if self._counts[identity] > max_count:
+            raise ThrottledError()
 
 
 class WriteThrottle(BaseThrottle):

@@ -11,9 +11,8 @@ from uuid import UUID
 
 from threadwork.chat.sending import MessageDraft, send_messages
 from threadwork.chat.serializers import MessageSerializer
-from threadwork.core.errors import ApplicationError
-from threadwork.core.serializers import Payload
-from threadwork.core.throttling import enforce_rate_limit
+from threadwork.core.serializers import Payload, serialize_output
+from threadwork.core.throttling import SocketRateLimit
 from threadwork.realtime.database import call_with_database
 
 MAX_BATCH_SIZE = 50
@@ -25,9 +24,11 @@ class SendQueue:
     def __init__(self) -> None:
         self._entries: dict[UUID, list[_Entry]] = {}
         self._writers: dict[UUID, asyncio.Task[None]] = {}
+        self._rate_limit = SocketRateLimit("write")
 
     async def send(self, session_id: UUID, draft: MessageDraft) -> Payload:
         """Return once the message is committed. An idle session's message is written at once."""
+        self._rate_limit.count_event(draft.user.id)
         future: asyncio.Future[Payload] = asyncio.get_running_loop().create_future()
         self._entries.setdefault(session_id, []).append((draft, future))
         if session_id not in self._writers:
@@ -56,18 +57,7 @@ class SendQueue:
 
 
 def _send_drafts(session_id: UUID, drafts: list[MessageDraft]) -> list[Payload | Exception]:
-    errors = [_check_rate_limit(draft) for draft in drafts]
-    allowed_drafts = [draft for draft, error in zip(drafts, errors, strict=True) if error is None]
-    results = (
-        result if isinstance(result, Exception) else MessageSerializer(result).data
-        for result in (send_messages(session_id, allowed_drafts) if allowed_drafts else [])
-    )
-    return [error or next(results) for error in errors]
-
-
-def _check_rate_limit(draft: MessageDraft) -> ApplicationError | None:
-    try:
-        enforce_rate_limit("write", draft.user.id)
-    except ApplicationError as error:
-        return error
-    return None
+    return [
+        result if isinstance(result, Exception) else serialize_output(MessageSerializer, result)
+        for result in send_messages(session_id, drafts)
+    ]

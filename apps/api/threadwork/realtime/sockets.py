@@ -8,6 +8,7 @@ from typing import Any
 from uuid import UUID
 
 import socketio
+from knox.models import AuthToken
 from rest_framework.exceptions import AuthenticationFailed
 
 from threadwork.accounts.authentication import BearerAuthentication, find_revoked_digests
@@ -23,10 +24,10 @@ from threadwork.core.realtime import (
     get_token_room,
     get_user_room,
 )
-from threadwork.core.serializers import Payload, validate_input
-from threadwork.core.throttling import enforce_rate_limit
+from threadwork.core.serializers import Payload, serialize_output, validate_input
+from threadwork.core.throttling import SocketRateLimit
 from threadwork.realtime.database import call_with_database
-from threadwork.realtime.handshakes import mark_authenticated, mark_unauthenticated
+from threadwork.realtime.handshakes import mark_unauthenticated, verify_handshake
 from threadwork.realtime.send_queue import SendQueue
 from threadwork.realtime.serializers import (
     OutgoingMessageSerializer,
@@ -55,6 +56,7 @@ server = socketio.AsyncServer(
 )
 
 _send_queue = SendQueue()
+_typing_rate_limit = SocketRateLimit("typing")
 
 
 def _handle_event(event: str) -> Callable[[Handler], Handler]:
@@ -83,21 +85,25 @@ def _create_error_ack(error: ApplicationError) -> Payload:
     return {"error": {"status": error.status, **error.to_payload()}}
 
 
-async def handle_connect(socket_id: str, environ: dict[str, Any], auth: object = None) -> None:
+async def _authenticate_handshake(auth: object) -> tuple[User, AuthToken]:
     token = str(auth.get("token")) if isinstance(auth, dict) else ""
     authenticate = BearerAuthentication().authenticate_credentials
     try:
-        user, auth_token = await call_with_database(authenticate, token.encode(errors="replace"))
+        return await call_with_database(authenticate, token.encode(errors="replace"))
     except AuthenticationFailed:
         raise socketio.exceptions.ConnectionRefusedError("unauthorized") from None
     except Exception:
         # Clients sign out on "unauthorized" and retry on anything else.
         logger.exception("Socket handshake failed")
         raise socketio.exceptions.ConnectionRefusedError("unavailable") from None
-    user_room = get_user_room(user.id)
-    if len(list(server.manager.get_participants("/", user_room))) >= MAX_SOCKETS_PER_USER:
-        raise socketio.exceptions.ConnectionRefusedError("throttled")
-    mark_authenticated(environ)
+
+
+async def handle_connect(socket_id: str, environ: dict[str, Any], auth: object = None) -> None:
+    with verify_handshake(environ):
+        user, auth_token = await _authenticate_handshake(auth)
+        user_room = get_user_room(user.id)
+        if len(list(server.manager.get_participants("/", user_room))) >= MAX_SOCKETS_PER_USER:
+            raise socketio.exceptions.ConnectionRefusedError("throttled")
     await server.save_session(socket_id, {"user": user})
     await server.enter_room(socket_id, user_room)
     await server.enter_room(socket_id, get_token_room(auth_token.digest))
@@ -169,12 +175,12 @@ async def handle_session_leave(socket_id: str, user: User, data: dict[str, Any])
 @_handle_event("typing")
 async def handle_typing(socket_id: str, user: User, data: dict[str, Any]) -> Payload:
     session_id = validate_input(SessionRoomSerializer, data)["session_id"]
+    _typing_rate_limit.count_event(user.id)
     await call_with_database(_authorize_typing, user, session_id)
-    payload = TypingSerializer({"session_id": session_id, "user_id": user.id}).data
+    payload = serialize_output(TypingSerializer, {"session_id": session_id, "user_id": user.id})
     await server.emit("typing", payload, room=get_session_room(session_id), skip_sid=socket_id)
     return {}
 
 
 def _authorize_typing(user: User, session_id: UUID) -> None:
-    enforce_rate_limit("typing", user.id)
     require_unarchived(get_session(user, session_id, Level.COMMENT))

@@ -21,8 +21,8 @@ from threadwork.activity.recording import ActivityRecorder
 from threadwork.core.errors import InvalidFieldError, NotFoundError
 from threadwork.core.expressions import IsAnyOf
 from threadwork.core.models import INSERT_BATCH_SIZE, WIDE_INSERT_BATCH_SIZE
-from threadwork.core.realtime import publish_event
-from threadwork.core.serializers import Payload
+from threadwork.core.realtime import batch_events, publish_event
+from threadwork.core.serializers import Payload, serialize_output
 from threadwork.sessions.access import Item
 from threadwork.sessions.items import get_item_type
 from threadwork.sessions.locked_sessions import LockedSession
@@ -60,8 +60,19 @@ class SessionWrite(LockedSession):
         item.revision = self._advance_revision()
         with self._create_recorder().record_saves([item]):
             item.save()
-        payload = get_item_type(item.item_kind).serializer(item).data
+        payload = serialize_output(get_item_type(item.item_kind).serializer, item)
         self._publish_item_event(event or f"{item.item_kind}:update", item, payload)
+
+    def insert_and_publish(self, items: Sequence[Item], *, event: str) -> None:
+        """`save_item` for each of the new `items` of one kind, in one statement."""
+        for item in items:
+            item.session, item.revision = self.session, self._advance_revision()
+        if items:
+            type(items[0])._base_manager.bulk_create(items, batch_size=WIDE_INSERT_BATCH_SIZE)
+            self.record_activity(items, ActivityAction.CREATED)
+        for item in items:
+            payload = serialize_output(get_item_type(item.item_kind).serializer, item)
+            self._publish_item_event(event, item, payload)
 
     def insert_items(self, items: Sequence[Item]) -> None:
         """Insert `items` of one kind. One is published, and several are a bulk write."""
@@ -193,7 +204,7 @@ def lock_sessions(
     sessions: QuerySet[Session], *, actor_id: UUID | None = None
 ) -> Iterator[list[SessionWrite]]:
     """Lock without authorizing, at a statement per session. The default actor is the owner."""
-    with transaction.atomic():
+    with batch_events(), transaction.atomic():
         locked = select_for_write(sessions)
         writes = [SessionWrite(session, actor_id) for session in locked]
         yield writes

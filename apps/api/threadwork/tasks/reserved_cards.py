@@ -3,11 +3,10 @@
 The card is posted under that id, directly before the first reply.
 """
 
-from collections.abc import Collection, Iterable
-from typing import Any
+from collections.abc import Iterable
 from uuid import UUID, uuid4
 
-from django.db.models import Exists, OuterRef, QuerySet
+from django.db.models import Exists, OuterRef
 
 from threadwork.chat.cards import build_card
 from threadwork.chat.models import Message
@@ -36,11 +35,6 @@ def post_reserved_card(write: SessionWrite, message_id: UUID | None) -> None:
         append_message(write, card, author_id=task.creator_id)
 
 
-def select_card_ids(message_ids: Collection[UUID]) -> QuerySet[Task, Any]:
-    """Those of `message_ids` that are the card of a task, posted or reserved."""
-    return Task.with_trash.filter(message__in=message_ids).values_list("message")
-
-
 def require_unreserved_id(message_id: UUID) -> None:
-    if select_card_ids([message_id]).exists():
+    if Task.with_trash.filter(message=message_id).exists():
         raise IdConflictError()

@@ -2,6 +2,8 @@ import asyncio
 from unittest.mock import patch
 
 import pytest
+from django.db import connection
+from django.test.utils import CaptureQueriesContext
 
 from testing.clients import run_commit_hooks
 from testing.factories import SessionFactory, create_participant
@@ -45,6 +47,18 @@ def test_rejected_draft_does_not_affect_the_rest_of_its_batch(events):
 
     assert (first.sequence, error.status, second.sequence) == (1, 403, 2)
     assert events.list_names(session.owner) == ["message:new", "message:new"]
+
+
+def test_statement_count_does_not_grow_with_the_batch():
+    session = SessionFactory()
+
+    def count_statements(draft_count):
+        drafts = [MessageDraft(user=session.owner, body="Hi") for _ in range(draft_count)]
+        with CaptureQueriesContext(connection) as statements:
+            send_messages(session.id, drafts)
+        return len(statements)
+
+    assert count_statements(20) == count_statements(2)
 
 
 def test_duplicate_within_a_batch_is_stored_once():

@@ -2,6 +2,8 @@ import pytest
 
 from testing.clients import create_client
 from testing.factories import UserFactory
+from threadwork.core.errors import ThrottledError
+from threadwork.core.throttling import SocketRateLimit
 
 pytestmark = pytest.mark.django_db
 
@@ -38,3 +40,14 @@ def test_write_succeeds_while_redis_is_down(settings, tmp_path):
     settings.CACHES = {"default": {"BACKEND": backend, "LOCATION": f"unix://{tmp_path}/missing"}}
 
     assert create_client(UserFactory()).patch("/me").status_code == 200
+
+
+def test_socket_limit_allows_one_event_in_each_window(time_machine):
+    rate_limit = SocketRateLimit("write")
+    rate_limit.count_event("user")
+    time_machine.shift(60)
+
+    rate_limit.count_event("user")
+
+    with pytest.raises(ThrottledError):
+        rate_limit.count_event("user")

@@ -1,0 +1,53 @@
+import json
+
+import pytest
+
+from threadwork.realtime.brokers import RedisBroker
+
+
+@pytest.fixture
+def round_trips(settings, monkeypatch):
+    """The messages of each pipeline that is sent to Redis."""
+    settings.REDIS_URL = "redis://127.0.0.1"
+    pipelines = []
+
+    def record_pipeline(pipeline):
+        pipelines.append([json.loads(arguments[2]) for arguments, _ in pipeline.command_stack])
+
+    monkeypatch.setattr("redis.client.Pipeline.execute", record_pipeline)
+    return pipelines
+
+
+def test_batch_is_sent_in_one_round_trip_and_in_order(round_trips):
+    broker = RedisBroker()
+
+    with broker.batch_events():
+        broker.close_rooms(["session:1"])
+        broker.emit("session:delete", {}, ["user:1"])
+
+    [messages] = round_trips
+    assert [message["method"] for message in messages] == ["close_room", "emit"]
+
+
+def test_event_after_a_batch_is_sent_at_once(round_trips):
+    broker = RedisBroker()
+    with broker.batch_events():
+        pass
+
+    broker.emit("user:update", {}, ["user:1"])
+
+    assert len(round_trips) == 1
+
+
+def test_committed_event_is_sent_when_the_block_fails_afterwards(round_trips):
+    broker = RedisBroker()
+
+    def emit_and_fail():
+        with broker.batch_events():
+            broker.emit("user:update", {}, ["user:1"])
+            raise OSError
+
+    with pytest.raises(OSError):  # noqa: PT011
+        emit_and_fail()
+
+    assert len(round_trips) == 1
