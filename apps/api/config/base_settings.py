@@ -108,7 +108,14 @@ CACHES = {
         "BACKEND": "django_redis.cache.RedisCache",
         "LOCATION": REDIS_URL,
         "OPTIONS": {"CONNECTION_POOL_KWARGS": REDIS_OPTIONS},
-    }
+    },
+    # For `core/page_cache.py`. TIMEOUT expires the pages of revisions that a failover lost.
+    "pages": {
+        "BACKEND": "django.core.cache.backends.locmem.LocMemCache",
+        "LOCATION": "pages",
+        "TIMEOUT": 60,
+        "OPTIONS": {"MAX_ENTRIES": 256},
+    },
 }
 REALTIME_BROKER = "threadwork.realtime.brokers.RedisBroker"
 CELERY_BROKER_URL = REDIS_URL

@@ -24,7 +24,10 @@ CORS_EXPOSE_HEADERS = ["Content-Disposition", "Content-Range"]
 RATE_LIMITS = {**base_settings.RATE_LIMITS, "sign_in_code": (600, 60), "sign_in": (600, 60)}
 
 if not base_settings.REDIS_URL:
-    CACHES = {"default": {"BACKEND": "django.core.cache.backends.locmem.LocMemCache"}}
+    CACHES = {
+        **base_settings.CACHES,
+        "default": {"BACKEND": "django.core.cache.backends.locmem.LocMemCache"},
+    }
     REALTIME_BROKER = "dev.brokers.InProcessBroker"
     CELERY_BROKER_URL = "memory://localhost/"
     CELERY_TASK_ALWAYS_EAGER = True

@@ -3,7 +3,7 @@
 from socket import create_connection, create_server
 
 import pytest
-from django.core.cache import cache
+from django.core.cache import caches
 from hypothesis import settings as hypothesis_settings
 
 from testing import smtp_server
@@ -14,7 +14,8 @@ hypothesis_settings.load_profile("seeded")
 
 @pytest.fixture(autouse=True)
 def isolate_test(settings, tmp_path, events):
-    cache.clear()
+    for cache in caches.all():
+        cache.clear()
     events.clear()
     settings.MEDIA_ROOT = tmp_path / "media"
 

@@ -8,7 +8,10 @@ dev_settings.DATABASES["default"]["TEST"] = {"NAME": f"test_threadwork_{uuid4().
 dev_settings.DATABASES["default"]["OPTIONS"]["options"] += " -c synchronous_commit=off"
 
 # Tests need no Redis, even when REDIS_URL is set.
-CACHES = {"default": {"BACKEND": "django.core.cache.backends.locmem.LocMemCache"}}
+CACHES = {
+    **dev_settings.CACHES,
+    "default": {"BACKEND": "django.core.cache.backends.locmem.LocMemCache"},
+}
 REALTIME_BROKER = "testing.brokers.RecordingBroker"
 CELERY_BROKER_URL = "memory://localhost/"
 CELERY_TASK_ALWAYS_EAGER = True

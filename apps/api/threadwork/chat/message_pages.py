@@ -2,20 +2,23 @@
 
 from dataclasses import dataclass
 from typing import Any
+from urllib.parse import urlencode
 from uuid import UUID
 
+import orjson
 from django.db.models import Q, QuerySet, Subquery
 
 from threadwork.accounts.models import User
 from threadwork.chat.mentions import get_mention_filter
 from threadwork.chat.models import Message, MessageKind
-from threadwork.chat.selectors import attach_quotes
-from threadwork.chat.serializers import MessageSerializer
+from threadwork.chat.selectors import MESSAGE_ROWS, attach_quotes
+from threadwork.chat.serializers import MessagePageSerializer
 from threadwork.core.errors import NotFoundError
 from threadwork.core.expressions import IsAnyOf
+from threadwork.core.page_cache import get_cached_page
 from threadwork.core.pagination import paginate_queryset
-from threadwork.core.rows import select_rows
-from threadwork.sessions.access import get_item, require_access
+from threadwork.core.serializers import serialize_output
+from threadwork.sessions.access import get_item, get_revision, require_access
 from threadwork.sessions.items import ItemType, list_card_types
 from threadwork.tasks.discussions import select_discussion_ids
 from threadwork.tasks.models import Task
@@ -30,10 +33,18 @@ class MessagePage:
     items: dict[str, list[Any]]
 
 
-def list_messages(
-    *,
-    user: User,
+def render_messages(*, user: User, session_id: UUID, **query: Any) -> orjson.Fragment:
+    """The JSON of `_list_messages`, which has no per-user field and names users only by id."""
+    revision = get_revision(user, session_id)
+    return get_cached_page(
+        f"messages:{session_id}:{revision}:{urlencode(sorted(query.items()))}",
+        lambda: serialize_output(MessagePageSerializer, _list_messages(session_id, **query)),
+    )
+
+
+def _list_messages(
     session_id: UUID,
+    *,
     limit: int = 50,
     cursor: str | None = None,
     before_sequence: int | None = None,
@@ -42,11 +53,10 @@ def list_messages(
     after_revision: int | None = None,
 ) -> MessagePage:
     """`next_cursor` continues toward older messages."""
-    require_access(user, session_id)
     is_in_chat = Q(sequence__gt=0)
     # A client that follows a link to an imported comment needs it, to find its task.
     is_listed = is_in_chat if around is None else is_in_chat | Q(id=around)
-    messages = Message.objects.filter(is_listed, session=session_id)
+    messages = MESSAGE_ROWS.filter(is_listed, session=session_id)
     if after_revision is not None:
         messages = messages.filter(revision__gt=after_revision)
 
@@ -60,7 +70,7 @@ def list_messages(
     elif before_sequence is not None:
         messages = messages.filter(sequence__lt=before_sequence)
 
-    rows = list(select_rows(messages, MessageSerializer).order_by("-sequence")[: limit + 1])
+    rows = list(messages.order_by("-sequence")[: limit + 1])
     if around is not None and not rows:
         raise NotFoundError()
     results = rows[:limit]
@@ -72,7 +82,7 @@ def list_mentions(
     *, user: User, session_id: UUID, limit: int = 50, cursor: str | None = None
 ) -> MessagePage:
     require_access(user, session_id)
-    mentions = Message.objects.filter(get_mention_filter(user.id), session=session_id)
+    mentions = MESSAGE_ROWS.filter(get_mention_filter(user.id), session=session_id)
     return _paginate_messages(mentions, limit, cursor)
 
 
@@ -80,7 +90,7 @@ def list_pins(
     *, user: User, session_id: UUID, limit: int = 50, cursor: str | None = None
 ) -> MessagePage:
     require_access(user, session_id)
-    pins = Message.objects.filter(session=session_id, pinned_at__isnull=False)
+    pins = MESSAGE_ROWS.filter(session=session_id, pinned_at__isnull=False)
     return _paginate_messages(pins, limit, cursor)
 
 
@@ -88,19 +98,18 @@ def list_replies(
     *, user: User, message_id: UUID, limit: int = 50, cursor: str | None = None
 ) -> MessagePage:
     message = get_item(user, Message.objects.all(), message_id)
-    return _paginate_messages(Message.objects.filter(reply_to=message), limit, cursor)
+    return _paginate_messages(MESSAGE_ROWS.filter(reply_to=message), limit, cursor)
 
 
 def list_discussion(
     *, user: User, task_id: UUID, limit: int = 50, cursor: str | None = None
 ) -> MessagePage:
     task = get_item(user, Task.objects.all(), task_id)
-    replies = Message.objects.filter(id__in=select_discussion_ids(task))
+    replies = MESSAGE_ROWS.filter(id__in=select_discussion_ids(task))
     return _paginate_messages(replies, limit, cursor)
 
 
-def _paginate_messages(messages: QuerySet[Message], limit: int, cursor: str | None) -> MessagePage:
-    rows = select_rows(messages, MessageSerializer)
+def _paginate_messages(rows: QuerySet[Any], limit: int, cursor: str | None) -> MessagePage:
     page = paginate_queryset(rows, ordering=["-sequence"], limit=limit, cursor=cursor)
     return _create_message_page(page.results, page.next_cursor)
 

@@ -9,13 +9,15 @@ from threadwork.core.rows import select_rows
 
 # The columns that `QuoteSerializer` reads.
 _QUOTES = Message.objects.only("sequence", "author", "kind", "body", "deleted", "ref_id")
+# Built once, because resolving the columns takes longer than reading a page.
+MESSAGE_ROWS = select_rows(Message.objects.all(), MessageSerializer)
 
 
 def load_message_rows(message_ids: Collection[UUID]) -> dict[UUID, Any]:
     """Rows for `MessageRowField`, by id. The caller has authorized `message_ids`."""
     if not message_ids:
         return {}
-    rows = select_rows(Message.objects.filter(IsAnyOf("id", message_ids)), MessageSerializer)
+    rows = MESSAGE_ROWS.filter(IsAnyOf("id", message_ids))
     return {row.id: row for row in attach_quotes(list(rows))}
 
 

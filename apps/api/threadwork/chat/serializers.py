@@ -11,7 +11,7 @@ from threadwork.chat.models import (
 from threadwork.chat.plain_text import MENTION_TOKEN
 from threadwork.core import limits
 from threadwork.core.fields import CounterField, IdListField, TextField, TimestampField
-from threadwork.core.rows import RowListField, serialize_rows
+from threadwork.core.rows import RowListField
 from threadwork.core.serializers import CamelCaseSerializer, PageSerializer, Payload
 from threadwork.sessions.items import SyncedItemSerializer, list_card_types
 
@@ -54,11 +54,10 @@ class MessageRowField(serializers.Field[Any, Any, Payload, Any]):
 
     def __init__(self, **kwargs: Any) -> None:
         super().__init__(**kwargs)
-        self.child = MessageSerializer()
-        self.child.bind(field_name="", parent=self)  # type: ignore[arg-type]
+        self.list_field = RowListField(child=MessageSerializer())
 
     def to_representation(self, value: Any) -> Payload:
-        return serialize_rows([value], self.child)[0]
+        return self.list_field.serialize_row(value)
 
 
 class SessionReadSerializer(CamelCaseSerializer):

@@ -8,7 +8,7 @@ from rest_framework.response import Response
 from threadwork.accounts.views.base import SignedInView, SignedInViewSet
 from threadwork.chat.cancellations import cancel_item
 from threadwork.chat.message_edits import delete_message, update_message
-from threadwork.chat.message_pages import list_mentions, list_messages, list_pins, list_replies
+from threadwork.chat.message_pages import list_mentions, list_pins, list_replies, render_messages
 from threadwork.chat.models import Message
 from threadwork.chat.pins import set_pinned
 from threadwork.chat.reactions import add_reaction, remove_reaction
@@ -29,7 +29,7 @@ from threadwork.chat.serializers import (
 )
 from threadwork.chat.unread_counts import count_unread
 from threadwork.core.pagination import PageQuerySerializer
-from threadwork.core.serializers import validate_input
+from threadwork.core.serializers import serialize_output, validate_input
 from threadwork.sessions.access import get_item
 
 
@@ -43,8 +43,7 @@ class MessageViewSet(SignedInViewSet):
     )
     def list(self, request: Request, session_id: UUID) -> Response:
         query = validate_input(MessageQuerySerializer, request.query_params)
-        page = list_messages(user=self.user, session_id=session_id, **query)
-        return Response(MessagePageSerializer(page).data)
+        return Response(render_messages(user=self.user, session_id=session_id, **query))
 
     @extend_schema(
         operation_id="send_message",
@@ -54,12 +53,12 @@ class MessageViewSet(SignedInViewSet):
     def create(self, request: Request, session_id: UUID) -> Response:
         fields = validate_input(MessageCreateSerializer, request.data)
         message = send_message(user=self.user, session_id=session_id, **fields)
-        return Response(MessageSerializer(message).data, status=201)
+        return Response(serialize_output(MessageSerializer, message), status=201)
 
     @extend_schema(operation_id="get_message", responses=MessageSerializer)
     def retrieve(self, request: Request, message_id: UUID) -> Response:
         message = get_item(self.user, Message.objects.select_related("reply_to"), message_id)
-        return Response(MessageSerializer(message).data)
+        return Response(serialize_output(MessageSerializer, message))
 
     @extend_schema(
         operation_id="update_message", request=MessageUpdateSerializer, responses=MessageSerializer
@@ -67,12 +66,12 @@ class MessageViewSet(SignedInViewSet):
     def partial_update(self, request: Request, message_id: UUID) -> Response:
         fields = validate_input(MessageUpdateSerializer, request.data)
         message = update_message(user=self.user, message_id=message_id, **fields)
-        return Response(MessageSerializer(message).data)
+        return Response(serialize_output(MessageSerializer, message))
 
     @extend_schema(operation_id="delete_message", responses={200: MessageSerializer})
     def destroy(self, request: Request, message_id: UUID) -> Response:
         message = delete_message(user=self.user, message_id=message_id)
-        return Response(MessageSerializer(message).data)
+        return Response(serialize_output(MessageSerializer, message))
 
     @extend_schema(
         operation_id="list_replies",
@@ -83,31 +82,31 @@ class MessageViewSet(SignedInViewSet):
     def list_replies(self, request: Request, message_id: UUID) -> Response:
         query = validate_input(PageQuerySerializer, request.query_params)
         page = list_replies(user=self.user, message_id=message_id, **query)
-        return Response(MessagePageSerializer(page).data)
+        return Response(serialize_output(MessagePageSerializer, page))
 
     @extend_schema(operation_id="add_reaction", request=None, responses=MessageSerializer)
     @action(detail=True, methods=["put"], url_path="reactions/<str:emoji>")
     def add_reaction(self, request: Request, message_id: UUID, emoji: str) -> Response:
         message = add_reaction(user=self.user, message_id=message_id, emoji=emoji)
-        return Response(MessageSerializer(message).data)
+        return Response(serialize_output(MessageSerializer, message))
 
     @extend_schema(operation_id="remove_reaction", responses={200: MessageSerializer})
     @add_reaction.mapping.delete
     def remove_reaction(self, request: Request, message_id: UUID, emoji: str) -> Response:
         message = remove_reaction(user=self.user, message_id=message_id, emoji=emoji)
-        return Response(MessageSerializer(message).data)
+        return Response(serialize_output(MessageSerializer, message))
 
     @extend_schema(operation_id="pin_message", request=None, responses=MessageSerializer)
     @action(detail=True, methods=["put"], url_path="pin")
     def pin_message(self, request: Request, message_id: UUID) -> Response:
         message = set_pinned(user=self.user, message_id=message_id, is_pinned=True)
-        return Response(MessageSerializer(message).data)
+        return Response(serialize_output(MessageSerializer, message))
 
     @extend_schema(operation_id="unpin_message", responses={200: MessageSerializer})
     @pin_message.mapping.delete
     def unpin_message(self, request: Request, message_id: UUID) -> Response:
         message = set_pinned(user=self.user, message_id=message_id, is_pinned=False)
-        return Response(MessageSerializer(message).data)
+        return Response(serialize_output(MessageSerializer, message))
 
 
 class CancellationView(SignedInView):
@@ -131,7 +130,7 @@ class MentionListView(SignedInView):
     def get(self, request: Request, session_id: UUID) -> Response:
         query = validate_input(PageQuerySerializer, request.query_params)
         page = list_mentions(user=self.user, session_id=session_id, **query)
-        return Response(MessagePageSerializer(page).data)
+        return Response(serialize_output(MessagePageSerializer, page))
 
 
 class PinListView(SignedInView):
@@ -141,7 +140,7 @@ class PinListView(SignedInView):
     def get(self, request: Request, session_id: UUID) -> Response:
         query = validate_input(PageQuerySerializer, request.query_params)
         page = list_pins(user=self.user, session_id=session_id, **query)
-        return Response(MessagePageSerializer(page).data)
+        return Response(serialize_output(MessagePageSerializer, page))
 
 
 class ReadMarkerView(SignedInView):
@@ -151,7 +150,7 @@ class ReadMarkerView(SignedInView):
     def post(self, request: Request, session_id: UUID) -> Response:
         fields = validate_input(ReadMarkerSerializer, request.data)
         marker = mark_read(user=self.user, session_id=session_id, **fields)
-        return Response(SessionReadSerializer(marker).data)
+        return Response(serialize_output(SessionReadSerializer, marker))
 
 
 class UnreadView(SignedInView):
@@ -163,7 +162,7 @@ class UnreadView(SignedInView):
     def get(self, request: Request, session_id: UUID) -> Response:
         query = validate_input(UnreadCountQuerySerializer, request.query_params)
         result = count_unread(user=self.user, session_id=session_id, **query)
-        return Response(UnreadCountSerializer(result).data)
+        return Response(serialize_output(UnreadCountSerializer, result))
 
     @extend_schema(
         operation_id="mark_unread", request=UnreadMarkerSerializer, responses=SessionReadSerializer
@@ -171,4 +170,4 @@ class UnreadView(SignedInView):
     def post(self, request: Request, session_id: UUID) -> Response:
         fields = validate_input(UnreadMarkerSerializer, request.data)
         marker = mark_unread(user=self.user, session_id=session_id, **fields)
-        return Response(SessionReadSerializer(marker).data)
+        return Response(serialize_output(SessionReadSerializer, marker))

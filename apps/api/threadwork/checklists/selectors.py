@@ -18,7 +18,7 @@ def list_checklists(
     page = paginate_queryset(
         checklists, ordering=["-created_at", "-id"], limit=limit, cursor=cursor
     )
-    _load_items(page.results)
+    load_items(page.results)
     return page
 
 
@@ -28,8 +28,10 @@ def list_subtasks(*, user: User, task_id: UUID) -> Page[Checklist]:
     return Page(list(list_subtask_checklists([task])))
 
 
-def _load_items(checklists: list[Checklist]) -> None:
+def load_items(checklists: list[Checklist]) -> None:
     """`prefetch_related` would build a queryset for each checklist, which is slower."""
+    if not checklists:
+        return
     items_by_id: dict[UUID, list[ChecklistItem]] = {checklist.id: [] for checklist in checklists}
     for item in ChecklistItem.with_trash.filter(IsAnyOf("checklist", items_by_id)):
         items_by_id[item.checklist_id].append(item)

@@ -9,8 +9,8 @@ This makes a page of 2,000 tasks about 2.5 times faster. The serializer still de
 Each of its fields must have a column or an annotation as its source.
 """
 
-from collections.abc import Sequence
-from functools import cache
+from collections.abc import Callable, Iterable
+from functools import cache, cached_property
 from typing import Any
 
 from django.db.models import QuerySet
@@ -37,32 +37,45 @@ def select_rows(
     return queryset.values_list(*_list_sources(serializer_class), *extra_names, named=True)
 
 
-def serialize_rows(rows: Sequence[Any], serializer: Any) -> list[Payload]:
+def serialize_rows(rows: Iterable[Any], serializer: Any) -> list[Payload]:
     """Each of `rows` has an attribute for the source of each output field of `serializer`."""
+    return list(map(_create_row_serializer(serializer), rows))
+
+
+def _create_row_serializer(serializer: Any) -> Callable[[Any], Payload]:
     if type(serializer).to_representation is not serializers.Serializer.to_representation:
         raise TypeError(
             f"{type(serializer).__name__} overrides to_representation, which serialize_rows does "
             "not call. Use many=True, or convert the value in a field."
         )
-    if not rows:
-        return []
-    fields = _get_output_fields(serializer)
-    sources = [(name, field.source) for name, field in fields.items()]
-    payloads = [{name: getattr(row, source) for name, source in sources} for row in rows]
-    for name, field in fields.items():
-        if type(field) in _UNCONVERTED_FIELD_TYPES:
-            continue
-        for payload in payloads:
-            if payload[name] is not None:
-                payload[name] = field.to_representation(payload[name])
-    return payloads
+    fields = _get_output_fields(serializer).items()
+    sources = [(name, field.source) for name, field in fields]
+    converters = [
+        (name, field.to_representation)
+        for name, field in fields
+        if type(field) not in _UNCONVERTED_FIELD_TYPES
+    ]
+
+    def serialize_row(row: Any) -> Payload:
+        # "*" is the source of a SerializerMethodField.
+        payload = {name: row if source == "*" else getattr(row, source) for name, source in sources}
+        for name, convert_value in converters:
+            if (value := payload[name]) is not None:
+                payload[name] = convert_value(value)
+        return payload
+
+    return serialize_row
 
 
 class RowListField(serializers.ListField):
     """The result of `select_rows` for the class of `child`."""
 
     def to_representation(self, data: Any) -> list[Payload]:
-        return serialize_rows(data, self.child)
+        return list(map(self.serialize_row, data))
+
+    @cached_property
+    def serialize_row(self) -> Callable[[Any], Payload]:
+        return _create_row_serializer(self.child)
 
 
 @cache

@@ -1,31 +1,68 @@
 """The rows of each kind that match a query, apart from its time range. See also `messages`."""
 
-from uuid import UUID
+from typing import Any
 
-from django.db.models import F, Q, QuerySet
+from django.db.models import Case, F, Q, QuerySet, When
 
 from threadwork.accounts.models import User
 from threadwork.checklists.models import Checklist, ChecklistItem
 from threadwork.core.expressions import IsAnyOf
+from threadwork.core.rows import select_rows
+from threadwork.core.text import fold_text
 from threadwork.events.models import Event
+from threadwork.events.serializers import EventSerializer
 from threadwork.files.models import FileItem
+from threadwork.files.selectors import select_file_rows
 from threadwork.search.queries import SearchQuery
-from threadwork.sessions.direct_names import find_direct_session_ids
 from threadwork.sessions.models import Session
 from threadwork.tasks.models import Task
+from threadwork.tasks.serializers import TaskSerializer
+
+# Built once, because resolving their columns takes longer than reading a page of hits.
+_TASK_ROWS = select_rows(Task.objects.all(), TaskSerializer)
+_FILE_ROWS = select_file_rows(FileItem.objects.all())
+# An edited occurrence is a hit of its own only if its text differs from that of its series.
+_EVENT_ROWS = select_rows(
+    Event.objects.filter(Q(series=None) | ~Q(series__search_text=F("search_text"))),
+    EventSerializer,
+    "created_at",
+)
+_SESSION_NAMES = (
+    Session.objects.alias(viewer_id=F("access__user"))
+    .annotate(
+        direct_name=Case(
+            When(peer=F("viewer_id"), then="owner__display_name"), default="peer__display_name"
+        )
+    )
+    .values_list("id", "search_text", "direct_name", "last_sequence", named=True)
+)
 
 
-def match_sessions(query: SearchQuery, session_ids: list[UUID], user: User) -> QuerySet[Session]:
-    is_direct_match = IsAnyOf("id", find_direct_session_ids(user, terms=query.terms))
+def list_session_names(query: SearchQuery, user: User) -> list[Any]:
+    """A row for each session that `query` covers and `user` can reach."""
+    is_covered = Q(id=query.session_id) if query.session_id else Q()
+    return list(_SESSION_NAMES.filter(is_covered, viewer_id=user.id))
+
+
+def match_sessions(query: SearchQuery, session_names: list[Any]) -> QuerySet[Session] | None:
+    """None if no name matches. A direct session with messages has its other user's name."""
+    session_ids = []
+    for row in session_names:
+        is_direct = row.direct_name is not None
+        if is_direct and row.last_sequence == 0:
+            continue
+        name = fold_text(row.direct_name) if is_direct else row.search_text
+        if all(term in name for term in query.terms):
+            session_ids.append(row.id)
+    if not session_ids:
+        return None
     return Session.objects.filter(
-        IsAnyOf("id", session_ids),
-        query.build_person_filter("owner", "peer"),
-        Q(query.build_terms_filter(), peer=None) | Q(is_direct_match),
+        IsAnyOf("id", session_ids), query.build_person_filter("owner", "peer")
     )
 
 
-def match_tasks(query: SearchQuery, is_reachable: Q) -> QuerySet[Task]:
-    return Task.objects.filter(
+def match_tasks(query: SearchQuery, is_reachable: Q) -> QuerySet[Any]:
+    return _TASK_ROWS.filter(
         is_reachable,
         query.build_terms_filter(),
         query.build_person_filter("assignee", "creator"),
@@ -34,14 +71,12 @@ def match_tasks(query: SearchQuery, is_reachable: Q) -> QuerySet[Task]:
     )
 
 
-def match_events(query: SearchQuery, is_reachable: Q) -> QuerySet[Event]:
-    """An edited occurrence is a hit of its own only if its text differs from that of its series."""
+def match_events(query: SearchQuery, is_reachable: Q) -> QuerySet[Any]:
     is_attendee = Q(attendee_ids__contains=[query.person_id]) if query.person_id else Q()
-    return Event.objects.filter(
+    return _EVENT_ROWS.filter(
         is_reachable,
         query.build_terms_filter(),
         query.build_person_filter("creator") | is_attendee,
-        Q(series=None) | ~Q(series__search_text=F("search_text")),
     )
 
 
@@ -58,7 +93,7 @@ def match_checklists(query: SearchQuery, is_reachable: Q) -> QuerySet[Checklist]
     return checklists.filter(is_separate_hit)
 
 
-def match_files(query: SearchQuery, is_reachable: Q) -> QuerySet[FileItem]:
-    return FileItem.objects.filter(
+def match_files(query: SearchQuery, is_reachable: Q) -> QuerySet[Any]:
+    return _FILE_ROWS.filter(
         is_reachable, query.build_terms_filter(), query.build_person_filter("uploader")
     )

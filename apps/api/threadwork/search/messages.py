@@ -24,18 +24,21 @@ from django.db.models.lookups import GreaterThan
 from psycopg.errors import QueryCanceled
 
 from threadwork.chat.models import Message
+from threadwork.chat.selectors import MESSAGE_ROWS
 from threadwork.core.errors import InvalidFieldError
-from threadwork.search.queries import SearchQuery
+from threadwork.core.expressions import IsAnyOf
+from threadwork.core.pagination import Page, build_page
+from threadwork.search.queries import LONG_WORD, NEWEST_FIRST, SearchQuery
 
 RECENT_MESSAGE_COUNT = 2000
 MAX_UNSORTED_MATCHES = 1000
 INDEX_SCAN_TIMEOUT_MS = 5000
 
-_LONG_WORD = re.compile(r"[^\W_]{3}")
 # pg_trgm pads each word with spaces, so the start and the end of a short word are trigrams too.
 _TRIGRAM = re.compile(r"[^\W_]{3}|[^\W_]{2} | [^\W_]")
 _EPOCH = datetime(1970, 1, 1, tzinfo=UTC)
 _MIN_TIME = datetime.min.replace(tzinfo=UTC)
+_MESSAGE_TIMES = Message.objects.order_by("-created_at").values_list("created_at", flat=True)
 
 
 class SearchBigrams(Func):
@@ -52,7 +55,21 @@ class SearchWeek(Func):
     output_field = ArrayField(IntegerField())
 
 
-def match_recent_messages(query: SearchQuery, is_reachable: Q) -> QuerySet[Message]:
+def search_messages(query: SearchQuery, is_reachable: Q) -> Page[Any]:
+    """A page of `MESSAGE_ROWS`."""
+    page = query.paginate_rows(_match_recent_messages(query, is_reachable))
+    if page.next_cursor is not None or not query.terms:
+        return page
+
+    hits = sorted(_find_indexed_messages(query, is_reachable), reverse=True)
+    page = build_page(hits, ordering=NEWEST_FIRST, limit=query.limit)
+    if not page.results:
+        return page
+    rows = MESSAGE_ROWS.filter(IsAnyOf("id", [hit.id for hit in page.results]), deleted=False)
+    return Page(list(rows.order_by(*NEWEST_FIRST)), page.next_cursor)
+
+
+def _match_recent_messages(query: SearchQuery, is_reachable: Q) -> QuerySet[Any]:
     """Step 1. Without terms, these are all matches."""
     messages = _list_messages(query, is_reachable)
     if not query.terms:
@@ -62,7 +79,7 @@ def match_recent_messages(query: SearchQuery, is_reachable: Q) -> QuerySet[Messa
     return messages.filter(_build_scan_filter(query.terms), created_at__gte=start)
 
 
-def find_indexed_messages(query: SearchQuery, is_reachable: Q) -> list[Any]:
+def _find_indexed_messages(query: SearchQuery, is_reachable: Q) -> list[Any]:
     """Steps 2 and 3. Unsorted rows of `created_at` and `id`, with the newest `query.limit + 1`."""
     messages = query.filter_time_range(_list_messages(query, is_reachable))
     matches: QuerySet[Message, Any] = _filter_by_index(messages, query.terms).values_list(
@@ -86,14 +103,13 @@ def find_indexed_messages(query: SearchQuery, is_reachable: Q) -> list[Any]:
     return rows
 
 
-def _list_messages(query: SearchQuery, is_reachable: Q) -> QuerySet[Message]:
-    return Message.objects.filter(is_reachable, query.build_person_filter("author"))
+def _list_messages(query: SearchQuery, is_reachable: Q) -> QuerySet[Any]:
+    return MESSAGE_ROWS.filter(is_reachable, query.build_person_filter("author"))
 
 
-def _list_times(query: SearchQuery) -> QuerySet[Message, datetime]:
+def _list_times(query: SearchQuery) -> QuerySet[Any, Any]:
     """`created_at` of the messages of all sessions, newest first. Reads only the recency index."""
-    messages = query.filter_time_range(Message.objects.all())
-    return messages.order_by("-created_at").values_list("created_at", flat=True)
+    return query.filter_time_range(_MESSAGE_TIMES)
 
 
 def _build_scan_filter(terms: Sequence[str]) -> GreaterThan:
@@ -111,7 +127,7 @@ def _filter_by_index(messages: QuerySet[Message], terms: Sequence[str]) -> Query
     messages = messages.filter(
         *(Q(search_text__contains=term) for term in terms if _TRIGRAM.search(term))
     )
-    short_terms = [term for term in terms if not _LONG_WORD.search(term)]
+    short_terms = [term for term in terms if not LONG_WORD.search(term)]
     if not short_terms:
         return messages
     return messages.alias(bigrams=SearchBigrams("search_text")).filter(

@@ -9,11 +9,13 @@ from uuid import UUID
 
 from django.db.models import Q, QuerySet
 
-from threadwork.core.pagination import filter_after_cursor
+from threadwork.core.pagination import Page, filter_after_cursor, paginate_queryset
 from threadwork.core.text import fold_text
 from threadwork.search.serializers import SEARCH_PAGE_SIZE, SearchKind
 
 NEWEST_FIRST = ["-created_at", "-id"]
+# A term with such a word has a trigram wherever it occurs.
+LONG_WORD = re.compile(r"[^\W_]{3}")
 
 # `fold_text` straightens English quotes. German, French and Japanese keyboards type these.
 _QUOTES = str.maketrans(dict.fromkeys("„‟«»「」", '"'))
@@ -63,6 +65,10 @@ class SearchQuery:
         if self.created_to:
             rows = rows.filter(created_at__lt=self.created_to)
         return filter_after_cursor(rows, ordering=NEWEST_FIRST, cursor=self.cursor)
+
+    def paginate_rows(self, rows: QuerySet[Any]) -> Page[Any]:
+        rows = self.filter_time_range(rows)
+        return paginate_queryset(rows, ordering=NEWEST_FIRST, limit=self.limit)
 
     def build_person_filter(self, *lookups: str) -> Q:
         """Whether any of `lookups` is `person_id`."""

@@ -3,13 +3,10 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from threadwork.accounts.views.base import SignedInView
-from threadwork.core.serializers import validate_input
+from threadwork.core.serializers import serialize_output, validate_input
 from threadwork.search.queries import SearchQuery
 from threadwork.search.selectors import search_content
 from threadwork.search.serializers import SearchQuerySerializer, SearchResultsSerializer
-
-# Shared by all requests, because building its nested fields takes longer than using them.
-_RESULTS_SERIALIZER = SearchResultsSerializer()
 
 
 class SearchView(SignedInView):
@@ -19,4 +16,4 @@ class SearchView(SignedInView):
     def get(self, request: Request) -> Response:
         query = SearchQuery(**validate_input(SearchQuerySerializer, request.query_params))
         results = search_content(user=self.user, query=query)
-        return Response(_RESULTS_SERIALIZER.to_representation(results))
+        return Response(serialize_output(SearchResultsSerializer, results))

@@ -18,6 +18,7 @@ _LEVEL_ERROR_MESSAGES = {
     Level.EDIT: "You need Edit access to do this.",
     Level.OWNER: "Only the session's owner can do this.",
 }
+_REVISIONS = SessionAccess.objects.values_list("session__revision", flat=True)
 
 
 def require_level(actual: int | None, required: Level) -> None:
@@ -70,6 +71,14 @@ def require_access(user: User, session_id: UUID, level: Level = Level.READ) -> N
     """Like `get_session`, but cheaper, for a caller that needs no field of the session."""
     access = SessionAccess.objects.filter(user=user, session_id=session_id)
     require_level(next(iter(access.values_list("level", flat=True)), None), level)
+
+
+def get_revision(user: User, session_id: UUID) -> int:
+    """`require_access` for Read, and the session's revision, in one statement."""
+    revisions = list(_REVISIONS.filter(user=user, session_id=session_id))
+    if not revisions:
+        raise NotFoundError()
+    return revisions[0]
 
 
 def get_session(user: User, session_id: UUID, level: Level = Level.READ) -> Session:

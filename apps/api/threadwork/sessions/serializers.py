@@ -19,6 +19,7 @@ from threadwork.core.fields import (
     TimestampField,
 )
 from threadwork.core.pagination import PageQuerySerializer
+from threadwork.core.rows import RowListField
 from threadwork.core.serializers import CamelCaseSerializer, PageSerializer
 from threadwork.notifications.models import NotifyLevel
 from threadwork.sessions.items import SyncedItemSerializer
@@ -195,7 +196,7 @@ class SessionSerializer(SessionFieldsSerializer):
 
     # The instance comes from `sessions.summaries`.
     id = serializers.UUIDField()
-    labels = LabelSerializer(many=True)
+    labels = RowListField(child=LabelSerializer())
     level = LevelField()
     notify = serializers.ChoiceField(NotifyLevel.choices)
     pinned = serializers.BooleanField()
@@ -211,7 +212,7 @@ class SessionSerializer(SessionFieldsSerializer):
 
 
 class SessionPageSerializer(PageSerializer):
-    results = SessionSerializer(many=True)
+    results = RowListField(child=SessionSerializer())
     users = UserSerializer(
         many=True, help_text="The last messages' authors and mentions, and direct users."
     )

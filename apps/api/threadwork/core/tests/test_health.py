@@ -17,7 +17,10 @@ def test_health_ignores_the_accept_header():
 
 def test_health_reports_an_unreachable_redis(settings, tmp_path):
     backend = "django_redis.cache.RedisCache"
-    settings.CACHES = {"default": {"BACKEND": backend, "LOCATION": f"unix://{tmp_path}/missing"}}
+    settings.CACHES = {
+        **settings.CACHES,
+        "default": {"BACKEND": backend, "LOCATION": f"unix://{tmp_path}/missing"},
+    }
 
     response = ApiClient().get("/health")
 

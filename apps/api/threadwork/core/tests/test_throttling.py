@@ -37,7 +37,10 @@ def test_each_user_has_a_separate_limit():
 
 def test_write_succeeds_while_redis_is_down(settings, tmp_path):
     backend = "django.core.cache.backends.redis.RedisCache"
-    settings.CACHES = {"default": {"BACKEND": backend, "LOCATION": f"unix://{tmp_path}/missing"}}
+    settings.CACHES = {
+        **settings.CACHES,
+        "default": {"BACKEND": backend, "LOCATION": f"unix://{tmp_path}/missing"},
+    }
 
     assert create_client(UserFactory()).patch("/me").status_code == 200
 

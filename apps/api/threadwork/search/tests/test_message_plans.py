@@ -4,9 +4,9 @@ import pytest
 from django.db import connection
 
 from testing.clients import capture_statements, create_client
-from testing.factories import SessionFactory
+from testing.factories import FileItemFactory, SessionFactory, TaskFactory
 from threadwork.chat.models import Message
-from threadwork.search import messages
+from threadwork.search import messages, selectors
 from threadwork.search.queries import SearchQuery
 from threadwork.search.selectors import search_content
 
@@ -130,3 +130,23 @@ def test_repeated_search_prepares_no_text_matching_statement():
         statements = [statement for (statement,) in cursor.fetchall()]
     assert any("session_access" in statement for statement in statements)
     assert not any('"search_text"::text LIKE' in statement for statement in statements)
+
+
+def test_kind_without_the_term_is_not_read():
+    task = TaskFactory(title="Book the venue")
+
+    with capture_statements() as statements:
+        results = search_content(user=task.session.owner, query=SearchQuery(text="venue"))
+
+    assert [row.id for row in results.tasks.results] == [task.id]
+    assert not any("events_event" in statement for statement in statements)
+
+
+def test_term_that_is_common_in_one_kind_is_found_in_another(monkeypatch):
+    monkeypatch.setattr(selectors, "COMMON_TERM_ITEM_COUNT", 2)
+    file = FileItemFactory(name="venue.pdf")
+    TaskFactory.create_batch(2, title="Book the venue")
+
+    results = search_content(user=file.session.owner, query=SearchQuery(text="venue"))
+
+    assert [row.id for row in results.files.results] == [file.id]

@@ -7,7 +7,7 @@ from rest_framework.response import Response
 
 from threadwork.accounts.views.base import SignedInViewSet
 from threadwork.core.pagination import Page
-from threadwork.core.serializers import validate_input
+from threadwork.core.serializers import serialize_output, validate_input
 from threadwork.sessions.deletion import delete_session
 from threadwork.sessions.selectors import list_people
 from threadwork.sessions.serializers import (
@@ -35,7 +35,7 @@ class SessionViewSet(SignedInViewSet):
         page = list_sessions(
             user=self.user, **validate_input(SessionQuerySerializer, request.query_params)
         )
-        return Response(SessionPageSerializer(page).data)
+        return Response(serialize_output(SessionPageSerializer, page))
 
     @extend_schema(
         operation_id="create_session",
@@ -47,12 +47,12 @@ class SessionViewSet(SignedInViewSet):
             user=self.user, **validate_input(SessionCreateSerializer, request.data)
         )
         summary = get_session_summary(user=self.user, session_id=session.id)
-        return Response(SessionSerializer(summary).data, status=201)
+        return Response(serialize_output(SessionSerializer, summary), status=201)
 
     @extend_schema(operation_id="get_session", responses=SessionSerializer)
     def retrieve(self, request: Request, session_id: UUID) -> Response:
         session = get_session_summary(user=self.user, session_id=session_id)
-        return Response(SessionSerializer(session).data)
+        return Response(serialize_output(SessionSerializer, session))
 
     @extend_schema(
         operation_id="update_session", request=SessionEditSerializer, responses=SessionSerializer
@@ -61,7 +61,7 @@ class SessionViewSet(SignedInViewSet):
         fields = validate_input(SessionEditSerializer, request.data, partial=True)
         update_session(user=self.user, session_id=session_id, **fields)
         session = get_session_summary(user=self.user, session_id=session_id)
-        return Response(SessionSerializer(session).data)
+        return Response(serialize_output(SessionSerializer, session))
 
     @extend_schema(operation_id="delete_session", responses={204: None})
     def destroy(self, request: Request, session_id: UUID) -> Response:
