@@ -1,6 +1,8 @@
+import type { KeyValueStorage } from "../src/lib/storage";
+
 /** An in-memory stand-in for async storage. `values` exposes what was stored. */
-export function createMemoryStorage() {
-  const values = new Map();
+export function createMemoryStorage(): KeyValueStorage & { values: Map<string, string> } {
+  const values = new Map<string, string>();
   return {
     values,
     getItem: async (key) => values.get(key) ?? null,

@@ -1,7 +1,11 @@
+import type { Uploads } from "../src/platform/types";
+
+type MemoryUploads = Uploads & { savedIds: Set<string>; requests: object[] };
+
 /** An in-memory stand-in for the upload service. A request stays in `requests` until answered. */
-export function createMemoryUploadFiles() {
-  const savedIds = new Set();
-  const requests = [];
+export function createMemoryUploadFiles(): MemoryUploads {
+  const savedIds = new Set<string>();
+  const requests: object[] = [];
   return {
     savedIds,
     requests,
