@@ -6349,6 +6349,10 @@ components:
         unreadCount:
           type: integer
           description: Ignores the filters.
+        badgeCount:
+          type: integer
+          description: '`unreadCount` without the entries of sessions at the level
+            `none`.'
         unreadMentionCount:
           type: integer
           description: Ignores the filters.
@@ -6356,6 +6360,7 @@ components:
           type: boolean
           description: Pushes are held back until it is false.
       required:
+      - badgeCount
       - isQuietTime
       - nextCursor
       - results
@@ -7408,58 +7413,6 @@ components:
       required:
       - id
       - title
-    Notification:
-      type: object
-      properties:
-        id:
-          type: string
-          format: uuid
-        kind:
-          $ref: '#/components/schemas/NotificationKind'
-        sessionId:
-          type: string
-          format: uuid
-        sessionName:
-          type: string
-        actorId:
-          type: string
-          format: uuid
-          nullable: true
-        refId:
-          type: string
-          format: uuid
-          nullable: true
-        refKind:
-          allOf:
-          - $ref: '#/components/schemas/RefKind'
-          nullable: true
-        occurrenceDate:
-          type: string
-          format: date
-          nullable: true
-        reminderKey:
-          type: string
-          nullable: true
-        read:
-          type: boolean
-        createdAt:
-          type: string
-          format: date-time
-        shouldPush:
-          type: boolean
-      required:
-      - actorId
-      - createdAt
-      - id
-      - kind
-      - occurrenceDate
-      - read
-      - refId
-      - refKind
-      - reminderKey
-      - sessionId
-      - sessionName
-      - shouldPush
     NotificationKind:
       enum:
       - shared
@@ -7480,14 +7433,47 @@ components:
       type: string
     NotificationRenewal:
       type: object
-      description: The session's unread `new_messages` entry now refers to a newer
-        message.
+      description: The fields of the session's unread `new_messages` entry that a
+        newer message changed.
       properties:
         sessionId:
           type: string
           format: uuid
+        actorId:
+          type: string
+          format: uuid
+        refId:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        headline:
+          type: array
+          items:
+            $ref: '#/components/schemas/TextSpan'
+        preview:
+          type: string
+        shouldPush:
+          type: boolean
       required:
+      - actorId
+      - createdAt
+      - headline
+      - preview
+      - refId
       - sessionId
+      - shouldPush
+    NotificationUpdate:
+      type: object
+      properties:
+        readIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: These entries became read, and nothing else changed. If absent,
+            fetch the feed.
     NotifyLevel:
       enum:
       - all
@@ -9904,7 +9890,9 @@ x-socket-events:
     session:preferences:
       $ref: '#/components/schemas/SessionPreferences'
     notification:new:
-      $ref: '#/components/schemas/Notification'
+      $ref: '#/components/schemas/FeedEntry'
+    notification:update:
+      $ref: '#/components/schemas/NotificationUpdate'
     notification:renew:
       $ref: '#/components/schemas/NotificationRenewal'
     account:update:
@@ -9918,8 +9906,6 @@ x-socket-events:
     typing:
       $ref: '#/components/schemas/Typing'
     invitation:update:
-      type: object
-    notification:update:
       type: object
   clientToServer:
     message:send:
@@ -9988,6 +9974,7 @@ x-limits:
   unreadMentions: 100
   overviewRows: 500
   cardGroupMinutes: 60
+  recentlyCompletedDays: 7
   trashDays: 30
   notificationDays: 90
   accessRequestDays: 90

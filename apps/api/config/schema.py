@@ -14,7 +14,8 @@ from threadwork.core import limits
 from threadwork.core.serializers import ErrorSerializer, to_camel_case
 from threadwork.notifications.serializers import (
     NotificationRenewalSerializer,
-    NotificationSerializer,
+    FeedEntrySerializer,
+    NotificationUpdateSerializer,
     SessionPreferencesSerializer,
 )
 from threadwork.realtime.serializers import (
@@ -47,7 +48,8 @@ SERVER_EVENTS: dict[str, SerializerClass] = {
     "session:delete": SessionDeleteSerializer,
     "session:read": SessionReadSerializer,
     "session:preferences": SessionPreferencesSerializer,
-    "notification:new": NotificationSerializer,
+    "notification:new": FeedEntrySerializer,
+    "notification:update": NotificationUpdateSerializer,
     "notification:renew": NotificationRenewalSerializer,
     "account:update": AccountUpdateSerializer,
     "access-request:update": AccessRequestUpdateSerializer,
@@ -86,7 +88,6 @@ def add_shared_definitions(
         "serverToClient": {
             **{name: get_reference(payload) for name, payload in SERVER_EVENTS.items()},
             "invitation:update": {"type": "object"},
-            "notification:update": {"type": "object"},
         },
         "clientToServer": {
             name: get_reference(payload, "request") for name, payload in CLIENT_EVENTS.items()

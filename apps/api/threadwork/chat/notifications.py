@@ -38,9 +38,7 @@ def notify_posted(
     subscriber_ids = list_subscriber_ids(write)
     for message in reversed(messages):
         if user_ids := subscriber_ids - handled_ids[message.id]:
-            upsert_new_messages(
-                write, user_ids=user_ids, message_id=message.id, author_id=message.author_id
-            )
+            upsert_new_messages(write, user_ids=user_ids, message=message)
             subscriber_ids -= user_ids
 
 

@@ -59,6 +59,8 @@ OVERVIEW_ROWS = 500
 
 # The longest interval between two cards of one group
 CARD_GROUP_MINUTES = 60
+# How long a completed task stays in My Tasks.
+RECENTLY_COMPLETED_DAYS = 7
 
 # Days that a deleted item or session can be restored
 TRASH_DAYS = 30

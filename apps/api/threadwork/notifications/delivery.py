@@ -14,7 +14,8 @@ from django.utils import timezone
 
 from threadwork.core.expressions import IsAnyOf
 from threadwork.core.models import INSERT_BATCH_SIZE
-from threadwork.core.realtime import publish_event
+from threadwork.chat.models import Message
+from threadwork.notifications.feed_events import publish_entries, publish_renewal
 from threadwork.events.models import Event
 from threadwork.notifications.models import (
     Device,
@@ -25,10 +26,7 @@ from threadwork.notifications.models import (
     get_notify_level,
 )
 from threadwork.notifications.models import NotificationKind as Kind
-from threadwork.notifications.serializers import (
-    NotificationRenewalSerializer,
-    NotificationSerializer,
-)
+from threadwork.notifications.selectors import find_muted_keys
 from threadwork.notifications.services import publish_feed_update
 from threadwork.sessions.writes import SessionWrite
 
@@ -115,11 +113,10 @@ def save_notifications(notifications: Collection[Notification]) -> None:
             rows.append(row)
     Notification.objects.bulk_create(rows, batch_size=INSERT_BATCH_SIZE)
 
-    serialize = NotificationSerializer().to_representation
-    for row in rows:
-        should_push_now = row.should_push and not devices[row.user_id].is_quiet_time()
-        payload = {**serialize(row), "shouldPush": should_push_now}
-        publish_event("notification:new", payload, user_ids=[row.user_id])
+    pushed_ids = {
+        row.id for row in rows if row.should_push and not devices[row.user_id].is_quiet_time()
+    }
+    publish_entries(rows, pushed_ids=pushed_ids)
 
 
 def list_subscriber_ids(write: SessionWrite) -> set[UUID]:
@@ -133,20 +130,18 @@ def list_subscriber_ids(write: SessionWrite) -> set[UUID]:
     }
 
 
-def upsert_new_messages(
-    write: SessionWrite, *, user_ids: set[UUID], message_id: UUID, author_id: UUID
-) -> None:
-    """Point each user's one `new_messages` entry for the session at `message_id`."""
+def upsert_new_messages(write: SessionWrite, *, user_ids: set[UUID], message: Message) -> None:
+    """Point each user's one `new_messages` entry for the session at `message`."""
     entries = Notification.objects.filter(session=write.session, kind=Kind.NEW_MESSAGES)
     unread_entries = entries.filter(IsAnyOf("user", user_ids), read=False)
     renewed_ids = set(unread_entries.values_list("user_id", flat=True))
     if renewed_ids:
-        devices = _load_devices(renewed_ids)
+        devices, now = _load_devices(renewed_ids), timezone.now()
         enabled_ids = [key for key in devices if devices[key].allows_push(Kind.NEW_MESSAGES)]
         entries.filter(IsAnyOf("user", renewed_ids)).update(
-            ref_id=message_id,
-            actor=author_id,
-            created_at=timezone.now(),
+            ref_id=message.id,
+            actor=message.author_id,
+            created_at=now,
             # A user may have read the entry since the previous statement.
             read=False,
             emailed_at=None,
@@ -157,9 +152,13 @@ def upsert_new_messages(
             ),
             should_push=IsAnyOf("user", enabled_ids),
         )
-        # One event for all recipients, because this runs for each message of a busy chat.
-        payload = NotificationRenewalSerializer({"session_id": write.session.id}).data
-        publish_event("notification:renew", payload, user_ids=renewed_ids)
+        publish_renewal(
+            write.session,
+            message,
+            renewed_at=now,
+            user_ids=renewed_ids,
+            pushed_user_ids={key for key in enabled_ids if not devices[key].is_quiet_time()},
+        )
     if other_ids := user_ids - renewed_ids:
         entries.filter(IsAnyOf("user", other_ids)).delete()
         create_notifications(
@@ -167,8 +166,8 @@ def upsert_new_messages(
             kind=Kind.NEW_MESSAGES,
             user_ids=other_ids,
             ref_kind=RefKind.MESSAGE,
-            ref_id=message_id,
-            actor_id=author_id,
+            ref_id=message.id,
+            actor_id=message.author_id,
         )
 
 
@@ -191,16 +190,6 @@ def set_suspended(notifications: QuerySet[Notification], *, is_suspended: bool) 
     if user_ids := set(entries.values_list("user_id", flat=True)):
         entries.update(is_suspended=is_suspended)
         publish_feed_update(user_ids=user_ids)
-
-
-def find_muted_keys(notifications: Collection[Notification]) -> set[tuple[UUID, UUID]]:
-    """The (session id, user id) pairs at the level NONE, among those of `notifications`."""
-    preferences = SessionPreference.objects.filter(
-        IsAnyOf("session", {row.session_id for row in notifications}),
-        IsAnyOf("user", {row.user_id for row in notifications}),
-        notify=NotifyLevel.NONE,
-    )
-    return set(preferences.values_list("session_id", "user_id"))
 
 
 def _load_devices(user_ids: Collection[UUID]) -> Mapping[UUID, Device]:

@@ -1,6 +1,6 @@
 """Joins notifications with the current state of their items, so deleted text is never shown."""
 
-from collections.abc import Sequence
+from collections.abc import Collection, Iterable, Mapping, Sequence
 from dataclasses import dataclass
 from datetime import datetime
 from typing import Any
@@ -14,7 +14,6 @@ from threadwork.chat.models import Message
 from threadwork.core.pagination import paginate_queryset
 from threadwork.events.models import Event
 from threadwork.notifications import formatting
-from threadwork.notifications.delivery import find_muted_keys
 from threadwork.notifications.event_formatting import PreviewParts, find_notified_occurrence
 from threadwork.notifications.formatting import Item, TextSpan
 from threadwork.notifications.models import (
@@ -26,6 +25,7 @@ from threadwork.notifications.models import (
 )
 from threadwork.notifications.selectors import (
     count_unread_notifications,
+    find_muted_keys,
     get_device,
     list_notifications,
 )
@@ -50,19 +50,41 @@ class FeedEntry:
 def create_entries(device: Device, notifications: Sequence[Notification]) -> list[FeedEntry]:
     """Takes a constant number of statements. Select `session` and `actor` with `notifications`."""
     user = device.user
-    items = _load_items(notifications)
-    mentioned_ids = {
-        user_id for item in items.values() if isinstance(item, Message) for user_id in item.mentions
-    }
-    names = dict(User.objects.filter(id__in=mentioned_ids).values_list("id", "display_name"))
     session_ids = {notification.session_id for notification in notifications}
     access = SessionAccess.objects.filter(user=user, session__in=session_ids)
     reachable_ids = set(access.values_list("session_id", flat=True))
-    is_quiet_time = device.is_quiet_time()
+    # Access can end between the caller's statement and the one that reads `reachable_ids`.
+    rows = [
+        row
+        for row in notifications
+        if row.session_id in reachable_ids or row.kind == NotificationKind.ACCESS_DENIED
+    ]
     muted_keys = find_muted_keys(notifications)
-    time_zone, now = ZoneInfo(user.time_zone), timezone.now()
+    is_quiet_time = device.is_quiet_time()
+    pushed_ids = {
+        row.id
+        for row in rows
+        if row.should_push
+        and device.allows_push(row.kind)
+        and (row.session_id, user.id) not in muted_keys
+        and not is_quiet_time
+    }
+    return build_entries(rows, users={user.id: user}, pushed_ids=pushed_ids)
+
+
+def build_entries(
+    notifications: Sequence[Notification],
+    *,
+    users: Mapping[UUID, User],
+    pushed_ids: Collection[UUID],
+) -> list[FeedEntry]:
+    """Authorizes nobody. `users` has the recipients, and their settings allow `pushed_ids`."""
+    items = _load_items(notifications)
+    names = load_mentioned_names(item for item in items.values() if isinstance(item, Message))
+    now = timezone.now()
 
     def format_preview(notification: Notification, item: Item | None) -> str:
+        time_zone = ZoneInfo(users[notification.user_id].time_zone)
         if isinstance(item, Message):
             return formatting.format_message_preview(item, names=names)
         if isinstance(item, Task):
@@ -79,11 +101,6 @@ def create_entries(device: Device, notifications: Sequence[Notification]) -> lis
         item = items.get(notification.ref_id) if notification.ref_id else None
         reports_deletion = notification.outcome in DELETION_OUTCOMES
         ref_deleted = reports_deletion or (notification.ref_id is not None and item is None)
-        is_enabled = (
-            notification.should_push
-            and device.allows_push(notification.kind)
-            and (notification.session_id, user.id) not in muted_keys
-        )
         is_current = not notification.read and (reports_deletion or not ref_deleted)
         if notification.kind == NotificationKind.EVENT_SOON and isinstance(item, Event):
             is_current = is_current and not _has_ended(notification, item, now)
@@ -97,15 +114,15 @@ def create_entries(device: Device, notifications: Sequence[Notification]) -> lis
                 else None
             ),
             ref_deleted=ref_deleted,
-            should_push=is_enabled and is_current and not is_quiet_time,
+            should_push=notification.id in pushed_ids and is_current,
         )
 
-    # Access can end between the caller's statement and the one that reads `reachable_ids`.
-    return [
-        create_entry(row)
-        for row in notifications
-        if row.session_id in reachable_ids or row.kind == NotificationKind.ACCESS_DENIED
-    ]
+    return [create_entry(row) for row in notifications]
+
+
+def load_mentioned_names(messages: Iterable[Message]) -> dict[UUID, str]:
+    user_ids = {user_id for message in messages for user_id in message.mentions}
+    return dict(User.objects.filter(id__in=user_ids).values_list("id", "display_name"))
 
 
 def _has_ended(notification: Notification, event: Event, now: datetime) -> bool:
@@ -136,6 +153,7 @@ class FeedPage:
     results: list[FeedEntry]
     next_cursor: str | None
     unread_count: int
+    badge_count: int
     unread_mention_count: int
     is_quiet_time: bool
 

@@ -15,6 +15,7 @@ from threadwork.notifications.models import (
     get_notify_level,
 )
 from threadwork.notifications.serializers import SessionPreferencesSerializer
+from threadwork.notifications.services import publish_feed_update
 from threadwork.sessions.access import get_session
 
 
@@ -34,6 +35,7 @@ def update_session_preferences(
     session = get_session(user, session_id)
     rows = SessionPreference.objects.select_for_update()
     row, _ = rows.get_or_create(session=session, user=user)
+    was_muted = row.notify == NotifyLevel.NONE
     if notify is not None:
         row.notify = notify
     if pinned is not None:
@@ -42,6 +44,10 @@ def update_session_preferences(
     if notify not in (None, NotifyLevel.ALL):
         entries = user.notifications.filter(session=session, kind=NotificationKind.NEW_MESSAGES)
         withdraw_notifications(entries)
+    has_muting_changed = was_muted != (row.notify == NotifyLevel.NONE)
+    if has_muting_changed and user.notifications.filter(session=session, read=False).exists():
+        # The feed's `badge_count` changed.
+        publish_feed_update(user_ids=[user.id])
 
     preferences = EffectivePreferences(
         session.id, get_notify_level(session, row.notify), row.pinned

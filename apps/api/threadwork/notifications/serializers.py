@@ -9,27 +9,6 @@ from threadwork.core.serializers import CamelCaseSerializer, PageSerializer
 from threadwork.notifications.models import NotificationKind, NotifyLevel, RefKind
 
 
-class NotificationSerializer(CamelCaseSerializer):
-    id = serializers.UUIDField()
-    kind = serializers.ChoiceField(NotificationKind.choices)
-    session_id = serializers.UUIDField()
-    session_name = serializers.CharField()
-    actor_id = serializers.UUIDField(allow_null=True)
-    ref_id = serializers.UUIDField(allow_null=True)
-    ref_kind = serializers.ChoiceField(RefKind.choices, allow_null=True)
-    occurrence_date = serializers.DateField(allow_null=True)
-    reminder_key = serializers.CharField(allow_null=True)
-    read = serializers.BooleanField()
-    created_at = TimestampField()
-    should_push = serializers.BooleanField()
-
-
-class NotificationRenewalSerializer(CamelCaseSerializer):
-    """The session's unread `new_messages` entry now refers to a newer message."""
-
-    session_id = serializers.UUIDField()
-
-
 @extend_schema_field({"type": "string", "example": "22:00"})
 class TimeOfDayField(serializers.TimeField):
     def __init__(self) -> None:
@@ -135,9 +114,32 @@ class FeedEntrySerializer(CamelCaseSerializer):
     )
 
 
+class NotificationRenewalSerializer(CamelCaseSerializer):
+    """The fields of the session's unread `new_messages` entry that a newer message changed."""
+
+    session_id = serializers.UUIDField()
+    actor_id = serializers.UUIDField()
+    ref_id = serializers.UUIDField()
+    created_at = TimestampField()
+    headline = TextSpanSerializer(many=True)
+    preview = serializers.CharField()
+    should_push = serializers.BooleanField()
+
+
+class NotificationUpdateSerializer(CamelCaseSerializer):
+    read_ids = serializers.ListField(
+        child=serializers.UUIDField(),
+        required=False,
+        help_text="These entries became read, and nothing else changed. If absent, fetch the feed.",
+    )
+
+
 class FeedPageSerializer(PageSerializer):
     results = FeedEntrySerializer(many=True)
     unread_count = serializers.IntegerField(help_text="Ignores the filters.")
+    badge_count = serializers.IntegerField(
+        help_text="`unreadCount` without the entries of sessions at the level `none`."
+    )
     unread_mention_count = serializers.IntegerField(help_text="Ignores the filters.")
     is_quiet_time = serializers.BooleanField(help_text="Pushes are held back until it is false.")
 

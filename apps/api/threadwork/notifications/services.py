@@ -3,12 +3,18 @@ from types import EllipsisType
 from uuid import UUID
 
 from django.db import transaction
+from django.db.models import QuerySet
 
 from threadwork.accounts.locks import lock_user
 from threadwork.accounts.models import User
 from threadwork.core.errors import NotFoundError
 from threadwork.core.realtime import publish_event
 from threadwork.notifications.models import Device, Notification, NotificationKind, QuietHours
+from threadwork.core.expressions import IsAnyOf
+from threadwork.core.serializers import serialize_output
+from threadwork.notifications.serializers import NotificationUpdateSerializer
+
+MAX_LISTED_READ_COUNT = 100
 
 
 def publish_feed_update(*, user_ids: Iterable[UUID]) -> None:
@@ -18,28 +24,37 @@ def publish_feed_update(*, user_ids: Iterable[UUID]) -> None:
 
 @transaction.atomic
 def mark_notification_read(*, user: User, notification_id: UUID) -> None:
-    if not Notification.objects.filter(user=user, id=notification_id).update(read=True):
+    entries = Notification.objects.filter(id=notification_id)
+    if not entries.filter(user=user).exists():
         raise NotFoundError()
-    publish_feed_update(user_ids=[user.id])
+    _mark_read(user, entries)
 
 
 @transaction.atomic
 def mark_all_notifications_read(*, user: User) -> None:
-    if Notification.objects.filter(user=user, read=False, is_suspended=False).update(read=True):
-        publish_feed_update(user_ids=[user.id])
+    _mark_read(user, Notification.objects.filter(is_suspended=False))
 
 
 def mark_message_notifications_read(*, user: User, message_ids: Iterable[UUID]) -> None:
-    """Takes one statement when `message_ids` is an unevaluated queryset."""
-    if Notification.objects.filter(user=user, read=False, ref_id__in=message_ids).update(read=True):
-        publish_feed_update(user_ids=[user.id])
+    """`message_ids` can be an unevaluated queryset, which becomes a subquery."""
+    _mark_read(user, Notification.objects.filter(ref_id__in=message_ids))
 
 
 def mark_addressed_notifications_read(*, user: User, message_ids: Iterable[UUID]) -> None:
     """Omits `new_messages`, which also stands for the messages before its `ref_id`."""
-    entries = Notification.objects.filter(user=user, read=False, ref_id__in=message_ids)
-    if entries.exclude(kind=NotificationKind.NEW_MESSAGES).update(read=True):
-        publish_feed_update(user_ids=[user.id])
+    entries = Notification.objects.filter(ref_id__in=message_ids)
+    _mark_read(user, entries.exclude(kind=NotificationKind.NEW_MESSAGES))
+
+
+@transaction.atomic(savepoint=False)
+def _mark_read(user: User, notifications: QuerySet[Notification]) -> None:
+    # The lock keeps a renewal from changing an entry between the two statements.
+    unread = notifications.filter(user=user, read=False).select_for_update()
+    if read_ids := list(unread.values_list("id", flat=True)):
+        Notification.objects.filter(IsAnyOf("id", read_ids)).update(read=True)
+        update = {"read_ids": read_ids} if len(read_ids) <= MAX_LISTED_READ_COUNT else {}
+        payload = serialize_output(NotificationUpdateSerializer, update)
+        publish_event("notification:update", payload, user_ids=[user.id])
 
 
 @transaction.atomic

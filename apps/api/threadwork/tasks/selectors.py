@@ -7,13 +7,14 @@ from django.db.models import Q, QuerySet
 from django.utils import timezone
 
 from threadwork.accounts.models import User
+from threadwork.core import limits
 from threadwork.core.pagination import LARGE_PAGE_SIZE, Page, paginate_queryset
 from threadwork.core.rows import select_rows
 from threadwork.sessions.access import list_unarchived_session_ids, require_access
 from threadwork.tasks.models import Approval, Section, Task, TaskStatus
 from threadwork.tasks.serializers import TASK_PAGE_SIZE, TaskSerializer
 
-RECENTLY_COMPLETED_PERIOD = timedelta(days=7)
+RECENTLY_COMPLETED_PERIOD = timedelta(days=limits.RECENTLY_COMPLETED_DAYS)
 
 
 def list_tasks(
@@ -71,7 +72,10 @@ def list_sections(*, user: User, session_id: UUID) -> Page[Section]:
 def list_my_tasks(
     *, user: User, limit: int = LARGE_PAGE_SIZE, cursor: str | None = None
 ) -> Page[Any]:
-    """Open and recently completed tasks assigned to `user`, and those awaiting their approval."""
+    """Open and recently completed tasks assigned to `user`, and those awaiting their approval.
+
+    The app's `myTasks/membership.ts` applies the same rule to the tasks that events carry.
+    """
     is_recent = Q(completed_at__gte=timezone.now() - RECENTLY_COMPLETED_PERIOD)
     is_assigned = Q(assignee=user) & (~Q(status=TaskStatus.COMPLETED) | is_recent)
     awaits_approval = Q(approver=user, approval=Approval.REQUESTED)
