@@ -13,8 +13,8 @@ from threadwork.chat.serializers import MessageSerializer, SessionReadSerializer
 from threadwork.core import limits
 from threadwork.core.serializers import ErrorSerializer, to_camel_case
 from threadwork.notifications.serializers import (
-    NotificationRenewalSerializer,
     FeedEntrySerializer,
+    NotificationRenewalSerializer,
     NotificationUpdateSerializer,
     SessionPreferencesSerializer,
 )

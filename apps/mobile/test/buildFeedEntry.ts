@@ -25,7 +25,19 @@ export function buildFeedEntry(fields = {}) {
   };
 }
 
+export function buildRenewal(fields = {}) {
+  const { sessionId, actorId, refId, headline, preview, shouldPush } = buildFeedEntry();
+  const createdAt = "2027-03-12T09:01:00.000Z";
+  return { sessionId, actorId, refId, headline, preview, shouldPush, createdAt, ...fields };
+}
+
 export function buildFeedPage(entries, fields = {}) {
   const unreadCount = entries.filter((entry) => !entry.read).length;
-  return buildPage(entries, { unreadCount, unreadMentionCount: 0, isQuietTime: false, ...fields });
+  return buildPage(entries, {
+    unreadCount,
+    badgeCount: unreadCount,
+    unreadMentionCount: 0,
+    isQuietTime: false,
+    ...fields,
+  });
 }

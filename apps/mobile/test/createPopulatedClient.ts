@@ -127,6 +127,7 @@ const RESPONSES = {
   "/me/calendar/tasks": buildPage([task]),
   "/me/device": { pushEnabled: true, prefs: {} },
   "/me/overview/tasks": buildPage([task], { counts: { overdue: 1, blocked: 0, unassigned: 0 } }),
+  "/me/reminders": buildPage(),
   "/me/sign-ins": buildPage([signIn]),
   "/me/tasks": buildPage([task]),
   "/notifications": buildFeedPage([buildFeedEntry()]),

@@ -33,7 +33,8 @@ export async function renderInScreen(element, { client, services = createTestSer
 }
 
 /** Renders the app's real navigator, then opens the screen `name` with `params`. */
-export async function renderRoute(name, params, { client, services = createTestServices() }) {
+export async function renderRoute(name, params, options) {
+  const { client, services = createTestServices(), children } = options;
   // Loaded here because it imports every screen, which renderInScreen does not need.
   const RootNavigator = require("../src/navigation/RootStack").RootStack.getComponent();
   let navigation;
@@ -45,6 +46,7 @@ export async function renderRoute(name, params, { client, services = createTestS
     <Providers client={client} services={services}>
       <RootNavigator />
       <NavigationProbe />
+      {children}
     </Providers>,
   );
   await act(async () => {});

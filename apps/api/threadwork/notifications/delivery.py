@@ -12,11 +12,11 @@ from django.db.models import Case, Exists, OuterRef, Q, QuerySet, When
 from django.db.models.functions import Coalesce
 from django.utils import timezone
 
+from threadwork.chat.models import Message
 from threadwork.core.expressions import IsAnyOf
 from threadwork.core.models import INSERT_BATCH_SIZE
-from threadwork.chat.models import Message
-from threadwork.notifications.feed_events import publish_entries, publish_renewal
 from threadwork.events.models import Event
+from threadwork.notifications.feed_events import publish_entries, publish_renewal
 from threadwork.notifications.models import (
     Device,
     Notification,

@@ -5,7 +5,13 @@ from django.db.models import Count, Q, QuerySet
 
 from threadwork.accounts.models import User
 from threadwork.core.expressions import IsAnyOf
-from threadwork.notifications.models import Device, Notification, NotificationKind, NotifyLevel, SessionPreference
+from threadwork.notifications.models import (
+    Device,
+    Notification,
+    NotificationKind,
+    NotifyLevel,
+    SessionPreference,
+)
 from threadwork.sessions.access import list_reachable_session_ids
 
 

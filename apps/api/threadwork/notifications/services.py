@@ -8,10 +8,10 @@ from django.db.models import QuerySet
 from threadwork.accounts.locks import lock_user
 from threadwork.accounts.models import User
 from threadwork.core.errors import NotFoundError
-from threadwork.core.realtime import publish_event
-from threadwork.notifications.models import Device, Notification, NotificationKind, QuietHours
 from threadwork.core.expressions import IsAnyOf
+from threadwork.core.realtime import publish_event
 from threadwork.core.serializers import serialize_output
+from threadwork.notifications.models import Device, Notification, NotificationKind, QuietHours
 from threadwork.notifications.serializers import NotificationUpdateSerializer
 
 MAX_LISTED_READ_COUNT = 100

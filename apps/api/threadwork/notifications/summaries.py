@@ -9,8 +9,9 @@ from django.db.models import Q, QuerySet
 
 from threadwork.core.expressions import IdArray, IsAnyOf
 from threadwork.core.models import INSERT_BATCH_SIZE
-from threadwork.notifications.delivery import find_muted_keys, save_notifications, set_suspended
+from threadwork.notifications.delivery import save_notifications, set_suspended
 from threadwork.notifications.models import Notification, RefKind
+from threadwork.notifications.selectors import find_muted_keys
 from threadwork.notifications.services import publish_feed_update
 from threadwork.tasks.models import Task
 

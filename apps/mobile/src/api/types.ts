@@ -13,7 +13,6 @@ export type Folder = Schemas["Folder"];
 export type Label = Schemas["Label"];
 export type Me = Schemas["Me"];
 export type Message = Schemas["Message"];
-export type Notification = Schemas["Notification"];
 export type Person = Schemas["Person"];
 export type Section = Schemas["Section"];
 export type Session = Schemas["Session"];

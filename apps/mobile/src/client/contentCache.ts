@@ -53,6 +53,14 @@ export function createContentCache(sessions: SessionList) {
     return response;
   }
 
+  /** Starts to cache the session's items. The first of them includes changes up to `itemRevision`. */
+  function trackSession(sessionId: string, itemRevision = Infinity) {
+    const revision = sessions.getSession(sessionId)?.revision;
+    if (!getContent(sessionId) && revision !== undefined) {
+      store.setState({ [sessionId]: createContent(Math.min(revision, itemRevision)) });
+    }
+  }
+
   /**
    * Caches the items that `request` returns. The first load starts tracking the session. With
    * `listKey`, the response is recorded as a complete list.
@@ -63,10 +71,7 @@ export function createContentCache(sessions: SessionList) {
     listKey?: unknown[],
   ) {
     // The revision is taken before the request, so that no later change can be skipped.
-    const revision = sessions.getSession(sessionId)?.revision;
-    if (!getContent(sessionId) && revision !== undefined) {
-      store.setState({ [sessionId]: createContent(revision) });
-    }
+    trackSession(sessionId);
     return applyResponse(sessionId, request, (content, lists) =>
       listKey ? mergeCompleteList(content, listKey, lists) : mergeItems(content, lists),
     );
@@ -118,6 +123,7 @@ export function createContentCache(sessions: SessionList) {
     store,
     getContent,
     updateContent,
+    trackSession,
     applyResponse,
     loadItems,
     loadItemsAcrossSessions,

@@ -107,7 +107,6 @@ export function createClient(options: ClientOptions) {
     uploadFiles,
     sendSavedFile,
     onUnauthorized,
-    onTasksCreated: queries.refetchOverviews,
   });
   const { drafts, outbox, uploads } = unsentWork;
   const persistence = createPersistence({
@@ -155,6 +154,7 @@ export function createClient(options: ClientOptions) {
   /** Writes pending changes now: the OS may kill the app at any time in the background. */
   function flushWrites() {
     drafts.flushWrites();
+    readChanges.flushChanges();
     persistence.flushWrites();
   }
 

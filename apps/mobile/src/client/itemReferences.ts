@@ -40,3 +40,29 @@ export function filterBySession(lists: ItemLists, sessionId: string): ItemLists 
     listItems(lists, kind).filter((item) => item.sessionId === sessionId),
   );
 }
+
+/**
+ * A selector of the cached items that match `predicate`, in the sessions that are not in
+ * `excludedIds`. It filters a session's items again only when they change.
+ */
+export function createItemSelector<Kind extends ItemKind>(
+  kind: Kind,
+  predicate: (item: Item<Kind>) => boolean,
+  excludedIds: ReadonlySet<string>,
+): (state: ContentState) => Item<Kind>[] {
+  const matchesByItems = new WeakMap<ItemsById<Kind>, Item<Kind>[]>();
+
+  function listMatches(items: ItemsById<Kind>): Item<Kind>[] {
+    const matches = matchesByItems.get(items) ?? Object.values(items).filter(predicate);
+    matchesByItems.set(items, matches);
+    return matches;
+  }
+
+  return (state) => {
+    const matches = Object.entries(state).flatMap(([sessionId, { items }]) =>
+      excludedIds.has(sessionId) ? [] : listMatches(items[kind]),
+    );
+    // A moved task is in two sessions until both have synced.
+    return [...new Map(matches.map((item) => [item.id, item])).values()];
+  };
+}

@@ -173,7 +173,10 @@ export function createPersistence(dependencies: Dependencies) {
     content.store.subscribe((current, previous) => {
       for (const sessionId of Object.keys({ ...previous, ...current })) {
         if (current[sessionId] !== previous[sessionId]) scheduleContentWrite(sessionId);
-        if (!current[sessionId]) listWrites.addValue(writeReferencedItems);
+        const [items, previousItems] = [current[sessionId]?.items, previous[sessionId]?.items];
+        if (items?.task !== previousItems?.task || items?.event !== previousItems?.event) {
+          listWrites.addValue(writeReferencedItems);
+        }
       }
     });
   }

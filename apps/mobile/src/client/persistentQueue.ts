@@ -148,5 +148,6 @@ export function createPersistentQueue<Entry extends QueueEntry>(options: QueueOp
     removeEntries,
     failSessionEntries,
     sendPendingEntries,
+    isSending: (entryId: string) => activeAttempt?.entryId === entryId,
   };
 }

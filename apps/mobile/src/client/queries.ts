@@ -4,9 +4,14 @@ import { isPermanentError } from "../api/errors";
 import { createBatch } from "./batch";
 import type { ItemReference } from "./itemReferences";
 import { ITEM_KINDS } from "./items";
-import type { ServerEventName } from "./socket";
+import type { ServerEventName, ServerPayloads } from "./socket";
 
 const REFETCH_DELAY_MS = 150;
+export const COSTLY_REFETCH_DELAY_MS = 2000;
+
+export type EventPredicates = {
+  [Name in ServerEventName]?: (payload: ServerPayloads[Name]) => boolean;
+};
 
 /** The events that a session's skipped revision, its addition or its removal can stand for. */
 const SESSION_EVENT_NAMES = [
@@ -26,6 +31,10 @@ declare module "@tanstack/react-query" {
       refetchOn?: ServerEventName[];
       /** Events that are applied to the result without a request, so only a missed one outdates it. */
       refetchOnMissed?: ServerEventName[];
+      /** Like `refetchOn`, but an event that arrives counts only if its predicate holds. */
+      refetchIf?: EventPredicates;
+      /** Whether one refetch covers the events of `COSTLY_REFETCH_DELAY_MS`. */
+      isCostly?: boolean;
       /** Whether the result is kept on the phone for offline reading. */
       isPersisted?: boolean;
       /** Whether the result is an `ItemReference[]`, whose items are stored along with it. */
@@ -52,11 +61,12 @@ export function listItemReferences(queryClient: QueryClient): ItemReference[] {
 }
 
 function isList({ meta }: Query): boolean {
-  return meta?.refetchOn !== undefined || meta?.refetchOnMissed !== undefined;
+  return (meta?.refetchOn ?? meta?.refetchOnMissed ?? meta?.refetchIf) !== undefined;
 }
 
-function listEventNames({ meta }: Query): ServerEventName[] {
-  return [...(meta?.refetchOn ?? []), ...(meta?.refetchOnMissed ?? [])];
+function listEventNames({ meta }: Query): string[] {
+  const { refetchOn = [], refetchOnMissed = [], refetchIf = {} } = meta ?? {};
+  return [...refetchOn, ...refetchOnMissed, ...Object.keys(refetchIf)];
 }
 
 export type Queries = ReturnType<typeof createQueries>;
@@ -78,23 +88,35 @@ export function createQueries(signal: AbortSignal) {
   });
   signal.addEventListener("abort", () => queryClient.clear());
 
-  const refetches = createBatch<Query>(REFETCH_DELAY_MS, signal, (queries) => {
+  function invalidateQueries(queries: Query[]) {
     for (const query of queries) {
       // A request in flight may predate the change, so the refetch waits for it to end.
-      if (query.state.fetchStatus === "fetching") refetches.addValue(query);
+      if (query.state.fetchStatus === "fetching") scheduleRefetch(query);
       else void queryClient.invalidateQueries({ queryKey: query.queryKey, exact: true });
     }
-  });
-
-  function refetchMatchingQueries(predicate: (query: Query) => boolean) {
-    queryClient.getQueryCache().getAll().filter(predicate).forEach(refetches.addValue);
   }
 
-  function refetchForEvent(eventName: ServerEventName, sessionId: string | undefined) {
+  const refetches = createBatch(REFETCH_DELAY_MS, signal, invalidateQueries);
+  const costlyRefetches = createBatch(COSTLY_REFETCH_DELAY_MS, signal, invalidateQueries);
+
+  function scheduleRefetch(query: Query): void {
+    (query.meta?.isCostly && query.isActive() ? costlyRefetches : refetches).addValue(query);
+  }
+
+  function refetchMatchingQueries(predicate: (query: Query) => boolean) {
+    queryClient.getQueryCache().getAll().filter(predicate).forEach(scheduleRefetch);
+  }
+
+  function refetchForEvent<Name extends ServerEventName>(
+    name: Name,
+    payload: ServerPayloads[Name],
+  ) {
+    // An event that only a newer server knows can have any payload, or none.
+    const sessionId = (payload as { sessionId?: string } | undefined)?.sessionId;
     refetchMatchingQueries(({ meta, queryKey: [scope, scopeId] }) => {
-      const isOtherSession =
-        scope === "session" && sessionId !== undefined && scopeId !== sessionId;
-      return !isOtherSession && (meta?.refetchOn?.includes(eventName) ?? false);
+      if (scope === "session" && sessionId !== undefined && scopeId !== sessionId) return false;
+      const predicates: EventPredicates = meta?.refetchIf ?? {};
+      return predicates[name]?.(payload) ?? meta?.refetchOn?.includes(name) ?? false;
     });
   }
 
@@ -145,6 +167,7 @@ export function createQueries(signal: AbortSignal) {
 
   return {
     queryClient,
+    scheduleRefetch,
     refetchForEvent,
     refetchForMissedEvents,
     refetchForSessions,

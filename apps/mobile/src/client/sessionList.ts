@@ -221,6 +221,11 @@ export function createSessionList(dependencies: Dependencies) {
     markEstimateOutdated(getSession(sessionId));
   }
 
+  function setUnreadCount(sessionId: string, count: number) {
+    const unreadCount = Math.min(count, LIMITS.unreadCount);
+    updateSession(sessionId, (session) => replaceEqualDeep(session, { ...session, unreadCount }));
+  }
+
   function mergeReadChange(change: ReadChange) {
     updateSession(change.sessionId, (session) => applyReadChange(session, change));
     markEstimateOutdated(getSession(change.sessionId));
@@ -247,6 +252,7 @@ export function createSessionList(dependencies: Dependencies) {
     mergePreferences,
     mergeReadMarker,
     mergeReadChange,
+    setUnreadCount,
     recordReadChange,
     recordEvent,
     hasGap,

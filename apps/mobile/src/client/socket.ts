@@ -1,7 +1,7 @@
 import { io, type Socket } from "socket.io-client";
 
 import { REQUEST_TIMEOUT_MS } from "../api/http";
-import type { Deletion, Message, Notification, Schemas, User } from "../api/types";
+import type { Deletion, Message, Schemas, User } from "../api/types";
 import type { Item, ItemKind } from "./items";
 
 export type OutgoingMessage = Schemas["OutgoingMessageRequest"];
@@ -11,17 +11,19 @@ type DeletableKind = Exclude<ItemKind, "message">;
 type ItemUpdatePayloads = { [Kind in DeletableKind as `${Kind}:update`]: Item<Kind> };
 type ItemDeletePayloads = Record<`${DeletableKind}:delete`, Deletion>;
 
-interface ServerPayloads extends ItemUpdatePayloads, ItemDeletePayloads {
+export interface ServerPayloads extends ItemUpdatePayloads, ItemDeletePayloads {
+  "task:update": Schemas["TaskUpdateEvent"];
+  "task:delete": Schemas["TaskDeleteEvent"];
   "message:new": Message;
   "message:update": Message;
   "session:update": Schemas["SessionUpdate"];
   "session:delete": Schemas["SessionDelete"];
   "session:read": Schemas["SessionRead"];
   "session:preferences": Schemas["SessionPreferences"];
-  "notification:new": Notification;
+  "notification:new": Schemas["FeedEntry"];
   "notification:renew": Schemas["NotificationRenewal"];
   "invitation:update": object;
-  "notification:update": object;
+  "notification:update": Schemas["NotificationUpdate"];
   "account:update": Schemas["AccountUpdate"];
   "access-request:update": Schemas["AccessRequestUpdate"];
   "trash:update": Schemas["TrashUpdate"];

@@ -45,12 +45,11 @@ interface Dependencies {
   storage: StorageArea;
   signal: AbortSignal;
   content: ContentCache;
-  onTasksCreated: () => void;
 }
 
 /** The tasks of quick add that the server has not confirmed. */
 export function createTaskQueue(dependencies: Dependencies) {
-  const { api, socket, storage, signal, content, onTasksCreated } = dependencies;
+  const { api, socket, storage, signal, content } = dependencies;
 
   async function postTasks({ sessionId, tasks }: TaskQueueEntry): Promise<Task[]> {
     const path = { sessionId };
@@ -64,7 +63,6 @@ export function createTaskQueue(dependencies: Dependencies) {
   async function sendEntry(entry: TaskQueueEntry): Promise<SendResult<TaskQueueEntry>> {
     try {
       await content.loadItems(entry.sessionId, async () => ({ tasks: await postTasks(entry) }));
-      onTasksCreated();
       return { status: "sent" };
     } catch (error) {
       if (isRetryableError(error)) return { status: "retry" };

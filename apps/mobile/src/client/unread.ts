@@ -40,3 +40,16 @@ export function listUnread(messages: Message[], readSequence: number, userId: st
       !continuesCardGroup(later[index - 1], message),
   );
 }
+
+/** The count of unread messages up to `lastSequence`, or undefined if one of them is not in `cached`. */
+export function countCachedUnread(
+  cached: Message[],
+  { readSequence, lastSequence }: { readSequence: number; lastSequence: number },
+  userId: string,
+): number | undefined {
+  const messages = cached
+    .filter(({ sequence }) => sequence > readSequence && sequence <= lastSequence)
+    .sort((first, second) => first.sequence - second.sequence);
+  if (messages.length < lastSequence - readSequence) return undefined;
+  return listUnread(messages, readSequence, userId).length;
+}

@@ -32,7 +32,6 @@ interface Dependencies {
   uploadFiles: Uploads;
   sendSavedFile: SendSavedFile;
   onUnauthorized: () => void;
-  onTasksCreated: () => void;
 }
 
 /** What the user wrote or attached and the server has not confirmed. Only the user discards it. */

@@ -1,11 +1,12 @@
 import { hashKey, useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { useMemo } from "react";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 
 import { hasStatus, isUnreachable } from "../../api/errors";
 import type { Api } from "../../api/http";
 import { createContent } from "../content";
-import { selectReferencedItems, type ItemReference } from "../itemReferences";
+import { createItemSelector, selectReferencedItems, type ItemReference } from "../itemReferences";
 import {
   fetchItem,
   toItemLists,
@@ -49,6 +50,23 @@ export function useReferencedItems<Kind extends ItemKind>(
     useClient().content.store,
     useShallow((state) => references && selectReferencedItems(state, kind, references)),
   );
+}
+
+/** The cached items that match `predicate`, which must be memoized, in all unarchived sessions. */
+export function useItemsAcrossSessions<Kind extends ItemKind>(
+  kind: Kind,
+  predicate: (item: Item<Kind>) => boolean,
+): Item<Kind>[] {
+  const { content, sessions } = useClient();
+  const archivedIds = useStore(
+    sessions.store,
+    useShallow((state) => Object.keys(state.sessions).filter((id) => state.sessions[id]?.archived)),
+  );
+  const selectItems = useMemo(
+    () => createItemSelector(kind, predicate, new Set(archivedIds)),
+    [archivedIds, kind, predicate],
+  );
+  return useStore(content.store, useShallow(selectItems));
 }
 
 interface ContentQueryOptions {

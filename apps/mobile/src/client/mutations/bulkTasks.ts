@@ -3,7 +3,6 @@ import type { Schemas, Task } from "../../api/types";
 import { mergeItems, removeItems } from "../content";
 import type { Client } from "../createClient";
 import { filterBySession } from "../itemReferences";
-import { getOverviewKey } from "../queries";
 
 export type TaskValues = Schemas["TaskValuesRequest"];
 type TaskMove = Schemas["TaskMoveRequest"];
@@ -13,21 +12,22 @@ type TaskMove = Schemas["TaskMoveRequest"];
  * Revisions count per session, so each part is merged into its own session only.
  */
 async function mergeTaskChanges(
-  { content, sync, queryClient }: Client,
+  { content, socket, sync, queryClient }: Client,
   request: Promise<Schemas["TaskChanges"]>,
 ): Promise<Task[]> {
   const changes = await request;
   const { tasks, deletions } = changes;
+  for (const { sessionId, revision } of tasks) content.trackSession(sessionId, revision);
   for (const sessionId of new Set([...tasks, ...deletions].map((item) => item.sessionId))) {
     const sessionDeletions = deletions.filter((deletion) => deletion.sessionId === sessionId);
     content.updateContent(sessionId, (cached) =>
       mergeItems(removeItems(cached, sessionDeletions), filterBySession(changes, sessionId)),
     );
-    // The response leaves out the chat's cards and the session's task counts.
-    sync.scheduleSession(sessionId);
+    // The response leaves out the chat's cards and the task counts, which events deliver.
+    if (!socket.connected) sync.scheduleSession(sessionId);
   }
-  // A list that spans sessions refers to each task by its session.
-  void queryClient.invalidateQueries({ queryKey: getOverviewKey() });
+  // These wait before they follow an event, and the user's own change must show at once.
+  void queryClient.invalidateQueries({ predicate: ({ meta }) => meta?.isCostly === true });
   return tasks;
 }
 

@@ -1,11 +1,12 @@
+import { useIsFocused } from "@react-navigation/native";
 import { skipToken, useQuery } from "@tanstack/react-query";
-import { useMemo } from "react";
+import { useCallback, useMemo } from "react";
 
 import { fetchAllResults, type Api } from "../../api/http";
-import type { CalendarEvent, Task } from "../../api/types";
+import type { Task } from "../../api/types";
 import type { Client } from "../../client/createClient";
 import { useClient } from "../../client/hooks/useClient";
-import { useReferencedItems } from "../../client/hooks/useContent";
+import { useItemsAcrossSessions } from "../../client/hooks/useContent";
 import { toItemReferences } from "../../client/itemReferences";
 import {
   listOccurrences,
@@ -24,8 +25,8 @@ import { useMyTasks } from "./useMyTasks";
 
 /** A visited range stays cached, and therefore stored for offline reading, for this long. */
 const RANGE_CACHE_MS = 24 * 60 * 60 * 1000;
-const NO_EVENTS: CalendarEvent[] = [];
-const NO_TASKS: Task[] = [];
+
+const includeAll = () => true;
 
 async function fetchRange(api: Api, { from, to }: CalendarRange) {
   const [rows, tasks] = await Promise.all([
@@ -53,15 +54,17 @@ function readCachedRanges({ queryClient }: Client, range: CalendarRange) {
   return { references: mergeReferences(ranges), isComplete: isRangeCovered(range, ranges) };
 }
 
-/** The user's events and due tasks in `range`, across sessions. */
+/** Loads `range`, and returns the cached events and assigned tasks of all sessions. */
 export function useMyCalendar(range: CalendarRange | null) {
   const client = useClient();
   const query = useQuery({
     queryKey: [...MY_CALENDAR_KEY, range],
     queryFn: range ? () => loadRange(client, range) : skipToken,
+    enabled: useIsFocused(),
     gcTime: RANGE_CACHE_MS,
     meta: {
-      refetchOn: ["event:update", "event:delete", "task:update", "task:delete", "session:update"],
+      // Only the server expands a series. Everything else is read from the content cache.
+      refetchIf: { "event:update": ({ recurrence }) => recurrence !== null },
       isPersisted: true,
       hasItemReferences: true,
     },
@@ -74,19 +77,18 @@ export function useMyCalendar(range: CalendarRange | null) {
         : readCachedRanges(client, range),
     [client, data, range],
   );
-  const storedEvents = useReferencedItems("event", references) ?? NO_EVENTS;
+  const storedEvents = useItemsAcrossSessions("event", includeAll);
   const events = useMemo(
     () => listOccurrences(storedEvents, references ?? []),
     [storedEvents, references],
   );
-  const rangeTasks = useReferencedItems("task", references) ?? NO_TASKS;
 
-  // My Tasks adds the overdue tasks, and shows the open ones before the range loads.
-  const myTasks = useMyTasks().tasks ?? NO_TASKS;
-  const tasks = useMemo(() => {
-    const assignedTasks = myTasks.filter((task) => task.assigneeId === client.userId);
-    return [...new Set([...rangeTasks, ...assignedTasks])];
-  }, [client, myTasks, rangeTasks]);
+  // My Tasks loads the overdue tasks, and the open ones before the range has loaded.
+  useMyTasks();
+  const tasks = useItemsAcrossSessions(
+    "task",
+    useCallback((task: Task) => task.assigneeId === client.userId, [client]),
+  );
 
   return { query, events, tasks, isComplete };
 }

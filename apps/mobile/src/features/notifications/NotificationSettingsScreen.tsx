@@ -17,7 +17,7 @@ import Stamp from "lucide-react-native/icons/stamp";
 import UserPlus from "lucide-react-native/icons/user-plus";
 import { ScrollView, StyleSheet } from "react-native";
 
-import type { Notification } from "../../api/types";
+import type { Schemas } from "../../api/types";
 import { useIsOffline } from "../../client/hooks/useClient";
 import { spacing } from "../../theme/tokens";
 import { LoadState } from "../../ui/LoadState";
@@ -33,7 +33,7 @@ import { PushPermissionRow } from "./PushPermissionRow";
 import { QuietHoursFields } from "./QuietHoursFields";
 import { useDevice } from "./useDevice";
 
-const KIND_ROWS: Record<Notification["kind"], { label: string; icon: LucideIcon }> = {
+const KIND_ROWS: Record<Schemas["NotificationKind"], { label: string; icon: LucideIcon }> = {
   new_messages: { label: "New messages", icon: MessageCircle },
   mentioned: { label: "Mentions", icon: AtSign },
   replied: { label: "Replies and task comments", icon: Reply },

@@ -3,6 +3,7 @@ import CheckCheck from "lucide-react-native/icons/check-check";
 import Settings from "lucide-react-native/icons/settings";
 import { StyleSheet } from "react-native";
 
+import type { FeedFilter } from "../../client/feed";
 import { useIsOffline } from "../../client/hooks/useClient";
 import { playHaptic } from "../../platform/haptics";
 import { spacing } from "../../theme/tokens";
@@ -13,8 +14,7 @@ import { Screen } from "../../ui/Screen";
 import { SegmentedControl } from "../../ui/SegmentedControl";
 import { TabHeader } from "../../ui/TabHeader";
 import { FeedList } from "./FeedList";
-import { useMarkRead, type FeedFilter } from "./feedQueries";
-import { useUnreadNotificationCount } from "./useUnreadNotificationCount";
+import { useLatestPage, useMarkRead } from "./feedQueries";
 
 const FILTER_OPTIONS: { value: FeedFilter; label: string }[] = [
   { value: "all", label: "All" },
@@ -29,7 +29,7 @@ export function NotificationsScreen({
   const filter = route.params?.filter ?? "all";
   const navigation = useNavigation();
   const isOffline = useIsOffline();
-  const unreadCount = useUnreadNotificationCount();
+  const unreadCount = useLatestPage()?.unreadCount ?? 0;
   const markRead = useMarkRead();
 
   function markAllRead() {

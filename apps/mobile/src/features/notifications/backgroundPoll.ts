@@ -1,10 +1,10 @@
 import { hasStatus } from "../../api/errors";
 import { createApi } from "../../api/http";
 import type { Credentials } from "../../client/createClient";
+import { fetchLatestPage } from "../../client/feed";
 import { getCredentials, restoreCredentials } from "../../platform/credentialsStore";
 import type { Services } from "../../platform/services";
 import type { PushGateway } from "../../platform/types";
-import { fetchLatestPage } from "./feedQueries";
 import { claimEntries, dismissStalePushes, presentEntry } from "./pushes";
 import { reminderScheduler } from "./reminders/scheduler";
 
@@ -23,9 +23,9 @@ async function updatePushes(push: PushGateway, { serverUrl, token }: Credentials
   for (const entry of entries.reverse()) {
     if (entry.shouldPush && isSignedIn(token)) await presentEntry(push, serverUrl, entry);
   }
-  if (isSignedIn(token)) await push.setBadgeCount(page.unreadCount);
+  if (isSignedIn(token)) await push.setBadgeCount(page.badgeCount);
   if (isSignedIn(token)) await reminderScheduler.refreshReminders(push, api, serverUrl);
-  if (isSignedIn(token)) await dismissStalePushes(push, api);
+  if (isSignedIn(token)) await dismissStalePushes(push, api, page.results);
 }
 
 /** Presents the notifications that arrived while the app was closed, and updates its reminders. */

@@ -1,56 +1,51 @@
-import { useInfiniteQuery, useMutation, useQuery, type QueryClient } from "@tanstack/react-query";
+import { useIsFocused } from "@react-navigation/native";
+import { useInfiniteQuery, useMutation, useQuery, type InfiniteData } from "@tanstack/react-query";
 
 import type { Api } from "../../api/http";
+import type { Schemas } from "../../api/types";
+import { FEED_EVENTS, getFeedKey, getLatestPageQuery, type FeedFilter } from "../../client/feed";
 import { useClient } from "../../client/hooks/useClient";
 import {
   markAllNotificationsRead,
   markNotificationRead,
 } from "../../client/mutations/notifications";
-import { FEED_KEY } from "../../client/queryKeys";
 import { getPushId } from "./feedEntry";
 import { isReminderPushId } from "./reminders/ledger";
 
-const LATEST_ENTRY_COUNT = 20;
-const FEED_EVENTS = ["notification:new", "notification:renew", "notification:update"] as const;
 const FILTER_QUERIES = {
   all: {},
   unread: { unread: true },
   mentions: { kind: "mentioned" },
 } as const;
 
-export type FeedFilter = keyof typeof FILTER_QUERIES;
-
-/** The unread counts and the newest entries: all that the badges and pushes need. */
-export function fetchLatestPage(api: Api) {
-  return api.get("/notifications", { query: { limit: LATEST_ENTRY_COUNT } });
-}
-
 export function useLatestPage() {
-  const { api } = useClient();
-  return useQuery({
-    queryKey: [...FEED_KEY, "latest"],
-    queryFn: () => fetchLatestPage(api),
-    meta: { refetchOn: [...FEED_EVENTS], isPersisted: true },
-  }).data;
+  return useQuery(getLatestPageQuery(useClient().api)).data;
 }
 
 export function useFeed(filter: FeedFilter) {
-  const { api } = useClient();
+  const { api, queryClient } = useClient();
+  const queryKey = getFeedKey(filter);
+
+  function isListed({ id }: { id: string }): boolean {
+    const pages =
+      queryClient.getQueryData<InfiniteData<Schemas["FeedPage"]>>(queryKey)?.pages ?? [];
+    return pages.some(({ results }) => results.some(({ refId }) => refId === id));
+  }
+
   return useInfiniteQuery({
-    queryKey: [...FEED_KEY, filter],
+    queryKey,
     queryFn: ({ pageParam: cursor }) =>
       api.get("/notifications", { query: { ...FILTER_QUERIES[filter], cursor } }),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
+    enabled: useIsFocused(),
     meta: {
-      refetchOn: [...FEED_EVENTS, "task:delete", "user:update"],
+      refetchOn: ["user:update"],
+      refetchIf: { "task:delete": isListed },
+      refetchOnMissed: FEED_EVENTS,
       isPersisted: true,
     },
   });
-}
-
-export function refetchFeed(queryClient: QueryClient): Promise<void> {
-  return queryClient.invalidateQueries({ queryKey: FEED_KEY });
 }
 
 /** Marks one notification read, or every notification for "all". */

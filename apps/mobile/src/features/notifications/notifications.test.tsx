@@ -2,7 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { AppState } from "react-native";
 
-import { buildFeedEntry, buildFeedPage } from "../../../test/buildFeedEntry";
+import { buildFeedEntry, buildFeedPage, buildRenewal } from "../../../test/buildFeedEntry";
 import { createTestClient } from "../../../test/createTestClient";
 import { createTestServices } from "../../../test/createTestServices";
 import { SESSION_ID } from "../../../test/factories";
@@ -51,11 +51,11 @@ describe("push delivery", () => {
 
   test("an entry that is renewed is presented again under the same id", async () => {
     const entry = buildFeedEntry({ kind: "new_messages" });
-    const { server, socket, push } = await renderPushDelivery({ entries: [entry] });
-    const renewed = { ...entry, preview: "Call me", createdAt: "2027-03-12T09:01:00.000Z" };
-    server.onGet("/notifications").reply(200, buildFeedPage([renewed]));
+    const { socket, push } = await renderPushDelivery({ entries: [entry] });
 
-    await act(async () => socket.receive("notification:renew", { sessionId: SESSION_ID }));
+    await act(async () =>
+      socket.receive("notification:renew", buildRenewal({ preview: "Call me" })),
+    );
 
     await waitFor(() => expect(push.presentPush).toHaveBeenCalledTimes(1));
     expect(push.presentPush.mock.lastCall[0]).toMatchObject({ id: entry.id, body: "Call me" });
@@ -65,10 +65,10 @@ describe("push delivery", () => {
     const { client, server, socket, push } = await renderPushDelivery();
     server.onGet("/notifications").reply(() => {
       client.dispose();
-      return [200, buildFeedPage([buildFeedEntry()])];
+      return [200, buildFeedPage([buildFeedEntry({ kind: "new_messages" })])];
     });
 
-    await act(async () => socket.receive("notification:new", buildFeedEntry()));
+    await act(async () => socket.receive("notification:renew", buildRenewal()));
 
     await waitFor(() => expect(client.signal.aborted).toBe(true));
     expect(push.presentPush).not.toHaveBeenCalled();

@@ -71,11 +71,23 @@ export function presentEntry(push: PushGateway, serverUrl: string, entry: FeedEn
     : push.presentPush(content);
 }
 
-/** Removes from the tray each push whose notification has been read or withdrawn. */
-export async function dismissStalePushes(push: PushGateway, api: Api): Promise<void> {
+/**
+ * Removes from the tray each push whose notification has been read or withdrawn. It makes a request
+ * only if a push is not among `latestEntries`.
+ */
+export async function dismissStalePushes(
+  push: PushGateway,
+  api: Api,
+  latestEntries: FeedEntry[],
+): Promise<void> {
   // Listed before the request, so that the response is newer than each of these pushes.
   const presentedIds = await push.listPresentedIds();
-  if (presentedIds.length === 0) return;
+  const entriesByPushId = new Map(latestEntries.map((entry) => [getPushId(entry), entry]));
+  if (presentedIds.every((id) => entriesByPushId.has(id))) {
+    const readIds = presentedIds.filter((id) => entriesByPushId.get(id)?.read);
+    await Promise.all(readIds.map(push.dismissPush));
+    return;
+  }
   const unconfirmedIds = await reminderScheduler.listUnconfirmedPushIds(push);
   const { results, nextCursor } = await api.get("/notifications", { query: { unread: true } });
   // A push that is missing from an incomplete list may still be unread.

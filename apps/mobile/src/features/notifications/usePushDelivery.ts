@@ -2,24 +2,21 @@ import { NavigationContainerRefContext } from "@react-navigation/native";
 import { use, useEffect, useEffectEvent, useRef } from "react";
 import { AppState } from "react-native";
 
-import type { Notification } from "../../api/types";
+import type { Schemas } from "../../api/types";
+import { fetchLatestPage, getLatestPage } from "../../client/feed";
 import { useClient } from "../../client/hooks/useClient";
+import { FEED_KEY } from "../../client/queryKeys";
 import { useServices } from "../../platform/services";
-import type { FeedEntry } from "./feedEntry";
-import { fetchLatestPage, refetchFeed, useLatestPage } from "./feedQueries";
+import { getPushId, type FeedEntry } from "./feedEntry";
+import { useLatestPage } from "./feedQueries";
 import { claimEntries, dismissStalePushes, presentEntry } from "./pushes";
 import { usePushPermission } from "./usePushPermission";
 
 /** The kinds that an open chat already shows, as a message. */
-const CHAT_KINDS: Notification["kind"][] = [
-  "new_messages",
-  "mentioned",
-  "replied",
-  "status_changed",
-];
+const CHAT_KINDS: FeedEntry["kind"][] = ["new_messages", "mentioned", "replied", "status_changed"];
 
 /** What an event announces. A renewal has no `id`: a session has one `new_messages` entry. */
-type PushSubject = Pick<Notification, "kind" | "sessionId"> & { id?: string };
+type PushSubject = Pick<FeedEntry, "kind" | "sessionId" | "createdAt"> & { id?: string };
 
 function isSubjectOf({ id, kind, sessionId }: PushSubject, entry: FeedEntry): boolean {
   return id ? entry.id === id : entry.kind === kind && entry.sessionId === sessionId;
@@ -41,19 +38,27 @@ export function usePushDelivery(): void {
   const navigation = use(NavigationContainerRefContext);
   const { permission } = usePushPermission();
   const latestPage = useLatestPage();
-  const unreadCount = latestPage?.unreadCount;
+  const badgeCount = latestPage?.badgeCount;
   const pendingSubjectsRef = useRef(new Set<PushSubject>());
 
-  // A direct request, because Android pauses TanStack Query's timers in the background.
+  /** The client has applied the event to the cached page, unless that page lacks its entry. */
+  async function loadPageOf(subject: PushSubject): Promise<Schemas["FeedPage"]> {
+    const cached = getLatestPage(queryClient);
+    const isApplied = (entry: FeedEntry) =>
+      isSubjectOf(subject, entry) && entry.createdAt >= subject.createdAt;
+    // A direct request, because Android pauses TanStack Query's timers in the background.
+    return cached?.results.some(isApplied) ? cached : fetchLatestPage(api);
+  }
+
   async function deliverPush(subject: PushSubject) {
-    const page = await fetchLatestPage(api);
+    const page = await loadPageOf(subject);
     if (signal.aborted) return;
     const matches = page.results.filter((entry) => entry.shouldPush && isSubjectOf(subject, entry));
     const [entry] = await claimEntries(matches);
     if (signal.aborted) return;
     await Promise.all([
       entry && presentEntry(push, serverUrl, entry),
-      push.setBadgeCount(page.unreadCount),
+      push.setBadgeCount(page.badgeCount),
     ]);
   }
 
@@ -66,18 +71,29 @@ export function usePushDelivery(): void {
   });
 
   useEffect(() => {
-    const handleNew = (notification: Notification) => {
-      if (notification.shouldPush) void handleSubject(notification);
+    const handleNew = (entry: FeedEntry) => {
+      if (entry.shouldPush) void handleSubject(entry);
     };
-    const handleRenewal = ({ sessionId }: { sessionId: string }) =>
-      void handleSubject({ kind: "new_messages", sessionId });
+    const handleRenewal = (renewal: Schemas["NotificationRenewal"]) => {
+      // A server of version 1 sends only the session's id.
+      const mayPush = renewal.shouldPush || !Object.hasOwn(renewal, "shouldPush");
+      if (mayPush) void handleSubject({ ...renewal, kind: "new_messages" });
+    };
     socket.on("notification:new", handleNew).on("notification:renew", handleRenewal);
     return () =>
       void socket.off("notification:new", handleNew).off("notification:renew", handleRenewal);
   }, [socket]);
 
   // The poll presents pushes without a socket event, so nothing else would update the feed.
-  useEffect(() => push.onReceive(() => void refetchFeed(queryClient)), [push, queryClient]);
+  useEffect(
+    () =>
+      push.onReceive(({ id }) => {
+        const entries = getLatestPage(queryClient)?.results ?? [];
+        if (socket.connected && entries.some((entry) => getPushId(entry) === id)) return;
+        void queryClient.invalidateQueries({ queryKey: FEED_KEY });
+      }),
+    [push, queryClient, socket],
+  );
 
   // Entries that the tab badge has counted are claimed, so that a later poll skips them.
   useEffect(() => {
@@ -88,13 +104,14 @@ export function usePushDelivery(): void {
   }, [latestPage]);
 
   useEffect(() => {
-    if (unreadCount === undefined || signal.aborted) return;
-    void push.setBadgeCount(unreadCount);
-  }, [push, signal, unreadCount]);
+    if (badgeCount === undefined || signal.aborted) return;
+    void push.setBadgeCount(badgeCount);
+  }, [badgeCount, push, signal]);
 
   // After a failure, the next change of the feed or the next poll tries again.
   useEffect(() => {
-    if (latestPage && !signal.aborted) void Promise.allSettled([dismissStalePushes(push, api)]);
+    if (!latestPage || signal.aborted) return;
+    void Promise.allSettled([dismissStalePushes(push, api, latestPage.results)]);
   }, [api, latestPage, push, signal]);
 
   // Signing out stops the poll. With permission, `registerDevice` restarts it without a prompt.

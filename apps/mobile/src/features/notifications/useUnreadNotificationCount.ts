@@ -1,5 +1,6 @@
 import { useLatestPage } from "./feedQueries";
 
+/** The number on the Notifications tab, which leaves out muted sessions. */
 export function useUnreadNotificationCount(): number {
-  return useLatestPage()?.unreadCount ?? 0;
+  return useLatestPage()?.badgeCount ?? 0;
 }

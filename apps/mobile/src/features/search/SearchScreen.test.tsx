@@ -13,6 +13,7 @@ import {
 import { buildFile, buildFolder } from "../../../test/fileFactories";
 import { renderInScreen } from "../../../test/renderApp";
 import { KIND_OPTIONS } from "./searchFilters";
+import { COSTLY_REFETCH_DELAY_MS } from "../../client/queries";
 import { SearchScreen } from "./SearchScreen";
 
 function buildGroups(groups) {
@@ -106,9 +107,26 @@ test("a hit that no longer matches after an edit disappears", async () => {
 
   await act(async () => {
     app.socket.receive("event:update", { ...event, title: "Lunch", revision: event.revision + 1 });
+    await jest.advanceTimersByTimeAsync(COSTLY_REFETCH_DELAY_MS);
   });
 
   expect(await screen.findByText("No results")).toBeOnTheScreen();
+});
+
+test("a new message that matches joins the open results", async () => {
+  const app = await createTestClient();
+  const message = buildMessage({ body: "The budget is final" });
+  app.server.onGet("/search").replyOnce(200, buildGroups({}));
+  app.server.onGet("/search").reply(200, buildGroups({ messages: [message] }));
+  await searchFor("budget", app);
+  await screen.findByText("No results");
+
+  await act(async () => {
+    app.socket.receive("message:new", message);
+    await jest.advanceTimersByTimeAsync(COSTLY_REFETCH_DELAY_MS);
+  });
+
+  expect(await screen.findByText("The budget is final")).toBeOnTheScreen();
 });
 
 test("a file hit disappears when its folder is deleted", async () => {
@@ -122,6 +140,7 @@ test("a file hit disappears when its folder is deleted", async () => {
   await act(async () => {
     const deletion = { kind: "folder", id: folder.id, sessionId: SESSION_ID, revision: 99 };
     app.socket.receive("folder:delete", deletion);
+    await jest.advanceTimersByTimeAsync(COSTLY_REFETCH_DELAY_MS);
   });
 
   expect(await screen.findByText("No results")).toBeOnTheScreen();

@@ -54,6 +54,12 @@ function listHits(page: HitPage, kind: SearchKind): Hit[] {
   }));
 }
 
+export function hasHit(pages: HitPage[], id: string): boolean {
+  return pages.some((page) =>
+    KIND_OPTIONS.some(({ value }) => page[value].results.some((hit) => hit.id === id)),
+  );
+}
+
 function listMatchedKinds(page: HitPage) {
   return KIND_OPTIONS.filter(({ value }) => page[value].results.length > 0);
 }

@@ -1,35 +1,26 @@
 import { useIsFocused } from "@react-navigation/native";
-import { keepPreviousData, useInfiniteQuery } from "@tanstack/react-query";
+import { keepPreviousData, useInfiniteQuery, type InfiniteData } from "@tanstack/react-query";
 
 import { useClient } from "../../client/hooks/useClient";
 import { getOverviewKey } from "../../client/queries";
-import type { ServerEventName } from "../../client/socket";
-import { getNextPage, toHitPage, type NextPage } from "./resultRows";
+import { createSearchPredicates } from "./outdatingEvents";
+import { getNextPage, hasHit, toHitPage, type HitPage, type NextPage } from "./resultRows";
 import type { SearchParameters } from "./searchFilters";
-
-const OUTDATING_EVENTS: ServerEventName[] = [
-  "message:update",
-  "task:update",
-  "task:delete",
-  "event:update",
-  "event:delete",
-  "checklist:update",
-  "checklist:delete",
-  "file:update",
-  "file:delete",
-  "folder:delete",
-  // A bulk write publishes only this.
-  "session:update",
-  // A message matches by the names that it mentions.
-  "user:update",
-];
 
 /** Each set of parameters has its own cache entry, so a late response cannot replace a newer one. */
 export function useSearch(parameters: SearchParameters) {
-  const { api, content } = useClient();
+  const { api, content, queryClient, users } = useClient();
   const isFocused = useIsFocused();
+  const queryKey = getOverviewKey("search", parameters);
+  const refetchIf = createSearchPredicates({
+    text: parameters.q ?? "",
+    sessionId: parameters.sessionId,
+    isHit: (id) =>
+      hasHit(queryClient.getQueryData<InfiniteData<HitPage>>(queryKey)?.pages ?? [], id),
+    getName: (userId) => users.store.getState()[userId]?.displayName,
+  });
   return useInfiniteQuery({
-    queryKey: getOverviewKey("search", parameters),
+    queryKey,
     async queryFn({ pageParam, signal }) {
       const query = { ...parameters, ...pageParam };
       const { hitPage } = await content.loadItemsAcrossSessions(async () => {
@@ -51,6 +42,11 @@ export function useSearch(parameters: SearchParameters) {
     placeholderData: keepPreviousData,
     enabled: isFocused,
     gcTime: 0,
-    meta: { refetchOn: OUTDATING_EVENTS },
+    // A bulk write publishes only session:update, and a message matches by the names that it mentions.
+    meta: {
+      refetchOn: ["folder:delete", "session:update", "user:update"],
+      refetchIf,
+      isCostly: true,
+    },
   });
 }

@@ -10,7 +10,7 @@ export type PendingRequest = Schemas["PendingAccessRequest"];
 
 /** The requests that the user can decide, across their sessions, newest first. */
 export function usePendingRequests() {
-  const { api, users } = useClient();
+  const { api, sessions, userId, users } = useClient();
   return useQuery({
     queryKey: PENDING_REQUESTS_KEY,
     async queryFn(): Promise<PendingRequest[]> {
@@ -22,7 +22,11 @@ export function usePendingRequests() {
     },
     // Archiving, a new owner and a requester's joining the account also change the list.
     meta: {
-      refetchOn: ["access-request:update", "session:update", "account:update"],
+      refetchOn: ["access-request:update", "account:update"],
+      refetchIf: {
+        "session:update": ({ sessionId, ownerId }) =>
+          ownerId === userId || sessions.getSession(sessionId)?.ownerId === userId,
+      },
       isPersisted: true,
     },
   });

@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useMutation, useQuery } from "@tanstack/react-query";
 
 import type { Task } from "../../api/types";
@@ -13,8 +14,9 @@ export function useFollowing(task: Task) {
     queryFn: () => client.api.get("/tasks/{taskId}/follow", { path: { taskId: task.id } }),
     // Another phone can change it, and no event reports that.
     staleTime: 0,
+    enabled: useIsFocused(),
     // An assignment or a comment makes the user a follower.
-    meta: { refetchOn: ["task:update", "session:update"] },
+    meta: { refetchIf: { "task:update": ({ id }) => id === task.id } },
   });
   const mutation = useMutation({
     mutationFn: (isFollowing: boolean) => setTaskFollowing(client, task, isFollowing),

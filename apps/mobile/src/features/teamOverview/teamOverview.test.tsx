@@ -12,6 +12,7 @@ import {
 } from "../../../test/factories";
 import { renderRoute } from "../../../test/renderApp";
 import { pressByRole } from "../../../test/renderTaskList";
+import { COSTLY_REFETCH_DELAY_MS } from "../../client/queries";
 
 const COUNTS = { open: 3, overdue: 1, thisWeek: 2, blocked: 0, unassigned: 0, completed: 1 };
 const OVERVIEW = {
@@ -50,7 +51,7 @@ function listRequests(server, url) {
 
 async function receiveTaskUpdate(socket) {
   await act(async () => socket.receive("task:update", buildTask()));
-  await act(() => jest.advanceTimersByTimeAsync(1000));
+  await act(() => jest.advanceTimersByTimeAsync(COSTLY_REFETCH_DELAY_MS + 1000));
 }
 
 test.each([
@@ -83,6 +84,20 @@ test("a task update refetches the overview while it is on screen", async () => {
   await receiveTaskUpdate(socket);
 
   expect(screen.getByLabelText("4 blocked")).toBeOnTheScreen();
+});
+
+test("a burst of task updates refetches the overview once", async () => {
+  const { server, socket } = await openOverview();
+  await act(() => jest.advanceTimersByTimeAsync(COSTLY_REFETCH_DELAY_MS + 1000));
+  server.resetHistory();
+
+  for (let revision = 1; revision <= 4; revision++) {
+    await act(async () => socket.receive("task:update", buildTask({ revision })));
+    await act(() => jest.advanceTimersByTimeAsync(400));
+  }
+  await act(() => jest.advanceTimersByTimeAsync(COSTLY_REFETCH_DELAY_MS));
+
+  expect(listRequests(server, "/me/overview")).toHaveLength(1);
 });
 
 test("an overview behind another screen is refetched only on return", async () => {

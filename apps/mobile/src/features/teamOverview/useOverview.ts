@@ -20,12 +20,17 @@ import type { Figure, Overview, Scope } from "./figures";
 
 const ISO_SUNDAY = 7;
 
-// A bulk edit, archiving and a change of access send only session:update. Every sync refetches
-// too, which covers a task that becomes overdue as time passes.
-const QUERY_META: QueryMeta = {
-  refetchOn: ["task:update", "task:delete", "session:update"],
-  isPersisted: true,
-};
+/** Only the server counts, so every task event of a session in the scope outdates the result. */
+function createQueryMeta({ sessions }: Client, { accountId }: Pick<Scope, "accountId">): QueryMeta {
+  const isInScope = ({ sessionId }: { sessionId: string }) =>
+    accountId === undefined || sessions.getSession(sessionId)?.accountId === accountId;
+  return {
+    // A bulk edit, archiving and a change of access send only session:update.
+    refetchIf: { "task:update": isInScope, "task:delete": isInScope, "session:update": isInScope },
+    isCostly: true,
+    isPersisted: true,
+  };
+}
 
 /** The device's zone and week, by which the server decides "overdue" and "this week". */
 function getCalendarQuery() {
@@ -46,7 +51,8 @@ function toOverview({ users, people, ...overview }: Schemas["Overview"]): Overvi
 
 /** While its screen is not in front, an event only marks the result as stale. */
 export function useOverview(accountId: string | undefined) {
-  const { api, users } = useClient();
+  const client = useClient();
+  const { api, users } = client;
   return useQuery({
     queryKey: getOverviewKey("team", { accountId }),
     async queryFn() {
@@ -56,7 +62,7 @@ export function useOverview(accountId: string | undefined) {
       return toOverview(response);
     },
     enabled: useIsFocused(),
-    meta: QUERY_META,
+    meta: createQueryMeta(client, { accountId }),
   });
 }
 
@@ -89,7 +95,7 @@ export function useFigureTasks(scope: Scope, figure: Figure) {
     getNextPageParam: ({ nextCursor }) => nextCursor ?? undefined,
     placeholderData: keepPreviousData,
     enabled: useIsFocused(),
-    meta: QUERY_META,
+    meta: createQueryMeta(client, scope),
   });
   const pages = query.isPlaceholderData ? undefined : query.data?.pages;
   const references = useMemo(() => pages && listUniqueReferences(pages), [pages]);

@@ -6,6 +6,8 @@ import { TRASH_KEY } from "../../client/queryKeys";
 /** What the user may restore: in one session, or without `sessionId` everywhere. */
 export function useTrash(sessionId: string | undefined) {
   const { api } = useClient();
+  const isInScope = (event: { sessionId: string }) =>
+    sessionId === undefined || event.sessionId === sessionId;
   return useInfiniteQuery({
     queryKey: [...TRASH_KEY, sessionId],
     queryFn: ({ pageParam: cursor }) => api.get("/trash", { query: { sessionId, cursor } }),
@@ -13,6 +15,6 @@ export function useTrash(sessionId: string | undefined) {
     getNextPageParam: ({ nextCursor }) => nextCursor ?? undefined,
     select: ({ pages }) => pages.flatMap((page) => page.results),
     // `session:update` reports archiving and changes of level.
-    meta: { refetchOn: ["trash:update", "session:update"] },
+    meta: { refetchIf: { "trash:update": isInScope, "session:update": isInScope } },
   });
 }

@@ -88,6 +88,9 @@ export function useReadProgress(options: ReadProgressOptions): boolean {
     [canRead, firstUnreadSequence, mentionCount, visible?.first, visible?.last],
   );
 
+  // The Notifications tab and the user's other phones do not wait for a delayed marker.
+  useEffect(() => (isVisible ? client.readChanges.flushChanges : undefined), [client, isVisible]);
+
   // A fast scroll reports no rows for a moment, during which the last result stays.
   const [isUnreadAbove, setIsUnreadAbove] = useState(false);
   const isAbove = visible && hasShownTarget ? firstUnreadSequence < visible.first : isUnreadAbove;

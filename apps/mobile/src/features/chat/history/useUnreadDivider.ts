@@ -1,5 +1,6 @@
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import { useState } from "react";
+import { useStore } from "zustand";
 
 import { LIMITS } from "../../../api/generated/limits";
 import type { Message, Session } from "../../../api/types";
@@ -38,20 +39,29 @@ function useReadSnapshot(sessionId: string, isVisible: boolean) {
 
 /** The server's count of the unread messages after `afterSequence`, which are not loaded. */
 function useUnloadedCount(sessionId: string, afterSequence: number, enabled: boolean) {
-  const { api } = useClient();
+  const { api, content, userId } = useClient();
   const { data } = useQuery({
     queryKey: getSessionKey(sessionId, "unreadCount", afterSequence),
     async queryFn() {
       const options = { path: { sessionId }, query: { afterSequence } };
-      const { count } = await api.get("/sessions/{sessionId}/unread", options);
-      return { afterSequence, count };
+      return { afterSequence, ...(await api.get("/sessions/{sessionId}/unread", options)) };
     },
     enabled,
     gcTime: 0,
     placeholderData: keepPreviousData,
-    meta: { refetchOn: ["message:new"] },
+    meta: { refetchOnMissed: ["message:new"] },
   });
-  return data;
+  // Events put the messages that follow the server's count in the cache.
+  const laterCount = useStore(content.store, (state) => {
+    if (!data || !enabled) return 0;
+    const { afterSequence: countedAfter, lastSequence } = data;
+    const messages = Object.values(state[sessionId]?.items.message ?? {})
+      .filter(({ sequence }) => sequence >= lastSequence)
+      .sort((first, second) => first.sequence - second.sequence);
+    const unread = listUnread(messages, countedAfter, userId);
+    return unread.filter(({ sequence }) => sequence > lastSequence).length;
+  });
+  return data && { afterSequence: data.afterSequence, count: data.count + laterCount };
 }
 
 /** "31", "5,000", or "99+" when only the Session List's capped `fallbackCount` is known. */

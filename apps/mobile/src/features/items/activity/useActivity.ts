@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useInfiniteQuery, type InfiniteData } from "@tanstack/react-query";
 
 import type { Schemas } from "../../../api/types";
@@ -14,6 +15,7 @@ function listOldestFirst({ pages }: InfiniteData<Schemas["ActivityPage"]>): Acti
 /** The newest entries of an item's history, oldest first. `query.fetchNextPage` adds earlier ones. */
 export function useActivity(kind: "task" | "event", item: { id: string; sessionId: string }) {
   const { api } = useClient();
+  const isThisItem = ({ id }: { id: string }) => id === item.id;
   const query = useInfiniteQuery({
     queryKey: getSessionKey(item.sessionId, "activity", item.id),
     queryFn: ({ pageParam: cursor }) =>
@@ -23,8 +25,12 @@ export function useActivity(kind: "task" | "event", item: { id: string; sessionI
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
     select: listOldestFirst,
-    // A bulk write publishes only session:update.
-    meta: { refetchOn: [`${kind}:update`, "session:update"] },
+    enabled: useIsFocused(),
+    meta: {
+      refetchIf: { "task:update": isThisItem, "event:update": isThisItem },
+      // A bulk write publishes only session:update.
+      refetchOn: ["session:update"],
+    },
   });
   return { entries: query.data ?? NO_ENTRIES, query };
 }

@@ -119,7 +119,7 @@ test("a burst of changes sends one request, and an idle app sends none", async (
   const { socket, countRequests } = await startSync();
 
   for (let revision = 2; revision < 50; revision++) {
-    socket.receive("task:update", { ...task, revision });
+    socket.receive("task:update", { ...task, revision, title: `Draft ${revision}` });
   }
   await jest.advanceTimersByTimeAsync(600_000);
 

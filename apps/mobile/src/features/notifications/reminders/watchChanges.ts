@@ -28,6 +28,14 @@ function getSchedule(item: RemindedItem, userId: string): string | null {
   return JSON.stringify([reminderMinutes, startAt, allDay, recurrence]);
 }
 
+/** The values that the time and the text of the item's reminders depend on. */
+function getReminderInputs(item: RemindedItem, userId: string): string | null {
+  const schedule = getSchedule(item, userId);
+  if (schedule === null) return null;
+  // A series also changes by dates that the phone does not hold, so every revision counts.
+  return `${schedule} ${"dueAt" in item ? item.title : item.revision}`;
+}
+
 function canRemind(session: Session | undefined): boolean {
   return session !== undefined && !session.archived && session.notify !== "none";
 }
@@ -62,7 +70,10 @@ function watchItems(client: Client, { onOutdated, onInvalid }: ChangeHandlers): 
     const invalidIds = new Set(deletedIds);
     for (const { item, previous } of changes) {
       const schedule = getSchedule(item, userId);
-      if (schedule !== null) onOutdated();
+      const inputs = getReminderInputs(item, userId);
+      if (inputs !== null && inputs !== (previous && getReminderInputs(previous, userId))) {
+        onOutdated();
+      }
       if (schedule === null || (previous && getSchedule(previous, userId) !== schedule)) {
         invalidIds.add(item.id);
       }
@@ -70,7 +81,8 @@ function watchItems(client: Client, { onOutdated, onInvalid }: ChangeHandlers): 
     if (invalidIds.size > 0) onInvalid(({ refId }) => invalidIds.has(refId));
   }
 
-  // The cache has the user's own writes and synced changes. Events also cover uncached sessions.
+  // The cache has the user's own writes and synced changes. An event that gives the user a
+  // reminder starts to cache its session, so the listeners below only have to remove reminders.
   const unsubscribe = content.store.subscribe((state, previousState) => {
     for (const [sessionId, current] of Object.entries(state)) {
       const previous = previousState[sessionId];
@@ -78,7 +90,9 @@ function watchItems(client: Client, { onOutdated, onInvalid }: ChangeHandlers): 
       handleChanges(listItemChanges(current, previous), listDeletedIds(current, previous));
     }
   });
-  const handleUpdate = (item: RemindedItem) => handleChanges([{ item }], []);
+  const handleUpdate = (item: RemindedItem) => {
+    if (getSchedule(item, userId) === null) handleChanges([], [item.id]);
+  };
   const handleDeletion = ({ id }: { id: string }) => handleChanges([], [id]);
   socket.on("task:update", handleUpdate).on("task:delete", handleDeletion);
   socket.on("event:update", handleUpdate).on("event:delete", handleDeletion);

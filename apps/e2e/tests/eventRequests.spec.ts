@@ -1,0 +1,75 @@
+import type { Page } from "@playwright/test";
+
+import { expect, getButton, getSessionLink, test } from "../support";
+
+/** Longer than every delay before a refetch, and than the reminders' own. */
+const SETTLE_MS = 3000;
+
+/** Lists the API requests that `page` makes from now on, except the periodic sync check. */
+async function recordRequests(page: Page): Promise<string[]> {
+  await page.waitForTimeout(SETTLE_MS);
+  const requests: string[] = [];
+  page.on("request", (request) => {
+    const { pathname } = new URL(request.url());
+    const isApiRequest = ["xhr", "fetch"].includes(request.resourceType());
+    if (isApiRequest && pathname !== "/sync") requests.push(`${request.method()} ${pathname}`);
+  });
+  return requests;
+}
+
+test("a phone shows a colleague's work without a request", async ({ createUser, openApp }) => {
+  const ann = await createUser("Ann");
+  const ben = await createUser("Ben");
+  await ben.joinAccount(ann);
+  const session = await ann.createSession("Q3 Launch");
+  await ann.shareSession(session, ben, "edit");
+  await ben.api.post("/notifications/read", {});
+  await ben.api.patch(`/sessions/${session.id}/preferences`, { notify: "all" });
+  const annPage = await openApp(ann, { link: getSessionLink(session) });
+  const benPage = await openApp(ben);
+  await benPage.getByRole("tab", { name: "Notifications" }).click();
+  await benPage.getByRole("tab", { name: "My Tasks" }).click();
+  const requests = await recordRequests(benPage);
+
+  const ownTask = await ann.createTask(session, "Lock pricing", { assigneeId: ann.id });
+  await ann.api.patch(`/tasks/${ownTask.id}`, { status: "completed" });
+  await ann.createTask(session, "Send the deck", { assigneeId: ben.id });
+  await annPage.getByRole("textbox", { name: "Message" }).fill("Pricing is locked");
+  await getButton(annPage, "Send").click();
+
+  await expect(getButton(benPage, /^Send the deck/)).toBeVisible();
+  await benPage.getByRole("tab", { name: "Notifications" }).click();
+  await expect(getButton(benPage, /Ann assigned you a task/)).toBeVisible();
+  await expect(getButton(benPage, /Ann wrote in Q3 Launch.*Pricing is locked/)).toBeVisible();
+  const { badgeCount } = await ben.api.get("/notifications");
+  await expect(benPage.getByRole("tab", { name: "Notifications" })).toContainText(`${badgeCount}`);
+  await benPage.getByRole("tab", { name: "Sessions" }).click();
+  await expect(benPage.getByText("1/2")).toBeVisible();
+  await benPage.waitForTimeout(SETTLE_MS);
+  expect(requests).toEqual([]);
+});
+
+test("an open chat only reports its read marker, less often than messages arrive", async ({
+  createUser,
+  openApp,
+}) => {
+  const ann = await createUser("Ann");
+  const ben = await createUser("Ben");
+  await ben.joinAccount(ann);
+  const session = await ann.createSession("Lunch", { type: "chat" });
+  await ann.shareSession(session, ben, "edit");
+  const benPage = await openApp(ben, { link: getSessionLink(session) });
+  await expect(benPage.getByRole("textbox", { name: "Message" })).toBeVisible();
+  const requests = await recordRequests(benPage);
+  const bodies = ["Pizza?", "Or ramen?", "Noon works", "Meet downstairs", "Leaving now"];
+
+  for (const body of bodies) {
+    await ann.sendMessage(session, body);
+    await expect(benPage.getByText(body).filter({ visible: true }).last()).toBeVisible();
+  }
+
+  const fetchUnreadCount = async () => (await ben.findSession("Lunch")).unreadCount;
+  await expect.poll(fetchUnreadCount, { timeout: 15_000 }).toBe(0);
+  expect([...new Set(requests)]).toEqual([`POST /sessions/${session.id}/read`]);
+  expect(requests.length).toBeLessThan(bodies.length);
+});
