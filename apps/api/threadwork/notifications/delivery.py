@@ -126,7 +126,7 @@ def list_subscriber_ids(write: SessionWrite) -> set[UUID]:
     return {
         user_id
         for user_id in write.levels
-        if get_notify_level(write.session, chosen_levels.get(user_id)) == NotifyLevel.ALL
+        if get_notify_level(write.session.type, chosen_levels.get(user_id)) == NotifyLevel.ALL
     }
 
 

@@ -234,7 +234,7 @@ class SessionPreference(models.Model):
         ]
 
 
-def get_notify_level(session: Session, chosen_level: str | None) -> str:
+def get_notify_level(session_type: str, chosen_level: str | None) -> str:
     """`chosen_level` is the user's `SessionPreference.notify`, or None without a row."""
-    default_level = NotifyLevel.ALL if session.type == SessionType.CHAT else NotifyLevel.RELEVANT
+    default_level = NotifyLevel.ALL if session_type == SessionType.CHAT else NotifyLevel.RELEVANT
     return chosen_level or default_level

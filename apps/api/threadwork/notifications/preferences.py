@@ -50,7 +50,7 @@ def update_session_preferences(
         publish_feed_update(user_ids=[user.id])
 
     preferences = EffectivePreferences(
-        session.id, get_notify_level(session, row.notify), row.pinned
+        session.id, get_notify_level(session.type, row.notify), row.pinned
     )
     payload = serialize_output(SessionPreferencesSerializer, preferences)
     publish_event("session:preferences", payload, user_ids=[user.id])

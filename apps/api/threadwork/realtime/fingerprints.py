@@ -63,7 +63,8 @@ def _get_fingerprints(user: User) -> dict[str, str]:
             f"{row.text_id}:{row.revision}:{LEVEL_NAMES[row.level - 1]}"
             f":{row.marker__sequence or 0}:{row.marker__version or 0}"
             f":{min(row.mention_count, limits.UNREAD_MENTIONS)}"
-            f":{get_notify_level(row, row.preference__notify)}:{int(bool(row.preference__pinned))}"
+            f":{get_notify_level(row.type, row.preference__notify)}"
+            f":{int(bool(row.preference__pinned))}"
         )
         for row in rows
     }

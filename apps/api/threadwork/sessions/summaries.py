@@ -143,7 +143,7 @@ def _create_summaries(rows: list[Any]) -> list[Summary]:
         summary.people_count = people_counts.get(summary.id, 0)
         summary.labels = labels.get(summary.id, [])
         summary.last_message = messages.get(summary.last_message_id)
-        summary.notify = get_notify_level(summary, summary.chosen_notify)
+        summary.notify = get_notify_level(summary.type, summary.chosen_notify)
         if summary.is_marked_unread:
             summary.unread_count = max(summary.unread_count, 1)
         if summary.direct_user_id:
