@@ -148,7 +148,7 @@ export default defineConfig(
       "apps/mobile/index.ts",
       "apps/mobile/{src,dev}/**/*.{ts,tsx}",
       "apps/e2e/**/*.ts",
-      "benchmarks/*.ts",
+      "benchmarks/**/*.ts",
       "scripts/**/*.mjs",
     ],
     ignores: TEST_FILES,
