@@ -194,4 +194,6 @@ def set_suspended(notifications: QuerySet[Notification], *, is_suspended: bool) 
 
 def _load_devices(user_ids: Collection[UUID]) -> Mapping[UUID, Device]:
     devices = Device.objects.filter(IsAnyOf("user", user_ids)).select_related("user")
+    # The email job creates a row for everyone whom it mails, which still has the defaults.
+    devices = devices.exclude(push_enabled=True, prefs={}, quiet_start=None)
     return dict.fromkeys(user_ids, Device()) | {device.user_id: device for device in devices}
