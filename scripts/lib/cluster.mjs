@@ -51,6 +51,7 @@ function createService(spawn, waitUntilReady) {
  * @param {"inherit" | "ignore"} [options.serverLogs]
  * @param {string} [options.application] The ASGI application that the servers run.
  * @param {NodeJS.ProcessEnv} [options.environment] Additional or replaced settings.
+ * @param {NodeJS.ProcessEnv[]} [options.workerEnvironments] The same, for the server at each index.
  */
 export async function createCluster({
   databaseName,
@@ -58,6 +59,7 @@ export async function createCluster({
   serverLogs = "inherit",
   application = "config.asgi:application",
   environment = {},
+  workerEnvironments = [],
 }) {
   if (!(await which("redis-server", { nothrow: true }))) {
     throw new CommandError("redis-server is not on PATH: install Redis.");
@@ -75,10 +77,13 @@ export async function createCluster({
   };
   const runPython = await createPythonRunner(settings);
 
-  /** @param {string[]} moduleArguments */
-  function runInProduction(moduleArguments) {
+  /**
+   * @param {string[]} moduleArguments
+   * @param {NodeJS.ProcessEnv} [processEnvironment]
+   */
+  function runInProduction(moduleArguments, processEnvironment) {
     return runPython(["-m", ...moduleArguments], {
-      env: { DJANGO_SETTINGS_MODULE: "config.settings" },
+      env: { DJANGO_SETTINGS_MODULE: "config.settings", ...processEnvironment },
       stdio: ["ignore", "ignore", serverLogs],
       reject: false,
     });
@@ -100,18 +105,25 @@ export async function createCluster({
     },
   );
 
-  async function createWorker() {
+  /** @param {number} index */
+  async function createWorker(index) {
     const port = String(await getPort({ host: HOST }));
     const url = `http://${HOST}:${port}`;
     const serverArguments = ["--host", HOST, "--port", port, "--log-level", "warning"];
     const service = createService(
-      () => runInProduction(["config.server", application, ...serverArguments]),
+      () =>
+        runInProduction(
+          ["config.server", application, ...serverArguments],
+          workerEnvironments[index],
+        ),
       (subprocess) => waitForServer(url, subprocess),
     );
     return { url, ...service };
   }
 
-  const workers = await Promise.all(Array.from({ length: workerCount }, createWorker));
+  const workers = await Promise.all(
+    Array.from({ length: workerCount }, (_, index) => createWorker(index)),
+  );
   const celeryCommand = ["celery", "--app", "config"];
   const jobWorker = createService(() =>
     runInProduction([...celeryCommand, "worker", "--concurrency", "2"]),
