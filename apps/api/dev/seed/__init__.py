@@ -3,13 +3,13 @@
 import time_machine
 from django.db import transaction
 
-from dev.seed import chat, checklists, events, files, invitations, sharing, tasks, trash
+from dev.seed import chat, checklists, edits, events, files, invitations, sharing, tasks, trash
 from dev.seed.people import create_people
 from dev.seed.read_markers import create_read_markers
 from dev.seed.sessions import create_sessions, list_session_steps
 from dev.seed.timeline import Studio, get_past_time
 
-FEATURES = [chat, tasks, events, checklists, files, invitations, sharing, trash]
+FEATURES = [chat, tasks, events, edits, checklists, files, invitations, sharing, trash]
 
 
 @transaction.atomic

@@ -41,7 +41,7 @@ EVENTS = {
                   location="meet.example.com/checkout", attendees=("ana", "chen")),
         SeedEvent(get_past_time(13, "15:40"), "ben", "Call with the Sydney reseller", 0,
                   "23:00-23:45", location="meet.example.com/reseller"),
-        SeedEvent(get_past_time(10, "10:40"), "dana", "Tour recording", 1, "13:00-16:00",
+        SeedEvent(get_past_time(10, "10:40"), "dana", "Tour recording", 1, "11:00-14:00",
                   location="Studio, 2nd floor", attendees=("ana", "dana")),
         SeedEvent(get_past_time(10, "10:45"), "ana", "Launch day", 8),
         SeedEvent(get_past_time(10, "10:50"), "ana", "Launch party", 8, "18:00-22:00",

@@ -1,4 +1,4 @@
-"""Northwind Studio and its people. All are fictional."""
+"""Northwind Studio, its people and a client. All are fictional."""
 
 from typing import NamedTuple
 from uuid import UUID
@@ -14,19 +14,24 @@ class Person(NamedTuple):
     display_name: str
     # Avatar colors derive from ids; fixed ids give each person a distinct, stable color.
     id: UUID
+    domain: str = "northwind.example"
 
     @property
     def email(self) -> str:
-        return f"{self.key}@northwind.example"
+        return f"{self.key}@{self.domain}"
 
 
-PEOPLE = [
+MEMBERS = [
     Person("ana", "Ana Silva", UUID("f221b40d-c9ff-44ce-a52d-08660be3007a")),
     Person("ben", "Ben Okafor", UUID("295d451a-4fbb-44d0-8863-882f83d9b739")),
     Person("chen", "Chen Wei", UUID("64b3b1f5-26cf-4142-9e79-80780ad818ba")),
     Person("dana", "Dana Kim", UUID("c775de1d-799f-46bf-9496-888f782cc46f")),
     Person("gael", "Gaël Moreau", UUID("1e7ae856-a89f-4b3a-8f24-241e5efc3688")),
 ]
+CLIENT = Person(
+    "lena", "Lena Fischer", UUID("3c0b6f0e-52d1-4a7c-9b43-7e1f0d2a8c65"), "harborcafe.example"
+)
+PEOPLE = [*MEMBERS, CLIENT]
 ACCOUNT_ID = UUID("64f8afa1-7d14-474e-97a6-fb537a687a93")
 TEAMS = {"design": ["ana", "dana", "gael"], "engineering": ["ben", "chen"]}
 
@@ -41,8 +46,8 @@ def create_people() -> tuple[Account, dict[str, User], dict[str, Team]]:
     }
     account = Account.objects.create(id=ACCOUNT_ID, name="Northwind Studio", owner=users["ana"])
     account.members.create(user=users["ana"], role=Role.ADMIN)
-    for user in users.values():
-        join_account(user=user, invite_code=account.invite_code)
+    for member in MEMBERS:
+        join_account(user=users[member.key], invite_code=account.invite_code)
 
     teams = {key: account.teams.create(name=key.capitalize()) for key in TEAMS}
     for key, member_keys in TEAMS.items():

@@ -3,6 +3,8 @@ from typing import Any, NamedTuple
 from uuid import UUID
 
 from dev.seed.timeline import Step, Studio, get_past_time
+from threadwork.notifications.models import NotifyLevel
+from threadwork.notifications.preferences import update_session_preferences
 from threadwork.sessions.direct_sessions import get_or_create_direct_session
 from threadwork.sessions.models import Level, SessionStatus, SessionType, TargetType
 from threadwork.sessions.services import create_session
@@ -55,6 +57,15 @@ SESSIONS = {
         "Hiring: iOS engineer",
         "One senior hire for the mobile team.",
         {"ana": Level.EDIT, "engineering": Level.EDIT},
+    ),
+    # The client gets access in sharing.py.
+    "harbor": SeedSession(
+        UUID("b7a4e1c2-0d5f-4e8b-a391-6c2f9d47e0a4"),
+        "ana",
+        "Harbor Café",
+        "Signs and menus for the reopening. Our client Lena reads along.",
+        {"design": Level.EDIT},
+        ("Design",),
     ),
     "brand": SeedSession(
         UUID("68309d1e-c523-4bb9-8b67-b852c28a7ee8"),
@@ -110,7 +121,16 @@ def create_sessions(studio: Studio) -> None:
 
 def list_session_steps(studio: Studio) -> list[Step]:
     update = partial(_update_session, studio)
+
+    def set_preferences() -> None:
+        ana, sessions = studio.users["ana"], studio.sessions
+        update_session_preferences(user=ana, session_id=sessions["launch"].id, pinned=True)
+        update_session_preferences(
+            user=ana, session_id=sessions["offsite"].id, notify=NotifyLevel.NONE
+        )
+
     return [
+        Step(get_past_time(30, "09:00"), set_preferences),
         Step(get_past_time(24, "17:00"), partial(update, "move", archived=True)),
         Step(get_past_time(9, "16:00"), partial(update, "brand", status=SessionStatus.DONE)),
         Step(get_past_time(3, "16:20"), partial(update, "hiring", status=SessionStatus.ON_HOLD)),

@@ -47,7 +47,8 @@ class SeedTask(NamedTuple):
     due_time: str | None = None
     color: str = BLUE
     description: str = ""
-    needs_approval: bool = False
+    # A user key. The decisions are in edits.py.
+    approver: str | None = None
     # Repeats on the weekday of its due date, at this interval.
     repeat_weeks: int | None = None
     # One that starts with DONE_PREFIX is ticked.
@@ -103,12 +104,12 @@ TASKS = {
         SeedTask(get_past_time(2, "11:00"), "ben>ana", "Send the venue deposit",
                  "created", "critical", None, -1, color=RED,
                  description="They hold the room for the launch party until they have it."),
-        SeedTask(get_past_time(1, "15:20"), "dana>dana", "Press release",
+        SeedTask(get_past_time(2, "15:20"), "dana>dana", "Press release",
                  "pending", "high", "Press", 5, "11:00", AMBER,
-                 "Final copy for the wire. Legal has seen the quotes.", needs_approval=True,
-                 replies=("dana: Second paragraph is shorter now.",)),
+                 "Final copy for the wire. Legal has seen the quotes.", approver="ana",
+                 replies=("dana: Two quotes, one from a customer.",)),
         SeedTask(get_recent_time(63), "ben>ben", "Finalize pricing page",
-                 "wip", "high", "Website", 2,
+                 "wip", "high", "Website", 1,
                  description="Three plans, yearly first. Copy is in "
                              "https://docs.example.com/pricing",
                  subtasks=("[x] Agree the discount", "Update the comparison table",
@@ -138,7 +139,7 @@ TASKS = {
         SeedTask(get_past_time(2, "13:30"), "dana", "Write three customer stories",
                  "created", "medium", "Content", 13, color=AMBER, repeat_weeks=4),
         SeedTask(get_past_time(2, "13:40"), "gael>gael", "About page layout",
-                 "pending", "medium", "Design", 4, color=VIOLET, needs_approval=True),
+                 "pending", "medium", "Design", 4, color=VIOLET, approver="dana"),
     ],
     "hiring": [
         SeedTask(get_past_time(22, "10:55"), "chen>chen", "Write job post",
@@ -148,6 +149,12 @@ TASKS = {
                  "blocked", "medium", None, 0, color=AMBER),
         SeedTask(get_past_time(14, "15:45"), "chen>ben", "Run the first calls", "blocked"),
         SeedTask(get_past_time(14, "15:50"), "chen", "Prepare the offer letter", "created", "low"),
+    ],
+    "harbor": [
+        SeedTask(get_past_time(11, "11:00"), "gael>gael", "Draw the window sign",
+                 "pending", due_in_days=-8, color=VIOLET, approver="lena"),
+        SeedTask(get_past_time(5, "15:00"), "gael>gael", "Lay out the menu",
+                 "pending", "high", due_in_days=9, color=VIOLET, approver="lena"),
     ],
     "brand": [
         SeedTask(get_past_time(36, "11:15"), "ana>gael", "Sketch three logo directions",
@@ -211,7 +218,8 @@ def _create_task(studio: Studio, session_id: UUID, task_id: UUID, seed: SeedTask
         due_at=due_at,
         due_all_day=seed.due_time is None,
         recurrence=recurrence,
-        needs_approval=seed.needs_approval,
+        needs_approval=seed.approver is not None,
+        approver_id=studio.users[seed.approver].id if seed.approver else None,
     )
     if seed.subtasks:
         items = [
