@@ -1,17 +1,17 @@
 import { useNavigation } from "@react-navigation/native";
 import Clock from "lucide-react-native/icons/clock";
-import SquareCheckBig from "lucide-react-native/icons/square-check-big";
+import SquareKanban from "lucide-react-native/icons/square-kanban";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import type { Checklist } from "../../api/types";
 import { spacing } from "../../theme/tokens";
 import { Card } from "../../ui/Card";
-import { Checkbox } from "../../ui/Checkbox";
 import { Icon } from "../../ui/Icon";
 import { ProgressBar } from "../../ui/ProgressBar";
 import { Text } from "../../ui/Text";
 import { Touchable } from "../../ui/Touchable";
+import { ItemCheckboxes } from "./ItemCheckboxes";
 import { getProgress } from "./progress";
 import { useChecklistToggles } from "./useChecklistToggles";
 
@@ -55,7 +55,7 @@ export function ChecklistCard({ checklist, maxItemCount, onLongPress }: Checklis
         style={styles.header}
       >
         <View style={styles.titleRow}>
-          {taskId && <Icon icon={SquareCheckBig} size={16} color="muted" />}
+          {taskId && <Icon icon={SquareKanban} size={16} color="muted" />}
           <Text weight="semibold" numberOfLines={2} style={styles.title}>
             {title}
           </Text>
@@ -67,16 +67,11 @@ export function ChecklistCard({ checklist, maxItemCount, onLongPress }: Checklis
         </View>
         <ProgressBar progress={progress.fraction} label={`Progress of ${title}`} />
       </Touchable>
-      {visibleItems.map((item) => (
-        <Checkbox
-          key={item.id}
-          label={item.text}
-          isLabelVisible
-          isChecked={item.done}
-          isDisabled={!canToggle}
-          onChange={(done) => toggleItem(item.id, done)}
-        />
-      ))}
+      <ItemCheckboxes
+        rows={visibleItems}
+        isDisabled={!canToggle}
+        onChangeDone={({ id }, done) => toggleItem(id, done)}
+      />
       {isCollapsible && (
         <Touchable role="button" onPress={() => setExpandedId(isExpanded ? null : checklistId)}>
           <Text variant="secondary" weight="semibold" color="accent">

@@ -14,7 +14,6 @@ import {
 } from "../../client/mutations/checklists";
 import { playHaptic } from "../../platform/haptics";
 import { spacing } from "../../theme/tokens";
-import { Checkbox } from "../../ui/Checkbox";
 import { FieldError } from "../../ui/FieldError";
 import { FormScreen } from "../../ui/FormScreen";
 import { FormTextField } from "../../ui/FormTextField";
@@ -38,6 +37,7 @@ import {
   type ChecklistValues,
   type Row,
 } from "./checklistForm";
+import { ItemCheckboxes } from "./ItemCheckboxes";
 import { createBlankRow, ItemListEditor } from "./ItemListEditor";
 import { getProgress } from "./progress";
 import { useChecklistToggles } from "./useChecklistToggles";
@@ -173,16 +173,7 @@ export function ChecklistEditor({ sessionId, checklist, deletedScreen }: Checkli
         </View>
       ) : (
         <View style={styles.items}>
-          {filledRows.map((row) => (
-            <Checkbox
-              key={row.id}
-              label={row.text}
-              isLabelVisible
-              isChecked={row.done}
-              isDisabled={!canToggle}
-              onChange={(done) => changeDone(row, done)}
-            />
-          ))}
+          <ItemCheckboxes rows={filledRows} isDisabled={!canToggle} onChangeDone={changeDone} />
         </View>
       )}
     </FormScreen>

@@ -2,13 +2,13 @@ import Clock from "lucide-react-native/icons/clock";
 import { StyleSheet, View } from "react-native";
 
 import { spacing } from "../../../theme/tokens";
-import { Checkbox } from "../../../ui/Checkbox";
 import { FieldError } from "../../../ui/FieldError";
 import { ProgressBar } from "../../../ui/ProgressBar";
 import { Tag } from "../../../ui/Tag";
 import { Text } from "../../../ui/Text";
 import { PageStatus } from "../../chat/history/PageStatus";
 import { getRowsError, hasText } from "../../checklists/checklistForm";
+import { ItemCheckboxes } from "../../checklists/ItemCheckboxes";
 import { ItemListEditor } from "../../checklists/ItemListEditor";
 import { getProgress } from "../../checklists/progress";
 import { PartHeading } from "../editor/PartHeading";
@@ -68,16 +68,11 @@ export function Subtasks({ editor }: { editor: TaskEditorState }) {
         </View>
       ) : (
         <View style={styles.padded}>
-          {filledRows.map((row) => (
-            <Checkbox
-              key={row.id}
-              label={row.text}
-              isLabelVisible
-              isChecked={row.done}
-              isDisabled={!editing.canToggle}
-              onChange={(done) => editing.changeDone(row, done)}
-            />
-          ))}
+          <ItemCheckboxes
+            rows={filledRows}
+            isDisabled={!editing.canToggle}
+            onChangeDone={editing.changeDone}
+          />
         </View>
       )}
     </View>
