@@ -28,7 +28,7 @@ defineScene("export-ready", IN_SESSION, async (page) => {
 
 defineScene("export-error", { ...IN_SESSION, fail: ROUTE }, async (page) => {
   await startExport(page);
-  await expect(getButton(page, "Try again")).toBeVisible();
+  await expect(getButton(page, "Retry")).toBeVisible();
 });
 
 defineScene("export-spreadsheet-offline", IN_SESSION, async (page) => {

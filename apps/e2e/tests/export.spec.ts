@@ -42,7 +42,7 @@ test("a user exports their own data after a failed attempt", async ({ createUser
   await expect(page.getByText("The server couldn't make the export.")).toBeVisible();
   stopFailing();
 
-  const archive = await saveExport(page, "Try again");
+  const archive = await saveExport(page, "Retry");
 
   expect(archive.content.includes("data/profile.json")).toBe(true);
   await expect(getButton(page, "Save or share")).toBeVisible();

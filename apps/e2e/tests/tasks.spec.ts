@@ -184,3 +184,19 @@ test("offline, the cached board is readable and has no editing controls", async 
   await expect(page.getByRole("button", { name: "Move to…" })).toHaveCount(0);
   await expect(getCard(getColumn(page, "Created"), "Lock pricing")).toBeVisible();
 });
+
+test("the board stays on its column when the window is resized", async ({
+  createUser,
+  openApp,
+}) => {
+  const ann = await createUser("Ann Lee");
+  const session = await ann.createSession("Q3 Launch");
+  await ann.createTask(session, "Book the venue");
+  const page = await showBoard(await openApp(ann, { link: getSessionLink(session) }));
+  await getStatusButton(page, "Pending").click();
+  await expect.poll(async () => (await getColumn(page, "Pending").boundingBox()).x).toBe(16);
+
+  await page.setViewportSize({ width: 320, height: 693 });
+
+  await expect(getColumn(page, "Pending")).toBeInViewport({ ratio: 1 });
+});

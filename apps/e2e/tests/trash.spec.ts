@@ -162,3 +162,18 @@ test("a task that is deleted during an edit can be restored with that edit", asy
     .poll(() => ann.api.get(`/tasks/${task.id}`))
     .toMatchObject({ description: "With clips" });
 });
+
+test("the link of a deleted task leads to its restore", async ({ createUser, openApp }) => {
+  const ann = await createUser("Ann");
+  const session = await ann.createSession("Q3 Launch");
+  const task = await ann.createTask(session, "Order lanyards");
+  await ann.api.delete(`/tasks/${task.id}`);
+  const page = await openApp(ann, { link: getSessionLink(session, { task: task.id }) });
+
+  await pressButton(page, "Open trash");
+  await pressButton(page, "Restore Order lanyards");
+  await expect(page.getByText("Trash is empty")).toBeVisible();
+  await pressButton(page, "Go back");
+
+  await expect(page.getByRole("textbox", { name: "Title" })).toHaveValue("Order lanyards");
+});

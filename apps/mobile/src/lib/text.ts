@@ -87,6 +87,11 @@ export function isolateName(name: string): string {
   return isRightToLeft(name) ? `${LEFT_TO_RIGHT_MARK}${name}${LEFT_TO_RIGHT_MARK}` : name;
 }
 
+/** Makes `phrase` wrap as a whole, with no-break spaces and a word joiner after an en dash. */
+export function preventLineBreaks(phrase: string): string {
+  return phrase.replaceAll(" ", "\u00a0").replaceAll("–", "–\u2060");
+}
+
 /** Shortens `text` to at most `maxLength` code points, including the ellipsis. */
 export function truncateText(text: string, maxLength: number): string {
   if (countCodePoints(text) <= maxLength) return text;

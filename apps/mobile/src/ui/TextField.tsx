@@ -78,6 +78,7 @@ export function TextField({
               size={18}
               color="muted"
               onPress={startEditing}
+              style={styles.editButton}
             />
           )}
         </View>
@@ -154,13 +155,15 @@ const useStyles = createStyles(({ colors, radius, spacing, typography }) => ({
   },
   title: { ...typography.title, minHeight: 44, paddingHorizontal: 0, paddingVertical: spacing.sm },
   plain: {
+    ...typography.body,
     minHeight: 44,
     paddingHorizontal: 0,
     paddingVertical: spacing.md,
-    fontSize: typography.body.fontSize,
   },
   preview: { flexDirection: "row", alignItems: "flex-start" },
   previewText: { flex: 1 },
+  // Aligns the icon, not its touch target, with the edge of the field.
+  editButton: { marginRight: -spacing.md },
   multiline: { minHeight: 96, textAlignVertical: "top" },
   focused: { borderColor: colors.accent },
   invalid: { borderColor: colors.danger },

@@ -1,6 +1,6 @@
 import { isThisYear } from "date-fns/isThisYear";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { formatDate, formatMonth } from "../../lib/dateFormat";
 import { COMPACT_FONT_SCALE, spacing } from "../../theme/tokens";
@@ -11,6 +11,7 @@ import { Text } from "../../ui/Text";
 import { Touchable } from "../../ui/Touchable";
 import { shiftPeriod, type CalendarMode, type Period } from "./periods";
 import { pickDay } from "./pickDay";
+import { useIsNarrow } from "./useIsNarrow";
 
 const MODE_OPTIONS: { value: CalendarMode; label: string }[] = [
   { value: "agenda", label: "Agenda" },
@@ -18,9 +19,6 @@ const MODE_OPTIONS: { value: CalendarMode; label: string }[] = [
   { value: "week", label: "Week" },
   { value: "day", label: "Day" },
 ];
-
-/** In a narrower window, or with large text, the modes move into a menu. */
-const MIN_SEGMENTED_WIDTH = 385;
 
 interface CalendarToolbarProps {
   period: Period;
@@ -37,8 +35,7 @@ function formatTitle({ mode, date }: Period): string {
 }
 
 export function CalendarToolbar({ period, onModeChange, onDateChange }: CalendarToolbarProps) {
-  const { width, fontScale } = useWindowDimensions();
-  const ModeControl = width / fontScale < MIN_SEGMENTED_WIDTH ? SelectChip : SegmentedControl;
+  const ModeControl = useIsNarrow() ? SelectChip : SegmentedControl;
   const stepName = period.mode === "agenda" ? "day" : period.mode;
 
   async function goToDay() {
@@ -69,7 +66,9 @@ export function CalendarToolbar({ period, onModeChange, onDateChange }: Calendar
         style={styles.titleButton}
       >
         <Text
-          variant="header"
+          // A day's title is too long for the header size beside the four modes.
+          variant={period.mode === "day" ? "body" : "header"}
+          weight="bold"
           numberOfLines={1}
           adjustsFontSizeToFit
           maxFontSizeMultiplier={COMPACT_FONT_SCALE}

@@ -31,7 +31,7 @@ export function EventEditorScreen({ route }: Props) {
     return createEventValues(startAt ? new Date(startAt) : getDefaultStart(now, now));
   }, [copiedFields, startAt]);
 
-  const placeholder = <EventPlaceholder state={state} />;
+  const placeholder = <EventPlaceholder sessionId={sessionId} state={state} />;
   if (eventId && !event) return placeholder;
   const isDeleted = event !== undefined && (state.isDeleted || state.isOccurrenceMissing);
   return (

@@ -14,10 +14,12 @@ import { createEventEntry } from "./entries";
 import { countDays, formatSchedule } from "./entryText";
 import { formatShortLocation } from "./eventLinks";
 import { useEventOccurrence } from "./useEventOccurrence";
+import { useIsNarrow } from "./useIsNarrow";
 
 /** An event's card in the chat. A series shows its next occurrence, or its first if that is unknown. */
 export function EventMessageCard({ sessionId, itemId, onLongPress }: MessageCardProps) {
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   const state = useEventOccurrence(sessionId, itemId);
   const event = state.event ?? (state.query.isPending ? undefined : state.series);
   if (!event || itemId === null) {
@@ -48,12 +50,14 @@ export function EventMessageCard({ sessionId, itemId, onLongPress }: MessageCard
           {countDays(entry) === 1 ? `${weekday} · ${schedule}` : schedule}
         </Text>
         {details.length > 0 && (
-          <Text variant="secondary" color="muted" numberOfLines={1}>
+          <Text variant="secondary" color="muted" numberOfLines={2}>
             {details.join(" · ")}
           </Text>
         )}
       </View>
-      <AttendeeAvatars userIds={event.attendeeIds} maxCount={1} size={22} hasOverflowCount />
+      {!isNarrow && (
+        <AttendeeAvatars userIds={event.attendeeIds} maxCount={1} size={22} hasOverflowCount />
+      )}
     </Card>
   );
 }

@@ -8,15 +8,20 @@ import { ItemScreenPlaceholder } from "../items/ItemPlaceholders";
 import { quoteTitle } from "../items/showUndoToast";
 import type { useEventOccurrence } from "./useEventOccurrence";
 
+interface EventPlaceholderProps {
+  sessionId: string;
+  state: ReturnType<typeof useEventOccurrence>;
+}
+
 /** Replaces the screen of an event that is loading, failed to load, or no longer exists. */
-export function EventPlaceholder({ state }: { state: ReturnType<typeof useEventOccurrence> }) {
+export function EventPlaceholder({ sessionId, state }: EventPlaceholderProps) {
   const navigation = useNavigation();
   const { series } = state;
   if (!series || !state.isOccurrenceMissing) {
-    return <ItemScreenPlaceholder kind="event" state={state} />;
+    return <ItemScreenPlaceholder sessionId={sessionId} kind="event" state={state} />;
   }
 
-  const seriesParams = { sessionId: series.sessionId, eventId: series.id };
+  const seriesParams = { sessionId, eventId: series.id };
   const showNextAction = {
     label: "Show the next date",
     onPress: () => navigation.dispatch(StackActions.popTo("Event", seriesParams)),

@@ -18,5 +18,9 @@ export function EventScreen({ route }: Props) {
   // Offline, the next occurrence can be unknown. The series then shows with its first one.
   const isSeriesShown = useIsOffline() && occurrenceDate === undefined && state.query.isError;
   const event = state.event ?? (isSeriesShown ? state.series : undefined);
-  return event ? <EventDetails event={event} /> : <EventPlaceholder state={state} />;
+  return event ? (
+    <EventDetails event={event} />
+  ) : (
+    <EventPlaceholder sessionId={sessionId} state={state} />
+  );
 }

@@ -9,7 +9,7 @@ import { DayNumber } from "./DayNumber";
 import { EntryBlockView } from "./EntryBlockView";
 import type { ModeProps } from "./modeProps";
 import { listVisibleDays } from "./periods";
-import { layOutAllDayRow } from "./timelineLayout";
+import { countLanes, layOutAllDayRow } from "./timelineLayout";
 import { BLOCK_GAP, type TimelineMetrics } from "./useTimelineMetrics";
 
 export const MAX_ALL_DAY_LANES = 3;
@@ -28,7 +28,7 @@ export function TimelineHeader(props: TimelineHeaderProps) {
   const { dayWidth, allDayLaneHeight, isCompact } = metrics;
   const days = listVisibleDays(period);
   const blocks = layOutAllDayRow(entries, days, MAX_ALL_DAY_LANES);
-  const laneCount = Math.max(0, ...blocks.map(({ lane }) => lane + 1));
+  const laneCount = countLanes(blocks);
   const laneSlop = Math.max(0, MIN_TOUCH_SIZE - allDayLaneHeight + BLOCK_GAP) / 2;
 
   return (

@@ -14,10 +14,10 @@ import type { ModeProps } from "./modeProps";
 import { PeriodPages } from "./PeriodPages";
 import { listVisibleDays } from "./periods";
 import { MAX_ALL_DAY_LANES, TimelineHeader } from "./TimelineHeader";
-import { layOutAllDayRow } from "./timelineLayout";
+import { countLanes, layOutAllDayRow } from "./timelineLayout";
 import { TODAY_BUTTON_CLEARANCE } from "./TodayButton";
 import { usePeriodSwipe } from "./usePeriodSwipe";
-import { useTimelineMetrics } from "./useTimelineMetrics";
+import { BLOCK_GAP, useTimelineMetrics } from "./useTimelineMetrics";
 
 const HOURS_PER_DAY = 24;
 const HOUR_LABEL_HEIGHT = 24;
@@ -58,7 +58,7 @@ export function TimelineMode({
 
   const days = listVisibleDays(period);
   const hourLabels = listHourLabels();
-  const hasAllDayEntries = layOutAllDayRow(entries, days, MAX_ALL_DAY_LANES).length > 0;
+  const laneCount = countLanes(layOutAllDayRow(entries, days, MAX_ALL_DAY_LANES));
 
   function scrollToInitialHour() {
     if (hasScrolledRef.current) return;
@@ -92,7 +92,19 @@ export function TimelineMode({
     <GestureDetector gesture={swipe.gesture}>
       <View testID="period-swipe" collapsable={false} style={styles.timeline}>
         <View style={styles.header}>
-          {hasAllDayEntries && <View style={styles.allDayLabel}>{renderAxisLabel("All day")}</View>}
+          {laneCount > 0 && (
+            <View
+              style={[
+                styles.allDayLabel,
+                {
+                  height: metrics.allDayLaneHeight,
+                  marginBottom: (laneCount - 1) * metrics.allDayLaneHeight,
+                },
+              ]}
+            >
+              {renderAxisLabel("All day")}
+            </View>
+          )}
           <PeriodPages
             swipe={swipe}
             renderPage={(page) => (
@@ -160,7 +172,7 @@ const useStyles = createStyles(({ colors, spacing }) => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.border,
   },
-  allDayLabel: { justifyContent: "flex-end", paddingBottom: spacing.sm },
+  allDayLabel: { alignSelf: "flex-end", justifyContent: "center", paddingBottom: BLOCK_GAP },
   weekLabel: { paddingRight: spacing.xs, fontSize: 11, letterSpacing: -0.2 },
   dayLabel: { paddingRight: spacing.sm },
   content: { paddingTop: spacing.md },

@@ -136,3 +136,14 @@ test("an open event shows that it was deleted", async () => {
 
   expect(await screen.findByText("This event was deleted")).toBeOnTheScreen();
 });
+
+test("a deleted event does not offer the trash to a reader", async () => {
+  const event = buildEvent();
+  const { socket } = await renderEvent(event, { level: "read", Screen: EventScreen });
+
+  const deletion = { id: event.id, kind: "event", sessionId: SESSION_ID, revision: 2 };
+  await act(async () => socket.receive("event:delete", deletion));
+
+  await screen.findByText("This event was deleted");
+  expect(screen.queryByRole("button", { name: "Open trash" })).toBeNull();
+});

@@ -11,13 +11,8 @@ import {
   formatTime,
   formatTimeRange,
 } from "../../lib/dateFormat";
-import { pluralize } from "../../lib/text";
+import { pluralize, preventLineBreaks } from "../../lib/text";
 import { getInclusiveEnd, type CalendarEntry } from "./entries";
-
-/** Replaces each space with a no-break space, and adds a word joiner after the dash. */
-function preventLineBreaks(text: string): string {
-  return text.replaceAll(" ", "\u00a0").replace("–", "–\u2060");
-}
 
 /** The number of calendar days that `entry` overlaps. */
 export function countDays(entry: CalendarEntry): number {

@@ -31,7 +31,7 @@ export function pickScope(client: Client, { title, event, excludedScope }: Scope
       value: "following",
       icon: CalendarRange,
       label: "This and following events",
-      description: `From ${day} on`,
+      description: `${day} and later`,
     },
     {
       value: "all",

@@ -106,3 +106,7 @@ export function getFreeMinutes(block: EntryBlock, blocks: readonly EntryBlock[])
   const gapsAfter = blocks.map(({ start }) => start - block.end).filter((gap) => gap >= 0);
   return { before: Math.min(...gapsBefore), after: Math.min(...gapsAfter) };
 }
+
+export function countLanes(blocks: readonly { lane: number }[]): number {
+  return Math.max(0, ...blocks.map(({ lane }) => lane + 1));
+}

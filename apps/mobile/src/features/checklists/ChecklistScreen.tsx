@@ -11,7 +11,9 @@ type Props = StaticScreenProps<{ sessionId: string; checklistId?: string }>;
 export function ChecklistScreen({ route }: Props) {
   const { sessionId, checklistId } = route.params;
   const state = useEditedItem(sessionId, "checklist", checklistId);
-  const placeholder = <ItemScreenPlaceholder kind="checklist" state={state} />;
+  const placeholder = (
+    <ItemScreenPlaceholder sessionId={sessionId} kind="checklist" state={state} />
+  );
   const navigation = useNavigation();
   const taskId = state.item?.taskId;
 

@@ -5,9 +5,11 @@ import { View, type TextInput, type TextInputKeyPressEvent } from "react-native"
 import { LIMITS } from "../../api/generated/limits";
 import { getLengthError } from "../../lib/text";
 import { createStyles } from "../../theme/createStyles";
+import { spacing } from "../../theme/tokens";
 import { Checkbox } from "../../ui/Checkbox";
 import { IconButton } from "../../ui/IconButton";
 import { TextField } from "../../ui/TextField";
+import { useLineHeight } from "../../ui/useLineHeight";
 import type { Row } from "./checklistForm";
 
 interface ItemRowProps {
@@ -37,6 +39,7 @@ export function ItemRow({
   onDelete,
 }: ItemRowProps) {
   const styles = useStyles();
+  const firstLineStyle = { height: useLineHeight("body") + 2 * spacing.md };
   const inputRef = useRef<TextInput>(null);
 
   useEffect(() => {
@@ -51,7 +54,12 @@ export function ItemRow({
 
   return (
     <View style={styles.row}>
-      <Checkbox label={text || `${label}, empty`} isChecked={done} onChange={onChangeDone} />
+      <Checkbox
+        label={text || `${label}, empty`}
+        isChecked={done}
+        onChange={onChangeDone}
+        style={firstLineStyle}
+      />
       <TextField
         ref={inputRef}
         variant="plain"
@@ -78,6 +86,7 @@ export function ItemRow({
           size={18}
           color="muted"
           onPress={onDelete}
+          style={firstLineStyle}
         />
       )}
     </View>

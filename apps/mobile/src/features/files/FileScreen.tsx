@@ -2,7 +2,6 @@ import { useNavigation, type StaticScreenProps } from "@react-navigation/native"
 import Clock from "lucide-react-native/icons/clock";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import ExternalLink from "lucide-react-native/icons/external-link";
-import FileX from "lucide-react-native/icons/file-x";
 import FolderIcon from "lucide-react-native/icons/folder";
 import Share from "lucide-react-native/icons/share";
 import User from "lucide-react-native/icons/user";
@@ -15,7 +14,7 @@ import { useUser } from "../../client/hooks/useUser";
 import { formatDateTime } from "../../lib/dateFormat";
 import { spacing } from "../../theme/tokens";
 import { Button } from "../../ui/Button";
-import { EmptyState } from "../../ui/EmptyState";
+import { DeletedItemState } from "../items/DeletedItemState";
 import { FieldRow } from "../../ui/FieldRow";
 import { IconButton } from "../../ui/IconButton";
 import { LoadState } from "../../ui/LoadState";
@@ -118,11 +117,9 @@ export function FileScreen({ route }: StaticScreenProps<{ sessionId: string; fil
       )}
       {!file && !isDeleted && <LoadState query={query} />}
       {isDeleted && (
-        <EmptyState
-          icon={FileX}
-          tone="neutral"
-          title="This file was deleted"
-          message="It's no longer in this session."
+        <DeletedItemState
+          sessionId={sessionId}
+          noun="file"
           action={{
             label: "Open session",
             onPress: () => navigation.navigate("Session", { sessionId }, { pop: true }),

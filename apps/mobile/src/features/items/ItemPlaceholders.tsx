@@ -6,13 +6,13 @@ import { StyleSheet } from "react-native";
 
 import { radius } from "../../theme/tokens";
 import { Card } from "../../ui/Card";
-import { EmptyState } from "../../ui/EmptyState";
 import { Icon } from "../../ui/Icon";
 import { LoadState } from "../../ui/LoadState";
 import { Screen } from "../../ui/Screen";
 import { ScreenHeader } from "../../ui/ScreenHeader";
 import { Skeleton } from "../../ui/Skeleton";
 import { Text } from "../../ui/Text";
+import { DeletedItemState } from "./DeletedItemState";
 import { ITEM_PRESENTATIONS, type CardKind } from "./itemPresentations";
 
 interface PlaceholderProps {
@@ -22,18 +22,20 @@ interface PlaceholderProps {
 }
 
 /** Replaces the screen of an item that is loading, failed to load or was deleted. */
-export function ItemScreenPlaceholder({ kind, state }: PlaceholderProps) {
+export function ItemScreenPlaceholder({
+  sessionId,
+  kind,
+  state,
+}: PlaceholderProps & { sessionId: string }) {
   const { label } = ITEM_PRESENTATIONS[kind];
   const navigation = useNavigation();
   return (
     <Screen>
       <ScreenHeader title={label} />
       {state.isDeleted ? (
-        <EmptyState
-          icon={Trash}
-          tone="neutral"
-          title={`This ${label.toLowerCase()} was deleted`}
-          message="It's no longer in this session."
+        <DeletedItemState
+          sessionId={sessionId}
+          noun={label.toLowerCase()}
           action={{ label: "Go back", onPress: () => navigation.goBack() }}
         />
       ) : (

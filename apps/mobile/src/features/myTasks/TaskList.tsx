@@ -83,6 +83,7 @@ export function TaskList({ tasks, initialGroupName, floatingButton, onRefresh }:
           task={item.task}
           index={index}
           hasSession
+          hasSection={false}
           hasAssignee={false}
           hasDueDay={groupName !== "today"}
         />

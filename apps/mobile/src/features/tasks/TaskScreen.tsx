@@ -72,7 +72,7 @@ function SavedTask({ sessionId, taskId }: { sessionId: string; taskId: string })
 
   // To its old session, a task that moved looks deleted.
   const state = { ...itemState, isDeleted: itemState.isDeleted && !isPending && !newSessionId };
-  const placeholder = <ItemScreenPlaceholder kind="task" state={state} />;
+  const placeholder = <ItemScreenPlaceholder sessionId={sessionId} kind="task" state={state} />;
   if (!state.item) return placeholder;
   const deletedScreen = state.isDeleted ? placeholder : undefined;
   return <TaskEditor sessionId={sessionId} task={state.item} deletedScreen={deletedScreen} />;

@@ -27,6 +27,7 @@ export function TeamTasksScreen({ route }: StaticScreenProps<Scope & { figure: F
   const paddingBottom = useBottomInset();
   const [figure, setFigure] = useState(initialFigure);
   const { query, tasks, counts } = useFigureTasks(scope, figure);
+  const figures = listFigures(scope);
   const sortedTasks = useMemo(() => sortByUrgency(tasks ?? []), [tasks]);
   const isIncomplete = tasks && counts && tasks.length < counts[figure];
 
@@ -39,8 +40,19 @@ export function TeamTasksScreen({ route }: StaticScreenProps<Scope & { figure: F
   function renderContent() {
     if (!tasks) return <LoadState query={query} skeleton={<ListSkeleton avatarSize={22} />} />;
     if (counts?.[figure] === 0) {
+      const nextFigure = figures.find((other) => counts[other] > 0);
       return (
-        <EmptyState icon={CircleCheckBig} tone="success" title={FIGURE_TEXTS[figure].emptyTitle} />
+        <EmptyState
+          icon={CircleCheckBig}
+          tone="success"
+          title={FIGURE_TEXTS[figure].emptyTitle}
+          action={
+            nextFigure && {
+              label: FIGURE_TEXTS[nextFigure].showLabel,
+              onPress: () => setFigure(nextFigure),
+            }
+          }
+        />
       );
     }
     return (
@@ -80,12 +92,7 @@ export function TeamTasksScreen({ route }: StaticScreenProps<Scope & { figure: F
           </>
         }
         toolbar={
-          <FigureBar
-            figures={listFigures(scope)}
-            counts={counts}
-            value={figure}
-            onChange={setFigure}
-          />
+          <FigureBar figures={figures} counts={counts} value={figure} onChange={setFigure} />
         }
       >
         {tasks && (isOffline ? isIncomplete : query.isError) && (

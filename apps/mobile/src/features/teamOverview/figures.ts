@@ -12,13 +12,28 @@ export type Figure = keyof TaskCounts;
 /** Whose tasks a figure counts. Without a field, those of every session that the user can reach. */
 export type Scope = Partial<Record<"accountId" | "assigneeId" | "sessionId", string>>;
 
-export const FIGURE_TEXTS: Record<Figure, { label: string; emptyTitle: string }> = {
-  open: { label: "Open", emptyTitle: "No open tasks" },
-  overdue: { label: "Overdue", emptyTitle: "Nothing is overdue" },
-  thisWeek: { label: "This week", emptyTitle: "Nothing more is due this week" },
-  blocked: { label: "Blocked", emptyTitle: "Nothing is blocked" },
-  unassigned: { label: "Unassigned", emptyTitle: "Every task has someone on it" },
-  completed: { label: "Completed", emptyTitle: "Nothing is completed yet" },
+export const FIGURE_TEXTS: Record<
+  Figure,
+  { label: string; emptyTitle: string; showLabel: string }
+> = {
+  open: { label: "Open", emptyTitle: "No open tasks", showLabel: "Show open tasks" },
+  overdue: { label: "Overdue", emptyTitle: "Nothing is overdue", showLabel: "Show overdue tasks" },
+  thisWeek: {
+    label: "This week",
+    emptyTitle: "Nothing more is due this week",
+    showLabel: "Show this week's tasks",
+  },
+  blocked: { label: "Blocked", emptyTitle: "Nothing is blocked", showLabel: "Show blocked tasks" },
+  unassigned: {
+    label: "Unassigned",
+    emptyTitle: "Every task has someone on it",
+    showLabel: "Show unassigned tasks",
+  },
+  completed: {
+    label: "Completed",
+    emptyTitle: "Nothing is completed yet",
+    showLabel: "Show completed tasks",
+  },
 };
 
 export const TOTAL_FIGURES = ["overdue", "blocked", "unassigned"] as const;

@@ -139,3 +139,12 @@ test("selected tasks are reassigned in one request", async () => {
     TASKS.map(({ id }) => ({ id, assigneeId: USER_ID })),
   );
 });
+
+test("an empty task list offers the first figure that has tasks", async () => {
+  await openOverview();
+  await pressByRole("button", "0 blocked");
+
+  await pressByRole("button", "Show overdue tasks");
+
+  expect(await screen.findByText("Book the venue")).toBeOnTheScreen();
+});

@@ -5,19 +5,13 @@ import { useClient } from "../../client/hooks/useClient";
 import { useSessionValue } from "../../client/hooks/useSession";
 import { useUser } from "../../client/hooks/useUser";
 import { formatListTimestamp } from "../../lib/dateFormat";
-import { getFirstName, isolateName } from "../../lib/text";
+import { getFirstName, isolateName, preventLineBreaks } from "../../lib/text";
 import { COMPACT_FONT_SCALE } from "../../theme/tokens";
 import { Button } from "../../ui/Button";
 import { IconTile } from "../../ui/IconTile";
 import { ListRow } from "../../ui/ListRow";
 import { Text } from "../../ui/Text";
-import {
-  countDaysLeft,
-  describeKind,
-  formatDaysLeft,
-  getKindPresentation,
-  preventLineBreaks,
-} from "./trashText";
+import { countDaysLeft, describeKind, formatDaysLeft, getKindPresentation } from "./trashText";
 
 const EXPIRY_WARNING_DAYS = 3;
 

@@ -9,7 +9,7 @@ import MessagesSquare from "lucide-react-native/icons/messages-square";
 import Trash from "lucide-react-native/icons/trash";
 
 import type { TrashEntry } from "../../api/types";
-import { pluralize, truncateText } from "../../lib/text";
+import { pluralize, truncateText, preventLineBreaks } from "../../lib/text";
 
 const MAX_SESSION_NAME_LENGTH = 24;
 
@@ -42,11 +42,6 @@ export function describeKind(entry: TrashEntry, sessionName?: string): string {
 /** Whole days, so that an entry never expires sooner than stated. */
 export function countDaysLeft({ expiresAt }: TrashEntry, now: Date): number {
   return Math.max(0, differenceInDays(expiresAt, now));
-}
-
-/** Uses no-break spaces, so that `phrase` wraps as a whole. */
-export function preventLineBreaks(phrase: string): string {
-  return phrase.replaceAll(" ", "\u00a0");
 }
 
 export function formatDaysLeft(dayCount: number): string {

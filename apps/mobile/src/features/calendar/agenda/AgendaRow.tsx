@@ -15,6 +15,7 @@ import type { CalendarEntry } from "../entries";
 import { getEntryColors, isCompleted } from "../entryColors";
 import { formatAgendaTime } from "../entryText";
 import { findCallUrl } from "../eventLinks";
+import { useIsNarrow } from "../useIsNarrow";
 import { JoinButton } from "./JoinButton";
 import { formatOverdueTime, formatRowDetails } from "./rowText";
 
@@ -45,6 +46,7 @@ function Row(props: AgendaRowProps) {
   const { entry, day, now, isOverdue = false, sessionName, onPress } = props;
   const theme = useTheme();
   const { fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const timeWidth = TIME_WIDTH * Math.min(fontScale, COMPACT_FONT_SCALE);
   const time = isOverdue ? formatOverdueTime(entry, now) : formatAgendaTime(entry, day);
   const details = formatRowDetails(entry, day, sessionName);
@@ -85,17 +87,18 @@ function Row(props: AgendaRowProps) {
             {entry.title}
           </Text>
           {details !== "" && (
-            <Text
-              variant="secondary"
-              color="muted"
-              numberOfLines={fontScale > COMPACT_FONT_SCALE ? 2 : 1}
-            >
+            <Text variant="secondary" color="muted" numberOfLines={isNarrow ? 2 : 1}>
               {details}
             </Text>
           )}
         </View>
         {joinUrl === undefined && (
-          <AttendeeAvatars userIds={userIds} maxCount={2} size={22} hasOverflowCount />
+          <AttendeeAvatars
+            userIds={userIds}
+            maxCount={isNarrow ? 1 : 2}
+            size={22}
+            hasOverflowCount
+          />
         )}
         {hasRepeatIcon && <Icon icon={Repeat} size={16} color="muted" />}
       </Touchable>

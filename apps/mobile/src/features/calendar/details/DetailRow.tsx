@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { MIN_TOUCH_SIZE, spacing } from "../../../theme/tokens";
 import { Icon } from "../../../ui/Icon";
 import { Touchable } from "../../../ui/Touchable";
+import { useLineHeight } from "../../../ui/useLineHeight";
 
 interface DetailRowProps {
   icon: LucideIcon;
@@ -16,9 +17,10 @@ interface DetailRowProps {
 
 /** One fact of an event, after its icon. */
 export function DetailRow({ icon, children, accessibilityLabel, onPress }: DetailRowProps) {
+  const lineHeight = useLineHeight("row");
   const content = (
     <>
-      <View style={styles.icon}>
+      <View style={[styles.icon, { height: lineHeight }]}>
         <Icon icon={icon} color="muted" />
       </View>
       <View style={styles.texts}>{children}</View>
@@ -46,6 +48,6 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
     paddingHorizontal: spacing.gutter,
   },
-  icon: { paddingTop: 2 },
-  texts: { flex: 1, justifyContent: "center" },
+  icon: { justifyContent: "center" },
+  texts: { flex: 1 },
 });

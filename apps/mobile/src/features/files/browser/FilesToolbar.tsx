@@ -6,7 +6,7 @@ import { ScrollView, StyleSheet, View } from "react-native";
 
 import type { Folder } from "../../../api/types";
 import { useIsOffline } from "../../../client/hooks/useClient";
-import { spacing } from "../../../theme/tokens";
+import { COMPACT_FONT_SCALE, spacing } from "../../../theme/tokens";
 import { Icon } from "../../../ui/Icon";
 import { IconButton } from "../../../ui/IconButton";
 import { pickOption } from "../../../ui/overlays/pickOption";
@@ -40,14 +40,27 @@ function Breadcrumbs({ path, onOpenFolder }: BreadcrumbsProps) {
       {ancestors.map(({ id, name }) => (
         <Fragment key={id}>
           <Touchable role="link" onPress={() => onOpenFolder(id)}>
-            <Text variant="row" color="accent" numberOfLines={1} style={styles.name}>
+            <Text
+              variant="row"
+              color="accent"
+              numberOfLines={1}
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+              style={styles.name}
+            >
               {name}
             </Text>
           </Touchable>
           <Icon icon={ChevronRight} size={14} color="muted" />
         </Fragment>
       ))}
-      <Text role="heading" variant="row" weight="semibold" numberOfLines={1} style={styles.name}>
+      <Text
+        role="heading"
+        variant="row"
+        weight="semibold"
+        numberOfLines={1}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        style={styles.name}
+      >
         {path.at(-1)?.name ?? ROOT_NAME}
       </Text>
     </ScrollView>

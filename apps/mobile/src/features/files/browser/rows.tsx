@@ -1,12 +1,14 @@
 import { isToday } from "date-fns/isToday";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import FolderIcon from "lucide-react-native/icons/folder";
+import { StyleSheet } from "react-native";
 
 import type { FileItem, Folder } from "../../../api/types";
 import { useUser } from "../../../client/hooks/useUser";
 import { formatListTimestamp } from "../../../lib/dateFormat";
 import { formatFileSize } from "../../../lib/fileSize";
-import { getFirstName, isolateName, pluralize } from "../../../lib/text";
+import { getFirstName, isolateName, pluralize, preventLineBreaks } from "../../../lib/text";
+import { spacing } from "../../../theme/tokens";
 import { IconButton } from "../../../ui/IconButton";
 import { IconTile } from "../../../ui/IconTile";
 import { ListRow } from "../../../ui/ListRow";
@@ -27,6 +29,7 @@ function ActionsButton({ name, onPress }: { name: string; onPress: () => void })
       size={20}
       color="muted"
       onPress={onPress}
+      style={styles.actionsButton}
     />
   );
 }
@@ -61,7 +64,7 @@ export function FileRow({
   const details = [
     formatFileSize(file.sizeBytes),
     uploader && isolateName(getFirstName(uploader.displayName)),
-    isToday(file.createdAt) ? "Today" : formatListTimestamp(file.createdAt),
+    isToday(file.createdAt) ? "Today" : preventLineBreaks(formatListTimestamp(file.createdAt)),
   ];
   return (
     <ListRow
@@ -74,3 +77,6 @@ export function FileRow({
     />
   );
 }
+
+// Aligns with the last button of the toolbar.
+const styles = StyleSheet.create({ actionsButton: { marginRight: -spacing.sm } });

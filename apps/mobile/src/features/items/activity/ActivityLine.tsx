@@ -2,13 +2,14 @@ import { StyleSheet, View } from "react-native";
 
 import { useUsers } from "../../../client/hooks/useUser";
 import { formatListTimestamp } from "../../../lib/dateFormat";
-import { getFirstName, isolateName } from "../../../lib/text";
+import { getFirstName, isolateName, preventLineBreaks } from "../../../lib/text";
 import { spacing } from "../../../theme/tokens";
 import { Icon } from "../../../ui/Icon";
 import { presentOverlay } from "../../../ui/overlays/overlayStore";
 import { SheetBody } from "../../../ui/overlays/SheetBody";
 import { Text } from "../../../ui/Text";
 import { Touchable } from "../../../ui/Touchable";
+import { useLineHeight } from "../../../ui/useLineHeight";
 import { useNow } from "../../../ui/useNow";
 import {
   describeActivity,
@@ -55,6 +56,7 @@ function showVersions({ before, after }: NonNullable<ActivityPhrase["versions"]>
 /** "Ben moved the due date from 7 Jul to 9 Jul · 9:02", aligned with message rows. */
 export function ActivityLine({ entry, noun, describeEntry }: ActivityLineProps) {
   const now = useNow();
+  const lineHeight = useLineHeight("secondary");
   const userIds = listUserIds(entry);
   const users = useUsers(userIds);
 
@@ -64,11 +66,10 @@ export function ActivityLine({ entry, noun, describeEntry }: ActivityLineProps) 
   }
 
   const { icon, text, versions } = describeEntry?.(entry, getName) ?? describeActivity(entry, noun);
-  // No-break spaces keep the time on one line.
-  const time = formatListTimestamp(entry.createdAt, now).replaceAll(" ", "\u00a0");
+  const time = preventLineBreaks(formatListTimestamp(entry.createdAt, now));
   const content = (
     <View style={styles.line}>
-      <View style={styles.icon}>
+      <View style={[styles.icon, { height: lineHeight }]}>
         <Icon icon={icon} size={15} color="muted" />
       </View>
       <Text variant="secondary" color="muted" style={styles.text}>
@@ -96,7 +97,7 @@ export function ActivityLine({ entry, noun, describeEntry }: ActivityLineProps) 
 const styles = StyleSheet.create({
   line: { flexDirection: "row", gap: 10, paddingHorizontal: spacing.gutter, paddingVertical: 5 },
   // As wide as a message's avatar.
-  icon: { width: 36, alignItems: "center", paddingTop: 2 },
+  icon: { width: 36, alignItems: "center", justifyContent: "center" },
   text: { flex: 1 },
   // With `hitSlop`, the target is 44 pt high.
   pressable: { minHeight: 28 },

@@ -61,6 +61,15 @@ export function Board({ sessionId, filters, canEdit, onAdd }: BoardProps) {
     if (filters.status) showColumn(TASK_STATUSES.indexOf(filters.status));
   }, [filters.status, showColumn]);
 
+  // A resized window, as on a folding phone, stays on the same column.
+  const previousColumnWidthRef = useRef(columnWidth);
+  useEffect(() => {
+    const previousColumnWidth = previousColumnWidthRef.current;
+    if (previousColumnWidth === columnWidth) return;
+    previousColumnWidthRef.current = columnWidth;
+    showColumn(Math.round(scrollX.get() / (previousColumnWidth + COLUMN_GAP)));
+  }, [columnWidth, scrollX, showColumn]);
+
   const { gesture, draggedTask, registerList, measureColumns, isDragging } = useCardDrag({
     drag,
     size,

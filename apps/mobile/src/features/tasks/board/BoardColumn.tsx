@@ -1,4 +1,3 @@
-import Plus from "lucide-react-native/icons/plus";
 import { memo, useCallback } from "react";
 import { View } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
@@ -9,9 +8,9 @@ import { createStyles } from "../../../theme/createStyles";
 import { useTheme } from "../../../theme/ThemeProvider";
 import { COMPACT_FONT_SCALE } from "../../../theme/tokens";
 import { Dot } from "../../../ui/Dot";
-import { IconButton } from "../../../ui/IconButton";
 import { RecyclerList } from "../../../ui/RecyclerList";
 import { Text } from "../../../ui/Text";
+import { AddTaskButton } from "../AddTaskButton";
 import { STATUS_APPEARANCE, TASK_STATUSES, type TaskStatus } from "../taskLabels";
 import type { TaskDefaults } from "../toolbar/taskFilters";
 import { BoardCard } from "./BoardCard";
@@ -76,15 +75,7 @@ function Column(props: BoardColumnProps) {
         >
           {String(tasks.length)}
         </Text>
-        {onAdd && (
-          <IconButton
-            icon={Plus}
-            label={`Add task to ${label}`}
-            size={20}
-            color="muted"
-            onPress={() => onAdd({ status })}
-          />
-        )}
+        {onAdd && <AddTaskButton groupTitle={label} onPress={() => onAdd({ status })} />}
       </View>
       <RecyclerList
         ref={(list) => registerList(columnIndex, list)}

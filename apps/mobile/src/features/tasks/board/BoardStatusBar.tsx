@@ -96,7 +96,8 @@ function StatusButton({ status, taskCount, isCurrent, drag, onPress }: StatusBut
       <Text
         weight="bold"
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-        style={{ color: toneColors.text }}
+        color="muted"
+        style={taskCount > 0 && { color: toneColors.text }}
       >
         {String(taskCount)}
       </Text>

@@ -5,12 +5,14 @@ import type { Task } from "../../../api/types";
 import { spacing } from "../../../theme/tokens";
 import { Checkbox } from "../../../ui/Checkbox";
 import { FormTextField } from "../../../ui/FormTextField";
+import { useLineHeight } from "../../../ui/useLineHeight";
 import { renderLinkPreview } from "../../links/TextWithLinks";
 import { useTaskCompletion } from "../useTaskCompletion";
 import type { TaskEditorState } from "./useTaskEditor";
 
 function CompletionCheckbox({ task, isDisabled }: { task: Task; isDisabled: boolean }) {
   const { isCompleted, setCompleted } = useTaskCompletion(task);
+  const firstLineHeight = useLineHeight("title") + 2 * spacing.sm;
   return (
     <Checkbox
       label="Completed"
@@ -18,7 +20,7 @@ function CompletionCheckbox({ task, isDisabled }: { task: Task; isDisabled: bool
       isChecked={isCompleted}
       isDisabled={isDisabled}
       onChange={setCompleted}
-      style={styles.checkbox}
+      style={[styles.checkbox, { height: firstLineHeight }]}
     />
   );
 }

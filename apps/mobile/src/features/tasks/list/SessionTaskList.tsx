@@ -1,5 +1,4 @@
 import CircleCheckBig from "lucide-react-native/icons/circle-check-big";
-import Plus from "lucide-react-native/icons/plus";
 import SearchX from "lucide-react-native/icons/search-x";
 import { useMemo } from "react";
 import { StyleSheet } from "react-native";
@@ -10,10 +9,10 @@ import { usePeople } from "../../../client/hooks/useSession";
 import { useUsers } from "../../../client/hooks/useUser";
 import { EmptyState } from "../../../ui/EmptyState";
 import { FLOATING_BUTTON_CLEARANCE } from "../../../ui/FloatingButton";
-import { IconButton } from "../../../ui/IconButton";
 import { RecyclerList } from "../../../ui/RecyclerList";
 import { SectionHeader } from "../../../ui/SectionHeader";
 import { useNow } from "../../../ui/useNow";
+import { AddTaskButton } from "../AddTaskButton";
 import type { TaskDefaults } from "../toolbar/taskFilters";
 import { useSections } from "../useTaskContent";
 import { CompletedToggle } from "./CompletedToggle";
@@ -89,16 +88,8 @@ export function SessionTaskList(props: SessionTaskListProps) {
         />
       );
     }
-    if (!onAdd || !defaults) return undefined;
-    return (
-      <IconButton
-        icon={Plus}
-        label={`Add task to ${title}`}
-        size={20}
-        color="muted"
-        onPress={() => onAdd(defaults)}
-      />
-    );
+    if (!onAdd) return undefined;
+    return <AddTaskButton groupTitle={title} onPress={defaults && (() => onAdd(defaults))} />;
   }
 
   function renderItem({ item: { group, task }, index }: { item: ListItem; index: number }) {
@@ -117,6 +108,7 @@ export function SessionTaskList(props: SessionTaskListProps) {
         task={task}
         index={index}
         hasSection={grouping !== "section" || group.key === COMPLETED_GROUP_KEY}
+        hasAssignee={grouping !== "assignee" || group.key === COMPLETED_GROUP_KEY}
         hasDueDay={group.key !== "today"}
       />
     );

@@ -8,9 +8,10 @@ import { ScrollView, StyleSheet } from "react-native";
 import type { Section } from "../../../api/types";
 import { useClient } from "../../../client/hooks/useClient";
 import { useItems } from "../../../client/hooks/useContent";
-import { useIsEditable } from "../../../client/hooks/useSession";
+import { useIsEditable, useSessionValue } from "../../../client/hooks/useSession";
 import { moveSection } from "../../../client/mutations/sections";
 import { pluralize } from "../../../lib/text";
+import { spacing } from "../../../theme/tokens";
 import { Button } from "../../../ui/Button";
 import { EmptyState } from "../../../ui/EmptyState";
 import { IconButton } from "../../../ui/IconButton";
@@ -35,6 +36,7 @@ export function SectionsScreen({ route }: StaticScreenProps<{ sessionId: string 
   const { sessionId } = route.params;
   const client = useClient();
   const canEdit = useIsEditable(sessionId);
+  const sessionName = useSessionValue(sessionId, (session) => session?.name);
   const { sections: savedSections, query } = useSections(sessionId);
   const tasks = Object.values(useItems(sessionId, "task"));
   const { promptNewSection, promptRenameSection, confirmDeleteSection } =
@@ -78,7 +80,7 @@ export function SectionsScreen({ route }: StaticScreenProps<{ sessionId: string 
 
   return (
     <Screen>
-      <ScreenHeader title="Sections" />
+      <ScreenHeader title="Sections" subtitle={sessionName} />
       <OfflineBanner />
       {sections.length === 0 && !query.isSuccess && <LoadState query={query} />}
       {sections.length === 0 && query.isSuccess && (
@@ -91,7 +93,7 @@ export function SectionsScreen({ route }: StaticScreenProps<{ sessionId: string 
       )}
       {sections.length > 0 && (
         <>
-          <ScrollView style={styles.list}>
+          <ScrollView style={styles.list} contentContainerStyle={styles.content}>
             <ReorderableList
               items={sections}
               getKey={({ id }) => id}
@@ -112,4 +114,7 @@ export function SectionsScreen({ route }: StaticScreenProps<{ sessionId: string 
   );
 }
 
-const styles = StyleSheet.create({ list: { flex: 1 } });
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  content: { paddingVertical: spacing.xs, paddingRight: spacing.xs },
+});

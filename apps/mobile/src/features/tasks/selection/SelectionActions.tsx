@@ -78,6 +78,6 @@ const useStyles = createStyles(({ colors }) => ({
     borderTopColor: colors.border,
     backgroundColor: colors.raised,
   },
-  button: { flexGrow: 1, flexShrink: 1, alignItems: "center", gap: 2, paddingVertical: spacing.xs },
+  button: { flex: 1, alignItems: "center", gap: 2, paddingVertical: spacing.xs },
   disabled: { opacity: 0.4 },
 }));

@@ -192,3 +192,12 @@ test("the retry of a duplication repeats the id of the copy", async () => {
   const [firstBody, retryBody] = listBodies(server);
   expect(retryBody).toEqual({ id: firstBody.id });
 });
+
+test("a group's add button is hidden while tasks are selected", async () => {
+  await renderTaskList(TASKS);
+  const addButton = screen.getByRole("button", { name: /^Add task to/ });
+
+  await runRowAction("First", "Select");
+
+  expect(addButton).not.toBeOnTheScreen();
+});

@@ -79,7 +79,7 @@ export function ExportFooter({ state, startExport, cancelExport, shareExport }: 
     <ScreenFooter>
       {state.status === "failed" && <FieldError message={state.message} />}
       <Button
-        label={state.status === "failed" ? "Try again" : "Export"}
+        label={state.status === "failed" ? "Retry" : "Export"}
         isDisabled={isOffline}
         onPress={() => void startExport()}
       />

@@ -6,7 +6,7 @@ import { ScrollView, StyleSheet } from "react-native";
 import { useIsOffline } from "../../../client/hooks/useClient";
 import { useSessionValue } from "../../../client/hooks/useSession";
 import { formatFileSize } from "../../../lib/fileSize";
-import { isolateName } from "../../../lib/text";
+import { isolateName, preventLineBreaks } from "../../../lib/text";
 import { spacing } from "../../../theme/tokens";
 import { Button } from "../../../ui/Button";
 import { EmptyState } from "../../../ui/EmptyState";
@@ -29,7 +29,7 @@ function UploadStatus({ upload }: { upload: Upload }) {
   return (
     <ImportProgress
       title={upload.progress < 1 ? "Uploading…" : "Reading the file…"}
-      message={`${isolateName(name)} · ${formatFileSize(sizeBytes)}`}
+      message={`${isolateName(name)} · ${preventLineBreaks(formatFileSize(sizeBytes))}`}
       progress={upload.progress}
     />
   );
