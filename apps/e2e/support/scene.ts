@@ -5,7 +5,7 @@ import type { Page } from "@playwright/test";
 import { ROOT_DIRECTORY } from "../../../scripts/lib/paths.mjs";
 import type { ApiClient } from "./ApiClient";
 import { test, type Fixtures } from "./fixtures";
-import { scaleText } from "./largeText";
+import { scaleText, setFontScale } from "./largeText";
 import { failRequests, holdRequests, type Endpoint } from "./network";
 import { getSessionLink, launchApp, PHONE_VIEWPORT } from "./phone";
 import { TestUser } from "./TestUser";
@@ -71,6 +71,7 @@ async function answerPushPrompt(page: Page): Promise<void> {
 async function captureVariants(page: Page, sceneName: string): Promise<void> {
   for (const { name, colorScheme, viewport, fontScale } of selectVariants()) {
     await page.emulateMedia({ colorScheme });
+    await setFontScale(page, fontScale);
     await page.setViewportSize(viewport);
     await page.waitForTimeout(SETTLE_DURATION_MS);
     if (fontScale !== 1) {

@@ -3,10 +3,13 @@ import "./preview.css";
 
 import { registerApp } from "../src/registerApp";
 import { fakeServices } from "./fakes";
+import { emulateFontScale } from "./fakes/emulateFontScale";
 import { TestLoginPicker } from "./TestLoginPicker";
 
 /** End-to-end runs store their server's address under this key, so one export fits any port. */
 const SERVER_URL_STORAGE_KEY = "threadwork-preview:server-url";
+
+emulateFontScale();
 
 registerApp({
   ...fakeServices,

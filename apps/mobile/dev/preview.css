@@ -5,6 +5,11 @@ textarea {
   field-sizing: content;
 }
 
+/* An icon keeps its size beside a long text. */
+svg {
+  flex-shrink: 0;
+}
+
 /* A Switch's thumb stays white when it is on. */
 div:has(> input[role="switch"]) > div:nth-child(2) {
   background-color: #fff !important;
