@@ -25,6 +25,8 @@ interface ButtonProps {
   isDisabled?: boolean;
   /** Overrides `label` for screen readers where several buttons share one label. */
   accessibilityLabel?: string;
+  /** For a button in a bar, whose other texts have the same cap. */
+  maxFontSizeMultiplier?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -37,6 +39,7 @@ export function Button({
   isLoading = false,
   isDisabled = false,
   accessibilityLabel = label,
+  maxFontSizeMultiplier,
   style,
 }: ButtonProps) {
   const styles = useStyles();
@@ -59,6 +62,7 @@ export function Button({
         weight="semibold"
         color={color}
         align="center"
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
         style={styles.label}
       >
         {label}

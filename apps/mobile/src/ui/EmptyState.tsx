@@ -1,12 +1,15 @@
 import type { LucideIcon } from "lucide-react-native";
 import type { ReactNode } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 
 import type { Tone } from "../theme/themes";
 import { spacing } from "../theme/tokens";
 import { Button } from "./Button";
 import { IconTile } from "./IconTile";
 import { Text } from "./Text";
+
+/** The width of the texts at a font scale of 1. */
+const MAX_TEXT_WIDTH = 300;
 
 interface EmptyStateProps {
   icon: LucideIcon;
@@ -26,6 +29,7 @@ export function EmptyState({
   action,
   children,
 }: EmptyStateProps) {
+  const { fontScale } = useWindowDimensions();
   return (
     <ScrollView
       alwaysBounceVertical={false}
@@ -33,7 +37,7 @@ export function EmptyState({
       contentContainerStyle={styles.container}
     >
       <IconTile icon={icon} tone={tone} size={64} />
-      <View style={styles.texts}>
+      <View style={[styles.texts, { maxWidth: MAX_TEXT_WIDTH * fontScale }]}>
         <Text role="heading" variant="header" align="center">
           {title}
         </Text>
@@ -58,5 +62,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xxl,
     paddingVertical: 40,
   },
-  texts: { maxWidth: 300, gap: 6 },
+  texts: { width: "100%", gap: 6 },
 });

@@ -10,6 +10,7 @@ import { Icon } from "./Icon";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
+import { useIsLargeText } from "./useIsLargeText";
 
 interface FieldRowProps {
   icon?: LucideIcon;
@@ -42,17 +43,22 @@ export function FieldRow({
   onClear,
 }: FieldRowProps) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const isClearable = Boolean(value) && onClear !== undefined;
-  const mainStyle = [styles.main, isClearable && styles.beforeClear];
+  const mainStyle = [
+    styles.main,
+    isLargeText && styles.wrapping,
+    isClearable && styles.beforeClear,
+  ];
   const content = (
     <>
-      <View style={styles.label}>
+      <View style={[styles.label, isLargeText && styles.wideLabel]}>
         {icon && <Icon icon={icon} color={error ? "danger" : "muted"} />}
         <Text color="secondary" style={styles.shrinkable}>
           {label}
         </Text>
       </View>
-      <View style={styles.value}>
+      <View style={[styles.value, isLargeText ? styles.wideValue : styles.fill]}>
         {valuePrefix}
         {children ?? (
           <Text
@@ -115,13 +121,17 @@ const useStyles = createStyles(({ colors, spacing }) => ({
     paddingVertical: spacing.sm,
   },
   value: {
-    flex: 1,
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "flex-end",
     gap: spacing.sm,
     paddingVertical: 2,
   },
+  fill: { flex: 1 },
+  // With large text, a value that does not fit beside its label takes the next line.
+  wrapping: { flexWrap: "wrap", alignContent: "center", justifyContent: "flex-start", rowGap: 0 },
+  wideLabel: { maxWidth: "100%" },
+  wideValue: { flexGrow: 1, maxWidth: "100%", paddingVertical: spacing.sm },
   shrinkable: { flexShrink: 1 },
   error: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
 }));

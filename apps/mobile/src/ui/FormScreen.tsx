@@ -5,7 +5,7 @@ import {
   type KeyboardAwareScrollViewRef,
 } from "react-native-keyboard-controller";
 
-import { spacing } from "../theme/tokens";
+import { COMPACT_FONT_SCALE, spacing } from "../theme/tokens";
 import { Button } from "./Button";
 import { Screen } from "./Screen";
 import { ScreenHeader } from "./ScreenHeader";
@@ -70,6 +70,7 @@ export function FormScreen({
                 label={saveLabel}
                 isLoading={isSaving}
                 isDisabled={isSaveDisabled}
+                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
                 onPress={onSave}
               />
             )}

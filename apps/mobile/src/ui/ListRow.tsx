@@ -7,6 +7,7 @@ import { createStyles } from "../theme/createStyles";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 import { Touchable, type TouchableProps } from "./Touchable";
+import { useIsLargeText } from "./useIsLargeText";
 
 interface ListRowProps extends Pick<
   TouchableProps,
@@ -20,6 +21,11 @@ interface ListRowProps extends Pick<
   icon?: LucideIcon;
   leading?: ReactNode;
   trailing?: ReactNode;
+  /**
+   * A tag, a label or, in a row without `onPress`, a button. It follows the texts, or is under them
+   * with large text.
+   */
+  accessory?: ReactNode;
   /** Controls beside the pressable area, so that screen readers reach them separately. */
   leadingControl?: ReactNode;
   trailingControl?: ReactNode;
@@ -40,6 +46,7 @@ export function ListRow({
   icon,
   leading,
   trailing,
+  accessory,
   leadingControl,
   trailingControl,
   children,
@@ -52,6 +59,7 @@ export function ListRow({
   ...accessibilityProps
 }: ListRowProps) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const mainStyle = [
     styles.main,
     Boolean(leadingControl) && styles.afterControl,
@@ -80,7 +88,9 @@ export function ListRow({
           </Text>
         )}
         {children}
+        {accessory && isLargeText && <View style={styles.stackedAccessory}>{accessory}</View>}
       </View>
+      {accessory && !isLargeText && <View>{accessory}</View>}
       {trailing}
       {hasChevron && <Icon icon={ChevronRight} size={18} color="muted" />}
     </>
@@ -125,5 +135,6 @@ const useStyles = createStyles(({ colors, spacing }) => ({
   leadingControl: { paddingLeft: 5 },
   trailingControl: { flexDirection: "row", alignItems: "center", paddingRight: spacing.md },
   texts: { flex: 1, gap: 1 },
+  stackedAccessory: { alignItems: "flex-start", paddingTop: spacing.xs },
   disabled: { opacity: 0.5 },
 }));

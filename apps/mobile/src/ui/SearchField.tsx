@@ -5,7 +5,7 @@ import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } 
 
 import { createStyles } from "../theme/createStyles";
 import { useTheme } from "../theme/ThemeProvider";
-import { MIN_TOUCH_SIZE } from "../theme/tokens";
+import { COMPACT_FONT_SCALE, MIN_TOUCH_SIZE } from "../theme/tokens";
 import { Icon } from "./Icon";
 import { IconButton } from "./IconButton";
 
@@ -33,6 +33,7 @@ export function SearchField({ placeholder = "Search", style, ...inputProps }: Se
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         {...inputProps}
         style={styles.input}
       />

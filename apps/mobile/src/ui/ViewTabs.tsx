@@ -62,6 +62,7 @@ export function ViewTabs<Value extends string>({ tabs, value, onChange }: ViewTa
                 weight="medium"
                 color={color}
                 maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+                style={styles.label}
               >
                 {tab.label}
               </Text>
@@ -89,7 +90,8 @@ const useStyles = createStyles(({ colors, spacing }) => ({
     paddingTop: spacing.xs,
     paddingBottom: 6,
   },
-  badge: { position: "absolute", top: 0, left: "50%" },
+  label: { fontSize: 11 },
+  badge: { position: "absolute", top: 0, left: "50%", marginLeft: spacing.xs },
   underline: {
     position: "absolute",
     left: 0,

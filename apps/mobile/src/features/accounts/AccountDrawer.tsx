@@ -47,7 +47,13 @@ export function AccountDrawer({ closeAndRun }: { closeAndRun: (action: () => voi
         >
           Accounts
         </Text>
-        <Text variant="secondary" color="onHeaderMuted" numberOfLines={1}>
+        <Text
+          variant="secondary"
+          color="onHeaderMuted"
+          numberOfLines={1}
+          ellipsizeMode="middle"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        >
           {email}
         </Text>
       </View>

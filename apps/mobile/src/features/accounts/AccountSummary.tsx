@@ -7,7 +7,7 @@ import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import { StyleSheet, View } from "react-native";
 
 import { useClient } from "../../client/hooks/useClient";
-import { spacing } from "../../theme/tokens";
+import { COMPACT_FONT_SCALE, spacing } from "../../theme/tokens";
 import { Avatar } from "../../ui/Avatar";
 import { Button } from "../../ui/Button";
 import { copyToClipboard } from "../../ui/copyToClipboard";
@@ -100,7 +100,12 @@ export function AccountSummary({ account, canManage }: AccountSummaryProps) {
       <View style={styles.identity}>
         <Avatar id={account.id} name={account.name} size={56} initialCount={1} />
         <View style={styles.fill}>
-          <Text role="heading" variant="title" numberOfLines={3}>
+          <Text
+            role="heading"
+            variant="title"
+            numberOfLines={3}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          >
             {account.name}
           </Text>
           <Text variant="secondary" color="muted">

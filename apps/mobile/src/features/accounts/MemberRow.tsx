@@ -1,5 +1,4 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
 
 import { useClient } from "../../client/hooks/useClient";
 import { ListRow } from "../../ui/ListRow";
@@ -17,13 +16,7 @@ export function MemberRow({ member, control }: { member: Member; control?: React
       subtitle={member.email}
       leading={<UserAvatar userId={member.id} size={40} />}
       onPress={() => showProfile(member.id)}
-      trailing={
-        member.role === "admin" && (
-          <View>
-            <Tag label="Admin" tone="accent" />
-          </View>
-        )
-      }
+      accessory={member.role === "admin" && <Tag label="Admin" tone="accent" />}
       trailingControl={control}
     />
   );

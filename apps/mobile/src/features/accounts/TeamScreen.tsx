@@ -83,7 +83,7 @@ function TeamMembers({ team, accountMembers, canManage }: TeamMembersProps) {
         contentContainerStyle={canManage ? undefined : { paddingBottom: bottomInset }}
       />
       {canManage && (
-        <ScreenFooter>
+        <ScreenFooter hasDivider>
           <Button {...addAction} />
         </ScreenFooter>
       )}

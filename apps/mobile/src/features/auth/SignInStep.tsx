@@ -36,15 +36,14 @@ export function SignInStep({ title, message, notice, onBack, children }: SignInS
           </Text>
           <Text color="muted">{message}</Text>
         </View>
-        {notice !== undefined && <Banner message={notice} style={styles.notice} />}
+        {notice !== undefined && <Banner message={notice} isInline />}
         {children}
       </KeyboardAwareScrollView>
     </Screen>
   );
 }
 
-const useStyles = createStyles(({ radius, spacing }) => ({
+const useStyles = createStyles(({ spacing }) => ({
   content: { gap: spacing.xl, padding: spacing.xxl, paddingTop: spacing.md },
   heading: { gap: spacing.sm },
-  notice: { paddingVertical: spacing.xs, borderRadius: radius.input },
 }));

@@ -20,6 +20,7 @@ import { promptText } from "../../ui/overlays/promptText";
 import { Screen } from "../../ui/Screen";
 import { Text } from "../../ui/Text";
 import { Touchable } from "../../ui/Touchable";
+import { useIsLargeText } from "../../ui/useIsLargeText";
 import { SignInEndedNotice } from "./SignInEndedNotice";
 import type { SignInScreenProps } from "./signInRoutes";
 import { WelcomeIllustration } from "./WelcomeIllustration";
@@ -44,6 +45,7 @@ async function promptForServer(currentUrl: string | undefined): Promise<string |
 
 export function WelcomeScreen({ navigation }: SignInScreenProps<"Welcome">) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const insets = useSafeAreaInsets();
   const { defaultServerUrl, SignInExtras } = useServices();
   const serverUrl = useCredentialsStore((state) => state.serverUrl) ?? defaultServerUrl;
@@ -58,9 +60,8 @@ export function WelcomeScreen({ navigation }: SignInScreenProps<"Welcome">) {
       <FocusedStatusBar contentColor="light" />
       <ScrollView bounces={false} contentContainerStyle={styles.content}>
         <View style={[styles.hero, { paddingTop: insets.top }]}>
-          <View style={styles.illustration}>
-            <WelcomeIllustration />
-          </View>
+          {/* With large text, the illustration would push the button off the screen. */}
+          <View style={styles.illustration}>{!isLargeText && <WelcomeIllustration />}</View>
           <Text
             role="heading"
             variant="display"

@@ -1,11 +1,9 @@
 import type { StaticScreenProps } from "@react-navigation/native";
 import { useState } from "react";
-import { StyleSheet } from "react-native";
 
 import { useClient } from "../../client/hooks/useClient";
 import { useSessionValue } from "../../client/hooks/useSession";
 import { inviteToSession } from "../../client/mutations/invitations";
-import { radius, spacing } from "../../theme/tokens";
 import { Banner } from "../../ui/Banner";
 import { RadioCards } from "../../ui/RadioCards";
 import { GRANT_LEVELS, type GrantLevel } from "../people/levels";
@@ -26,7 +24,7 @@ export function InviteToSessionScreen({ route }: StaticScreenProps<{ sessionId: 
       notice={
         <Banner
           message="They'll see this session's whole history: every earlier message, task and file. They won't join your account."
-          style={styles.notice}
+          isInline
         />
       }
     >
@@ -39,7 +37,3 @@ export function InviteToSessionScreen({ route }: StaticScreenProps<{ sessionId: 
     </InviteForm>
   );
 }
-
-const styles = StyleSheet.create({
-  notice: { paddingVertical: spacing.xs, borderRadius: radius.input },
-});

@@ -60,7 +60,11 @@ function JoinContent({ inviteCode }: { inviteCode: string }) {
       target={account}
       heading={account.isMember ? "You're already in" : "You're invited to join"}
       details={[pluralize(account.memberCount, "member")]}
-      explanation="Members will see your name and email address. You'll see the sessions that they share with you."
+      explanation={
+        account.isMember
+          ? "There's nothing to accept."
+          : "Members will see your name and email address. You'll see the sessions that they share with you."
+      }
     >
       <Button
         label={account.isMember ? "Open" : "Join"}

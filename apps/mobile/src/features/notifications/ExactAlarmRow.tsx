@@ -15,7 +15,7 @@ export function ExactAlarmRow() {
       title="On-time reminders"
       subtitle="They can be late unless “Alarms & reminders” is allowed."
       lineCount={0}
-      trailingControl={
+      accessory={
         <Button
           variant="secondary"
           size="small"

@@ -8,10 +8,12 @@ import { formatCompactAge, formatRelativeTime } from "../../lib/dateFormat";
 import { isolateName } from "../../lib/text";
 import { createStyles } from "../../theme/createStyles";
 import { useTheme } from "../../theme/ThemeProvider";
+import { COMPACT_FONT_SCALE } from "../../theme/tokens";
 import { Dot } from "../../ui/Dot";
 import { IconTile } from "../../ui/IconTile";
 import { Text } from "../../ui/Text";
 import { Touchable } from "../../ui/Touchable";
+import { useIsLargeText } from "../../ui/useIsLargeText";
 import { UserAvatar } from "../people/UserAvatar";
 import { formatEntryPreview, formatHeadline, type FeedEntry } from "./feedEntry";
 
@@ -36,6 +38,7 @@ function EntryIcon({ entry: { actorId, kind } }: { entry: FeedEntry }) {
 export function NotificationRow({ entry, now, onPress, onLongPress }: NotificationRowProps) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const preview = formatEntryPreview(entry);
   const label = [formatHeadline(entry), preview, formatRelativeTime(entry.createdAt, now)];
 
@@ -51,14 +54,19 @@ export function NotificationRow({ entry, now, onPress, onLongPress }: Notificati
       <EntryIcon entry={entry} />
       <View style={styles.fill}>
         <View style={styles.headlineRow}>
-          <Text numberOfLines={2} style={styles.fill}>
+          <Text numberOfLines={isLargeText ? 4 : 2} style={styles.fill}>
             {entry.headline.map(({ text, isEmphasized }, index) => (
               <Text key={index} weight={isEmphasized ? "bold" : undefined}>
                 {isolateName(text)}
               </Text>
             ))}
           </Text>
-          <Text variant="caption" color="muted" style={styles.age}>
+          <Text
+            variant="caption"
+            color="muted"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            style={styles.age}
+          >
             {formatCompactAge(entry.createdAt, now)}
           </Text>
         </View>

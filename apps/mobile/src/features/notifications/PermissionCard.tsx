@@ -53,7 +53,7 @@ export function PermissionCard(props: PermissionCardProps) {
 }
 
 const styles = StyleSheet.create({
-  card: { marginHorizontal: spacing.gutter, marginTop: spacing.sm, gap: spacing.md },
+  card: { marginHorizontal: spacing.gutter, marginVertical: spacing.sm, gap: spacing.md },
   row: { flexDirection: "row", alignItems: "center", gap: spacing.md },
   texts: { flex: 1 },
   buttons: { flexDirection: "row", gap: spacing.sm },

@@ -42,7 +42,7 @@ export function PushPermissionRow() {
       title={title}
       subtitle={subtitle}
       lineCount={0}
-      trailingControl={
+      accessory={
         permission === "undetermined" ? (
           <Button size="small" label="Turn on" onPress={requestPermission} />
         ) : (

@@ -15,9 +15,10 @@ import { LIMITS } from "../../api/generated/limits";
 import { useClient, useIsOffline, useMe } from "../../client/hooks/useClient";
 import { updateDisplayName } from "../../client/mutations/profile";
 import { setAppearance, useAppearanceStore } from "../../theme/appearanceStore";
-import { spacing } from "../../theme/tokens";
+import { COMPACT_FONT_SCALE, spacing } from "../../theme/tokens";
 import { Avatar } from "../../ui/Avatar";
 import { Divider } from "../../ui/Divider";
+import { IconTile } from "../../ui/IconTile";
 import { ListRow } from "../../ui/ListRow";
 import { ListSkeleton } from "../../ui/ListSkeleton";
 import { LoadState } from "../../ui/LoadState";
@@ -110,7 +111,7 @@ export function ProfileScreen() {
         <View style={styles.identity}>
           <AvatarEditor />
           <View style={styles.names}>
-            <Text variant="title" numberOfLines={3}>
+            <Text variant="title" numberOfLines={3} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
               {me.displayName}
             </Text>
             <Text
@@ -156,7 +157,7 @@ export function ProfileScreen() {
         <SectionHeader title="Accounts and teams" />
         <AccountRows />
         <ListRow
-          icon={LogIn}
+          leading={<IconTile icon={LogIn} size={36} />}
           title="Join an account"
           isDisabled={isOffline}
           onPress={() => void promptJoinAccount(client)}

@@ -1,8 +1,10 @@
 import Smartphone from "lucide-react-native/icons/smartphone";
 import { useState } from "react";
+import { StyleSheet } from "react-native";
 
 import { useClient, useIsOffline } from "../../client/hooks/useClient";
 import { revokeSignIn } from "../../client/mutations/signIns";
+import { spacing } from "../../theme/tokens";
 import { Button } from "../../ui/Button";
 import { ListRow } from "../../ui/ListRow";
 import { confirmAction } from "../../ui/overlays/confirmAction";
@@ -42,7 +44,7 @@ export function SignInRow({ signIn }: { signIn: SignIn }) {
       subtitle={`${lastUse}\n${describeSignInDate(signIn, now)}`}
       lineCount={0}
       hasDivider
-      trailingControl={
+      accessory={
         <Button
           label="Sign out"
           accessibilityLabel={`Sign out ${name}`}
@@ -51,8 +53,12 @@ export function SignInRow({ signIn }: { signIn: SignIn }) {
           isLoading={isRevoking}
           isDisabled={isOffline}
           onPress={confirmRevoke}
+          style={styles.button}
         />
       }
     />
   );
 }
+
+// The margin cancels the button's padding, which aligns its label with the gutter or the texts.
+const styles = StyleSheet.create({ button: { marginHorizontal: -spacing.md } });

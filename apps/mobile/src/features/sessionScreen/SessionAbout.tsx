@@ -1,10 +1,12 @@
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { useSession } from "../../client/hooks/useSession";
 import { useUser } from "../../client/hooks/useUser";
 import { formatDate } from "../../lib/dateFormat";
+import { spacing } from "../../theme/tokens";
 import { Text } from "../../ui/Text";
 import { TextWithLinks } from "../links/TextWithLinks";
+import { SessionAvatar } from "../people/SessionAvatar";
 import { SessionTags } from "../sessions/SessionTags";
 
 export function SessionAbout({ sessionId }: { sessionId: string }) {
@@ -13,9 +15,12 @@ export function SessionAbout({ sessionId }: { sessionId: string }) {
   if (!session) return null;
   return (
     <>
-      <Text variant="title" selectable>
-        {session.name}
-      </Text>
+      <View style={styles.identity}>
+        <SessionAvatar session={session} size={44} />
+        <Text variant="row" weight="semibold" selectable style={styles.name}>
+          {session.name}
+        </Text>
+      </View>
       <SessionTags session={session} />
       <TextWithLinks
         selectable
@@ -35,3 +40,8 @@ export function SessionAbout({ sessionId }: { sessionId: string }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  identity: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  name: { flex: 1 },
+});

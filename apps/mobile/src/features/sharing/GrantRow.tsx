@@ -1,12 +1,14 @@
 import { useMutation } from "@tanstack/react-query";
 import Check from "lucide-react-native/icons/check";
 import UserRoundMinus from "lucide-react-native/icons/user-round-minus";
+import { StyleSheet, View } from "react-native";
 
 import type { Person } from "../../api/types";
 import { useClient, useIsOffline } from "../../client/hooks/useClient";
 import { usePermissions } from "../../client/hooks/useSession";
 import { useUser } from "../../client/hooks/useUser";
 import { deleteGrant, updateGrant } from "../../client/mutations/sharing";
+import { spacing } from "../../theme/tokens";
 import { Divider } from "../../ui/Divider";
 import { FilterChip } from "../../ui/FilterChip";
 import { Icon } from "../../ui/Icon";
@@ -105,15 +107,19 @@ export function GrantRow({ grant, target, person }: GrantRowProps) {
       leading={<TargetAvatar target={grant} />}
       onPress={user && (() => showProfile(user.id))}
       trailingControl={
-        <FilterChip
-          label={`Access for ${name}`}
-          value={LEVELS[level].label}
-          isDisabled={isOffline || change.isPending}
-          onPress={() => void changeGrant()}
-        />
+        <View style={styles.chip}>
+          <FilterChip
+            label={`Access for ${name}`}
+            value={LEVELS[level].label}
+            isDisabled={isOffline || change.isPending}
+            onPress={() => void changeGrant()}
+          />
+        </View>
       }
     >
       {person?.isOutside && <OutsideTag />}
     </ListRow>
   );
 }
+
+const styles = StyleSheet.create({ chip: { paddingRight: spacing.xs } });

@@ -20,7 +20,7 @@ export function PersonRow({ person, control }: { person: Person; control?: React
       subtitle={person.email ?? description}
       leading={<UserAvatar userId={person.id} />}
       onPress={() => showProfile(person.id)}
-      trailing={
+      accessory={
         <Text variant="secondary" color="muted">
           {label}
         </Text>

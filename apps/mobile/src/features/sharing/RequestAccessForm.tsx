@@ -55,7 +55,7 @@ export function RequestAccessForm({ sessionId, currentLevel }: RequestAccessForm
         <Text role="heading" variant="title" align="center">
           {currentLevel ? `You have ${LEVELS[currentLevel].label} access` : "You need access"}
         </Text>
-        <Text color="muted" align="center">
+        <Text color="muted" align="center" style={styles.explanation}>
           {currentLevel
             ? `Ask the session's owner for more. They'll see your address, ${email}.`
             : `Ask this session's owner to let you in. They'll see your name and your address, ${email}.`}
@@ -92,4 +92,7 @@ export function RequestAccessForm({ sessionId, currentLevel }: RequestAccessForm
   );
 }
 
-const styles = StyleSheet.create({ introduction: { alignItems: "center", gap: spacing.sm } });
+const styles = StyleSheet.create({
+  introduction: { alignItems: "center", gap: spacing.sm },
+  explanation: { alignSelf: "stretch" },
+});

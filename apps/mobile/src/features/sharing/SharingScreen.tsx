@@ -71,7 +71,7 @@ export function SharingScreen({ route }: StaticScreenProps<{ sessionId: string }
       <View style={styles.content}>
         <AccessList sessionId={sessionId} />
       </View>
-      <ScreenFooter>
+      <ScreenFooter hasDivider>
         {!canEdit && !isArchived && (
           <Button
             label="Ask for more access"

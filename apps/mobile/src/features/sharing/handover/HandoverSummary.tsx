@@ -7,6 +7,7 @@ import { useClient } from "../../../client/hooks/useClient";
 import { useUser } from "../../../client/hooks/useUser";
 import { createStyles } from "../../../theme/createStyles";
 import { FieldRow } from "../../../ui/FieldRow";
+import { IconTile } from "../../../ui/IconTile";
 import { pickOption } from "../../../ui/overlays/pickOption";
 import { SwitchRow } from "../../../ui/SwitchRow";
 import { Text } from "../../../ui/Text";
@@ -19,7 +20,7 @@ const DEFAULT_OPTION = {
   value: null,
   label: "Suggested people",
   description: "Each session's owner, or a colleague who works in it",
-  icon: Users,
+  leading: <IconTile icon={Users} size={28} />,
 };
 
 function Figure({ count, singular }: { count: number; singular: string }) {

@@ -172,7 +172,7 @@ export function HandoverView(props: HandoverViewProps) {
       )}
       <View style={styles.content}>{renderContent()}</View>
       {preview && (
-        <ScreenFooter>
+        <ScreenFooter hasDivider>
           <TapGuard layoutKey={preview.version}>
             <Button
               variant="danger"
