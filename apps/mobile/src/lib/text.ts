@@ -1,5 +1,6 @@
 const ZERO_WIDTH_NON_JOINER = "\u200c";
 const LEFT_TO_RIGHT_MARK = "\u200e";
+const RIGHT_TO_LEFT_MARK = "\u200f";
 
 /** Matches the server's count: an emoji outside the BMP is one character, not two UTF-16 units. */
 export function countCodePoints(text: string): number {
@@ -90,6 +91,14 @@ export function isolateName(name: string): string {
 /** Makes `phrase` wrap as a whole, with no-break spaces and a word joiner after an en dash. */
 export function preventLineBreaks(phrase: string): string {
   return phrase.replaceAll(" ", "\u00a0").replaceAll("–", "–\u2060");
+}
+
+/**
+ * Returns the prefix that gives a line the direction of the `text` in it. In a left-to-right line,
+ * the ellipsis can replace the beginning of right-to-left text.
+ */
+export function getDirectionMark(text: string): string {
+  return isRightToLeft(text) ? RIGHT_TO_LEFT_MARK : "";
 }
 
 /** Shortens `text` to at most `maxLength` code points, including the ellipsis. */

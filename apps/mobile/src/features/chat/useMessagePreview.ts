@@ -1,6 +1,6 @@
 import { useClient } from "../../client/hooks/useClient";
 import { useUser } from "../../client/hooks/useUser";
-import { getFirstName, isolateName } from "../../lib/text";
+import { getDirectionMark, getFirstName, isolateName } from "../../lib/text";
 import { useMentionNames } from "../people/useMentionNames";
 import { formatPreview, summarizeMessage, type MessageContent } from "./messagePreview";
 
@@ -16,9 +16,9 @@ export function useMessagePreview(
   const author = useUser(message?.authorId);
   const getName = useMentionNames(message?.body ?? "");
   if (!message) return "";
-  if (message.kind === "text" && message.authorId === directUserId)
-    return summarizeMessage(message, getName);
+  const summary = summarizeMessage(message, getName);
+  if (message.kind === "text" && message.authorId === directUserId) return summary;
   const isOwn = message.authorId === userId;
   const authorName = isOwn ? "You" : getFirstName(author?.displayName ?? "Someone");
-  return formatPreview(message, isolateName(authorName), getName);
+  return getDirectionMark(summary) + formatPreview(message, isolateName(authorName), getName);
 }

@@ -1,4 +1,7 @@
+import CircleDot from "lucide-react-native/icons/circle-dot";
 import ListFilter from "lucide-react-native/icons/list-filter";
+import Shapes from "lucide-react-native/icons/shapes";
+import Tags from "lucide-react-native/icons/tags";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 
@@ -62,17 +65,18 @@ export function SessionFilterBar({ filters, onChange }: SessionFilterBarProps) {
   const statusName = filters.status && SESSION_STATUSES[filters.status].label;
   const typeName = filters.type && SESSION_TYPES[filters.type].label;
   const fields = [
-    { key: "labelId", label: "Label", value: labelName, pickValue: pickLabel },
-    { key: "status", label: "Status", value: statusName, pickValue: pickStatus },
-    { key: "type", label: "Type", value: typeName, pickValue: pickType },
+    { key: "labelId", label: "Label", icon: Tags, value: labelName, pickValue: pickLabel },
+    { key: "status", label: "Status", icon: CircleDot, value: statusName, pickValue: pickStatus },
+    { key: "type", label: "Type", icon: Shapes, value: typeName, pickValue: pickType },
   ] as const;
   const activeFields = fields.filter(({ value }) => value);
 
   function showFilterMenu() {
     showActionSheet({
       title: "Filter sessions",
-      actions: fields.map(({ label, value, pickValue }) => ({
+      actions: fields.map(({ label, icon, value, pickValue }) => ({
         label,
+        icon,
         description: value ?? "Any",
         onPress: pickValue,
       })),

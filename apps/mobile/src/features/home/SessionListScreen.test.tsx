@@ -73,6 +73,14 @@ describe("Session List", () => {
     expect(screen.queryAllByLabelText("Turn on push notifications")).toHaveLength(expectedCount);
   });
 
+  test("the preview of a right-to-left message is a right-to-left line", async () => {
+    const session = buildSession({ lastMessage: buildMessage({ body: "راجع الخطة" }) });
+
+    await renderWithSessions(<SessionListScreen />, [session]);
+
+    expect(await screen.findByText("\u200fBen: راجع الخطة")).toBeOnTheScreen();
+  });
+
   test("a draft replaces the preview", async () => {
     const { client } = await renderWithSessions(<SessionListScreen />, [buildSession()]);
 

@@ -7,9 +7,12 @@ import type { Session } from "../../api/types";
 import { hasUnread } from "../../client/summary";
 import { formatListTimestamp } from "../../lib/dateFormat";
 import { toPlainText } from "../../lib/plainText";
+import { getDirectionMark } from "../../lib/text";
 import { createStyles } from "../../theme/createStyles";
+import { COMPACT_FONT_SCALE } from "../../theme/tokens";
 import { Text } from "../../ui/Text";
 import { Touchable } from "../../ui/Touchable";
+import { useIsLargeText } from "../../ui/useIsLargeText";
 import { useMessagePreview } from "../chat/useMessagePreview";
 import { SessionAvatar } from "../people/SessionAvatar";
 import { useMentionNames } from "../people/useMentionNames";
@@ -20,18 +23,26 @@ import { SessionDetails } from "./SessionDetails";
 import { UnsentTag } from "./unsent/UnsentTag";
 import { useUnsentSummary } from "./unsent/useUnsentSummary";
 
-function Preview({ session, draft }: { session: Session; draft: string }) {
+interface PreviewProps {
+  session: Session;
+  draft: string;
+  lineCount: number;
+}
+
+function Preview({ session, draft, lineCount }: PreviewProps) {
   const styles = useStyles();
   const getName = useMentionNames(draft);
   const preview = useMessagePreview(session.lastMessage, session.directUserId);
+  const draftText = draft && toPlainText(draft, getName);
   return (
-    <Text color="muted" numberOfLines={1} style={styles.preview}>
+    <Text color="muted" numberOfLines={lineCount} style={styles.preview}>
       {draft !== "" ? (
         <>
+          {getDirectionMark(draftText)}
           <Text color="danger" weight="medium">
             Draft:{" "}
           </Text>
-          {toPlainText(draft, getName)}
+          {draftText}
         </>
       ) : (
         preview || session.description || "No messages yet"
@@ -53,6 +64,7 @@ export const SessionRow = memo(function SessionRow({
   const session = useOptimisticSession(sessionId);
   const showMenu = useSessionMenu(sessionId);
   const unsent = useUnsentSummary(sessionId);
+  const lineCount = useIsLargeText() ? 2 : 1;
   if (!session) return null;
 
   const isUnread = hasUnread(session) && session.notify !== "none";
@@ -79,17 +91,17 @@ export const SessionRow = memo(function SessionRow({
           <Text
             variant="row"
             weight={isUnread ? "bold" : "medium"}
-            numberOfLines={1}
+            numberOfLines={lineCount}
             style={styles.name}
           >
             {session.name}
           </Text>
-          <Text variant="caption" color="muted">
+          <Text variant="caption" color="muted" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
             {formatListTimestamp(session.updatedAt, now)}
           </Text>
         </View>
         <View style={styles.line}>
-          <Preview session={session} draft={unsent.draftBody} />
+          <Preview session={session} draft={unsent.draftBody} lineCount={lineCount} />
           <UnsentTag summary={unsent} />
           <SessionBadge session={session} />
         </View>
