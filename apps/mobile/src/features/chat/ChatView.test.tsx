@@ -156,6 +156,15 @@ test("a message of an unknown kind shows a neutral line", async () => {
   expect(screen.getByText("Update the app to see this message")).toBeOnTheScreen();
 });
 
+test("a mention opens the person's profile", async () => {
+  const fields = { authorId: USER_ID, body: `Ask <@${OTHER_USER_ID}>`, mentions: [OTHER_USER_ID] };
+  await renderChat({ messages: [createMessage(1, fields)] });
+
+  fireEvent.press(await screen.findByRole("link", { name: "@Ben Okafor" }));
+
+  expect(await screen.findByRole("heading", { name: "Ben Okafor" })).toBeOnTheScreen();
+});
+
 test("a web link opens in the browser", async () => {
   const { services } = await renderChat({
     messages: [createMessage(1, { body: "See www.example.com." })],

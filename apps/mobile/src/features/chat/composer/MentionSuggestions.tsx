@@ -11,7 +11,6 @@ import { IconTile } from "../../../ui/IconTile";
 import { Text } from "../../../ui/Text";
 import { Touchable } from "../../../ui/Touchable";
 import { describeIdentity, findNamesakeIds, formatNamesakeSuffix } from "../../people/identity";
-import { LEVELS } from "../../people/levels";
 import { formatPersonName } from "../../people/personOptions";
 import { UserAvatar } from "../../people/UserAvatar";
 
@@ -75,9 +74,6 @@ export function MentionSuggestions(props: MentionSuggestionsProps) {
               </Text>
             )}
           </View>
-          <Text variant="secondary" color="muted">
-            {LEVELS[person.level].label}
-          </Text>
         </Touchable>
       )}
     />
@@ -97,6 +93,7 @@ const useStyles = createStyles(({ colors, spacing }) => ({
     alignItems: "center",
     gap: spacing.md,
     paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.xs,
   },
   name: { flex: 1 },
 }));

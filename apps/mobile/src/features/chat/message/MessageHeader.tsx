@@ -4,6 +4,7 @@ import { useUser } from "../../../client/hooks/useUser";
 import { COMPACT_FONT_SCALE, spacing } from "../../../theme/tokens";
 import { Text } from "../../../ui/Text";
 import { Touchable } from "../../../ui/Touchable";
+import { useIsLargeText } from "../../../ui/useIsLargeText";
 
 interface MessageHeaderProps {
   authorId: string;
@@ -23,6 +24,7 @@ export function MessageHeader({
   onShowActions,
 }: MessageHeaderProps) {
   const name = useUser(authorId)?.displayName ?? "\u00a0";
+  const isLargeText = useIsLargeText();
   const nameText = (
     <Text weight="bold" numberOfLines={1} style={styles.name}>
       {name}
@@ -39,7 +41,7 @@ export function MessageHeader({
     </Text>
   );
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, isLargeText && styles.wrapping]}>
       {onShowProfile ? (
         <Touchable
           accessibilityRole="button"
@@ -73,7 +75,8 @@ export function MessageHeader({
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: "row", alignItems: "baseline", gap: spacing.sm },
+  header: { flexDirection: "row", alignItems: "baseline", columnGap: spacing.sm },
+  wrapping: { flexWrap: "wrap" },
   name: { minHeight: 0, minWidth: 0, flexShrink: 1 },
   time: { minHeight: 0, flexShrink: 0 },
 });

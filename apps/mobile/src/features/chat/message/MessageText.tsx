@@ -8,6 +8,7 @@ import { isRightToLeft } from "../../../lib/text";
 import { createStyles } from "../../../theme/createStyles";
 import { Text } from "../../../ui/Text";
 import { LinkText } from "../../links/LinkText";
+import { showProfile } from "../../people/showProfile";
 import { useMentionNames } from "../../people/useMentionNames";
 
 interface MessageTextProps {
@@ -15,7 +16,7 @@ interface MessageTextProps {
   mentions: string[];
   mentionsEveryone?: boolean;
   isEdited?: boolean;
-  /** Shortens the text and leaves its links inert, for use inside a button. */
+  /** Shortens the text and leaves its links and mentions inert, for use inside a button. */
   previewLineCount?: number;
   onLongPress?: () => void;
 }
@@ -30,9 +31,15 @@ export function MessageText(props: MessageTextProps) {
   function renderSpan({ text, marks, url, userId, isEveryone }: Span, index: number) {
     const markStyles = marks.map((mark) => styles[mark]);
     if (userId) {
+      const isMentioned = mentions.includes(userId);
       const highlight = userId === currentUserId ? styles.ownMention : styles.mention;
+      const isPressable = isMentioned && previewLineCount === undefined;
       return (
-        <Text key={index} style={[markStyles, mentions.includes(userId) && highlight]}>
+        <Text
+          key={index}
+          {...(isPressable && { role: "link", onPress: () => showProfile(userId), onLongPress })}
+          style={[markStyles, isMentioned && highlight]}
+        >
           {formatMention(getName(userId))}
         </Text>
       );

@@ -1,16 +1,20 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { EmojiKeyboard } from "rn-emoji-keyboard";
 
 import { useTheme } from "../../../theme/ThemeProvider";
+import { fontWeights, MIN_TOUCH_SIZE, radius, spacing, typography } from "../../../theme/tokens";
 import { presentOverlay } from "../../../ui/overlays/overlayStore";
 import { SheetTitle } from "../../../ui/overlays/SheetTitle";
 import { useSheetBottomPadding } from "../../../ui/overlays/useSheetBottomPadding";
 
 const TITLE = "Add a reaction";
+/** The width of the library's ten category buttons. In a narrower window they scroll. */
+const CATEGORY_BAR_WIDTH = 367;
 
 function EmojiSheet({ onPick }: { onPick: (emoji: string) => void }) {
   const { colors } = useTheme();
   const paddingBottom = useSheetBottomPadding();
+  const isNarrow = useWindowDimensions().width < CATEGORY_BAR_WIDTH;
   return (
     <View style={[styles.sheet, { paddingBottom }]}>
       <SheetTitle title={TITLE} />
@@ -19,7 +23,12 @@ function EmojiSheet({ onPick }: { onPick: (emoji: string) => void }) {
         disableSafeArea
         categoryPosition="bottom"
         onEmojiSelected={({ emoji }) => onPick(emoji)}
-        styles={{ container: styles.keyboard }}
+        styles={{
+          container: styles.keyboard,
+          header: styles.header,
+          searchBar: { container: styles.searchBar, text: styles.searchText },
+          category: { container: isNarrow ? styles.scrollingCategories : {} },
+        }}
         theme={{
           container: colors.surface,
           header: colors.muted,
@@ -51,4 +60,8 @@ export function pickEmoji(): Promise<string | undefined> {
 const styles = StyleSheet.create({
   sheet: { flex: 1 },
   keyboard: { borderRadius: 0, shadowOpacity: 0, elevation: 0 },
+  header: { fontWeight: fontWeights.semibold },
+  searchBar: { marginTop: spacing.xs, marginRight: 0, borderWidth: 0, borderRadius: radius.button },
+  searchText: { minWidth: 0, minHeight: MIN_TOUCH_SIZE, fontSize: typography.row.fontSize },
+  scrollingCategories: { alignItems: "stretch" },
 });

@@ -1,3 +1,5 @@
+import { StyleSheet } from "react-native";
+
 import type { Message } from "../../../api/types";
 import { useClient } from "../../../client/hooks/useClient";
 import { useUser } from "../../../client/hooks/useUser";
@@ -22,8 +24,8 @@ function ReactorRow({ userId, message }: { userId: string; message: Message }) {
       title={user ? formatPersonName(user, currentUserId) + suffix : ""}
       leading={<UserAvatar userId={userId} />}
       onPress={() => showProfile(userId)}
-      subtitle={
-        <Text variant="row" color="text">
+      trailing={
+        <Text variant="title" weight="regular" align="right" style={styles.emojis}>
           {emojis.join(" ")}
         </Text>
       }
@@ -42,3 +44,5 @@ export function showReactors(message: Message) {
     </SheetBody>
   ));
 }
+
+const styles = StyleSheet.create({ emojis: { maxWidth: "40%" } });
