@@ -18,7 +18,9 @@ export async function setFontScale(page: Page, fontScale: number): Promise<void>
  */
 export async function scaleText(page: Page, fontScale: number): Promise<void> {
   await page.evaluate((scale) => {
-    const textElements = document.querySelectorAll<HTMLElement>("[dir], [dir] span, [dir] a, input, textarea");
+    const textElements = document.querySelectorAll<HTMLElement>(
+      "[dir], [dir] span, [dir] a, input, textarea",
+    );
     const measurements = [...textElements].map((element) => {
       const fiberEntry = Object.entries(element).find(([key]) => key.startsWith("__reactFiber"));
       let maxScale: number | undefined;

@@ -4,6 +4,7 @@ import { useClient } from "../../client/hooks/useClient";
 import { useSessionValue } from "../../client/hooks/useSession";
 import { useUser } from "../../client/hooks/useUser";
 import { isEmptyDirectSession } from "../../client/directSessions";
+import { COMPACT_FONT_SCALE } from "../../theme/tokens";
 import { ChipRow } from "../../ui/ChipRow";
 import { FilterChip } from "../../ui/FilterChip";
 import { pickOption } from "../../ui/overlays/pickOption";
@@ -103,6 +104,7 @@ export function SearchFilterBar({ sessionId, ...props }: ChipProps & { sessionId
           weight="semibold"
           color="accent"
           numberOfLines={1}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           style={styles.scope}
         >
           {`In ${sessionName}`}
@@ -146,5 +148,5 @@ export function SearchFilterBar({ sessionId, ...props }: ChipProps & { sessionId
 }
 
 const styles = StyleSheet.create({
-  scope: { maxWidth: 140 },
+  scope: { maxWidth: 160 },
 });

@@ -5,10 +5,12 @@ import { buildEvent } from "../../../test/eventFactories";
 import {
   buildMessage,
   buildPage,
+  buildSession,
   buildTask,
   buildUser,
   OTHER_USER_ID,
   SESSION_ID,
+  USER_ID,
 } from "../../../test/factories";
 import { buildFile, buildFolder } from "../../../test/fileFactories";
 import { renderInScreen } from "../../../test/renderApp";
@@ -58,6 +60,30 @@ test("search within a session sends its id", async () => {
   await screen.findByText("The budget is final");
   const request = app.server.history.get.find(({ url }) => url === "/search");
   expect(request.params.sessionId).toBe(SESSION_ID);
+});
+
+test.each([
+  ["to you", OTHER_USER_ID],
+  ["to Ben Okafor", USER_ID],
+])("a hit in a direct session names its recipient: %s", async (expected, authorId) => {
+  const sessions = [buildSession({ name: "Ben Okafor", directUserId: OTHER_USER_ID })];
+  const app = await createTestClient({ sessions });
+  app.server.onGet("/search").reply(200, buildGroups({ messages: [buildMessage({ authorId })] }));
+
+  await searchFor("hello", app);
+
+  expect(await screen.findByText(expected)).toBeOnTheScreen();
+});
+
+test("a task hit has no tag for a default value", async () => {
+  const app = await createTestClient();
+  const task = buildTask({ status: "created", priority: "medium" });
+  app.server.onGet("/search").reply(200, buildGroups({ tasks: [task] }));
+
+  await searchFor("pricing", app);
+
+  await screen.findByText(task.title);
+  expect(screen.queryByText(/^(Created|Medium)$/)).not.toBeOnTheScreen();
 });
 
 test("hits disappear when their session is lost", async () => {

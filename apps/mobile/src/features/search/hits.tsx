@@ -9,25 +9,28 @@ import type { ComponentProps } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useCachedItem } from "../../client/hooks/useContent";
-import { useSession } from "../../client/hooks/useSession";
+import { useDirectUserId, useSession } from "../../client/hooks/useSession";
 import { useUser } from "../../client/hooks/useUser";
 import { formatListTimestamp, formatShortDate, formatTime } from "../../lib/dateFormat";
 import { formatFileSize } from "../../lib/fileSize";
 import { toPlainText } from "../../lib/plainText";
 import { describeRecurrenceShort } from "../../lib/recurrence/describeRecurrence";
 import { isRightToLeft, pluralize } from "../../lib/text";
-import { spacing } from "../../theme/tokens";
+import { COMPACT_FONT_SCALE, spacing } from "../../theme/tokens";
 import { IconTile } from "../../ui/IconTile";
 import { ListRow } from "../../ui/ListRow";
+import { Tag } from "../../ui/Tag";
 import { Text } from "../../ui/Text";
 import { Touchable } from "../../ui/Touchable";
+import { useIsLargeText } from "../../ui/useIsLargeText";
+import { useNow } from "../../ui/useNow";
 import { createEventEntry } from "../calendar/entries";
 import { FileTile } from "../files/FileTile";
 import { useMentionNames } from "../people/useMentionNames";
 import { SessionAvatar } from "../people/SessionAvatar";
 import { UserAvatar } from "../people/UserAvatar";
+import { listTaskDetails } from "../tasks/taskDetails";
 import { STATUS_APPEARANCE } from "../tasks/taskLabels";
-import { DueTag, PriorityTag, StatusTag } from "../tasks/TaskTags";
 import { getSnippetLineCount } from "./highlight";
 import { HighlightedText } from "./HighlightedText";
 import { MatchedDetails } from "./MatchedDetails";
@@ -45,6 +48,16 @@ interface RowProps {
 
 function joinDetails(...details: (string | false | null | undefined)[]): string {
   return details.filter(Boolean).join(" · ");
+}
+
+/** A direct session is named after `directUserId`, so "in" would read "Ben in Ben". */
+function describeAudience(
+  sessionName: string,
+  authorId: string,
+  directUserId: string | null,
+): string {
+  if (directUserId === null) return `in ${sessionName}`;
+  return authorId === directUserId ? "to you" : `to ${sessionName}`;
 }
 
 function ItemTile(props: Pick<ComponentProps<typeof IconTile>, "icon" | "tone">) {
@@ -80,23 +93,34 @@ export function MessageHit({ sessionId, id, query, sessionName, onPress }: RowPr
   const message = useCachedItem(sessionId, "message", id);
   const author = useUser(message?.authorId);
   const getMentionName = useMentionNames(message?.body ?? "");
+  const directUserId = useDirectUserId(sessionId);
+  const isLargeText = useIsLargeText();
   if (!message || message.deleted) return null;
+  const audience = sessionName && describeAudience(sessionName, message.authorId, directUserId);
+  const audienceText = (
+    <Text variant="secondary" color="muted" numberOfLines={1}>
+      {audience}
+    </Text>
+  );
   const text = toPlainText(message.body, getMentionName);
   return (
     <Touchable role="button" feedback="highlight" onPress={onPress} style={styles.message}>
       <UserAvatar userId={message.authorId} size={LEADING_SIZE} />
       <View style={styles.fill}>
         <View style={styles.byline}>
-          <Text weight="semibold" numberOfLines={1} style={styles.author}>
+          <Text
+            weight="semibold"
+            numberOfLines={1}
+            style={isLargeText ? styles.fill : styles.author}
+          >
             {author?.displayName}
           </Text>
-          <Text variant="secondary" color="muted" numberOfLines={1} style={styles.fill}>
-            {sessionName && `in ${sessionName}`}
-          </Text>
-          <Text variant="caption" color="muted">
+          {!isLargeText && <View style={styles.fill}>{audienceText}</View>}
+          <Text variant="caption" color="muted" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
             {formatListTimestamp(message.createdAt)}
           </Text>
         </View>
+        {isLargeText && audience !== undefined && audienceText}
         <Text
           numberOfLines={getSnippetLineCount(query)}
           align={isRightToLeft(text) ? "right" : "left"}
@@ -111,7 +135,9 @@ export function MessageHit({ sessionId, id, query, sessionName, onPress }: RowPr
 export function TaskHit({ sessionId, id, query, sessionName, onPress }: RowProps) {
   const task = useCachedItem(sessionId, "task", id);
   const assignee = useUser(task?.assigneeId);
+  const now = useNow();
   if (!task) return null;
+  const details = listTaskDetails(task, { now, hasStatus: true });
   const { tone } = STATUS_APPEARANCE[task.status];
   return (
     <ListRow
@@ -125,10 +151,10 @@ export function TaskHit({ sessionId, id, query, sessionName, onPress }: RowProps
         details={[{ text: task.description, icon: TextAlignStart }]}
         query={query}
       />
-      <View style={styles.tags}>
-        <StatusTag status={task.status} />
-        <PriorityTag priority={task.priority} />
-        <DueTag task={task} />
+      <View style={details.length > 0 && styles.tags}>
+        {details.map(({ key, ...detail }) => (
+          <Tag key={key} {...detail} />
+        ))}
       </View>
     </ListRow>
   );
@@ -147,7 +173,7 @@ export function EventHit({ sessionId, id, query, sessionName, onPress }: RowProp
     <ListRow
       title={<HighlightedText text={event.title} query={query} />}
       subtitle={joinDetails(sessionName, isAllDay ? day : `${day}, ${formatTime(start)}`)}
-      leading={<ItemTile icon={Calendar} />}
+      leading={<ItemTile icon={Calendar} tone="event" />}
       onPress={onPress}
     >
       <MatchedDetails title={event.title} details={details} query={query} />
