@@ -162,7 +162,7 @@ def _add_section_names(entries: Iterable[ActivityEntry]) -> None:
     if not section_entries:
         return
     payloads: list[Any] = [row for entry in section_entries for row in (entry.before, entry.after)]
-    sections = Section.objects.filter(id__in={payload["sectionId"] for payload in payloads})
+    sections = Section.with_deleted.filter(id__in={payload["sectionId"] for payload in payloads})
     names = {str(section.id): section.name for section in sections}
     for payload in payloads:
         payload["sectionName"] = names.get(payload["sectionId"])

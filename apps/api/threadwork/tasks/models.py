@@ -38,12 +38,22 @@ class Approval(models.TextChoices):
     REJECTED = "rejected"
 
 
+class UndeletedSectionManager(models.Manager["Section"]):
+    def get_queryset(self) -> models.QuerySet["Section"]:
+        return super().get_queryset().filter(deleted_by=None)
+
+
 class Section(SyncedItem):
     item_kind = ItemKind.SECTION
 
     name = models.CharField(max_length=limits.SECTION_NAME)
     order = models.IntegerField(default=0)
     creator = models.ForeignKey(User, models.PROTECT, related_name="+")
+    # Set while a job detaches the last tasks of a deleted section. The job then deletes the row.
+    deleted_by = models.ForeignKey(User, models.PROTECT, null=True, related_name="+")
+
+    objects = UndeletedSectionManager()
+    with_deleted = models.Manager["Section"]()
 
     class Meta(SyncedItem.Meta):
         constraints = [create_not_empty_constraint("name")]

@@ -4,13 +4,13 @@ from threadwork.accounts.models import User
 from threadwork.activity.last_changes import record_text_edits
 from threadwork.core import limits
 from threadwork.core.errors import ApplicationError, InvalidFieldError
-from threadwork.core.expressions import IsAnyOf
+from threadwork.core.scheduling import enqueue_job
 from threadwork.sessions.edit_conflicts import Values, check_edit_conflicts
 from threadwork.sessions.models import Level, Tombstone
 from threadwork.sessions.writes import SessionWrite, lock_item, lock_session
+from threadwork.tasks.jobs import finish_section_deletion
 from threadwork.tasks.models import Section, Task
-
-TASK_BATCH_SIZE = 2000
+from threadwork.tasks.section_tasks import detach_next_tasks
 
 
 def create_section(
@@ -56,17 +56,13 @@ def update_section(
 
 
 def delete_section(*, user: User, section_id: UUID) -> Tombstone:
-    """The section's tasks are kept, with `section` set to None.
-
-    Each batch of tasks commits and releases the session lock. Repeating the call resumes it.
-    """
-    while True:
-        with lock_item(user, Section, section_id, Level.EDIT) as (write, section):
-            tasks = Task.with_trash.filter(section=section)
-            task_ids = list(tasks.values_list("id", flat=True)[:TASK_BATCH_SIZE])
-            write.update_items(tasks.filter(IsAnyOf("id", task_ids)), section=None)
-            if len(task_ids) < TASK_BATCH_SIZE:
-                return write.delete_item(section)
+    """The section's tasks are kept, with `section` set to None."""
+    with lock_item(user, Section, section_id, Level.EDIT) as (write, section):
+        if not detach_next_tasks(write, section):
+            return write.delete_item(section)
+        Section.objects.filter(id=section.id).update(deleted_by=user)
+        enqueue_job(finish_section_deletion, str(section.id))
+        return write.record_deletion(section)
 
 
 def delete_all_sections(write: SessionWrite) -> None:
