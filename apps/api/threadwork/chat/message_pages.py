@@ -124,10 +124,13 @@ def _create_message_page(messages: list[Any], next_cursor: str | None) -> Messag
 
 
 def _list_card_items(card_type: ItemType, messages: list[Any]) -> list[Any]:
+    if not messages:
+        return []
     ref_ids = [card.ref_id for card in messages if card.kind == card_type.card_kind and card.ref_id]
     is_included = Q(IsAnyOf("id", ref_ids))
     if card_type.card_kind == MessageKind.TASK_CARD:
         is_included |= Q(IsAnyOf("source_message", [message.id for message in messages]))
     elif not ref_ids:
         return []
-    return list(card_type.queryset.filter(is_included))
+    # A task can move to another session after `messages` were read.
+    return list(card_type.queryset.filter(is_included, session=messages[0].session_id))

@@ -2,12 +2,13 @@ import pytest
 from django.core.cache import caches
 
 from testing.clients import create_client
-from testing.factories import MessageFactory, SessionFactory, create_participant
+from testing.factories import MessageFactory, SessionFactory, TaskFactory, create_participant
 from tests.openapi import OPERATIONS
 from tests.scenario import create_scenario
 from tests.valid_requests import create_permitted_client, send_valid_request
 from threadwork.core import page_cache
 from threadwork.sessions.models import Grant, Level
+from threadwork.tasks.models import Task
 
 pytestmark = pytest.mark.django_db
 
@@ -57,6 +58,13 @@ def test_page_over_the_size_limit_is_not_cached(monkeypatch):
     fetch_messages(session.owner, session)
 
     assert has_read_messages(fetch_messages(session.owner, session))
+
+
+def test_page_omits_a_task_that_moved_after_its_card_was_read():
+    task = TaskFactory()
+    Task.objects.filter(id=task.id).update(session=SessionFactory())
+
+    assert fetch_messages(task.session.owner, task.session).json()["tasks"] == []
 
 
 @pytest.mark.parametrize("operation_id", WRITES)
