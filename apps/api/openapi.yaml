@@ -8622,7 +8622,7 @@ components:
       - updatedAt
     SessionCounts:
       type: object
-      description: A session's task counts at the `revision` of the event.
+      description: A session's task counts after the write that caused the event.
       properties:
         taskCount:
           type: integer

@@ -146,3 +146,23 @@ def test_session_update_of_a_bulk_write_carries_the_counts(task, client, events)
 
     [payload] = events.list_payloads(task.session.owner, "session:update")
     assert (payload["taskCount"], payload["completedTaskCount"]) == (1, 1)
+
+
+def test_write_with_several_task_events_counts_once():
+    task = create_repeating_task("FREQ=DAILY")
+
+    response = create_client(task.session.owner).patch(f"/tasks/{task.id}", {"status": "completed"})
+
+    assert sum('COUNT("tasks_task"."status")' in sql for sql in response.statements) == 1
+
+
+@pytest.mark.django_db(transaction=True)
+def test_every_task_event_of_a_write_carries_its_final_counts(events):
+    task = create_repeating_task("FREQ=DAILY")
+    events.clear()
+
+    complete_task(task)
+
+    payloads = events.list_payloads(task.session.owner, "task:update")
+    expected = {"taskCount": 2, "completedTaskCount": 1}
+    assert [payload["sessionCounts"] for payload in payloads] == [expected, expected]

@@ -8,10 +8,12 @@ from django.db.models import Count, Q
 from threadwork.accounts.models import User
 from threadwork.core.errors import ApplicationError, InvalidFieldError
 from threadwork.core.realtime import close_room, get_session_room, publish_event
+from threadwork.core.serializers import Payload, serialize_output
 from threadwork.sessions.access import get_levels, require_level, require_unarchived
 from threadwork.sessions.direct_names import personalize_sessions
 from threadwork.sessions.models import Level, Session, SessionType
 from threadwork.sessions.serializers import (
+    SessionCountsSerializer,
     SessionDeleteSerializer,
     SessionDeletionReason,
     SessionUpdateSerializer,
@@ -31,6 +33,8 @@ class LockedSession:
         self.levels = get_levels(session.id)
         self._initial_revision = session.revision
         self._has_pending_session_update = False
+        # The `sessionCounts` of this write's task events, which `flush_changes` fills in.
+        self._counts_payloads: list[Payload] = []
 
     def authorize_actor(self, user: User, level: Level, *, allow_archived: bool = False) -> None:
         """Require `level` of `user`, and make `user` the actor of the writes that follow."""
@@ -77,10 +81,11 @@ class LockedSession:
     def flush_changes(self) -> None:
         """Store the counters. The lock functions call this when their block ends."""
         session = self.session
+        # Every bulk write has a pending session update.
+        if self._counts_payloads or self._has_pending_session_update:
+            self._count_tasks()
         if self._has_pending_session_update:
             self._advance_revision()
-            # Every bulk write gets here, so none of them has to count.
-            self._count_tasks()
             self._publish_session_fields()
         if session.revision != self._initial_revision:
             Session.with_trash.filter(id=session.id).update(
@@ -93,13 +98,18 @@ class LockedSession:
 
     def _publish_session_fields(self) -> None:
         if not self.session.is_direct:
-            payload = SessionUpdateSerializer(self.session).data
+            payload = serialize_output(SessionUpdateSerializer, self.session)
             publish_event("session:update", payload, user_ids=self.levels)
             return
         for user_id in self.levels:
             [session] = personalize_sessions([self.session], user_id)
-            payload = SessionUpdateSerializer(session).data
+            payload = serialize_output(SessionUpdateSerializer, session)
             publish_event("session:update", payload, user_ids=[user_id])
+
+    def _reserve_counts_payload(self) -> Payload:
+        """Empty until `flush_changes`, which precedes the commit and so the sending of events."""
+        self._counts_payloads.append({})
+        return self._counts_payloads[-1]
 
     def _count_tasks(self) -> None:
         """Counting again, which reads only an index, cannot drift as an increment could."""
@@ -108,6 +118,8 @@ class LockedSession:
         )
         self.session.task_count = counts["total"]
         self.session.completed_task_count = counts["completed"]
+        for payload in self._counts_payloads:
+            payload.update(serialize_output(SessionCountsSerializer, self.session))
 
     def _advance_revision(self) -> int:
         self.session.revision += 1

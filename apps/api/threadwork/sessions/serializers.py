@@ -73,7 +73,7 @@ class LabelSerializer(CamelCaseSerializer):
 
 
 class SessionCountsSerializer(CamelCaseSerializer):
-    """A session's task counts at the `revision` of the event."""
+    """A session's task counts after the write that caused the event."""
 
     task_count = serializers.IntegerField()
     completed_task_count = serializers.IntegerField()

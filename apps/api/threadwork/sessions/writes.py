@@ -34,7 +34,7 @@ from threadwork.sessions.models import (
     SyncedItem,
     Tombstone,
 )
-from threadwork.sessions.serializers import DeletionSerializer, SessionCountsSerializer
+from threadwork.sessions.serializers import DeletionSerializer
 from threadwork.sessions.tombstones import Row, find_existing_by_id
 
 
@@ -127,7 +127,7 @@ class SessionWrite(LockedSession):
         tombstone = Tombstone.objects.create(
             id=item.id, session=self.session, kind=item.item_kind, revision=self._advance_revision()
         )
-        payload = DeletionSerializer(tombstone).data
+        payload = serialize_output(DeletionSerializer, tombstone)
         self._publish_item_event(f"{item.item_kind}:delete", item, payload)
         return tombstone
 
@@ -164,8 +164,7 @@ class SessionWrite(LockedSession):
 
     def _publish_item_event(self, event: str, item: SyncedItem, payload: Payload) -> None:
         if item.item_kind == ItemKind.TASK:
-            self._count_tasks()
-            payload = {**payload, "sessionCounts": SessionCountsSerializer(self.session).data}
+            payload = {**payload, "sessionCounts": self._reserve_counts_payload()}
         publish_event(event, payload, user_ids=self.levels)
 
     def _insert_in_bulk(self, items: Sequence[Item]) -> None:
