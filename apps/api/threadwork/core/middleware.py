@@ -23,8 +23,9 @@ class NoStoreMiddleware(MiddlewareMixin):
 class JsonCompressionMiddleware(GZipMiddleware):
     """Compresses the large JSON responses to GET, and never a download or a stream.
 
-    Tokens and feed addresses are returned only by POST, so their length reveals nothing (BREACH).
-    For the rest, Django pads each body by a random length.
+    A compressed length can reveal a secret that stands beside another user's text (BREACH). Tokens
+    and feed addresses are returned only by POST, and a view whose GET returns a secret sets
+    `returns_secret`. For the rest, Django pads each body by a random length.
     """
 
     def process_response(
@@ -32,6 +33,7 @@ class JsonCompressionMiddleware(GZipMiddleware):
     ) -> HttpResponseBase:
         if request.method != "GET" or not isinstance(response, Response):
             return response
-        if len(response.content) < MIN_COMPRESSED_BYTES:
+        view = getattr(response, "renderer_context", {}).get("view")
+        if len(response.content) < MIN_COMPRESSED_BYTES or getattr(view, "returns_secret", False):
             return response
         return super().process_response(request, response)

@@ -32,6 +32,8 @@ from threadwork.core.serializers import serialize_output, validate_input
 
 class AccountViewSet(SignedInViewSet):
     lookup_url_kwarg = "account_id"
+    # `inviteCode`, for `JsonCompressionMiddleware`.
+    returns_secret = True
 
     @extend_schema(
         operation_id="list_accounts",

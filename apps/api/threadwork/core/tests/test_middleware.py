@@ -37,6 +37,16 @@ def test_small_json_read_is_not_compressed():
     assert "Content-Encoding" not in response
 
 
+def test_list_with_invite_codes_is_not_compressed(monkeypatch):
+    monkeypatch.setattr("threadwork.core.middleware.MIN_COMPRESSED_BYTES", 0)
+    client = create_client(SessionFactory().owner)
+    client.post("/accounts", {"name": "Studio"})
+
+    response = client.get("/accounts", headers=ACCEPT_GZIP)
+
+    assert (response.status_code, response.get("Content-Encoding")) == (200, None)
+
+
 def test_response_to_a_write_is_not_compressed():
     session = SessionFactory()
 
