@@ -1,10 +1,13 @@
+from typing import Any
 from uuid import UUID
 
 from threadwork.accounts.models import User
 from threadwork.checklists.models import Checklist, ChecklistItem
+from threadwork.checklists.serializers import ChecklistItemSerializer
 from threadwork.checklists.subtasks import list_subtask_checklists
 from threadwork.core.expressions import IsAnyOf
 from threadwork.core.pagination import Page, paginate_queryset
+from threadwork.core.rows import select_rows
 from threadwork.sessions.access import get_item, require_access
 from threadwork.tasks.models import Task
 
@@ -29,11 +32,12 @@ def list_subtasks(*, user: User, task_id: UUID) -> Page[Checklist]:
 
 
 def load_items(checklists: list[Checklist]) -> None:
-    """`prefetch_related` would build a queryset for each checklist, which is slower."""
+    """As rows, for output only. `prefetch_related` would build a queryset for each checklist."""
     if not checklists:
         return
-    items_by_id: dict[UUID, list[ChecklistItem]] = {checklist.id: [] for checklist in checklists}
-    for item in ChecklistItem.with_trash.filter(IsAnyOf("checklist", items_by_id)):
+    items_by_id: dict[UUID, list[Any]] = {checklist.id: [] for checklist in checklists}
+    items = ChecklistItem.with_trash.filter(IsAnyOf("checklist", items_by_id))
+    for item in select_rows(items, ChecklistItemSerializer, "checklist_id"):
         items_by_id[item.checklist_id].append(item)
     for checklist in checklists:
         checklist.loaded_items = items_by_id[checklist.id]
