@@ -9119,8 +9119,12 @@ components:
             type: string
           description: By event name. A version changes whenever you are sent that
             event.
+        feedDigest:
+          type: integer
+          description: The CRC-32 of your unread count and your newest notifications.
       required:
       - buckets
+      - feedDigest
       - versions
     TargetType:
       enum:

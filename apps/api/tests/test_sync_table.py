@@ -10,9 +10,9 @@ from tests.valid_requests import create_permitted_client, send_valid_request
 pytestmark = pytest.mark.django_db
 
 WRITES = [name for name, operation in OPERATIONS.items() if operation.method.upper() != "GET"]
-# The fingerprints of the sessions. Every other signal is the version of an event.
+# The sessions' fingerprints and the feed's digest. Every other signal is the version of an event.
 SESSIONS = "sessions"
-FEED = ["notification:new", "notification:renew", "notification:update"]
+FEED = "feed"
 # For each list, the signals that its query in the app names.
 SIGNALS = {
     "getMe": ["account:update", "user:update"],
@@ -24,7 +24,7 @@ SIGNALS = {
     "listMembers": ["account:update", "user:update"],
     "listMyInvitations": ["invitation:update"],
     "listMyTasks": [SESSIONS],
-    "listNotifications": [SESSIONS, *FEED, "user:update"],
+    "listNotifications": [SESSIONS, FEED, "notification:update", "user:update"],
     "listPeople": [SESSIONS, "account:update", "user:update"],
     "listSessionInvitations": ["invitation:update", "account:update"],
     "listSessions": [SESSIONS],
@@ -35,7 +35,7 @@ SIGNALS = {
 
 def fetch_signals(client):
     body = client.get("/sync").json()
-    return {SESSIONS: body.get("buckets"), **body.get("versions", {})}
+    return {SESSIONS: body.get("buckets"), FEED: body.get("feedDigest"), **body.get("versions", {})}
 
 
 def fetch_lists(client, scenario):

@@ -3,6 +3,8 @@ import { after, before, test } from "node:test";
 
 import { QueryObserver } from "@tanstack/react-query";
 
+import { getLatestPageQuery } from "../../mobile/src/client/feed";
+import { getFeedDigest } from "../../mobile/src/client/fingerprints";
 import { countUnsentMessages, joinSession, sendMessage, waitUntil } from "./clients";
 import { startCluster } from "./setup";
 
@@ -76,6 +78,27 @@ test("a session whose events all arrived has the server's fingerprint", async (c
     requests.mock.calls.map((call) => call.arguments[0]),
     ["/sync"],
   );
+});
+
+test("a feed whose events all arrived has the server's digest", async (context) => {
+  const { clients, sessionId, stop } = await joinSession(cluster, 2);
+  context.after(stop);
+  const [owner, member] = clients;
+  const path = { sessionId };
+  await member.api.patch("/sessions/{sessionId}/preferences", { path, body: { notify: "all" } });
+  const observer = new QueryObserver(member.queryClient, getLatestPageQuery(member.api));
+  observer.subscribe(() => {});
+  await observer.refetch();
+  await member.api.post("/notifications/read");
+  for (const body of ["First", "Second"]) {
+    await owner.api.post("/sessions/{sessionId}/messages", { path, body: { body } });
+  }
+  const getPage = () => observer.getCurrentResult().data;
+  await waitUntil("the renewal arrives", () => getPage().results[0]?.preview === "Second");
+
+  const { feedDigest } = await member.api.get("/sync");
+
+  assert.equal(getFeedDigest(getPage()), feedDigest);
 });
 
 test("one sync recovers every kind of change made while Redis is down", async (context) => {

@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test";
 
-import { expect, getButton, getSessionLink, test } from "../support";
+import { MAX_INTERVAL_MS } from "../../mobile/src/client/sync";
+import { expect, getButton, getSessionLink, launchApp, test } from "../support";
 
 /** Longer than every delay before a refetch, and than the reminders' own. */
 const SETTLE_MS = 3000;
@@ -27,6 +28,8 @@ test("a phone shows a colleague's work without a request", async ({ createUser, 
   await ben.api.patch(`/sessions/${session.id}/preferences`, { notify: "all" });
   const annPage = await openApp(ann, { link: getSessionLink(session) });
   const benPage = await openApp(ben);
+  // The sync checks at launch make a list that is hidden by then reload when it is shown again.
+  await benPage.waitForTimeout(SETTLE_MS);
   await benPage.getByRole("tab", { name: "Notifications" }).click();
   await benPage.getByRole("tab", { name: "My Tasks" }).click();
   const requests = await recordRequests(benPage);
@@ -72,4 +75,26 @@ test("an open chat only reports its read marker, less often than messages arrive
   await expect.poll(fetchUnreadCount, { timeout: 15_000 }).toBe(0);
   expect([...new Set(requests)]).toEqual([`POST /sessions/${session.id}/read`]);
   expect(requests.length).toBeLessThan(bodies.length);
+});
+
+test("idle screens make only the sync check", async ({ createUser, createPhone }) => {
+  const ann = await createUser("Ann");
+  const session = await ann.createSession("Q3 Launch");
+  await ann.createTask(session, "Send the deck", { assigneeId: ann.id });
+  const page = await createPhone(ann);
+  // Noon, because the first check of a day refetches the lists.
+  await page.clock.install({ time: new Date().setUTCHours(12) });
+  await launchApp(page);
+  for (const name of ["My Tasks", "Notifications", "Sessions"]) {
+    await page.getByRole("tab", { name }).click();
+  }
+  await getButton(page, /^Q3 Launch/).click();
+  const requests = await recordRequests(page);
+
+  const check = page.waitForResponse(/\/sync\?/);
+  await page.clock.fastForward(MAX_INTERVAL_MS);
+  await check;
+  await page.waitForTimeout(SETTLE_MS);
+
+  expect(requests).toEqual([]);
 });

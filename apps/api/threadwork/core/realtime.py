@@ -70,10 +70,11 @@ def publish_event_batch(event: str, deliveries: Sequence[tuple[Payload, list[UUI
         rows = (EventCount(user_id=key, event=event, count=count) for key, count in counts.items())
         EventCount.objects.bulk_create(rows, batch_size=INSERT_BATCH_SIZE)
     for payload, user_ids in deliveries:
-        _emit_after_commit(event, payload, user_ids)
+        emit_after_commit(event, payload, user_ids)
 
 
-def _emit_after_commit(event: str, payload: Payload, user_ids: list[UUID]) -> None:
+def emit_after_commit(event: str, payload: Payload, user_ids: list[UUID]) -> None:
+    """Stores no count, so `/sync` must reveal the change in another way."""
     rooms = [get_user_room(user_id) for user_id in user_ids]
     # Socket.IO treats an empty room list as a broadcast.
     if rooms:

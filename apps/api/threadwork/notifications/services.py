@@ -9,7 +9,7 @@ from threadwork.accounts.locks import lock_user
 from threadwork.accounts.models import User
 from threadwork.core.errors import NotFoundError
 from threadwork.core.expressions import IsAnyOf
-from threadwork.core.realtime import publish_event
+from threadwork.core.realtime import emit_after_commit, publish_event
 from threadwork.core.serializers import serialize_output
 from threadwork.notifications.models import Device, Notification, NotificationKind, QuietHours
 from threadwork.notifications.serializers import NotificationUpdateSerializer
@@ -54,7 +54,8 @@ def _mark_read(user: User, notifications: QuerySet[Notification]) -> None:
         Notification.objects.filter(IsAnyOf("id", read_ids)).update(read=True)
         update = {"read_ids": read_ids} if len(read_ids) <= MAX_LISTED_READ_COUNT else {}
         payload = serialize_output(NotificationUpdateSerializer, update)
-        publish_event("notification:update", payload, user_ids=[user.id])
+        # The feed's digest covers which entries are read.
+        emit_after_commit("notification:update", payload, [user.id])
 
 
 @transaction.atomic

@@ -1,4 +1,4 @@
-"""Finds the sessions that differ from a client's copy. The app's twin is `fingerprints.ts`."""
+"""Digests that a client compares with its own copy. The app's twin is `fingerprints.ts`."""
 
 from collections.abc import Sequence
 from dataclasses import dataclass
@@ -12,8 +12,11 @@ from threadwork.chat.models import UnreadMention
 from threadwork.core import limits
 from threadwork.core.expressions import SubqueryCount
 from threadwork.notifications.models import get_notify_level
+from threadwork.notifications.selectors import list_notifications
 from threadwork.sessions.access import list_reachable_sessions
 from threadwork.sessions.serializers import LEVEL_NAMES
+
+FEED_DIGEST_ENTRY_COUNT = 20
 
 
 @dataclass
@@ -32,6 +35,21 @@ def list_changed_buckets(*, user: User, digests: Sequence[int] = (0,)) -> list[B
         for bucket, digest in zip(buckets, digests, strict=True)
         if crc32(",".join(bucket.fingerprints).encode()) != digest
     ]
+
+
+def get_feed_digest(user: User) -> int:
+    """Covers the unread count and the newest entries, so it needs no write for each recipient."""
+    notifications = list_notifications(user)
+    rows = (
+        notifications.annotate(
+            unread_count=SubqueryCount(notifications.filter(read=False).values("id"))
+        )
+        .order_by("-created_at", "-id")
+        .values_list("id", "ref_id", "read", "unread_count", named=True)[:FEED_DIGEST_ENTRY_COUNT]
+    )
+    fingerprints = sorted(f"{row.id}:{row.ref_id or ''}:{int(row.read)}" for row in rows)
+    unread_count = rows[0].unread_count if rows else 0
+    return crc32(",".join([str(unread_count), *fingerprints]).encode())
 
 
 def _get_fingerprints(user: User) -> dict[str, str]:

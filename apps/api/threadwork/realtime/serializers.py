@@ -51,6 +51,9 @@ class SyncSerializer(CamelCaseSerializer):
         child=serializers.CharField(),
         help_text="By event name. A version changes whenever you are sent that event.",
     )
+    feed_digest = serializers.IntegerField(
+        help_text="The CRC-32 of your unread count and your newest notifications."
+    )
 
 
 class TypingSerializer(CamelCaseSerializer):

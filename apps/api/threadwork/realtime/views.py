@@ -7,7 +7,7 @@ from rest_framework.response import Response
 from threadwork.accounts.views.base import SignedInView
 from threadwork.core.serializers import serialize_output, validate_input
 from threadwork.realtime.event_versions import get_event_versions
-from threadwork.realtime.fingerprints import list_changed_buckets
+from threadwork.realtime.fingerprints import get_feed_digest, list_changed_buckets
 from threadwork.realtime.selectors import get_changes
 from threadwork.realtime.serializers import (
     ChangesQuerySerializer,
@@ -33,8 +33,9 @@ class SyncView(SignedInView):
     )
     def get(self, request: Request) -> Response:
         query = validate_input(SyncQuerySerializer, request.query_params)
-        buckets = list_changed_buckets(user=self.user, **query)
-        versions = get_event_versions(self.user)
-        return Response(
-            serialize_output(SyncSerializer, {"buckets": buckets, "versions": versions})
-        )
+        state = {
+            "buckets": list_changed_buckets(user=self.user, **query),
+            "versions": get_event_versions(self.user),
+            "feed_digest": get_feed_digest(self.user),
+        }
+        return Response(serialize_output(SyncSerializer, state))

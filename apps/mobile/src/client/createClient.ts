@@ -47,6 +47,7 @@ export function createClient(options: ClientOptions) {
   const abortController = new AbortController();
   const { signal } = abortController;
   const removalListeners = new Set<RemovalListener>();
+  const missedEventListeners = new Set<() => void>();
   const disposalListeners = new Set<() => void>();
 
   function onUnauthorized() {
@@ -82,7 +83,10 @@ export function createClient(options: ClientOptions) {
       queries.refetchOverviews();
       unsentWork.handleSessionsAdded();
     },
-    onEventsMissed: queries.refetchForSessions,
+    onEventsMissed(sessionIds) {
+      queries.refetchForSessions(sessionIds);
+      for (const listener of missedEventListeners) listener();
+    },
     onRemoved(session, reason) {
       content.dropSession(session.id);
       queries.dropSession(session.id);
@@ -176,6 +180,12 @@ export function createClient(options: ClientOptions) {
     return () => removalListeners.delete(listener);
   }
 
+  /** `listener` runs when a response shows that a session changed by events that did not arrive. */
+  function onEventsMissed(listener: () => void): () => void {
+    missedEventListeners.add(listener);
+    return () => missedEventListeners.delete(listener);
+  }
+
   return {
     serverUrl,
     userId: user.id,
@@ -210,6 +220,7 @@ export function createClient(options: ClientOptions) {
     dispose,
     onBeforeDispose,
     onSessionRemoved,
+    onEventsMissed,
     onUnauthorized,
   };
 }

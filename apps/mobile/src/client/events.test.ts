@@ -93,3 +93,36 @@ test("a delayed marker is sent when the app leaves the foreground", async () => 
 
   expect(listSentSequences(server)).toEqual([1, 2]);
 });
+
+test.each([
+  ["a part of the cached messages", [1]],
+  ["all messages, in two steps", [1, 4]],
+])("reading %s leaves nothing for the next sync to fetch", async (_name, sequences) => {
+  const { client, server, socket } = await openChat();
+  server.onPost(`/sessions/${SESSION_ID}/read`).reply(200);
+
+  await seeMessages(client, sequences);
+  const readSequence = sequences.at(-1);
+  socket.receive("session:read", { sessionId: SESSION_ID, readSequence, readVersion: 0 });
+
+  expect(client.sessions.listOutdatedIds()).toEqual([]);
+});
+
+test("a read whose event is lost leaves its estimate for the next sync to fetch", async () => {
+  const { client } = await openChat();
+
+  await seeMessages(client, [1]);
+
+  expect(client.sessions.listOutdatedIds()).toEqual([SESSION_ID]);
+});
+
+test("a delayed marker is sent after the app was killed", async () => {
+  const { client, storage } = await openChat();
+  await seeMessages(client, [1, 2]);
+  jest.clearAllTimers();
+
+  const restarted = await createTestClient({ storage });
+  await jest.advanceTimersByTimeAsync(1000);
+
+  expect(listSentSequences(restarted.server)).toEqual([2]);
+});

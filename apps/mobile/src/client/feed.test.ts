@@ -3,6 +3,7 @@ import { QueryObserver } from "@tanstack/react-query";
 import { buildFeedEntry, buildFeedPage, buildRenewal } from "../../test/buildFeedEntry";
 import { createTestClient } from "../../test/createTestClient";
 import { buildSession } from "../../test/factories";
+import { serveSessions } from "../../test/serveSessions";
 import { getFeedKey, getLatestPage, getLatestPageQuery } from "./feed";
 
 const mention = buildFeedEntry();
@@ -21,7 +22,7 @@ async function loadFeed(entries, sessionFields = {}) {
   new QueryObserver(queryClient, getLatestPageQuery(client.api)).subscribe(() => {});
   await jest.advanceTimersByTimeAsync(1000);
   server.resetHistory();
-  return { queryClient, server, socket };
+  return { client, queryClient, server, socket };
 }
 
 test("a new entry is listed and counted once, however often it arrives", async () => {
@@ -93,4 +94,31 @@ test.each([
   await jest.advanceTimersByTimeAsync(1000);
 
   expect(server.history.get.map(({ url }) => url)).toEqual(["/notifications"]);
+});
+
+describe.each([
+  ["notification:new", mention, [mention, chatEntry]],
+  ["notification:renew", buildRenewal({ refId: "newer" }), [{ ...chatEntry, refId: "newer" }]],
+  ["notification:update", { readIds: [chatEntry.id] }, [{ ...chatEntry, read: true }]],
+])("the sync check after %s", (name, payload, entries) => {
+  async function listSyncRequests({ client, server }) {
+    serveSessions(server, [buildSession()], { feedPage: buildFeedPage(entries) });
+    await client.sync.syncAll();
+    await jest.advanceTimersByTimeAsync(1000);
+    return server.history.get.map(({ url }) => url);
+  }
+
+  test("does not fetch the feed if the event arrived", async () => {
+    const context = await loadFeed([chatEntry]);
+
+    context.socket.receive(name, payload);
+
+    expect(await listSyncRequests(context)).toEqual(["/sync"]);
+  });
+
+  test("fetches the feed if the event was lost", async () => {
+    const context = await loadFeed([chatEntry]);
+
+    expect(await listSyncRequests(context)).toEqual(["/sync", "/notifications"]);
+  });
 });

@@ -16,6 +16,7 @@ import type { AppSocket, ServerEventName } from "./socket";
 type FeedEntry = Schemas["FeedEntry"];
 type FeedPage = Schemas["FeedPage"];
 
+/** The server's `feedDigest` covers as many entries. */
 const LATEST_ENTRY_COUNT = 20;
 const LATEST_PAGE_KEY = [...FEED_KEY, "latest"];
 const FEED_FILTERS = ["all", "unread", "mentions"] as const;

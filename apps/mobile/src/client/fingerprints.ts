@@ -1,4 +1,4 @@
-/** Finds the sessions that differ from the server's. Its twin is `realtime/fingerprints.py`. */
+/** Digests to compare with the server's. Its twin is `realtime/fingerprints.py`. */
 import CRC32 from "crc-32";
 
 import type { Schemas, Session } from "../api/types";
@@ -35,6 +35,12 @@ export function groupFingerprints(
 
 export function getDigest(fingerprints: string[]): number {
   return getChecksum(fingerprints.join(","));
+}
+
+/** `page` is the feed's latest page. A renewal changes the `refId` of its entry. */
+export function getFeedDigest({ unreadCount, results }: Schemas["FeedPage"]): number {
+  const fingerprints = results.map(({ id, refId, read }) => `${id}:${refId ?? ""}:${Number(read)}`);
+  return getDigest([String(unreadCount), ...fingerprints.sort()]);
 }
 
 function getSessionId(fingerprint: string): string {

@@ -24,15 +24,14 @@ const SESSION_EVENT_NAMES = [
 declare module "@tanstack/react-query" {
   interface Register {
     queryMeta: {
-      /**
-       * Events that outdate the result, whether they arrive or a sync finds them missed. With an
-       * empty list, the query is refetched on each return to the foreground.
-       */
+      /** Events that outdate the result, whether they arrive or a sync finds them missed. */
       refetchOn?: ServerEventName[];
       /** Events that are applied to the result without a request, so only a missed one outdates it. */
       refetchOnMissed?: ServerEventName[];
       /** Like `refetchOn`, but an event that arrives counts only if its predicate holds. */
       refetchIf?: EventPredicates;
+      /** Whether the result changes without an event, so a return to the foreground refetches it. */
+      changesWithoutEvent?: boolean;
       /** Whether one refetch covers the events of `COSTLY_REFETCH_DELAY_MS`. */
       isCostly?: boolean;
       /** Whether the result is kept on the phone for offline reading. */
@@ -61,7 +60,8 @@ export function listItemReferences(queryClient: QueryClient): ItemReference[] {
 }
 
 function isList({ meta }: Query): boolean {
-  return (meta?.refetchOn ?? meta?.refetchOnMissed ?? meta?.refetchIf) !== undefined;
+  const { refetchOn, refetchOnMissed, refetchIf, changesWithoutEvent } = meta ?? {};
+  return Boolean(refetchOn ?? refetchOnMissed ?? refetchIf ?? changesWithoutEvent);
 }
 
 function listEventNames({ meta }: Query): string[] {
@@ -143,7 +143,7 @@ export function createQueries(signal: AbortSignal) {
   }
 
   function refetchListsWithoutEvents() {
-    refetchMatchingQueries((query) => isList(query) && listEventNames(query).length === 0);
+    refetchMatchingQueries(({ meta }) => meta?.changesWithoutEvent === true);
   }
 
   function refetchAllLists() {

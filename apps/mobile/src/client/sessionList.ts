@@ -88,9 +88,13 @@ export function createSessionList(dependencies: Dependencies) {
     outdatedTimes.set(sessionId, ++logicalTime);
   }
 
+  /** The sessions whose `unreadCount` is an estimate. They are outdated until it is exact. */
+  const estimatedIds = new Set<string>();
+
   /** After a change of the read marker, only an unread count of 0 is exact. */
-  function markEstimateOutdated(session: Session | undefined) {
-    if (session && session.unreadCount > 0) markOutdated(session.id);
+  function recordEstimate(session: Session | undefined) {
+    if (session?.unreadCount) estimatedIds.add(session.id);
+    else if (session) estimatedIds.delete(session.id);
   }
 
   function mergeWithCached(response: Session, requestTime: number): Session {
@@ -104,7 +108,8 @@ export function createSessionList(dependencies: Dependencies) {
 
     const isAccepted = fetched.revision >= (cached?.revision ?? 0);
     if (isAccepted && (outdatedTimes.get(id) ?? 0) <= requestTime) outdatedTimes.delete(id);
-    if (isStale || readChanges.length > 0) markEstimateOutdated(merged);
+    if (isAccepted && !isStale && readChanges.length === 0) estimatedIds.delete(id);
+    else recordEstimate(merged);
     return replaceEqualDeep(cached, merged);
   }
 
@@ -138,6 +143,7 @@ export function createSessionList(dependencies: Dependencies) {
   function removeSession(sessionId: string, reason: RemovalReason) {
     accessChangeTimes.set(sessionId, ++logicalTime);
     outdatedTimes.delete(sessionId);
+    estimatedIds.delete(sessionId);
     events.dropSession(sessionId);
     const { [sessionId]: removed, ...sessions } = store.getState().sessions;
     if (!removed) return;
@@ -218,17 +224,18 @@ export function createSessionList(dependencies: Dependencies) {
   function mergeReadMarker(sessionId: string, marker: ReadMarker) {
     recordReadChange(sessionId);
     updateSession(sessionId, (session) => applyReadMarker(session, marker));
-    markEstimateOutdated(getSession(sessionId));
+    recordEstimate(getSession(sessionId));
   }
 
   function setUnreadCount(sessionId: string, count: number) {
+    estimatedIds.delete(sessionId);
     const unreadCount = Math.min(count, LIMITS.unreadCount);
     updateSession(sessionId, (session) => replaceEqualDeep(session, { ...session, unreadCount }));
   }
 
   function mergeReadChange(change: ReadChange) {
     updateSession(change.sessionId, (session) => applyReadChange(session, change));
-    markEstimateOutdated(getSession(change.sessionId));
+    recordEstimate(getSession(change.sessionId));
   }
 
   function mergePreferences({ sessionId, notify, pinned }: Schemas["SessionPreferences"]) {
@@ -257,8 +264,8 @@ export function createSessionList(dependencies: Dependencies) {
     recordEvent,
     hasGap,
     markOutdated,
-    isOutdated: (sessionId: string) => outdatedTimes.has(sessionId),
-    listOutdatedIds: () => [...outdatedTimes.keys()],
+    isOutdated: (sessionId: string) => outdatedTimes.has(sessionId) || estimatedIds.has(sessionId),
+    listOutdatedIds: () => [...new Set([...outdatedTimes.keys(), ...estimatedIds])],
     removeSession,
     ensureLoaded,
     refreshSession,

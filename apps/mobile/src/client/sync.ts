@@ -6,7 +6,8 @@ import type { Schemas } from "../api/types";
 import { createBatch } from "./batch";
 import { hasGap, mergeChanges, recordRevision } from "./content";
 import type { ContentCache } from "./contentCache";
-import { getDigest, groupFingerprints, listChangedIds } from "./fingerprints";
+import { FEED_EVENTS, getLatestPage } from "./feed";
+import { getDigest, getFeedDigest, groupFingerprints, listChangedIds } from "./fingerprints";
 import type { Queries } from "./queries";
 import type { SessionList } from "./sessionList";
 import type { RevisionEvent, SummaryTransform } from "./summaryEvents";
@@ -81,11 +82,21 @@ export function createSync({ api, sessions, content, users, queries, signal }: D
     eventVersions.setState(versions);
   }
 
+  function getCachedFeedDigest(): number | undefined {
+    const page = getLatestPage(queries.queryClient);
+    return page && getFeedDigest(page);
+  }
+
   async function fetchDifferences() {
     const sentBuckets = groupFingerprints(listSessions());
     const query = { digests: sentBuckets.map(getDigest).join(",") };
-    const { buckets, versions } = await api.get("/sync", { query });
+    const previousFeedDigest = getCachedFeedDigest();
+    const { buckets, versions, feedDigest } = await api.get("/sync", { query });
     applyEventVersions(versions);
+    // The response may or may not include an event that arrived during the request.
+    if (feedDigest !== previousFeedDigest && feedDigest !== getCachedFeedDigest()) {
+      queries.refetchForMissedEvents(FEED_EVENTS);
+    }
     listChangedIds(sentBuckets, buckets, sessions.getSession).forEach(sessions.markOutdated);
     await sessions.refreshSessionsById(sessions.listOutdatedIds());
   }

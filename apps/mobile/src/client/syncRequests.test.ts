@@ -176,7 +176,7 @@ test("a cold start with a current cache fetches no session", async () => {
 
 test("a list without events is refetched on a return to the foreground", async () => {
   const { client } = await startIdleClient();
-  const queryFn = await observeQuery(client, ["signIns"], { refetchOn: [] });
+  const queryFn = await observeQuery(client, ["signIns"], { changesWithoutEvent: true });
 
   client.handleForeground();
   await jest.advanceTimersByTimeAsync(SETTLE_MS);

@@ -16,6 +16,6 @@ export function useCalendarFeed(): UseQueryResult<CalendarFeed> {
     },
     // No event announces a change on another phone.
     refetchOnMount: "always",
-    meta: { refetchOn: [], isPersisted: true },
+    meta: { changesWithoutEvent: true, isPersisted: true },
   });
 }

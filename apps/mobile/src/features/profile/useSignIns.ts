@@ -20,8 +20,8 @@ export function useSignIns(): UseQueryResult<SignIn[]> {
       );
       return signIns.sort((a, b) => b.lastUsedAt.localeCompare(a.lastUsedAt));
     },
-    // No event announces a sign-in, so each visit loads the list and each sync refetches it.
+    // No event announces a sign-in, so each visit loads the list.
     gcTime: 0,
-    meta: { refetchOn: [] },
+    meta: { changesWithoutEvent: true },
   });
 }

@@ -27,6 +27,8 @@ function createQueryMeta({ sessions }: Client, { accountId }: Pick<Scope, "accou
   return {
     // A bulk edit, archiving and a change of access send only session:update.
     refetchIf: { "task:update": isInScope, "task:delete": isInScope, "session:update": isInScope },
+    // A task becomes overdue when its time passes.
+    changesWithoutEvent: true,
     isCostly: true,
     isPersisted: true,
   };

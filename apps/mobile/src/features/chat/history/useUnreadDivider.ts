@@ -49,7 +49,12 @@ function useUnloadedCount(sessionId: string, afterSequence: number, enabled: boo
     enabled,
     gcTime: 0,
     placeholderData: keepPreviousData,
-    meta: { refetchOnMissed: ["message:new"] },
+    meta: {
+      refetchOnMissed: ["message:new"],
+      refetchIf: {
+        "message:update": ({ deleted, sequence }) => deleted && sequence > afterSequence,
+      },
+    },
   });
   // Events put the messages that follow the server's count in the cache.
   const laterCount = useStore(content.store, (state) => {

@@ -6,10 +6,18 @@ import { createMemoryPushGateway } from "../../../../test/createMemoryPushGatewa
 import { createTestClient } from "../../../../test/createTestClient";
 import { createTestServices } from "../../../../test/createTestServices";
 import { buildEvent } from "../../../../test/eventFactories";
-import { buildMe, buildTask, OTHER_USER_ID, SESSION_ID } from "../../../../test/factories";
+import {
+  buildMe,
+  buildSession,
+  buildTask,
+  OTHER_USER_ID,
+  SESSION_ID,
+} from "../../../../test/factories";
+import { serveSessions } from "../../../../test/serveSessions";
 import { DEVICE_KEY } from "../../../client/queryKeys";
 import { endSignIn } from "../../auth/endSignIn";
 import { startReminderSync } from "./reminderSync";
+import { MAX_LIST_AGE_MS, reminderScheduler } from "./scheduler";
 
 const task = buildTask({
   assigneeId: buildMe().id,
@@ -146,13 +154,47 @@ test("leaving the app sends the pending request at once", async () => {
 });
 
 test("a failed refresh is retried", async () => {
-  const { server, push, emitAppState } = await startSync();
+  const { client, server, push } = await startSync();
   server.onGet("/me/reminders").networkError();
-  emitAppState("active");
+  editTask({ title: "Renamed" })({ client });
   await jest.advanceTimersByTimeAsync(5000);
   server.onGet("/me/reminders").reply(200, { results: [] });
 
   await jest.advanceTimersByTimeAsync(65_000);
 
   expect(push.scheduled.size).toBe(0);
+});
+
+function reconnect({ socket }) {
+  socket.goOffline();
+  socket.goOnline();
+}
+
+describe.each([
+  ["a reconnect", reconnect],
+  ["a return to the foreground", ({ emitAppState }) => emitAppState("active")],
+])("%s", (_name, resume) => {
+  test.each([
+    ["a recent list", () => {}, 0],
+    ["an old list", () => jest.advanceTimersByTimeAsync(MAX_LIST_AGE_MS), 1],
+    ["invalidated alarms", () => reminderScheduler.invalidateAlarms(), 1],
+  ])("with %s sends a request only if one is due", async (_state, prepare, expectedCount) => {
+    const context = await startSync();
+    await prepare();
+
+    resume(context);
+    await jest.advanceTimersByTimeAsync(5000);
+
+    expect(context.countRequests()).toBe(expectedCount);
+  });
+});
+
+test("a reconnect that finds a missed event sends a request", async () => {
+  const context = await startSync();
+  serveSessions(context.server, [buildSession({ revision: 9 })]);
+
+  reconnect(context);
+  await jest.advanceTimersByTimeAsync(5000);
+
+  expect(context.countRequests()).toBe(1);
 });

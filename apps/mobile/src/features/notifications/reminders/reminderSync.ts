@@ -12,6 +12,7 @@ const RETRY_DELAY_MS = 60_000;
 export function startReminderSync(client: Client, push: PushGateway): Unsubscribe {
   let timer: ReturnType<typeof setTimeout> | undefined;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  let dueCheckTimer: ReturnType<typeof setTimeout> | undefined;
   let isOutdated = false;
   let isRefreshing = false;
   let isStopped = false;
@@ -42,6 +43,15 @@ export function startReminderSync(client: Client, push: PushGateway): Unsubscrib
     else timer ??= setTimeout(() => void flushRefresh(), REFRESH_DELAY_MS);
   }
 
+  /** Delayed, because the return from the OS's alarm settings makes a refresh due. */
+  function scheduleDueCheck() {
+    clearTimeout(dueCheckTimer);
+    dueCheckTimer = setTimeout(() => {
+      isOutdated ||= !isRefreshing && reminderScheduler.isRefreshDue();
+      void flushRefresh();
+    }, REFRESH_DELAY_MS);
+  }
+
   async function cancelReminders(predicate: ReminderPredicate) {
     if (!isActive()) return;
     const needsRefresh = await reminderScheduler.cancelReminders(push, predicate).catch(() => true);
@@ -53,15 +63,18 @@ export function startReminderSync(client: Client, push: PushGateway): Unsubscrib
     onInvalid: (predicate) => void cancelReminders(predicate),
   });
   const appStateSubscription = AppState.addEventListener("change", (state) => {
-    if (state === "active") requestRefresh();
+    if (state === "active") scheduleDueCheck();
     else void flushRefresh();
   });
+  client.socket.on("connect", scheduleDueCheck);
   requestRefresh();
 
   return () => {
     isStopped = true;
     clearTimeout(timer);
     clearTimeout(retryTimer);
+    clearTimeout(dueCheckTimer);
+    client.socket.off("connect", scheduleDueCheck);
     stopWatching();
     appStateSubscription.remove();
   };

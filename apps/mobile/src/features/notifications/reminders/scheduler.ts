@@ -27,6 +27,9 @@ const LEDGER_FORMAT: StoredFormat<Ledger> = {
   defaultValue: EMPTY_LEDGER,
 };
 
+/** No event reports that later reminders enter the list, or a setting changed on another phone. */
+export const MAX_LIST_AGE_MS = 15 * 60_000;
+
 export type ReminderPredicate = (reminder: Reminder) => boolean;
 
 function buildPush(serverUrl: string, reminder: Reminder): Push {
@@ -47,6 +50,8 @@ export function createReminderScheduler(keyValueStorage: KeyValueStorage) {
   const requestExclusions = new Set<ReminderPredicate[]>();
   /** A force stop on Android clears the alarms, yet the library still lists them as scheduled. */
   let hasRestoredAlarms = false;
+  /** When the last refresh started, or 0 unless it has succeeded. */
+  let refreshTime = 0;
 
   /** Operations run in call order, so that two delivery paths never both show a key. */
   function enqueueOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
@@ -100,6 +105,8 @@ export function createReminderScheduler(keyValueStorage: KeyValueStorage) {
   /** Schedules the server's next reminders and cancels the others. Rejects if the request fails. */
   async function refreshReminders(push: PushGateway, api: Api, serverUrl: string): Promise<void> {
     const requestNumber = ++lastRequestNumber;
+    const startTime = Date.now();
+    refreshTime = 0;
     const exclusions: ReminderPredicate[] = [];
     requestExclusions.add(exclusions);
     try {
@@ -110,10 +117,16 @@ export function createReminderScheduler(keyValueStorage: KeyValueStorage) {
         appliedRequestNumber = requestNumber;
         const upcoming = listed.filter((reminder) => !exclusions.some((test) => test(reminder)));
         await applyUpcoming(push, serverUrl, upcoming.map(localizeReminder));
+        refreshTime = startTime;
       });
     } finally {
       requestExclusions.delete(exclusions);
     }
+  }
+
+  /** Whether a refresh is due although no change was seen. */
+  function isRefreshDue(): boolean {
+    return !hasRestoredAlarms || Date.now() - refreshTime >= MAX_LIST_AGE_MS;
   }
 
   /** Needs no network. Resolves to whether a scheduled reminder matched `predicate`. */
@@ -166,6 +179,7 @@ export function createReminderScheduler(keyValueStorage: KeyValueStorage) {
 
   return {
     refreshReminders,
+    isRefreshDue,
     cancelReminders,
     presentReminder,
     listUnconfirmedPushIds,

@@ -113,11 +113,13 @@ function watchSessions(client: Client, { onOutdated, onInvalid }: ChangeHandlers
     );
     if (invalidIds.length > 0) onInvalid(({ sessionId }) => invalidIds.includes(sessionId));
   });
-  // A bulk write sends only `session:update`, and events are lost while disconnected.
-  client.socket.on("session:update", onOutdated).on("connect", onOutdated);
+  // A bulk write sends only `session:update`.
+  client.socket.on("session:update", onOutdated);
+  const unsubscribeFromMissedEvents = client.onEventsMissed(onOutdated);
   return () => {
     unsubscribe();
-    client.socket.off("session:update", onOutdated).off("connect", onOutdated);
+    unsubscribeFromMissedEvents();
+    client.socket.off("session:update", onOutdated);
   };
 }
 
