@@ -1,10 +1,10 @@
 import type { Page } from "@playwright/test";
 
-import { MAX_INTERVAL_MS } from "../../mobile/src/client/sync";
 import { expect, getButton, getSessionLink, launchApp, test } from "../support";
 
 /** Longer than every delay before a refetch, and than the reminders' own. */
 const SETTLE_MS = 3000;
+const MAX_SYNC_INTERVAL_MS = 75_000;
 
 /** Lists the API requests that `page` makes from now on, except the periodic sync check. */
 async function recordRequests(page: Page): Promise<string[]> {
@@ -92,7 +92,7 @@ test("idle screens make only the sync check", async ({ createUser, createPhone }
   const requests = await recordRequests(page);
 
   const check = page.waitForResponse(/\/sync\?/);
-  await page.clock.fastForward(MAX_INTERVAL_MS);
+  await page.clock.fastForward(MAX_SYNC_INTERVAL_MS);
   await check;
   await page.waitForTimeout(SETTLE_MS);
 
