@@ -1,10 +1,10 @@
 """Each user's files, trashed ones included, may total STORAGE_QUOTA_MB."""
 
 from django.conf import settings
-from django.db import connection
 from django.db.models import Sum
 
 from threadwork.accounts.models import User
+from threadwork.core.advisory_locks import acquire_advisory_lock
 from threadwork.core.errors import QuotaExceededError
 from threadwork.files.models import FileItem
 
@@ -22,7 +22,4 @@ def lock_quota(user: User) -> None:
 
     An advisory lock, because the user's row may not be locked after a session's.
     """
-    with connection.cursor() as cursor:
-        cursor.execute(
-            "SELECT pg_advisory_xact_lock(hashtextextended(%s, 0))", [f"quota:{user.id}"]
-        )
+    acquire_advisory_lock(f"quota:{user.id}")

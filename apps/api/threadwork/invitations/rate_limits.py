@@ -2,11 +2,11 @@
 
 from datetime import timedelta
 
-from django.db import connection
 from django.utils import timezone
 from django.utils.crypto import salted_hmac
 
 from threadwork.core import limits
+from threadwork.core.advisory_locks import acquire_advisory_lock
 from threadwork.core.errors import ThrottledError
 from threadwork.invitations.models import InvitationEmail
 
@@ -22,8 +22,7 @@ def hash_mailbox(email: str) -> str:
 
 def enforce_email_limits(*, sender_key: str, recipient_key: str) -> None:
     """Raise 429 unless one more email is allowed. Call with the sender locked, as the last lock."""
-    with connection.cursor() as cursor:
-        cursor.execute("SELECT pg_advisory_xact_lock(hashtextextended(%s, 0))", [recipient_key])
+    acquire_advisory_lock(recipient_key)
     emails = InvitationEmail.objects.filter(created_at__gt=timezone.now() - WINDOW)
     if emails.filter(sender_key=sender_key).count() >= limits.DAILY_SENT_INVITATIONS:
         raise ThrottledError(

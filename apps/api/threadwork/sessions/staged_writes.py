@@ -20,6 +20,7 @@ from django.db import connection
 from django.db.models import QuerySet
 
 from threadwork.accounts.models import User
+from threadwork.core.advisory_locks import acquire_advisory_lock
 from threadwork.core.errors import ServerBusyError
 from threadwork.sessions.access import Item, get_session
 from threadwork.sessions.models import Level, Session
@@ -54,9 +55,7 @@ class StagedWrite(SessionWrite):
 
 def stage_write(user: User, session_id: UUID, level: Level) -> StagedWrite:
     """Call inside a transaction. It waits for another staged write to the same session."""
-    with connection.cursor() as cursor:
-        name = f"threadwork.staged_write.{session_id}"
-        cursor.execute("SELECT pg_advisory_xact_lock(hashtextextended(%s, 0))", [name])
+    acquire_advisory_lock(f"threadwork.staged_write.{session_id}")
     staged = StagedWrite(get_session(user, session_id, level))
     staged.authorize_actor(user, level)
     return staged

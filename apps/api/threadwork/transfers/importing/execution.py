@@ -3,10 +3,11 @@
 import logging
 from uuid import UUID
 
-from django.db import connection, transaction
+from django.db import transaction
 from django.db.models import F
 from django.utils import timezone
 
+from threadwork.core.advisory_locks import try_advisory_lock
 from threadwork.core.errors import ApplicationError
 from threadwork.transfers.importing.corrections import load_corrections
 from threadwork.transfers.importing.insertion import insert_plan
@@ -28,7 +29,8 @@ def run_import(import_id: UUID) -> None:
     running = Import.objects.filter(id=import_id, state=ImportState.RUNNING)
     running.update(attempt_count=F("attempt_count") + 1, updated_at=timezone.now())
     with transaction.atomic():
-        if not _try_import_lock(import_id):
+        # Not a row lock, which would block the progress updates.
+        if not try_advisory_lock(f"threadwork.import.{import_id}"):
             return
         task_import = running.select_related("user").first()
         if task_import is not None and (error := _attempt_import(task_import)):
@@ -66,11 +68,3 @@ def _apply_import(task_import: Import) -> None:
     task_import.state, task_import.progress = ImportState.DONE, 100
     task_import.updated_at = timezone.now()
     task_import.save(force_update=True)
-
-
-def _try_import_lock(import_id: UUID) -> bool:
-    """Not a row lock, which would block the progress updates."""
-    with connection.cursor() as cursor:
-        name = f"threadwork.import.{import_id}"
-        cursor.execute("SELECT pg_try_advisory_xact_lock(hashtextextended(%s, 0))", [name])
-        return bool(cursor.fetchone()[0])
