@@ -11,7 +11,7 @@ from django.db.models import F, Model
 
 from threadwork.activity.models import ActivityEntry, TextEdit
 from threadwork.activity.recording import TRACKED_FIELDS
-from threadwork.activity.selectors import NEWEST_FIRST
+from threadwork.activity.selectors import LATEST_REVISION_FIRST
 from threadwork.core.expressions import IsAnyOf
 from threadwork.events.models import Event
 from threadwork.sessions.models import SyncedItem
@@ -64,7 +64,7 @@ def load_last_changes(rows: Sequence[Model]) -> LastChanges:
             changes |= _load_inherited_changes(row)
     kind = first_row.item_kind.value
     entries = ActivityEntry.objects.filter(IsAnyOf(kind, row_ids), session=F(f"{kind}__session"))
-    for entry in entries.order_by(kind, "field", *NEWEST_FIRST).distinct(kind, "field"):
+    for entry in entries.order_by(kind, "field", *LATEST_REVISION_FIRST).distinct(kind, "field"):
         changes[getattr(entry, f"{kind}_id"), entry.field] = entry
     return changes
 
@@ -75,7 +75,7 @@ def _load_inherited_changes(event: Event) -> LastChanges:
     copied_event = event
     while source := copied_event.series or copied_event.split_from:
         entries = ActivityEntry.objects.filter(event=source, created_at__lte=event.created_at)
-        for entry in entries.order_by("field", *NEWEST_FIRST).distinct("field"):
+        for entry in entries.order_by("field", *LATEST_REVISION_FIRST).distinct("field"):
             changes.setdefault((event.id, entry.field), entry)
         copied_event = source
     return changes

@@ -8,7 +8,7 @@ from threadwork.core.pagination import Page, paginate_queryset
 from threadwork.sessions.access import get_item
 from threadwork.sessions.models import SyncedItem
 
-NEWEST_FIRST = ["-revision", "-created_at", "-id"]
+LATEST_REVISION_FIRST = ["-revision", "-created_at", "-id"]
 
 
 def list_activity(
@@ -20,7 +20,9 @@ def list_activity(
     cursor: str | None = None,
 ) -> Page[ActivityEntry]:
     item = get_item(user, model._default_manager.all(), item_id)
-    return paginate_queryset(_list_entries(item), ordering=NEWEST_FIRST, limit=limit, cursor=cursor)
+    return paginate_queryset(
+        _list_entries(item), ordering=LATEST_REVISION_FIRST, limit=limit, cursor=cursor
+    )
 
 
 def _list_entries(item: SyncedItem) -> QuerySet[ActivityEntry]:

@@ -6,7 +6,7 @@ from threadwork.checklists.models import Checklist, ChecklistItem
 from threadwork.checklists.serializers import ChecklistItemSerializer
 from threadwork.checklists.subtasks import list_subtask_checklists
 from threadwork.core.expressions import IsAnyOf
-from threadwork.core.pagination import Page, paginate_queryset
+from threadwork.core.pagination import NEWEST_FIRST, Page, paginate_queryset
 from threadwork.core.rows import select_rows
 from threadwork.sessions.access import get_item, require_access
 from threadwork.tasks.models import Task
@@ -18,9 +18,7 @@ def list_checklists(
     """List a session's checklists with their items, newest first."""
     require_access(user, session_id)
     checklists = Checklist.objects.filter(session=session_id)
-    page = paginate_queryset(
-        checklists, ordering=["-created_at", "-id"], limit=limit, cursor=cursor
-    )
+    page = paginate_queryset(checklists, ordering=NEWEST_FIRST, limit=limit, cursor=cursor)
     load_items(page.results)
     return page
 

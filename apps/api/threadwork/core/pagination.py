@@ -20,6 +20,7 @@ from threadwork.core.serializers import CamelCaseSerializer
 
 LARGE_PAGE_SIZE = 1000
 OLDEST_FIRST = ["created_at", "id"]
+NEWEST_FIRST = ["-created_at", "-id"]
 
 Row = TypeVar("Row", bound=Model)
 Result = TypeVar("Result")
@@ -48,7 +49,7 @@ class Page(Generic[Result]):
 def paginate_queryset(
     queryset: QuerySet[Row], *, ordering: Sequence[str], limit: int = 50, cursor: str | None = None
 ) -> Page[Row]:
-    """`ordering` names non-null fields that are unique together, e.g. ["-created_at", "-id"]."""
+    """`ordering` names non-null fields that are unique together, such as NEWEST_FIRST."""
     queryset = filter_after_cursor(queryset, ordering=ordering, cursor=cursor)
     rows = list(queryset.order_by(*ordering)[: limit + 1])
     return build_page(rows, ordering=ordering, limit=limit)

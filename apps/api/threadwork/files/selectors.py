@@ -4,15 +4,13 @@ from uuid import UUID
 from django.db.models import Q, QuerySet
 
 from threadwork.accounts.models import User
-from threadwork.core.pagination import Page, paginate_queryset
+from threadwork.core.pagination import NEWEST_FIRST, Page, paginate_queryset
 from threadwork.core.rows import select_rows
 from threadwork.files.models import FileItem, Folder
 from threadwork.files.serializers import FileItemSerializer
 from threadwork.sessions.access import get_item, require_access
 from threadwork.tasks.discussions import select_discussion_ids
 from threadwork.tasks.models import Task
-
-NEWEST_FIRST = ["-created_at", "-id"]
 
 
 def list_folders(*, user: User, session_id: UUID, **page: Any) -> Page[Folder]:

@@ -11,7 +11,7 @@ from django.utils import timezone
 
 from threadwork.accounts.models import User
 from threadwork.chat.models import Message
-from threadwork.core.pagination import paginate_queryset
+from threadwork.core.pagination import NEWEST_FIRST, paginate_queryset
 from threadwork.events.models import Event
 from threadwork.notifications import formatting
 from threadwork.notifications.event_formatting import PreviewParts, find_notified_occurrence
@@ -166,7 +166,7 @@ def get_feed_page(
         notifications = notifications.filter(read=False)
     if kind:
         notifications = notifications.filter(kind=kind)
-    page = paginate_queryset(notifications, ordering=["-created_at", "-id"], **page_options)
+    page = paginate_queryset(notifications, ordering=NEWEST_FIRST, **page_options)
     device = get_device(user)
     entries = create_entries(device, page.results)
     return FeedPage(

@@ -8,7 +8,7 @@ from django.utils import timezone
 
 from threadwork.accounts.models import User
 from threadwork.core import limits
-from threadwork.core.pagination import LARGE_PAGE_SIZE, Page, paginate_queryset
+from threadwork.core.pagination import LARGE_PAGE_SIZE, OLDEST_FIRST, Page, paginate_queryset
 from threadwork.core.rows import select_rows
 from threadwork.sessions.access import list_unarchived_session_ids, require_access
 from threadwork.tasks.models import Approval, Section, Task, TaskStatus
@@ -105,4 +105,4 @@ def list_my_due_tasks(
 
 def _paginate_tasks(tasks: QuerySet[Task], limit: int, cursor: str | None) -> Page[Any]:
     rows = select_rows(tasks, TaskSerializer)
-    return paginate_queryset(rows, ordering=["created_at", "id"], limit=limit, cursor=cursor)
+    return paginate_queryset(rows, ordering=OLDEST_FIRST, limit=limit, cursor=cursor)

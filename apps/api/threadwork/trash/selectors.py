@@ -5,13 +5,11 @@ from django.db.models import Q, QuerySet
 from django.utils import timezone
 
 from threadwork.accounts.models import User
-from threadwork.core.pagination import Page, paginate_queryset
+from threadwork.core.pagination import NEWEST_FIRST, Page, paginate_queryset
 from threadwork.sessions.access import list_reachable_session_ids, require_access
 from threadwork.sessions.items import list_item_types
 from threadwork.sessions.models import Level, Session
 from threadwork.trash.models import RETENTION_PERIOD, TrashableItem, TrashEntry, TrashKind
-
-NEWEST_FIRST = ["-created_at", "-id"]
 
 
 def list_trash(*, user: User, session_id: UUID | None = None, **page: Any) -> Page[TrashEntry]:

@@ -7,7 +7,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from threadwork.accounts.views.base import SignedInViewSet
-from threadwork.core.pagination import PageQuerySerializer, paginate_queryset
+from threadwork.core.pagination import NEWEST_FIRST, PageQuerySerializer, paginate_queryset
 from threadwork.core.serializers import serialize_output, validate_input
 from threadwork.sessions.models import AccessRequest
 from threadwork.sharing.access_requests import (
@@ -88,8 +88,6 @@ class SessionAccessRequestViewSet(SignedInViewSet):
 
 def _create_page_response(request: Request, access_requests: QuerySet[AccessRequest]) -> Response:
     query = validate_input(PageQuerySerializer, request.query_params)
-    page = paginate_queryset(
-        access_requests.select_related("user"), ordering=["-created_at", "-id"], **query
-    )
+    page = paginate_queryset(access_requests.select_related("user"), ordering=NEWEST_FIRST, **query)
     users = {access_request.user for access_request in page.results}
     return Response(serialize_output(AccessRequestPageSerializer, {**vars(page), "users": users}))
