@@ -13,7 +13,8 @@ from threadwork.core.fields import (
     PreviousLineField,
     TextField,
     TimestampField,
-    validate_time_zone,
+    TimeZoneField,
+    UploadField,
 )
 from threadwork.core.serializers import CamelCaseSerializer, PageSerializer
 
@@ -122,8 +123,12 @@ class AccountJoinSerializer(CamelCaseSerializer):
 
 class MeUpdateSerializer(CamelCaseSerializer):
     display_name = LineField(max_length=limits.DISPLAY_NAME)
-    time_zone = LineField(max_length=limits.TIME_ZONE, validators=[validate_time_zone])
+    time_zone = TimeZoneField()
     account_id = serializers.UUIDField()
+
+
+class AvatarUploadSerializer(CamelCaseSerializer):
+    file = UploadField(max_bytes=limits.AVATAR_BYTES, source="content")
 
 
 class AccountRenameSerializer(CamelCaseSerializer):

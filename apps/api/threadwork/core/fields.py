@@ -2,25 +2,17 @@
 
 import re
 from datetime import UTC, datetime
-from functools import cache
 from typing import Any
-from zoneinfo import available_timezones
 
 from rest_framework import serializers
 
 from threadwork.core import limits
-from threadwork.core.text import has_visible_character
+from threadwork.core.errors import TooLargeError
+from threadwork.core.text import has_visible_character, join_lines
+from threadwork.core.time_zones import is_time_zone
 
 _UNSTORABLE_CHARACTERS = re.compile("[\x00\ud800-\udfff]")
-_LINE_BREAKS = re.compile(r"[\r\n\v\f\x1c-\x1e\x85\u2028\u2029]+")
 MAX_COUNTER = 2**31 - 1
-
-_get_time_zones = cache(available_timezones)
-
-
-def validate_time_zone(name: str) -> None:
-    if name not in _get_time_zones():
-        raise serializers.ValidationError("This time zone isn't recognized.")
 
 
 class TextField(serializers.CharField):
@@ -49,7 +41,7 @@ class LineField(TextField):
     """A name or title. Pasted line breaks become spaces, and invisible text counts as blank."""
 
     def to_internal_value(self, data: Any) -> str:
-        text = _LINE_BREAKS.sub(" ", super().to_internal_value(data))
+        text = join_lines(super().to_internal_value(data))
         if not self.allow_blank and not has_visible_character(text):
             self.fail("blank")
         return text
@@ -64,6 +56,18 @@ class PreviousTextField(TextField):
 
 class PreviousLineField(PreviousTextField, LineField):
     """The `previous` value of a `LineField`."""
+
+
+class TimeZoneField(LineField):
+    """The name of an IANA time zone."""
+
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(max_length=limits.TIME_ZONE, validators=[_validate_time_zone], **kwargs)
+
+
+def _validate_time_zone(name: str) -> None:
+    if not is_time_zone(name):
+        raise serializers.ValidationError("This time zone isn't recognized.")
 
 
 class ColorField(serializers.RegexField):
@@ -126,3 +130,22 @@ class CommaSeparatedIdsField(serializers.CharField):
 
     def to_internal_value(self, data: Any) -> Any:
         return self._list_field.run_validation(super().to_internal_value(data).split(","))
+
+
+class UploadField(serializers.FileField):
+    """A multipart file of 0 to `max_bytes` bytes. A larger one raises `TooLargeError`."""
+
+    default_error_messages = {
+        "required": "Choose a file to upload.",
+        "invalid": "Choose a file to upload.",
+    }
+
+    def __init__(self, *, max_bytes: int, **kwargs: Any) -> None:
+        super().__init__(allow_empty_file=True, **kwargs)
+        self.max_bytes = max_bytes
+
+    def to_internal_value(self, data: Any) -> Any:
+        upload = super().to_internal_value(data)
+        if upload.size > self.max_bytes:
+            raise TooLargeError(self.max_bytes)
+        return upload

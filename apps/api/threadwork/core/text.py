@@ -11,6 +11,7 @@ _REPLACEMENTS = str.maketrans("øłđħı‘’“”", "oldhi''\"\"")  # noqa: 
 _BLANK_CHARACTERS = frozenset("\u115f\u1160\u2800\u3164\uffa0")
 # Controls, format characters, separators, and marks, which need a base character.
 _INVISIBLE_CATEGORIES = ("Cc", "Cf", "Z", "M")
+_LINE_BREAKS = re.compile(r"[\r\n\v\f\x1c-\x1e\x85\u2028\u2029]+")
 # Honorifics that are also written without a period.
 _HONORIFICS = frozenset(["dr", "miss", "mr", "mrs", "ms", "mx", "prof", "rev", "sir"])
 
@@ -21,6 +22,10 @@ def has_visible_character(text: str) -> bool:
         and not unicodedata.category(character).startswith(_INVISIBLE_CATEGORIES)
         for character in text
     )
+
+
+def join_lines(text: str) -> str:
+    return _LINE_BREAKS.sub(" ", text).strip()
 
 
 def get_first_name(name: str) -> str:

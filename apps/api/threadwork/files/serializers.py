@@ -3,8 +3,13 @@ from typing import Any
 from rest_framework import serializers
 
 from threadwork.core import limits
-from threadwork.core.errors import TooLargeError
-from threadwork.core.fields import CounterField, LineField, PreviousLineField, TimestampField
+from threadwork.core.fields import (
+    CounterField,
+    LineField,
+    PreviousLineField,
+    TimestampField,
+    UploadField,
+)
 from threadwork.core.pagination import LargePageQuerySerializer
 from threadwork.core.rows import RowListField
 from threadwork.core.serializers import CamelCaseSerializer, PageSerializer
@@ -76,25 +81,6 @@ class FileUpdateSerializer(CamelCaseSerializer):
     previous = PreviousFileSerializer(required=False)
 
 
-class UploadField(serializers.FileField):
-    """A multipart file of 0 to `max_bytes` bytes. A larger one raises `TooLargeError`."""
-
-    default_error_messages = {
-        "required": "Choose a file to upload.",
-        "invalid": "Choose a file to upload.",
-    }
-
-    def __init__(self, *, max_bytes: int, **kwargs: Any) -> None:
-        super().__init__(allow_empty_file=True, **kwargs)
-        self.max_bytes = max_bytes
-
-    def to_internal_value(self, data: Any) -> Any:
-        upload = super().to_internal_value(data)
-        if upload.size > self.max_bytes:
-            raise TooLargeError(self.max_bytes)
-        return upload
-
-
 class FileUploadSerializer(CamelCaseSerializer):
     file = UploadField(max_bytes=limits.FILE_BYTES, source="content")
     id = serializers.UUIDField(required=False, source="file_id")
@@ -112,7 +98,3 @@ class FileUploadSerializer(CamelCaseSerializer):
             except serializers.ValidationError as error:
                 raise serializers.ValidationError({"name": error.detail}) from error
         return attrs
-
-
-class AvatarUploadSerializer(CamelCaseSerializer):
-    file = UploadField(max_bytes=limits.AVATAR_BYTES, source="content")

@@ -2,7 +2,7 @@ from rest_framework import serializers
 
 from threadwork.accounts.serializers import UserSerializer
 from threadwork.core import limits
-from threadwork.core.fields import LineField, validate_time_zone
+from threadwork.core.fields import TimeZoneField
 from threadwork.core.pagination import PageQuerySerializer
 from threadwork.core.serializers import CamelCaseSerializer
 from threadwork.overview.figures import Figure
@@ -11,9 +11,7 @@ from threadwork.tasks.serializers import TaskPageSerializer
 
 class OverviewQuerySerializer(CamelCaseSerializer):
     account_id = serializers.UUIDField(required=False, help_text="Only this account's sessions.")
-    time_zone = LineField(
-        max_length=limits.TIME_ZONE,
-        validators=[validate_time_zone],
+    time_zone = TimeZoneField(
         required=False,
         help_text="The zone of today and of this week. Defaults to the user's.",
     )

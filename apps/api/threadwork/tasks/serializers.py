@@ -13,7 +13,7 @@ from threadwork.core.fields import (
     ScheduleField,
     TextField,
     TimestampField,
-    validate_time_zone,
+    TimeZoneField,
 )
 from threadwork.core.pagination import LargePageQuerySerializer, PageQuerySerializer
 from threadwork.core.recurrence.serializers import RecurrenceSerializer
@@ -120,15 +120,13 @@ class TaskQuerySerializer(PageQuerySerializer):
         child=serializers.ChoiceField(Priority.choices), required=False
     )
     assignee_id = IdListField(max_length=limits.USER_IDS, required=False)
-    section_id = IdListField(max_length=limits.USER_IDS, required=False)
+    section_id = IdListField(max_length=limits.SESSION_SECTIONS, required=False)
     due_from = ScheduleField(required=False, help_text="Inclusive.")
     due_to = ScheduleField(required=False, help_text="Exclusive.")
     overdue = serializers.BooleanField(
         required=False, help_text="Only open tasks whose due time, or whole due day, has passed."
     )
-    time_zone = LineField(
-        max_length=limits.TIME_ZONE,
-        validators=[validate_time_zone],
+    time_zone = TimeZoneField(
         required=False,
         help_text="The zone in which date-only due dates start. Defaults to the user's.",
     )

@@ -11,6 +11,7 @@ from threadwork.accounts.avatars import delete_avatar, get_avatar_path, update_a
 from threadwork.accounts.directory import list_known_users
 from threadwork.accounts.profiles import update_profile
 from threadwork.accounts.serializers import (
+    AvatarUploadSerializer,
     MeSerializer,
     MeUpdateSerializer,
     UserPageSerializer,
@@ -22,7 +23,6 @@ from threadwork.core.pagination import Page
 from threadwork.core.serializers import serialize_output, validate_input
 from threadwork.files.downloads import create_download_response
 from threadwork.files.images import RENDERED_MIME
-from threadwork.files.serializers import AvatarUploadSerializer
 
 
 class MeView(SignedInView):

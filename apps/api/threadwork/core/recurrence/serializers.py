@@ -3,7 +3,7 @@ from typing import Any
 from rest_framework import serializers
 
 from threadwork.core import limits
-from threadwork.core.fields import LineField, validate_time_zone
+from threadwork.core.fields import LineField, TimeZoneField
 from threadwork.core.recurrence.rules import InvalidRuleError, format_rule, parse_rule
 from threadwork.core.serializers import CamelCaseSerializer
 
@@ -15,9 +15,7 @@ class RecurrenceSerializer(CamelCaseSerializer):
         help_text="An RFC 5545 RRULE, daily or less often, such as FREQ=WEEKLY;BYDAY=MO.",
     )
     # In camelCase, because the validated value is stored as it is on the wire.
-    timeZone = LineField(  # noqa: N815
-        max_length=limits.TIME_ZONE,
-        validators=[validate_time_zone],
+    timeZone = TimeZoneField(  # noqa: N815
         help_text="The zone in which the time of day stays the same.",
     )
 

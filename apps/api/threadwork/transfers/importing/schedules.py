@@ -5,7 +5,7 @@ from dataclasses import replace
 from datetime import UTC, date, datetime, time
 from functools import cache
 from typing import NamedTuple
-from zoneinfo import ZoneInfo, available_timezones
+from zoneinfo import ZoneInfo
 
 from django.utils import timezone
 
@@ -17,16 +17,10 @@ from threadwork.transfers.importing.dates import DateOrder, ParsedDate
 from threadwork.transfers.importing.repeat_phrases import Repeat, parse_repeat
 from threadwork.transfers.importing.sources import Source
 
-_get_zone_names = cache(available_timezones)
-
 
 class RepeatSchedule(NamedTuple):
     recurrence: Recurrence
     due: ParsedDate
-
-
-def is_time_zone(name: str) -> bool:
-    return name in _get_zone_names()
 
 
 def choose_date_order(source: Source, answers: dict[str, str]) -> DateOrder | None:

@@ -3,9 +3,8 @@ from typing import Any
 from rest_framework import serializers
 
 from threadwork.core import limits
-from threadwork.core.fields import LineField, TextField
+from threadwork.core.fields import LineField, TextField, UploadField
 from threadwork.core.serializers import CamelCaseSerializer, Payload
-from threadwork.files.serializers import UploadField
 from threadwork.tasks.models import TaskStatus
 from threadwork.transfers.models import (
     Import,

@@ -9,15 +9,16 @@ from zoneinfo import ZoneInfo
 
 from threadwork.chat.plain_text import MENTION_TOKEN
 from threadwork.core import limits
-from threadwork.core.text import has_visible_character
+from threadwork.core.text import has_visible_character, join_lines
+from threadwork.core.time_zones import is_time_zone
 from threadwork.tasks.models import Approval, TaskStatus
 from threadwork.transfers.importing.mappings import Mappings
 from threadwork.transfers.importing.people import format_person, names_several_people
 from threadwork.transfers.importing.report import Report
-from threadwork.transfers.importing.schedules import ScheduleReader, is_time_zone
+from threadwork.transfers.importing.schedules import ScheduleReader
 from threadwork.transfers.importing.sources import Comment, Person, SourceTask, Subtask
 from threadwork.transfers.importing.targets import Target
-from threadwork.transfers.importing.text import join_lines, shorten_line, split_text
+from threadwork.transfers.importing.text import shorten_line, split_text
 from threadwork.transfers.importing.vocabulary import (
     APPROVALS,
     PRIORITIES,

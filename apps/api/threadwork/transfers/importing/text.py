@@ -2,9 +2,8 @@ import re
 from functools import lru_cache
 
 from threadwork.core import limits
-from threadwork.core.text import fold_text
+from threadwork.core.text import fold_text, join_lines
 
-_LINE_BREAKS = re.compile(r"[\r\n\v\f\x1c-\x1e\x85\u2028\u2029]+")
 _MARKDOWN = re.compile(
     r"```.*?```|`[^`\n]+`"
     r"|(?<![\w*])\*\*(?!\s)(?P<bold>[^*\n]+)(?<!\s)\*\*(?![\w*])"
@@ -12,10 +11,6 @@ _MARKDOWN = re.compile(
     re.DOTALL,
 )
 _WORD = re.compile(r"[^\W_]+")
-
-
-def join_lines(text: str) -> str:
-    return _LINE_BREAKS.sub(" ", text).strip()
 
 
 def shorten_line(text: str, max_length: int) -> str:
