@@ -9,7 +9,7 @@ from django.db.models import Q
 from threadwork.accounts.models import User
 from threadwork.chat.services import post_owner_messages
 from threadwork.core.errors import InvalidFieldError
-from threadwork.core.expressions import IsAnyOf, IsAnyPairOf
+from threadwork.core.expressions import IsAnyOf
 from threadwork.notifications.delivery import save_notifications, withdraw_notifications
 from threadwork.notifications.models import (
     HANDED_OVER_OUTCOME,
@@ -26,7 +26,8 @@ from threadwork.sharing.handover_plans import SessionHandover, list_open_tasks
 from threadwork.sharing.ownership import assign_owners, move_sessions_without_members
 from threadwork.sharing.request_notifications import announce_pending_requests
 from threadwork.sharing.serializers import HandoverOutcome
-from threadwork.tasks.models import FollowState, Task
+from threadwork.tasks.followers import refollow_tasks
+from threadwork.tasks.models import Task
 from threadwork.tasks.notifications import notify_approvers
 from threadwork.tasks.unassignment import set_approvers_by_session, set_assignees_by_session
 
@@ -89,7 +90,9 @@ def apply_handover(
     for keys, user_ids in ((assigned_keys, successor_ids), (approver_keys, approver_ids)):
         for task_id, session_id in keys:
             tasks_by_user[user_ids[session_id]][task_id] = session_id
-    _refollow_tasks(tasks_by_user)
+    refollow_tasks(
+        [(task_id, user_id) for user_id, task_ids in tasks_by_user.items() for task_id in task_ids]
+    )
 
     notified_ids = {caller.id} | _notify_owners(transferred, tasks_by_user, actor_id=caller.id)
     assignee_ids = {successor_ids[session_id] for _, session_id in assigned_keys} - notified_ids
@@ -119,13 +122,6 @@ def _select_approver_ids(batch: SessionBatch, successor_ids: dict[UUID, UUID]) -
         else batch.sessions[session_id].owner_id
         for session_id, user_id in successor_ids.items()
     }
-
-
-def _refollow_tasks(tasks_by_user: dict[UUID, dict[UUID, UUID]]) -> None:
-    if keys := [
-        (task_id, user_id) for user_id, tasks in tasks_by_user.items() for task_id in tasks
-    ]:
-        FollowState.objects.filter(IsAnyPairOf("task", "user", keys), is_following=False).delete()
 
 
 def _notify_owners(

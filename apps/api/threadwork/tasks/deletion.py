@@ -59,15 +59,20 @@ def delete_tasks(*, user: User, task_ids: Sequence[UUID]) -> TaskChanges:
         untrashed = [task for task in selection.tasks if task.trash_entry_id is None]
         notify_deletions(selection.writes.values(), untrashed)
         for write, tasks in selection.group_by_session(untrashed):
-            detach_cards(write, message_ids=[task.message_id for task in tasks])
-            trash_items(write, tasks, title_field="title")
-            trash_subtasks(write, tasks)
+            trash_tasks(write, tasks)
         checklists = Checklist.with_trash.filter(IsAnyOf("task", task_ids))
         deletions = [
             *list_tombstones(Task).filter(IsAnyOf("id", task_ids)),
             *list_tombstones(Checklist).filter(id__in=checklists.values("id")),
         ]
         return TaskChanges(deletions=deletions)
+
+
+def trash_tasks(write: SessionWrite, tasks: Sequence[Task]) -> None:
+    """Move `tasks` and their subtasks to the trash, and detach their cards. Notifies nobody."""
+    detach_cards(write, message_ids=[task.message_id for task in tasks])
+    trash_items(write, tasks, title_field="title")
+    trash_subtasks(write, tasks)
 
 
 def restore_tasks(*, user: User, task_ids: Sequence[UUID]) -> TaskChanges:

@@ -63,6 +63,11 @@ def refollow_new_role_holders(edits: Iterable[TaskEdit]) -> None:
         for role in ("assignee_id", "approver_id")
         if edit.has_changed(role) and (user_id := getattr(edit.task, role))
     ]
+    refollow_tasks(keys)
+
+
+def refollow_tasks(keys: Collection[tuple[UUID, UUID]]) -> None:
+    """Reverse any unfollowing for `keys`, which are pairs of task id and user id."""
     if keys:
         FollowState.objects.filter(IsAnyPairOf("task", "user", keys), is_following=False).delete()
 

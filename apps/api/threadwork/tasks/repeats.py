@@ -13,11 +13,11 @@ from threadwork.checklists.models import Checklist
 from threadwork.checklists.subtasks import copy_subtasks, list_subtask_checklists
 from threadwork.core.expressions import IsAnyOf
 from threadwork.core.models import INSERT_BATCH_SIZE
-from threadwork.notifications.summaries import remove_tasks_from_notifications
 from threadwork.sessions.writes import SessionWrite
 from threadwork.tasks.board_order import assign_first_orders
 from threadwork.tasks.copies import build_copy
 from threadwork.tasks.models import FollowState, Task
+from threadwork.tasks.notifications import remove_notifications
 from threadwork.tasks.repeat_schedule import get_next_schedule
 from threadwork.tasks.reserved_cards import HAS_POSTED_CARD, reserve_cards
 
@@ -57,18 +57,18 @@ def remove_next_occurrences(write: SessionWrite, reopened_tasks: Sequence[Task])
         return
     is_later = {"task": OuterRef("id"), "revision__gt": OuterRef("generated_revision")}
     # The task's own revision also advances when its column is renumbered, which is no edit.
-    untouched = Task.objects.filter(
+    unedited_tasks = Task.objects.filter(
         IsAnyOf("id", next_ids),
         ~Exists(ActivityEntry.objects.filter(**is_later)),
         ~Exists(Checklist.objects.filter(**is_later)),
         ~HAS_POSTED_CARD,
         session=write.session,
     ).in_bulk()
-    if not untouched:
+    if not unedited_tasks:
         return
-    remove_tasks_from_notifications(list(untouched), lambda _row, _task_id: True)
-    write.delete_items(list_subtask_checklists(untouched.values()))
-    write.delete_items(Task.objects.filter(IsAnyOf("id", untouched)))
+    remove_notifications(list(unedited_tasks.values()))
+    write.delete_items(list_subtask_checklists(unedited_tasks.values()))
+    write.delete_items(Task.objects.filter(IsAnyOf("id", unedited_tasks)))
     for task in reopened_tasks:
-        if task.next_occurrence_id in untouched:
+        if task.next_occurrence_id in unedited_tasks:
             task.next_occurrence_id = None

@@ -1,7 +1,6 @@
 """Moves rows into and out of the trash. Each app's `deletion.py` adds the rules of its kinds."""
 
 from collections.abc import Sequence
-from typing import Any
 from uuid import UUID
 
 from django.db.models import QuerySet, UUIDField
@@ -58,7 +57,7 @@ def trash_item(
     return tombstone
 
 
-def trash_items(write: SessionWrite, items: Sequence[Any], *, title_field: str) -> None:
+def trash_items(write: SessionWrite, items: Sequence[TrashableItem], *, title_field: str) -> None:
     """`trash_item` as a bulk write, with an entry for each of `items`. Not for direct sessions."""
     entries = TrashEntry.objects.bulk_create(
         TrashEntry(

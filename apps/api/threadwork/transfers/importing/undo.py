@@ -5,18 +5,16 @@ from uuid import UUID
 from django.db.models import Exists, OuterRef
 from django.utils import timezone
 
-from threadwork.chat.cards import detach_cards
 from threadwork.chat.services import post_system_message
-from threadwork.checklists.subtasks import trash_subtasks
 from threadwork.core import limits
 from threadwork.core.errors import ApplicationError
 from threadwork.core.expressions import IsAnyOf
 from threadwork.sessions.models import Level
 from threadwork.sessions.writes import SessionWrite, lock_session
+from threadwork.tasks.deletion import trash_tasks
 from threadwork.tasks.models import Section, Task
 from threadwork.tasks.notifications import remove_notifications
 from threadwork.transfers.models import Import, ImportState
-from threadwork.trash.services import trash_items
 
 
 def run_undo(import_id: UUID) -> None:
@@ -33,7 +31,7 @@ def run_undo(import_id: UUID) -> None:
                     progress=100 * start // len(task_ids), updated_at=timezone.now()
                 ):
                     return
-                _trash_tasks(write, task_ids[start : start + limits.BULK_TASKS])
+                _remove_imported_tasks(write, task_ids[start : start + limits.BULK_TASKS])
         with lock_session(task_import.user, session_id, Level.EDIT) as write:
             if undoing.update(state=ImportState.UNDONE, progress=100, task_ids=[]):
                 _delete_empty_sections(write, task_import.section_ids)
@@ -42,14 +40,12 @@ def run_undo(import_id: UUID) -> None:
         undoing.update(state=ImportState.DONE, progress=100, error=error.message)
 
 
-def _trash_tasks(write: SessionWrite, task_ids: list[UUID]) -> None:
+def _remove_imported_tasks(write: SessionWrite, task_ids: list[UUID]) -> None:
     """Notifies nobody. A task that was moved to another session stays there."""
     tasks = list(Task.objects.filter(IsAnyOf("id", task_ids), session=write.session))
     if tasks:
         remove_notifications(tasks)
-        detach_cards(write, message_ids=[task.message_id for task in tasks])
-        trash_items(write, tasks, title_field="title")
-        trash_subtasks(write, tasks)
+        trash_tasks(write, tasks)
 
 
 def _delete_empty_sections(write: SessionWrite, section_ids: list[UUID]) -> None:
