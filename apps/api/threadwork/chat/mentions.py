@@ -6,13 +6,20 @@ from uuid import UUID
 from django.db.models import Q
 
 from threadwork.chat.models import HAS_MENTIONS, Message, UnreadMention
+from threadwork.core.errors import ForbiddenError
 from threadwork.core.expressions import IsAnyOf
+from threadwork.sessions.models import Level
 from threadwork.sessions.writes import SessionWrite
 
 
 def get_mention_filter(user_id: UUID) -> Q:
     mentions_user = HAS_MENTIONS & Q(mentions__contains=[user_id])
     return mentions_user | (Q(mentions_everyone=True) & ~Q(author=user_id))
+
+
+def authorize_everyone_mention(write: SessionWrite) -> None:
+    if write.levels[write.actor_id] < Level.EDIT:
+        raise ForbiddenError("You need Edit access to mention everyone.")
 
 
 def list_mentioned_user_ids(write: SessionWrite, message: Message) -> set[UUID]:

@@ -1,19 +1,18 @@
-"""Writes to the chat. `sending` and `message_edits` add their effects on tasks and files."""
+"""Builds and saves messages. `sending` and `message_edits` add the effects on tasks and files."""
 
 from collections.abc import Collection, Sequence
 from uuid import UUID
 
-from django.utils import timezone
-
-from threadwork.chat.mentions import list_mentioned_user_ids, update_unread_mentions
+from threadwork.chat.mentions import (
+    authorize_everyone_mention,
+    update_unread_mentions,
+)
 from threadwork.chat.models import Message, MessageKind
-from threadwork.chat.notifications import notify_edited, withdraw_message_notifications
 from threadwork.chat.serializers import MessageSerializer
-from threadwork.core.errors import ApplicationError, ForbiddenError
 from threadwork.core.models import INSERT_BATCH_SIZE
 from threadwork.sessions.batches import SessionBatch
 from threadwork.sessions.bulk_events import SessionEvent
-from threadwork.sessions.models import Level, Session
+from threadwork.sessions.models import Session
 from threadwork.sessions.writes import SessionWrite
 
 
@@ -53,7 +52,7 @@ def build_text_message(
     Omits the `mentions` without access: a queued message can arrive after theirs has ended.
     """
     if mentions_everyone:
-        _authorize_everyone_mention(write)
+        authorize_everyone_mention(write)
     mentions = [user_id for user_id in mentions if user_id in write.levels]
     reply_to = write.get_related("replyToId", Message, reply_to_id) if reply_to_id else None
     return Message(
@@ -99,64 +98,6 @@ def post_owner_messages(batch: SessionBatch, sessions: Collection[Session], *, p
     )
 
 
-def edit_message(
-    write: SessionWrite,
-    message: Message,
-    *,
-    body: str,
-    mentions: Sequence[UUID] | None = None,
-    mentions_everyone: bool | None = None,
-) -> None:
-    if message.author_id != write.actor_id:
-        raise ForbiddenError("You can only edit your own messages.")
-    if message.deleted or message.kind != MessageKind.TEXT:
-        raise ApplicationError("This message can't be edited.")
-    if mentions_everyone is None:
-        mentions_everyone = message.mentions_everyone
-    elif mentions_everyone and not message.mentions_everyone:
-        _authorize_everyone_mention(write)
-    mentions = [
-        user_id
-        for user_id in (message.mentions if mentions is None else mentions)
-        if user_id in write.levels or user_id in message.mentions
-    ]
-    if (body, mentions, mentions_everyone) == (
-        message.body,
-        message.mentions,
-        message.mentions_everyone,
-    ):
-        return
-
-    previous_user_ids = list_mentioned_user_ids(write, message)
-    message.body = body
-    message.mentions = mentions
-    message.mentions_everyone = mentions_everyone
-    message.edited_at = timezone.now()
-    save_quoted_message(write, message)
-    update_unread_mentions(write, message, previous_user_ids=previous_user_ids)
-    notify_edited(write, message, previous_user_ids=previous_user_ids)
-
-
-def require_delete_permission(write: SessionWrite, message: Message) -> None:
-    if message.author_id != write.actor_id and write.levels[write.actor_id] < Level.OWNER:
-        raise ForbiddenError("You can only delete your own messages.")
-
-
-def soft_delete_message(write: SessionWrite, message: Message) -> None:
-    """Clear the content of `message` and set `deleted`. The row keeps its `sequence`."""
-    previous_user_ids = list_mentioned_user_ids(write, message)
-    message.deleted = True
-    message.body = ""
-    message.mentions = []
-    message.mentions_everyone = False
-    message.reactions = []
-    message.ref_id = None
-    message.pinned_at = None
-    save_quoted_message(write, message)
-    update_unread_mentions(write, message, previous_user_ids=previous_user_ids)
-    withdraw_message_notifications(write, [message.id])
-
-
 def save_quoted_message(write: SessionWrite, message: Message) -> None:
     """Save `message`, and advance the revision of its replies, whose payloads quote it."""
     write.save_item(message)
@@ -168,8 +109,3 @@ def _assign_sequence(session: Session, message: Message) -> None:
     session.updated_at = message.created_at
     message.session = session
     message.sequence = session.last_sequence
-
-
-def _authorize_everyone_mention(write: SessionWrite) -> None:
-    if write.levels[write.actor_id] < Level.EDIT:
-        raise ForbiddenError("You need Edit access to mention everyone.")
