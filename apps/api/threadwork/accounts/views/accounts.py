@@ -5,8 +5,12 @@ from rest_framework.decorators import action
 from rest_framework.request import Request
 from rest_framework.response import Response
 
-from threadwork.accounts.administration import rename_account, rotate_invite_code, set_member_role
-from threadwork.accounts.companies import create_company
+from threadwork.accounts.administration import (
+    create_account,
+    rename_account,
+    rotate_invite_code,
+    set_member_role,
+)
 from threadwork.accounts.memberships import join_account, remove_member
 from threadwork.accounts.selectors import (
     get_membership,
@@ -52,7 +56,7 @@ class AccountViewSet(SignedInViewSet):
     )
     def create(self, request: Request) -> Response:
         fields = validate_input(AccountCreateSerializer, request.data)
-        membership = create_company(user=self.user, **fields)
+        membership = create_account(user=self.user, **fields)
         return Response(serialize_output(AccountSerializer, membership), status=201)
 
     # A POST, so that it shares the limit on guessing codes.
