@@ -18,7 +18,7 @@ from threadwork.accounts.serializers import (
 )
 from threadwork.accounts.sign_in import issue_token
 from threadwork.core.errors import NotFoundError
-from threadwork.core.serializers import validate_input
+from threadwork.core.serializers import serialize_output, validate_input
 from threadwork.core.views import PublicView
 
 
@@ -40,7 +40,7 @@ class DevView(PublicView):
 class DevSignInView(DevView):
     def post(self, request: Request) -> Response:
         result = issue_token(**validate_input(SignInCodeSerializer, request.data))
-        return Response(SignInResultSerializer(result).data)
+        return Response(serialize_output(SignInResultSerializer, result))
 
 
 class DevUserListView(DevView):

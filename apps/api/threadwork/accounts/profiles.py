@@ -33,7 +33,7 @@ def update_profile(
         publish_account_update(account_id, user_ids=[user.id])
     if time_zone is not None and time_zone != user.time_zone:
         user.time_zone = time_zone
-        publish_event("user:update", UserSerializer(user).data, user_ids=[user.id])
+        publish_event("user:update", serialize_output(UserSerializer, user), user_ids=[user.id])
     if display_name is not None:
         if display_name != user.display_name:
             record_name_change(user)

@@ -10,6 +10,7 @@ from threadwork.chat.mentions import (
 from threadwork.chat.models import Message, MessageKind
 from threadwork.chat.serializers import MessageSerializer
 from threadwork.core.models import INSERT_BATCH_SIZE
+from threadwork.core.serializers import serialize_output
 from threadwork.sessions.batches import SessionBatch
 from threadwork.sessions.bulk_events import SessionEvent
 from threadwork.sessions.models import Session
@@ -92,9 +93,11 @@ def post_owner_messages(batch: SessionBatch, sessions: Collection[Session], *, p
         _assign_sequence(session, message)
         messages.append(message)
     Message.objects.bulk_create(messages, batch_size=INSERT_BATCH_SIZE)
-    serialize = MessageSerializer().to_representation
     batch.publish_content_events(
-        SessionEvent(message.session_id, "message:new", serialize(message)) for message in messages
+        SessionEvent(
+            message.session_id, "message:new", serialize_output(MessageSerializer, message)
+        )
+        for message in messages
     )
 
 

@@ -8,7 +8,7 @@ from rest_framework.views import APIView
 
 from threadwork.core.connections import release_connection
 from threadwork.core.health import RedisStatus, StorageStatus, get_redis_status, get_storage_status
-from threadwork.core.serializers import CamelCaseSerializer
+from threadwork.core.serializers import CamelCaseSerializer, serialize_output
 
 
 class PublicView(APIView):
@@ -35,4 +35,4 @@ class HealthView(PublicView):
             "redis": get_redis_status(),
             "storage": get_storage_status(),
         }
-        return Response(HealthSerializer(health).data)
+        return Response(serialize_output(HealthSerializer, health))

@@ -17,6 +17,7 @@ from django.db.models import IntegerField, QuerySet
 from threadwork.activity.recording import ActivityRecorder
 from threadwork.core.expressions import IsAnyOf, ValueById
 from threadwork.core.realtime import close_rooms, get_session_room
+from threadwork.core.serializers import serialize_output
 from threadwork.sessions.access import Item
 from threadwork.sessions.bulk_events import SessionEvent, publish_events
 from threadwork.sessions.models import Session
@@ -64,10 +65,9 @@ class SessionBatch:
     def publish_access_losses(self, user_ids_by_session: Mapping[UUID, Collection[UUID]]) -> None:
         # Not left to a job: a room carries `typing` events until it is closed.
         close_rooms([get_session_room(session_id) for session_id in user_ids_by_session])
-        serializer = SessionDeleteSerializer()
         for session_id in filter(user_ids_by_session.__contains__, self.sessions):
             deletion = {"session_id": session_id, "reason": SessionDeletionReason.ACCESS_LOST}
-            payload = serializer.to_representation(deletion)
+            payload = serialize_output(SessionDeleteSerializer, deletion)
             user_ids = list(user_ids_by_session[session_id])
             self._deletion_events.append(
                 SessionEvent(session_id, "session:delete", payload, user_ids)
@@ -79,9 +79,10 @@ class SessionBatch:
         for session in sessions:
             session.revision += 1
         save_session_fields(sessions, ["revision", "last_sequence", "updated_at"])
-        serializer = SessionUpdateSerializer()
         update_events = [
-            SessionEvent(session.id, "session:update", serializer.to_representation(session))
+            SessionEvent(
+                session.id, "session:update", serialize_output(SessionUpdateSerializer, session)
+            )
             for session in sessions
         ]
         publish_events([*self._deletion_events, *self._content_events, *update_events])

@@ -14,7 +14,11 @@ from django.db.models import Model
 
 from threadwork.activity.last_changes import load_last_changes
 from threadwork.core.errors import EditConflictError
-from threadwork.core.serializers import EditConflictSerializer, FieldValuesSerializer
+from threadwork.core.serializers import (
+    EditConflictSerializer,
+    FieldValuesSerializer,
+    serialize_output,
+)
 
 Values = Mapping[str, Any]
 
@@ -97,5 +101,5 @@ def _normalize_values(values: Values) -> list[Any]:
     if None in values.values():
         # Without a `due_at`, `due_all_day` has no meaning.
         return []
-    payload = FieldValuesSerializer(values).data
+    payload = serialize_output(FieldValuesSerializer, values)
     return [value.strip() if isinstance(value, str) else value for value in payload.values()]

@@ -72,4 +72,4 @@ class SessionViewSet(SignedInViewSet):
     @action(detail=True, url_path="people")
     def list_people(self, request: Request, session_id: UUID) -> Response:
         people = list_people(user=self.user, session_id=session_id)
-        return Response(PersonPageSerializer(Page(list(people))).data)
+        return Response(serialize_output(PersonPageSerializer, Page(list(people))))

@@ -52,5 +52,4 @@ class GrantTargetListView(SignedInView):
     @extend_schema(operation_id="list_grant_targets", responses=GrantTargetPageSerializer)
     def get(self, request: Request, session_id: UUID) -> Response:
         targets = list_grant_targets(user=self.user, session_id=session_id)
-        page = {"results": targets, "next_cursor": None}
-        return Response(serialize_output(GrantTargetPageSerializer, page))
+        return Response(serialize_output(GrantTargetPageSerializer, Page(targets)))

@@ -8,7 +8,7 @@ import orjson
 
 from threadwork.checklists.serializers import ChecklistSerializer
 from threadwork.core.rows import select_rows, serialize_rows
-from threadwork.core.serializers import Payload
+from threadwork.core.serializers import CamelCaseSerializer, Payload, serialize_output
 from threadwork.files.serializers import FileItemSerializer, FolderSerializer
 from threadwork.tasks.serializers import SectionSerializer, TaskSerializer
 from threadwork.transfers.exporting.batches import iterate_batches
@@ -45,8 +45,10 @@ def encode_array(batches: Iterable[list[Payload]]) -> Iterator[bytes]:
     yield b"\n]\n"
 
 
-def serialize_batches(batches: Iterable[list[Any]], serializer_class: Any) -> Batches:
-    return (serializer_class(batch, many=True).data for batch in batches)
+def serialize_batches(
+    batches: Iterable[list[Any]], serializer_class: type[CamelCaseSerializer]
+) -> Batches:
+    return ([serialize_output(serializer_class, row) for row in batch] for batch in batches)
 
 
 def list_item_documents(
@@ -79,11 +81,10 @@ def encode_people(people: People) -> Iterator[bytes]:
 
 
 def _serialize_files(content: Content, file_paths: Mapping[UUID, str | None]) -> Batches:
-    serializer = FileItemSerializer()
     for batch in iterate_batches(content.files):
         # A file that is not in `file_paths` was uploaded after the bytes were written.
         yield [
-            {**serializer.to_representation(file), "path": file_paths[file.id]}
+            {**serialize_output(FileItemSerializer, file), "path": file_paths[file.id]}
             for file in batch
             if file.id in file_paths
         ]
