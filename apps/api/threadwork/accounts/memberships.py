@@ -46,11 +46,11 @@ def join_account(*, user: User, invite_code: str) -> AccountMember:
     """Add `user` to the account with `invite_code` and make it their current account."""
     lock_user(user.id)
     account = get_account_by_code(Account.objects.select_for_update(no_key=True), invite_code)
-    admit_member(account, user)
+    add_member(account, user)
     return get_membership(user, account.id)
 
 
-def admit_member(account: Account, user: User) -> None:
+def add_member(account: Account, user: User) -> None:
     """Add the locked `user` to the locked `account`, and to the teams of their invitation to it."""
     invitations = account.invitations.filter(email=user.email)
     invitation = list_pending_invitations().filter(id__in=invitations).first()

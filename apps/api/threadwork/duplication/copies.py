@@ -50,14 +50,16 @@ def _insert_tasks(
     for original in content.tasks:
         task = build_copy(original, creator_id=write.actor_id)
         task.section = sections.get(original.section_id)
-        _limit_people(write, task, levels)
+        _remove_users_without_access(write, task, levels)
         _shift_schedule(task, original, shift.adopt_zone(original.recurrence))
         tasks.append(task)
         subtasks[task.id] = [ChecklistItem(text=text) for text in content.subtasks[original.id]]
     insert_tasks(write, tasks, sections=list(sections.values()), subtasks=subtasks)
 
 
-def _limit_people(write: SessionWrite, task: Task, levels: Mapping[UUID, int]) -> None:
+def _remove_users_without_access(
+    write: SessionWrite, task: Task, levels: Mapping[UUID, int]
+) -> None:
     if task.assignee_id not in levels:
         task.assignee_id = None
     approver_id = task.approver_id

@@ -16,7 +16,7 @@ from threadwork.events.targets import list_with_overrides
 from threadwork.notifications.delivery import (
     create_notifications,
     delete_notifications,
-    set_suspended,
+    set_notifications_suspended,
     withdraw_notifications,
 )
 from threadwork.notifications.models import (
@@ -45,7 +45,7 @@ def notify_change(write: SessionWrite, *, previous: Event, event: Event) -> None
         _notify_users(write, event, Kind.EVENT_CHANGED, user_ids, change)
 
 
-def withdraw_outdated(event: Event) -> None:
+def withdraw_outdated_notifications(event: Event) -> None:
     """Call after a change to `event`, which may have changed its overrides too."""
     rows = {row.id: row for row in list_with_overrides(event)}
 
@@ -77,7 +77,7 @@ def notify_deletion(
     write: SessionWrite, event: Event, *, rows: Collection[Event], change: EventChange
 ) -> None:
     """`rows` are all that the deletion moves to the trash, including `event`."""
-    set_suspended(_list_notifications([row.id for row in rows]), is_suspended=True)
+    set_notifications_suspended(_list_notifications([row.id for row in rows]), is_suspended=True)
     if _has_future_occurrence(rows):
         user_ids = set().union(*(list_audience_ids(write, row) for row in rows))
         _notify_users(write, event, Kind.EVENT_CHANGED, user_ids, change)
@@ -94,9 +94,9 @@ def notify_restoration(write: SessionWrite, event: Event, *, row_ids: Collection
     user_ids = list(delivered.values_list("user_id", flat=True))
     delete_notifications(deletions)
     withdraw_notifications(entries.filter(IsAnyOf("user", user_ids), outcome=EventChange.RESTORED))
-    set_suspended(_list_notifications(row_ids), is_suspended=False)
+    set_notifications_suspended(_list_notifications(row_ids), is_suspended=False)
     # A trashed override inherits the changes of its series.
-    withdraw_outdated(event)
+    withdraw_outdated_notifications(event)
     _notify_users(write, event, Kind.EVENT_CHANGED, user_ids, EventChange.RESTORED)
 
 

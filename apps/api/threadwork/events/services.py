@@ -10,7 +10,11 @@ from threadwork.chat.notifications import notify_posted
 from threadwork.core import limits
 from threadwork.core.errors import InvalidFieldError
 from threadwork.events.models import DETAIL_FIELDS, SCHEDULE_FIELDS, Event, EventScope
-from threadwork.events.notifications import notify_change, notify_invited, withdraw_outdated
+from threadwork.events.notifications import (
+    notify_change,
+    notify_invited,
+    withdraw_outdated_notifications,
+)
 from threadwork.events.occurrences import build_series, find_occurrence, get_first_date
 from threadwork.events.overrides import create_override
 from threadwork.events.schedule import normalize_schedule, validate_schedule
@@ -173,7 +177,7 @@ def _has_changes(event: Event, changes: Values) -> bool:
 def _announce_change(write: SessionWrite, *, previous: Event, event: Event) -> None:
     if event.owns_card and event.title != previous.title:
         rename_card(write, message_id=event.message_id, preview=event.title)
-    withdraw_outdated(event)
+    withdraw_outdated_notifications(event)
     notify_change(write, previous=previous, event=event)
 
 

@@ -83,20 +83,24 @@ def locate_next_occurrence(event: Event) -> Occurrence | None:
         return get_first_occurrence(event)
     own_rows = list(list_with_overrides(event))
     related_rows = Event.objects.filter(message=event.message_id)
-    return _find_next(own_rows) or _find_next(related_rows) or _find_last(own_rows)
+    return (
+        _find_upcoming_occurrence(own_rows)
+        or _find_upcoming_occurrence(related_rows)
+        or _find_last_occurrence(own_rows)
+    )
 
 
 def list_with_overrides(event: Event) -> QuerySet[Event]:
     return Event.objects.filter(Q(id=event.id) | Q(series=event))
 
 
-def _find_next(events: Iterable[Event]) -> Occurrence | None:
+def _find_upcoming_occurrence(events: Iterable[Event]) -> Occurrence | None:
     now = timezone.now()
     occurrences = filter(None, (find_next_occurrence(event, now) for event in events))
     return min(occurrences, key=lambda occurrence: occurrence.start_at, default=None)
 
 
-def _find_last(events: Iterable[Event]) -> Occurrence | None:
+def _find_last_occurrence(events: Iterable[Event]) -> Occurrence | None:
     """Call only for `events` that have ended."""
     occurrences = [last for event in events for last in deque(iterate_occurrences(event), maxlen=1)]
     return max(occurrences, key=lambda occurrence: occurrence.start_at, default=None)

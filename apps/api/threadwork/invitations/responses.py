@@ -6,7 +6,7 @@ from django.db import transaction
 from django.db.models import QuerySet
 
 from threadwork.accounts.locks import lock_user
-from threadwork.accounts.memberships import admit_member
+from threadwork.accounts.memberships import add_member
 from threadwork.accounts.models import Account, User
 from threadwork.core.errors import ApplicationError
 from threadwork.invitations.changes import publish_invitation_update
@@ -28,7 +28,7 @@ def accept_invitation(*, user: User, invitation_id: UUID) -> Invitation:
         return invitation
     _require_pending(invitation)
     if invitation.account:
-        admit_member(invitation.account, user)
+        add_member(invitation.account, user)
     elif invitation.level:
         _grant_access(user, Session.objects.filter(invitations=invitation), invitation.level)
     return _set_state(invitation, InvitationState.ACCEPTED)

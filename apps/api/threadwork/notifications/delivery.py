@@ -182,7 +182,9 @@ def delete_notifications(notifications: QuerySet[Notification]) -> None:
         publish_feed_update(user_ids=user_ids)
 
 
-def set_suspended(notifications: QuerySet[Notification], *, is_suspended: bool) -> None:
+def set_notifications_suspended(
+    notifications: QuerySet[Notification], *, is_suspended: bool
+) -> None:
     """Call when the items of `notifications` enter or leave the trash. Read entries stay listed."""
     entries = notifications.filter(is_suspended=not is_suspended)
     if is_suspended:

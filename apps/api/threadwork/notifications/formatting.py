@@ -25,6 +25,7 @@ from threadwork.notifications.event_formatting import (
 from threadwork.notifications.models import (
     COMMENTED_OUTCOME,
     HANDED_OVER_OUTCOME,
+    OWNER_OUTCOME,
     Notification,
     TaskChange,
 )
@@ -85,7 +86,7 @@ _OUTCOME_PREVIEWS = {
     "read": "you can read",
     "comment": "you can comment",
     "edit": "you can edit",
-    "owner": "handed over to you",
+    OWNER_OUTCOME: "handed over to you",
 }
 _REQUEST_STATES: dict[str, str] = {
     AccessRequestState.APPROVED: "Approved",
@@ -121,7 +122,7 @@ def format_headline(notification: Notification, item: Item | None) -> list[TextS
 def _choose_template(notification: Notification, item: Item | None) -> str:
     if isinstance(item, AccessRequest):
         return _REQUEST_HEADLINES[item.level]
-    if notification.outcome == "owner":
+    if notification.outcome == OWNER_OUTCOME:
         sessions = "{session_count}" if notification.session_count > 1 else "{session}"
         tasks = " and took over {task_count}" if notification.summary_ids else ""
         return f"You became the owner of {sessions}{tasks}"

@@ -17,6 +17,8 @@ from threadwork.sessions.models import Session, SessionType
 COMMENTED_OUTCOME = "commented"
 # The `Notification.outcome` of an `assigned` entry for the tasks of a departing user.
 HANDED_OVER_OUTCOME = "handed_over"
+# The `Notification.outcome` of a `shared` entry for a session's new owner.
+OWNER_OUTCOME = "owner"
 
 
 class NotificationKind(models.TextChoices):

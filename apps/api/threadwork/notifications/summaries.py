@@ -9,7 +9,7 @@ from django.db.models import Q, QuerySet
 
 from threadwork.core.expressions import IdArray, IsAnyOf
 from threadwork.core.models import INSERT_BATCH_SIZE
-from threadwork.notifications.delivery import save_notifications, set_suspended
+from threadwork.notifications.delivery import save_notifications, set_notifications_suspended
 from threadwork.notifications.models import Notification, RefKind
 from threadwork.notifications.selectors import find_muted_keys
 from threadwork.notifications.services import publish_feed_update
@@ -72,11 +72,11 @@ def remove_tasks_from_notifications(
 
 
 def set_tasks_suspended(task_ids: Collection[UUID], *, is_suspended: bool) -> None:
-    """`set_suspended` for the notifications of `task_ids`. A summary keeps its other tasks."""
+    """`set_notifications_suspended` for `task_ids`. A summary keeps its other tasks."""
     entries = list_task_notifications(task_ids)
     summaries = entries.filter(read=False, is_suspended=not is_suspended, summary_ids__isnull=False)
     _split_summaries(summaries.exclude(summary_ids__contained_by=IdArray(task_ids)), set(task_ids))
-    set_suspended(entries, is_suspended=is_suspended)
+    set_notifications_suspended(entries, is_suspended=is_suspended)
 
 
 def _split_summaries(summaries: QuerySet[Notification], task_ids: set[UUID]) -> None:

@@ -57,12 +57,12 @@ def list_upcoming_reminders(*, user: User) -> list[UpcomingReminder]:
     """The next reminders that would be pushed to `user`, earliest first."""
     now, device = timezone.now(), get_device(user)
     muted = user.session_preferences.filter(notify=NotifyLevel.NONE).values("session")
-    is_audible = Q(session__in=list_unarchived_session_ids(user)) & ~Q(session__in=muted)
+    is_in_unmuted_session = Q(session__in=list_unarchived_session_ids(user)) & ~Q(session__in=muted)
     sources = []
     if device.allows_push(Kind.EVENT_SOON):
-        sources += _list_event_sources(user, is_audible, now)
+        sources += _list_event_sources(user, is_in_unmuted_session, now)
     if device.allows_push(Kind.DUE_SOON):
-        sources.append(_iterate_task_candidates(user, is_audible, now))
+        sources.append(_iterate_task_candidates(user, is_in_unmuted_session, now))
     candidates = heapq.merge(*sources, key=lambda candidate: candidate.remind_at)
     candidates_in_range = takewhile(lambda row: row.remind_at < now + HORIZON, candidates)
 
@@ -76,9 +76,11 @@ def list_upcoming_reminders(*, user: User) -> list[UpcomingReminder]:
     return list(islice(pending, limits.UPCOMING_REMINDERS))
 
 
-def _list_event_sources(user: User, is_audible: Q, now: datetime) -> list[Iterator[_Candidate]]:
+def _list_event_sources(
+    user: User, is_in_unmuted_session: Q, now: datetime
+) -> list[Iterator[_Candidate]]:
     events = Event.objects.filter(
-        is_audible,
+        is_in_unmuted_session,
         Q(attendee_ids=[]) | Q(attendee_ids__contains=[user.id]),
         reminder_minutes__isnull=False,
     )
@@ -102,9 +104,11 @@ def _iterate_event_candidates(user: User, event: Event, now: datetime) -> Iterat
         yield _Candidate(notification, event, reminder.remind_at, reminder.expires_at)
 
 
-def _iterate_task_candidates(user: User, is_audible: Q, now: datetime) -> Iterator[_Candidate]:
+def _iterate_task_candidates(
+    user: User, is_in_unmuted_session: Q, now: datetime
+) -> Iterator[_Candidate]:
     tasks = Task.objects.filter(
-        is_audible,
+        is_in_unmuted_session,
         assignee=user,
         due_all_day=False,
         due_at__range=(now, now + HORIZON + TIMED_LEAD_TIME),

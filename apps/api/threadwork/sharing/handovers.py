@@ -13,6 +13,7 @@ from threadwork.core.expressions import IsAnyOf
 from threadwork.notifications.delivery import save_notifications, withdraw_notifications
 from threadwork.notifications.models import (
     HANDED_OVER_OUTCOME,
+    OWNER_OUTCOME,
     Notification,
     NotificationKind,
     RefKind,
@@ -31,8 +32,6 @@ from threadwork.tasks.models import Task
 from threadwork.tasks.notifications import notify_approvers
 from threadwork.tasks.unassignment import set_approvers_by_session, set_assignees_by_session
 
-_OWNER_OUTCOME = Level.OWNER.name.lower()
-
 
 def transfer_session(*, user: User, session_id: UUID, successor_id: UUID) -> None:
     """`user` keeps Edit access, and their tasks."""
@@ -46,7 +45,7 @@ def transfer_session(*, user: User, session_id: UUID, successor_id: UUID) -> Non
         session.grants.update_or_create(user=user, defaults={"level": Level.EDIT})
         is_only_this_session = Q(session=session, session_count=1, summary_ids=None)
         withdraw_notifications(
-            user.notifications.filter(is_only_this_session, outcome=_OWNER_OUTCOME)
+            user.notifications.filter(is_only_this_session, outcome=OWNER_OUTCOME)
         )
         _change_owners(batch, {session_id: successor_id})
         move_sessions_without_members([session])
@@ -141,7 +140,7 @@ def _notify_owners(
                 session_count=len(owned_sessions),
                 summary_ids=list(tasks_by_user.get(owner_id, ())) or None,
                 actor_id=actor_id,
-                outcome=_OWNER_OUTCOME,
+                outcome=OWNER_OUTCOME,
             )
             for owner_id, owned_sessions in sessions_by_owner.items()
         ]

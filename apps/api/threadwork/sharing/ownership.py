@@ -64,7 +64,9 @@ def select_task_successor_ids(
     sessions: Collection[Session], *, departing_user: User
 ) -> dict[UUID, UUID]:
     """By session id, its owner. A member with access replaces an owner outside the account."""
-    successors = select_default_successors(_filter_outside_owned(sessions), owner=departing_user)
+    successors = select_default_successors(
+        _filter_sessions_of_non_members(sessions), owner=departing_user
+    )
     member_ids = {
         session_id: row.user_id for session_id, row in successors.items() if row.is_member
     }
@@ -106,7 +108,7 @@ def assign_owners(sessions: Collection[Session], owner_ids: dict[UUID, UUID]) ->
 
 def move_sessions_without_members(sessions: Collection[Session]) -> None:
     """Move those that no member of their account can reach to their owner's personal account."""
-    candidates = _filter_outside_owned(sessions)
+    candidates = _filter_sessions_of_non_members(sessions)
     if not candidates:
         return
     member_access = SessionAccess.objects.filter(
@@ -117,7 +119,7 @@ def move_sessions_without_members(sessions: Collection[Session]) -> None:
     _move_to_personal_accounts([session for session in candidates if session.id not in kept_ids])
 
 
-def _filter_outside_owned(sessions: Collection[Session]) -> list[Session]:
+def _filter_sessions_of_non_members(sessions: Collection[Session]) -> list[Session]:
     """Those whose owner is not a member of their account."""
     if not sessions:
         return []

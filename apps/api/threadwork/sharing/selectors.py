@@ -54,12 +54,12 @@ def list_grant_targets(*, user: User, session_id: UUID) -> list[GrantTarget]:
 def list_pending_requests(*, user: User) -> QuerySet[AccessRequest]:
     """The requests that `user` can decide: those for the unarchived sessions that they own."""
     sessions = user.owned_sessions.filter(archived=False, peer=None)
-    return _list_pending(AccessRequest.objects.filter(session__in=sessions))
+    return _filter_pending_requests(AccessRequest.objects.filter(session__in=sessions))
 
 
 def list_session_requests(*, user: User, session_id: UUID) -> QuerySet[AccessRequest]:
     session = get_session(user, session_id, Level.OWNER)
-    return _list_pending(session.access_requests.all())
+    return _filter_pending_requests(session.access_requests.all())
 
 
 def find_own_request(*, user: User, session_id: UUID) -> AccessRequest | None:
@@ -67,7 +67,7 @@ def find_own_request(*, user: User, session_id: UUID) -> AccessRequest | None:
     return user.access_requests.filter(session_id=session_id).order_by("created_at").last()
 
 
-def _list_pending(requests: QuerySet[AccessRequest]) -> QuerySet[AccessRequest]:
+def _filter_pending_requests(requests: QuerySet[AccessRequest]) -> QuerySet[AccessRequest]:
     """Annotated for `PendingAccessRequestSerializer`."""
     members = AccountMember.objects.filter(
         account=OuterRef("session__account"), user=OuterRef("user")

@@ -36,7 +36,7 @@ def get_next_schedule(task: Task) -> dict[str, Any] | None:
     if task.recurrence is None:
         return None
     series = get_series(task, task.recurrence)
-    last_day = max(_get_due(task, task.recurrence)[0], _get_today(task.recurrence))
+    last_day = max(_get_local_due_time(task, task.recurrence)[0], _get_today(task.recurrence))
     due_at = series.get_next_occurrence(datetime.combine(last_day, time.max, series.zone))
     if due_at is None:
         return None
@@ -55,7 +55,7 @@ def _start_series(task: Task, recurrence: Recurrence, *, keeps_due_date: bool) -
 
     With `keeps_due_date` it stays, so that a completed task does not use up that first date.
     """
-    day, wall_clock = _get_due(task, recurrence)
+    day, wall_clock = _get_local_due_time(task, recurrence)
     series = Series.from_local_start(recurrence, day, wall_clock)
     first_at = series.validate()
     task.occurrence_date, task.occurrence_time = series.get_local_date(first_at), wall_clock
@@ -66,7 +66,7 @@ def _start_series(task: Task, recurrence: Recurrence, *, keeps_due_date: bool) -
 def _apply_due_date(task: Task, recurrence: Recurrence, start: tuple[date, time | None]) -> None:
     """A new time on the occurrence's day, or an earlier day of the rule, restarts the series."""
     task.occurrence_date, task.occurrence_time = start
-    day, wall_clock = _get_due(task, recurrence)
+    day, wall_clock = _get_local_due_time(task, recurrence)
     if task.due_at is None or day > task.occurrence_date:
         return
     series = Series.from_local_start(recurrence, day, wall_clock)
@@ -87,11 +87,11 @@ def get_series(task: Task, recurrence: Recurrence) -> Series:
 def _get_start(task: Task, recurrence: Recurrence) -> tuple[date, time | None]:
     """A copy of a task has no `occurrence_date`, and starts a series at its due date."""
     if task.occurrence_date is None:
-        return _get_due(task, recurrence)
+        return _get_local_due_time(task, recurrence)
     return task.occurrence_date, task.occurrence_time
 
 
-def _get_due(task: Task, recurrence: Recurrence) -> tuple[date, time | None]:
+def _get_local_due_time(task: Task, recurrence: Recurrence) -> tuple[date, time | None]:
     """The due day and time in the rule's zone. Today for a task without a due date."""
     if task.due_at is None:
         return _get_today(recurrence), None

@@ -39,4 +39,6 @@ def delete_expired_imports() -> None:
     delete_in_batches(
         Import.objects.filter(state__in=EDITABLE_STATES, updated_at__lt=preview_cutoff)
     )
-    delete_in_batches(Import.objects.filter(updated_at__lt=now - timedelta(limits.IMPORT_DAYS)))
+    delete_in_batches(
+        Import.objects.filter(updated_at__lt=now - timedelta(days=limits.IMPORT_DAYS))
+    )

@@ -75,7 +75,7 @@ class Import(BaseModel):
     account = models.ForeignKey(Account, models.CASCADE, null=True, related_name="+")
     file_name = models.CharField(max_length=limits.FILE_NAME)
     state = models.CharField(max_length=16, choices=ImportState, default=ImportState.PREVIEW)
-    # A `Corrections`, and the `Preview` that follows from it.
+    # A `Corrections`, and the result of `Plan.build_preview` for it.
     corrections = models.JSONField(default=dict)
     preview = models.JSONField(default=dict)
     progress = models.PositiveSmallIntegerField(default=0)

@@ -59,15 +59,15 @@ def parse_rule(text: str) -> Rule:
     parts = _split_parts(text)
     rule = Rule(
         frequency=_parse_frequency(parts.pop("FREQ", "")),
-        interval=_pop_positive(parts, "INTERVAL", limits.RECURRENCE_INTERVAL) or 1,
-        months=_pop_list(parts, "BYMONTH", minimum=1, maximum=12),
-        week_numbers=_pop_list(parts, "BYWEEKNO", minimum=-53, maximum=53),
-        year_days=_pop_list(parts, "BYYEARDAY", minimum=-366, maximum=366),
-        month_days=_pop_list(parts, "BYMONTHDAY", minimum=-31, maximum=31),
+        interval=_pop_positive_integer(parts, "INTERVAL", limits.RECURRENCE_INTERVAL) or 1,
+        months=_pop_integers(parts, "BYMONTH", minimum=1, maximum=12),
+        week_numbers=_pop_integers(parts, "BYWEEKNO", minimum=-53, maximum=53),
+        year_days=_pop_integers(parts, "BYYEARDAY", minimum=-366, maximum=366),
+        month_days=_pop_integers(parts, "BYMONTHDAY", minimum=-31, maximum=31),
         weekdays=_pop_weekdays(parts),
-        set_positions=_pop_list(parts, "BYSETPOS", minimum=-366, maximum=366),
+        set_positions=_pop_integers(parts, "BYSETPOS", minimum=-366, maximum=366),
         week_start=_parse_week_start(parts.pop("WKST", "MO")),
-        count=_pop_positive(parts, "COUNT", limits.RECURRENCE_COUNT),
+        count=_pop_positive_integer(parts, "COUNT", limits.RECURRENCE_COUNT),
         until=_parse_until(parts.pop("UNTIL")) if "UNTIL" in parts else None,
     )
     if parts.keys() & _SUBDAILY_PARTS:
@@ -127,13 +127,15 @@ def _parse_integer(name: str, value: str, *, minimum: int, maximum: int) -> int:
     return int(value)
 
 
-def _pop_positive(parts: dict[str, str], name: str, maximum: int) -> int | None:
+def _pop_positive_integer(parts: dict[str, str], name: str, maximum: int) -> int | None:
     if name not in parts:
         return None
     return _parse_integer(name, parts.pop(name), minimum=1, maximum=maximum)
 
 
-def _pop_list(parts: dict[str, str], name: str, *, minimum: int, maximum: int) -> tuple[int, ...]:
+def _pop_integers(
+    parts: dict[str, str], name: str, *, minimum: int, maximum: int
+) -> tuple[int, ...]:
     values = parts.pop(name).split(",") if name in parts else []
     numbers = {_parse_integer(name, value, minimum=minimum, maximum=maximum) for value in values}
     return tuple(sorted(numbers))

@@ -10,6 +10,7 @@ from threadwork.chat.serializers import MessageSerializer
 from threadwork.core.fields import TimestampField
 from threadwork.core.serializers import CamelCaseSerializer
 from threadwork.events.serializers import EventSerializer
+from threadwork.sessions.models import Session
 from threadwork.sessions.serializers import LevelField
 
 
@@ -47,7 +48,7 @@ class ArchivedSessionSerializer(CamelCaseSerializer):
     level = LevelField()
     created_at = TimestampField()
 
-    def get_labels(self, session: Any) -> list[str]:
+    def get_labels(self, session: Session) -> list[str]:
         return sorted(session_label.label.name for session_label in session.session_labels.all())
 
 

@@ -79,14 +79,14 @@ class ImportViewSet(SignedInViewSet):
         request=ImportCorrectionsSerializer,
         responses=ImportSerializer,
     )
-    @action(detail=True, methods=["post"])
-    def confirm(self, request: Request, import_id: UUID) -> Response:
+    @action(detail=True, methods=["post"], url_path="confirm")
+    def confirm_import(self, request: Request, import_id: UUID) -> Response:
         changes = validate_input(ImportCorrectionsSerializer, request.data)
         services.confirm_import(user=self.user, import_id=import_id, changes=changes)
         return self.retrieve(request, import_id)
 
     @extend_schema(operation_id="undo_import", request=None, responses=ImportSerializer)
-    @action(detail=True, methods=["post"])
-    def undo(self, request: Request, import_id: UUID) -> Response:
+    @action(detail=True, methods=["post"], url_path="undo")
+    def undo_import(self, request: Request, import_id: UUID) -> Response:
         services.undo_import(user=self.user, import_id=import_id)
         return self.retrieve(request, import_id)

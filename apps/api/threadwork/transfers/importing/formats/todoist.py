@@ -36,7 +36,7 @@ def map_todoist(table: Table, source: Source) -> None:
     source.format = ImportFormat.TODOIST
     keys = [get_lookup_key(header) for header in table.headers]
     # Each top-level task, followed by its subtasks. A note belongs to the last of them.
-    families: list[list[SourceTask]] = []
+    task_groups: list[list[SourceTask]] = []
     section, project_notes = "", []
     for row in table.rows:
         values = {key: row.get_cell(index) for index, key in enumerate(keys)}
@@ -48,13 +48,13 @@ def map_todoist(table: Table, source: Source) -> None:
         elif row_type == "task" and has_visible_character(content):
             task = _build_task(row, values, section)
             task.details += _list_other_values(row, table.headers, keys)
-            if families and (_parse_number(values["indent"]) or 1) > 1:
-                families[-1].append(task)
+            if task_groups and (_parse_number(values["indent"]) or 1) > 1:
+                task_groups[-1].append(task)
             else:
-                families.append([task])
-        elif row_type == "note" and families:
+                task_groups.append([task])
+        elif row_type == "note" and task_groups:
             comment = Comment(content, _get_name(values, "author"), values.get("date", ""))
-            families[-1][-1].comments.append(comment)
+            task_groups[-1][-1].comments.append(comment)
         elif row_type == "note":
             project_notes.append(content)
         elif row_type != "meta":
@@ -62,7 +62,7 @@ def map_todoist(table: Table, source: Source) -> None:
             source.report.add_entry(kind, format_row(row))
 
     source.description = "\n\n".join(project_notes)
-    for task, *subtasks in families:
+    for task, *subtasks in task_groups:
         source.tasks.append(task)
         for subtask in subtasks:
             add_subtask(task, subtask, source.report)
