@@ -3,15 +3,13 @@
 from collections.abc import Collection, Iterable, Mapping, Sequence
 from dataclasses import dataclass
 from datetime import datetime
-from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from django.utils import timezone
 
 from threadwork.accounts.models import User
-from threadwork.chat.models import Message
-from threadwork.core.pagination import NEWEST_FIRST, paginate_queryset
+from threadwork.chat.models import Message, load_display_names
 from threadwork.events.models import Event
 from threadwork.notifications import formatting
 from threadwork.notifications.event_formatting import PreviewParts, find_notified_occurrence
@@ -24,10 +22,7 @@ from threadwork.notifications.models import (
     RefKind,
 )
 from threadwork.notifications.selectors import (
-    count_unread_notifications,
     find_muted_keys,
-    get_device,
-    list_notifications,
 )
 from threadwork.sessions.models import AccessRequest, SessionAccess
 from threadwork.tasks.models import Task
@@ -121,8 +116,7 @@ def build_entries(
 
 
 def load_mentioned_names(messages: Iterable[Message]) -> dict[UUID, str]:
-    user_ids = {user_id for message in messages for user_id in message.mentions}
-    return dict(User.objects.filter(id__in=user_ids).values_list("id", "display_name"))
+    return load_display_names({user_id for message in messages for user_id in message.mentions})
 
 
 def _has_ended(notification: Notification, event: Event, now: datetime) -> bool:
@@ -146,32 +140,3 @@ def _load_items(notifications: Sequence[Notification]) -> dict[UUID, Item]:
         **Event.objects.in_bulk(list_ref_ids(RefKind.EVENT)),
         **AccessRequest.objects.in_bulk(list_ref_ids(RefKind.ACCESS_REQUEST)),
     }
-
-
-@dataclass
-class FeedPage:
-    results: list[FeedEntry]
-    next_cursor: str | None
-    unread_count: int
-    badge_count: int
-    unread_mention_count: int
-    is_quiet_time: bool
-
-
-def get_feed_page(
-    *, user: User, unread: bool = False, kind: str | None = None, **page_options: Any
-) -> FeedPage:
-    notifications = list_notifications(user).select_related("session", "actor")
-    if unread:
-        notifications = notifications.filter(read=False)
-    if kind:
-        notifications = notifications.filter(kind=kind)
-    page = paginate_queryset(notifications, ordering=NEWEST_FIRST, **page_options)
-    device = get_device(user)
-    entries = create_entries(device, page.results)
-    return FeedPage(
-        entries,
-        page.next_cursor,
-        is_quiet_time=device.is_quiet_time(),
-        **count_unread_notifications(user),
-    )

@@ -7,7 +7,7 @@ from rest_framework.response import Response
 
 from threadwork.accounts.views.base import SignedInView, SignedInViewSet
 from threadwork.core.serializers import serialize_output, validate_input
-from threadwork.notifications.feed import get_feed_page
+from threadwork.notifications.feed_pages import get_feed_page
 from threadwork.notifications.preferences import update_session_preferences
 from threadwork.notifications.selectors import get_device
 from threadwork.notifications.serializers import (
