@@ -6,6 +6,7 @@ from django.db.models import F
 
 from testing.clients import create_client
 from testing.factories import SectionFactory, SessionFactory, TaskFactory, UserFactory
+from testing.responses import fetch_changes
 from threadwork.core import limits, pruning
 from threadwork.notifications.jobs import delete_expired_notifications
 from threadwork.notifications.models import Notification
@@ -29,11 +30,6 @@ def delete_section(session):
     section = SectionFactory(session=session)
     create_client(session.owner).delete(f"/sections/{section.id}")
     return Tombstone.objects.get(id=section.id).revision
-
-
-def get_changes(session, after_revision):
-    path = f"/sessions/{session.id}/changes?afterRevision={after_revision}"
-    return create_client(session.owner).get(path).json()
 
 
 def test_only_expired_notifications_are_deleted():
@@ -80,7 +76,7 @@ def test_client_that_missed_an_expired_tombstone_must_reload():
 
     delete_expired_tombstones()
 
-    assert get_changes(session, revision - 1)["isComplete"] is False
+    assert fetch_changes(session, revision - 1)["isComplete"] is False
 
 
 def test_client_that_received_an_expired_tombstone_still_syncs():
@@ -91,7 +87,7 @@ def test_client_that_received_an_expired_tombstone_still_syncs():
 
     delete_expired_tombstones()
 
-    deletions = get_changes(session, revision)["deletions"]
+    deletions = fetch_changes(session, revision)["deletions"]
     assert [deletion["revision"] for deletion in deletions] == [recent_revision]
 
 

@@ -10,7 +10,8 @@ from tests.valid_requests import create_permitted_client, send_valid_request
 from threadwork.sessions.models import Session
 from threadwork.tasks.deletion import delete_task
 from threadwork.tasks.models import Task
-from threadwork.tasks.tests.repeat_helpers import complete_task, create_repeating_task, patch_task
+from threadwork.tasks.tests.helpers import patch_task
+from threadwork.tasks.tests.repeat_helpers import complete_task, create_repeating_task
 from threadwork.transfers.tests.import_helpers import import_file
 from threadwork.trash.erasure import erase_next_batch
 from threadwork.trash.models import TrashEntry

@@ -13,6 +13,7 @@ from testing.factories import (
 )
 from threadwork.chat.models import Message
 from threadwork.checklists.models import ChecklistItem
+from threadwork.checklists.tests.helpers import list_texts
 from threadwork.core import limits
 from threadwork.sessions.models import Level, SessionType
 
@@ -31,10 +32,6 @@ def patch_checklist(checklist, user=None, **fields):
 
 def create_items(checklist, *texts):
     return [str(ChecklistItemFactory(checklist=checklist, text=text).id) for text in texts]
-
-
-def list_texts(response):
-    return [item["text"] for item in response.json()["items"]]
 
 
 @pytest.mark.parametrize("session_type", SessionType.values)

@@ -4,6 +4,7 @@ import pytest
 
 from testing.clients import create_client
 from testing.factories import ChecklistFactory, ChecklistItemFactory
+from threadwork.checklists.tests.helpers import list_texts
 
 pytestmark = pytest.mark.django_db
 
@@ -14,10 +15,6 @@ def create_checklist(*texts):
     ids = {text: str(ChecklistItemFactory(checklist=checklist, text=text).id) for text in texts}
     client = create_client(checklist.session.owner)
     return lambda body: client.patch(f"/checklists/{checklist.id}", body), ids
-
-
-def list_texts(response):
-    return [item["text"] for item in response.json()["items"]]
 
 
 def list_conflicts(response):

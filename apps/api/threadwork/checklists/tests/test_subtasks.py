@@ -6,6 +6,7 @@ from testing.assertions import assert_constant_statement_count
 from testing.clients import create_client
 from testing.concurrency import run_concurrently
 from testing.factories import TaskFactory, create_participant
+from testing.responses import fetch_changes
 from threadwork.chat.models import Message
 from threadwork.checklists.models import Checklist, ChecklistItem
 from threadwork.checklists.services import update_subtasks
@@ -29,10 +30,6 @@ def client(task):
 def fetch_counts(task):
     body = fetch_row(task).json()
     return body["doneSubtaskCount"], body["subtaskCount"]
-
-
-def fetch_changes(client, session_id, revision):
-    return client.get(f"/sessions/{session_id}/changes", {"afterRevision": revision}).json()
 
 
 def test_task_starts_without_a_checklist(task, client):
@@ -134,7 +131,7 @@ def test_subtasks_are_trashed_in_the_entry_of_their_task(task, client):
 
     delete_row(task)
 
-    deletions = fetch_changes(client, task.session_id, checklist["revision"])["deletions"]
+    deletions = fetch_changes(task.session, checklist["revision"])["deletions"]
     assert {row["id"] for row in deletions} == {str(task.id), checklist["id"]}
     assert client.get(f"/checklists/{checklist['id']}").status_code == 404
     assert [entry["kind"] for entry in list_trash(task.creator)] == ["task"]
@@ -146,7 +143,7 @@ def test_subtasks_are_restored_with_their_task(task, client):
 
     restore_row(task)
 
-    changes = fetch_changes(client, task.session_id, revision)
+    changes = fetch_changes(task.session, revision)
     assert [row["items"] for row in changes["checklists"]] == [checklist["items"]]
     assert changes["deletions"] == []
 

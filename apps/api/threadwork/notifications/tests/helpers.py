@@ -31,12 +31,17 @@ def list_entries(user):
     return create_client(user).get("/notifications").json()["results"]
 
 
+def format_headline(entry):
+    return "".join(span["text"] for span in entry["headline"])
+
+
+def list_headlines(user):
+    return [format_headline(entry) for entry in list_entries(user)]
+
+
 def list_texts(user):
     """The headline and preview of each entry, newest first."""
-    return [
-        ("".join(span["text"] for span in entry["headline"]), entry["preview"])
-        for entry in list_entries(user)
-    ]
+    return [(format_headline(entry), entry["preview"]) for entry in list_entries(user)]
 
 
 def list_kinds(user):

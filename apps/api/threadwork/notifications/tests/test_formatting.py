@@ -10,7 +10,12 @@ from testing.factories import (
     UserFactory,
     create_participant,
 )
-from threadwork.notifications.tests.helpers import create_notification, send_mention
+from threadwork.notifications.tests.helpers import (
+    create_notification,
+    format_headline,
+    list_entries,
+    send_mention,
+)
 from threadwork.sessions.models import AccessRequest, Level
 
 pytestmark = pytest.mark.django_db
@@ -21,7 +26,7 @@ def create_launch_session():
 
 
 def get_entry(user):
-    [entry] = create_client(user).get("/notifications").json()["results"]
+    [entry] = list_entries(user)
     return entry
 
 
@@ -30,7 +35,7 @@ def get_headline_and_preview(user):
 
 
 def format_entry(entry):
-    return "".join(span["text"] for span in entry["headline"]), entry["preview"]
+    return format_headline(entry), entry["preview"]
 
 
 @pytest.mark.parametrize(

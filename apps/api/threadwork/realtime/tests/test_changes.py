@@ -1,19 +1,14 @@
 import pytest
 
 from testing import factories
-from testing.clients import create_client
 from testing.factories import MessageFactory, SectionFactory, SessionFactory
+from testing.responses import fetch_changes
 from threadwork.chat.message_edits import delete_message, update_message
 from threadwork.core import limits
 from threadwork.sessions.models import Level
 from threadwork.sessions.writes import lock_session
 
 pytestmark = pytest.mark.django_db
-
-
-def get_changes(session, after_revision):
-    path = f"/sessions/{session.id}/changes?afterRevision={after_revision}"
-    return create_client(session.owner).get(path).json()
 
 
 def test_reconnecting_client_gets_sends_edits_and_deletions_in_order():
@@ -25,7 +20,7 @@ def test_reconnecting_client_gets_sends_edits_and_deletions_in_order():
     delete_message(user=session.owner, message_id=deleted.id)
     MessageFactory(session=session, body="m2")
 
-    changes = get_changes(session, offline_revision)
+    changes = fetch_changes(session, offline_revision)
 
     assert [message["body"] for message in changes["messages"]] == ["m1", "edited", "", "m2"]
     assert (changes["revision"], changes["isComplete"]) == (offline_revision + 4, True)
@@ -36,7 +31,7 @@ def test_edit_also_returns_the_replies_that_quote_the_message():
     reply = MessageFactory(session=quoted.session, reply_to=quoted)
     update_message(user=quoted.author, message_id=quoted.id, body="edited")
 
-    _, changed_reply = get_changes(quoted.session, reply.revision)["messages"]
+    _, changed_reply = fetch_changes(quoted.session, reply.revision)["messages"]
 
     assert changed_reply["replyTo"]["body"] == "edited"
 
@@ -55,7 +50,7 @@ def test_edit_also_returns_the_replies_that_quote_the_message():
 def test_changes_hold_this_sessions_items_of_each_kind(factory, kind):
     item, _foreign_item = factory.create_batch(2)
 
-    assert [row["id"] for row in get_changes(item.session, 0)[kind]] == [str(item.id)]
+    assert [row["id"] for row in fetch_changes(item.session, 0)[kind]] == [str(item.id)]
 
 
 def test_deleted_item_is_returned_as_a_deletion():
@@ -63,7 +58,7 @@ def test_deleted_item_is_returned_as_a_deletion():
     with lock_session(section.creator, section.session_id, Level.EDIT) as write:
         write.delete_item(section)
 
-    [deletion] = get_changes(section.session, 1)["deletions"]
+    [deletion] = fetch_changes(section.session, 1)["deletions"]
 
     assert (deletion["id"], deletion["kind"]) == (str(section.id), "section")
 
@@ -73,11 +68,11 @@ def test_too_many_changes_are_reported_as_incomplete(monkeypatch):
     session = SessionFactory()
     MessageFactory.create_batch(3, session=session)
 
-    changes = get_changes(session, 0)
+    changes = fetch_changes(session, 0)
 
     assert (changes["isComplete"], changes["messages"]) == (False, [])
 
 
 @pytest.mark.parametrize(("after_revision", "expected"), [(1, True), (2, False)])
 def test_only_a_client_ahead_of_the_server_must_reload(after_revision, expected):
-    assert get_changes(MessageFactory().session, after_revision)["isComplete"] is expected
+    assert fetch_changes(MessageFactory().session, after_revision)["isComplete"] is expected

@@ -10,6 +10,7 @@ from testing.factories import (
     create_participant,
 )
 from threadwork.accounts.tokens import set_user_active
+from threadwork.notifications.tests.helpers import list_headlines
 from threadwork.sessions.models import Level
 from threadwork.tasks.models import TaskStatus
 
@@ -40,11 +41,6 @@ class Company:
 
     def remove_member(self, **body):
         return create_client(self.admin).post(self.path, body)
-
-
-def list_headlines(user):
-    entries = create_client(user).get("/notifications").json()["results"]
-    return ["".join(span["text"] for span in entry["headline"]) for entry in entries]
 
 
 def test_preview_lists_each_session_with_its_successor_and_open_tasks():

@@ -32,20 +32,11 @@ def restore_tasks(user, tasks):
     return create_client(user).post("/tasks/bulk-restore", {"taskIds": [task.id for task in tasks]})
 
 
-def fetch_changes(session, after_revision=0):
-    path = f"/sessions/{session.id}/changes"
-    return create_client(session.owner).get(path, {"afterRevision": after_revision}).json()
-
-
-def fetch_feed(user):
-    return create_client(user).get("/notifications").json()["results"]
-
-
-def list_headlines(user):
-    return ["".join(span["text"] for span in entry["headline"]) for entry in fetch_feed(user)]
-
-
 def list_activity(task):
     """Each entry's field, or else its action, oldest first."""
     entries = create_client(task.creator).get(f"/tasks/{task.id}/activity").json()["results"]
     return [entry["field"] or entry["action"] for entry in reversed(entries)]
+
+
+def patch_task(task, **fields):
+    return create_client(task.session.owner).patch(f"/tasks/{task.id}", fields)

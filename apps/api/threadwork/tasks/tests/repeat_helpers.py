@@ -1,9 +1,11 @@
 from testing.clients import create_client
 from testing.factories import SessionFactory
 from threadwork.tasks.models import Task
+from threadwork.tasks.tests.helpers import patch_task
 
 # A Monday.
 TODAY = "2027-03-08"
+MONDAYS = "FREQ=WEEKLY;BYDAY=MO"
 
 
 def build_recurrence(rule, time_zone="Europe/Berlin"):
@@ -29,10 +31,6 @@ def post_task(rule, due=TODAY, *, session=None, time_zone="Europe/Berlin", **fie
 
 def create_repeating_task(*arguments, **fields):
     return Task.objects.get(id=post_task(*arguments, **fields).json()["id"])
-
-
-def patch_task(task, **fields):
-    return create_client(task.session.owner).patch(f"/tasks/{task.id}", fields)
 
 
 def complete_task(task):

@@ -2,11 +2,11 @@ import pytest
 
 from testing.assertions import assert_constant_statement_count
 from testing.factories import SessionFactory, TaskFactory, create_participant
+from testing.responses import fetch_changes
 from threadwork.tasks.models import Task
 from threadwork.tasks.tests.helpers import (
     add_subtasks,
     delete_tasks,
-    fetch_changes,
     list_activity,
     post_reply,
     restore_tasks,

@@ -12,11 +12,12 @@ from testing.factories import (
     TaskFactory,
     create_participant,
 )
+from testing.responses import fetch_changes
 from threadwork.chat.models import Message
 from threadwork.core import limits
 from threadwork.sessions.models import Level
 from threadwork.tasks.models import Task
-from threadwork.tasks.tests.helpers import fetch_changes, list_activity, update_tasks
+from threadwork.tasks.tests.helpers import list_activity, update_tasks
 from threadwork.trash.tests.helpers import delete_row
 
 pytestmark = pytest.mark.django_db

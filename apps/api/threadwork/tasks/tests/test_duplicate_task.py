@@ -5,8 +5,9 @@ import pytest
 
 from testing.clients import create_client
 from testing.factories import SectionFactory, SessionFactory, TaskFactory, create_participant
+from threadwork.notifications.tests.helpers import list_entries
 from threadwork.tasks.models import Task
-from threadwork.tasks.tests.helpers import add_subtasks, fetch_feed, post_reply
+from threadwork.tasks.tests.helpers import add_subtasks, post_reply
 from threadwork.trash.tests.helpers import fetch_row
 
 pytestmark = pytest.mark.django_db
@@ -70,4 +71,4 @@ def test_assignee_is_notified_of_the_copy():
 
     [copy] = duplicate_task(task)["tasks"]
 
-    assert [entry["refId"] for entry in fetch_feed(task.assignee)] == [copy["id"]]
+    assert [entry["refId"] for entry in list_entries(task.assignee)] == [copy["id"]]

@@ -11,7 +11,9 @@ from testing.factories import (
     TaskFactory,
     create_participant,
 )
+from testing.responses import fetch_changes
 from threadwork.files.tests.helpers import post_upload
+from threadwork.notifications.tests.helpers import list_entries
 from threadwork.sessions.models import Level, Session
 from threadwork.tasks import moves
 from threadwork.tasks.models import Task
@@ -19,8 +21,6 @@ from threadwork.tasks.services import update_task
 from threadwork.tasks.tests.helpers import (
     add_subtasks,
     delete_tasks,
-    fetch_changes,
-    fetch_feed,
     list_activity,
     move_tasks,
     post_reply,
@@ -201,7 +201,7 @@ def test_notification_follows_the_task(task, source, target):
 
     move_task(task, target)
 
-    assert [entry["sessionId"] for entry in fetch_feed(user)] == [str(target.id)]
+    assert [entry["sessionId"] for entry in list_entries(user)] == [str(target.id)]
 
 
 def test_user_without_access_to_the_target_keeps_no_notification(task, source, target):

@@ -1,6 +1,8 @@
 import pytest
 
+from threadwork.tasks.tests.helpers import patch_task
 from threadwork.tasks.tests.repeat_helpers import (
+    MONDAYS,
     TODAY,
     build_due,
     build_recurrence,
@@ -8,18 +10,10 @@ from threadwork.tasks.tests.repeat_helpers import (
     create_repeating_task,
     format_due,
     list_next_dues,
-    patch_task,
     post_task,
 )
 
-pytestmark = pytest.mark.django_db
-
-MONDAYS = "FREQ=WEEKLY;BYDAY=MO"
-
-
-@pytest.fixture(autouse=True)
-def set_today(time_machine):
-    time_machine.move_to(f"{TODAY}T07:00Z")
+pytestmark = [pytest.mark.django_db, pytest.mark.usefixtures("set_today")]
 
 
 def test_rule_is_returned_in_canonical_form():

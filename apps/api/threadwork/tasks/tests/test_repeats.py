@@ -8,6 +8,7 @@ from testing.assertions import assert_constant_statement_count
 from testing.clients import create_client
 from testing.concurrency import run_concurrently
 from testing.factories import SectionFactory, SessionFactory, create_participant
+from testing.responses import fetch_changes
 from threadwork.chat.models import Message
 from threadwork.checklists.models import Checklist
 from threadwork.files.tests.helpers import post_upload
@@ -15,30 +16,23 @@ from threadwork.notifications.models import Notification
 from threadwork.tasks.models import Task
 from threadwork.tasks.reminders import create_due_reminders
 from threadwork.tasks.services import update_task
-from threadwork.tasks.tests.helpers import add_subtasks, fetch_changes, post_reply
+from threadwork.tasks.tests.helpers import add_subtasks, move_tasks, patch_task, post_reply
 from threadwork.tasks.tests.repeat_helpers import (
+    MONDAYS,
     TODAY,
     build_recurrence,
     complete_task,
     create_repeating_task,
     format_due,
-    patch_task,
 )
 from threadwork.trash.tests.helpers import delete_row, fetch_row, restore_row
 
-pytestmark = pytest.mark.django_db
-
-RULE = "FREQ=WEEKLY;BYDAY=MO"
-
-
-@pytest.fixture(autouse=True)
-def set_today(time_machine):
-    time_machine.move_to(f"{TODAY}T07:00Z")
+pytestmark = [pytest.mark.django_db, pytest.mark.usefixtures("set_today")]
 
 
 @pytest.fixture
 def task():
-    return create_repeating_task(RULE)
+    return create_repeating_task(MONDAYS)
 
 
 def count_open_tasks():
@@ -48,11 +42,6 @@ def count_open_tasks():
 def set_statuses(tasks, status):
     body = {"tasks": [{"id": str(task.id), "status": status} for task in tasks]}
     return create_client(tasks[0].session.owner).post("/tasks/bulk-update", body)
-
-
-def move_task(task, target):
-    body = {"tasks": [{"id": str(task.id), "sessionId": str(target.id)}]}
-    return create_client(target.owner).post("/tasks/bulk-move", body)
 
 
 def fetch_subtasks(task):
@@ -76,7 +65,7 @@ def test_next_occurrence_has_the_same_fields():
         "priority": "high",
         "color": "#dc2626",
     }
-    task = create_repeating_task(RULE, session=session, status="wip", **fields)
+    task = create_repeating_task(MONDAYS, session=session, status="wip", **fields)
 
     payload = fetch_row(complete_task(task)).json()
 
@@ -96,7 +85,7 @@ def test_next_occurrence_has_unticked_subtasks(task):
 
 
 def test_next_occurrence_needs_its_own_approval():
-    task = create_repeating_task(RULE, needsApproval=True, status="pending")
+    task = create_repeating_task(MONDAYS, needsApproval=True, status="pending")
     create_client(task.session.owner).post(f"/tasks/{task.id}/approval", {"approval": "approved"})
 
     next_task = complete_task(task)
@@ -122,14 +111,14 @@ def test_next_occurrence_is_published_without_a_card(task, events):
 
 
 def test_task_that_is_created_completed_gets_its_next_occurrence():
-    task = create_repeating_task(RULE, status="completed")
+    task = create_repeating_task(MONDAYS, status="completed")
 
     assert format_due(Task.objects.get(id=task.next_occurrence_id)) == "2027-03-15"
 
 
 def test_bulk_creation_of_completed_tasks_creates_one_occurrence_each():
     session = SessionFactory()
-    fields = {"title": "Invoice", "status": "completed", "recurrence": build_recurrence(RULE)}
+    fields = {"title": "Invoice", "status": "completed", "recurrence": build_recurrence(MONDAYS)}
     body = {"tasks": [{"id": uuid4(), **fields} for _ in range(2)]}
 
     create_client(session.owner).post(f"/sessions/{session.id}/tasks/bulk", body)
@@ -153,7 +142,7 @@ def test_two_people_completing_at_once_create_one_occurrence(task):
 
 
 def test_repeated_bulk_completion_creates_one_occurrence_each(task):
-    tasks = [task, create_repeating_task(RULE, session=task.session)]
+    tasks = [task, create_repeating_task(MONDAYS, session=task.session)]
 
     set_statuses(tasks, "completed")
     set_statuses(tasks, "completed")
@@ -212,7 +201,10 @@ def test_undo_withdraws_the_reminder_of_the_occurrence(task):
         pytest.param(tick_subtask, id="tick"),
         pytest.param(lambda task: post_reply(task.session, task.message_id), id="comment"),
         pytest.param(lambda task: post_upload(task.session, replyToId=task.message_id), id="file"),
-        pytest.param(lambda task: move_task(task, SessionFactory(owner=task.creator)), id="move"),
+        pytest.param(
+            lambda task: move_tasks(task.creator, [task], SessionFactory(owner=task.creator)),
+            id="move",
+        ),
     ],
 )
 def test_undo_keeps_a_touched_occurrence(task, touch):
@@ -227,7 +219,7 @@ def test_undo_keeps_a_touched_occurrence(task, touch):
 
 def test_bulk_statement_counts_are_constant():
     session = SessionFactory()
-    tasks = [create_repeating_task(RULE, session=session) for _ in range(7)]
+    tasks = [create_repeating_task(MONDAYS, session=session) for _ in range(7)]
     for task in tasks:
         add_subtasks(task, "Hours")
 
@@ -290,8 +282,8 @@ def test_occurrence_without_a_card_is_restored(task):
 def test_occurrence_without_a_card_moves_away_and_back(task):
     next_task = complete_task(task)
 
-    move_task(next_task, SessionFactory(owner=task.creator))
-    response = move_task(next_task, task.session)
+    move_tasks(next_task.creator, [next_task], SessionFactory(owner=task.creator))
+    response = move_tasks(next_task.creator, [next_task], task.session)
 
     assert response.json()["tasks"][0]["sessionId"] == str(task.session_id)
 
@@ -319,7 +311,7 @@ def test_occurrence_without_a_card_is_erased(task):
 
 
 @pytest.mark.parametrize(
-    ("rule", "expected"), [(RULE, "2027-03-15"), ("FREQ=WEEKLY;BYDAY=WE", "2027-03-10")]
+    ("rule", "expected"), [(MONDAYS, "2027-03-15"), ("FREQ=WEEKLY;BYDAY=WE", "2027-03-10")]
 )
 def test_repeat_added_to_a_completed_task_creates_the_next_occurrence(task, rule, expected):
     patch_task(task, recurrence=None, status="completed")

@@ -3,13 +3,8 @@ import pytest
 from testing.clients import create_client
 from testing.factories import GrantFactory, SessionFactory, TaskFactory, create_participant
 from threadwork.notifications.models import Notification, SessionPreference
-from threadwork.tasks.tests.helpers import (
-    delete_tasks,
-    fetch_feed,
-    list_headlines,
-    restore_tasks,
-    update_tasks,
-)
+from threadwork.notifications.tests.helpers import list_entries, list_headlines
+from threadwork.tasks.tests.helpers import delete_tasks, restore_tasks, update_tasks
 
 pytestmark = pytest.mark.django_db
 
@@ -37,7 +32,7 @@ def test_assignment_across_sessions_is_one_summary(session, user):
     update_tasks(session.owner, create_tasks_in_two_sessions(session, user), assigneeId=user.id)
 
     assert list_headlines(user) == ["Ana assigned you 3 tasks"]
-    assert fetch_feed(user)[0]["preview"] == "Copy and 2 more"
+    assert list_entries(user)[0]["preview"] == "Copy and 2 more"
 
 
 @pytest.mark.parametrize(("task_count", "expected"), [(1, False), (2, True)])
@@ -46,7 +41,7 @@ def test_feed_entry_is_a_summary_only_for_several_tasks(session, user, task_coun
 
     update_tasks(session.owner, tasks, assigneeId=user.id)
 
-    assert fetch_feed(user)[0]["isSummary"] is expected
+    assert list_entries(user)[0]["isSummary"] is expected
 
 
 @pytest.mark.parametrize(
@@ -78,7 +73,7 @@ def test_undone_assignment_withdraws_its_summary(session, user):
 
     update_tasks(session.owner, tasks, assigneeId=None)
 
-    assert fetch_feed(user) == []
+    assert list_entries(user) == []
 
 
 def test_summary_keeps_the_tasks_for_which_it_is_still_true(session, user):
@@ -87,7 +82,7 @@ def test_summary_keeps_the_tasks_for_which_it_is_still_true(session, user):
 
     create_client(session.owner).patch(f"/tasks/{tasks[0].id}", {"assigneeId": None})
 
-    [entry] = fetch_feed(user)
+    [entry] = list_entries(user)
     assert list_headlines(user) == ["Ana assigned you 2 tasks"]
     assert (entry["refId"], entry["sessionId"]) == (str(tasks[1].id), str(tasks[1].session_id))
 

@@ -12,12 +12,9 @@ from threadwork.chat.models import Message
 from threadwork.notifications.models import Notification
 from threadwork.sessions.models import Level
 from threadwork.tasks.models import Task
+from threadwork.tasks.tests.helpers import patch_task
 
 pytestmark = pytest.mark.django_db
-
-
-def patch_task(task, **body):
-    return create_client(task.session.owner).patch(f"/tasks/{task.id}", body)
 
 
 def test_update_keeps_the_omitted_fields():

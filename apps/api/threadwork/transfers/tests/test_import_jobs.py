@@ -30,21 +30,6 @@ CONTENT = "Task,Owner,Section,Subtasks\nPaint,Mia,Hall,Tape\nSand,Mia,Hall,"
 
 
 @pytest.fixture
-def session():
-    return factories.SessionFactory()
-
-
-@pytest.fixture
-def mia(session):
-    return factories.create_participant(session, display_name="Mia Holt")
-
-
-@pytest.fixture
-def client(session):
-    return create_client(session.owner)
-
-
-@pytest.fixture
 def lost_jobs(monkeypatch):
     monkeypatch.setattr(services, "enqueue_job", lambda *_: None)
 

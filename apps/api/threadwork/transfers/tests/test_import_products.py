@@ -23,11 +23,6 @@ ASANA_HEADER = "Task ID,Created At,Completed At,Name,Section/Column,Due Date,Tag
 TODOIST_HEADER = "TYPE,CONTENT,PRIORITY,INDENT,AUTHOR,RESPONSIBLE,DATE,TIMEZONE,DEADLINE\n"
 
 
-@pytest.fixture
-def session():
-    return factories.SessionFactory()
-
-
 def build_board(*cards, **parts):
     """Each of `cards` overrides the fields of a card in the list "To Do"."""
     names = {"todo": "To Do", "wait": "With the printer", "later": "Backlog", "old": "Old"}

@@ -26,11 +26,6 @@ TWO_SHEETS = build_workbook(
 )
 
 
-@pytest.fixture
-def session():
-    return factories.SessionFactory()
-
-
 def list_titles():
     return list(Task.objects.order_by("board_order").values_list("title", flat=True))
 

@@ -16,6 +16,7 @@ from testing.factories import (
     TaskFactory,
     create_participant,
 )
+from testing.responses import fetch_changes
 from threadwork.files.models import FileItem, Folder
 from threadwork.files.tests.helpers import post_upload
 from threadwork.sessions.models import Level
@@ -35,11 +36,6 @@ pytestmark = pytest.mark.django_db
 
 CARD_FACTORIES = [TaskFactory, EventFactory, ChecklistFactory, FileItemFactory]
 for_each_kind = pytest.mark.parametrize("item_factory", [*CARD_FACTORIES, FolderFactory])
-
-
-def fetch_changes(session, after_revision):
-    path = f"/sessions/{session.id}/changes"
-    return create_client(session.owner).get(path, {"afterRevision": after_revision}).json()
 
 
 def fetch_card(item):
