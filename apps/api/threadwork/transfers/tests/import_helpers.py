@@ -12,6 +12,8 @@ from threadwork.transfers.importing.reading.documents import encode_document
 from threadwork.transfers.importing.reading.files import read_document
 from threadwork.transfers.importing.services import create_preview
 
+TWO_TASKS_CSV = "Task,Owner,Section,Subtasks\nPaint,Mia,Hall,Tape\nSand,Mia,Hall,"
+
 _MAIN = "http://schemas.openxmlformats.org/spreadsheetml/2006/main"
 _RELATIONSHIPS = "http://schemas.openxmlformats.org/officeDocument/2006/relationships"
 _PACKAGE = "http://schemas.openxmlformats.org/package/2006/relationships"
@@ -117,3 +119,8 @@ def _build_row(values):
         for value in values
     )
     return f"<row>{''.join(cells)}</row>"
+
+
+def confirm_preview(client, preview):
+    client.post(f"/imports/{preview.id}/confirm")
+    preview.refresh_from_db()

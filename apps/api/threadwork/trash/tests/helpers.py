@@ -35,3 +35,8 @@ def list_trash(user, **query):
 def update_session(session, **fields):
     response = create_client(session.owner).patch(get_path(session), fields)
     assert response.status_code == 200
+
+
+def fetch_card(item):
+    card = fetch_row(item.message).json()
+    return card["refId"], card["body"]
