@@ -45,7 +45,9 @@ def test_restored_item_is_unchanged_but_for_a_revision_above_its_deletion(item_f
     assert response.json() == {key: deletion[key] for key in ("id", "kind", "sessionId")}
     assert restored == {**original, "revision": restored["revision"]}
     assert restored["revision"] > deletion["revision"]
-    assert events.list_payloads(item.session.owner, f"{item.item_kind}:update") == [restored]
+    [payload] = events.list_payloads(item.session.owner, f"{item.item_kind}:update")
+    counts = {"sessionCounts": {"taskCount": 1, "completedTaskCount": 0}}
+    assert payload == (restored | counts if item.item_kind == "task" else restored)
 
 
 @for_each_kind
