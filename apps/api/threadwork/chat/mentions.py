@@ -12,7 +12,7 @@ from threadwork.sessions.models import Level
 from threadwork.sessions.writes import SessionWrite
 
 
-def get_mention_filter(user_id: UUID) -> Q:
+def build_mention_filter(user_id: UUID) -> Q:
     mentions_user = HAS_MENTIONS & Q(mentions__contains=[user_id])
     return mentions_user | (Q(mentions_everyone=True) & ~Q(author=user_id))
 

@@ -9,7 +9,7 @@ import orjson
 from django.db.models import Q, QuerySet, Subquery
 
 from threadwork.accounts.models import User
-from threadwork.chat.mentions import get_mention_filter
+from threadwork.chat.mentions import build_mention_filter
 from threadwork.chat.models import Message, MessageKind
 from threadwork.chat.selectors import MESSAGE_ROWS, attach_quotes
 from threadwork.chat.serializers import MessagePageSerializer
@@ -82,7 +82,7 @@ def list_mentions(
     *, user: User, session_id: UUID, limit: int = 50, cursor: str | None = None
 ) -> MessagePage:
     require_access(user, session_id)
-    mentions = MESSAGE_ROWS.filter(get_mention_filter(user.id), session=session_id)
+    mentions = MESSAGE_ROWS.filter(build_mention_filter(user.id), session=session_id)
     return _paginate_messages(mentions, limit, cursor)
 
 

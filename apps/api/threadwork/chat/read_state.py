@@ -8,7 +8,7 @@ from django.db.models import Q
 
 from threadwork.accounts.locks import lock_user
 from threadwork.accounts.models import User
-from threadwork.chat.mentions import get_mention_filter
+from threadwork.chat.mentions import build_mention_filter
 from threadwork.chat.models import Message, ReadMarker, UnreadMention
 from threadwork.chat.serializers import SessionReadSerializer
 from threadwork.core.errors import InvalidFieldError
@@ -86,7 +86,7 @@ def mark_unread(
     marker.is_marked_unread = True
     marker.save()
     mentions = Message.objects.filter(
-        get_mention_filter(user.id), session=session, sequence__gte=sequence
+        build_mention_filter(user.id), session=session, sequence__gte=sequence
     ).exclude(author=user)
     UnreadMention.objects.bulk_create(
         (

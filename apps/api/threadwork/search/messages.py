@@ -27,8 +27,8 @@ from threadwork.chat.models import Message
 from threadwork.chat.selectors import MESSAGE_ROWS
 from threadwork.core.errors import InvalidFieldError
 from threadwork.core.expressions import IsAnyOf
-from threadwork.core.pagination import Page, build_page
-from threadwork.search.queries import LONG_WORD, NEWEST_FIRST, SearchQuery
+from threadwork.core.pagination import NEWEST_FIRST, Page, build_page
+from threadwork.search.queries import LONG_WORD, SearchQuery
 
 RECENT_MESSAGE_COUNT = 2000
 MAX_UNSORTED_MATCHES = 1000

@@ -9,11 +9,10 @@ from uuid import UUID
 
 from django.db.models import Q, QuerySet
 
-from threadwork.core.pagination import Page, filter_after_cursor, paginate_queryset
+from threadwork.core.pagination import NEWEST_FIRST, Page, filter_after_cursor, paginate_queryset
 from threadwork.core.text import fold_text
 from threadwork.search.serializers import SEARCH_PAGE_SIZE, SearchKind
 
-NEWEST_FIRST = ["-created_at", "-id"]
 # A term with such a word has a trigram wherever it occurs.
 LONG_WORD = re.compile(r"[^\W_]{3}")
 

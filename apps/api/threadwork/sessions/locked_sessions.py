@@ -75,8 +75,9 @@ class LockedSession:
 
     def publish_session_delete(self, user_ids: Iterable[UUID], reason: str) -> None:
         close_room(get_session_room(self.session.id))
-        payload = {"session_id": self.session.id, "reason": reason}
-        publish_event("session:delete", SessionDeleteSerializer(payload).data, user_ids=user_ids)
+        deletion = {"session_id": self.session.id, "reason": reason}
+        payload = serialize_output(SessionDeleteSerializer, deletion)
+        publish_event("session:delete", payload, user_ids=user_ids)
 
     def flush_changes(self) -> None:
         """Store the counters. The lock functions call this when their block ends."""

@@ -18,6 +18,7 @@ from django.db.models import QuerySet
 from threadwork.accounts.models import User
 from threadwork.activity.models import ActivityAction
 from threadwork.activity.recording import ActivityRecorder
+from threadwork.checklists.models import Checklist
 from threadwork.core.errors import InvalidFieldError, NotFoundError
 from threadwork.core.expressions import IsAnyOf
 from threadwork.core.models import INSERT_BATCH_SIZE, WIDE_INSERT_BATCH_SIZE
@@ -36,6 +37,7 @@ from threadwork.sessions.models import (
 )
 from threadwork.sessions.serializers import DeletionSerializer
 from threadwork.sessions.tombstones import Row, find_existing_by_id
+from threadwork.tasks.models import Task
 
 
 class SessionWrite(LockedSession):
@@ -103,8 +105,8 @@ class SessionWrite(LockedSession):
                 session=self.session,
             ).delete()
 
-    def record_moves(self, items: Iterable[Any]) -> None:
-        """`record_deletions` for `items` that move to another session. Each has a `message`."""
+    def record_moves(self, items: Iterable[Task | Checklist]) -> None:
+        """`record_deletions` for `items` that move to another session."""
         revision = self.reserve_bulk_revision()
         MoveTombstone.objects.bulk_create(
             MoveTombstone(
