@@ -2,12 +2,13 @@ from rest_framework import serializers
 
 from threadwork.core import limits
 from threadwork.core.fields import IdListField, LineField, PreviousLineField, TimestampField
+from threadwork.core.rows import RowListField, StringIdField
 from threadwork.core.serializers import CamelCaseSerializer, PageSerializer
 from threadwork.sessions.items import SyncedItemSerializer
 
 
 class ChecklistItemSerializer(CamelCaseSerializer):
-    id = serializers.UUIDField()
+    id = StringIdField()
     text = serializers.CharField()
     done = serializers.BooleanField()
     order = serializers.IntegerField()
@@ -16,7 +17,7 @@ class ChecklistItemSerializer(CamelCaseSerializer):
 class ChecklistSerializer(SyncedItemSerializer):
     title = serializers.CharField()
     # Load lists with prefetch_related("items").
-    items = ChecklistItemSerializer(many=True, source="ordered_items")
+    items = RowListField(child=ChecklistItemSerializer(), source="ordered_items")
     creator_id = serializers.UUIDField()
     task_id = serializers.UUIDField(allow_null=True, help_text="Set for a task's subtasks.")
     message_id = serializers.UUIDField(help_text="For subtasks, the card of their task.")

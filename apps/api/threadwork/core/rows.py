@@ -30,6 +30,10 @@ _UNCONVERTED_FIELD_TYPES = {
 }
 
 
+class StringIdField(serializers.UUIDField):
+    """For a row inside a socket event, whose JSON encoder does not accept a UUID."""
+
+
 def select_rows(
     queryset: QuerySet[Any], serializer_class: type[serializers.Serializer[Any]], *extra_names: str
 ) -> QuerySet[Any, Any]:

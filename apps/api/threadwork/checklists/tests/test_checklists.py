@@ -1,3 +1,4 @@
+import json
 from uuid import uuid4
 
 import pytest
@@ -217,3 +218,13 @@ def test_statement_count_does_not_grow_with_the_checklists():
 
     assert len(large.json()["results"]) == 6
     assert_constant_statement_count(small.statements, large.statements)
+
+
+def test_event_with_items_can_be_encoded_for_a_socket(events):
+    session = SessionFactory()
+    body = {"title": "Packing", "items": [{"text": "Tent"}]}
+
+    response = create_client(session.owner).post(f"/sessions/{session.id}/checklists", body)
+
+    [payload] = events.list_payloads(session.owner, "checklist:update")
+    assert json.loads(json.dumps(payload)) == response.json()
