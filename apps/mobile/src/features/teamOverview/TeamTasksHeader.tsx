@@ -3,6 +3,7 @@ import SquareKanban from "lucide-react-native/icons/square-kanban";
 
 import { useSessionValue } from "../../client/hooks/useSession";
 import { useUser } from "../../client/hooks/useUser";
+import { COMPACT_FONT_SCALE } from "../../theme/tokens";
 import { Button } from "../../ui/Button";
 import { IconButton } from "../../ui/IconButton";
 import { ScreenHeader } from "../../ui/ScreenHeader";
@@ -34,7 +35,13 @@ export function TeamTasksHeader({ scope, canSelect }: { scope: Scope; canSelect:
             />
           )}
           {canSelect && !isSelecting && (
-            <Button variant="plain" size="small" label="Select" onPress={() => selectTasks([])} />
+            <Button
+              variant="plain"
+              size="small"
+              label="Select"
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+              onPress={() => selectTasks([])}
+            />
           )}
         </>
       }

@@ -4,7 +4,7 @@ import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controlle
 
 import type { Task } from "../../../api/types";
 import { useSessionValue } from "../../../client/hooks/useSession";
-import { spacing } from "../../../theme/tokens";
+import { COMPACT_FONT_SCALE, spacing } from "../../../theme/tokens";
 import { Button } from "../../../ui/Button";
 import { FormScreen } from "../../../ui/FormScreen";
 import { useScrollViewport } from "../../../ui/useScrollViewport";
@@ -77,7 +77,13 @@ export function TaskEditor(props: TaskEditorProps) {
         task && (
           <>
             {canEdit && typing.isTyping && (
-              <Button variant="plain" size="small" label="Done" onPress={typing.finishTyping} />
+              <Button
+                variant="plain"
+                size="small"
+                label="Done"
+                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+                onPress={typing.finishTyping}
+              />
             )}
             <FollowButton task={task} />
             <TaskMenuButton task={task} editor={editor} />

@@ -37,6 +37,7 @@ export function SelectionHeader({ tasks, selectedCount, onSelect, onClose }: Sel
         label={isAllSelected ? "Clear" : selectLabel}
         variant="plain"
         size="small"
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         onPress={() => onSelect(isAllSelected ? [] : selectableTasks.map(({ id }) => id))}
       />
     </View>

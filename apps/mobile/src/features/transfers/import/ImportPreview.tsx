@@ -65,7 +65,13 @@ export function ImportPreview({ saved, onChooseFile }: ImportPreviewProps) {
         <ScreenHeader
           onBack={() => setQuery(null)}
           actions={
-            <Button variant="plain" size="small" label="Done" onPress={() => setQuery(null)} />
+            <Button
+              variant="plain"
+              size="small"
+              label="Done"
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+              onPress={() => setQuery(null)}
+            />
           }
         >
           <SearchField

@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { LIMITS } from "../../../api/generated/limits";
 import { useIsOffline } from "../../../client/hooks/useClient";
 import type { ImportCorrections, TaskImport } from "../../../client/mutations/imports";
-import { spacing } from "../../../theme/tokens";
+import { COMPACT_FONT_SCALE, spacing } from "../../../theme/tokens";
 import { Button } from "../../../ui/Button";
 import { Icon } from "../../../ui/Icon";
 import { IconTile } from "../../../ui/IconTile";
@@ -44,6 +44,7 @@ export function PreviewHeader({ preview, onCorrect, onChangeFile }: PreviewHeade
             variant="plain"
             size="small"
             label="Change"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
             accessibilityLabel="Change file"
             onPress={onChangeFile}
             style={styles.action}
