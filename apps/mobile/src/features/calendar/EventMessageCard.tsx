@@ -49,11 +49,11 @@ export function EventMessageCard({ sessionId, itemId, onLongPress }: MessageCard
         <Text variant="secondary" color="muted">
           {countDays(entry) === 1 ? `${weekday} · ${schedule}` : schedule}
         </Text>
-        {details.length > 0 && (
-          <Text variant="secondary" color="muted" numberOfLines={2}>
-            {details.join(" · ")}
+        {details.map((detail, index) => (
+          <Text key={index} variant="secondary" color="muted" numberOfLines={1}>
+            {detail}
           </Text>
-        )}
+        ))}
       </View>
       {!isNarrow && (
         <AttendeeAvatars userIds={event.attendeeIds} maxCount={1} size={22} hasOverflowCount />
