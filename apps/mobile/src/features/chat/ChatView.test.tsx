@@ -156,6 +156,15 @@ test("a message of an unknown kind shows a neutral line", async () => {
   expect(screen.getByText("Update the app to see this message")).toBeOnTheScreen();
 });
 
+test.each([
+  [{ level: "read" }, 1],
+  [{ level: "read", directUserId: OTHER_USER_ID }, 0],
+])("a read-only chat with %j has %i buttons that ask for access", async (session, buttonCount) => {
+  await renderChat({ session });
+
+  expect(screen.queryAllByRole("button", { name: "Ask to write" })).toHaveLength(buttonCount);
+});
+
 test("a mention opens the person's profile", async () => {
   const fields = { authorId: USER_ID, body: `Ask <@${OTHER_USER_ID}>`, mentions: [OTHER_USER_ID] };
   await renderChat({ messages: [createMessage(1, fields)] });

@@ -1,17 +1,16 @@
 import { useIsFocused, useNavigation, type StaticScreenProps } from "@react-navigation/native";
-import Archive from "lucide-react-native/icons/archive";
 import { memo, useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 
 import { useSessionValue } from "../../client/hooks/useSession";
 import { useServices } from "../../platform/services";
-import { Banner } from "../../ui/Banner";
 import { ErrorBoundary } from "../../ui/ErrorBoundary";
 import { OfflineBanner } from "../../ui/OfflineBanner";
 import { Screen } from "../../ui/Screen";
 import { ViewTabs } from "../../ui/ViewTabs";
 import type { SessionViewName, SessionViewProps } from "../items/sessionViews";
 import { ImportBanner } from "../transfers/import/ImportBanner";
+import { ArchivedBanner } from "./ArchivedBanner";
 import { SessionHeader } from "./SessionHeader";
 import { getSessionViews, type SessionView } from "./views";
 
@@ -61,7 +60,7 @@ export function SessionScreen({ route }: Props) {
       <SessionHeader sessionId={sessionId} />
       <ViewTabs tabs={tabs} value={currentName} onChange={showView} />
       {isArchived ? (
-        <Banner tone="neutral" icon={Archive} message="This session is archived and read-only." />
+        <ArchivedBanner sessionId={sessionId} />
       ) : (
         <OfflineBanner detail={OFFLINE_DETAILS[currentName]} />
       )}

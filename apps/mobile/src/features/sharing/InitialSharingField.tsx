@@ -101,6 +101,7 @@ const useStyles = createStyles(({ colors, radius, spacing }) => ({
   row: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   select: {
     flex: 1,
+    minHeight: 48,
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.sm,

@@ -57,8 +57,8 @@ export function RequestAccessForm({ sessionId, currentLevel }: RequestAccessForm
         </Text>
         <Text color="muted" align="center" style={styles.explanation}>
           {currentLevel
-            ? `Ask the session's owner for more. They'll see your address, ${email}.`
-            : `Ask this session's owner to let you in. They'll see your name and your address, ${email}.`}
+            ? `Ask the session's owner for more. They'll see your address:\n${email}`
+            : `Ask this session's owner to let you in. They'll see your name and your address:\n${email}`}
         </Text>
       </View>
       <Controller

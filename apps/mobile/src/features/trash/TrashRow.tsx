@@ -1,16 +1,14 @@
-import { useWindowDimensions } from "react-native";
-
 import type { TrashEntry } from "../../api/types";
 import { useClient } from "../../client/hooks/useClient";
 import { useSessionValue } from "../../client/hooks/useSession";
 import { useUser } from "../../client/hooks/useUser";
 import { formatListTimestamp } from "../../lib/dateFormat";
 import { getFirstName, isolateName, preventLineBreaks } from "../../lib/text";
-import { COMPACT_FONT_SCALE } from "../../theme/tokens";
 import { Button } from "../../ui/Button";
 import { IconTile } from "../../ui/IconTile";
 import { ListRow } from "../../ui/ListRow";
 import { Text } from "../../ui/Text";
+import { useIsLargeText } from "../../ui/useIsLargeText";
 import { countDaysLeft, describeKind, formatDaysLeft, getKindPresentation } from "./trashText";
 
 const EXPIRY_WARNING_DAYS = 3;
@@ -35,7 +33,7 @@ export function TrashRow(props: TrashRowProps) {
   const deletionTime = preventLineBreaks(formatListTimestamp(entry.deletedAt, now));
   const daysLeft = countDaysLeft(entry, now);
   // With large text the button would leave no width for the title. The row's sheet has Restore too.
-  const hasButton = useWindowDimensions().fontScale <= COMPACT_FONT_SCALE;
+  const hasButton = !useIsLargeText();
 
   return (
     <ListRow
