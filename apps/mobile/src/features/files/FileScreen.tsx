@@ -99,7 +99,7 @@ export function FileScreen({ route }: StaticScreenProps<{ sessionId: string; fil
       {file && (
         <>
           <FileDetails file={file} />
-          <ScreenFooter>
+          <ScreenFooter hasDivider>
             <Button
               label={hasViewer ? "Open" : "Open or share"}
               icon={hasViewer ? ExternalLink : Share}

@@ -59,7 +59,7 @@ export function ExportFooter({ state, startExport, cancelExport, shareExport }: 
 
   if (state.status === "running") {
     return (
-      <ScreenFooter>
+      <ScreenFooter hasDivider>
         <ProgressCard receivedBytes={state.receivedBytes} />
         <TapGuard layoutKey={state.status}>
           <Button label="Cancel" variant="secondary" onPress={cancelExport} />
@@ -69,14 +69,14 @@ export function ExportFooter({ state, startExport, cancelExport, shareExport }: 
   }
   if (state.status === "ready") {
     return (
-      <ScreenFooter>
+      <ScreenFooter hasDivider>
         <FileCard file={state.file} />
         <Button label="Save or share" icon={Share} onPress={() => void shareExport(state.file)} />
       </ScreenFooter>
     );
   }
   return (
-    <ScreenFooter>
+    <ScreenFooter hasDivider>
       {state.status === "failed" && <FieldError message={state.message} />}
       <Button
         label={state.status === "failed" ? "Retry" : "Export"}
