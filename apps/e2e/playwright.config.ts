@@ -1,13 +1,18 @@
+import { availableParallelism } from "node:os";
+
 import { defineConfig } from "@playwright/test";
 
 import { findChromium } from "./support/chromium";
 import { PHONE_VIEWPORT } from "./support/phone";
 
+// All workers share one server process, which needs a core of its own.
+const WORKER_COUNT = availableParallelism() > 3 ? 3 : 2;
+
 export default defineConfig({
   testDir: "tests",
   globalSetup: "./support/globalSetup.ts",
   fullyParallel: true,
-  workers: 2,
+  workers: WORKER_COUNT,
   retries: 0,
   forbidOnly: Boolean(process.env.CI),
   timeout: 120_000,
