@@ -6,7 +6,7 @@ from dataclasses import dataclass, field
 from typing import Any
 from uuid import UUID, uuid4
 
-from django.db import IntegrityError, connection
+from django.db import IntegrityError
 
 from threadwork.accounts.models import User
 from threadwork.chat.cancellations import require_not_cancelled
@@ -14,12 +14,12 @@ from threadwork.chat.models import Message
 from threadwork.chat.notifications import notify_posted
 from threadwork.chat.services import build_text_message, post_text_messages
 from threadwork.core.errors import ApplicationError
+from threadwork.core.sql import fetch_rows
 from threadwork.sessions.models import Level
 from threadwork.sessions.writes import SessionWrite, lock_session
 from threadwork.tasks.discussions import update_discussion_counts
 from threadwork.tasks.reserved_cards import post_reserved_card, require_unreserved_id
 
-# The ORM takes several times longer to build this union than PostgreSQL takes to run it.
 _USED_IDS_SQL = """
     SELECT id FROM chat_message WHERE id = ANY(%(ids)s)
     UNION ALL SELECT item_id FROM chat_cancellation WHERE item_id = ANY(%(ids)s)
@@ -79,9 +79,7 @@ def _write_drafts(session_id: UUID, drafts: Sequence[MessageDraft]) -> list[Mess
 
 
 def _find_used_ids(ids: list[UUID]) -> set[UUID]:
-    with connection.cursor() as cursor:
-        cursor.execute(_USED_IDS_SQL, {"ids": ids})
-        return {used_id for (used_id,) in cursor.fetchall()}
+    return {used_id for (used_id,) in fetch_rows(_USED_IDS_SQL, ids=ids)}
 
 
 def _find_duplicate(write: SessionWrite, draft: MessageDraft) -> Message | None:
