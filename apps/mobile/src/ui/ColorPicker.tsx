@@ -9,10 +9,9 @@ interface ColorPickerProps {
   /** A `#rrggbb` color. */
   value: string;
   onChange: (color: string) => void;
-  isDisabled?: boolean;
 }
 
-export function ColorPicker({ value, onChange, isDisabled }: ColorPickerProps) {
+export function ColorPicker({ value, onChange }: ColorPickerProps) {
   return (
     <View role="radiogroup" aria-label="Color" style={styles.picker}>
       {ITEM_COLORS.map((color) => {
@@ -23,7 +22,6 @@ export function ColorPicker({ value, onChange, isDisabled }: ColorPickerProps) {
             role="radio"
             aria-label={color.name}
             aria-checked={isSelected}
-            disabled={isDisabled}
             onPress={() => onChange(color.value)}
             style={styles.swatch}
           >

@@ -21,19 +21,16 @@ const OFFLINE_CONTENT = {
 interface ErrorStateProps {
   onRetry: () => void;
   isOffline?: boolean;
-  isRetrying?: boolean;
-  title?: string;
   message?: string;
 }
 
-export function ErrorState({ onRetry, isOffline, isRetrying, title, message }: ErrorStateProps) {
+export function ErrorState({ onRetry, isOffline, message }: ErrorStateProps) {
   const content = isOffline ? OFFLINE_CONTENT : FAILURE_CONTENT;
   return (
     <EmptyState
       {...content}
-      title={title ?? content.title}
       message={message ?? content.message}
-      action={{ label: "Retry", icon: RotateCw, isLoading: isRetrying, onPress: onRetry }}
+      action={{ label: "Retry", icon: RotateCw, onPress: onRetry }}
     />
   );
 }

@@ -1,4 +1,3 @@
-import type { LucideIcon } from "lucide-react-native";
 import Plus from "lucide-react-native/icons/plus";
 
 import { createStyles } from "../theme/createStyles";
@@ -14,14 +13,12 @@ export const FLOATING_BUTTON_CLEARANCE = 116;
 interface FloatingButtonProps {
   label: string;
   onPress: () => void;
-  icon?: LucideIcon;
   accessibilityLabel?: string;
 }
 
 export function FloatingButton({
   label,
   onPress,
-  icon = Plus,
   accessibilityLabel = label,
 }: FloatingButtonProps) {
   const styles = useStyles();
@@ -33,7 +30,7 @@ export function FloatingButton({
       onPress={() => onPress()}
       style={[styles.button, { marginBottom: bottomInset }]}
     >
-      <Icon icon={icon} color="onPrimary" />
+      <Icon icon={Plus} color="onPrimary" />
       <Text
         variant="row"
         weight="semibold"

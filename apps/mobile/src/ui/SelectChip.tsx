@@ -12,7 +12,6 @@ interface SelectChipProps<Value extends string> {
   /** Makes the chip a filter: it is highlighted and clearable while it has a value. */
   onClear?: () => void;
   icon?: LucideIcon;
-  searchable?: boolean;
   isDisabled?: boolean;
 }
 
@@ -20,16 +19,10 @@ export function SelectChip<Value extends string>({
   options,
   value,
   onChange,
-  searchable,
   ...chipProps
 }: SelectChipProps<Value>) {
   async function openPicker() {
-    const selectedValue = await pickOption({
-      title: chipProps.label,
-      options,
-      selected: value,
-      searchable,
-    });
+    const selectedValue = await pickOption({ title: chipProps.label, options, selected: value });
     if (selectedValue !== undefined && selectedValue !== value) onChange(selectedValue);
   }
 

@@ -3,7 +3,6 @@ import { Switch, View } from "react-native";
 
 import { createStyles } from "../theme/createStyles";
 import { useTheme } from "../theme/ThemeProvider";
-import { FieldError } from "./FieldError";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
@@ -15,7 +14,6 @@ interface SwitchRowProps {
   value: boolean;
   onChange: (value: boolean) => void;
   isDisabled?: boolean;
-  error?: string;
 }
 
 /** The whole row is the switch, for a large target and one screen reader stop. */
@@ -26,7 +24,6 @@ export function SwitchRow({
   value,
   onChange,
   isDisabled,
-  error,
 }: SwitchRowProps) {
   const styles = useStyles();
   const { colors, tones } = useTheme();
@@ -60,7 +57,6 @@ export function SwitchRow({
           />
         </View>
       </Touchable>
-      <FieldError message={error} style={styles.error} />
     </View>
   );
 }
@@ -77,5 +73,4 @@ const useStyles = createStyles(({ colors, spacing }) => ({
   },
   texts: { flex: 1 },
   indicator: { pointerEvents: "none" },
-  error: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
 }));

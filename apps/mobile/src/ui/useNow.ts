@@ -1,12 +1,14 @@
 import { useEffect, useState } from "react";
 import { AppState } from "react-native";
 
-/** Returns the current time, refreshed every `intervalMs` and on return to the foreground. */
-export function useNow(intervalMs = 60_000): Date {
+const REFRESH_INTERVAL_MS = 60_000;
+
+/** Returns the current time, refreshed every minute and on return to the foreground. */
+export function useNow(): Date {
   const [now, setNow] = useState(() => new Date());
 
   useEffect(() => {
-    const timer = setInterval(() => setNow(new Date()), intervalMs);
+    const timer = setInterval(() => setNow(new Date()), REFRESH_INTERVAL_MS);
     const subscription = AppState.addEventListener("change", (state) => {
       if (state === "active") setNow(new Date());
     });
@@ -14,7 +16,7 @@ export function useNow(intervalMs = 60_000): Date {
       clearInterval(timer);
       subscription.remove();
     };
-  }, [intervalMs]);
+  }, []);
 
   return now;
 }

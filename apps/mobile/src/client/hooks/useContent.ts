@@ -77,8 +77,6 @@ interface ContentQueryOptions {
   enabled?: boolean;
   /** Pass `[]` where the result is unused. Otherwise each change of its state causes a render. */
   notifyOnChangeProps?: [];
-  /** Whether the cache has the whole list, given the keys of its complete lists. Defaults to `key` being one. */
-  isCached?: (completeKeys: unknown[][]) => boolean;
 }
 
 function useLoadQuery(
@@ -103,14 +101,14 @@ function useLoadQuery(
  */
 export function useContentQuery(options: ContentQueryOptions): UseQueryResult<true> {
   const { sessionId, key, load } = options;
-  const { isCached = (keys) => keys.map(hashKey).includes(hashKey(key)) } = options;
   const { api, content } = useClient();
   return useLoadQuery(options, async () => {
     try {
       await content.loadItems(sessionId, () => load(api), key);
     } catch (error) {
       const completeLists = content.getContent(sessionId)?.completeLists ?? [];
-      if (!isUnreachable(error) || !isCached(completeLists.map((list) => list.key))) throw error;
+      const isCached = completeLists.some((list) => hashKey(list.key) === hashKey(key));
+      if (!isUnreachable(error) || !isCached) throw error;
     }
   });
 }

@@ -144,10 +144,10 @@ export function useItemEditor<
     });
   }
 
-  function createSaveSteps(overrides: Partial<Values> = {}): SaveSteps<Values> {
+  function createSaveSteps(): SaveSteps<Values> {
     return {
       async update(baseValues, values) {
-        const changes = getChanges(baseValues, { ...values, ...overrides });
+        const changes = getChanges(baseValues, values);
         return isEmpty(changes) ? values : toValues(await options.update(itemId, changes));
       },
       toFieldConflict: options.toFieldConflict ?? toTextConflict,
@@ -161,20 +161,20 @@ export function useItemEditor<
     return false;
   }
 
-  async function writeValues(submittedValues: Values, overrides?: Partial<Values>) {
+  async function writeValues(submittedValues: Values) {
     if (!item) {
       const createItem = async (values: Values) => toValues(await options.create(itemId, values));
       await saveNewItem(store, submittedValues, createItem);
     }
-    return saveEdits(store, submittedValues, createSaveSteps(overrides));
+    return saveEdits(store, submittedValues, createSaveSteps());
   }
 
-  /** Saves the form's values with `overrides`. Resolves to false when they were not saved. */
-  async function saveItem(overrides?: Partial<Values>): Promise<boolean> {
+  /** Saves the form's values. Resolves to false when they were not saved. */
+  async function saveItem(): Promise<boolean> {
     let isSaved = false;
     await form.handleSubmit(async (submittedValues) => {
       if (shouldSave && !(await shouldSave(submittedValues))) return;
-      isSaved = await writeValues(submittedValues, overrides).catch(showSaveError);
+      isSaved = await writeValues(submittedValues).catch(showSaveError);
     })();
     return isSaved;
   }
@@ -233,7 +233,6 @@ export function useItemEditor<
     isSavingToLeave,
     isDeleted,
     setValues,
-    saveItem,
     saveFields,
     saveEnteredFields,
     saveRemainingEdits,

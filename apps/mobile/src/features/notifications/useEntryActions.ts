@@ -37,7 +37,7 @@ export function useEntryActions() {
   }
 
   function showEntryMenu(entry: FeedEntry) {
-    void showActionSheet({
+    showActionSheet({
       title: formatHeadline(entry),
       actions: [
         !entry.read && {

@@ -82,7 +82,7 @@ export function useSessionMenu(sessionId: string) {
     const otherType = session.type === "chat" ? "full" : "chat";
     const hasTasks = session.taskCount > 0;
 
-    void showActionSheet({
+    showActionSheet({
       label: session.name,
       header: () => <SessionMenuHeader session={session} />,
       actions: [

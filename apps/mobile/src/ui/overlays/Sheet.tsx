@@ -15,11 +15,10 @@ interface SheetProps extends SheetBodyProps {
   onClose: () => void;
   /** Called after the closing animation. Navigate or open a native picker here. */
   onClosed?: () => void;
-  isFullHeight?: boolean;
 }
 
 /** `children` render in the OverlayHost, so they see only the contexts above UiProvider. */
-export function Sheet({ isOpen, onClose, onClosed, isFullHeight, ...bodyProps }: SheetProps) {
+export function Sheet({ isOpen, onClose, onClosed, ...bodyProps }: SheetProps) {
   const overlayIdRef = useRef("");
 
   useLayoutEffect(() => {
@@ -38,7 +37,6 @@ export function Sheet({ isOpen, onClose, onClosed, isFullHeight, ...bodyProps }:
     updateOverlay(overlayIdRef.current, {
       label: bodyProps.title ?? "Options",
       content: <SheetBody {...bodyProps} />,
-      isFullHeight,
       onDismiss: onClose,
     });
   });

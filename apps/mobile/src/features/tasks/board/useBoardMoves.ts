@@ -69,7 +69,7 @@ export function useBoardMoves(allColumns: Columns, visibleColumns: Columns) {
       const index = column.findIndex(({ id }) => id === task.id);
       const moveBeforeIndex = (nextIndex: number) =>
         void moveBefore(task, task.status, column[nextIndex]?.id ?? null);
-      void showActionSheet({
+      showActionSheet({
         title: task.title,
         actions: [
           ...TASK_STATUSES.filter((status) => status !== task.status).map((status) => ({

@@ -2,7 +2,7 @@ import { buildTask, OTHER_USER_ID, USER_ID } from "../../../../test/factories";
 import { setTimeZone } from "../../../../test/setTimeZone";
 import { getDayKey } from "../../../lib/calendarDate";
 import { getDueDate } from "../dueDate";
-import { getChanges, toDueFields, toDueValue, toFormValues, toRequestFields } from "./taskForm";
+import { getChanges, toDueFields, toFormValues, toRequestFields } from "./taskForm";
 
 function getChangesAfter(taskFields, editedValues) {
   const savedValues = toFormValues(buildTask(taskFields), USER_ID);
@@ -34,7 +34,7 @@ test.each([
 
 test("in Los Angeles, a task due on the 12th at 23:30 stays on the 12th when saved again", () => {
   setTimeZone("America/Los_Angeles");
-  const task = buildTask(toDueFields(toDueValue(new Date(2027, 2, 12, 23, 30), false)));
+  const task = buildTask(toDueFields(new Date(2027, 2, 12, 23, 30).toISOString()));
 
   const savedAgain = toRequestFields(toFormValues(task, USER_ID));
 
@@ -47,7 +47,7 @@ test.each(["Europe/Vienna", "America/Los_Angeles", "Pacific/Auckland"])(
   (zone) => {
     setTimeZone(zone);
 
-    const { dueAt } = toDueFields(toDueValue(new Date(2027, 2, 12, 23, 30), true));
+    const { dueAt } = toDueFields(getDayKey(new Date(2027, 2, 12, 23, 30)));
 
     expect(dueAt).toBe("2027-03-12T00:00:00.000Z");
   },

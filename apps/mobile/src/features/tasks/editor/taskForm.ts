@@ -1,7 +1,6 @@
 /** Converts between a task and the values of its form. */
 import type { Task } from "../../../api/types";
 import { getTaskChanges, type TaskChanges } from "../../../client/mutations/tasks";
-import { getDayKey } from "../../../lib/calendarDate";
 import { DEFAULT_ITEM_COLOR } from "../../../theme/palettes";
 import type { DueFields } from "../dueDate";
 
@@ -47,10 +46,6 @@ export function toFormValues(task: Partial<Task>, ownerId: string): TaskFormValu
     approverId: task.approverId ?? ownerId,
     sourceMessageId: task.sourceMessageId ?? null,
   };
-}
-
-export function toDueValue(date: Date, isAllDay: boolean): string {
-  return isAllDay ? getDayKey(date) : date.toISOString();
 }
 
 export function toDueFields(dueValue: string | null): DueFields {
