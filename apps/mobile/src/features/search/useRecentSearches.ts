@@ -1,6 +1,4 @@
-import { useQuery } from "@tanstack/react-query";
-
-import { useClient } from "../../client/hooks/useClient";
+import { useStoredValue } from "../../client/hooks/useStoredValue";
 import type { StoredFormat } from "../../lib/storage";
 import { foldText } from "../../lib/text";
 
@@ -9,21 +7,11 @@ const SEARCHES_FORMAT: StoredFormat<string[]> = {
   version: 1,
   defaultValue: [],
 };
-const QUERY_KEY = ["recentSearches"];
 const MAX_SEARCH_COUNT = 10;
 
-/** Newest first. They are kept in the user's cache, which sign-out clears. */
+/** Newest first. `searches` is undefined until they have been read. */
 export function useRecentSearches() {
-  const { cacheStorage, queryClient } = useClient();
-  const { data: searches } = useQuery({
-    queryKey: QUERY_KEY,
-    queryFn: () => cacheStorage.readValue(SEARCHES_FORMAT),
-  });
-
-  function saveSearches(updated: string[]) {
-    queryClient.setQueryData(QUERY_KEY, updated);
-    void cacheStorage.writeValue(SEARCHES_FORMAT, updated);
-  }
+  const [searches, saveSearches] = useStoredValue(SEARCHES_FORMAT);
 
   function listOtherSearches(text: string): string[] {
     return (searches ?? []).filter((search) => foldText(search) !== foldText(text));

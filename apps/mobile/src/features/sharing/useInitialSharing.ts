@@ -1,7 +1,7 @@
-import { useQuery } from "@tanstack/react-query";
 import { useState } from "react";
 
 import { useClient } from "../../client/hooks/useClient";
+import { useStoredValue } from "../../client/hooks/useStoredValue";
 import type { InitialGrant } from "../../client/mutations/sharing";
 import type { StoredFormat } from "../../lib/storage";
 import { useAccounts, useMembers, useTeams } from "../accounts/useAccounts";
@@ -14,7 +14,6 @@ interface SharingChoice {
 }
 
 const PRIVATE_CHOICE: SharingChoice = { targetIds: [], level: "edit" };
-const QUERY_KEY = ["lastSharingChoices"];
 
 /** By account id. */
 const CHOICES_FORMAT: StoredFormat<Record<string, SharingChoice>> = {
@@ -50,12 +49,8 @@ function useAccountTargets(accountId: string) {
 
 /** Who a new session in `accountId` is shared with. It starts as the last choice on this phone. */
 export function useInitialSharing(accountId: string) {
-  const { cacheStorage, queryClient } = useClient();
   const { targets, failedQuery, isPrivateAccount } = useAccountTargets(accountId);
-  const { data: lastChoices } = useQuery({
-    queryKey: QUERY_KEY,
-    queryFn: () => cacheStorage.readValue(CHOICES_FORMAT),
-  });
+  const [lastChoices, saveChoices] = useStoredValue(CHOICES_FORMAT);
   const [editedChoice, setChoice] = useState<SharingChoice>();
   const choice = editedChoice ?? lastChoices?.[accountId] ?? PRIVATE_CHOICE;
   const offeredTargets = isPrivateAccount ? [] : targets;
@@ -64,10 +59,7 @@ export function useInitialSharing(accountId: string) {
     offeredTargets?.filter(({ targetId }) => choice.targetIds.includes(targetId)) ?? [];
 
   function rememberChoice() {
-    if (!editedChoice) return;
-    const choices = { ...lastChoices, [accountId]: editedChoice };
-    queryClient.setQueryData(QUERY_KEY, choices);
-    void cacheStorage.writeValue(CHOICES_FORMAT, choices);
+    if (editedChoice) saveChoices({ ...lastChoices, [accountId]: editedChoice });
   }
 
   return {

@@ -1,6 +1,5 @@
-import { useQuery } from "@tanstack/react-query";
-
 import { useClient } from "../../../client/hooks/useClient";
+import { useStoredValue } from "../../../client/hooks/useStoredValue";
 import type { StoredFormat } from "../../../lib/storage";
 import type { Grouping } from "../list/listGroups";
 
@@ -10,7 +9,6 @@ export interface ViewOptions {
 }
 
 const DEFAULT_OPTIONS: ViewOptions = { layout: "board", grouping: "section" };
-const QUERY_KEY = ["taskViewOptions"];
 
 /** By session id. */
 const OPTIONS_FORMAT: StoredFormat<Record<string, ViewOptions>> = {
@@ -21,20 +19,15 @@ const OPTIONS_FORMAT: StoredFormat<Record<string, ViewOptions>> = {
 
 /** The session's layout and grouping on this phone. `isLoaded` is false until they are read. */
 export function useViewOptions(sessionId: string) {
-  const { cacheStorage, queryClient, sessions } = useClient();
-  const { data } = useQuery({
-    queryKey: QUERY_KEY,
-    queryFn: () => cacheStorage.readValue(OPTIONS_FORMAT),
-  });
-  const options = data?.[sessionId] ?? DEFAULT_OPTIONS;
+  const { sessions } = useClient();
+  const [optionsBySession, saveOptions] = useStoredValue(OPTIONS_FORMAT);
+  const options = optionsBySession?.[sessionId] ?? DEFAULT_OPTIONS;
 
   function changeOptions(changes: Partial<ViewOptions>) {
-    if (!data) return;
-    const reachable = Object.entries(data).filter(([id]) => sessions.getSession(id));
-    const updated = { ...Object.fromEntries(reachable), [sessionId]: { ...options, ...changes } };
-    queryClient.setQueryData(QUERY_KEY, updated);
-    void cacheStorage.writeValue(OPTIONS_FORMAT, updated);
+    if (!optionsBySession) return;
+    const reachable = Object.entries(optionsBySession).filter(([id]) => sessions.getSession(id));
+    saveOptions({ ...Object.fromEntries(reachable), [sessionId]: { ...options, ...changes } });
   }
 
-  return { options, isLoaded: data !== undefined, changeOptions };
+  return { options, isLoaded: optionsBySession !== undefined, changeOptions };
 }
