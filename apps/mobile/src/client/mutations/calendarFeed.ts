@@ -1,5 +1,6 @@
 import type { Client } from "../createClient";
 import { CALENDAR_FEED_KEY } from "../queryKeys";
+import { writeQueryData } from "./writeQueryData";
 
 export interface CalendarFeed {
   /** Null while the feed is off. */
@@ -9,10 +10,8 @@ export interface CalendarFeed {
   url: string | null;
 }
 
-async function storeFeed({ queryClient }: Client, feed: CalendarFeed): Promise<void> {
-  // A refetch in flight may return the previous feed.
-  await queryClient.cancelQueries({ queryKey: CALENDAR_FEED_KEY });
-  queryClient.setQueryData(CALENDAR_FEED_KEY, feed);
+function storeFeed({ queryClient }: Client, feed: CalendarFeed): Promise<void> {
+  return writeQueryData(queryClient, CALENDAR_FEED_KEY, feed);
 }
 
 /** Replaces the feed's earlier address, if any. */

@@ -12,6 +12,7 @@ import {
   removeRecentImport,
   type RecentImport,
 } from "../recentImports";
+import { writeQueryData } from "./writeQueryData";
 
 export type TaskImport = Schemas["Import"];
 export type ImportCorrections = Schemas["ImportCorrectionsRequest"];
@@ -60,9 +61,7 @@ async function mergeImportResponse(client: Client, importId: string, request: Pr
   const queryKey = getImportKey(importId);
   try {
     const taskImport = await request;
-    // A poll in flight may predate the write.
-    await client.queryClient.cancelQueries({ queryKey });
-    client.queryClient.setQueryData(queryKey, taskImport);
+    await writeQueryData(client.queryClient, queryKey, taskImport);
     await handleImportState(client, taskImport);
   } catch (error) {
     await client.queryClient.invalidateQueries({ queryKey });

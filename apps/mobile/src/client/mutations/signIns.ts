@@ -2,6 +2,7 @@ import { hasStatus } from "../../api/errors";
 import type { Schemas } from "../../api/types";
 import type { Client } from "../createClient";
 import { SIGN_INS_KEY } from "../queryKeys";
+import { writeQueryData } from "./writeQueryData";
 
 /** Signs out another phone. A sign-in that has already ended counts as a success. */
 export async function revokeSignIn({ api, queryClient }: Client, signInId: string): Promise<void> {
@@ -10,9 +11,7 @@ export async function revokeSignIn({ api, queryClient }: Client, signInId: strin
   } catch (error) {
     if (!hasStatus(error, 404)) throw error;
   }
-  // A refetch in flight may still list it.
-  await queryClient.cancelQueries({ queryKey: SIGN_INS_KEY });
-  queryClient.setQueryData<Schemas["ActiveSignIn"][]>(SIGN_INS_KEY, (signIns) =>
+  await writeQueryData<Schemas["ActiveSignIn"][]>(queryClient, SIGN_INS_KEY, (signIns) =>
     signIns?.filter(({ id }) => id !== signInId),
   );
 }

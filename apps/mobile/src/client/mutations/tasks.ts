@@ -3,6 +3,7 @@ import type { Client } from "../createClient";
 import { getFollowingKey } from "../queryKeys";
 import { getFieldChanges } from "./fieldChanges";
 import { mergeItemResponse } from "./mergeItemResponse";
+import { writeQueryData } from "./writeQueryData";
 
 export type NewTask = Schemas["TaskCreateRequest"] & { id: string };
 export type TaskChanges = Schemas["PatchedTaskUpdateRequest"];
@@ -50,10 +51,7 @@ export async function setTaskFollowing(
   await (isFollowing
     ? api.put("/tasks/{taskId}/follow", options)
     : api.delete("/tasks/{taskId}/follow", options));
-  const queryKey = getFollowingKey(task.sessionId, task.id);
-  // A read in flight may predate the update.
-  await queryClient.cancelQueries({ queryKey });
-  queryClient.setQueryData(queryKey, { isFollowing });
+  await writeQueryData(queryClient, getFollowingKey(task.sessionId, task.id), { isFollowing });
 }
 
 export async function deleteTask({ api, content }: Client, taskId: string): Promise<void> {

@@ -1,0 +1,11 @@
+import type { QueryClient, QueryKey, Updater } from "@tanstack/react-query";
+
+/** Caches the result of a write. A read in flight is cancelled first, because it may predate it. */
+export async function writeQueryData<Data>(
+  queryClient: QueryClient,
+  queryKey: QueryKey,
+  updater: Updater<Data | undefined, Data | undefined>,
+): Promise<void> {
+  await queryClient.cancelQueries({ queryKey });
+  queryClient.setQueryData<Data>(queryKey, updater);
+}
