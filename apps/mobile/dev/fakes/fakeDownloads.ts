@@ -1,6 +1,7 @@
 import axios from "axios";
 
 import { toApiError } from "../../src/api/errors";
+import { createAuthHeaders } from "../../src/api/http";
 import { sanitizeFileName } from "../../src/platform/fileNames";
 import type {
   DownloadRequest,
@@ -18,7 +19,7 @@ async function downloadFile(request: DownloadRequest): Promise<LocalFile> {
   if (cachedFile) return cachedFile;
 
   const { data } = await axios.get<Blob>(request.url, {
-    headers: { Authorization: `Bearer ${request.token}` },
+    headers: createAuthHeaders(request.token),
     responseType: "blob",
     signal: request.signal,
     onDownloadProgress: ({ progress = 0 }) => request.onProgress?.(progress),
@@ -33,7 +34,7 @@ async function downloadExport(request: ExportRequest): Promise<LocalFile> {
   await removeFiles(path);
   try {
     const { data } = await axios.get<Blob>(request.url, {
-      headers: { Authorization: `Bearer ${request.token}` },
+      headers: createAuthHeaders(request.token),
       responseType: "blob",
       signal: request.signal,
       onDownloadProgress: ({ loaded }) => request.onBytesReceived(loaded),

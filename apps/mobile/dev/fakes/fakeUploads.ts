@@ -1,5 +1,6 @@
 import axios from "axios";
 
+import { createAuthHeaders } from "../../src/api/http";
 import { sanitizeFileName } from "../../src/platform/fileNames";
 import type { UploadRequest, UploadResponse, Uploads } from "../../src/platform/types";
 import { readBlob } from "./blobs";
@@ -38,7 +39,7 @@ async function sendFile(request: UploadRequest): Promise<UploadResponse> {
     url: request.url,
     method: request.method ?? "POST",
     data: form,
-    headers: { Authorization: `Bearer ${request.token}` },
+    headers: createAuthHeaders(request.token),
     responseType: "text",
     validateStatus: null,
     signal: request.signal,

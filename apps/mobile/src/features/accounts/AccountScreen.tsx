@@ -9,14 +9,13 @@ import { EmptyState } from "../../ui/EmptyState";
 import { IconButton } from "../../ui/IconButton";
 import { LoadState } from "../../ui/LoadState";
 import { OfflineBanner } from "../../ui/OfflineBanner";
+import { MAX_UNSEARCHABLE_COUNT } from "../../ui/overlays/pickOption";
 import { Screen } from "../../ui/Screen";
 import { ScreenHeader } from "../../ui/ScreenHeader";
 import { SearchField } from "../../ui/SearchField";
 import { useAndroidBack } from "../../ui/useAndroidBack";
 import { AccountDirectory } from "./AccountDirectory";
 import { useAccount, useAccounts, useMembers, useTeams } from "./useAccounts";
-
-const MAX_UNSEARCHABLE_COUNT = 12;
 
 /** An account's members and teams. */
 export function AccountScreen({ route }: StaticScreenProps<{ accountId: string }>) {

@@ -8,6 +8,7 @@ import { refreshSessionsOfLostAccount } from "../../client/mutations/accounts";
 import { ACCOUNTS_KEY } from "../../client/queryKeys";
 import { compareAlphabetically } from "../../lib/text";
 import { showToast } from "../../ui/overlays/showToast";
+import { sortPeople } from "../people/sortPeople";
 
 export type Account = Schemas["Account"];
 export type Member = Schemas["Member"];
@@ -58,11 +59,7 @@ export function getMembersQuery({ api, users, userId }: Client, accountId: strin
         }),
       );
       users.mergeUsers(members);
-      return members.sort(
-        (a, b) =>
-          Number(b.id === userId) - Number(a.id === userId) ||
-          compareAlphabetically(a.displayName, b.displayName),
-      );
+      return sortPeople(members, userId);
     },
     meta: { refetchOn: ["account:update", "user:update"], isPersisted: true },
   });

@@ -1,5 +1,6 @@
 import type { Client } from "../../client/createClient";
 import { listDraftTexts } from "../../client/drafts";
+import { joinWithAnd } from "../../lib/joinWithAnd";
 import { pluralize } from "../../lib/text";
 
 /** Names the unsent work that signing out discards. Undefined when there is none. */
@@ -19,7 +20,5 @@ export function formatSignOutWarning(client: Client): string | undefined {
   if (Object.keys(client.unsentWork.backupStore.getState()).length > 0) {
     parts.push("the work that couldn't be opened");
   }
-  const lastPart = parts.pop();
-  if (lastPart === undefined) return undefined;
-  return `You'll lose ${parts.length > 0 ? `${parts.join(", ")} and ` : ""}${lastPart}.`;
+  return parts.length > 0 ? `You'll lose ${joinWithAnd(parts)}.` : undefined;
 }

@@ -1,4 +1,5 @@
 import { useUsers } from "../../client/hooks/useUser";
+import { joinWithAnd } from "../../lib/joinWithAnd";
 import { getFirstName, isolateName } from "../../lib/text";
 
 const MAX_NAME_COUNT = 3;
@@ -10,5 +11,5 @@ export function useAttendeeNames(userIds: readonly string[]): string {
     user ? isolateName(getFirstName(user.displayName)) : "…",
   );
   if (userIds.length > namedCount) names.push(`${userIds.length - namedCount} others`);
-  return [names.slice(0, -1).join(", "), names.at(-1)].filter(Boolean).join(" and ");
+  return joinWithAnd(names);
 }

@@ -1,7 +1,7 @@
 import type { User } from "../../api/types";
-import { compareAlphabetically } from "../../lib/text";
 import type { Option } from "../../ui/overlays/OptionList";
 import { describeIdentity, findNamesakeIds, type IdentifiedUser } from "./identity";
+import { sortPeople } from "./sortPeople";
 import { UserAvatar } from "./UserAvatar";
 
 export function formatPersonName(user: User, currentUserId: string): string {
@@ -11,16 +11,10 @@ export function formatPersonName(user: User, currentUserId: string): string {
 /** Picker options for `users`: the current user first, then by name. */
 export function toPersonOptions(users: IdentifiedUser[], currentUserId: string): Option<string>[] {
   const namesakeIds = findNamesakeIds(users);
-  return [...users]
-    .sort(
-      (a, b) =>
-        Number(b.id === currentUserId) - Number(a.id === currentUserId) ||
-        compareAlphabetically(a.displayName, b.displayName),
-    )
-    .map((user) => ({
-      value: user.id,
-      label: formatPersonName(user, currentUserId),
-      description: describeIdentity(user, namesakeIds),
-      leading: <UserAvatar userId={user.id} size={28} />,
-    }));
+  return sortPeople(users, currentUserId).map((user) => ({
+    value: user.id,
+    label: formatPersonName(user, currentUserId),
+    description: describeIdentity(user, namesakeIds),
+    leading: <UserAvatar userId={user.id} size={28} />,
+  }));
 }

@@ -1,6 +1,7 @@
 import { LIMITS } from "../../api/generated/limits";
 import type { Label } from "../../api/types";
 import type { SessionFields } from "../../client/mutations/sessions";
+import { countCodePoints } from "../../lib/text";
 
 const COPY_SUFFIX = " (copy)";
 
@@ -20,5 +21,5 @@ export function normalizeValues(values: SessionFields, labels: Label[] | undefin
 /** The suggested name of a session's copy. A name with no room for the suffix stays whole. */
 export function getCopyName(name: string): string {
   const copyName = name + COPY_SUFFIX;
-  return [...copyName].length > LIMITS.sessionName ? name : copyName;
+  return countCodePoints(copyName) > LIMITS.sessionName ? name : copyName;
 }

@@ -1,5 +1,6 @@
 import { formatDate } from "../dateFormat";
 import { getFirstDayOfWeek } from "../deviceLocale";
+import { joinWithAnd } from "../joinWithAnd";
 import type { Recurrence } from "./recurrence";
 import {
   getYearlyDate,
@@ -53,7 +54,7 @@ function describeWeekdays(weekdays: number[]): string {
   const names = listWeekdays()
     .filter((weekday) => weekdays.includes(weekday))
     .map((weekday) => formatWeekday(weekday, weekdays.length > 2 ? "short" : "long"));
-  return names.length > 1 ? `${names.slice(0, -1).join(", ")} and ${names.at(-1)}` : names.join();
+  return joinWithAnd(names);
 }
 
 function describeDays(pattern: RepeatPattern): string {

@@ -34,7 +34,7 @@ export const WORKDAYS = [1, 2, 3, 4, 5];
 export const LEAP_YEAR = 2028;
 
 const FREQUENCIES: Frequency[] = ["daily", "weekly", "monthly", "yearly"];
-const WEEKDAY_CODES = ["SU", "MO", "TU", "WE", "TH", "FR", "SA"];
+export const WEEKDAY_CODES = ["SU", "MO", "TU", "WE", "TH", "FR", "SA"];
 const MONDAY = 1;
 const FEBRUARY = 1;
 const SHORTEST_MONTH_LENGTH = 28;

@@ -6,6 +6,7 @@ import * as Sharing from "expo-sharing";
 import { Platform } from "react-native";
 
 import { ApiError } from "../../api/errors";
+import { createAuthHeaders } from "../../api/http";
 import type { DownloadRequest, Downloads, ExportRequest, LocalFile } from "../types";
 import { deleteIfExists, resolveFile } from "./fileSystem";
 
@@ -27,7 +28,7 @@ async function downloadAtomically(
   const partialUri = Paths.join(directory, `${randomUUID()}.partial`);
   try {
     const file = await File.downloadFileAsync(request.url, new File(partialUri), {
-      headers: { Authorization: `Bearer ${request.token}` },
+      headers: createAuthHeaders(request.token),
       signal: request.signal,
       onProgress,
     });

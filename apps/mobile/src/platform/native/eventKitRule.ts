@@ -2,11 +2,11 @@ import { endOfDay } from "date-fns/endOfDay";
 import { parseISO } from "date-fns/parseISO";
 import type { Frequency, RecurrenceRule } from "expo-calendar/legacy";
 
-/** In the order of `DayOfTheWeek`, which counts from 1. */
-const WEEKDAY_CODES = ["SU", "MO", "TU", "WE", "TH", "FR", "SA"];
+import { WEEKDAY_CODES } from "../../lib/recurrence/repeatPattern";
 
 function parseWeekday(value: string) {
   return {
+    // `DayOfTheWeek` counts from 1, which is Sunday.
     dayOfTheWeek: WEEKDAY_CODES.indexOf(value.slice(-2)) + 1,
     // EventKit reads 0 as every such weekday.
     weekNumber: Number(value.slice(0, -2)),

@@ -1,5 +1,6 @@
 import { Directory, File, Paths, UploadType } from "expo-file-system";
 
+import { createAuthHeaders } from "../../api/http";
 import type { LocalFile, UploadRequest, UploadResponse, Uploads } from "../types";
 import { deleteIfExists, resolveFile } from "./fileSystem";
 
@@ -30,7 +31,7 @@ async function sendFile(request: UploadRequest): Promise<UploadResponse> {
     fieldName: "file",
     mimeType: request.mime,
     parameters: request.fields,
-    headers: { Authorization: `Bearer ${request.token}` },
+    headers: createAuthHeaders(request.token),
     // An iOS background session waits for connectivity instead of reporting the failure.
     sessionType: "foreground",
     signal: request.signal,

@@ -3,13 +3,15 @@ import MapPin from "lucide-react-native/icons/map-pin";
 import Users from "lucide-react-native/icons/users";
 
 import { pluralize } from "../../../lib/text";
-import type { DescribeEntry } from "../../items/activity/describeActivity";
+import type { DescribeEntry, GetUserName } from "../../items/activity/describeActivity";
 import { quoteTitle } from "../../items/showUndoToast";
 import { formatReminder } from "../reminders";
 
-type GetName = Parameters<DescribeEntry>[1];
-
-function describeAttendeeChange(beforeIds: string[], afterIds: string[], getName: GetName): string {
+function describeAttendeeChange(
+  beforeIds: string[],
+  afterIds: string[],
+  getName: GetUserName,
+): string {
   const formatPeople = (userIds: string[]) =>
     userIds.length > 2
       ? pluralize(userIds.length, "person", "people")

@@ -1,5 +1,6 @@
 import type { Message } from "../../../api/types";
 import { continuesCardGroup } from "../../../client/unread";
+import { joinWithAnd } from "../../../lib/joinWithAnd";
 import { pluralize } from "../../../lib/text";
 
 /** A folded group shows this many cards. Shorter groups keep their full cards. */
@@ -33,8 +34,7 @@ function formatGroupTitle(cards: Message[], isPartial: boolean): string {
     const count = nouns.filter((other) => other === noun).length;
     return isPartial ? `${count}+ ${noun}s` : pluralize(count, noun);
   });
-  const leading = phrases.slice(0, -1).join(", ");
-  return `Added ${leading && `${leading} and `}${phrases.at(-1)}`;
+  return `Added ${joinWithAnd(phrases)}`;
 }
 
 function foldGroup(

@@ -26,10 +26,13 @@ export interface ActivityPhrase {
   versions?: { before: string; after: string };
 }
 
+/** Returns "someone" for a user who is unknown or has not loaded. */
+export type GetUserName = (userId: string | null | undefined) => string;
+
 /** Describes the entries of one kind of item. Undefined falls back to `describeActivity`. */
 export type DescribeEntry = (
   entry: ActivityEntry,
-  getName: (userId: string | null | undefined) => string,
+  getName: GetUserName,
 ) => ActivityPhrase | undefined;
 
 /** Never "Today", which would be read as the day of the change. */

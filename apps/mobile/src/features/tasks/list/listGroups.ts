@@ -3,10 +3,10 @@ import { addDays } from "date-fns/addDays";
 
 import type { Section, Task, User } from "../../../api/types";
 import { serializeCalendarDate } from "../../../lib/calendarDate";
-import { compareAlphabetically } from "../../../lib/text";
 import type { ColorRole } from "../../../theme/themes";
 import { findNamesakeIds, formatNamesakeSuffix } from "../../people/identity";
 import { formatPersonName } from "../../people/personOptions";
+import { sortPeople } from "../../people/sortPeople";
 import { getDueGroupName, sortByCompletion, sortByUrgency } from "../taskOrder";
 import { NO_VALUE, type TaskDefaults } from "../toolbar/taskFilters";
 
@@ -48,13 +48,8 @@ function listSectionHeaders(sections: Section[]): GroupHeader[] {
 
 function listAssigneeHeaders(assignees: User[], userId: string): GroupHeader[] {
   const namesakeIds = findNamesakeIds(assignees);
-  const sortedAssignees = [...assignees].sort(
-    (a, b) =>
-      Number(b.id === userId) - Number(a.id === userId) ||
-      compareAlphabetically(a.displayName, b.displayName),
-  );
   return [
-    ...sortedAssignees.map((user) => ({
+    ...sortPeople(assignees, userId).map((user) => ({
       key: user.id,
       title: formatPersonName(user, userId) + formatNamesakeSuffix(user, namesakeIds),
       defaults: { assigneeId: user.id },

@@ -14,10 +14,9 @@ import type {
   ActivityEntry,
   ActivityPhrase,
   DescribeEntry,
+  GetUserName,
 } from "../../items/activity/describeActivity";
 import { PRIORITY_APPEARANCE, STATUS_APPEARANCE } from "../taskLabels";
-
-type GetName = Parameters<DescribeEntry>[1];
 
 /** Whether `other`, an entry of the same save, already tells the reader what `entry` does. */
 function isImpliedBy(entry: ActivityEntry, other: ActivityEntry): boolean {
@@ -51,7 +50,7 @@ export function listTimelineEntries(
     });
 }
 
-function describeApproval({ before, after }: ActivityEntry, getName: GetName): ActivityPhrase {
+function describeApproval({ before, after }: ActivityEntry, getName: GetUserName): ActivityPhrase {
   const reason = after?.approvalReason ? `: “${after.approvalReason}”` : "";
   switch (after?.approval) {
     case "approved":
@@ -75,7 +74,10 @@ function describeApproval({ before, after }: ActivityEntry, getName: GetName): A
   }
 }
 
-function describeAssignment({ actorId, before, after }: ActivityEntry, getName: GetName): string {
+function describeAssignment(
+  { actorId, before, after }: ActivityEntry,
+  getName: GetUserName,
+): string {
   if (!after?.assigneeId) return `unassigned ${getName(before?.assigneeId)}`;
   return after.assigneeId === actorId ? "took it" : `assigned it to ${getName(after.assigneeId)}`;
 }
