@@ -1,4 +1,5 @@
-import { useCallback, useEffect, useMemo, useRef, useState } from "react";
+import { useMemo, useState } from "react";
+import useLatestCallback from "use-latest-callback";
 
 import type { Message } from "../../../api/types";
 import { useClient } from "../../../client/hooks/useClient";
@@ -24,15 +25,11 @@ export function useRows({ messages, entries, firstUnreadId, linkedId }: RowOptio
     [entries, firstUnreadId, messages, shownIds, userId],
   );
 
-  const rowsRef = useRef(rows);
-  useEffect(() => {
-    rowsRef.current = rows;
-  });
-  const expandGroup = useCallback((messageId: string) => {
-    const hiddenIds = rowsRef.current.find(({ _id }) => _id === messageId)?.groupLine?.hiddenIds;
+  const expandGroup = useLatestCallback((messageId: string) => {
+    const hiddenIds = rows.find(({ _id }) => _id === messageId)?.groupLine?.hiddenIds;
     setShownIds((ids) => new Set([...ids, ...(hiddenIds ?? []).slice(0, EXPANSION_SIZE)]));
     setExpandedId(hiddenIds?.[0]);
-  }, []);
+  });
 
   /** `expandedId` is the first card that the last expansion added. */
   return { rows, expandedId, expandGroup };

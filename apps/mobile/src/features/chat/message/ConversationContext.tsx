@@ -1,4 +1,5 @@
-import { createContext, use, useEffect, useMemo, useRef, type ReactNode } from "react";
+import { createContext, use, useMemo, type ReactNode } from "react";
+import useLatestCallback from "use-latest-callback";
 
 import type { Message } from "../../../api/types";
 import type { Conversation } from "../../../client/drafts";
@@ -17,20 +18,16 @@ export function ConversationProvider(props: Conversation & { children: ReactNode
   const { sessionId, cardMessageId, children } = props;
   const client = useClient();
   const { useMessageActions } = useChatSlots();
-  const listActions = useMessageActions(sessionId);
-  const listActionsRef = useRef(listActions);
-  useEffect(() => {
-    listActionsRef.current = listActions;
-  });
+  const listActions = useLatestCallback(useMessageActions(sessionId));
 
   const value = useMemo(() => {
     const conversation = { sessionId, cardMessageId };
     function showActions(message: Message) {
-      const featureActions = listActionsRef.current(message);
+      const featureActions = listActions(message);
       showMessageActions({ client, conversation, message, featureActions });
     }
     return { ...conversation, showActions };
-  }, [cardMessageId, client, sessionId]);
+  }, [cardMessageId, client, listActions, sessionId]);
 
   return <ConversationContext value={value}>{children}</ConversationContext>;
 }
