@@ -7,7 +7,7 @@ import { createStyles } from "../theme/createStyles";
 const FIRST_RETRY_DELAY_MS = 1_000;
 const MAX_RETRY_DELAY_MS = 30_000;
 
-interface LoadState {
+interface ImageState {
   uri: ImageSource["uri"];
   status: "loading" | "loaded" | "failed";
   retryCount: number;
@@ -26,7 +26,7 @@ export function RetryingImage({ source, onStatusChange, style, ...props }: Retry
   const styles = useStyles();
   const isOffline = useIsOffline();
   const { uri } = source;
-  const [state, setState] = useState<LoadState>({ uri, status: "loading", retryCount: 0 });
+  const [state, setState] = useState<ImageState>({ uri, status: "loading", retryCount: 0 });
   // Lists recycle this component for another `source`.
   if (state.uri !== uri) setState({ uri, status: "loading", retryCount: 0 });
 

@@ -88,7 +88,7 @@ export function pickPeople(
         <MultiPicker
           title={source.title}
           options={options}
-          searchable={isSearchable}
+          isSearchable={isSearchable}
           selected={selected}
           onConfirm={close}
         />

@@ -15,7 +15,8 @@ export function getRouteSessionId(route: { params?: object }): string | undefine
   return (route.params as { sessionId?: string } | undefined)?.sessionId;
 }
 
-function closeSessionScreens(state: NavigationState, sessionId: string) {
+/** The navigation action that removes every screen of `sessionId`. */
+function createCloseAction(state: NavigationState, sessionId: string) {
   const routes = state.routes.filter((route) => getRouteSessionId(route) !== sessionId);
   return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
 }
@@ -63,7 +64,7 @@ export function SessionGate({ sessionId, children }: { sessionId: string; childr
 
   // This runs after the children have unmounted, so no form can prevent the screen's removal.
   useEffect(() => {
-    if (isRemoved) navigation.dispatch((state) => closeSessionScreens(state, sessionId));
+    if (isRemoved) navigation.dispatch((state) => createCloseAction(state, sessionId));
   }, [isRemoved, navigation, sessionId]);
 
   if (isRemoved) return null;

@@ -59,7 +59,7 @@ test("a restored entry leaves the list", async () => {
   expect(await screen.findByText("Trash is empty")).toBeOnTheScreen();
 });
 
-test("a refused restore shows the reason and keeps the entry", async () => {
+test("a rejected restore shows the reason and keeps the entry", async () => {
   const { server } = await renderTrash();
   const error = { code: "chat_session", message: "This needs a Full session." };
   server.onPost(RESTORE_PATH).reply(422, error);

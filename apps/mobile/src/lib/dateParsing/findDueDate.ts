@@ -7,7 +7,7 @@ import { startOfMinute } from "date-fns/startOfMinute";
 
 import { serializeApiDate } from "../calendarDate";
 import { END_OF_DAY, parseDates, PHRASE_END, type DateContext } from "./dateParser";
-import { getNextWeekDay } from "./nextWeek";
+import { getNextWeekStart } from "./nextWeek";
 
 type ParsedComponents = ParsedResult["start"];
 
@@ -187,7 +187,7 @@ function isMonthName({ start }: ParsedResult): boolean {
 
 /** A phrase that names no day, such as "midnight", means the day on which it was written. */
 function getParsedDay(components: ParsedComponents, phrase: string, writtenAt: Date): Date {
-  if (/^next week$/i.test(phrase)) return getNextWeekDay(writtenAt);
+  if (/^next week$/i.test(phrase)) return getNextWeekStart(writtenAt);
   const units = ["day", "weekday", "month"] as const;
   return units.some((unit) => components.isCertain(unit)) ? components.date() : writtenAt;
 }

@@ -92,7 +92,7 @@ test("dismissing all overlays cancels a pending confirmation", async () => {
 });
 
 test("searching a picker ignores accents", () => {
-  void openOverlay(() => pickOption({ title: "Assignee", options: PEOPLE, searchable: true }));
+  void openOverlay(() => pickOption({ title: "Assignee", options: PEOPLE, isSearchable: true }));
 
   fireEvent.changeText(screen.getByLabelText("Search"), "gael");
 

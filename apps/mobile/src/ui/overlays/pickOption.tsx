@@ -10,12 +10,12 @@ export const MAX_UNSEARCHABLE_COUNT = 12;
 interface PickerOptions<Value> {
   title: string;
   options: readonly Option<Value>[];
-  searchable?: boolean;
+  isSearchable?: boolean;
   emptyMessage?: string;
 }
 
-function isPickerSearchable<Value>({ options, searchable }: PickerOptions<Value>): boolean {
-  return searchable ?? options.length > MAX_UNSEARCHABLE_COUNT;
+function isPickerSearchable<Value>({ options, isSearchable }: PickerOptions<Value>): boolean {
+  return isSearchable ?? options.length > MAX_UNSEARCHABLE_COUNT;
 }
 
 /**

@@ -4,7 +4,7 @@ import { useStore } from "zustand";
 import { useClient } from "../../../client/hooks/useClient";
 import { showToast } from "../../../ui/overlays/showToast";
 
-/** Tells the user when the server refuses to remove a cancelled message or upload. */
+/** Tells the user when the server rejects the removal of a cancelled message or upload. */
 export function useCancellationErrors() {
   const { cancellations } = useClient().unsentWork;
   const rejected = useStore(cancellations.store, ({ entries }) =>

@@ -38,7 +38,7 @@ export async function requestFolderDeletion(
   } catch (error) {
     if (!hasStatus(error, 409)) throw error;
     await client.sync.syncSession(folder.sessionId);
-    // With the same count, another attempt would be refused again.
+    // With the same count, another attempt would be rejected again.
     if (countCachedContents(client, folder) <= itemCount) throw error;
     return requestFolderDeletion(client, folder, true);
   }

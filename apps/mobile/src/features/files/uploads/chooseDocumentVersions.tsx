@@ -41,7 +41,7 @@ function formatTotalSize(pictures: LargePicture[], version: Version): string {
   return formatFileSize(pictures.reduce((total, picture) => total + picture[version].sizeBytes, 0));
 }
 
-function askForVersion(pictures: LargePicture[]): Promise<Version | undefined> {
+function pickVersion(pictures: LargePicture[]): Promise<Version | undefined> {
   const isSingle = pictures.length === 1;
   const title = isSingle ? "Send a large picture" : "Send large pictures";
   const isOverLimit = pictures.some(({ original }) => original.sizeBytes > LIMITS.fileBytes);
@@ -76,7 +76,7 @@ function askForVersion(pictures: LargePicture[]): Promise<Version | undefined> {
  */
 export async function chooseDocumentVersions(documents: PreparedDocument[]): Promise<LocalFile[]> {
   const pictures = documents.filter(isLargePicture);
-  const version = pictures.length > 0 ? await askForVersion(pictures) : "compressed";
+  const version = pictures.length > 0 ? await pickVersion(pictures) : "compressed";
   if (!version) return [];
   return documents.map((document) =>
     isLargePicture(document) ? document[version] : (document.compressed ?? document.original),

@@ -34,7 +34,7 @@ export interface SaveSteps<Values> {
   chooseVersion: (versions: ConflictVersions) => Promise<ConflictChoice | undefined>;
 }
 
-/** Runs `request`, and keeps `edits` in `sentValues` unless the server refuses it. */
+/** Runs `request`, and keeps `edits` in `sentValues` unless the server rejects it. */
 async function trackRequest<Values, Result>(
   store: EditStore<Values>,
   edits: Partial<Values>,

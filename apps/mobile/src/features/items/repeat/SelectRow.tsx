@@ -16,7 +16,12 @@ export function SelectRow<Value extends string | number>({
   onChange,
 }: SelectRowProps<Value>) {
   async function openPicker() {
-    const choice = await pickOption({ title: label, options, selected: value, searchable: false });
+    const choice = await pickOption({
+      title: label,
+      options,
+      selected: value,
+      isSearchable: false,
+    });
     if (choice !== undefined && choice !== value) onChange(choice);
   }
 

@@ -2,7 +2,7 @@ import { addDays } from "date-fns/addDays";
 import { set } from "date-fns/set";
 
 import { serializeApiDate } from "../../../lib/calendarDate";
-import { getNextWeekDay } from "../../../lib/dateParsing/nextWeek";
+import { getNextWeekStart } from "../../../lib/dateParsing/nextWeek";
 import { getDueDate, type DueFields } from "../dueDate";
 
 /** A `day` moves a task and keeps its time of day. A `due` replaces both. */
@@ -24,5 +24,5 @@ export function applyDueChoice(task: DueFields, choice: DueChoice): DueFields {
 
 /** The three days always differ. */
 export function getShortcutDays(today: Date) {
-  return { today, tomorrow: addDays(today, 1), nextWeek: getNextWeekDay(today) };
+  return { today, tomorrow: addDays(today, 1), nextWeek: getNextWeekStart(today) };
 }

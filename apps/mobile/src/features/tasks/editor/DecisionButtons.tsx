@@ -27,7 +27,7 @@ interface DecisionButtonsProps {
 export function DecisionButtons({ task, ownContentVersions }: DecisionButtonsProps) {
   const client = useClient();
   const [seenVersion, setSeenVersion] = useState(task.contentVersion);
-  const [isRefused, setIsRefused] = useState(false);
+  const [isOutdated, setIsOutdated] = useState(false);
   const lastReasonRef = useRef("");
   if (ownContentVersions.includes(seenVersion + 1)) setSeenVersion(seenVersion + 1);
 
@@ -38,7 +38,7 @@ export function DecisionButtons({ task, ownContentVersions }: DecisionButtonsPro
     } catch (error) {
       if (!(error instanceof ApiError && error.code === "content_changed")) throw error;
       setSeenVersion((await refreshTask(client, task.id)).contentVersion);
-      setIsRefused(true);
+      setIsOutdated(true);
       playHaptic("error");
     }
   }
@@ -66,7 +66,7 @@ export function DecisionButtons({ task, ownContentVersions }: DecisionButtonsPro
 
   return (
     <>
-      <FieldError message={isRefused ? CONTENT_CHANGED_MESSAGE : undefined} />
+      <FieldError message={isOutdated ? CONTENT_CHANGED_MESSAGE : undefined} />
       <View style={styles.buttons}>
         <Button
           label="Reject…"

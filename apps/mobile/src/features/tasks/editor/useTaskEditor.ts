@@ -24,7 +24,7 @@ import {
   type EditorValues,
 } from "./editorValues";
 import { toRequestFields, type TaskFormValues } from "./taskForm";
-import { useTyping } from "./useTyping";
+import { useInputFocus } from "./useInputFocus";
 
 export interface TaskEditorProps {
   sessionId: string;
@@ -55,7 +55,7 @@ export function useTaskEditor(props: TaskEditorProps) {
   const subtasks = useSubtasks(sessionId, task);
   const { checklist } = subtasks;
   const item = useMemo(() => task && { id: task.id, task, checklist }, [task, checklist]);
-  const typing = useTyping();
+  const typing = useInputFocus();
   const [ownContentVersions, setOwnContentVersions] = useState<number[]>([]);
 
   async function createItem(id: string, values: EditorValues): Promise<EditedTask> {

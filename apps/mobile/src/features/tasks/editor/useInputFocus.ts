@@ -2,7 +2,7 @@ import { useState } from "react";
 import { Keyboard } from "react-native";
 
 /** Whether one of the task screen's inputs has the focus, and which subtask had it last. */
-export function useTyping() {
+export function useInputFocus() {
   const [isTyping, setIsTyping] = useState(false);
   const [activeRowId, setActiveRowId] = useState<string>();
 
