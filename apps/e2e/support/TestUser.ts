@@ -68,6 +68,19 @@ export class TestUser {
     return this.api.post(`/sessions/${session.id}/grants`, grant);
   }
 
+  /** Adds `member` to this user's account, and creates a session in which they have `level`. */
+  async createSessionWith(
+    member: TestUser,
+    name: string,
+    level: Schemas["Grant"]["level"],
+    fields: Partial<Session> = {},
+  ): Promise<Session> {
+    await member.joinAccount(this);
+    const session = await this.createSession(name, fields);
+    await this.shareSession(session, member, level);
+    return session;
+  }
+
   sendMessage(session: Session, body: string, fields: object = {}): Promise<Schemas["Message"]> {
     return this.api.post(`/sessions/${session.id}/messages`, { body, ...fields });
   }

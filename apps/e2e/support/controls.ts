@@ -15,6 +15,22 @@ export async function fillField(page: Page, name: string, text: string): Promise
   await page.getByRole("textbox", { name, exact: true }).fill(text);
 }
 
+/** Sends `text` from the composer of the open chat. */
+export async function sendMessage(page: Page, text: string): Promise<void> {
+  await fillField(page, "Message", text);
+  await pressButton(page, "Send");
+}
+
+export function getMessage(page: Page, text: string | RegExp): Locator {
+  return page.getByTestId("message").filter({ hasText: text });
+}
+
+/** Goes from the Session List to the current account's screen. */
+export async function openAccountScreen(page: Page): Promise<void> {
+  await pressButton(page, /^Account: /);
+  await pressButton(page, /^Account and Teams/);
+}
+
 /** Goes from the welcome screen through the mailed code. */
 export async function signInWithEmail(page: Page, email: string): Promise<void> {
   await pressButton(page, "Continue with email");

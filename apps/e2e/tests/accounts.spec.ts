@@ -2,16 +2,12 @@ import {
   expect,
   getSessionLink,
   goOffline,
+  openAccountScreen,
   openLink,
   pressButton,
   signInWithEmail,
   test,
 } from "../support";
-
-async function openAccountScreen(page) {
-  await pressButton(page, /^Account: /);
-  await pressButton(page, /^Account and Teams/);
-}
 
 async function signIn(page, user) {
   await signInWithEmail(page, user.me.email);
@@ -52,8 +48,7 @@ test("a removed member returns to their personal account, without its sessions",
   openApp,
 }) => {
   const [ann, ben] = [await createUser("Ann"), await createUser("Ben")];
-  await ben.joinAccount(ann);
-  await ann.shareSession(await ann.createSession("Q3 Launch"), ben, "edit");
+  await ann.createSessionWith(ben, "Q3 Launch", "edit");
   const [annPage, benPage] = [await openApp(ann), await openApp(ben)];
   await expect(benPage.getByRole("button", { name: /^Q3 Launch/ })).toBeVisible();
 
@@ -161,9 +156,7 @@ test("deleting an account signs out and passes its shared session on", async ({
   openApp,
 }) => {
   const [ann, ben] = [await createUser("Ann"), await createUser("Ben")];
-  await ben.joinAccount(ann);
-  const session = await ann.createSession("Q3 Launch");
-  await ann.shareSession(session, ben, "comment");
+  const session = await ann.createSessionWith(ben, "Q3 Launch", "comment");
   await ann.sendMessage(session, "Pricing is ready");
   const benPage = await openApp(ben, { link: getSessionLink(session) });
   const annPage = await openApp(ann);

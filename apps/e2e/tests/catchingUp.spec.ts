@@ -1,4 +1,5 @@
 import {
+  createSharedSession,
   expect,
   getButton,
   getSessionLink,
@@ -13,11 +14,7 @@ import {
 
 /** Ben has read Ann's first message. */
 async function createReadSession(createUser) {
-  const ann = await createUser("Ann Lee");
-  const ben = await createUser("Ben Okafor");
-  await ben.joinAccount(ann);
-  const session = await ann.createSession("Q3 Launch");
-  await ann.shareSession(session, ben, "edit");
+  const { ann, ben, session, link } = await createSharedSession(createUser);
   const { sequence } = await ann.sendMessage(session, "Have a good weekend");
   await ben.api.post(`/sessions/${session.id}/read`, { sequence });
 
@@ -31,7 +28,7 @@ async function createReadSession(createUser) {
     return notes;
   }
   const getSummary = () => ben.api.get(`/sessions/${session.id}`);
-  return { ann, ben, session, link: getSessionLink(session), sendNotes, getSummary };
+  return { ann, ben, session, link, sendNotes, getSummary };
 }
 
 const getMessage = (page, text) => page.getByTestId("message").filter({ hasText: text });

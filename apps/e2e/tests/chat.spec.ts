@@ -1,19 +1,19 @@
 import {
   expect,
+  getMessage,
   getSessionLink,
   goOffline,
   goOnline,
   launchApp,
   longPress,
+  sendMessage,
   test,
 } from "../support";
 
-async function createSharedSession(createUser, level = "edit", fields = {}) {
+async function createChat(createUser, level = "edit", fields = {}) {
   const ann = await createUser("Ann Lee");
   const gael = await createUser("Gaël Roux");
-  await gael.joinAccount(ann);
-  const session = await ann.createSession("Q3 Launch", fields);
-  await ann.shareSession(session, gael, level);
+  const session = await ann.createSessionWith(gael, "Q3 Launch", level, fields);
   return { ann, gael, session, link: getSessionLink(session) };
 }
 
@@ -21,17 +21,8 @@ function getInput(page) {
   return page.getByRole("textbox", { name: "Message" });
 }
 
-function getMessage(page, text) {
-  return page.getByTestId("message").filter({ hasText: text });
-}
-
 function getHighlightedMessage(page, text) {
   return page.getByTestId("highlighted-message").filter({ hasText: text });
-}
-
-async function sendMessage(page, text) {
-  await getInput(page).fill(text);
-  await page.getByRole("button", { name: "Send" }).click();
 }
 
 async function chooseAction(page, text, name) {
@@ -40,7 +31,7 @@ async function chooseAction(page, text, name) {
 }
 
 test("two people chat live", async ({ createUser, openApp }) => {
-  const { ann, gael, link } = await createSharedSession(createUser);
+  const { ann, gael, link } = await createChat(createUser);
   const annPage = await openApp(ann, { link });
   const gaelPage = await openApp(gael, { link });
   await expect(gaelPage.getByRole("heading", { name: "No messages yet" })).toBeVisible();
@@ -55,7 +46,7 @@ test("two people chat live", async ({ createUser, openApp }) => {
 });
 
 test("the other person sees who is typing", async ({ createUser, openApp }) => {
-  const { ann, gael, link } = await createSharedSession(createUser);
+  const { ann, gael, link } = await createChat(createUser);
   const annPage = await openApp(ann, { link });
   const gaelPage = await openApp(gael, { link });
 
@@ -70,7 +61,7 @@ test("a message sent offline survives a reload and is delivered once @acceptance
   createUser,
   openApp,
 }) => {
-  const { ann, session, link } = await createSharedSession(createUser);
+  const { ann, session, link } = await createChat(createUser);
   await ann.sendMessage(session, "Before the tunnel");
   const page = await openApp(ann, { link });
   await expect(getMessage(page, "Before the tunnel")).toBeVisible();
@@ -91,7 +82,7 @@ test("a message sent offline survives a reload and is delivered once @acceptance
 });
 
 test("an edit and a deletion reach the other person", async ({ createUser, openApp }) => {
-  const { ann, gael, session, link } = await createSharedSession(createUser);
+  const { ann, gael, session, link } = await createChat(createUser);
   await ann.sendMessage(session, "Launch on Monday");
   const annPage = await openApp(ann, { link });
   const gaelPage = await openApp(gael, { link });
@@ -110,7 +101,7 @@ test("an edit and a deletion reach the other person", async ({ createUser, openA
 });
 
 test("a picked mention leads from Mentions to its message", async ({ createUser, openApp }) => {
-  const { ann, gael, link } = await createSharedSession(createUser);
+  const { ann, gael, link } = await createChat(createUser);
   const annPage = await openApp(ann, { link });
 
   await getInput(annPage).pressSequentially("Thanks @gael");
@@ -125,7 +116,7 @@ test("a picked mention leads from Mentions to its message", async ({ createUser,
 });
 
 test("a message link opens history that scrolls both ways", async ({ createUser, openApp }) => {
-  const { ann, session } = await createSharedSession(createUser);
+  const { ann, session } = await createChat(createUser);
   const messages = [];
   for (let number = 1; number <= 120; number += 1) {
     messages.push(await ann.sendMessage(session, `Note ${number}.`));
@@ -150,7 +141,7 @@ test("a message link opens history that scrolls both ways", async ({ createUser,
 });
 
 test("a task's discussion and the chat are one conversation", async ({ createUser, openApp }) => {
-  const { ann, session, link } = await createSharedSession(createUser);
+  const { ann, session, link } = await createChat(createUser);
   const source = await ann.sendMessage(session, "We need a deck");
   await ann.createTask(session, "Send the deck", { sourceMessageId: source.id });
   const page = await openApp(ann, { link });

@@ -3,9 +3,7 @@ import type { Page } from "@playwright/test";
 import { expect, getSessionLink, goOffline, goOnline, test, type TestUser } from "../support";
 
 async function createSharedChecklist(owner: TestUser, commenter: TestUser) {
-  await commenter.joinAccount(owner);
-  const session = await owner.createSession("Q3 Launch");
-  await owner.shareSession(session, commenter, "comment");
+  const session = await owner.createSessionWith(commenter, "Q3 Launch", "comment");
   const checklist = await owner.api.post(`/sessions/${session.id}/checklists`, {
     title: "Launch day",
     items: [{ text: "Freeze the release" }, { text: "Brief support" }],

@@ -1,13 +1,11 @@
-import { expect, fillField, getSessionLink, pressButton, test } from "../support";
-
-async function createSharedSession(createUser) {
-  const ann = await createUser("Ann Lee");
-  const ben = await createUser("Ben Okafor");
-  await ben.joinAccount(ann);
-  const session = await ann.createSession("Q3 Launch");
-  await ann.shareSession(session, ben, "edit");
-  return { ann, ben, session };
-}
+import {
+  createSharedSession,
+  expect,
+  fillField,
+  getSessionLink,
+  pressButton,
+  test,
+} from "../support";
 
 test("two people add a line to one description, and both lines are kept", async ({
   createUser,

@@ -1,19 +1,18 @@
-import { expect, getButton, getSessionLink, longPress, pressButton, test } from "../support";
-
-async function createColleagues(createUser) {
-  const ann = await createUser("Ann Lee");
-  const ben = await createUser("Ben Okafor");
-  await ben.joinAccount(ann);
-  const session = await ann.createSession("Q3 Launch");
-  await ann.shareSession(session, ben, "edit");
-  return { ann, ben, session };
-}
+import {
+  createSharedSession,
+  expect,
+  getButton,
+  getSessionLink,
+  longPress,
+  pressButton,
+  test,
+} from "../support";
 
 test("a first private message takes three touches, and only then appears in the other's list", async ({
   createUser,
   openApp,
 }) => {
-  const { ann, ben, session } = await createColleagues(createUser);
+  const { ann, ben, session } = await createSharedSession(createUser);
   await ben.sendMessage(session, "Pricing is ready");
   const annPage = await openApp(ann, { link: getSessionLink(session) });
   const benPage = await openApp(ben);
@@ -40,7 +39,7 @@ test("a private message becomes a task that does not refer to the conversation",
   createUser,
   openApp,
 }) => {
-  const { ann, ben, session } = await createColleagues(createUser);
+  const { ann, ben, session } = await createSharedSession(createUser);
   const direct = await ben.openDirectSession(ann);
   await ben.sendMessage(direct, "can you sign the contract tomorrow?");
   const page = await openApp(ann, { link: getSessionLink(direct) });
@@ -56,7 +55,7 @@ test("a private message becomes a task that does not refer to the conversation",
 });
 
 test("a task made from a private message opens from its toast", async ({ createUser, openApp }) => {
-  const { ann, ben } = await createColleagues(createUser);
+  const { ann, ben } = await createSharedSession(createUser);
   const direct = await ben.openDirectSession(ann);
   await ben.sendMessage(direct, "Sign the contract");
   const page = await openApp(ann, { link: getSessionLink(direct) });
@@ -73,7 +72,7 @@ test("a task made from a private message opens from its toast", async ({ createU
 });
 
 test("a conversation offers neither user an owner's actions", async ({ createUser, openApp }) => {
-  const { ann, ben } = await createColleagues(createUser);
+  const { ann, ben } = await createSharedSession(createUser);
   const page = await openApp(ann, { link: getSessionLink(await ann.openDirectSession(ben)) });
 
   await pressButton(page, "Session menu");
@@ -88,7 +87,7 @@ test("the history stays readable after the other user is deleted", async ({
   createUser,
   openApp,
 }) => {
-  const { ann, ben } = await createColleagues(createUser);
+  const { ann, ben } = await createSharedSession(createUser);
   const direct = await ben.openDirectSession(ann);
   await ben.sendMessage(direct, "The keys are in the drawer");
   const page = await openApp(ann, { link: getSessionLink(direct) });

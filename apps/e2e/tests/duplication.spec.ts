@@ -6,9 +6,7 @@ test("a session is duplicated with its people and moved dates, and the copy open
   openApp,
 }) => {
   const [ana, ben] = [await createUser("Ana Silva"), await createUser("Ben Okafor")];
-  await ben.joinAccount(ana);
-  const session = await ana.createSession("Summit 2027");
-  await ana.shareSession(session, ben, "edit");
+  const session = await ana.createSessionWith(ben, "Summit 2027", "edit");
   const fields = { assigneeId: ben.id, dueAt: "2027-03-01T09:00:00Z", status: "completed" };
   await ana.createTask(session, "Book the venue", fields);
   const page = await openApp(ana, { link: getSessionLink(session) });

@@ -21,9 +21,7 @@ async function recordRequests(page: Page): Promise<string[]> {
 test("a phone shows a colleague's work without a request", async ({ createUser, openApp }) => {
   const ann = await createUser("Ann");
   const ben = await createUser("Ben");
-  await ben.joinAccount(ann);
-  const session = await ann.createSession("Q3 Launch");
-  await ann.shareSession(session, ben, "edit");
+  const session = await ann.createSessionWith(ben, "Q3 Launch", "edit");
   await ben.api.post("/notifications/read", {});
   await ben.api.patch(`/sessions/${session.id}/preferences`, { notify: "all" });
   const annPage = await openApp(ann, { link: getSessionLink(session) });
@@ -58,9 +56,7 @@ test("an open chat only reports its read marker, less often than messages arrive
 }) => {
   const ann = await createUser("Ann");
   const ben = await createUser("Ben");
-  await ben.joinAccount(ann);
-  const session = await ann.createSession("Lunch", { type: "chat" });
-  await ann.shareSession(session, ben, "edit");
+  const session = await ann.createSessionWith(ben, "Lunch", "edit", { type: "chat" });
   const benPage = await openApp(ben, { link: getSessionLink(session) });
   await expect(benPage.getByRole("textbox", { name: "Message" })).toBeVisible();
   const requests = await recordRequests(benPage);

@@ -3,22 +3,15 @@ import {
   expect,
   fillField,
   getButton,
+  getMessage,
   goOffline,
   goOnline,
   pressButton,
+  sendMessage,
   signInWithEmail,
   test,
 } from "../support";
 import { addQuickTask } from "../support/quickAdd";
-
-function getMessage(page, text) {
-  return page.getByTestId("message").filter({ hasText: text });
-}
-
-async function sendMessage(page, text) {
-  await fillField(page, "Message", text);
-  await pressButton(page, "Send");
-}
 
 test("a new user signs in, starts a project with a teammate and works through an outage", async ({
   createUser,

@@ -1,4 +1,12 @@
-import { expect, fillField, getButton, getSessionLink, pressButton, test } from "../support";
+import {
+  expect,
+  fillField,
+  getButton,
+  getSessionLink,
+  openAccountScreen,
+  pressButton,
+  test,
+} from "../support";
 import { chooseSuccessor, removeMember } from "../support/handovers";
 
 /** Ben owns a session that Ann's whole account can edit, and has one open task in it. */
@@ -14,11 +22,6 @@ async function createCompany(createUser) {
   const session = await ben.createSession("Q3 Launch", { grants });
   const task = await ben.createTask(session, "Book the venue", { assigneeId: ben.id });
   return { ann, ben, cam, session, task };
-}
-
-async function openAccountScreen(page) {
-  await pressButton(page, /^Account: /);
-  await pressButton(page, /^Account and Teams/);
 }
 
 test("the successor of a removed member gets their work in one summary", async ({

@@ -19,9 +19,7 @@ test("a message becomes a task in three touches, and its assignee replies and co
 }) => {
   const ann = await createUser("Ann");
   const ben = await createUser("Ben");
-  await ben.joinAccount(ann);
-  const session = await ann.createSession("Q3 Launch");
-  await ann.shareSession(session, ben, "edit");
+  const session = await ann.createSessionWith(ben, "Q3 Launch", "edit");
   const timeZone = "America/Los_Angeles";
   const annPage = await openApp(ann, { link: getSessionLink(session), timeZone });
   const benPage = await openApp(ben);

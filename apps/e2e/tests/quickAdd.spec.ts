@@ -1,10 +1,10 @@
 import {
   countTouches,
+  createSharedSession,
   expect,
   failRequests,
   fillField,
   getButton,
-  getSessionLink,
   goOffline,
   goOnline,
   pressButton,
@@ -14,16 +14,12 @@ import { openCalendar } from "../support/calendar";
 import { addQuickTask } from "../support/quickAdd";
 
 async function createTeamSession(createUser) {
-  const ann = await createUser("Ann Lee");
-  const ben = await createUser("Ben Okafor");
-  await ben.joinAccount(ann);
-  const session = await ann.createSession("Q3 Launch");
-  await ann.shareSession(session, ben, "edit");
+  const { ann, ben, session, link } = await createSharedSession(createUser);
   const listTasks = async () => {
     const { results } = await ann.api.get(`/sessions/${session.id}/tasks`);
     return results.sort((a, b) => a.title.localeCompare(b.title));
   };
-  return { ann, ben, link: getSessionLink(session), listTasks };
+  return { ann, ben, link, listTasks };
 }
 
 async function openFromChat(page) {

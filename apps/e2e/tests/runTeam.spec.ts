@@ -18,7 +18,7 @@ import { addQuickTask } from "../support/quickAdd";
 import { openTeamOverview } from "../support/teamOverview";
 
 /** From Create Session. Ends in the new session. */
-async function createSharedSession(page, name) {
+async function submitSharedSession(page, name) {
   await fillField(page, "Name", name);
   await pressButton(page, "Share with: Only me");
   await page.getByRole("checkbox", { name: "Northwind" }).click();
@@ -61,7 +61,7 @@ test("a founder invites a colleague and a client, sees the load, and hands the c
 
   const cleoPage = await test.step("invite a client to one session, who accepts", async () => {
     await pressButton(annPage, "Create a session");
-    await createSharedSession(annPage, "Rebrand");
+    await submitSharedSession(annPage, "Rebrand");
     await addTaskFromChat(annPage, "Sketch the logo @Ben");
     await pressButton(annPage, "Share");
     await inviteToSession(annPage, cleoEmail);
@@ -73,7 +73,7 @@ test("a founder invites a colleague and a client, sees the load, and hands the c
 
   await test.step("the colleague starts a session that the client cannot reach", async () => {
     await pressButton(benPage, "New session");
-    await createSharedSession(benPage, "Hiring");
+    await submitSharedSession(benPage, "Hiring");
     await addTaskFromChat(benPage, "Write the job post");
   });
 

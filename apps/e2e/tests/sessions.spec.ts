@@ -121,9 +121,7 @@ test("leaving a session removes it and hands the user's task to the owner", asyn
   openApp,
 }) => {
   const [ann, ben] = [await createUser("Ann"), await createUser("Ben")];
-  await ben.joinAccount(ann);
-  const session = await ann.createSession("Q3 Launch");
-  await ann.shareSession(session, ben, "edit");
+  const session = await ann.createSessionWith(ben, "Q3 Launch", "edit");
   const task = await ann.createTask(session, "Book the venue", { assigneeId: ben.id });
   const page = await openApp(ben, { link: getSessionLink(session) });
 

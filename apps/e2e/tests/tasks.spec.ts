@@ -1,4 +1,5 @@
 import {
+  createSharedSession,
   dragAndDrop,
   expect,
   getSessionLink,
@@ -19,15 +20,6 @@ async function showBoard(page) {
   return page;
 }
 
-async function createTeamSession(createUser, memberLevel) {
-  const ann = await createUser("Ann Lee");
-  const ben = await createUser("Ben Okafor");
-  await ben.joinAccount(ann);
-  const session = await ann.createSession("Q3 Launch");
-  await ann.shareSession(session, ben, memberLevel);
-  return { ann, ben, session, link: getSessionLink(session) };
-}
-
 async function createTasks(user, session, titles, fields = {}) {
   for (const [index, title] of titles.entries()) {
     await user.createTask(session, title, { boardOrder: index + 1, ...fields });
@@ -43,7 +35,7 @@ test("a new task reaches two people as a card and on the board", async ({
   createUser,
   openApp,
 }) => {
-  const { ann, ben, link } = await createTeamSession(createUser, "read");
+  const { ann, ben, link } = await createSharedSession(createUser, "read");
   const annPage = await openApp(ann, { link });
   const benPage = await openApp(ben, { link });
 
@@ -62,7 +54,7 @@ test("a task dragged to Blocked is still there after a reload @acceptance", asyn
   createUser,
   openApp,
 }) => {
-  const { ann, session, link } = await createTeamSession(createUser, "read");
+  const { ann, session, link } = await createSharedSession(createUser, "read");
   await ann.createTask(session, "Lock pricing");
   const page = await showBoard(await openApp(ann, { link }));
 
@@ -80,7 +72,7 @@ test("a task dragged to Blocked is still there after a reload @acceptance", asyn
 });
 
 test("a card dropped on another card takes its position", async ({ createUser, openApp }) => {
-  const { ann, session, link } = await createTeamSession(createUser, "read");
+  const { ann, session, link } = await createSharedSession(createUser, "read");
   await createTasks(ann, session, ["Alpha", "Bravo", "Charlie"]);
   const column = getColumn(await showBoard(await openApp(ann, { link })), "Created");
 
@@ -95,7 +87,7 @@ test("holding a card at the right edge scrolls to a later column", async ({
   createUser,
   openApp,
 }) => {
-  const { ann, session, link } = await createTeamSession(createUser, "read");
+  const { ann, session, link } = await createSharedSession(createUser, "read");
   await ann.createTask(session, "Lock pricing");
   const page = await showBoard(await openApp(ann, { link }));
 
@@ -109,7 +101,7 @@ test("holding a card at the right edge scrolls to a later column", async ({
 });
 
 test("holding a card at the bottom edge scrolls its column", async ({ createUser, openApp }) => {
-  const { ann, session, link } = await createTeamSession(createUser, "read");
+  const { ann, session, link } = await createSharedSession(createUser, "read");
   const titles = Array.from({ length: 30 }, (_, index) => `Step ${index + 1}.`);
   await createTasks(ann, session, titles);
   const page = await showBoard(await openApp(ann, { link }));
@@ -126,7 +118,7 @@ test("holding a card at the bottom edge scrolls its column", async ({ createUser
 });
 
 test("a rejected move rolls back with the server's message", async ({ createUser, openApp }) => {
-  const { ann, session, link } = await createTeamSession(createUser, "read");
+  const { ann, session, link } = await createSharedSession(createUser, "read");
   await ann.createTask(session, "Press release", { status: "pending", needsApproval: true });
   const page = await showBoard(await openApp(ann, { link }));
   const card = getCard(getColumn(page, "Pending"), "Press release");
@@ -142,7 +134,7 @@ test("an approver with Comment approves, and the editor completes the task", asy
   createUser,
   openApp,
 }) => {
-  const { ann, ben, session } = await createTeamSession(createUser, "comment");
+  const { ann, ben, session } = await createSharedSession(createUser, "comment");
   const fields = { needsApproval: true, approverId: ben.id };
   const task = await ann.createTask(session, "Press release", fields);
   const link = getSessionLink(session, { task: task.id });
@@ -158,7 +150,7 @@ test("an approver with Comment approves, and the editor completes the task", asy
 });
 
 test("a reply sent from a long task scrolls into view", async ({ createUser, openApp }) => {
-  const { ann, session } = await createTeamSession(createUser, "read");
+  const { ann, session } = await createSharedSession(createUser, "read");
   const task = await ann.createTask(session, "Press release", {
     description: "A line\n".repeat(30),
   });
@@ -174,7 +166,7 @@ test("offline, the cached board is readable and has no editing controls", async 
   createUser,
   openApp,
 }) => {
-  const { ann, session, link } = await createTeamSession(createUser, "read");
+  const { ann, session, link } = await createSharedSession(createUser, "read");
   await ann.createTask(session, "Lock pricing");
   const page = await showBoard(await openApp(ann, { link }));
   await expect(page.getByRole("button", { name: "Move to…" })).toBeVisible();

@@ -11,9 +11,7 @@ import {
 } from "../support";
 
 async function createSharedTask(owner: TestUser, editor: TestUser, fields = {}) {
-  await editor.joinAccount(owner);
-  const session = await owner.createSession("Q3 Launch");
-  await owner.shareSession(session, editor, "edit");
+  const session = await owner.createSessionWith(editor, "Q3 Launch", "edit");
   return { session, task: await owner.createTask(session, "Order lanyards", fields) };
 }
 

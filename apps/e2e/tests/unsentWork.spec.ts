@@ -1,7 +1,6 @@
 import {
   expect,
   failRequests,
-  fillField,
   getButton,
   getSessionLink,
   goOffline,
@@ -10,23 +9,19 @@ import {
   longPress,
   pickFiles,
   pressButton,
+  sendMessage,
   test,
 } from "../support";
 
 const REPORT = { name: "Report.pdf", mimeType: "application/pdf", buffer: Buffer.from("%PDF-1.4") };
 
-async function createSharedSession(createUser) {
+async function createSessionWithSecret(createUser) {
   const [ann, ben] = [await createUser("Ann Lee"), await createUser("Ben Okafor")];
   await ben.joinAccount(ann);
   const session = await ann.createSession("Q3 Launch");
   const grant = await ann.shareSession(session, ben, "edit");
   await ann.sendMessage(session, "The budget is secret");
   return { ann, ben, session, grant, link: getSessionLink(session) };
-}
-
-async function sendMessage(page, text) {
-  await fillField(page, "Message", text);
-  await pressButton(page, "Send");
 }
 
 async function attachReport(page) {
@@ -59,7 +54,7 @@ for (const [state, changeSession] of Object.entries(SESSION_CHANGES)) {
     createUser,
     openApp,
   }) => {
-    const shared = await createSharedSession(createUser);
+    const shared = await createSessionWithSecret(createUser);
     const page = await openApp(shared.ben, { link: shared.link });
     await page.context().grantPermissions(["clipboard-read", "clipboard-write"]);
     await queueMessageOffline(page);
@@ -80,7 +75,7 @@ test("a lost session leaves only its name and the user's words on the phone", as
   createUser,
   openApp,
 }) => {
-  const shared = await createSharedSession(createUser);
+  const shared = await createSessionWithSecret(createUser);
   const page = await openApp(shared.ben, { link: shared.link });
   const readStorage = () => page.evaluate(() => JSON.stringify(localStorage));
   await expect.poll(readStorage).toContain("The budget is secret");
@@ -103,7 +98,7 @@ for (const [state, returnSession] of Object.entries(SESSION_RETURNS)) {
     createUser,
     openApp,
   }) => {
-    const shared = await createSharedSession(createUser);
+    const shared = await createSessionWithSecret(createUser);
     const page = await openApp(shared.ben, { link: shared.link });
     await queueMessageOffline(page);
     await SESSION_CHANGES[state](shared);
@@ -121,7 +116,7 @@ test("a delivered message that is cancelled offline is removed after a restart",
   createUser,
   createPhone,
 }) => {
-  const { ann, ben, session, link } = await createSharedSession(createUser);
+  const { ann, ben, session, link } = await createSessionWithSecret(createUser);
   const page = await createPhone(ben);
   // The server receives the message, and neither its event nor its acknowledgement arrives.
   await page.routeWebSocket(/socket\.io/, (socket) => {
@@ -148,7 +143,7 @@ test("an upload that is cancelled after its last byte is not posted", async ({
   createUser,
   openApp,
 }) => {
-  const { ann, ben, session, link } = await createSharedSession(createUser);
+  const { ann, ben, session, link } = await createSessionWithSecret(createUser);
   const page = await openApp(ben, { link });
   let uploadId;
   await page.route("**/sessions/*/files", (route) => {
@@ -168,7 +163,7 @@ test("an upload that is cancelled after its last byte is not posted", async ({
 });
 
 test("attaching while scrolled up shows the upload", async ({ createUser, openApp }) => {
-  const { ann, ben, session, link } = await createSharedSession(createUser);
+  const { ann, ben, session, link } = await createSessionWithSecret(createUser);
   for (let number = 1; number <= 40; number += 1) await ann.sendMessage(session, `Note ${number}.`);
   const page = await openApp(ben, { link });
   await failRequests(page, "POST /sessions/:id/files");
