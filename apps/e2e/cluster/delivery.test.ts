@@ -1,8 +1,6 @@
 import assert from "node:assert/strict";
-import { readFile } from "node:fs/promises";
 import { after, before, describe, test } from "node:test";
 
-import { createAuthHeaders } from "../../mobile/src/api/http";
 import { createSocket } from "../../mobile/src/client/socket";
 import { dropAcknowledgements, restartService, terminateDatabaseConnections } from "./faults";
 import {
@@ -13,6 +11,7 @@ import {
   sendMessage,
   waitUntil,
 } from "./clients";
+import { uploadPhoto } from "./requests";
 import { startCluster } from "./setup";
 
 const CLIENT_COUNT = 10;
@@ -114,15 +113,8 @@ test("a grant removed on one worker stops events on the other", async (context) 
 test("a job runs on the Celery worker, and its event reaches clients", async (context) => {
   const { owner, member, sessionId } = await createOwnerAndMember(context);
   const files = recordEvents(member, "file:update");
-  const image = await readFile(new URL("../../mobile/assets/icon.png", import.meta.url));
-  const body = new FormData();
-  body.set("file", new File([image], "icon.png", { type: "image/png" }));
 
-  await fetch(`${owner.serverUrl}/sessions/${sessionId}/files`, {
-    method: "POST",
-    headers: createAuthHeaders(owner.token),
-    body,
-  });
+  await uploadPhoto(owner, sessionId);
   await waitUntil("the second file event arrives", () => files.length >= 2);
 
   assert.equal(files.at(-1).hasThumbnail, true);

@@ -1,3 +1,4 @@
+import { readFile } from "node:fs/promises";
 import { setTimeout as sleep } from "node:timers/promises";
 
 import { createAuthHeaders } from "../../mobile/src/api/http";
@@ -18,6 +19,17 @@ export function sendRequest(user, method, path, body?) {
     body: isJson ? JSON.stringify(body) : body,
     signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
   });
+}
+
+/** Returns the status. The server trusts X-Forwarded-For from loopback, as from a proxy. */
+export async function postAnonymously(url, body, clientAddress = "192.0.2.1") {
+  const response = await fetch(url, {
+    method: "POST",
+    headers: { "Content-Type": "application/json", "X-Forwarded-For": clientAddress },
+    body: JSON.stringify(body),
+  });
+  await response.arrayBuffer();
+  return response.status;
 }
 
 /** Returns the response's body. Rejects unless its status is 2xx. */
@@ -47,6 +59,14 @@ export async function createSessionOwners(cluster, count) {
 
 export function uploadFile(owner, content) {
   return fetchJson(owner, "POST", `/sessions/${owner.sessionId}/files`, createUploadBody(content));
+}
+
+/** Uploads a picture, of which the server makes a thumbnail. */
+export async function uploadPhoto(user, sessionId) {
+  const image = await readFile(new URL("../../mobile/assets/icon.png", import.meta.url));
+  const body = new FormData();
+  body.set("file", new File([image], "icon.png", { type: "image/png" }));
+  return fetchJson(user, "POST", `/sessions/${sessionId}/files`, body);
 }
 
 /** Runs `action` while `reader` keeps reading. Rejects if one of those reads fails. */
