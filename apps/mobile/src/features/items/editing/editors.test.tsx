@@ -1,97 +1,18 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
 
-import { createTestClient } from "../../../../test/createTestClient";
+import { buildTask, SESSION_ID } from "../../../../test/factories";
 import {
-  buildItem,
-  buildPage,
-  buildSession,
-  buildTask,
-  SESSION_ID,
-} from "../../../../test/factories";
-import { buildEvent } from "../../../../test/eventFactories";
-import { mockEditableItem } from "../../../../test/mockEditableItem";
-import { renderRoute } from "../../../../test/renderApp";
-import { waitForTapGuard } from "../../../../test/waitForTapGuard";
-import { listDraftTexts } from "../../../client/drafts";
-// Loads every screen before the first test's timeout starts.
-import "../../../navigation/RootStack";
+  CHECKLIST,
+  EVENT,
+  openEditor,
+  pressText,
+  SESSION,
+  TASK,
+  typeText,
+} from "../../../../test/renderEditor";
 
 jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn() }));
-
-const TASK = {
-  kind: "task",
-  screenName: "Task",
-  label: "Description",
-  item: buildTask({ title: "Launch", description: "Draft" }),
-  toChanges: (description) => ({ description }),
-};
-const EVENT = {
-  kind: "event",
-  screenName: "EventEditor",
-  label: "Notes",
-  item: buildEvent({
-    title: "Launch",
-    notes: "Draft",
-    startAt: "2027-03-12T09:00:00.000Z",
-    endAt: "2027-03-12T10:00:00.000Z",
-    allDay: false,
-  }),
-  toChanges: (notes) => ({ notes }),
-};
-const CHECKLIST = {
-  kind: "checklist",
-  screenName: "Checklist",
-  label: "Item 1",
-  item: buildItem({ title: "Launch", items: [{ id: "row-1", text: "Draft", done: false }] }),
-  toChanges: (text) => ({ items: [{ id: "row-1", text }] }),
-};
-const SESSION = {
-  kind: "session",
-  screenName: "SessionEditor",
-  label: "Description",
-  item: buildSession({ name: "Launch", description: "Draft" }),
-  toChanges: (description) => ({ description }),
-};
-
-async function openEditor({ kind, screenName, item }) {
-  const context = await createTestClient({ sessions: [SESSION.item] });
-  context.server.onGet(`/sessions/${SESSION_ID}/sections`).reply(200, buildPage());
-  const stored = mockEditableItem(context.server, `/${kind}s/${item.id}`, item);
-  const params = { sessionId: SESSION_ID, [`${kind}Id`]: item.id };
-  const { navigation } = await renderRoute(screenName, params, context);
-  await screen.findByDisplayValue("Launch");
-
-  async function editAsOtherUser(changes) {
-    const [, updated] = stored.applyPatch(changes);
-    await act(async () => context.socket.receive(`${kind}:update`, updated));
-  }
-
-  async function deleteAsOtherUser() {
-    context.server.onPatch(`/${kind}s/${item.id}`).reply(404, { code: "not_found", message: "" });
-    const deletion = { id: item.id, sessionId: SESSION_ID, kind, revision: 2 };
-    await act(async () => context.socket.receive(`${kind}:delete`, deletion));
-  }
-
-  return { ...context, navigation, stored, editAsOtherUser, deleteAsOtherUser };
-}
-
-function typeText(label, text) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-}
-
-async function pressText(text) {
-  await screen.findByText(text);
-  await waitForTapGuard();
-  await act(async () => fireEvent.press(screen.getByText(text)));
-}
-
-/** The texts that the next launch lists if the OS kills the app in the background now. */
-async function listTextsAfterKill({ client, storage }) {
-  await act(async () => client.flushWrites());
-  const restarted = await createTestClient({ storage });
-  return listDraftTexts(restarted.client.drafts.store.getState()).map(({ body }) => body);
-}
 
 describe.each([TASK, EVENT, CHECKLIST, SESSION])("the $kind editor", (editorType) => {
   const { label, toChanges } = editorType;
@@ -128,34 +49,6 @@ describe.each([TASK, EVENT, CHECKLIST, SESSION])("the $kind editor", (editorType
     await waitFor(() =>
       expect(screen.getByLabelText(label)).toHaveDisplayValue(/Their text.+My text/),
     );
-  });
-
-  test("leaves its unsaved text in the unsent work after a 401", async () => {
-    const { client, storage } = await openEditor(editorType);
-    typeText(label, "My text");
-
-    act(() => client.dispose());
-    screen.unmount();
-    await renderRoute("UnsentWork", undefined, await createTestClient({ storage }));
-
-    expect(await screen.findByText(`Unsaved ${editorType.kind}`)).toBeOnTheScreen();
-    expect(screen.getByText("Launch My text")).toBeOnTheScreen();
-  });
-
-  test("leaves its unsaved text in the unsent work after an app kill", async () => {
-    const context = await openEditor(editorType);
-    typeText(label, "My text");
-
-    expect(await listTextsAfterKill(context)).toEqual(["Launch\nMy text"]);
-  });
-
-  test("leaves no unsent work after a save", async () => {
-    const context = await openEditor(editorType);
-    typeText(label, "My text");
-
-    await pressText("Save");
-
-    expect(await listTextsAfterKill(context)).toEqual([]);
   });
 
   test("offers to copy the text when the user's level is lowered", async () => {
@@ -218,74 +111,6 @@ test("a retry of Save as a new task repeats the ids of its subtasks", async () =
 
   const [firstRequest, retryRequest] = server.history.patch;
   expect(retryRequest.data).toBe(firstRequest.data);
-});
-
-test("unsaved text can be copied after its session is deleted", async () => {
-  const { client } = await openEditor(TASK);
-  typeText("Description", "My text");
-
-  await act(async () => client.sessions.removeSession(SESSION_ID, "deleted"));
-  await pressText("Copy my text");
-
-  await waitFor(() => expect(setStringAsync).toHaveBeenCalledWith("Launch\nMy text"));
-});
-
-test("unsaved text keeps the name of its deleted session", async () => {
-  const { client } = await openEditor(TASK);
-  const { name } = client.sessions.getSession(SESSION_ID);
-  typeText("Description", "My text");
-
-  await act(async () => client.sessions.removeSession(SESSION_ID, "deleted"));
-
-  expect(client.unsentWork.nameStore.getState()).toEqual({ [SESSION_ID]: name });
-});
-
-test("unsaved text stays in the unsent work after its session is deleted", async () => {
-  const { client } = await openEditor(TASK);
-  typeText("Description", "My text");
-
-  await act(async () => client.sessions.removeSession(SESSION_ID, "deleted"));
-
-  expect(listDraftTexts(client.drafts.store.getState())).toMatchObject([
-    { body: "Launch\nMy text" },
-  ]);
-});
-
-test("an editor without changes leaves no unsent work after a 401", async () => {
-  const { client } = await openEditor(TASK);
-
-  act(() => client.dispose());
-
-  expect(listDraftTexts(client.drafts.store.getState())).toEqual([]);
-});
-
-test("the text of an open editor is not listed as unsent work", async () => {
-  const { client } = await openEditor(EVENT);
-
-  typeText("Notes", "My text");
-
-  expect(listDraftTexts(client.drafts.store.getState())).toEqual([]);
-});
-
-test("discarded text leaves no unsent work", async () => {
-  const context = await openEditor(EVENT);
-  typeText("Notes", "My text");
-
-  await act(async () => context.navigation.goBack());
-  await pressText("Discard");
-  await waitFor(() =>
-    expect(screen.queryByLabelText("Notes", { includeHiddenElements: true })).toBeNull(),
-  );
-
-  expect(await listTextsAfterKill(context)).toEqual([]);
-});
-
-test("a change without typed text leaves no unsent work after an app kill", async () => {
-  const context = await openEditor(EVENT);
-
-  fireEvent.press(screen.getByLabelText("All day"));
-
-  expect(await listTextsAfterKill(context)).toEqual([]);
 });
 
 test("a rewritten checklist item that another user deleted can be kept", async () => {
