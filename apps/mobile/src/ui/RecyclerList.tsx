@@ -10,6 +10,12 @@ import {
 } from "react";
 import { View, type ViewProps } from "react-native";
 
+/**
+ * FlashList's default scrolls with the first visible row. That hides a row that is added above it,
+ * or leaves that row out of the viewable items, and follows a row that moves.
+ */
+const KEEP_SCROLL_OFFSET = { disabled: true };
+
 type LayoutSource = Pick<FlashListRef<unknown>, "getLayout">;
 
 const ListRefContext = createContext<RefObject<LayoutSource | null>>({ current: null });
@@ -29,7 +35,7 @@ function Cell({ index, onLayout, ...viewProps }: ViewProps & { index: number }) 
 /**
  * A FlashList that drops the layout event of a removed row. Layout events are asynchronous, and for
  * an `index` beyond `data` FlashList throws "index out of bounds, not enough layouts"
- * (Shopify/flash-list#2291).
+ * (Shopify/flash-list#2291). By default it keeps its scroll offset when `data` changes.
  */
 export function RecyclerList<Item>({
   ref,
@@ -39,7 +45,12 @@ export function RecyclerList<Item>({
   useImperativeHandle(ref, () => listRef.current, []);
   return (
     <ListRefContext value={listRef}>
-      <FlashList {...props} ref={listRef} CellRendererComponent={Cell} />
+      <FlashList
+        maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
+        {...props}
+        ref={listRef}
+        CellRendererComponent={Cell}
+      />
     </ListRefContext>
   );
 }

@@ -160,7 +160,6 @@ export function AccountDirectory({ account, members, teams, searchText }: Accoun
       ListEmptyComponent={
         <EmptyState icon={SearchX} title="No one by that name" message="Try part of the name." />
       }
-      maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingBottom: bottomInset + spacing.lg }}

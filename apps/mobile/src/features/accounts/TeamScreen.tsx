@@ -79,7 +79,6 @@ function TeamMembers({ team, accountMembers, canManage }: TeamMembersProps) {
           />
         )}
         ListHeaderComponent={<SectionHeader title="People" count={members.length} />}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={canManage ? undefined : { paddingBottom: bottomInset }}
       />
       {canManage && (

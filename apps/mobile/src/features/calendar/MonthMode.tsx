@@ -107,7 +107,6 @@ export function MonthMode({
         )}
         ListHeaderComponent={header}
         ListEmptyComponent={loadState ?? emptyAgenda}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
       />
       {createEventOnDay && (

@@ -52,8 +52,6 @@ export function MentionsView({ sessionId, isActive }: SessionViewProps) {
       onEndReached={() => {
         if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
       }}
-      // Its offset correction can put a new first row outside the viewable range of a short list.
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingBottom }}
     />
   );

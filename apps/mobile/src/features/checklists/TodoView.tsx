@@ -71,8 +71,6 @@ export function TodoView({ sessionId }: SessionViewProps) {
           </View>
         )}
         ListHeaderComponent={<Summary checklists={checklists} />}
-        // A new checklist is inserted at the top, and must not be scrolled out of view.
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
       />
       {canCreate && (

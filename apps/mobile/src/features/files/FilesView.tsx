@@ -103,7 +103,6 @@ export function FilesView({ sessionId, isActive }: SessionViewProps) {
           keyExtractor={({ kind, item }) => `${kind}:${item.id}`}
           getItemType={({ kind }) => kind}
           renderItem={({ item }) => renderEntry(item)}
-          maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={styles.list}
         />
         {canUpload && <FloatingButton label="Upload" onPress={showUploadSheet} />}

@@ -101,8 +101,6 @@ export function SessionListScreen() {
             <SessionRow sessionId={item} now={now} />
           )
         }
-        // A session that moves to the top must not scroll the list with it.
-        maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={
           <>
             <InvitationCards />

@@ -140,8 +140,6 @@ export function TaskList({ tasks, initialGroupName, floatingButton, onRefresh }:
           keyExtractor={({ key }) => key}
           getItemType={({ type }) => type}
           renderItem={renderItem}
-          // A task that is added above the first row must be visible without scrolling.
-          maintainVisibleContentPosition={{ disabled: true }}
           ListHeaderComponent={renderPlaceholder()}
           onLoad={scrollToInitialGroup}
           refreshing={isRefreshing}

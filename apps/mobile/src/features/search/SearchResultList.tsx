@@ -104,6 +104,8 @@ export function SearchResultList(props: SearchResultListProps) {
       keyExtractor={({ key }) => key}
       getItemType={({ type }) => type}
       renderItem={renderRow}
+      // A refetch can add hits above those that the user is reading.
+      maintainVisibleContentPosition={{ disabled: false }}
       ListFooterComponent={renderFooter()}
       onEndReached={() => {
         if (search.hasNextPage && !search.isFetchingNextPage) void search.fetchNextPage();

@@ -101,8 +101,6 @@ export function LabelsScreen({ route }: StaticScreenProps<{ accountId: string }>
           data={labels.data}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => <LabelRow label={item} />}
-          // A label that is added above the first row must not be scrolled out of view.
-          maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={{ paddingBottom }}
         />
       )}

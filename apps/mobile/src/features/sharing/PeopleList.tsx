@@ -39,7 +39,6 @@ export function PeopleList({ people, header }: { people: Person[]; header: React
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <PersonRow person={item} />}
       ListHeaderComponent={header}
-      maintainVisibleContentPosition={{ disabled: true }}
     />
   );
 }

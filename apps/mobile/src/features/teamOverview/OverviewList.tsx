@@ -118,8 +118,6 @@ export function OverviewList({ overview, accountId, onRefresh }: OverviewListPro
       keyExtractor={({ key }) => key}
       getItemType={({ type }) => type}
       renderItem={renderItem}
-      // A row that moves as its counts change must not scroll the list with it.
-      maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={
         <TotalTiles counts={counts} onPress={(figure) => openTasks(figure, { accountId })} />
       }

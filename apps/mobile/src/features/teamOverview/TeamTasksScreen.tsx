@@ -69,8 +69,6 @@ export function TeamTasksScreen({ route }: StaticScreenProps<Scope & { figure: F
             hasAssignee={!scope.assigneeId}
           />
         )}
-        // A task that is added above the first row must be visible without scrolling.
-        maintainVisibleContentPosition={{ disabled: true }}
         ListFooterComponent={
           query.isFetchingNextPage ? <ListSkeleton rowCount={1} avatarSize={22} /> : null
         }

@@ -84,8 +84,6 @@ function TrashList({ sessionId, canChange }: TrashListProps) {
           ) : null
         }
         onEndReached={loadNextPage}
-        // An entry that is added above the first row must not be scrolled out of view.
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingBottom }}
       />
     </TapGuard>

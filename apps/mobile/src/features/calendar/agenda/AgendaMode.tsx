@@ -137,7 +137,6 @@ export function AgendaMode(props: AgendaModeProps) {
         onViewableItemsChanged={({ viewableItems }) =>
           trackViewableItems(viewableItems.map(({ item }) => item))
         }
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
       />
     );

@@ -66,7 +66,6 @@ export function PhotoGrid({ sessionId, photos, header, footer, onEndReached }: P
       ListFooterComponent={footer}
       onEndReached={onEndReached}
       onEndReachedThreshold={2}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.list}
     />
   );

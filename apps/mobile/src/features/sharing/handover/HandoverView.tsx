@@ -134,7 +134,6 @@ function SessionList(props: HandoverViewProps & { preview: DeparturePreview; han
           {notes.filter(Boolean).join(" ")}
         </Text>
       }
-      maintainVisibleContentPosition={{ disabled: true }}
     />
   );
 }

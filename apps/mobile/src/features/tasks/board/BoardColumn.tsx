@@ -19,9 +19,6 @@ import type { DragState } from "./dragState";
 import { DropGap } from "./DropGap";
 import type { ColumnList } from "./measureColumn";
 
-// Otherwise a card that is moved to the top of a column would be scrolled out of view.
-const KEEP_SCROLL_OFFSET = { disabled: true };
-
 interface BoardColumnProps {
   status: TaskStatus;
   tasks: Task[];
@@ -83,7 +80,6 @@ function Column(props: BoardColumnProps) {
         keyExtractor={({ id }) => id}
         renderItem={renderCard}
         onCommitLayoutEffect={props.onCellsLayout}
-        maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
         contentContainerStyle={styles.cards}
         ListHeaderComponent={<DropGap columnIndex={columnIndex} drag={drag} />}
         ListEmptyComponent={

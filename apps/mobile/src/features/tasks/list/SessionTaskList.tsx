@@ -24,9 +24,6 @@ import {
 } from "./listGroups";
 import { TaskRow } from "./TaskRow";
 
-// A task that is added above the first row must be visible without scrolling.
-const KEEP_SCROLL_OFFSET = { disabled: true };
-
 interface ListItem {
   group: TaskGroup;
   /** Undefined for the group's header. */
@@ -134,7 +131,6 @@ export function SessionTaskList(props: SessionTaskListProps) {
       keyExtractor={({ group, task }) => task?.id ?? `group:${group.key}`}
       getItemType={({ task }) => (task ? "task" : "header")}
       renderItem={renderItem}
-      maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
       ListHeaderComponent={
         isAllDone ? (
           <EmptyState

@@ -85,8 +85,6 @@ export function PreviewList({ preview, query, onCorrect, onChangeFile }: Preview
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}
       renderItem={({ item }) => renderRow(item)}
-      // A new question at the top must come into view.
-      maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       ListHeaderComponent={
