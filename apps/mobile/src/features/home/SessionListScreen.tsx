@@ -14,6 +14,7 @@ import { RecyclerList } from "../../ui/RecyclerList";
 import { Screen } from "../../ui/Screen";
 import { Text } from "../../ui/Text";
 import { useNow } from "../../ui/useNow";
+import { useRefreshProps } from "../../ui/useRefreshProps";
 import { InvitationCards } from "../invitations/InvitationCards";
 import { TeamPrompt } from "../accounts/TeamPrompt";
 import { PushPermissionCard } from "../notifications/PushPermissionCard";
@@ -48,7 +49,7 @@ export function SessionListScreen() {
   const { sessions, sync } = useClient();
   const now = useNow();
   const [filters, setFilters] = useState<SessionFilters>({ isArchived: false });
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const refreshProps = useRefreshProps(syncSessions);
   const isListed = useIsSessionListed();
   const pendingPreferences = usePendingPreferences();
   const entries = useStore(
@@ -70,10 +71,8 @@ export function SessionListScreen() {
   const listRef = useRef<FlashListRef<string>>(null);
   useScrollToTop(listRef);
 
-  async function refreshList() {
-    setIsRefreshing(true);
+  async function syncSessions() {
     const isSynced = await sync.syncAll();
-    setIsRefreshing(false);
     if (!isSynced) showToast({ tone: "danger", message: "Couldn't refresh your sessions." });
   }
 
@@ -124,8 +123,7 @@ export function SessionListScreen() {
             </>
           ) : null
         }
-        refreshing={isRefreshing}
-        onRefresh={() => void refreshList()}
+        {...refreshProps}
         contentContainerStyle={styles.content}
       />
       {/* Empty and error states have their own button, which this one would cover. */}

@@ -13,6 +13,7 @@ import { FLOATING_BUTTON_CLEARANCE } from "../../ui/FloatingButton";
 import { RecyclerList } from "../../ui/RecyclerList";
 import { SectionHeader } from "../../ui/SectionHeader";
 import { useNow } from "../../ui/useNow";
+import { useRefreshProps } from "../../ui/useRefreshProps";
 import { CompletedToggle } from "../tasks/list/CompletedToggle";
 import { TaskRow } from "../tasks/list/TaskRow";
 import { TaskSelection } from "../tasks/selection/TaskSelection";
@@ -50,7 +51,7 @@ export function TaskList({ tasks, initialGroupName, floatingButton, onRefresh }:
   const now = useNow();
   const [filters, setFilters] = useState<TaskFilters>({});
   const [isCompletedExpanded, setIsCompletedExpanded] = useState(false);
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const refreshProps = useRefreshProps(onRefresh);
   const listRef = useRef<FlashListRef<ListItem>>(null);
   useScrollToTop(listRef);
 
@@ -65,12 +66,6 @@ export function TaskList({ tasks, initialGroupName, floatingButton, onRefresh }:
   function scrollToInitialGroup() {
     const index = items.findIndex(({ groupName }) => groupName === initialGroupName);
     if (index > 0) void listRef.current?.scrollToIndex({ index, animated: true });
-  }
-
-  async function refreshList() {
-    setIsRefreshing(true);
-    await onRefresh();
-    setIsRefreshing(false);
   }
 
   function renderItem({ item, index }: { item: ListItem; index: number }) {
@@ -142,8 +137,7 @@ export function TaskList({ tasks, initialGroupName, floatingButton, onRefresh }:
           renderItem={renderItem}
           ListHeaderComponent={renderPlaceholder()}
           onLoad={scrollToInitialGroup}
-          refreshing={isRefreshing}
-          onRefresh={() => void refreshList()}
+          {...refreshProps}
           contentContainerStyle={styles.content}
         />
       )}

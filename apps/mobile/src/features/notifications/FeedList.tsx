@@ -3,7 +3,7 @@ import type { FlashListRef } from "@shopify/flash-list";
 import AtSign from "lucide-react-native/icons/at-sign";
 import Bell from "lucide-react-native/icons/bell";
 import CheckCheck from "lucide-react-native/icons/check-check";
-import { useMemo, useRef, useState } from "react";
+import { useMemo, useRef } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 
 import { formatDayLabel } from "../../lib/dateFormat";
@@ -15,6 +15,7 @@ import { RecyclerList } from "../../ui/RecyclerList";
 import { SectionHeader } from "../../ui/SectionHeader";
 import type { FeedFilter } from "../../client/feed";
 import { useNow } from "../../ui/useNow";
+import { useRefreshProps } from "../../ui/useRefreshProps";
 import { buildFeedRows, type FeedRow } from "./feedEntry";
 import { useFeed } from "./feedQueries";
 import { NotificationRow } from "./NotificationRow";
@@ -45,19 +46,13 @@ export function FeedList({ filter }: { filter: FeedFilter }) {
   const feed = useFeed(filter);
   const now = useNow();
   const { openEntry, showEntryMenu } = useEntryActions();
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const refreshProps = useRefreshProps(feed.refetch);
   const listRef = useRef<FlashListRef<FeedRow>>(null);
   useScrollToTop(listRef);
   const rows = useMemo(
     () => feed.data && buildFeedRows(feed.data.pages.flatMap((page) => page.results)),
     [feed.data],
   );
-
-  async function refreshFeed() {
-    setIsRefreshing(true);
-    await feed.refetch();
-    setIsRefreshing(false);
-  }
 
   function loadNextPage() {
     if (feed.hasNextPage && !feed.isFetchingNextPage) void feed.fetchNextPage();
@@ -104,8 +99,7 @@ export function FeedList({ filter }: { filter: FeedFilter }) {
       maintainVisibleContentPosition={{ autoscrollToTopThreshold: 40 }}
       ListHeaderComponent={PushPermissionCard}
       ListFooterComponent={renderFooter()}
-      refreshing={isRefreshing}
-      onRefresh={refreshFeed}
+      {...refreshProps}
       onEndReached={loadNextPage}
     />
   );

@@ -8,6 +8,7 @@ import { Button } from "../../ui/Button";
 import { RecyclerList } from "../../ui/RecyclerList";
 import { SectionHeader } from "../../ui/SectionHeader";
 import { useNow } from "../../ui/useNow";
+import { useRefreshProps } from "../../ui/useRefreshProps";
 import type { Figure, Overview, PersonLoad, Scope, SessionProgress } from "./figures";
 import { PersonRow } from "./PersonRow";
 import { SessionProgressRow } from "./SessionProgressRow";
@@ -53,7 +54,7 @@ export function OverviewList({ overview, accountId, onRefresh }: OverviewListPro
   const navigation = useNavigation();
   const now = useNow();
   const [isExpanded, setIsExpanded] = useState(false);
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const refreshProps = useRefreshProps(onRefresh);
   const listRef = useRef<FlashListRef<ListItem>>(null);
   useScrollToTop(listRef);
 
@@ -62,12 +63,6 @@ export function OverviewList({ overview, accountId, onRefresh }: OverviewListPro
 
   function openTasks(figure: Figure, scope: Scope) {
     navigation.navigate("TeamTasks", { figure, ...scope });
-  }
-
-  async function refreshList() {
-    setIsRefreshing(true);
-    await onRefresh();
-    setIsRefreshing(false);
   }
 
   function renderItem({ item }: { item: ListItem }) {
@@ -121,8 +116,7 @@ export function OverviewList({ overview, accountId, onRefresh }: OverviewListPro
       ListHeaderComponent={
         <TotalTiles counts={counts} onPress={(figure) => openTasks(figure, { accountId })} />
       }
-      refreshing={isRefreshing}
-      onRefresh={() => void refreshList()}
+      {...refreshProps}
       contentContainerStyle={styles.content}
     />
   );
