@@ -27,7 +27,6 @@ interface ListRowProps extends Pick<
    */
   accessory?: ReactNode;
   /** Controls beside the pressable area, so that screen readers reach them separately. */
-  leadingControl?: ReactNode;
   trailingControl?: ReactNode;
   /** Content under the subtitle. */
   children?: ReactNode;
@@ -47,7 +46,6 @@ export function ListRow({
   leading,
   trailing,
   accessory,
-  leadingControl,
   trailingControl,
   children,
   hasChevron,
@@ -62,7 +60,6 @@ export function ListRow({
   const isLargeText = useIsLargeText();
   const mainStyle = [
     styles.main,
-    Boolean(leadingControl) && styles.afterControl,
     Boolean(trailingControl) && styles.beforeControl,
     isDisabled && !subtitle && styles.disabled,
   ];
@@ -98,7 +95,6 @@ export function ListRow({
 
   return (
     <View style={[styles.row, hasDivider && styles.divider]}>
-      {leadingControl && <View style={styles.leadingControl}>{leadingControl}</View>}
       {onPress || onLongPress ? (
         <Touchable
           {...accessibilityProps}
@@ -130,9 +126,7 @@ const useStyles = createStyles(({ colors, spacing }) => ({
     paddingHorizontal: spacing.gutter,
     paddingVertical: 10,
   },
-  afterControl: { paddingLeft: spacing.xs },
   beforeControl: { paddingRight: spacing.sm },
-  leadingControl: { paddingLeft: 5 },
   trailingControl: { flexDirection: "row", alignItems: "center", paddingRight: spacing.md },
   texts: { flex: 1, gap: 1 },
   stackedAccessory: { alignItems: "flex-start", paddingTop: spacing.xs },

@@ -9,23 +9,11 @@ import {
 } from "../../client/mutations/accounts";
 import { confirmAction } from "../../ui/overlays/confirmAction";
 import { promptText } from "../../ui/overlays/promptText";
-import { showError } from "../../ui/overlays/showError";
+import { reportResult } from "../../ui/overlays/reportResult";
 import { showToast } from "../../ui/overlays/showToast";
 import { promptNewName } from "../items/editing/promptName";
 import { extractInviteCode } from "./accountText";
 import type { Account } from "./useAccounts";
-
-/** Shows `message` or the error of `request` as a toast. Resolves to whether it succeeded. */
-export async function reportResult(request: Promise<unknown>, message: string): Promise<boolean> {
-  try {
-    await request;
-    showToast({ message });
-    return true;
-  } catch (error) {
-    showError(error);
-    return false;
-  }
-}
 
 export async function selectAccount(client: Client, account: Account) {
   if (client.me.getState().accountId === account.id) return;

@@ -5,8 +5,8 @@ import UserMinus from "lucide-react-native/icons/user-minus";
 import type { Client } from "../../client/createClient";
 import { setMemberRole } from "../../client/mutations/accounts";
 import { confirmAction } from "../../ui/overlays/confirmAction";
+import { reportResult } from "../../ui/overlays/reportResult";
 import { showActionSheet } from "../../ui/overlays/showActionSheet";
-import { reportResult } from "./accountActions";
 import type { Account, Member } from "./useAccounts";
 
 async function changeRole(client: Client, account: Account, member: Member, role: Member["role"]) {

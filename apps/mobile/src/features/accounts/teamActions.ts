@@ -10,9 +10,9 @@ import {
 import { pluralize } from "../../lib/text";
 import { confirmAction } from "../../ui/overlays/confirmAction";
 import { pickOptions } from "../../ui/overlays/pickOption";
+import { reportResult } from "../../ui/overlays/reportResult";
 import { promptNewName, promptRename } from "../items/editing/promptName";
 import { toPersonOptions } from "../people/personOptions";
-import { reportResult } from "./accountActions";
 import type { Member, Team } from "./useAccounts";
 
 /** Resolves to the new team's id, or undefined if the user cancels. */

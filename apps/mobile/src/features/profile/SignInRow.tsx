@@ -8,8 +8,8 @@ import { spacing } from "../../theme/tokens";
 import { Button } from "../../ui/Button";
 import { ListRow } from "../../ui/ListRow";
 import { confirmAction } from "../../ui/overlays/confirmAction";
+import { reportResult } from "../../ui/overlays/reportResult";
 import { useNow } from "../../ui/useNow";
-import { reportResult } from "../accounts/accountActions";
 import { describeLastUse, describeSignInDate, getDeviceName } from "./signInText";
 import type { SignIn } from "./useSignIns";
 
