@@ -1,3 +1,4 @@
+from collections.abc import Collection
 from uuid import UUID
 
 from django.contrib.postgres.expressions import ArraySubquery
@@ -5,7 +6,7 @@ from django.db.models import Case, Exists, F, OuterRef, Q, QuerySet, When
 
 from threadwork.accounts.models import Account, AccountMember, Role, Team, TeamMember, User
 from threadwork.core.errors import ForbiddenError, InvalidFieldError, NotFoundError
-from threadwork.core.expressions import SubqueryCount
+from threadwork.core.expressions import IsAnyOf, SubqueryCount
 
 
 def list_memberships(user: User) -> QuerySet[AccountMember]:
@@ -56,6 +57,12 @@ def preview_account(*, user: User, invite_code: str) -> Account:
         is_member=Exists(members.filter(user=user)),
     )
     return get_account_by_code(accounts, invite_code)
+
+
+def find_outsider_ids(account_id: UUID, user_ids: Collection[UUID]) -> set[UUID]:
+    """Those of `user_ids` that are not members of the account."""
+    members = AccountMember.objects.filter(IsAnyOf("user", user_ids), account=account_id)
+    return set(user_ids).difference(members.values_list("user", flat=True))
 
 
 def list_members(account_id: UUID) -> QuerySet[AccountMember]:

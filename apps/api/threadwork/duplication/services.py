@@ -3,9 +3,11 @@ from uuid import UUID, uuid4
 from zoneinfo import ZoneInfo
 
 from django.db import connection, transaction
+from django.db.models import Q
 
 from threadwork.accounts.locks import lock_account, lock_user
 from threadwork.accounts.models import Role, User
+from threadwork.accounts.selectors import find_outsider_ids
 from threadwork.chat.services import post_system_message
 from threadwork.core.errors import ForbiddenError
 from threadwork.duplication.content import load_content
@@ -30,7 +32,10 @@ def duplicate_session(
     copy_id: UUID | None = None,
     include_people: bool = False,
 ) -> Session:
-    """The original is only read, so it is not locked, and may be archived."""
+    """The original is only read, so it is not locked, and may be archived.
+
+    `include_people` omits users outside the account: a copy is often for another client.
+    """
     # The lock serializes repeats of the request.
     user = lock_user(user.id)
     if existing := find_existing_by_id(Session, copy_id, owner_id=user.id):
@@ -57,7 +62,7 @@ def duplicate_session(
         description=original.description,
     )
     with lock_session(user, copy.id, Level.OWNER) as write:
-        levels = get_levels(original.id) if include_people else {}
+        levels = _get_member_levels(original) if include_people else {}
         copy_content(write, content, shift, levels=levels)
         # Without the original's name, because the copy can be shared with other people.
         post_system_message(write, phrase="made this session as a copy")
@@ -74,6 +79,12 @@ def duplicate_session(
     return write.session
 
 
+def _get_member_levels(session: Session) -> dict[UUID, int]:
+    levels = get_levels(session.id)
+    outsider_ids = find_outsider_ids(session.get_account().id, levels)
+    return {user_id: level for user_id, level in levels.items() if user_id not in outsider_ids}
+
+
 def _copy_labels(write: SessionWrite, original: Session) -> None:
     labels = original.session_labels.filter(label__account=write.session.account_id)
     SessionLabel.objects.bulk_create(
@@ -83,7 +94,8 @@ def _copy_labels(write: SessionWrite, original: Session) -> None:
 
 
 def _copy_grants(write: SessionWrite, original: Session) -> None:
-    grants = original.grants.values("user_id", "team_id", "account_id", "level")
+    is_internal = Q(user=None) | Q(user__memberships__account=original.account_id)
+    grants = original.grants.filter(is_internal).values("user_id", "team_id", "account_id", "level")
     Grant.objects.bulk_create(Grant(session=write.session, **fields) for fields in grants)
     apply_access_change(write)
     # The content can name a user who lost access to the original while it was being written.

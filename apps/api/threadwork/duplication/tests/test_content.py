@@ -164,6 +164,25 @@ def test_people_keep_their_level_tasks_and_events_on_request():
     assert [task["assigneeId"], task["approverId"], *event["attendeeIds"]] == [str(member.id)] * 3
 
 
+def test_outsider_has_no_access_to_the_copy():
+    session, outsider = SessionFactory(), factories.UserFactory()
+    factories.GrantFactory(session=session, user=outsider)
+
+    copy_id = send_duplicate(session, includePeople=True).json()["id"]
+
+    assert create_client(outsider).get(f"/sessions/{copy_id}").status_code == 404
+
+
+def test_owner_replaces_an_outsider_as_approver():
+    session, outsider = SessionFactory(), factories.UserFactory()
+    factories.GrantFactory(session=session, user=outsider)
+    TaskFactory(session=session, assignee=outsider, needs_approval=True, approver=outsider)
+
+    [copy] = list_copied(session, "tasks", includePeople=True)
+
+    assert (copy["assigneeId"], copy["approverId"]) == (None, str(session.owner_id))
+
+
 def test_assignee_who_has_no_access_stays_behind():
     task = TaskFactory(status="completed", assignee=factories.UserFactory())
 

@@ -119,8 +119,8 @@ function DuplicationForm({ session }: { session: Session }) {
               label="Bring people"
               description={
                 isFull
-                  ? "They keep their access, tasks and events"
-                  : "They get the same access as here"
+                  ? "Members keep their access, tasks and events. People outside the account stay behind."
+                  : "Members keep their access. People outside the account stay behind."
               }
               value={field.value}
               onChange={field.onChange}
