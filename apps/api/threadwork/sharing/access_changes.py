@@ -7,6 +7,9 @@ from uuid import UUID
 
 from django.db.models import QuerySet
 
+from threadwork.accounts.selectors import find_outsider_ids
+from threadwork.chat.models import Message, MessageKind
+from threadwork.chat.services import append_message
 from threadwork.core.expressions import IsAnyOf, IsAnyPairOf
 from threadwork.core.realtime import publish_event_batch
 from threadwork.core.serializers import serialize_output
@@ -34,6 +37,7 @@ def apply_access_change(write: SessionWrite) -> None:
     if changes:
         unassign_tasks(write)
         drop_attendees(write)
+        _announce_outsiders(write, [user_id for _, user_id in changes.keys() - previous_levels])
         _update_feeds({session.id: session}, previous_levels, changes, actor_id=write.actor_id)
 
 
@@ -124,6 +128,13 @@ def publish_request_updates(updates: Iterable[tuple[UUID, list[UUID]]]) -> None:
         for session_id, user_ids in updates
     ]
     publish_event_batch("access-request:update", deliveries)
+
+
+def _announce_outsiders(write: SessionWrite, added_user_ids: Collection[UUID]) -> None:
+    """Post a system message for each added user who is not a member of the session's account."""
+    for user_id in find_outsider_ids(write.session.get_account().id, added_user_ids):
+        message = Message(kind=MessageKind.SYSTEM, body="joined from outside the account")
+        append_message(write, message, author_id=user_id)
 
 
 def _flatten_levels(levels_by_session: Mapping[UUID, Mapping[UUID, int]]) -> Levels:

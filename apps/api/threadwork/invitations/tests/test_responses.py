@@ -8,6 +8,7 @@ from testing import factories
 from testing.clients import create_client
 from threadwork.accounts.models import Role, User
 from threadwork.accounts.sign_in import can_sign_up
+from threadwork.chat.models import Message
 from threadwork.invitations.tests.helpers import (
     GUEST_EMAIL,
     invite_to_account,
@@ -38,6 +39,29 @@ def test_recipient_sees_the_target_and_the_senders_address(guest):
     [invitation] = list_received(guest)
 
     assert (invitation["name"], invitation["senderEmail"]) == ("Launch", session.owner.email)
+
+
+def test_chat_announces_an_outsider_once(guest):
+    session = factories.SessionFactory()
+    invite_to_session(session, GUEST_EMAIL)
+    [invitation] = list_received(guest)
+
+    post_action(guest, invitation, "accept")
+    post_action(guest, invitation, "accept")
+
+    messages = Message.objects.values_list("kind", "author", "body")
+    assert list(messages) == [("system", guest.id, "joined from outside the account")]
+
+
+def test_chat_does_not_announce_a_member(guest):
+    session = factories.SessionFactory()
+    invite_to_session(session, GUEST_EMAIL)
+    factories.AccountMemberFactory(account=session.account, user=guest)
+    [invitation] = list_received(guest)
+
+    post_action(guest, invitation, "accept")
+
+    assert (get_level(guest, session), Message.objects.count()) == ("comment", 0)
 
 
 def test_nothing_is_shared_before_acceptance(guest):
