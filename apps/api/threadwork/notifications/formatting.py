@@ -8,6 +8,7 @@ from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from django.utils import timezone
+from django.utils.text import Truncator
 
 from threadwork.chat.models import Message, MessageKind
 from threadwork.chat.plain_text import MENTION_TOKEN
@@ -35,6 +36,7 @@ from threadwork.tasks.models import Approval, Task, TaskStatus
 
 Item = Message | Task | Event | AccessRequest
 
+_REASON_PREVIEW_LENGTH = 100
 _HEADLINES: dict[str, str] = {
     Kind.SHARED: "{actor} shared a session with you",
     Kind.STATUS_CHANGED: "{actor} changed a session's status",
@@ -222,6 +224,8 @@ def _format_task_state(notification: Notification, task: Task, time_zone: ZoneIn
         return ""
     if task.status == TaskStatus.COMPLETED:
         return "completed"
+    if notification.outcome == task.approval == Approval.REJECTED and task.approval_reason:
+        return f"“{Truncator(task.approval_reason).chars(_REASON_PREVIEW_LENGTH)}”"
     if task.due_at is None:
         return "no due date" if notification.outcome == TaskChange.RESCHEDULED else ""
     if notification.kind not in (Kind.ASSIGNED, Kind.DUE_SOON, Kind.TASK_CHANGED):

@@ -76,6 +76,18 @@ def test_task_notification_describes_the_action_and_names_the_task(
     assert get_headline_and_preview(user) == (expected_headline, "Write copy · Launch")
 
 
+def test_rejection_quotes_its_reason():
+    session = create_launch_session()
+    user = create_participant(session)
+    decision = {"approval": "rejected", "approval_reason": "Too\nlong", "approver": session.owner}
+    task = TaskFactory(session=session, title="Write copy", needs_approval=True, **decision)
+    create_notification(session, user, "approval_decided", task=task, outcome="rejected")
+
+    _, preview = get_headline_and_preview(user)
+
+    assert preview == "Write copy · “Too long” · Launch"
+
+
 def test_reminder_names_the_session_once():
     session = create_launch_session()
     task = TaskFactory(session=session, title="Write copy")
