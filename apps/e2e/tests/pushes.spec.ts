@@ -88,6 +88,7 @@ test("a follower is notified when the task is completed", async ({ team, openCon
   const page = await openConnectedApp(team.ben, getSessionLink(team.session, { task: task.id }));
   await page.getByRole("button", { name: "Follow task" }).click();
   await expect(page.getByRole("button", { name: "Unfollow task" })).toBeEnabled();
+  await page.getByRole("button", { name: "Back" }).click();
 
   await team.ann.api.patch(`/tasks/${task.id}`, { status: "completed" });
 

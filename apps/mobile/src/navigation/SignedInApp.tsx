@@ -10,6 +10,7 @@ import { useTaskQueueErrors } from "../features/tasks/quickAdd/useTaskQueueError
 import { useToggleErrors } from "../features/checklists/useToggleErrors";
 import { useLocalReminders } from "../features/notifications/reminders/useLocalReminders";
 import { usePushDelivery } from "../features/notifications/usePushDelivery";
+import { useReadOnScreen } from "../features/notifications/useReadOnScreen";
 import { useImportUpdates } from "../features/transfers/import/useImportUpdates";
 import { usePendingLink } from "./links/useLinks";
 import { NavigationRoot } from "./NavigationRoot";
@@ -27,6 +28,7 @@ const NameNavigator = createNativeStackNavigator({
 function BackgroundEffects() {
   useProfileSync();
   usePushDelivery();
+  useReadOnScreen();
   useLocalReminders();
   useCancellationErrors();
   useTaskQueueErrors();

@@ -10,25 +10,14 @@ import { useServices } from "../../platform/services";
 import { getPushId, type FeedEntry } from "./feedEntry";
 import { useLatestPage } from "./feedQueries";
 import { claimEntries, dismissStalePushes, presentEntry } from "./pushes";
+import { isItemShown, isShownInChat } from "./screenEntries";
 import { usePushPermission } from "./usePushPermission";
-
-/** The kinds that an open chat already shows, as a message. */
-const CHAT_KINDS: FeedEntry["kind"][] = ["new_messages", "mentioned", "replied", "status_changed"];
 
 /** What an event announces. A renewal has no `id`: a session has one `new_messages` entry. */
 type PushSubject = Pick<FeedEntry, "kind" | "sessionId" | "createdAt"> & { id?: string };
 
 function isSubjectOf({ id, kind, sessionId }: PushSubject, entry: FeedEntry): boolean {
   return id ? entry.id === id : entry.kind === kind && entry.sessionId === sessionId;
-}
-
-function isShownInChat(
-  { kind, sessionId }: PushSubject,
-  route: { name: string; params?: object } | undefined,
-): boolean {
-  if (AppState.currentState !== "active" || route?.name !== "Session") return false;
-  const { sessionId: openId, view = "chat" } = route.params as { sessionId: string; view?: string };
-  return openId === sessionId && view === "chat" && CHAT_KINDS.includes(kind);
 }
 
 /** Presents a push for each notification that arrives while the app runs. */
@@ -72,7 +61,8 @@ export function usePushDelivery(): void {
 
   useEffect(() => {
     const handleNew = (entry: FeedEntry) => {
-      if (entry.shouldPush) void handleSubject(entry);
+      const isShown = isItemShown(entry, navigation?.getCurrentRoute());
+      if (entry.shouldPush && !isShown) void handleSubject(entry);
     };
     const handleRenewal = (renewal: Schemas["NotificationRenewal"]) => {
       // A server of version 1 sends only the session's id.
@@ -82,7 +72,7 @@ export function usePushDelivery(): void {
     socket.on("notification:new", handleNew).on("notification:renew", handleRenewal);
     return () =>
       void socket.off("notification:new", handleNew).off("notification:renew", handleRenewal);
-  }, [socket]);
+  }, [navigation, socket]);
 
   // The poll presents pushes without a socket event, so nothing else would update the feed.
   useEffect(
