@@ -17,15 +17,23 @@ interface ItemMenuButtonProps {
   actions?: readonly (SheetAction | false)[];
   /** Omit when the user cannot delete the item. */
   onDelete?: () => Promise<void>;
+  /** Follows the title in the toast of a deletion. */
+  deletionQualifier?: string;
 }
 
 /** The header menu of an item's screen: Copy link, `actions` and Delete. */
-export function ItemMenuButton({ kind, item, actions = [], onDelete }: ItemMenuButtonProps) {
+export function ItemMenuButton({
+  kind,
+  item,
+  actions = [],
+  onDelete,
+  deletionQualifier,
+}: ItemMenuButtonProps) {
   const client = useClient();
 
   async function deleteWithUndo(deleteItem: () => Promise<void>) {
     await deleteItem();
-    showUndoToast(client, item);
+    showUndoToast(client, item, deletionQualifier);
   }
 
   function showMenu() {

@@ -116,7 +116,7 @@ test("ticking a task that needs approval offers to request it", async () => {
   const { server } = await renderMyTasks({ taskFields: APPROVAL_FIELDS });
 
   await pressElement(screen.findByLabelText(CHECKBOX_LABEL));
-  await pressElement(screen.findByText("Request approval"));
+  await pressElement(screen.findByText("Ask for approval"));
 
   await waitFor(() => expect(listBodies(server.history.patch)).toEqual([{ status: "pending" }]));
 });

@@ -45,7 +45,7 @@ export function useTaskCompletion(task: Task) {
     const isConfirmed = await confirmAction({
       title: "Needs approval first",
       message: `“${task.title}” can be completed once ${isApprover ? "you approve" : `${approverName} approves`} it.`,
-      confirmLabel: "Request approval",
+      confirmLabel: "Ask for approval",
     });
     if (isConfirmed && (await updateTask(task.id, { status: "pending" }))) {
       showToast({ message: "Approval requested" });

@@ -8,3 +8,9 @@ export function describeTasks(tasks: Task[]): string {
     ? quoteTitle(tasks[0].title)
     : pluralize(tasks.length, "task");
 }
+
+/** Only a completion creates the next occurrence, so deleting an open one ends its series. */
+export function getDeletionQualifier(tasks: Task[]): string | undefined {
+  if (!tasks.some(({ recurrence, status }) => recurrence && status !== "completed")) return;
+  return tasks.length === 1 ? "and its repeats" : "and their repeats";
+}

@@ -11,7 +11,7 @@ import { deleteTasks, duplicateTask, restoreTasks } from "../../../client/mutati
 import { showError } from "../../../ui/overlays/showError";
 import { showToast } from "../../../ui/overlays/showToast";
 import { quoteTitle, showToastWithUndo } from "../../items/showUndoToast";
-import { describeTasks } from "./describeTasks";
+import { describeTasks, getDeletionQualifier } from "./describeTasks";
 import { assignTasks, postponeTasks } from "./editActions";
 import { moveToSession, pickAndMoveTasks } from "./moveActions";
 
@@ -20,9 +20,10 @@ type BulkAction = (client: Client, tasks: Task[]) => Promise<Task[] | undefined>
 async function deleteWithUndo(client: Client, tasks: Task[]): Promise<Task[]> {
   const taskIds = tasks.map(({ id }) => id);
   await deleteTasks(client, taskIds);
-  showToastWithUndo(`Deleted ${describeTasks(tasks)}`, async () => {
+  const subject = [describeTasks(tasks), getDeletionQualifier(tasks)].filter(Boolean).join(" ");
+  showToastWithUndo(`Deleted ${subject}`, async () => {
     await restoreTasks(client, taskIds);
-    showToast({ message: `Restored ${describeTasks(tasks)}` });
+    showToast({ message: `Restored ${subject}` });
   });
   return tasks;
 }

@@ -5,6 +5,7 @@ import type { Task } from "../../../api/types";
 import { useClient } from "../../../client/hooks/useClient";
 import { deleteTask } from "../../../client/mutations/tasks";
 import { ItemMenuButton } from "../../items/ItemMenuButton";
+import { getDeletionQualifier } from "../actions/describeTasks";
 import { useTaskActions } from "../actions/useTaskActions";
 import type { TaskEditorState } from "./useTaskEditor";
 
@@ -27,6 +28,7 @@ export function TaskMenuButton({ task, editor }: { task: Task; editor: TaskEdito
       item={task}
       actions={editor.canEdit ? editActions : []}
       onDelete={editor.canEdit ? deleteAndClose : undefined}
+      deletionQualifier={getDeletionQualifier([task])}
     />
   );
 }
