@@ -35,6 +35,39 @@ test("a first private message takes three touches, and only then appears in the 
   expect(await annPage.evaluate(() => Number(sessionStorage.touchCount))).toBe(3);
 });
 
+test("New starts a conversation with a member who shares no session", async ({
+  createUser,
+  openApp,
+}) => {
+  const ann = await createUser("Ann Lee");
+  const ben = await createUser("Ben Okafor");
+  await ben.joinAccount(ann);
+  const page = await openApp(ann);
+
+  await pressButton(page, "Create a session");
+  await pressButton(page, /^Or message someone/);
+  await page.getByRole("radio", { name: "Ben Okafor" }).click();
+
+  await expect(page.getByRole("heading", { name: "Just the two of you" })).toBeVisible();
+  await pressButton(page, "Back");
+  await expect(getButton(page, "Search everything")).toBeVisible();
+});
+
+test("an open conversation says when the other person leaves the account", async ({
+  createUser,
+  openApp,
+}) => {
+  const { ann, ben } = await createColleagues(createUser);
+  const direct = await ben.openDirectSession(ann);
+  await ben.sendMessage(direct, "Today is my last day");
+  const page = await openApp(ann, { link: getSessionLink(direct) });
+  await expect(page.getByText("Direct conversation")).toBeVisible();
+
+  await ann.api.delete(`/accounts/${ann.me.accountId}/members/${ben.id}`);
+
+  await expect(page.getByText("Outside your accounts")).toBeVisible();
+});
+
 test("a private message becomes a task that does not refer to the conversation", async ({
   createUser,
   openApp,

@@ -64,7 +64,7 @@ export function SessionHeader({ sessionId }: { sessionId: string }) {
         }
       >
         {directUserId ? (
-          <DirectTitle userId={directUserId} name={name} />
+          <DirectTitle sessionId={sessionId} userId={directUserId} name={name} />
         ) : (
           <SessionSubtitle sessionId={sessionId} />
         )}

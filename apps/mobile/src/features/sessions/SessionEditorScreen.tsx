@@ -24,7 +24,7 @@ import { useItemEditor } from "../items/useItemEditor";
 import { renderLinkPreview } from "../links/TextWithLinks";
 import { InitialSharingField } from "../sharing/InitialSharingField";
 import { useInitialSharing, type InitialSharing } from "../sharing/useInitialSharing";
-import { ImportCard } from "./ImportCard";
+import { DirectSessionCard, ImportCard } from "./AlternativeCards";
 import { LabelPicker } from "./LabelPicker";
 import { confirmConversion } from "./sessionActions";
 import { SESSION_TYPES } from "./sessionFields";
@@ -126,6 +126,7 @@ function SessionEditor({ sessionId, sharing }: SessionEditorProps) {
           />
         )}
       />
+      {!session && <DirectSessionCard accountId={accountId} />}
       {!session && <ImportCard />}
       <FormTextField
         control={control}

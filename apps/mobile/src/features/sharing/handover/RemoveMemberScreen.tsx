@@ -29,7 +29,7 @@ export function RemoveMemberScreen({
       title={`Remove ${name}`}
       subtitle={email}
       departure={{ kind: "member", accountId, userId }}
-      introduction={`They'll lose the teams and sessions of ${accountName}. Their messages stay, and the invite code is replaced.`}
+      introduction={`They'll lose the teams and sessions of ${accountName}. Their messages and direct conversations stay. The invitations that they sent end, and the invite code is replaced.`}
       note="If they have work in sessions that you can't open, it passes to people in those sessions. Sessions that only they can open go with them."
       confirmLabel="Remove"
       onConfirm={removeAndGoBack}
