@@ -65,6 +65,7 @@ test("an archived session is read-only and moves to the Archived tab @acceptance
   await expect(page.getByRole("textbox", { name: "Message" })).toBeHidden();
   await pressButton(page, "Back");
   await expect(page.getByText("No active sessions")).toBeVisible();
+  await expect(page.getByText("Your finished sessions are under Archived.")).toBeVisible();
   await page.getByRole("tab", { name: "Archived" }).click();
   await expect(getSessionRow(page, "Q3 Launch")).toBeVisible();
 });

@@ -15,6 +15,7 @@ import { SectionHeader } from "../../ui/SectionHeader";
 import { promptNewCompany } from "../accounts/accountActions";
 import { useCurrentAccount, type Account } from "../accounts/useAccounts";
 import { useSentInvitations } from "../accounts/useSentInvitations";
+import { useReceivedInvitations } from "../invitations/useInvitations";
 import { dismissSteps, useAreStepsDismissed } from "./dismissedSteps";
 
 interface StepCardProps {
@@ -91,7 +92,8 @@ function SoleMemberStepCard({ account }: { account: Account }) {
 
 /**
  * What an admin has yet to do in the current account. Inviting is done with the first invitation
- * or second member, and importing with the first task. A guest of other accounts gets no steps.
+ * or second member, and importing with the first task. A guest of other accounts gets no steps,
+ * nor does a user with a pending invitation, whose company may already exist.
  */
 export function NextSteps() {
   const account = useCurrentAccount();
@@ -100,7 +102,8 @@ export function NextSteps() {
     const accountIds = Object.values(sessions).map(({ accountId }) => accountId);
     return accountIds.length > 0 && !accountIds.includes(account?.id ?? "");
   });
-  const isGuest = account?.isPersonal && hasOnlyOtherSessions;
+  const isInvited = Boolean(useReceivedInvitations().data?.length);
+  const isGuest = account?.isPersonal && (hasOnlyOtherSessions || isInvited);
   if (account?.role !== "admin" || isDismissed || isGuest) return null;
   if (account.memberCount === 1) return <SoleMemberStepCard account={account} />;
   return <StepCard account={account} hasInviteStep={false} />;

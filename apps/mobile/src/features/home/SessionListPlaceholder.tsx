@@ -27,12 +27,12 @@ export function SessionListPlaceholder({
 }: SessionListPlaceholderProps) {
   const { sessions, sync } = useClient();
   const account = useCurrentAccount();
-  const { isLoaded, error, hasSessions } = useStore(
+  const { isLoaded, error, hasArchivedSessions } = useStore(
     sessions.store,
     useShallow((state) => ({
       isLoaded: state.isLoaded,
       error: state.loadError,
-      hasSessions: Object.keys(state.sessions).length > 0,
+      hasArchivedSessions: Object.values(state.sessions).some(({ archived }) => archived),
     })),
   );
 
@@ -65,15 +65,15 @@ export function SessionListPlaceholder({
       />
     );
   }
+  const introduction =
+    account?.role === "member"
+      ? `Sessions appear here when someone in ${isolateName(account.name)} shares them with you.`
+      : "A session keeps a project's chat, tasks, calendar and files in one place.";
   return (
     <EmptyState
       icon={MessagesSquare}
-      title={hasSessions ? "No active sessions" : "No sessions yet"}
-      message={
-        account?.role === "member"
-          ? `Sessions appear here when someone in ${isolateName(account.name)} shares them with you.`
-          : "A session keeps a project's chat, tasks, calendar and files in one place."
-      }
+      title={hasArchivedSessions ? "No active sessions" : "No sessions yet"}
+      message={hasArchivedSessions ? "Your finished sessions are under Archived." : introduction}
       action={{ label: "Create a session", icon: Plus, onPress: onCreate }}
     />
   );

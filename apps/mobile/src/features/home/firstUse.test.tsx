@@ -10,7 +10,12 @@ import { SessionListScreen } from "./SessionListScreen";
 const INVITE = "Bring in your team";
 const IMPORT = "Import your tasks";
 
-async function renderSessionList({ accountFields = {}, invitations = [], sessions = [] }) {
+async function renderSessionList({
+  accountFields = {},
+  invitations = [],
+  receivedInvitations = [],
+  sessions = [],
+}) {
   const account = { id: ACCOUNT_ID, name: "Northwind", role: "admin", memberCount: 1 };
   const currentAccount = { ...account, ...accountFields };
   const otherAccount = { ...account, id: "contoso", name: "Contoso" };
@@ -18,6 +23,7 @@ async function renderSessionList({ accountFields = {}, invitations = [], session
   const context = await createTestClient({ user, sessions });
   context.server.onGet("/accounts").reply(200, buildPage([currentAccount, otherAccount]));
   context.server.onGet(/\/accounts\/.+\/invitations/).reply(200, buildPage(invitations));
+  context.server.onGet("/me/invitations").reply(200, buildPage(receivedInvitations));
   await renderInScreen(<SessionListScreen />, context);
   await screen.findByText("Northwind");
   await waitForTapGuard();
@@ -37,6 +43,14 @@ test.each([
   [
     "a guest of another account",
     { accountFields: { isPersonal: true }, sessions: [buildSession({ accountId: "outside" })] },
+    [],
+  ],
+  [
+    "a user with a pending invitation",
+    {
+      accountFields: { isPersonal: true },
+      receivedInvitations: [{ id: "invitation", name: "Contoso", senderEmail: "ben@example.com" }],
+    },
     [],
   ],
 ])("%s gets only the steps that remain", async (_name, state, expectedSteps) => {
