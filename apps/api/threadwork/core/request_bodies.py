@@ -7,8 +7,10 @@ authenticated, and counts against limits per user and per process until its requ
 import asyncio
 import logging
 import re
+from collections import Counter
 from collections.abc import AsyncIterator, Awaitable, Callable
 from contextlib import AbstractAsyncContextManager, AsyncExitStack, asynccontextmanager, suppress
+from dataclasses import dataclass
 from tempfile import SpooledTemporaryFile
 from typing import IO
 from uuid import UUID
@@ -51,38 +53,57 @@ stalled_small_bodies = IdleConnections(MAX_WAITING_REQUESTS)
 queued_large_bodies = IdleConnections(MAX_WAITING_REQUESTS)
 
 
+@dataclass
+class _Reservation:
+    user_id: UUID
+    byte_count: int = 0
+    is_complete: bool = False
+
+
 class BodyBudget:
     """Keeps the large bodies of a process within MAX_STORED_BYTES_PER_PROCESS.
 
-    It makes room by discarding the incomplete bodies that started first. Rejecting the newest
-    instead would let a few slow senders keep every other user from uploading.
+    It makes room by discarding the oldest incomplete body of the user who stores the most bytes.
+    Rejecting the newest would let a few slow senders keep every other user from uploading, and
+    discarding the oldest of all would let them abort a small upload on a slow connection.
     """
 
     def __init__(self) -> None:
-        # Byte counts, oldest body first.
-        self._incomplete_bodies: dict[IO[bytes], int] = {}
-        self._complete_bodies: dict[IO[bytes], int] = {}
+        # Oldest body first.
+        self._reservations: dict[IO[bytes], _Reservation] = {}
 
-    def reserve_bytes(self, body: IO[bytes], byte_count: int, *, is_complete: bool) -> None:
+    def reserve_bytes(
+        self, body: IO[bytes], byte_count: int, *, user_id: UUID, is_complete: bool
+    ) -> None:
         """Raises ServerBusyError if `body` was discarded, by this call or an earlier one."""
         if not body.closed:
-            self._incomplete_bodies[body] = self._incomplete_bodies.get(body, 0) + byte_count
+            self._reservations.setdefault(body, _Reservation(user_id)).byte_count += byte_count
         while not body.closed and self._count_bytes() > MAX_STORED_BYTES_PER_PROCESS:
-            self.discard_body(next(iter(self._incomplete_bodies)))
+            self.discard_body(self._choose_body_to_discard())
         if body.closed:
             raise ServerBusyError("The server is busy with other uploads. Try again in a minute.")
-        if is_complete:
-            self._complete_bodies[body] = self._incomplete_bodies.pop(body)
+        self._reservations[body].is_complete = is_complete
 
     def discard_body(self, body: IO[bytes]) -> None:
-        self._incomplete_bodies.pop(body, None)
-        self._complete_bodies.pop(body, None)
+        self._reservations.pop(body, None)
         # On a full disk, `close` closes the file, then raises for the bytes that it cannot flush.
         with suppress(OSError):
             body.close()
 
     def _count_bytes(self) -> int:
-        return sum(self._incomplete_bodies.values()) + sum(self._complete_bodies.values())
+        return sum(reservation.byte_count for reservation in self._reservations.values())
+
+    def _choose_body_to_discard(self) -> IO[bytes]:
+        bytes_by_user: Counter[UUID] = Counter()
+        for reservation in self._reservations.values():
+            bytes_by_user[reservation.user_id] += reservation.byte_count
+        incomplete_bodies = [
+            body for body, reservation in self._reservations.items() if not reservation.is_complete
+        ]
+        # `max` returns the first of equal items, which is the oldest.
+        return max(
+            incomplete_bodies, key=lambda body: bytes_by_user[self._reservations[body].user_id]
+        )
 
 
 class RequestBodyMiddleware:
@@ -113,24 +134,28 @@ class RequestBodyMiddleware:
         resources.callback(self._budget.discard_body, body)
         max_bytes = get_upload_limit(scope["path"]) or limits.JSON_BODY_BYTES
         declared_bytes = int(dict(scope["headers"]).get(b"content-length", 0))
-        is_large, has_more, deadline = False, True, get_client_deadline()
+        has_more, deadline = True, get_client_deadline()
+        # Set once the body is known to be large.
+        user_id: UUID | None = None
         while True:
             # A chunked body declares no length, so it is counted as it arrives.
             size_bytes = max(declared_bytes, body.tell())
             if size_bytes > max_bytes:
                 raise TooLargeError(max_bytes)
-            if size_bytes > SMALL_BODY_BYTES and not is_large:
+            if size_bytes > SMALL_BODY_BYTES and user_id is None:
                 user_id = await self._authorize_body(scope, size_bytes)
                 await resources.enter_async_context(self._acquire_user_slot(user_id))
-                is_large, deadline = True, get_client_deadline()
+                deadline = get_client_deadline()
             if not has_more:
                 body.seek(0)
                 return body
-            limit_wait = asyncio.timeout_at if is_large else stalled_small_bodies.limit_wait
+            limit_wait = asyncio.timeout_at if user_id else stalled_small_bodies.limit_wait
             chunk, has_more = await _receive_chunk(receive, limit_wait(deadline))
             deadline = extend_deadline(deadline, len(chunk))
-            if is_large:
-                self._budget.reserve_bytes(body, len(chunk), is_complete=not has_more)
+            if user_id:
+                self._budget.reserve_bytes(
+                    body, len(chunk), user_id=user_id, is_complete=not has_more
+                )
             body.write(chunk)
 
     @asynccontextmanager

@@ -5,6 +5,7 @@ from io import BytesIO
 from select import select
 from tempfile import SpooledTemporaryFile
 from unittest.mock import patch
+from uuid import uuid4
 
 import pytest
 
@@ -166,25 +167,37 @@ def test_oldest_incomplete_body_is_discarded_to_make_room():
     budget, bodies = BodyBudget(), [BytesIO() for _ in range(3)]
 
     for body in bodies:
-        budget.reserve_bytes(body, MAX_STORED_BYTES_PER_PROCESS // 2, is_complete=False)
+        budget.reserve_bytes(body, MAX_STORED_BYTES_PER_PROCESS // 2, user_id=uuid4(), is_complete=False)
 
     assert [body.closed for body in bodies] == [True, False, False]
 
 
+def test_user_who_stores_the_most_bytes_loses_a_body_before_others():
+    budget, small_body, user_id = BodyBudget(), BytesIO(), uuid4()
+    budget.reserve_bytes(small_body, 1, user_id=uuid4(), is_complete=False)
+    bodies = [BytesIO(), BytesIO()]
+
+    for body in bodies:
+        byte_count = MAX_STORED_BYTES_PER_PROCESS // 2
+        budget.reserve_bytes(body, byte_count, user_id=user_id, is_complete=False)
+
+    assert [body.closed for body in [small_body, *bodies]] == [False, True, False]
+
+
 def test_discarded_body_is_rejected_at_its_next_chunk():
     budget, slow_body = BodyBudget(), BytesIO()
-    budget.reserve_bytes(slow_body, MAX_STORED_BYTES_PER_PROCESS, is_complete=False)
-    budget.reserve_bytes(BytesIO(), 1, is_complete=True)
+    budget.reserve_bytes(slow_body, MAX_STORED_BYTES_PER_PROCESS, user_id=uuid4(), is_complete=False)
+    budget.reserve_bytes(BytesIO(), 1, user_id=uuid4(), is_complete=True)
 
     with pytest.raises(ServerBusyError):
-        budget.reserve_bytes(slow_body, 1, is_complete=False)
+        budget.reserve_bytes(slow_body, 1, user_id=uuid4(), is_complete=False)
 
 
 def test_complete_body_is_never_discarded_to_make_room():
     budget, complete_body = BodyBudget(), BytesIO()
-    budget.reserve_bytes(complete_body, MAX_STORED_BYTES_PER_PROCESS, is_complete=True)
+    budget.reserve_bytes(complete_body, MAX_STORED_BYTES_PER_PROCESS, user_id=uuid4(), is_complete=True)
 
     with pytest.raises(ServerBusyError):
-        budget.reserve_bytes(BytesIO(), 1, is_complete=False)
+        budget.reserve_bytes(BytesIO(), 1, user_id=uuid4(), is_complete=False)
 
     assert not complete_body.closed
