@@ -12,7 +12,14 @@ jest.mock("expo-image", () => ({
   Image: { clearMemoryCache: jest.fn(), clearDiskCache: jest.fn() },
 }));
 
-const download = jest.spyOn(File, "downloadFileAsync");
+const download = jest.fn();
+
+beforeEach(() => {
+  download.mockImplementation(async (_url, destination) => destination.write("content"));
+  jest.spyOn(File, "createDownloadTask").mockImplementation((...taskArguments) => ({
+    downloadAsync: () => download(...taskArguments),
+  }));
+});
 
 function buildRequest(overrides = {}) {
   return {
@@ -73,7 +80,7 @@ test("an export is downloaded again, and replaces the previous one", async () =>
   expect([previous, latest].map(({ uri }) => new File(uri).exists)).toEqual([false, true]);
 });
 
-test.each(["response has status 429", "response has status: 429"])(
+test.each(["server returned HTTP 429", "HTTP 429"])(
   "an export that fails with “%s” rejects with that status",
   async (reason) => {
     download.mockRejectedValueOnce(new Error(`Unable to download a file: ${reason}`));
@@ -90,6 +97,20 @@ test("an interrupted download leaves no file", async () => {
 
   await expect(downloads.downloadFile(buildRequest())).rejects.toThrow("Connection reset");
 
+  expect(download.mock.lastCall[1].parentDirectory.list()).toEqual([]);
+});
+
+test("an aborted download leaves no file, even if its task never settles", async () => {
+  const controller = new AbortController();
+  download.mockImplementationOnce((_url, destination) => {
+    destination.write("partial");
+    return new Promise(() => {});
+  });
+  const result = downloads.downloadFile(buildRequest({ signal: controller.signal }));
+
+  controller.abort();
+
+  await expect(result).rejects.toThrow("aborted");
   expect(download.mock.lastCall[1].parentDirectory.list()).toEqual([]);
 });
 

@@ -11,11 +11,17 @@ import type { DownloadRequest, Downloads, ExportRequest, LocalFile } from "../ty
 import { deleteIfExists, resolveFile } from "./fileSystem";
 
 const FLAG_GRANT_READ_URI_PERMISSION = 1;
-// expo-file-system reports the HTTP status only in its message, with a colon on Android.
-const STATUS_PATTERN = /response has status:? (\d{3})/;
+// expo-file-system reports the HTTP status only in its message.
+const STATUS_PATTERN = /\bHTTP (\d{3})\b/;
 
 function getCacheDirectory(...segments: string[]): Directory {
   return new Directory(Paths.cache, "downloads", ...segments);
+}
+
+function rejectOnAbort(signal?: AbortSignal): Promise<never> {
+  return new Promise((_resolve, reject) => {
+    signal?.addEventListener("abort", () => reject(new Error("The download was aborted")));
+  });
 }
 
 // Android leaves a partial file after a failure, so the file is renamed only when complete.
@@ -27,12 +33,17 @@ async function downloadAtomically(
   directory.create({ intermediates: true, idempotent: true });
   const partialUri = Paths.join(directory, `${randomUUID()}.partial`);
   try {
-    const file = await File.downloadFileAsync(request.url, new File(partialUri), {
+    // On Android, a task's read timeout is 60 seconds, and that of `downloadFileAsync` is 10.
+    const task = File.createDownloadTask(request.url, new File(partialUri), {
       headers: createAuthHeaders(request.token),
+      // An iOS background session waits for connectivity instead of reporting the failure.
+      sessionType: "foreground",
       signal: request.signal,
       onProgress,
     });
-    await file.move(resolveFile(directory, request.name), { overwrite: true });
+    // An Android task that is cancelled between two reads never settles.
+    await Promise.race([task.downloadAsync(), rejectOnAbort(request.signal)]);
+    await new File(partialUri).move(resolveFile(directory, request.name), { overwrite: true });
   } finally {
     deleteIfExists(new File(partialUri));
   }
