@@ -167,7 +167,9 @@ def test_oldest_incomplete_body_is_discarded_to_make_room():
     budget, bodies = BodyBudget(), [BytesIO() for _ in range(3)]
 
     for body in bodies:
-        budget.reserve_bytes(body, MAX_STORED_BYTES_PER_PROCESS // 2, user_id=uuid4(), is_complete=False)
+        budget.reserve_bytes(
+            body, MAX_STORED_BYTES_PER_PROCESS // 2, user_id=uuid4(), is_complete=False
+        )
 
     assert [body.closed for body in bodies] == [True, False, False]
 
@@ -186,7 +188,9 @@ def test_user_who_stores_the_most_bytes_loses_a_body_before_others():
 
 def test_discarded_body_is_rejected_at_its_next_chunk():
     budget, slow_body = BodyBudget(), BytesIO()
-    budget.reserve_bytes(slow_body, MAX_STORED_BYTES_PER_PROCESS, user_id=uuid4(), is_complete=False)
+    budget.reserve_bytes(
+        slow_body, MAX_STORED_BYTES_PER_PROCESS, user_id=uuid4(), is_complete=False
+    )
     budget.reserve_bytes(BytesIO(), 1, user_id=uuid4(), is_complete=True)
 
     with pytest.raises(ServerBusyError):
@@ -195,7 +199,9 @@ def test_discarded_body_is_rejected_at_its_next_chunk():
 
 def test_complete_body_is_never_discarded_to_make_room():
     budget, complete_body = BodyBudget(), BytesIO()
-    budget.reserve_bytes(complete_body, MAX_STORED_BYTES_PER_PROCESS, user_id=uuid4(), is_complete=True)
+    budget.reserve_bytes(
+        complete_body, MAX_STORED_BYTES_PER_PROCESS, user_id=uuid4(), is_complete=True
+    )
 
     with pytest.raises(ServerBusyError):
         budget.reserve_bytes(BytesIO(), 1, user_id=uuid4(), is_complete=False)
