@@ -1,5 +1,6 @@
 """The text of the notifications that refer to an event."""
 
+import re
 from dataclasses import dataclass
 from datetime import date, datetime
 from zoneinfo import ZoneInfo
@@ -16,6 +17,7 @@ EVENT_CHANGE_HEADLINES: dict[str, str] = {
     EventChange.ENDED: "{actor} ended a repeating event",
     EventChange.RESTORED: "{actor} restored an event",
 }
+_URL_PATTERN = re.compile(r"https?://([^\s/?#]+)\S*", re.IGNORECASE)
 
 
 @dataclass(frozen=True)
@@ -51,7 +53,8 @@ def is_series_deletion(notification: Notification, event: Event) -> bool:
 def list_detail_phrases(notification: Notification, event: Event) -> list[str]:
     # The headline of a reminder names the session.
     session_name = "" if notification.kind == Kind.EVENT_SOON else notification.session_name
-    return [event.location, session_name]
+    # The path of a call's URL would fill the preview, and can hold the call's passcode.
+    return [_URL_PATTERN.sub(r"\1", event.location), session_name]
 
 
 def format_parts(parts: PreviewParts, *, time_zone: ZoneInfo, now: datetime) -> str:

@@ -52,6 +52,15 @@ def test_text_is_written_for_the_time_of_the_reminder(calendar):
     ]
 
 
+def test_text_shortens_the_url_of_a_call_to_its_host(calendar):
+    location = "Room 2 or https://call.example/j/123?pwd=secret"
+    calendar.create_event(reminderMinutes=24 * 60, location=location)
+
+    [reminder] = list_reminders(calendar.session.owner)
+
+    assert reminder["body"] == "Stand-up · tomorrow at 09:00 · Room 2 or call.example"
+
+
 def test_notification_has_the_key_and_target_of_its_reminder(calendar, time_machine):
     calendar.create_series("FREQ=WEEKLY;COUNT=1", reminderMinutes=10)
     create_task(calendar)
