@@ -1,12 +1,12 @@
 import { replaceEqualDeep } from "@tanstack/react-query";
 import { createStore } from "zustand/vanilla";
 
+import { LIMITS } from "../api/generated/limits";
 import type { Api } from "../api/http";
 import type { User } from "../api/types";
 import { createBatch } from "./batch";
 
 const BATCH_DELAY_MS = 30;
-const MAX_IDS_PER_REQUEST = 100;
 
 export type UserDirectory = ReturnType<typeof createUserDirectory>;
 
@@ -38,8 +38,8 @@ export function createUserDirectory(api: Api, signal: AbortSignal) {
 
   const pendingIds = createBatch<string>(BATCH_DELAY_MS, signal, (ids) => {
     const staleIds = ids.filter((id) => !freshIds.has(id));
-    for (let index = 0; index < staleIds.length; index += MAX_IDS_PER_REQUEST) {
-      void fetchUsers(staleIds.slice(index, index + MAX_IDS_PER_REQUEST));
+    for (let index = 0; index < staleIds.length; index += LIMITS.userIds) {
+      void fetchUsers(staleIds.slice(index, index + LIMITS.userIds));
     }
   });
 
