@@ -20,6 +20,7 @@ from django.core.asgi import get_asgi_application
 from django.core.wsgi import get_wsgi_application
 from django.http import HttpRequest
 
+from config.protocol import IS_CLOSED_KEY
 from threadwork.accounts.authentication import BearerAuthentication
 from threadwork.core.asgi import AsgiMessage, Receive, Scope, Send
 from threadwork.core.disk import require_free_space
@@ -31,8 +32,17 @@ _asgi_handler: Any = get_asgi_application()
 _wsgi_handler = get_wsgi_application()
 
 
+def _is_abandoned_read(scope: Scope) -> bool:
+    """Under overload, reads that timed out while queued would delay all later ones as well."""
+    return scope["method"] == "GET" and IS_CLOSED_KEY in scope and scope[IS_CLOSED_KEY]()
+
+
 def _call_wsgi_handler(environ: dict[str, Any], start_response: Any) -> Iterable[bytes]:
-    body = environ["asgi.scope"][BODY_KEY]
+    scope = environ["asgi.scope"]
+    if _is_abandoned_read(scope):
+        start_response("499 Client Closed Request", [])
+        return []
+    body = scope[BODY_KEY]
     # Django reads no more than CONTENT_LENGTH, which a chunked request lacks.
     environ["CONTENT_LENGTH"] = str(body.seek(0, os.SEEK_END))
     body.seek(0)

@@ -1,10 +1,14 @@
 import asyncio
+from typing import cast
 
 from uvicorn.protocols.http.httptools_impl import HttpToolsProtocol
 
+from threadwork.core.asgi import Scope
 from threadwork.core.timeouts import IdleConnections
 
 MAX_IDLE_CONNECTIONS = 500
+# The scope key of a function that returns whether the request's connection has closed.
+IS_CLOSED_KEY = "threadwork.is_closed"
 
 idle_connections = IdleConnections(MAX_IDLE_CONNECTIONS)
 # Counted separately, so that idle connections cannot evict a slow download.
@@ -24,6 +28,7 @@ class TimeoutProtocol(HttpToolsProtocol):
 
     def on_headers_complete(self) -> None:
         idle_connections.cancel_timer(self._abort_request)
+        cast(Scope, self.scope)[IS_CLOSED_KEY] = self.transport.is_closing
         super().on_headers_complete()
 
     def on_body(self, body: bytes) -> None:

@@ -16,6 +16,7 @@ DEFAULT_OPTIONS = {
     "lifespan": "off",
     # Connections and sockets per worker. Further requests get 503.
     "limit_concurrency": MAX_CONNECTION_COUNT,
+    "loop": "config.event_loop:BatchAcceptLoop",
     "timeout_graceful_shutdown": 8,
     # Closing an idle connection can reset its next request, so the client should close first.
     "timeout_keep_alive": 75,

@@ -1,5 +1,6 @@
 import json
 import re
+import threading
 import time
 from contextlib import closing
 from http.client import HTTPConnection
@@ -106,3 +107,25 @@ def test_chunked_body_reaches_the_view(asgi_server, transactional_db):
     _, user = send_request(asgi_server, create_token(UserFactory()), "PATCH", "/me", chunks)
 
     assert user["displayName"] == "Ann"
+
+
+def test_queued_read_of_a_closed_connection_is_skipped(asgi_server, open_connection):
+    request = "GET /me HTTP/1.1\r\nHost: a\r\nAuthorization: Bearer {}\r\n\r\n"
+    release, hashed_tokens = threading.Event(), []
+
+    def hash_after_release(token):
+        hashed_tokens.append(token)
+        release.wait(20)
+        return token
+
+    with patch("threadwork.accounts.authentication.hash_token", hash_after_release):
+        for _ in range(SLOW_CLIENT_COUNT):
+            open_connection(request.format("slow").encode())
+        # Each response comes after the server has read the earlier connections.
+        send_request(asgi_server, "", "GET", "/health")
+        open_connection(request.format("closed").encode()).close()
+        send_request(asgi_server, "", "GET", "/health")
+        release.set()
+        send_request(asgi_server, "last", "GET", "/me")
+
+    assert set(hashed_tokens) == {"slow", "last"}
