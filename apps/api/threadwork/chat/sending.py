@@ -10,21 +10,20 @@ from django.db import IntegrityError
 
 from threadwork.accounts.models import User
 from threadwork.chat.cancellations import require_not_cancelled
-from threadwork.chat.models import Message
+from threadwork.chat.models import Cancellation, Message
 from threadwork.chat.notifications import notify_posted
 from threadwork.chat.services import build_text_message, post_text_messages
 from threadwork.core.errors import ApplicationError
-from threadwork.core.sql import fetch_rows
+from threadwork.core.expressions import IsAnyOf
 from threadwork.sessions.models import Level
 from threadwork.sessions.writes import SessionWrite, lock_session
 from threadwork.tasks.discussions import update_discussion_counts
+from threadwork.tasks.models import Task
 from threadwork.tasks.reserved_cards import post_reserved_card, require_unreserved_id
 
-_USED_IDS_SQL = """
-    SELECT id FROM chat_message WHERE id = ANY(%(ids)s)
-    UNION ALL SELECT item_id FROM chat_cancellation WHERE item_id = ANY(%(ids)s)
-    UNION ALL SELECT message_id FROM tasks_task WHERE message_id = ANY(%(ids)s)
-"""
+_MESSAGE_IDS = Message.objects.values_list("id", flat=True)
+_CANCELLED_IDS = Cancellation.objects.values_list("item_id", flat=True)
+_RESERVED_IDS = Task.with_trash.values_list("message_id", flat=True)
 
 
 @dataclass(kw_only=True)
@@ -79,7 +78,9 @@ def _write_drafts(session_id: UUID, drafts: Sequence[MessageDraft]) -> list[Mess
 
 
 def _find_used_ids(ids: list[UUID]) -> set[UUID]:
-    return {used_id for (used_id,) in fetch_rows(_USED_IDS_SQL, ids=ids)}
+    cancelled_ids = _CANCELLED_IDS.filter(IsAnyOf("item_id", ids))
+    reserved_ids = _RESERVED_IDS.filter(IsAnyOf("message_id", ids))
+    return set(_MESSAGE_IDS.filter(IsAnyOf("id", ids)).union(cancelled_ids, reserved_ids, all=True))
 
 
 def _find_duplicate(write: SessionWrite, draft: MessageDraft) -> Message | None:

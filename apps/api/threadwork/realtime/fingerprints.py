@@ -2,55 +2,48 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
-from itertools import starmap
-from typing import NamedTuple
 from zlib import crc32
 
+from django.db.models import F, FilteredRelation, OuterRef, Q, TextField
+from django.db.models.functions import Cast
+
 from threadwork.accounts.models import User
+from threadwork.chat.models import UnreadMention
 from threadwork.core import limits
-from threadwork.core.sql import fetch_rows
+from threadwork.core.expressions import SubqueryCount
 from threadwork.notifications.models import get_notify_level
+from threadwork.notifications.selectors import list_notifications
+from threadwork.sessions.models import SessionAccess
 from threadwork.sessions.serializers import LEVEL_NAMES
 
 FEED_DIGEST_ENTRY_COUNT = 20
 
-# `feed` has the rows of `list_notifications`.
-_FEED_SQL = """
-    WITH feed AS NOT MATERIALIZED (
-        SELECT id, ref_id, read, created_at FROM notifications_notification
-        WHERE user_id = %(user_id)s AND NOT is_suspended AND (
-            kind = 'access_denied'
-            OR session_id IN (SELECT session_id FROM session_access WHERE user_id = %(user_id)s)
+# Built once, because every phone checks each minute and building takes longer than the query.
+_SESSION_ROWS = SessionAccess.objects.annotate(
+    marker=FilteredRelation(
+        "session__read_markers", condition=Q(session__read_markers__user=F("user"))
+    ),
+    preference=FilteredRelation(
+        "session__preferences", condition=Q(session__preferences__user=F("user"))
+    ),
+    text_id=Cast("session_id", TextField()),
+    mention_count=SubqueryCount(
+        UnreadMention.objects.filter(session=OuterRef("session"), user=OuterRef("user")).values(
+            "sequence"
         )
-    )
-    SELECT id, ref_id, read, (SELECT count(*) FROM feed WHERE NOT read)
-    FROM feed ORDER BY created_at DESC, id DESC LIMIT %(entry_count)s
-"""
-_SESSIONS_SQL = """
-    SELECT session.id::text, session.type, session.revision, access.level,
-        marker.sequence, marker.version, preference.notify, preference.pinned,
-        (
-            SELECT count(*) FROM chat_unreadmention
-            WHERE session_id = session.id AND user_id = access.user_id
-        )
-    FROM session_access AS access
-    LEFT JOIN chat_readmarker AS marker USING (session_id, user_id)
-    LEFT JOIN notifications_sessionpreference AS preference USING (session_id, user_id)
-    JOIN work_sessions_session AS session ON session.id = access.session_id
-    WHERE access.user_id = %(user_id)s
-"""
-
-
-class _SessionRow(NamedTuple):
-    id: str
-    type: str
-    revision: int
-    level: int
-    read_sequence: int | None
-    read_version: int | None
-    notify: str | None
-    pinned: bool | None
-    mention_count: int
+    ),
+).values_list(
+    "text_id",
+    "session__type",
+    "session__revision",
+    "level",
+    "marker__sequence",
+    "marker__version",
+    "mention_count",
+    "preference__notify",
+    "preference__pinned",
+    named=True,
+)
 
 
 @dataclass
@@ -73,21 +66,28 @@ def list_changed_buckets(*, user: User, digests: Sequence[int] = (0,)) -> list[B
 
 def get_feed_digest(user: User) -> int:
     """Covers the unread count and the newest entries, so it needs no write for each recipient."""
-    rows = fetch_rows(_FEED_SQL, user_id=user.id, entry_count=FEED_DIGEST_ENTRY_COUNT)
-    fingerprints = sorted(f"{key}:{ref_id or ''}:{int(read)}" for key, ref_id, read, _ in rows)
-    unread_count = rows[0][-1] if rows else 0
+    notifications = list_notifications(user)
+    rows = (
+        notifications.annotate(
+            unread_count=SubqueryCount(notifications.filter(read=False).values("id"))
+        )
+        .order_by("-created_at", "-id")
+        .values_list("id", "ref_id", "read", "unread_count", named=True)[:FEED_DIGEST_ENTRY_COUNT]
+    )
+    fingerprints = sorted(f"{row.id}:{row.ref_id or ''}:{int(row.read)}" for row in rows)
+    unread_count = rows[0].unread_count if rows else 0
     return crc32(",".join([str(unread_count), *fingerprints]).encode())
 
 
 def _get_fingerprints(user: User) -> dict[str, str]:
     """By session id: the revision, and the fields of `user` that change without a revision."""
     return {
-        row.id: (
-            f"{row.id}:{row.revision}:{LEVEL_NAMES[row.level - 1]}"
-            f":{row.read_sequence or 0}:{row.read_version or 0}"
+        row.text_id: (
+            f"{row.text_id}:{row.session__revision}:{LEVEL_NAMES[row.level - 1]}"
+            f":{row.marker__sequence or 0}:{row.marker__version or 0}"
             f":{min(row.mention_count, limits.UNREAD_MENTIONS)}"
-            f":{get_notify_level(row.type, row.notify)}"
-            f":{int(bool(row.pinned))}"
+            f":{get_notify_level(row.session__type, row.preference__notify)}"
+            f":{int(bool(row.preference__pinned))}"
         )
-        for row in starmap(_SessionRow, fetch_rows(_SESSIONS_SQL, user_id=user.id))
+        for row in _SESSION_ROWS.filter(user=user)
     }

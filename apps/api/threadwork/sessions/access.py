@@ -9,7 +9,6 @@ from django.db.models import F, QuerySet
 from threadwork.accounts.models import User
 from threadwork.core.errors import ForbiddenError, NotFoundError
 from threadwork.core.expressions import IsAnyOf
-from threadwork.core.sql import fetch_rows
 from threadwork.sessions.models import Level, Session, SessionAccess, SyncedItem
 
 Item = TypeVar("Item", bound=SyncedItem)
@@ -19,8 +18,7 @@ _LEVEL_ERROR_MESSAGES = {
     Level.EDIT: "You need Edit access to do this.",
     Level.OWNER: "Only the session's owner can do this.",
 }
-_LEVELS_SQL = "SELECT user_id, level FROM session_access WHERE session_id = %(session_id)s"
-_USER_LEVEL_SQL = f"{_LEVELS_SQL} AND user_id = %(user_id)s"
+_LEVELS = SessionAccess.objects.values_list("user_id", "level")
 _REVISIONS = SessionAccess.objects.values_list("session__revision", flat=True)
 
 
@@ -54,7 +52,7 @@ def list_reachable_session_ids(user: User) -> QuerySet[SessionAccess, UUID]:
 
 def get_levels(session_id: UUID) -> dict[UUID, int]:
     """The level of every user with access, by user id."""
-    return dict(fetch_rows(_LEVELS_SQL, session_id=session_id))
+    return dict(_LEVELS.filter(session_id=session_id))
 
 
 def get_levels_by_session(
@@ -72,8 +70,8 @@ def get_levels_by_session(
 
 def require_access(user: User, session_id: UUID, level: Level = Level.READ) -> None:
     """Like `get_session`, but cheaper, for a caller that needs no field of the session."""
-    levels = dict(fetch_rows(_USER_LEVEL_SQL, session_id=session_id, user_id=user.id))
-    require_level(levels.get(user.id), level)
+    access = SessionAccess.objects.filter(user=user, session_id=session_id)
+    require_level(next(iter(access.values_list("level", flat=True)), None), level)
 
 
 def get_revision(user: User, session_id: UUID) -> int:
