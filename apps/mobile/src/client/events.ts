@@ -124,7 +124,13 @@ export function subscribeToEvents(dependencies: Dependencies) {
 
   socket.on("session:preferences", sessions.mergePreferences);
 
-  socket.on("user:update", (user) => users.mergeUsers([user]));
+  socket.on("user:update", (user) => {
+    users.mergeUsers([user]);
+    // A direct session has the other user's name.
+    for (const { id, directUserId } of Object.values(sessions.store.getState().sessions)) {
+      if (directUserId === user.id) sync.scheduleSession(id);
+    }
+  });
 
   subscribeToFeedEvents(dependencies);
 

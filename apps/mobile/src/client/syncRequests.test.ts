@@ -125,6 +125,17 @@ test("a missed revision refetches cross-session lists, and not another session's
   expect([fetchMyTasks.mock.calls.length, fetchOther.mock.calls.length]).toEqual([1, 0]);
 });
 
+test("a rename fetches only the direct session with that user", async () => {
+  const user = buildUser();
+  const sessions = [buildSession({ directUserId: user.id }), buildSession({ id: "other" })];
+  const { server, socket } = await startIdleClient({ sessions });
+
+  socket.receive("user:update", { ...user, displayName: "Benjamin" });
+  await jest.advanceTimersByTimeAsync(SETTLE_MS);
+
+  expect(listRequests(server)).toEqual([`/sessions/${SESSION_ID}`]);
+});
+
 test("a missed rename fetches the names in use and the direct sessions", async () => {
   const user = buildUser();
   const sessions = [buildSession({ directUserId: user.id })];
