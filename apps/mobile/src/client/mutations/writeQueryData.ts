@@ -6,6 +6,11 @@ export async function writeQueryData<Data>(
   queryKey: QueryKey,
   updater: Updater<Data | undefined, Data | undefined>,
 ): Promise<void> {
+  const wasInvalidated = queryClient.getQueryState(queryKey)?.isInvalidated;
   await queryClient.cancelQueries({ queryKey });
   queryClient.setQueryData<Data>(queryKey, updater);
+  // Setting data clears `isInvalidated`, but an `updater` function keeps the outdated remainder.
+  if (wasInvalidated && typeof updater === "function") {
+    void queryClient.invalidateQueries({ queryKey });
+  }
 }
