@@ -162,6 +162,18 @@ test("edits of the open task fetch its activity and following once", async () =>
   expect(paths.sort()).toEqual(["/tasks/{taskId}/activity", "/tasks/{taskId}/follow"]);
 });
 
+test.each([
+  ["task", task.id, buildTaskEvent({ ...task, status: "completed" })],
+  ["event", event.id, ["event:update", { ...event, title: "Renamed" }]],
+])("the open feed is fetched when an entry's %s changes", async (_name, refId, change) => {
+  const { receiveEvents } = await openRoute(...ROUTES.notifications);
+  await receiveEvents([["notification:new", buildFeedEntry({ id: "notification-3", refId })]]);
+
+  const paths = await receiveEvents([change]);
+
+  expect(paths).toContain("/notifications");
+});
+
 test("My calendar fetches its range for a series", async () => {
   const { receiveEvents } = await openRoute(...ROUTES.myCalendar);
   const recurrence = { rule: "FREQ=DAILY", timeZone: "UTC" };

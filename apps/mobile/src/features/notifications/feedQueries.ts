@@ -41,7 +41,8 @@ export function useFeed(filter: FeedFilter) {
     enabled: useIsFocused(),
     meta: {
       refetchOn: ["user:update"],
-      refetchIf: { "task:delete": isListed },
+      // An entry's text includes the current state and time of its item.
+      refetchIf: { "task:update": isListed, "task:delete": isListed, "event:update": isListed },
       refetchOnMissed: FEED_EVENTS,
       isPersisted: true,
     },
