@@ -14,7 +14,7 @@ const FAILURE_CONTENT = {
 const OFFLINE_CONTENT = {
   icon: CloudOff,
   tone: "warning",
-  title: "You're offline",
+  title: "Not available offline",
   message: "This isn't saved on your phone yet. Check your connection and try again.",
 } as const;
 

@@ -5,6 +5,7 @@ import { View } from "react-native";
 
 import { createStyles } from "../theme/createStyles";
 import { COMPACT_FONT_SCALE } from "../theme/tokens";
+import { useScrollIntoView } from "./ChipRow";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
@@ -23,10 +24,11 @@ interface FilterChipProps {
 export function FilterChip({ label, value, icon, onPress, onClear, isDisabled }: FilterChipProps) {
   const styles = useStyles();
   const isSelected = Boolean(value) && onClear !== undefined;
+  const onLayout = useScrollIntoView(isSelected);
   const color = isSelected ? "accent" : "secondary";
 
   return (
-    <View style={[styles.chip, isDisabled && styles.disabled]}>
+    <View onLayout={onLayout} style={[styles.chip, isDisabled && styles.disabled]}>
       <View style={[styles.outline, isSelected && styles.selectedOutline]} />
       <Touchable
         role="button"

@@ -8,6 +8,7 @@ import { Icon } from "./Icon";
 import { Text } from "./Text";
 import { Touchable, type TouchableProps } from "./Touchable";
 import { useIsLargeText } from "./useIsLargeText";
+import { useIsNarrow } from "./useIsNarrow";
 
 interface ListRowProps extends Pick<
   TouchableProps,
@@ -16,14 +17,14 @@ interface ListRowProps extends Pick<
   /** A string, or nested Text elements. */
   title: ReactNode;
   subtitle?: ReactNode;
-  /** Maximum lines of the title and of the subtitle; 0 is unlimited. */
+  /** Maximum lines of the title and of the subtitle; 0 is unlimited. Large text doubles it. */
   lineCount?: number;
   icon?: LucideIcon;
   leading?: ReactNode;
   trailing?: ReactNode;
   /**
    * A tag, a label or, in a row without `onPress`, a button. It follows the texts, or is under them
-   * with large text.
+   * with large text, and on a narrow phone that also shows `trailingControl`.
    */
   accessory?: ReactNode;
   /** Controls beside the pressable area, so that screen readers reach them separately. */
@@ -58,6 +59,9 @@ export function ListRow({
 }: ListRowProps) {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrow();
+  const isStacked = isLargeText || (isNarrow && Boolean(trailingControl));
+  const maxLineCount = isLargeText ? lineCount * 2 : lineCount;
   const mainStyle = [
     styles.main,
     Boolean(trailingControl) && styles.beforeControl,
@@ -74,20 +78,20 @@ export function ListRow({
           variant="row"
           weight={subtitle ? "medium" : "regular"}
           color={isDestructive ? "danger" : "text"}
-          numberOfLines={lineCount}
+          numberOfLines={maxLineCount}
           style={titleStyle}
         >
           {title}
         </Text>
         {Boolean(subtitle) && (
-          <Text variant="secondary" color="muted" numberOfLines={lineCount}>
+          <Text variant="secondary" color="muted" numberOfLines={maxLineCount}>
             {subtitle}
           </Text>
         )}
         {children}
-        {accessory && isLargeText && <View style={styles.stackedAccessory}>{accessory}</View>}
+        {accessory && isStacked && <View style={styles.stackedAccessory}>{accessory}</View>}
       </View>
-      {accessory && !isLargeText && <View>{accessory}</View>}
+      {accessory && !isStacked && <View>{accessory}</View>}
       {trailing}
       {hasChevron && <Icon icon={ChevronRight} size={18} color="muted" />}
     </>

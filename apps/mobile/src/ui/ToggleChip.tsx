@@ -2,6 +2,7 @@ import { View } from "react-native";
 
 import { createStyles } from "../theme/createStyles";
 import { COMPACT_FONT_SCALE } from "../theme/tokens";
+import { useScrollIntoView } from "./ChipRow";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
@@ -14,8 +15,14 @@ interface ToggleChipProps {
 /** A filter that is on or off, for a row of `FilterChip`s. */
 export function ToggleChip({ label, isOn, onChange }: ToggleChipProps) {
   const styles = useStyles();
+  const onLayout = useScrollIntoView(isOn);
   return (
-    <Touchable role="switch" aria-checked={isOn} onPress={() => onChange(!isOn)}>
+    <Touchable
+      role="switch"
+      aria-checked={isOn}
+      onLayout={onLayout}
+      onPress={() => onChange(!isOn)}
+    >
       <View style={[styles.chip, isOn && styles.selectedChip]}>
         <Text
           variant="secondary"

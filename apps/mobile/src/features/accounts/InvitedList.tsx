@@ -15,6 +15,7 @@ import { ListRow } from "../../ui/ListRow";
 import { reportResult } from "../../ui/overlays/reportResult";
 import { showActionSheet } from "../../ui/overlays/showActionSheet";
 import { SectionHeader } from "../../ui/SectionHeader";
+import { useIsLargeText } from "../../ui/useIsLargeText";
 import { describeInvitation } from "./accountText";
 import type { Team } from "./useAccounts";
 import { useSentInvitations, type Invitation, type InvitationTarget } from "./useSentInvitations";
@@ -30,6 +31,7 @@ interface InvitationRowProps {
 function InvitationRow({ invitation, teams, canResend }: InvitationRowProps) {
   const client = useClient();
   const isOffline = useIsOffline();
+  const isLargeText = useIsLargeText();
   const { id, email, state, isUndeliverable } = invitation;
   const resending = useMutation({
     mutationFn: () => reportResult(resendInvitation(client, id), `Sent again to ${email}`),
@@ -51,7 +53,8 @@ function InvitationRow({ invitation, teams, canResend }: InvitationRowProps) {
     });
   }
 
-  const isExpired = state === "expired" && canResend;
+  // With large text the button would leave no width for the address. The menu has Resend too.
+  const hasResendButton = state === "expired" && canResend && !isLargeText;
   return (
     <ListRow
       title={email}
@@ -63,11 +66,11 @@ function InvitationRow({ invitation, teams, canResend }: InvitationRowProps) {
           <IconTile icon={Mail} size={36} />
         )
       }
-      // An expired row has no menu button, so the row itself opens the menu.
-      onPress={isExpired && !isOffline ? showActions : undefined}
+      // A row with Resend has no menu button, so the row itself opens the menu.
+      onPress={hasResendButton && !isOffline ? showActions : undefined}
       trailingControl={
         !isOffline &&
-        (isExpired ? (
+        (hasResendButton ? (
           <Button
             variant="plain"
             size="small"

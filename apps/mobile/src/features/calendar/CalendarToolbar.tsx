@@ -9,9 +9,9 @@ import { SegmentedControl } from "../../ui/SegmentedControl";
 import { SelectChip } from "../../ui/SelectChip";
 import { Text } from "../../ui/Text";
 import { Touchable } from "../../ui/Touchable";
+import { useIsNarrow } from "../../ui/useIsNarrow";
 import { shiftPeriod, type CalendarMode, type Period } from "./periods";
 import { pickDay } from "./pickDay";
-import { useIsNarrow } from "./useIsNarrow";
 
 const MODE_OPTIONS: { value: CalendarMode; label: string }[] = [
   { value: "agenda", label: "Agenda" },

@@ -6,6 +6,7 @@ import { describeRecurrenceShort } from "../../lib/recurrence/describeRecurrence
 import { spacing } from "../../theme/tokens";
 import { Card } from "../../ui/Card";
 import { Text } from "../../ui/Text";
+import { useIsNarrow } from "../../ui/useIsNarrow";
 import { ItemCardPlaceholder } from "../items/ItemPlaceholders";
 import type { MessageCardProps } from "../items/messageCard";
 import { AttendeeAvatars } from "./AttendeeAvatars";
@@ -14,7 +15,6 @@ import { createEventEntry } from "./entries";
 import { countDays, formatSchedule } from "./entryText";
 import { formatShortLocation } from "./eventLinks";
 import { useEventOccurrence } from "./useEventOccurrence";
-import { useIsNarrow } from "./useIsNarrow";
 
 /** An event's card in the chat. A series shows its next occurrence, or its first if that is unknown. */
 export function EventMessageCard({ sessionId, itemId, onLongPress }: MessageCardProps) {

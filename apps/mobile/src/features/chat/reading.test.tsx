@@ -75,6 +75,19 @@ test("the divider keeps its count after the messages are read", async () => {
   expect(screen.getByText(/^5 new since /)).toBeOnTheScreen();
 });
 
+test("the divider replaces the day divider of the first unread message", async () => {
+  const unreadMessage = createMessage(2, { createdAt: new Date().toISOString() });
+  const readMessage = createMessage(1, { createdAt: "2020-01-01T12:00:00Z" });
+
+  await renderChat({
+    messages: [readMessage, unreadMessage],
+    session: { readSequence: 1, unreadCount: 1 },
+  });
+
+  expect(screen.getByText("Today · 1 new")).toBeOnTheScreen();
+  expect(screen.queryByText("Today")).toBeNull();
+});
+
 test("an inactive chat stays unread", async () => {
   const { client } = await renderChat({ messages: MESSAGES, session: UNREAD, isActive: false });
 

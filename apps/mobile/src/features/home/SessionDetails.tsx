@@ -7,6 +7,7 @@ import { Dot } from "../../ui/Dot";
 import { Icon } from "../../ui/Icon";
 import { ProgressBar } from "../../ui/ProgressBar";
 import { Text } from "../../ui/Text";
+import { useIsLargeText } from "../../ui/useIsLargeText";
 import { getStatusAppearance, SESSION_TYPES } from "../sessions/sessionFields";
 import { useOtherAccountName } from "./useOtherAccountName";
 
@@ -16,12 +17,13 @@ const MAX_LABEL_COUNT = 2;
 export function SessionDetails({ session }: { session: Session }) {
   const { type, status, archived, labels, taskCount, completedTaskCount } = session;
   const otherAccountName = useOtherAccountName(session.accountId);
+  const isLargeText = useIsLargeText();
   const isOnHold = status === "on_hold" && !archived;
   const hiddenLabelCount = labels.length - MAX_LABEL_COUNT;
 
   return (
     <View style={styles.line}>
-      <View style={styles.fields}>
+      <View style={[styles.fields, isLargeText && styles.wrapping]}>
         <Text variant="caption" color="muted">
           {`${SESSION_TYPES[type].label} · `}
           <Text color={isOnHold ? "warning" : "muted"} weight={isOnHold ? "semibold" : "regular"}>
@@ -66,8 +68,9 @@ export function SessionDetails({ session }: { session: Session }) {
 
 const styles = StyleSheet.create({
   line: { flexDirection: "row", alignItems: "flex-start", gap: spacing.sm },
-  fields: { flex: 1, flexDirection: "row", flexWrap: "wrap", columnGap: spacing.sm },
-  label: { flexDirection: "row", alignItems: "center", gap: spacing.xs, maxWidth: "100%" },
+  fields: { flex: 1, flexDirection: "row", columnGap: spacing.sm, overflow: "hidden" },
+  wrapping: { flexWrap: "wrap" },
+  label: { flexDirection: "row", alignItems: "center", gap: spacing.xs, flexShrink: 1 },
   labelName: { flexShrink: 1 },
   progress: { flexDirection: "row", alignItems: "center", gap: 6 },
   progressBar: { width: 32 },

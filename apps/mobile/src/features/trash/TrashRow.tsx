@@ -9,6 +9,7 @@ import { IconTile } from "../../ui/IconTile";
 import { ListRow } from "../../ui/ListRow";
 import { Text } from "../../ui/Text";
 import { useIsLargeText } from "../../ui/useIsLargeText";
+import { useIsNarrow } from "../../ui/useIsNarrow";
 import { countDaysLeft, describeKind, formatDaysLeft, getKindPresentation } from "./trashText";
 
 const EXPIRY_WARNING_DAYS = 3;
@@ -34,6 +35,7 @@ export function TrashRow(props: TrashRowProps) {
   const daysLeft = countDaysLeft(entry, now);
   // With large text the button would leave no width for the title. The row's sheet has Restore too.
   const hasButton = !useIsLargeText();
+  const hasIcon = !useIsNarrow();
 
   return (
     <ListRow
@@ -48,7 +50,7 @@ export function TrashRow(props: TrashRowProps) {
         </Text>
       }
       lineCount={3}
-      leading={<IconTile icon={getKindPresentation(entry).icon} />}
+      leading={hasIcon && <IconTile icon={getKindPresentation(entry).icon} />}
       hasDivider
       onPress={onShowActions && (() => onShowActions(entry))}
       trailingControl={

@@ -10,12 +10,12 @@ import { COMPACT_FONT_SCALE, spacing } from "../../../theme/tokens";
 import { Icon } from "../../../ui/Icon";
 import { Text } from "../../../ui/Text";
 import { Touchable } from "../../../ui/Touchable";
+import { useIsNarrow } from "../../../ui/useIsNarrow";
 import { AttendeeAvatars } from "../AttendeeAvatars";
 import type { CalendarEntry } from "../entries";
 import { getEntryColors, isCompleted } from "../entryColors";
 import { formatAgendaTime } from "../entryText";
 import { findCallUrl } from "../eventLinks";
-import { useIsNarrow } from "../useIsNarrow";
 import { JoinButton } from "./JoinButton";
 import { formatOverdueTime, formatRowDetails } from "./rowText";
 

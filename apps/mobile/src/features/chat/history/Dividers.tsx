@@ -13,7 +13,13 @@ function LabeledDivider({ label, isUnread = false }: { label: string; isUnread?:
   return (
     <View style={styles.divider}>
       {line}
-      <Text variant="caption" weight="semibold" color={isUnread ? "danger" : "muted"}>
+      <Text
+        variant="caption"
+        weight="semibold"
+        color={isUnread ? "danger" : "muted"}
+        align="center"
+        style={styles.label}
+      >
         {label}
       </Text>
       {line}
@@ -25,8 +31,21 @@ export const DayDivider = memo(function DayDivider({ time }: { time: number }) {
   return <LabeledDivider label={formatDayLabel(new Date(time), useNow())} />;
 });
 
-export function UnreadDivider({ countLabel, since }: UnreadDividerState) {
+interface UnreadDividerProps extends UnreadDividerState {
+  /** Set when this divider replaces a `DayDivider`: the time of that day's first row. */
+  dayTime: number | undefined;
+}
+
+export function UnreadDivider({ countLabel, since, dayTime }: UnreadDividerProps) {
   const now = useNow();
+  if (dayTime !== undefined) {
+    return (
+      <LabeledDivider
+        label={`${formatDayLabel(new Date(dayTime), now)} · ${countLabel} new`}
+        isUnread
+      />
+    );
+  }
   const suffix = since ? ` since ${formatPastTime(since, now)}` : "";
   return <LabeledDivider label={`${countLabel} new${suffix}`} isUnread />;
 }
@@ -40,6 +59,7 @@ const useStyles = createStyles(({ colors, spacing }) => ({
     paddingBottom: spacing.xs,
     paddingHorizontal: spacing.gutter,
   },
+  label: { flexShrink: 1 },
   line: { flex: 1, height: 1, backgroundColor: colors.border },
   unreadLine: { backgroundColor: colors.danger, opacity: 0.4 },
 }));

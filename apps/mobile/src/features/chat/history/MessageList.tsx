@@ -12,7 +12,7 @@ import { useViewableKeys } from "../useViewableKeys";
 import type { ChatTarget } from "./chatTarget";
 import { DayDivider, UnreadDivider } from "./Dividers";
 import { PageStatus } from "./PageStatus";
-import type { Row } from "./rows";
+import { getDayStartTime, type Row } from "./rows";
 import { UnreadControls } from "./UnreadControls";
 import { NEWER_BATCH_SIZE, type History } from "./useHistory";
 import { useRows } from "./useRows";
@@ -56,6 +56,7 @@ export function MessageList(props: MessageListProps) {
   const linkedId = target.type === "message" ? target.messageId : undefined;
   const entries = hasNewer ? NO_ENTRIES : props.entries;
   const { rows, expandedId, expandGroup } = useRows({ messages, entries, firstUnreadId, linkedId });
+  const unreadDayTime = getDayStartTime(rows, firstUnreadId);
 
   const [initialId] = useState(target.type === "unread" ? firstUnreadId : linkedId);
   // An inverted list grows upward, so it scrolls back to the first card that an expansion added.
@@ -95,10 +96,14 @@ export function MessageList(props: MessageListProps) {
           messages={rows}
           messagesContainerRef={listRef}
           isDayAnimationEnabled={false}
-          renderDay={({ createdAt }) => <DayDivider time={Number(createdAt)} />}
+          renderDay={({ createdAt }) =>
+            createdAt !== unreadDayTime && <DayDivider time={Number(createdAt)} />
+          }
           renderMessage={({ currentMessage: row }) => (
             <View onLayout={row._id === initialId ? onTargetLayout : undefined}>
-              {row._id === divider?.messageId && <UnreadDivider {...divider} />}
+              {row._id === divider?.messageId && (
+                <UnreadDivider {...divider} dayTime={unreadDayTime} />
+              )}
               <ConversationRow
                 row={row}
                 isHighlighted={isHighlighted && row._id === linkedId && !expandedId}

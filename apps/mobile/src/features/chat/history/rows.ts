@@ -73,3 +73,12 @@ export function buildRows(sources: RowSources): Row[] {
   }
   return rows;
 }
+
+/** The `createdAt` of the row `rowId` if it is the first of its day. `rows` is newest first. */
+export function getDayStartTime(rows: Row[], rowId: string | undefined): number | undefined {
+  const index = rows.findIndex((row) => row._id === rowId);
+  const row = rows[index];
+  const previous = rows[index + 1];
+  if (!row || (previous && isSameDay(row.createdAt, previous.createdAt))) return undefined;
+  return row.createdAt;
+}

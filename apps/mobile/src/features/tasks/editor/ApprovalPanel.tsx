@@ -59,7 +59,7 @@ export function ApprovalPanel(props: ApprovalPanelProps) {
         )}
         {onChangeStatus && (canRequest || canComplete) && (
           <Button
-            label={canRequest ? "Ask for approval" : "Mark as completed"}
+            label={canRequest ? getRequestLabel(task, userId) : "Mark as completed"}
             variant="secondary"
             size="small"
             onPress={() => onChangeStatus(canRequest ? "pending" : "completed")}
@@ -68,6 +68,12 @@ export function ApprovalPanel(props: ApprovalPanelProps) {
       </TapGuard>
     </View>
   );
+}
+
+/** The approver's own request opens the decision, which the server accepts only in `pending`. */
+function getRequestLabel({ approval, approverId }: Task, userId: string): string {
+  if (approverId !== userId) return "Ask for approval";
+  return approval === "rejected" ? "Review again" : "Review now";
 }
 
 function useApprovalMessage(task: Task): string {

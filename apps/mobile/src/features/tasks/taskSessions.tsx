@@ -7,6 +7,7 @@ import { getPermissions } from "../../client/hooks/useSession";
 import type { SessionListState } from "../../client/sessionList";
 import { compareAlphabetically } from "../../lib/text";
 import type { Option } from "../../ui/overlays/OptionList";
+import { SessionAvatar } from "../people/SessionAvatar";
 
 export function canCreateTasks(session: Session | undefined): boolean {
   return session?.type === "full" && getPermissions(session).canEdit;
@@ -34,6 +35,10 @@ export function useSessionNames(isMatch: (session: Session) => boolean): Record<
 
 export function toSessionOptions(namesById: Record<string, string>): Option<string>[] {
   return Object.entries(namesById)
-    .map(([value, label]) => ({ value, label }))
+    .map(([id, name]) => ({
+      value: id,
+      label: name,
+      leading: <SessionAvatar session={{ id, name, directUserId: null }} size={28} />,
+    }))
     .sort((a, b) => compareAlphabetically(a.label, b.label));
 }
