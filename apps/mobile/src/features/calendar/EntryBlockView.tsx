@@ -2,7 +2,7 @@ import { StyleSheet, View, type Insets } from "react-native";
 
 import { formatShortDayLabel } from "../../lib/dateFormat";
 import { useTheme } from "../../theme/ThemeProvider";
-import { radius } from "../../theme/tokens";
+import { COMPACT_FONT_SCALE, radius } from "../../theme/tokens";
 import { showActionSheet } from "../../ui/overlays/showActionSheet";
 import { Text } from "../../ui/Text";
 import { Touchable } from "../../ui/Touchable";
@@ -63,7 +63,7 @@ export function EntryBlockView(props: EntryBlockViewProps) {
           variant="caption"
           weight="semibold"
           align="center"
-          allowFontScaling={false}
+          maxFontSizeMultiplier={isCompact ? 1 : COMPACT_FONT_SCALE}
           style={[styles.count, { color: text }]}
         >
           {isCompact ? `+${entries.length}` : `${entries.length} more`}

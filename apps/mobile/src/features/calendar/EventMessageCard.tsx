@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { formatDate, formatLongDate } from "../../lib/dateFormat";
 import { describeRecurrenceShort } from "../../lib/recurrence/describeRecurrence";
+import { preventLineBreaks } from "../../lib/text";
 import { spacing } from "../../theme/tokens";
 import { Card } from "../../ui/Card";
 import { Text } from "../../ui/Text";
@@ -47,7 +48,7 @@ export function EventMessageCard({ sessionId, itemId, onLongPress }: MessageCard
           {entry.title}
         </Text>
         <Text variant="secondary" color="muted">
-          {countDays(entry) === 1 ? `${weekday} · ${schedule}` : schedule}
+          {countDays(entry) === 1 ? `${weekday} · ${preventLineBreaks(schedule)}` : schedule}
         </Text>
         {details.map((detail, index) => (
           <Text key={index} variant="secondary" color="muted" numberOfLines={1}>

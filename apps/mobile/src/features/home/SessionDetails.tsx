@@ -24,7 +24,7 @@ export function SessionDetails({ session }: { session: Session }) {
   return (
     <View style={styles.line}>
       <View style={[styles.fields, isLargeText && styles.wrapping]}>
-        <Text variant="caption" color="muted">
+        <Text variant="caption" color="muted" style={styles.status}>
           {`${SESSION_TYPES[type].label} · `}
           <Text color={isOnHold ? "warning" : "muted"} weight={isOnHold ? "semibold" : "regular"}>
             {getStatusAppearance(status, archived).label}
@@ -70,6 +70,7 @@ const styles = StyleSheet.create({
   line: { flexDirection: "row", alignItems: "flex-start", gap: spacing.sm },
   fields: { flex: 1, flexDirection: "row", columnGap: spacing.sm, overflow: "hidden" },
   wrapping: { flexWrap: "wrap" },
+  status: { flexShrink: 0, maxWidth: "100%" },
   label: { flexDirection: "row", alignItems: "center", gap: spacing.xs, flexShrink: 1 },
   labelName: { flexShrink: 1 },
   progress: { flexDirection: "row", alignItems: "center", gap: 6 },

@@ -2,6 +2,7 @@ import { StyleSheet, View } from "react-native";
 
 import { LIMITS } from "../../../api/generated/limits";
 import { formatFileSize } from "../../../lib/fileSize";
+import { preventLineBreaks } from "../../../lib/text";
 import { MAX_IMAGE_EDGE } from "../../../platform/imageRules";
 import type { ImageSize, LocalFile } from "../../../platform/types";
 import { spacing } from "../../../theme/tokens";
@@ -38,7 +39,8 @@ function describeCompression(pictures: LargePicture[]): string {
 }
 
 function formatTotalSize(pictures: LargePicture[], version: Version): string {
-  return formatFileSize(pictures.reduce((total, picture) => total + picture[version].sizeBytes, 0));
+  const sizeBytes = pictures.reduce((total, picture) => total + picture[version].sizeBytes, 0);
+  return preventLineBreaks(formatFileSize(sizeBytes));
 }
 
 function pickVersion(pictures: LargePicture[]): Promise<Version | undefined> {
