@@ -12,7 +12,7 @@ from threadwork.transfers.importing.sources import Person, Source, SourceTask
 from threadwork.transfers.importing.targets import Target
 from threadwork.transfers.importing.text import shorten_line
 from threadwork.transfers.importing.vocabulary import STATUSES, get_lookup_key
-from threadwork.transfers.models import ImportFormat
+from threadwork.transfers.models import ImportField, ImportFormat
 
 
 @dataclass
@@ -31,6 +31,12 @@ class Mappings:
             person for task in source.tasks for person in (task.assignee, task.approver) if person
         ]
         self.people = map_people(people, target.candidates, corrections.people)
+        # An unassigned task is not in My Tasks and has no reminder. An empty cell in a column of
+        # assignees stays unassigned, so that an export imports unchanged.
+        has_assignee_column = any(column.field == ImportField.ASSIGNEE for column in source.columns)
+        self.default_assignee_id = (
+            target.importer_id if target.is_importer_alone and not has_assignee_column else None
+        )
         task_counts = Counter(_get_status_value(task.status) for task in source.tasks)
         self.statuses = {
             value: StatusMapping(

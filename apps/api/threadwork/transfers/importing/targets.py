@@ -27,6 +27,12 @@ class Target:
     zone: ZoneInfo
     importer_id: UUID
     owner_id: UUID
+    is_personal_account: bool
+
+    @property
+    def is_importer_alone(self) -> bool:
+        """False in a company, whose first admin can import before the team has joined."""
+        return self.is_personal_account and len(self.candidates) == 1
 
 
 def load_target(task_import: Import) -> Target:
@@ -34,11 +40,19 @@ def load_target(task_import: Import) -> Target:
     user = task_import.user
     zone = ZoneInfo(user.time_zone)
     if task_import.account_id is not None:
-        get_membership(user, task_import.account_id)
+        account = get_membership(user, task_import.account_id).account
         members = User.objects.filter(memberships__account=task_import.account_id)
         rows = members.values_list("id", "display_name", "email")
         candidates = [Candidate(*row, can_approve=True) for row in rows]
-        return Target(None, [], candidates, zone, importer_id=user.id, owner_id=user.id)
+        return Target(
+            None,
+            [],
+            candidates,
+            zone,
+            importer_id=user.id,
+            owner_id=user.id,
+            is_personal_account=account.is_personal,
+        )
 
     session = get_target_session(user, task_import.get_session_id())
     # Matching an address that the importer may not see would confirm a guess of it.
@@ -57,4 +71,5 @@ def load_target(task_import: Import) -> Target:
         zone,
         importer_id=user.id,
         owner_id=session.owner_id,
+        is_personal_account=session.account is not None and session.account.is_personal,
     )

@@ -69,7 +69,11 @@ class TaskPlanner:
         self._attributes["title"] = self._fit_line("Title", source.title, limits.TASK_TITLE)
         self._plan_schedule()
         self._plan_status()
-        self._attributes["assignee_id"] = self._match_person("Assignee", source.assignee)
+        self._attributes["assignee_id"] = (
+            self._match_person("Assignee", source.assignee)
+            if source.assignee
+            else self._mappings.default_assignee_id
+        )
         if priority := self._look_up_value("Priority", source.priority, PRIORITIES):
             self._attributes["priority"] = priority
         if _COLOR.fullmatch(source.color):

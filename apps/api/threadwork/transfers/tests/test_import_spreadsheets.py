@@ -54,6 +54,19 @@ def test_header_is_recognized_in_other_spellings(session, header):
     assert list_fields(preview) == ["title", "due", "assignee"]
 
 
+@pytest.mark.parametrize(
+    ("content", "expected_fields"),
+    [
+        ("Задача;Срок\nОтправить счёт;15.02.2027", ["title", "due"]),
+        ("タスク,期限\n請求書を送る,2027/02/15", ["title", "due"]),
+        ("Задача;Начало;Срок\nСчёт;14.02.2027;15.02.2027", ["title", "extra", "extra"]),
+        ("Task,Invoiced\nPaint,2027-02-15", ["title", "extra"]),
+    ],
+)
+def test_only_date_column_is_due_when_no_header_is_known(session, content, expected_fields):
+    assert list_fields(preview_file(session, content)) == expected_fields
+
+
 def test_row_number_is_not_taken_for_the_title(session):
     preview = preview_file(session, "Item,Job,Due\n1,Paint,")
 

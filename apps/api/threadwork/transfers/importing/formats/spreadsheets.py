@@ -23,6 +23,7 @@ MAX_EXAMPLE_LENGTH = 80
 _ASANA_IGNORED_HEADERS = ("taskid", "createdat", "lastmodified")
 _TOTAL_KEYS = ("total", "totals", "subtotal", "grandtotal")
 _NUMBER = re.compile(r"[0-9]+(\.[0-9]+)?")
+_FULL_DATE = re.compile(r"[0-9]{4}([./-][0-9]{1,2}){2}|([0-9]{1,2}[./-]){2}[0-9]{4}")
 _HEADER_RANKS = {key: rank for rank, key in enumerate(HEADERS)}
 
 
@@ -101,6 +102,12 @@ def _guess_fields(source: Source, table: Table) -> dict[int, Field]:
         if field != Field.TITLE or keys[column.index] == "title" or _has_words(column):
             indexes.setdefault(field, column.index)
 
+    # With headers in another language, or none, the only column of dates is the due date.
+    if not known_columns:
+        date_columns = list(filter(_has_only_dates, source.columns))
+        if len(date_columns) == 1:
+            indexes[Field.DUE] = date_columns[0].index
+
     if Field.TITLE not in indexes:
         free_columns = [
             column
@@ -116,6 +123,10 @@ def _guess_fields(source: Source, table: Table) -> dict[int, Field]:
     if source.format == ImportFormat.ASANA:
         fields |= {index: Field.IGNORE for index in keys if keys[index] in _ASANA_IGNORED_HEADERS}
     return fields
+
+
+def _has_only_dates(column: Column) -> bool:
+    return bool(column.examples) and all(map(_FULL_DATE.fullmatch, column.examples))
 
 
 def _has_words(column: Column) -> bool:
