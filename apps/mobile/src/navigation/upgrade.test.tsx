@@ -288,6 +288,6 @@ describe.each(RELEASE_NAMES)("after an upgrade from %s", (releaseName) => {
     await launchApp();
 
     await view.findByText("Launch 🚀");
-    expect(view.queryByText("Know when someone needs you")).toBeNull();
+    expect(view.queryByText("Know when something needs you")).toBeNull();
   });
 });

@@ -7,6 +7,7 @@ import { describeRecurrence } from "../../lib/recurrence/describeRecurrence";
 import { FieldRow } from "../../ui/FieldRow";
 import { pickOption } from "../../ui/overlays/pickOption";
 import { pickRecurrence } from "../items/repeat/pickRecurrence";
+import { usePushPermission } from "../notifications/usePushPermission";
 import { pickPeople } from "../people/pickPerson";
 import type { EventValues } from "./eventValues";
 import { formatReminder, listReminderOptions } from "./reminders";
@@ -26,6 +27,7 @@ export function EventOptionFields(props: EventOptionFieldsProps) {
   const { schedule, recurrence, reminderMinutes, attendeeIds } = props.values;
   const client = useClient();
   const attendeeNames = useAttendeeNames(attendeeIds);
+  const { permission, requestPermission } = usePushPermission();
 
   async function editRecurrence() {
     const picked = await pickRecurrence({ recurrence, startDate: schedule.startAt });
@@ -35,7 +37,10 @@ export function EventOptionFields(props: EventOptionFieldsProps) {
   async function editReminder() {
     const options = listReminderOptions(schedule, reminderMinutes);
     const picked = await pickOption({ title: "Reminder", options, selected: reminderMinutes });
-    if (picked !== undefined) onChange({ reminderMinutes: picked });
+    if (picked === undefined) return;
+    onChange({ reminderMinutes: picked });
+    // The phone shows no reminder without this permission.
+    if (picked !== null && permission === "undetermined") requestPermission();
   }
 
   async function editAttendees() {

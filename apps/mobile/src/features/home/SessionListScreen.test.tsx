@@ -62,10 +62,11 @@ describe("Session List", () => {
   });
 
   test.each([
-    [1, 0],
-    [2, 1],
-  ])("a session of %d people shows %d push prompts", async (peopleCount, expectedCount) => {
-    const { client } = await createTestClient({ sessions: [buildSession({ peopleCount })] });
+    [{ peopleCount: 1, taskCount: 0 }, 0],
+    [{ peopleCount: 1, taskCount: 1 }, 1],
+    [{ peopleCount: 2, taskCount: 0 }, 1],
+  ])("a session with %j shows %d push prompts", async (fields, expectedCount) => {
+    const { client } = await createTestClient({ sessions: [buildSession(fields)] });
     client.queryClient.setQueryData(["pushPermission"], "undetermined");
 
     await renderInScreen(<SessionListScreen />, { client });

@@ -62,9 +62,11 @@ export function SessionListScreen() {
       );
     }),
   );
-  // A push needs another user as its actor, so the permission prompt requires a shared session.
-  const hasSharedSession = useStore(sessions.store, (state) =>
-    Object.values(state.sessions).some(({ peopleCount }) => peopleCount > 1),
+  // The permission prompt waits until a push can occur: from another user, or as a task's reminder.
+  const canReceivePushes = useStore(sessions.store, (state) =>
+    Object.values(state.sessions).some(
+      ({ peopleCount, taskCount }) => peopleCount > 1 || taskCount > 0,
+    ),
   );
   const isLoaded = useStore(sessions.store, (state) => state.isLoaded);
   const isUnfiltered = !filters.isArchived && !hasFieldFilter(filters);
@@ -104,7 +106,7 @@ export function SessionListScreen() {
           <>
             <InvitationCards />
             <AttentionChips />
-            {hasSharedSession && <PushPermissionCard />}
+            {canReceivePushes && <PushPermissionCard />}
             <SessionFilterBar filters={filters} onChange={setFilters} />
           </>
         }

@@ -14,16 +14,12 @@ import { showError } from "../../ui/overlays/showError";
 import { Screen } from "../../ui/Screen";
 import { SegmentedControl } from "../../ui/SegmentedControl";
 import { TabHeader } from "../../ui/TabHeader";
+import { useAccounts } from "../accounts/useAccounts";
 import { useQuickAdd } from "../tasks/quickAdd/useQuickAdd";
 import { TeamOverview } from "../teamOverview/TeamOverview";
 import type { GroupName } from "./taskGroups";
 import { TaskList } from "./TaskList";
 import { useMyTasks } from "./useMyTasks";
-
-const VIEW_OPTIONS = [
-  { value: "mine", label: "Mine" },
-  { value: "team", label: "Team" },
-] as const;
 
 /** Each new `requestedAt` shows Mine, clears its filters and scrolls to `groupName`. */
 type Props = StaticScreenProps<{ groupName: GroupName; requestedAt: number } | undefined>;
@@ -55,11 +51,16 @@ function OwnTasks({ initialGroupName }: { initialGroupName: GroupName | undefine
 function TaskViews({ initialGroupName }: { initialGroupName: GroupName | undefined }) {
   const [view, setView] = useState<"mine" | "team">("mine");
   const [teamAccountId, setTeamAccountId] = useState<string>();
+  const isAlone = useAccounts().data?.every(({ memberCount }) => memberCount === 1);
+  const options = [
+    { value: "mine", label: "Mine" },
+    { value: "team", label: isAlone ? "Overview" : "Team" },
+  ] as const;
   return (
     <>
       <SegmentedControl
         label="Whose tasks"
-        options={VIEW_OPTIONS}
+        options={options}
         value={view}
         onChange={setView}
         isFullWidth

@@ -26,7 +26,7 @@ const EMPTY_STATES = {
   all: {
     icon: Bell,
     title: "No notifications yet",
-    message: "Messages, mentions, replies, tasks and shared sessions show up here.",
+    message: "Reminders, messages, mentions, tasks and shared sessions show up here.",
   },
   unread: {
     icon: CheckCheck,

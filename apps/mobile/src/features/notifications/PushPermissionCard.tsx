@@ -37,8 +37,8 @@ export function PushPermissionCard() {
     return (
       <PermissionCard
         icon={BellRing}
-        title="Know when someone needs you"
-        message="Get a push for messages and tasks."
+        title="Know when something needs you"
+        message="Get a push for reminders, messages and tasks."
         acceptAccessibilityLabel="Turn on push notifications"
         onAccept={() => requestPermission(undefined, { onSuccess: recordAnswer })}
         onDecline={recordAnswer}

@@ -18,7 +18,7 @@ async function renderWithSetting(element, permission = "granted") {
 test("exact alarms are not offered before pushes are allowed", async () => {
   await renderWithSetting(<PushPermissionCard />, "undetermined");
 
-  await screen.findByText("Know when someone needs you");
+  await screen.findByText("Know when something needs you");
 
   expect(screen.queryByText("Get reminders on time")).toBeNull();
 });

@@ -30,6 +30,20 @@ interface DuplicationValues {
   includePeople: boolean;
 }
 
+function getPeopleSwitchText(isFull: boolean, isAlone: boolean) {
+  if (isAlone) {
+    return {
+      label: "Keep my tasks assigned",
+      description: "They show in My Tasks and remind you.",
+    };
+  }
+  const kept = isFull ? "access, tasks and events" : "access";
+  return {
+    label: "Bring people",
+    description: `Members keep their ${kept}. People outside the account stay behind.`,
+  };
+}
+
 function DuplicationForm({ session }: { session: Session }) {
   const client = useClient();
   const navigation = useNavigation();
@@ -38,8 +52,14 @@ function DuplicationForm({ session }: { session: Session }) {
   const owner = usePeople(session.id).data?.find(({ id }) => id === session.ownerId);
   const canBringPeople = isOwner && !owner?.isOutside;
   const isFull = session.type === "full";
+  // An unassigned copy of the only user's task would be missing from My Tasks.
+  const isAlone = isFull && session.peopleCount === 1;
   const form = useForm<DuplicationValues>({
-    defaultValues: { name: getCopyName(session.name), startDate: new Date(), includePeople: false },
+    defaultValues: {
+      name: getCopyName(session.name),
+      startDate: new Date(),
+      includePeople: isAlone,
+    },
   });
   const { control, formState } = form;
   const { allowLeaving } = useUnsavedChangesGuard(Boolean(formState.dirtyFields.name));
@@ -116,12 +136,7 @@ function DuplicationForm({ session }: { session: Session }) {
           render={({ field }) => (
             <SwitchRow
               icon={Users}
-              label="Bring people"
-              description={
-                isFull
-                  ? "Members keep their access, tasks and events. People outside the account stay behind."
-                  : "Members keep their access. People outside the account stay behind."
-              }
+              {...getPeopleSwitchText(isFull, isAlone)}
               value={field.value}
               onChange={field.onChange}
             />

@@ -36,6 +36,18 @@ test("an owner outside the account is not offered the people", async () => {
   expect(screen.queryByRole("switch", { name: "Bring people" })).toBeNull();
 });
 
+test.each([
+  [1, true],
+  [2, false],
+])("with %i people, includePeople defaults to %s", async (peopleCount, includePeople) => {
+  const { server } = await renderForm({ peopleCount });
+  server.onPost(ROUTE).networkError();
+
+  await pressCreate();
+
+  expect(JSON.parse(server.history.post[0].data)).toMatchObject({ includePeople });
+});
+
 test("a Chat session has no start date", async () => {
   await renderForm({ type: "chat" });
 

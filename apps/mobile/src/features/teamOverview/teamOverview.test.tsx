@@ -148,3 +148,12 @@ test("an empty task list offers the first figure that has tasks", async () => {
 
   expect(await screen.findByText("Book the venue")).toBeOnTheScreen();
 });
+
+test("the tab is named Overview while no account has another member", async () => {
+  const context = await createTestClient();
+  context.server.onGet("/accounts").reply(200, buildPage([{ ...ACCOUNTS[0], memberCount: 1 }]));
+
+  await renderRoute("Home", { screen: "MyTasks" }, context);
+
+  expect(await screen.findByRole("tab", { name: "Overview" })).toBeOnTheScreen();
+});

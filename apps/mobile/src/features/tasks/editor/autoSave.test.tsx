@@ -121,6 +121,18 @@ test("the approver picker says why a person at Read cannot be chosen", async () 
   expect(screen.getByRole("radio", { name: /^Ben/ })).toBeDisabled();
 });
 
+test("the only person in a session can invite an approver", async () => {
+  const { server } = await renderTaskScreen({
+    task: TASK,
+    sessionFields: { peopleCount: 1, level: "owner" },
+  });
+
+  await chooseOption("More", "Ask for approval", "Invite someone…");
+
+  expect(await screen.findByLabelText("Email addresses")).toBeOnTheScreen();
+  expect(server.history.patch).toEqual([]);
+});
+
 test("Ask for approval is one request", async () => {
   const { server } = await renderTaskScreen({ task: TASK });
 

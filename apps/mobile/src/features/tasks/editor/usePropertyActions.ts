@@ -1,8 +1,10 @@
+import { useNavigation } from "@react-navigation/native";
+import MailPlus from "lucide-react-native/icons/mail-plus";
 import X from "lucide-react-native/icons/x";
 
 import type { Person } from "../../../api/types";
 import { useClient } from "../../../client/hooks/useClient";
-import { usePermissions } from "../../../client/hooks/useSession";
+import { usePermissions, useSessionValue } from "../../../client/hooks/useSession";
 import { ITEM_COLORS } from "../../../theme/palettes";
 import { pickOption } from "../../../ui/overlays/pickOption";
 import { showToast } from "../../../ui/overlays/showToast";
@@ -19,6 +21,7 @@ import type { TaskEditorState } from "./useTaskEditor";
 const COLOR_OPTIONS = ITEM_COLORS.map(({ name, value }) => ({ value, label: name, color: value }));
 const READER_EXPLANATION = "Can only read. Approving needs Comment access.";
 const NO_APPROVAL_OPTION = { value: null, label: "No approval needed", icon: X };
+const INVITE_OPTION = { value: null, label: "Invite someone…", icon: MailPlus };
 
 /** People at Read come last, disabled and with the reason. */
 function toApproverOptions(people: Person[], currentUserId: string) {
@@ -39,6 +42,8 @@ export function usePropertyActions(editor: TaskEditorState) {
   const { sessionId, task, values, changeProperties } = editor;
   const client = useClient();
   const { isOwner } = usePermissions(sessionId);
+  const isAlone = useSessionValue(sessionId, (session) => session?.peopleCount === 1);
+  const navigation = useNavigation();
 
   function changeIfPicked<Name extends keyof TaskFormValues>(
     name: Name,
@@ -86,8 +91,13 @@ export function usePropertyActions(editor: TaskEditorState) {
 
   /** Turns approval on and requests it, in one request. */
   async function askForApproval() {
-    const title = "Ask for approval from";
-    const approverId = await pickPerson(client, { title, sessionId, toOptions: toApproverOptions });
+    const approverId = await pickPerson(client, {
+      title: "Ask for approval from",
+      sessionId,
+      toOptions: toApproverOptions,
+      extraOptions: isAlone ? [INVITE_OPTION] : [],
+    });
+    if (approverId === INVITE_OPTION.value) navigation.navigate("InviteToSession", { sessionId });
     if (approverId) changeProperties({ needsApproval: true, approverId, status: "pending" });
   }
 

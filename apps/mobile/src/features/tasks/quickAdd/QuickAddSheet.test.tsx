@@ -282,3 +282,9 @@ test("a keystroke after a paste parses only its own line", async () => {
 
   expect(findDueDate.mock.calls.map(([line]) => line)).toEqual(["Call Ben"]);
 });
+
+test("the placeholder suggests no @name in a session of one person", async () => {
+  await openSheet({ sessions: [buildSession({ peopleCount: 1 })] });
+
+  expect(screen.getByPlaceholderText("Send the invoice by Friday")).toBeOnTheScreen();
+});

@@ -66,6 +66,7 @@ export function QuickAddSheet({ context, lastSessionId, onOpenDetails }: QuickAd
           ref={inputRef}
           text={form.text}
           phrases={form.tasks.flatMap(({ phrases }) => phrases)}
+          isShared={form.isShared}
           onChangeText={form.changeText}
           onIgnorePhrase={form.ignorePhrase}
           onSubmit={submitTasks}

@@ -15,6 +15,8 @@ interface QuickTaskFieldProps {
   text: string;
   /** In text order. */
   phrases: Phrase[];
+  /** Whether the session has other people to assign a task to. */
+  isShared?: boolean;
   onChangeText: (text: string) => void;
   onIgnorePhrase: (phrase: Phrase) => void;
   onSubmit: () => void;
@@ -31,7 +33,7 @@ function splitIntoSpans(text: string, phrases: Phrase[], markStyle: TextSpan["st
 
 /** The input of quick add. It marks `phrases`, and a tap on one keeps its words in the title. */
 export function QuickTaskField(props: QuickTaskFieldProps) {
-  const { text, phrases, onChangeText, onIgnorePhrase, onSubmit, ref } = props;
+  const { text, phrases, isShared, onChangeText, onIgnorePhrase, onSubmit, ref } = props;
   const styles = useStyles();
   const { colors, scheme } = useTheme();
   const { SpanInput } = useServices();
@@ -57,7 +59,7 @@ export function QuickTaskField(props: QuickTaskFieldProps) {
           autoFocus
           spans={splitIntoSpans(text, phrases, styles.mark)}
           aria-label="Task"
-          placeholder="Send the deck @name by Friday"
+          placeholder={isShared ? "Send the deck @name by Friday" : "Send the invoice by Friday"}
           placeholderTextColor={colors.muted}
           keyboardAppearance={scheme}
           returnKeyType="send"

@@ -161,6 +161,7 @@ export function useQuickAddForm(context: QuickAddContext, lastSessionId: string 
     ...parsed,
     text,
     sessionId,
+    isShared,
     peopleQuery,
     defaults,
     /** What the chips show. */
