@@ -1,3 +1,5 @@
+import { waitFor } from "@testing-library/react-native";
+
 import { createTestClient } from "../../../test/createTestClient";
 import { createTestServices } from "../../../test/createTestServices";
 import { SESSION_ID } from "../../../test/factories";
@@ -19,10 +21,12 @@ test.each([
 ])("with permission %s, “%s” requests it %i times", async (permission, label, expectedCount) => {
   const services = createTestServices();
   services.push.getPermission.mockResolvedValue(permission);
-  const fields = <EventOptionFields sessionId={SESSION_ID} values={VALUES} onChange={jest.fn()} />;
+  const onChange = jest.fn();
+  const fields = <EventOptionFields sessionId={SESSION_ID} values={VALUES} onChange={onChange} />;
   await renderInScreen(fields, { ...(await createTestClient()), services });
 
   await chooseOption(/^Reminder:/, label);
 
+  await waitFor(() => expect(onChange).toHaveBeenCalled());
   expect(services.push.registerDevice).toHaveBeenCalledTimes(expectedCount);
 });

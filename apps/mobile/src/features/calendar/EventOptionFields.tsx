@@ -4,6 +4,7 @@ import Users from "lucide-react-native/icons/users";
 
 import { useClient } from "../../client/hooks/useClient";
 import { describeRecurrence } from "../../lib/recurrence/describeRecurrence";
+import { useServices } from "../../platform/services";
 import { FieldRow } from "../../ui/FieldRow";
 import { pickOption } from "../../ui/overlays/pickOption";
 import { pickRecurrence } from "../items/repeat/pickRecurrence";
@@ -27,7 +28,8 @@ export function EventOptionFields(props: EventOptionFieldsProps) {
   const { schedule, recurrence, reminderMinutes, attendeeIds } = props.values;
   const client = useClient();
   const attendeeNames = useAttendeeNames(attendeeIds);
-  const { permission, requestPermission } = usePushPermission();
+  const { push } = useServices();
+  const { requestPermission } = usePushPermission();
 
   async function editRecurrence() {
     const picked = await pickRecurrence({ recurrence, startDate: schedule.startAt });
@@ -40,7 +42,7 @@ export function EventOptionFields(props: EventOptionFieldsProps) {
     if (picked === undefined) return;
     onChange({ reminderMinutes: picked });
     // The phone shows no reminder without this permission.
-    if (picked !== null && permission === "undetermined") requestPermission();
+    if (picked !== null && (await push.getPermission()) === "undetermined") requestPermission();
   }
 
   async function editAttendees() {
