@@ -63,7 +63,7 @@ function InvitationRow({ invitation, teams, canResend }: InvitationRowProps) {
         isUndeliverable ? (
           <IconTile icon={MailWarning} tone="warning" size={36} />
         ) : (
-          <IconTile icon={Mail} size={36} />
+          !isLargeText && <IconTile icon={Mail} size={36} />
         )
       }
       // A row with Resend has no menu button, so the row itself opens the menu.

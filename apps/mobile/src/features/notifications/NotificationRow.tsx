@@ -96,7 +96,7 @@ const useStyles = createStyles(({ colors, spacing }) => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.fill,
   },
-  fill: { flex: 1 },
+  fill: { flex: 1, minWidth: 0 },
   headlineRow: { flexDirection: "row", gap: spacing.sm },
   previewRow: { flexDirection: "row", alignItems: "center", gap: spacing.md },
   deleted: { fontStyle: "italic" },

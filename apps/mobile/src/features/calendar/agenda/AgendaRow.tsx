@@ -10,6 +10,7 @@ import { COMPACT_FONT_SCALE, spacing } from "../../../theme/tokens";
 import { Icon } from "../../../ui/Icon";
 import { Text } from "../../../ui/Text";
 import { Touchable } from "../../../ui/Touchable";
+import { useIsLargeText } from "../../../ui/useIsLargeText";
 import { useIsNarrow } from "../../../ui/useIsNarrow";
 import { AttendeeAvatars } from "../AttendeeAvatars";
 import type { CalendarEntry } from "../entries";
@@ -47,6 +48,7 @@ function Row(props: AgendaRowProps) {
   const theme = useTheme();
   const { fontScale } = useWindowDimensions();
   const isNarrow = useIsNarrow();
+  const isLargeText = useIsLargeText();
   const timeWidth = TIME_WIDTH * Math.min(fontScale, COMPACT_FONT_SCALE);
   const time = isOverdue ? formatOverdueTime(entry, now) : formatAgendaTime(entry, day);
   const details = formatRowDetails(entry, day, sessionName);
@@ -81,7 +83,7 @@ function Row(props: AgendaRowProps) {
           <Text
             weight="semibold"
             color={isCompleted(entry) ? "muted" : "text"}
-            numberOfLines={2}
+            numberOfLines={isLargeText ? 4 : 2}
             style={isCompleted(entry) && styles.struck}
           >
             {entry.title}

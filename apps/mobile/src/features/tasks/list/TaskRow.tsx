@@ -17,6 +17,7 @@ import { SwipeRow, type SwipeAction } from "../../../ui/SwipeRow";
 import { TapGuard } from "../../../ui/TapGuard";
 import { Text } from "../../../ui/Text";
 import { Touchable } from "../../../ui/Touchable";
+import { useIsLargeText } from "../../../ui/useIsLargeText";
 import { UserAvatar } from "../../people/UserAvatar";
 import { SelectionMark } from "../selection/SelectionMark";
 import { useIsSelected, useIsSelecting, useSelectionStore } from "../selection/selectionStore";
@@ -37,6 +38,7 @@ function RowContent({
   ...detailOptions
 }: Omit<TaskRowProps, "index"> & { isCompleted: boolean }) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <>
       <View style={styles.texts}>
@@ -44,7 +46,7 @@ function RowContent({
           variant="row"
           weight="medium"
           color={isCompleted ? "muted" : "text"}
-          numberOfLines={2}
+          numberOfLines={isLargeText ? 4 : 2}
         >
           {task.title}
         </Text>
