@@ -8,6 +8,7 @@ import { Icon } from "../../ui/Icon";
 import { ProgressBar } from "../../ui/ProgressBar";
 import { Text } from "../../ui/Text";
 import { useIsLargeText } from "../../ui/useIsLargeText";
+import { useIsNarrow } from "../../ui/useIsNarrow";
 import { getStatusAppearance, SESSION_TYPES } from "../sessions/sessionFields";
 import { useOtherAccountName } from "./useOtherAccountName";
 
@@ -18,8 +19,9 @@ export function SessionDetails({ session }: { session: Session }) {
   const { type, status, archived, labels, taskCount, completedTaskCount } = session;
   const otherAccountName = useOtherAccountName(session.accountId);
   const isLargeText = useIsLargeText();
+  const labelCount = useIsNarrow() ? 1 : MAX_LABEL_COUNT;
   const isOnHold = status === "on_hold" && !archived;
-  const hiddenLabelCount = labels.length - MAX_LABEL_COUNT;
+  const hiddenLabelCount = labels.length - labelCount;
 
   return (
     <View style={styles.line}>
@@ -38,7 +40,7 @@ export function SessionDetails({ session }: { session: Session }) {
             </Text>
           </View>
         )}
-        {labels.slice(0, MAX_LABEL_COUNT).map(({ id, name, color }) => (
+        {labels.slice(0, labelCount).map(({ id, name, color }) => (
           <View key={id} style={styles.label}>
             <Dot color={color} size={7} />
             <Text variant="caption" color="muted" numberOfLines={1} style={styles.labelName}>
