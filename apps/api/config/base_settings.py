@@ -173,6 +173,9 @@ REQUEST_POOLS = {
     r"GET /health": 4,
     # Nobody waits for a calendar's fetch, and writing a large feed takes the processor.
     r"(GET|HEAD) /calendar\.ics": 1,
+    # After a restart all phones check at once, and then fetch what they missed. Few threads pace
+    # them, so that sends and the reads of open screens keep most of the processor.
+    r"GET /sync": 3,
     r"(GET|HEAD|OPTIONS) .*": DATABASE_POOL_SIZE,
     # Waits for the mail server, without a database connection.
     r"POST /auth/code": 24,

@@ -6,13 +6,15 @@ from uvicorn.protocols.http.httptools_impl import HttpToolsProtocol
 from threadwork.core.asgi import Scope
 from threadwork.core.timeouts import IdleConnections
 
-MAX_IDLE_CONNECTIONS = 500
+# Each phone keeps one open between its sync checks.
+MAX_IDLE_CONNECTIONS = 3000
+MAX_STALLED_RESPONSES = 500
 # The scope key of a function that returns whether the request's connection has closed.
 IS_CLOSED_KEY = "threadwork.is_closed"
 
 idle_connections = IdleConnections(MAX_IDLE_CONNECTIONS)
 # Counted separately, so that idle connections cannot evict a slow download.
-_stalled_responses = IdleConnections(MAX_IDLE_CONNECTIONS)
+_stalled_responses = IdleConnections(MAX_STALLED_RESPONSES)
 
 
 class TimeoutProtocol(HttpToolsProtocol):
