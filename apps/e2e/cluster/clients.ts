@@ -9,7 +9,7 @@ import { getSessionKey } from "../../mobile/src/client/queries";
 import { createMemoryStorage } from "../../mobile/test/createMemoryStorage";
 import { createMemoryUploadFiles } from "../../mobile/test/createMemoryUploadFiles";
 
-const WAIT_TIMEOUT_MS = 180_000;
+const WAIT_TIMEOUT_MS = 300_000;
 
 /** Prints the credentials of MEMBER_COUNT new members of one account. */
 const CREATE_MEMBERS_SCRIPT = `

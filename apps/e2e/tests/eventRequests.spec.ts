@@ -4,7 +4,7 @@ import { expect, getButton, getSessionLink, launchApp, test } from "../support";
 
 /** Longer than every delay before a refetch, and than the reminders' own. */
 const SETTLE_MS = 3000;
-const MAX_SYNC_INTERVAL_MS = 75_000;
+const MAX_SYNC_INTERVAL_MS = 120_000;
 
 /** Lists the API requests that `page` makes from now on, except the periodic sync check. */
 async function recordRequests(page: Page): Promise<string[]> {

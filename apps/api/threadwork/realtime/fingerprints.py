@@ -18,7 +18,7 @@ from threadwork.sessions.serializers import LEVEL_NAMES
 
 FEED_DIGEST_ENTRY_COUNT = 20
 
-# Built once, because every phone checks each minute and building takes longer than the query.
+# Built once, because every phone repeats the check and building takes longer than the query.
 _SESSION_ROWS = SessionAccess.objects.annotate(
     marker=FilteredRelation(
         "session__read_markers", condition=Q(session__read_markers__user=F("user"))

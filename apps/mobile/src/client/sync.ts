@@ -18,8 +18,9 @@ const SYNC_DELAY_MS = 200;
 /** More outdated sessions than this, as after joining an account, are fetched as a list. */
 const MAX_SEPARATE_SYNC_COUNT = 3;
 /** Losing the latest event leaves no gap, so a timer also syncs. Jitter keeps phones apart. */
-const MIN_INTERVAL_MS = 45_000;
-export const MAX_INTERVAL_MS = 75_000;
+export const MAX_INTERVAL_MS = 120_000;
+/** After a failure, as when all phones reconnect at once and their checks time out. */
+export const MAX_RETRY_INTERVAL_MS = 40_000;
 
 export type EventVersions = Schemas["Sync"]["versions"];
 
@@ -125,13 +126,18 @@ export function createSync({ api, sessions, content, users, queries, signal }: D
     await Promise.all(Object.keys(content.store.getState()).map(syncContent));
   }
 
+  /** Replaces the timer with one of a random delay between half of `maxDelayMs` and all of it. */
+  function scheduleSync(maxDelayMs: number) {
+    clearTimeout(timer);
+    timer = setTimeout(() => void syncAll(), (maxDelayMs * (1 + Math.random())) / 2);
+  }
+
   /** Resolves to whether it succeeded, and schedules the next, which repeats any failed request. */
   async function syncAll(): Promise<boolean> {
     if (signal.aborted) return false;
-    clearTimeout(timer);
-    const intervalMs = MIN_INTERVAL_MS + Math.random() * (MAX_INTERVAL_MS - MIN_INTERVAL_MS);
-    timer = setTimeout(() => void syncAll(), intervalMs);
+    scheduleSync(MAX_INTERVAL_MS);
     const [result] = await Promise.allSettled([syncListsAndContent()]);
+    if (result.status === "rejected" && !signal.aborted) scheduleSync(MAX_RETRY_INTERVAL_MS);
     return result.status === "fulfilled";
   }
 

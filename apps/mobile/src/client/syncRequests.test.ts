@@ -4,7 +4,7 @@ import { createTestClient } from "../../test/createTestClient";
 import { buildMessage, buildSession, buildUser, SESSION_ID } from "../../test/factories";
 import { serveSessions } from "../../test/serveSessions";
 import { getOverviewKey, getSessionKey } from "./queries";
-import { MAX_INTERVAL_MS } from "./sync";
+import { MAX_INTERVAL_MS, MAX_RETRY_INTERVAL_MS } from "./sync";
 
 const SETTLE_MS = 1_000;
 const MINUTE_MS = 60_000;
@@ -41,15 +41,28 @@ function listRequests({ history }) {
   return history.get.map(({ url, params }) => (params?.ids ? `${url}?ids=${params.ids}` : url));
 }
 
-test.each([20, 2_000])("an idle phone with %i sessions only checks each minute", async (count) => {
-  const { client, server } = await startIdleClient({ sessions: buildSessions(count) });
-  const queryFn = await observeQuery(client, ["accounts"], { refetchOn: ["account:update"] });
+test.each([20, 2_000])(
+  "an idle phone with %i sessions checks at most once a minute",
+  async (count) => {
+    const { client, server } = await startIdleClient({ sessions: buildSessions(count) });
+    const queryFn = await observeQuery(client, ["accounts"], { refetchOn: ["account:update"] });
 
-  await jest.advanceTimersByTimeAsync(10 * MINUTE_MS);
+    await jest.advanceTimersByTimeAsync(10 * MINUTE_MS);
 
-  expect(new Set(listRequests(server))).toEqual(new Set(["/sync"]));
-  expect(server.history.get.length).toBeLessThanOrEqual(14);
-  expect(queryFn).not.toHaveBeenCalled();
+    expect(new Set(listRequests(server))).toEqual(new Set(["/sync"]));
+    expect(server.history.get.length).toBeLessThanOrEqual(10);
+    expect(queryFn).not.toHaveBeenCalled();
+  },
+);
+
+test("a check that times out is repeated before the usual interval", async () => {
+  const context = await startIdleClient();
+  context.server.onGet("/sync").timeout();
+  await reconnect(context);
+
+  await jest.advanceTimersByTimeAsync(MAX_RETRY_INTERVAL_MS);
+
+  expect(listRequests(context.server).slice(0, 2)).toEqual(["/sync", "/sync"]);
 });
 
 test("a reconnect with no change makes one request", async () => {
