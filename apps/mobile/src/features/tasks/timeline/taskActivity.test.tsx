@@ -30,6 +30,10 @@ test("a request for approval is one line", () => {
   expect(listTexts(REQUEST_ENTRIES, "Ben")).toEqual(["asked Ben for approval"]);
 });
 
+test("a request by the approver reads as a review", () => {
+  expect(listTexts(REQUEST_ENTRIES, "Ann")).toEqual(["started a review"]);
+});
+
 test("a request names the approver of its time", () => {
   const change = buildEntry(3, "approver", { approverId: "Ben" }, { approverId: "Cam" });
 

@@ -50,7 +50,8 @@ export function listTimelineEntries(
     });
 }
 
-function describeApproval({ before, after }: ActivityEntry, getName: GetUserName): ActivityPhrase {
+function describeApproval(entry: ActivityEntry, getName: GetUserName): ActivityPhrase {
+  const { actorId, before, after } = entry;
   const reason = after?.approvalReason ? `: “${after.approvalReason}”` : "";
   switch (after?.approval) {
     case "approved":
@@ -59,11 +60,13 @@ function describeApproval({ before, after }: ActivityEntry, getName: GetUserName
       return { icon: CircleX, text: `rejected it${reason}` };
     case "requested": {
       const approverName = getName(after.approverId);
+      const request =
+        after.approverId === actorId ? "started a review" : `asked ${approverName} for approval`;
       // An edit returns an approved task to "requested" without anyone asking.
       const text =
         before?.approval === "approved"
           ? `changed it after its approval, so ${approverName} has to decide again`
-          : `asked ${approverName} for approval`;
+          : request;
       return { icon: Stamp, text };
     }
     default: {
