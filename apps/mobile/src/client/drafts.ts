@@ -22,7 +22,7 @@ export interface ComposerDraft {
 /** The `sessionId` of an EditorText that was typed for a session that does not exist yet. */
 export const NEW_SESSION_ID = "new-session";
 
-/** The unsaved text of an item editor that a 401, the loss of its session or an app kill closed. */
+/** The unsaved text of an item editor that closed without the user's confirmation. */
 interface EditorText {
   id: string;
   sessionId: string;

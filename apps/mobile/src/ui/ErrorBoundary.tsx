@@ -1,8 +1,14 @@
-import { Component, type ReactNode } from "react";
+import { Component, createContext, type ContextType, type ReactNode } from "react";
 import { View } from "react-native";
 
 import { createStyles } from "../theme/createStyles";
 import { ErrorState } from "./ErrorState";
+
+/**
+ * Returns whether any enclosing ErrorBoundary has caught an error. An effect's cleanup calls it to
+ * distinguish a render error from an ordinary unmount.
+ */
+export const HasRenderErrorContext = createContext<() => boolean>(() => false);
 
 function ErrorFallback({ onRetry }: { onRetry: () => void }) {
   const styles = useStyles();
@@ -15,15 +21,28 @@ function ErrorFallback({ onRetry }: { onRetry: () => void }) {
 
 /** Replaces a subtree that threw while rendering. Retry mounts it again. */
 export class ErrorBoundary extends Component<{ children: ReactNode }, { hasError: boolean }> {
+  static contextType = HasRenderErrorContext;
+
   state = { hasError: false };
 
   static getDerivedStateFromError() {
     return { hasError: true };
   }
 
+  hasRenderError = (): boolean => {
+    const hasOuterRenderError = this.context as ContextType<typeof HasRenderErrorContext>;
+    return this.state.hasError || hasOuterRenderError();
+  };
+
   render() {
-    if (!this.state.hasError) return this.props.children;
-    return <ErrorFallback onRetry={() => this.setState({ hasError: false })} />;
+    if (this.state.hasError) {
+      return <ErrorFallback onRetry={() => this.setState({ hasError: false })} />;
+    }
+    return (
+      <HasRenderErrorContext value={this.hasRenderError}>
+        {this.props.children}
+      </HasRenderErrorContext>
+    );
   }
 }
 
