@@ -11,7 +11,7 @@ from threadwork.chat.mentions import (
     list_mentioned_user_ids,
     update_unread_mentions,
 )
-from threadwork.chat.models import Message, MessageKind
+from threadwork.chat.models import OUTSIDER_JOINED_BODY, Message, MessageKind
 from threadwork.chat.notifications import notify_edited, withdraw_message_notifications
 from threadwork.chat.services import save_quoted_message
 from threadwork.core.errors import ApplicationError, ForbiddenError
@@ -70,6 +70,8 @@ def delete_message(*, user: User, message_id: UUID) -> Message:
 
 
 def erase_message(write: SessionWrite, message: Message) -> None:
+    if message.kind == MessageKind.SYSTEM and message.body == OUTSIDER_JOINED_BODY:
+        raise ForbiddenError("This line tells everyone who joined, so it can't be deleted.")
     if not message.deleted:
         delete_or_detach_message_file(write, message=message)
         _soft_delete_message(write, message)

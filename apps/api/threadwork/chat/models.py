@@ -35,6 +35,10 @@ class MessageKind(models.TextChoices):
     SYSTEM = "system"
 
 
+# The body of the system message that announces an outsider, who is its author.
+OUTSIDER_JOINED_BODY = "joined from outside the account"
+
+
 class Message(SyncedItem):
     """Messages are soft-deleted, so `sequence` runs 1, 2, 3... in each session without gaps.
 

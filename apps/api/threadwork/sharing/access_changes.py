@@ -8,7 +8,7 @@ from uuid import UUID
 from django.db.models import QuerySet
 
 from threadwork.accounts.selectors import find_outsider_ids
-from threadwork.chat.models import Message, MessageKind
+from threadwork.chat.models import OUTSIDER_JOINED_BODY, Message, MessageKind
 from threadwork.chat.services import append_message
 from threadwork.core.expressions import IsAnyOf, IsAnyPairOf
 from threadwork.core.realtime import publish_event_batch
@@ -133,7 +133,7 @@ def publish_request_updates(updates: Iterable[tuple[UUID, list[UUID]]]) -> None:
 def _announce_outsiders(write: SessionWrite, added_user_ids: Collection[UUID]) -> None:
     """Post a system message for each added user who is not a member of the session's account."""
     for user_id in find_outsider_ids(write.session.get_account().id, added_user_ids):
-        message = Message(kind=MessageKind.SYSTEM, body="joined from outside the account")
+        message = Message(kind=MessageKind.SYSTEM, body=OUTSIDER_JOINED_BODY)
         append_message(write, message, author_id=user_id)
 
 

@@ -91,6 +91,20 @@ def test_only_the_author_and_the_owner_can_delete(role, expected_status):
     assert response.status_code == expected_status
 
 
+@pytest.mark.parametrize(
+    ("kind", "body"),
+    [("system", "updated the labels"), ("text", "joined from outside the account")],
+)
+def test_author_can_delete_a_message_that_announces_no_outsider(kind, body):
+    session = SessionFactory()
+    author = create_participant(session)
+    message = MessageFactory(session=session, author=author, kind=kind, body=body)
+
+    response = create_client(author).delete(f"/messages/{message.id}")
+
+    assert response.json()["deleted"] is True
+
+
 def test_deleted_text_is_erased_from_messages_quotes_and_notifications():
     session = SessionFactory()
     mentions = [create_participant(session).id]

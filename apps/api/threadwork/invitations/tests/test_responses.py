@@ -53,6 +53,32 @@ def test_chat_announces_an_outsider_once(guest):
     assert list(messages) == [("system", guest.id, "joined from outside the account")]
 
 
+def announce_outsider(guest):
+    invite_to_session(factories.SessionFactory())
+    [invitation] = list_received(guest)
+    post_action(guest, invitation, "accept")
+    return Message.objects.get()
+
+
+@pytest.mark.parametrize("role", ["outsider", "owner"])
+def test_announcement_of_an_outsider_cannot_be_deleted(guest, role):
+    message = announce_outsider(guest)
+    user = guest if role == "outsider" else message.session.owner
+
+    response = create_client(user).delete(f"/messages/{message.id}")
+
+    assert (response.status_code, Message.objects.get().deleted) == (403, False)
+
+
+def test_announcement_of_an_outsider_cannot_be_cancelled(guest):
+    message = announce_outsider(guest)
+    path = f"/sessions/{message.session_id}/cancellations"
+
+    response = create_client(guest).post(path, {"id": message.id})
+
+    assert (response.status_code, Message.objects.get().deleted) == (403, False)
+
+
 def test_chat_does_not_announce_a_member(guest):
     session = factories.SessionFactory()
     invite_to_session(session, GUEST_EMAIL)
