@@ -23,11 +23,17 @@ function captureUrl(url: string | null, notificationId?: string) {
 /** Stores each opened link or tapped push as the pending link. */
 export function useLinkCapture(): void {
   const { links, push } = useServices();
+  useEffect(() => links.subscribe(captureUrl), [links]);
   useEffect(() => {
-    void links.getInitialUrl().then(captureUrl);
-    return links.subscribe(captureUrl);
-  }, [links]);
-  useEffect(() => push.onOpen(({ id, url }) => captureUrl(url, id)), [push]);
+    let hasOpenedPush = false;
+    // After the OS kills the process, Android recreates the activity with its original intent, so
+    // the initial URL can be older than the tap that launched the app.
+    void links.getInitialUrl().then((url) => !hasOpenedPush && captureUrl(url));
+    return push.onOpen(({ id, url }) => {
+      hasOpenedPush = true;
+      captureUrl(url, id);
+    });
+  }, [links, push]);
 }
 
 /** Navigates to the pending link, once. */
