@@ -8693,6 +8693,9 @@ components:
         includePeople:
           type: boolean
           description: Also copy grants, assignees, approvers and attendees.
+        keepOwnAssignments:
+          type: boolean
+          description: Stay the assignee of your tasks and an attendee of your events.
       required:
       - name
       - startDate

@@ -15,3 +15,6 @@ class SessionDuplicateSerializer(CamelCaseSerializer):
     include_people = serializers.BooleanField(
         required=False, help_text="Also copy grants, assignees, approvers and attendees."
     )
+    keep_own_assignments = serializers.BooleanField(
+        required=False, help_text="Stay the assignee of your tasks and an attendee of your events."
+    )

@@ -31,10 +31,12 @@ def duplicate_session(
     start_date: date,
     copy_id: UUID | None = None,
     include_people: bool = False,
+    keep_own_assignments: bool = False,
 ) -> Session:
     """The original is only read, so it is not locked, and may be archived.
 
     `include_people` omits users outside the account: a copy is often for another client.
+    `keep_own_assignments` keeps `user` as assignee and attendee, without copying any grant.
     """
     # The lock serializes repeats of the request.
     user = lock_user(user.id)
@@ -63,6 +65,8 @@ def duplicate_session(
     )
     with lock_session(user, copy.id, Level.OWNER) as write:
         levels = _get_member_levels(original) if include_people else {}
+        if keep_own_assignments:
+            levels[user.id] = Level.OWNER
         copy_content(write, content, shift, levels=levels)
         # Without the original's name, because the copy can be shared with other people.
         post_system_message(write, phrase="made this session as a copy")

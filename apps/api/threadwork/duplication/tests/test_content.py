@@ -164,6 +164,26 @@ def test_people_keep_their_level_tasks_and_events_on_request():
     assert [task["assigneeId"], task["approverId"], *event["attendeeIds"]] == [str(member.id)] * 3
 
 
+def test_keep_own_assignments_keeps_only_the_users_tasks():
+    session = SessionFactory()
+    TaskFactory(session=session, title="Mine", assignee=session.owner)
+    TaskFactory(session=session, title="Theirs", assignee=create_participant(session))
+
+    copies = list_copied(session, "tasks", keepOwnAssignments=True)
+
+    assignee_ids = {copy["title"]: copy["assigneeId"] for copy in copies}
+    assert assignee_ids == {"Mine": str(session.owner_id), "Theirs": None}
+
+
+def test_keep_own_assignments_copies_no_grant():
+    session = SessionFactory()
+    session.grants.create(account=session.account, level=Level.EDIT)
+
+    copy_id = send_duplicate(session, keepOwnAssignments=True).json()["id"]
+
+    assert not Session.objects.get(id=copy_id).grants.exists()
+
+
 def test_outsider_has_no_access_to_the_copy():
     session, outsider = SessionFactory(), factories.UserFactory()
     factories.GrantFactory(session=session, user=outsider)

@@ -28,20 +28,7 @@ interface DuplicationValues {
   name: string;
   startDate: Date;
   includePeople: boolean;
-}
-
-function getPeopleSwitchText(isFull: boolean, isAlone: boolean) {
-  if (isAlone) {
-    return {
-      label: "Keep my tasks assigned",
-      description: "They show in My Tasks and remind you.",
-    };
-  }
-  const kept = isFull ? "access, tasks and events" : "access";
-  return {
-    label: "Bring people",
-    description: `Members keep their ${kept}. People outside the account stay behind.`,
-  };
+  keepOwnAssignments: boolean;
 }
 
 function DuplicationForm({ session }: { session: Session }) {
@@ -50,26 +37,28 @@ function DuplicationForm({ session }: { session: Session }) {
   const isOffline = useIsOffline();
   const { isOwner } = getPermissions(session);
   const owner = usePeople(session.id).data?.find(({ id }) => id === session.ownerId);
-  const canBringPeople = isOwner && !owner?.isOutside;
   const isFull = session.type === "full";
   // An unassigned copy of the only user's task would be missing from My Tasks.
   const isAlone = isFull && session.peopleCount === 1;
+  const canBringPeople = isOwner && !owner?.isOutside && !isAlone;
   const form = useForm<DuplicationValues>({
     defaultValues: {
       name: getCopyName(session.name),
       startDate: new Date(),
-      includePeople: isAlone,
+      includePeople: false,
+      keepOwnAssignments: true,
     },
   });
   const { control, formState } = form;
   const { allowLeaving } = useUnsavedChangesGuard(Boolean(formState.dirtyFields.name));
   const attemptRef = useRef<{ id: string; fields: object }>(null);
 
-  async function createCopy({ name, startDate, includePeople }: DuplicationValues) {
+  async function createCopy(values: DuplicationValues) {
     const fields = {
-      name: name.trim(),
-      startDate: getDayKey(startDate),
-      includePeople: includePeople && canBringPeople,
+      name: values.name.trim(),
+      startDate: getDayKey(values.startDate),
+      includePeople: values.includePeople && canBringPeople,
+      keepOwnAssignments: values.keepOwnAssignments && isAlone,
     };
     // A retry repeats the id only for the same fields, because the server would ignore new ones.
     if (!attemptRef.current || !isSameValue(attemptRef.current.fields, fields)) {
@@ -129,6 +118,21 @@ function DuplicationForm({ session }: { session: Session }) {
           )}
         />
       )}
+      {isAlone && (
+        <Controller
+          control={control}
+          name="keepOwnAssignments"
+          render={({ field }) => (
+            <SwitchRow
+              icon={Users}
+              label="Keep my tasks assigned"
+              description="They show in My Tasks and remind you."
+              value={field.value}
+              onChange={field.onChange}
+            />
+          )}
+        />
+      )}
       {canBringPeople && (
         <Controller
           control={control}
@@ -136,7 +140,8 @@ function DuplicationForm({ session }: { session: Session }) {
           render={({ field }) => (
             <SwitchRow
               icon={Users}
-              {...getPeopleSwitchText(isFull, isAlone)}
+              label="Bring people"
+              description={`Members keep their ${isFull ? "access, tasks and events" : "access"}. People outside the account stay behind.`}
               value={field.value}
               onChange={field.onChange}
             />

@@ -39,14 +39,20 @@ test("an owner outside the account is not offered the people", async () => {
 test.each([
   [1, true],
   [2, false],
-])("with %i people, includePeople defaults to %s", async (peopleCount, includePeople) => {
-  const { server } = await renderForm({ peopleCount });
-  server.onPost(ROUTE).networkError();
+])(
+  "with %i people, keepOwnAssignments is %s and nobody is included",
+  async (peopleCount, keepOwnAssignments) => {
+    const { server } = await renderForm({ peopleCount });
+    server.onPost(ROUTE).networkError();
 
-  await pressCreate();
+    await pressCreate();
 
-  expect(JSON.parse(server.history.post[0].data)).toMatchObject({ includePeople });
-});
+    expect(JSON.parse(server.history.post[0].data)).toMatchObject({
+      keepOwnAssignments,
+      includePeople: false,
+    });
+  },
+);
 
 test("a Chat session has no start date", async () => {
   await renderForm({ type: "chat" });
