@@ -1,4 +1,4 @@
-import { useState, type ReactNode, type Ref } from "react";
+import { createContext, useState, type ReactNode, type Ref } from "react";
 import { StyleSheet, View } from "react-native";
 import {
   KeyboardAwareScrollView,
@@ -15,6 +15,12 @@ import type { ViewportHandlers } from "./useScrollViewport";
 /** Space between the caret and the keyboard, enough for the field's error. */
 const KEYBOARD_OFFSET = 72;
 
+/**
+ * False from the focus of a FormScreen's field until the focus of its footer. The scroll view keeps
+ * the caret only KEYBOARD_OFFSET above the keyboard, so a taller footer would cover it.
+ */
+export const IsFooterAboveKeyboardContext = createContext(true);
+
 interface FormScreenProps {
   /** Omit when the content starts with its own title. */
   title?: string;
@@ -28,7 +34,7 @@ interface FormScreenProps {
   actions?: ReactNode;
   /** Fixed under the header. */
   banner?: ReactNode;
-  /** Fixed under the scrolling content. It must apply its own keyboard inset. */
+  /** Fixed under the scrolling content. It applies its own keyboard inset, with KeyboardSpacer. */
   footer?: ReactNode;
   /** Set to false for full-width rows such as FieldRow. */
   isPadded?: boolean;
@@ -54,6 +60,13 @@ export function FormScreen({
 }: FormScreenProps) {
   const bottomInset = useBottomInset();
   const [isFooterFocused, setIsFooterFocused] = useState(false);
+  const [isFooterAboveKeyboard, setIsFooterAboveKeyboard] = useState(true);
+
+  function handleFooterFocus() {
+    setIsFooterFocused(true);
+    setIsFooterAboveKeyboard(true);
+  }
+
   return (
     <Screen>
       <ScreenHeader
@@ -84,6 +97,7 @@ export function FormScreen({
         // Above a raised footer, a keyboard inset would make `scrollToEnd` show blank space on iOS.
         enabled={!isFooterFocused}
         bottomOffset={KEYBOARD_OFFSET}
+        onFocus={() => setIsFooterAboveKeyboard(false)}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
         contentContainerStyle={[
@@ -93,8 +107,10 @@ export function FormScreen({
       >
         {children}
       </KeyboardAwareScrollView>
-      <View onFocus={() => setIsFooterFocused(true)} onBlur={() => setIsFooterFocused(false)}>
-        {footer}
+      <View onFocus={handleFooterFocus} onBlur={() => setIsFooterFocused(false)}>
+        <IsFooterAboveKeyboardContext value={isFooterAboveKeyboard}>
+          {footer}
+        </IsFooterAboveKeyboardContext>
       </View>
     </Screen>
   );

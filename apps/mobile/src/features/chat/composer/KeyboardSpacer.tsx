@@ -1,6 +1,8 @@
+import { use } from "react";
 import { useReanimatedKeyboardAnimation } from "react-native-keyboard-controller";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 
+import { IsFooterAboveKeyboardContext } from "../../../ui/FormScreen";
 import { useBottomInset } from "../../../ui/useBottomInset";
 
 /**
@@ -9,8 +11,11 @@ import { useBottomInset } from "../../../ui/useBottomInset";
  */
 export function KeyboardSpacer() {
   const bottomInset = useBottomInset();
+  const isAboveKeyboard = use(IsFooterAboveKeyboardContext);
   // The library reports the height as a negative translation.
   const { height } = useReanimatedKeyboardAnimation();
-  const style = useAnimatedStyle(() => ({ height: Math.max(-height.value, bottomInset) }));
+  const style = useAnimatedStyle(() => ({
+    height: Math.max(isAboveKeyboard ? -height.value : 0, bottomInset),
+  }));
   return <Animated.View testID="keyboard-spacer" style={style} />;
 }
