@@ -12,14 +12,16 @@ import { useIsNarrow } from "../../ui/useIsNarrow";
 import { getStatusAppearance, SESSION_TYPES } from "../sessions/sessionFields";
 import { useOtherAccountName } from "./useOtherAccountName";
 
-const MAX_LABEL_COUNT = 2;
+/** The account's name and the labels share this limit. More would shrink each to one letter. */
+const MAX_NAME_COUNT = 2;
 
 /** The last line of a session's row: its type, status, account, labels and task progress. */
 export function SessionDetails({ session }: { session: Session }) {
   const { type, status, archived, labels, taskCount, completedTaskCount } = session;
   const otherAccountName = useOtherAccountName(session.accountId);
   const isLargeText = useIsLargeText();
-  const labelCount = useIsNarrow() ? 1 : MAX_LABEL_COUNT;
+  const nameCount = useIsNarrow() ? 1 : MAX_NAME_COUNT;
+  const labelCount = otherAccountName === undefined ? nameCount : nameCount - 1;
   const isOnHold = status === "on_hold" && !archived;
   const hiddenLabelCount = labels.length - labelCount;
 
@@ -48,7 +50,7 @@ export function SessionDetails({ session }: { session: Session }) {
             </Text>
           </View>
         ))}
-        {hiddenLabelCount > 0 && (
+        {labelCount > 0 && hiddenLabelCount > 0 && (
           <Text variant="caption" color="muted">{`+${hiddenLabelCount}`}</Text>
         )}
       </View>
