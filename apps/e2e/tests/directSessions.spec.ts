@@ -57,7 +57,9 @@ test("an open conversation says when the other person leaves the account", async
   createUser,
   openApp,
 }) => {
-  const { ann, ben } = await createColleagues(createUser);
+  const ann = await createUser("Ann Lee");
+  const ben = await createUser("Ben Okafor");
+  await ben.joinAccount(ann);
   const direct = await ben.openDirectSession(ann);
   await ben.sendMessage(direct, "Today is my last day");
   const page = await openApp(ann, { link: getSessionLink(direct) });
