@@ -1,4 +1,5 @@
 import os
+import sys
 
 import django
 
@@ -25,3 +26,6 @@ application = ProtocolTypeRouter(
 )
 
 tune_garbage_collector()
+# A small request reacquires the GIL after each statement and socket write. Beside a long request,
+# each of those waits for this interval, which is 5 ms by default.
+sys.setswitchinterval(0.001)
