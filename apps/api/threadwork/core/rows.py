@@ -11,6 +11,7 @@ Each of its fields must have a column or an annotation as its source.
 
 from collections.abc import Callable, Iterable
 from functools import cache, cached_property
+from operator import attrgetter
 from typing import Any
 
 from django.db.models import QuerySet
@@ -53,22 +54,30 @@ def _create_row_serializer(serializer: Any) -> Callable[[Any], Payload]:
             "not call. Use many=True, or convert the value in a field."
         )
     fields = _get_output_fields(serializer).items()
-    sources = [(name, field.source) for name, field in fields]
+    getters = [(name, _create_value_getter(field.source)) for name, field in fields]
     converters = [
-        (name, field.to_representation)
-        for name, field in fields
-        if type(field) not in _UNCONVERTED_FIELD_TYPES
+        (name, field.to_representation) for name, field in fields if _needs_conversion(field)
     ]
 
     def serialize_row(row: Any) -> Payload:
-        # "*" is the source of a SerializerMethodField.
-        payload = {name: row if source == "*" else getattr(row, source) for name, source in sources}
+        payload = {name: get_value(row) for name, get_value in getters}
         for name, convert_value in converters:
             if (value := payload[name]) is not None:
                 payload[name] = convert_value(value)
         return payload
 
     return serialize_row
+
+
+def _create_value_getter(source: str) -> Callable[[Any], Any]:
+    """`source` may be a dotted path. "*", that of a SerializerMethodField, is the row itself."""
+    return (lambda row: row) if source == "*" else attrgetter(source)
+
+
+def _needs_conversion(field: Any) -> bool:
+    if type(field) is serializers.ListField:
+        return _needs_conversion(field.child)
+    return type(field) not in _UNCONVERTED_FIELD_TYPES
 
 
 class RowListField(serializers.ListField):

@@ -1,15 +1,19 @@
 """Joins notifications with the current state of their items, so deleted text is never shown."""
 
+from collections import defaultdict
 from collections.abc import Collection, Iterable, Mapping, Sequence
 from dataclasses import dataclass
 from datetime import datetime
+from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
+from django.db.models import QuerySet
 from django.utils import timezone
 
 from threadwork.accounts.models import User
 from threadwork.chat.models import Message, load_display_names
+from threadwork.core.expressions import IsAnyOf
 from threadwork.events.models import Event
 from threadwork.notifications import formatting
 from threadwork.notifications.event_formatting import PreviewParts, find_notified_occurrence
@@ -26,6 +30,18 @@ from threadwork.notifications.selectors import (
 )
 from threadwork.sessions.models import AccessRequest, SessionAccess
 from threadwork.tasks.models import Task
+
+_ITEMS: dict[str, QuerySet[Any]] = {
+    # A deleted message, and the card of a deleted item, have no body.
+    RefKind.MESSAGE: Message.objects.exclude(body="").select_related("reply_to"),
+    RefKind.TASK: Task.objects.all(),
+    RefKind.EVENT: Event.objects.all(),
+    RefKind.ACCESS_REQUEST: AccessRequest.objects.all(),
+}
+_ITEMS_WITH_TRASH: dict[str, QuerySet[Any]] = {
+    RefKind.TASK: Task.with_trash.all(),
+    RefKind.EVENT: Event.with_trash.all(),
+}
 
 
 @dataclass
@@ -54,16 +70,15 @@ def create_entries(device: Device, notifications: Sequence[Notification]) -> lis
         for row in notifications
         if row.session_id in reachable_ids or row.kind == NotificationKind.ACCESS_DENIED
     ]
-    muted_keys = find_muted_keys(notifications)
-    is_quiet_time = device.is_quiet_time()
-    pushed_ids = {
-        row.id
-        for row in rows
-        if row.should_push
-        and device.allows_push(row.kind)
-        and (row.session_id, user.id) not in muted_keys
-        and not is_quiet_time
-    }
+    pushable_rows = [
+        row for row in rows if row.should_push and not row.read and device.allows_push(row.kind)
+    ]
+    pushed_ids = set()
+    if pushable_rows and not device.is_quiet_time():
+        muted_keys = find_muted_keys(pushable_rows)
+        pushed_ids = {
+            row.id for row in pushable_rows if (row.session_id, user.id) not in muted_keys
+        }
     return build_entries(rows, users={user.id: user}, pushed_ids=pushed_ids)
 
 
@@ -125,18 +140,13 @@ def _has_ended(notification: Notification, event: Event, now: datetime) -> bool:
 
 
 def _load_items(notifications: Sequence[Notification]) -> dict[UUID, Item]:
-    def list_ref_ids(ref_kind: RefKind) -> list[UUID | None]:
-        return [row.ref_id for row in notifications if row.ref_kind == ref_kind]
-
-    # A deleted message, and the card of a deleted item, have no body.
-    messages = Message.objects.exclude(body="").select_related("reply_to")
-    # Only the entry that reports an item's deletion names it, until the item is erased.
-    deleted_ids = [row.ref_id for row in notifications if row.outcome in DELETION_OUTCOMES]
-    return {
-        **messages.in_bulk(list_ref_ids(RefKind.MESSAGE)),
-        **Task.with_trash.in_bulk(deleted_ids),
-        **Task.objects.in_bulk(list_ref_ids(RefKind.TASK)),
-        **Event.with_trash.in_bulk(deleted_ids),
-        **Event.objects.in_bulk(list_ref_ids(RefKind.EVENT)),
-        **AccessRequest.objects.in_bulk(list_ref_ids(RefKind.ACCESS_REQUEST)),
-    }
+    ref_ids: dict[tuple[str, bool], set[UUID]] = defaultdict(set)
+    for row in notifications:
+        if row.ref_kind and row.ref_id:
+            ref_ids[row.ref_kind, row.outcome in DELETION_OUTCOMES].add(row.ref_id)
+    items: dict[UUID, Item] = {}
+    for (ref_kind, reports_deletion), ids in ref_ids.items():
+        # Only the entry that reports an item's deletion names it, until the item is erased.
+        queryset = (_ITEMS_WITH_TRASH if reports_deletion else _ITEMS)[ref_kind]
+        items |= {item.id: item for item in queryset.filter(IsAnyOf("id", ids))}
+    return items

@@ -10,12 +10,15 @@ from threadwork.accounts.models import User
 from threadwork.chat.models import Message
 from threadwork.core.expressions import IsAnyOf
 from threadwork.core.realtime import publish_event
+from threadwork.core.rows import RowListField
 from threadwork.core.serializers import serialize_output
 from threadwork.notifications.feed import build_entries, load_mentioned_names
 from threadwork.notifications.formatting import format_headline, format_message_preview
 from threadwork.notifications.models import Notification, NotificationKind
 from threadwork.notifications.serializers import FeedEntrySerializer, NotificationRenewalSerializer
 from threadwork.sessions.models import Session
+
+_ENTRY_LIST = RowListField(child=FeedEntrySerializer())
 
 
 def publish_entries(notifications: Sequence[Notification], *, pushed_ids: Collection[UUID]) -> None:
@@ -26,7 +29,7 @@ def publish_entries(notifications: Sequence[Notification], *, pushed_ids: Collec
         row.actor = users[row.actor_id] if row.actor_id else None
     prefetch_related_objects(notifications, "session")
     for entry in build_entries(notifications, users=users, pushed_ids=pushed_ids):
-        payload = serialize_output(FeedEntrySerializer, entry)
+        payload = _ENTRY_LIST.serialize_row(entry)
         publish_event("notification:new", payload, user_ids=[entry.notification.user_id])
 
 

@@ -5,6 +5,7 @@ from rest_framework import serializers
 
 from threadwork.core.fields import TimestampField
 from threadwork.core.pagination import PageQuerySerializer
+from threadwork.core.rows import RowListField, StringIdField
 from threadwork.core.serializers import CamelCaseSerializer, PageSerializer
 from threadwork.notifications.models import NotificationKind, NotifyLevel, RefKind
 
@@ -84,12 +85,12 @@ class PreviewPartsSerializer(CamelCaseSerializer):
 class FeedEntrySerializer(CamelCaseSerializer):
     """A Notification with its display text."""
 
-    id = serializers.UUIDField(source="notification.id")
+    id = StringIdField(source="notification.id")
     kind = serializers.ChoiceField(NotificationKind.choices, source="notification.kind")
-    session_id = serializers.UUIDField(source="notification.session_id")
+    session_id = StringIdField(source="notification.session_id")
     session_name = serializers.CharField(source="notification.session_name")
-    actor_id = serializers.UUIDField(source="notification.actor_id", allow_null=True)
-    ref_id = serializers.UUIDField(source="notification.ref_id", allow_null=True)
+    actor_id = StringIdField(source="notification.actor_id", allow_null=True)
+    ref_id = StringIdField(source="notification.ref_id", allow_null=True)
     ref_kind = serializers.ChoiceField(
         RefKind.choices, source="notification.ref_kind", allow_null=True
     )
@@ -106,7 +107,7 @@ class FeedEntrySerializer(CamelCaseSerializer):
         source="notification.is_summary",
         help_text="Whether it counts several tasks, of which `refId` is the first.",
     )
-    headline = TextSpanSerializer(many=True)
+    headline = RowListField(child=TextSpanSerializer())
     preview = serializers.CharField(help_text="One line about the item's current state.")
     preview_parts = PreviewPartsSerializer(required=False, allow_null=True)
     should_push = serializers.BooleanField(
@@ -135,7 +136,7 @@ class NotificationUpdateSerializer(CamelCaseSerializer):
 
 
 class FeedPageSerializer(PageSerializer):
-    results = FeedEntrySerializer(many=True)
+    results = RowListField(child=FeedEntrySerializer())
     unread_count = serializers.IntegerField(help_text="Ignores the filters.")
     badge_count = serializers.IntegerField(
         help_text="`unreadCount` without the entries of sessions at the level `none`."
