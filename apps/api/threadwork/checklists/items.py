@@ -1,4 +1,4 @@
-"""Applies a diff to the items of a locked checklist."""
+"""Applies a diff to the items of a locked checklist, and keeps its `loaded_items` current."""
 
 from collections.abc import Collection, Sequence
 from typing import NotRequired, TypedDict
@@ -7,7 +7,6 @@ from uuid import UUID, uuid4
 from threadwork.checklists.models import Checklist, ChecklistItem
 from threadwork.core import limits
 from threadwork.core.errors import InvalidFieldError
-from threadwork.core.models import bulk_update_searchable
 from threadwork.sessions.edit_conflicts import (
     EditConflict,
     Values,
@@ -48,7 +47,7 @@ def find_item_conflicts(
     )
     # A deletion discards the stored text, like an edit to the empty string.
     edits += [(item["id"], "", item["text"]) for item in deleted_items if "text" in item]
-    rows = checklist.items.in_bulk([item_id for item_id, _, _ in edits])
+    rows = {row.id: row for row in checklist.ordered_items}
     for item_id, text, previous_text in edits:
         if item_id not in rows:
             continue
@@ -64,13 +63,16 @@ def list_item_edits(
     """Each stored item that the request names, with its new text. A deleted one's is empty."""
     texts = {item["id"]: item["text"] for item in items if "id" in item}
     texts |= dict.fromkeys(deleted_item_ids, "")
-    return [(row, {"text": texts[row.id]}) for row in checklist.items.filter(id__in=texts)]
+    return [(row, {"text": texts[row.id]}) for row in checklist.ordered_items if row.id in texts]
 
 
 def delete_items(checklist: Checklist, item_ids: Collection[UUID]) -> None:
+    if not item_ids:
+        return
     rows = checklist.items.filter(id__in=item_ids)
     create_tombstones(rows.values_list("id", flat=True))
     rows.delete()
+    checklist.loaded_items = list(checklist.items.all())
 
 
 def exclude_deleted_items(checklist: Checklist, items: Sequence[ItemInput]) -> list[ItemInput]:
@@ -85,9 +87,9 @@ def save_items(
     items: Sequence[ItemInput],
     item_order: Sequence[UUID] = (),
     item_moves: Sequence[ItemMove] = (),
-) -> list[ChecklistItem]:
-    """Upsert `items`, sort by `item_order` and apply `item_moves`. Returns all items in order."""
-    stored_rows = list(checklist.items.all())
+) -> None:
+    """Upsert `items`, sort by `item_order` and apply `item_moves`."""
+    stored_rows = checklist.ordered_items
     stored_values = {row.id: _get_values(row) for row in stored_rows}
     rows = {row.id: row for row in stored_rows}
     for item in items:
@@ -106,10 +108,16 @@ def save_items(
     for order, item_id in enumerate(ordered_ids):
         rows[item_id].order = order
     changed_rows = [row for row in stored_rows if _get_values(row) != stored_values[row.id]]
-    bulk_update_searchable(ChecklistItem.objects, changed_rows, ["text", "done", "order"])
+    # Every row exists. `bulk_update` would build a CASE branch for each row and field.
+    ChecklistItem.objects.bulk_create(
+        changed_rows,
+        update_conflicts=True,
+        unique_fields=["id"],
+        update_fields=["text", "search_text", "done", "order"],
+    )
     # A plain insert: the id of another checklist's item is a conflict, never an overwrite.
     ChecklistItem.objects.bulk_create(list(rows.values())[len(stored_rows) :])
-    return [rows[item_id] for item_id in ordered_ids]
+    checklist.loaded_items = [rows[item_id] for item_id in ordered_ids]
 
 
 def _get_values(row: ChecklistItem) -> tuple[str, bool, int]:
@@ -126,5 +134,8 @@ def _apply_move(ordered_ids: list[UUID], move: ItemMove) -> None:
 
 
 def _find_deleted_ids(checklist: Checklist, item_ids: Collection[UUID]) -> set[UUID]:
-    tombstones = list_tombstones(ChecklistItem).filter(id__in=item_ids)
-    return set(tombstones.exclude(id__in=checklist.items.values("id")).values_list("id", flat=True))
+    missing_ids = set(item_ids) - {row.id for row in checklist.ordered_items}
+    if not missing_ids:
+        return set()
+    tombstones = list_tombstones(ChecklistItem).filter(id__in=missing_ids)
+    return set(tombstones.values_list("id", flat=True))

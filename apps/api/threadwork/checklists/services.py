@@ -42,7 +42,7 @@ def create_checklist(
             return existing
         checklist = Checklist(id=checklist_id or uuid4(), creator=user, title=title)
         # The items' foreign key is checked at commit, so they can precede their checklist.
-        checklist.loaded_items = save_items(checklist, items=items)
+        save_items(checklist, items=items)
         notify_posted(write, [post_card(write, checklist, preview=title)])
         return checklist
 
@@ -59,6 +59,7 @@ def update_subtasks(*, user: User, task_id: UUID, **changes: Any) -> Checklist:
     with lock_item(user, Task, task_id, Level.EDIT) as (write, task):
         checklist = list_subtask_checklists([task]).first()
         checklist = checklist or build_subtask_checklist(task, creator_id=user.id)
+        checklist.task = task
         _apply_changes(write, checklist, **changes)
         return checklist
 
@@ -91,6 +92,7 @@ def _apply_changes(
     """Apply a diff, so that concurrent changes to other items and fields are kept."""
     if title not in (None, checklist.title):
         require_no_task(checklist)
+    checklist.loaded_items = list(checklist.items.all())
     previous_items = (previous or {}).get("deleted_items", [])
     deleted_items = [item for item in previous_items if item["id"] in deleted_item_ids]
     changes = {"title": title} if title else {}
@@ -103,9 +105,7 @@ def _apply_changes(
     checklist.title = title or checklist.title
     delete_items(checklist, deleted_item_ids)
     items = exclude_deleted_items(checklist, items)
-    checklist.loaded_items = save_items(
-        checklist, items=items, item_order=item_order, item_moves=item_moves
-    )
+    save_items(checklist, items=items, item_order=item_order, item_moves=item_moves)
     write.save_item(checklist)
     update_subtask_counts(write, checklist)
     if title is not None:
