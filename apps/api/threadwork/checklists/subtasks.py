@@ -81,6 +81,8 @@ def move_subtasks(target: SessionWrite, tasks: Collection[Task]) -> None:
 def trash_subtasks(write: SessionWrite, tasks: Collection[Task]) -> None:
     """Add the checklist of each of `tasks` to the trash entry that the task already has."""
     checklists = list_subtask_checklists(tasks)
+    if not checklists.exists():
+        return
     write.record_deletions(checklists)
     task = Task.with_trash.filter(id=OuterRef("task"))
     checklists.update(trash_entry=task.values("trash_entry"))

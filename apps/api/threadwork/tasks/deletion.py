@@ -42,7 +42,7 @@ def restore_task(write: SessionWrite, entry: TrashEntry) -> None:
     write.require_full_session()
     task = untrash_item(Task, entry)
     notify_restorations([task])
-    unassign_tasks(write)
+    unassign_tasks(write, task_ids=[task.id])
     task.refresh_from_db()
     assign_discussion_counts([task])
     assign_board_order(write, task, task.board_order)
@@ -97,7 +97,7 @@ def _restore_session_tasks(write: SessionWrite, task_ids: Sequence[UUID]) -> Non
         raise TaskMissingError()
     rows = Task.with_trash.filter(IsAnyOf("id", task_ids))
     untrash_contents(write, rows)
-    unassign_tasks(write)
+    unassign_tasks(write, task_ids=task_ids)
 
     tasks = list(rows)
     write.save_items(assign_discussion_counts(tasks))

@@ -1,6 +1,6 @@
 """Replaces the assignees who lose access, and the approvers who fall below Comment."""
 
-from collections.abc import Mapping
+from collections.abc import Collection, Mapping
 from uuid import UUID
 
 from django.db.models import F, OuterRef, QuerySet, UUIDField
@@ -18,14 +18,16 @@ from threadwork.tasks.notifications import (
 )
 
 
-def unassign_tasks(write: SessionWrite) -> None:
-    """Call after `write.refresh_access()`."""
+def unassign_tasks(write: SessionWrite, *, task_ids: Collection[UUID] | None = None) -> None:
+    """Call after `write.refresh_access()`. Without `task_ids`, checks the session's every task."""
+    tasks = Task.objects.filter(session=write.session)
+    if task_ids is not None:
+        tasks = tasks.filter(IsAnyOf("id", task_ids))
     commenter_ids = [user_id for user_id, level in write.levels.items() if level >= Level.COMMENT]
-    _clear_assignees(
-        write, Task.objects.exclude(assignee=None).exclude(IsAnyOf("assignee", write.levels))
+    _clear_assignees(write, tasks.exclude(assignee=None).exclude(IsAnyOf("assignee", write.levels)))
+    _replace_approvers(
+        write, tasks.exclude(approver=None).exclude(IsAnyOf("approver", commenter_ids))
     )
-    tasks = Task.objects.filter(session=write.session).exclude(approver=None)
-    _replace_approvers(write, tasks.exclude(IsAnyOf("approver", commenter_ids)))
 
 
 def unassign_tasks_in_batch(batch: SessionBatch, levels: Mapping[tuple[UUID, UUID], int]) -> None:

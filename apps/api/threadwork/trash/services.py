@@ -93,6 +93,6 @@ def untrash_item(model: type[Trashable], entry: TrashEntry) -> Trashable:
 def untrash_contents(write: SessionWrite, items: QuerySet[Trashable]) -> None:
     """Reverse `trash_contents`."""
     # Not a subquery, which PostgreSQL runs once per tombstone until it has analyzed the new ones.
-    item_ids = items.values_list("id", flat=True)
-    list_tombstones(items.model).filter(IsAnyOf("id", item_ids)).delete()
-    write.update_items(items, trash_entry=None)
+    if item_ids := list(items.values_list("id", flat=True)):
+        list_tombstones(items.model).filter(IsAnyOf("id", item_ids)).delete()
+        write.update_items(items, trash_entry=None)
