@@ -2,6 +2,7 @@ from collections.abc import Collection, Iterable, Mapping
 from typing import Any
 from uuid import UUID
 
+from django.contrib.postgres.expressions import ArraySubquery
 from django.contrib.postgres.fields import ArrayField
 from django.db.models import (
     BooleanField,
@@ -9,6 +10,7 @@ from django.db.models import (
     Func,
     IntegerField,
     JSONField,
+    QuerySet,
     Subquery,
     TextField,
     UUIDField,
@@ -37,6 +39,21 @@ class IsAnyOf(Func):
 
     def __init__(self, column: str, ids: Iterable[UUID]) -> None:
         super().__init__(column, _build_array_literal(ids))
+
+
+class IsAnyOfSubquery(Func):
+    """`column = ANY(ARRAY(ids))`, where `ids` selects one column.
+
+    With `__in`, a prepared statement underestimates the rows of the permission view, and scans the
+    indexes of its other conditions again for each of them. An array is one index condition.
+    """
+
+    template = "%(expressions)s)"
+    arg_joiner = " = ANY("
+    output_field = BooleanField()
+
+    def __init__(self, column: str, ids: QuerySet[Any, UUID]) -> None:
+        super().__init__(column, ArraySubquery(ids))
 
 
 class IsAnyPairOf(Func):

@@ -10,7 +10,7 @@ from django.db.models.functions import Coalesce
 from threadwork.accounts.models import User
 from threadwork.accounts.selectors import annotate_visible_email
 from threadwork.core import limits
-from threadwork.core.expressions import IsAnyOf
+from threadwork.core.expressions import IsAnyOf, IsAnyOfSubquery
 from threadwork.core.pagination import Page, paginate_queryset
 from threadwork.core.rows import select_rows
 from threadwork.overview.figures import ISO_MONDAY, Figure, build_figure_filters
@@ -98,7 +98,7 @@ def _list_visible_tasks(user: User, account_id: UUID | None) -> QuerySet[Task]:
     session_ids = list_unarchived_session_ids(user)
     if account_id is not None:
         session_ids = session_ids.filter(session__account=account_id)
-    return Task.objects.filter(session__in=session_ids)
+    return Task.objects.filter(IsAnyOfSubquery("session", session_ids))
 
 
 def _count_by_session(

@@ -8,6 +8,7 @@ from django.utils import timezone
 
 from threadwork.accounts.models import User
 from threadwork.core import limits
+from threadwork.core.expressions import IsAnyOfSubquery
 from threadwork.core.pagination import LARGE_PAGE_SIZE, OLDEST_FIRST, Page, paginate_queryset
 from threadwork.core.rows import select_rows
 from threadwork.sessions.access import list_unarchived_session_ids, require_access
@@ -80,7 +81,7 @@ def list_my_tasks(
     is_assigned = Q(assignee=user) & (~Q(status=TaskStatus.COMPLETED) | is_recent)
     awaits_approval = Q(approver=user, approval=Approval.REQUESTED)
     tasks = Task.objects.filter(
-        is_assigned | awaits_approval, session__in=list_unarchived_session_ids(user)
+        is_assigned | awaits_approval, IsAnyOfSubquery("session", list_unarchived_session_ids(user))
     )
     return _paginate_tasks(tasks, limit, cursor)
 
@@ -95,10 +96,10 @@ def list_my_due_tasks(
 ) -> Page[Any]:
     """Tasks assigned to `user` with `due_at` in [`due_from`, `due_to`), completed ones too."""
     tasks = Task.objects.filter(
+        IsAnyOfSubquery("session", list_unarchived_session_ids(user)),
         due_at__gte=due_from,
         due_at__lt=due_to,
         assignee=user,
-        session__in=list_unarchived_session_ids(user),
     )
     return _paginate_tasks(tasks, limit, cursor)
 
