@@ -2,14 +2,14 @@ import heapq
 from collections.abc import Iterator
 from datetime import date, datetime
 from itertools import islice
-from types import SimpleNamespace
-from typing import Any
+from typing import NamedTuple
 from uuid import UUID
 
-from django.db.models import F, Q, QuerySet
+from django.db.models import Q, QuerySet
 
 from threadwork.accounts.models import User
 from threadwork.core.errors import NotFoundError
+from threadwork.core.expressions import IsAnyOfSubquery
 from threadwork.core.pagination import (
     LARGE_PAGE_SIZE,
     InvalidCursorError,
@@ -20,12 +20,17 @@ from threadwork.core.pagination import (
 )
 from threadwork.core.rows import select_rows
 from threadwork.events.models import Event
-from threadwork.events.occurrences import Occurrence, iterate_occurrences
-from threadwork.events.serializers import EventOccurrenceSerializer
+from threadwork.events.occurrences import Occurrence, get_first_occurrence, iterate_occurrences
+from threadwork.events.serializers import EventSerializer
 from threadwork.events.targets import locate_next_occurrence, locate_occurrence
 from threadwork.sessions.access import get_item, list_unarchived_session_ids, require_access
 
 _ORDERING = ["start_at", "id"]
+
+
+class _Position(NamedTuple):
+    start_at: datetime
+    id: UUID
 
 
 def list_events(
@@ -36,7 +41,7 @@ def list_events(
     starts_before: datetime | None = None,
     limit: int = 200,
     cursor: str | None = None,
-) -> Page[Any]:
+) -> Page[Occurrence]:
     """List the occurrences that overlap the range, earliest start first."""
     require_access(user, session_id)
     events = Event.objects.filter(session=session_id)
@@ -50,14 +55,14 @@ def list_my_events(
     starts_before: datetime,
     limit: int = LARGE_PAGE_SIZE,
     cursor: str | None = None,
-) -> Page[Any]:
-    events = Event.objects.filter(session__in=list_unarchived_session_ids(user))
+) -> Page[Occurrence]:
+    events = Event.objects.filter(IsAnyOfSubquery("session", list_unarchived_session_ids(user)))
     return _paginate_occurrences(events, ends_after, starts_before, limit, cursor)
 
 
 def get_event_occurrence(
     *, user: User, event_id: UUID, occurrence_date: date | None = None
-) -> SimpleNamespace:
+) -> Occurrence:
     event = get_item(user, Event.objects.all(), event_id)
     if occurrence_date is None:
         occurrence = locate_next_occurrence(event)
@@ -65,7 +70,7 @@ def get_event_occurrence(
         occurrence = locate_occurrence(event, occurrence_date)
     if occurrence is None:
         raise NotFoundError()
-    return _build_row(occurrence)
+    return occurrence
 
 
 def filter_by_range(
@@ -86,41 +91,42 @@ def _paginate_occurrences(
     starts_before: datetime | None,
     limit: int,
     cursor: str | None,
-) -> Page[Any]:
+) -> Page[Occurrence]:
     """Merge a page of the stored rows with the series, which are expanded only up to `limit`."""
     events = filter_by_range(events, ends_after=ends_after, starts_before=starts_before)
-    stored = events.filter(recurrence__isnull=True).annotate(
-        first_start_at=F("start_at"), first_end_at=F("end_at")
-    )
-    stored_rows = select_rows(stored, EventOccurrenceSerializer)
+    stored_rows = select_rows(events.filter(recurrence__isnull=True), EventSerializer)
     stored_page = paginate_queryset(stored_rows, ordering=_ORDERING, limit=limit, cursor=cursor)
 
     position = _decode_position(cursor) if cursor else None
-    series_rows = [
-        _iterate_series_rows(series, ends_after, starts_before, position)
+    sources = [
+        _iterate_series_occurrences(series, ends_after, starts_before, position)
         for series in events.filter(recurrence__isnull=False)
     ]
-    merged = heapq.merge(stored_page.results, *series_rows, key=lambda row: (row.start_at, row.id))
-    rows = list(islice(merged, limit + 1))
-    if len(rows) <= limit and stored_page.next_cursor is None:
-        return Page(rows)
-    return Page(rows[:limit], encode_cursor(rows[limit - 1], _ORDERING))
+    sources.append(map(get_first_occurrence, stored_page.results))
+    merged = heapq.merge(*sources, key=lambda row: (row.start_at, row.event.id))
+    occurrences = list(islice(merged, limit + 1))
+    if len(occurrences) <= limit and stored_page.next_cursor is None:
+        return Page(occurrences)
+    last = occurrences[limit - 1]
+    return Page(
+        occurrences[:limit], encode_cursor(_Position(last.start_at, last.event.id), _ORDERING)
+    )
 
 
-def _decode_position(cursor: str) -> tuple[datetime, UUID]:
+def _decode_position(cursor: str) -> _Position:
     try:
         start_text, id_text = decode_cursor(cursor)
-        return datetime.fromisoformat(start_text).astimezone(), UUID(id_text)
+        return _Position(datetime.fromisoformat(start_text).astimezone(), UUID(id_text))
     except (ValueError, OverflowError) as error:
         raise InvalidCursorError() from error
 
 
-def _iterate_series_rows(
+def _iterate_series_occurrences(
     series: Event,
     ends_after: datetime | None,
     starts_before: datetime | None,
-    position: tuple[datetime, UUID] | None,
-) -> Iterator[Any]:
+    position: _Position | None,
+) -> Iterator[Occurrence]:
     """The occurrences in the range that follow `position`."""
     if starts_before is None:
         # The pages of an endless series would never end.
@@ -128,21 +134,12 @@ def _iterate_series_rows(
             iterate_occurrences(series, ends_after=ends_after), 1
         )
     else:
-        if position and position[0] > series.start_at:
+        if position and position.start_at > series.start_at:
             # Skips the earlier pages without expanding them.
-            ends_after = max(position[0], ends_after or position[0])
+            ends_after = max(position.start_at, ends_after or position.start_at)
         occurrences = iterate_occurrences(
             series, ends_after=ends_after, starts_before=starts_before
         )
     for occurrence in occurrences:
         if position is None or (occurrence.start_at, series.id) > position:
-            yield _build_row(occurrence)
-
-
-def _build_row(occurrence: Occurrence) -> SimpleNamespace:
-    """The source of `EventOccurrenceSerializer`."""
-    event = occurrence.event
-    row = SimpleNamespace(**vars(event), first_start_at=event.start_at, first_end_at=event.end_at)
-    row.start_at, row.end_at = occurrence.start_at, occurrence.end_at
-    row.occurrence_date = occurrence.date
-    return row
+            yield occurrence

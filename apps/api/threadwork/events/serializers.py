@@ -1,4 +1,6 @@
+from collections.abc import Sequence
 from datetime import date
+from typing import Any
 
 from rest_framework import serializers
 
@@ -15,8 +17,9 @@ from threadwork.core.fields import (
 from threadwork.core.pagination import LargePageQuerySerializer
 from threadwork.core.recurrence.serializers import RecurrenceSerializer
 from threadwork.core.rows import RowListField
-from threadwork.core.serializers import CamelCaseSerializer, PageSerializer
+from threadwork.core.serializers import CamelCaseSerializer, PageSerializer, Payload
 from threadwork.events.models import EventScope
+from threadwork.events.occurrences import Occurrence
 from threadwork.sessions.items import SyncedItemSerializer
 
 
@@ -49,12 +52,36 @@ class EventSerializer(SyncedItemSerializer):
 class EventOccurrenceSerializer(EventSerializer):
     """An Event with the `startAt`, `endAt` and `occurrenceDate` of one of its occurrences."""
 
-    first_start_at = TimestampField(help_text="The `startAt` of the Event itself.")
-    first_end_at = TimestampField(help_text="The `endAt` of the Event itself.")
+    first_start_at = TimestampField(
+        source="start_at", help_text="The `startAt` of the Event itself."
+    )
+    first_end_at = TimestampField(source="end_at", help_text="The `endAt` of the Event itself.")
+
+
+class OccurrenceTimesSerializer(CamelCaseSerializer):
+    start_at = TimestampField()
+    end_at = TimestampField()
+    occurrence_date = serializers.DateField(source="date", allow_null=True)
+
+
+_EVENT_LIST = RowListField(child=EventOccurrenceSerializer())
+_TIMES_LIST = RowListField(child=OccurrenceTimesSerializer())
+
+
+def serialize_occurrences(occurrences: Sequence[Occurrence]) -> list[Payload]:
+    """Serializes each event once, and replaces its times with those of each occurrence."""
+    events = {occurrence.event.id: occurrence.event for occurrence in occurrences}
+    payloads = {event_id: _EVENT_LIST.serialize_row(event) for event_id, event in events.items()}
+    return [payloads[row.event.id] | _TIMES_LIST.serialize_row(row) for row in occurrences]
+
+
+class OccurrenceListField(serializers.ListField):
+    def to_representation(self, data: Any) -> list[Payload]:
+        return serialize_occurrences(data)
 
 
 class EventPageSerializer(PageSerializer):
-    results = RowListField(child=EventOccurrenceSerializer())
+    results = OccurrenceListField(child=EventOccurrenceSerializer())
 
 
 class EventQuerySerializer(LargePageQuerySerializer):

@@ -23,6 +23,7 @@ from threadwork.events.serializers import (
     EventUpdateSerializer,
     MyEventQuerySerializer,
     OccurrenceQuerySerializer,
+    serialize_occurrences,
 )
 from threadwork.events.services import create_event, update_event
 from threadwork.sessions.access import get_item
@@ -62,7 +63,8 @@ class EventViewSet(SignedInViewSet):
     def get_event_occurrence(self, request: Request, event_id: UUID) -> Response:
         query = validate_input(OccurrenceQuerySerializer, request.query_params)
         occurrence = get_event_occurrence(user=self.user, event_id=event_id, **query)
-        return Response(serialize_output(EventOccurrenceSerializer, occurrence))
+        [payload] = serialize_occurrences([occurrence])
+        return Response(payload)
 
     @extend_schema(
         operation_id="update_event",

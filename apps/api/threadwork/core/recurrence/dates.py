@@ -32,7 +32,7 @@ def iterate_dates(rule: Rule, *, start: date, first: date, last: date) -> Iterat
             offsets_by_layout[layout] = _expand_period(explicit_rule, period_start)
         for offset in offsets_by_layout[layout]:
             day = period_start + offset
-            if first <= day <= last and _count_periods(rule, start, day) % rule.interval == 0:
+            if first <= day <= last and _is_on_interval(rule, start, day):
                 yield day
 
 
@@ -86,6 +86,10 @@ def _expand_period(rule: Rule, period_start: date) -> tuple[timedelta, ...]:
         bysetpos=rule.set_positions or None,
     )
     return tuple(midnight.date() - period_start for midnight in midnights)
+
+
+def _is_on_interval(rule: Rule, start: date, day: date) -> bool:
+    return rule.interval == 1 or _count_periods(rule, start, day) % rule.interval == 0
 
 
 def _count_periods(rule: Rule, start: date, day: date) -> int:
