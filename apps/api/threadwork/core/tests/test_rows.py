@@ -1,4 +1,5 @@
 from datetime import UTC, datetime
+from types import SimpleNamespace
 
 import orjson
 import pytest
@@ -119,3 +120,12 @@ def test_serializer_that_overrides_to_representation_is_rejected():
 
     with pytest.raises(TypeError, match="RedactingSerializer overrides to_representation"):
         RowListField(child=RedactingSerializer()).to_representation([])
+
+
+def test_row_field_follows_a_dotted_source():
+    class NestedSourceSerializer(serializers.Serializer):
+        name = serializers.CharField(source="session.name")
+
+    row = SimpleNamespace(session=SimpleNamespace(name="Launch"))
+
+    assert RowListField(child=NestedSourceSerializer()).serialize_row(row) == {"name": "Launch"}
