@@ -142,3 +142,13 @@ def test_tasks_outside_the_trash_are_counted_for_their_session():
 
     session.refresh_from_db()
     assert (session.task_count, session.completed_task_count) == (2, 1)
+
+
+def test_people_of_existing_sessions_are_counted():
+    session = SessionFactory()
+    create_participant(session)
+
+    run_migration("sessions", "0014_count_people")
+
+    session.refresh_from_db()
+    assert session.people_count == 2

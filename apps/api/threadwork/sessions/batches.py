@@ -12,7 +12,7 @@ from typing import Any
 from uuid import UUID
 
 from django.db import transaction
-from django.db.models import IntegerField, QuerySet
+from django.db.models import Count, IntegerField, QuerySet
 
 from threadwork.activity.recording import ActivityRecorder
 from threadwork.core.expressions import IsAnyOf, ValueById
@@ -20,7 +20,7 @@ from threadwork.core.realtime import close_rooms, get_session_room
 from threadwork.core.serializers import serialize_output
 from threadwork.sessions.access import Item
 from threadwork.sessions.bulk_events import SessionEvent, publish_events
-from threadwork.sessions.models import Session
+from threadwork.sessions.models import Session, SessionAccess
 from threadwork.sessions.serializers import (
     SessionDeleteSerializer,
     SessionDeletionReason,
@@ -55,6 +55,13 @@ class SessionBatch:
         self.sessions[session_id].revision += 1
         return self.sessions[session_id].revision
 
+    def update_people_counts(self, session_ids: Collection[UUID]) -> None:
+        """Call after changing the access to `session_ids`, and publish their updates too."""
+        access = SessionAccess.objects.filter(IsAnyOf("session_id", session_ids))
+        counts = dict(access.values_list("session_id").annotate(Count("user_id")))
+        for session_id, people_count in counts.items():
+            self.sessions[session_id].people_count = people_count
+
     def publish_content_events(self, events: Iterable[SessionEvent]) -> None:
         self._content_events += events
 
@@ -78,7 +85,7 @@ class SessionBatch:
         sessions = [row for row in self.sessions.values() if row.id in self._updated_ids]
         for session in sessions:
             session.revision += 1
-        save_session_fields(sessions, ["revision", "last_sequence", "updated_at"])
+        save_session_fields(sessions, ["revision", "last_sequence", "updated_at", "people_count"])
         update_events = [
             SessionEvent(
                 session.id, "session:update", serialize_output(SessionUpdateSerializer, session)

@@ -52,6 +52,7 @@ def close_direct_sessions(user: User) -> None:
             # Unsaved: these are for the event, whose only recipient is the other user.
             vars(session)["direct_user_id"] = user.id
             session.name = user.display_name
+        batch.update_people_counts(batch.sessions)
         batch.publish_session_updates(batch.sessions)
 
 

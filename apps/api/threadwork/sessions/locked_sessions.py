@@ -95,6 +95,7 @@ class LockedSession:
                 updated_at=session.updated_at,
                 task_count=session.task_count,
                 completed_task_count=session.completed_task_count,
+                people_count=len(self.levels),
             )
 
     def _publish_session_fields(self) -> None:

@@ -103,6 +103,8 @@ class Session(BaseModel):
     # Of the tasks outside the trash. `SessionWrite` keeps them current.
     task_count = models.PositiveIntegerField(default=0, db_default=0)
     completed_task_count = models.PositiveIntegerField(default=0, db_default=0)
+    # The number of users with access. `SessionWrite` and `change_access` keep it current.
+    people_count = models.PositiveIntegerField(default=1, db_default=1)
     # The time of the last message, or of the last change to the session's own fields.
     updated_at = models.DateTimeField(default=timezone.now)
 

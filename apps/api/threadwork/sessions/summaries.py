@@ -9,7 +9,7 @@ from uuid import UUID
 
 from django.contrib.postgres.aggregates import ArrayAgg
 from django.contrib.postgres.expressions import ArraySubquery
-from django.db.models import Case, Count, F, FilteredRelation, OuterRef, Q, QuerySet, Subquery, When
+from django.db.models import Case, F, FilteredRelation, OuterRef, Q, QuerySet, Subquery, When
 from django.db.models.functions import Coalesce
 
 from threadwork.accounts.models import User
@@ -23,7 +23,7 @@ from threadwork.core.pagination import Page, paginate_queryset
 from threadwork.core.rows import select_rows
 from threadwork.notifications.models import get_notify_level
 from threadwork.sessions.direct_names import load_direct_names
-from threadwork.sessions.models import Label, Session, SessionAccess
+from threadwork.sessions.models import Label, Session
 from threadwork.sessions.serializers import LabelSerializer
 
 # Has an attribute for the source of each field of `SessionSerializer`.
@@ -43,6 +43,7 @@ _COLUMNS = [
     "created_at",
     "task_count",
     "completed_task_count",
+    "people_count",
 ]
 
 
@@ -130,17 +131,12 @@ def _build_summary_queryset() -> QuerySet[Any, Any]:
 
 def _create_summaries(rows: list[Any]) -> list[Summary]:
     session_ids = [row.id for row in rows]
-    # A separate statement: as a subquery, the view would be evaluated once per session.
-    access = SessionAccess.objects.filter(IsAnyOf("session_id", session_ids))
-    people_counts = dict(access.values_list("session_id").annotate(Count("user_id")))
     labels = _load_labels(session_ids)
     messages = load_message_rows([row.last_message_id for row in rows if row.last_message_id])
     direct_names = load_direct_names([row.direct_user_id for row in rows if row.direct_user_id])
 
     summaries: list[Any] = [Summary(**row._asdict()) for row in rows]
     for summary in summaries:
-        # The default is for a session that was deleted between the two statements.
-        summary.people_count = people_counts.get(summary.id, 0)
         summary.labels = labels.get(summary.id, [])
         summary.last_message = messages.get(summary.last_message_id)
         summary.notify = get_notify_level(summary.type, summary.chosen_notify)

@@ -56,7 +56,9 @@ def change_access(
         for session_id, user_id in _list_losses(changes):
             lost_user_ids[session_id].append(user_id)
         batch.publish_access_losses(lost_user_ids)
-        batch.publish_session_updates(session_id for session_id, _ in changes)
+        changed_ids = {session_id for session_id, _ in changes}
+        batch.update_people_counts(changed_ids)
+        batch.publish_session_updates(changed_ids)
         unassign_tasks_in_batch(batch, changes)
         drop_attendees(batch)
         _update_feeds(batch.sessions, previous_levels, changes, actor_id=actor_id)

@@ -131,11 +131,12 @@ def test_unread_count_is_capped():
 
 def test_summary_counts_each_participant_once():
     session = SessionFactory()
-    GrantFactory(session=session, account=session.account)
+    participant = create_participant(session)
+    grant = {"targetType": "account", "targetId": session.account_id, "level": "read"}
 
-    summary = get_only_session(create_participant(session))
+    create_client(session.owner).post(f"/sessions/{session.id}/grants", grant)
 
-    assert summary["peopleCount"] == 2
+    assert get_only_session(participant)["peopleCount"] == 2
 
 
 def test_summary_counts_all_tasks_and_completed_tasks():
