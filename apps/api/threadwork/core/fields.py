@@ -84,7 +84,7 @@ class TimestampField(serializers.DateTimeField):
     """Output has the format of JavaScript's `toISOString`, so clients can compare the strings."""
 
     def to_representation(self, value: datetime) -> str:
-        return value.astimezone(UTC).isoformat(timespec="milliseconds").replace("+00:00", "Z")
+        return value.astimezone(UTC).isoformat("T", "milliseconds").removesuffix("+00:00") + "Z"
 
 
 class ScheduleField(TimestampField):
