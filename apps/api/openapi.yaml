@@ -8539,14 +8539,6 @@ components:
           format: uuid
           description: For a direct session, the user who started it, who has no further
             rights.
-        directUserId:
-          type: string
-          format: uuid
-          nullable: true
-          description: The other user of a direct session. Null for any other session.
-        name:
-          type: string
-          description: For a direct session, the other user's name.
         description:
           type: string
         type:
@@ -8566,18 +8558,24 @@ components:
         id:
           type: string
           format: uuid
-        labels:
-          type: array
-          items:
-            $ref: '#/components/schemas/Label'
-        level:
-          $ref: '#/components/schemas/Level'
-        notify:
-          $ref: '#/components/schemas/NotifyLevel'
-        pinned:
-          type: boolean
         peopleCount:
           type: integer
+        lastMessage:
+          allOf:
+          - $ref: '#/components/schemas/Message'
+          nullable: true
+        directUserId:
+          type: string
+          format: uuid
+          nullable: true
+          description: The other user of a direct session. Null for any other session.
+        name:
+          type: string
+          description: For a direct session, the other user's name.
+        level:
+          $ref: '#/components/schemas/Level'
+        pinned:
+          type: boolean
         unreadCount:
           type: integer
           description: Capped at 100.
@@ -8591,10 +8589,12 @@ components:
         readVersion:
           type: integer
           description: Advances with each mark as unread.
-        lastMessage:
-          allOf:
-          - $ref: '#/components/schemas/Message'
-          nullable: true
+        labels:
+          type: array
+          items:
+            $ref: '#/components/schemas/Label'
+        notify:
+          $ref: '#/components/schemas/NotifyLevel'
       required:
       - accountId
       - archived
@@ -8733,6 +8733,14 @@ components:
       type: object
       description: A session without its per-user fields.
       properties:
+        directUserId:
+          type: string
+          format: uuid
+          nullable: true
+          description: The other user of a direct session. Null for any other session.
+        name:
+          type: string
+          description: For a direct session, the other user's name.
         taskCount:
           type: integer
         completedTaskCount:
@@ -8747,14 +8755,6 @@ components:
           format: uuid
           description: For a direct session, the user who started it, who has no further
             rights.
-        directUserId:
-          type: string
-          format: uuid
-          nullable: true
-          description: The other user of a direct session. Null for any other session.
-        name:
-          type: string
-          description: For a direct session, the other user's name.
         description:
           type: string
         type:
@@ -8939,6 +8939,14 @@ components:
       type: object
       description: The session's own fields or its access changed.
       properties:
+        directUserId:
+          type: string
+          format: uuid
+          nullable: true
+          description: The other user of a direct session. Null for any other session.
+        name:
+          type: string
+          description: For a direct session, the other user's name.
         taskCount:
           type: integer
         completedTaskCount:
@@ -8953,14 +8961,6 @@ components:
           format: uuid
           description: For a direct session, the user who started it, who has no further
             rights.
-        directUserId:
-          type: string
-          format: uuid
-          nullable: true
-          description: The other user of a direct session. Null for any other session.
-        name:
-          type: string
-          description: For a direct session, the other user's name.
         description:
           type: string
         type:

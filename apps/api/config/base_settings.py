@@ -116,6 +116,13 @@ CACHES = {
         "TIMEOUT": 60,
         "OPTIONS": {"MAX_ENTRIES": 256},
     },
+    # The same for `sessions/shared_summaries.py`.
+    "summaries": {
+        "BACKEND": "django.core.cache.backends.locmem.LocMemCache",
+        "LOCATION": "summaries",
+        "TIMEOUT": 60,
+        "OPTIONS": {"MAX_ENTRIES": 4096},
+    },
 }
 REALTIME_BROKER = "threadwork.realtime.brokers.RedisBroker"
 CELERY_BROKER_URL = REDIS_URL

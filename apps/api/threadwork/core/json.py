@@ -32,3 +32,9 @@ class JsonNegotiation(DefaultContentNegotiation):
     ) -> tuple[BaseRenderer, str]:
         renderer = next(iter(renderers))
         return renderer, renderer.media_type
+
+
+def extend_json_object(content: bytes, fields: Mapping[str, Any]) -> orjson.Fragment:
+    """Add `fields` to the JSON object `content` without parsing it. Neither may be empty."""
+    added_members = orjson.dumps(fields).removeprefix(b"{")
+    return orjson.Fragment(content.removesuffix(b"}") + b"," + added_members)

@@ -5,11 +5,11 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from threadwork.accounts.views.base import SignedInView
-from threadwork.core.serializers import serialize_output, validate_input
+from threadwork.core.serializers import validate_input
 from threadwork.duplication.serializers import SessionDuplicateSerializer
 from threadwork.duplication.services import duplicate_session
 from threadwork.sessions.serializers import SessionSerializer
-from threadwork.sessions.summaries import get_session_summary
+from threadwork.sessions.summaries import render_session
 
 
 class SessionDuplicateView(SignedInView):
@@ -23,5 +23,4 @@ class SessionDuplicateView(SignedInView):
     def post(self, request: Request, session_id: UUID) -> Response:
         fields = validate_input(SessionDuplicateSerializer, request.data)
         copy = duplicate_session(user=self.user, session_id=session_id, **fields)
-        summary = get_session_summary(user=self.user, session_id=copy.id)
-        return Response(serialize_output(SessionSerializer, summary), status=201)
+        return Response(render_session(user=self.user, session_id=copy.id), status=201)

@@ -54,7 +54,7 @@ class LevelField(serializers.ChoiceField):
         return Level[super().to_internal_value(data).upper()]
 
     def to_representation(self, value: Any) -> str:
-        return Level(value).name.lower()
+        return LEVEL_NAMES[int(value) - Level.READ]
 
 
 class GrantLevelField(LevelField):
@@ -79,20 +79,21 @@ class SessionCountsSerializer(CamelCaseSerializer):
     completed_task_count = serializers.IntegerField()
 
 
-class SessionFieldsSerializer(SessionCountsSerializer):
-    """The fields of a session that `session:update` carries."""
-
+class SessionNameSerializer(CamelCaseSerializer):
     # A direct session comes from `sessions.direct_names`.
+    direct_user_id = serializers.UUIDField(
+        allow_null=True, help_text="The other user of a direct session. Null for any other session."
+    )
+    name = serializers.CharField(help_text="For a direct session, the other user's name.")
+
+
+class SharedSessionFieldsSerializer(SessionCountsSerializer):
     account_id = serializers.SerializerMethodField(
         help_text="The nil UUID for a direct session, which belongs to no account."
     )
     owner_id = serializers.UUIDField(
         help_text="For a direct session, the user who started it, who has no further rights."
     )
-    direct_user_id = serializers.UUIDField(
-        allow_null=True, help_text="The other user of a direct session. Null for any other session."
-    )
-    name = serializers.CharField(help_text="For a direct session, the other user's name.")
     description = serializers.CharField()
     type = serializers.ChoiceField(SessionType.choices)
     status = serializers.ChoiceField(SessionStatus.choices)
@@ -104,6 +105,10 @@ class SessionFieldsSerializer(SessionCountsSerializer):
     @extend_schema_field(serializers.UUIDField)
     def get_account_id(self, session: Session) -> str:
         return str(session.account_id or NIL_UUID)
+
+
+class SessionFieldsSerializer(SessionNameSerializer, SharedSessionFieldsSerializer):
+    """The fields of a session that `session:update` carries."""
 
 
 class SessionUpdateSerializer(SessionFieldsSerializer):
@@ -191,16 +196,18 @@ class SessionQuerySerializer(PageQuerySerializer):
     ids = CommaSeparatedIdsField(max_count=limits.SESSION_IDS, required=False)
 
 
-class SessionSerializer(SessionFieldsSerializer):
-    """A session as one user sees it."""
+class SharedSummarySerializer(SharedSessionFieldsSerializer):
+    """Cached under `revision`, so each field must change only with it."""
 
-    # The instance comes from `sessions.summaries`.
     id = serializers.UUIDField()
-    labels = RowListField(child=LabelSerializer())
-    level = LevelField()
-    notify = serializers.ChoiceField(NotifyLevel.choices)
-    pinned = serializers.BooleanField()
     people_count = serializers.IntegerField()
+    last_message = MessageRowField(allow_null=True)
+
+
+class ViewerSummarySerializer(SessionNameSerializer):
+    # The instance is a row of `sessions.summaries`.
+    level = LevelField()
+    pinned = serializers.BooleanField()
     unread_count = serializers.IntegerField(help_text=f"Capped at {limits.UNREAD_COUNT}.")
     unread_mention_sequences = serializers.ListField(
         child=serializers.IntegerField(),
@@ -208,11 +215,24 @@ class SessionSerializer(SessionFieldsSerializer):
     )
     read_sequence = serializers.IntegerField()
     read_version = serializers.IntegerField(help_text="Advances with each mark as unread.")
-    last_message = MessageRowField(allow_null=True)
+
+
+class SessionSerializer(SharedSummarySerializer, ViewerSummarySerializer):
+    """A session as one user sees it."""
+
+    # Only for the schema: `sessions.summaries` merges the JSON of both bases, and adds these.
+    labels = LabelSerializer(many=True)
+    notify = serializers.ChoiceField(NotifyLevel.choices)
+
+
+@extend_schema_field(SessionSerializer(many=True))
+class SessionPayloadsField(serializers.JSONField):
+    """A list of sessions that are already serialized."""
 
 
 class SessionPageSerializer(PageSerializer):
-    results = RowListField(child=SessionSerializer())
-    users = UserSerializer(
-        many=True, help_text="The last messages' authors and mentions, and direct users."
+    results = SessionPayloadsField()
+    users = RowListField(
+        child=UserSerializer(),
+        help_text="The last messages' authors and mentions, and direct users.",
     )

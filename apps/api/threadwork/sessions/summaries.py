@@ -1,58 +1,47 @@
-"""Sessions with the per-user fields of `SessionSerializer`, in a constant number of statements."""
+"""Sessions as `SessionSerializer` declares them, in a constant number of statements.
+
+Every request authorizes the viewer and reads their part. `shared_summaries.py` has the rest.
+"""
 
 from collections import defaultdict
-from dataclasses import dataclass
+from collections.abc import Sequence
 from functools import cache
-from types import SimpleNamespace
 from typing import Any
 from uuid import UUID
 
-from django.contrib.postgres.aggregates import ArrayAgg
+import orjson
 from django.contrib.postgres.expressions import ArraySubquery
 from django.db.models import Case, F, FilteredRelation, OuterRef, Q, QuerySet, Subquery, When
 from django.db.models.functions import Coalesce
 
 from threadwork.accounts.models import User
 from threadwork.chat.models import Message, UnreadMention
-from threadwork.chat.selectors import load_message_rows
 from threadwork.chat.unread_counts import filter_unread
 from threadwork.core import limits
 from threadwork.core.errors import NotFoundError
 from threadwork.core.expressions import IsAnyOf, SubqueryCount
-from threadwork.core.pagination import Page, paginate_queryset
-from threadwork.core.rows import select_rows
+from threadwork.core.json import extend_json_object
+from threadwork.core.pagination import paginate_queryset
+from threadwork.core.rows import select_rows, serialize_rows
+from threadwork.core.serializers import Payload, serialize_output
 from threadwork.notifications.models import get_notify_level
 from threadwork.sessions.direct_names import load_direct_names
 from threadwork.sessions.models import Label, Session
-from threadwork.sessions.serializers import LabelSerializer
+from threadwork.sessions.serializers import (
+    LabelSerializer,
+    SessionPageSerializer,
+    ViewerSummarySerializer,
+)
+from threadwork.sessions.shared_summaries import SharedSummary, attach_shared_summaries
 
-# Has an attribute for the source of each field of `SessionSerializer`.
-Summary = SimpleNamespace
-
-_COLUMNS = [
-    "id",
-    "account_id",
-    "owner_id",
-    "name",
-    "description",
-    "type",
-    "status",
-    "archived",
-    "revision",
-    "updated_at",
-    "created_at",
-    "task_count",
-    "completed_task_count",
-    "people_count",
-]
+_VIEWER_SERIALIZER = ViewerSummarySerializer()
+_LABEL_SERIALIZER = LabelSerializer()
+_LABEL_ROWS = select_rows(Label.objects.order_by("name"), LabelSerializer)
+# The columns that `UserSerializer` reads.
+_USERS = User.objects.only("display_name", "avatar", "avatar_version")
 
 
-@dataclass(kw_only=True)
-class SessionPage(Page[Summary]):
-    users: QuerySet[User]
-
-
-def list_sessions(
+def render_sessions(
     *,
     user: User,
     limit: int = limits.SESSION_PAGE,
@@ -62,42 +51,44 @@ def list_sessions(
     session_type: str | None = None,
     label_id: UUID | None = None,
     ids: list[UUID] | None = None,
-) -> SessionPage:
+) -> Payload:
+    """The payload of `SessionPageSerializer`."""
     filters = {
         "archived": archived,
         "status": status,
         "type": session_type,
         "session_labels__label": label_id,
     }
-    sessions = _list_summaries(user).filter(
-        **{lookup: value for lookup, value in filters.items() if value is not None}
+    rows = _build_viewer_queryset().filter(
+        viewer_id=user.id,
+        **{lookup: value for lookup, value in filters.items() if value is not None},
     )
     if ids is not None:
-        sessions = sessions.filter(IsAnyOf("id", ids))
-    page = paginate_queryset(sessions, ordering=["id"], limit=limit, cursor=cursor)
-    summaries = _create_summaries(page.results)
-    last_messages = [summary.last_message for summary in summaries if summary.last_message]
-    user_ids = {
-        user_id for message in last_messages for user_id in (message.author_id, *message.mentions)
+        rows = rows.filter(IsAnyOf("id", ids))
+    page = paginate_queryset(rows, ordering=["id"], limit=limit, cursor=cursor)
+    summaries = attach_shared_summaries(page.results)
+
+    named_ids = {user_id for _, shared in summaries for user_id in shared.user_ids}
+    direct_user_ids = [row.direct_user_id for row in page.results if row.direct_user_id]
+    fields = {
+        "results": _render_summaries(summaries),
+        "next_cursor": page.next_cursor,
+        "users": _USERS.filter(IsAnyOf("id", [*map(UUID, named_ids), *direct_user_ids])),
     }
-    user_ids.update(summary.direct_user_id for summary in summaries if summary.direct_user_id)
-    users = User.objects.filter(IsAnyOf("id", user_ids))
-    return SessionPage(summaries, page.next_cursor, users=users)
+    return serialize_output(SessionPageSerializer, fields)
 
 
-def get_session_summary(*, user: User, session_id: UUID) -> Summary:
-    rows = list(_list_summaries(user).filter(id=session_id))
-    if not rows:
+def render_session(*, user: User, session_id: UUID) -> orjson.Fragment:
+    """The JSON of `SessionSerializer`."""
+    rows = list(_build_viewer_queryset().filter(viewer_id=user.id, id=session_id))
+    summaries = attach_shared_summaries(rows)
+    if not summaries:
         raise NotFoundError()
-    return _create_summaries(rows)[0]
-
-
-def _list_summaries(user: User) -> QuerySet[Any, Any]:
-    return _build_summary_queryset().filter(viewer_id=user.id)
+    return _render_summaries(summaries)[0]
 
 
 @cache
-def _build_summary_queryset() -> QuerySet[Any, Any]:
+def _build_viewer_queryset() -> QuerySet[Any, Any]:
     """One row per session and user with access, whose id is `viewer_id`.
 
     Cached, because building the subqueries takes longer than running them for one session. Like a
@@ -126,33 +117,41 @@ def _build_summary_queryset() -> QuerySet[Any, Any]:
         "chosen_notify": F("preference__notify"),
         "pinned": Coalesce("preference__pinned", False),
     }
-    return sessions.annotate(**annotations).values_list(*_COLUMNS, *annotations, named=True)
+    columns = ["id", "revision", "name", "type", *annotations]
+    return sessions.annotate(**annotations).values_list(*columns, named=True)
 
 
-def _create_summaries(rows: list[Any]) -> list[Summary]:
-    session_ids = [row.id for row in rows]
-    labels = _load_labels(session_ids)
-    messages = load_message_rows([row.last_message_id for row in rows if row.last_message_id])
+def _render_summaries(summaries: Sequence[tuple[Any, SharedSummary]]) -> list[orjson.Fragment]:
+    """Add the viewer's fields and the labels to the result of `attach_shared_summaries`."""
+    rows = [row for row, _ in summaries]
     direct_names = load_direct_names([row.direct_user_id for row in rows if row.direct_user_id])
+    labels = _load_labels([shared.label_ids for _, shared in summaries])
 
-    summaries: list[Any] = [Summary(**row._asdict()) for row in rows]
-    for summary in summaries:
-        summary.labels = labels.get(summary.id, [])
-        summary.last_message = messages.get(summary.last_message_id)
-        summary.notify = get_notify_level(summary.type, summary.chosen_notify)
-        if summary.is_marked_unread:
-            summary.unread_count = max(summary.unread_count, 1)
-        if summary.direct_user_id:
-            summary.name = direct_names[summary.direct_user_id]
-    return summaries
+    fragments = []
+    viewer_payloads = serialize_rows(rows, _VIEWER_SERIALIZER)
+    for index, (row, shared) in enumerate(summaries):
+        payload = viewer_payloads[index]
+        payload["labels"] = labels[index]
+        payload["notify"] = get_notify_level(row.type, row.chosen_notify)
+        if row.is_marked_unread:
+            payload["unreadCount"] = max(row.unread_count, 1)
+        if row.direct_user_id:
+            payload["name"] = direct_names[row.direct_user_id]
+        fragments.append(extend_json_object(shared.content, payload))
+    return fragments
 
 
-def _load_labels(session_ids: list[UUID]) -> dict[UUID, list[Any]]:
-    """Rows by session id, sorted by name. A label is read once, however many sessions have it."""
-    labels = Label.objects.filter(IsAnyOf("session_labels__session", session_ids))
-    labels = labels.annotate(session_ids=ArrayAgg("session_labels__session")).order_by("name")
-    labels_by_session = defaultdict(list)
-    for label in select_rows(labels, LabelSerializer, "session_ids"):
-        for session_id in label.session_ids:
-            labels_by_session[session_id].append(label)
-    return labels_by_session
+def _load_labels(id_lists: Sequence[list[str]]) -> list[list[Payload]]:
+    """The labels of each of `id_lists`, sorted by name. A label is serialized once."""
+    indexes_by_id = defaultdict(list)
+    for index, label_ids in enumerate(id_lists):
+        for label_id in label_ids:
+            indexes_by_id[label_id].append(index)
+
+    label_lists: list[list[Payload]] = [[] for _ in id_lists]
+    if indexes_by_id:
+        rows = _LABEL_ROWS.filter(IsAnyOf("id", map(UUID, indexes_by_id)))
+        for label in serialize_rows(rows, _LABEL_SERIALIZER):
+            for index in indexes_by_id[label["id"].hex]:
+                label_lists[index].append(label)
+    return label_lists

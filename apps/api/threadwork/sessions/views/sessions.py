@@ -18,7 +18,7 @@ from threadwork.sessions.serializers import (
     SessionQuerySerializer,
     SessionSerializer,
 )
-from threadwork.sessions.summaries import get_session_summary, list_sessions
+from threadwork.sessions.summaries import render_session, render_sessions
 from threadwork.sessions.updates import update_session
 from threadwork.sharing.grants import create_shared_session
 
@@ -32,10 +32,8 @@ class SessionViewSet(SignedInViewSet):
         responses=SessionPageSerializer,
     )
     def list(self, request: Request) -> Response:
-        page = list_sessions(
-            user=self.user, **validate_input(SessionQuerySerializer, request.query_params)
-        )
-        return Response(serialize_output(SessionPageSerializer, page))
+        query = validate_input(SessionQuerySerializer, request.query_params)
+        return Response(render_sessions(user=self.user, **query))
 
     @extend_schema(
         operation_id="create_session",
@@ -46,13 +44,11 @@ class SessionViewSet(SignedInViewSet):
         session = create_shared_session(
             user=self.user, **validate_input(SessionCreateSerializer, request.data)
         )
-        summary = get_session_summary(user=self.user, session_id=session.id)
-        return Response(serialize_output(SessionSerializer, summary), status=201)
+        return Response(render_session(user=self.user, session_id=session.id), status=201)
 
     @extend_schema(operation_id="get_session", responses=SessionSerializer)
     def retrieve(self, request: Request, session_id: UUID) -> Response:
-        session = get_session_summary(user=self.user, session_id=session_id)
-        return Response(serialize_output(SessionSerializer, session))
+        return Response(render_session(user=self.user, session_id=session_id))
 
     @extend_schema(
         operation_id="update_session", request=SessionEditSerializer, responses=SessionSerializer
@@ -60,8 +56,7 @@ class SessionViewSet(SignedInViewSet):
     def partial_update(self, request: Request, session_id: UUID) -> Response:
         fields = validate_input(SessionEditSerializer, request.data, partial=True)
         update_session(user=self.user, session_id=session_id, **fields)
-        session = get_session_summary(user=self.user, session_id=session_id)
-        return Response(serialize_output(SessionSerializer, session))
+        return Response(render_session(user=self.user, session_id=session_id))
 
     @extend_schema(operation_id="delete_session", responses={204: None})
     def destroy(self, request: Request, session_id: UUID) -> Response:

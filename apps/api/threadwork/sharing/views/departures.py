@@ -9,7 +9,7 @@ from threadwork.accounts.user_deletion import delete_user, preview_user_deletion
 from threadwork.accounts.views.base import SignedInView
 from threadwork.core.serializers import serialize_output, validate_input
 from threadwork.sessions.serializers import SessionSerializer
-from threadwork.sessions.summaries import get_session_summary
+from threadwork.sessions.summaries import render_session
 from threadwork.sharing.departures import leave_session, preview_departure
 from threadwork.sharing.handover_plans import HandoverChoices
 from threadwork.sharing.handovers import transfer_session
@@ -92,5 +92,4 @@ class SessionTransferView(SignedInView):
     def post(self, request: Request, session_id: UUID) -> Response:
         fields = validate_input(SessionTransferSerializer, request.data)
         transfer_session(user=self.user, session_id=session_id, **fields)
-        session = get_session_summary(user=self.user, session_id=session_id)
-        return Response(serialize_output(SessionSerializer, session))
+        return Response(render_session(user=self.user, session_id=session_id))

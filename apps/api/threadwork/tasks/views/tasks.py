@@ -16,7 +16,7 @@ from threadwork.files.selectors import list_attachments
 from threadwork.files.serializers import FileItemPageSerializer
 from threadwork.sessions.access import get_item
 from threadwork.sessions.serializers import DeletionSerializer, SessionSerializer
-from threadwork.sessions.summaries import get_session_summary
+from threadwork.sessions.summaries import render_session
 from threadwork.tasks.bulk_serializers import TaskChangesSerializer, TaskDuplicateSerializer
 from threadwork.tasks.deletion import delete_task
 from threadwork.tasks.followers import is_following_task, set_following
@@ -176,5 +176,4 @@ class PersonalSessionView(SignedInView):
     @extend_schema(operation_id="open_task_session", request=None, responses=SessionSerializer)
     def post(self, request: Request) -> Response:
         session = get_or_create_personal_session(user=self.user)
-        summary = get_session_summary(user=self.user, session_id=session.id)
-        return Response(serialize_output(SessionSerializer, summary))
+        return Response(render_session(user=self.user, session_id=session.id))
