@@ -68,6 +68,7 @@ test("the first name ignores leading whitespace", () => {
 test.each([
   [0, "0 people"],
   [1, "1 person"],
+  [2200, "2,200 people"],
 ])("a count of %d reads %s", (count, expected) => {
   expect(pluralize(count, "person", "people")).toBe(expected);
 });

@@ -72,9 +72,15 @@ export function getFirstName(name: string): string {
   return isName ? firstWord : name.trim();
 }
 
-/** Returns the count with its noun: "1 task", "3 people". */
+/** Groups the thousands of the integer `value` as the device's locale does: "2,200". */
+export function formatNumber(value: number): string {
+  // `toLocaleString` makes Hermes construct a native formatter for every call.
+  return value < 1000 ? String(value) : value.toLocaleString();
+}
+
+/** Returns the count with its noun: "1 task", "3 people", "2,200 tasks". */
 export function pluralize(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count} ${count === 1 ? singular : plural}`;
+  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 }
 
 /** Whether the first letter of `text` belongs to a right-to-left script. */
@@ -112,5 +118,5 @@ export function truncateText(text: string, maxLength: number): string {
 export function getLengthError(text: string, maxLength: number): string | undefined {
   const excessCount = countCodePoints(text.trim()) - maxLength;
   if (excessCount <= 0) return undefined;
-  return `Too long by ${pluralize(excessCount, "character")}. The limit is ${maxLength}.`;
+  return `Too long by ${pluralize(excessCount, "character")}. The limit is ${formatNumber(maxLength)}.`;
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { formatNumber } from "../lib/text";
 import type { ColorRole } from "../theme/themes";
 import { spacing } from "../theme/tokens";
 import { Text } from "./Text";
@@ -17,7 +18,7 @@ export function SectionHeader({ title, count, color = "muted", action }: Section
   return (
     <View style={[styles.header, action ? styles.withAction : styles.withoutAction]}>
       <Text role="heading" variant="secondary" weight="semibold" color={color} style={styles.title}>
-        {count === undefined ? title : `${title} · ${count}`}
+        {count === undefined ? title : `${title} · ${formatNumber(count)}`}
       </Text>
       {action}
     </View>

@@ -2,7 +2,7 @@ import Pencil from "lucide-react-native/icons/pencil";
 import { useState, type ReactNode, type Ref } from "react";
 import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from "react-native";
 
-import { countCodePoints } from "../lib/text";
+import { countCodePoints, formatNumber } from "../lib/text";
 import { createStyles } from "../theme/createStyles";
 import { useTheme } from "../theme/ThemeProvider";
 import { FieldError } from "./FieldError";
@@ -132,7 +132,7 @@ export function TextField({
           </View>
           {hasCounter && (
             <Text variant="secondary" color={length > maxLength ? "danger" : "muted"}>
-              {`${length}/${maxLength}`}
+              {`${formatNumber(length)}/${formatNumber(maxLength)}`}
             </Text>
           )}
         </View>

@@ -2,6 +2,7 @@ import Building2 from "lucide-react-native/icons/building-2";
 import { StyleSheet, View } from "react-native";
 
 import type { Session } from "../../api/types";
+import { formatNumber } from "../../lib/text";
 import { spacing } from "../../theme/tokens";
 import { Dot } from "../../ui/Dot";
 import { Icon } from "../../ui/Icon";
@@ -58,11 +59,11 @@ export function SessionDetails({ session }: { session: Session }) {
         <View style={styles.progress}>
           <ProgressBar
             progress={completedTaskCount / taskCount}
-            label={`${completedTaskCount} of ${taskCount} tasks completed`}
+            label={`${formatNumber(completedTaskCount)} of ${formatNumber(taskCount)} tasks completed`}
             style={styles.progressBar}
           />
           <Text variant="caption" color="muted" aria-hidden>
-            {completedTaskCount}/{taskCount}
+            {formatNumber(completedTaskCount)}/{formatNumber(taskCount)}
           </Text>
         </View>
       )}

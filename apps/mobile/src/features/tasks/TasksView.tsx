@@ -5,6 +5,7 @@ import { useCallback, useMemo, useState } from "react";
 import { useIsOffline } from "../../client/hooks/useClient";
 import { useItems } from "../../client/hooks/useContent";
 import { useIsEditable, useSessionValue } from "../../client/hooks/useSession";
+import { formatNumber } from "../../lib/text";
 import { Banner } from "../../ui/Banner";
 import { EmptyState } from "../../ui/EmptyState";
 import { FloatingButton } from "../../ui/FloatingButton";
@@ -44,7 +45,7 @@ function useTasksLoadState(sessionId: string, cachedCount: number) {
 
   const banner = isOffline
     ? isPartial && (
-        <Banner tone="neutral" message={`Showing ${cachedCount} of ${totalCount} tasks.`} />
+        <Banner tone="neutral" message={`Showing ${formatNumber(cachedCount)} of ${formatNumber(totalCount)} tasks.`} />
       )
     : query.isError && <PartialListBanner noun="tasks" onRetry={query.refetch} />;
   return { query, isReady, banner };

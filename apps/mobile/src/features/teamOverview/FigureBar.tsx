@@ -1,3 +1,4 @@
+import { formatNumber } from "../../lib/text";
 import { ChipRow } from "../../ui/ChipRow";
 import { ToggleChip } from "../../ui/ToggleChip";
 import { FIGURE_TEXTS, type Figure, type TaskCounts } from "./figures";
@@ -17,7 +18,7 @@ export function FigureBar({ figures, counts, value, onChange }: FigureBarProps) 
         return (
           <ToggleChip
             key={figure}
-            label={counts ? `${label} ${counts[figure]}` : label}
+            label={counts ? `${label} ${formatNumber(counts[figure])}` : label}
             isOn={figure === value}
             onChange={() => onChange(figure)}
           />

@@ -1,3 +1,4 @@
+import { formatNumber } from "../../lib/text";
 import { Text } from "../../ui/Text";
 
 /** "3 overdue · 9 this week", with the first part in red. Either part can be absent. */
@@ -5,7 +6,7 @@ export function FigureLine({ overdueCount, detail }: { overdueCount: number; det
   return (
     <Text variant="secondary" color="muted">
       {overdueCount > 0 && (
-        <Text color="danger" weight="semibold">{`${overdueCount} overdue`}</Text>
+        <Text color="danger" weight="semibold">{`${formatNumber(overdueCount)} overdue`}</Text>
       )}
       {overdueCount > 0 && detail !== "" && " · "}
       {detail}

@@ -3,6 +3,7 @@ import type { FlashListRef } from "@shopify/flash-list";
 import { useRef, useState } from "react";
 import { StyleSheet } from "react-native";
 
+import { formatNumber } from "../../lib/text";
 import { spacing } from "../../theme/tokens";
 import { Button } from "../../ui/Button";
 import { RecyclerList } from "../../ui/RecyclerList";
@@ -45,7 +46,7 @@ function toListItems(people: PersonLoad[], sessions: SessionProgress[]): ListIte
 
 function formatTitle(title: string, listedCount: number, totalCount: number): string {
   return listedCount < totalCount
-    ? `${title} · the busiest ${listedCount} of ${totalCount}`
+    ? `${title} · the busiest ${listedCount} of ${formatNumber(totalCount)}`
     : title;
 }
 

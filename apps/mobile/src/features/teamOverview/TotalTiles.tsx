@@ -1,5 +1,6 @@
 import { View } from "react-native";
 
+import { formatNumber } from "../../lib/text";
 import { createStyles } from "../../theme/createStyles";
 import { COMPACT_FONT_SCALE } from "../../theme/tokens";
 import { Text } from "../../ui/Text";
@@ -21,7 +22,7 @@ export function TotalTiles({ counts, onPress }: TotalTilesProps) {
         <Touchable
           accessibilityRole="button"
           key={figure}
-          aria-label={`${counts[figure]} ${figure}`}
+          aria-label={`${formatNumber(counts[figure])} ${figure}`}
           onPress={() => onPress(figure)}
           style={styles.tile}
         >
@@ -30,7 +31,7 @@ export function TotalTiles({ counts, onPress }: TotalTilesProps) {
             color={counts[figure] > 0 ? COUNT_COLORS[figure] : "muted"}
             maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           >
-            {counts[figure]}
+            {formatNumber(counts[figure])}
           </Text>
           <Text
             variant="secondary"

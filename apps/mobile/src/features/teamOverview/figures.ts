@@ -1,6 +1,7 @@
 import type { Schemas } from "../../api/types";
 import { parseCalendarDate } from "../../lib/calendarDate";
 import { formatCompactDay } from "../../lib/dateFormat";
+import { formatNumber } from "../../lib/text";
 
 export type TaskCounts = Schemas["TaskCounts"];
 /** `identity` tells the person from another of the same name. */
@@ -46,22 +47,22 @@ export function listFigures({ assigneeId, sessionId }: Scope): readonly Figure[]
 
 /** What follows a person's overdue count. Empty if that count says everything. */
 export function describeLoad({ open, overdue, thisWeek }: PersonLoad): string {
-  if (thisWeek > 0) return `${thisWeek} this week`;
+  if (thisWeek > 0) return `${formatNumber(thisWeek)} this week`;
   if (open === 0) return "No open tasks";
-  return open > overdue ? `${open} open` : "";
+  return open > overdue ? `${formatNumber(open)} open` : "";
 }
 
 /** What follows a session's overdue count. Empty if that count says everything. */
 export function describeProgress(progress: SessionProgress, now: Date): string {
   const { open, overdue, blocked, nextDueDate } = progress;
-  if (blocked > 0) return `${blocked} blocked`;
+  if (blocked > 0) return `${formatNumber(blocked)} blocked`;
   if (nextDueDate !== null) {
     const day = formatCompactDay(parseCalendarDate(nextDueDate), now);
     const dayInSentence = day === "Today" || day === "Tomorrow" ? day.toLowerCase() : day;
     return `${overdue > 0 ? "next" : "Next"} due ${dayInSentence}`;
   }
   if (open === 0) return "All done";
-  return open > overdue ? `${open} open` : "";
+  return open > overdue ? `${formatNumber(open)} open` : "";
 }
 
 /** Rounded down, so that 100 means that no task is open. */

@@ -4,6 +4,7 @@ import { useEffect, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { formatDayLabel, formatLongDate } from "../../../lib/dateFormat";
+import { formatNumber } from "../../../lib/text";
 import { spacing } from "../../../theme/tokens";
 import { Button } from "../../../ui/Button";
 import { EmptyState } from "../../../ui/EmptyState";
@@ -92,7 +93,7 @@ export function AgendaMode(props: AgendaModeProps) {
           <Button
             variant="plain"
             size="small"
-            label={`Show ${item.hiddenCount} more`}
+            label={`Show ${formatNumber(item.hiddenCount)} more`}
             onPress={() => setIsOverdueExpanded(true)}
           />
         );

@@ -56,7 +56,7 @@ test("text over the limit cannot be sent", async () => {
 
 test.each([
   [3985, null],
-  [4000, "Too long by 1 character. The limit is 4000."],
+  [4000, "Too long by 1 character. The limit is 4,000."],
 ])("%d characters and a mention have the length error %j", (textLength, expectedError) => {
   const body = `${"a".repeat(textLength)}<@${OTHER_USER_ID}>`;
 

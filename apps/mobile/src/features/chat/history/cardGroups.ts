@@ -1,7 +1,7 @@
 import type { Message } from "../../../api/types";
 import { continuesCardGroup } from "../../../client/unread";
 import { joinWithAnd } from "../../../lib/joinWithAnd";
-import { pluralize } from "../../../lib/text";
+import { formatNumber, pluralize } from "../../../lib/text";
 
 /** A folded group shows this many cards. Shorter groups keep their full cards. */
 const PREVIEW_SIZE = 3;
@@ -32,7 +32,7 @@ function formatGroupTitle(cards: Message[], isPartial: boolean): string {
   const nouns = cards.map(({ kind }) => kind.replace("_card", ""));
   const phrases = [...new Set(nouns)].map((noun) => {
     const count = nouns.filter((other) => other === noun).length;
-    return isPartial ? `${count}+ ${noun}s` : pluralize(count, noun);
+    return isPartial ? `${formatNumber(count)}+ ${noun}s` : pluralize(count, noun);
   });
   return `Added ${joinWithAnd(phrases)}`;
 }

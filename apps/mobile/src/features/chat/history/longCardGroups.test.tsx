@@ -47,7 +47,7 @@ test.each([
 ])("a group of 2,000 %s cards loads in %d requests", async (_, requestCount, sessionFields) => {
   const { server } = await renderCards(sessionFields);
 
-  await screen.findByText("Added 2000 tasks");
+  await screen.findByText("Added 2,000 tasks");
 
   expect(server.history.get.filter(({ url }) => url.endsWith("messages"))).toHaveLength(
     requestCount,
@@ -57,7 +57,7 @@ test.each([
 test("a chat opens at an unread group of 2,000 cached cards", async () => {
   await renderCards(UNREAD, { cachedCards: CARDS });
 
-  expect(await screen.findByText("Added 2000 tasks")).toBeOnTheScreen();
+  expect(await screen.findByText("Added 2,000 tasks")).toBeOnTheScreen();
 });
 
 test("a group whose start has not loaded shows its count as a minimum", async () => {

@@ -9,6 +9,7 @@ import { useSessionValue } from "../../../client/hooks/useSession";
 import { getSessionKey } from "../../../client/queries";
 import { getLastSequence } from "../../../client/summary";
 import { listUnread } from "../../../client/unread";
+import { formatNumber } from "../../../lib/text";
 import { startsByMarker } from "./messageWindow";
 import type { History } from "./useHistory";
 
@@ -74,7 +75,7 @@ export function formatUnreadCount(count: number | undefined, fallbackCount: numb
   const limit = count === undefined ? LIMITS.unreadCount : LIMITS.fullUnreadCount;
   // The user's own message counts when it was marked unread.
   const value = Math.max(count ?? fallbackCount, 1);
-  return value >= limit ? `${(limit - 1).toLocaleString()}+` : value.toLocaleString();
+  return value >= limit ? `${formatNumber(limit - 1)}+` : formatNumber(value);
 }
 
 export interface UnreadDividerState {

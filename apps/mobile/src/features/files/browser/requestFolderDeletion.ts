@@ -3,6 +3,7 @@ import { LIMITS } from "../../../api/generated/limits";
 import type { Folder } from "../../../api/types";
 import type { Client } from "../../../client/createClient";
 import { deleteFolder } from "../../../client/mutations/folders";
+import { formatNumber } from "../../../lib/text";
 import { confirmAction } from "../../../ui/overlays/confirmAction";
 import { quoteTitle, showUndoToast } from "../../items/showUndoToast";
 import { buildFolderTree, countDescendants } from "./folderTree";
@@ -16,7 +17,7 @@ function countCachedContents({ content }: Client, folder: Folder): number {
 
 function confirmDeletion(folder: Folder, itemCount: number, hasGrown: boolean): Promise<boolean> {
   const notice = hasGrown ? "Something was just added to this folder. " : "";
-  const contents = itemCount === 1 ? "item" : `${itemCount} items`;
+  const contents = itemCount === 1 ? "item" : `${formatNumber(itemCount)} items`;
   return confirmAction({
     title: `Delete ${quoteTitle(folder.name)}?`,
     message: `${notice}The ${contents} in it will be deleted too, for everyone. You can restore it from Trash for ${LIMITS.trashDays} days.`,

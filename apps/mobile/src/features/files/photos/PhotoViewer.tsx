@@ -10,6 +10,7 @@ import { Gallery, type GalleryRefType } from "react-native-zoom-toolkit";
 import type { FileItem } from "../../../api/types";
 import { useUser } from "../../../client/hooks/useUser";
 import { formatRelativeTime } from "../../../lib/dateFormat";
+import { formatNumber } from "../../../lib/text";
 import { spacing } from "../../../theme/tokens";
 import { IconButton } from "../../../ui/IconButton";
 import { Text } from "../../../ui/Text";
@@ -76,7 +77,7 @@ export function PhotoViewer(props: PhotoViewerProps) {
               onPress={() => galleryRef.current?.setIndex(index - 1)}
             />
             <Text variant="secondary" color="onHeaderMuted">
-              {isComplete ? `${index + 1} of ${photos.length}` : ""}
+              {isComplete ? `${formatNumber(index + 1)} of ${formatNumber(photos.length)}` : ""}
             </Text>
             <IconButton
               icon={ChevronRight}

@@ -5,6 +5,7 @@ import { View } from "react-native";
 
 import { useClient } from "../../../client/hooks/useClient";
 import { useUser } from "../../../client/hooks/useUser";
+import { formatNumber } from "../../../lib/text";
 import { createStyles } from "../../../theme/createStyles";
 import { FieldRow } from "../../../ui/FieldRow";
 import { IconTile } from "../../../ui/IconTile";
@@ -28,8 +29,8 @@ function Figure({ count, singular }: { count: number; singular: string }) {
   if (count === 0) return null;
   const label = count === 1 ? singular : `${singular}s`;
   return (
-    <View accessible aria-label={`${count} ${label}`} style={styles.figure}>
-      <Text variant="title">{count}</Text>
+    <View accessible aria-label={`${formatNumber(count)} ${label}`} style={styles.figure}>
+      <Text variant="title">{formatNumber(count)}</Text>
       <Text variant="secondary" color="muted">
         {label}
       </Text>

@@ -4,6 +4,7 @@ import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { shallow } from "zustand/shallow";
 
 import type { Task } from "../../../api/types";
+import { formatNumber } from "../../../lib/text";
 import { createStyles } from "../../../theme/createStyles";
 import { useTheme } from "../../../theme/ThemeProvider";
 import { COMPACT_FONT_SCALE } from "../../../theme/tokens";
@@ -70,7 +71,7 @@ function Column(props: BoardColumnProps) {
           maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           style={styles.count}
         >
-          {String(tasks.length)}
+          {formatNumber(tasks.length)}
         </Text>
         {onAdd && <AddTaskButton groupTitle={label} onPress={() => onAdd({ status })} />}
       </View>

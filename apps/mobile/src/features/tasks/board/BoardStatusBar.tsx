@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedReaction, useAnimatedStyle } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
-import { pluralize } from "../../../lib/text";
+import { formatNumber, pluralize } from "../../../lib/text";
 import { createStyles } from "../../../theme/createStyles";
 import { useTheme } from "../../../theme/ThemeProvider";
 import { COMPACT_FONT_SCALE, spacing } from "../../../theme/tokens";
@@ -99,7 +99,7 @@ function StatusButton({ status, taskCount, isCurrent, drag, onPress }: StatusBut
         color="muted"
         style={taskCount > 0 && { color: toneColors.text }}
       >
-        {String(taskCount)}
+        {formatNumber(taskCount)}
       </Text>
       <Text
         variant="caption"

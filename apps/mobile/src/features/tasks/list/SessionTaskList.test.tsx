@@ -56,7 +56,7 @@ describe("rendering", () => {
   test("a list of 2,000 tasks mounts only its visible rows", async () => {
     await renderTaskList(buildTasks(2000));
 
-    expect(screen.getByText("Open · 2000")).toBeOnTheScreen();
+    expect(screen.getByText("Open · 2,000")).toBeOnTheScreen();
     expect(listRenderedRows().length).toBeLessThanOrEqual(25);
   });
 

@@ -3,6 +3,7 @@ import { useEffect, useRef } from "react";
 import { StyleSheet, View, type TextInput } from "react-native";
 
 import { useIsOffline } from "../../../client/hooks/useClient";
+import { formatNumber } from "../../../lib/text";
 import { spacing } from "../../../theme/tokens";
 import { Button } from "../../../ui/Button";
 import { FieldError } from "../../../ui/FieldError";
@@ -90,14 +91,14 @@ export function QuickAddSheet({ context, lastSessionId, onOpenDetails }: QuickAd
             <Button
               variant="plain"
               size="small"
-              label={isOneTask ? `Split into ${lineCount}` : "Keep as one"}
+              label={isOneTask ? `Split into ${formatNumber(lineCount)}` : "Keep as one"}
               onPress={() => form.setIsOneTask(!isOneTask)}
             />
           )}
           {hasSeveralTasks ? (
             <Button
               size="small"
-              label={`Add ${lineCount} tasks`}
+              label={`Add ${formatNumber(lineCount)} tasks`}
               isDisabled={isSubmitDisabled}
               onPress={submitTasks}
             />

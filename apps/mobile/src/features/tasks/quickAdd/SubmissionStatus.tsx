@@ -3,6 +3,7 @@ import Clock from "lucide-react-native/icons/clock";
 import { StyleSheet, View } from "react-native";
 
 import { useIsOffline } from "../../../client/hooks/useClient";
+import { formatNumber } from "../../../lib/text";
 import { spacing } from "../../../theme/tokens";
 import { Icon } from "../../../ui/Icon";
 import { Text } from "../../../ui/Text";
@@ -16,7 +17,7 @@ interface SubmissionStatusProps {
 export function SubmissionStatus({ addedCount, pendingCount }: SubmissionStatusProps) {
   const isOffline = useIsOffline();
   const isPending = pendingCount > 0;
-  const pendingText = isOffline ? `${pendingCount} waiting to send` : `Adding ${pendingCount}…`;
+  const pendingText = isOffline ? `${formatNumber(pendingCount)} waiting to send` : `Adding ${formatNumber(pendingCount)}…`;
   return (
     <View aria-live="polite" style={styles.status}>
       {(isPending || addedCount > 0) && (
@@ -27,7 +28,7 @@ export function SubmissionStatus({ addedCount, pendingCount }: SubmissionStatusP
             color={isPending ? "muted" : "success"}
           />
           <Text variant="secondary" color="muted" style={styles.text}>
-            {isPending ? pendingText : `${addedCount} added`}
+            {isPending ? pendingText : `${formatNumber(addedCount)} added`}
           </Text>
         </>
       )}

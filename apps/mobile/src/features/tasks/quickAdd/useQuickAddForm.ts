@@ -8,6 +8,7 @@ import { useClient } from "../../../client/hooks/useClient";
 import { getPeopleQuery, useSessionValue } from "../../../client/hooks/useSession";
 import { isDayFirstLocale } from "../../../lib/dateParsing/dateOrder";
 import { formatMention } from "../../../lib/mentionTokens";
+import { formatNumber } from "../../../lib/text";
 import { useNow } from "../../../ui/useNow";
 import { getDueDate } from "../dueDate";
 import {
@@ -35,7 +36,7 @@ function parseForm(text: string, isOneTask: boolean, context: ParsingContext) {
   const parseTasks = isOneTask || hasTooManyLines ? parseAsOneTask : parseQuickTasks;
   const tasks = parseTasks(text, context);
   const error = hasTooManyLines
-    ? `That's ${lineCount} tasks. Add up to ${LIMITS.bulkTasks} at a time.`
+    ? `That's ${formatNumber(lineCount)} tasks. Add up to ${LIMITS.bulkTasks} at a time.`
     : getTasksError(tasks, text);
   const ambiguousMention = tasks.find((task) => task.ambiguousMention)?.ambiguousMention;
   const isValid = Boolean(tasks[0]?.title) && !error && !ambiguousMention;

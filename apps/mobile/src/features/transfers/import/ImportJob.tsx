@@ -7,7 +7,7 @@ import { ScrollView, StyleSheet, View } from "react-native";
 
 import { useIsOffline } from "../../../client/hooks/useClient";
 import { confirmImport, undoImport, type TaskImport } from "../../../client/mutations/imports";
-import { isolateName } from "../../../lib/text";
+import { isolateName, pluralize } from "../../../lib/text";
 import { spacing } from "../../../theme/tokens";
 import { Banner } from "../../../ui/Banner";
 import { Button } from "../../../ui/Button";
@@ -23,7 +23,7 @@ import { Text } from "../../../ui/Text";
 import { FileSummary } from "./FileSummary";
 import { ImportProgress } from "./ImportProgress";
 import { ImportReport } from "./ImportReport";
-import { describeState, describeTarget, formatCount, IMPORT_TITLE } from "./importText";
+import { describeState, describeTarget, IMPORT_TITLE } from "./importText";
 import { useImportJob } from "./useImportJob";
 
 interface ImportJobProps {
@@ -56,7 +56,7 @@ function FinishedJob({ taskImport }: ImportJobProps) {
   async function confirmUndo() {
     const isConfirmed = await confirmAction({
       title: "Undo this import?",
-      message: `${formatCount(counts.tasks, "imported task")} will move to the session's trash, with any changes made since.`,
+      message: `${pluralize(counts.tasks, "imported task")} will move to the session's trash, with any changes made since.`,
       confirmLabel: "Move to trash",
       isDestructive: true,
     });

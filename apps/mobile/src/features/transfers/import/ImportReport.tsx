@@ -2,6 +2,7 @@ import { useState } from "react";
 import { View } from "react-native";
 
 import type { Schemas } from "../../../api/types";
+import { formatNumber } from "../../../lib/text";
 import { createStyles } from "../../../theme/createStyles";
 import { Button } from "../../../ui/Button";
 import { SectionHeader } from "../../../ui/SectionHeader";
@@ -30,7 +31,7 @@ function ReportRow({ entry: { message, count, examples } }: { entry: ReportEntry
         <Button
           variant="plain"
           size="small"
-          label={`Show ${hiddenCount} more`}
+          label={`Show ${formatNumber(hiddenCount)} more`}
           onPress={() => setIsExpanded(true)}
           style={styles.button}
         />
@@ -39,7 +40,7 @@ function ReportRow({ entry: { message, count, examples } }: { entry: ReportEntry
         <Text
           variant="secondary"
           color="muted"
-        >{`and ${unlistedCount.toLocaleString()} more`}</Text>
+        >{`and ${formatNumber(unlistedCount)} more`}</Text>
       )}
     </View>
   );

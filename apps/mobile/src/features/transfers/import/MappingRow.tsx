@@ -5,6 +5,7 @@ import type { Schemas } from "../../../api/types";
 import { useClient, useIsOffline } from "../../../client/hooks/useClient";
 import { useUser } from "../../../client/hooks/useUser";
 import type { ImportCorrections, TaskImport } from "../../../client/mutations/imports";
+import { pluralize } from "../../../lib/text";
 import { spacing } from "../../../theme/tokens";
 import { FilterChip } from "../../../ui/FilterChip";
 import { Icon } from "../../../ui/Icon";
@@ -12,7 +13,6 @@ import { ListRow } from "../../../ui/ListRow";
 import { pickOption } from "../../../ui/overlays/pickOption";
 import { showError } from "../../../ui/overlays/showError";
 import { toPersonOptions } from "../../people/personOptions";
-import { formatCount } from "./importText";
 import { loadCandidates } from "./loadCandidates";
 import { FIELD_OPTIONS, listStatusOptions, NOBODY_OPTION } from "./mappingOptions";
 
@@ -85,7 +85,7 @@ export function StatusRow(props: RowProps & { status: Schemas["ImportStatus"] })
   return (
     <MappingRow
       name={value}
-      detail={formatCount(taskCount, "task")}
+      detail={pluralize(taskCount, "task")}
       target={options.find((option) => option.value === selected)?.label}
       onPick={pickStatus}
     />
@@ -96,7 +96,7 @@ export function PersonRow(props: RowProps & { person: Schemas["ImportPerson"] })
   const { name, taskCount, userId: selected } = props.person;
   const client = useClient();
   const user = useUser(selected);
-  const tasks = formatCount(taskCount, "task");
+  const tasks = pluralize(taskCount, "task");
 
   async function pickUser() {
     const candidates = await loadCandidates(client, props.preview);

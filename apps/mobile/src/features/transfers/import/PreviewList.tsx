@@ -2,6 +2,7 @@ import { useState } from "react";
 import { StyleSheet } from "react-native";
 
 import type { ImportCorrections, TaskImport } from "../../../client/mutations/imports";
+import { formatNumber } from "../../../lib/text";
 import { spacing } from "../../../theme/tokens";
 import { Button } from "../../../ui/Button";
 import { RecyclerList } from "../../../ui/RecyclerList";
@@ -68,8 +69,8 @@ export function PreviewList({ preview, query, onCorrect, onChangeFile }: Preview
           <Button
             variant="plain"
             size="small"
-            label={`Show all ${row.count}`}
-            accessibilityLabel={`Show all ${row.count} ${row.group}`}
+            label={`Show all ${formatNumber(row.count)}`}
+            accessibilityLabel={`Show all ${formatNumber(row.count)} ${row.group}`}
             onPress={() => setExpandedGroups([...expandedGroups, row.group])}
             style={styles.expander}
           />

@@ -2,16 +2,16 @@ import { StyleSheet, View } from "react-native";
 
 import { LIMITS } from "../../../api/generated/limits";
 import { formatFileSize } from "../../../lib/fileSize";
+import { pluralize } from "../../../lib/text";
 import { spacing } from "../../../theme/tokens";
 import { IconTile } from "../../../ui/IconTile";
 import { ListRow } from "../../../ui/ListRow";
 import { SectionHeader } from "../../../ui/SectionHeader";
 import { Text } from "../../../ui/Text";
-import { formatCount } from "./importText";
 import { SOURCES } from "./sources";
 
 export function SourceGuide() {
-  const limits = `${formatCount(LIMITS.importTasks, "task")} and ${formatFileSize(LIMITS.importBytes)}`;
+  const limits = `${pluralize(LIMITS.importTasks, "task")} and ${formatFileSize(LIMITS.importBytes)}`;
   return (
     <>
       <View style={styles.introduction}>

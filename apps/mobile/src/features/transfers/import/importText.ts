@@ -1,24 +1,19 @@
 import type { TaskImport } from "../../../client/mutations/imports";
-import { isolateName } from "../../../lib/text";
+import { formatNumber, isolateName, pluralize } from "../../../lib/text";
 
 const NO_BREAK_SPACE = "\u00a0";
 
 export const IMPORT_TITLE = "Import tasks";
 
-/** `pluralize` with digit grouping: "5,000 tasks". */
-export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count.toLocaleString()} ${count === 1 ? singular : plural}`;
-}
-
 /** "48 tasks · 5 sections · 3 people". Only the tasks are named when their count is 0. */
 export function describeCounts(counts: TaskImport["counts"]): string {
   return [
-    formatCount(counts.tasks, "task"),
-    counts.sections > 0 && formatCount(counts.sections, "section"),
-    counts.people > 0 && formatCount(counts.people, "person", "people"),
-    counts.subtasks > 0 && formatCount(counts.subtasks, "subtask"),
-    counts.comments > 0 && formatCount(counts.comments, "comment"),
-    counts.skipped > 0 && `${counts.skipped.toLocaleString()} skipped`,
+    pluralize(counts.tasks, "task"),
+    counts.sections > 0 && pluralize(counts.sections, "section"),
+    counts.people > 0 && pluralize(counts.people, "person", "people"),
+    counts.subtasks > 0 && pluralize(counts.subtasks, "subtask"),
+    counts.comments > 0 && pluralize(counts.comments, "comment"),
+    counts.skipped > 0 && `${formatNumber(counts.skipped)} skipped`,
   ]
     .filter((phrase) => phrase !== false)
     .map((phrase) => phrase.replace(" ", NO_BREAK_SPACE))
@@ -26,7 +21,7 @@ export function describeCounts(counts: TaskImport["counts"]): string {
 }
 
 export function describeState({ state, counts }: Pick<TaskImport, "state" | "counts">): string {
-  const tasks = formatCount(counts.tasks, "task");
+  const tasks = pluralize(counts.tasks, "task");
   switch (state) {
     case "preview":
       return `Import ${tasks}`;
