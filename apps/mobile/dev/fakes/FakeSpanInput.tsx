@@ -1,5 +1,6 @@
 import { StyleSheet, Text, TextInput, View, type TextInputKeyPressEvent } from "react-native";
 
+import { TextSpans } from "../../src/platform/TextSpans";
 import type { SpanInputProps } from "../../src/platform/types";
 
 /** A textarea has one text style, so a transparent one lies over a styled copy of its text. */
@@ -17,11 +18,7 @@ export function FakeSpanInput({ spans, style, onKeyPress, ...inputProps }: SpanI
   return (
     <View>
       <Text aria-hidden style={style}>
-        {spans.map((span, index) => (
-          <Text key={index} testID={span.testID} style={span.style}>
-            {span.text}
-          </Text>
-        ))}
+        <TextSpans spans={spans} />
         {/* The space gives a final empty line its height. */}{" "}
       </Text>
       <TextInput

@@ -40,6 +40,15 @@ const NON_DATE_PATTERNS = [
 
 const CLOCK_TIME = String.raw`\d{1,2}(?:[:.]\d\d|\s?[ap]\.?m\b)|noon\b|eod\b`;
 const DAY_FIRST_DATE = /(?<![\d/.-])(\d{1,2})(\/|[.-](?=\d{1,2}[.-]\d{4}))(\d{1,2})\b/g;
+const END_OF_DAY_PHRASE = new RegExp(`\\b(?:${END_OF_DAY})\\b(?! (?:on )?(?:${DATE_START}))`, "i");
+const END_OF_MONTH_PHRASE = new RegExp(`\\bend of (${MONTH_NAME})(?: (20\\d\\d))?\\b(?! \\d)`, "i");
+const DAY_OF_MONTH_PHRASE = new RegExp(
+  `(?:\\b${WEEKDAY},? (?:the )?|(?<=\\b(?:by|on|before|due|until) the ))(3[01]|[12]\\d|[1-9])(?:st|nd|rd|th)( of next month)?(?=${PHRASE_END})`,
+  "i",
+);
+const BY_BEFORE_TIME = new RegExp(`\\bby(?= (?:${CLOCK_TIME}))`, "gi");
+const AT_SIGN_BEFORE_TIME = new RegExp(`@(?= ?(?:${CLOCK_TIME}))`, "gi");
+const NEXT_WEEK_WEEKDAY = new RegExp(`\\b(next week) (${WEEKDAY})\\b`, "gi");
 
 function toComponents(date: Date) {
   return { year: date.getFullYear(), month: date.getMonth() + 1, day: date.getDate() };
@@ -61,7 +70,7 @@ function findMonthEnd(start: Date, monthName: string, year: string | undefined) 
 const DEADLINE_PARSERS: Parser[] = [
   {
     // Without components it means the reference day, or merges with the date before it.
-    pattern: () => new RegExp(`\\b(?:${END_OF_DAY})\\b(?! (?:on )?(?:${DATE_START}))`, "i"),
+    pattern: () => END_OF_DAY_PHRASE,
     extract: () => ({}),
   },
   {
@@ -69,7 +78,7 @@ const DEADLINE_PARSERS: Parser[] = [
     extract: ({ refDate }) => findNextDay(refDate, isFriday),
   },
   {
-    pattern: () => new RegExp(`\\bend of (${MONTH_NAME})(?: (20\\d\\d))?\\b(?! \\d)`, "i"),
+    pattern: () => END_OF_MONTH_PHRASE,
     extract: ({ refDate }, [, monthName = "", year]) => findMonthEnd(refDate, monthName, year),
   },
   {
@@ -77,11 +86,7 @@ const DEADLINE_PARSERS: Parser[] = [
     extract: ({ refDate }) => findMonthEnd(refDate, "December", undefined),
   },
   {
-    pattern: () =>
-      new RegExp(
-        `(?:\\b${WEEKDAY},? (?:the )?|(?<=\\b(?:by|on|before|due|until) the ))(3[01]|[12]\\d|[1-9])(?:st|nd|rd|th)( of next month)?(?=${PHRASE_END})`,
-        "i",
-      ),
+    pattern: () => DAY_OF_MONTH_PHRASE,
     extract: ({ refDate }, [, day, nextMonth]) => {
       const start = nextMonth ? addDays(endOfMonth(refDate), 1) : refDate;
       return findNextDay(start, (date) => date.getDate() === Number(day));
@@ -98,9 +103,9 @@ function normalizeText(text: string, isDayFirst: boolean): string {
     (masked, pattern) => masked.replace(pattern, (match) => "x".repeat(match.length)),
     text,
   )
-    .replace(new RegExp(`\\bby(?= (?:${CLOCK_TIME}))`, "gi"), "at")
-    .replace(new RegExp(`@(?= ?(?:${CLOCK_TIME}))`, "gi"), " ")
-    .replace(new RegExp(`\\b(next week) (${WEEKDAY})\\b`, "gi"), "$2 $1");
+    .replace(BY_BEFORE_TIME, "at")
+    .replace(AT_SIGN_BEFORE_TIME, " ")
+    .replace(NEXT_WEEK_WEEKDAY, "$2 $1");
   // chrono's day-first parser is not used, because it reads "Jan 21" as January 2021.
   return isDayFirst ? normalized.replace(DAY_FIRST_DATE, "$3$2$1") : normalized;
 }

@@ -1,5 +1,6 @@
 import { Text, TextInput } from "react-native";
 
+import { TextSpans } from "../TextSpans";
 import type { SpanInputProps } from "../types";
 
 /**
@@ -11,11 +12,7 @@ export function SpanInput({ spans, ...inputProps }: SpanInputProps) {
   return (
     <TextInput {...inputProps} multiline scrollEnabled={false} submitBehavior="submit">
       <Text>
-        {spans.map(({ text, style, testID }, index) => (
-          <Text key={index} testID={testID} style={style}>
-            {text}
-          </Text>
-        ))}
+        <TextSpans spans={spans} />
       </Text>
     </TextInput>
   );

@@ -283,6 +283,18 @@ test("a keystroke after a paste parses only its own line", async () => {
   expect(findDueDate.mock.calls.map(([line]) => line)).toEqual(["Call Ben"]);
 });
 
+test("a passing minute parses no line of a paste", async () => {
+  jest.setSystemTime(new Date(2027, 2, 1, 9));
+  await openSheet();
+  typeText("Book the hall tomorrow\nPrint badges");
+  await act(() => jest.advanceTimersByTimeAsync(100));
+  findDueDate.mockClear();
+
+  await act(() => jest.advanceTimersByTimeAsync(60_000));
+
+  expect(findDueDate).not.toHaveBeenCalled();
+});
+
 test("the placeholder suggests no @name in a session of one person", async () => {
   await openSheet({ sessions: [buildSession({ peopleCount: 1 })] });
 

@@ -1,4 +1,5 @@
 import { fireEvent, render, screen, within } from "@testing-library/react-native";
+import { Text } from "react-native";
 
 import { SpanInput } from "../../../platform/native/SpanInput";
 import { ServicesProvider } from "../../../platform/services";
@@ -20,6 +21,18 @@ function renderField() {
   return onIgnorePhrase;
 }
 
+function buildPastedField(suffix) {
+  const phrases = Array.from({ length: 500 }, (_, index) => {
+    const lineIndex = index * (TEXT.length + 1);
+    return { kind: "due", startIndex: lineIndex + 9, endIndex: lineIndex + TEXT.length };
+  });
+  return (
+    <ServicesProvider value={{ SpanInput }}>
+      <QuickTaskField text={Array(500).fill(TEXT).join("\n") + suffix} phrases={phrases} />
+    </ServicesProvider>
+  );
+}
+
 function moveCaret(index) {
   const nativeEvent = { selection: { start: index, end: index } };
   fireEvent(screen.getByLabelText("Task"), "selectionChange", { nativeEvent });
@@ -31,6 +44,16 @@ test("the input itself holds the text, with the phrase as a span of its own", ()
   const input = screen.getByLabelText("Task");
   expect(input).toHaveTextContent(TEXT);
   expect(within(input).getByTestId("due-phrase")).toHaveTextContent("by Friday");
+});
+
+test("a keystroke after a paste of 500 lines renders none of their phrases", () => {
+  render(buildPastedField(""));
+  const renderText = jest.spyOn(Text.prototype, "render");
+
+  screen.rerender(buildPastedField(" x"));
+
+  // The input's root text.
+  expect(renderText).toHaveBeenCalledTimes(1);
 });
 
 test.each([

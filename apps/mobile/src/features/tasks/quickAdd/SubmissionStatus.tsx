@@ -17,7 +17,9 @@ interface SubmissionStatusProps {
 export function SubmissionStatus({ addedCount, pendingCount }: SubmissionStatusProps) {
   const isOffline = useIsOffline();
   const isPending = pendingCount > 0;
-  const pendingText = isOffline ? `${formatNumber(pendingCount)} waiting to send` : `Adding ${formatNumber(pendingCount)}…`;
+  const pendingText = isOffline
+    ? `${formatNumber(pendingCount)} waiting to send`
+    : `Adding ${formatNumber(pendingCount)}…`;
   return (
     <View aria-live="polite" style={styles.status}>
       {(isPending || addedCount > 0) && (

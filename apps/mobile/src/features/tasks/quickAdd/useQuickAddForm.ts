@@ -1,4 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
+import { startOfDay } from "date-fns/startOfDay";
 import { useMemo, useState } from "react";
 import { useStore } from "zustand";
 
@@ -77,10 +78,16 @@ export function useQuickAddForm(context: QuickAddContext, lastSessionId: string 
   };
 
   const now = useNow();
+  // Several tasks show only where their phrases are, which depends on the day and not the minute.
+  const hasSeveralTasks = useMemo(
+    () => !isOneTask && listLines(text).length > 1,
+    [isOneTask, text],
+  );
+  const writtenAtMs = (hasSeveralTasks ? startOfDay(now) : now).getTime();
   const { dueAt, dueAllDay } = defaults;
   const parsingContext = useMemo<ParsingContext>(
     () => ({
-      writtenAt: now,
+      writtenAt: new Date(writtenAtMs),
       isDayFirst: isDayFirstLocale(),
       defaultDay: getDueDate({ dueAt, dueAllDay }),
       people: peopleQuery.data ?? [],
@@ -88,7 +95,7 @@ export function useQuickAddForm(context: QuickAddContext, lastSessionId: string 
       pickedUserIds,
       ignoredPhrases,
     }),
-    [now, dueAt, dueAllDay, peopleQuery.data, currentUserId, pickedUserIds, ignoredPhrases],
+    [writtenAtMs, dueAt, dueAllDay, peopleQuery.data, currentUserId, pickedUserIds, ignoredPhrases],
   );
 
   /** For a submission, which needs the exact time and may have newer `people`. */
