@@ -176,3 +176,13 @@ test("25 new tasks are one unread group, and a link reaches a folded card", asyn
 
   await expect(page.getByTestId("highlighted-message")).toContainText("Step 20.");
 });
+
+test("a day's divider is above its first message", async ({ createUser, openApp }) => {
+  const { ben, link } = await createReadSession(createUser);
+
+  const page = await openApp(ben, { link });
+
+  const message = await getMessage(page, "Have a good weekend").boundingBox();
+  const divider = await page.getByTestId("message-list").getByText("Today").boundingBox();
+  expect(divider.y).toBeLessThan(message.y);
+});

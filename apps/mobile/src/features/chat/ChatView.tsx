@@ -5,6 +5,7 @@ import { usePermissions, useSessionValue } from "../../client/hooks/useSession";
 import { isEmptyDirectSession } from "../../client/directSessions";
 import type { SessionViewProps } from "../items/sessionViews";
 import { Composer } from "./composer/Composer";
+import { BacklogJump } from "./history/BacklogJump";
 import { ChatHistory } from "./history/ChatHistory";
 import type { MessageListHandle } from "./history/MessageList";
 import { useChatTarget } from "./history/useChatTarget";
@@ -20,12 +21,7 @@ export function ChatView({ sessionId, isActive, messageId }: SessionViewProps) {
   const { canComment } = usePermissions(sessionId);
   const listRef = useRef<MessageListHandle>(null);
   const isVisible = useIsForeground() && isActive;
-  const { target, key, jumpToTarget } = useChatTarget({
-    sessionId,
-    requestedId: messageId,
-    isVisible,
-    isAtLatest: () => listRef.current?.isAtLatest ?? true,
-  });
+  const { target, key, jumpToTarget } = useChatTarget({ sessionId, requestedId: messageId });
 
   function showLatest() {
     if (listRef.current) listRef.current.showLatest();
@@ -44,6 +40,14 @@ export function ChatView({ sessionId, isActive, messageId }: SessionViewProps) {
           onJump={jumpToTarget}
         />
       </ConversationProvider>
+      <BacklogJump
+        sessionId={sessionId}
+        target={target}
+        targetKey={key}
+        isVisible={isVisible}
+        isAtLatest={() => listRef.current?.isAtLatest ?? true}
+        onJump={jumpToTarget}
+      />
       <TypingIndicator sessionId={sessionId} isActive={isActive} />
       {canComment ? (
         <Composer

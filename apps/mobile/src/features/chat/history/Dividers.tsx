@@ -1,4 +1,3 @@
-import { memo } from "react";
 import { View } from "react-native";
 
 import { formatDayLabel, formatPastTime } from "../../../lib/dateFormat";
@@ -27,9 +26,9 @@ function LabeledDivider({ label, isUnread = false }: { label: string; isUnread?:
   );
 }
 
-export const DayDivider = memo(function DayDivider({ time }: { time: number }) {
+export function DayDivider({ time }: { time: number }) {
   return <LabeledDivider label={formatDayLabel(new Date(time), useNow())} />;
-});
+}
 
 interface UnreadDividerProps extends UnreadDividerState {
   /** Set when this divider replaces a `DayDivider`: the time of that day's first row. */

@@ -1,18 +1,26 @@
-import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState, type Ref } from "react";
+import {
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type Ref,
+} from "react";
 import { StyleSheet, View } from "react-native";
 import type { FlatList } from "react-native-gesture-handler";
 import { disableMaintenanceNotice, GiftedChat } from "react-native-gifted-chat";
 
 import type { OutboxEntry } from "../../../client/outbox";
-import { spacing } from "../../../theme/tokens";
+import { createStyles } from "../../../theme/createStyles";
 import { Frozen } from "../../../ui/Frozen";
+import { ListSkeleton } from "../../../ui/ListSkeleton";
 import { useChatSlots } from "../chatSlots";
-import { ConversationRow } from "../message/ConversationRow";
 import { useViewableKeys } from "../useViewableKeys";
-import type { ChatTarget } from "./chatTarget";
-import { DayDivider, UnreadDivider } from "./Dividers";
+import { BACKLOG_SIZE, type ChatTarget } from "./chatTarget";
+import { HistoryRow } from "./HistoryRow";
 import { PageStatus } from "./PageStatus";
-import { getDayStartTime, type Row } from "./rows";
+import type { Row } from "./rows";
 import { UnreadControls } from "./UnreadControls";
 import { NEWER_BATCH_SIZE, type History } from "./useHistory";
 import { useRows } from "./useRows";
@@ -26,6 +34,8 @@ const LATEST_OFFSET_THRESHOLD = 80;
 const LOAD_NEWER_OFFSET_THRESHOLD = 400;
 /** A row can be taller than the list. One that is wholly on screen is always viewable. */
 const VIEWABILITY_THRESHOLD = { viewAreaCoveragePercentThreshold: 15 };
+/** Without it, FlatList wraps `renderItem` anew in each render, and so renders every cell. */
+const MEMOIZED_CELL_PROPS = { strictMode: true };
 const NO_ENTRIES: OutboxEntry[] = [];
 
 export interface MessageListHandle {
@@ -46,6 +56,7 @@ interface MessageListProps {
 export function MessageList(props: MessageListProps) {
   const { ref, sessionId, history, target, isVisible, onJump } = props;
   const { messages, hasNewer, loadNewer } = history;
+  const styles = useStyles();
   const { PendingUploads } = useChatSlots();
   const listRef = useRef<FlatList<Row>>(null!);
   const [isNearEnd, setIsNearEnd] = useState(true);
@@ -56,19 +67,21 @@ export function MessageList(props: MessageListProps) {
   const linkedId = target.type === "message" ? target.messageId : undefined;
   const entries = hasNewer ? NO_ENTRIES : props.entries;
   const { rows, expandedId, expandGroup } = useRows({ messages, entries, firstUnreadId, linkedId });
-  const unreadDayTime = getDayStartTime(rows, firstUnreadId);
 
   const [initialId] = useState(target.type === "unread" ? firstUnreadId : linkedId);
   // An inverted list grows upward, so it scrolls back to the first card that an expansion added.
   const targetId = expandedId ?? initialId;
   // The list is inverted: index 0 is the newest row.
   const targetIndex = rows.findIndex((row) => row._id === targetId);
+  const targetScroll = useTargetScroll(listRef, {
+    id: targetId,
+    index: targetIndex < 0 ? undefined : targetIndex,
+    position: target.type === "unread" && !expandedId ? "top" : "center",
+  });
   const { isPositioned, isHighlighted, onListLayout, onTargetLayout, targetListProps } =
-    useTargetScroll(listRef, {
-      id: targetId,
-      index: targetIndex < 0 ? undefined : targetIndex,
-      position: target.type === "unread" && !expandedId ? "top" : "center",
-    });
+    targetScroll;
+  // The list mounts at its end, which must not show before a target that is far from it.
+  const isCovered = targetScroll.isAwaitingScroll && !expandedId && targetIndex >= BACKLOG_SIZE;
   // The target must be among the first rows, which are always measured.
   const [initialRowCount] = useState(Math.max(targetIndex, 0) + NEWER_BATCH_SIZE);
   const isAtLatest = isPositioned && isNearEnd && !hasNewer;
@@ -88,29 +101,28 @@ export function MessageList(props: MessageListProps) {
   }
   useImperativeHandle(ref, () => ({ isAtLatest, showLatest }));
 
+  const highlightedId = isHighlighted && !expandedId ? linkedId : undefined;
+  const renderRow = useCallback(
+    ({ item: row }: { item: Row }) => (
+      <HistoryRow
+        row={row}
+        unreadDivider={row._id === divider?.messageId ? divider : undefined}
+        isHighlighted={row._id === highlightedId}
+        onLayout={row._id === initialId ? onTargetLayout : undefined}
+        onExpandGroup={expandGroup}
+      />
+    ),
+    [divider, expandGroup, highlightedId, initialId, onTargetLayout],
+  );
+
   return (
     <View onLayout={onListLayout} style={styles.list}>
-      {/* GiftedChat renders every row's wrapper for any change, so a hidden chat skips them. */}
+      {/* A new message changes every cell's index, so a hidden chat skips their renders. */}
       <Frozen isFrozen={!isVisible && isPositioned}>
         <GiftedChat<Row>
           messages={rows}
           messagesContainerRef={listRef}
           isDayAnimationEnabled={false}
-          renderDay={({ createdAt }) =>
-            createdAt !== unreadDayTime && <DayDivider time={Number(createdAt)} />
-          }
-          renderMessage={({ currentMessage: row }) => (
-            <View onLayout={row._id === initialId ? onTargetLayout : undefined}>
-              {row._id === divider?.messageId && (
-                <UnreadDivider {...divider} dayTime={unreadDayTime} />
-              )}
-              <ConversationRow
-                row={row}
-                isHighlighted={isHighlighted && row._id === linkedId && !expandedId}
-                onExpandGroup={expandGroup}
-              />
-            </View>
-          )}
           renderLoadEarlier={() => (
             <PageStatus query={history.olderQuery} failureMessage="Earlier messages didn't load." />
           )}
@@ -129,6 +141,9 @@ export function MessageList(props: MessageListProps) {
           }}
           listProps={{
             testID: "message-list",
+            // GiftedChat's own `renderItem` changes in every render, which renders every row.
+            renderItem: renderRow,
+            ...MEMOIZED_CELL_PROPS,
             contentContainerStyle: styles.content,
             initialNumToRender: initialRowCount,
             onEndReachedThreshold: 1,
@@ -152,6 +167,11 @@ export function MessageList(props: MessageListProps) {
           disableKeyboardProvider
         />
       </Frozen>
+      {isCovered && (
+        <View style={[StyleSheet.absoluteFill, styles.cover]}>
+          <ListSkeleton avatarSize={36} />
+        </View>
+      )}
       <UnreadControls
         sessionId={sessionId}
         history={history}
@@ -170,7 +190,8 @@ export function MessageList(props: MessageListProps) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors, spacing }) => ({
   list: { flex: 1 },
   content: { paddingVertical: spacing.xs },
-});
+  cover: { backgroundColor: colors.background },
+}));

@@ -1,5 +1,8 @@
 import type { Session } from "../../../api/types";
 
+/** Fewer new messages than this usually fit on the screen, so the list stays at its end. */
+export const BACKLOG_SIZE = 5;
+
 /** Where the history opens. */
 export type ChatTarget =
   | { type: "latest" }

@@ -41,3 +41,11 @@ test("a delivered message that is still in the outbox has one row", () => {
 
   expect(buildRows({ messages: [message], entries, userId: USER_ID })).toHaveLength(1);
 });
+
+test("the first row of each day starts it", () => {
+  const messages = ["12T09:00", "12T23:59", "13T00:01"].map((time) => createMessage(time));
+
+  const rows = buildRows({ messages, entries: [], userId: USER_ID });
+
+  expect(rows.map(({ isDayStart }) => isDayStart)).toEqual([true, false, true]);
+});

@@ -6,13 +6,14 @@ import { foldCardGroups, type GroupLine, type ListEntry } from "./cardGroups";
 
 const GROUP_INTERVAL_MS = 5 * 60_000;
 
-/** The first four fields are the ones that gifted-chat reads. */
+/** gifted-chat requires the first four fields. */
 export type Row = {
   _id: string;
   text: string;
   createdAt: number;
   user: { _id: string };
   hasHeader: boolean;
+  isDayStart: boolean;
   groupLine?: GroupLine;
 } & ({ message: Message; entry?: undefined } | { message?: undefined; entry: OutboxEntry });
 
@@ -33,8 +34,7 @@ function isSameGroup(previous: Row | undefined, authorId: string, createdAt: num
   return (
     previous?.user._id === authorId &&
     previous.message?.kind !== "system" &&
-    createdAt - previous.createdAt <= GROUP_INTERVAL_MS &&
-    isSameDay(createdAt, previous.createdAt)
+    createdAt - previous.createdAt <= GROUP_INTERVAL_MS
   );
 }
 
@@ -46,8 +46,11 @@ export function buildRows(sources: RowSources): Row[] {
   function createRow(id: string, authorId: string, createdAt: number, replyToId?: string | null) {
     const isFirstUnread = id === firstUnreadId;
     const hasQuote = Boolean(replyToId) && replyToId !== cardMessageId;
-    const hasHeader = isFirstUnread || hasQuote || !isSameGroup(rows.at(-1), authorId, createdAt);
-    return { _id: id, text: "", createdAt, user: { _id: authorId }, hasHeader };
+    const previous = rows.at(-1);
+    const isDayStart = !previous || !isSameDay(createdAt, previous.createdAt);
+    const hasHeader =
+      isDayStart || isFirstUnread || hasQuote || !isSameGroup(previous, authorId, createdAt);
+    return { _id: id, text: "", createdAt, user: { _id: authorId }, hasHeader, isDayStart };
   }
 
   const listEntries: ListEntry[] = shownIds
@@ -59,7 +62,11 @@ export function buildRows(sources: RowSources): Row[] {
     const row = createRow(id, authorId, Date.parse(createdAt), replyTo?.id);
     // No header or day divider may split a group.
     const isInsideGroup = previous && groupLine && groupLine.title === undefined;
-    const overrides = isInsideGroup && { hasHeader: false, createdAt: previous.createdAt };
+    const overrides = isInsideGroup && {
+      hasHeader: false,
+      isDayStart: false,
+      createdAt: previous.createdAt,
+    };
     rows.push({ ...row, ...overrides, message, groupLine });
   }
   const deliveredIds = new Set(messages.map((message) => message.id));
@@ -72,13 +79,4 @@ export function buildRows(sources: RowSources): Row[] {
     });
   }
   return rows;
-}
-
-/** The `createdAt` of the row `rowId` if it is the first of its day. `rows` is newest first. */
-export function getDayStartTime(rows: Row[], rowId: string | undefined): number | undefined {
-  const index = rows.findIndex((row) => row._id === rowId);
-  const row = rows[index];
-  const previous = rows[index + 1];
-  if (!row || (previous && isSameDay(row.createdAt, previous.createdAt))) return undefined;
-  return row.createdAt;
 }

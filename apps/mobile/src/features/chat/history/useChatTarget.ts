@@ -1,13 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import type { NativeStackNavigationProp } from "@react-navigation/native-stack";
-import { useCallback, useEffect, useEffectEvent, useRef, useState } from "react";
+import { useCallback, useEffect, useState } from "react";
 
 import { useClient } from "../../../client/hooks/useClient";
-import { useSessionValue } from "../../../client/hooks/useSession";
 import { getDefaultTarget, type ChatTarget } from "./chatTarget";
-
-/** Fewer new messages than this usually fit on the screen, so the list stays at its end. */
-const BACKLOG_SIZE = 5;
 
 type Navigation = NativeStackNavigationProp<{ Session: { messageId?: string } }>;
 
@@ -15,12 +11,10 @@ interface TargetOptions {
   sessionId: string;
   /** The message that a link names. */
   requestedId: string | undefined;
-  isVisible: boolean;
-  isAtLatest: () => boolean;
 }
 
 /** Where the history opens. `key` changes with every jump, even a repeated one. */
-export function useChatTarget({ sessionId, requestedId, isVisible, isAtLatest }: TargetOptions) {
+export function useChatTarget({ sessionId, requestedId }: TargetOptions) {
   const navigation = useNavigation<Navigation>();
   const { sessions } = useClient();
   const [{ target, key }, setState] = useState<{ target: ChatTarget; key: number }>(() => ({
@@ -43,25 +37,6 @@ export function useChatTarget({ sessionId, requestedId, isVisible, isAtLatest }:
   useEffect(() => {
     if (requestedId) navigation.setParams({ messageId: undefined });
   }, [navigation, requestedId]);
-
-  // A backlog appears after a cold start or a reconnection, or builds up while the chat is hidden.
-  const unreadCount = useSessionValue(sessionId, (session) => session?.unreadCount ?? 0);
-  const readVersion = useSessionValue(sessionId, (session) => session?.readVersion);
-  const previousRef = useRef({ unreadCount, readVersion, key, wasHidden: false });
-  const openBacklog = useEffectEvent(() => {
-    const previous = previousRef.current;
-    previousRef.current = isVisible
-      ? { unreadCount, readVersion, key, wasHidden: false }
-      : { ...previous, key, wasHidden: true };
-    const hasBacklog =
-      unreadCount - previous.unreadCount >= BACKLOG_SIZE && readVersion === previous.readVersion;
-    const isShowingLink =
-      target.type === "message" && !(previous.wasHidden && key === previous.key);
-    if (isVisible && hasBacklog && !isShowingLink && isAtLatest()) {
-      jumpToTarget(getDefaultTarget(sessions.getSession(sessionId)));
-    }
-  });
-  useEffect(() => openBacklog(), [isVisible, readVersion, unreadCount]);
 
   return { target, key, jumpToTarget };
 }

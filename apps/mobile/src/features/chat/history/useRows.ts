@@ -1,3 +1,4 @@
+import { replaceEqualDeep } from "@tanstack/react-query";
 import { useMemo, useState } from "react";
 import useLatestCallback from "use-latest-callback";
 
@@ -5,7 +6,7 @@ import type { Message } from "../../../api/types";
 import { useClient } from "../../../client/hooks/useClient";
 import type { OutboxEntry } from "../../../client/outbox";
 import { EXPANSION_SIZE } from "./cardGroups";
-import { buildRows } from "./rows";
+import { buildRows, type Row } from "./rows";
 
 interface RowOptions {
   messages: Message[];
@@ -15,13 +16,23 @@ interface RowOptions {
   linkedId: string | undefined;
 }
 
+const previousRows = new WeakMap<Message | OutboxEntry, Row>();
+
+/** Returns the previous row of the same message if it equals `row`, so that it does not render. */
+function reuseRow(row: Row): Row {
+  const source = row.message ?? row.entry;
+  const reused = replaceEqualDeep(previousRows.get(source), row);
+  previousRows.set(source, reused);
+  return reused;
+}
+
 /** The list's rows, newest first, and the expansion of its folded groups. */
 export function useRows({ messages, entries, firstUnreadId, linkedId }: RowOptions) {
   const { userId } = useClient();
   const [shownIds, setShownIds] = useState(() => new Set(linkedId ? [linkedId] : []));
   const [expandedId, setExpandedId] = useState<string>();
   const rows = useMemo(
-    () => buildRows({ messages, entries, userId, firstUnreadId, shownIds }).reverse(),
+    () => buildRows({ messages, entries, userId, firstUnreadId, shownIds }).map(reuseRow).reverse(),
     [entries, firstUnreadId, messages, shownIds, userId],
   );
 

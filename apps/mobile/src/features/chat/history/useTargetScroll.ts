@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type RefObject } from "react";
+import { useCallback, useEffect, useRef, useState, type RefObject } from "react";
 import type { LayoutChangeEvent } from "react-native";
 import type { FlatList } from "react-native-gesture-handler";
 
@@ -8,6 +8,7 @@ import type { Row } from "./rows";
 const LAYOUT_DELAY_MS = 80;
 const SCROLL_EVENT_DELAY_MS = 200;
 const HIGHLIGHT_DURATION_MS = 4_000;
+const MAX_AWAITED_FAILURE_COUNT = 10;
 
 type Phase = "mounting" | "measuring" | "scrolling" | "highlighting" | "done";
 
@@ -59,16 +60,22 @@ export function useTargetScroll(listRef: RefObject<FlatList<Row>>, target: Scrol
     return () => clearTimeout(timer);
   }, [failureCount, listRef, phase, position, targetIndex]);
 
+  const onTargetLayout = useCallback(({ nativeEvent }: LayoutChangeEvent) => {
+    targetHeightRef.current = nativeEvent.layout.height;
+  }, []);
+
+  const isBeforeScroll = phase === "mounting" || phase === "measuring";
   return {
+    /** True until the list scrolls to the target, unless that keeps failing or the target is gone. */
+    isAwaitingScroll:
+      isBeforeScroll && targetIndex !== undefined && failureCount <= MAX_AWAITED_FAILURE_COUNT,
     /** While false, the scroll offset is not the user's. */
     isPositioned: phase === "highlighting" || phase === "done",
     isHighlighted: phase !== "done",
     onListLayout({ nativeEvent }: LayoutChangeEvent) {
       listHeightRef.current = nativeEvent.layout.height;
     },
-    onTargetLayout({ nativeEvent }: LayoutChangeEvent) {
-      targetHeightRef.current = nativeEvent.layout.height;
-    },
+    onTargetLayout,
     targetListProps: {
       onContentSizeChange() {
         setPhase((current) => (current === "mounting" ? "measuring" : current));

@@ -1,5 +1,5 @@
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
-import { useState } from "react";
+import { useMemo, useState } from "react";
 import { useStore } from "zustand";
 
 import { LIMITS } from "../../../api/generated/limits";
@@ -116,13 +116,13 @@ export function useUnreadDivider(sessionId: string, history: History, isVisible:
   );
   const first =
     listUnread(initial, readSequence, userId)[0] ?? (unreadCount > 0 ? initial[0] : undefined);
-  const divider: UnreadDividerState | undefined =
-    first && hasStart
-      ? {
-          messageId: first.id,
-          countLabel: formatUnreadCount(countUnreadAfter(readSequence, initial), unreadCount),
-          since: messages[messages.indexOf(first) - 1]?.createdAt,
-        }
-      : undefined;
+  const messageId = hasStart ? first?.id : undefined;
+  const countLabel =
+    first && formatUnreadCount(countUnreadAfter(readSequence, initial), unreadCount);
+  const since = first && messages[messages.indexOf(first) - 1]?.createdAt;
+  const divider = useMemo<UnreadDividerState | undefined>(
+    () => (messageId && countLabel ? { messageId, countLabel, since } : undefined),
+    [countLabel, messageId, since],
+  );
   return { divider, countUnreadAfter };
 }

@@ -10,7 +10,7 @@ interface ConversationRowProps {
   onExpandGroup?: (messageId: string) => void;
 }
 
-/** Rows are rebuilt with every change, so only their stable parts go to the memoized components. */
+/** A discussion rebuilds `row` in every render, so only its stable parts go to the memoized components. */
 export function ConversationRow(props: ConversationRowProps) {
   const { row, isHighlighted = false, onExpandGroup } = props;
   if (row.entry) return <UnsentRow entry={row.entry} hasHeader={row.hasHeader} />;
