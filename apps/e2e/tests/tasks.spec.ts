@@ -1,9 +1,12 @@
+import { randomUUID } from "node:crypto";
+
 import {
   createSharedSession,
   dragAndDrop,
   expect,
   getSessionLink,
   goOffline,
+  goOnline,
   movePointerTo,
   startDrag,
   test,
@@ -191,4 +194,35 @@ test("the board stays on its column when the window is resized", async ({
   await page.setViewportSize({ width: 320, height: 693 });
 
   await expect(getColumn(page, "Pending")).toBeInViewport({ ratio: 1 });
+});
+
+test("a board keeps its scroll offset when a section of 1,500 tasks is deleted", async ({
+  createUser,
+  openApp,
+}) => {
+  const { ann, ben, session, link } = await createSharedSession(createUser);
+  const section = await ann.api.post(`/sessions/${session.id}/sections`, { name: "Venue" });
+  const fields = { title: "Order chairs", status: "blocked", sectionId: section.id };
+
+  for (let batchCount = 0; batchCount < 3; batchCount += 1) {
+    const tasks = Array.from({ length: 500 }, () => ({ ...fields, id: randomUUID() }));
+    await ann.api.post(`/sessions/${session.id}/tasks/bulk`, { tasks });
+  }
+  const page = await showBoard(await openApp(ben, { link }));
+  await getStatusButton(page, "Blocked, 1,500 cards").click();
+  await expect(getColumn(page, "Blocked").getByText("Venue").first()).toBeInViewport();
+
+  // Offline, the whole change arrives at once, which is too large to merge.
+  await goOffline(page);
+  await ann.api.delete(`/sections/${section.id}`);
+  const listTasks = () => ann.api.get(`/sessions/${session.id}/tasks`, { limit: 2000 });
+  await expect
+    .poll(async () => (await listTasks()).results.some(({ sectionId }) => sectionId))
+    .toBe(false);
+  const reload = page.waitForResponse(/\/tasks$/);
+  await goOnline(page);
+  await reload;
+
+  await expect(getColumn(page, "Blocked").getByText("Venue")).toHaveCount(0);
+  await expect(getCard(getColumn(page, "Blocked"), "Order chairs").first()).toBeInViewport();
 });

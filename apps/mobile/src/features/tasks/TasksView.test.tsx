@@ -62,6 +62,20 @@ test("a board of 2,000 tasks mounts only the first cards of each column", async 
   expect(listDistinctCalls(mockRenderCard).length).toBeLessThanOrEqual(5 * 25);
 });
 
+test("a column that was not scrolled to mounts fewer cards than the first", async () => {
+  const tasks = ["created", "blocked"].flatMap((status) =>
+    Array.from({ length: 50 }, (_, boardOrder) =>
+      buildTask({ title: `Task ${status} ${boardOrder}`, status, boardOrder }),
+    ),
+  );
+
+  await renderBoard(tasks);
+  await act(() => jest.advanceTimersByTimeAsync(100));
+
+  const countCards = (label) => getColumn(label).getAllByText(/^Task /).length;
+  expect(countCards("Blocked")).toBeLessThan(countCards("Created"));
+});
+
 test("a section that loads late renders each of its cards once more", async () => {
   const section = buildItem({ name: "Venue", order: 1 });
   const context = await createTestClient();

@@ -3,7 +3,6 @@ import SquareKanban from "lucide-react-native/icons/square-kanban";
 import { useCallback, useMemo, useState } from "react";
 
 import { useIsOffline } from "../../client/hooks/useClient";
-import { useItems } from "../../client/hooks/useContent";
 import { useIsEditable, useSessionValue } from "../../client/hooks/useSession";
 import { formatNumber } from "../../lib/text";
 import { Banner } from "../../ui/Banner";
@@ -30,33 +29,35 @@ import {
 import { TasksToolbar } from "./toolbar/TasksToolbar";
 import { useHiddenTaskToast } from "./toolbar/useHiddenTaskToast";
 import { useViewOptions } from "./toolbar/useViewOptions";
-import { useSections, useTasksQuery } from "./useTaskContent";
+import { useSections, useSessionTasks } from "./useTaskContent";
 
-/** How much of the session's tasks the cache holds. */
-function useTasksLoadState(sessionId: string, cachedCount: number) {
-  const query = useTasksQuery(sessionId);
+/** The session's cached tasks, and whether they are enough to show. */
+function useTasksLoadState(sessionId: string) {
+  const { tasksById, query, isReloading } = useSessionTasks(sessionId);
+  const cachedCount = Object.keys(tasksById).length;
   const totalCount = useSessionValue(sessionId, (session) => session?.taskCount ?? 0);
   const isOffline = useIsOffline();
   // My Tasks, search and the chat's cards cache only some of a session's tasks.
-  const isPartial = !query.isSuccess && cachedCount < totalCount;
+  const isPartial = !query.isSuccess && !isReloading && cachedCount < totalCount;
   const isAwaitingList = isPartial && query.isPending && !isOffline;
   const isKnownEmpty = query.isSuccess || (isOffline && totalCount === 0);
   const isReady = !isAwaitingList && (cachedCount > 0 || isKnownEmpty);
 
   const banner = isOffline
     ? isPartial && (
-        <Banner tone="neutral" message={`Showing ${formatNumber(cachedCount)} of ${formatNumber(totalCount)} tasks.`} />
+        <Banner
+          tone="neutral"
+          message={`Showing ${formatNumber(cachedCount)} of ${formatNumber(totalCount)} tasks.`}
+        />
       )
     : query.isError && <PartialListBanner noun="tasks" onRetry={query.refetch} />;
-  return { query, isReady, banner };
+  return { tasksById, cachedCount, query, isReady, banner };
 }
 
 /** The session's tasks, as a board of five status columns or as a grouped list. */
 export function TasksView({ sessionId, isActive }: SessionViewProps) {
-  const tasksById = useItems(sessionId, "task");
-  const cachedCount = Object.keys(tasksById).length;
-  const { query, isReady, banner } = useTasksLoadState(sessionId, cachedCount);
-  const { sections, query: sectionsQuery } = useSections(sessionId);
+  const { tasksById, cachedCount, query, isReady, banner } = useTasksLoadState(sessionId);
+  const sectionsState = useSections(sessionId);
   const { options, isLoaded: areOptionsLoaded, changeOptions } = useViewOptions(sessionId);
   const canEdit = useIsEditable(sessionId);
   const openQuickAdd = useQuickAdd();
@@ -98,7 +99,10 @@ export function TasksView({ sessionId, isActive }: SessionViewProps) {
   const isList = options.layout === "list";
   const isCompletedFilter = filters.status === "completed";
   const areCompletedVisible = !isList || isCompletedExpanded || isCompletedFilter;
-  const isAwaitingSections = sectionsQuery.isPending && sections.length === 0;
+  const isAwaitingSections =
+    sectionsState.query.isPending &&
+    !sectionsState.isReloading &&
+    sectionsState.sections.length === 0;
   const onAdd = canEdit ? addTask : undefined;
 
   function renderContent() {
@@ -106,8 +110,17 @@ export function TasksView({ sessionId, isActive }: SessionViewProps) {
       const skeleton = isList ? <ListSkeleton avatarSize={22} /> : <BoardSkeleton />;
       return <LoadState query={query} skeleton={skeleton} />;
     }
-    if (!isList)
-      return <Board sessionId={sessionId} filters={filters} onAdd={onAdd} canEdit={canEdit} />;
+    if (!isList) {
+      return (
+        <Board
+          sessionId={sessionId}
+          tasksById={tasksById}
+          filters={filters}
+          onAdd={onAdd}
+          canEdit={canEdit}
+        />
+      );
+    }
     return (
       <SessionTaskList
         sessionId={sessionId}

@@ -5,7 +5,7 @@ import { GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedScrollHandler } from "react-native-reanimated";
 
 import type { Task } from "../../../api/types";
-import { useItems } from "../../../client/hooks/useContent";
+import type { ItemsById } from "../../../client/items";
 import { useNow } from "../../../ui/useNow";
 import { useIsSelecting } from "../selection/selectionStore";
 import { TASK_STATUSES, type TaskStatus } from "../taskLabels";
@@ -27,15 +27,16 @@ import { useCardDrag } from "./useCardDrag";
 
 interface BoardProps {
   sessionId: string;
+  tasksById: ItemsById<"task">;
   filters: TaskFilters;
   canEdit: boolean;
   /** Omitted on a read-only board. */
   onAdd?: (defaults: TaskDefaults) => void;
 }
 
-export function Board({ sessionId, filters, canEdit, onAdd }: BoardProps) {
+export function Board({ sessionId, tasksById, filters, canEdit, onAdd }: BoardProps) {
   const navigation = useNavigation();
-  const { allColumns, visibleColumns } = useColumns(sessionId, filters);
+  const { allColumns, visibleColumns } = useColumns(tasksById, filters);
   const { dropTask, showMoveActions } = useBoardMoves(allColumns, visibleColumns);
   const isFiltered = hasFilters(filters);
   const isSelecting = useIsSelecting();
@@ -132,9 +133,8 @@ export function Board({ sessionId, filters, canEdit, onAdd }: BoardProps) {
   );
 }
 
-/** The cached tasks with the pending updates applied. */
-function useColumns(sessionId: string, filters: TaskFilters) {
-  const tasksById = useItems(sessionId, "task");
+/** The tasks with the pending updates applied. */
+function useColumns(tasksById: ItemsById<"task">, filters: TaskFilters) {
   const updates = usePendingTaskUpdates();
   const now = useNow();
   return useMemo(() => {

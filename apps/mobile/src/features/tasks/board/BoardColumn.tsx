@@ -19,6 +19,10 @@ import { COLUMN_BOTTOM_PADDING, COLUMN_HEADER_HEIGHT } from "./dragGeometry";
 import type { DragState } from "./dragState";
 import { DropGap } from "./DropGap";
 import type { ColumnList } from "./measureColumn";
+import { useWasFullyVisible } from "./useWasFullyVisible";
+
+/** FlashList's default on phones. Until a column is scrolled to, only its first screenful mounts. */
+const DRAW_DISTANCE = 250;
 
 interface BoardColumnProps {
   status: TaskStatus;
@@ -41,6 +45,7 @@ function Column(props: BoardColumnProps) {
   const { label, tone } = STATUS_APPEARANCE[status];
   const columnIndex = TASK_STATUSES.indexOf(status);
   const { target } = drag;
+  const wasFullyVisible = useWasFullyVisible(columnIndex, width, drag);
 
   const emptyStyle = useAnimatedStyle(() => ({
     opacity: target.get()?.columnIndex === columnIndex ? 0 : 1,
@@ -80,6 +85,7 @@ function Column(props: BoardColumnProps) {
         data={tasks}
         keyExtractor={({ id }) => id}
         renderItem={renderCard}
+        drawDistance={wasFullyVisible ? DRAW_DISTANCE : 0}
         onCommitLayoutEffect={props.onCellsLayout}
         contentContainerStyle={styles.cards}
         ListHeaderComponent={<DropGap columnIndex={columnIndex} drag={drag} />}
