@@ -37,10 +37,7 @@ function ReportRow({ entry: { message, count, examples } }: { entry: ReportEntry
         />
       )}
       {hiddenCount === 0 && unlistedCount > 0 && (
-        <Text
-          variant="secondary"
-          color="muted"
-        >{`and ${formatNumber(unlistedCount)} more`}</Text>
+        <Text variant="secondary" color="muted">{`and ${formatNumber(unlistedCount)} more`}</Text>
       )}
     </View>
   );
