@@ -49,6 +49,9 @@ export function Board({ sessionId, tasksById, filters, canEdit, onAdd }: BoardPr
   // The columns beyond the screen's edge mount after the first paint.
   const onScreenCount = filters.status ? TASK_STATUSES.length : Math.ceil(width / columnWidth);
   const mountedCount = useDeferredValue(TASK_STATUSES.length, onScreenCount);
+  // The content has their width from the start, so that a scroll to one of them is not cut short.
+  const contentWidth =
+    TASK_STATUSES.length * (columnWidth + COLUMN_GAP) - COLUMN_GAP + 2 * BOARD_GUTTER;
 
   const drag = useDragState();
   const { scrollX } = drag;
@@ -102,7 +105,7 @@ export function Board({ sessionId, tasksById, filters, canEdit, onAdd }: BoardPr
             showsHorizontalScrollIndicator={false}
             scrollEventThrottle={16}
             onScroll={handleScroll}
-            contentContainerStyle={styles.columns}
+            contentContainerStyle={[styles.columns, { width: contentWidth }]}
           >
             {TASK_STATUSES.slice(0, mountedCount).map((status) => (
               <BoardColumn
