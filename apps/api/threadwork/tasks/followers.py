@@ -25,8 +25,9 @@ def list_follower_keys(tasks: Collection[Task]) -> list[tuple[UUID, UUID]]:
     if not tasks:
         return []
     states = {task.id: dict.fromkeys(_list_role_holder_ids(task), True) for task in tasks}
-    for row in FollowState.objects.filter(IsAnyOf("task", states)):
-        states[row.task_id][row.user_id] = row.is_following
+    rows = FollowState.objects.filter(IsAnyOf("task", states))
+    for task_id, user_id, is_following in rows.values_list("task", "user", "is_following"):
+        states[task_id][user_id] = is_following
     return [
         (task_id, user_id)
         for task_id, task_states in states.items()
