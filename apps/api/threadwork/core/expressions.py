@@ -45,7 +45,8 @@ class IsAnyOfSubquery(Func):
     """`column = ANY(ARRAY(ids))`, where `ids` selects one column.
 
     With `__in`, a prepared statement underestimates the rows of the permission view, and scans the
-    indexes of its other conditions again for each of them. An array is one index condition.
+    indexes of its other conditions again for each of them. An array is evaluated once, but without
+    an index it is searched linearly, which is slower than `__in` for thousands of ids.
     """
 
     template = "%(expressions)s)"

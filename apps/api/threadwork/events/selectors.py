@@ -9,7 +9,6 @@ from django.db.models import Q, QuerySet
 
 from threadwork.accounts.models import User
 from threadwork.core.errors import NotFoundError
-from threadwork.core.expressions import IsAnyOfSubquery
 from threadwork.core.pagination import (
     LARGE_PAGE_SIZE,
     InvalidCursorError,
@@ -56,7 +55,7 @@ def list_my_events(
     limit: int = LARGE_PAGE_SIZE,
     cursor: str | None = None,
 ) -> Page[Occurrence]:
-    events = Event.objects.filter(IsAnyOfSubquery("session", list_unarchived_session_ids(user)))
+    events = Event.objects.filter(session__in=list_unarchived_session_ids(user))
     return _paginate_occurrences(events, ends_after, starts_before, limit, cursor)
 
 

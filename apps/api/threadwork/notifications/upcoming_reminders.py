@@ -13,7 +13,6 @@ from django.utils import timezone
 
 from threadwork.accounts.models import User
 from threadwork.core import limits
-from threadwork.core.expressions import IsAnyOfSubquery
 from threadwork.events.models import Event
 from threadwork.events.reminders import build_reminder_key, iterate_reminders
 from threadwork.events.selectors import filter_by_range
@@ -58,8 +57,7 @@ def list_upcoming_reminders(*, user: User) -> list[UpcomingReminder]:
     """The next reminders that would be pushed to `user`, earliest first."""
     now, device = timezone.now(), get_device(user)
     muted = user.session_preferences.filter(notify=NotifyLevel.NONE).values("session")
-    session_ids = list_unarchived_session_ids(user).exclude(session__in=muted)
-    is_in_unmuted_session = Q(IsAnyOfSubquery("session", session_ids))
+    is_in_unmuted_session = Q(session__in=list_unarchived_session_ids(user)) & ~Q(session__in=muted)
     sources = []
     if device.allows_push(Kind.EVENT_SOON):
         sources += _list_event_sources(user, is_in_unmuted_session, now)

@@ -96,10 +96,10 @@ def list_my_due_tasks(
 ) -> Page[Any]:
     """Tasks assigned to `user` with `due_at` in [`due_from`, `due_to`), completed ones too."""
     tasks = Task.objects.filter(
-        IsAnyOfSubquery("session", list_unarchived_session_ids(user)),
         due_at__gte=due_from,
         due_at__lt=due_to,
         assignee=user,
+        session__in=list_unarchived_session_ids(user),
     )
     return _paginate_tasks(tasks, limit, cursor)
 

@@ -19,7 +19,7 @@ from threadwork.tasks.notifications import (
 
 
 def unassign_tasks(write: SessionWrite, *, task_ids: Collection[UUID] | None = None) -> None:
-    """Call after `write.refresh_access()`. Without `task_ids`, checks the session's every task."""
+    """Call after `write.refresh_access()`. Without `task_ids`, checks all tasks of the session."""
     tasks = Task.objects.filter(session=write.session)
     if task_ids is not None:
         tasks = tasks.filter(IsAnyOf("id", task_ids))
