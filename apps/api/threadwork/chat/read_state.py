@@ -4,22 +4,29 @@ from collections.abc import Collection
 from uuid import UUID
 
 from django.db import transaction
-from django.db.models import Q
+from django.db.models import Exists, OuterRef, Q, QuerySet
 
 from threadwork.accounts.locks import lock_user
 from threadwork.accounts.models import User
 from threadwork.chat.mentions import build_mention_filter
 from threadwork.chat.models import Message, ReadMarker, UnreadMention
 from threadwork.chat.serializers import SessionReadSerializer
-from threadwork.core.errors import InvalidFieldError
+from threadwork.core.errors import InvalidFieldError, NotFoundError
 from threadwork.core.realtime import publish_event
 from threadwork.core.serializers import serialize_output
+from threadwork.notifications.models import Notification
 from threadwork.notifications.services import (
     mark_addressed_notifications_read,
     mark_message_notifications_read,
 )
 from threadwork.sessions.access import get_session
-from threadwork.sessions.models import Session
+from threadwork.sessions.models import SessionAccess
+
+_NOTIFICATIONS = Notification.objects.filter(user=OuterRef("user"), session=OuterRef("session"))
+# Built once, because every open chat repeats the request and building takes longer than the query.
+_SESSION_ROWS = SessionAccess.objects.values_list(
+    "session__last_sequence", Exists(_NOTIFICATIONS.filter(read=False))
+)
 
 
 @transaction.atomic
@@ -36,35 +43,31 @@ def mark_read(
     The mentions and replies in `mention_sequences` become read, also after the marker. By default,
     all up to `sequence` do.
     """
-    session = get_session(user, session_id)
-    marker = _lock_marker(user, session)
+    rows = list(_SESSION_ROWS.filter(user=user, session_id=session_id))
+    if not rows:
+        raise NotFoundError()
+    [(last_sequence, has_unread_notifications)] = rows
+    marker = _lock_marker(user, session_id)
     if version is not None and version < marker.version:
         return marker
 
-    sequence = min(sequence, session.last_sequence)
-    unread_mentions = UnreadMention.objects.filter(session=session, user=user)
-    is_seen = (
-        Q(sequence__lte=sequence)
-        if mention_sequences is None
-        else Q(sequence__in=mention_sequences)
-    )
-    seen_mention_count, _ = unread_mentions.filter(is_seen).delete()
+    sequence = min(sequence, last_sequence)
+    seen_mention_count = 0
+    if mention_sequences is None:
+        seen_mention_count, _ = _list_mentions(marker).filter(sequence__lte=sequence).delete()
+    elif mention_sequences:
+        is_seen = Q(session=session_id, sequence__in=mention_sequences)
+        seen_mention_count, _ = _list_mentions(marker).filter(is_seen).delete()
+        seen_ids = Message.objects.filter(is_seen).values_list("id", flat=True)
+        mark_addressed_notifications_read(user=user, message_ids=seen_ids)
     has_advanced = sequence > marker.sequence
     if has_advanced:
         marker.sequence = sequence
         marker.is_marked_unread = False
         marker.save(update_fields=["sequence", "is_marked_unread"])
-    messages = Message.objects.filter(session=session)
-    if mention_sequences:
-        seen_ids = messages.filter(is_seen).values_list("id", flat=True)
-        mark_addressed_notifications_read(user=user, message_ids=seen_ids)
     if has_advanced or seen_mention_count:
-        read_messages = messages.filter(sequence__lte=marker.sequence).exclude(
-            sequence__in=unread_mentions.values("sequence")
-        )
-        mark_message_notifications_read(
-            user=user, message_ids=read_messages.values_list("id", flat=True)
-        )
+        if has_unread_notifications:
+            mark_message_notifications_read(user=user, message_ids=_list_read_message_ids(marker))
         _publish_marker(marker)
     return marker
 
@@ -77,7 +80,7 @@ def mark_unread(
     session = get_session(user, session_id)
     if not 1 <= sequence <= session.last_sequence:
         raise InvalidFieldError("sequence", "That message isn't in this session.")
-    marker = _lock_marker(user, session)
+    marker = _lock_marker(user, session_id)
     if version is not None and version < marker.version:
         return marker
 
@@ -99,9 +102,20 @@ def mark_unread(
     return marker
 
 
-def _lock_marker(user: User, session: Session) -> ReadMarker:
+def _list_mentions(marker: ReadMarker) -> QuerySet[UnreadMention]:
+    return UnreadMention.objects.filter(session=marker.session_id, user=marker.user_id)
+
+
+def _list_read_message_ids(marker: ReadMarker) -> QuerySet[Message, UUID]:
+    """Those up to `marker`, except the mentions that are still unread."""
+    messages = Message.objects.filter(session=marker.session_id, sequence__lte=marker.sequence)
+    unread_sequences = _list_mentions(marker).values("sequence")
+    return messages.exclude(sequence__in=unread_sequences).values_list("id", flat=True)
+
+
+def _lock_marker(user: User, session_id: UUID) -> ReadMarker:
     markers = ReadMarker.objects.select_for_update()
-    marker, is_created = markers.get_or_create(session=session, user=user)
+    marker, is_created = markers.get_or_create(session_id=session_id, user=user)
     if is_created:
         # A concurrent deletion of `user` cannot see the uncommitted row.
         lock_user(user.id)

@@ -1,4 +1,5 @@
 from collections.abc import Collection
+from typing import Any
 from uuid import UUID
 
 from django.db.models import Count, Q, QuerySet
@@ -13,13 +14,19 @@ from threadwork.notifications.models import (
     SessionPreference,
 )
 from threadwork.sessions.access import list_reachable_session_ids
+from threadwork.sessions.models import SessionAccess
 
 
 def list_notifications(user: User) -> QuerySet[Notification]:
-    """Those of sessions that `user` can still reach, and denials, which name no session."""
-    is_reachable = Q(session__in=list_reachable_session_ids(user))
+    return filter_listed(user.notifications.all(), reachable_ids=list_reachable_session_ids(user))
+
+
+def filter_listed(
+    notifications: QuerySet[Notification], *, reachable_ids: QuerySet[SessionAccess, Any]
+) -> QuerySet[Notification]:
+    """Those of sessions that their user can still reach, and denials, which name no session."""
     is_denial = Q(kind=NotificationKind.ACCESS_DENIED)
-    return user.notifications.filter(is_reachable | is_denial, is_suspended=False)
+    return notifications.filter(Q(session__in=reachable_ids) | is_denial, is_suspended=False)
 
 
 def count_unread_notifications(user: User) -> dict[str, int]:

@@ -4,15 +4,16 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from zlib import crc32
 
+from django.contrib.postgres.expressions import ArraySubquery
 from django.db.models import F, FilteredRelation, OuterRef, Q, TextField
-from django.db.models.functions import Cast
+from django.db.models.functions import Cast, JSONArray
 
 from threadwork.accounts.models import User
 from threadwork.chat.models import UnreadMention
 from threadwork.core import limits
 from threadwork.core.expressions import SubqueryCount
-from threadwork.notifications.models import get_notify_level
-from threadwork.notifications.selectors import list_notifications
+from threadwork.notifications.models import Notification, get_notify_level
+from threadwork.notifications.selectors import filter_listed
 from threadwork.sessions.models import SessionAccess
 from threadwork.sessions.serializers import LEVEL_NAMES
 
@@ -44,6 +45,15 @@ _SESSION_ROWS = SessionAccess.objects.annotate(
     "preference__pinned",
     named=True,
 )
+_FEED = filter_listed(
+    Notification.objects.filter(user=OuterRef("id")),
+    reachable_ids=SessionAccess.objects.filter(user=OuterRef(OuterRef("id"))).values("session"),
+)
+_FEED_ENTRIES = _FEED.order_by("-created_at", "-id").values_list(JSONArray("id", "ref_id", "read"))
+_FEED_ROWS = User.objects.values_list(
+    SubqueryCount(_FEED.filter(read=False).values("id")),
+    ArraySubquery(_FEED_ENTRIES[:FEED_DIGEST_ENTRY_COUNT]),
+)
 
 
 @dataclass
@@ -66,16 +76,10 @@ def list_changed_buckets(*, user: User, digests: Sequence[int] = (0,)) -> list[B
 
 def get_feed_digest(user: User) -> int:
     """Covers the unread count and the newest entries, so it needs no write for each recipient."""
-    notifications = list_notifications(user)
-    rows = (
-        notifications.annotate(
-            unread_count=SubqueryCount(notifications.filter(read=False).values("id"))
-        )
-        .order_by("-created_at", "-id")
-        .values_list("id", "ref_id", "read", "unread_count", named=True)[:FEED_DIGEST_ENTRY_COUNT]
+    [(unread_count, entries)] = _FEED_ROWS.filter(id=user.id)
+    fingerprints = sorted(
+        f"{entry_id}:{ref_id or ''}:{int(is_read)}" for entry_id, ref_id, is_read in entries
     )
-    fingerprints = sorted(f"{row.id}:{row.ref_id or ''}:{int(row.read)}" for row in rows)
-    unread_count = rows[0].unread_count if rows else 0
     return crc32(",".join([str(unread_count), *fingerprints]).encode())
 
 

@@ -20,6 +20,7 @@ _LEVEL_ERROR_MESSAGES = {
 }
 _LEVELS = SessionAccess.objects.values_list("user_id", "level")
 _REVISIONS = SessionAccess.objects.values_list("session__revision", flat=True)
+_SESSIONS = Session.objects.alias(viewer_id=F("access__user")).annotate(level=F("access__level"))
 
 
 def require_level(actual: int | None, required: Level) -> None:
@@ -42,7 +43,7 @@ def require_not_direct(session: Session) -> None:
 
 def list_reachable_sessions(user: User) -> QuerySet[Session]:
     """Each session is annotated with the user's `level`."""
-    return Session.objects.filter(access__user=user).annotate(level=F("access__level"))
+    return _SESSIONS.filter(viewer_id=user.id)
 
 
 def list_reachable_session_ids(user: User) -> QuerySet[SessionAccess, UUID]:
@@ -84,10 +85,9 @@ def get_revision(user: User, session_id: UUID) -> int:
 
 def get_session(user: User, session_id: UUID, level: Level = Level.READ) -> Session:
     """Load and authorize a session in one statement."""
-    try:
-        session = list_reachable_sessions(user).get(id=session_id)
-    except Session.DoesNotExist:
-        raise NotFoundError() from None
+    session = next(iter(_SESSIONS.filter(viewer_id=user.id, id=session_id)), None)
+    if session is None:
+        raise NotFoundError()
     require_level(vars(session)["level"], level)
     return session
 

@@ -127,7 +127,7 @@ class PersonSerializer(IdentifiedUserSerializer):
 
 
 class PersonPageSerializer(PageSerializer):
-    results = PersonSerializer(many=True)
+    results = RowListField(child=PersonSerializer())
 
 
 class InitialGrantSerializer(CamelCaseSerializer):
