@@ -47,6 +47,32 @@ test("a mention older than a full list of unread mentions is sent when it is see
   expect(listPosts(server)).toEqual([["read", { sequence: 0, version: 0, mentionSequences: [7] }]]);
 });
 
+test.each([
+  ["the user's own message", [USER_ID], 0],
+  ["another's message and the user's own", [buildMessage().authorId, USER_ID], 1],
+])("seeing %s sends the marker only if one was unread", async (_, authorIds, expectedCount) => {
+  const { client, server, socket } = await createTestClient({ sessions: [READ] });
+  const messages = authorIds.map((authorId, index) =>
+    buildMessage({ authorId, sequence: 10 + index, revision: 1 + index }),
+  );
+  for (const message of messages) socket.receive("message:new", message);
+
+  markSeen(client, SESSION_ID, { sequence: messages.at(-1).sequence, messages });
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(listPosts(server)).toHaveLength(expectedCount);
+});
+
+test("seeing the user's own message reads a session that was marked unread there", async () => {
+  const ownMessage = buildMessage({ authorId: USER_ID, sequence: 9 });
+  const sessions = [buildSession({ lastMessage: ownMessage, readSequence: 8, unreadCount: 1 })];
+  const { client } = await createTestClient({ sessions });
+
+  markSeen(client, SESSION_ID, { sequence: 9, messages: [ownMessage] });
+
+  expect(getSession(client).unreadCount).toBe(0);
+});
+
 test("markers that queue behind a request are sent as one", async () => {
   const { client, server } = await createTestClient({ sessions: [UNREAD] });
 

@@ -18,7 +18,10 @@ export function markSessionRead(client: Client, sessionId: string) {
   submitChange(client, { type: "read", sessionId, sequence, version: session.readVersion });
 }
 
-/** Moves the marker forward to `sequence`. Only the mentions among `messages` become read. */
+/**
+ * Moves the marker forward to `sequence`. Only the mentions among `messages` become read. The user's
+ * own messages are never unread, so the marker does not move for those among `messages` alone.
+ */
 export function markSeen(
   client: Client,
   sessionId: string,
@@ -33,7 +36,12 @@ export function markSeen(
     listed.includes(message.sequence) ||
     (message.sequence < oldestListed && isMentionByOther(message, client.userId));
   const mentionSequences = messages.filter(mayBeUnread).map((message) => message.sequence);
-  if (sequence <= readSequence && mentionSequences.length === 0) return;
+  const ownMessageCount = messages
+    .filter((message) => message.sequence > readSequence && message.sequence <= sequence)
+    .filter(({ authorId }) => authorId === client.userId).length;
+  // A session that was marked unread counts even the user's own message.
+  const skippableCount = session.unreadCount === 0 ? ownMessageCount : 0;
+  if (sequence <= readSequence + skippableCount && mentionSequences.length === 0) return;
   submitChange(client, { type: "seen", sessionId, sequence, version, mentionSequences });
 }
 

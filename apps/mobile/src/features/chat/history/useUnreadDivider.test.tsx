@@ -1,9 +1,10 @@
-import { act, screen } from "@testing-library/react-native";
+import { act, renderHook, screen } from "@testing-library/react-native";
 import { Text } from "react-native";
 
 import { createTestClient } from "../../../../test/createTestClient";
 import { buildMessage, buildSession, SESSION_ID, USER_ID } from "../../../../test/factories";
 import { renderInScreen } from "../../../../test/renderApp";
+import { ClientProvider } from "../../../client/hooks/useClient";
 import { useUnreadDivider } from "./useUnreadDivider";
 
 const UNREAD_URL = `/sessions/${SESSION_ID}/unread`;
@@ -55,4 +56,27 @@ test("deleting a message that the server counted lowers the count", async () => 
   });
 
   expect(await screen.findByText("199")).toBeOnTheScreen();
+});
+
+test("a chat that ends with the user's own message gets a divider when it is shown again", async () => {
+  const ownMessage = createMessage(2, { authorId: USER_ID });
+  const session = buildSession({ lastMessage: ownMessage, revision: 2, readSequence: 1 });
+  const { client, socket } = await createTestClient({ sessions: [session] });
+  const history = { messages: [messages[0], ownMessage], hasNewer: false };
+  const { result, rerender } = renderHook(
+    (props) => useUnreadDivider(SESSION_ID, props.history, props.isVisible),
+    {
+      initialProps: { history, isVisible: false },
+      wrapper: ({ children }) => <ClientProvider client={client}>{children}</ClientProvider>,
+    },
+  );
+  const newMessage = createMessage(3, { createdAt: new Date(Date.now() + 1_000).toISOString() });
+  await act(async () => socket.receive("message:new", newMessage));
+
+  rerender({
+    history: { ...history, messages: [...history.messages, newMessage] },
+    isVisible: true,
+  });
+
+  expect(result.current.divider?.messageId).toBe(newMessage.id);
 });

@@ -8,7 +8,7 @@ import { useClient } from "../../../client/hooks/useClient";
 import { useSessionValue } from "../../../client/hooks/useSession";
 import { getSessionKey } from "../../../client/queries";
 import { getLastSequence } from "../../../client/summary";
-import { listUnread } from "../../../client/unread";
+import { countCachedUnread, listUnread } from "../../../client/unread";
 import { formatNumber } from "../../../lib/text";
 import { startsByMarker } from "./messageWindow";
 import type { History } from "./useHistory";
@@ -24,14 +24,16 @@ function snapshotReadState(session: Session | undefined) {
 }
 
 /** The read state when the chat opened, was marked unread, or was shown again after being read. */
-function useReadSnapshot(sessionId: string, isVisible: boolean) {
-  const { sessions } = useClient();
+function useReadSnapshot(sessionId: string, messages: Message[], isVisible: boolean) {
+  const { sessions, userId } = useClient();
   const readVersion = useSessionValue(sessionId, (session) => session?.readVersion ?? 0);
   const [snapshot, setSnapshot] = useState(() => snapshotReadState(sessions.getSession(sessionId)));
   const [wasVisible, setWasVisible] = useState(isVisible);
   if (isVisible !== wasVisible || readVersion !== snapshot.readVersion) {
     const current = snapshotReadState(sessions.getSession(sessionId));
-    const wasFinished = isVisible && current.readSequence >= snapshot.lastSequence;
+    // The marker can stay before the user's own messages.
+    const range = { readSequence: current.readSequence, lastSequence: snapshot.lastSequence };
+    const wasFinished = isVisible && countCachedUnread(messages, range, userId) === 0;
     setWasVisible(isVisible);
     if (wasFinished || readVersion !== snapshot.readVersion) setSnapshot(current);
   }
@@ -90,7 +92,7 @@ export interface UnreadDividerState {
 export function useUnreadDivider(sessionId: string, history: History, isVisible: boolean) {
   const { userId } = useClient();
   const { messages, hasNewer } = history;
-  const snapshot = useReadSnapshot(sessionId, isVisible);
+  const snapshot = useReadSnapshot(sessionId, messages, isVisible);
   const { readSequence, lastSequence, unreadCount, capturedAt } = snapshot;
   const hasStart = startsByMarker(messages, readSequence);
   const unloaded = useUnloadedCount(
