@@ -34,10 +34,8 @@ export function getFeedKey(filter: FeedFilter): unknown[] {
 }
 
 /** The unread counts and the newest entries: all that the badges and pushes need. */
-export async function fetchLatestPage(api: Api): Promise<FeedPage> {
-  const page = await api.get("/notifications", { query: { limit: LATEST_ENTRY_COUNT } });
-  // A server of version 1 sends no `badgeCount`.
-  return Object.hasOwn(page, "badgeCount") ? page : { ...page, badgeCount: page.unreadCount };
+export function fetchLatestPage(api: Api): Promise<FeedPage> {
+  return api.get("/notifications", { query: { limit: LATEST_ENTRY_COUNT } });
 }
 
 export function getLatestPageQuery(api: Api) {
@@ -142,8 +140,6 @@ export function subscribeToFeedEvents({ socket, sessions, queries }: Dependencie
   }
 
   socket.on("notification:new", (entry) => {
-    // A server of version 1 sends no text.
-    if (!Object.hasOwn(entry, "headline")) return refetchFeed();
     const cached = listLatestEntries().find((row) => isSameRow(row, entry));
     // A response that came first can have a newer version.
     applyChanges([cached && cached.createdAt >= entry.createdAt ? cached : entry]);
@@ -153,7 +149,7 @@ export function subscribeToFeedEvents({ socket, sessions, queries }: Dependencie
     const cached = listLatestEntries().find(
       ({ kind, sessionId }) => kind === "new_messages" && sessionId === renewal.sessionId,
     );
-    if (!cached || cached.read || !Object.hasOwn(renewal, "headline")) return refetchFeed();
+    if (!cached || cached.read) return refetchFeed();
     applyChanges([cached.createdAt > renewal.createdAt ? cached : { ...cached, ...renewal }]);
   });
 

@@ -65,9 +65,7 @@ export function usePushDelivery(): void {
       if (entry.shouldPush && !isShown) void handleSubject(entry);
     };
     const handleRenewal = (renewal: Schemas["NotificationRenewal"]) => {
-      // A server of version 1 sends only the session's id.
-      const mayPush = renewal.shouldPush || !Object.hasOwn(renewal, "shouldPush");
-      if (mayPush) void handleSubject({ ...renewal, kind: "new_messages" });
+      if (renewal.shouldPush) void handleSubject({ ...renewal, kind: "new_messages" });
     };
     socket.on("notification:new", handleNew).on("notification:renew", handleRenewal);
     return () =>
