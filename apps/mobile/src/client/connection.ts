@@ -5,6 +5,8 @@ import { createBatch } from "./batch";
 import type { AppSocket } from "./socket";
 
 const REJECTED_RETRY_DELAY_MS = 2_000;
+/** The other end closed the connection, as a server that restarts does for all phones at once. */
+const OUTAGE_REASONS = ["transport close", "transport error"];
 
 /** "connecting" lasts until an attempt fails, so a quick reconnect shows no offline banner. */
 export type ConnectionStatus = "connecting" | "online" | "offline";
@@ -16,10 +18,12 @@ export function createConnection(
 ) {
   const store = createStore<{ status: ConnectionStatus }>(() => ({ status: "connecting" }));
   const retries = createBatch<string>(REJECTED_RETRY_DELAY_MS, signal, () => socket.connect());
+  let outageStartTime: number | undefined;
 
   socket.on("connect", () => store.setState({ status: "online" }));
 
   socket.on("disconnect", (reason) => {
+    outageStartTime = OUTAGE_REASONS.includes(reason) ? Date.now() : undefined;
     if (store.getState().status === "online") store.setState({ status: "connecting" });
     // Socket.IO does not reconnect after the server disconnects it. A new handshake reports the reason.
     if (reason === "io server disconnect" && !signal.aborted) socket.connect();
@@ -36,6 +40,7 @@ export function createConnection(
 
   /** Starts a new attempt now, without waiting for the heartbeat or the reconnection backoff. */
   function reconnectSocket() {
+    outageStartTime = undefined;
     if (!signal.aborted) socket.disconnect().connect();
   }
 
@@ -57,5 +62,10 @@ export function createConnection(
     }
   }
 
-  return { store, ensureConnected, handleNetworkChange };
+  /** The time since the server closed the socket. 0 if the phone caused the last reconnection. */
+  function getOutageMs(): number {
+    return outageStartTime === undefined ? 0 : Date.now() - outageStartTime;
+  }
+
+  return { store, getOutageMs, ensureConnected, handleNetworkChange };
 }

@@ -87,6 +87,9 @@ export function createClient(options: ClientOptions) {
       queries.refetchForSessions(sessionIds);
       for (const listener of missedEventListeners) listener();
     },
+    onMessageMissed(sessionIds) {
+      queries.refetchForMissedEvents(["message:new", "message:update"], sessionIds);
+    },
     onRemoved(session, reason) {
       content.dropSession(session.id);
       queries.dropSession(session.id);
@@ -142,7 +145,10 @@ export function createClient(options: ClientOptions) {
     unsentWork.startSending();
     socket.on("connect", () => {
       void readChanges.sendPendingEntries();
-      void sync.syncAll();
+      sync.syncAfterConnect(queries.hasOpenSession() ? 0 : connection.getOutageMs());
+    });
+    queries.onSessionOpened(() => {
+      if (sync.isDeferred()) void sync.syncAll();
     });
     socket.connect();
     // The list does not wait for the socket's handshake.
@@ -180,7 +186,7 @@ export function createClient(options: ClientOptions) {
     return () => removalListeners.delete(listener);
   }
 
-  /** `listener` runs when a response shows that a session changed by events that did not arrive. */
+  /** `listener` runs when a response shows that a session missed more than the event of a message. */
   function onEventsMissed(listener: () => void): () => void {
     missedEventListeners.add(listener);
     return () => missedEventListeners.delete(listener);

@@ -69,6 +69,10 @@ function listEventNames({ meta }: Query): string[] {
   return [...refetchOn, ...refetchOnMissed, ...Object.keys(refetchIf)];
 }
 
+function isActiveSessionQuery(query: Query): boolean {
+  return query.queryKey[0] === "session" && query.isActive();
+}
+
 export type Queries = ReturnType<typeof createQueries>;
 
 /** Request state, and the cache of the lists that have no revisions. */
@@ -165,8 +169,21 @@ export function createQueries(signal: AbortSignal) {
     void queryClient.resetQueries({ queryKey: getOverviewKey() });
   }
 
+  /** Whether a screen shows the contents of a session. */
+  function hasOpenSession(): boolean {
+    return queryClient.getQueryCache().getAll().some(isActiveSessionQuery);
+  }
+
+  function onSessionOpened(listener: () => void) {
+    queryClient.getQueryCache().subscribe(({ type, query }) => {
+      if (type === "observerAdded" && isActiveSessionQuery(query)) listener();
+    });
+  }
+
   return {
     queryClient,
+    hasOpenSession,
+    onSessionOpened,
     scheduleRefetch,
     refetchForEvent,
     refetchForMissedEvents,

@@ -10,6 +10,7 @@ import {
   applyReadChange,
   applyReadMarker,
   getLastSequence,
+  getLatestEventMessage,
   keepReadState,
   mergeSummary,
   type ReadChange,
@@ -35,6 +36,8 @@ interface Dependencies {
   onAdded: () => void;
   /** Responses added these sessions, or advanced them past events that have not arrived. */
   onEventsMissed: (sessionIds: string[]) => void;
+  /** Replaces `onEventsMissed` for the sessions that missed only the event of one message. */
+  onMessageMissed: (sessionIds: string[]) => void;
   onRemoved: (session: Session, reason: RemovalReason) => void;
 }
 
@@ -45,8 +48,8 @@ export type SessionList = ReturnType<typeof createSessionList>;
  * its `revision`, unless it is marked as outdated.
  */
 export function createSessionList(dependencies: Dependencies) {
-  const { api, userId, listReadChanges, onUsers, onAdded, onEventsMissed, onRemoved } =
-    dependencies;
+  const { api, userId, listReadChanges, onUsers, onAdded, onRemoved } = dependencies;
+  const { onEventsMissed, onMessageMissed } = dependencies;
   const store = createStore<SessionListState>(() => ({
     sessions: {},
     isLoaded: false,
@@ -129,15 +132,25 @@ export function createSessionList(dependencies: Dependencies) {
     if (session) setSessions([transform(session)]);
   }
 
+  function hasMissedOnlyMessage(fetched: Session): boolean {
+    const isNextRevision = getSession(fetched.id)?.revision === fetched.revision - 1;
+    return isNextRevision && getLatestEventMessage(fetched) !== undefined;
+  }
+
   function mergeSessions(fetched: Session[], requestTime = 0) {
     const added = fetched.filter(({ id }) => !getSession(id));
     const advanced = fetched.filter(
       ({ id, revision }) => revision > (getSession(id)?.revision ?? -1),
     );
+    const messageSessionIds = advanced.filter(hasMissedOnlyMessage).map(({ id }) => id);
+    const otherSessionIds = advanced
+      .filter((row) => !hasMissedOnlyMessage(row))
+      .map(({ id }) => id);
     for (const { id } of added) accessChangeTimes.set(id, ++logicalTime);
     setSessions(fetched.map((session) => mergeWithCached(session, requestTime)));
     if (added.length > 0) onAdded();
-    if (advanced.length > 0) onEventsMissed(advanced.map(({ id }) => id));
+    if (messageSessionIds.length > 0) onMessageMissed(messageSessionIds);
+    if (otherSessionIds.length > 0) onEventsMissed(otherSessionIds);
   }
 
   function removeSession(sessionId: string, reason: RemovalReason) {

@@ -22,6 +22,14 @@ export function getLastSequence(session: Session): number {
   return session.lastMessage?.sequence ?? 0;
 }
 
+/**
+ * The last message, if its event is the session's latest. That revision then changed nothing else,
+ * because the shared revision of a bulk write is always followed by that of a `session:update`.
+ */
+export function getLatestEventMessage({ lastMessage, revision }: Session): Message | undefined {
+  return lastMessage?.revision === revision ? lastMessage : undefined;
+}
+
 /** Merges `fetched`, keeping a last message in `cached` that is newer. */
 export function mergeSummary(cached: Session | undefined, fetched: Session, userId: string) {
   if (!cached) return fetched;

@@ -1,7 +1,7 @@
 import { createTestClient } from "../../test/createTestClient";
 import { buildChanges, buildMessage, buildSession, SESSION_ID } from "../../test/factories";
 import { serveSessions } from "../../test/serveSessions";
-import { MAX_INTERVAL_MS } from "./sync";
+import { MAX_INTERVAL_MS } from "./syncSchedule";
 
 const CHANGES_ROUTE = `/sessions/${SESSION_ID}/changes`;
 

@@ -1,6 +1,5 @@
 import { createStore } from "zustand/vanilla";
 
-import { hasStatus } from "../api/errors";
 import type { Api } from "../api/http";
 import type { Schemas } from "../api/types";
 import { createBatch } from "./batch";
@@ -10,17 +9,15 @@ import { FEED_EVENTS, getLatestPage } from "./feed";
 import { getDigest, getFeedDigest, groupFingerprints, listChangedIds } from "./fingerprints";
 import type { Queries } from "./queries";
 import type { SessionList } from "./sessionList";
+import { getLatestEventMessage } from "./summary";
 import type { RevisionEvent, SummaryTransform } from "./summaryEvents";
+import { createSyncSchedule } from "./syncSchedule";
 import type { UserDirectory } from "./userDirectory";
 
 /** Long enough for an event from another worker to fill a gap without a request. */
 const SYNC_DELAY_MS = 200;
 /** More outdated sessions than this, as after joining an account, are fetched as a list. */
 const MAX_SEPARATE_SYNC_COUNT = 3;
-/** Losing the latest event leaves no gap, so a timer also syncs. Jitter keeps phones apart. */
-export const MAX_INTERVAL_MS = 120_000;
-/** After a failure, as when all phones reconnect at once and their checks time out. */
-export const MAX_RETRY_INTERVAL_MS = 40_000;
 
 export type EventVersions = Schemas["Sync"]["versions"];
 
@@ -39,14 +36,20 @@ export type Sync = ReturnType<typeof createSync>;
 export function createSync({ api, sessions, content, users, queries, signal }: Dependencies) {
   const eventVersions = createStore<EventVersions>(() => ({}));
   let lastSyncDate = new Date().toDateString();
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  signal.addEventListener("abort", () => clearTimeout(timer));
+  const schedule = createSyncSchedule(syncListsAndContent, signal);
 
   async function syncContent(sessionId: string) {
     const cached = content.getContent(sessionId);
     const session = sessions.getSession(sessionId);
     if (!cached || !session) return;
     if (cached.syncedRevision >= session.revision && !hasGap(cached)) return;
+
+    const message = getLatestEventMessage(session);
+    if (message?.revision === cached.syncedRevision + 1 && !hasGap(cached)) {
+      content.mergeItem("message", message);
+      content.updateContent(sessionId, (current) => recordRevision(current, message.revision));
+      return;
+    }
 
     const query = { afterRevision: cached.syncedRevision };
     const changes = await content.applyResponse(
@@ -104,15 +107,7 @@ export function createSync({ api, sessions, content, users, queries, signal }: D
 
   async function syncLists() {
     await sessions.ensureLoaded();
-    try {
-      await fetchDifferences();
-    } catch (error) {
-      // A server of version 1 has no /sync.
-      if (!hasStatus(error, 404)) throw error;
-      await sessions.refreshSessions();
-      users.refreshUsers();
-      queries.refetchAllLists();
-    }
+    await fetchDifferences();
     users.retryUsers();
     queries.refetchAfterSync();
     // Lists such as the overdue tasks depend on the date.
@@ -126,34 +121,19 @@ export function createSync({ api, sessions, content, users, queries, signal }: D
     await Promise.all(Object.keys(content.store.getState()).map(syncContent));
   }
 
-  /** Replaces the timer with one of a random delay between half of `maxDelayMs` and all of it. */
-  function scheduleSync(maxDelayMs: number) {
-    clearTimeout(timer);
-    timer = setTimeout(() => void syncAll(), (maxDelayMs * (1 + Math.random())) / 2);
-  }
-
-  /** Resolves to whether it succeeded, and schedules the next, which repeats any failed request. */
-  async function syncAll(): Promise<boolean> {
-    if (signal.aborted) return false;
-    scheduleSync(MAX_INTERVAL_MS);
-    const [result] = await Promise.allSettled([syncListsAndContent()]);
-    if (result.status === "rejected" && !signal.aborted) scheduleSync(MAX_RETRY_INTERVAL_MS);
-    return result.status === "fulfilled";
-  }
-
   async function syncScheduledSessions(sessionIds: string[]) {
     const outdatedIds = sessionIds.filter((id) => sessions.isOutdated(id) || sessions.hasGap(id));
     if (outdatedIds.length > MAX_SEPARATE_SYNC_COUNT)
       await sessions.refreshSessionsById(outdatedIds);
-    else await Promise.allSettled(outdatedIds.map(sessions.refreshSession));
+    else await Promise.all(outdatedIds.map(sessions.refreshSession));
     await Promise.all(sessionIds.map(syncContent));
   }
 
   const scheduledSessions = createBatch<string>(SYNC_DELAY_MS, signal, (sessionIds) => {
-    void Promise.allSettled([syncScheduledSessions(sessionIds)]);
+    syncScheduledSessions(sessionIds).catch(schedule.scheduleRetry);
   });
 
-  /** Fetches the session soon. If that fails, the next sync does. */
+  /** Fetches the session soon. If that fails, an early sync does. */
   function scheduleSession(sessionId: string) {
     sessions.markOutdated(sessionId);
     scheduledSessions.addValue(sessionId);
@@ -170,5 +150,5 @@ export function createSync({ api, sessions, content, users, queries, signal }: D
     }
   }
 
-  return { eventVersions, syncAll, syncSession, scheduleSession, recordEvent };
+  return { ...schedule, eventVersions, syncSession, scheduleSession, recordEvent };
 }

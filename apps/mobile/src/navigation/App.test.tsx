@@ -151,7 +151,7 @@ test("a cold start shows the cached Session List before any request returns", as
 test("a 401 returns to Sign-in and leaves no session on the phone", async () => {
   await launchSignedIn();
   screen.unmount();
-  server.onGet("/sessions").reply(401);
+  server.onGet("/sync").reply(401);
 
   launchApp();
   await screen.findByRole("button", { name: "Continue with email" });
