@@ -26,6 +26,15 @@ test("a request carries the bearer token and a 15 second timeout", async () => {
   });
 });
 
+test("timeoutMs replaces the timeout of one request", async () => {
+  const { api, server } = createTestApi();
+  server.onGet("/me").reply(200);
+
+  await api.get("/me", { timeoutMs: 45_000 });
+
+  expect(server.history.get[0].timeout).toBe(45_000);
+});
+
 test("a path parameter cannot change the route", async () => {
   const { api, server } = createTestApi();
   server.onGet().reply(200);

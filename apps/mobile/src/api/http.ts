@@ -17,8 +17,13 @@ type ResponseOf<Operation> = Operation extends { responses: infer Responses }
   ? Json<Responses[keyof Responses & (200 | 201 | 202 | 204)]>
   : never;
 
+interface TransportOptions {
+  signal?: AbortSignal;
+  timeoutMs?: number;
+}
+
 type OptionsOf<Operation> = Operation extends { parameters: infer Params; requestBody?: infer Body }
-  ? Pick<Params, keyof Params & ("path" | "query")> & { body?: Json<Body>; signal?: AbortSignal }
+  ? Pick<Params, keyof Params & ("path" | "query")> & { body?: Json<Body> } & TransportOptions
   : never;
 
 type Requester<M extends Method> = <Route extends RouteWith<M>>(
@@ -29,11 +34,10 @@ type Requester<M extends Method> = <Route extends RouteWith<M>>(
 /** Routes, parameters and responses are checked against the OpenAPI file. Rejects with ApiError. */
 export type Api = { [M in Method]: Requester<M> };
 
-interface RequestOptions {
+interface RequestOptions extends TransportOptions {
   path?: Record<string, string>;
   query?: object;
   body?: unknown;
-  signal?: AbortSignal;
 }
 
 export interface ApiOptions {
@@ -46,17 +50,18 @@ export interface ApiOptions {
 export function createApi({ serverUrl, token, onUnauthorized, adapter }: ApiOptions): Api {
   const http = axios.create({
     baseURL: serverUrl,
-    timeout: REQUEST_TIMEOUT_MS,
     headers: token ? createAuthHeaders(token) : {},
     paramsSerializer: { indexes: null },
     adapter,
   });
 
   function createRequester<M extends Method>(method: M): Requester<M> {
-    async function sendRequest(route: string, { path, query, body, signal }: RequestOptions = {}) {
+    async function sendRequest(route: string, options: RequestOptions = {}) {
+      const { path, query: params, body: data, signal } = options;
+      const timeout = options.timeoutMs ?? REQUEST_TIMEOUT_MS;
       const url = route.replace(/\{(\w+)\}/g, (_, name) => encodeURIComponent(path?.[name] ?? ""));
       try {
-        const response = await http.request({ method, url, params: query, data: body, signal });
+        const response = await http.request({ method, url, params, data, signal, timeout });
         return response.data;
       } catch (cause) {
         const error = toApiError(cause);

@@ -18,6 +18,8 @@ import type { UserDirectory } from "./userDirectory";
 const SYNC_DELAY_MS = 200;
 /** More outdated sessions than this, as after joining an account, are fetched as a list. */
 const MAX_SEPARATE_SYNC_COUNT = 3;
+/** After a restart, checks queue on the server. One that times out loses its turn. */
+const CHECK_TIMEOUT_MS = 45_000;
 
 export type EventVersions = Schemas["Sync"]["versions"];
 
@@ -95,7 +97,10 @@ export function createSync({ api, sessions, content, users, queries, signal }: D
     const sentBuckets = groupFingerprints(listSessions());
     const query = { digests: sentBuckets.map(getDigest).join(",") };
     const previousFeedDigest = getCachedFeedDigest();
-    const { buckets, versions, feedDigest } = await api.get("/sync", { query });
+    const { buckets, versions, feedDigest } = await api.get("/sync", {
+      query,
+      timeoutMs: CHECK_TIMEOUT_MS,
+    });
     applyEventVersions(versions);
     // The response may or may not include an event that arrived during the request.
     if (feedDigest !== previousFeedDigest && feedDigest !== getCachedFeedDigest()) {
