@@ -133,4 +133,4 @@ def _list_card_items(card_type: ItemType, messages: list[Any]) -> list[Any]:
     elif not ref_ids:
         return []
     # A task can move to another session after `messages` were read.
-    return list(card_type.queryset.filter(is_included, session=messages[0].session_id))
+    return card_type.list_rows(is_included, session=messages[0].session_id)

@@ -131,8 +131,8 @@ class MessagePageSerializer(PageSerializer):
 
     def get_declared_fields(self) -> dict[str, Any]:
         card_fields = {
-            card_type.list_name: card_type.serializer(
-                many=True, source=f"items.{card_type.list_name}"
+            card_type.list_name: RowListField(
+                child=card_type.serializer(), source=f"items.{card_type.list_name}"
             )
             for card_type in list_card_types()
         }

@@ -1,4 +1,5 @@
 from threadwork.chat.models import MessageKind
+from threadwork.core.rows import select_rows
 from threadwork.events.deletion import restore_event
 from threadwork.events.models import Event
 from threadwork.events.serializers import EventSerializer
@@ -8,6 +9,7 @@ register_item_type(
     ItemType(
         queryset=Event.objects.all(),
         serializer=EventSerializer,
+        rows=select_rows(Event.objects.all(), EventSerializer),
         list_name="events",
         card_kind=MessageKind.EVENT_CARD,
         restore_item=restore_event,

@@ -7,7 +7,7 @@ from collections.abc import Callable
 from dataclasses import dataclass
 from typing import Any
 
-from django.db.models import QuerySet
+from django.db.models import Q, QuerySet
 from rest_framework import serializers
 
 from threadwork.core.serializers import CamelCaseSerializer
@@ -25,6 +25,10 @@ class ItemType:
     # All rows of the model, with the relations that `serializer` reads.
     queryset: QuerySet[Any]
     serializer: type[SyncedItemSerializer]
+    # Optional, and cheaper than `queryset` in a page of messages: its rows, as from `select_rows`.
+    rows: QuerySet[Any, Any] | None = None
+    # Adds the relations that `serializer` reads to a list of `rows`.
+    load_relations: Callable[[list[Any]], None] | None = None
     # The key of the kind's list in `/changes` and in message pages.
     list_name: str
     # The `MessageKind` of the item's card, whose model then has a one-to-one field `message`.
@@ -44,6 +48,14 @@ class ItemType:
     def get_queryset(self) -> QuerySet[Any]:
         """A copy of `queryset`, so that no result is cached between requests."""
         return self.queryset.all()
+
+    def list_rows(self, *conditions: Q, **lookups: Any) -> list[Any]:
+        """The matching items, for a `RowListField` of `serializer`."""
+        source = self.queryset if self.rows is None else self.rows
+        rows = list(source.filter(*conditions, **lookups))
+        if self.load_relations:
+            self.load_relations(rows)
+        return rows
 
 
 _item_types: dict[str, ItemType] = {}

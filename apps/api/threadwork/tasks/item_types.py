@@ -1,4 +1,5 @@
 from threadwork.chat.models import MessageKind
+from threadwork.core.rows import select_rows
 from threadwork.sessions.items import ItemType, register_item_type
 from threadwork.tasks.deletion import restore_task
 from threadwork.tasks.models import Section, Task
@@ -8,6 +9,7 @@ register_item_type(
     ItemType(
         queryset=Task.objects.all(),
         serializer=TaskSerializer,
+        rows=select_rows(Task.objects.all(), TaskSerializer),
         list_name="tasks",
         card_kind=MessageKind.TASK_CARD,
         restore_item=restore_task,
