@@ -26,6 +26,15 @@ def load_display_names(user_ids: Collection[UUID]) -> dict[UUID, str]:
     return dict(User.objects.filter(id__in=user_ids).values_list("id", "display_name"))
 
 
+def build_preview(body: str) -> str:
+    """The first MESSAGE_PREVIEW code points of `body`, without a partial mention token."""
+    end = limits.MESSAGE_PREVIEW
+    for token in MENTION_TOKEN.finditer(body):
+        if token.start() < end < token.end():
+            end = token.start()
+    return body[:end]
+
+
 class MessageKind(models.TextChoices):
     TEXT = "text"
     TASK_CARD = "task_card"
@@ -109,12 +118,7 @@ class Message(SyncedItem):
 
     @property
     def preview(self) -> str:
-        """The first MESSAGE_PREVIEW code points of `body`, without a partial mention token."""
-        end = limits.MESSAGE_PREVIEW
-        for token in MENTION_TOKEN.finditer(self.body):
-            if token.start() < end < token.end():
-                end = token.start()
-        return self.body[:end]
+        return build_preview(self.body)
 
 
 class ReadMarker(models.Model):

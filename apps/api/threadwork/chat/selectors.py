@@ -3,14 +3,13 @@ from typing import Any
 from uuid import UUID
 
 from threadwork.chat.models import Message
-from threadwork.chat.serializers import MessageSerializer
+from threadwork.chat.serializers import MessageSerializer, QuoteSerializer
 from threadwork.core.expressions import IsAnyOf
 from threadwork.core.rows import select_rows
 
-# The columns that `QuoteSerializer` reads.
-_QUOTES = Message.objects.only("sequence", "author", "kind", "body", "deleted", "ref_id")
 # Built once, because resolving the columns takes longer than reading a page.
 MESSAGE_ROWS = select_rows(Message.objects.all(), MessageSerializer)
+_QUOTE_ROWS = select_rows(Message.objects.all(), QuoteSerializer)
 
 
 def load_message_rows(message_ids: Collection[UUID]) -> dict[UUID, Any]:
@@ -23,11 +22,10 @@ def load_message_rows(message_ids: Collection[UUID]) -> dict[UUID, Any]:
 
 def attach_quotes(rows: list[Any]) -> list[Any]:
     """Replace each id in `reply_to` with that message. Few rows have one, so a join costs more."""
-    quote_ids = {row.reply_to for row in rows if row.reply_to}
-    if not quote_ids:
-        return rows
-    quoted_messages = _QUOTES.filter(IsAnyOf("id", quote_ids))
-    quotes = {quote.id: quote for quote in quoted_messages}
+    # A reply usually quotes a recent message, which is then one of `rows`.
+    quotes = {row.id: row for row in rows}
+    if missing_ids := {row.reply_to for row in rows if row.reply_to} - quotes.keys():
+        quotes.update((row.id, row) for row in _QUOTE_ROWS.filter(IsAnyOf("id", missing_ids)))
     return [
         row._replace(reply_to=quotes.get(row.reply_to)) if row.reply_to else row for row in rows
     ]

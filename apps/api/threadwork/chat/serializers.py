@@ -7,6 +7,7 @@ from threadwork.chat.models import (
     MAX_STORED_BODY_LENGTH,
     UNCOUNTED_TOKEN_LENGTH,
     MessageKind,
+    build_preview,
 )
 from threadwork.chat.plain_text import MENTION_TOKEN
 from threadwork.core import limits
@@ -16,12 +17,17 @@ from threadwork.core.serializers import CamelCaseSerializer, PageSerializer, Pay
 from threadwork.sessions.items import SyncedItemSerializer, list_card_types
 
 
+class PreviewField(serializers.CharField):
+    def to_representation(self, value: str) -> str:
+        return build_preview(value)
+
+
 class QuoteSerializer(CamelCaseSerializer):
     id = serializers.UUIDField()
     sequence = serializers.IntegerField()
     author_id = serializers.UUIDField()
     kind = serializers.ChoiceField(MessageKind.choices)
-    body = serializers.CharField(source="preview")
+    body = PreviewField()
     deleted = serializers.BooleanField()
     ref_id = serializers.UUIDField(allow_null=True)
 

@@ -68,6 +68,15 @@ def test_listed_reply_with_reactions_equals_the_serialized_message():
     assert fetch_first_result(reply, "messages") == serialize_item(MessageSerializer, reply)
 
 
+def test_listed_reply_has_a_quote_from_outside_its_page():
+    quote = MessageFactory(body="x" * 300)
+    reply = MessageFactory(session=quote.session, reply_to=quote)
+
+    listed_reply = fetch_first_result(reply, "messages?limit=1")
+
+    assert listed_reply == serialize_item(MessageSerializer, reply)
+
+
 def test_write_only_field_is_not_listed():
     class NameSerializer(serializers.Serializer):
         name = serializers.CharField()
