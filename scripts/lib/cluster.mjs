@@ -142,7 +142,7 @@ export async function createCluster({
     runPython,
     /** Counts the workers that currently receive events. A worker subscribes at its first socket. */
     async countSubscribers() {
-      const reply = await queryRedis(["pubsub", "numsub", `socketio:${databaseName}`]);
+      const reply = await queryRedis(["pubsub", "numsub", `events:${databaseName}`]);
       return Number(reply.split("\n").at(-1));
     },
     async start() {

@@ -11,9 +11,9 @@ class RecordingBroker(InProcessBroker):
         self.emitted = []
         self.closed_rooms = []
 
-    def emit(self, event, payload, rooms):
+    def emit(self, event, payload, rooms, skipped_socket_id=None):
         self.emitted.append((event, payload, rooms))
-        super().emit(event, payload, rooms)
+        super().emit(event, payload, rooms, skipped_socket_id)
 
     def close_rooms(self, rooms):
         self.closed_rooms += rooms

@@ -31,13 +31,16 @@ COUNTED_EVENTS = (
 
 
 class Broker(Protocol):
-    def create_client_manager(self) -> socketio.AsyncManager: ...
-
-    def emit(self, event: str, payload: Payload, rooms: list[str]) -> None: ...
+    def emit(
+        self, event: str, payload: Payload, rooms: list[str], skipped_socket_id: str | None = None
+    ) -> None: ...
 
     def close_rooms(self, rooms: list[str]) -> None: ...
 
     def batch_events(self) -> AbstractContextManager[None]: ...
+
+    async def deliver_events(self, server: socketio.AsyncServer) -> None:
+        """Pass the calls of every process on to the sockets of `server`. Never returns."""
 
 
 @cache
@@ -76,7 +79,6 @@ def publish_event_batch(event: str, deliveries: Sequence[tuple[Payload, list[UUI
 def emit_after_commit(event: str, payload: Payload, user_ids: list[UUID]) -> None:
     """Stores no count, so `/sync` must reveal the change in another way."""
     rooms = [get_user_room(user_id) for user_id in user_ids]
-    # Socket.IO treats an empty room list as a broadcast.
     if rooms:
         transaction.on_commit(lambda: get_broker().emit(event, payload, rooms), robust=True)
 

@@ -1,111 +1,83 @@
-"""Carries events from synchronous code, in any process, to the Socket.IO servers."""
+"""Carries events from synchronous code, in any process, to the Socket.IO servers.
 
+Socket.IO's Redis manager takes a round trip for each event, hides its failure from `call_redis`,
+and cannot disconnect the members of a room.
+"""
+
+import asyncio
+import logging
 from collections.abc import Iterator
-from contextlib import AbstractContextManager, contextmanager
+from contextlib import contextmanager
 from contextvars import ContextVar
-from typing import Any
 
-import engineio
+import redis.asyncio
 import socketio
 from django.conf import settings
-from redis import Redis
+from msgspec import msgpack
 
-from threadwork.core.realtime import TOKEN_ROOM_PREFIX
 from threadwork.core.redis import call_redis
 from threadwork.core.serializers import Payload
+from threadwork.realtime.commands import (
+    CloseRoomsCommand,
+    Command,
+    EmitCommand,
+    apply_commands,
+    encode_event,
+)
 
-_pending_messages: ContextVar[list[str]] = ContextVar("pending_messages")
+logger = logging.getLogger(__name__)
 
+RESUBSCRIBE_DELAY_SECONDS = 1
 
-class ClientManager(socketio.AsyncManager):  # type: ignore[misc]
-    async def emit(
-        self,
-        event: str,
-        data: Payload,
-        namespace: str,
-        room: str | list[str] | None = None,
-        skip_sid: str | None = None,
-        **_: object,
-    ) -> None:
-        """Queue one JSON event for each socket in `room`. No event asks for an acknowledgement.
-
-        The base class starts and awaits a task for each socket. This never suspends, so the events
-        of one commit are all queued before a socket's writer runs, and share one system call.
-        """
-        packet = self.server.packet_class(socketio.packet.EVENT, [event, data], namespace)
-        frame = engineio.packet.Packet(engineio.packet.MESSAGE, packet.encode())
-        for socket_id, connection_id in self.get_participants(namespace, room):
-            if socket_id != skip_sid:
-                await self.server.eio.send_packet(connection_id, frame)
-
-    async def close_room(self, room: str | list[str], namespace: str) -> None:
-        """Like `emit`, accepts a list. Closing a token's room also disconnects its members.
-
-        Socket.IO can close a room on every worker, but not disconnect its members.
-        """
-        for name in [room] if isinstance(room, str) else room:
-            if name.startswith(TOKEN_ROOM_PREFIX):
-                for socket_id, _ in list(self.get_participants(namespace, name)):
-                    await self.server.disconnect(socket_id, ignore_queue=True)
-            await super().close_room(name, namespace)
-
-
-class RedisClientManager(socketio.AsyncRedisManager, ClientManager):  # type: ignore[misc]
-    """In this base order, a room closed through Redis reaches `ClientManager` on each worker."""
-
-
-class RedisPublisher(socketio.PubSubManager):  # type: ignore[misc]
-    """Socket.IO's RedisManager retries each message and hides its failure from `call_redis`."""
-
-    def __init__(self, channel: str) -> None:
-        super().__init__(channel, write_only=True)
-        self.redis = Redis.from_url(settings.REDIS_URL, **settings.REDIS_OPTIONS)
-
-    def close_rooms(self, rooms: list[str]) -> None:
-        """`close_room` would also look `rooms` up in this manager, as the name of one room."""
-        self._publish({"method": "close_room", "room": rooms, "namespace": "/"})
-
-    @contextmanager
-    def batch_messages(self) -> Iterator[None]:
-        messages: list[str] = []
-        token = _pending_messages.set(messages)
-        try:
-            yield
-        finally:
-            _pending_messages.reset(token)
-            if messages:
-                self._send_messages(messages)
-
-    def _publish(self, data: dict[str, Any]) -> None:
-        """The abstract method of `PubSubManager`."""
-        message = self.json.dumps(data)
-        if (messages := _pending_messages.get(None)) is not None:
-            messages.append(message)
-        else:
-            self._send_messages([message])
-
-    def _send_messages(self, messages: list[str]) -> None:
-        pipeline = self.redis.pipeline(transaction=False)
-        for message in messages:
-            pipeline.publish(self.channel, message)
-        call_redis(pipeline.execute)
+_pending_commands: ContextVar[list[Command]] = ContextVar("pending_commands")
+_decoder = msgpack.Decoder(list[Command])
 
 
 class RedisBroker:
+    """Each Redis message is a list of commands."""
+
     def __init__(self) -> None:
         # Redis channels ignore the database number, so the name includes the PostgreSQL database's.
-        self.channel = f"socketio:{settings.DATABASES['default']['NAME']}"
-        self.publisher = RedisPublisher(self.channel)
+        self._channel = f"events:{settings.DATABASES['default']['NAME']}"
+        self._redis = redis.Redis.from_url(settings.REDIS_URL, **settings.REDIS_OPTIONS)
 
-    def create_client_manager(self) -> ClientManager:
-        # Calls from the event loop hold no thread, and time out after redis-py's default of 5 s.
-        return RedisClientManager(settings.REDIS_URL, self.channel)
-
-    def emit(self, event: str, payload: Payload, rooms: list[str]) -> None:
-        self.publisher.emit(event, payload, room=rooms)
+    def emit(
+        self, event: str, payload: Payload, rooms: list[str], skipped_socket_id: str | None = None
+    ) -> None:
+        self._add_command(EmitCommand(encode_event(event, payload), rooms, skipped_socket_id))
 
     def close_rooms(self, rooms: list[str]) -> None:
-        self.publisher.close_rooms(rooms)
+        self._add_command(CloseRoomsCommand(rooms))
 
-    def batch_events(self) -> AbstractContextManager[None]:
-        return self.publisher.batch_messages()
+    @contextmanager
+    def batch_events(self) -> Iterator[None]:
+        commands: list[Command] = []
+        token = _pending_commands.set(commands)
+        try:
+            yield
+        finally:
+            _pending_commands.reset(token)
+            if commands:
+                self._publish_commands(commands)
+
+    async def deliver_events(self, server: socketio.AsyncServer) -> None:
+        client = redis.asyncio.Redis.from_url(settings.REDIS_URL)
+        while True:
+            try:
+                async with client.pubsub(ignore_subscribe_messages=True) as subscription:
+                    await subscription.subscribe(self._channel)
+                    async for message in subscription.listen():
+                        await apply_commands(server, _decoder.decode(message["data"]))
+            except Exception as error:
+                logger.warning("Redis subscription failed: %r", error)
+            await asyncio.sleep(RESUBSCRIBE_DELAY_SECONDS)
+
+    def _add_command(self, command: Command) -> None:
+        if (commands := _pending_commands.get(None)) is not None:
+            commands.append(command)
+        else:
+            self._publish_commands([command])
+
+    def _publish_commands(self, commands: list[Command]) -> None:
+        message = msgpack.encode(commands)
+        call_redis(lambda: self._redis.publish(self._channel, message))

@@ -26,6 +26,7 @@ from threadwork.core.realtime import (
 )
 from threadwork.core.serializers import Payload, serialize_output, validate_input
 from threadwork.core.throttling import SocketRateLimit
+from threadwork.realtime.commands import NAMESPACE, CloseRoomsCommand, apply_commands
 from threadwork.realtime.database import call_with_database
 from threadwork.realtime.handshakes import mark_unauthenticated, verify_handshake
 from threadwork.realtime.send_queue import SendQueue
@@ -47,7 +48,6 @@ Handler = Callable[[str, User, dict[str, Any]], Awaitable[Payload]]
 
 server = socketio.AsyncServer(
     async_mode="asgi",
-    client_manager=get_broker().create_client_manager(),
     # Polling would need sticky routing between workers.
     transports=["websocket"],
     # The handshake carries a token and no cookie, so a foreign origin gains nothing.
@@ -99,15 +99,15 @@ async def _authenticate_handshake(auth: object) -> tuple[User, AuthToken]:
 
 
 async def handle_connect(socket_id: str, environ: dict[str, Any], auth: object = None) -> None:
+    _start_background_tasks()
     with verify_handshake(environ):
         user, auth_token = await _authenticate_handshake(auth)
         user_room = get_user_room(user.id)
-        if len(list(server.manager.get_participants("/", user_room))) >= MAX_SOCKETS_PER_USER:
+        if len(list(server.manager.get_participants(NAMESPACE, user_room))) >= MAX_SOCKETS_PER_USER:
             raise socketio.exceptions.ConnectionRefusedError("throttled")
     await server.save_session(socket_id, {"user": user})
     await server.enter_room(socket_id, user_room)
     await server.enter_room(socket_id, get_token_room(auth_token.digest))
-    _start_token_checks()
 
 
 async def handle_disconnect(socket_id: str, reason: str) -> None:
@@ -117,8 +117,12 @@ async def handle_disconnect(socket_id: str, reason: str) -> None:
 
 
 @cache
-def _start_token_checks() -> asyncio.Task[None]:
-    return asyncio.create_task(_check_tokens_periodically())
+def _start_background_tasks() -> list[asyncio.Task[None]]:
+    """The cache keeps the tasks, to which the event loop has only weak references."""
+    return [
+        asyncio.create_task(get_broker().deliver_events(server)),
+        asyncio.create_task(_check_tokens_periodically()),
+    ]
 
 
 async def _check_tokens_periodically() -> None:
@@ -127,14 +131,15 @@ async def _check_tokens_periodically() -> None:
         await asyncio.sleep(TOKEN_CHECK_INTERVAL_SECONDS)
         digests = {
             room.removeprefix(TOKEN_ROOM_PREFIX)
-            for room in server.manager.rooms.get("/", {})
+            for room in server.manager.rooms.get(NAMESPACE, {})
             if room and room.startswith(TOKEN_ROOM_PREFIX)
         }
         if not digests:
             continue
         try:
-            for digest in await call_with_database(find_revoked_digests, digests):
-                await server.close_room(get_token_room(digest))
+            revoked_digests = await call_with_database(find_revoked_digests, digests)
+            rooms = [get_token_room(digest) for digest in revoked_digests]
+            await apply_commands(server, [CloseRoomsCommand(rooms)])
         except Exception:
             logger.exception("Socket token check failed")
 
@@ -176,11 +181,11 @@ async def handle_session_leave(socket_id: str, user: User, data: dict[str, Any])
 async def handle_typing(socket_id: str, user: User, data: dict[str, Any]) -> Payload:
     session_id = validate_input(SessionRoomSerializer, data)["session_id"]
     _typing_rate_limit.count_event(user.id)
-    await call_with_database(_authorize_typing, user, session_id)
-    payload = serialize_output(TypingSerializer, {"session_id": session_id, "user_id": user.id})
-    await server.emit("typing", payload, room=get_session_room(session_id), skip_sid=socket_id)
+    await call_with_database(_publish_typing, socket_id, user, session_id)
     return {}
 
 
-def _authorize_typing(user: User, session_id: UUID) -> None:
+def _publish_typing(socket_id: str, user: User, session_id: UUID) -> None:
     require_unarchived(get_session(user, session_id, Level.COMMENT))
+    payload = serialize_output(TypingSerializer, {"session_id": session_id, "user_id": user.id})
+    get_broker().emit("typing", payload, [get_session_room(session_id)], socket_id)

@@ -1,21 +1,21 @@
-import json
-
 import pytest
+from msgspec import msgpack
 
 from threadwork.realtime.brokers import RedisBroker
+from threadwork.realtime.commands import CloseRoomsCommand, Command, EmitCommand
 
 
 @pytest.fixture
 def round_trips(settings, monkeypatch):
-    """The messages of each pipeline that is sent to Redis."""
+    """The commands of each message that is sent to Redis."""
     settings.REDIS_URL = "redis://127.0.0.1"
-    pipelines = []
+    messages = []
 
-    def record_pipeline(pipeline):
-        pipelines.append([json.loads(arguments[2]) for arguments, _ in pipeline.command_stack])
+    def record_message(client, channel, message):
+        messages.append(msgpack.decode(message, type=list[Command]))
 
-    monkeypatch.setattr("redis.client.Pipeline.execute", record_pipeline)
-    return pipelines
+    monkeypatch.setattr("redis.Redis.publish", record_message)
+    return messages
 
 
 def test_batch_is_sent_in_one_round_trip_and_in_order(round_trips):
@@ -25,8 +25,8 @@ def test_batch_is_sent_in_one_round_trip_and_in_order(round_trips):
         broker.close_rooms(["session:1"])
         broker.emit("session:delete", {}, ["user:1"])
 
-    [messages] = round_trips
-    assert [message["method"] for message in messages] == ["close_room", "emit"]
+    [commands] = round_trips
+    assert [type(command) for command in commands] == [CloseRoomsCommand, EmitCommand]
 
 
 def test_event_after_a_batch_is_sent_at_once(round_trips):

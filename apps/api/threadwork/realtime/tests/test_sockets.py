@@ -104,6 +104,29 @@ def test_typing_reaches_the_session_room(connect_socket):
     assert viewer.read_event() == ("typing", {**room, "userId": str(session.owner_id)})
 
 
+def test_typing_skips_the_socket_that_sent_it(connect_socket):
+    session = SessionFactory()
+    room = {"sessionId": str(session.id)}
+    socket = connect_socket(create_token(session.owner))
+    socket.call("session:join", room)
+
+    socket.call("typing", room)
+    socket.call("message:send", build_message(session))
+
+    assert socket.read_event()[0] == "message:new"
+
+
+def test_failed_command_does_not_stop_later_events(connect_socket, events):
+    session = SessionFactory()
+    socket = connect_socket(create_token(session.owner))
+
+    with patch.object(sockets.server, "close_room", side_effect=OSError):
+        events.close_rooms(["session:1"])
+        socket.call("message:send", build_message(session))
+
+    assert socket.read_event()[0] == "message:new"
+
+
 def test_no_event_of_a_session_arrives_after_access_is_lost(connect_socket):
     session = SessionFactory()
     user = create_participant(session)
