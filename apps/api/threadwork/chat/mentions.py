@@ -39,7 +39,6 @@ def update_unread_mentions(
     key = {"session": write.session, "sequence": message.sequence}
     if removed_ids := previous_user_ids - user_ids:
         UnreadMention.objects.filter(IsAnyOf("user", removed_ids), **key).delete()
-    UnreadMention.objects.bulk_create(
-        (UnreadMention(user_id=user_id, **key) for user_id in user_ids - previous_user_ids),
-        ignore_conflicts=True,
-    )
+    if added_ids := user_ids - previous_user_ids:
+        mentions = (UnreadMention(user_id=user_id, **key) for user_id in added_ids)
+        UnreadMention.objects.bulk_create(mentions, ignore_conflicts=True)

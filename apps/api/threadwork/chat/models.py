@@ -160,3 +160,15 @@ class Cancellation(models.Model):
     item_id = models.UUIDField()
     user = models.ForeignKey(User, models.CASCADE, related_name="+")
     created_at = models.DateTimeField(default=timezone.now)
+
+
+class UsedMessageId(models.Model):
+    """A database view with the ids of messages, of cancellations and of the cards that tasks
+    reserve. The SQL is in the migration `used_message_ids`.
+    """
+
+    id = models.UUIDField(primary_key=True)
+
+    class Meta:
+        managed = False
+        db_table = "chat_used_message_id"

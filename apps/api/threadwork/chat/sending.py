@@ -3,27 +3,25 @@
 from collections.abc import Sequence
 from contextlib import suppress
 from dataclasses import dataclass, field
-from typing import Any
+from typing import Any, NamedTuple
 from uuid import UUID, uuid4
 
 from django.db import IntegrityError
 
 from threadwork.accounts.models import User
 from threadwork.chat.cancellations import require_not_cancelled
-from threadwork.chat.models import Cancellation, Message
+from threadwork.chat.models import Message, UsedMessageId
 from threadwork.chat.notifications import notify_posted
+from threadwork.chat.serializers import MessageSerializer
 from threadwork.chat.services import build_text_message, post_text_messages
 from threadwork.core.errors import ApplicationError
-from threadwork.core.expressions import IsAnyOf
+from threadwork.core.serializers import Payload, serialize_output
 from threadwork.sessions.models import Level
 from threadwork.sessions.writes import SessionWrite, lock_session
 from threadwork.tasks.discussions import update_discussion_counts
-from threadwork.tasks.models import Task
 from threadwork.tasks.reserved_cards import post_reserved_card, require_unreserved_id
 
-_MESSAGE_IDS = Message.objects.values_list("id", flat=True)
-_CANCELLED_IDS = Cancellation.objects.values_list("item_id", flat=True)
-_RESERVED_IDS = Task.with_trash.values_list("message_id", flat=True)
+_USED_IDS = UsedMessageId.objects.values_list("id", flat=True)
 
 
 @dataclass(kw_only=True)
@@ -36,51 +34,52 @@ class MessageDraft:
     reply_to_id: UUID | None = None
 
 
+class SentMessage(NamedTuple):
+    message: Message
+    payload: Payload
+
+
 def send_message(*, session_id: UUID, **fields: Any) -> Message:
     """`fields` are those of `MessageDraft`."""
-    [message] = _write_drafts(session_id, [MessageDraft(**fields)])
-    return message
+    return _write_drafts(session_id, [MessageDraft(**fields)])[0].message
 
 
 def send_messages(
     session_id: UUID, drafts: Sequence[MessageDraft]
-) -> Sequence[Message | Exception]:
-    """Return each draft's message, or its error. A failed draft does not affect the others."""
+) -> Sequence[Payload | Exception]:
+    """Return each draft's payload, or its error. A failed draft does not affect the others."""
     if len(drafts) > 1:
         # A rejected draft, or two with one id, roll the batch back. Each is then written singly.
         with suppress(ApplicationError, IntegrityError):
-            return _write_drafts(session_id, drafts)
+            return [sent.payload for sent in _write_drafts(session_id, drafts)]
     return [_write_single_draft(session_id, draft) for draft in drafts]
 
 
-def _write_single_draft(session_id: UUID, draft: MessageDraft) -> Message | Exception:
+def _write_single_draft(session_id: UUID, draft: MessageDraft) -> Payload | Exception:
     try:
-        return _write_drafts(session_id, [draft])[0]
+        return _write_drafts(session_id, [draft])[0].payload
     except Exception as error:
         return error
 
 
-def _write_drafts(session_id: UUID, drafts: Sequence[MessageDraft]) -> list[Message]:
+def _write_drafts(session_id: UUID, drafts: Sequence[MessageDraft]) -> list[SentMessage]:
     with lock_session(drafts[0].user, session_id, Level.READ, allow_archived=True) as write:
-        used_ids = _find_used_ids([draft.message_id for draft in drafts])
-        messages, new_messages = [], []
+        # With `IsAnyOf`, PostgreSQL would plan this statement again on each call.
+        used_ids = set(_USED_IDS.filter(id__in=[draft.message_id for draft in drafts]))
+        messages, new_messages, payloads = [], [], {}
         for draft in drafts:
             message = _find_duplicate(write, draft) if draft.message_id in used_ids else None
             if message is None:
                 message = _build_message(write, draft)
                 new_messages.append(message)
+            else:
+                payloads[message.id] = serialize_output(MessageSerializer, message)
             messages.append(message)
-        post_text_messages(write, new_messages)
+        payloads |= post_text_messages(write, new_messages)
         for message in new_messages:
             update_discussion_counts(write, reply=message)
         notify_posted(write, new_messages)
-        return messages
-
-
-def _find_used_ids(ids: list[UUID]) -> set[UUID]:
-    cancelled_ids = _CANCELLED_IDS.filter(IsAnyOf("item_id", ids))
-    reserved_ids = _RESERVED_IDS.filter(IsAnyOf("message_id", ids))
-    return set(_MESSAGE_IDS.filter(IsAnyOf("id", ids)).union(cancelled_ids, reserved_ids, all=True))
+        return [SentMessage(message, payloads[message.id]) for message in messages]
 
 
 def _find_duplicate(write: SessionWrite, draft: MessageDraft) -> Message | None:

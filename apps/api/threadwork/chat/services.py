@@ -10,7 +10,7 @@ from threadwork.chat.mentions import (
 from threadwork.chat.models import Message, MessageKind
 from threadwork.chat.serializers import MessageSerializer
 from threadwork.core.models import INSERT_BATCH_SIZE
-from threadwork.core.serializers import serialize_output
+from threadwork.core.serializers import Payload, serialize_output
 from threadwork.sessions.batches import SessionBatch
 from threadwork.sessions.bulk_events import SessionEvent
 from threadwork.sessions.models import Session
@@ -66,13 +66,14 @@ def build_text_message(
     )
 
 
-def post_text_messages(write: SessionWrite, messages: Sequence[Message]) -> None:
-    """Save `messages` at the end of the chat, and publish `message:new` for each."""
+def post_text_messages(write: SessionWrite, messages: Sequence[Message]) -> dict[UUID, Payload]:
+    """Save `messages` at the end of the chat. Returns the payload of each `message:new`, by id."""
     for message in messages:
         _assign_sequence(write.session, message)
-    write.insert_and_publish(messages, event="message:new")
+    payloads = write.insert_and_publish(messages, event="message:new")
     for message in messages:
         update_unread_mentions(write, message)
+    return payloads
 
 
 def post_system_message(write: SessionWrite, *, phrase: str) -> Message:

@@ -6,7 +6,7 @@ A delivery failure never fails the write: clients recover through `/sync`.
 from collections import Counter
 from collections.abc import Iterable, Sequence
 from contextlib import AbstractContextManager
-from functools import cache
+from functools import cache, lru_cache
 from typing import Protocol
 from uuid import UUID
 
@@ -49,6 +49,8 @@ def get_broker() -> Broker:
     return broker
 
 
+# Formatting the ids of 50 recipients takes as long as serializing their message.
+@lru_cache(maxsize=10_000)
 def get_user_room(user_id: UUID) -> str:
     return f"user:{user_id}"
 

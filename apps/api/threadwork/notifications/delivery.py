@@ -58,6 +58,7 @@ IS_EMAILED = (
     | Q(kind=Kind.NEW_MESSAGES, session__peer__isnull=False)
     | Q(_HAS_ATTENDEES, kind=Kind.EVENT_CHANGED)
 )
+_CHOSEN_LEVELS = SessionPreference.objects.values_list("user_id", "notify")
 
 
 def create_notifications(
@@ -121,8 +122,7 @@ def save_notifications(notifications: Collection[Notification]) -> None:
 
 def list_subscriber_ids(write: SessionWrite) -> set[UUID]:
     """The users with access whose level for the session is ALL."""
-    preferences = SessionPreference.objects.filter(session=write.session)
-    chosen_levels = dict(preferences.values_list("user_id", "notify"))
+    chosen_levels = dict(_CHOSEN_LEVELS.filter(session_id=write.session.id))
     return {
         user_id
         for user_id in write.levels

@@ -7,11 +7,11 @@ the benchmark's "20 senders", and keeps one busy session from occupying every so
 """
 
 import asyncio
+from collections.abc import Sequence
 from uuid import UUID
 
 from threadwork.chat.sending import MessageDraft, send_messages
-from threadwork.chat.serializers import MessageSerializer
-from threadwork.core.serializers import Payload, serialize_output
+from threadwork.core.serializers import Payload
 from threadwork.core.throttling import SocketRateLimit
 from threadwork.realtime.database import call_with_database
 
@@ -44,9 +44,9 @@ class SendQueue:
 
     async def _write_batch(self, session_id: UUID, entries: list[_Entry]) -> None:
         drafts = [draft for draft, _ in entries]
-        results: list[Payload | Exception]
+        results: Sequence[Payload | Exception]
         try:
-            results = await call_with_database(_send_drafts, session_id, drafts)
+            results = await call_with_database(send_messages, session_id, drafts)
         except Exception as error:
             results = [error] * len(entries)
         for (_, future), result in zip(entries, results, strict=True):
@@ -54,10 +54,3 @@ class SendQueue:
                 future.set_exception(result)
             else:
                 future.set_result(result)
-
-
-def _send_drafts(session_id: UUID, drafts: list[MessageDraft]) -> list[Payload | Exception]:
-    return [
-        result if isinstance(result, Exception) else serialize_output(MessageSerializer, result)
-        for result in send_messages(session_id, drafts)
-    ]

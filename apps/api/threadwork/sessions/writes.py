@@ -8,7 +8,7 @@ two locks on one session: pass `write` down instead.
 """
 
 from collections.abc import Iterable, Iterator, Sequence
-from contextlib import contextmanager
+from contextlib import AbstractContextManager, contextmanager
 from typing import Any
 from uuid import UUID
 
@@ -65,16 +65,18 @@ class SessionWrite(LockedSession):
         payload = serialize_output(get_item_type(item.item_kind).serializer, item)
         self._publish_item_event(event or f"{item.item_kind}:update", item, payload)
 
-    def insert_and_publish(self, items: Sequence[Item], *, event: str) -> None:
-        """`save_item` for each of the new `items` of one kind, in one statement."""
+    def insert_and_publish(self, items: Sequence[Item], *, event: str) -> dict[UUID, Payload]:
+        """`save_item` for new `items` of one kind, in one statement. Returns payloads by id."""
         for item in items:
             item.session, item.revision = self.session, self._advance_revision()
         if items:
             type(items[0])._base_manager.bulk_create(items, batch_size=WIDE_INSERT_BATCH_SIZE)
             self.record_activity(items, ActivityAction.CREATED)
+        payloads = {}
         for item in items:
-            payload = serialize_output(get_item_type(item.item_kind).serializer, item)
-            self._publish_item_event(event, item, payload)
+            payloads[item.id] = serialize_output(get_item_type(item.item_kind).serializer, item)
+            self._publish_item_event(event, item, payloads[item.id])
+        return payloads
 
     def insert_items(self, items: Sequence[Item]) -> None:
         """Insert `items` of one kind. One is published, and several are a bulk write."""
@@ -200,14 +202,22 @@ def select_for_write(sessions: QuerySet[Session]) -> QuerySet[Session]:
     return sessions.order_by("id").select_for_update(of=["self"], no_key=True)
 
 
-@contextmanager
+_SESSIONS_FOR_WRITE = select_for_write(Session.objects.all())
+
+
 def lock_sessions(
     sessions: QuerySet[Session], *, actor_id: UUID | None = None
-) -> Iterator[list[SessionWrite]]:
+) -> AbstractContextManager[list[SessionWrite]]:
     """Lock without authorizing, at a statement per session. The default actor is the owner."""
+    return _open_writes(select_for_write(sessions), actor_id)
+
+
+@contextmanager
+def _open_writes(
+    sessions_for_write: QuerySet[Session], actor_id: UUID | None
+) -> Iterator[list[SessionWrite]]:
     with batch_events(), transaction.atomic():
-        locked = select_for_write(sessions)
-        writes = [SessionWrite(session, actor_id) for session in locked]
+        writes = [SessionWrite(session, actor_id) for session in sessions_for_write]
         yield writes
         for write in writes:
             write.flush_changes()
@@ -218,7 +228,7 @@ def lock_session(
     user: User, session_id: UUID, level: Level, *, allow_archived: bool = False
 ) -> Iterator[SessionWrite]:
     """Lock a session and require `level` of `user`."""
-    with lock_sessions(Session.objects.filter(id=session_id)) as writes:
+    with _open_writes(_SESSIONS_FOR_WRITE.filter(id=session_id), actor_id=None) as writes:
         if not writes:
             raise NotFoundError()
         [write] = writes

@@ -28,11 +28,11 @@ def test_batch_keeps_each_author_and_the_order():
     session = SessionFactory()
     users = [create_participant(session), session.owner]
 
-    messages = send_messages(session.id, [MessageDraft(user=user, body="Hi") for user in users])
+    payloads = send_messages(session.id, [MessageDraft(user=user, body="Hi") for user in users])
 
-    assert [(message.sequence, message.author_id) for message in messages] == [
-        (1, users[0].id),
-        (2, users[1].id),
+    assert [(payload["sequence"], payload["authorId"]) for payload in payloads] == [
+        (1, str(users[0].id)),
+        (2, str(users[1].id)),
     ]
 
 
@@ -45,7 +45,7 @@ def test_rejected_draft_does_not_affect_the_rest_of_its_batch(events):
             session.id, [MessageDraft(user=user, body="Hi") for user in users]
         )
 
-    assert (first.sequence, error.status, second.sequence) == (1, 403, 2)
+    assert (first["sequence"], error.status, second["sequence"]) == (1, 403, 2)
     assert events.list_names(session.owner) == ["message:new", "message:new"]
 
 
@@ -65,9 +65,9 @@ def test_duplicate_within_a_batch_is_stored_once():
     session = SessionFactory()
     draft = MessageDraft(user=session.owner, body="Hi")
 
-    messages = send_messages(session.id, [draft, draft])
+    payloads = send_messages(session.id, [draft, draft])
 
-    assert messages == [Message.objects.get()] * 2
+    assert [payload["id"] for payload in payloads] == [str(Message.objects.get().id)] * 2
 
 
 @pytest.mark.django_db(transaction=True)
