@@ -70,7 +70,8 @@ class ActivityRecorder:
             for item in items
             if item.item_kind in TRACKED_FIELDS
         ]
-        ActivityEntry.objects.bulk_create(entries, batch_size=INSERT_BATCH_SIZE)
+        if entries:
+            ActivityEntry.objects.bulk_create(entries, batch_size=INSERT_BATCH_SIZE)
 
     @contextmanager
     def record_saves(self, items: Sequence[SyncedItem]) -> Iterator[None]:

@@ -59,6 +59,12 @@ IS_EMAILED = (
     | Q(_HAS_ATTENDEES, kind=Kind.EVENT_CHANGED)
 )
 _CHOSEN_LEVELS = SessionPreference.objects.values_list("user_id", "notify")
+_NEW_MESSAGE_ENTRIES = Notification.objects.filter(kind=Kind.NEW_MESSAGES)
+_UNREAD_USER_IDS = _NEW_MESSAGE_ENTRIES.filter(read=False).values_list("user_id", flat=True)
+# The email job creates a row for everyone whom it mails, which still has the defaults.
+_CUSTOMIZED_DEVICES = Device.objects.select_related("user").exclude(
+    push_enabled=True, prefs={}, quiet_start=None
+)
 
 
 def create_notifications(
@@ -132,9 +138,8 @@ def list_subscriber_ids(write: SessionWrite) -> set[UUID]:
 
 def upsert_new_messages(write: SessionWrite, *, user_ids: set[UUID], message: Message) -> None:
     """Point each user's one `new_messages` entry for the session at `message`."""
-    entries = Notification.objects.filter(session=write.session, kind=Kind.NEW_MESSAGES)
-    unread_entries = entries.filter(IsAnyOf("user", user_ids), read=False)
-    renewed_ids = set(unread_entries.values_list("user_id", flat=True))
+    entries = _NEW_MESSAGE_ENTRIES.filter(session_id=write.session.id)
+    renewed_ids = user_ids.intersection(_UNREAD_USER_IDS.filter(session_id=write.session.id))
     if renewed_ids:
         devices, now = _load_devices(renewed_ids), timezone.now()
         enabled_ids = [key for key in devices if devices[key].allows_push(Kind.NEW_MESSAGES)]
@@ -195,7 +200,5 @@ def set_notifications_suspended(
 
 
 def _load_devices(user_ids: Collection[UUID]) -> Mapping[UUID, Device]:
-    devices = Device.objects.filter(IsAnyOf("user", user_ids)).select_related("user")
-    # The email job creates a row for everyone whom it mails, which still has the defaults.
-    devices = devices.exclude(push_enabled=True, prefs={}, quiet_start=None)
+    devices = _CUSTOMIZED_DEVICES.filter(IsAnyOf("user", user_ids))
     return dict.fromkeys(user_ids, Device()) | {device.user_id: device for device in devices}
