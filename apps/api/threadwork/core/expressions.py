@@ -4,12 +4,15 @@ from uuid import UUID
 
 from django.contrib.postgres.expressions import ArraySubquery
 from django.contrib.postgres.fields import ArrayField
+from django.db.backends.base.base import BaseDatabaseWrapper
 from django.db.models import (
     BooleanField,
+    F,
     Field,
     Func,
     IntegerField,
     JSONField,
+    Lookup,
     QuerySet,
     Subquery,
     TextField,
@@ -17,6 +20,7 @@ from django.db.models import (
     Value,
 )
 from django.db.models.functions import Cast
+from django.db.models.sql.compiler import SQLCompiler
 
 
 class SubqueryCount(Subquery):
@@ -26,19 +30,21 @@ class SubqueryCount(Subquery):
     output_field = IntegerField()
 
 
-class IsAnyOf(Func):
+class IsAnyOf(Lookup):
     """`column = ANY(ids)`, for a long list of UUIDs.
 
     The `__in` lookup resolves and adapts each id separately, which for a few hundred ids takes
-    longer than the query. This expression passes one array literal.
+    longer than the query. This lookup passes one array literal.
     """
 
-    template = "%(expressions)s::uuid[])"
-    arg_joiner = " = ANY("
-    output_field = BooleanField()
+    prepare_rhs = False
 
     def __init__(self, column: str, ids: Iterable[UUID]) -> None:
-        super().__init__(column, _build_array_literal(ids))
+        super().__init__(F(column), _format_array(ids))
+
+    def as_sql(self, compiler: SQLCompiler, connection: BaseDatabaseWrapper) -> tuple[str, Any]:
+        column, parameters = compiler.compile(self.lhs)
+        return f"{column} = ANY(%s::uuid[])", (*parameters, self.rhs)
 
 
 class IsAnyOfSubquery(Func):
@@ -68,8 +74,8 @@ class IsAnyPairOf(Func):
         self, first_column: str, second_column: str, id_pairs: Collection[tuple[UUID, UUID]]
     ) -> None:
         arrays = Func(
-            _build_array_literal(first_id for first_id, _ in id_pairs),
-            _build_array_literal(second_id for _, second_id in id_pairs),
+            Value(_format_array(first_id for first_id, _ in id_pairs)),
+            Value(_format_array(second_id for _, second_id in id_pairs)),
             template="(SELECT * FROM unnest(%(expressions)s::uuid[]))",
             arg_joiner="::uuid[], ",
         )
@@ -83,7 +89,7 @@ class IdArray(Func):
     output_field = ArrayField(UUIDField())
 
     def __init__(self, ids: Iterable[UUID]) -> None:
-        super().__init__(_build_array_literal(ids))
+        super().__init__(Value(_format_array(ids)))
 
 
 class ValueById(Cast):
@@ -102,5 +108,5 @@ class ValueById(Cast):
         super().__init__(text, output_field)
 
 
-def _build_array_literal(ids: Iterable[UUID]) -> Value:
-    return Value("{" + ",".join(row_id.hex for row_id in ids) + "}")
+def _format_array(ids: Iterable[UUID]) -> str:
+    return "{" + ",".join(row_id.hex for row_id in ids) + "}"
