@@ -11,6 +11,8 @@ from threadwork.core.rows import select_rows
 from threadwork.sessions.access import get_item, require_access
 from threadwork.tasks.models import Task
 
+_ITEM_ROWS = select_rows(ChecklistItem.with_trash.all(), ChecklistItemSerializer, "checklist_id")
+
 
 def list_checklists(
     *, user: User, session_id: UUID, limit: int = 50, cursor: str | None = None
@@ -34,8 +36,7 @@ def load_items(checklists: list[Checklist]) -> None:
     if not checklists:
         return
     items_by_id: dict[UUID, list[Any]] = {checklist.id: [] for checklist in checklists}
-    items = ChecklistItem.with_trash.filter(IsAnyOf("checklist", items_by_id))
-    for item in select_rows(items, ChecklistItemSerializer, "checklist_id"):
+    for item in _ITEM_ROWS.filter(IsAnyOf("checklist", items_by_id)):
         items_by_id[item.checklist_id].append(item)
     for checklist in checklists:
         checklist.loaded_items = items_by_id[checklist.id]

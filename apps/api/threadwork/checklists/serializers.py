@@ -25,7 +25,7 @@ class ChecklistSerializer(SyncedItemSerializer):
 
 
 class ChecklistPageSerializer(PageSerializer):
-    results = ChecklistSerializer(many=True)
+    results = RowListField(child=ChecklistSerializer())
 
 
 class PreviousChecklistItemSerializer(CamelCaseSerializer):
