@@ -27,6 +27,9 @@ _EVENT_ROWS = select_rows(
     EventSerializer,
     "created_at",
 )
+_CHECKLISTS = Checklist.objects.all()
+_CHECKLIST_IDS_OF_ITEMS = ChecklistItem.with_trash.order_by().values("checklist")
+_SESSIONS = Session.objects.all()
 _SESSION_NAMES = (
     Session.objects.alias(viewer_id=F("access__user"))
     .annotate(
@@ -56,14 +59,12 @@ def match_sessions(query: SearchQuery, session_names: list[Any]) -> QuerySet[Ses
             session_ids.append(row.id)
     if not session_ids:
         return None
-    return Session.objects.filter(
-        IsAnyOf("id", session_ids), query.build_person_filter("owner", "peer")
-    )
+    return _SESSIONS.filter(IsAnyOf("id", session_ids), query.build_person_filter("owner", "peer"))
 
 
-def match_tasks(query: SearchQuery, is_reachable: Q) -> QuerySet[Any]:
+def match_tasks(query: SearchQuery, is_in_scope: Q) -> QuerySet[Any]:
     return _TASK_ROWS.filter(
-        is_reachable,
+        is_in_scope,
         query.build_terms_filter(),
         query.build_person_filter("assignee", "creator"),
         Q(status__in=query.status) if query.status else Q(),
@@ -71,29 +72,28 @@ def match_tasks(query: SearchQuery, is_reachable: Q) -> QuerySet[Any]:
     )
 
 
-def match_events(query: SearchQuery, is_reachable: Q) -> QuerySet[Any]:
+def match_events(query: SearchQuery, is_in_scope: Q) -> QuerySet[Any]:
     is_attendee = Q(attendee_ids__contains=[query.person_id]) if query.person_id else Q()
     return _EVENT_ROWS.filter(
-        is_reachable,
+        is_in_scope,
         query.build_terms_filter(),
         query.build_person_filter("creator") | is_attendee,
     )
 
 
-def match_checklists(query: SearchQuery, is_reachable: Q) -> QuerySet[Checklist]:
+def match_checklists(query: SearchQuery, is_in_scope: Q) -> QuerySet[Checklist]:
     """Each term can be in the title or in any item."""
-    checklists = Checklist.objects.filter(is_reachable, query.build_person_filter("creator"))
+    conditions = [is_in_scope, query.build_person_filter("creator")]
     # Subtasks have the title of their task, which is the hit unless a subtask has a term.
     is_separate_hit = Q(task=None)
     for term in query.terms:
-        items = ChecklistItem.with_trash.filter(search_text__contains=term)
-        is_in_item = Q(id__in=items.values("checklist"))
-        checklists = checklists.filter(Q(search_text__contains=term) | is_in_item)
+        is_in_item = Q(id__in=_CHECKLIST_IDS_OF_ITEMS.filter(search_text__contains=term))
+        conditions.append(Q(search_text__contains=term) | is_in_item)
         is_separate_hit |= is_in_item
-    return checklists.filter(is_separate_hit)
+    return _CHECKLISTS.filter(*conditions, is_separate_hit)
 
 
-def match_files(query: SearchQuery, is_reachable: Q) -> QuerySet[Any]:
+def match_files(query: SearchQuery, is_in_scope: Q) -> QuerySet[Any]:
     return _FILE_ROWS.filter(
-        is_reachable, query.build_terms_filter(), query.build_person_filter("uploader")
+        is_in_scope, query.build_terms_filter(), query.build_person_filter("uploader")
     )

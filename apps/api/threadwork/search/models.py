@@ -1,6 +1,7 @@
 from django.db import models
 
 from threadwork.accounts.models import User
+from threadwork.sessions.models import Session
 
 
 class NameChange(models.Model):
@@ -12,10 +13,13 @@ class NameChange(models.Model):
 
 class ItemText(models.Model):
     """A database view with the `search_text` of every task, event, checklist, checklist item and
-    file, in any session and in the trash. The SQL is in the migration `item_text`.
+    file, in any session and in the trash, and of the 300 newest messages as a sample. The SQL is
+    in the migration `item_text_sessions`.
     """
 
+    # For a checklist item, the id of its checklist.
     id = models.UUIDField(primary_key=True)
+    session = models.ForeignKey(Session, models.DO_NOTHING, related_name="+")
     # A `SearchKind`.
     kind = models.TextField()
     search_text = models.TextField()

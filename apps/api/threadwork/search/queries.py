@@ -51,7 +51,7 @@ class SearchQuery:
         period = self.created_from or self.created_to
         return any((self.kind, self.session_id, self.person_id, period, self.status, self.priority))
 
-    def includes_kind(self, kind: SearchKind) -> bool:
+    def includes_kind(self, kind: str) -> bool:
         """Only tasks have a status and a priority, so those filters exclude the other kinds."""
         if (self.status or self.priority) and kind != SearchKind.TASKS:
             return False

@@ -1,12 +1,12 @@
-"""One statement rules out the kinds that lack the text, and one per other kind reads its page."""
+"""One statement locates a rare term, and one for each kind that can have a hit reads its page."""
 
-from collections.abc import Iterator
+from collections.abc import Callable, Iterator
 from contextlib import contextmanager
 from dataclasses import dataclass, field
 from typing import Any
 
 from django.db import connection
-from django.db.models import Q
+from django.db.models import Q, QuerySet
 
 from threadwork.accounts.models import User
 from threadwork.chat.selectors import attach_quotes
@@ -15,23 +15,19 @@ from threadwork.checklists.selectors import load_items
 from threadwork.core.expressions import IsAnyOf
 from threadwork.core.pagination import Page
 from threadwork.search import matches
+from threadwork.search.candidates import Candidates, find_candidates
 from threadwork.search.messages import search_messages
-from threadwork.search.models import ItemText
-from threadwork.search.queries import LONG_WORD, SearchQuery
+from threadwork.search.queries import SearchQuery
 from threadwork.search.serializers import SearchKind
 from threadwork.sessions.direct_names import personalize_sessions
 from threadwork.sessions.models import Session
 
-# A term in this many items counts as common, and rules out no kind.
-COMMON_TERM_ITEM_COUNT = 50
-
-_ITEM_MATCHERS = {
+_ITEM_MATCHERS: dict[str, Callable[[SearchQuery, Q], QuerySet[Any]]] = {
     SearchKind.TASKS: matches.match_tasks,
     SearchKind.EVENTS: matches.match_events,
     SearchKind.CHECKLISTS: matches.match_checklists,
     SearchKind.FILES: matches.match_files,
 }
-_ITEM_KINDS = ItemText.objects.values_list("kind", flat=True)
 
 
 @dataclass
@@ -53,15 +49,18 @@ def search_content(*, user: User, query: SearchQuery) -> SearchResults:
     if not session_names:
         return SearchResults()
 
+    session_ids = {row.id for row in session_names}
     # A list and not a subquery, so that the planner knows which share of each table is reachable.
-    is_reachable = Q(IsAnyOf("session_id", [row.id for row in session_names]))
+    is_reachable = Q(IsAnyOf("session_id", session_ids))
     with _disable_prepared_statements():
+        candidates = find_candidates(query, session_ids)
         pages: dict[str, Page[Any]] = {
-            kind: query.paginate_rows(_ITEM_MATCHERS[kind](query, is_reachable))
-            for kind in _find_item_kinds(query)
+            kind: query.paginate_rows(_ITEM_MATCHERS[kind](query, is_in_scope))
+            for kind, is_in_scope in _build_item_scopes(query, candidates, is_reachable).items()
         }
         if query.includes_kind(SearchKind.MESSAGES):
-            pages[SearchKind.MESSAGES] = search_messages(query, is_reachable)
+            frequency = candidates.message_frequency
+            pages[SearchKind.MESSAGES] = search_messages(query, is_reachable, frequency)
 
     results = SearchResults(**pages)
     results.messages.results = attach_quotes(results.messages.results)
@@ -71,18 +70,11 @@ def search_content(*, user: User, query: SearchQuery) -> SearchResults:
     return results
 
 
-def _find_item_kinds(query: SearchQuery) -> list[SearchKind]:
-    """The kinds that can have a hit. Building a kind's statement takes longer than running it."""
-    kinds = [kind for kind in _ITEM_MATCHERS if query.includes_kind(kind)]
-    indexed_terms = [term for term in query.terms if LONG_WORD.search(term)]
-    if len(kinds) <= 1 or not indexed_terms:
-        return kinds
-    # One term, because the terms of a checklist can be in different rows.
-    items = _ITEM_KINDS.filter(search_text__contains=max(indexed_terms, key=len))
-    found_kinds = list(items[:COMMON_TERM_ITEM_COUNT])
-    if len(found_kinds) == COMMON_TERM_ITEM_COUNT:
-        return kinds
-    return [kind for kind in kinds if kind in found_kinds]
+def _build_item_scopes(query: SearchQuery, candidates: Candidates, is_reachable: Q) -> dict[str, Q]:
+    """For each kind that can have a hit, a filter that selects only reachable items."""
+    if candidates.ids_by_kind is None:
+        return {kind: is_reachable for kind in _ITEM_MATCHERS if query.includes_kind(kind)}
+    return {kind: Q(IsAnyOf("id", ids)) for kind, ids in candidates.ids_by_kind.items()}
 
 
 def _search_sessions(query: SearchQuery, session_names: list[Any], user: User) -> Page[Session]:

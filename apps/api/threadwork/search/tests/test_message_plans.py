@@ -2,11 +2,13 @@ from datetime import UTC, datetime, timedelta
 
 import pytest
 from django.db import connection
+from django.db.models import Q
 
 from testing.clients import capture_statements, create_client
 from testing.factories import FileItemFactory, SessionFactory, TaskFactory
 from threadwork.chat.models import Message
-from threadwork.search import messages, selectors
+from threadwork.search import candidates, messages
+from threadwork.search.candidates import Frequency
 from threadwork.search.queries import SearchQuery
 from threadwork.search.selectors import search_content
 
@@ -63,6 +65,46 @@ def test_pages_contain_every_match_once_in_order(text, match_indexes):
 
     found_ids = [message.id for page in pages for message in page.results]
     assert found_ids == [message.id for message in expected]
+
+
+@pytest.mark.parametrize("frequency", Frequency)
+@pytest.mark.parametrize(
+    "match_indexes",
+    [range(30), range(5), range(0, 30, 7), [0, 1, 29], [0, 29], []],
+    ids=["all", "oldest", "sparse", "one over the limit", "ends", "none"],
+)
+def test_frequency_estimate_does_not_change_the_page(frequency, match_indexes):
+    rows = create_messages(["launch" if index in match_indexes else "b" for index in range(30)])
+    expected = sorted(((rows[i].created_at, rows[i].id) for i in match_indexes), reverse=True)
+
+    page = messages.search_messages(SearchQuery(text="launch", limit=2), Q(), frequency)
+
+    assert [(row.created_at, row.id) for row in page.results] == expected[:2]
+    assert (page.next_cursor is not None) == (len(expected) > 2)
+
+
+def test_rare_term_reads_the_messages_with_one_statement():
+    rows = create_messages(["venue"] + ["other"] * 400)
+
+    with capture_statements() as statements:
+        results = search_content(user=rows[0].author, query=SearchQuery(text="venue"))
+
+    assert [row.id for row in results.messages.results] == [rows[0].id]
+    assert sum("chat_message" in statement for statement in statements) == 1
+
+
+def test_term_that_is_common_in_items_is_read_from_the_newest_weeks_without_a_sample(monkeypatch):
+    monkeypatch.setattr(candidates, "COMMON_TERM_ITEM_COUNT", 2)
+    rows = create_messages(["venue"] * 6 + ["other"] * 12, timedelta(hours=1))
+    TaskFactory.create_batch(
+        2, session=SessionFactory(owner=rows[0].author), title="Book the venue"
+    )
+
+    with capture_statements() as statements:
+        results = search_content(user=rows[0].author, query=SearchQuery(text="venue", limit=2))
+
+    assert len(results.messages.results) == 2
+    assert not any("OVER ()" in statement for statement in statements)
 
 
 def test_common_query_reads_only_the_recent_messages():
@@ -142,8 +184,18 @@ def test_kind_without_the_term_is_not_read():
     assert not any("events_event" in statement for statement in statements)
 
 
+def test_kind_with_the_term_only_in_unreachable_sessions_is_not_read():
+    TaskFactory(title="Book the venue")
+    user = SessionFactory().owner
+
+    with capture_statements() as statements:
+        search_content(user=user, query=SearchQuery(text="venue"))
+
+    assert not any("tasks_task" in statement for statement in statements)
+
+
 def test_term_that_is_common_in_one_kind_is_found_in_another(monkeypatch):
-    monkeypatch.setattr(selectors, "COMMON_TERM_ITEM_COUNT", 2)
+    monkeypatch.setattr(candidates, "COMMON_TERM_ITEM_COUNT", 2)
     file = FileItemFactory(name="venue.pdf")
     TaskFactory.create_batch(2, title="Book the venue")
 

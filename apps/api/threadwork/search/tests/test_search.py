@@ -14,6 +14,7 @@ from testing.factories import (
     UserFactory,
     create_participant,
 )
+from threadwork.search import candidates
 from threadwork.sessions.models import Level
 
 pytestmark = pytest.mark.django_db
@@ -89,6 +90,13 @@ def test_missing_word_or_reordered_phrase_matches_nothing(query):
 
 
 def test_sessions_without_access_are_not_searched():
+    create_one_match_per_kind("Launch")
+
+    assert count_hits(SessionFactory().owner, "launch") == [0, 0, 0, 0, 0, 0]
+
+
+def test_common_term_is_not_found_in_sessions_without_access(monkeypatch):
+    monkeypatch.setattr(candidates, "COMMON_TERM_ITEM_COUNT", 2)
     create_one_match_per_kind("Launch")
 
     assert count_hits(SessionFactory().owner, "launch") == [0, 0, 0, 0, 0, 0]
