@@ -134,3 +134,31 @@ test("an event of an unknown item kind leaves no permanent revision gap", async 
 
   expect(client.content.getContent(SESSION_ID).syncedRevision).toBe(2);
 });
+
+test("a failed fetch of one session does not delay the missing change of another", async () => {
+  const { client, server, socket } = await openSession();
+  serveChanges(server, { revision: 2, messages: [buildNthMessage(1)] });
+  server.onGet("/sessions/other").reply(503);
+
+  client.sync.scheduleSession("other");
+  socket.receive("message:new", buildNthMessage(2));
+  await jest.advanceTimersByTimeAsync(1_000);
+
+  expect(listBodies(client)).toEqual(["message 1", "message 2"]);
+});
+
+test.each([
+  ["a return to the foreground", (client) => client.handleForeground()],
+  ["a manual refresh", (client) => void client.sync.syncAll()],
+])("%s does not wait for a stalled check", async (_, startCheck) => {
+  const { client, server } = await openSession();
+  server.onGet("/sync").reply(() => new Promise(() => {}));
+  void client.sync.syncAll();
+  await jest.advanceTimersByTimeAsync(1_000);
+  serveChanges(server, { revision: 1, messages: [buildNthMessage(1)] });
+
+  startCheck(client);
+  await jest.advanceTimersByTimeAsync(1_000);
+
+  expect(listBodies(client)).toEqual(["message 1"]);
+});

@@ -128,9 +128,13 @@ export function createSync({ api, sessions, content, users, queries, signal }: D
 
   async function syncScheduledSessions(sessionIds: string[]) {
     const outdatedIds = sessionIds.filter((id) => sessions.isOutdated(id) || sessions.hasGap(id));
-    if (outdatedIds.length > MAX_SEPARATE_SYNC_COUNT)
-      await sessions.refreshSessionsById(outdatedIds);
-    else await Promise.all(outdatedIds.map(sessions.refreshSession));
+    const requests =
+      outdatedIds.length > MAX_SEPARATE_SYNC_COUNT
+        ? [sessions.refreshSessionsById(outdatedIds)]
+        : outdatedIds.map(sessions.refreshSession);
+    // A failed request for a row must not delay the content of any session.
+    const results = await Promise.allSettled(requests);
+    if (results.some(({ status }) => status === "rejected")) schedule.scheduleRetry();
     await Promise.all(sessionIds.map(syncContent));
   }
 

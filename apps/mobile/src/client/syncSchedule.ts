@@ -16,7 +16,6 @@ export function createSyncSchedule(synchronize: () => Promise<void>, signal: Abo
   let timer: ReturnType<typeof setTimeout> | undefined;
   let dueTime = Infinity;
   let failureCount = 0;
-  let activeSync: Promise<boolean> | undefined;
   let isDeferred = false;
   signal.addEventListener("abort", () => clearTimeout(timer));
 
@@ -25,38 +24,32 @@ export function createSyncSchedule(synchronize: () => Promise<void>, signal: Abo
     if (signal.aborted || Date.now() + delayMs >= dueTime) return;
     clearTimeout(timer);
     dueTime = Date.now() + delayMs;
-    timer = setTimeout(() => void startSync(), delayMs);
+    timer = setTimeout(() => void syncAll(), delayMs);
   }
 
   function scheduleRetry() {
     scheduleSync(addJitter(Math.min(MAX_RETRY_INTERVAL_MS * 2 ** failureCount, MAX_INTERVAL_MS)));
   }
 
-  function startSync(): Promise<boolean> {
+  /** Resolves to whether it succeeded. A sync in flight is not shared: it can be stalled or stale. */
+  async function syncAll(): Promise<boolean> {
+    if (signal.aborted) return false;
     isDeferred = false;
     dueTime = Infinity;
     scheduleSync(addJitter(MAX_INTERVAL_MS));
-    const sync = Promise.allSettled([synchronize()]).then(([{ status }]) => {
-      const isSynced = status === "fulfilled";
-      // The result of a superseded sync says nothing about the current connection.
-      if (activeSync !== sync) return isSynced;
-      activeSync = undefined;
-      if (!isSynced) scheduleRetry();
-      failureCount = isSynced ? 0 : failureCount + 1;
-      return isSynced;
-    });
-    return (activeSync = sync);
-  }
-
-  /** Resolves to whether it succeeded. Shares a sync that is in flight. */
-  async function syncAll(): Promise<boolean> {
-    return !signal.aborted && (activeSync ?? startSync());
+    try {
+      await synchronize();
+      failureCount = 0;
+      return true;
+    } catch {
+      scheduleRetry();
+      failureCount += 1;
+      return false;
+    }
   }
 
   /** Call when the socket connects. Defers the sync by a random delay that grows with `outageMs`. */
   function syncAfterConnect(outageMs: number) {
-    // A sync in flight can predate an event that was lost before the connection.
-    activeSync = undefined;
     failureCount = 0;
     if (outageMs <= 0) return void syncAll();
     isDeferred = true;
