@@ -73,6 +73,22 @@ test("seeing the user's own message reads a session that was marked unread there
   expect(getSession(client).unreadCount).toBe(0);
 });
 
+test.each([
+  ["the user's own", 0, 8],
+  ["unread", 2, 6],
+])(
+  "mark as unread after %s messages (%i unread) sets the marker to %i",
+  async (_, unreadCount, expectedSequence) => {
+    const ownMessage = buildMessage({ authorId: USER_ID, sequence: 9 });
+    const sessions = [buildSession({ lastMessage: ownMessage, readSequence: 6, unreadCount })];
+    const { client } = await createTestClient({ sessions });
+
+    markSessionUnread(client, SESSION_ID);
+
+    expect(getSession(client).readSequence).toBe(expectedSequence);
+  },
+);
+
 test("markers that queue behind a request are sent as one", async () => {
   const { client, server } = await createTestClient({ sessions: [UNREAD] });
 

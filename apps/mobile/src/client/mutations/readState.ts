@@ -64,6 +64,10 @@ export function markSessionUnread(client: Client, sessionId: string, fromSequenc
   const session = sessions.getSession(sessionId);
   if (!session?.lastMessage) return;
   const sequence = fromSequence ?? session.lastMessage.sequence;
+  // The marker can be before the user's own messages, and marking unread only moves it back.
+  if (session.unreadCount === 0 && !sessions.isOutdated(sessionId)) {
+    markSeen(client, sessionId, { sequence: sequence - 1 });
+  }
   const messages = Object.values(content.getContent(sessionId)?.items.message ?? {})
     .filter((message) => message.sequence >= sequence)
     .sort((a, b) => a.sequence - b.sequence);

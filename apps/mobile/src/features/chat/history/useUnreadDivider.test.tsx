@@ -80,3 +80,16 @@ test("a chat that ends with the user's own message gets a divider when it is sho
 
   expect(result.current.divider?.messageId).toBe(newMessage.id);
 });
+
+test("the user's own message has no divider while the unread one after it is not loaded", async () => {
+  const ownMessage = createMessage(2, { authorId: USER_ID });
+  const session = buildSession({ lastMessage: createMessage(3), readSequence: 1, unreadCount: 1 });
+  const { client } = await createTestClient({ sessions: [session] });
+  const history = { messages: [messages[0], ownMessage], hasNewer: false };
+
+  const { result } = renderHook(() => useUnreadDivider(SESSION_ID, history, true), {
+    wrapper: ({ children }) => <ClientProvider client={client}>{children}</ClientProvider>,
+  });
+
+  expect(result.current.divider).toBeUndefined();
+});

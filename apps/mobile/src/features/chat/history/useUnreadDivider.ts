@@ -116,8 +116,11 @@ export function useUnreadDivider(sessionId: string, history: History, isVisible:
     ({ sequence, createdAt }) =>
       sequence > readSequence && (sequence <= lastSequence || Date.parse(createdAt) < capturedAt),
   );
-  const first =
-    listUnread(initial, readSequence, userId)[0] ?? (unreadCount > 0 ? initial[0] : undefined);
+  // A mark as unread counts the user's own message. Until the end is loaded, the count can be for
+  // another's message that follows it.
+  const hasEnd = (messages.at(-1)?.sequence ?? 0) >= lastSequence;
+  const markedMessage = unreadCount > 0 && hasEnd ? initial[0] : undefined;
+  const first = listUnread(initial, readSequence, userId)[0] ?? markedMessage;
   const messageId = hasStart ? first?.id : undefined;
   const countLabel =
     first && formatUnreadCount(countUnreadAfter(readSequence, initial), unreadCount);
