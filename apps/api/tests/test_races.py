@@ -23,6 +23,7 @@ from testing.factories import (
 )
 from threadwork.chat import read_state
 from threadwork.chat.models import Message
+from threadwork.sessions import labels
 from threadwork.sessions import updates as session_updates
 from threadwork.sessions.models import AccessRequest, Level
 from threadwork.sessions.writes import lock_session
@@ -140,5 +141,32 @@ def test_label_deleted_while_it_is_added_to_a_session_is_not_found():
 
     with interleave_request(session_updates, "save_session", delete_label):
         response = client.patch(f"/sessions/{session.id}", {"labelIds": [label.id]})
+
+    assert response.status_code == 404
+
+
+def add_label_during_request(send_label_request):
+    """The response to adding a label to a session, while `send_label_request` changes the label."""
+    session = SessionFactory()
+    label = LabelFactory(account=session.account)
+    responses = []
+
+    def add_label():
+        client = create_client(session.owner)
+        responses.append(client.patch(f"/sessions/{session.id}", {"labelIds": [label.id]}))
+
+    with interleave_request(labels, "publish_account_update", add_label):
+        send_label_request(create_client(session.owner), f"/labels/{label.id}")
+    return responses[0]
+
+
+def test_label_added_to_a_session_while_it_is_renamed_has_the_new_name():
+    response = add_label_during_request(lambda client, path: client.patch(path, {"name": "Brand"}))
+
+    assert response.json()["labels"][0]["name"] == "Brand"
+
+
+def test_label_added_to_a_session_while_it_is_deleted_is_not_found():
+    response = add_label_during_request(lambda client, path: client.delete(path))
 
     assert response.status_code == 404

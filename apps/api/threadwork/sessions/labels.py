@@ -12,6 +12,7 @@ from threadwork.sessions.batches import lock_session_batch
 from threadwork.sessions.edit_conflicts import Values, check_edit_conflicts
 from threadwork.sessions.models import Label, Session
 from threadwork.sessions.tombstones import create_tombstones, find_existing_by_id
+from threadwork.sessions.writes import select_for_write
 
 
 @transaction.atomic
@@ -33,11 +34,8 @@ def update_label(
     *, user: User, label_id: UUID, previous: Values | None = None, **fields: str
 ) -> Label:
     """`fields` holds `name`, `color` or both."""
-    _publish_label_change(_get_label(user, label_id))
-    # Locked after its sessions, in the order of every other write.
-    label = Label.objects.select_for_update(no_key=True).filter(id=label_id).first()
-    if label is None:
-        raise NotFoundError()
+    label = _lock_label(user, label_id)
+    _publish_label_change(label)
     check_edit_conflicts(label, fields, previous)
     for field, value in fields.items():
         setattr(label, field, value)
@@ -48,14 +46,22 @@ def update_label(
 
 @transaction.atomic
 def delete_label(*, user: User, label_id: UUID) -> None:
-    label = _get_label(user, label_id)
+    label = _lock_label(user, label_id)
     _publish_label_change(label)
     create_tombstones([label.id])
     label.delete()
 
 
-def _get_label(user: User, label_id: UUID) -> Label:
-    label = Label.objects.filter(id=label_id, account__members__user=user).first()
+def _lock_label(user: User, label_id: UUID) -> Label:
+    """Lock the label's sessions, then the label, in the order of every other write.
+
+    FOR UPDATE blocks the foreign key check of a write that adds the label to another session. That
+    write therefore commits after this one, or early enough for `_publish_label_change` to see it.
+    """
+    labels = Label.objects.filter(id=label_id, account__members__user=user)
+    sessions = Session.objects.filter(session_labels__label__in=labels)
+    list(select_for_write(sessions).values_list("id"))
+    label = labels.select_for_update(of=["self"]).first()
     if label is None:
         raise NotFoundError()
     return label
