@@ -58,6 +58,9 @@ def search_content(*, user: User, query: SearchQuery) -> SearchResults:
             kind: query.paginate_rows(_ITEM_MATCHERS[kind](query, is_in_scope))
             for kind, is_in_scope in _build_item_scopes(query, candidates, is_reachable).items()
         }
+        # An item can move to another session after `find_candidates` authorized its id.
+        for page in pages.values():
+            page.results = [row for row in page.results if row.session_id in session_ids]
         if query.includes_kind(SearchKind.MESSAGES):
             frequency = candidates.message_frequency
             pages[SearchKind.MESSAGES] = search_messages(query, is_reachable, frequency)
@@ -71,7 +74,7 @@ def search_content(*, user: User, query: SearchQuery) -> SearchResults:
 
 
 def _build_item_scopes(query: SearchQuery, candidates: Candidates, is_reachable: Q) -> dict[str, Q]:
-    """For each kind that can have a hit, a filter that selects only reachable items."""
+    """For each kind that can have a hit, a filter on its candidates or on `is_reachable`."""
     if candidates.ids_by_kind is None:
         return {kind: is_reachable for kind in _ITEM_MATCHERS if query.includes_kind(kind)}
     return {kind: Q(IsAnyOf("id", ids)) for kind, ids in candidates.ids_by_kind.items()}

@@ -14,8 +14,9 @@ from testing.factories import (
     UserFactory,
     create_participant,
 )
-from threadwork.search import candidates
+from threadwork.search import candidates, selectors
 from threadwork.sessions.models import Level
+from threadwork.tasks.models import Task
 
 pytestmark = pytest.mark.django_db
 
@@ -100,6 +101,20 @@ def test_common_term_is_not_found_in_sessions_without_access(monkeypatch):
     create_one_match_per_kind("Launch")
 
     assert count_hits(SessionFactory().owner, "launch") == [0, 0, 0, 0, 0, 0]
+
+
+def test_task_moved_to_a_session_without_access_during_the_search_is_not_found(monkeypatch):
+    user = TaskFactory(title="Launch").session.owner
+    private_session = SessionFactory()
+
+    def find_candidates_and_move_task(*arguments):
+        result = candidates.find_candidates(*arguments)
+        Task.objects.update(session=private_session)
+        return result
+
+    monkeypatch.setattr(selectors, "find_candidates", find_candidates_and_move_task)
+
+    assert get_search_response(user, "launch").json()["tasks"]["results"] == []
 
 
 def test_session_filter_does_not_bypass_the_access_check():
