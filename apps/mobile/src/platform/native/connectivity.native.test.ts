@@ -13,6 +13,14 @@ test("probes only the given server", () => {
   );
 });
 
+test("probes a reachable server at most four times an hour", () => {
+  connectivity.subscribe("https://threadwork.test", jest.fn());
+
+  const [{ reachabilityLongTimeout }] = NetInfo.configure.mock.lastCall;
+
+  expect(reachabilityLongTimeout).toBeGreaterThanOrEqual(15 * 60_000);
+});
+
 test.each([
   [{ isConnected: true, isInternetReachable: true }, true],
   [{ isConnected: null, isInternetReachable: null }, true],
