@@ -147,9 +147,6 @@ export function createClient(options: ClientOptions) {
       void readChanges.sendPendingEntries();
       sync.syncAfterConnect(queries.hasOpenSession() ? 0 : connection.getOutageMs());
     });
-    queries.onSessionOpened(() => {
-      if (sync.isDeferred()) void sync.syncAll();
-    });
     socket.connect();
     // The list does not wait for the socket's handshake.
     void sync.syncAll();

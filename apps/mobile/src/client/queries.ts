@@ -174,16 +174,9 @@ export function createQueries(signal: AbortSignal) {
     return queryClient.getQueryCache().getAll().some(isActiveSessionQuery);
   }
 
-  function onSessionOpened(listener: () => void) {
-    queryClient.getQueryCache().subscribe(({ type, query }) => {
-      if (type === "observerAdded" && isActiveSessionQuery(query)) listener();
-    });
-  }
-
   return {
     queryClient,
     hasOpenSession,
-    onSessionOpened,
     scheduleRefetch,
     refetchForEvent,
     refetchForMissedEvents,

@@ -65,21 +65,21 @@ test("a phone with an open session checks at once after an outage", async () => 
   expect(await countChecksAfter(server, 0)).toBe(1);
 });
 
-test("opening a session starts the deferred check in place of its timer", async () => {
+test("syncIfDeferred starts the deferred check in place of its timer", async () => {
   const { client, server, socket } = await startIdleClient();
   await closeFromServer(socket);
   socket.connect();
 
-  openSession(client);
+  client.sync.syncIfDeferred();
 
   expect(await countChecksAfter(server, 0)).toBe(1);
   expect(await countChecksAfter(server, MAX_SPREAD_MS)).toBe(1);
 });
 
-test("opening a session makes no check when none is deferred", async () => {
+test("syncIfDeferred makes no check when none is deferred", async () => {
   const { client, server } = await startIdleClient();
 
-  openSession(client);
+  client.sync.syncIfDeferred();
 
   expect(await countChecksAfter(server, 1_000)).toBe(0);
 });

@@ -56,5 +56,9 @@ export function createSyncSchedule(synchronize: () => Promise<void>, signal: Abo
     scheduleSync(Math.random() * Math.min(outageMs * SPREAD_PER_OUTAGE, MAX_SPREAD_MS));
   }
 
-  return { syncAll, syncAfterConnect, scheduleRetry, isDeferred: () => isDeferred };
+  function syncIfDeferred() {
+    if (isDeferred) void syncAll();
+  }
+
+  return { syncAll, syncAfterConnect, syncIfDeferred, scheduleRetry, isDeferred: () => isDeferred };
 }

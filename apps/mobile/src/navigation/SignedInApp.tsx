@@ -15,6 +15,7 @@ import { useImportUpdates } from "../features/transfers/import/useImportUpdates"
 import { usePendingLink } from "./links/useLinks";
 import { NavigationRoot } from "./NavigationRoot";
 import { RootStack } from "./RootStack";
+import { useSyncOnNavigation } from "./useSyncOnNavigation";
 import { useTimeZoneReload } from "./useTimeZoneReload";
 
 const RootNavigator = RootStack.getComponent();
@@ -35,6 +36,7 @@ function BackgroundEffects() {
   useToggleErrors();
   useImportUpdates();
   usePendingLink();
+  useSyncOnNavigation();
   useTimeZoneReload();
   return null;
 }
