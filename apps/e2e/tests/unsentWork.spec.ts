@@ -124,6 +124,8 @@ test("a delivered message that is cancelled offline is removed after a restart",
       if (!frame.includes("Wrong chat")) socket.send(frame);
     });
   });
+  // The check that follows a late handshake would also reveal the message.
+  const restoreSync = await failRequests(page, "/sync");
   await launchApp(page, link);
   await expect(page.getByText("The budget is secret").last()).toBeVisible();
   await sendMessage(page, "Wrong chat");
@@ -133,6 +135,7 @@ test("a delivered message that is cancelled offline is removed after a restart",
   await longPress(page.getByTestId("message").getByText("Wrong chat"));
   await pressButton(page.getByRole("dialog"), "Cancel sending");
   await expect(page.getByRole("textbox", { name: "Message" })).toHaveValue("Wrong chat");
+  restoreSync();
   await launchApp(page);
   await goOnline(page);
 
