@@ -1,5 +1,4 @@
 import os
-import sys
 
 import django
 
@@ -26,6 +25,3 @@ application = ProtocolTypeRouter(
 )
 
 tune_garbage_collector()
-# A small request reacquires the GIL after each statement and socket write. Beside a long request,
-# each of those waits for this interval, which is 5 ms by default.
-sys.setswitchinterval(0.001)
