@@ -43,4 +43,5 @@ OPERATIONS = {
     for path, definitions in SCHEMA.raw_schema["paths"].items()
     for method, definition in definitions.items()
 }
+WRITES = [name for name, operation in OPERATIONS.items() if operation.method.upper() != "GET"]
 CLIENT_EVENTS = list(SCHEMA.raw_schema["x-socket-events"]["clientToServer"])

@@ -11,15 +11,13 @@ from testing.factories import (
     UserFactory,
     create_direct_session,
 )
-from tests.openapi import OPERATIONS
+from tests.openapi import WRITES
 from tests.scenario import create_scenario
 from tests.valid_requests import create_permitted_client, send_valid_request
 from threadwork.sessions.access import get_levels
 from threadwork.sessions.models import Session
 
 pytestmark = pytest.mark.django_db
-
-WRITES = [name for name, operation in OPERATIONS.items() if operation.method.upper() != "GET"]
 
 
 def get_stored_count(session):

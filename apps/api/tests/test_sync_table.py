@@ -3,13 +3,12 @@
 import pytest
 
 from testing.clients import create_client
-from tests.openapi import OPERATIONS
+from tests.openapi import WRITES
 from tests.scenario import create_scenario
 from tests.valid_requests import create_permitted_client, send_valid_request
 
 pytestmark = pytest.mark.django_db
 
-WRITES = [name for name, operation in OPERATIONS.items() if operation.method.upper() != "GET"]
 # The sessions' fingerprints and the feed's digest. Every other signal is the version of an event.
 SESSIONS = "sessions"
 FEED = "feed"

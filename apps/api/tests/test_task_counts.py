@@ -4,7 +4,7 @@ import pytest
 
 from testing.clients import create_client
 from testing.factories import SessionFactory, TaskFactory
-from tests.openapi import OPERATIONS
+from tests.openapi import WRITES
 from tests.scenario import create_scenario
 from tests.valid_requests import create_permitted_client, send_valid_request
 from threadwork.sessions.models import Session
@@ -18,7 +18,6 @@ from threadwork.trash.models import TrashEntry
 
 pytestmark = pytest.mark.django_db
 
-WRITES = [name for name, operation in OPERATIONS.items() if operation.method.upper() != "GET"]
 TASKS_CSV = "Task,Status\nWrite copy,Done\nBook venue,To do"
 
 

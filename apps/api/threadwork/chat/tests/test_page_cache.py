@@ -3,7 +3,7 @@ from django.core.cache import caches
 
 from testing.clients import create_client
 from testing.factories import MessageFactory, SessionFactory, TaskFactory, create_participant
-from tests.openapi import OPERATIONS
+from tests.openapi import WRITES
 from tests.scenario import create_scenario
 from tests.valid_requests import create_permitted_client, send_valid_request
 from threadwork.core import page_cache
@@ -11,8 +11,6 @@ from threadwork.sessions.models import Grant, Level
 from threadwork.tasks.models import Task
 
 pytestmark = pytest.mark.django_db
-
-WRITES = [name for name, operation in OPERATIONS.items() if operation.method.upper() != "GET"]
 
 
 def fetch_messages(user, session, **query):

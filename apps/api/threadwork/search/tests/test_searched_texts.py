@@ -14,7 +14,7 @@ from testing.factories import (
     UserFactory,
     create_participant,
 )
-from tests.openapi import OPERATIONS
+from tests.openapi import WRITES
 from tests.scenario import create_scenario
 from tests.valid_requests import create_permitted_client, send_valid_request
 from threadwork.accounts.user_deletion import delete_user
@@ -25,8 +25,6 @@ from threadwork.search.models import NameChange
 from threadwork.search.name_changes import finish_name_changes
 
 pytestmark = pytest.mark.django_db
-
-WRITES = [name for name, operation in OPERATIONS.items() if operation.method.upper() != "GET"]
 
 
 def find_ids(session, text, kind):

@@ -9,7 +9,7 @@ from testing.factories import (
     create_direct_session,
     create_participant,
 )
-from tests.openapi import OPERATIONS
+from tests.openapi import WRITES
 from tests.scenario import create_scenario
 from tests.valid_requests import create_permitted_client, send_valid_request
 from threadwork.accounts.models import User
@@ -18,8 +18,6 @@ from threadwork.sessions import shared_summaries, summaries
 from threadwork.sessions.models import Grant, Label, Level, Session, SessionLabel
 
 pytestmark = pytest.mark.django_db
-
-WRITES = [name for name, operation in OPERATIONS.items() if operation.method.upper() != "GET"]
 
 
 def fetch_session(user, session):
